@@ -1,0 +1,90 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { lazy, type ReactElement, type ReactNode, useEffect } from 'react';
+import { StatusBar } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { CrashBoundary } from './src/components/CrashBoundary';
+import { TabBar, TABS } from './src/components/TabBar';
+import { Toasts } from './src/components/Toasts';
+import { AccountPage, SignInPage } from './src/pages/account/AccountPage';
+import { BrowsePage } from './src/pages/browse/BrowsePage';
+import { MyAdsPage } from './src/pages/myAds/MyAdsPage';
+import { OffersPage } from './src/pages/offers/OffersPage';
+import { KeyboardProvider } from './src/utils/device/keyboard';
+import { linking, type StackParams, type TabParams, useAppNavigation } from './src/utils/navigation/routes';
+import { useAppSelector } from './src/utils/state/store';
+import { useStartedStore } from './src/utils/state/useStartedStore';
+import { DARK } from './src/utils/theme/tokens';
+import { useColors, useIsWide } from './src/utils/theme/useTheme';
+
+// These two bring the gallery's animation libraries, which Browse should not wait for on the web.
+const loadAdPage = () => import('./src/pages/ad/AdPage');
+const loadWizardPage = () => import('./src/pages/wizard/WizardPage');
+const AdPage = lazy(async () => ({ default: (await loadAdPage()).AdPage }));
+const WizardPage = lazy(async () => ({ default: (await loadWizardPage()).WizardPage }));
+const PRELOAD_AFTER_MS = 2_000;
+
+const Stack = createStackNavigator<StackParams>();
+const Tabs = createBottomTabNavigator<TabParams>();
+
+export function App(): ReactNode {
+  const store = useStartedStore();
+  const colors = useColors();
+  const base = colors === DARK ? DarkTheme : DefaultTheme;
+  const theme = { ...base, colors: { ...base.colors, background: colors.background, primary: colors.accent } };
+  if (!store) return null;
+
+  return (
+    <Provider store={store}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <StatusBar barStyle={colors === DARK ? 'light-content' : 'dark-content'} />
+          <NavigationContainer
+            linking={linking}
+            theme={theme}
+            documentTitle={{ formatter: options => `${options?.title ?? 'Browse'} · Game Classifieds` }}
+          >
+            <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }} screenLayout={guarded}>
+              <Stack.Screen name="Tabs" component={TabScreens} />
+              <Stack.Screen name="Ad" component={AdPage} options={{ title: 'Ad' }} />
+              <Stack.Screen name="Wizard" component={WizardPage} options={{ title: 'Sell a game' }} />
+              <Stack.Screen name="SignIn" component={SignInPage} options={{ title: 'Account' }} />
+            </Stack.Navigator>
+          </NavigationContainer>
+          <Toasts />
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </Provider>
+  );
+}
+
+function guarded({ children }: { children: ReactNode }): ReactElement {
+  return <CrashBoundary>{children}</CrashBoundary>;
+}
+
+function TabScreens(): ReactNode {
+  const navigation = useAppNavigation();
+  const tabBarPosition = useIsWide() ? 'top' : 'bottom';
+  const hasSessionExpired = useAppSelector(state => state.session.expired);
+  useEffect(() => {
+    if (hasSessionExpired) navigation.navigate('SignIn');
+  }, [hasSessionExpired, navigation]);
+  useEffect(() => {
+    const timer = setTimeout(() => Promise.allSettled([loadAdPage(), loadWizardPage()]), PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <Tabs.Navigator
+      tabBar={props => <TabBar {...props} />}
+      screenOptions={({ route }) => ({ headerShown: false, tabBarPosition, title: TABS[route.name].title })}
+    >
+      <Tabs.Screen name="Browse" component={BrowsePage} />
+      <Tabs.Screen name="MyAds" component={MyAdsPage} />
+      <Tabs.Screen name="Offers" component={OffersPage} />
+      <Tabs.Screen name="Account" component={AccountPage} />
+    </Tabs.Navigator>
+  );
+}

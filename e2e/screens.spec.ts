@@ -1,0 +1,109 @@
+// Walks through every screen of the demo. The pictures land in test-results/screens for a person to look at.
+import { signUp } from '../server/testing/client';
+import { addPhotos, button, cards, choose, field, fillProfile, pickGame, signIn, tap, text, tick } from './support/actions';
+import { expect, expectAccessible, test } from './support/test';
+
+test.use({ demo: true });
+
+const VIEWPORTS = { phone: { width: 390, height: 844 }, desktop: { width: 1280, height: 800 } };
+
+for (const [size, viewport] of Object.entries(VIEWPORTS)) {
+  for (const colorScheme of ['light', 'dark'] as const) {
+    test(`every screen is accessible: ${size}, ${colorScheme}`, async ({ market, open }) => {
+      test.slow();
+      const page = await open('/', undefined, { viewport, colorScheme });
+      let count = 0;
+      async function look(name) {
+        await expectAccessible(page);
+        await page.screenshot({ path: `test-results/screens/${size}-${colorScheme}-${String(++count).padStart(2, '0')}-${name}.png` });
+      }
+
+      await expect(cards(page).first()).toBeVisible();
+      await expect(page.getByText('This is a demo with sample ads')).toBeVisible();
+      await look('browse');
+      await tap(page, 'Filters');
+      await field(page, 'Postcode or town').fill('101');
+      await expect(button(page, /^10115 Berlin/)).toBeVisible();
+      await look('filters');
+      await tap(page, /^10115 Berlin/);
+      await tap(page, 'Apply');
+      await field(page, 'Search games').fill('no such game');
+      await expect(text(page, 'No ads match these filters')).toBeVisible();
+      await look('browse-empty');
+      await tap(page, 'Reset filters');
+
+      await tap(page, 'Sell');
+      await expect(page.getByText('Your code appears in the terminal')).toBeVisible();
+      await look('sign-in');
+      await signIn(page, market, 'ana@example.com');
+      await expect(field(page, 'Display name')).toBeVisible();
+      await look('profile');
+      await fillProfile(page, 'Ana', '10967');
+      await field(page, 'Search the catalogue').fill('zelda');
+      await expect(button(page, /Ocarina of Time/)).toBeVisible();
+      await look('picker');
+      await pickGame(page, 'zelda breath', 'Breath of the Wild');
+      await choose(page, 'Switch');
+      await look('step-game');
+      await tap(page, 'Next');
+      await choose(page, 'Like new');
+      await look('step-condition');
+      await tap(page, 'Next');
+      await choose(page, 'Open to offers');
+      await field(page, 'Asking price (optional)').fill('32,50');
+      await look('step-price');
+      await tap(page, 'Next');
+      await choose(page, 'Any game');
+      await look('step-exchange');
+      await tap(page, 'Next');
+      await tick(page, 'Cash on delivery');
+      await tap(page, 'Next');
+      await look('step-handover');
+      await field(page, 'Delivery cost').fill('3,90');
+      await tap(page, 'Next');
+      await addPhotos(page, await market.visitor.get('/demo/art/9/2'), Buffer.from('not a photo'));
+      await field(page, 'Description (optional)').fill('Finished it twice. The case has no scratches.');
+      await expect(page.getByText('Choose a JPEG or PNG')).toBeVisible();
+      await look('step-photos');
+      await tap(page, 'Remove photo 2');
+      await tap(page, 'Next');
+      await look('step-preview');
+      await tap(page, 'Publish');
+      await expect(cards(page)).toHaveCount(1);
+
+      const [ad] = await market.visitor.search();
+      const [ben, cleo] = [await signUp(market, 'Ben'), await signUp(market, 'Cleo')];
+      await ben.offer(ad, { amount: 28, handover: 'cod', message: 'Could you post it this week?' });
+      const offeredGameId = (await cleo.game('Metroid Dread')).id;
+      await cleo.offer(ad, { type: 'exchange', offeredGameId, offeredPlatformId: 'switch', offeredCondition: 'good', topUpAmount: 5, topUpPayer: 'buyer' });
+      await page.reload();
+      await expect(text(page, '2 pending offers')).toBeVisible();
+      await look('my-ads');
+      await cards(page).click();
+      await expect(button(page, 'Mark sold')).toBeVisible();
+      await look('ad-owner');
+      await tap(page, 'Delete');
+      await look('confirm');
+      await tap(page, 'Cancel');
+      await tap(page, 'Back');
+      await tap(page, 'Offers, 2 pending');
+      await button(page, 'Accept').first().click();
+      await expect(text(page, 'cleo@example.com')).toBeVisible();
+      await look('offers');
+      await tap(page, 'Account');
+      await expect(text(page, 'Beta')).toBeVisible();
+      await look('account');
+
+      const swap = (await market.visitor.search('methods=exchange')).find(card => card.id !== ad.id && card.exchangeMode === 'any');
+      await page.goto(`/ad/${swap.id}`);
+      await expect(button(page, 'Propose exchange')).toBeVisible();
+      await look('ad-buyer');
+      await tap(page, 'Propose exchange');
+      await tap(page, /Choose a game/);
+      await pickGame(page, 'hades', 'Hades');
+      await choose(page, 'PS5');
+      await choose(page, 'Good');
+      await look('offer-sheet');
+    });
+  }
+}

@@ -1,0 +1,11 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
+/** The Chromium in the CHROMIUM setting or on PATH. Without one, Playwright uses its own download. */
+exports.findChromium = () => {
+  const folders = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = ['chromium', 'chromium-browser', 'google-chrome'].flatMap(name =>
+    folders.map(folder => path.join(folder, name)),
+  );
+  return process.env.CHROMIUM ?? candidates.find(file => fs.existsSync(file));
+};

@@ -1,0 +1,78 @@
+#!/usr/bin/env node
+import { Command, InvalidArgumentError } from 'commander';
+import { version } from '../package.json';
+import { codeOf, storageFailure, UserError } from './errors';
+import { readSettings, type Settings } from './settings';
+import { printError } from './terminal';
+
+const MAX_SEED_ADS = 10_000_000;
+
+function wholeNumber(max: number): (text: string) => number {
+  return text => {
+    const value = Number(text.replace(/[,._ ](?=\d{3})/g, ''));
+    if (!Number.isInteger(value) || value < 1 || value > max)
+      throw new InvalidArgumentError(`Give a whole number from 1 to ${max}.`);
+    return value;
+  };
+}
+
+const program = new Command('game-classifieds')
+  .description('A marketplace for used console games. Settings come from the environment: see docs/running.md.')
+  .version(version)
+  .option('--demo', 'use the demo’s own data folder, DATA_DIR/demo')
+  .configureHelp({ showGlobalOptions: true });
+
+const settings = (): Settings => readSettings(process.env, program.opts());
+// Loaded on demand, so that the server holds no importer in memory and a command no server.
+const commands = () => import('./commands.js');
+
+program
+  .command('serve')
+  .description('run the API and the web app')
+  .action(async () => (await import('./serve.js')).serve(settings()));
+
+const importing = program.command('import').description('add to the catalogue or the postcodes');
+importing
+  .command('games')
+  .description('import a CSV file, or sync from IGDB')
+  .argument('[file]', 'CSV with title, platform, and optionally year, cover, screenshots, videos, description')
+  .option('--igdb', 'sync from IGDB')
+  .action(async (file: string | undefined, { igdb }: { igdb?: boolean }) => {
+    if (Boolean(file) === Boolean(igdb)) throw new UserError('Give either a CSV file or --igdb');
+    const { importGamesFile, importGamesFromIgdb } = await commands();
+    await (file ? importGamesFile(settings(), file) : importGamesFromIgdb(settings()));
+  });
+importing
+  .command('places')
+  .description('import postcodes')
+  .argument('<source>', 'a GeoNames postcode file, or a country code such as DE to download it')
+  .action(async (source: string) => (await commands()).importPlaces(settings(), source));
+
+program
+  .command('seed')
+  .description('add sample ads to a folder that has no real members')
+  .requiredOption('--ads <count>', 'how many', wholeNumber(MAX_SEED_ADS))
+  .action(async ({ ads }: { ads: number }) => (await commands()).seed(settings(), ads));
+
+program
+  .command('requests')
+  .description('list the titles that members asked to have added')
+  .action(async () => (await commands()).showRequests(settings()));
+
+program
+  .command('hide')
+  .description('take an ad down for good and delete its photos')
+  .argument('<ad-id>', 'the number at the end of the ad’s address', wholeNumber(2 ** 31))
+  .action(async (adId: number) => (await commands()).hide(settings(), adId));
+
+program
+  .command('backup')
+  .description('copy the marketplace, running or not, into a new folder')
+  .argument('<dir>')
+  .action(async (folder: string) => (await commands()).backup(settings(), folder));
+
+program.parseAsync().catch((error: Error) => {
+  const isExplained = error instanceof UserError || codeOf(error) !== '';
+  printError(storageFailure(error)?.message ?? (isExplained ? error.message : String(error.stack)));
+  process.exitCode = 1;
+});

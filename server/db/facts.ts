@@ -1,0 +1,27 @@
+import type { Db } from './open';
+
+/** What a data folder remembers about itself. */
+type Fact = 'starterData' | 'demoSamples' | 'igdbSync' | 'postcodeCountries';
+
+export async function readFact<Value>(db: Db, name: Fact): Promise<Value | null> {
+  const row = await db.selectFrom('facts').select('value').where('name', '=', name).executeTakeFirst();
+  return row ? (JSON.parse(row.value) as Value) : null;
+}
+
+export async function writeFact(db: Db, name: Fact, fact: unknown): Promise<void> {
+  const value = JSON.stringify(fact);
+  await db
+    .insertInto('facts')
+    .values({ name, value })
+    .onConflict(clash => clash.column('name').doUpdateSet({ value }))
+    .execute();
+}
+
+/** Does the work in one transaction, unless this folder has had it done. */
+export async function doOnce(db: Db, name: Fact, work: (db: Db) => Promise<void>): Promise<void> {
+  await db.transaction().execute(async transaction => {
+    if (await readFact(transaction, name)) return;
+    await work(transaction);
+    await writeFact(transaction, name, true);
+  });
+}

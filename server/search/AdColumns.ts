@@ -1,0 +1,35 @@
+export const NO_PRICE = 2 ** 30;
+const FAR_FUTURE = 1e13;
+
+/** A time as a sort key: the newer, the lower. */
+export function ageKey(time: number): number {
+  return FAR_FUTURE - time;
+}
+
+/** The columns that lists of ads are sorted by. */
+export type Order = 'age' | 'price';
+
+/** What search needs of each active ad, in flat arrays indexed by the ad's id. */
+export class AdColumns {
+  age = new Float64Array(0);
+  price = new Int32Array(0);
+  /** The platform's bit and the methods' bits; 0 for an ad that is not listed. */
+  traits = new Int32Array(0);
+  game = new Int32Array(0);
+  /** 0 for none. */
+  edition = new Int32Array(0);
+  spot = new Int32Array(0);
+
+  makeRoomFor(id: number): void {
+    if (id < this.age.length) return;
+    const length = Math.ceil(id * 1.25) + 1024;
+    this.age = copiedInto(new Float64Array(length), this.age);
+    for (const name of ['price', 'traits', 'game', 'edition', 'spot'] as const)
+      this[name] = copiedInto(new Int32Array(length), this[name]);
+  }
+}
+
+export function copiedInto<Column extends Float64Array | Int32Array>(larger: Column, column: Column): Column {
+  larger.set(column);
+  return larger;
+}

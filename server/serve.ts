@@ -1,0 +1,78 @@
+import type { AddressInfo } from 'node:net';
+import path from 'node:path';
+import { HOUR } from '../src/utils/rules/time';
+import { clearExpiredSignIns } from './accounts/signIn';
+import { buildApp } from './app';
+import type { Context } from './context';
+import { setUpDemo } from './demo/setUp';
+import { codeOf, UserError } from './errors';
+import { localTransport } from './mail/localMail';
+import type { Transport } from './mail/outbox';
+import { startMailWorker } from './mail/worker';
+import { addressOf, openMarketplace } from './marketplace';
+import { clearUnattachedPhotos } from './photos/store';
+import type { Settings } from './settings';
+import { print } from './terminal';
+
+const WEB_ROOT = path.join(__dirname, '..', 'web');
+const SHUTDOWN_GRACE_MS = 20_000;
+
+/** Runs the API, the web app and the mail worker until a signal asks it to stop. */
+export async function serve(settings: Settings): Promise<void> {
+  let address = addressOf(settings);
+  const opened = await openMarketplace(settings);
+  if (settings.demo) await setUpDemo(opened);
+
+  const mail = startMailWorker(opened, await transportFor(settings));
+  const context: Context = { ...opened, publicUrl: () => settings.publicUrl ?? address, mailQueued: mail.wake };
+  const housekeeping = setInterval(() => void tidy(context), HOUR);
+  try {
+    await tidy(context);
+    const app = await buildApp(context, { webRoot: WEB_ROOT });
+    await app.listen({ host: settings.host, port: settings.port }).catch((error: unknown) => {
+      throw codeOf(error) === 'EADDRINUSE'
+        ? new UserError(`Port ${settings.port} is in use. Set PORT to another one`)
+        : error;
+    });
+    address = addressOf({ host: settings.host, port: (app.server.address() as AddressInfo).port });
+    const stopRequested = new Promise(resolve => ['SIGTERM', 'SIGINT'].forEach(signal => process.on(signal, resolve)));
+    print(greeting(settings, address));
+
+    await stopRequested;
+    // A connection stays open after its last answer, and a stalled client must not hold the shutdown for ever.
+    setInterval(() => app.server.closeIdleConnections(), 100).unref();
+    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+    await app.close();
+  } finally {
+    clearInterval(housekeeping);
+    await mail.stop();
+    await context.db.destroy();
+  }
+}
+
+async function transportFor({ mailgun, dataDir }: Settings): Promise<Transport> {
+  return mailgun
+    ? (await import('./mail/mailgun.js')).mailgunTransport(mailgun)
+    : localTransport(path.join(dataDir, 'mail'), print);
+}
+
+async function tidy(context: Context): Promise<void> {
+  try {
+    await clearExpiredSignIns(context);
+    await clearUnattachedPhotos(context);
+  } catch (error) {
+    context.log(`Housekeeping failed: ${(error as Error).message}`);
+  }
+}
+
+function greeting({ demo, mailgun, dataDir, publicUrl }: Settings, address: string): string {
+  return [
+    `Game Classifieds is running at ${address}`,
+    demo && 'This is a demo: its ads and sellers are samples.',
+    `Data: ${dataDir}`,
+    !mailgun && `Sign-in codes and other mail appear in this terminal, and in ${path.join(dataDir, 'mail')}`,
+    mailgun && !publicUrl && `PUBLIC_URL is not set, so links in mail lead to ${address}`,
+  ]
+    .filter(Boolean)
+    .join('\n');
+}

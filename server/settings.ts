@@ -1,0 +1,96 @@
+import path from 'node:path';
+import * as z from 'zod';
+import { UserError } from './errors';
+
+export interface MailgunSettings {
+  key: string;
+  domain: string;
+  url: string;
+}
+
+export interface IgdbSettings {
+  clientId: string;
+  clientSecret: string;
+  apiUrl: string;
+  tokenUrl: string;
+}
+
+export interface Settings {
+  demo: boolean;
+  dataDir: string;
+  host: string;
+  port: number;
+  publicUrl: string | null;
+  trustProxy: false | number | string;
+  mailgun: MailgunSettings | null;
+  igdb: IgdbSettings | null;
+  geonamesUrl: string;
+}
+
+const address = z
+  .url({ protocol: /^https?$/, error: 'must be an address that starts with http:// or https://' })
+  .transform(url => url.replace(/\/+$/, ''));
+const BAD_PORT = 'must be a whole number from 0 to 65535';
+
+const environment = z.object({
+  DATA_DIR: z.string().default('data'),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number(BAD_PORT).int(BAD_PORT).min(0, BAD_PORT).max(65535, BAD_PORT).default(3000),
+  PUBLIC_URL: address.optional(),
+  TRUST_PROXY: z.string().default('false'),
+  MAILGUN_API_KEY: z.string().optional(),
+  MAILGUN_DOMAIN: z.string().optional(),
+  MAILGUN_URL: address.optional(),
+  IGDB_CLIENT_ID: z.string().optional(),
+  IGDB_CLIENT_SECRET: z.string().optional(),
+  IGDB_URL: address.default('https://api.igdb.com'),
+  IGDB_TOKEN_URL: address.default('https://id.twitch.tv/oauth2/token'),
+  GEONAMES_URL: address.default('https://download.geonames.org/export/zip'),
+});
+type Environment = z.output<typeof environment>;
+
+export function readSettings(variables: NodeJS.ProcessEnv, { demo = false }: { demo?: boolean } = {}): Settings {
+  const given = Object.entries(variables).map(([name, value]) => [name, value?.trim() || undefined]);
+  const parsed = environment.safeParse(Object.fromEntries(given));
+  if (!parsed.success)
+    throw new UserError(parsed.error.issues.map(issue => `${String(issue.path[0])} ${issue.message}`).join('\n'));
+  const env = parsed.data;
+  return {
+    demo,
+    dataDir: path.resolve(env.DATA_DIR, demo ? 'demo' : ''),
+    host: env.HOST,
+    port: env.PORT,
+    publicUrl: env.PUBLIC_URL ?? null,
+    trustProxy: trustedProxies(env.TRUST_PROXY),
+    // The demo's sample members must never cause real mail.
+    mailgun: demo ? null : mailgunSettings(env),
+    igdb: igdbSettings(env),
+    geonamesUrl: env.GEONAMES_URL,
+  };
+}
+
+function mailgunSettings(env: Environment): MailgunSettings | null {
+  if (!env.MAILGUN_API_KEY && !env.MAILGUN_DOMAIN && !env.MAILGUN_URL) return null;
+  const [key, domain] = requireAll(env, 'Mailgun', ['MAILGUN_API_KEY', 'MAILGUN_DOMAIN']);
+  return { key, domain, url: env.MAILGUN_URL?.replace(/\/v3$/, '') ?? 'https://api.mailgun.net' };
+}
+
+function igdbSettings(env: Environment): IgdbSettings | null {
+  if (!env.IGDB_CLIENT_ID && !env.IGDB_CLIENT_SECRET) return null;
+  const [clientId, clientSecret] = requireAll(env, 'IGDB', ['IGDB_CLIENT_ID', 'IGDB_CLIENT_SECRET']);
+  return { clientId, clientSecret, apiUrl: env.IGDB_URL, tokenUrl: env.IGDB_TOKEN_URL };
+}
+
+function requireAll(env: Environment, service: string, names: (keyof Environment)[]): string[] {
+  const missing = names.filter(name => !env[name]);
+  if (missing.length > 0)
+    throw new UserError(`${service} is only partly set up: ${missing.join(' and ')} must be set too`);
+  return names.map(name => String(env[name]));
+}
+
+/** `true` trusts only proxies on this machine: trusting everyone would let a client pick its own address. */
+function trustedProxies(value: string): Settings['trustProxy'] {
+  if (/^(false|0)$/i.test(value)) return false;
+  if (/^true$/i.test(value)) return 'loopback';
+  return /^\d+$/.test(value) ? Number(value) : value;
+}

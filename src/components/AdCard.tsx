@@ -1,0 +1,83 @@
+import { memo, type ReactNode } from 'react';
+import { type GestureResponderEvent, View } from 'react-native';
+import { copyFacts, pendingText, priceText } from '../utils/format/ad';
+import { age } from '../utils/format/time';
+import { useAppNavigation } from '../utils/navigation/routes';
+import { adPath } from '../utils/rules/pagePaths';
+import type { Card, MyCard } from '../utils/rules/views';
+import { COVER_RATIO, RADIUS, SPACE, TYPE } from '../utils/theme/tokens';
+import { themed } from '../utils/theme/useTheme';
+import { Badge } from './Badge';
+import { Cover } from './Cover';
+import { Row, Stack } from './Layout';
+import { Price, Text } from './Text';
+import { Touchable } from './Touchable';
+
+export const AdCard = memo(function AdCard({
+  card,
+  width,
+}: {
+  card: Card & Partial<MyCard>;
+  width: number;
+}): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  // In a browser the card is a real link, which a modified click opens in a new tab.
+  const link = { href: adPath(card.id) };
+  const open = (event?: GestureResponderEvent & Partial<Pick<MouseEvent, 'ctrlKey' | 'metaKey'>>): void => {
+    if (event?.ctrlKey || event?.metaKey) return;
+    event?.preventDefault();
+    navigation.navigate('Ad', { id: card.id });
+  };
+
+  return (
+    <Touchable role="link" {...link} onPress={open} style={[styles.card, { width }]}>
+      <View>
+        <Cover game={card} platformId={card.platformId} width={width} />
+        <Stack gap="xs" style={styles.badges}>
+          {card.exchangeMode !== 'off' && <Badge label="Exchange" icon="repeat" tone="exchange" />}
+          {card.reserved && card.status !== 'sold' && <Badge label="Reserved" tone="text" />}
+          {card.status === 'hidden' && <Badge label="Taken down" tone="danger" />}
+          {card.pendingOffers ? <Badge label={pendingText(card.pendingOffers)} tone="accent" /> : null}
+        </Stack>
+      </View>
+      <View>
+        <Price>{priceText(card)}</Price>
+        <Text size="small" numberOfLines={2}>
+          {card.title}
+        </Text>
+        <Text size="caption" tone="muted" numberOfLines={1} style={styles.facts}>
+          {copyFacts(card)}
+        </Text>
+        <Row gap="xs">
+          <Text size="caption" tone="muted" numberOfLines={1} style={styles.place}>
+            {card.distanceKm === null ? card.town : `${card.distanceKm} km`}
+          </Text>
+          <Text size="caption" tone="muted">
+            · {age(card.createdAt)}
+          </Text>
+        </Row>
+      </View>
+    </Touchable>
+  );
+});
+
+export function AdCardSkeleton({ width }: { width: number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Stack gap="s" style={{ width }}>
+      <View style={[styles.bone, { height: width / COVER_RATIO }]} />
+      <View style={[styles.bone, { width: '35%', height: TYPE.body.fontSize }]} />
+      <View style={[styles.bone, { width: '90%', height: TYPE.small.fontSize }]} />
+      <View style={[styles.bone, { width: '60%', height: TYPE.caption.fontSize * 2 }]} />
+    </Stack>
+  );
+}
+
+const useStyles = themed(colors => ({
+  card: { gap: SPACE.s, borderRadius: RADIUS.cover },
+  badges: { position: 'absolute', top: SPACE.xs, right: SPACE.xs, alignItems: 'flex-end' },
+  facts: { marginTop: SPACE.xs },
+  place: { flexShrink: 1 },
+  bone: { borderRadius: RADIUS.cover, backgroundColor: colors.fill },
+}));

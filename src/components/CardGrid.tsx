@@ -1,0 +1,47 @@
+import { type ReactNode, useCallback, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Card } from '../utils/rules/views';
+import { SPACE, WIDTH } from '../utils/theme/tokens';
+import { column, useIsWide } from '../utils/theme/useTheme';
+import { AdCard, AdCardSkeleton } from './AdCard';
+import { PagedList, type PagedListProps } from './PagedList';
+
+type Props = Pick<PagedListProps<Card>, 'query' | 'standIn' | 'empty' | 'ListHeaderComponent'>;
+
+export function CardGrid(props: Props): ReactNode {
+  const window = useWindowDimensions();
+  // A scroll bar can make the content narrower than the window.
+  const [contentWidth, setContentWidth] = useState(window.width);
+  const [columns, gap] = useIsWide() ? [4, SPACE.xl] : [2, SPACE.m];
+  const width = Math.floor(
+    (Math.min(contentWidth, window.width, WIDTH.page) - 2 * SPACE.l - gap * (columns - 1)) / columns,
+  );
+  const renderCard = useCallback(({ item }: { item: Card }) => <AdCard card={item} width={width} />, [width]);
+
+  return (
+    <PagedList
+      key={columns}
+      {...props}
+      numColumns={columns}
+      initialNumToRender={3}
+      maxToRenderPerBatch={4}
+      renderItem={renderCard}
+      onContentSizeChange={measured => measured > 0 && setContentWidth(measured)}
+      columnWrapperStyle={[styles.row, { gap }]}
+      contentContainerStyle={styles.content}
+      loading={
+        <View role="progressbar" aria-label="Loading ads" style={[styles.skeletons, { columnGap: gap }]}>
+          {Array.from({ length: columns * 3 }, (_, index) => (
+            <AdCardSkeleton key={index} width={width} />
+          ))}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...column('page'), paddingHorizontal: SPACE.l, paddingTop: SPACE.m },
+  row: { paddingBottom: SPACE.xl },
+  skeletons: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.xl },
+});

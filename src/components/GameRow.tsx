@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import type { PlatformId } from '../utils/rules/platforms';
+import { Cover } from './Cover';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+
+interface Props {
+  game: { title: string; coverUrl: string | null };
+  platformId: PlatformId;
+  facts: string;
+  trailing?: ReactNode;
+}
+
+export function GameRow({ game, platformId, facts, trailing }: Props): ReactNode {
+  return (
+    <Row gap="m">
+      <Cover game={game} platformId={platformId} width={48} />
+      <Stack fill>
+        <Text strong numberOfLines={2}>
+          {game.title}
+        </Text>
+        <Text size="small" tone="muted" numberOfLines={2}>
+          {facts}
+        </Text>
+      </Stack>
+      {trailing}
+    </Row>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACE } from '../utils/theme/tokens';
+import { column, themed } from '../utils/theme/useTheme';
+
+interface Props extends ViewProps {
+  gap?: keyof typeof SPACE;
+  /** Takes the space that is left. */
+  fill?: boolean;
+}
+
+export function Stack({ gap, fill, style, ...props }: Props): ReactNode {
+  return <View {...props} style={[gap && { gap: SPACE[gap] }, fill && styles.fill, style]} />;
+}
+
+export function Row({ gap = 's', wrap, style, ...props }: Props & { wrap?: boolean }): ReactNode {
+  return <Stack {...props} gap={gap} style={[styles.row, wrap && styles.wrap, style]} />;
+}
+
+export function FormScroll({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Holds a screen's main actions above the home bar. */
+export function BottomBar({ width = 'form', children }: { width?: 'form' | 'page'; children: ReactNode }): ReactNode {
+  return (
+    <View style={[useBarStyles().bar, { paddingBottom: Math.max(SPACE.m, useSafeAreaInsets().bottom) }]}>
+      <Stack gap="s" style={[column(width), styles.barContent]}>
+        {children}
+      </Stack>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  form: { ...column('form'), padding: SPACE.l, paddingBottom: SPACE.xl, gap: SPACE.xl },
+  barContent: { paddingHorizontal: SPACE.l },
+});
+
+const useBarStyles = themed(colors => ({
+  bar: { paddingTop: SPACE.m, backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.fill },
+}));

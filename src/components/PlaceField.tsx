@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { usePlacesQuery } from '../utils/api/catalogue';
+import { apiError } from '../utils/api/http';
+import { dotted } from '../utils/format/ad';
+import { placeText } from '../utils/format/place';
+import { LIMITS } from '../utils/rules/limits';
+import { unknownPlace } from '../utils/rules/placeTerms';
+import type { PlaceName } from '../utils/rules/views';
+import { useDebounced } from '../utils/state/useDebounced';
+import type { PlaceInput } from '../utils/state/usePlaceInput';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../utils/theme/tokens';
+import { themed } from '../utils/theme/useTheme';
+import { TextField } from './Field';
+import { Icon } from './Icon';
+import { Stack } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const MIN_TYPED = 2;
+const SHOWN = 5;
+
+interface Props {
+  input: PlaceInput<PlaceName>;
+  hint?: string;
+  error?: string;
+}
+
+export function PlaceField({ input: { text, chosen, type, choose }, hint, error }: Props): ReactNode {
+  const styles = useStyles();
+  const typed = useDebounced(text.trim());
+  const isSearching = !chosen && typed.length >= MIN_TYPED;
+  const { data, currentData, error: failure } = usePlacesQuery(typed, { skip: !isSearching });
+  const problem = failure
+    ? apiError(failure).message
+    : currentData?.items.length === 0
+      ? unknownPlace(typed)
+      : undefined;
+
+  return (
+    <Stack gap="xs">
+      <TextField
+        label="Postcode or town"
+        value={text}
+        onChangeText={type}
+        autoCorrect={false}
+        autoComplete="postal-code"
+        maxLength={LIMITS.queryLength}
+        hint={isSearching ? undefined : hint}
+        error={chosen ? undefined : (isSearching && problem) || error}
+        trailing={chosen && <Icon name="check" tone="accent" />}
+      />
+      {isSearching &&
+        data?.items.slice(0, SHOWN).map(place => (
+          <Touchable key={place.id} onPress={() => choose(place)} style={styles.suggestion}>
+            <Icon name="map-pin" size={16} tone="muted" />
+            <Stack fill>
+              <Text>
+                {placeText(place)}{' '}
+                <Text size="small" tone="muted">
+                  {dotted(place.region, place.country)}
+                </Text>
+              </Text>
+            </Stack>
+          </Touchable>
+        ))}
+    </Stack>
+  );
+}
+
+const useStyles = themed(colors => ({
+  suggestion: {
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: SPACE.m,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+    borderRadius: RADIUS.cover,
+    backgroundColor: colors.fill,
+  },
+}));

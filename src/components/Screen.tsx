@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView } from '../utils/device/keyboard';
+import { showTab, useAppNavigation } from '../utils/navigation/routes';
+import { SPACE } from '../utils/theme/tokens';
+import { column, useColors, useIsWide } from '../utils/theme/useTheme';
+import { IconButton } from './Button';
+import { Row } from './Layout';
+import { Heading } from './Text';
+
+interface Props {
+  title?: string;
+  /** For a screen that lies over the tabs: it gets a Back or a Close button. */
+  leave?: 'back' | 'close';
+  width?: 'page' | 'form';
+  trailing?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({ title, leave, width = 'page', trailing, children }: Props): ReactNode {
+  const navigation = useAppNavigation();
+  const { top } = useSafeAreaInsets();
+  const isUnderTabBar = useIsWide() && !leave;
+  const goBack = (): void => (navigation.canGoBack() ? navigation.goBack() : showTab(navigation, { screen: 'Browse' }));
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      style={[styles.screen, { paddingTop: isUnderTabBar ? SPACE.s : top }]}
+    >
+      <Row style={[column(width), styles.header, leave && styles.withButtons]}>
+        {leave && (
+          <IconButton
+            label={leave === 'back' ? 'Back' : 'Close'}
+            icon={leave === 'back' ? 'arrow-left' : 'x'}
+            onPress={goBack}
+          />
+        )}
+        <Row fill>
+          {title && (
+            <Heading level={1} size={leave ? 'heading' : 'title'} numberOfLines={1}>
+              {title}
+            </Heading>
+          )}
+        </Row>
+        {trailing}
+      </Row>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+export function Spinner(): ReactNode {
+  return <ActivityIndicator aria-label="Loading" color={useColors().accent} style={styles.spinner} />;
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: { minHeight: 56, paddingHorizontal: SPACE.l },
+  withButtons: { paddingHorizontal: SPACE.xs },
+  spinner: { flexGrow: 1, padding: SPACE.xl },
+});

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import type { User } from '../../utils/rules/views';
+import { useUser } from '../../utils/state/store';
+import { FormScroll } from '../Layout';
+import { Heading } from '../Text';
+import { ProfileForm } from './ProfileForm';
+import { SignInForm } from './SignInForm';
+
+interface Props {
+  signInTitle: string;
+  needsProfile?: boolean;
+  children: (user: User) => ReactNode;
+}
+
+/** Asks for what is missing in the place of its content, so that the member ends up where they were going. */
+export function MemberGate({ signInTitle, needsProfile, children }: Props): ReactNode {
+  const user = useUser();
+  if (!user)
+    return (
+      <FormScroll>
+        <SignInForm title={signInTitle} />
+      </FormScroll>
+    );
+  if (needsProfile && !(user.displayName && user.placeId)) {
+    return (
+      <FormScroll>
+        <Heading>Tell other players who you are</Heading>
+        <ProfileForm user={user} brief />
+      </FormScroll>
+    );
+  }
+  return children(user);
+}

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { dotted } from '../../utils/format/ad';
+import { longDate } from '../../utils/format/time';
+import { CONDITIONS, HANDOVERS } from '../../utils/rules/adTerms';
+import { formatMoney } from '../../utils/rules/money';
+import type { Ad } from '../../utils/rules/views';
+import { RADIUS, SPACE } from '../../utils/theme/tokens';
+import { themed } from '../../utils/theme/useTheme';
+import { Icon, type IconName } from '../Icon';
+import { Row, Stack } from '../Layout';
+import { Text } from '../Text';
+
+export type Terms = Pick<
+  Ad,
+  | 'condition'
+  | 'priceMode'
+  | 'price'
+  | 'minOffer'
+  | 'exchangeMode'
+  | 'exchangeGame'
+  | 'topUpAmount'
+  | 'topUpPayer'
+  | 'inPerson'
+  | 'codEnabled'
+  | 'deliveryCost'
+  | 'town'
+  | 'sellerName'
+  | 'createdAt'
+>;
+
+interface Line {
+  icon: IconName;
+  title: string;
+  detail?: string;
+}
+
+function linesOf(ad: Terms): Line[] {
+  const { label, hint } = CONDITIONS[ad.condition];
+  const asking = ad.price !== null && `Asking ${formatMoney(ad.price)}`;
+  const lines: (Line | false)[] = [
+    { icon: 'disc', title: label, detail: hint },
+    ad.priceMode === 'fixed'
+      ? { icon: 'tag', title: 'Fixed price', detail: formatMoney(ad.price ?? 0) }
+      : {
+          icon: 'tag',
+          title: 'Open to offers',
+          detail: dotted(asking, ad.minOffer && `Offers from ${formatMoney(ad.minOffer)}`),
+        },
+    ad.exchangeMode !== 'off' && {
+      icon: 'repeat',
+      title: `Exchange for ${ad.exchangeGame?.title ?? 'any game'}`,
+      detail: ad.topUpAmount ? `The ${ad.topUpPayer} adds ${formatMoney(ad.topUpAmount)}` : undefined,
+    },
+    ad.inPerson && { icon: 'map-pin', title: HANDOVERS.in_person, detail: ad.town },
+    ad.codEnabled && {
+      icon: 'truck',
+      title: HANDOVERS.cod,
+      detail: ad.deliveryCost ? `Delivery costs ${formatMoney(ad.deliveryCost)}` : 'Free delivery',
+    },
+    { icon: 'user', title: ad.sellerName, detail: dotted(ad.town, `Posted ${longDate(ad.createdAt)}`) },
+  ];
+  return lines.filter(line => line !== false);
+}
+
+export function AdTerms({ ad }: { ad: Terms }): ReactNode {
+  return (
+    <Stack gap="l" style={useStyles().panel}>
+      {linesOf(ad).map(({ icon, title, detail }) => (
+        <Row key={icon} gap="l">
+          <Icon name={icon} tone={icon === 'repeat' ? 'exchange' : 'muted'} />
+          <Stack fill>
+            <Text strong>{title}</Text>
+            {detail ? (
+              <Text size="small" tone="muted">
+                {detail}
+              </Text>
+            ) : null}
+          </Stack>
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
+const useStyles = themed(colors => ({
+  panel: { padding: SPACE.l, borderRadius: RADIUS.sheet, backgroundColor: colors.surface },
+}));

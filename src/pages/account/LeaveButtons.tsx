@@ -1,0 +1,43 @@
+import { type ReactNode, useState } from 'react';
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Stack } from '../../components/Layout';
+import { useDeleteAccountMutation, useSignOutMutation } from '../../utils/api/account';
+import { toast } from '../../utils/device/toast';
+import type { User } from '../../utils/rules/views';
+import { memberForgotten } from '../../utils/state/drafts';
+import { signedOut } from '../../utils/state/session';
+import { useAppDispatch } from '../../utils/state/store';
+
+export function LeaveButtons({ user }: { user: User }): ReactNode {
+  const dispatch = useAppDispatch();
+  const [endSession, { isLoading }] = useSignOutMutation();
+  const [deleteAccount] = useDeleteAccountMutation();
+  const [isConfirming, setConfirming] = useState(false);
+
+  // The device forgets the token even when the server cannot be reached.
+  const signOut = (): unknown => endSession().then(() => dispatch(signedOut()));
+  async function erase(): Promise<void> {
+    await deleteAccount().unwrap();
+    dispatch(memberForgotten(user.id));
+    dispatch(signedOut());
+    toast('Your account is deleted');
+  }
+
+  return (
+    <Stack gap="s">
+      <Button look="secondary" icon="log-out" label="Sign out" busy={isLoading} onPress={signOut} />
+      <Button look="quietDanger" label="Delete account" onPress={() => setConfirming(true)} />
+      {isConfirming && (
+        <ConfirmSheet
+          isDestructive
+          title="Delete your account?"
+          consequence="Your ads, photos and address are erased at once, and your open offers are closed. This cannot be undone."
+          confirmLabel="Delete account"
+          onConfirm={erase}
+          onClose={() => setConfirming(false)}
+        />
+      )}
+    </Stack>
+  );
+}

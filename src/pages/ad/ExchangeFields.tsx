@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { ChooseOne } from '../../components/Chips';
+import { Field } from '../../components/Field';
+import { GameField } from '../../components/GameField';
+import { GameRow } from '../../components/GameRow';
+import { TopUpFields } from '../../components/TopUpFields';
+import { CONDITION_IDS, CONDITIONS } from '../../utils/rules/adTerms';
+import type { FieldErrors } from '../../utils/rules/fields';
+import { platformName } from '../../utils/rules/platforms';
+import type { Ad } from '../../utils/rules/views';
+import { offeredGame, type OfferForm } from './offerForm';
+
+interface Props {
+  ad: Ad;
+  form: OfferForm;
+  errors: FieldErrors;
+  onChange: (changes: Partial<OfferForm>) => void;
+}
+
+export function ExchangeFields({ ad, form, errors, onChange }: Props): ReactNode {
+  const game = offeredGame(form, ad);
+  const { offeredPlatformId: platformId } = form;
+  return (
+    <>
+      {ad.exchangeGame ? (
+        <Field label="Your game" error={errors.offeredGameId}>
+          <GameRow
+            game={ad.exchangeGame}
+            platformId={platformId ?? ad.exchangeGame.platforms[0]}
+            facts="The seller swaps only for this game"
+          />
+        </Field>
+      ) : (
+        <GameField
+          label="Your game"
+          game={game}
+          platformId={platformId}
+          error={errors.offeredGameId}
+          onPick={(picked, offeredPlatformId) => onChange({ offeredGame: picked, offeredPlatformId })}
+        />
+      )}
+      {game && (
+        <ChooseOne
+          label="Its platform"
+          options={game.platforms}
+          nameOf={platformName}
+          value={platformId}
+          error={errors.offeredPlatformId}
+          onChange={offeredPlatformId => onChange({ offeredPlatformId })}
+        />
+      )}
+      <ChooseOne
+        label="Its condition"
+        options={CONDITION_IDS}
+        nameOf={condition => CONDITIONS[condition].label}
+        value={form.offeredCondition}
+        error={errors.offeredCondition}
+        onChange={offeredCondition => onChange({ offeredCondition })}
+      />
+      <TopUpFields
+        form={form}
+        errors={errors}
+        payerNames={{ buyer: 'You pay', seller: 'You get' }}
+        onChange={onChange}
+      />
+    </>
+  );
+}

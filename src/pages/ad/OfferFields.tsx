@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { ChooseOne } from '../../components/Chips';
+import { MoneyField, TextField } from '../../components/Field';
+import { GameRow } from '../../components/GameRow';
+import { BottomBar, FormScroll } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { TermList } from '../../components/TermList';
+import { Text } from '../../components/Text';
+import { useSendOfferMutation } from '../../utils/api/offers';
+import { toast } from '../../utils/device/toast';
+import { copyFacts, dotted } from '../../utils/format/ad';
+import { type Handover, HANDOVERS, handoversOf } from '../../utils/rules/adTerms';
+import { LIMITS } from '../../utils/rules/limits';
+import { formatMoney } from '../../utils/rules/money';
+import type { OfferKind } from '../../utils/rules/offerTerms';
+import type { Ad } from '../../utils/rules/views';
+import { useSubmit } from '../../utils/state/useSubmit';
+import { ExchangeFields } from './ExchangeFields';
+import { checkOffer, offerBody, type OfferForm } from './offerForm';
+
+const FIELDS: Record<OfferKind, string[]> = {
+  buy: [],
+  price: ['amount'],
+  exchange: ['offeredGameId', 'offeredPlatformId', 'offeredCondition', 'topUpAmount', 'topUpPayer'],
+};
+
+interface Props {
+  ad: Ad;
+  kind: OfferKind;
+  form: OfferForm;
+  onChange: (changes: Partial<OfferForm>) => void;
+  onSent: () => void;
+}
+
+export function OfferFields({ ad, kind, form, onChange, onSent }: Props): ReactNode {
+  const [sendOffer] = useSendOfferMutation();
+  const { busy, errors, failure, submit, clear } = useSubmit([...FIELDS[kind], 'handover', 'message']);
+  const checked = checkOffer(kind, form, ad);
+
+  function change(changes: Partial<OfferForm>): void {
+    clear();
+    onChange(changes);
+  }
+  const send = (): void =>
+    submit(async () => {
+      if (Object.keys(checked.errors).length > 0) return checked.errors;
+      await sendOffer({ adId: ad.id, body: offerBody(kind, form, ad) }).unwrap();
+      toast('Offer sent');
+      onSent();
+    });
+
+  const handoverName = (handover: Handover): string =>
+    dotted(HANDOVERS[handover], handover === 'cod' ? formatMoney(ad.deliveryCost ?? 0) : ad.town);
+  const priceHint = dotted(
+    ad.price && `Asking ${formatMoney(ad.price)}`,
+    ad.minOffer && `Offers from ${formatMoney(ad.minOffer)}`,
+  );
+  return (
+    <>
+      <FormScroll>
+        <GameRow game={ad} platformId={ad.platformId} facts={copyFacts(ad)} />
+        {kind === 'price' && (
+          <MoneyField
+            label="Your price"
+            hint={priceHint}
+            value={form.amount}
+            error={errors.amount}
+            onChangeText={amount => change({ amount })}
+          />
+        )}
+        {kind === 'exchange' && <ExchangeFields ad={ad} form={form} errors={errors} onChange={change} />}
+        <ChooseOne
+          label="Handover"
+          options={handoversOf(ad)}
+          nameOf={handoverName}
+          value={form.handover}
+          error={errors.handover}
+          onChange={handover => change({ handover })}
+        />
+        <TextField
+          label="Message (optional)"
+          multiline
+          maxLength={LIMITS.messageLength}
+          value={form.message}
+          error={errors.message}
+          onChangeText={message => change({ message })}
+        />
+        <Text size="small" tone="muted">
+          If {ad.sellerName} accepts, you see each other’s e-mail address and arrange the rest. The marketplace holds no
+          money: you pay at the handover.
+        </Text>
+      </FormScroll>
+      <BottomBar>
+        {checked.terms && <TermList terms={checked.terms.slice(-1)} />}
+        <Notice isError>{failure}</Notice>
+        <Button label="Send offer" busy={busy} onPress={send} />
+      </BottomBar>
+    </>
+  );
+}

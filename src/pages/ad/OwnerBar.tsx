@@ -1,0 +1,72 @@
+import { type ReactNode, useState } from 'react';
+import { Button, IconButton } from '../../components/Button';
+import { ConfirmSheet, type Question } from '../../components/ConfirmSheet';
+import { type OwnerAction, useChangeAdMutation } from '../../utils/api/ads';
+import { apiError } from '../../utils/api/http';
+import { toast, toastError } from '../../utils/device/toast';
+import { pendingText } from '../../utils/format/ad';
+import { showTab, useAppNavigation } from '../../utils/navigation/routes';
+import { canChangeAd, isOpen } from '../../utils/rules/adStates';
+import type { Ad } from '../../utils/rules/views';
+import { draftDiscarded, editDraftId } from '../../utils/state/drafts';
+import { useAppDispatch } from '../../utils/state/store';
+import { ActionBar } from './ActionBar';
+
+const QUESTIONS = {
+  sold: {
+    title: 'Mark as sold?',
+    consequence: 'The ad leaves Browse for good, and any pending offers are declined.',
+    confirmLabel: 'Mark sold',
+  },
+  delete: {
+    title: 'Delete this ad?',
+    consequence: 'The ad and its photos are erased, and any pending offers are declined.',
+    confirmLabel: 'Delete',
+    isDestructive: true,
+  },
+} satisfies Record<string, Question>;
+
+const DONE = { pause: 'Ad paused', resume: 'Ad is live again', sold: 'Marked as sold', delete: 'Ad deleted' };
+
+export function OwnerBar({ ad }: { ad: Ad }): ReactNode {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const [changeAd, { isLoading }] = useChangeAdMutation();
+  const [asking, setAsking] = useState<keyof typeof QUESTIONS | null>(null);
+  const { id, status, own } = ad;
+
+  async function act(action: OwnerAction): Promise<void> {
+    const { error } = await changeAd({ id, action });
+    if (error) return toastError(apiError(error).message);
+    toast(DONE[action]);
+    if (action in QUESTIONS) dispatch(draftDiscarded(editDraftId(id)));
+    if (action === 'delete') showTab(navigation, { screen: 'MyAds' });
+  }
+
+  const note =
+    status === 'hidden'
+      ? 'The marketplace took this ad down'
+      : own?.pendingOffers
+        ? pendingText(own.pendingOffers)
+        : 'Your ad';
+  return (
+    <ActionBar ad={ad} note={note}>
+      {isOpen(status) && (
+        <Button grow look="secondary" label="Edit" onPress={() => navigation.navigate('Wizard', { ad: id })} />
+      )}
+      {canChangeAd(status, 'pause') && (
+        <Button grow look="secondary" label="Pause" disabled={isLoading} onPress={() => act('pause')} />
+      )}
+      {canChangeAd(status, 'resume') && (
+        <Button grow look="secondary" label="Resume" disabled={isLoading} onPress={() => act('resume')} />
+      )}
+      {canChangeAd(status, 'sold') && <Button grow label="Mark sold" onPress={() => setAsking('sold')} />}
+      {isOpen(status) ? (
+        <IconButton label="Delete" icon="trash-2" onPress={() => setAsking('delete')} />
+      ) : (
+        <Button grow look="secondary" icon="trash-2" label="Delete" onPress={() => setAsking('delete')} />
+      )}
+      {asking && <ConfirmSheet {...QUESTIONS[asking]} onConfirm={() => act(asking)} onClose={() => setAsking(null)} />}
+    </ActionBar>
+  );
+}

@@ -1,0 +1,74 @@
+import { type Condition, type Handover, handoversOf, type Party } from '../../utils/rules/adTerms';
+import { type FieldErrors, fieldErrors } from '../../utils/rules/fields';
+import { formatMoney, moneyText, toEuros } from '../../utils/rules/money';
+import { offerInput, offerMismatches } from '../../utils/rules/offerInput';
+import { type OfferKind, offerTotal } from '../../utils/rules/offerTerms';
+import { type Term, termsOf } from '../../utils/rules/offerWording';
+import type { PlatformId } from '../../utils/rules/platforms';
+import type { Ad, GameSummary } from '../../utils/rules/views';
+
+export interface OfferForm {
+  amount: string;
+  offeredGame: GameSummary | null;
+  offeredPlatformId: PlatformId | null;
+  offeredCondition: Condition | null;
+  topUpAmount: string;
+  topUpPayer: Party | null;
+  handover: Handover;
+  message: string;
+}
+
+export function kindLabel(kind: OfferKind, ad: Ad): string {
+  return { buy: `Buy for ${formatMoney(ad.price ?? 0)}`, price: 'Propose price', exchange: 'Propose exchange' }[kind];
+}
+
+/** An exchange starts from the seller's own terms. */
+export function newOfferForm(ad: Ad): OfferForm {
+  return {
+    amount: '',
+    offeredGame: null,
+    offeredPlatformId: ad.exchangeGame?.platforms.length === 1 ? ad.exchangeGame.platforms[0] : null,
+    offeredCondition: null,
+    topUpAmount: moneyText(ad.topUpAmount),
+    topUpPayer: ad.topUpPayer,
+    handover: handoversOf(ad)[0],
+    message: '',
+  };
+}
+
+export function offeredGame(form: OfferForm, ad: Ad): GameSummary | null {
+  return ad.exchangeGame ?? form.offeredGame;
+}
+
+export function offerBody(kind: OfferKind, form: OfferForm, ad: Ad): object {
+  const { amount, offeredPlatformId, offeredCondition, topUpAmount, topUpPayer, handover, message } = form;
+  const terms =
+    kind === 'exchange'
+      ? {
+          type: 'exchange',
+          offeredGameId: offeredGame(form, ad)?.id,
+          offeredPlatformId,
+          offeredCondition,
+          topUpAmount,
+          topUpPayer,
+        }
+      : { type: 'price', amount: kind === 'buy' ? ad.price : amount };
+  return { ...terms, handover, message, adUpdatedAt: ad.updatedAt };
+}
+
+/** What is wrong with the form, and its terms with their total once it is complete. */
+export function checkOffer(kind: OfferKind, form: OfferForm, ad: Ad): { errors: FieldErrors; terms: Term[] | null } {
+  const { data: offer, error } = offerInput.safeParse(offerBody(kind, form, ad));
+  if (!offer) return { errors: fieldErrors(error), terms: null };
+  const payments = {
+    amount: toEuros(offer.amount),
+    topUpAmount: toEuros(offer.topUpAmount),
+    topUpPayer: offer.topUpPayer,
+    deliveryCost: offer.handover === 'cod' ? ad.deliveryCost : null,
+  };
+  const offeredGameTitle = offeredGame(form, ad)?.title ?? null;
+  return {
+    errors: offerMismatches(offer, ad),
+    terms: termsOf({ ...offer, ...payments, offeredGameTitle, role: 'buyer', total: offerTotal(payments) }),
+  };
+}

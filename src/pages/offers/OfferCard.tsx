@@ -1,0 +1,93 @@
+import { memo, type ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { GameRow } from '../../components/GameRow';
+import { Icon } from '../../components/Icon';
+import { Row, Stack } from '../../components/Layout';
+import { TermList } from '../../components/TermList';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { copyFacts, dotted } from '../../utils/format/ad';
+import { age } from '../../utils/format/time';
+import { useAppNavigation } from '../../utils/navigation/routes';
+import { termsOf } from '../../utils/rules/offerWording';
+import type { Offer } from '../../utils/rules/views';
+import { RADIUS, SPACE } from '../../utils/theme/tokens';
+import { themed } from '../../utils/theme/useTheme';
+import { OfferButtons } from './OfferButtons';
+
+const STATES = {
+  pending: { label: 'Pending', tone: 'accent' },
+  accepted: { label: 'Accepted', tone: 'exchange' },
+  declined: { label: 'Declined', tone: 'fill' },
+  withdrawn: { label: 'Withdrawn', tone: 'fill' },
+  expired: { label: 'Expired', tone: 'fill' },
+} as const;
+
+const AD_NOTES = { active: null, paused: 'Ad paused', sold: 'Sold', hidden: 'Ad taken down', deleted: 'Ad deleted' };
+
+export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer }): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { ad, otherName, contactEmail } = offer;
+  const adNote = AD_NOTES[ad.status] ?? (ad.reserved && 'Reserved');
+  const write = (address: string): unknown =>
+    Linking.openURL(
+      `mailto:${encodeURIComponent(address).replace('%40', '@')}?subject=${encodeURIComponent(ad.title)}`,
+    );
+
+  return (
+    <Stack role="article" gap="m" style={styles.card}>
+      <Row>
+        <Stack fill>
+          <Text size="small" tone="muted">
+            {dotted(`${offer.role === 'seller' ? 'From' : 'To'} ${otherName}`, age(offer.createdAt))}
+          </Text>
+        </Stack>
+        <Badge {...STATES[offer.status]} />
+      </Row>
+      <Touchable role="link" onPress={() => navigation.navigate('Ad', { id: offer.adId })}>
+        <GameRow
+          game={ad}
+          platformId={ad.platformId}
+          facts={dotted(copyFacts(ad), adNote)}
+          trailing={<Icon name="chevron-right" tone="muted" />}
+        />
+      </Touchable>
+      <TermList terms={termsOf(offer)} />
+      {offer.message !== '' && (
+        <Text size="small" selectable style={styles.message}>
+          {offer.message}
+        </Text>
+      )}
+      {contactEmail && (
+        <Touchable role="link" onPress={() => write(contactEmail)} style={styles.contact}>
+          <Icon name="mail" tone="exchange" />
+          <Stack fill>
+            <Text size="small" tone="muted">
+              Write to {otherName} to arrange the handover
+            </Text>
+            <Text strong tone="exchange" selectable>
+              {contactEmail}
+            </Text>
+          </Stack>
+        </Touchable>
+      )}
+      <OfferButtons offer={offer} />
+    </Stack>
+  );
+});
+
+const useStyles = themed(colors => ({
+  card: { padding: SPACE.l, borderRadius: RADIUS.sheet, backgroundColor: colors.surface },
+  message: { padding: SPACE.m, borderRadius: RADIUS.cover, backgroundColor: colors.fill },
+  contact: {
+    padding: SPACE.m,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+    borderRadius: RADIUS.cover,
+    borderWidth: 1,
+    borderColor: colors.exchange,
+  },
+}));

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Row, Stack } from '../../components/Layout';
+import { Heading, Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../../utils/theme/tokens';
+import { column, themed } from '../../utils/theme/useTheme';
+import { STEPS } from './steps/steps';
+
+export function StepBar({ step, onGo }: { step: number; onGo: (step: number) => void }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Stack style={styles.header}>
+      <Row gap="xs">
+        {STEPS.map(({ name }, index) => (
+          <Touchable
+            key={name}
+            aria-label={`Step ${index + 1}: ${name}`}
+            onPress={() => onGo(index)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, index <= step && styles.reached]} />
+          </Touchable>
+        ))}
+      </Row>
+      <Text size="small" tone="muted">{`Step ${step + 1} of ${STEPS.length} · ${STEPS[step].name}`}</Text>
+      <Heading aria-live="polite">{STEPS[step].question}</Heading>
+    </Stack>
+  );
+}
+
+const useStyles = themed(colors => ({
+  header: { ...column('form'), marginTop: -SPACE.s, paddingHorizontal: SPACE.l, paddingBottom: SPACE.xs },
+  target: { flex: 1, height: TOUCH_TARGET, justifyContent: 'center' },
+  segment: { height: SPACE.xs, borderRadius: RADIUS.full, backgroundColor: colors.fill },
+  reached: { backgroundColor: colors.accent },
+}));

@@ -1,0 +1,82 @@
+import { placeOfUser } from '../../utils/format/place';
+import { AD_SECTIONS } from '../../utils/rules/adInput';
+import { type FieldErrors, fieldErrors } from '../../utils/rules/fields';
+import { moneyText } from '../../utils/rules/money';
+import type { Ad, User } from '../../utils/rules/views';
+import type { AdForm, Habits } from '../../utils/state/drafts';
+
+export type Section = keyof typeof AD_SECTIONS;
+
+export function newForm(user: User, habits?: Habits): AdForm {
+  return {
+    game: null,
+    platformId: null,
+    edition: '',
+    condition: null,
+    priceMode: 'fixed',
+    price: '',
+    minOffer: '',
+    exchangeMode: 'off',
+    exchangeGame: null,
+    topUpAmount: '',
+    topUpPayer: null,
+    inPerson: true,
+    codEnabled: false,
+    deliveryCost: '',
+    place: placeOfUser(user),
+    description: '',
+    photos: [],
+    ...habits,
+  };
+}
+
+export function formOfAd(ad: Ad): AdForm {
+  const {
+    game,
+    platformId,
+    condition,
+    priceMode,
+    exchangeMode,
+    exchangeGame,
+    topUpPayer,
+    inPerson,
+    codEnabled,
+    description,
+  } = ad;
+  return {
+    ...{
+      game,
+      platformId,
+      condition,
+      priceMode,
+      exchangeMode,
+      exchangeGame,
+      topUpPayer,
+      inPerson,
+      codEnabled,
+      description,
+    },
+    edition: ad.edition ?? '',
+    price: moneyText(ad.price),
+    minOffer: moneyText(ad.minOffer),
+    topUpAmount: moneyText(ad.topUpAmount),
+    deliveryCost: moneyText(ad.deliveryCost),
+    place: ad.own?.place ?? null,
+    photos: ad.gallery.map(photo => ({ key: photo.id, uploaded: photo })),
+  };
+}
+
+/** Amounts go as typed: the server reads them with the same rules as the form. */
+export function adBody({ game, exchangeGame, place, photos, ...fields }: AdForm): object {
+  return {
+    ...fields,
+    gameId: game?.id,
+    exchangeGameId: exchangeGame?.id,
+    placeId: place?.id,
+    photos: photos.flatMap(photo => photo.uploaded?.id ?? []),
+  };
+}
+
+export function sectionErrors(section: Section, form: AdForm): FieldErrors {
+  return fieldErrors(AD_SECTIONS[section].safeParse(adBody(form)).error);
+}

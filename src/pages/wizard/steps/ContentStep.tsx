@@ -1,0 +1,88 @@
+import { nanoid } from '@reduxjs/toolkit';
+import type { ReactNode } from 'react';
+import { Button } from '../../../components/Button';
+import { Field, TextField } from '../../../components/Field';
+import { Row, Stack } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
+import { pickPhotos } from '../../../utils/device/photos';
+import type { PhotoSource } from '../../../utils/device/photoTypes';
+import { toastError } from '../../../utils/device/toast';
+import { LIMITS } from '../../../utils/rules/limits';
+import type { DraftPhoto } from '../../../utils/state/drafts';
+import { useAppDispatch } from '../../../utils/state/store';
+import { uploadPhoto } from '../../../utils/state/uploadPhoto';
+import { PhotoTile } from './PhotoTile';
+import type { StepProps } from './stepProps';
+
+export function ContentStep({ draftId, form: { photos, description }, errors, onChange }: StepProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const room = LIMITS.photosPerAd - photos.length;
+  const upload = ({ key, local }: DraftPhoto): unknown => local && dispatch(uploadPhoto(draftId, key, local));
+
+  async function add(source: PhotoSource): Promise<void> {
+    const picked = await pickPhotos(source, room);
+    if (picked.length > room) toastError(`An ad can have ${LIMITS.photosPerAd} photos, so the rest were left out`);
+    const added = picked.slice(0, room).map(local => ({ key: nanoid(), local }));
+    // Built on the latest list, since uploads may have finished while the picker was open.
+    onChange(latest => ({ photos: [...latest.photos, ...added] }));
+    added.forEach(upload);
+  }
+  const addFrom = (source: PhotoSource): unknown => add(source).catch((error: Error) => toastError(error.message));
+
+  return (
+    <>
+      <Field
+        label={`Photos (${photos.length} of ${LIMITS.photosPerAd})`}
+        hint="Show the case and the disc. Location data is removed from photos."
+        error={errors.photos}
+      >
+        <Stack gap="s">
+          {photos.length > 0 && (
+            <Row wrap>
+              {photos.map((photo, index) => (
+                <PhotoTile
+                  key={photo.key}
+                  photo={photo}
+                  name={`photo ${index + 1}`}
+                  onRetry={() => upload(photo)}
+                  onRemove={() => onChange({ photos: photos.filter(other => other !== photo) })}
+                />
+              ))}
+            </Row>
+          )}
+          {photos.map(
+            ({ key, refusal }, index) =>
+              refusal && <Notice key={key} isError>{`Photo ${index + 1}: ${refusal}`}</Notice>,
+          )}
+          <Row wrap>
+            <Button
+              grow
+              look="secondary"
+              icon="camera"
+              label="Take photo"
+              disabled={room === 0}
+              onPress={() => addFrom('camera')}
+            />
+            <Button
+              grow
+              look="secondary"
+              icon="image"
+              label="From library"
+              disabled={room === 0}
+              onPress={() => addFrom('library')}
+            />
+          </Row>
+        </Stack>
+      </Field>
+      <TextField
+        label="Description (optional)"
+        hint="The game’s own description is added for you, so tell buyers about your copy"
+        multiline
+        maxLength={LIMITS.descriptionLength}
+        value={description}
+        error={errors.description}
+        onChangeText={text => onChange({ description: text })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { type ReactNode, useState } from 'react';
+import { Button } from '../../../components/Button';
+import { Field, MoneyField } from '../../../components/Field';
+import { Icon } from '../../../components/Icon';
+import { FormScroll, Row, Stack } from '../../../components/Layout';
+import { PlaceField } from '../../../components/PlaceField';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { placeText } from '../../../utils/format/place';
+import { HANDOVERS } from '../../../utils/rules/adTerms';
+import type { PlaceName } from '../../../utils/rules/views';
+import { usePlaceInput } from '../../../utils/state/usePlaceInput';
+import { Option } from '../Option';
+import type { StepProps } from './stepProps';
+
+export function HandoverStep({ form, errors, onChange }: StepProps): ReactNode {
+  const [isMoving, setMoving] = useState(false);
+  const { inPerson, codEnabled, place } = form;
+  const move = (chosen: PlaceName): void => {
+    setMoving(false);
+    onChange({ place: chosen });
+  };
+  return (
+    <>
+      <Field error={errors.inPerson}>
+        <Stack gap="s">
+          <Option
+            role="checkbox"
+            label={HANDOVERS.in_person}
+            hint={`Meet the buyer in ${place?.town ?? 'your town'}`}
+            isOn={inPerson}
+            onPress={() => onChange({ inPerson: !inPerson })}
+          />
+          <Option
+            role="checkbox"
+            label={HANDOVERS.cod}
+            hint="You post it, and the buyer pays the carrier"
+            isOn={codEnabled}
+            onPress={() => onChange({ codEnabled: !codEnabled })}
+          />
+        </Stack>
+      </Field>
+      {codEnabled && (
+        <MoneyField
+          label="Delivery cost"
+          hint="Enter 0 for free delivery"
+          value={form.deliveryCost}
+          error={errors.deliveryCost}
+          onChangeText={deliveryCost => onChange({ deliveryCost })}
+        />
+      )}
+      <Field label="Where the game is" hint="Buyers see the town and a rough distance" error={errors.placeId}>
+        <Row>
+          <Icon name="map-pin" tone="muted" />
+          <Stack fill>
+            <Text>{place && placeText(place)}</Text>
+          </Stack>
+          <Button look="quiet" label="Change" onPress={() => setMoving(true)} />
+        </Row>
+      </Field>
+      {isMoving && <PlaceSheet onChoose={move} onClose={() => setMoving(false)} />}
+    </>
+  );
+}
+
+function PlaceSheet({ onChoose, onClose }: { onChoose: (place: PlaceName) => void; onClose: () => void }): ReactNode {
+  const input = usePlaceInput(null);
+  return (
+    <Sheet tall title="Where the game is" onClose={onClose}>
+      <FormScroll>
+        <PlaceField input={{ ...input, choose: onChoose }} />
+      </FormScroll>
+    </Sheet>
+  );
+}

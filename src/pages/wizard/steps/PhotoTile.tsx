@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Picture } from '../../../components/Picture';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import type { DraftPhoto } from '../../../utils/state/drafts';
+import { useAppSelector } from '../../../utils/state/store';
+import { ON_PICTURE, RADIUS, SPACE, TOUCH_TARGET } from '../../../utils/theme/tokens';
+import { themed } from '../../../utils/theme/useTheme';
+
+interface Props {
+  photo: DraftPhoto;
+  name: string;
+  onRetry: () => void;
+  onRemove: () => void;
+}
+
+export function PhotoTile({ photo, name, onRetry, onRemove }: Props): ReactNode {
+  const styles = useStyles();
+  const progress: number | undefined = useAppSelector(state => state.drafts.uploads[photo.key]);
+  const url = photo.uploaded?.thumbnailUrl ?? photo.local?.uri;
+  const percent = Math.round((progress ?? 0) * 100);
+  return (
+    <View style={styles.tile}>
+      {url && !photo.refusal && <Picture url={url} fit="cover" label={`Your ${name}`} />}
+      {progress !== undefined ? (
+        <View
+          role="progressbar"
+          aria-label={`Uploading ${name}`}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+          style={styles.veil}
+        >
+          <Text size="small" strong style={styles.ink}>
+            {percent}%
+          </Text>
+          <View style={[styles.bar, { width: `${percent}%` }]} />
+        </View>
+      ) : photo.refusal ? (
+        <View style={styles.veil}>
+          <Icon name="alert-circle" size={24} color={ON_PICTURE.text} />
+        </View>
+      ) : (
+        !photo.uploaded && (
+          <Touchable aria-label={`Retry ${name}`} onPress={onRetry} style={styles.veil}>
+            <Icon name="refresh-cw" color={ON_PICTURE.text} />
+            <Text size="small" strong style={styles.ink}>
+              Retry
+            </Text>
+          </Touchable>
+        )
+      )}
+      <Touchable aria-label={`Remove ${name}`} onPress={onRemove} style={styles.remove}>
+        <View style={styles.removeMark}>
+          <Icon name="x" size={16} color={ON_PICTURE.text} />
+        </View>
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = themed(colors => ({
+  tile: { width: 108, height: 108, overflow: 'hidden', borderRadius: RADIUS.cover, backgroundColor: colors.fill },
+  veil: {
+    position: 'absolute',
+    inset: 0,
+    padding: SPACE.m,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: ON_PICTURE.scrim,
+  },
+  ink: { color: ON_PICTURE.text },
+  bar: { position: 'absolute', left: 0, bottom: 0, height: SPACE.xs, backgroundColor: colors.accent },
+  remove: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    padding: SPACE.xs,
+    alignItems: 'flex-end',
+  },
+  removeMark: { padding: SPACE.xs, borderRadius: RADIUS.full, backgroundColor: ON_PICTURE.scrim },
+}));

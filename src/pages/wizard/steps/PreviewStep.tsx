@@ -1,0 +1,37 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { type ReactNode, useState } from 'react';
+import { AdContent } from '../../../components/adContent/AdContent';
+import { useGameQuery } from '../../../utils/api/catalogue';
+import { adInput } from '../../../utils/rules/adInput';
+import { toEuros } from '../../../utils/rules/money';
+import { useUser } from '../../../utils/state/store';
+import { adBody } from '../adForm';
+import type { StepProps } from './stepProps';
+
+const NO_DETAILS = { screenshotUrls: [], videoUrls: [], description: '', fromIgdb: false };
+
+export function PreviewStep({ form }: StepProps): ReactNode {
+  const { currentData: game } = useGameQuery(form.game?.id ?? skipToken);
+  const sellerName = useUser()?.displayName ?? '';
+  const [createdAt] = useState(() => new Date().toISOString());
+  const { data: ad } = adInput.safeParse(adBody(form));
+  if (!ad || !form.game) return null;
+
+  return (
+    <AdContent
+      ad={{
+        ...ad,
+        game: game ?? { ...NO_DETAILS, ...form.game },
+        price: toEuros(ad.price),
+        minOffer: toEuros(ad.minOffer),
+        topUpAmount: toEuros(ad.topUpAmount),
+        deliveryCost: toEuros(ad.deliveryCost),
+        exchangeGame: ad.exchangeGameId ? form.exchangeGame : null,
+        town: form.place?.town ?? '',
+        gallery: form.photos.flatMap(photo => photo.uploaded ?? []),
+        sellerName,
+        createdAt,
+      }}
+    />
+  );
+}

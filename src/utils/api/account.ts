@@ -1,0 +1,37 @@
+import type { Session, User } from '../rules/views';
+import { api } from './api';
+
+export interface ProfileChanges {
+  displayName: string;
+  placeId: string;
+  contactEmail?: string;
+}
+
+export const accountApi = api.injectEndpoints({
+  endpoints: build => ({
+    sendCode: build.mutation<unknown, { email: string }>({
+      query: body => ({ method: 'POST', path: '/auth/code', body }),
+    }),
+    verifyCode: build.mutation<Session, { email: string; code: string }>({
+      query: body => ({ method: 'POST', path: '/auth/verify', body }),
+    }),
+    signOut: build.mutation<unknown, void>({ query: () => ({ method: 'POST', path: '/auth/signout' }) }),
+    loadProfile: build.mutation<User, void>({ query: () => ({ path: '/me' }) }),
+    saveProfile: build.mutation<User, ProfileChanges>({
+      query: body => ({ method: 'PATCH', path: '/me', body }),
+      invalidatesTags: ['Ad'],
+    }),
+    deleteAccount: build.mutation<unknown, void>({
+      query: () => ({ method: 'DELETE', path: '/me' }),
+      invalidatesTags: ['Search'],
+    }),
+  }),
+});
+
+export const {
+  useSendCodeMutation,
+  useVerifyCodeMutation,
+  useSignOutMutation,
+  useSaveProfileMutation,
+  useDeleteAccountMutation,
+} = accountApi;

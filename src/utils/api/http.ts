@@ -1,0 +1,77 @@
+import type { Dispatch } from '@reduxjs/toolkit';
+import superagent from 'superagent';
+import { serverUrl } from '../device/serverUrl';
+import type { FieldErrors } from '../rules/fields';
+import { connectionChanged } from '../state/connection';
+import { type SessionState, sessionExpired } from '../state/session';
+
+const TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
+const UNREACHABLE_STATUSES = [0, 502, 504];
+
+export interface ApiRequest {
+  method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  query?: object;
+  body?: object;
+  headers?: Record<string, string>;
+  onProgress?: (fraction: number) => void;
+}
+
+export interface ApiError {
+  /** 0 when no answer came. */
+  status: number;
+  message: string;
+  fields: FieldErrors;
+}
+
+export type ApiResult =
+  { data: unknown; meta: { status: number }; error?: undefined } | { error: ApiError; data?: undefined };
+
+interface Store {
+  dispatch: Dispatch;
+  getState: () => unknown;
+}
+
+/** Every call goes through here, so this is also where the app learns that it is offline or signed out. */
+export async function send(
+  { method = 'GET', path, query = {}, body, headers = {}, onProgress }: ApiRequest,
+  { dispatch, getState }: Store,
+): Promise<ApiResult> {
+  const currentToken = (): string | null => (getState() as { session: SessionState }).session.token;
+  const token = currentToken();
+  const request = superagent(method, serverUrl + path)
+    .query(query)
+    .set(token ? { ...headers, Authorization: `Bearer ${token}` } : headers)
+    .timeout(onProgress ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS)
+    .ok(() => true);
+  if (onProgress)
+    request.on('progress', ({ direction, percent = 0 }) => direction === 'upload' && onProgress(percent / 100));
+
+  const response = await request.send(body).catch(() => null);
+  const isUnreachable = !response || UNREACHABLE_STATUSES.includes(response.status);
+  dispatch(connectionChanged({ offline: isUnreachable }));
+  if (isUnreachable)
+    return { error: { status: 0, message: 'You’re offline. Check your connection and try again', fields: {} } };
+
+  const { status } = response;
+  if (status < 300) return { data: response.body, meta: { status } };
+  if (status === 401 && token && token === currentToken()) dispatch(sessionExpired());
+  return {
+    error: {
+      status,
+      message: response.body?.message ?? 'Something went wrong. Try again',
+      fields: response.body?.fields ?? {},
+    },
+  };
+}
+
+/** What a query or mutation failed with, in one shape. */
+export function apiError(error: unknown): ApiError {
+  return { status: 0, message: 'Something went wrong. Try again', fields: {}, ...(error as Partial<ApiError>) };
+}
+
+/** The server gives its own pictures as paths, and the catalogue's as whole addresses. */
+export function pictureUrl(url: string): string {
+  return url.startsWith('/') ? serverUrl + url : url;
+}

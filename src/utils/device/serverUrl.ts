@@ -1,0 +1,3 @@
+import config from '../../../app.json';
+
+export const serverUrl: string = config.serverUrl.replace(/\/+$/, '');

@@ -1,0 +1,29 @@
+import { CONDITIONS } from '../rules/adTerms';
+import { formatMoney } from '../rules/money';
+import { PLATFORMS } from '../rules/platforms';
+import type { Card, GameSummary } from '../rules/views';
+
+export function priceText({ priceMode, price, minOffer }: Pick<Card, 'priceMode' | 'price' | 'minOffer'>): string {
+  if (price !== null) return priceMode === 'fixed' ? formatMoney(price) : `${formatMoney(price)} or offer`;
+  return minOffer ? `Offers from ${formatMoney(minOffer)}` : 'Offers';
+}
+
+export function dotted(...facts: (string | number | null | undefined | false)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}
+
+export function copyFacts({
+  platformId,
+  condition,
+  edition,
+}: Pick<Card, 'platformId' | 'condition' | 'edition'>): string {
+  return dotted(PLATFORMS[platformId].short, CONDITIONS[condition].label, edition);
+}
+
+export function gameFacts({ platforms, releaseYear }: GameSummary): string {
+  return dotted(releaseYear, platforms.map(platform => PLATFORMS[platform].short).join(', '));
+}
+
+export function pendingText(count: number): string {
+  return `${count} pending ${count === 1 ? 'offer' : 'offers'}`;
+}

@@ -1,0 +1,9 @@
+import type { PlaceName, User } from '../rules/views';
+
+export function placeText({ postcode, town }: Pick<PlaceName, 'postcode' | 'town'>): string {
+  return postcode ? `${postcode} ${town}` : town;
+}
+
+export function placeOfUser({ placeId, country, postcode, town }: User): PlaceName | null {
+  return placeId && country && town ? { id: placeId, country, postcode, town } : null;
+}

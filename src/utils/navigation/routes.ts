@@ -1,0 +1,42 @@
+import { type LinkingOptions, type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import type { StackNavigationProp } from '@react-navigation/stack';
+import { serverUrl } from '../device/serverUrl';
+import type { MyAdTab } from '../rules/adStates';
+import type { OfferBox } from '../rules/offerStates';
+import { PAGE_PATHS } from '../rules/pagePaths';
+
+export type TabParams = {
+  Browse: undefined;
+  MyAds: { tab?: MyAdTab } | undefined;
+  Offers: { box?: OfferBox } | undefined;
+  Account: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams>;
+  Ad: { id: string };
+  Wizard: { draft?: string; ad?: string } | undefined;
+  SignIn: undefined;
+};
+
+export type Navigation = StackNavigationProp<StackParams>;
+
+export function useAppNavigation(): Navigation {
+  return useNavigation<Navigation>();
+}
+
+/** Closes whatever lies over the tabs, and shows one of them. */
+export function showTab(navigation: Navigation, tab: NavigatorScreenParams<TabParams>): void {
+  navigation.navigate('Tabs', tab, { pop: true });
+}
+
+const { Browse, MyAds, Offers, Account, Ad, Wizard, SignIn } = PAGE_PATHS;
+
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: ['gameclassifieds://', serverUrl],
+  config: {
+    // A shared link opens over Browse, so that Back leads somewhere.
+    initialRouteName: 'Tabs',
+    screens: { Tabs: { screens: { Browse, MyAds, Offers, Account } }, Ad, Wizard, SignIn },
+  },
+};

@@ -1,0 +1,42 @@
+import * as z from 'zod';
+import { cleanLine, idField, textField } from './fields';
+import { LIMITS } from './limits';
+
+const BAD_EMAIL = 'Enter an e-mail address, such as name@example.com';
+const email = z
+  .string(BAD_EMAIL)
+  .trim()
+  .toLowerCase()
+  .max(254, BAD_EMAIL)
+  .pipe(z.email({ pattern: z.regexes.html5Email, error: BAD_EMAIL }).regex(/@.+\./, BAD_EMAIL));
+
+const BAD_CODE = 'Enter the six digits from the e-mail';
+const code = z
+  .string(BAD_CODE)
+  .overwrite(typed => typed.normalize('NFKC').replace(/[\s\p{Cf}.-]/gu, ''))
+  .regex(/^\d{6}$/, BAD_CODE);
+
+const BAD_COUNTRY = 'Use a two-letter country code, such as DE';
+export const countryField = z
+  .string(BAD_COUNTRY)
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{2}$/, BAD_COUNTRY);
+
+export const codeRequest = z.object({ email });
+export const codeVerification = z.object({ email, code });
+
+export const profileInput = z
+  .object({
+    displayName: textField(LIMITS.maxNameLength, cleanLine).min(
+      LIMITS.minNameLength,
+      `Use ${LIMITS.minNameLength} characters at least`,
+    ),
+    contactEmail: email,
+    placeId: idField('Choose your postcode or town'),
+    country: countryField.nullable(),
+    postcode: textField(20, cleanLine).nullable(),
+    town: textField(LIMITS.queryLength, cleanLine).nullable(),
+  })
+  .partial();
+export type ProfileInput = z.output<typeof profileInput>;

@@ -1,0 +1,93 @@
+import * as z from 'zod';
+import { EXCHANGE_MODES, PRICE_MODES } from './adTerms';
+import {
+  cleanLine,
+  cleanText,
+  conditionField,
+  idField,
+  moneyField,
+  NO_TOP_UP,
+  payerField,
+  platformField,
+  readMoney,
+  readTopUp,
+  refuse,
+  textField,
+} from './fields';
+import { LIMITS } from './limits';
+
+const game = z.object({
+  gameId: idField('Choose a game'),
+  platformId: platformField,
+  edition: textField(LIMITS.editionLength, cleanLine)
+    .nullish()
+    .transform(edition => edition || null),
+});
+
+const condition = z.object({ condition: conditionField });
+
+const price = z
+  .object({ priceMode: z.enum(PRICE_MODES, 'Choose a fixed price or offers'), price: moneyField, minOffer: moneyField })
+  .transform((input, context) => {
+    const fixed = input.priceMode === 'fixed';
+    const asking = readMoney(context, 'price', input.price, {
+      min: LIMITS.minPriceCents,
+      required: fixed ? 'Price required' : undefined,
+    });
+    const minOffer = fixed ? null : readMoney(context, 'minOffer', input.minOffer);
+    if (asking !== null && minOffer !== null && minOffer > asking) {
+      refuse(context, 'minOffer', 'The minimum cannot be above the asking price');
+    }
+    return { priceMode: input.priceMode, price: asking, minOffer };
+  });
+
+const exchange = z
+  .object({
+    exchangeMode: z.enum(EXCHANGE_MODES, 'Choose off, any or specific').default('off'),
+    exchangeGameId: idField('Choose the game you want').nullish(),
+    topUpAmount: moneyField,
+    topUpPayer: payerField,
+  })
+  .transform((input, context) => ({
+    exchangeMode: input.exchangeMode,
+    exchangeGameId:
+      input.exchangeMode === 'specific'
+        ? (input.exchangeGameId ?? refuse(context, 'exchangeGameId', 'Choose the game you want'))
+        : null,
+    ...(input.exchangeMode === 'off' ? NO_TOP_UP : readTopUp(context, input)),
+  }));
+
+const handover = z
+  .object({
+    inPerson: z.boolean('Use true or false').default(false),
+    codEnabled: z.boolean('Use true or false').default(false),
+    deliveryCost: moneyField,
+    placeId: idField('Choose a place').nullish(),
+    town: textField(LIMITS.queryLength, cleanLine).nullish(),
+  })
+  .transform((input, context) => {
+    if (!input.inPerson && !input.codEnabled)
+      refuse(context, 'inPerson', 'Choose at least one way to hand the game over');
+    const rule = { max: LIMITS.maxDeliveryCents, required: 'Delivery cost required' };
+    return {
+      ...input,
+      deliveryCost: input.codEnabled ? readMoney(context, 'deliveryCost', input.deliveryCost, rule) : null,
+    };
+  });
+
+const content = z.object({
+  description: textField(LIMITS.descriptionLength, cleanText)
+    .nullish()
+    .transform(text => text ?? ''),
+  photos: z
+    .array(z.string('Give photo ids').max(64, 'Give photo ids'), 'Give a list of photo ids')
+    .max(LIMITS.photosPerAd, `An ad can have ${LIMITS.photosPerAd} photos at most`)
+    .refine(ids => new Set(ids).size === ids.length, 'The same photo is listed twice')
+    .default([]),
+});
+
+/** One schema a wizard step. Amounts go in as euros and come out as cents. */
+export const AD_SECTIONS = { game, condition, price, exchange, handover, content };
+
+export const adInput = game.and(condition).and(price).and(exchange).and(handover).and(content);
+export type AdInput = z.output<typeof adInput>;

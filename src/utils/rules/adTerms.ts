@@ -1,0 +1,31 @@
+export const CONDITIONS = {
+  new_sealed: { label: 'New, sealed', hint: 'Never opened, still in its wrapper' },
+  like_new: { label: 'Like new', hint: 'Complete, with no marks on game or case' },
+  good: { label: 'Good', hint: 'Light marks, plays perfectly' },
+  worn: { label: 'Worn', hint: 'Clear wear or a damaged case, still plays' },
+  disc_only: { label: 'Disc only', hint: 'The disc or cartridge without its case' },
+} as const;
+export type Condition = keyof typeof CONDITIONS;
+export const CONDITION_IDS = Object.keys(CONDITIONS) as Condition[];
+
+export const PRICE_MODES = ['fixed', 'offers'] as const;
+export type PriceMode = (typeof PRICE_MODES)[number];
+
+export const EXCHANGE_MODES = ['off', 'any', 'specific'] as const;
+export type ExchangeMode = (typeof EXCHANGE_MODES)[number];
+
+export const PARTIES = ['seller', 'buyer'] as const;
+export type Party = (typeof PARTIES)[number];
+
+export const HANDOVERS = { in_person: 'In person', cod: 'Cash on delivery' } as const;
+export type Handover = keyof typeof HANDOVERS;
+export const HANDOVER_IDS = Object.keys(HANDOVERS) as Handover[];
+
+export function handoversOf(ad: { inPerson: boolean; codEnabled: boolean }): Handover[] {
+  return HANDOVER_IDS.filter(handover => (handover === 'cod' ? ad.codEnabled : ad.inPerson));
+}
+
+/** The figure that sorts and filters an ad. */
+export function listedPrice(ad: { price: number | null; minOffer: number | null }): number | null {
+  return ad.price ?? ad.minOffer;
+}

@@ -1,0 +1,78 @@
+import * as z from 'zod';
+import { HANDOVER_IDS, handoversOf } from './adTerms';
+import {
+  cleanText,
+  conditionField,
+  type FieldErrors,
+  idField,
+  moneyField,
+  NO_TOP_UP,
+  payerField,
+  platformField,
+  readMoney,
+  readTopUp,
+  textField,
+} from './fields';
+import { LIMITS } from './limits';
+import { centsOf, formatMoney } from './money';
+import { OFFER_STATUSES } from './offerStates';
+import type { Ad } from './views';
+
+const shared = {
+  handover: z.enum(HANDOVER_IDS, 'Choose a handover'),
+  message: textField(LIMITS.messageLength, cleanText)
+    .nullish()
+    .transform(text => text ?? ''),
+  /** The version of the ad that the buyer read, so that nobody agrees to terms they never saw. */
+  adUpdatedAt: z.string().max(40).optional(),
+};
+
+const priceOffer = z
+  .object({ type: z.literal('price'), amount: moneyField, ...shared })
+  .transform((input, context) => ({
+    ...input,
+    ...NO_TOP_UP,
+    amount: readMoney(context, 'amount', input.amount, { min: LIMITS.minPriceCents, required: 'Enter your price' }),
+    offeredGameId: null,
+    offeredPlatformId: null,
+    offeredCondition: null,
+  }));
+
+const exchangeOffer = z
+  .object({
+    type: z.literal('exchange'),
+    offeredGameId: idField('Choose the game you offer'),
+    offeredPlatformId: platformField,
+    offeredCondition: conditionField,
+    topUpAmount: moneyField,
+    topUpPayer: payerField,
+    ...shared,
+  })
+  .transform((input, context) => ({ ...input, amount: null, ...readTopUp(context, input) }));
+
+export const offerInput = z.discriminatedUnion('type', [priceOffer, exchangeOffer], 'Choose price or exchange');
+export type OfferInput = z.output<typeof offerInput>;
+
+/** What is wrong with a well-formed offer, given the ad that it is for. */
+export function offerMismatches(offer: OfferInput, ad: Ad): FieldErrors {
+  const errors: FieldErrors = {};
+  if (!handoversOf(ad).includes(offer.handover)) errors.handover = 'The seller does not offer this handover';
+
+  if (offer.type === 'exchange') {
+    if (ad.exchangeMode === 'off') errors.type = 'This ad takes no exchanges';
+    else if (ad.exchangeGame && ad.exchangeGame.id !== String(offer.offeredGameId)) {
+      errors.offeredGameId = `The seller only swaps for ${ad.exchangeGame.title}`;
+    }
+  } else if (ad.priceMode === 'fixed' && ad.price !== null && offer.amount !== centsOf(ad.price)) {
+    errors.amount = `The price is fixed at ${formatMoney(ad.price)}`;
+  } else if (ad.minOffer !== null && (offer.amount ?? 0) < centsOf(ad.minOffer)) {
+    errors.amount = `The seller takes offers from ${formatMoney(ad.minOffer)}`;
+  }
+  return errors;
+}
+
+/** `from` is the state that the caller saw: a withdrawal that crosses an acceptance must lose, not undo it. */
+export const answerInput = z
+  .object({ from: z.enum(OFFER_STATUSES, 'Use pending or accepted').optional() })
+  .nullish()
+  .transform(input => ({ from: input?.from ?? 'pending' }));

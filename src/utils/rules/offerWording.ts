@@ -1,0 +1,48 @@
+// Offers read the same on screen and in mail.
+import { CONDITIONS, HANDOVERS, type Party } from './adTerms';
+import { formatMoney } from './money';
+import { PLATFORMS } from './platforms';
+import type { Offer } from './views';
+
+/** A payment from the buyer to the seller (negative for the reverse), as one of them reads it. */
+function paymentText(buyerPays: number, reader: Party): string {
+  if (buyerPays === 0) return 'No money changes hands';
+  const readerPays = buyerPays > 0 === (reader === 'buyer');
+  return `${readerPays ? 'You pay' : 'You get'} ${formatMoney(Math.abs(buyerPays))}`;
+}
+
+export interface Term {
+  label: string;
+  value: string;
+}
+
+type OfferTerms = Pick<
+  Offer,
+  | 'role'
+  | 'amount'
+  | 'offeredGameTitle'
+  | 'offeredPlatformId'
+  | 'offeredCondition'
+  | 'topUpAmount'
+  | 'topUpPayer'
+  | 'handover'
+  | 'deliveryCost'
+  | 'total'
+>;
+
+export function termsOf(offer: OfferTerms): Term[] {
+  const terms: Term[] = [];
+  if (offer.amount !== null) terms.push({ label: 'Price', value: formatMoney(offer.amount) });
+  if (offer.offeredPlatformId && offer.offeredCondition) {
+    const facts = `${PLATFORMS[offer.offeredPlatformId].short}, ${CONDITIONS[offer.offeredCondition].label.toLowerCase()}`;
+    terms.push({ label: 'Swap for', value: `${offer.offeredGameTitle} (${facts})` });
+  }
+  if (offer.topUpAmount) {
+    const buyerPays = offer.topUpPayer === 'buyer' ? offer.topUpAmount : -offer.topUpAmount;
+    terms.push({ label: 'Top-up', value: paymentText(buyerPays, offer.role) });
+  }
+  const delivery = offer.deliveryCost ? `, ${formatMoney(offer.deliveryCost)}` : '';
+  terms.push({ label: 'Handover', value: HANDOVERS[offer.handover] + delivery });
+  terms.push({ label: 'Total', value: paymentText(offer.total, offer.role) });
+  return terms;
+}

@@ -1,0 +1,14 @@
+/** The app's addresses: the navigator reads them, the server serves them and mail links to them. */
+export const PAGE_PATHS = {
+  Browse: '/',
+  MyAds: '/my-ads',
+  Offers: '/offers',
+  Account: '/account',
+  SignIn: '/sign-in',
+  Wizard: '/sell',
+  Ad: '/ad/:id',
+} as const;
+
+export function adPath(id: string): string {
+  return PAGE_PATHS.Ad.replace(':id', id);
+}

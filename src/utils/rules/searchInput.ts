@@ -1,0 +1,89 @@
+import * as z from 'zod';
+import { countryField } from './accountInput';
+import { cleanLine, moneyField, platformField, readMoney, refuse, textField } from './fields';
+import { LIMITS } from './limits';
+import { PLATFORM_IDS } from './platforms';
+import { METHOD_IDS, POSTED_IDS, SORTS } from './searchTerms';
+
+const queryText = z
+  .string('Give one search text')
+  .max(LIMITS.queryLength, `Use ${LIMITS.queryLength} characters at most`)
+  .default('');
+
+/** A keyset cursor: the sort value and the id of the last item seen. */
+export interface Cursor {
+  key: number;
+  id: number;
+}
+
+export function cursorText({ key, id }: Cursor): string {
+  return `${key}_${id}`;
+}
+
+const BAD_CURSOR = 'Pass nextCursor from the previous page';
+export const cursorField = z
+  .string(BAD_CURSOR)
+  .regex(/^\d{1,15}_\d{1,10}$/, BAD_CURSOR)
+  .transform((text): Cursor => {
+    const [key, id] = text.split('_').map(Number);
+    return { key, id };
+  })
+  .optional();
+
+function numberField(min: number, max: number): z.ZodOptional<z.ZodType<number>> {
+  const message = `Give a number from ${min} to ${max}`;
+  return z.coerce.number(message).min(min, message).max(max, message).optional();
+}
+
+function listField<Value extends string>(values: readonly Value[]): z.ZodOptional<z.ZodType<Value[]>> {
+  const message = `Give a comma-separated list of: ${values.join(', ')}`;
+  return z
+    .string(message)
+    .transform(text =>
+      text
+        .toLowerCase()
+        .split(/[\s,]+/)
+        .filter(Boolean),
+    )
+    .pipe(z.array(z.enum(values, message)))
+    .optional();
+}
+
+export const adQuery = z
+  .object({
+    q: queryText,
+    priceMin: moneyField,
+    priceMax: moneyField,
+    lat: numberField(-90, 90),
+    lng: numberField(-180, 180),
+    maxKm: numberField(0, 25_000),
+    posted: z.enum(POSTED_IDS, `Use one of: ${POSTED_IDS.join(', ')}`).optional(),
+    platforms: listField(PLATFORM_IDS),
+    methods: listField(METHOD_IDS),
+    sort: z.enum(SORTS, `Use one of: ${SORTS.join(', ')}`).default('newest'),
+    cursor: cursorField,
+  })
+  .transform((input, context) => {
+    const { q, lat, lng, maxKm, posted, platforms, methods, sort, cursor } = input;
+    const priceMin = readMoney(context, 'priceMin', input.priceMin, { max: 100 * LIMITS.maxPriceCents });
+    const priceMax = readMoney(context, 'priceMax', input.priceMax, { max: 100 * LIMITS.maxPriceCents });
+    if (priceMin !== null && priceMax !== null && priceMin > priceMax) {
+      refuse(context, 'priceMax', 'The upper price cannot be below the lower one');
+    }
+    const position = lat !== undefined && lng !== undefined ? { lat, lng } : null;
+    if (!position && (lat !== undefined || lng !== undefined || maxKm !== undefined || sort === 'nearest')) {
+      refuse(context, lat === undefined ? 'lat' : 'lng', 'Searching by distance needs both lat and lng');
+    }
+    return { q, priceMin, priceMax, position, maxKm, posted, platforms, methods, sort, cursor };
+  });
+export type AdQuery = z.output<typeof adQuery>;
+
+export const gameQuery = z.object({ q: queryText, platform: platformField.optional(), cursor: cursorField });
+export type GameQuery = z.output<typeof gameQuery>;
+
+export const placeQuery = z.object({ q: queryText, country: countryField.optional() });
+
+export const gameRequest = z.object({
+  title: textField(LIMITS.titleLength, cleanLine).min(1, 'Enter the title'),
+  platformId: platformField.nullish(),
+});

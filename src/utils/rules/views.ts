@@ -1,0 +1,154 @@
+// What the server sends. It serialises by these schemas, so a field that is not here cannot leak.
+// The app imports only the types.
+import * as z from 'zod';
+import { AD_STATUSES } from './adStates';
+import { CONDITION_IDS, EXCHANGE_MODES, HANDOVER_IDS, PARTIES, PRICE_MODES } from './adTerms';
+import { OFFER_STATUSES } from './offerStates';
+import { OFFER_TYPES } from './offerTerms';
+import { PLATFORM_IDS } from './platforms';
+
+const text = z.string();
+const optionalText = z.string().nullable();
+const euros = z.number().nullable();
+const platformId = z.enum(PLATFORM_IDS);
+const condition = z.enum(CONDITION_IDS);
+const party = z.enum(PARTIES);
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function pageView<Item extends z.ZodType>(item: Item): z.ZodType<Page<z.output<Item>>> {
+  return z.object({ items: z.array(item), nextCursor: optionalText });
+}
+
+export const messageView = z.object({ message: text });
+
+export const metaView = z.object({ demo: z.boolean(), mailInTerminal: z.boolean() });
+export type Meta = z.output<typeof metaView>;
+
+const placeNameView = z.object({ id: text, country: text, postcode: optionalText, town: text });
+export type PlaceName = z.output<typeof placeNameView>;
+
+export const placeView = placeNameView.extend({ region: text, lat: z.number(), lng: z.number() });
+export type Place = z.output<typeof placeView>;
+
+export const userView = z.object({
+  id: text,
+  email: text,
+  contactEmail: text,
+  displayName: optionalText,
+  placeId: optionalText,
+  country: optionalText,
+  postcode: optionalText,
+  town: optionalText,
+  createdAt: text,
+});
+export type User = z.output<typeof userView>;
+
+export const sessionView = z.object({ token: text, user: userView });
+export type Session = z.output<typeof sessionView>;
+
+export const gameSummaryView = z.object({
+  id: text,
+  title: text,
+  platforms: z.array(platformId),
+  releaseYear: z.number().nullable(),
+  coverUrl: optionalText,
+});
+export type GameSummary = z.output<typeof gameSummaryView>;
+
+export const gameView = gameSummaryView.extend({
+  screenshotUrls: z.array(text),
+  videoUrls: z.array(text),
+  description: text,
+  fromIgdb: z.boolean(),
+});
+export type Game = z.output<typeof gameView>;
+
+export const photoView = z.object({ id: text, url: text, thumbnailUrl: text });
+export type Photo = z.output<typeof photoView>;
+
+export const cardView = z.object({
+  id: text,
+  gameId: text,
+  title: text,
+  coverUrl: optionalText,
+  thumbnailUrl: optionalText,
+  platformId,
+  edition: optionalText,
+  condition,
+  priceMode: z.enum(PRICE_MODES),
+  price: euros,
+  minOffer: euros,
+  exchangeMode: z.enum(EXCHANGE_MODES),
+  town: text,
+  distanceKm: z.number().nullable(),
+  reserved: z.boolean(),
+  createdAt: text,
+});
+export type Card = z.output<typeof cardView>;
+
+export const myCardView = cardView.extend({ status: z.enum(AD_STATUSES), pendingOffers: z.number() });
+export type MyCard = z.output<typeof myCardView>;
+
+export const adView = cardView.omit({ distanceKm: true }).extend({
+  status: z.enum(AD_STATUSES),
+  sellerId: text,
+  sellerName: text,
+  game: gameView,
+  exchangeGameId: optionalText,
+  exchangeGame: gameSummaryView.nullable(),
+  topUpAmount: euros,
+  topUpPayer: party.nullable(),
+  inPerson: z.boolean(),
+  codEnabled: z.boolean(),
+  deliveryCost: euros,
+  description: text,
+  photos: z.array(text),
+  gallery: z.array(photoView),
+  updatedAt: text,
+  /** For the seller alone. */
+  own: z.object({ place: placeNameView, pendingOffers: z.number() }).nullable(),
+  /** The state of the viewer's own open offer on this ad. */
+  myOfferStatus: z.enum(OFFER_STATUSES).nullable(),
+});
+export type Ad = z.output<typeof adView>;
+
+export const offerView = z.object({
+  id: text,
+  adId: text,
+  buyerId: text,
+  role: party,
+  otherName: text,
+  contactEmail: text.optional(),
+  status: z.enum(OFFER_STATUSES),
+  type: z.enum(OFFER_TYPES),
+  amount: euros,
+  offeredGameId: optionalText,
+  offeredGameTitle: optionalText,
+  offeredPlatformId: platformId.nullable(),
+  offeredCondition: condition.nullable(),
+  topUpAmount: euros,
+  topUpPayer: party.nullable(),
+  handover: z.enum(HANDOVER_IDS),
+  deliveryCost: euros,
+  total: z.number(),
+  message: text,
+  createdAt: text,
+  /** The game as it was listed when the offer was made, with the ad's present state. */
+  ad: z.object({
+    title: text,
+    coverUrl: optionalText,
+    platformId,
+    condition,
+    edition: optionalText,
+    status: z.enum(AD_STATUSES),
+    reserved: z.boolean(),
+  }),
+});
+export type Offer = z.output<typeof offerView>;
+
+export const inboxView = z.object({ pending: z.number() });
+export type Inbox = z.output<typeof inboxView>;

@@ -1,0 +1,105 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { LocalPhoto } from '../device/photoTypes';
+import type { Condition, ExchangeMode, Party, PriceMode } from '../rules/adTerms';
+import type { PlatformId } from '../rules/platforms';
+import type { GameSummary, Photo, PlaceName } from '../rules/views';
+
+export interface DraftPhoto {
+  key: string;
+  local?: LocalPhoto;
+  uploaded?: Photo;
+  /** Why the photo cannot be used, where trying again would not help. */
+  refusal?: string;
+}
+
+/** The wizard's fields, with amounts as they were typed. */
+export interface AdForm {
+  game: GameSummary | null;
+  platformId: PlatformId | null;
+  edition: string;
+  condition: Condition | null;
+  priceMode: PriceMode;
+  price: string;
+  minOffer: string;
+  exchangeMode: ExchangeMode;
+  exchangeGame: GameSummary | null;
+  topUpAmount: string;
+  topUpPayer: Party | null;
+  inPerson: boolean;
+  codEnabled: boolean;
+  deliveryCost: string;
+  place: PlaceName | null;
+  description: string;
+  photos: DraftPhoto[];
+}
+
+/** Stored on the device as it is: a change of shape needs a migration in storage.ts. */
+export interface Draft {
+  id: string;
+  ownerId: string;
+  /** The ad that this draft edits. */
+  adId: string | null;
+  step: number;
+  form: AdForm;
+  savedAt: number;
+}
+
+export type Habits = Pick<AdForm, 'platformId' | 'inPerson' | 'codEnabled' | 'deliveryCost'>;
+
+export interface DraftsState {
+  byId: Record<string, Draft>;
+  /** By member: the choices of their last ad, which the next draft starts with. */
+  habits: Record<string, Habits>;
+  /** By photo key: how far its upload is, while one runs. */
+  uploads: Record<string, number>;
+}
+
+const initialState: DraftsState = { byId: {}, habits: {}, uploads: {} };
+
+export const drafts = createSlice({
+  name: 'drafts',
+  initialState,
+  reducers: {
+    /** A draft is stored from its first change on, so opening the wizard and leaving keeps nothing. */
+    draftChanged(
+      state,
+      { payload }: PayloadAction<{ start: Draft; savedAt: number; step?: number; form?: Partial<AdForm> }>,
+    ) {
+      const draft = state.byId[payload.start.id] ?? payload.start;
+      state.byId[draft.id] = {
+        ...draft,
+        savedAt: payload.savedAt,
+        step: payload.step ?? draft.step,
+        form: { ...draft.form, ...payload.form },
+      };
+    },
+    draftDiscarded(state, { payload: id }: PayloadAction<string>) {
+      delete state.byId[id];
+    },
+    draftPublished(state, { payload: { id, ownerId, adId, form } }: PayloadAction<Draft>) {
+      const { platformId, inPerson, codEnabled, deliveryCost } = form;
+      if (!adId) state.habits[ownerId] = { platformId, inPerson, codEnabled, deliveryCost };
+      delete state.byId[id];
+    },
+    memberForgotten(state, { payload: ownerId }: PayloadAction<string>) {
+      for (const draft of Object.values(state.byId)) if (draft.ownerId === ownerId) delete state.byId[draft.id];
+      delete state.habits[ownerId];
+    },
+    uploadProgressed(state, { payload }: PayloadAction<{ key: string; fraction: number }>) {
+      state.uploads[payload.key] = payload.fraction;
+    },
+    uploadEnded(state, { payload: { draftId, ...outcome } }: PayloadAction<{ draftId: string } & DraftPhoto>) {
+      delete state.uploads[outcome.key];
+      const photo = state.byId[draftId]?.form.photos.find(({ key }) => key === outcome.key);
+      if (photo) Object.assign(photo, outcome);
+    },
+  },
+});
+
+export const { draftChanged, draftDiscarded, draftPublished, memberForgotten, uploadProgressed, uploadEnded } =
+  drafts.actions;
+
+/** An ad has one draft of changes at most. */
+export function editDraftId(adId: string): string {
+  return `ad-${adId}`;
+}

@@ -1,0 +1,43 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { useDispatch, useSelector } from 'react-redux';
+import { api } from '../api/api';
+import type { User } from '../rules/views';
+import { browse } from './browse';
+import { connection } from './connection';
+import { drafts } from './drafts';
+import { session } from './session';
+
+const reducer = combineSlices(api, browse, connection, drafts, session);
+export type RootState = ReturnType<typeof reducer>;
+
+export function createStore(preloadedState: Partial<RootState>) {
+  return configureStore({ reducer, preloadedState, middleware: defaults => defaults().concat(api.middleware) });
+}
+
+export type Store = ReturnType<typeof createStore>;
+export type AppDispatch = Store['dispatch'];
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppSelector = useSelector.withTypes<RootState>();
+
+export function useUser(): User | null {
+  return useAppSelector(state => state.session.user);
+}
+
+export function useIsOffline(): boolean {
+  return useAppSelector(state => state.connection.offline);
+}
+
+/** Calls back with the new and the old value each time the selected part of the state changes. */
+export function watch<Value>(
+  store: Store,
+  select: (state: RootState) => Value,
+  onChange: (value: Value, before: Value) => void,
+): void {
+  let last = select(store.getState());
+  store.subscribe(() => {
+    const before = last;
+    last = select(store.getState());
+    if (last !== before) onChange(last, before);
+  });
+}

@@ -1,0 +1,39 @@
+import { send } from '../api/http';
+import { formPart } from '../device/photos';
+import type { LocalPhoto } from '../device/photoTypes';
+import { LIMITS, PHOTO_TOO_LARGE } from '../rules/limits';
+import type { Photo } from '../rules/views';
+import { type DraftPhoto, uploadEnded, uploadProgressed } from './drafts';
+import type { AppDispatch, RootState } from './store';
+
+const RETRY_DELAYS_MS = [500, 1_000, 2_000];
+
+/** Runs in the store, so an upload goes on when the seller leaves the step. */
+export function uploadPhoto(draftId: string, key: string, local: LocalPhoto) {
+  return async (dispatch: AppDispatch, getState: () => RootState): Promise<void> => {
+    const onProgress = (fraction: number): unknown => dispatch(uploadProgressed({ key, fraction }));
+
+    async function upload(): Promise<Omit<DraftPhoto, 'key'>> {
+      if (local.bytes > LIMITS.photoBytes) return { refusal: PHOTO_TOO_LARGE };
+      const part = await formPart(local).catch(() => null);
+      if (!part) return { refusal: 'This photo is no longer on the device. Remove it and add it again' };
+      const body = new FormData();
+      body.append('photo', part);
+
+      for (let attempt = 0; ; attempt++) {
+        const { data, error } = await send(
+          { method: 'POST', path: '/photos', body, onProgress },
+          { dispatch, getState },
+        );
+        if (!error) return { uploaded: data as Photo, local: undefined };
+        if (error.status === 413 || error.status === 422) return { refusal: error.message };
+        if (attempt === RETRY_DELAYS_MS.length) return {};
+        onProgress(0);
+        await new Promise(resolve => setTimeout(resolve, RETRY_DELAYS_MS[attempt]));
+      }
+    }
+
+    onProgress(0);
+    dispatch(uploadEnded({ draftId, key, ...(await upload()) }));
+  };
+}

@@ -1,0 +1,36 @@
+import { useRef, useState } from 'react';
+import { apiError } from '../api/http';
+import type { FieldErrors } from '../rules/fields';
+
+export interface Submission {
+  busy: boolean;
+  errors: FieldErrors;
+  /** A failure that belongs to none of the form's fields. */
+  failure: string | null;
+  /** Runs the work once at a time. It may return field errors, or throw the server's refusal. */
+  submit: (work: () => Promise<FieldErrors | void>) => void;
+  clear: () => void;
+}
+
+export function useSubmit(fieldNames: readonly string[] = []): Submission {
+  const running = useRef(false);
+  const [busy, setBusy] = useState(false);
+  const [errors, setErrors] = useState<FieldErrors>({});
+
+  async function run(work: () => Promise<FieldErrors | void>): Promise<void> {
+    if (running.current) return;
+    running.current = true;
+    setBusy(true);
+    try {
+      setErrors((await work()) ?? {});
+    } catch (error) {
+      const { message, fields } = apiError(error);
+      setErrors(Object.keys(fields).length > 0 ? fields : { '': message });
+    }
+    running.current = false;
+    setBusy(false);
+  }
+
+  const failure = Object.entries(errors).find(([name]) => !fieldNames.includes(name))?.[1] ?? null;
+  return { busy, errors, failure, submit: work => void run(work), clear: () => setErrors({}) };
+}

@@ -1,0 +1,23 @@
+@font-face {
+  font-family: Feather;
+  src: url('react-native-vector-icons/Fonts/Feather.ttf');
+  font-display: block;
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+/* Lists scroll inside the app and have their own pull to refresh. */
+html,
+body {
+  overflow: hidden;
+  overscroll-behavior: none;
+}
+
+#root {
+  display: flex;
+}
