@@ -1,6 +1,18 @@
 // Walks through every screen of the demo. The pictures land in test-results/screens for a person to look at.
 import { signUp } from '../server/testing/client';
-import { addPhotos, button, cards, choose, field, fillProfile, pickGame, signIn, tap, text, tick } from './support/actions';
+import {
+  addPhotos,
+  button,
+  cards,
+  choose,
+  field,
+  fillProfile,
+  pickGame,
+  signIn,
+  tap,
+  text,
+  tick,
+} from './support/actions';
 import { expect, expectAccessible, test } from './support/test';
 
 test.use({ demo: true });
@@ -15,7 +27,9 @@ for (const [size, viewport] of Object.entries(VIEWPORTS)) {
       let count = 0;
       async function look(name) {
         await expectAccessible(page);
-        await page.screenshot({ path: `test-results/screens/${size}-${colorScheme}-${String(++count).padStart(2, '0')}-${name}.png` });
+        await page.screenshot({
+          path: `test-results/screens/${size}-${colorScheme}-${String(++count).padStart(2, '0')}-${name}.png`,
+        });
       }
 
       await expect(cards(page).first()).toBeVisible();
@@ -75,7 +89,14 @@ for (const [size, viewport] of Object.entries(VIEWPORTS)) {
       const [ben, cleo] = [await signUp(market, 'Ben'), await signUp(market, 'Cleo')];
       await ben.offer(ad, { amount: 28, handover: 'cod', message: 'Could you post it this week?' });
       const offeredGameId = (await cleo.game('Metroid Dread')).id;
-      await cleo.offer(ad, { type: 'exchange', offeredGameId, offeredPlatformId: 'switch', offeredCondition: 'good', topUpAmount: 5, topUpPayer: 'buyer' });
+      await cleo.offer(ad, {
+        type: 'exchange',
+        offeredGameId,
+        offeredPlatformId: 'switch',
+        offeredCondition: 'good',
+        topUpAmount: 5,
+        topUpPayer: 'buyer',
+      });
       await page.reload();
       await expect(text(page, '2 pending offers')).toBeVisible();
       await look('my-ads');
@@ -94,7 +115,9 @@ for (const [size, viewport] of Object.entries(VIEWPORTS)) {
       await expect(text(page, 'Beta')).toBeVisible();
       await look('account');
 
-      const swap = (await market.visitor.search('methods=exchange')).find(card => card.id !== ad.id && card.exchangeMode === 'any');
+      const swap = (await market.visitor.search('methods=exchange')).find(
+        card => card.id !== ad.id && card.exchangeMode === 'any',
+      );
       await page.goto(`/ad/${swap.id}`);
       await expect(button(page, 'Propose exchange')).toBeVisible();
       await look('ad-buyer');

@@ -37,7 +37,10 @@ const environment = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number(BAD_PORT).int(BAD_PORT).min(0, BAD_PORT).max(65535, BAD_PORT).default(3000),
   PUBLIC_URL: address.optional(),
-  TRUST_PROXY: z.string().default('false'),
+  TRUST_PROXY: z
+    .string()
+    .regex(/^(true|false|\d+|[\da-f]*[.:][\da-f.:/, ]+)$/i, 'must be true, a number of proxies, or their addresses')
+    .default('false'),
   MAILGUN_API_KEY: z.string().optional(),
   MAILGUN_DOMAIN: z.string().optional(),
   MAILGUN_URL: address.optional(),

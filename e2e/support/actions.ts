@@ -1,14 +1,20 @@
 import type { Locator, Page } from '@playwright/test';
 import type { Marketplace } from '../../server/testing/client';
 
-export const button = (within: Page | Locator, name: string | RegExp) => within.getByRole('button', { name, exact: true });
+export const button = (within: Page | Locator, name: string | RegExp) =>
+  within.getByRole('button', { name, exact: true });
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-export const text = (within: Page | Locator, content: string | RegExp) => within.getByText(content, { exact: true }).filter({ visible: true });
+export const text = (within: Page | Locator, content: string | RegExp) =>
+  within.getByText(content, { exact: true }).filter({ visible: true });
 export const cards = (page: Page) => page.getByRole('link').and(page.locator('[href^="/ad/"]'));
 
 export const tap = (within: Page | Locator, name: string | RegExp) => button(within, name).click();
 export const choose = (page: Page, name: string) => page.getByRole('radio', { name: new RegExp(`^${name}`) }).click();
-export const tick = (within: Page | Locator, name: string) => within.getByRole('checkbox', { name: new RegExp(`^${name}`) }).first().click();
+export const tick = (within: Page | Locator, name: string) =>
+  within
+    .getByRole('checkbox', { name: new RegExp(`^${name}`) })
+    .first()
+    .click();
 export const goToStep = (page: Page, name: string) => tap(page, new RegExp(`^Step \\d: ${name}$`));
 
 export async function signIn(page: Page, market: Marketplace, email: string) {
@@ -43,13 +49,16 @@ export async function startAd(page: Page, price = '25') {
 export async function addPhotos(page: Page, ...buffers: Buffer[]) {
   const chooser = page.waitForEvent('filechooser');
   await tap(page, 'From library');
-  await (await chooser).setFiles(buffers.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })));
+  await (
+    await chooser
+  ).setFiles(buffers.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })));
 }
 
 /** Drags a finger down from the top of the list. The page must have been opened with `hasTouch`. */
 export async function pullToRefresh(page: Page) {
   const devtools = await page.context().newCDPSession(page);
   await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 195, y: 300 }] });
-  for (let y = 330; y <= 540; y += 30) await devtools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: 195, y }] });
+  for (let y = 330; y <= 540; y += 30)
+    await devtools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: 195, y }] });
   await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }

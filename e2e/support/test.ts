@@ -4,6 +4,7 @@ import { test as base, type BrowserContextOptions, expect, type Page } from '@pl
 import type { Member } from '../../server/testing/client';
 import { scratchFolder } from '../../server/testing/fixtures';
 import { type ServerProcess, startServer } from '../../server/testing/process';
+import { signedInStorage } from './storage';
 
 interface Fixtures {
   dataDir: string;
@@ -29,12 +30,18 @@ export const test = base.extend<Fixtures & { demo: boolean }>({
   open: async ({ browser, market }, provide) => {
     const problems: string[] = [];
     await provide(async (path, member, options) => {
-      const localStorage = member ? [{ name: 'sessionToken', value: member.token as string }, { name: 'user', value: JSON.stringify(member.user) }] : [];
-      const context = await browser.newContext({ baseURL: market.url, storageState: { cookies: [], origins: [{ origin: market.url, localStorage }] }, ...options });
-      await context.route(url => url.protocol !== 'blob:' && url.origin !== market.url, route => {
-        problems.push(`Asked an outside host for ${route.request().url()}`);
-        return route.abort();
+      const context = await browser.newContext({
+        baseURL: market.url,
+        storageState: member && signedInStorage(market.url, member),
+        ...options,
       });
+      await context.route(
+        url => url.protocol !== 'blob:' && url.origin !== market.url,
+        route => {
+          problems.push(`Asked an outside host for ${route.request().url()}`);
+          return route.abort();
+        },
+      );
       const page = await context.newPage();
       page.on('pageerror', error => problems.push(String(error.stack)));
       page.on('console', message => /Content Security Policy/.test(message.text()) && problems.push(message.text()));

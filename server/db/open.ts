@@ -35,7 +35,14 @@ class TransactionalAdapter extends SqliteAdapter {
 
 function dialectFor(sqlite: SQLite.Database): SqliteDialect {
   const statements = new LRUCache<string, SQLite.Statement>({ max: 200, memoMethod: text => sqlite.prepare(text) });
-  const database = { prepare: (text: string) => statements.memo(text), close: () => sqlite.close() };
+  const database = {
+    prepare: (text: string) => statements.memo(text),
+    close: () => sqlite.close(),
+    // Tells Kysely when SQLite has rolled back by itself, as it does on a full disk.
+    get inTransaction() {
+      return sqlite.inTransaction;
+    },
+  };
   return new (class extends SqliteDialect {
     override createAdapter(): SqliteAdapter {
       return new TransactionalAdapter();
@@ -65,6 +72,7 @@ export async function openDatabase(file: string): Promise<Db> {
 
 async function migrate(db: Db): Promise<void> {
   const { error } = await new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } }).migrateToLatest();
-  if (String(error).includes('corrupted migrations')) throw new UserError('This data was written by a newer version of game-classifieds');
+  if (String(error).includes('corrupted migrations'))
+    throw new UserError('This data was written by a newer version of game-classifieds');
   if (error) throw error;
 }

@@ -26,7 +26,7 @@ export function parsePostcodes(text: string): PostcodeRow[] {
 
   const rows: PostcodeRow[] = [];
   readRows(text, first[1], (cells, line) => {
-    if (line < firstLine && !/\d[.,]\d{3}/.test(cells.join(' '))) return;
+    if (line < firstLine && !/\d/.test(cells[LATITUDE] ?? '')) return;
     if (cells.length <= LONGITUDE)
       throw new UserError(`it has ${cells.length} values, where a GeoNames postcode row has 12`);
     const [country, postcode, town, region] = cells.map(cleanLine);

@@ -17,18 +17,27 @@ export class Caller {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(this.url + path, {
       method,
-      headers: { ...(isJson && { 'content-type': 'application/json' }), ...(this.token && { authorization: `Bearer ${this.token}` }), ...headers },
+      headers: {
+        ...(isJson && { 'content-type': 'application/json' }),
+        ...(this.token && { authorization: `Bearer ${this.token}` }),
+        ...headers,
+      },
       body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
     });
     const bytes = Buffer.from(await response.arrayBuffer());
     const gaveJson = response.headers.get('content-type')?.includes('json');
-    return { status: response.status, headers: response.headers, body: gaveJson ? JSON.parse(bytes.toString()) : bytes };
+    return {
+      status: response.status,
+      headers: response.headers,
+      body: gaveJson ? JSON.parse(bytes.toString()) : bytes,
+    };
   }
 
   /** The body of a call that must succeed. */
   async ok(method: string, path: string, body?: unknown): Promise<any> {
     const answer = await this.call(method, path, body);
-    if (answer.status >= 300) throw new Error(`${method} ${path} gave ${answer.status}: ${JSON.stringify(answer.body)}`);
+    if (answer.status >= 300)
+      throw new Error(`${method} ${path} gave ${answer.status}: ${JSON.stringify(answer.body)}`);
     return answer.body;
   }
 
@@ -65,7 +74,15 @@ export class Member extends Caller {
   /** A valid ad for 25 €, in person, with these changes. */
   async adBody({ title = ZELDA, ...changes }: any = {}): Promise<any> {
     const game = await this.game(title);
-    return { gameId: game.id, platformId: game.platforms[0], condition: 'good', priceMode: 'fixed', price: 25, inPerson: true, ...changes };
+    return {
+      gameId: game.id,
+      platformId: game.platforms[0],
+      condition: 'good',
+      priceMode: 'fixed',
+      price: 25,
+      inPerson: true,
+      ...changes,
+    };
   }
 
   async publish(changes?: any): Promise<any> {
@@ -100,7 +117,11 @@ export interface Marketplace {
   codeFor: (email: string) => Promise<string>;
 }
 
-export async function signUp(market: Marketplace, name: string, place: object | null = { country: 'DE', postcode: '10967' }): Promise<Member> {
+export async function signUp(
+  market: Marketplace,
+  name: string,
+  place: object | null = { country: 'DE', postcode: '10967' },
+): Promise<Member> {
   const email = `${name.toLowerCase()}@example.com`;
   await market.visitor.ok('POST', '/auth/code', { email });
   const { token, user } = await market.visitor.ok('POST', '/auth/verify', { email, code: await market.codeFor(email) });

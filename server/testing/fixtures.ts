@@ -14,7 +14,10 @@ export const POSTCODES = [
   ['NL', '2741', 'Waddinxveen', 'South Holland', 52.04, 4.66],
   ['SK', '811 01', 'Bratislava', 'Bratislava', 48.15, 17.11],
 ]
-  .map(([country, postcode, town, region, lat, lng]) => `${[country, postcode, town, region, '', '', '', '', '', lat, lng, 4].join('\t')}\n`)
+  .map(
+    ([country, postcode, town, region, lat, lng]) =>
+      `${[country, postcode, town, region, '', '', '', '', '', lat, lng, 4].join('\t')}\n`,
+  )
   .join('');
 
 export function picture(width: number = 800, height: number = 600): ReturnType<typeof sharp> {
@@ -35,7 +38,10 @@ export function writeInto(folder: string, name: string, content: string | Uint8A
 }
 
 /** Asks again until there is an answer. */
-export async function eventually<Value>(read: () => Value | Promise<Value>, timeoutMs: number = 60_000): Promise<NonNullable<Value>> {
+export async function eventually<Value>(
+  read: () => Value | Promise<Value>,
+  timeoutMs: number = 60_000,
+): Promise<NonNullable<Value>> {
   for (const deadline = Date.now() + timeoutMs; Date.now() < deadline; await sleep(10)) {
     const value = await read();
     if (value) return value;

@@ -31,7 +31,14 @@ export async function startInMemory({ demo = false, env = {} } = {}): Promise<In
   let now = Date.now();
   const logs: string[] = [];
   const routes: RouteOptions[] = [];
-  const context: Context = { db, settings: readSettings(env, { demo }), now: () => now, log: line => logs.push(line), publicUrl: () => 'https://games.example', mailQueued: () => {} };
+  const context: Context = {
+    db,
+    settings: readSettings(env, { demo }),
+    now: () => now,
+    log: line => logs.push(line),
+    publicUrl: () => 'https://games.example',
+    mailQueued: () => {},
+  };
   const app = await buildApp(context, { onRoute: route => routes.push(route) });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
 
@@ -49,7 +56,8 @@ export async function startInMemory({ demo = false, env = {} } = {}): Promise<In
     visitor: new Caller(url),
     wait: ms => void (now += ms),
     takeMail: () => take('offer'),
-    codeFor: async email => (await take('code')).findLast(mail => mail.recipient === email)?.subject.slice(0, 6) ?? 'no code was sent',
+    codeFor: async email =>
+      (await take('code')).findLast(mail => mail.recipient === email)?.subject.slice(0, 6) ?? 'no code was sent',
     async close() {
       app.server.closeAllConnections();
       await app.close();

@@ -22,15 +22,21 @@ interface Running {
 
 export function launch(dataDir: string, args: string[], { env, prelude }: Launch = {}): Running {
   const command = [process.execPath, CLI, ...args];
-  const [program, ...rest] = prelude ? ['bash', '-c', `${prelude}; exec "$@"`, 'bash', ...command] : command;
+  const [program, ...rest] = prelude ? ['bash', '--norc', '-c', `${prelude}; exec "$@"`, 'bash', ...command] : command;
   // Only PATH is inherited, so a developer's own Mailgun or IGDB keys are never used.
-  const child = spawn(program, rest, { env: { PATH: process.env.PATH, DATA_DIR: dataDir, PORT: '0', ...env } as NodeJS.ProcessEnv });
+  const child = spawn(program, rest, {
+    env: { PATH: process.env.PATH, DATA_DIR: dataDir, PORT: '0', ...env } as NodeJS.ProcessEnv,
+  });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.setEncoding('utf8').on('data', text => (output += text));
   return { child, output: () => output, exited: once(child, 'close').then(([code]) => code as number | null) };
 }
 
-export async function runCli(dataDir: string, args: string[], options?: Launch): Promise<{ code: number | null; output: string }> {
+export async function runCli(
+  dataDir: string,
+  args: string[],
+  options?: Launch,
+): Promise<{ code: number | null; output: string }> {
   const { exited, output } = launch(dataDir, args, options);
   return { code: await exited, output: output() };
 }
@@ -52,7 +58,10 @@ export interface ServerProcess extends Marketplace, Running {
   stop: (signal?: NodeJS.Signals) => Promise<number | null>;
 }
 
-export async function startServer(dataDir: string, { demo, ...options }: Launch & { demo?: boolean } = {}): Promise<ServerProcess> {
+export async function startServer(
+  dataDir: string,
+  { demo, ...options }: Launch & { demo?: boolean } = {},
+): Promise<ServerProcess> {
   const running = launch(dataDir, demo ? ['serve', '--demo'] : ['serve'], options);
   const { child, output, exited } = running;
   const url = await eventually(() => {
@@ -67,7 +76,9 @@ export async function startServer(dataDir: string, { demo, ...options }: Launch 
     visitor: new Caller(url),
     codeFor: email =>
       eventually(() => {
-        const codes = output().split(`Mail to ${email}: `).flatMap(text => /^\d{6}(?= is your)/.exec(text) ?? []);
+        const codes = output()
+          .split(`Mail to ${email}: `)
+          .flatMap(text => /^\d{6}(?= is your)/.exec(text) ?? []);
         if (codes.length === (codesRead.get(email) ?? 0)) return undefined;
         codesRead.set(email, codes.length);
         return codes.at(-1);

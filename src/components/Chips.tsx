@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../utils/theme/tokens';
-import { themed } from '../utils/theme/useTheme';
+import { themed, useIsWide } from '../utils/theme/useTheme';
 import { Field } from './Field';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -28,6 +28,8 @@ export function Chip({
 /** One line of chips that scrolls sideways. */
 export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  // A mouse cannot scroll sideways, so on a desktop the chips wrap.
+  if (useIsWide()) return <View style={[styles.group, styles.stripContent]}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -64,7 +66,7 @@ function ChipGroup<Value>({
   const styles = useStyles();
   return (
     <Field label={label} error={error}>
-      <Row wrap role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label} style={styles.group}>
+      <View role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label} style={styles.group}>
         {options.map(option => (
           <Chip
             key={String(option)}
@@ -74,7 +76,7 @@ function ChipGroup<Value>({
             onPress={() => onPress(option)}
           />
         ))}
-      </Row>
+      </View>
     </Field>
   );
 }
@@ -110,13 +112,13 @@ const useStyles = themed(colors => ({
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center', borderRadius: RADIUS.full },
   chip: {
     justifyContent: 'center',
-    paddingHorizontal: SPACE.l,
+    paddingHorizontal: SPACE.m,
     paddingVertical: SPACE.s,
     borderRadius: RADIUS.full,
     backgroundColor: colors.fill,
   },
   on: { backgroundColor: colors.accent },
-  group: { rowGap: 0 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.s },
   strip: { flexGrow: 0, flexShrink: 0 },
-  stripContent: { paddingHorizontal: SPACE.l, gap: SPACE.s },
+  stripContent: { paddingHorizontal: SPACE.l, columnGap: SPACE.s },
 }));

@@ -57,7 +57,7 @@ export function PlaceField({ input: { text, chosen, type, choose }, hint, error 
               <Text>
                 {placeText(place)}{' '}
                 <Text size="small" tone="muted">
-                  {dotted(place.region, place.country)}
+                  {dotted(place.region !== place.town && place.region, place.country)}
                 </Text>
               </Text>
             </Stack>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,10 +23,13 @@ export function Screen({ title, leave, width = 'page', trailing, children }: Pro
   const navigation = useAppNavigation();
   const { top } = useSafeAreaInsets();
   const isUnderTabBar = useIsWide() && !leave;
+  // In a browser, a tab that is not showing would otherwise stay within reach of the Tab key.
+  const reach = { inert: !useIsFocused() };
   const goBack = (): void => (navigation.canGoBack() ? navigation.goBack() : showTab(navigation, { screen: 'Browse' }));
   return (
     <KeyboardAvoidingView
       role="main"
+      {...reach}
       behavior="padding"
       style={[styles.screen, { paddingTop: isUnderTabBar ? SPACE.s : top }]}
     >

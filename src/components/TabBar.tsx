@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { CommonActions } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { Platform, View } from 'react-native';
 import { LIVE, useInboxQuery } from '../utils/api/offers';
@@ -29,7 +30,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const tabs = state.routes.map(({ key, name }, index) => {
     const open = (): void => {
       navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-      navigation.navigate({ name, params: undefined, merge: true });
+      navigation.dispatch(CommonActions.navigate(name, undefined, { merge: true }));
     };
     return (
       <Tab

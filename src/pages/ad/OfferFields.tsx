@@ -86,13 +86,12 @@ export function OfferFields({ ad, kind, form, onChange, onSent }: Props): ReactN
           error={errors.message}
           onChangeText={message => change({ message })}
         />
-        <Text size="small" tone="muted">
-          If {ad.sellerName} accepts, you see each other’s e-mail address and arrange the rest. The marketplace holds no
-          money: you pay at the handover.
-        </Text>
       </FormScroll>
       <BottomBar>
         {checked.terms && <TermList terms={checked.terms.slice(-1)} />}
+        <Text size="caption" tone="muted">
+          If {ad.sellerName} accepts, you see each other’s e-mail address. The marketplace holds no money.
+        </Text>
         <Notice isError>{failure}</Notice>
         <Button label="Send offer" busy={busy} onPress={send} />
       </BottomBar>

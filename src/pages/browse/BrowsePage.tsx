@@ -22,6 +22,9 @@ import { activeCount, searchParams } from './filters';
 import { FiltersSheet } from './FiltersSheet';
 import { LocationButton } from './LocationButton';
 
+/** The rest are in Filters. */
+const QUICK_PLATFORMS = 10;
+
 export function BrowsePage(): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -80,17 +83,18 @@ export function BrowsePage(): ReactNode {
             onPress={() => setFiltering(true)}
           />
         </Row>
-        <ChipStrip>
-          {PLATFORMS_BY_DEMAND.map(id => (
-            <Chip
-              key={id}
-              label={platformName(id)}
-              isOn={filters.platforms.includes(id)}
-              disabled={isOffline}
-              onPress={() => dispatch(filtersChanged({ platforms: toggled(filters.platforms, id) }))}
-            />
-          ))}
-        </ChipStrip>
+        {!isOffline && (
+          <ChipStrip>
+            {PLATFORMS_BY_DEMAND.slice(0, QUICK_PLATFORMS).map(id => (
+              <Chip
+                key={id}
+                label={platformName(id)}
+                isOn={filters.platforms.includes(id)}
+                onPress={() => dispatch(filtersChanged({ platforms: toggled(filters.platforms, id) }))}
+              />
+            ))}
+          </ChipStrip>
+        )}
         {isUnavailable && (
           <View style={styles.inset}>
             <Notice

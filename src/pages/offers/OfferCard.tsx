@@ -10,6 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import { copyFacts, dotted } from '../../utils/format/ad';
 import { age } from '../../utils/format/time';
 import { useAppNavigation } from '../../utils/navigation/routes';
+import { isOpen } from '../../utils/rules/adStates';
 import { termsOf } from '../../utils/rules/offerWording';
 import type { Offer } from '../../utils/rules/views';
 import { RADIUS, SPACE } from '../../utils/theme/tokens';
@@ -72,6 +73,11 @@ export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer }): R
             </Text>
           </Stack>
         </Touchable>
+      )}
+      {offer.role === 'seller' && offer.status === 'accepted' && isOpen(ad.status) && (
+        <Text size="small" tone="muted">
+          After the handover, open the ad and mark it sold.
+        </Text>
       )}
       <OfferButtons offer={offer} />
     </Stack>

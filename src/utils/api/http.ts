@@ -15,7 +15,7 @@ export interface ApiRequest {
   query?: object;
   body?: object;
   headers?: Record<string, string>;
-  onProgress?: (fraction: number) => void;
+  upload?: { photo: Blob; onProgress: (fraction: number) => void };
 }
 
 export interface ApiError {
@@ -35,7 +35,7 @@ interface Store {
 
 /** Every call goes through here, so this is also where the app learns that it is offline or signed out. */
 export async function send(
-  { method = 'GET', path, query = {}, body, headers = {}, onProgress }: ApiRequest,
+  { method = 'GET', path, query = {}, body, headers = {}, upload }: ApiRequest,
   { dispatch, getState }: Store,
 ): Promise<ApiResult> {
   const currentToken = (): string | null => (getState() as { session: SessionState }).session.token;
@@ -43,12 +43,16 @@ export async function send(
   const request = superagent(method, serverUrl + path)
     .query(query)
     .set(token ? { ...headers, Authorization: `Bearer ${token}` } : headers)
-    .timeout(onProgress ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS)
+    .timeout(upload ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS)
     .ok(() => true);
-  if (onProgress)
-    request.on('progress', ({ direction, percent = 0 }) => direction === 'upload' && onProgress(percent / 100));
+  if (upload) {
+    // Attached, not sent as a FormData body: superagent takes React Native's FormData for a plain object.
+    void request
+      .attach('photo', upload.photo)
+      .on('progress', ({ direction, percent = 0 }) => direction === 'upload' && upload.onProgress(percent / 100));
+  } else void request.send(body);
 
-  const response = await request.send(body).catch(() => null);
+  const response = await request.catch(() => null);
   const isUnreachable = !response || UNREACHABLE_STATUSES.includes(response.status);
   dispatch(connectionChanged({ offline: isUnreachable }));
   if (isUnreachable)

@@ -26,7 +26,18 @@ export const PLATFORMS = {
 export type PlatformId = keyof typeof PLATFORMS;
 export const PLATFORM_IDS = Object.keys(PLATFORMS) as PlatformId[];
 
-const MOST_TRADED: PlatformId[] = ['switch', 'ps5', 'ps4', 'xboxseries', 'xboxone', 'switch2'];
+const MOST_TRADED: PlatformId[] = [
+  'switch',
+  'ps5',
+  'ps4',
+  'xboxseries',
+  'xboxone',
+  'switch2',
+  'ps3',
+  'xbox360',
+  'wii',
+  '3ds',
+];
 export const PLATFORMS_BY_DEMAND = [...new Set([...MOST_TRADED, ...PLATFORM_IDS])];
 
 export function platformName(id: PlatformId): string {

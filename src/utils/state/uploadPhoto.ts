@@ -17,12 +17,10 @@ export function uploadPhoto(draftId: string, key: string, local: LocalPhoto) {
       if (local.bytes > LIMITS.photoBytes) return { refusal: PHOTO_TOO_LARGE };
       const part = await formPart(local).catch(() => null);
       if (!part) return { refusal: 'This photo is no longer on the device. Remove it and add it again' };
-      const body = new FormData();
-      body.append('photo', part);
 
       for (let attempt = 0; ; attempt++) {
         const { data, error } = await send(
-          { method: 'POST', path: '/photos', body, onProgress },
+          { method: 'POST', path: '/photos', upload: { photo: part, onProgress } },
           { dispatch, getState },
         );
         if (!error) return { uploaded: data as Photo, local: undefined };

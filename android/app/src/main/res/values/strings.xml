@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">GameClassifieds</string>
+    <string name="app_name">Game Classifieds</string>
 </resources>

@@ -1,0 +1,144 @@
+import path from 'node:path';
+import SQLite from 'better-sqlite3';
+import { signUp } from '../server/testing/client';
+import { DAY } from '../src/utils/rules/time';
+import { button, cards, choose, field, fillProfile, pickGame, signIn, tap, text } from './support/actions';
+import { expect, test } from './support/test';
+
+async function acceptAndSeeContacts(sellerPage, buyerPage) {
+  await expect(text(buyerPage, 'Pending')).toBeVisible();
+  await expect(sellerPage.getByText('ben@example.com')).toBeHidden();
+  await tap(sellerPage, 'Accept');
+  await expect(text(sellerPage, 'ben@example.com')).toBeVisible();
+  await buyerPage.reload();
+  await expect(text(buyerPage, 'Accepted')).toBeVisible();
+  await expect(text(buyerPage, 'ana@example.com')).toBeVisible();
+}
+
+test('check 9: a visitor buys at the fixed price by cash on delivery', async ({ market, open }) => {
+  const ana = await signUp(market, 'Ana');
+  const ad = await ana.publish({ codEnabled: true, deliveryCost: 3.9 });
+  const buyer = await open(`/ad/${ad.id}`);
+  await expect(button(buyer, 'Buy for 25 €')).toBeVisible();
+  await expect(button(buyer, /Propose/)).toHaveCount(0);
+  await tap(buyer, 'Buy for 25 €');
+  await signIn(buyer, market, 'ben@example.com');
+  await fillProfile(buyer, 'Ben', '10115');
+  await choose(buyer, 'Cash on delivery');
+  await expect(text(buyer, 'You pay 28.90 €')).toBeVisible();
+  await expect(buyer.getByText(/each other’s e-mail address.*holds no money/)).toBeVisible();
+  await tap(buyer, 'Send offer');
+  await expect(buyer.getByRole('tab', { name: 'Sent', selected: true })).toBeVisible();
+
+  const seller = await open('/my-ads', ana);
+  await expect(cards(seller)).toHaveText([/1 pending offer/]);
+  await tap(seller, 'Offers, 1 pending');
+  await expect(text(seller, 'You get 28.90 €')).toBeVisible();
+  await acceptAndSeeContacts(seller, buyer);
+  await expect(button(seller, 'Offers')).toBeVisible();
+  await tap(buyer, 'Browse');
+  await expect(cards(buyer)).toHaveText([/Reserved/]);
+});
+
+test('a price proposal must reach the minimum; the mail’s link leads the seller to it', async ({ market, open }) => {
+  const ana = await signUp(market, 'Ana');
+  const ad = await ana.publish({ priceMode: 'offers', price: 30, minOffer: 20 });
+  const buyer = await open(`/ad/${ad.id}`, await signUp(market, 'Ben'));
+  await tap(buyer, 'Propose price');
+  await field(buyer, 'Your price').fill('15');
+  await field(buyer, 'Message (optional)').fill('Tonight at eight?');
+  await tap(buyer, 'Send offer');
+  await expect(text(buyer, 'The seller takes offers from 20 €')).toBeVisible();
+  await field(buyer, 'Your price').fill('22,50');
+  await tap(buyer, 'Send offer');
+
+  await expect.poll(market.output).toContain('Ben made an offer');
+  const seller = await open(/http\S+box=received/.exec(market.output())![0]);
+  await signIn(seller, market, 'ana@example.com');
+  await expect(seller.getByRole('article')).toContainText(/22\.50 €.*Tonight at eight\?/);
+  await acceptAndSeeContacts(seller, buyer);
+});
+
+test('a swap with a top-up is agreed, then called off', async ({ market, open }) => {
+  const ana = await signUp(market, 'Ana');
+  const ad = await ana.publish({ exchangeMode: 'any' });
+  const buyer = await open(`/ad/${ad.id}`, await signUp(market, 'Ben'));
+  await tap(buyer, 'Propose exchange');
+  await tap(buyer, /Choose a game/);
+  await pickGame(buyer, 'elden', 'Elden Ring');
+  await choose(buyer, 'PS5');
+  await choose(buyer, 'Like new');
+  await field(buyer, 'Top-up (optional)').fill('5');
+  await choose(buyer, 'You get');
+  await expect(text(buyer, 'You get 5 €')).toBeVisible();
+  await tap(buyer, 'Send offer');
+  await expect(button(buyer, 'Withdraw')).toBeVisible();
+
+  const seller = await open('/offers', ana);
+  await expect(seller.getByRole('article')).toContainText(/Elden Ring \(PS5, like new\).*You pay 5 €/);
+  await acceptAndSeeContacts(seller, buyer);
+  await tap(buyer, 'Withdraw');
+  await tap(buyer.getByRole('dialog'), 'Withdraw');
+  await expect(text(buyer, 'Withdrawn')).toBeVisible();
+  await expect(text(buyer, 'ana@example.com')).toBeHidden();
+});
+
+test('check 10: an offer older than 7 days shows as expired', async ({ market, dataDir, open }) => {
+  const ben = await signUp(market, 'Ben');
+  await ben.offer(await (await signUp(market, 'Ana')).publish());
+  const database = new SQLite(path.join(dataDir, 'marketplace.sqlite'));
+  database.prepare('update offers set createdAt = createdAt - ?').run(7 * DAY);
+  database.close();
+
+  const page = await open('/offers?box=sent', ben);
+  await expect(text(page, 'Expired')).toBeVisible();
+  await expect(page.getByRole('article').getByRole('button')).toHaveCount(0);
+});
+
+test('check 12: marking an ad sold declines both offers and takes it out of Browse', async ({ market, open }) => {
+  const ana = await signUp(market, 'Ana');
+  const ad = await ana.publish();
+  for (const name of ['Ben', 'Cleo']) await (await signUp(market, name)).offer(ad);
+  const page = await open('/', ana);
+  await cards(page).click();
+  await tap(page, 'Mark sold');
+  await tap(page.getByRole('dialog'), 'Mark sold');
+  await expect(text(page, 'Sold')).toBeVisible();
+  await tap(page, 'Back');
+  await expect(page.getByText('Nothing is for sale yet')).toBeVisible();
+  await tap(page, 'Offers');
+  await expect(text(page, 'Declined')).toHaveCount(2);
+  await tap(page, 'My ads');
+  await page.getByRole('tab', { name: 'Sold' }).click();
+  await expect(cards(page)).toHaveCount(1);
+});
+
+test('a withdrawal that crosses an acceptance loses, and the screen catches up', async ({ market, open }) => {
+  const [ana, ben] = [await signUp(market, 'Ana'), await signUp(market, 'Ben')];
+  const offer = await ben.offer(await ana.publish());
+  const page = await open('/offers?box=sent', ben);
+  await expect(text(page, 'Pending')).toBeVisible();
+  await ana.ok('POST', `/offers/${offer.id}/accept`);
+  await tap(page, 'Withdraw');
+  await expect(text(page, 'This offer is now accepted')).toBeVisible();
+  await expect(text(page, 'ana@example.com')).toBeVisible();
+});
+
+test('a member changes the profile, signs out and deletes the account', async ({ market, open }) => {
+  const ana = await signUp(market, 'Ana');
+  await ana.publish();
+  const page = await open('/account', ana);
+  await field(page, 'Contact e-mail').fill('trades@example.com');
+  await tap(page, 'Save profile');
+  await expect(text(page, 'Profile saved')).toBeVisible();
+  await tap(page, 'Sign out');
+  await signIn(page, market, 'ana@example.com');
+  expect((await ana.call('GET', '/me')).status).toBe(401);
+  await expect(field(page, 'Contact e-mail')).toHaveValue('trades@example.com');
+
+  await tap(page, 'Delete account');
+  await tap(page.getByRole('dialog'), 'Delete account');
+  await expect(field(page, 'E-mail address')).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/example\.com|sessionToken/);
+  expect(await market.visitor.search()).toEqual([]);
+});

@@ -1,0 +1,32 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.*', '**/testing/**', 'e2e/**', 'jest/**'];
+
+export default typescript.config(
+  { ignores: ['dist', 'data', 'android', 'ios', 'test-results'] },
+  js.configs.recommended,
+  typescript.configs.strict,
+  {
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-invalid-void-type': 'off',
+    },
+  },
+  { files: ['App.tsx', 'src/**'], ignores: TESTS, ...reactHooks.configs.flat.recommended },
+  // Reducers change Immer drafts.
+  { files: ['src/utils/state/**'], rules: { '@typescript-eslint/no-dynamic-delete': 'off' } },
+  {
+    files: ['**/*.{js,cjs,mjs}'],
+    languageOptions: { globals: globals.node },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: TESTS,
+    languageOptions: { globals: globals.jest },
+    rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
+  },
+);

@@ -1,0 +1,46 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  'react-redux',
+  '@reduxjs',
+  'immer',
+];
+
+const phone = platform => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/src'],
+  testMatch: ['**/*.test.tsx'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/jest/nativeModules.js', '<rootDir>/jest/network.js'],
+  // The build of superagent that Metro picks.
+  moduleNameMapper: { '^superagent$': 'superagent/lib/client.js' },
+  transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  // RTK Query's cache timers would hold a finished run open for a minute.
+  forceExit: true,
+  projects: [
+    {
+      displayName: 'node',
+      roots: ['<rootDir>/server', '<rootDir>/src', '<rootDir>/scripts'],
+      testMatch: ['**/*.test.ts'],
+      transform: {
+        '\\.ts$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: [['@babel/preset-env', { targets: { node: 'current' } }], '@babel/preset-typescript'],
+          },
+        ],
+      },
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

@@ -1,0 +1,52 @@
+import fs from 'node:fs';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { render, screen, userEvent } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { App } from '../App';
+import { preparedFolder, startServer } from '../server/testing/process';
+import { saveToken } from '../src/utils/device/tokenStore';
+
+/** One real server for a test file, and a phone with nothing stored for each test. */
+export function marketForPhone() {
+  const market = {};
+  beforeAll(async () => {
+    const folder = await preparedFolder();
+    Object.assign(market, { folder }, await startServer(folder));
+  });
+  beforeEach(async () => {
+    global.reachableServer = market.url;
+    await AsyncStorage.clear();
+    await saveToken(null);
+  });
+  afterAll(async () => {
+    await market.stop('SIGKILL');
+    fs.rmSync(market.folder, { recursive: true });
+  });
+  return market;
+}
+
+export function cutNetwork() {
+  global.reachableServer = 'no network';
+}
+
+/** Starts the app as a link would, signed in if a member is given. */
+export async function launch(path = '', member?) {
+  if (member) {
+    await saveToken(member.token);
+    await AsyncStorage.setItem('user', JSON.stringify(member.user));
+  }
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(`gameclassifieds://${path}`);
+  render(<App />);
+}
+
+export async function press(name, role = 'button') {
+  await userEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+}
+
+export async function type(label, text) {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+export async function expectText(text) {
+  expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+}

@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+import { getGenericPassword } from 'react-native-keychain';
+import { expectText, launch, marketForPhone, press, type } from '../../../jest/phoneApp';
+
+const market = marketForPhone();
+
+test('the token lives in the keychain alone, from sign-in over a restart to sign-out', async () => {
+  await launch('account');
+  await expectText('Beta');
+  await type('E-mail address', 'Ana@Example.com ');
+  await press('Send code');
+  await type('Code', await market.codeFor('ana@example.com'));
+  await press('Sign in');
+  await expectText('Signed in as ana@example.com');
+  const { password: token } = await getGenericPassword();
+  expect(JSON.stringify(await AsyncStorage.getMany(await AsyncStorage.getAllKeys()))).not.toContain(token);
+
+  screen.unmount();
+  await launch('account');
+  await press('Sign out');
+  await expectText('Send code');
+  expect(await getGenericPassword()).toBe(false);
+});

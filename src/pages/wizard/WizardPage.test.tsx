@@ -1,0 +1,42 @@
+import { screen } from '@testing-library/react-native';
+import { launchCamera } from 'react-native-image-picker';
+import { expectText, launch, marketForPhone, press, type } from '../../../jest/phoneApp';
+import { signUp } from '../../../server/testing/client';
+import { jpeg, writeInto } from '../../../server/testing/fixtures';
+
+const market = marketForPhone();
+
+test('a seller lists a game with a camera photo, across a restart', async () => {
+  const ana = await signUp(market, 'Ana');
+  await launch('', ana);
+  await press('Sell');
+  await type('Search the catalogue', 'bloodb');
+  await press(/Bloodborne/);
+  await press('Next');
+  await press(/^Good/, 'radio');
+  await press('Next');
+  await press('Next');
+  await expectText('Price required');
+  await type('Price', '12,50');
+  await press('Step 6: Photos');
+
+  launchCamera.mockResolvedValueOnce({ errorCode: 'permission' });
+  await press('Take photo');
+  await expectText(/Allow access to the camera/);
+  launchCamera.mockResolvedValueOnce({
+    assets: [{ uri: writeInto(market.folder, 'shot.jpg', await jpeg()), fileSize: 3_000 }],
+  });
+  await press('Take photo');
+  await press('Next');
+  await screen.findByRole('button', { name: 'Publish' });
+
+  screen.unmount();
+  await launch('my-ads');
+  await press(/Draft/);
+  await press('Publish');
+  await expectText('Your ad is live');
+  await screen.findByRole('link', { name: /Bloodborne/ });
+  expect(await ana.search()).toMatchObject([
+    { title: 'Bloodborne', price: 12.5, thumbnailUrl: expect.stringContaining('/photos/') },
+  ]);
+});
