@@ -1,16 +1,7 @@
 import SQLite from 'better-sqlite3';
-import {
-  CompiledQuery,
-  type DatabaseConnection,
-  type Driver,
-  Kysely,
-  Migrator,
-  SqliteAdapter,
-  SqliteDialect,
-  SqliteDriver,
-} from 'kysely';
-import { LRUCache } from 'lru-cache';
+import { Kysely, Migrator } from 'kysely';
 import { UserError } from '../errors';
+import { dialectFor } from './dialect';
 import * as initial from './migrations/001-initial';
 import type { Tables } from './schema';
 
@@ -18,40 +9,6 @@ export type Db = Kysely<Tables>;
 export const DATABASE_FILE = 'marketplace.sqlite';
 
 const MIGRATIONS = { '001-initial': initial };
-
-/** Takes the write lock up front. A transaction that reads first fails if another process writes in between. */
-class ImmediateDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-}
-
-/** Kysely would migrate SQLite outside a transaction, and a kill halfway would leave half a schema. */
-class TransactionalAdapter extends SqliteAdapter {
-  override get supportsTransactionalDdl(): boolean {
-    return true;
-  }
-}
-
-function dialectFor(sqlite: SQLite.Database): SqliteDialect {
-  const statements = new LRUCache<string, SQLite.Statement>({ max: 200, memoMethod: text => sqlite.prepare(text) });
-  const database = {
-    prepare: (text: string) => statements.memo(text),
-    close: () => sqlite.close(),
-    // Tells Kysely when SQLite has rolled back by itself, as it does on a full disk.
-    get inTransaction() {
-      return sqlite.inTransaction;
-    },
-  };
-  return new (class extends SqliteDialect {
-    override createAdapter(): SqliteAdapter {
-      return new TransactionalAdapter();
-    }
-    override createDriver(): Driver {
-      return new ImmediateDriver({ database });
-    }
-  })({ database });
-}
 
 /** Opens a database file, or `:memory:`, at the newest schema. */
 export async function openDatabase(file: string): Promise<Db> {

@@ -24,7 +24,7 @@ export function serializerFor(schema: z.ZodType): (value: unknown) => string {
 /** Routes declare zod schemas: requests are parsed by them, responses written by code compiled from them. */
 export function withZod(app: FastifyInstance): Api {
   app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (data: unknown) => {
-    const parsed = schema.safeParse(httpPart === 'querystring' ? withoutBlanks(data as object) : data);
+    const parsed = schema.safeParse(httpPart === 'querystring' ? withoutBlanks(data as Record<string, unknown>) : data);
     if (parsed.success) return { value: parsed.data };
     const { body, ...fields } = fieldErrors(parsed.error);
     return { error: invalid(body ? { body: 'Send a JSON object' } : fields) };
@@ -33,6 +33,8 @@ export function withZod(app: FastifyInstance): Api {
   return app.withTypeProvider<ZodTypes>();
 }
 
-function withoutBlanks(query: object): object {
-  return Object.fromEntries(Object.entries(query).filter(([, value]) => String(value).trim() !== ''));
+function withoutBlanks(query: Record<string, unknown>): object {
+  const given: Record<string, unknown> = {};
+  for (const name in query) if (String(query[name]).trim() !== '') given[name] = query[name];
+  return given;
 }

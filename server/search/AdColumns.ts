@@ -22,11 +22,16 @@ export class AdColumns {
 
   makeRoomFor(id: number): void {
     if (id < this.age.length) return;
-    const length = Math.ceil(id * 1.25) + 1024;
+    const length = roomFor(id);
     this.age = copiedInto(new Float64Array(length), this.age);
     for (const name of ['price', 'traits', 'game', 'edition', 'spot'] as const)
       this[name] = copiedInto(new Int32Array(length), this[name]);
   }
+}
+
+/** A length that holds this index and leaves room to grow. */
+export function roomFor(index: number): number {
+  return Math.ceil(index * 1.25) + 4;
 }
 
 export function copiedInto<Column extends Float64Array | Int32Array>(larger: Column, column: Column): Column {

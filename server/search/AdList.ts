@@ -1,5 +1,5 @@
 import type { Cursor } from '../../src/utils/rules/searchInput';
-import { type AdColumns, copiedInto, type Order } from './AdColumns';
+import { type AdColumns, copiedInto, type Order, roomFor } from './AdColumns';
 import { firstIndexWhere } from './bisect';
 import { comesBefore } from './Shortlist';
 
@@ -18,7 +18,7 @@ export class AdList {
   ) {}
 
   add(id: number): void {
-    if (this.size === this.ids.length) this.ids = copiedInto(new Int32Array(Math.ceil(this.size * 1.5)), this.ids);
+    if (this.size === this.ids.length) this.ids = copiedInto(new Int32Array(roomFor(this.size)), this.ids);
     this.ids[this.size++] = id;
     if (this.sorted === this.size - 1 && (this.size === 1 || this.compare(this.ids[this.size - 2], id) < 0))
       this.sorted++;

@@ -1,13 +1,16 @@
 import { PLATFORM_IDS, type PlatformId } from '../../src/utils/rules/platforms';
 import type { GameQuery } from '../../src/utils/rules/searchInput';
-import type { GameSummary, Page } from '../../src/utils/rules/views';
+import { type GameSummary, gameSummaryView, type Page } from '../../src/utils/rules/views';
 import { splitPage } from '../db/paging';
+import { serializerFor } from '../http/api';
 import { Shortlist } from './Shortlist';
 import { queryWords, WordIndex, type WordMatches } from './WordIndex';
 import { squash } from './words';
 
 interface IndexedGame {
-  summary: GameSummary;
+  title: string;
+  /** The summary, serialised. */
+  json: string;
   squashedTitle: string;
   platformBits: number;
   rank: number;
@@ -17,6 +20,13 @@ interface IndexedGame {
 const INEXACT = 10_000;
 const UNDESCRIBED = 1_000;
 const NOT_AT_START = 10;
+
+const serializeSummary = serializerFor(gameSummaryView);
+
+/** A string built by concatenation keeps all of its pieces alive; this copy does not. */
+function flat(text: string): string {
+  return Buffer.from(text).toString();
+}
 
 export function platformBits(platforms: readonly PlatformId[]): number {
   return platforms.reduce((bits, platform) => bits | (1 << PLATFORM_IDS.indexOf(platform)), 0);
@@ -28,14 +38,15 @@ export class GameIndex {
 
   put(summary: GameSummary, isDescribed: boolean): void {
     const id = Number(summary.id);
-    const earlierTitle = this.games[id]?.summary.title;
+    const earlierTitle = this.games[id]?.title;
     if (earlierTitle !== summary.title) {
       if (earlierTitle !== undefined) this.titles.remove(id, earlierTitle);
       this.titles.add(id, summary.title);
     }
     const rank = summary.title.length + (isDescribed ? 0 : UNDESCRIBED);
     this.games[id] = {
-      summary,
+      title: summary.title,
+      json: flat(serializeSummary(summary)),
       squashedTitle: squash(summary.title),
       platformBits: platformBits(summary.platforms),
       rank,
@@ -46,7 +57,8 @@ export class GameIndex {
     return this.titles.match(words);
   }
 
-  search({ q, platform, cursor }: GameQuery): Page<GameSummary> {
+  /** A page of summaries as JSON. */
+  search({ q, platform, cursor }: GameQuery): Page<string> {
     const wanted = platform ? platformBits([platform]) : -1;
     const squashed = squash(q);
     const best = new Shortlist(cursor);
@@ -64,6 +76,6 @@ export class GameIndex {
       for (const id of ids) if (masks[id] === all) consider(id);
     }
     const { items, nextCursor } = splitPage(best.entries, entry => entry);
-    return { items: items.map(({ id }) => this.games[id].summary), nextCursor };
+    return { items: items.map(({ id }) => this.games[id].json), nextCursor };
   }
 }

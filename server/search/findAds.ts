@@ -52,7 +52,7 @@ function circle(centre: Point, km: number): NonNullable<Criteria['area']> {
 
 function criteriaOf(ads: AdIndex, games: GameIndex, query: AdQuery, now: number): Criteria {
   const { q, platforms, methods, priceMin, priceMax, posted } = query;
-  const words = queryWords(q);
+  const words = q.trim() === '' ? null : queryWords(q);
   return {
     sortBy: SORT_KEYS[query.sort],
     platformBits: platforms?.length ? platformBits(platforms) : -1,
@@ -61,7 +61,7 @@ function criteriaOf(ads: AdIndex, games: GameIndex, query: AdQuery, now: number)
     // An ad without a price is outside every range.
     highestPrice: priceMax ?? (priceMin === null ? NO_PRICE : NO_PRICE - 1),
     highestAge: ageKey(posted ? now - POSTED_WITHIN[posted] : 0),
-    text: q.trim() === '' ? null : { titles: games.matchTitles(words), editions: ads.editionWords.match(words) },
+    text: words && { titles: games.matchTitles(words), editions: ads.editionWords.match(words) },
     area: null,
   };
 }

@@ -1,20 +1,39 @@
 import { adQuery, gameQuery } from '../../src/utils/rules/searchInput';
-import { cardView, gameSummaryView, pageView } from '../../src/utils/rules/views';
+import type { Page } from '../../src/utils/rules/views';
 import type { Context } from '../context';
+import { splitPage } from '../db/paging';
 import { PUBLIC } from '../http/access';
 import type { Api } from '../http/api';
-import { openSearch } from './Search';
+import { cardWriter } from './cardWriter';
+import { findAds } from './findAds';
+import { Mirror } from './Mirror';
 
-export async function searchRoutes(api: Api, context: Context): Promise<void> {
-  const search = await openSearch(context);
-  api.get(
-    '/ads/search',
-    { config: PUBLIC, schema: { querystring: adQuery, response: { 200: pageView(cardView) } } },
-    ({ query }) => search.ads(query),
-  );
-  api.get(
-    '/games/search',
-    { config: PUBLIC, schema: { querystring: gameQuery, response: { 200: pageView(gameSummaryView) } } },
-    ({ query }) => search.games(query),
-  );
+const JSON_TYPE = 'application/json; charset=utf-8';
+
+/** Items are serialised by their schemas one at a time and kept, so these routes only put pages together. */
+export async function searchRoutes(api: Api, { db, now }: Context): Promise<void> {
+  const mirror = new Mirror(db);
+  const writeCards = cardWriter(db, mirror);
+  await mirror.load();
+
+  api.get('/ads/search', { config: PUBLIC, schema: { querystring: adQuery } }, async ({ query }, reply) => {
+    await mirror.catchUp();
+    const { items, nextCursor } = splitPage(findAds(mirror.ads, mirror.games, query, now()), entry => entry);
+    const cards = await writeCards(
+      items.map(({ id }) => id),
+      query.position,
+    );
+    reply.type(JSON_TYPE);
+    return pageJson({ items: cards, nextCursor });
+  });
+
+  api.get('/games/search', { config: PUBLIC, schema: { querystring: gameQuery } }, async ({ query }, reply) => {
+    await mirror.catchUp();
+    reply.type(JSON_TYPE);
+    return pageJson(mirror.games.search(query));
+  });
+}
+
+function pageJson({ items, nextCursor }: Page<string>): string {
+  return `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }
