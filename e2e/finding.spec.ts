@@ -95,7 +95,7 @@ test('text, price, method, platform and sort narrow the list', async ({ market, 
   await expect(cards(page)).toHaveCount(2);
 });
 
-test('the list pages on as it scrolls, and Back returns to the same card', async ({ dataDir, open }) => {
+test('the list pages on as it scrolls, and Back returns to the same card', async ({ market, dataDir, open }) => {
   await mustRun(dataDir, 'seed', '--ads', '80');
   const page = await open('/');
   const oldest = cards(page).and(page.locator('[href="/ad/1"]'));
@@ -108,6 +108,10 @@ test('the list pages on as it scrolls, and Back returns to the same card', async
   await expect(text(page, 'From the seller')).toBeVisible();
   await page.goBack();
   await expect(oldest).toBeInViewport();
+
+  const [first] = await market.visitor.search('platforms=ps4');
+  await tick(page, 'PS4');
+  await expect(page.locator(`[href="/ad/${first.id}"]`)).toBeInViewport();
 });
 
 test('an ad’s link can be shared and reloaded, with gallery, video and the seller’s words as text', async ({

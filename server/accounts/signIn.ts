@@ -13,7 +13,7 @@ type SignInEvent = Row<'signInEvents'>['kind'];
 
 /** For each address, in any one hour. */
 const HOURLY: Record<SignInEvent, { max: number; message: string }> = {
-  sent: { max: 10, message: 'Too many codes were sent to this address. Use the last one, or try again in an hour' },
+  sent: { max: 10, message: 'Too many codes were sent to this address. Try again in an hour' },
   wrong: { max: 5, message: 'Too many wrong codes. Try again in an hour' },
 };
 

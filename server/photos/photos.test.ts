@@ -1,8 +1,9 @@
+import http from 'node:http';
 import sharp from 'sharp';
 import { DAY } from '../../src/utils/rules/time';
 import { photoForm, signUp } from '../testing/client';
 import { marketForEachTest } from '../testing/eachTest';
-import { jpeg, picture } from '../testing/fixtures';
+import { eventually, jpeg, picture } from '../testing/fixtures';
 import { clearUnattachedPhotos } from './store';
 
 const market = marketForEachTest();
@@ -67,6 +68,22 @@ test.each([
 ])('%s named a.jpg gets a message naming the formats', async (_name, make) => {
   const { status, body } = await ana.call('POST', '/photos', photoForm(await make()));
   expect([status, body.fields.photo]).toEqual([422, expect.stringContaining('JPEG or PNG')]);
+});
+
+test('a member can have 16 uploads open, and gets the places back when they are cut off', async () => {
+  const headers = { authorization: `Bearer ${ana.token}`, 'content-type': 'multipart/form-data; boundary=b' };
+  const stalled = Array.from({ length: 16 }, () =>
+    http.request(`${market.url}/photos`, { method: 'POST', headers }).on('error', () => {}),
+  );
+  stalled.forEach((request, index) =>
+    request.write(index % 2 ? '--b' : '--b\r\nContent-Disposition: form-data; name="photo"; filename="a"\r\n\r\nabc'),
+  );
+  const bytes = await jpeg();
+  const tryUpload = async () => (await ana.call('POST', '/photos', photoForm(bytes))).status;
+  await eventually(async () => (await tryUpload()) === 429);
+  stalled.forEach(request => request.destroy());
+  await eventually(async () => (await tryUpload()) === 201, 10_000);
+  expect(await Promise.all(stalled.map(tryUpload))).toEqual(Array(16).fill(201));
 });
 
 test('a photo belongs to its uploader and to one ad', async () => {

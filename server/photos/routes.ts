@@ -1,3 +1,4 @@
+import { finished } from 'node:stream/promises';
 import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
@@ -14,15 +15,27 @@ import { readPhoto, savePhoto } from './store';
 
 const FORM_OVERHEAD_BYTES = 64 * 1024;
 const DECODERS = 2;
+/** For each member, since a waiting upload is held in memory. */
+const UPLOADS_AT_ONCE = 16;
 
 export async function photoRoutes(api: Api, context: Context): Promise<void> {
   await api.register(multipart, { limits: { fileSize: LIMITS.photoBytes, files: 1, parts: 8, fieldSize: 1024 } });
   // A decoded photo can take hundreds of megabytes, so uploads take turns.
   const inTurn = pLimit(DECODERS);
+  const uploading: number[] = [];
 
   api.post('/photos', { config: RATES.upload, schema: { response: { 201: photoView } } }, async (request, reply) => {
-    const bytes = await uploadedBytes(request);
-    return reply.status(201).send(await savePhoto(context, request.memberId, await inTurn(processPhoto, bytes)));
+    const { memberId } = request;
+    if (uploading.filter(id => id === memberId).length >= UPLOADS_AT_ONCE)
+      throw new Refusal(429, `Upload ${UPLOADS_AT_ONCE} photos at a time at most`);
+    uploading.push(memberId);
+    try {
+      const photo = await inTurn(processPhoto, await uploadedBytes(request));
+      reply.status(201);
+      return await savePhoto(context, memberId, photo);
+    } finally {
+      uploading.splice(uploading.indexOf(memberId), 1);
+    }
   });
 
   for (const [path, size] of [
@@ -41,8 +54,10 @@ async function uploadedBytes(request: FastifyRequest): Promise<Buffer> {
   const tooLarge = new Refusal(413, PHOTO_TOO_LARGE, { photo: PHOTO_TOO_LARGE });
   if (Number(request.headers['content-length']) > LIMITS.photoBytes + FORM_OVERHEAD_BYTES) throw tooLarge;
   try {
-    const part = await request.file();
-    if (part?.fieldname === 'photo') return await part.toBuffer();
+    const read = request.file().then(part => (part?.fieldname === 'photo' ? part.toBuffer() : null));
+    // The multipart reader waits for ever on a connection that was cut.
+    const bytes = await Promise.race([read, finished(request.raw).then(() => read)]);
+    if (bytes) return bytes;
   } catch (error) {
     if (codeOf(error) === 'FST_REQ_FILE_TOO_LARGE') throw tooLarge;
   }

@@ -36,7 +36,8 @@ export function parsePostcodes(text: string): PostcodeRow[] {
     rows.push({
       country: country.toUpperCase(),
       postcode: postcode.toUpperCase(),
-      town,
+      // Some files add the post office's number, as in "Levice 1".
+      town: town.replace(/ \d+$/, ''),
       region,
       lat: readDegrees(cells[LATITUDE], 'latitude', 90),
       lng: readDegrees(cells[LONGITUDE], 'longitude', 180),

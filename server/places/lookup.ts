@@ -49,12 +49,14 @@ function keysFor(typed: string): string[] {
 /** Places that start with what was typed: exact names first, then countries whose postcodes are imported. */
 export async function searchPlaces(db: Db, typed: string, country?: string): Promise<PlaceRow[]> {
   const homeCountries = (await readFact<string[]>(db, 'postcodeCountries')) ?? [];
-  for (const key of keysFor(typed)) {
+  for (const [attempt, key] of keysFor(typed).entries()) {
+    // Only the whole text may be the start of a longer key: "2741 JV" is not on its way to 27412.
+    const last = attempt === 0 ? `${key}\uffff` : key;
     const places = await db
       .selectFrom('places')
       .selectAll()
       .where('searchKey', '>=', key)
-      .where('searchKey', '<', `${key}\uffff`)
+      .where('searchKey', '<=', last)
       .$if(country !== undefined, query => query.where('country', '=', country ?? ''))
       .orderBy(place => place('searchKey', '=', key), 'desc')
       .orderBy(place => place('country', 'in', ['', ...homeCountries]), 'desc')

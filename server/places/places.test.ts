@@ -28,6 +28,11 @@ test.each(['Köln', 'koeln', 'KOLN', 'Köln, Germany', 'kö'])('%j finds Köln',
   expect(await find(typed)).toMatchObject([{ town: 'Köln' }]),
 );
 
+test('a Dutch postcode is not taken for the start of a German one', async () => {
+  await importPostcodes(market.context.db, [row('DE', '27412', 'Westertimke', 53.2, 9.1)]);
+  expect(await find('2741 jv')).toMatchObject([{ country: 'NL' }]);
+});
+
 test('an unknown postcode suggests the town, and an ambiguous place names the cause', async () => {
   await importPostcodes(market.context.db, [
     row('AT', '2741', 'Neustadt', 47.8, 16.2),

@@ -53,7 +53,7 @@ export const AdCard = memo(function AdCard({
           <Text size="caption" tone="muted" numberOfLines={1} style={styles.place}>
             {card.distanceKm === null ? card.town : `${card.distanceKm} km`}
           </Text>
-          <Text size="caption" tone="muted">
+          <Text size="caption" tone="muted" style={styles.age}>
             · {age(card.createdAt)}
           </Text>
         </Row>
@@ -76,8 +76,10 @@ export function AdCardSkeleton({ width }: { width: number }): ReactNode {
 
 const useStyles = themed(colors => ({
   card: { gap: SPACE.s, borderRadius: RADIUS.cover },
-  badges: { position: 'absolute', top: SPACE.xs, right: SPACE.xs, alignItems: 'flex-end' },
+  // Below the band where a cover names its platform.
+  badges: { position: 'absolute', top: '15%', right: SPACE.xs, alignItems: 'flex-end' },
   facts: { marginTop: SPACE.xs },
   place: { flexShrink: 1 },
+  age: { flexShrink: 0 },
   bone: { borderRadius: RADIUS.cover, backgroundColor: colors.fill },
 }));

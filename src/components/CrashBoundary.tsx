@@ -2,7 +2,7 @@ import { Component, type ReactNode, Suspense } from 'react';
 import { Platform } from 'react-native';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { Spinner } from './Screen';
+import { Spinner } from './Spinner';
 
 /** Catches a screen that fails to draw or, on the web, to download. */
 export class CrashBoundary extends Component<{ children: ReactNode }, { hasCrashed: boolean }> {

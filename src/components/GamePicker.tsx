@@ -14,7 +14,7 @@ import { SearchField } from './Field';
 import { GameRow } from './GameRow';
 import { Stack } from './Layout';
 import { Notice } from './Notice';
-import { Spinner } from './Screen';
+import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
 /** The platform is known if the list was narrowed to one, or if the game has only one. */

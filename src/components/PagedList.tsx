@@ -1,14 +1,15 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, type FlatListProps, Platform } from 'react-native';
 import type { Page } from '../utils/rules/views';
 import { ErrorState } from './EmptyState';
 import { PullToRefresh } from './PullToRefresh';
-import { Spinner } from './Screen';
+import { Spinner } from './Spinner';
 
 /** The part of an infinite query's result that a list needs. */
 export interface PagedQuery<Item> {
   currentData?: { pages: Page<Item>[] };
+  originalArgs?: unknown;
   error?: unknown;
   isFetching: boolean;
   isFetchingNextPage: boolean;
@@ -39,6 +40,8 @@ export function PagedList<Item extends { id: string }>({
   const [isRefreshing, setRefreshing] = useState(false);
   const ref = useRef<FlatList<Item>>(null);
   useScrollToTop(ref);
+  // Another search starts at its first result.
+  useEffect(() => ref.current?.scrollToOffset({ offset: 0, animated: false }), [query.originalArgs]);
 
   function refresh(): void {
     setRefreshing(true);

@@ -1,6 +1,6 @@
 import { type ReactNode, type TouchEvent, useRef, useState } from 'react';
 import { type RefreshControlProps, View } from 'react-native';
-import { Spinner } from './Screen';
+import { Spinner } from './Spinner';
 
 const TRIGGER_PX = 56;
 const DRAG_RESISTANCE = 2;

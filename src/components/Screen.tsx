@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoidingView } from '../utils/device/keyboard';
 import { showTab, useAppNavigation } from '../utils/navigation/routes';
 import { SPACE } from '../utils/theme/tokens';
-import { column, useColors, useIsWide } from '../utils/theme/useTheme';
+import { column, useIsWide } from '../utils/theme/useTheme';
 import { IconButton } from './Button';
 import { Row } from './Layout';
 import { Heading } from './Text';
@@ -55,13 +55,8 @@ export function Screen({ title, leave, width = 'page', trailing, children }: Pro
   );
 }
 
-export function Spinner(): ReactNode {
-  return <ActivityIndicator aria-label="Loading" color={useColors().accent} style={styles.spinner} />;
-}
-
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   header: { minHeight: 56, paddingHorizontal: SPACE.l },
   withButtons: { paddingHorizontal: SPACE.xs },
-  spinner: { flexGrow: 1, padding: SPACE.xl },
 });
