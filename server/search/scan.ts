@@ -26,24 +26,28 @@ export function scan(index: AdIndex, list: AdList, criteria: Criteria, best: Sho
   const { sortBy, platformBits, methodBits, lowestPrice, highestPrice, highestAge, text, area } = criteria;
   const { points } = index.grid;
   const ids = list.inOrder();
-  const runsByAge = list.order === 'age';
   const runsInResultOrder = list.order === sortBy;
+  const keys = index.columns[list.order];
 
-  let position = list.size;
-  if (!runsByAge) position = list.countAfter({ key: lowestPrice, id: Infinity });
+  // The filter on the list's own order, and the cursor, cut off its ends.
+  const [lowest, highest] = list.order === 'age' ? [0, highestAge] : [lowestPrice, highestPrice];
+  const end = keys[ids[0]] > highest ? list.countAfter({ key: highest, id: 0 }) : 0;
+  let position = lowest > 0 ? list.countAfter({ key: lowest, id: Infinity }) : list.size;
   if (runsInResultOrder && best.after !== START) position = Math.min(position, list.countAfter(best.after));
 
-  while (position-- > 0) {
+  while (position-- > end) {
     const id = ids[position];
-    if (runsByAge ? age[id] > highestAge : price[id] > highestPrice) return;
-    if (runsInResultOrder && !comesBefore(runsByAge ? age[id] : price[id], id, best.bar)) return;
+    if (runsInResultOrder && !comesBefore(keys[id], id, best.bar)) return;
+
+    // Each column read is a likely cache miss, so the check that refuses most ads comes first.
+    const distance = area ? haversine(area.centre, points[spot[id]]) : 0;
+    if (area && distance >= area.limit) continue;
+    const key = sortBy === 'distance' ? Math.floor(distance * DISTANCE_SCALE) : sortBy === 'age' ? age[id] : price[id];
+    if (!comesBefore(key, id, best.bar)) continue;
 
     if ((traits[id] & platformBits) === 0 || (traits[id] & methodBits) === 0) continue;
     if (price[id] < lowestPrice || price[id] > highestPrice || age[id] > highestAge) continue;
     if (text && (text.titles.masks[game[id]] | text.editions.masks[edition[id]]) !== text.titles.all) continue;
-    const distance = area ? haversine(area.centre, points[spot[id]]) : 0;
-    if (area && distance >= area.limit) continue;
-
-    best.offer(sortBy === 'age' ? age[id] : sortBy === 'price' ? price[id] : Math.floor(distance * DISTANCE_SCALE), id);
+    best.offer(key, id);
   }
 }
