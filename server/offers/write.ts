@@ -34,7 +34,13 @@ export function sendOffer(outer: Context, adId: number, buyerId: number, input: 
       .insertInto('offers')
       .values({
         ...terms,
-        ...{ adId, sellerId, buyerId, gameId, platformId, condition, edition },
+        adId,
+        sellerId,
+        buyerId,
+        gameId,
+        platformId,
+        condition,
+        edition,
         deliveryCost: input.handover === 'cod' ? deliveryCost : null,
         status: 'pending',
         createdAt: now(),

@@ -9,7 +9,7 @@ import type { PostcodeRow } from './geonames';
 import { postcodeKey, townKey } from './keys';
 import { isSameTown } from './lookup';
 
-export type NewPlace = Omit<Row<'places'>, 'id'>;
+type NewPlace = Omit<Row<'places'>, 'id'>;
 
 /** Stores each postcode once, at the centre of its rows, and makes the file's place names searchable as towns. */
 export async function importPostcodes(db: Db, rows: PostcodeRow[], progress?: Progress): Promise<Tally> {
@@ -39,7 +39,7 @@ export async function importPostcodes(db: Db, rows: PostcodeRow[], progress?: Pr
 }
 
 /** Counts postcodes. A stored postcode keeps its id and takes the new name and centre; a stored town stays as it is. */
-export async function mergePlaces(db: Db, places: NewPlace[], progress?: Progress): Promise<Tally> {
+async function mergePlaces(db: Db, places: NewPlace[], progress?: Progress): Promise<Tally> {
   const tally = emptyTally();
   const nameOf = (place: NewPlace): string => `${place.country} ${place.searchKey}`;
   await inBatches(

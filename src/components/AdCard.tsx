@@ -34,7 +34,7 @@ export const AdCard = memo(function AdCard({
     <Touchable role="link" {...link} onPress={open} style={[styles.card, { width }]}>
       <View>
         <Cover game={card} platformId={card.platformId} width={width} />
-        <Stack gap="xs" style={styles.badges}>
+        <Stack gap="xs" style={[styles.badges, !card.coverUrl && styles.belowBand]}>
           {card.exchangeMode !== 'off' && <Badge label="Exchange" icon="repeat" tone="exchange" />}
           {card.reserved && card.status !== 'sold' && <Badge label="Reserved" tone="text" />}
           {card.status === 'hidden' && <Badge label="Taken down" tone="danger" />}
@@ -76,8 +76,9 @@ export function AdCardSkeleton({ width }: { width: number }): ReactNode {
 
 const useStyles = themed(colors => ({
   card: { gap: SPACE.s, borderRadius: RADIUS.cover },
-  // Below the band where a cover names its platform.
-  badges: { position: 'absolute', top: '15%', right: SPACE.xs, alignItems: 'flex-end' },
+  badges: { position: 'absolute', top: SPACE.s, right: SPACE.s, alignItems: 'flex-end' },
+  // A game case names its platform along the top.
+  belowBand: { top: '15%' },
   facts: { marginTop: SPACE.xs },
   place: { flexShrink: 1 },
   age: { flexShrink: 0 },

@@ -35,7 +35,7 @@ interface Props {
 
 export function OfferFields({ ad, kind, form, onChange, onSent }: Props): ReactNode {
   const [sendOffer] = useSendOfferMutation();
-  const { busy, errors, failure, submit, clear } = useSubmit([...FIELDS[kind], 'handover', 'message']);
+  const { busy, errors, summary, submit, clear } = useSubmit([...FIELDS[kind], 'handover', 'message']);
   const checked = checkOffer(kind, form, ad);
 
   function change(changes: Partial<OfferForm>): void {
@@ -92,7 +92,7 @@ export function OfferFields({ ad, kind, form, onChange, onSent }: Props): ReactN
         <Text size="caption" tone="muted">
           If {ad.sellerName} accepts, you see each other’s e-mail address. The marketplace holds no money.
         </Text>
-        <Notice isError>{failure}</Notice>
+        <Notice isError>{summary}</Notice>
         <Button label="Send offer" busy={busy} onPress={send} />
       </BottomBar>
     </>

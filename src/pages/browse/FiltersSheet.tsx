@@ -26,7 +26,7 @@ export function FiltersSheet({ onClose }: { onClose: () => void }): ReactNode {
   const saved = useAppSelector(state => state.browse);
   const [filters, setFilters] = useState(saved.filters);
   const where = useLocationChoice(saved.location);
-  const { busy, errors, failure, submit, clear } = useSubmit(['priceMin', 'priceMax']);
+  const { busy, errors, summary, submit, clear } = useSubmit(['priceMin', 'priceMax']);
 
   function change(changes: Partial<Filters>): void {
     clear();
@@ -106,7 +106,7 @@ export function FiltersSheet({ onClose }: { onClose: () => void }): ReactNode {
         />
       </FormScroll>
       <BottomBar>
-        <Notice isError>{failure}</Notice>
+        <Notice isError>{summary}</Notice>
         <Row>
           <Button look="secondary" label="Reset" onPress={() => change(NO_FILTERS)} />
           <Button grow label="Apply" busy={busy} onPress={apply} />

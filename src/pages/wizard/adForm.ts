@@ -31,31 +31,17 @@ export function newForm(user: User, habits?: Habits): AdForm {
 }
 
 export function formOfAd(ad: Ad): AdForm {
-  const {
-    game,
-    platformId,
-    condition,
-    priceMode,
-    exchangeMode,
-    exchangeGame,
-    topUpPayer,
-    inPerson,
-    codEnabled,
-    description,
-  } = ad;
   return {
-    ...{
-      game,
-      platformId,
-      condition,
-      priceMode,
-      exchangeMode,
-      exchangeGame,
-      topUpPayer,
-      inPerson,
-      codEnabled,
-      description,
-    },
+    game: ad.game,
+    platformId: ad.platformId,
+    condition: ad.condition,
+    priceMode: ad.priceMode,
+    exchangeMode: ad.exchangeMode,
+    exchangeGame: ad.exchangeGame,
+    topUpPayer: ad.topUpPayer,
+    inPerson: ad.inPerson,
+    codEnabled: ad.codEnabled,
+    description: ad.description,
     edition: ad.edition ?? '',
     price: moneyText(ad.price),
     minOffer: moneyText(ad.minOffer),

@@ -2,7 +2,7 @@ import type { PlatformId } from '../rules/platforms';
 import type { Game, GameSummary, Page, Place } from '../rules/views';
 import { api, BY_CURSOR, type PageParam } from './api';
 
-export const catalogueApi = api.injectEndpoints({
+const catalogueApi = api.injectEndpoints({
   endpoints: build => ({
     games: build.infiniteQuery<Page<GameSummary>, { q: string; platform?: PlatformId }, PageParam>({
       infiniteQueryOptions: BY_CURSOR,

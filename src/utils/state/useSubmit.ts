@@ -7,6 +7,8 @@ export interface Submission {
   errors: FieldErrors;
   /** A failure that belongs to none of the form's fields. */
   failure: string | null;
+  /** For beside the button of a form so long that a field's error can be out of view. */
+  summary: string | null;
   /** Runs the work once at a time. It may return field errors, or throw the server's refusal. */
   submit: (work: () => Promise<FieldErrors | void>) => void;
   clear: () => void;
@@ -32,5 +34,6 @@ export function useSubmit(fieldNames: readonly string[] = []): Submission {
   }
 
   const failure = Object.entries(errors).find(([name]) => !fieldNames.includes(name))?.[1] ?? null;
-  return { busy, errors, failure, submit: work => void run(work), clear: () => setErrors({}) };
+  const summary = failure ?? (Object.keys(errors).length > 0 ? 'A field above needs your attention' : null);
+  return { busy, errors, failure, summary, submit: work => void run(work), clear: () => setErrors({}) };
 }

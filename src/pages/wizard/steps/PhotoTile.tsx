@@ -39,8 +39,8 @@ export function PhotoTile({ photo, name, onRetry, onRemove }: Props): ReactNode 
           <View style={[styles.bar, { width: `${percent}%` }]} />
         </View>
       ) : photo.refusal ? (
-        <View style={styles.veil}>
-          <Icon name="alert-circle" size={24} color={ON_PICTURE.text} />
+        <View style={styles.refused}>
+          <Icon name="alert-circle" size={24} tone="danger" />
         </View>
       ) : (
         !photo.uploaded && (
@@ -71,6 +71,7 @@ const useStyles = themed(colors => ({
     justifyContent: 'flex-end',
     backgroundColor: ON_PICTURE.scrim,
   },
+  refused: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   ink: { color: ON_PICTURE.text },
   bar: { position: 'absolute', left: 0, bottom: 0, height: SPACE.xs, backgroundColor: colors.accent },
   remove: {
