@@ -1,3 +1,4 @@
+import './noEval';
 import { AppRegistry } from 'react-native';
 import { App } from '../App';
 import { name } from '../app.json';

@@ -44,7 +44,10 @@ export const test = base.extend<Fixtures & { demo: boolean }>({
       );
       const page = await context.newPage();
       page.on('pageerror', error => problems.push(String(error.stack)));
-      page.on('console', message => /Content Security Policy/.test(message.text()) && problems.push(message.text()));
+      page.on(
+        'console',
+        message => /Content Security Policy|script-src/.test(message.text()) && problems.push(message.text()),
+      );
       await page.goto(path);
       return page;
     });

@@ -96,7 +96,7 @@ export function BrowsePage(): ReactNode {
           </ChipStrip>
         )}
         {isUnavailable && (
-          <View style={styles.inset}>
+          <View style={[styles.inset, styles.banner]}>
             <Notice
               isError
               icon="wifi-off"
@@ -122,4 +122,8 @@ export function BrowsePage(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ inset: { paddingHorizontal: SPACE.l }, demo: { paddingBottom: SPACE.l } });
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: SPACE.l },
+  banner: { paddingTop: SPACE.s },
+  demo: { paddingBottom: SPACE.l },
+});

@@ -4,7 +4,7 @@ import { Row, Stack } from '../../components/Layout';
 import { Heading, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../utils/theme/tokens';
-import { column, themed } from '../../utils/theme/useTheme';
+import { themed } from '../../utils/theme/useTheme';
 import { STEPS } from './steps/steps';
 
 export function StepBar({ step, onGo }: { step: number; onGo: (step: number) => void }): ReactNode {
@@ -30,7 +30,7 @@ export function StepBar({ step, onGo }: { step: number; onGo: (step: number) => 
 }
 
 const useStyles = themed(colors => ({
-  header: { ...column('form'), marginTop: -SPACE.s, paddingHorizontal: SPACE.l, paddingBottom: SPACE.xs },
+  header: { marginTop: -SPACE.l },
   target: { flex: 1, height: TOUCH_TARGET, justifyContent: 'center' },
   segment: { height: SPACE.xs, borderRadius: RADIUS.full, backgroundColor: colors.fill },
   reached: { backgroundColor: colors.accent },

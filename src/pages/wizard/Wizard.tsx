@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { GamePicker } from '../../components/GamePicker';
 import { BottomBar, FormScroll, Row, Stack } from '../../components/Layout';
@@ -7,6 +8,7 @@ import { toast } from '../../utils/device/toast';
 import { showTab, useAppNavigation } from '../../utils/navigation/routes';
 import type { Draft } from '../../utils/state/drafts';
 import { useIsOffline } from '../../utils/state/store';
+import { SPACE } from '../../utils/theme/tokens';
 import { column } from '../../utils/theme/useTheme';
 import { StepBar } from './StepBar';
 import { STEPS } from './steps/steps';
@@ -25,38 +27,43 @@ export function Wizard({ start }: { start: Draft }): ReactNode {
   const { Fields } = STEPS[step];
   const isLast = step === STEPS.length - 1;
 
+  const stepBar = <StepBar step={step} onGo={goTo} />;
+
+  if (!form.game) {
+    return (
+      <Stack fill style={column('form')}>
+        <View style={styles.abovePicker}>{stepBar}</View>
+        <GamePicker initialPlatform={form.platformId} onPick={(game, platformId) => onChange({ game, platformId })} />
+      </Stack>
+    );
+  }
   return (
     <>
-      <StepBar step={step} onGo={goTo} />
-      {form.game ? (
-        <>
-          <FormScroll key={step}>
-            <Fields {...stepProps} />
-          </FormScroll>
-          <BottomBar>
-            {isOffline && <Notice icon="wifi-off">You’re offline. Your draft is saved on this device.</Notice>}
-            <Notice isError>{failure}</Notice>
-            <Row>
-              {step > 0 && <Button look="secondary" label="Back" onPress={() => goTo(step - 1)} />}
-              {isLast ? (
-                <Button
-                  grow
-                  label={isUploading ? 'Uploading photos…' : adId ? 'Save changes' : 'Publish'}
-                  busy={isPublishing}
-                  disabled={isOffline || isUploading}
-                  onPress={publish}
-                />
-              ) : (
-                <Button grow label="Next" onPress={() => goTo(step + 1)} />
-              )}
-            </Row>
-          </BottomBar>
-        </>
-      ) : (
-        <Stack fill style={column('form')}>
-          <GamePicker initialPlatform={form.platformId} onPick={(game, platformId) => onChange({ game, platformId })} />
-        </Stack>
-      )}
+      {/* The step bar scrolls away with the fields, to leave them room above a keyboard. */}
+      <FormScroll key={step}>
+        {stepBar}
+        <Fields {...stepProps} />
+      </FormScroll>
+      <BottomBar>
+        {isOffline && <Notice icon="wifi-off">You’re offline. Your draft is saved on this device.</Notice>}
+        <Notice isError>{failure}</Notice>
+        <Row>
+          {step > 0 && <Button look="secondary" label="Back" onPress={() => goTo(step - 1)} />}
+          {isLast ? (
+            <Button
+              grow
+              label={isUploading ? 'Uploading photos…' : adId ? 'Save changes' : 'Publish'}
+              busy={isPublishing}
+              disabled={isOffline || isUploading}
+              onPress={publish}
+            />
+          ) : (
+            <Button grow label="Next" onPress={() => goTo(step + 1)} />
+          )}
+        </Row>
+      </BottomBar>
     </>
   );
 }
+
+const styles = StyleSheet.create({ abovePicker: { padding: SPACE.l, paddingBottom: SPACE.s } });
