@@ -1,4 +1,3 @@
-import { finished } from 'node:stream/promises';
 import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
@@ -54,10 +53,8 @@ async function uploadedBytes(request: FastifyRequest): Promise<Buffer> {
   const tooLarge = new Refusal(413, PHOTO_TOO_LARGE, { photo: PHOTO_TOO_LARGE });
   if (Number(request.headers['content-length']) > LIMITS.photoBytes + FORM_OVERHEAD_BYTES) throw tooLarge;
   try {
-    const read = request.file().then(part => (part?.fieldname === 'photo' ? part.toBuffer() : null));
-    // The multipart reader waits for ever on a connection that was cut.
-    const bytes = await Promise.race([read, finished(request.raw).then(() => read)]);
-    if (bytes) return bytes;
+    const part = await request.file();
+    if (part?.fieldname === 'photo') return await part.toBuffer();
   } catch (error) {
     if (codeOf(error) === 'FST_REQ_FILE_TOO_LARGE') throw tooLarge;
   }
