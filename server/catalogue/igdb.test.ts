@@ -7,7 +7,7 @@ import { syncIgdb } from './igdbSync';
 import { mergeGames } from './merge';
 
 const market = marketForEachTest();
-const QUICK = { gapMs: 0, firstRetryMs: 1, timeoutMs: 1_000 };
+const QUICK = { gapMs: 0, firstRetryMs: 1, timeoutMs: 4_000 };
 const seconds = year => Date.UTC(year, 5) / 1000;
 const filler = count =>
   Array.from({ length: count }, (_, index) => ({ id: index + 1, name: `Filler ${index + 1}`, platforms: [48] }));

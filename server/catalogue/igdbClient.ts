@@ -4,13 +4,13 @@ import { UserError } from '../errors';
 import type { IgdbSettings } from '../settings';
 
 export interface Pace {
-  /** Between the starts of two requests. IGDB allows four a second. */
+  /** From one answer to the next request, so that no delay on the way can bunch them. IGDB allows four a second. */
   gapMs: number;
   firstRetryMs: number;
   timeoutMs: number;
 }
 
-const USUAL_PACE: Pace = { gapMs: 270, firstRetryMs: 1_000, timeoutMs: 30_000 };
+const USUAL_PACE: Pace = { gapMs: 255, firstRetryMs: 1_000, timeoutMs: 30_000 };
 const MAX_ATTEMPTS = 6;
 const MAX_WAIT_MS = 60_000;
 
@@ -24,16 +24,17 @@ export type IgdbClient = (query: string) => Promise<unknown>;
 /** Sends queries to IGDB's games endpoint within its rate limit, signing in through Twitch as needed. */
 export function igdbClient(settings: IgdbSettings, log: (line: string) => void, pace: Pace = USUAL_PACE): IgdbClient {
   let token: string | null = null;
-  let lastStart = 0;
+  let lastAnswer = 0;
 
   async function post(service: string, url: string, init: RequestInit): Promise<Answer> {
     for (let attempt = 1; ; attempt++) {
-      await sleep(Math.max(0, lastStart + pace.gapMs - Date.now()));
-      lastStart = Date.now();
+      await sleep(Math.max(0, lastAnswer + pace.gapMs - Date.now()));
+
       let trouble: string;
       let wait = pace.firstRetryMs * 2 ** (attempt - 1);
       try {
         const response = await fetch(url, { ...init, method: 'POST', signal: AbortSignal.timeout(pace.timeoutMs) });
+        lastAnswer = Date.now();
         const body = await response.text();
         if (response.status !== 429 && response.status < 500) return { status: response.status, body };
         trouble = `${service} answered ${response.status}`;

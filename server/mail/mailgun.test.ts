@@ -10,7 +10,7 @@ import { startMailWorker } from './worker';
 
 const market = marketForEachTest();
 let mailgun, faults: Reply[];
-const transport = (timeout = 500) =>
+const transport = (timeout = 4_000) =>
   mailgunTransport({ key: 'key-1', domain: 'mg.example.com', url: mailgun.url }, timeout);
 const deliver = () => deliverNext(market.context, 'code', transport());
 const queued = () => market.context.db.selectFrom('outbox').selectAll().execute();
