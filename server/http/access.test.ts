@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { Caller, photoForm, signUp } from '../testing/client';
 import { marketForEachTest } from '../testing/eachTest';
 import { jpeg } from '../testing/fixtures';
+import { startInMemory } from '../testing/inMemory';
 
 const market = marketForEachTest({ demo: true });
 
@@ -190,3 +191,23 @@ test('offers are limited for each member, not for their household', async () => 
   for (let sent = 1; sent < 300; sent++) expect((await buyer.tryOffer(ad)).status).toBe(409);
   expect([(await buyer.tryOffer(ad)).status, (await other.tryOffer(ad)).status]).toEqual([429, 201]);
 });
+
+test.each(['true', '1', '127.0.0.1, ::1'])(
+  'with TRUST_PROXY=%s, each client of the proxy has its own allowance',
+  async TRUST_PROXY => {
+    const proxied = await startInMemory({ env: { TRUST_PROXY } });
+    const remaining = [];
+    // The proxy appends the real address to whatever the client claimed.
+    for (const forwarded of ['192.0.2.1', '192.0.2.2', '192.0.2.99, 192.0.2.1']) {
+      const { headers } = await proxied.visitor.call(
+        'POST',
+        '/auth/code',
+        { email: 'ana@example.com' },
+        { 'x-forwarded-for': forwarded },
+      );
+      remaining.push(headers.get('x-ratelimit-remaining'));
+    }
+    await proxied.close();
+    expect(remaining).toEqual(['199', '199', '198']);
+  },
+);
