@@ -1,5 +1,6 @@
 import { type OfferInput, offerMismatches } from '../../src/utils/rules/offerInput';
 import { obstacleTo, OFFER_TRANSITIONS, type OfferAction, type OfferStatus } from '../../src/utils/rules/offerStates';
+import { deliveryCostFor } from '../../src/utils/rules/offerTerms';
 import type { Ad, Offer } from '../../src/utils/rules/views';
 import { requireProfile } from '../accounts/profile';
 import { readAd } from '../ads/read';
@@ -41,7 +42,7 @@ export function sendOffer(outer: Context, adId: number, buyerId: number, input: 
         platformId,
         condition,
         edition,
-        deliveryCost: input.handover === 'cod' ? deliveryCost : null,
+        deliveryCost: deliveryCostFor(input.handover, deliveryCost),
         status: 'pending',
         createdAt: now(),
       })

@@ -1,7 +1,7 @@
 import type { Cursor } from '../../src/utils/rules/searchInput';
 import { type AdColumns, copiedInto, type Order, roomFor } from './AdColumns';
 import { firstIndexWhere } from './bisect';
-import { comesBefore } from './Shortlist';
+import { comesAfter } from './Shortlist';
 
 /** Above this many waiting ids, one sort is cheaper than inserting each. */
 const SORT_ABOVE = 500;
@@ -51,11 +51,7 @@ export class AdList {
   countAfter(place: Cursor): number {
     const ids = this.inOrder();
     const keys = this.columns[this.order];
-    return firstIndexWhere(
-      this.size,
-      index =>
-        (ids[index] === place.id && keys[place.id] === place.key) || comesBefore(keys[ids[index]], ids[index], place),
-    );
+    return firstIndexWhere(this.size, index => !comesAfter(keys[ids[index]], ids[index], place));
   }
 
   countBetween(lowestKey: number, highestKey: number): number {

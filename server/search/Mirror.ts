@@ -1,26 +1,26 @@
 import { toGameSummary } from '../catalogue/games';
 import type { Db } from '../db/open';
 import { prepare, type Prepared } from '../db/prepare';
+import { type RevisedTable, selectNewestRevision } from '../db/revisions';
 import { AdIndex, INDEXED_AD_FIELDS } from './AdIndex';
 import { CardCache } from './CardCache';
 import { GameIndex } from './GameIndex';
 
 const ROWS_PER_READ = 1_000;
 
-type Table = 'ads' | 'games';
-
 /** Search's copy of the ads and games. It reads the database's newer revisions before each answer, so none is stale. */
 export class Mirror {
   readonly ads = new AdIndex();
   readonly games = new GameIndex();
   readonly cards = new CardCache();
-  private readonly seen: Record<Table, number> = { ads: 0, games: 0 };
-  private readonly readNewest: Prepared<Record<Table, number | null>>;
+  private readonly seen: Record<RevisedTable, number> = { ads: 0, games: 0 };
+  private readonly readNewest: Prepared<Record<RevisedTable, number | null>>;
 
   constructor(private readonly db: Db) {
-    const newestOf = (table: Table) =>
-      db.selectFrom(table).select(row => row.fn.max<number | null>('revision').as('revision'));
-    this.readNewest = prepare(db, db.selectNoFrom([newestOf('ads').as('ads'), newestOf('games').as('games')]));
+    this.readNewest = prepare(
+      db,
+      db.selectNoFrom([selectNewestRevision(db, 'ads').as('ads'), selectNewestRevision(db, 'games').as('games')]),
+    );
   }
 
   /** Changes whenever anything is taken in. */
@@ -74,7 +74,7 @@ export class Mirror {
   }
 
   /** Another request may have taken in some of these rows while they were being read. */
-  private unseen<Row extends { revision: number }>(table: Table, rows: Row[]): Row[] {
+  private unseen<Row extends { revision: number }>(table: RevisedTable, rows: Row[]): Row[] {
     const fresh = rows.filter(row => row.revision > this.seen[table]);
     this.seen[table] = fresh.at(-1)?.revision ?? this.seen[table];
     return fresh;

@@ -6,6 +6,10 @@ export function comesBefore(key: number, id: number, other: Cursor): boolean {
   return key < other.key || (key === other.key && id > other.id);
 }
 
+export function comesAfter(key: number, id: number, other: Cursor): boolean {
+  return key > other.key || (key === other.key && id < other.id);
+}
+
 export const START: Cursor = { key: -1, id: 0 };
 const END: Cursor = { key: Infinity, id: 0 };
 
@@ -23,8 +27,7 @@ export class Shortlist {
 
   offer(key: number, id: number): void {
     const { entries, after } = this;
-    if (!comesBefore(key, id, this.bar) || comesBefore(key, id, after) || (key === after.key && id === after.id))
-      return;
+    if (!comesBefore(key, id, this.bar) || !comesAfter(key, id, after)) return;
     let position = entries.length;
     while (position > 0 && comesBefore(key, id, entries[position - 1])) position--;
     // An ad can arrive twice: through its game and through its edition.

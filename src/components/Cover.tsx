@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { Text as NativeText, View } from 'react-native';
-import { type PlatformId, PLATFORMS } from '../utils/rules/platforms';
+import { type PlatformId, platformName } from '../utils/rules/platforms';
 import { CASE_COLORS } from '../utils/theme/caseColors';
 import { COVER_RATIO, ON_PICTURE, RADIUS } from '../utils/theme/tokens';
 import { themed } from '../utils/theme/useTheme';
@@ -57,7 +57,7 @@ function GameCase({ game: { title, thumbnailUrl }, platformId, width }: Props): 
             allowFontScaling={false}
             style={[styles.lettering, { fontSize: 7.5 * unit, letterSpacing: unit / 2 }]}
           >
-            {PLATFORMS[platformId].short.toUpperCase()}
+            {platformName(platformId).toUpperCase()}
           </NativeText>
         )}
       </View>

@@ -2,7 +2,7 @@ import { memo, type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useGamesInfiniteQuery, useRequestGameMutation } from '../utils/api/catalogue';
 import { gameFacts } from '../utils/format/ad';
-import { type PlatformId, PLATFORMS, PLATFORMS_BY_DEMAND } from '../utils/rules/platforms';
+import { type PlatformId, platformName, PLATFORMS_BY_DEMAND } from '../utils/rules/platforms';
 import type { GameSummary } from '../utils/rules/views';
 import { useDebounced } from '../utils/state/useDebounced';
 import { useSubmit } from '../utils/state/useSubmit';
@@ -43,7 +43,7 @@ export function GamePicker({
         {platforms.map(id => (
           <Chip
             key={id}
-            label={PLATFORMS[id].short}
+            label={platformName(id)}
             isOn={id === platform}
             onPress={() => setPlatform(id === platform ? undefined : id)}
           />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { dotted } from '../../utils/format/ad';
+import { dotted, offerRangeText } from '../../utils/format/ad';
 import { longDate } from '../../utils/format/time';
 import { CONDITIONS, HANDOVERS } from '../../utils/rules/adTerms';
 import { formatMoney } from '../../utils/rules/money';
@@ -36,16 +36,11 @@ interface Line {
 
 function linesOf(ad: Terms): Line[] {
   const { label, hint } = CONDITIONS[ad.condition];
-  const asking = ad.price !== null && `Asking ${formatMoney(ad.price)}`;
   const lines: (Line | false)[] = [
     { icon: 'disc', title: label, detail: hint },
     ad.priceMode === 'fixed'
       ? { icon: 'tag', title: 'Fixed price', detail: formatMoney(ad.price ?? 0) }
-      : {
-          icon: 'tag',
-          title: 'Open to offers',
-          detail: dotted(asking, ad.minOffer && `Offers from ${formatMoney(ad.minOffer)}`),
-        },
+      : { icon: 'tag', title: 'Open to offers', detail: offerRangeText(ad) },
     ad.exchangeMode !== 'off' && {
       icon: 'repeat',
       title: `Exchange for ${ad.exchangeGame?.title ?? 'any game'}`,

@@ -9,7 +9,7 @@ import { TermList } from '../../components/TermList';
 import { Text } from '../../components/Text';
 import { useSendOfferMutation } from '../../utils/api/offers';
 import { toast } from '../../utils/device/toast';
-import { copyFacts, dotted } from '../../utils/format/ad';
+import { copyFacts, dotted, offerRangeText } from '../../utils/format/ad';
 import { type Handover, HANDOVERS, handoversOf } from '../../utils/rules/adTerms';
 import { LIMITS } from '../../utils/rules/limits';
 import { formatMoney } from '../../utils/rules/money';
@@ -52,10 +52,6 @@ export function OfferFields({ ad, kind, form, onChange, onSent }: Props): ReactN
 
   const handoverName = (handover: Handover): string =>
     dotted(HANDOVERS[handover], handover === 'cod' ? formatMoney(ad.deliveryCost ?? 0) : ad.town);
-  const priceHint = dotted(
-    ad.price && `Asking ${formatMoney(ad.price)}`,
-    ad.minOffer && `Offers from ${formatMoney(ad.minOffer)}`,
-  );
   return (
     <>
       <FormScroll>
@@ -63,7 +59,7 @@ export function OfferFields({ ad, kind, form, onChange, onSent }: Props): ReactN
         {kind === 'price' && (
           <MoneyField
             label="Your price"
-            hint={priceHint}
+            hint={offerRangeText(ad)}
             value={form.amount}
             error={errors.amount}
             onChangeText={amount => change({ amount })}
@@ -88,7 +84,7 @@ export function OfferFields({ ad, kind, form, onChange, onSent }: Props): ReactN
         />
       </FormScroll>
       <BottomBar>
-        {checked.terms && <TermList terms={checked.terms.slice(-1)} />}
+        {checked.total && <TermList terms={[checked.total]} />}
         <Text size="caption" tone="muted">
           If {ad.sellerName} accepts, you see each other’s e-mail address. The marketplace holds no money.
         </Text>

@@ -2,8 +2,8 @@ import { type Condition, type Handover, handoversOf, type Party } from '../../ut
 import { type FieldErrors, fieldErrors } from '../../utils/rules/fields';
 import { formatMoney, moneyText, toEuros } from '../../utils/rules/money';
 import { offerInput, offerMismatches } from '../../utils/rules/offerInput';
-import { type OfferKind, offerTotal } from '../../utils/rules/offerTerms';
-import { type Term, termsOf } from '../../utils/rules/offerWording';
+import { deliveryCostFor, type OfferKind, offerTotal } from '../../utils/rules/offerTerms';
+import { type Term, totalTerm } from '../../utils/rules/offerWording';
 import type { PlatformId } from '../../utils/rules/platforms';
 import type { Ad, GameSummary } from '../../utils/rules/views';
 
@@ -56,19 +56,15 @@ export function offerBody(kind: OfferKind, form: OfferForm, ad: Ad): object {
   return { ...terms, handover, message, adUpdatedAt: ad.updatedAt };
 }
 
-/** What is wrong with the form, and its terms with their total once it is complete. */
-export function checkOffer(kind: OfferKind, form: OfferForm, ad: Ad): { errors: FieldErrors; terms: Term[] | null } {
+/** What is wrong with the form, and its total once it is complete. */
+export function checkOffer(kind: OfferKind, form: OfferForm, ad: Ad): { errors: FieldErrors; total: Term | null } {
   const { data: offer, error } = offerInput.safeParse(offerBody(kind, form, ad));
-  if (!offer) return { errors: fieldErrors(error), terms: null };
-  const payments = {
+  if (!offer) return { errors: fieldErrors(error), total: null };
+  const buyerPays = offerTotal({
     amount: toEuros(offer.amount),
     topUpAmount: toEuros(offer.topUpAmount),
     topUpPayer: offer.topUpPayer,
-    deliveryCost: offer.handover === 'cod' ? ad.deliveryCost : null,
-  };
-  const offeredGameTitle = offeredGame(form, ad)?.title ?? null;
-  return {
-    errors: offerMismatches(offer, ad),
-    terms: termsOf({ ...offer, ...payments, offeredGameTitle, role: 'buyer', total: offerTotal(payments) }),
-  };
+    deliveryCost: deliveryCostFor(offer.handover, ad.deliveryCost),
+  });
+  return { errors: offerMismatches(offer, ad), total: totalTerm(buyerPays, 'buyer') };
 }

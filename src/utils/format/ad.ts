@@ -1,6 +1,6 @@
 import { CONDITIONS } from '../rules/adTerms';
 import { formatMoney } from '../rules/money';
-import { PLATFORMS } from '../rules/platforms';
+import { platformName } from '../rules/platforms';
 import type { Card, GameSummary } from '../rules/views';
 
 export function priceText({ priceMode, price, minOffer }: Pick<Card, 'priceMode' | 'price' | 'minOffer'>): string {
@@ -12,16 +12,21 @@ export function dotted(...facts: (string | number | null | undefined | false)[])
   return facts.filter(Boolean).join(' · ');
 }
 
+/** What a buyer should know before proposing a price. */
+export function offerRangeText({ price, minOffer }: Pick<Card, 'price' | 'minOffer'>): string {
+  return dotted(price && `Asking ${formatMoney(price)}`, minOffer && `Offers from ${formatMoney(minOffer)}`);
+}
+
 export function copyFacts({
   platformId,
   condition,
   edition,
 }: Pick<Card, 'platformId' | 'condition' | 'edition'>): string {
-  return dotted(PLATFORMS[platformId].short, CONDITIONS[condition].label, edition);
+  return dotted(platformName(platformId), CONDITIONS[condition].label, edition);
 }
 
 export function gameFacts({ platforms, releaseYear }: GameSummary): string {
-  return dotted(releaseYear, platforms.map(platform => PLATFORMS[platform].short).join(', '));
+  return dotted(releaseYear, platforms.map(platformName).join(', '));
 }
 
 export function pendingText(count: number): string {

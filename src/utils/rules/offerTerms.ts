@@ -1,4 +1,4 @@
-import type { ExchangeMode, Party, PriceMode } from './adTerms';
+import type { ExchangeMode, Handover, Party, PriceMode } from './adTerms';
 import { centsOf, toEuros } from './money';
 
 export const OFFER_TYPES = ['price', 'exchange'] as const;
@@ -10,6 +10,11 @@ export type OfferKind = 'buy' | 'price' | 'exchange';
 export function offerKindsOf(ad: { priceMode: PriceMode; exchangeMode: ExchangeMode }): OfferKind[] {
   const paying = ad.priceMode === 'fixed' ? 'buy' : 'price';
   return ad.exchangeMode === 'off' ? [paying] : [paying, 'exchange'];
+}
+
+/** Only cash on delivery adds the ad's delivery cost to an offer. */
+export function deliveryCostFor(handover: Handover, adCost: number | null): number | null {
+  return handover === 'cod' ? adCost : null;
 }
 
 interface Payments {

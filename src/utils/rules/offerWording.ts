@@ -1,7 +1,7 @@
 // Offers read the same on screen and in mail.
 import { CONDITIONS, HANDOVERS, type Party } from './adTerms';
 import { formatMoney } from './money';
-import { PLATFORMS } from './platforms';
+import { platformName } from './platforms';
 import type { Offer } from './views';
 
 /** A payment from the buyer to the seller (negative for the reverse), as one of them reads it. */
@@ -16,25 +16,15 @@ export interface Term {
   value: string;
 }
 
-type OfferTerms = Pick<
-  Offer,
-  | 'role'
-  | 'amount'
-  | 'offeredGameTitle'
-  | 'offeredPlatformId'
-  | 'offeredCondition'
-  | 'topUpAmount'
-  | 'topUpPayer'
-  | 'handover'
-  | 'deliveryCost'
-  | 'total'
->;
+export function totalTerm(buyerPays: number, reader: Party): Term {
+  return { label: 'Total', value: paymentText(buyerPays, reader) };
+}
 
-export function termsOf(offer: OfferTerms): Term[] {
+export function termsOf(offer: Offer): Term[] {
   const terms: Term[] = [];
   if (offer.amount !== null) terms.push({ label: 'Price', value: formatMoney(offer.amount) });
   if (offer.offeredPlatformId && offer.offeredCondition) {
-    const facts = `${PLATFORMS[offer.offeredPlatformId].short}, ${CONDITIONS[offer.offeredCondition].label.toLowerCase()}`;
+    const facts = `${platformName(offer.offeredPlatformId)}, ${CONDITIONS[offer.offeredCondition].label.toLowerCase()}`;
     terms.push({ label: 'Swap for', value: `${offer.offeredGameTitle} (${facts})` });
   }
   if (offer.topUpAmount) {
@@ -43,6 +33,6 @@ export function termsOf(offer: OfferTerms): Term[] {
   }
   const delivery = offer.deliveryCost ? `, ${formatMoney(offer.deliveryCost)}` : '';
   terms.push({ label: 'Handover', value: HANDOVERS[offer.handover] + delivery });
-  terms.push({ label: 'Total', value: paymentText(offer.total, offer.role) });
+  terms.push(totalTerm(offer.total, offer.role));
   return terms;
 }
