@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { lazy, type ReactElement, type ReactNode, useEffect } from 'react';
-import { StatusBar } from 'react-native';
+import { Platform, StatusBar } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { CrashBoundary } from './src/components/CrashBoundary';
@@ -46,7 +46,12 @@ export function App(): ReactNode {
             theme={theme}
             documentTitle={{ formatter: options => `${options?.title ?? 'Browse'} · Game Classifieds` }}
           >
-            <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }} screenLayout={guarded}>
+            <Stack.Navigator
+              // A browser measures a detached screen as 0 px, so a list under an ad would lose its rows and its place.
+              detachInactiveScreens={Platform.OS !== 'web'}
+              screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+              screenLayout={guarded}
+            >
               <Stack.Screen name="Tabs" component={TabScreens} />
               <Stack.Screen name="Ad" component={AdPage} options={{ title: 'Ad' }} />
               <Stack.Screen name="Wizard" component={WizardPage} options={{ title: 'Sell a game' }} />
