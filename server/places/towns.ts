@@ -2,6 +2,7 @@ import fs from 'node:fs/promises';
 import { insertAll } from '../db/bulk';
 import type { Db } from '../db/open';
 import { townKey } from './keys';
+import { OTHER_NAMES } from './otherNames';
 
 interface City {
   name: string;
@@ -24,13 +25,15 @@ export async function insertTowns(db: Db): Promise<void> {
   await insertAll(
     db,
     'places',
-    cities.map(({ name, lat, lng, country, admin1 }) => ({
-      country,
-      town: name,
-      region: regionNames.get(`${country}.${admin1}`) ?? '',
-      searchKey: townKey(name),
-      lat: Number(lat),
-      lng: Number(lng),
-    })),
+    cities.flatMap(({ name, lat, lng, country, admin1 }) =>
+      [name, ...(OTHER_NAMES[country]?.[name] ?? [])].map(town => ({
+        country,
+        town,
+        region: regionNames.get(`${country}.${admin1}`) ?? '',
+        searchKey: townKey(town),
+        lat: Number(lat),
+        lng: Number(lng),
+      })),
+    ),
   );
 }
