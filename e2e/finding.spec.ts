@@ -11,6 +11,17 @@ async function publishNearAndFar(market) {
   await (await signUp(market, 'Far', { country: 'DE', postcode: '16225' })).publish({ title: 'Bloodborne', price: 9 });
 }
 
+async function playVideo(page) {
+  // The player's address is answered here, so nothing leaves the machine.
+  await page.route('https://www.youtube-nocookie.com/embed/abcdefghijk*', route =>
+    route.fulfill({ contentType: 'text/html', body: 'Playing' }),
+  );
+  await expect(button(page, 'Play video')).toBeVisible();
+  await expect(page.locator('iframe')).toHaveCount(0);
+  await tap(page, 'Play video');
+  await expect(page.frameLocator('iframe').getByText('Playing')).toBeVisible();
+}
+
 test('check 6: a 25 km filter keeps the ad at 5 km and drops the one at 40 km', async ({ market, open }) => {
   await publishNearAndFar(market);
   const page = await open('/', undefined, {
@@ -144,13 +155,12 @@ test('an ad’s link can be shared and reloaded, with gallery, video and the sel
   await page.mouse.up();
   await expect(text(page, 'Seller’s photo · 2/2')).toBeVisible();
 
-  // The player's address is answered here, so nothing leaves the machine.
-  await page.route('https://www.youtube-nocookie.com/embed/abcdefghijk*', route =>
-    route.fulfill({ contentType: 'text/html', body: 'Playing' }),
-  );
-  await expect(page.locator('iframe')).toHaveCount(0);
-  await tap(page, 'Play video');
-  await expect(page.frameLocator('iframe').getByText('Playing')).toBeVisible();
+  await playVideo(page);
   await tap(page, 'Back');
   await expect(cards(page)).toHaveCount(1);
+
+  const owner = await open(`/ad/${ad.id}`, ana);
+  await playVideo(owner);
+  await tap(owner, 'Edit');
+  await expect(owner.locator('iframe')).toHaveCount(0);
 });

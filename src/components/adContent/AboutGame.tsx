@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback, useState } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { embedUrl } from '../../utils/format/video';
 import type { Game } from '../../utils/rules/views';
@@ -14,6 +15,8 @@ export function AboutGame({ game: { description, videoUrls, fromIgdb } }: { game
   const [isUnfolded, setUnfolded] = useState(false);
   // The player loads only on a tap, so that YouTube hears of no visit.
   const [playing, setPlaying] = useState<string | null>(null);
+  // A covered screen stays mounted, and its video would play on out of reach.
+  useFocusEffect(useCallback(() => () => setPlaying(null), []));
   if (!description && videoUrls.length === 0) return null;
 
   const isLong = description.length > FOLDED_LENGTH;
