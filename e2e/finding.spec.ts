@@ -1,7 +1,7 @@
 import { signUp } from '../server/testing/client';
 import { jpeg, writeInto } from '../server/testing/fixtures';
 import { mustRun } from '../server/testing/process';
-import { button, cards, choose, field, pullToRefresh, tap, text, tick } from './support/actions';
+import { button, cards, choose, field, flickLeft, pullToRefresh, tap, text, tick } from './support/actions';
 import { expect, expectAccessible, test } from './support/test';
 
 async function publishNearAndFar(market) {
@@ -149,10 +149,7 @@ test('an ad’s link can be shared and reloaded, with gallery, video and the sel
   await expect(page).toHaveTitle(/^Moon Farmer/);
   await expect(text(page, description)).toBeVisible();
 
-  await page.getByRole('img', { name: 'Seller’s photo 1' }).hover();
-  await page.mouse.down();
-  await page.mouse.move(10, 200, { steps: 12 });
-  await page.mouse.up();
+  await flickLeft(page.getByRole('img', { name: 'Seller’s photo 1' }));
   await expect(text(page, 'Seller’s photo · 2/2')).toBeVisible();
 
   await playVideo(page);

@@ -62,3 +62,16 @@ export async function pullToRefresh(page: Page) {
     await devtools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: 195, y }] });
   await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
+
+/** The carousel turns only if released in motion. Events carry their own times, so a busy machine flicks as fast. */
+export async function flickLeft(target: Locator) {
+  await target.hover();
+  const { x, y, width, height } = (await target.boundingBox())!;
+  const devtools = await target.page().context().newCDPSession(target.page());
+  const start = Date.now() / 1000;
+  const types = ['mousePressed', ...Array(12).fill('mouseMoved'), 'mouseReleased'];
+  for (const [frame, type] of types.entries()) {
+    const point = { x: x + width / 2 - frame * 12, y: y + height / 2 };
+    await devtools.send('Input.dispatchMouseEvent', { type, ...point, button: 'left', timestamp: start + frame / 60 });
+  }
+}
