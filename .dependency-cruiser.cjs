@@ -1,5 +1,28 @@
 const rule = (name, from, to) => ({ name, severity: 'error', from, to });
 
+// A feature uses only the floors below its own.
+const FLOORS = [
+  ['catalogue', 'places'],
+  ['members'],
+  ['photos'],
+  ['ads'],
+  ['deals', 'search'],
+  ['moderation', 'pages', 'privacy'],
+];
+const features = names => `^server/features/(${names.join('|')})/`;
+const floorRules = FLOORS.flatMap((names, floor) =>
+  names.map(name =>
+    rule(
+      `${name}-uses-lower-floors`,
+      { path: features([name]) },
+      {
+        path: '^server/',
+        pathNot: [features([name, ...FLOORS.slice(0, floor).flat()]), '^server/(infra/|context|settings)'],
+      },
+    ),
+  ),
+);
+
 module.exports = {
   forbidden: [
     rule('no-cycles', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
@@ -19,6 +42,22 @@ module.exports = {
       { path: '^server/' },
       { dependencyTypes: ['npm-dev', 'npm-no-pkg'], dependencyTypesNot: ['type-only'] },
     ),
+    ...floorRules,
+    rule('features-have-a-floor', {}, { path: '^server/features/', pathNot: features(FLOORS.flat()) }),
+    rule(
+      'infra-knows-no-feature',
+      { path: '^server/infra/' },
+      { path: '^server/', pathNot: '^server/(infra/|context)' },
+    ),
+    rule(
+      'infra-knows-no-marketplace-rule',
+      { path: '^server/infra/' },
+      { path: '^src/', pathNot: '^src/utils/rules/(fields|paging|text|time)', dependencyTypesNot: ['type-only'] },
+    ),
+    {
+      ...rule('server-folders-form-no-cycle', { path: '^server/(features|infra)/' }, { circular: true }),
+      scope: 'folder',
+    },
     rule('src-has-three-folders', {}, { path: '^src/', pathNot: '^src/(components/|pages/[^/]+/|utils/[^/]+/)' }),
   ],
   options: {

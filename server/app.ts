@@ -1,21 +1,24 @@
 import Fastify, { type FastifyInstance, type RouteOptions } from 'fastify';
 import * as z from 'zod';
 import { metaView } from '../src/utils/rules/views';
-import { accountRoutes } from './accounts/routes';
-import { adRoutes } from './ads/routes';
-import { catalogueRoutes } from './catalogue/routes';
 import type { Context } from './context';
 import { demoRoutes } from './demo/routes';
-import { Refusal } from './errors';
-import { guardRoutes, PUBLIC } from './http/access';
-import { withZod } from './http/api';
-import { errorHandler } from './http/errorHandler';
-import { limitRates } from './http/rateLimits';
-import { sendPage, serveWebApp } from './http/webApp';
-import { offerRoutes } from './offers/routes';
-import { photoRoutes } from './photos/routes';
-import { placeRoutes } from './places/routes';
-import { searchRoutes } from './search/routes';
+import { adRoutes } from './features/ads/routes';
+import { catalogueRoutes } from './features/catalogue/routes';
+import { adChangeRoutes } from './features/deals/adRoutes';
+import { offerRoutes } from './features/deals/routes';
+import { memberRoutes } from './features/members/routes';
+import { memberOfToken } from './features/members/sessions';
+import { sendPage, serveWebApp } from './features/pages/webApp';
+import { photoRoutes } from './features/photos/routes';
+import { placeRoutes } from './features/places/routes';
+import { privacyRoutes } from './features/privacy/routes';
+import { searchRoutes } from './features/search/routes';
+import { Refusal } from './infra/errors';
+import { guardRoutes, PUBLIC } from './infra/http/access';
+import { withZod } from './infra/http/api';
+import { errorHandler } from './infra/http/errorHandler';
+import { limitRates } from './infra/http/rateLimits';
 
 const BODY_BYTES = 64 * 1024;
 
@@ -47,7 +50,7 @@ export async function buildApp(context: Context, { webRoot, onRoute }: AppOption
     done();
   });
   if (onRoute) app.addHook('onRoute', onRoute);
-  guardRoutes(app, context);
+  guardRoutes(app, token => memberOfToken(context, token));
   await limitRates(app);
 
   api.get('/health', { config: PUBLIC, schema: { response: { 200: z.object({ status: z.string() }) } } }, async () => ({
@@ -57,11 +60,13 @@ export async function buildApp(context: Context, { webRoot, onRoute }: AppOption
     demo,
     mailInTerminal: !mailgun,
   }));
-  accountRoutes(api, context);
+  memberRoutes(api, context);
   placeRoutes(api, context);
   catalogueRoutes(api, context);
   adRoutes(api, context);
+  adChangeRoutes(api, context);
   offerRoutes(api, context);
+  privacyRoutes(api, context);
   await searchRoutes(api, context);
   await photoRoutes(api, context);
   if (demo) demoRoutes(api, context);

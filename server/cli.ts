@@ -1,9 +1,9 @@
 #!/usr/bin/env node
 import { Command, InvalidArgumentError } from 'commander';
 import { version } from '../package.json';
-import { codeOf, storageFailure, UserError } from './errors';
+import { codeOf, storageFailure, UserError } from './infra/errors';
+import { printError } from './infra/text/terminal';
 import { readSettings, type Settings } from './settings';
-import { printError } from './terminal';
 
 const MAX_SEED_ADS = 10_000_000;
 
@@ -23,9 +23,8 @@ const program = new Command('game-classifieds')
   .configureHelp({ showGlobalOptions: true });
 
 const settings = (): Settings => readSettings(process.env, program.opts());
-// Loaded on demand, so that the server holds no importer in memory and a command no server.
-const commands = () => import('./commands.js');
 
+// Each command is loaded on demand, so that the server holds no importer in memory and a command no server.
 program
   .command('serve')
   .description('run the API and the web app')
@@ -39,37 +38,37 @@ importing
   .option('--igdb', 'sync from IGDB')
   .action(async (file: string | undefined, { igdb }: { igdb?: boolean }) => {
     if (Boolean(file) === Boolean(igdb)) throw new UserError('Give either a CSV file or --igdb');
-    const { importGamesFile, importGamesFromIgdb } = await commands();
+    const { importGamesFile, importGamesFromIgdb } = await import('./commands/importGames.js');
     await (file ? importGamesFile(settings(), file) : importGamesFromIgdb(settings()));
   });
 importing
   .command('places')
   .description('import postcodes')
   .argument('<source>', 'a GeoNames postcode file, or a country code such as DE to download it')
-  .action(async (source: string) => (await commands()).importPlaces(settings(), source));
+  .action(async (source: string) => (await import('./commands/importPlaces.js')).importPlaces(settings(), source));
 
 program
   .command('seed')
   .description('add sample ads to a folder that has no real members')
   .requiredOption('--ads <count>', 'how many', wholeNumber(MAX_SEED_ADS))
-  .action(async ({ ads }: { ads: number }) => (await commands()).seed(settings(), ads));
+  .action(async ({ ads }: { ads: number }) => (await import('./commands/seed.js')).seed(settings(), ads));
 
 program
   .command('requests')
   .description('list the titles that members asked to have added')
-  .action(async () => (await commands()).showRequests(settings()));
+  .action(async () => (await import('./commands/requests.js')).showRequests(settings()));
 
 program
   .command('hide')
   .description('take an ad down for good and delete its photos')
   .argument('<ad-id>', 'the number at the end of the ad’s address', wholeNumber(2 ** 31))
-  .action(async (adId: number) => (await commands()).hide(settings(), adId));
+  .action(async (adId: number) => (await import('./commands/hide.js')).hide(settings(), adId));
 
 program
   .command('backup')
   .description('copy the marketplace, running or not, into a new folder')
   .argument('<dir>')
-  .action(async (folder: string) => (await commands()).backup(settings(), folder));
+  .action(async (folder: string) => (await import('./commands/backup.js')).backup(settings(), folder));
 
 program.parseAsync().catch((error: Error) => {
   const isExplained = error instanceof UserError || codeOf(error) !== '';

@@ -1,4 +1,4 @@
-import type { Db } from './db/open';
+import type { Db } from './infra/db/open';
 import type { Settings } from './settings';
 
 export interface Context {
@@ -11,9 +11,4 @@ export interface Context {
   publicUrl: () => string;
   /** Tells the mail worker not to wait for its next round. */
   mailQueued: () => void;
-}
-
-/** The same context with every query inside one transaction. */
-export function inTransaction<Result>(context: Context, work: (context: Context) => Promise<Result>): Promise<Result> {
-  return context.db.transaction().execute(db => work({ ...context, db }));
 }

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import SQLite from 'better-sqlite3';
 import sharp from 'sharp';
-import { DATABASE_FILE } from './db/open';
+import { DATABASE_FILE } from './infra/db/open';
 import { Member, photoForm, signUp } from './testing/client';
 import { eventually, jpeg, writeInto } from './testing/fixtures';
 import { foldersForEachTest } from './testing/folders';

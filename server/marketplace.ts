@@ -1,15 +1,15 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { mergeBatch } from './catalogue/merge';
-import { STARTER_GAMES } from './catalogue/starterGames';
 import type { Context } from './context';
-import { doOnce } from './db/facts';
-import { DATABASE_FILE, openDatabase } from './db/open';
-import { UserError } from './errors';
-import { emptyTally } from './imports/tally';
-import { insertTowns } from './places/towns';
+import { mergeBatch } from './features/catalogue/merge';
+import { STARTER_GAMES } from './features/catalogue/starterGames';
+import { insertTowns } from './features/places/towns';
+import { doOnce } from './infra/db/facts';
+import { DATABASE_FILE, openDatabase } from './infra/db/open';
+import { UserError } from './infra/errors';
+import { emptyTally } from './infra/text/tally';
+import { printError } from './infra/text/terminal';
 import type { Settings } from './settings';
-import { printError } from './terminal';
 
 export function addressOf({ host, port }: Pick<Settings, 'host' | 'port'>): string {
   const reachable = host === '0.0.0.0' || host === '::' ? 'localhost' : host;

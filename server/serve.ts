@@ -2,18 +2,18 @@ import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import v8 from 'node:v8';
 import { HOUR } from '../src/utils/rules/time';
-import { clearExpiredSignIns } from './accounts/signIn';
 import { buildApp } from './app';
 import type { Context } from './context';
 import { setUpDemo } from './demo/setUp';
-import { codeOf, UserError } from './errors';
-import { localTransport } from './mail/localMail';
-import type { Transport } from './mail/outbox';
-import { startMailWorker } from './mail/worker';
+import { clearExpiredSignIns } from './features/members/signIn';
+import { clearUnattachedPhotos } from './features/photos/store';
+import { codeOf, UserError } from './infra/errors';
+import { localTransport } from './infra/mail/localMail';
+import type { Transport } from './infra/mail/outbox';
+import { startMailWorker } from './infra/mail/worker';
+import { print } from './infra/text/terminal';
 import { addressOf, openMarketplace } from './marketplace';
-import { clearUnattachedPhotos } from './photos/store';
 import type { Settings } from './settings';
-import { print } from './terminal';
 
 const WEB_ROOT = path.join(__dirname, '..', 'web');
 const SHUTDOWN_GRACE_MS = 20_000;
@@ -55,7 +55,7 @@ export async function serve(settings: Settings): Promise<void> {
 
 async function transportFor({ mailgun, dataDir }: Settings): Promise<Transport> {
   return mailgun
-    ? (await import('./mail/mailgun.js')).mailgunTransport(mailgun)
+    ? (await import('./infra/mail/mailgun.js')).mailgunTransport(mailgun)
     : localTransport(path.join(dataDir, 'mail'), print);
 }
 

@@ -1,12 +1,7 @@
 import path from 'node:path';
 import * as z from 'zod';
-import { UserError } from './errors';
-
-export interface MailgunSettings {
-  key: string;
-  domain: string;
-  url: string;
-}
+import { UserError } from './infra/errors';
+import type { MailgunSettings } from './infra/mail/mailgun';
 
 export interface IgdbSettings {
   clientId: string;

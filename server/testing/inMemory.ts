@@ -1,12 +1,12 @@
 import type { RouteOptions } from 'fastify';
 import { buildApp } from '../app';
-import { mergeGames } from '../catalogue/merge';
-import { STARTER_GAMES } from '../catalogue/starterGames';
 import type { Context } from '../context';
-import { openDatabase } from '../db/open';
-import { deliverNext, type Mail } from '../mail/outbox';
-import { parsePostcodes } from '../places/geonames';
-import { importPostcodes } from '../places/merge';
+import { mergeGames } from '../features/catalogue/merge';
+import { STARTER_GAMES } from '../features/catalogue/starterGames';
+import { parsePostcodes } from '../features/places/geonames';
+import { importPostcodes } from '../features/places/merge';
+import { openDatabase } from '../infra/db/open';
+import { deliverNext, type Mail } from '../infra/mail/outbox';
 import { readSettings } from '../settings';
 import { Caller, type Marketplace } from './client';
 import { POSTCODES } from './fixtures';

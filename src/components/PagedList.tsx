@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, type FlatListProps, Platform } from 'react-native';
-import type { Page } from '../utils/rules/views';
+import type { Page } from '../utils/rules/paging';
 import { ErrorState } from './EmptyState';
 import { PullToRefresh } from './PullToRefresh';
 import { Spinner } from './Spinner';

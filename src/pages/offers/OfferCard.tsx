@@ -11,7 +11,7 @@ import { copyFacts, dotted } from '../../utils/format/ad';
 import { age } from '../../utils/format/time';
 import { useAppNavigation } from '../../utils/navigation/routes';
 import { isOpen } from '../../utils/rules/adStates';
-import { termsOf } from '../../utils/rules/offerWording';
+import { describeTerms } from '../../utils/rules/offerWording';
 import type { Offer } from '../../utils/rules/views';
 import { RADIUS, SPACE } from '../../utils/theme/tokens';
 import { themed } from '../../utils/theme/useTheme';
@@ -55,7 +55,7 @@ export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer }): R
           trailing={<Icon name="chevron-right" tone="muted" />}
         />
       </Touchable>
-      <TermList terms={termsOf(offer)} />
+      <TermList terms={describeTerms(offer)} />
       {offer.message !== '' && (
         <Text size="small" selectable style={styles.message}>
           {offer.message}

@@ -1,5 +1,6 @@
 import type { AdAction, MyAdTab } from '../rules/adStates';
-import type { Ad, Card, MyCard, Page } from '../rules/views';
+import type { Page } from '../rules/paging';
+import type { Ad, Card, MyCard } from '../rules/views';
 import { api, BY_CURSOR, type PageParam, PRIVATE, TAGS } from './api';
 
 export type SearchParams = Record<string, string | number | undefined>;

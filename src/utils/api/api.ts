@@ -1,5 +1,6 @@
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
-import type { Meta, Page } from '../rules/views';
+import type { Page } from '../rules/paging';
+import type { Meta } from '../rules/views';
 import { type ApiError, type ApiRequest, send } from './http';
 
 export const TAGS = ['Search', 'Ad', 'MyAds', 'Offers'] as const;

@@ -1,5 +1,6 @@
+import type { Page } from '../rules/paging';
 import type { PlatformId } from '../rules/platforms';
-import type { Game, GameSummary, Page, Place } from '../rules/views';
+import type { Game, GameSummary, Place } from '../rules/views';
 import { api, BY_CURSOR, type PageParam } from './api';
 
 const catalogueApi = api.injectEndpoints({

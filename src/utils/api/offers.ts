@@ -1,5 +1,6 @@
 import type { OfferAction, OfferBox } from '../rules/offerStates';
-import type { Inbox, Offer, Page } from '../rules/views';
+import type { Page } from '../rules/paging';
+import type { Inbox, Offer } from '../rules/views';
 import { api, BY_CURSOR, type PageParam, PRIVATE, TAGS } from './api';
 
 /** For what another member can change while it is on screen. */

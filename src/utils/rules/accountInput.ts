@@ -1,6 +1,7 @@
 import * as z from 'zod';
-import { cleanLine, idField, textField } from './fields';
+import { idField, textField } from './fields';
 import { LIMITS } from './limits';
+import { cleanLine } from './text';
 
 const BAD_EMAIL = 'Enter an e-mail address, such as name@example.com';
 const email = z

@@ -1,8 +1,6 @@
 import * as z from 'zod';
 import { EXCHANGE_MODES, PRICE_MODES } from './adTerms';
 import {
-  cleanLine,
-  cleanText,
   conditionField,
   idField,
   moneyField,
@@ -15,6 +13,7 @@ import {
   textField,
 } from './fields';
 import { LIMITS } from './limits';
+import { cleanLine, cleanText } from './text';
 
 const game = z.object({
   gameId: idField('Choose a game'),

@@ -13,7 +13,6 @@ export const LIMITS = {
   photoBytes: 10 * 1024 * 1024,
   photoPixels: 64_000_000,
   photoEdge: 1_600,
-  pageSize: 24,
 } as const;
 
 export const PHOTO_TOO_LARGE = 'A photo can be 10 MB at most';

@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { HANDOVER_IDS, handoversOf } from './adTerms';
 import {
-  cleanText,
   conditionField,
   type FieldErrors,
   idField,
@@ -16,6 +15,7 @@ import {
 import { LIMITS } from './limits';
 import { centsOf, formatMoney } from './money';
 import { OFFER_STATUSES } from './offerStates';
+import { cleanText } from './text';
 import type { Ad } from './views';
 
 const shared = {

@@ -20,7 +20,7 @@ export function totalTerm(buyerPays: number, reader: Party): Term {
   return { label: 'Total', value: paymentText(buyerPays, reader) };
 }
 
-export function termsOf(offer: Offer): Term[] {
+export function describeTerms(offer: Offer): Term[] {
   const terms: Term[] = [];
   if (offer.amount !== null) terms.push({ label: 'Price', value: formatMoney(offer.amount) });
   if (offer.offeredPlatformId && offer.offeredCondition) {

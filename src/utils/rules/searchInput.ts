@@ -1,34 +1,16 @@
 import * as z from 'zod';
 import { countryField } from './accountInput';
-import { cleanLine, moneyField, platformField, readMoney, refuse, textField } from './fields';
+import { moneyField, platformField, readMoney, refuse, textField } from './fields';
 import { LIMITS } from './limits';
+import { cursorField } from './paging';
 import { PLATFORM_IDS } from './platforms';
 import { METHOD_IDS, POSTED_IDS, SORTS } from './searchTerms';
+import { cleanLine } from './text';
 
 const queryText = z
   .string('Give one search text')
   .max(LIMITS.queryLength, `Use ${LIMITS.queryLength} characters at most`)
   .default('');
-
-/** A keyset cursor: the sort value and the id of the last item seen. */
-export interface Cursor {
-  key: number;
-  id: number;
-}
-
-export function cursorText({ key, id }: Cursor): string {
-  return `${key}_${id}`;
-}
-
-const BAD_CURSOR = 'Pass nextCursor from the previous page';
-export const cursorField = z
-  .string(BAD_CURSOR)
-  .regex(/^\d{1,15}_\d{1,10}$/, BAD_CURSOR)
-  .transform((text): Cursor => {
-    const [key, id] = text.split('_').map(Number);
-    return { key, id };
-  })
-  .optional();
 
 function numberField(min: number, max: number): z.ZodOptional<z.ZodType<number>> {
   const message = `Give a number from ${min} to ${max}`;

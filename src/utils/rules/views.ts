@@ -14,15 +14,6 @@ const platformId = z.enum(PLATFORM_IDS);
 const condition = z.enum(CONDITION_IDS);
 const party = z.enum(PARTIES);
 
-export interface Page<Item> {
-  items: Item[];
-  nextCursor: string | null;
-}
-
-export function pageView<Item extends z.ZodType>(item: Item): z.ZodType<Page<z.output<Item>>> {
-  return z.object({ items: z.array(item), nextCursor: optionalText });
-}
-
 export const messageView = z.object({ message: text });
 
 export const metaView = z.object({ demo: z.boolean(), mailInTerminal: z.boolean() });

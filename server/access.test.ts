@@ -1,0 +1,213 @@
+import fc from 'fast-check';
+import { Caller, photoForm, signUp } from './testing/client';
+import { marketForEachTest } from './testing/eachTest';
+import { jpeg } from './testing/fixtures';
+import { startInMemory } from './testing/inMemory';
+
+const market = marketForEachTest({ demo: true });
+
+// The owner owns whatever the route names: the ad, or the side of the offer that may take the action.
+const TABLE = [
+  // route, visitor, another member, owner
+  ['GET /health', 200, 200, 200],
+  ['GET /meta', 200, 200, 200],
+  ['GET /places', 200, 200, 200],
+  ['GET /games/search', 200, 200, 200],
+  ['GET /games/:id', 200, 200, 200],
+  ['GET /ads/search', 200, 200, 200],
+  ['GET /ads/:id', 200, 200, 200],
+  ['GET /photos/:id', 200, 200, 200],
+  ['GET /photos/:id/thumbnail', 200, 200, 200],
+  ['GET /demo/art/:id/:picture', 200, 200, 200],
+  ['POST /auth/code', 200, 200, 200],
+  ['POST /auth/verify', 422, 422, 422],
+  ['POST /auth/signout', 401, 204, 204],
+  ['GET /me', 401, 200, 200],
+  ['PATCH /me', 401, 200, 200],
+  ['DELETE /me', 401, 204, 204],
+  ['GET /me/ads', 401, 200, 200],
+  ['GET /me/offers', 401, 200, 200],
+  ['GET /me/inbox', 401, 200, 200],
+  ['POST /games/requests', 401, 201, 201],
+  ['POST /photos', 401, 201, 201],
+  ['POST /ads', 401, 201, 201],
+  ['PUT /ads/:id', 401, 403, 200],
+  ['DELETE /ads/:id', 401, 403, 204],
+  ['POST /ads/:id/pause', 401, 403, 200],
+  ['POST /ads/:id/resume', 401, 403, 200],
+  ['POST /ads/:id/sold', 401, 403, 200],
+  ['POST /ads/:id/offers', 401, 201, 403],
+  ['POST /offers/:id/accept', 401, 404, 200],
+  ['POST /offers/:id/decline', 401, 404, 200],
+  ['POST /offers/:id/withdraw', 401, 404, 200],
+] as const;
+
+async function setScene() {
+  const [seller, buyer, other] = [
+    await signUp(market, 'Seller'),
+    await signUp(market, 'Buyer'),
+    await signUp(market, 'Other'),
+  ];
+  const [photo, ad] = [await seller.upload(await jpeg()), await seller.publish()];
+  const offer = await buyer.offer(ad, { message: 'Private words' });
+  const body = {
+    ...ad,
+    email: 'new@example.com',
+    code: '000000',
+    title: 'A game',
+    type: 'price',
+    amount: 25,
+    handover: 'in_person',
+  };
+  const pathOf = pattern =>
+    pattern
+      .replace(':picture', '1')
+      .replace(':id', { photos: photo.id, ads: ad.id, offers: offer.id }[pattern.split('/')[1]] ?? '1');
+  return { seller, buyer, other, ad, offer, body, pathOf };
+}
+
+test('the table has every route', () => {
+  const routes = market.routes.map(({ method, url }) => `${method} ${url}`).filter(route => !route.startsWith('HEAD'));
+  expect(routes.sort()).toEqual(TABLE.map(([route]) => route).sort());
+});
+
+test.each(TABLE)('%s: visitor %d, another member %d, owner %d', async (route, ...expected) => {
+  const { seller, buyer, other, ad, body, pathOf } = await setScene();
+  const [method, pattern] = route.split(' ');
+  if (pattern.endsWith('resume')) await seller.ok('POST', `/ads/${ad.id}/pause`);
+  const payload = method === 'GET' ? undefined : pattern === '/photos' ? photoForm(await jpeg()) : body;
+
+  const answers = [];
+  for (const caller of [
+    new Caller(market.url, 'forged'),
+    market.visitor,
+    other,
+    pattern.endsWith('withdraw') ? buyer : seller,
+  ]) {
+    answers.push(await caller.call(method, pathOf(pattern), payload));
+  }
+  expect(answers.map(({ status }) => status)).toEqual([expected[0], ...expected]);
+  expect(JSON.stringify(answers.slice(0, 3).map(answer => answer.body))).not.toMatch(/(seller|buyer)@|Private words/);
+});
+
+test('neither party can take the other’s action', async () => {
+  const { seller, buyer, offer } = await setScene();
+  for (const [member, action] of [
+    [buyer, 'accept'],
+    [buyer, 'decline'],
+    [seller, 'withdraw'],
+  ]) {
+    expect((await member.call('POST', `/offers/${offer.id}/${action}`)).status).toBe(403);
+  }
+});
+
+test('no input makes a route fail with a 500 or without a message', async () => {
+  const { seller, other, body, pathOf } = await setScene();
+  const routes = TABLE.map(([route]) => route).filter(route => !/signout|DELETE|sold|demo/.test(route));
+  const names = [
+    ...Object.keys(body),
+    ...'q lat lng maxKm cursor platforms country postcode placeId displayName from offeredGameId priceMin box'.split(
+      ' ',
+    ),
+  ];
+  const value = fc.oneof(
+    fc.jsonValue({ maxDepth: 1 }),
+    fc.string({ unit: 'binary' }),
+    fc.constantFrom('1', '9999999999', '\0', 'exchange', '1_1', 1e308),
+  );
+
+  await fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(...routes),
+      fc.dictionary(fc.constantFrom(...names), value, { maxKeys: 2 }),
+      fc.option(value, { freq: 2 }),
+      fc.nat(3),
+      async (route, changes, junk, turn) => {
+        const [method, pattern] = route.split(' ');
+        const path =
+          turn === 0 ? pattern.replace(':id', encodeURIComponent(`x${JSON.stringify(junk)}`)) : pathOf(pattern);
+        const caller = turn % 2 ? seller : other;
+        const answer = await (method === 'GET'
+          ? caller.call(
+              method,
+              `${path}?${new URLSearchParams(Object.entries(changes).map(([name, each]) => [name, typeof each === 'string' ? each : JSON.stringify(each)]))}`,
+            )
+          : caller.call(method, path, turn === 1 ? junk : { ...body, ...changes }));
+        expect(answer.status).toBeLessThan(500);
+        if (answer.status >= 400)
+          expect(answer.body).toEqual({ message: expect.stringMatching(/\w/), fields: expect.any(Object) });
+      },
+    ),
+    { seed: 8, numRuns: 1_500, endOnFailure: true },
+  );
+  expect(market.logs).toEqual([]);
+});
+
+test.each([
+  ['broken JSON', '/ads', 'application/json', '{"a":', 400],
+  ['deep JSON', '/ads', 'application/json', '['.repeat(30_000) + ']'.repeat(30_000), 422],
+  ['XML', '/ads', 'text/xml', '<ad/>', 415],
+  ['a broken address', '/ads/%E0%A4%A/pause', 'text/plain', '', 400],
+  ['a form without a boundary', '/photos', 'multipart/form-data', 'x', 422],
+  [
+    'a cut form',
+    '/photos',
+    'multipart/form-data; boundary=b',
+    '--b\r\nContent-Disposition: form-data; name="photo"; filename="a"\r\n\r\nabc',
+    422,
+  ],
+])('%s is refused with a message', async (_name, path, type, body, status) => {
+  const { token } = await signUp(market, 'Ana');
+  const response = await fetch(market.url + path, {
+    method: 'POST',
+    headers: { 'content-type': type, authorization: `Bearer ${token}` },
+    body,
+  });
+  expect([response.status, await response.json()]).toEqual([
+    status,
+    { message: expect.any(String), fields: expect.any(Object) },
+  ]);
+});
+
+test('sign-in is limited by network address, which a header cannot change', async () => {
+  const ask = index =>
+    market.visitor.call(
+      'POST',
+      '/auth/code',
+      { email: `p${index}@example.com` },
+      { 'x-forwarded-for': `192.0.2.${index}` },
+    );
+  for (let index = 0; index < 200; index++) expect((await ask(index)).status).toBe(200);
+  const { status, headers, body } = await ask(200);
+  expect([status, headers.has('retry-after'), body.message]).toEqual([
+    429,
+    true,
+    expect.stringContaining('Try again in'),
+  ]);
+});
+
+test('offers are limited for each member, not for their household', async () => {
+  const { buyer, other, ad } = await setScene();
+  for (let sent = 1; sent < 300; sent++) expect((await buyer.tryOffer(ad)).status).toBe(409);
+  expect([(await buyer.tryOffer(ad)).status, (await other.tryOffer(ad)).status]).toEqual([429, 201]);
+});
+
+test.each(['true', '1', '127.0.0.1, ::1'])(
+  'with TRUST_PROXY=%s, each client of the proxy has its own allowance',
+  async TRUST_PROXY => {
+    const proxied = await startInMemory({ env: { TRUST_PROXY } });
+    const remaining = [];
+    // The proxy appends the real address to whatever the client claimed.
+    for (const forwarded of ['192.0.2.1', '192.0.2.2', '192.0.2.99, 192.0.2.1']) {
+      const { headers } = await proxied.visitor.call(
+        'POST',
+        '/auth/code',
+        { email: 'ana@example.com' },
+        { 'x-forwarded-for': forwarded },
+      );
+      remaining.push(headers.get('x-ratelimit-remaining'));
+    }
+    await proxied.close();
+    expect(remaining).toEqual(['199', '199', '198']);
+  },
+);

@@ -1,0 +1,21 @@
+import { existsSync } from 'node:fs';
+import { downloadPostcodes } from '../features/places/download';
+import { parsePostcodes } from '../features/places/geonames';
+import { importPostcodes } from '../features/places/merge';
+import { tallyText } from '../infra/text/tally';
+import { count, printError, progressPrinter } from '../infra/text/terminal';
+import { readTextFile } from '../infra/text/textFile';
+import type { Settings } from '../settings';
+import { withMarketplace } from './withMarketplace';
+
+export async function importPlaces(settings: Settings, source: string): Promise<void> {
+  const isCountry = /^[a-z]{2}$/i.test(source) && !existsSync(source);
+  printError(isCountry ? `Downloading ${source.toUpperCase()} from GeoNames` : `Reading ${source}`);
+  const rows = parsePostcodes(
+    isCountry ? await downloadPostcodes(settings.geonamesUrl, source.toUpperCase()) : await readTextFile(source),
+  );
+  await withMarketplace(settings, false, async ({ db }) => {
+    const tally = await importPostcodes(db, rows, progressPrinter('places'));
+    return `${count(rows.length)} rows, postcodes: ${tallyText(tally)}`;
+  });
+}

@@ -1,0 +1,31 @@
+import { AD_TRANSITIONS, type AdAction, canChangeAd } from '../../../src/utils/rules/adStates';
+import type { Context } from '../../context';
+import type { Row } from '../../infra/db/schema';
+import { conflict } from '../../infra/errors';
+import { updateAd } from './store';
+
+const ERASED: Partial<Record<AdAction, Partial<Row<'ads'>>>> = {
+  hide: { photoIds: '' },
+  delete: {
+    photoIds: '',
+    description: '',
+    edition: null,
+    placeId: null,
+    town: '',
+    lat: 0,
+    lng: 0,
+    idempotencyKey: null,
+  },
+};
+
+/** Moves an ad along its state table. Call it inside a transaction. */
+export async function moveAd(context: Context, ad: Pick<Row<'ads'>, 'id' | 'status'>, action: AdAction): Promise<void> {
+  if (!canChangeAd(ad.status, action)) {
+    throw conflict(
+      ad.status === 'hidden' ? 'This ad was taken down by the marketplace' : `This ad is already ${ad.status}`,
+    );
+  }
+  const erased = ERASED[action];
+  await updateAd(context, ad.id, { ...erased, status: AD_TRANSITIONS[action].to });
+  if (erased) await context.db.deleteFrom('photos').where('adId', '=', ad.id).execute();
+}

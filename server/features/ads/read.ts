@@ -1,0 +1,99 @@
+import type { AdStatus, MyAdTab } from '../../../src/utils/rules/adStates';
+import { toEuros } from '../../../src/utils/rules/money';
+import { statusAt } from '../../../src/utils/rules/offerStates';
+import type { Cursor, Page } from '../../../src/utils/rules/paging';
+import type { Ad, MyCard } from '../../../src/utils/rules/views';
+import type { Context } from '../../context';
+import { byId, PAGE_PROBE, splitPage } from '../../infra/db/paging';
+import { splitList } from '../../infra/db/schema';
+import { notFound } from '../../infra/errors';
+import { readGame } from '../catalogue/games';
+import { photoLinks } from '../photos/store';
+import { placeById, toPlace } from '../places/lookup';
+import { selectCards, toCard } from './cards';
+import { pendingOfferCount } from './offerSql';
+
+function isVisible(status: AdStatus, viewer: { isSeller: boolean; hasOffered: boolean }): boolean {
+  if (status === 'paused') return viewer.isSeller || viewer.hasOffered;
+  if (status === 'hidden') return viewer.isSeller;
+  return status !== 'deleted';
+}
+
+export async function readAd({ db, now }: Context, id: number, viewerId: number): Promise<Ad> {
+  const row = await selectCards(db)
+    .select(['status', 'sellerId', 'exchangeGameId', 'topUpAmount', 'topUpPayer', 'inPerson', 'codEnabled'])
+    .select(['deliveryCost', 'ads.description', 'placeId', 'updatedAt', pendingOfferCount(now()).as('pendingOffers')])
+    .select(ad =>
+      ad.selectFrom('users').select('displayName').whereRef('users.id', '=', 'ads.sellerId').as('sellerName'),
+    )
+    .where('ads.id', '=', id)
+    .executeTakeFirst();
+  const myOffers = viewerId
+    ? await db
+        .selectFrom('offers')
+        .select(['status', 'createdAt'])
+        .where('adId', '=', id)
+        .where('buyerId', '=', viewerId)
+        .execute()
+    : [];
+  const isSeller = row?.sellerId === viewerId;
+  if (!row || !isVisible(row.status, { isSeller, hasOffered: myOffers.length > 0 })) throw notFound('ad');
+
+  const photos = splitList(row.photoIds);
+  return {
+    ...toCard(row),
+    status: row.status,
+    sellerId: String(row.sellerId),
+    sellerName: row.sellerName ?? '',
+    game: await readGame(db, row.gameId),
+    exchangeGameId: row.exchangeGameId ? String(row.exchangeGameId) : null,
+    exchangeGame: row.exchangeGameId ? await readGame(db, row.exchangeGameId) : null,
+    topUpAmount: toEuros(row.topUpAmount),
+    topUpPayer: row.topUpPayer,
+    inPerson: Boolean(row.inPerson),
+    codEnabled: Boolean(row.codEnabled),
+    deliveryCost: toEuros(row.deliveryCost),
+    description: row.description,
+    photos,
+    gallery: photos.map(photoLinks),
+    updatedAt: new Date(row.updatedAt).toISOString(),
+    own:
+      isSeller && row.placeId
+        ? { place: toPlace(await placeById(db, row.placeId)), pendingOffers: row.pendingOffers }
+        : null,
+    myOfferStatus:
+      myOffers.map(offer => statusAt(offer, now())).find(status => status === 'pending' || status === 'accepted') ??
+      null,
+  };
+}
+
+export async function listMyAds(
+  { db, now }: Context,
+  sellerId: number,
+  tab: MyAdTab,
+  cursor?: Cursor,
+): Promise<Page<MyCard>> {
+  const newestWith = (status: AdStatus) =>
+    selectCards(db)
+      .select(['status', pendingOfferCount(now()).as('pendingOffers')])
+      .where('sellerId', '=', sellerId)
+      .where('status', '=', status)
+      .where('ads.id', '<', cursor?.id ?? Number.MAX_SAFE_INTEGER)
+      .orderBy('ads.id', 'desc')
+      .limit(PAGE_PROBE)
+      .execute();
+  // An ad that the operator hid shows among the paused ones, so that its owner learns what became of it.
+  const rows = [...(await newestWith(tab)), ...(tab === 'paused' ? await newestWith('hidden') : [])].sort(
+    (a, b) => b.id - a.id,
+  );
+  const { items, nextCursor } = splitPage(rows, byId);
+  return {
+    items: items.map(row => ({
+      ...toCard(row),
+      distanceKm: null,
+      status: row.status,
+      pendingOffers: row.pendingOffers,
+    })),
+    nextCursor,
+  };
+}

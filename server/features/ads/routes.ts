@@ -1,0 +1,41 @@
+import * as z from 'zod';
+import { adInput } from '../../../src/utils/rules/adInput';
+import { MY_AD_TABS } from '../../../src/utils/rules/adStates';
+import { cursorField, pageView } from '../../../src/utils/rules/paging';
+import { adView, myCardView } from '../../../src/utils/rules/views';
+import type { Context } from '../../context';
+import { type Api, idParams } from '../../infra/http/api';
+import { WRITE_RATE } from '../../infra/http/rateLimits';
+import { listMyAds, readAd } from './read';
+import { publishAd } from './write';
+
+const publishHeaders = z.looseObject({
+  'idempotency-key': z.string().max(200, 'Use 200 characters at most').optional(),
+});
+const myAdsQuery = z.object({
+  status: z.enum(MY_AD_TABS, `Use one of: ${MY_AD_TABS.join(', ')}`).default('active'),
+  cursor: cursorField,
+});
+
+export const oneAd = { params: idParams, response: { 200: adView } };
+
+export function adRoutes(api: Api, context: Context): void {
+  api.get(
+    '/me/ads',
+    { schema: { querystring: myAdsQuery, response: { 200: pageView(myCardView) } } },
+    ({ memberId, query }) => listMyAds(context, memberId, query.status, query.cursor),
+  );
+
+  api.get('/ads/:id', { config: { access: 'optional' }, schema: oneAd }, ({ params, memberId }) =>
+    readAd(context, params.id, memberId),
+  );
+
+  api.post(
+    '/ads',
+    { config: WRITE_RATE, schema: { headers: publishHeaders, body: adInput, response: { 200: adView, 201: adView } } },
+    async ({ memberId, body, headers }, reply) => {
+      const { id, created } = await publishAd(context, memberId, body, headers['idempotency-key'] || undefined);
+      return reply.status(created ? 201 : 200).send(await readAd(context, id, memberId));
+    },
+  );
+}

@@ -1,0 +1,31 @@
+import type { Updateable } from 'kysely';
+import type { Context } from '../../context';
+import { nextRevision } from '../../infra/db/revisions';
+import type { Row, Tables } from '../../infra/db/schema';
+import { notFound, Refusal } from '../../infra/errors';
+
+export async function findAd({ db }: Context, id: number): Promise<Row<'ads'>> {
+  const ad = await db
+    .selectFrom('ads')
+    .selectAll()
+    .where('id', '=', id)
+    .where('status', '!=', 'deleted')
+    .executeTakeFirst();
+  if (!ad) throw notFound('ad');
+  return ad;
+}
+
+export async function findOwnAd(context: Context, id: number, memberId: number): Promise<Row<'ads'>> {
+  const ad = await findAd(context, id);
+  if (ad.sellerId !== memberId) throw new Refusal(403, 'Only its seller can change an ad');
+  return ad;
+}
+
+/** The one way to change an ad, since search notices a change only by its revision. */
+export async function updateAd({ db }: Context, id: number, changes: Updateable<Tables['ads']> = {}): Promise<void> {
+  await db
+    .updateTable('ads')
+    .set({ ...changes, revision: await nextRevision(db, 'ads') })
+    .where('id', '=', id)
+    .execute();
+}

@@ -1,0 +1,83 @@
+import type { AdInput } from '../../../src/utils/rules/adInput';
+import { isOpen } from '../../../src/utils/rules/adStates';
+import type { Context } from '../../context';
+import { nextRevision } from '../../infra/db/revisions';
+import { joinList, type Row } from '../../infra/db/schema';
+import { inTransaction } from '../../infra/db/transaction';
+import { conflict } from '../../infra/errors';
+import { checkGameChoice } from '../catalogue/games';
+import { requireProfile } from '../members/profile';
+import { attachPhotos } from '../photos/store';
+import { townKey } from '../places/keys';
+import { placeById, resolvePlace } from '../places/lookup';
+import { updateAd } from './store';
+
+export function publishAd(
+  outer: Context,
+  sellerId: number,
+  input: AdInput,
+  idempotencyKey?: string,
+): Promise<{ id: number; created: boolean }> {
+  return inTransaction(outer, async context => {
+    const { db, now } = context;
+    if (idempotencyKey) {
+      const earlier = await db
+        .selectFrom('ads')
+        .select('id')
+        .where('sellerId', '=', sellerId)
+        .where('idempotencyKey', '=', idempotencyKey)
+        .executeTakeFirst();
+      if (earlier) return { id: earlier.id, created: false };
+    }
+    const terms = await checkedTerms(context, input, await requireProfile(context, sellerId));
+    const { id } = await db
+      .insertInto('ads')
+      .values({
+        ...terms,
+        sellerId,
+        idempotencyKey,
+        status: 'active',
+        createdAt: now(),
+        updatedAt: now(),
+        revision: await nextRevision(db, 'ads'),
+      })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    await attachPhotos(context, { id, sellerId }, input.photos);
+    return { id, created: true };
+  });
+}
+
+/** Returns whether the ad is now for another item than before. Call it inside a transaction. */
+export async function rewriteAd(context: Context, ad: Row<'ads'>, input: AdInput): Promise<boolean> {
+  if (!isOpen(ad.status) || ad.placeId === null) throw conflict(`This ad is ${ad.status}, so it cannot be edited`);
+  const terms = await checkedTerms(context, input, ad.placeId);
+  await updateAd(context, ad.id, { ...terms, updatedAt: Math.max(context.now(), ad.updatedAt + 1) });
+  await attachPhotos(context, ad, input.photos);
+  return terms.gameId !== ad.gameId || terms.platformId !== ad.platformId || terms.condition !== ad.condition;
+}
+
+/** The input as columns, once the catalogue and the places agree with it. */
+async function checkedTerms(context: Context, input: AdInput, usualPlaceId: number) {
+  const { photos, inPerson, codEnabled, ...terms } = input;
+  await checkGameChoice(context.db, ['gameId', input.gameId], ['platformId', input.platformId]);
+  if (input.exchangeGameId) await checkGameChoice(context.db, ['exchangeGameId', input.exchangeGameId]);
+  const { id: placeId, town, lat, lng } = await placeOfAd(context, input, usualPlaceId);
+  return {
+    ...terms,
+    inPerson: Number(inPerson),
+    codEnabled: Number(codEnabled),
+    photoIds: joinList(photos),
+    placeId,
+    town,
+    lat,
+    lng,
+  };
+}
+
+async function placeOfAd({ db }: Context, { placeId, town }: AdInput, usualPlaceId: number): Promise<Row<'places'>> {
+  const place = await placeById(db, placeId ?? usualPlaceId);
+  // "Berlin" from a member in Berlin Kreuzberg names the same place, and the postcode is the more exact.
+  if (placeId || !town || `${townKey(place.town)} `.startsWith(`${townKey(town)} `)) return place;
+  return resolvePlace(db, 'town', town, place.country);
+}

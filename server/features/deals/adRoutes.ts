@@ -1,0 +1,31 @@
+import { adInput } from '../../../src/utils/rules/adInput';
+import type { Context } from '../../context';
+import { type Api, idParams } from '../../infra/http/api';
+import { WRITE_RATE } from '../../infra/http/rateLimits';
+import { readAd } from '../ads/read';
+import { oneAd } from '../ads/routes';
+import { changeOwnAd, editAd } from './adChanges';
+
+/** Here and not with the ads, since each of these can end offers. */
+export function adChangeRoutes(api: Api, context: Context): void {
+  api.put(
+    '/ads/:id',
+    { config: WRITE_RATE, schema: { ...oneAd, body: adInput } },
+    async ({ params, memberId, body }) => {
+      await editAd(context, params.id, memberId, body);
+      return readAd(context, params.id, memberId);
+    },
+  );
+
+  api.delete('/ads/:id', { config: WRITE_RATE, schema: { params: idParams } }, async ({ params, memberId }, reply) => {
+    await changeOwnAd(context, params.id, memberId, 'delete');
+    return reply.status(204).send();
+  });
+
+  for (const action of ['pause', 'resume', 'sold'] as const) {
+    api.post(`/ads/:id/${action}`, { config: WRITE_RATE, schema: oneAd }, async ({ params, memberId }) => {
+      await changeOwnAd(context, params.id, memberId, action);
+      return readAd(context, params.id, memberId);
+    });
+  }
+}

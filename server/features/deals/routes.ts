@@ -1,0 +1,40 @@
+import * as z from 'zod';
+import { answerInput, offerInput } from '../../../src/utils/rules/offerInput';
+import { OFFER_ACTIONS, OFFER_BOXES } from '../../../src/utils/rules/offerStates';
+import { cursorField, pageView } from '../../../src/utils/rules/paging';
+import { inboxView, offerView } from '../../../src/utils/rules/views';
+import type { Context } from '../../context';
+import { type Api, idParams } from '../../infra/http/api';
+import { hourly, WRITE_RATE } from '../../infra/http/rateLimits';
+import { listOffers, readInbox } from './read';
+import { answerOffer, sendOffer } from './write';
+
+const offersQuery = z.object({
+  box: z.enum(OFFER_BOXES, 'Use received or sent').default('received'),
+  cursor: cursorField,
+});
+
+export function offerRoutes(api: Api, context: Context): void {
+  api.get(
+    '/me/offers',
+    { schema: { querystring: offersQuery, response: { 200: pageView(offerView) } } },
+    ({ memberId, query }) => listOffers(context, memberId, query.box, query.cursor),
+  );
+
+  api.get('/me/inbox', { schema: { response: { 200: inboxView } } }, ({ memberId }) => readInbox(context, memberId));
+
+  api.post(
+    '/ads/:id/offers',
+    { config: hourly(300), schema: { params: idParams, body: offerInput, response: { 201: offerView } } },
+    async ({ params, memberId, body }, reply) =>
+      reply.status(201).send(await sendOffer(context, params.id, memberId, body)),
+  );
+
+  for (const action of OFFER_ACTIONS) {
+    api.post(
+      `/offers/:id/${action}`,
+      { config: WRITE_RATE, schema: { params: idParams, body: answerInput, response: { 200: offerView } } },
+      ({ params, memberId, body }) => answerOffer(context, params.id, memberId, action, body.from),
+    );
+  }
+}

@@ -1,0 +1,57 @@
+import type { ProfileInput } from '../../../src/utils/rules/accountInput';
+import type { User } from '../../../src/utils/rules/views';
+import type { Context } from '../../context';
+import { inTransaction } from '../../infra/db/transaction';
+import { invalid, Refusal } from '../../infra/errors';
+import { placeById, resolvePlace } from '../places/lookup';
+
+export async function readProfile({ db }: Context, userId: number): Promise<User> {
+  const user = await db
+    .selectFrom('users')
+    .leftJoin('places', 'places.id', 'users.placeId')
+    .select(['email', 'contactEmail', 'displayName', 'placeId', 'country', 'postcode', 'town', 'createdAt'])
+    .where('users.id', '=', userId)
+    .executeTakeFirst();
+  // The account can be deleted between the check of a request's token and its work.
+  if (!user?.email || !user.contactEmail) throw new Refusal(401, 'Sign in to continue');
+  return {
+    ...user,
+    id: String(userId),
+    email: user.email,
+    contactEmail: user.contactEmail,
+    placeId: user.placeId === null ? null : String(user.placeId),
+    createdAt: new Date(user.createdAt).toISOString(),
+  };
+}
+
+/** A member needs a name and a place before a first ad or offer. Returns the place's id. */
+export async function requireProfile(context: Context, userId: number): Promise<number> {
+  const { displayName, placeId } = await readProfile(context, userId);
+  if (!displayName) throw invalid({ displayName: 'Add a display name to your profile first' });
+  if (!placeId) throw invalid({ placeId: 'Add a postcode or town to your profile first' });
+  return Number(placeId);
+}
+
+export function updateProfile(outer: Context, userId: number, input: ProfileInput): Promise<User> {
+  return inTransaction(outer, async context => {
+    const current = await readProfile(context, userId);
+    const changes = {
+      displayName: input.displayName,
+      contactEmail: input.contactEmail,
+      placeId: await chosenPlace(context, input, current),
+    };
+    if (Object.values(changes).every(value => value === undefined)) return current;
+    await context.db.updateTable('users').set(changes).where('id', '=', userId).execute();
+    return readProfile(context, userId);
+  });
+}
+
+async function chosenPlace({ db }: Context, input: ProfileInput, current: User): Promise<number | undefined> {
+  if (input.placeId) return (await placeById(db, input.placeId)).id;
+  const country = input.country ?? undefined;
+  if (input.postcode)
+    return (await resolvePlace(db, 'postcode', input.postcode, country ?? current.country ?? undefined)).id;
+  if (input.town) return (await resolvePlace(db, 'town', input.town, country)).id;
+  if (country && country !== current.country) throw invalid({ postcode: 'Give a postcode or a town with the country' });
+  return undefined;
+}

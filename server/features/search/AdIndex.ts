@@ -1,0 +1,101 @@
+import { listedPrice } from '../../../src/utils/rules/adTerms';
+import { PLATFORM_IDS, type PlatformId } from '../../../src/utils/rules/platforms';
+import { type Method, METHOD_IDS } from '../../../src/utils/rules/searchTerms';
+import type { Row } from '../../infra/db/schema';
+import { AdColumns, ageKey, NO_PRICE } from './AdColumns';
+import { AdList } from './AdList';
+import { platformBits } from './GameIndex';
+import { Grid } from './Grid';
+import { WordIndex } from './WordIndex';
+
+export const INDEXED_AD_FIELDS = [
+  'id',
+  'revision',
+  'status',
+  'createdAt',
+  'gameId',
+  'platformId',
+  'edition',
+  'price',
+  'minOffer',
+  'exchangeMode',
+  'inPerson',
+  'codEnabled',
+  'lat',
+  'lng',
+] as const;
+type IndexedAd = Pick<Row<'ads'>, (typeof INDEXED_AD_FIELDS)[number]>;
+
+const ALL_PLATFORMS = platformBits(PLATFORM_IDS);
+
+export function methodBits(methods: readonly Method[]): number {
+  return methods.reduce((bits, method) => bits | (1 << (PLATFORM_IDS.length + METHOD_IDS.indexOf(method))), 0);
+}
+
+/** Every ad is for sale, at a fixed price or for offers. */
+function methodsOf(ad: IndexedAd): Method[] {
+  const offered = { sale: true, exchange: ad.exchangeMode !== 'off', cod: ad.codEnabled, in_person: ad.inPerson };
+  return METHOD_IDS.filter(method => offered[method]);
+}
+
+/** The active ads, listed by date and by price, and by date within each game, edition, platform and map cell. */
+export class AdIndex {
+  readonly columns = new AdColumns();
+  readonly grid = new Grid(this.columns);
+  readonly byAge = new AdList(this.columns, 'age');
+  readonly byPrice = new AdList(this.columns, 'price');
+  readonly byGame = new Map<number, AdList>();
+  readonly byEdition = new Map<number, AdList>();
+  readonly editionWords = new WordIndex();
+  private readonly byPlatformBit = new Map<number, AdList>();
+  private readonly editionIds = new Map<string, number>();
+
+  put(ad: IndexedAd): void {
+    const { columns } = this;
+    const { id } = ad;
+    columns.makeRoomFor(id);
+    if (columns.traits[id] !== 0) for (const list of this.listsOf(id)) list.remove(id);
+    columns.traits[id] = 0;
+    if (ad.status !== 'active') return;
+
+    columns.age[id] = ageKey(ad.createdAt);
+    columns.price[id] = listedPrice(ad) ?? NO_PRICE;
+    columns.traits[id] = platformBits([ad.platformId]) | methodBits(methodsOf(ad));
+    columns.game[id] = ad.gameId;
+    columns.edition[id] = ad.edition === null ? 0 : this.editionId(ad.edition);
+    columns.spot[id] = this.grid.spotAt(ad);
+    for (const list of this.listsOf(id)) list.add(id);
+  }
+
+  byPlatform(platform: PlatformId): AdList {
+    return this.listIn(this.byPlatformBit, platformBits([platform]));
+  }
+
+  private listsOf(id: number): AdList[] {
+    const { game, edition, traits, spot } = this.columns;
+    const lists = [
+      this.byAge,
+      this.byPrice,
+      this.listIn(this.byGame, game[id]),
+      this.listIn(this.byPlatformBit, traits[id] & ALL_PLATFORMS),
+      this.grid.listOf(spot[id]),
+    ];
+    if (edition[id] !== 0) lists.push(this.listIn(this.byEdition, edition[id]));
+    return lists;
+  }
+
+  private listIn(lists: Map<number, AdList>, key: number): AdList {
+    let list = lists.get(key);
+    if (!list) lists.set(key, (list = new AdList(this.columns, 'age')));
+    return list;
+  }
+
+  private editionId(edition: string): number {
+    let id = this.editionIds.get(edition);
+    if (id === undefined) {
+      this.editionIds.set(edition, (id = this.editionIds.size + 1));
+      this.editionWords.add(id, edition);
+    }
+    return id;
+  }
+}

@@ -1,0 +1,65 @@
+import type { Cursor } from '../../../src/utils/rules/paging';
+import { type AdColumns, copiedInto, type Order, roomFor } from './AdColumns';
+import { firstIndexWhere } from './bisect';
+import { comesAfter } from './Shortlist';
+
+/** Above this many waiting ids, one sort is cheaper than inserting each. */
+const SORT_ABOVE = 500;
+
+/** Ids of ads in one order, best last, so that a new ad is usually just appended. */
+export class AdList {
+  size = 0;
+  private ids = new Int32Array(4);
+  private sorted = 0;
+
+  constructor(
+    private readonly columns: AdColumns,
+    readonly order: Order,
+  ) {}
+
+  add(id: number): void {
+    if (this.size === this.ids.length) this.ids = copiedInto(new Int32Array(roomFor(this.size)), this.ids);
+    this.ids[this.size++] = id;
+    if (this.sorted === this.size - 1 && (this.size === 1 || this.compare(this.ids[this.size - 2], id) < 0))
+      this.sorted++;
+  }
+
+  /** Call it before the ad's columns change. */
+  remove(id: number): void {
+    const position = this.countAfter({ key: this.columns[this.order][id], id });
+    this.ids.copyWithin(position, position + 1, this.size);
+    this.sorted = --this.size;
+  }
+
+  /** The first `size` entries are the list. */
+  inOrder(): Int32Array {
+    const { ids, size } = this;
+    if (size - this.sorted > SORT_ABOVE) {
+      ids.subarray(0, size).sort((a, b) => this.compare(a, b));
+      this.sorted = size;
+    }
+    for (; this.sorted < size; this.sorted++) {
+      const id = ids[this.sorted];
+      const position = firstIndexWhere(this.sorted, index => this.compare(ids[index], id) > 0);
+      ids.copyWithin(position + 1, position, this.sorted);
+      ids[position] = id;
+    }
+    return ids;
+  }
+
+  /** How many ads come after this place in the results. They are the list's first entries. */
+  countAfter(place: Cursor): number {
+    const ids = this.inOrder();
+    const keys = this.columns[this.order];
+    return firstIndexWhere(this.size, index => !comesAfter(keys[ids[index]], ids[index], place));
+  }
+
+  countBetween(lowestKey: number, highestKey: number): number {
+    return this.countAfter({ key: lowestKey, id: Infinity }) - this.countAfter({ key: highestKey, id: 0 });
+  }
+
+  private compare(a: number, b: number): number {
+    const keys = this.columns[this.order];
+    return keys[b] - keys[a] || a - b;
+  }
+}

@@ -1,0 +1,82 @@
+import type { Db } from '../../infra/db/open';
+import { prepare, type Prepared } from '../../infra/db/prepare';
+import { type RevisedTable, selectNewestRevision } from '../../infra/db/revisions';
+import { toGameSummary } from '../catalogue/games';
+import { AdIndex, INDEXED_AD_FIELDS } from './AdIndex';
+import { CardCache } from './CardCache';
+import { GameIndex } from './GameIndex';
+
+const ROWS_PER_READ = 1_000;
+
+/** Search's copy of the ads and games. It reads the database's newer revisions before each answer, so none is stale. */
+export class Mirror {
+  readonly ads = new AdIndex();
+  readonly games = new GameIndex();
+  readonly cards = new CardCache();
+  private readonly seen: Record<RevisedTable, number> = { ads: 0, games: 0 };
+  private readonly readNewest: Prepared<Record<RevisedTable, number | null>>;
+
+  constructor(private readonly db: Db) {
+    this.readNewest = prepare(
+      db,
+      db.selectNoFrom([selectNewestRevision(db, 'ads').as('ads'), selectNewestRevision(db, 'games').as('games')]),
+    );
+  }
+
+  /** Changes whenever anything is taken in. */
+  get version(): number {
+    return this.seen.ads + this.seen.games;
+  }
+
+  /** The first load. Sizing the columns once and sorting now spares memory, and the first searchers a wait. */
+  async load(): Promise<void> {
+    const { lastId } = await this.db
+      .selectFrom('ads')
+      .select(ad => ad.fn.max<number | null>('id').as('lastId'))
+      .executeTakeFirstOrThrow();
+    this.ads.columns.makeRoomFor(lastId ?? 0);
+    await this.catchUp();
+    this.ads.byAge.inOrder();
+    this.ads.byPrice.inOrder();
+  }
+
+  async catchUp(): Promise<void> {
+    const [newest] = await this.readNewest();
+    while (this.seen.games < (newest.games ?? 0)) await this.takeGames();
+    while (this.seen.ads < (newest.ads ?? 0)) await this.takeAds();
+  }
+
+  private async takeGames(): Promise<void> {
+    const rows = await this.db
+      .selectFrom('games')
+      .select(['id', 'revision', 'title', 'platforms', 'releaseYear', 'coverUrl'])
+      .select(game => game('description', '!=', '').as('isDescribed'))
+      .where('revision', '>', this.seen.games)
+      .orderBy('revision')
+      .limit(ROWS_PER_READ)
+      .execute();
+    for (const row of this.unseen('games', rows)) this.games.put(toGameSummary(row), Boolean(row.isDescribed));
+    this.cards.clear();
+  }
+
+  private async takeAds(): Promise<void> {
+    const rows = await this.db
+      .selectFrom('ads')
+      .select(INDEXED_AD_FIELDS)
+      .where('revision', '>', this.seen.ads)
+      .orderBy('revision')
+      .limit(ROWS_PER_READ)
+      .execute();
+    for (const row of this.unseen('ads', rows)) {
+      this.ads.put(row);
+      this.cards.forget(row.id);
+    }
+  }
+
+  /** Another request may have taken in some of these rows while they were being read. */
+  private unseen<Row extends { revision: number }>(table: RevisedTable, rows: Row[]): Row[] {
+    const fresh = rows.filter(row => row.revision > this.seen[table]);
+    this.seen[table] = fresh.at(-1)?.revision ?? this.seen[table];
+    return fresh;
+  }
+}

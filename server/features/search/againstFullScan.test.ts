@@ -1,0 +1,117 @@
+import fc from 'fast-check';
+import { haversine, kmBetween, toPoint } from '../../../src/utils/rules/distance';
+import { METHOD_IDS, POSTED_IDS, POSTED_WITHIN, SORTS } from '../../../src/utils/rules/searchTerms';
+import { seedAds } from '../../demo/seed';
+import { wordsOf } from '../../infra/text/words';
+import { marketForEachTest } from '../../testing/eachTest';
+import { updateAd } from '../ads/store';
+import { importPostcodes } from '../places/merge';
+
+const market = marketForEachTest();
+const ADS = 1_200;
+const sometimes = value => fc.option(value, { nil: undefined, freq: 2 });
+const position = fc.record({
+  lat: fc.integer({ min: 5100, max: 5350 }).map(n => n / 100),
+  lng: fc.integer({ min: 1100, max: 1450 }).map(n => n / 100),
+});
+
+const query = fc.record({
+  position,
+  sort: fc.constantFrom(...SORTS),
+  q: sometimes(fc.constantFrom('zelda', 'mar', 'the', 's', 'edition', 'steel mario', 'de', 'of war')),
+  priceMin: sometimes(fc.integer({ min: 0, max: 15 })),
+  priceMax: sometimes(fc.integer({ min: 15, max: 60 })),
+  maxKm: sometimes(fc.constantFrom(10, 25, 50, 100, 400)),
+  posted: sometimes(fc.constantFrom(...POSTED_IDS)),
+  platforms: sometimes(fc.subarray(['switch', 'ps4', 'ps5', 'n64'], { minLength: 1 })),
+  methods: sometimes(fc.subarray(METHOD_IDS, { minLength: 1, maxLength: 2 })),
+});
+const edit = fc.tuple(
+  fc.integer({ min: 1, max: ADS }),
+  fc.record({
+    status: fc.constantFrom('active', 'active', 'paused'),
+    price: fc.option(fc.integer({ min: 50, max: 6000 })),
+    gameId: fc.integer({ min: 1, max: 20 }),
+    edition: fc.constantFrom(null, 'Deluxe'),
+  }),
+);
+
+/** The spec's rules, applied to every row with no index. */
+function expectedIds(ads, { position: viewer, sort, q, priceMin, priceMax, maxKm, posted, platforms, methods }) {
+  const priceOf = ad => ad.price ?? ad.minOffer ?? Infinity;
+  const key = {
+    newest: ad => -ad.createdAt,
+    cheapest: priceOf,
+    nearest: ad => haversine(toPoint(viewer), toPoint(ad)),
+  }[sort];
+  return ads
+    .filter(ad => ad.status === 'active')
+    .filter(
+      ad =>
+        !q ||
+        q.split(' ').every(word => wordsOf(`${ad.title} ${ad.edition ?? ''}`).some(other => other.startsWith(word))),
+    )
+    .filter(
+      ad =>
+        (priceMin ?? priceMax) === undefined ||
+        (priceOf(ad) >= (priceMin ?? 0) * 100 && priceOf(ad) <= (priceMax ?? 5000) * 100),
+    )
+    .filter(ad => !maxKm || kmBetween(toPoint(viewer), toPoint(ad)) <= maxKm)
+    .filter(ad => !posted || ad.createdAt >= market.context.now() - POSTED_WITHIN[posted])
+    .filter(ad => !platforms || platforms.includes(ad.platformId))
+    .filter(
+      ad =>
+        !methods ||
+        methods.some(
+          method =>
+            ({ sale: true, exchange: ad.exchangeMode !== 'off', cod: ad.codEnabled, in_person: ad.inPerson })[method],
+        ),
+    )
+    .sort((a, b) => key(a) - key(b) || b.id - a.id)
+    .map(ad => ad.id);
+}
+
+test('any filters, paged to the end between random edits, give what a full scan gives', async () => {
+  const { context, visitor } = market;
+  const places = fc
+    .sample(position, { seed: 5, numRuns: 80 })
+    .map((at, index) => ({ country: 'DE', postcode: `9${index}`, town: `Town ${index}`, region: '', ...at }));
+  await importPostcodes(context.db, places);
+  // In two goes, so that ids and dates are out of step.
+  await seedAds(context, ADS / 2);
+  await seedAds(context, ADS / 2);
+  let longest = 0;
+
+  await fc.assert(
+    fc.asyncProperty(query, fc.array(edit, { maxLength: 4 }), async (wanted, edits) => {
+      for (const [id, changes] of edits) await updateAd(context, id, changes);
+      const ads = await context.db
+        .selectFrom('ads')
+        .innerJoin('games', 'games.id', 'gameId')
+        .selectAll('ads')
+        .select('title')
+        .execute();
+      const { position: viewer, ...filters } = wanted;
+      const params = Object.entries({ ...viewer, ...filters })
+        .map(([name, value]) => `${name}=${value ?? ''}`)
+        .join('&');
+
+      const cards = [];
+      for (let cursor = ''; cursor !== null;) {
+        const page = await visitor.get(`/ads/search?${params}&cursor=${cursor}`);
+        cards.push(...page.items);
+        cursor = page.nextCursor;
+      }
+      expect(cards.map(card => Number(card.id))).toEqual(expectedIds(ads, wanted));
+      const byId = new Map(
+        ads.map(ad => [String(ad.id), [ad.title, ad.price && ad.price / 100, kmBetween(toPoint(viewer), toPoint(ad))]]),
+      );
+      expect(cards.map(card => [card.title, card.price, card.distanceKm])).toEqual(
+        cards.map(card => byId.get(card.id)),
+      );
+      longest = Math.max(longest, cards.length);
+    }),
+    { seed: 11, numRuns: 300, endOnFailure: true },
+  );
+  expect(longest).toBeGreaterThan(500);
+});

@@ -1,0 +1,53 @@
+import { haversine, type Point } from '../../../src/utils/rules/distance';
+import type { Order } from './AdColumns';
+import type { AdIndex } from './AdIndex';
+import type { AdList } from './AdList';
+import { comesBefore, type Shortlist, START } from './Shortlist';
+import type { WordMatches } from './WordIndex';
+
+/** Turns a haversine into a whole number that still tells neighbouring places apart. */
+export const DISTANCE_SCALE = 1e14;
+
+/** A query in the index's own terms. */
+export interface Criteria {
+  sortBy: Order | 'distance';
+  platformBits: number;
+  methodBits: number;
+  lowestPrice: number;
+  highestPrice: number;
+  highestAge: number;
+  text: { titles: WordMatches; editions: WordMatches } | null;
+  area: { centre: Point; limit: number } | null;
+}
+
+/** Offers the shortlist every matching ad of the list that could still get in. */
+export function scan(index: AdIndex, list: AdList, criteria: Criteria, best: Shortlist): void {
+  const { age, price, traits, game, edition, spot } = index.columns;
+  const { sortBy, platformBits, methodBits, lowestPrice, highestPrice, highestAge, text, area } = criteria;
+  const { points } = index.grid;
+  const ids = list.inOrder();
+  const runsInResultOrder = list.order === sortBy;
+  const keys = index.columns[list.order];
+
+  // The filter on the list's own order, and the cursor, cut off its ends.
+  const [lowest, highest] = list.order === 'age' ? [0, highestAge] : [lowestPrice, highestPrice];
+  const end = keys[ids[0]] > highest ? list.countAfter({ key: highest, id: 0 }) : 0;
+  let position = lowest > 0 ? list.countAfter({ key: lowest, id: Infinity }) : list.size;
+  if (runsInResultOrder && best.after !== START) position = Math.min(position, list.countAfter(best.after));
+
+  while (position-- > end) {
+    const id = ids[position];
+    if (runsInResultOrder && !comesBefore(keys[id], id, best.bar)) return;
+
+    // Each column read is a likely cache miss, so the check that refuses most ads comes first.
+    const distance = area ? haversine(area.centre, points[spot[id]]) : 0;
+    if (area && distance >= area.limit) continue;
+    const key = sortBy === 'distance' ? Math.floor(distance * DISTANCE_SCALE) : sortBy === 'age' ? age[id] : price[id];
+    if (!comesBefore(key, id, best.bar)) continue;
+
+    if ((traits[id] & platformBits) === 0 || (traits[id] & methodBits) === 0) continue;
+    if (price[id] < lowestPrice || price[id] > highestPrice || age[id] > highestAge) continue;
+    if (text && (text.titles.masks[game[id]] | text.editions.masks[edition[id]]) !== text.titles.all) continue;
+    best.offer(key, id);
+  }
+}

@@ -1,0 +1,128 @@
+// Times are Unix milliseconds, money is cents, and lists are text split by spaces.
+import type { Generated, Selectable } from 'kysely';
+import type { AdStatus } from '../../../src/utils/rules/adStates';
+import type { Condition, ExchangeMode, Handover, Party, PriceMode } from '../../../src/utils/rules/adTerms';
+import type { OfferStatus } from '../../../src/utils/rules/offerStates';
+import type { OfferType } from '../../../src/utils/rules/offerTerms';
+import type { PlatformId } from '../../../src/utils/rules/platforms';
+
+/** 0 or 1. */
+type Flag = number;
+
+export interface Tables {
+  facts: { name: string; value: string };
+  places: {
+    id: Generated<number>;
+    country: string;
+    /** Null for a town. */
+    postcode: string | null;
+    town: string;
+    region: string;
+    searchKey: string;
+    lat: number;
+    lng: number;
+  };
+  games: {
+    id: Generated<number>;
+    /** With `keyYear`, the identity that imports match on. Neither changes once set. */
+    titleKey: string;
+    keyYear: number;
+    igdbId: number | null;
+    title: string;
+    releaseYear: number | null;
+    platforms: string;
+    coverUrl: string | null;
+    screenshotUrls: string;
+    videoUrls: string;
+    description: string;
+    revision: number;
+  };
+  gameRequests: { userId: number; titleKey: string; title: string; platformId: PlatformId | null; createdAt: number };
+  users: {
+    id: Generated<number>;
+    /** Null once the account is deleted; the empty row keeps the other side's offers whole. */
+    email: string | null;
+    contactEmail: string | null;
+    displayName: string | null;
+    placeId: number | null;
+    isSample: Flag;
+    createdAt: number;
+  };
+  sessions: { tokenHash: string; userId: number; expiresAt: number };
+  signInCodes: { email: string; codeHash: string; expiresAt: number };
+  signInEvents: { emailHash: string; kind: 'sent' | 'wrong'; at: number };
+  ads: {
+    id: Generated<number>;
+    sellerId: number;
+    idempotencyKey: string | null;
+    gameId: number;
+    platformId: PlatformId;
+    edition: string | null;
+    condition: Condition;
+    priceMode: PriceMode;
+    price: number | null;
+    minOffer: number | null;
+    exchangeMode: ExchangeMode;
+    exchangeGameId: number | null;
+    topUpAmount: number | null;
+    topUpPayer: Party | null;
+    inPerson: Flag;
+    codEnabled: Flag;
+    deliveryCost: number | null;
+    description: string;
+    photoIds: string;
+    /** Null once the ad is deleted. */
+    placeId: number | null;
+    town: string;
+    lat: number;
+    lng: number;
+    status: AdStatus;
+    createdAt: number;
+    updatedAt: number;
+    revision: number;
+  };
+  photos: { id: string; ownerId: number; adId: number | null; createdAt: number; thumbnail: Buffer; image: Buffer };
+  offers: {
+    id: Generated<number>;
+    adId: number;
+    sellerId: number;
+    buyerId: number;
+    status: OfferStatus;
+    gameId: number;
+    platformId: PlatformId;
+    condition: Condition;
+    edition: string | null;
+    type: OfferType;
+    amount: number | null;
+    offeredGameId: number | null;
+    offeredPlatformId: PlatformId | null;
+    offeredCondition: Condition | null;
+    topUpAmount: number | null;
+    topUpPayer: Party | null;
+    handover: Handover;
+    deliveryCost: number | null;
+    message: string;
+    createdAt: number;
+  };
+  outbox: {
+    id: Generated<number>;
+    kind: 'code' | 'offer';
+    recipient: string;
+    subject: string;
+    text: string;
+    attempts: number;
+    createdAt: number;
+    nextAttemptAt: number;
+    giveUpAt: number;
+  };
+}
+
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
+
+export function splitList<Item extends string = string>(text: string): Item[] {
+  return text === '' ? [] : (text.split(' ') as Item[]);
+}
+
+export function joinList(items: readonly string[]): string {
+  return items.join(' ');
+}

@@ -1,0 +1,42 @@
+import type { FieldErrors } from '../../src/utils/rules/fields';
+
+/** A failure whose message is written for the person who caused it. */
+export class UserError extends Error {}
+
+/** A user error with the HTTP status and field messages that go with it. */
+export class Refusal extends UserError {
+  constructor(
+    readonly status: number,
+    message: string,
+    readonly fields: FieldErrors = {},
+  ) {
+    super(message);
+  }
+}
+
+export function invalid(fields: FieldErrors): Refusal {
+  return new Refusal(422, Object.values(fields)[0], fields);
+}
+
+export function conflict(message: string): Refusal {
+  return new Refusal(409, message);
+}
+
+export function notFound(thing: string): Refusal {
+  return new Refusal(404, `This ${thing} does not exist, or is no longer available`);
+}
+
+export function codeOf(error: unknown): string {
+  return String((error as { code?: unknown } | null)?.code ?? '');
+}
+
+/** Failures of the disk or database that the operator can mend, in plain words. */
+export function storageFailure(error: unknown): Refusal | null {
+  const code = codeOf(error);
+  if (code === 'SQLITE_FULL' || code === 'ENOSPC')
+    return new Refusal(507, 'The server’s disk is full, so this change was not saved');
+  if (code.startsWith('SQLITE_IOERR'))
+    return new Refusal(507, 'The server cannot write to its disk, which may be full, so this change was not saved');
+  if (code.startsWith('SQLITE_BUSY')) return new Refusal(503, 'The database is busy. Try again in a moment');
+  return null;
+}

@@ -1,0 +1,21 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { Context } from '../../context';
+import { Refusal, storageFailure } from '../errors';
+
+export function errorHandler(
+  context: Context,
+): (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => void {
+  return (error, request, reply) => {
+    const { status, message, fields } = refusalFor(error);
+    // The route's pattern, not its URL: a query can hold a position.
+    if (status >= 500)
+      context.log(`${request.method} ${request.routeOptions.url} failed: ${status === 500 ? error.stack : message}`);
+    void reply.status(status).header('cache-control', 'no-store').type('application/json').send({ message, fields });
+  };
+}
+
+function refusalFor(error: FastifyError): Refusal {
+  if (error instanceof Refusal) return error;
+  if (error.statusCode && error.statusCode < 500) return new Refusal(error.statusCode, error.message);
+  return storageFailure(error) ?? new Refusal(500, 'Something went wrong on the server. Try again');
+}

@@ -1,0 +1,21 @@
+import rateLimit, { normalizeIP, type RateLimitOptions } from '@fastify/rate-limit';
+import type { FastifyInstance } from 'fastify';
+import { HOUR } from '../../../src/utils/rules/time';
+import { Refusal } from '../errors';
+
+/** Counted for each route: by member where there is one, else by network address. */
+export function hourly(max: number): { rateLimit: RateLimitOptions } {
+  return { rateLimit: { max, timeWindow: HOUR } };
+}
+
+/** For a route that changes something and has no rate of its own. */
+export const WRITE_RATE = hourly(1_000);
+
+export async function limitRates(app: FastifyInstance): Promise<void> {
+  await app.register(rateLimit, {
+    global: false,
+    cache: 50_000,
+    keyGenerator: request => (request.memberId ? `member ${request.memberId}` : normalizeIP(request.ip, 64)),
+    errorResponseBuilder: (_request, { after }) => new Refusal(429, `Too many requests. Try again in ${after}`),
+  });
+}
