@@ -4,9 +4,9 @@ import { type Method, METHOD_IDS } from '../../../src/utils/rules/searchTerms';
 import type { Row } from '../../infra/db/schema';
 import { AdColumns, ageKey, NO_PRICE } from './AdColumns';
 import { AdList } from './AdList';
+import { Editions } from './Editions';
 import { platformBits } from './GameIndex';
 import { Grid } from './Grid';
-import { WordIndex } from './WordIndex';
 
 export const INDEXED_AD_FIELDS = [
   'id',
@@ -45,16 +45,17 @@ export class AdIndex {
   readonly byAge = new AdList(this.columns, 'age');
   readonly byPrice = new AdList(this.columns, 'price');
   readonly byGame = new Map<number, AdList>();
-  readonly byEdition = new Map<number, AdList>();
-  readonly editionWords = new WordIndex();
+  readonly editions = new Editions(this.columns);
   private readonly byPlatformBit = new Map<number, AdList>();
-  private readonly editionIds = new Map<string, number>();
 
   put(ad: IndexedAd): void {
     const { columns } = this;
     const { id } = ad;
     columns.makeRoomFor(id);
-    if (columns.traits[id] !== 0) for (const list of this.listsOf(id)) list.remove(id);
+    if (columns.traits[id] !== 0) {
+      for (const list of this.listsOf(id)) list.remove(id);
+      this.editions.forgetIfUnused(columns.edition[id]);
+    }
     columns.traits[id] = 0;
     if (ad.status !== 'active') return;
 
@@ -62,7 +63,7 @@ export class AdIndex {
     columns.price[id] = listedPrice(ad) ?? NO_PRICE;
     columns.traits[id] = platformBits([ad.platformId]) | methodBits(methodsOf(ad));
     columns.game[id] = ad.gameId;
-    columns.edition[id] = ad.edition === null ? 0 : this.editionId(ad.edition);
+    columns.edition[id] = ad.edition === null ? 0 : this.editions.idOf(ad.edition);
     columns.spot[id] = this.grid.spotAt(ad);
     for (const list of this.listsOf(id)) list.add(id);
   }
@@ -80,22 +81,12 @@ export class AdIndex {
       this.listIn(this.byPlatformBit, traits[id] & ALL_PLATFORMS),
       this.grid.listOf(spot[id]),
     ];
-    if (edition[id] !== 0) lists.push(this.listIn(this.byEdition, edition[id]));
-    return lists;
+    return lists.concat(this.editions.adsOf(edition[id]) ?? []);
   }
 
   private listIn(lists: Map<number, AdList>, key: number): AdList {
     let list = lists.get(key);
     if (!list) lists.set(key, (list = new AdList(this.columns, 'age')));
     return list;
-  }
-
-  private editionId(edition: string): number {
-    let id = this.editionIds.get(edition);
-    if (id === undefined) {
-      this.editionIds.set(edition, (id = this.editionIds.size + 1));
-      this.editionWords.add(id, edition);
-    }
-    return id;
   }
 }

@@ -3,10 +3,10 @@ import { PLATFORM_IDS, type PlatformId } from '../../../src/utils/rules/platform
 import type { GameQuery } from '../../../src/utils/rules/searchInput';
 import { type GameSummary, gameSummaryView } from '../../../src/utils/rules/views';
 import { splitPage } from '../../infra/db/paging';
-import { serializerFor } from '../../infra/http/api';
 import { squash } from '../../infra/text/words';
+import { serializerFor } from './serializer';
 import { Shortlist } from './Shortlist';
-import { queryWords, WordIndex, type WordMatches } from './WordIndex';
+import { queryWords, WordIndex } from './WordIndex';
 
 interface IndexedGame {
   title: string;
@@ -35,7 +35,7 @@ export function platformBits(platforms: readonly PlatformId[]): number {
 
 export class GameIndex {
   private readonly games: IndexedGame[] = [];
-  private readonly titles = new WordIndex();
+  readonly titles = new WordIndex();
 
   put(summary: GameSummary, isDescribed: boolean): void {
     const id = Number(summary.id);
@@ -52,10 +52,6 @@ export class GameIndex {
       platformBits: platformBits(summary.platforms),
       rank,
     };
-  }
-
-  matchTitles(words: string[]): WordMatches {
-    return this.titles.match(words);
   }
 
   /** A page of summaries as JSON. */

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Db } from '../../infra/db/open';
 import { prepare, type Prepared } from '../../infra/db/prepare';
 import { type RevisedTable, selectNewestRevision } from '../../infra/db/revisions';
@@ -6,7 +7,8 @@ import { AdIndex, INDEXED_AD_FIELDS } from './AdIndex';
 import { CardCache } from './CardCache';
 import { GameIndex } from './GameIndex';
 
-const ROWS_PER_READ = 1_000;
+/** Few enough that other requests hardly wait while they are taken in. */
+const ROWS_PER_READ = 200;
 
 /** Search's copy of the ads and games. It reads the database's newer revisions before each answer, so none is stale. */
 export class Mirror {
@@ -14,6 +16,7 @@ export class Mirror {
   readonly games = new GameIndex();
   readonly cards = new CardCache();
   private readonly seen: Record<RevisedTable, number> = { ads: 0, games: 0 };
+  private taking: Promise<void> | null = null;
   private readonly readNewest: Prepared<Record<RevisedTable, number | null>>;
 
   constructor(private readonly db: Db) {
@@ -36,14 +39,19 @@ export class Mirror {
       .executeTakeFirstOrThrow();
     this.ads.columns.makeRoomFor(lastId ?? 0);
     await this.catchUp();
-    this.ads.byAge.inOrder();
-    this.ads.byPrice.inOrder();
+    for (const list of [this.ads.byAge, this.ads.byPrice, this.ads.editions.words, this.games.titles]) list.inOrder();
   }
 
   async catchUp(): Promise<void> {
     const [newest] = await this.readNewest();
-    while (this.seen.games < (newest.games ?? 0)) await this.takeGames();
-    while (this.seen.ads < (newest.ads ?? 0)) await this.takeAds();
+    for (let reads = 0; this.seen.games < (newest.games ?? 0) || this.seen.ads < (newest.ads ?? 0); reads++) {
+      if (reads > 1) await nextTurn();
+      // Requests that arrive together share one read.
+      this.taking ??= (this.seen.games < (newest.games ?? 0) ? this.takeGames() : this.takeAds()).finally(
+        () => (this.taking = null),
+      );
+      await this.taking;
+    }
   }
 
   private async takeGames(): Promise<void> {
@@ -55,7 +63,10 @@ export class Mirror {
       .orderBy('revision')
       .limit(ROWS_PER_READ)
       .execute();
-    for (const row of this.unseen('games', rows)) this.games.put(toGameSummary(row), Boolean(row.isDescribed));
+    for (const row of rows) {
+      this.games.put(toGameSummary(row), Boolean(row.isDescribed));
+      this.seen.games = row.revision;
+    }
     this.cards.clear();
   }
 
@@ -67,16 +78,10 @@ export class Mirror {
       .orderBy('revision')
       .limit(ROWS_PER_READ)
       .execute();
-    for (const row of this.unseen('ads', rows)) {
+    for (const row of rows) {
       this.ads.put(row);
       this.cards.forget(row.id);
+      this.seen.ads = row.revision;
     }
-  }
-
-  /** Another request may have taken in some of these rows while they were being read. */
-  private unseen<Row extends { revision: number }>(table: RevisedTable, rows: Row[]): Row[] {
-    const fresh = rows.filter(row => row.revision > this.seen[table]);
-    this.seen[table] = fresh.at(-1)?.revision ?? this.seen[table];
-    return fresh;
   }
 }

@@ -31,7 +31,7 @@ export class WordIndex {
       if (ids) ids.push(id);
       else {
         this.postings.set(term, [id]);
-        this.sortedTerms = null;
+        if (this.sortedTerms && !isWholeTerm(term)) this.sortedTerms.splice(this.positionOf(term), 0, term);
       }
     }
   }
@@ -40,6 +40,9 @@ export class WordIndex {
     for (const term of searchTermsOf(text)) {
       const ids = this.postings.get(term) ?? [];
       ids.splice(ids.indexOf(id), 1);
+      if (ids.length > 0) continue;
+      this.postings.delete(term);
+      if (this.sortedTerms && !isWholeTerm(term)) this.sortedTerms.splice(this.positionOf(term), 1);
     }
   }
 
@@ -60,12 +63,21 @@ export class WordIndex {
     return { ids: marked, masks, all: (1 << words.length) - 1 };
   }
 
-  private termsFor(word: string): string[] {
-    const terms = (this.sortedTerms ??= [...this.postings.keys()]
-      .filter(term => !term.startsWith(wholeTerm('')))
-      .sort());
-    const from = firstIndexWhere(terms.length, index => terms[index] >= word);
-    const to = firstIndexWhere(terms.length, index => terms[index] >= `${word}\uffff`);
-    return [wholeTerm(word), ...terms.slice(from, to)];
+  /** The first call sorts all terms. After it, each change keeps them in order, so that no search has to. */
+  inOrder(): string[] {
+    return (this.sortedTerms ??= [...this.postings.keys()].filter(term => !isWholeTerm(term)).sort());
   }
+
+  private positionOf(term: string): number {
+    const terms = this.inOrder();
+    return firstIndexWhere(terms.length, index => terms[index] >= term);
+  }
+
+  private termsFor(word: string): string[] {
+    return [wholeTerm(word), ...this.inOrder().slice(this.positionOf(word), this.positionOf(`${word}\uffff`))];
+  }
+}
+
+function isWholeTerm(term: string): boolean {
+  return term.startsWith(wholeTerm(''));
 }

@@ -3,9 +3,9 @@ import { PAGE_SIZE } from '../../../src/utils/rules/paging';
 import { cardView } from '../../../src/utils/rules/views';
 import type { Db } from '../../infra/db/open';
 import { prepare } from '../../infra/db/prepare';
-import { serializerFor } from '../../infra/http/api';
 import { selectCards, toCard } from '../ads/cards';
 import type { Mirror } from './Mirror';
+import { serializerFor } from './serializer';
 
 const serializeCard = serializerFor(cardView.omit({ distanceKm: true }));
 const NO_IDS = Array<number>(PAGE_SIZE).fill(0);

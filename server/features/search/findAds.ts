@@ -62,7 +62,7 @@ function criteriaOf(ads: AdIndex, games: GameIndex, query: AdQuery, now: number)
     // An ad without a price is outside every range.
     highestPrice: priceMax ?? (priceMin === null ? NO_PRICE : NO_PRICE - 1),
     highestAge: ageKey(posted ? now - POSTED_WITHIN[posted] : 0),
-    text: words && { titles: games.matchTitles(words), editions: ads.editionWords.match(words) },
+    text: words && { titles: games.titles.match(words), editions: ads.editions.words.match(words) },
     area: null,
   };
 }
@@ -72,6 +72,6 @@ function textSource(ads: AdIndex, { titles, editions }: NonNullable<Criteria['te
   const lists: AdList[] = [];
   const include = (list: AdList | undefined): unknown => list && lists.push(list);
   for (const id of titles.ids) if (titles.masks[id] === titles.all) include(ads.byGame.get(id));
-  for (const id of editions.ids) include(ads.byEdition.get(id));
+  for (const id of editions.ids) include(ads.editions.adsOf(id));
   return sourceOf(lists);
 }
