@@ -1,5 +1,7 @@
-import Fastify, { type FastifyInstance, type RouteOptions } from 'fastify';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, type RouteOptions } from 'fastify';
+import type { Logger } from 'pino';
 import * as z from 'zod';
+import { version } from '../package.json';
 import { metaView } from '../src/utils/rules/views';
 import type { Context } from './context';
 import { demoRoutes } from './demo/routes';
@@ -14,10 +16,13 @@ import { photoRoutes } from './features/photos/routes';
 import { placeRoutes } from './features/places/routes';
 import { privacyRoutes } from './features/privacy/routes';
 import { searchRoutes } from './features/search/routes';
+import { readFact } from './infra/db/facts';
 import { Refusal } from './infra/errors';
 import { guardRoutes, PUBLIC } from './infra/http/access';
 import { withZod } from './infra/http/api';
 import { errorHandler } from './infra/http/errorHandler';
+import { RequestLog } from './infra/http/logs';
+import { serveOpenApi } from './infra/http/openApi';
 import { limitRates } from './infra/http/rateLimits';
 
 const BODY_BYTES = 64 * 1024;
@@ -25,13 +30,21 @@ const BODY_BYTES = 64 * 1024;
 interface AppOptions {
   /** The folder of the built web app. */
   webRoot?: string;
+  logger?: Logger;
   onRoute?: (route: RouteOptions) => void;
 }
 
-export async function buildApp(context: Context, { webRoot, onRoute }: AppOptions = {}): Promise<FastifyInstance> {
+export async function buildApp(
+  context: Context,
+  { webRoot, logger, onRoute }: AppOptions = {},
+): Promise<FastifyInstance> {
   const { demo, mailgun, trustProxy } = context.settings;
   const onError = errorHandler(context);
-  const app = Fastify({
+  const app: FastifyInstance = Fastify({
+    loggerInstance: logger as FastifyBaseLogger | undefined,
+    logController: new RequestLog(),
+    // Each request has one line, so none needs a logger of its own.
+    childLoggerFactory: parent => parent,
     bodyLimit: BODY_BYTES,
     requestTimeout: 120_000,
     trustProxy: typeof trustProxy === 'number' ? (_address, hop) => hop < trustProxy : trustProxy,
@@ -51,11 +64,15 @@ export async function buildApp(context: Context, { webRoot, onRoute }: AppOption
   });
   if (onRoute) app.addHook('onRoute', onRoute);
   guardRoutes(app, token => memberOfToken(context, token));
-  await limitRates(app);
+  await limitRates(app, trustProxy !== false);
+  await serveOpenApi(app, { title: 'Game Classifieds', version });
 
-  api.get('/health', { config: PUBLIC, schema: { response: { 200: z.object({ status: z.string() }) } } }, async () => ({
-    status: 'ok',
-  }));
+  api.get('/health', { config: PUBLIC, schema: { response: { 200: z.object({ status: z.string() }) } } }, async () => {
+    await readFact(context.db, 'starterData').catch(() => {
+      throw new Refusal(503, 'The database does not answer');
+    });
+    return { status: 'ok' };
+  });
   api.get('/meta', { config: PUBLIC, schema: { response: { 200: metaView } } }, async () => ({
     demo,
     mailInTerminal: !mailgun,

@@ -10,9 +10,11 @@ const { empty, prepared, serve } = foldersForEachTest();
 
 test('a fresh install has towns and the starter catalogue, and its demo stays apart', async () => {
   const folder = empty();
-  const demo = await serve(folder, { demo: true });
+  const demo = await serve(folder, { demo: true, env: { LOG_LEVEL: '' } });
   expect(demo.output()).toMatch(/This is a demo[^]*Sign-in codes/);
   expect(await demo.visitor.search()).toHaveLength(24);
+  await demo.stop();
+  expect(demo.output()).not.toContain('{');
 
   const market = await serve(folder);
   expect(await market.visitor.search()).toEqual([]);
@@ -78,12 +80,12 @@ test('a refused import changes nothing; hide and imports reach a running server 
   expect(await market.visitor.search('q=moon')).toEqual([]);
 });
 
-test('with Mailgun set, the output holds no code, token or position', async () => {
+test('with Mailgun set, each request is logged as JSON, with no code, token, address or position', async () => {
   const mailgun = await startFakeService(() =>
     mailgun.received.length === 1 ? { status: 500, body: { message: 'Oops' } } : { body: { message: 'Queued' } },
   );
   const market = await serve(prepared(), {
-    env: { MAILGUN_API_KEY: 'secret-key', MAILGUN_DOMAIN: 'mg.example.com', MAILGUN_URL: mailgun.url },
+    env: { LOG_LEVEL: '', MAILGUN_API_KEY: 'secret-key', MAILGUN_DOMAIN: 'mg.example.com', MAILGUN_URL: mailgun.url },
   });
   await market.visitor.ok('POST', '/auth/code', { email: 'ana@example.com' });
   const [, code] = /(\d{6}) is your/.exec((await eventually(() => mailgun.received[1])).body)!;
@@ -93,7 +95,21 @@ test('with Mailgun set, the output holds no code, token or position', async () =
   await market.stop();
   mailgun.close();
   expect(market.output()).toContain('will be tried again');
-  for (const secret of [code, token, '48.77', 'secret-key']) expect(market.output()).not.toContain(secret);
+  const lines = market
+    .output()
+    .match(/^{.*/gm)!
+    .map(line => JSON.parse(line));
+  expect(lines.filter(line => line.req).map(({ req, status }) => `${req.method} ${req.route} ${status}`)).toEqual([
+    'POST /auth/code 200',
+    'POST /auth/verify 200',
+    'GET /ads/search 200',
+    'GET /ads/search 422',
+    'GET null 404',
+  ]);
+  expect(lines.filter(line => line.req).map(line => Object.keys({ ...line, ...line.req }).join())).toEqual(
+    Array(5).fill('level,time,req,status,ms,msg,method,route'),
+  );
+  for (const secret of [code, token, 'ana@', '48.77', 'secret-key']) expect(market.output()).not.toContain(secret);
 });
 
 test('pages carry a content security policy, and static files are compressed and cached', async () => {

@@ -1,14 +1,19 @@
 import type { Db } from './infra/db/open';
+import type { Transport } from './infra/mail/mailJob';
+import type { FileStore } from './infra/storage/fileStore';
 import type { Settings } from './settings';
 
 export interface Context {
   db: Db;
   settings: Settings;
   now: () => number;
-  /** Writes one line for the operator. Never give it a token, a position or a sign-in code. */
+  /** Writes one line for the operator. Never give it an address, a token, a position or a sign-in code. */
   log: (line: string) => void;
   /** Where members open the app, for links in mail. */
   publicUrl: () => string;
-  /** Tells the mail worker not to wait for its next round. */
-  mailQueued: () => void;
+  photoStore: FileStore;
+  /** For mail jobs alone: a feature queues its mail. */
+  sendMail: Transport;
+  /** Tells the worker not to wait for its next round. */
+  jobsQueued: () => void;
 }

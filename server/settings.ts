@@ -1,6 +1,7 @@
 import path from 'node:path';
 import * as z from 'zod';
 import { UserError } from './infra/errors';
+import { LOG_LEVELS, type LogLevel } from './infra/http/logs';
 import type { MailgunSettings } from './infra/mail/mailgun';
 
 export interface IgdbSettings {
@@ -16,6 +17,7 @@ export interface Settings {
   host: string;
   port: number;
   publicUrl: string | null;
+  logLevel: LogLevel;
   trustProxy: false | number | string;
   mailgun: MailgunSettings | null;
   igdb: IgdbSettings | null;
@@ -35,7 +37,12 @@ const environment = z.object({
   TRUST_PROXY: z
     .string()
     .regex(/^(true|false|\d+|[\da-f]*[.:][\da-f.:/, ]+)$/i, 'must be true, a number of proxies, or their addresses')
-    .default('false'),
+    .default('true'),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(LOG_LEVELS, `must be one of: ${LOG_LEVELS.join(', ')}`))
+    .optional(),
   MAILGUN_API_KEY: z.string().optional(),
   MAILGUN_DOMAIN: z.string().optional(),
   MAILGUN_URL: address.optional(),
@@ -59,6 +66,8 @@ export function readSettings(variables: NodeJS.ProcessEnv, { demo = false }: { d
     host: env.HOST,
     port: env.PORT,
     publicUrl: env.PUBLIC_URL ?? null,
+    // The demo's terminal is where its visitors read their codes.
+    logLevel: env.LOG_LEVEL ?? (demo ? 'warn' : 'info'),
     trustProxy: trustedProxies(env.TRUST_PROXY),
     // The demo's sample members must never cause real mail.
     mailgun: demo ? null : mailgunSettings(env),

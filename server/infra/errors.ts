@@ -33,7 +33,7 @@ export function codeOf(error: unknown): string {
 /** Failures of the disk or database that the operator can mend, in plain words. */
 export function storageFailure(error: unknown): Refusal | null {
   const code = codeOf(error);
-  if (code === 'SQLITE_FULL' || code === 'ENOSPC')
+  if (['SQLITE_FULL', 'ENOSPC', 'EDQUOT', 'EFBIG'].includes(code))
     return new Refusal(507, 'The server’s disk is full, so this change was not saved');
   if (code.startsWith('SQLITE_IOERR'))
     return new Refusal(507, 'The server cannot write to its disk, which may be full, so this change was not saved');

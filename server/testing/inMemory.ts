@@ -1,15 +1,24 @@
+import fs from 'node:fs';
 import type { RouteOptions } from 'fastify';
 import { buildApp } from '../app';
 import type { Context } from '../context';
+import { photosFolder } from '../dataFolder';
 import { mergeGames } from '../features/catalogue/merge';
 import { STARTER_GAMES } from '../features/catalogue/starterGames';
 import { parsePostcodes } from '../features/places/geonames';
 import { importPostcodes } from '../features/places/merge';
 import { openDatabase } from '../infra/db/open';
-import { deliverNext, type Mail } from '../infra/mail/outbox';
+import { inTransaction } from '../infra/db/transaction';
+import { attemptJob, jobFor, recordOutcome } from '../infra/jobs/attempt';
+import type { Lane } from '../infra/jobs/job';
+import { claimJobs } from '../infra/jobs/leases';
+import { queuePeriodicJobs } from '../infra/jobs/queue';
+import type { Mail } from '../infra/mail/mailJob';
+import { diskStore } from '../infra/storage/diskStore';
+import { JOBS } from '../jobs';
 import { readSettings } from '../settings';
 import { Caller, type Marketplace } from './client';
-import { POSTCODES } from './fixtures';
+import { POSTCODES, scratchFolder } from './fixtures';
 
 export interface InMemoryMarketplace extends Marketplace {
   context: Context;
@@ -17,8 +26,10 @@ export interface InMemoryMarketplace extends Marketplace {
   logs: string[];
   /** Moves the server's clock forward. */
   wait: (ms: number) => void;
-  /** Empties the outbox, and returns what was in it. */
-  takeMail: () => Promise<Mail[]>;
+  /** Tries each due job of a lane, one at a time. Returns how many tries there were. */
+  runJobs: (lane: Lane) => Promise<number>;
+  /** Sends the mail that is due, by default not the codes, and returns it. */
+  takeMail: (lane?: Lane) => Promise<Mail[]>;
   close: () => Promise<void>;
 }
 
@@ -28,24 +39,39 @@ export async function startInMemory({ demo = false, env = {} } = {}): Promise<In
   await mergeGames(db, STARTER_GAMES);
   await importPostcodes(db, parsePostcodes(POSTCODES));
 
+  const dataDir = scratchFolder();
+  const sent: Mail[] = [];
   let now = Date.now();
   const logs: string[] = [];
   const routes: RouteOptions[] = [];
   const context: Context = {
     db,
-    settings: readSettings(env, { demo }),
+    settings: readSettings({ DATA_DIR: dataDir, ...env }, { demo }),
     now: () => now,
     log: line => logs.push(line),
     publicUrl: () => 'https://games.example',
-    mailQueued: () => {},
+    photoStore: diskStore(photosFolder(dataDir)),
+    sendMail: async mail => void sent.push(mail),
+    jobsQueued: () => {},
   };
+  fs.mkdirSync(context.settings.dataDir, { recursive: true });
+  await queuePeriodicJobs(context, JOBS);
   const app = await buildApp(context, { onRoute: route => routes.push(route) });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
 
-  async function take(kind: Mail['kind']): Promise<Mail[]> {
-    const sent: Mail[] = [];
-    while (await deliverNext(context, kind, async mail => void sent.push(mail)));
-    return sent;
+  async function runJobs(lane: Lane): Promise<number> {
+    for (let tries = 0; ; tries++) {
+      const [row] = await claimJobs(context, lane, 1);
+      if (!row) return tries;
+      const job = jobFor(JOBS, row);
+      const outcome = await attemptJob(context, job, row);
+      await inTransaction(context, transaction => recordOutcome(transaction, job, row, outcome));
+    }
+  }
+
+  async function takeMail(lane: Lane = 'mail'): Promise<Mail[]> {
+    await runJobs(lane);
+    return sent.splice(0);
   }
 
   return {
@@ -55,13 +81,15 @@ export async function startInMemory({ demo = false, env = {} } = {}): Promise<In
     logs,
     visitor: new Caller(url),
     wait: ms => void (now += ms),
-    takeMail: () => take('offer'),
+    runJobs,
+    takeMail,
     codeFor: async email =>
-      (await take('code')).findLast(mail => mail.recipient === email)?.subject.slice(0, 6) ?? 'no code was sent',
+      (await takeMail('codes')).findLast(mail => mail.recipient === email)?.subject.slice(0, 6) ?? 'no code was sent',
     async close() {
       app.server.closeAllConnections();
       await app.close();
       await db.destroy();
+      fs.rmSync(dataDir, { recursive: true });
     },
   };
 }

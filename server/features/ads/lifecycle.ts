@@ -1,7 +1,8 @@
 import { AD_TRANSITIONS, type AdAction, canChangeAd } from '../../../src/utils/rules/adStates';
-import type { Context } from '../../context';
 import type { Row } from '../../infra/db/schema';
+import type { Transaction } from '../../infra/db/transaction';
 import { conflict } from '../../infra/errors';
+import { deletePhotos } from '../photos/store';
 import { updateAd } from './store';
 
 const ERASED: Partial<Record<AdAction, Partial<Row<'ads'>>>> = {
@@ -18,14 +19,22 @@ const ERASED: Partial<Record<AdAction, Partial<Row<'ads'>>>> = {
   },
 };
 
-/** Moves an ad along its state table. Call it inside a transaction. */
-export async function moveAd(context: Context, ad: Pick<Row<'ads'>, 'id' | 'status'>, action: AdAction): Promise<void> {
+/** Moves an ad along its state table. */
+export async function moveAd(
+  context: Transaction,
+  ad: Pick<Row<'ads'>, 'id' | 'status'>,
+  action: AdAction,
+): Promise<void> {
   if (!canChangeAd(ad.status, action)) {
     throw conflict(
       ad.status === 'hidden' ? 'This ad was taken down by the marketplace' : `This ad is already ${ad.status}`,
     );
   }
   const erased = ERASED[action];
-  await updateAd(context, ad.id, { ...erased, status: AD_TRANSITIONS[action].to });
-  if (erased) await context.db.deleteFrom('photos').where('adId', '=', ad.id).execute();
+  await updateAd(context, ad.id, {
+    ...erased,
+    status: AD_TRANSITIONS[action].to,
+    ...(action === 'sold' && { soldAt: context.now() }),
+  });
+  if (erased) await deletePhotos(context, photo => photo('adId', '=', ad.id));
 }

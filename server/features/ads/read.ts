@@ -22,7 +22,11 @@ function isVisible(status: AdStatus, viewer: { isSeller: boolean; hasOffered: bo
 export async function readAd({ db, now }: Context, id: number, viewerId: number): Promise<Ad> {
   const row = await selectCards(db)
     .select(['status', 'sellerId', 'exchangeGameId', 'topUpAmount', 'topUpPayer', 'inPerson', 'codEnabled'])
-    .select(['deliveryCost', 'ads.description', 'placeId', 'updatedAt', pendingOfferCount(now()).as('pendingOffers')])
+    .select(['deliveryCost', 'ads.description', 'placeId', 'updatedAt'])
+    // Counted for the seller alone: a popular ad has many offers and many viewers.
+    .select(ad =>
+      ad.case().when('sellerId', '=', viewerId).then(pendingOfferCount(now())).else(0).end().as('pendingOffers'),
+    )
     .select(ad =>
       ad.selectFrom('users').select('displayName').whereRef('users.id', '=', 'ads.sellerId').as('sellerName'),
     )

@@ -1,9 +1,10 @@
 import type { AdInput } from '../../../src/utils/rules/adInput';
 import { isOpen } from '../../../src/utils/rules/adStates';
+import { isSameItem } from '../../../src/utils/rules/adTerms';
 import type { Context } from '../../context';
 import { nextRevision } from '../../infra/db/revisions';
 import { joinList, type Row } from '../../infra/db/schema';
-import { inTransaction } from '../../infra/db/transaction';
+import { inTransaction, type Transaction } from '../../infra/db/transaction';
 import { conflict } from '../../infra/errors';
 import { checkGameChoice } from '../catalogue/games';
 import { requireProfile } from '../members/profile';
@@ -48,13 +49,13 @@ export function publishAd(
   });
 }
 
-/** Returns whether the ad is now for another item than before. Call it inside a transaction. */
-export async function rewriteAd(context: Context, ad: Row<'ads'>, input: AdInput): Promise<boolean> {
+/** Returns whether the ad is now for another item than before. */
+export async function rewriteAd(context: Transaction, ad: Row<'ads'>, input: AdInput): Promise<boolean> {
   if (!isOpen(ad.status) || ad.placeId === null) throw conflict(`This ad is ${ad.status}, so it cannot be edited`);
   const terms = await checkedTerms(context, input, ad.placeId);
   await updateAd(context, ad.id, { ...terms, updatedAt: Math.max(context.now(), ad.updatedAt + 1) });
   await attachPhotos(context, ad, input.photos);
-  return terms.gameId !== ad.gameId || terms.platformId !== ad.platformId || terms.condition !== ad.condition;
+  return !isSameItem(terms, ad);
 }
 
 /** The input as columns, once the catalogue and the places agree with it. */

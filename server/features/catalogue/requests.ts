@@ -1,6 +1,8 @@
 import type { PlatformId } from '../../../src/utils/rules/platforms';
 import type { Context } from '../../context';
 import type { Db } from '../../infra/db/open';
+import type { Transaction } from '../../infra/db/transaction';
+import { ROWS_PER_STEP } from '../../infra/jobs/steps';
 import { titleKey } from './record';
 
 export async function requestGame(
@@ -14,6 +16,13 @@ export async function requestGame(
     .values({ userId, titleKey: titleKey(title), title, platformId, createdAt: now() })
     .onConflict(clash => clash.columns(['userId', 'titleKey']).doUpdateSet({ platformId }))
     .execute();
+}
+
+/** Deletes a step's worth of a member's requests. Returns whether there may be more. */
+export async function forgetRequests({ db }: Transaction, userId: number): Promise<boolean> {
+  const some = db.selectFrom('gameRequests').select('titleKey').where('userId', '=', userId).limit(ROWS_PER_STEP);
+  const deletion = db.deleteFrom('gameRequests').where('userId', '=', userId).where('titleKey', 'in', some);
+  return (await deletion.executeTakeFirst()).numDeletedRows >= ROWS_PER_STEP;
 }
 
 export interface RequestedGame {

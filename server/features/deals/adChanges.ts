@@ -3,11 +3,11 @@ import type { AdInput } from '../../../src/utils/rules/adInput';
 import type { AdAction } from '../../../src/utils/rules/adStates';
 import type { Context } from '../../context';
 import type { Row } from '../../infra/db/schema';
-import { inTransaction } from '../../infra/db/transaction';
+import { inTransaction, type Transaction } from '../../infra/db/transaction';
 import { moveAd } from '../ads/lifecycle';
 import { findOwnAd } from '../ads/store';
 import { rewriteAd } from '../ads/write';
-import { declinePendingOffers } from './moveOffer';
+import { declinePendingOffers } from './declineOffers';
 
 const WHY_OFFERS_END: Partial<Record<AdAction, string>> = {
   sold: 'The game has been sold.',
@@ -15,9 +15,8 @@ const WHY_OFFERS_END: Partial<Record<AdAction, string>> = {
   hide: 'The ad was taken down.',
 };
 
-/** Call it inside a transaction. */
 export async function takeAdAction(
-  context: Context,
+  context: Transaction,
   ad: Pick<Row<'ads'>, 'id' | 'status'>,
   action: AdAction,
 ): Promise<void> {

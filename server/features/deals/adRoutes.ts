@@ -1,6 +1,6 @@
 import { adInput } from '../../../src/utils/rules/adInput';
 import type { Context } from '../../context';
-import { type Api, idParams } from '../../infra/http/api';
+import { type Api, idParams, NO_CONTENT } from '../../infra/http/api';
 import { WRITE_RATE } from '../../infra/http/rateLimits';
 import { readAd } from '../ads/read';
 import { oneAd } from '../ads/routes';
@@ -17,10 +17,14 @@ export function adChangeRoutes(api: Api, context: Context): void {
     },
   );
 
-  api.delete('/ads/:id', { config: WRITE_RATE, schema: { params: idParams } }, async ({ params, memberId }, reply) => {
-    await changeOwnAd(context, params.id, memberId, 'delete');
-    return reply.status(204).send();
-  });
+  api.delete(
+    '/ads/:id',
+    { config: WRITE_RATE, schema: { params: idParams, response: NO_CONTENT } },
+    async ({ params, memberId }, reply) => {
+      await changeOwnAd(context, params.id, memberId, 'delete');
+      return reply.status(204).send();
+    },
+  );
 
   for (const action of ['pause', 'resume', 'sold'] as const) {
     api.post(`/ads/:id/${action}`, { config: WRITE_RATE, schema: oneAd }, async ({ params, memberId }) => {

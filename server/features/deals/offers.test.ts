@@ -138,7 +138,7 @@ test('each offer and answer sends the other side one mail with a link, at the si
 });
 
 test('an offer whose mail cannot be queued is not stored either', async () => {
-  await sql`create trigger broken before insert on outbox begin select raise(abort, 'broken'); end`.execute(
+  await sql`create trigger broken before insert on jobs begin select raise(abort, 'broken'); end`.execute(
     market.context.db,
   );
   expect((await ben.tryOffer(ad)).status).toBe(500);

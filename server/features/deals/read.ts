@@ -1,4 +1,5 @@
 import type { InferResult } from 'kysely';
+import { otherParty } from '../../../src/utils/rules/adTerms';
 import { toEuros } from '../../../src/utils/rules/money';
 import { type OfferBox, statusAt } from '../../../src/utils/rules/offerStates';
 import { offerTotal } from '../../../src/utils/rules/offerTerms';
@@ -42,7 +43,7 @@ export async function findOffer({ db }: Context, id: number): Promise<OfferRow> 
 export function toOffer(row: OfferRow, viewerId: number, now: number): Offer {
   if (viewerId !== row.sellerId && viewerId !== row.buyerId) throw notFound('offer');
   const role = viewerId === row.sellerId ? 'seller' : 'buyer';
-  const other = role === 'seller' ? 'buyer' : 'seller';
+  const other = otherParty(role);
   const payments = {
     amount: toEuros(row.amount),
     topUpAmount: toEuros(row.topUpAmount),

@@ -1,3 +1,4 @@
+import { isSameItem } from '../../../src/utils/rules/adTerms';
 import { type OfferInput, offerMismatches } from '../../../src/utils/rules/offerInput';
 import {
   obstacleTo,
@@ -14,8 +15,8 @@ import { readAd } from '../ads/read';
 import { findAd } from '../ads/store';
 import { checkGameChoice } from '../catalogue/games';
 import { requireProfile } from '../members/profile';
-import { moveOffer } from './moveOffer';
-import { notify } from './notify';
+import { moveOffers } from './moveOffers';
+import { announce } from './offerMail';
 import { findOffer, toOffer } from './read';
 
 export function sendOffer(outer: Context, adId: number, buyerId: number, input: OfferInput): Promise<Offer> {
@@ -54,9 +55,8 @@ export function sendOffer(outer: Context, adId: number, buyerId: number, input: 
       })
       .returning('id')
       .executeTakeFirstOrThrow();
-    const row = await findOffer(context, id);
-    await notify(context, row, 'seller');
-    return toOffer(row, buyerId, now());
+    await announce(context, [{ id, sellerId, buyerId }], { status: 'pending', reader: 'seller' });
+    return toOffer(await findOffer(context, id), buyerId, now());
   });
 }
 
@@ -79,7 +79,8 @@ export function answerOffer(
   from: OfferStatus,
 ): Promise<Offer> {
   return inTransaction(outer, async context => {
-    const offer = toOffer(await findOffer(context, id), memberId, context.now());
+    const row = await findOffer(context, id);
+    const offer = toOffer(row, memberId, context.now());
     const obstacle = obstacleTo(action, offer);
     if (obstacle) throw new Refusal(offer.role === OFFER_TRANSITIONS[action].actor ? 409 : 403, obstacle);
     if (offer.status !== from) {
@@ -87,6 +88,10 @@ export function answerOffer(
         from: `To ${action} it all the same, send {"from": "${offer.status}"}`,
       });
     }
-    return toOffer(await moveOffer(context, id, action), memberId, context.now());
+    // Among very many offers, this one's turn to be declined for it may not have come yet.
+    if (action === 'accept' && !isSameItem(row, await findAd(context, row.adId)))
+      throw conflict('This offer was made before the ad’s game, platform or condition changed');
+    await moveOffers(context, [row], action);
+    return toOffer(await findOffer(context, id), memberId, context.now());
   });
 }

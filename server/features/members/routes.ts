@@ -1,32 +1,46 @@
-import { codeRequest, codeVerification, profileInput } from '../../../src/utils/rules/accountInput';
-import { messageView, sessionView, userView } from '../../../src/utils/rules/views';
+import * as z from 'zod';
+import { codeRequest, codeVerification, linkVerification, profileInput } from '../../../src/utils/rules/accountInput';
+import { codeDeliveryView, codeRequestView, sessionView, userView } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
 import { bearerToken, PUBLIC } from '../../infra/http/access';
-import type { Api } from '../../infra/http/api';
-import { hourly, WRITE_RATE } from '../../infra/http/rateLimits';
+import { type Api, NO_CONTENT } from '../../infra/http/api';
+import { hourly, networkOf, WRITE_RATE } from '../../infra/http/rateLimits';
 import { readProfile, updateProfile } from './profile';
 import { closeSession } from './sessions';
-import { sendCode, verifyCode } from './signIn';
+import { sendCode, verifyCode, verifyLink } from './signIn';
+import { readDelivery } from './signInMail';
 
 export function memberRoutes(api: Api, context: Context): void {
   const signIn = { ...PUBLIC, ...hourly(200) };
 
   api.post(
     '/auth/code',
-    { config: signIn, schema: { body: codeRequest, response: { 200: messageView } } },
-    async ({ body }) => {
-      await sendCode(context, body.email);
-      return { message: 'A code is on its way' };
-    },
+    { config: signIn, schema: { body: codeRequest, response: { 200: codeRequestView } } },
+    async request => ({
+      message: 'A code is on its way',
+      requestId: await sendCode(context, request.body.email, networkOf(request)),
+    }),
+  );
+
+  api.get(
+    '/auth/code/:id',
+    { config: PUBLIC, schema: { params: z.object({ id: z.string() }), response: { 200: codeDeliveryView } } },
+    ({ params }) => readDelivery(context, params.id),
   );
 
   api.post(
     '/auth/verify',
     { config: signIn, schema: { body: codeVerification, response: { 200: sessionView } } },
-    ({ body }) => verifyCode(context, body.email, body.code),
+    request => verifyCode(context, request.body.email, request.body.code, networkOf(request)),
   );
 
-  api.post('/auth/signout', async (request, reply) => {
+  api.post(
+    '/auth/link',
+    { config: PUBLIC, schema: { body: linkVerification, response: { 200: sessionView } } },
+    ({ body }) => verifyLink(context, body.email, body.link),
+  );
+
+  api.post('/auth/signout', { schema: { response: NO_CONTENT } }, async (request, reply) => {
     await closeSession(context, bearerToken(request));
     return reply.status(204).send();
   });

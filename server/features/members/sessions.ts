@@ -8,8 +8,12 @@ export function digest(secret: string): string {
   return hash('sha256', secret, 'base64url');
 }
 
+export function newSecret(): string {
+  return randomBytes(32).toString('base64url');
+}
+
 export async function openSession({ db, now }: Context, userId: number): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
+  const token = newSecret();
   await db
     .insertInto('sessions')
     .values({ tokenHash: digest(token), userId, expiresAt: now() + SESSION_LIFETIME })

@@ -1,68 +1,98 @@
-import { randomInt } from 'node:crypto';
-import { HOUR, MINUTE } from '../../../src/utils/rules/time';
+// Nobody else's requests or tries keep a member out. Each mail repeats the one live code, a stranger's network runs
+// out of tries long before the address does, and a mail's link lasts as long as the limit on requests can be in force.
+import { HOUR } from '../../../src/utils/rules/time';
 import type { Session } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
-import type { Row } from '../../infra/db/schema';
-import { inTransaction } from '../../infra/db/transaction';
+import { inTransaction, type Transaction } from '../../infra/db/transaction';
 import { invalid, Refusal } from '../../infra/errors';
-import { queueMail } from '../../infra/mail/outbox';
+import { queueJobs } from '../../infra/jobs/queue';
 import { readProfile } from './profile';
-import { digest, openSession } from './sessions';
+import { digest, newSecret, openSession } from './sessions';
+import { CODE_LIFETIME, codeFrom, signInMail } from './signInMail';
 
-const CODE_LIFETIME = 10 * MINUTE;
-type SignInEvent = Row<'signInEvents'>['kind'];
-
-/** For each address, in any one hour. */
-const HOURLY: Record<SignInEvent, { max: number; message: string }> = {
-  sent: { max: 10, message: 'Too many codes were sent to this address. Try again in an hour' },
-  wrong: { max: 5, message: 'Too many wrong codes. Try again in an hour' },
+/** For an e-mail address in any one hour: from one network, and from all together. */
+const HOURLY = {
+  requests: { network: 10, all: 30, message: 'Too many codes were sent to this address' },
+  wrongCodes: { network: 5, all: 25, message: 'Too many wrong codes' },
 };
 
-function randomCode(): string {
-  return String(randomInt(1_000_000)).padStart(6, '0');
+function checkLimit(limit: keyof typeof HOURLY, events: { networkHash: string }[], networkHash: string): void {
+  const { network, all, message } = HOURLY[limit];
+  if (events.length >= all || events.filter(event => event.networkHash === networkHash).length >= network)
+    throw new Refusal(429, `${message}. Open the link in our newest e-mail, or try again in an hour`);
 }
 
-export async function sendCode(outer: Context, email: string, code: string = randomCode()): Promise<void> {
-  await inTransaction(outer, async context => {
+function recentRequests({ db, now }: Context, email: string) {
+  return db
+    .selectFrom('signInRequests')
+    .where('email', '=', email)
+    .where('createdAt', '>', now() - HOUR);
+}
+
+async function liveSeed({ db, now }: Context, email: string): Promise<string | undefined> {
+  const code = db.selectFrom('signInCodes').select('seed').where('email', '=', email).where('expiresAt', '>', now());
+  return (await code.executeTakeFirst())?.seed;
+}
+
+/** Returns the request's id, by which the form can follow the mail. */
+export function sendCode(outer: Context, email: string, network: string): Promise<string> {
+  return inTransaction(outer, async context => {
     const { db, now } = context;
-    await checkHourlyLimit(context, email, 'sent');
-    await record(context, email, 'sent');
-    const stored = { codeHash: digest(`${email} ${code}`), expiresAt: now() + CODE_LIFETIME };
+    const networkHash = digest(`${email} ${network}`);
+    const sent = await recentRequests(context, email).select('networkHash').where('delivery', '!=', 'failed').execute();
+    checkLimit('requests', sent, networkHash);
+
+    const code = { seed: (await liveSeed(context, email)) ?? newSecret(), expiresAt: now() + CODE_LIFETIME };
     await db
       .insertInto('signInCodes')
-      .values({ email, ...stored })
-      .onConflict(clash => clash.column('email').doUpdateSet(stored))
+      .values({ email, ...code })
+      .onConflict(clash => clash.column('email').doUpdateSet(code))
       .execute();
-    await db.deleteFrom('outbox').where('kind', '=', 'code').where('recipient', '=', email).execute();
-    await queueMail(context, {
-      kind: 'code',
-      recipient: email,
-      subject: `${code} is your Game Classifieds code`,
-      text: `Enter ${code} to sign in. The code works once, for ten minutes.\n\nIf you did not ask for it, ignore this message.`,
-      giveUpAt: stored.expiresAt,
-    });
+    const [requestId, link] = [newSecret(), newSecret()];
+    await db
+      .insertInto('signInRequests')
+      .values({ id: requestId, email, networkHash, linkHash: digest(link), delivery: 'queued', createdAt: now() })
+      .execute();
+    await queueJobs(context, signInMail, [{ payload: { requestId, link } }]);
+    return requestId;
   });
 }
 
-export async function verifyCode(outer: Context, email: string, code: string): Promise<Session> {
+export async function verifyCode(outer: Context, email: string, code: string, network: string): Promise<Session> {
   const session = await inTransaction(outer, async context => {
-    await checkHourlyLimit(context, email, 'wrong');
-    const used = await context.db
-      .deleteFrom('signInCodes')
-      .where('email', '=', email)
-      .where('codeHash', '=', digest(`${email} ${code}`))
-      .where('expiresAt', '>', context.now())
-      .executeTakeFirst();
-    if (used.numDeletedRows === 0n) {
-      // Returning, not throwing, so that the wrong try is committed.
-      await record(context, email, 'wrong');
-      return null;
-    }
-    const userId = await findOrCreateMember(context, email);
-    return { token: await openSession(context, userId), user: await readProfile(context, userId) };
+    const { db, now } = context;
+    const [emailHash, networkHash] = [digest(email), digest(`${email} ${network}`)];
+    const wrong = db.selectFrom('wrongCodes').select('networkHash').where('emailHash', '=', emailHash);
+    checkLimit('wrongCodes', await wrong.where('at', '>', now() - HOUR).execute(), networkHash);
+
+    const seed = await liveSeed(context, email);
+    if (seed && codeFrom(seed) === code) return admit(context, email);
+    // Returning, not throwing, so that the wrong try is committed.
+    await db.insertInto('wrongCodes').values({ emailHash, networkHash, at: now() }).execute();
+    return null;
   });
   if (!session) throw invalid({ code: 'This code is wrong or has expired' });
   return session;
+}
+
+/** A link cannot be guessed, so it has no limit that a stranger could use up. */
+export function verifyLink(outer: Context, email: string, link: string): Promise<Session> {
+  return inTransaction(outer, async context => {
+    if (await recentRequests(context, email).select('id').where('linkHash', '=', digest(link)).executeTakeFirst())
+      return admit(context, email);
+    throw invalid({ link: 'This link has been used or has expired. Ask for a new code' });
+  });
+}
+
+async function admit(context: Transaction, email: string): Promise<Session> {
+  await voidCodeAndLinks(context, email);
+  const userId = await findOrCreateMember(context, email);
+  return { token: await openSession(context, userId), user: await readProfile(context, userId) };
+}
+
+async function voidCodeAndLinks({ db }: Transaction, email: string): Promise<void> {
+  await db.deleteFrom('signInCodes').where('email', '=', email).execute();
+  await db.deleteFrom('signInRequests').where('email', '=', email).execute();
 }
 
 async function findOrCreateMember({ db, now }: Context, email: string): Promise<number> {
@@ -76,29 +106,8 @@ async function findOrCreateMember({ db, now }: Context, email: string): Promise<
   return member.id;
 }
 
-async function checkHourlyLimit({ db, now }: Context, email: string, kind: SignInEvent): Promise<void> {
-  const events = await db
-    .selectFrom('signInEvents')
-    .select('at')
-    .where('emailHash', '=', digest(email))
-    .where('kind', '=', kind)
-    .where('at', '>', now() - HOUR)
-    .execute();
-  if (events.length >= HOURLY[kind].max) throw new Refusal(429, HOURLY[kind].message);
-}
-
-async function record({ db, now }: Context, email: string, kind: SignInEvent): Promise<void> {
-  await db
-    .insertInto('signInEvents')
-    .values({ emailHash: digest(email), kind, at: now() })
-    .execute();
-}
-
-export async function clearExpiredSignIns({ db, now }: Context): Promise<void> {
-  await db.deleteFrom('sessions').where('expiresAt', '<=', now()).execute();
-  await db.deleteFrom('signInCodes').where('expiresAt', '<=', now()).execute();
-  await db
-    .deleteFrom('signInEvents')
-    .where('at', '<=', now() - HOUR)
-    .execute();
+export async function forgetSignIns(context: Transaction, userId: number, email: string): Promise<void> {
+  await voidCodeAndLinks(context, email);
+  await context.db.deleteFrom('wrongCodes').where('emailHash', '=', digest(email)).execute();
+  await context.db.deleteFrom('sessions').where('userId', '=', userId).execute();
 }

@@ -5,7 +5,6 @@ import { DAY } from '../../../src/utils/rules/time';
 import { photoForm, signUp } from '../../testing/client';
 import { marketForEachTest } from '../../testing/eachTest';
 import { eventually, jpeg, picture } from '../../testing/fixtures';
-import { clearUnattachedPhotos } from './store';
 
 const market = marketForEachTest();
 let ana;
@@ -114,6 +113,6 @@ test('photos never attached to an ad are cleared after 30 days', async () => {
   market.wait(2 * DAY);
   const recent = await ana.upload(await jpeg());
   market.wait(29 * DAY);
-  await clearUnattachedPhotos(market.context);
+  await market.runJobs('chores');
   expect(await Promise.all([attached, forgotten, recent].map(statusOf))).toEqual([200, 404, 200]);
 });

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { LIMITS } from '../../../src/utils/rules/limits';
 import { invalid } from '../../infra/errors';
+import type { PhotoFiles } from './files';
 
 const THUMBNAIL_EDGE = 480;
 const WRONG_FORMAT = 'This file is not a photo that we can use. Choose a JPEG or PNG';
@@ -8,13 +9,8 @@ const WRONG_FORMAT = 'This file is not a photo that we can use. Choose a JPEG or
 // No two uploads are alike, so a cache would only hold memory.
 sharp.cache(false);
 
-export interface ProcessedPhoto {
-  image: Buffer;
-  thumbnail: Buffer;
-}
-
 /** Upright JPEGs in two sizes. Both are written from bare pixels, so no metadata survives. */
-export async function processPhoto(bytes: Buffer): Promise<ProcessedPhoto> {
+export async function processPhoto(bytes: Buffer): Promise<PhotoFiles> {
   const { format, width, height } = await sharp(bytes.length ? bytes : Buffer.of(0), { limitInputPixels: false })
     .metadata()
     .catch(refuse(WRONG_FORMAT));

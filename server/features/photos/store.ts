@@ -1,11 +1,16 @@
 import { randomBytes } from 'node:crypto';
-import { DAY } from '../../../src/utils/rules/time';
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+import { DAY, HOUR } from '../../../src/utils/rules/time';
 import type { Photo } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
-import { inTransaction } from '../../infra/db/transaction';
+import type { Tables } from '../../infra/db/schema';
+import { inTransaction, type Transaction } from '../../infra/db/transaction';
 import { invalid, notFound, Refusal } from '../../infra/errors';
+import type { Job } from '../../infra/jobs/job';
+import { queueJobs, removeJob } from '../../infra/jobs/queue';
+import { ROWS_PER_STEP, steppedJob } from '../../infra/jobs/steps';
 import { readProfile } from '../members/profile';
-import type { ProcessedPhoto } from './process';
+import { erasePhotoFiles, type PhotoFiles, photoKey, type PhotoSize, putPhotoFiles, removePhotoFiles } from './files';
 
 /** Long enough for a draft to be picked up again. */
 const UNATTACHED_LIFETIME = 30 * DAY;
@@ -15,42 +20,65 @@ export function photoLinks(id: string): Photo {
   return { id, url: `/photos/${id}`, thumbnailUrl: `/photos/${id}/thumbnail` };
 }
 
-export function savePhoto(outer: Context, ownerId: number, photo: ProcessedPhoto): Promise<Photo> {
-  return inTransaction(outer, async context => {
-    const { db, now } = context;
-    await readProfile(context, ownerId);
-    const { waiting } = await db
-      .selectFrom('photos')
-      .select(row => row.fn.countAll<number>().as('waiting'))
-      .where('ownerId', '=', ownerId)
-      .where('adId', 'is', null)
-      .executeTakeFirstOrThrow();
-    if (waiting >= MAX_UNATTACHED)
-      throw new Refusal(429, `You have ${MAX_UNATTACHED} photos that are in no ad. Publish some drafts first`);
-
-    const id = randomBytes(16).toString('base64url');
-    await db
-      .insertInto('photos')
-      .values({ id, ownerId, createdAt: now(), ...photo })
-      .execute();
-    return photoLinks(id);
-  });
+export async function savePhoto(context: Context, ownerId: number, files: PhotoFiles): Promise<Photo> {
+  const id = randomBytes(16).toString('base64url');
+  // Queued before the files and removed with the row's arrival, so that a crash in between leaves none behind.
+  const [cleanUp] = await inTransaction(context, transaction =>
+    queueJobs(transaction, erasePhotoFiles, [{ payload: [id], delayMs: HOUR }]),
+  );
+  try {
+    await putPhotoFiles(context.photoStore, id, files);
+    await inTransaction(context, async transaction => {
+      await checkRoom(transaction, ownerId);
+      await transaction.db.insertInto('photos').values({ id, ownerId, createdAt: context.now() }).execute();
+      await removeJob(transaction, cleanUp);
+    });
+  } catch (error) {
+    if (error instanceof Refusal) await removePhotoFiles(context.photoStore, id);
+    throw error;
+  }
+  return photoLinks(id);
 }
 
-export async function readPhoto({ db }: Context, id: string, size: keyof ProcessedPhoto): Promise<Buffer> {
-  const photo = await db.selectFrom('photos').select(size).where('id', '=', id).executeTakeFirst();
-  if (!photo) throw notFound('photo');
-  return photo[size];
+async function checkRoom(context: Context, ownerId: number): Promise<void> {
+  await readProfile(context, ownerId);
+  const { waiting } = await context.db
+    .selectFrom('photos')
+    .select(row => row.fn.countAll<number>().as('waiting'))
+    .where('ownerId', '=', ownerId)
+    .where('adId', 'is', null)
+    .executeTakeFirstOrThrow();
+  if (waiting >= MAX_UNATTACHED)
+    throw new Refusal(429, `You have ${MAX_UNATTACHED} photos that are in no ad. Publish some drafts first`);
+}
+
+/** The row decides whether a photo exists: its files outlive it for a moment. */
+export async function readPhoto({ db, photoStore }: Context, id: string, size: PhotoSize): Promise<Buffer> {
+  const row = await db.selectFrom('photos').select('id').where('id', '=', id).executeTakeFirst();
+  const bytes = row && (await photoStore.get(photoKey(row.id, size)));
+  if (!bytes) throw notFound('photo');
+  return bytes;
+}
+
+type PhotoFilter = (photo: ExpressionBuilder<Tables, 'photos'>) => Expression<SqlBool>;
+
+/** Deletes a step's worth of the photos that pass the filter. Returns whether there may be more. */
+export async function deletePhotos(context: Transaction, filter: PhotoFilter): Promise<boolean> {
+  const { db } = context;
+  const chosen = db.selectFrom('photos').select('id').where(filter).limit(ROWS_PER_STEP);
+  const ids = (await db.deleteFrom('photos').where('id', 'in', chosen).returning('id').execute()).map(row => row.id);
+  if (ids.length > 0) await queueJobs(context, erasePhotoFiles, [{ payload: ids }]);
+  return ids.length === ROWS_PER_STEP;
 }
 
 /** Makes these the ad's only photos, and deletes those that it had besides. */
 export async function attachPhotos(
-  { db }: Context,
+  context: Transaction,
   ad: { id: number; sellerId: number },
   ids: string[],
 ): Promise<void> {
-  const others = db.deleteFrom('photos').where('adId', '=', ad.id);
-  await (ids.length > 0 ? others.where('id', 'not in', ids) : others).execute();
+  const { db } = context;
+  await deletePhotos(context, photo => photo('adId', '=', ad.id).and('id', 'not in', ['', ...ids]));
 
   for (const [position, id] of ids.entries()) {
     const photo = await db
@@ -66,10 +94,10 @@ export async function attachPhotos(
   }
 }
 
-export async function clearUnattachedPhotos({ db, now }: Context): Promise<void> {
-  await db
-    .deleteFrom('photos')
-    .where('adId', 'is', null)
-    .where('createdAt', '<', now() - UNATTACHED_LIFETIME)
-    .execute();
-}
+export const clearUnattachedPhotos: Job<object> = {
+  ...steppedJob<object>('clear unattached photos', async context => {
+    const oldest = context.now() - UNATTACHED_LIFETIME;
+    return (await deletePhotos(context, photo => photo('adId', 'is', null).and('createdAt', '<', oldest))) ? {} : null;
+  }),
+  every: HOUR,
+};

@@ -1,34 +1,82 @@
+import { AD_TRANSITIONS } from '../../../src/utils/rules/adStates';
 import type { Context } from '../../context';
-import { inTransaction } from '../../infra/db/transaction';
-import { takeAdAction } from '../deals/adChanges';
-import { closeOffersOfMember } from '../deals/moveOffer';
+import { inTransaction, type Transaction } from '../../infra/db/transaction';
+import { emptyLog } from '../../infra/db/upkeep';
+import type { Job } from '../../infra/jobs/job';
+import { queueJobs } from '../../infra/jobs/queue';
+import { steppedJob, workInSteps } from '../../infra/jobs/steps';
+import { eraseSavedMail, mailTag, savedMailFolder } from '../../infra/mail/savedMail';
+import { moveAd } from '../ads/lifecycle';
+import { forgetRequests } from '../catalogue/requests';
+import { leaveOffers } from '../deals/leaveOffers';
 import { readProfile } from '../members/profile';
+import { forgetSignIns } from '../members/signIn';
+import { deletePhotos } from '../photos/store';
 
-export async function deleteAccount(outer: Context, userId: number): Promise<void> {
-  await inTransaction(outer, async context => {
-    const { db } = context;
-    const { email } = await readProfile(context, userId);
-    // First, so that the mail about closed offers no longer carries the name.
-    await db
-      .updateTable('users')
-      .set({ email: null, contactEmail: null, displayName: null, placeId: null })
-      .where('id', '=', userId)
-      .execute();
-    await db.updateTable('offers').set({ message: '' }).where('buyerId', '=', userId).execute();
-    await closeOffersOfMember(context, userId);
+const ADS_PER_STEP = 20;
+/** Lets a mail that was being saved at the moment of deletion reach the disk first. */
+const TRACES_DELAY_MS = 1_000;
 
-    const ads = await db
+/** Each does a step's worth, and returns an id to go on after, or null once its part is done. */
+type Stage = (context: Transaction, memberId: number, afterId: number) => Promise<number | null>;
+
+// Ads go first, so that no offer can arrive behind the stage that ends them.
+const STAGES = {
+  async ads(context, memberId) {
+    const ads = await context.db
       .selectFrom('ads')
       .select(['id', 'status'])
-      .where('sellerId', '=', userId)
-      .where('status', '!=', 'deleted')
+      .where('sellerId', '=', memberId)
+      .where('status', 'in', AD_TRANSITIONS.delete.from)
+      .limit(ADS_PER_STEP)
       .execute();
-    for (const ad of ads) await takeAdAction(context, ad, 'delete');
+    for (const ad of ads) await moveAd(context, ad, 'delete');
+    return ads.length === ADS_PER_STEP ? 0 : null;
+  },
+  received: (context, memberId, afterId) => leaveOffers(context, memberId, 'seller', afterId),
+  sent: (context, memberId, afterId) => leaveOffers(context, memberId, 'buyer', afterId),
+  photos: async (context, memberId) =>
+    (await deletePhotos(context, photo => photo('ownerId', '=', memberId))) ? 0 : null,
+  requests: async (context, memberId) => ((await forgetRequests(context, memberId)) ? 0 : null),
+} satisfies Record<string, Stage>;
+type StageName = keyof typeof STAGES;
+const STAGE_NAMES = Object.keys(STAGES) as StageName[];
 
-    await db.deleteFrom('photos').where('ownerId', '=', userId).execute();
-    await db.deleteFrom('sessions').where('userId', '=', userId).execute();
-    await db.deleteFrom('gameRequests').where('userId', '=', userId).execute();
-    await db.deleteFrom('signInCodes').where('email', '=', email).execute();
-    await db.deleteFrom('outbox').where('recipient', '=', email).execute();
+interface Erasing {
+  memberId: number;
+  tag: string;
+  stage: StageName;
+  afterId: number;
+}
+
+export const eraseMember = steppedJob<Erasing>('erase member', async (context, work) => {
+  for (const stage of STAGE_NAMES.slice(STAGE_NAMES.indexOf(work.stage))) {
+    const afterId = await STAGES[stage](context, work.memberId, stage === work.stage ? work.afterId : 0);
+    if (afterId !== null) return { ...work, stage, afterId };
+  }
+  await queueJobs(context, eraseTraces, [{ payload: work.tag, delayMs: TRACES_DELAY_MS }]);
+  return null;
+});
+
+/** What stays of a member outside the tables. */
+export const eraseTraces: Job<string> = {
+  name: 'erase traces',
+  lane: 'chores',
+  async run({ db, settings }, tag) {
+    await eraseSavedMail(savedMailFolder(settings.dataDir), tag);
+    if (!(await emptyLog(db))) throw new Error('another process is using the database’s log');
+  },
+};
+
+export function deleteAccount(outer: Context, memberId: number): Promise<void> {
+  return inTransaction(outer, async context => {
+    const { email } = await readProfile(context, memberId);
+    await context.db
+      .updateTable('users')
+      .set({ email: null, contactEmail: null, displayName: null, placeId: null })
+      .where('id', '=', memberId)
+      .execute();
+    await forgetSignIns(context, memberId, email);
+    await workInSteps(context, eraseMember, { memberId, tag: mailTag(email), stage: 'ads', afterId: 0 });
   });
 }

@@ -1,9 +1,9 @@
 import type { Context } from '../../context';
-import type { Api } from '../../infra/http/api';
+import { type Api, NO_CONTENT } from '../../infra/http/api';
 import { deleteAccount } from './deleteAccount';
 
 export function privacyRoutes(api: Api, context: Context): void {
-  api.delete('/me', async ({ memberId }, reply) => {
+  api.delete('/me', { schema: { response: NO_CONTENT } }, async ({ memberId }, reply) => {
     await deleteAccount(context, memberId);
     return reply.status(204).send();
   });

@@ -1,22 +1,7 @@
 import type SQLite from 'better-sqlite3';
-import {
-  CompiledQuery,
-  type DatabaseConnection,
-  type Dialect,
-  type Driver,
-  SqliteAdapter,
-  SqliteDialect,
-  SqliteDriver,
-  type SqliteStatement,
-} from 'kysely';
+import { type Dialect, type Driver, SqliteAdapter, SqliteDialect, type SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
-
-/** Takes the write lock up front. A transaction that reads first fails if another process writes in between. */
-class ImmediateDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-}
+import { PatientDriver } from './PatientDriver';
 
 /** Kysely would migrate SQLite outside a transaction, and a kill halfway would leave half a schema. */
 class TransactionalAdapter extends SqliteAdapter {
@@ -67,7 +52,7 @@ export function dialectFor(sqlite: SQLite.Database): Dialect {
       return new TransactionalAdapter();
     }
     override createDriver(): Driver {
-      return new ImmediateDriver({ database });
+      return new PatientDriver({ database });
     }
   })({ database });
 }

@@ -3,24 +3,28 @@ import { Kysely, Migrator } from 'kysely';
 import { UserError } from '../errors';
 import { dialectFor } from './dialect';
 import * as initial from './migrations/001-initial';
+import * as jobsAndFiles from './migrations/002-jobs-and-files';
+import { LOCK_WAIT_MS } from './PatientDriver';
 import type { Tables } from './schema';
 
 export type Db = Kysely<Tables>;
 export const DATABASE_FILE = 'marketplace.sqlite';
 
-const MIGRATIONS = { '001-initial': initial };
+const MIGRATIONS = { '001-initial': initial, '002-jobs-and-files': jobsAndFiles };
 
 /** Opens a database file, or `:memory:`, at the newest schema. */
 export async function openDatabase(file: string): Promise<Db> {
-  const sqlite = new SQLite(file, { timeout: 10_000 });
+  const sqlite = new SQLite(file, { timeout: LOCK_WAIT_MS });
   sqlite.pragma('journal_mode = WAL');
   // Set on every connection: a reopened WAL file falls back to NORMAL, which can lose the last commits.
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
-  // Deleted addresses, codes and photos are overwritten, not just unlinked.
+  // Deleted rows are overwritten, not just unlinked.
   sqlite.pragma('secure_delete = ON');
   sqlite.pragma(`mmap_size = ${2 ** 30}`);
   sqlite.pragma(`journal_size_limit = ${2 ** 24}`);
+  // From here on the driver does the waiting.
+  sqlite.pragma('busy_timeout = 0');
 
   const db = new Kysely<Tables>({ dialect: dialectFor(sqlite) });
   await migrate(db);

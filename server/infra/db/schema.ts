@@ -5,6 +5,7 @@ import type { Condition, ExchangeMode, Handover, Party, PriceMode } from '../../
 import type { OfferStatus } from '../../../src/utils/rules/offerStates';
 import type { OfferType } from '../../../src/utils/rules/offerTerms';
 import type { PlatformId } from '../../../src/utils/rules/platforms';
+import type { Delivery } from '../../../src/utils/rules/views';
 
 /** 0 or 1. */
 type Flag = number;
@@ -49,8 +50,16 @@ export interface Tables {
     createdAt: number;
   };
   sessions: { tokenHash: string; userId: number; expiresAt: number };
-  signInCodes: { email: string; codeHash: string; expiresAt: number };
-  signInEvents: { emailHash: string; kind: 'sent' | 'wrong'; at: number };
+  signInCodes: { email: string; seed: string; expiresAt: number };
+  signInRequests: {
+    id: string;
+    email: string;
+    networkHash: string;
+    linkHash: string;
+    delivery: Delivery;
+    createdAt: number;
+  };
+  wrongCodes: { emailHash: string; networkHash: string; at: number };
   ads: {
     id: Generated<number>;
     sellerId: number;
@@ -79,9 +88,11 @@ export interface Tables {
     status: AdStatus;
     createdAt: number;
     updatedAt: number;
+    /** Outlasts the status, which a sold ad loses when it is deleted or hidden. */
+    soldAt: number | null;
     revision: number;
   };
-  photos: { id: string; ownerId: number; adId: number | null; createdAt: number; thumbnail: Buffer; image: Buffer };
+  photos: { id: string; ownerId: number; adId: number | null; createdAt: number };
   offers: {
     id: Generated<number>;
     adId: number;
@@ -104,16 +115,18 @@ export interface Tables {
     message: string;
     createdAt: number;
   };
-  outbox: {
+  jobs: {
     id: Generated<number>;
-    kind: 'code' | 'offer';
-    recipient: string;
-    subject: string;
-    text: string;
+    name: string;
+    lane: string;
+    /** JSON. */
+    payload: string;
+    /** Jobs that share one run singly, in the order of their ids. */
+    sequence: string | null;
+    /** When it is due, or its lease ends. Null while it waits for an earlier job of its sequence. */
+    runAt: number | null;
     attempts: number;
     createdAt: number;
-    nextAttemptAt: number;
-    giveUpAt: number;
   };
 }
 

@@ -1,6 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { FieldErrors } from '../../../src/utils/rules/fields';
 import type { Context } from '../../context';
-import { Refusal, storageFailure } from '../errors';
+import { invalid, Refusal, storageFailure } from '../errors';
 
 export function errorHandler(
   context: Context,
@@ -16,6 +17,18 @@ export function errorHandler(
 
 function refusalFor(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
+  if (error.validation) return invalid(fieldsOf(error.validation));
   if (error.statusCode && error.statusCode < 500) return new Refusal(error.statusCode, error.message);
   return storageFailure(error) ?? new Refusal(500, 'Something went wrong on the server. Try again');
+}
+
+/** The first message for each field. */
+function fieldsOf(issues: NonNullable<FastifyError['validation']>): FieldErrors {
+  const fields: FieldErrors = {};
+  for (const { instancePath, message } of issues) {
+    const field = instancePath.split('/')[1];
+    if (!field) return { body: 'Send a JSON object' };
+    fields[field] ??= String(message);
+  }
+  return fields;
 }

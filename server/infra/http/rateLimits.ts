@@ -1,5 +1,5 @@
 import rateLimit, { normalizeIP, type RateLimitOptions } from '@fastify/rate-limit';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { HOUR } from '../../../src/utils/rules/time';
 import { Refusal } from '../errors';
 
@@ -11,11 +11,18 @@ export function hourly(max: number): { rateLimit: RateLimitOptions } {
 /** For a route that changes something and has no rate of its own. */
 export const WRITE_RATE = hourly(1_000);
 
-export async function limitRates(app: FastifyInstance): Promise<void> {
+/** One IPv6 customer has a whole /64. */
+export function networkOf(request: FastifyRequest): string {
+  return normalizeIP(request.ip, 64);
+}
+
+export async function limitRates(app: FastifyInstance, trustsProxy: boolean): Promise<void> {
   await app.register(rateLimit, {
     global: false,
     cache: 50_000,
-    keyGenerator: request => (request.memberId ? `member ${request.memberId}` : normalizeIP(request.ip, 64)),
+    keyGenerator: request => (request.memberId ? `member ${request.memberId}` : networkOf(request)),
+    // A local proxy that names no client stands for everyone, and one stranger must not use up everyone's allowance.
+    allowList: request => trustsProxy && !request.memberId && /^(127\.|::1$|::ffff:127\.)/.test(request.ip),
     errorResponseBuilder: (_request, { after }) => new Refusal(429, `Too many requests. Try again in ${after}`),
   });
 }

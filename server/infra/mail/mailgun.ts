@@ -1,5 +1,6 @@
 import Mailgun from 'mailgun.js';
-import { FinalFailure, type Transport } from './outbox';
+import { FinalFailure } from '../jobs/job';
+import type { Transport } from './mailJob';
 
 export interface MailgunSettings {
   key: string;
@@ -31,10 +32,11 @@ interface MailgunError {
 }
 
 function failureOf({ status = 0, message, details }: MailgunError): Error {
-  // An answer may quote the request, and a sign-in code must not reach the log.
-  const cause = `${message}: ${details}`.replace(/\d{6}/g, '******').slice(0, 300);
+  // An answer may quote the request, and no address, code or link may reach the log.
+  const cause = `${message}: ${details}`.replace(/\S*(@|:\/\/)\S*|\d{6}/g, '***').slice(0, 300);
   // The client reports a time-out or a lost connection as a 400 whose message is the system's error code.
   if (/^E[A-Z_]+$/.test(message ?? '')) return new Error(`Mailgun did not answer (${cause})`);
-  const Failure = status >= 400 && status < 500 && status !== 429 ? FinalFailure : Error;
-  return new Failure(`Mailgun answered ${status} (${cause})`);
+  // Any other refusal is about the key, the domain or a limit, and passes or can be mended.
+  const isAboutMessage = status === 413 || (status === 400 && !/not allowed to send|limit|sandbox/i.test(cause));
+  return new (isAboutMessage ? FinalFailure : Error)(`Mailgun answered ${status} (${cause})`);
 }

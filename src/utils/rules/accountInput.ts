@@ -26,6 +26,7 @@ export const countryField = z
 
 export const codeRequest = z.object({ email });
 export const codeVerification = z.object({ email, code });
+export const linkVerification = z.object({ email, link: z.string('Give the link’s secret') });
 
 export const profileInput = z
   .object({

@@ -17,6 +17,10 @@ export type ExchangeMode = (typeof EXCHANGE_MODES)[number];
 export const PARTIES = ['seller', 'buyer'] as const;
 export type Party = (typeof PARTIES)[number];
 
+export function otherParty(party: Party): Party {
+  return party === 'seller' ? 'buyer' : 'seller';
+}
+
 export const HANDOVERS = { in_person: 'In person', cod: 'Cash on delivery' } as const;
 export type Handover = keyof typeof HANDOVERS;
 export const HANDOVER_IDS = Object.keys(HANDOVERS) as Handover[];
@@ -28,4 +32,15 @@ export function handoversOf(ad: { inPerson: boolean; codEnabled: boolean }): Han
 /** The figure that sorts and filters an ad. */
 export function listedPrice(ad: { price: number | null; minOffer: number | null }): number | null {
   return ad.price ?? ad.minOffer;
+}
+
+interface Item {
+  gameId: number | string;
+  platformId: string;
+  condition: string;
+}
+
+/** An offer is for one item. With another game, platform or condition, an ad is no longer what it was made on. */
+export function isSameItem(a: Item, b: Item): boolean {
+  return String(a.gameId) === String(b.gameId) && a.platformId === b.platformId && a.condition === b.condition;
 }

@@ -38,6 +38,14 @@ export const userView = z.object({
 });
 export type User = z.output<typeof userView>;
 
+export const codeRequestView = messageView.extend({ requestId: text });
+export type CodeRequest = z.output<typeof codeRequestView>;
+
+/** What became of a sign-in mail. A `delayed` one is still being tried. */
+export const codeDeliveryView = z.object({ delivery: z.enum(['queued', 'sent', 'delayed', 'failed']) });
+export type CodeDelivery = z.output<typeof codeDeliveryView>;
+export type Delivery = CodeDelivery['delivery'];
+
 export const sessionView = z.object({ token: text, user: userView });
 export type Session = z.output<typeof sessionView>;
 

@@ -1,0 +1,39 @@
+import type { Transaction } from '../../infra/db/transaction';
+import { ROWS_PER_STEP, steppedJob, workInSteps } from '../../infra/jobs/steps';
+import { isWaiting } from '../ads/offerSql';
+import { moveOffers } from './moveOffers';
+
+interface Declining {
+  adId: number;
+  reason: string;
+  /** Later offers were made on the ad as it is now. */
+  lastOfferId: number;
+  afterBuyerId: number;
+}
+
+export const declineOffers = steppedJob<Declining>('decline offers', async (context, work) => {
+  const offers = await context.db
+    .selectFrom('offers')
+    .select(['id', 'adId', 'sellerId', 'buyerId', 'status'])
+    .where('adId', '=', work.adId)
+    .where('buyerId', '>', work.afterBuyerId)
+    .where(isWaiting(context.now()))
+    .orderBy('buyerId')
+    .limit(ROWS_PER_STEP)
+    .execute();
+  await moveOffers(
+    context,
+    offers.filter(offer => offer.id <= work.lastOfferId),
+    'decline',
+    work.reason,
+  );
+  return offers.length < ROWS_PER_STEP ? null : { ...work, afterBuyerId: offers[ROWS_PER_STEP - 1].buyerId };
+});
+
+export async function declinePendingOffers(context: Transaction, adId: number, reason: string): Promise<void> {
+  const { last } = await context.db
+    .selectFrom('offers')
+    .select(offer => offer.fn.max<number | null>('id').as('last'))
+    .executeTakeFirstOrThrow();
+  await workInSteps(context, declineOffers, { adId, reason, lastOfferId: last ?? 0, afterBuyerId: 0 });
+}

@@ -1,0 +1,45 @@
+import type { Party } from '../../../src/utils/rules/adTerms';
+import { statusAt } from '../../../src/utils/rules/offerStates';
+import type { Transaction } from '../../infra/db/transaction';
+import { ROWS_PER_STEP } from '../../infra/jobs/steps';
+import { moveOffers } from './moveOffers';
+
+const LEAVING = {
+  seller: { action: 'decline', ownWords: { edition: null } },
+  buyer: { action: 'withdraw', ownWords: { message: '' } },
+} as const;
+
+/**
+ * For a deleted member, ends a step's worth of their offers in one role and erases their words from them.
+ * Returns the id to go on after, or null.
+ */
+export async function leaveOffers(
+  context: Transaction,
+  memberId: number,
+  role: Party,
+  afterId: number,
+): Promise<number | null> {
+  const { db, now } = context;
+  const { action, ownWords } = LEAVING[role];
+  const offers = await db
+    .selectFrom('offers')
+    .innerJoin('ads', 'ads.id', 'offers.adId')
+    .select(['offers.id', 'adId', 'offers.sellerId', 'buyerId', 'offers.status', 'offers.createdAt', 'soldAt'])
+    .where(`offers.${role}Id`, '=', memberId)
+    .where('offers.id', '>', afterId)
+    .orderBy('offers.id')
+    .limit(ROWS_PER_STEP)
+    .execute();
+  // A deal that ended in a sale is history, not an open offer.
+  const open = offers.filter(
+    offer => statusAt(offer, now()) === 'pending' || (offer.status === 'accepted' && !offer.soldAt),
+  );
+  await moveOffers(context, open, action, 'They have deleted their account.');
+  const ids = offers.map(offer => offer.id);
+  await db
+    .updateTable('offers')
+    .set(ownWords)
+    .where('id', 'in', [0, ...ids])
+    .execute();
+  return ids[ROWS_PER_STEP - 1] ?? null;
+}

@@ -1,0 +1,24 @@
+import { otherParty } from '../../../src/utils/rules/adTerms';
+import { OFFER_TRANSITIONS, type OfferAction } from '../../../src/utils/rules/offerStates';
+import type { Row } from '../../infra/db/schema';
+import type { Transaction } from '../../infra/db/transaction';
+import { updateAd } from '../ads/store';
+import { announce, type OfferParties } from './offerMail';
+
+type MovedOffer = OfferParties & Pick<Row<'offers'>, 'adId' | 'status'>;
+
+/** Moves offers along the state table, and tells the other side of each. */
+export async function moveOffers(
+  context: Transaction,
+  offers: MovedOffer[],
+  action: OfferAction,
+  reason?: string,
+): Promise<void> {
+  if (offers.length === 0) return;
+  const { actor, to } = OFFER_TRANSITIONS[action];
+  const ids = offers.map(offer => offer.id);
+  await context.db.updateTable('offers').set({ status: to }).where('id', 'in', ids).execute();
+  // The ad's card gains or loses "Reserved".
+  for (const { adId, status } of offers) if (status === 'accepted' || to === 'accepted') await updateAd(context, adId);
+  await announce(context, offers, { status: to, reader: otherParty(actor), reason });
+}

@@ -1,0 +1,27 @@
+import type { Job } from '../../infra/jobs/job';
+import type { FileStore } from '../../infra/storage/fileStore';
+
+export const PHOTO_SIZES = ['image', 'thumbnail'] as const;
+export type PhotoSize = (typeof PHOTO_SIZES)[number];
+export type PhotoFiles = Record<PhotoSize, Buffer>;
+
+/** Spread over folders by the id's first character. */
+export function photoKey(id: string, size: PhotoSize): string {
+  return `${Buffer.from(id[0]).toString('hex')}/${id}.${size}.jpg`;
+}
+
+export async function putPhotoFiles(store: FileStore, id: string, files: PhotoFiles): Promise<void> {
+  for (const size of PHOTO_SIZES) await store.put(photoKey(id, size), files[size]);
+}
+
+export async function removePhotoFiles(store: FileStore, id: string): Promise<void> {
+  for (const size of PHOTO_SIZES) await store.remove(photoKey(id, size));
+}
+
+export const erasePhotoFiles: Job<string[]> = {
+  name: 'erase photo files',
+  lane: 'chores',
+  async run({ photoStore }, ids) {
+    for (const id of ids) await removePhotoFiles(photoStore, id);
+  },
+};

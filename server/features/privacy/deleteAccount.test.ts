@@ -1,0 +1,79 @@
+import { sql } from 'kysely';
+import { MINUTE } from '../../../src/utils/rules/time';
+import { ROWS_PER_STEP } from '../../infra/jobs/steps';
+import { signUp } from '../../testing/client';
+import { marketForEachTest } from '../../testing/eachTest';
+import { jpeg } from '../../testing/fixtures';
+import { everythingStored, filesIn } from '../../testing/stored';
+
+const market = marketForEachTest();
+
+test('deleting an account removes its ads, closes its offers and erases what was personal', async () => {
+  const [zora, ben] = [await signUp(market, 'Zorabel'), await signUp(market, 'Ben')];
+  const photo = await zora.upload(await jpeg());
+  const ad = await zora.publish({ photos: [photo.id], description: 'Ring the Zorabel bell' });
+  await zora.ok('POST', `/offers/${(await ben.offer(ad)).id}/accept`);
+  await zora.offer(await ben.publish({ title: 'Hades' }), { message: 'Zorabel here' });
+  await market.takeMail();
+
+  await zora.ok('DELETE', '/me');
+  expect(await everythingStored(market.context)).not.toMatch(/zorabel/i);
+  expect((await market.visitor.search()).map(card => card.title)).toEqual(['Hades']);
+  expect((await market.visitor.call('GET', photo.url)).status).toBe(404);
+  expect((await zora.call('GET', '/me')).status).toBe(401);
+  expect(await ben.offers('sent')).toMatchObject([{ status: 'declined', otherName: 'A former member' }]);
+  expect(await ben.offers('received')).toMatchObject([{ status: 'withdrawn' }]);
+  expect((await market.takeMail()).map(mail => mail.recipient)).toEqual(['ben@example.com', 'ben@example.com']);
+  expect((await signUp(market, 'Zorabel')).user.id).not.toBe(zora.user.id);
+});
+
+test('mail that waits at the deletion neither goes to the member nor names them', async () => {
+  const [zora, ben] = [await signUp(market, 'Zorabel'), await signUp(market, 'Ben')];
+  await ben.offer(await zora.publish());
+  await zora.offer(await ben.publish());
+  await market.visitor.ok('POST', '/auth/code', { email: zora.user.email });
+  await zora.ok('DELETE', '/me');
+
+  expect(await everythingStored(market.context)).not.toMatch(/zorabel/i);
+  const mails = [...(await market.takeMail()), ...(await market.takeMail('codes'))];
+  expect(mails).toHaveLength(3);
+  expect(JSON.stringify(mails)).not.toMatch(/zorabel/i);
+});
+
+describe('an account too large for one step', () => {
+  let zora, ben;
+  beforeEach(async () => {
+    [zora, ben] = [await signUp(market, 'Zorabel'), await signUp(market, 'Ben')];
+    const bytes = await jpeg(16, 16);
+    for (let count = 0; count < ROWS_PER_STEP + 5; count++) {
+      await zora.upload(bytes);
+      await ben.offer(await zora.publish({ edition: 'Signed for Zorabel' }));
+      await zora.ok('POST', '/games/requests', { title: `Zorabel Quest ${count}` });
+    }
+    await market.takeMail();
+  });
+
+  async function expectErased() {
+    expect(await market.visitor.search()).toEqual([]);
+    expect(await everythingStored(market.context)).not.toMatch(/zorabel/i);
+    expect(await market.takeMail()).toHaveLength(ROWS_PER_STEP + 5);
+    await market.runJobs('chores');
+    expect(filesIn(market.context.settings.dataDir)).toEqual([]);
+  }
+
+  test('is gone when the answer comes', async () => {
+    await zora.ok('DELETE', '/me');
+    await expectErased();
+  });
+
+  test('is finished by a job if a later step fails', async () => {
+    const { db } = market.context;
+    await sql`create trigger broken before update on offers begin select raise(abort, 'broken'); end`.execute(db);
+    await zora.ok('DELETE', '/me');
+    expect(await everythingStored(market.context)).toMatch(/zorabel/i);
+    await sql`drop trigger broken`.execute(db);
+    market.wait(MINUTE);
+    await market.runJobs('chores');
+    await expectErased();
+  });
+});

@@ -1,0 +1,66 @@
+import type { Context } from '../../context';
+import type { Db } from '../db/open';
+import { inTransaction, type Transaction } from '../db/transaction';
+import type { Job } from './job';
+
+export interface Entry<Payload> {
+  payload: Payload;
+  /** Jobs that name one sequence run singly, in the order in which they were queued. */
+  sequence?: string;
+  delayMs?: number;
+}
+
+const wakeWorker = (context: Context): void => context.jobsQueued();
+
+/** Queues work in the transaction of the change that calls for it, and returns the jobs' ids. */
+export async function queueJobs<Payload>(
+  transaction: Transaction,
+  { name, lane }: Job<Payload>,
+  entries: Entry<Payload>[],
+): Promise<number[]> {
+  if (entries.length === 0) return [];
+  const { db, now, afterCommit } = transaction;
+  const begun = await begunSequences(db, [...new Set(entries.flatMap(entry => entry.sequence ?? []))]);
+  const rows = entries.map(({ payload, sequence, delayMs = 0 }) => {
+    const runAt = sequence && begun.has(sequence) ? null : now() + delayMs;
+    if (sequence) begun.add(sequence);
+    return {
+      name,
+      lane,
+      payload: JSON.stringify(payload),
+      sequence: sequence ?? null,
+      runAt,
+      attempts: 0,
+      createdAt: now(),
+    };
+  });
+  afterCommit(wakeWorker);
+  return (await db.insertInto('jobs').values(rows).returning('id').execute()).map(row => row.id);
+}
+
+async function begunSequences(db: Db, sequences: string[]): Promise<Set<string | null>> {
+  if (sequences.length === 0) return new Set();
+  const rows = await db.selectFrom('jobs').select('sequence').distinct().where('sequence', 'in', sequences).execute();
+  return new Set(rows.map(row => row.sequence));
+}
+
+/** Takes a job off the queue, and lets the next of its sequence run. */
+export async function removeJob({ db, now }: Transaction, id: number): Promise<void> {
+  const removed = await db.deleteFrom('jobs').where('id', '=', id).returning('sequence').executeTakeFirst();
+  if (!removed?.sequence) return;
+  const next = db.selectFrom('jobs').select('id').where('sequence', '=', removed.sequence).orderBy('id').limit(1);
+  await db.updateTable('jobs').set({ runAt: now() }).where('id', '=', next).where('runAt', 'is', null).execute();
+}
+
+/** Queues each periodic job that no process has queued yet. */
+export function queuePeriodicJobs(outer: Context, jobs: Job<unknown>[]): Promise<void> {
+  return inTransaction(outer, async transaction => {
+    const periodic = jobs.filter(job => job.every);
+    const queued = await begunSequences(
+      transaction.db,
+      periodic.map(job => job.name),
+    );
+    for (const job of periodic)
+      if (!queued.has(job.name)) await queueJobs(transaction, job, [{ payload: {}, sequence: job.name }]);
+  });
+}

@@ -1,0 +1,21 @@
+import { declineOffers } from './features/deals/declineOffers';
+import { offerMail, writtenOfferMail } from './features/deals/offerMail';
+import { clearExpiredSignIns } from './features/members/clearExpiredSignIns';
+import { signInMail } from './features/members/signInMail';
+import { erasePhotoFiles } from './features/photos/files';
+import { clearUnattachedPhotos } from './features/photos/store';
+import { eraseMember, eraseTraces } from './features/privacy/deleteAccount';
+import type { Job } from './infra/jobs/job';
+
+/** Every kind of job that a server's worker runs. */
+export const JOBS: Job<unknown>[] = [
+  signInMail,
+  clearExpiredSignIns,
+  erasePhotoFiles,
+  clearUnattachedPhotos,
+  offerMail,
+  writtenOfferMail,
+  declineOffers,
+  eraseMember,
+  eraseTraces,
+];

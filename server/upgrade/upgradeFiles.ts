@@ -1,0 +1,38 @@
+// The part of the upgrade from 0.1.0 that is outside the database. It can be interrupted anywhere, and goes on next time.
+import type { Context } from '../context';
+import { type PhotoFiles, putPhotoFiles } from '../features/photos/files';
+import { readFact, writeFact } from '../infra/db/facts';
+import type { Db } from '../infra/db/open';
+import { dropAndShrink } from '../infra/db/upkeep';
+import { progressPrinter } from '../infra/text/terminal';
+import { tagSavedMail } from './tagSavedMail';
+
+const PHOTOS_PER_BATCH = 32;
+
+export async function upgradeFiles(context: Context): Promise<void> {
+  await movePhotos(context);
+  await dropAndShrink(context.db, 'unmovedPhotos');
+  await tagSavedMail(context);
+  await writeFact(context.db, 'filesUpgraded', true);
+}
+
+async function movePhotos({ db, photoStore }: Context): Promise<void> {
+  const progress = progressPrinter('photos moved out of the database');
+  // The write lock is held over each batch's files, so two processes that start together share the work.
+  const moveBatch = async (transaction: Db): Promise<number> => {
+    const upTo = (await readFact<string | true>(transaction, 'photosMovedUpTo')) ?? '';
+    if (upTo === true) return 0;
+    const photos = await transaction
+      .withTables<{ unmovedPhotos: PhotoFiles & { id: string } }>()
+      .selectFrom('unmovedPhotos')
+      .select(['id', 'image', 'thumbnail'])
+      .where('id', '>', upTo)
+      .orderBy('id')
+      .limit(PHOTOS_PER_BATCH)
+      .execute();
+    await Promise.all(photos.map(photo => putPhotoFiles(photoStore, photo.id, photo)));
+    await writeFact(transaction, 'photosMovedUpTo', photos.at(-1)?.id ?? true);
+    return photos.length;
+  };
+  for (let total = 0, moved; (moved = await db.transaction().execute(moveBatch));) progress((total += moved));
+}
