@@ -15,7 +15,7 @@ const phone = platform => ({
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.test.tsx'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/jest/nativeModules.js', '<rootDir>/jest/network.js'],
+  setupFilesAfterEnv: ['<rootDir>/jest/nativeModules.js', '<rootDir>/jest/network.js', '<rootDir>/jest/eachTest.js'],
   // The build of superagent that Metro picks.
   moduleNameMapper: { '^superagent$': 'superagent/lib/client.js' },
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
@@ -23,8 +23,6 @@ const phone = platform => ({
 
 module.exports = {
   testTimeout: 120_000,
-  // RTK Query's cache timers would hold a finished run open for a minute.
-  forceExit: true,
   projects: [
     {
       displayName: 'node',

@@ -19,4 +19,8 @@ jest.mock('react-native-keychain', () => {
   };
 });
 
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });
+// The preset reports version 1000.0, which sends React Navigation to the deprecated API that it keeps for old releases.
+const [major, minor, patch] = require('react-native/package.json').version.split('.').map(Number);
+require('react-native').NativeModules.PlatformConstants.getConstants = () => ({
+  reactNativeVersion: { major, minor, patch },
+});

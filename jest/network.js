@@ -10,8 +10,17 @@ function toWire(body) {
   return form;
 }
 
+const underWay = new Map();
+
+/** Cuts what a closed app had under way, so that no answer or time limit outlives its test. */
+exports.dropRequests = async () => {
+  for (const request of underWay.keys()) request.abort();
+  await Promise.all(underWay.values());
+};
+
 class Request extends EventTarget {
   headers = {};
+  connection = new AbortController();
   open(method, url) {
     Object.assign(this, { method, path: url.replace(/^https?:\/\/[^/]+/, '') });
   }
@@ -24,13 +33,22 @@ class Request extends EventTarget {
   getResponseHeader(name) {
     return this.answer.headers.get(name);
   }
-  abort() {}
-  async send(body) {
+  abort() {
+    this.connection.abort();
+  }
+  send(body) {
+    underWay.set(
+      this,
+      this.exchange(body).finally(() => underWay.delete(this)),
+    );
+  }
+  async exchange(body) {
     try {
       this.answer = await fetch(global.reachableServer + this.path, {
         method: this.method,
         headers: this.headers,
         body: toWire(body),
+        signal: this.connection.signal,
       });
       Object.assign(this, { responseText: await this.answer.text(), status: this.answer.status });
     } catch {

@@ -1,17 +1,19 @@
 import fs from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../App';
 import { preparedFolder, startServer } from '../server/testing/process';
 import { saveToken } from '../src/utils/device/tokenStore';
+import { WaitNeedsMeanwhile } from './WaitNeedsMeanwhile';
 
 /** One real server for a test file, and a phone with nothing stored for each test. */
 export function marketForPhone() {
   const market = {};
   beforeAll(async () => {
     const folder = await preparedFolder();
-    Object.assign(market, { folder }, await startServer(folder));
+    const server = await startServer(folder);
+    Object.assign(market, server, { folder, codeFor: email => meanwhile(server.codeFor(email)) });
   });
   beforeEach(async () => {
     global.reachableServer = market.url;
@@ -36,7 +38,17 @@ export async function launch(path = '', member?) {
     await AsyncStorage.setItem('user', JSON.stringify(member.user));
   }
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`gameclassifieds://${path}`);
+  render(<WaitNeedsMeanwhile />);
   render(<App />);
+  // The app draws nothing until it has read the phone's storage.
+  await waitFor(() => expect(screen.toJSON()).not.toBeNull());
+}
+
+/** Waits for work outside the app, such as another member's request, as Testing Library waits for the screen. */
+export async function meanwhile(work) {
+  const settled = Promise.allSettled([work]);
+  await waitFor(() => settled);
+  return work;
 }
 
 export async function press(name, role = 'button') {

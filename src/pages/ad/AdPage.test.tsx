@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { expectText, launch, marketForPhone, press, type } from '../../../jest/phoneApp';
+import { expectText, launch, marketForPhone, meanwhile, press, type } from '../../../jest/phoneApp';
 import { signUp } from '../../../server/testing/client';
 import { writeInto } from '../../../server/testing/fixtures';
 import { mustRun } from '../../../server/testing/process';
@@ -20,7 +20,7 @@ test('a link opens the ad, and a buyer proposes a price', async () => {
   await expectText('You pay 23.50 €');
   await press('Send offer');
   await expectText('Pending');
-  expect(await ana.offers('received')).toMatchObject([{ amount: 19.5, handover: 'cod' }]);
+  expect(await meanwhile(ana.offers('received'))).toMatchObject([{ amount: 19.5, handover: 'cod' }]);
 });
 
 test('the video plays in a web view with the app’s origin, and the link can be shared', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { launchCamera } from 'react-native-image-picker';
-import { expectText, launch, marketForPhone, press, type } from '../../../jest/phoneApp';
+import { expectText, launch, marketForPhone, meanwhile, press, type } from '../../../jest/phoneApp';
 import { signUp } from '../../../server/testing/client';
 import { jpeg, writeInto } from '../../../server/testing/fixtures';
 
@@ -24,7 +24,7 @@ test('a seller lists a game with a camera photo, across a restart', async () => 
   await press('Take photo');
   await expectText(/Allow access to the camera/);
   launchCamera.mockResolvedValueOnce({
-    assets: [{ uri: writeInto(market.folder, 'shot.jpg', await jpeg()), fileSize: 3_000 }],
+    assets: [{ uri: writeInto(market.folder, 'shot.jpg', await meanwhile(jpeg())), fileSize: 3_000 }],
   });
   await press('Take photo');
   await press('Next');
@@ -36,7 +36,7 @@ test('a seller lists a game with a camera photo, across a restart', async () => 
   await press('Publish');
   await expectText('Your ad is live');
   await screen.findByRole('link', { name: /Bloodborne/ });
-  expect(await ana.search()).toMatchObject([
+  expect(await meanwhile(ana.search())).toMatchObject([
     { title: 'Bloodborne', price: 12.5, thumbnailUrl: expect.stringContaining('/photos/') },
   ]);
 });

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Unsubscribe } from '@reduxjs/toolkit';
 import { toastError } from '../device/toast';
 import { loadToken, saveToken } from '../device/tokenStore';
 import { NO_FILTERS } from './browse';
@@ -50,19 +51,21 @@ export async function loadState(): Promise<Partial<RootState>> {
   };
 }
 
-export function keepStateSaved(store: Store): void {
-  for (const [key, select] of Object.entries(STORED)) watch<unknown>(store, select, value => write(key, value));
-  watch(
-    store,
-    state => state.session.token,
-    token => void saveToken(token).catch(reportFailure),
-  );
-  watch(
-    store,
-    state => state.drafts.byId,
-    (drafts, before) => {
-      for (const id of Object.keys({ ...before, ...drafts }))
-        if (drafts[id] !== before[id]) write(DRAFT_PREFIX + id, drafts[id]);
-    },
-  );
+export function keepStateSaved(store: Store): Unsubscribe[] {
+  return [
+    ...Object.entries(STORED).map(([key, select]) => watch<unknown>(store, select, value => write(key, value))),
+    watch(
+      store,
+      state => state.session.token,
+      token => void saveToken(token).catch(reportFailure),
+    ),
+    watch(
+      store,
+      state => state.drafts.byId,
+      (drafts, before) => {
+        for (const id of Object.keys({ ...before, ...drafts }))
+          if (drafts[id] !== before[id]) write(DRAFT_PREFIX + id, drafts[id]);
+      },
+    ),
+  ];
 }

@@ -1,4 +1,4 @@
-import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { combineSlices, configureStore, type Unsubscribe } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
 import { api } from '../api/api';
 import type { User } from '../rules/views';
@@ -10,8 +10,15 @@ import { session } from './session';
 const reducer = combineSlices(api, browse, connection, drafts, session);
 export type RootState = ReturnType<typeof reducer>;
 
+// Both checks walk the whole state at every action. Immer freezes it anyway, and the cache holds only parsed JSON.
+const DEV_CHECKS = { immutableCheck: false, serializableCheck: { ignoredPaths: [api.reducerPath] } };
+
 export function createStore(preloadedState: Partial<RootState>) {
-  return configureStore({ reducer, preloadedState, middleware: defaults => defaults().concat(api.middleware) });
+  return configureStore({
+    reducer,
+    preloadedState,
+    middleware: defaults => defaults(DEV_CHECKS).concat(api.middleware),
+  });
 }
 
 export type Store = ReturnType<typeof createStore>;
@@ -33,9 +40,9 @@ export function watch<Value>(
   store: Store,
   select: (state: RootState) => Value,
   onChange: (value: Value, before: Value) => void,
-): void {
+): Unsubscribe {
   let last = select(store.getState());
-  store.subscribe(() => {
+  return store.subscribe(() => {
     const before = last;
     last = select(store.getState());
     if (last !== before) onChange(last, before);

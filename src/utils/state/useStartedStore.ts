@@ -13,12 +13,13 @@ const RECONNECT_MS = 3_000;
 export function useStartedStore(): Store | null {
   const [store, setStore] = useState<Store | null>(null);
   useEffect(() => {
+    // Fast Refresh runs every effect again, and must find the same store.
+    if (store) return keepInStep(store);
     // Storage that cannot be read, such as a locked keychain, must not keep anyone from browsing.
     void loadState()
       .catch(() => ({}))
       .then(state => setStore(createStore(state)));
-  }, []);
-  useEffect(() => (store ? keepInStep(store) : undefined), [store]);
+  }, [store]);
   return store;
 }
 
@@ -26,17 +27,19 @@ export function useStartedStore(): Store | null {
 function keepInStep(store: Store): () => void {
   const { dispatch, getState } = store;
   const { onFocus, onFocusLost, onOnline } = api.internalActions;
-  keepStateSaved(store);
-  watch(
-    store,
-    state => state.session.token,
-    () => dispatch(api.util.invalidateTags(['Ad'])),
-  );
-  watch(
-    store,
-    state => state.connection.offline,
-    offline => offline || dispatch(onOnline()),
-  );
+  const watchers = [
+    ...keepStateSaved(store),
+    watch(
+      store,
+      state => state.session.token,
+      () => dispatch(api.util.invalidateTags(['Ad'])),
+    ),
+    watch(
+      store,
+      state => state.connection.offline,
+      offline => offline || dispatch(onOnline()),
+    ),
+  ];
   if (getState().session.token) {
     void dispatch(accountApi.endpoints.loadProfile.initiate()).then(
       ({ data }) => data && dispatch(profileChanged(data)),
@@ -53,5 +56,8 @@ function keepInStep(store: Store): () => void {
   return () => {
     clearInterval(reconnecting);
     appState.remove();
+    for (const unsubscribe of watchers) unsubscribe();
+    // The cache's expiry and polling timers would outlive the app.
+    dispatch(api.util.resetApiState());
   };
 }
