@@ -1,0 +1,38 @@
+// What Vite needs to run React Native code, in the build and in development.
+import { transformAsync } from '@babel/core';
+import type { Plugin, UserConfig } from 'vite';
+
+/** Without this transform, the gallery's gestures fail silently. */
+export const worklets: Plugin = {
+  name: 'worklets',
+  transform: {
+    filter: {
+      id: /node_modules\/react-native-(reanimated|worklets|gesture-handler)[^?]*\.js$/,
+      code: /worklet|useAnimated|useDerived|Gesture\./i,
+    },
+    async handler(code, filename) {
+      const plugins = ['@babel/plugin-syntax-jsx', ['react-native-worklets/plugin', { omitNativeOnlyData: true }]];
+      const result = await transformAsync(code, { filename, plugins, babelrc: false, configFile: false });
+      return { code: result?.code ?? code, map: null };
+    },
+  },
+};
+
+const extensions = ['.tsx', '.ts', '.js', '.mjs', '.json'];
+
+export function reactNativeWeb(mode: 'development' | 'production'): UserConfig {
+  return {
+    root: import.meta.dirname,
+    define: {
+      global: 'globalThis',
+      __DEV__: String(mode === 'development'),
+      'process.env': '{}',
+      'process.env.NODE_ENV': JSON.stringify(mode),
+    },
+    oxc: { jsx: { runtime: 'automatic' } },
+    resolve: {
+      alias: { 'react-native': 'react-native-web' },
+      extensions: [...extensions.map(extension => `.web${extension}`), ...extensions],
+    },
+  };
+}
