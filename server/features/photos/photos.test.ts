@@ -70,6 +70,26 @@ test.each([
   expect([status, body.fields.photo]).toEqual([422, expect.stringContaining('JPEG or PNG')]);
 });
 
+test.each([
+  ['an interlaced 64-megapixel PNG', () => picture(8000, 8000).png({ progressive: true }), /interlaced.*50 megapixels/],
+  [
+    'a progressive 64-megapixel JPEG',
+    () => picture(8000, 8000).jpeg({ progressive: true }),
+    /progressive.*37 megapixels/,
+  ],
+  ['a PNG a million pixels wide', () => picture(1_000_000, 8).png(), /12,000 pixels wide/],
+])('%s, a small file that takes much memory, is refused with the cause', async (_name, make, message) => {
+  const { status, body } = await ana.call('POST', '/photos', photoForm(await make().toBuffer()));
+  expect([status, body.fields.photo]).toEqual([422, expect.stringMatching(message)]);
+});
+
+test('a camera’s photo saved as a progressive JPEG is accepted', async () => {
+  const photo = await ana.upload(
+    await picture(6000, 4000).jpeg({ progressive: true, chromaSubsampling: '4:4:4' }).toBuffer(),
+  );
+  expect((await (await served(photo.url)).metadata()).width).toBe(1600);
+});
+
 test('a member can have 16 uploads open, and gets the places back when they are cut off', async () => {
   const bytes = await jpeg();
   const tryUpload = async () => (await ana.call('POST', '/photos', photoForm(bytes))).status;

@@ -1,9 +1,12 @@
-import sharp from 'sharp';
+import sharp, { type Metadata } from 'sharp';
 import { LIMITS } from '../../../src/utils/rules/limits';
 import { invalid } from '../../infra/errors';
+import { count } from '../../infra/text/terminal';
 import type { PhotoFiles } from './files';
 
 const THUMBNAIL_EDGE = 480;
+const MAX_PNG_WIDTH = 12_000;
+const MAX_WHOLE_BYTES = 150e6;
 const WRONG_FORMAT = 'This file is not a photo that we can use. Choose a JPEG or PNG';
 
 // No two uploads are alike, so a cache would only hold memory.
@@ -11,12 +14,11 @@ sharp.cache(false);
 
 /** Upright JPEGs in two sizes. Both are written from bare pixels, so no metadata survives. */
 export async function processPhoto(bytes: Buffer): Promise<PhotoFiles> {
-  const { format, width, height } = await sharp(bytes.length ? bytes : Buffer.of(0), { limitInputPixels: false })
-    .metadata()
-    .catch(refuse(WRONG_FORMAT));
-  if (format !== 'jpeg' && format !== 'png') throw invalid({ photo: WRONG_FORMAT });
-  if (width * height > LIMITS.photoPixels)
-    throw invalid({ photo: `A photo can have ${LIMITS.photoPixels / 1e6} megapixels at most` });
+  checkCost(
+    await sharp(bytes.length ? bytes : Buffer.of(0), { limitInputPixels: false })
+      .metadata()
+      .catch(refuse(WRONG_FORMAT)),
+  );
 
   const { data, info } = await sharp(bytes, { failOn: 'truncated', autoOrient: true })
     .resize(within(LIMITS.photoEdge))
@@ -33,6 +35,27 @@ export async function processPhoto(bytes: Buffer): Promise<PhotoFiles> {
       .toBuffer();
   const [image, thumbnail] = await Promise.all([encode(LIMITS.photoEdge), encode(THUMBNAIL_EDGE)]);
   return { image, thumbnail };
+}
+
+/** A small file can stand for a huge picture, so the header decides what decoding it would take. */
+function checkCost({ format, width, height, channels, depth, isProgressive, chromaSubsampling }: Metadata): void {
+  if (format !== 'jpeg' && format !== 'png') throw invalid({ photo: WRONG_FORMAT });
+  if (width * height > LIMITS.photoPixels)
+    throw invalid({ photo: `A photo can have ${LIMITS.photoPixels / 1e6} megapixels at most` });
+  // A PNG cannot be read at a smaller scale, and a thousand of its rows are held at a time.
+  if (format === 'png' && width > MAX_PNG_WIDTH)
+    throw invalid({ photo: `A PNG can be ${count(MAX_PNG_WIDTH)} pixels wide at most. Save it as a JPEG` });
+
+  // An interlaced picture is held whole: a PNG as its samples, a JPEG as two bytes for each of them.
+  // The header calls any halving of the colours 4:2:0, so count on the mildest.
+  const samples = chromaSubsampling === '4:2:0' ? channels - 1 : channels;
+  const bytesPerPixel = samples * (format === 'jpeg' || depth === 'ushort' ? 2 : 1);
+  if (isProgressive && width * height * bytesPerPixel > MAX_WHOLE_BYTES) {
+    const megapixels = Math.floor(MAX_WHOLE_BYTES / bytesPerPixel / 1e6);
+    throw invalid({
+      photo: `An interlaced or progressive photo like this can have ${megapixels} megapixels at most. Save it smaller, or as a plain JPEG`,
+    });
+  }
 }
 
 function within(edge: number) {

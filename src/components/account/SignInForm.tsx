@@ -11,6 +11,7 @@ import { TextField } from '../Field';
 import { Row, Stack } from '../Layout';
 import { Notice } from '../Notice';
 import { Heading, Text } from '../Text';
+import { CodeProgress } from './CodeProgress';
 
 export function SignInForm({ title }: { title: string }): ReactNode {
   const dispatch = useAppDispatch();
@@ -20,29 +21,32 @@ export function SignInForm({ title }: { title: string }): ReactNode {
   const { busy, errors, failure, submit, clear } = useSubmit(['email', 'code']);
   const [email, setEmail] = useState('');
   const [code, setCode] = useState('');
-  const [codesSent, setCodesSent] = useState(0);
+  const [requestIds, setRequestIds] = useState<string[]>([]);
+  const codesSent = requestIds.length;
 
   const askForCode = (): void =>
     submit(async () => {
-      await sendCode({ email }).unwrap();
+      const { requestId } = await sendCode({ email }).unwrap();
       setCode('');
-      setCodesSent(codesSent + 1);
+      setRequestIds([...requestIds, requestId]);
     });
   const signIn = (): void => submit(async () => void dispatch(signedIn(await verifyCode({ email, code }).unwrap())));
   const changeAddress = (): void => {
     clear();
-    setCodesSent(0);
+    setRequestIds([]);
   };
 
   return (
     <Stack gap="l">
       <Stack gap="xs">
         <Heading>{codesSent ? 'Check your e-mail' : title}</Heading>
-        <Text tone="muted">
-          {codesSent
-            ? `We sent ${codesSent > 1 ? 'a new' : 'a six-digit'} code to ${email.trim()}.`
-            : 'We e-mail you a code, so there is no password. If you are new, this creates your account.'}
-        </Text>
+        {codesSent ? (
+          <CodeProgress requestId={requestIds[codesSent - 1]} email={email.trim()} isRepeat={codesSent > 1} />
+        ) : (
+          <Text tone="muted">
+            We e-mail you a code, so there is no password. If you are new, this creates your account.
+          </Text>
+        )}
       </Stack>
       {codesSent ? (
         <TextField
@@ -76,7 +80,7 @@ export function SignInForm({ title }: { title: string }): ReactNode {
       <Button label={codesSent ? 'Sign in' : 'Send code'} busy={busy} onPress={codesSent ? signIn : askForCode} />
       {codesSent > 0 && (
         <Row wrap>
-          <Button grow look="quiet" label="Send a new code" onPress={askForCode} />
+          <Button grow look="quiet" label="Send again" onPress={askForCode} />
           <Button grow look="quiet" label="Change address" onPress={changeAddress} />
         </Row>
       )}

@@ -2,8 +2,18 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { getGenericPassword } from 'react-native-keychain';
 import { expectText, launch, marketForPhone, press, type } from '../../../jest/phoneApp';
+import { eventually } from '../../../server/testing/fixtures';
 
 const market = marketForPhone();
+
+test('a sign-in link opens the app and signs in after a tap', async () => {
+  await market.visitor.ok('POST', '/auth/code', { email: 'ben+games@example.com' });
+  const [link] = await eventually(() => /sign-in\?email=ben\S+/.exec(market.output()));
+  await launch(link);
+  await expectText('This signs you in as ben+games@example.com.');
+  await press('Sign in');
+  await expectText('Signed in as ben+games@example.com');
+});
 
 test('the token lives in the keychain alone, from sign-in over a restart to sign-out', async () => {
   await launch('account');

@@ -1,4 +1,4 @@
-import type { Session, User } from '../rules/views';
+import type { CodeDelivery, CodeRequest, Session, User } from '../rules/views';
 import { api } from './api';
 
 export interface ProfileChanges {
@@ -7,11 +7,18 @@ export interface ProfileChanges {
   contactEmail?: string;
 }
 
+export interface SignInLink {
+  email: string;
+  link: string;
+}
+
 export const accountApi = api.injectEndpoints({
   endpoints: build => ({
-    sendCode: build.mutation<unknown, { email: string }>({
+    sendCode: build.mutation<CodeRequest, { email: string }>({
       query: body => ({ method: 'POST', path: '/auth/code', body }),
     }),
+    codeDelivery: build.query<CodeDelivery, string>({ query: id => ({ path: `/auth/code/${id}` }) }),
+    verifyLink: build.mutation<Session, SignInLink>({ query: body => ({ method: 'POST', path: '/auth/link', body }) }),
     verifyCode: build.mutation<Session, { email: string; code: string }>({
       query: body => ({ method: 'POST', path: '/auth/verify', body }),
     }),
@@ -30,6 +37,8 @@ export const accountApi = api.injectEndpoints({
 
 export const {
   useSendCodeMutation,
+  useCodeDeliveryQuery,
+  useVerifyLinkMutation,
   useVerifyCodeMutation,
   useSignOutMutation,
   useSaveProfileMutation,

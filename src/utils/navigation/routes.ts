@@ -1,5 +1,6 @@
 import { type LinkingOptions, type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
+import type { SignInLink } from '../api/account';
 import { serverUrl } from '../device/serverUrl';
 import type { MyAdTab } from '../rules/adStates';
 import type { OfferBox } from '../rules/offerStates';
@@ -16,7 +17,7 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams>;
   Ad: { id: string };
   Wizard: { draft?: string; ad?: string } | undefined;
-  SignIn: undefined;
+  SignIn: Partial<SignInLink> | undefined;
 };
 
 export type Navigation = StackNavigationProp<StackParams>;
@@ -32,8 +33,10 @@ export function showTab(navigation: Navigation, tab: NavigatorScreenParams<TabPa
 
 const { Browse, MyAds, Offers, Account, Ad, Wizard, SignIn } = PAGE_PATHS;
 
+export const APP_SCHEME = 'gameclassifieds://';
+
 export const linking: LinkingOptions<StackParams> = {
-  prefixes: ['gameclassifieds://', serverUrl],
+  prefixes: [APP_SCHEME, serverUrl],
   config: {
     // A shared link opens over Browse, so that Back leads somewhere.
     initialRouteName: 'Tabs',

@@ -1,0 +1,35 @@
+import type { StackScreenProps } from '@react-navigation/stack';
+import { type ReactNode, useEffect } from 'react';
+import { SignInForm } from '../../components/account/SignInForm';
+import { FormScroll } from '../../components/Layout';
+import { Screen } from '../../components/Screen';
+import type { StackParams } from '../../utils/navigation/routes';
+import { useAppSelector } from '../../utils/state/store';
+import { LinkSignIn } from './LinkSignIn';
+
+/** Account as it opens over another screen, from a link in mail or when a session has ended. It closes once the member is in. */
+export function SignInPage({ route, navigation }: StackScreenProps<StackParams, 'SignIn'>): ReactNode {
+  const { user, expired } = useAppSelector(state => state.session);
+  const { email, link } = route.params ?? {};
+  const isDone = user !== null && (!link || user.email === email);
+  useEffect(() => {
+    if (isDone && navigation.canGoBack()) navigation.goBack();
+  }, [navigation, isDone]);
+
+  return (
+    <Screen title="Account" leave="close" width="form">
+      <FormScroll>
+        {email && link ? (
+          <LinkSignIn
+            key={link}
+            email={email}
+            link={link}
+            onGiveUp={() => navigation.setParams({ email: undefined, link: undefined })}
+          />
+        ) : (
+          <SignInForm title={expired ? 'Your session has ended. Sign in again' : 'Sign in'} />
+        )}
+      </FormScroll>
+    </Screen>
+  );
+}
