@@ -1,85 +1,49 @@
-import { once } from 'node:events';
-import fs from 'node:fs';
-import http from 'node:http';
-import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import SQLite from 'better-sqlite3';
-import sharp from 'sharp';
-import { DATABASE_FILE } from './infra/db/open';
-import { Member, photoForm, signUp } from './testing/client';
+import { photoForm } from './testing/client';
+import { column, jobsDone, makeJobsDue, photoMismatches, savedMails } from './testing/dataFolder';
 import { eventually, jpeg, writeInto } from './testing/fixtures';
 import { foldersForEachTest } from './testing/folders';
+import { holdPost } from './testing/heldRequest';
 import { mustRun, runCli } from './testing/process';
+import { churn, expectWhole, on, openShop, trade } from './testing/trading';
 
 const { empty, prepared, serve } = foldersForEachTest();
-const on = (market, member) => new Member(market.url, member.token, member.user);
 
-/** Uploads, publishes and offers until told to stop or a call fails, noting what the server acknowledged. */
-async function trade(seller, buyer, acknowledged, goesOn = () => true) {
-  const bytes = await jpeg(320, 240);
-  while (goesOn()) {
-    const photo = await seller.upload(bytes);
-    acknowledged.photos.push(photo);
-    const ad = await seller.publish({ photos: [photo.id] });
-    acknowledged.ads.push(ad);
-    acknowledged.offers.push(await buyer.offer(ad));
-    await sleep(10);
-  }
-}
-
-async function expectWhole(folder, market, buyer, { photos, ads, offers }) {
-  for (const photo of photos) expect((await sharp(await market.visitor.get(photo.url)).metadata()).width).toBe(320);
-  for (const ad of ads) expect((await market.visitor.get(`/ads/${ad.id}`)).photos).toEqual(ad.photos);
-  for (const offer of offers) expect((await on(market, buyer).get(`/ads/${offer.adId}`)).myOfferStatus).toBe('pending');
-  const database = new SQLite(path.join(folder, DATABASE_FILE), { readonly: true });
-  expect([database.pragma('integrity_check', { simple: true }), database.pragma('foreign_key_check')]).toEqual([
-    'ok',
-    [],
-  ]);
-  database.close();
-}
-
-async function openShop(folder) {
-  const market = await serve(folder);
-  return {
-    market,
-    seller: await signUp(market, 'Ana'),
-    buyer: await signUp(market, 'Ben'),
-    acknowledged: { photos: [], ads: [], offers: [] },
-  };
-}
-
-test('30 kills during writes lose no acknowledged ad, offer, photo or mail', async () => {
+test('30 kills during writes lose nothing acknowledged, repeat no mail and leave no file behind', async () => {
   const folder = prepared();
-  const { market: first, seller, buyer, acknowledged } = await openShop(folder);
+  const { market: first, seller, buyer, acknowledged } = await openShop(await serve(folder));
   let market = first;
-  for (let kill = 0; kill < 30; kill++) {
-    const before = acknowledged.offers.length;
-    const traders = Promise.allSettled([1, 2, 3].map(() => trade(on(market, seller), on(market, buyer), acknowledged)));
-    await eventually(() => acknowledged.offers.length > before);
+  let hasLeftFiles = false;
+  // Goes on until a kill has fallen between a photo's files and its row, and a photo has been deleted.
+  for (let kill = 0; kill < 30 || !hasLeftFiles || acknowledged.deletedPhotos.length === 0; kill++) {
+    const progress = kill % 3 === 0 ? acknowledged.deletedPhotos : acknowledged.offers;
+    const before = progress.length;
+    const writers = Promise.allSettled([
+      ...[1, 2].map(() => trade(on(market, seller), on(market, buyer), acknowledged)),
+      ...[1, 2].map(() => churn(on(market, seller), acknowledged)),
+    ]);
+    await eventually(() => progress.length > before);
     await sleep((kill * 7) % 60);
     await market.stop('SIGKILL');
-    await traders;
+    await writers;
+    hasLeftFiles ||= photoMismatches(folder).stray.length > 0;
+    makeJobsDue(folder);
     market = await serve(folder);
   }
+  await jobsDone(folder);
   await expectWhole(folder, market, buyer, acknowledged);
+  expect(photoMismatches(folder)).toEqual({ stray: [], missing: [] });
 
-  // An offer can be stored just before its answer is lost, so the count to match is the server's.
-  const { pending } = await on(market, seller).get('/me/inbox');
-  const mailFolder = path.join(folder, 'mail');
-  const offerMails = () =>
-    fs
-      .readdirSync(mailFolder)
-      .filter(
-        name => name.endsWith('.eml') && fs.readFileSync(path.join(mailFolder, name), 'utf8').includes('made an offer'),
-      );
-  await eventually(() => offerMails().length >= pending);
-  expect(offerMails()).toHaveLength(pending);
+  // An offer can be stored just before its answer is lost, so the list to match is the server's.
+  const mailedAmounts = savedMails(folder)
+    .filter(mail => mail.includes('made an offer'))
+    .map(mail => Number(/^Price: =E2=82=AC([\d,]+)/m.exec(mail)![1].replace(',', '')));
+  expect(mailedAmounts.sort((a, b) => a - b)).toEqual(column(folder, 'select amount / 100 from offers order by 1'));
 }, 400_000);
 
 test('a disk that takes no more gives a clear error, keeps serving and is whole afterwards', async () => {
   const folder = prepared();
-  const { market: roomy, seller, buyer, acknowledged } = await openShop(folder);
+  const { market: roomy, seller, buyer, acknowledged } = await openShop(await serve(folder));
   await roomy.stop();
   // A limit on file size fails writes as a full disk does, and needs no privileges.
   const full = await serve(folder, { prelude: 'ulimit -f 1000' });
@@ -96,7 +60,7 @@ test('a disk that takes no more gives a clear error, keeps serving and is whole 
 
 test('an import and a backup run beside a busy server, and the backup restores whole', async () => {
   const [folder, copy] = [prepared(), empty()];
-  const { market, seller, buyer, acknowledged } = await openShop(folder);
+  const { market, seller, buyer, acknowledged } = await openShop(await serve(folder));
   let isBusy = true;
   const trading = trade(seller, buyer, acknowledged, () => isBusy && acknowledged.offers.length < 280);
   const rows = Array.from({ length: 20_000 }, (_, index) => `Imported ${index},ps4`);
@@ -120,13 +84,8 @@ test('an import and a backup run beside a busy server, and the backup restores w
 });
 
 test('SIGTERM lets an open request finish', async () => {
-  const { market, seller } = await openShop(prepared());
-  const body = JSON.stringify(await seller.adBody());
-  const request = http.request(`${market.url}/ads`, {
-    method: 'POST',
-    headers: { authorization: `Bearer ${seller.token}`, 'content-type': 'application/json', expect: '100-continue' },
-  });
-  await once(request, 'continue');
+  const { market, seller } = await openShop(await serve(prepared()));
+  const publishing = await holdPost(seller, '/ads', await seller.adBody());
   const exited = market.stop('SIGTERM');
   await eventually(() =>
     market.visitor.get('/health').then(
@@ -134,6 +93,6 @@ test('SIGTERM lets an open request finish', async () => {
       () => true,
     ),
   );
-  const [response] = await once(request.end(body), 'response');
-  expect([response.resume().statusCode, await exited]).toEqual([201, 0]);
+  await publishing.release();
+  expect([(await publishing.answer).status, await exited]).toEqual([201, 0]);
 });

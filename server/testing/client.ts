@@ -128,3 +128,10 @@ export async function signUp(
   const profile = place && (await new Caller(market.url, token).ok('PATCH', '/me', { displayName: name, ...place }));
   return new Member(market.url, token, profile ?? user);
 }
+
+/** Members named `${name}1`, `${name}2` and so on, with ids in that order. */
+export async function signUpMany(market: Marketplace, name: string, count: number): Promise<Member[]> {
+  const members: Member[] = [];
+  while (members.length < count) members.push(await signUp(market, `${name}${members.length + 1}`));
+  return members;
+}

@@ -1,0 +1,37 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { signUp } from '../../testing/client';
+import { filesOfPhoto, jobsDone, savedMails } from '../../testing/dataFolder';
+import { foldersForEachTest } from '../../testing/folders';
+import { filesIn } from '../../testing/stored';
+import { openShop, publishWithPhotos, uploadPhoto } from '../../testing/trading';
+
+const { prepared, serve } = foldersForEachTest();
+const PERSONAL = ['zorabel@example.com', 'Zorabel', 'Ring the quokka bell', 'Signed by a wombat', 'Meet at the numbat'];
+
+test('a deleted account leaves no trace in any file of a running server, and others’ mail stays', async () => {
+  const folder = prepared();
+  const { market, seller: ana, buyer: ben } = await openShop(await serve(folder));
+  const zora = await signUp(market, 'Zorabel');
+  const [, , description, edition, message] = PERSONAL;
+  const photos = [await uploadPhoto(zora), await uploadPhoto(zora)];
+  const zorasAd = await zora.publish({ description, edition, photos: [photos[0].id] });
+  await zora.ok('POST', `/offers/${(await ben.offer(zorasAd)).id}/accept`);
+  const anasAd = await publishWithPhotos(ana, 1);
+  await zora.offer(anasAd, { message });
+  await ben.offer(anasAd);
+  await jobsDone(folder);
+
+  const traces = () => {
+    const texts = [...filesIn(folder).map(file => fs.readFileSync(file, 'latin1')), ...savedMails(folder)];
+    return PERSONAL.filter(words => texts.some(text => text.includes(words)));
+  };
+  expect(traces()).toEqual(PERSONAL);
+  await zora.ok('DELETE', '/me');
+  await jobsDone(folder);
+
+  expect(traces()).toEqual([]);
+  expect(filesIn(path.join(folder, 'photos')).sort()).toEqual(filesOfPhoto(folder, anasAd.gallery[0].id));
+  for (const kept of [/^To: ana@.*\r\nSubject: Ben made an offer/m, /^To: ben@.*\r\nSubject: \d{6} is your/m])
+    expect(savedMails(folder)).toContainEqual(expect.stringMatching(kept));
+});

@@ -1,0 +1,31 @@
+import { connectTo } from '../../testing/dataFolder';
+import { foldersForEachTest } from '../../testing/folders';
+import { holdPost } from '../../testing/heldRequest';
+import { openShop } from '../../testing/trading';
+
+const { prepared, serve } = foldersForEachTest();
+
+test('while another process holds the write lock, reads are answered and a write waits for it', async () => {
+  const folder = prepared();
+  const { market, seller } = await openShop(await serve(folder));
+  const ad = await seller.publish();
+  const publishing = await holdPost(seller, '/ads', await seller.adBody({ title: 'Hades' }));
+  const events: string[] = [];
+  const published = publishing.answer.then(({ status }) => events.push(`publish ${status}`));
+
+  const other = connectTo(folder).exec('begin immediate');
+  await publishing.release();
+  // The first round might overtake the publish.
+  for (let round = 0; round < 3; round++) {
+    expect(await market.visitor.get('/health')).toEqual({ status: 'ok' });
+    expect(await market.visitor.search()).toMatchObject([{ id: ad.id }]);
+    expect(await market.visitor.get(`/ads/${ad.id}`)).toMatchObject({ id: ad.id });
+    expect(await seller.get('/me')).toEqual(seller.user);
+  }
+  events.push('lock released');
+  other.close();
+
+  await published;
+  expect(events).toEqual(['lock released', 'publish 201']);
+  expect(await market.visitor.search('q=hades')).toHaveLength(1);
+});
