@@ -4,7 +4,8 @@ import { clearExpiredSignIns } from './features/members/clearExpiredSignIns';
 import { signInMail } from './features/members/signInMail';
 import { erasePhotoFiles } from './features/photos/files';
 import { clearUnattachedPhotos } from './features/photos/store';
-import { eraseMember, eraseTraces } from './features/privacy/deleteAccount';
+import { eraseMember } from './features/privacy/deleteAccount';
+import { eraseFragments, eraseTraces } from './features/privacy/traces';
 import type { Job } from './infra/jobs/job';
 
 /** Every kind of job that a server's worker runs. */
@@ -18,4 +19,5 @@ export const JOBS: Job<unknown>[] = [
   declineOffers,
   eraseMember,
   eraseTraces,
+  eraseFragments,
 ];

@@ -87,7 +87,7 @@ test('a photo whose file is lost is reported, and the rest is copied', async () 
   fs.rmSync(filesOfPhoto(folder, lost.id)[0]);
   expect(await runCli(folder, ['backup', copy])).toEqual({
     code: 0,
-    output: expect.stringMatching(/\b1 photos? .*missing/),
+    output: expect.stringMatching(/missing from .*: 1\n/),
   });
   expect(photoMismatches(copy)).toEqual({ stray: [], missing: filesOfPhoto(copy, lost.id) });
 });

@@ -28,7 +28,7 @@ export function backup(settings: Settings, target: string): Promise<void> {
     await syncFolder(folder);
 
     if (photos.lost > 0)
-      printError(`The files of ${count(photos.lost)} photos are missing from ${photosFolder(settings.dataDir)}`);
+      printError(`Photos whose files are missing from ${photosFolder(settings.dataDir)}: ${count(photos.lost)}`);
     return `Copied to ${folder}. To restore, use that folder as DATA_DIR`;
   });
 }

@@ -4,6 +4,7 @@ import path from 'node:path';
 import SQLite from 'better-sqlite3';
 import { photosFolder } from '../dataFolder';
 import { PHOTO_SIZES, photoKey } from '../features/photos/files';
+import { eraseFragments } from '../features/privacy/traces';
 import { DATABASE_FILE } from '../infra/db/open';
 import { savedMailFolder } from '../infra/mail/savedMail';
 import { eventually } from './fixtures';
@@ -32,9 +33,13 @@ export function makeJobsDue(folder: string): void {
   execute(folder, 'update jobs set runAt = 0 where runAt is not null');
 }
 
-/** Waits until only periodic jobs are left. */
+/** Waits until only periodic and nightly jobs are left. */
 export function jobsDone(folder: string): Promise<boolean> {
-  return eventually(() => column(folder, 'select id from jobs where sequence is not name').length === 0);
+  return eventually(
+    () =>
+      column(folder, `select id from jobs where sequence is not name and name != '${eraseFragments.name}'`).length ===
+      0,
+  );
 }
 
 export function filesOfPhoto(folder: string, id: string): string[] {

@@ -1,21 +1,17 @@
 import { AD_TRANSITIONS } from '../../../src/utils/rules/adStates';
 import type { Context } from '../../context';
 import { inTransaction, type Transaction } from '../../infra/db/transaction';
-import { emptyLog } from '../../infra/db/upkeep';
-import type { Job } from '../../infra/jobs/job';
-import { queueJobs } from '../../infra/jobs/queue';
 import { steppedJob, workInSteps } from '../../infra/jobs/steps';
-import { eraseSavedMail, mailTag, savedMailFolder } from '../../infra/mail/savedMail';
+import { mailTag } from '../../infra/mail/savedMail';
 import { moveAd } from '../ads/lifecycle';
 import { forgetRequests } from '../catalogue/requests';
 import { leaveOffers } from '../deals/leaveOffers';
 import { readProfile } from '../members/profile';
 import { forgetSignIns } from '../members/signIn';
 import { deletePhotos } from '../photos/store';
+import { queueTraceErasure } from './traces';
 
 const ADS_PER_STEP = 20;
-/** Lets a mail that was being saved at the moment of deletion reach the disk first. */
-const TRACES_DELAY_MS = 1_000;
 
 /** Each does a step's worth, and returns an id to go on after, or null once its part is done. */
 type Stage = (context: Transaction, memberId: number, afterId: number) => Promise<number | null>;
@@ -54,19 +50,9 @@ export const eraseMember = steppedJob<Erasing>('erase member', async (context, w
     const afterId = await STAGES[stage](context, work.memberId, stage === work.stage ? work.afterId : 0);
     if (afterId !== null) return { ...work, stage, afterId };
   }
-  await queueJobs(context, eraseTraces, [{ payload: work.tag, delayMs: TRACES_DELAY_MS }]);
+  await queueTraceErasure(context, work.tag);
   return null;
 });
-
-/** What stays of a member outside the tables. */
-export const eraseTraces: Job<string> = {
-  name: 'erase traces',
-  lane: 'chores',
-  async run({ db, settings }, tag) {
-    await eraseSavedMail(savedMailFolder(settings.dataDir), tag);
-    if (!(await emptyLog(db))) throw new Error('another process is using the database’s log');
-  },
-};
 
 export function deleteAccount(outer: Context, memberId: number): Promise<void> {
   return inTransaction(outer, async context => {

@@ -1,12 +1,14 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { signUp } from '../../testing/client';
-import { filesOfPhoto, jobsDone, savedMails } from '../../testing/dataFolder';
+import { column, execute, filesOfPhoto, jobsDone, savedMails } from '../../testing/dataFolder';
+import { eventually } from '../../testing/fixtures';
 import { foldersForEachTest } from '../../testing/folders';
+import { mustRun } from '../../testing/process';
 import { filesIn } from '../../testing/stored';
 import { openShop, publishWithPhotos, uploadPhoto } from '../../testing/trading';
 
-const { prepared, serve } = foldersForEachTest();
+const { empty, prepared, serve } = foldersForEachTest();
 const PERSONAL = ['zorabel@example.com', 'Zorabel', 'Ring the quokka bell', 'Signed by a wombat', 'Meet at the numbat'];
 
 test('a deleted account leaves no trace in any file of a running server, and others’ mail stays', async () => {
@@ -34,4 +36,29 @@ test('a deleted account leaves no trace in any file of a running server, and oth
   expect(filesIn(path.join(folder, 'photos')).sort()).toEqual(filesOfPhoto(folder, anasAd.gallery[0].id));
   for (const kept of [/^To: ana@.*\r\nSubject: Ben made an offer/m, /^To: ben@.*\r\nSubject: \d{6} is your/m])
     expect(savedMails(folder)).toContainEqual(expect.stringMatching(kept));
+});
+
+test('fragments that SQLite did not overwrite go in one rebuild at night, and are in no backup', async () => {
+  const [folder, copy] = [prepared(), empty()];
+  const { market, seller, buyer } = await openShop(await serve(folder));
+  // Whether moving rows leaves a copy depends on how pages happen to fill, so one is planted.
+  execute(
+    folder,
+    `insert into facts values ('planted', hex(zeroblob(9000)) || 'A stray quokka' || hex(zeroblob(9000))), ('kept', '1');
+    delete from facts where name = 'planted'`,
+  );
+  await seller.ok('DELETE', '/me');
+  await buyer.ok('DELETE', '/me');
+  await jobsDone(folder);
+  const hasFragment = where => filesIn(where).some(file => fs.readFileSync(file).includes('A stray quokka'));
+  expect(hasFragment(folder)).toBe(true);
+  await mustRun(folder, 'backup', copy);
+  expect(hasFragment(copy)).toBe(false);
+
+  const rebuilds = () => column(folder, `select runAt from jobs where name = 'erase fragments'`);
+  expect(rebuilds().map(time => new Date(time).getHours())).toEqual([4]);
+  execute(folder, `update jobs set runAt = 0 where name = 'erase fragments'`);
+  await eventually(() => rebuilds().length === 0);
+  expect(hasFragment(folder)).toBe(false);
+  expect((await (await signUp(market, 'Cleo')).publish()).status).toBe('active');
 });

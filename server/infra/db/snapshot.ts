@@ -1,9 +1,9 @@
-import fs from 'node:fs/promises';
 import SQLite from 'better-sqlite3';
 import { Kysely } from 'kysely';
 import { dialectFor } from './dialect';
 import type { Db } from './open';
 import { LOCK_WAIT_MS } from './PatientDriver';
+import { rebuildFile } from './rebuild';
 import type { Tables } from './schema';
 
 export interface Snapshot {
@@ -25,7 +25,7 @@ export async function withSnapshot<Result>(
       db: new Kysely<Tables>({ dialect: dialectFor(sqlite) }),
       async copyTo(target) {
         await sqlite.backup(target);
-        await fs.appendFile(target, '', { flush: true });
+        await rebuildFile(target);
       },
     });
   } finally {

@@ -2,7 +2,7 @@ import type { Context } from '../../context';
 import type { Transaction } from '../db/transaction';
 import { FinalFailure, type Job, type JobRow, type Lane, LANES, type Outcome } from './job';
 import { holdJob } from './leases';
-import { queueJobs, removeJob } from './queue';
+import { queueOnce, removeJob } from './queue';
 
 const FIRST_RETRY_MS = 2_000;
 
@@ -31,7 +31,7 @@ export async function recordOutcome(
   if (!(await holdJob(transaction, row, now() + retryMs))) return;
   if (outcome !== 'delayed') {
     await removeJob(transaction, row.id);
-    if (job.every) await queueJobs(transaction, job, [{ payload: {}, sequence: job.name, delayMs: job.every }]);
+    if (job.every) await queueOnce(transaction, job, job.name, job.every);
   }
   await job.onOutcome?.(transaction, JSON.parse(row.payload), outcome);
 }

@@ -52,15 +52,19 @@ export async function removeJob({ db, now }: Transaction, id: number): Promise<v
   await db.updateTable('jobs').set({ runAt: now() }).where('id', '=', next).where('runAt', 'is', null).execute();
 }
 
-/** Queues each periodic job that no process has queued yet. */
+/** Queues a job that needs no payload, unless one is already queued under this key. */
+export async function queueOnce(
+  transaction: Transaction,
+  job: Job<object>,
+  key: string,
+  delayMs: number = 0,
+): Promise<void> {
+  if ((await begunSequences(transaction.db, [key])).size === 0)
+    await queueJobs(transaction, job, [{ payload: {}, sequence: key, delayMs }]);
+}
+
 export function queuePeriodicJobs(outer: Context, jobs: Job<unknown>[]): Promise<void> {
   return inTransaction(outer, async transaction => {
-    const periodic = jobs.filter(job => job.every);
-    const queued = await begunSequences(
-      transaction.db,
-      periodic.map(job => job.name),
-    );
-    for (const job of periodic)
-      if (!queued.has(job.name)) await queueJobs(transaction, job, [{ payload: {}, sequence: job.name }]);
+    for (const job of jobs) if (job.every) await queueOnce(transaction, job, job.name);
   });
 }

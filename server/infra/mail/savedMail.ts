@@ -1,4 +1,4 @@
-// A saved message's file name has a tag for each person whom it concerns.
+// A saved message's file name starts with the time it was queued, and has a tag for each person whom it concerns.
 import { hash } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
@@ -20,7 +20,8 @@ export async function* savedMailNames(folder: string): AsyncGenerator<string> {
   for await (const { name } of await fs.opendir(folder)) yield name;
 }
 
-export async function eraseSavedMail(folder: string, tag: string): Promise<void> {
+/** Mail queued after `upTo` stays: the address may have a new account by then. */
+export async function eraseSavedMail(folder: string, tag: string, upTo: number): Promise<void> {
   for await (const name of savedMailNames(folder))
-    if (name.includes(`.${tag}.`)) await fs.rm(path.join(folder, name), { force: true });
+    if (name.includes(`.${tag}.`) && parseInt(name) <= upTo) await fs.rm(path.join(folder, name), { force: true });
 }

@@ -1,0 +1,40 @@
+// What stays of a member outside the tables.
+import { rebuildDatabase } from '../../infra/db/rebuild';
+import type { Transaction } from '../../infra/db/transaction';
+import { emptyLog } from '../../infra/db/upkeep';
+import type { Job } from '../../infra/jobs/job';
+import { queueJobs, queueOnce } from '../../infra/jobs/queue';
+import { eraseSavedMail, savedMailFolder } from '../../infra/mail/savedMail';
+
+/** Lets a mail that was being saved at the moment of deletion reach the disk first. */
+const TRACES_DELAY_MS = 1_000;
+/** In the server's time zone. */
+const QUIET_HOUR = 4;
+
+export const eraseTraces: Job<string> = {
+  name: 'erase traces',
+  lane: 'chores',
+  async run({ db, settings }, tag, { createdAt }) {
+    await eraseSavedMail(savedMailFolder(settings.dataDir), tag, createdAt);
+    if (!(await emptyLog(db))) throw new Error('another process is using the database’s log');
+  },
+};
+
+export const eraseFragments: Job<object> = {
+  name: 'erase fragments',
+  lane: 'chores',
+  run: ({ db }) => rebuildDatabase(db),
+};
+
+export async function queueTraceErasure(context: Transaction, tag: string): Promise<void> {
+  await queueJobs(context, eraseTraces, [{ payload: tag, delayMs: TRACES_DELAY_MS }]);
+  // Writes wait for it, so all of a day's deletions share one run at night.
+  const night = new Date(context.now());
+  night.setHours(night.getHours() < QUIET_HOUR ? QUIET_HOUR : QUIET_HOUR + 24, 0, 0, 0);
+  await queueOnce(
+    context,
+    eraseFragments,
+    `${eraseFragments.name} ${night.getTime()}`,
+    night.getTime() - context.now(),
+  );
+}
