@@ -7,6 +7,7 @@ import type { Context } from '../../context';
 import { invalid, Refusal, storageFailure } from '../../infra/errors';
 import { PUBLIC } from '../../infra/http/access';
 import { type Api, JPEG } from '../../infra/http/api';
+import { discardInTurns } from '../../infra/http/discard';
 import { hourly } from '../../infra/http/rateLimits';
 import { type Spool, withSpool } from '../../infra/storage/spool';
 import { processPhoto } from './process';
@@ -22,12 +23,16 @@ export async function photoRoutes(api: Api, context: Context): Promise<void> {
 
   api.post(
     '/photos',
-    { config: { ...hourly(2_000), documented: PHOTO_FORM }, schema: { response: { 201: photoView } } },
+    {
+      config: { ...hourly(2_000), documented: PHOTO_FORM },
+      schema: { response: { 201: photoView } },
+      onError: async request => discardInTurns(request.raw),
+    },
     (request, reply) =>
       uploads.admit(request.memberId, async inTurn => {
         const files = await withSpool(context.settings.dataDir, async spool => {
           await receivePhoto(request, spool);
-          return inTurn(async () => processPhoto(await spool.read()));
+          return inTurn(async buffer => processPhoto(await spool.readInto(buffer)));
         });
         reply.status(201);
         return savePhoto(context, request.memberId, files);

@@ -8,7 +8,7 @@ import { CardCache } from './CardCache';
 import { GameIndex } from './GameIndex';
 
 /** Few enough that other requests hardly wait while they are taken in. */
-const ROWS_PER_READ = 200;
+const ROWS_PER_READ: Record<RevisedTable, number> = { ads: 200, games: 50 };
 
 /** Search's copy of the ads and games. It reads the database's newer revisions before each answer, so none is stale. */
 export class Mirror {
@@ -44,44 +44,50 @@ export class Mirror {
 
   async catchUp(): Promise<void> {
     const [newest] = await this.readNewest();
-    for (let reads = 0; this.seen.games < (newest.games ?? 0) || this.seen.ads < (newest.ads ?? 0); reads++) {
-      if (reads > 1) await nextTurn();
-      // Requests that arrive together share one read.
-      this.taking ??= (this.seen.games < (newest.games ?? 0) ? this.takeGames() : this.takeAds()).finally(
+    while (this.seen.games < (newest.games ?? 0) || this.seen.ads < (newest.ads ?? 0)) {
+      this.taking ??= this.take(this.seen.games < (newest.games ?? 0) ? 'games' : 'ads').finally(
         () => (this.taking = null),
       );
       await this.taking;
     }
   }
 
-  private async takeGames(): Promise<void> {
+  /** Callers share the read and the pause after it, so a turn has one full read however many of them wait. */
+  private async take(table: RevisedTable): Promise<void> {
+    const taken = await (table === 'games' ? this.takeGames() : this.takeAds());
+    if (taken === ROWS_PER_READ[table]) await nextTurn();
+  }
+
+  private async takeGames(): Promise<number> {
     const rows = await this.db
       .selectFrom('games')
       .select(['id', 'revision', 'title', 'platforms', 'releaseYear', 'coverUrl'])
       .select(game => game('description', '!=', '').as('isDescribed'))
       .where('revision', '>', this.seen.games)
       .orderBy('revision')
-      .limit(ROWS_PER_READ)
+      .limit(ROWS_PER_READ.games)
       .execute();
     for (const row of rows) {
       this.games.put(toGameSummary(row), Boolean(row.isDescribed));
       this.seen.games = row.revision;
     }
     this.cards.clear();
+    return rows.length;
   }
 
-  private async takeAds(): Promise<void> {
+  private async takeAds(): Promise<number> {
     const rows = await this.db
       .selectFrom('ads')
       .select(INDEXED_AD_FIELDS)
       .where('revision', '>', this.seen.ads)
       .orderBy('revision')
-      .limit(ROWS_PER_READ)
+      .limit(ROWS_PER_READ.ads)
       .execute();
     for (const row of rows) {
       this.ads.put(row);
       this.cards.forget(row.id);
       this.seen.ads = row.revision;
     }
+    return rows.length;
   }
 }

@@ -5,7 +5,7 @@ import type { Db } from './open';
 import { prepare } from './prepare';
 import type { Tables } from './schema';
 
-const BATCH_SIZE = 2_000;
+const BATCH_SIZE = 500;
 const PAUSE_MS = 12;
 
 /** Writes in short transactions with pauses between them, so that a running server gets its turns. */
