@@ -1,4 +1,4 @@
-import { AdColumns } from './AdColumns';
+import type { AdColumns } from './AdColumns';
 import { AdList } from './AdList';
 import { WordIndex } from './WordIndex';
 
