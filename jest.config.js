@@ -28,6 +28,8 @@ module.exports = {
       displayName: 'node',
       roots: ['<rootDir>/server', '<rootDir>/src', '<rootDir>/scripts'],
       testMatch: ['**/*.test.ts'],
+      // Node wants the built file's name in a dynamic import.
+      moduleNameMapper: { '^(\\./demo/\\w+)\\.js$': '$1' },
       transform: {
         '\\.ts$': [
           'babel-jest',

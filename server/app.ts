@@ -4,7 +4,6 @@ import * as z from 'zod';
 import { version } from '../package.json';
 import { metaView } from '../src/utils/rules/views';
 import type { Context } from './context';
-import { demoRoutes } from './demo/routes';
 import { adRoutes } from './features/ads/routes';
 import { catalogueRoutes } from './features/catalogue/routes';
 import { adChangeRoutes } from './features/deals/adRoutes';
@@ -86,7 +85,8 @@ export async function buildApp(
   privacyRoutes(api, context);
   await searchRoutes(api, context);
   await photoRoutes(api, context);
-  if (demo) demoRoutes(api, context);
+  // Loaded only here, since drawing brings the image library into this process.
+  if (demo) (await import('./demo/routes.js')).demoRoutes(api, context);
   if (webRoot) await serveWebApp(app, webRoot);
   return app;
 }

@@ -10,14 +10,17 @@ import { GameIndex } from './GameIndex';
 /** Few enough that other requests hardly wait while they are taken in. */
 const ROWS_PER_READ: Record<RevisedTable, number> = { ads: 200, games: 50 };
 
+type Revisions = Record<RevisedTable, number | null>;
+
 /** Search's copy of the ads and games. It reads the database's newer revisions before each answer, so none is stale. */
 export class Mirror {
   readonly ads = new AdIndex();
   readonly games = new GameIndex();
   readonly cards = new CardCache();
   private readonly seen: Record<RevisedTable, number> = { ads: 0, games: 0 };
+  private looking: Promise<Revisions[]> | null = null;
   private taking: Promise<void> | null = null;
-  private readonly readNewest: Prepared<Record<RevisedTable, number | null>>;
+  private readonly readNewest: Prepared<Revisions>;
 
   constructor(private readonly db: Db) {
     this.readNewest = prepare(
@@ -43,13 +46,21 @@ export class Mirror {
   }
 
   async catchUp(): Promise<void> {
-    const [newest] = await this.readNewest();
+    const [newest] = await this.newestRevisions();
     while (this.seen.games < (newest.games ?? 0) || this.seen.ads < (newest.ads ?? 0)) {
       this.taking ??= this.take(this.seen.games < (newest.games ?? 0) ? 'games' : 'ads').finally(
         () => (this.taking = null),
       );
       await this.taking;
     }
+  }
+
+  /** The requests of one turn share one look at the database, made after the last of them has arrived. */
+  private newestRevisions(): Promise<Revisions[]> {
+    return (this.looking ??= nextTurn().then(() => {
+      this.looking = null;
+      return this.readNewest();
+    }));
   }
 
   /** Callers share the read and the pause after it, so a turn has one full read however many of them wait. */
