@@ -7,6 +7,7 @@ import { clearUnattachedPhotos } from './features/photos/store';
 import { eraseMember } from './features/privacy/deleteAccount';
 import { eraseFragments, eraseTraces } from './features/privacy/traces';
 import type { Job } from './infra/jobs/job';
+import { clearStaleUploads } from './infra/storage/spool';
 
 /** Every kind of job that a server's worker runs. */
 export const JOBS: Job<unknown>[] = [
@@ -14,6 +15,7 @@ export const JOBS: Job<unknown>[] = [
   clearExpiredSignIns,
   erasePhotoFiles,
   clearUnattachedPhotos,
+  clearStaleUploads,
   offerMail,
   writtenOfferMail,
   declineOffers,

@@ -1,27 +1,40 @@
 import pLimit, { type Limit } from 'p-limit';
-import { LIMITS } from '../../../src/utils/rules/limits';
-import { Refusal } from '../../infra/errors';
+import workerpool from 'workerpool';
+import { invalid, Refusal } from '../../infra/errors';
+import { withSpool } from '../../infra/storage/spool';
+import type { PhotoFiles } from './files';
 
-/** Decoding can take 150 MB, and the allocator keeps much of it for each thread that has done so. */
-const DECODERS = 1;
+const DECODERS = 2;
 const OPEN_FOR_MEMBER = 16;
-const OPEN_IN_ALL = 256;
+const OPEN_IN_ALL = 128;
 
-/** The buffer has room for any upload, and is the next one's afterwards. */
-type Decode<Value> = (buffer: Buffer) => Promise<Value>;
+/**
+ * Decoding takes up to 160 MB, which glibc would keep for each thread that has done so. In processes of their own,
+ * decoders can be told to give it back, and one that dies on a file takes nothing else with it.
+ */
+function decoderPool(): workerpool.Pool {
+  const program = require.resolve('./decoder');
+  return workerpool.pool(program, {
+    workerType: 'process',
+    maxWorkers: DECODERS,
+    forkOpts: {
+      serialization: 'advanced',
+      execArgv: ['--expose-gc', ...(program.endsWith('.ts') ? ['--import', 'tsx'] : [])],
+      env: { PATH: process.env.PATH, MALLOC_ARENA_MAX: '1', MALLOC_MMAP_THRESHOLD_: String(2 ** 17) },
+    },
+  });
+}
 
 /** Bounds the uploads that are open, and shares the decoders fairly between their members. */
 export class Uploads {
-  private readonly decoders = pLimit(DECODERS);
+  private readonly decoders = decoderPool();
   private readonly members = new Map<number, { open: number; turns: Limit }>();
-  private readonly spareBuffers: Buffer[] = [];
   private open = 0;
 
-  /** `inTurn` runs the costly part of the work once a decoder is free. */
-  async admit<Result>(
-    memberId: number,
-    work: (inTurn: <Value>(decode: Decode<Value>) => Promise<Value>) => Promise<Result>,
-  ): Promise<Result> {
+  constructor(private readonly dataDir: string) {}
+
+  /** Refuses before it reads a chunk if too many uploads are open. */
+  async process(memberId: number, chunks: AsyncIterable<Buffer>): Promise<PhotoFiles> {
     const member = this.members.get(memberId) ?? { open: 0, turns: pLimit(DECODERS) };
     if (member.open >= OPEN_FOR_MEMBER) throw new Refusal(429, `Upload ${OPEN_FOR_MEMBER} photos at a time at most`);
     if (this.open >= OPEN_IN_ALL) throw new Refusal(429, 'Many photos are being uploaded. Try again in a moment');
@@ -29,20 +42,24 @@ export class Uploads {
     member.open++;
     this.open++;
     try {
-      return await work(decode => member.turns(() => this.decoders(() => this.withBuffer(decode))));
+      return await withSpool(this.dataDir, chunks, file => member.turns(() => this.decode(file)));
     } finally {
       this.open--;
       if (--member.open === 0) this.members.delete(memberId);
     }
   }
 
-  /** A new buffer for each upload would leave hundreds of megabytes waiting for the garbage collector. */
-  private async withBuffer<Value>(decode: Decode<Value>): Promise<Value> {
-    const buffer = this.spareBuffers.pop() ?? Buffer.allocUnsafeSlow(LIMITS.photoBytes);
+  async close(): Promise<void> {
+    await this.decoders.terminate(true);
+  }
+
+  private async decode(file: string): Promise<PhotoFiles> {
     try {
-      return await decode(buffer);
-    } finally {
-      this.spareBuffers.push(buffer);
+      return await this.decoders.exec('processPhoto', [file]);
+    } catch (error) {
+      // A refusal arrives from the other process with its fields but not its class.
+      const { fields } = error as Partial<Refusal>;
+      throw fields ? invalid(fields) : error;
     }
   }
 }

@@ -1,10 +1,12 @@
 import { once } from 'node:events';
 import http from 'node:http';
+import path from 'node:path';
 import sharp from 'sharp';
-import { DAY } from '../../../src/utils/rules/time';
+import { DAY, HOUR, MINUTE } from '../../../src/utils/rules/time';
 import { photoForm, signUp } from '../../testing/client';
 import { marketForEachTest } from '../../testing/eachTest';
-import { eventually, jpeg, picture } from '../../testing/fixtures';
+import { eventually, jpeg, picture, writeInto } from '../../testing/fixtures';
+import { filesIn } from '../../testing/stored';
 
 const market = marketForEachTest();
 let ana;
@@ -135,4 +137,13 @@ test('photos never attached to an ad are cleared after 30 days', async () => {
   market.wait(29 * DAY);
   await market.runJobs('chores');
   expect(await Promise.all([attached, forgotten, recent].map(statusOf))).toEqual([200, 404, 200]);
+});
+
+test('an upload that a crash left behind is cleared, and one that may be in use is not', async () => {
+  await ana.upload(await jpeg());
+  const folder = path.join(market.context.settings.dataDir, 'uploads');
+  expect(filesIn(folder)).toEqual([]);
+  const [, recent] = [2 * HOUR, MINUTE].map(age => writeInto(folder, `${market.context.now() - age}-sample`, 'bytes'));
+  await market.runJobs('chores');
+  expect(filesIn(folder)).toEqual([recent]);
 });

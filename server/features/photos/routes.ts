@@ -4,13 +4,11 @@ import * as z from 'zod';
 import { LIMITS, PHOTO_TOO_LARGE } from '../../../src/utils/rules/limits';
 import { photoView } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
-import { invalid, Refusal, storageFailure } from '../../infra/errors';
+import { invalid, Refusal } from '../../infra/errors';
 import { PUBLIC } from '../../infra/http/access';
 import { type Api, JPEG } from '../../infra/http/api';
 import { discardInTurns } from '../../infra/http/discard';
 import { hourly } from '../../infra/http/rateLimits';
-import { type Spool, withSpool } from '../../infra/storage/spool';
-import { processPhoto } from './process';
 import { readPhoto, savePhoto } from './store';
 import { Uploads } from './Uploads';
 
@@ -19,7 +17,8 @@ const PHOTO_FORM = { consumes: ['multipart/form-data'], body: z.object({ photo: 
 
 export async function photoRoutes(api: Api, context: Context): Promise<void> {
   await api.register(multipart, { limits: { fileSize: LIMITS.photoBytes, files: 1, parts: 8, fieldSize: 1024 } });
-  const uploads = new Uploads();
+  const uploads = new Uploads(context.settings.dataDir);
+  api.addHook('onClose', () => uploads.close());
 
   api.post(
     '/photos',
@@ -28,15 +27,10 @@ export async function photoRoutes(api: Api, context: Context): Promise<void> {
       schema: { response: { 201: photoView } },
       onError: async request => discardInTurns(request.raw),
     },
-    (request, reply) =>
-      uploads.admit(request.memberId, async inTurn => {
-        const files = await withSpool(context.settings.dataDir, async spool => {
-          await receivePhoto(request, spool);
-          return inTurn(async buffer => processPhoto(await spool.readInto(buffer)));
-        });
-        reply.status(201);
-        return savePhoto(context, request.memberId, files);
-      }),
+    async (request, reply) => {
+      const files = await uploads.process(request.memberId, photoChunks(request));
+      return reply.status(201).send(await savePhoto(context, request.memberId, files));
+    },
   );
 
   for (const [path, size] of [
@@ -55,16 +49,16 @@ export async function photoRoutes(api: Api, context: Context): Promise<void> {
   }
 }
 
-async function receivePhoto(request: FastifyRequest, spool: Spool): Promise<void> {
+async function* photoChunks(request: FastifyRequest): AsyncGenerator<Buffer> {
   const tooLarge = new Refusal(413, PHOTO_TOO_LARGE, { photo: PHOTO_TOO_LARGE });
   const malformed = invalid({ photo: 'Send one file in the multipart field “photo”' });
   if (Number(request.headers['content-length']) > LIMITS.photoBytes + FORM_OVERHEAD_BYTES) throw tooLarge;
   const part = await request.file().catch(() => undefined);
   if (part?.fieldname !== 'photo') throw malformed;
   try {
-    for await (const chunk of part.file) await spool.append(chunk as Buffer);
-  } catch (error) {
-    throw storageFailure(error) ?? malformed;
+    yield* part.file;
+  } catch {
+    throw malformed;
   }
   if (part.file.truncated) throw tooLarge;
 }

@@ -6,7 +6,7 @@ import { prepare } from './prepare';
 import type { Tables } from './schema';
 
 const BATCH_SIZE = 500;
-const PAUSE_MS = 12;
+const PAUSE_MS = 3;
 
 /** Writes in short transactions with pauses between them, so that a running server gets its turns. */
 export async function inBatches<Item>(

@@ -8,7 +8,7 @@ import { LOCK_WAIT_MS } from './PatientDriver';
 const REBUILD = `
   const { library, file, timeout } = require('node:worker_threads').workerData;
   const sqlite = new (require(library))(file, { timeout });
-  sqlite.exec('pragma synchronous = full; vacuum; pragma wal_checkpoint(truncate)').close();`;
+  sqlite.exec('pragma synchronous = full; pragma wal_autocheckpoint = 0; vacuum; pragma wal_checkpoint(truncate)').close();`;
 
 /**
  * Writes a database file afresh. Overwriting deleted rows misses the copies that SQLite leaves behind when it moves
@@ -21,5 +21,7 @@ export async function rebuildFile(file: string): Promise<void> {
 
 export async function rebuildDatabase(db: Db): Promise<void> {
   const { rows } = await sql<{ file: string }>`pragma database_list`.execute(db);
-  await rebuildFile(rows[0].file);
+  // Otherwise a commit of ours could find the log full of the new file, and copy it on this thread.
+  await sql`pragma wal_autocheckpoint = 0`.execute(db);
+  await rebuildFile(rows[0].file).finally(() => sql`pragma wal_autocheckpoint = 1000`.execute(db));
 }

@@ -1,34 +1,54 @@
+// Uploads wait on disk, not in memory.
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import pLimit from 'p-limit';
+import { HOUR } from '../../../src/utils/rules/time';
+import type { Job } from '../jobs/job';
 
 /** Left to itself, the system writes gigabytes out at once, and every commit waits behind them. */
 const MOST_UNFLUSHED_BYTES = 2 ** 20;
+/** One write at a time for all uploads leaves the disk and Node's file threads to other requests. */
+const inTurn = pLimit(1);
 
-export interface Spool {
-  append: (chunk: Buffer) => Promise<void>;
-  /** Returns the part of the buffer that it filled. */
-  readInto: (buffer: Buffer) => Promise<Buffer>;
-}
+const spoolFolder = (dataDir: string): string => path.join(dataDir, 'uploads');
 
-/** Keeps bytes on disk while they wait. The file has no name, so not even a crash leaves it behind. */
-export async function withSpool<Result>(folder: string, work: (spool: Spool) => Promise<Result>): Promise<Result> {
-  const name = path.join(folder, `.spool-${randomUUID()}`);
-  const file = await fs.open(name, 'wx+', 0o600);
-  let unflushed = 0;
+/** Writes the chunks into a file, which lasts as long as the work. */
+export async function withSpool<Result>(
+  dataDir: string,
+  chunks: AsyncIterable<Buffer>,
+  work: (file: string) => Promise<Result>,
+): Promise<Result> {
+  const name = path.join(spoolFolder(dataDir), `${Date.now()}-${randomUUID()}`);
+  await fs.mkdir(spoolFolder(dataDir), { recursive: true, mode: 0o700 });
+  const file = await fs.open(name, 'wx', 0o600);
   try {
-    await fs.unlink(name);
-    return await work({
-      async append(chunk) {
+    let unflushed = 0;
+    for await (const chunk of chunks) {
+      await inTurn(async () => {
         await file.appendFile(chunk);
         unflushed += chunk.length;
         if (unflushed < MOST_UNFLUSHED_BYTES) return;
         unflushed = 0;
         await file.datasync();
-      },
-      readInto: async buffer => buffer.subarray(0, (await file.read(buffer, 0, buffer.length, 0)).bytesRead),
-    });
+      });
+    }
+    return await work(name);
   } finally {
     await file.close();
+    await fs.rm(name, { force: true });
   }
 }
+
+/** A crash leaves its uploads behind, as they were sent. Newer ones may be another process's. */
+export const clearStaleUploads: Job<object> = {
+  name: 'clear stale uploads',
+  lane: 'chores',
+  every: HOUR,
+  async run({ settings, now }) {
+    const folder = spoolFolder(settings.dataDir);
+    await fs.mkdir(folder, { recursive: true, mode: 0o700 });
+    for (const name of await fs.readdir(folder))
+      if (parseInt(name) < now() - HOUR) await fs.rm(path.join(folder, name), { force: true });
+  },
+};

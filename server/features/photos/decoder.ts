@@ -1,4 +1,6 @@
+// The program of a decoder process: see Uploads.ts.
 import sharp, { type Metadata } from 'sharp';
+import workerpool from 'workerpool';
 import { LIMITS } from '../../../src/utils/rules/limits';
 import { invalid } from '../../infra/errors';
 import { count } from '../../infra/text/terminal';
@@ -11,16 +13,13 @@ const WRONG_FORMAT = 'This file is not a photo that we can use. Choose a JPEG or
 
 // No two uploads are alike, so a cache would only hold memory.
 sharp.cache(false);
+sharp.concurrency(1);
 
 /** Upright JPEGs in two sizes. Both are written from bare pixels, so no metadata survives. */
-export async function processPhoto(bytes: Buffer): Promise<PhotoFiles> {
-  checkCost(
-    await sharp(bytes.length ? bytes : Buffer.of(0), { limitInputPixels: false })
-      .metadata()
-      .catch(refuse(WRONG_FORMAT)),
-  );
+async function processPhoto(file: string): Promise<PhotoFiles> {
+  checkCost(await sharp(file, { limitInputPixels: false }).metadata().catch(refuse(WRONG_FORMAT)));
 
-  const { data, info } = await sharp(bytes, { failOn: 'truncated', autoOrient: true })
+  const { data, info } = await sharp(file, { failOn: 'truncated', autoOrient: true })
     .resize(within(LIMITS.photoEdge))
     .flatten({ background: '#ffffff' })
     .toColourspace('srgb')
@@ -67,3 +66,8 @@ function refuse(message: string): () => never {
     throw invalid({ photo: message });
   };
 }
+
+// The pixels lie outside the heap, so V8 would let many photos' worth pile up before collecting them.
+workerpool.worker({
+  processPhoto: (file: string) => processPhoto(file).finally(() => setImmediate(() => globalThis.gc?.())),
+});
