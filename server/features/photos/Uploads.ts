@@ -57,9 +57,9 @@ export class Uploads {
     try {
       return await this.decoders.exec('processPhoto', [file]);
     } catch (error) {
-      // A refusal arrives from the other process with its fields but not its class.
-      const { fields } = error as Partial<Refusal>;
-      throw fields ? invalid(fields) : error;
+      // A refusal arrives from the other process without its class.
+      const { status, message } = error as Refusal;
+      throw status === 422 ? invalid({ photo: message }) : error;
     }
   }
 }
