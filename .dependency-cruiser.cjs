@@ -34,7 +34,11 @@ module.exports = {
     ),
     rule('components-know-no-page', { path: '^src/components/' }, { path: '^src/pages/' }),
     rule('utils-know-no-ui', { path: '^src/utils/' }, { path: '^src/(pages|components)/' }),
-    rule('rules-import-only-zod', { path: '^src/utils/rules/' }, { pathNot: '^(src/utils/rules/|node_modules/zod/)' }),
+    rule(
+      'rules-import-no-platform',
+      { path: '^src/utils/rules/' },
+      { pathNot: '^(src/utils/rules/|node_modules/(zod|punycode)/)' },
+    ),
     rule('app-knows-no-server', { path: '^(src/|App)' }, { path: '^server/' }),
     rule('server-takes-only-rules', { path: '^server/' }, { path: '^(src/|App)', pathNot: '^src/utils/rules/' }),
     rule(

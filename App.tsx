@@ -14,6 +14,7 @@ import { BrowsePage } from './src/pages/browse/BrowsePage';
 import { MyAdsPage } from './src/pages/myAds/MyAdsPage';
 import { OffersPage } from './src/pages/offers/OffersPage';
 import { KeyboardProvider } from './src/utils/device/keyboard';
+import { downloaded } from './src/utils/navigation/downloaded';
 import { linking, type StackParams, type TabParams, useAppNavigation } from './src/utils/navigation/routes';
 import { useAppSelector } from './src/utils/state/store';
 import { useStartedStore } from './src/utils/state/useStartedStore';
@@ -21,8 +22,8 @@ import { DARK } from './src/utils/theme/tokens';
 import { useColors, useIsWide } from './src/utils/theme/useTheme';
 
 // These two bring the gallery's animation libraries, which Browse should not wait for on the web.
-const loadAdPage = () => import('./src/pages/ad/AdPage');
-const loadWizardPage = () => import('./src/pages/wizard/WizardPage');
+const loadAdPage = () => downloaded(import('./src/pages/ad/AdPage'));
+const loadWizardPage = () => downloaded(import('./src/pages/wizard/WizardPage'));
 const AdPage = lazy(async () => ({ default: (await loadAdPage()).AdPage }));
 const WizardPage = lazy(async () => ({ default: (await loadWizardPage()).WizardPage }));
 const PRELOAD_AFTER_MS = 2_000;

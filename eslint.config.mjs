@@ -25,6 +25,18 @@ export default typescript.config(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
+    files: ['e2e/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'CallExpression[callee.property.name="click"]',
+          message: 'Use click() from support/actions: the app takes two quick clicks on one spot as one.',
+        },
+      ],
+    },
+  },
+  {
     files: TESTS,
     languageOptions: { globals: globals.jest },
     rules: { '@typescript-eslint/no-non-null-assertion': 'off' },

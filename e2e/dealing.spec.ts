@@ -2,13 +2,14 @@ import path from 'node:path';
 import SQLite from 'better-sqlite3';
 import { signUp } from '../server/testing/client';
 import { DAY } from '../src/utils/rules/time';
-import { button, cards, choose, field, fillProfile, pickGame, signIn, tap, text } from './support/actions';
+import { button, cards, choose, click, field, fillProfile, pickGame, signIn, tap, text } from './support/actions';
 import { expect, test } from './support/test';
 
 async function acceptAndSeeContacts(sellerPage, buyerPage) {
   await expect(text(buyerPage, 'Pending')).toBeVisible();
   await expect(sellerPage.getByText('ben@example.com')).toBeHidden();
   await tap(sellerPage, 'Accept');
+  await tap(sellerPage.getByRole('dialog'), 'Accept');
   await expect(text(sellerPage, 'ben@example.com')).toBeVisible();
   await buyerPage.reload();
   await expect(text(buyerPage, 'Accepted')).toBeVisible();
@@ -77,9 +78,11 @@ test('a swap with a top-up is agreed, then called off', async ({ market, open })
   const seller = await open('/offers', ana);
   await expect(seller.getByRole('article')).toContainText(/Elden Ring \(PS5, like new\).*You pay 5 €/);
   await acceptAndSeeContacts(seller, buyer);
-  await tap(buyer, 'Withdraw');
-  await tap(buyer.getByRole('dialog'), 'Withdraw');
-  await expect(text(buyer, 'Withdrawn')).toBeVisible();
+  await tap(buyer, 'Call off');
+  await expect(button(buyer, 'Keep the deal')).toBeVisible();
+  await tap(buyer.getByRole('dialog'), 'Call off');
+  await expect(text(buyer, 'Called off')).toBeVisible();
+  await expect.poll(market.output).toMatch(/Mail to ana@example.com: The deal for .* was called off/);
   await expect(text(buyer, 'ana@example.com')).toBeHidden();
 });
 
@@ -100,7 +103,7 @@ test('check 12: marking an ad sold declines both offers and takes it out of Brow
   const ad = await ana.publish();
   for (const name of ['Ben', 'Cleo']) await (await signUp(market, name)).offer(ad);
   const page = await open('/', ana);
-  await cards(page).click();
+  await click(cards(page));
   await tap(page, 'Mark sold');
   await tap(page.getByRole('dialog'), 'Mark sold');
   await expect(text(page, 'Sold')).toBeVisible();
@@ -109,7 +112,7 @@ test('check 12: marking an ad sold declines both offers and takes it out of Brow
   await tap(page, 'Offers');
   await expect(text(page, 'Declined')).toHaveCount(2);
   await tap(page, 'My ads');
-  await page.getByRole('tab', { name: 'Sold' }).click();
+  await click(page.getByRole('tab', { name: 'Sold' }));
   await expect(cards(page)).toHaveCount(1);
 });
 
@@ -120,6 +123,7 @@ test('a withdrawal that crosses an acceptance loses, and the screen catches up',
   await expect(text(page, 'Pending')).toBeVisible();
   await ana.ok('POST', `/offers/${offer.id}/accept`);
   await tap(page, 'Withdraw');
+  await tap(page.getByRole('dialog'), 'Withdraw');
   await expect(text(page, 'This offer is now accepted')).toBeVisible();
   await expect(text(page, 'ana@example.com')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { signUp } from '../server/testing/client';
 import { jpeg, writeInto } from '../server/testing/fixtures';
 import { mustRun } from '../server/testing/process';
-import { button, cards, choose, field, flickLeft, pullToRefresh, tap, text, tick } from './support/actions';
+import { button, cards, choose, click, field, flickLeft, pullToRefresh, tap, text, tick } from './support/actions';
 import { expect, expectAccessible, test } from './support/test';
 
 async function publishNearAndFar(market) {
@@ -115,7 +115,7 @@ test('the list pages on as it scrolls, and Back returns to the same card', async
     await page.mouse.wheel(0, 1500);
     await expect(oldest).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [50] });
-  await oldest.click();
+  await click(oldest);
   await expect(text(page, 'From the seller')).toBeVisible();
   // Stay as a reader would: a covered list re-measures itself a moment later, and an instant Back would outrun that.
   await page.waitForTimeout(1_000);
@@ -141,7 +141,7 @@ test('an ad’s link can be shared and reloaded, with gallery, video and the sel
 
   const page = await open('/', undefined, { permissions: ['clipboard-read', 'clipboard-write'] });
   await expect(cards(page).locator('img')).toHaveAttribute('src', /\/thumbnail$/);
-  await cards(page).click();
+  await click(cards(page));
   await tap(page, 'Share');
   await expect(text(page, 'Link copied')).toBeVisible();
   await page.goto(await page.evaluate(() => navigator.clipboard.readText()));

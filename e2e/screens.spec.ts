@@ -5,6 +5,7 @@ import {
   button,
   cards,
   choose,
+  click,
   field,
   fillProfile,
   pickGame,
@@ -100,7 +101,7 @@ for (const [size, viewport] of Object.entries(VIEWPORTS)) {
       await page.reload();
       await expect(text(page, '2 pending offers')).toBeVisible();
       await look('my-ads');
-      await cards(page).click();
+      await click(cards(page));
       await expect(button(page, 'Mark sold')).toBeVisible();
       await look('ad-owner');
       await tap(page, 'Delete');
@@ -108,7 +109,9 @@ for (const [size, viewport] of Object.entries(VIEWPORTS)) {
       await tap(page, 'Cancel');
       await tap(page, 'Back');
       await tap(page, 'Offers, 2 pending');
-      await button(page, 'Accept').first().click();
+      await click(button(page, 'Accept').first());
+      await look('accept');
+      await tap(page.getByRole('dialog'), 'Accept');
       await expect(text(page, 'cleo@example.com')).toBeVisible();
       await look('offers');
       await tap(page, 'Account');

@@ -6,6 +6,7 @@ import {
   button,
   cards,
   choose,
+  click,
   field,
   fillProfile,
   goToStep,
@@ -145,7 +146,7 @@ test('a failing upload is retried three times, then offers a button', async ({ m
   await expect(button(page, 'From library')).toBeDisabled();
   await tap(page, 'Next');
   await tap(page, 'Publish');
-  await cards(page).click();
+  await click(cards(page));
   await expect(text(page, 'Seller’s photo · 1/8')).toBeVisible();
 });
 
@@ -160,7 +161,7 @@ test('the owner edits, pauses, resumes and deletes an ad', async ({ market, open
   await goToStep(page, 'Handover');
   await tap(page, 'Change');
   await field(page, 'Postcode or town').fill('koeln');
-  await button(page, /^Köln/).first().click();
+  await click(button(page, /^Köln/).first());
   await goToStep(page, 'Preview');
   await tap(page, 'Save changes');
   await tap(page, 'Pause');
@@ -169,8 +170,8 @@ test('the owner edits, pauses, resumes and deletes an ad', async ({ market, open
   expect(await ana.get(`/ads/${ad.id}`)).toMatchObject({ price: 12.5, town: 'Köln', status: 'paused' });
 
   await page.goto('/my-ads');
-  await page.getByRole('tab', { name: 'Paused' }).click();
-  await cards(page).click();
+  await click(page.getByRole('tab', { name: 'Paused' }));
+  await click(cards(page));
   await tap(page, 'Resume');
   await expect(button(page, 'Pause')).toBeVisible();
   await tap(page, 'Delete');

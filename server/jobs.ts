@@ -1,3 +1,4 @@
+import { moveAdsToPlace } from './features/ads/followSeller';
 import { declineOffers } from './features/deals/declineOffers';
 import { offerMail, writtenOfferMail } from './features/deals/offerMail';
 import { clearExpiredSignIns } from './features/members/clearExpiredSignIns';
@@ -16,6 +17,7 @@ export const JOBS: Job<unknown>[] = [
   erasePhotoFiles,
   clearUnattachedPhotos,
   clearStaleUploads,
+  moveAdsToPlace,
   offerMail,
   writtenOfferMail,
   declineOffers,

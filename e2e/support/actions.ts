@@ -1,5 +1,7 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Locator, Page } from '@playwright/test';
 import type { Marketplace } from '../../server/testing/client';
+import { DOUBLE_TAP } from '../../src/utils/state/doubleTap';
 
 export const button = (within: Page | Locator, name: string | RegExp) =>
   within.getByRole('button', { name, exact: true });
@@ -8,13 +10,43 @@ export const text = (within: Page | Locator, content: string | RegExp) =>
   within.getByText(content, { exact: true }).filter({ visible: true });
 export const cards = (page: Page) => page.getByRole('link').and(page.locator('[href^="/ad/"]'));
 
-export const tap = (within: Page | Locator, name: string | RegExp) => button(within, name).click();
-export const choose = (page: Page, name: string) => page.getByRole('radio', { name: new RegExp(`^${name}`) }).click();
+const lastClicks = new WeakMap<Page, { time: number; x: number; y: number }>();
+
+/** One deliberate click: where the app would take it for half of a double tap, it waits as a person would. */
+export async function click(target: Locator) {
+  await target.hover();
+  const { x, y } = await centreOf(target);
+  const last = lastClicks.get(target.page());
+  if (last && Math.hypot(x - last.x, y - last.y) < 4 * DOUBLE_TAP.points)
+    await sleep(Math.max(0, last.time + DOUBLE_TAP.ms - Date.now()));
+  // eslint-disable-next-line no-restricted-syntax -- the one place that clicks
+  await target.click();
+  lastClicks.set(target.page(), { time: Date.now(), x, y });
+}
+
+async function centreOf(target: Locator) {
+  const { x, y, width, height } = (await target.boundingBox())!;
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Two taps on one spot. They carry their own times, so the second can wait until `between` has seen the first's effect. */
+export async function doubleTap(target: Locator, gapMs: number, between: () => Promise<unknown>) {
+  await sleep(DOUBLE_TAP.ms);
+  await target.hover();
+  const point = { ...(await centreOf(target)), button: 'left', clickCount: 1 } as const;
+  const devtools = await target.page().context().newCDPSession(target.page());
+  const start = Date.now();
+  for (const time of [start, start + gapMs]) {
+    for (const type of ['mousePressed', 'mouseReleased'] as const)
+      await devtools.send('Input.dispatchMouseEvent', { type, ...point, timestamp: time / 1000 });
+    await (time === start ? between() : sleep(DOUBLE_TAP.ms));
+  }
+}
+
+export const tap = (within: Page | Locator, name: string | RegExp) => click(button(within, name));
+export const choose = (page: Page, name: string) => click(page.getByRole('radio', { name: new RegExp(`^${name}`) }));
 export const tick = (within: Page | Locator, name: string) =>
-  within
-    .getByRole('checkbox', { name: new RegExp(`^${name}`) })
-    .first()
-    .click();
+  click(within.getByRole('checkbox', { name: new RegExp(`^${name}`) }).first());
 export const goToStep = (page: Page, name: string) => tap(page, new RegExp(`^Step \\d: ${name}$`));
 
 export async function signIn(page: Page, market: Marketplace, email: string) {
@@ -32,7 +64,7 @@ export async function fillProfile(page: Page, name: string, postcode: string) {
 
 export async function pickGame(page: Page, typed: string, title: string) {
   await field(page, 'Search the catalogue').fill(typed);
-  await page.getByRole('button', { name: title }).first().click();
+  await click(page.getByRole('button', { name: title }).first());
 }
 
 /** From the picker to the Exchange step, with a fixed price. */

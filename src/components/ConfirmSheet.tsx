@@ -10,21 +10,26 @@ export interface Question {
   title: string;
   consequence: string;
   confirmLabel: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
 }
 
 interface Props extends Question {
   onConfirm: () => unknown;
   onClose: () => void;
+  /** What is being confirmed, shown above its consequence. */
+  children?: ReactNode;
 }
 
 export function ConfirmSheet({
   title,
   consequence,
   confirmLabel,
+  cancelLabel = 'Cancel',
   isDestructive,
   onConfirm,
   onClose,
+  children,
 }: Props): ReactNode {
   const { busy, failure, submit } = useSubmit();
   const confirm = async (): Promise<void> => {
@@ -34,12 +39,13 @@ export function ConfirmSheet({
   return (
     <Sheet title={title} onClose={onClose}>
       <FormScroll>
+        {children}
         <Text>{consequence}</Text>
         <Notice isError>{failure}</Notice>
       </FormScroll>
       <BottomBar>
         <Row wrap>
-          <Button grow look="secondary" label="Cancel" onPress={onClose} />
+          <Button grow look="secondary" label={cancelLabel} onPress={onClose} />
           <Button
             grow
             look={isDestructive ? 'danger' : 'primary'}

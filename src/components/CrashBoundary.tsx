@@ -1,24 +1,35 @@
 import { Component, type ReactNode, Suspense } from 'react';
 import { Platform } from 'react-native';
+import { DownloadError } from '../utils/navigation/downloaded';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Spinner } from './Spinner';
 
-/** Catches a screen that fails to draw or, on the web, to download. */
-export class CrashBoundary extends Component<{ children: ReactNode }, { hasCrashed: boolean }> {
-  state = { hasCrashed: false };
+const MESSAGES = {
+  download: 'This screen could not be downloaded. Check your connection',
+  crash: 'This screen stopped because of a fault in the app',
+};
 
-  static getDerivedStateFromError(): { hasCrashed: boolean } {
-    return { hasCrashed: true };
+interface State {
+  failure: keyof typeof MESSAGES | null;
+}
+
+/** Catches a screen that fails to draw or, on the web, to download. */
+export class CrashBoundary extends Component<{ children: ReactNode }, State> {
+  state: State = { failure: null };
+
+  static getDerivedStateFromError(error: unknown): State {
+    return { failure: error instanceof DownloadError ? 'download' : 'crash' };
   }
 
   // A browser remembers a failed download until the page is loaded again.
-  retry = (): void => (Platform.OS === 'web' ? window.location.reload() : this.setState({ hasCrashed: false }));
+  retry = (): void => (Platform.OS === 'web' ? window.location.reload() : this.setState({ failure: null }));
 
   render(): ReactNode {
-    if (!this.state.hasCrashed) return <Suspense fallback={<Spinner />}>{this.props.children}</Suspense>;
+    const { failure } = this.state;
+    if (!failure) return <Suspense fallback={<Spinner />}>{this.props.children}</Suspense>;
     return (
-      <EmptyState icon="alert-triangle" message="This screen could not be opened. Check your connection">
+      <EmptyState icon={failure === 'download' ? 'wifi-off' : 'alert-triangle'} message={MESSAGES[failure]}>
         <Button label="Try again" look="secondary" onPress={this.retry} />
       </EmptyState>
     );

@@ -4,6 +4,7 @@ import { Easing, Modal, Platform, Pressable, StyleSheet, View } from 'react-nati
 import ModalBox from 'react-native-modalbox';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoidingView } from '../utils/device/keyboard';
+import { isSecondTap } from '../utils/state/doubleTap';
 import { RADIUS, SPACE } from '../utils/theme/tokens';
 import { themed, useIsWide } from '../utils/theme/useTheme';
 import { IconButton } from './Button';
@@ -51,7 +52,12 @@ export function Sheet({ title, onClose, tall, children }: Props): ReactNode {
           behavior="padding"
           style={[styles.stage, { paddingTop: top + SPACE.xl }, isWide && styles.wideStage]}
         >
-          <Pressable accessible={false} tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={event => isSecondTap(event) || close()}
+            style={StyleSheet.absoluteFill}
+          />
           <View style={[styles.sheet, isWide && styles.dialog, tall && styles.tall]}>
             <Row style={styles.header}>
               <Stack fill>

@@ -1,17 +1,20 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { isSecondTap } from '../utils/state/doubleTap';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-/** A Pressable that shows when it is pressed, hovered or disabled. */
-export function Touchable({ style, role = 'button', ...props }: TouchableProps): ReactNode {
+/** A Pressable that shows when it is pressed, hovered or disabled, and takes a double tap as one. */
+export function Touchable({ style, role = 'button', onPress, ...props }: TouchableProps): ReactNode {
   return (
     <Pressable
       role={role}
       {...props}
+      // Stopping the default keeps a browser from following a link.
+      onPress={event => (isSecondTap(event) ? event.preventDefault() : onPress?.(event))}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         style,
         hovered && styles.hovered,

@@ -3,6 +3,7 @@ import { signUp } from '../../testing/client';
 import { marketForEachTest } from '../../testing/eachTest';
 import { jpeg } from '../../testing/fixtures';
 import { hideAd } from '../moderation/hideAd';
+import { ADS_PER_STEP } from './store';
 
 const market = marketForEachTest();
 let ana;
@@ -135,4 +136,43 @@ test('My ads pages through every ad once', async () => {
   const second = await ana.get(`/me/ads?cursor=${first.nextCursor}`);
   expect([first.items.length, second.items.length, second.nextCursor]).toEqual([24, 6, null]);
   expect(new Set([...first.items, ...second.items].map(card => card.id)).size).toBe(30);
+});
+
+test('an edit that started from an older version gets a 409, and changes nothing', async () => {
+  const [ad, photo] = [await ana.publish(), await ana.upload(await jpeg())];
+  await ana.ok('PUT', `/ads/${ad.id}`, { ...ad, price: 20, photos: [photo.id] });
+  const { status, body } = await ana.call('PUT', `/ads/${ad.id}`, { ...ad, description: 'From an old form' });
+  expect([status, Object.keys(body.fields)]).toEqual([409, ['updatedAt']]);
+  expect(await ana.get(`/ads/${ad.id}`)).toMatchObject({ price: 20, photos: [photo.id], description: '' });
+  expect((await ana.call('PUT', `/ads/${ad.id}`, { ...ad, updatedAt: undefined })).status).toBe(200);
+});
+
+test('an ad has the distance of its card, for a viewer who gives a position', async () => {
+  const { id } = await ana.publish();
+  expect((await market.visitor.get(`/ads/${id}?lat=52.53&lng=13.38`)).distanceKm).toBe(5);
+  expect((await market.visitor.get(`/ads/${id}`)).distanceKm).toBeNull();
+});
+
+test('a seller’s open ads can follow them from their old place, and no others do', async () => {
+  const moving = [];
+  while (moving.length <= ADS_PER_STEP) moving.push(await ana.publish());
+  await ana.ok('POST', `/ads/${moving[0].id}/pause`);
+  const staying = [
+    await ana.publish({ town: 'Dresden' }),
+    await ana.publish(),
+    await (await signUp(market, 'Ben')).publish(),
+  ];
+  await ana.ok('POST', `/ads/${staying[1].id}/sold`);
+  const fromPlaceId = ana.user.placeId;
+  await ana.ok('PATCH', '/me', { postcode: '50667' });
+  expect(await ana.get(`/me/ads/count?placeId=${fromPlaceId}`)).toEqual({ count: moving.length });
+
+  await ana.ok('POST', '/me/ads/move', { fromPlaceId });
+  const townsOf = ads => Promise.all(ads.map(async ad => (await ana.get(`/ads/${ad.id}`)).town));
+  expect([await townsOf(moving), await townsOf(staying)]).toEqual([
+    moving.map(() => 'Köln'),
+    ['Dresden', 'Berlin', 'Berlin'],
+  ]);
+  expect(await market.visitor.search('lat=50.94&lng=6.96&maxKm=10')).toHaveLength(moving.length - 1);
+  expect((await ana.call('PUT', `/ads/${moving[1].id}`, moving[1])).status).toBe(409);
 });

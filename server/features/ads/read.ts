@@ -1,4 +1,5 @@
 import type { AdStatus, MyAdTab } from '../../../src/utils/rules/adStates';
+import { kmBetween, type Position, toPoint } from '../../../src/utils/rules/distance';
 import { toEuros } from '../../../src/utils/rules/money';
 import { statusAt } from '../../../src/utils/rules/offerStates';
 import type { Cursor, Page } from '../../../src/utils/rules/paging';
@@ -19,10 +20,15 @@ function isVisible(status: AdStatus, viewer: { isSeller: boolean; hasOffered: bo
   return status !== 'deleted';
 }
 
-export async function readAd({ db, now }: Context, id: number, viewerId: number): Promise<Ad> {
+export async function readAd(
+  { db, now }: Context,
+  id: number,
+  viewerId: number,
+  from: Position | null = null,
+): Promise<Ad> {
   const row = await selectCards(db)
     .select(['status', 'sellerId', 'exchangeGameId', 'topUpAmount', 'topUpPayer', 'inPerson', 'codEnabled'])
-    .select(['deliveryCost', 'ads.description', 'placeId', 'updatedAt'])
+    .select(['deliveryCost', 'ads.description', 'placeId', 'lat', 'lng', 'updatedAt'])
     // Counted for the seller alone: a popular ad has many offers and many viewers.
     .select(ad =>
       ad.case().when('sellerId', '=', viewerId).then(pendingOfferCount(now())).else(0).end().as('pendingOffers'),
@@ -46,6 +52,7 @@ export async function readAd({ db, now }: Context, id: number, viewerId: number)
   const photos = splitList(row.photoIds);
   return {
     ...toCard(row),
+    distanceKm: from && kmBetween(toPoint(from), toPoint(row)),
     status: row.status,
     sellerId: String(row.sellerId),
     sellerName: row.sellerName ?? '',

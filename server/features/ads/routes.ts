@@ -1,17 +1,21 @@
 import * as z from 'zod';
 import { adInput } from '../../../src/utils/rules/adInput';
 import { MY_AD_TABS } from '../../../src/utils/rules/adStates';
+import { idField } from '../../../src/utils/rules/fields';
 import { cursorField, pageView } from '../../../src/utils/rules/paging';
-import { adView, myCardView } from '../../../src/utils/rules/views';
+import { viewerQuery } from '../../../src/utils/rules/searchInput';
+import { adCountView, adView, myCardView } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
-import { type Api, idParams } from '../../infra/http/api';
+import { type Api, idParams, NO_CONTENT } from '../../infra/http/api';
 import { WRITE_RATE } from '../../infra/http/rateLimits';
+import { countAdsAt, followSeller } from './followSeller';
 import { listMyAds, readAd } from './read';
 import { publishAd } from './write';
 
 const publishHeaders = z.looseObject({
   'idempotency-key': z.string().max(200, 'Use 200 characters at most').optional(),
 });
+const placeId = idField('Give the id of a place');
 const myAdsQuery = z.object({
   status: z.enum(MY_AD_TABS, `Use one of: ${MY_AD_TABS.join(', ')}`).default('active'),
   cursor: cursorField,
@@ -26,8 +30,25 @@ export function adRoutes(api: Api, context: Context): void {
     ({ memberId, query }) => listMyAds(context, memberId, query.status, query.cursor),
   );
 
-  api.get('/ads/:id', { config: { access: 'optional' }, schema: oneAd }, ({ params, memberId }) =>
-    readAd(context, params.id, memberId),
+  api.get(
+    '/ads/:id',
+    { config: { access: 'optional' }, schema: { ...oneAd, querystring: viewerQuery } },
+    ({ params, memberId, query }) => readAd(context, params.id, memberId, query.position),
+  );
+
+  api.get(
+    '/me/ads/count',
+    { schema: { querystring: z.object({ placeId }), response: { 200: adCountView } } },
+    ({ memberId, query }) => countAdsAt(context, memberId, query.placeId),
+  );
+
+  api.post(
+    '/me/ads/move',
+    { config: WRITE_RATE, schema: { body: z.object({ fromPlaceId: placeId }), response: NO_CONTENT } },
+    async ({ memberId, body }, reply) => {
+      await followSeller(context, memberId, body.fromPlaceId);
+      return reply.status(204).send();
+    },
   );
 
   api.post(

@@ -4,6 +4,9 @@ import { nextRevision } from '../../infra/db/revisions';
 import type { Row, Tables } from '../../infra/db/schema';
 import { notFound, Refusal } from '../../infra/errors';
 
+/** An ad is changed by statements of its own, so a step of a large change takes fewer of them than of other rows. */
+export const ADS_PER_STEP = 20;
+
 export async function findAd({ db }: Context, id: number): Promise<Row<'ads'>> {
   const ad = await db
     .selectFrom('ads')
@@ -28,4 +31,9 @@ export async function updateAd({ db }: Context, id: number, changes: Updateable<
     .set({ ...changes, revision: await nextRevision(db, 'ads') })
     .where('id', '=', id)
     .execute();
+}
+
+/** `updatedAt` is also the ad's version, so no two edits share one. */
+export function nextVersion({ now }: Context, ad: Pick<Row<'ads'>, 'updatedAt'>): number {
+  return Math.max(now(), ad.updatedAt + 1);
 }

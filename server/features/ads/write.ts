@@ -1,6 +1,5 @@
 import type { AdInput } from '../../../src/utils/rules/adInput';
 import { isOpen } from '../../../src/utils/rules/adStates';
-import { isSameItem } from '../../../src/utils/rules/adTerms';
 import type { Context } from '../../context';
 import { nextRevision } from '../../infra/db/revisions';
 import { joinList, type Row } from '../../infra/db/schema';
@@ -11,7 +10,7 @@ import { requireProfile } from '../members/profile';
 import { attachPhotos } from '../photos/store';
 import { townKey } from '../places/keys';
 import { placeById, resolvePlace } from '../places/lookup';
-import { updateAd } from './store';
+import { nextVersion, updateAd } from './store';
 
 export function publishAd(
   outer: Context,
@@ -49,13 +48,11 @@ export function publishAd(
   });
 }
 
-/** Returns whether the ad is now for another item than before. */
-export async function rewriteAd(context: Transaction, ad: Row<'ads'>, input: AdInput): Promise<boolean> {
+export async function rewriteAd(context: Transaction, ad: Row<'ads'>, input: AdInput): Promise<void> {
   if (!isOpen(ad.status) || ad.placeId === null) throw conflict(`This ad is ${ad.status}, so it cannot be edited`);
   const terms = await checkedTerms(context, input, ad.placeId);
-  await updateAd(context, ad.id, { ...terms, updatedAt: Math.max(context.now(), ad.updatedAt + 1) });
+  await updateAd(context, ad.id, { ...terms, updatedAt: nextVersion(context, ad) });
   await attachPhotos(context, ad, input.photos);
-  return !isSameItem(terms, ad);
 }
 
 /** The input as columns, once the catalogue and the places agree with it. */

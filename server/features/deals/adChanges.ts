@@ -1,13 +1,17 @@
 // Changes to an ad, with what they do to its offers.
 import type { AdInput } from '../../../src/utils/rules/adInput';
-import type { AdAction } from '../../../src/utils/rules/adStates';
+import { AD_CHANGED_SINCE, type AdAction, ITEM_IS_RESERVED } from '../../../src/utils/rules/adStates';
+import { isSameItem } from '../../../src/utils/rules/adTerms';
 import type { Context } from '../../context';
 import type { Row } from '../../infra/db/schema';
 import { inTransaction, type Transaction } from '../../infra/db/transaction';
+import { conflict, Refusal } from '../../infra/errors';
 import { moveAd } from '../ads/lifecycle';
+import { isAccepted } from '../ads/offerSql';
 import { findOwnAd } from '../ads/store';
 import { rewriteAd } from '../ads/write';
 import { declinePendingOffers } from './declineOffers';
+import { MOVED_OFFER_FIELDS, moveOffers } from './moveOffers';
 
 const WHY_OFFERS_END: Partial<Record<AdAction, string>> = {
   sold: 'The game has been sold.',
@@ -17,12 +21,20 @@ const WHY_OFFERS_END: Partial<Record<AdAction, string>> = {
 
 export async function takeAdAction(
   context: Transaction,
-  ad: Pick<Row<'ads'>, 'id' | 'status'>,
+  ad: Pick<Row<'ads'>, 'id' | 'status' | 'soldAt'>,
   action: AdAction,
 ): Promise<void> {
   await moveAd(context, ad, action);
   const reason = WHY_OFFERS_END[action];
-  if (reason) await declinePendingOffers(context, ad.id, reason);
+  if (!reason) return;
+  // A sale is final. Without one, a deal cannot outlive its ad.
+  if (action !== 'sold' && ad.soldAt === null)
+    await moveOffers(context, await acceptedOffers(context, ad.id), 'decline', reason);
+  await declinePendingOffers(context, ad.id, reason);
+}
+
+function acceptedOffers({ db }: Context, adId: number) {
+  return db.selectFrom('offers').select(MOVED_OFFER_FIELDS).where('adId', '=', adId).where(isAccepted).execute();
 }
 
 export function changeOwnAd(
@@ -34,9 +46,21 @@ export function changeOwnAd(
   return inTransaction(outer, async context => takeAdAction(context, await findOwnAd(context, id, memberId), action));
 }
 
-export function editAd(outer: Context, id: number, sellerId: number, input: AdInput): Promise<void> {
+/** `seenVersion` is the `updatedAt` of the ad that the seller started from. */
+export function editAd(
+  outer: Context,
+  id: number,
+  sellerId: number,
+  input: AdInput,
+  seenVersion?: string,
+): Promise<void> {
   return inTransaction(outer, async context => {
-    if (await rewriteAd(context, await findOwnAd(context, id, sellerId), input))
-      await declinePendingOffers(context, id, 'The seller changed the ad’s game, platform or condition.');
+    const ad = await findOwnAd(context, id, sellerId);
+    if (seenVersion && Date.parse(seenVersion) !== ad.updatedAt)
+      throw new Refusal(409, AD_CHANGED_SINCE, { updatedAt: AD_CHANGED_SINCE });
+    await rewriteAd(context, ad, input);
+    if (isSameItem(input, ad)) return;
+    if ((await acceptedOffers(context, id)).length > 0) throw conflict(ITEM_IS_RESERVED);
+    await declinePendingOffers(context, id, 'The seller changed the ad’s game, platform or condition.');
   });
 }

@@ -1,4 +1,4 @@
-import { adInput } from '../../../src/utils/rules/adInput';
+import { adEdit } from '../../../src/utils/rules/adInput';
 import type { Context } from '../../context';
 import { type Api, idParams, NO_CONTENT } from '../../infra/http/api';
 import { WRITE_RATE } from '../../infra/http/rateLimits';
@@ -10,9 +10,9 @@ import { changeOwnAd, editAd } from './adChanges';
 export function adChangeRoutes(api: Api, context: Context): void {
   api.put(
     '/ads/:id',
-    { config: WRITE_RATE, schema: { ...oneAd, body: adInput } },
-    async ({ params, memberId, body }) => {
-      await editAd(context, params.id, memberId, body);
+    { config: WRITE_RATE, schema: { ...oneAd, body: adEdit } },
+    async ({ params, memberId, body: { updatedAt, ...input } }) => {
+      await editAd(context, params.id, memberId, input, updatedAt);
       return readAd(context, params.id, memberId);
     },
   );

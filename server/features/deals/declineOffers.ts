@@ -1,7 +1,7 @@
 import type { Transaction } from '../../infra/db/transaction';
 import { ROWS_PER_STEP, steppedJob, workInSteps } from '../../infra/jobs/steps';
 import { isWaiting } from '../ads/offerSql';
-import { moveOffers } from './moveOffers';
+import { MOVED_OFFER_FIELDS, moveOffers } from './moveOffers';
 
 interface Declining {
   adId: number;
@@ -14,7 +14,7 @@ interface Declining {
 export const declineOffers = steppedJob<Declining>('decline offers', async (context, work) => {
   const offers = await context.db
     .selectFrom('offers')
-    .select(['id', 'adId', 'sellerId', 'buyerId', 'status'])
+    .select(MOVED_OFFER_FIELDS)
     .where('adId', '=', work.adId)
     .where('buyerId', '>', work.afterBuyerId)
     .where(isWaiting(context.now()))

@@ -39,7 +39,11 @@ test('random actions by three members, some at once, keep every promise about of
           if (kind === 'wait') return market.wait(4 * DAY);
           if (kind === 'offer') return member.tryOffer(ads[which % 3]);
           if (kind === 'edit')
-            return member.call('PUT', `/ads/${own.id}`, { ...own, condition: which % 2 ? 'good' : 'worn' });
+            return member.call('PUT', `/ads/${own.id}`, {
+              ...own,
+              updatedAt: undefined,
+              condition: which % 2 ? 'good' : 'worn',
+            });
           if (['pause', 'resume', 'sold'].includes(kind)) return member.call('POST', `/ads/${own.id}/${kind}`);
           const offer = views[who][which % views[who].length];
           if (!offer) return;

@@ -2,7 +2,7 @@ import type { Party } from '../../../src/utils/rules/adTerms';
 import { statusAt } from '../../../src/utils/rules/offerStates';
 import type { Transaction } from '../../infra/db/transaction';
 import { ROWS_PER_STEP } from '../../infra/jobs/steps';
-import { moveOffers } from './moveOffers';
+import { MOVED_OFFER_FIELDS, moveOffers } from './moveOffers';
 
 const LEAVING = {
   seller: { action: 'decline', ownWords: { edition: null } },
@@ -24,7 +24,7 @@ export async function leaveOffers(
   const offers = await db
     .selectFrom('offers')
     .innerJoin('ads', 'ads.id', 'offers.adId')
-    .select(['offers.id', 'adId', 'offers.sellerId', 'buyerId', 'offers.status', 'offers.createdAt', 'soldAt'])
+    .select([...MOVED_OFFER_FIELDS, 'offers.createdAt', 'soldAt'])
     .where(`offers.${role}Id`, '=', memberId)
     .where('offers.id', '>', afterId)
     .orderBy('offers.id')

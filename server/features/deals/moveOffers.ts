@@ -5,6 +5,7 @@ import type { Transaction } from '../../infra/db/transaction';
 import { updateAd } from '../ads/store';
 import { announce, type OfferParties } from './offerMail';
 
+export const MOVED_OFFER_FIELDS = ['offers.id', 'adId', 'offers.sellerId', 'buyerId', 'offers.status'] as const;
 type MovedOffer = OfferParties & Pick<Row<'offers'>, 'adId' | 'status'>;
 
 /** Moves offers along the state table, and tells the other side of each. */
@@ -17,7 +18,11 @@ export async function moveOffers(
   if (offers.length === 0) return;
   const { actor, to } = OFFER_TRANSITIONS[action];
   const ids = offers.map(offer => offer.id);
-  await context.db.updateTable('offers').set({ status: to }).where('id', 'in', ids).execute();
+  await context.db
+    .updateTable('offers')
+    .set({ status: to, ...(to === 'accepted' && { acceptedAt: context.now() }) })
+    .where('id', 'in', ids)
+    .execute();
   // The ad's card gains or loses "Reserved".
   for (const { adId, status } of offers) if (status === 'accepted' || to === 'accepted') await updateAd(context, adId);
   await announce(context, offers, { status: to, reader: otherParty(actor), reason });

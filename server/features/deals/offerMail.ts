@@ -17,7 +17,8 @@ interface News {
   reason?: string;
 }
 
-function subjectOf({ status, otherName, ad }: Offer): string {
+function subjectOf({ status, calledOff, otherName, ad }: Offer): string {
+  if (calledOff) return `The deal for ${ad.title} was called off`;
   if (status === 'pending') return `${otherName} made an offer for ${ad.title}`;
   if (status === 'withdrawn') return `${otherName} withdrew their offer for ${ad.title}`;
   return `Your offer for ${ad.title} was ${status}`;
@@ -32,7 +33,9 @@ export const offerMail = mailJob<News>({
     const row = await findOffer(context, offerId);
     const recipient = row[`${reader}Email`];
     if (!recipient) return null;
-    const offer = { ...toOffer(row, row[`${reader}Id`], context.now()), status };
+    // The offer may have moved on while this mail waited.
+    const present = toOffer(row, row[`${reader}Id`], context.now());
+    const offer = { ...present, status, calledOff: present.calledOff && status === present.status };
     const subject = subjectOf(offer);
     const link = `${context.publicUrl()}${PAGE_PATHS.Offers}?box=${reader === 'seller' ? 'received' : 'sent'}`;
     const invitation =

@@ -80,10 +80,10 @@ test('after 7 days a pending offer is expired with no job, and blocks nothing', 
 
 test('an offer keeps its terms, and is declined when the item changes', async () => {
   await ben.offer(ad, { handover: 'cod' });
-  await ana.ok('PUT', `/ads/${ad.id}`, { ...ad, price: 40, deliveryCost: 9 });
+  const edited = await ana.ok('PUT', `/ads/${ad.id}`, { ...ad, price: 40, deliveryCost: 9 });
   expect(await ben.offers('sent')).toMatchObject([{ status: 'pending', total: 28.9 }]);
   expect((await cleo.tryOffer(ad, { amount: 40, adUpdatedAt: ad.updatedAt })).status).toBe(409);
-  await ana.ok('PUT', `/ads/${ad.id}`, { ...ad, condition: 'worn' });
+  await ana.ok('PUT', `/ads/${ad.id}`, { ...edited, condition: 'worn' });
   expect(await ben.offers('sent')).toMatchObject([{ status: 'declined', ad: { condition: 'good' } }]);
 });
 
@@ -125,7 +125,7 @@ test('each offer and answer sends the other side one mail with a link, at the si
     ['ana', 'Ben made', 'received'],
     ['ana', 'Cleo made', 'received'],
     ['ben', 'accepted', 'sent'],
-    ['ana', 'withdrew', 'received'],
+    ['ana', 'called off', 'received'],
     ['cleo', 'declined', 'sent'],
   ];
   expect(await market.takeMail()).toMatchObject(

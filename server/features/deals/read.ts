@@ -25,6 +25,7 @@ function selectOffers(db: Db) {
       'games.coverUrl',
       'offered.title as offeredGameTitle',
       'ads.status as adStatus',
+      'ads.soldAt',
       isReserved.as('reserved'),
     ])
     .select(['seller.displayName as sellerName', 'seller.contactEmail as sellerContact', 'seller.email as sellerEmail'])
@@ -59,6 +60,7 @@ export function toOffer(row: OfferRow, viewerId: number, now: number): Offer {
     otherName: row[`${other}Name`] ?? 'A former member',
     contactEmail: row.status === 'accepted' ? (row[`${other}Contact`] ?? undefined) : undefined,
     status: statusAt(row, now),
+    calledOff: row.acceptedAt !== null && row.status !== 'accepted',
     type: row.type,
     offeredGameId: row.offeredGameId ? String(row.offeredGameId) : null,
     offeredGameTitle: row.offeredGameTitle,
@@ -69,7 +71,16 @@ export function toOffer(row: OfferRow, viewerId: number, now: number): Offer {
     total: offerTotal(payments),
     message: row.message,
     createdAt: new Date(row.createdAt).toISOString(),
-    ad: { title, coverUrl, platformId, condition, edition, status: row.adStatus, reserved: Boolean(row.reserved) },
+    ad: {
+      title,
+      coverUrl,
+      platformId,
+      condition,
+      edition,
+      status: row.adStatus,
+      reserved: Boolean(row.reserved),
+      sold: row.soldAt !== null,
+    },
   };
 }
 

@@ -14,6 +14,10 @@ test('a session lasts 90 days', async () => {
 
 test.each([
   [{ displayName: 'A' }, 'displayName'],
+  [{ displayName: '\u200b\u200b\u200b' }, 'displayName'],
+  [{ displayName: '\u3164\u3164' }, 'displayName'],
+  [{ displayName: '\u2800 \u115f\uffa0' }, 'displayName'],
+  [{ displayName: 'A\u200d\u0301' }, 'displayName'],
   [{ displayName: 'x'.repeat(31) }, 'displayName'],
   [{ contactEmail: 'a@b.com\nBcc: c@d.com' }, 'contactEmail'],
   [{ contactEmail: 'a@b.com,c@d.com' }, 'contactEmail'],
@@ -31,4 +35,8 @@ test('a name and a place come before a first ad or offer', async () => {
   expect((await ben.tryOffer(ad)).body.fields).toHaveProperty('displayName');
   await ben.ok('PATCH', '/me', { displayName: 'Ben' });
   expect((await ben.call('POST', '/ads', await ben.adBody())).body.fields).toHaveProperty('placeId');
+});
+
+test.each(['Jo', 'Zoë', '山田', 'राम', '👩‍🚀 Kim'])('the display name %j is kept', async displayName => {
+  expect(await (await signUp(market, 'Ana')).ok('PATCH', '/me', { displayName })).toMatchObject({ displayName });
 });

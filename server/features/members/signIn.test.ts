@@ -34,6 +34,19 @@ test('an address in any case or padding is one account', async () => {
   expect(second.body.user.id).toBe(first.body.user.id);
 });
 
+test.each(['info@kfz-müller.example', 'Info@KFZ-MÜLLER.example', 'info@kfz-mu\u0308ller.example'])(
+  '%j is the same member as its punycode form',
+  async typed => {
+    const ascii = 'info@xn--kfz-mller-u9a.example';
+    const ids = [];
+    for (const email of [typed, ascii]) {
+      await ask(MINE, email);
+      ids.push((await verify(await market.codeFor(ascii), MINE, email)).body.user.id);
+    }
+    expect(ids[0]).toBe(ids[1]);
+  },
+);
+
 test.each([' 012 345 ', '012-345', '012\u00a0345\n', '\u200e012345', '０１２３４５'])(
   'the code 012345 is accepted as %j',
   async typed => {

@@ -4,14 +4,13 @@ import { inTransaction, type Transaction } from '../../infra/db/transaction';
 import { steppedJob, workInSteps } from '../../infra/jobs/steps';
 import { mailTag } from '../../infra/mail/savedMail';
 import { moveAd } from '../ads/lifecycle';
+import { ADS_PER_STEP } from '../ads/store';
 import { forgetRequests } from '../catalogue/requests';
 import { leaveOffers } from '../deals/leaveOffers';
 import { readProfile } from '../members/profile';
 import { forgetSignIns } from '../members/signIn';
 import { deletePhotos } from '../photos/store';
 import { queueTraceErasure } from './traces';
-
-const ADS_PER_STEP = 20;
 
 /** Each does a step's worth, and returns an id to go on after, or null once its part is done. */
 type Stage = (context: Transaction, memberId: number, afterId: number) => Promise<number | null>;

@@ -113,6 +113,8 @@ export interface Tables {
     handover: Handover;
     deliveryCost: number | null;
     message: string;
+    /** Stays when the deal is called off. */
+    acceptedAt: number | null;
     createdAt: number;
   };
   jobs: {

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { useSaveProfileMutation } from '../../utils/api/account';
-import { toast } from '../../utils/device/toast';
+import { type ProfileChanges, useSaveProfileMutation } from '../../utils/api/account';
 import { placeOfUser } from '../../utils/format/place';
 import { LIMITS } from '../../utils/rules/limits';
 import type { User } from '../../utils/rules/views';
@@ -14,21 +13,36 @@ import { Stack } from '../Layout';
 import { Notice } from '../Notice';
 import { PlaceField } from '../PlaceField';
 
-/** `brief` asks only for what a first ad or offer needs. */
-export function ProfileForm({ user, brief }: { user: User; brief?: boolean }): ReactNode {
+interface Props {
+  user: User;
+  /** Asks only for what a first ad or offer needs. */
+  brief?: boolean;
+  onSaved?: (saved: User) => unknown;
+}
+
+/** Sends only what was edited here, and shows the rest as the server has it, so another device's changes survive. */
+export function ProfileForm({ user, brief, onSaved }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const [saveProfile] = useSaveProfileMutation();
-  const { busy, errors, failure, submit } = useSubmit(['displayName', 'placeId', 'contactEmail']);
-  const [displayName, setDisplayName] = useState(user.displayName ?? '');
-  const [contactEmail, setContactEmail] = useState(user.contactEmail);
+  const [edits, setEdits] = useState<ProfileChanges>({});
+  const { displayName = user.displayName ?? '', contactEmail = user.contactEmail } = edits;
   const place = usePlaceInput(placeOfUser(user));
+  const { busy, errors, failure, submit } = useSubmit({ displayName, contactEmail, placeId: place.text });
 
   const save = (): void =>
     submit(async () => {
       const found = await place.resolve();
       if ('error' in found) return { placeId: found.error };
-      dispatch(profileChanged(await saveProfile({ displayName, contactEmail, placeId: found.place.id }).unwrap()));
-      if (!brief) toast('Profile saved');
+      const saved = await saveProfile({
+        // A missing name is sent too, for the server to refuse beside its field.
+        ...(!user.displayName && { displayName }),
+        ...edits,
+        ...(found.place.id !== user.placeId && { placeId: found.place.id }),
+      }).unwrap();
+      dispatch(profileChanged(saved));
+      setEdits({});
+      place.reset();
+      await onSaved?.(saved);
     });
 
   return (
@@ -40,7 +54,8 @@ export function ProfileForm({ user, brief }: { user: User; brief?: boolean }): R
         maxLength={LIMITS.maxNameLength}
         value={displayName}
         error={errors.displayName}
-        onChangeText={setDisplayName}
+        readOnly={busy}
+        onChangeText={typed => setEdits({ ...edits, displayName: typed })}
       />
       <PlaceField
         input={place}
@@ -56,7 +71,8 @@ export function ProfileForm({ user, brief }: { user: User; brief?: boolean }): R
           autoCorrect={false}
           value={contactEmail}
           error={errors.contactEmail}
-          onChangeText={setContactEmail}
+          readOnly={busy}
+          onChangeText={typed => setEdits({ ...edits, contactEmail: typed })}
         />
       )}
       <Notice isError>{failure}</Notice>

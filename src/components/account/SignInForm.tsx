@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSendCodeMutation, useVerifyCodeMutation } from '../../utils/api/account';
 import { useMetaQuery } from '../../utils/api/api';
-import { signedIn } from '../../utils/state/session';
-import { useAppDispatch } from '../../utils/state/store';
+import { codeRequested, signedIn } from '../../utils/state/session';
+import { useAppDispatch, useAppSelector } from '../../utils/state/store';
 import { useSubmit } from '../../utils/state/useSubmit';
 import { SPACE, TYPE } from '../../utils/theme/tokens';
 import { Button } from '../Button';
@@ -18,37 +18,37 @@ export function SignInForm({ title }: { title: string }): ReactNode {
   const { data: meta } = useMetaQuery();
   const [sendCode] = useSendCodeMutation();
   const [verifyCode] = useVerifyCodeMutation();
-  const { busy, errors, failure, submit, clear } = useSubmit(['email', 'code']);
-  const [email, setEmail] = useState('');
+  const sent = useAppSelector(state => state.session.codeRequest);
+  const [typedEmail, setEmail] = useState(sent?.email ?? '');
   const [code, setCode] = useState('');
-  const [requestIds, setRequestIds] = useState<string[]>([]);
-  const codesSent = requestIds.length;
+  const email = sent?.email ?? typedEmail;
+  const { busy, errors, failure, submit, clear } = useSubmit({ email, code });
 
   const askForCode = (): void =>
     submit(async () => {
       const { requestId } = await sendCode({ email }).unwrap();
       setCode('');
-      setRequestIds([...requestIds, requestId]);
+      dispatch(codeRequested({ email: email.trim(), requestId, isRepeat: sent !== null }));
     });
   const signIn = (): void => submit(async () => void dispatch(signedIn(await verifyCode({ email, code }).unwrap())));
   const changeAddress = (): void => {
     clear();
-    setRequestIds([]);
+    dispatch(codeRequested(null));
   };
 
   return (
     <Stack gap="l">
       <Stack gap="xs">
-        <Heading>{codesSent ? 'Check your e-mail' : title}</Heading>
-        {codesSent ? (
-          <CodeProgress requestId={requestIds[codesSent - 1]} email={email.trim()} isRepeat={codesSent > 1} />
+        <Heading>{sent ? 'Check your e-mail' : title}</Heading>
+        {sent ? (
+          <CodeProgress {...sent} />
         ) : (
           <Text tone="muted">
             We e-mail you a code, so there is no password. If you are new, this creates your account.
           </Text>
         )}
       </Stack>
-      {codesSent ? (
+      {sent ? (
         <TextField
           key="code"
           label="Code"
@@ -77,8 +77,8 @@ export function SignInForm({ title }: { title: string }): ReactNode {
         />
       )}
       <Notice isError>{failure}</Notice>
-      <Button label={codesSent ? 'Sign in' : 'Send code'} busy={busy} onPress={codesSent ? signIn : askForCode} />
-      {codesSent > 0 && (
+      <Button label={sent ? 'Sign in' : 'Send code'} busy={busy} onPress={sent ? signIn : askForCode} />
+      {sent && (
         <Row wrap>
           <Button grow look="quiet" label="Send again" onPress={askForCode} />
           <Button grow look="quiet" label="Change address" onPress={changeAddress} />

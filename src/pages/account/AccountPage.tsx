@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { ProfileForm } from '../../components/account/ProfileForm';
 import { SignInForm } from '../../components/account/SignInForm';
 import { Badge } from '../../components/Badge';
 import { FormScroll, Stack } from '../../components/Layout';
@@ -8,6 +7,7 @@ import { Heading, Text } from '../../components/Text';
 import { useUser } from '../../utils/state/store';
 import { Credits } from './Credits';
 import { LeaveButtons } from './LeaveButtons';
+import { Profile } from './Profile';
 
 export function AccountPage(): ReactNode {
   const user = useUser();
@@ -20,7 +20,7 @@ export function AccountPage(): ReactNode {
               <Heading>Profile</Heading>
               <Text tone="muted">Signed in as {user.email}</Text>
             </Stack>
-            <ProfileForm key={`${user.id} ${user.placeId}`} user={user} />
+            <Profile key={user.id} user={user} />
             <LeaveButtons user={user} />
           </>
         ) : (

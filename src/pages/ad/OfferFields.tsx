@@ -35,7 +35,10 @@ interface Props {
 
 export function OfferFields({ ad, kind, form, onChange, onSent }: Props): ReactNode {
   const [sendOffer] = useSendOfferMutation();
-  const { busy, errors, summary, submit, clear } = useSubmit([...FIELDS[kind], 'handover', 'message']);
+  const body = offerBody(kind, form, ad);
+  const { busy, errors, summary, submit, clear } = useSubmit(
+    Object.fromEntries([...FIELDS[kind], 'handover', 'message'].map(name => [name, body[name]])),
+  );
   const checked = checkOffer(kind, form, ad);
 
   function change(changes: Partial<OfferForm>): void {
@@ -45,7 +48,7 @@ export function OfferFields({ ad, kind, form, onChange, onSent }: Props): ReactN
   const send = (): void =>
     submit(async () => {
       if (Object.keys(checked.errors).length > 0) return checked.errors;
-      await sendOffer({ adId: ad.id, body: offerBody(kind, form, ad) }).unwrap();
+      await sendOffer({ adId: ad.id, body }).unwrap();
       toast('Offer sent');
       onSent();
     });

@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { Button, IconButton } from '../../components/Button';
-import { ConfirmSheet, type Question } from '../../components/ConfirmSheet';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { type OwnerAction, useChangeAdMutation } from '../../utils/api/ads';
+import { api } from '../../utils/api/api';
 import { apiError } from '../../utils/api/http';
 import { toast, toastError } from '../../utils/device/toast';
 import { pendingText } from '../../utils/format/ad';
@@ -11,20 +12,7 @@ import type { Ad } from '../../utils/rules/views';
 import { draftDiscarded, editDraftId } from '../../utils/state/drafts';
 import { useAppDispatch } from '../../utils/state/store';
 import { ActionBar } from './ActionBar';
-
-const QUESTIONS = {
-  sold: {
-    title: 'Mark as sold?',
-    consequence: 'The ad leaves Browse for good, and any pending offers are declined.',
-    confirmLabel: 'Mark sold',
-  },
-  delete: {
-    title: 'Delete this ad?',
-    consequence: 'The ad and its photos are erased, and any pending offers are declined.',
-    confirmLabel: 'Delete',
-    isDestructive: true,
-  },
-} satisfies Record<string, Question>;
+import { type FinalAction, ownerQuestion } from './ownerQuestions';
 
 const DONE = { pause: 'Ad paused', resume: 'Ad is live again', sold: 'Marked as sold', delete: 'Ad deleted' };
 
@@ -32,14 +20,20 @@ export function OwnerBar({ ad }: { ad: Ad }): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const [changeAd, { isLoading }] = useChangeAdMutation();
-  const [asking, setAsking] = useState<keyof typeof QUESTIONS | null>(null);
+  const [asking, setAsking] = useState<FinalAction | null>(null);
   const { id, status, own } = ad;
+
+  function ask(action: FinalAction): void {
+    // Offers may have come, or been accepted on another device, since the ad was read.
+    dispatch(api.util.invalidateTags(['Ad']));
+    setAsking(action);
+  }
 
   async function act(action: OwnerAction): Promise<void> {
     const { error } = await changeAd({ id, action });
     if (error) return toastError(apiError(error).message);
     toast(DONE[action]);
-    if (action in QUESTIONS) dispatch(draftDiscarded(editDraftId(id)));
+    if (action === 'sold' || action === 'delete') dispatch(draftDiscarded(editDraftId(id)));
     if (action === 'delete') showTab(navigation, { screen: 'MyAds' });
   }
 
@@ -60,13 +54,15 @@ export function OwnerBar({ ad }: { ad: Ad }): ReactNode {
       {canChangeAd(status, 'resume') && (
         <Button grow look="secondary" label="Resume" disabled={isLoading} onPress={() => act('resume')} />
       )}
-      {canChangeAd(status, 'sold') && <Button grow label="Mark sold" onPress={() => setAsking('sold')} />}
+      {canChangeAd(status, 'sold') && <Button grow label="Mark sold" onPress={() => ask('sold')} />}
       {isOpen(status) ? (
-        <IconButton label="Delete" icon="trash-2" onPress={() => setAsking('delete')} />
+        <IconButton label="Delete" icon="trash-2" onPress={() => ask('delete')} />
       ) : (
-        <Button grow look="secondary" icon="trash-2" label="Delete" onPress={() => setAsking('delete')} />
+        <Button grow look="secondary" icon="trash-2" label="Delete" onPress={() => ask('delete')} />
       )}
-      {asking && <ConfirmSheet {...QUESTIONS[asking]} onConfirm={() => act(asking)} onClose={() => setAsking(null)} />}
+      {asking && (
+        <ConfirmSheet {...ownerQuestion(asking, ad)} onConfirm={() => act(asking)} onClose={() => setAsking(null)} />
+      )}
     </ActionBar>
   );
 }

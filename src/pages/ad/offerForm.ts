@@ -1,5 +1,5 @@
 import { type Condition, type Handover, handoversOf, type Party } from '../../utils/rules/adTerms';
-import { type FieldErrors, fieldErrors } from '../../utils/rules/fields';
+import { fieldErrors, type FieldErrors } from '../../utils/rules/fields';
 import { formatMoney, moneyText, toEuros } from '../../utils/rules/money';
 import { offerInput, offerMismatches } from '../../utils/rules/offerInput';
 import { deliveryCostFor, type OfferKind, offerTotal } from '../../utils/rules/offerTerms';
@@ -40,7 +40,7 @@ export function offeredGame(form: OfferForm, ad: Ad): GameSummary | null {
   return ad.exchangeGame ?? form.offeredGame;
 }
 
-export function offerBody(kind: OfferKind, form: OfferForm, ad: Ad): object {
+export function offerBody(kind: OfferKind, form: OfferForm, ad: Ad): Record<string, unknown> {
   const { amount, offeredPlatformId, offeredCondition, topUpAmount, topUpPayer, handover, message } = form;
   const terms =
     kind === 'exchange'

@@ -26,7 +26,10 @@ export function FiltersSheet({ onClose }: { onClose: () => void }): ReactNode {
   const saved = useAppSelector(state => state.browse);
   const [filters, setFilters] = useState(saved.filters);
   const where = useLocationChoice(saved.location);
-  const { busy, errors, summary, submit, clear } = useSubmit(['priceMin', 'priceMax']);
+  const { busy, errors, summary, submit, clear } = useSubmit({
+    priceMin: filters.priceMin,
+    priceMax: filters.priceMax,
+  });
 
   function change(changes: Partial<Filters>): void {
     clear();

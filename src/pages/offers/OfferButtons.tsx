@@ -1,50 +1,54 @@
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button';
-import { ConfirmSheet, type Question } from '../../components/ConfirmSheet';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { GameRow } from '../../components/GameRow';
 import { Row } from '../../components/Layout';
+import { TermList } from '../../components/TermList';
 import { apiError } from '../../utils/api/http';
 import { useAnswerOfferMutation } from '../../utils/api/offers';
 import { toastError } from '../../utils/device/toast';
+import { copyFacts } from '../../utils/format/ad';
 import { allowedActions, type OfferAction } from '../../utils/rules/offerStates';
+import { describeTerms } from '../../utils/rules/offerWording';
 import type { Offer } from '../../utils/rules/views';
-
-const LABELS = { accept: 'Accept', decline: 'Decline', withdraw: 'Withdraw' };
-
-function callOffQuestion({ otherName }: Offer, action: OfferAction): Question {
-  const consequence = `${otherName} gets an e-mail, and the ad is no longer reserved.`;
-  return { title: 'Call this deal off?', consequence, confirmLabel: LABELS[action], isDestructive: true };
-}
+import { questionFor } from './offerQuestions';
 
 export function OfferButtons({ offer }: { offer: Offer }): ReactNode {
-  const [answerOffer, { isLoading, originalArgs }] = useAnswerOfferMutation();
-  const [callingOff, setCallingOff] = useState<OfferAction | null>(null);
+  const [answerOffer] = useAnswerOfferMutation();
+  // The offer as it was when the question opened: an answer is never applied to a state that came later.
+  const [asking, setAsking] = useState<{ offer: Offer; action: OfferAction } | null>(null);
   const actions = allowedActions(offer).reverse();
-  if (actions.length === 0) return null;
 
-  async function answer(action: OfferAction): Promise<void> {
-    const { error } = await answerOffer({ offer, action });
+  async function answer(asked: NonNullable<typeof asking>): Promise<void> {
+    const { error } = await answerOffer(asked);
     if (error) toastError(apiError(error).message);
   }
 
   return (
-    <Row wrap>
-      {actions.map(action => (
-        <Button
-          key={action}
-          grow
-          look={action === 'accept' ? 'primary' : 'secondary'}
-          label={LABELS[action]}
-          busy={isLoading && originalArgs?.action === action}
-          onPress={() => (offer.status === 'accepted' ? setCallingOff(action) : answer(action))}
-        />
-      ))}
-      {callingOff && (
-        <ConfirmSheet
-          {...callOffQuestion(offer, callingOff)}
-          onConfirm={() => answer(callingOff)}
-          onClose={() => setCallingOff(null)}
-        />
+    <>
+      {actions.length > 0 && (
+        <Row wrap>
+          {actions.map(action => (
+            <Button
+              key={action}
+              grow
+              look={action === 'accept' ? 'primary' : 'secondary'}
+              label={questionFor(action, offer).confirmLabel}
+              onPress={() => setAsking({ offer, action })}
+            />
+          ))}
+        </Row>
       )}
-    </Row>
+      {asking && (
+        <ConfirmSheet
+          {...questionFor(asking.action, asking.offer)}
+          onConfirm={() => answer(asking)}
+          onClose={() => setAsking(null)}
+        >
+          <GameRow game={offer.ad} platformId={offer.ad.platformId} facts={copyFacts(offer.ad)} />
+          <TermList terms={describeTerms(offer)} />
+        </ConfirmSheet>
+      )}
+    </>
   );
 }

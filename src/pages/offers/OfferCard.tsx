@@ -1,5 +1,5 @@
-import { memo, type ReactNode } from 'react';
-import { Linking } from 'react-native';
+import { memo, type ReactNode, useState } from 'react';
+import { Linking, useWindowDimensions } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { GameRow } from '../../components/GameRow';
 import { Icon } from '../../components/Icon';
@@ -24,6 +24,7 @@ const STATES = {
   withdrawn: { label: 'Withdrawn', tone: 'fill' },
   expired: { label: 'Expired', tone: 'fill' },
 } as const;
+const CALLED_OFF = { label: 'Called off', tone: 'fill' } as const;
 
 const AD_NOTES = { active: null, paused: 'Ad paused', sold: 'Sold', hidden: 'Ad taken down', deleted: 'Ad deleted' };
 
@@ -31,21 +32,31 @@ export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer }): R
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { ad, otherName, contactEmail } = offer;
-  const adNote = AD_NOTES[ad.status] ?? (ad.reserved && 'Reserved');
+  const adNote = AD_NOTES[ad.sold ? 'sold' : ad.status] ?? (ad.reserved && 'Reserved');
+  // When the other side withdraws, the card loses its buttons, and must not pull the next one's under a finger.
+  const [pending, setPending] = useState({ width: 0, height: 0 });
+  const { width } = useWindowDimensions();
   const write = (address: string): unknown =>
     Linking.openURL(
       `mailto:${encodeURIComponent(address).replace('%40', '@')}?subject=${encodeURIComponent(ad.title)}`,
     );
 
   return (
-    <Stack role="article" gap="m" style={styles.card}>
+    <Stack
+      role="article"
+      gap="m"
+      style={[styles.card, offer.status !== 'pending' && pending.width === width && { minHeight: pending.height }]}
+      onLayout={({ nativeEvent }) =>
+        offer.status === 'pending' && setPending({ width, height: nativeEvent.layout.height })
+      }
+    >
       <Row>
         <Stack fill>
           <Text size="small" tone="muted">
             {dotted(`${offer.role === 'seller' ? 'From' : 'To'} ${otherName}`, age(offer.createdAt))}
           </Text>
         </Stack>
-        <Badge {...STATES[offer.status]} />
+        <Badge {...(offer.calledOff ? CALLED_OFF : STATES[offer.status])} />
       </Row>
       <Touchable role="link" onPress={() => navigation.navigate('Ad', { id: offer.adId })}>
         <GameRow
@@ -66,7 +77,7 @@ export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer }): R
           <Icon name="mail" tone="exchange" />
           <Stack fill>
             <Text size="small" tone="muted">
-              Write to {otherName} to arrange the handover
+              {`Write to ${otherName}${ad.sold ? '' : ' to arrange the handover'}`}
             </Text>
             <Text strong tone="exchange" selectable>
               {contactEmail}

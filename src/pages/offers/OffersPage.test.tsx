@@ -11,7 +11,10 @@ test('accepting one of two offers shows its address, and leaves the other only D
   await launch('', ana);
   await press('Offers, 2 pending');
   await press('Accept');
+  await expectText('Accept this offer?');
+  await press('Accept');
   await expectText('ben@example.com');
   expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull();
-  expect(screen.getAllByRole('button', { name: 'Decline' })).toHaveLength(2);
+  expect(screen.getAllByRole('button', { name: 'Decline' })).toHaveLength(1);
+  expect(screen.getByRole('button', { name: 'Call off' })).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { MemberGate } from '../../components/account/MemberGate';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { Stack } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
@@ -15,6 +16,7 @@ import type { OfferBox } from '../../utils/rules/offerStates';
 import { SPACE } from '../../utils/theme/tokens';
 import { column } from '../../utils/theme/useTheme';
 import { OfferCard } from './OfferCard';
+import { useHeldBack } from './useHeldBack';
 
 const BOX_NAMES = { received: 'Received', sent: 'Sent' };
 
@@ -41,7 +43,9 @@ export function OffersPage({ route, navigation }: BottomTabScreenProps<TabParams
 
 function Offers({ box }: { box: OfferBox }): ReactNode {
   const navigation = useAppNavigation();
-  const query = useOffersInfiniteQuery(box, useIsFocused() ? LIVE : undefined);
+  const { query, newestId, waiting, release } = useHeldBack(
+    useOffersInfiniteQuery(box, useIsFocused() ? LIVE : undefined),
+  );
   useOnReturn(query.refetch);
   const empty =
     box === 'received' ? (
@@ -54,13 +58,27 @@ function Offers({ box }: { box: OfferBox }): ReactNode {
       </EmptyState>
     );
   return (
-    <PagedList
-      query={query}
-      empty={empty}
-      renderItem={({ item }) => <OfferCard offer={item} />}
-      contentContainerStyle={styles.list}
-    />
+    <Stack fill>
+      <PagedList
+        key={newestId}
+        query={query}
+        empty={empty}
+        renderItem={({ item }) => <OfferCard offer={item} />}
+        contentContainerStyle={styles.list}
+      />
+      {waiting > 0 && (
+        <Button
+          icon="arrow-up"
+          label={`${waiting} new ${waiting === 1 ? 'offer' : 'offers'}`}
+          onPress={release}
+          style={styles.news}
+        />
+      )}
+    </Stack>
   );
 }
 
-const styles = StyleSheet.create({ list: { ...column('form'), padding: SPACE.l, gap: SPACE.m } });
+const styles = StyleSheet.create({
+  list: { ...column('form'), padding: SPACE.l, gap: SPACE.m },
+  news: { position: 'absolute', top: SPACE.xs, alignSelf: 'center' },
+});

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useSaveAdMutation } from '../../utils/api/ads';
 import { apiError } from '../../utils/api/http';
+import { useSaveAdMutation } from '../../utils/api/saveAd';
 import type { FieldErrors } from '../../utils/rules/fields';
 import { type Draft, draftChanged, draftPublished } from '../../utils/state/drafts';
 import { useAppDispatch, useAppSelector } from '../../utils/state/store';

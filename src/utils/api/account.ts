@@ -1,9 +1,9 @@
-import type { CodeDelivery, CodeRequest, Session, User } from '../rules/views';
-import { api } from './api';
+import type { AdCount, CodeDelivery, CodeRequest, Session, User } from '../rules/views';
+import { api, TAGS } from './api';
 
 export interface ProfileChanges {
-  displayName: string;
-  placeId: string;
+  displayName?: string;
+  placeId?: string;
   contactEmail?: string;
 }
 
@@ -28,6 +28,11 @@ export const accountApi = api.injectEndpoints({
       query: body => ({ method: 'PATCH', path: '/me', body }),
       invalidatesTags: ['Ad'],
     }),
+    countAdsAt: build.mutation<AdCount, string>({ query: placeId => ({ path: '/me/ads/count', query: { placeId } }) }),
+    moveAds: build.mutation<unknown, string>({
+      query: fromPlaceId => ({ method: 'POST', path: '/me/ads/move', body: { fromPlaceId } }),
+      invalidatesTags: TAGS,
+    }),
     deleteAccount: build.mutation<unknown, void>({
       query: () => ({ method: 'DELETE', path: '/me' }),
       invalidatesTags: ['Search'],
@@ -42,5 +47,7 @@ export const {
   useVerifyCodeMutation,
   useSignOutMutation,
   useSaveProfileMutation,
+  useCountAdsAtMutation,
+  useMoveAdsMutation,
   useDeleteAccountMutation,
 } = accountApi;

@@ -1,13 +1,23 @@
+import { toASCII } from 'punycode/';
 import * as z from 'zod';
 import { idField, textField } from './fields';
 import { LIMITS } from './limits';
-import { cleanLine } from './text';
+import { cleanLine, visibleLength } from './text';
+
+/** A domain such as kfz-mÃ¼ller.example has one form in DNS and mail, which is the one that names a member. */
+function withAsciiDomain(address: string): string {
+  return address
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^@]*$/, toASCII);
+}
 
 const BAD_EMAIL = 'Enter an e-mail address, such as name@example.com';
 const email = z
   .string(BAD_EMAIL)
   .trim()
-  .toLowerCase()
+  .max(254, { error: BAD_EMAIL, abort: true })
+  .overwrite(withAsciiDomain)
   .max(254, BAD_EMAIL)
   .pipe(z.email({ pattern: z.regexes.html5Email, error: BAD_EMAIL }).regex(/@.+\./, BAD_EMAIL));
 
@@ -30,8 +40,8 @@ export const linkVerification = z.object({ email, link: z.string('Give the linkâ
 
 export const profileInput = z
   .object({
-    displayName: textField(LIMITS.maxNameLength, cleanLine).min(
-      LIMITS.minNameLength,
+    displayName: textField(LIMITS.maxNameLength, cleanLine).refine(
+      name => visibleLength(name) >= LIMITS.minNameLength,
       `Use ${LIMITS.minNameLength} characters at least`,
     ),
     contactEmail: email,

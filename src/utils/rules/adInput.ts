@@ -90,3 +90,7 @@ export const AD_SECTIONS = { game, condition, price, exchange, handover, content
 
 export const adInput = game.and(condition).and(price).and(exchange).and(handover).and(content);
 export type AdInput = z.output<typeof adInput>;
+
+export const adEdit = adInput.and(
+  z.object({ updatedAt: z.iso.datetime({ offset: true, error: 'Give the ad’s updatedAt' }).optional() }),
+);

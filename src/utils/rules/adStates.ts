@@ -22,3 +22,7 @@ export function canChangeAd(status: AdStatus, action: AdAction): boolean {
 export function isOpen(status: AdStatus): boolean {
   return status === 'active' || status === 'paused';
 }
+
+export const AD_CHANGED_SINCE = 'This ad has been changed since you began to edit it';
+export const ITEM_IS_RESERVED =
+  'You have accepted an offer for this copy. Call that deal off before you change its game, platform or condition';

@@ -27,7 +27,7 @@ export function statusAt(offer: { status: OfferStatus; createdAt: number }, now:
 export interface OfferSituation {
   status: OfferStatus;
   role: Party;
-  ad: { status: AdStatus; reserved: boolean };
+  ad: { status: AdStatus; reserved: boolean; sold: boolean };
 }
 
 /** Why this person cannot take this action now, or null if they can. */
@@ -35,7 +35,7 @@ export function obstacleTo(action: OfferAction, { status, role, ad }: OfferSitua
   const { actor, from } = OFFER_TRANSITIONS[action];
   if (role !== actor) return `Only the ${actor} can ${action} this offer`;
   if (!(from as readonly OfferStatus[]).includes(status)) return `This offer is already ${status}`;
-  if (ad.status === 'sold') return 'This game is already sold';
+  if (ad.sold) return 'This game is already sold';
   if (action === 'accept' && !isOpen(ad.status)) return 'This ad is no longer available';
   if (action === 'accept' && ad.reserved) return 'You have accepted another offer on this ad. Call that deal off first';
   return null;

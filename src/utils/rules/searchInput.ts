@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { countryField } from './accountInput';
+import type { Position } from './distance';
 import { moneyField, platformField, readMoney, refuse, textField } from './fields';
 import { LIMITS } from './limits';
 import { cursorField } from './paging';
@@ -31,13 +32,20 @@ function listField<Value extends string>(values: readonly Value[]): z.ZodOptiona
     .optional();
 }
 
+const positionFields = { lat: numberField(-90, 90), lng: numberField(-180, 180) };
+
+export const viewerQuery = z.object(positionFields).transform(({ lat, lng }) => ({ position: positionOf(lat, lng) }));
+
+function positionOf(lat?: number, lng?: number): Position | null {
+  return lat !== undefined && lng !== undefined ? { lat, lng } : null;
+}
+
 export const adQuery = z
   .object({
     q: queryText,
     priceMin: moneyField,
     priceMax: moneyField,
-    lat: numberField(-90, 90),
-    lng: numberField(-180, 180),
+    ...positionFields,
     maxKm: numberField(0, 25_000),
     posted: z.enum(POSTED_IDS, `Use one of: ${POSTED_IDS.join(', ')}`).optional(),
     platforms: listField(PLATFORM_IDS),
@@ -52,7 +60,7 @@ export const adQuery = z
     if (priceMin !== null && priceMax !== null && priceMin > priceMax) {
       refuse(context, 'priceMax', 'The upper price cannot be below the lower one');
     }
-    const position = lat !== undefined && lng !== undefined ? { lat, lng } : null;
+    const position = positionOf(lat, lng);
     if (!position && (lat !== undefined || lng !== undefined || maxKm !== undefined || sort === 'nearest')) {
       refuse(context, lat === undefined ? 'lat' : 'lng', 'Searching by distance needs both lat and lng');
     }

@@ -8,3 +8,10 @@ export function cleanText(text: string): string {
 export function cleanLine(text: string): string {
   return cleanText(text).replace(/\s+/g, ' ');
 }
+
+// Spaces, joiners, fillers, marks without a letter, and the blank Braille cell.
+const BLANK = /[\s\p{Default_Ignorable_Code_Point}\p{Cf}\p{Mn}\u2800]/gu;
+
+export function visibleLength(text: string): number {
+  return text.replace(BLANK, '').length;
+}

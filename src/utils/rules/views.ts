@@ -1,5 +1,5 @@
 // What the server sends. It serialises by these schemas, so a field that is not here cannot leak.
-// The app imports only the types.
+// The app reads what it has stored on the device by them too.
 import * as z from 'zod';
 import { AD_STATUSES } from './adStates';
 import { CONDITION_IDS, EXCHANGE_MODES, HANDOVER_IDS, PARTIES, PRICE_MODES } from './adTerms';
@@ -19,7 +19,7 @@ export const messageView = z.object({ message: text });
 export const metaView = z.object({ demo: z.boolean(), mailInTerminal: z.boolean() });
 export type Meta = z.output<typeof metaView>;
 
-const placeNameView = z.object({ id: text, country: text, postcode: optionalText, town: text });
+export const placeNameView = z.object({ id: text, country: text, postcode: optionalText, town: text });
 export type PlaceName = z.output<typeof placeNameView>;
 
 export const placeView = placeNameView.extend({ region: text, lat: z.number(), lng: z.number() });
@@ -92,7 +92,10 @@ export type Card = z.output<typeof cardView>;
 export const myCardView = cardView.extend({ status: z.enum(AD_STATUSES), pendingOffers: z.number() });
 export type MyCard = z.output<typeof myCardView>;
 
-export const adView = cardView.omit({ distanceKm: true }).extend({
+export const adCountView = z.object({ count: z.number() });
+export type AdCount = z.output<typeof adCountView>;
+
+export const adView = cardView.extend({
   status: z.enum(AD_STATUSES),
   sellerId: text,
   sellerName: text,
@@ -123,6 +126,8 @@ export const offerView = z.object({
   otherName: text,
   contactEmail: text.optional(),
   status: z.enum(OFFER_STATUSES),
+  /** Declined or withdrawn after it had been accepted. */
+  calledOff: z.boolean(),
   type: z.enum(OFFER_TYPES),
   amount: euros,
   offeredGameId: optionalText,
@@ -145,6 +150,8 @@ export const offerView = z.object({
     edition: optionalText,
     status: z.enum(AD_STATUSES),
     reserved: z.boolean(),
+    /** Stays true when a sold ad is deleted or hidden. */
+    sold: z.boolean(),
   }),
 });
 export type Offer = z.output<typeof offerView>;

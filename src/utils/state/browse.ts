@@ -34,11 +34,11 @@ export const NO_FILTERS: Filters = {
   methods: [],
   sort: 'newest',
 };
-const initialState: BrowseState = { filters: NO_FILTERS, location: null, cachedPage: [] };
+export const NEW_BROWSE: BrowseState = { filters: NO_FILTERS, location: null, cachedPage: [] };
 
 export const browse = createSlice({
   name: 'browse',
-  initialState,
+  initialState: NEW_BROWSE,
   reducers: {
     filtersChanged(state, { payload }: PayloadAction<Partial<Filters>>) {
       Object.assign(state.filters, payload);

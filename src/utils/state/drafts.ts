@@ -33,7 +33,7 @@ export interface AdForm {
   photos: DraftPhoto[];
 }
 
-/** Stored on the device as it is: a change of shape needs a migration in storage.ts. */
+/** Stored on the device as it is: a change of shape needs a migration in storedDrafts.ts. */
 export interface Draft {
   id: string;
   ownerId: string;

@@ -6,21 +6,30 @@ export interface SessionState {
   user: User | null;
   /** The server ended the session; the member did not sign out. */
   expired: boolean;
+  /** The keychain could not be read, and may hold a token. */
+  isLocked: boolean;
+  /** The sign-in that is under way. It is kept here, so that closing a sheet to read the mail does not lose it. */
+  codeRequest: { email: string; requestId: string; isRepeat: boolean } | null;
 }
 
-export const SIGNED_OUT: SessionState = { token: null, user: null, expired: false };
+export const SIGNED_OUT: SessionState = { token: null, user: null, expired: false, isLocked: false, codeRequest: null };
 
 export const session = createSlice({
   name: 'session',
   initialState: SIGNED_OUT,
   reducers: {
-    signedIn: (_state, { payload }: PayloadAction<Session>) => ({ ...payload, expired: false }),
+    signedIn: (_state, { payload }: PayloadAction<Session>) => ({ ...SIGNED_OUT, ...payload }),
+    sessionLoaded: (state, { payload }: PayloadAction<SessionState>) =>
+      state.isLocked ? { ...payload, codeRequest: state.codeRequest } : state,
+    codeRequested(state, { payload }: PayloadAction<SessionState['codeRequest']>) {
+      state.codeRequest = payload;
+    },
     signedOut: () => SIGNED_OUT,
     sessionExpired: () => ({ ...SIGNED_OUT, expired: true }),
     profileChanged(state, { payload }: PayloadAction<User>) {
-      if (state.user?.id === payload.id) state.user = payload;
+      if (state.token && (state.user ?? payload).id === payload.id) state.user = payload;
     },
   },
 });
 
-export const { signedIn, signedOut, sessionExpired, profileChanged } = session.actions;
+export const { signedIn, sessionLoaded, codeRequested, signedOut, sessionExpired, profileChanged } = session.actions;

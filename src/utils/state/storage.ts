@@ -1,70 +1,67 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Unsubscribe } from '@reduxjs/toolkit';
-import { toastError } from '../device/toast';
 import { loadToken, saveToken } from '../device/tokenStore';
-import { NO_FILTERS } from './browse';
-import type { Draft } from './drafts';
-import { SIGNED_OUT } from './session';
+import { userView } from '../rules/views';
+import { type BrowseState, NEW_BROWSE } from './browse';
+import { type Format, readStored, reportUnsaved, writeStored } from './deviceStorage';
+import type { DraftsState } from './drafts';
+import { type SessionState, SIGNED_OUT } from './session';
 import { type RootState, type Store, watch } from './store';
+import { STORED_BROWSE } from './storedBrowse';
+import { STORED_DRAFT, STORED_HABITS } from './storedDrafts';
 
 // Each draft has a key of its own, so two browser tabs cannot overwrite each other's.
 const DRAFT_PREFIX = 'draft:';
+const STORED_USER = { schema: userView };
+const BROWSE_FORMATS = Object.entries(STORED_BROWSE) as [keyof BrowseState, Format<unknown>][];
 
-const STORED = {
-  user: (state: RootState) => state.session.user,
-  location: (state: RootState) => state.browse.location,
-  cachedPage: (state: RootState) => state.browse.cachedPage,
-  habits: (state: RootState) => state.drafts.habits,
-};
-
-async function read<Value>(key: string): Promise<Value | null> {
-  return JSON.parse((await AsyncStorage.getItem(key)) ?? 'null') as Value | null;
-}
-
-function write(key: string, value: unknown): void {
-  (value ? AsyncStorage.setItem(key, JSON.stringify(value)) : AsyncStorage.removeItem(key)).catch(reportFailure);
-}
-
-function reportFailure(): void {
-  toastError('Could not save to this device. Is its storage full?');
-}
-
+/** Each part is read by itself, so one that cannot be read costs no other. */
 export async function loadState(): Promise<Partial<RootState>> {
-  const stored = <Key extends keyof typeof STORED>(key: Key) => read<ReturnType<(typeof STORED)[Key]>>(key);
-  const [token, user, location, cachedPage, habits, keys] = await Promise.all([
-    loadToken(),
-    stored('user'),
-    stored('location'),
-    stored('cachedPage'),
-    stored('habits'),
-    AsyncStorage.getAllKeys(),
-  ]);
-  const drafts = await Promise.all(keys.filter(key => key.startsWith(DRAFT_PREFIX)).map(key => read<Draft>(key)));
+  const [session, browse, drafts] = await Promise.all([loadSession(), loadBrowse(), loadDrafts()]);
+  return { session, browse, drafts };
+}
+
+/** With a token and no profile, the profile comes from the server. */
+export async function loadSession(): Promise<SessionState> {
+  const [token, user] = await Promise.all([loadToken().catch(() => undefined), readStored('user', STORED_USER)]);
+  return token ? { ...SIGNED_OUT, token, user } : { ...SIGNED_OUT, isLocked: token === undefined };
+}
+
+async function loadBrowse(): Promise<BrowseState> {
+  const parts = await Promise.all(
+    BROWSE_FORMATS.map(async ([key, format]) => [key, (await readStored(key, format)) ?? NEW_BROWSE[key]]),
+  );
+  return { ...NEW_BROWSE, ...Object.fromEntries(parts) };
+}
+
+async function loadDrafts(): Promise<DraftsState> {
+  const keys = (await AsyncStorage.getAllKeys().catch(() => [])).filter(key => key.startsWith(DRAFT_PREFIX));
+  const drafts = await Promise.all(keys.map(key => readStored(key, STORED_DRAFT)));
   return {
-    session: token && user ? { token, user, expired: false } : SIGNED_OUT,
-    browse: { filters: NO_FILTERS, location, cachedPage: cachedPage ?? [] },
-    drafts: {
-      byId: Object.fromEntries(drafts.flatMap(draft => (draft ? [[draft.id, draft]] : []))),
-      habits: habits ?? {},
-      uploads: {},
-    },
+    byId: Object.fromEntries(drafts.flatMap(draft => (draft ? [[draft.id, draft]] : []))),
+    habits: (await readStored('habits', STORED_HABITS)) ?? {},
+    uploads: {},
   };
 }
 
 export function keepStateSaved(store: Store): Unsubscribe[] {
+  const keep = (key: string, format: Format<unknown>, select: (state: RootState) => unknown): Unsubscribe =>
+    watch(store, select, value => writeStored(key, format, value));
   return [
-    ...Object.entries(STORED).map(([key, select]) => watch<unknown>(store, select, value => write(key, value))),
+    keep('user', STORED_USER, state => state.session.user),
+    keep('habits', STORED_HABITS, state => state.drafts.habits),
+    ...BROWSE_FORMATS.map(([key, format]) => keep(key, format, state => state.browse[key])),
     watch(
       store,
       state => state.session.token,
-      token => void saveToken(token).catch(reportFailure),
+      token => void saveToken(token).catch(reportUnsaved),
     ),
     watch(
       store,
       state => state.drafts.byId,
       (drafts, before) => {
         for (const id of Object.keys({ ...before, ...drafts }))
-          if (drafts[id] !== before[id]) write(DRAFT_PREFIX + id, drafts[id]);
+          if (drafts[id] !== before[id]) writeStored(DRAFT_PREFIX + id, STORED_DRAFT, drafts[id]);
       },
     ),
   ];

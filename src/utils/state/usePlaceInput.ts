@@ -9,28 +9,24 @@ export interface PlaceInput<Initial = never> {
   chosen: Place | Initial | null;
   type: (text: string) => void;
   choose: (place: Place) => void;
+  reset: () => void;
   /** The chosen place, or else the only one that the typed text can mean, or else what is wrong. */
   resolve: () => Promise<{ place: Place | Initial } | { error: string }>;
 }
 
 export function usePlaceInput<Initial extends PlaceName = never>(initial: Initial | null): PlaceInput<Initial> {
-  const [text, setText] = useState(initial ? placeText(initial) : '');
-  const [chosen, setChosen] = useState<Place | Initial | null>(initial);
+  // Until it is edited, the field follows `initial`.
+  const [edit, setEdit] = useState<{ text: string; chosen: Place | null } | null>(null);
+  const { text, chosen } = edit ?? { text: initial ? placeText(initial) : '', chosen: initial };
   const [findPlaces] = useLazyPlacesQuery();
-
-  function choose(place: Place): void {
-    setChosen(place);
-    setText(placeText(place));
-  }
+  const choose = (place: Place): void => setEdit({ text: placeText(place), chosen: place });
 
   return {
     text,
     chosen,
     choose,
-    type(typed) {
-      setText(typed);
-      setChosen(null);
-    },
+    type: typed => setEdit({ text: typed, chosen: null }),
+    reset: () => setEdit(null),
     async resolve() {
       if (chosen) return { place: chosen };
       const typed = text.trim().toLowerCase();

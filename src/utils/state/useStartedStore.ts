@@ -1,10 +1,11 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { accountApi } from '../api/account';
 import { api } from '../api/api';
 import { send } from '../api/http';
-import { profileChanged } from './session';
-import { keepStateSaved, loadState } from './storage';
+import { profileChanged, sessionLoaded } from './session';
+import { keepStateSaved, loadSession, loadState } from './storage';
 import { createStore, type Store, watch } from './store';
 
 const RECONNECT_MS = 3_000;
@@ -15,10 +16,7 @@ export function useStartedStore(): Store | null {
   useEffect(() => {
     // Fast Refresh runs every effect again, and must find the same store.
     if (store) return keepInStep(store);
-    // Storage that cannot be read, such as a locked keychain, must not keep anyone from browsing.
-    void loadState()
-      .catch(() => ({}))
-      .then(state => setStore(createStore(state)));
+    void loadState().then(state => setStore(createStore(state)));
   }, [store]);
   return store;
 }
@@ -27,6 +25,10 @@ export function useStartedStore(): Store | null {
 function keepInStep(store: Store): () => void {
   const { dispatch, getState } = store;
   const { onFocus, onFocusLost, onOnline } = api.internalActions;
+  const resume = (action: UnknownAction): void => {
+    dispatch(action);
+    void refreshSession(store);
+  };
   const watchers = [
     ...keepStateSaved(store),
     watch(
@@ -37,21 +39,17 @@ function keepInStep(store: Store): () => void {
     watch(
       store,
       state => state.connection.offline,
-      offline => offline || dispatch(onOnline()),
+      offline => offline || resume(onOnline()),
     ),
   ];
-  if (getState().session.token) {
-    void dispatch(accountApi.endpoints.loadProfile.initiate()).then(
-      ({ data }) => data && dispatch(profileChanged(data)),
-    );
-  }
+  void refreshSession(store);
 
   const reconnecting = setInterval(
     () => getState().connection.offline && send({ path: '/health' }, store),
     RECONNECT_MS,
   );
   const appState = AppState.addEventListener('change', state =>
-    dispatch(state === 'active' ? onFocus() : onFocusLost()),
+    state === 'active' ? resume(onFocus()) : dispatch(onFocusLost()),
   );
   return () => {
     clearInterval(reconnecting);
@@ -60,4 +58,13 @@ function keepInStep(store: Store): () => void {
     // The cache's expiry and polling timers would outlive the app.
     dispatch(api.util.resetApiState());
   };
+}
+
+/** A locked keychain may have opened since, and another device may have changed the profile. */
+async function refreshSession({ dispatch, getState }: Store): Promise<void> {
+  if (getState().session.isLocked) dispatch(sessionLoaded(await loadSession()));
+  const { token } = getState().session;
+  if (!token) return;
+  const { data } = await dispatch(accountApi.endpoints.loadProfile.initiate());
+  if (data && token === getState().session.token) dispatch(profileChanged(data));
 }

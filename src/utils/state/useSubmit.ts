@@ -14,10 +14,12 @@ export interface Submission {
   clear: () => void;
 }
 
-export function useSubmit(fieldNames: readonly string[] = []): Submission {
+/** `values` has the form's fields by name. A field's error lasts until that field changes, any other until one does. */
+export function useSubmit(values: Record<string, unknown> = {}): Submission {
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
-  const [errors, setErrors] = useState<FieldErrors>({});
+  const [refused, setRefused] = useState<{ errors: FieldErrors; values: typeof values }>({ errors: {}, values });
+  const setErrors = (errors: FieldErrors): void => setRefused({ errors, values });
 
   async function run(work: () => Promise<FieldErrors | void>): Promise<void> {
     if (running.current) return;
@@ -33,7 +35,10 @@ export function useSubmit(fieldNames: readonly string[] = []): Submission {
     setBusy(false);
   }
 
-  const failure = Object.entries(errors).find(([name]) => !fieldNames.includes(name))?.[1] ?? null;
+  const changed = Object.keys(values).filter(name => values[name] !== refused.values[name]);
+  const stands = (name: string): boolean => (name in values ? !changed.includes(name) : changed.length === 0);
+  const errors = Object.fromEntries(Object.entries(refused.errors).filter(([name]) => stands(name)));
+  const failure = Object.entries(errors).find(([name]) => !(name in values))?.[1] ?? null;
   const summary = failure ?? (Object.keys(errors).length > 0 ? 'A field above needs your attention' : null);
   return { busy, errors, failure, summary, submit: work => void run(work), clear: () => setErrors({}) };
 }

@@ -1,0 +1,25 @@
+import type { Question } from '../../components/ConfirmSheet';
+import type { OfferAction } from '../../utils/rules/offerStates';
+import type { Offer } from '../../utils/rules/views';
+
+/** No answer to an offer can be taken back, so each is confirmed first. */
+export function questionFor(action: OfferAction, { status, otherName }: Offer): Question {
+  if (status === 'accepted') {
+    return {
+      title: 'Call this deal off?',
+      consequence: `${otherName} gets an e-mail, and the ad is no longer reserved.`,
+      confirmLabel: 'Call off',
+      cancelLabel: 'Keep the deal',
+      isDestructive: true,
+    };
+  }
+  const told = `${otherName} gets an e-mail`;
+  const confirmLabel = { accept: 'Accept', decline: 'Decline', withdraw: 'Withdraw' }[action];
+  return {
+    title: `${confirmLabel} this offer?`,
+    consequence: action === 'accept' ? `${told}, the ad is reserved, and you see each other’s address.` : `${told}.`,
+    confirmLabel,
+    cancelLabel: 'Not now',
+    isDestructive: action !== 'accept',
+  };
+}

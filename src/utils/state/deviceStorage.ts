@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as z from 'zod';
+import { toastError } from '../device/toast';
+
+/** How one kind of value is kept on the device. Its version is one more than the number of its migrations. */
+export interface Format<Value> {
+  schema: z.ZodType<Value>;
+  /** Each takes a value of one version to the next. Add one with any change of shape, and never edit a released one. */
+  migrations?: ((old: never) => unknown)[];
+}
+
+const envelope = z.object({ version: z.number(), value: z.unknown() });
+
+/** Null for a value that is absent or unreadable. An unreadable one is left in place, for a version that can read it. */
+export async function readStored<Value>(
+  key: string,
+  { schema, migrations = [] }: Format<Value>,
+): Promise<Value | null> {
+  try {
+    const json: unknown = JSON.parse((await AsyncStorage.getItem(key)) ?? 'null');
+    // 0.1.0 stored bare values.
+    const { version, value } = envelope.safeParse(json).data ?? { version: 1, value: json };
+    if (value === null || version > migrations.length + 1) return null;
+    return schema.parse(migrations.slice(version - 1).reduce<unknown>((old, migrate) => migrate(old as never), value));
+  } catch {
+    return null;
+  }
+}
+
+export function writeStored(key: string, { migrations = [] }: Format<unknown>, value: unknown): void {
+  const stored = JSON.stringify({ version: migrations.length + 1, value });
+  (value ? AsyncStorage.setItem(key, stored) : AsyncStorage.removeItem(key)).catch(reportUnsaved);
+}
+
+export function reportUnsaved(): void {
+  toastError('Could not save to this device. Is its storage full?');
+}

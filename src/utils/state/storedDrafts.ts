@@ -1,0 +1,43 @@
+import * as z from 'zod';
+import { CONDITION_IDS, EXCHANGE_MODES, PARTIES, PRICE_MODES } from '../rules/adTerms';
+import { PLATFORM_IDS } from '../rules/platforms';
+import { gameSummaryView, photoView, placeNameView } from '../rules/views';
+import type { Format } from './deviceStorage';
+import type { Draft, DraftsState } from './drafts';
+
+const text = z.string();
+const habits = z.object({
+  platformId: z.enum(PLATFORM_IDS).nullable(),
+  inPerson: z.boolean(),
+  codEnabled: z.boolean(),
+  deliveryCost: text,
+});
+
+const form = habits.extend({
+  game: gameSummaryView.nullable(),
+  edition: text,
+  condition: z.enum(CONDITION_IDS).nullable(),
+  priceMode: z.enum(PRICE_MODES),
+  price: text,
+  minOffer: text,
+  exchangeMode: z.enum(EXCHANGE_MODES),
+  exchangeGame: gameSummaryView.nullable(),
+  topUpAmount: text,
+  topUpPayer: z.enum(PARTIES).nullable(),
+  place: placeNameView.nullable(),
+  description: text,
+  photos: z.array(
+    z.object({
+      key: text,
+      local: z.object({ uri: text, bytes: z.number() }).optional(),
+      uploaded: photoView.optional(),
+      refusal: text.optional(),
+    }),
+  ),
+});
+
+export const STORED_HABITS: Format<DraftsState['habits']> = { schema: z.record(text, habits) };
+
+export const STORED_DRAFT: Format<Draft> = {
+  schema: z.object({ id: text, ownerId: text, adId: text.nullable(), step: z.number(), form, savedAt: z.number() }),
+};
