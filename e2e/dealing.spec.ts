@@ -146,3 +146,45 @@ test('a member changes the profile, signs out and deletes the account', async ({
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/example\.com|sessionToken/);
   expect(await market.visitor.search()).toEqual([]);
 });
+
+test('nothing moves when offers come and go while I read, and Accept is confirmed with its terms', async ({
+  market,
+  open,
+}) => {
+  const [ana, ben, cleo, dana] = await Promise.all(['Ana', 'Ben', 'Cleo', 'Dana'].map(name => signUp(market, name)));
+  const ad = await ana.publish({ priceMode: 'offers', price: 50 });
+  await ben.offer(ad, { amount: 45 });
+  const leaving = await cleo.offer(ad, { amount: 30 });
+  const page = await open('/offers', ana);
+  const accept = button(page.getByRole('article').filter({ hasText: 'Ben' }), 'Accept');
+  const before = await accept.boundingBox();
+
+  await dana.offer(ad, { amount: 1 });
+  await cleo.ok('POST', `/offers/${leaving.id}/withdraw`);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(button(page, '1 new offer')).toBeVisible();
+  await expect(text(page, 'Withdrawn')).toBeVisible();
+  expect(await accept.boundingBox()).toEqual(before);
+  await page.screenshot({ path: 'test-results/screens/new-offer.png' });
+
+  await click(accept);
+  await expect(page.getByRole('dialog')).toContainText(/Accept this offer\?.*You get 45 €.*Ben gets an e-mail/);
+  await tap(page, 'Not now');
+  await tap(page, '1 new offer');
+  await expect(page.getByRole('article')).toContainText(['Dana', 'Cleo', 'Ben']);
+});
+
+test('a buyer sees a deal end with its ad, and a sale outlast it', async ({ market, open }) => {
+  const [ana, ben] = [await signUp(market, 'Ana'), await signUp(market, 'Ben')];
+  for (const isSold of [true, false]) {
+    const ad = await ana.publish();
+    await ana.ok('POST', `/offers/${(await ben.offer(ad)).id}/accept`);
+    if (isSold) await ana.ok('POST', `/ads/${ad.id}/sold`);
+    await ana.ok('DELETE', `/ads/${ad.id}`);
+  }
+  const page = await open('/offers?box=sent', ben);
+  const offers = page.getByRole('article');
+  await expect(offers).toContainText([/Called off.*Ad deleted/, /Accepted.*Sold/]);
+  await expect(offers.first()).not.toContainText('ana@example.com');
+  await expect(offers.getByText(/arrange the handover/).or(offers.getByRole('button'))).toHaveCount(0);
+});

@@ -16,6 +16,7 @@ test('the link in the mail signs in after a tap, once, also in place of another 
   await tap(page, 'Sign in');
   await expect(text(page, 'Signed in as ana@example.com')).toBeVisible();
   await expect(page).not.toHaveURL(/link=/);
+  expect((await ben.call('GET', '/me')).status).toBe(401);
 
   await tap(second, 'Sign in');
   await expect(text(second, /link has been used/)).toBeVisible();
@@ -45,4 +46,21 @@ test('the form says when codes are not going out, and when one has', async ({ da
     await market.stop('SIGKILL');
     mailgun.close();
   }
+});
+
+test('a code asked for in the offer sheet can be entered after the sheet was closed', async ({ market, open }) => {
+  const ad = await (await signUp(market, 'Ana')).publish();
+  const page = await open(`/ad/${ad.id}`);
+  await tap(page, 'Buy for 25 €');
+  await field(page, 'E-mail address').fill('ben@example.com');
+  await tap(page, 'Send code');
+  await expect(field(page, 'Code')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await tap(page, 'Buy for 25 €');
+  await expect(text(page, 'We sent a six-digit code to ben@example.com.')).toBeVisible();
+  await field(page, 'Code').fill(await market.codeFor('ben@example.com'));
+  await tap(page, 'Sign in');
+  await expect(field(page, 'Display name')).toBeVisible();
 });

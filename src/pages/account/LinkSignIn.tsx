@@ -4,7 +4,8 @@ import { Button } from '../../components/Button';
 import { Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Heading, Text } from '../../components/Text';
-import { type SignInLink, useVerifyLinkMutation } from '../../utils/api/account';
+import { type SignInLink, useSignOutMutation, useVerifyLinkMutation } from '../../utils/api/account';
+import { api } from '../../utils/api/api';
 import { toast } from '../../utils/device/toast';
 import { APP_SCHEME } from '../../utils/navigation/routes';
 import { PAGE_PATHS } from '../../utils/rules/pagePaths';
@@ -19,11 +20,17 @@ export function LinkSignIn({ email, link, onGiveUp }: SignInLink & { onGiveUp: (
   const user = useUser();
   const isPhoneBrowser = !useIsWide() && Platform.OS === 'web';
   const [verifyLink] = useVerifyLinkMutation();
+  const [endSession] = useSignOutMutation();
   const { busy, errors, failure, submit } = useSubmit();
   const signIn = (): void =>
     submit(async () => {
       const session = await verifyLink({ email, link }).unwrap();
-      dispatch(signedOut());
+      if (user) {
+        await endSession();
+        dispatch(signedOut());
+        // Screens underneath still hold the other member's ads and offers.
+        dispatch(api.util.resetApiState());
+      }
       dispatch(signedIn(session));
       toast(`Signed in as ${session.user.email}`);
     });

@@ -1,0 +1,80 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import * as z from 'zod';
+import { expectText, launch, marketForPhone, press } from '../../../jest/phoneApp';
+import { signUp } from '../../../server/testing/client';
+import { saveToken } from '../device/tokenStore';
+import { readStored, writeStored } from './deviceStorage';
+import { loadState } from './storage';
+import STORED from './storedBy010.json';
+
+const market = marketForPhone();
+let ana;
+beforeAll(async () => {
+  ana = await signUp(market, 'Ana');
+  await ana.publish();
+});
+beforeEach(async () => {
+  for (const [key, value] of Object.entries(STORED)) await AsyncStorage.setItem(key, JSON.stringify(value));
+  await saveToken(ana.token);
+});
+
+const draftsShown = async () => (await screen.findAllByRole('button', { name: /^Discard draft/ })).length;
+
+test('what 0.1.0 stored opens whole', async () => {
+  const { session, browse, drafts } = await loadState();
+  expect([session.token, session.user, browse.cachedPage, drafts.habits]).toEqual([
+    ana.token,
+    STORED.user,
+    STORED.cachedPage,
+    STORED.habits,
+  ]);
+  expect(browse.location).toMatchObject(STORED.location);
+  const old = Object.values(STORED).filter(value => value.form);
+  expect(Object.values(drafts.byId)).toMatchObject(
+    old.map(draft => ({ ...draft, form: { ...draft.form, game: { id: draft.form.game.id } } })),
+  );
+
+  await launch('my-ads');
+  await press(/^Hades/);
+  expect(await screen.findByLabelText('Description (optional)')).toHaveDisplayValue('A sample draft');
+});
+
+test.each(
+  ['user', 'location', 'cachedPage', 'habits', 'draft:broken'].flatMap(key => [
+    [key, '{"cut'],
+    [key, '[{"id":7}]'],
+  ]),
+)('with %s stored as %s, the member is signed in and has their drafts', async (key, junk) => {
+  await AsyncStorage.setItem(key, junk);
+  await launch('my-ads');
+  expect(await draftsShown()).toBe(2);
+});
+
+test('with the keychain locked the rest loads, nothing is erased, and the session is back once it opens', async () => {
+  const keychain = jest.requireMock('react-native-keychain');
+  const { getGenericPassword } = keychain;
+  keychain.getGenericPassword = () => Promise.reject(new Error('User interaction is not allowed'));
+  AppState.addEventListener.mockClear();
+  await launch();
+  await expectText('5 km');
+  await press('My ads');
+  await expectText('Send code');
+
+  Object.assign(keychain, { getGenericPassword });
+  await act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([event, listener]) => event === 'change' && listener('active')),
+  );
+  expect(await draftsShown()).toBe(2);
+});
+
+test('a value is migrated from its version, and one from a newer app is left alone', async () => {
+  const first = { schema: z.string() };
+  const third = { schema: z.array(z.number()), migrations: [Number, value => [value]] };
+  writeStored('sample', first, '7');
+  expect(await readStored('sample', third)).toEqual([7]);
+  writeStored('sample', third, [8]);
+  expect(await readStored('sample', { schema: z.unknown() })).toBeNull();
+  expect(await readStored('sample', third)).toEqual([8]);
+});
