@@ -96,3 +96,15 @@ test('SIGTERM lets an open request finish', async () => {
   await publishing.release();
   expect([(await publishing.answer).status, await exited]).toEqual([201, 0]);
 });
+
+test('a log that takes no more, and a closed output, do not stop the server', async () => {
+  const folder = prepared();
+  const market = await serve(folder, { prelude: 'exec 2>/dev/full', env: { LOG_LEVEL: 'info' } });
+  market.child.stdout!.destroy();
+  for (let round = 0; round < 3; round++) {
+    await market.visitor.ok('POST', '/auth/code', { email: 'ana@example.com' });
+    await jobsDone(folder);
+    for (let request = 0; request < 100; request++) await market.visitor.get('/health');
+  }
+  expect([savedMails(folder).length, await market.stop()]).toEqual([3, 0]);
+});

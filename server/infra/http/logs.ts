@@ -1,5 +1,6 @@
 import { type FastifyReply, type FastifyRequest, LogController } from 'fastify';
 import pino, { type Logger } from 'pino';
+import { SonicBoom } from 'sonic-boom';
 
 export const LOG_LEVELS = ['info', 'warn', 'silent'] as const;
 export type LogLevel = (typeof LOG_LEVELS)[number];
@@ -13,13 +14,17 @@ function describeRequest({ method, routeOptions }: FastifyRequest): object {
 
 /** JSON lines on standard error. They are written in the background, and dropped if 8 MB of them go unread. */
 export function createLogger(level: LogLevel): Logger {
-  const lines = pino.destination({
-    dest: STANDARD_ERROR,
+  // Not pino.destination, whose last write at exit is retried for ever on a full disk.
+  const lines = new SonicBoom({
+    fd: STANDARD_ERROR,
     sync: false,
     minLength: 8_192,
     periodicFlush: 250,
     maxLength: 2 ** 23,
   });
+  // A log on a full disk must not stop the server, and there is nowhere to report it.
+  lines.on('error', () => {});
+  process.once('beforeExit', () => lines.flush());
   return pino({ level, base: null, serializers: { req: describeRequest } }, lines);
 }
 
