@@ -29,6 +29,7 @@ const TABLE = [
   ['DELETE /me', 401, 204, 204],
   ['GET /me/ads', 401, 200, 200],
   ['GET /me/ads/count', 401, 422, 422],
+  ['GET /me/ads/published', 401, 422, 422],
   ['POST /me/ads/move', 401, 204, 204],
   ['GET /me/offers', 401, 200, 200],
   ['GET /me/inbox', 401, 200, 200],
@@ -95,6 +96,13 @@ test.each(TABLE)('%s: visitor %d, another member %d, owner %d', async (route, ..
   expect(JSON.stringify(answers.slice(0, 3).map(answer => answer.body))).not.toMatch(/(seller|buyer)@|Private words/);
 });
 
+test('an idempotency key names its ad to the seller alone', async () => {
+  const { seller, other, body } = await setScene();
+  const { body: ad } = await seller.call('POST', '/ads', body, { 'idempotency-key': 'k' });
+  expect(await seller.get('/me/ads/published?key=k')).toEqual({ adId: ad.id });
+  expect(await other.get('/me/ads/published?key=k')).toEqual({ adId: null });
+});
+
 test('neither party can take the other’s action', async () => {
   const { seller, buyer, offer } = await setScene();
   for (const [member, action] of [
@@ -111,7 +119,7 @@ test('no input makes a route fail with a 500 or without a message', async () => 
   const routes = TABLE.map(([route]) => route).filter(route => !/signout|DELETE|sold|demo/.test(route));
   const names = [
     ...Object.keys(body),
-    ...'q lat lng maxKm cursor platforms country postcode placeId displayName from offeredGameId priceMin box'.split(
+    ...'q lat lng maxKm cursor platforms country postcode placeId displayName from offeredGameId priceMin box key'.split(
       ' ',
     ),
   ];

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { LIMITS } from '../utils/rules/limits';
+import { useInvalidField } from '../utils/state/revealErrors';
 import { RADIUS, SPACE, TOUCH_TARGET, TYPE } from '../utils/theme/tokens';
 import { themed, useColors } from '../utils/theme/useTheme';
 import { IconButton } from './Button';
@@ -16,8 +17,9 @@ interface FieldProps {
 
 /** A label above a control, with its error or hint below. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }): ReactNode {
+  const view = useInvalidField(Boolean(error));
   return (
-    <Stack gap="xs">
+    <Stack ref={view} collapsable={false} gap="xs">
       {label && (
         <Text size="small" strong>
           {label}

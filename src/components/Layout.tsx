@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { InvalidFields, useScrollToError } from '../utils/state/revealErrors';
 import { SPACE } from '../utils/theme/tokens';
 import { column, themed } from '../utils/theme/useTheme';
 
@@ -8,6 +9,7 @@ interface Props extends ViewProps {
   gap?: keyof typeof SPACE;
   /** Takes the space that is left. */
   fill?: boolean;
+  ref?: Ref<View>;
 }
 
 export function Stack({ gap, fill, style, ...props }: Props): ReactNode {
@@ -18,10 +20,14 @@ export function Row({ gap = 's', wrap, style, ...props }: Props & { wrap?: boole
   return <Stack {...props} gap={gap} style={[styles.row, wrap && styles.wrap, style]} />;
 }
 
+/** Scrolls to its first error each time the form is refused. */
 export function FormScroll({ children }: { children: ReactNode }): ReactNode {
+  const { scroll, content, invalidFields } = useScrollToError();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
-      {children}
+    <ScrollView ref={scroll} keyboardShouldPersistTaps="handled">
+      <View ref={content} collapsable={false} style={styles.form}>
+        <InvalidFields value={invalidFields}>{children}</InvalidFields>
+      </View>
     </ScrollView>
   );
 }

@@ -4,17 +4,17 @@ import { MY_AD_TABS } from '../../../src/utils/rules/adStates';
 import { idField } from '../../../src/utils/rules/fields';
 import { cursorField, pageView } from '../../../src/utils/rules/paging';
 import { viewerQuery } from '../../../src/utils/rules/searchInput';
-import { adCountView, adView, myCardView } from '../../../src/utils/rules/views';
+import { adCountView, adView, myCardView, publicationView } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
 import { type Api, idParams, NO_CONTENT } from '../../infra/http/api';
 import { WRITE_RATE } from '../../infra/http/rateLimits';
 import { countAdsAt, followSeller } from './followSeller';
 import { listMyAds, readAd } from './read';
+import { findPublished } from './store';
 import { publishAd } from './write';
 
-const publishHeaders = z.looseObject({
-  'idempotency-key': z.string().max(200, 'Use 200 characters at most').optional(),
-});
+const idempotencyKey = z.string('Give an idempotency key').max(200, 'Use 200 characters at most');
+const publishHeaders = z.looseObject({ 'idempotency-key': idempotencyKey.optional() });
 const placeId = idField('Give the id of a place');
 const myAdsQuery = z.object({
   status: z.enum(MY_AD_TABS, `Use one of: ${MY_AD_TABS.join(', ')}`).default('active'),
@@ -40,6 +40,12 @@ export function adRoutes(api: Api, context: Context): void {
     '/me/ads/count',
     { schema: { querystring: z.object({ placeId }), response: { 200: adCountView } } },
     ({ memberId, query }) => countAdsAt(context, memberId, query.placeId),
+  );
+
+  api.get(
+    '/me/ads/published',
+    { schema: { querystring: z.object({ key: idempotencyKey }), response: { 200: publicationView } } },
+    async ({ memberId, query }) => ({ adId: (await findPublished(context, memberId, query.key))?.toString() ?? null }),
   );
 
   api.post(

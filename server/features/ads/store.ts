@@ -24,6 +24,17 @@ export async function findOwnAd(context: Context, id: number, memberId: number):
   return ad;
 }
 
+/** The id of the ad that was published with this key, even if it has been deleted since. */
+export async function findPublished({ db }: Context, sellerId: number, idempotencyKey: string): Promise<number | null> {
+  const ad = await db
+    .selectFrom('ads')
+    .select('id')
+    .where('sellerId', '=', sellerId)
+    .where('idempotencyKey', '=', idempotencyKey)
+    .executeTakeFirst();
+  return ad?.id ?? null;
+}
+
 /** The one way to change an ad, since search notices a change only by its revision. */
 export async function updateAd({ db }: Context, id: number, changes: Updateable<Tables['ads']> = {}): Promise<void> {
   await db

@@ -10,7 +10,7 @@ import { requireProfile } from '../members/profile';
 import { attachPhotos } from '../photos/store';
 import { townKey } from '../places/keys';
 import { placeById, resolvePlace } from '../places/lookup';
-import { nextVersion, updateAd } from './store';
+import { findPublished, nextVersion, updateAd } from './store';
 
 export function publishAd(
   outer: Context,
@@ -20,15 +20,8 @@ export function publishAd(
 ): Promise<{ id: number; created: boolean }> {
   return inTransaction(outer, async context => {
     const { db, now } = context;
-    if (idempotencyKey) {
-      const earlier = await db
-        .selectFrom('ads')
-        .select('id')
-        .where('sellerId', '=', sellerId)
-        .where('idempotencyKey', '=', idempotencyKey)
-        .executeTakeFirst();
-      if (earlier) return { id: earlier.id, created: false };
-    }
+    const earlier = idempotencyKey && (await findPublished(context, sellerId, idempotencyKey));
+    if (earlier) return { id: earlier, created: false };
     const terms = await checkedTerms(context, input, await requireProfile(context, sellerId));
     const { id } = await db
       .insertInto('ads')

@@ -5,10 +5,11 @@ import { GameRow } from '../../components/GameRow';
 import { Row, Stack } from '../../components/Layout';
 import { Heading } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useFindPublished } from '../../utils/api/saveAd';
 import { dotted } from '../../utils/format/ad';
 import { age } from '../../utils/format/time';
 import { useAppNavigation } from '../../utils/navigation/routes';
-import { type Draft, draftDiscarded } from '../../utils/state/drafts';
+import { type Draft, draftDiscarded, editDraftId, isLeftover } from '../../utils/state/drafts';
 import { useAppDispatch, useAppSelector } from '../../utils/state/store';
 import { RADIUS, SPACE } from '../../utils/theme/tokens';
 import { themed } from '../../utils/theme/useTheme';
@@ -21,6 +22,7 @@ export function DraftList({ ownerId }: { ownerId: string }): ReactNode {
   const drafts = Object.values(useAppSelector(state => state.drafts.byId))
     .filter(draft => draft.ownerId === ownerId)
     .sort((a, b) => b.savedAt - a.savedAt);
+  useFindPublished(drafts);
   if (drafts.length === 0) return null;
 
   return (
@@ -37,13 +39,18 @@ export function DraftList({ ownerId }: { ownerId: string }): ReactNode {
           game && (
             <Row key={id} style={styles.draft}>
               <Touchable
-                onPress={() => navigation.navigate('Wizard', adId ? { ad: adId } : { draft: id })}
+                onPress={() =>
+                  navigation.navigate('Wizard', adId && id === editDraftId(adId) ? { ad: adId } : { draft: id })
+                }
                 style={styles.open}
               >
                 <GameRow
                   game={game}
                   platformId={platformId ?? game.platforms[0]}
-                  facts={dotted(adId ? 'Unsaved changes' : 'Draft', age(savedAt))}
+                  facts={dotted(
+                    isLeftover(draft) ? 'Already published' : adId ? 'Unsaved changes' : 'Draft',
+                    age(savedAt),
+                  )}
                 />
               </Touchable>
               <IconButton label={`Discard draft of ${game.title}`} icon="trash-2" onPress={() => setDoomed(draft)} />
@@ -55,7 +62,11 @@ export function DraftList({ ownerId }: { ownerId: string }): ReactNode {
         <ConfirmSheet
           isDestructive
           title="Discard this draft?"
-          consequence={doomed.adId ? 'The published ad stays as it is.' : 'What you entered for it will be lost.'}
+          consequence={
+            doomed.adId
+              ? 'Changes made in the draft will be lost. The published ad stays as it is.'
+              : 'What you entered for it will be lost.'
+          }
           confirmLabel="Discard"
           onConfirm={() => dispatch(draftDiscarded(doomed.id))}
           onClose={() => setDoomed(null)}

@@ -7,7 +7,13 @@ import { RADIUS, SPACE, TOUCH_TARGET } from '../../utils/theme/tokens';
 import { themed } from '../../utils/theme/useTheme';
 import { STEPS } from './steps/steps';
 
-export function StepBar({ step, onGo }: { step: number; onGo: (step: number) => void }): ReactNode {
+interface Props {
+  step: number;
+  disabled: boolean;
+  onGo: (step: number) => void;
+}
+
+export function StepBar({ step, disabled, onGo }: Props): ReactNode {
   const styles = useStyles();
   return (
     <Stack style={styles.header}>
@@ -16,6 +22,7 @@ export function StepBar({ step, onGo }: { step: number; onGo: (step: number) => 
           <Touchable
             key={name}
             aria-label={`Step ${index + 1}: ${name}`}
+            disabled={disabled}
             onPress={() => onGo(index)}
             style={styles.target}
           >

@@ -1,33 +1,43 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { GamePicker } from '../../components/GamePicker';
 import { BottomBar, FormScroll, Row, Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
-import { toast } from '../../utils/device/toast';
 import { showTab, useAppNavigation } from '../../utils/navigation/routes';
+import { useStepBack } from '../../utils/navigation/useStepBack';
+import type { Ad } from '../../utils/rules/views';
 import type { Draft } from '../../utils/state/drafts';
 import { useIsOffline } from '../../utils/state/store';
 import { SPACE } from '../../utils/theme/tokens';
 import { column } from '../../utils/theme/useTheme';
+import { itemNotice, offersQuestion } from './itemChange';
 import { StepBar } from './StepBar';
 import { STEPS } from './steps/steps';
 import { useWizard } from './useWizard';
 
-export function Wizard({ start }: { start: Draft }): ReactNode {
+/** `ad` is the one being edited, as the server has it. */
+export function Wizard({ start, ad }: { start: Draft; ad?: Ad }): ReactNode {
   const navigation = useAppNavigation();
   const isOffline = useIsOffline();
   const { adId } = start;
-  const { step, failure, isPublishing, isUploading, goTo, publish, ...stepProps } = useWizard(start, () => {
-    toast(adId ? 'Changes saved' : 'Your ad is live');
+  const isFocused = useIsFocused();
+  const { step, failure, isPublishing, isDone, isUploading, offersAtStake, keepOffers, goTo, publish, ...stepProps } =
+    useWizard(start, ad);
+  useStepBack(step > 0 && !isPublishing ? () => goTo(step - 1) : null);
+  // An answer that comes after the seller has left moves nothing.
+  useEffect(() => {
+    if (!isDone || !isFocused || !navigation.isFocused()) return;
     if (adId) navigation.popTo('Ad', { id: adId });
     else showTab(navigation, { screen: 'MyAds', params: { tab: 'active' } });
-  });
+  }, [isDone, isFocused, adId, navigation]);
   const { form, onChange } = stepProps;
-  const { Fields } = STEPS[step];
+  const { Fields, section } = STEPS[step];
   const isLast = step === STEPS.length - 1;
 
-  const stepBar = <StepBar step={step} onGo={goTo} />;
+  const stepBar = <StepBar step={step} disabled={isPublishing} onGo={goTo} />;
 
   if (!form.game) {
     return (
@@ -42,26 +52,37 @@ export function Wizard({ start }: { start: Draft }): ReactNode {
       {/* The step bar scrolls away with the fields, to leave them room above a keyboard. */}
       <FormScroll key={step}>
         {stepBar}
+        {ad && (section === 'game' || section === 'condition') && <Notice>{itemNotice(ad, form)}</Notice>}
         <Fields {...stepProps} />
       </FormScroll>
       <BottomBar>
         {isOffline && <Notice icon="wifi-off">You’re offline. Your draft is saved on this device.</Notice>}
+        {isLast && form.photos.some(photo => photo.refusal) && (
+          <Notice>Photos that cannot be used are left out of the ad.</Notice>
+        )}
         <Notice isError>{failure}</Notice>
         <Row>
-          {step > 0 && <Button look="secondary" label="Back" onPress={() => goTo(step - 1)} />}
+          {step > 0 && <Button look="secondary" label="Back" disabled={isPublishing} onPress={() => goTo(step - 1)} />}
           {isLast ? (
             <Button
               grow
               label={isUploading ? 'Uploading photos…' : adId ? 'Save changes' : 'Publish'}
               busy={isPublishing}
               disabled={isOffline || isUploading}
-              onPress={publish}
+              onPress={() => publish()}
             />
           ) : (
             <Button grow label="Next" onPress={() => goTo(step + 1)} />
           )}
         </Row>
       </BottomBar>
+      {offersAtStake > 0 && (
+        <ConfirmSheet
+          {...offersQuestion(offersAtStake)}
+          onConfirm={() => void publish({ declinesOffers: true })}
+          onClose={keepOffers}
+        />
+      )}
     </>
   );
 }

@@ -1,10 +1,15 @@
 import { useState } from 'react';
 import { apiError } from '../../utils/api/http';
 import { useSaveAdMutation } from '../../utils/api/saveAd';
+import { toast, toastError } from '../../utils/device/toast';
+import { useAppNavigation } from '../../utils/navigation/routes';
 import type { FieldErrors } from '../../utils/rules/fields';
-import { type Draft, draftChanged, draftPublished } from '../../utils/state/drafts';
-import { useAppDispatch, useAppSelector } from '../../utils/state/store';
-import { adBody, sectionErrors } from './adForm';
+import type { Ad } from '../../utils/rules/views';
+import { sectionErrors } from '../../utils/state/adForm';
+import { type Draft, draftChanged } from '../../utils/state/drafts';
+import { useRevealErrors } from '../../utils/state/revealErrors';
+import { useAppDispatch, useAppSelector, useIsOffline } from '../../utils/state/store';
+import { reservedErrors } from './itemChange';
 import type { StepProps } from './steps/stepProps';
 import { STEPS } from './steps/steps';
 
@@ -12,23 +17,38 @@ export interface Wizard extends StepProps {
   step: number;
   /** A refusal that belongs to no field. */
   failure: string | null;
+  /** Nothing can be changed meanwhile. */
   isPublishing: boolean;
+  isDone: boolean;
   isUploading: boolean;
+  /** How many offers the save would decline, while it waits for the seller's word. */
+  offersAtStake: number;
+  keepOffers: () => void;
   goTo: (step: number) => void;
-  publish: () => Promise<void>;
+  publish: (consent?: { declinesOffers: boolean }) => Promise<void>;
 }
 
 const PHOTO_MISSING = { photos: 'A photo has not been uploaded. Retry it or remove it' };
+const NO_ANSWER = 'The server did not answer, so this may not have gone through. It is safe to try again';
 
 /** The wizard's state is the stored draft, which is `start` until something changes. */
-export function useWizard(start: Draft, onPublished: () => void): Wizard {
+export function useWizard(start: Draft, ad?: Ad): Wizard {
+  const navigation = useAppNavigation();
+  const isOffline = useIsOffline();
+  const revealErrors = useRevealErrors();
   const dispatch = useAppDispatch();
   const stored: Draft | undefined = useAppSelector(state => state.drafts.byId[start.id]);
-  const [published, setPublished] = useState<Draft | null>(null);
-  const draft = published ?? stored ?? start;
+  // Shared by the draft's id, so a wizard that is opened again during a slow save is locked too.
+  const [saveAd, { isLoading, data: answer }] = useSaveAdMutation({ fixedCacheKey: start.id });
+  // Outlives the stored draft, which keeps the preview on screen while the wizard slides away.
+  const [saving, setSaving] = useState<Draft | null>(null);
+  if (isLoading && stored && stored !== saving) setSaving(stored);
+  const draft = stored ?? saving ?? start;
+  const isDone = saving !== null && answer?.outcome === 'saved';
+  const isPublishing = isLoading || isDone;
   const { form } = draft;
   const isUploading = useAppSelector(state => form.photos.some(photo => photo.key in state.drafts.uploads));
-  const [saveAd, { isLoading }] = useSaveAdMutation();
+  const [offersAtStake, setOffersAtStake] = useState(0);
   const [step, setStep] = useState(draft.step);
   // Errors show once the seller tries to move on, and from then on follow each change.
   const [showsErrors, setShowsErrors] = useState(false);
@@ -36,8 +56,13 @@ export function useWizard(start: Draft, onPublished: () => void): Wizard {
 
   function errorsOf(index: number): FieldErrors {
     const { section } = STEPS[index];
-    const lacksPhoto = section === 'content' && !isUploading && form.photos.some(photo => !photo.uploaded);
-    return { ...(lacksPhoto && PHOTO_MISSING), ...(section && sectionErrors(section, form)) };
+    const lacksPhoto =
+      section === 'content' && !isUploading && form.photos.some(photo => !photo.uploaded && !photo.refusal);
+    return {
+      ...(lacksPhoto && PHOTO_MISSING),
+      ...(ad && section && reservedErrors(ad, form, section)),
+      ...(section && sectionErrors(section, form)),
+    };
   }
 
   /** Stops at the first step on the way that has an error. Returns whether it got there. */
@@ -45,26 +70,28 @@ export function useWizard(start: Draft, onPublished: () => void): Wizard {
     const blocking = STEPS.findIndex((_, index) => index < target && Object.keys(errorsOf(index)).length > 0);
     const reached = blocking < 0 ? target : blocking;
     setShowsErrors(blocking >= 0);
+    if (blocking >= 0) revealErrors();
     setStep(reached);
     if (stored) dispatch(draftChanged({ start, savedAt: Date.now(), step: reached }));
     return blocking < 0;
   }
 
-  async function publish(): Promise<void> {
-    if (!goTo(STEPS.length - 1)) return;
+  async function publish({ declinesOffers = false } = {}): Promise<void> {
+    if (isPublishing || !goTo(STEPS.length - 1)) return;
     setRefusal(null);
-    const { error } = await saveAd({ draftId: draft.id, adId: draft.adId, body: adBody(form) });
-    if (!error) {
-      // Keeps the preview on screen while the wizard slides away.
-      setPublished(draft);
-      dispatch(draftPublished(draft));
-      return onPublished();
-    }
+    dispatch(draftChanged({ start, savedAt: Date.now(), step: STEPS.length - 1 }));
+    const { data, error } = await saveAd({ draft, declinesOffers });
+    if (data?.outcome === 'saved') return toast(draft.adId ? 'Changes saved' : 'Your ad is live');
+    if (!navigation.isFocused()) return toastError('Your draft needs another look. It is in My ads');
+    if (data?.outcome === 'wouldDecline') setOffersAtStake(data.offers);
+    if (!error) return;
     const { status, message, fields } = apiError(error);
     const refusedStep = STEPS.findIndex(each => each.fields.some(name => name in fields));
-    // Being offline and being signed out each have a notice of their own.
-    setRefusal({ fields, failure: refusedStep < 0 && status !== 0 && status !== 401 ? message : null });
+    // Being signed out has a screen of its own.
+    const failure = refusedStep >= 0 || status === 401 ? null : status === 0 ? NO_ANSWER : message;
+    setRefusal({ fields, failure });
     if (refusedStep >= 0) setStep(refusedStep);
+    revealErrors();
   }
 
   return {
@@ -72,8 +99,12 @@ export function useWizard(start: Draft, onPublished: () => void): Wizard {
     form,
     step,
     errors: { ...refusal?.fields, ...(showsErrors && errorsOf(step)) },
-    failure: refusal?.failure ?? null,
-    isPublishing: isLoading,
+    // Being offline has a notice of its own.
+    failure: isOffline ? null : (refusal?.failure ?? null),
+    isPublishing,
+    isDone,
+    offersAtStake,
+    keepOffers: () => setOffersAtStake(0),
     isUploading,
     goTo,
     publish,

@@ -95,6 +95,10 @@ export type MyCard = z.output<typeof myCardView>;
 export const adCountView = z.object({ count: z.number() });
 export type AdCount = z.output<typeof adCountView>;
 
+/** The ad that was published with an idempotency key, if any. */
+export const publicationView = z.object({ adId: optionalText });
+export type Publication = z.output<typeof publicationView>;
+
 export const adView = cardView.extend({
   status: z.enum(AD_STATUSES),
   sellerId: text,

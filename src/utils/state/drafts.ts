@@ -42,6 +42,10 @@ export interface Draft {
   step: number;
   form: AdForm;
   savedAt: number;
+  /** The ad as this draft knew it. Null for a new ad, and for an edit from 0.1.0, which kept none. */
+  base: { form: AdForm; version: string | null } | null;
+  /** The forms that went to the server and got no answer, so that any of them may have arrived. */
+  sent: AdForm[];
 }
 
 export type Habits = Pick<AdForm, 'platformId' | 'inPerson' | 'codEnabled' | 'deliveryCost'>;
@@ -73,6 +77,17 @@ export const drafts = createSlice({
         form: { ...draft.form, ...payload.form },
       };
     },
+    draftAmended(state, { payload }: PayloadAction<Pick<Draft, 'id'> & Partial<Draft>>) {
+      const draft = state.byId[payload.id];
+      if (draft) Object.assign(draft, payload);
+    },
+    /** From here on the draft is an edit of the ad that it made. */
+    draftFoundPublished(state, { payload: { id, adId } }: PayloadAction<{ id: string; adId: string }>) {
+      const draft = state.byId[id];
+      if (!draft || draft.adId) return;
+      draft.adId = adId;
+      draft.base = draft.sent.length > 0 ? { form: draft.sent[0], version: null } : null;
+    },
     draftDiscarded(state, { payload: id }: PayloadAction<string>) {
       delete state.byId[id];
     },
@@ -96,10 +111,27 @@ export const drafts = createSlice({
   },
 });
 
-export const { draftChanged, draftDiscarded, draftPublished, memberForgotten, uploadProgressed, uploadEnded } =
-  drafts.actions;
+export const {
+  draftChanged,
+  draftAmended,
+  draftFoundPublished,
+  draftDiscarded,
+  draftPublished,
+  memberForgotten,
+  uploadProgressed,
+  uploadEnded,
+} = drafts.actions;
 
-/** An ad has one draft of changes at most. */
+/** Whether this draft made an ad, and its seller has yet to be told. */
+export function isLeftover({ id, adId, base }: Draft): boolean {
+  return adId !== null && id !== editDraftId(adId) && !base?.version;
+}
+
+/** The draft that Edit opens. */
 export function editDraftId(adId: string): string {
   return `ad-${adId}`;
+}
+
+export function startingDraft(start: Pick<Draft, 'id' | 'ownerId' | 'form'> & Partial<Draft>): Draft {
+  return { adId: null, base: null, sent: [], step: 0, savedAt: 0, ...start };
 }

@@ -39,5 +39,15 @@ const form = habits.extend({
 export const STORED_HABITS: Format<DraftsState['habits']> = { schema: z.record(text, habits) };
 
 export const STORED_DRAFT: Format<Draft> = {
-  schema: z.object({ id: text, ownerId: text, adId: text.nullable(), step: z.number(), form, savedAt: z.number() }),
+  schema: z.object({
+    id: text,
+    ownerId: text,
+    adId: text.nullable(),
+    step: z.number(),
+    form,
+    savedAt: z.number(),
+    base: z.object({ form, version: text.nullable() }).nullable(),
+    sent: z.array(form),
+  }),
+  migrations: [(old: object) => ({ ...old, base: null, sent: [] })],
 };

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { apiError } from '../api/http';
 import type { FieldErrors } from '../rules/fields';
+import { useRevealErrors } from './revealErrors';
 
 export interface Submission {
   busy: boolean;
@@ -17,6 +18,7 @@ export interface Submission {
 /** `values` has the form's fields by name. A field's error lasts until that field changes, any other until one does. */
 export function useSubmit(values: Record<string, unknown> = {}): Submission {
   const running = useRef(false);
+  const revealErrors = useRevealErrors();
   const [busy, setBusy] = useState(false);
   const [refused, setRefused] = useState<{ errors: FieldErrors; values: typeof values }>({ errors: {}, values });
   const setErrors = (errors: FieldErrors): void => setRefused({ errors, values });
@@ -33,6 +35,7 @@ export function useSubmit(values: Record<string, unknown> = {}): Submission {
     }
     running.current = false;
     setBusy(false);
+    revealErrors();
   }
 
   const changed = Object.keys(values).filter(name => values[name] !== refused.values[name]);

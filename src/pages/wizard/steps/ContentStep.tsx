@@ -16,7 +16,7 @@ import type { StepProps } from './stepProps';
 
 export function ContentStep({ draftId, form: { photos, description }, errors, onChange }: StepProps): ReactNode {
   const dispatch = useAppDispatch();
-  const room = LIMITS.photosPerAd - photos.length;
+  const room = Math.max(0, LIMITS.photosPerAd - photos.length);
   const upload = ({ key, local }: DraftPhoto): unknown => local && dispatch(uploadPhoto(draftId, key, local));
 
   async function add(source: PhotoSource): Promise<void> {

@@ -5,7 +5,7 @@ import { useGameQuery } from '../../../utils/api/catalogue';
 import { adInput } from '../../../utils/rules/adInput';
 import { toEuros } from '../../../utils/rules/money';
 import { useUser } from '../../../utils/state/store';
-import { adBody } from '../adForm';
+import { adBody } from '../../../utils/state/adForm';
 import type { StepProps } from './stepProps';
 
 const NO_DETAILS = { screenshotUrls: [], videoUrls: [], description: '', fromIgdb: false };

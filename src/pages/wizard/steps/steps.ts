@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { Section } from '../adForm';
+import type { Section } from '../../../utils/state/adForm';
 import { ConditionStep } from './ConditionStep';
 import { ContentStep } from './ContentStep';
 import { ExchangeStep } from './ExchangeStep';

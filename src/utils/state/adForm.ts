@@ -1,9 +1,10 @@
-import { placeOfUser } from '../../utils/format/place';
-import { AD_SECTIONS } from '../../utils/rules/adInput';
-import { type FieldErrors, fieldErrors } from '../../utils/rules/fields';
-import { moneyText } from '../../utils/rules/money';
-import type { Ad, User } from '../../utils/rules/views';
-import type { AdForm, Habits } from '../../utils/state/drafts';
+import { placeOfUser } from '../format/place';
+import { AD_SECTIONS } from '../rules/adInput';
+import { isSameItem } from '../rules/adTerms';
+import { type FieldErrors, fieldErrors } from '../rules/fields';
+import { moneyText } from '../rules/money';
+import type { Ad, User } from '../rules/views';
+import type { AdForm, Habits } from './drafts';
 
 export type Section = keyof typeof AD_SECTIONS;
 
@@ -61,6 +62,13 @@ export function adBody({ game, exchangeGame, place, photos, ...fields }: AdForm)
     placeId: place?.id,
     photos: photos.flatMap(photo => photo.uploaded?.id ?? []),
   };
+}
+
+export function changesItem({ game, platformId, condition }: AdForm, from: AdForm): boolean {
+  return !isSameItem(
+    { gameId: game?.id ?? '', platformId: platformId ?? '', condition: condition ?? '' },
+    { gameId: from.game?.id ?? '', platformId: from.platformId ?? '', condition: from.condition ?? '' },
+  );
 }
 
 export function sectionErrors(section: Section, form: AdForm): FieldErrors {

@@ -1,0 +1,62 @@
+import { type ReactNode, useEffect } from 'react';
+import { Button } from '../../components/Button';
+import { EmptyState, ErrorState } from '../../components/EmptyState';
+import { Spinner } from '../../components/Spinner';
+import { useAdQuery } from '../../utils/api/ads';
+import { apiError } from '../../utils/api/http';
+import { showTab, useAppNavigation } from '../../utils/navigation/routes';
+import { isOpen } from '../../utils/rules/adStates';
+import type { User } from '../../utils/rules/views';
+import { formOfAd } from '../../utils/state/adForm';
+import { differences, isBehind, rebased } from '../../utils/state/draftMerge';
+import { type Draft, draftAmended, draftDiscarded, isLeftover, startingDraft } from '../../utils/state/drafts';
+import { useAppDispatch, useAppSelector } from '../../utils/state/store';
+import { CatchUp } from './CatchUp';
+import { Wizard } from './Wizard';
+
+/** The wizard for an ad that exists, once the draft and the ad agree on where they stand. */
+export function EditAd({ user, adId, draftId }: { user: User; adId: string; draftId: string }): ReactNode {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { currentData: ad, error, isFetching, refetch } = useAdQuery(adId, { refetchOnMountOrArgChange: true });
+  const draft: Draft | undefined = useAppSelector(state => state.drafts.byId[draftId]);
+  const isOutdated = ad?.own && draft && isBehind(draft, ad);
+  const needsChoice = isOutdated && (isLeftover(draft) || differences(draft, ad).theirs.length > 0);
+  const wasPublished = draft && isLeftover(draft);
+
+  // A newer version that holds nothing but this draft's own changes is not worth a question.
+  useEffect(() => {
+    if (isOutdated && !needsChoice) dispatch(draftAmended(rebased(draft, ad)));
+  }, [isOutdated, needsChoice, draft, ad, dispatch]);
+
+  function discard(): void {
+    dispatch(draftDiscarded(draftId));
+    if (wasPublished) navigation.popTo('Ad', { id: adId });
+  }
+
+  const status = apiError(error).status === 404 ? 'deleted' : ad?.own && ad.status;
+  if (status && !isOpen(status)) {
+    const leave = (): void => {
+      dispatch(draftDiscarded(draftId));
+      showTab(navigation, { screen: 'MyAds' });
+    };
+    const subject = wasPublished ? 'This draft was already published. Its ad' : 'This ad';
+    return (
+      <EmptyState icon="lock" message={`${subject} is ${status}, so it cannot be edited`}>
+        <Button look="secondary" label={draft ? 'Discard draft' : 'My ads'} onPress={leave} />
+      </EmptyState>
+    );
+  }
+  if (needsChoice) return <CatchUp key={ad.updatedAt} draft={draft} ad={ad} onDiscard={discard} />;
+  if (ad?.own) {
+    const form = formOfAd(ad);
+    const base = { form, version: ad.updatedAt };
+    return <Wizard ad={ad} start={startingDraft({ id: draftId, ownerId: user.id, adId, form, base })} />;
+  }
+  if (isFetching) return <Spinner />;
+  return error ? (
+    <ErrorState error={error} onRetry={refetch} />
+  ) : (
+    <EmptyState icon="lock" message="Only its seller can edit an ad" />
+  );
+}

@@ -1,0 +1,37 @@
+// What the seller is told about changing the game, platform or condition of an ad that has offers.
+import type { Question } from '../../components/ConfirmSheet';
+import { ITEM_IS_RESERVED } from '../../utils/rules/adStates';
+import type { FieldErrors } from '../../utils/rules/fields';
+import type { Ad } from '../../utils/rules/views';
+import { changesItem, formOfAd, type Section } from '../../utils/state/adForm';
+import type { AdForm } from '../../utils/state/drafts';
+
+const RESERVED = 'Change this back, or call the deal off in Offers first';
+
+const pending = (offers: number): string => (offers === 1 ? '1 pending offer' : `${offers} pending offers`);
+
+export function itemNotice(ad: Ad, form: AdForm): string | null {
+  if (ad.reserved) return `${ITEM_IS_RESERVED}.`;
+  const offers = ad.own?.pendingOffers ?? 0;
+  return offers > 0 && changesItem(form, formOfAd(ad))
+    ? `Saving another game, platform or condition will decline ${pending(offers)}.`
+    : null;
+}
+
+export function reservedErrors(ad: Ad, form: AdForm, section: Section): FieldErrors {
+  if (!ad.reserved) return {};
+  if (section === 'game' && form.game?.id !== ad.gameId) return { gameId: RESERVED };
+  if (section === 'game' && form.platformId !== ad.platformId) return { platformId: RESERVED };
+  return section === 'condition' && form.condition !== ad.condition ? { condition: RESERVED } : {};
+}
+
+export function offersQuestion(offers: number): Question {
+  return {
+    title: `Decline ${pending(offers)}?`,
+    consequence:
+      'You changed the game, platform or condition. Saving declines what was offered for the old one, and tells each buyer.',
+    confirmLabel: 'Save and decline',
+    cancelLabel: 'Not now',
+    isDestructive: true,
+  };
+}

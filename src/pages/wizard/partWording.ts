@@ -1,0 +1,38 @@
+import { dotted } from '../../utils/format/ad';
+import { placeText } from '../../utils/format/place';
+import { CONDITIONS, HANDOVERS } from '../../utils/rules/adTerms';
+import { platformName } from '../../utils/rules/platforms';
+import type { Part } from '../../utils/state/draftMerge';
+import type { AdForm } from '../../utils/state/drafts';
+
+/** Amounts are shown as typed, since a draft's may be unfinished. */
+const euros = (typed: string, before: string = ''): string => typed && `${before}${typed.replace(/\s*€/, '')} €`;
+
+function describeExchange({ exchangeMode, exchangeGame, topUpAmount, topUpPayer }: AdForm): string {
+  if (exchangeMode === 'off') return 'No exchange';
+  const wanted = exchangeMode === 'any' ? 'Any game' : exchangeGame?.title;
+  return dotted(wanted, euros(topUpAmount, topUpPayer === 'seller' ? 'You add ' : 'The buyer adds '));
+}
+
+export const PART_WORDING: Record<Part, { name: string; describe: (form: AdForm) => string }> = {
+  game: {
+    name: 'Game',
+    describe: ({ game, platformId }) => dotted(game?.title, platformId && platformName(platformId)),
+  },
+  edition: { name: 'Edition', describe: form => form.edition },
+  condition: { name: 'Condition', describe: ({ condition }) => (condition ? CONDITIONS[condition].label : '') },
+  price: {
+    name: 'Price',
+    describe: ({ priceMode, price, minOffer }) =>
+      priceMode === 'fixed' ? euros(price) : dotted('Open to offers', euros(price), euros(minOffer, 'At least ')),
+  },
+  exchange: { name: 'Exchange', describe: describeExchange },
+  handover: {
+    name: 'Handover',
+    describe: ({ inPerson, codEnabled, deliveryCost }) =>
+      dotted(inPerson ? HANDOVERS.in_person : '', codEnabled ? `${HANDOVERS.cod} ${euros(deliveryCost)}` : ''),
+  },
+  place: { name: 'Place', describe: ({ place }) => (place ? placeText(place) : '') },
+  description: { name: 'Description', describe: form => form.description },
+  photos: { name: 'Photos', describe: form => String(form.photos.length) },
+};
