@@ -165,9 +165,9 @@ test('My ads knows that a leftover draft is published', async ({ market, open })
   await expect(text(page, 'Drafts on this device')).toBeHidden();
 });
 
-test('a leftover draft says that its ad was deleted', async ({ market, open }) => {
+test('a leftover draft says that its ad is sold', async ({ market, open }) => {
   const { ana, page, ad } = await publishUnheard(market, open);
-  await ana.ok('DELETE', `/ads/${ad.id}`);
+  await ana.ok('POST', `/ads/${ad.id}/sold`);
   await tap(page, 'Publish');
-  await expect(text(page, /already published. Its ad is deleted/)).toBeVisible();
+  await expect(text(page, /already published. Its ad is sold/)).toBeVisible();
 });

@@ -37,6 +37,7 @@ test('a slow Publish locks the form, and its late answer leaves another wizard a
   await tap(page, 'Close');
   await tap(page, 'Sell');
   await pickGame(page, 'okami', 'Ōkami');
+  await choose(page, 'Wii');
   await held[0].continue();
   await expect(text(page, 'Your ad is live')).toBeVisible();
   await tap(page, 'Next');

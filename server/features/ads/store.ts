@@ -24,7 +24,7 @@ export async function findOwnAd(context: Context, id: number, memberId: number):
   return ad;
 }
 
-/** The id of the ad that was published with this key, even if it has been deleted since. */
+/** The id of the ad that was published with this key. A deleted ad has none. */
 export async function findPublished({ db }: Context, sellerId: number, idempotencyKey: string): Promise<number | null> {
   const ad = await db
     .selectFrom('ads')

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, ScrollView, View } from 'react-native';
 import { launchCamera } from 'react-native-image-picker';
 import { expectText, launch, marketForPhone, meanwhile, press, type } from '../../../jest/phoneApp';
 import { signUp } from '../../../server/testing/client';
@@ -39,4 +40,37 @@ test('a seller lists a game with a camera photo, across a restart', async () => 
   expect(await meanwhile(ana.search())).toMatchObject([
     { title: 'Bloodborne', price: 12.5, thumbnailUrl: expect.stringContaining('/photos/') },
   ]);
+});
+
+async function reachPrice(name) {
+  await launch('', await signUp(market, name));
+  await press('Sell');
+  await type('Search the catalogue', 'bloodb');
+  await press(/Bloodborne/);
+  await press('Next');
+  await press(/^Good/, 'radio');
+  await press('Next');
+}
+
+test('the system’s Back goes one step back, and leaves from the first', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await reachPrice('Ben');
+  const back = () => act(async () => listen.mock.calls.findLast(([, handler]) => handler()));
+  await back();
+  await expectText(/^Step 2 of 7/);
+  await back();
+  await expectText(/^Step 1 of 7/);
+  await back();
+  await screen.findByRole('button', { name: 'Sell' });
+});
+
+test('each refused Next scrolls to the error', async () => {
+  await reachPrice('Cem');
+  const { measureLayout } = View.prototype;
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+  for (const presses of [1, 2]) {
+    jest.mocked(measureLayout).mockImplementationOnce((_within, measured) => measured(0, 900, 300, 100));
+    await press('Next');
+    await waitFor(() => expect(scrollTo.mock.calls).toEqual(Array(presses).fill([{ y: 840 }])));
+  }
 });

@@ -52,11 +52,7 @@ async function publish(save: Save, store: Store): Promise<Result> {
     { method: 'POST', path: '/ads', body: adBody(form), headers: { 'Idempotency-Key': id } },
     store,
   );
-  if (answer.error) {
-    // An earlier try made an ad, which has been deleted since.
-    const wasPublished = answer.error.status === 404 && (await findPublished(id, store));
-    return wasPublished ? { data: { outcome: 'alreadyPublished' } } : answer;
-  }
+  if (answer.error) return answer;
   if (answer.meta.status === 201) return SAVED;
 
   // An earlier try got through after all. Changes since then follow it, if the ad is still as that try left it.
@@ -69,11 +65,10 @@ async function publish(save: Save, store: Store): Promise<Result> {
   return { data: { outcome: 'alreadyPublished' } };
 }
 
-async function findPublished(id: string, store: Store): Promise<boolean> {
+async function findPublished(id: string, store: Store): Promise<void> {
   const { data } = await send({ path: '/me/ads/published', query: { key: id } }, store);
   const adId = (data as Publication | undefined)?.adId;
   if (adId) store.dispatch(draftFoundPublished({ id, adId }));
-  return Boolean(adId);
 }
 
 const saveAdApi = api.injectEndpoints({
