@@ -7,6 +7,7 @@ import {
   cards,
   choose,
   click,
+  doubleTap,
   field,
   fillProfile,
   goToStep,
@@ -30,7 +31,7 @@ test('checks 1 and 2: a new member signs in from Sell and publishes', async ({ m
   await fillProfile(page, 'Ana', '10967');
   await startAd(page);
   for (let step = 4; step < 7; step++) await tap(page, 'Next');
-  await button(page, 'Publish').dblclick();
+  await doubleTap(button(page, 'Publish'), 150, async () => {});
 
   await expect(page.getByRole('tab', { name: 'Active', selected: true })).toBeVisible();
   await expect(cards(page)).toHaveText([/25 €.*Breath of the Wild.*Switch · Good.*Berlin/]);

@@ -52,7 +52,7 @@ export function Wizard({ start, ad }: { start: Draft; ad?: Ad }): ReactNode {
       {/* The step bar scrolls away with the fields, to leave them room above a keyboard. */}
       <FormScroll key={step}>
         {stepBar}
-        {ad && (section === 'game' || section === 'condition') && <Notice>{itemNotice(ad, form)}</Notice>}
+        {ad && (section === 'game' || section === 'condition') && <Notice>{itemNotice(ad)}</Notice>}
         <Fields {...stepProps} />
       </FormScroll>
       <BottomBar>

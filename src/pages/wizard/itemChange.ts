@@ -3,19 +3,18 @@ import type { Question } from '../../components/ConfirmSheet';
 import { ITEM_IS_RESERVED } from '../../utils/rules/adStates';
 import type { FieldErrors } from '../../utils/rules/fields';
 import type { Ad } from '../../utils/rules/views';
-import { changesItem, formOfAd, type Section } from '../../utils/state/adForm';
+import type { Section } from '../../utils/state/adForm';
 import type { AdForm } from '../../utils/state/drafts';
 
 const RESERVED = 'Change this back, or call the deal off in Offers first';
 
 const pending = (offers: number): string => (offers === 1 ? '1 pending offer' : `${offers} pending offers`);
 
-export function itemNotice(ad: Ad, form: AdForm): string | null {
+/** Shown before any change, so that it does not push the choices from under the finger. */
+export function itemNotice(ad: Ad): string | null {
   if (ad.reserved) return `${ITEM_IS_RESERVED}.`;
   const offers = ad.own?.pendingOffers ?? 0;
-  return offers > 0 && changesItem(form, formOfAd(ad))
-    ? `Saving another game, platform or condition will decline ${pending(offers)}.`
-    : null;
+  return offers > 0 ? `Saving another game, platform or condition will decline ${pending(offers)}.` : null;
 }
 
 export function reservedErrors(ad: Ad, form: AdForm, section: Section): FieldErrors {

@@ -82,13 +82,14 @@ export function useWizard(start: Draft, ad?: Ad): Wizard {
     dispatch(draftChanged({ start, savedAt: Date.now(), step: STEPS.length - 1 }));
     const { data, error } = await saveAd({ draft, declinesOffers });
     if (data?.outcome === 'saved') return toast(draft.adId ? 'Changes saved' : 'Your ad is live');
+    // Being signed out has a screen of its own.
+    if (apiError(error).status === 401) return;
     if (!navigation.isFocused()) return toastError('Your draft needs another look. It is in My ads');
     if (data?.outcome === 'wouldDecline') setOffersAtStake(data.offers);
     if (!error) return;
     const { status, message, fields } = apiError(error);
     const refusedStep = STEPS.findIndex(each => each.fields.some(name => name in fields));
-    // Being signed out has a screen of its own.
-    const failure = refusedStep >= 0 || status === 401 ? null : status === 0 ? NO_ANSWER : message;
+    const failure = refusedStep >= 0 ? null : status === 0 ? NO_ANSWER : message;
     setRefusal({ fields, failure });
     if (refusedStep >= 0) setStep(refusedStep);
     revealErrors();
