@@ -23,7 +23,7 @@ export function LinkSignIn({ email, link, onGiveUp }: SignInLink & { onGiveUp: (
   const signIn = (): void =>
     submit(async () => {
       const session = await verifyLink({ email, link }).unwrap();
-      dispatch(signedOut());
+      if (user) dispatch(signedOut());
       dispatch(signedIn(session));
       toast(`Signed in as ${session.user.email}`);
     });

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSearchInfiniteQuery } from '../../utils/api/ads';
@@ -5,7 +6,7 @@ import { useMetaQuery } from '../../utils/api/api';
 import { apiError } from '../../utils/api/http';
 import { useAppNavigation } from '../../utils/navigation/routes';
 import { platformName, PLATFORMS_BY_DEMAND } from '../../utils/rules/platforms';
-import { filtersChanged, NO_FILTERS, pageCached } from '../../utils/state/browse';
+import { filtersChanged, NO_FILTERS, pageCached, textChanged } from '../../utils/state/browse';
 import { useAppDispatch, useAppSelector, useIsOffline } from '../../utils/state/store';
 import { useDebounced } from '../../utils/state/useDebounced';
 import { SPACE } from '../../utils/theme/tokens';
@@ -18,21 +19,27 @@ import { SearchField } from '../../components/Field';
 import { Row, Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { activeCount, searchParams } from './filters';
+import { activeCount, needsPlace, searchParams } from './filters';
 import { FiltersSheet } from './FiltersSheet';
 import { LocationButton } from './LocationButton';
+import { PlaceNotice } from './PlaceNotice';
+import { type BrowseProps, useSearchInAddress } from './useSearchInAddress';
 
 /** The rest are in Filters. */
 const QUICK_PLATFORMS = 10;
 
-export function BrowsePage(): ReactNode {
+export function BrowsePage(props: BrowseProps): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { filters, location, cachedPage } = useAppSelector(state => state.browse);
-  const [text, setText] = useState('');
+  const { text, filters, location, device, cachedPage } = useAppSelector(state => state.browse);
+  const setText = (typed: string): unknown => dispatch(textChanged(typed));
   const [isFiltering, setFiltering] = useState(false);
-  const q = useDebounced(text.trim());
-  const query = useSearchInfiniteQuery(searchParams(q, filters, location));
+  const settledText = useDebounced(text.trim());
+  // Emptying the field, as signing out does, counts at once.
+  const q = text && settledText;
+  useSearchInAddress(props, { text: q, filters });
+  const awaitsDevice = device === 'locating' && !location && needsPlace(filters);
+  const query = useSearchInfiniteQuery(awaitsDevice ? skipToken : searchParams(q, filters, location));
   const isDemo = useMetaQuery().data?.demo;
   const isOffline = useIsOffline();
 
@@ -42,7 +49,7 @@ export function BrowsePage(): ReactNode {
   }, [dispatch, firstPage]);
 
   const filterCount = activeCount(filters);
-  const isUnavailable = isOffline || apiError(query.error).status === 503;
+  const isUnavailable = isOffline || (query.error && [0, 503].includes(apiError(query.error).status));
   const reset = (): void => {
     setText('');
     dispatch(filtersChanged(NO_FILTERS));
@@ -65,6 +72,7 @@ export function BrowsePage(): ReactNode {
         <LocationButton
           location={location}
           maxKm={filters.maxKm}
+          isLocating={device === 'locating'}
           disabled={isOffline}
           onPress={() => setFiltering(true)}
         />
@@ -83,38 +91,32 @@ export function BrowsePage(): ReactNode {
             onPress={() => setFiltering(true)}
           />
         </Row>
-        {!isOffline && (
-          <ChipStrip>
-            {PLATFORMS_BY_DEMAND.slice(0, QUICK_PLATFORMS).map(id => (
-              <Chip
-                key={id}
-                label={platformName(id)}
-                isOn={filters.platforms.includes(id)}
-                onPress={() => dispatch(filtersChanged({ platforms: toggled(filters.platforms, id) }))}
-              />
-            ))}
-          </ChipStrip>
-        )}
-        {isUnavailable && (
-          <View style={[styles.inset, styles.banner]}>
-            <Notice
-              isError
-              icon="wifi-off"
-            >{`${isOffline ? 'You’re offline' : 'Search is unavailable'}. These are the ads you saw last.`}</Notice>
-          </View>
-        )}
+        <ChipStrip>
+          {PLATFORMS_BY_DEMAND.slice(0, QUICK_PLATFORMS).map(id => (
+            <Chip
+              key={id}
+              label={platformName(id)}
+              disabled={isOffline}
+              isOn={filters.platforms.includes(id)}
+              onPress={() => dispatch(filtersChanged({ platforms: toggled(filters.platforms, id) }))}
+            />
+          ))}
+        </ChipStrip>
       </Stack>
       <CardGrid
-        query={query}
-        // While a new search loads, the last results stay in place of a flash of skeletons.
-        standIn={isUnavailable ? cachedPage : query.error ? undefined : query.data?.pages[0].items}
+        // A search that has not begun cannot be refreshed.
+        query={awaitsDevice ? { ...query, refetch: async () => {} } : query}
+        standIn={isUnavailable && cachedPage.length > 0 ? cachedPage : undefined}
         empty={empty}
         ListHeaderComponent={
-          isDemo ? (
-            <View style={styles.demo}>
-              <Notice>This is a demo with sample ads. Sign-in codes appear in the terminal.</Notice>
-            </View>
-          ) : null
+          <>
+            {isDemo && (
+              <View style={styles.demo}>
+                <Notice>This is a demo with sample ads. Sign-in codes appear in the terminal.</Notice>
+              </View>
+            )}
+            <PlaceNotice onChoose={() => setFiltering(true)} />
+          </>
         }
       />
       {isFiltering && <FiltersSheet onClose={() => setFiltering(false)} />}
@@ -124,6 +126,5 @@ export function BrowsePage(): ReactNode {
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: SPACE.l },
-  banner: { paddingTop: SPACE.s },
   demo: { paddingBottom: SPACE.l },
 });

@@ -13,7 +13,7 @@ import { DISTANCES_KM, METHOD_IDS, METHODS, POSTED_IDS, SORTS } from '../../util
 import { type Filters, filtersChanged, locationChanged, NO_FILTERS } from '../../utils/state/browse';
 import { useAppDispatch, useAppSelector } from '../../utils/state/store';
 import { useSubmit } from '../../utils/state/useSubmit';
-import { searchParams } from './filters';
+import { needsPlace, searchParams } from './filters';
 import { LocationFields } from './LocationFields';
 import { useLocationChoice } from './useLocationChoice';
 
@@ -26,26 +26,28 @@ export function FiltersSheet({ onClose }: { onClose: () => void }): ReactNode {
   const saved = useAppSelector(state => state.browse);
   const [filters, setFilters] = useState(saved.filters);
   const where = useLocationChoice(saved.location);
-  const { busy, errors, summary, submit, clear } = useSubmit({
+  // An error goes when anything that led to it changes.
+  const { busy, errors, summary, submit } = useSubmit({
+    place: [where.known?.label, where.place.text, where.place.chosen?.id, needsPlace(filters)].join(),
     priceMin: filters.priceMin,
-    priceMax: filters.priceMax,
+    priceMax: [filters.priceMin, filters.priceMax].join('–'),
   });
 
   function change(changes: Partial<Filters>): void {
-    clear();
     setFilters({ ...filters, ...changes });
     const hasNoPlace = !where.known && where.place.text === '' && where.device === 'unasked';
-    if (hasNoPlace && (changes.maxKm || changes.sort === 'nearest')) void where.askDevice();
+    if (hasNoPlace && needsPlace(changes)) void where.askDevice();
   }
 
   const apply = (): void =>
     submit(async () => {
       const found = await where.resolve();
-      if ('error' in found) return { place: found.error };
-      const { lat, ...problems } = fieldErrors(adQuery.safeParse(searchParams('', filters, found.location)).error);
-      if (lat) return { ...problems, place: NEEDS_LOCATION };
+      const problems = fieldErrors(adQuery.safeParse(searchParams('', filters, null)).error);
+      if ('error' in found) return { ...problems, place: found.error };
+      if (!found.location && needsPlace(filters)) return { ...problems, place: NEEDS_LOCATION };
       if (Object.keys(problems).length > 0) return problems;
-      dispatch(locationChanged(found.location));
+      // A device that has yet to answer is not given up for an empty field.
+      if (found.location !== saved.location || saved.device !== 'locating') dispatch(locationChanged(found.location));
       dispatch(filtersChanged(filters));
       onClose();
     });
@@ -53,7 +55,7 @@ export function FiltersSheet({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <Sheet title="Filters" onClose={onClose}>
       <FormScroll>
-        <LocationFields choice={where} />
+        <LocationFields choice={where} error={errors.place} />
         <ChooseOne
           label="Distance"
           options={[...DISTANCES_KM, null]}

@@ -10,13 +10,14 @@ import { SPACE, TOUCH_TARGET } from '../../utils/theme/tokens';
 export function LocationButton({
   location,
   maxKm,
+  isLocating,
   ...props
-}: TouchableProps & { location: ViewerLocation | null; maxKm: number | null }): ReactNode {
+}: TouchableProps & { location: ViewerLocation | null; maxKm: number | null; isLocating: boolean }): ReactNode {
   return (
     <Touchable {...props} style={styles.button}>
       <Icon name="map-pin" size={16} tone="accent" />
       <Text size="small" strong tone="accent" numberOfLines={1} style={styles.label}>
-        {location ? dotted(location.label, maxKm && `${maxKm} km`) : 'Set location'}
+        {location ? dotted(location.label, maxKm && `${maxKm} km`) : isLocating ? 'Locating…' : 'Set location'}
       </Text>
     </Touchable>
   );

@@ -6,7 +6,7 @@ import { PlaceField } from '../../components/PlaceField';
 import { Text } from '../../components/Text';
 import type { LocationChoice } from './useLocationChoice';
 
-export function LocationFields({ choice }: { choice: LocationChoice }): ReactNode {
+export function LocationFields({ choice, error }: { choice: LocationChoice; error?: string }): ReactNode {
   const { known, place, device, askDevice, forget } = choice;
   if (known) {
     return (
@@ -23,6 +23,7 @@ export function LocationFields({ choice }: { choice: LocationChoice }): ReactNod
     <Stack gap="s">
       <PlaceField
         input={place}
+        error={error}
         hint={device === 'refused' ? 'This device did not share its location, so type where you are' : undefined}
       />
       {device !== 'refused' && (

@@ -1,23 +1,16 @@
 import type { SearchParams } from '../../utils/api/ads';
-import type { Filters, ViewerLocation } from '../../utils/state/browse';
+import { addressOf } from '../../utils/navigation/searchAddress';
+import { type Filters, NO_FILTERS, type ViewerLocation } from '../../utils/state/browse';
 
-export function searchParams(q: string, filters: Filters, location: ViewerLocation | null): SearchParams {
-  const { priceMin, priceMax, maxKm, posted, platforms, methods, sort } = filters;
-  const params = {
-    q,
-    priceMin,
-    priceMax,
-    maxKm,
-    posted,
-    platforms: platforms.join(),
-    methods: methods.join(),
-    sort,
-    lat: location?.lat,
-    lng: location?.lng,
-  };
-  return Object.fromEntries(
-    Object.entries(params).flatMap(([name, value]) => (value || value === 0 ? [[name, value]] : [])),
-  );
+/** Without a place, whatever needs one is left out. */
+export function searchParams(text: string, filters: Filters, location: ViewerLocation | null): SearchParams {
+  if (location) return { ...addressOf({ text, filters }), lat: location.lat, lng: location.lng };
+  const sort = filters.sort === 'nearest' ? NO_FILTERS.sort : filters.sort;
+  return addressOf({ text, filters: { ...filters, maxKm: null, sort } });
+}
+
+export function needsPlace({ maxKm, sort }: Partial<Filters>): boolean {
+  return Boolean(maxKm) || sort === 'nearest';
 }
 
 /** How many of the sheet's settings differ from their defaults. */

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { locate } from '../../utils/device/locate';
 import { placeText } from '../../utils/format/place';
-import { blur } from '../../utils/rules/distance';
-import type { ViewerLocation } from '../../utils/state/browse';
+import { deviceLocation, type ViewerLocation } from '../../utils/state/browse';
 import { type PlaceInput, usePlaceInput } from '../../utils/state/usePlaceInput';
 
 export interface LocationChoice {
@@ -16,9 +15,11 @@ export interface LocationChoice {
 }
 
 export function useLocationChoice(saved: ViewerLocation | null): LocationChoice {
-  const [known, setKnown] = useState(saved);
+  // Until it is changed here it follows the saved one, which moves with the device.
+  const [changed, setKnown] = useState<ViewerLocation | null>();
   const [device, setDevice] = useState<LocationChoice['device']>('unasked');
   const place = usePlaceInput<never>(null);
+  const known = changed === undefined && place.text === '' ? saved : (changed ?? null);
   return {
     known,
     place,
@@ -27,13 +28,15 @@ export function useLocationChoice(saved: ViewerLocation | null): LocationChoice 
       setDevice('locating');
       const position = await locate();
       setDevice(position ? 'unasked' : 'refused');
-      if (position) setKnown({ ...position, label: 'Your location' });
+      if (position) setKnown(deviceLocation(position));
     },
     forget: () => setKnown(null),
     async resolve() {
       if (known || place.text.trim() === '') return { location: known };
       const found = await place.resolve();
-      return 'error' in found ? found : { location: { ...blur(found.place), label: placeText(found.place) } };
+      if ('error' in found) return found;
+      const { lat, lng } = found.place;
+      return { location: { lat, lng, label: placeText(found.place) } };
     },
   };
 }

@@ -6,7 +6,7 @@ import { api, BY_CURSOR, type PageParam, PRIVATE, TAGS } from './api';
 export type SearchParams = Record<string, string | number | undefined>;
 export type OwnerAction = Exclude<AdAction, 'hide'>;
 
-const adsApi = api.injectEndpoints({
+export const adsApi = api.injectEndpoints({
   endpoints: build => ({
     search: build.infiniteQuery<Page<Card>, SearchParams, PageParam>({
       infiniteQueryOptions: { ...BY_CURSOR, refetchCachedPages: false },

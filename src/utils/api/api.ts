@@ -1,11 +1,11 @@
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import type { Page } from '../rules/paging';
 import type { Meta } from '../rules/views';
-import { type ApiError, type ApiRequest, send } from './http';
+import { type Answer, type ApiError, type ApiRequest, send } from './http';
 
 export const TAGS = ['Search', 'Ad', 'MyAds', 'Offers'] as const;
 
-const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError, object, { status: number }> = send;
+const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError, object, Answer> = send;
 
 /** Each topic's file adds its endpoints. */
 export const api = createApi({

@@ -25,8 +25,14 @@ export interface ApiError {
   fields: FieldErrors;
 }
 
+export interface Answer {
+  status: number;
+  /** What was asked for. */
+  path: string;
+}
+
 export type ApiResult =
-  { data: unknown; meta: { status: number }; error?: undefined } | { error: ApiError; data?: undefined };
+  { data: unknown; meta: Answer; error?: undefined } | { error: ApiError; meta?: Answer; data?: undefined };
 
 interface Store {
   dispatch: Dispatch;
@@ -59,9 +65,11 @@ export async function send(
     return { error: { status: 0, message: 'You’re offline. Check your connection and try again', fields: {} } };
 
   const { status } = response;
-  if (status < 300) return { data: response.body, meta: { status } };
+  const meta = { status, path };
+  if (status < 300) return { data: response.body, meta };
   if (status === 401 && token && token === currentToken()) dispatch(sessionExpired());
   return {
+    meta,
     error: {
       status,
       message: response.body?.message ?? 'Something went wrong. Try again',

@@ -6,7 +6,7 @@ import { api, BY_CURSOR, type PageParam, PRIVATE, TAGS } from './api';
 /** For what another member can change while it is on screen. */
 export const LIVE = { pollingInterval: 20_000, skipPollingIfUnfocused: true, refetchOnFocus: true };
 
-const offersApi = api.injectEndpoints({
+export const offersApi = api.injectEndpoints({
   endpoints: build => ({
     offers: build.infiniteQuery<Page<Offer>, OfferBox, PageParam>({
       ...PRIVATE,

@@ -1,5 +1,4 @@
 import { blur, type Position } from '../rules/distance';
-import { MINUTE } from '../rules/time';
 import { geolocation } from './geolocation';
 
 /** The device's rough position, or null if it is refused or unknown. The exact one never leaves this function. */
@@ -8,7 +7,7 @@ export function locate(): Promise<Position | null> {
     geolocation.getCurrentPosition(
       ({ coords }) => resolve(blur({ lat: coords.latitude, lng: coords.longitude })),
       () => resolve(null),
-      { enableHighAccuracy: false, timeout: 15_000, maximumAge: 10 * MINUTE },
+      { enableHighAccuracy: false, timeout: 15_000, maximumAge: 0 },
     ),
   );
 }

@@ -5,9 +5,10 @@ import { serverUrl } from '../device/serverUrl';
 import type { MyAdTab } from '../rules/adStates';
 import type { OfferBox } from '../rules/offerStates';
 import { PAGE_PATHS } from '../rules/pagePaths';
+import type { SearchAddress } from './searchAddress';
 
 export type TabParams = {
-  Browse: undefined;
+  Browse: SearchAddress | undefined;
   MyAds: { tab?: MyAdTab } | undefined;
   Offers: { box?: OfferBox } | undefined;
   Account: undefined;

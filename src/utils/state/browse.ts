@@ -3,6 +3,7 @@ import type { Position } from '../rules/distance';
 import type { PlatformId } from '../rules/platforms';
 import type { Method, Posted, Sort } from '../rules/searchTerms';
 import type { Card } from '../rules/views';
+import { signedOut } from './session';
 
 export interface Filters {
   priceMin: string;
@@ -14,13 +15,21 @@ export interface Filters {
   sort: Sort;
 }
 
-export interface ViewerLocation extends Position {
-  label: string;
+export interface Search {
+  text: string;
+  filters: Filters;
 }
 
-export interface BrowseState {
-  filters: Filters;
+export interface ViewerLocation extends Position {
+  label: string;
+  isDevice?: boolean;
+}
+
+export interface BrowseState extends Search {
+  /** The position in use: a typed place, or where the device has been found since the app started. */
   location: ViewerLocation | null;
+  /** Anything but `unused` means that distances are to be measured from the device. */
+  device: 'unused' | 'locating' | 'located' | 'failed';
   /** The last first page that arrived, for when the server cannot be reached. */
   cachedPage: Card[];
 }
@@ -34,22 +43,50 @@ export const NO_FILTERS: Filters = {
   methods: [],
   sort: 'newest',
 };
-export const NEW_BROWSE: BrowseState = { filters: NO_FILTERS, location: null, cachedPage: [] };
+const NEW_BROWSE: BrowseState = { text: '', filters: NO_FILTERS, location: null, device: 'unused', cachedPage: [] };
+
+export function deviceLocation(position: Position): ViewerLocation {
+  return { ...position, label: 'Your location', isDevice: true };
+}
+
+/** Kept cards may be shown somewhere else, so they name their town. */
+export function withoutDistances(cards: Card[]): Card[] {
+  return cards.map(card => ({ ...card, distanceKm: null }));
+}
 
 export const browse = createSlice({
   name: 'browse',
   initialState: NEW_BROWSE,
   reducers: {
+    textChanged(state, { payload }: PayloadAction<string>) {
+      state.text = payload;
+    },
     filtersChanged(state, { payload }: PayloadAction<Partial<Filters>>) {
       Object.assign(state.filters, payload);
     },
     locationChanged(state, { payload }: PayloadAction<ViewerLocation | null>) {
       state.location = payload;
+      state.device = payload?.isDevice ? 'located' : 'unused';
+    },
+    deviceAsked(state) {
+      state.device = 'locating';
+    },
+    deviceAnswered(state, { payload }: PayloadAction<Position | null>) {
+      // A place that was chosen in the meantime stands.
+      if (state.device !== 'locating') return;
+      state.device = payload ? 'located' : 'failed';
+      if (!payload) state.location = null;
+      else state.location = Object.assign(state.location ?? {}, deviceLocation(payload));
     },
     pageCached(state, { payload }: PayloadAction<Card[]>) {
-      state.cachedPage = payload;
+      state.cachedPage = withoutDistances(payload);
+    },
+    adLeftMarket(state, { payload }: PayloadAction<string>) {
+      state.cachedPage = state.cachedPage.filter(({ id }) => id !== payload);
     },
   },
+  extraReducers: builder => builder.addCase(signedOut, () => NEW_BROWSE),
 });
 
-export const { filtersChanged, locationChanged, pageCached } = browse.actions;
+export const { textChanged, filtersChanged, locationChanged, deviceAsked, deviceAnswered, pageCached, adLeftMarket } =
+  browse.actions;

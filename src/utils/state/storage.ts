@@ -2,18 +2,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Unsubscribe } from '@reduxjs/toolkit';
 import { loadToken, saveToken } from '../device/tokenStore';
 import { userView } from '../rules/views';
-import { type BrowseState, NEW_BROWSE } from './browse';
 import { type Format, readStored, reportUnsaved, writeStored } from './deviceStorage';
 import type { DraftsState } from './drafts';
 import { type SessionState, SIGNED_OUT } from './session';
 import { type RootState, type Store, watch } from './store';
-import { STORED_BROWSE } from './storedBrowse';
+import { keepBrowseSaved, loadBrowse } from './storedBrowse';
 import { STORED_DRAFT, STORED_HABITS } from './storedDrafts';
 
 // Each draft has a key of its own, so two browser tabs cannot overwrite each other's.
 const DRAFT_PREFIX = 'draft:';
 const STORED_USER = { schema: userView };
-const BROWSE_FORMATS = Object.entries(STORED_BROWSE) as [keyof BrowseState, Format<unknown>][];
 
 /** Each part is read by itself, so one that cannot be read costs no other. */
 export async function loadState(): Promise<Partial<RootState>> {
@@ -25,13 +23,6 @@ export async function loadState(): Promise<Partial<RootState>> {
 export async function loadSession(): Promise<SessionState> {
   const [token, user] = await Promise.all([loadToken().catch(() => undefined), readStored('user', STORED_USER)]);
   return token ? { ...SIGNED_OUT, token, user } : { ...SIGNED_OUT, isLocked: token === undefined };
-}
-
-async function loadBrowse(): Promise<BrowseState> {
-  const parts = await Promise.all(
-    BROWSE_FORMATS.map(async ([key, format]) => [key, (await readStored(key, format)) ?? NEW_BROWSE[key]]),
-  );
-  return { ...NEW_BROWSE, ...Object.fromEntries(parts) };
 }
 
 async function loadDrafts(): Promise<DraftsState> {
@@ -50,7 +41,7 @@ export function keepStateSaved(store: Store): Unsubscribe[] {
   return [
     keep('user', STORED_USER, state => state.session.user),
     keep('habits', STORED_HABITS, state => state.drafts.habits),
-    ...BROWSE_FORMATS.map(([key, format]) => keep(key, format, state => state.browse[key])),
+    ...keepBrowseSaved(store),
     watch(
       store,
       state => state.session.token,

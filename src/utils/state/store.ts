@@ -1,6 +1,7 @@
 import { combineSlices, configureStore, type Unsubscribe } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
 import { api } from '../api/api';
+import { dropGoneAds } from '../api/dropGoneAds';
 import type { User } from '../rules/views';
 import { browse } from './browse';
 import { connection } from './connection';
@@ -17,7 +18,7 @@ export function createStore(preloadedState: Partial<RootState>) {
   return configureStore({
     reducer,
     preloadedState,
-    middleware: defaults => defaults(DEV_CHECKS).concat(api.middleware),
+    middleware: defaults => defaults(DEV_CHECKS).prepend(dropGoneAds.middleware).concat(api.middleware),
   });
 }
 

@@ -1,10 +1,58 @@
+import type { Unsubscribe } from '@reduxjs/toolkit';
 import * as z from 'zod';
-import { cardView } from '../rules/views';
-import type { BrowseState } from './browse';
-import type { Format } from './deviceStorage';
+import { openedQuery } from '../device/browserPage';
+import { searchInAddress } from '../navigation/searchAddress';
+import { PLATFORM_IDS } from '../rules/platforms';
+import { METHOD_IDS, POSTED_IDS, SORTS } from '../rules/searchTerms';
+import { type Card, cardView } from '../rules/views';
+import { type BrowseState, type Filters, NO_FILTERS, type ViewerLocation, withoutDistances } from './browse';
+import { type Format, readStored, writeStored } from './deviceStorage';
+import { type Store, watch } from './store';
 
-/** The parts of Browse's state that outlast a restart, each under its own key. */
-export const STORED_BROWSE: { [Key in keyof BrowseState]?: Format<BrowseState[Key]> } = {
-  location: { schema: z.object({ lat: z.number(), lng: z.number(), label: z.string() }) },
-  cachedPage: { schema: z.array(cardView) },
+/** Of the device, only the choice is kept: by the next start it may be anywhere. */
+const LOCATION: Format<ViewerLocation | 'device'> = {
+  schema: z.union([z.literal('device'), z.object({ lat: z.number(), lng: z.number(), label: z.string() })]),
+  migrations: [(old: ViewerLocation) => (old.label === 'Your location' ? 'device' : old)],
 };
+
+const FILTERS: Format<Filters> = {
+  schema: z.object({
+    priceMin: z.string(),
+    priceMax: z.string(),
+    maxKm: z.number().nullable(),
+    posted: z.enum(POSTED_IDS).nullable(),
+    platforms: z.array(z.enum(PLATFORM_IDS)),
+    methods: z.array(z.enum(METHOD_IDS)),
+    sort: z.enum(SORTS),
+  }),
+};
+
+const CACHED_PAGE: Format<Card[]> = { schema: z.array(cardView), migrations: [withoutDistances] };
+
+/** A search in the address that opened the page goes before the filters that were kept. */
+export async function loadBrowse(): Promise<BrowseState> {
+  const [location, filters, cachedPage] = await Promise.all([
+    readStored('location', LOCATION),
+    readStored('filters', FILTERS),
+    readStored('cachedPage', CACHED_PAGE),
+  ]);
+  return {
+    ...(searchInAddress(openedQuery) ?? { text: '', filters: filters ?? NO_FILTERS }),
+    ...(location === 'device' ? { location: null, device: 'locating' } : { location, device: 'unused' }),
+    cachedPage: cachedPage ?? [],
+  };
+}
+
+export function keepBrowseSaved(store: Store): Unsubscribe[] {
+  const keep = <Value>(key: string, format: Format<Value>, select: (state: BrowseState) => Value | null): Unsubscribe =>
+    watch(
+      store,
+      state => select(state.browse),
+      value => writeStored(key, format, value),
+    );
+  return [
+    keep('location', LOCATION, ({ device, location }) => (device === 'unused' ? location : 'device')),
+    keep('filters', FILTERS, ({ filters }) => filters),
+    keep('cachedPage', CACHED_PAGE, ({ cachedPage }) => cachedPage),
+  ];
+}

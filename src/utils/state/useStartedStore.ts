@@ -4,6 +4,9 @@ import { AppState } from 'react-native';
 import { accountApi } from '../api/account';
 import { api } from '../api/api';
 import { send } from '../api/http';
+import { retryLists } from '../api/retryLists';
+import { followDevice } from './followDevice';
+import { followNetwork } from './followNetwork';
 import { profileChanged, sessionLoaded } from './session';
 import { keepStateSaved, loadSession, loadState } from './storage';
 import { createStore, type Store, watch } from './store';
@@ -31,6 +34,9 @@ function keepInStep(store: Store): () => void {
   };
   const watchers = [
     ...keepStateSaved(store),
+    followDevice(store),
+    followNetwork(store),
+    retryLists(store),
     watch(
       store,
       state => state.session.token,

@@ -1,0 +1,52 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../utils/theme/tokens';
+import { column, themed } from '../utils/theme/useTheme';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+
+const REASONS = {
+  offline: { icon: 'wifi-off', tone: 'danger', words: 'You’re offline' },
+  failed: { icon: 'alert-triangle', tone: 'danger', words: 'Could not update' },
+  slow: { icon: 'clock', tone: 'muted', words: 'Still loading' },
+} as const;
+export type StaleReason = keyof typeof REASONS;
+
+/** What a list keeps free at its end at all times, so that its last card can be scrolled clear of the banner. */
+export const BANNER_ROOM = TOUCH_TARGET + SPACE.xl;
+
+/** Says why a list may be out of date. It floats over the list's foot, so no card moves when it comes or goes. */
+export function ListBanner({ reason, onRetry }: { reason: StaleReason; onRetry: () => void }): ReactNode {
+  const styles = useStyles();
+  const { icon, tone, words } = REASONS[reason];
+  // A list under another screen has nothing to announce.
+  if (!useIsFocused()) return null;
+  return (
+    <View style={styles.place}>
+      <Row gap="m" role="alert" style={styles.banner}>
+        <Icon name={icon} size={18} tone={tone} />
+        <Stack fill>
+          <Text size="small" tone={tone}>{`${words}. This is what you saw last.`}</Text>
+        </Stack>
+        {reason !== 'slow' && <Button look="quiet" label="Try again" onPress={onRetry} />}
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = themed(colors => ({
+  place: { position: 'absolute', left: SPACE.l, right: SPACE.l, bottom: SPACE.s, pointerEvents: 'box-none' },
+  banner: {
+    ...column('form'),
+    minHeight: TOUCH_TARGET,
+    paddingLeft: SPACE.m,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.cover,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+}));

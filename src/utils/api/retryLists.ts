@@ -1,0 +1,33 @@
+import type { Store } from '../state/store';
+import { adsApi } from './ads';
+import { apiError } from './http';
+import { offersApi } from './offers';
+
+const RETRY_MS = 4_000;
+const LISTS = [adsApi.endpoints.search, adsApi.endpoints.myAds, offersApi.endpoints.offers];
+
+/**
+ * Asks again for each list, or next page, that the server failed to give. It is not left to a screen's own refresh,
+ * which on Offers lets new cards in.
+ */
+export function retryLists({ dispatch, getState }: Store): () => void {
+  const timer = setInterval(() => {
+    const { api, connection } = getState();
+    // Coming back online asks for everything anyway.
+    if (connection.offline || !api.config.focused) return;
+    for (const query of Object.values(api.queries)) {
+      const list = LISTS.find(({ name }) => name === query?.endpointName);
+      if (!list || query?.status !== 'rejected' || !mayPass(query.error)) continue;
+      const direction = 'direction' in query && query.direction === 'forward' ? 'forward' : undefined;
+      // The arguments are this endpoint's own, which the cache's types do not know.
+      const { initiate } = list as typeof adsApi.endpoints.search;
+      void dispatch(initiate(query.originalArgs as never, { subscribe: false, forceRefetch: true, direction }));
+    }
+  }, RETRY_MS);
+  return () => clearInterval(timer);
+}
+
+function mayPass(error: unknown): boolean {
+  const { status } = apiError(error);
+  return status === 0 || status === 429 || status >= 500;
+}

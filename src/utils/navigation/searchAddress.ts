@@ -1,0 +1,47 @@
+import pickBy from 'lodash/pickBy';
+import { fieldErrors } from '../rules/fields';
+import { LIMITS } from '../rules/limits';
+import { PLATFORM_IDS } from '../rules/platforms';
+import { adQuery } from '../rules/searchInput';
+import { DISTANCES_KM, METHOD_IDS, POSTED_IDS, SORTS } from '../rules/searchTerms';
+import { NO_FILTERS, type Search } from '../state/browse';
+
+/** A search under the API's names, without its defaults. It never has a position, since addresses get shared. */
+export type SearchAddress = Record<string, string | undefined>;
+
+export function addressOf({ text, filters }: Search): SearchAddress {
+  const { priceMin, priceMax, maxKm, posted, platforms, methods, sort } = filters;
+  return pickBy({
+    q: text,
+    priceMin,
+    priceMax,
+    maxKm: maxKm?.toString(),
+    posted: posted ?? undefined,
+    platforms: platforms.join(),
+    methods: methods.join(),
+    sort: sort === NO_FILTERS.sort ? undefined : sort,
+  });
+}
+
+/** Each value that Filters could not have set is left out. Null if nothing remains. */
+export function searchInAddress(address: SearchAddress): Search | null {
+  const { q = '', priceMin = '', priceMax = '' } = address;
+  const refused = fieldErrors(adQuery.safeParse({ priceMin, priceMax }).error);
+  const search: Search = {
+    text: q.length > LIMITS.queryLength ? '' : q.trim(),
+    filters: {
+      priceMin: refused.priceMin ? '' : priceMin.trim(),
+      priceMax: refused.priceMax ? '' : priceMax.trim(),
+      maxKm: named(DISTANCES_KM, address.maxKm)[0] ?? null,
+      posted: named(POSTED_IDS, address.posted)[0] ?? null,
+      platforms: named(PLATFORM_IDS, address.platforms),
+      methods: named(METHOD_IDS, address.methods),
+      sort: named(SORTS, address.sort)[0] ?? NO_FILTERS.sort,
+    },
+  };
+  return Object.keys(addressOf(search)).length > 0 ? search : null;
+}
+
+function named<Value>(options: readonly Value[], list: string = ''): Value[] {
+  return options.filter(option => list.toLowerCase().split(',').includes(String(option)));
+}
