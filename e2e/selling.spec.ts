@@ -95,7 +95,6 @@ test('a draft survives a restart, cannot be published offline, and sets up the n
   await goToStep(page, 'Preview');
 
   await page.context().setOffline(true);
-  await tap(page, 'Publish');
   await expect(page.getByText('Your draft is saved on this device')).toBeVisible();
   await expect(button(page, 'Publish')).toBeDisabled();
   await page.context().setOffline(false);

@@ -38,9 +38,14 @@ export function ListBanner({ reason, onRetry }: { reason: StaleReason; onRetry: 
 }
 
 const useStyles = themed(colors => ({
-  place: { position: 'absolute', left: SPACE.l, right: SPACE.l, bottom: SPACE.s, pointerEvents: 'box-none' },
-  banner: {
+  place: {
     ...column('form'),
+    position: 'absolute',
+    bottom: SPACE.s,
+    paddingHorizontal: SPACE.l,
+    pointerEvents: 'box-none',
+  },
+  banner: {
     minHeight: TOUCH_TARGET,
     paddingLeft: SPACE.m,
     paddingVertical: SPACE.xs,

@@ -56,7 +56,7 @@ test('offline, the cards stay after a pull and after a restart', async () => {
 
 describe('the device’s location', () => {
   const BERLIN = { latitude: 52.5321, longitude: 13.3812 };
-  const EBERSWALDE = { latitude: 52.83, longitude: 13.8 };
+  const EBERSWALDE = { latitude: 52.8, longitude: 13.77 };
   const deviceIsAt = coords =>
     Geolocation.getCurrentPosition.mockImplementation((found, failed) =>
       coords ? found({ coords }) : failed({ code: 2 }),

@@ -91,17 +91,18 @@ export function BrowsePage(props: BrowseProps): ReactNode {
             onPress={() => setFiltering(true)}
           />
         </Row>
-        <ChipStrip>
-          {PLATFORMS_BY_DEMAND.slice(0, QUICK_PLATFORMS).map(id => (
-            <Chip
-              key={id}
-              label={platformName(id)}
-              disabled={isOffline}
-              isOn={filters.platforms.includes(id)}
-              onPress={() => dispatch(filtersChanged({ platforms: toggled(filters.platforms, id) }))}
-            />
-          ))}
-        </ChipStrip>
+        {!isOffline && (
+          <ChipStrip>
+            {PLATFORMS_BY_DEMAND.slice(0, QUICK_PLATFORMS).map(id => (
+              <Chip
+                key={id}
+                label={platformName(id)}
+                isOn={filters.platforms.includes(id)}
+                onPress={() => dispatch(filtersChanged({ platforms: toggled(filters.platforms, id) }))}
+              />
+            ))}
+          </ChipStrip>
+        )}
       </Stack>
       <CardGrid
         // A search that has not begun cannot be refreshed.
