@@ -7,7 +7,7 @@ export const worklets: Plugin = {
   name: 'worklets',
   transform: {
     filter: {
-      id: /node_modules\/react-native-(reanimated|worklets|gesture-handler)[^?]*\.js$/,
+      id: /node_modules\/react-native-(reanimated|worklets|gesture-handler|zoom-toolkit)[^?]*\.js$/,
       code: /worklet|useAnimated|useDerived|Gesture\./i,
     },
     async handler(code, filename) {

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Text as NativeText, View } from 'react-native';
 import { type PlatformId, platformName } from '../utils/rules/platforms';
 import { CASE_COLORS } from '../utils/theme/caseColors';
@@ -17,15 +17,10 @@ interface Props {
 
 export function Cover({ game, platformId, width, label }: Props): ReactNode {
   const styles = useStyles();
-  const [brokenUrl, setBrokenUrl] = useState<string | null>(null);
-  const { coverUrl } = game;
+  const gameCase = <GameCase game={game} platformId={platformId} width={width} />;
   return (
     <View style={[styles.cover, { width, height: width / COVER_RATIO }]}>
-      {coverUrl && coverUrl !== brokenUrl ? (
-        <Picture url={coverUrl} fit="contain" label={label} onError={() => setBrokenUrl(coverUrl)} />
-      ) : (
-        <GameCase game={game} platformId={platformId} width={width} />
-      )}
+      {game.coverUrl ? <Picture url={game.coverUrl} fit="contain" label={label} placeholder={gameCase} /> : gameCase}
     </View>
   );
 }
@@ -48,6 +43,7 @@ function GameCase({ game: { title, thumbnailUrl }, platformId, width }: Props): 
     borderWidth: 37 * unit,
     borderColor: band,
   };
+  const drawnDisc = <View style={[styles.disc, disc]} />;
 
   return (
     <View aria-hidden style={[styles.case, { backgroundColor: face }]}>
@@ -62,7 +58,7 @@ function GameCase({ game: { title, thumbnailUrl }, platformId, width }: Props): 
         )}
       </View>
       <View style={styles.face}>
-        {thumbnailUrl ? <Picture url={thumbnailUrl} fit="cover" /> : <View style={[styles.disc, disc]} />}
+        {thumbnailUrl ? <Picture url={thumbnailUrl} fit="cover" placeholder={drawnDisc} /> : drawnDisc}
         {isLettered && (
           <View
             style={[

@@ -1,24 +1,34 @@
 import type { ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { pictureUrl } from '../utils/api/http';
+import { usePictureRetry } from '../utils/state/usePictureRetry';
+import { MissingPicture } from './MissingPicture';
 
 export interface PictureProps {
   url: string;
   fit: 'cover' | 'contain';
   /** Without one, the picture is decoration. */
   label?: string;
-  onError?: () => void;
+  /** Shown for as long as the picture cannot be loaded. */
+  placeholder?: ReactNode;
 }
 
-/** Fills its parent. */
-export function Picture({ url, fit, label, onError }: PictureProps): ReactNode {
+/** Fills its parent, and keeps trying until it has loaded. */
+export function Picture({ url, fit, label, placeholder = <MissingPicture /> }: PictureProps): ReactNode {
+  const { hasFailed, isWaiting, onLoad, onError } = usePictureRetry(url);
   return (
-    <Image
-      source={{ uri: pictureUrl(url) }}
-      resizeMode={fit}
-      alt={label}
-      onError={onError}
-      style={StyleSheet.absoluteFill}
-    />
+    <>
+      {hasFailed && placeholder}
+      {!isWaiting && (
+        <Image
+          source={{ uri: pictureUrl(url) }}
+          resizeMode={fit}
+          alt={label}
+          onLoad={onLoad}
+          onError={onError}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </>
   );
 }

@@ -1,9 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { CommonActions } from '@react-navigation/native';
+import { CommonActions, useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LIVE, useInboxQuery } from '../utils/api/offers';
-import type { TabParams } from '../utils/navigation/routes';
+import { showTab, type TabParams, useAppNavigation } from '../utils/navigation/routes';
 import { useUser } from '../utils/state/store';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../utils/theme/tokens';
 import { column, themed, useIsWide } from '../utils/theme/useTheme';
@@ -20,28 +21,52 @@ export const TABS: Record<keyof TabParams, { title: string; icon: IconName }> = 
   Account: { title: 'Account', icon: 'user' },
 };
 
-/** Along the bottom of a phone with Sell in the middle; along the top of a desktop with Sell at the end. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const styles = useStyles();
+type TabName = keyof TabParams;
+
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  function open(name: TabName): void {
+    const target = state.routes.find(route => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.dispatch(CommonActions.navigate(name, undefined, { merge: true }));
+  }
+  return <Bar current={state.routes[state.index].name} onOpen={open} />;
+}
+
+/** A desktop's tabs, to put above a Screen that lies over the real ones. */
+export function TopNavigation(): ReactNode {
+  const navigation = useAppNavigation();
+  const { top } = useSafeAreaInsets();
   const isWide = useIsWide();
-  const pending = usePendingOffers(state.index);
+  // In a browser, a covered screen would otherwise stay within reach of the Tab key.
+  const reach = { inert: !useIsFocused() };
+  if (!isWide) return null;
+
+  // Both the bar and the Screen leave room for the status bar, which needs it once.
+  return (
+    <View {...reach} style={{ marginBottom: -top, zIndex: 1 }}>
+      <Bar onOpen={screen => showTab(navigation, { screen })} />
+    </View>
+  );
+}
+
+/** Along the bottom of a phone with Sell in the middle; along the top of a desktop with Sell at the end. */
+function Bar({ current, onOpen }: { current?: string; onOpen: (name: TabName) => void }): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const pending = usePendingOffers(current);
   const sell = (): void => navigation.navigate('Wizard');
 
-  const tabs = state.routes.map(({ key, name }, index) => {
-    const open = (): void => {
-      navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-      navigation.dispatch(CommonActions.navigate(name, undefined, { merge: true }));
-    };
-    return (
-      <Tab
-        key={key}
-        {...TABS[name as keyof TabParams]}
-        isCurrent={index === state.index}
-        count={name === 'Offers' ? pending : 0}
-        onPress={open}
-      />
-    );
-  });
+  const tabs = (Object.keys(TABS) as TabName[]).map(name => (
+    <Tab
+      key={name}
+      {...TABS[name]}
+      isCurrent={name === current}
+      count={name === 'Offers' ? pending : 0}
+      onPress={() => onOpen(name)}
+    />
+  ));
 
   return isWide ? (
     <View role="navigation" style={[styles.bar, styles.top, { paddingTop: insets.top }]}>
@@ -74,12 +99,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   );
 }
 
-function usePendingOffers(tabIndex: number): number {
+function usePendingOffers(currentTab?: string): number {
   const isMember = useUser() !== null;
   const { currentData, refetch, isUninitialized } = useInboxQuery(undefined, { ...LIVE, skip: !isMember });
   useEffect(() => {
     if (!isUninitialized) void refetch();
-  }, [tabIndex, isUninitialized, refetch]);
+  }, [currentTab, isUninitialized, refetch]);
   return isMember ? (currentData?.pending ?? 0) : 0;
 }
 

@@ -10,7 +10,12 @@ interface Props extends TextProps {
 }
 
 export function Text({ size = 'body', tone = 'text', strong, style, ...props }: Props): ReactNode {
-  return <NativeText {...props} style={[styles[size], strong && styles.strong, { color: useColors()[tone] }, style]} />;
+  return (
+    <NativeText
+      {...props}
+      style={[styles.text, styles[size], strong && styles.strong, { color: useColors()[tone] }, style]}
+    />
+  );
 }
 
 export function Heading({ level = 2, ...props }: Props & { level?: 1 | 2 }): ReactNode {
@@ -23,6 +28,8 @@ export function Price({ style, ...props }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   ...TYPE,
+  // A browser breaks a long word only once the text has a width to keep to.
+  text: { maxWidth: '100%' },
   strong: { fontWeight: '600' },
   figures: { fontVariant: ['tabular-nums'] },
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { dotted, priceText } from '../../utils/format/ad';
 import { PLATFORMS } from '../../utils/rules/platforms';
 import type { Ad } from '../../utils/rules/views';
+import { WIDTH } from '../../utils/theme/tokens';
 import { Cover } from '../Cover';
 import { Row, Stack } from '../Layout';
 import { Heading, Price, Text } from '../Text';
@@ -15,69 +16,64 @@ export type ShownAd = Terms & Pick<Ad, 'game' | 'platformId' | 'edition' | 'desc
 interface Props {
   ad: ShownAd;
   badge?: ReactNode;
+  /** Shown beside the price. */
+  actions?: ReactNode;
   sideBySide?: boolean;
   /** 1 where the ad is the whole page. */
   headingLevel?: 1 | 2;
 }
 
 /** An ad as buyers see it, on its own page and in the wizard's preview. */
-export function AdContent({ ad, badge, sideBySide, headingLevel }: Props): ReactNode {
+export function AdContent({ ad, badge, actions, sideBySide, headingLevel }: Props): ReactNode {
   const { game, platformId } = ad;
   const hasPictures = ad.gallery.length + game.screenshotUrls.length > 0;
   const coverAt = (width: number): ReactNode => (
     <Cover game={game} platformId={platformId} width={width} label={`Cover of ${game.title}`} />
   );
 
-  const gallery = (
-    <Gallery photos={ad.gallery} screenshotUrls={game.screenshotUrls} placeholder={coverAt(sideBySide ? 210 : 150)} />
-  );
-  const about = <AboutGame game={game} />;
-  const details = (
-    <>
-      <Row gap="l">
-        {hasPictures && coverAt(96)}
-        <Stack fill gap="xs" style={styles.summary}>
-          {badge}
-          <Heading level={headingLevel}>{game.title}</Heading>
-          <Text size="small" tone="muted">
-            {dotted(PLATFORMS[platformId].name, game.releaseYear, ad.edition)}
-          </Text>
-          <Price size="title">{priceText(ad)}</Price>
-        </Stack>
-      </Row>
-      <AdTerms ad={ad} />
-      {ad.description !== '' && (
-        <Stack gap="s">
-          <Heading>From the seller</Heading>
-          <Text selectable>{ad.description}</Text>
-        </Stack>
-      )}
-    </>
-  );
-
-  if (!sideBySide)
-    return (
-      <Stack gap="xl">
-        {gallery}
-        {details}
-        {about}
-      </Stack>
-    );
+  // One tree for both widths, so that turning a phone keeps the picture and a playing video.
   return (
-    <Row gap="xxl" style={styles.columns}>
-      <Stack gap="xl" style={styles.wider}>
-        {gallery}
-        {about}
+    <Stack gap="xl">
+      <Stack gap={sideBySide ? 'xxl' : 'xl'} style={sideBySide && styles.columns}>
+        <Stack style={sideBySide && styles.wider}>
+          <Gallery
+            photos={ad.gallery}
+            screenshotUrls={game.screenshotUrls}
+            placeholder={coverAt(sideBySide ? 210 : 150)}
+          />
+        </Stack>
+        <Stack gap="xl" fill={sideBySide}>
+          <Row gap="l">
+            {hasPictures && coverAt(96)}
+            <Stack fill gap="xs" style={styles.summary}>
+              {badge}
+              <Heading level={headingLevel}>{game.title}</Heading>
+              <Text size="small" tone="muted">
+                {dotted(PLATFORMS[platformId].name, game.releaseYear, ad.edition)}
+              </Text>
+              <Price size="title">{priceText(ad)}</Price>
+            </Stack>
+          </Row>
+          {actions}
+          <AdTerms ad={ad} />
+        </Stack>
       </Stack>
-      <Stack gap="xl" fill>
-        {details}
+      <Stack gap="xl" style={styles.texts}>
+        {ad.description !== '' && (
+          <Stack gap="s">
+            <Heading>From the seller</Heading>
+            <Text selectable>{ad.description}</Text>
+          </Stack>
+        )}
+        <AboutGame game={game} />
       </Stack>
-    </Row>
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { alignItems: 'flex-start' },
-  columns: { alignItems: 'flex-start' },
+  columns: { flexDirection: 'row', alignItems: 'flex-start' },
   wider: { flex: 1.3 },
+  texts: { maxWidth: WIDTH.form },
 });

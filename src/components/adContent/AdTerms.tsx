@@ -26,7 +26,8 @@ export type Terms = Pick<
   | 'town'
   | 'sellerName'
   | 'createdAt'
->;
+> &
+  Partial<Pick<Ad, 'distanceKm'>>;
 
 interface Line {
   icon: IconName;
@@ -36,11 +37,15 @@ interface Line {
 
 function linesOf(ad: Terms): Line[] {
   const { label, hint } = CONDITIONS[ad.condition];
+  const distance = typeof ad.distanceKm === 'number' && `${ad.distanceKm} km away`;
   const lines: (Line | false)[] = [
     { icon: 'disc', title: label, detail: hint },
-    ad.priceMode === 'fixed'
-      ? { icon: 'tag', title: 'Fixed price', detail: formatMoney(ad.price ?? 0) }
-      : { icon: 'tag', title: 'Open to offers', detail: offerRangeText(ad) },
+    {
+      icon: 'tag',
+      title: ad.priceMode === 'fixed' ? 'Fixed price' : 'Open to offers',
+      // The heading has the price, or the lowest offer where there is none.
+      detail: ad.price === null ? undefined : offerRangeText({ price: null, minOffer: ad.minOffer }),
+    },
     ad.exchangeMode !== 'off' && {
       icon: 'repeat',
       title: `Exchange for ${ad.exchangeGame?.title ?? 'any game'}`,
@@ -52,7 +57,7 @@ function linesOf(ad: Terms): Line[] {
       title: HANDOVERS.cod,
       detail: ad.deliveryCost ? `Delivery costs ${formatMoney(ad.deliveryCost)}` : 'Free delivery',
     },
-    { icon: 'user', title: ad.sellerName, detail: dotted(ad.town, `Posted ${longDate(ad.createdAt)}`) },
+    { icon: 'user', title: ad.sellerName, detail: dotted(ad.town, distance, `Posted ${longDate(ad.createdAt)}`) },
   ];
   return lines.filter(line => line !== false);
 }

@@ -62,7 +62,7 @@ function NewAd({ user, draftId }: { user: User; draftId: string }): ReactNode {
 }
 
 function EditAd({ user, adId }: { user: User; adId: string }): ReactNode {
-  const { currentData: ad, error, isFetching, refetch } = useAdQuery(adId);
+  const { currentData: ad, error, isFetching, refetch } = useAdQuery({ id: adId });
   if (ad?.own) return <Wizard start={startingDraft(editDraftId(adId), user, adId, formOfAd(ad))} />;
   if (isFetching) return <Spinner />;
   return error ? (

@@ -1,4 +1,5 @@
 import type { AdAction, MyAdTab } from '../rules/adStates';
+import type { Position } from '../rules/distance';
 import type { Page } from '../rules/paging';
 import type { Ad, Card, MyCard } from '../rules/views';
 import { api, BY_CURSOR, type PageParam, PRIVATE, TAGS } from './api';
@@ -27,9 +28,12 @@ const adsApi = api.injectEndpoints({
       }),
       providesTags: ['MyAds'],
     }),
-    ad: build.query<Ad, string>({
+    ad: build.query<Ad, { id: string; position?: Position | null }>({
       ...PRIVATE,
-      query: id => ({ path: `/ads/${encodeURIComponent(id)}` }),
+      query: ({ id, position }) => ({
+        path: `/ads/${encodeURIComponent(id)}`,
+        query: { lat: position?.lat, lng: position?.lng },
+      }),
       providesTags: ['Ad'],
     }),
     changeAd: build.mutation<unknown, { id: string; action: OwnerAction }>({

@@ -5,11 +5,11 @@ import { Sheet } from '../../components/Sheet';
 import { showTab, useAppNavigation } from '../../utils/navigation/routes';
 import { type OfferKind, offerKindsOf } from '../../utils/rules/offerTerms';
 import type { Ad } from '../../utils/rules/views';
-import { ActionBar } from './ActionBar';
+import { AdLayout } from './AdLayout';
 import { OfferFields } from './OfferFields';
 import { kindLabel, newOfferForm } from './offerForm';
 
-export function BuyerBar({ ad }: { ad: Ad }): ReactNode {
+export function BuyerView({ ad }: { ad: Ad }): ReactNode {
   const navigation = useAppNavigation();
   const [kind, setKind] = useState<OfferKind | null>(null);
   // Held here, so that what was typed outlives a closed sheet or an ended session.
@@ -18,16 +18,35 @@ export function BuyerBar({ ad }: { ad: Ad }): ReactNode {
 
   if (ad.myOfferStatus) {
     return (
-      <ActionBar ad={ad} note={ad.myOfferStatus === 'accepted' ? 'Your offer was accepted' : 'Your offer is pending'}>
+      <AdLayout ad={ad} note={ad.myOfferStatus === 'accepted' ? 'Your offer was accepted' : 'Your offer is pending'}>
         <Button grow look="secondary" label="See your offer" onPress={showSent} />
-      </ActionBar>
+      </AdLayout>
     );
   }
-  if (ad.status !== 'active') return <ActionBar ad={ad} note={`This ad is ${ad.status} and takes no offers`} />;
+  if (ad.status !== 'active') return <AdLayout ad={ad} note={`This ad is ${ad.status} and takes no offers`} />;
 
   const kinds = offerKindsOf(ad);
+  const sheet = kind && kinds.includes(kind) && (
+    <Sheet title={kindLabel(kind, ad)} onClose={() => setKind(null)}>
+      <MemberGate needsProfile signInTitle="Sign in to make an offer">
+        {() => (
+          <OfferFields
+            ad={ad}
+            kind={kind}
+            form={form}
+            onChange={changes => setForm({ ...form, ...changes })}
+            onSent={showSent}
+          />
+        )}
+      </MemberGate>
+    </Sheet>
+  );
   return (
-    <ActionBar ad={ad} note={ad.reserved ? 'Reserved, but you can offer in case that deal falls through' : undefined}>
+    <AdLayout
+      ad={ad}
+      sheet={sheet}
+      note={ad.reserved ? 'Reserved, but you can offer in case that deal falls through' : undefined}
+    >
       {kinds.map(each => (
         <Button
           key={each}
@@ -37,21 +56,6 @@ export function BuyerBar({ ad }: { ad: Ad }): ReactNode {
           onPress={() => setKind(each)}
         />
       ))}
-      {kind && kinds.includes(kind) && (
-        <Sheet title={kindLabel(kind, ad)} onClose={() => setKind(null)}>
-          <MemberGate needsProfile signInTitle="Sign in to make an offer">
-            {() => (
-              <OfferFields
-                ad={ad}
-                kind={kind}
-                form={form}
-                onChange={changes => setForm({ ...form, ...changes })}
-                onSent={showSent}
-              />
-            )}
-          </MemberGate>
-        </Sheet>
-      )}
-    </ActionBar>
+    </AdLayout>
   );
 }

@@ -11,12 +11,12 @@ import { canChangeAd, isOpen } from '../../utils/rules/adStates';
 import type { Ad } from '../../utils/rules/views';
 import { draftDiscarded, editDraftId } from '../../utils/state/drafts';
 import { useAppDispatch } from '../../utils/state/store';
-import { ActionBar } from './ActionBar';
+import { AdLayout } from './AdLayout';
 import { type FinalAction, ownerQuestion } from './ownerQuestions';
 
 const DONE = { pause: 'Ad paused', resume: 'Ad is live again', sold: 'Marked as sold', delete: 'Ad deleted' };
 
-export function OwnerBar({ ad }: { ad: Ad }): ReactNode {
+export function OwnerView({ ad }: { ad: Ad }): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const [changeAd, { isLoading }] = useChangeAdMutation();
@@ -43,8 +43,11 @@ export function OwnerBar({ ad }: { ad: Ad }): ReactNode {
       : own?.pendingOffers
         ? pendingText(own.pendingOffers)
         : 'Your ad';
+  const sheet = asking && (
+    <ConfirmSheet {...ownerQuestion(asking, ad)} onConfirm={() => act(asking)} onClose={() => setAsking(null)} />
+  );
   return (
-    <ActionBar ad={ad} note={note}>
+    <AdLayout ad={ad} sheet={sheet} note={note}>
       {isOpen(status) && (
         <Button grow look="secondary" label="Edit" onPress={() => navigation.navigate('Wizard', { ad: id })} />
       )}
@@ -60,9 +63,6 @@ export function OwnerBar({ ad }: { ad: Ad }): ReactNode {
       ) : (
         <Button grow look="secondary" icon="trash-2" label="Delete" onPress={() => ask('delete')} />
       )}
-      {asking && (
-        <ConfirmSheet {...ownerQuestion(asking, ad)} onConfirm={() => act(asking)} onClose={() => setAsking(null)} />
-      )}
-    </ActionBar>
+    </AdLayout>
   );
 }

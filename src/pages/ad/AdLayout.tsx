@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { AdContent } from '../../components/adContent/AdContent';
+import { Badge } from '../../components/Badge';
+import { BottomBar, Row, Stack } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import type { Ad } from '../../utils/rules/views';
+import { SPACE } from '../../utils/theme/tokens';
+import { column, useIsWide } from '../../utils/theme/useTheme';
+
+interface Props {
+  ad: Ad;
+  note?: string;
+  /** Apart from the buttons, so that it stays open when a change of width moves them. */
+  sheet?: ReactNode;
+  /** The buttons. */
+  children?: ReactNode;
+}
+
+/** The ad, with its buttons beside the price on a desktop and in a bar that stays in view on a phone. */
+export function AdLayout({ ad, note, sheet, children }: Props): ReactNode {
+  const isWide = useIsWide();
+  const actions = (
+    <Stack gap="s">
+      {note && (
+        <Text size="small" tone="muted">
+          {note}
+        </Text>
+      )}
+      {children && <Row wrap>{children}</Row>}
+    </Stack>
+  );
+  return (
+    <>
+      <ScrollView contentContainerStyle={styles.content}>
+        <AdContent ad={ad} badge={stateBadge(ad)} actions={isWide && actions} sideBySide={isWide} headingLevel={1} />
+      </ScrollView>
+      {!isWide && <BottomBar width="page">{actions}</BottomBar>}
+      {sheet}
+    </>
+  );
+}
+
+function stateBadge({ status, reserved }: Ad): ReactNode {
+  if (status === 'sold') return <Badge label="Sold" tone="text" />;
+  if (status === 'paused') return <Badge label="Paused" />;
+  if (status === 'hidden') return <Badge label="Taken down" tone="danger" />;
+  return reserved && <Badge label="Reserved" tone="text" />;
+}
+
+const styles = StyleSheet.create({
+  content: { ...column('page'), paddingHorizontal: SPACE.l, paddingBottom: SPACE.xl },
+});
