@@ -104,6 +104,9 @@ for (const [size, viewport] of Object.entries(VIEWPORTS)) {
       await click(cards(page));
       await expect(button(page, 'Mark sold')).toBeVisible();
       await look('ad-owner');
+      await tap(page, /full screen$/);
+      await look('photo');
+      await tap(page, 'Close');
       await tap(page, 'Delete');
       await look('confirm');
       await tap(page, 'Cancel');

@@ -95,7 +95,7 @@ export async function pullToRefresh(page: Page) {
   await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-/** The carousel turns only if released in motion. Events carry their own times, so a busy machine flicks as fast. */
+/** A short drag that is released in motion. Events carry their own times, so a busy machine flicks as fast. */
 export async function flickLeft(target: Locator) {
   await target.hover();
   const { x, y, width, height } = (await target.boundingBox())!;

@@ -1,4 +1,5 @@
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -33,8 +34,14 @@ interface Props {
 
 /** Pictures side by side, which a drag or a flick turns. */
 export function Pager(props: Props): ReactNode {
-  // The carousel keeps its place in points, so it starts afresh at `index` when they mean something else.
-  return <FixedPager key={`${props.size.width} ${props.slides.length}`} {...props} />;
+  const { slides, index, size } = props;
+  // Named here, because in a browser the carousel hides all but its first picture from screen readers.
+  return (
+    <View accessible role="img" aria-label={slides[index].label}>
+      {/* The carousel keeps its place in points, so it starts afresh at `index` when they mean something else. */}
+      <FixedPager key={`${size.width} ${slides.length}`} {...props} />
+    </View>
+  );
 }
 
 function FixedPager({ slides, index, size, isLocked, onTurn, onDragStart }: Props): ReactNode {
@@ -75,7 +82,6 @@ function FixedPager({ slides, index, size, isLocked, onTurn, onDragStart }: Prop
         <Picture
           url={item.url}
           fit="contain"
-          label={item.label}
           placeholder={<MissingPicture message="This picture has not loaded yet" />}
         />
       )}

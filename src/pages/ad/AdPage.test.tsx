@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image, Modal, Share } from 'react-native';
 import { expectText, launch, marketForPhone, meanwhile, press, type } from '../../../jest/phoneApp';
 import { signUp } from '../../../server/testing/client';
-import { writeInto } from '../../../server/testing/fixtures';
+import { jpeg, writeInto } from '../../../server/testing/fixtures';
 import { mustRun } from '../../../server/testing/process';
 
 const market = marketForPhone();
@@ -45,4 +45,38 @@ test('the video plays in a web view with the app’s origin, and the link can be
   await press('Share');
   expect(share.mock.calls[0][0].message).toMatch(new RegExp(`/ad/${ad.id}$`));
   expect(screen.queryByText('Propose price')).toBeNull();
+});
+
+const LAYOUT = { nativeEvent: { layout: { width: 360, height: 270 } } };
+
+async function launchWithPhotos() {
+  const photos = [(await ana.upload(await jpeg())).id, (await ana.upload(await jpeg())).id];
+  const ad = await ana.publish({ photos });
+  await launch(`ad/${ad.id}`);
+  fireEvent(await screen.findByRole('button', { name: /full screen/ }), 'layout', LAYOUT);
+  return ad;
+}
+
+test('a photo that fails leaves a placeholder, and is asked for again', async () => {
+  const { gallery } = await launchWithPhotos();
+  const photo = () =>
+    screen.UNSAFE_queryAllByType(Image).find(image => image.props.source.uri.endsWith(gallery[0].url));
+  fireEvent(photo(), 'error');
+  await expectText('This picture has not loaded yet');
+  await expectText('Seller’s photo · 1/2');
+
+  await waitFor(() => expect(photo()).toBeDefined());
+  fireEvent(photo(), 'load');
+  expect(screen.queryByText('This picture has not loaded yet')).toBeNull();
+});
+
+test('a photo opens full screen, and Back closes it on the picture that was reached', async () => {
+  await launchWithPhotos();
+  await press(/full screen/);
+  fireEvent(screen.getByRole('button', { name: 'Close' }), 'layout', LAYOUT);
+  expect(screen.getAllByLabelText('Seller’s photo 1')).toHaveLength(2);
+  await press('Next picture');
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+  await expectText('Seller’s photo · 2/2');
 });
