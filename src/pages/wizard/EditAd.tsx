@@ -18,7 +18,7 @@ import { Wizard } from './Wizard';
 export function EditAd({ user, adId, draftId }: { user: User; adId: string; draftId: string }): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { currentData: ad, error, isFetching, refetch } = useAdQuery(adId, { refetchOnMountOrArgChange: true });
+  const { currentData: ad, error, isFetching, refetch } = useAdQuery({ id: adId }, { refetchOnMountOrArgChange: true });
   const draft: Draft | undefined = useAppSelector(state => state.drafts.byId[draftId]);
   const isOutdated = ad?.own && draft && isBehind(draft, ad);
   const needsChoice = isOutdated && (isLeftover(draft) || differences(draft, ad).theirs.length > 0);
