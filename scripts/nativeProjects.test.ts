@@ -2,17 +2,91 @@
 import fs from 'node:fs';
 import { XMLParser } from 'fast-xml-parser';
 import plist from 'plist';
+import { APP_ID } from '../src/utils/device/appId';
 
 const read = file => fs.readFileSync(file, 'utf8');
+const PROJECT = read('ios/GameClassifieds.xcodeproj/project.pbxproj');
 
 test('iOS explains each permission, loads the icon font and takes the link scheme', () => {
   expect(plist.parse(read('ios/GameClassifieds/Info.plist'))).toMatchObject({
     NSCameraUsageDescription: expect.stringContaining('photos'),
     NSPhotoLibraryUsageDescription: expect.stringContaining('photos'),
     NSLocationWhenInUseUsageDescription: expect.stringContaining('far'),
+    // The App Store asks for it because the geolocation library contains the call, though the app never makes it.
+    NSLocationAlwaysAndWhenInUseUsageDescription: expect.stringContaining('far'),
     UIAppFonts: ['Feather.ttf'],
     CFBundleURLTypes: [{ CFBundleURLSchemes: ['gameclassifieds'] }],
   });
+});
+
+test('iOS starts React Native in its one scene, which takes links both cold and while it runs', () => {
+  expect(plist.parse(read('ios/GameClassifieds/Info.plist')).UIApplicationSceneManifest).toMatchObject({
+    UIApplicationSupportsMultipleScenes: false,
+    UISceneConfigurations: {
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate' }],
+    },
+  });
+  const scene = read('ios/GameClassifieds/SceneDelegate.swift');
+  expect(scene).toMatch(/class SceneDelegate: .*UIWindowSceneDelegate/);
+  expect(scene).toMatch(/UIWindow\(windowScene:[^]*urlContexts[^]*launchOptions\[\.url\] =[^]*startReactNative/);
+  expect(scene).toContain(`withModuleName: "${JSON.parse(read('app.json')).name}"`);
+  expect(scene).toMatch(/openURLContexts[^]*RCTLinkingManager\.application/);
+  expect(read('ios/GameClassifieds/AppDelegate.swift')).not.toContain('startReactNative');
+});
+
+test.each(fs.readdirSync('ios/GameClassifieds').filter(name => name.endsWith('.swift')))('Xcode compiles %s', name => {
+  const reference = new RegExp(`(\\w{24}) .*isa = PBXFileReference;.* path = GameClassifieds/${name};`).exec(
+    PROJECT,
+  )[1];
+  const build = new RegExp(`(\\w{24}) .*isa = PBXBuildFile; fileRef = ${reference} `).exec(PROJECT)[1];
+  expect(/isa = PBXSourcesBuildPhase;[^}]*/.exec(PROJECT)[0]).toContain(build);
+  for (const id of [reference, build]) expect(PROJECT.match(new RegExp(`^\\t\\t${id} .* = \\{`, 'gm'))).toHaveLength(1);
+});
+
+test('the Podfile raises every pod target to an iOS that Xcode takes, and builds the camera’s permission', () => {
+  const podfile = read('ios/Podfile');
+  expect(podfile).toMatch(
+    /react_native_post_install[^]*pods_project\.targets[^]*\['IPHONEOS_DEPLOYMENT_TARGET'\] = min_ios_version_supported/,
+  );
+  expect(podfile).toMatch(/react-native-permissions\/scripts\/setup\.rb[^]*setup_permissions\(\['Camera'\]\)/);
+  for (const [, major] of PROJECT.matchAll(/IPHONEOS_DEPLOYMENT_TARGET = (\d+)/g))
+    expect(Number(major)).toBeGreaterThanOrEqual(15);
+});
+
+test.each(['cli', 'cli-platform-ios', 'cli-platform-android'])('%s is 20.2 or later, for Xcode 27', name => {
+  const version = JSON.parse(read('package.json')).devDependencies[`@react-native-community/${name}`];
+  expect(version.localeCompare('20.2.0', 'en', { numeric: true })).toBeGreaterThanOrEqual(0);
+});
+
+test('the privacy manifest declares what members give, and no tracking', () => {
+  const kinds = [
+    'EmailAddress',
+    'Name',
+    'UserID',
+    'PhotosorVideos',
+    'EmailsOrTextMessages',
+    'OtherUserContent',
+    'CoarseLocation',
+  ];
+  expect(plist.parse(read('ios/GameClassifieds/PrivacyInfo.xcprivacy'))).toMatchObject({
+    NSPrivacyTracking: false,
+    NSPrivacyCollectedDataTypes: kinds.map(kind => ({
+      NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${kind}`,
+      NSPrivacyCollectedDataTypeLinked: true,
+      NSPrivacyCollectedDataTypeTracking: false,
+      NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+    })),
+  });
+  expect(/isa = PBXResourcesBuildPhase;[^}]*/.exec(PROJECT)[0]).toContain('PrivacyInfo.xcprivacy');
+});
+
+test('both projects have the id that the app gives to YouTube', () => {
+  expect(new Set(PROJECT.match(/(?<=PRODUCT_BUNDLE_IDENTIFIER = ")[^"]+/g))).toEqual(new Set([APP_ID]));
+  expect(read('android/app/build.gradle')).toContain(`applicationId "${APP_ID}"`);
+});
+
+test('Android draws edge to edge, so that the safe area tells of its navigation bar', () => {
+  expect(read('android/gradle.properties')).toMatch(/^edgeToEdgeEnabled=true$/m);
 });
 
 test('Android asks for no more than a rough location, loads the icon font and takes the link scheme', () => {

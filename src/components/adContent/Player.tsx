@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { WebView } from 'react-native-webview';
-import { serverUrl } from '../../utils/device/serverUrl';
+import { APP_ID } from '../../utils/device/appId';
 
-/** YouTube refuses an embed that sends no Referer, so the frame sits in a page with the app's own origin. */
+/** YouTube wants an app's id as the Referer of an embed, so the frame sits in a page with that address. */
 export function Player({ url }: { url: string }): ReactNode {
   const html = `<meta name="viewport" content="width=device-width"><body style="margin:0;background:#000"><iframe src="${url}" allow="autoplay; fullscreen" referrerpolicy="strict-origin-when-cross-origin" style="width:100%;height:100%;border:0"></iframe>`;
   return (
     <WebView
-      source={{ html, baseUrl: serverUrl }}
+      source={{ html, baseUrl: `https://${APP_ID}` }}
       allowsInlineMediaPlayback
       allowsFullscreenVideo
       mediaPlaybackRequiresUserAction={false}

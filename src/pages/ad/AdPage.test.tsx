@@ -40,7 +40,7 @@ test('the video plays in a web view with the app’s origin, and the link can be
   await press('Play video');
   expect(screen.UNSAFE_getByType('WebView').props.source).toEqual({
     html: expect.stringContaining('/embed/abcdefghijk'),
-    baseUrl: expect.stringMatching(/^http/),
+    baseUrl: 'https://app.gameclassifieds',
   });
   await press('Share');
   expect(share.mock.calls[0][0].message).toMatch(new RegExp(`/ad/${ad.id}$`));
