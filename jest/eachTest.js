@@ -1,9 +1,17 @@
 // Closes the app after each screen test, and fails the test if anything called console.error.
 const { format } = require('node:util');
 const { cleanupAsync, configure } = require('@testing-library/react-native/pure');
+const FlashMessage = require('react-native-flash-message').default;
 const { dropRequests } = require('./network');
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// A toast leaves its timer running when the app closes, and that would go off after the last test of a file.
+const { componentWillUnmount } = FlashMessage.prototype;
+FlashMessage.prototype.componentWillUnmount = function () {
+  clearTimeout(this._hideTimeout);
+  componentWillUnmount.call(this);
+};
 
 const errors = [];
 const printError = console.error;

@@ -4,23 +4,18 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest'));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
-jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchImageLibrary: jest.fn() }));
-jest.mock('@react-native-community/geolocation', () => ({
-  setRNConfiguration: jest.fn(),
-  getCurrentPosition: jest.fn(),
-}));
-jest.mock('react-native-keychain', () => {
-  let saved = false;
-  return {
-    ACCESSIBLE: {},
-    getGenericPassword: async () => saved,
-    setGenericPassword: async (username, password) => (saved = { username, password }),
-    resetGenericPassword: async () => (saved = false),
-  };
-});
+jest.mock('react-native-image-picker', () => require('./standIns/camera').imagePicker);
+jest.mock('@react-native-community/geolocation', () => require('./standIns/location').geolocation);
+jest.mock('react-native-keychain', () => require('./standIns/keychain').library);
+
+const { NativeModules } = require('react-native');
+Object.assign(NativeModules, require('./standIns/camera').nativeModules, require('./standIns/sharing').nativeModules);
+// A stand-in resets itself before each test, and Jest takes such a hook only while a file loads.
+require('./standIns/keychain');
+require('./standIns/location');
 
 // The preset reports version 1000.0, which sends React Navigation to the deprecated API that it keeps for old releases.
 const [major, minor, patch] = require('react-native/package.json').version.split('.').map(Number);
-require('react-native').NativeModules.PlatformConstants.getConstants = () => ({
+NativeModules.PlatformConstants.getConstants = () => ({
   reactNativeVersion: { major, minor, patch },
 });

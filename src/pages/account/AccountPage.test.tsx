@@ -23,12 +23,12 @@ test('the token lives in the keychain alone, from sign-in over a restart to sign
   await type('Code', await market.codeFor('ana@example.com'));
   await press('Sign in');
   await expectText('Signed in as ana@example.com');
-  const { password: token } = await getGenericPassword();
+  const { password: token } = await getGenericPassword({ service: 'app.gameclassifieds.session' });
   expect(JSON.stringify(await AsyncStorage.getMany(await AsyncStorage.getAllKeys()))).not.toContain(token);
 
   screen.unmount();
   await launch('account');
   await press('Sign out');
   await expectText('Send code');
-  expect(await getGenericPassword()).toBe(false);
+  expect(await getGenericPassword({ service: 'app.gameclassifieds.session' })).toBe(false);
 });

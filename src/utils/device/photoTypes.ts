@@ -5,3 +5,8 @@ export interface LocalPhoto {
   uri: string;
   bytes: number;
 }
+
+/** What to attach to the upload, or why trying would not help. */
+export type PreparedPhoto = { part: Blob } | { refusal: string };
+
+export const PHOTO_GONE = 'This photo is no longer on the device. Remove it and add it again';

@@ -1,6 +1,7 @@
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { LIMITS } from '../rules/limits';
-import type { LocalPhoto, PhotoSource } from './photoTypes';
+import { LIMITS, PHOTO_TOO_LARGE } from '../rules/limits';
+import { askForCamera } from './cameraAccess';
+import { type LocalPhoto, PHOTO_GONE, type PhotoSource, type PreparedPhoto } from './photoTypes';
 
 const OPTIONS = {
   mediaType: 'photo',
@@ -18,6 +19,7 @@ const PROBLEMS = {
 };
 
 export async function pickPhotos(source: PhotoSource, selectionLimit: number): Promise<LocalPhoto[]> {
+  if (source === 'camera' && !(await askForCamera())) return [];
   const { assets = [], errorCode } = await (source === 'camera'
     ? launchCamera(OPTIONS)
     : launchImageLibrary({ ...OPTIONS, selectionLimit }));
@@ -25,7 +27,11 @@ export async function pickPhotos(source: PhotoSource, selectionLimit: number): P
   return assets.flatMap(({ uri, fileSize = 0 }) => (uri ? { uri, bytes: fileSize } : []));
 }
 
-/** React Native's FormData takes a description of a file where a browser's takes a Blob. */
-export async function formPart({ uri }: LocalPhoto): Promise<Blob> {
-  return { uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob;
+export async function preparePhoto({ uri, bytes }: LocalPhoto): Promise<PreparedPhoto> {
+  if (bytes > LIMITS.photoBytes) return { refusal: PHOTO_TOO_LARGE };
+  // The picker's copy lies in a cache that the phone may purge. Uploading a missing file hangs on iOS, and looks like
+  // a lost connection on Android, while reading it fails at once on both.
+  if (!(await fetch(uri).catch(() => null))) return { refusal: PHOTO_GONE };
+  // React Native's FormData takes a description of a file where a browser's takes a Blob.
+  return { part: { uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob };
 }

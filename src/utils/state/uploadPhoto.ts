@@ -1,7 +1,6 @@
 import { send } from '../api/http';
-import { formPart } from '../device/photos';
+import { preparePhoto } from '../device/photos';
 import type { LocalPhoto } from '../device/photoTypes';
-import { LIMITS, PHOTO_TOO_LARGE } from '../rules/limits';
 import type { Photo } from '../rules/views';
 import { type DraftPhoto, uploadEnded, uploadProgressed } from './drafts';
 import type { AppDispatch, RootState } from './store';
@@ -14,13 +13,12 @@ export function uploadPhoto(draftId: string, key: string, local: LocalPhoto) {
     const onProgress = (fraction: number): unknown => dispatch(uploadProgressed({ key, fraction }));
 
     async function upload(): Promise<Omit<DraftPhoto, 'key'>> {
-      if (local.bytes > LIMITS.photoBytes) return { refusal: PHOTO_TOO_LARGE };
-      const part = await formPart(local).catch(() => null);
-      if (!part) return { refusal: 'This photo is no longer on the device. Remove it and add it again' };
-
       for (let attempt = 0; ; attempt++) {
+        // Each time, since the file can go between two tries.
+        const prepared = await preparePhoto(local);
+        if ('refusal' in prepared) return prepared;
         const { data, error } = await send(
-          { method: 'POST', path: '/photos', upload: { photo: part, onProgress } },
+          { method: 'POST', path: '/photos', upload: { photo: prepared.part, onProgress } },
           { dispatch, getState },
         );
         if (!error) return { uploaded: data as Photo, local: undefined };
