@@ -1,5 +1,6 @@
 import { type LinkingOptions, type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
+import { Linking } from 'react-native';
 import type { SignInLink } from '../api/account';
 import { serverUrl } from '../device/serverUrl';
 import type { MyAdTab } from '../rules/adStates';
@@ -37,6 +38,8 @@ export const APP_SCHEME = 'gameclassifieds://';
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: [APP_SCHEME, serverUrl],
+  // React Navigation's own gives up after 150 ms, which a phone that is starting cold can miss.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     // A shared link opens over Browse, so that Back leads somewhere.
     initialRouteName: 'Tabs',
