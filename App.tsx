@@ -3,7 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createStackNavigator } from '@react-navigation/stack';
 import { lazy, type ReactElement, type ReactNode, useEffect } from 'react';
 import { Platform, StatusBar } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { CrashBoundary } from './src/components/CrashBoundary';
 import { TabBar, TABS } from './src/components/TabBar';
@@ -68,7 +68,12 @@ export function App(): ReactNode {
 }
 
 function guarded({ children }: { children: ReactNode }): ReactElement {
-  return <CrashBoundary>{children}</CrashBoundary>;
+  // On a phone that lies on its side, Android's navigation bar is at the left or the right.
+  return (
+    <SafeAreaView edges={['left', 'right']} style={{ flex: 1 }}>
+      <CrashBoundary>{children}</CrashBoundary>
+    </SafeAreaView>
+  );
 }
 
 function TabScreens(): ReactNode {

@@ -26,10 +26,11 @@ export function FormScroll({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-/** Holds a screen's main actions above the home bar. */
+/** Holds the main actions. Its colour runs on into the room that Screen and Sheet keep for the system's bar. */
 export function BottomBar({ width = 'form', children }: { width?: 'form' | 'page'; children: ReactNode }): ReactNode {
+  const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[useBarStyles().bar, { paddingBottom: Math.max(SPACE.m, useSafeAreaInsets().bottom) }]}>
+    <View style={[useBarStyles().bar, { paddingBottom: SPACE.m + bottom, marginBottom: -bottom }]}>
       <Stack gap="s" style={[column(width), styles.barContent]}>
         {children}
       </Stack>

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoidingView } from '../utils/device/keyboard';
 import { showTab, useAppNavigation } from '../utils/navigation/routes';
@@ -21,8 +21,10 @@ interface Props {
 
 export function Screen({ title, leave, width = 'page', trailing, children }: Props): ReactNode {
   const navigation = useAppNavigation();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const isUnderTabBar = useIsWide() && !leave;
+  // A tab bar at the bottom keeps clear of the system's bar by itself.
+  const systemBar = leave || isUnderTabBar ? bottom : 0;
   // In a browser, a tab that is not showing would otherwise stay within reach of the Tab key.
   const reach = { inert: !useIsFocused() };
   const goBack = (): void => (navigation.canGoBack() ? navigation.goBack() : showTab(navigation, { screen: 'Browse' }));
@@ -31,6 +33,7 @@ export function Screen({ title, leave, width = 'page', trailing, children }: Pro
       role="main"
       {...reach}
       behavior="padding"
+      keyboardVerticalOffset={-systemBar}
       style={[styles.screen, { paddingTop: isUnderTabBar ? SPACE.s : top }]}
     >
       <Row style={[column(width), styles.header, leave && styles.withButtons]}>
@@ -51,6 +54,7 @@ export function Screen({ title, leave, width = 'page', trailing, children }: Pro
         {trailing}
       </Row>
       {children}
+      <View style={{ height: systemBar }} />
     </KeyboardAvoidingView>
   );
 }

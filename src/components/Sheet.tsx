@@ -27,7 +27,7 @@ export function Sheet({ title, onClose, tall, children }: Props): ReactNode {
   const styles = useStyles();
   const box = useRef<ModalBox>(null);
   const isWide = useIsWide();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const close = (): void => box.current?.close();
   // A screen that opens on top, such as sign-in, would otherwise lie under the sheet.
   if (!useIsFocused()) return null;
@@ -50,7 +50,13 @@ export function Sheet({ title, onClose, tall, children }: Props): ReactNode {
       >
         <KeyboardAvoidingView
           behavior="padding"
-          style={[styles.stage, { paddingTop: top + SPACE.xl }, isWide && styles.wideStage]}
+          // The keyboard covers the navigation bar, so it may cover the room that is kept for it.
+          keyboardVerticalOffset={-bottom}
+          style={[
+            styles.stage,
+            { paddingTop: top + SPACE.xl, paddingLeft: left, paddingRight: right },
+            isWide && styles.wideStage,
+          ]}
         >
           <Pressable
             accessible={false}
@@ -58,7 +64,7 @@ export function Sheet({ title, onClose, tall, children }: Props): ReactNode {
             onPress={event => isSecondTap(event) || close()}
             style={StyleSheet.absoluteFill}
           />
-          <View style={[styles.sheet, isWide && styles.dialog, tall && styles.tall]}>
+          <View style={[styles.sheet, { paddingBottom: bottom }, isWide && styles.dialog, tall && styles.tall]}>
             <Row style={styles.header}>
               <Stack fill>
                 <Heading>{title}</Heading>
