@@ -6,10 +6,10 @@ const { dropRequests } = require('./network');
 
 configure({ asyncUtilTimeout: 20_000 });
 
-// A toast leaves its timer running when the app closes, and that would go off after the last test of a file.
+// A toast that is still sliding in when the app closes would set its timer afterwards, to go off in another test.
 const { componentWillUnmount } = FlashMessage.prototype;
 FlashMessage.prototype.componentWillUnmount = function () {
-  clearTimeout(this._hideTimeout);
+  this.state.visibleValue.stopAnimation();
   componentWillUnmount.call(this);
 };
 
