@@ -27,7 +27,8 @@ test('what 0.1.0 stored opens whole', async () => {
   expect([session.token, session.user, browse.cachedPage, drafts.habits]).toEqual([
     ana.token,
     STORED.user,
-    STORED.cachedPage,
+    // They were from wherever the phone was then.
+    STORED.cachedPage.map(card => ({ ...card, distanceKm: null })),
     STORED.habits,
   ]);
   expect(browse.location).toMatchObject(STORED.location);
