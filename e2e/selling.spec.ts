@@ -57,10 +57,9 @@ test.describe('with the demo’s pictures', () => {
     const page = await open('/sell', await signUp(market, 'Ana'));
     await startAd(page);
     await goToStep(page, 'Preview');
-    for (const name of [`Cover of ${ZELDA}`, 'Screenshot 1']) {
-      await expect
-        .poll(() => page.getByRole('img', { name }).evaluate((image: HTMLImageElement) => image.naturalWidth))
-        .toBeGreaterThan(0);
+    const named = name => page.getByRole('img', { name });
+    for (const picture of [named(`Cover of ${ZELDA}`), named('Screenshot 1').locator('img').first()]) {
+      await expect.poll(() => picture.evaluate((image: HTMLImageElement) => image.naturalWidth)).toBeGreaterThan(0);
     }
     await expect(page.getByText('Link wakes after a hundred years')).not.toContainText('when you feel ready');
     await tap(page, 'Show more');

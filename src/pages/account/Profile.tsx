@@ -3,7 +3,7 @@ import { ProfileForm } from '../../components/account/ProfileForm';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useCountAdsAtMutation, useMoveAdsMutation } from '../../utils/api/account';
 import { toast, toastError } from '../../utils/device/toast';
-import { placeOfUser, placeText } from '../../utils/format/place';
+import { placeOfUser } from '../../utils/format/place';
 import type { PlaceName, User } from '../../utils/rules/views';
 
 /** The profile form, and after a change of place the question whether the ads come along. */
@@ -28,7 +28,7 @@ export function Profile({ user }: { user: User }): ReactNode {
       {left && (
         <ConfirmSheet
           title={`Move your ${ads} too?`}
-          consequence={`Buyers still see your ${ads} in ${placeText(left.place)}, and get the distance from there.`}
+          consequence={`Buyers still see your ${ads} in ${left.place.town}, and get the distance from there.`}
           confirmLabel={`Move to ${user.town}`}
           cancelLabel="Leave there"
           onConfirm={async () => {

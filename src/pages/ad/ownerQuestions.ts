@@ -26,7 +26,7 @@ export function ownerQuestion(action: FinalAction, { status, reserved, own }: Ad
     consequence: consequence(
       'The ad and its photos are erased.',
       endsDeal &&
-        'The buyer whose offer you accepted gets an e-mail, and no longer sees your address. If you have handed the game over, mark it sold first.',
+        'The buyer whose offer you accepted gets an e-mail, and no longer sees your e-mail address. If you have handed the game over, mark it sold first.',
     ),
     confirmLabel: 'Delete',
     isDestructive: true,

@@ -17,7 +17,8 @@ export function questionFor(action: OfferAction, { status, otherName }: Offer): 
   const confirmLabel = { accept: 'Accept', decline: 'Decline', withdraw: 'Withdraw' }[action];
   return {
     title: `${confirmLabel} this offer?`,
-    consequence: action === 'accept' ? `${told}, the ad is reserved, and you see each other’s address.` : `${told}.`,
+    consequence:
+      action === 'accept' ? `${told} and the ad is reserved. You see each other’s e-mail address.` : `${told}.`,
     confirmLabel,
     cancelLabel: 'Not now',
     isDestructive: action !== 'accept',
