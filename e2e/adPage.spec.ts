@@ -107,7 +107,7 @@ test('deleting a reserved ad warns that the deal ends, also if it was accepted e
 
   await tap(page, 'Delete');
   await expect(text(page, 'Delete this ad and call off its deal?')).toBeVisible();
-  await expect(page.getByRole('dialog')).toContainText('gets an e-mail, and no longer sees your address');
+  await expect(page.getByRole('dialog')).toContainText('gets an e-mail, and no longer sees your e-mail address');
   await tap(page.getByRole('dialog'), 'Delete');
   await expect(text(page, 'Ad deleted')).toBeVisible();
   const [ended] = await ben.offers('sent');

@@ -4,7 +4,8 @@ import { invalid, Refusal } from '../../infra/errors';
 import { withSpool } from '../../infra/storage/spool';
 import type { PhotoFiles } from './files';
 
-const DECODERS = 2;
+/** Two, both on the costliest photos allowed, take a busy server past 600 MB. */
+const DECODERS = 1;
 const OPEN_FOR_MEMBER = 16;
 const OPEN_IN_ALL = 128;
 
