@@ -7,15 +7,20 @@ import { jpeg, writeInto } from '../../../server/testing/fixtures';
 
 const market = marketForPhone();
 
-test('a seller lists a game with a camera photo, across a restart', async () => {
-  const ana = await signUp(market, 'Ana');
-  await launch('', ana);
+async function reachPrice(name) {
+  const member = await signUp(market, name);
+  await launch('', member);
   await press('Sell');
   await type('Search the catalogue', 'bloodb');
   await press(/Bloodborne/);
   await press('Next');
   await press(/^Good/, 'radio');
   await press('Next');
+  return member;
+}
+
+test('a seller lists a game with a camera photo, across a restart', async () => {
+  const ana = await reachPrice('Ana');
   await press('Next');
   await expectText('Price required');
   await type('Price', '12,50');
@@ -41,16 +46,6 @@ test('a seller lists a game with a camera photo, across a restart', async () => 
     { title: 'Bloodborne', price: 12.5, thumbnailUrl: expect.stringContaining('/photos/') },
   ]);
 });
-
-async function reachPrice(name) {
-  await launch('', await signUp(market, name));
-  await press('Sell');
-  await type('Search the catalogue', 'bloodb');
-  await press(/Bloodborne/);
-  await press('Next');
-  await press(/^Good/, 'radio');
-  await press('Next');
-}
 
 test('the system’s Back goes one step back, and leaves from the first', async () => {
   const listen = jest.spyOn(BackHandler, 'addEventListener');

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Unsubscribe } from '@reduxjs/toolkit';
 import * as z from 'zod';
 import { toastError } from '../device/toast';
+import { type RootState, type Store, watch } from './store';
 
 /** How one kind of value is kept on the device. Its version is one more than the number of its migrations. */
 export interface Format<Value> {
@@ -30,6 +32,16 @@ export async function readStored<Value>(
 export function writeStored(key: string, { migrations = [] }: Format<unknown>, value: unknown): void {
   const stored = JSON.stringify({ version: migrations.length + 1, value });
   (value ? AsyncStorage.setItem(key, stored) : AsyncStorage.removeItem(key)).catch(reportUnsaved);
+}
+
+/** Writes the selected part of the state under the key each time it changes. */
+export function keepStored<Value>(
+  store: Store,
+  key: string,
+  format: Format<Value>,
+  select: (state: RootState) => Value | null,
+): Unsubscribe {
+  return watch(store, select, value => writeStored(key, format, value));
 }
 
 export function reportUnsaved(): void {

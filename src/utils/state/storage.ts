@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Unsubscribe } from '@reduxjs/toolkit';
 import { loadToken, saveToken } from '../device/tokenStore';
 import { userView } from '../rules/views';
-import { type Format, readStored, reportUnsaved, writeStored } from './deviceStorage';
+import { keepStored, readStored, reportUnsaved, writeStored } from './deviceStorage';
 import type { DraftsState } from './drafts';
 import { type SessionState, SIGNED_OUT } from './session';
 import { type RootState, type Store, watch } from './store';
@@ -36,11 +36,9 @@ async function loadDrafts(): Promise<DraftsState> {
 }
 
 export function keepStateSaved(store: Store): Unsubscribe[] {
-  const keep = (key: string, format: Format<unknown>, select: (state: RootState) => unknown): Unsubscribe =>
-    watch(store, select, value => writeStored(key, format, value));
   return [
-    keep('user', STORED_USER, state => state.session.user),
-    keep('habits', STORED_HABITS, state => state.drafts.habits),
+    keepStored(store, 'user', STORED_USER, state => state.session.user),
+    keepStored(store, 'habits', STORED_HABITS, state => state.drafts.habits),
     ...keepBrowseSaved(store),
     watch(
       store,

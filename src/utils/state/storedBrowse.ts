@@ -6,8 +6,8 @@ import { PLATFORM_IDS } from '../rules/platforms';
 import { METHOD_IDS, POSTED_IDS, SORTS } from '../rules/searchTerms';
 import { type Card, cardView } from '../rules/views';
 import { type BrowseState, type Filters, NO_FILTERS, type ViewerLocation, withoutDistances } from './browse';
-import { type Format, readStored, writeStored } from './deviceStorage';
-import { type Store, watch } from './store';
+import { type Format, keepStored, readStored } from './deviceStorage';
+import type { Store } from './store';
 
 /** Of the device, only the choice is kept: by the next start it may be anywhere. */
 const LOCATION: Format<ViewerLocation | 'device'> = {
@@ -44,15 +44,9 @@ export async function loadBrowse(): Promise<BrowseState> {
 }
 
 export function keepBrowseSaved(store: Store): Unsubscribe[] {
-  const keep = <Value>(key: string, format: Format<Value>, select: (state: BrowseState) => Value | null): Unsubscribe =>
-    watch(
-      store,
-      state => select(state.browse),
-      value => writeStored(key, format, value),
-    );
   return [
-    keep('location', LOCATION, ({ device, location }) => (device === 'unused' ? location : 'device')),
-    keep('filters', FILTERS, ({ filters }) => filters),
-    keep('cachedPage', CACHED_PAGE, ({ cachedPage }) => cachedPage),
+    keepStored(store, 'location', LOCATION, ({ browse }) => (browse.device === 'unused' ? browse.location : 'device')),
+    keepStored(store, 'filters', FILTERS, ({ browse }) => browse.filters),
+    keepStored(store, 'cachedPage', CACHED_PAGE, ({ browse }) => browse.cachedPage),
   ];
 }
