@@ -77,7 +77,7 @@ test('marks left by lists and spreadsheets are undone, and the operator is told 
 });
 
 test.each([
-  ['title,platform\n"A\nB",ps4\n\nC,Dreamcast', 'Line 5: “Dreamcast” is not a known platform'],
+  ['title,platform\n"A\nB",ps4\n\nC,Gamecub', 'Line 5: “Gamecub” is not a known platform'],
   ['title,platform\n,ps4', 'Line 2: the title is empty'],
   ['title,platform,year\nA,ps4,19', 'Line 2: “19” is not a year'],
   ['title,platform\nA, B,ps4', 'Line 2: it has more values'],

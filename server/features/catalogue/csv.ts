@@ -1,11 +1,11 @@
 import { LIMITS } from '../../../src/utils/rules/limits';
+import { platformNamed } from '../../../src/utils/rules/platformNames';
 import { PLATFORM_IDS, type PlatformId } from '../../../src/utils/rules/platforms';
 import { cleanLine, cleanText } from '../../../src/utils/rules/text';
 import { UserError } from '../../infra/errors';
 import { count } from '../../infra/text/terminal';
 import { quoted, readRows } from '../../infra/text/textFile';
 import { type Column, findHeader } from './csvHeader';
-import { platformNamed } from './platformNames';
 import { allPlatforms, type GameRecord, titleKey } from './record';
 
 const FIRST_CONSOLE_YEAR = 1970;

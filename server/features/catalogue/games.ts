@@ -5,7 +5,7 @@ import { type Row, splitList } from '../../infra/db/schema';
 import { invalid, notFound } from '../../infra/errors';
 
 export function toGameSummary(
-  row: Pick<Row<'games'>, 'id' | 'title' | 'platforms' | 'releaseYear' | 'coverUrl'>,
+  row: Pick<Row<'games'>, 'id' | 'title' | 'platforms' | 'releaseYear' | 'coverUrl' | 'isProvisional'>,
 ): GameSummary {
   return {
     id: String(row.id),
@@ -13,6 +13,7 @@ export function toGameSummary(
     platforms: splitList(row.platforms),
     releaseYear: row.releaseYear,
     coverUrl: row.coverUrl,
+    ...(row.isProvisional ? { provisional: true } : {}),
   };
 }
 

@@ -12,7 +12,7 @@ import type { IgdbClient } from './igdbClient';
 import { mergeBatch } from './merge';
 import type { GameRecord } from './record';
 
-const IGDB_PLATFORMS: Record<PlatformId, number> = {
+const IGDB_PLATFORMS: Partial<Record<PlatformId, number>> = {
   ps1: 7,
   ps2: 8,
   ps3: 9,
@@ -106,7 +106,7 @@ function toRecord(game: z.output<typeof igdbGame>): GameRecord {
     title: cleanLine(game.name ?? ''),
     releaseYear:
       game.first_release_date === undefined ? null : new Date(game.first_release_date * 1000).getUTCFullYear(),
-    platforms: PLATFORM_IDS.filter(platform => game.platforms?.includes(IGDB_PLATFORMS[platform])),
+    platforms: PLATFORM_IDS.filter(platform => game.platforms?.includes(IGDB_PLATFORMS[platform] ?? 0)),
     coverUrl: game.cover && imageUrl('cover_big', game.cover.image_id),
     screenshotUrls: game.screenshots
       ?.flatMap(shot => (shot ? imageUrl('screenshot_big', shot.image_id) : []))

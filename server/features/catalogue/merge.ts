@@ -2,7 +2,7 @@ import type { PlatformId } from '../../../src/utils/rules/platforms';
 import { inBatches, insertAll } from '../../infra/db/bulk';
 import type { Db } from '../../infra/db/open';
 import { nextRevision } from '../../infra/db/revisions';
-import { joinList, type Row, splitList } from '../../infra/db/schema';
+import { joinLines, joinList, type Row, splitList } from '../../infra/db/schema';
 import { emptyTally, type Tally } from '../../infra/text/tally';
 import type { Progress } from '../../infra/text/terminal';
 import { allPlatforms, type GameRecord, titleKey } from './record';
@@ -71,7 +71,8 @@ function namesake(games: Game[], { releaseYear, platforms, igdbId }: GameRecord)
 
 function blankGame({ title, releaseYear }: GameRecord, key: string, revision: number): Game {
   const empty = { igdbId: null, platforms: '', coverUrl: null, screenshotUrls: '', videoUrls: '', description: '' };
-  return { titleKey: key, keyYear: releaseYear ?? 0, title, releaseYear, revision, ...empty };
+  const unrated = { otherNames: '', popularity: 0, isProvisional: 0, mergedInto: null };
+  return { ...unrated, titleKey: key, keyYear: releaseYear ?? 0, title, releaseYear, revision, ...empty };
 }
 
 function changesFor(game: Game, record: GameRecord): Partial<Game> {
@@ -85,6 +86,8 @@ function changesFor(game: Game, record: GameRecord): Partial<Game> {
       screenshotUrls: joinList(record.screenshotUrls ?? []),
       videoUrls: joinList(record.videoUrls ?? []),
       description: record.description,
+      popularity: record.popularity,
+      otherNames: joinLines(record.otherNames ?? []),
     }),
   };
   return Object.fromEntries(

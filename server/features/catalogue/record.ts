@@ -7,6 +7,8 @@ export interface GameRecord {
   releaseYear: number | null;
   platforms: PlatformId[];
   igdbId?: number;
+  otherNames?: string[];
+  popularity?: number;
   coverUrl?: string;
   screenshotUrls?: string[];
   videoUrls?: string[];

@@ -41,3 +41,9 @@ export function listRequests(db: Db): Promise<RequestedGame[]> {
     .orderBy('titleKey')
     .execute();
 }
+
+/** The provisional games that this member's own picker shows. */
+export async function gamesListedBy(db: Db, userId: number): Promise<number[]> {
+  const rows = await db.selectFrom('gameRequests').select('gameId').where('userId', '=', userId).execute();
+  return rows.flatMap(row => row.gameId ?? []);
+}

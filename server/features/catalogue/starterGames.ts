@@ -157,10 +157,14 @@ const GAMES: [title: string, year: number, platforms: string, description: strin
   ['Fire Emblem Awakening', 2012, '3ds', 'Turn-based battles in which soldiers who fight side by side grow close.'],
 ];
 
+/** About as many ratings as IGDB has for a game that most players know. */
+const WELL_KNOWN = 500;
+
 /** What a new marketplace can list before any import. */
 export const STARTER_GAMES: GameRecord[] = GAMES.map(([title, releaseYear, platforms, description]) => ({
   title,
   releaseYear,
   platforms: splitList(platforms),
   description,
+  popularity: WELL_KNOWN,
 }));

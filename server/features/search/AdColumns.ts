@@ -13,8 +13,8 @@ export type Order = 'age' | 'price';
 export class AdColumns {
   age = new Float64Array(0);
   price = new Int32Array(0);
-  /** The platform's bit and the methods' bits; 0 for an ad that is not listed. */
-  traits = new Int32Array(0);
+  /** The platform's number above the methods' bits; 0 for an ad that is not listed. */
+  traits = new Uint16Array(0);
   game = new Int32Array(0);
   /** 0 for none. */
   edition = new Int32Array(0);
@@ -24,7 +24,8 @@ export class AdColumns {
     if (id < this.age.length) return;
     const length = roomFor(id);
     this.age = copiedInto(new Float64Array(length), this.age);
-    for (const name of ['price', 'traits', 'game', 'edition', 'spot'] as const)
+    this.traits = copiedInto(new Uint16Array(length), this.traits);
+    for (const name of ['price', 'game', 'edition', 'spot'] as const)
       this[name] = copiedInto(new Int32Array(length), this[name]);
   }
 }
@@ -34,7 +35,10 @@ export function roomFor(index: number): number {
   return Math.ceil(index * 1.25) + 4;
 }
 
-export function copiedInto<Column extends Float64Array | Int32Array>(larger: Column, column: Column): Column {
+export function copiedInto<Column extends Float64Array | Int32Array | Uint16Array>(
+  larger: Column,
+  column: Column,
+): Column {
   larger.set(column);
   return larger;
 }

@@ -5,7 +5,6 @@ import type { Row } from '../../infra/db/schema';
 import { AdColumns, ageKey, NO_PRICE } from './AdColumns';
 import { AdList } from './AdList';
 import { Editions } from './Editions';
-import { platformBits } from './GameIndex';
 import { Grid } from './Grid';
 
 export const INDEXED_AD_FIELDS = [
@@ -26,10 +25,11 @@ export const INDEXED_AD_FIELDS = [
 ] as const;
 type IndexedAd = Pick<Row<'ads'>, (typeof INDEXED_AD_FIELDS)[number]>;
 
-const ALL_PLATFORMS = platformBits(PLATFORM_IDS);
+/** How far an ad's traits are shifted to give its platform's position in `PLATFORM_IDS`. */
+export const PLATFORM_SHIFT = METHOD_IDS.length;
 
 export function methodBits(methods: readonly Method[]): number {
-  return methods.reduce((bits, method) => bits | (1 << (PLATFORM_IDS.length + METHOD_IDS.indexOf(method))), 0);
+  return methods.reduce((bits, method) => bits | (1 << METHOD_IDS.indexOf(method)), 0);
 }
 
 /** Every ad is for sale, at a fixed price or for offers. */
@@ -46,7 +46,7 @@ export class AdIndex {
   readonly byPrice = new AdList(this.columns, 'price');
   readonly byGame = new Map<number, AdList>();
   readonly editions = new Editions(this.columns);
-  private readonly byPlatformBit = new Map<number, AdList>();
+  private readonly byPlatformNumber = new Map<number, AdList>();
 
   put(ad: IndexedAd): void {
     const { columns } = this;
@@ -61,7 +61,7 @@ export class AdIndex {
 
     columns.age[id] = ageKey(ad.createdAt);
     columns.price[id] = listedPrice(ad) ?? NO_PRICE;
-    columns.traits[id] = platformBits([ad.platformId]) | methodBits(methodsOf(ad));
+    columns.traits[id] = (PLATFORM_IDS.indexOf(ad.platformId) << PLATFORM_SHIFT) | methodBits(methodsOf(ad));
     columns.game[id] = ad.gameId;
     columns.edition[id] = ad.edition === null ? 0 : this.editions.idOf(ad.edition);
     columns.spot[id] = this.grid.spotAt(ad);
@@ -69,7 +69,7 @@ export class AdIndex {
   }
 
   byPlatform(platform: PlatformId): AdList {
-    return this.listIn(this.byPlatformBit, platformBits([platform]));
+    return this.listIn(this.byPlatformNumber, PLATFORM_IDS.indexOf(platform));
   }
 
   private listsOf(id: number): AdList[] {
@@ -78,7 +78,7 @@ export class AdIndex {
       this.byAge,
       this.byPrice,
       this.listIn(this.byGame, game[id]),
-      this.listIn(this.byPlatformBit, traits[id] & ALL_PLATFORMS),
+      this.listIn(this.byPlatformNumber, traits[id] >> PLATFORM_SHIFT),
       this.grid.listOf(spot[id]),
     ];
     return lists.concat(this.editions.adsOf(edition[id]) ?? []);

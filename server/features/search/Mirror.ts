@@ -72,7 +72,7 @@ export class Mirror {
   private async takeGames(): Promise<number> {
     const rows = await this.db
       .selectFrom('games')
-      .select(['id', 'revision', 'title', 'platforms', 'releaseYear', 'coverUrl'])
+      .select(['id', 'revision', 'title', 'platforms', 'releaseYear', 'coverUrl', 'isProvisional'])
       .select(game => game('description', '!=', '').as('isDescribed'))
       .where('revision', '>', this.seen.games)
       .orderBy('revision')

@@ -1,6 +1,6 @@
 import { haversine, type Point } from '../../../src/utils/rules/distance';
 import type { Order } from './AdColumns';
-import type { AdIndex } from './AdIndex';
+import { type AdIndex, PLATFORM_SHIFT } from './AdIndex';
 import type { AdList } from './AdList';
 import { comesBefore, type Shortlist, START } from './Shortlist';
 import type { WordMatches } from './WordIndex';
@@ -45,7 +45,7 @@ export function scan(index: AdIndex, list: AdList, criteria: Criteria, best: Sho
     const key = sortBy === 'distance' ? Math.floor(distance * DISTANCE_SCALE) : sortBy === 'age' ? age[id] : price[id];
     if (!comesBefore(key, id, best.bar)) continue;
 
-    if ((traits[id] & platformBits) === 0 || (traits[id] & methodBits) === 0) continue;
+    if (((1 << (traits[id] >> PLATFORM_SHIFT)) & platformBits) === 0 || (traits[id] & methodBits) === 0) continue;
     if (price[id] < lowestPrice || price[id] > highestPrice || age[id] > highestAge) continue;
     if (text && (text.titles.masks[game[id]] | text.editions.masks[edition[id]]) !== text.titles.all) continue;
     best.offer(key, id);

@@ -5,13 +5,21 @@ import { dialectFor } from './dialect';
 import * as initial from './migrations/001-initial';
 import * as jobsAndFiles from './migrations/002-jobs-and-files';
 import * as acceptedAt from './migrations/003-accepted-at';
+import * as gameNames from './migrations/004-game-names';
+import * as provisionalGames from './migrations/005-provisional-games';
 import { LOCK_WAIT_MS } from './PatientDriver';
 import type { Tables } from './schema';
 
 export type Db = Kysely<Tables>;
 export const DATABASE_FILE = 'marketplace.sqlite';
 
-const MIGRATIONS = { '001-initial': initial, '002-jobs-and-files': jobsAndFiles, '003-accepted-at': acceptedAt };
+const MIGRATIONS = {
+  '001-initial': initial,
+  '002-jobs-and-files': jobsAndFiles,
+  '003-accepted-at': acceptedAt,
+  '004-game-names': gameNames,
+  '005-provisional-games': provisionalGames,
+};
 
 /** Opens a database file, or `:memory:`, at the newest schema. */
 export async function openDatabase(file: string): Promise<Db> {

@@ -36,9 +36,25 @@ export interface Tables {
     screenshotUrls: string;
     videoUrls: string;
     description: string;
+    /** One on each line. */
+    otherNames: string;
+    /** IGDB's number of ratings; 0 if unknown. */
+    popularity: number;
+    /** Made by a member, and not yet confirmed. */
+    isProvisional: Flag;
+    /** The entry that this one was joined to, which is itself joined to no other. */
+    mergedInto: number | null;
     revision: number;
   };
-  gameRequests: { userId: number; titleKey: string; title: string; platformId: PlatformId | null; createdAt: number };
+  gameRequests: {
+    userId: number;
+    titleKey: string;
+    title: string;
+    platformId: PlatformId | null;
+    /** The provisional game, if the member listed it anyway. */
+    gameId: number | null;
+    createdAt: number;
+  };
   users: {
     id: Generated<number>;
     /** Null once the account is deleted; the empty row keeps the other side's offers whole. */
@@ -73,6 +89,8 @@ export interface Tables {
     minOffer: number | null;
     exchangeMode: ExchangeMode;
     exchangeGameId: number | null;
+    /** Null for any platform. */
+    exchangePlatformId: PlatformId | null;
     topUpAmount: number | null;
     topUpPayer: Party | null;
     inPerson: Flag;
@@ -140,4 +158,12 @@ export function splitList<Item extends string = string>(text: string): Item[] {
 
 export function joinList(items: readonly string[]): string {
   return items.join(' ');
+}
+
+export function splitLines(text: string): string[] {
+  return text === '' ? [] : text.split('\n');
+}
+
+export function joinLines(lines: readonly string[]): string {
+  return lines.join('\n');
 }

@@ -1,3 +1,5 @@
+import { DIGITS_OF, ROMAN_OF } from './numerals';
+
 const PLAIN_LETTERS: Record<string, string> = {
   ß: 'ss',
   ø: 'o',
@@ -11,15 +13,6 @@ const PLAIN_LETTERS: Record<string, string> = {
 };
 const APOSTROPHES = /['’‘`´ʼ]/g;
 const WORD = /[\p{L}\p{N}]+/gu;
-
-const ROMAN_UNITS = ['', 'i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix'];
-const ROMAN_OF = new Map(
-  Array.from({ length: 29 }, (_, index) => [
-    String(index + 1),
-    'x'.repeat(Math.floor((index + 1) / 10)) + ROMAN_UNITS[(index + 1) % 10],
-  ]),
-);
-const DIGITS_OF = new Map([...ROMAN_OF].map(([digits, roman]) => [roman, digits]));
 
 /** Lower case, with no accents, trade marks or curly apostrophes. */
 export function fold(text: string): string {

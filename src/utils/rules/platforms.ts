@@ -1,27 +1,43 @@
+interface Platform {
+  name: string;
+  short: string;
+  /** What its games come on. Unknown for other consoles. */
+  medium: 'disc' | 'cartridge' | null;
+}
+
 /** By maker, and newest first within each. */
 export const PLATFORMS = {
-  switch: { name: 'Nintendo Switch', short: 'Switch' },
-  switch2: { name: 'Nintendo Switch 2', short: 'Switch 2' },
-  wiiu: { name: 'Wii U', short: 'Wii U' },
-  wii: { name: 'Wii', short: 'Wii' },
-  gamecube: { name: 'GameCube', short: 'GameCube' },
-  n64: { name: 'Nintendo 64', short: 'N64' },
-  snes: { name: 'Super Nintendo', short: 'SNES' },
-  nes: { name: 'Nintendo Entertainment System', short: 'NES' },
-  '3ds': { name: 'Nintendo 3DS', short: '3DS' },
-  ds: { name: 'Nintendo DS', short: 'DS' },
-  ps5: { name: 'PlayStation 5', short: 'PS5' },
-  ps4: { name: 'PlayStation 4', short: 'PS4' },
-  ps3: { name: 'PlayStation 3', short: 'PS3' },
-  ps2: { name: 'PlayStation 2', short: 'PS2' },
-  ps1: { name: 'PlayStation', short: 'PS1' },
-  vita: { name: 'PlayStation Vita', short: 'Vita' },
-  psp: { name: 'PlayStation Portable', short: 'PSP' },
-  xboxseries: { name: 'Xbox Series X|S', short: 'Xbox Series' },
-  xboxone: { name: 'Xbox One', short: 'Xbox One' },
-  xbox360: { name: 'Xbox 360', short: 'Xbox 360' },
-  xbox: { name: 'Xbox', short: 'Xbox' },
-} as const;
+  switch: { name: 'Nintendo Switch', short: 'Switch', medium: 'cartridge' },
+  switch2: { name: 'Nintendo Switch 2', short: 'Switch 2', medium: 'cartridge' },
+  wiiu: { name: 'Wii U', short: 'Wii U', medium: 'disc' },
+  wii: { name: 'Wii', short: 'Wii', medium: 'disc' },
+  gamecube: { name: 'GameCube', short: 'GameCube', medium: 'disc' },
+  n64: { name: 'Nintendo 64', short: 'N64', medium: 'cartridge' },
+  snes: { name: 'Super Nintendo', short: 'SNES', medium: 'cartridge' },
+  nes: { name: 'Nintendo Entertainment System', short: 'NES', medium: 'cartridge' },
+  '3ds': { name: 'Nintendo 3DS', short: '3DS', medium: 'cartridge' },
+  ds: { name: 'Nintendo DS', short: 'DS', medium: 'cartridge' },
+  gba: { name: 'Game Boy Advance', short: 'GBA', medium: 'cartridge' },
+  gbc: { name: 'Game Boy Color', short: 'Game Boy Color', medium: 'cartridge' },
+  gameboy: { name: 'Game Boy', short: 'Game Boy', medium: 'cartridge' },
+  ps5: { name: 'PlayStation 5', short: 'PS5', medium: 'disc' },
+  ps4: { name: 'PlayStation 4', short: 'PS4', medium: 'disc' },
+  ps3: { name: 'PlayStation 3', short: 'PS3', medium: 'disc' },
+  ps2: { name: 'PlayStation 2', short: 'PS2', medium: 'disc' },
+  ps1: { name: 'PlayStation', short: 'PS1', medium: 'disc' },
+  vita: { name: 'PlayStation Vita', short: 'Vita', medium: 'cartridge' },
+  psp: { name: 'PlayStation Portable', short: 'PSP', medium: 'disc' },
+  xboxseries: { name: 'Xbox Series X|S', short: 'Xbox Series', medium: 'disc' },
+  xboxone: { name: 'Xbox One', short: 'Xbox One', medium: 'disc' },
+  xbox360: { name: 'Xbox 360', short: 'Xbox 360', medium: 'disc' },
+  xbox: { name: 'Xbox', short: 'Xbox', medium: 'disc' },
+  dreamcast: { name: 'Sega Dreamcast', short: 'Dreamcast', medium: 'disc' },
+  saturn: { name: 'Sega Saturn', short: 'Saturn', medium: 'disc' },
+  megadrive: { name: 'Sega Mega Drive', short: 'Mega Drive', medium: 'cartridge' },
+  mastersystem: { name: 'Sega Master System', short: 'Master System', medium: 'cartridge' },
+  gamegear: { name: 'Sega Game Gear', short: 'Game Gear', medium: 'cartridge' },
+  other: { name: 'Other console', short: 'Other console', medium: null },
+} as const satisfies Record<string, Platform>;
 
 export type PlatformId = keyof typeof PLATFORMS;
 export const PLATFORM_IDS = Object.keys(PLATFORMS) as PlatformId[];

@@ -55,6 +55,8 @@ export const gameSummaryView = z.object({
   platforms: z.array(platformId),
   releaseYear: z.number().nullable(),
   coverUrl: optionalText,
+  /** Made by a member, and not yet confirmed. Its ads need a photo. */
+  provisional: z.boolean().optional(),
 });
 export type GameSummary = z.output<typeof gameSummaryView>;
 
