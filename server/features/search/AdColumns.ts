@@ -1,5 +1,6 @@
 export const NO_PRICE = 2 ** 30;
-const FAR_FUTURE = 1e13;
+/** Above every age key. */
+export const FAR_FUTURE = 1e13;
 
 /** A time as a sort key: the newer, the lower. */
 export function ageKey(time: number): number {

@@ -1,5 +1,6 @@
 import type { AdColumns } from './AdColumns';
 import { AdList } from './AdList';
+import { editionTerms } from './typed/terms';
 import { WordIndex } from './WordIndex';
 
 /** The editions that active ads have now, each with a number, its words and its ads. */
@@ -17,7 +18,7 @@ export class Editions {
       id = this.freeIds.pop() ?? this.ids.size + 1;
       this.ids.set(name, id);
       this.byId.set(id, { name, ads: new AdList(this.columns, 'age') });
-      this.words.add(id, name);
+      this.words.change(id, undefined, editionTerms(name));
     }
     return id;
   }
@@ -29,7 +30,7 @@ export class Editions {
   forgetIfUnused(id: number): void {
     const edition = this.byId.get(id);
     if (edition?.ads.size !== 0) return;
-    this.words.remove(id, edition.name);
+    this.words.change(id, editionTerms(edition.name));
     this.ids.delete(edition.name);
     this.byId.delete(id);
     this.freeIds.push(id);

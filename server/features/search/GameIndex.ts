@@ -1,26 +1,53 @@
-import type { Page } from '../../../src/utils/rules/paging';
-import { PLATFORM_IDS, type PlatformId } from '../../../src/utils/rules/platforms';
-import type { GameQuery } from '../../../src/utils/rules/searchInput';
-import { type GameSummary, gameSummaryView } from '../../../src/utils/rules/views';
-import { splitPage } from '../../infra/db/paging';
-import { squash } from '../../infra/text/words';
+import type { PlatformId } from '../../../src/utils/rules/platforms';
+import { gameSummaryView } from '../../../src/utils/rules/views';
+import { type Row, splitLines, splitList } from '../../infra/db/schema';
+import { toGameSummary } from '../catalogue/games';
 import { serializerFor } from './serializer';
-import { Shortlist } from './Shortlist';
-import { queryWords, WordIndex } from './WordIndex';
+import { baseRank, closenessOf, rankOf, type Title } from './typed/closeness';
+import type { Reading } from './typed/reading';
+import { Speller } from './typed/Speller';
+import { describeGame, type Terms } from './typed/terms';
+import { understand, type Understood } from './typed/understand';
+import { WordIndex, type WordMatches } from './WordIndex';
 
-interface IndexedGame {
-  title: string;
+export const INDEXED_GAME_FIELDS = [
+  'id',
+  'revision',
+  'title',
+  'otherNames',
+  'platforms',
+  'releaseYear',
+  'coverUrl',
+  'popularity',
+  'isProvisional',
+  'mergedInto',
+] as const;
+
+export interface IndexedGame extends Title {
+  otherNames: string;
+  releaseYear: number | null;
+  platforms: PlatformId[];
+  isProvisional: boolean;
   /** The summary, serialised. */
   json: string;
-  squashedTitle: string;
-  platformBits: number;
-  rank: number;
 }
 
-// An exact title comes first. After it, a described game is likelier to be the one meant, and then a short title.
-const INEXACT = 10_000;
-const UNDESCRIBED = 1_000;
-const NOT_AT_START = 10;
+/** Valid until the next search of the same index. */
+export interface FoundGames {
+  reading: Reading;
+  matches: WordMatches;
+  /** The games whose names have all the words about the title, or all that an edition leaves. */
+  ids: number[];
+}
+
+export interface Searcher {
+  seesProvisional: (id: number) => boolean;
+  /** For each edition that has some of the typed words, their bits. */
+  editionMasks?: (reading: Reading) => number[];
+}
+
+/** Puts a game that lacks the platform named behind those that have it, among equally close ones. */
+const ON_OTHER_PLATFORM = 1_000;
 
 const serializeSummary = serializerFor(gameSummaryView);
 
@@ -29,50 +56,95 @@ function flat(text: string): string {
   return Buffer.from(text).toString();
 }
 
-export function platformBits(platforms: readonly PlatformId[]): number {
-  return platforms.reduce((bits, platform) => bits | (1 << PLATFORM_IDS.indexOf(platform)), 0);
+function described(game: Pick<IndexedGame, 'title' | 'otherNames' | 'releaseYear'>): ReturnType<typeof describeGame> {
+  return describeGame({ ...game, otherNames: splitLines(game.otherNames) });
 }
 
 export class GameIndex {
-  private readonly games: IndexedGame[] = [];
-  readonly titles = new WordIndex();
+  /** By id. A game that was merged into another has no entry. */
+  readonly games: (IndexedGame | undefined)[] = [];
+  private readonly speller = new Speller();
+  private readonly names = new WordIndex(this.speller);
+  private readonly series = new Map<string, Title['series']>();
+  /** Most games share their list of platforms with many others. */
+  private readonly platformLists = new Map<string, PlatformId[]>();
 
-  put(summary: GameSummary, isDescribed: boolean): void {
-    const id = Number(summary.id);
-    const earlierTitle = this.games[id]?.title;
-    if (earlierTitle !== summary.title) {
-      if (earlierTitle !== undefined) this.titles.remove(id, earlierTitle);
-      this.titles.add(id, summary.title);
-    }
-    const rank = summary.title.length + (isDescribed ? 0 : UNDESCRIBED);
-    this.games[id] = {
-      title: summary.title,
-      json: flat(serializeSummary(summary)),
-      squashedTitle: squash(summary.title),
-      platformBits: platformBits(summary.platforms),
-      rank,
-    };
+  put(row: Pick<Row<'games'>, (typeof INDEXED_GAME_FIELDS)[number]>): void {
+    const { id, title, otherNames, releaseYear } = row;
+    const earlier = this.games[id];
+    const { terms, shape, series: seriesName } = described(row);
+    const isListed = row.mergedInto === null;
+    this.names.change(id, earlier && described(earlier).terms, isListed ? terms : undefined);
+
+    const series = this.series.get(seriesName) ?? { size: 0 };
+    this.series.set(seriesName, series);
+    if (earlier) earlier.series.size--;
+    if (isListed) series.size++;
+
+    const platforms = this.platformLists.get(row.platforms) ?? splitList<PlatformId>(row.platforms);
+    this.platformLists.set(row.platforms, platforms);
+    this.games[id] = isListed
+      ? {
+          title,
+          otherNames,
+          releaseYear,
+          platforms,
+          isProvisional: Boolean(row.isProvisional),
+          json: flat(serializeSummary(toGameSummary(row))),
+          rank: baseRank(title, row.popularity, platforms.length),
+          series,
+          ...shape,
+        }
+      : undefined;
   }
 
-  /** A page of summaries as JSON. */
-  search({ q, platform, cursor }: GameQuery): Page<string> {
-    const wanted = platform ? platformBits([platform]) : -1;
-    const squashed = squash(q);
-    const best = new Shortlist(cursor);
-    const consider = (id: number): void => {
-      const { platformBits: bits, squashedTitle, rank } = this.games[id];
-      if ((bits & wanted) === 0) return;
-      if (squashedTitle === squashed) best.offer(rank, id);
-      else if (INEXACT + rank <= best.bar.key)
-        best.offer(INEXACT + rank + (squashedTitle.startsWith(squashed) ? 0 : NOT_AT_START), id);
-    };
+  /** A game that a search has just found. */
+  game(id: number): IndexedGame {
+    const game = this.games[id];
+    if (!game) throw new Error(`Game ${id} is not in the index`);
+    return game;
+  }
 
-    if (q.trim() === '') this.games.forEach((_game, id) => consider(id));
-    else {
-      const { ids, masks, all } = this.titles.match(queryWords(q));
-      for (const id of ids) if (masks[id] === all) consider(id);
+  search(text: string, searcher: Searcher): Understood<FoundGames> {
+    return understand(text, {
+      vocabulary: this.names,
+      speller: this.speller,
+      find: reading => this.find(reading, searcher),
+      termsOfBest: (found): Terms => (found.ids.length > 0 ? described(this.game(this.best(found))).terms : new Map()),
+    });
+  }
+
+  rankOf({ reading, matches }: FoundGames, id: number): number {
+    return rankOf(this.game(id), reading.titleText, matches.costs[id], matches.covered[id]);
+  }
+
+  closenessOf({ reading, matches }: FoundGames, id: number): number {
+    return closenessOf(this.game(id), reading.titleText, matches.costs[id], matches.covered[id]);
+  }
+
+  /** The likeliest of at least one. */
+  best(found: FoundGames): number {
+    const { platforms } = found.reading;
+    let best = { id: 0, rank: Infinity };
+    for (const id of found.ids) {
+      const isElsewhere = platforms.length > 0 && !this.game(id).platforms.some(own => platforms.includes(own));
+      const rank = this.rankOf(found, id) + (isElsewhere ? ON_OTHER_PLATFORM : 0);
+      if (rank < best.rank) best = { id, rank };
     }
-    const { items, nextCursor } = splitPage(best.entries, entry => entry);
-    return { items: items.map(({ id }) => this.games[id].json), nextCursor };
+    return best.id;
+  }
+
+  private find(reading: Reading, { seesProvisional, editionMasks }: Searcher): FoundGames | null {
+    if (reading.needed === 0) return null;
+    const matches = this.names.match(reading.meanings);
+    const { masks } = matches;
+    const wants = [0, ...(editionMasks?.(reading) ?? [])].map(mask => reading.aboutTitle & ~mask);
+    const ids: number[] = [];
+    for (const id of matches.ids) {
+      let fits = false;
+      for (const wanted of wants) fits ||= (masks[id] & wanted) === wanted;
+      if (fits && (!this.game(id).isProvisional || seesProvisional(id))) ids.push(id);
+    }
+    return ids.length > 0 || wants.includes(0) ? { reading, matches, ids } : null;
   }
 }

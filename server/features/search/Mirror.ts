@@ -2,10 +2,9 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Db } from '../../infra/db/open';
 import { prepare, type Prepared } from '../../infra/db/prepare';
 import { type RevisedTable, selectNewestRevision } from '../../infra/db/revisions';
-import { toGameSummary } from '../catalogue/games';
 import { AdIndex, INDEXED_AD_FIELDS } from './AdIndex';
 import { CardCache } from './CardCache';
-import { GameIndex } from './GameIndex';
+import { GameIndex, INDEXED_GAME_FIELDS } from './GameIndex';
 
 /** Few enough that other requests hardly wait while they are taken in. */
 const ROWS_PER_READ: Record<RevisedTable, number> = { ads: 200, games: 50 };
@@ -42,7 +41,7 @@ export class Mirror {
       .executeTakeFirstOrThrow();
     this.ads.columns.makeRoomFor(lastId ?? 0);
     await this.catchUp();
-    for (const list of [this.ads.byAge, this.ads.byPrice, this.ads.editions.words, this.games.titles]) list.inOrder();
+    for (const list of [this.ads.byAge, this.ads.byPrice]) list.inOrder();
   }
 
   async catchUp(): Promise<void> {
@@ -72,14 +71,13 @@ export class Mirror {
   private async takeGames(): Promise<number> {
     const rows = await this.db
       .selectFrom('games')
-      .select(['id', 'revision', 'title', 'platforms', 'releaseYear', 'coverUrl', 'isProvisional'])
-      .select(game => game('description', '!=', '').as('isDescribed'))
+      .select(INDEXED_GAME_FIELDS)
       .where('revision', '>', this.seen.games)
       .orderBy('revision')
       .limit(ROWS_PER_READ.games)
       .execute();
     for (const row of rows) {
-      this.games.put(toGameSummary(row), Boolean(row.isDescribed));
+      this.games.put(row);
       this.seen.games = row.revision;
     }
     this.cards.clear();

@@ -1,83 +1,132 @@
-import { searchTermsOf, wholeTerm, wordsOf } from '../../infra/text/words';
 import { firstIndexWhere } from './bisect';
+import type { Meaning, Vocabulary } from './typed/reading';
+import type { Speller } from './typed/Speller';
+import { isNumber, isWordTerm, type Terms } from './typed/terms';
 
-/** A query word has one bit of a mask. */
-const MAX_WORDS = 30;
+/** Pairs of an id and the bits of the words that the term stands for in its name. */
+type Postings = number[];
 
+/** The columns are indexed by id. */
 export interface WordMatches {
   /** Ids that match at least one word. */
   ids: number[];
-  /** By id, the bits of the words that it matches. */
+  /** The bits of the typed words that it matches. */
   masks: Int32Array;
-  /** The mask of a full match. */
-  all: number;
+  costs: Int32Array;
+  /** The bits of its own words that were matched. */
+  covered: Int32Array;
 }
 
-export function queryWords(query: string): string[] {
-  return [...new Set(wordsOf(query))].slice(0, MAX_WORDS);
+const NO_TERMS: Terms = new Map();
+
+function emptyMatches(length: number): WordMatches {
+  return { ids: [], masks: new Int32Array(length), costs: new Int32Array(length), covered: new Int32Array(length) };
 }
 
-/** Finds short texts by the starts of their words. */
-export class WordIndex {
-  private readonly postings = new Map<string, number[]>();
-  private sortedTerms: string[] | null = null;
-  private masks = new Int32Array(1024);
-  private marked: number[] = [];
+/** Finds ids by the terms of their names. */
+export class WordIndex implements Vocabulary {
+  private readonly postings = new Map<string, Postings>();
+  /** Sorted, and apart by their first letter so that adding one moves few. */
+  private readonly words = new Map<string, string[]>();
+  private matches = emptyMatches(1024);
+  private scratch = new Int32Array(1024);
 
-  add(id: number, text: string): void {
-    if (id >= this.masks.length) this.masks = new Int32Array(id * 2);
-    for (const term of searchTermsOf(text)) {
-      const ids = this.postings.get(term);
-      if (ids) ids.push(id);
-      else {
-        this.postings.set(term, [id]);
-        if (this.sortedTerms && !isWholeTerm(term)) this.sortedTerms.splice(this.positionOf(term), 0, term);
-      }
+  constructor(private readonly speller?: Speller) {}
+
+  change(id: number, before: Terms = NO_TERMS, after: Terms = NO_TERMS): void {
+    if (id >= this.scratch.length) {
+      this.matches = emptyMatches(Math.ceil(id * 1.5));
+      this.scratch = new Int32Array(this.matches.masks.length);
     }
+    for (const [term, bits] of before) if (after.get(term) !== bits) this.remove(id, term);
+    for (const [term, bits] of after) if (before.get(term) !== bits) this.add(id, term, bits);
   }
 
-  remove(id: number, text: string): void {
-    for (const term of searchTermsOf(text)) {
-      const ids = this.postings.get(term) ?? [];
-      ids.splice(ids.indexOf(id), 1);
-      if (ids.length > 0) continue;
-      this.postings.delete(term);
-      if (this.sortedTerms && !isWholeTerm(term)) this.sortedTerms.splice(this.positionOf(term), 1);
-    }
+  has(term: string): boolean {
+    return this.postings.has(term);
   }
 
-  /** The result shares its memory with the next call's, so use it before matching again. */
-  match(words: string[]): WordMatches {
-    const { masks } = this;
-    for (const id of this.marked) masks[id] = 0;
-    const marked: number[] = (this.marked = []);
+  hasStart(letters: string): boolean {
+    const words = this.words.get(letters[0]) ?? [];
+    return words.at(positionIn(words, letters))?.startsWith(letters) ?? false;
+  }
 
-    words.forEach((word, position) => {
-      for (const term of this.termsFor(word)) {
-        for (const id of this.postings.get(term) ?? []) {
-          if (masks[id] === 0) marked.push(id);
-          masks[id] |= 1 << position;
+  /** Each word counts by its cheapest meaning. The result shares its memory with the next call's. */
+  match(meanings: Meaning[]): WordMatches {
+    const { masks, costs, covered } = this.matches;
+    for (const id of this.matches.ids) masks[id] = costs[id] = covered[id] = 0;
+    const ids: number[] = (this.matches.ids = []);
+
+    for (const meaning of meanings.toSorted((a, b) => a.cost - b.cost)) {
+      const { words, cost } = meaning;
+      for (const postings of this.postingsFor(meaning)) {
+        for (let index = 0; index < postings.length; index += 2) {
+          const id = postings[index];
+          if ((masks[id] & words) === words) continue;
+          if (masks[id] === 0) ids.push(id);
+          masks[id] |= words;
+          costs[id] += cost;
+          covered[id] |= postings[index + 1];
         }
       }
-    });
-    return { ids: marked, masks, all: (1 << words.length) - 1 };
+    }
+    return this.matches;
   }
 
-  /** The first call sorts all terms. After it, each change keeps them in order, so that no search has to. */
-  inOrder(): string[] {
-    return (this.sortedTerms ??= [...this.postings.keys()].filter(term => !isWholeTerm(term)).sort());
+  private postingsFor({ terms, isBegun }: Meaning): Postings[] {
+    const of = (position: number): Postings[] =>
+      this.postingsOf(terms[position], isBegun && position === terms.length - 1);
+    let found = of(0);
+    for (let position = 1; position < terms.length && found[0]?.length; position++)
+      found = [this.following(found[0], of(position))];
+    return found;
   }
 
-  private positionOf(term: string): number {
-    const terms = this.inOrder();
-    return firstIndexWhere(terms.length, index => terms[index] >= term);
+  private postingsOf(term: string, isBegun: boolean): Postings[] {
+    const words = isBegun ? (this.words.get(term[0]) ?? []) : null;
+    const terms = words ? words.slice(positionIn(words, term), positionIn(words, `${term}\uffff`)) : [term];
+    return terms.map(found => this.postings.get(found) ?? []);
   }
 
-  private termsFor(word: string): string[] {
-    return [wholeTerm(word), ...this.inOrder().slice(this.positionOf(word), this.positionOf(`${word}\uffff`))];
+  /** The names in which one of the next terms stands right behind the first. */
+  private following(first: Postings, next: Postings[]): Postings {
+    const { scratch } = this;
+    const found: Postings = [];
+    for (let index = 0; index < first.length; index += 2) scratch[first[index]] |= first[index + 1];
+    for (const postings of next) {
+      for (let index = 0; index < postings.length; index += 2) {
+        const before = scratch[postings[index]];
+        if ((before << 1) & postings[index + 1]) found.push(postings[index], before | postings[index + 1]);
+      }
+    }
+    for (let index = 0; index < first.length; index += 2) scratch[first[index]] = 0;
+    return found;
+  }
+
+  private add(id: number, term: string, bits: number): void {
+    if (this.postings.get(term)?.push(id, bits)) return;
+    this.postings.set(term, [id, bits]);
+    if (!isWordTerm(term)) return;
+    const words = this.words.get(term[0]) ?? [];
+    words.splice(positionIn(words, term), 0, term);
+    this.words.set(term[0], words);
+    if (!isNumber(term)) this.speller?.add(term);
+  }
+
+  private remove(id: number, term: string): void {
+    const postings = this.postings.get(term) ?? [];
+    let position = postings.indexOf(id);
+    while (position % 2 === 1) position = postings.indexOf(id, position + 1);
+    postings.splice(position, 2);
+    if (postings.length > 0) return;
+    this.postings.delete(term);
+    if (!isWordTerm(term)) return;
+    const words = this.words.get(term[0]) ?? [];
+    words.splice(positionIn(words, term), 1);
+    this.speller?.remove(term);
   }
 }
 
-function isWholeTerm(term: string): boolean {
-  return term.startsWith(wholeTerm(''));
+function positionIn(words: string[], word: string): number {
+  return firstIndexWhere(words.length, index => words[index] >= word);
 }

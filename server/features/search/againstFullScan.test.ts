@@ -15,15 +15,31 @@ const position = fc.record({
   lng: fc.integer({ min: 1100, max: 1450 }).map(n => n / 100),
 });
 
+const hasWords = text => ad => {
+  const words = wordsOf(`${ad.title} ${ad.title.replace(/[A-Z]/g, ' $&')} ${ad.edition ?? ''}`);
+  return text.split(' ').every(word => words.some(other => other.startsWith(word)));
+};
+const MEANT_BY = {
+  ...Object.fromEntries(
+    ['zelda', 'mar', 'the', 's', 'edition', 'steel mario', 'del', 'of war'].map(q => [q, hasWords(q)]),
+  ),
+  zleda: hasWords('zelda'),
+  gta: hasWords('grand theft auto'),
+  mariokart: hasWords('mario kart'),
+  ps5: ad => ad.platformId === 'ps5',
+  'mario n64': ad => hasWords('mario')(ad) && ad.platformId === 'n64',
+  'deluxe playstation 4': ad => hasWords('deluxe')(ad) && ad.platformId === 'ps4',
+};
+
 const query = fc.record({
   position,
   sort: fc.constantFrom(...SORTS),
-  q: sometimes(fc.constantFrom('zelda', 'mar', 'the', 's', 'edition', 'steel mario', 'de', 'of war')),
+  q: sometimes(fc.constantFrom(...Object.keys(MEANT_BY))),
   priceMin: sometimes(fc.integer({ min: 0, max: 15 })),
   priceMax: sometimes(fc.integer({ min: 15, max: 60 })),
   maxKm: sometimes(fc.constantFrom(10, 25, 50, 100, 400)),
   posted: sometimes(fc.constantFrom(...POSTED_IDS)),
-  platforms: sometimes(fc.subarray(['switch', 'ps4', 'ps5', 'n64'], { minLength: 1 })),
+  platforms: sometimes(fc.subarray(['switch', 'ps4', 'ps5', 'n64', 'xbox'], { minLength: 1 })),
   methods: sometimes(fc.subarray(METHOD_IDS, { minLength: 1, maxLength: 2 })),
 });
 const edit = fc.tuple(
@@ -46,11 +62,7 @@ function expectedIds(ads, { position: viewer, sort, q, priceMin, priceMax, maxKm
   }[sort];
   return ads
     .filter(ad => ad.status === 'active')
-    .filter(
-      ad =>
-        !q ||
-        q.split(' ').every(word => wordsOf(`${ad.title} ${ad.edition ?? ''}`).some(other => other.startsWith(word))),
-    )
+    .filter(ad => !q || MEANT_BY[q](ad))
     .filter(
       ad =>
         (priceMin ?? priceMax) === undefined ||

@@ -1,24 +1,41 @@
 import { FARTHEST_KM, haversineOfKm, type Point, toPoint } from '../../../src/utils/rules/distance';
 import type { Cursor } from '../../../src/utils/rules/paging';
+import { PLATFORM_IDS } from '../../../src/utils/rules/platforms';
 import type { AdQuery } from '../../../src/utils/rules/searchInput';
 import { POSTED_WITHIN } from '../../../src/utils/rules/searchTerms';
-import { ageKey, NO_PRICE } from './AdColumns';
+import { PAGE_PROBE } from '../../infra/db/paging';
+import { ageKey, FAR_FUTURE, NO_PRICE } from './AdColumns';
 import { type AdIndex, methodBits } from './AdIndex';
-import type { AdList } from './AdList';
-import { type GameIndex, platformBits } from './GameIndex';
+import type { TextCriteria } from './adText';
 import { cheapestSource, type Source, sourceOf } from './plan';
 import { type Criteria, DISTANCE_SCALE, scan } from './scan';
 import { Shortlist } from './Shortlist';
-import { queryWords } from './WordIndex';
 
 const SORT_KEYS = { newest: 'age', cheapest: 'price', nearest: 'distance' } as const;
 const RINGS_KM = [8, 24, 72, 216, 648];
 
 /** The ids and sort keys of one page of ads, and of one more if there is one. */
-export function findAds(ads: AdIndex, games: GameIndex, query: AdQuery, now: number): Cursor[] {
-  const criteria = criteriaOf(ads, games, query, now);
-  const filtered: Source[] = [];
-  if (criteria.text) filtered.push(textSource(ads, criteria.text));
+export function findAds(ads: AdIndex, query: AdQuery, text: TextCriteria | null, now: number): Cursor[] {
+  const criteria = criteriaOf(query, text, now);
+  if (!text) return findAmong(ads, query, criteria, []);
+  if (query.sort || !text.isAboutTitle)
+    return findAmong(ads, query, criteria, [sourceOf(text.sources.flatMap(source => source.lists))]);
+
+  // Each closeness is searched in turn, and has a range of keys to itself.
+  const found: Cursor[] = [];
+  for (const [closeness, source] of text.sources.entries()) {
+    const first = closeness * FAR_FUTURE;
+    const after =
+      query.cursor && query.cursor.key >= first ? { ...query.cursor, key: query.cursor.key - first } : undefined;
+    if (source.size === 0 || found.length >= PAGE_PROBE || (after && after.key >= FAR_FUTURE)) continue;
+    for (const { key, id } of findAmong(ads, { ...query, cursor: after }, { ...criteria, closeness }, [source]))
+      found.push({ key: first + key, id });
+  }
+  return found.slice(0, PAGE_PROBE);
+}
+
+function findAmong(ads: AdIndex, query: AdQuery, criteria: Criteria, byText: Source[]): Cursor[] {
+  const filtered = [...byText];
   if (query.platforms?.length)
     filtered.push(sourceOf([...new Set(query.platforms)].map(platform => ads.byPlatform(platform))));
 
@@ -51,27 +68,18 @@ function circle(centre: Point, km: number): NonNullable<Criteria['area']> {
   return { centre, limit: haversineOfKm(Math.floor(km) + 0.5) };
 }
 
-function criteriaOf(ads: AdIndex, games: GameIndex, query: AdQuery, now: number): Criteria {
-  const { q, platforms, methods, priceMin, priceMax, posted } = query;
-  const words = q.trim() === '' ? null : queryWords(q);
+function criteriaOf(query: AdQuery, text: TextCriteria | null, now: number): Criteria {
+  const { platforms, methods, priceMin, priceMax, posted, sort = 'newest' } = query;
   return {
-    sortBy: SORT_KEYS[query.sort],
-    platformBits: platforms?.length ? platformBits(platforms) : -1,
+    sortBy: SORT_KEYS[sort],
+    platforms: platforms?.length ? PLATFORM_IDS.map(platform => platforms.includes(platform)) : null,
     methodBits: methods?.length ? methodBits(methods) : -1,
     lowestPrice: priceMin ?? 0,
     // An ad without a price is outside every range.
     highestPrice: priceMax ?? (priceMin === null ? NO_PRICE : NO_PRICE - 1),
     highestAge: ageKey(posted ? now - POSTED_WITHIN[posted] : 0),
-    text: words && { titles: games.titles.match(words), editions: ads.editions.words.match(words) },
+    text,
+    closeness: null,
     area: null,
   };
-}
-
-/** A matching ad has every word in its title, or else at least one in its edition. */
-function textSource(ads: AdIndex, { titles, editions }: NonNullable<Criteria['text']>): Source {
-  const lists: AdList[] = [];
-  const include = (list: AdList | undefined): unknown => list && lists.push(list);
-  for (const id of titles.ids) if (titles.masks[id] === titles.all) include(ads.byGame.get(id));
-  for (const id of editions.ids) include(ads.editions.adsOf(id));
-  return sourceOf(lists);
 }

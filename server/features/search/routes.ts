@@ -1,14 +1,15 @@
 import type { FastifyReply } from 'fastify';
-import { type Page, pageView } from '../../../src/utils/rules/paging';
 import { adQuery, gameQuery } from '../../../src/utils/rules/searchInput';
-import { cardView, gameSummaryView } from '../../../src/utils/rules/views';
+import { type AdPage, adPageView, type GamePage, gamePageView } from '../../../src/utils/rules/searchViews';
 import type { Context } from '../../context';
 import { splitPage } from '../../infra/db/paging';
 import { PUBLIC } from '../../infra/http/access';
 import type { Api } from '../../infra/http/api';
+import { gamesListedBy } from '../catalogue/requests';
 import { cardWriter } from './cardWriter';
-import { findAds } from './findAds';
+import { findGames } from './findGames';
 import { Mirror } from './Mirror';
+import { searchAds } from './searchAds';
 
 const FOLLOW_MS = 250;
 const JSON_TYPE = 'application/json; charset=utf-8';
@@ -27,28 +28,35 @@ export async function searchRoutes(api: Api, { db, now, log }: Context): Promise
 
   api.get(
     '/ads/search',
-    { config: PUBLIC, schema: { querystring: adQuery, response: { 200: pageView(cardView) } } },
+    { config: PUBLIC, schema: { querystring: adQuery, response: { 200: adPageView } } },
     async ({ query }, reply) => {
       await mirror.catchUp();
-      const { items, nextCursor } = splitPage(findAds(mirror.ads, mirror.games, query, now()), entry => entry);
+      const { found, corrected, miss } = searchAds(mirror, query, now());
+      const { items, nextCursor } = splitPage(found, entry => entry);
       const cards = await writeCards(
         items.map(({ id }) => id),
         query.position,
       );
-      sendJsonPage(reply, { items: cards, nextCursor });
+      sendJsonPage(reply, cards, { nextCursor, corrected, miss });
     },
   );
 
   api.get(
     '/games/search',
-    { config: PUBLIC, schema: { querystring: gameQuery, response: { 200: pageView(gameSummaryView) } } },
-    async ({ query }, reply) => {
+    { config: { access: 'optional' }, schema: { querystring: gameQuery, response: { 200: gamePageView } } },
+    async ({ query, memberId }, reply) => {
+      const ownIds = memberId ? await gamesListedBy(db, memberId) : [];
       await mirror.catchUp();
-      sendJsonPage(reply, mirror.games.search(query));
+      const { items, ...rest } = findGames(mirror.games, query, ownIds);
+      sendJsonPage(reply, items, rest);
     },
   );
 }
 
-function sendJsonPage(reply: FastifyReply, { items, nextCursor }: Page<string>): void {
-  void reply.type(JSON_TYPE).send(`{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`);
+function sendJsonPage(
+  reply: FastifyReply,
+  items: string[],
+  rest: Omit<AdPage | GamePage, 'items'> & Pick<AdPage, 'miss'>,
+): void {
+  void reply.type(JSON_TYPE).send(`{"items":[${items.join()}],${JSON.stringify(rest).slice(1)}`);
 }

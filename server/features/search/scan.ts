@@ -2,8 +2,8 @@ import { haversine, type Point } from '../../../src/utils/rules/distance';
 import type { Order } from './AdColumns';
 import { type AdIndex, PLATFORM_SHIFT } from './AdIndex';
 import type { AdList } from './AdList';
+import { LEAST_CLOSE, type TextCriteria } from './adText';
 import { comesBefore, type Shortlist, START } from './Shortlist';
-import type { WordMatches } from './WordIndex';
 
 /** Turns a haversine into a whole number that still tells neighbouring places apart. */
 export const DISTANCE_SCALE = 1e14;
@@ -11,19 +11,22 @@ export const DISTANCE_SCALE = 1e14;
 /** A query in the index's own terms. */
 export interface Criteria {
   sortBy: Order | 'distance';
-  platformBits: number;
+  /** By platform number. */
+  platforms: boolean[] | null;
   methodBits: number;
   lowestPrice: number;
   highestPrice: number;
   highestAge: number;
-  text: { titles: WordMatches; editions: WordMatches } | null;
+  text: TextCriteria | null;
+  /** Only ads that fit the text just this well. */
+  closeness: number | null;
   area: { centre: Point; limit: number } | null;
 }
 
 /** Offers the shortlist every matching ad of the list that could still get in. */
 export function scan(index: AdIndex, list: AdList, criteria: Criteria, best: Shortlist): void {
   const { age, price, traits, game, edition, spot } = index.columns;
-  const { sortBy, platformBits, methodBits, lowestPrice, highestPrice, highestAge, text, area } = criteria;
+  const { sortBy, platforms, methodBits, lowestPrice, highestPrice, highestAge, text, closeness, area } = criteria;
   const { points } = index.grid;
   const ids = list.inOrder();
   const runsInResultOrder = list.order === sortBy;
@@ -45,9 +48,14 @@ export function scan(index: AdIndex, list: AdList, criteria: Criteria, best: Sho
     const key = sortBy === 'distance' ? Math.floor(distance * DISTANCE_SCALE) : sortBy === 'age' ? age[id] : price[id];
     if (!comesBefore(key, id, best.bar)) continue;
 
-    if (((1 << (traits[id] >> PLATFORM_SHIFT)) & platformBits) === 0 || (traits[id] & methodBits) === 0) continue;
+    const platform = traits[id] >> PLATFORM_SHIFT;
+    if ((platforms && !platforms[platform]) || (traits[id] & methodBits) === 0) continue;
     if (price[id] < lowestPrice || price[id] > highestPrice || age[id] > highestAge) continue;
-    if (text && (text.titles.masks[game[id]] | text.editions.masks[edition[id]]) !== text.titles.all) continue;
+    if (text) {
+      const left = text.needed[platform] & ~text.titleMasks[game[id]];
+      if (left !== 0 && (left & ~text.editionMasks[edition[id]]) !== 0) continue;
+      if (closeness !== null && closeness !== (left === 0 ? text.closeness[game[id]] : LEAST_CLOSE)) continue;
+    }
     best.offer(key, id);
   }
 }

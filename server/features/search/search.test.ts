@@ -11,7 +11,7 @@ test.each([
   ['pokemon', 'Pokémon X'],
   ['POKÉMON', 'Pokémon X'],
   ['okami', 'Ōkami'],
-  ['assassins creed', "Assassin's Creed II"],
+  ['assassins creed odyssey', "Assassin's Creed Odyssey"],
   ['assassin’s creed 2', "Assassin's Creed II"],
   ['spiderman', "Marvel's Spider-Man"],
   ['spider man', "Marvel's Spider-Man"],
@@ -30,7 +30,7 @@ test.each([
 test.each([
   ['final fantasy 11', ['Final Fantasy XI']],
   ['final fantasy xv', ['Final Fantasy XV']],
-  ['elda', []],
+  ['lda', []],
   ['%', []],
   ["' or 1=1 --", []],
 ])('%j finds only %j', async (q, found) => expect(await titles(q)).toEqual(found));

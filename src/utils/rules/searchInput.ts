@@ -50,7 +50,8 @@ export const adQuery = z
     posted: z.enum(POSTED_IDS, `Use one of: ${POSTED_IDS.join(', ')}`).optional(),
     platforms: listField(PLATFORM_IDS),
     methods: listField(METHOD_IDS),
-    sort: z.enum(SORTS, `Use one of: ${SORTS.join(', ')}`).default('newest'),
+    /** Without one, the closest titles come first, and then the newest. */
+    sort: z.enum(SORTS, `Use one of: ${SORTS.join(', ')}`).optional(),
     cursor: cursorField,
   })
   .transform((input, context) => {

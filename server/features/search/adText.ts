@@ -1,0 +1,65 @@
+import { PLATFORM_IDS } from '../../../src/utils/rules/platforms';
+import type { AdIndex } from './AdIndex';
+import type { AdList } from './AdList';
+import type { FoundGames, GameIndex } from './GameIndex';
+import { type Source, sourceOf } from './plan';
+import { CLOSENESS } from './typed/closeness';
+import type { Understood } from './typed/understand';
+
+/** A search text in the index's own terms. */
+export interface TextCriteria {
+  /** By game and by edition, the typed words that it has. */
+  titleMasks: Int32Array;
+  editionMasks: Int32Array;
+  /** By platform number, the words that game and edition must have between them. */
+  needed: number[];
+  /** By game, for one that has those words by itself. Other ads are the least close. */
+  closeness: Uint8Array;
+  /** A text that names only a platform fits all of its ads equally. */
+  isAboutTitle: boolean;
+  /** For each closeness, lists that hold all of its ads. */
+  sources: Source[];
+}
+
+export const LEAST_CLOSE = CLOSENESS.begunWords;
+
+/** Reused, since a search is over before the next one starts. */
+let closeness = new Uint8Array(0);
+
+/** A provisional game counts while it has ads, so that an abandoned one never stands in the way of a correction. */
+export function understandForAds(ads: AdIndex, games: GameIndex, text: string): Understood<FoundGames> {
+  return games.search(text, {
+    seesProvisional: id => Boolean(ads.byGame.get(id)?.size),
+    editionMasks: reading => {
+      const { ids, masks } = ads.editions.words.match(reading.meanings);
+      return [...new Set(ids.map(id => masks[id]))];
+    },
+  });
+}
+
+export function textCriteria(ads: AdIndex, games: GameIndex, found: FoundGames): TextCriteria {
+  const { reading, matches } = found;
+  const { needed, aboutTitle, platforms } = reading;
+  const editions = ads.editions.words.match(reading.meanings);
+  if (closeness.length < matches.masks.length) closeness = new Uint8Array(matches.masks.length);
+
+  const lists = Object.values(CLOSENESS).map((): AdList[] => []);
+  for (const id of found.ids) {
+    const list = ads.byGame.get(id);
+    if (!list?.size || (matches.masks[id] & aboutTitle) !== aboutTitle) continue;
+    closeness[id] = games.closenessOf(found, id);
+    lists[closeness[id]].push(list);
+  }
+  const include = (list: AdList | undefined): unknown => list && lists[LEAST_CLOSE].push(list);
+  for (const id of editions.ids) include(ads.editions.adsOf(id));
+  if (aboutTitle === 0) for (const platform of platforms) include(ads.byPlatform(platform));
+
+  return {
+    titleMasks: matches.masks,
+    editionMasks: editions.masks,
+    needed: PLATFORM_IDS.map(platform => (platforms.includes(platform) ? aboutTitle : needed)),
+    closeness,
+    isAboutTitle: aboutTitle !== 0,
+    sources: lists.map(sourceOf),
+  };
+}

@@ -1,0 +1,150 @@
+import type { PlatformId } from '../../../../src/utils/rules/platforms';
+import { COST } from './closeness';
+import { equivalentsOf } from './equivalents';
+import { splitsOf } from './joinedWords';
+import { bitsOf, isFollowedByNumber, joined, type PlatformName, type Query, rewritten, type TypedWord } from './query';
+import { ARTICLES, initialsTerm, isNumber, nameTerm, partInitialsTerm, UNNUMBERED, yearTerm } from './terms';
+
+/** The terms of the catalogue's names. */
+export interface Vocabulary {
+  has: (term: string) => boolean;
+  hasStart: (letters: string) => boolean;
+}
+
+/** One thing that some of the typed words may mean. */
+export interface Meaning {
+  words: number;
+  /** Terms that follow each other in a name. */
+  terms: string[];
+  /** The last term is only the start of a word. */
+  isBegun: boolean;
+  cost: number;
+}
+
+/** A copy matches when its names, its platform and its edition together account for the `needed` words. */
+export interface Reading {
+  query: Query;
+  meanings: Meaning[];
+  needed: number;
+  /** The needed words that name no platform. */
+  aboutTitle: number;
+  /** Any of these accounts for the other needed words. */
+  platforms: PlatformId[];
+  /** The text without its platforms. */
+  titleText: string;
+}
+
+const OFTEN_MISREMEMBERED = new Set([...ARTICLES, 'and']);
+/** Words that people put round a title. */
+const FILLERS = new Set([...ARTICLES, ...'and n of for on in to part game games video edition version'.split(' ')]);
+const LONGEST_SPLIT_WORD = 3;
+const SHORTEST_LONE_WORD = 4;
+
+/** A lenient reading does without filler words, and takes a release year, or a 1 for the first game of a series. */
+export function readQuery(query: Query, vocabulary: Vocabulary, isLenient: boolean): Reading {
+  const { words } = query;
+  const texts = (some: TypedWord[]): string[] => some.map(word => word.text);
+  const inPlatforms = query.platformNames.flatMap(name => name.words);
+  // The Wii in "wii sports" is the title's.
+  const isTitle = inPlatforms.length < words.length && vocabulary.has(nameTerm(texts(words)));
+  const platformNames = isTitle ? [] : query.platformNames;
+  const titleWords = isTitle ? words : words.filter(word => !inPlatforms.includes(word));
+
+  const isSpare = (word: TypedWord): boolean =>
+    (isLenient ? FILLERS : OFTEN_MISREMEMBERED).has(word.text) && !isFollowedByNumber(word, words);
+  // The last word may be on its way to a longer one.
+  const telling = titleWords.filter(word => !isSpare(word) || (!isLenient && word === titleWords.at(-1)));
+  const wanted = telling.length > 0 ? telling : titleWords;
+  const aboutTitle = bitsOf(wanted);
+
+  const meanings = [
+    ...wanted.flatMap(word => meaningsOf(word, query, vocabulary)),
+    ...platformNames.flatMap(name => meaningsInTitles(name, query, vocabulary)),
+    ...splitWords(titleWords, words, vocabulary),
+    meaning(bitsOf(words), [nameTerm(texts(words))], COST.sameName),
+  ];
+  const numbers = wanted.filter(word => isNumber(word.text));
+  const isAside = ({ text }: TypedWord): boolean => /^\d{4}$/.test(text) || (text === '1' && numbers.length === 1);
+  const named = isLenient ? wanted.filter(word => !isAside(word)) : titleWords;
+  if (named.length > 0 && named.length < words.length) {
+    const span = titleWords.filter(word => word.bit >= named[0].bit && word.bit <= named[named.length - 1].bit);
+    meanings.push(meaning(bitsOf(span), [nameTerm(texts(span))], COST.sameName));
+  }
+  if (isLenient && named.length > 0) {
+    for (const { text, bit } of wanted.filter(word => !named.includes(word)))
+      meanings.push(meaning(bit, [text === '1' ? UNNUMBERED : yearTerm(text)], COST.equivalent));
+  }
+
+  const platformWords = platformNames.flatMap(name => name.words);
+  return {
+    query,
+    meanings,
+    needed: aboutTitle | bitsOf(platformWords),
+    aboutTitle,
+    platforms: platformsOf(platformNames),
+    titleText: rewritten(query, new Map(platformWords.map(word => [word, '']))),
+  };
+}
+
+export function onlyPlatformOf({ platforms }: Reading): PlatformId | undefined {
+  return platforms.length === 1 ? platforms[0] : undefined;
+}
+
+export function meaning(words: number, terms: string[], cost: number, isBegun: boolean = false): Meaning {
+  return { words, terms, isBegun, cost: cost + (isBegun ? COST.begun : 0) };
+}
+
+function meaningsOf(word: TypedWord, { words }: Query, vocabulary: Vocabulary): Meaning[] {
+  const { text, bit } = word;
+  const isLast = word === words.at(-1);
+  const mayGoOn = isLast && vocabulary.hasStart(text);
+  // The first letters typed are hardly ever all that was meant.
+  const haste = mayGoOn && words.length === 1 && text.length < SHORTEST_LONE_WORD ? COST.begun : 0;
+  const meanings = [
+    meaning(bit, [text], haste),
+    ...equivalentsOf(text).map(other => meaning(bit, [other], haste + COST.equivalent)),
+  ];
+  const begun = meaning(bit, [text], 0, true);
+  if (isNumber(text)) return isLast ? [...meanings, begun] : meanings;
+
+  // Letters with a number right behind them are finished: a word, initials, or the P of "p5".
+  if (!isFollowedByNumber(word, words)) meanings.push(begun);
+  else if (text.length === 1) meanings.push(meaning(bit, [initialsTerm(text)], COST.initials));
+  if (text.length === 1) return meanings;
+
+  const initials = COST.initials + (mayGoOn && text.length === 2 ? COST.begun : 0);
+  meanings.push(meaning(bit, [partInitialsTerm(text)], initials));
+  // Any words in a row have initials, so those count only with another word or for want of anything else.
+  if (words.length > 1 || !mayGoOn) meanings.push(meaning(bit, [initialsTerm(text)], initials + COST.innerInitials));
+  for (const { terms, isBegun } of splitsOf(text, vocabulary, isLast))
+    meanings.push(meaning(bit, terms, COST.respaced, isBegun));
+  return meanings;
+}
+
+/** A platform's name can be part of a title too. But "ps4" is not Phantasy Star IV, nor "ds" alone Dark Souls. */
+function meaningsInTitles({ words }: PlatformName, query: Query, vocabulary: Vocabulary): Meaning[] {
+  if (words.length === 1 && query.words.length > 1) return meaningsOf(words[0], query, vocabulary);
+  const terms = words.map(word => word.text);
+  return [meaning(bitsOf(words), terms, 0, words.length === 1)];
+}
+
+/** "mine craft" */
+function splitWords(titleWords: TypedWord[], words: TypedWord[], vocabulary: Vocabulary): Meaning[] {
+  const meanings: Meaning[] = [];
+  for (let start = 0; start < titleWords.length; start++) {
+    for (let end = start + 2; end <= Math.min(titleWords.length, start + LONGEST_SPLIT_WORD); end++) {
+      const run = titleWords.slice(start, end);
+      const [text, last] = [joined(run), run[run.length - 1]];
+      if (vocabulary.has(text)) meanings.push(meaning(bitsOf(run), [text], COST.respaced));
+      else if (last === words.at(-1) && last.text.length > 1)
+        meanings.push(meaning(bitsOf(run), [text], COST.respaced, true));
+    }
+  }
+  return meanings;
+}
+
+/** Either of two consoles will do, and a console narrows its family. */
+function platformsOf(names: PlatformName[]): PlatformId[] {
+  const consoles = names.filter(name => name.platforms.length === 1);
+  return [...new Set((consoles.length > 0 ? consoles : names).flatMap(name => name.platforms))];
+}
