@@ -2,13 +2,14 @@ import type { PlatformId } from '../../../src/utils/rules/platforms';
 import { gameSummaryView } from '../../../src/utils/rules/views';
 import { type Row, splitLines, splitList } from '../../infra/db/schema';
 import { toGameSummary } from '../catalogue/games';
+import { type FoundGames, GameRanks } from './GameRanks';
 import { serializerFor } from './serializer';
-import { baseRank, closenessOf, rankOf, type Title } from './typed/closeness';
+import { standingOf } from './typed/closeness';
 import type { Reading } from './typed/reading';
 import { Speller } from './typed/Speller';
 import { describeGame, type Terms } from './typed/terms';
 import { understand, type Understood } from './typed/understand';
-import { WordIndex, type WordMatches } from './WordIndex';
+import { WordIndex } from './WordIndex';
 
 export const INDEXED_GAME_FIELDS = [
   'id',
@@ -23,21 +24,13 @@ export const INDEXED_GAME_FIELDS = [
   'mergedInto',
 ] as const;
 
-export interface IndexedGame extends Title {
+export interface IndexedGame {
+  title: string;
   otherNames: string;
   releaseYear: number | null;
   platforms: PlatformId[];
-  isProvisional: boolean;
   /** The summary, serialised. */
   json: string;
-}
-
-/** Valid until the next search of the same index. */
-export interface FoundGames {
-  reading: Reading;
-  matches: WordMatches;
-  /** The games whose names have all the words about the title, or all that an edition leaves. */
-  ids: number[];
 }
 
 export interface Searcher {
@@ -65,37 +58,28 @@ export class GameIndex {
   readonly games: (IndexedGame | undefined)[] = [];
   private readonly speller = new Speller();
   private readonly names = new WordIndex(this.speller);
-  private readonly series = new Map<string, Title['series']>();
+  readonly ranks = new GameRanks(id => this.game(id).title);
+  readonly provisionalIds = new Set<number>();
   /** Most games share their list of platforms with many others. */
   private readonly platformLists = new Map<string, PlatformId[]>();
 
   put(row: Pick<Row<'games'>, (typeof INDEXED_GAME_FIELDS)[number]>): void {
     const { id, title, otherNames, releaseYear } = row;
-    const earlier = this.games[id];
-    const { terms, shape, series: seriesName } = described(row);
-    const isListed = row.mergedInto === null;
-    this.names.change(id, earlier && described(earlier).terms, isListed ? terms : undefined);
-
-    const series = this.series.get(seriesName) ?? { size: 0 };
-    this.series.set(seriesName, series);
-    if (earlier) earlier.series.size--;
-    if (isListed) series.size++;
-
+    const earlier = this.games[id] && described(this.games[id]).terms;
+    this.provisionalIds.delete(id);
+    if (row.mergedInto !== null) {
+      this.names.change(id, earlier);
+      this.ranks.remove(id);
+      this.games[id] = undefined;
+      return;
+    }
+    const { terms, shape, series } = described(row);
     const platforms = this.platformLists.get(row.platforms) ?? splitList<PlatformId>(row.platforms);
     this.platformLists.set(row.platforms, platforms);
-    this.games[id] = isListed
-      ? {
-          title,
-          otherNames,
-          releaseYear,
-          platforms,
-          isProvisional: Boolean(row.isProvisional),
-          json: flat(serializeSummary(toGameSummary(row))),
-          rank: baseRank(title, row.popularity, platforms.length),
-          series,
-          ...shape,
-        }
-      : undefined;
+    this.names.change(id, earlier, terms);
+    this.ranks.put(id, shape, standingOf(title, row.popularity, platforms.length), series);
+    this.games[id] = { title, otherNames, releaseYear, platforms, json: flat(serializeSummary(toGameSummary(row))) };
+    if (row.isProvisional) this.provisionalIds.add(id);
   }
 
   /** A game that a search has just found. */
@@ -114,21 +98,13 @@ export class GameIndex {
     });
   }
 
-  rankOf({ reading, matches }: FoundGames, id: number): number {
-    return rankOf(this.game(id), reading.titleText, matches.costs[id], matches.covered[id]);
-  }
-
-  closenessOf({ reading, matches }: FoundGames, id: number): number {
-    return closenessOf(this.game(id), reading.titleText, matches.costs[id], matches.covered[id]);
-  }
-
   /** The likeliest of at least one. */
   best(found: FoundGames): number {
     const { platforms } = found.reading;
     let best = { id: 0, rank: Infinity };
     for (const id of found.ids) {
       const isElsewhere = platforms.length > 0 && !this.game(id).platforms.some(own => platforms.includes(own));
-      const rank = this.rankOf(found, id) + (isElsewhere ? ON_OTHER_PLATFORM : 0);
+      const rank = this.ranks.rank(found, id) + (isElsewhere ? ON_OTHER_PLATFORM : 0);
       if (rank < best.rank) best = { id, rank };
     }
     return best.id;
@@ -143,7 +119,7 @@ export class GameIndex {
     for (const id of matches.ids) {
       let fits = false;
       for (const wanted of wants) fits ||= (masks[id] & wanted) === wanted;
-      if (fits && (!this.game(id).isProvisional || seesProvisional(id))) ids.push(id);
+      if (fits && (!this.provisionalIds.has(id) || seesProvisional(id))) ids.push(id);
     }
     return ids.length > 0 || wants.includes(0) ? { reading, matches, ids } : null;
   }

@@ -1,7 +1,8 @@
 import { PLATFORM_IDS } from '../../../src/utils/rules/platforms';
 import type { AdIndex } from './AdIndex';
 import type { AdList } from './AdList';
-import type { FoundGames, GameIndex } from './GameIndex';
+import type { GameIndex } from './GameIndex';
+import type { FoundGames } from './GameRanks';
 import { type Source, sourceOf } from './plan';
 import { CLOSENESS } from './typed/closeness';
 import type { Understood } from './typed/understand';
@@ -47,7 +48,8 @@ export function textCriteria(ads: AdIndex, games: GameIndex, found: FoundGames):
   for (const id of found.ids) {
     const list = ads.byGame.get(id);
     if (!list?.size || (matches.masks[id] & aboutTitle) !== aboutTitle) continue;
-    closeness[id] = games.closenessOf(found, id);
+    // Capitals and punctuation make no ad the closer one.
+    closeness[id] = Math.max(CLOSENESS.asTyped, games.ranks.closeness(found, id));
     lists[closeness[id]].push(list);
   }
   const include = (list: AdList | undefined): unknown => list && lists[LEAST_CLOSE].push(list);

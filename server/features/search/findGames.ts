@@ -2,9 +2,9 @@ import { type PlatformId, PLATFORMS_BY_DEMAND } from '../../../src/utils/rules/p
 import type { GameQuery } from '../../../src/utils/rules/searchInput';
 import type { GamePage } from '../../../src/utils/rules/searchViews';
 import { splitPage } from '../../infra/db/paging';
-import type { GameIndex, IndexedGame } from './GameIndex';
+import type { GameIndex } from './GameIndex';
 import { Shortlist } from './Shortlist';
-import { CLOSENESS, untypedRankOf } from './typed/closeness';
+import { isSameName } from './typed/closeness';
 import { onlyPlatformOf } from './typed/reading';
 
 type GamesAsJson = Omit<GamePage, 'items'> & { items: string[] };
@@ -14,23 +14,21 @@ export function findGames(index: GameIndex, { q, platform, cursor }: GameQuery, 
   const seesProvisional = (id: number): boolean => ownIds.includes(id);
   const { reading, found, corrected } = index.search(q, { seesProvisional });
   const { needed, aboutTitle, platforms: named } = reading;
-  const isOn = (game: IndexedGame, isInTitle: boolean): boolean => {
-    if (isInTitle || named.length === 0) return !platform || game.platforms.includes(platform);
-    return game.platforms.some(own => named.includes(own) && own === (platform ?? own));
+  const isInTitle = (id: number): boolean => found !== null && (found.matches.masks[id] & needed) === needed;
+  const best = new Shortlist(cursor);
+  const consider = (rank: number, id: number): void => {
+    if (rank > best.bar.key) return;
+    const own = index.games[id]?.platforms.filter(each => each === (platform ?? each)) ?? [];
+    const fits = named.length === 0 || isInTitle(id) ? own.length > 0 : own.some(each => named.includes(each));
+    if (fits && (!index.provisionalIds.has(id) || seesProvisional(id))) best.offer(rank, id);
   };
 
-  const best = new Shortlist(cursor);
-  const isInTitle = (id: number): boolean => found !== null && (found.matches.masks[id] & needed) === needed;
-  if (found && aboutTitle !== 0) {
-    for (const id of found.ids) if (isOn(index.game(id), isInTitle(id))) best.offer(index.rankOf(found, id), id);
-  } else if (found || q.trim() === '') {
+  const { ranks } = index;
+  if (found && aboutTitle !== 0) for (const id of found.ids) consider(ranks.rank(found, id), id);
+  else if (found || q.trim() === '') {
     // With no word but a platform's, only a game of that very name stands out.
-    index.games.forEach((game, id) => {
-      if (!game || (game.isProvisional && !seesProvisional(id))) return;
-      const isNamed = found && isInTitle(id) && index.closenessOf(found, id) <= CLOSENESS.sameName;
-      const rank = isNamed ? index.rankOf(found, id) : untypedRankOf(game);
-      if (rank <= best.bar.key && isOn(game, isInTitle(id))) best.offer(rank, id);
-    });
+    for (let id = 1; id < index.games.length; id++)
+      consider(found && isSameName(found.matches.costs[id]) ? ranks.rank(found, id) : ranks.untypedRank(id), id);
   }
 
   const { items, nextCursor } = splitPage(best.entries, entry => entry);

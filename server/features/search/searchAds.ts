@@ -6,7 +6,8 @@ import type { Miss, WayOn } from '../../../src/utils/rules/searchViews';
 import { type AdIndex, PLATFORM_SHIFT } from './AdIndex';
 import { textCriteria, understandForAds } from './adText';
 import { findAds } from './findAds';
-import type { FoundGames, GameIndex } from './GameIndex';
+import type { GameIndex } from './GameIndex';
+import type { FoundGames } from './GameRanks';
 import { onlyPlatformOf } from './typed/reading';
 import type { Understood } from './typed/understand';
 

@@ -14,14 +14,16 @@ export const COST = {
 } as const;
 
 /** How well a text fits a title, best first. */
-export const CLOSENESS = { asTyped: 0, sameName: 1, allWords: 2, wholeWords: 3, begunWords: 4 } as const;
+export const CLOSENESS = { identical: 0, asTyped: 1, sameName: 2, allWords: 3, wholeWords: 4, begunWords: 5 } as const;
 
-export interface Title extends Shape {
-  title: string;
-  /** From `baseRank`. */
-  rank: number;
-  /** Shared by the titles that start alike. */
-  series: { size: number };
+/** A title against a text. `covered` has a bit for each of the title's words that the text stands for. */
+export interface Fit extends Shape {
+  cost: number;
+  covered: number;
+}
+
+export function isSameName(cost: number): boolean {
+  return cost < COST.sameName / 2;
 }
 
 /** With its signs, which tell N+ from N++, and its kind of numeral. */
@@ -29,32 +31,30 @@ function spelling(text: string): string {
   return fold(text).replace(/[\s'"“”:;,.!?–—−-]+/g, '');
 }
 
-/** `covered` has a bit for each of the title's words that the text stands for. */
-export function closenessOf({ title, telling }: Title, text: string, cost: number, covered: number): number {
-  if (cost < COST.sameName / 2) return spelling(title) === spelling(text) ? CLOSENESS.asTyped : CLOSENESS.sameName;
+export function closenessOfName(title: string, text: string): number {
+  if (title === text) return CLOSENESS.identical;
+  return spelling(title) === spelling(text) ? CLOSENESS.asTyped : CLOSENESS.sameName;
+}
+
+export function closenessOfWords({ cost, telling, covered }: Fit): number {
   if (cost >= COST.begun) return CLOSENESS.begunWords;
   return (telling & ~covered) === 0 ? CLOSENESS.allWords : CLOSENESS.wholeWords;
 }
 
-const LARGE_SERIES = 16;
+// The weights below are in one unit, in which a game that everybody knows is about 90 ahead of an unknown one.
+const RANKS_PER_UNIT = 4;
 const RANKS_PER_CLOSENESS = 100_000;
 const UNKNOWN = 400;
+const LARGE_SERIES = 16;
 
-/** A title's place when nothing is typed: the well known first, and then those that came out widely. */
-export function baseRank(title: string, popularity: number, platformCount: number): number {
+/** The lower, the better known: by its ratings, then by how widely it came out. A short title decides a tie. */
+export function standingOf(title: string, popularity: number, platformCount: number): number {
   const fame = 10 * Math.log2(1 + popularity) + 6 * Math.min(platformCount, 5);
-  return Math.round(4 * Math.max(0, UNKNOWN - fame) + Math.min(title.length, 60) / 2);
+  return Math.round(RANKS_PER_UNIT * (UNKNOWN - fame) + Math.min(title.length, 60) / 2);
 }
 
 /** A long series is a sign of fame too, and the only one that a plain list of titles gives. */
-function standingOf({ rank, series }: Title): number {
-  return rank - Math.round(64 * Math.log2(Math.min(series.size, LARGE_SERIES)));
-}
-
-/** The rank of a game that no word was about, which follows those that one was. */
-export function untypedRankOf(game: Title): number {
-  return (CLOSENESS.begunWords + 2) * RANKS_PER_CLOSENESS + game.rank;
-}
+const SERIES_FAME = Array.from({ length: LARGE_SERIES + 1 }, (_, size) => Math.round(16 * Math.log2(size || 1)));
 
 function countBits(bits: number): number {
   let count = 0;
@@ -63,18 +63,25 @@ function countBits(bits: number): number {
 }
 
 /** The lower, the likelier that this is the game meant. */
-export function rankOf(game: Title, text: string, cost: number, covered: number): number {
-  const { telling, numerals, subtitle } = game;
-  const closeness = closenessOf(game, text, cost, covered);
+export function rankOf(fit: Fit, closeness: number, standing: number, seriesSize: number): number {
+  const { telling, numerals, subtitle, cost, covered } = fit;
   const left = telling & ~covered;
+  const firstWord = telling & -telling;
   const doubt =
     (Math.max(0, cost) % COST.begun) +
+    (cost >= 2 * COST.begun ? 40 : 0) +
     (left === 0 ? 0 : 30 + 5 * Math.min(countBits(left & ~numerals), 8)) +
-    (left & telling & -telling ? 8 : 0) +
+    (left & firstWord ? 8 : 0) +
     (left & numerals ? 2 : 0) +
-    (left !== 0 && (subtitle === 0 || (subtitle & left) !== 0) ? 12 : 0) +
-    (cost >= 2 * COST.begun ? 40 : 0);
+    (left !== 0 && (subtitle === 0 || (subtitle & left) !== 0) ? 12 : 0);
   // Initials spell out many an unknown title, so that alone must not put it above a famous one.
   const step = closeness === CLOSENESS.allWords ? CLOSENESS.wholeWords : closeness;
-  return (game.title === text ? 0 : (1 + step) * RANKS_PER_CLOSENESS) + standingOf(game) + 4 * doubt;
+  return (
+    step * RANKS_PER_CLOSENESS + standing + RANKS_PER_UNIT * (doubt - SERIES_FAME[Math.min(seriesSize, LARGE_SERIES)])
+  );
+}
+
+/** The rank of a game that no word was about, which follows those that one was. */
+export function untypedRankOf(standing: number): number {
+  return (CLOSENESS.begunWords + 1) * RANKS_PER_CLOSENESS + standing;
 }
