@@ -33,6 +33,7 @@ const TABLE = [
   ['POST /me/ads/move', 401, 204, 204],
   ['GET /me/offers', 401, 200, 200],
   ['GET /me/inbox', 401, 200, 200],
+  ['POST /games', 401, 201, 200],
   ['POST /games/requests', 401, 201, 201],
   ['POST /photos', 401, 201, 201],
   ['POST /ads', 401, 201, 201],

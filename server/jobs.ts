@@ -3,6 +3,7 @@ import { declineOffers } from './features/deals/declineOffers';
 import { offerMail, writtenOfferMail } from './features/deals/offerMail';
 import { clearExpiredSignIns } from './features/members/clearExpiredSignIns';
 import { signInMail } from './features/members/signInMail';
+import { followJoinedGame } from './features/moderation/joinGames';
 import { erasePhotoFiles } from './features/photos/files';
 import { clearUnattachedPhotos } from './features/photos/store';
 import { eraseMember } from './features/privacy/deleteAccount';
@@ -21,6 +22,7 @@ export const JOBS: Job<unknown>[] = [
   offerMail,
   writtenOfferMail,
   declineOffers,
+  followJoinedGame,
   eraseMember,
   eraseTraces,
   eraseFragments,

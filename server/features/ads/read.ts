@@ -28,7 +28,7 @@ export async function readAd(
 ): Promise<Ad> {
   const row = await selectCards(db)
     .select(['status', 'sellerId', 'exchangeGameId', 'topUpAmount', 'topUpPayer', 'inPerson', 'codEnabled'])
-    .select(['deliveryCost', 'ads.description', 'placeId', 'lat', 'lng', 'updatedAt'])
+    .select(['deliveryCost', 'ads.description', 'placeId', 'lat', 'lng', 'updatedAt', 'exchangePlatformId'])
     // Counted for the seller alone: a popular ad has many offers and many viewers.
     .select(ad =>
       ad.case().when('sellerId', '=', viewerId).then(pendingOfferCount(now())).else(0).end().as('pendingOffers'),
@@ -50,15 +50,19 @@ export async function readAd(
   if (!row || !isVisible(row.status, { isSeller, hasOffered: myOffers.length > 0 })) throw notFound('ad');
 
   const photos = splitList(row.photoIds);
+  // The row may still name a game that was just joined to another.
+  const game = await readGame(db, row.gameId);
+  const exchangeGame = row.exchangeGameId ? await readGame(db, row.exchangeGameId) : null;
   return {
-    ...toCard(row),
+    ...toCard({ ...row, gameId: Number(game.id), title: game.title, coverUrl: game.coverUrl }),
     distanceKm: from && kmBetween(toPoint(from), toPoint(row)),
     status: row.status,
     sellerId: String(row.sellerId),
     sellerName: row.sellerName ?? '',
-    game: await readGame(db, row.gameId),
-    exchangeGameId: row.exchangeGameId ? String(row.exchangeGameId) : null,
-    exchangeGame: row.exchangeGameId ? await readGame(db, row.exchangeGameId) : null,
+    game,
+    exchangeGameId: exchangeGame?.id ?? null,
+    exchangeGame,
+    exchangePlatformId: row.exchangePlatformId,
     topUpAmount: toEuros(row.topUpAmount),
     topUpPayer: row.topUpPayer,
     inPerson: Boolean(row.inPerson),

@@ -1,11 +1,11 @@
-import type { AdInput } from '../../../src/utils/rules/adInput';
+import { type AdInput, photoErrors } from '../../../src/utils/rules/adInput';
 import { isOpen } from '../../../src/utils/rules/adStates';
 import type { Context } from '../../context';
 import { nextRevision } from '../../infra/db/revisions';
 import { joinList, type Row } from '../../infra/db/schema';
 import { inTransaction, type Transaction } from '../../infra/db/transaction';
-import { conflict } from '../../infra/errors';
-import { checkGameChoice } from '../catalogue/games';
+import { conflict, invalid } from '../../infra/errors';
+import { chosenGame, currentGameId, toGameSummary } from '../catalogue/games';
 import { requireProfile } from '../members/profile';
 import { attachPhotos } from '../photos/store';
 import { townKey } from '../places/keys';
@@ -43,19 +43,23 @@ export function publishAd(
 
 export async function rewriteAd(context: Transaction, ad: Row<'ads'>, input: AdInput): Promise<void> {
   if (!isOpen(ad.status) || ad.placeId === null) throw conflict(`This ad is ${ad.status}, so it cannot be edited`);
-  const terms = await checkedTerms(context, input, ad.placeId);
+  const terms = await checkedTerms(context, input, ad.placeId, ad);
   await updateAd(context, ad.id, { ...terms, updatedAt: nextVersion(context, ad) });
   await attachPhotos(context, ad, input.photos);
 }
 
 /** The input as columns, once the catalogue and the places agree with it. */
-async function checkedTerms(context: Context, input: AdInput, usualPlaceId: number) {
+async function checkedTerms(context: Context, input: AdInput, usualPlaceId: number, before?: Row<'ads'>) {
   const { photos, inPerson, codEnabled, ...terms } = input;
-  await checkGameChoice(context.db, ['gameId', input.gameId], ['platformId', input.platformId]);
-  if (input.exchangeGameId) await checkGameChoice(context.db, ['exchangeGameId', input.exchangeGameId]);
+  const game = await chosenGame(context.db, ['gameId', input.gameId], ['platformId', input.platformId]);
+  const errors = photoErrors(toGameSummary(game), photos.length);
+  if (errors.photos) throw invalid(errors);
+  const wanted = await wantedGame(context, input, before);
   const { id: placeId, town, lat, lng } = await placeOfAd(context, input, usualPlaceId);
   return {
     ...terms,
+    ...wanted,
+    gameId: game.id,
     inPerson: Number(inPerson),
     codEnabled: Number(codEnabled),
     photoIds: joinList(photos),
@@ -64,6 +68,23 @@ async function checkedTerms(context: Context, input: AdInput, usualPlaceId: numb
     lat,
     lng,
   };
+}
+
+async function wantedGame(
+  { db }: Context,
+  { exchangeGameId, exchangePlatformId }: AdInput,
+  before?: Row<'ads'>,
+): Promise<Pick<Row<'ads'>, 'exchangeGameId' | 'exchangePlatformId'>> {
+  if (!exchangeGameId) return { exchangeGameId: null, exchangePlatformId: null };
+  const { id } = await chosenGame(
+    db,
+    ['exchangeGameId', exchangeGameId],
+    ['exchangePlatformId', exchangePlatformId ?? null],
+  );
+  if (exchangePlatformId !== undefined) return { exchangeGameId: id, exchangePlatformId };
+  // An older client does not know the field.
+  const isUnchanged = before?.exchangeGameId && (await currentGameId(db, before.exchangeGameId)) === id;
+  return { exchangeGameId: id, exchangePlatformId: isUnchanged ? before.exchangePlatformId : null };
 }
 
 async function placeOfAd({ db }: Context, { placeId, town }: AdInput, usualPlaceId: number): Promise<Row<'places'>> {

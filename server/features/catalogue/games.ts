@@ -1,7 +1,9 @@
+import type { Updateable } from 'kysely';
 import { type PlatformId, WRONG_PLATFORM } from '../../../src/utils/rules/platforms';
 import type { Game, GameSummary } from '../../../src/utils/rules/views';
 import type { Db } from '../../infra/db/open';
-import { type Row, splitList } from '../../infra/db/schema';
+import { nextRevision } from '../../infra/db/revisions';
+import { type Row, splitList, type Tables } from '../../infra/db/schema';
 import { invalid, notFound } from '../../infra/errors';
 
 export function toGameSummary(
@@ -17,8 +19,24 @@ export function toGameSummary(
   };
 }
 
-export async function readGame(db: Db, id: number): Promise<Game> {
+/** The entry that an id stands for: itself, or the one that it was joined to. */
+export async function findGame(db: Db, id: number): Promise<Row<'games'> | undefined> {
   const row = await db.selectFrom('games').selectAll().where('id', '=', id).executeTakeFirst();
+  if (row?.mergedInto) return findGame(db, row.mergedInto);
+  // An erased title keeps its row for the offers that name it.
+  return row?.isProvisional && row.platforms === '' ? undefined : row;
+}
+
+export async function currentGameId(db: Db, id: number): Promise<number> {
+  return (await findGame(db, id))?.id ?? id;
+}
+
+export function isOnPlatform(game: Pick<Row<'games'>, 'platforms'>, platformId: PlatformId): boolean {
+  return splitList(game.platforms).includes(platformId);
+}
+
+export async function readGame(db: Db, id: number): Promise<Game> {
+  const row = await findGame(db, id);
   if (!row) throw notFound('game');
   return {
     ...toGameSummary(row),
@@ -30,12 +48,26 @@ export async function readGame(db: Db, id: number): Promise<Game> {
 }
 
 /** Refuses, under the given field names, a game that is not in the catalogue or a platform that it is not on. */
-export async function checkGameChoice(
+export async function chosenGame(
   db: Db,
   [gameField, gameId]: [string, number],
-  platform?: [field: string, id: PlatformId],
-): Promise<void> {
-  const game = await db.selectFrom('games').select('platforms').where('id', '=', gameId).executeTakeFirst();
+  [platformField, platformId]: [string, PlatformId | null],
+): Promise<Row<'games'>> {
+  const game = await findGame(db, gameId);
   if (!game) throw invalid({ [gameField]: 'Choose a game from the catalogue' });
-  if (platform && !splitList(game.platforms).includes(platform[1])) throw invalid({ [platform[0]]: WRONG_PLATFORM });
+  if (platformId && !isOnPlatform(game, platformId)) throw invalid({ [platformField]: WRONG_PLATFORM });
+  return game;
+}
+
+/** Sets the revision too, since search notices a change only by that. */
+export async function updateGame(db: Db, id: number, changes: Updateable<Tables['games']>): Promise<void> {
+  await db
+    .updateTable('games')
+    .set({ ...changes, revision: await nextRevision(db, 'games') })
+    .where('id', '=', id)
+    .execute();
+}
+
+export function gamesJoinedTo(db: Db, id: number): Promise<Pick<Row<'games'>, 'id' | 'isProvisional'>[]> {
+  return db.selectFrom('games').select(['id', 'isProvisional']).where('mergedInto', '=', id).execute();
 }

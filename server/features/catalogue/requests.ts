@@ -1,27 +1,67 @@
 import type { PlatformId } from '../../../src/utils/rules/platforms';
 import type { Context } from '../../context';
 import type { Db } from '../../infra/db/open';
-import type { Transaction } from '../../infra/db/transaction';
+import type { Row } from '../../infra/db/schema';
+import { inTransaction, type Transaction } from '../../infra/db/transaction';
+import { conflict } from '../../infra/errors';
 import { ROWS_PER_STEP } from '../../infra/jobs/steps';
+import { count } from '../../infra/text/terminal';
+import { gamesNamed, indexNewNames } from './gamesNamed';
 import { titleKey } from './record';
 
+/** For each member. Every provisional game comes with a request, so this bounds those too. */
+export const MAX_OPEN_REQUESTS = 2_000;
+
+export type GameRequest = Row<'gameRequests'>;
+
+export function gamesAskedFor(
+  db: Db,
+  { title, platformId }: Pick<GameRequest, 'title' | 'platformId'>,
+): Promise<Row<'games'>[]> {
+  return gamesNamed(db, title, platformId ? [platformId] : []);
+}
+
+/** A title that the catalogue has is filed too: the member may mean a namesake. */
 export async function requestGame(
-  { db, now }: Context,
+  outer: Context,
   userId: number,
   title: string,
   platformId: PlatformId | null,
 ): Promise<void> {
+  await indexNewNames(outer);
+  await inTransaction(outer, async context => {
+    const known = await gamesAskedFor(context.db, { title, platformId });
+    await fileRequest(context, { userId, title, platformId, gameId: null, wasMissing: Number(known.length === 0) });
+  });
+}
+
+/** A member has one request for a title and platform, however often they ask. */
+export async function fileRequest(
+  { db, now }: Transaction,
+  request: Omit<GameRequest, 'id' | 'titleKey' | 'createdAt'>,
+): Promise<void> {
+  const { userId, platformId, gameId } = request;
+  const key = titleKey(request.title);
+  const own = db.selectFrom('gameRequests').where('userId', '=', userId);
+  const sameTitle = await own.select(['id', 'platformId']).where('titleKey', '=', key).execute();
+  const earlier = sameTitle.find(row => row.platformId === platformId);
+  if (earlier) {
+    if (gameId) await db.updateTable('gameRequests').set({ gameId }).where('id', '=', earlier.id).execute();
+    return;
+  }
+  const { open } = await own.select(row => row.fn.countAll<number>().as('open')).executeTakeFirstOrThrow();
+  if (open >= MAX_OPEN_REQUESTS)
+    throw conflict(`You have ${count(open)} titles waiting for the catalogue. Add more once some of them are in`);
   await db
     .insertInto('gameRequests')
-    .values({ userId, titleKey: titleKey(title), title, platformId, createdAt: now() })
-    .onConflict(clash => clash.columns(['userId', 'titleKey']).doUpdateSet({ platformId }))
+    .values({ ...request, titleKey: key, createdAt: now() })
     .execute();
 }
 
 /** Deletes a step's worth of a member's requests. Returns whether there may be more. */
 export async function forgetRequests({ db }: Transaction, userId: number): Promise<boolean> {
-  const some = db.selectFrom('gameRequests').select('titleKey').where('userId', '=', userId).limit(ROWS_PER_STEP);
-  const deletion = db.deleteFrom('gameRequests').where('userId', '=', userId).where('titleKey', 'in', some);
+  const some = db.selectFrom('gameRequests').select('id').where('userId', '=', userId).limit(ROWS_PER_STEP);
+  const deletion = db.deleteFrom('gameRequests').where('id', 'in', some);
   return (await deletion.executeTakeFirst()).numDeletedRows >= ROWS_PER_STEP;
 }
 

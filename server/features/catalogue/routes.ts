@@ -1,15 +1,26 @@
+import { newGame } from '../../../src/utils/rules/gameInput';
 import { gameRequest } from '../../../src/utils/rules/searchInput';
 import { gameView, messageView } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
 import { PUBLIC } from '../../infra/http/access';
 import { type Api, idParams } from '../../infra/http/api';
-import { WRITE_RATE } from '../../infra/http/rateLimits';
+import { hourly, WRITE_RATE } from '../../infra/http/rateLimits';
 import { readGame } from './games';
+import { gameToList } from './provisionalGames';
 import { requestGame } from './requests';
 
 export function catalogueRoutes(api: Api, context: Context): void {
   api.get('/games/:id', { config: PUBLIC, schema: { params: idParams, response: { 200: gameView } } }, ({ params }) =>
     readGame(context.db, params.id),
+  );
+
+  api.post(
+    '/games',
+    { config: hourly(500), schema: { body: newGame, response: { 200: gameView, 201: gameView } } },
+    async ({ memberId, body }, reply) => {
+      const { id, created } = await gameToList(context, memberId, body.title, body.platformId);
+      return reply.status(created ? 201 : 200).send(await readGame(context.db, id));
+    },
   );
 
   api.post(

@@ -1,7 +1,6 @@
 // Changes to an ad, with what they do to its offers.
 import type { AdInput } from '../../../src/utils/rules/adInput';
 import { AD_CHANGED_SINCE, type AdAction, ITEM_IS_RESERVED } from '../../../src/utils/rules/adStates';
-import { isSameItem } from '../../../src/utils/rules/adTerms';
 import type { Context } from '../../context';
 import type { Row } from '../../infra/db/schema';
 import { inTransaction, type Transaction } from '../../infra/db/transaction';
@@ -12,6 +11,7 @@ import { findOwnAd } from '../ads/store';
 import { rewriteAd } from '../ads/write';
 import { declinePendingOffers } from './declineOffers';
 import { MOVED_OFFER_FIELDS, moveOffers } from './moveOffers';
+import { isStillSameItem } from './sameItem';
 
 const WHY_OFFERS_END: Partial<Record<AdAction, string>> = {
   sold: 'The game has been sold.',
@@ -59,7 +59,7 @@ export function editAd(
     if (seenVersion && Date.parse(seenVersion) !== ad.updatedAt)
       throw new Refusal(409, AD_CHANGED_SINCE, { updatedAt: AD_CHANGED_SINCE });
     await rewriteAd(context, ad, input);
-    if (isSameItem(input, ad)) return;
+    if (await isStillSameItem(context, input, ad)) return;
     if ((await acceptedOffers(context, id)).length > 0) throw conflict(ITEM_IS_RESERVED);
     await declinePendingOffers(context, id, 'The seller changed the ad’s game, platform or condition.');
   });

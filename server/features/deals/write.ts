@@ -1,4 +1,3 @@
-import { isSameItem } from '../../../src/utils/rules/adTerms';
 import { type OfferInput, offerMismatches } from '../../../src/utils/rules/offerInput';
 import {
   obstacleTo,
@@ -13,13 +12,14 @@ import { inTransaction } from '../../infra/db/transaction';
 import { conflict, invalid, Refusal } from '../../infra/errors';
 import { readAd } from '../ads/read';
 import { findAd } from '../ads/store';
-import { checkGameChoice } from '../catalogue/games';
+import { chosenGame, currentGameId } from '../catalogue/games';
 import { requireProfile } from '../members/profile';
 import { moveOffers } from './moveOffers';
 import { announce } from './offerMail';
 import { findOffer, toOffer } from './read';
+import { isStillSameItem } from './sameItem';
 
-export function sendOffer(outer: Context, adId: number, buyerId: number, input: OfferInput): Promise<Offer> {
+export function sendOffer(outer: Context, adId: number, buyerId: number, sent: OfferInput): Promise<Offer> {
   return inTransaction(outer, async context => {
     const { db, now } = context;
     await requireProfile(context, buyerId);
@@ -27,6 +27,8 @@ export function sendOffer(outer: Context, adId: number, buyerId: number, input: 
     if (sellerId === buyerId) throw new Refusal(403, 'You cannot make an offer on your own ad');
     if (status !== 'active')
       throw conflict(`This ad is ${status === 'hidden' ? 'no longer available' : status}, so it takes no offers`);
+    const input =
+      sent.type === 'exchange' ? { ...sent, offeredGameId: await currentGameId(db, sent.offeredGameId) } : sent;
     const { adUpdatedAt, ...terms } = input;
     await checkAgainstAd(context, input, await readAd(context, adId, buyerId), adUpdatedAt);
 
@@ -45,7 +47,7 @@ export function sendOffer(outer: Context, adId: number, buyerId: number, input: 
         adId,
         sellerId,
         buyerId,
-        gameId,
+        gameId: await currentGameId(db, gameId),
         platformId,
         condition,
         edition,
@@ -68,7 +70,7 @@ async function checkAgainstAd({ db }: Context, input: OfferInput, ad: Ad, seenVe
   const mismatches = offerMismatches(input, ad);
   if (Object.keys(mismatches).length > 0) throw invalid(mismatches);
   if (input.type === 'exchange')
-    await checkGameChoice(db, ['offeredGameId', input.offeredGameId], ['offeredPlatformId', input.offeredPlatformId]);
+    await chosenGame(db, ['offeredGameId', input.offeredGameId], ['offeredPlatformId', input.offeredPlatformId]);
 }
 
 export function answerOffer(
@@ -89,7 +91,7 @@ export function answerOffer(
       });
     }
     // Among very many offers, this one's turn to be declined for it may not have come yet.
-    if (action === 'accept' && !isSameItem(row, await findAd(context, row.adId)))
+    if (action === 'accept' && !(await isStillSameItem(context, row, await findAd(context, row.adId))))
       throw conflict('This offer was made before the ad’s game, platform or condition changed');
     await moveOffers(context, [row], action);
     return toOffer(await findOffer(context, id), memberId, context.now());

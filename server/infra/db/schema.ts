@@ -46,13 +46,18 @@ export interface Tables {
     mergedInto: number | null;
     revision: number;
   };
+  /** The keys of a game's names, other than its `titleKey`. */
+  gameNames: { nameKey: string; gameId: number };
   gameRequests: {
+    id: Generated<number>;
     userId: number;
     titleKey: string;
     title: string;
     platformId: PlatformId | null;
     /** The provisional game, if the member listed it anyway. */
     gameId: number | null;
+    /** The catalogue was seen to lack it, so its arrival is news. */
+    wasMissing: Flag;
     createdAt: number;
   };
   users: {

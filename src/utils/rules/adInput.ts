@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { EXCHANGE_MODES, PRICE_MODES } from './adTerms';
 import {
   conditionField,
+  type FieldErrors,
   idField,
   moneyField,
   NO_TOP_UP,
@@ -14,6 +15,7 @@ import {
 } from './fields';
 import { LIMITS } from './limits';
 import { cleanLine, cleanText } from './text';
+import type { GameSummary } from './views';
 
 const game = z.object({
   gameId: idField('Choose a game'),
@@ -44,6 +46,8 @@ const exchange = z
   .object({
     exchangeMode: z.enum(EXCHANGE_MODES, 'Choose off, any or specific').default('off'),
     exchangeGameId: idField('Choose the game you want').nullish(),
+    /** Null for any platform. Left out of an edit, it stays as long as the wanted game does. */
+    exchangePlatformId: platformField.nullish(),
     topUpAmount: moneyField,
     topUpPayer: payerField,
   })
@@ -53,6 +57,7 @@ const exchange = z
       input.exchangeMode === 'specific'
         ? (input.exchangeGameId ?? refuse(context, 'exchangeGameId', 'Choose the game you want'))
         : null,
+    exchangePlatformId: input.exchangeMode === 'specific' ? input.exchangePlatformId : null,
     ...(input.exchangeMode === 'off' ? NO_TOP_UP : readTopUp(context, input)),
   }));
 
@@ -84,6 +89,13 @@ const content = z.object({
     .refine(ids => new Set(ids).size === ids.length, 'The same photo is listed twice')
     .default([]),
 });
+
+/** The catalogue cannot vouch for a provisional game, so its ad has to show the copy. */
+export function photoErrors(game: Pick<GameSummary, 'provisional'> | null, photoCount: number): FieldErrors {
+  return game?.provisional && photoCount === 0
+    ? { photos: 'Add a photo, since this game is not in the catalogue yet' }
+    : {};
+}
 
 /** One schema a wizard step. Amounts go in as euros and come out as cents. */
 export const AD_SECTIONS = { game, condition, price, exchange, handover, content };

@@ -15,6 +15,7 @@ import {
 import { LIMITS } from './limits';
 import { centsOf, formatMoney } from './money';
 import { OFFER_STATUSES } from './offerStates';
+import { PLATFORMS } from './platforms';
 import { cleanText } from './text';
 import type { Ad } from './views';
 
@@ -60,8 +61,10 @@ export function offerMismatches(offer: OfferInput, ad: Ad): FieldErrors {
 
   if (offer.type === 'exchange') {
     if (ad.exchangeMode === 'off') errors.type = 'This ad takes no exchanges';
-    else if (ad.exchangeGame && ad.exchangeGame.id !== String(offer.offeredGameId)) {
-      errors.offeredGameId = `The seller only swaps for ${ad.exchangeGame.title}`;
+    else if (ad.exchangeGame) {
+      const { exchangeGame: game, exchangePlatformId: platformId } = ad;
+      if (game.id !== String(offer.offeredGameId) || (platformId && platformId !== offer.offeredPlatformId))
+        errors.offeredGameId = `The seller only swaps for ${game.title}${platformId ? ` on ${PLATFORMS[platformId].name}` : ''}`;
     }
   } else if (ad.priceMode === 'fixed' && ad.price !== null && offer.amount !== centsOf(ad.price)) {
     errors.amount = `The price is fixed at ${formatMoney(ad.price)}`;

@@ -108,6 +108,8 @@ export const adView = cardView.extend({
   game: gameView,
   exchangeGameId: optionalText,
   exchangeGame: gameSummaryView.nullable(),
+  /** Null for any platform. */
+  exchangePlatformId: platformId.nullable(),
   topUpAmount: euros,
   topUpPayer: party.nullable(),
   inPerson: z.boolean(),

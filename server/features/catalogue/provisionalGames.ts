@@ -1,0 +1,64 @@
+import { sql } from 'kysely';
+import type { PlatformId } from '../../../src/utils/rules/platforms';
+import type { Context } from '../../context';
+import type { Db } from '../../infra/db/open';
+import { nextRevision } from '../../infra/db/revisions';
+import { inTransaction } from '../../infra/db/transaction';
+import { isOnPlatform } from './games';
+import { gamesNamed, indexNewNames } from './gamesNamed';
+import { titleKey } from './record';
+import { fileRequest } from './requests';
+
+/** Those that are neither joined to another game nor erased. The flag is written out for the partial index. */
+export function selectProvisionalGames(db: Db) {
+  return db
+    .selectFrom('games')
+    .where('isProvisional', '=', sql.lit(1))
+    .where('mergedInto', 'is', null)
+    .where('platforms', '!=', '');
+}
+
+/** The game to list under a title. Among namesakes it does not guess: the member gets a provisional one. */
+export async function gameToList(
+  outer: Context,
+  userId: number,
+  title: string,
+  platformId: PlatformId,
+): Promise<{ id: number; created: boolean }> {
+  await indexNewNames(outer);
+  return inTransaction(outer, async context => {
+    const { db } = context;
+    const known = await gamesNamed(db, title, [platformId]);
+    if (known.length === 1) return { id: known[0].id, created: false };
+
+    const namesakes = await selectProvisionalGames(db)
+      .select(['id', 'platforms'])
+      .where('titleKey', '=', titleKey(title))
+      .execute();
+    const earlier = namesakes.find(game => isOnPlatform(game, platformId));
+    const id = earlier?.id ?? (await addProvisionalGame(db, title, platformId));
+    await fileRequest(context, { userId, title, platformId, gameId: id, wasMissing: Number(known.length === 0) });
+    return { id, created: !earlier };
+  });
+}
+
+async function addProvisionalGame(db: Db, title: string, platformId: PlatformId): Promise<number> {
+  const { id } = await db
+    .insertInto('games')
+    .values({
+      title,
+      titleKey: titleKey(title),
+      keyYear: 0,
+      platforms: platformId,
+      screenshotUrls: '',
+      videoUrls: '',
+      description: '',
+      otherNames: '',
+      popularity: 0,
+      isProvisional: 1,
+      revision: await nextRevision(db, 'games'),
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
