@@ -10,6 +10,7 @@ import { leaveOffers } from '../deals/leaveOffers';
 import { readProfile } from '../members/profile';
 import { forgetSignIns } from '../members/signIn';
 import { deletePhotos } from '../photos/store';
+import { eraseUnusedTitles } from './eraseTitles';
 import { queueTraceErasure } from './traces';
 
 /** Each does a step's worth, and returns an id to go on after, or null once its part is done. */
@@ -33,6 +34,7 @@ const STAGES = {
   photos: async (context, memberId) =>
     (await deletePhotos(context, photo => photo('ownerId', '=', memberId))) ? 0 : null,
   requests: async (context, memberId) => ((await forgetRequests(context, memberId)) ? 0 : null),
+  titles: (context, _memberId, afterId) => eraseUnusedTitles(context, afterId),
 } satisfies Record<string, Stage>;
 type StageName = keyof typeof STAGES;
 const STAGE_NAMES = Object.keys(STAGES) as StageName[];
