@@ -55,8 +55,23 @@ program
 
 program
   .command('requests')
-  .description('list the titles that members asked to have added')
+  .description('list the titles that members asked to have added, with the ids of provisional games')
   .action(async () => (await import('./commands/requests.js')).showRequests(settings()));
+
+program
+  .command('games')
+  .description('list the catalogue’s games that have this in their title, with their ids')
+  .argument('<title...>')
+  .action(async (words: string[]) => (await import('./commands/games.js')).showGames(settings(), words.join(' ')));
+
+program
+  .command('merge')
+  .description('join two entries for good, with their ads and offers; “games” and “requests” show the ids')
+  .argument('<from-game-id>', 'the entry that goes; its id will lead to the other', wholeNumber(2 ** 31))
+  .argument('<into-game-id>', 'the entry that stays', wholeNumber(2 ** 31))
+  .action(async (fromId: number, intoId: number) =>
+    (await import('./commands/merge.js')).merge(settings(), fromId, intoId),
+  );
 
 program
   .command('hide')

@@ -1,4 +1,5 @@
 import { moveAdsToPlace } from './features/ads/followSeller';
+import { requestMail } from './features/catalogue/requestMail';
 import { declineOffers } from './features/deals/declineOffers';
 import { offerMail, writtenOfferMail } from './features/deals/offerMail';
 import { clearExpiredSignIns } from './features/members/clearExpiredSignIns';
@@ -18,6 +19,7 @@ export const JOBS: Job<unknown>[] = [
   erasePhotoFiles,
   clearUnattachedPhotos,
   clearStaleUploads,
+  requestMail,
   moveAdsToPlace,
   offerMail,
   writtenOfferMail,

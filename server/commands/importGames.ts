@@ -7,13 +7,13 @@ import { tallyText } from '../infra/text/tally';
 import { count, printError, progressPrinter } from '../infra/text/terminal';
 import { readTextFile } from '../infra/text/textFile';
 import type { Settings } from '../settings';
-import { withMarketplace } from './withMarketplace';
+import { changeCatalogue } from './changeCatalogue';
 
 export async function importGamesFile(settings: Settings, file: string): Promise<void> {
   printError(`Reading ${file}`);
   const { games, rows, notices } = parseGames(await readTextFile(file));
   notices.forEach(printError);
-  await withMarketplace(settings, false, async ({ db }) => {
+  await changeCatalogue(settings, false, async ({ db }) => {
     const tally = await mergeGames(db, games, progressPrinter('games'));
     return `${count(rows)} rows, ${count(games.length)} games: ${tallyText(tally)}`;
   });
@@ -22,7 +22,7 @@ export async function importGamesFile(settings: Settings, file: string): Promise
 export async function importGamesFromIgdb(settings: Settings): Promise<void> {
   const { igdb } = settings;
   if (!igdb) throw new UserError('Set IGDB_CLIENT_ID and IGDB_CLIENT_SECRET to import from IGDB');
-  await withMarketplace(settings, false, async context => {
+  await changeCatalogue(settings, false, async context => {
     const tally = await syncIgdb(context, igdbClient(igdb, context.log), progressPrinter('games read from IGDB'));
     return `IGDB: ${tallyText(tally)}`;
   });

@@ -1,13 +1,15 @@
 import { PLATFORMS } from '../../src/utils/rules/platforms';
-import { listRequests } from '../features/catalogue/requests';
+import { listRequests } from '../features/catalogue/listRequests';
 import type { Settings } from '../settings';
 import { withMarketplace } from './withMarketplace';
 
+const HEADER = 'Members\tTitle\tPlatform\tProvisional game';
+
 export function showRequests(settings: Settings): Promise<void> {
   return withMarketplace(settings, true, async ({ db }) => {
-    const lines = (await listRequests(db)).map(({ members, title, platformId }) =>
-      [members, title, platformId ? PLATFORMS[platformId].name : 'any'].join('\t'),
+    const lines = (await listRequests(db)).map(({ memberIds, title, platformId, gameId }) =>
+      [memberIds.size, title, platformId ? PLATFORMS[platformId].name : 'any', ...(gameId ? [gameId] : [])].join('\t'),
     );
-    return lines.length > 0 ? ['Members\tTitle\tPlatform', ...lines].join('\n') : 'No member has asked for a game';
+    return lines.length > 0 ? [HEADER, ...lines].join('\n') : 'No member has asked for a game';
   });
 }

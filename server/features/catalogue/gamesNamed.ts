@@ -69,3 +69,20 @@ export async function gamesNamed(db: Db, title: string, platforms: PlatformId[])
   const titled = games.filter(game => titleKey(game.title) === key);
   return titled.length > 0 ? titled : games;
 }
+
+/** The confirmed games with this text in a name, the shortest titles first. It reads every game, so it is for commands. */
+export async function gamesContaining(context: Context, text: string, limit: number): Promise<Row<'games'>[]> {
+  await indexNewNames(context);
+  const pattern = `%${titleKey(text)}%`;
+  const byOtherName = context.db.selectFrom('gameNames').select('gameId').where('nameKey', 'like', pattern);
+  return context.db
+    .selectFrom('games')
+    .selectAll()
+    .where(game => game.or([game('titleKey', 'like', pattern), game('id', 'in', byOtherName)]))
+    .where('isProvisional', '=', 0)
+    .where('mergedInto', 'is', null)
+    .orderBy(game => game.fn('length', ['titleKey']))
+    .orderBy('id')
+    .limit(limit)
+    .execute();
+}

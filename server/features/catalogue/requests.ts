@@ -65,23 +65,6 @@ export async function forgetRequests({ db }: Transaction, userId: number): Promi
   return (await deletion.executeTakeFirst()).numDeletedRows >= ROWS_PER_STEP;
 }
 
-export interface RequestedGame {
-  title: string;
-  platformId: PlatformId | null;
-  members: number;
-}
-
-/** The most wanted first. */
-export function listRequests(db: Db): Promise<RequestedGame[]> {
-  return db
-    .selectFrom('gameRequests')
-    .select(({ fn }) => [fn.min('title').as('title'), 'platformId', fn.countAll<number>().as('members')])
-    .groupBy(['titleKey', 'platformId'])
-    .orderBy('members', 'desc')
-    .orderBy('titleKey')
-    .execute();
-}
-
 /** The provisional games that this member's own picker shows. */
 export async function gamesListedBy(db: Db, userId: number): Promise<number[]> {
   const rows = await db.selectFrom('gameRequests').select('gameId').where('userId', '=', userId).execute();

@@ -10,6 +10,8 @@ import { allPlatforms, titleKey } from '../catalogue/record';
 
 type Game = Row<'games'>;
 
+export class RefusedJoin extends UserError {}
+
 /** Points a step's worth of rows at the other game. Returns whether there may be more. */
 type Follower = (context: Transaction, fromId: number, intoId: number) => Promise<boolean>;
 
@@ -56,12 +58,13 @@ export const followJoinedGame = steppedJob<{ fromId: number }>('follow a joined 
 export function joinGames(outer: Context, fromId: number, intoId: number): Promise<Game> {
   return inTransaction(outer, async context => {
     const [from, into] = [await requireGame(context, fromId), await requireGame(context, intoId)];
-    if (fromId === intoId) throw new UserError('Give two different games');
+    if (fromId === intoId) throw new RefusedJoin('Give two different games');
     if (from.id !== fromId && from.id !== into.id)
-      throw new UserError(`Game ${fromId} is already merged into game ${from.id}, ${from.title}`);
-    if (into.id === fromId) throw new UserError(`Game ${intoId} is already merged into game ${fromId}, ${from.title}`);
+      throw new RefusedJoin(`Game ${fromId} is already merged into game ${from.id}, ${from.title}`);
+    if (into.id === fromId)
+      throw new RefusedJoin(`Game ${intoId} is already merged into game ${fromId}, ${from.title}`);
     if (into.isProvisional && !from.isProvisional)
-      throw new UserError(`Game ${into.id} is provisional. Merge it into game ${from.id} instead`);
+      throw new RefusedJoin(`Game ${into.id} is provisional. Merge it into game ${from.id} instead`);
 
     if (from.id !== into.id) await joinRows(context, from, into);
     await workInSteps(context, followJoinedGame, { fromId });
@@ -71,7 +74,7 @@ export function joinGames(outer: Context, fromId: number, intoId: number): Promi
 
 async function requireGame({ db }: Context, id: number): Promise<Game> {
   const game = await findGame(db, id);
-  if (!game) throw new UserError(`There is no game ${id}`);
+  if (!game) throw new RefusedJoin(`There is no game ${id}`);
   return game;
 }
 

@@ -1,0 +1,19 @@
+import type { Context } from '../context';
+import { settlingRequests } from '../features/moderation/settleRequests';
+import { count, printError } from '../infra/text/terminal';
+import type { Settings } from '../settings';
+import { withMarketplace } from './withMarketplace';
+
+/** For a command that can answer members' requests. */
+export function changeCatalogue(
+  settings: Settings,
+  mustExist: boolean,
+  work: (context: Context) => Promise<string>,
+): Promise<void> {
+  return withMarketplace(settings, mustExist, async context => {
+    const { result, joined, closed } = await settlingRequests(context, () => work(context));
+    if (joined + closed > 0)
+      printError(`Requests closed: ${count(closed)}. Provisional games joined: ${count(joined)}`);
+    return result;
+  });
+}
