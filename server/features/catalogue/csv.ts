@@ -5,25 +5,39 @@ import { cleanLine, cleanText } from '../../../src/utils/rules/text';
 import { UserError } from '../../infra/errors';
 import { count } from '../../infra/text/terminal';
 import { quoted, readRows } from '../../infra/text/textFile';
-import { type Column, findHeader } from './csvHeader';
-import { allPlatforms, type GameRecord, titleKey } from './record';
+import { type Column, findHeader, type Header } from './csvHeader';
+import { readListedTitle } from './listedTitle';
+import { type GameRecord, MAX_URLS } from './record';
 
 const FIRST_CONSOLE_YEAR = 1970;
 const MAX_DESCRIPTION = 20_000;
-const MAX_URLS = 50;
-const NO_VALUE = /^(|-|–|\?|n\/?a|null|none|unknown|tba|tbd|unreleased)$/i;
+const MAX_PLATFORMS_SHOWN = 20;
+const NO_VALUE = /^(|-|–|—|\?|#?n\/?a|null|none|unknown|tba|tbd|unreleased)$/i;
 
 export interface GamesFile {
+  /** One for each row that is not skipped. Which of them are one game is decided when they are merged. */
   games: GameRecord[];
   rows: number;
   /** What was read in a way that the operator should know of. */
   notices: string[];
 }
 
+/** How often something came up, and where first. */
+interface Sightings {
+  rows: number;
+  firstLine: number;
+  firstValue: string;
+}
+
+function sighted(earlier: Sightings | undefined, line: number, value: string): Sightings {
+  return { firstLine: line, firstValue: value, ...earlier, rows: (earlier?.rows ?? 0) + 1 };
+}
+
 export function parseGames(text: string): GamesFile {
   const header = findHeader(text);
-  const games = new Map<string, GameRecord>();
-  const impossibleYearLines: number[] = [];
+  const games: GameRecord[] = [];
+  const otherPlatforms = new Map<string, Sightings>();
+  let lostYears: Sightings | undefined;
   let rows = 0;
 
   readRows(text, header.delimiter, (cells, line) => {
@@ -34,37 +48,68 @@ export function parseGames(text: string): GamesFile {
         `it has more values than the header. Put quotes round a value that contains “${header.delimiter}”`,
       );
     }
-    const game = readGame(column => cells[header.positions[column]] ?? '');
-    if (game.releaseYear !== null && game.releaseYear < FIRST_CONSOLE_YEAR) {
-      // Spreadsheets turn a bare year into a date in 1905.
-      impossibleYearLines.push(line);
-      game.releaseYear = null;
-    }
-    const key = `${titleKey(game.title)} ${game.releaseYear}`;
-    games.set(key, combined(games.get(key), game));
     rows++;
-  });
-  if (rows === 0) throw new UserError('Nothing was imported.\nThe file has a header but no games');
+    const cell = (column: Column): string => cells[header.positions[column]] ?? '';
+    const platforms = readPlatforms(cell('platform'));
+    for (const name of platforms.others)
+      otherPlatforms.set(name.toLowerCase(), sighted(otherPlatforms.get(name.toLowerCase()), line, name));
+    if (platforms.ours.length === 0) return;
 
-  const notices = header.cells
-    .filter((name, position) => name && !Object.values(header.positions).includes(position))
-    .map(name => `The column ${quoted(name)} is not one of ours and was left out`);
-  if (impossibleYearLines.length > 0) {
-    notices.push(
-      `Years before ${FIRST_CONSOLE_YEAR} were read as unknown on ${count(impossibleYearLines.length)} lines, first on line ${impossibleYearLines[0]}`,
+    const year = readYear(cell('year'));
+    if (year === null && !NO_VALUE.test(cell('year'))) lostYears = sighted(lostYears, line, cell('year'));
+    games.push(readGame(cell, platforms.ours, year));
+  });
+
+  const leftOut = platformNotices([...otherPlatforms.values()], rows - games.length);
+  if (rows === 0) throw new UserError('Nothing was imported.\nThe file has a header but no games');
+  if (games.length === 0)
+    throw new UserError(
+      ['Nothing was imported.', ...leftOut, `The platforms are ${PLATFORM_IDS.join(', ')}`].join('\n'),
     );
-  }
-  return { games: [...games.values()], rows, notices };
+  return { games, rows, notices: [...columnNotices(header), ...yearNotices(lostYears), ...leftOut] };
 }
 
-function readGame(cell: (column: Column) => string): GameRecord {
+function rowCount(rows: number): string {
+  return rows === 1 ? '1 row' : `${count(rows)} rows`;
+}
+
+function columnNotices({ cells, positions }: Header): string[] {
+  return cells
+    .filter((name, position) => name && !Object.values(positions).includes(position))
+    .map(name => `The column ${quoted(name)} is not one of ours and was left out`);
+}
+
+function yearNotices(lost: Sightings | undefined): string[] {
+  if (!lost) return [];
+  return [
+    `The year was read as unknown on ${rowCount(lost.rows)}, first on line ${lost.firstLine} (${quoted(lost.firstValue)}). A year has four digits and is ${FIRST_CONSOLE_YEAR} or later`,
+  ];
+}
+
+function platformNotices(platforms: Sightings[], skippedRows: number): string[] {
+  if (platforms.length === 0) return [];
+  const lines = platforms
+    .sort((one, other) => other.rows - one.rows)
+    .slice(0, MAX_PLATFORMS_SHOWN)
+    .map(({ rows, firstLine, firstValue }) => `  ${quoted(firstValue)}: ${rowCount(rows)}, first on line ${firstLine}`);
+  if (platforms.length > lines.length) lines.push(`  …and ${count(platforms.length - lines.length)} more`);
+  const skipped = skippedRows > 0 ? `Skipped ${rowCount(skippedRows)}. ` : '';
+  return [`${skipped}These platforms are not ours and were left out:`, ...lines];
+}
+
+function readGame(cell: (column: Column) => string, platforms: PlatformId[], year: number | null): GameRecord {
   const description = cleanText(cell('description'));
   if (description.length > MAX_DESCRIPTION)
     throw new UserError(`the description is over ${count(MAX_DESCRIPTION)} characters`);
+  if (cell('title').length > LIMITS.titleLength)
+    throw new UserError(`the title is over ${LIMITS.titleLength} characters`);
+  const listed = readListedTitle(cell('title'));
+  if (!listed.title) throw new UserError('the title is empty');
   return {
-    title: readTitle(cell('title')),
-    platforms: readPlatforms(cell('platform')),
-    releaseYear: readYear(cell('year')),
+    title: listed.title,
+    otherNames: [...readAliases(cell('aliases')), ...listed.otherNames],
+    platforms,
+    releaseYear: listed.year ?? year,
     coverUrl: readUrls(cell('cover'))[0],
     screenshotUrls: readUrls(cell('screenshots')),
     videoUrls: readUrls(cell('videos')),
@@ -72,32 +117,29 @@ function readGame(cell: (column: Column) => string): GameRecord {
   };
 }
 
-/** Undoes what lists do to titles: footnote marks, and an article moved to the end for sorting. */
-function readTitle(cell: string): string {
-  if (cell.length > LIMITS.titleLength) throw new UserError(`the title is over ${LIMITS.titleLength} characters`);
-  const title = cleanLine(cell.normalize().replace(/(?<=\S)\[(?:note \d+|\d+|[a-z])\]/g, '')).replace(
-    /^(.+), (The|A|An)$/,
-    '$2 $1',
-  );
-  if (!title) throw new UserError('the title is empty');
-  return title;
+/** Bars or line breaks part the names. Semicolons do if there are neither, so that Steins;Gate can be written. */
+function readAliases(cell: string): string[] {
+  if (NO_VALUE.test(cell)) return [];
+  return cell.split(/[|\n]/.test(cell) ? /[|\n]/ : ';').map(name => cleanLine(name.normalize()));
 }
 
-function readPlatforms(cell: string): PlatformId[] {
-  if (!cell) throw new UserError('the platform is empty');
-  return (platformNamed(cell) ? [cell] : cell.split(/[,;]|[/|](?!\s*[sx]\b)/i)).map(name => {
-    const platform = platformNamed(name);
-    if (!platform) throw new UserError(`${quoted(name.trim())} is not a known platform (${PLATFORM_IDS.join(', ')})`);
-    return platform;
-  });
+function readPlatforms(cell: string): { ours: PlatformId[]; others: string[] } {
+  const whole = platformNamed(cell);
+  if (whole) return { ours: [whole], others: [] };
+  const parts = cell.split(/[,;\n]|[/|](?!\s*[sx]\b)/i).map(cleanLine);
+  const names = [...new Set(parts)].filter(Boolean);
+  if (names.length === 0) throw new UserError('the platform is empty');
+  return { ours: names.flatMap(name => platformNamed(name) ?? []), others: names.filter(name => !platformNamed(name)) };
 }
 
-/** A year, also as a spreadsheet writes the number (2017.0, 2,017), or a date that has one. */
+/** A year, also as a spreadsheet writes the number (2017.0, 2,017), or the earliest of the dates that have one. */
 function readYear(cell: string): number | null {
-  if (NO_VALUE.test(cell)) return null;
-  const years = cell.replace(/^([12])[.,\s'](\d{3})(?:[.,]0+)?$/, '$1$2').match(/(?<!\d)(?:1[89]|20)\d\d(?!\d)/g);
-  if (years?.length !== 1) throw new UserError(`${quoted(cell)} is not a year with four digits`);
-  return Number(years[0]);
+  const plain = cell.replace(/^([12])[.,\s'’](\d{3})(?:[.,]0+)?$/, '$1$2').replace(/^(\d{4})[01]\d[0-3]\d$/, '$1');
+  // Spreadsheets turn a bare year into a date in 1905.
+  const years = (plain.match(/(?<!\d)(?:19|20)\d\d(?!\d)/g) ?? [])
+    .map(Number)
+    .filter(year => year >= FIRST_CONSOLE_YEAR);
+  return years.length > 0 ? years.reduce((one, other) => Math.min(one, other)) : null;
 }
 
 function readUrls(cell: string): string[] {
@@ -109,18 +151,4 @@ function readUrls(cell: string): string[] {
       throw new UserError(`${quoted(url)} is not a web address. Addresses start with https:// and are split by spaces`);
     return new URL(url).href;
   });
-}
-
-function combined(first: GameRecord | undefined, next: GameRecord): GameRecord {
-  if (!first) return next;
-  const union = (field: 'screenshotUrls' | 'videoUrls'): string[] =>
-    [...new Set([...(first[field] ?? []), ...(next[field] ?? [])])].slice(0, MAX_URLS);
-  return {
-    ...first,
-    platforms: allPlatforms(first.platforms, next.platforms),
-    coverUrl: first.coverUrl ?? next.coverUrl,
-    screenshotUrls: union('screenshotUrls'),
-    videoUrls: union('videoUrls'),
-    description: first.description || next.description,
-  };
 }

@@ -3,9 +3,10 @@ import { UserError } from '../../infra/errors';
 import { wordsOf } from '../../infra/text/words';
 
 const COLUMN_NAMES = {
-  title: ['title', 'gametitle', 'name', 'game'],
-  platform: ['platform', 'platforms', 'console', 'system'],
-  year: ['year', 'releaseyear', 'released', 'releasedate'],
+  title: ['title', 'gametitle', 'gamename', 'productname', 'name', 'game'],
+  platform: ['platform', 'platforms', 'platformname', 'console', 'consolename', 'system'],
+  aliases: ['aliases', 'alias', 'othernames', 'alternativenames', 'alternatenames', 'alsoknownas', 'aka'],
+  year: ['year', 'releaseyear', 'yearofrelease', 'released', 'releasedate'],
   cover: ['cover', 'coverurl'],
   screenshots: ['screenshots', 'screenshot', 'screenshoturls'],
   videos: ['videos', 'video', 'videourls'],
@@ -15,6 +16,7 @@ export type Column = keyof typeof COLUMN_NAMES;
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const LINES_SEARCHED = 50;
+const OTHER_FORMATS = { JSON: /^\s*(\{\s*["}]|\[\s*[[{"\]])/, 'XML or HTML': /^\s*<(\?xml|!doctype|html|table)/i };
 
 export interface Header {
   line: number;
@@ -26,6 +28,11 @@ export interface Header {
 
 /** The header is the first line that names both required columns. It also shows which separator the file uses. */
 export function findHeader(text: string): Header {
+  const format = Object.entries(OTHER_FORMATS).find(([, start]) => start.test(text))?.[0];
+  if (format)
+    throw new UserError(
+      `Nothing was imported.\nThe file is ${format}, not CSV. Export it as CSV, with the columns “title” and “platform”`,
+    );
   for (const [index, line] of text.split('\n', LINES_SEARCHED).entries()) {
     for (const delimiter of DELIMITERS) {
       const cells = (Papa.parse<string[]>(line, { delimiter }).data[0] ?? []).map(cell => cell.trim());

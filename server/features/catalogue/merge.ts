@@ -1,96 +1,157 @@
-import type { PlatformId } from '../../../src/utils/rules/platforms';
 import { inBatches, insertAll } from '../../infra/db/bulk';
 import type { Db } from '../../infra/db/open';
 import { nextRevision } from '../../infra/db/revisions';
-import { joinLines, joinList, type Row, splitList } from '../../infra/db/schema';
+import type { Row } from '../../infra/db/schema';
 import { emptyTally, type Tally } from '../../infra/text/tally';
 import type { Progress } from '../../infra/text/terminal';
-import { allPlatforms, type GameRecord, titleKey } from './record';
+import { detailsFrom, type Sources } from './details';
+import { bestMatch, joined } from './identity';
+import type { GameRecord } from './record';
+import { groupByTitle, type Namesakes, type Release, releasesOf } from './releases';
 
 /** Without an id until it is inserted. */
 type Game = Omit<Row<'games'>, 'id'> & { id?: number };
 
+interface Options {
+  /** Nothing that is stored is replaced. */
+  onlyFillGaps?: boolean;
+}
+
+/** The stored games that a batch may be about. */
+interface Stored {
+  byId: Map<number, Row<'games'>>;
+  byIgdbId: Map<number | null, Game>;
+  byKey: Map<string, Game[]>;
+}
+
+/** All records with one title are in one batch, so batch borders decide nothing. The tally counts games. */
 export async function mergeGames(db: Db, records: GameRecord[], progress?: Progress): Promise<Tally> {
   const tally = emptyTally();
-  await inBatches(db, records, (transaction, batch) => mergeBatch(transaction, batch, tally), progress);
+  await inBatches(
+    db,
+    groupByTitle(records),
+    (transaction, titles) => mergeTitles(transaction, titles, tally),
+    progress,
+  );
   return tally;
 }
 
 /** Adds new games and fills in known ones. No game loses its id or a platform, so no ad breaks. Call it inside a transaction. */
-export async function mergeBatch(db: Db, records: GameRecord[], tally: Tally): Promise<void> {
-  if (records.length === 0) return;
-  const keys = records.map(record => titleKey(record.title));
-  const igdbIds = records.map(record => record.igdbId ?? 0);
-  const stored: Game[] = await db
-    .selectFrom('games')
-    .selectAll()
-    .where(game => game.or([game('titleKey', 'in', keys), game('igdbId', 'in', igdbIds)]))
-    .execute();
-  const byIgdbId = new Map(stored.map(game => [game.igdbId, game]));
-  const byTitle = new Map<string, Game[]>();
-  const remember = (game: Game): unknown => byTitle.set(game.titleKey, [...(byTitle.get(game.titleKey) ?? []), game]);
-  stored.forEach(remember);
+export async function mergeBatch(db: Db, records: GameRecord[], tally: Tally, options?: Options): Promise<void> {
+  if (records.length > 0) await mergeTitles(db, groupByTitle(records), tally, options);
+}
 
+async function mergeTitles(db: Db, titles: Namesakes[], tally: Tally, { onlyFillGaps }: Options = {}): Promise<void> {
+  const stored = await readStored(db, titles);
+  const survivorOf = (game: Game): Game => stored.byId.get(game.mergedInto ?? 0) ?? game;
+  const touched = new Map<Game, Sources & { before: Game }>();
+
+  for (const title of titles) {
+    const namesakes = title.keys.flatMap(key => stored.byKey.get(key) ?? []);
+    for (const release of inMatchingOrder(releasesOf(title), namesakes)) {
+      const known = release.igdbId ? stored.byIgdbId.get(release.igdbId) : undefined;
+      const found = known ? { entry: known, isSure: true } : findEntry(namesakes, release, survivorOf);
+      const entry = found?.entry ?? blankGame(release);
+      if (!found) namesakes.push(entry);
+      const game = survivorOf(entry);
+      const sources = touched.get(game) ?? { before: { ...game }, replacing: [], filling: [] };
+      touched.set(game, sources);
+      if (found && !found.isSure) continue;
+
+      // A second IGDB entry with the same title and year, or one that was merged away, does not speak for the game.
+      const isTwin = release.igdbId && game.igdbId && release.igdbId !== game.igdbId;
+      const replaces = !onlyFillGaps && !isTwin && entry === game;
+      const keptYear = replaces ? null : game.releaseYear;
+      Object.assign(game, joined(game, release), keptYear && { releaseYear: keptYear }, replaces && namingBy(release));
+      for (const record of release.records) sources[replaces ? 'replacing' : 'filling'].push(record);
+    }
+  }
+  await writeChanges(db, touched, tally);
+}
+
+async function readStored(db: Db, titles: Namesakes[]): Promise<Stored> {
+  const keys = titles.flatMap(title => title.keys);
+  const igdbIds = titles.flatMap(title => title.items.flatMap(record => record.igdbId ?? []));
+  const games = db.selectFrom('games').selectAll();
+  const byTitle = await games.where('titleKey', 'in', keys).where('isProvisional', '=', 0).execute();
+  const fromIgdb = igdbIds.length > 0 ? await games.where('igdbId', 'in', igdbIds).execute() : [];
+  const survivorIds = [...byTitle, ...fromIgdb].flatMap(game => game.mergedInto ?? []);
+  const survivors = survivorIds.length > 0 ? await games.where('id', 'in', survivorIds).execute() : [];
+
+  const byId = new Map([...byTitle, ...fromIgdb, ...survivors].map(game => [game.id, game]));
+  const oldestFirst = [...byId.values()].sort((one, other) => one.id - other.id);
+  const byKey = new Map<string, Game[]>();
+  for (const game of oldestFirst)
+    if (!game.isProvisional) byKey.set(game.titleKey, [...(byKey.get(game.titleKey) ?? []), game]);
+  return { byId, byKey, byIgdbId: new Map(oldestFirst.map(game => [game.igdbId, game])) };
+}
+
+/** A stored game goes to the release with its very year before one with a year near it can take it. */
+function inMatchingOrder(releases: Release[], stored: Game[]): Release[] {
+  const hasStoredYear = ({ releaseYear }: Release): number =>
+    Number(releaseYear !== null && stored.some(game => game.releaseYear === releaseYear));
+  return releases.sort((one, other) => hasStoredYear(other) - hasStoredYear(one));
+}
+
+/** A row without a year can be one of several stored games. It is then not a new game, and is sure of none. */
+function findEntry(
+  namesakes: Game[],
+  release: Release,
+  survivorOf: (game: Game) => Game,
+): { entry: Game; isSure: boolean } | undefined {
+  const { games, isAmongThem } = bestMatch(namesakes, release);
+  const isOneGame = new Set(games.map(survivorOf)).size === 1;
+  if (!isOneGame && !isAmongThem) return undefined;
+  const undated = games.find(game => survivorOf(game).releaseYear === null);
+  const entry = undated ?? games.find(game => game.mergedInto === null) ?? games[0];
+  return { entry, isSure: isOneGame || release.releaseYear !== null || undated !== undefined };
+}
+
+function blankGame({ title, titleKey, releaseYear }: Release): Game {
+  return {
+    title,
+    titleKey,
+    keyYear: releaseYear ?? 0,
+    releaseYear,
+    igdbId: null,
+    platforms: '',
+    platformYears: '',
+    coverUrl: null,
+    screenshotUrls: '',
+    videoUrls: '',
+    description: '',
+    otherNames: '',
+    popularity: 0,
+    isProvisional: 0,
+    mergedInto: null,
+    revision: 0,
+  };
+}
+
+/** IGDB's title and year replace a list's. */
+function namingBy({ igdbId, title, titleKey, releaseYear }: Release): Partial<Game> {
+  return igdbId ? { igdbId, title, titleKey, ...(releaseYear && { releaseYear }) } : {};
+}
+
+async function writeChanges(db: Db, touched: Map<Game, Sources & { before: Game }>, tally: Tally): Promise<void> {
   let revision = await nextRevision(db, 'games');
   const added: Game[] = [];
-  for (const [position, record] of records.entries()) {
-    const game = byIgdbId.get(record.igdbId ?? 0) ?? namesake(byTitle.get(keys[position]) ?? [], record);
-    if (!game) {
-      const blank = blankGame(record, keys[position], revision++);
-      added.push(Object.assign(blank, changesFor(blank, record)));
-      remember(blank);
+  for (const [game, { before, ...sources }] of touched) {
+    Object.assign(game, detailsFrom(game, sources));
+    if (game.id === undefined) {
+      added.push({ ...game, revision: revision++ });
       tally.added++;
       continue;
     }
-    const changes = changesFor(game, record);
-    Object.assign(game, changes);
-    const isChanged = Object.keys(changes).length > 0;
-    tally[isChanged ? 'updated' : 'unchanged']++;
-    if (isChanged && game.id)
-      await db
-        .updateTable('games')
-        .set({ ...changes, revision: revision++ })
-        .where('id', '=', game.id)
-        .execute();
+    const changes = Object.entries(game).filter(([field, value]) => value !== before[field as keyof Game]);
+    // What only helps later matching is no news to the operator.
+    tally[changes.some(([field]) => field !== 'platformYears') ? 'updated' : 'unchanged']++;
+    if (changes.length === 0) continue;
+    await db
+      .updateTable('games')
+      .set({ ...Object.fromEntries(changes), revision: revision++ })
+      .where('id', '=', game.id)
+      .execute();
   }
   await insertAll(db, 'games', added);
-}
-
-function namesake(games: Game[], { releaseYear, platforms, igdbId }: GameRecord): Game | undefined {
-  const sameYear =
-    games.find(game => game.keyYear === (releaseYear ?? 0)) ?? games.find(game => game.releaseYear === releaseYear);
-  if (sameYear || !igdbId) return sameYear;
-  // Lists often give a region's or a port's year, or none, where IGDB gives the first release.
-  return games.find(
-    game =>
-      game.igdbId === null &&
-      splitList<PlatformId>(game.platforms).some(platform => platforms.includes(platform)) &&
-      (game.releaseYear === null || releaseYear === null || Math.abs(game.releaseYear - releaseYear) <= 1),
-  );
-}
-
-function blankGame({ title, releaseYear }: GameRecord, key: string, revision: number): Game {
-  const empty = { igdbId: null, platforms: '', coverUrl: null, screenshotUrls: '', videoUrls: '', description: '' };
-  const unrated = { otherNames: '', popularity: 0, isProvisional: 0, mergedInto: null };
-  return { ...unrated, titleKey: key, keyYear: releaseYear ?? 0, title, releaseYear, revision, ...empty };
-}
-
-function changesFor(game: Game, record: GameRecord): Partial<Game> {
-  // A second IGDB entry with the same title and year only adds its platforms.
-  const isTwin = record.igdbId && game.igdbId && record.igdbId !== game.igdbId;
-  const wanted: Partial<Game> = {
-    platforms: joinList(allPlatforms(splitList(game.platforms), record.platforms)),
-    ...(record.igdbId && !isTwin && { igdbId: record.igdbId, title: record.title, releaseYear: record.releaseYear }),
-    ...(!isTwin && {
-      coverUrl: record.coverUrl,
-      screenshotUrls: joinList(record.screenshotUrls ?? []),
-      videoUrls: joinList(record.videoUrls ?? []),
-      description: record.description,
-      popularity: record.popularity,
-      otherNames: joinLines(record.otherNames ?? []),
-    }),
-  };
-  return Object.fromEntries(
-    Object.entries(wanted).filter(([field, value]) => value && value !== game[field as keyof Game]),
-  );
 }

@@ -167,4 +167,5 @@ export const STARTER_GAMES: GameRecord[] = GAMES.map(([title, releaseYear, platf
   platforms: splitList(platforms),
   description,
   popularity: WELL_KNOWN,
+  isFirstYear: true,
 }));

@@ -25,13 +25,16 @@ export interface Tables {
   };
   games: {
     id: Generated<number>;
-    /** With `keyYear`, the identity that imports match on. Neither changes once set. */
+    /** What imports look a title up by. Remakes and namesakes share it. */
     titleKey: string;
+    /** The year that the entry was made with, or 0. Only 0.1.0 read it. */
     keyYear: number;
     igdbId: number | null;
     title: string;
     releaseYear: number | null;
     platforms: string;
+    /** The years that imports gave for its platforms, as in `ps3:2013 ps4:2014`. */
+    platformYears: Generated<string>;
     coverUrl: string | null;
     screenshotUrls: string;
     videoUrls: string;

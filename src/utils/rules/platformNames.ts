@@ -24,12 +24,19 @@ const USUAL_NAMES: Names = {
 /** These name a platform in a list's platform column. In a search they are likelier the start of a title. */
 const LIST_CODES: Names = {
   switch: ['NS'],
-  xboxseries: ['XS'],
+  gamecube: ['GCube'],
+  snes: ['SFC'],
+  nes: ['FC', 'Family Computer'],
+  '3ds': ['N3DS'],
+  ds: ['DSi'],
+  xboxseries: ['XS', 'XBSX'],
+  xboxone: ['XBO', 'X1'],
+  xbox360: ['XB360'],
   xbox: ['XB'],
   dreamcast: ['DC'],
   saturn: ['SAT'],
-  megadrive: ['GEN', 'MD', 'SMD'],
-  mastersystem: ['SMS'],
+  megadrive: ['GEN', 'MD', 'SMD', 'Mega Drive Genesis', 'Genesis Mega Drive'],
+  mastersystem: ['SMS', 'Master System Mark III'],
   gamegear: ['GG'],
   other: ['Other'],
 };
@@ -62,9 +69,14 @@ const IN_SEARCHES = new Map<string, PlatformId[]>([
   ...Object.entries(FAMILIES).map(([name, ids]): [string, PlatformId[]] => [nameKey(name), ids]),
 ]);
 
-/** The platform that a list's cell names. */
+const REGION = /\b(pal|ntsc(-[uj])?|jp|jpn|japan|japanese|eu|eur|europe|uk|us|usa|na|asia|asian english)\b/gi;
+const REMARK = /\([^()]*\)|\[[^[\]]*\]/g;
+
+/** The platform that a list's cell names, also with a region, a remark in brackets or its maker before a dash. */
 export function platformNamed(name: string): PlatformId | undefined {
-  return IN_LISTS.get(nameKey(name));
+  const known = (text: string): PlatformId | undefined => IN_LISTS.get(nameKey(text));
+  const bare = (): string => name.replace(REMARK, '').replace(REGION, '');
+  return known(name) ?? known(bare().replace(/^(nintendo|sony|microsoft|sega) - /i, ''));
 }
 
 /** The platforms that these words of a search mean. */

@@ -5,6 +5,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   const steps = [
     games.addColumn('otherNames', 'text', column => column.notNull().defaultTo('')),
     games.addColumn('popularity', 'integer', column => column.notNull().defaultTo(0)),
+    games.addColumn('platformYears', 'text', column => column.notNull().defaultTo('')),
     db.schema.dropIndex('gamesByTitle'),
     db.schema.createIndex('gamesByTitle').on('games').column('titleKey'),
   ];
