@@ -9,7 +9,8 @@ type Fact =
   | 'photosMovedUpTo'
   | 'filesUpgraded'
   | 'gamesRekeyedUpTo'
-  | 'catalogueUpgraded';
+  | 'catalogueUpgraded'
+  | 'namesIndexedUpTo';
 
 export async function readFact<Value>(db: Db, name: Fact): Promise<Value | null> {
   const row = await db.selectFrom('facts').select('value').where('name', '=', name).executeTakeFirst();
