@@ -6,7 +6,7 @@ import { photosFolder, UNFINISHED_BACKUP } from './dataFolder';
 import { mergeBatch } from './features/catalogue/merge';
 import { STARTER_GAMES } from './features/catalogue/starterGames';
 import { insertTowns } from './features/places/towns';
-import { doOnce, readFact } from './infra/db/facts';
+import { doOnce, readFact, writeFact } from './infra/db/facts';
 import { DATABASE_FILE, openDatabase } from './infra/db/open';
 import { UserError } from './infra/errors';
 import { localTransport } from './infra/mail/localMail';
@@ -54,7 +54,10 @@ export async function openMarketplace(
     printError(`Setting up ${settings.dataDir}`);
     await insertTowns(transaction);
     await mergeBatch(transaction, STARTER_GAMES, emptyTally());
+    await writeFact(transaction, 'catalogueUpgraded', true);
   });
+  if (!(await readFact(db, 'catalogueUpgraded')))
+    await (await import('./upgrade/upgradeCatalogue.js')).upgradeCatalogue(context);
   return context;
 }
 

@@ -14,8 +14,8 @@ export async function importGamesFile(settings: Settings, file: string): Promise
   const { games, rows, notices } = parseGames(await readTextFile(file));
   notices.forEach(printError);
   await withMarketplace(settings, false, async ({ db }) => {
-    const tally = await mergeGames(db, games, progressPrinter('games'));
-    return `${count(rows)} rows, ${count(games.length)} games: ${tallyText(tally)}`;
+    const tally = await mergeGames(db, games, progressPrinter('titles'));
+    return `${count(rows)} rows, ${count(tally.added + tally.updated + tally.unchanged)} games: ${tallyText(tally)}`;
   });
 }
 

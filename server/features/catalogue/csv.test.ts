@@ -14,15 +14,16 @@ const ROWS = [
 ];
 const read = text => parseGames(decodeText(Buffer.from(text)));
 
-test('rows with one title and year are one game', () => {
+test('each row is read', () => {
   expect(read(Papa.unparse(ROWS)).games).toMatchObject([
     {
       title: 'Moon; Farmer, 2',
       releaseYear: 2019,
-      platforms: ['switch', 'ps4'],
+      platforms: ['ps4'],
       screenshotUrls: ROWS[1][3].split(' '),
       description: 'Two\n"lines"',
     },
+    { releaseYear: 2019, platforms: ['switch'] },
     { releaseYear: null, platforms: ['wii'] },
   ]);
 });
@@ -77,9 +78,103 @@ test('marks left by lists and spreadsheets are undone, and the operator is told 
 });
 
 test.each([
-  ['title,platform\n"A\nB",ps4\n\nC,Gamecub', 'Line 5: “Gamecub” is not a known platform'],
+  ['XB', 'xbox'],
+  ['GB', 'gameboy'],
+  ['GBA', 'gba'],
+  ['GEN', 'megadrive'],
+  ['PAL Playstation 4', 'ps4'],
+  ['JP Nintendo Switch', 'switch'],
+  ['PAL Xbox Series X', 'xboxseries'],
+  ['GameCube (NTSC-U)', 'gamecube'],
+  ['PlayStation 2 PAL', 'ps2'],
+  ['Nintendo - Nintendo DS', 'ds'],
+  ['Sega - Mega Drive - Genesis', 'megadrive'],
+])('the platform %s is %s', (name, id) =>
+  expect(read(`product-name,console-name\nA,${name}`).games).toMatchObject([{ title: 'A', platforms: [id] }]),
+);
+
+test('rows on other platforms are skipped and counted by platform', () => {
+  const { games, rows, notices } = read('title,platform\nA,Amiga\nB,PC\nC,ps4\nD,pc\nE,"PC, Wii"\n,PC');
+  expect(games.map(game => [game.title, game.platforms])).toEqual([
+    ['C', ['ps4']],
+    ['E', ['wii']],
+  ]);
+  expect(rows).toBe(6);
+  expect(notices.join('\n')).toMatch(
+    /^Skipped 4 rows.*\n +“PC”: 4 rows, first on line 3\n +“Amiga”: 1 row, first on line 2$/,
+  );
+});
+
+test.each([
+  ['03/03/17', null, true],
+  ['Mar-17', null, true],
+  ['42797', null, true],
+  ['TBA', null, false],
+  ['03/03/2017', 2017, false],
+  ['20170303', 2017, false],
+  ['2003 (EU) 2002 (JP)', 2002, false],
+])('the year %s is %s', (cell, year, isNoticed) => {
+  const { games, notices } = read(`title,platform,year\nA,ps4,${cell}`);
+  expect(games[0].releaseYear).toBe(year);
+  expect(notices).toEqual(isNoticed ? [expect.stringContaining(`line 2 (“${cell}”)`)] : []);
+});
+
+test.each([
+  [
+    'Wario Land: Shake It! - •Wario Land: The Shake DimensionPAL',
+    'Wario Land: Shake It!',
+    'Wario Land: The Shake Dimension',
+  ],
+  ['Moon Farmer - •Tsuki no Nōka JP - •Lunar FarmEU/AUS[a]', 'Moon Farmer', 'Tsuki no Nōka|Lunar Farm'],
+  ['Moon Farmer•Tsuki no NōkaAsia', 'Moon Farmer', 'Tsuki no Nōka'],
+  ['Moon FarmerUK - Lunar Farm NA - Mondbauer 2GER', 'Moon Farmer', 'Lunar Farm|Mondbauer 2'],
+  ['Moon Farmer EXJP', 'Moon Farmer EX', ''],
+  ['Moon Farmer PAL', 'Moon Farmer', ''],
+  ['Moon Farmer (Wii)JP', 'Moon Farmer', ''],
+  ['Moon Farmer (Europe) (En,Fr,De) (Rev 1)', 'Moon Farmer', ''],
+  ['Moon Farmer (video game)', 'Moon Farmer', ''],
+  ['Farm Pack - (Moon, Mars, Venus)', 'Farm Pack', 'Moon, Mars, Venus'],
+  ['Moon Farmer, The: Harvest', 'The Moon Farmer: Harvest', ''],
+])('the listed title %s is %s', (cell, title, names) => {
+  const [game] = read(Papa.unparse([ROWS[0], [cell, 'wii']])).games;
+  expect([game.title, game.otherNames?.join('|')]).toEqual([title, names]);
+});
+
+test.each([
+  'A Disney•Pixar Adventure',
+  'Moon Farmer - Season Two',
+  'Moon Farmer (Deluxe Edition)',
+  'Moon Farmer (2)',
+  'Moon Farmer (DC)',
+  'Daytona USA',
+  'inFAMOUS',
+  'Dance: PAL',
+  'Climbing NEPAL',
+  'MY BEST PAL',
+  'The Good, The Bad',
+])('the title %s is left as it is', title =>
+  expect(read(Papa.unparse([ROWS[0], [title, 'wii']])).games).toMatchObject([{ title, otherNames: [] }]),
+);
+
+test('whatever debris a title has, a title is left', () => {
+  const piece = fc.constantFrom('Moon', ' ', ' - ', '•', 'JP', 'PAL', '(', ')', '(Wii)', '(2001)', '[1]', ', The');
+  fc.assert(
+    fc.property(fc.array(piece, { maxLength: 10 }), pieces => {
+      const [game] = read(Papa.unparse([ROWS[0], [`Z${pieces.join('')}`, 'wii']])).games;
+      expect(game.title).toMatch(/^(The )?Z/);
+    }),
+    { seed: 9, numRuns: 500 },
+  );
+});
+
+test.each([
+  ['title,platform\n"A\nB",ps4\n\nC,', 'Line 5: the platform is empty'],
+  ['title,platform\nA,PC\nB,pc', /Nothing was imported[^]*“PC”: 2 rows[^]*The platforms are switch/],
+  ['[{"title": "A", "platform": "ps4"}]', 'is JSON, not CSV'],
+  ['{\n  "games": []\n}', 'is JSON, not CSV'],
+  ['[["title","platform"],\n["A","ps4"]]', 'is JSON, not CSV'],
+  ['<?xml version="1.0"?><games/>', 'is XML or HTML, not CSV'],
   ['title,platform\n,ps4', 'Line 2: the title is empty'],
-  ['title,platform,year\nA,ps4,19', 'Line 2: “19” is not a year'],
   ['title,platform\nA, B,ps4', 'Line 2: it has more values'],
   ['title,platform,cover\nA,ps4,javascript:alert(1)', 'is not a web address'],
   ['title,platform\nA,ps4\n"B,ps4\nC,ps4', 'Line 3: a quoted value'],

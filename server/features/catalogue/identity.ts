@@ -135,7 +135,9 @@ function reasonOnSharedPlatforms(
   const lastYearOfPort = (launch: number): number =>
     launch >= firstYear ? launch + SPAN.knownPortToNewConsole : firstYear + SPAN.knownPort;
   const mayBePort = newcomer.igdbId === null && yearsThere.length === 0 && year > firstYear;
-  return mayBePort && launchesOf(shared).some(launch => year <= lastYearOfPort(launch)) ? 'knownPort' : undefined;
+  return mayBePort && launchesOf(shared).some(launch => year >= launch && year <= lastYearOfPort(launch))
+    ? 'knownPort'
+    : undefined;
 }
 
 function reasonOnOtherPlatforms(game: Identity, newcomer: Identity): Reason | undefined {

@@ -14,7 +14,7 @@ const FOOTNOTE = /(?<=\S) ?\[(?:note \d+|\d+|[a-z]{1,2}|citation needed)\]/g;
 // A region's code was a superscript, so it is mostly glued to the name.
 const CODE = '(?:JP|PAL|NA|EU|AUS?|UK|KO|GER|FRA|SPA|ITA)';
 const MORE_CODES = `(?:[,/] ?${CODE})*$`;
-const GLUED_REGION = new RegExp(`(?:(?<=[\\p{Ll}\\d!?)']|II)${CODE}|(?<=\\p{Ll}.*\\p{Lu})JP)${MORE_CODES}`, 'u');
+const GLUED_REGION = new RegExp(`(?:(?<=[\\p{Ll}\\d!?)'~]|II)${CODE}|(?<=\\p{Ll}.*\\p{Lu})JP)${MORE_CODES}`, 'u');
 const SPACED_REGION = new RegExp(`(?<=\\p{Ll}.*[^:]) (?:JP|PAL|EU|NTSC(?:-[UJ])?)${MORE_CODES}`, 'u');
 const ANY_REGION = new RegExp(` ?(?:${CODE}|Asia)${MORE_CODES}`);
 

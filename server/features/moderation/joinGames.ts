@@ -1,12 +1,13 @@
 import type { Updateable } from 'kysely';
 import type { Context } from '../../context';
-import { joinLines, joinList, type Row, splitLines, splitList, type Tables } from '../../infra/db/schema';
+import { joinList, type Row, splitLines, splitList, type Tables } from '../../infra/db/schema';
 import { inTransaction, type Transaction } from '../../infra/db/transaction';
 import { UserError } from '../../infra/errors';
 import { ROWS_PER_STEP, steppedJob, workInSteps } from '../../infra/jobs/steps';
 import { ADS_PER_STEP, updateAd } from '../ads/store';
 import { currentGameId, findGame, gamesJoinedTo, updateGame } from '../catalogue/games';
-import { allPlatforms, titleKey } from '../catalogue/record';
+import { withOtherNames } from '../catalogue/otherNames';
+import { allPlatforms } from '../catalogue/record';
 
 type Game = Row<'games'>;
 
@@ -86,15 +87,10 @@ async function joinRows({ db }: Transaction, from: Game, into: Game): Promise<vo
 }
 
 function gainsOf(into: Game, from: Game): Updateable<Tables['games']> {
-  const names = splitLines(into.otherNames);
-  const keys = new Set([into.title, ...names].map(name => titleKey(name)));
-  for (const name of from.isProvisional ? [] : [from.title, ...splitLines(from.otherNames)]) {
-    if (!keys.has(titleKey(name))) names.push(name);
-    keys.add(titleKey(name));
-  }
+  const names = from.isProvisional ? [] : [from.title, ...splitLines(from.otherNames)];
   return {
     platforms: joinList(allPlatforms(splitList(into.platforms), splitList(from.platforms))),
-    otherNames: joinLines(names),
+    otherNames: withOtherNames(into.title, into.otherNames, names),
     igdbId: into.igdbId ?? from.igdbId,
     releaseYear: into.releaseYear ?? from.releaseYear,
     coverUrl: into.coverUrl ?? from.coverUrl,

@@ -1,0 +1,202 @@
+import fc from 'fast-check';
+import { openDatabase } from '../../infra/db/open';
+import { splitLines } from '../../infra/db/schema';
+import { marketForEachTest } from '../../testing/eachTest';
+import { joinGames } from '../moderation/joinGames';
+import { parseGames } from './csv';
+import { mergeGames } from './merge';
+import { MAX_OTHER_NAMES } from './otherNames';
+import { titleKey } from './record';
+
+const importRows = (db, rows) =>
+  mergeGames(db, parseGames(['title,platform,year,aliases,cover', ...rows].join('\n')).games);
+const allGames = db => db.selectFrom('games').selectAll().orderBy('id').execute();
+
+describe('beside the starter catalogue', () => {
+  const market = marketForEachTest();
+  const load = (...rows) => importRows(market.context.db, rows);
+  const named = async (...titles) =>
+    (await allGames(market.context.db)).filter(
+      game => !game.mergedInto && titles.map(titleKey).includes(game.titleKey),
+    );
+
+  const ONE_GAME = [
+    ['Grand Theft Auto V,ps3,2013', 'Grand Theft Auto V,ps4,2014', 'Grand Theft Auto V,ps5,2022'],
+    ['Grand Theft Auto 5,ps4,2014'],
+    ['Metroid Prime,GameCube,2003'],
+    ['Minecraft,ps5,'],
+    ['Cuphead,ps4,2020'],
+    ['Final Fantasy 7,ps1,1997'],
+    ['Final Fantasy 10,ps2,2001'],
+    ["Baldur's Gate III,ps5,2023"],
+    ['Ratchet and Clank: Rift Apart,ps5,2021'],
+    ['"Legend of Zelda, The - The Wind Waker",gamecube,2003'],
+    ['Legend of Zelda: Ocarina of Time,n64,'],
+  ];
+  test.each(ONE_GAME.map(rows => [rows]))('%j is a starter game', async rows => {
+    const before = await allGames(market.context.db);
+    for (const row of rows) await load(row);
+    const identities = games => games.map(game => [game.id, game.title, game.releaseYear]);
+    expect(identities(await allGames(market.context.db))).toEqual(identities(before));
+  });
+
+  test.each([
+    'Resident Evil 4,ps5,2023',
+    'Resident Evil 4,ps5,',
+    'Resident Evil 2,ps4,2019',
+    'God of War,ps2,2005',
+    'God of War,ps2,',
+    'Shadow of the Colossus,ps4,2018',
+    'Shadow of the Colossus,ps4,',
+    "Demon's Souls,ps3,",
+    'GoldenEye 007,wii,2010',
+  ])('%s is not the starter game of that name', async row => {
+    expect(await load(row)).toEqual({ added: 1, updated: 0, unchanged: 0 });
+  });
+
+  test('a file with only titles and platforms adds the platform to the stored game', async () => {
+    const { id } = await market.visitor.game('minecraft');
+    await mergeGames(market.context.db, parseGames('title,platform\nMinecraft,PS5').games);
+    expect((await market.visitor.get(`/games/${id}`)).platforms).toContain('ps5');
+  });
+
+  test('a row without a year joins the namesake on its platform', async () => {
+    await load("Demon's Souls,ps3,2009", "Demon's Souls,ps5,,,https://example.com/5.jpg");
+    expect(await named("Demon's Souls")).toMatchObject([
+      { releaseYear: 2020, platforms: 'ps5', coverUrl: 'https://example.com/5.jpg' },
+      { releaseYear: 2009, platforms: 'ps3', coverUrl: null },
+    ]);
+  });
+
+  test('a row that could be either of two games is not a third, and changes neither', async () => {
+    await load('Game of Thrones,ps3,2012', 'Game of Thrones,ps3,2014');
+    expect(await load('Game of Thrones,ps3,,,https://example.com/c.jpg')).toMatchObject({ added: 0, updated: 0 });
+  });
+
+  test('a merged duplicate does not come back, and its rows reach the game that stayed', async () => {
+    await load('Moon Farmer,ps4,2019,,https://example.com/1.jpg', 'Lunar Farm,ps4,2016,,https://example.com/2.jpg');
+    const [[into], [from]] = [await named('Moon Farmer'), await named('Lunar Farm')];
+    await joinGames(market.context, from.id, into.id);
+    await load('Lunar Farm,ps4,2016,,https://example.com/2.jpg', 'Lunar Farm,xboxone,2017,Mondbauer');
+    expect(await named('Moon Farmer', 'Lunar Farm')).toMatchObject([
+      {
+        id: into.id,
+        releaseYear: 2019,
+        platforms: 'ps4 xboxone',
+        otherNames: 'Lunar Farm\nMondbauer',
+        coverUrl: into.coverUrl,
+      },
+    ]);
+  });
+
+  test('a provisional game is not matched', async () => {
+    await load('Moon Farmer,ps4,2019');
+    await market.context.db.updateTable('games').set({ isProvisional: 1 }).where('title', '=', 'Moon Farmer').execute();
+    expect(await load('Moon Farmer,ps4,2019')).toMatchObject({ added: 1 });
+  });
+
+  test('other names accumulate without repeats, and no later import takes them or the popularity away', async () => {
+    const [{ popularity }] = await named('Pokémon Sword');
+    await load('Pokemon Sword,switch,2019,Pokémon Schwert; Pokémon Épée; POKEMON SWORD');
+    await load('Pokémon Sword,switch,,pokemon schwert|Sword;Gate');
+    await load('Pokémon Sword,switch,2019');
+    const [game] = await named('Pokémon Sword');
+    expect(splitLines(game.otherNames)).toEqual(['Pokémon Schwert', 'Pokémon Épée', 'Sword;Gate']);
+    expect([game.popularity, popularity > 0]).toEqual([popularity, true]);
+
+    await load(
+      `Pokémon Sword,switch,2019,${'n'.repeat(301)}|${Array.from({ length: 99 }, (_, n) => `Name ${n}`).join('|')}`,
+    );
+    const names = splitLines((await named('Pokémon Sword'))[0].otherNames);
+    expect([names.length, names[0], names[3]]).toEqual([MAX_OTHER_NAMES, 'Pokémon Schwert', 'Name 0']);
+  });
+
+  test('a regional name in a list’s title becomes another name', async () => {
+    await load('Wario Land: Shake It! - •Wario Land: The Shake DimensionPAL,wii,2008');
+    expect(await named('Wario Land: Shake It!')).toMatchObject([
+      { title: 'Wario Land: Shake It!', otherNames: 'Wario Land: The Shake Dimension' },
+    ]);
+  });
+
+  test('IGDB’s original does not take a list’s remake, though it was ported to that console', async () => {
+    await load('Moon Farmer,ps4,2016');
+    const fromIgdb = (igdbId, releaseYear, platforms) =>
+      mergeGames(market.context.db, [{ igdbId, title: 'Moon Farmer', releaseYear, platforms }]);
+    await fromIgdb(1, 1993, ['snes', 'ps4']);
+    await fromIgdb(2, 2016, ['ps4', 'switch']);
+    await load('Moon Farmer,switch,2018');
+    expect(await named('Moon Farmer')).toMatchObject([{ igdbId: 2 }, { igdbId: 1 }]);
+  });
+});
+
+/** What an empty catalogue holds after these files, and whether importing the last again wrote anything. */
+async function catalogueAfter(...files) {
+  const db = await openDatabase(':memory:');
+  for (const rows of files) await importRows(db, rows);
+  const games = await allGames(db);
+  await importRows(db, files.at(-1));
+  expect(await allGames(db)).toEqual(games);
+  await db.destroy();
+  return games.map(game => JSON.stringify({ ...game, id: 0, revision: 0 })).sort();
+}
+
+test.each([
+  [1, 'Metroid Prime,gamecube,2002', 'Metroid Prime,gamecube,2003'],
+  [1, 'Final Fantasy 7,ps1,1997', 'Final Fantasy VII,ps1,1997'],
+  [1, 'Ratchet and Clank,ps2,2002', 'Ratchet & Clank,ps2,2002'],
+  [1, "Baldur's Gate 3,ps5,2023", "Baldur's Gate III,xboxseries,2023"],
+  [1, 'Moon Farmer,ps4,2016', 'Moon Farmer,switch,2018'],
+  [1, 'Moon Farmer,ps4,', 'Moon Farmer,ps5,'],
+  [1, 'Moon Farmer,ps4,', 'Moon Farmer,ps4,2019'],
+  [1, 'Moon Farmer,other,1982', 'Moon Farmer,other,'],
+  [1, 'Doom (2016),switch,2017', 'Doom,ps4,2016'],
+  [2, 'Doom (1993),switch,2019', 'Doom (2016),switch,2017'],
+  [2, 'Resident Evil 4,gamecube,2005', 'Resident Evil 4,ps5,2023'],
+  [2, 'Game of Thrones,ps3,2012', 'Game of Thrones,ps3,2014'],
+  [2, 'Mega Man X,snes,1993', 'Mega Man 10,wii,2010'],
+  [2, 'Mega Man X,wii,2011', 'Mega Man 10,wii,2010'],
+  [2, 'Mega Man X,wii,', 'Mega Man 10,wii,'],
+  [2, 'Mega Man V,gameboy,', 'Mega Man 5,nes,'],
+  [2, 'Spider-Man,ps1,2000', 'Spider-Man,gamecube,2002'],
+  [2, 'Tomb Raider,ps1,', 'Tomb Raider,ps3,'],
+  [2, 'Final Fantasy I-II,nes,1994', 'Final Fantasy XII,nes,1994'],
+  [2, 'N+,ps4,2015', 'N++,ps4,2015'],
+  [2, 'The Bridge,ps4,2015', 'Bridge,ps4,2015'],
+])('%i from %s and %s, in one file or in two', async (count, one, other) => {
+  expect(await catalogueAfter([one, other])).toHaveLength(count);
+  expect(await catalogueAfter([one], [other])).toHaveLength(count);
+  expect(await catalogueAfter([other], [one])).toHaveLength(count);
+});
+
+const anyRows = fc.array(
+  fc
+    .tuple(
+      fc.constantFrom('Moon V', 'moon 5', 'Moon X', 'Moon 10'),
+      fc.constantFrom('ps2', 'ps3', 'xbox360', 'ps4', 'switch', 'ps5', 'other', 'ps3/ps5'),
+      fc.oneof(fc.constant(''), fc.integer({ min: 2010, max: 2019 })),
+      fc.constantFrom('', 'Luna', 'Mond'),
+      fc.constantFrom('', 'https://example.com/1.jpg', 'https://example.com/2.jpg'),
+    )
+    .map(cells => cells.join()),
+  { minLength: 1, maxLength: 12, size: 'max' },
+);
+
+test('the order of rows decides nothing, and a second import writes nothing', async () => {
+  const orders = anyRows.chain(rows =>
+    fc.tuple(fc.constant(rows), fc.shuffledSubarray(rows, { minLength: rows.length })),
+  );
+  await fc.assert(
+    fc.asyncProperty(anyRows, orders, async (earlier, [rows, shuffled]) => {
+      expect(await catalogueAfter(shuffled)).toEqual(await catalogueAfter(rows));
+      expect(await catalogueAfter(earlier, shuffled)).toEqual(await catalogueAfter(earlier, rows));
+    }),
+    { seed: 9, numRuns: Number(process.env.RUNS ?? 60) },
+  );
+}, 200_000);
+
+test('rows of one title are matched together, however far apart they are in the file', async () => {
+  const filler = Array.from({ length: 1_200 }, (_, n) => `Filler ${n},wii,2009`);
+  const rows = ['Moon Farmer,ps3,2011', 'Moon Farmer,ps4,2015', 'Moon Farmer,xbox360,2013', 'Moon Farmer,xboxone,2014'];
+  const games = await catalogueAfter([...rows.slice(0, 2), ...filler, ...rows.slice(2)]);
+  expect(games.filter(game => game.includes('Moon Farmer'))).toHaveLength(1);
+});

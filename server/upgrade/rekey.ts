@@ -1,0 +1,71 @@
+import { updateGame } from '../features/catalogue/games';
+import { platformYearsOf } from '../features/catalogue/identity';
+import { readListedTitle } from '../features/catalogue/listedTitle';
+import { withOtherNames } from '../features/catalogue/otherNames';
+import { titleKey } from '../features/catalogue/record';
+import { STARTER_GAMES } from '../features/catalogue/starterGames';
+import { inBatches } from '../infra/db/bulk';
+import { readFact, writeFact } from '../infra/db/facts';
+import type { Db } from '../infra/db/open';
+import { type Row, splitList } from '../infra/db/schema';
+import { progressPrinter } from '../infra/text/terminal';
+
+const GAMES_PER_BATCH = 500;
+const STARTERS = new Set(STARTER_GAMES.map(game => `${titleKey(game.title)} ${game.releaseYear}`));
+
+/** Reads stored titles as an import now reads a list's. */
+export async function rekeyGames(db: Db): Promise<void> {
+  const progress = progressPrinter('titles upgraded');
+  const rekeyBatch = async (transaction: Db): Promise<number> => {
+    const upTo = (await readFact<number>(transaction, 'gamesRekeyedUpTo')) ?? 0;
+    const games = await transaction
+      .selectFrom('games')
+      .selectAll()
+      .where('id', '>', upTo)
+      .where('isProvisional', '=', 0)
+      .orderBy('id')
+      .limit(GAMES_PER_BATCH)
+      .execute();
+    for (const game of games) await updateGame(transaction, game.id, rekeyed(game));
+    await writeFact(transaction, 'gamesRekeyedUpTo', games.at(-1)?.id ?? upTo);
+    return games.length;
+  };
+  for (let total = 0, done; (done = await db.transaction().execute(rekeyBatch));) progress((total += done));
+}
+
+function rekeyed(game: Row<'games'>): Partial<Row<'games'>> {
+  const listed = game.igdbId ? undefined : readListedTitle(game.title);
+  const title = listed?.title || game.title;
+  const releaseYear = listed?.year ?? game.releaseYear;
+  const key = titleKey(title);
+  const isFirstYear = game.igdbId !== null || STARTERS.has(`${key} ${releaseYear}`);
+  return {
+    title,
+    titleKey: key,
+    releaseYear,
+    platformYears: platformYearsOf({ title, releaseYear, platforms: splitList(game.platforms), isFirstYear }),
+    otherNames: withOtherNames(title, game.otherNames, listed?.otherNames ?? []),
+  };
+}
+
+/** A member who asked for one game on one platform in two writings keeps one request. */
+export async function rekeyRequests(db: Db): Promise<void> {
+  const requests = await db.selectFrom('gameRequests').selectAll().orderBy('id').execute();
+  const outdated = requests.filter(request => request.titleKey !== titleKey(request.title));
+  await inBatches(db, outdated, async (transaction, batch) => {
+    for (const { id, userId, title, platformId } of batch) {
+      const twin = await transaction
+        .selectFrom('gameRequests')
+        .select('id')
+        .where('userId', '=', userId)
+        .where('titleKey', '=', titleKey(title))
+        .where('platformId', platformId === null ? 'is' : '=', platformId)
+        .where('id', '!=', id)
+        .executeTakeFirst();
+      const change = twin
+        ? transaction.deleteFrom('gameRequests').where('id', '=', id)
+        : transaction.updateTable('gameRequests').set('titleKey', titleKey(title)).where('id', '=', id);
+      await change.execute();
+    }
+  });
+}
