@@ -8,6 +8,8 @@ type Fact =
   | 'postcodeCountries'
   | 'photosMovedUpTo'
   | 'filesUpgraded'
+  | 'gamesRekeyedUpTo'
+  | 'catalogueUpgraded'
   | 'namesIndexedUpTo';
 
 export async function readFact<Value>(db: Db, name: Fact): Promise<Value | null> {
