@@ -1,8 +1,10 @@
 import { moveAdsToPlace } from './features/ads/followSeller';
+import { requestMail } from './features/catalogue/requestMail';
 import { declineOffers } from './features/deals/declineOffers';
 import { offerMail, writtenOfferMail } from './features/deals/offerMail';
 import { clearExpiredSignIns } from './features/members/clearExpiredSignIns';
 import { signInMail } from './features/members/signInMail';
+import { followJoinedGame } from './features/moderation/joinGames';
 import { erasePhotoFiles } from './features/photos/files';
 import { clearUnattachedPhotos } from './features/photos/store';
 import { eraseMember } from './features/privacy/deleteAccount';
@@ -17,10 +19,12 @@ export const JOBS: Job<unknown>[] = [
   erasePhotoFiles,
   clearUnattachedPhotos,
   clearStaleUploads,
+  requestMail,
   moveAdsToPlace,
   offerMail,
   writtenOfferMail,
   declineOffers,
+  followJoinedGame,
   eraseMember,
   eraseTraces,
   eraseFragments,
