@@ -3,12 +3,14 @@ import type { Db } from './open';
 /** What a data folder remembers about itself. */
 type Fact =
   | 'starterData'
-  | 'starterGames'
   | 'demoSamples'
   | 'igdbSync'
   | 'postcodeCountries'
   | 'photosMovedUpTo'
-  | 'filesUpgraded';
+  | 'filesUpgraded'
+  | 'gamesRekeyedUpTo'
+  | 'catalogueUpgraded'
+  | 'namesIndexedUpTo';
 
 export async function readFact<Value>(db: Db, name: Fact): Promise<Value | null> {
   const row = await db.selectFrom('facts').select('value').where('name', '=', name).executeTakeFirst();

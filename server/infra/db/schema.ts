@@ -25,13 +25,16 @@ export interface Tables {
   };
   games: {
     id: Generated<number>;
-    /** With `keyYear`, the identity that imports match on. Neither changes once set. */
+    /** What imports look a title up by. Remakes and namesakes share it. */
     titleKey: string;
+    /** The year that the entry was made with, or 0. Only 0.1.0 read it. */
     keyYear: number;
     igdbId: number | null;
     title: string;
     releaseYear: number | null;
     platforms: string;
+    /** The years that imports gave for its platforms, as in `ps3:2013 ps4:2014`. */
+    platformYears: Generated<string>;
     coverUrl: string | null;
     screenshotUrls: string;
     videoUrls: string;
@@ -46,13 +49,18 @@ export interface Tables {
     mergedInto: number | null;
     revision: number;
   };
+  /** The keys of a game's names, other than its `titleKey`. */
+  gameNames: { nameKey: string; gameId: number };
   gameRequests: {
+    id: Generated<number>;
     userId: number;
     titleKey: string;
     title: string;
     platformId: PlatformId | null;
     /** The provisional game, if the member listed it anyway. */
     gameId: number | null;
+    /** The catalogue was seen to lack it, so its arrival is news. */
+    wasMissing: Flag;
     createdAt: number;
   };
   users: {
