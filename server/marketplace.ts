@@ -3,7 +3,8 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import type { Context } from './context';
 import { photosFolder, UNFINISHED_BACKUP } from './dataFolder';
-import { addStarterGames } from './features/catalogue/addStarterGames';
+import { mergeBatch } from './features/catalogue/merge';
+import { STARTER_GAMES } from './features/catalogue/starterGames';
 import { insertTowns } from './features/places/towns';
 import { doOnce, readFact } from './infra/db/facts';
 import { DATABASE_FILE, openDatabase } from './infra/db/open';
@@ -12,6 +13,7 @@ import { localTransport } from './infra/mail/localMail';
 import type { Transport } from './infra/mail/mailJob';
 import { savedMailFolder } from './infra/mail/savedMail';
 import { diskStore } from './infra/storage/diskStore';
+import { emptyTally } from './infra/text/tally';
 import { print, printError } from './infra/text/terminal';
 import type { Settings } from './settings';
 
@@ -51,8 +53,8 @@ export async function openMarketplace(
   await doOnce(db, 'starterData', async transaction => {
     printError(`Setting up ${settings.dataDir}`);
     await insertTowns(transaction);
+    await mergeBatch(transaction, STARTER_GAMES, emptyTally());
   });
-  await doOnce(db, 'starterGames', addStarterGames);
   return context;
 }
 

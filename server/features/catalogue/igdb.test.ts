@@ -84,6 +84,11 @@ test('a year that is one off is the same game; a remake is not', async () => {
   expect(await sync()).toEqual({ added: 1, updated: 1, unchanged: 0 });
 });
 
+test('a starter game is found under the name on its box', async () => {
+  games = [{ id: 1, name: 'Pokémon Emerald Version', first_release_date: seconds(2004), platforms: [24] }];
+  expect(await sync()).toEqual({ added: 0, updated: 1, unchanged: 0 });
+});
+
 test('a later sync asks only for changes, and follows a renamed game', async () => {
   await sync();
   const { id } = await market.visitor.game('Filler 2');

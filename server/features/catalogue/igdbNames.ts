@@ -1,8 +1,5 @@
-import { cleanLine } from '../../../src/utils/rules/text';
-import { titleKey } from './record';
-
-const MAX_NAMES = 40;
-const MAX_NAME_LENGTH = 200;
+import { splitLines } from '../../infra/db/schema';
+import { withOtherNames } from './otherNames';
 
 export interface IgdbName {
   name?: string;
@@ -14,21 +11,14 @@ export interface IgdbName {
 const NOT_A_NAME = /executable|working title|code ?name/i;
 const FILE_OR_LINK = /\.(exe|bat|sh|app|apk|jar|swf|x86|x86_64)$|^https?:\/\//i;
 
-function isName(name: string, comment: string): boolean {
-  if (name.length > MAX_NAME_LENGTH || !/[\p{L}\p{N}]/u.test(name) || NOT_A_NAME.test(comment)) return false;
+function isName({ name = '', comment = '' }: IgdbName): boolean {
+  if (!/[\p{L}\p{N}]/u.test(name) || NOT_A_NAME.test(comment)) return false;
   // Some games are called like files, as Rockman.EXE is.
-  return /title/i.test(comment) || !FILE_OR_LINK.test(name);
+  return /title/i.test(comment) || !FILE_OR_LINK.test(name.trim());
 }
 
 /** The candidates that a player might call the game by, each once and in their order. */
 export function otherNamesOf(title: string, candidates: IgdbName[]): string[] {
-  const seen = new Set([titleKey(title)]);
-  const names: string[] = [];
-  for (const candidate of candidates) {
-    const name = cleanLine(candidate.name ?? '');
-    if (!isName(name, candidate.comment ?? '') || seen.has(titleKey(name))) continue;
-    seen.add(titleKey(name));
-    names.push(name);
-  }
-  return names.slice(0, MAX_NAMES);
+  const names = candidates.filter(isName).flatMap(candidate => candidate.name ?? []);
+  return splitLines(withOtherNames(title, '', names));
 }

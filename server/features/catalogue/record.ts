@@ -30,6 +30,8 @@ function keyWords(title: string): string[] {
     .replace(/&/g, ' and ')
     .split(PUNCTUATION)
     .filter(Boolean);
+  // Pokémon Red Version is Pokémon Red.
+  if (words.length > 2 && words.at(-1) === 'version') words.pop();
   // The Bridge is not Bridge, but nobody means another game by "Legend of Zelda".
   return words[0] === 'the' && words.length > 2 ? words.slice(1) : words;
 }
