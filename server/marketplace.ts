@@ -55,6 +55,7 @@ export async function openMarketplace(
     await insertTowns(transaction);
     await mergeBatch(transaction, STARTER_GAMES, emptyTally());
   });
+  if (!(await readFact(db, 'placesRanked'))) await (await import('./upgrade/upgradePlaces.js')).upgradePlaces(context);
   return context;
 }
 

@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { followPlaceNames } from '../features/ads/followPlaceNames';
 import { downloadPostcodes } from '../features/places/download';
 import { parsePostcodes } from '../features/places/geonames';
 import { importPostcodes } from '../features/places/merge';
@@ -13,9 +14,11 @@ export async function importPlaces(settings: Settings, source: string): Promise<
   printError(isCountry ? `Downloading ${source.toUpperCase()} from GeoNames` : `Reading ${source}`);
   const rows = parsePostcodes(
     isCountry ? await downloadPostcodes(settings.geonamesUrl, source.toUpperCase()) : await readTextFile(source),
+    printError,
   );
-  await withMarketplace(settings, false, async ({ db }) => {
-    const tally = await importPostcodes(db, rows, progressPrinter('places'));
+  await withMarketplace(settings, false, async context => {
+    const tally = await importPostcodes(context.db, rows, progressPrinter('places'));
+    await followPlaceNames(context);
     return `${count(rows.length)} rows, postcodes: ${tallyText(tally)}`;
   });
 }

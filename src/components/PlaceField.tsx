@@ -23,9 +23,11 @@ interface Props {
   input: PlaceInput<PlaceName>;
   hint?: string;
   error?: string;
+  /** Called by the keyboard's return key. */
+  onSubmit?: () => void;
 }
 
-export function PlaceField({ input: { text, chosen, type, choose }, hint, error }: Props): ReactNode {
+export function PlaceField({ input: { text, chosen, type, choose }, hint, error, onSubmit }: Props): ReactNode {
   const styles = useStyles();
   const typed = useDebounced(text.trim());
   const isSearching = !chosen && typed.length >= MIN_TYPED;
@@ -42,6 +44,7 @@ export function PlaceField({ input: { text, chosen, type, choose }, hint, error 
         label="Postcode or town"
         value={text}
         onChangeText={type}
+        onSubmitEditing={onSubmit}
         autoCorrect={false}
         autoComplete="postal-code"
         maxLength={LIMITS.queryLength}
@@ -54,11 +57,9 @@ export function PlaceField({ input: { text, chosen, type, choose }, hint, error 
           <Touchable key={place.id} onPress={() => choose(place)} style={styles.suggestion}>
             <Icon name="map-pin" size={16} tone="muted" />
             <Stack fill>
-              <Text>
-                {placeText(place)}{' '}
-                <Text size="small" tone="muted">
-                  {dotted(place.region !== place.town && place.region, place.country)}
-                </Text>
+              <Text>{placeText(place)}</Text>
+              <Text size="small" tone="muted">
+                {dotted(place.region !== place.town && place.region, place.country)}
               </Text>
             </Stack>
           </Touchable>
@@ -71,6 +72,7 @@ const useStyles = themed(colors => ({
   suggestion: {
     minHeight: TOUCH_TARGET,
     paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.m,

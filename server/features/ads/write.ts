@@ -70,5 +70,5 @@ async function placeOfAd({ db }: Context, { placeId, town }: AdInput, usualPlace
   const place = await placeById(db, placeId ?? usualPlaceId);
   // "Berlin" from a member in Berlin Kreuzberg names the same place, and the postcode is the more exact.
   if (placeId || !town || `${townKey(place.town)} `.startsWith(`${townKey(town)} `)) return place;
-  return resolvePlace(db, 'town', town, place.country);
+  return resolvePlace(db, 'town', town, { usualCountry: place.country });
 }

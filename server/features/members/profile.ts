@@ -50,8 +50,8 @@ async function chosenPlace({ db }: Context, input: ProfileInput, current: User):
   if (input.placeId) return (await placeById(db, input.placeId)).id;
   const country = input.country ?? undefined;
   if (input.postcode)
-    return (await resolvePlace(db, 'postcode', input.postcode, country ?? current.country ?? undefined)).id;
-  if (input.town) return (await resolvePlace(db, 'town', input.town, country)).id;
+    return (await resolvePlace(db, 'postcode', input.postcode, { country, usualCountry: current.country })).id;
+  if (input.town) return (await resolvePlace(db, 'town', input.town, { country })).id;
   if (country && country !== current.country) throw invalid({ postcode: 'Give a postcode or a town with the country' });
   return undefined;
 }

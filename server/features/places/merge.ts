@@ -1,56 +1,50 @@
-import { haversine, type Position, toPoint } from '../../../src/utils/rules/distance';
 import { inBatches, insertAll } from '../../infra/db/bulk';
 import { readFact, writeFact } from '../../infra/db/facts';
 import type { Db } from '../../infra/db/open';
 import type { Row } from '../../infra/db/schema';
 import { emptyTally, type Tally } from '../../infra/text/tally';
 import type { Progress } from '../../infra/text/terminal';
+import { isSameTown, kmApart } from './geometry';
 import type { PostcodeRow } from './geonames';
-import { postcodeKey, townKey } from './keys';
-import { isSameTown } from './lookup';
+import { grouped, highest } from './lists';
+import { type FalseTown, type NewPlace, type Plan, planPlaces } from './plan';
 
-type NewPlace = Omit<Row<'places'>, 'id'>;
+type Keyed = Pick<NewPlace, 'country' | 'searchKey'>;
+
+const nameOf = (place: Keyed): string => `${place.country} ${place.searchKey}`;
 
 /** Stores each postcode once, at the centre of its rows, and makes the file's place names searchable as towns. */
 export async function importPostcodes(db: Db, rows: PostcodeRow[], progress?: Progress): Promise<Tally> {
-  const townName = (row: PostcodeRow): string => `${row.country} ${row.region} ${row.town}`;
-  const towns = grouped(rows, townName);
-  const postcodes = [...grouped(rows, row => `${row.country} ${postcodeKey(row.postcode)}`).values()].map(
-    (group): NewPlace => {
-      const centre = centreOf(group);
-      const offCentre = (row: PostcodeRow): number => haversine(toPoint(row), toPoint(centre));
-      // The name with the most postcodes is the town among the villages; failing that, the most central one.
-      const size = (row: PostcodeRow): number => towns.get(townName(row))?.length ?? 0;
-      const [{ country, postcode, town, region }] = group.sort(
-        (a, b) => size(b) - size(a) || offCentre(a) - offCentre(b),
-      );
-      return { country, postcode, town, region, searchKey: postcodeKey(postcode), ...centre };
-    },
-  );
-  const names = [...towns.values()].flatMap(clusters).map((group): NewPlace => {
-    const [{ country, town, region }] = group;
-    return { country, postcode: null, town, region, searchKey: townKey(town), ...centreOf(group) };
-  });
+  const countries = [...new Set(rows.map(row => row.country))];
+  const knownTowns = await db
+    .selectFrom('places')
+    .select(['country', 'town', 'region', 'lat', 'lng', 'population'])
+    .where('country', 'in', ['', ...countries])
+    .where('population', '>', 0)
+    .execute();
+  const plan = planPlaces(rows, knownTowns);
 
-  const tally = await mergePlaces(db, [...postcodes, ...names], progress);
+  await retireFalseTowns(db, plan);
+  const tally = await mergePlaces(db, [...plan.postcodes, ...plan.towns], progress);
   const known = (await readFact<string[]>(db, 'postcodeCountries')) ?? [];
-  await writeFact(db, 'postcodeCountries', [...new Set([...known, ...postcodes.map(place => place.country)])]);
+  await writeFact(db, 'postcodeCountries', [...new Set([...known, ...countries])]);
   return tally;
+}
+
+async function storedLike(db: Db, places: Keyed[]): Promise<Map<string, Row<'places'>[]>> {
+  const keys = places.map(place => place.searchKey);
+  const stored = db.selectFrom('places').selectAll().where('searchKey', 'in', keys).where('isRetired', '=', 0);
+  return grouped(await stored.execute(), nameOf);
 }
 
 /** Counts postcodes. A stored postcode keeps its id and takes the new name and centre; a stored town stays as it is. */
 async function mergePlaces(db: Db, places: NewPlace[], progress?: Progress): Promise<Tally> {
   const tally = emptyTally();
-  const nameOf = (place: NewPlace): string => `${place.country} ${place.searchKey}`;
   await inBatches(
     db,
     places,
     async (transaction, batch) => {
-      const keys = batch.map(place => place.searchKey);
-      const stored = grouped(
-        await transaction.selectFrom('places').selectAll().where('searchKey', 'in', keys).execute(),
-        nameOf,
-      );
+      const stored = await storedLike(transaction, batch);
       const added: NewPlace[] = [];
       for (const place of batch) {
         const match = stored.get(nameOf(place))?.find(other => place.postcode !== null || isSameTown(other, place));
@@ -67,26 +61,22 @@ async function mergePlaces(db: Db, places: NewPlace[], progress?: Progress): Pro
   return tally;
 }
 
-function grouped<Item>(items: Item[], keyOf: (item: Item) => string): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  }
-  return groups;
-}
-
-/** One region can have several villages of one name, far apart. A city's postcodes lie close to each other. */
-function clusters(rows: PostcodeRow[]): PostcodeRow[][] {
-  const groups: PostcodeRow[][] = [];
-  for (const row of rows) {
-    if (!groups.find(group => group.some(other => isSameTown(other, row)))?.push(row)) groups.push([row]);
-  }
-  return groups;
-}
-
-function centreOf(rows: Position[]): Position {
-  const mean = (axis: keyof Position): number =>
-    Number((rows.reduce((sum, row) => sum + row[axis], 0) / rows.length).toFixed(4));
-  return { lat: mean('lat'), lng: mean('lng') };
+/** Release 0.1.0 stored companies and strays as towns. Whoever chose one keeps it, under the real town's name. */
+async function retireFalseTowns(db: Db, { towns, falseTowns }: Plan): Promise<void> {
+  const realTowns = grouped(towns, nameOf);
+  const retire = async (transaction: Db, place: Row<'places'>, namesakes: FalseTown[]): Promise<void> => {
+    if (place.population > 0 || realTowns.get(nameOf(place))?.some(town => isSameTown(town, place))) return;
+    const nearest = highest(namesakes, town => -kmApart(town, place));
+    if (!nearest || !isSameTown(nearest, place)) return;
+    const changes = { isRetired: 1, town: nearest.realTown };
+    await transaction.updateTable('places').set(changes).where('id', '=', place.id).execute();
+  };
+  await inBatches(db, [...grouped(falseTowns, nameOf)], async (transaction, batch) => {
+    const stored = await storedLike(
+      transaction,
+      batch.map(([, [town]]) => town),
+    );
+    for (const [name, namesakes] of batch)
+      for (const place of stored.get(name) ?? []) await retire(transaction, place, namesakes);
+  });
 }

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import { signUp } from '../../testing/client';
 import { marketForEachTest } from '../../testing/eachTest';
@@ -6,6 +7,7 @@ import { POSTCODES } from '../../testing/fixtures';
 import { downloadPostcodes } from './download';
 import { parsePostcodes } from './geonames';
 import { importPostcodes } from './merge';
+import { searchPlaces } from './search';
 
 const market = marketForEachTest();
 const find = async q => (await market.visitor.get(`/places?q=${encodeURIComponent(q)}`)).items;
@@ -84,4 +86,32 @@ test('a country’s postcodes come out of its GeoNames download', async () => {
   await expect(downloadPostcodes(geonames.url, 'XX')).rejects.toThrow('no postcodes for XX');
   await expect(downloadPostcodes(geonames.url, 'NL')).rejects.toThrow('import places NL.txt');
   geonames.close();
+});
+
+test('a file with no usable row is refused', () =>
+  expect(() => parsePostcodes(POSTCODES.replace(/\t[\d.]+\t[\d.]+\t4$/gm, '\t\t\t'))).toThrow('No row has both'));
+
+test('a German postcode that was saved as a number reads as it was', () =>
+  fc.assert(
+    fc.property(fc.integer({ min: 1000, max: 99_999 }), number => {
+      const [{ postcode }] = parsePostcodes(POSTCODES.replace('10115', String(number)));
+      expect([postcode.length, Number(postcode)]).toEqual([5, number]);
+    }),
+    { seed: 1 },
+  ));
+
+test('whatever is typed gets an answer, and the place to take is the first one offered', async () => {
+  const part = fc.oneof(
+    fc.constantFrom('Berlin', 'köln', '10115', '2741', 'JV', 'D', 'NL', '811', '01', 'sw1a', '#', '%', '\uffff'),
+    fc.string({ unit: 'grapheme', maxLength: 3 }),
+  );
+  const typed = fc.array(fc.tuple(part, fc.constantFrom(' ', '', '-', ', ', '/', ' (')), { maxLength: 4 });
+  await fc.assert(
+    fc.asyncProperty(typed, async parts => {
+      const { places, meant } = await searchPlaces(market.context.db, parts.flat().join(''));
+      expect([null, places[0]]).toContainEqual(meant);
+      expect(new Set(places.map(place => place.id)).size).toBe(places.length);
+    }),
+    { seed: 1, numRuns: 500 },
+  );
 });

@@ -1,7 +1,14 @@
 import type { Db } from './open';
 
 /** What a data folder remembers about itself. */
-type Fact = 'starterData' | 'demoSamples' | 'igdbSync' | 'postcodeCountries' | 'photosMovedUpTo' | 'filesUpgraded';
+type Fact =
+  | 'starterData'
+  | 'demoSamples'
+  | 'igdbSync'
+  | 'postcodeCountries'
+  | 'placesRanked'
+  | 'photosMovedUpTo'
+  | 'filesUpgraded';
 
 export async function readFact<Value>(db: Db, name: Fact): Promise<Value | null> {
   const row = await db.selectFrom('facts').select('value').where('name', '=', name).executeTakeFirst();

@@ -7,6 +7,7 @@ import * as jobsAndFiles from './migrations/002-jobs-and-files';
 import * as acceptedAt from './migrations/003-accepted-at';
 import * as gameNames from './migrations/004-game-names';
 import * as provisionalGames from './migrations/005-provisional-games';
+import * as placeRanks from './migrations/006-place-ranks';
 import { LOCK_WAIT_MS } from './PatientDriver';
 import type { Tables } from './schema';
 
@@ -19,6 +20,7 @@ const MIGRATIONS = {
   '003-accepted-at': acceptedAt,
   '004-game-names': gameNames,
   '005-provisional-games': provisionalGames,
+  '006-place-ranks': placeRanks,
 };
 
 /** Opens a database file, or `:memory:`, at the newest schema. */

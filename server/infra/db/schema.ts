@@ -22,6 +22,10 @@ export interface Tables {
     searchKey: string;
     lat: number;
     lng: number;
+    /** 0 for a postcode, and where it is not known. */
+    population: Generated<number>;
+    /** Stored by mistake, so no longer offered. The row stays for the members and ads that point to it. */
+    isRetired: Generated<number>;
   };
   games: {
     id: Generated<number>;

@@ -7,7 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import { SPACE, TOUCH_TARGET } from '../../utils/theme/tokens';
 
 const SOURCES = [
-  { credit: 'Towns and postcodes: GeoNames, CC BY 4.0', url: 'https://www.geonames.org' },
+  { credit: 'Towns, populations and postcodes: GeoNames, CC BY 4.0', url: 'https://www.geonames.org' },
   { credit: 'Game information, where an ad says so: IGDB.com', url: 'https://www.igdb.com' },
 ];
 

@@ -1,6 +1,7 @@
 import type { Page } from '../rules/paging';
+import type { PlaceSuggestions } from '../rules/placeSuggestions';
 import type { PlatformId } from '../rules/platforms';
-import type { Game, GameSummary, Place } from '../rules/views';
+import type { Game, GameSummary } from '../rules/views';
 import { api, BY_CURSOR, type PageParam } from './api';
 
 const catalogueApi = api.injectEndpoints({
@@ -16,7 +17,7 @@ const catalogueApi = api.injectEndpoints({
     requestGame: build.mutation<unknown, { title: string; platformId?: PlatformId }>({
       query: body => ({ method: 'POST', path: '/games/requests', body }),
     }),
-    places: build.query<Page<Place>, string>({ query: q => ({ path: '/places', query: { q } }) }),
+    places: build.query<PlaceSuggestions, string>({ query: q => ({ path: '/places', query: { q } }) }),
   }),
 });
 

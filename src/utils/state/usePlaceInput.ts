@@ -10,7 +10,7 @@ export interface PlaceInput<Initial = never> {
   type: (text: string) => void;
   choose: (place: Place) => void;
   reset: () => void;
-  /** The chosen place, or else the only one that the typed text can mean, or else what is wrong. */
+  /** The chosen place, or else the one that the typed text clearly means, or else what is wrong. */
   resolve: () => Promise<{ place: Place | Initial } | { error: string }>;
 }
 
@@ -29,15 +29,14 @@ export function usePlaceInput<Initial extends PlaceName = never>(initial: Initia
     reset: () => setEdit(null),
     async resolve() {
       if (chosen) return { place: chosen };
-      const typed = text.trim().toLowerCase();
+      const typed = text.trim();
       if (!typed) return { error: 'Enter your postcode or town' };
-      const { items } = await findPlaces(typed, true).unwrap();
+      const { items, meantId } = await findPlaces(typed, true).unwrap();
       if (items.length === 0) return { error: unknownPlace(typed) };
-      const likely =
-        items.length === 1 ? items : items.filter(({ postcode, town }) => (postcode ?? town).toLowerCase() === typed);
-      if (likely.length !== 1) return { error: 'Choose your place from the list' };
-      choose(likely[0]);
-      return { place: likely[0] };
+      const place = items.length === 1 ? items[0] : items.find(({ id }) => id === meantId);
+      if (!place) return { error: 'Choose your place from the list' };
+      choose(place);
+      return { place };
     },
   };
 }

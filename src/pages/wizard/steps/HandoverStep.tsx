@@ -2,15 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '../../../components/Button';
 import { Field, MoneyField } from '../../../components/Field';
 import { Icon } from '../../../components/Icon';
-import { FormScroll, Row, Stack } from '../../../components/Layout';
-import { PlaceField } from '../../../components/PlaceField';
-import { Sheet } from '../../../components/Sheet';
+import { Row, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { placeText } from '../../../utils/format/place';
 import { HANDOVERS } from '../../../utils/rules/adTerms';
 import type { PlaceName } from '../../../utils/rules/views';
-import { usePlaceInput } from '../../../utils/state/usePlaceInput';
 import { Option } from '../Option';
+import { PlaceSheet } from './PlaceSheet';
 import type { StepProps } from './stepProps';
 
 export function HandoverStep({ form, errors, onChange }: StepProps): ReactNode {
@@ -60,16 +58,5 @@ export function HandoverStep({ form, errors, onChange }: StepProps): ReactNode {
       </Field>
       {isMoving && <PlaceSheet onChoose={move} onClose={() => setMoving(false)} />}
     </>
-  );
-}
-
-function PlaceSheet({ onChoose, onClose }: { onChoose: (place: PlaceName) => void; onClose: () => void }): ReactNode {
-  const input = usePlaceInput(null);
-  return (
-    <Sheet tall title="Where the game is" onClose={onClose}>
-      <FormScroll>
-        <PlaceField input={{ ...input, choose: onChoose }} />
-      </FormScroll>
-    </Sheet>
   );
 }

@@ -1,0 +1,151 @@
+// Decides which places a postcode file stands for.
+import { haversine, type Position, toPoint } from '../../../src/utils/rules/distance';
+import type { Row } from '../../infra/db/schema';
+import { centreOf, isSameArea, isSameTown, kmApart } from './geometry';
+import type { PostcodeRow } from './geonames';
+import { shortTownKey, storedPostcodeKey, townKey } from './keys';
+import { grouped, highest } from './lists';
+
+export type NewPlace = Omit<Row<'places'>, 'id' | 'population' | 'isRetired'>;
+export type KnownTown = Pick<Row<'places'>, 'country' | 'town' | 'region' | 'lat' | 'lng' | 'population'>;
+
+/** A town that the file seems to hold and does not, with the name of the real town there. */
+export interface FalseTown extends Position {
+  country: string;
+  searchKey: string;
+  realTown: string;
+}
+
+export interface Plan {
+  postcodes: NewPlace[];
+  towns: NewPlace[];
+  falseTowns: FalseTown[];
+}
+
+type PopulationOf = (row: PostcodeRow) => number;
+
+const CITY_POPULATION = 100_000;
+
+const townName = (row: PostcodeRow): string => `${row.country} ${row.region} ${row.town}`;
+
+export function planPlaces(rows: PostcodeRow[], knownTowns: KnownTown[]): Plan {
+  const populationOf = populationReader(knownTowns);
+  const isCompany = (row: PostcodeRow): boolean => row.isOrganisation === true && populationOf(row, townKey) === 0;
+  const sorted = grouped(rows, isCompany);
+  const namesakes = [...grouped(sorted.get(false) ?? [], townName).values()].map(townsOfOneName);
+  const clusters = namesakes.flatMap(({ towns }) => towns);
+  const rowCounts = new Map(namesakes.map(({ towns }) => [townName(towns[0][0]), towns.flat().length]));
+
+  const postcodes = [...grouped(clusters.flat(), postcodeName).values()].map(group =>
+    postcodeOf(group, row => populationOf(row, shortTownKey), rowCounts),
+  );
+  const falseTowns = namesakes.flatMap(({ strays }) => strays).map(row => falseTown(row, row.town));
+
+  const hostOf = hostFinder(clusters.flat(), postcodes, knownTowns);
+  const taken = new Set(postcodes.map(place => `${place.country} ${place.searchKey}`));
+  for (const [name, group] of grouped(sorted.get(true) ?? [], postcodeName)) {
+    const host = hostOf(group[0]);
+    if (!host) continue;
+    falseTowns.push(...group.map(row => falseTown(row, host.town)));
+    if (!taken.has(name)) postcodes.push(placeAt(group, { ...group[0], town: host.town, region: host.region }));
+  }
+
+  const towns = clusters.map(group => ({
+    ...placeAt(group, group[0]),
+    postcode: null,
+    searchKey: townKey(group[0].town),
+  }));
+  return { postcodes, towns, falseTowns };
+}
+
+function postcodeName(row: PostcodeRow): string {
+  return `${row.country} ${storedPostcodeKey(row)}`;
+}
+
+function placeAt(group: PostcodeRow[], row: PostcodeRow): NewPlace {
+  const { country, postcode, town, region } = row;
+  return { country, postcode, town, region, searchKey: storedPostcodeKey(row), ...centreOf(group) };
+}
+
+function falseTown({ country, town, lat, lng }: PostcodeRow, realTown: string): FalseTown {
+  return { country, searchKey: townKey(town), lat, lng, realTown };
+}
+
+/** The population of the known town of a row's name and area, with names compared by the given key. */
+function populationReader(knownTowns: KnownTown[]): (row: PostcodeRow, keyOf: (name: string) => string) => number {
+  const byShortName = grouped(knownTowns, town => shortTownKey(town.town));
+  return (row, keyOf) => {
+    const namesakes = byShortName.get(shortTownKey(row.town)) ?? [];
+    const here = namesakes.filter(town => reaches(town, row) && keyOf(town.town) === keyOf(row.town));
+    return Math.max(0, ...here.map(town => town.population));
+  };
+}
+
+function reaches(town: KnownTown, row: PostcodeRow): boolean {
+  return town.population >= CITY_POPULATION ? isSameArea(town, row) : isSameTown(town, row);
+}
+
+/** A postcode is named after its largest town; failing that, the one with most postcodes, then the most central. */
+function postcodeOf(group: PostcodeRow[], populationOf: PopulationOf, rowCounts: Map<string, number>): NewPlace {
+  if (group.every(row => row.town === group[0].town)) return placeAt(group, group[0]);
+  const centre = toPoint(centreOf(group));
+  const [{ row }] = group
+    .map(candidate => ({
+      row: candidate,
+      population: populationOf(candidate),
+      rowCount: rowCounts.get(townName(candidate)) ?? 0,
+      offCentre: haversine(toPoint(candidate), centre),
+    }))
+    .sort((a, b) => b.population - a.population || b.rowCount - a.rowCount || a.offCentre - b.offCentre);
+  return placeAt(group, row);
+}
+
+/**
+ * One region can have several villages of one name, far apart, while a city's postcodes lie close to each other.
+ * A lone row far from a town whose run of postcodes it belongs to is a stray: its position is wrong.
+ */
+function townsOfOneName(rows: PostcodeRow[]): { towns: PostcodeRow[][]; strays: PostcodeRow[] } {
+  const clusters: PostcodeRow[][] = [];
+  for (const row of rows) {
+    const near = clusters.filter(cluster => cluster.some(other => isSameTown(other, row)));
+    // A row between two clusters shows that they are one.
+    for (const cluster of near.slice(1)) near[0].push(...clusters.splice(clusters.indexOf(cluster), 1)[0]);
+    if (!near.at(0)?.push(row)) clusters.push([row]);
+  }
+  const strays: PostcodeRow[] = [];
+  const cities = clusters.filter(cluster => cluster.length > 1);
+  const towns = clusters.filter(([row, ...others]) => {
+    const home = others.length === 0 && cities.find(city => city.some(other => isSameRun(other, row)));
+    if (!home) return true;
+    strays.push(row);
+    home.push({ ...row, ...centreOf(home) });
+    return false;
+  });
+  return { towns, strays };
+}
+
+function isSameRun(a: PostcodeRow, b: PostcodeRow): boolean {
+  return a.district === b.district && a.postcode.slice(0, -1) === b.postcode.slice(0, -1);
+}
+
+/** Finds the town of a company: that of the nearest postcode in its district, or else the largest town close by. */
+function hostFinder(
+  rows: PostcodeRow[],
+  postcodes: NewPlace[],
+  knownTowns: KnownTown[],
+): (company: PostcodeRow) => Pick<NewPlace, 'town' | 'region'> | undefined {
+  const districtName = (row: PostcodeRow): string => `${row.country} ${row.district}`;
+  const districts = grouped(
+    rows.filter(row => row.district),
+    districtName,
+  );
+  const byName = new Map(postcodes.map(place => [`${place.country} ${place.searchKey}`, place]));
+  const towns = [...knownTowns, ...postcodes.map(place => ({ ...place, population: 1 }))];
+  return company => {
+    const point = toPoint(company);
+    const neighbour = highest(districts.get(districtName(company)) ?? [], row => -haversine(toPoint(row), point));
+    if (neighbour) return byName.get(postcodeName(neighbour));
+    const near = towns.filter(town => Math.abs(town.lat - company.lat) < 1 && isSameArea(town, company));
+    return highest(near, town => town.population / (1 + kmApart(town, company)) ** 2);
+  };
+}
