@@ -32,6 +32,10 @@ const LINES: Line[] = [
   ['LT', '38053', 'Niekur', 'Panevėžys', '60', '66', '', '', ''],
   ['LU', 'L-4906', 'Dippach', 'Capellen', 'CA', '03', 49.59, 5.98, 4],
   ['NL', '4906', 'Oosterhout', 'North Brabant', '06', '0826', 51.65, 4.85, ''],
+  ['NL', '2323', 'Leiden', 'South Holland', '11', '0546', 52.14, 4.47, ''],
+  ['NL', '2324', 'Leiden', 'South Holland', '11', '0546', 52.15, 4.47, ''],
+  // Filed under a postcode of another town.
+  ['NL', '2324', 'Amersfoort', 'Utrecht', '09', '0307', 52.16, 5.39, ''],
   ['NL', '3061', 'Rotterdam', 'South Holland', '11', '0599', 51.93, 4.5, ''],
   // In the sea.
   ['NL', '3062', 'Rotterdam', 'South Holland', '11', '0599', 51.86, 3.94, ''],

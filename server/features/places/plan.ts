@@ -36,18 +36,23 @@ export function planPlaces(rows: PostcodeRow[], knownTowns: KnownTown[]): Plan {
   const clusters = namesakes.flatMap(({ towns }) => towns);
   const rowCounts = new Map(namesakes.map(({ towns }) => [townName(towns[0][0]), towns.flat().length]));
 
-  const postcodes = [...grouped(clusters.flat(), postcodeName).values()].map(group =>
-    postcodeOf(group, row => populationOf(row, shortTownKey), rowCounts),
+  const townRows = clusters.flat();
+  const runs = grouped(townRows, runName);
+  const postcodes = [...grouped(townRows, postcodeName).values()].map(group =>
+    postcodeOf(withoutMisfiled(group, runs), row => populationOf(row, shortTownKey), rowCounts),
   );
   const falseTowns = namesakes.flatMap(({ strays }) => strays).map(row => falseTown(row, row.town));
 
-  const hostOf = hostFinder(clusters.flat(), postcodes, knownTowns);
-  const taken = new Set(postcodes.map(place => `${place.country} ${place.searchKey}`));
-  for (const [name, group] of grouped(sorted.get(true) ?? [], postcodeName)) {
-    const host = hostOf(group[0]);
-    if (!host) continue;
-    falseTowns.push(...group.map(row => falseTown(row, host.town)));
-    if (!taken.has(name)) postcodes.push(placeAt(group, { ...group[0], town: host.town, region: host.region }));
+  const companies = sorted.get(true);
+  if (companies) {
+    const byName = new Map(postcodes.map(place => [`${place.country} ${place.searchKey}`, place]));
+    const hostOf = hostFinder(townRows, byName, knownTowns);
+    for (const [name, group] of grouped(companies, postcodeName)) {
+      const host = hostOf(group[0]);
+      if (!host) continue;
+      falseTowns.push(...group.map(row => falseTown(row, host.town)));
+      if (!byName.has(name)) postcodes.push(placeAt(group, { ...group[0], town: host.town, region: host.region }));
+    }
   }
 
   const towns = clusters.map(group => ({
@@ -60,6 +65,20 @@ export function planPlaces(rows: PostcodeRow[], knownTowns: KnownTown[]): Plan {
 
 function postcodeName(row: PostcodeRow): string {
   return `${row.country} ${storedPostcodeKey(row)}`;
+}
+
+/** The same for postcodes that differ only in their last character, which lie side by side. */
+function runName(row: PostcodeRow): string {
+  return row.country + row.postcode.slice(0, -1);
+}
+
+/** Where a postcode's rows lie far apart, those count that lie where the rest of its run does. */
+function withoutMisfiled(group: PostcodeRow[], runs: Map<string, PostcodeRow[]>): PostcodeRow[] {
+  const [first, ...others] = group;
+  if (others.every(row => isSameArea(row, first))) return group;
+  const neighbours = runs.get(runName(first))?.filter(row => row.postcode !== first.postcode) ?? [];
+  const fitting = group.filter(row => neighbours.some(neighbour => isSameArea(neighbour, row)));
+  return fitting.length > 0 ? fitting : group;
 }
 
 function placeAt(group: PostcodeRow[], row: PostcodeRow): NewPlace {
@@ -125,13 +144,13 @@ function townsOfOneName(rows: PostcodeRow[]): { towns: PostcodeRow[][]; strays: 
 }
 
 function isSameRun(a: PostcodeRow, b: PostcodeRow): boolean {
-  return a.district === b.district && a.postcode.slice(0, -1) === b.postcode.slice(0, -1);
+  return a.district === b.district && runName(a) === runName(b);
 }
 
 /** Finds the town of a company: that of the nearest postcode in its district, or else the largest town close by. */
 function hostFinder(
   rows: PostcodeRow[],
-  postcodes: NewPlace[],
+  postcodes: Map<string, NewPlace>,
   knownTowns: KnownTown[],
 ): (company: PostcodeRow) => Pick<NewPlace, 'town' | 'region'> | undefined {
   const districtName = (row: PostcodeRow): string => `${row.country} ${row.district}`;
@@ -139,12 +158,11 @@ function hostFinder(
     rows.filter(row => row.district),
     districtName,
   );
-  const byName = new Map(postcodes.map(place => [`${place.country} ${place.searchKey}`, place]));
-  const towns = [...knownTowns, ...postcodes.map(place => ({ ...place, population: 1 }))];
+  const towns = [...knownTowns, ...[...postcodes.values()].map(place => ({ ...place, population: 1 }))];
   return company => {
     const point = toPoint(company);
     const neighbour = highest(districts.get(districtName(company)) ?? [], row => -haversine(toPoint(row), point));
-    if (neighbour) return byName.get(postcodeName(neighbour));
+    if (neighbour) return postcodes.get(postcodeName(neighbour));
     const near = towns.filter(town => Math.abs(town.lat - company.lat) < 1 && isSameArea(town, company));
     return highest(near, town => town.population / (1 + kmApart(town, company)) ** 2);
   };

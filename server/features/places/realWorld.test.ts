@@ -103,6 +103,9 @@ test('a postcode with a wrong position makes no second town, and lies in its own
   expect((await suggest('3062', 'NL')).items[0].lng).toBeCloseTo(4.5, 1);
 });
 
+test('a larger town’s row under a far postcode gives it neither its name nor its position', async () =>
+  expect((await suggest('2324', 'NL')).items).toMatchObject([{ town: 'Leiden', lng: 4.47 }]));
+
 test('villages of one name in one district stay apart', async () =>
   expect(await labels('Kleinwinzigdorf')).toEqual(['DE Kleinwinzigdorf', 'DE Kleinwinzigdorf']));
 
