@@ -58,6 +58,7 @@ export async function openMarketplace(
   });
   if (!(await readFact(db, 'catalogueUpgraded')))
     await (await import('./upgrade/upgradeCatalogue.js')).upgradeCatalogue(context);
+  if (!(await readFact(db, 'placesRanked'))) await (await import('./upgrade/upgradePlaces.js')).upgradePlaces(context);
   return context;
 }
 

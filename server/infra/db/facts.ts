@@ -6,6 +6,7 @@ type Fact =
   | 'demoSamples'
   | 'igdbSync'
   | 'postcodeCountries'
+  | 'placesRanked'
   | 'photosMovedUpTo'
   | 'filesUpgraded'
   | 'gamesRekeyedUpTo'
