@@ -52,9 +52,9 @@ test('a refused import changes nothing; hide and imports reach a running server 
   const refused = await runCli(folder, [
     'import',
     'games',
-    writeInto(folder, 'bad.csv', 'title,platform\nMoon Farmer,ps4\nStar Baker,'),
+    writeInto(folder, 'bad.csv', 'title,platform\nMoon Farmer,ps4\n,ps4'),
   ]);
-  expect(refused).toEqual({ code: 1, output: expect.stringContaining('Line 3: the platform is empty') });
+  expect(refused).toEqual({ code: 1, output: expect.stringContaining('Line 3: the title is empty') });
   expect(await market.visitor.game('moon farmer')).toBeUndefined();
 
   const igdb = await startFakeService(({ path: route, body }) => ({

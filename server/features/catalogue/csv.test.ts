@@ -168,13 +168,13 @@ test('whatever debris a title has, a title is left', () => {
 });
 
 test.each([
-  ['title,platform\n"A\nB",ps4\n\nC,', 'Line 5: the platform is empty'],
+  ['title,platform\n"A\nB",ps4\n\n,ps4', 'Line 5: the title is empty'],
+  ['title,platform\nTotal: 0 games', /Nothing was imported[^]*No platform: 1 row/],
   ['title,platform\nA,PC\nB,pc', /Nothing was imported[^]*“PC”: 2 rows[^]*The platforms are switch/],
   ['[{"title": "A", "platform": "ps4"}]', 'is JSON, not CSV'],
   ['{\n  "games": []\n}', 'is JSON, not CSV'],
   ['[["title","platform"],\n["A","ps4"]]', 'is JSON, not CSV'],
   ['<?xml version="1.0"?><games/>', 'is XML or HTML, not CSV'],
-  ['title,platform\n,ps4', 'Line 2: the title is empty'],
   ['title,platform\nA, B,ps4', 'Line 2: it has more values'],
   ['title,platform,cover\nA,ps4,javascript:alert(1)', 'is not a web address'],
   ['title,platform\nA,ps4\n"B,ps4\nC,ps4', 'Line 3: a quoted value'],

@@ -91,10 +91,13 @@ function platformNotices(platforms: Sightings[], skippedRows: number): string[] 
   const lines = platforms
     .sort((one, other) => other.rows - one.rows)
     .slice(0, MAX_PLATFORMS_SHOWN)
-    .map(({ rows, firstLine, firstValue }) => `  ${quoted(firstValue)}: ${rowCount(rows)}, first on line ${firstLine}`);
+    .map(
+      ({ rows, firstLine, firstValue }) =>
+        `  ${firstValue ? quoted(firstValue) : 'No platform'}: ${rowCount(rows)}, first on line ${firstLine}`,
+    );
   if (platforms.length > lines.length) lines.push(`  …and ${count(platforms.length - lines.length)} more`);
   const skipped = skippedRows > 0 ? `Skipped ${rowCount(skippedRows)}. ` : '';
-  return [`${skipped}These platforms are not ours and were left out:`, ...lines];
+  return [`${skipped}Left out, as not on one of our platforms:`, ...lines];
 }
 
 function readGame(cell: (column: Column) => string, platforms: PlatformId[], year: number | null): GameRecord {
@@ -128,7 +131,8 @@ function readPlatforms(cell: string): { ours: PlatformId[]; others: string[] } {
   if (whole) return { ours: [whole], others: [] };
   const parts = cell.split(/[,;\n]|[/|](?!\s*[sx]\b)/i).map(cleanLine);
   const names = [...new Set(parts)].filter(Boolean);
-  if (names.length === 0) throw new UserError('the platform is empty');
+  // As in a list's subheadings and totals.
+  if (names.length === 0) return { ours: [], others: [''] };
   return { ours: names.flatMap(name => platformNamed(name) ?? []), others: names.filter(name => !platformNamed(name)) };
 }
 

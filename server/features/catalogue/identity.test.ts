@@ -129,14 +129,17 @@ describe('beside the starter catalogue', () => {
   });
 });
 
+let db;
+beforeAll(async () => void (db = await openDatabase(':memory:')));
+afterAll(() => db.destroy());
+
 /** What an empty catalogue holds after these files, and whether importing the last again wrote anything. */
 async function catalogueAfter(...files) {
-  const db = await openDatabase(':memory:');
+  await db.deleteFrom('games').execute();
   for (const rows of files) await importRows(db, rows);
   const games = await allGames(db);
   await importRows(db, files.at(-1));
   expect(await allGames(db)).toEqual(games);
-  await db.destroy();
   return games.map(game => JSON.stringify({ ...game, id: 0, revision: 0 })).sort();
 }
 
@@ -172,7 +175,7 @@ const anyRows = fc.array(
   fc
     .tuple(
       fc.constantFrom('Moon V', 'moon 5', 'Moon X', 'Moon 10'),
-      fc.constantFrom('ps2', 'ps3', 'xbox360', 'ps4', 'switch', 'ps5', 'other', 'ps3/ps5'),
+      fc.constantFrom('ps2', 'ps3', 'xbox360', 'ps4', 'switch', 'ps5', 'other', 'ps3/ps5', 'ps4/ps5'),
       fc.oneof(fc.constant(''), fc.integer({ min: 2010, max: 2019 })),
       fc.constantFrom('', 'Luna', 'Mond'),
       fc.constantFrom('', 'https://example.com/1.jpg', 'https://example.com/2.jpg'),

@@ -86,18 +86,19 @@ export function bestMatch<Game extends Identity>(games: Game[], newcomer: Identi
 
 function reasonToJoin(game: Identity, newcomer: Identity): Reason | undefined {
   const isSameYear = game.releaseYear !== null && game.releaseYear === newcomer.releaseYear;
-  const shared = platformsOf(newcomer).filter(platform => platformsOf(game).includes(platform));
-  const needsSameYear =
-    game.titleKey !== newcomer.titleKey ||
-    (game.igdbId !== null && newcomer.igdbId !== null) ||
-    // IGDB names all of a game's platforms, so a game on none of them is another.
-    (shared.length === 0 && (newcomer.igdbId !== null || loneLetters(game.title) !== loneLetters(newcomer.title)));
-  if (needsSameYear) return isSameYear ? 'sameYear' : undefined;
-
-  if (game.releaseYear === null || newcomer.releaseYear === null) return reasonWithoutYear(game, newcomer, shared);
+  if (game.igdbId !== null && newcomer.igdbId !== null) return isSameYear ? 'sameYear' : undefined;
   const releases = splitList(game.platformYears);
   if (splitList(newcomer.platformYears).some(release => releases.includes(release))) return 'sameRelease';
   if (isSameYear) return 'sameYear';
+
+  // X is taken for 10 only in one year, and V for 5 only in one year or on one platform.
+  if (game.titleKey !== newcomer.titleKey) return undefined;
+  const shared = platformsOf(newcomer).filter(platform => platformsOf(game).includes(platform));
+  if (shared.length === 0 && loneLetters(game.title) !== loneLetters(newcomer.title)) return undefined;
+  // IGDB names all of a game's platforms, so a game on none of them is another.
+  if (shared.length === 0 && newcomer.igdbId !== null) return undefined;
+
+  if (game.releaseYear === null || newcomer.releaseYear === null) return reasonWithoutYear(game, newcomer, shared);
   return shared.length > 0
     ? reasonOnSharedPlatforms(game, newcomer, shared, [game.releaseYear, newcomer.releaseYear])
     : reasonOnOtherPlatforms(game, newcomer);
@@ -175,6 +176,7 @@ export function byCertainty(one: Identity, other: Identity): number {
   return (
     rank(one) - rank(other) ||
     (one.releaseYear ?? 0) - (other.releaseYear ?? 0) ||
+    platformsOf(other).length - platformsOf(one).length ||
     // Without years, it is the newest consoles that share most games.
     newestLaunch(other) - newestLaunch(one)
   );

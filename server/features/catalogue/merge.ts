@@ -46,24 +46,36 @@ async function mergeTitles(db: Db, titles: Namesakes[], tally: Tally, { onlyFill
   const survivorOf = (game: Game): Game => stored.byId.get(game.mergedInto ?? 0) ?? game;
   const touched = new Map<Game, Sources & { before: Game }>();
 
+  /** Finds or makes the release's game. Returns the list that its records belong on, if it is sure of the game. */
+  function place(release: Release, namesakes: Game[]): GameRecord[] | undefined {
+    const known = release.igdbId ? stored.byIgdbId.get(release.igdbId) : undefined;
+    const found = known ? { entry: known, isSure: true } : findEntry(namesakes, release, survivorOf);
+    const entry = found?.entry ?? blankGame(release);
+    if (!found) namesakes.push(entry);
+    const game = survivorOf(entry);
+    const sources = touched.get(game) ?? { before: { ...game }, replacing: [], filling: [] };
+    touched.set(game, sources);
+    if (found && !found.isSure) return undefined;
+
+    // A second IGDB entry with the same title and year, or one that was merged away, does not speak for the game.
+    const isTwin = release.igdbId && game.igdbId && release.igdbId !== game.igdbId;
+    if (onlyFillGaps || isTwin || entry !== game) {
+      Object.assign(game, joined(game, release), game.releaseYear && { releaseYear: game.releaseYear });
+      return sources.filling;
+    }
+    Object.assign(game, joined(game, release), namingBy(release));
+    if (release.igdbId) stored.byIgdbId.set(release.igdbId, game);
+    return sources.replacing;
+  }
+
   for (const title of titles) {
     const namesakes = title.keys.flatMap(key => stored.byKey.get(key) ?? []);
-    for (const release of inMatchingOrder(releasesOf(title), namesakes)) {
-      const known = release.igdbId ? stored.byIgdbId.get(release.igdbId) : undefined;
-      const found = known ? { entry: known, isSure: true } : findEntry(namesakes, release, survivorOf);
-      const entry = found?.entry ?? blankGame(release);
-      if (!found) namesakes.push(entry);
-      const game = survivorOf(entry);
-      const sources = touched.get(game) ?? { before: { ...game }, replacing: [], filling: [] };
-      touched.set(game, sources);
-      if (found && !found.isSure) continue;
-
-      // A second IGDB entry with the same title and year, or one that was merged away, does not speak for the game.
-      const isTwin = release.igdbId && game.igdbId && release.igdbId !== game.igdbId;
-      const replaces = !onlyFillGaps && !isTwin && entry === game;
-      const keptYear = replaces ? null : game.releaseYear;
-      Object.assign(game, joined(game, release), keptYear && { releaseYear: keptYear }, replaces && namingBy(release));
-      for (const record of release.records) sources[replaces ? 'replacing' : 'filling'].push(record);
+    const releases = releasesOf(title);
+    // Details are handed out once all of a title's games are known, as they will be when the file comes again.
+    if (releases.length > 1) for (const release of inMatchingOrder(releases, namesakes)) place(release, namesakes);
+    for (const release of releases) {
+      const list = place(release, namesakes);
+      for (const record of release.records) list?.push(record);
     }
   }
   await writeChanges(db, touched, tally);
@@ -90,7 +102,7 @@ async function readStored(db: Db, titles: Namesakes[]): Promise<Stored> {
 function inMatchingOrder(releases: Release[], stored: Game[]): Release[] {
   const hasStoredYear = ({ releaseYear }: Release): number =>
     Number(releaseYear !== null && stored.some(game => game.releaseYear === releaseYear));
-  return releases.sort((one, other) => hasStoredYear(other) - hasStoredYear(one));
+  return [...releases].sort((one, other) => hasStoredYear(other) - hasStoredYear(one));
 }
 
 /** A row without a year can be one of several stored games. It is then not a new game, and is sure of none. */
