@@ -2,9 +2,8 @@ import type { Context } from '../context';
 import { findGame, updateGame } from '../features/catalogue/games';
 import { bestMatch, byCertainty, type Identity, joined } from '../features/catalogue/identity';
 import { groupByTitle } from '../features/catalogue/releases';
-import { joinGames } from '../features/moderation/joinGames';
+import { joinGames, RefusedJoin } from '../features/moderation/joinGames';
 import { inTransaction } from '../infra/db/transaction';
-import { UserError } from '../infra/errors';
 import { progressPrinter } from '../infra/text/terminal';
 
 type Entry = Identity & { id: number };
@@ -48,6 +47,6 @@ async function carryOut(context: Context, [fromId, intoId]: Join): Promise<void>
   });
   await joinGames(context, fromId, intoId).catch((error: unknown) => {
     // A second process that started meanwhile has settled this entry.
-    if (!(error instanceof UserError)) throw error;
+    if (!(error instanceof RefusedJoin)) throw error;
   });
 }

@@ -43,7 +43,7 @@ function rekeyed(game: Row<'games'>): Partial<Row<'games'>> {
     title,
     titleKey: key,
     releaseYear,
-    platformYears: platformYearsOf({ title, releaseYear, platforms: splitList(game.platforms), isFirstYear }),
+    platformYears: platformYearsOf({ releaseYear, isFirstYear }, splitList(game.platforms)),
     otherNames: withOtherNames(title, game.otherNames, listed?.otherNames ?? []),
   };
 }

@@ -97,7 +97,7 @@ test('every starter game is there and well known, what the operator imported sta
       update games set description = 'Our words' where title = 'Halo 3';
       delete from games where title = 'Patapon';
       insert into gameRequests values (3, 'samplequestii', 'Sample Quest II', 'snes', 1), (3, 'samplequest2', 'Sample Quest 2', 'snes', 2),
-        (3, 'salt&pepper', 'Salt & Pepper', null, 3)`),
+        (3, 'salt&pepper', 'Salt & Pepper', null, 3), (3, 'patapon', 'Patapon', 'psp', 4)`),
   );
   await mustRun(folder, 'requests');
 

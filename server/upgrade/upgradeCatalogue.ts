@@ -2,7 +2,9 @@
 import type { Context } from '../context';
 import { mergeBatch } from '../features/catalogue/merge';
 import { STARTER_GAMES } from '../features/catalogue/starterGames';
-import { doOnce } from '../infra/db/facts';
+import { settlingRequests } from '../features/moderation/settleRequests';
+import { writeFact } from '../infra/db/facts';
+import { inTransaction } from '../infra/db/transaction';
 import { emptyTally } from '../infra/text/tally';
 import { joinDuplicates } from './joinDuplicates';
 import { rekeyGames, rekeyRequests } from './rekey';
@@ -11,7 +13,8 @@ export async function upgradeCatalogue(context: Context): Promise<void> {
   await rekeyGames(context.db);
   await rekeyRequests(context.db);
   await joinDuplicates(context);
-  await doOnce(context.db, 'catalogueUpgraded', transaction =>
-    mergeBatch(transaction, STARTER_GAMES, emptyTally(), { onlyFillGaps: true }),
+  await settlingRequests(context, () =>
+    inTransaction(context, ({ db }) => mergeBatch(db, STARTER_GAMES, emptyTally(), { onlyFillGaps: true })),
   );
+  await writeFact(context.db, 'catalogueUpgraded', true);
 }

@@ -26,7 +26,10 @@ export function detailsFrom(game: Details & { title: string }, { replacing, fill
   };
 }
 
+const NOTHING = { coverUrl: null, screenshotUrls: '', videoUrls: '', description: '', popularity: 0 };
+
 function offered(records: GameRecord[]): Omit<Details, 'otherNames'> {
+  if (!records.some(hasDetails)) return NOTHING;
   const all = (field: 'screenshotUrls' | 'videoUrls'): string =>
     joinList([...new Set(records.flatMap(record => record[field] ?? []))].slice(0, MAX_URLS));
   return {
@@ -36,4 +39,8 @@ function offered(records: GameRecord[]): Omit<Details, 'otherNames'> {
     description: records.find(record => record.description)?.description ?? '',
     popularity: records.find(record => record.popularity)?.popularity ?? 0,
   };
+}
+
+function hasDetails({ coverUrl, screenshotUrls, videoUrls, description, popularity }: GameRecord): boolean {
+  return Boolean(coverUrl || screenshotUrls?.length || videoUrls?.length || description || popularity);
 }

@@ -193,7 +193,7 @@ test('the order of rows decides nothing, and a second import writes nothing', as
       expect(await catalogueAfter(shuffled)).toEqual(await catalogueAfter(rows));
       expect(await catalogueAfter(earlier, shuffled)).toEqual(await catalogueAfter(earlier, rows));
     }),
-    { seed: 9, numRuns: Number(process.env.RUNS ?? 60) },
+    { seed: 9, numRuns: 200 },
   );
 }, 200_000);
 

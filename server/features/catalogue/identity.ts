@@ -51,7 +51,10 @@ const anyWithin = (span: number, some: number[], others: number[]): boolean =>
   some.some(one => others.some(other => Math.abs(one - other) <= span));
 
 /** A first year does not date the platforms of a game that has been ported over the years. */
-export function platformYearsOf({ releaseYear, platforms, isFirstYear, igdbId }: GameRecord): string {
+export function platformYearsOf(
+  { releaseYear, isFirstYear, igdbId }: Pick<GameRecord, 'releaseYear' | 'isFirstYear' | 'igdbId'>,
+  platforms: PlatformId[],
+): string {
   const wasPorted = (isFirstYear || igdbId) && spread(launchesOf(platforms)) > SPAN.oneLaunch;
   if (releaseYear === null || wasPorted) return '';
   return joinList(platforms.map(platform => `${platform}:${releaseYear}`).sort());
@@ -60,10 +63,14 @@ export function platformYearsOf({ releaseYear, platforms, isFirstYear, igdbId }:
 /** What is known of a game once another is found to be the same. */
 export function joined(game: Identity, other: Identity): Pick<Identity, 'releaseYear' | 'platforms' | 'platformYears'> {
   const years = [game.releaseYear, other.releaseYear].filter(year => year !== null);
+  const union = (field: 'platforms' | 'platformYears', inOrder: (items: string[]) => string[]): string =>
+    game[field] === '' || game[field] === other[field]
+      ? other[field]
+      : joinList(inOrder([...splitList(game[field]), ...splitList(other[field])]));
   return {
     releaseYear: (game.igdbId && game.releaseYear) || (years.length > 0 ? Math.min(...years) : null),
-    platforms: joinList(allPlatforms(platformsOf(game), platformsOf(other))),
-    platformYears: joinList([...new Set([game, other].flatMap(each => splitList(each.platformYears)))].sort()),
+    platforms: union('platforms', platforms => allPlatforms(platforms as PlatformId[])),
+    platformYears: union('platformYears', releases => [...new Set(releases)].sort()),
   };
 }
 

@@ -151,7 +151,8 @@ async function writeChanges(db: Db, touched: Map<Game, Sources & { before: Game 
   for (const [game, { before, ...sources }] of touched) {
     Object.assign(game, detailsFrom(game, sources));
     if (game.id === undefined) {
-      added.push({ ...game, revision: revision++ });
+      game.revision = revision++;
+      added.push(game);
       tally.added++;
       continue;
     }

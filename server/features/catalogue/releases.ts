@@ -33,8 +33,7 @@ export function releasesOf({ keys, items }: Namesakes): Release[] {
   for (const record of [...items].sort(byWriting)) {
     const { title, releaseYear, igdbId = null } = record;
     const key = keys.length === 1 ? keys[0] : titleKey(title);
-    const platforms = joinList(allPlatforms(record.platforms));
-    const name = `${key} ${igdbId} ${releaseYear ?? platforms}`;
+    const name = `${key} ${igdbId} ${releaseYear ?? joinList(allPlatforms(record.platforms))}`;
     const release = releases.get(name);
     if (release) release.records.push(record);
     else
@@ -43,15 +42,15 @@ export function releasesOf({ keys, items }: Namesakes): Release[] {
         titleKey: key,
         igdbId,
         releaseYear,
-        platforms,
+        platforms: '',
         platformYears: '',
         records: [record],
       });
   }
   for (const release of releases.values()) {
-    const platforms = allPlatforms([...new Set(release.records.flatMap(record => record.platforms))]);
+    const platforms = allPlatforms(release.records.flatMap(record => record.platforms));
     release.platforms = joinList(platforms);
-    release.platformYears = platformYearsOf({ ...release.records[0], platforms });
+    release.platformYears = platformYearsOf(release.records[0], platforms);
   }
   return [...releases.values()].sort(byCertainty);
 }
