@@ -91,7 +91,7 @@ test('duplicates are joined with their ads and offers, and namesakes stay apart'
 });
 
 test('every starter game is there and well known, what the operator imported stays, and it happens once', async () => {
-  const { folder } = folderWith([]);
+  const { folder } = folderWith([['Crazy Taxi', 'gamecube', 2002]]);
   inDatabase(folder, database =>
     database.exec(`
       update games set description = 'Our words' where title = 'Halo 3';
@@ -101,7 +101,12 @@ test('every starter game is there and well known, what the operator imported sta
   );
   await mustRun(folder, 'requests');
 
-  const wellKnown = select(folder, 'select title from games where popularity > 0').map(game => game.title);
+  expect(select(folder, "select releaseYear from games where title = 'Crazy Taxi' and mergedInto is null")).toEqual([
+    { releaseYear: 1999 },
+  ]);
+  const wellKnown = select(folder, 'select title from games where popularity > 0 and mergedInto is null').map(
+    game => game.title,
+  );
   expect(wellKnown.sort()).toEqual(STARTER_GAMES.map(game => game.title).sort());
   expect(select(folder, "select description from games where title = 'Halo 3'")).toEqual([
     { description: 'Our words' },

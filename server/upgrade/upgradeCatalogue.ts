@@ -12,9 +12,10 @@ import { rekeyGames, rekeyRequests } from './rekey';
 export async function upgradeCatalogue(context: Context): Promise<void> {
   await rekeyGames(context.db);
   await rekeyRequests(context.db);
-  await joinDuplicates(context);
-  await settlingRequests(context, () =>
-    inTransaction(context, ({ db }) => mergeBatch(db, STARTER_GAMES, emptyTally(), { onlyFillGaps: true })),
-  );
+  await settlingRequests(context, async () => {
+    // Starter games come first, since a new one may be the original of a stored port.
+    await inTransaction(context, ({ db }) => mergeBatch(db, STARTER_GAMES, emptyTally(), { onlyFillGaps: true }));
+    await joinDuplicates(context);
+  });
   await writeFact(context.db, 'catalogueUpgraded', true);
 }

@@ -138,6 +138,7 @@ function readPlatforms(cell: string): { ours: PlatformId[]; others: string[] } {
 
 /** A year, also as a spreadsheet writes the number (2017.0, 2,017), or the earliest of the dates that have one. */
 function readYear(cell: string): number | null {
+  if (/^20\d\d$/.test(cell)) return Number(cell);
   const plain = cell.replace(/^([12])[.,\s'’](\d{3})(?:[.,]0+)?$/, '$1$2').replace(/^(\d{4})[01]\d[0-3]\d$/, '$1');
   // Spreadsheets turn a bare year into a date in 1905.
   const years = (plain.match(/(?<!\d)(?:19|20)\d\d(?!\d)/g) ?? [])

@@ -148,7 +148,7 @@ function namingBy({ igdbId, title, titleKey, releaseYear }: Release): Partial<Ga
 async function writeChanges(db: Db, touched: Map<Game, Sources & { before: Game }>, tally: Tally): Promise<void> {
   let revision = await nextRevision(db, 'games');
   const added: Game[] = [];
-  for (const [game, { before, ...sources }] of touched) {
+  for (const [game, sources] of touched) {
     Object.assign(game, detailsFrom(game, sources));
     if (game.id === undefined) {
       game.revision = revision++;
@@ -156,13 +156,13 @@ async function writeChanges(db: Db, touched: Map<Game, Sources & { before: Game 
       tally.added++;
       continue;
     }
-    const changes = Object.entries(game).filter(([field, value]) => value !== before[field as keyof Game]);
+    const changed = (Object.keys(game) as (keyof Game)[]).filter(field => game[field] !== sources.before[field]);
     // What only helps later matching is no news to the operator.
-    tally[changes.some(([field]) => field !== 'platformYears') ? 'updated' : 'unchanged']++;
-    if (changes.length === 0) continue;
+    tally[changed.some(field => field !== 'platformYears') ? 'updated' : 'unchanged']++;
+    if (changed.length === 0) continue;
     await db
       .updateTable('games')
-      .set({ ...Object.fromEntries(changes), revision: revision++ })
+      .set({ ...Object.fromEntries(changed.map(field => [field, game[field]])), revision: revision++ })
       .where('id', '=', game.id)
       .execute();
   }
