@@ -91,17 +91,22 @@ test('duplicates are joined with their ads and offers, and namesakes stay apart'
 });
 
 test('every starter game is there and well known, what the operator imported stays, and it happens once', async () => {
-  const { folder } = folderWith([]);
+  const { folder } = folderWith([['Crazy Taxi', 'gamecube', 2002]]);
   inDatabase(folder, database =>
     database.exec(`
       update games set description = 'Our words' where title = 'Halo 3';
       delete from games where title = 'Patapon';
       insert into gameRequests values (3, 'samplequestii', 'Sample Quest II', 'snes', 1), (3, 'samplequest2', 'Sample Quest 2', 'snes', 2),
-        (3, 'salt&pepper', 'Salt & Pepper', null, 3)`),
+        (3, 'salt&pepper', 'Salt & Pepper', null, 3), (3, 'patapon', 'Patapon', 'psp', 4)`),
   );
   await mustRun(folder, 'requests');
 
-  const wellKnown = select(folder, 'select title from games where popularity > 0').map(game => game.title);
+  expect(select(folder, "select releaseYear from games where title = 'Crazy Taxi' and mergedInto is null")).toEqual([
+    { releaseYear: 1999 },
+  ]);
+  const wellKnown = select(folder, 'select title from games where popularity > 0 and mergedInto is null').map(
+    game => game.title,
+  );
   expect(wellKnown.sort()).toEqual(STARTER_GAMES.map(game => game.title).sort());
   expect(select(folder, "select description from games where title = 'Halo 3'")).toEqual([
     { description: 'Our words' },

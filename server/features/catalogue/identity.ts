@@ -51,7 +51,10 @@ const anyWithin = (span: number, some: number[], others: number[]): boolean =>
   some.some(one => others.some(other => Math.abs(one - other) <= span));
 
 /** A first year does not date the platforms of a game that has been ported over the years. */
-export function platformYearsOf({ releaseYear, platforms, isFirstYear, igdbId }: GameRecord): string {
+export function platformYearsOf(
+  { releaseYear, isFirstYear, igdbId }: Pick<GameRecord, 'releaseYear' | 'isFirstYear' | 'igdbId'>,
+  platforms: PlatformId[],
+): string {
   const wasPorted = (isFirstYear || igdbId) && spread(launchesOf(platforms)) > SPAN.oneLaunch;
   if (releaseYear === null || wasPorted) return '';
   return joinList(platforms.map(platform => `${platform}:${releaseYear}`).sort());
@@ -60,10 +63,14 @@ export function platformYearsOf({ releaseYear, platforms, isFirstYear, igdbId }:
 /** What is known of a game once another is found to be the same. */
 export function joined(game: Identity, other: Identity): Pick<Identity, 'releaseYear' | 'platforms' | 'platformYears'> {
   const years = [game.releaseYear, other.releaseYear].filter(year => year !== null);
+  const union = (field: 'platforms' | 'platformYears', inOrder: (items: string[]) => string[]): string =>
+    game[field] === '' || game[field] === other[field]
+      ? other[field]
+      : joinList(inOrder([...splitList(game[field]), ...splitList(other[field])]));
   return {
     releaseYear: (game.igdbId && game.releaseYear) || (years.length > 0 ? Math.min(...years) : null),
-    platforms: joinList(allPlatforms(platformsOf(game), platformsOf(other))),
-    platformYears: joinList([...new Set([game, other].flatMap(each => splitList(each.platformYears)))].sort()),
+    platforms: union('platforms', platforms => allPlatforms(platforms as PlatformId[])),
+    platformYears: union('platformYears', releases => [...new Set(releases)].sort()),
   };
 }
 
@@ -86,18 +93,19 @@ export function bestMatch<Game extends Identity>(games: Game[], newcomer: Identi
 
 function reasonToJoin(game: Identity, newcomer: Identity): Reason | undefined {
   const isSameYear = game.releaseYear !== null && game.releaseYear === newcomer.releaseYear;
-  const shared = platformsOf(newcomer).filter(platform => platformsOf(game).includes(platform));
-  const needsSameYear =
-    game.titleKey !== newcomer.titleKey ||
-    (game.igdbId !== null && newcomer.igdbId !== null) ||
-    // IGDB names all of a game's platforms, so a game on none of them is another.
-    (shared.length === 0 && (newcomer.igdbId !== null || loneLetters(game.title) !== loneLetters(newcomer.title)));
-  if (needsSameYear) return isSameYear ? 'sameYear' : undefined;
-
-  if (game.releaseYear === null || newcomer.releaseYear === null) return reasonWithoutYear(game, newcomer, shared);
+  if (game.igdbId !== null && newcomer.igdbId !== null) return isSameYear ? 'sameYear' : undefined;
   const releases = splitList(game.platformYears);
   if (splitList(newcomer.platformYears).some(release => releases.includes(release))) return 'sameRelease';
   if (isSameYear) return 'sameYear';
+
+  // X is taken for 10 only in one year, and V for 5 only in one year or on one platform.
+  if (game.titleKey !== newcomer.titleKey) return undefined;
+  const shared = platformsOf(newcomer).filter(platform => platformsOf(game).includes(platform));
+  if (shared.length === 0 && loneLetters(game.title) !== loneLetters(newcomer.title)) return undefined;
+  // IGDB names all of a game's platforms, so a game on none of them is another.
+  if (shared.length === 0 && newcomer.igdbId !== null) return undefined;
+
+  if (game.releaseYear === null || newcomer.releaseYear === null) return reasonWithoutYear(game, newcomer, shared);
   return shared.length > 0
     ? reasonOnSharedPlatforms(game, newcomer, shared, [game.releaseYear, newcomer.releaseYear])
     : reasonOnOtherPlatforms(game, newcomer);
@@ -175,6 +183,7 @@ export function byCertainty(one: Identity, other: Identity): number {
   return (
     rank(one) - rank(other) ||
     (one.releaseYear ?? 0) - (other.releaseYear ?? 0) ||
+    platformsOf(other).length - platformsOf(one).length ||
     // Without years, it is the newest consoles that share most games.
     newestLaunch(other) - newestLaunch(one)
   );
