@@ -16,7 +16,7 @@ const position = fc.record({
 });
 
 const hasWords = text => ad => {
-  const words = wordsOf(`${ad.title} ${ad.title.replace(/[A-Z]/g, ' $&')} ${ad.edition ?? ''}`);
+  const words = wordsOf(`${ad.title} ${ad.title.replace(/(?<=[a-z])[A-Z]/g, ' $&')} ${ad.edition ?? ''}`);
   return text.split(' ').every(word => words.some(other => other.startsWith(word)));
 };
 const MEANT_BY = {

@@ -9,13 +9,14 @@ export interface Correction {
   slips: number;
 }
 
-function plainLetters(word: string): string {
-  return word.replace(/ph/g, 'f').replace(/[cq]/g, 'k').replace(/z/g, 's').replace(/y/g, 'i');
-}
-
 /** The same for spellings that sound alike, as a guess at a name does. */
 function soundOf(word: string): string {
-  return plainLetters(word).replace(/(.)\1+/g, '$1');
+  return word
+    .replace(/ph/g, 'f')
+    .replace(/[cq]/g, 'k')
+    .replace(/z/g, 's')
+    .replace(/y/g, 'i')
+    .replace(/(.)\1+/g, '$1');
 }
 
 function letterBits(sound: string): number {
@@ -67,19 +68,18 @@ export class Speller {
 
   near(typed: string): Correction[] {
     const sound = soundOf(typed);
-    // A double letter can also come of leaving one out, as in "leend".
-    const unshortened = plainLetters(typed);
     const bits = letterBits(sound);
     const most = typed.length >= TWO_SLIPS_FROM ? 2 : 1;
     const found: Correction[] = [];
     for (const { words, sounds, letters } of this.shelves.slice(
       Math.max(1, sound.length - most),
-      unshortened.length + most + 1,
+      typed.length + most + 1,
     )) {
       for (let index = 0; index < letters.length; index++) {
         if (!hasAtMost(most, bits & ~letters[index]) || !hasAtMost(most, letters[index] & ~bits)) continue;
         let slips = slipsBetween(sound, sounds[index]);
-        if (slips > most && unshortened !== sound) slips = slipsBetween(unshortened, sounds[index]);
+        // One slip can make two in the sound, as in "leend".
+        if (slips === most + 1) slips = slipsBetween(typed, words[index]);
         if (slips <= most && words[index] !== typed) found.push({ word: words[index], slips });
       }
     }
