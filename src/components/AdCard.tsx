@@ -29,12 +29,13 @@ export const AdCard = memo(function AdCard({
     event?.preventDefault();
     navigation.navigate('Ad', { id: card.id });
   };
+  const isCase = !card.coverUrl && !card.thumbnailUrl;
 
   return (
     <Touchable role="link" {...link} onPress={open} style={[styles.card, { width }]}>
       <View>
         <Cover game={card} platformId={card.platformId} width={width} />
-        <Stack gap="xs" style={[styles.badges, !card.coverUrl && styles.belowBand]}>
+        <Stack gap="xs" style={[styles.badges, isCase && styles.belowTab]}>
           {card.exchangeMode !== 'off' && <Badge label="Exchange" icon="repeat" tone="exchange" />}
           {card.reserved && card.status !== 'sold' && <Badge label="Reserved" tone="text" />}
           {card.status === 'hidden' && <Badge label="Taken down" tone="danger" />}
@@ -78,7 +79,7 @@ const useStyles = themed(colors => ({
   card: { gap: SPACE.s, borderRadius: RADIUS.cover },
   badges: { position: 'absolute', top: SPACE.s, right: SPACE.s, alignItems: 'flex-end' },
   // A game case names its platform along the top.
-  belowBand: { top: '15%' },
+  belowTab: { top: '15%' },
   facts: { marginTop: SPACE.xs },
   place: { flexShrink: 1 },
   age: { flexShrink: 0 },
