@@ -11,7 +11,7 @@ import { AboutGame } from './AboutGame';
 import { AdTerms, type Terms } from './AdTerms';
 import { Gallery } from './Gallery';
 
-export type ShownAd = Terms & Pick<Ad, 'game' | 'platformId' | 'edition' | 'description' | 'gallery'>;
+export type ShownAd = Terms & Pick<Ad, 'game' | 'edition' | 'description' | 'gallery'>;
 
 interface Props {
   ad: ShownAd;

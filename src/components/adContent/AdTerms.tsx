@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { dotted, offerRangeText } from '../../utils/format/ad';
 import { longDate } from '../../utils/format/time';
-import { CONDITIONS, HANDOVERS } from '../../utils/rules/adTerms';
+import { conditionsOn, HANDOVERS } from '../../utils/rules/adTerms';
 import { formatMoney } from '../../utils/rules/money';
 import type { Ad } from '../../utils/rules/views';
 import { RADIUS, SPACE } from '../../utils/theme/tokens';
@@ -12,6 +12,7 @@ import { Text } from '../Text';
 
 export type Terms = Pick<
   Ad,
+  | 'platformId'
   | 'condition'
   | 'priceMode'
   | 'price'
@@ -36,7 +37,7 @@ interface Line {
 }
 
 function linesOf(ad: Terms): Line[] {
-  const { label, hint } = CONDITIONS[ad.condition];
+  const { label, hint } = conditionsOn(ad.platformId)[ad.condition];
   const distance = typeof ad.distanceKm === 'number' && `${ad.distanceKm} km away`;
   const lines: (Line | false)[] = [
     { icon: 'disc', title: label, detail: hint },

@@ -4,7 +4,7 @@ import { Field } from '../../components/Field';
 import { GameField } from '../../components/GameField';
 import { GameRow } from '../../components/GameRow';
 import { TopUpFields } from '../../components/TopUpFields';
-import { CONDITION_IDS, CONDITIONS } from '../../utils/rules/adTerms';
+import { CONDITION_IDS, conditionsOn } from '../../utils/rules/adTerms';
 import type { FieldErrors } from '../../utils/rules/fields';
 import { platformName } from '../../utils/rules/platforms';
 import type { Ad } from '../../utils/rules/views';
@@ -52,7 +52,7 @@ export function ExchangeFields({ ad, form, errors, onChange }: Props): ReactNode
       <ChooseOne
         label="Its condition"
         options={CONDITION_IDS}
-        nameOf={condition => CONDITIONS[condition].label}
+        nameOf={condition => conditionsOn(platformId)[condition].label}
         value={form.offeredCondition}
         error={errors.offeredCondition}
         onChange={offeredCondition => onChange({ offeredCondition })}

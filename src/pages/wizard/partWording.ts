@@ -1,6 +1,6 @@
 import { dotted } from '../../utils/format/ad';
 import { placeText } from '../../utils/format/place';
-import { CONDITIONS, HANDOVERS } from '../../utils/rules/adTerms';
+import { conditionsOn, HANDOVERS } from '../../utils/rules/adTerms';
 import { platformName } from '../../utils/rules/platforms';
 import type { Part } from '../../utils/state/draftMerge';
 import type { AdForm } from '../../utils/state/drafts';
@@ -20,7 +20,10 @@ export const PART_WORDING: Record<Part, { name: string; describe: (form: AdForm)
     describe: ({ game, platformId }) => dotted(game?.title, platformId && platformName(platformId)),
   },
   edition: { name: 'Edition', describe: form => form.edition },
-  condition: { name: 'Condition', describe: ({ condition }) => (condition ? CONDITIONS[condition].label : '') },
+  condition: {
+    name: 'Condition',
+    describe: ({ condition, platformId }) => (condition ? conditionsOn(platformId)[condition].label : ''),
+  },
   price: {
     name: 'Price',
     describe: ({ priceMode, price, minOffer }) =>

@@ -1,4 +1,4 @@
-import { CONDITIONS } from '../rules/adTerms';
+import { conditionsOn } from '../rules/adTerms';
 import { formatMoney } from '../rules/money';
 import { platformName } from '../rules/platforms';
 import type { Card, GameSummary } from '../rules/views';
@@ -22,7 +22,7 @@ export function copyFacts({
   condition,
   edition,
 }: Pick<Card, 'platformId' | 'condition' | 'edition'>): string {
-  return dotted(platformName(platformId), CONDITIONS[condition].label, edition);
+  return dotted(platformName(platformId), conditionsOn(platformId)[condition].label, edition);
 }
 
 export function gameFacts({ platforms, releaseYear }: GameSummary): string {

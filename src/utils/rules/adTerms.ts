@@ -1,12 +1,25 @@
-export const CONDITIONS = {
+import { type PlatformId, PLATFORMS } from './platforms';
+
+const CONDITIONS = {
   new_sealed: { label: 'New, sealed', hint: 'Never opened, still in its wrapper' },
   like_new: { label: 'Like new', hint: 'Complete, with no marks on game or case' },
   good: { label: 'Good', hint: 'Light marks, plays perfectly' },
   worn: { label: 'Worn', hint: 'Clear wear or a damaged case, still plays' },
-  disc_only: { label: 'Disc only', hint: 'The disc or cartridge without its case' },
+  disc_only: { label: 'Game only', hint: 'The game without its case or box' },
 } as const;
 export type Condition = keyof typeof CONDITIONS;
 export const CONDITION_IDS = Object.keys(CONDITIONS) as Condition[];
+
+const LOOSE = {
+  disc: { label: 'Disc only', hint: 'The disc without its case' },
+  cartridge: { label: 'Cartridge only', hint: 'The cartridge without its case or box' },
+};
+
+/** The conditions as they are worded on a platform, and neutrally where its medium is not known. */
+export function conditionsOn(platformId: PlatformId | null): Record<Condition, { label: string; hint: string }> {
+  const medium = platformId && PLATFORMS[platformId].medium;
+  return medium ? { ...CONDITIONS, disc_only: LOOSE[medium] } : CONDITIONS;
+}
 
 export const PRICE_MODES = ['fixed', 'offers'] as const;
 export type PriceMode = (typeof PRICE_MODES)[number];

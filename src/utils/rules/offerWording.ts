@@ -1,5 +1,5 @@
 // Offers read the same on screen and in mail.
-import { CONDITIONS, HANDOVERS, type Party } from './adTerms';
+import { conditionsOn, HANDOVERS, type Party } from './adTerms';
 import { formatMoney } from './money';
 import { platformName } from './platforms';
 import type { Offer } from './views';
@@ -24,7 +24,8 @@ export function describeTerms(offer: Offer): Term[] {
   const terms: Term[] = [];
   if (offer.amount !== null) terms.push({ label: 'Price', value: formatMoney(offer.amount) });
   if (offer.offeredPlatformId && offer.offeredCondition) {
-    const facts = `${platformName(offer.offeredPlatformId)}, ${CONDITIONS[offer.offeredCondition].label.toLowerCase()}`;
+    const { label } = conditionsOn(offer.offeredPlatformId)[offer.offeredCondition];
+    const facts = `${platformName(offer.offeredPlatformId)}, ${label.toLowerCase()}`;
     terms.push({ label: 'Swap for', value: `${offer.offeredGameTitle} (${facts})` });
   }
   if (offer.topUpAmount) {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { CONDITIONS } from '../../../utils/rules/adTerms';
+import { conditionsOn } from '../../../utils/rules/adTerms';
 import { OptionList } from '../Option';
 import type { StepProps } from './stepProps';
 
@@ -7,7 +7,7 @@ export function ConditionStep({ form, errors, onChange }: StepProps): ReactNode 
   return (
     <OptionList
       label="Condition"
-      options={CONDITIONS}
+      options={conditionsOn(form.platformId)}
       value={form.condition}
       error={errors.condition}
       onChange={condition => onChange({ condition })}

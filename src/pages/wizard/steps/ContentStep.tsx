@@ -33,7 +33,7 @@ export function ContentStep({ draftId, form: { photos, description }, errors, on
     <>
       <Field
         label={`Photos (${photos.length} of ${LIMITS.photosPerAd})`}
-        hint="Show the case and the disc. Location data is removed from photos."
+        hint="Show the case and the game. Location data is removed from photos."
         error={errors.photos}
       >
         <Stack gap="s">
