@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ViewProps } from 'react-native';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../utils/theme/tokens';
 import { themed, useIsWide } from '../utils/theme/useTheme';
 import { Field } from './Field';
+import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -25,11 +26,30 @@ export function Chip({
   );
 }
 
+/** Ends a short list of chips, and leads to the rest. */
+export function MoreChip({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={onPress} style={styles.target}>
+      <Row gap="xs" style={styles.more}>
+        <Text size="small" strong tone="accent">
+          {label}
+        </Text>
+        <Icon name="chevron-down" size={16} tone="accent" />
+      </Row>
+    </Touchable>
+  );
+}
+
+export function ChipRows(props: ViewProps): ReactNode {
+  return <View {...props} style={[useStyles().group, props.style]} />;
+}
+
 /** One line of chips that scrolls sideways. */
 export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   // A mouse cannot scroll sideways, so on a desktop the chips wrap.
-  if (useIsWide()) return <View style={[styles.group, styles.stripContent]}>{children}</View>;
+  if (useIsWide()) return <ChipRows style={styles.stripContent}>{children}</ChipRows>;
   return (
     <ScrollView
       horizontal
@@ -48,6 +68,8 @@ interface GroupProps<Value> {
   options: readonly Value[];
   nameOf: (option: Value) => string;
   error?: string;
+  /** Follows the last chip. */
+  children?: ReactNode;
 }
 
 function ChipGroup<Value>({
@@ -55,6 +77,7 @@ function ChipGroup<Value>({
   options,
   nameOf,
   error,
+  children,
   role,
   isOn,
   onPress,
@@ -63,10 +86,9 @@ function ChipGroup<Value>({
   isOn: (option: Value) => boolean;
   onPress: (option: Value) => void;
 }): ReactNode {
-  const styles = useStyles();
   return (
     <Field label={label} error={error}>
-      <View role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label} style={styles.group}>
+      <ChipRows role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label}>
         {options.map(option => (
           <Chip
             key={String(option)}
@@ -76,7 +98,8 @@ function ChipGroup<Value>({
             onPress={() => onPress(option)}
           />
         ))}
-      </View>
+        {children}
+      </ChipRows>
     </Field>
   );
 }
@@ -117,6 +140,7 @@ const useStyles = themed(colors => ({
     borderRadius: RADIUS.full,
     backgroundColor: colors.fill,
   },
+  more: { paddingHorizontal: SPACE.xs },
   on: { backgroundColor: colors.accent },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.s },
   strip: { flexGrow: 0, flexShrink: 0 },

@@ -5,7 +5,8 @@ import type { GameSummary } from '../utils/rules/views';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../utils/theme/tokens';
 import { themed } from '../utils/theme/useTheme';
 import { Field } from './Field';
-import { GamePicker, type OnPick } from './GamePicker';
+import { GamePicker } from './gamePicker/GamePicker';
+import type { OnPick, Purpose } from './gamePicker/purposes';
 import { GameRow } from './GameRow';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -15,6 +16,7 @@ import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
+  purpose: Purpose;
   game: GameSummary | null;
   platformId?: PlatformId | null;
   error?: string;
@@ -22,7 +24,7 @@ interface Props {
 }
 
 /** Shows the chosen game, and opens the picker to choose another. */
-export function GameField({ label, game, platformId, error, onPick }: Props): ReactNode {
+export function GameField({ label, purpose, game, platformId, error, onPick }: Props): ReactNode {
   const styles = useStyles();
   const [isPicking, setPicking] = useState(false);
   const pick: OnPick = (...choice) => {
@@ -52,7 +54,7 @@ export function GameField({ label, game, platformId, error, onPick }: Props): Re
       </Touchable>
       {isPicking && (
         <Sheet tall title={label} onClose={() => setPicking(false)}>
-          <GamePicker onPick={pick} />
+          <GamePicker purpose={purpose} onPick={pick} />
         </Sheet>
       )}
     </Field>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { dotted, offerRangeText } from '../../utils/format/ad';
+import { dotted, offerRangeText, titleOn } from '../../utils/format/ad';
 import { longDate } from '../../utils/format/time';
 import { conditionsOn, HANDOVERS } from '../../utils/rules/adTerms';
 import { formatMoney } from '../../utils/rules/money';
@@ -19,6 +19,7 @@ export type Terms = Pick<
   | 'minOffer'
   | 'exchangeMode'
   | 'exchangeGame'
+  | 'exchangePlatformId'
   | 'topUpAmount'
   | 'topUpPayer'
   | 'inPerson'
@@ -49,7 +50,7 @@ function linesOf(ad: Terms): Line[] {
     },
     ad.exchangeMode !== 'off' && {
       icon: 'repeat',
-      title: `Exchange for ${ad.exchangeGame?.title ?? 'any game'}`,
+      title: `Exchange for ${ad.exchangeGame ? titleOn(ad.exchangeGame.title, ad.exchangePlatformId) : 'any game'}`,
       detail: ad.topUpAmount ? `The ${ad.topUpPayer} adds ${formatMoney(ad.topUpAmount)}` : undefined,
     },
     ad.inPerson && { icon: 'map-pin', title: HANDOVERS.in_person, detail: ad.town },

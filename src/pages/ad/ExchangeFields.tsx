@@ -4,11 +4,12 @@ import { Field } from '../../components/Field';
 import { GameField } from '../../components/GameField';
 import { GameRow } from '../../components/GameRow';
 import { TopUpFields } from '../../components/TopUpFields';
+import { titleOn } from '../../utils/format/ad';
 import { CONDITION_IDS, conditionsOn } from '../../utils/rules/adTerms';
 import type { FieldErrors } from '../../utils/rules/fields';
 import { platformName } from '../../utils/rules/platforms';
 import type { Ad } from '../../utils/rules/views';
-import { offeredGame, type OfferForm } from './offerForm';
+import { offeredGame, offeredPlatform, type OfferForm } from './offerForm';
 
 interface Props {
   ad: Ad;
@@ -19,7 +20,7 @@ interface Props {
 
 export function ExchangeFields({ ad, form, errors, onChange }: Props): ReactNode {
   const game = offeredGame(form, ad);
-  const { offeredPlatformId: platformId } = form;
+  const platformId = offeredPlatform(form, ad);
   return (
     <>
       {ad.exchangeGame ? (
@@ -27,12 +28,13 @@ export function ExchangeFields({ ad, form, errors, onChange }: Props): ReactNode
           <GameRow
             game={ad.exchangeGame}
             platformId={platformId ?? ad.exchangeGame.platforms[0]}
-            facts="The seller swaps only for this game"
+            facts={titleOn('The seller swaps only for this game', ad.exchangePlatformId)}
           />
         </Field>
       ) : (
         <GameField
           label="Your game"
+          purpose="offer"
           game={game}
           platformId={platformId}
           error={errors.offeredGameId}
@@ -42,7 +44,7 @@ export function ExchangeFields({ ad, form, errors, onChange }: Props): ReactNode
       {game && (
         <ChooseOne
           label="Its platform"
-          options={game.platforms}
+          options={ad.exchangePlatformId ? [ad.exchangePlatformId] : game.platforms}
           nameOf={platformName}
           value={platformId}
           error={errors.offeredPlatformId}

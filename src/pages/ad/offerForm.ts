@@ -27,7 +27,7 @@ export function newOfferForm(ad: Ad): OfferForm {
   return {
     amount: '',
     offeredGame: null,
-    offeredPlatformId: ad.exchangeGame?.platforms.length === 1 ? ad.exchangeGame.platforms[0] : null,
+    offeredPlatformId: null,
     offeredCondition: null,
     topUpAmount: moneyText(ad.topUpAmount),
     topUpPayer: ad.topUpPayer,
@@ -40,14 +40,20 @@ export function offeredGame(form: OfferForm, ad: Ad): GameSummary | null {
   return ad.exchangeGame ?? form.offeredGame;
 }
 
+/** The ad's terms go before the form, which may be older than they are. */
+export function offeredPlatform(form: OfferForm, ad: Ad): PlatformId | null {
+  const platforms = offeredGame(form, ad)?.platforms ?? [];
+  return ad.exchangePlatformId ?? platforms.find(id => id === form.offeredPlatformId || platforms.length === 1) ?? null;
+}
+
 export function offerBody(kind: OfferKind, form: OfferForm, ad: Ad): Record<string, unknown> {
-  const { amount, offeredPlatformId, offeredCondition, topUpAmount, topUpPayer, handover, message } = form;
+  const { amount, offeredCondition, topUpAmount, topUpPayer, handover, message } = form;
   const terms =
     kind === 'exchange'
       ? {
           type: 'exchange',
           offeredGameId: offeredGame(form, ad)?.id,
-          offeredPlatformId,
+          offeredPlatformId: offeredPlatform(form, ad),
           offeredCondition,
           topUpAmount,
           topUpPayer,

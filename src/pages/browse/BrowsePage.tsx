@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSearchInfiniteQuery } from '../../utils/api/ads';
 import { useMetaQuery } from '../../utils/api/api';
 import { apiError } from '../../utils/api/http';
-import { useAppNavigation } from '../../utils/navigation/routes';
-import { platformName, PLATFORMS_BY_DEMAND } from '../../utils/rules/platforms';
-import { filtersChanged, NO_FILTERS, pageCached, textChanged } from '../../utils/state/browse';
+import { shortlistWith } from '../../utils/rules/platformGroups';
+import { platformName } from '../../utils/rules/platforms';
+import { filtersChanged, pageCached, textChanged } from '../../utils/state/browse';
 import { useAppDispatch, useAppSelector, useIsOffline } from '../../utils/state/store';
 import { useDebounced } from '../../utils/state/useDebounced';
 import { SPACE } from '../../utils/theme/tokens';
@@ -14,7 +14,7 @@ import { column } from '../../utils/theme/useTheme';
 import { Button } from '../../components/Button';
 import { CardGrid } from '../../components/CardGrid';
 import { Chip, ChipStrip, toggled } from '../../components/Chips';
-import { EmptyState } from '../../components/EmptyState';
+import { Correction } from '../../components/Correction';
 import { SearchField } from '../../components/Field';
 import { Row, Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
@@ -22,15 +22,12 @@ import { Screen } from '../../components/Screen';
 import { activeCount, needsPlace, searchParams } from './filters';
 import { FiltersSheet } from './FiltersSheet';
 import { LocationButton } from './LocationButton';
+import { NoAds } from './NoAds';
 import { PlaceNotice } from './PlaceNotice';
 import { type BrowseProps, useSearchInAddress } from './useSearchInAddress';
 
-/** The rest are in Filters. */
-const QUICK_PLATFORMS = 10;
-
 export function BrowsePage(props: BrowseProps): ReactNode {
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
   const { text, filters, location, device, cachedPage } = useAppSelector(state => state.browse);
   const setText = (typed: string): unknown => dispatch(textChanged(typed));
   const [isFiltering, setFiltering] = useState(false);
@@ -43,27 +40,13 @@ export function BrowsePage(props: BrowseProps): ReactNode {
   const isDemo = useMetaQuery().data?.demo;
   const isOffline = useIsOffline();
 
-  const firstPage = query.currentData?.pages[0].items;
+  const firstPage = query.currentData?.pages[0];
   useEffect(() => {
-    if (firstPage?.length) dispatch(pageCached(firstPage));
+    if (firstPage?.items.length) dispatch(pageCached(firstPage.items));
   }, [dispatch, firstPage]);
 
   const filterCount = activeCount(filters);
   const isUnavailable = isOffline || (query.error && [0, 503].includes(apiError(query.error).status));
-  const reset = (): void => {
-    setText('');
-    dispatch(filtersChanged(NO_FILTERS));
-  };
-  const empty =
-    q || filterCount > 0 ? (
-      <EmptyState icon="search" message="No ads match these filters">
-        <Button label="Reset filters" onPress={reset} />
-      </EmptyState>
-    ) : (
-      <EmptyState icon="tag" message="Nothing is for sale yet, so yours could be the first ad">
-        <Button label="Sell a game" onPress={() => navigation.navigate('Wizard')} />
-      </EmptyState>
-    );
 
   return (
     <Screen
@@ -93,7 +76,7 @@ export function BrowsePage(props: BrowseProps): ReactNode {
         </Row>
         {!isOffline && (
           <ChipStrip>
-            {PLATFORMS_BY_DEMAND.slice(0, QUICK_PLATFORMS).map(id => (
+            {shortlistWith(filters.platforms).map(id => (
               <Chip
                 key={id}
                 label={platformName(id)}
@@ -108,7 +91,7 @@ export function BrowsePage(props: BrowseProps): ReactNode {
         // A search that has not begun cannot be refreshed.
         query={awaitsDevice ? { ...query, refetch: async () => {} } : query}
         standIn={isUnavailable && cachedPage.length > 0 ? cachedPage : undefined}
-        empty={empty}
+        empty={<NoAds search={{ text: q, filters }} miss={firstPage?.miss} />}
         ListHeaderComponent={
           <>
             {isDemo && (
@@ -117,6 +100,7 @@ export function BrowsePage(props: BrowseProps): ReactNode {
               </View>
             )}
             <PlaceNotice onChoose={() => setFiltering(true)} />
+            <Correction page={firstPage} style={styles.correction} />
           </>
         }
       />
@@ -127,5 +111,6 @@ export function BrowsePage(props: BrowseProps): ReactNode {
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: SPACE.l },
+  correction: { paddingBottom: SPACE.m },
   demo: { paddingBottom: SPACE.l },
 });

@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { ChooseMany, ChooseOne } from '../../components/Chips';
+import { ChooseMany, ChooseOne, toggled } from '../../components/Chips';
 import { MoneyField } from '../../components/Field';
 import { BottomBar, FormScroll, Row, Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
+import { PlatformField } from '../../components/PlatformChips';
 import { Sheet } from '../../components/Sheet';
 import { fieldErrors } from '../../utils/rules/fields';
-import { PLATFORM_IDS, platformName } from '../../utils/rules/platforms';
 import { adQuery } from '../../utils/rules/searchInput';
 import { DISTANCES_KM, METHOD_IDS, METHODS, POSTED_IDS, SORTS } from '../../utils/rules/searchTerms';
 import { type Filters, filtersChanged, locationChanged, NO_FILTERS } from '../../utils/state/browse';
@@ -18,6 +18,8 @@ import { LocationFields } from './LocationFields';
 import { useLocationChoice } from './useLocationChoice';
 
 const SORT_NAMES = { newest: 'Newest', cheapest: 'Cheapest', nearest: 'Nearest' };
+/** The default is sent as no sort at all, which puts the closest titles before the newest ads. */
+const BEST_MATCH = 'Best match';
 const POSTED_NAMES = { '24h': '24 hours', '7d': '7 days', '30d': '30 days' };
 const NEEDS_LOCATION = 'Searching by distance needs a place. Type one, or use your location';
 
@@ -84,7 +86,7 @@ export function FiltersSheet({ onClose }: { onClose: () => void }): ReactNode {
         <ChooseOne
           label="Sort by"
           options={SORTS}
-          nameOf={sort => SORT_NAMES[sort]}
+          nameOf={sort => (sort === NO_FILTERS.sort && saved.text.trim() ? BEST_MATCH : SORT_NAMES[sort])}
           value={filters.sort}
           onChange={sort => change({ sort })}
         />
@@ -102,12 +104,11 @@ export function FiltersSheet({ onClose }: { onClose: () => void }): ReactNode {
           value={filters.posted}
           onChange={posted => change({ posted })}
         />
-        <ChooseMany
+        <PlatformField
           label="Platforms"
-          options={PLATFORM_IDS}
-          nameOf={platformName}
-          values={filters.platforms}
-          onChange={platforms => change({ platforms })}
+          role="checkbox"
+          chosen={filters.platforms}
+          onPress={id => change({ platforms: toggled(filters.platforms, id) })}
         />
       </FormScroll>
       <BottomBar>

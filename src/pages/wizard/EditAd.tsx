@@ -3,6 +3,7 @@ import { Button } from '../../components/Button';
 import { EmptyState, ErrorState } from '../../components/EmptyState';
 import { Spinner } from '../../components/Spinner';
 import { useAdQuery } from '../../utils/api/ads';
+import { useCurrentGames } from '../../utils/api/currentGames';
 import { apiError } from '../../utils/api/http';
 import { showTab, useAppNavigation } from '../../utils/navigation/routes';
 import { isOpen } from '../../utils/rules/adStates';
@@ -20,6 +21,7 @@ export function EditAd({ user, adId, draftId }: { user: User; adId: string; draf
   const navigation = useAppNavigation();
   const { currentData: ad, error, isFetching, refetch } = useAdQuery({ id: adId }, { refetchOnMountOrArgChange: true });
   const draft: Draft | undefined = useAppSelector(state => state.drafts.byId[draftId]);
+  const isCheckingGames = useCurrentGames(draft, ad);
   const isOutdated = ad?.own && draft && isBehind(draft, ad);
   const needsChoice = isOutdated && (isLeftover(draft) || differences(draft, ad).theirs.length > 0);
   const wasPublished = draft && isLeftover(draft);
@@ -47,6 +49,7 @@ export function EditAd({ user, adId, draftId }: { user: User; adId: string; draf
       </EmptyState>
     );
   }
+  if (needsChoice && isCheckingGames) return <Spinner />;
   if (needsChoice) return <CatchUp key={ad.updatedAt} draft={draft} ad={ad} onDiscard={discard} />;
   if (ad?.own) {
     const form = formOfAd(ad);

@@ -3,7 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { GamePicker } from '../../components/GamePicker';
+import { GamePicker } from '../../components/gamePicker/GamePicker';
 import { BottomBar, FormScroll, Row, Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { showTab, useAppNavigation } from '../../utils/navigation/routes';
@@ -43,7 +43,11 @@ export function Wizard({ start, ad }: { start: Draft; ad?: Ad }): ReactNode {
     return (
       <Stack fill style={column('form')}>
         <View style={styles.abovePicker}>{stepBar}</View>
-        <GamePicker initialPlatform={form.platformId} onPick={(game, platformId) => onChange({ game, platformId })} />
+        <GamePicker
+          purpose="sell"
+          usualPlatform={form.platformId}
+          onPick={(game, platformId) => onChange({ game, platformId })}
+        />
       </Stack>
     );
   }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { MemberGate } from '../../components/account/MemberGate';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useCurrentGames } from '../../utils/api/currentGames';
 import { useFindPublished } from '../../utils/api/saveAd';
 import type { StackParams } from '../../utils/navigation/routes';
 import type { User } from '../../utils/rules/views';
@@ -65,6 +66,7 @@ export function WizardPage({ route, navigation }: StackScreenProps<StackParams, 
 
 function NewAd({ user, draftId }: { user: User; draftId: string }): ReactNode {
   const habits = useAppSelector(state => state.drafts.habits[user.id]);
+  useCurrentGames(useAppSelector(state => state.drafts.byId[draftId]));
   return <Wizard start={startingDraft({ id: draftId, ownerId: user.id, form: newForm(user, habits) })} />;
 }
 

@@ -1,4 +1,4 @@
-import { dotted } from '../../utils/format/ad';
+import { dotted, titleOn } from '../../utils/format/ad';
 import { placeText } from '../../utils/format/place';
 import { conditionsOn, HANDOVERS } from '../../utils/rules/adTerms';
 import { platformName } from '../../utils/rules/platforms';
@@ -8,9 +8,10 @@ import type { AdForm } from '../../utils/state/drafts';
 /** Amounts are shown as typed, since a draft's may be unfinished. */
 const euros = (typed: string, before: string = ''): string => typed && `${before}${typed.replace(/\s*€/, '')} €`;
 
-function describeExchange({ exchangeMode, exchangeGame, topUpAmount, topUpPayer }: AdForm): string {
+function describeExchange(form: AdForm): string {
+  const { exchangeMode, exchangeGame, exchangePlatformId, topUpAmount, topUpPayer } = form;
   if (exchangeMode === 'off') return 'No exchange';
-  const wanted = exchangeMode === 'any' ? 'Any game' : exchangeGame?.title;
+  const wanted = exchangeMode === 'any' ? 'Any game' : exchangeGame && titleOn(exchangeGame.title, exchangePlatformId);
   return dotted(wanted, euros(topUpAmount, topUpPayer === 'seller' ? 'You add ' : 'The buyer adds '));
 }
 

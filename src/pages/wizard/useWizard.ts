@@ -3,6 +3,7 @@ import { apiError } from '../../utils/api/http';
 import { useSaveAdMutation } from '../../utils/api/saveAd';
 import { toast, toastError } from '../../utils/device/toast';
 import { useAppNavigation } from '../../utils/navigation/routes';
+import { photoErrors } from '../../utils/rules/adInput';
 import type { FieldErrors } from '../../utils/rules/fields';
 import type { Ad } from '../../utils/rules/views';
 import { sectionErrors } from '../../utils/state/adForm';
@@ -59,6 +60,7 @@ export function useWizard(start: Draft, ad?: Ad): Wizard {
     const lacksPhoto =
       section === 'content' && !isUploading && form.photos.some(photo => !photo.uploaded && !photo.refusal);
     return {
+      ...(section === 'content' && photoErrors(form.game, form.photos.filter(photo => !photo.refusal).length)),
       ...(lacksPhoto && PHOTO_MISSING),
       ...(ad && section && reservedErrors(ad, form, section)),
       ...(section && sectionErrors(section, form)),

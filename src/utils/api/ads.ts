@@ -1,7 +1,8 @@
 import type { AdAction, MyAdTab } from '../rules/adStates';
 import type { Position } from '../rules/distance';
 import type { Page } from '../rules/paging';
-import type { Ad, Card, MyCard } from '../rules/views';
+import type { AdPage } from '../rules/searchViews';
+import type { Ad, MyCard } from '../rules/views';
 import { api, BY_CURSOR, type PageParam, PRIVATE, TAGS } from './api';
 
 export type SearchParams = Record<string, string | number | undefined>;
@@ -9,7 +10,7 @@ export type OwnerAction = Exclude<AdAction, 'hide'>;
 
 export const adsApi = api.injectEndpoints({
   endpoints: build => ({
-    search: build.infiniteQuery<Page<Card>, SearchParams, PageParam>({
+    search: build.infiniteQuery<AdPage, SearchParams, PageParam>({
       infiniteQueryOptions: { ...BY_CURSOR, refetchCachedPages: false },
       query: ({ queryArg, pageParam }) => ({
         path: '/ads/search',

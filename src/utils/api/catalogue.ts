@@ -1,11 +1,15 @@
+import type { NamedGame } from '../format/namedGame';
 import type { Page } from '../rules/paging';
 import type { PlatformId } from '../rules/platforms';
+import type { GamePage } from '../rules/searchViews';
 import type { Game, GameSummary, Place } from '../rules/views';
-import { api, BY_CURSOR, type PageParam } from './api';
+import { api, BY_CURSOR, type PageParam, PRIVATE } from './api';
 
 const catalogueApi = api.injectEndpoints({
   endpoints: build => ({
-    games: build.infiniteQuery<Page<GameSummary>, { q: string; platform?: PlatformId }, PageParam>({
+    games: build.infiniteQuery<GamePage, { q: string; platform?: PlatformId }, PageParam>({
+      // The answer has the member's own provisional games.
+      ...PRIVATE,
       infiniteQueryOptions: BY_CURSOR,
       query: ({ queryArg, pageParam }) => ({
         path: '/games/search',
@@ -13,12 +17,19 @@ const catalogueApi = api.injectEndpoints({
       }),
     }),
     game: build.query<Game, string>({ query: id => ({ path: `/games/${id}` }) }),
-    requestGame: build.mutation<unknown, { title: string; platformId?: PlatformId }>({
+    requestGame: build.mutation<unknown, NamedGame>({
       query: body => ({ method: 'POST', path: '/games/requests', body }),
     }),
+    addGame: build.mutation<GameSummary, NamedGame>({ query: body => ({ method: 'POST', path: '/games', body }) }),
     places: build.query<Page<Place>, string>({ query: q => ({ path: '/places', query: { q } }) }),
   }),
 });
 
-export const { useGamesInfiniteQuery, useGameQuery, useRequestGameMutation, usePlacesQuery, useLazyPlacesQuery } =
-  catalogueApi;
+export const {
+  useGamesInfiniteQuery,
+  useGameQuery,
+  useRequestGameMutation,
+  useAddGameMutation,
+  usePlacesQuery,
+  useLazyPlacesQuery,
+} = catalogueApi;

@@ -7,6 +7,7 @@ import { differences } from '../state/draftMerge';
 import { type Draft, draftAmended, draftFoundPublished, draftPublished } from '../state/drafts';
 import { useAppDispatch } from '../state/store';
 import { api, TAGS } from './api';
+import { withCurrentGames } from './currentGames';
 import { type ApiError, send } from './http';
 
 interface Save {
@@ -28,7 +29,8 @@ async function put({ form }: Draft, adId: string, updatedAt: string, store: Stor
 }
 
 /** Saves over the ad as it is now, if that undoes nobody's change and declines no offer unasked. */
-async function putOver(ad: Ad, { draft, declinesOffers }: Save, store: Store): Promise<Result> {
+async function putOver(ad: Ad, { draft: asSaved, declinesOffers }: Save, store: Store): Promise<Result> {
+  const draft = await withCurrentGames(asSaved, ad, store);
   if (differences(draft, ad).theirs.length > 0) return STALE;
   const offers = !ad.reserved && changesItem(draft.form, formOfAd(ad)) ? (ad.own?.pendingOffers ?? 0) : 0;
   if (offers > 0 && !declinesOffers) return { data: { outcome: 'wouldDecline', offers } };

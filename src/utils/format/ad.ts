@@ -1,6 +1,6 @@
 import { conditionsOn } from '../rules/adTerms';
 import { formatMoney } from '../rules/money';
-import { platformName } from '../rules/platforms';
+import { type PlatformId, platformName } from '../rules/platforms';
 import type { Card, GameSummary } from '../rules/views';
 
 export function priceText({ priceMode, price, minOffer }: Pick<Card, 'priceMode' | 'price' | 'minOffer'>): string {
@@ -25,8 +25,12 @@ export function copyFacts({
   return dotted(platformName(platformId), conditionsOn(platformId)[condition].label, edition);
 }
 
-export function gameFacts({ platforms, releaseYear }: GameSummary): string {
-  return dotted(releaseYear, platforms.map(platformName).join(', '));
+export function gameFacts({ platforms, releaseYear, provisional }: GameSummary): string {
+  return dotted(releaseYear, platforms.map(platformName).join(', '), provisional && 'Not yet in the catalogue');
+}
+
+export function titleOn(title: string, platformId?: PlatformId | null): string {
+  return platformId ? `${title} on ${platformName(platformId)}` : title;
 }
 
 export function pendingText(count: number): string {

@@ -11,7 +11,7 @@ const PARTS = {
   edition: ['edition'],
   condition: ['condition'],
   price: ['priceMode', 'price', 'minOffer'],
-  exchange: ['exchangeMode', 'exchangeGame', 'topUpAmount', 'topUpPayer'],
+  exchange: ['exchangeMode', 'exchangeGame', 'exchangePlatformId', 'topUpAmount', 'topUpPayer'],
   handover: ['inPerson', 'codEnabled', 'deliveryCost'],
   place: ['place'],
   description: ['description'],

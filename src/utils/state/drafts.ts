@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual';
 import type { LocalPhoto } from '../device/photoTypes';
 import type { Condition, ExchangeMode, Party, PriceMode } from '../rules/adTerms';
 import type { PlatformId } from '../rules/platforms';
@@ -23,6 +24,8 @@ export interface AdForm {
   minOffer: string;
   exchangeMode: ExchangeMode;
   exchangeGame: GameSummary | null;
+  /** Null for any of the wanted game's platforms. */
+  exchangePlatformId: PlatformId | null;
   topUpAmount: string;
   topUpPayer: Party | null;
   inPerson: boolean;
@@ -58,6 +61,28 @@ export interface DraftsState {
   uploads: Record<string, number>;
 }
 
+const GAME_FIELDS = ['game', 'exchangeGame'] as const;
+
+function formsOf({ form, base, sent }: Draft): AdForm[] {
+  return [form, ...(base ? [base.form] : []), ...sent];
+}
+
+export function gameIdsOf(draft: Draft): string[] {
+  return [...new Set(formsOf(draft).flatMap(form => GAME_FIELDS.flatMap(name => form[name]?.id ?? [])))];
+}
+
+/** Games as the catalogue has them now, by the ids that drafts know them under. */
+export type CurrentGames = Record<string, GameSummary>;
+
+/** In every form that the draft holds, so that it does not count as a change by the seller. */
+export function replaceGames(draft: Draft, games: CurrentGames): void {
+  for (const form of formsOf(draft))
+    for (const name of GAME_FIELDS) {
+      const current = games[form[name]?.id ?? ''];
+      if (current && !isEqual(current, form[name])) form[name] = current;
+    }
+}
+
 const initialState: DraftsState = { byId: {}, habits: {}, uploads: {} };
 
 export const drafts = createSlice({
@@ -88,6 +113,9 @@ export const drafts = createSlice({
       draft.adId = adId;
       draft.base = draft.sent.length > 0 ? { form: draft.sent[0], version: null } : null;
     },
+    gamesRefreshed(state, { payload: games }: PayloadAction<CurrentGames>) {
+      for (const draft of Object.values(state.byId)) replaceGames(draft, games);
+    },
     draftDiscarded(state, { payload: id }: PayloadAction<string>) {
       delete state.byId[id];
     },
@@ -115,6 +143,7 @@ export const {
   draftChanged,
   draftAmended,
   draftFoundPublished,
+  gamesRefreshed,
   draftDiscarded,
   draftPublished,
   memberForgotten,

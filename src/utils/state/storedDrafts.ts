@@ -22,6 +22,7 @@ const form = habits.extend({
   minOffer: text,
   exchangeMode: z.enum(EXCHANGE_MODES),
   exchangeGame: gameSummaryView.nullable(),
+  exchangePlatformId: z.enum(PLATFORM_IDS).nullable(),
   topUpAmount: text,
   topUpPayer: z.enum(PARTIES).nullable(),
   place: placeNameView.nullable(),
@@ -38,6 +39,12 @@ const form = habits.extend({
 
 export const STORED_HABITS: Format<DraftsState['habits']> = { schema: z.record(text, habits) };
 
+function withExchangePlatform(old: { form: object; base: { form: object } | null; sent: object[] }): object {
+  const onAny = (oldForm: object): object => ({ ...oldForm, exchangePlatformId: null });
+  const base = old.base && { ...old.base, form: onAny(old.base.form) };
+  return { ...old, form: onAny(old.form), base, sent: old.sent.map(onAny) };
+}
+
 export const STORED_DRAFT: Format<Draft> = {
   schema: z.object({
     id: text,
@@ -49,5 +56,5 @@ export const STORED_DRAFT: Format<Draft> = {
     base: z.object({ form, version: text.nullable() }).nullable(),
     sent: z.array(form),
   }),
-  migrations: [(old: object) => ({ ...old, base: null, sent: [] })],
+  migrations: [(old: object) => ({ ...old, base: null, sent: [] }), withExchangePlatform],
 };

@@ -14,7 +14,9 @@ import { uploadPhoto } from '../../../utils/state/uploadPhoto';
 import { PhotoTile } from './PhotoTile';
 import type { StepProps } from './stepProps';
 
-export function ContentStep({ draftId, form: { photos, description }, errors, onChange }: StepProps): ReactNode {
+const PHOTO_HINT = 'Show the case and the game. Location data is removed from photos.';
+
+export function ContentStep({ draftId, form: { game, photos, description }, errors, onChange }: StepProps): ReactNode {
   const dispatch = useAppDispatch();
   const room = Math.max(0, LIMITS.photosPerAd - photos.length);
   const upload = ({ key, local }: DraftPhoto): unknown => local && dispatch(uploadPhoto(draftId, key, local));
@@ -33,7 +35,7 @@ export function ContentStep({ draftId, form: { photos, description }, errors, on
     <>
       <Field
         label={`Photos (${photos.length} of ${LIMITS.photosPerAd})`}
-        hint="Show the case and the game. Location data is removed from photos."
+        hint={`${game?.provisional ? 'This game needs at least one. ' : ''}${PHOTO_HINT}`}
         error={errors.photos}
       >
         <Stack gap="s">

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { ChooseOne } from '../../../components/Chips';
 import { GameField } from '../../../components/GameField';
 import { TopUpFields } from '../../../components/TopUpFields';
+import { platformName } from '../../../utils/rules/platforms';
 import { OptionList } from '../Option';
 import type { StepProps } from './stepProps';
 
@@ -11,6 +13,7 @@ const MODES = {
 };
 
 export function ExchangeStep({ form, errors, onChange }: StepProps): ReactNode {
+  const platforms = form.exchangeGame?.platforms ?? [];
   return (
     <>
       <OptionList
@@ -22,9 +25,21 @@ export function ExchangeStep({ form, errors, onChange }: StepProps): ReactNode {
       {form.exchangeMode === 'specific' && (
         <GameField
           label="Game you want"
+          purpose="want"
           game={form.exchangeGame}
+          platformId={form.exchangePlatformId}
           error={errors.exchangeGameId}
-          onPick={exchangeGame => onChange({ exchangeGame })}
+          onPick={(exchangeGame, exchangePlatformId) => onChange({ exchangeGame, exchangePlatformId })}
+        />
+      )}
+      {form.exchangeMode === 'specific' && (platforms.length > 1 || errors.exchangePlatformId) && (
+        <ChooseOne
+          label="Its platform"
+          options={[null, ...platforms]}
+          nameOf={id => (id ? platformName(id) : 'Any platform')}
+          value={form.exchangePlatformId}
+          error={errors.exchangePlatformId}
+          onChange={exchangePlatformId => onChange({ exchangePlatformId })}
         />
       )}
       {form.exchangeMode !== 'off' && (

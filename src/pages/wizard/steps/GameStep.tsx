@@ -1,21 +1,29 @@
-import type { ReactNode } from 'react';
-import { ChooseOne } from '../../../components/Chips';
+import { type ReactNode, useState } from 'react';
+import { ChooseOne, MoreChip } from '../../../components/Chips';
 import { TextField } from '../../../components/Field';
 import { GameField } from '../../../components/GameField';
+import { AnywayForm } from '../../../components/gamePicker/MissingGameForms';
+import { Notice } from '../../../components/Notice';
+import { Sheet } from '../../../components/Sheet';
 import { LIMITS } from '../../../utils/rules/limits';
 import { platformName } from '../../../utils/rules/platforms';
 import type { StepProps } from './stepProps';
 
 export function GameStep({ form, errors, onChange }: StepProps): ReactNode {
+  const [isAdding, setAdding] = useState(false);
   return (
     <>
       <GameField
         label="Game"
+        purpose="sell"
         game={form.game}
         platformId={form.platformId}
         error={errors.gameId}
         onPick={(game, platformId) => onChange({ game, platformId })}
       />
+      {form.game?.provisional && (
+        <Notice icon="camera">This game is new to us, so your ad needs a photo of your copy.</Notice>
+      )}
       <ChooseOne
         label="Platform"
         options={form.game?.platforms ?? []}
@@ -23,7 +31,9 @@ export function GameStep({ form, errors, onChange }: StepProps): ReactNode {
         value={form.platformId}
         error={errors.platformId}
         onChange={platformId => onChange({ platformId })}
-      />
+      >
+        <MoreChip label="Another platform" onPress={() => setAdding(true)} />
+      </ChooseOne>
       <TextField
         label="Edition (optional)"
         hint="Such as Steelbook or Collector’s Edition"
@@ -32,6 +42,19 @@ export function GameStep({ form, errors, onChange }: StepProps): ReactNode {
         error={errors.edition}
         onChangeText={edition => onChange({ edition })}
       />
+      {isAdding && form.game && (
+        <Sheet tall title="Another platform" onClose={() => setAdding(false)}>
+          <AnywayForm
+            purpose="sell"
+            start={{ title: form.game.title }}
+            onPick={(game, platformId) => {
+              setAdding(false);
+              onChange({ game, platformId });
+            }}
+            onBack={() => setAdding(false)}
+          />
+        </Sheet>
+      )}
     </>
   );
 }

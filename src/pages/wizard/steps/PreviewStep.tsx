@@ -27,6 +27,7 @@ export function PreviewStep({ form }: StepProps): ReactNode {
         topUpAmount: toEuros(ad.topUpAmount),
         deliveryCost: toEuros(ad.deliveryCost),
         exchangeGame: ad.exchangeGameId ? form.exchangeGame : null,
+        exchangePlatformId: ad.exchangePlatformId ?? null,
         town: form.place?.town ?? '',
         gallery: form.photos.flatMap(photo => photo.uploaded ?? []),
         sellerName,

@@ -45,7 +45,7 @@ export const STEPS: Step[] = [
     question: 'Would you swap it?',
     Fields: ExchangeStep,
     section: 'exchange',
-    fields: ['exchangeGameId', 'topUpAmount', 'topUpPayer'],
+    fields: ['exchangeGameId', 'exchangePlatformId', 'topUpAmount', 'topUpPayer'],
   },
   {
     name: 'Handover',

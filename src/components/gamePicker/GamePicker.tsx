@@ -1,0 +1,110 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useGamesInfiniteQuery } from '../../utils/api/catalogue';
+import { type NamedGame, namedGame } from '../../utils/format/namedGame';
+import { shortlistWith } from '../../utils/rules/platformGroups';
+import { type PlatformId, platformName } from '../../utils/rules/platforms';
+import { useDebounced } from '../../utils/state/useDebounced';
+import { SPACE } from '../../utils/theme/tokens';
+import { Chip, ChipStrip, MoreChip } from '../Chips';
+import { SearchField } from '../Field';
+import { FormScroll, Stack } from '../Layout';
+import { AllPlatforms } from '../PlatformChips';
+import { GameResults } from './GameResults';
+import { AnywayForm, RequestForm } from './MissingGameForms';
+import { NotInList } from './NotInList';
+import type { OnPick, Purpose } from './purposes';
+
+interface Props {
+  purpose: Purpose;
+  /** That of the member's last ad. It narrows the list only until they type, so it never hides a game. */
+  usualPlatform?: PlatformId | null;
+  onPick: OnPick;
+}
+
+export function GamePicker({ purpose, usualPlatform, onPick }: Props): ReactNode {
+  const [text, setText] = useState('');
+  const [chosen, setChosen] = useState<PlatformId | 'all'>();
+  const [showsPlatforms, setShowsPlatforms] = useState(false);
+  const [form, setForm] = useState<'request' | 'anyway' | null>(null);
+  const [requested, setRequested] = useState<NamedGame | null>(null);
+  const q = useDebounced(text.trim());
+  const filter = chosen === 'all' ? undefined : chosen;
+  const platform = chosen || q ? filter : (usualPlatform ?? undefined);
+  // A platform that is not in view at the start of the strip is put there.
+  const [leading, setLeading] = useState(usualPlatform ? [usualPlatform] : []);
+  const page = useGamesInfiniteQuery({ q, platform }).currentData?.pages[0];
+  const typed = namedGame(text, filter);
+
+  function search(newText: string, newChoice: typeof chosen): void {
+    setText(newText);
+    setChosen(newChoice);
+    setShowsPlatforms(false);
+    setRequested(null);
+  }
+  function chooseFromAll(id: PlatformId): void {
+    setLeading([id]);
+    search(text, id);
+  }
+  function showThanks(game: NamedGame): void {
+    setRequested(game);
+    setForm(null);
+  }
+
+  if (form) {
+    // A title that is known from another platform keeps the catalogue's spelling.
+    const known = page?.items.find(({ title }) => title.toLowerCase() === typed.title.toLowerCase());
+    const start = { ...typed, title: known?.title ?? typed.title };
+    const onBack = (): void => setForm(null);
+    return form === 'request' ? (
+      <RequestForm start={start} onRequested={showThanks} onBack={onBack} />
+    ) : (
+      <AnywayForm start={start} purpose={purpose} onPick={onPick} onBack={onBack} />
+    );
+  }
+  return (
+    <Stack fill gap="xs">
+      <View style={styles.search}>
+        <SearchField label="Search the catalogue" autoFocus value={text} onChangeText={next => search(next, chosen)} />
+      </View>
+      {showsPlatforms ? (
+        <FormScroll>
+          <AllPlatforms role="checkbox" chosen={platform ? [platform] : []} onPress={chooseFromAll} />
+        </FormScroll>
+      ) : (
+        <>
+          <ChipStrip>
+            <Chip label="All" isOn={!platform} onPress={() => search(text, 'all')} />
+            {[...new Set([...leading, ...shortlistWith([])])].map(id => (
+              <Chip
+                key={id}
+                label={platformName(id)}
+                isOn={id === platform}
+                onPress={() => search(text, id === platform ? 'all' : id)}
+              />
+            ))}
+            <MoreChip label="More platforms" onPress={() => setShowsPlatforms(true)} />
+          </ChipStrip>
+          <GameResults
+            q={q}
+            platform={platform}
+            likelyPlatform={chosen ? undefined : usualPlatform}
+            onPick={onPick}
+            setText={setText}
+            setPlatform={setChosen}
+          />
+          <NotInList
+            purpose={purpose}
+            // Text that finds games is likely the start of a title, so it is checked in the form first.
+            ready={page?.items.length === 0 && q !== '' && typed.title === q ? typed : null}
+            requested={requested}
+            onRequested={showThanks}
+            onOpen={setForm}
+          />
+        </>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: SPACE.l, paddingTop: SPACE.s } });

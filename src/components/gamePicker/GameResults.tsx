@@ -1,0 +1,100 @@
+import { memo, type ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { useGamesInfiniteQuery } from '../../utils/api/catalogue';
+import { gameFacts } from '../../utils/format/ad';
+import { type PlatformId, platformName } from '../../utils/rules/platforms';
+import type { GamePage } from '../../utils/rules/searchViews';
+import type { GameSummary } from '../../utils/rules/views';
+import { SPACE } from '../../utils/theme/tokens';
+import { Button } from '../Button';
+import { Correction } from '../Correction';
+import { EmptyState } from '../EmptyState';
+import { GameRow } from '../GameRow';
+import { Spinner } from '../Spinner';
+import { Touchable } from '../Touchable';
+import type { OnPick } from './purposes';
+
+const NAMED_PLATFORMS = 3;
+
+interface Props {
+  q: string;
+  platform?: PlatformId;
+  /** Taken for a game that is on it, where the search names no platform. */
+  likelyPlatform?: PlatformId | null;
+  onPick: OnPick;
+  setText: (text: string) => void;
+  setPlatform: (platform: 'all') => void;
+}
+
+// Memoised, so that a keystroke redraws the field and not the list.
+export const GameResults = memo(function GameResults(props: Props): ReactNode {
+  const { q, platform, likelyPlatform, onPick, setText, setPlatform } = props;
+  const { data, currentData, isError, isFetching, hasNextPage, fetchNextPage, refetch } = useGamesInfiniteQuery({
+    q,
+    platform,
+  });
+  if (isError && !currentData && !isFetching) {
+    return (
+      <EmptyState icon="alert-triangle" message="Search unavailable, try again">
+        <Button label="Try again" look="secondary" onPress={() => refetch()} />
+      </EmptyState>
+    );
+  }
+
+  const page = data?.pages[0];
+  const platformOf = ({ platforms }: GameSummary): PlatformId | null =>
+    [page?.platformId, platform, likelyPlatform].find(id => id && platforms.includes(id)) ??
+    (platforms.length === 1 ? platforms[0] : null);
+  function widen(text: string): void {
+    setText(text);
+    setPlatform('all');
+  }
+  return (
+    <FlatList
+      data={data?.pages.flatMap(({ items }) => items)}
+      keyExtractor={game => game.id}
+      keyboardShouldPersistTaps="handled"
+      windowSize={5}
+      style={styles.list}
+      onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
+      ListHeaderComponent={<Correction page={page} style={styles.result} />}
+      ListEmptyComponent={
+        currentData ? <NotFound page={currentData.pages[0]} platform={platform} onWiden={widen} /> : <Spinner />
+      }
+      renderItem={({ item: game }) => (
+        <Touchable onPress={() => onPick(game, platformOf(game))} style={styles.result}>
+          <GameRow game={game} platformId={platformOf(game) ?? game.platforms[0]} facts={gameFacts(game)} />
+        </Touchable>
+      )}
+    />
+  );
+});
+
+function NotFound({
+  page: { elsewhere, platformId },
+  platform,
+  onWiden,
+}: {
+  page: GamePage;
+  platform?: PlatformId;
+  onWiden: (text: string) => void;
+}): ReactNode {
+  if (!elsewhere?.platforms.length) return <EmptyState icon="search" message="Game not found" />;
+  // Where the text names a platform that has the game, it is the chip that hides it.
+  const lacking = [platformId, platform].find(id => id && !elsewhere.platforms.includes(id));
+  const names = elsewhere.platforms.slice(0, NAMED_PLATFORMS).map(platformName).join(', ');
+  return (
+    <EmptyState icon="search" message={`Game not found on ${lacking ? platformName(lacking) : 'that platform'}`}>
+      <Button
+        look="secondary"
+        label={`Show it on ${names}${elsewhere.platforms.length > NAMED_PLATFORMS ? ' and more' : ''}`}
+        onPress={() => onWiden(elsewhere.q)}
+      />
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  result: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
+});

@@ -1,0 +1,115 @@
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useAddGameMutation, useRequestGameMutation } from '../../utils/api/catalogue';
+import type { NamedGame } from '../../utils/format/namedGame';
+import { fieldErrors } from '../../utils/rules/fields';
+import { newGame } from '../../utils/rules/gameInput';
+import { LIMITS } from '../../utils/rules/limits';
+import { gameRequest } from '../../utils/rules/searchInput';
+import { useSubmit } from '../../utils/state/useSubmit';
+import { Button } from '../Button';
+import { TextField } from '../Field';
+import { BottomBar, FormScroll, Row } from '../Layout';
+import { Notice } from '../Notice';
+import { PlatformField } from '../PlatformChips';
+import { type OnPick, type Purpose, PURPOSES } from './purposes';
+
+interface Common {
+  start: NamedGame;
+  onBack: () => void;
+}
+
+/** Asks the moderators for a game. */
+export function RequestForm({ onRequested, ...props }: Common & { onRequested: (game: NamedGame) => void }): ReactNode {
+  const [requestGame] = useRequestGameMutation();
+  return (
+    <TitleForm
+      {...props}
+      schema={gameRequest}
+      platformLabel="Platform (optional)"
+      effect="We tell you by e-mail when the game has been added."
+      action="Request addition"
+      send={game => requestGame(game).unwrap()}
+      onSent={(_answer, game) => onRequested(game)}
+    />
+  );
+}
+
+/** Goes on with a game that the catalogue lacks, or lacks on this platform. */
+export function AnywayForm({ purpose, onPick, ...props }: Common & { purpose: Purpose; onPick: OnPick }): ReactNode {
+  const [addGame] = useAddGameMutation();
+  return (
+    <TitleForm
+      {...props}
+      schema={newGame}
+      platformLabel="Platform"
+      effect={PURPOSES[purpose].effect}
+      action={PURPOSES[purpose].anyway}
+      send={game => addGame(game).unwrap()}
+      onSent={(game, { platformId }) => onPick(game, platformId ?? null)}
+    />
+  );
+}
+
+interface Props<Answer> extends Common {
+  schema: typeof gameRequest | typeof newGame;
+  platformLabel: string;
+  effect: string;
+  action: string;
+  send: (game: NamedGame) => Promise<Answer>;
+  onSent: (answer: Answer, game: NamedGame) => void;
+}
+
+function TitleForm<Answer>(props: Props<Answer>): ReactNode {
+  const { start, schema, platformLabel, effect, action, send, onSent, onBack } = props;
+  const [title, setTitle] = useState(start.title);
+  const [platformId, setPlatformId] = useState(start.platformId);
+  const { busy, errors, summary, submit } = useSubmit({ title, platformId });
+  // An answer that comes after the member has left must not replace what they picked since.
+  const isOpen = useRef(true);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => void (isOpen.current = false);
+  }, []);
+
+  const confirm = (): void =>
+    submit(async () => {
+      const { data, error } = schema.safeParse({ title, platformId });
+      if (!data) return fieldErrors(error);
+      const game = { title: data.title, platformId };
+      const answer = await send(game);
+      if (isOpen.current) onSent(answer, game);
+    });
+
+  return (
+    <>
+      <FormScroll>
+        <TextField
+          label="Title"
+          hint="In full, as it is on the box"
+          autoCapitalize="words"
+          autoCorrect={false}
+          autoFocus={start.title === ''}
+          maxLength={LIMITS.titleLength}
+          value={title}
+          error={errors.title}
+          onChangeText={setTitle}
+        />
+        <PlatformField
+          label={platformLabel}
+          role="radio"
+          chosen={platformId ? [platformId] : []}
+          error={errors.platformId}
+          onPress={setPlatformId}
+        />
+        <Notice>{effect}</Notice>
+      </FormScroll>
+      <BottomBar>
+        <Notice isError>{summary}</Notice>
+        <Row>
+          <Button look="secondary" label="Back" onPress={onBack} />
+          <Button grow label={action} busy={busy} onPress={confirm} />
+        </Row>
+      </BottomBar>
+    </>
+  );
+}

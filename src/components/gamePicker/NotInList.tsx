@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useRequestGameMutation } from '../../utils/api/catalogue';
+import { titleOn } from '../../utils/format/ad';
+import type { NamedGame } from '../../utils/format/namedGame';
+import { useSubmit } from '../../utils/state/useSubmit';
+import { SPACE, TOUCH_TARGET } from '../../utils/theme/tokens';
+import { themed } from '../../utils/theme/useTheme';
+import { Row, Stack } from '../Layout';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
+import { Touchable, type TouchableProps } from '../Touchable';
+import { type Purpose, PURPOSES } from './purposes';
+
+interface Props {
+  purpose: Purpose;
+  /** What can be requested as it was typed, with one tap. */
+  ready: NamedGame | null;
+  requested: NamedGame | null;
+  onRequested: (game: NamedGame) => void;
+  onOpen: (form: 'request' | 'anyway') => void;
+}
+
+/** Stays under the list while that scrolls, since a list that pages on has no end to put it at. */
+export function NotInList({ purpose, ready, requested, onRequested, onOpen }: Props): ReactNode {
+  const styles = useStyles();
+  const [requestGame] = useRequestGameMutation();
+  const { busy, summary, submit } = useSubmit({ typed: JSON.stringify(ready) });
+
+  function request(): void {
+    if (!ready || requested) return onOpen('request');
+    submit(async () => {
+      await requestGame(ready).unwrap();
+      onRequested(ready);
+    });
+  }
+  return (
+    <Stack style={styles.bar}>
+      <Stack aria-live="polite" style={Boolean(requested ?? summary) && styles.outcome}>
+        <Notice icon="check">
+          {requested && `Thanks. We have your request for ${titleOn(`“${requested.title}”`, requested.platformId)}`}
+        </Notice>
+        <Notice isError>{summary}</Notice>
+      </Stack>
+      <Row wrap style={styles.line}>
+        <Text size="small" tone="muted" style={styles.question}>
+          Not in the list?
+        </Text>
+        <Row wrap gap="m">
+          <Action label="Request addition" disabled={busy} onPress={request} />
+          <Action label={PURPOSES[purpose].anyway} onPress={() => onOpen('anyway')} />
+        </Row>
+      </Row>
+    </Stack>
+  );
+}
+
+/** Smaller than a button, so that the bar is one line above a phone's keyboard. */
+function Action({ label, ...props }: TouchableProps & { label: string }): ReactNode {
+  return (
+    <Touchable {...props} style={useStyles().action}>
+      <Text size="small" strong tone="accent">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themed(colors => ({
+  bar: { paddingHorizontal: SPACE.l, borderTopWidth: 1, borderColor: colors.fill },
+  outcome: { paddingTop: SPACE.s },
+  line: { rowGap: 0, justifyContent: 'space-between' },
+  question: { paddingVertical: SPACE.xs },
+  action: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+}));

@@ -1,0 +1,16 @@
+import type { PlatformId } from '../../utils/rules/platforms';
+import type { GameSummary } from '../../utils/rules/views';
+
+/** The platform is null where nothing tells which of the game's is meant. */
+export type OnPick = (game: GameSummary, platformId: PlatformId | null) => void;
+
+/** What the game is picked for, and how going on without the catalogue is worded there. */
+export const PURPOSES = {
+  sell: {
+    anyway: 'List it anyway',
+    effect: 'Your ad goes live at once. For a game that is new to us, it needs a photo of your copy.',
+  },
+  want: { anyway: 'Name it anyway', effect: 'Your ad asks for the game under this title.' },
+  offer: { anyway: 'Offer it anyway', effect: 'The seller sees your game under this title.' },
+};
+export type Purpose = keyof typeof PURPOSES;

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Stack } from '../../components/Layout';
+import { useAppNavigation } from '../../utils/navigation/routes';
+import type { Miss } from '../../utils/rules/searchViews';
+import { filtersChanged, NO_FILTERS, type Search, textChanged } from '../../utils/state/browse';
+import { useAppDispatch } from '../../utils/state/store';
+import { activeCount } from './filters';
+import { missText, searchOf, wayText } from './miss';
+
+/** Why a search found nothing, and the ways on from there. */
+export function NoAds({ search, miss }: { search: Search; miss?: Miss }): ReactNode {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  function show({ text, filters }: Search): void {
+    dispatch(textChanged(text));
+    dispatch(filtersChanged(filters));
+  }
+  const reset = (): void => show({ text: '', filters: NO_FILTERS });
+
+  if (search.text && miss) {
+    return (
+      <EmptyState icon="search" message={missText(miss, search)}>
+        <Stack gap="s">
+          {miss.waysOn.map((way, index) => (
+            <Button
+              key={wayText(way)}
+              look={index === 0 ? 'primary' : 'secondary'}
+              label={wayText(way)}
+              onPress={() => show(searchOf(way, search.filters))}
+            />
+          ))}
+          {miss.waysOn.length === 0 && <Button look="secondary" label="Show all ads" onPress={reset} />}
+        </Stack>
+      </EmptyState>
+    );
+  }
+  return search.text || activeCount(search.filters) > 0 ? (
+    <EmptyState icon="search" message="No ads match these filters">
+      <Button label="Reset filters" onPress={reset} />
+    </EmptyState>
+  ) : (
+    <EmptyState icon="tag" message="Nothing is for sale yet, so yours could be the first ad">
+      <Button label="Sell a game" onPress={() => navigation.navigate('Wizard')} />
+    </EmptyState>
+  );
+}
