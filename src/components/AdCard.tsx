@@ -29,13 +29,12 @@ export const AdCard = memo(function AdCard({
     event?.preventDefault();
     navigation.navigate('Ad', { id: card.id });
   };
-  const isCase = !card.coverUrl && !card.thumbnailUrl;
 
   return (
     <Touchable role="link" {...link} onPress={open} style={[styles.card, { width }]}>
       <View>
         <Cover game={card} platformId={card.platformId} width={width} />
-        <Stack gap="xs" style={[styles.badges, isCase && styles.belowTab]}>
+        <Stack gap="xs" style={styles.badges}>
           {card.exchangeMode !== 'off' && <Badge label="Exchange" icon="repeat" tone="exchange" />}
           {card.reserved && card.status !== 'sold' && <Badge label="Reserved" tone="text" />}
           {card.status === 'hidden' && <Badge label="Taken down" tone="danger" />}
@@ -77,9 +76,8 @@ export function AdCardSkeleton({ width }: { width: number }): ReactNode {
 
 const useStyles = themed(colors => ({
   card: { gap: SPACE.s, borderRadius: RADIUS.cover },
-  badges: { position: 'absolute', top: SPACE.s, right: SPACE.s, alignItems: 'flex-end' },
-  // A game case names its platform along the top.
-  belowTab: { top: '15%' },
+  // Below the platform's name, which real and drawn cases both have along the top.
+  badges: { position: 'absolute', top: '13%', right: SPACE.s, alignItems: 'flex-end' },
   facts: { marginTop: SPACE.xs },
   place: { flexShrink: 1 },
   age: { flexShrink: 0 },
