@@ -101,7 +101,7 @@ test('filters are kept, and are in the address with the text but not the place',
   await expect(cards(friend)).toHaveText([/Hades.*Berlin/]);
   await tap(friend, 'Choose a place');
   await setPostcode(friend, '01097');
-  await expect(text(friend, 'No ads match these filters')).toBeVisible();
+  await expect(text(friend, 'No ads for “hades” match these filters')).toBeVisible();
 
   await page.goto('/');
   await expect(page).toHaveURL('/?maxKm=25&platforms=switch');

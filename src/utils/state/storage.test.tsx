@@ -42,6 +42,14 @@ test('what 0.1.0 stored opens whole', async () => {
   expect(await screen.findByLabelText('Description (optional)')).toHaveDisplayValue('A sample draft');
 });
 
+test('an edit from before exchanges had a platform wants any, in each of its forms', async () => {
+  const old = Object.values(STORED).find(value => value.form);
+  const value = { ...old, base: { form: old.form, version: null }, sent: [old.form] };
+  await AsyncStorage.setItem(`draft:${old.id}`, JSON.stringify({ version: 2, value }));
+  const form = { exchangePlatformId: null };
+  expect((await loadState()).drafts.byId[old.id]).toMatchObject({ form, base: { form }, sent: [form] });
+});
+
 test.each(
   ['user', 'location', 'cachedPage', 'habits', 'draft:broken'].flatMap(key => [
     [key, '{"cut'],
