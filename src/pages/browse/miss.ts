@@ -1,11 +1,15 @@
 import { titleOn } from '../../utils/format/ad';
+import { platformName } from '../../utils/rules/platforms';
 import type { Miss, WayOn } from '../../utils/rules/searchViews';
 import { type Filters, NO_FILTERS, type Search } from '../../utils/state/browse';
 import { activeCount } from './filters';
 
 export function missText({ reason, game, platformId, waysOn }: Miss, { text, filters }: Search): string {
   if (reason === 'unknown') return `We know no game called “${text}”`;
-  if (reason === 'unlisted') return `Nobody is selling ${game?.title ?? `“${text}”`} right now`;
+  if (reason === 'unlisted') {
+    const sought = game?.title ?? (platformId ? `${platformName(platformId)} games` : `“${text}”`);
+    return `Nobody is selling ${sought} right now`;
+  }
   // A way to another platform has the text without the words that name this one.
   const title = waysOn.find(way => way.kind === 'platform')?.q;
   const ads =
