@@ -135,6 +135,8 @@ test('the picker names a corrected spelling, and narrows to any of the thirty pl
   await search(page, 'minecarft');
   await expect(page.getByRole('status')).toHaveText(/^Showing results for “minecraft”$/i);
   await tap(page, 'More platforms');
+  await tap(page, 'Search all platforms');
+  await tap(page, 'More platforms');
   await expect(page.getByRole('checkbox')).toHaveCount(30);
   await tick(page, 'Game Gear');
   await expect(page.getByRole('checkbox', { name: 'Game Gear', checked: true })).toBeInViewport();

@@ -6,6 +6,7 @@ import { shortlistWith } from '../../utils/rules/platformGroups';
 import { type PlatformId, platformName } from '../../utils/rules/platforms';
 import { useDebounced } from '../../utils/state/useDebounced';
 import { SPACE } from '../../utils/theme/tokens';
+import { Button } from '../Button';
 import { Chip, ChipStrip, MoreChip } from '../Chips';
 import { SearchField } from '../Field';
 import { FormScroll, Stack } from '../Layout';
@@ -69,6 +70,7 @@ export function GamePicker({ purpose, usualPlatform, onPick }: Props): ReactNode
       </View>
       {showsPlatforms ? (
         <FormScroll>
+          <Button look="secondary" label="Search all platforms" onPress={() => search(text, 'all')} />
           <AllPlatforms role="checkbox" chosen={platform ? [platform] : []} onPress={chooseFromAll} />
         </FormScroll>
       ) : (
