@@ -123,7 +123,9 @@ test('the last ad’s platform hides no game, and gives way to one that is typed
   ]) {
     await page.goto('/sell');
     await expect(page.getByRole('checkbox', { name: 'Switch', exact: true })).toBeChecked();
-    await Promise.all([page.waitForResponse(/games\/search\?q=\w/), search(page, typed)]);
+    await expect(button(page, /Mario/).first()).toBeVisible();
+    await search(page, typed);
+    await expect(button(page, /Mario/)).toHaveCount(0);
     await tap(page, new RegExp(`^${title} \\d{4}`));
     await expect(button(page, 'Next')).toBeVisible();
     await expect(page.getByRole('radio', { checked: true })).toHaveText(platform ? [platform] : []);
