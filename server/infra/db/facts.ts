@@ -6,8 +6,11 @@ type Fact =
   | 'demoSamples'
   | 'igdbSync'
   | 'postcodeCountries'
+  | 'placesRanked'
   | 'photosMovedUpTo'
   | 'filesUpgraded'
+  | 'gamesRekeyedUpTo'
+  | 'catalogueUpgraded'
   | 'namesIndexedUpTo';
 
 export async function readFact<Value>(db: Db, name: Fact): Promise<Value | null> {

@@ -1,8 +1,8 @@
 import type { NamedGame } from '../format/namedGame';
-import type { Page } from '../rules/paging';
+import type { PlaceSuggestions } from '../rules/placeSuggestions';
 import type { PlatformId } from '../rules/platforms';
 import type { GamePage } from '../rules/searchViews';
-import type { Game, GameSummary, Place } from '../rules/views';
+import type { Game, GameSummary } from '../rules/views';
 import { api, BY_CURSOR, type PageParam, PRIVATE } from './api';
 
 const catalogueApi = api.injectEndpoints({
@@ -21,7 +21,7 @@ const catalogueApi = api.injectEndpoints({
       query: body => ({ method: 'POST', path: '/games/requests', body }),
     }),
     addGame: build.mutation<GameSummary, NamedGame>({ query: body => ({ method: 'POST', path: '/games', body }) }),
-    places: build.query<Page<Place>, string>({ query: q => ({ path: '/places', query: { q } }) }),
+    places: build.query<PlaceSuggestions, string>({ query: q => ({ path: '/places', query: { q } }) }),
   }),
 });
 
