@@ -123,9 +123,10 @@ test('the last ad’s platform hides no game, and gives way to one that is typed
   ]) {
     await page.goto('/sell');
     await expect(page.getByRole('checkbox', { name: 'Switch', exact: true })).toBeChecked();
-    await expect(button(page, /Mario/).first()).toBeVisible();
+    const tenthGame = button(page, /\d{4} · /).nth(9);
+    await expect(tenthGame).toBeVisible();
     await search(page, typed);
-    await expect(button(page, /Mario/)).toHaveCount(0);
+    await expect(tenthGame).toBeHidden();
     await tap(page, new RegExp(`^${title} \\d{4}`));
     await expect(button(page, 'Next')).toBeVisible();
     await expect(page.getByRole('radio', { checked: true })).toHaveText(platform ? [platform] : []);
