@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { dotted, offerRangeText } from '../../utils/format/ad';
+import { dotted, offerRangeText, titleOn } from '../../utils/format/ad';
 import { longDate } from '../../utils/format/time';
-import { CONDITIONS, HANDOVERS } from '../../utils/rules/adTerms';
+import { conditionsOn, HANDOVERS } from '../../utils/rules/adTerms';
 import { formatMoney } from '../../utils/rules/money';
 import type { Ad } from '../../utils/rules/views';
 import { RADIUS, SPACE } from '../../utils/theme/tokens';
@@ -12,12 +12,14 @@ import { Text } from '../Text';
 
 export type Terms = Pick<
   Ad,
+  | 'platformId'
   | 'condition'
   | 'priceMode'
   | 'price'
   | 'minOffer'
   | 'exchangeMode'
   | 'exchangeGame'
+  | 'exchangePlatformId'
   | 'topUpAmount'
   | 'topUpPayer'
   | 'inPerson'
@@ -36,7 +38,7 @@ interface Line {
 }
 
 function linesOf(ad: Terms): Line[] {
-  const { label, hint } = CONDITIONS[ad.condition];
+  const { label, hint } = conditionsOn(ad.platformId)[ad.condition];
   const distance = typeof ad.distanceKm === 'number' && `${ad.distanceKm} km away`;
   const lines: (Line | false)[] = [
     { icon: 'disc', title: label, detail: hint },
@@ -48,7 +50,7 @@ function linesOf(ad: Terms): Line[] {
     },
     ad.exchangeMode !== 'off' && {
       icon: 'repeat',
-      title: `Exchange for ${ad.exchangeGame?.title ?? 'any game'}`,
+      title: `Exchange for ${ad.exchangeGame ? titleOn(ad.exchangeGame.title, ad.exchangePlatformId) : 'any game'}`,
       detail: ad.topUpAmount ? `The ${ad.topUpPayer} adds ${formatMoney(ad.topUpAmount)}` : undefined,
     },
     ad.inPerson && { icon: 'map-pin', title: HANDOVERS.in_person, detail: ad.town },

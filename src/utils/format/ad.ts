@@ -1,6 +1,6 @@
-import { CONDITIONS } from '../rules/adTerms';
+import { conditionsOn } from '../rules/adTerms';
 import { formatMoney } from '../rules/money';
-import { platformName } from '../rules/platforms';
+import { type PlatformId, platformName } from '../rules/platforms';
 import type { Card, GameSummary } from '../rules/views';
 
 export function priceText({ priceMode, price, minOffer }: Pick<Card, 'priceMode' | 'price' | 'minOffer'>): string {
@@ -22,11 +22,15 @@ export function copyFacts({
   condition,
   edition,
 }: Pick<Card, 'platformId' | 'condition' | 'edition'>): string {
-  return dotted(platformName(platformId), CONDITIONS[condition].label, edition);
+  return dotted(platformName(platformId), conditionsOn(platformId)[condition].label, edition);
 }
 
-export function gameFacts({ platforms, releaseYear }: GameSummary): string {
-  return dotted(releaseYear, platforms.map(platformName).join(', '));
+export function gameFacts({ platforms, releaseYear, provisional }: GameSummary): string {
+  return dotted(releaseYear, platforms.map(platformName).join(', '), provisional && 'Not yet in the catalogue');
+}
+
+export function titleOn(title: string, platformId?: PlatformId | null): string {
+  return platformId ? `${title} on ${platformName(platformId)}` : title;
 }
 
 export function pendingText(count: number): string {
