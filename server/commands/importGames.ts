@@ -1,6 +1,6 @@
-import { parseGames } from '../features/catalogue/csv';
-import { igdbClient } from '../features/catalogue/igdbClient';
-import { syncIgdb } from '../features/catalogue/igdbSync';
+import { igdbClient } from '../features/catalogue/igdb/igdbClient';
+import { syncIgdb } from '../features/catalogue/igdb/igdbSync';
+import { parseGames } from '../features/catalogue/lists/csv';
 import { mergeGames } from '../features/catalogue/merge';
 import { UserError } from '../infra/errors';
 import { tallyText } from '../infra/text/tally';

@@ -1,7 +1,7 @@
 // Catalogue entries and their ads, made without the picker, so that a test does not depend on how search ranks.
 import type { Context } from '../context';
-import { nextRevision } from '../infra/db/revisions';
 import { titleKey } from '../features/catalogue/record';
+import { nextRevision } from '../infra/db/revisions';
 import type { Member } from './client';
 import { jpeg } from './fixtures';
 
@@ -12,7 +12,6 @@ export async function storeGame({ db }: Context, title: string, platforms: strin
     .values({
       title,
       titleKey: titleKey(title),
-      keyYear: 0,
       platforms,
       screenshotUrls: '',
       videoUrls: '',

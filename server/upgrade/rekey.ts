@@ -1,6 +1,6 @@
 import { updateGame } from '../features/catalogue/games';
 import { platformYearsOf } from '../features/catalogue/identity';
-import { readListedTitle } from '../features/catalogue/listedTitle';
+import { readListedTitle } from '../features/catalogue/lists/listedTitle';
 import { withOtherNames } from '../features/catalogue/otherNames';
 import { titleKey } from '../features/catalogue/record';
 import { STARTER_GAMES } from '../features/catalogue/starterGames';

@@ -3,7 +3,7 @@ import { openDatabase } from '../../infra/db/open';
 import { splitLines } from '../../infra/db/schema';
 import { marketForEachTest } from '../../testing/eachTest';
 import { joinGames } from '../moderation/joinGames';
-import { parseGames } from './csv';
+import { parseGames } from './lists/csv';
 import { mergeGames } from './merge';
 import { MAX_OTHER_NAMES } from './otherNames';
 import { titleKey } from './record';

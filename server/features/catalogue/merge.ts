@@ -123,7 +123,6 @@ function blankGame({ title, titleKey, releaseYear }: Release): Game {
   return {
     title,
     titleKey,
-    keyYear: releaseYear ?? 0,
     releaseYear,
     igdbId: null,
     platforms: '',

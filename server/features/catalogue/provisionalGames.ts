@@ -48,7 +48,6 @@ async function addProvisionalGame(db: Db, title: string, platformId: PlatformId)
     .values({
       title,
       titleKey: titleKey(title),
-      keyYear: 0,
       platforms: platformId,
       screenshotUrls: '',
       videoUrls: '',

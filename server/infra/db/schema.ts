@@ -32,7 +32,6 @@ export interface Tables {
     /** What imports look a title up by. Remakes and namesakes share it. */
     titleKey: string;
     /** The year that the entry was made with, or 0. Only 0.1.0 read it. */
-    keyYear: number;
     igdbId: number | null;
     title: string;
     releaseYear: number | null;

@@ -107,10 +107,10 @@ function meaningsOf(word: TypedWord, { words }: Query, vocabulary: Vocabulary): 
   const begun = meaning(bit, [text], 0, true);
   if (isNumber(text)) return isLast ? [...meanings, begun] : meanings;
 
-  // Letters with a number right behind them are finished: a word, initials, or the P of "p5".
+  // One letter starts so many words that it counts so only while being typed. Elsewhere it may be the P of "p5".
+  if (text.length === 1) return [...meanings, isLast ? begun : meaning(bit, [initialsTerm(text)], COST.initials)];
+  // Letters with a number right behind them are finished.
   if (!isFollowedByNumber(word, words)) meanings.push(begun);
-  else if (text.length === 1) meanings.push(meaning(bit, [initialsTerm(text)], COST.initials));
-  if (text.length === 1) return meanings;
 
   const initials = COST.initials + (mayGoOn && text.length === 2 ? COST.begun : 0);
   meanings.push(meaning(bit, [partInitialsTerm(text)], initials));

@@ -1,17 +1,17 @@
 import fc from 'fast-check';
-import { PLATFORM_IDS } from '../../../src/utils/rules/platforms';
-import { DAY } from '../../../src/utils/rules/time';
-import { writeFact } from '../../infra/db/facts';
-import { splitLines } from '../../infra/db/schema';
-import { signUp, ZELDA } from '../../testing/client';
-import { marketForEachTest } from '../../testing/eachTest';
-import { type Reply, startFakeService } from '../../testing/fakeService';
-import { igdbAnswer } from '../../testing/igdbAnswer';
+import { PLATFORM_IDS } from '../../../../src/utils/rules/platforms';
+import { DAY } from '../../../../src/utils/rules/time';
+import { writeFact } from '../../../infra/db/facts';
+import { splitLines } from '../../../infra/db/schema';
+import { signUp, ZELDA } from '../../../testing/client';
+import { marketForEachTest } from '../../../testing/eachTest';
+import { type Reply, startFakeService } from '../../../testing/fakeService';
+import { igdbAnswer } from '../../../testing/igdbAnswer';
+import { mergeGames } from '../merge';
 import { igdbClient } from './igdbClient';
 import { otherNamesOf } from './igdbNames';
 import { portsOf } from './igdbPlatforms';
 import { syncIgdb } from './igdbSync';
-import { mergeGames } from './merge';
 
 const market = marketForEachTest();
 const QUICK = { gapMs: 0, firstRetryMs: 1, timeoutMs: 4_000 };

@@ -1,5 +1,5 @@
-import { splitLines } from '../../infra/db/schema';
-import { withOtherNames } from './otherNames';
+import { splitLines } from '../../../infra/db/schema';
+import { withOtherNames } from '../otherNames';
 
 export interface IgdbName {
   name?: string;

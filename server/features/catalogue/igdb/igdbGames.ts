@@ -1,9 +1,9 @@
 import * as z from 'zod';
-import type { PlatformId } from '../../../src/utils/rules/platforms';
-import { cleanLine, cleanText } from '../../../src/utils/rules/text';
+import type { PlatformId } from '../../../../src/utils/rules/platforms';
+import { cleanLine, cleanText } from '../../../../src/utils/rules/text';
+import type { GameRecord } from '../record';
 import { otherNamesOf } from './igdbNames';
 import { IGDB_PLATFORM_IDS, portsOf } from './igdbPlatforms';
-import type { GameRecord } from './record';
 
 const MAX_MEDIA = 10;
 

@@ -1,13 +1,13 @@
-import { LIMITS } from '../../../src/utils/rules/limits';
-import { platformNamed } from '../../../src/utils/rules/platformNames';
-import { PLATFORM_IDS, type PlatformId } from '../../../src/utils/rules/platforms';
-import { cleanLine, cleanText } from '../../../src/utils/rules/text';
-import { UserError } from '../../infra/errors';
-import { count } from '../../infra/text/terminal';
-import { quoted, readRows } from '../../infra/text/textFile';
+import { LIMITS } from '../../../../src/utils/rules/limits';
+import { platformNamed } from '../../../../src/utils/rules/platformNames';
+import { PLATFORM_IDS, type PlatformId } from '../../../../src/utils/rules/platforms';
+import { cleanLine, cleanText } from '../../../../src/utils/rules/text';
+import { UserError } from '../../../infra/errors';
+import { count } from '../../../infra/text/terminal';
+import { quoted, readRows } from '../../../infra/text/textFile';
+import { type GameRecord, MAX_URLS } from '../record';
 import { type Column, findHeader, type Header } from './csvHeader';
 import { readListedTitle } from './listedTitle';
-import { type GameRecord, MAX_URLS } from './record';
 
 const FIRST_CONSOLE_YEAR = 1970;
 const MAX_DESCRIPTION = 20_000;

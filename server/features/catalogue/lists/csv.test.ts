@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { PLATFORM_IDS, PLATFORMS } from '../../../src/utils/rules/platforms';
-import { decodeText } from '../../infra/text/textFile';
-import { marketForEachTest } from '../../testing/eachTest';
+import { PLATFORM_IDS, PLATFORMS } from '../../../../src/utils/rules/platforms';
+import { decodeText } from '../../../infra/text/textFile';
+import { marketForEachTest } from '../../../testing/eachTest';
+import { mergeGames } from '../merge';
 import { parseGames } from './csv';
-import { mergeGames } from './merge';
 
 const ROWS = [
   ['title', 'platform', 'year', 'screenshots', 'description'],

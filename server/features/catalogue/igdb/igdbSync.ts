@@ -1,15 +1,15 @@
 import * as z from 'zod';
-import { HOUR } from '../../../src/utils/rules/time';
-import type { Context } from '../../context';
-import { readFact, writeFact } from '../../infra/db/facts';
-import { inTransaction } from '../../infra/db/transaction';
-import { UserError } from '../../infra/errors';
-import { emptyTally, type Tally } from '../../infra/text/tally';
-import { count, type Progress } from '../../infra/text/terminal';
+import { HOUR } from '../../../../src/utils/rules/time';
+import type { Context } from '../../../context';
+import { readFact, writeFact } from '../../../infra/db/facts';
+import { inTransaction } from '../../../infra/db/transaction';
+import { UserError } from '../../../infra/errors';
+import { emptyTally, type Tally } from '../../../infra/text/tally';
+import { count, type Progress } from '../../../infra/text/terminal';
+import { mergeBatch } from '../merge';
 import { dropCancelledPorts } from './cancelledPorts';
 import type { IgdbClient } from './igdbClient';
 import { EDITIONS, GAMES, type IgdbGame, type Listing, toRecord } from './igdbGames';
-import { mergeBatch } from './merge';
 
 const PAGE_SIZE = 500;
 const QUESTION = [GAMES, EDITIONS].map(({ fields, where }) => `${fields.join(',')} where ${where}`).join('; ');

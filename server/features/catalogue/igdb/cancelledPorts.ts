@@ -1,7 +1,7 @@
-import type { PlatformId } from '../../../src/utils/rules/platforms';
-import type { Db } from '../../infra/db/open';
-import { nextRevision } from '../../infra/db/revisions';
-import { joinList, splitList } from '../../infra/db/schema';
+import type { PlatformId } from '../../../../src/utils/rules/platforms';
+import type { Db } from '../../../infra/db/open';
+import { nextRevision } from '../../../infra/db/revisions';
+import { joinList, splitList } from '../../../infra/db/schema';
 import type { IgdbRecord } from './igdbGames';
 
 /**
