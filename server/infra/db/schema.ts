@@ -31,7 +31,6 @@ export interface Tables {
     id: Generated<number>;
     /** What imports look a title up by. Remakes and namesakes share it. */
     titleKey: string;
-    /** The year that the entry was made with, or 0. Only 0.1.0 read it. */
     igdbId: number | null;
     title: string;
     releaseYear: number | null;
