@@ -6,6 +6,7 @@ const FLOORS = [
   ['members'],
   ['photos'],
   ['ads'],
+  ['wishlist'],
   ['deals', 'search'],
   ['moderation', 'pages', 'privacy'],
 ];

@@ -17,6 +17,7 @@ async function publishInTwoCities(market) {
 async function setPostcode(page, postcode) {
   await field(page, 'Postcode or town').fill(postcode);
   await tap(page, 'Apply');
+  await expect(page.getByRole('dialog')).toBeHidden();
 }
 
 const stored = page => page.evaluate(() => JSON.stringify({ ...localStorage }));

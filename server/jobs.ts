@@ -1,6 +1,6 @@
-import { moveAdsToPlace } from './features/ads/followSeller';
 import { requestMail } from './features/catalogue/requestMail';
 import { declineOffers } from './features/deals/declineOffers';
+import { moveAdsToPlace } from './features/deals/followSeller';
 import { offerMail, writtenOfferMail } from './features/deals/offerMail';
 import { clearExpiredSignIns } from './features/members/clearExpiredSignIns';
 import { signInMail } from './features/members/signInMail';

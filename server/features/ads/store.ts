@@ -1,4 +1,6 @@
 import type { Updateable } from 'kysely';
+import { AD_STATUSES, isOpen } from '../../../src/utils/rules/adStates';
+import type { AdCount } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
 import { nextRevision } from '../../infra/db/revisions';
 import type { Row, Tables } from '../../infra/db/schema';
@@ -47,4 +49,18 @@ export async function updateAd({ db }: Context, id: number, changes: Updateable<
 /** `updatedAt` is also the ad's version, so no two edits share one. */
 export function nextVersion({ now }: Context, ad: Pick<Row<'ads'>, 'updatedAt'>): number {
   return Math.max(now(), ad.updatedAt + 1);
+}
+
+export function openAdsAt({ db }: Context, sellerId: number, placeId: number) {
+  return db
+    .selectFrom('ads')
+    .where('sellerId', '=', sellerId)
+    .where('status', 'in', AD_STATUSES.filter(isOpen))
+    .where('placeId', '=', placeId);
+}
+
+export function countAdsAt(context: Context, sellerId: number, placeId: number): Promise<AdCount> {
+  return openAdsAt(context, sellerId, placeId)
+    .select(ad => ad.fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
 }

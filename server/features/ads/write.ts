@@ -3,42 +3,38 @@ import { isOpen } from '../../../src/utils/rules/adStates';
 import type { Context } from '../../context';
 import { nextRevision } from '../../infra/db/revisions';
 import { joinList, type Row } from '../../infra/db/schema';
-import { inTransaction, type Transaction } from '../../infra/db/transaction';
+import type { Transaction } from '../../infra/db/transaction';
 import { conflict, invalid } from '../../infra/errors';
 import { chosenGame, currentGameId, toGameSummary } from '../catalogue/games';
 import { requireProfile } from '../members/profile';
 import { attachPhotos } from '../photos/store';
 import { townKey } from '../places/keys';
 import { placeById, resolvePlace } from '../places/lookup';
-import { findPublished, nextVersion, updateAd } from './store';
+import { nextVersion, updateAd } from './store';
 
-export function publishAd(
-  outer: Context,
+export async function insertAd(
+  context: Transaction,
   sellerId: number,
   input: AdInput,
   idempotencyKey?: string,
-): Promise<{ id: number; created: boolean }> {
-  return inTransaction(outer, async context => {
-    const { db, now } = context;
-    const earlier = idempotencyKey && (await findPublished(context, sellerId, idempotencyKey));
-    if (earlier) return { id: earlier, created: false };
-    const terms = await checkedTerms(context, input, await requireProfile(context, sellerId));
-    const { id } = await db
-      .insertInto('ads')
-      .values({
-        ...terms,
-        sellerId,
-        idempotencyKey,
-        status: 'active',
-        createdAt: now(),
-        updatedAt: now(),
-        revision: await nextRevision(db, 'ads'),
-      })
-      .returning('id')
-      .executeTakeFirstOrThrow();
-    await attachPhotos(context, { id, sellerId }, input.photos);
-    return { id, created: true };
-  });
+): Promise<number> {
+  const { db, now } = context;
+  const terms = await checkedTerms(context, input, await requireProfile(context, sellerId));
+  const { id } = await db
+    .insertInto('ads')
+    .values({
+      ...terms,
+      sellerId,
+      idempotencyKey,
+      status: 'active',
+      createdAt: now(),
+      updatedAt: now(),
+      revision: await nextRevision(db, 'ads'),
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await attachPhotos(context, { id, sellerId }, input.photos);
+  return id;
 }
 
 export async function rewriteAd(context: Transaction, ad: Row<'ads'>, input: AdInput): Promise<void> {

@@ -7,8 +7,8 @@ import { inTransaction, type Transaction } from '../../infra/db/transaction';
 import { conflict, Refusal } from '../../infra/errors';
 import { moveAd } from '../ads/lifecycle';
 import { isAccepted } from '../ads/offerSql';
-import { findOwnAd } from '../ads/store';
-import { rewriteAd } from '../ads/write';
+import { findOwnAd, findPublished } from '../ads/store';
+import { insertAd, rewriteAd } from '../ads/write';
 import { declinePendingOffers } from './declineOffers';
 import { MOVED_OFFER_FIELDS, moveOffers } from './moveOffers';
 import { isStillSameItem } from './sameItem';
@@ -18,6 +18,20 @@ const WHY_OFFERS_END: Partial<Record<AdAction, string>> = {
   delete: 'The seller deleted the ad.',
   hide: 'The ad was taken down.',
 };
+
+export function publishAd(
+  outer: Context,
+  sellerId: number,
+  input: AdInput,
+  idempotencyKey?: string,
+): Promise<{ id: number; created: boolean }> {
+  return inTransaction(outer, async context => {
+    const earlier = idempotencyKey && (await findPublished(context, sellerId, idempotencyKey));
+    if (earlier) return { id: earlier, created: false };
+    const id = await insertAd(context, sellerId, input, idempotencyKey);
+    return { id, created: true };
+  });
+}
 
 export async function takeAdAction(
   context: Transaction,

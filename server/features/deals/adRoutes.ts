@@ -1,13 +1,36 @@
-import { adEdit } from '../../../src/utils/rules/adInput';
+import * as z from 'zod';
+import { adEdit, adInput } from '../../../src/utils/rules/adInput';
+import { adView } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
 import { type Api, idParams, NO_CONTENT } from '../../infra/http/api';
 import { WRITE_RATE } from '../../infra/http/rateLimits';
 import { readAd } from '../ads/read';
-import { oneAd } from '../ads/routes';
-import { changeOwnAd, editAd } from './adChanges';
+import { idempotencyKey, oneAd, placeIdField } from '../ads/routes';
+import { changeOwnAd, editAd, publishAd } from './adChanges';
+import { followSeller } from './followSeller';
 
-/** Here and not with the ads, since each of these can end offers. */
+const publishHeaders = z.looseObject({ 'idempotency-key': idempotencyKey.optional() });
+
+/** Here and not with the ads, since each of these can end offers or cause alerts. */
 export function adChangeRoutes(api: Api, context: Context): void {
+  api.post(
+    '/me/ads/move',
+    { config: WRITE_RATE, schema: { body: z.object({ fromPlaceId: placeIdField }), response: NO_CONTENT } },
+    async ({ memberId, body }, reply) => {
+      await followSeller(context, memberId, body.fromPlaceId);
+      return reply.status(204).send();
+    },
+  );
+
+  api.post(
+    '/ads',
+    { config: WRITE_RATE, schema: { headers: publishHeaders, body: adInput, response: { 200: adView, 201: adView } } },
+    async ({ memberId, body, headers }, reply) => {
+      const { id, created } = await publishAd(context, memberId, body, headers['idempotency-key'] || undefined);
+      return reply.status(created ? 201 : 200).send(await readAd(context, id, memberId));
+    },
+  );
+
   api.put(
     '/ads/:id',
     { config: WRITE_RATE, schema: { ...oneAd, body: adEdit } },

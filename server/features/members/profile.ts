@@ -9,7 +9,17 @@ export async function readProfile({ db }: Context, userId: number): Promise<User
   const user = await db
     .selectFrom('users')
     .leftJoin('places', 'places.id', 'users.placeId')
-    .select(['email', 'contactEmail', 'displayName', 'placeId', 'country', 'postcode', 'town', 'createdAt'])
+    .select([
+      'email',
+      'contactEmail',
+      'displayName',
+      'placeId',
+      'country',
+      'postcode',
+      'town',
+      'createdAt',
+      'emailAlerts',
+    ])
     .where('users.id', '=', userId)
     .executeTakeFirst();
   // The account can be deleted between the check of a request's token and its work.
@@ -20,6 +30,8 @@ export async function readProfile({ db }: Context, userId: number): Promise<User
     email: user.email,
     contactEmail: user.contactEmail,
     placeId: user.placeId === null ? null : String(user.placeId),
+    emailAlerts: user.emailAlerts === 1,
+    alertsAnswered: user.emailAlerts !== null,
     createdAt: new Date(user.createdAt).toISOString(),
   };
 }
@@ -38,6 +50,7 @@ export function updateProfile(outer: Context, userId: number, input: ProfileInpu
     const changes = {
       displayName: input.displayName,
       contactEmail: input.contactEmail,
+      emailAlerts: input.emailAlerts === undefined ? undefined : Number(input.emailAlerts),
       placeId: await chosenPlace(context, input, current),
     };
     if (Object.values(changes).every(value => value === undefined)) return current;

@@ -8,6 +8,7 @@ import * as acceptedAt from './migrations/003-accepted-at';
 import * as gameNames from './migrations/004-game-names';
 import * as provisionalGames from './migrations/005-provisional-games';
 import * as placeRanks from './migrations/006-place-ranks';
+import * as wishlists from './migrations/007-wishlists';
 import { LOCK_WAIT_MS } from './PatientDriver';
 import type { Tables } from './schema';
 
@@ -21,6 +22,7 @@ const MIGRATIONS = {
   '004-game-names': gameNames,
   '005-provisional-games': provisionalGames,
   '006-place-ranks': placeRanks,
+  '007-wishlists': wishlists,
 };
 
 /** Opens a database file, or `:memory:`, at the newest schema. */

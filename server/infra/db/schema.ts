@@ -6,6 +6,7 @@ import type { OfferStatus } from '../../../src/utils/rules/offerStates';
 import type { OfferType } from '../../../src/utils/rules/offerTerms';
 import type { PlatformId } from '../../../src/utils/rules/platforms';
 import type { Delivery } from '../../../src/utils/rules/views';
+import type { Alert, SkipReason } from '../../../src/utils/rules/wishViews';
 
 /** 0 or 1. */
 type Flag = number;
@@ -73,6 +74,10 @@ export interface Tables {
     displayName: string | null;
     placeId: number | null;
     isSample: Flag;
+    /** Null until the member has answered. */
+    emailAlerts: Flag | null;
+    /** Turns alerts off, and can do nothing else. */
+    unsubscribeToken: string | null;
     createdAt: number;
   };
   sessions: { tokenHash: string; userId: number; expiresAt: number };
@@ -144,6 +149,30 @@ export interface Tables {
     /** Stays when the deal is called off. */
     acceptedAt: number | null;
     createdAt: number;
+  };
+  wishes: {
+    id: Generated<number>;
+    userId: number;
+    gameId: number;
+    platformId: PlatformId | null;
+    maxPrice: number | null;
+    maxKm: number | null;
+    alertsOn: Flag;
+    createdAt: number;
+  };
+  alerts: {
+    id: Generated<number>;
+    userId: number;
+    adId: number;
+    /** The row outlasts its item, so that removing and adding it again brings no second mail. */
+    wishId: number;
+    /** One that is `sending` already counts towards the day's limit. */
+    status: Alert['status'] | 'queued' | 'sending';
+    reason: SkipReason | null;
+    /** Set while it waits for the morning's digest. */
+    awaitsDigest: Flag;
+    /** When the status was set. */
+    at: number;
   };
   jobs: {
     id: Generated<number>;

@@ -45,6 +45,7 @@ export const profileInput = z
       `Use ${LIMITS.minNameLength} characters at least`,
     ),
     contactEmail: email,
+    emailAlerts: z.boolean('Use true or false'),
     placeId: idField('Choose your postcode or town'),
     country: countryField.nullable(),
     postcode: textField(20, cleanLine).nullable(),

@@ -9,6 +9,8 @@ export const LIMITS = {
   maxNameLength: 30,
   titleLength: 300,
   queryLength: 300,
+  wishlistItems: 100,
+  alertsPerDay: 10,
   photosPerAd: 8,
   photoBytes: 10 * 1024 * 1024,
   photoPixels: 64_000_000,

@@ -1,6 +1,7 @@
 /** The app's addresses: the navigator reads them, the server serves them and mail links to them. */
 export const PAGE_PATHS = {
   Browse: '/',
+  Wishlist: '/wishlist',
   MyAds: '/my-ads',
   Offers: '/offers',
   Account: '/account',

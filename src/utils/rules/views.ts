@@ -34,6 +34,10 @@ export const userView = z.object({
   country: optionalText,
   postcode: optionalText,
   town: optionalText,
+  // The defaults are for a profile that 0.1.0 stored on a device.
+  emailAlerts: z.boolean().default(false),
+  /** Whether the member has ever said yes or no to alerts. */
+  alertsAnswered: z.boolean().default(false),
   createdAt: text,
 });
 export type User = z.output<typeof userView>;

@@ -1,25 +1,9 @@
-import { AD_STATUSES, isOpen } from '../../../src/utils/rules/adStates';
-import type { AdCount } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
 import { inTransaction } from '../../infra/db/transaction';
 import { steppedJob, workInSteps } from '../../infra/jobs/steps';
+import { ADS_PER_STEP, nextVersion, openAdsAt, updateAd } from '../ads/store';
 import { requireProfile } from '../members/profile';
 import { placeById } from '../places/lookup';
-import { ADS_PER_STEP, nextVersion, updateAd } from './store';
-
-function openAdsAt({ db }: Context, sellerId: number, placeId: number) {
-  return db
-    .selectFrom('ads')
-    .where('sellerId', '=', sellerId)
-    .where('status', 'in', AD_STATUSES.filter(isOpen))
-    .where('placeId', '=', placeId);
-}
-
-export function countAdsAt(context: Context, sellerId: number, placeId: number): Promise<AdCount> {
-  return openAdsAt(context, sellerId, placeId)
-    .select(ad => ad.fn.countAll<number>().as('count'))
-    .executeTakeFirstOrThrow();
-}
 
 interface Move {
   sellerId: number;
