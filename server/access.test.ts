@@ -31,6 +31,7 @@ const TABLE = [
   ['GET /me/ads/count', 401, 422, 422],
   ['GET /me/ads/published', 401, 422, 422],
   ['POST /me/ads/move', 401, 204, 204],
+  ['POST /me/ads/renew', 401, 204, 204],
   ['GET /me/offers', 401, 200, 200],
   ['GET /me/inbox', 401, 200, 200],
   ['POST /games', 401, 201, 200],

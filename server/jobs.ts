@@ -1,7 +1,11 @@
+import { keepSamplesFresh } from './demo/refreshSamples';
+import { expireAds } from './features/ads/expireAds';
+import { expiryMail } from './features/ads/expiryMail';
 import { requestMail } from './features/catalogue/requestMail';
 import { declineOffers } from './features/deals/declineOffers';
 import { moveAdsToPlace } from './features/deals/followSeller';
 import { offerMail, writtenOfferMail } from './features/deals/offerMail';
+import { renewAds } from './features/deals/renewAds';
 import { clearExpiredSignIns } from './features/members/clearExpiredSignIns';
 import { signInMail } from './features/members/signInMail';
 import { followJoinedGame } from './features/moderation/joinGames';
@@ -20,6 +24,9 @@ export const JOBS: Job<unknown>[] = [
   clearUnattachedPhotos,
   clearStaleUploads,
   requestMail,
+  expireAds,
+  expiryMail,
+  renewAds,
   moveAdsToPlace,
   offerMail,
   writtenOfferMail,
@@ -28,4 +35,5 @@ export const JOBS: Job<unknown>[] = [
   eraseMember,
   eraseTraces,
   eraseFragments,
+  keepSamplesFresh,
 ];

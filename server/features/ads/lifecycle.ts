@@ -1,4 +1,4 @@
-import { AD_TRANSITIONS, type AdAction, canChangeAd } from '../../../src/utils/rules/adStates';
+import { AD_LIFETIME, AD_TRANSITIONS, type AdAction, canChangeAd } from '../../../src/utils/rules/adStates';
 import type { Row } from '../../infra/db/schema';
 import type { Transaction } from '../../infra/db/transaction';
 import { conflict } from '../../infra/errors';
@@ -31,9 +31,12 @@ export async function moveAd(
     );
   }
   const erased = ERASED[action];
+  const status = AD_TRANSITIONS[action].to;
   await updateAd(context, ad.id, {
     ...erased,
-    status: AD_TRANSITIONS[action].to,
+    status,
+    expiresAt: status === 'active' ? context.now() + AD_LIFETIME : null,
+    expiredAt: action === 'expire' ? context.now() : null,
     ...(action === 'sold' && { soldAt: context.now() }),
   });
   if (erased) await deletePhotos(context, photo => photo('adId', '=', ad.id));

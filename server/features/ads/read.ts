@@ -2,22 +2,28 @@ import type { AdStatus, MyAdTab } from '../../../src/utils/rules/adStates';
 import { kmBetween, type Position, toPoint } from '../../../src/utils/rules/distance';
 import { toEuros } from '../../../src/utils/rules/money';
 import { statusAt } from '../../../src/utils/rules/offerStates';
-import type { Cursor, Page } from '../../../src/utils/rules/paging';
-import type { Ad, MyCard } from '../../../src/utils/rules/views';
+import type { Cursor } from '../../../src/utils/rules/paging';
+import type { Ad, Expiry, MyAds } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
 import { byId, PAGE_PROBE, splitPage } from '../../infra/db/paging';
-import { splitList } from '../../infra/db/schema';
+import { type Row, splitList } from '../../infra/db/schema';
 import { notFound } from '../../infra/errors';
 import { readGame } from '../catalogue/games';
 import { photoLinks } from '../photos/store';
 import { placeById, toPlace } from '../places/lookup';
 import { selectCards, toCard } from './cards';
 import { pendingOfferCount } from './offerSql';
+import { countAds, expiredAdsOf } from './store';
 
 function isVisible(status: AdStatus, viewer: { isSeller: boolean; hasOffered: boolean }): boolean {
   if (status === 'paused') return viewer.isSeller || viewer.hasOffered;
   if (status === 'hidden') return viewer.isSeller;
   return status !== 'deleted';
+}
+
+function toExpiry({ expiresAt, expiredAt }: Pick<Row<'ads'>, keyof Expiry>): Expiry {
+  const text = (time: number | null): string | null => (time === null ? null : new Date(time).toISOString());
+  return { expiresAt: text(expiresAt), expiredAt: text(expiredAt) };
 }
 
 export async function readAd(
@@ -29,6 +35,7 @@ export async function readAd(
   const row = await selectCards(db)
     .select(['status', 'sellerId', 'exchangeGameId', 'topUpAmount', 'topUpPayer', 'inPerson', 'codEnabled'])
     .select(['deliveryCost', 'ads.description', 'placeId', 'lat', 'lng', 'updatedAt', 'exchangePlatformId'])
+    .select(['expiresAt', 'expiredAt'])
     // Counted for the seller alone: a popular ad has many offers and many viewers.
     .select(ad =>
       ad.case().when('sellerId', '=', viewerId).then(pendingOfferCount(now())).else(0).end().as('pendingOffers'),
@@ -74,7 +81,7 @@ export async function readAd(
     updatedAt: new Date(row.updatedAt).toISOString(),
     own:
       isSeller && row.placeId
-        ? { place: toPlace(await placeById(db, row.placeId)), pendingOffers: row.pendingOffers }
+        ? { place: toPlace(await placeById(db, row.placeId)), pendingOffers: row.pendingOffers, ...toExpiry(row) }
         : null,
     myOfferStatus:
       myOffers.map(offer => statusAt(offer, now())).find(status => status === 'pending' || status === 'accepted') ??
@@ -82,15 +89,11 @@ export async function readAd(
   };
 }
 
-export async function listMyAds(
-  { db, now }: Context,
-  sellerId: number,
-  tab: MyAdTab,
-  cursor?: Cursor,
-): Promise<Page<MyCard>> {
+export async function listMyAds(context: Context, sellerId: number, tab: MyAdTab, cursor?: Cursor): Promise<MyAds> {
+  const { db, now } = context;
   const newestWith = (status: AdStatus) =>
     selectCards(db)
-      .select(['status', pendingOfferCount(now()).as('pendingOffers')])
+      .select(['status', 'expiresAt', 'expiredAt', pendingOfferCount(now()).as('pendingOffers')])
       .where('sellerId', '=', sellerId)
       .where('status', '=', status)
       .where('ads.id', '<', cursor?.id ?? Number.MAX_SAFE_INTEGER)
@@ -108,7 +111,9 @@ export async function listMyAds(
       distanceKm: null,
       status: row.status,
       pendingOffers: row.pendingOffers,
+      ...toExpiry(row),
     })),
     nextCursor,
+    expiredCount: await countAds(expiredAdsOf(context, sellerId)),
   };
 }

@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { MY_AD_TABS } from '../../../src/utils/rules/adStates';
 import { idField } from '../../../src/utils/rules/fields';
-import { cursorField, pageView } from '../../../src/utils/rules/paging';
+import { cursorField } from '../../../src/utils/rules/paging';
 import { viewerQuery } from '../../../src/utils/rules/searchInput';
-import { adCountView, adView, myCardView, publicationView } from '../../../src/utils/rules/views';
+import { adCountView, adView, myAdsView, publicationView } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
 import { type Api, idParams } from '../../infra/http/api';
 import { listMyAds, readAd } from './read';
@@ -19,10 +19,8 @@ const myAdsQuery = z.object({
 export const oneAd = { params: idParams, response: { 200: adView } };
 
 export function adRoutes(api: Api, context: Context): void {
-  api.get(
-    '/me/ads',
-    { schema: { querystring: myAdsQuery, response: { 200: pageView(myCardView) } } },
-    ({ memberId, query }) => listMyAds(context, memberId, query.status, query.cursor),
+  api.get('/me/ads', { schema: { querystring: myAdsQuery, response: { 200: myAdsView } } }, ({ memberId, query }) =>
+    listMyAds(context, memberId, query.status, query.cursor),
   );
 
   api.get(

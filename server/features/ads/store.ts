@@ -1,4 +1,4 @@
-import type { Updateable } from 'kysely';
+import type { SelectQueryBuilder, Updateable } from 'kysely';
 import { AD_STATUSES, isOpen } from '../../../src/utils/rules/adStates';
 import type { AdCount } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
@@ -59,8 +59,14 @@ export function openAdsAt({ db }: Context, sellerId: number, placeId: number) {
     .where('placeId', '=', placeId);
 }
 
-export function countAdsAt(context: Context, sellerId: number, placeId: number): Promise<AdCount> {
-  return openAdsAt(context, sellerId, placeId)
-    .select(ad => ad.fn.countAll<number>().as('count'))
-    .executeTakeFirstOrThrow();
+export function expiredAdsOf({ db }: Context, sellerId: number) {
+  return db.selectFrom('ads').where('sellerId', '=', sellerId).where('expiredAt', 'is not', null);
+}
+
+export async function countAds(ads: SelectQueryBuilder<Tables, 'ads', object>): Promise<number> {
+  return (await ads.select(ad => ad.fn.countAll<number>().as('count')).executeTakeFirstOrThrow()).count;
+}
+
+export async function countAdsAt(context: Context, sellerId: number, placeId: number): Promise<AdCount> {
+  return { count: await countAds(openAdsAt(context, sellerId, placeId)) };
 }

@@ -1,5 +1,5 @@
 import { type AdInput, photoErrors } from '../../../src/utils/rules/adInput';
-import { isOpen } from '../../../src/utils/rules/adStates';
+import { AD_LIFETIME, isOpen } from '../../../src/utils/rules/adStates';
 import type { Context } from '../../context';
 import { nextRevision } from '../../infra/db/revisions';
 import { joinList, type Row } from '../../infra/db/schema';
@@ -20,6 +20,7 @@ export async function insertAd(
 ): Promise<number> {
   const { db, now } = context;
   const terms = await checkedTerms(context, input, await requireProfile(context, sellerId));
+  const createdAt = now();
   const { id } = await db
     .insertInto('ads')
     .values({
@@ -27,8 +28,9 @@ export async function insertAd(
       sellerId,
       idempotencyKey,
       status: 'active',
-      createdAt: now(),
-      updatedAt: now(),
+      createdAt,
+      updatedAt: createdAt,
+      expiresAt: createdAt + AD_LIFETIME,
       revision: await nextRevision(db, 'ads'),
     })
     .returning('id')

@@ -1,6 +1,6 @@
 // Changes to an ad, with what they do to its offers.
 import type { AdInput } from '../../../src/utils/rules/adInput';
-import { AD_CHANGED_SINCE, type AdAction, ITEM_IS_RESERVED } from '../../../src/utils/rules/adStates';
+import { AD_CHANGED_SINCE, type AdAction, ITEM_IS_RESERVED, type OwnerAction } from '../../../src/utils/rules/adStates';
 import type { Context } from '../../context';
 import type { Row } from '../../infra/db/schema';
 import { inTransaction, type Transaction } from '../../infra/db/transaction';
@@ -51,12 +51,7 @@ function acceptedOffers({ db }: Context, adId: number) {
   return db.selectFrom('offers').select(MOVED_OFFER_FIELDS).where('adId', '=', adId).where(isAccepted).execute();
 }
 
-export function changeOwnAd(
-  outer: Context,
-  id: number,
-  memberId: number,
-  action: Exclude<AdAction, 'hide'>,
-): Promise<void> {
+export function changeOwnAd(outer: Context, id: number, memberId: number, action: OwnerAction): Promise<void> {
   return inTransaction(outer, async context => takeAdAction(context, await findOwnAd(context, id, memberId), action));
 }
 

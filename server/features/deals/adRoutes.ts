@@ -8,6 +8,7 @@ import { readAd } from '../ads/read';
 import { idempotencyKey, oneAd, placeIdField } from '../ads/routes';
 import { changeOwnAd, editAd, publishAd } from './adChanges';
 import { followSeller } from './followSeller';
+import { renewExpiredAds } from './renewAds';
 
 const publishHeaders = z.looseObject({ 'idempotency-key': idempotencyKey.optional() });
 
@@ -21,6 +22,11 @@ export function adChangeRoutes(api: Api, context: Context): void {
       return reply.status(204).send();
     },
   );
+
+  api.post('/me/ads/renew', { config: WRITE_RATE, schema: { response: NO_CONTENT } }, async ({ memberId }, reply) => {
+    await renewExpiredAds(context, memberId);
+    return reply.status(204).send();
+  });
 
   api.post(
     '/ads',

@@ -9,6 +9,7 @@ import * as gameNames from './migrations/004-game-names';
 import * as provisionalGames from './migrations/005-provisional-games';
 import * as placeRanks from './migrations/006-place-ranks';
 import * as wishlists from './migrations/007-wishlists';
+import * as adExpiry from './migrations/008-ad-expiry';
 import { LOCK_WAIT_MS } from './PatientDriver';
 import type { Tables } from './schema';
 
@@ -23,6 +24,7 @@ const MIGRATIONS = {
   '005-provisional-games': provisionalGames,
   '006-place-ranks': placeRanks,
   '007-wishlists': wishlists,
+  '008-ad-expiry': adExpiry,
 };
 
 /** Opens a database file, or `:memory:`, at the newest schema. */

@@ -123,8 +123,14 @@ export interface Tables {
     updatedAt: number;
     /** Outlasts the status, which a sold ad loses when it is deleted or hidden. */
     soldAt: number | null;
+    /** Set while it is active. */
+    expiresAt: number | null;
+    /** Set while it is paused because its time ran out. */
+    expiredAt: number | null;
     revision: number;
   };
+  /** Sellers who are yet to be told of the ads that have expired since `openedAt`. */
+  expiryNotices: { sellerId: number; openedAt: number; dueAt: number };
   photos: { id: string; ownerId: number; adId: number | null; createdAt: number };
   offers: {
     id: Generated<number>;

@@ -95,8 +95,28 @@ export const cardView = z.object({
 });
 export type Card = z.output<typeof cardView>;
 
-export const myCardView = cardView.extend({ status: z.enum(AD_STATUSES), pendingOffers: z.number() });
+const expiryView = z.object({
+  /** When an active ad will be paused. */
+  expiresAt: optionalText,
+  /** When a paused ad ran out. Null if its seller paused it. */
+  expiredAt: optionalText,
+});
+export type Expiry = z.output<typeof expiryView>;
+
+export const myCardView = cardView.extend({
+  status: z.enum(AD_STATUSES),
+  pendingOffers: z.number(),
+  ...expiryView.shape,
+});
 export type MyCard = z.output<typeof myCardView>;
+
+export const myAdsView = z.object({
+  items: z.array(myCardView),
+  nextCursor: optionalText,
+  /** How many of the member's ads wait to be renewed, on whichever tab or page. */
+  expiredCount: z.number(),
+});
+export type MyAds = z.output<typeof myAdsView>;
 
 export const adCountView = z.object({ count: z.number() });
 export type AdCount = z.output<typeof adCountView>;
@@ -124,7 +144,7 @@ export const adView = cardView.extend({
   gallery: z.array(photoView),
   updatedAt: text,
   /** For the seller alone. */
-  own: z.object({ place: placeNameView, pendingOffers: z.number() }).nullable(),
+  own: expiryView.extend({ place: placeNameView, pendingOffers: z.number() }).nullable(),
   /** The state of the viewer's own open offer on this ad. */
   myOfferStatus: z.enum(OFFER_STATUSES).nullable(),
 });
