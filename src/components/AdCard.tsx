@@ -37,6 +37,7 @@ export const AdCard = memo(function AdCard({
         <Stack gap="xs" style={styles.badges}>
           {card.exchangeMode !== 'off' && <Badge label="Exchange" icon="repeat" tone="exchange" />}
           {card.reserved && card.status !== 'sold' && <Badge label="Reserved" tone="text" />}
+          {card.expiredAt ? <Badge label="Expired" tone="danger" /> : null}
           {card.status === 'hidden' && <Badge label="Taken down" tone="danger" />}
           {card.pendingOffers ? <Badge label={pendingText(card.pendingOffers)} tone="accent" /> : null}
         </Stack>

@@ -41,9 +41,9 @@ export function AdLayout({ ad, note, sheet, children }: Props): ReactNode {
   );
 }
 
-function stateBadge({ status, reserved }: Ad): ReactNode {
+function stateBadge({ status, reserved, own }: Ad): ReactNode {
   if (status === 'sold') return <Badge label="Sold" tone="text" />;
-  if (status === 'paused') return <Badge label="Paused" />;
+  if (status === 'paused') return <Badge label={own?.expiredAt ? 'Expired' : 'Paused'} />;
   if (status === 'hidden') return <Badge label="Taken down" tone="danger" />;
   return reserved && <Badge label="Reserved" tone="text" />;
 }

@@ -1,13 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { Button, IconButton } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { type OwnerAction, useChangeAdMutation } from '../../utils/api/ads';
+import { useChangeAdMutation } from '../../utils/api/ads';
 import { api } from '../../utils/api/api';
 import { apiError } from '../../utils/api/http';
 import { toast, toastError } from '../../utils/device/toast';
-import { pendingText } from '../../utils/format/ad';
+import { dotted, pendingText } from '../../utils/format/ad';
+import { longDate } from '../../utils/format/time';
 import { showTab, useAppNavigation } from '../../utils/navigation/routes';
-import { canChangeAd, isOpen } from '../../utils/rules/adStates';
+import { canChangeAd, isOpen, type OwnerAction } from '../../utils/rules/adStates';
 import type { Ad } from '../../utils/rules/views';
 import { draftDiscarded, editDraftId } from '../../utils/state/drafts';
 import { useAppDispatch } from '../../utils/state/store';
@@ -15,6 +16,15 @@ import { AdLayout } from './AdLayout';
 import { type FinalAction, ownerQuestion } from './ownerQuestions';
 
 const DONE = { pause: 'Ad paused', resume: 'Ad is live again', sold: 'Marked as sold', delete: 'Ad deleted' };
+
+function ownerNote({ status, own }: Ad): string {
+  if (status === 'hidden') return 'The marketplace took this ad down';
+  return dotted(
+    own?.pendingOffers ? pendingText(own.pendingOffers) : 'Your ad',
+    own?.expiresAt && `Expires on ${longDate(own.expiresAt)}`,
+    own?.expiredAt && `Expired on ${longDate(own.expiredAt)}`,
+  );
+}
 
 export function OwnerView({ ad }: { ad: Ad }): ReactNode {
   const dispatch = useAppDispatch();
@@ -37,17 +47,11 @@ export function OwnerView({ ad }: { ad: Ad }): ReactNode {
     if (action === 'delete') showTab(navigation, { screen: 'MyAds' });
   }
 
-  const note =
-    status === 'hidden'
-      ? 'The marketplace took this ad down'
-      : own?.pendingOffers
-        ? pendingText(own.pendingOffers)
-        : 'Your ad';
   const sheet = asking && (
     <ConfirmSheet {...ownerQuestion(asking, ad)} onConfirm={() => act(asking)} onClose={() => setAsking(null)} />
   );
   return (
-    <AdLayout ad={ad} sheet={sheet} note={note}>
+    <AdLayout ad={ad} sheet={sheet} note={ownerNote(ad)}>
       {isOpen(status) && (
         <Button grow look="secondary" label="Edit" onPress={() => navigation.navigate('Wizard', { ad: id })} />
       )}
@@ -55,7 +59,13 @@ export function OwnerView({ ad }: { ad: Ad }): ReactNode {
         <Button grow look="secondary" label="Pause" disabled={isLoading} onPress={() => act('pause')} />
       )}
       {canChangeAd(status, 'resume') && (
-        <Button grow look="secondary" label="Resume" disabled={isLoading} onPress={() => act('resume')} />
+        <Button
+          grow
+          look="secondary"
+          label={own?.expiredAt ? 'Renew' : 'Resume'}
+          disabled={isLoading}
+          onPress={() => act('resume')}
+        />
       )}
       {canChangeAd(status, 'sold') && <Button grow label="Mark sold" onPress={() => ask('sold')} />}
       {isOpen(status) ? (

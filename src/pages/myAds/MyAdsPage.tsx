@@ -11,11 +11,12 @@ import { type TabParams, useAppNavigation } from '../../utils/navigation/routes'
 import { useOnReturn } from '../../utils/navigation/useOnReturn';
 import { MY_AD_TABS, type MyAdTab } from '../../utils/rules/adStates';
 import { DraftList } from './DraftList';
+import { ExpiredAds } from './ExpiredAds';
 
 const TAB_NAMES = { active: 'Active', paused: 'Paused', sold: 'Sold' };
 const EMPTY = {
   active: { icon: 'tag', message: 'You have nothing for sale right now' },
-  paused: { icon: 'pause', message: 'Ads that you pause wait here, out of buyers’ sight' },
+  paused: { icon: 'pause', message: 'Paused and expired ads wait here, out of buyers’ sight' },
   sold: { icon: 'check', message: 'Games that you mark as sold are kept here' },
 } as const;
 
@@ -42,7 +43,12 @@ function MyAds({ tab, ownerId }: { tab: MyAdTab; ownerId: string }): ReactNode {
   return (
     <CardGrid
       query={query}
-      ListHeaderComponent={tab === 'active' ? <DraftList ownerId={ownerId} /> : null}
+      ListHeaderComponent={
+        <>
+          {tab !== 'sold' && <ExpiredAds count={query.currentData?.pages[0].expiredCount ?? 0} />}
+          {tab === 'active' && <DraftList ownerId={ownerId} />}
+        </>
+      }
       empty={
         <EmptyState {...EMPTY[tab]}>
           <Button label="Sell a game" onPress={() => navigation.navigate('Wizard')} />

@@ -1,12 +1,10 @@
-import type { AdAction, MyAdTab } from '../rules/adStates';
+import type { MyAdTab, OwnerAction } from '../rules/adStates';
 import type { Position } from '../rules/distance';
-import type { Page } from '../rules/paging';
 import type { AdPage } from '../rules/searchViews';
-import type { Ad, MyCard } from '../rules/views';
+import type { Ad, MyAds } from '../rules/views';
 import { api, BY_CURSOR, type PageParam, PRIVATE, TAGS } from './api';
 
 export type SearchParams = Record<string, string | number | undefined>;
-export type OwnerAction = Exclude<AdAction, 'hide'>;
 
 export const adsApi = api.injectEndpoints({
   endpoints: build => ({
@@ -20,7 +18,7 @@ export const adsApi = api.injectEndpoints({
       // Going back to an earlier search asks again, so that it shows no ad that has been sold since.
       keepUnusedDataFor: 0,
     }),
-    myAds: build.infiniteQuery<Page<MyCard>, MyAdTab, PageParam>({
+    myAds: build.infiniteQuery<MyAds, MyAdTab, PageParam>({
       ...PRIVATE,
       infiniteQueryOptions: BY_CURSOR,
       query: ({ queryArg, pageParam }) => ({
@@ -44,7 +42,12 @@ export const adsApi = api.injectEndpoints({
           : { method: 'POST', path: `/ads/${id}/${action}` },
       invalidatesTags: TAGS,
     }),
+    renewAds: build.mutation<unknown, void>({
+      query: () => ({ method: 'POST', path: '/me/ads/renew' }),
+      invalidatesTags: TAGS,
+    }),
   }),
 });
 
-export const { useSearchInfiniteQuery, useMyAdsInfiniteQuery, useAdQuery, useChangeAdMutation } = adsApi;
+export const { useSearchInfiniteQuery, useMyAdsInfiniteQuery, useAdQuery, useChangeAdMutation, useRenewAdsMutation } =
+  adsApi;

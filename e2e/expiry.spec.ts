@@ -1,0 +1,53 @@
+import { signUp } from '../server/testing/client';
+import { expireInFolder } from '../server/testing/expiry';
+import { eventually } from '../server/testing/fixtures';
+import { button, cards, click, signIn, tap, text } from './support/actions';
+import { expect, expectAccessible, test } from './support/test';
+
+const VIEWPORTS = { phone: { width: 390, height: 844 }, desktop: { width: 1280, height: 800 } };
+
+async function sellerWithExpiredAds(market, dataDir) {
+  const ana = await signUp(market, 'Ana');
+  const resting = await ana.publish();
+  await ana.ok('POST', `/ads/${resting.id}/pause`);
+  const expired = [await ana.publish({ title: 'Hades' }), await ana.publish({ title: 'Elden Ring' })];
+  await (await signUp(market, 'Ben')).offer(expired[0]);
+  await expireInFolder(dataDir, expired);
+  return ana;
+}
+
+test('the mail’s link leads through sign-in to Renew all, which lists the expired ads again', async ({
+  market,
+  dataDir,
+  open,
+}) => {
+  await sellerWithExpiredAds(market, dataDir);
+  const link = await eventually(() => /2 ads have expired[^]*?(http\S+)/.exec(market.output())?.[1]);
+  const page = await open(link);
+  await signIn(page, market, 'ana@example.com');
+  await expect(cards(page)).toHaveText([/Expired.*Elden Ring/, /Expired.*Hades/, /^(?!.*Expired).*Zelda/]);
+  await tap(page, 'Renew all');
+  await expect(cards(page)).toHaveText([/^(?!.*Expired).*Elden Ring/, /1 pending offer.*Hades/]);
+  await expect(button(page, 'Renew all')).toBeHidden();
+  await expect(cards(await open('/'))).toHaveCount(2);
+});
+
+for (const [size, viewport] of Object.entries(VIEWPORTS)) {
+  for (const colorScheme of ['light', 'dark'] as const) {
+    test(`expired ads are accessible: ${size}, ${colorScheme}`, async ({ market, dataDir, open }) => {
+      const page = await open('/my-ads', await sellerWithExpiredAds(market, dataDir), { viewport, colorScheme });
+      async function look(name, words) {
+        await expect(text(page, words)).toBeVisible();
+        await expectAccessible(page);
+        await page.screenshot({ path: `test-results/screens/${size}-${colorScheme}-expiry-${name}.png` });
+      }
+      await look('active', '2 ads have expired');
+      await click(page.getByRole('tab', { name: 'Paused' }));
+      await look('paused', 'Hades');
+      await click(cards(page).nth(1));
+      await look('expired-ad', /^1 pending offer · Expired on \d+ \w+ \d{4}$/);
+      await tap(page, 'Renew');
+      await look('renewed-ad', /^1 pending offer · Expires on \d+ \w+ \d{4}$/);
+    });
+  }
+}

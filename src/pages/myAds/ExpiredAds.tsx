@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { Row, Stack } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useRenewAdsMutation } from '../../utils/api/ads';
+import { apiError } from '../../utils/api/http';
+import { toast, toastError } from '../../utils/device/toast';
+import { showTab, useAppNavigation } from '../../utils/navigation/routes';
+import { AD_LIFETIME_DAYS, expiredText } from '../../utils/rules/adStates';
+import { RADIUS, SPACE } from '../../utils/theme/tokens';
+import { themed } from '../../utils/theme/useTheme';
+
+/** Says how many ads have expired, and renews them; nothing at all while there are none. */
+export function ExpiredAds({ count }: { count: number }): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const [renewAds, { isLoading }] = useRenewAdsMutation();
+  if (count === 0) return null;
+
+  async function renew(): Promise<void> {
+    const { error } = await renewAds();
+    if (error) return toastError(apiError(error).message);
+    toast(`Renewed for ${AD_LIFETIME_DAYS} days`);
+    // A long renewal may end after the seller has gone elsewhere.
+    if (navigation.isFocused()) showTab(navigation, { screen: 'MyAds', params: { tab: 'active' } });
+  }
+
+  return (
+    <Row wrap gap="m" style={styles.box}>
+      <Stack style={styles.words}>
+        <Text strong>{expiredText(count)}</Text>
+        <Text size="small" tone="muted">{`An ad is paused after ${AD_LIFETIME_DAYS} days.`}</Text>
+      </Stack>
+      <Button label="Renew all" busy={isLoading} onPress={renew} />
+    </Row>
+  );
+}
+
+const useStyles = themed(colors => ({
+  box: { marginBottom: SPACE.xl, padding: SPACE.m, borderRadius: RADIUS.sheet, backgroundColor: colors.surface },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+}));
