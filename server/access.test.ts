@@ -33,6 +33,15 @@ const TABLE = [
   ['POST /me/ads/move', 401, 204, 204],
   ['GET /me/offers', 401, 200, 200],
   ['GET /me/inbox', 401, 200, 200],
+  ['GET /me/wishlist', 401, 200, 200],
+  ['POST /me/wishlist', 401, 201, 201],
+  ['GET /me/wishlist/:id', 401, 404, 200],
+  ['PATCH /me/wishlist/:id', 401, 404, 200],
+  ['DELETE /me/wishlist/:id', 401, 404, 204],
+  ['GET /me/wishlist/:id/ads', 401, 404, 200],
+  ['GET /me/alerts', 401, 200, 200],
+  ['GET /unsubscribe/:token', 404, 404, 404],
+  ['POST /unsubscribe/:token', 404, 404, 404],
   ['POST /games', 401, 201, 200],
   ['POST /games/requests', 401, 201, 201],
   ['POST /photos', 401, 201, 201],
@@ -56,6 +65,7 @@ async function setScene() {
   ];
   const [photo, ad] = [await seller.upload(await jpeg()), await seller.publish()];
   const offer = await buyer.offer(ad, { message: 'Private words' });
+  await seller.ok('POST', '/me/wishlist', { gameId: '2' });
   const body = {
     ...ad,
     email: 'new@example.com',
@@ -120,7 +130,7 @@ test('no input makes a route fail with a 500 or without a message', async () => 
   const routes = TABLE.map(([route]) => route).filter(route => !/signout|DELETE|sold|demo/.test(route));
   const names = [
     ...Object.keys(body),
-    ...'q lat lng maxKm cursor platforms country postcode placeId displayName from offeredGameId priceMin box key'.split(
+    ...'q lat lng maxKm cursor platforms country postcode placeId displayName from offeredGameId priceMin box key maxPrice alertsOn emailAlerts'.split(
       ' ',
     ),
   ];

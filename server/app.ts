@@ -15,6 +15,8 @@ import { photoRoutes } from './features/photos/routes';
 import { placeRoutes } from './features/places/routes';
 import { privacyRoutes } from './features/privacy/routes';
 import { searchRoutes } from './features/search/routes';
+import { wishlistRoutes } from './features/wishlist/routes';
+import { unsubscribeRoutes } from './features/wishlist/unsubscribe';
 import { readFact } from './infra/db/facts';
 import { Refusal } from './infra/errors';
 import { guardRoutes, PUBLIC } from './infra/http/access';
@@ -82,6 +84,8 @@ export async function buildApp(
   adRoutes(api, context);
   adChangeRoutes(api, context);
   offerRoutes(api, context);
+  wishlistRoutes(api, context);
+  await unsubscribeRoutes(api, context);
   privacyRoutes(api, context);
   await searchRoutes(api, context);
   await photoRoutes(api, context);

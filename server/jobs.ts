@@ -9,6 +9,8 @@ import { erasePhotoFiles } from './features/photos/files';
 import { clearUnattachedPhotos } from './features/photos/store';
 import { eraseMember } from './features/privacy/deleteAccount';
 import { eraseFragments, eraseTraces } from './features/privacy/traces';
+import { alertMail, digestMail } from './features/wishlist/alertMail';
+import { matchAd } from './features/wishlist/matchAd';
 import type { Job } from './infra/jobs/job';
 import { clearStaleUploads } from './infra/storage/spool';
 
@@ -25,6 +27,9 @@ export const JOBS: Job<unknown>[] = [
   writtenOfferMail,
   declineOffers,
   followJoinedGame,
+  matchAd,
+  alertMail,
+  digestMail,
   eraseMember,
   eraseTraces,
   eraseFragments,

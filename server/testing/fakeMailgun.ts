@@ -4,8 +4,10 @@ interface FakeMailgun {
   /** The settings that point a server at it. */
   env: Record<string, string>;
   isDown: boolean;
-  /** The messages that it accepted. */
-  taken: { to: string; subject: string; text: string }[];
+  /** An address that it refuses for good. */
+  refuses?: string;
+  /** The form fields of the messages that it accepted. */
+  taken: Record<string, string>[];
 }
 
 /** A stand-in for Mailgun, fresh for each test of a Jest file. */
@@ -15,13 +17,16 @@ export function mailgunForEachTest(): FakeMailgun {
   beforeEach(async () => {
     const service = await startFakeService(({ body }) => {
       if (mailgun.isDown) return { status: 500, body: { message: 'Oops' } };
-      const field = (name: string): string => new RegExp(`name="${name}"\r\n\r\n([^]*?)\r\n--`).exec(body)![1];
-      mailgun.taken.push({ to: field('to'), subject: field('subject'), text: field('text') });
+      const parts = [...body.matchAll(/name="([^"]+)"\r\n\r\n([^]*?)\r\n--/g)];
+      const fields = Object.fromEntries(parts.map(([, name, value]) => [name, value]));
+      if (fields.to === mailgun.refuses)
+        return { status: 400, body: { message: 'to parameter is not a valid address' } };
+      mailgun.taken.push(fields);
       return { body: { message: 'Queued' } };
     });
     close = service.close;
     const env = { MAILGUN_API_KEY: 'key', MAILGUN_DOMAIN: 'mg.example.com', MAILGUN_URL: service.url };
-    Object.assign(mailgun, { env, isDown: false, taken: [] });
+    Object.assign(mailgun, { env, isDown: false, refuses: undefined, taken: [] });
   });
   afterEach(() => close());
   return mailgun;

@@ -1,4 +1,4 @@
-// Changes to an ad, with what they do to its offers.
+// Changes to an ad, with what they do to its offers and to wishlists.
 import type { AdInput } from '../../../src/utils/rules/adInput';
 import { AD_CHANGED_SINCE, type AdAction, ITEM_IS_RESERVED } from '../../../src/utils/rules/adStates';
 import type { Context } from '../../context';
@@ -9,6 +9,7 @@ import { moveAd } from '../ads/lifecycle';
 import { isAccepted } from '../ads/offerSql';
 import { findOwnAd, findPublished } from '../ads/store';
 import { insertAd, rewriteAd } from '../ads/write';
+import { alertWishers } from '../wishlist/matchAd';
 import { declinePendingOffers } from './declineOffers';
 import { MOVED_OFFER_FIELDS, moveOffers } from './moveOffers';
 import { isStillSameItem } from './sameItem';
@@ -29,6 +30,7 @@ export function publishAd(
     const earlier = idempotencyKey && (await findPublished(context, sellerId, idempotencyKey));
     if (earlier) return { id: earlier, created: false };
     const id = await insertAd(context, sellerId, input, idempotencyKey);
+    await alertWishers(context, id);
     return { id, created: true };
   });
 }
@@ -39,6 +41,7 @@ export async function takeAdAction(
   action: AdAction,
 ): Promise<void> {
   await moveAd(context, ad, action);
+  if (action === 'resume') await alertWishers(context, ad.id);
   const reason = WHY_OFFERS_END[action];
   if (!reason) return;
   // A sale is final. Without one, a deal cannot outlive its ad.
@@ -73,6 +76,7 @@ export function editAd(
     if (seenVersion && Date.parse(seenVersion) !== ad.updatedAt)
       throw new Refusal(409, AD_CHANGED_SINCE, { updatedAt: AD_CHANGED_SINCE });
     await rewriteAd(context, ad, input);
+    await alertWishers(context, id, ad);
     if (await isStillSameItem(context, input, ad)) return;
     if ((await acceptedOffers(context, id)).length > 0) throw conflict(ITEM_IS_RESERVED);
     await declinePendingOffers(context, id, 'The seller changed the ad’s game, platform or condition.');

@@ -10,6 +10,7 @@ import { leaveOffers } from '../deals/leaveOffers';
 import { readProfile } from '../members/profile';
 import { forgetSignIns } from '../members/signIn';
 import { deletePhotos } from '../photos/store';
+import { forgetWishlist } from '../wishlist/wishes';
 import { eraseUnusedTitles } from './eraseTitles';
 import { queueTraceErasure } from './traces';
 
@@ -33,6 +34,7 @@ const STAGES = {
   sent: (context, memberId, afterId) => leaveOffers(context, memberId, 'buyer', afterId),
   photos: async (context, memberId) =>
     (await deletePhotos(context, photo => photo('ownerId', '=', memberId))) ? 0 : null,
+  wishlist: async (context, memberId) => ((await forgetWishlist(context, memberId)) ? 0 : null),
   requests: async (context, memberId) => ((await forgetRequests(context, memberId)) ? 0 : null),
   titles: (context, _memberId, afterId) => eraseUnusedTitles(context, afterId),
 } satisfies Record<string, Stage>;
@@ -60,7 +62,14 @@ export function deleteAccount(outer: Context, memberId: number): Promise<void> {
     const { email } = await readProfile(context, memberId);
     await context.db
       .updateTable('users')
-      .set({ email: null, contactEmail: null, displayName: null, placeId: null })
+      .set({
+        email: null,
+        contactEmail: null,
+        displayName: null,
+        placeId: null,
+        emailAlerts: null,
+        unsubscribeToken: null,
+      })
       .where('id', '=', memberId)
       .execute();
     await forgetSignIns(context, memberId, email);

@@ -15,6 +15,7 @@ async function isInUse(db: Db, gameIds: number[]): Promise<boolean> {
     db.selectFrom('offers').innerJoin('users', 'users.id', party).select('offers.id').where('email', 'is not', null);
   const uses = [
     db.selectFrom('gameRequests').select('id').where('gameId', 'in', gameIds).limit(1),
+    db.selectFrom('wishes').select('id').where('gameId', 'in', gameIds).limit(1),
     ads.where('gameId', 'in', gameIds).limit(1),
     ads.where('exchangeGameId', 'in', gameIds).limit(1),
     offersOf('sellerId').where('gameId', 'in', gameIds).limit(1),

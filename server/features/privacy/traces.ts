@@ -3,6 +3,7 @@ import { rebuildDatabase } from '../../infra/db/rebuild';
 import type { Transaction } from '../../infra/db/transaction';
 import { emptyLog } from '../../infra/db/upkeep';
 import type { Job } from '../../infra/jobs/job';
+import { localHour } from '../../infra/jobs/localTime';
 import { queueJobs, queueOnce } from '../../infra/jobs/queue';
 import { eraseSavedMail, savedMailFolder } from '../../infra/mail/savedMail';
 
@@ -29,12 +30,7 @@ export const eraseFragments: Job<object> = {
 export async function queueTraceErasure(context: Transaction, tag: string): Promise<void> {
   await queueJobs(context, eraseTraces, [{ payload: tag, delayMs: TRACES_DELAY_MS }]);
   // Writes wait for it, so all of a day's deletions share one run at night.
-  const night = new Date(context.now());
-  night.setHours(night.getHours() < QUIET_HOUR ? QUIET_HOUR : QUIET_HOUR + 24, 0, 0, 0);
-  await queueOnce(
-    context,
-    eraseFragments,
-    `${eraseFragments.name} ${night.getTime()}`,
-    night.getTime() - context.now(),
-  );
+  const now = context.now();
+  const night = localHour(now, QUIET_HOUR, now < localHour(now, QUIET_HOUR) ? 0 : 1);
+  await queueOnce(context, eraseFragments, `${eraseFragments.name} ${night}`, night - now);
 }

@@ -1,7 +1,7 @@
 import type { Cursor } from '../../../src/utils/rules/paging';
+import { comesAfter } from '../../infra/db/Shortlist';
 import { type AdColumns, copiedInto, type Order, roomFor } from './AdColumns';
 import { firstIndexWhere } from './bisect';
-import { comesAfter } from './Shortlist';
 
 /** Above this many waiting ids, one sort is cheaper than inserting each. */
 const SORT_ABOVE = 500;

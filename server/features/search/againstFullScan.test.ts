@@ -35,6 +35,7 @@ const query = fc.record({
   position,
   sort: fc.constantFrom(...SORTS),
   q: sometimes(fc.constantFrom(...Object.keys(MEANT_BY))),
+  gameId: fc.constantFrom(1, 7, ...Array(8).fill(undefined)),
   priceMin: sometimes(fc.integer({ min: 0, max: 15 })),
   priceMax: sometimes(fc.integer({ min: 15, max: 60 })),
   maxKm: sometimes(fc.constantFrom(10, 25, 50, 100, 400)),
@@ -53,7 +54,10 @@ const edit = fc.tuple(
 );
 
 /** The spec's rules, applied to every row with no index. */
-function expectedIds(ads, { position: viewer, sort, q, priceMin, priceMax, maxKm, posted, platforms, methods }) {
+function expectedIds(
+  ads,
+  { position: viewer, sort, q, gameId, priceMin, priceMax, maxKm, posted, platforms, methods },
+) {
   const priceOf = ad => ad.price ?? ad.minOffer ?? Infinity;
   const key = {
     newest: ad => -ad.createdAt,
@@ -62,6 +66,7 @@ function expectedIds(ads, { position: viewer, sort, q, priceMin, priceMax, maxKm
   }[sort];
   return ads
     .filter(ad => ad.status === 'active')
+    .filter(ad => !gameId || ad.gameId === gameId)
     .filter(ad => !q || MEANT_BY[q](ad))
     .filter(
       ad =>

@@ -4,12 +4,12 @@ import { PLATFORM_IDS } from '../../../src/utils/rules/platforms';
 import type { AdQuery } from '../../../src/utils/rules/searchInput';
 import { POSTED_WITHIN } from '../../../src/utils/rules/searchTerms';
 import { PAGE_PROBE } from '../../infra/db/paging';
+import { Shortlist } from '../../infra/db/Shortlist';
 import { ageKey, FAR_FUTURE, NO_PRICE } from './AdColumns';
 import { type AdIndex, methodBits } from './AdIndex';
 import type { TextCriteria } from './adText';
 import { cheapestSource, type Source, sourceOf } from './plan';
 import { type Criteria, DISTANCE_SCALE, scan } from './scan';
-import { Shortlist } from './Shortlist';
 
 const SORT_KEYS = { newest: 'age', cheapest: 'price', nearest: 'distance' } as const;
 const RINGS_KM = [8, 24, 72, 216, 648];
@@ -36,6 +36,7 @@ export function findAds(ads: AdIndex, query: AdQuery, text: TextCriteria | null,
 
 function findAmong(ads: AdIndex, query: AdQuery, criteria: Criteria, byText: Source[]): Cursor[] {
   const filtered = [...byText];
+  if (query.gameId) filtered.push(sourceOf([ads.byGame.get(query.gameId) ?? []].flat()));
   if (query.platforms?.length)
     filtered.push(sourceOf([...new Set(query.platforms)].map(platform => ads.byPlatform(platform))));
 
@@ -72,6 +73,7 @@ function criteriaOf(query: AdQuery, text: TextCriteria | null, now: number): Cri
   const { platforms, methods, priceMin, priceMax, posted, sort = 'newest' } = query;
   return {
     sortBy: SORT_KEYS[sort],
+    gameId: query.gameId,
     platforms: platforms?.length ? PLATFORM_IDS.map(platform => platforms.includes(platform)) : null,
     methodBits: methods?.length ? methodBits(methods) : -1,
     lowestPrice: priceMin ?? 0,

@@ -2,8 +2,8 @@ import { type PlatformId, PLATFORMS_BY_DEMAND } from '../../../src/utils/rules/p
 import type { GameQuery } from '../../../src/utils/rules/searchInput';
 import type { GamePage } from '../../../src/utils/rules/searchViews';
 import { splitPage } from '../../infra/db/paging';
+import { Shortlist } from '../../infra/db/Shortlist';
 import type { GameIndex } from './GameIndex';
-import { Shortlist } from './Shortlist';
 import { isSameName } from './typed/closeness';
 import { onlyPlatformOf } from './typed/reading';
 

@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import { splitPage } from '../../infra/db/paging';
 import { PUBLIC } from '../../infra/http/access';
 import type { Api } from '../../infra/http/api';
+import { currentGameId } from '../catalogue/games';
 import { gamesListedBy } from '../catalogue/requests';
 import { cardWriter } from './cardWriter';
 import { findGames } from './findGames';
@@ -30,6 +31,7 @@ export async function searchRoutes(api: Api, { db, now, log }: Context): Promise
     '/ads/search',
     { config: PUBLIC, schema: { querystring: adQuery, response: { 200: adPageView } } },
     async ({ query }, reply) => {
+      query.gameId &&= await currentGameId(db, query.gameId);
       await mirror.catchUp();
       const { found, corrected, miss } = searchAds(mirror, query, now());
       const { items, nextCursor } = splitPage(found, entry => entry);

@@ -1,9 +1,9 @@
 import { haversine, type Point } from '../../../src/utils/rules/distance';
+import { comesBefore, type Shortlist, START } from '../../infra/db/Shortlist';
 import type { Order } from './AdColumns';
 import { type AdIndex, PLATFORM_SHIFT } from './AdIndex';
 import type { AdList } from './AdList';
 import { LEAST_CLOSE, type TextCriteria } from './adText';
-import { comesBefore, type Shortlist, START } from './Shortlist';
 
 /** Turns a haversine into a whole number that still tells neighbouring places apart. */
 export const DISTANCE_SCALE = 1e14;
@@ -13,6 +13,7 @@ export interface Criteria {
   sortBy: Order | 'distance';
   /** By platform number. */
   platforms: boolean[] | null;
+  gameId?: number;
   methodBits: number;
   lowestPrice: number;
   highestPrice: number;
@@ -26,7 +27,8 @@ export interface Criteria {
 /** Offers the shortlist every matching ad of the list that could still get in. */
 export function scan(index: AdIndex, list: AdList, criteria: Criteria, best: Shortlist): void {
   const { age, price, traits, game, edition, spot } = index.columns;
-  const { sortBy, platforms, methodBits, lowestPrice, highestPrice, highestAge, text, closeness, area } = criteria;
+  const { sortBy, gameId, platforms, methodBits, lowestPrice, highestPrice, highestAge, text, closeness, area } =
+    criteria;
   const { points } = index.grid;
   const ids = list.inOrder();
   const runsInResultOrder = list.order === sortBy;
@@ -51,6 +53,7 @@ export function scan(index: AdIndex, list: AdList, criteria: Criteria, best: Sho
     const platform = traits[id] >> PLATFORM_SHIFT;
     if ((platforms && !platforms[platform]) || (traits[id] & methodBits) === 0) continue;
     if (price[id] < lowestPrice || price[id] > highestPrice || age[id] > highestAge) continue;
+    if (gameId && game[id] !== gameId) continue;
     if (text) {
       const left = text.needed[platform] & ~text.titleMasks[game[id]];
       if (left !== 0 && (left & ~text.editionMasks[edition[id]]) !== 0) continue;

@@ -63,7 +63,7 @@ function explainMiss(index: Index, query: AdQuery, search: TextSearch, now: numb
   const namesPlatform = Boolean(reading?.aboutTitle && reading.platforms.length > 0);
   const q = reading && namesPlatform ? reading.titleText : query.q;
   const anyPlatform = namesPlatform ? prepare(index, q, now) : search;
-  const everywhere = anyPlatform.run(UNFILTERED);
+  const everywhere = anyPlatform.run({ ...UNFILTERED, gameId: query.gameId });
   if (everywhere.length === 0) return { ...about, reason: 'unlisted', waysOn: [] };
 
   const mayChangePlatform = reading?.aboutTitle && (namesPlatform || query.platforms?.length);

@@ -166,8 +166,7 @@ export interface Tables {
     adId: number;
     /** The row outlasts its item, so that removing and adding it again brings no second mail. */
     wishId: number;
-    /** One that is `sending` already counts towards the day's limit. */
-    status: Alert['status'] | 'queued' | 'sending';
+    status: Alert['status'] | 'queued';
     reason: SkipReason | null;
     /** Set while it waits for the morning's digest. */
     awaitsDigest: Flag;

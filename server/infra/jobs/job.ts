@@ -3,10 +3,11 @@ import type { Context } from '../../context';
 import type { Row } from '../db/schema';
 import type { Transaction } from '../db/transaction';
 
-/** Each lane has workers of its own, so a sign-in code never waits behind other mail, nor mail behind chores. */
+/** Each lane has workers of its own, so a sign-in code never waits behind other mail, nor an offer behind alerts. */
 export const LANES = {
   codes: { atOnce: 8, longestRetryMs: 15_000 },
   mail: { atOnce: 8, longestRetryMs: 5 * MINUTE },
+  alerts: { atOnce: 4, longestRetryMs: 5 * MINUTE },
   chores: { atOnce: 4, longestRetryMs: 5 * MINUTE },
 };
 export type Lane = keyof typeof LANES;

@@ -52,15 +52,18 @@ export async function removeJob({ db, now }: Transaction, id: number): Promise<v
   await db.updateTable('jobs').set({ runAt: now() }).where('id', '=', next).where('runAt', 'is', null).execute();
 }
 
-/** Queues a job that needs no payload, unless one is already queued under this key. */
-export async function queueOnce(
+/** Does nothing if a job of this sequence is already queued. */
+export async function queueUnlessQueued<Payload>(
   transaction: Transaction,
-  job: Job<object>,
-  key: string,
-  delayMs: number = 0,
+  job: Job<Payload>,
+  entry: Entry<Payload> & { sequence: string },
 ): Promise<void> {
-  if ((await begunSequences(transaction.db, [key])).size === 0)
-    await queueJobs(transaction, job, [{ payload: {}, sequence: key, delayMs }]);
+  if ((await begunSequences(transaction.db, [entry.sequence])).size === 0) await queueJobs(transaction, job, [entry]);
+}
+
+/** The same for a job that needs no payload. */
+export function queueOnce(transaction: Transaction, job: Job<object>, key: string, delayMs: number = 0): Promise<void> {
+  return queueUnlessQueued(transaction, job, { payload: {}, sequence: key, delayMs });
 }
 
 export function queuePeriodicJobs(outer: Context, jobs: Job<unknown>[]): Promise<void> {

@@ -5,6 +5,8 @@ export interface Message {
   recipient: string;
   subject: string;
   text: string;
+  html?: string;
+  headers?: Record<string, string>;
   /** The addresses of other people whom the message names, so that a saved copy can be erased with their account. */
   mentions?: string[];
 }

@@ -10,13 +10,15 @@ export interface MailgunSettings {
 
 export function mailgunTransport({ key, domain, url }: MailgunSettings, timeout: number = 10_000): Transport {
   const client = new Mailgun(FormData).client({ username: 'api', key, url, timeout });
-  return async ({ recipient, subject, text }) => {
+  return async ({ recipient, subject, text, html, headers = {} }) => {
     try {
       await client.messages.create(domain, {
         from: `Game Classifieds <no-reply@${domain}>`,
         to: recipient,
         subject,
         text,
+        ...(html && { html }),
+        ...Object.fromEntries(Object.entries(headers).map(([name, value]) => [`h:${name}`, value])),
         'o:tracking': 'no',
       });
     } catch (error) {

@@ -1,28 +1,13 @@
-import { conditionsOn } from '../rules/adTerms';
+import { dotted } from '../rules/adWording';
 import { formatMoney } from '../rules/money';
 import { type PlatformId, platformName } from '../rules/platforms';
 import type { Card, GameSummary } from '../rules/views';
 
-export function priceText({ priceMode, price, minOffer }: Pick<Card, 'priceMode' | 'price' | 'minOffer'>): string {
-  if (price !== null) return priceMode === 'fixed' ? formatMoney(price) : `${formatMoney(price)} or offer`;
-  return minOffer ? `Offers from ${formatMoney(minOffer)}` : 'Offers';
-}
-
-export function dotted(...facts: (string | number | null | undefined | false)[]): string {
-  return facts.filter(Boolean).join(' · ');
-}
+export { copyFacts, dotted, priceText } from '../rules/adWording';
 
 /** What a buyer should know before proposing a price. */
 export function offerRangeText({ price, minOffer }: Pick<Card, 'price' | 'minOffer'>): string {
   return dotted(price && `Asking ${formatMoney(price)}`, minOffer && `Offers from ${formatMoney(minOffer)}`);
-}
-
-export function copyFacts({
-  platformId,
-  condition,
-  edition,
-}: Pick<Card, 'platformId' | 'condition' | 'edition'>): string {
-  return dotted(platformName(platformId), conditionsOn(platformId)[condition].label, edition);
 }
 
 export function gameFacts({ platforms, releaseYear, provisional }: GameSummary): string {

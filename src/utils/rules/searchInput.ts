@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { countryField } from './accountInput';
 import type { Position } from './distance';
-import { moneyField, platformField, readMoney, refuse, textField } from './fields';
+import { idField, moneyField, platformField, readMoney, refuse, textField } from './fields';
 import { LIMITS } from './limits';
 import { cursorField } from './paging';
 import { PLATFORM_IDS } from './platforms';
@@ -43,6 +43,7 @@ function positionOf(lat?: number, lng?: number): Position | null {
 export const adQuery = z
   .object({
     q: queryText,
+    gameId: idField('Give the id of a game').optional(),
     priceMin: moneyField,
     priceMax: moneyField,
     ...positionFields,
@@ -55,7 +56,7 @@ export const adQuery = z
     cursor: cursorField,
   })
   .transform((input, context) => {
-    const { q, lat, lng, maxKm, posted, platforms, methods, sort, cursor } = input;
+    const { q, gameId, lat, lng, maxKm, posted, platforms, methods, sort, cursor } = input;
     const priceMin = readMoney(context, 'priceMin', input.priceMin, { max: 100 * LIMITS.maxPriceCents });
     const priceMax = readMoney(context, 'priceMax', input.priceMax, { max: 100 * LIMITS.maxPriceCents });
     if (priceMin !== null && priceMax !== null && priceMin > priceMax) {
@@ -65,7 +66,7 @@ export const adQuery = z
     if (!position && (lat !== undefined || lng !== undefined || maxKm !== undefined || sort === 'nearest')) {
       refuse(context, lat === undefined ? 'lat' : 'lng', 'Searching by distance needs both lat and lng');
     }
-    return { q, priceMin, priceMax, position, maxKm, posted, platforms, methods, sort, cursor };
+    return { q, gameId, priceMin, priceMax, position, maxKm, posted, platforms, methods, sort, cursor };
   });
 export type AdQuery = z.output<typeof adQuery>;
 

@@ -1,5 +1,5 @@
 import type { Cursor } from '../../../src/utils/rules/paging';
-import { PAGE_PROBE } from '../../infra/db/paging';
+import { PAGE_PROBE } from './paging';
 
 /** Results run from the lowest key up, and from the highest id down among equal keys. */
 export function comesBefore(key: number, id: number, other: Cursor): boolean {

@@ -1,0 +1,40 @@
+import type { Cursor, Page } from '../../../src/utils/rules/paging';
+import type { Alert } from '../../../src/utils/rules/wishViews';
+import type { Context } from '../../context';
+import { byId, PAGE_PROBE, splitPage } from '../../infra/db/paging';
+import { activeCards, homeOf } from './wishedAds';
+
+/** Newest first. An alert that still waits to be sent is not in the log yet. */
+export async function listAlerts({ db }: Context, userId: number, cursor?: Cursor): Promise<Page<Alert>> {
+  const rows = await db
+    .selectFrom('alerts')
+    .innerJoin('ads', 'ads.id', 'alerts.adId')
+    .innerJoin('games', 'games.id', 'ads.gameId')
+    .select(['alerts.id', 'wishId', 'adId', 'alerts.status', 'reason', 'at', 'title'])
+    .where('userId', '=', userId)
+    .where('alerts.status', '!=', 'queued')
+    .where('alerts.id', '<', cursor?.id ?? Number.MAX_SAFE_INTEGER)
+    .orderBy('alerts.id', 'desc')
+    .limit(PAGE_PROBE)
+    .$narrowType<{ status: Alert['status'] }>()
+    .execute();
+  const { items, nextCursor } = splitPage(rows, byId);
+  const cards = await activeCards(
+    db,
+    items.map(row => row.adId),
+    await homeOf(db, userId),
+  );
+  return {
+    items: items.map(({ id, wishId, adId, status, reason, at, title }) => ({
+      id: String(id),
+      wishlistItemId: String(wishId),
+      adId: String(adId),
+      status,
+      reason,
+      sentAt: new Date(at).toISOString(),
+      title,
+      ad: cards.get(adId) ?? null,
+    })),
+    nextCursor,
+  };
+}

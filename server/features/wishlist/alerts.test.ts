@@ -1,0 +1,219 @@
+import { DAY, HOUR, MINUTE } from '../../../src/utils/rules/time';
+import { localHour } from '../../infra/jobs/localTime';
+import { mailgunTransport } from '../../infra/mail/mailgun';
+import { signUp, ZELDA } from '../../testing/client';
+import { marketForEachTest } from '../../testing/eachTest';
+import { mailgunForEachTest } from '../../testing/fakeMailgun';
+import { jpeg } from '../../testing/fixtures';
+import { updateGame } from '../catalogue/games';
+
+const market = marketForEachTest();
+const mailgun = mailgunForEachTest();
+let ana, seller;
+
+const waitUntil = (hour, daysLater) =>
+  market.wait(localHour(market.context.now(), hour, daysLater) - market.context.now());
+
+beforeEach(async () => {
+  const { MAILGUN_API_KEY: key, MAILGUN_DOMAIN: domain, MAILGUN_URL: url } = mailgun.env;
+  const [local, hosted] = [market.context.sendMail, mailgunTransport({ key, domain, url })];
+  // Codes stay where `signUp` reads them.
+  market.context.sendMail = mail => (mail.html ? hosted : local)(mail);
+  waitUntil(12, 1);
+  [ana, seller] = [
+    await wisher('Ana', { maxPrice: 30 }),
+    await signUp(market, 'Seller', { country: 'DE', postcode: '10115' }),
+  ];
+});
+
+async function wisher(name, terms = {}) {
+  const member = await signUp(market, name);
+  await member.ok('PATCH', '/me', { emailAlerts: true });
+  member.item = await member.ok('POST', '/me/wishlist', { gameId: '1', ...terms });
+  return member;
+}
+
+async function delivered() {
+  await market.runJobs('chores');
+  await market.runJobs('alerts');
+  return mailgun.taken.splice(0);
+}
+
+const edit = async (ad, changes) => seller.ok('PUT', `/ads/${ad.id}`, await seller.adBody(changes));
+const act = (ad, action) => seller.ok('POST', `/ads/${ad.id}/${action}`);
+const logOf = async member => (await member.get('/me/alerts')).items.map(({ status, reason }) => reason ?? status);
+async function publishMany(count) {
+  const ads = [];
+  while (ads.length < count) ads.push(await seller.publish());
+  return ads;
+}
+
+test('check 8: a match sends one mail with the ad’s facts, is logged, and an edit sends no second', async () => {
+  await updateGame(market.context.db, 1, { coverUrl: 'https://covers.example/z.jpg' });
+  const ad = await seller.publish({ price: 25, edition: '<b>Mine</b> & "yours"' });
+  const [mail, ...others] = await delivered();
+  expect([mail.to, mail.subject, others]).toEqual(['ana@example.com', `${ZELDA} is for sale: 25 €`, []]);
+  for (const fact of ['25 €', 'Switch · Good', '5 km away', `https://games.example/ad/${ad.id}`])
+    expect([mail.text, mail.html]).toEqual([expect.stringContaining(fact), expect.stringContaining(fact)]);
+  expect(mail.html).toContain('src="https://covers.example/z.jpg"');
+  expect(mail.html).toContain('&lt;b&gt;Mine&lt;/b&gt; &amp; &quot;yours&quot;');
+  expect((await ana.get('/me/alerts')).items).toMatchObject([
+    {
+      wishlistItemId: ana.item.id,
+      adId: ad.id,
+      status: 'sent',
+      sentAt: new Date(market.context.now()).toISOString(),
+      ad: { title: ZELDA, distanceKm: 5 },
+    },
+  ]);
+
+  await edit(ad, { price: 20 });
+  await act(ad, 'pause');
+  expect((await ana.get('/me/alerts')).items).toMatchObject([{ title: ZELDA, ad: null }]);
+  await act(ad, 'resume');
+  expect(await delivered()).toEqual([]);
+});
+
+test('a lower price alerts those whom it newly suits, and not one who already saw the ad on their wishlist', async () => {
+  const ad = await seller.publish({ price: 40 });
+  await wisher('Late');
+  await seller.ok('PATCH', '/me', { emailAlerts: true });
+  await seller.ok('POST', '/me/wishlist', { gameId: '1', maxPrice: 30 });
+  expect(await delivered()).toEqual([]);
+  await edit(ad, { price: 30 });
+  expect((await delivered()).map(mail => mail.to)).toEqual(['ana@example.com']);
+});
+
+test('an ad that moves into reach with its seller alerts', async () => {
+  await ana.ok('PATCH', `/me/wishlist/${ana.item.id}`, { maxKm: 10 });
+  const { placeId } = await seller.ok('PATCH', '/me', { country: 'DE', postcode: '50667' });
+  await seller.publish();
+  expect(await delivered()).toEqual([]);
+  await seller.ok('PATCH', '/me', { country: 'DE', postcode: '10115' });
+  await seller.ok('POST', '/me/ads/move', { fromPlaceId: placeId });
+  expect(await delivered()).toHaveLength(1);
+});
+
+test('two items give one mail for an ad, also when one is removed and added again', async () => {
+  await ana.ok('POST', '/me/wishlist', { gameId: '1', platformId: 'switch' });
+  const ad = await seller.publish();
+  expect([(await delivered()).length, await logOf(ana)]).toEqual([1, ['sent', 'sent']]);
+  await ana.ok('DELETE', `/me/wishlist/${ana.item.id}`);
+  await ana.ok('POST', '/me/wishlist', { gameId: '1' });
+  await act(ad, 'pause');
+  await act(ad, 'resume');
+  expect([await delivered(), await logOf(ana)]).toEqual([[], ['told', 'sent', 'sent']]);
+});
+
+test('without consent a match is logged as skipped, and an item with alerts off matches nothing', async () => {
+  const quiet = await wisher('Quiet', { alertsOn: false });
+  const undecided = await signUp(market, 'Undecided');
+  await undecided.ok('POST', '/me/wishlist', { gameId: '1' });
+  await seller.publish();
+  await market.runJobs('chores');
+  await ana.ok('PATCH', '/me', { emailAlerts: false });
+  expect(await delivered()).toEqual([]);
+  expect([await logOf(ana), await logOf(undecided), await logOf(quiet)]).toEqual([['consent'], ['consent'], []]);
+});
+
+test('an ad that is gone by the time of sending sends nothing, until it is back', async () => {
+  const ad = await seller.publish();
+  await market.runJobs('chores');
+  await act(ad, 'pause');
+  expect([await delivered(), await logOf(ana)]).toEqual([[], ['gone']]);
+  await act(ad, 'resume');
+  expect([(await delivered()).length, await logOf(ana)]).toEqual([1, ['sent']]);
+});
+
+test('ten go out in a day, and the rest in one digest the next morning, without ads that are gone', async () => {
+  const ads = await publishMany(14);
+  expect(await delivered()).toHaveLength(10);
+  expect(await logOf(ana)).toEqual([...Array(4).fill('digest'), ...Array(10).fill('sent')]);
+  await act(ads[11], 'sold');
+
+  waitUntil(7, 1);
+  const early = await seller.publish();
+  expect((await delivered()).map(mail => mail.text)).toEqual([expect.stringContaining(`/ad/${early.id}\r\n`)]);
+  market.wait(HOUR);
+  const [digest, ...others] = await delivered();
+  expect([digest.subject, others]).toEqual(['3 more ads for games on your wishlist', []]);
+  expect([...digest.text.matchAll(/\/ad\/(\d+)/g)].map(([, id]) => id)).toEqual(
+    [10, 12, 13].map(index => ads[index].id),
+  );
+  market.wait(2 * DAY);
+  expect(await delivered()).toEqual([]);
+});
+
+test('a digest whose ads are all gone is not sent', async () => {
+  const ads = await publishMany(11);
+  await delivered();
+  await seller.ok('DELETE', `/ads/${ads[10].id}`);
+  waitUntil(8, 1);
+  expect([await delivered(), (await logOf(ana))[0]]).toEqual([[], 'gone']);
+});
+
+test('an alert is sent only once the service has taken it, and failed when it refuses or stays down', async () => {
+  const ben = await wisher('Ben');
+  mailgun.isDown = true;
+  await seller.publish();
+  expect([await delivered(), await logOf(ana)]).toEqual([[], []]);
+  Object.assign(mailgun, { isDown: false, refuses: 'ben@example.com' });
+  market.wait(MINUTE);
+  expect([(await delivered()).length, await logOf(ana), await logOf(ben)]).toEqual([1, ['sent'], ['failed']]);
+
+  mailgun.isDown = true;
+  await seller.publish();
+  await delivered();
+  market.wait(7 * DAY);
+  expect([await delivered(), await logOf(ana)]).toEqual([[], ['failed', 'sent']]);
+});
+
+test('codes and offers do not wait behind alerts', async () => {
+  mailgun.isDown = true;
+  const [ad] = await publishMany(12);
+  await delivered();
+  await (await signUp(market, 'Buyer')).offer(ad);
+  expect((await market.takeMail()).map(mail => mail.recipient)).toEqual(['seller@example.com']);
+});
+
+test('a provisional title stays out of the subject, and the seller’s photo stands in for a cover', async () => {
+  const game = await seller.ok('POST', '/games', { title: 'Pay me first', platformId: 'ps2' });
+  await ana.ok('POST', '/me/wishlist', { gameId: game.id });
+  const photo = await seller.upload(await jpeg());
+  await seller.publish({ gameId: game.id, platformId: 'ps2', photos: [photo.id] });
+  expect(await delivered()).toMatchObject([
+    {
+      subject: 'A game that you want is for sale: 25 €',
+      html: expect.stringContaining(`https://games.example${photo.thumbnailUrl}`),
+    },
+  ]);
+});
+
+describe('unsubscribing', () => {
+  const ONE_CLICK = { 'List-Unsubscribe': 'One-Click' };
+  const multipart = () =>
+    Object.entries(ONE_CLICK).reduce((form, entry) => (form.append(...entry), form), new FormData());
+  const consentOf = async member => (await member.get('/me')).emailAlerts;
+
+  test.each([
+    ['a form', () => new URLSearchParams(ONE_CLICK)],
+    ['a multipart form', multipart],
+    ['no body', () => undefined],
+  ])('by a POST with %s needs no sign-in, and affects only the recipient', async (_name, body) => {
+    const ben = await wisher('Ben');
+    await seller.publish();
+    const [mail] = await delivered();
+    expect([mail.to, mail['h:List-Unsubscribe-Post']]).toEqual(['ana@example.com', 'List-Unsubscribe=One-Click']);
+    const [, path] = /^<https:\/\/games\.example(\/.+)>$/.exec(mail['h:List-Unsubscribe']);
+    expect([mail.text, mail.html]).toEqual([expect.stringContaining(path), expect.stringContaining(path)]);
+
+    const page = await fetch(market.url + path);
+    expect([await page.text(), await consentOf(ana)]).toEqual([expect.stringContaining('<form method="post">'), true]);
+    const post = to => fetch(market.url + to, { method: 'POST', body: body(), redirect: 'error' });
+    expect([(await post(`${path}x`)).status, await consentOf(ana)]).toEqual([404, true]);
+    expect([(await post(path)).status, (await post(path)).status]).toEqual([200, 200]);
+    expect([await consentOf(ana), await consentOf(ben)]).toEqual([false, true]);
+    await seller.publish();
+    expect((await delivered()).map(({ to }) => to)).toEqual(['ben@example.com']);
+  });
+});

@@ -1,0 +1,65 @@
+// The last look at alerts before their mail is written.
+import { randomBytes } from 'node:crypto';
+import type { Card } from '../../../src/utils/rules/views';
+import { matchesWish } from '../../../src/utils/rules/wishMatch';
+import type { SkipReason } from '../../../src/utils/rules/wishViews';
+import type { Row } from '../../infra/db/schema';
+import type { Transaction } from '../../infra/db/transaction';
+import { activeCards, homeOf, WISHED_AD_FIELDS } from './wishedAds';
+import { wishesOf } from './wishes';
+
+export type AlertState = Pick<Row<'alerts'>, 'status' | 'reason' | 'awaitsDigest'>;
+type Waiting = Pick<Row<'alerts'>, 'id' | 'adId' | 'wishId'>;
+
+export interface Due {
+  alertIds: number[];
+  cards: Card[];
+  recipient: string;
+  unsubscribeToken: string;
+}
+
+export function skipped(reason: SkipReason): AlertState {
+  return { status: 'skipped', reason, awaitsDigest: Number(reason === 'digest') };
+}
+
+export async function setAlerts({ db, now }: Transaction, ids: number[], state: AlertState): Promise<void> {
+  if (ids.length > 0)
+    await db
+      .updateTable('alerts')
+      .set({ ...state, at: now() })
+      .where('id', 'in', ids)
+      .execute();
+}
+
+/** Logs as skipped what is no longer true or wanted, and returns the rest, if any. */
+export async function stillDue(context: Transaction, userId: number, alerts: Waiting[]): Promise<Due | null> {
+  const { db } = context;
+  const user = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
+  const idsOf = (some: Waiting[]): number[] => some.map(alert => alert.id);
+  if (!user.email || !user.emailAlerts) return setAlerts(context, idsOf(alerts), skipped('consent')).then(() => null);
+
+  const home = await homeOf(db, userId);
+  const wishes = await wishesOf(context, userId);
+  const ads = await db
+    .selectFrom('ads')
+    .select(['id', ...WISHED_AD_FIELDS])
+    .where('id', 'in', [0, ...alerts.map(alert => alert.adId)])
+    .where('status', '=', 'active')
+    .execute();
+  const due = alerts.filter(({ adId, wishId }) => {
+    const [ad, wish] = [ads.find(({ id }) => id === adId), wishes.find(({ id }) => id === wishId)];
+    return ad && wish?.alertsOn && matchesWish(ad, wish, home);
+  });
+  await setAlerts(context, idsOf(alerts.filter(alert => !due.includes(alert))), skipped('gone'));
+  if (due.length === 0) return null;
+
+  const unsubscribeToken = user.unsubscribeToken ?? randomBytes(24).toString('base64url');
+  if (!user.unsubscribeToken)
+    await db.updateTable('users').set({ unsubscribeToken }).where('id', '=', userId).execute();
+  const cards = await activeCards(
+    db,
+    due.map(alert => alert.adId),
+    home,
+  );
+  return { alertIds: idsOf(due), cards: [...cards.values()], recipient: user.email, unsubscribeToken };
+}

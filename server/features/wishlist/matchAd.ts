@@ -1,0 +1,130 @@
+import { isDeepStrictEqual } from 'node:util';
+import { matchesWish, type WishedAd } from '../../../src/utils/rules/wishMatch';
+import { insertAll } from '../../infra/db/bulk';
+import type { Row } from '../../infra/db/schema';
+import type { Transaction } from '../../infra/db/transaction';
+import { queueJobs } from '../../infra/jobs/queue';
+import { ROWS_PER_STEP, steppedJob } from '../../infra/jobs/steps';
+import { alertMail } from './alertMail';
+import { type AlertState, skipped } from './dueAlerts';
+import { WISHED_AD_FIELDS, wishedAd } from './wishedAds';
+
+interface Matching {
+  adId: number;
+  /** The ad before its change, if it was active. What it matched then is no news. */
+  before: WishedAd | null;
+  /** Items that were added after the change show the ad on the wishlist instead. */
+  lastWishId: number;
+  afterId: number;
+}
+
+type Earlier = AlertState & Pick<Row<'alerts'>, 'userId' | 'wishId'>;
+
+const QUEUED: AlertState = { status: 'queued', reason: null, awaitsDigest: 0 };
+
+/** Call it after any change that can make an ad match an item. `before` is its row before that change. */
+export async function alertWishers(
+  context: Transaction,
+  adId: number,
+  before?: WishedAd & Pick<Row<'ads'>, 'status'>,
+): Promise<void> {
+  const ad = await activeAd(context, adId);
+  const earlier = before?.status === 'active' ? wishedAd(before) : null;
+  if (!ad || isDeepStrictEqual(wishedAd(ad), earlier)) return;
+  const { lastWishId } = await context.db
+    .selectFrom('wishes')
+    .select(wish => wish.fn.max<number | null>('id').as('lastWishId'))
+    .where('gameId', '=', ad.gameId)
+    .executeTakeFirstOrThrow();
+  if (lastWishId) await queueJobs(context, matchAd, [{ payload: { adId, before: earlier, lastWishId, afterId: 0 } }]);
+}
+
+function activeAd({ db }: Transaction, id: number): Promise<WishedAd | undefined> {
+  return db
+    .selectFrom('ads')
+    .select(WISHED_AD_FIELDS)
+    .where('id', '=', id)
+    .where('status', '=', 'active')
+    .executeTakeFirst();
+}
+
+/** It reads the ad as it is now. A later change has a job of its own, so stopping at an inactive ad misses nothing. */
+export const matchAd = steppedJob<Matching>('match an ad with wishlists', async (context, work) => {
+  const { adId, before, lastWishId, afterId } = work;
+  const ad = await activeAd(context, adId);
+  if (!ad) return null;
+  const wishes = await context.db
+    .selectFrom('wishes')
+    .innerJoin('users', 'users.id', 'wishes.userId')
+    .leftJoin('places', 'places.id', 'users.placeId')
+    .selectAll('wishes')
+    .select(['email', 'emailAlerts', 'lat', 'lng'])
+    .where('gameId', '=', ad.gameId)
+    .where('wishes.id', '>', afterId)
+    .where('wishes.id', '<=', lastWishId)
+    .orderBy('wishes.id')
+    .limit(ROWS_PER_STEP)
+    .execute();
+  const matched = wishes.filter(({ lat, lng, ...wish }) => {
+    const home = lat === null || lng === null ? null : { lat, lng };
+    return wish.email && wish.alertsOn && matchesWish(ad, wish, home) && !(before && matchesWish(before, wish, home));
+  });
+  if (matched.length > 0) await logMatches(context, adId, matched);
+  return wishes.length === ROWS_PER_STEP ? { ...work, afterId: wishes[wishes.length - 1].id } : null;
+});
+
+async function logMatches(
+  context: Transaction,
+  adId: number,
+  wishes: { id: number; userId: number; emailAlerts: number | null }[],
+): Promise<void> {
+  const { db, now } = context;
+  const members = wishes.map(wish => wish.userId);
+  const known: Earlier[] = await db
+    .selectFrom('alerts')
+    .selectAll()
+    .where('adId', '=', adId)
+    .where('userId', 'in', members)
+    .execute();
+  const rows = [];
+  const toMail: number[] = [];
+  for (const { id: wishId, userId, emailAlerts } of wishes) {
+    // An ad that was gone when its turn came has not had its one alert yet.
+    const earlier = known.filter(alert => alert.userId === userId && alert.reason !== 'gone');
+    if (earlier.some(alert => alert.wishId === wishId)) continue;
+    const state = emailAlerts ? stateBeside(earlier) : skipped('consent');
+    if (!state) toMail.push(userId);
+    known.push({ ...(state ?? QUEUED), userId, wishId });
+    rows.push({ ...(state ?? QUEUED), userId, wishId, adId, at: now() });
+  }
+  if (rows.length === 0) return;
+  // Deleted and not updated, so that a revived alert is the newest in the log.
+  const revived = db
+    .deleteFrom('alerts')
+    .where('adId', '=', adId)
+    .where('userId', 'in', members)
+    .where('reason', '=', 'gone');
+  await revived
+    .where(
+      'wishId',
+      'in',
+      rows.map(row => row.wishId),
+    )
+    .execute();
+  await insertAll(db, 'alerts', rows);
+  await queueJobs(
+    context,
+    alertMail,
+    toMail.map(userId => ({ payload: { userId, adId }, sequence: `alerts ${userId}` })),
+  );
+}
+
+/** A member gets one mail for an ad, so a second item shares what the first has. Null if a mail is needed. */
+function stateBeside(earlier: Earlier[]): AlertState | null {
+  const waiting = earlier.find(alert => alert.status === 'queued' || alert.awaitsDigest);
+  if (waiting) return { status: waiting.status, reason: waiting.reason, awaitsDigest: waiting.awaitsDigest };
+  const wasTold = earlier.some(
+    ({ status, reason }) => status === 'sent' || (status === 'skipped' && reason === 'digest'),
+  );
+  return wasTold ? skipped('told') : null;
+}

@@ -1,0 +1,76 @@
+// What is on sale now for a member's wishlist.
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { listedPrice } from '../../../src/utils/rules/adTerms';
+import type { Position } from '../../../src/utils/rules/distance';
+import { toEuros } from '../../../src/utils/rules/money';
+import type { Cursor, Page } from '../../../src/utils/rules/paging';
+import type { Card } from '../../../src/utils/rules/views';
+import { matchesWish } from '../../../src/utils/rules/wishMatch';
+import type { WishlistItem } from '../../../src/utils/rules/wishViews';
+import type { Context } from '../../context';
+import type { Db } from '../../infra/db/open';
+import { splitPage } from '../../infra/db/paging';
+import { Shortlist } from '../../infra/db/Shortlist';
+import { readGame } from '../catalogue/games';
+import { activeCards, homeOf, WISHED_AD_FIELDS } from './wishedAds';
+import type { WishRow } from './wishes';
+
+/** Few enough that other requests hardly wait while they are read. */
+const ADS_PER_READ = 1_000;
+const UNPRICED = 2 ** 30;
+
+/** Each with its price as the key. */
+async function matchingAds(db: Db, wish: WishRow, home: Position | null): Promise<Cursor[]> {
+  const found: Cursor[] = [];
+  for (let afterId = 0; ;) {
+    const ads = await db
+      .selectFrom('ads')
+      .select(['id', ...WISHED_AD_FIELDS])
+      .where('gameId', '=', wish.gameId)
+      .where('status', '=', 'active')
+      .where('id', '>', afterId)
+      .orderBy('id')
+      .limit(ADS_PER_READ)
+      .execute();
+    for (const ad of ads) if (matchesWish(ad, wish, home)) found.push({ key: listedPrice(ad) ?? UNPRICED, id: ad.id });
+    await nextTurn();
+    if (ads.length < ADS_PER_READ) return found;
+    afterId = ads[ads.length - 1].id;
+  }
+}
+
+export async function toWishlistItems({ db }: Context, userId: number, wishes: WishRow[]): Promise<WishlistItem[]> {
+  const home = await homeOf(db, userId);
+  const items: WishlistItem[] = [];
+  for (const wish of wishes) {
+    const game = await readGame(db, wish.gameId);
+    const ads = await matchingAds(db, wish, home);
+    const lowest = ads.reduce((least, { key }) => Math.min(least, key), UNPRICED);
+    items.push({
+      id: String(wish.id),
+      gameId: game.id,
+      game,
+      platformId: wish.platformId,
+      maxPrice: toEuros(wish.maxPrice),
+      maxKm: wish.maxKm,
+      alertsOn: Boolean(wish.alertsOn),
+      createdAt: new Date(wish.createdAt).toISOString(),
+      onSale: { count: ads.length, lowestPrice: lowest === UNPRICED ? null : toEuros(lowest) },
+    });
+  }
+  return items;
+}
+
+/** Cheapest first, and then newest. */
+export async function listWishedAds({ db }: Context, wish: WishRow, cursor?: Cursor): Promise<Page<Card>> {
+  const home = await homeOf(db, wish.userId);
+  const best = new Shortlist(cursor);
+  for (const { key, id } of await matchingAds(db, wish, home)) best.offer(key, id);
+  const { items, nextCursor } = splitPage(best.entries, entry => entry);
+  const cards = await activeCards(
+    db,
+    items.map(({ id }) => id),
+    home,
+  );
+  return { items: items.flatMap(({ id }) => cards.get(id) ?? []), nextCursor };
+}

@@ -1,0 +1,62 @@
+import * as z from 'zod';
+import { cursorField, pageView } from '../../../src/utils/rules/paging';
+import { cardView } from '../../../src/utils/rules/views';
+import { wishChanges, wishInput } from '../../../src/utils/rules/wishInput';
+import { alertView, type WishlistItem, wishView } from '../../../src/utils/rules/wishViews';
+import type { Context } from '../../context';
+import { type Api, idParams, NO_CONTENT } from '../../infra/http/api';
+import { WRITE_RATE } from '../../infra/http/rateLimits';
+import { listAlerts } from './alertLog';
+import { listWishedAds, toWishlistItems } from './onSale';
+import { addWish, changeWish, findWish, removeWish, wishesOf, type WishRow } from './wishes';
+
+const paged = z.object({ cursor: cursorField });
+const oneItem = { params: idParams, response: { 200: wishView } };
+
+export function wishlistRoutes(api: Api, context: Context): void {
+  const itemOf = async (wish: WishRow): Promise<WishlistItem> =>
+    (await toWishlistItems(context, wish.userId, [wish]))[0];
+
+  api.get('/me/wishlist', { schema: { response: { 200: pageView(wishView) } } }, async ({ memberId }) => ({
+    items: await toWishlistItems(context, memberId, await wishesOf(context, memberId)),
+    nextCursor: null,
+  }));
+
+  api.post(
+    '/me/wishlist',
+    { config: WRITE_RATE, schema: { body: wishInput, response: { 201: wishView } } },
+    async ({ memberId, body }, reply) => reply.status(201).send(await itemOf(await addWish(context, memberId, body))),
+  );
+
+  api.get('/me/wishlist/:id', { schema: oneItem }, async ({ memberId, params }) =>
+    itemOf(await findWish(context, memberId, params.id)),
+  );
+
+  api.patch(
+    '/me/wishlist/:id',
+    { config: WRITE_RATE, schema: { ...oneItem, body: wishChanges } },
+    async ({ memberId, params, body }) => itemOf(await changeWish(context, memberId, params.id, body)),
+  );
+
+  api.delete(
+    '/me/wishlist/:id',
+    { config: WRITE_RATE, schema: { params: idParams, response: NO_CONTENT } },
+    async ({ memberId, params }, reply) => {
+      await removeWish(context, memberId, params.id);
+      return reply.status(204).send();
+    },
+  );
+
+  api.get(
+    '/me/wishlist/:id/ads',
+    { schema: { params: idParams, querystring: paged, response: { 200: pageView(cardView) } } },
+    async ({ memberId, params, query }) =>
+      listWishedAds(context, await findWish(context, memberId, params.id), query.cursor),
+  );
+
+  api.get(
+    '/me/alerts',
+    { schema: { querystring: paged, response: { 200: pageView(alertView) } } },
+    ({ memberId, query }) => listAlerts(context, memberId, query.cursor),
+  );
+}

@@ -1,0 +1,45 @@
+import { kmBetween, type Position, toPoint } from '../../../src/utils/rules/distance';
+import type { Card } from '../../../src/utils/rules/views';
+import type { WishedAd } from '../../../src/utils/rules/wishMatch';
+import type { Db } from '../../infra/db/open';
+import { selectCards, toCard } from '../ads/cards';
+
+/** What a wish is compared with. The index `adsByGame` holds them all. */
+export const WISHED_AD_FIELDS = [
+  'sellerId',
+  'gameId',
+  'platformId',
+  'priceMode',
+  'price',
+  'minOffer',
+  'codEnabled',
+  'lat',
+  'lng',
+] as const;
+
+export function wishedAd(ad: WishedAd): WishedAd {
+  const { sellerId, gameId, platformId, priceMode, price, minOffer, codEnabled, lat, lng } = ad;
+  return { sellerId, gameId, platformId, priceMode, price, minOffer, codEnabled, lat, lng };
+}
+
+export async function homeOf(db: Db, userId: number): Promise<Position | null> {
+  const home = await db
+    .selectFrom('users')
+    .innerJoin('places', 'places.id', 'users.placeId')
+    .select(['lat', 'lng'])
+    .where('users.id', '=', userId)
+    .executeTakeFirst();
+  return home ?? null;
+}
+
+/** By id, the cards of those of the ads that are active. */
+export async function activeCards(db: Db, ids: number[], from: Position | null): Promise<Map<number, Card>> {
+  const rows = await selectCards(db)
+    .select(['lat', 'lng'])
+    .where('ads.id', 'in', [0, ...ids])
+    .where('status', '=', 'active')
+    .execute();
+  return new Map(
+    rows.map(row => [row.id, { ...toCard(row), distanceKm: from && kmBetween(toPoint(from), toPoint(row)) }]),
+  );
+}

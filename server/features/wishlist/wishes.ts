@@ -1,0 +1,120 @@
+import { LIMITS } from '../../../src/utils/rules/limits';
+import { ALREADY_WISHED, type WishChanges, type WishInput, WISHLIST_FULL } from '../../../src/utils/rules/wishInput';
+import type { Context } from '../../context';
+import type { Row } from '../../infra/db/schema';
+import { inTransaction, type Transaction } from '../../infra/db/transaction';
+import { conflict, invalid, notFound } from '../../infra/errors';
+import { ROWS_PER_STEP } from '../../infra/jobs/steps';
+import { chosenGame } from '../catalogue/games';
+import { readProfile } from '../members/profile';
+
+export type WishRow = Row<'wishes'>;
+
+/** Newest first. */
+export function wishesOf({ db }: Context, userId: number): Promise<WishRow[]> {
+  return db.selectFrom('wishes').selectAll().where('userId', '=', userId).orderBy('id', 'desc').execute();
+}
+
+export async function findWish({ db }: Context, userId: number, id: number): Promise<WishRow> {
+  const wish = await db
+    .selectFrom('wishes')
+    .selectAll()
+    .where('id', '=', id)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  if (!wish) throw notFound('wishlist item');
+  return wish;
+}
+
+export function addWish(outer: Context, userId: number, { gameId, ...changes }: WishInput): Promise<WishRow> {
+  return inTransaction(outer, async context => {
+    const others = await wishesOf(context, userId);
+    const blank = {
+      userId,
+      gameId,
+      platformId: null,
+      maxPrice: null,
+      maxKm: null,
+      alertsOn: 1,
+      createdAt: context.now(),
+    };
+    const wish = await changed(context, blank, changes, others);
+    if (others.length >= LIMITS.wishlistItems) throw conflict(WISHLIST_FULL);
+    return context.db.insertInto('wishes').values(wish).returningAll().executeTakeFirstOrThrow();
+  });
+}
+
+export function changeWish(outer: Context, userId: number, id: number, changes: WishChanges): Promise<WishRow> {
+  return inTransaction(outer, async context => {
+    const others = (await wishesOf(context, userId)).filter(other => other.id !== id);
+    const wish = await changed(context, await findWish(context, userId, id), changes, others);
+    return context.db.updateTable('wishes').set(wish).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
+  });
+}
+
+async function changed(
+  context: Transaction,
+  wish: Omit<WishRow, 'id'>,
+  changes: WishChanges,
+  others: WishRow[],
+): Promise<Omit<WishRow, 'id'>> {
+  const { userId, createdAt } = wish;
+  const {
+    platformId = wish.platformId,
+    maxPrice = wish.maxPrice,
+    maxKm = wish.maxKm,
+    alertsOn = wish.alertsOn,
+  } = changes;
+  const { placeId } = await readProfile(context, userId);
+  if (maxKm !== null && !placeId) throw invalid({ maxKm: 'Add a postcode or town to your profile first' });
+  // A platform that the game has lost since does not stand in the way of other changes.
+  const newPlatform = platformId === wish.platformId ? null : platformId;
+  const { id: gameId } = await chosenGame(context.db, ['gameId', wish.gameId], ['platformId', newPlatform]);
+  if (others.some(other => other.gameId === gameId && other.platformId === platformId)) throw conflict(ALREADY_WISHED);
+  return { userId, gameId, platformId, maxPrice, maxKm, alertsOn: Number(alertsOn), createdAt };
+}
+
+export function removeWish(outer: Context, userId: number, id: number): Promise<void> {
+  return inTransaction(outer, async context => {
+    await findWish(context, userId, id);
+    await context.db.deleteFrom('wishes').where('id', '=', id).execute();
+  });
+}
+
+/** Points a step's worth of items at the game that theirs was merged into. Returns whether there may be more. */
+export async function moveWishes({ db }: Transaction, fromId: number, intoId: number): Promise<boolean> {
+  const wishes = await db.selectFrom('wishes').selectAll().where('gameId', '=', fromId).limit(ROWS_PER_STEP).execute();
+  if (wishes.length === 0) return false;
+  const members = wishes.map(wish => wish.userId);
+  const kept = await db
+    .selectFrom('wishes')
+    .selectAll()
+    .where('userId', 'in', members)
+    .where('gameId', '=', intoId)
+    .execute();
+  // Whoever wanted both entries keeps the item that they have for the one that stays.
+  const doubles = wishes.filter(wish =>
+    kept.some(other => other.userId === wish.userId && other.platformId === wish.platformId),
+  );
+  await db
+    .deleteFrom('wishes')
+    .where('id', 'in', [0, ...doubles.map(wish => wish.id)])
+    .execute();
+  await db
+    .updateTable('wishes')
+    .set({ gameId: intoId })
+    .where(
+      'id',
+      'in',
+      wishes.map(wish => wish.id),
+    )
+    .execute();
+  return wishes.length === ROWS_PER_STEP;
+}
+
+/** Deletes a member's items, and a step's worth of their alerts. Returns whether there may be more. */
+export async function forgetWishlist({ db }: Transaction, userId: number): Promise<boolean> {
+  await db.deleteFrom('wishes').where('userId', '=', userId).execute();
+  const some = db.selectFrom('alerts').select('id').where('userId', '=', userId).limit(ROWS_PER_STEP);
+  return (await db.deleteFrom('alerts').where('id', 'in', some).executeTakeFirst()).numDeletedRows >= ROWS_PER_STEP;
+}

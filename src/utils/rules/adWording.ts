@@ -1,0 +1,21 @@
+import { conditionsOn } from './adTerms';
+import { formatMoney } from './money';
+import { platformName } from './platforms';
+import type { Card } from './views';
+
+export function priceText({ priceMode, price, minOffer }: Pick<Card, 'priceMode' | 'price' | 'minOffer'>): string {
+  if (price !== null) return priceMode === 'fixed' ? formatMoney(price) : `${formatMoney(price)} or offer`;
+  return minOffer ? `Offers from ${formatMoney(minOffer)}` : 'Offers';
+}
+
+export function dotted(...facts: (string | number | null | undefined | false)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}
+
+export function copyFacts({
+  platformId,
+  condition,
+  edition,
+}: Pick<Card, 'platformId' | 'condition' | 'edition'>): string {
+  return dotted(platformName(platformId), conditionsOn(platformId)[condition].label, edition);
+}
