@@ -105,6 +105,8 @@ test('the picker and Browse put the game meant first, and say what they correcte
 test.each([
   ['fifa 23', ['FIFA 23']],
   ['fifa 21', []],
+  ['fifa 2021', []],
+  ['final fantasy 1 3', []],
   ['gta 6', []],
   ['elden ring 2', []],
   ['wii sports', ['Wii Sports']],

@@ -43,10 +43,9 @@ const SHORTEST_LONE_WORD = 4;
 /** A lenient reading does without filler words, and takes a release year, or a 1 for the first game of a series. */
 export function readQuery(query: Query, vocabulary: Vocabulary, isLenient: boolean): Reading {
   const { words } = query;
-  const texts = (some: TypedWord[]): string[] => some.map(word => word.text);
   const inPlatforms = query.platformNames.flatMap(name => name.words);
   // The Wii in "wii sports" is the title's.
-  const isTitle = inPlatforms.length < words.length && vocabulary.has(nameTerm(texts(words)));
+  const isTitle = inPlatforms.length < words.length && vocabulary.has(asName(words).terms[0]);
   const platformNames = isTitle ? [] : query.platformNames;
   const titleWords = isTitle ? words : words.filter(word => !inPlatforms.includes(word));
 
@@ -61,20 +60,10 @@ export function readQuery(query: Query, vocabulary: Vocabulary, isLenient: boole
     ...wanted.flatMap(word => meaningsOf(word, query, vocabulary)),
     ...platformNames.flatMap(name => meaningsInTitles(name, query, vocabulary)),
     ...splitWords(titleWords, words, vocabulary),
-    meaning(bitsOf(words), [nameTerm(texts(words))], COST.sameName),
+    asName(words),
+    ...(isLenient ? withNumbersAside(wanted, titleWords) : []),
+    ...(titleWords.length > 0 && titleWords.length < words.length ? [asName(titleWords)] : []),
   ];
-  const numbers = wanted.filter(word => isNumber(word.text));
-  const isAside = ({ text }: TypedWord): boolean => /^\d{4}$/.test(text) || (text === '1' && numbers.length === 1);
-  const named = isLenient ? wanted.filter(word => !isAside(word)) : titleWords;
-  if (named.length > 0 && named.length < words.length) {
-    const span = titleWords.filter(word => word.bit >= named[0].bit && word.bit <= named[named.length - 1].bit);
-    meanings.push(meaning(bitsOf(span), [nameTerm(texts(span))], COST.sameName));
-  }
-  if (isLenient && named.length > 0) {
-    for (const { text, bit } of wanted.filter(word => !named.includes(word)))
-      meanings.push(meaning(bit, [text === '1' ? UNNUMBERED : yearTerm(text)], COST.equivalent));
-  }
-
   const platformWords = platformNames.flatMap(name => name.words);
   return {
     query,
@@ -92,6 +81,23 @@ export function onlyPlatformOf({ platforms }: Reading): PlatformId | undefined {
 
 export function meaning(words: number, terms: string[], cost: number, isBegun: boolean = false): Meaning {
   return { words, terms, isBegun, cost: cost + (isBegun ? COST.begun : 0) };
+}
+
+function asName(words: TypedWord[]): Meaning {
+  return meaning(bitsOf(words), [nameTerm(words.map(word => word.text))], COST.sameName);
+}
+
+/** "doom 2016" and "halo 1": the number says which game of that name is meant. */
+function withNumbersAside(wanted: TypedWord[], titleWords: TypedWord[]): Meaning[] {
+  const numbers = wanted.filter(word => isNumber(word.text));
+  const asides = numbers.filter(({ text }) => text.length === 4 || (text === '1' && numbers.length === 1));
+  const named = wanted.filter(word => !asides.includes(word));
+  if (named.length === 0) return [];
+  const name = titleWords.slice(titleWords.indexOf(named[0]), titleWords.indexOf(named[named.length - 1]) + 1);
+  return [
+    ...(name.length < titleWords.length ? [asName(name)] : []),
+    ...asides.map(({ text, bit }) => meaning(bit, [text === '1' ? UNNUMBERED : yearTerm(text)], COST.equivalent)),
+  ];
 }
 
 function meaningsOf(word: TypedWord, { words }: Query, vocabulary: Vocabulary): Meaning[] {

@@ -34,10 +34,14 @@ export function tokensOf(text: string): string[] {
 
 /** The same for names that differ only in spacing, a leading article or the kind of numeral. */
 function sameName(words: string[]): string {
-  return words
-    .slice(words.length > 1 && ARTICLES.has(words[0]) ? 1 : 0)
-    .map(word => DIGITS_OF.get(word) ?? word)
-    .join('');
+  return (
+    words
+      .slice(words.length > 1 && ARTICLES.has(words[0]) ? 1 : 0)
+      .map(word => DIGITS_OF.get(word) ?? word)
+      .join(' ')
+      // I-II is not XII.
+      .replace(/(?<!\d) | (?!\d)/g, '')
+  );
 }
 
 interface Word {
@@ -131,7 +135,8 @@ export function describeGame({ title, otherNames, releaseYear }: Named): {
   for (const name of otherNames) addName(terms, name, wordsIn(name, TITLE_BITS, ALL_BITS - 1));
   const numerals = bitsOf(words.filter(word => word.isNumeral));
   if (numerals === 0) terms.set(UNNUMBERED, 0);
-  if (releaseYear) terms.set(yearTerm(releaseYear), 0);
+  // FIFA 23 came out in 2022, and is not "fifa 2022".
+  if (releaseYear && !words.some(word => /^(\d\d|\d{4})$/.test(word.text))) terms.set(yearTerm(releaseYear), 0);
 
   const telling = words.filter(word => !SMALL_WORDS.has(word.text));
   const subtitle = telling.filter(word => word.part > 0 && word.part === words.at(-1)?.part);
