@@ -8,7 +8,7 @@ const VIEWPORTS = { phone: { width: 390, height: 844 }, desktop: { width: 1280, 
 
 async function sellerWithExpiredAds(market, dataDir) {
   const ana = await signUp(market, 'Ana');
-  const resting = await ana.publish();
+  const resting = await ana.publish({ title: 'Hades' });
   await ana.ok('POST', `/ads/${resting.id}/pause`);
   const expired = [await ana.publish({ title: 'Hades' }), await ana.publish({ title: 'Elden Ring' })];
   await (await signUp(market, 'Ben')).offer(expired[0]);
@@ -25,7 +25,7 @@ test('the mail’s link leads through sign-in to Renew all, which lists the expi
   const link = await eventually(() => /2 ads have expired[^]*?(http\S+)/.exec(market.output())?.[1]);
   const page = await open(link);
   await signIn(page, market, 'ana@example.com');
-  await expect(cards(page)).toHaveText([/Expired.*Elden Ring/, /Expired.*Hades/, /^(?!.*Expired).*Zelda/]);
+  await expect(cards(page)).toHaveText([/Expired.*Elden Ring/, /Expired.*Hades/, /^(?!.*Expired).*Hades/]);
   await tap(page, 'Renew all');
   await expect(cards(page)).toHaveText([/^(?!.*Expired).*Elden Ring/, /1 pending offer.*Hades/]);
   await expect(button(page, 'Renew all')).toBeHidden();
@@ -43,7 +43,7 @@ for (const [size, viewport] of Object.entries(VIEWPORTS)) {
       }
       await look('active', '2 ads have expired');
       await click(page.getByRole('tab', { name: 'Paused' }));
-      await look('paused', 'Hades');
+      await look('paused', 'Elden Ring');
       await click(cards(page).nth(1));
       await look('expired-ad', /^1 pending offer · Expired on \d+ \w+ \d{4}$/);
       await tap(page, 'Renew');

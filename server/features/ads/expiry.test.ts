@@ -42,12 +42,12 @@ async function newMail() {
 /** Copies of an ad, in greater numbers than a member may publish in an hour. */
 async function copy(ad, count) {
   const { db } = market.context;
-  const { id: _id, ...model } = await findAd(market.context, Number(ad.id));
+  const model = await findAd(market.context, Number(ad.id));
   const first = await nextRevision(db, 'ads');
   await insertAll(
     db,
     'ads',
-    Array.from({ length: count }, (_, index) => ({ ...model, revision: first + index })),
+    Array.from({ length: count }, (_, index) => ({ ...model, id: undefined, revision: first + index })),
   );
 }
 
@@ -204,6 +204,18 @@ test('Renew all, even sent twice, resumes all of the member’s expired ads and 
   ]);
   expect(await ben.search()).toHaveLength(24);
   expect((await myAds(ben, 'paused')).expiredCount).toBe(1);
+});
+
+test('Renew all alerts a member who has since wished for the game', async () => {
+  const ad = await ana.publish({ title: 'Hades' });
+  await pass(LIFETIME);
+  await newMail();
+  await ben.ok('PATCH', '/me', { emailAlerts: true });
+  await ben.ok('POST', '/me/wishlist', { gameId: ad.gameId });
+  await ana.ok('POST', '/me/ads/renew');
+  await pass(0);
+  await market.runJobs('alerts');
+  expect((await ben.get('/me/alerts')).items).toMatchObject([{ adId: ad.id, status: 'sent' }]);
 });
 
 test('however ads are spaced and the server is stopped, each is told of once, and within a day', async () => {

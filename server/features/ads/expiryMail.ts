@@ -12,7 +12,8 @@ const NAMED_ADS = 20;
 /** Tells a seller of the ads that expired in a span of time, and are still waiting to be renewed. */
 export const expiryMail = mailJob<{ sellerId: number; from: number; until: number }>({
   name: 'expiry mail',
-  lane: 'mail',
+  // A backlog can give thousands at once, and no offer should wait behind them.
+  lane: 'alerts',
   lifetime: 7 * DAY,
   async compose(context, { sellerId, from, until }) {
     const { email } = await context.db

@@ -32,7 +32,8 @@ export function AdLayout({ ad, note, sheet, children }: Props): ReactNode {
   );
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content}>
+      {/* An ad with one picture and little text has nothing else by which a keyboard could scroll it. */}
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <AdContent ad={ad} badge={stateBadge(ad)} actions={isWide && actions} sideBySide={isWide} headingLevel={1} />
       </ScrollView>
       {!isWide && <BottomBar width="page">{actions}</BottomBar>}
