@@ -47,7 +47,7 @@ async function copy(ad, count) {
   await insertAll(
     db,
     'ads',
-    Array.from({ length: count }, (_, index) => ({ ...model, id: undefined, revision: first + index })),
+    Array.from({ length: count }, (_, index) => ({ ...model, id: null, revision: first + index })),
   );
 }
 
