@@ -19,6 +19,7 @@ const TABLE = [
   ['GET /photos/:id', 200, 200, 200],
   ['GET /photos/:id/thumbnail', 200, 200, 200],
   ['GET /demo/art/:id/:picture', 200, 200, 200],
+  ['GET /demo/banner', 200, 200, 200],
   ['POST /auth/code', 200, 200, 200],
   ['POST /auth/verify', 422, 422, 422],
   ['GET /auth/code/:id', 404, 404, 404],

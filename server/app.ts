@@ -10,6 +10,7 @@ import { adChangeRoutes } from './features/deals/adRoutes';
 import { offerRoutes } from './features/deals/routes';
 import { memberRoutes } from './features/members/routes';
 import { memberOfToken } from './features/members/sessions';
+import { ownBanner } from './features/pages/ownBanner';
 import { sendPage, serveWebApp } from './features/pages/webApp';
 import { photoRoutes } from './features/photos/routes';
 import { placeRoutes } from './features/places/routes';
@@ -75,6 +76,7 @@ export async function buildApp(
   api.get('/meta', { config: PUBLIC, schema: { response: { 200: metaView } } }, async () => ({
     demo,
     mailInTerminal: !mailgun,
+    banner: ownBanner(context.settings),
   }));
   memberRoutes(api, context);
   placeRoutes(api, context);

@@ -32,6 +32,7 @@ test('a fresh install has towns and the starter catalogue, and its demo stays ap
 test.each([
   [['serve'], { MAILGUN_API_KEY: 'key' }, 'MAILGUN_DOMAIN must be set'],
   [['serve'], { MAILGUN_DOMAIN: 'mg.example.com' }, 'MAILGUN_API_KEY must be set'],
+  [['serve'], { BANNER_IMAGE_URL: 'https://shop.example/a.png' }, 'BANNER_LINK_URL must be set'],
   [['serve'], { PORT: 'eighty' }, 'PORT must be'],
   [['serve'], { PUBLIC_URL: 'games.example' }, 'PUBLIC_URL must be'],
   [['serve'], { TRUST_PROXY: 'yes please' }, 'TRUST_PROXY must be'],

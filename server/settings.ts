@@ -11,6 +11,11 @@ export interface IgdbSettings {
   tokenUrl: string;
 }
 
+export interface BannerSettings {
+  imageUrl: string;
+  linkUrl: string;
+}
+
 export interface Settings {
   demo: boolean;
   dataDir: string;
@@ -22,11 +27,15 @@ export interface Settings {
   mailgun: MailgunSettings | null;
   igdb: IgdbSettings | null;
   geonamesUrl: string;
+  banner: BannerSettings | null;
 }
 
-const address = z
-  .url({ protocol: /^https?$/, error: 'must be an address that starts with http:// or https://' })
-  .transform(url => url.replace(/\/+$/, ''));
+const webUrl = z.url({ protocol: /^https?$/, error: 'must be an address that starts with http:// or https://' });
+const address = webUrl.transform(url => url.replace(/\/+$/, ''));
+const publishedUrl = webUrl
+  .transform(url => new URL(url))
+  .refine(url => !url.username && !url.password, 'must hold no user name or password, since every visitor sees it')
+  .transform(url => url.href);
 const BAD_PORT = 'must be a whole number from 0 to 65535';
 
 const environment = z.object({
@@ -51,6 +60,8 @@ const environment = z.object({
   IGDB_URL: address.default('https://api.igdb.com'),
   IGDB_TOKEN_URL: address.default('https://id.twitch.tv/oauth2/token'),
   GEONAMES_URL: address.default('https://download.geonames.org/export/zip'),
+  BANNER_IMAGE_URL: publishedUrl.optional(),
+  BANNER_LINK_URL: publishedUrl.optional(),
 });
 type Environment = z.output<typeof environment>;
 
@@ -73,6 +84,7 @@ export function readSettings(variables: NodeJS.ProcessEnv, { demo = false }: { d
     mailgun: demo ? null : mailgunSettings(env),
     igdb: igdbSettings(env),
     geonamesUrl: env.GEONAMES_URL,
+    banner: bannerSettings(env),
   };
 }
 
@@ -86,6 +98,12 @@ function igdbSettings(env: Environment): IgdbSettings | null {
   if (!env.IGDB_CLIENT_ID && !env.IGDB_CLIENT_SECRET) return null;
   const [clientId, clientSecret] = requireAll(env, 'IGDB', ['IGDB_CLIENT_ID', 'IGDB_CLIENT_SECRET']);
   return { clientId, clientSecret, apiUrl: env.IGDB_URL, tokenUrl: env.IGDB_TOKEN_URL };
+}
+
+function bannerSettings(env: Environment): BannerSettings | null {
+  if (!env.BANNER_IMAGE_URL && !env.BANNER_LINK_URL) return null;
+  const [imageUrl, linkUrl] = requireAll(env, 'The banner', ['BANNER_IMAGE_URL', 'BANNER_LINK_URL']);
+  return { imageUrl, linkUrl };
 }
 
 function requireAll(env: Environment, service: string, names: (keyof Environment)[]): string[] {

@@ -16,7 +16,10 @@ const party = z.enum(PARTIES);
 
 export const messageView = z.object({ message: text });
 
-export const metaView = z.object({ demo: z.boolean(), mailInTerminal: z.boolean() });
+const bannerView = z.object({ imageUrl: text, linkUrl: text, description: text });
+export type OwnBanner = z.output<typeof bannerView>;
+
+export const metaView = z.object({ demo: z.boolean(), mailInTerminal: z.boolean(), banner: bannerView.nullable() });
 export type Meta = z.output<typeof metaView>;
 
 export const placeNameView = z.object({ id: text, country: text, postcode: optionalText, town: text });
