@@ -7,9 +7,18 @@ jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-image-picker', () => require('./standIns/camera').imagePicker);
 jest.mock('@react-native-community/geolocation', () => require('./standIns/location').geolocation);
 jest.mock('react-native-keychain', () => require('./standIns/keychain').library);
+jest.mock(
+  '../node_modules/react-native-google-mobile-ads/src/specs/components/GoogleMobileAdsBannerViewNativeComponent',
+  () => require('./standIns/adMob').bannerView,
+);
 
 const { NativeModules } = require('react-native');
-Object.assign(NativeModules, require('./standIns/camera').nativeModules, require('./standIns/sharing').nativeModules);
+Object.assign(
+  NativeModules,
+  require('./standIns/camera').nativeModules,
+  require('./standIns/sharing').nativeModules,
+  require('./standIns/adMob').nativeModules,
+);
 // A stand-in resets itself before each test, and Jest takes such a hook only while a file loads.
 require('./standIns/keychain');
 require('./standIns/location');

@@ -103,3 +103,22 @@ test('Android asks for no more than a rough location, loads the icon font and ta
 test('src holds the three folders of the layout and nothing else', () => {
   expect(fs.readdirSync('src').filter(name => !name.startsWith('.'))).toEqual(['components', 'pages', 'utils']);
 });
+
+test('AdMob has ids for both platforms, waits for consent, and keeps its consent form through ProGuard', () => {
+  const { bannerUnitIds, 'react-native-google-mobile-ads': adMob } = JSON.parse(read('app.json'));
+  for (const platform of ['android', 'ios']) {
+    // Without an app id the build only warns, and the app crashes at launch.
+    expect(adMob[`${platform}_app_id`]).toMatch(/^ca-app-pub-\d{16}~\d{10}$/);
+    expect(bannerUnitIds[platform]).toMatch(/^(ca-app-pub-\d{16}\/\d{10})?$/);
+  }
+  expect(adMob).toMatchObject({ delay_app_measurement_init: true, sk_ad_network_items: ['cstr6suwn9.skadnetwork'] });
+  // The package's build step adds these to Info.plist from app.json, but leaves a key that is there already.
+  expect(read('ios/GameClassifieds/Info.plist')).not.toMatch(/GAD|SKAdNetwork/);
+  // The privacy manifest declares no tracking.
+  expect(adMob).not.toHaveProperty('user_tracking_usage_description');
+  // The build step puts app.json between single quotes.
+  expect(read('app.json')).not.toContain("'");
+  expect(read('android/app/proguard-rules.pro')).toContain(
+    '-keep class com.google.android.gms.internal.consent_sdk.** { *; }',
+  );
+});
