@@ -4,21 +4,23 @@ import type { Card } from '../utils/rules/views';
 import { SPACE, WIDTH } from '../utils/theme/tokens';
 import { column, useIsWide } from '../utils/theme/useTheme';
 import { AdCard, AdCardSkeleton } from './AdCard';
+import { BannerSlots, RowWithBanner } from './banner/BannerSlots';
 import { PagedList, type PagedListProps } from './PagedList';
 
-type Props = Pick<PagedListProps<Card>, 'query' | 'standIn' | 'empty' | 'ListHeaderComponent'>;
+type Props = Pick<PagedListProps<Card>, 'query' | 'standIn' | 'empty' | 'ListHeaderComponent'> & {
+  withBanners?: boolean;
+};
 
-export function CardGrid(props: Props): ReactNode {
+export function CardGrid({ withBanners, ...props }: Props): ReactNode {
   const window = useWindowDimensions();
   // A scroll bar can make the content narrower than the window.
   const [contentWidth, setContentWidth] = useState(window.width);
   const [columns, gap] = useIsWide() ? [4, SPACE.xl] : [2, SPACE.m];
-  const width = Math.floor(
-    (Math.min(contentWidth, window.width, WIDTH.page) - 2 * SPACE.l - gap * (columns - 1)) / columns,
-  );
+  const rowWidth = Math.floor(Math.min(contentWidth, window.width, WIDTH.page)) - 2 * SPACE.l;
+  const width = Math.floor((rowWidth - gap * (columns - 1)) / columns);
   const renderCard = useCallback(({ item }: { item: Card }) => <AdCard card={item} width={width} />, [width]);
 
-  return (
+  const list = (
     <PagedList
       key={columns}
       {...props}
@@ -26,6 +28,7 @@ export function CardGrid(props: Props): ReactNode {
       initialNumToRender={3}
       maxToRenderPerBatch={4}
       renderItem={renderCard}
+      CellRendererComponent={withBanners ? RowWithBanner : undefined}
       onContentSizeChange={measured => measured > 0 && setContentWidth(measured)}
       columnWrapperStyle={[styles.row, { gap }]}
       contentContainerStyle={styles.content}
@@ -37,6 +40,12 @@ export function CardGrid(props: Props): ReactNode {
         </View>
       }
     />
+  );
+  if (!withBanners) return list;
+  return (
+    <BannerSlots columns={columns} width={rowWidth} search={props.query.originalArgs}>
+      {list}
+    </BannerSlots>
   );
 }
 

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { api } from '../../utils/api/api';
+import { pictureUrl } from '../../utils/api/http';
+import { RADIUS } from '../../utils/theme/tokens';
+import { Touchable } from '../Touchable';
+import type { BannerProps } from './Banner';
+
+// The page's address holds the search, so neither the picture's host nor the link's gets a referrer.
+const NEW_TAB = { target: '_blank', rel: 'noopener noreferrer sponsored' };
+const PICTURE = { maxWidth: '100%', maxHeight: '100%', margin: 'auto' };
+
+/** The operator's own banner. Its link is out of reach until the picture is there. */
+export function Banner({ width, height, hasLoaded, onLoad, onError }: BannerProps): ReactNode {
+  const banner = api.endpoints.meta.useQueryState().data?.banner;
+  if (!banner) return null;
+  const link = { href: banner.linkUrl, hrefAttrs: NEW_TAB };
+  return (
+    <Touchable
+      role="link"
+      {...link}
+      aria-label={`${banner.description} (opens in a new tab)`}
+      style={{ width, height, borderRadius: RADIUS.cover, display: hasLoaded ? 'flex' : 'none' }}
+    >
+      <img
+        src={pictureUrl(banner.imageUrl)}
+        alt={banner.description}
+        referrerPolicy="no-referrer"
+        draggable={false}
+        onLoad={onLoad}
+        onError={onError}
+        style={PICTURE}
+      />
+    </Touchable>
+  );
+}
