@@ -21,11 +21,13 @@ import { useStartedStore } from './src/utils/state/useStartedStore';
 import { DARK } from './src/utils/theme/tokens';
 import { useColors, useIsWide } from './src/utils/theme/useTheme';
 
-// These two bring the gallery's animation libraries, which Browse should not wait for on the web.
+// These bring the gesture and animation libraries, which Browse should not wait for on the web.
 const loadAdPage = () => downloaded(import('./src/pages/ad/AdPage'));
 const loadWizardPage = () => downloaded(import('./src/pages/wizard/WizardPage'));
+const loadWishlistPage = () => downloaded(import('./src/pages/wishlist/WishlistPage'));
 const AdPage = lazy(async () => ({ default: (await loadAdPage()).AdPage }));
 const WizardPage = lazy(async () => ({ default: (await loadWizardPage()).WizardPage }));
+const WishlistPage = lazy(async () => ({ default: (await loadWishlistPage()).WishlistPage }));
 const PRELOAD_AFTER_MS = 2_000;
 
 const Stack = createStackNavigator<StackParams>();
@@ -57,6 +59,7 @@ export function App(): ReactNode {
               <Stack.Screen name="Tabs" component={TabScreens} />
               <Stack.Screen name="Ad" component={AdPage} options={{ title: 'Ad' }} />
               <Stack.Screen name="Wizard" component={WizardPage} options={{ title: 'Sell a game' }} />
+              <Stack.Screen name="Account" component={AccountPage} options={{ title: 'Account' }} />
               <Stack.Screen name="SignIn" component={SignInPage} options={{ title: 'Account' }} />
             </Stack.Navigator>
           </NavigationContainer>
@@ -76,6 +79,11 @@ function guarded({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+/** Keeps the tab bar in view while a tab's code is on its way, or fails to come. */
+function bounded({ children }: { children: ReactNode }): ReactElement {
+  return <CrashBoundary>{children}</CrashBoundary>;
+}
+
 function TabScreens(): ReactNode {
   const navigation = useAppNavigation();
   const tabBarPosition = useIsWide() ? 'top' : 'bottom';
@@ -84,7 +92,10 @@ function TabScreens(): ReactNode {
     if (hasSessionExpired) navigation.navigate('SignIn');
   }, [hasSessionExpired, navigation]);
   useEffect(() => {
-    const timer = setTimeout(() => Promise.allSettled([loadAdPage(), loadWizardPage()]), PRELOAD_AFTER_MS);
+    const timer = setTimeout(
+      () => Promise.allSettled([loadAdPage(), loadWizardPage(), loadWishlistPage()]),
+      PRELOAD_AFTER_MS,
+    );
     return () => clearTimeout(timer);
   }, []);
 
@@ -94,9 +105,9 @@ function TabScreens(): ReactNode {
       screenOptions={({ route }) => ({ headerShown: false, tabBarPosition, title: TABS[route.name].title })}
     >
       <Tabs.Screen name="Browse" component={BrowsePage} />
-      <Tabs.Screen name="MyAds" component={MyAdsPage} />
+      <Tabs.Screen name="Wishlist" component={WishlistPage} layout={bounded} />
       <Tabs.Screen name="Offers" component={OffersPage} />
-      <Tabs.Screen name="Account" component={AccountPage} />
+      <Tabs.Screen name="MyAds" component={MyAdsPage} />
     </Tabs.Navigator>
   );
 }

@@ -85,6 +85,7 @@ test('a game that is listed anyway needs a photo, goes live, and is in its membe
   await tap(page, 'Sign out');
   await signIn(page, market, 'ben@example.com');
   await expect(button(page, 'Sign out')).toBeVisible();
+  await tap(page, 'Back');
   await tap(page, 'Sell');
   await search(page, 'moon farmer');
   await expect(text(page, 'Game not found')).toBeVisible();

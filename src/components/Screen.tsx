@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from '../utils/device/keyboard';
 import { showTab, useAppNavigation } from '../utils/navigation/routes';
 import { SPACE } from '../utils/theme/tokens';
 import { column, useIsWide } from '../utils/theme/useTheme';
+import { AccountButton } from './account/AccountButton';
 import { IconButton } from './Button';
 import { Row } from './Layout';
 import { Heading } from './Text';
@@ -23,6 +24,8 @@ export function Screen({ title, leave, width = 'page', trailing, children }: Pro
   const navigation = useAppNavigation();
   const { top, bottom } = useSafeAreaInsets();
   const isUnderTabBar = useIsWide() && !leave;
+  // On a desktop it is in the bar above.
+  const hasAccountButton = !leave && !isUnderTabBar;
   // A tab bar at the bottom keeps clear of the system's bar by itself.
   const systemBar = leave || isUnderTabBar ? bottom : 0;
   // In a browser, a tab that is not showing would otherwise stay within reach of the Tab key.
@@ -36,7 +39,7 @@ export function Screen({ title, leave, width = 'page', trailing, children }: Pro
       keyboardVerticalOffset={-systemBar}
       style={[styles.screen, { paddingTop: isUnderTabBar ? SPACE.s : top }]}
     >
-      <Row style={[column(width), styles.header, leave && styles.withButtons]}>
+      <Row style={[column(width), styles.header, leave && styles.withButtons, hasAccountButton && styles.withAccount]}>
         {leave && (
           <IconButton
             label={leave === 'back' ? 'Back' : 'Close'}
@@ -44,7 +47,7 @@ export function Screen({ title, leave, width = 'page', trailing, children }: Pro
             onPress={goBack}
           />
         )}
-        <Row fill>
+        <Row fill={Boolean(leave)} style={!leave && styles.tabTitle}>
           {title && (
             <Heading level={1} size={leave ? 'heading' : 'title'} numberOfLines={1}>
               {title}
@@ -52,6 +55,7 @@ export function Screen({ title, leave, width = 'page', trailing, children }: Pro
           )}
         </Row>
         {trailing}
+        {hasAccountButton && <AccountButton />}
       </Row>
       {children}
       <View style={{ height: systemBar }} />
@@ -62,5 +66,8 @@ export function Screen({ title, leave, width = 'page', trailing, children }: Pro
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   header: { minHeight: 56, paddingHorizontal: SPACE.l },
+  // A tab's title is short and stays whole, so it is what follows that gives way on a narrow phone.
+  tabTitle: { flexGrow: 1 },
+  withAccount: { paddingRight: SPACE.xs },
   withButtons: { paddingHorizontal: SPACE.xs },
 });

@@ -8,6 +8,7 @@ import { showTab, type TabParams, useAppNavigation } from '../utils/navigation/r
 import { useUser } from '../utils/state/store';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../utils/theme/tokens';
 import { column, themed, useIsWide } from '../utils/theme/useTheme';
+import { AccountButton } from './account/AccountButton';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
@@ -16,9 +17,9 @@ import { Touchable } from './Touchable';
 
 export const TABS: Record<keyof TabParams, { title: string; icon: IconName }> = {
   Browse: { title: 'Browse', icon: 'search' },
-  MyAds: { title: 'My ads', icon: 'tag' },
+  Wishlist: { title: 'Wishlist', icon: 'heart' },
   Offers: { title: 'Offers', icon: 'inbox' },
-  Account: { title: 'Account', icon: 'user' },
+  MyAds: { title: 'My ads', icon: 'tag' },
 };
 
 type TabName = keyof TabParams;
@@ -49,7 +50,7 @@ export function TopNavigation(): ReactNode {
   );
 }
 
-/** Along the bottom of a phone with Sell in the middle; along the top of a desktop with Sell at the end. */
+/** Along the bottom of a phone with Sell in the middle; along the top of a desktop with Sell and Account at the end. */
 function Bar({ current, onOpen }: { current?: string; onOpen: (name: TabName) => void }): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -81,6 +82,7 @@ function Bar({ current, onOpen }: { current?: string; onOpen: (name: TabName) =>
         </Row>
         {tabs}
         <Button label="Sell" icon="plus" onPress={sell} />
+        <AccountButton />
       </Row>
     </View>
   ) : (

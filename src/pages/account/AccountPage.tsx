@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SignInForm } from '../../components/account/SignInForm';
 import { Badge } from '../../components/Badge';
 import { FormScroll, Stack } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
+import { TopNavigation } from '../../components/TabBar';
 import { Heading, Text } from '../../components/Text';
 import { useUser } from '../../utils/state/store';
+import { SPACE } from '../../utils/theme/tokens';
 import { Credits } from './Credits';
 import { LeaveButtons } from './LeaveButtons';
 import { Profile } from './Profile';
@@ -12,22 +15,36 @@ import { Profile } from './Profile';
 export function AccountPage(): ReactNode {
   const user = useUser();
   return (
-    <Screen title="Account" width="form" trailing={<Badge label="Beta" tone="accent" />}>
-      <FormScroll>
-        {user ? (
-          <>
-            <Stack gap="xs">
-              <Heading>Profile</Heading>
-              <Text tone="muted">Signed in as {user.email}</Text>
-            </Stack>
-            <Profile key={user.id} user={user} />
-            <LeaveButtons user={user} />
-          </>
-        ) : (
-          <SignInForm title="Sign in to sell, buy and swap" />
-        )}
-        <Credits />
-      </FormScroll>
-    </Screen>
+    <>
+      <TopNavigation />
+      <Screen
+        title="Account"
+        leave="back"
+        width="form"
+        trailing={
+          <View style={styles.beta}>
+            <Badge label="Beta" tone="accent" />
+          </View>
+        }
+      >
+        <FormScroll>
+          {user ? (
+            <>
+              <Stack gap="xs">
+                <Heading>Profile</Heading>
+                <Text tone="muted">Signed in as {user.email}</Text>
+              </Stack>
+              <Profile key={user.id} user={user} />
+              <LeaveButtons user={user} />
+            </>
+          ) : (
+            <SignInForm title="Sign in to sell, buy and swap" />
+          )}
+          <Credits />
+        </FormScroll>
+      </Screen>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ beta: { paddingRight: SPACE.m } });

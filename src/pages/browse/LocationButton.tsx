@@ -24,6 +24,6 @@ export function LocationButton({
 }
 
 const styles = StyleSheet.create({
-  button: { maxWidth: '60%', minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  button: { flexShrink: 1, minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   label: { flexShrink: 1 },
 });

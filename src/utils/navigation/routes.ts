@@ -10,15 +10,17 @@ import type { SearchAddress } from './searchAddress';
 
 export type TabParams = {
   Browse: SearchAddress | undefined;
+  /** `add` opens the picker, with that text. */
+  Wishlist: { tab?: 'games' | 'alerts'; add?: string } | undefined;
   MyAds: { tab?: MyAdTab } | undefined;
   Offers: { box?: OfferBox } | undefined;
-  Account: undefined;
 };
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams>;
   Ad: { id: string };
   Wizard: { draft?: string; ad?: string } | undefined;
+  Account: undefined;
   SignIn: Partial<SignInLink> | undefined;
 };
 
@@ -33,7 +35,7 @@ export function showTab(navigation: Navigation, tab: NavigatorScreenParams<TabPa
   navigation.navigate('Tabs', tab, { pop: true });
 }
 
-const { Browse, MyAds, Offers, Account, Ad, Wizard, SignIn } = PAGE_PATHS;
+const { Browse, Wishlist, Offers, MyAds, Account, Ad, Wizard, SignIn } = PAGE_PATHS;
 
 export const APP_SCHEME = 'gameclassifieds://';
 
@@ -44,6 +46,6 @@ export const linking: LinkingOptions<StackParams> = {
   config: {
     // A shared link opens over Browse, so that Back leads somewhere.
     initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: { Browse, MyAds, Offers, Account } }, Ad, Wizard, SignIn },
+    screens: { Tabs: { screens: { Browse, Wishlist, Offers, MyAds } }, Ad, Wizard, Account, SignIn },
   },
 };
