@@ -13,6 +13,7 @@ import { SignInPage } from './src/pages/account/SignInPage';
 import { BrowsePage } from './src/pages/browse/BrowsePage';
 import { MyAdsPage } from './src/pages/myAds/MyAdsPage';
 import { OffersPage } from './src/pages/offers/OffersPage';
+import { WishPage } from './src/pages/wishlist/WishPage';
 import { KeyboardProvider } from './src/utils/device/keyboard';
 import { downloaded } from './src/utils/navigation/downloaded';
 import { linking, type StackParams, type TabParams, useAppNavigation } from './src/utils/navigation/routes';
@@ -59,6 +60,7 @@ export function App(): ReactNode {
               <Stack.Screen name="Tabs" component={TabScreens} />
               <Stack.Screen name="Ad" component={AdPage} options={{ title: 'Ad' }} />
               <Stack.Screen name="Wizard" component={WizardPage} options={{ title: 'Sell a game' }} />
+              <Stack.Screen name="Wish" component={WishPage} options={{ title: 'On sale now' }} />
               <Stack.Screen name="Account" component={AccountPage} options={{ title: 'Account' }} />
               <Stack.Screen name="SignIn" component={SignInPage} options={{ title: 'Account' }} />
             </Stack.Navigator>

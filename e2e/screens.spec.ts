@@ -167,6 +167,47 @@ for (const [size, viewport] of Object.entries(VIEWPORTS)) {
       await choose(page, 'PS5');
       await choose(page, 'Good');
       await look('offer-sheet');
+      await tap(page, 'Close');
+
+      await page.goto('/wishlist');
+      await expect(button(page, 'Add a game')).toBeVisible();
+      await look('wishlist-empty');
+      await tap(page, 'Add a game');
+      await pickGame(page, swap.title, swap.title);
+      await expect(button(page, 'No thanks')).toBeVisible();
+      await look('wishlist-consent');
+      await tap(page, 'No thanks');
+      for (const title of ['Ocarina of Time', 'Bloodborne']) {
+        await tap(page, 'Add');
+        await pickGame(page, title, title);
+        await expect(page.getByRole('article').first()).toContainText(title);
+      }
+      await look('wishlist-mail-off');
+      await tap(page, 'Turn on e-mail alerts');
+      await tap(page, /^Edit Bloodborne/);
+      await field(page, 'Highest price (optional)').fill('30');
+      await choose(page, '25 km');
+      await look('wishlist-terms');
+      await tap(page, 'Save');
+      await tap(page, /^Remove .*Ocarina/);
+      await click(page.getByRole('switch').last());
+      await look('wishlist-removed');
+      await click(page.getByRole('tab', { name: 'Recent alerts' }));
+      await expect(page.getByText('its ad shows up here')).toBeVisible();
+      await look('wishlist-no-alerts');
+      const sold = await cleo.publish({ title: 'Bloodborne', price: 19 });
+      const listed = await ben.publish({ title: 'Bloodborne', price: 22 });
+      await expect.poll(() => market.output()).toContain(`/ad/${listed.id}`);
+      await cleo.ok('DELETE', `/ads/${sold.id}`);
+      await expect(async () => {
+        await page.reload();
+        await expect(text(page, /E-mailed$/).first()).toBeVisible({ timeout: 3_000 });
+      }).toPass();
+      await look('wishlist-alerts');
+      await click(page.getByRole('tab', { name: 'Games' }));
+      await click(page.getByRole('link', { name: /Bloodborne/ }));
+      await expect(cards(page).first()).toBeVisible();
+      await look('wishlist-ads');
     });
   }
 }

@@ -95,6 +95,18 @@ export async function pullToRefresh(page: Page) {
   await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
+/** Drags a finger sideways from the middle of the target. The page must have been opened with `hasTouch`. */
+export async function swipe(target: Locator, distance: number) {
+  const { x, y } = await centreOf(target);
+  const devtools = await target.page().context().newCDPSession(target.page());
+  for (let step = 0; step <= 10; step++) {
+    const touchPoints = [{ x: x + (distance * step) / 10, y }];
+    await devtools.send('Input.dispatchTouchEvent', { type: step ? 'touchMove' : 'touchStart', touchPoints });
+    await sleep(30);
+  }
+  await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 /** A short drag that is released in motion. Events carry their own times, so a busy machine flicks as fast. */
 export async function flickLeft(target: Locator) {
   await target.hover();

@@ -9,9 +9,11 @@ interface Props {
   platformId: PlatformId;
   facts: string;
   trailing?: ReactNode;
+  /** A further line, under the facts. */
+  children?: ReactNode;
 }
 
-export function GameRow({ game, platformId, facts, trailing }: Props): ReactNode {
+export function GameRow({ game, platformId, facts, trailing, children }: Props): ReactNode {
   return (
     <Row gap="m">
       <Cover game={game} platformId={platformId} width={48} />
@@ -22,6 +24,7 @@ export function GameRow({ game, platformId, facts, trailing }: Props): ReactNode
         <Text size="small" tone="muted" numberOfLines={2}>
           {facts}
         </Text>
+        {children}
       </Stack>
       {trailing}
     </Row>

@@ -20,11 +20,12 @@ interface Props {
   purpose: Purpose;
   /** That of the member's last ad. It narrows the list only until they type, so it never hides a game. */
   usualPlatform?: PlatformId | null;
+  startText?: string;
   onPick: OnPick;
 }
 
-export function GamePicker({ purpose, usualPlatform, onPick }: Props): ReactNode {
-  const [text, setText] = useState('');
+export function GamePicker({ purpose, usualPlatform, startText = '', onPick }: Props): ReactNode {
+  const [text, setText] = useState(startText);
   const [chosen, setChosen] = useState<PlatformId | 'all'>();
   const [showsPlatforms, setShowsPlatforms] = useState(false);
   const [form, setForm] = useState<'request' | 'anyway' | null>(null);

@@ -12,5 +12,6 @@ export const PURPOSES = {
   },
   want: { anyway: 'Name it anyway', effect: 'Your ad asks for the game under this title.' },
   offer: { anyway: 'Offer it anyway', effect: 'The seller sees your game under this title.' },
+  wish: { anyway: 'Add it anyway', effect: 'Your wishlist watches for ads under this title.' },
 };
 export type Purpose = keyof typeof PURPOSES;

@@ -8,6 +8,7 @@ import { TopNavigation } from '../../components/TabBar';
 import { Heading, Text } from '../../components/Text';
 import { useUser } from '../../utils/state/store';
 import { SPACE } from '../../utils/theme/tokens';
+import { AlertsSwitch } from './AlertsSwitch';
 import { Credits } from './Credits';
 import { LeaveButtons } from './LeaveButtons';
 import { Profile } from './Profile';
@@ -35,6 +36,7 @@ export function AccountPage(): ReactNode {
                 <Text tone="muted">Signed in as {user.email}</Text>
               </Stack>
               <Profile key={user.id} user={user} />
+              <AlertsSwitch user={user} />
               <LeaveButtons user={user} />
             </>
           ) : (

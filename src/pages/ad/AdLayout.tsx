@@ -4,6 +4,7 @@ import { AdContent } from '../../components/adContent/AdContent';
 import { Badge } from '../../components/Badge';
 import { BottomBar, Row, Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { WishButton } from '../../components/wishlist/WishButton';
 import type { Ad } from '../../utils/rules/views';
 import { SPACE } from '../../utils/theme/tokens';
 import { column, useIsWide } from '../../utils/theme/useTheme';
@@ -30,10 +31,19 @@ export function AdLayout({ ad, note, sheet, children }: Props): ReactNode {
       {children && <Row wrap>{children}</Row>}
     </Stack>
   );
+  const wishButton = !ad.own && (
+    <WishButton look="secondary" label="Add game to wishlist" wish={{ gameId: ad.gameId, platformId: ad.platformId }} />
+  );
+  const byThePrice = (isWide || wishButton) && (
+    <Stack gap="s">
+      {isWide && actions}
+      {wishButton}
+    </Stack>
+  );
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>
-        <AdContent ad={ad} badge={stateBadge(ad)} actions={isWide && actions} sideBySide={isWide} headingLevel={1} />
+        <AdContent ad={ad} badge={stateBadge(ad)} actions={byThePrice} sideBySide={isWide} headingLevel={1} />
       </ScrollView>
       {!isWide && <BottomBar width="page">{actions}</BottomBar>}
       {sheet}

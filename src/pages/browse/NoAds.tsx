@@ -8,6 +8,7 @@ import { filtersChanged, NO_FILTERS, type Search, textChanged } from '../../util
 import { useAppDispatch } from '../../utils/state/store';
 import { activeCount } from './filters';
 import { missText, searchOf, wayText } from './miss';
+import { WishForMiss } from './WishForMiss';
 
 /** Why a search found nothing, and the ways on from there. */
 export function NoAds({ search, miss }: { search: Search; miss?: Miss }): ReactNode {
@@ -31,6 +32,7 @@ export function NoAds({ search, miss }: { search: Search; miss?: Miss }): ReactN
               onPress={() => show(searchOf(way, search.filters))}
             />
           ))}
+          <WishForMiss search={search} miss={miss} />
           {miss.waysOn.length === 0 && <Button look="secondary" label="Show all ads" onPress={reset} />}
         </Stack>
       </EmptyState>

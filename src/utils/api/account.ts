@@ -5,6 +5,7 @@ export interface ProfileChanges {
   displayName?: string;
   placeId?: string;
   contactEmail?: string;
+  emailAlerts?: boolean;
 }
 
 export interface SignInLink {
@@ -26,7 +27,7 @@ export const accountApi = api.injectEndpoints({
     loadProfile: build.mutation<User, void>({ query: () => ({ path: '/me' }) }),
     saveProfile: build.mutation<User, ProfileChanges>({
       query: body => ({ method: 'PATCH', path: '/me', body }),
-      invalidatesTags: ['Ad'],
+      invalidatesTags: ['Ad', 'Wishlist'],
     }),
     countAdsAt: build.mutation<AdCount, string>({ query: placeId => ({ path: '/me/ads/count', query: { placeId } }) }),
     moveAds: build.mutation<unknown, string>({

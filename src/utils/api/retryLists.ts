@@ -2,9 +2,11 @@ import type { Store } from '../state/store';
 import { adsApi } from './ads';
 import { apiError } from './http';
 import { offersApi } from './offers';
+import { wishlistApi } from './wishlist';
 
 const RETRY_MS = 4_000;
-const LISTS = [adsApi.endpoints.search, adsApi.endpoints.myAds, offersApi.endpoints.offers];
+const { wishlist, wishAds, alerts } = wishlistApi.endpoints;
+const LISTS = [adsApi.endpoints.search, adsApi.endpoints.myAds, offersApi.endpoints.offers, wishlist, wishAds, alerts];
 
 /**
  * Asks again for each list, or next page, that the server failed to give. It is not left to a screen's own refresh,

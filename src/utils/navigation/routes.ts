@@ -20,6 +20,7 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams>;
   Ad: { id: string };
   Wizard: { draft?: string; ad?: string } | undefined;
+  Wish: { id: string };
   Account: undefined;
   SignIn: Partial<SignInLink> | undefined;
 };
@@ -35,7 +36,7 @@ export function showTab(navigation: Navigation, tab: NavigatorScreenParams<TabPa
   navigation.navigate('Tabs', tab, { pop: true });
 }
 
-const { Browse, Wishlist, Offers, MyAds, Account, Ad, Wizard, SignIn } = PAGE_PATHS;
+const { Browse, Wishlist, Offers, MyAds, Account, Ad, Wish, Wizard, SignIn } = PAGE_PATHS;
 
 export const APP_SCHEME = 'gameclassifieds://';
 
@@ -46,6 +47,6 @@ export const linking: LinkingOptions<StackParams> = {
   config: {
     // A shared link opens over Browse, so that Back leads somewhere.
     initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: { Browse, Wishlist, Offers, MyAds } }, Ad, Wizard, Account, SignIn },
+    screens: { Tabs: { screens: { Browse, Wishlist, Offers, MyAds } }, Ad, Wish, Wizard, Account, SignIn },
   },
 };

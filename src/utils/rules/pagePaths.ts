@@ -2,6 +2,7 @@
 export const PAGE_PATHS = {
   Browse: '/',
   Wishlist: '/wishlist',
+  Wish: '/wishlist/:id',
   MyAds: '/my-ads',
   Offers: '/offers',
   Account: '/account',

@@ -1,13 +1,13 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { accountApi } from '../api/account';
 import { api } from '../api/api';
 import { send } from '../api/http';
 import { retryLists } from '../api/retryLists';
 import { followDevice } from './followDevice';
 import { followNetwork } from './followNetwork';
-import { profileChanged, sessionLoaded } from './session';
+import { refreshProfile } from './refreshProfile';
+import { sessionLoaded } from './session';
 import { keepStateSaved, loadSession, loadState } from './storage';
 import { createStore, type Store, watch } from './store';
 
@@ -69,8 +69,5 @@ function keepInStep(store: Store): () => void {
 /** A locked keychain may have opened since, and another device may have changed the profile. */
 async function refreshSession({ dispatch, getState }: Store): Promise<void> {
   if (getState().session.isLocked) dispatch(sessionLoaded(await loadSession()));
-  const { token } = getState().session;
-  if (!token) return;
-  const { data } = await dispatch(accountApi.endpoints.loadProfile.initiate());
-  if (data && token === getState().session.token) dispatch(profileChanged(data));
+  await dispatch(refreshProfile);
 }

@@ -1,0 +1,43 @@
+import { type ReactNode, useState } from 'react';
+import { LIMITS } from '../../utils/rules/limits';
+import { useSaveEmailAlerts } from '../../utils/state/useSaveEmailAlerts';
+import { useSubmit } from '../../utils/state/useSubmit';
+import { Button } from '../Button';
+import { BottomBar, FormScroll, Row } from '../Layout';
+import { Notice } from '../Notice';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
+
+export function ConsentSheet({ email, onClose }: { email: string; onClose: () => void }): ReactNode {
+  const save = useSaveEmailAlerts();
+  const [given, setGiven] = useState<boolean | null>(null);
+  const { busy, failure, submit } = useSubmit();
+
+  const answer = (agrees: boolean): void =>
+    submit(async () => {
+      setGiven(agrees);
+      await save(agrees);
+      onClose();
+    });
+  // Closing counts as no, so that the question comes once. If that cannot be saved, it comes with the next game.
+  function dismiss(): void {
+    if (given === null) save(false).catch(() => {});
+    onClose();
+  }
+  return (
+    <Sheet title="Get alerts by e-mail?" onClose={dismiss}>
+      <FormScroll>
+        <Text>
+          {`We write to ${email} when a game on your wishlist is listed: ${LIMITS.alertsPerDay} alerts a day at most, and the rest in one digest. You can stop them in Account, or from any alert.`}
+        </Text>
+        <Notice isError>{failure}</Notice>
+      </FormScroll>
+      <BottomBar>
+        <Row wrap>
+          <Button grow look="secondary" label="No thanks" busy={busy && !given} onPress={() => answer(false)} />
+          <Button grow label="E-mail me" busy={busy && given === true} onPress={() => answer(true)} />
+        </Row>
+      </BottomBar>
+    </Sheet>
+  );
+}

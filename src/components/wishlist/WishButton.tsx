@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { type NewWish, useWishlistInfiniteQuery } from '../../utils/api/wishlist';
+import { showTab, useAppNavigation } from '../../utils/navigation/routes';
+import { useUser } from '../../utils/state/store';
+import { Button } from '../Button';
+import { useAddWish } from './useAddWish';
+
+interface Props {
+  wish: NewWish;
+  label: string;
+  look: 'primary' | 'secondary';
+}
+
+/** Adds a game with one tap, or says that the wishlist has it and leads there. */
+export function WishButton({ wish, label, look }: Props): ReactNode {
+  const navigation = useAppNavigation();
+  const isMember = useUser() !== null;
+  const { add, busy, sheet } = useAddWish();
+  const { currentData } = useWishlistInfiniteQuery(undefined, {
+    skip: !isMember,
+    refetchOnFocus: true,
+    refetchOnMountOrArgChange: true,
+  });
+  const isWished = currentData?.pages[0].items.some(
+    ({ gameId, platformId }) =>
+      gameId === wish.gameId && (!platformId || !wish.platformId || platformId === wish.platformId),
+  );
+  const showWishlist = (): void => showTab(navigation, { screen: 'Wishlist', params: {} });
+  return (
+    <>
+      {isWished ? (
+        <Button look="secondary" icon="check" label="On your wishlist" onPress={showWishlist} />
+      ) : (
+        <Button look={look} icon="heart" label={label} busy={busy} onPress={() => add(wish)} />
+      )}
+      {sheet}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { apiError } from '../../utils/api/http';
+import { type NewWish, useAddWishMutation } from '../../utils/api/wishlist';
+import { toast, toastError } from '../../utils/device/toast';
+import { termsText } from '../../utils/format/wish';
+import { ALREADY_WISHED } from '../../utils/rules/wishInput';
+import type { WishlistItem } from '../../utils/rules/wishViews';
+import { refreshProfile } from '../../utils/state/refreshProfile';
+import { useAppDispatch, useUser } from '../../utils/state/store';
+import { SignInForm } from '../account/SignInForm';
+import { FormScroll } from '../Layout';
+import { Sheet } from '../Sheet';
+import { ConsentSheet } from './ConsentSheet';
+
+export interface WishAdding {
+  add: (wish: NewWish) => void;
+  busy: boolean;
+  /** For the caller to render: sign-in before a visitor's game is added, and consent after a first one. */
+  sheet: ReactNode;
+}
+
+interface Outcome {
+  data?: WishlistItem;
+  error?: unknown;
+}
+
+export function useAddWish(): WishAdding {
+  const dispatch = useAppDispatch();
+  const user = useUser();
+  const [addWish] = useAddWishMutation();
+  const [wanted, setWanted] = useState<NewWish | null>(null);
+  const [hasAdded, setHasAdded] = useState(false);
+  const userId = user?.id;
+
+  const send = useEffectEvent(async (wish: NewWish): Promise<Outcome> => {
+    // A distance needs the profile's place, which is asked for only when the member chooses one.
+    const request = addWish({ ...wish, maxKm: user?.placeId ? wish.maxKm : null });
+    // The member may have answered on another device, and a no from here would undo that.
+    if (!user?.alertsAnswered) await dispatch(refreshProfile);
+    return request;
+  });
+  useEffect(() => {
+    if (!wanted || !userId) return;
+    void send(wanted).then(({ data, error }) => {
+      const { status, message } = apiError(error);
+      // The session has ended, so the game waits for the sign-in.
+      if (status === 401) return;
+      setWanted(null);
+      if (!data && message !== ALREADY_WISHED) return toastError(message);
+      toast(data ? `Added to your wishlist: ${termsText(data)}` : message);
+      setHasAdded(true);
+    });
+  }, [wanted, userId]);
+
+  const sheet = user
+    ? hasAdded && !user.alertsAnswered && <ConsentSheet email={user.email} onClose={() => setHasAdded(false)} />
+    : wanted && (
+        <Sheet title="Add to wishlist" onClose={() => setWanted(null)}>
+          <FormScroll>
+            <SignInForm title="Sign in, and the game is added" />
+          </FormScroll>
+        </Sheet>
+      );
+  return { add: setWanted, busy: Boolean(wanted && user), sheet };
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { WishButton } from '../../components/wishlist/WishButton';
+import { showTab, useAppNavigation } from '../../utils/navigation/routes';
+import type { Miss } from '../../utils/rules/searchViews';
+import { wishChanges } from '../../utils/rules/wishInput';
+import type { Search } from '../../utils/state/browse';
+
+/** Turns a search that found nothing into a wishlist item, with the search's own terms. */
+export function WishForMiss({ search: { text, filters }, miss }: { search: Search; miss: Miss }): ReactNode {
+  const navigation = useAppNavigation();
+  const { game } = miss;
+  if (!game) {
+    const pick = (): void => showTab(navigation, { screen: 'Wishlist', params: { add: text } });
+    return <Button look="secondary" icon="heart" label="Pick a game for your wishlist" onPress={pick} />;
+  }
+  const sought = miss.platformId ? [miss.platformId] : filters.platforms;
+  const platforms = sought.filter(id => game.platforms.includes(id));
+  return (
+    <WishButton
+      look={miss.waysOn.length === 0 ? 'primary' : 'secondary'}
+      label={`Add ${game.title} to wishlist`}
+      wish={{
+        gameId: game.id,
+        platformId: platforms.length === 1 ? platforms[0] : null,
+        // A filter can be lower than any price.
+        maxPrice: wishChanges.safeParse({ maxPrice: filters.priceMax }).success ? filters.priceMax : null,
+        maxKm: filters.maxKm,
+      }}
+    />
+  );
+}

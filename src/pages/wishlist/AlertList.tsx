@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { PagedList } from '../../components/PagedList';
+import { useAlertsInfiniteQuery } from '../../utils/api/wishlist';
+import { useOnReturn } from '../../utils/navigation/useOnReturn';
+import type { Alert } from '../../utils/rules/wishViews';
+import { SPACE } from '../../utils/theme/tokens';
+import { column } from '../../utils/theme/useTheme';
+import { AlertRow } from './AlertRow';
+
+export function AlertList({ onAdd }: { onAdd: () => void }): ReactNode {
+  const query = useAlertsInfiniteQuery(undefined, { refetchOnFocus: true });
+  useOnReturn(query.refetch);
+  const alerts = query.currentData?.pages.flatMap(({ items }) => items);
+  return (
+    <PagedList
+      query={{ ...query, currentData: alerts && { pages: [{ items: onePerAd(alerts), nextCursor: null }] } }}
+      empty={
+        <EmptyState icon="bell" message="When a game on your wishlist is listed, its ad shows up here">
+          <Button label="Add a game" onPress={onAdd} />
+        </EmptyState>
+      }
+      renderItem={({ item }) => <AlertRow alert={item} />}
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+/** An ad can match two items. The alert that stays is the one that says what became of the mail. */
+function onePerAd(alerts: Alert[]): Alert[] {
+  const byAd = new Map<string, Alert>();
+  for (const alert of alerts) {
+    const kept = byAd.get(alert.adId);
+    if (!kept || kept.reason === 'told') byAd.set(alert.adId, alert);
+  }
+  return [...byAd.values()];
+}
+
+const styles = StyleSheet.create({ list: { ...column('form'), padding: SPACE.l, gap: SPACE.l } });

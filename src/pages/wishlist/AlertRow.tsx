@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { GameRow } from '../../components/GameRow';
+import { Icon } from '../../components/Icon';
+import { Stack } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { copyFacts, dotted, priceText } from '../../utils/format/ad';
+import { age } from '../../utils/format/time';
+import { useAppNavigation } from '../../utils/navigation/routes';
+import type { Alert, SkipReason } from '../../utils/rules/wishViews';
+
+const OUTCOMES: Record<Alert['status'], string> = {
+  sent: 'E-mailed',
+  failed: 'The e-mail could not be sent',
+  skipped: 'Not e-mailed',
+};
+const SKIPS: Partial<Record<SkipReason, string>> = {
+  consent: 'Not e-mailed: alerts were off',
+  digest: 'Kept for the morning digest',
+};
+
+export function AlertRow({ alert: { ad, title, status, reason, sentAt } }: { alert: Alert }): ReactNode {
+  const navigation = useAppNavigation();
+  const outcome = (
+    <Text size="caption" tone="muted">
+      {dotted(age(sentAt), (status === 'skipped' && reason && SKIPS[reason]) || OUTCOMES[status])}
+    </Text>
+  );
+  if (!ad) {
+    return (
+      <Stack>
+        <Text tone="muted">{`${title} is no longer on sale`}</Text>
+        {outcome}
+      </Stack>
+    );
+  }
+  return (
+    <Touchable role="link" onPress={() => navigation.navigate('Ad', { id: ad.id })}>
+      <GameRow
+        game={ad}
+        platformId={ad.platformId}
+        facts={dotted(priceText(ad), copyFacts(ad), ad.distanceKm === null ? ad.town : `${ad.distanceKm} km`)}
+        trailing={<Icon name="chevron-right" tone="muted" />}
+      >
+        {outcome}
+      </GameRow>
+    </Touchable>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Stack } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { useSaveEmailAlerts } from '../../utils/state/useSaveEmailAlerts';
+import { useSubmit } from '../../utils/state/useSubmit';
+
+export function MailOffNotice(): ReactNode {
+  const save = useSaveEmailAlerts();
+  const { busy, failure, submit } = useSubmit();
+  return (
+    <Stack gap="s">
+      <Notice icon="bell-off">E-mail alerts are off, so no mail will come when these games are listed.</Notice>
+      <Notice isError>{failure}</Notice>
+      <Button
+        look="secondary"
+        label="Turn on e-mail alerts"
+        busy={busy}
+        onPress={() => submit(() => save(true))}
+        style={styles.action}
+      />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ action: { alignSelf: 'flex-start' } });

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { Row, Stack } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useSubmit } from '../../utils/state/useSubmit';
+import { RADIUS, SPACE } from '../../utils/theme/tokens';
+import { themed } from '../../utils/theme/useTheme';
+
+/** Stands where a removed item was. It has no time limit, so Undo is there for a slow hand or a screen reader. */
+export function RemovedRow({ title, undo }: { title: string; undo: () => Promise<void> }): ReactNode {
+  const { busy, submit } = useSubmit();
+  return (
+    <Row style={useStyles().row}>
+      <Stack fill>
+        <Text role="alert" size="small" tone="muted" numberOfLines={2}>{`Removed ${title}`}</Text>
+      </Stack>
+      <Button look="quiet" label="Undo" busy={busy} onPress={() => submit(undo)} />
+    </Row>
+  );
+}
+
+const useStyles = themed(colors => ({
+  row: { paddingLeft: SPACE.l, paddingVertical: SPACE.xs, borderRadius: RADIUS.sheet, backgroundColor: colors.fill },
+}));

@@ -1,0 +1,59 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { PagedList } from '../../components/PagedList';
+import { useWishlistInfiniteQuery } from '../../utils/api/wishlist';
+import { useOnReturn } from '../../utils/navigation/useOnReturn';
+import type { User } from '../../utils/rules/views';
+import { refreshProfile } from '../../utils/state/refreshProfile';
+import { useAppDispatch } from '../../utils/state/store';
+import { SPACE } from '../../utils/theme/tokens';
+import { column } from '../../utils/theme/useTheme';
+import { MailOffNotice } from './MailOffNotice';
+import { RemovedRow } from './RemovedRow';
+import { TermsSheet } from './TermsSheet';
+import { useRemovals } from './useRemovals';
+import { WishCard } from './WishCard';
+
+export function WishedGames({ user, onAdd }: { user: User; onAdd: () => void }): ReactNode {
+  const dispatch = useAppDispatch();
+  const query = useWishlistInfiniteQuery(undefined, { refetchOnFocus: true, refetchOnMountOrArgChange: true });
+  useOnReturn(query.refetch);
+  const { rows, isRemoved, remove, undo } = useRemovals(query.currentData?.pages[0].items);
+  const [editedId, setEditedId] = useState<string | null>(null);
+  const edited = rows?.find(({ id }) => id === editedId);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <PagedList
+        query={{
+          ...query,
+          currentData: rows && { pages: [{ items: rows, nextCursor: null }] },
+          refetch: () => Promise.all([query.refetch(), dispatch(refreshProfile)]),
+        }}
+        ListHeaderComponent={rows?.length && !user.emailAlerts ? <MailOffNotice /> : null}
+        empty={
+          <EmptyState icon="heart" message="Add the games you want, and we can e-mail you as soon as one is listed">
+            <Button label="Add a game" onPress={onAdd} />
+          </EmptyState>
+        }
+        renderItem={({ item }) =>
+          isRemoved(item) ? (
+            <RemovedRow title={item.game.title} undo={() => undo(item)} />
+          ) : (
+            <WishCard item={item} onEdit={() => setEditedId(item.id)} onRemove={() => remove(item)} />
+          )
+        }
+        contentContainerStyle={styles.list}
+      />
+      {edited && <TermsSheet item={edited} user={user} onClose={() => setEditedId(null)} />}
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+  list: { ...column('form'), padding: SPACE.l, gap: SPACE.m },
+});

@@ -1,0 +1,93 @@
+import type { Page } from '../rules/paging';
+import type { PlatformId } from '../rules/platforms';
+import type { Card } from '../rules/views';
+import type { Alert, WishlistItem } from '../rules/wishViews';
+import { api, BY_CURSOR, type PageParam, PRIVATE } from './api';
+import { apiError } from './http';
+
+export interface WishTerms {
+  platformId?: PlatformId | null;
+  /** Euros, as a number or as they were typed. */
+  maxPrice?: number | string | null;
+  maxKm?: number | null;
+  alertsOn?: boolean;
+}
+
+export interface NewWish extends WishTerms {
+  gameId: string;
+}
+
+const LIST = { ...PRIVATE, infiniteQueryOptions: BY_CURSOR, providesTags: ['Wishlist'] } as const;
+const pathOf = (id: string): string => `/me/wishlist/${encodeURIComponent(id)}`;
+
+export const wishlistApi = api.injectEndpoints({
+  endpoints: build => ({
+    wishlist: build.infiniteQuery<Page<WishlistItem>, void, PageParam>({
+      ...LIST,
+      query: () => ({ path: '/me/wishlist' }),
+    }),
+    wish: build.query<WishlistItem, string>({
+      ...PRIVATE,
+      query: id => ({ path: pathOf(id) }),
+      providesTags: ['Wishlist'],
+    }),
+    wishAds: build.infiniteQuery<Page<Card>, string, PageParam>({
+      ...LIST,
+      query: ({ queryArg, pageParam }) => ({
+        path: `${pathOf(queryArg)}/ads`,
+        query: { cursor: pageParam || undefined },
+      }),
+    }),
+    alerts: build.infiniteQuery<Page<Alert>, void, PageParam>({
+      ...LIST,
+      query: ({ pageParam }) => ({ path: '/me/alerts', query: { cursor: pageParam || undefined } }),
+    }),
+    // Tags are invalidated after a refusal too, which is how another device's change shows up.
+    addWish: build.mutation<WishlistItem, NewWish>({
+      query: body => ({ method: 'POST', path: '/me/wishlist', body }),
+      onQueryStarted: showAtOnce,
+      invalidatesTags: ['Wishlist'],
+    }),
+    changeWish: build.mutation<WishlistItem, { id: string; changes: WishTerms }>({
+      query: ({ id, changes }) => ({ method: 'PATCH', path: pathOf(id), body: changes }),
+      onQueryStarted: showAtOnce,
+      invalidatesTags: ['Wishlist'],
+    }),
+    removeWish: build.mutation<unknown, string>({
+      // An item that is gone already is as the member wants it.
+      async queryFn(id, _store, _options, send) {
+        const { error } = await send({ method: 'DELETE', path: pathOf(id) });
+        return error && apiError(error).status !== 404 ? { error } : { data: null };
+      },
+      invalidatesTags: ['Wishlist'],
+    }),
+  }),
+});
+
+interface Saving {
+  dispatch: (action: ReturnType<typeof api.util.updateQueryData>) => unknown;
+  queryFulfilled: Promise<{ data: WishlistItem }>;
+}
+
+/** Puts a saved item into the list, so that its old state does not show while the list is read again. */
+async function showAtOnce(_request: unknown, { dispatch, queryFulfilled }: Saving): Promise<void> {
+  const saved = (await queryFulfilled.catch(() => null))?.data;
+  if (!saved) return;
+  dispatch(
+    wishlistApi.util.updateQueryData('wishlist', undefined, ({ pages: [{ items }] }) => {
+      const index = items.findIndex(({ id }) => id === saved.id);
+      if (index < 0) items.unshift(saved);
+      else items[index] = saved;
+    }),
+  );
+}
+
+export const {
+  useWishlistInfiniteQuery,
+  useWishQuery,
+  useWishAdsInfiniteQuery,
+  useAlertsInfiniteQuery,
+  useAddWishMutation,
+  useChangeWishMutation,
+  useRemoveWishMutation,
+} = wishlistApi;
