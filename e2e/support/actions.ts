@@ -64,7 +64,8 @@ export async function fillProfile(page: Page, name: string, postcode: string) {
 
 export async function pickGame(page: Page, typed: string, title: string) {
   await field(page, 'Search the catalogue').fill(typed);
-  await click(page.getByRole('button', { name: title }).first());
+  // A wishlist under the picker has buttons that name the game too.
+  await click(page.getByRole('button', { name: title }).filter({ hasText: title }).first());
 }
 
 /** From the picker to the Exchange step, with a fixed price. */
