@@ -64,7 +64,8 @@ export async function fillProfile(page: Page, name: string, postcode: string) {
 
 export async function pickGame(page: Page, typed: string, title: string) {
   await field(page, 'Search the catalogue').fill(typed);
-  await click(page.getByRole('button', { name: title }).first());
+  // A wishlist under the picker has buttons that name the game too.
+  await click(page.getByRole('button', { name: title }).filter({ hasText: title }).first());
 }
 
 /** From the picker to the Exchange step, with a fixed price. */
@@ -92,6 +93,18 @@ export async function pullToRefresh(page: Page) {
   await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 195, y: 300 }] });
   for (let y = 330; y <= 540; y += 30)
     await devtools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: 195, y }] });
+  await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+/** Drags a finger sideways from the middle of the target. The page must have been opened with `hasTouch`. */
+export async function swipe(target: Locator, distance: number) {
+  const { x, y } = await centreOf(target);
+  const devtools = await target.page().context().newCDPSession(target.page());
+  for (let step = 0; step <= 10; step++) {
+    const touchPoints = [{ x: x + (distance * step) / 10, y }];
+    await devtools.send('Input.dispatchTouchEvent', { type: step ? 'touchMove' : 'touchStart', touchPoints });
+    await sleep(30);
+  }
   await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 

@@ -10,15 +10,18 @@ import type { SearchAddress } from './searchAddress';
 
 export type TabParams = {
   Browse: SearchAddress | undefined;
+  /** `add` opens the picker, with that text. */
+  Wishlist: { tab?: 'games' | 'alerts'; add?: string } | undefined;
   MyAds: { tab?: MyAdTab } | undefined;
   Offers: { box?: OfferBox } | undefined;
-  Account: undefined;
 };
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams>;
   Ad: { id: string };
   Wizard: { draft?: string; ad?: string } | undefined;
+  Wish: { id: string };
+  Account: undefined;
   SignIn: Partial<SignInLink> | undefined;
 };
 
@@ -33,7 +36,7 @@ export function showTab(navigation: Navigation, tab: NavigatorScreenParams<TabPa
   navigation.navigate('Tabs', tab, { pop: true });
 }
 
-const { Browse, MyAds, Offers, Account, Ad, Wizard, SignIn } = PAGE_PATHS;
+const { Browse, Wishlist, Offers, MyAds, Account, Ad, Wish, Wizard, SignIn } = PAGE_PATHS;
 
 export const APP_SCHEME = 'gameclassifieds://';
 
@@ -44,6 +47,6 @@ export const linking: LinkingOptions<StackParams> = {
   config: {
     // A shared link opens over Browse, so that Back leads somewhere.
     initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: { Browse, MyAds, Offers, Account } }, Ad, Wizard, SignIn },
+    screens: { Tabs: { screens: { Browse, Wishlist, Offers, MyAds } }, Ad, Wish, Wizard, Account, SignIn },
   },
 };
