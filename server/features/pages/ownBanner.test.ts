@@ -5,11 +5,11 @@ import { startInMemory } from '../../testing/inMemory';
 
 const env = { BANNER_IMAGE_URL: 'https://cdn.example/a b.png?v=2', BANNER_LINK_URL: 'https://shop.example/sale/' };
 
-async function bannerOf(options, check = async (_market, _banner) => {}) {
+async function bannerOf(options, check?) {
   const market = await startInMemory(options);
   try {
     const { banner } = await market.visitor.get('/meta');
-    await check(market, banner);
+    await check?.(market, banner);
     return banner;
   } finally {
     await market.close();

@@ -7,7 +7,7 @@ import type { BannerProps } from './Banner';
 
 // The page's address holds the search, so neither the picture's host nor the link's gets a referrer.
 const NEW_TAB = { target: '_blank', rel: 'noopener noreferrer sponsored' };
-const PICTURE = { maxWidth: '100%', maxHeight: '100%', margin: 'auto' };
+const PICTURE = { maxWidth: '100%', maxHeight: '100%', margin: 'auto', objectFit: 'contain' } as const;
 
 /** The operator's own banner. Its link is out of reach until the picture is there. */
 export function Banner({ width, height, hasLoaded, onLoad, onError }: BannerProps): ReactNode {
@@ -19,7 +19,7 @@ export function Banner({ width, height, hasLoaded, onLoad, onError }: BannerProp
       role="link"
       {...link}
       aria-label={`${banner.description} (opens in a new tab)`}
-      style={{ width, height, borderRadius: RADIUS.cover, display: hasLoaded ? 'flex' : 'none' }}
+      style={{ width, height, borderRadius: RADIUS.cover, overflow: 'hidden', display: hasLoaded ? 'flex' : 'none' }}
     >
       <img
         src={pictureUrl(banner.imageUrl)}

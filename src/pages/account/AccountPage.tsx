@@ -11,6 +11,7 @@ import { SPACE } from '../../utils/theme/tokens';
 import { AlertsSwitch } from './AlertsSwitch';
 import { Credits } from './Credits';
 import { LeaveButtons } from './LeaveButtons';
+import { PrivacyOptions } from './PrivacyOptions';
 import { Profile } from './Profile';
 
 export function AccountPage(): ReactNode {
@@ -42,6 +43,7 @@ export function AccountPage(): ReactNode {
           ) : (
             <SignInForm title="Sign in to sell, buy and swap" />
           )}
+          <PrivacyOptions />
           <Credits />
         </FormScroll>
       </Screen>

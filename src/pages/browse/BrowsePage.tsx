@@ -88,6 +88,7 @@ export function BrowsePage(props: BrowseProps): ReactNode {
         )}
       </Stack>
       <CardGrid
+        withBanners
         // A search that has not begun cannot be refreshed.
         query={awaitsDevice ? { ...query, refetch: async () => {} } : query}
         standIn={isUnavailable && cachedPage.length > 0 ? cachedPage : undefined}
