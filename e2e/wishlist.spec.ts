@@ -12,6 +12,7 @@ import {
   swipe,
   tap,
   text,
+  tick,
 } from './support/actions';
 import { expect, expectAccessible, test } from './support/test';
 
@@ -89,7 +90,8 @@ test('a yes on another device is not asked for again, and a no there shows here'
   await page.waitForLoadState('networkidle');
   await ben.ok('PATCH', '/me', { emailAlerts: true });
   await pickGame(page, 'hades', 'Hades');
-  await expect(text(page, 'Added to your wishlist: Any platform')).toBeVisible();
+  await expect(rows(page)).toHaveCount(1);
+  await expect(button(page, 'Add')).toHaveAttribute('aria-busy', 'false');
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(text(page, MAIL_OFF)).toBeHidden();
 
@@ -164,8 +166,28 @@ test('an edit is checked, keeps what another device changed, and cannot make a d
   await click(toggle(page, 'Alerts for Hades on Switch'));
   await expect.poll(() => itemsOf(ben)).toMatchObject([{ alertsOn: false }, { alertsOn: true }]);
   await tap(page, 'Add');
-  await pickGame(page, 'hades ps5', 'Hades');
+  await tick(page, 'PS5');
+  await pickGame(page, 'hades', 'Hades');
   await expect(text(page, 'This game is already on your wishlist')).toBeVisible();
+});
+
+test('a game added far down a long list comes into view, and the 101st is refused', async ({ market, open }) => {
+  const ben = await signUpForAlerts(market, 'Ben');
+  const games = [];
+  for (let cursor = ''; games.length < 99;) {
+    const { items, nextCursor } = await ben.get(`/games/search?q=${cursor && `&cursor=${cursor}`}`);
+    games.push(...items.filter(({ title }) => !/Hades|Bloodborne/.test(title)));
+    cursor = nextCursor;
+  }
+  for (const { id } of games.slice(0, 99)) await ben.ok('POST', '/me/wishlist', { gameId: id });
+  const page = await open('/wishlist', ben);
+  await rows(page).nth(9).scrollIntoViewIfNeeded();
+  await tap(page, 'Add');
+  await pickGame(page, 'hades', 'Hades');
+  await expect(button(page, 'Edit Hades')).toBeInViewport();
+  await tap(page, 'Add');
+  await pickGame(page, 'bloodborne', 'Bloodborne');
+  await expect(text(page, /^A wishlist holds 100 games at most/)).toBeVisible();
 });
 
 test('an item opens its ads, cheapest first, at an address of its own', async ({ market, open }) => {
@@ -204,7 +226,13 @@ test('a swipe removes and a nudge does not, and Undo brings the terms back', asy
   await expect(rows(page)).toHaveText([/Hades/, /Bloodborne/]);
   expect((await itemsOf(ben))[0]).toMatchObject(terms);
 
+  const { x, y } = await rows(page).first().boundingBox();
+  await page.mouse.move(x + 200, y + 40);
+  await page.mouse.down();
+  await page.mouse.move(x + 240, y + 40, { steps: 10 });
+  await page.mouse.up();
   await flickLeft(rows(page).first());
+  await expect(page).toHaveURL('/wishlist');
   await expect(text(page, 'Removed Hades')).toBeVisible();
   await click(page.getByRole('link', { name: /Bloodborne/ }));
   await tap(page, 'Back');

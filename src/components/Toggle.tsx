@@ -2,10 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { apiError } from '../utils/api/http';
 import { toastError } from '../utils/device/toast';
-import { RADIUS, SPACE, TOUCH_TARGET } from '../utils/theme/tokens';
+import { LIGHT, RADIUS, SPACE, TOUCH_TARGET } from '../utils/theme/tokens';
 import { useColors } from '../utils/theme/useTheme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** White in both schemes, as the systems draw it. */
+const THUMB = LIGHT.surface;
 
 interface Props {
   label: string;
@@ -21,7 +24,7 @@ export function Toggle({ label, name = label, isOn, save }: Props): ReactNode {
   const [saving, setSaving] = useState<boolean | null>(null);
   const value = saving ?? isOn;
   // Only a browser knows these two: the first keeps the Tab key off the switch itself.
-  const [reach, webThumb] = [{ inert: true }, { activeThumbColor: colors.surface }];
+  const [reach, webThumb] = [{ inert: true }, { activeThumbColor: THUMB }];
 
   async function flip(): Promise<void> {
     if (saving !== null) return;
@@ -35,7 +38,7 @@ export function Toggle({ label, name = label, isOn, save }: Props): ReactNode {
         <Switch
           value={value}
           trackColor={{ true: colors.accent, false: colors.outline }}
-          thumbColor={colors.surface}
+          thumbColor={THUMB}
           {...webThumb}
         />
       </View>

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { type NewWish, useWishlistInfiniteQuery } from '../../utils/api/wishlist';
+import { toast } from '../../utils/device/toast';
+import { termsText } from '../../utils/format/wish';
 import { showTab, useAppNavigation } from '../../utils/navigation/routes';
 import { useUser } from '../../utils/state/store';
 import { Button } from '../Button';
@@ -15,7 +17,7 @@ interface Props {
 export function WishButton({ wish, label, look }: Props): ReactNode {
   const navigation = useAppNavigation();
   const isMember = useUser() !== null;
-  const { add, busy, sheet } = useAddWish();
+  const { add, busy, sheet } = useAddWish(item => toast(`Added to your wishlist: ${termsText(item)}`));
   const { currentData } = useWishlistInfiniteQuery(undefined, {
     skip: !isMember,
     refetchOnFocus: true,

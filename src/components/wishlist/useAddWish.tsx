@@ -2,7 +2,6 @@ import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { apiError } from '../../utils/api/http';
 import { type NewWish, useAddWishMutation } from '../../utils/api/wishlist';
 import { toast, toastError } from '../../utils/device/toast';
-import { termsText } from '../../utils/format/wish';
 import { ALREADY_WISHED } from '../../utils/rules/wishInput';
 import type { WishlistItem } from '../../utils/rules/wishViews';
 import { refreshProfile } from '../../utils/state/refreshProfile';
@@ -24,7 +23,7 @@ interface Outcome {
   error?: unknown;
 }
 
-export function useAddWish(): WishAdding {
+export function useAddWish(onAdded?: (item: WishlistItem) => void): WishAdding {
   const dispatch = useAppDispatch();
   const user = useUser();
   const [addWish] = useAddWishMutation();
@@ -39,17 +38,18 @@ export function useAddWish(): WishAdding {
     if (!user?.alertsAnswered) await dispatch(refreshProfile);
     return request;
   });
+  const settle = useEffectEvent(({ data, error }: Outcome): void => {
+    const { status, message } = apiError(error);
+    // The session has ended, so the game waits for the sign-in.
+    if (status === 401) return;
+    setWanted(null);
+    if (data) onAdded?.(data);
+    else if (message === ALREADY_WISHED) toast(message);
+    else return toastError(message);
+    setHasAdded(true);
+  });
   useEffect(() => {
-    if (!wanted || !userId) return;
-    void send(wanted).then(({ data, error }) => {
-      const { status, message } = apiError(error);
-      // The session has ended, so the game waits for the sign-in.
-      if (status === 401) return;
-      setWanted(null);
-      if (!data && message !== ALREADY_WISHED) return toastError(message);
-      toast(data ? `Added to your wishlist: ${termsText(data)}` : message);
-      setHasAdded(true);
-    });
+    if (wanted && userId) void send(wanted).then(outcome => settle(outcome));
   }, [wanted, userId]);
 
   const sheet = user

@@ -31,8 +31,10 @@ export function AdLayout({ ad, note, sheet, children }: Props): ReactNode {
       {children && <Row wrap>{children}</Row>}
     </Stack>
   );
+  // An item can only name a platform that the catalogue has the game on.
+  const platformId = ad.game.platforms.includes(ad.platformId) ? ad.platformId : null;
   const wishButton = !ad.own && (
-    <WishButton look="secondary" label="Add game to wishlist" wish={{ gameId: ad.gameId, platformId: ad.platformId }} />
+    <WishButton look="secondary" label="Add game to wishlist" wish={{ gameId: ad.gameId, platformId }} />
   );
   const byThePrice = (isWide || wishButton) && (
     <Stack gap="s">

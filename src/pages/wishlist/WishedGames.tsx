@@ -31,11 +31,13 @@ export function WishedGames({ user, onAdd }: { user: User; onAdd: () => void }):
         query={{
           ...query,
           currentData: rows && { pages: [{ items: rows, nextCursor: null }] },
+          // The list goes to its top when this changes, which is where an added game is.
+          originalArgs: rows?.[0]?.id,
           refetch: () => Promise.all([query.refetch(), dispatch(refreshProfile)]),
         }}
         ListHeaderComponent={rows?.length && !user.emailAlerts ? <MailOffNotice /> : null}
         empty={
-          <EmptyState icon="heart" message="Add the games you want, and we can e-mail you as soon as one is listed">
+          <EmptyState icon="heart" message="We can e-mail you as soon as someone lists a game that you want">
             <Button label="Add a game" onPress={onAdd} />
           </EmptyState>
         }
