@@ -158,6 +158,7 @@ test('an edit is checked, keeps what another device changed, and cannot make a d
   await field(page, PRICE).fill('12,5');
   await choose(page, 'PS5');
   await tap(page, 'Save');
+  await expect(page.getByRole('radio', { name: '10 km' })).toBeChecked();
   await expect(text(page, 'This game is already on your wishlist')).toBeVisible();
   await choose(page, 'Switch');
   await tap(page, 'Save');

@@ -1,7 +1,8 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '../../components/Icon';
+import { HasDragged } from '../../components/Touchable';
 import { RADIUS, SPACE } from '../../utils/theme/tokens';
 import { themed } from '../../utils/theme/useTheme';
 
@@ -9,23 +10,27 @@ const REMOVES_FROM = 100;
 
 export function SwipeToRemove({ onRemove, children }: { onRemove: () => void; children: ReactNode }): ReactNode {
   const styles = useStyles();
-  const [isSwiping, setSwiping] = useState(false);
+  const hasDragged = useRef(false);
+  function noteFingerDown(): boolean {
+    hasDragged.current = false;
+    return false;
+  }
   return (
     <Swipeable
       rightThreshold={REMOVES_FROM}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setSwiping(true)}
-      onSwipeableWillClose={() => setSwiping(false)}
+      onSwipeableOpenStartDrag={() => (hasDragged.current = true)}
       onSwipeableWillOpen={onRemove}
       containerStyle={styles.frame}
       renderRightActions={() => (
-        <View style={[styles.behind, !isSwiping && styles.unseen]}>
+        <View style={styles.behind}>
           <Icon name="trash-2" size={22} tone="onAccent" />
         </View>
       )}
     >
-      {/* A browser would take the end of a mouse's drag for a click on what is under it. */}
-      <View style={isSwiping && styles.untouchable}>{children}</View>
+      <View onStartShouldSetResponderCapture={noteFingerDown}>
+        <HasDragged value={hasDragged}>{children}</HasDragged>
+      </View>
     </Swipeable>
   );
 }
@@ -37,9 +42,9 @@ const useStyles = themed(colors => ({
     alignItems: 'flex-end',
     justifyContent: 'center',
     paddingRight: SPACE.xl,
+    // Otherwise its colour shows at the card's round corners.
+    margin: 1,
+    borderRadius: RADIUS.sheet,
     backgroundColor: colors.danger,
   },
-  // At rest, its colour would show at the card's round corners.
-  unseen: { opacity: 0 },
-  untouchable: { pointerEvents: 'none' },
 }));

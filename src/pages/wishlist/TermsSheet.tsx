@@ -36,10 +36,11 @@ export function TermsSheet({ item, user, onClose }: Props): ReactNode {
   const { platformId = item.platformId, maxPrice = moneyText(item.maxPrice), maxKm = item.maxKm } = edits;
   const place = usePlaceInput(null);
   const needsPlace = maxKm !== null && !user.placeId;
+  // Only an edit clears a refusal. The item itself is read again after one, and may have changed elsewhere.
   const { busy, errors, summary, submit } = useSubmit({
-    platformId,
-    maxPrice,
-    maxKm,
+    platformId: edits.platformId,
+    maxPrice: edits.maxPrice,
+    maxKm: edits.maxKm,
     placeId: needsPlace && [place.text, place.chosen?.id].join(),
   });
 
