@@ -113,7 +113,8 @@ test('an edit from 0.1.0 is taken as stale, and can be discarded', async ({ mark
   const page = await open(`/sell?ad=${ad.id}`, ana);
   await field(page, 'Edition (optional)').fill('Steelbook');
   await expect(text(page, 'Draft saved')).toBeVisible();
-  await page.evaluate(key => {
+  // At the reload, since the open page may still save the draft again.
+  await page.addInitScript(key => {
     const { value } = JSON.parse(localStorage[key]);
     localStorage[key] = JSON.stringify({ ...value, base: undefined, sent: undefined });
   }, `draft:ad-${ad.id}`);
