@@ -32,6 +32,7 @@ test('a write that fails is told, and the session lasts until the app closes', a
   keychain.failsWrites = true;
   await signIn('ben@example.com');
   await expectText(/^Could not save to this device/);
+  await press('Back');
   await press('My ads');
   await expectText('You have nothing for sale right now');
   screen.unmount();
