@@ -44,7 +44,8 @@ export function AdLayout({ ad, note, sheet, children }: Props): ReactNode {
   );
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content}>
+      {/* An ad with one picture and little text has nothing else by which a keyboard could scroll it. */}
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <AdContent ad={ad} badge={stateBadge(ad)} actions={byThePrice} sideBySide={isWide} headingLevel={1} />
       </ScrollView>
       {!isWide && <BottomBar width="page">{actions}</BottomBar>}
@@ -53,9 +54,9 @@ export function AdLayout({ ad, note, sheet, children }: Props): ReactNode {
   );
 }
 
-function stateBadge({ status, reserved }: Ad): ReactNode {
+function stateBadge({ status, reserved, own }: Ad): ReactNode {
   if (status === 'sold') return <Badge label="Sold" tone="text" />;
-  if (status === 'paused') return <Badge label="Paused" />;
+  if (status === 'paused') return <Badge label={own?.expiredAt ? 'Expired' : 'Paused'} />;
   if (status === 'hidden') return <Badge label="Taken down" tone="danger" />;
   return reserved && <Badge label="Reserved" tone="text" />;
 }
