@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
-import { copyFacts, pendingText, priceText } from '../utils/format/ad';
+import { pendingText } from '../utils/format/ad';
 import { age } from '../utils/format/time';
 import { useAppNavigation } from '../utils/navigation/routes';
+import { copyFacts, priceText } from '../utils/rules/adWording';
 import { adPath } from '../utils/rules/pagePaths';
 import type { Card, MyCard } from '../utils/rules/views';
 import { COVER_RATIO, RADIUS, SPACE, TYPE } from '../utils/theme/tokens';

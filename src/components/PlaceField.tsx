@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { usePlacesQuery } from '../utils/api/catalogue';
 import { apiError } from '../utils/api/http';
-import { dotted } from '../utils/format/ad';
 import { placeText } from '../utils/format/place';
+import { dotted } from '../utils/rules/adWording';
 import { LIMITS } from '../utils/rules/limits';
 import { unknownPlace } from '../utils/rules/placeTerms';
 import type { PlaceName } from '../utils/rules/views';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { dotted, priceText } from '../../utils/format/ad';
+import { dotted, priceText } from '../../utils/rules/adWording';
 import { PLATFORMS } from '../../utils/rules/platforms';
 import type { Ad } from '../../utils/rules/views';
 import { WIDTH } from '../../utils/theme/tokens';

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { dotted, offerRangeText, titleOn } from '../../utils/format/ad';
+import { offerRangeText, titleOn } from '../../utils/format/ad';
 import { longDate } from '../../utils/format/time';
 import { conditionsOn, HANDOVERS } from '../../utils/rules/adTerms';
+import { dotted } from '../../utils/rules/adWording';
 import { formatMoney } from '../../utils/rules/money';
 import type { Ad } from '../../utils/rules/views';
 import { RADIUS, SPACE } from '../../utils/theme/tokens';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable, type TouchableProps } from '../../components/Touchable';
-import { dotted } from '../../utils/format/ad';
+import { dotted } from '../../utils/rules/adWording';
 import type { ViewerLocation } from '../../utils/state/browse';
 import { SPACE, TOUCH_TARGET } from '../../utils/theme/tokens';
 

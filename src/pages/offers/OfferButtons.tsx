@@ -7,7 +7,7 @@ import { TermList } from '../../components/TermList';
 import { apiError } from '../../utils/api/http';
 import { useAnswerOfferMutation } from '../../utils/api/offers';
 import { toastError } from '../../utils/device/toast';
-import { copyFacts } from '../../utils/format/ad';
+import { copyFacts } from '../../utils/rules/adWording';
 import { allowedActions, type OfferAction } from '../../utils/rules/offerStates';
 import { describeTerms } from '../../utils/rules/offerWording';
 import type { Offer } from '../../utils/rules/views';

@@ -4,9 +4,9 @@ import { Icon } from '../../components/Icon';
 import { Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { copyFacts, dotted, priceText } from '../../utils/format/ad';
 import { age } from '../../utils/format/time';
 import { useAppNavigation } from '../../utils/navigation/routes';
+import { copyFacts, dotted, priceText } from '../../utils/rules/adWording';
 import type { Alert, SkipReason } from '../../utils/rules/wishViews';
 
 const OUTCOMES: Record<Alert['status'], string> = {

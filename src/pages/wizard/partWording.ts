@@ -1,6 +1,7 @@
-import { dotted, titleOn } from '../../utils/format/ad';
+import { titleOn } from '../../utils/format/ad';
 import { placeText } from '../../utils/format/place';
 import { conditionsOn, HANDOVERS } from '../../utils/rules/adTerms';
+import { dotted } from '../../utils/rules/adWording';
 import { platformName } from '../../utils/rules/platforms';
 import type { Part } from '../../utils/state/draftMerge';
 import type { AdForm } from '../../utils/state/drafts';

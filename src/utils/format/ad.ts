@@ -3,8 +3,6 @@ import { formatMoney } from '../rules/money';
 import { type PlatformId, platformName } from '../rules/platforms';
 import type { Card, GameSummary } from '../rules/views';
 
-export { copyFacts, dotted, priceText } from '../rules/adWording';
-
 /** What a buyer should know before proposing a price. */
 export function offerRangeText({ price, minOffer }: Pick<Card, 'price' | 'minOffer'>): string {
   return dotted(price && `Asking ${formatMoney(price)}`, minOffer && `Offers from ${formatMoney(minOffer)}`);

@@ -1,7 +1,7 @@
+import { dotted } from '../rules/adWording';
 import { formatMoney } from '../rules/money';
 import { platformName } from '../rules/platforms';
 import type { WishlistItem } from '../rules/wishViews';
-import { dotted } from './ad';
 
 export function termsText({ platformId, maxPrice, maxKm }: WishlistItem): string {
   return dotted(
