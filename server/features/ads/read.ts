@@ -5,14 +5,16 @@ import { statusAt } from '../../../src/utils/rules/offerStates';
 import type { Cursor } from '../../../src/utils/rules/paging';
 import type { Ad, Expiry, MyAds } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
+import type { Db } from '../../infra/db/open';
 import { byId, PAGE_PROBE, splitPage } from '../../infra/db/paging';
 import { type Row, splitList } from '../../infra/db/schema';
 import { notFound } from '../../infra/errors';
 import { readGame } from '../catalogue/games';
+import { FORMER_MEMBER, toStanding } from '../members/standing';
 import { photoLinks } from '../photos/store';
 import { placeById, toPlace } from '../places/lookup';
 import { selectCards, toCard } from './cards';
-import { pendingOfferCount } from './offerSql';
+import { isAccepted, pendingOfferCount } from './offerSql';
 import { countAds, expiredAdsOf } from './store';
 
 function isVisible(status: AdStatus, viewer: { isSeller: boolean; hasOffered: boolean }): boolean {
@@ -40,9 +42,7 @@ export async function readAd(
     .select(ad =>
       ad.case().when('sellerId', '=', viewerId).then(pendingOfferCount(now())).else(0).end().as('pendingOffers'),
     )
-    .select(ad =>
-      ad.selectFrom('users').select('displayName').whereRef('users.id', '=', 'ads.sellerId').as('sellerName'),
-    )
+
     .where('ads.id', '=', id)
     .executeTakeFirst();
   const myOffers = viewerId
@@ -56,6 +56,11 @@ export async function readAd(
   const isSeller = row?.sellerId === viewerId;
   if (!row || !isVisible(row.status, { isSeller, hasOffered: myOffers.length > 0 })) throw notFound('ad');
 
+  const seller = await db
+    .selectFrom('users')
+    .select(['displayName', 'deals', 'goodRatings', 'badRatings'])
+    .where('id', '=', row.sellerId)
+    .executeTakeFirstOrThrow();
   const photos = splitList(row.photoIds);
   // The row may still name a game that was just joined to another.
   const game = await readGame(db, row.gameId);
@@ -65,7 +70,8 @@ export async function readAd(
     distanceKm: from && kmBetween(toPoint(from), toPoint(row)),
     status: row.status,
     sellerId: String(row.sellerId),
-    sellerName: row.sellerName ?? '',
+    sellerName: seller.displayName ?? '',
+    sellerStanding: toStanding(seller.deals, seller.goodRatings, seller.badRatings),
     game,
     exchangeGameId: exchangeGame?.id ?? null,
     exchangeGame,
@@ -81,12 +87,28 @@ export async function readAd(
     updatedAt: new Date(row.updatedAt).toISOString(),
     own:
       isSeller && row.placeId
-        ? { place: toPlace(await placeById(db, row.placeId)), pendingOffers: row.pendingOffers, ...toExpiry(row) }
+        ? {
+            place: toPlace(await placeById(db, row.placeId)),
+            pendingOffers: row.pendingOffers,
+            deal: await dealOn(db, id),
+            ...toExpiry(row),
+          }
         : null,
     myOfferStatus:
       myOffers.map(offer => statusAt(offer, now())).find(status => status === 'pending' || status === 'accepted') ??
       null,
   };
+}
+
+async function dealOn(db: Db, adId: number): Promise<NonNullable<Ad['own']>['deal']> {
+  const deal = await db
+    .selectFrom('offers')
+    .innerJoin('users', 'users.id', 'offers.buyerId')
+    .select(['offers.id', 'displayName'])
+    .where('adId', '=', adId)
+    .where(isAccepted)
+    .executeTakeFirst();
+  return deal ? { offerId: String(deal.id), buyerName: deal.displayName ?? FORMER_MEMBER } : null;
 }
 
 export async function listMyAds(context: Context, sellerId: number, tab: MyAdTab, cursor?: Cursor): Promise<MyAds> {

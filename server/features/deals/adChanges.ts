@@ -11,7 +11,7 @@ import { findOwnAd, findPublished } from '../ads/store';
 import { insertAd, rewriteAd } from '../ads/write';
 import { alertWishers } from '../wishlist/matchAd';
 import { declinePendingOffers } from './declineOffers';
-import { MOVED_OFFER_FIELDS, moveOffers } from './moveOffers';
+import { completeDeal, MOVED_OFFER_FIELDS, moveOffers } from './moveOffers';
 import { isStillSameItem } from './sameItem';
 
 const WHY_OFFERS_END: Partial<Record<AdAction, string>> = {
@@ -46,7 +46,7 @@ export async function takeAdAction(
   if (!reason) return;
   // A sale is final. Without one, a deal cannot outlive its ad.
   if (action !== 'sold' && ad.soldAt === null)
-    await moveOffers(context, await acceptedOffers(context, ad.id), 'decline', reason);
+    await moveOffers(context, await acceptedOffers(context, ad.id), 'decline', 'seller', reason);
   await declinePendingOffers(context, ad.id, reason);
 }
 
@@ -54,7 +54,26 @@ function acceptedOffers({ db }: Context, adId: number) {
   return db.selectFrom('offers').select(MOVED_OFFER_FIELDS).where('adId', '=', adId).where(isAccepted).execute();
 }
 
-export function changeOwnAd(outer: Context, id: number, memberId: number, action: OwnerAction): Promise<void> {
+/** `offerId` is the deal that the seller says it went to, null for none, or undefined for whichever is accepted. */
+export function sellAd(outer: Context, id: number, sellerId: number, offerId?: number | null): Promise<void> {
+  return inTransaction(outer, async context => {
+    const ad = await findOwnAd(context, id, sellerId);
+    const deal = (await acceptedOffers(context, id)).at(0);
+    await takeAdAction(context, ad, 'sold');
+    if (offerId && offerId !== deal?.id)
+      throw conflict('That deal has been called off. Check the ad, then mark it sold again');
+    if (!deal) return;
+    if (offerId === null) return moveOffers(context, [deal], 'decline', 'seller', 'The game was sold to someone else.');
+    await completeDeal(context, deal);
+  });
+}
+
+export function changeOwnAd(
+  outer: Context,
+  id: number,
+  memberId: number,
+  action: Exclude<OwnerAction, 'sold'>,
+): Promise<void> {
   return inTransaction(outer, async context => takeAdAction(context, await findOwnAd(context, id, memberId), action));
 }
 

@@ -1,12 +1,13 @@
 import * as z from 'zod';
 import { adEdit, adInput } from '../../../src/utils/rules/adInput';
+import { saleInput } from '../../../src/utils/rules/offerInput';
 import { adView } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
 import { type Api, idParams, NO_CONTENT } from '../../infra/http/api';
 import { WRITE_RATE } from '../../infra/http/rateLimits';
 import { readAd } from '../ads/read';
 import { idempotencyKey, oneAd, placeIdField } from '../ads/routes';
-import { changeOwnAd, editAd, publishAd } from './adChanges';
+import { changeOwnAd, editAd, publishAd, sellAd } from './adChanges';
 import { followSeller } from './followSeller';
 import { renewExpiredAds } from './renewAds';
 
@@ -55,7 +56,16 @@ export function adChangeRoutes(api: Api, context: Context): void {
     },
   );
 
-  for (const action of ['pause', 'resume', 'sold'] as const) {
+  api.post(
+    '/ads/:id/sold',
+    { config: WRITE_RATE, schema: { ...oneAd, body: saleInput } },
+    async ({ params, memberId, body }) => {
+      await sellAd(context, params.id, memberId, body.offerId);
+      return readAd(context, params.id, memberId);
+    },
+  );
+
+  for (const action of ['pause', 'resume'] as const) {
     api.post(`/ads/:id/${action}`, { config: WRITE_RATE, schema: oneAd }, async ({ params, memberId }) => {
       await changeOwnAd(context, params.id, memberId, action);
       return readAd(context, params.id, memberId);

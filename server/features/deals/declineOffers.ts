@@ -25,6 +25,7 @@ export const declineOffers = steppedJob<Declining>('decline offers', async (cont
     context,
     offers.filter(offer => offer.id <= work.lastOfferId),
     'decline',
+    'seller',
     work.reason,
   );
   return offers.length < ROWS_PER_STEP ? null : { ...work, afterBuyerId: offers[ROWS_PER_STEP - 1].buyerId };

@@ -5,8 +5,8 @@ import { ROWS_PER_STEP } from '../../infra/jobs/steps';
 import { MOVED_OFFER_FIELDS, moveOffers } from './moveOffers';
 
 const LEAVING = {
-  seller: { action: 'decline', ownWords: { edition: null } },
-  buyer: { action: 'withdraw', ownWords: { message: '' } },
+  seller: 'decline',
+  buyer: 'withdraw',
 } as const;
 
 /**
@@ -20,7 +20,6 @@ export async function leaveOffers(
   afterId: number,
 ): Promise<number | null> {
   const { db, now } = context;
-  const { action, ownWords } = LEAVING[role];
   const offers = await db
     .selectFrom('offers')
     .innerJoin('ads', 'ads.id', 'offers.adId')
@@ -34,12 +33,10 @@ export async function leaveOffers(
   const open = offers.filter(
     offer => statusAt(offer, now()) === 'pending' || (offer.status === 'accepted' && !offer.soldAt),
   );
-  await moveOffers(context, open, action, 'They have deleted their account.');
+  await moveOffers(context, open, LEAVING[role], role, 'They have deleted their account.');
   const ids = offers.map(offer => offer.id);
-  await db
-    .updateTable('offers')
-    .set(ownWords)
-    .where('id', 'in', [0, ...ids])
-    .execute();
+  const theirs = db.updateTable('offers').where('id', 'in', [0, ...ids]);
+  await theirs.set({ message: '' }).where('proposedBy', '=', role).execute();
+  if (role === 'seller') await theirs.set({ edition: null }).execute();
   return ids[ROWS_PER_STEP - 1] ?? null;
 }

@@ -1,4 +1,4 @@
-import { otherParty } from '../../../src/utils/rules/adTerms';
+import { otherParty, type Party } from '../../../src/utils/rules/adTerms';
 import { OFFER_TRANSITIONS, type OfferAction } from '../../../src/utils/rules/offerStates';
 import type { Row } from '../../infra/db/schema';
 import type { Transaction } from '../../infra/db/transaction';
@@ -12,11 +12,12 @@ type MovedOffer = OfferParties & Pick<Row<'offers'>, 'adId' | 'status'>;
 export async function moveOffers(
   context: Transaction,
   offers: MovedOffer[],
-  action: OfferAction,
+  action: Exclude<OfferAction, 'counter'>,
+  actor: Party,
   reason?: string,
 ): Promise<void> {
   if (offers.length === 0) return;
-  const { actor, to } = OFFER_TRANSITIONS[action];
+  const { to } = OFFER_TRANSITIONS[action];
   const ids = offers.map(offer => offer.id);
   await context.db
     .updateTable('offers')
@@ -26,4 +27,16 @@ export async function moveOffers(
   // The ad's card gains or loses "Reserved".
   for (const { adId, status } of offers) if (status === 'accepted' || to === 'accepted') await updateAd(context, adId);
   await announce(context, offers, { status: to, reader: otherParty(actor), reason });
+}
+
+/** Final. The buyer is told, since that is when they think of rating. */
+export async function completeDeal(context: Transaction, deal: OfferParties): Promise<void> {
+  const { db, now } = context;
+  await db.updateTable('offers').set({ completedAt: now() }).where('id', '=', deal.id).execute();
+  await db
+    .updateTable('users')
+    .set(user => ({ deals: user('deals', '+', 1) }))
+    .where('id', 'in', [deal.sellerId, deal.buyerId])
+    .execute();
+  await announce(context, [deal], { status: 'completed', reader: 'buyer' });
 }

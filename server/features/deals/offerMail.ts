@@ -12,16 +12,27 @@ import { findOffer, toOffer } from './read';
 /** An offer's state when it changed, for one of its parties. */
 interface News {
   offerId: number;
-  status: OfferStatus;
+  status: OfferStatus | 'completed';
   reader: Party;
   reason?: string;
 }
 
-function subjectOf({ status, calledOff, otherName, ad }: Offer): string {
-  if (calledOff) return `The deal for ${ad.title} was called off`;
-  if (status === 'pending') return `${otherName} made an offer for ${ad.title}`;
-  if (status === 'withdrawn') return `${otherName} withdrew their offer for ${ad.title}`;
-  return `Your offer for ${ad.title} was ${status}`;
+/** No member's own words, names included, are in a subject. */
+function subjectOf(news: News['status'], offer: Offer, title: string): string {
+  const { calledOff, parentOfferId, role, proposedBy } = offer;
+  const kind = parentOfferId ? 'counter-offer' : 'offer';
+  if (news === 'completed') return `Your deal for ${title} is complete`;
+  if (calledOff && news === offer.status) return `The deal for ${title} was called off`;
+  if (news === 'pending') return `New ${kind} for ${title}`;
+  if (role === proposedBy) return `Your ${kind} for ${title} was ${news}`;
+  return `The ${kind} for ${title} was withdrawn`;
+}
+
+function invitationOf(news: News['status'], { otherName, role }: Offer): string {
+  if (news === 'completed') return `Tell other players how it went with ${otherName}`;
+  return news === 'accepted'
+    ? `Get the ${otherParty(role)}’s e-mail address and arrange the handover`
+    : 'See the offer';
 }
 
 /** Addresses and messages stay in the app, behind sign-in. */
@@ -34,16 +45,19 @@ export const offerMail = mailJob<News>({
     const recipient = row[`${reader}Email`];
     if (!recipient) return null;
     // The offer may have moved on while this mail waited.
-    const present = toOffer(row, row[`${reader}Id`], context.now());
-    const offer = { ...present, status, calledOff: present.calledOff && status === present.status };
-    const subject = subjectOf(offer);
+    const offer = toOffer(row, row[`${reader}Id`], context.now());
+    const subject = subjectOf(status, offer, row.isProvisional ? 'a game' : row.title);
     const link = `${context.publicUrl()}${PAGE_PATHS.Offers}?box=${reader === 'seller' ? 'received' : 'sent'}`;
-    const invitation =
-      status === 'accepted' ? 'Get the seller’s e-mail address and arrange the handover' : 'See the offer';
-    const terms = describeTerms(offer)
+    const terms = [
+      { label: 'Game', value: row.title },
+      { label: reader === 'seller' ? 'Buyer' : 'Seller', value: offer.otherName },
+      ...describeTerms(offer),
+    ]
       .map(({ label, value }) => `${label}: ${value}`)
       .join('\n');
-    const text = [`${subject}.`, reason, terms, `${invitation}:\n${link}`].filter(Boolean).join('\n\n');
+    const text = [`${subject}.`, reason, terms, `${invitationOf(status, offer)}:\n${link}`]
+      .filter(Boolean)
+      .join('\n\n');
     const other = row[`${otherParty(reader)}Email`];
     return { recipient, subject, text, mentions: other ? [other] : [] };
   },

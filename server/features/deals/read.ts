@@ -1,17 +1,16 @@
 import type { InferResult } from 'kysely';
 import { otherParty } from '../../../src/utils/rules/adTerms';
 import { toEuros } from '../../../src/utils/rules/money';
-import { type OfferBox, statusAt } from '../../../src/utils/rules/offerStates';
+import { isInRatingTime, statusAt } from '../../../src/utils/rules/offerStates';
 import { offerTotal } from '../../../src/utils/rules/offerTerms';
-import type { Cursor, Page } from '../../../src/utils/rules/paging';
-import type { Inbox, Offer } from '../../../src/utils/rules/views';
+import type { Offer } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
 import type { Db } from '../../infra/db/open';
-import { byId, PAGE_PROBE, splitPage } from '../../infra/db/paging';
 import { notFound } from '../../infra/errors';
-import { isReserved, isWaiting } from '../ads/offerSql';
+import { isReserved } from '../ads/offerSql';
+import { FORMER_MEMBER, toStanding } from '../members/standing';
 
-function selectOffers(db: Db) {
+export function selectOffers(db: Db) {
   return db
     .selectFrom('offers as offer')
     .innerJoin('ads', 'ads.id', 'offer.adId')
@@ -19,10 +18,23 @@ function selectOffers(db: Db) {
     .innerJoin('users as seller', 'seller.id', 'offer.sellerId')
     .innerJoin('users as buyer', 'buyer.id', 'offer.buyerId')
     .leftJoin('games as offered', 'offered.id', 'offer.offeredGameId')
+    .leftJoin('offers as parent', 'parent.id', 'offer.parentOfferId')
+    .leftJoin('ratings as bySeller', join =>
+      join.onRef('bySeller.offerId', '=', 'offer.id').onRef('bySeller.raterId', '=', 'offer.sellerId'),
+    )
+    .leftJoin('ratings as byBuyer', join =>
+      join.onRef('byBuyer.offerId', '=', 'offer.id').onRef('byBuyer.raterId', '=', 'offer.buyerId'),
+    )
     .selectAll('offer')
+    .select(['parent.amount as parentAmount', 'parent.topUpAmount as parentTopUp', 'parent.topUpPayer as parentPayer'])
+    .select(['bySeller.positive as sellerRating', 'bySeller.text as sellerRatingText'])
+    .select(['byBuyer.positive as buyerRating', 'byBuyer.text as buyerRatingText'])
+    .select(['seller.deals as sellerDeals', 'seller.goodRatings as sellerGood', 'seller.badRatings as sellerBad'])
+    .select(['buyer.deals as buyerDeals', 'buyer.goodRatings as buyerGood', 'buyer.badRatings as buyerBad'])
     .select([
       'games.title',
       'games.coverUrl',
+      'games.isProvisional',
       'offered.title as offeredGameTitle',
       'ads.status as adStatus',
       'ads.soldAt',
@@ -51,13 +63,26 @@ export function toOffer(row: OfferRow, viewerId: number, now: number): Offer {
     topUpPayer: row.topUpPayer,
     deliveryCost: toEuros(row.deliveryCost),
   };
+  const myRating = row[`${role}Rating`];
+  const otherExists = row[`${other}Email`] !== null;
   const { title, coverUrl, platformId, condition, edition } = row;
   return {
     id: String(row.id),
     adId: String(row.adId),
     buyerId: String(row.buyerId),
     role,
-    otherName: row[`${other}Name`] ?? 'A former member',
+    proposedBy: row.proposedBy,
+    parentOfferId: row.parentOfferId ? String(row.parentOfferId) : null,
+    parent: row.parentOfferId
+      ? { amount: toEuros(row.parentAmount), topUpAmount: toEuros(row.parentTopUp), topUpPayer: row.parentPayer }
+      : null,
+    isPurchase: Boolean(row.isPurchase),
+    completed: row.completedAt !== null,
+    canRate: myRating === null && otherExists && isInRatingTime(row, now),
+    myRating: myRating === null ? null : { positive: Boolean(myRating), text: row[`${role}RatingText`] ?? '' },
+    otherId: otherExists ? String(row[`${other}Id`]) : null,
+    otherName: row[`${other}Name`] ?? FORMER_MEMBER,
+    otherStanding: toStanding(row[`${other}Deals`], row[`${other}Good`], row[`${other}Bad`]),
     contactEmail: row.status === 'accepted' ? (row[`${other}Contact`] ?? undefined) : undefined,
     status: statusAt(row, now),
     calledOff: row.acceptedAt !== null && row.status !== 'accepted',
@@ -82,29 +107,4 @@ export function toOffer(row: OfferRow, viewerId: number, now: number): Offer {
       sold: row.soldAt !== null,
     },
   };
-}
-
-export async function listOffers(
-  { db, now }: Context,
-  memberId: number,
-  box: OfferBox,
-  cursor?: Cursor,
-): Promise<Page<Offer>> {
-  const rows = await selectOffers(db)
-    .where(box === 'received' ? 'offer.sellerId' : 'offer.buyerId', '=', memberId)
-    .where('offer.id', '<', cursor?.id ?? Number.MAX_SAFE_INTEGER)
-    .orderBy('offer.id', 'desc')
-    .limit(PAGE_PROBE)
-    .execute();
-  const { items, nextCursor } = splitPage(rows, byId);
-  return { items: items.map(row => toOffer(row, memberId, now())), nextCursor };
-}
-
-export function readInbox({ db, now }: Context, memberId: number): Promise<Inbox> {
-  return db
-    .selectFrom('offers')
-    .select(row => row.fn.countAll<number>().as('pending'))
-    .where('sellerId', '=', memberId)
-    .where(isWaiting(now()))
-    .executeTakeFirstOrThrow();
 }

@@ -1,16 +1,20 @@
 import * as z from 'zod';
-import { answerInput, offerInput } from '../../../src/utils/rules/offerInput';
+import { idField } from '../../../src/utils/rules/fields';
+import { answerInput, counterInput, offerInput } from '../../../src/utils/rules/offerInput';
 import { OFFER_ACTIONS, OFFER_BOXES } from '../../../src/utils/rules/offerStates';
 import { cursorField, pageView } from '../../../src/utils/rules/paging';
 import { inboxView, offerView } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
 import { type Api, idParams } from '../../infra/http/api';
 import { hourly, WRITE_RATE } from '../../infra/http/rateLimits';
-import { listOffers, readInbox } from './read';
-import { answerOffer, sendOffer } from './write';
+import { answerOffer, counterOffer } from './answerOffer';
+import { listOffers, readInbox } from './offerBoxes';
+import { sendOffer } from './write';
 
 const offersQuery = z.object({
   box: z.enum(OFFER_BOXES, 'Use received or sent').default('received'),
+  view: z.enum(['all', 'negotiations'], 'Use all or negotiations').default('all'),
+  adId: idField('Give the id of an ad').optional(),
   cursor: cursorField,
 });
 
@@ -18,7 +22,7 @@ export function offerRoutes(api: Api, context: Context): void {
   api.get(
     '/me/offers',
     { schema: { querystring: offersQuery, response: { 200: pageView(offerView) } } },
-    ({ memberId, query }) => listOffers(context, memberId, query.box, query.cursor),
+    ({ memberId, query }) => listOffers(context, memberId, query),
   );
 
   api.get('/me/inbox', { schema: { response: { 200: inboxView } } }, ({ memberId }) => readInbox(context, memberId));
@@ -30,7 +34,14 @@ export function offerRoutes(api: Api, context: Context): void {
       reply.status(201).send(await sendOffer(context, params.id, memberId, body)),
   );
 
-  for (const action of OFFER_ACTIONS) {
+  api.post(
+    '/offers/:id/counter',
+    { config: WRITE_RATE, schema: { params: idParams, body: counterInput, response: { 201: offerView } } },
+    async ({ params, memberId, body }, reply) =>
+      reply.status(201).send(await counterOffer(context, params.id, memberId, body)),
+  );
+
+  for (const action of OFFER_ACTIONS.filter(each => each !== 'counter')) {
     api.post(
       `/offers/:id/${action}`,
       { config: WRITE_RATE, schema: { params: idParams, body: answerInput, response: { 200: offerView } } },

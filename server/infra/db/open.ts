@@ -10,6 +10,8 @@ import * as provisionalGames from './migrations/005-provisional-games';
 import * as placeRanks from './migrations/006-place-ranks';
 import * as wishlists from './migrations/007-wishlists';
 import * as adExpiry from './migrations/008-ad-expiry';
+import * as countersAndRatings from './migrations/009-counters-and-ratings';
+import * as conversations from './migrations/010-conversations';
 import { LOCK_WAIT_MS } from './PatientDriver';
 import type { Tables } from './schema';
 
@@ -25,6 +27,8 @@ const MIGRATIONS = {
   '006-place-ranks': placeRanks,
   '007-wishlists': wishlists,
   '008-ad-expiry': adExpiry,
+  '009-counters-and-ratings': countersAndRatings,
+  '010-conversations': conversations,
 };
 
 /** Opens a database file, or `:memory:`, at the newest schema. */

@@ -74,6 +74,10 @@ export interface Tables {
     displayName: string | null;
     placeId: number | null;
     isSample: Flag;
+    /** Kept as counts, so that showing them costs the same for any member. */
+    deals: Generated<number>;
+    goodRatings: Generated<number>;
+    badRatings: Generated<number>;
     /** Null until the member has answered. */
     emailAlerts: Flag | null;
     /** Turns alerts off, and can do nothing else. */
@@ -154,7 +158,33 @@ export interface Tables {
     message: string;
     /** Stays when the deal is called off. */
     acceptedAt: number | null;
+    completedAt: number | null;
+    proposedBy: Generated<Party>;
+    parentOfferId: number | null;
+    /** Made at a fixed price. */
+    isPurchase: Generated<Flag>;
     createdAt: number;
+  };
+  ratings: {
+    id: Generated<number>;
+    offerId: number;
+    raterId: number;
+    ratedId: number;
+    positive: Flag;
+    text: string;
+    /** Only the latest of one member's ratings of another counts. */
+    isLatest: Flag;
+    createdAt: number;
+  };
+  conversations: {
+    id: Generated<number>;
+    adId: number;
+    sellerId: number;
+    buyerId: number;
+    /** Null until the first message. */
+    lastMessageId: number | null;
+    sellerUnread: number;
+    buyerUnread: number;
   };
   wishes: {
     id: Generated<number>;

@@ -21,6 +21,7 @@ const STATES = {
   pending: { label: 'Pending', tone: 'accent' },
   accepted: { label: 'Accepted', tone: 'exchange' },
   declined: { label: 'Declined', tone: 'fill' },
+  countered: { label: 'Countered', tone: 'fill' },
   withdrawn: { label: 'Withdrawn', tone: 'fill' },
   expired: { label: 'Expired', tone: 'fill' },
 } as const;

@@ -14,7 +14,7 @@ export function questionFor(action: OfferAction, { status, otherName }: Offer): 
     };
   }
   const told = `${otherName} gets an e-mail`;
-  const confirmLabel = { accept: 'Accept', decline: 'Decline', withdraw: 'Withdraw' }[action];
+  const confirmLabel = { accept: 'Accept', counter: 'Counter', decline: 'Decline', withdraw: 'Withdraw' }[action];
   return {
     title: `${confirmLabel} this offer?`,
     consequence:

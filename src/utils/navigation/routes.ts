@@ -19,6 +19,8 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams>;
   Ad: { id: string };
+  Conversation: { id: string };
+  Member: { id: string };
   Wizard: { draft?: string; ad?: string } | undefined;
   Wish: { id: string };
   Account: undefined;

@@ -17,7 +17,7 @@ import { centsOf, formatMoney } from './money';
 import { OFFER_STATUSES } from './offerStates';
 import { PLATFORMS } from './platforms';
 import { cleanText } from './text';
-import type { Ad } from './views';
+import type { Ad, Offer } from './views';
 
 const shared = {
   handover: z.enum(HANDOVER_IDS, 'Choose a handover'),
@@ -79,3 +79,31 @@ export const answerInput = z
   .object({ from: z.enum(OFFER_STATUSES, 'Use pending or accepted').optional() })
   .nullish()
   .transform(input => ({ from: input?.from ?? 'pending' }));
+
+/** A price offer is countered with `amount`, and an exchange with the top-up, where none means a straight swap. */
+export const counterInput = z
+  .object({ amount: moneyField, topUpAmount: moneyField, topUpPayer: payerField, message: shared.message })
+  .transform((input, context) => ({
+    message: input.message,
+    amount: readMoney(context, 'amount', input.amount, { min: LIMITS.minPriceCents }),
+    ...readTopUp(context, input),
+  }));
+export type CounterInput = z.output<typeof counterInput>;
+
+/** What is wrong with a well-formed counter, given the offer that it answers. */
+export function counterMismatches(counter: CounterInput, offer: Offer): FieldErrors {
+  if (offer.type === 'price') {
+    if (counter.amount === null) return { amount: 'Enter your price' };
+    return counter.amount === centsOf(offer.amount ?? 0) ? { amount: 'Change the price, or accept the offer' } : {};
+  }
+  if (counter.amount !== null) return { amount: 'An exchange is countered with a top-up' };
+  const isSame =
+    (counter.topUpAmount ?? 0) === centsOf(offer.topUpAmount ?? 0) && counter.topUpPayer === offer.topUpPayer;
+  return isSame ? { topUpAmount: 'Change the top-up, or accept the offer' } : {};
+}
+
+/** `offerId` is the accepted offer that the game went to, or null for someone else. Left out, it is any accepted offer. */
+export const saleInput = z
+  .object({ offerId: idField('Give the id of the accepted offer, or null').nullish() })
+  .nullish()
+  .transform(input => ({ offerId: input?.offerId }));

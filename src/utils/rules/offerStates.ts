@@ -1,21 +1,26 @@
 import { type AdStatus, isOpen } from './adStates';
-import type { Party } from './adTerms';
+import { otherParty, type Party } from './adTerms';
 import { DAY } from './time';
 
-export const OFFER_STATUSES = ['pending', 'accepted', 'declined', 'withdrawn', 'expired'] as const;
+export const OFFER_STATUSES = ['pending', 'accepted', 'declined', 'countered', 'withdrawn', 'expired'] as const;
 export type OfferStatus = (typeof OFFER_STATUSES)[number];
 
 export const OFFER_BOXES = ['received', 'sent'] as const;
 export type OfferBox = (typeof OFFER_BOXES)[number];
 
 export const OFFER_LIFETIME = 7 * DAY;
+export const RATING_DAYS = 30;
 
-/** Drives both the app's buttons and the server's 409s. */
+/**
+ * Drives both the app's buttons and the server's 409s. `by` is who may act on a pending offer, and `callsOff` who may
+ * end a deal this way, whichever side proposed it.
+ */
 export const OFFER_TRANSITIONS = {
-  accept: { actor: 'seller', from: ['pending'], to: 'accepted' },
-  decline: { actor: 'seller', from: ['pending', 'accepted'], to: 'declined' },
-  withdraw: { actor: 'buyer', from: ['pending', 'accepted'], to: 'withdrawn' },
-} as const satisfies Record<string, { actor: Party; from: OfferStatus[]; to: OfferStatus }>;
+  accept: { by: 'recipient', callsOff: null, to: 'accepted' },
+  counter: { by: 'recipient', callsOff: null, to: 'countered' },
+  decline: { by: 'recipient', callsOff: 'seller', to: 'declined' },
+  withdraw: { by: 'proposer', callsOff: 'buyer', to: 'withdrawn' },
+} as const satisfies Record<string, { by: 'proposer' | 'recipient'; callsOff: Party | null; to: OfferStatus }>;
 export type OfferAction = keyof typeof OFFER_TRANSITIONS;
 export const OFFER_ACTIONS = Object.keys(OFFER_TRANSITIONS) as OfferAction[];
 
@@ -27,18 +32,43 @@ export function statusAt(offer: { status: OfferStatus; createdAt: number }, now:
 export interface OfferSituation {
   status: OfferStatus;
   role: Party;
+  proposedBy: Party;
+  isPurchase: boolean;
+  calledOff: boolean;
   ad: { status: AdStatus; reserved: boolean; sold: boolean };
 }
 
+export function waitsForMe({ status, role, proposedBy }: OfferSituation): boolean {
+  return status === 'pending' && role !== proposedBy;
+}
+
+export function actorOf(action: OfferAction, { status, proposedBy, calledOff }: OfferSituation): Party {
+  const { by, callsOff } = OFFER_TRANSITIONS[action];
+  if (callsOff && (status === 'accepted' || calledOff)) return callsOff;
+  return by === 'proposer' ? proposedBy : otherParty(proposedBy);
+}
+
 /** Why this person cannot take this action now, or null if they can. */
-export function obstacleTo(action: OfferAction, { status, role, ad }: OfferSituation): string | null {
-  const { actor, from } = OFFER_TRANSITIONS[action];
+export function obstacleTo(action: OfferAction, offer: OfferSituation): string | null {
+  const { status, role, ad } = offer;
+  const actor = actorOf(action, offer);
   if (role !== actor) return `Only the ${actor} can ${action} this offer`;
-  if (!(from as readonly OfferStatus[]).includes(status)) return `This offer is already ${status}`;
+  if (status !== 'pending' && !(status === 'accepted' && OFFER_TRANSITIONS[action].callsOff))
+    return `This offer is already ${status}`;
   if (ad.sold) return 'This game is already sold';
-  if (action === 'accept' && !isOpen(ad.status)) return 'This ad is no longer available';
-  if (action === 'accept' && ad.reserved) return 'You have accepted another offer on this ad. Call that deal off first';
-  return null;
+  if (action === 'decline' || action === 'withdraw') return null;
+
+  if (action === 'counter' && offer.isPurchase) return 'A purchase at the fixed price cannot be countered';
+  if (!isOpen(ad.status)) return 'This ad is no longer available';
+  if (action !== 'accept' || !ad.reserved) return null;
+  return role === 'seller'
+    ? 'You have accepted another offer on this ad. Call that deal off first'
+    : 'The game is reserved for someone else. You can accept if that deal is called off';
+}
+
+/** From when the offer was accepted, and again from when its deal was completed. */
+export function isInRatingTime(offer: { acceptedAt: number | null; completedAt: number | null }, now: number): boolean {
+  return offer.acceptedAt !== null && now < (offer.completedAt ?? offer.acceptedAt) + RATING_DAYS * DAY;
 }
 
 export function allowedActions(situation: OfferSituation): OfferAction[] {

@@ -9,6 +9,8 @@ export const PAGE_PATHS = {
   SignIn: '/sign-in',
   Wizard: '/sell',
   Ad: '/ad/:id',
+  Conversation: '/conversation/:id',
+  Member: '/member/:id',
 } as const;
 
 export function adPath(id: string): string {

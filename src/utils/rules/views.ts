@@ -56,6 +56,13 @@ export type Delivery = CodeDelivery['delivery'];
 export const sessionView = z.object({ token: text, user: userView });
 export type Session = z.output<typeof sessionView>;
 
+/** What others go by. Only the latest rating from each person counts. */
+export const standingView = z.object({
+  deals: z.number(),
+  ratings: z.object({ positive: z.number(), negative: z.number() }),
+});
+export type Standing = z.output<typeof standingView>;
+
 export const gameSummaryView = z.object({
   id: text,
   title: text,
@@ -132,6 +139,7 @@ export const adView = cardView.extend({
   status: z.enum(AD_STATUSES),
   sellerId: text,
   sellerName: text,
+  sellerStanding: standingView,
   game: gameView,
   exchangeGameId: optionalText,
   exchangeGame: gameSummaryView.nullable(),
@@ -147,7 +155,13 @@ export const adView = cardView.extend({
   gallery: z.array(photoView),
   updatedAt: text,
   /** For the seller alone. */
-  own: expiryView.extend({ place: placeNameView, pendingOffers: z.number() }).nullable(),
+  own: expiryView
+    .extend({
+      place: placeNameView,
+      pendingOffers: z.number(),
+      deal: z.object({ offerId: text, buyerName: text }).nullable(),
+    })
+    .nullable(),
   /** The state of the viewer's own open offer on this ad. */
   myOfferStatus: z.enum(OFFER_STATUSES).nullable(),
 });
@@ -158,7 +172,20 @@ export const offerView = z.object({
   adId: text,
   buyerId: text,
   role: party,
+  proposedBy: party,
+  /** The offer that this one counters, and its payment. */
+  parentOfferId: optionalText,
+  parent: z.object({ amount: euros, topUpAmount: euros, topUpPayer: party.nullable() }).nullable(),
+  /** Made at a fixed price. */
+  isPurchase: z.boolean(),
+  /** The seller has said that the game went to this buyer. */
+  completed: z.boolean(),
+  canRate: z.boolean(),
+  myRating: z.object({ positive: z.boolean(), text }).nullable(),
+  /** Null once their account is deleted. */
+  otherId: optionalText,
   otherName: text,
+  otherStanding: standingView,
   contactEmail: text.optional(),
   status: z.enum(OFFER_STATUSES),
   /** Declined or withdrawn after it had been accepted. */
@@ -191,5 +218,12 @@ export const offerView = z.object({
 });
 export type Offer = z.output<typeof offerView>;
 
-export const inboxView = z.object({ pending: z.number() });
+export const inboxView = z.object({
+  /** Offers that wait for the member's answer: in all, and in each box. */
+  pending: z.number(),
+  received: z.number(),
+  sent: z.number(),
+  /** Conversations with unread messages. */
+  unread: z.number(),
+});
 export type Inbox = z.output<typeof inboxView>;
