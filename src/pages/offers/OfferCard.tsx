@@ -1,9 +1,11 @@
 import { memo, type ReactNode, useState } from 'react';
-import { Linking, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { GameRow } from '../../components/GameRow';
 import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Layout';
+import { ContactLink } from '../../components/offer/ContactLink';
+import { OfferButtons } from '../../components/offer/OfferButtons';
 import { TermList } from '../../components/TermList';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -15,7 +17,6 @@ import { describeTerms } from '../../utils/rules/offerWording';
 import type { Offer } from '../../utils/rules/views';
 import { RADIUS, SPACE } from '../../utils/theme/tokens';
 import { themed } from '../../utils/theme/useTheme';
-import { OfferButtons } from './OfferButtons';
 
 const STATES = {
   pending: { label: 'Pending', tone: 'accent' },
@@ -32,15 +33,11 @@ const AD_NOTES = { active: null, paused: 'Ad paused', sold: 'Sold', hidden: 'Ad 
 export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer }): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { ad, otherName, contactEmail } = offer;
+  const { ad, otherName } = offer;
   const adNote = AD_NOTES[ad.sold ? 'sold' : ad.status] ?? (ad.reserved && 'Reserved');
   // When the other side withdraws, the card loses its buttons, and must not pull the next one's under a finger.
   const [pending, setPending] = useState({ width: 0, height: 0 });
   const { width } = useWindowDimensions();
-  const write = (address: string): unknown =>
-    Linking.openURL(
-      `mailto:${encodeURIComponent(address).replace('%40', '@')}?subject=${encodeURIComponent(ad.title)}`,
-    );
 
   return (
     <Stack
@@ -73,19 +70,7 @@ export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer }): R
           {offer.message}
         </Text>
       )}
-      {contactEmail && (
-        <Touchable role="link" onPress={() => write(contactEmail)} style={styles.contact}>
-          <Icon name="mail" tone="exchange" />
-          <Stack fill>
-            <Text size="small" tone="muted">
-              {`Write to ${otherName}${ad.sold ? '' : ' to arrange the handover'}`}
-            </Text>
-            <Text strong tone="exchange" selectable>
-              {contactEmail}
-            </Text>
-          </Stack>
-        </Touchable>
-      )}
+      <ContactLink offer={offer} />
       {offer.role === 'seller' && offer.status === 'accepted' && isOpen(ad.status) && (
         <Text size="small" tone="muted">
           After the handover, open the ad and mark it sold.
@@ -99,13 +84,4 @@ export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer }): R
 const useStyles = themed(colors => ({
   card: { padding: SPACE.l, borderRadius: RADIUS.sheet, backgroundColor: colors.surface },
   message: { padding: SPACE.m, borderRadius: RADIUS.cover, backgroundColor: colors.fill },
-  contact: {
-    padding: SPACE.m,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.m,
-    borderRadius: RADIUS.cover,
-    borderWidth: 1,
-    borderColor: colors.exchange,
-  },
 }));

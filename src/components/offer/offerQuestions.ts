@@ -1,4 +1,4 @@
-import type { Question } from '../../components/ConfirmSheet';
+import type { Question } from '../ConfirmSheet';
 import type { OfferAction } from '../../utils/rules/offerStates';
 import type { Offer } from '../../utils/rules/views';
 

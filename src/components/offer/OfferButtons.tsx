@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { GameRow } from '../../components/GameRow';
-import { Row } from '../../components/Layout';
-import { TermList } from '../../components/TermList';
+import { Button } from '../Button';
+import { ConfirmSheet } from '../ConfirmSheet';
+import { GameRow } from '../GameRow';
+import { Row } from '../Layout';
+import { TermList } from '../TermList';
 import { apiError } from '../../utils/api/http';
 import { useAnswerOfferMutation } from '../../utils/api/offers';
 import { toastError } from '../../utils/device/toast';

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+import type { Offer } from '../../utils/rules/views';
+import { RADIUS, SPACE } from '../../utils/theme/tokens';
+import { themed } from '../../utils/theme/useTheme';
+import { Icon } from '../Icon';
+import { Stack } from '../Layout';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+/** The other party's e-mail address, or nothing while the offer does not show it. */
+export function ContactLink({ offer: { ad, otherName, contactEmail } }: { offer: Offer }): ReactNode {
+  const styles = useStyles();
+  if (!contactEmail) return null;
+  const address = encodeURIComponent(contactEmail).replace('%40', '@');
+
+  return (
+    <Touchable
+      role="link"
+      onPress={() => Linking.openURL(`mailto:${address}?subject=${encodeURIComponent(ad.title)}`)}
+      style={styles.contact}
+    >
+      <Icon name="mail" tone="exchange" />
+      <Stack fill>
+        <Text size="small" tone="muted">
+          {`Write to ${otherName}${ad.sold ? '' : ' to arrange the handover'}`}
+        </Text>
+        <Text strong tone="exchange" selectable>
+          {contactEmail}
+        </Text>
+      </Stack>
+    </Touchable>
+  );
+}
+
+const useStyles = themed(colors => ({
+  contact: {
+    padding: SPACE.m,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+    borderRadius: RADIUS.cover,
+    borderWidth: 1,
+    borderColor: colors.exchange,
+  },
+}));
