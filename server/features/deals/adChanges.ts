@@ -55,7 +55,13 @@ function acceptedOffers({ db }: Context, adId: number) {
 }
 
 /** `offerId` is the deal that the seller says it went to, null for none, or undefined for whichever is accepted. */
-export function sellAd(outer: Context, id: number, sellerId: number, offerId?: number | null): Promise<void> {
+export function sellAd(
+  outer: Context,
+  id: number,
+  sellerId: number,
+  offerId?: number | null,
+  seenOfferId?: number | null,
+): Promise<void> {
   return inTransaction(outer, async context => {
     const ad = await findOwnAd(context, id, sellerId);
     const deal = (await acceptedOffers(context, id)).at(0);
@@ -63,6 +69,8 @@ export function sellAd(outer: Context, id: number, sellerId: number, offerId?: n
     if (offerId && offerId !== deal?.id)
       throw conflict('That deal has been called off. Check the ad, then mark it sold again');
     if (!deal) return;
+    if (seenOfferId !== undefined && seenOfferId !== deal.id)
+      throw conflict('An offer on this ad has just been accepted. Say whether the game went to that buyer');
     if (offerId === null) return moveOffers(context, [deal], 'decline', 'seller', 'The game was sold to someone else.');
     await completeDeal(context, deal);
   });

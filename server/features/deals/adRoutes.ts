@@ -60,7 +60,7 @@ export function adChangeRoutes(api: Api, context: Context): void {
     '/ads/:id/sold',
     { config: WRITE_RATE, schema: { ...oneAd, body: saleInput } },
     async ({ params, memberId, body }) => {
-      await sellAd(context, params.id, memberId, body.offerId);
+      await sellAd(context, params.id, memberId, body.offerId, body.seenOfferId);
       return readAd(context, params.id, memberId);
     },
   );

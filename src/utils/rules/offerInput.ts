@@ -102,8 +102,13 @@ export function counterMismatches(counter: CounterInput, offer: Offer): FieldErr
   return isSame ? { topUpAmount: 'Change the top-up, or accept the offer' } : {};
 }
 
-/** `offerId` is the accepted offer that the game went to, or null for someone else. Left out, it is any accepted offer. */
+const dealField = idField('Give the id of the accepted offer, or null').nullish();
+
+/**
+ * `offerId` is the accepted offer that the game went to, or null for someone else. Left out, it is any accepted offer.
+ * `seenOfferId` is the one that the seller knew of, so that a later deal is not called off unasked.
+ */
 export const saleInput = z
-  .object({ offerId: idField('Give the id of the accepted offer, or null').nullish() })
+  .object({ offerId: dealField, seenOfferId: dealField })
   .nullish()
-  .transform(input => ({ offerId: input?.offerId }));
+  .transform(input => ({ offerId: input?.offerId, seenOfferId: input?.seenOfferId }));
