@@ -11,7 +11,7 @@ import { column, useIsWide } from '../../utils/theme/useTheme';
 
 interface Props {
   ad: Ad;
-  note?: string;
+  note?: ReactNode;
   /** Apart from the buttons, so that it stays open when a change of width moves them. */
   sheet?: ReactNode;
   /** The buttons. */
@@ -23,10 +23,12 @@ export function AdLayout({ ad, note, sheet, children }: Props): ReactNode {
   const isWide = useIsWide();
   const actions = (
     <Stack gap="s">
-      {note && (
+      {typeof note === 'string' ? (
         <Text size="small" tone="muted">
           {note}
         </Text>
+      ) : (
+        note
       )}
       {children && <Row wrap>{children}</Row>}
     </Stack>

@@ -5,27 +5,19 @@ import { useChangeAdMutation } from '../../utils/api/ads';
 import { api } from '../../utils/api/api';
 import { apiError } from '../../utils/api/http';
 import { toast, toastError } from '../../utils/device/toast';
-import { pendingText } from '../../utils/format/ad';
-import { longDate } from '../../utils/format/time';
 import { showTab, useAppNavigation } from '../../utils/navigation/routes';
 import { canChangeAd, isOpen, type OwnerAction } from '../../utils/rules/adStates';
-import { dotted } from '../../utils/rules/adWording';
 import type { Ad } from '../../utils/rules/views';
 import { draftDiscarded, editDraftId } from '../../utils/state/drafts';
 import { useAppDispatch } from '../../utils/state/store';
 import { AdLayout } from './AdLayout';
-import { type FinalAction, ownerQuestion } from './ownerQuestions';
+import { MarkSoldSheet } from './MarkSoldSheet';
+import { OwnerNote } from './OwnerNote';
+import { deleteQuestion } from './ownerQuestions';
+
+type FinalAction = 'sold' | 'delete';
 
 const DONE = { pause: 'Ad paused', resume: 'Ad is live again', sold: 'Marked as sold', delete: 'Ad deleted' };
-
-function ownerNote({ status, own }: Ad): string {
-  if (status === 'hidden') return 'The marketplace took this ad down';
-  return dotted(
-    own?.pendingOffers ? pendingText(own.pendingOffers) : 'Your ad',
-    own?.expiresAt && `Expires on ${longDate(own.expiresAt)}`,
-    own?.expiredAt && `Expired on ${longDate(own.expiredAt)}`,
-  );
-}
 
 export function OwnerView({ ad }: { ad: Ad }): ReactNode {
   const dispatch = useAppDispatch();
@@ -40,19 +32,29 @@ export function OwnerView({ ad }: { ad: Ad }): ReactNode {
     setAsking(action);
   }
 
-  async function act(action: OwnerAction): Promise<void> {
-    const { error } = await changeAd({ id, action });
-    if (error) return toastError(apiError(error).message);
+  function finish(action: OwnerAction): void {
     toast(DONE[action]);
     if (action === 'sold' || action === 'delete') dispatch(draftDiscarded(editDraftId(id)));
     if (action === 'delete') showTab(navigation, { screen: 'MyAds' });
   }
 
-  const sheet = asking && (
-    <ConfirmSheet {...ownerQuestion(asking, ad)} onConfirm={() => act(asking)} onClose={() => setAsking(null)} />
+  async function act(action: Exclude<OwnerAction, 'sold'>): Promise<void> {
+    const { error } = await changeAd({ id, action });
+    if (error) toastError(apiError(error).message);
+    else finish(action);
+  }
+
+  const close = (): void => setAsking(null);
+  const sheet = (
+    <>
+      {asking === 'delete' && <ConfirmSheet {...deleteQuestion(ad)} onConfirm={() => act('delete')} onClose={close} />}
+      {asking === 'sold' && canChangeAd(status, 'sold') && (
+        <MarkSoldSheet ad={ad} onSold={() => finish('sold')} onClose={close} />
+      )}
+    </>
   );
   return (
-    <AdLayout ad={ad} sheet={sheet} note={ownerNote(ad)}>
+    <AdLayout ad={ad} sheet={sheet} note={<OwnerNote ad={ad} />}>
       {isOpen(status) && (
         <Button grow look="secondary" label="Edit" onPress={() => navigation.navigate('Wizard', { ad: id })} />
       )}

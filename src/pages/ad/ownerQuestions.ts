@@ -1,32 +1,53 @@
+// Each question says what is lost, and who will be told.
 import type { Question } from '../../components/ConfirmSheet';
 import { pendingText } from '../../utils/format/ad';
 import { isOpen } from '../../utils/rules/adStates';
 import type { Ad } from '../../utils/rules/views';
 
-export type FinalAction = 'sold' | 'delete';
-
-/** Says what is lost, and who will be told. */
-export function ownerQuestion(action: FinalAction, { status, reserved, own }: Ad): Question {
+function withDeclinedOffers({ own }: Ad, ...sentences: (string | false)[]): string {
   const pending = own?.pendingOffers ?? 0;
   const declined = pending > 0 && `Your ${pendingText(pending)} ${pending === 1 ? 'is' : 'are'} declined by e-mail.`;
-  const consequence = (...sentences: (string | false)[]): string => [...sentences, declined].filter(Boolean).join(' ');
-  if (action === 'sold') {
+  return [...sentences, declined].filter(Boolean).join(' ');
+}
+
+interface SaleQuestion {
+  title: string;
+  paragraphs: string[];
+  /** `offerId` is the deal that the answer completes. */
+  answers: { label: string; offerId: string | null }[];
+}
+
+export function saleQuestion(ad: Ad): SaleQuestion {
+  const deal = ad.own?.deal;
+  if (!deal) {
     return {
       title: 'Mark as sold?',
-      consequence: consequence(
-        'The ad leaves Browse for good.',
-        reserved && 'The deal that you accepted becomes final.',
-      ),
-      confirmLabel: 'Mark sold',
+      paragraphs: [withDeclinedOffers(ad, 'The ad leaves Browse for good.')],
+      answers: [{ label: 'Mark sold', offerId: null }],
     };
   }
-  const endsDeal = reserved && isOpen(status);
+  return {
+    title: `Did the game go to ${deal.buyerName}?`,
+    paragraphs: [
+      `If so, your deal is complete, and final. If not, it is called off and ${deal.buyerName} gets an e-mail.`,
+      withDeclinedOffers(ad, 'Either way, the ad leaves Browse for good.'),
+    ],
+    answers: [
+      { label: `Yes, to ${deal.buyerName}`, offerId: deal.offerId },
+      { label: 'No, to someone else', offerId: null },
+    ],
+  };
+}
+
+export function deleteQuestion(ad: Ad): Question {
+  const endsDeal = ad.reserved && isOpen(ad.status);
   return {
     title: endsDeal ? 'Delete this ad and call off its deal?' : 'Delete this ad?',
-    consequence: consequence(
+    consequence: withDeclinedOffers(
+      ad,
       'The ad and its photos are erased.',
       endsDeal &&
-        'The buyer whose offer you accepted gets an e-mail, and no longer sees your e-mail address. If you have handed the game over, mark it sold first.',
+        'The buyer you agreed with gets an e-mail, and no longer sees your e-mail address. If you have handed the game over, mark it sold first.',
     ),
     confirmLabel: 'Delete',
     isDestructive: true,

@@ -35,11 +35,15 @@ export const adsApi = api.injectEndpoints({
       }),
       providesTags: ['Ad'],
     }),
-    changeAd: build.mutation<unknown, { id: string; action: OwnerAction }>({
+    changeAd: build.mutation<unknown, { id: string; action: Exclude<OwnerAction, 'sold'> }>({
       query: ({ id, action }) =>
         action === 'delete'
           ? { method: 'DELETE', path: `/ads/${id}` }
           : { method: 'POST', path: `/ads/${id}/${action}` },
+      invalidatesTags: TAGS,
+    }),
+    sellAd: build.mutation<unknown, { id: string; offerId: string | null; seenOfferId: string | null }>({
+      query: ({ id, ...body }) => ({ method: 'POST', path: `/ads/${id}/sold`, body }),
       invalidatesTags: TAGS,
     }),
     renewAds: build.mutation<unknown, void>({
@@ -49,5 +53,11 @@ export const adsApi = api.injectEndpoints({
   }),
 });
 
-export const { useSearchInfiniteQuery, useMyAdsInfiniteQuery, useAdQuery, useChangeAdMutation, useRenewAdsMutation } =
-  adsApi;
+export const {
+  useSearchInfiniteQuery,
+  useMyAdsInfiniteQuery,
+  useAdQuery,
+  useChangeAdMutation,
+  useSellAdMutation,
+  useRenewAdsMutation,
+} = adsApi;

@@ -1,0 +1,55 @@
+import { type ReactNode, useState } from 'react';
+import { Button } from '../../components/Button';
+import { BottomBar, FormScroll } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { useSellAdMutation } from '../../utils/api/ads';
+import type { Ad } from '../../utils/rules/views';
+import { useSubmit } from '../../utils/state/useSubmit';
+import { saleQuestion } from './ownerQuestions';
+
+interface Props {
+  ad: Ad;
+  onSold: () => void;
+  onClose: () => void;
+}
+
+/** The server refuses an answer about any deal but the present one. The ad is then read again, and the sheet asks anew. */
+export function MarkSoldSheet({ ad, onSold, onClose }: Props): ReactNode {
+  const [sellAd] = useSellAdMutation();
+  const { busy, failure, submit } = useSubmit();
+  const [chosen, setChosen] = useState<string | null>(null);
+  const { title, paragraphs, answers } = saleQuestion(ad);
+
+  const sell = (offerId: string | null): void =>
+    submit(async () => {
+      setChosen(offerId);
+      await sellAd({ id: ad.id, offerId, seenOfferId: ad.own?.deal?.offerId ?? null }).unwrap();
+      onSold();
+      onClose();
+    });
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <FormScroll>
+        {paragraphs.map(paragraph => (
+          <Text key={paragraph}>{paragraph}</Text>
+        ))}
+        <Notice isError>{failure}</Notice>
+      </FormScroll>
+      <BottomBar>
+        {answers.map(({ label, offerId }, index) => (
+          <Button
+            key={label}
+            look={index === 0 ? 'primary' : 'secondary'}
+            label={label}
+            busy={busy && chosen === offerId}
+            onPress={() => sell(offerId)}
+          />
+        ))}
+        <Button look="quiet" label="Cancel" onPress={onClose} />
+      </BottomBar>
+    </Sheet>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Stack } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { pendingText } from '../../utils/format/ad';
+import { longDate } from '../../utils/format/time';
+import { showTab, useAppNavigation } from '../../utils/navigation/routes';
+import { dotted } from '../../utils/rules/adWording';
+import type { Ad } from '../../utils/rules/views';
+import { SPACE, TOUCH_TARGET } from '../../utils/theme/tokens';
+
+/** How the ad stands. While it has offers or a deal, this leads to them. */
+export function OwnerNote({ ad: { id, status, own } }: { ad: Ad }): ReactNode {
+  const navigation = useAppNavigation();
+  const dates = dotted(
+    own?.expiresAt && `Expires on ${longDate(own.expiresAt)}`,
+    own?.expiredAt && `Expired on ${longDate(own.expiredAt)}`,
+  );
+  const offers = dotted(
+    own?.deal && `${status === 'sold' ? 'Sold to' : 'Reserved for'} ${own.deal.buyerName}`,
+    own?.pendingOffers ? pendingText(own.pendingOffers) : null,
+  );
+  if (status === 'hidden' || !offers) {
+    return (
+      <Text size="small" tone="muted">
+        {status === 'hidden' ? 'The marketplace took this ad down' : dotted('Your ad', dates)}
+      </Text>
+    );
+  }
+  return (
+    <Touchable
+      role="link"
+      onPress={() => showTab(navigation, { screen: 'Offers', params: { box: 'received', ad: id } })}
+      style={styles.link}
+    >
+      <Stack fill>
+        <Text size="small" tone="muted">
+          <Text size="small" strong tone="accent">
+            {offers}
+          </Text>
+          {dates && ` · ${dates}`}
+        </Text>
+      </Stack>
+      <Icon name="chevron-right" tone="accent" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+});
