@@ -2,18 +2,27 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SPACE, TOUCH_TARGET } from '../utils/theme/tokens';
 import { column, themed } from '../utils/theme/useTheme';
+import { Count } from './Count';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props<Tab extends string> {
   labels: Record<Tab, string>;
+  /** How many things wait in each. */
+  counts?: Record<Tab, number>;
   value: Tab;
   onChange: (tab: Tab) => void;
   width?: 'page' | 'form';
 }
 
-export function Segments<Tab extends string>({ labels, value, onChange, width = 'page' }: Props<Tab>): ReactNode {
+export function Segments<Tab extends string>({
+  labels,
+  counts,
+  value,
+  onChange,
+  width = 'page',
+}: Props<Tab>): ReactNode {
   const styles = useStyles();
   return (
     <View style={[column(width), styles.frame]}>
@@ -22,13 +31,17 @@ export function Segments<Tab extends string>({ labels, value, onChange, width = 
           <Touchable
             key={tab}
             role="tab"
+            aria-label={counts?.[tab] ? `${labels[tab]}, ${counts[tab]} waiting` : undefined}
             aria-selected={tab === value}
             onPress={() => onChange(tab)}
             style={[styles.segment, tab === value && styles.selected]}
           >
-            <Text strong tone={tab === value ? 'accent' : 'muted'}>
-              {labels[tab]}
-            </Text>
+            <View>
+              <Text strong tone={tab === value ? 'accent' : 'muted'}>
+                {labels[tab]}
+              </Text>
+              <Count count={counts?.[tab] ?? 0} style={styles.count} />
+            </View>
           </Touchable>
         ))}
       </Row>
@@ -49,5 +62,7 @@ const useStyles = themed(colors => ({
     borderBottomWidth: 3,
     borderColor: 'transparent',
   },
+  // Out of the flow, so that a count that comes or goes moves no label.
+  count: { position: 'absolute', top: -SPACE.s, left: '100%' },
   selected: { borderColor: colors.accent },
 }));

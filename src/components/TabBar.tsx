@@ -5,11 +5,13 @@ import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LIVE, useInboxQuery } from '../utils/api/offers';
 import { showTab, type TabParams, useAppNavigation } from '../utils/navigation/routes';
+import type { Inbox } from '../utils/rules/views';
 import { useUser } from '../utils/state/store';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../utils/theme/tokens';
 import { column, themed, useIsWide } from '../utils/theme/useTheme';
 import { AccountButton } from './account/AccountButton';
 import { Button } from './Button';
+import { Count } from './Count';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -24,13 +26,18 @@ export const TABS: Record<keyof TabParams, { title: string; icon: IconName }> = 
 
 type TabName = keyof TabParams;
 
+/** A tab opens as it was left. Offers gets a fresh address that names no box, and so opens where something waits. */
+const freshParams = (name: TabName): object | undefined => (name === 'Offers' ? {} : undefined);
+
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const current = state.routes[state.index].name;
   function open(name: TabName): void {
     const target = state.routes.find(route => route.name === name)?.key;
     navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-    navigation.dispatch(CommonActions.navigate(name, undefined, { merge: true }));
+    const params = name === current ? undefined : freshParams(name);
+    navigation.dispatch(CommonActions.navigate(name, params, { merge: !params }));
   }
-  return <Bar current={state.routes[state.index].name} onOpen={open} />;
+  return <Bar current={current} onOpen={open} />;
 }
 
 /** A desktop's tabs, to put above a Screen that lies over the real ones. */
@@ -45,7 +52,7 @@ export function TopNavigation(): ReactNode {
   // Both the bar and the Screen leave room for the status bar, which needs it once.
   return (
     <View {...reach} style={{ marginBottom: -top, zIndex: 1 }}>
-      <Bar onOpen={screen => showTab(navigation, { screen })} />
+      <Bar onOpen={screen => showTab(navigation, { screen, params: freshParams(screen) })} />
     </View>
   );
 }
@@ -56,7 +63,7 @@ function Bar({ current, onOpen }: { current?: string; onOpen: (name: TabName) =>
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
-  const pending = usePendingOffers(current);
+  const inbox = useInbox(current);
   const sell = (): void => navigation.navigate('Wizard');
 
   const tabs = (Object.keys(TABS) as TabName[]).map(name => (
@@ -64,7 +71,7 @@ function Bar({ current, onOpen }: { current?: string; onOpen: (name: TabName) =>
       key={name}
       {...TABS[name]}
       isCurrent={name === current}
-      count={name === 'Offers' ? pending : 0}
+      inbox={name === 'Offers' ? inbox : undefined}
       onPress={() => onOpen(name)}
     />
   ));
@@ -101,44 +108,39 @@ function Bar({ current, onOpen }: { current?: string; onOpen: (name: TabName) =>
   );
 }
 
-function usePendingOffers(currentTab?: string): number {
+function useInbox(currentTab?: string): Inbox | undefined {
   const isMember = useUser() !== null;
   const { currentData, refetch, isUninitialized } = useInboxQuery(undefined, { ...LIVE, skip: !isMember });
   useEffect(() => {
     if (!isUninitialized) void refetch();
   }, [currentTab, isUninitialized, refetch]);
-  return isMember ? (currentData?.pending ?? 0) : 0;
+  return isMember ? currentData : undefined;
 }
 
 interface TabProps {
   title: string;
   icon: IconName;
   isCurrent: boolean;
-  count: number;
+  inbox?: Inbox;
   onPress: () => void;
 }
 
-function Tab({ title, icon, isCurrent, count, onPress }: TabProps): ReactNode {
+function Tab({ title, icon, isCurrent, inbox, onPress }: TabProps): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
+  const { pending = 0, unread = 0 } = inbox ?? {};
   const tone = isCurrent ? 'accent' : 'muted';
   const state = Platform.OS === 'web' ? { 'aria-current': isCurrent && 'page' } : { 'aria-selected': isCurrent };
   return (
     <Touchable
-      aria-label={count ? `${title}, ${count} pending` : title}
+      aria-label={[title, pending && `${pending} pending`, unread && `${unread} unread`].filter(Boolean).join(', ')}
       {...state}
       onPress={onPress}
       style={isWide ? styles.wideTab : styles.tab}
     >
       <View style={styles.icon}>
         <Icon name={icon} size={22} tone={tone} />
-        {count > 0 && (
-          <View style={styles.count}>
-            <Text size="caption" strong tone="onAccent" maxFontSizeMultiplier={1}>
-              {count > 99 ? '99+' : count}
-            </Text>
-          </View>
-        )}
+        <Count count={pending + unread} style={styles.count} />
       </View>
       <Text size={isWide ? 'small' : 'caption'} strong tone={tone} maxFontSizeMultiplier={1.3}>
         {title}
@@ -171,15 +173,5 @@ const useStyles = themed(colors => ({
     borderRadius: RADIUS.full,
     backgroundColor: colors.accent,
   },
-  count: {
-    position: 'absolute',
-    top: -2,
-    left: 13,
-    minWidth: 18,
-    paddingHorizontal: SPACE.xs,
-    paddingVertical: 1,
-    alignItems: 'center',
-    borderRadius: RADIUS.full,
-    backgroundColor: colors.danger,
-  },
+  count: { position: 'absolute', top: -2, left: 13 },
 }));

@@ -1,31 +1,53 @@
 import { type ReactNode, useState } from 'react';
+import { apiError } from '../../utils/api/http';
+import { type AnswerAction, useAnswerOfferMutation } from '../../utils/api/offers';
+import { toastError } from '../../utils/device/toast';
+import { copyFacts } from '../../utils/rules/adWording';
+import { allowedActions, obstacleTo, type OfferAction, waitsForMe } from '../../utils/rules/offerStates';
+import { describeTerms } from '../../utils/rules/offerWording';
+import type { Offer } from '../../utils/rules/views';
 import { Button } from '../Button';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { GameRow } from '../GameRow';
 import { Row } from '../Layout';
 import { TermList } from '../TermList';
-import { apiError } from '../../utils/api/http';
-import { useAnswerOfferMutation } from '../../utils/api/offers';
-import { toastError } from '../../utils/device/toast';
-import { copyFacts } from '../../utils/rules/adWording';
-import { allowedActions, type OfferAction } from '../../utils/rules/offerStates';
-import { describeTerms } from '../../utils/rules/offerWording';
-import type { Offer } from '../../utils/rules/views';
+import { Text } from '../Text';
+import { type CounterForm, newCounterForm } from './counterForm';
+import { CounterSheet } from './CounterSheet';
 import { questionFor } from './offerQuestions';
 
 export function OfferButtons({ offer }: { offer: Offer }): ReactNode {
   const [answerOffer] = useAnswerOfferMutation();
   // The offer as it was when the question opened: an answer is never applied to a state that came later.
   const [asking, setAsking] = useState<{ offer: Offer; action: OfferAction } | null>(null);
+  // Held here by the offer's id, so that what was typed outlives a closed sheet.
+  const [counters, setCounters] = useState<Record<string, CounterForm>>({});
   const actions = allowedActions(offer).reverse();
+  const whyNoAccept = waitsForMe(offer) && obstacleTo('accept', offer);
+  const close = (): void => setAsking(null);
 
-  async function answer(asked: NonNullable<typeof asking>): Promise<void> {
-    const { error } = await answerOffer(asked);
+  async function answer(asked: Offer, action: AnswerAction): Promise<void> {
+    const { error } = await answerOffer({ offer: asked, action });
     if (error) toastError(apiError(error).message);
+  }
+
+  function sheetFor(asked: Offer, action: OfferAction): ReactNode {
+    if (action === 'counter') {
+      const form = counters[asked.id] ?? newCounterForm(asked);
+      const change = (changes: Partial<CounterForm>): void => setCounters({ [asked.id]: { ...form, ...changes } });
+      return <CounterSheet offer={asked} form={form} onChange={change} onClose={close} />;
+    }
+    return (
+      <ConfirmSheet {...questionFor(action, asked)} onConfirm={() => answer(asked, action)} onClose={close}>
+        <GameRow game={asked.ad} platformId={asked.ad.platformId} facts={copyFacts(asked.ad)} />
+        <TermList terms={describeTerms(asked)} />
+      </ConfirmSheet>
+    );
   }
 
   return (
     <>
+      {whyNoAccept && <Text size="small" tone="muted">{`${whyNoAccept}.`}</Text>}
       {actions.length > 0 && (
         <Row wrap>
           {actions.map(action => (
@@ -33,22 +55,13 @@ export function OfferButtons({ offer }: { offer: Offer }): ReactNode {
               key={action}
               grow
               look={action === 'accept' ? 'primary' : 'secondary'}
-              label={questionFor(action, offer).confirmLabel}
+              label={action === 'counter' ? 'Counter' : questionFor(action, offer).confirmLabel}
               onPress={() => setAsking({ offer, action })}
             />
           ))}
         </Row>
       )}
-      {asking && (
-        <ConfirmSheet
-          {...questionFor(asking.action, asking.offer)}
-          onConfirm={() => answer(asking)}
-          onClose={() => setAsking(null)}
-        >
-          <GameRow game={offer.ad} platformId={offer.ad.platformId} facts={copyFacts(offer.ad)} />
-          <TermList terms={describeTerms(offer)} />
-        </ConfirmSheet>
-      )}
+      {asking && sheetFor(asking.offer, asking.action)}
     </>
   );
 }

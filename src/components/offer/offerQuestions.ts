@@ -1,25 +1,28 @@
-import type { Question } from '../ConfirmSheet';
-import type { OfferAction } from '../../utils/rules/offerStates';
+import type { AnswerAction } from '../../utils/api/offers';
 import type { Offer } from '../../utils/rules/views';
+import type { Question } from '../ConfirmSheet';
+
+const LABELS = { accept: 'Accept', decline: 'Decline', withdraw: 'Withdraw' };
 
 /** No answer to an offer can be taken back, so each is confirmed first. */
-export function questionFor(action: OfferAction, { status, otherName }: Offer): Question {
+export function questionFor(action: AnswerAction, { status, role, otherName, parent }: Offer): Question {
+  const told = `${otherName} gets an e-mail`;
+  const reserved = `reserved for ${role === 'buyer' ? 'you' : 'them'}`;
   if (status === 'accepted') {
     return {
       title: 'Call this deal off?',
-      consequence: `${otherName} gets an e-mail, and the ad is no longer reserved.`,
+      consequence: `${told}, and the game is no longer ${reserved}.`,
       confirmLabel: 'Call off',
       cancelLabel: 'Keep the deal',
       isDestructive: true,
     };
   }
-  const told = `${otherName} gets an e-mail`;
-  const confirmLabel = { accept: 'Accept', counter: 'Counter', decline: 'Decline', withdraw: 'Withdraw' }[action];
+  const ending = parent ? `${told}, and the negotiation ends. Earlier offers do not come back.` : `${told}.`;
   return {
-    title: `${confirmLabel} this offer?`,
+    title: `${LABELS[action]} this ${parent ? 'counter-offer' : 'offer'}?`,
     consequence:
-      action === 'accept' ? `${told} and the ad is reserved. You see each other’s e-mail address.` : `${told}.`,
-    confirmLabel,
+      action === 'accept' ? `${told}, and the game is ${reserved}. You see each other’s e-mail address.` : ending,
+    confirmLabel: LABELS[action],
     cancelLabel: 'Not now',
     isDestructive: action !== 'accept',
   };

@@ -1,40 +1,42 @@
 import { memo, type ReactNode, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { Badge } from '../../components/Badge';
 import { GameRow } from '../../components/GameRow';
 import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Layout';
+import { MemberLink } from '../../components/MemberLink';
+import { MessageButton } from '../../components/MessageButton';
 import { ContactLink } from '../../components/offer/ContactLink';
+import { OfferBadge } from '../../components/offer/OfferBadge';
 import { OfferButtons } from '../../components/offer/OfferButtons';
+import { RateDeal } from '../../components/RateDeal';
 import { TermList } from '../../components/TermList';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { counteredText } from '../../utils/format/offer';
 import { age } from '../../utils/format/time';
 import { useAppNavigation } from '../../utils/navigation/routes';
 import { isOpen } from '../../utils/rules/adStates';
 import { copyFacts, dotted } from '../../utils/rules/adWording';
 import { describeTerms } from '../../utils/rules/offerWording';
 import type { Offer } from '../../utils/rules/views';
-import { RADIUS, SPACE } from '../../utils/theme/tokens';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../../utils/theme/tokens';
 import { themed } from '../../utils/theme/useTheme';
 
-const STATES = {
-  pending: { label: 'Pending', tone: 'accent' },
-  accepted: { label: 'Accepted', tone: 'exchange' },
-  declined: { label: 'Declined', tone: 'fill' },
-  countered: { label: 'Countered', tone: 'fill' },
-  withdrawn: { label: 'Withdrawn', tone: 'fill' },
-  expired: { label: 'Expired', tone: 'fill' },
-} as const;
-const CALLED_OFF = { label: 'Called off', tone: 'fill' } as const;
-
 const AD_NOTES = { active: null, paused: 'Ad paused', sold: 'Sold', hidden: 'Ad taken down', deleted: 'Ad deleted' };
+
+function nextStep({ status, role, proposedBy, otherName, ad }: Offer): string | null {
+  if (status === 'pending' && role === proposedBy) return `Waiting for ${otherName} to answer.`;
+  if (status === 'accepted' && role === 'seller' && isOpen(ad.status))
+    return 'After the handover, open the ad and mark it sold.';
+  return null;
+}
 
 export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer }): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { ad, otherName } = offer;
+  const { ad } = offer;
   const adNote = AD_NOTES[ad.sold ? 'sold' : ad.status] ?? (ad.reserved && 'Reserved');
+  const [countered, next] = [counteredText(offer), nextStep(offer)];
   // When the other side withdraws, the card loses its buttons, and must not pull the next one's under a finger.
   const [pending, setPending] = useState({ width: 0, height: 0 });
   const { width } = useWindowDimensions();
@@ -50,11 +52,9 @@ export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer }): R
     >
       <Row>
         <Stack fill>
-          <Text size="small" tone="muted">
-            {dotted(`${offer.role === 'seller' ? 'From' : 'To'} ${otherName}`, age(offer.createdAt))}
-          </Text>
+          <MemberLink id={offer.otherId} name={offer.otherName} standing={offer.otherStanding} />
         </Stack>
-        <Badge {...(offer.calledOff ? CALLED_OFF : STATES[offer.status])} />
+        <OfferBadge offer={offer} />
       </Row>
       <Touchable role="link" onPress={() => navigation.navigate('Ad', { id: offer.adId })}>
         <GameRow
@@ -64,6 +64,7 @@ export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer }): R
           trailing={<Icon name="chevron-right" tone="muted" />}
         />
       </Touchable>
+      {countered && <Text size="small">{`${countered}.`}</Text>}
       <TermList terms={describeTerms(offer)} />
       {offer.message !== '' && (
         <Text size="small" selectable style={styles.message}>
@@ -71,17 +72,25 @@ export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer }): R
         </Text>
       )}
       <ContactLink offer={offer} />
-      {offer.role === 'seller' && offer.status === 'accepted' && isOpen(ad.status) && (
+      {next && (
         <Text size="small" tone="muted">
-          After the handover, open the ad and mark it sold.
+          {next}
         </Text>
       )}
       <OfferButtons offer={offer} />
+      <RateDeal offer={offer} />
+      <Row style={styles.foot}>
+        <Text size="small" tone="muted">
+          {age(offer.createdAt)}
+        </Text>
+        <MessageButton offer={offer} />
+      </Row>
     </Stack>
   );
 });
 
 const useStyles = themed(colors => ({
-  card: { padding: SPACE.l, borderRadius: RADIUS.sheet, backgroundColor: colors.surface },
+  card: { padding: SPACE.l, paddingBottom: SPACE.xs, borderRadius: RADIUS.sheet, backgroundColor: colors.surface },
   message: { padding: SPACE.m, borderRadius: RADIUS.cover, backgroundColor: colors.fill },
+  foot: { minHeight: TOUCH_TARGET, marginTop: 'auto', justifyContent: 'space-between' },
 }));

@@ -1,43 +1,57 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { PagedQuery } from '../../components/PagedList';
 import type { Page } from '../../utils/rules/paging';
 import type { Offer } from '../../utils/rules/views';
+import { type HeldOrder, keepOrder, NOTHING_SHOWN } from './heldOrder';
 
 type Pages = { pages: Page<Offer>[] } | undefined;
 
-const newestIn = (data: Pages): number => Number(data?.pages[0].items[0]?.id ?? 0);
+const offersIn = (data: Pages): Offer[] => data?.pages.flatMap(page => page.items) ?? [];
+
+interface Held {
+  /** What `order` was last brought up to date with. */
+  data: Pages;
+  order: HeldOrder;
+  round: number;
+}
 
 interface HeldBack {
   query: PagedQuery<Offer>;
-  /** The newest offer that is shown. */
-  newestId: number;
-  waiting: number;
+  /** Changes when new offers are let in, so that the list can start again at its top. */
+  round: number;
+  heldBack: number;
   release: () => void;
 }
 
-/** Keeps offers that arrive by themselves out of a list that is being read, until its reader asks for them. */
-export function useHeldBack(query: PagedQuery<Offer> & { refetch: () => PromiseLike<{ data?: Pages }> }): HeldBack {
-  const { currentData } = query;
-  const fetchAgain: () => PromiseLike<{ data?: Pages }> = query.refetch;
-  const [newestId, setNewestId] = useState(0);
-  // An empty list has nothing that could move.
-  if (newestId === 0 && newestIn(currentData) > 0) setNewestId(newestIn(currentData));
+function sortedAnew({ order, round }: Held, data: Pages): Held {
+  const hasNews = keepOrder(order, offersIn(data)).heldBack > 0;
+  return { data, order: keepOrder(NOTHING_SHOWN, offersIn(data)), round: round + Number(hasNews) };
+}
 
-  const shown = useMemo(
-    () =>
-      currentData && {
-        pages: currentData.pages.map(page => ({
-          ...page,
-          items: page.items.filter(({ id }) => Number(id) <= newestId),
-        })),
-      },
-    [currentData, newestId],
-  );
-  const refetch = useCallback(async () => setNewestId(newestIn((await fetchAgain()).data)), [fetchAgain]);
+/** Keeps a list that is being read in its order, and new offers out of it, until its reader asks for them. */
+export function useHeldBack(query: PagedQuery<Offer> & { refetch: () => PromiseLike<{ data?: Pages }> }): HeldBack {
+  const { currentData, hasNextPage, isFetching, error, fetchNextPage } = query;
+  const fetchAgain: () => PromiseLike<{ data?: Pages }> = query.refetch;
+  const [held, setHeld] = useState<Held>({ data: undefined, order: NOTHING_SHOWN, round: 0 });
+  if (currentData !== held.data)
+    setHeld({ ...held, data: currentData, order: keepOrder(held.order, offersIn(currentData)) });
+  const { shown, heldBack, hasLostCard } = held.order;
+
+  // An offer that no longer waits for me can fall behind the pages that were read.
+  const mustReadOn = hasLostCard && hasNextPage && !isFetching && !error;
+  useEffect(() => {
+    if (mustReadOn) fetchNextPage();
+  }, [mustReadOn, fetchNextPage, currentData]);
+
+  const pages = useMemo(() => currentData && { pages: [{ items: shown, nextCursor: null }] }, [currentData, shown]);
+  const refetch = useCallback(async () => {
+    const { data } = await fetchAgain();
+    if (data) setHeld(before => sortedAnew(before, data));
+  }, [fetchAgain]);
   return {
-    query: { ...query, currentData: shown, refetch },
-    newestId,
-    waiting: currentData?.pages.flatMap(page => page.items).filter(({ id }) => Number(id) > newestId).length ?? 0,
-    release: () => setNewestId(newestIn(currentData)),
+    query: { ...query, currentData: pages, refetch },
+    round: held.round,
+    heldBack,
+    release: () => setHeld(sortedAnew(held, currentData)),
   };
 }

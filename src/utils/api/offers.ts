@@ -6,14 +6,22 @@ import { api, BY_CURSOR, type PageParam, PRIVATE, TAGS } from './api';
 /** For what another member can change while it is on screen. */
 export const LIVE = { pollingInterval: 20_000, skipPollingIfUnfocused: true, refetchOnFocus: true };
 
+/** Every action but a counter, which has terms of its own. */
+export type AnswerAction = Exclude<OfferAction, 'counter'>;
+
+export interface OfferFilter {
+  box: OfferBox;
+  adId?: string;
+}
+
 export const offersApi = api.injectEndpoints({
   endpoints: build => ({
-    offers: build.infiniteQuery<Page<Offer>, OfferBox, PageParam>({
+    offers: build.infiniteQuery<Page<Offer>, OfferFilter, PageParam>({
       ...PRIVATE,
       infiniteQueryOptions: BY_CURSOR,
       query: ({ queryArg, pageParam }) => ({
         path: '/me/offers',
-        query: { box: queryArg, cursor: pageParam || undefined },
+        query: { ...queryArg, view: 'negotiations', cursor: pageParam || undefined },
       }),
       providesTags: ['Offers'],
     }),
@@ -23,7 +31,7 @@ export const offersApi = api.injectEndpoints({
       query: ({ adId, body }) => ({ method: 'POST', path: `/ads/${adId}/offers`, body }),
       invalidatesTags: ['Ad', 'Offers'],
     }),
-    answerOffer: build.mutation<Offer, { offer: Offer; action: OfferAction }>({
+    answerOffer: build.mutation<Offer, { offer: Offer; action: AnswerAction }>({
       query: ({ offer, action }) => ({
         method: 'POST',
         path: `/offers/${offer.id}/${action}`,
@@ -31,7 +39,28 @@ export const offersApi = api.injectEndpoints({
       }),
       invalidatesTags: TAGS,
     }),
+    counterOffer: build.mutation<Offer, { offer: Offer; body: object }>({
+      query: ({ offer, body }) => ({ method: 'POST', path: `/offers/${offer.id}/counter`, body }),
+      invalidatesTags: TAGS,
+      // The counter takes its parent's place at once, however long the lists take to be read again.
+      async onQueryStarted({ offer }, { dispatch, getState, queryFulfilled }): Promise<void> {
+        const made = await queryFulfilled.catch(() => null);
+        if (!made) return;
+        for (const filter of offersApi.util.selectCachedArgsForQuery(getState(), 'offers'))
+          dispatch(
+            offersApi.util.updateQueryData('offers', filter, ({ pages }) => {
+              for (const page of pages) page.items = page.items.map(each => (each.id === offer.id ? made.data : each));
+            }),
+          );
+      },
+    }),
   }),
 });
 
-export const { useOffersInfiniteQuery, useInboxQuery, useSendOfferMutation, useAnswerOfferMutation } = offersApi;
+export const {
+  useOffersInfiniteQuery,
+  useInboxQuery,
+  useSendOfferMutation,
+  useAnswerOfferMutation,
+  useCounterOfferMutation,
+} = offersApi;

@@ -4,16 +4,20 @@ import { Linking } from 'react-native';
 import type { SignInLink } from '../api/account';
 import { serverUrl } from '../device/serverUrl';
 import type { MyAdTab } from '../rules/adStates';
-import type { OfferBox } from '../rules/offerStates';
+import { OFFER_BOXES } from '../rules/offerStates';
 import { PAGE_PATHS } from '../rules/pagePaths';
 import type { SearchAddress } from './searchAddress';
+
+export const OFFERS_SEGMENTS = [...OFFER_BOXES, 'messages'] as const;
+export type OffersSegment = (typeof OFFERS_SEGMENTS)[number];
 
 export type TabParams = {
   Browse: SearchAddress | undefined;
   /** `add` opens the picker, with that text. */
   Wishlist: { tab?: 'games' | 'alerts'; add?: string } | undefined;
   MyAds: { tab?: MyAdTab } | undefined;
-  Offers: { box?: OfferBox } | undefined;
+  /** `ad` narrows the box to the offers on one ad. */
+  Offers: { box?: OffersSegment; ad?: string } | undefined;
 };
 
 export type StackParams = {

@@ -1,0 +1,71 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Row, Stack } from '../../components/Layout';
+import { PagedList } from '../../components/PagedList';
+import { Text } from '../../components/Text';
+import { LIVE, type OfferFilter, useOffersInfiniteQuery } from '../../utils/api/offers';
+import { showTab, useAppNavigation } from '../../utils/navigation/routes';
+import { useOnReturn } from '../../utils/navigation/useOnReturn';
+import { SPACE } from '../../utils/theme/tokens';
+import { column } from '../../utils/theme/useTheme';
+import { OfferCard } from './OfferCard';
+import { useHeldBack } from './useHeldBack';
+
+export function OfferList({ box, adId, onShowAll }: OfferFilter & { onShowAll: () => void }): ReactNode {
+  const navigation = useAppNavigation();
+  const { query, round, heldBack, release } = useHeldBack(
+    useOffersInfiniteQuery({ box, adId }, useIsFocused() ? LIVE : undefined),
+  );
+  useOnReturn(query.refetch);
+  const empty = adId ? (
+    <EmptyState icon="inbox" message="There are no offers on this ad" />
+  ) : box === 'received' ? (
+    <EmptyState icon="inbox" message="Offers on your ads arrive here">
+      <Button label="Sell a game" onPress={() => navigation.navigate('Wizard')} />
+    </EmptyState>
+  ) : (
+    <EmptyState icon="send" message="You have not made an offer yet">
+      <Button label="Find a game" onPress={() => showTab(navigation, { screen: 'Browse' })} />
+    </EmptyState>
+  );
+  return (
+    <>
+      {adId && (
+        <Row style={styles.filter}>
+          <Stack fill>
+            <Text size="small" tone="muted">
+              Offers on one ad
+            </Text>
+          </Stack>
+          <Button look="quiet" label="Show all" onPress={onShowAll} />
+        </Row>
+      )}
+      <Stack fill>
+        <PagedList
+          key={round}
+          query={query}
+          empty={empty}
+          renderItem={({ item }) => <OfferCard offer={item} />}
+          contentContainerStyle={styles.list}
+        />
+        {heldBack > 0 && (
+          <Button
+            icon="arrow-up"
+            label={`${heldBack} new ${heldBack === 1 ? 'offer' : 'offers'}`}
+            onPress={release}
+            style={styles.news}
+          />
+        )}
+      </Stack>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filter: { ...column('form'), paddingLeft: SPACE.l },
+  list: { ...column('form'), padding: SPACE.l, gap: SPACE.m },
+  news: { position: 'absolute', top: SPACE.xs, alignSelf: 'center' },
+});
