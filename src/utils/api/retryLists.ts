@@ -1,12 +1,21 @@
 import type { Store } from '../state/store';
 import { adsApi } from './ads';
+import { conversationsApi } from './conversations';
 import { apiError } from './http';
 import { offersApi } from './offers';
 import { wishlistApi } from './wishlist';
 
 const RETRY_MS = 4_000;
 const { wishlist, wishAds, alerts } = wishlistApi.endpoints;
-const LISTS = [adsApi.endpoints.search, adsApi.endpoints.myAds, offersApi.endpoints.offers, wishlist, wishAds, alerts];
+const LISTS = [
+  adsApi.endpoints.search,
+  adsApi.endpoints.myAds,
+  offersApi.endpoints.offers,
+  conversationsApi.endpoints.conversations,
+  wishlist,
+  wishAds,
+  alerts,
+];
 
 /**
  * Asks again for each list, or next page, that the server failed to give. It is not left to a screen's own refresh,

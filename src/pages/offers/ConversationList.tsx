@@ -1,0 +1,95 @@
+import { useIsFocused } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Cover } from '../../components/Cover';
+import { EmptyState } from '../../components/EmptyState';
+import { Row, Stack } from '../../components/Layout';
+import { PagedList } from '../../components/PagedList';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useConversationsInfiniteQuery } from '../../utils/api/conversations';
+import { LIVE } from '../../utils/api/offers';
+import { age } from '../../utils/format/time';
+import { showTab, useAppNavigation } from '../../utils/navigation/routes';
+import { useOnReturn } from '../../utils/navigation/useOnReturn';
+import type { ConversationSummary } from '../../utils/rules/conversationViews';
+import { cleanLine } from '../../utils/rules/text';
+import { useUser } from '../../utils/state/store';
+import { RADIUS, SPACE } from '../../utils/theme/tokens';
+import { column, themed } from '../../utils/theme/useTheme';
+
+const FRESH = { ...LIVE, pollingInterval: 5_000 };
+/** More than a line shows, and little enough for a screen reader to say. */
+const PREVIEW_LENGTH = 120;
+
+export function ConversationList(): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const query = useConversationsInfiniteQuery(undefined, useIsFocused() ? FRESH : undefined);
+  useOnReturn(query.refetch);
+  return (
+    <PagedList
+      query={query}
+      empty={
+        <EmptyState icon="message-circle" message="Questions to sellers and from buyers are kept here">
+          <Button label="Find a game" onPress={() => showTab(navigation, { screen: 'Browse' })} />
+        </EmptyState>
+      }
+      renderItem={({ item }) => <ConversationRow conversation={item} />}
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+const ConversationRow = memo(function ConversationRow({
+  conversation: { id, ad, otherName, unread, lastMessage },
+}: {
+  conversation: ConversationSummary;
+}): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const isMine = lastMessage?.senderId === useUser()?.id;
+  const preview = [...cleanLine(lastMessage?.text ?? '')].slice(0, PREVIEW_LENGTH).join('');
+  return (
+    <Touchable role="link" onPress={() => navigation.navigate('Conversation', { id })} style={styles.row}>
+      <Cover game={ad} platformId={ad.platformId} width={48} />
+      <Stack fill>
+        <Row>
+          <Text strong numberOfLines={1} style={styles.line}>
+            {otherName}
+          </Text>
+          {lastMessage && (
+            <Text size="caption" tone="muted">
+              {age(lastMessage.createdAt)}
+            </Text>
+          )}
+        </Row>
+        <Text size="small" tone="muted" numberOfLines={1}>
+          {ad.title}
+        </Text>
+        <Row style={styles.last}>
+          <Text size="small" strong={unread > 0} numberOfLines={1} style={styles.line}>
+            {isMine ? `You: ${preview}` : preview}
+          </Text>
+          {unread > 0 && <Badge tone="accent" label={`${unread} new`} />}
+        </Row>
+      </Stack>
+    </Touchable>
+  );
+});
+
+const useStyles = themed(colors => ({
+  list: { ...column('form'), padding: SPACE.l, gap: SPACE.s },
+  row: {
+    padding: SPACE.m,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+  },
+  line: { flex: 1 },
+  // As high as the badge, so that no row moves when one comes or goes.
+  last: { minHeight: SPACE.xl },
+}));
