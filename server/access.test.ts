@@ -54,6 +54,7 @@ const TABLE = [
   ['POST /ads/:id/resume', 401, 403, 200],
   ['POST /ads/:id/sold', 401, 403, 200],
   ['POST /ads/:id/offers', 401, 201, 403],
+  ['POST /offers/:id/rating', 401, 422, 422],
   ['POST /offers/:id/accept', 401, 404, 200],
   ['POST /offers/:id/decline', 401, 404, 200],
   ['POST /offers/:id/withdraw', 401, 404, 200],

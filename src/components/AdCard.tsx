@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { type GestureResponderEvent, View } from 'react-native';
+import { View } from 'react-native';
 import { pendingText } from '../utils/format/ad';
 import { age } from '../utils/format/time';
 import { useAppNavigation } from '../utils/navigation/routes';
@@ -11,8 +11,8 @@ import { themed } from '../utils/theme/useTheme';
 import { Badge } from './Badge';
 import { Cover } from './Cover';
 import { Row, Stack } from './Layout';
+import { PageLink } from './PageLink';
 import { Price, Text } from './Text';
-import { Touchable } from './Touchable';
 
 export const AdCard = memo(function AdCard({
   card,
@@ -23,16 +23,13 @@ export const AdCard = memo(function AdCard({
 }): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  // In a browser the card is a real link, which a modified click opens in a new tab.
-  const link = { href: adPath(card.id) };
-  const open = (event?: GestureResponderEvent & Partial<Pick<MouseEvent, 'ctrlKey' | 'metaKey'>>): void => {
-    if (event?.ctrlKey || event?.metaKey) return;
-    event?.preventDefault();
-    navigation.navigate('Ad', { id: card.id });
-  };
 
   return (
-    <Touchable role="link" {...link} onPress={open} style={[styles.card, { width }]}>
+    <PageLink
+      path={adPath(card.id)}
+      onOpen={() => navigation.navigate('Ad', { id: card.id })}
+      style={[styles.card, { width }]}
+    >
       <View>
         <Cover game={card} platformId={card.platformId} width={width} />
         <Stack gap="xs" style={styles.badges}>
@@ -60,7 +57,7 @@ export const AdCard = memo(function AdCard({
           </Text>
         </Row>
       </View>
-    </Touchable>
+    </PageLink>
   );
 });
 

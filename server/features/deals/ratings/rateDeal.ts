@@ -1,0 +1,62 @@
+import { otherParty } from '../../../../src/utils/rules/adTerms';
+import { RATING_DAYS } from '../../../../src/utils/rules/offerStates';
+import type { RatingInput } from '../../../../src/utils/rules/ratingInput';
+import type { Offer } from '../../../../src/utils/rules/views';
+import type { Context } from '../../../context';
+import { inTransaction, type Transaction } from '../../../infra/db/transaction';
+import { conflict } from '../../../infra/errors';
+import { readProfile } from '../../members/profile';
+import { findOffer, toOffer } from '../read';
+
+/** Only words the refusal. `canRate` is the rule. */
+function whyNotRatable({ myRating, otherId, status, calledOff }: Offer): string {
+  if (myRating) return 'You have already rated this deal';
+  if (status !== 'accepted' && !calledOff) return 'Only an offer that was accepted can be rated';
+  if (otherId === null) return 'This member has deleted their account';
+  return `A deal can be rated for ${RATING_DAYS} days, and they are over`;
+}
+
+async function count({ db }: Transaction, memberId: number, positive: boolean, change: 1 | -1): Promise<void> {
+  const column = positive ? 'goodRatings' : 'badRatings';
+  await db
+    .updateTable('users')
+    .set(column, user => user(column, '+', change))
+    .where('id', '=', memberId)
+    .execute();
+}
+
+/** Two friends could otherwise deal again and again to pile up ratings. */
+async function retireEarlierRating(context: Transaction, raterId: number, ratedId: number): Promise<void> {
+  const earlier = await context.db
+    .selectFrom('ratings')
+    .select(['id', 'positive'])
+    .where('raterId', '=', raterId)
+    .where('ratedId', '=', ratedId)
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  if (!earlier) return;
+  await context.db.updateTable('ratings').set({ isLatest: 0 }).where('id', '=', earlier.id).execute();
+  await count(context, ratedId, Boolean(earlier.positive), -1);
+}
+
+export function rateDeal(outer: Context, offerId: number, raterId: number, input: RatingInput): Promise<Offer> {
+  return inTransaction(outer, async context => {
+    const { db, now } = context;
+    // Words that arrived behind the deletion of their author's account would never be erased.
+    await readProfile(context, raterId);
+    const row = await findOffer(context, offerId);
+    const offer = toOffer(row, raterId, now());
+    if (!offer.canRate) throw conflict(whyNotRatable(offer));
+
+    const ratedId = row[`${otherParty(offer.role)}Id`];
+    const { positive, text } = input;
+    await retireEarlierRating(context, raterId, ratedId);
+    await db
+      .insertInto('ratings')
+      .values({ offerId, raterId, ratedId, positive: Number(positive), text, isLatest: 1, createdAt: now() })
+      .execute();
+    await count(context, ratedId, positive, 1);
+    return toOffer(await findOffer(context, offerId), raterId, now());
+  });
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { standingText } from '../utils/format/standing';
+import { useAppNavigation } from '../utils/navigation/routes';
+import { memberPath } from '../utils/rules/pagePaths';
+import type { Standing } from '../utils/rules/views';
+import { TOUCH_TARGET } from '../utils/theme/tokens';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { PageLink } from './PageLink';
+import { Text } from './Text';
+
+interface Props {
+  /** Null for a member who has left. */
+  id: string | null;
+  name: string;
+  /** Without it, the name stands alone. */
+  standing?: Standing;
+}
+
+/** A member's name and record, leading to their page. */
+export function MemberLink({ id, name, standing }: Props): ReactNode {
+  const navigation = useAppNavigation();
+  if (id === null) return <Text strong>{name}</Text>;
+  return (
+    // Pushed, so that Back leads from one member's page to the one before.
+    <PageLink path={memberPath(id)} onOpen={() => navigation.push('Member', { id })} style={styles.link}>
+      <Row gap="xs">
+        <Text strong tone="accent" style={styles.name}>
+          {name}
+        </Text>
+        <Icon name="chevron-right" size={16} tone="accent" />
+      </Row>
+      {standing && (
+        <Text size="small" tone="muted">
+          {standingText(standing)}
+        </Text>
+      )}
+    </PageLink>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { minHeight: TOUCH_TARGET, maxWidth: '100%', flexShrink: 1, alignSelf: 'flex-start', justifyContent: 'center' },
+  name: { flexShrink: 1 },
+});
