@@ -35,6 +35,13 @@ const TABLE = [
   ['POST /me/ads/renew', 401, 204, 204],
   ['GET /me/offers', 401, 200, 200],
   ['GET /me/inbox', 401, 200, 200],
+  ['GET /me/conversations', 401, 200, 200],
+  ['PUT /ads/:id/conversation', 401, 200, 403],
+  ['POST /ads/:id/messages', 401, 201, 403],
+  ['PUT /offers/:id/conversation', 401, 404, 200],
+  ['GET /conversations/:id', 401, 404, 200],
+  ['GET /conversations/:id/messages', 401, 404, 200],
+  ['POST /conversations/:id/messages', 401, 404, 201],
   ['GET /me/wishlist', 401, 200, 200],
   ['POST /me/wishlist', 401, 201, 201],
   ['GET /me/wishlist/:id', 401, 404, 200],
@@ -67,6 +74,7 @@ async function setScene() {
   ];
   const [photo, ad] = [await seller.upload(await jpeg()), await seller.publish()];
   const offer = await buyer.offer(ad, { message: 'Private words' });
+  await buyer.ok('POST', `/ads/${ad.id}/messages`, { text: 'Private words in a message' });
   await seller.ok('POST', '/me/wishlist', { gameId: '2' });
   const body = {
     ...ad,
@@ -74,6 +82,7 @@ async function setScene() {
     code: '000000',
     fromPlaceId: '1',
     title: 'A game',
+    text: 'Some words',
     type: 'price',
     amount: 25,
     handover: 'in_person',

@@ -7,6 +7,7 @@ import type { Context } from './context';
 import { adRoutes } from './features/ads/routes';
 import { catalogueRoutes } from './features/catalogue/routes';
 import { adChangeRoutes } from './features/deals/adRoutes';
+import { conversationRoutes } from './features/deals/messages/routes';
 import { offerRoutes } from './features/deals/routes';
 import { memberRoutes } from './features/members/routes';
 import { memberOfToken } from './features/members/sessions';
@@ -86,6 +87,7 @@ export async function buildApp(
   adRoutes(api, context);
   adChangeRoutes(api, context);
   offerRoutes(api, context);
+  conversationRoutes(api, context);
   wishlistRoutes(api, context);
   await unsubscribeRoutes(api, context);
   privacyRoutes(api, context);

@@ -4,6 +4,7 @@ import { expiryMail } from './features/ads/expiryMail';
 import { requestMail } from './features/catalogue/requestMail';
 import { declineOffers } from './features/deals/declineOffers';
 import { moveAdsToPlace } from './features/deals/followSeller';
+import { messageMail, messageMailTimer } from './features/deals/messages/messageMail';
 import { offerMail, writtenOfferMail } from './features/deals/offerMail';
 import { renewAds } from './features/deals/renewAds';
 import { clearExpiredSignIns } from './features/members/clearExpiredSignIns';
@@ -33,6 +34,8 @@ export const JOBS: Job<unknown>[] = [
   offerMail,
   writtenOfferMail,
   declineOffers,
+  messageMail,
+  messageMailTimer,
   followJoinedGame,
   matchAd,
   alertMail,

@@ -38,6 +38,7 @@ export async function moveAd(
     expiresAt: status === 'active' ? context.now() + AD_LIFETIME : null,
     expiredAt: action === 'expire' ? context.now() : null,
     ...(action === 'sold' && { soldAt: context.now() }),
+    ...(action === 'hide' && { hiddenAt: context.now() }),
   });
   if (erased) await deletePhotos(context, photo => photo('adId', '=', ad.id));
 }

@@ -17,10 +17,21 @@ import { selectCards, toCard } from './cards';
 import { isAccepted, pendingOfferCount } from './offerSql';
 import { countAds, expiredAdsOf } from './store';
 
-function isVisible(status: AdStatus, viewer: { isSeller: boolean; hasOffered: boolean }): boolean {
-  if (status === 'paused') return viewer.isSeller || viewer.hasOffered;
-  if (status === 'hidden') return viewer.isSeller;
-  return status !== 'deleted';
+interface Viewer {
+  id: number;
+  isSeller: boolean;
+  hasOffered: boolean;
+}
+
+async function isVisible(db: Db, ad: Pick<Row<'ads'>, 'id' | 'status'>, viewer: Viewer): Promise<boolean> {
+  if (ad.status === 'paused') return viewer.isSeller || viewer.hasOffered || hasAsked(db, ad.id, viewer.id);
+  if (ad.status === 'hidden') return viewer.isSeller;
+  return ad.status !== 'deleted';
+}
+
+async function hasAsked(db: Db, adId: number, buyerId: number): Promise<boolean> {
+  const conversation = db.selectFrom('conversations').select('id').where('adId', '=', adId);
+  return Boolean(await conversation.where('buyerId', '=', buyerId).executeTakeFirst());
 }
 
 function toExpiry({ expiresAt, expiredAt }: Pick<Row<'ads'>, keyof Expiry>): Expiry {
@@ -42,7 +53,6 @@ export async function readAd(
     .select(ad =>
       ad.case().when('sellerId', '=', viewerId).then(pendingOfferCount(now())).else(0).end().as('pendingOffers'),
     )
-
     .where('ads.id', '=', id)
     .executeTakeFirst();
   const myOffers = viewerId
@@ -54,7 +64,8 @@ export async function readAd(
         .execute()
     : [];
   const isSeller = row?.sellerId === viewerId;
-  if (!row || !isVisible(row.status, { isSeller, hasOffered: myOffers.length > 0 })) throw notFound('ad');
+  if (!row || !(await isVisible(db, row, { id: viewerId, isSeller, hasOffered: myOffers.length > 0 })))
+    throw notFound('ad');
 
   const seller = await db
     .selectFrom('users')

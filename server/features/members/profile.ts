@@ -36,10 +36,15 @@ export async function readProfile({ db }: Context, userId: number): Promise<User
   };
 }
 
+export async function requireName(context: Context, userId: number): Promise<User> {
+  const user = await readProfile(context, userId);
+  if (!user.displayName) throw invalid({ displayName: 'Add a display name to your profile first' });
+  return user;
+}
+
 /** A member needs a name and a place before a first ad or offer. Returns the place's id. */
 export async function requireProfile(context: Context, userId: number): Promise<number> {
-  const { displayName, placeId } = await readProfile(context, userId);
-  if (!displayName) throw invalid({ displayName: 'Add a display name to your profile first' });
+  const { placeId } = await requireName(context, userId);
   if (!placeId) throw invalid({ placeId: 'Add a postcode or town to your profile first' });
   return Number(placeId);
 }

@@ -7,6 +7,7 @@ import { moveAd } from '../ads/lifecycle';
 import { ADS_PER_STEP } from '../ads/store';
 import { forgetRequests } from '../catalogue/requests';
 import { leaveOffers } from '../deals/leaveOffers';
+import { eraseMessages } from '../deals/messages/erase';
 import { readProfile } from '../members/profile';
 import { forgetSignIns } from '../members/signIn';
 import { deletePhotos } from '../photos/store';
@@ -32,6 +33,7 @@ const STAGES = {
   },
   received: (context, memberId, afterId) => leaveOffers(context, memberId, 'seller', afterId),
   sent: (context, memberId, afterId) => leaveOffers(context, memberId, 'buyer', afterId),
+  messages: async (context, memberId) => ((await eraseMessages(context, memberId)) ? 0 : null),
   photos: async (context, memberId) =>
     (await deletePhotos(context, photo => photo('ownerId', '=', memberId))) ? 0 : null,
   wishlist: async (context, memberId) => ((await forgetWishlist(context, memberId)) ? 0 : null),

@@ -127,6 +127,8 @@ export interface Tables {
     updatedAt: number;
     /** Outlasts the status, which a sold ad loses when it is deleted or hidden. */
     soldAt: number | null;
+    /** Outlasts the status too, so that deleting an ad that was taken down reopens no conversation. */
+    hiddenAt: number | null;
     /** Set while it is active. */
     expiresAt: number | null;
     /** Set while it is paused because its time ran out. */
@@ -181,10 +183,33 @@ export interface Tables {
     adId: number;
     sellerId: number;
     buyerId: number;
-    /** Null until the first message. */
+    /** When its buyer began it. Null if it came from an offer. */
+    askedAt: number | null;
+    /** Null while it has no message. */
     lastMessageId: number | null;
-    sellerUnread: number;
-    buyerUnread: number;
+    sellerUnread: Generated<number>;
+    buyerUnread: Generated<number>;
+  };
+  messages: {
+    id: Generated<number>;
+    conversationId: number;
+    senderId: number;
+    text: string;
+    idempotencyKey: string | null;
+    createdAt: number;
+  };
+  messageNotices: {
+    conversationId: number;
+    readerId: number;
+    senderId: number;
+    /** The sender's newest message, while the reader has neither read it nor been told of it. */
+    untoldId: number | null;
+    /** What `untoldId` was when the mail that is on its way was composed. */
+    takenId: number | null;
+    /** No mail tells of this conversation sooner. */
+    dueAt: number;
+    /** Set on one notice of each mail, so that a sender's mails to a reader can be counted. */
+    mailedAt: number | null;
   };
   wishes: {
     id: Generated<number>;

@@ -16,3 +16,7 @@ export const PAGE_PATHS = {
 export function adPath(id: string): string {
   return PAGE_PATHS.Ad.replace(':id', id);
 }
+
+export function conversationPath(id: string): string {
+  return PAGE_PATHS.Conversation.replace(':id', id);
+}

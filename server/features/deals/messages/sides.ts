@@ -1,0 +1,41 @@
+import { otherParty, type Party } from '../../../../src/utils/rules/adTerms';
+import type { Context } from '../../../context';
+import type { Row } from '../../../infra/db/schema';
+import { notFound } from '../../../infra/errors';
+
+/** A conversation from where one of its two parties stands. */
+export interface Side {
+  conversationId: number;
+  adId: number;
+  role: Party;
+  memberId: number;
+  otherId: number;
+  unread: number;
+}
+
+/** To anyone but its parties, a conversation does not exist. */
+export function roleIn(parties: Pick<Row<'conversations'>, 'sellerId' | 'buyerId'>, memberId: number): Party {
+  if (memberId === parties.sellerId) return 'seller';
+  if (memberId === parties.buyerId) return 'buyer';
+  throw notFound('conversation');
+}
+
+export async function findSide({ db }: Context, conversationId: number, memberId: number): Promise<Side> {
+  const row = await db.selectFrom('conversations').selectAll().where('id', '=', conversationId).executeTakeFirst();
+  if (!row) throw notFound('conversation');
+  const role = roleIn(row, memberId);
+  const otherId = row[`${otherParty(role)}Id`];
+  return { conversationId, adId: row.adId, role, memberId, otherId, unread: row[`${role}Unread`] };
+}
+
+/** Why no message can be sent, or null. A pause, a sale or a deletion closes nothing: a handover may be ahead. */
+export async function closedBecause({ db }: Context, { adId, otherId }: Side): Promise<string | null> {
+  const { hiddenAt, email } = await db
+    .selectNoFrom([
+      db.selectFrom('ads').select('hiddenAt').where('id', '=', adId).as('hiddenAt'),
+      db.selectFrom('users').select('email').where('id', '=', otherId).as('email'),
+    ])
+    .executeTakeFirstOrThrow();
+  if (email === null) return 'This member has deleted their account';
+  return hiddenAt === null ? null : 'This ad was taken down by the marketplace';
+}
