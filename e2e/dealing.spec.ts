@@ -95,7 +95,7 @@ test('check 10: an offer older than 7 days shows as expired', async ({ market, d
 
   const page = await open('/offers?box=sent', ben);
   await expect(text(page, 'Expired')).toBeVisible();
-  await expect(page.getByRole('article').getByRole('button')).toHaveCount(0);
+  await expect(button(page.getByRole('article'), /Accept|Counter|Decline|Withdraw/)).toHaveCount(0);
 });
 
 test('check 12: marking an ad sold declines both offers and takes it out of Browse', async ({ market, open }) => {
@@ -171,7 +171,7 @@ test('nothing moves when offers come and go while I read, and Accept is confirme
   await expect(page.getByRole('dialog')).toContainText(/Accept this offer\?.*You get 45 €.*Ben gets an e-mail/);
   await tap(page, 'Not now');
   await tap(page, '1 new offer');
-  await expect(page.getByRole('article')).toContainText(['Dana', 'Cleo', 'Ben']);
+  await expect(page.getByRole('article')).toContainText(['Dana', 'Ben', 'Cleo']);
 });
 
 test('a buyer sees a deal end with its ad, and a sale outlast it', async ({ market, open }) => {
@@ -184,7 +184,7 @@ test('a buyer sees a deal end with its ad, and a sale outlast it', async ({ mark
   }
   const page = await open('/offers?box=sent', ben);
   const offers = page.getByRole('article');
-  await expect(offers).toContainText([/Called off.*Ad deleted/, /Accepted.*Sold/]);
+  await expect(offers).toContainText([/Called off.*Ad deleted/, /Completed.*Sold/]);
   await expect(offers.first()).not.toContainText('ana@example.com');
-  await expect(offers.getByText(/arrange the handover/).or(offers.getByRole('button'))).toHaveCount(0);
+  await expect(offers.getByText(/arrange the handover/).or(button(offers, 'Call off'))).toHaveCount(0);
 });

@@ -26,15 +26,13 @@ export const TABS: Record<keyof TabParams, { title: string; icon: IconName }> = 
 
 type TabName = keyof TabParams;
 
-/** A tab opens as it was left. Offers gets a fresh address that names no box, and so opens where something waits. */
-const freshParams = (name: TabName): object | undefined => (name === 'Offers' ? {} : undefined);
-
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const current = state.routes[state.index].name;
   function open(name: TabName): void {
     const target = state.routes.find(route => route.name === name)?.key;
     navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-    const params = name === current ? undefined : freshParams(name);
+    // A tab opens as it was left. Offers gets a fresh address that names no box, and so opens where something waits.
+    const params = name === 'Offers' && name !== current ? {} : undefined;
     navigation.dispatch(CommonActions.navigate(name, params, { merge: !params }));
   }
   return <Bar current={current} onOpen={open} />;
@@ -52,7 +50,7 @@ export function TopNavigation(): ReactNode {
   // Both the bar and the Screen leave room for the status bar, which needs it once.
   return (
     <View {...reach} style={{ marginBottom: -top, zIndex: 1 }}>
-      <Bar onOpen={screen => showTab(navigation, { screen, params: freshParams(screen) })} />
+      <Bar onOpen={screen => showTab(navigation, screen === 'Offers' ? { screen, params: {} } : { screen })} />
     </View>
   );
 }

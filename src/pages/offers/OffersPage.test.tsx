@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { expectText, launch, marketForPhone, press } from '../../../jest/phoneApp';
+import { expectText, launch, marketForPhone, meanwhile, press, type } from '../../../jest/phoneApp';
 import { signUp } from '../../../server/testing/client';
 
 const market = marketForPhone();
@@ -15,6 +15,39 @@ test('accepting one of two offers shows its address, and leaves the other only D
   await press('Accept');
   await expectText('ben@example.com');
   expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull();
+  await expectText(/You have accepted another offer on this ad/);
   expect(screen.getAllByRole('button', { name: 'Decline' })).toHaveLength(1);
   expect(screen.getByRole('button', { name: 'Call off' })).toBeOnTheScreen();
+});
+
+test('a buyer is led to the seller’s counter, counters it, and then waits', async () => {
+  const [dora, emil] = [await signUp(market, 'Dora'), await signUp(market, 'Emil')];
+  const offer = await emil.offer(await dora.publish({ priceMode: 'offers' }), { amount: 15 });
+  await dora.ok('POST', `/offers/${offer.id}/counter`, { amount: 22 });
+  await launch('', emil);
+  await press('Offers, 1 pending');
+  await expectText('Dora countered your offer of 15 €.');
+  expect(screen.getByRole('tab', { name: 'Sent, 1 waiting', selected: true })).toBeOnTheScreen();
+  await press('Counter');
+  await type('Your price', '22');
+  await press('Send counter-offer');
+  await expectText('Change the price, or accept the offer');
+  await type('Your price', '18,50');
+  await expectText('You pay 18.50 €');
+  await press('Send counter-offer');
+  await expectText('Waiting for Dora to answer.');
+  expect(await screen.findByRole('tab', { name: 'Sent', selected: true })).toBeOnTheScreen();
+  expect((await meanwhile(dora.offers('received')))[0]).toMatchObject({ amount: 18.5, status: 'pending' });
+});
+
+test('Mark sold completes the deal, and the ad leads to it', async () => {
+  const [finn, gus] = [await signUp(market, 'Finn'), await signUp(market, 'Gus')];
+  const ad = await finn.publish();
+  await finn.ok('POST', `/offers/${(await gus.offer(ad)).id}/accept`);
+  await launch(`ad/${ad.id}`, finn);
+  await press('Mark sold');
+  await expectText('Did the game go to Gus?');
+  await press('Yes, to Gus');
+  await press(/Sold to Gus/, 'link');
+  await expectText('Completed');
 });
