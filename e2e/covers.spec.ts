@@ -37,7 +37,7 @@ test('a loose copy is worded by its platform on cards, ads, offers and in mail',
   await choose(page, 'Cartridge only');
   await tap(page, 'Send offer');
   await expect(text(page, 'Metroid Dread (Switch, cartridge only)')).toBeVisible();
-  await eventually(() => market.output().includes('Ben made an offer'));
+  await eventually(() => market.output().includes('New offer for'));
   expect(market.output()).toContain('Swap for: Metroid Dread (Switch, cartridge only)');
 
   await page.goto('/sell');

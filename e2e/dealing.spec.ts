@@ -53,7 +53,7 @@ test('a price proposal must reach the minimum; the mail’s link leads the selle
   await field(buyer, 'Your price').fill('22,50');
   await tap(buyer, 'Send offer');
 
-  await expect.poll(market.output).toContain('Ben made an offer');
+  await expect.poll(market.output).toContain('New offer for');
   const seller = await open(/http\S+box=received/.exec(market.output())![0]);
   await signIn(seller, market, 'ana@example.com');
   await expect(seller.getByRole('article')).toContainText(/22\.50 €.*Tonight at eight\?/);

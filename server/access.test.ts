@@ -55,6 +55,7 @@ const TABLE = [
   ['POST /ads/:id/sold', 401, 403, 200],
   ['POST /ads/:id/offers', 401, 201, 403],
   ['POST /offers/:id/accept', 401, 404, 200],
+  ['POST /offers/:id/counter', 401, 404, 201],
   ['POST /offers/:id/decline', 401, 404, 200],
   ['POST /offers/:id/withdraw', 401, 404, 200],
 ] as const;
@@ -65,7 +66,7 @@ async function setScene() {
     await signUp(market, 'Buyer'),
     await signUp(market, 'Other'),
   ];
-  const [photo, ad] = [await seller.upload(await jpeg()), await seller.publish()];
+  const [photo, ad] = [await seller.upload(await jpeg()), await seller.publish({ priceMode: 'offers' })];
   const offer = await buyer.offer(ad, { message: 'Private words' });
   await seller.ok('POST', '/me/wishlist', { gameId: '2' });
   const body = {
@@ -75,7 +76,7 @@ async function setScene() {
     fromPlaceId: '1',
     title: 'A game',
     type: 'price',
-    amount: 25,
+    amount: 24,
     handover: 'in_person',
   };
   const pathOf = pattern =>

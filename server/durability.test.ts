@@ -36,7 +36,7 @@ test('30 kills during writes lose nothing acknowledged, repeat no mail and leave
 
   // An offer can be stored just before its answer is lost, so the list to match is the server's.
   const mailedAmounts = savedMails(folder)
-    .filter(mail => mail.includes('made an offer'))
+    .filter(mail => mail.includes('New offer for'))
     .map(mail => Number(/^Price: .*/m.exec(mail)![0].replace(/=\w\w|\D/g, '')));
   expect(mailedAmounts.sort((a, b) => a - b)).toEqual(column(folder, 'select amount / 100 from offers order by 1'));
 }, 400_000);

@@ -32,7 +32,7 @@ test('two servers on one folder send each of 100 offer mails once', async () => 
   // Stopping waits for any second copy that is on its way.
   await Promise.all(markets.map(market => market.stop()));
 
-  expect(mailgun.taken.map(({ to, subject }) => `${subject.split(' ')[0]} to ${to}`).sort()).toEqual(
+  expect(mailgun.taken.map(({ to, text }) => `${/Buyer: (\w+)/.exec(text)[1]} to ${to}`).sort()).toEqual(
     buyers.flatMap(buyer => sellers.map(seller => `${buyer.user.displayName} to ${seller.user.email}`)).sort(),
   );
 });
@@ -51,7 +51,7 @@ test('after a day’s stop, a queued offer mail is sent and a queued code is not
   mailgun.isDown = false;
   await serve(folder, { env: mailgun.env });
   await jobsDone(folder);
-  expect(mailgun.taken).toMatchObject([{ to: 'ana@example.com', subject: expect.stringContaining('made an offer') }]);
+  expect(mailgun.taken).toMatchObject([{ to: 'ana@example.com', subject: expect.stringContaining('New offer') }]);
 });
 
 test('without PUBLIC_URL, mail caused by hide links to the running server', async () => {

@@ -32,6 +32,7 @@ test.each(ENDINGS)('%s ends the deal, mails the buyer and takes the address back
 
 test.each(ENDINGS)('after a sale, %s leaves it final', async (_name, end) => {
   await ana.ok('POST', `/ads/${ad.id}/sold`);
+  await market.takeMail();
   await end();
   const [seen] = await ben.offers('sent');
   expect([seen.status, seen.ad.sold, allowedActions(seen)]).toEqual(['accepted', true, []]);

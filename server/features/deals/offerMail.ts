@@ -46,6 +46,7 @@ export const offerMail = mailJob<News>({
     if (!recipient) return null;
     // The offer may have moved on while this mail waited.
     const offer = toOffer(row, row[`${reader}Id`], context.now());
+    if (status === 'completed' && !offer.canRate) return null;
     const subject = subjectOf(status, offer, row.isProvisional ? 'a game' : row.title);
     const link = `${context.publicUrl()}${PAGE_PATHS.Offers}?box=${reader === 'seller' ? 'received' : 'sent'}`;
     const terms = [

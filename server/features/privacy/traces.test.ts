@@ -34,7 +34,7 @@ test('a deleted account leaves no trace in any file of a running server, and oth
 
   expect(traces()).toEqual([]);
   expect(filesIn(path.join(folder, 'photos')).sort()).toEqual(filesOfPhoto(folder, anasAd.gallery[0].id));
-  for (const kept of [/^To: ana@.*\r\nSubject: Ben made an offer/m, /^To: ben@.*\r\nSubject: \d{6} is your/m])
+  for (const kept of [/^To: ana@.*\r\nSubject: New offer for/m, /^To: ben@.*\r\nSubject: \d{6} is your/m])
     expect(savedMails(folder)).toContainEqual(expect.stringMatching(kept));
 });
 

@@ -1,0 +1,32 @@
+import { Member } from '../testing/client';
+import { column } from '../testing/dataFolder';
+import { foldersForEachTest } from '../testing/folders';
+import { restoreRelease } from '../testing/releases/folder';
+
+const { empty, serve } = foldersForEachTest();
+
+test('offers of 0.1.0 are the buyer’s, purchases stay purchases, and a sold deal counts as completed', async () => {
+  const folder = empty();
+  const { members } = restoreRelease(folder);
+  const sold = column(
+    folder,
+    `select cast(offers.id as text) from offers join ads on ads.id = adId where offers.status = 'accepted' and ads.status = 'sold'`,
+  );
+  const purchases = column(
+    folder,
+    `select cast(offers.id as text) from offers join ads on ads.id = adId where type = 'price' and priceMode = 'fixed' and amount = price`,
+  );
+  expect([sold.length > 0, purchases.length > 0]).toEqual([true, true]);
+
+  const market = await serve(folder);
+  const offers = [];
+  for (const { tokens } of Object.values(members).filter(({ answers }) => answers['/me'].status === 200)) {
+    const member = new Member(market.url, tokens[0], {});
+    offers.push(...(await member.offers('received')), ...(await member.offers('sent')));
+  }
+  const idsOf = some => [...new Set(some.map(offer => offer.id))].sort();
+  expect(offers.filter(offer => offer.proposedBy !== 'buyer' || offer.parentOfferId)).toEqual([]);
+  expect(idsOf(offers.filter(offer => offer.isPurchase))).toEqual(purchases.sort());
+  expect(idsOf(offers.filter(offer => offer.completed))).toEqual(sold.sort());
+  expect(column(folder, 'select sum(deals) from users')).toEqual([2 * sold.length]);
+});
