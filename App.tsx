@@ -22,11 +22,13 @@ import { useStartedStore } from './src/utils/state/useStartedStore';
 import { DARK } from './src/utils/theme/tokens';
 import { useColors, useIsWide } from './src/utils/theme/useTheme';
 
-// These bring the gesture and animation libraries, which Browse should not wait for on the web.
+// Browse should not wait for these on the web. Most bring the gesture and animation libraries.
 const loadAdPage = () => downloaded(import('./src/pages/ad/AdPage'));
+const loadConversationPage = () => downloaded(import('./src/pages/conversation/ConversationPage'));
 const loadWizardPage = () => downloaded(import('./src/pages/wizard/WizardPage'));
 const loadWishlistPage = () => downloaded(import('./src/pages/wishlist/WishlistPage'));
 const AdPage = lazy(async () => ({ default: (await loadAdPage()).AdPage }));
+const ConversationPage = lazy(async () => ({ default: (await loadConversationPage()).ConversationPage }));
 const WizardPage = lazy(async () => ({ default: (await loadWizardPage()).WizardPage }));
 const WishlistPage = lazy(async () => ({ default: (await loadWishlistPage()).WishlistPage }));
 const PRELOAD_AFTER_MS = 2_000;
@@ -59,6 +61,7 @@ export function App(): ReactNode {
             >
               <Stack.Screen name="Tabs" component={TabScreens} />
               <Stack.Screen name="Ad" component={AdPage} options={{ title: 'Ad' }} />
+              <Stack.Screen name="Conversation" component={ConversationPage} options={{ title: 'Messages' }} />
               <Stack.Screen name="Wizard" component={WizardPage} options={{ title: 'Sell a game' }} />
               <Stack.Screen name="Wish" component={WishPage} options={{ title: 'On sale now' }} />
               <Stack.Screen name="Account" component={AccountPage} options={{ title: 'Account' }} />
@@ -95,7 +98,7 @@ function TabScreens(): ReactNode {
   }, [hasSessionExpired, navigation]);
   useEffect(() => {
     const timer = setTimeout(
-      () => Promise.allSettled([loadAdPage(), loadWizardPage(), loadWishlistPage()]),
+      () => Promise.allSettled([loadAdPage(), loadConversationPage(), loadWizardPage(), loadWishlistPage()]),
       PRELOAD_AFTER_MS,
     );
     return () => clearTimeout(timer);

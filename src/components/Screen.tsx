@@ -13,6 +13,8 @@ import { Heading } from './Text';
 
 interface Props {
   title?: string;
+  /** Takes the title's place. */
+  heading?: ReactNode;
   /** For a screen that lies over the tabs: it gets a Back or a Close button. */
   leave?: 'back' | 'close';
   width?: 'page' | 'form';
@@ -20,7 +22,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function Screen({ title, leave, width = 'page', trailing, children }: Props): ReactNode {
+export function Screen({ title, heading, leave, width = 'page', trailing, children }: Props): ReactNode {
   const navigation = useAppNavigation();
   const { top, bottom } = useSafeAreaInsets();
   const isUnderTabBar = useIsWide() && !leave;
@@ -48,11 +50,12 @@ export function Screen({ title, leave, width = 'page', trailing, children }: Pro
           />
         )}
         <Row fill={Boolean(leave)} style={!leave && styles.tabTitle}>
-          {title && (
-            <Heading level={1} size={leave ? 'heading' : 'title'} numberOfLines={1}>
-              {title}
-            </Heading>
-          )}
+          {heading ??
+            (title && (
+              <Heading level={1} size={leave ? 'heading' : 'title'} numberOfLines={1}>
+                {title}
+              </Heading>
+            ))}
         </Row>
         {trailing}
         {hasAccountButton && <AccountButton />}

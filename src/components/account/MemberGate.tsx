@@ -12,6 +12,10 @@ interface Props {
   children: (user: User) => ReactNode;
 }
 
+export function hasProfile(user: User | null): boolean {
+  return Boolean(user?.displayName && user.placeId);
+}
+
 /** Asks for what is missing in the place of its content, so that the member ends up where they were going. */
 export function MemberGate({ signInTitle, needsProfile, children }: Props): ReactNode {
   const user = useUser();
@@ -21,7 +25,7 @@ export function MemberGate({ signInTitle, needsProfile, children }: Props): Reac
         <SignInForm title={signInTitle} />
       </FormScroll>
     );
-  if (needsProfile && !(user.displayName && user.placeId)) {
+  if (needsProfile && !hasProfile(user)) {
     return (
       <FormScroll>
         <Heading>Tell other players who you are</Heading>

@@ -14,12 +14,14 @@ interface Props {
   note?: string;
   /** Apart from the buttons, so that it stays open when a change of width moves them. */
   sheet?: ReactNode;
+  /** Stays by the price on a phone too, whose bar has room for two buttons. */
+  aside?: ReactNode;
   /** The buttons. */
   children?: ReactNode;
 }
 
 /** The ad, with its buttons beside the price on a desktop and in a bar that stays in view on a phone. */
-export function AdLayout({ ad, note, sheet, children }: Props): ReactNode {
+export function AdLayout({ ad, note, sheet, aside, children }: Props): ReactNode {
   const isWide = useIsWide();
   const actions = (
     <Stack gap="s">
@@ -39,6 +41,7 @@ export function AdLayout({ ad, note, sheet, children }: Props): ReactNode {
   const byThePrice = (isWide || wishButton) && (
     <Stack gap="s">
       {isWide && actions}
+      {aside}
       {wishButton}
     </Stack>
   );

@@ -25,3 +25,12 @@ export function age(time: string | number): string {
 export function longDate(time: string | number): string {
   return moment(time).format('D MMMM YYYY');
 }
+
+export function clockTime(time: string): string {
+  return moment(time).format('HH:mm');
+}
+
+export function dayName(time: string): string {
+  const days = moment().startOf('day').diff(moment(time).startOf('day'), 'days');
+  return ['Today', 'Yesterday'][days] ?? longDate(time);
+}

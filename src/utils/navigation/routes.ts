@@ -38,7 +38,7 @@ export function showTab(navigation: Navigation, tab: NavigatorScreenParams<TabPa
   navigation.navigate('Tabs', tab, { pop: true });
 }
 
-const { Browse, Wishlist, Offers, MyAds, Account, Ad, Wish, Wizard, SignIn } = PAGE_PATHS;
+const { Browse, Wishlist, Offers, MyAds, Account, Ad, Conversation, Wish, Wizard, SignIn } = PAGE_PATHS;
 
 export const APP_SCHEME = 'gameclassifieds://';
 
@@ -49,6 +49,14 @@ export const linking: LinkingOptions<StackParams> = {
   config: {
     // A shared link opens over Browse, so that Back leads somewhere.
     initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: { Browse, Wishlist, Offers, MyAds } }, Ad, Wish, Wizard, Account, SignIn },
+    screens: {
+      Tabs: { screens: { Browse, Wishlist, Offers, MyAds } },
+      Ad,
+      Conversation,
+      Wish,
+      Wizard,
+      Account,
+      SignIn,
+    },
   },
 };

@@ -44,6 +44,36 @@ export function keepStored<Value>(
   return watch(store, select, value => writeStored(key, format, value));
 }
 
+/** The readable values whose keys have this prefix, by the rest of their key. */
+export async function readEachStored<Value>(prefix: string, format: Format<Value>): Promise<Record<string, Value>> {
+  const keys = await keysWith(prefix);
+  const values = await Promise.all(keys.map(key => readStored(key, format)));
+  return Object.fromEntries(
+    values.flatMap((value, index) => (value ? [[keys[index].slice(prefix.length), value]] : [])),
+  );
+}
+
+/** Gives each value a key of its own, so that two browser tabs cannot overwrite each other's. */
+export function keepEachStored<Value>(
+  store: Store,
+  prefix: string,
+  format: Format<Value>,
+  select: (state: RootState) => Record<string, Value>,
+): Unsubscribe {
+  return watch(store, select, (values, before) => {
+    for (const id of Object.keys({ ...before, ...values }))
+      if (values[id] !== before[id]) writeStored(prefix + id, format, values[id]);
+  });
+}
+
+export async function removeEachStored(prefix: string): Promise<void> {
+  await Promise.all((await keysWith(prefix)).map(key => AsyncStorage.removeItem(key))).catch(reportUnsaved);
+}
+
+async function keysWith(prefix: string): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys().catch(() => [])).filter(key => key.startsWith(prefix));
+}
+
 export function reportUnsaved(): void {
   toastError('Could not save to this device. Is its storage full?');
 }

@@ -6,9 +6,10 @@ import type { User } from '../rules/views';
 import { browse } from './browse';
 import { connection } from './connection';
 import { drafts } from './drafts';
+import { outbox } from './outbox';
 import { session } from './session';
 
-const reducer = combineSlices(api, browse, connection, drafts, session);
+const reducer = combineSlices(api, browse, connection, drafts, outbox, session);
 export type RootState = ReturnType<typeof reducer>;
 
 // Both checks walk the whole state at every action. Immer freezes it anyway, and the cache holds only parsed JSON.

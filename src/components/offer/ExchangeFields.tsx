@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { ChooseOne } from '../../components/Chips';
-import { Field } from '../../components/Field';
-import { GameField } from '../../components/GameField';
-import { GameRow } from '../../components/GameRow';
-import { TopUpFields } from '../../components/TopUpFields';
+import { ChooseOne } from '../Chips';
+import { Field } from '../Field';
+import { GameField } from '../GameField';
+import { GameRow } from '../GameRow';
+import { TopUpFields } from '../TopUpFields';
 import { titleOn } from '../../utils/format/ad';
 import { CONDITION_IDS, conditionsOn } from '../../utils/rules/adTerms';
 import type { FieldErrors } from '../../utils/rules/fields';

@@ -1,0 +1,45 @@
+import { type ReactNode, useState } from 'react';
+import { type OfferKind, offerKindsOf } from '../../utils/rules/offerTerms';
+import type { Ad } from '../../utils/rules/views';
+import { MemberGate } from '../account/MemberGate';
+import { Button } from '../Button';
+import { Sheet } from '../Sheet';
+import { OfferFields } from './OfferFields';
+import { kindLabel, newOfferForm } from './offerForm';
+
+/** A button for each kind of offer that the ad takes, and the sheet that they open. */
+export function useMakeOffer(ad: Ad, onSent?: () => void): { buttons: ReactNode; sheet: ReactNode } {
+  const [kind, setKind] = useState<OfferKind | null>(null);
+  // Held here, so that what was typed outlives a closed sheet or an ended session.
+  const [form, setForm] = useState(() => newOfferForm(ad));
+  const kinds = offerKindsOf(ad);
+
+  const buttons = kinds.map(each => (
+    <Button
+      key={each}
+      grow
+      look={each === 'exchange' ? 'secondary' : 'primary'}
+      label={kindLabel(each, ad)}
+      onPress={() => setKind(each)}
+    />
+  ));
+  const sheet = kind && kinds.includes(kind) && (
+    <Sheet title={kindLabel(kind, ad)} onClose={() => setKind(null)}>
+      <MemberGate needsProfile signInTitle="Sign in to make an offer">
+        {() => (
+          <OfferFields
+            ad={ad}
+            kind={kind}
+            form={form}
+            onChange={changes => setForm({ ...form, ...changes })}
+            onSent={() => {
+              setKind(null);
+              onSent?.();
+            }}
+          />
+        )}
+      </MemberGate>
+    </Sheet>
+  );
+  return { buttons, sheet };
+}

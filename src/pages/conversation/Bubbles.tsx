@@ -1,0 +1,87 @@
+import { memo, type ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { Row, Stack } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { clockTime } from '../../utils/format/time';
+import type { ChatMessage, Conversation } from '../../utils/rules/conversationViews';
+import { isSendingAt, messageDequeued, type UnsentMessage } from '../../utils/state/outbox';
+import { sendQueue } from '../../utils/state/sendQueue';
+import { useAppDispatch, useAppSelector } from '../../utils/state/store';
+import { RADIUS, SPACE } from '../../utils/theme/tokens';
+import { themed } from '../../utils/theme/useTheme';
+
+/** `author` is null for the member's own. */
+export const MessageBubble = memo(function MessageBubble({
+  message,
+  author,
+}: {
+  message: ChatMessage;
+  author: string | null;
+}): ReactNode {
+  return <Bubble text={message.text} author={author} note={clockTime(message.createdAt)} />;
+});
+
+interface UnsentProps {
+  message: UnsentMessage;
+  memberId: string;
+  conversation: Conversation;
+}
+
+export function UnsentBubble({ message: { key, seat, text }, memberId, conversation }: UnsentProps): ReactNode {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const isSending = useAppSelector(state => isSendingAt(state.outbox, seat));
+  const failure = useAppSelector(state => state.outbox.attempts[seat]?.failure);
+  if (isSending) return <Bubble text={text} author={null} note="Sending…" />;
+  return (
+    <Stack role="article" aria-label="You" style={[styles.bubble, styles.failed]}>
+      <Text selectable>{text}</Text>
+      <Text role="alert" size="small" tone="danger">
+        {failure ? `Not sent. ${failure}` : 'Not sent'}
+      </Text>
+      <Row wrap style={styles.choices}>
+        <Button look="quietDanger" label="Discard" onPress={() => dispatch(messageDequeued(key))} />
+        {!conversation.closedBecause && (
+          <Button look="quiet" label="Send again" onPress={() => dispatch(sendQueue(memberId, conversation.id))} />
+        )}
+      </Row>
+    </Stack>
+  );
+}
+
+function Bubble({ text, author, note }: { text: string; author: string | null; note: string }): ReactNode {
+  const styles = useStyles();
+  const isMine = author === null;
+  return (
+    <Stack role="article" aria-label={author ?? 'You'} style={[styles.bubble, isMine ? styles.mine : styles.theirs]}>
+      <Text selectable tone={isMine ? 'onAccent' : 'text'}>
+        {text}
+      </Text>
+      <Text size="caption" tone={isMine ? 'onAccent' : 'muted'} style={styles.note}>
+        {note}
+      </Text>
+    </Stack>
+  );
+}
+
+const useStyles = themed(colors => ({
+  // Clipped, since stacked accents can otherwise be drawn over other messages.
+  bubble: {
+    maxWidth: '85%',
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.s,
+    borderRadius: RADIUS.sheet,
+    overflow: 'hidden',
+  },
+  mine: { alignSelf: 'flex-end', borderBottomRightRadius: SPACE.xs, backgroundColor: colors.accent },
+  theirs: { alignSelf: 'flex-start', borderBottomLeftRadius: SPACE.xs, backgroundColor: colors.fill },
+  failed: {
+    alignSelf: 'flex-end',
+    paddingBottom: 0,
+    borderWidth: 1,
+    borderColor: colors.danger,
+    backgroundColor: colors.surface,
+  },
+  note: { alignSelf: 'flex-end' },
+  choices: { justifyContent: 'flex-end', gap: 0, marginRight: -SPACE.m },
+}));

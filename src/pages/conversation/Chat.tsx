@@ -1,0 +1,77 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { ErrorState } from '../../components/EmptyState';
+import { BottomBar, Stack } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { Spinner } from '../../components/Spinner';
+import { useIsKeyboardUp } from '../../utils/device/keyboard';
+import type { Conversation } from '../../utils/rules/conversationViews';
+import { messageQueued, queueAt, seatOf } from '../../utils/state/outbox';
+import { sendQueue } from '../../utils/state/sendQueue';
+import { useAppDispatch, useAppSelector, useIsOffline } from '../../utils/state/store';
+import { SPACE } from '../../utils/theme/tokens';
+import { column } from '../../utils/theme/useTheme';
+import { AdLink } from './AdLink';
+import { Composer } from './Composer';
+import { entriesOf } from './entries';
+import { OfferBar } from './OfferBar';
+import { Timeline, type TimelineHandle } from './Timeline';
+import { useThread } from './useThread';
+
+export function Chat({ conversation, memberId }: { conversation: Conversation; memberId: string }): ReactNode {
+  const dispatch = useAppDispatch();
+  const { id, ad, offers, closedBecause } = conversation;
+  const seat = seatOf(memberId, id);
+  const { thread, error, reload } = useThread(id);
+  const unsent = useAppSelector(state => state.outbox.unsent);
+  const entries = useMemo(
+    () => thread && entriesOf(thread, offers, queueAt(unsent, seat)),
+    [thread, offers, unsent, seat],
+  );
+  const timeline = useRef<TimelineHandle>(null);
+  const [isComposing, setComposing] = useState(false);
+  // A small phone's keyboard leaves room for the messages and nothing else.
+  const isCramped = useIsKeyboardUp() && isComposing;
+  const trouble = useIsOffline() ? 'You’re offline' : error ? 'Could not update' : null;
+
+  function send(text: string): void {
+    dispatch(messageQueued({ key: nanoid(), seat, text }));
+    void dispatch(sendQueue(memberId, id));
+    timeline.current?.showNewest();
+  }
+
+  return (
+    <>
+      <Stack gap="s" style={styles.top}>
+        {!isCramped && <AdLink ad={ad} />}
+        {thread && trouble && (
+          <Notice isError icon={trouble === 'Could not update' ? 'alert-triangle' : 'wifi-off'}>
+            {`${trouble}. This is what you saw last.`}
+          </Notice>
+        )}
+      </Stack>
+      {thread && entries ? (
+        <Timeline
+          ref={timeline}
+          conversation={conversation}
+          memberId={memberId}
+          entries={entries}
+          olderCursor={thread.nextCursor}
+        />
+      ) : (
+        <Stack fill>{error ? <ErrorState error={error} onRetry={reload} /> : <Spinner />}</Stack>
+      )}
+      <BottomBar>
+        <OfferBar conversation={conversation} isHidden={isCramped} />
+        {closedBecause ? (
+          <Notice icon="lock">{closedBecause}</Notice>
+        ) : (
+          <Composer seat={seat} onSend={send} onFocusChange={setComposing} />
+        )}
+      </BottomBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ top: { ...column('form'), paddingHorizontal: SPACE.l, paddingBottom: SPACE.s } });

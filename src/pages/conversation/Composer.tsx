@@ -1,0 +1,101 @@
+import { type ReactNode, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Row, Stack } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { chatMessageInput } from '../../utils/rules/conversationViews';
+import { LIMITS } from '../../utils/rules/limits';
+import { messageTyped } from '../../utils/state/outbox';
+import { useAppDispatch, useAppSelector } from '../../utils/state/store';
+import { RADIUS, SPACE, TOUCH_TARGET, TYPE } from '../../utils/theme/tokens';
+import { themed, useColors } from '../../utils/theme/useTheme';
+import { GrowingInput } from './GrowingInput';
+
+const COUNT_FROM = LIMITS.chatMessageLength - 200;
+const MAX_LINES = 5;
+
+interface Props {
+  seat: string;
+  onSend: (text: string) => void;
+  onFocusChange: (isFocused: boolean) => void;
+}
+
+export function Composer({ seat, onSend, onFocusChange }: Props): ReactNode {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const input = useRef<TextInput>(null);
+  const typed = useAppSelector(state => state.outbox.typed[seat] ?? '');
+  const [isFocused, setFocused] = useState(false);
+  const message = chatMessageInput.safeParse({ text: typed }).data;
+  // Not a maxLength, which would cut a pasted text without a word.
+  const isTooLong = !message && typed.length > LIMITS.chatMessageLength;
+
+  function send(): void {
+    if (!message) return;
+    onSend(message.text);
+    input.current?.focus();
+  }
+  function changeFocus(hasFocus: boolean): void {
+    setFocused(hasFocus);
+    onFocusChange(hasFocus);
+  }
+
+  return (
+    <Stack gap="xs">
+      <Row style={styles.row}>
+        <GrowingInput
+          ref={input}
+          aria-label="Message"
+          aria-invalid={isTooLong}
+          placeholder="Write a message"
+          placeholderTextColor={useColors().muted}
+          value={typed}
+          onChangeText={text => dispatch(messageTyped({ seat, text }))}
+          onEnter={send}
+          onFocus={() => changeFocus(true)}
+          onBlur={() => changeFocus(false)}
+          style={[styles.input, isFocused && styles.focused, isTooLong && styles.invalid]}
+        />
+        <Touchable aria-label="Send" disabled={!message} onPress={send} style={styles.send}>
+          <Icon name="arrow-up" size={22} tone="onAccent" />
+        </Touchable>
+      </Row>
+      {typed.length > COUNT_FROM && (
+        <Text size="caption" tone={isTooLong ? 'danger' : 'muted'} role={isTooLong ? 'alert' : undefined}>
+          {`${isTooLong ? 'Too long: ' : ''}${typed.length} of ${LIMITS.chatMessageLength} characters`}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = themed(colors => ({
+  row: { alignItems: 'flex-end' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    maxHeight: TOUCH_TARGET + (MAX_LINES - 1) * TYPE.body.lineHeight,
+    paddingHorizontal: SPACE.l,
+    // With its border, one line is as high as the button.
+    paddingVertical: SPACE.m - 1,
+    ...TYPE.body,
+    color: colors.text,
+    borderRadius: TOUCH_TARGET / 2,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  focused: { borderColor: colors.accent, outlineColor: colors.accent, outlineWidth: 1 },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
+  send: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    borderRadius: RADIUS.full,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.accent,
+  },
+}));

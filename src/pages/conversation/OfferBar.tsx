@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Row, Stack } from '../../components/Layout';
+import { OfferButtons } from '../../components/offer/OfferButtons';
+import { useMakeOffer } from '../../components/offer/useMakeOffer';
+import { RateDeal } from '../../components/RateDeal';
+import { Text } from '../../components/Text';
+import { useAdQuery } from '../../utils/api/ads';
+import { dotted } from '../../utils/rules/adWording';
+import type { Conversation } from '../../utils/rules/conversationViews';
+import { totalTerm } from '../../utils/rules/offerWording';
+import type { Ad } from '../../utils/rules/views';
+import { offerName } from './OfferEntry';
+
+/** What can be done about the deal now. Hidden, it stays mounted, so that its sheets keep what was typed in them. */
+export function OfferBar({ conversation, isHidden }: { conversation: Conversation; isHidden: boolean }): ReactNode {
+  const { adId, ad, role, offers, closedBecause } = conversation;
+  const open = offers.find(({ status }) => status === 'pending' || status === 'accepted');
+  const deal = offers.find(({ canRate }) => canRate);
+  const mayOffer = role === 'buyer' && !open && ad.status === 'active' && !closedBecause;
+  const { currentData: fullAd } = useAdQuery({ id: adId }, { skip: !mayOffer, refetchOnFocus: true });
+  const isUnderWay = open && !open.ad.sold;
+  // Until the handover, the offer's own buttons are enough.
+  const toRate = !isUnderWay && deal;
+  if (!isUnderWay && !toRate && !mayOffer) return null;
+
+  return (
+    <Stack gap="s" style={isHidden && styles.hidden}>
+      {isUnderWay && (
+        <>
+          <Text size="small" tone="muted" numberOfLines={2}>
+            {dotted(open.status === 'accepted' ? 'Agreed' : offerName(open), totalTerm(open.total, role).value)}
+          </Text>
+          <OfferButtons offer={open} />
+        </>
+      )}
+      {mayOffer && fullAd && <NewOffer ad={fullAd} />}
+      {toRate && <RateDeal key={toRate.id} offer={toRate} />}
+    </Stack>
+  );
+}
+
+function NewOffer({ ad }: { ad: Ad }): ReactNode {
+  const { buttons, sheet } = useMakeOffer(ad);
+  return (
+    <>
+      <Row wrap>{buttons}</Row>
+      {sheet}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

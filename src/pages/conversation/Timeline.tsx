@@ -1,0 +1,107 @@
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Stack } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { useOlderMessagesMutation } from '../../utils/api/conversations';
+import { dayName } from '../../utils/format/time';
+import type { Conversation } from '../../utils/rules/conversationViews';
+import { SPACE } from '../../utils/theme/tokens';
+import { column } from '../../utils/theme/useTheme';
+import { BottomUpList, type BottomUpListHandle } from './BottomUpList';
+import { MessageBubble, UnsentBubble } from './Bubbles';
+import { type Entry, withoutNews } from './entries';
+import { OfferEntry } from './OfferEntry';
+
+/** Nearer to the end than this, the reader is following the conversation. */
+const FOLLOWING_WITHIN = 48;
+
+export interface TimelineHandle {
+  showNewest: () => void;
+}
+
+interface Props {
+  conversation: Conversation;
+  memberId: string;
+  entries: Entry[];
+  olderCursor: string | null;
+  ref: Ref<TimelineHandle>;
+}
+
+/** What comes while the reader has scrolled back waits behind a button, so that nothing moves. */
+export function Timeline({ conversation, memberId, entries, olderCursor, ref }: Props): ReactNode {
+  const list = useRef<BottomUpListHandle>(null);
+  const [seen, setSeen] = useState<Set<string> | null>(null);
+  const shown = seen ? withoutNews(entries, seen) : entries;
+  const waiting = entries.length - shown.length;
+  const [readOlder, older] = useOlderMessagesMutation();
+
+  function showNewest(): void {
+    list.current?.scrollToNewest();
+    setSeen(null);
+  }
+  useImperativeHandle(ref, () => ({ showNewest }));
+
+  function loadOlder(): void {
+    if (olderCursor && !older.isLoading) void readOlder({ id: conversation.id, cursor: olderCursor });
+  }
+  function follow(distance: number): void {
+    setSeen(before => (distance < FOLLOWING_WITHIN ? null : (before ?? new Set(entries.map(({ id }) => id)))));
+  }
+
+  function renderEntry(entry: Entry, index: number): ReactNode {
+    const day = entry.at && dayName(entry.at);
+    const before = shown.at(index + 1)?.at;
+    return (
+      <Stack gap="s" style={styles.entry}>
+        {day && day !== (before && dayName(before)) && (
+          <Text size="caption" strong tone="muted" style={styles.day}>
+            {day}
+          </Text>
+        )}
+        {'offer' in entry ? (
+          <OfferEntry offer={entry.offer} />
+        ) : 'message' in entry ? (
+          <MessageBubble
+            message={entry.message}
+            author={entry.message.senderId === memberId ? null : conversation.otherName}
+          />
+        ) : (
+          <UnsentBubble message={entry.unsent} memberId={memberId} conversation={conversation} />
+        )}
+      </Stack>
+    );
+  }
+
+  const top = olderCursor ? (
+    <Button
+      look="quiet"
+      label={older.isError ? 'Could not load earlier messages. Try again' : 'Earlier messages'}
+      busy={older.isLoading}
+      onPress={loadOlder}
+    />
+  ) : (
+    <Notice icon="shield">Never pay in advance. Money changes hands when the game does.</Notice>
+  );
+  return (
+    <Stack fill>
+      <BottomUpList
+        ref={list}
+        label="Messages"
+        items={shown}
+        renderItem={renderEntry}
+        top={<Stack style={styles.entry}>{top}</Stack>}
+        onScrolledBack={follow}
+        onNearTop={() => older.isError || loadOlder()}
+      />
+      {waiting > 0 && <Button icon="arrow-down" label={`${waiting} new`} onPress={showNewest} style={styles.news} />}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { ...column('form'), paddingHorizontal: SPACE.l, paddingBottom: SPACE.s },
+  day: { alignSelf: 'center', paddingTop: SPACE.s },
+  news: { position: 'absolute', bottom: SPACE.s, alignSelf: 'center' },
+});
