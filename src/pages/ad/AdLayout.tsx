@@ -11,7 +11,7 @@ import { column, useIsWide } from '../../utils/theme/useTheme';
 
 interface Props {
   ad: Ad;
-  note?: string;
+  note?: ReactNode;
   /** Apart from the buttons, so that it stays open when a change of width moves them. */
   sheet?: ReactNode;
   /** Stays by the price on a phone too, whose bar has room for two buttons. */
@@ -25,10 +25,12 @@ export function AdLayout({ ad, note, sheet, aside, children }: Props): ReactNode
   const isWide = useIsWide();
   const actions = (
     <Stack gap="s">
-      {note && (
+      {typeof note === 'string' ? (
         <Text size="small" tone="muted">
           {note}
         </Text>
+      ) : (
+        note
       )}
       {children && <Row wrap>{children}</Row>}
     </Stack>
