@@ -20,3 +20,7 @@ export function adPath(id: string): string {
 export function memberPath(id: string): string {
   return PAGE_PATHS.Member.replace(':id', id);
 }
+
+export function conversationPath(id: string): string {
+  return PAGE_PATHS.Conversation.replace(':id', id);
+}
