@@ -20,18 +20,20 @@ test.use({ demo: true });
 
 const VIEWPORTS = { phone: { width: 390, height: 844 }, desktop: { width: 1280, height: 800 } };
 
+function lookAt(page, series) {
+  let count = 0;
+  return async name => {
+    await expectAccessible(page);
+    await page.screenshot({ path: `test-results/screens/${series}-${String(++count).padStart(2, '0')}-${name}.png` });
+  };
+}
+
 for (const [size, viewport] of Object.entries(VIEWPORTS)) {
   for (const colorScheme of ['light', 'dark'] as const) {
     test(`every screen is accessible: ${size}, ${colorScheme}`, async ({ market, open }) => {
       test.slow();
       const page = await open('/', undefined, { viewport, colorScheme });
-      let count = 0;
-      async function look(name) {
-        await expectAccessible(page);
-        await page.screenshot({
-          path: `test-results/screens/${size}-${colorScheme}-${String(++count).padStart(2, '0')}-${name}.png`,
-        });
-      }
+      const look = lookAt(page, `${size}-${colorScheme}`);
 
       await expect(cards(page).first()).toBeVisible();
       await expect(page.getByText('This is a demo with sample ads')).toBeVisible();
@@ -208,6 +210,53 @@ for (const [size, viewport] of Object.entries(VIEWPORTS)) {
       await click(page.getByRole('link', { name: /Bloodborne/ }));
       await expect(cards(page).first()).toBeVisible();
       await look('wishlist-ads');
+    });
+
+    test(`every screen of a deal is accessible: ${size}, ${colorScheme}`, async ({ market, open }) => {
+      test.slow();
+      const [ana, ben] = [await signUp(market, 'Ana'), await signUp(market, 'Ben')];
+      const ad = await ana.publish({ priceMode: 'offers', exchangeMode: 'any' });
+      const page = await open('/offers?box=messages', ben, { viewport, colorScheme });
+      const look = lookAt(page, `${size}-${colorScheme}-deal`);
+      await expect(button(page, 'Find a game')).toBeVisible();
+      await look('messages-empty');
+      await page.goto(`/ad/${ad.id}`);
+      await expect(button(page, 'Ask the seller')).toBeVisible();
+      await look('ad');
+      await tap(page, 'Ask the seller');
+      await field(page, 'Message').fill('Is the case included?');
+      await look('conversation-new');
+      await tap(page, 'Send');
+      await expect(page.getByRole('article', { name: 'You' })).toHaveText(/\d$/);
+
+      const { id } = await ben.ok('PUT', `/ads/${ad.id}/conversation`);
+      await page.goto('/offers?box=messages');
+      await ana.ok('POST', `/conversations/${id}/messages`, { text: 'Yes, and the map. It has no scratches.' });
+      const offer = await ben.offer(ad, { amount: 18, message: 'I could come by tonight.' });
+      await ana.ok('POST', `/offers/${offer.id}/counter`, { amount: 22 });
+      await expect(text(page, '1 new')).toBeVisible();
+      await look('messages');
+      await click(page.getByRole('link', { name: /Yes, and the map/ }));
+      await expect(text(page, 'Ana’s counter-offer')).toBeVisible();
+      await look('conversation');
+      await tap(page, 'Counter');
+      await field(page, 'Your price').fill('20');
+      await look('counter-sheet');
+      await tap(page, 'Close');
+      await tap(page, 'Accept');
+      await tap(page.getByRole('dialog'), 'Accept');
+      await expect(button(page, 'Call off')).toBeVisible();
+      await look('conversation-agreed');
+      await ana.ok('POST', `/ads/${ad.id}/sold`);
+      await tap(page, 'Rate Ana');
+      await choose(page, 'Good');
+      await field(page, 'What should others know? (optional)').fill('Friendly and on time.');
+      await look('rating');
+      await tap(page, 'Publish rating');
+      await expect(page.getByRole('dialog')).toHaveCount(0);
+      await click(page.getByRole('link', { name: /^Ana/ }).last());
+      await expect(text(page, 'Friendly and on time.')).toBeVisible();
+      await look('member');
     });
   }
 }

@@ -33,7 +33,7 @@ export function Chat({ conversation, memberId }: { conversation: Conversation; m
   const [isComposing, setComposing] = useState(false);
   // A small phone's keyboard leaves room for the messages and nothing else.
   const isCramped = useIsKeyboardUp() && isComposing;
-  const trouble = useIsOffline() ? 'You’re offline' : error ? 'Could not update' : null;
+  const isOffline = useIsOffline();
 
   function send(text: string): void {
     dispatch(messageQueued({ key: nanoid(), seat, text }));
@@ -45,9 +45,9 @@ export function Chat({ conversation, memberId }: { conversation: Conversation; m
     <>
       <Stack gap="s" style={styles.top}>
         {!isCramped && <AdLink ad={ad} />}
-        {thread && trouble && (
-          <Notice isError icon={trouble === 'Could not update' ? 'alert-triangle' : 'wifi-off'}>
-            {`${trouble}. This is what you saw last.`}
+        {thread && (isOffline || Boolean(error)) && (
+          <Notice isError icon={isOffline ? 'wifi-off' : 'alert-triangle'}>
+            {`${isOffline ? 'You’re offline' : 'Could not update'}. This is what you saw last.`}
           </Notice>
         )}
       </Stack>

@@ -29,7 +29,11 @@ export function OfferBar({ conversation, isHidden }: { conversation: Conversatio
       {isUnderWay && (
         <>
           <Text size="small" tone="muted" numberOfLines={2}>
-            {dotted(open.status === 'accepted' ? 'Agreed' : offerName(open), totalTerm(open.total, role).value)}
+            {dotted(
+              open.status === 'accepted' ? 'Agreed' : offerName(open),
+              totalTerm(open.total, role).value,
+              open.status === 'accepted' && role === 'seller' && 'Mark the ad sold after the handover',
+            )}
           </Text>
           <OfferButtons offer={open} />
         </>

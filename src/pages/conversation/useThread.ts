@@ -23,10 +23,12 @@ export function useThread(id: string): { thread?: Thread; error: unknown; reload
     refetchOnReconnect: false,
   });
   useEffect(() => {
-    if (!isInView) return;
-    void load(id);
-    // The unread marks on other screens are out of date by then.
-    return () => void dispatch(api.util.invalidateTags(['Conversations']));
-  }, [isInView, id, load, dispatch]);
+    if (isInView) void load(id);
+  }, [isInView, id, load]);
+  const readUpTo = currentData?.wholeUpTo;
+  useEffect(() => {
+    // The unread marks in Messages and on the Offers tab.
+    if (readUpTo) dispatch(api.util.invalidateTags(['Conversations', 'Offers']));
+  }, [readUpTo, dispatch]);
   return { thread: currentData, error, reload: () => load(id) };
 }

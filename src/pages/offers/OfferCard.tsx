@@ -16,13 +16,11 @@ import { counteredText } from '../../utils/format/offer';
 import { age } from '../../utils/format/time';
 import { useAppNavigation } from '../../utils/navigation/routes';
 import { isOpen } from '../../utils/rules/adStates';
-import { copyFacts, dotted } from '../../utils/rules/adWording';
+import { adStateNote, copyFacts, dotted } from '../../utils/rules/adWording';
 import { describeTerms } from '../../utils/rules/offerWording';
 import type { Offer } from '../../utils/rules/views';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../utils/theme/tokens';
 import { themed } from '../../utils/theme/useTheme';
-
-const AD_NOTES = { active: null, paused: 'Ad paused', sold: 'Sold', hidden: 'Ad taken down', deleted: 'Ad deleted' };
 
 function nextStep({ status, role, proposedBy, otherName, ad }: Offer): string | null {
   if (status === 'pending' && role === proposedBy) return `Waiting for ${otherName} to answer.`;
@@ -35,7 +33,7 @@ export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer }): R
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { ad } = offer;
-  const adNote = AD_NOTES[ad.sold ? 'sold' : ad.status] ?? (ad.reserved && 'Reserved');
+  const adNote = adStateNote(ad);
   const [countered, next] = [counteredText(offer), nextStep(offer)];
   // When the other side withdraws, the card loses its buttons, and must not pull the next one's under a finger.
   const [pending, setPending] = useState({ width: 0, height: 0 });

@@ -1,3 +1,4 @@
+import type { AdStatus } from './adStates';
 import { conditionsOn } from './adTerms';
 import { formatMoney } from './money';
 import { platformName } from './platforms';
@@ -18,4 +19,11 @@ export function copyFacts({
   edition,
 }: Pick<Card, 'platformId' | 'condition' | 'edition'>): string {
   return dotted(platformName(platformId), conditionsOn(platformId)[condition].label, edition);
+}
+
+const STATE_NOTES = { active: null, paused: 'Ad paused', sold: 'Sold', hidden: 'Ad taken down', deleted: 'Ad deleted' };
+
+/** Null for an ad that is simply on sale. */
+export function adStateNote(ad: { status: AdStatus; reserved: boolean; sold?: boolean }): string | null {
+  return STATE_NOTES[ad.sold ? 'sold' : ad.status] ?? (ad.reserved ? 'Reserved' : null);
 }
