@@ -26,9 +26,11 @@ import { useColors, useIsWide } from './src/utils/theme/useTheme';
 const loadAdPage = () => downloaded(import('./src/pages/ad/AdPage'));
 const loadWizardPage = () => downloaded(import('./src/pages/wizard/WizardPage'));
 const loadWishlistPage = () => downloaded(import('./src/pages/wishlist/WishlistPage'));
+const loadMemberPage = () => downloaded(import('./src/pages/member/MemberPage'));
 const AdPage = lazy(async () => ({ default: (await loadAdPage()).AdPage }));
 const WizardPage = lazy(async () => ({ default: (await loadWizardPage()).WizardPage }));
 const WishlistPage = lazy(async () => ({ default: (await loadWishlistPage()).WishlistPage }));
+const MemberPage = lazy(async () => ({ default: (await loadMemberPage()).MemberPage }));
 const PRELOAD_AFTER_MS = 2_000;
 
 const Stack = createStackNavigator<StackParams>();
@@ -61,6 +63,7 @@ export function App(): ReactNode {
               <Stack.Screen name="Ad" component={AdPage} options={{ title: 'Ad' }} />
               <Stack.Screen name="Wizard" component={WizardPage} options={{ title: 'Sell a game' }} />
               <Stack.Screen name="Wish" component={WishPage} options={{ title: 'On sale now' }} />
+              <Stack.Screen name="Member" component={MemberPage} options={{ title: 'Member' }} />
               <Stack.Screen name="Account" component={AccountPage} options={{ title: 'Account' }} />
               <Stack.Screen name="SignIn" component={SignInPage} options={{ title: 'Account' }} />
             </Stack.Navigator>
@@ -95,7 +98,7 @@ function TabScreens(): ReactNode {
   }, [hasSessionExpired, navigation]);
   useEffect(() => {
     const timer = setTimeout(
-      () => Promise.allSettled([loadAdPage(), loadWizardPage(), loadWishlistPage()]),
+      () => Promise.allSettled([loadAdPage(), loadWizardPage(), loadWishlistPage(), loadMemberPage()]),
       PRELOAD_AFTER_MS,
     );
     return () => clearTimeout(timer);

@@ -7,6 +7,7 @@ import type { Context } from './context';
 import { adRoutes } from './features/ads/routes';
 import { catalogueRoutes } from './features/catalogue/routes';
 import { adChangeRoutes } from './features/deals/adRoutes';
+import { memberPageRoutes } from './features/deals/memberPage/routes';
 import { ratingRoutes } from './features/deals/ratings/routes';
 import { offerRoutes } from './features/deals/routes';
 import { memberRoutes } from './features/members/routes';
@@ -90,6 +91,7 @@ export async function buildApp(
   wishlistRoutes(api, context);
   await unsubscribeRoutes(api, context);
   ratingRoutes(api, context);
+  memberPageRoutes(api, context);
   privacyRoutes(api, context);
   await searchRoutes(api, context);
   await photoRoutes(api, context);

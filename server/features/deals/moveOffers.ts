@@ -3,6 +3,7 @@ import { OFFER_TRANSITIONS, type OfferAction } from '../../../src/utils/rules/of
 import type { Row } from '../../infra/db/schema';
 import type { Transaction } from '../../infra/db/transaction';
 import { updateAd } from '../ads/store';
+import { countDeal } from '../members/standing';
 import { announce, type OfferParties } from './offerMail';
 
 export const MOVED_OFFER_FIELDS = ['offers.id', 'adId', 'offers.sellerId', 'buyerId', 'offers.status'] as const;
@@ -33,10 +34,6 @@ export async function moveOffers(
 export async function completeDeal(context: Transaction, deal: OfferParties): Promise<void> {
   const { db, now } = context;
   await db.updateTable('offers').set({ completedAt: now() }).where('id', '=', deal.id).execute();
-  await db
-    .updateTable('users')
-    .set(user => ({ deals: user('deals', '+', 1) }))
-    .where('id', 'in', [deal.sellerId, deal.buyerId])
-    .execute();
+  await countDeal(db, [deal.sellerId, deal.buyerId]);
   await announce(context, [deal], { status: 'completed', reader: 'buyer' });
 }

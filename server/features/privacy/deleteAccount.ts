@@ -7,6 +7,7 @@ import { moveAd } from '../ads/lifecycle';
 import { ADS_PER_STEP } from '../ads/store';
 import { forgetRequests } from '../catalogue/requests';
 import { leaveOffers } from '../deals/leaveOffers';
+import { deleteReceivedRatings, eraseRatingTexts } from '../deals/ratings/forgetRatings';
 import { readProfile } from '../members/profile';
 import { forgetSignIns } from '../members/signIn';
 import { deletePhotos } from '../photos/store';
@@ -35,6 +36,8 @@ const STAGES = {
   photos: async (context, memberId) =>
     (await deletePhotos(context, photo => photo('ownerId', '=', memberId))) ? 0 : null,
   wishlist: async (context, memberId) => ((await forgetWishlist(context, memberId)) ? 0 : null),
+  ratingsGiven: eraseRatingTexts,
+  ratingsReceived: deleteReceivedRatings,
   requests: async (context, memberId) => ((await forgetRequests(context, memberId)) ? 0 : null),
   titles: (context, _memberId, afterId) => eraseUnusedTitles(context, afterId),
 } satisfies Record<string, Stage>;

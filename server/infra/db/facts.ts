@@ -4,6 +4,7 @@ import type { Db } from './open';
 type Fact =
   | 'starterData'
   | 'demoSamples'
+  | 'demoDeals'
   | 'igdbSync'
   | 'postcodeCountries'
   | 'placesRanked'

@@ -9,6 +9,7 @@ import { RADIUS, SPACE } from '../../utils/theme/tokens';
 import { themed } from '../../utils/theme/useTheme';
 import { Icon, type IconName } from '../Icon';
 import { Row, Stack } from '../Layout';
+import { MemberLink } from '../MemberLink';
 import { Text } from '../Text';
 
 export type Terms = Pick<
@@ -30,11 +31,11 @@ export type Terms = Pick<
   | 'sellerName'
   | 'createdAt'
 > &
-  Partial<Pick<Ad, 'distanceKm'>>;
+  Partial<Pick<Ad, 'distanceKm' | 'sellerId' | 'sellerStanding'>>;
 
 interface Line {
   icon: IconName;
-  title: string;
+  title: ReactNode;
   detail?: string;
 }
 
@@ -60,7 +61,12 @@ function linesOf(ad: Terms): Line[] {
       title: HANDOVERS.cod,
       detail: ad.deliveryCost ? `Delivery costs ${formatMoney(ad.deliveryCost)}` : 'Free delivery',
     },
-    { icon: 'user', title: ad.sellerName, detail: dotted(ad.town, distance, `Posted ${longDate(ad.createdAt)}`) },
+    {
+      icon: 'user',
+      // A preview has no seller's id, and no way out of the wizard.
+      title: <MemberLink id={ad.sellerId ?? null} name={ad.sellerName} standing={ad.sellerStanding} />,
+      detail: dotted(ad.town, distance, `Posted ${longDate(ad.createdAt)}`),
+    },
   ];
   return lines.filter(line => line !== false);
 }
@@ -72,7 +78,7 @@ export function AdTerms({ ad }: { ad: Terms }): ReactNode {
         <Row key={icon} gap="l">
           <Icon name={icon} tone={icon === 'repeat' ? 'exchange' : 'muted'} />
           <Stack fill>
-            <Text strong>{title}</Text>
+            {typeof title === 'string' ? <Text strong>{title}</Text> : title}
             {detail ? (
               <Text size="small" tone="muted">
                 {detail}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SignInForm } from '../../components/account/SignInForm';
 import { Badge } from '../../components/Badge';
 import { FormScroll, Stack } from '../../components/Layout';
+import { MemberLink } from '../../components/MemberLink';
 import { Screen } from '../../components/Screen';
 import { TopNavigation } from '../../components/TabBar';
 import { Heading, Text } from '../../components/Text';
@@ -35,6 +36,7 @@ export function AccountPage(): ReactNode {
               <Stack gap="xs">
                 <Heading>Profile</Heading>
                 <Text tone="muted">Signed in as {user.email}</Text>
+                {user.displayName !== null && <MemberLink id={user.id} name="Your member page" />}
               </Stack>
               <Profile key={user.id} user={user} />
               <AlertsSwitch user={user} />

@@ -32,7 +32,7 @@ export function LeaveButtons({ user }: { user: User }): ReactNode {
         <ConfirmSheet
           isDestructive
           title="Delete your account?"
-          consequence="Your ads, photos and address are erased at once, and your open offers and deals end: the other side gets an e-mail. This cannot be undone."
+          consequence="Your ads, photos, messages and address are erased at once, and your open offers and deals end: the other side gets an e-mail. Ratings that you gave still count, without your name or words. This cannot be undone."
           confirmLabel="Delete account"
           onConfirm={erase}
           onClose={() => setConfirming(false)}

@@ -7,12 +7,9 @@ import { Spinner } from '../../components/Spinner';
 import { TopNavigation } from '../../components/TabBar';
 import { useAdQuery } from '../../utils/api/ads';
 import { apiError } from '../../utils/api/http';
-import { serverUrl } from '../../utils/device/serverUrl';
-import { shareLink } from '../../utils/device/share';
-import { toast, toastError } from '../../utils/device/toast';
+import { sharePage } from '../../utils/device/sharePage';
 import { showTab, type StackParams } from '../../utils/navigation/routes';
 import { adPath } from '../../utils/rules/pagePaths';
-import type { Ad } from '../../utils/rules/views';
 import { useAppSelector } from '../../utils/state/store';
 import { BuyerView } from './BuyerView';
 import { OwnerView } from './OwnerView';
@@ -32,7 +29,10 @@ export function AdPage({ route, navigation }: StackScreenProps<StackParams, 'Ad'
   return (
     <>
       <TopNavigation />
-      <Screen leave="back" trailing={ad && <IconButton label="Share" icon="share-2" onPress={() => share(ad)} />}>
+      <Screen
+        leave="back"
+        trailing={ad && <IconButton label="Share" icon="share-2" onPress={() => sharePage(ad.title, adPath(ad.id))} />}
+      >
         {ad ? (
           ad.own ? (
             <OwnerView ad={ad} />
@@ -51,13 +51,4 @@ export function AdPage({ route, navigation }: StackScreenProps<StackParams, 'Ad'
       </Screen>
     </>
   );
-}
-
-async function share({ id, title }: Ad): Promise<void> {
-  const url = serverUrl + adPath(id);
-  try {
-    if ((await shareLink(title, url)) === 'copied') toast('Link copied');
-  } catch {
-    toastError(`Sharing is not available here. The link is ${url}`);
-  }
 }

@@ -1,9 +1,34 @@
+import type { Position } from '../rules/distance';
+import type { Member, Rating } from '../rules/memberViews';
+import type { Page } from '../rules/paging';
 import type { RatingInput } from '../rules/ratingInput';
-import type { Offer } from '../rules/views';
-import { api, TAGS } from './api';
+import type { Card, Offer } from '../rules/views';
+import { api, BY_CURSOR, type PageParam, PRIVATE, TAGS } from './api';
+
+const pathOf = (id: string): string => `/members/${encodeURIComponent(id)}`;
+
+/** A member's page goes stale when an ad does, since an ad shows the same record. */
+const LIKE_AN_AD = { ...PRIVATE, providesTags: ['Ad'] } as const;
 
 export const membersApi = api.injectEndpoints({
   endpoints: build => ({
+    member: build.query<Member, string>({ ...LIKE_AN_AD, query: id => ({ path: pathOf(id) }) }),
+    memberAds: build.infiniteQuery<Page<Card>, { id: string; position: Position | null }, PageParam>({
+      ...LIKE_AN_AD,
+      infiniteQueryOptions: BY_CURSOR,
+      query: ({ queryArg: { id, position }, pageParam }) => ({
+        path: `${pathOf(id)}/ads`,
+        query: { lat: position?.lat, lng: position?.lng, cursor: pageParam || undefined },
+      }),
+    }),
+    memberRatings: build.infiniteQuery<Page<Rating>, string, PageParam>({
+      ...LIKE_AN_AD,
+      infiniteQueryOptions: BY_CURSOR,
+      query: ({ queryArg, pageParam }) => ({
+        path: `${pathOf(queryArg)}/ratings`,
+        query: { cursor: pageParam || undefined },
+      }),
+    }),
     // Tags are invalidated after a refusal too, so a rating whose answer was lost shows up.
     rateDeal: build.mutation<Offer, { offerId: string; body: RatingInput }>({
       query: ({ offerId, body }) => ({ method: 'POST', path: `/offers/${offerId}/rating`, body }),
@@ -12,4 +37,5 @@ export const membersApi = api.injectEndpoints({
   }),
 });
 
-export const { useRateDealMutation } = membersApi;
+export const { useMemberQuery, useMemberAdsInfiniteQuery, useMemberRatingsInfiniteQuery, useRateDealMutation } =
+  membersApi;

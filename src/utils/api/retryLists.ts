@@ -1,12 +1,23 @@
 import type { Store } from '../state/store';
 import { adsApi } from './ads';
 import { apiError } from './http';
+import { membersApi } from './members';
 import { offersApi } from './offers';
 import { wishlistApi } from './wishlist';
 
 const RETRY_MS = 4_000;
 const { wishlist, wishAds, alerts } = wishlistApi.endpoints;
-const LISTS = [adsApi.endpoints.search, adsApi.endpoints.myAds, offersApi.endpoints.offers, wishlist, wishAds, alerts];
+const { memberAds, memberRatings } = membersApi.endpoints;
+const LISTS = [
+  adsApi.endpoints.search,
+  adsApi.endpoints.myAds,
+  offersApi.endpoints.offers,
+  wishlist,
+  wishAds,
+  alerts,
+  memberAds,
+  memberRatings,
+];
 
 /**
  * Asks again for each list, or next page, that the server failed to give. It is not left to a screen's own refresh,

@@ -5,12 +5,12 @@ function counted(count: number, noun: string): string {
   return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-export function dealsText(deals: number): string {
+function dealsText(deals: number): string {
   return deals === 0 ? 'No deals yet' : counted(deals, 'deal');
 }
 
 /** A bad rating is never left out, and never hidden in a percentage. */
-export function ratingsText({ positive, negative }: Standing['ratings']): string {
+function ratingsText({ positive, negative }: Standing['ratings']): string {
   if (negative === 0) return positive === 0 ? 'No ratings yet' : counted(positive, 'good rating');
   if (positive === 0) return counted(negative, 'bad rating');
   return `${counted(positive, 'good rating')}, ${negative.toLocaleString('en')} bad`;

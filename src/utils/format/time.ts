@@ -25,3 +25,7 @@ export function age(time: string | number): string {
 export function longDate(time: string | number): string {
   return moment(time).format('D MMMM YYYY');
 }
+
+export function monthAndYear(time: string): string {
+  return moment(time).format('MMMM YYYY');
+}

@@ -32,11 +32,11 @@ function listField<Value extends string>(values: readonly Value[]): z.ZodOptiona
     .optional();
 }
 
-const positionFields = { lat: numberField(-90, 90), lng: numberField(-180, 180) };
+export const positionFields = { lat: numberField(-90, 90), lng: numberField(-180, 180) };
 
 export const viewerQuery = z.object(positionFields).transform(({ lat, lng }) => ({ position: positionOf(lat, lng) }));
 
-function positionOf(lat?: number, lng?: number): Position | null {
+export function positionOf(lat?: number, lng?: number): Position | null {
   return lat !== undefined && lng !== undefined ? { lat, lng } : null;
 }
 

@@ -3,6 +3,7 @@ import { RATING_DAYS } from '../../../../src/utils/rules/offerStates';
 import type { RatingInput } from '../../../../src/utils/rules/ratingInput';
 import type { Offer } from '../../../../src/utils/rules/views';
 import type { Context } from '../../../context';
+import type { Row } from '../../../infra/db/schema';
 import { inTransaction, type Transaction } from '../../../infra/db/transaction';
 import { conflict } from '../../../infra/errors';
 import { readProfile } from '../../members/profile';
@@ -40,23 +41,29 @@ async function retireEarlierRating(context: Transaction, raterId: number, ratedI
   await count(context, ratedId, Boolean(earlier.positive), -1);
 }
 
+type NewRating = RatingInput & Pick<Row<'ratings'>, 'offerId' | 'raterId' | 'ratedId'>;
+
+/** Keeps the rated member's counts in step with the rows. */
+export async function addRating(context: Transaction, rating: NewRating): Promise<void> {
+  const { raterId, ratedId, positive } = rating;
+  await retireEarlierRating(context, raterId, ratedId);
+  await context.db
+    .insertInto('ratings')
+    .values({ ...rating, positive: Number(positive), isLatest: 1, createdAt: context.now() })
+    .execute();
+  await count(context, ratedId, positive, 1);
+}
+
 export function rateDeal(outer: Context, offerId: number, raterId: number, input: RatingInput): Promise<Offer> {
   return inTransaction(outer, async context => {
-    const { db, now } = context;
+    const { now } = context;
     // Words that arrived behind the deletion of their author's account would never be erased.
     await readProfile(context, raterId);
     const row = await findOffer(context, offerId);
     const offer = toOffer(row, raterId, now());
     if (!offer.canRate) throw conflict(whyNotRatable(offer));
 
-    const ratedId = row[`${otherParty(offer.role)}Id`];
-    const { positive, text } = input;
-    await retireEarlierRating(context, raterId, ratedId);
-    await db
-      .insertInto('ratings')
-      .values({ offerId, raterId, ratedId, positive: Number(positive), text, isLatest: 1, createdAt: now() })
-      .execute();
-    await count(context, ratedId, positive, 1);
+    await addRating(context, { offerId, raterId, ratedId: row[`${otherParty(offer.role)}Id`], ...input });
     return toOffer(await findOffer(context, offerId), raterId, now());
   });
 }

@@ -1,0 +1,100 @@
+import { signUp, signUpMany } from '../server/testing/client';
+import { agreeDeal, completeDeal, rate } from '../server/testing/deals';
+import { button, cards, choose, click, field, tap, text } from './support/actions';
+import { expect, expectAccessible, test } from './support/test';
+
+const WORDS = 'What should others know? (optional)';
+
+test('a seller’s page opens from their ad, and from its shared link', async ({ market, open }) => {
+  const [ana, ben] = [await signUp(market, 'Ana'), await signUp(market, 'Ben')];
+  await rate(ben, await completeDeal(ana, ben), false, '<b>Late</b>');
+  const ad = await ana.publish();
+  const page = await open(`/ad/${ad.id}`, undefined, { permissions: ['clipboard-read', 'clipboard-write'] });
+  await click(page.getByRole('link', { name: 'Ana 1 deal · 1 bad rating' }));
+  await expect(text(page, '<b>Late</b>')).toBeVisible();
+  await click(button(page, 'Share').last());
+  await expect(text(page, 'Link copied')).toBeVisible();
+
+  const response = await page.goto(await page.evaluate(() => navigator.clipboard.readText()));
+  expect(response?.status()).toBe(200);
+  await expect(page).toHaveURL(`/member/${ana.user.id}`);
+  await expect(page).toHaveTitle(/^Ana/);
+  await click(page.getByRole('link', { name: 'Ben' }));
+  await expect(text(page, 'Ben has nothing on sale right now')).toBeVisible();
+  await page.goBack();
+  await expect(page).toHaveURL(`/member/${ana.user.id}`);
+
+  await ana.ok('DELETE', '/me');
+  await page.reload();
+  await expect(text(page, 'There is no member at this address')).toBeVisible();
+});
+
+test('a rating waits for the handover, keeps its words, and outlives a lost answer', async ({ market, open }) => {
+  const [ana, ben] = [await signUp(market, 'Ana'), await signUp(market, 'Ben')];
+  await agreeDeal(ana, ben);
+  const page = await open('/offers?box=sent', ben);
+  await tap(page, 'Rate after the handover');
+  await expect(page.getByText('You can rate this deal only once')).toBeVisible();
+  await expect(page.getByText('public and final')).toBeVisible();
+  await choose(page, 'Good');
+  await field(page, WORDS).fill('On time');
+  await tap(page, 'Close');
+  await expect(field(page, WORDS)).toBeHidden();
+  await tap(page, 'Rate after the handover');
+  await expect(field(page, WORDS)).toHaveValue('On time');
+
+  await page.route('**/rating', route => route.fetch().then(() => route.abort()));
+  await tap(page, 'Publish rating');
+  await expect(text(page, 'Your rating: good')).toBeVisible();
+  await expect(field(page, WORDS)).toBeHidden();
+  expect((await ben.get(`/members/${ana.user.id}/ratings`)).items).toMatchObject([{ text: 'On time' }]);
+});
+
+const VIEWPORTS = { phone: { width: 390, height: 844 }, desktop: { width: 1280, height: 800 } };
+
+for (const [size, viewport] of Object.entries(VIEWPORTS)) {
+  for (const colorScheme of ['light', 'dark'] as const) {
+    test(`ratings and the member page are accessible: ${size}, ${colorScheme}`, async ({ market, open }) => {
+      test.slow();
+      const ana = await signUp(market, 'Ana');
+      await ana.ok('PATCH', '/me', { displayName: 'Anastasia Wolkenstein-Rodenegg' });
+      const [ben, ...buyers] = await signUpMany(market, 'Buyer', 5);
+      const texts = [
+        'Just as described, and well packed. '.repeat(8),
+        '',
+        'Came an hour late.',
+        'Friendly and on time.',
+      ];
+      for (const [index, buyer] of buyers.entries())
+        await rate(buyer, await completeDeal(ana, buyer), index !== 2, texts[index]);
+      await completeDeal(ana, ben);
+      for (const title of ['Hades', 'Celeste', 'Elden Ring']) await ana.publish({ title });
+
+      const page = await open('/offers?box=sent', ben, { viewport, colorScheme });
+      async function look(name) {
+        await expectAccessible(page);
+        await page.screenshot({ path: `test-results/screens/${size}-${colorScheme}-trust-${name}.png` });
+      }
+      await tap(page, /^Rate Anastasia/);
+      await choose(page, 'Good');
+      await look('rate');
+      await page.goto(`/member/${ana.user.id}`);
+      await expect(cards(page).filter({ visible: true })).toHaveCount(3);
+      await expect(text(page, 'Came an hour late.')).toBeVisible();
+      await look('member');
+      await tap(page, 'Show all ratings');
+      await expect(page.getByText('Just as described')).toBeVisible();
+      await look('ratings');
+      await tap(page, 'Close');
+      await click(cards(page).filter({ visible: true }).first());
+      await page.getByRole('link', { name: /^Anastasia/ }).scrollIntoViewIfNeeded();
+      await look('ad');
+      await page.goto('/account');
+      await expect(page.getByRole('link', { name: 'Your member page' })).toBeVisible();
+      await look('account');
+      await click(page.getByRole('link', { name: 'Your member page' }));
+      await expect(text(page, 'You have nothing on sale right now')).toBeVisible();
+      await look('own');
+    });
+  }
+}

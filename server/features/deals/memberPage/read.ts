@@ -1,0 +1,59 @@
+import { kmBetween, type Position, toPoint } from '../../../../src/utils/rules/distance';
+import type { Member } from '../../../../src/utils/rules/memberViews';
+import type { Cursor, Page } from '../../../../src/utils/rules/paging';
+import type { Card } from '../../../../src/utils/rules/views';
+import type { Context } from '../../../context';
+import { byId, PAGE_PROBE, splitPage } from '../../../infra/db/paging';
+import { notFound } from '../../../infra/errors';
+import { selectCards, toCard } from '../../ads/cards';
+import { toStanding } from '../../members/standing';
+
+/**
+ * Ids can be counted through, so a page is public only once its member has shown their name to someone: in an ad, an
+ * offer or a message. To anyone else, a member who only keeps a wishlist looks like one who never existed.
+ */
+export async function readMember({ db }: Context, id: number, viewerId: number): Promise<Member> {
+  const row = await db
+    .selectFrom('users')
+    .leftJoin('places', 'places.id', 'users.placeId')
+    .select(['displayName', 'town', 'createdAt', 'deals', 'goodRatings', 'badRatings'])
+    .select(({ or, exists }) =>
+      or([
+        exists(db.selectFrom('ads').select('id').where('sellerId', '=', id)),
+        exists(db.selectFrom('offers').select('id').where('buyerId', '=', id)),
+        exists(db.selectFrom('conversations').select('id').where('buyerId', '=', id).where('lastMessageId', '>', 0)),
+      ]).as('isPublic'),
+    )
+    .where('users.id', '=', id)
+    .executeTakeFirst();
+  if (!row?.displayName || !(row.isPublic || id === viewerId)) throw notFound('member');
+  return {
+    id: String(id),
+    displayName: row.displayName,
+    town: row.town,
+    createdAt: new Date(row.createdAt).toISOString(),
+    isPublic: Boolean(row.isPublic),
+    ...toStanding(row.deals, row.goodRatings, row.badRatings),
+  };
+}
+
+export async function listActiveAds(
+  { db }: Context,
+  sellerId: number,
+  from: Position | null,
+  cursor?: Cursor,
+): Promise<Page<Card>> {
+  const rows = await selectCards(db)
+    .select(['lat', 'lng'])
+    .where('sellerId', '=', sellerId)
+    .where('status', '=', 'active')
+    .where('ads.id', '<', cursor?.id ?? Number.MAX_SAFE_INTEGER)
+    .orderBy('ads.id', 'desc')
+    .limit(PAGE_PROBE)
+    .execute();
+  const { items, nextCursor } = splitPage(rows, byId);
+  return {
+    items: items.map(row => ({ ...toCard(row), distanceKm: from && kmBetween(toPoint(from), toPoint(row)) })),
+    nextCursor,
+  };
+}

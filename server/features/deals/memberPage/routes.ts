@@ -1,0 +1,46 @@
+import * as z from 'zod';
+import { memberView, ratingView } from '../../../../src/utils/rules/memberViews';
+import { cursorField, pageView } from '../../../../src/utils/rules/paging';
+import { positionFields, positionOf } from '../../../../src/utils/rules/searchInput';
+import { cardView } from '../../../../src/utils/rules/views';
+import type { Context } from '../../../context';
+import { type Api, idParams } from '../../../infra/http/api';
+import { listRatings } from '../ratings/listRatings';
+import { listActiveAds, readMember } from './read';
+
+const pageQuery = z.object({ cursor: cursorField });
+// A token only lets members see their own page before it is public.
+const config = { access: 'optional' } as const;
+
+export function memberPageRoutes(api: Api, context: Context): void {
+  api.get(
+    '/members/:id',
+    { config, schema: { params: idParams, response: { 200: memberView } } },
+    ({ params, memberId }) => readMember(context, params.id, memberId),
+  );
+
+  api.get(
+    '/members/:id/ads',
+    {
+      config,
+      schema: {
+        params: idParams,
+        querystring: pageQuery.extend(positionFields),
+        response: { 200: pageView(cardView) },
+      },
+    },
+    async ({ params, memberId, query }) => {
+      await readMember(context, params.id, memberId);
+      return listActiveAds(context, params.id, positionOf(query.lat, query.lng), query.cursor);
+    },
+  );
+
+  api.get(
+    '/members/:id/ratings',
+    { config, schema: { params: idParams, querystring: pageQuery, response: { 200: pageView(ratingView) } } },
+    async ({ params, memberId, query }) => {
+      await readMember(context, params.id, memberId);
+      return listRatings(context, params.id, query.cursor);
+    },
+  );
+}

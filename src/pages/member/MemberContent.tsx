@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { CardGrid } from '../../components/CardGrid';
+import { EmptyState } from '../../components/EmptyState';
+import { Stack } from '../../components/Layout';
+import { Heading } from '../../components/Text';
+import { useMemberAdsInfiniteQuery, useMemberRatingsInfiniteQuery } from '../../utils/api/members';
+import { showTab, useAppNavigation } from '../../utils/navigation/routes';
+import { useOnReturn } from '../../utils/navigation/useOnReturn';
+import type { Member } from '../../utils/rules/memberViews';
+import { useAppSelector, useUser } from '../../utils/state/store';
+import { SPACE } from '../../utils/theme/tokens';
+import { MemberSummary } from './MemberSummary';
+import { Ratings } from './Ratings';
+
+interface Props {
+  member: Member;
+  refetchMember: () => PromiseLike<unknown>;
+}
+
+/** One scroll: who they are, what others say, and what they sell. */
+export function MemberContent({ member, refetchMember }: Props): ReactNode {
+  const { id, displayName } = member;
+  const navigation = useAppNavigation();
+  const isMine = useUser()?.id === id;
+  const position = useAppSelector(state => state.browse.location);
+  const ads = useMemberAdsInfiniteQuery({ id, position }, { refetchOnFocus: true });
+  const ratings = useMemberRatingsInfiniteQuery(id, { refetchOnFocus: true });
+  // Together, so that the counts agree with the ratings under them.
+  const refetch = (): Promise<unknown> => Promise.all([refetchMember(), ratings.refetch(), ads.refetch()]);
+  useOnReturn(refetch);
+
+  return (
+    <CardGrid
+      query={{ ...ads, refetch }}
+      ListHeaderComponent={
+        <Stack gap="xl" style={styles.header}>
+          <MemberSummary member={member} />
+          {member.ratings.positive + member.ratings.negative > 0 && <Ratings member={member} query={ratings} />}
+          <Heading>On sale</Heading>
+        </Stack>
+      }
+      empty={
+        <EmptyState icon="tag" message={`${isMine ? 'You have' : `${displayName} has`} nothing on sale right now`}>
+          {isMine ? (
+            <Button look="secondary" label="Sell a game" onPress={() => navigation.navigate('Wizard')} />
+          ) : (
+            <Button look="secondary" label="Browse ads" onPress={() => showTab(navigation, { screen: 'Browse' })} />
+          )}
+        </EmptyState>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: SPACE.m } });

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Row, Stack } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { Heading, Text } from '../../components/Text';
+import { standingText } from '../../utils/format/standing';
+import { monthAndYear } from '../../utils/format/time';
+import { dotted } from '../../utils/rules/adWording';
+import type { Member } from '../../utils/rules/memberViews';
+import { RADIUS } from '../../utils/theme/tokens';
+import { themed } from '../../utils/theme/useTheme';
+
+export function MemberSummary({ member }: { member: Member }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Stack gap="l">
+      <Row gap="l">
+        <View style={styles.disc}>
+          <Icon name="user" size={28} tone="accent" />
+        </View>
+        <Stack fill gap="xs">
+          <Heading level={1} size="title">
+            {member.displayName}
+          </Heading>
+          <Text strong>{standingText(member)}</Text>
+          <Text size="small" tone="muted">
+            {dotted(member.town, `Member since ${monthAndYear(member.createdAt)}`)}
+          </Text>
+        </Stack>
+      </Row>
+      {!member.isPublic && (
+        <Notice icon="eye-off">Only you can see this page until your first ad, offer or message.</Notice>
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = themed(colors => ({
+  disc: {
+    width: 64,
+    height: 64,
+    borderRadius: RADIUS.full,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.fill,
+  },
+}));

@@ -1,0 +1,28 @@
+// What anyone may know of a member. The server serialises by these schemas, so nothing else can leak.
+import * as z from 'zod';
+import { PARTIES } from './adTerms';
+import { standingView } from './views';
+
+export const memberView = standingView.extend({
+  id: z.string(),
+  displayName: z.string(),
+  town: z.string().nullable(),
+  createdAt: z.string(),
+  /** False while only the member can see the page. */
+  isPublic: z.boolean(),
+});
+export type Member = z.output<typeof memberView>;
+
+export const ratingView = z.object({
+  id: z.string(),
+  positive: z.boolean(),
+  text: z.string(),
+  createdAt: z.string(),
+  /** Null once their account is deleted. */
+  raterId: z.string().nullable(),
+  raterName: z.string(),
+  raterRole: z.enum(PARTIES),
+  completed: z.boolean(),
+  calledOff: z.boolean(),
+});
+export type Rating = z.output<typeof ratingView>;
