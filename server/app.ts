@@ -9,6 +9,7 @@ import { catalogueRoutes } from './features/catalogue/routes';
 import { adChangeRoutes } from './features/deals/adRoutes';
 import { memberPageRoutes } from './features/deals/memberPage/routes';
 import { ratingRoutes } from './features/deals/ratings/routes';
+import { conversationRoutes } from './features/deals/messages/routes';
 import { offerRoutes } from './features/deals/routes';
 import { memberRoutes } from './features/members/routes';
 import { memberOfToken } from './features/members/sessions';
@@ -88,6 +89,7 @@ export async function buildApp(
   adRoutes(api, context);
   adChangeRoutes(api, context);
   offerRoutes(api, context);
+  conversationRoutes(api, context);
   wishlistRoutes(api, context);
   await unsubscribeRoutes(api, context);
   ratingRoutes(api, context);

@@ -1,5 +1,6 @@
 import type { Store } from '../state/store';
 import { adsApi } from './ads';
+import { conversationsApi } from './conversations';
 import { apiError } from './http';
 import { membersApi } from './members';
 import { offersApi } from './offers';
@@ -12,6 +13,7 @@ const LISTS = [
   adsApi.endpoints.search,
   adsApi.endpoints.myAds,
   offersApi.endpoints.offers,
+  conversationsApi.endpoints.conversations,
   wishlist,
   wishAds,
   alerts,
