@@ -34,3 +34,7 @@ export function dayName(time: string): string {
   const days = moment().startOf('day').diff(moment(time).startOf('day'), 'days');
   return ['Today', 'Yesterday'][days] ?? longDate(time);
 }
+
+export function monthAndYear(time: string): string {
+  return moment(time).format('MMMM YYYY');
+}

@@ -42,7 +42,7 @@ export function showTab(navigation: Navigation, tab: NavigatorScreenParams<TabPa
   navigation.navigate('Tabs', tab, { pop: true });
 }
 
-const { Browse, Wishlist, Offers, MyAds, Account, Ad, Conversation, Wish, Wizard, SignIn } = PAGE_PATHS;
+const { Browse, Wishlist, Offers, MyAds, Account, Ad, Conversation, Member, Wish, Wizard, SignIn } = PAGE_PATHS;
 
 export const APP_SCHEME = 'gameclassifieds://';
 
@@ -57,6 +57,7 @@ export const linking: LinkingOptions<StackParams> = {
       Tabs: { screens: { Browse, Wishlist, Offers, MyAds } },
       Ad,
       Conversation,
+      Member,
       Wish,
       Wizard,
       Account,
