@@ -2,11 +2,13 @@ import type { Store } from '../state/store';
 import { adsApi } from './ads';
 import { conversationsApi } from './conversations';
 import { apiError } from './http';
+import { membersApi } from './members';
 import { offersApi } from './offers';
 import { wishlistApi } from './wishlist';
 
 const RETRY_MS = 4_000;
 const { wishlist, wishAds, alerts } = wishlistApi.endpoints;
+const { memberAds, memberRatings } = membersApi.endpoints;
 const LISTS = [
   adsApi.endpoints.search,
   adsApi.endpoints.myAds,
@@ -15,6 +17,8 @@ const LISTS = [
   wishlist,
   wishAds,
   alerts,
+  memberAds,
+  memberRatings,
 ];
 
 /**
