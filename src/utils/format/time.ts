@@ -26,6 +26,15 @@ export function longDate(time: string | number): string {
   return moment(time).format('D MMMM YYYY');
 }
 
+export function clockTime(time: string): string {
+  return moment(time).format('HH:mm');
+}
+
+export function dayName(time: string): string {
+  const days = moment().startOf('day').diff(moment(time).startOf('day'), 'days');
+  return ['Today', 'Yesterday'][days] ?? longDate(time);
+}
+
 export function monthAndYear(time: string): string {
   return moment(time).format('MMMM YYYY');
 }

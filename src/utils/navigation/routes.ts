@@ -42,7 +42,7 @@ export function showTab(navigation: Navigation, tab: NavigatorScreenParams<TabPa
   navigation.navigate('Tabs', tab, { pop: true });
 }
 
-const { Browse, Wishlist, Offers, MyAds, Account, Ad, Member, Wish, Wizard, SignIn } = PAGE_PATHS;
+const { Browse, Wishlist, Offers, MyAds, Account, Ad, Conversation, Member, Wish, Wizard, SignIn } = PAGE_PATHS;
 
 export const APP_SCHEME = 'gameclassifieds://';
 
@@ -53,6 +53,15 @@ export const linking: LinkingOptions<StackParams> = {
   config: {
     // A shared link opens over Browse, so that Back leads somewhere.
     initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: { Browse, Wishlist, Offers, MyAds } }, Ad, Member, Wish, Wizard, Account, SignIn },
+    screens: {
+      Tabs: { screens: { Browse, Wishlist, Offers, MyAds } },
+      Ad,
+      Conversation,
+      Member,
+      Wish,
+      Wizard,
+      Account,
+      SignIn,
+    },
   },
 };
