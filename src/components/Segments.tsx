@@ -63,6 +63,6 @@ const useStyles = themed(colors => ({
     borderColor: 'transparent',
   },
   // Out of the flow, so that a count that comes or goes moves no label.
-  count: { position: 'absolute', top: -SPACE.s, left: '100%' },
+  count: { position: 'absolute', top: -SPACE.m, right: -SPACE.l },
   selected: { borderColor: colors.accent },
 }));

@@ -6,8 +6,11 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useSellAdMutation } from '../../utils/api/ads';
 import type { Ad } from '../../utils/rules/views';
+import { useLasting } from '../../utils/state/useLasting';
 import { useSubmit } from '../../utils/state/useSubmit';
 import { saleQuestion } from './ownerQuestions';
+
+const TIME_TO_NOTICE_MS = 1_000;
 
 interface Props {
   ad: Ad;
@@ -21,11 +24,16 @@ export function MarkSoldSheet({ ad, onSold, onClose }: Props): ReactNode {
   const { busy, failure, submit } = useSubmit();
   const [chosen, setChosen] = useState<string | null>(null);
   const { title, paragraphs, answers } = saleQuestion(ad);
+  const seenOfferId = ad.own?.deal?.offerId ?? null;
+  // A tap that was meant for the question before must not answer this one.
+  const [noticedOfferId, setNoticedOfferId] = useState(seenOfferId);
+  const hasJustChanged = noticedOfferId !== seenOfferId;
+  if (useLasting(hasJustChanged, TIME_TO_NOTICE_MS) && hasJustChanged) setNoticedOfferId(seenOfferId);
 
   const sell = (offerId: string | null): void =>
     submit(async () => {
       setChosen(offerId);
-      await sellAd({ id: ad.id, offerId, seenOfferId: ad.own?.deal?.offerId ?? null }).unwrap();
+      await sellAd({ id: ad.id, offerId, seenOfferId }).unwrap();
       onSold();
       onClose();
     });
@@ -44,6 +52,7 @@ export function MarkSoldSheet({ ad, onSold, onClose }: Props): ReactNode {
             key={label}
             look={index === 0 ? 'primary' : 'secondary'}
             label={label}
+            disabled={hasJustChanged}
             busy={busy && chosen === offerId}
             onPress={() => sell(offerId)}
           />

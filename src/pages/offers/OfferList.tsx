@@ -21,7 +21,9 @@ export function OfferList({ box, adId, onShowAll }: OfferFilter & { onShowAll: (
   );
   useOnReturn(query.refetch);
   const empty = adId ? (
-    <EmptyState icon="inbox" message="There are no offers on this ad" />
+    <EmptyState icon="inbox" message="There are no offers on this ad">
+      <Button label="Show all offers" onPress={onShowAll} />
+    </EmptyState>
   ) : box === 'received' ? (
     <EmptyState icon="inbox" message="Offers on your ads arrive here">
       <Button label="Sell a game" onPress={() => navigation.navigate('Wizard')} />

@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { MemberGate } from '../../components/account/MemberGate';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
@@ -26,6 +26,10 @@ function Inbox({ route: { params }, navigation }: Props): ReactNode {
   const { currentData: inbox, error } = useInboxQuery();
   const counts = { received: inbox?.received ?? 0, sent: inbox?.sent ?? 0, messages: inbox?.unread ?? 0 };
   const segment = useSegment(params, inbox || error ? counts : null);
+  // So that a reload stays here once nothing waits. Received is where a bare address then leads anyway.
+  useEffect(() => {
+    if (segment && segment !== (params?.box ?? 'received')) navigation.setParams({ box: segment });
+  }, [navigation, params, segment]);
   if (!segment) return <Spinner />;
 
   const show = (box: typeof segment): void => navigation.setParams({ box, ad: undefined });
