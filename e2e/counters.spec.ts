@@ -113,6 +113,7 @@ test('“1 pending offer” leads to that ad’s offers', async ({ market, open 
   await expect(page.getByRole('article')).toHaveText([/Breath of the Wild/]);
   await tap(page, 'Show all');
   await expect(page.getByRole('article')).toHaveCount(2);
+  await expect(page).toHaveURL('/offers?box=received');
   await expect(button(cardOf(page, 'Hades'), /Accept|Counter/)).toHaveText(['Accept']);
 });
 
@@ -126,6 +127,7 @@ test('Mark sold asks about a deal that was struck while its sheet was open', asy
 
   await tap(page.getByRole('dialog'), 'Mark sold');
   await expect(text(page, 'Did the game go to Ben?')).toBeVisible();
+  await expect(button(page, 'Yes, to Ben')).toBeEnabled();
   await tap(page, 'Cancel');
   expect((await ben.offers('sent'))[0]).toMatchObject({ status: 'accepted', completed: false, ad: { sold: false } });
 
