@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { CardGrid } from '../../components/CardGrid';
@@ -11,8 +11,9 @@ import { useOnReturn } from '../../utils/navigation/useOnReturn';
 import type { Member } from '../../utils/rules/memberViews';
 import { useAppSelector, useUser } from '../../utils/state/store';
 import { SPACE } from '../../utils/theme/tokens';
+import { AllRatings } from './AllRatings';
+import { LatestRatings } from './LatestRatings';
 import { MemberSummary } from './MemberSummary';
-import { Ratings } from './Ratings';
 
 interface Props {
   member: Member;
@@ -30,27 +31,33 @@ export function MemberContent({ member, refetchMember }: Props): ReactNode {
   // Together, so that the counts agree with the ratings under them.
   const refetch = (): Promise<unknown> => Promise.all([refetchMember(), ratings.refetch(), ads.refetch()]);
   useOnReturn(refetch);
+  const [showsAll, setShowsAll] = useState(false);
+  const total = member.ratings.positive + member.ratings.negative;
 
   return (
-    <CardGrid
-      query={{ ...ads, refetch }}
-      ListHeaderComponent={
-        <Stack gap="xl" style={styles.header}>
-          <MemberSummary member={member} />
-          {member.ratings.positive + member.ratings.negative > 0 && <Ratings member={member} query={ratings} />}
-          <Heading>On sale</Heading>
-        </Stack>
-      }
-      empty={
-        <EmptyState icon="tag" message={`${isMine ? 'You have' : `${displayName} has`} nothing on sale right now`}>
-          {isMine ? (
-            <Button look="secondary" label="Sell a game" onPress={() => navigation.navigate('Wizard')} />
-          ) : (
-            <Button look="secondary" label="Browse ads" onPress={() => showTab(navigation, { screen: 'Browse' })} />
-          )}
-        </EmptyState>
-      }
-    />
+    <>
+      <CardGrid
+        query={{ ...ads, refetch }}
+        ListHeaderComponent={
+          <Stack gap="xl" style={styles.header}>
+            <MemberSummary member={member} />
+            {total > 0 && <LatestRatings query={ratings} total={total} onShowAll={() => setShowsAll(true)} />}
+            <Heading>On sale</Heading>
+          </Stack>
+        }
+        empty={
+          <EmptyState icon="tag" message={`${isMine ? 'You have' : `${displayName} has`} nothing on sale right now`}>
+            {isMine ? (
+              <Button look="secondary" label="Sell a game" onPress={() => navigation.navigate('Wizard')} />
+            ) : (
+              <Button look="secondary" label="Browse ads" onPress={() => showTab(navigation, { screen: 'Browse' })} />
+            )}
+          </EmptyState>
+        }
+      />
+      {/* Outside the grid, since a list within a list does not scroll by itself. */}
+      {showsAll && <AllRatings name={displayName} query={ratings} onClose={() => setShowsAll(false)} />}
+    </>
   );
 }
 
