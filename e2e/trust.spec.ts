@@ -1,5 +1,6 @@
 import { signUp, signUpMany } from '../server/testing/client';
 import { agreeDeal, completeDeal, rate } from '../server/testing/deals';
+import { PAGE_SIZE } from '../src/utils/rules/paging';
 import { button, cards, choose, click, field, tap, text } from './support/actions';
 import { expect, expectAccessible, test } from './support/test';
 
@@ -48,6 +49,19 @@ test('a rating waits for the handover, keeps its words, and outlives a lost answ
   await expect(text(page, 'Your rating: good')).toBeVisible();
   await expect(field(page, WORDS)).toBeHidden();
   expect((await ben.get(`/members/${ana.user.id}/ratings`)).items).toMatchObject([{ text: 'On time' }]);
+});
+
+test('the sheet of ratings scrolls on past the first page', async ({ market, open }) => {
+  const ana = await signUp(market, 'Ana');
+  for (const buyer of await signUpMany(market, 'Buyer', PAGE_SIZE + 1))
+    await rate(buyer, await completeDeal(ana, buyer), true, `Words of ${buyer.user.displayName}`);
+  const page = await open(`/member/${ana.user.id}`);
+  await tap(page, 'Show all ratings');
+  await page.getByRole('dialog').getByRole('link').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1_000);
+    await expect(text(page, 'Words of Buyer1')).toBeInViewport({ timeout: 500 });
+  }).toPass();
 });
 
 const VIEWPORTS = { phone: { width: 390, height: 844 }, desktop: { width: 1280, height: 800 } };

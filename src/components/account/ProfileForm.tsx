@@ -49,7 +49,7 @@ export function ProfileForm({ user, brief, onSaved }: Props): ReactNode {
     <Stack gap="l">
       <TextField
         label="Display name"
-        hint="Shown on your ads and offers"
+        hint="Shown on your ads, offers, ratings and member page"
         autoComplete="nickname"
         maxLength={LIMITS.maxNameLength}
         value={displayName}
