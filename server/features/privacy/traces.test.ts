@@ -4,23 +4,33 @@ import { signUp } from '../../testing/client';
 import { column, execute, filesOfPhoto, jobsDone, savedMails } from '../../testing/dataFolder';
 import { eventually } from '../../testing/fixtures';
 import { foldersForEachTest } from '../../testing/folders';
+import { ask, write } from '../../testing/messages';
 import { mustRun } from '../../testing/process';
 import { filesIn } from '../../testing/stored';
 import { openShop, publishWithPhotos, uploadPhoto } from '../../testing/trading';
 
 const { empty, prepared, serve } = foldersForEachTest();
-const PERSONAL = ['zorabel@example.com', 'Zorabel', 'Ring the quokka bell', 'Signed by a wombat', 'Meet at the numbat'];
+const PERSONAL = [
+  'zorabel@example.com',
+  'Zorabel',
+  'Ring the quokka bell',
+  'Signed by a wombat',
+  'Meet at the numbat',
+  'Ask the echidna',
+];
 
 test('a deleted account leaves no trace in any file of a running server, and others’ mail stays', async () => {
   const folder = prepared();
   const { market, seller: ana, buyer: ben } = await openShop(await serve(folder));
   const zora = await signUp(market, 'Zorabel');
-  const [, , description, edition, message] = PERSONAL;
+  const [, , description, edition, message, question] = PERSONAL;
   const photos = [await uploadPhoto(zora), await uploadPhoto(zora)];
   const zorasAd = await zora.publish({ description, edition, photos: [photos[0].id] });
   await zora.ok('POST', `/offers/${(await ben.offer(zorasAd)).id}/accept`);
   const anasAd = await publishWithPhotos(ana, 1);
   await zora.offer(anasAd, { message });
+  await ask(zora, anasAd, question);
+  await write(zora, (await ask(ben, zorasAd)).conversationId, question);
   await ben.offer(anasAd);
   await jobsDone(folder);
 

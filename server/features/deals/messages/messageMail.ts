@@ -37,7 +37,7 @@ async function compose(context: Context, pair: Pair): Promise<Message | null> {
       `Game: ${title}\nRead and answer:\n${publicUrl()}${conversationPath(String(conversationId))}`,
   );
   if (total > named.length)
-    links.push(`The other ${count(total - named.length)} are under Messages:\n${publicUrl()}${PAGE_PATHS.Offers}`);
+    links.push(`And ${count(total - named.length)} more:\n${publicUrl()}${PAGE_PATHS.Offers}?box=messages`);
   const text = [`${subject}.`, `From: ${sender.displayName}`, ...links].join('\n\n');
   return { recipient: reader.email, subject, text, mentions: [sender.email] };
 }
