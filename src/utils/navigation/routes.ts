@@ -4,16 +4,20 @@ import { Linking } from 'react-native';
 import type { SignInLink } from '../api/account';
 import { serverUrl } from '../device/serverUrl';
 import type { MyAdTab } from '../rules/adStates';
-import type { OfferBox } from '../rules/offerStates';
+import { OFFER_BOXES } from '../rules/offerStates';
 import { PAGE_PATHS } from '../rules/pagePaths';
 import type { SearchAddress } from './searchAddress';
+
+export const OFFERS_SEGMENTS = [...OFFER_BOXES, 'messages'] as const;
+export type OffersSegment = (typeof OFFERS_SEGMENTS)[number];
 
 export type TabParams = {
   Browse: SearchAddress | undefined;
   /** `add` opens the picker, with that text. */
   Wishlist: { tab?: 'games' | 'alerts'; add?: string } | undefined;
   MyAds: { tab?: MyAdTab } | undefined;
-  Offers: { box?: OfferBox } | undefined;
+  /** `ad` narrows the box to the offers on one ad. */
+  Offers: { box?: OffersSegment; ad?: string } | undefined;
 };
 
 export type StackParams = {
@@ -38,7 +42,7 @@ export function showTab(navigation: Navigation, tab: NavigatorScreenParams<TabPa
   navigation.navigate('Tabs', tab, { pop: true });
 }
 
-const { Browse, Wishlist, Offers, MyAds, Account, Ad, Wish, Wizard, SignIn } = PAGE_PATHS;
+const { Browse, Wishlist, Offers, MyAds, Account, Ad, Conversation, Member, Wish, Wizard, SignIn } = PAGE_PATHS;
 
 export const APP_SCHEME = 'gameclassifieds://';
 
@@ -49,6 +53,15 @@ export const linking: LinkingOptions<StackParams> = {
   config: {
     // A shared link opens over Browse, so that Back leads somewhere.
     initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: { Browse, Wishlist, Offers, MyAds } }, Ad, Wish, Wizard, Account, SignIn },
+    screens: {
+      Tabs: { screens: { Browse, Wishlist, Offers, MyAds } },
+      Ad,
+      Conversation,
+      Member,
+      Wish,
+      Wizard,
+      Account,
+      SignIn,
+    },
   },
 };

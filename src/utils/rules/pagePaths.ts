@@ -17,6 +17,10 @@ export function adPath(id: string): string {
   return PAGE_PATHS.Ad.replace(':id', id);
 }
 
+export function memberPath(id: string): string {
+  return PAGE_PATHS.Member.replace(':id', id);
+}
+
 export function conversationPath(id: string): string {
   return PAGE_PATHS.Conversation.replace(':id', id);
 }

@@ -1,0 +1,29 @@
+import type { AnswerAction } from '../../utils/api/offers';
+import type { Offer } from '../../utils/rules/views';
+import type { Question } from '../ConfirmSheet';
+
+const LABELS = { accept: 'Accept', decline: 'Decline', withdraw: 'Withdraw' };
+
+/** No answer to an offer can be taken back, so each is confirmed first. */
+export function questionFor(action: AnswerAction, { status, role, otherName, parent }: Offer): Question {
+  const told = `${otherName} gets an e-mail`;
+  const reserved = `reserved for ${role === 'buyer' ? 'you' : 'them'}`;
+  if (status === 'accepted') {
+    return {
+      title: 'Call this deal off?',
+      consequence: `${told}, and the game is no longer ${reserved}.`,
+      confirmLabel: 'Call off',
+      cancelLabel: 'Keep the deal',
+      isDestructive: true,
+    };
+  }
+  const ending = parent ? `${told}, and the negotiation ends. Earlier offers do not come back.` : `${told}.`;
+  return {
+    title: `${LABELS[action]} this ${parent ? 'counter-offer' : 'offer'}?`,
+    consequence:
+      action === 'accept' ? `${told}, and the game is ${reserved}. You see each other’s e-mail address.` : ending,
+    confirmLabel: LABELS[action],
+    cancelLabel: 'Not now',
+    isDestructive: action !== 'accept',
+  };
+}
