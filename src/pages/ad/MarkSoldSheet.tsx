@@ -28,7 +28,7 @@ export function MarkSoldSheet({ ad, onSold, onClose }: Props): ReactNode {
   // A tap that was meant for the question before must not answer this one.
   const [noticedOfferId, setNoticedOfferId] = useState(seenOfferId);
   const hasJustChanged = noticedOfferId !== seenOfferId;
-  if (useLasting(hasJustChanged, TIME_TO_NOTICE_MS) && hasJustChanged) setNoticedOfferId(seenOfferId);
+  if (useLasting(hasJustChanged, TIME_TO_NOTICE_MS)) setNoticedOfferId(seenOfferId);
 
   const sell = (offerId: string | null): void =>
     submit(async () => {
