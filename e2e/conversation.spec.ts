@@ -3,7 +3,7 @@ import { type Member, signUp } from '../server/testing/client';
 import { button, choose, click, field, fillProfile, signIn, tap, text } from './support/actions';
 import { expect, expectAccessible, test } from './support/test';
 
-const PHONE = { viewport: { width: 390, height: 844 } };
+const DESKTOP = { viewport: { width: 1280, height: 800 } };
 const log = (page: Page) => page.getByRole('log', { name: 'Messages' });
 const composer = (page: Page) => field(page, 'Message');
 const MESSAGES = /\/conversations\/\d+\/messages/;
@@ -50,7 +50,7 @@ test('a visitor asks from a small phone, signing in on the way, and the seller a
   await buyer.screenshot({ path: 'test-results/screens/conversation-320.png' });
   const address = buyer.url();
 
-  const seller = await open('/offers?box=messages', ana);
+  const seller = await open('/offers?box=messages', ana, DESKTOP);
   await expect(text(seller, '1 new')).toBeVisible();
   await click(seller.getByRole('link', { name: /Is the case included/ }));
   await composer(seller).fill('Yes.');
@@ -76,7 +76,7 @@ test('a visitor asks from a small phone, signing in on the way, and the seller a
 test('a deal is made, completed and rated in the conversation, which stays open', async ({ market, open }) => {
   const { ana, ben, ad, address, say } = await begin(market, { priceMode: 'offers' });
   await say(ben, 'Hello');
-  const [buyer, seller] = [await open(address, ben, PHONE), await open(address, ana)];
+  const [buyer, seller] = [await open(address, ben), await open(address, ana, DESKTOP)];
   await tap(buyer, 'Propose price');
   await field(buyer, 'Your price').fill('18');
   await tap(buyer, 'Send offer');
@@ -110,7 +110,7 @@ test('a deal is made, completed and rated in the conversation, which stays open'
 
 test('messages that failed outlive a reload, and go in their order or are discarded', async ({ market, open }) => {
   const { ben, address, stored } = await begin(market);
-  const page = await open(address, ben, PHONE);
+  const page = await open(address, ben);
   await page.route(MESSAGES, route => (route.request().method() === 'POST' ? route.abort() : route.fallback()));
   for (const [index, words] of ['One', 'Two', 'Three'].entries()) {
     await write(page, words);
@@ -147,7 +147,7 @@ test('a message whose answer was lost arrives once', async ({ market, open }) =>
 test('a reader who scrolled back is not moved, and misses nothing of a flood', async ({ market, open }) => {
   const { ana, ben, address, sayMany } = await begin(market);
   await sayMany(ana, 1, 60);
-  const page = await open(address, ben, PHONE);
+  const page = await open(address, ben);
   await expect(text(page, 'Note 60')).toBeInViewport();
   await expect(text(page, 'Note 1')).toHaveCount(0);
   await expect(async () => {
@@ -155,13 +155,14 @@ test('a reader who scrolled back is not moved, and misses nothing of a flood', a
     await expect(text(page, 'Note 1')).toBeInViewport({ timeout: 1_000 });
   }).toPass();
   await expect(page.getByText('Never pay in advance')).toBeInViewport({ ratio: 1 });
+  const place = await text(page, 'Note 1').boundingBox();
 
   await page.context().setOffline(true);
   await expect(page.getByText('You’re offline')).toBeVisible();
   await sayMany(ana, 61, 120);
   await page.context().setOffline(false);
   await expect(button(page, '60 new')).toBeVisible();
-  await expect(text(page, 'Note 1')).toBeInViewport();
+  await expect.poll(() => text(page, 'Note 1').boundingBox()).toEqual(place);
   await tap(page, '60 new');
   await expect(text(page, 'Note 120')).toBeInViewport();
   expect(await notes(page)).toEqual(range(1, 120));
@@ -200,7 +201,7 @@ test('nothing is marked read under another screen or in a hidden tab', async ({ 
 
 test('too long a text is kept and not sent, and signing out clears it', async ({ market, open }) => {
   const { ben, address, stored } = await begin(market);
-  const page = await open(address, ben);
+  const page = await open(address, ben, DESKTOP);
   await write(page, 'x'.repeat(2_000));
   await expect.poll(stored).toEqual(['x'.repeat(2_000)]);
   await composer(page).fill('y'.repeat(2_001));

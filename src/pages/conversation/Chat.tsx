@@ -1,6 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { ErrorState } from '../../components/EmptyState';
 import { BottomBar, Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
@@ -11,7 +11,7 @@ import { messageQueued, queueAt, seatOf } from '../../utils/state/outbox';
 import { sendQueue } from '../../utils/state/sendQueue';
 import { useAppDispatch, useAppSelector, useIsOffline } from '../../utils/state/store';
 import { SPACE } from '../../utils/theme/tokens';
-import { column } from '../../utils/theme/useTheme';
+import { column, themed } from '../../utils/theme/useTheme';
 import { AdLink } from './AdLink';
 import { Composer } from './Composer';
 import { entriesOf } from './entries';
@@ -20,6 +20,7 @@ import { Timeline, type TimelineHandle } from './Timeline';
 import { useThread } from './useThread';
 
 export function Chat({ conversation, memberId }: { conversation: Conversation; memberId: string }): ReactNode {
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const { id, ad, offers, closedBecause } = conversation;
   const seat = seatOf(memberId, id);
@@ -43,14 +44,16 @@ export function Chat({ conversation, memberId }: { conversation: Conversation; m
 
   return (
     <>
-      <Stack gap="s" style={styles.top}>
-        {!isCramped && <AdLink ad={ad} />}
-        {thread && (isOffline || Boolean(error)) && (
-          <Notice isError icon={isOffline ? 'wifi-off' : 'alert-triangle'}>
-            {`${isOffline ? 'You’re offline' : 'Could not update'}. This is what you saw last.`}
-          </Notice>
-        )}
-      </Stack>
+      <View style={styles.head}>
+        <Stack gap="s" style={styles.top}>
+          {!isCramped && <AdLink ad={ad} />}
+          {thread && (isOffline || Boolean(error)) && (
+            <Notice isError icon={isOffline ? 'wifi-off' : 'alert-triangle'}>
+              {`${isOffline ? 'You’re offline' : 'Could not update'}. This is what you saw last.`}
+            </Notice>
+          )}
+        </Stack>
+      </View>
       {thread && entries ? (
         <Timeline
           ref={timeline}
@@ -74,4 +77,7 @@ export function Chat({ conversation, memberId }: { conversation: Conversation; m
   );
 }
 
-const styles = StyleSheet.create({ top: { ...column('form'), paddingHorizontal: SPACE.l, paddingBottom: SPACE.s } });
+const useStyles = themed(colors => ({
+  head: { borderBottomWidth: 1, borderColor: colors.fill },
+  top: { ...column('form'), paddingHorizontal: SPACE.l, paddingTop: SPACE.xs, paddingBottom: SPACE.s },
+}));
