@@ -1,12 +1,5 @@
-import { type ColumnDefinitionBuilder, type Kysely, sql } from 'kysely';
-
-type Column = (column: ColumnDefinitionBuilder) => ColumnDefinitionBuilder;
-const serial: Column = column => column.primaryKey().autoIncrement();
-const required: Column = column => column.notNull();
-const link =
-  (table: string): Column =>
-  column =>
-    column.notNull().references(`${table}.id`);
+import { type Kysely, sql } from 'kysely';
+import { link, required, serial } from './columns';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   const index = (name: string, on: string, columns: string[]) => db.schema.createIndex(name).on(on).columns(columns);

@@ -1,12 +1,5 @@
-import { type ColumnDefinitionBuilder, type Kysely, sql } from 'kysely';
-
-type Column = (column: ColumnDefinitionBuilder) => ColumnDefinitionBuilder;
-const required: Column = column => column.notNull();
-const zero: Column = column => column.notNull().defaultTo(0);
-const link =
-  (table: string): Column =>
-  column =>
-    column.notNull().references(`${table}.id`);
+import { type Kysely, sql } from 'kysely';
+import { link, required, serial, zero } from './columns';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   const index = (name: string, on: string, columns: string[]) => db.schema.createIndex(name).on(on).columns(columns);
@@ -27,7 +20,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     users.addColumn('badRatings', 'integer', zero),
     db.schema
       .createTable('ratings')
-      .addColumn('id', 'integer', column => column.primaryKey().autoIncrement())
+      .addColumn('id', 'integer', serial)
       .addColumn('offerId', 'integer', link('offers'))
       .addColumn('raterId', 'integer', link('users'))
       .addColumn('ratedId', 'integer', link('users'))

@@ -1,12 +1,5 @@
-import { type ColumnDefinitionBuilder, type Kysely, sql } from 'kysely';
-
-type Column = (column: ColumnDefinitionBuilder) => ColumnDefinitionBuilder;
-const required: Column = column => column.notNull();
-const zero: Column = column => column.notNull().defaultTo(0);
-const link =
-  (table: string): Column =>
-  column =>
-    column.notNull().references(`${table}.id`);
+import { type Kysely, sql } from 'kysely';
+import { link, required, serial, zero } from './columns';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   const index = (name: string, on: string, columns: string[]) => db.schema.createIndex(name).on(on).columns(columns);
@@ -18,7 +11,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
     db.schema
       .createTable('conversations')
-      .addColumn('id', 'integer', column => column.primaryKey().autoIncrement())
+      .addColumn('id', 'integer', serial)
       .addColumn('adId', 'integer', link('ads'))
       .addColumn('sellerId', 'integer', link('users'))
       .addColumn('buyerId', 'integer', link('users'))
@@ -35,7 +28,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
     db.schema
       .createTable('messages')
-      .addColumn('id', 'integer', column => column.primaryKey().autoIncrement())
+      .addColumn('id', 'integer', serial)
       .addColumn('conversationId', 'integer', link('conversations'))
       .addColumn('senderId', 'integer', link('users'))
       .addColumn('text', 'text', required)
