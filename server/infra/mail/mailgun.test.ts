@@ -138,7 +138,7 @@ test('after a short 503, one person’s mail is in order, and has not held up an
   await market.runJobs('mail');
   const taken = await Promise.all(mailgun.received.slice(1).map(formOf));
   expect(taken.map(({ subject }) => subject)).toEqual(
-    [/Cleo made/, /accepted/, /called off/].map(words => expect.stringMatching(words)),
+    [/New offer/, /accepted/, /called off/].map(words => expect.stringMatching(words)),
   );
 });
 
