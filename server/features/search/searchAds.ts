@@ -12,7 +12,7 @@ import { onlyPlatformOf } from './typed/reading';
 import type { Understood } from './typed/understand';
 
 const OTHER_PLATFORMS = 3;
-const UNFILTERED = adQuery.parse({});
+const UNFILTERED = adQuery.parse({ sort: 'newest' });
 
 export interface AdResults {
   found: Cursor[];
@@ -52,7 +52,9 @@ function counted(found: Cursor[]): Pick<WayOn, 'count' | 'more'> {
   return { count: Math.min(found.length, PAGE_SIZE), more: found.length > PAGE_SIZE };
 }
 
-function explainMiss(index: Index, query: AdQuery, search: TextSearch, now: number): Miss {
+function explainMiss(index: Index, asked: AdQuery, search: TextSearch, now: number): Miss {
+  // Only counts are needed, and this order is the quickest to fill a page in.
+  const query: AdQuery = { ...asked, sort: 'newest' };
   const { reading, found } = search;
   if (found === null) return { reason: 'unknown', waysOn: [] };
   const meant =
