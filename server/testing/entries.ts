@@ -1,5 +1,6 @@
 // Catalogue entries and their ads, made without the picker, so that a test does not depend on how search ranks.
 import type { Context } from '../context';
+import { NO_DETAILS } from '../features/catalogue/games';
 import { titleKey } from '../features/catalogue/record';
 import { nextRevision } from '../infra/db/revisions';
 import type { Member } from './client';
@@ -13,12 +14,7 @@ export async function storeGame({ db }: Context, title: string, platforms: strin
       title,
       titleKey: titleKey(title),
       platforms,
-      screenshotUrls: '',
-      videoUrls: '',
-      description: '',
-      otherNames: '',
-      popularity: 0,
-      isProvisional: 0,
+      ...NO_DETAILS,
       revision: await nextRevision(db, 'games'),
       ...columns,
     })

@@ -1,4 +1,5 @@
 import type { InferResult } from 'kysely';
+import { kmBetween, type Position, toPoint } from '../../../src/utils/rules/distance';
 import { toEuros } from '../../../src/utils/rules/money';
 import type { Card } from '../../../src/utils/rules/views';
 import type { Db } from '../../infra/db/open';
@@ -36,4 +37,8 @@ export function toCard(row: CardRow): Omit<Card, 'distanceKm'> {
     reserved: Boolean(row.reserved),
     createdAt: new Date(row.createdAt).toISOString(),
   };
+}
+
+export function toCardFrom(from: Position | null, row: CardRow & Position): Card {
+  return { ...toCard(row), distanceKm: from && kmBetween(toPoint(from), toPoint(row)) };
 }

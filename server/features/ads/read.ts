@@ -1,5 +1,5 @@
 import type { AdStatus, MyAdTab } from '../../../src/utils/rules/adStates';
-import { kmBetween, type Position, toPoint } from '../../../src/utils/rules/distance';
+import type { Position } from '../../../src/utils/rules/distance';
 import { toEuros } from '../../../src/utils/rules/money';
 import { statusAt } from '../../../src/utils/rules/offerStates';
 import type { Cursor } from '../../../src/utils/rules/paging';
@@ -13,7 +13,7 @@ import { readGame } from '../catalogue/games';
 import { FORMER_MEMBER, toStanding } from '../members/standing';
 import { photoLinks } from '../photos/store';
 import { placeById, toPlace } from '../places/lookup';
-import { selectCards, toCard } from './cards';
+import { selectCards, toCard, toCardFrom } from './cards';
 import { isAccepted, pendingOfferCount } from './offerSql';
 import { countAds, expiredAdsOf } from './store';
 
@@ -77,8 +77,7 @@ export async function readAd(
   const game = await readGame(db, row.gameId);
   const exchangeGame = row.exchangeGameId ? await readGame(db, row.exchangeGameId) : null;
   return {
-    ...toCard({ ...row, gameId: Number(game.id), title: game.title, coverUrl: game.coverUrl }),
-    distanceKm: from && kmBetween(toPoint(from), toPoint(row)),
+    ...toCardFrom(from, { ...row, gameId: Number(game.id), title: game.title, coverUrl: game.coverUrl }),
     status: row.status,
     sellerId: String(row.sellerId),
     sellerName: seller.displayName ?? '',

@@ -71,3 +71,17 @@ export async function updateGame(db: Db, id: number, changes: Updateable<Tables[
 export function gamesJoinedTo(db: Db, id: number): Promise<Pick<Row<'games'>, 'id' | 'isProvisional'>[]> {
   return db.selectFrom('games').select(['id', 'isProvisional']).where('mergedInto', '=', id).execute();
 }
+
+/** The columns of a game of which nothing is known yet. */
+export const NO_DETAILS = {
+  igdbId: null,
+  platformYears: '',
+  coverUrl: null,
+  screenshotUrls: '',
+  videoUrls: '',
+  description: '',
+  otherNames: '',
+  popularity: 0,
+  isProvisional: 0,
+  mergedInto: null,
+};

@@ -5,6 +5,7 @@ import type { Row } from '../../infra/db/schema';
 import { emptyTally, type Tally } from '../../infra/text/tally';
 import type { Progress } from '../../infra/text/terminal';
 import { detailsFrom, type Sources } from './details';
+import { NO_DETAILS } from './games';
 import { bestMatch, joined } from './identity';
 import type { GameRecord } from './record';
 import { groupByTitle, type Namesakes, type Release, releasesOf } from './releases';
@@ -120,23 +121,7 @@ function findEntry(
 }
 
 function blankGame({ title, titleKey, releaseYear }: Release): Game {
-  return {
-    title,
-    titleKey,
-    releaseYear,
-    igdbId: null,
-    platforms: '',
-    platformYears: '',
-    coverUrl: null,
-    screenshotUrls: '',
-    videoUrls: '',
-    description: '',
-    otherNames: '',
-    popularity: 0,
-    isProvisional: 0,
-    mergedInto: null,
-    revision: 0,
-  };
+  return { ...NO_DETAILS, title, titleKey, releaseYear, platforms: '', revision: 0 };
 }
 
 /** IGDB's title and year replace a list's. */

@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../infra/db/open';
 import { nextRevision } from '../../infra/db/revisions';
 import { inTransaction } from '../../infra/db/transaction';
-import { isOnPlatform } from './games';
+import { isOnPlatform, NO_DETAILS } from './games';
 import { gamesNamed, indexNewNames } from './gamesNamed';
 import { titleKey } from './record';
 import { fileRequest } from './requests';
@@ -49,11 +49,7 @@ async function addProvisionalGame(db: Db, title: string, platformId: PlatformId)
       title,
       titleKey: titleKey(title),
       platforms: platformId,
-      screenshotUrls: '',
-      videoUrls: '',
-      description: '',
-      otherNames: '',
-      popularity: 0,
+      ...NO_DETAILS,
       isProvisional: 1,
       revision: await nextRevision(db, 'games'),
     })

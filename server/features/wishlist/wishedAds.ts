@@ -1,8 +1,8 @@
-import { kmBetween, type Position, toPoint } from '../../../src/utils/rules/distance';
+import type { Position } from '../../../src/utils/rules/distance';
 import type { Card } from '../../../src/utils/rules/views';
 import type { WishedAd } from '../../../src/utils/rules/wishMatch';
 import type { Db } from '../../infra/db/open';
-import { selectCards, toCard } from '../ads/cards';
+import { selectCards, toCardFrom } from '../ads/cards';
 
 /** What a wish is compared with. The index `adsByGame` holds them all. */
 export const WISHED_AD_FIELDS = [
@@ -39,7 +39,5 @@ export async function activeCards(db: Db, ids: number[], from: Position | null):
     .where('ads.id', 'in', [0, ...ids])
     .where('status', '=', 'active')
     .execute();
-  return new Map(
-    rows.map(row => [row.id, { ...toCard(row), distanceKm: from && kmBetween(toPoint(from), toPoint(row)) }]),
-  );
+  return new Map(rows.map(row => [row.id, toCardFrom(from, row)]));
 }

@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { useCounterOfferMutation } from '../../utils/api/offers';
 import { toast } from '../../utils/device/toast';
 import { copyFacts } from '../../utils/rules/adWording';
-import { LIMITS } from '../../utils/rules/limits';
 import { describeTerms } from '../../utils/rules/offerWording';
 import type { Offer } from '../../utils/rules/views';
 import { useSubmit } from '../../utils/state/useSubmit';
 import { Button } from '../Button';
-import { MoneyField, TextField } from '../Field';
+import { MoneyField } from '../Field';
 import { GameRow } from '../GameRow';
 import { BottomBar, FormScroll, Stack } from '../Layout';
 import { Notice } from '../Notice';
@@ -16,6 +15,7 @@ import { TermList } from '../TermList';
 import { Text } from '../Text';
 import { TopUpFields } from '../TopUpFields';
 import { checkCounter, counterBody, type CounterForm } from './counterForm';
+import { OfferMessageField } from './OfferMessageField';
 
 const PAYER_NAMES = {
   buyer: { buyer: 'You pay', seller: 'You get' },
@@ -66,14 +66,7 @@ export function CounterSheet({ offer, form, onChange, onClose }: Props): ReactNo
         ) : (
           <TopUpFields form={form} errors={errors} payerNames={PAYER_NAMES[offer.role]} onChange={change} />
         )}
-        <TextField
-          label="Message (optional)"
-          multiline
-          maxLength={LIMITS.messageLength}
-          value={form.message}
-          error={errors.message}
-          onChangeText={message => change({ message })}
-        />
+        <OfferMessageField value={form.message} error={errors.message} onChangeText={message => change({ message })} />
       </FormScroll>
       <BottomBar>
         {checked.total && <TermList terms={[{ ...checked.total, label: 'New total' }]} />}

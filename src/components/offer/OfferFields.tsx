@@ -1,24 +1,24 @@
 import type { ReactNode } from 'react';
-import { Button } from '../Button';
-import { ChooseOne } from '../Chips';
-import { MoneyField, TextField } from '../Field';
-import { GameRow } from '../GameRow';
-import { BottomBar, FormScroll } from '../Layout';
-import { Notice } from '../Notice';
-import { TermList } from '../TermList';
-import { Text } from '../Text';
 import { useSendOfferMutation } from '../../utils/api/offers';
 import { toast } from '../../utils/device/toast';
 import { offerRangeText } from '../../utils/format/ad';
 import { type Handover, HANDOVERS, handoversOf } from '../../utils/rules/adTerms';
 import { copyFacts, dotted } from '../../utils/rules/adWording';
-import { LIMITS } from '../../utils/rules/limits';
 import { formatMoney } from '../../utils/rules/money';
 import type { OfferKind } from '../../utils/rules/offerTerms';
 import type { Ad } from '../../utils/rules/views';
 import { useSubmit } from '../../utils/state/useSubmit';
+import { Button } from '../Button';
+import { ChooseOne } from '../Chips';
+import { MoneyField } from '../Field';
+import { GameRow } from '../GameRow';
+import { BottomBar, FormScroll } from '../Layout';
+import { Notice } from '../Notice';
+import { TermList } from '../TermList';
+import { Text } from '../Text';
 import { ExchangeFields } from './ExchangeFields';
 import { checkOffer, offerBody, type OfferForm } from './offerForm';
+import { OfferMessageField } from './OfferMessageField';
 
 const FIELDS: Record<OfferKind, string[]> = {
   buy: [],
@@ -78,14 +78,7 @@ export function OfferFields({ ad, kind, form, onChange, onSent }: Props): ReactN
           error={errors.handover}
           onChange={handover => change({ handover })}
         />
-        <TextField
-          label="Message (optional)"
-          multiline
-          maxLength={LIMITS.messageLength}
-          value={form.message}
-          error={errors.message}
-          onChangeText={message => change({ message })}
-        />
+        <OfferMessageField value={form.message} error={errors.message} onChangeText={message => change({ message })} />
       </FormScroll>
       <BottomBar>
         {checked.total && <TermList terms={[checked.total]} />}

@@ -1,11 +1,11 @@
-import { kmBetween, type Position, toPoint } from '../../../../src/utils/rules/distance';
+import type { Position } from '../../../../src/utils/rules/distance';
 import type { Member } from '../../../../src/utils/rules/memberViews';
 import type { Cursor, Page } from '../../../../src/utils/rules/paging';
 import type { Card } from '../../../../src/utils/rules/views';
 import type { Context } from '../../../context';
 import { byId, PAGE_PROBE, splitPage } from '../../../infra/db/paging';
 import { notFound } from '../../../infra/errors';
-import { selectCards, toCard } from '../../ads/cards';
+import { selectCards, toCardFrom } from '../../ads/cards';
 import { toStanding } from '../../members/standing';
 
 /**
@@ -53,7 +53,7 @@ export async function listActiveAds(
     .execute();
   const { items, nextCursor } = splitPage(rows, byId);
   return {
-    items: items.map(row => ({ ...toCard(row), distanceKm: from && kmBetween(toPoint(from), toPoint(row)) })),
+    items: items.map(row => toCardFrom(from, row)),
     nextCursor,
   };
 }

@@ -25,10 +25,6 @@ export interface Query {
   platformNames: PlatformName[];
 }
 
-export function bitsOf(words: TypedWord[]): number {
-  return words.reduce((bits, word) => bits | word.bit, 0);
-}
-
 export function joined(words: TypedWord[]): string {
   return words.map(word => word.text).join('');
 }

@@ -2,8 +2,8 @@ import type { PlatformId } from '../../../../src/utils/rules/platforms';
 import { COST } from './closeness';
 import { equivalentsOf } from './equivalents';
 import { splitsOf } from './joinedWords';
-import { bitsOf, isFollowedByNumber, joined, type PlatformName, type Query, rewritten, type TypedWord } from './query';
-import { ARTICLES, initialsTerm, isNumber, nameTerm, partInitialsTerm, UNNUMBERED, yearTerm } from './terms';
+import { isFollowedByNumber, joined, type PlatformName, type Query, rewritten, type TypedWord } from './query';
+import { ARTICLES, bitsOf, initialsTerm, isNumber, nameTerm, partInitialsTerm, UNNUMBERED, yearTerm } from './terms';
 
 /** The terms of the catalogue's names. */
 export interface Vocabulary {

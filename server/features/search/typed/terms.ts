@@ -68,7 +68,10 @@ function wordsIn(name: string, firstBit: number, lastBit: number): Word[] {
   return words;
 }
 
-const bitsOf = (words: Word[]): number => words.reduce((bits, word) => bits | word.bit, 0);
+export function bitsOf(words: { bit: number }[]): number {
+  return words.reduce((bits, word) => bits | word.bit, 0);
+}
+
 const lettersOf = (words: Word[]): string => words.map(word => word.text[0]).join('');
 
 /** Runs of words other than numerals, which end wherever `belongTogether` says no. */
