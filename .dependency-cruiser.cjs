@@ -6,7 +6,7 @@ const FLOORS = [
   ['members'],
   ['photos'],
   ['ads'],
-  ['wishlist'],
+  ['reports', 'wishlist'],
   ['deals', 'search'],
   ['moderation', 'pages', 'privacy'],
 ];

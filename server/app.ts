@@ -12,7 +12,7 @@ import { conversationRoutes } from './features/deals/messages/routes';
 import { ratingRoutes } from './features/deals/ratings/routes';
 import { offerRoutes } from './features/deals/routes';
 import { memberRoutes } from './features/members/routes';
-import { memberOfToken } from './features/members/sessions';
+import { callerOfToken } from './features/members/sessions';
 import { ownBanner } from './features/pages/ownBanner';
 import { sendPage, serveWebApp } from './features/pages/webApp';
 import { photoRoutes } from './features/photos/routes';
@@ -68,7 +68,7 @@ export async function buildApp(
     done();
   });
   if (onRoute) app.addHook('onRoute', onRoute);
-  guardRoutes(app, token => memberOfToken(context, token));
+  guardRoutes(app, token => callerOfToken(context, token));
   await limitRates(app, trustProxy !== false);
   await serveOpenApi(app, { title: 'Game Classifieds', version });
 

@@ -16,6 +16,13 @@ export interface BannerSettings {
   linkUrl: string;
 }
 
+/** Who runs the marketplace, for the legal pages and for objections. */
+export interface OperatorSettings {
+  name: string | null;
+  address: string | null;
+  email: string | null;
+}
+
 export interface Settings {
   demo: boolean;
   dataDir: string;
@@ -28,6 +35,7 @@ export interface Settings {
   igdb: IgdbSettings | null;
   geonamesUrl: string;
   banner: BannerSettings | null;
+  operator: OperatorSettings;
 }
 
 const webUrl = z.url({ protocol: /^https?$/, error: 'must be an address that starts with http:// or https://' });
@@ -62,6 +70,9 @@ const environment = z.object({
   GEONAMES_URL: address.default('https://download.geonames.org/export/zip'),
   BANNER_IMAGE_URL: publishedUrl.optional(),
   BANNER_LINK_URL: publishedUrl.optional(),
+  OPERATOR_NAME: z.string().optional(),
+  OPERATOR_ADDRESS: z.string().optional(),
+  OPERATOR_EMAIL: z.email({ pattern: z.regexes.html5Email, error: 'must be an e-mail address' }).optional(),
 });
 type Environment = z.output<typeof environment>;
 
@@ -85,6 +96,11 @@ export function readSettings(variables: NodeJS.ProcessEnv, { demo = false }: { d
     igdb: igdbSettings(env),
     geonamesUrl: env.GEONAMES_URL,
     banner: bannerSettings(env),
+    operator: {
+      name: env.OPERATOR_NAME ?? null,
+      address: env.OPERATOR_ADDRESS ?? null,
+      email: env.OPERATOR_EMAIL ?? null,
+    },
   };
 }
 

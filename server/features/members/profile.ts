@@ -3,6 +3,7 @@ import type { User } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
 import { inTransaction } from '../../infra/db/transaction';
 import { invalid, Refusal } from '../../infra/errors';
+import { suspended } from '../../infra/http/access';
 import { placeById, resolvePlace } from '../places/lookup';
 
 export async function readProfile({ db }: Context, userId: number): Promise<User> {
@@ -20,6 +21,7 @@ export async function readProfile({ db }: Context, userId: number): Promise<User
       'createdAt',
       'emailAlerts',
     ])
+    .select(['isModerator', 'suspendedAt', 'suspensionReason'])
     .where('users.id', '=', userId)
     .executeTakeFirst();
   // The account can be deleted between the check of a request's token and its work.
@@ -32,12 +34,19 @@ export async function readProfile({ db }: Context, userId: number): Promise<User
     placeId: user.placeId === null ? null : String(user.placeId),
     emailAlerts: user.emailAlerts === 1,
     alertsAnswered: user.emailAlerts !== null,
+    role: user.isModerator ? 'moderator' : 'member',
+    suspension:
+      user.suspendedAt === null
+        ? null
+        : { reason: user.suspensionReason ?? '', since: new Date(user.suspendedAt).toISOString() },
     createdAt: new Date(user.createdAt).toISOString(),
   };
 }
 
 export async function requireName(context: Context, userId: number): Promise<User> {
   const user = await readProfile(context, userId);
+  // Checked again here, in the change's transaction, since a suspension can come after the token's check.
+  if (user.suspension) throw suspended();
   if (!user.displayName) throw invalid({ displayName: 'Add a display name to your profile first' });
   return user;
 }

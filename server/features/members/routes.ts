@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { codeRequest, codeVerification, linkVerification, profileInput } from '../../../src/utils/rules/accountInput';
 import { codeDeliveryView, codeRequestView, sessionView, userView } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
-import { bearerToken, PUBLIC } from '../../infra/http/access';
+import { bearerToken, PUBLIC, WHILE_SUSPENDED } from '../../infra/http/access';
 import { type Api, NO_CONTENT } from '../../infra/http/api';
 import { hourly, networkOf, WRITE_RATE } from '../../infra/http/rateLimits';
 import { readProfile, updateProfile } from './profile';
@@ -40,7 +40,7 @@ export function memberRoutes(api: Api, context: Context): void {
     ({ body }) => verifyLink(context, body.email, body.link),
   );
 
-  api.post('/auth/signout', { schema: { response: NO_CONTENT } }, async (request, reply) => {
+  api.post('/auth/signout', { config: WHILE_SUSPENDED, schema: { response: NO_CONTENT } }, async (request, reply) => {
     await closeSession(context, bearerToken(request));
     return reply.status(204).send();
   });

@@ -1,6 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { DAY } from '../../../src/utils/rules/time';
 import type { Context } from '../../context';
+import type { Caller } from '../../infra/http/access';
 
 const SESSION_LIFETIME = 90 * DAY;
 
@@ -21,15 +22,18 @@ export async function openSession({ db, now }: Context, userId: number): Promise
   return token;
 }
 
-/** The member's id, or 0 if the token opens no session. */
-export async function memberOfToken({ db, now }: Context, token: string): Promise<number> {
-  const session = await db
+/** Null if the token opens no session. */
+export async function callerOfToken({ db, now }: Context, token: string): Promise<Caller | null> {
+  const user = await db
     .selectFrom('sessions')
-    .select('userId')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['users.id', 'isModerator', 'suspendedAt'])
     .where('tokenHash', '=', digest(token))
     .where('expiresAt', '>', now())
     .executeTakeFirst();
-  return session?.userId ?? 0;
+  if (!user) return null;
+  const isSuspended = user.suspendedAt !== null;
+  return { id: user.id, isSuspended, isModerator: user.isModerator === 1 && !isSuspended };
 }
 
 export async function closeSession({ db }: Context, token: string): Promise<void> {

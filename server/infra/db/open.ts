@@ -12,6 +12,7 @@ import * as wishlists from './migrations/007-wishlists';
 import * as adExpiry from './migrations/008-ad-expiry';
 import * as countersAndRatings from './migrations/009-counters-and-ratings';
 import * as conversations from './migrations/010-conversations';
+import * as moderation from './migrations/011-moderation';
 import { LOCK_WAIT_MS } from './PatientDriver';
 import type { Tables } from './schema';
 
@@ -29,6 +30,7 @@ const MIGRATIONS = {
   '008-ad-expiry': adExpiry,
   '009-counters-and-ratings': countersAndRatings,
   '010-conversations': conversations,
+  '011-moderation': moderation,
 };
 
 /** Opens a database file, or `:memory:`, at the newest schema. */

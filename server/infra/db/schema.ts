@@ -2,6 +2,7 @@
 import type { Generated, Selectable } from 'kysely';
 import type { AdStatus } from '../../../src/utils/rules/adStates';
 import type { Condition, ExchangeMode, Handover, Party, PriceMode } from '../../../src/utils/rules/adTerms';
+import type { CaseStatus, ModerationAction, ReportKind, ReportReason } from '../../../src/utils/rules/moderationTerms';
 import type { OfferStatus } from '../../../src/utils/rules/offerStates';
 import type { OfferType } from '../../../src/utils/rules/offerTerms';
 import type { PlatformId } from '../../../src/utils/rules/platforms';
@@ -82,6 +83,14 @@ export interface Tables {
     emailAlerts: Flag | null;
     /** Turns alerts off, and can do nothing else. */
     unsubscribeToken: string | null;
+    isModerator: Generated<Flag>;
+    suspendedAt: number | null;
+    suspensionReason: string | null;
+    /** Kept when a suspended account is deleted, so that signing up again does not lift the suspension. */
+    suspendedEmailHash: string | null;
+    /** The terms that were shown at the latest sign-in. */
+    termsVersion: string | null;
+    termsAcceptedAt: number | null;
     createdAt: number;
   };
   sessions: { tokenHash: string; userId: number; expiresAt: number };
@@ -129,6 +138,7 @@ export interface Tables {
     soldAt: number | null;
     /** Outlasts the status too, so that deleting an ad that was taken down reopens no conversation. */
     hiddenAt: number | null;
+    hiddenReason: string | null;
     /** Set while it is active. */
     expiresAt: number | null;
     /** Set while it is paused because its time ran out. */
@@ -232,6 +242,46 @@ export interface Tables {
     /** Set while it waits for the morning's digest. */
     awaitsDigest: Flag;
     /** When the status was set. */
+    at: number;
+  };
+  /** The reports on one subject, up to a decision. */
+  cases: {
+    id: Generated<number>;
+    kind: ReportKind;
+    subjectId: number;
+    /** Who was reported. */
+    memberId: number;
+    reportCount: Generated<number>;
+    status: CaseStatus;
+    openedAt: number;
+    decidedAt: number | null;
+  };
+  reports: {
+    id: Generated<number>;
+    caseId: number;
+    reporterId: number | null;
+    /** A visitor's. */
+    reporterEmail: string | null;
+    reason: ReportReason;
+    note: string;
+    /** JSON. Null once erased. */
+    evidence: string | null;
+    createdAt: number;
+  };
+  /** Photos whose files are evidence, and so outlast their rows in `photos`. */
+  heldPhotos: { photoId: string; caseId: number };
+  blocks: { id: Generated<number>; blockerId: number; blockedId: number; createdAt: number };
+  moderationLog: {
+    id: Generated<number>;
+    /** Null for the operator's commands. */
+    moderatorId: number | null;
+    action: ModerationAction;
+    /** Whom it was done to. */
+    memberId: number | null;
+    adId: number | null;
+    gameId: number | null;
+    reportId: number | null;
+    reason: string;
     at: number;
   };
   jobs: {

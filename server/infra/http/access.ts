@@ -1,32 +1,56 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyContextConfig, FastifyInstance, FastifyRequest } from 'fastify';
 import { Refusal } from '../errors';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
     /** A route is for members only unless it says otherwise. `optional` tells members from visitors. */
-    access?: 'public' | 'optional';
+    access?: 'public' | 'optional' | 'moderator';
+    /** A suspended member can read, and can change something only where a route allows it. */
+    whileSuspended?: true;
   }
   interface FastifyRequest {
     /** The signed-in member, or 0 for a visitor. */
     memberId: number;
+    isModerator: boolean;
   }
 }
 
+export interface Caller {
+  id: number;
+  isModerator: boolean;
+  isSuspended: boolean;
+}
+
 export const PUBLIC = { access: 'public' } as const;
+export const MODERATORS = { access: 'moderator' } as const;
+export const WHILE_SUSPENDED = { whileSuspended: true } as const;
+
+export function suspended(): Refusal {
+  return new Refusal(403, 'Your account is suspended. Account says why, and how to object');
+}
 
 export function bearerToken(request: FastifyRequest): string {
   return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 }
 
-export function guardRoutes(app: FastifyInstance, memberOf: (token: string) => Promise<number>): void {
+function admit(caller: Caller | null, method: string, { access, whileSuspended }: FastifyContextConfig): void {
+  if (!caller && access !== 'optional') throw new Refusal(401, 'Sign in to continue');
+  if (access === 'moderator' && !caller?.isModerator) throw new Refusal(403, 'Only moderators can do this');
+  if (caller?.isSuspended && !whileSuspended && method !== 'GET' && method !== 'HEAD') throw suspended();
+}
+
+export function guardRoutes(app: FastifyInstance, callerOf: (token: string) => Promise<Caller | null>): void {
   app.decorateRequest('memberId', 0);
+  app.decorateRequest('isModerator', false);
   app.addHook('onRoute', route => {
-    const access = route.config?.access;
-    if (access === 'public') return;
+    const config = route.config ?? {};
+    if (config.access === 'public') return;
     const identify = async (request: FastifyRequest): Promise<void> => {
       const token = bearerToken(request);
-      request.memberId = token ? await memberOf(token) : 0;
-      if (!request.memberId && access !== 'optional') throw new Refusal(401, 'Sign in to continue');
+      const caller = token ? await callerOf(token) : null;
+      request.memberId = caller?.id ?? 0;
+      request.isModerator = caller?.isModerator ?? false;
+      admit(caller, request.method, config);
     };
     route.onRequest = [identify, ...[route.onRequest ?? []].flat()];
   });

@@ -6,7 +6,7 @@ import { PUBLIC } from './access';
 
 const refusal = z.object({ message: z.string(), fields: z.record(z.string(), z.string()) }).describe('A refusal');
 const SIGNED_IN = { session: [] };
-const SECURITY = { member: [SIGNED_IN], optional: [SIGNED_IN, {}], public: [] };
+const SECURITY = { member: [SIGNED_IN], moderator: [SIGNED_IN], optional: [SIGNED_IN, {}], public: [] };
 
 /** Describes each route that is added after it and declares its responses. */
 export async function serveOpenApi(app: FastifyInstance, info: { title: string; version: string }): Promise<void> {

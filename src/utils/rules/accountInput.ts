@@ -13,7 +13,7 @@ function withAsciiDomain(address: string): string {
 }
 
 const BAD_EMAIL = 'Enter an e-mail address, such as name@example.com';
-const email = z
+export const emailField = z
   .string(BAD_EMAIL)
   .trim()
   .max(254, { error: BAD_EMAIL, abort: true })
@@ -34,9 +34,9 @@ export const countryField = z
   .toUpperCase()
   .regex(/^[A-Z]{2}$/, BAD_COUNTRY);
 
-export const codeRequest = z.object({ email });
-export const codeVerification = z.object({ email, code });
-export const linkVerification = z.object({ email, link: z.string('Give the link’s secret') });
+export const codeRequest = z.object({ email: emailField });
+export const codeVerification = z.object({ email: emailField, code });
+export const linkVerification = z.object({ email: emailField, link: z.string('Give the link’s secret') });
 
 export const profileInput = z
   .object({
@@ -44,7 +44,7 @@ export const profileInput = z
       name => visibleLength(name) >= LIMITS.minNameLength,
       `Use ${LIMITS.minNameLength} characters at least`,
     ),
-    contactEmail: email,
+    contactEmail: emailField,
     emailAlerts: z.boolean('Use true or false'),
     placeId: idField('Choose your postcode or town'),
     country: countryField.nullable(),

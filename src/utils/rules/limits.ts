@@ -10,6 +10,7 @@ export const LIMITS = {
   newConversationsPerHour: 300,
   messageMailsFromOneMemberPerHour: 3,
   ratingLength: 300,
+  reportNoteLength: 1_000,
   offersOnOneAdPerDay: 8,
   minNameLength: 2,
   maxNameLength: 30,

@@ -11,6 +11,11 @@ export const PAGE_PATHS = {
   Ad: '/ad/:id',
   Conversation: '/conversation/:id',
   Member: '/member/:id',
+  Moderation: '/moderation',
+  Case: '/moderation/case/:id',
+  Terms: '/terms',
+  Privacy: '/privacy',
+  Imprint: '/imprint',
 } as const;
 
 export function adPath(id: string): string {

@@ -3,6 +3,7 @@
 import * as z from 'zod';
 import { AD_STATUSES } from './adStates';
 import { CONDITION_IDS, EXCHANGE_MODES, HANDOVER_IDS, PARTIES, PRICE_MODES } from './adTerms';
+import { ROLES } from './moderationTerms';
 import { OFFER_STATUSES } from './offerStates';
 import { OFFER_TYPES } from './offerTerms';
 import { PLATFORM_IDS } from './platforms';
@@ -41,6 +42,8 @@ export const userView = z.object({
   emailAlerts: z.boolean().default(false),
   /** Whether the member has ever said yes or no to alerts. */
   alertsAnswered: z.boolean().default(false),
+  role: z.enum(ROLES).default('member'),
+  suspension: z.object({ reason: text, since: text }).nullable().default(null),
   createdAt: text,
 });
 export type User = z.output<typeof userView>;

@@ -1,0 +1,77 @@
+import { type Kysely, sql } from 'kysely';
+import { link, required, serial, zero } from './columns';
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  const index = (name: string, on: string, columns: string[]) => db.schema.createIndex(name).on(on).columns(columns);
+  const whereSet = (name: string, on: string, columns: string[], set: string = columns[0]) =>
+    index(name, on, columns).where(sql.ref(set), 'is not', null);
+  const [users, ads] = [db.schema.alterTable('users'), db.schema.alterTable('ads')];
+  const steps = [
+    // Members
+    users.addColumn('isModerator', 'integer', zero),
+    users.addColumn('suspendedAt', 'bigint'),
+    users.addColumn('suspensionReason', 'text'),
+    users.addColumn('suspendedEmailHash', 'text'),
+    whereSet('usersBySuspendedEmail', 'users', ['suspendedEmailHash']),
+
+    // Terms
+    users.addColumn('termsVersion', 'text'),
+    users.addColumn('termsAcceptedAt', 'bigint'),
+
+    // Takedowns
+    ads.addColumn('hiddenReason', 'text'),
+
+    // Reports
+    db.schema
+      .createTable('cases')
+      .addColumn('id', 'integer', serial)
+      .addColumn('kind', 'text', required)
+      .addColumn('subjectId', 'integer', required)
+      .addColumn('memberId', 'integer', link('users'))
+      .addColumn('reportCount', 'integer', zero)
+      .addColumn('status', 'text', required)
+      .addColumn('openedAt', 'bigint', required)
+      .addColumn('decidedAt', 'bigint'),
+    db.schema
+      .createTable('reports')
+      .addColumn('id', 'integer', serial)
+      .addColumn('caseId', 'integer', link('cases'))
+      .addColumn('reporterId', 'integer', column => column.references('users.id'))
+      .addColumn('reporterEmail', 'text')
+      .addColumn('reason', 'text', required)
+      .addColumn('note', 'text', required)
+      .addColumn('evidence', 'text')
+      .addColumn('createdAt', 'bigint', required),
+    db.schema
+      .createTable('heldPhotos')
+      .addColumn('photoId', 'text', required)
+      .addColumn('caseId', 'integer', link('cases'))
+      .addPrimaryKeyConstraint('oneHoldPerCase', ['photoId', 'caseId']),
+
+    // Blocks
+    db.schema
+      .createTable('blocks')
+      .addColumn('id', 'integer', serial)
+      .addColumn('blockerId', 'integer', link('users'))
+      .addColumn('blockedId', 'integer', link('users'))
+      .addColumn('createdAt', 'bigint', required),
+    index('oneBlockPerPair', 'blocks', ['blockerId', 'blockedId']).unique(),
+    index('blocksByBlocked', 'blocks', ['blockedId']),
+
+    // The log
+    db.schema
+      .createTable('moderationLog')
+      .addColumn('id', 'integer', serial)
+      .addColumn('moderatorId', 'integer', column => column.references('users.id'))
+      .addColumn('action', 'text', required)
+      .addColumn('memberId', 'integer', column => column.references('users.id'))
+      .addColumn('adId', 'integer')
+      .addColumn('gameId', 'integer')
+      .addColumn('reportId', 'integer')
+      .addColumn('reason', 'text', required)
+      .addColumn('at', 'bigint', required),
+    whereSet('logByMember', 'moderationLog', ['memberId', 'id']),
+    whereSet('logByModerator', 'moderationLog', ['moderatorId', 'id']),
+  ];
+  for (const step of steps) await step.execute();
+}
