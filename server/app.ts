@@ -13,6 +13,7 @@ import { ratingRoutes } from './features/deals/ratings/routes';
 import { offerRoutes } from './features/deals/routes';
 import { memberRoutes } from './features/members/routes';
 import { callerOfToken } from './features/members/sessions';
+import { takedownRoutes } from './features/moderation/takedowns/routes';
 import { ownBanner } from './features/pages/ownBanner';
 import { sendPage, serveWebApp } from './features/pages/webApp';
 import { photoRoutes } from './features/photos/routes';
@@ -88,6 +89,7 @@ export async function buildApp(
   catalogueRoutes(api, context);
   adRoutes(api, context);
   adChangeRoutes(api, context);
+  takedownRoutes(api, context);
   offerRoutes(api, context);
   conversationRoutes(api, context);
   wishlistRoutes(api, context);

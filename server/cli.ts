@@ -75,9 +75,24 @@ program
 
 program
   .command('hide')
-  .description('take an ad down for good and delete its photos')
+  .description('take an ad down and tell its seller; a moderator can restore it')
   .argument('<ad-id>', 'the number at the end of the ad’s address', wholeNumber(2 ** 31))
-  .action(async (adId: number) => (await import('./commands/hide.js')).hide(settings(), adId));
+  .option('--reason <text>', 'what the seller is told', 'The ad breaks the marketplace’s terms.')
+  .action(async (adId: number, { reason }: { reason: string }) =>
+    (await import('./commands/hide.js')).hide(settings(), adId, reason),
+  );
+
+const moderator = program.command('moderator').description('give or take the role of moderator');
+moderator
+  .command('add')
+  .description('make a member a moderator, even before their first sign-in')
+  .argument('<email>')
+  .action(async (email: string) => (await import('./commands/moderator.js')).add(settings(), email));
+moderator
+  .command('remove')
+  .description('make a moderator a plain member again')
+  .argument('<email>')
+  .action(async (email: string) => (await import('./commands/moderator.js')).remove(settings(), email));
 
 program
   .command('backup')

@@ -1,6 +1,7 @@
 import { keepSamplesFresh } from './demo/refreshSamples';
 import { expireAds } from './features/ads/expireAds';
 import { expiryMail } from './features/ads/expiryMail';
+import { clearHiddenAds } from './features/ads/hiding';
 import { requestMail } from './features/catalogue/requestMail';
 import { declineOffers } from './features/deals/declineOffers';
 import { moveAdsToPlace } from './features/deals/followSeller';
@@ -9,7 +10,10 @@ import { offerMail, writtenOfferMail } from './features/deals/offerMail';
 import { renewAds } from './features/deals/renewAds';
 import { clearExpiredSignIns } from './features/members/clearExpiredSignIns';
 import { signInMail } from './features/members/signInMail';
+import { forgetOldSuspensions } from './features/members/suspension';
 import { followJoinedGame } from './features/moderation/joinGames';
+import { decisionMail } from './features/moderation/takedowns/decisionMail';
+import { enforceSuspension, liftSuspension } from './features/moderation/takedowns/members';
 import { erasePhotoFiles } from './features/photos/files';
 import { clearUnattachedPhotos } from './features/photos/store';
 import { eraseMember } from './features/privacy/deleteAccount';
@@ -29,6 +33,11 @@ export const JOBS: Job<unknown>[] = [
   requestMail,
   expireAds,
   expiryMail,
+  decisionMail,
+  enforceSuspension,
+  liftSuspension,
+  forgetOldSuspensions,
+  clearHiddenAds,
   renewAds,
   moveAdsToPlace,
   offerMail,

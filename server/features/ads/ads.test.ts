@@ -2,7 +2,7 @@ import { MINUTE } from '../../../src/utils/rules/time';
 import { signUp } from '../../testing/client';
 import { marketForEachTest } from '../../testing/eachTest';
 import { jpeg } from '../../testing/fixtures';
-import { hideAd } from '../moderation/hideAd';
+import { hideAsOperator } from '../../testing/takedowns';
 import { ADS_PER_STEP } from './store';
 
 const market = marketForEachTest();
@@ -109,7 +109,7 @@ test('a hidden ad loses its photos and offers, and its owner cannot bring it bac
   const ad = await ana.publish({ photos: [photo.id] });
   const ben = await signUp(market, 'Ben');
   await ben.offer(ad);
-  await hideAd(market.context, Number(ad.id));
+  await hideAsOperator(market.context, Number(ad.id));
 
   for (const path of [`/ads/${ad.id}`, photo.url, photo.thumbnailUrl])
     expect((await ben.call('GET', path)).status).toBe(404);

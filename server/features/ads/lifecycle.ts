@@ -5,18 +5,17 @@ import { conflict } from '../../infra/errors';
 import { deletePhotos } from '../photos/store';
 import { updateAd } from './store';
 
-const ERASED: Partial<Record<AdAction, Partial<Row<'ads'>>>> = {
-  hide: { photoIds: '' },
-  delete: {
-    photoIds: '',
-    description: '',
-    edition: null,
-    placeId: null,
-    town: '',
-    lat: 0,
-    lng: 0,
-    idempotencyKey: null,
-  },
+const ERASED: Partial<Row<'ads'>> = {
+  photoIds: '',
+  hiddenPhotoIds: null,
+  hiddenReason: null,
+  description: '',
+  edition: null,
+  placeId: null,
+  town: '',
+  lat: 0,
+  lng: 0,
+  idempotencyKey: null,
 };
 
 /** Moves an ad along its state table. */
@@ -24,21 +23,21 @@ export async function moveAd(
   context: Transaction,
   ad: Pick<Row<'ads'>, 'id' | 'status'>,
   action: AdAction,
+  changes: Partial<Row<'ads'>> = {},
 ): Promise<void> {
   if (!canChangeAd(ad.status, action)) {
     throw conflict(
       ad.status === 'hidden' ? 'This ad was taken down by the marketplace' : `This ad is already ${ad.status}`,
     );
   }
-  const erased = ERASED[action];
   const status = AD_TRANSITIONS[action].to;
   await updateAd(context, ad.id, {
-    ...erased,
+    ...changes,
     status,
     expiresAt: status === 'active' ? context.now() + AD_LIFETIME : null,
     expiredAt: action === 'expire' ? context.now() : null,
     ...(action === 'sold' && { soldAt: context.now() }),
-    ...(action === 'hide' && { hiddenAt: context.now() }),
+    ...(action === 'delete' && ERASED),
   });
-  if (erased) await deletePhotos(context, photo => photo('adId', '=', ad.id));
+  if (action === 'delete') await deletePhotos(context, photo => photo('adId', '=', ad.id));
 }

@@ -38,10 +38,19 @@ export function publishAd(
 export async function takeAdAction(
   context: Transaction,
   ad: Pick<Row<'ads'>, 'id' | 'status' | 'soldAt'>,
-  action: AdAction,
+  action: OwnerAction,
 ): Promise<void> {
   await moveAd(context, ad, action);
   if (action === 'resume') await alertWishers(context, ad.id);
+  await endOffersOn(context, ad, action);
+}
+
+/** Ends the offers that cannot outlast this action, if there are any. */
+export async function endOffersOn(
+  context: Transaction,
+  ad: Pick<Row<'ads'>, 'id' | 'soldAt'>,
+  action: AdAction,
+): Promise<void> {
   const reason = WHY_OFFERS_END[action];
   if (!reason) return;
   // A sale is final. Without one, a deal cannot outlive its ad.

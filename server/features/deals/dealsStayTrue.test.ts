@@ -2,7 +2,7 @@ import { ITEM_IS_RESERVED } from '../../../src/utils/rules/adStates';
 import { allowedActions } from '../../../src/utils/rules/offerStates';
 import { signUp } from '../../testing/client';
 import { marketForEachTest } from '../../testing/eachTest';
-import { hideAd } from '../moderation/hideAd';
+import { hideAsOperator } from '../../testing/takedowns';
 
 const market = marketForEachTest();
 let ana, ben, ad, offer;
@@ -16,7 +16,7 @@ beforeEach(async () => {
 
 const ENDINGS = [
   ['deleting the ad', () => ana.ok('DELETE', `/ads/${ad.id}`)],
-  ['hiding the ad', () => hideAd(market.context, Number(ad.id))],
+  ['hiding the ad', () => hideAsOperator(market.context, Number(ad.id))],
   ['deleting the seller’s account', () => ana.ok('DELETE', '/me')],
 ] as const;
 

@@ -9,16 +9,14 @@ const LEAVING = {
   buyer: 'withdraw',
 } as const;
 
-/**
- * For a deleted member, ends a step's worth of their offers in one role and erases their words from them.
- * Returns the id to go on after, or null.
- */
-export async function leaveOffers(
+/** Looks at a step's worth of a member's offers in one role, ends those that are open, and returns the ids of all. */
+export async function endOpenOffers(
   context: Transaction,
   memberId: number,
   role: Party,
   afterId: number,
-): Promise<number | null> {
+  reason: string,
+): Promise<number[]> {
   const { db, now } = context;
   const offers = await db
     .selectFrom('offers')
@@ -33,9 +31,22 @@ export async function leaveOffers(
   const open = offers.filter(
     offer => statusAt(offer, now()) === 'pending' || (offer.status === 'accepted' && !offer.soldAt),
   );
-  await moveOffers(context, open, LEAVING[role], role, 'They have deleted their account.');
-  const ids = offers.map(offer => offer.id);
-  const theirs = db.updateTable('offers').where('id', 'in', [0, ...ids]);
+  await moveOffers(context, open, LEAVING[role], role, reason);
+  return offers.map(offer => offer.id);
+}
+
+/**
+ * For a deleted member, ends a step's worth of their offers in one role and erases their words from them.
+ * Returns the id to go on after, or null.
+ */
+export async function leaveOffers(
+  context: Transaction,
+  memberId: number,
+  role: Party,
+  afterId: number,
+): Promise<number | null> {
+  const ids = await endOpenOffers(context, memberId, role, afterId, 'They have deleted their account.');
+  const theirs = context.db.updateTable('offers').where('id', 'in', [0, ...ids]);
   await theirs.set({ message: '' }).where('proposedBy', '=', role).execute();
   if (role === 'seller') await theirs.set({ edition: null }).execute();
   return ids[ROWS_PER_STEP - 1] ?? null;

@@ -9,6 +9,7 @@ import { queueJobs } from '../../infra/jobs/queue';
 import { readProfile } from './profile';
 import { digest, newSecret, openSession } from './sessions';
 import { CODE_LIFETIME, codeFrom, signInMail } from './signInMail';
+import { suspensionOfAddress } from './suspension';
 
 /** For an e-mail address in any one hour: from one network, and from all together. */
 const HOURLY = {
@@ -95,12 +96,19 @@ async function voidCodeAndLinks({ db }: Transaction, email: string): Promise<voi
   await db.deleteFrom('signInRequests').where('email', '=', email).execute();
 }
 
-async function findOrCreateMember({ db, now }: Context, email: string): Promise<number> {
+export async function findOrCreateMember(context: Transaction, email: string): Promise<number> {
+  const { db, now } = context;
   const member =
     (await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst()) ??
     (await db
       .insertInto('users')
-      .values({ email, contactEmail: email, isSample: 0, createdAt: now() })
+      .values({
+        email,
+        contactEmail: email,
+        isSample: 0,
+        createdAt: now(),
+        ...(await suspensionOfAddress(context, email)),
+      })
       .returning('id')
       .executeTakeFirstOrThrow());
   return member.id;

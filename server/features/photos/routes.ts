@@ -5,10 +5,11 @@ import { LIMITS, PHOTO_TOO_LARGE } from '../../../src/utils/rules/limits';
 import { photoView } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
 import { invalid, Refusal } from '../../infra/errors';
-import { PUBLIC } from '../../infra/http/access';
+import { bearerToken, PUBLIC } from '../../infra/http/access';
 import { type Api, JPEG } from '../../infra/http/api';
 import { discardInTurns } from '../../infra/http/discard';
 import { hourly } from '../../infra/http/rateLimits';
+import { callerOfToken } from '../members/sessions';
 import { readPhoto, savePhoto } from './store';
 import { Uploads } from './Uploads';
 
@@ -40,10 +41,14 @@ export async function photoRoutes(api: Api, context: Context): Promise<void> {
     api.get(
       path,
       { config: PUBLIC, schema: { params: z.object({ id: z.string() }), response: JPEG } },
-      async ({ params }, reply) => {
-        const bytes = await readPhoto(context, params.id, size);
+      async (request, reply) => {
+        // The token is looked at only for a photo that is not public.
+        const { bytes, isPublic } = await readPhoto(context, request.params.id, size, async () =>
+          Boolean((await callerOfToken(context, bearerToken(request)))?.isModerator),
+        );
         // Private, so that no shared cache keeps serving a photo that was taken down.
-        return reply.type('image/jpeg').header('cache-control', 'private, max-age=86400').send(bytes);
+        if (isPublic) reply.header('cache-control', 'private, max-age=86400');
+        return reply.type('image/jpeg').send(bytes);
       },
     );
   }

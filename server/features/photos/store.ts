@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import { DAY, HOUR } from '../../../src/utils/rules/time';
 import type { Photo } from '../../../src/utils/rules/views';
@@ -26,11 +26,15 @@ export async function savePhoto(context: Context, ownerId: number, files: PhotoF
   const [cleanUp] = await inTransaction(context, transaction =>
     queueJobs(transaction, erasePhotoFiles, [{ payload: [id], delayMs: HOUR }]),
   );
+  const contentHash = hash('sha256', files.thumbnail, 'base64url');
   try {
     await putPhotoFiles(context.photoStore, id, files);
     await inTransaction(context, async transaction => {
       await checkRoom(transaction, ownerId);
-      await transaction.db.insertInto('photos').values({ id, ownerId, createdAt: context.now() }).execute();
+      await transaction.db
+        .insertInto('photos')
+        .values({ id, ownerId, contentHash, createdAt: context.now() })
+        .execute();
       await removeJob(transaction, cleanUp);
     });
   } catch (error) {
@@ -52,12 +56,36 @@ async function checkRoom(context: Context, ownerId: number): Promise<void> {
     throw new Refusal(429, `You have ${MAX_UNATTACHED} photos that are in no ad. Publish some drafts first`);
 }
 
-/** The row decides whether a photo exists: its files outlive it for a moment. */
-export async function readPhoto({ db, photoStore }: Context, id: string, size: PhotoSize): Promise<Buffer> {
-  const row = await db.selectFrom('photos').select('id').where('id', '=', id).executeTakeFirst();
-  const bytes = row && (await photoStore.get(photoKey(row.id, size)));
+/** The row decides whether a photo exists: its files outlive it for a moment, or for as long as they are evidence. */
+export async function readPhoto(
+  { db, photoStore }: Context,
+  id: string,
+  size: PhotoSize,
+  isModerator: () => Promise<boolean>,
+): Promise<{ bytes: Buffer; isPublic: boolean }> {
+  const row = await db.selectFrom('photos').select('isHidden').where('id', '=', id).executeTakeFirst();
+  const isPublic = row?.isHidden === 0;
+  const isHeld = () =>
+    db.selectFrom('heldPhotos').select('caseId').where('photoId', '=', id).limit(1).executeTakeFirst();
+  const isServed = isPublic || ((await isModerator()) && (row ?? (await isHeld())));
+  const bytes = isServed && (await photoStore.get(photoKey(id, size)));
   if (!bytes) throw notFound('photo');
-  return bytes;
+  return { bytes, isPublic };
+}
+
+export async function setPhotosHidden({ db }: Transaction, adId: number, isHidden: boolean): Promise<void> {
+  await db
+    .updateTable('photos')
+    .set({ isHidden: Number(isHidden) })
+    .where('adId', '=', adId)
+    .execute();
+}
+
+/** The same for the same pictures, whoever uploaded them and in whatever order. */
+export async function contentHashes({ db }: Context, ids: string[]): Promise<string[]> {
+  if (ids.length === 0) return [];
+  const photos = await db.selectFrom('photos').select(['id', 'contentHash']).where('id', 'in', ids).execute();
+  return photos.map(photo => photo.contentHash ?? photo.id).sort();
 }
 
 type PhotoFilter = (photo: ExpressionBuilder<Tables, 'photos'>) => Expression<SqlBool>;

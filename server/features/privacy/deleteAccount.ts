@@ -11,6 +11,7 @@ import { eraseMessages } from '../deals/messages/erase';
 import { deleteReceivedRatings, eraseRatingTexts } from '../deals/ratings/forgetRatings';
 import { readProfile } from '../members/profile';
 import { forgetSignIns } from '../members/signIn';
+import { keepSuspension } from '../members/suspension';
 import { deletePhotos } from '../photos/store';
 import { forgetWishlist } from '../wishlist/wishes';
 import { eraseUnusedTitles } from './eraseTitles';
@@ -74,9 +75,11 @@ export function deleteAccount(outer: Context, memberId: number): Promise<void> {
         placeId: null,
         emailAlerts: null,
         unsubscribeToken: null,
+        isModerator: 0,
       })
       .where('id', '=', memberId)
       .execute();
+    await keepSuspension(context, memberId);
     await forgetSignIns(context, memberId, email);
     await workInSteps(context, eraseMember, { memberId, tag: mailTag(email), stage: 'ads', afterId: 0 });
   });

@@ -88,6 +88,8 @@ export interface Tables {
     suspensionReason: string | null;
     /** Kept when a suspended account is deleted, so that signing up again does not lift the suspension. */
     suspendedEmailHash: string | null;
+    /** Set once a suspended account is deleted. */
+    suspensionKeptUntil: number | null;
     /** The terms that were shown at the latest sign-in. */
     termsVersion: string | null;
     termsAcceptedAt: number | null;
@@ -139,6 +141,14 @@ export interface Tables {
     /** Outlasts the status too, so that deleting an ad that was taken down reopens no conversation. */
     hiddenAt: number | null;
     hiddenReason: string | null;
+    /** The status, `expiredAt` and `photoIds` that a hidden ad gets back when it is restored. */
+    hiddenFrom: AdStatus | null;
+    hiddenExpiredAt: number | null;
+    hiddenPhotoIds: string | null;
+    /** Tells a repeat, and outlasts a deletion until the time to object is over. */
+    hiddenFingerprint: string | null;
+    /** It is down only because its seller is suspended. */
+    isHiddenWithSeller: Generated<Flag>;
     /** Set while it is active. */
     expiresAt: number | null;
     /** Set while it is paused because its time ran out. */
@@ -147,7 +157,16 @@ export interface Tables {
   };
   /** Sellers who are yet to be told of the ads that have expired since `openedAt`. */
   expiryNotices: { sellerId: number; openedAt: number; dueAt: number };
-  photos: { id: string; ownerId: number; adId: number | null; createdAt: number };
+  photos: {
+    id: string;
+    ownerId: number;
+    adId: number | null;
+    /** Served to moderators alone. */
+    isHidden: Generated<Flag>;
+    /** Null for a photo from 0.1.0. */
+    contentHash: string | null;
+    createdAt: number;
+  };
   offers: {
     id: Generated<number>;
     adId: number;

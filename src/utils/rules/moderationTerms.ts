@@ -32,3 +32,6 @@ export const MODERATION_ACTION_IDS = Object.keys(MODERATION_ACTIONS) as Moderati
 
 /** Six months: how long the Digital Services Act gives a member to object. */
 export const OBJECTION_DAYS = 183;
+
+/** How long after a suspended account is deleted a hash of its address still carries the suspension. */
+export const SUSPENSION_KEPT_DAYS = 730;

@@ -5,7 +5,7 @@ import { HOUR } from '../../../../src/utils/rules/time';
 import { signUp, ZELDA } from '../../../testing/client';
 import { marketForEachTest } from '../../../testing/eachTest';
 import { allPages, ask, read, write } from '../../../testing/messages';
-import { hideAd } from '../../moderation/hideAd';
+import { hideAsOperator } from '../../../testing/takedowns';
 
 const market = marketForEachTest();
 
@@ -19,7 +19,7 @@ const post = (member, path, text = 'Hello', key?) =>
   member.call('POST', `${path}/messages`, { text }, key && { 'idempotency-key': key });
 const changeAd = action =>
   action === 'delete' ? ana.ok('DELETE', `/ads/${ad.id}`) : ana.ok('POST', `/ads/${ad.id}/${action}`);
-const takeDown = () => hideAd(market.context, Number(ad.id));
+const takeDown = () => hideAsOperator(market.context, Number(ad.id));
 const unreadOf = async (member, id) => (await member.get(`/conversations/${id}`)).unread;
 
 test('a buyer asks, the seller answers, and each sees it from their side', async () => {

@@ -20,6 +20,23 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
     // Takedowns
     ads.addColumn('hiddenReason', 'text'),
+    ads.addColumn('hiddenFrom', 'text'),
+    ads.addColumn('hiddenExpiredAt', 'bigint'),
+    ads.addColumn('hiddenPhotoIds', 'text'),
+    ads.addColumn('hiddenFingerprint', 'text'),
+    ads.addColumn('isHiddenWithSeller', 'integer', zero),
+    whereSet('adsByHiddenFingerprint', 'ads', ['hiddenFingerprint', 'gameId']),
+    whereSet('fingerprintsByAge', 'ads', ['hiddenAt'], 'hiddenFingerprint'),
+    index('adsHiddenWithSeller', 'ads', ['sellerId', 'isHiddenWithSeller']).where(
+      sql.ref('isHiddenWithSeller'),
+      '=',
+      1,
+    ),
+    index('adsBySellerAndGame', 'ads', ['sellerId', 'gameId', 'status']),
+    db.schema.alterTable('photos').addColumn('isHidden', 'integer', zero),
+    db.schema.alterTable('photos').addColumn('contentHash', 'text'),
+    users.addColumn('suspensionKeptUntil', 'bigint'),
+    whereSet('usersBySuspensionEnd', 'users', ['suspensionKeptUntil']),
 
     // Reports
     db.schema

@@ -1,0 +1,29 @@
+import { emailField } from '../../src/utils/rules/accountInput';
+import { addModerator, removeModerator } from '../features/moderation/takedowns/roles';
+import { UserError } from '../infra/errors';
+import type { Settings } from '../settings';
+import { withMarketplace } from './withMarketplace';
+
+/** Also takes an address as a mail program copies it: "Mo <mo@example.com>". */
+function addressIn(typed: string): string {
+  const { data, error } = emailField.safeParse(/<([^<>]*)>\s*$/.exec(typed)?.[1] ?? typed.replace(/^mailto:/i, ''));
+  if (error) throw new UserError(error.issues[0].message);
+  return data;
+}
+
+export function add(settings: Settings, typed: string): Promise<void> {
+  const email = addressIn(typed);
+  return withMarketplace(settings, false, async context =>
+    (await addModerator(context, email))
+      ? `${email} is a moderator. Once signed in, they find Moderation under Account`
+      : `${email} was already a moderator`,
+  );
+}
+
+export function remove(settings: Settings, typed: string): Promise<void> {
+  const email = addressIn(typed);
+  return withMarketplace(settings, true, async context => {
+    await removeModerator(context, email);
+    return `${email} is no longer a moderator`;
+  });
+}

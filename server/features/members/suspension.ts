@@ -1,0 +1,53 @@
+// A suspension belongs to an address: it passes from a deleted account to the next one that signs up with it.
+import { SUSPENSION_KEPT_DAYS } from '../../../src/utils/rules/moderationTerms';
+import { DAY, HOUR } from '../../../src/utils/rules/time';
+import type { Context } from '../../context';
+import type { Row } from '../../infra/db/schema';
+import type { Transaction } from '../../infra/db/transaction';
+import type { Job } from '../../infra/jobs/job';
+import { ROWS_PER_STEP, steppedJob } from '../../infra/jobs/steps';
+import { digest } from './sessions';
+
+type Suspension = Pick<Row<'users'>, 'suspendedAt' | 'suspensionReason' | 'suspendedEmailHash'>;
+
+export const NOT_SUSPENDED = {
+  suspendedAt: null,
+  suspensionReason: null,
+  suspendedEmailHash: null,
+  suspensionKeptUntil: null,
+};
+
+export async function isSuspended({ db }: Context, memberId: number): Promise<boolean> {
+  const member = db.selectFrom('users').select('id').where('id', '=', memberId);
+  return Boolean(await member.where('suspendedAt', 'is not', null).executeTakeFirst());
+}
+
+/** What a new account with this address starts with. */
+export function suspensionOfAddress({ db }: Context, email: string): Promise<Suspension | undefined> {
+  return db
+    .selectFrom('users')
+    .select(['suspendedAt', 'suspensionReason', 'suspendedEmailHash'])
+    .where('suspendedEmailHash', '=', digest(email))
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+}
+
+/** For a deleted account: starts the time for which its suspension, if it has one, is remembered. */
+export async function keepSuspension({ db, now }: Transaction, memberId: number): Promise<void> {
+  await db
+    .updateTable('users')
+    .set({ suspensionKeptUntil: now() + SUSPENSION_KEPT_DAYS * DAY })
+    .where('id', '=', memberId)
+    .where('suspendedAt', 'is not', null)
+    .execute();
+}
+
+export const forgetOldSuspensions: Job<object> = {
+  ...steppedJob<object>('forget old suspensions', async ({ db, now }) => {
+    const due = db.selectFrom('users').select('id').where('suspensionKeptUntil', '<', now()).limit(ROWS_PER_STEP);
+    const forgotten = await db.updateTable('users').set(NOT_SUSPENDED).where('id', 'in', due).returning('id').execute();
+    return forgotten.length === ROWS_PER_STEP ? {} : null;
+  }),
+  every: HOUR,
+};
