@@ -3,6 +3,7 @@ import path from 'node:path';
 import v8 from 'node:v8';
 import { buildApp } from './app';
 import type { Context } from './context';
+import { SAMPLE_MODERATOR } from './demo/sampleModerator';
 import { codeOf, UserError } from './infra/errors';
 import { createLogger } from './infra/http/logs';
 import { Worker } from './infra/jobs/Worker';
@@ -61,6 +62,7 @@ function greeting({ demo, mailgun, dataDir, publicUrl }: Settings, address: stri
   return [
     `Game Classifieds is running at ${address}`,
     demo && 'This is a demo: its ads and sellers are samples.',
+    demo && `To try moderation, report an ad, then sign in as ${SAMPLE_MODERATOR} and open Account, Moderation.`,
     `Data: ${dataDir}`,
     !mailgun && `Sign-in codes and other mail appear in this terminal, and in ${savedMailFolder(dataDir)}`,
     mailgun && !publicUrl && `PUBLIC_URL is not set, so links in mail lead to ${address}`,

@@ -4,8 +4,10 @@ import sharp from 'sharp';
 import { type Marketplace, Member, signUp } from './client';
 import { column } from './dataFolder';
 import { jpeg } from './fixtures';
+import { nthGame } from './games';
 
 const PHOTO_WIDTH = 320;
+let published = 0;
 
 /** The same member at another server of the same data. */
 export function on(market: Marketplace, member: Member): Member {
@@ -23,11 +25,15 @@ export async function uploadPhoto(member: Member) {
 
 export async function publishWithPhotos(seller: Member, count: number) {
   const photos = await Promise.all(Array.from({ length: count }, () => uploadPhoto(seller)));
-  return seller.publish({ photos: photos.map(photo => photo.id) });
+  return seller.publish({ ...(await nthGame(seller, published++)), photos: photos.map(photo => photo.id) });
 }
 
 export async function replacePhotos(seller: Member, ad) {
-  return seller.ok('PUT', `/ads/${ad.id}`, await seller.adBody({ photos: [(await uploadPhoto(seller)).id] }));
+  return seller.ok(
+    'PUT',
+    `/ads/${ad.id}`,
+    await seller.adBody({ gameId: ad.gameId, platformId: ad.platformId, photos: [(await uploadPhoto(seller)).id] }),
+  );
 }
 
 let lastPrice = 0;
@@ -37,7 +43,11 @@ export async function trade(seller: Member, buyer: Member, acknowledged, goesOn 
   while (goesOn()) {
     const photo = await uploadPhoto(seller);
     acknowledged.photos.push(photo);
-    const ad = await seller.publish({ photos: [photo.id], price: ++lastPrice });
+    const ad = await seller.publish({
+      ...(await nthGame(seller, published++)),
+      photos: [photo.id],
+      price: ++lastPrice,
+    });
     acknowledged.ads.push(ad);
     acknowledged.offers.push(await buyer.offer(ad));
     await sleep(10);

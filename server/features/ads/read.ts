@@ -48,7 +48,7 @@ export async function readAd(
   const row = await selectCards(db)
     .select(['status', 'sellerId', 'exchangeGameId', 'topUpAmount', 'topUpPayer', 'inPerson', 'codEnabled'])
     .select(['deliveryCost', 'ads.description', 'placeId', 'lat', 'lng', 'updatedAt', 'exchangePlatformId'])
-    .select(['expiresAt', 'expiredAt'])
+    .select(['expiresAt', 'expiredAt', 'hiddenReason', 'isHiddenWithSeller'])
     // Counted for the seller alone: a popular ad has many offers and many viewers.
     .select(ad =>
       ad.case().when('sellerId', '=', viewerId).then(pendingOfferCount(now())).else(0).end().as('pendingOffers'),
@@ -100,6 +100,8 @@ export async function readAd(
         ? {
             place: toPlace(await placeById(db, row.placeId)),
             pendingOffers: row.pendingOffers,
+            hiddenReason: row.hiddenReason,
+            isHiddenWithSeller: row.isHiddenWithSeller === 1,
             deal: await dealOn(db, id),
             ...toExpiry(row),
           }
@@ -132,7 +134,7 @@ export async function listMyAds(context: Context, sellerId: number, tab: MyAdTab
       .orderBy('ads.id', 'desc')
       .limit(PAGE_PROBE)
       .execute();
-  // An ad that the operator hid shows among the paused ones, so that its owner learns what became of it.
+  // A hidden ad shows among the paused ones, so that its owner learns what became of it.
   const rows = [...(await newestWith(tab)), ...(tab === 'paused' ? await newestWith('hidden') : [])].sort(
     (a, b) => b.id - a.id,
   );

@@ -1,5 +1,6 @@
 import type { SelectQueryBuilder, Updateable } from 'kysely';
 import { AD_STATUSES, isOpen } from '../../../src/utils/rules/adStates';
+import { LIMITS } from '../../../src/utils/rules/limits';
 import type { AdCount } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
 import { nextRevision } from '../../infra/db/revisions';
@@ -65,6 +66,14 @@ export function expiredAdsOf({ db }: Context, sellerId: number) {
 
 export async function countAds(ads: SelectQueryBuilder<Tables, 'ads', object>): Promise<number> {
   return (await ads.select(ad => ad.fn.countAll<number>().as('count')).executeTakeFirstOrThrow()).count;
+}
+
+export const TOO_MANY_COPIES = `You can have ${LIMITS.activeAdsForOneGame} active ads for one game. Pause or delete one first`;
+
+/** Whether the seller can have one more active ad for the game. */
+export async function hasRoomFor({ db }: Context, ad: Pick<Row<'ads'>, 'sellerId' | 'gameId'>): Promise<boolean> {
+  const copies = db.selectFrom('ads').where('sellerId', '=', ad.sellerId).where('gameId', '=', ad.gameId);
+  return (await countAds(copies.where('status', '=', 'active'))) < LIMITS.activeAdsForOneGame;
 }
 
 export async function countAdsAt(context: Context, sellerId: number, placeId: number): Promise<AdCount> {

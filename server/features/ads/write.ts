@@ -10,7 +10,8 @@ import { requireProfile } from '../members/profile';
 import { attachPhotos } from '../photos/store';
 import { townKey } from '../places/keys';
 import { placeById, resolvePlace } from '../places/lookup';
-import { nextVersion, updateAd } from './store';
+import { refuseRepeat } from './repeats';
+import { hasRoomFor, nextVersion, TOO_MANY_COPIES, updateAd } from './store';
 
 export async function insertAd(
   context: Transaction,
@@ -20,6 +21,8 @@ export async function insertAd(
 ): Promise<number> {
   const { db, now } = context;
   const terms = await checkedTerms(context, input, await requireProfile(context, sellerId));
+  await refuseRepeat(context, { ...terms, sellerId });
+  await checkRoom(context, sellerId, terms.gameId);
   const createdAt = now();
   const { id } = await db
     .insertInto('ads')
@@ -42,8 +45,15 @@ export async function insertAd(
 export async function rewriteAd(context: Transaction, ad: Row<'ads'>, input: AdInput): Promise<void> {
   if (!isOpen(ad.status) || ad.placeId === null) throw conflict(`This ad is ${ad.status}, so it cannot be edited`);
   const terms = await checkedTerms(context, input, ad.placeId, ad);
+  await refuseRepeat(context, { ...terms, sellerId: ad.sellerId });
+  if (ad.status === 'active' && terms.gameId !== (await currentGameId(context.db, ad.gameId)))
+    await checkRoom(context, ad.sellerId, terms.gameId);
   await updateAd(context, ad.id, { ...terms, updatedAt: nextVersion(context, ad) });
   await attachPhotos(context, ad, input.photos);
+}
+
+async function checkRoom(context: Context, sellerId: number, gameId: number): Promise<void> {
+  if (!(await hasRoomFor(context, { sellerId, gameId }))) throw invalid({ gameId: TOO_MANY_COPIES });
 }
 
 /** The input as columns, once the catalogue and the places agree with it. */

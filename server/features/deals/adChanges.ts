@@ -7,7 +7,7 @@ import { inTransaction, type Transaction } from '../../infra/db/transaction';
 import { conflict, Refusal } from '../../infra/errors';
 import { moveAd } from '../ads/lifecycle';
 import { isAccepted } from '../ads/offerSql';
-import { findOwnAd, findPublished } from '../ads/store';
+import { findOwnAd, findPublished, hasRoomFor, TOO_MANY_COPIES } from '../ads/store';
 import { insertAd, rewriteAd } from '../ads/write';
 import { alertWishers } from '../wishlist/matchAd';
 import { declinePendingOffers } from './declineOffers';
@@ -91,7 +91,12 @@ export function changeOwnAd(
   memberId: number,
   action: Exclude<OwnerAction, 'sold'>,
 ): Promise<void> {
-  return inTransaction(outer, async context => takeAdAction(context, await findOwnAd(context, id, memberId), action));
+  return inTransaction(outer, async context => {
+    const ad = await findOwnAd(context, id, memberId);
+    if (action === 'resume' && ad.status === 'paused' && !(await hasRoomFor(context, ad)))
+      throw conflict(TOO_MANY_COPIES);
+    await takeAdAction(context, ad, action);
+  });
 }
 
 /** `seenVersion` is the `updatedAt` of the ad that the seller started from. */

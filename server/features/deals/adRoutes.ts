@@ -3,6 +3,7 @@ import { adEdit, adInput } from '../../../src/utils/rules/adInput';
 import { saleInput } from '../../../src/utils/rules/offerInput';
 import { adView } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
+import { WHILE_SUSPENDED } from '../../infra/http/access';
 import { type Api, idParams, NO_CONTENT } from '../../infra/http/api';
 import { WRITE_RATE } from '../../infra/http/rateLimits';
 import { readAd } from '../ads/read';
@@ -49,7 +50,7 @@ export function adChangeRoutes(api: Api, context: Context): void {
 
   api.delete(
     '/ads/:id',
-    { config: WRITE_RATE, schema: { params: idParams, response: NO_CONTENT } },
+    { config: { ...WRITE_RATE, ...WHILE_SUSPENDED }, schema: { params: idParams, response: NO_CONTENT } },
     async ({ params, memberId }, reply) => {
       await changeOwnAd(context, params.id, memberId, 'delete');
       return reply.status(204).send();

@@ -5,6 +5,7 @@ import { inTransaction } from '../../infra/db/transaction';
 import { invalid, Refusal } from '../../infra/errors';
 import { suspended } from '../../infra/http/access';
 import { placeById, resolvePlace } from '../places/lookup';
+import { objectionToName } from './displayNames';
 
 export async function readProfile({ db }: Context, userId: number): Promise<User> {
   const user = await db
@@ -61,6 +62,10 @@ export async function requireProfile(context: Context, userId: number): Promise<
 export function updateProfile(outer: Context, userId: number, input: ProfileInput): Promise<User> {
   return inTransaction(outer, async context => {
     const current = await readProfile(context, userId);
+    if (current.suspension && Object.keys(input).some(field => field !== 'emailAlerts')) throw suspended();
+    const objection =
+      input.displayName && input.displayName !== current.displayName && objectionToName(input.displayName);
+    if (objection) throw invalid({ displayName: objection });
     const changes = {
       displayName: input.displayName,
       contactEmail: input.contactEmail,

@@ -49,7 +49,7 @@ export function memberRoutes(api: Api, context: Context): void {
 
   api.patch(
     '/me',
-    { config: WRITE_RATE, schema: { body: profileInput, response: { 200: userView } } },
+    { config: { ...WRITE_RATE, ...WHILE_SUSPENDED }, schema: { body: profileInput, response: { 200: userView } } },
     ({ memberId, body }) => updateProfile(context, memberId, body),
   );
 }

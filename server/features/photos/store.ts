@@ -1,5 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+import { LIMITS } from '../../../src/utils/rules/limits';
 import { DAY, HOUR } from '../../../src/utils/rules/time';
 import type { Photo } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
@@ -9,6 +10,7 @@ import { invalid, notFound, Refusal } from '../../infra/errors';
 import type { Job } from '../../infra/jobs/job';
 import { queueJobs, removeJob } from '../../infra/jobs/queue';
 import { ROWS_PER_STEP, steppedJob } from '../../infra/jobs/steps';
+import { count } from '../../infra/text/terminal';
 import { readProfile } from '../members/profile';
 import { erasePhotoFiles, type PhotoFiles, photoKey, type PhotoSize, putPhotoFiles, removePhotoFiles } from './files';
 
@@ -46,13 +48,14 @@ export async function savePhoto(context: Context, ownerId: number, files: PhotoF
 
 async function checkRoom(context: Context, ownerId: number): Promise<void> {
   await readProfile(context, ownerId);
-  const { waiting } = await context.db
+  const { stored, attached } = await context.db
     .selectFrom('photos')
-    .select(row => row.fn.countAll<number>().as('waiting'))
+    .select(({ fn }) => [fn.countAll<number>().as('stored'), fn.count<number>('adId').as('attached')])
     .where('ownerId', '=', ownerId)
-    .where('adId', 'is', null)
     .executeTakeFirstOrThrow();
-  if (waiting >= MAX_UNATTACHED)
+  if (stored >= LIMITS.photosPerMember)
+    throw new Refusal(429, `You can store ${count(LIMITS.photosPerMember)} photos. Delete some old ads first`);
+  if (stored - attached >= MAX_UNATTACHED)
     throw new Refusal(429, `You have ${MAX_UNATTACHED} photos that are in no ad. Publish some drafts first`);
 }
 

@@ -36,7 +36,8 @@ export async function stillDue(context: Transaction, userId: number, alerts: Wai
   const { db } = context;
   const user = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
   const idsOf = (some: Waiting[]): number[] => some.map(alert => alert.id);
-  if (!user.email || !user.emailAlerts) return setAlerts(context, idsOf(alerts), skipped('consent')).then(() => null);
+  if (!user.email || !user.emailAlerts || user.suspendedAt !== null)
+    return setAlerts(context, idsOf(alerts), skipped('consent')).then(() => null);
 
   const home = await homeOf(db, userId);
   const wishes = await wishesOf(context, userId);

@@ -6,7 +6,7 @@ export type AdStatus = (typeof AD_STATUSES)[number];
 export const MY_AD_TABS = ['active', 'paused', 'sold'] as const;
 export type MyAdTab = (typeof MY_AD_TABS)[number];
 
-/** Drives both the owner's buttons and the server's 409s. `hide` is the operator's, and `expire` the clock's. */
+/** Drives both the owner's buttons and the server's 409s. `hide` is a moderator's, and `expire` the clock's. */
 export const AD_TRANSITIONS = {
   pause: { from: ['active'], to: 'paused' },
   expire: { from: ['active'], to: 'paused' },

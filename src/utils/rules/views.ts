@@ -162,6 +162,9 @@ export const adView = cardView.extend({
     .extend({
       place: placeNameView,
       pendingOffers: z.number(),
+      /** Why it was taken down. Null if it was not, or if no reason was stored. */
+      hiddenReason: optionalText.default(null),
+      isHiddenWithSeller: z.boolean().default(false),
       deal: z.object({ offerId: text, buyerName: text }).nullable(),
     })
     .nullable(),

@@ -16,7 +16,7 @@ export async function readMember({ db }: Context, id: number, viewerId: number):
   const row = await db
     .selectFrom('users')
     .leftJoin('places', 'places.id', 'users.placeId')
-    .select(['displayName', 'town', 'createdAt', 'deals', 'goodRatings', 'badRatings'])
+    .select(['displayName', 'town', 'createdAt', 'deals', 'goodRatings', 'badRatings', 'suspendedAt'])
     .select(({ or, exists }) =>
       or([
         exists(db.selectFrom('ads').select('id').where('sellerId', '=', id)),
@@ -26,13 +26,14 @@ export async function readMember({ db }: Context, id: number, viewerId: number):
     )
     .where('users.id', '=', id)
     .executeTakeFirst();
-  if (!row?.displayName || !(row.isPublic || id === viewerId)) throw notFound('member');
+  const isPublic = Boolean(row?.isPublic) && row?.suspendedAt === null;
+  if (!row?.displayName || !(isPublic || id === viewerId)) throw notFound('member');
   return {
     id: String(id),
     displayName: row.displayName,
     town: row.town,
     createdAt: new Date(row.createdAt).toISOString(),
-    isPublic: Boolean(row.isPublic),
+    isPublic,
     ...toStanding(row.deals, row.goodRatings, row.badRatings),
   };
 }

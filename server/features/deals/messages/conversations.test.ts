@@ -5,6 +5,7 @@ import { HOUR } from '../../../../src/utils/rules/time';
 import { signUp, ZELDA } from '../../../testing/client';
 import { marketForEachTest } from '../../../testing/eachTest';
 import { allPages, ask, read, write } from '../../../testing/messages';
+import { nthGame } from '../../../testing/games';
 import { hideAsOperator } from '../../../testing/takedowns';
 
 const market = marketForEachTest();
@@ -216,7 +217,10 @@ test('new conversations are limited for a buyer, and opening one again is not', 
   const body = await ana.adBody();
   const { id } = await ben.ok('PUT', `/ads/${ad.id}/conversation`);
   for (let begun = 1; begun < LIMITS.newConversationsPerHour; begun++)
-    await ben.ok('PUT', `/ads/${(await ana.ok('POST', '/ads', body)).id}/conversation`);
+    await ben.ok(
+      'PUT',
+      `/ads/${(await ana.ok('POST', '/ads', { ...body, ...(await nthGame(ana, begun)) })).id}/conversation`,
+    );
   const next = await ana.publish();
   expect((await ben.call('PUT', `/ads/${next.id}/conversation`)).status).toBe(429);
   expect((await post(ben, `/ads/${next.id}`)).status).toBe(429);

@@ -29,13 +29,21 @@ export async function findSide({ db }: Context, conversationId: number, memberId
 }
 
 /** Why no message can be sent, or null. A pause, a sale or a deletion closes nothing: a handover may be ahead. */
-export async function closedBecause({ db }: Context, { adId, otherId }: Side): Promise<string | null> {
-  const { hiddenAt, email } = await db
+export async function closedBecause({ db }: Context, { adId, memberId, otherId }: Side): Promise<string | null> {
+  const { hiddenAt, email, suspendedId } = await db
     .selectNoFrom([
       db.selectFrom('ads').select('hiddenAt').where('id', '=', adId).as('hiddenAt'),
       db.selectFrom('users').select('email').where('id', '=', otherId).as('email'),
+      db
+        .selectFrom('users')
+        .select('id')
+        .where('id', 'in', [memberId, otherId])
+        .where('suspendedAt', 'is not', null)
+        .limit(1)
+        .as('suspendedId'),
     ])
     .executeTakeFirstOrThrow();
   if (email === null) return 'This member has deleted their account';
+  if (suspendedId !== null) return suspendedId === memberId ? 'Your account is suspended' : 'This member is suspended';
   return hiddenAt === null ? null : 'This ad was taken down by the marketplace';
 }
