@@ -13,6 +13,7 @@ import { ratingRoutes } from './features/deals/ratings/routes';
 import { offerRoutes } from './features/deals/routes';
 import { memberRoutes } from './features/members/routes';
 import { callerOfToken } from './features/members/sessions';
+import { gameQueueRoutes } from './features/moderation/games/routes';
 import { ownBanner } from './features/pages/ownBanner';
 import { sendPage, serveWebApp } from './features/pages/webApp';
 import { photoRoutes } from './features/photos/routes';
@@ -94,6 +95,7 @@ export async function buildApp(
   await unsubscribeRoutes(api, context);
   ratingRoutes(api, context);
   memberPageRoutes(api, context);
+  gameQueueRoutes(api, context);
   privacyRoutes(api, context);
   await searchRoutes(api, context);
   await photoRoutes(api, context);

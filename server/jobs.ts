@@ -9,6 +9,8 @@ import { offerMail, writtenOfferMail } from './features/deals/offerMail';
 import { renewAds } from './features/deals/renewAds';
 import { clearExpiredSignIns } from './features/members/clearExpiredSignIns';
 import { signInMail } from './features/members/signInMail';
+import { clearRejectedGame } from './features/moderation/games/clearRejectedGame';
+import { closeRequests } from './features/moderation/games/closeRequests';
 import { followJoinedGame } from './features/moderation/joinGames';
 import { erasePhotoFiles } from './features/photos/files';
 import { clearUnattachedPhotos } from './features/photos/store';
@@ -37,6 +39,8 @@ export const JOBS: Job<unknown>[] = [
   messageMail,
   messageMailTimer,
   followJoinedGame,
+  closeRequests,
+  clearRejectedGame,
   matchAd,
   alertMail,
   digestMail,

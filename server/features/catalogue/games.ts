@@ -5,6 +5,7 @@ import type { Db } from '../../infra/db/open';
 import { nextRevision } from '../../infra/db/revisions';
 import { type Row, splitList, type Tables } from '../../infra/db/schema';
 import { invalid, notFound } from '../../infra/errors';
+import { titleKey } from './record';
 
 export function toGameSummary(
   row: Pick<Row<'games'>, 'id' | 'title' | 'platforms' | 'releaseYear' | 'coverUrl' | 'isProvisional'>,
@@ -54,7 +55,7 @@ export async function chosenGame(
   [platformField, platformId]: [string, PlatformId | null],
 ): Promise<Row<'games'>> {
   const game = await findGame(db, gameId);
-  if (!game) throw invalid({ [gameField]: 'Choose a game from the catalogue' });
+  if (!game || game.isRejected) throw invalid({ [gameField]: 'Choose a game from the catalogue' });
   if (platformId && !isOnPlatform(game, platformId)) throw invalid({ [platformField]: WRONG_PLATFORM });
   return game;
 }
@@ -66,6 +67,18 @@ export async function updateGame(db: Db, id: number, changes: Updateable<Tables[
     .set({ ...changes, revision: await nextRevision(db, 'games') })
     .where('id', '=', id)
     .execute();
+}
+
+export async function insertGame(
+  db: Db,
+  game: Pick<Row<'games'>, 'title' | 'platforms'> & Partial<Pick<Row<'games'>, 'releaseYear' | 'isProvisional'>>,
+): Promise<number> {
+  const { id } = await db
+    .insertInto('games')
+    .values({ ...NO_DETAILS, ...game, titleKey: titleKey(game.title), revision: await nextRevision(db, 'games') })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
 }
 
 export function gamesJoinedTo(db: Db, id: number): Promise<Pick<Row<'games'>, 'id' | 'isProvisional'>[]> {

@@ -1,40 +1,79 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { PlatformId } from '../../../src/utils/rules/platforms';
 import type { Db } from '../../infra/db/open';
 import { splitList } from '../../infra/db/schema';
 import { selectProvisionalGames } from './provisionalGames';
-import { titleKey } from './record';
+import type { GameRequest } from './requests';
 
+const ROWS_PER_READ = 2_000;
+
+/** A title on a platform. */
 export interface RequestedGame {
+  key: string;
   title: string;
   platformId: PlatformId | null;
   memberIds: Set<number>;
+  requestIds: number[];
   /** The provisional game, if someone listed it anyway. */
   gameId: number | null;
 }
 
-/** Requests and provisional games, the most wanted first. */
-export async function listRequests(db: Db): Promise<RequestedGame[]> {
+type Named = Pick<GameRequest, 'title' | 'titleKey'>;
+type ListedGame = Named & { id: number; platforms: string };
+type Request = Named & Pick<GameRequest, 'id' | 'userId' | 'platformId' | 'gameId'>;
+
+function selectGames(db: Db) {
+  return selectProvisionalGames(db).select(['id', 'title', 'titleKey', 'platforms']).where('isRejected', '=', 0);
+}
+
+function selectRequests(db: Db) {
+  return db.selectFrom('gameRequests').select(['id', 'userId', 'title', 'titleKey', 'platformId', 'gameId']);
+}
+
+function toLines(games: ListedGame[], requests: Request[]): RequestedGame[] {
   const lines = new Map<string, RequestedGame>();
-  function lineFor(title: string, platformId: PlatformId | null): RequestedGame {
-    // Not the stored key, which may be from an earlier release's rule.
-    const key = `${titleKey(title)} ${platformId}`;
-    const line = lines.get(key) ?? { title, platformId, memberIds: new Set(), gameId: null };
+  function lineFor({ title, titleKey }: Named, platformId: PlatformId | null): RequestedGame {
+    const key = `${titleKey} ${platformId ?? 'any'}`;
+    const line = lines.get(key) ?? { key, title, platformId, memberIds: new Set(), requestIds: [], gameId: null };
     lines.set(key, line);
     return line;
   }
 
-  const games = await selectProvisionalGames(db).select(['id', 'title', 'platforms']).execute();
-  const titles = new Map<number | null, string>(games.map(game => [game.id, game.title]));
-  for (const { id, title, platforms } of games)
-    for (const platformId of splitList<PlatformId>(platforms)) lineFor(title, platformId).gameId = id;
-  for (const { userId, title, platformId, gameId } of await db
-    .selectFrom('gameRequests')
-    .selectAll()
-    .orderBy('id')
-    .execute())
-    lineFor(titles.get(gameId) ?? title, platformId).memberIds.add(userId);
+  for (const game of games)
+    for (const platformId of splitList<PlatformId>(game.platforms)) lineFor(game, platformId).gameId = game.id;
+  const gamesById = new Map<number | null, Named>(games.map(game => [game.id, game]));
+  for (const request of requests) {
+    const line = lineFor(gamesById.get(request.gameId) ?? request, request.platformId);
+    line.memberIds.add(request.userId);
+    line.requestIds.push(request.id);
+  }
+  return [...lines.values()];
+}
 
-  return [...lines]
-    .sort(([keyA, a], [keyB, b]) => b.memberIds.size - a.memberIds.size || (keyA < keyB ? -1 : 1))
-    .map(([, line]) => line);
+async function readInTurns<Item extends { id: number }>(read: (afterId: number) => Promise<Item[]>): Promise<Item[]> {
+  const items: Item[] = [];
+  for (let some; (some = await read(items.at(-1)?.id ?? 0)).length > 0; await nextTurn()) items.push(...some);
+  return items;
+}
+
+/** Requests and provisional games. */
+export async function listRequests(db: Db): Promise<RequestedGame[]> {
+  return toLines(
+    await readInTurns(id => selectGames(db).where('id', '>', id).orderBy('id').limit(ROWS_PER_READ).execute()),
+    await readInTurns(id => selectRequests(db).where('id', '>', id).orderBy('id').limit(ROWS_PER_READ).execute()),
+  );
+}
+
+/** The lines of one title, on every platform. */
+export async function requestsForTitle(db: Db, titleKey: string): Promise<RequestedGame[]> {
+  const games = await selectGames(db).where('titleKey', '=', titleKey).execute();
+  const requests = await selectRequests(db)
+    .where(request => request('titleKey', '=', titleKey).or('gameId', 'in', [0, ...games.map(game => game.id)]))
+    .orderBy('id')
+    .execute();
+  return toLines(games, requests);
+}
+
+export function titleKeyOf(lineKey: string): string {
+  return lineKey.slice(0, lineKey.lastIndexOf(' '));
 }

@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 import type { PlatformId } from '../../../src/utils/rules/platforms';
 import type { Context } from '../../context';
 import type { Db } from '../../infra/db/open';
-import { nextRevision } from '../../infra/db/revisions';
 import { inTransaction } from '../../infra/db/transaction';
-import { isOnPlatform, NO_DETAILS } from './games';
+import { invalid } from '../../infra/errors';
+import { insertGame, isOnPlatform } from './games';
 import { gamesNamed, indexNewNames } from './gamesNamed';
 import { titleKey } from './record';
 import { fileRequest } from './requests';
@@ -32,28 +32,13 @@ export async function gameToList(
     if (known.length === 1) return { id: known[0].id, created: false };
 
     const namesakes = await selectProvisionalGames(db)
-      .select(['id', 'platforms'])
+      .select(['id', 'platforms', 'isRejected'])
       .where('titleKey', '=', titleKey(title))
       .execute();
     const earlier = namesakes.find(game => isOnPlatform(game, platformId));
-    const id = earlier?.id ?? (await addProvisionalGame(db, title, platformId));
+    if (earlier?.isRejected) throw invalid({ title: 'A moderator has turned this title down' });
+    const id = earlier?.id ?? (await insertGame(db, { title, platforms: platformId, isProvisional: 1 }));
     await fileRequest(context, { userId, title, platformId, gameId: id, wasMissing: Number(known.length === 0) });
     return { id, created: !earlier };
   });
-}
-
-async function addProvisionalGame(db: Db, title: string, platformId: PlatformId): Promise<number> {
-  const { id } = await db
-    .insertInto('games')
-    .values({
-      title,
-      titleKey: titleKey(title),
-      platforms: platformId,
-      ...NO_DETAILS,
-      isProvisional: 1,
-      revision: await nextRevision(db, 'games'),
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return id;
 }

@@ -59,7 +59,10 @@ export const followJoinedGame = steppedJob<{ fromId: number }>('follow a joined 
 
 /** Makes two entries one, and returns the one that stays. Repeating it does no harm. */
 export function joinGames(outer: Context, fromId: number, intoId: number): Promise<Game> {
-  return inTransaction(outer, async context => {
+  return inTransaction(outer, context => joinGamesIn(context, fromId, intoId));
+}
+
+export async function joinGamesIn(context: Transaction, fromId: number, intoId: number): Promise<Game> {
     const [from, into] = [await requireGame(context, fromId), await requireGame(context, intoId)];
     if (fromId === intoId) throw new RefusedJoin('Give two different games');
     if (from.id !== fromId && from.id !== into.id)
@@ -72,7 +75,6 @@ export function joinGames(outer: Context, fromId: number, intoId: number): Promi
     if (from.id !== into.id) await joinRows(context, from, into);
     await workInSteps(context, followJoinedGame, { fromId });
     return requireGame(context, into.id);
-  });
 }
 
 async function requireGame({ db }: Context, id: number): Promise<Game> {

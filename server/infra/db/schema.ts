@@ -49,6 +49,8 @@ export interface Tables {
     popularity: number;
     /** Made by a member, and not yet confirmed. */
     isProvisional: Flag;
+    /** A provisional game that a moderator turned down. Nobody can choose it. */
+    isRejected: Generated<Flag>;
     /** The entry that this one was joined to, which is itself joined to no other. */
     mergedInto: number | null;
     revision: number;

@@ -58,6 +58,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     index('oneBlockPerPair', 'blocks', ['blockerId', 'blockedId']).unique(),
     index('blocksByBlocked', 'blocks', ['blockedId']),
 
+    // Requested games
+    db.schema.alterTable('games').addColumn('isRejected', 'integer', zero),
+    index('requestsByTitle', 'gameRequests', ['titleKey']),
+
     // The log
     db.schema
       .createTable('moderationLog')

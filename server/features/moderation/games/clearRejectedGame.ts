@@ -1,0 +1,28 @@
+import { AD_TRANSITIONS } from '../../../../src/utils/rules/adStates';
+import { ROWS_PER_STEP, steppedJob } from '../../../infra/jobs/steps';
+import type { Ruling } from '../log';
+import { hideAd } from '../takedowns/hideAd';
+
+/** Each ends its offers and queues a mail. */
+const ADS_PER_STEP = 5;
+
+/** Hides the ads that show a rejected title, which tells their sellers why, and takes it off wishlists. */
+export const clearRejectedGame = steppedJob<{ gameId: number; ruling: Ruling }>(
+  'clear a rejected game',
+  async (context, work) => {
+    const { db } = context;
+    const ads = await db
+      .selectFrom('ads')
+      .select('id')
+      .where(ad => ad('gameId', '=', work.gameId).or('exchangeGameId', '=', work.gameId))
+      .where('status', 'in', AD_TRANSITIONS.hide.from)
+      .limit(ADS_PER_STEP)
+      .execute();
+    for (const { id } of ads) await hideAd(context, id, work.ruling);
+    if (ads.length === ADS_PER_STEP) return work;
+
+    const wishes = db.selectFrom('wishes').select('id').where('gameId', '=', work.gameId).limit(ROWS_PER_STEP);
+    const { numDeletedRows } = await db.deleteFrom('wishes').where('id', 'in', wishes).executeTakeFirst();
+    return numDeletedRows >= ROWS_PER_STEP ? work : null;
+  },
+);
