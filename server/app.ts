@@ -14,6 +14,7 @@ import { offerRoutes } from './features/deals/routes';
 import { memberRoutes } from './features/members/routes';
 import { callerOfToken } from './features/members/sessions';
 import { gameQueueRoutes } from './features/moderation/games/routes';
+import { takedownRoutes } from './features/moderation/takedowns/routes';
 import { ownBanner } from './features/pages/ownBanner';
 import { sendPage, serveWebApp } from './features/pages/webApp';
 import { photoRoutes } from './features/photos/routes';
@@ -89,6 +90,7 @@ export async function buildApp(
   catalogueRoutes(api, context);
   adRoutes(api, context);
   adChangeRoutes(api, context);
+  takedownRoutes(api, context);
   offerRoutes(api, context);
   conversationRoutes(api, context);
   wishlistRoutes(api, context);

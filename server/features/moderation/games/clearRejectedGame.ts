@@ -1,7 +1,7 @@
 import { AD_TRANSITIONS } from '../../../../src/utils/rules/adStates';
 import { ROWS_PER_STEP, steppedJob } from '../../../infra/jobs/steps';
 import type { Ruling } from '../log';
-import { hideAd } from '../takedowns/hideAd';
+import { hideAd } from '../takedowns/ads';
 
 /** Each ends its offers and queues a mail. */
 const ADS_PER_STEP = 5;
@@ -15,7 +15,10 @@ export const clearRejectedGame = steppedJob<{ gameId: number; ruling: Ruling }>(
       .selectFrom('ads')
       .select('id')
       .where(ad => ad('gameId', '=', work.gameId).or('exchangeGameId', '=', work.gameId))
-      .where('status', 'in', AD_TRANSITIONS.hide.from)
+      // One that a suspension took down would otherwise come back with its seller.
+      .where(ad =>
+        ad('status', 'in', AD_TRANSITIONS.hide.from).or(ad('status', '=', 'hidden').and('isHiddenWithSeller', '=', 1)),
+      )
       .limit(ADS_PER_STEP)
       .execute();
     for (const { id } of ads) await hideAd(context, id, work.ruling);

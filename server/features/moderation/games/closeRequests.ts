@@ -20,7 +20,12 @@ export const closeRequests = steppedJob<Closing>('close requests', async (contex
     for (const userId of new Set(closed.map(request => request.userId))) {
       const own = closed.filter(request => request.userId === userId);
       const arrivals = own.map(({ platformId }) => ({ gameId, platformId }));
-      await announceArrivals(context, userId, arrivals, own.some(request => request.gameId !== null));
+      await announceArrivals(
+        context,
+        userId,
+        arrivals,
+        own.some(request => request.gameId !== null),
+      );
     }
   return requestIds.length > REQUESTS_PER_STEP ? { requestIds: requestIds.slice(REQUESTS_PER_STEP), gameId } : null;
 });

@@ -108,7 +108,11 @@ test('rejecting hides the ads that show the title, tells their sellers why, and 
   const mail = await market.takeMail();
   expect(mail.map(({ recipient }) => recipient).sort()).toEqual(['ana@example.com', 'ben@example.com']);
   for (const { text } of mail) expect(text).toContain('This is no game');
-  expect([await queue(), (await ben.get('/me/wishlist')).items, await ana.game('cheap pills')]).toEqual([[], [], undefined]);
+  expect([await queue(), (await ben.get('/me/wishlist')).items, await ana.game('cheap pills')]).toEqual([
+    [],
+    [],
+    undefined,
+  ]);
   expect((await ana.get(`/ads/${ad.id}`)).status).toBe('hidden');
   expect((await ben.call('POST', '/games', { title: 'CHEAP PILLS', platformId: 'ps4' })).status).toBe(422);
   expect((await ben.call('POST', '/ads', adFor(ad.game))).body.fields).toHaveProperty('gameId');

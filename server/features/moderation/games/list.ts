@@ -18,7 +18,10 @@ export async function listGameLines({ db }: Context, cursor?: Cursor): Promise<P
     .map(line => ({ line, at: cursorOf(line) }))
     .filter(({ at }) => !cursor || comesAfter(at.key, at.id, cursor))
     .sort((a, b) => a.at.key - b.at.key || b.at.id - a.at.id);
-  const page = splitPage(following.map(({ line }) => line), cursorOf);
+  const page = splitPage(
+    following.map(({ line }) => line),
+    cursorOf,
+  );
   const activeAds = db.selectFrom('ads').where('status', '=', 'active');
   const items: GameLine[] = [];
   for (const { key, title, platformId, memberIds, gameId } of page.items) {
