@@ -96,5 +96,6 @@ export const NO_DETAILS = {
   otherNames: '',
   popularity: 0,
   isProvisional: 0,
+  isRejected: 0,
   mergedInto: null,
 };
