@@ -10,6 +10,8 @@ import { offerMail, writtenOfferMail } from './features/deals/offerMail';
 import { renewAds } from './features/deals/renewAds';
 import { clearExpiredSignIns } from './features/members/clearExpiredSignIns';
 import { signInMail } from './features/members/signInMail';
+import { clearRejectedGame } from './features/moderation/games/clearRejectedGame';
+import { closeRequests } from './features/moderation/games/closeRequests';
 import { forgetOldSuspensions } from './features/members/suspension';
 import { followJoinedGame } from './features/moderation/joinGames';
 import { decisionMail } from './features/moderation/takedowns/decisionMail';
@@ -46,6 +48,8 @@ export const JOBS: Job<unknown>[] = [
   messageMail,
   messageMailTimer,
   followJoinedGame,
+  closeRequests,
+  clearRejectedGame,
   matchAd,
   alertMail,
   digestMail,
