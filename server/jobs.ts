@@ -14,6 +14,9 @@ import { erasePhotoFiles } from './features/photos/files';
 import { clearUnattachedPhotos } from './features/photos/store';
 import { eraseMember } from './features/privacy/deleteAccount';
 import { eraseFragments, eraseTraces } from './features/privacy/traces';
+import { closeMemberCases, tellReporters } from './features/reports/closeCases';
+import { eraseEvidence } from './features/reports/erase';
+import { decisionMail, receiptMail } from './features/reports/reportMail';
 import { alertMail, digestMail } from './features/wishlist/alertMail';
 import { matchAd } from './features/wishlist/matchAd';
 import type { Job } from './infra/jobs/job';
@@ -40,6 +43,11 @@ export const JOBS: Job<unknown>[] = [
   matchAd,
   alertMail,
   digestMail,
+  receiptMail,
+  decisionMail,
+  tellReporters,
+  closeMemberCases,
+  eraseEvidence,
   eraseMember,
   eraseTraces,
   eraseFragments,

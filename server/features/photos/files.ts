@@ -21,7 +21,9 @@ export async function removePhotoFiles(store: FileStore, id: string): Promise<vo
 export const erasePhotoFiles: Job<string[]> = {
   name: 'erase photo files',
   lane: 'chores',
-  async run({ photoStore }, ids) {
-    for (const id of ids) await removePhotoFiles(photoStore, id);
+  async run({ db, photoStore }, ids) {
+    // Only a photo that has a row can come to be held, so no hold arrives after this look.
+    const held = await db.selectFrom('heldPhotos').select('photoId').distinct().where('photoId', 'in', ids).execute();
+    for (const id of ids) if (!held.some(({ photoId }) => photoId === id)) await removePhotoFiles(photoStore, id);
   },
 };

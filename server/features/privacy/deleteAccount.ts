@@ -12,6 +12,7 @@ import { deleteReceivedRatings, eraseRatingTexts } from '../deals/ratings/forget
 import { readProfile } from '../members/profile';
 import { forgetSignIns } from '../members/signIn';
 import { deletePhotos } from '../photos/store';
+import { forgetReporter, forgetVisitor } from '../reports/erase';
 import { forgetWishlist } from '../wishlist/wishes';
 import { eraseUnusedTitles } from './eraseTitles';
 import { queueTraceErasure } from './traces';
@@ -38,6 +39,7 @@ const STAGES = {
   photos: async (context, memberId) =>
     (await deletePhotos(context, photo => photo('ownerId', '=', memberId))) ? 0 : null,
   wishlist: async (context, memberId) => ((await forgetWishlist(context, memberId)) ? 0 : null),
+  reports: async (context, memberId) => ((await forgetReporter(context, memberId)) ? 0 : null),
   ratingsGiven: eraseRatingTexts,
   ratingsReceived: deleteReceivedRatings,
   requests: async (context, memberId) => ((await forgetRequests(context, memberId)) ? 0 : null),
@@ -78,6 +80,7 @@ export function deleteAccount(outer: Context, memberId: number): Promise<void> {
       .where('id', '=', memberId)
       .execute();
     await forgetSignIns(context, memberId, email);
+    await forgetVisitor(context, email);
     await workInSteps(context, eraseMember, { memberId, tag: mailTag(email), stage: 'ads', afterId: 0 });
   });
 }

@@ -5,6 +5,8 @@ type Fact =
   | 'starterData'
   | 'demoSamples'
   | 'demoDeals'
+  | 'demoReports'
+  | 'openCases'
   | 'igdbSync'
   | 'postcodeCountries'
   | 'placesRanked'

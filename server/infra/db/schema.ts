@@ -251,17 +251,30 @@ export interface Tables {
     subjectId: number;
     /** Who was reported. */
     memberId: number;
+    /** The ad that was reported or talked about, if it is that member's. */
+    adId: number | null;
+    title: string | null;
+    /** The id that the case goes by. Null only within the transaction that opens it. */
+    firstReportId: number | null;
     reportCount: Generated<number>;
     status: CaseStatus;
+    decision: Extract<ModerationAction, 'hide' | 'suspend' | 'dismiss'> | null;
     openedAt: number;
     decidedAt: number | null;
+    /** When its evidence is to be erased. Null before the decision and after the erasure. */
+    keptUntil: number | null;
   };
   reports: {
     id: Generated<number>;
     caseId: number;
     reporterId: number | null;
-    /** A visitor's. */
+    /** A visitor's, unless their mailbox had had its mail for the day. */
     reporterEmail: string | null;
+    /** The same for every spelling of a visitor's address. */
+    mailboxHash: string | null;
+    source: Generated<'member' | 'visitor' | 'automatic'>;
+    /** The mail with the decision has been queued. */
+    isAnswered: Generated<Flag>;
     reason: ReportReason;
     note: string;
     /** JSON. Null once erased. */

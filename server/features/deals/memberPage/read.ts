@@ -6,24 +6,15 @@ import type { Context } from '../../../context';
 import { byId, PAGE_PROBE, splitPage } from '../../../infra/db/paging';
 import { notFound } from '../../../infra/errors';
 import { selectCards, toCardFrom } from '../../ads/cards';
+import { hasPublicPage } from '../../members/publicPage';
 import { toStanding } from '../../members/standing';
 
-/**
- * Ids can be counted through, so a page is public only once its member has shown their name to someone: in an ad, an
- * offer or a message. To anyone else, a member who only keeps a wishlist looks like one who never existed.
- */
 export async function readMember({ db }: Context, id: number, viewerId: number): Promise<Member> {
   const row = await db
     .selectFrom('users')
     .leftJoin('places', 'places.id', 'users.placeId')
     .select(['displayName', 'town', 'createdAt', 'deals', 'goodRatings', 'badRatings'])
-    .select(({ or, exists }) =>
-      or([
-        exists(db.selectFrom('ads').select('id').where('sellerId', '=', id)),
-        exists(db.selectFrom('offers').select('id').where('buyerId', '=', id)),
-        exists(db.selectFrom('conversations').select('id').where('buyerId', '=', id).where('lastMessageId', '>', 0)),
-      ]).as('isPublic'),
-    )
+    .select(hasPublicPage(db, id).as('isPublic'))
     .where('users.id', '=', id)
     .executeTakeFirst();
   if (!row?.displayName || !(row.isPublic || id === viewerId)) throw notFound('member');

@@ -28,25 +28,50 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       .addColumn('kind', 'text', required)
       .addColumn('subjectId', 'integer', required)
       .addColumn('memberId', 'integer', link('users'))
+      .addColumn('adId', 'integer')
+      .addColumn('title', 'text')
+      .addColumn('firstReportId', 'integer')
       .addColumn('reportCount', 'integer', zero)
       .addColumn('status', 'text', required)
+      .addColumn('decision', 'text')
       .addColumn('openedAt', 'bigint', required)
-      .addColumn('decidedAt', 'bigint'),
+      .addColumn('decidedAt', 'bigint')
+      .addColumn('keptUntil', 'bigint'),
+    index('oneOpenCase', 'cases', ['kind', 'subjectId', 'memberId']).unique().where(sql.ref('decidedAt'), 'is', null),
+    index('casesBySubject', 'cases', ['kind', 'subjectId']),
+    index('casesByMember', 'cases', ['memberId', 'decidedAt']),
+    index('casesByCount', 'cases', ['status', 'reportCount desc', 'id']),
+    whereSet('casesByDecision', 'cases', ['status', 'decidedAt desc', 'id'], 'decidedAt'),
+    whereSet('casesToErase', 'cases', ['keptUntil', 'id']),
     db.schema
       .createTable('reports')
       .addColumn('id', 'integer', serial)
       .addColumn('caseId', 'integer', link('cases'))
       .addColumn('reporterId', 'integer', column => column.references('users.id'))
       .addColumn('reporterEmail', 'text')
+      .addColumn('mailboxHash', 'text')
+      .addColumn('source', 'text', column => column.notNull().defaultTo('member'))
+      .addColumn('isAnswered', 'integer', zero)
       .addColumn('reason', 'text', required)
       .addColumn('note', 'text', required)
-      .addColumn('evidence', 'text')
-      .addColumn('createdAt', 'bigint', required),
+      .addColumn('createdAt', 'bigint', required)
+      .addColumn('evidence', 'text'),
+    index('reportsByCase', 'reports', ['caseId', 'id']),
+    index('reportsBySource', 'reports', ['caseId', 'source']),
+    whereSet('oneReportPerMember', 'reports', ['reporterId', 'caseId']).unique(),
+    whereSet('oneReportPerMailbox', 'reports', ['mailboxHash', 'caseId']).unique(),
+    whereSet('mailedVisitors', 'reports', ['mailboxHash', 'createdAt'], 'reporterEmail'),
     db.schema
       .createTable('heldPhotos')
       .addColumn('photoId', 'text', required)
       .addColumn('caseId', 'integer', link('cases'))
       .addPrimaryKeyConstraint('oneHoldPerCase', ['photoId', 'caseId']),
+    index('heldPhotosByCase', 'heldPhotos', ['caseId']),
+    // The summary counts from these alone.
+    whereSet('countedMembers', 'users', ['id', 'email'], 'email'),
+    whereSet('countedAds', 'ads', ['id', 'expiresAt'], 'expiresAt'),
+    whereSet('countedDeals', 'offers', ['id', 'completedAt'], 'completedAt'),
+    index('retriedJobs', 'jobs', ['attempts', 'lane']).where(sql.ref('attempts'), '>', 1),
 
     // Blocks
     db.schema

@@ -1,0 +1,64 @@
+import type { InferResult } from 'kysely';
+import type { CaseStatus } from '../../../../src/utils/rules/moderationTerms';
+import type { CaseSummary } from '../../../../src/utils/rules/moderationViews';
+import type { Cursor, Page } from '../../../../src/utils/rules/paging';
+import type { Context } from '../../../context';
+import type { Db } from '../../../infra/db/open';
+import { PAGE_PROBE, splitPage } from '../../../infra/db/paging';
+import { FORMER_MEMBER } from '../../members/standing';
+
+export function selectCases(db: Db) {
+  return db
+    .selectFrom('cases')
+    .innerJoin('reports', 'reports.id', 'cases.firstReportId')
+    .innerJoin('users', 'users.id', 'cases.memberId')
+    .selectAll('cases')
+    .select(['reports.id as reportId', 'reason', 'note', 'displayName']);
+}
+
+export type CaseRow = InferResult<ReturnType<typeof selectCases>>[number];
+
+export function toCaseSummary(row: CaseRow): CaseSummary {
+  return {
+    id: String(row.reportId),
+    kind: row.kind,
+    status: row.status,
+    ...(row.adId !== null && { adId: String(row.adId) }),
+    ...(row.kind === 'conversation' && { conversationId: String(row.subjectId) }),
+    memberId: String(row.memberId),
+    memberName: row.displayName ?? FORMER_MEMBER,
+    title: row.title,
+    reportCount: row.reportCount,
+    reason: row.reason,
+    note: row.note,
+    createdAt: new Date(row.openedAt).toISOString(),
+  };
+}
+
+/** Open cases come most reported first, decided ones latest first, and equals oldest first. */
+export async function listCases(
+  { db }: Context,
+  moderatorId: number,
+  status: CaseStatus,
+  cursor?: Cursor,
+): Promise<Page<CaseSummary>> {
+  const rank = status === 'open' ? 'reportCount' : 'decidedAt';
+  const cases = selectCases(db).where('status', '=', status).where('memberId', '!=', moderatorId);
+  // Two seeks, since one condition with `or` would walk through all of the cursor's equals that came before it.
+  const equal = cursor
+    ? await cases
+        .where(rank, '=', cursor.key)
+        .where('cases.id', '>', cursor.id)
+        .orderBy('cases.id')
+        .limit(PAGE_PROBE)
+        .execute()
+    : [];
+  const lower = await cases
+    .where(rank, '<', cursor?.key ?? Number.MAX_SAFE_INTEGER)
+    .orderBy(rank, 'desc')
+    .orderBy('cases.id')
+    .limit(PAGE_PROBE - equal.length)
+    .execute();
+  const { items, nextCursor } = splitPage([...equal, ...lower], row => ({ key: row[rank] ?? 0, id: row.id }));
+  return { items: items.map(toCaseSummary), nextCursor };
+}

@@ -1,0 +1,76 @@
+import type { Case, Report } from '../../../../src/utils/rules/moderationViews';
+import type { Cursor, Page } from '../../../../src/utils/rules/paging';
+import type { Context } from '../../../context';
+import { byId, PAGE_PROBE, splitPage } from '../../../infra/db/paging';
+import { notFound, Refusal } from '../../../infra/errors';
+import { countAds } from '../../ads/store';
+import { FORMER_MEMBER, toStanding } from '../../members/standing';
+import { parseEvidence } from '../../reports/evidence';
+import { type CaseRow, selectCases, toCaseSummary } from './listCases';
+import { historyOf } from './readLog';
+
+/** By the id of any of its reports. A case about the moderator is closed to them: even a note can tell who wrote it. */
+export async function findCase({ db }: Context, reportId: number, moderatorId: number): Promise<CaseRow> {
+  const caseId = db.selectFrom('reports').select('caseId').where('id', '=', reportId);
+  const row = await selectCases(db).where('cases.id', '=', caseId).executeTakeFirst();
+  if (!row) throw notFound('report');
+  if (row.memberId === moderatorId) throw new Refusal(403, 'This report is for another moderator');
+  return row;
+}
+
+export async function readCase(context: Context, reportId: number, moderatorId: number): Promise<Case> {
+  const { db } = context;
+  const row = await findCase(context, reportId, moderatorId);
+  const { memberId, adId } = row;
+  const member = await db
+    .selectFrom('users')
+    .select(['email', 'createdAt', 'suspendedAt', 'deals', 'goodRatings', 'badRatings'])
+    .where('id', '=', memberId)
+    .executeTakeFirstOrThrow();
+  const { cases } = await db
+    .selectFrom('cases')
+    .select(db.fn.countAll<number>().as('cases'))
+    .where('memberId', '=', memberId)
+    .executeTakeFirstOrThrow();
+  const ad = adId ? await db.selectFrom('ads').select('status').where('id', '=', adId).executeTakeFirst() : null;
+  return {
+    ...toCaseSummary(row),
+    adStatus: ad?.status ?? null,
+    member: {
+      ...toStanding(member.deals, member.goodRatings, member.badRatings),
+      createdAt: new Date(member.createdAt).toISOString(),
+      isDeleted: member.email === null,
+      isSuspended: member.suspendedAt !== null,
+      activeAds: await countAds(db.selectFrom('ads').where('sellerId', '=', memberId).where('status', '=', 'active')),
+      otherCases: cases - 1,
+      history: await historyOf(context, memberId),
+    },
+  };
+}
+
+/** Oldest first. */
+export async function listReports({ db }: Context, caseId: number, cursor?: Cursor): Promise<Page<Report>> {
+  const rows = await db
+    .selectFrom('reports')
+    .leftJoin('users', 'users.id', 'reports.reporterId')
+    .select(['reports.id', 'reason', 'note', 'source', 'evidence', 'reports.createdAt', 'reporterId', 'displayName'])
+    .where('caseId', '=', caseId)
+    .where('reports.id', '>', cursor?.id ?? 0)
+    .orderBy('reports.id')
+    .limit(PAGE_PROBE)
+    .execute();
+  const { items, nextCursor } = splitPage(rows, byId);
+  return {
+    items: items.map(({ id, reason, note, source, evidence, createdAt, reporterId, displayName }) => ({
+      id: String(id),
+      reason,
+      note,
+      source,
+      // Until the erasure, only a deleted account takes a member's link away.
+      reporterName: source === 'member' && !reporterId && evidence ? FORMER_MEMBER : displayName,
+      createdAt: new Date(createdAt).toISOString(),
+      evidence: parseEvidence(evidence),
+    })),
+    nextCursor,
+  };
+}

@@ -1,0 +1,63 @@
+import type { InferResult } from 'kysely';
+import type { LogEntry } from '../../../../src/utils/rules/moderationViews';
+import type { Cursor, Page } from '../../../../src/utils/rules/paging';
+import type { Context } from '../../../context';
+import { byId, PAGE_PROBE, splitPage } from '../../../infra/db/paging';
+import { FORMER_MEMBER } from '../../members/standing';
+
+const HISTORY_LENGTH = 10;
+
+function selectEntries({ db }: Context) {
+  return db
+    .selectFrom('moderationLog as entry')
+    .leftJoin('users as moderator', 'moderator.id', 'entry.moderatorId')
+    .leftJoin('users as member', 'member.id', 'entry.memberId')
+    .leftJoin('ads', 'ads.id', 'entry.adId')
+    .leftJoin('games', join => join.on(row => row('games.id', '=', row.fn.coalesce('entry.gameId', 'ads.gameId'))))
+    .selectAll('entry')
+    .select(['moderator.displayName as moderatorName', 'member.displayName as memberName', 'games.title'])
+    .select(['member.suspendedAt', 'ads.status as adStatus', 'ads.hiddenAt'])
+    .orderBy('entry.id', 'desc');
+}
+
+type EntryRow = InferResult<ReturnType<typeof selectEntries>>[number];
+
+/** An entry from before the restriction that is now in force was undone already. */
+function canUndo({ action, at, adStatus, hiddenAt, suspendedAt }: EntryRow): boolean {
+  if (action === 'suspend') return suspendedAt !== null && suspendedAt <= at;
+  return action === 'hide' && adStatus === 'hidden' && hiddenAt !== null && hiddenAt <= at;
+}
+
+function toEntry(row: EntryRow): LogEntry {
+  const text = (id: number | null): string | null => (id === null ? null : String(id));
+  return {
+    id: String(row.id),
+    action: row.action,
+    moderatorName: row.moderatorId === null ? null : (row.moderatorName ?? `Moderator ${row.moderatorId}`),
+    memberId: text(row.memberId),
+    memberName: row.memberId === null ? null : (row.memberName ?? FORMER_MEMBER),
+    adId: text(row.adId),
+    title: row.title,
+    reportId: text(row.reportId),
+    reason: row.reason,
+    at: new Date(row.at).toISOString(),
+    canUndo: canUndo(row),
+  };
+}
+
+/** Newest first. It leaves out dismissals of reports about the reader, whose remarks may name a reporter. */
+export async function listLog(context: Context, readerId: number, cursor?: Cursor): Promise<Page<LogEntry>> {
+  const rows = await selectEntries(context)
+    .where('entry.id', '<', cursor?.id ?? Number.MAX_SAFE_INTEGER)
+    .where(entry => entry('action', '!=', 'dismiss').or('entry.memberId', 'is distinct from', readerId))
+    .limit(PAGE_PROBE)
+    .execute();
+  const { items, nextCursor } = splitPage(rows, byId);
+  return { items: items.map(toEntry), nextCursor };
+}
+
+export async function historyOf(context: Context, memberId: number): Promise<LogEntry[]> {
+  return (await selectEntries(context).where('entry.memberId', '=', memberId).limit(HISTORY_LENGTH).execute()).map(
+    toEntry,
+  );
+}

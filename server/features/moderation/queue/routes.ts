@@ -1,0 +1,55 @@
+import * as z from 'zod';
+import { CASE_STATUSES } from '../../../../src/utils/rules/moderationTerms';
+import {
+  caseSummaryView,
+  caseView,
+  logEntryView,
+  reportView,
+  summaryView,
+} from '../../../../src/utils/rules/moderationViews';
+import { cursorField, pageView } from '../../../../src/utils/rules/paging';
+import type { Context } from '../../../context';
+import { MODERATORS } from '../../../infra/http/access';
+import { type Api, idParams } from '../../../infra/http/api';
+import { listCases } from './listCases';
+import { findCase, listReports, readCase } from './readCase';
+import { listLog } from './readLog';
+import { readSummary } from './summary';
+
+const pageQuery = z.object({ cursor: cursorField });
+const queueQuery = pageQuery.extend({
+  status: z.enum(CASE_STATUSES, `Use one of ${CASE_STATUSES.join(', ')}`).default('open'),
+});
+const oneCase = { params: idParams, response: { 200: caseView } };
+
+export function queueRoutes(api: Api, context: Context): void {
+  api.get(
+    '/moderation/reports',
+    { config: MODERATORS, schema: { querystring: queueQuery, response: { 200: pageView(caseSummaryView) } } },
+    ({ memberId, query }) => listCases(context, memberId, query.status, query.cursor),
+  );
+
+  api.get('/moderation/reports/:id', { config: MODERATORS, schema: oneCase }, ({ params, memberId }) =>
+    readCase(context, params.id, memberId),
+  );
+
+  api.get(
+    '/moderation/reports/:id/reports',
+    {
+      config: MODERATORS,
+      schema: { params: idParams, querystring: pageQuery, response: { 200: pageView(reportView) } },
+    },
+    async ({ params, memberId, query }) =>
+      listReports(context, (await findCase(context, params.id, memberId)).id, query.cursor),
+  );
+
+  api.get(
+    '/moderation/log',
+    { config: MODERATORS, schema: { querystring: pageQuery, response: { 200: pageView(logEntryView) } } },
+    ({ memberId, query }) => listLog(context, memberId, query.cursor),
+  );
+
+  api.get('/moderation/summary', { config: MODERATORS, schema: { response: { 200: summaryView } } }, ({ memberId }) =>
+    readSummary(context, memberId),
+  );
+}

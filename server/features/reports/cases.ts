@@ -1,0 +1,59 @@
+import type { Insertable } from 'kysely';
+import { readFact, writeFact } from '../../infra/db/facts';
+import type { Db } from '../../infra/db/open';
+import type { Tables } from '../../infra/db/schema';
+import type { Transaction } from '../../infra/db/transaction';
+import { holdPhotos } from '../photos/holds';
+import type { Subject } from './subjects';
+
+export type NewReport = Omit<Insertable<Tables['reports']>, 'caseId' | 'evidence' | 'createdAt'>;
+
+/** Kept as a count, so that showing it costs the same for any queue. */
+export async function countOpenCases(db: Db): Promise<number> {
+  return (await readFact<number>(db, 'openCases')) ?? 0;
+}
+
+export async function changeOpenCount({ db }: Transaction, change: number): Promise<void> {
+  await writeFact(db, 'openCases', (await countOpenCases(db)) + change);
+}
+
+/** Each party to a conversation can report the other, which makes two cases. */
+export function openCaseOn(db: Db, { kind, subjectId, memberId }: Omit<Subject, 'evidence' | 'adId'>) {
+  return db
+    .selectFrom('cases')
+    .where('kind', '=', kind)
+    .where('subjectId', '=', subjectId)
+    .where('memberId', '=', memberId)
+    .where('decidedAt', 'is', null);
+}
+
+async function openCase(context: Transaction, { evidence, ...subject }: Subject): Promise<{ id: number }> {
+  await changeOpenCount(context, 1);
+  return context.db
+    .insertInto('cases')
+    .values({ ...subject, title: evidence.ad?.title, status: 'open', openedAt: context.now() })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+}
+
+/** Adds a report to its subject's open case, or opens one. Returns the report's id. */
+export async function addReport(context: Transaction, subject: Subject, report: NewReport): Promise<number> {
+  const { db, now } = context;
+  const { id: caseId } =
+    (await openCaseOn(db, subject).select('id').executeTakeFirst()) ?? (await openCase(context, subject));
+  const { id } = await db
+    .insertInto('reports')
+    .values({ ...report, caseId, evidence: JSON.stringify(subject.evidence), createdAt: now() })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await db
+    .updateTable('cases')
+    .set(row => ({
+      reportCount: row('reportCount', '+', 1),
+      firstReportId: row.fn.coalesce('firstReportId', row.val(id)),
+    }))
+    .where('id', '=', caseId)
+    .execute();
+  await holdPhotos(context, caseId, subject.evidence.ad?.gallery.map(photo => photo.id) ?? []);
+  return id;
+}

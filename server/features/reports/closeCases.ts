@@ -1,0 +1,76 @@
+import { OBJECTION_DAYS } from '../../../src/utils/rules/moderationTerms';
+import { DAY } from '../../../src/utils/rules/time';
+import type { Transaction } from '../../infra/db/transaction';
+import { ROWS_PER_STEP, steppedJob, workInSteps } from '../../infra/jobs/steps';
+import { changeOpenCount } from './cases';
+import { type Decision, decisionMail, mailReporters } from './reportMail';
+
+/** Each can queue a step's worth of mail. */
+const CASES_PER_STEP = 5;
+
+export const tellReporters = steppedJob<{ caseId: number; afterId: number }>(
+  'tell reporters',
+  async (context, { caseId, afterId }) => {
+    const { db } = context;
+    const reports = await db
+      .selectFrom('reports')
+      .select(['id', 'reporterId', 'reporterEmail', 'isAnswered'])
+      .where('caseId', '=', caseId)
+      .where('id', '>', afterId)
+      .orderBy('id')
+      .limit(ROWS_PER_STEP)
+      .execute();
+    const ids = reports.filter(row => !row.isAnswered && (row.reporterId || row.reporterEmail)).map(row => row.id);
+    if (ids.length > 0) await db.updateTable('reports').set({ isAnswered: 1 }).where('id', 'in', ids).execute();
+    await mailReporters(context, decisionMail, ids);
+    return reports.length === ROWS_PER_STEP ? { caseId, afterId: reports[reports.length - 1].id } : null;
+  },
+);
+
+/** Records the decision and tells the reporters. Does nothing to a case that has been decided. */
+export async function closeCase(context: Transaction, caseId: number, decision: Decision): Promise<void> {
+  const decidedAt = context.now();
+  const status = decision === 'dismiss' ? 'dismissed' : 'actioned';
+  const { numUpdatedRows } = await context.db
+    .updateTable('cases')
+    .set({ status, decision, decidedAt, keptUntil: decidedAt + OBJECTION_DAYS * DAY })
+    .where('id', '=', caseId)
+    .where('decidedAt', 'is', null)
+    .executeTakeFirst();
+  if (numUpdatedRows === 0n) return;
+  await changeOpenCount(context, -1);
+  await workInSteps(context, tellReporters, { caseId, afterId: 0 });
+}
+
+/** Hiding answers the reports on the ad. One on a conversation about it may call for more, and stays open. */
+export async function closeCasesOnAd(context: Transaction, adId: number): Promise<void> {
+  const open = await context.db
+    .selectFrom('cases')
+    .select('id')
+    .where('kind', '=', 'ad')
+    .where('subjectId', '=', adId)
+    .where('decidedAt', 'is', null)
+    .executeTakeFirst();
+  if (open) await closeCase(context, open.id, 'hide');
+}
+
+export const closeMemberCases = steppedJob<{ memberId: number; openedBy: number }>(
+  'close a member’s cases',
+  async (context, work) => {
+    const open = await context.db
+      .selectFrom('cases')
+      .select('id')
+      .where('memberId', '=', work.memberId)
+      .where('decidedAt', 'is', null)
+      .where('openedAt', '<=', work.openedBy)
+      .limit(CASES_PER_STEP)
+      .execute();
+    for (const { id } of open) await closeCase(context, id, 'suspend');
+    return open.length === CASES_PER_STEP ? work : null;
+  },
+);
+
+/** A suspension answers all that has been reported about the member so far. */
+export function closeCasesOnMember(context: Transaction, memberId: number): Promise<void> {
+  return workInSteps(context, closeMemberCases, { memberId, openedBy: context.now() });
+}

@@ -1,0 +1,79 @@
+// Copies of what is reported, which no later edit or deletion reaches.
+import { LIMITS } from '../../../src/utils/rules/limits';
+import type { Evidence } from '../../../src/utils/rules/moderationViews';
+import type { Db } from '../../infra/db/open';
+import { type Row, splitList } from '../../infra/db/schema';
+import { selectCards, toCardFrom } from '../ads/cards';
+import { FORMER_MEMBER } from '../members/standing';
+import { photoLinks } from '../photos/store';
+
+type Messages = Evidence['messages'];
+
+/** Reporting again adds to a conversation's copy, up to this many messages. */
+const MOST_MESSAGES = 2 * LIMITS.reportedMessages;
+
+export function parseEvidence(stored: string | null): Evidence | null {
+  return stored === null ? null : (JSON.parse(stored) as Evidence);
+}
+
+export async function copyEvidence(
+  db: Db,
+  memberId: number,
+  adId: number | null,
+  messages: Messages = [],
+): Promise<Evidence> {
+  const member = await db
+    .selectFrom('users')
+    .select('displayName')
+    .where('id', '=', memberId)
+    .executeTakeFirstOrThrow();
+  return { displayName: member.displayName ?? FORMER_MEMBER, ad: adId ? await copyAd(db, adId) : null, messages };
+}
+
+async function copyAd(db: Db, id: number): Promise<Evidence['ad']> {
+  const row = await selectCards(db)
+    .select(['ads.description', 'lat', 'lng'])
+    .where('ads.id', '=', id)
+    .executeTakeFirstOrThrow();
+  return { ...toCardFrom(null, row), description: row.description, gallery: splitList(row.photoIds).map(photoLinks) };
+}
+
+/** The latest of a conversation's messages, with those that came with its offers. */
+export async function copyMessages(db: Db, conversation: Row<'conversations'>, reportedId: number): Promise<Messages> {
+  const messages = await db
+    .selectFrom('messages')
+    .select(['senderId', 'text', 'createdAt'])
+    .where('conversationId', '=', conversation.id)
+    .orderBy('id', 'desc')
+    .limit(LIMITS.reportedMessages)
+    .execute();
+  const offers = await db
+    .selectFrom('offers')
+    .select(['proposedBy', 'message', 'createdAt'])
+    .where('adId', '=', conversation.adId)
+    .where('buyerId', '=', conversation.buyerId)
+    .where('message', '!=', '')
+    .orderBy('id', 'desc')
+    .limit(LIMITS.reportedMessages)
+    .execute();
+  const withOffers = offers.map(({ proposedBy, message, createdAt }) => ({
+    senderId: conversation[`${proposedBy}Id`],
+    text: message,
+    createdAt,
+  }));
+  return [...withOffers.reverse(), ...messages.reverse()]
+    .sort((a, b) => a.createdAt - b.createdAt)
+    .slice(-LIMITS.reportedMessages)
+    .map(({ senderId, text, createdAt }) => ({
+      isByReported: senderId === reportedId,
+      text,
+      createdAt: new Date(createdAt).toISOString(),
+    }));
+}
+
+/** The earlier copy, with what has been written since. Nothing that it had is lost. */
+export function withLaterMessages(earlier: Evidence, { messages }: Evidence): Evidence {
+  const copiedUpTo = earlier.messages.at(-1)?.createdAt ?? '';
+  const later = messages.filter(message => message.createdAt > copiedUpTo);
+  return { ...earlier, messages: [...earlier.messages, ...later].slice(0, MOST_MESSAGES) };
+}

@@ -1,0 +1,81 @@
+import { LIMITS } from '../../../src/utils/rules/limits';
+import type { ReportInput } from '../../../src/utils/rules/moderationInput';
+import type { Receipt } from '../../../src/utils/rules/moderationViews';
+import { DAY } from '../../../src/utils/rules/time';
+import type { Context } from '../../context';
+import { inTransaction, type Transaction } from '../../infra/db/transaction';
+import { invalid, Refusal } from '../../infra/errors';
+import { readProfile } from '../members/profile';
+import { addReport, openCaseOn } from './cases';
+import { parseEvidence, withLaterMessages } from './evidence';
+import { mailboxHash } from './mailbox';
+import { mailReporters, receiptMail } from './reportMail';
+import { type Subject, SUBJECT_FINDERS } from './subjects';
+
+const THANKS = 'Thank you. A moderator will look at it, and we will e-mail you the decision';
+
+function earlierReport({ db }: Context, subject: Subject) {
+  return db.selectFrom('reports').where('caseId', '=', openCaseOn(db, subject).select('cases.id'));
+}
+
+export function fileMemberReport(outer: Context, reporterId: number, input: ReportInput): Promise<Receipt> {
+  return inTransaction(outer, async context => {
+    const { kind, subjectId, reason, note } = input;
+    // The account may have been deleted since its token was checked.
+    await readProfile(context, reporterId);
+    const subject = await SUBJECT_FINDERS[kind](context, subjectId, reporterId);
+    const earlier = await earlierReport(context, subject)
+      .select(['id', 'evidence'])
+      .where('reporterId', '=', reporterId)
+      .executeTakeFirst();
+    if (earlier) {
+      if (kind === 'conversation') await extendCopy(context, earlier, subject);
+      return { id: String(earlier.id), message: 'You have already reported this. We will e-mail you the decision' };
+    }
+    const id = await addReport(context, subject, { source: 'member', reporterId, reason, note });
+    await mailReporters(context, receiptMail, [id]);
+    return { id: String(id), message: THANKS };
+  });
+}
+
+async function extendCopy(
+  { db }: Transaction,
+  report: { id: number; evidence: string | null },
+  { evidence }: Subject,
+): Promise<void> {
+  const copy = withLaterMessages(parseEvidence(report.evidence) ?? evidence, evidence);
+  await db.updateTable('reports').set('evidence', JSON.stringify(copy)).where('id', '=', report.id).execute();
+}
+
+/**
+ * Anyone can type any address. So the answer is the same for a repeat and for a mailbox that has had its mail, or the
+ * one reported could try addresses to learn who it was. Its id is the case's for the same reason.
+ */
+export async function fileVisitorReport(outer: Context, input: ReportInput): Promise<Receipt> {
+  const { kind, subjectId, reason, note, email } = input;
+  if (kind === 'conversation') throw new Refusal(401, 'Sign in to report a conversation');
+  if (!email) throw invalid({ email: 'Enter your e-mail address, so that we can tell you the decision' });
+  const mailbox = mailboxHash(email);
+  return inTransaction(outer, async context => {
+    const subject = await SUBJECT_FINDERS[kind](context, subjectId, 0);
+    if (!(await earlierReport(context, subject).select('id').where('mailboxHash', '=', mailbox).executeTakeFirst())) {
+      const reporterEmail = (await hasRoomForMail(context, mailbox)) ? email : null;
+      const report = { source: 'visitor', mailboxHash: mailbox, reporterEmail, reason, note } as const;
+      const id = await addReport(context, subject, report);
+      if (reporterEmail) await mailReporters(context, receiptMail, [id]);
+    }
+    const { firstReportId } = await openCaseOn(context.db, subject).select('firstReportId').executeTakeFirstOrThrow();
+    return { id: String(firstReportId), message: THANKS };
+  });
+}
+
+async function hasRoomForMail({ db, now }: Context, mailbox: string): Promise<boolean> {
+  const mailed = await db
+    .selectFrom('reports')
+    .select('id')
+    .where('mailboxHash', '=', mailbox)
+    .where('reporterEmail', 'is not', null)
+    .where('createdAt', '>', now() - DAY)
+    .execute();
+  return mailed.length < LIMITS.receiptsToVisitorPerDay;
+}

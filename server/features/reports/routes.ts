@@ -1,0 +1,26 @@
+import { LIMITS } from '../../../src/utils/rules/limits';
+import { reportInput } from '../../../src/utils/rules/moderationInput';
+import { receiptView } from '../../../src/utils/rules/moderationViews';
+import type { Context } from '../../context';
+import { Refusal } from '../../infra/errors';
+import { bearerToken, WHILE_SUSPENDED } from '../../infra/http/access';
+import type { Api } from '../../infra/http/api';
+import { hourly } from '../../infra/http/rateLimits';
+import { fileMemberReport, fileVisitorReport } from './fileReport';
+
+export function reportRoutes(api: Api, context: Context): void {
+  api.post(
+    '/reports',
+    {
+      config: { access: 'optional', ...WHILE_SUSPENDED, ...hourly(LIMITS.reportsPerHour) },
+      schema: { body: reportInput, response: { 201: receiptView } },
+    },
+    async (request, reply) => {
+      const { memberId, body } = request;
+      // A member whose session has ended was shown no field for an address.
+      if (!memberId && !body.email && bearerToken(request)) throw new Refusal(401, 'Sign in to continue');
+      const receipt = await (memberId ? fileMemberReport(context, memberId, body) : fileVisitorReport(context, body));
+      return reply.status(201).send(receipt);
+    },
+  );
+}

@@ -1,0 +1,20 @@
+/* eslint-disable @typescript-eslint/no-explicit-any -- tests read responses as plain JSON */
+import type { Receipt } from '../../src/utils/rules/moderationViews';
+import type { Caller } from './client';
+
+/** Reports a scam. `about` has the subject's id, and whatever else is to be sent. */
+export function report(reporter: Caller, about: object): Promise<Receipt> {
+  return reporter.ok('POST', '/reports', { reason: 'fake', ...about });
+}
+
+export async function queueOf(moderator: Caller, status: string = ''): Promise<any[]> {
+  return (await moderator.get(`/moderation/reports?status=${status}`)).items;
+}
+
+export async function reportsIn(moderator: Caller, { id }: { id: string }): Promise<any[]> {
+  return (await moderator.get(`/moderation/reports/${id}/reports`)).items;
+}
+
+export function decide(moderator: Caller, { id }: { id: string }, decision: string, reason = 'A scam'): Promise<any> {
+  return moderator.ok('POST', `/moderation/reports/${id}/${decision}`, { reason });
+}
