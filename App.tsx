@@ -11,12 +11,14 @@ import { Toasts } from './src/components/Toasts';
 import { AccountPage } from './src/pages/account/AccountPage';
 import { SignInPage } from './src/pages/account/SignInPage';
 import { BrowsePage } from './src/pages/browse/BrowsePage';
+import { LegalPage } from './src/pages/legal/LegalPage';
 import { MyAdsPage } from './src/pages/myAds/MyAdsPage';
 import { OffersPage } from './src/pages/offers/OffersPage';
 import { WishPage } from './src/pages/wishlist/WishPage';
 import { KeyboardProvider } from './src/utils/device/keyboard';
 import { downloaded } from './src/utils/navigation/downloaded';
 import { linking, type StackParams, type TabParams, useAppNavigation } from './src/utils/navigation/routes';
+import { LEGAL_SCREENS } from './src/utils/rules/legalViews';
 import { useAppSelector } from './src/utils/state/store';
 import { useStartedStore } from './src/utils/state/useStartedStore';
 import { DARK } from './src/utils/theme/tokens';
@@ -69,6 +71,9 @@ export function App(): ReactNode {
               <Stack.Screen name="Member" component={MemberPage} options={{ title: 'Member' }} />
               <Stack.Screen name="Account" component={AccountPage} options={{ title: 'Account' }} />
               <Stack.Screen name="SignIn" component={SignInPage} options={{ title: 'Account' }} />
+              {LEGAL_SCREENS.map(name => (
+                <Stack.Screen key={name} name={name} component={LegalPage} options={{ title: name }} />
+              ))}
             </Stack.Navigator>
           </NavigationContainer>
           <Toasts />

@@ -7,6 +7,8 @@ jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-image-picker', () => require('./standIns/camera').imagePicker);
 jest.mock('@react-native-community/geolocation', () => require('./standIns/location').geolocation);
 jest.mock('react-native-keychain', () => require('./standIns/keychain').library);
+jest.mock('react-native-file-access', () => require('./standIns/files').fileAccess);
+jest.mock('@react-native-documents/picker', () => require('./standIns/files').picker);
 jest.mock(
   '../node_modules/react-native-google-mobile-ads/src/specs/components/GoogleMobileAdsBannerViewNativeComponent',
   () => require('./standIns/adMob').bannerView,
@@ -20,6 +22,7 @@ Object.assign(
   require('./standIns/adMob').nativeModules,
 );
 // A stand-in resets itself before each test, and Jest takes such a hook only while a file loads.
+require('./standIns/files');
 require('./standIns/keychain');
 require('./standIns/location');
 

@@ -13,6 +13,8 @@ import { ratingRoutes } from './features/deals/ratings/routes';
 import { offerRoutes } from './features/deals/routes';
 import { memberRoutes } from './features/members/routes';
 import { callerOfToken } from './features/members/sessions';
+import { loadLegalPages } from './features/pages/legal/pages';
+import { legalRoutes } from './features/pages/legal/routes';
 import { ownBanner } from './features/pages/ownBanner';
 import { sendPage, serveWebApp } from './features/pages/webApp';
 import { photoRoutes } from './features/photos/routes';
@@ -44,6 +46,7 @@ export async function buildApp(
   { webRoot, logger, onRoute }: AppOptions = {},
 ): Promise<FastifyInstance> {
   const { demo, mailgun, trustProxy } = context.settings;
+  const legalPages = loadLegalPages(context.settings);
   const onError = errorHandler(context);
   const app: FastifyInstance = Fastify({
     loggerInstance: logger as FastifyBaseLogger | undefined,
@@ -82,8 +85,10 @@ export async function buildApp(
     demo,
     mailInTerminal: !mailgun,
     banner: ownBanner(context.settings),
+    termsVersion: legalPages.terms.version,
   }));
-  memberRoutes(api, context);
+  legalRoutes(api, legalPages);
+  memberRoutes(api, context, legalPages.terms.version);
   placeRoutes(api, context);
   catalogueRoutes(api, context);
   adRoutes(api, context);

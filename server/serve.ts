@@ -3,6 +3,7 @@ import path from 'node:path';
 import v8 from 'node:v8';
 import { buildApp } from './app';
 import type { Context } from './context';
+import { legalNotes } from './features/pages/legal/pages';
 import { codeOf, UserError } from './infra/errors';
 import { createLogger } from './infra/http/logs';
 import { Worker } from './infra/jobs/Worker';
@@ -57,13 +58,15 @@ export async function serve(settings: Settings): Promise<void> {
   }
 }
 
-function greeting({ demo, mailgun, dataDir, publicUrl }: Settings, address: string): string {
+function greeting(settings: Settings, address: string): string {
+  const { demo, mailgun, dataDir, publicUrl } = settings;
   return [
     `Game Classifieds is running at ${address}`,
     demo && 'This is a demo: its ads and sellers are samples.',
     `Data: ${dataDir}`,
     !mailgun && `Sign-in codes and other mail appear in this terminal, and in ${savedMailFolder(dataDir)}`,
     mailgun && !publicUrl && `PUBLIC_URL is not set, so links in mail lead to ${address}`,
+    ...legalNotes(settings),
   ]
     .filter(Boolean)
     .join('\n');

@@ -36,6 +36,8 @@ export interface Settings {
   geonamesUrl: string;
   banner: BannerSettings | null;
   operator: OperatorSettings;
+  /** Holds the Markdown files that replace built-in legal pages. */
+  pagesDir: string | null;
 }
 
 const webUrl = z.url({ protocol: /^https?$/, error: 'must be an address that starts with http:// or https://' });
@@ -73,6 +75,7 @@ const environment = z.object({
   OPERATOR_NAME: z.string().optional(),
   OPERATOR_ADDRESS: z.string().optional(),
   OPERATOR_EMAIL: z.email({ pattern: z.regexes.html5Email, error: 'must be an e-mail address' }).optional(),
+  PAGES_DIR: z.string().optional(),
 });
 type Environment = z.output<typeof environment>;
 
@@ -101,6 +104,7 @@ export function readSettings(variables: NodeJS.ProcessEnv, { demo = false }: { d
       address: env.OPERATOR_ADDRESS ?? null,
       email: env.OPERATOR_EMAIL ?? null,
     },
+    pagesDir: env.PAGES_DIR ? path.resolve(env.PAGES_DIR) : null,
   };
 }
 

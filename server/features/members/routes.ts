@@ -9,8 +9,9 @@ import { readProfile, updateProfile } from './profile';
 import { closeSession } from './sessions';
 import { sendCode, verifyCode, verifyLink } from './signIn';
 import { readDelivery } from './signInMail';
+import { acceptedVersion } from './terms';
 
-export function memberRoutes(api: Api, context: Context): void {
+export function memberRoutes(api: Api, context: Context, termsVersion: string): void {
   const signIn = { ...PUBLIC, ...hourly(200) };
 
   api.post(
@@ -31,13 +32,16 @@ export function memberRoutes(api: Api, context: Context): void {
   api.post(
     '/auth/verify',
     { config: signIn, schema: { body: codeVerification, response: { 200: sessionView } } },
-    request => verifyCode(context, request.body.email, request.body.code, networkOf(request)),
+    request => {
+      const { email, code, termsVersion: shown } = request.body;
+      return verifyCode(context, email, code, networkOf(request), acceptedVersion(termsVersion, shown));
+    },
   );
 
   api.post(
     '/auth/link',
     { config: PUBLIC, schema: { body: linkVerification, response: { 200: sessionView } } },
-    ({ body }) => verifyLink(context, body.email, body.link),
+    ({ body }) => verifyLink(context, body.email, body.link, acceptedVersion(termsVersion, body.termsVersion)),
   );
 
   api.post('/auth/signout', { config: WHILE_SUSPENDED, schema: { response: NO_CONTENT } }, async (request, reply) => {

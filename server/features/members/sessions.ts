@@ -3,7 +3,7 @@ import { DAY } from '../../../src/utils/rules/time';
 import type { Context } from '../../context';
 import type { Caller } from '../../infra/http/access';
 
-const SESSION_LIFETIME = 90 * DAY;
+export const SESSION_LIFETIME = 90 * DAY;
 
 export function digest(secret: string): string {
   return hash('sha256', secret, 'base64url');

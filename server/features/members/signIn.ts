@@ -9,6 +9,7 @@ import { queueJobs } from '../../infra/jobs/queue';
 import { readProfile } from './profile';
 import { digest, newSecret, openSession } from './sessions';
 import { CODE_LIFETIME, codeFrom, signInMail } from './signInMail';
+import { recordTerms } from './terms';
 
 /** For an e-mail address in any one hour: from one network, and from all together. */
 const HOURLY = {
@@ -58,7 +59,13 @@ export function sendCode(outer: Context, email: string, network: string): Promis
   });
 }
 
-export async function verifyCode(outer: Context, email: string, code: string, network: string): Promise<Session> {
+export async function verifyCode(
+  outer: Context,
+  email: string,
+  code: string,
+  network: string,
+  termsVersion: string,
+): Promise<Session> {
   const session = await inTransaction(outer, async context => {
     const { db, now } = context;
     const [emailHash, networkHash] = [digest(email), digest(`${email} ${network}`)];
@@ -66,7 +73,7 @@ export async function verifyCode(outer: Context, email: string, code: string, ne
     checkLimit('wrongCodes', await wrong.where('at', '>', now() - HOUR).execute(), networkHash);
 
     const seed = await liveSeed(context, email);
-    if (seed && codeFrom(seed) === code) return admit(context, email);
+    if (seed && codeFrom(seed) === code) return admit(context, email, termsVersion);
     // Returning, not throwing, so that the wrong try is committed.
     await db.insertInto('wrongCodes').values({ emailHash, networkHash, at: now() }).execute();
     return null;
@@ -76,17 +83,18 @@ export async function verifyCode(outer: Context, email: string, code: string, ne
 }
 
 /** A link cannot be guessed, so it has no limit that a stranger could use up. */
-export function verifyLink(outer: Context, email: string, link: string): Promise<Session> {
+export function verifyLink(outer: Context, email: string, link: string, termsVersion: string): Promise<Session> {
   return inTransaction(outer, async context => {
     if (await recentRequests(context, email).select('id').where('linkHash', '=', digest(link)).executeTakeFirst())
-      return admit(context, email);
+      return admit(context, email, termsVersion);
     throw invalid({ link: 'This link has been used or has expired. Ask for a new code' });
   });
 }
 
-async function admit(context: Transaction, email: string): Promise<Session> {
+async function admit(context: Transaction, email: string, termsVersion: string): Promise<Session> {
   await voidCodeAndLinks(context, email);
   const userId = await findOrCreateMember(context, email);
+  await recordTerms(context, userId, termsVersion);
   return { token: await openSession(context, userId), user: await readProfile(context, userId) };
 }
 

@@ -38,6 +38,7 @@ export const signInMail = mailJob<{ requestId: string; link: string }>({
     const text = [
       `Enter ${code} to sign in. The code works once, for ten minutes.`,
       `Or open this link within an hour:\n${publicUrl()}${PAGE_PATHS.SignIn}?${new URLSearchParams({ email, link })}`,
+      `By signing in you accept the terms: ${publicUrl()}${PAGE_PATHS.Terms}`,
       'If you did not ask for it, ignore this message.',
     ].join('\n\n');
     return { recipient: email, subject: `${code} is your Game Classifieds code`, text };

@@ -13,7 +13,7 @@ import { readProfile } from '../members/profile';
 import { erasePhotoFiles, type PhotoFiles, photoKey, type PhotoSize, putPhotoFiles, removePhotoFiles } from './files';
 
 /** Long enough for a draft to be picked up again. */
-const UNATTACHED_LIFETIME = 30 * DAY;
+export const UNATTACHED_LIFETIME = 30 * DAY;
 const MAX_UNATTACHED = 500;
 
 export function photoLinks(id: string): Photo {

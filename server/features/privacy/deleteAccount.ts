@@ -74,6 +74,9 @@ export function deleteAccount(outer: Context, memberId: number): Promise<void> {
         placeId: null,
         emailAlerts: null,
         unsubscribeToken: null,
+        isModerator: 0,
+        termsVersion: null,
+        termsAcceptedAt: null,
       })
       .where('id', '=', memberId)
       .execute();

@@ -1,10 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSendCodeMutation, useVerifyCodeMutation } from '../../utils/api/account';
 import { useMetaQuery } from '../../utils/api/api';
-import { codeRequested, signedIn } from '../../utils/state/session';
+import { codeRequested, signedIn, signInTyped } from '../../utils/state/session';
 import { useAppDispatch, useAppSelector } from '../../utils/state/store';
 import { useSubmit } from '../../utils/state/useSubmit';
+import { useTermsAcceptance } from '../../utils/state/useTermsAcceptance';
 import { SPACE, TYPE } from '../../utils/theme/tokens';
 import { Button } from '../Button';
 import { TextField } from '../Field';
@@ -12,6 +13,7 @@ import { Row, Stack } from '../Layout';
 import { Notice } from '../Notice';
 import { Heading, Text } from '../Text';
 import { CodeProgress } from './CodeProgress';
+import { TermsNotice } from './LegalLinks';
 
 export function SignInForm({ title }: { title: string }): ReactNode {
   const dispatch = useAppDispatch();
@@ -19,8 +21,10 @@ export function SignInForm({ title }: { title: string }): ReactNode {
   const [sendCode] = useSendCodeMutation();
   const [verifyCode] = useVerifyCodeMutation();
   const sent = useAppSelector(state => state.session.codeRequest);
-  const [typedEmail, setEmail] = useState(sent?.email ?? '');
-  const [code, setCode] = useState('');
+  const { email: typedEmail, code } = useAppSelector(state => state.session.typed);
+  const setEmail = (text: string): unknown => dispatch(signInTyped({ email: text }));
+  const setCode = (text: string): unknown => dispatch(signInTyped({ code: text }));
+  const acceptingTerms = useTermsAcceptance();
   const email = sent?.email ?? typedEmail;
   const { busy, errors, failure, submit, clear } = useSubmit({ email, code });
 
@@ -30,7 +34,11 @@ export function SignInForm({ title }: { title: string }): ReactNode {
       setCode('');
       dispatch(codeRequested({ email: email.trim(), requestId, isRepeat: sent !== null }));
     });
-  const signIn = (): void => submit(async () => void dispatch(signedIn(await verifyCode({ email, code }).unwrap())));
+  const signIn = (): void =>
+    submit(async () => {
+      const session = await acceptingTerms(termsVersion => verifyCode({ email, code, termsVersion }).unwrap());
+      dispatch(signedIn(session));
+    });
   const changeAddress = (): void => {
     clear();
     dispatch(codeRequested(null));
@@ -84,6 +92,7 @@ export function SignInForm({ title }: { title: string }): ReactNode {
           <Button grow look="quiet" label="Change address" onPress={changeAddress} />
         </Row>
       )}
+      <TermsNotice />
       {meta?.mailInTerminal && (
         <Notice icon="terminal">{`${meta.demo ? 'This is a demo and' : 'This server'} sends no mail. Your code appears in the terminal that runs it.`}</Notice>
       )}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LegalLinks } from '../../components/account/LegalLinks';
 import { SignInForm } from '../../components/account/SignInForm';
 import { Badge } from '../../components/Badge';
 import { FormScroll, Stack } from '../../components/Layout';
@@ -11,6 +12,7 @@ import { useUser } from '../../utils/state/store';
 import { SPACE } from '../../utils/theme/tokens';
 import { AlertsSwitch } from './AlertsSwitch';
 import { Credits } from './Credits';
+import { DownloadData } from './DownloadData';
 import { LeaveButtons } from './LeaveButtons';
 import { PrivacyOptions } from './PrivacyOptions';
 import { Profile } from './Profile';
@@ -40,10 +42,19 @@ export function AccountPage(): ReactNode {
               </Stack>
               <Profile key={user.id} user={user} />
               <AlertsSwitch user={user} />
-              <LeaveButtons user={user} />
+              <Stack gap="s">
+                <DownloadData />
+                <LeaveButtons user={user} />
+              </Stack>
+              <LegalLinks />
             </>
           ) : (
-            <SignInForm title="Sign in to sell, buy and swap" />
+            <>
+              <SignInForm title="Sign in to sell, buy and swap" />
+              <Text size="small" tone="muted">
+                To download your data or delete your account, sign in first.
+              </Text>
+            </>
           )}
           <PrivacyOptions />
           <Credits />

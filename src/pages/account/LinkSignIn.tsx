@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
+import { TermsNotice } from '../../components/account/LegalLinks';
 import { Button } from '../../components/Button';
 import { Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
@@ -12,6 +13,7 @@ import { PAGE_PATHS } from '../../utils/rules/pagePaths';
 import { signedIn, signedOut } from '../../utils/state/session';
 import { useAppDispatch, useUser } from '../../utils/state/store';
 import { useSubmit } from '../../utils/state/useSubmit';
+import { useTermsAcceptance } from '../../utils/state/useTermsAcceptance';
 import { useIsWide } from '../../utils/theme/useTheme';
 
 /** Waits for a tap: mail scanners open links, and the link may be to someone else's account. */
@@ -21,10 +23,11 @@ export function LinkSignIn({ email, link, onGiveUp }: SignInLink & { onGiveUp: (
   const isPhoneBrowser = !useIsWide() && Platform.OS === 'web';
   const [verifyLink] = useVerifyLinkMutation();
   const [endSession] = useSignOutMutation();
+  const acceptingTerms = useTermsAcceptance();
   const { busy, errors, failure, submit } = useSubmit();
   const signIn = (): void =>
     submit(async () => {
-      const session = await verifyLink({ email, link }).unwrap();
+      const session = await acceptingTerms(termsVersion => verifyLink({ email, link, termsVersion }).unwrap());
       if (user) {
         await endSession();
         dispatch(signedOut());
@@ -50,6 +53,7 @@ export function LinkSignIn({ email, link, onGiveUp }: SignInLink & { onGiveUp: (
         <>
           <Button label="Sign in" busy={busy} onPress={signIn} />
           {isPhoneBrowser && <Button look="quiet" label="I have the app: open it there" onPress={openInApp} />}
+          <TermsNotice />
         </>
       )}
     </Stack>

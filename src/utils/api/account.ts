@@ -19,8 +19,10 @@ export const accountApi = api.injectEndpoints({
       query: body => ({ method: 'POST', path: '/auth/code', body }),
     }),
     codeDelivery: build.query<CodeDelivery, string>({ query: id => ({ path: `/auth/code/${id}` }) }),
-    verifyLink: build.mutation<Session, SignInLink>({ query: body => ({ method: 'POST', path: '/auth/link', body }) }),
-    verifyCode: build.mutation<Session, { email: string; code: string }>({
+    verifyLink: build.mutation<Session, SignInLink & { termsVersion?: string }>({
+      query: body => ({ method: 'POST', path: '/auth/link', body }),
+    }),
+    verifyCode: build.mutation<Session, { email: string; code: string; termsVersion?: string }>({
       query: body => ({ method: 'POST', path: '/auth/verify', body }),
     }),
     signOut: build.mutation<unknown, void>({ query: () => ({ method: 'POST', path: '/auth/signout' }) }),
@@ -33,6 +35,10 @@ export const accountApi = api.injectEndpoints({
     moveAds: build.mutation<unknown, string>({
       query: fromPlaceId => ({ method: 'POST', path: '/me/ads/move', body: { fromPlaceId } }),
       invalidatesTags: TAGS,
+    }),
+    exportData: build.mutation<string, void>({
+      query: () => ({ path: '/me/export', isLarge: true }),
+      transformResponse: data => JSON.stringify(data, null, 2),
     }),
     deleteAccount: build.mutation<unknown, void>({
       query: () => ({ method: 'DELETE', path: '/me' }),
@@ -50,5 +56,6 @@ export const {
   useSaveProfileMutation,
   useCountAdsAtMutation,
   useMoveAdsMutation,
+  useExportDataMutation,
   useDeleteAccountMutation,
 } = accountApi;

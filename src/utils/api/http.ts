@@ -6,7 +6,7 @@ import { connectionChanged } from '../state/connection';
 import { type SessionState, sessionExpired } from '../state/session';
 
 const TIMEOUT_MS = 15_000;
-const UPLOAD_TIMEOUT_MS = 120_000;
+const LONG_TIMEOUT_MS = 120_000;
 const UNREACHABLE_STATUSES = [0, 502, 504];
 
 export interface ApiRequest {
@@ -16,6 +16,8 @@ export interface ApiRequest {
   body?: object;
   headers?: Record<string, string>;
   upload?: { photo: Blob; onProgress: (fraction: number) => void };
+  /** The answer can take minutes to arrive. */
+  isLarge?: boolean;
 }
 
 export interface ApiError {
@@ -41,7 +43,7 @@ interface Store {
 
 /** Every call goes through here, so this is also where the app learns that it is offline or signed out. */
 export async function send(
-  { method = 'GET', path, query = {}, body, headers = {}, upload }: ApiRequest,
+  { method = 'GET', path, query = {}, body, headers = {}, upload, isLarge }: ApiRequest,
   { dispatch, getState }: Store,
 ): Promise<ApiResult> {
   const currentToken = (): string | null => (getState() as { session: SessionState }).session.token;
@@ -49,7 +51,7 @@ export async function send(
   const request = superagent(method, serverUrl + path)
     .query(query)
     .set(token ? { ...headers, Authorization: `Bearer ${token}` } : headers)
-    .timeout(upload ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS)
+    .timeout(upload || isLarge ? LONG_TIMEOUT_MS : TIMEOUT_MS)
     .ok(() => true);
   if (upload) {
     // Attached, not sent as a FormData body: superagent takes React Native's FormData for a plain object.

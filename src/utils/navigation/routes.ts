@@ -28,6 +28,9 @@ export type StackParams = {
   Wizard: { draft?: string; ad?: string } | undefined;
   Wish: { id: string };
   Account: undefined;
+  Terms: undefined;
+  Privacy: undefined;
+  Imprint: undefined;
   SignIn: Partial<SignInLink> | undefined;
 };
 
@@ -61,6 +64,9 @@ export const linking: LinkingOptions<StackParams> = {
       Wish,
       Wizard,
       Account,
+      Terms: PAGE_PATHS.Terms,
+      Privacy: PAGE_PATHS.Privacy,
+      Imprint: PAGE_PATHS.Imprint,
       SignIn,
     },
   },

@@ -34,9 +34,14 @@ export const countryField = z
   .toUpperCase()
   .regex(/^[A-Z]{2}$/, BAD_COUNTRY);
 
+/** Of the terms that the form linked to. */
+const termsVersion = z.string('Give the version of the terms as text').nullish();
+
+export const EXPORT_FILE_NAME = 'game-classifieds-data.json';
+
 export const codeRequest = z.object({ email: emailField });
-export const codeVerification = z.object({ email: emailField, code });
-export const linkVerification = z.object({ email: emailField, link: z.string('Give the link’s secret') });
+export const codeVerification = z.object({ email: emailField, code, termsVersion });
+export const linkVerification = z.object({ email: emailField, link: z.string('Give the link’s secret'), termsVersion });
 
 export const profileInput = z
   .object({

@@ -20,7 +20,12 @@ export const messageView = z.object({ message: text });
 const bannerView = z.object({ imageUrl: text, linkUrl: text, description: text });
 export type OwnBanner = z.output<typeof bannerView>;
 
-export const metaView = z.object({ demo: z.boolean(), mailInTerminal: z.boolean(), banner: bannerView.nullable() });
+export const metaView = z.object({
+  demo: z.boolean(),
+  mailInTerminal: z.boolean(),
+  banner: bannerView.nullable(),
+  termsVersion: text,
+});
 export type Meta = z.output<typeof metaView>;
 
 export const placeNameView = z.object({ id: text, country: text, postcode: optionalText, town: text });

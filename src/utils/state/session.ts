@@ -10,9 +10,18 @@ export interface SessionState {
   isLocked: boolean;
   /** The sign-in that is under way. It is kept here, so that closing a sheet to read the mail does not lose it. */
   codeRequest: { email: string; requestId: string; isRepeat: boolean } | null;
+  /** The sign-in form's fields, which likewise outlast a look at the terms. */
+  typed: { email: string; code: string };
 }
 
-export const SIGNED_OUT: SessionState = { token: null, user: null, expired: false, isLocked: false, codeRequest: null };
+export const SIGNED_OUT: SessionState = {
+  token: null,
+  user: null,
+  expired: false,
+  isLocked: false,
+  codeRequest: null,
+  typed: { email: '', code: '' },
+};
 
 export const session = createSlice({
   name: 'session',
@@ -20,9 +29,12 @@ export const session = createSlice({
   reducers: {
     signedIn: (_state, { payload }: PayloadAction<Session>) => ({ ...SIGNED_OUT, ...payload }),
     sessionLoaded: (state, { payload }: PayloadAction<SessionState>) =>
-      state.isLocked ? { ...payload, codeRequest: state.codeRequest } : state,
+      state.isLocked ? { ...payload, codeRequest: state.codeRequest, typed: state.typed } : state,
     codeRequested(state, { payload }: PayloadAction<SessionState['codeRequest']>) {
       state.codeRequest = payload;
+    },
+    signInTyped(state, { payload }: PayloadAction<Partial<SessionState['typed']>>) {
+      Object.assign(state.typed, payload);
     },
     signedOut: () => SIGNED_OUT,
     sessionExpired: () => ({ ...SIGNED_OUT, expired: true }),
@@ -32,4 +44,5 @@ export const session = createSlice({
   },
 });
 
-export const { signedIn, sessionLoaded, codeRequested, signedOut, sessionExpired, profileChanged } = session.actions;
+export const { signedIn, sessionLoaded, codeRequested, signInTyped, signedOut, sessionExpired, profileChanged } =
+  session.actions;

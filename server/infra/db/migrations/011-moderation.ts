@@ -18,6 +18,12 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     users.addColumn('termsVersion', 'text'),
     users.addColumn('termsAcceptedAt', 'bigint'),
 
+    // The export reads a member's rows in an order that no change can disturb
+    index('adsBySellerAndDate', 'ads', ['sellerId', 'createdAt', 'id']),
+    index('photosByOwnerAndDate', 'photos', ['ownerId', 'createdAt', 'id']),
+    index('conversationsBySellerAndAd', 'conversations', ['sellerId', 'adId', 'id']),
+    index('conversationsByBuyerAndAd', 'conversations', ['buyerId', 'adId', 'id']),
+
     // Takedowns
     ads.addColumn('hiddenReason', 'text'),
 

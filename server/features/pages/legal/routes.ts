@@ -1,0 +1,9 @@
+import { LEGAL_PAGE_IDS, legalPageView } from '../../../../src/utils/rules/legalViews';
+import { PUBLIC } from '../../../infra/http/access';
+import type { Api } from '../../../infra/http/api';
+import type { LegalPages } from './pages';
+
+export function legalRoutes(api: Api, pages: LegalPages): void {
+  for (const id of LEGAL_PAGE_IDS)
+    api.get(`/legal/${id}`, { config: PUBLIC, schema: { response: { 200: legalPageView } } }, async () => pages[id]);
+}

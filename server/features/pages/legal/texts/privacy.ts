@@ -1,0 +1,95 @@
+import { AD_LIFETIME } from '../../../../../src/utils/rules/adStates';
+import { OBJECTION_DAYS } from '../../../../../src/utils/rules/moderationTerms';
+import { PAGE_PATHS } from '../../../../../src/utils/rules/pagePaths';
+import type { Settings } from '../../../../settings';
+import { SESSION_LIFETIME } from '../../../members/sessions';
+import { CODE_LIFETIME } from '../../../members/signInMail';
+import { UNATTACHED_LIFETIME } from '../../../photos/store';
+import { escapeMarkdown } from '../markdown';
+import { days, minutes, operatorContact, operatorDetails } from './parts';
+
+function otherServices({ mailgun, igdb, banner }: Settings): string {
+  const services = [
+    mailgun
+      ? '**Mailgun** delivers our e-mail, and so gets your address and each mail’s text.'
+      : '**No mail service** is set up. Mail is printed and saved on the server, where the operator can read it. The saved copy stays until the operator removes it or you delete your account.',
+    `**Game pictures**, where the catalogue has them, load straight from ${igdb ? 'IGDB (Twitch) or another host' : 'the host'} that it names. That host sees your network address.`,
+    '**YouTube** (Google) is contacted only if you play a game’s video.',
+    '**AdMob** (Google) serves the banners in the phone app, if your app shows any. Where the law requires consent, it asks first, and you can change your answer in Account. Google then gets your network address and facts about your device. The web app does not use it.',
+    banner &&
+      `**Our own banner** in the web app loads from ${escapeMarkdown(new URL(banner.imageUrl).host)}, which sees your network address.`,
+  ];
+  return services.flatMap(service => (service ? `- ${service}` : [])).join('\n');
+}
+
+export function privacyText(settings: Settings): string {
+  const accountPage = `[${escapeMarkdown((settings.publicUrl ?? '') + PAGE_PATHS.Account)}](${PAGE_PATHS.Account})`;
+  return `
+You can browse without an account. We store what a marketplace needs, and sell none of it.
+
+## Who is responsible
+
+${operatorDetails(settings)}
+
+## What we store, and who sees it
+
+- **Your sign-in address**, your alert setting, and the terms that you accepted. Other members do not see them.
+- **Your contact address**, which is your sign-in address until you change it. The other side of an accepted offer sees it.
+- **Your display name, town, joining date, number of deals and ratings.** They are public once you have made an ad, an offer or a message. So are the ratings that you give.
+- **Your postcode or town.** Others see the town, and a distance in whole kilometres from that place’s centre.
+- **Your ads and photos** are public. Photos are stored without their metadata, such as where they were taken.
+- **Offers and messages** are for you and the other side. Moderators can read a conversation only if it was reported.
+- **Your wishlist, alerts and blocks** are for you alone. Moderators see the game titles that you ask for or add.
+- **Reports:** who made one (a visitor’s address), the reason, the note, and a copy of what was reported. They are for moderators. The person reported is never told who it was.
+- **Moderators’ decisions**, with who made each and why.
+
+The operator has access to the database itself. We use your data to give you the service that you signed up for, and to
+keep it free of fraud and abuse. Wishlist alerts are mailed only with your consent, which you can withdraw in Account
+or in any alert.
+
+A new member’s ads are checked automatically for links and phone numbers. The [terms](/terms) describe this and the
+other checks.
+
+## Your device
+
+If you allow it, your position is rounded to about a kilometre and sent with your requests, to work out distances. It is
+never stored. Your session, profile, drafts, filters, unsent messages and the last ads that you browsed are kept on
+your device. We set no cookies.
+
+Our logs hold no e-mail or network address. Your network address is used to limit how often requests are made.
+
+## Other services
+
+${otherServices(settings)}
+
+## How long we keep it
+
+- A session lasts ${days(SESSION_LIFETIME)}, and a sign-in code ${minutes(CODE_LIFETIME)}. Requests for codes and wrong tries are cleared within hours, with their hash of your network address.
+- An ad pauses after ${days(AD_LIFETIME)}. Deleting it erases its description, place and photos.
+- A photo that is in no ad is erased after ${days(UNATTACHED_LIFETIME)}.
+- A hidden ad’s photos are kept for ${OBJECTION_DAYS} days, so that the decision can be undone.
+- The copy of what was reported is erased ${OBJECTION_DAYS} days after the decision, and not sooner if the ad or the account is deleted.
+- The rest stays until you delete your account.
+
+## Downloading and deleting your data
+
+In Account, “Download my data” gives you a file of what we store about you. It leaves out what would tell who reported
+or blocked you or which moderator decided, reports that are still open, and sign-in secrets.
+
+“Delete account” erases your addresses, name, place, photos, messages, wishlist, blocks and the text of your ads at
+once. **You do not need the app for this:** sign in at ${accountPage} in any browser. Both work while you are suspended.
+
+These outlast your account:
+
+- The game, terms and dates of your ads and offers, and whether your ratings were good or bad. They are part of other members’ records, and carry neither your name nor your words.
+- A game title that you added, while another member uses it.
+- Reports and the record of decisions, with the copies of what was reported for the time above.
+- If you are suspended, the reason and a hash of your address, so that signing up again does not lift the suspension.
+- Mail that was delivered, and any backups that the operator made earlier.
+
+## Your rights
+
+You can ask to see, correct, erase or take away your data, and restrict or object to its use. Write to
+${operatorContact(settings)}. You can also complain to a data protection authority.
+`;
+}

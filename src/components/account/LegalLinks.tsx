@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAppNavigation } from '../../utils/navigation/routes';
+import { LEGAL_SCREENS } from '../../utils/rules/legalViews';
+import { PAGE_PATHS } from '../../utils/rules/pagePaths';
+import { TOUCH_TARGET } from '../../utils/theme/tokens';
+import { Row, Stack } from '../Layout';
+import { PageLink } from '../PageLink';
+import { Text } from '../Text';
+
+export function LegalLinks(): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <Row wrap gap="l">
+      {LEGAL_SCREENS.map(screen => (
+        <PageLink key={screen} path={PAGE_PATHS[screen]} onOpen={() => navigation.navigate(screen)} style={styles.link}>
+          <Text size="small" tone="accent" strong>
+            {screen}
+          </Text>
+        </PageLink>
+      ))}
+    </Row>
+  );
+}
+
+/** Goes with every button that signs in. */
+export function TermsNotice(): ReactNode {
+  return (
+    <Stack>
+      <Text size="small" tone="muted">
+        By continuing you accept the terms.
+      </Text>
+      <LegalLinks />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
+});

@@ -1,0 +1,42 @@
+// React Native's own Text, since a span takes its size and colour from the text around it.
+import type { ReactNode } from 'react';
+import { type GestureResponderEvent, Linking, Platform, Text } from 'react-native';
+import { serverUrl } from '../../utils/device/serverUrl';
+import { toastError } from '../../utils/device/toast';
+import { useAppNavigation } from '../../utils/navigation/routes';
+import { linkedScreen, type Span } from '../../utils/rules/legalViews';
+import { themed } from '../../utils/theme/useTheme';
+
+export function Spans({ spans }: { spans: Span[] }): ReactNode {
+  const styles = useStyles();
+  return spans.map(({ text, marks, url }, index) => (
+    <Text key={index} style={marks.map(mark => styles[mark])}>
+      {url === null ? text : <InlineLink text={text} url={url} />}
+    </Text>
+  ));
+}
+
+function InlineLink({ text, url }: { text: string; url: string }): ReactNode {
+  const navigation = useAppNavigation();
+  const link = { href: url };
+  const open = (event?: GestureResponderEvent & Partial<Pick<MouseEvent, 'ctrlKey' | 'metaKey'>>): void => {
+    if (event?.ctrlKey || event?.metaKey) return;
+    event?.preventDefault();
+    const screen = linkedScreen(url);
+    if (screen) navigation.navigate(screen);
+    else Linking.openURL(url.startsWith('/') ? serverUrl + url : url).catch(() => toastError(`No app can open ${url}`));
+  };
+  return (
+    <Text role="link" {...link} onPress={open} style={useStyles().link}>
+      {text}
+    </Text>
+  );
+}
+
+const useStyles = themed(colors => ({
+  strong: { fontWeight: '600' },
+  em: { fontStyle: 'italic' },
+  s: { textDecorationLine: 'line-through' },
+  code: { fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace' },
+  link: { color: colors.accent, textDecorationLine: 'underline' },
+}));
