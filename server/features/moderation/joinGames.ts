@@ -59,20 +59,21 @@ export const followJoinedGame = steppedJob<{ fromId: number }>('follow a joined 
 
 /** Makes two entries one, and returns the one that stays. Repeating it does no harm. */
 export function joinGames(outer: Context, fromId: number, intoId: number): Promise<Game> {
-  return inTransaction(outer, async context => {
-    const [from, into] = [await requireGame(context, fromId), await requireGame(context, intoId)];
-    if (fromId === intoId) throw new RefusedJoin('Give two different games');
-    if (from.id !== fromId && from.id !== into.id)
-      throw new RefusedJoin(`Game ${fromId} is already merged into game ${from.id}, ${from.title}`);
-    if (into.id === fromId)
-      throw new RefusedJoin(`Game ${intoId} is already merged into game ${fromId}, ${from.title}`);
-    if (into.isProvisional && !from.isProvisional)
-      throw new RefusedJoin(`Game ${into.id} is provisional. Merge it into game ${from.id} instead`);
+  return inTransaction(outer, context => joinGamesIn(context, fromId, intoId));
+}
 
-    if (from.id !== into.id) await joinRows(context, from, into);
-    await workInSteps(context, followJoinedGame, { fromId });
-    return requireGame(context, into.id);
-  });
+export async function joinGamesIn(context: Transaction, fromId: number, intoId: number): Promise<Game> {
+  const [from, into] = [await requireGame(context, fromId), await requireGame(context, intoId)];
+  if (fromId === intoId) throw new RefusedJoin('Give two different games');
+  if (from.id !== fromId && from.id !== into.id)
+    throw new RefusedJoin(`Game ${fromId} is already merged into game ${from.id}, ${from.title}`);
+  if (into.id === fromId) throw new RefusedJoin(`Game ${intoId} is already merged into game ${fromId}, ${from.title}`);
+  if (into.isProvisional && !from.isProvisional)
+    throw new RefusedJoin(`Game ${into.id} is provisional. Merge it into game ${from.id} instead`);
+
+  if (from.id !== into.id) await joinRows(context, from, into);
+  await workInSteps(context, followJoinedGame, { fromId });
+  return requireGame(context, into.id);
 }
 
 async function requireGame({ db }: Context, id: number): Promise<Game> {
