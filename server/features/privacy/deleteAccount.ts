@@ -78,6 +78,8 @@ export function deleteAccount(outer: Context, memberId: number): Promise<void> {
         emailAlerts: null,
         unsubscribeToken: null,
         isModerator: 0,
+        termsVersion: null,
+        termsAcceptedAt: null,
       })
       .where('id', '=', memberId)
       .execute();
