@@ -7,6 +7,7 @@ import type { Context } from './context';
 import { adRoutes } from './features/ads/routes';
 import { catalogueRoutes } from './features/catalogue/routes';
 import { adChangeRoutes } from './features/deals/adRoutes';
+import { blockRoutes } from './features/deals/blocks/routes';
 import { memberPageRoutes } from './features/deals/memberPage/routes';
 import { conversationRoutes } from './features/deals/messages/routes';
 import { ratingRoutes } from './features/deals/ratings/routes';
@@ -94,6 +95,7 @@ export async function buildApp(
   await unsubscribeRoutes(api, context);
   ratingRoutes(api, context);
   memberPageRoutes(api, context);
+  blockRoutes(api, context);
   privacyRoutes(api, context);
   await searchRoutes(api, context);
   await photoRoutes(api, context);

@@ -2,6 +2,7 @@ import { keepSamplesFresh } from './demo/refreshSamples';
 import { expireAds } from './features/ads/expireAds';
 import { expiryMail } from './features/ads/expiryMail';
 import { requestMail } from './features/catalogue/requestMail';
+import { endOffersBetween } from './features/deals/blocks/endOffersBetween';
 import { declineOffers } from './features/deals/declineOffers';
 import { moveAdsToPlace } from './features/deals/followSeller';
 import { messageMail, messageMailTimer } from './features/deals/messages/messageMail';
@@ -34,6 +35,7 @@ export const JOBS: Job<unknown>[] = [
   offerMail,
   writtenOfferMail,
   declineOffers,
+  endOffersBetween,
   messageMail,
   messageMailTimer,
   followJoinedGame,

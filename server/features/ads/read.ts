@@ -10,6 +10,7 @@ import { byId, PAGE_PROBE, splitPage } from '../../infra/db/paging';
 import { type Row, splitList } from '../../infra/db/schema';
 import { notFound } from '../../infra/errors';
 import { readGame } from '../catalogue/games';
+import { hasBlocked } from '../members/blocks';
 import { FORMER_MEMBER, toStanding } from '../members/standing';
 import { photoLinks } from '../photos/store';
 import { placeById, toPlace } from '../places/lookup';
@@ -69,7 +70,7 @@ export async function readAd(
 
   const seller = await db
     .selectFrom('users')
-    .select(['displayName', 'deals', 'goodRatings', 'badRatings'])
+    .select(['displayName', 'deals', 'goodRatings', 'badRatings', hasBlocked(viewerId, row.sellerId).as('isBlocked')])
     .where('id', '=', row.sellerId)
     .executeTakeFirstOrThrow();
   const photos = splitList(row.photoIds);
@@ -82,6 +83,7 @@ export async function readAd(
     sellerId: String(row.sellerId),
     sellerName: seller.displayName ?? '',
     sellerStanding: toStanding(seller.deals, seller.goodRatings, seller.badRatings),
+    isSellerBlocked: Boolean(seller.isBlocked),
     game,
     exchangeGameId: exchangeGame?.id ?? null,
     exchangeGame,

@@ -32,11 +32,10 @@ async function answerable(
   if (obstacle && actorOf(action, { ...offer, status: 'pending', calledOff: false }) === offer.role)
     throw conflict(`This offer is now ${offer.status}`);
   if (obstacle) throw new Refusal(403, obstacle);
-  // Among very many offers, this one's turn to be declined for it may not have come yet.
-  if (
-    (action === 'accept' || action === 'counter') &&
-    !(await isStillSameItem(context, row, await findAd(context, row.adId)))
-  )
+  if (action === 'decline' || action === 'withdraw') return [row, offer];
+  // Among very many offers, this one's turn to be ended for a block or an edit may not have come yet.
+  if (row.isBlocked) throw conflict('This offer is no longer open');
+  if (!(await isStillSameItem(context, row, await findAd(context, row.adId))))
     throw conflict('This offer was made before the ad’s game, platform or condition changed');
   return [row, offer];
 }

@@ -1,5 +1,5 @@
 import type { Party } from '../../../src/utils/rules/adTerms';
-import { statusAt } from '../../../src/utils/rules/offerStates';
+import { isStillOpen } from '../../../src/utils/rules/offerStates';
 import type { Transaction } from '../../infra/db/transaction';
 import { ROWS_PER_STEP } from '../../infra/jobs/steps';
 import { MOVED_OFFER_FIELDS, moveOffers } from './moveOffers';
@@ -29,10 +29,7 @@ export async function leaveOffers(
     .orderBy('offers.id')
     .limit(ROWS_PER_STEP)
     .execute();
-  // A deal that ended in a sale is history, not an open offer.
-  const open = offers.filter(
-    offer => statusAt(offer, now()) === 'pending' || (offer.status === 'accepted' && !offer.soldAt),
-  );
+  const open = offers.filter(offer => isStillOpen(offer, now()));
   await moveOffers(context, open, LEAVING[role], role, 'They have deleted their account.');
   const ids = offers.map(offer => offer.id);
   const theirs = db.updateTable('offers').where('id', 'in', [0, ...ids]);

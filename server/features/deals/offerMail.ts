@@ -3,11 +3,13 @@ import { OFFER_LIFETIME, type OfferStatus } from '../../../src/utils/rules/offer
 import { describeTerms } from '../../../src/utils/rules/offerWording';
 import { PAGE_PATHS } from '../../../src/utils/rules/pagePaths';
 import type { Offer } from '../../../src/utils/rules/views';
+import type { Db } from '../../infra/db/open';
 import type { Row } from '../../infra/db/schema';
 import type { Transaction } from '../../infra/db/transaction';
 import { queueJobs } from '../../infra/jobs/queue';
 import { mailJob } from '../../infra/mail/mailJob';
-import { findOffer, toOffer } from './read';
+import { hasBlocked, holds } from '../members/blocks';
+import { findOffer, type OfferRow, toOffer } from './read';
 
 /** An offer's state when it changed, for one of its parties. */
 interface News {
@@ -35,15 +37,23 @@ function invitationOf(news: News['status'], { otherName, role }: Offer): string 
     : 'See the offer';
 }
 
+/** A blocker hears nothing more. The other hears only that an offer has ended, so as not to wait for a handover. */
+async function isSilenced(db: Db, row: OfferRow, { status, reader }: News): Promise<boolean> {
+  if (!row.isBlocked) return false;
+  const hasEnded = status === 'declined' || status === 'withdrawn';
+  return !hasEnded || holds(db, hasBlocked(row[`${reader}Id`], row[`${otherParty(reader)}Id`]));
+}
+
 /** Addresses and messages stay in the app, behind sign-in. */
 export const offerMail = mailJob<News>({
   name: 'offer mail',
   lane: 'mail',
   lifetime: OFFER_LIFETIME,
-  async compose(context, { offerId, status, reader, reason }) {
+  async compose(context, news) {
+    const { offerId, status, reader, reason } = news;
     const row = await findOffer(context, offerId);
     const recipient = row[`${reader}Email`];
-    if (!recipient) return null;
+    if (!recipient || (await isSilenced(context.db, row, news))) return null;
     // The offer may have moved on while this mail waited.
     const offer = toOffer(row, row[`${reader}Id`], context.now());
     if (status === 'completed' && !offer.canRate) return null;

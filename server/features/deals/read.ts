@@ -8,6 +8,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../infra/db/open';
 import { notFound } from '../../infra/errors';
 import { isReserved } from '../ads/offerSql';
+import { blockedEitherWay } from '../members/blocks';
 import { FORMER_MEMBER, toStanding } from '../members/standing';
 
 export function selectOffers(db: Db) {
@@ -40,6 +41,7 @@ export function selectOffers(db: Db) {
       'ads.soldAt',
       isReserved.as('reserved'),
     ])
+    .select(({ ref }) => blockedEitherWay(ref('offer.sellerId'), ref('offer.buyerId')).as('isBlocked'))
     .select(['seller.displayName as sellerName', 'seller.contactEmail as sellerContact', 'seller.email as sellerEmail'])
     .select(['buyer.displayName as buyerName', 'buyer.contactEmail as buyerContact', 'buyer.email as buyerEmail']);
 }
@@ -78,12 +80,13 @@ export function toOffer(row: OfferRow, viewerId: number, now: number): Offer {
       : null,
     isPurchase: Boolean(row.isPurchase),
     completed: row.completedAt !== null,
+    // A block changes nothing here, or it would be a way out of a deserved rating.
     canRate: myRating === null && otherExists && isInRatingTime(row, now),
     myRating: myRating === null ? null : { positive: Boolean(myRating), text: row[`${role}RatingText`] ?? '' },
     otherId: otherExists ? String(row[`${other}Id`]) : null,
     otherName: row[`${other}Name`] ?? FORMER_MEMBER,
     otherStanding: toStanding(row[`${other}Deals`], row[`${other}Good`], row[`${other}Bad`]),
-    contactEmail: row.status === 'accepted' ? (row[`${other}Contact`] ?? undefined) : undefined,
+    contactEmail: row.status === 'accepted' && !row.isBlocked ? (row[`${other}Contact`] ?? undefined) : undefined,
     status: statusAt(row, now),
     calledOff: row.acceptedAt !== null && row.status !== 'accepted',
     type: row.type,

@@ -10,6 +10,7 @@ import { readAd } from '../ads/read';
 import { findAd } from '../ads/store';
 import { chosenGame, currentGameId } from '../catalogue/games';
 import { requireProfile } from '../members/profile';
+import { refuseIfBlocked } from './blocks/refuseIfBlocked';
 import { announce } from './offerMail';
 import { findOffer, toOffer } from './read';
 
@@ -24,6 +25,7 @@ export function sendOffer(outer: Context, adId: number, buyerId: number, sent: O
     if (sellerId === buyerId) throw new Refusal(403, 'You cannot make an offer on your own ad');
     if (status !== 'active')
       throw conflict(`This ad is ${status === 'hidden' ? 'no longer available' : status}, so it takes no offers`);
+    await refuseIfBlocked(context, buyerId, sellerId, 'This ad takes no offers at the moment');
     const input =
       sent.type === 'exchange' ? { ...sent, offeredGameId: await currentGameId(db, sent.offeredGameId) } : sent;
     const { adUpdatedAt, ...terms } = input;

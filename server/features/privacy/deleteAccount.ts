@@ -9,6 +9,7 @@ import { forgetRequests } from '../catalogue/requests';
 import { leaveOffers } from '../deals/leaveOffers';
 import { eraseMessages } from '../deals/messages/erase';
 import { deleteReceivedRatings, eraseRatingTexts } from '../deals/ratings/forgetRatings';
+import { forgetBlocks } from '../members/blocks';
 import { readProfile } from '../members/profile';
 import { forgetSignIns } from '../members/signIn';
 import { deletePhotos } from '../photos/store';
@@ -38,6 +39,7 @@ const STAGES = {
   photos: async (context, memberId) =>
     (await deletePhotos(context, photo => photo('ownerId', '=', memberId))) ? 0 : null,
   wishlist: async (context, memberId) => ((await forgetWishlist(context, memberId)) ? 0 : null),
+  blocks: async (context, memberId) => ((await forgetBlocks(context, memberId)) ? 0 : null),
   ratingsGiven: eraseRatingTexts,
   ratingsReceived: deleteReceivedRatings,
   requests: async (context, memberId) => ((await forgetRequests(context, memberId)) ? 0 : null),

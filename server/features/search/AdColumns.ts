@@ -20,13 +20,14 @@ export class AdColumns {
   /** 0 for none. */
   edition = new Int32Array(0);
   spot = new Int32Array(0);
+  seller = new Int32Array(0);
 
   makeRoomFor(id: number): void {
     if (id < this.age.length) return;
     const length = roomFor(id);
     this.age = copiedInto(new Float64Array(length), this.age);
     this.traits = copiedInto(new Uint16Array(length), this.traits);
-    for (const name of ['price', 'game', 'edition', 'spot'] as const)
+    for (const name of ['price', 'game', 'edition', 'spot', 'seller'] as const)
       this[name] = copiedInto(new Int32Array(length), this[name]);
   }
 }

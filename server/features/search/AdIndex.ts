@@ -12,6 +12,7 @@ export const INDEXED_AD_FIELDS = [
   'revision',
   'status',
   'createdAt',
+  'sellerId',
   'gameId',
   'platformId',
   'edition',
@@ -62,6 +63,7 @@ export class AdIndex {
     columns.age[id] = ageKey(ad.createdAt);
     columns.price[id] = listedPrice(ad) ?? NO_PRICE;
     columns.traits[id] = (PLATFORM_IDS.indexOf(ad.platformId) << PLATFORM_SHIFT) | methodBits(methodsOf(ad));
+    columns.seller[id] = ad.sellerId;
     columns.game[id] = ad.gameId;
     columns.edition[id] = ad.edition === null ? 0 : this.editions.idOf(ad.edition);
     columns.spot[id] = this.grid.spotAt(ad);

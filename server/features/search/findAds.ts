@@ -1,12 +1,12 @@
 import { FARTHEST_KM, haversineOfKm, type Point, toPoint } from '../../../src/utils/rules/distance';
 import type { Cursor } from '../../../src/utils/rules/paging';
 import { PLATFORM_IDS } from '../../../src/utils/rules/platforms';
-import type { AdQuery } from '../../../src/utils/rules/searchInput';
 import { POSTED_WITHIN } from '../../../src/utils/rules/searchTerms';
 import { PAGE_PROBE } from '../../infra/db/paging';
 import { Shortlist } from '../../infra/db/Shortlist';
 import { ageKey, FAR_FUTURE, NO_PRICE } from './AdColumns';
 import { type AdIndex, methodBits } from './AdIndex';
+import type { AdSearch } from './AdSearch';
 import type { TextCriteria } from './adText';
 import { cheapestSource, type Source, sourceOf } from './plan';
 import { type Criteria, DISTANCE_SCALE, scan } from './scan';
@@ -15,7 +15,7 @@ const SORT_KEYS = { newest: 'age', cheapest: 'price', nearest: 'distance' } as c
 const RINGS_KM = [8, 24, 72, 216, 648];
 
 /** The ids and sort keys of one page of ads, and of one more if there is one. */
-export function findAds(ads: AdIndex, query: AdQuery, text: TextCriteria | null, now: number): Cursor[] {
+export function findAds(ads: AdIndex, query: AdSearch, text: TextCriteria | null, now: number): Cursor[] {
   const criteria = criteriaOf(query, text, now);
   if (!text) return findAmong(ads, query, criteria, []);
   if (query.sort || !text.isAboutTitle)
@@ -34,7 +34,7 @@ export function findAds(ads: AdIndex, query: AdQuery, text: TextCriteria | null,
   return found.slice(0, PAGE_PROBE);
 }
 
-function findAmong(ads: AdIndex, query: AdQuery, criteria: Criteria, byText: Source[]): Cursor[] {
+function findAmong(ads: AdIndex, query: AdSearch, criteria: Criteria, byText: Source[]): Cursor[] {
   const filtered = [...byText];
   if (query.gameId) filtered.push(sourceOf([ads.byGame.get(query.gameId) ?? []].flat()));
   if (query.platforms?.length)
@@ -69,11 +69,12 @@ function circle(centre: Point, km: number): NonNullable<Criteria['area']> {
   return { centre, limit: haversineOfKm(Math.floor(km) + 0.5) };
 }
 
-function criteriaOf(query: AdQuery, text: TextCriteria | null, now: number): Criteria {
+function criteriaOf(query: AdSearch, text: TextCriteria | null, now: number): Criteria {
   const { platforms, methods, priceMin, priceMax, posted, sort = 'newest' } = query;
   return {
     sortBy: SORT_KEYS[sort],
     gameId: query.gameId,
+    notSellers: query.notSellers.length > 0 ? new Set(query.notSellers) : null,
     platforms: platforms?.length ? PLATFORM_IDS.map(platform => platforms.includes(platform)) : null,
     methodBits: methods?.length ? methodBits(methods) : -1,
     lowestPrice: priceMin ?? 0,

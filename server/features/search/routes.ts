@@ -3,10 +3,10 @@ import { adQuery, gameQuery } from '../../../src/utils/rules/searchInput';
 import { type AdPage, adPageView, type GamePage, gamePageView } from '../../../src/utils/rules/searchViews';
 import type { Context } from '../../context';
 import { splitPage } from '../../infra/db/paging';
-import { PUBLIC } from '../../infra/http/access';
 import type { Api } from '../../infra/http/api';
 import { currentGameId } from '../catalogue/games';
 import { gamesListedBy } from '../catalogue/requests';
+import { blockedIdsReader } from '../members/blocks';
 import { cardWriter } from './cardWriter';
 import { findGames } from './findGames';
 import { Mirror } from './Mirror';
@@ -19,6 +19,7 @@ const JSON_TYPE = 'application/json; charset=utf-8';
 export async function searchRoutes(api: Api, { db, now, log }: Context): Promise<void> {
   const mirror = new Mirror(db);
   const writeCards = cardWriter(db, mirror);
+  const blockedBy = blockedIdsReader(db);
   await mirror.load();
   // Without this, the first search after a large import would wait for all of it.
   const following = setInterval(
@@ -29,11 +30,12 @@ export async function searchRoutes(api: Api, { db, now, log }: Context): Promise
 
   api.get(
     '/ads/search',
-    { config: PUBLIC, schema: { querystring: adQuery, response: { 200: adPageView } } },
-    async ({ query }, reply) => {
+    { config: { access: 'optional' }, schema: { querystring: adQuery, response: { 200: adPageView } } },
+    async ({ query, memberId }, reply) => {
       query.gameId &&= await currentGameId(db, query.gameId);
+      const notSellers = memberId ? await blockedBy(memberId) : [];
       await mirror.catchUp();
-      const { found, corrected, miss } = searchAds(mirror, query, now());
+      const { found, corrected, miss } = searchAds(mirror, { ...query, notSellers }, now());
       const { items, nextCursor } = splitPage(found, entry => entry);
       const cards = await writeCards(
         items.map(({ id }) => id),

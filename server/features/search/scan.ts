@@ -14,6 +14,7 @@ export interface Criteria {
   /** By platform number. */
   platforms: boolean[] | null;
   gameId?: number;
+  notSellers: ReadonlySet<number> | null;
   methodBits: number;
   lowestPrice: number;
   highestPrice: number;
@@ -26,9 +27,10 @@ export interface Criteria {
 
 /** Offers the shortlist every matching ad of the list that could still get in. */
 export function scan(index: AdIndex, list: AdList, criteria: Criteria, best: Shortlist): void {
-  const { age, price, traits, game, edition, spot } = index.columns;
+  const { age, price, traits, game, edition, spot, seller } = index.columns;
   const { sortBy, gameId, platforms, methodBits, lowestPrice, highestPrice, highestAge, text, closeness, area } =
     criteria;
+  const { notSellers } = criteria;
   const { points } = index.grid;
   const ids = list.inOrder();
   const runsInResultOrder = list.order === sortBy;
@@ -59,6 +61,7 @@ export function scan(index: AdIndex, list: AdList, criteria: Criteria, best: Sho
       if (left !== 0 && (left & ~text.editionMasks[edition[id]]) !== 0) continue;
       if (closeness !== null && closeness !== (left === 0 ? text.closeness[game[id]] : LEAST_CLOSE)) continue;
     }
+    if (notSellers?.has(seller[id])) continue;
     best.offer(key, id);
   }
 }

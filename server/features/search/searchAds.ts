@@ -1,9 +1,10 @@
 import { type Cursor, PAGE_SIZE } from '../../../src/utils/rules/paging';
 import { PLATFORM_IDS } from '../../../src/utils/rules/platforms';
-import { adQuery, type AdQuery } from '../../../src/utils/rules/searchInput';
+import { adQuery } from '../../../src/utils/rules/searchInput';
 import { DISTANCES_KM } from '../../../src/utils/rules/searchTerms';
 import type { Miss, WayOn } from '../../../src/utils/rules/searchViews';
 import { type AdIndex, PLATFORM_SHIFT } from './AdIndex';
+import type { AdSearch } from './AdSearch';
 import { textCriteria, understandForAds } from './adText';
 import { findAds } from './findAds';
 import type { GameIndex } from './GameIndex';
@@ -27,7 +28,7 @@ interface Index {
 
 /** One text, understood once, to run with any filters until the next one is prepared. */
 interface TextSearch extends Partial<Understood<FoundGames>> {
-  run: (query: AdQuery) => Cursor[];
+  run: (query: AdSearch) => Cursor[];
 }
 
 function prepare({ ads, games }: Index, q: string, now: number): TextSearch {
@@ -37,7 +38,7 @@ function prepare({ ads, games }: Index, q: string, now: number): TextSearch {
   return { ...understood, run: query => (text ? findAds(ads, query, text, now) : []) };
 }
 
-export function searchAds(index: Index, query: AdQuery, now: number): AdResults {
+export function searchAds(index: Index, query: AdSearch, now: number): AdResults {
   const search = prepare(index, query.q, now);
   const found = search.run(query);
   const isMiss = found.length === 0 && !query.cursor;
@@ -52,9 +53,9 @@ function counted(found: Cursor[]): Pick<WayOn, 'count' | 'more'> {
   return { count: Math.min(found.length, PAGE_SIZE), more: found.length > PAGE_SIZE };
 }
 
-function explainMiss(index: Index, asked: AdQuery, search: TextSearch, now: number): Miss {
+function explainMiss(index: Index, asked: AdSearch, search: TextSearch, now: number): Miss {
   // Only counts are needed, and this order is the quickest to fill a page in.
-  const query: AdQuery = { ...asked, sort: 'newest' };
+  const query: AdSearch = { ...asked, sort: 'newest' };
   const { reading, found } = search;
   if (found === null) return { reason: 'unknown', waysOn: [] };
   const meant =
@@ -65,7 +66,7 @@ function explainMiss(index: Index, asked: AdQuery, search: TextSearch, now: numb
   const namesPlatform = Boolean(reading?.aboutTitle && reading.platforms.length > 0);
   const q = reading && namesPlatform ? reading.titleText : query.q;
   const anyPlatform = namesPlatform ? prepare(index, q, now) : search;
-  const everywhere = anyPlatform.run({ ...UNFILTERED, gameId: query.gameId });
+  const everywhere = anyPlatform.run({ ...UNFILTERED, gameId: query.gameId, notSellers: query.notSellers });
   if (everywhere.length === 0) return { ...about, reason: 'unlisted', waysOn: [] };
 
   const mayChangePlatform = reading?.aboutTitle && (namesPlatform || query.platforms?.length);
@@ -78,7 +79,7 @@ function explainMiss(index: Index, asked: AdQuery, search: TextSearch, now: numb
 }
 
 /** The nearest of the usual distances, or else any, at which there are ads. */
-function widerDistance(query: AdQuery, { run }: TextSearch): WayOn[] {
+function widerDistance(query: AdSearch, { run }: TextSearch): WayOn[] {
   const { q, maxKm: tried } = query;
   const anywhere = tried === undefined ? [] : run({ ...query, maxKm: undefined });
   if (anywhere.length === 0) return [];
@@ -90,7 +91,7 @@ function widerDistance(query: AdQuery, { run }: TextSearch): WayOn[] {
 }
 
 /** The platforms of the best ads that pass the other filters. */
-function otherPlatforms(ads: AdIndex, query: AdQuery, { run }: TextSearch): WayOn[] {
+function otherPlatforms(ads: AdIndex, query: AdSearch, { run }: TextSearch): WayOn[] {
   const best = run({ ...query, platforms: undefined });
   const platforms = new Set(best.map(({ id }) => PLATFORM_IDS[ads.columns.traits[id] >> PLATFORM_SHIFT]));
   return [...platforms]

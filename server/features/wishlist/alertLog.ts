@@ -2,6 +2,7 @@ import type { Cursor, Page } from '../../../src/utils/rules/paging';
 import type { Alert } from '../../../src/utils/rules/wishViews';
 import type { Context } from '../../context';
 import { byId, PAGE_PROBE, splitPage } from '../../infra/db/paging';
+import { hasBlocked } from '../members/blocks';
 import { activeCards, homeOf } from './wishedAds';
 
 /** Newest first. An alert that still waits to be sent is not in the log yet. */
@@ -13,6 +14,7 @@ export async function listAlerts({ db }: Context, userId: number, cursor?: Curso
     .select(['alerts.id', 'wishId', 'adId', 'alerts.status', 'reason', 'at', 'title'])
     .where('userId', '=', userId)
     .where('alerts.status', '!=', 'queued')
+    .where(({ not, ref }) => not(hasBlocked(userId, ref('ads.sellerId'))))
     .where('alerts.id', '<', cursor?.id ?? Number.MAX_SAFE_INTEGER)
     .orderBy('alerts.id', 'desc')
     .limit(PAGE_PROBE)

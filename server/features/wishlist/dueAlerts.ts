@@ -5,6 +5,7 @@ import { matchesWish } from '../../../src/utils/rules/wishMatch';
 import type { SkipReason } from '../../../src/utils/rules/wishViews';
 import type { Row } from '../../infra/db/schema';
 import type { Transaction } from '../../infra/db/transaction';
+import { blockedEitherWay } from '../members/blocks';
 import { activeCards, homeOf, WISHED_AD_FIELDS } from './wishedAds';
 import { wishesOf } from './wishes';
 
@@ -45,6 +46,7 @@ export async function stillDue(context: Transaction, userId: number, alerts: Wai
     .select(['id', ...WISHED_AD_FIELDS])
     .where('id', 'in', [0, ...alerts.map(alert => alert.adId)])
     .where('status', '=', 'active')
+    .where(({ not, ref }) => not(blockedEitherWay(userId, ref('ads.sellerId'))))
     .execute();
   const due = alerts.filter(({ adId, wishId }) => {
     const [ad, wish] = [ads.find(({ id }) => id === adId), wishes.find(({ id }) => id === wishId)];

@@ -5,6 +5,7 @@ import type { Row } from '../../infra/db/schema';
 import type { Transaction } from '../../infra/db/transaction';
 import { queueJobs } from '../../infra/jobs/queue';
 import { ROWS_PER_STEP, steppedJob } from '../../infra/jobs/steps';
+import { blockedEitherWay } from '../members/blocks';
 import { alertMail } from './alertMail';
 import { type AlertState, skipped } from './dueAlerts';
 import { WISHED_AD_FIELDS, wishedAd } from './wishedAds';
@@ -59,6 +60,7 @@ export const matchAd = steppedJob<Matching>('match an ad with wishlists', async 
     .leftJoin('places', 'places.id', 'users.placeId')
     .selectAll('wishes')
     .select(['email', 'emailAlerts', 'lat', 'lng'])
+    .select(({ ref }) => blockedEitherWay(ad.sellerId, ref('wishes.userId')).as('isBlocked'))
     .where('gameId', '=', ad.gameId)
     .where('wishes.id', '>', afterId)
     .where('wishes.id', '<=', lastWishId)
@@ -67,7 +69,8 @@ export const matchAd = steppedJob<Matching>('match an ad with wishlists', async 
     .execute();
   const matched = wishes.filter(({ lat, lng, ...wish }) => {
     const home = lat === null || lng === null ? null : { lat, lng };
-    return wish.email && wish.alertsOn && matchesWish(ad, wish, home) && !(before && matchesWish(before, wish, home));
+    if (!wish.email || !wish.alertsOn || wish.isBlocked) return false;
+    return matchesWish(ad, wish, home) && !(before && matchesWish(before, wish, home));
   });
   if (matched.length > 0) await logMatches(context, adId, matched);
   return wishes.length === ROWS_PER_STEP ? { ...work, afterId: wishes[wishes.length - 1].id } : null;

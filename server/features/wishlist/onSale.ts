@@ -12,6 +12,7 @@ import type { Db } from '../../infra/db/open';
 import { splitPage } from '../../infra/db/paging';
 import { Shortlist } from '../../infra/db/Shortlist';
 import { readGame } from '../catalogue/games';
+import { blockedIdsReader } from '../members/blocks';
 import { activeCards, homeOf, WISHED_AD_FIELDS } from './wishedAds';
 import type { WishRow } from './wishes';
 
@@ -19,8 +20,17 @@ import type { WishRow } from './wishes';
 const ADS_PER_READ = 1_000;
 const UNPRICED = 2 ** 30;
 
+interface Wisher {
+  home: Position | null;
+  blocked: Set<number>;
+}
+
+async function readWisher(db: Db, userId: number): Promise<Wisher> {
+  return { home: await homeOf(db, userId), blocked: new Set(await blockedIdsReader(db)(userId)) };
+}
+
 /** Each with its price as the key. */
-async function matchingAds(db: Db, wish: WishRow, home: Position | null): Promise<Cursor[]> {
+async function matchingAds(db: Db, wish: WishRow, { home, blocked }: Wisher): Promise<Cursor[]> {
   const found: Cursor[] = [];
   for (let afterId = 0; ;) {
     const ads = await db
@@ -32,7 +42,9 @@ async function matchingAds(db: Db, wish: WishRow, home: Position | null): Promis
       .orderBy('id')
       .limit(ADS_PER_READ)
       .execute();
-    for (const ad of ads) if (matchesWish(ad, wish, home)) found.push({ key: listedPrice(ad) ?? UNPRICED, id: ad.id });
+    for (const ad of ads)
+      if (matchesWish(ad, wish, home) && !blocked.has(ad.sellerId))
+        found.push({ key: listedPrice(ad) ?? UNPRICED, id: ad.id });
     await nextTurn();
     if (ads.length < ADS_PER_READ) return found;
     afterId = ads[ads.length - 1].id;
@@ -40,11 +52,11 @@ async function matchingAds(db: Db, wish: WishRow, home: Position | null): Promis
 }
 
 export async function toWishlistItems({ db }: Context, userId: number, wishes: WishRow[]): Promise<WishlistItem[]> {
-  const home = await homeOf(db, userId);
+  const wisher = await readWisher(db, userId);
   const items: WishlistItem[] = [];
   for (const wish of wishes) {
     const game = await readGame(db, wish.gameId);
-    const ads = await matchingAds(db, wish, home);
+    const ads = await matchingAds(db, wish, wisher);
     const lowest = ads.reduce((least, { key }) => Math.min(least, key), UNPRICED);
     items.push({
       id: String(wish.id),
@@ -63,14 +75,14 @@ export async function toWishlistItems({ db }: Context, userId: number, wishes: W
 
 /** Cheapest first, and then newest. */
 export async function listWishedAds({ db }: Context, wish: WishRow, cursor?: Cursor): Promise<Page<Card>> {
-  const home = await homeOf(db, wish.userId);
+  const wisher = await readWisher(db, wish.userId);
   const best = new Shortlist(cursor);
-  for (const { key, id } of await matchingAds(db, wish, home)) best.offer(key, id);
+  for (const { key, id } of await matchingAds(db, wish, wisher)) best.offer(key, id);
   const { items, nextCursor } = splitPage(best.entries, entry => entry);
   const cards = await activeCards(
     db,
     items.map(({ id }) => id),
-    home,
+    wisher.home,
   );
   return { items: items.flatMap(({ id }) => cards.get(id) ?? []), nextCursor };
 }

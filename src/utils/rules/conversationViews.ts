@@ -37,6 +37,8 @@ export type ConversationSummary = z.output<typeof conversationSummaryView>;
 
 export const conversationView = conversationSummaryView.extend({
   otherStanding: standingView,
+  /** By the viewer. */
+  isOtherBlocked: z.boolean(),
   /** Why no message can be sent, if so. */
   closedBecause: z.string().nullable(),
   /** This buyer's latest offers on the ad, newest first. */

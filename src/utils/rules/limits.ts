@@ -17,6 +17,7 @@ export const LIMITS = {
   titleLength: 300,
   queryLength: 300,
   wishlistItems: 100,
+  blocks: 1_000,
   alertsPerDay: 10,
   photosPerAd: 8,
   photoBytes: 10 * 1024 * 1024,

@@ -10,8 +10,14 @@ export const memberView = standingView.extend({
   createdAt: z.string(),
   /** False while only the member can see the page. */
   isPublic: z.boolean(),
+  /** By the viewer. */
+  isBlocked: z.boolean(),
 });
 export type Member = z.output<typeof memberView>;
+
+/** For its maker alone. The `id` is the blocked member's. */
+export const blockView = memberView.pick({ id: true, displayName: true }).extend({ blockedAt: z.string() });
+export type Block = z.output<typeof blockView>;
 
 export const ratingView = z.object({
   id: z.string(),

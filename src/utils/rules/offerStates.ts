@@ -29,6 +29,14 @@ export function statusAt(offer: { status: OfferStatus; createdAt: number }, now:
   return offer.status === 'pending' && offer.createdAt <= now - OFFER_LIFETIME ? 'expired' : offer.status;
 }
 
+/** A deal that ended in a sale is history, not an open offer. */
+export function isStillOpen(
+  offer: { status: OfferStatus; createdAt: number; soldAt: number | null },
+  now: number,
+): boolean {
+  return statusAt(offer, now) === 'pending' || (offer.status === 'accepted' && !offer.soldAt);
+}
+
 export interface OfferSituation {
   status: OfferStatus;
   role: Party;
@@ -42,7 +50,10 @@ export function waitsForMe({ status, role, proposedBy }: OfferSituation): boolea
   return status === 'pending' && role !== proposedBy;
 }
 
-export function actorOf(action: OfferAction, { status, proposedBy, calledOff }: OfferSituation): Party {
+export function actorOf(
+  action: OfferAction,
+  { status, proposedBy, calledOff }: Pick<OfferSituation, 'status' | 'proposedBy' | 'calledOff'>,
+): Party {
   const { by, callsOff } = OFFER_TRANSITIONS[action];
   if (callsOff && (status === 'accepted' || calledOff)) return callsOff;
   return by === 'proposer' ? proposedBy : otherParty(proposedBy);

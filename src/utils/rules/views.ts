@@ -143,6 +143,8 @@ export const adView = cardView.extend({
   sellerId: text,
   sellerName: text,
   sellerStanding: standingView,
+  /** By the viewer. */
+  isSellerBlocked: z.boolean().default(false),
   game: gameView,
   exchangeGameId: optionalText,
   exchangeGame: gameSummaryView.nullable(),

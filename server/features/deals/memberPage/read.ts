@@ -6,6 +6,7 @@ import type { Context } from '../../../context';
 import { byId, PAGE_PROBE, splitPage } from '../../../infra/db/paging';
 import { notFound } from '../../../infra/errors';
 import { selectCards, toCardFrom } from '../../ads/cards';
+import { hasBlocked } from '../../members/blocks';
 import { toStanding } from '../../members/standing';
 
 /**
@@ -24,6 +25,7 @@ export async function readMember({ db }: Context, id: number, viewerId: number):
         exists(db.selectFrom('conversations').select('id').where('buyerId', '=', id).where('lastMessageId', '>', 0)),
       ]).as('isPublic'),
     )
+    .select(hasBlocked(viewerId, id).as('isBlocked'))
     .where('users.id', '=', id)
     .executeTakeFirst();
   if (!row?.displayName || !(row.isPublic || id === viewerId)) throw notFound('member');
@@ -33,6 +35,7 @@ export async function readMember({ db }: Context, id: number, viewerId: number):
     town: row.town,
     createdAt: new Date(row.createdAt).toISOString(),
     isPublic: Boolean(row.isPublic),
+    isBlocked: Boolean(row.isBlocked),
     ...toStanding(row.deals, row.goodRatings, row.badRatings),
   };
 }

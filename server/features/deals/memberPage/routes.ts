@@ -9,7 +9,7 @@ import { listRatings } from '../ratings/listRatings';
 import { listActiveAds, readMember } from './read';
 
 const pageQuery = z.object({ cursor: cursorField });
-// A token only lets members see their own page before it is public.
+// A token lets members see their own page before it is public, and applies their blocks.
 const config = { access: 'optional' } as const;
 
 export function memberPageRoutes(api: Api, context: Context): void {
@@ -30,7 +30,7 @@ export function memberPageRoutes(api: Api, context: Context): void {
       },
     },
     async ({ params, memberId, query }) => {
-      await readMember(context, params.id, memberId);
+      if ((await readMember(context, params.id, memberId)).isBlocked) return { items: [], nextCursor: null };
       return listActiveAds(context, params.id, positionOf(query.lat, query.lng), query.cursor);
     },
   );

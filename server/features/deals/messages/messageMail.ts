@@ -6,6 +6,7 @@ import type { Job } from '../../../infra/jobs/job';
 import { queueJobs, queueUnlessQueued } from '../../../infra/jobs/queue';
 import { mailJob, type Message } from '../../../infra/mail/mailJob';
 import { count } from '../../../infra/text/terminal';
+import { blockedEitherWay, holds } from '../../members/blocks';
 import { nextMailAt, type Pair, settleTakenNotices, takeDueNotices, takenNotices } from './notices';
 
 const NAMED_CONVERSATIONS = 20;
@@ -49,6 +50,8 @@ export const messageMail: Job<Pair> = mailJob<Pair>({
   compose: (outer, pair) =>
     inTransaction(outer, async context => {
       await takeDueNotices(context, pair);
+      // Taken all the same, so that they are settled and the next message after an unblock gets its mail.
+      if (await holds(context.db, blockedEitherWay(pair.readerId, pair.senderId))) return null;
       return compose(context, pair);
     }),
   async onOutcome(context, pair, outcome) {

@@ -6,6 +6,7 @@ import type { Row } from '../../../infra/db/schema';
 import type { Transaction } from '../../../infra/db/transaction';
 import { conflict, Refusal } from '../../../infra/errors';
 import { findAd } from '../../ads/store';
+import { refuseIfBlocked } from '../blocks/refuseIfBlocked';
 import { findOffer, toOffer } from '../read';
 
 type Subject = Pick<Row<'conversations'>, 'adId' | 'sellerId' | 'buyerId'>;
@@ -47,6 +48,7 @@ export async function openFromAd(context: Transaction, adId: number, buyerId: nu
   if (sellerId === buyerId) throw new Refusal(403, 'You cannot ask about your own ad');
   if (status !== 'active')
     throw conflict(`This ad is ${status === 'hidden' ? 'no longer available' : status}, so it takes no questions`);
+  await refuseIfBlocked(context, buyerId, sellerId, 'This ad takes no questions at the moment');
   await checkPace(context, buyerId);
   return begin(context, { adId, sellerId, buyerId }, context.now());
 }

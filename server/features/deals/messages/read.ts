@@ -6,6 +6,7 @@ import type { Context } from '../../../context';
 import type { Db } from '../../../infra/db/open';
 import { byId, PAGE_PROBE, splitPage } from '../../../infra/db/paging';
 import { selectCards, toCard } from '../../ads/cards';
+import { hasBlocked } from '../../members/blocks';
 import { FORMER_MEMBER, toStanding } from '../../members/standing';
 import { selectOffers, toOffer } from '../read';
 import { toMessage } from './history';
@@ -61,6 +62,7 @@ export async function readConversation(context: Context, id: number, memberId: n
   const side = await findSide(context, id, memberId);
   const row = await selectSummaries(db, memberId)
     .select(['other.deals', 'other.goodRatings', 'other.badRatings'])
+    .select(hasBlocked(memberId, side.otherId).as('isOtherBlocked'))
     .where('conversation.id', '=', id)
     .executeTakeFirstOrThrow();
   const offers = await selectOffers(db)
@@ -72,6 +74,7 @@ export async function readConversation(context: Context, id: number, memberId: n
   return {
     ...toSummary(row, memberId),
     otherStanding: toStanding(row.deals, row.goodRatings, row.badRatings),
+    isOtherBlocked: Boolean(row.isOtherBlocked),
     closedBecause: await closedBecause(context, side),
     offers: offers.map(offer => toOffer(offer, memberId, now())),
   };

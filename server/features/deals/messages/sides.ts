@@ -2,6 +2,7 @@ import { otherParty, type Party } from '../../../../src/utils/rules/adTerms';
 import type { Context } from '../../../context';
 import type { Row } from '../../../infra/db/schema';
 import { notFound } from '../../../infra/errors';
+import { blockObstacle } from '../blocks/refuseIfBlocked';
 
 /** A conversation from where one of its two parties stands. */
 export interface Side {
@@ -29,7 +30,8 @@ export async function findSide({ db }: Context, conversationId: number, memberId
 }
 
 /** Why no message can be sent, or null. A pause, a sale or a deletion closes nothing: a handover may be ahead. */
-export async function closedBecause({ db }: Context, { adId, otherId }: Side): Promise<string | null> {
+export async function closedBecause(context: Context, { adId, memberId, otherId }: Side): Promise<string | null> {
+  const { db } = context;
   const { hiddenAt, email } = await db
     .selectNoFrom([
       db.selectFrom('ads').select('hiddenAt').where('id', '=', adId).as('hiddenAt'),
@@ -37,5 +39,6 @@ export async function closedBecause({ db }: Context, { adId, otherId }: Side): P
     ])
     .executeTakeFirstOrThrow();
   if (email === null) return 'This member has deleted their account';
-  return hiddenAt === null ? null : 'This ad was taken down by the marketplace';
+  if (hiddenAt !== null) return 'This ad was taken down by the marketplace';
+  return blockObstacle(context, memberId, otherId, 'This conversation is closed');
 }

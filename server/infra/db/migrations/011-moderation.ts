@@ -57,6 +57,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       .addColumn('createdAt', 'bigint', required),
     index('oneBlockPerPair', 'blocks', ['blockerId', 'blockedId']).unique(),
     index('blocksByBlocked', 'blocks', ['blockedId']),
+    index('offersByPair', 'offers', ['sellerId', 'buyerId', 'id']),
 
     // The log
     db.schema

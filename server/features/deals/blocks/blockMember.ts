@@ -1,0 +1,62 @@
+import { LIMITS } from '../../../../src/utils/rules/limits';
+import type { Block } from '../../../../src/utils/rules/memberViews';
+import type { Cursor, Page } from '../../../../src/utils/rules/paging';
+import type { Context } from '../../../context';
+import { byId, PAGE_PROBE, splitPage } from '../../../infra/db/paging';
+import { inTransaction } from '../../../infra/db/transaction';
+import { conflict, Refusal } from '../../../infra/errors';
+import { workInSteps } from '../../../infra/jobs/steps';
+import { count } from '../../../infra/text/terminal';
+import { readProfile } from '../../members/profile';
+import { FORMER_MEMBER } from '../../members/standing';
+import { readMember } from '../memberPage/read';
+import { endOffersBetween } from './endOffersBetween';
+
+export function blockMember(outer: Context, blockerId: number, blockedId: number): Promise<void> {
+  return inTransaction(outer, async context => {
+    const { db, now } = context;
+    // A block that arrived behind the deletion of its maker's account would never be erased.
+    await readProfile(context, blockerId);
+    if (blockedId === blockerId) throw new Refusal(403, 'You cannot block yourself');
+    // Only a member whose page is public, or the list of blocks would give away any name for its id.
+    if ((await readMember(context, blockedId, blockerId)).isBlocked) return;
+
+    const { total } = await db
+      .selectFrom('blocks')
+      .select(db.fn.countAll<number>().as('total'))
+      .where('blockerId', '=', blockerId)
+      .executeTakeFirstOrThrow();
+    if (total >= LIMITS.blocks)
+      throw conflict(`You can block ${count(LIMITS.blocks)} members at most. Unblock one in Account first`);
+    await db.insertInto('blocks').values({ blockerId, blockedId, createdAt: now() }).execute();
+    await workInSteps(context, endOffersBetween, { blockerId, blockedId, role: 'seller', afterId: 0 });
+  });
+}
+
+export function unblockMember(outer: Context, blockerId: number, blockedId: number): Promise<void> {
+  return inTransaction(outer, async ({ db }) => {
+    await db.deleteFrom('blocks').where('blockerId', '=', blockerId).where('blockedId', '=', blockedId).execute();
+  });
+}
+
+/** Newest first. */
+export async function listBlocks({ db }: Context, blockerId: number, cursor?: Cursor): Promise<Page<Block>> {
+  const rows = await db
+    .selectFrom('blocks')
+    .innerJoin('users', 'users.id', 'blocks.blockedId')
+    .select(['blocks.id', 'blockedId', 'displayName', 'blocks.createdAt'])
+    .where('blockerId', '=', blockerId)
+    .where('blocks.id', '<', cursor?.id ?? Number.MAX_SAFE_INTEGER)
+    .orderBy('blocks.id', 'desc')
+    .limit(PAGE_PROBE)
+    .execute();
+  const { items, nextCursor } = splitPage(rows, byId);
+  return {
+    items: items.map(({ blockedId, displayName, createdAt }) => ({
+      id: String(blockedId),
+      displayName: displayName ?? FORMER_MEMBER,
+      blockedAt: new Date(createdAt).toISOString(),
+    })),
+    nextCursor,
+  };
+}

@@ -1,0 +1,49 @@
+import { otherParty, type Party } from '../../../../src/utils/rules/adTerms';
+import { actorOf, isStillOpen } from '../../../../src/utils/rules/offerStates';
+import type { Transaction } from '../../../infra/db/transaction';
+import { ROWS_PER_STEP, steppedJob } from '../../../infra/jobs/steps';
+import { hasBlocked, holds } from '../../members/blocks';
+import { MOVED_OFFER_FIELDS, moveOffers } from '../moveOffers';
+
+interface Parting {
+  blockerId: number;
+  blockedId: number;
+  /** The blocker's. */
+  role: Party;
+  afterId: number;
+}
+
+const ROLES: Party[] = ['seller', 'buyer'];
+
+export const endOffersBetween = steppedJob<Parting>('end offers after a block', async (context, work) => {
+  // Once the block is lifted, the two may have made new offers.
+  if (!(await holds(context.db, hasBlocked(work.blockerId, work.blockedId)))) return null;
+  for (const role of ROLES.slice(ROLES.indexOf(work.role))) {
+    const afterId = await endSome(context, role === work.role ? work : { ...work, role, afterId: 0 });
+    if (afterId !== null) return { ...work, role, afterId };
+  }
+  return null;
+});
+
+/**
+ * Each offer ends as the blocker could have ended it by hand, so neither its state nor its mail tells of a block.
+ * Returns the id to go on after, or null.
+ */
+async function endSome(context: Transaction, { blockerId, blockedId, role, afterId }: Parting): Promise<number | null> {
+  const offers = await context.db
+    .selectFrom('offers')
+    .innerJoin('ads', 'ads.id', 'offers.adId')
+    .select([...MOVED_OFFER_FIELDS, 'offers.createdAt', 'proposedBy', 'soldAt'])
+    .where(`offers.${role}Id`, '=', blockerId)
+    .where(`offers.${otherParty(role)}Id`, '=', blockedId)
+    .where('offers.id', '>', afterId)
+    .orderBy('offers.id')
+    .limit(ROWS_PER_STEP)
+    .execute();
+  const open = offers.filter(offer => isStillOpen(offer, context.now()));
+  for (const action of ['decline', 'withdraw'] as const) {
+    const theirs = open.filter(offer => actorOf(action, { ...offer, calledOff: false }) === role);
+    await moveOffers(context, theirs, action, role);
+  }
+  return offers[ROWS_PER_STEP - 1]?.id ?? null;
+}

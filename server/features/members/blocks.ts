@@ -1,0 +1,47 @@
+// Who has blocked whom. Each feature asks here, and decides what a block means for it.
+import { type Expression, expressionBuilder, type ExpressionWrapper, type SqlBool } from 'kysely';
+import type { Db } from '../../infra/db/open';
+import { prepare } from '../../infra/db/prepare';
+import type { Tables } from '../../infra/db/schema';
+import type { Transaction } from '../../infra/db/transaction';
+import { ROWS_PER_STEP } from '../../infra/jobs/steps';
+
+/** An id, or a column of the query that the condition is used in. */
+type MemberId = number | Expression<number>;
+type Condition = ExpressionWrapper<Tables, never, SqlBool>;
+
+const { exists, or, selectFrom } = expressionBuilder<Tables>();
+
+export function hasBlocked(blocker: MemberId, blocked: MemberId): Condition {
+  return exists(
+    selectFrom('blocks')
+      .select('blocks.id')
+      .where('blocks.blockerId', '=', blocker)
+      .where('blocks.blockedId', '=', blocked),
+  );
+}
+
+export function blockedEitherWay(one: MemberId, other: MemberId): Condition {
+  return or([hasBlocked(one, other), hasBlocked(other, one)]);
+}
+
+/** Answers one of the conditions above by itself. */
+export async function holds(db: Db, condition: Condition): Promise<boolean> {
+  return Boolean((await db.selectNoFrom(condition.as('answer')).executeTakeFirstOrThrow()).answer);
+}
+
+/** Returns a function that gives the ids of those whom a member has blocked. It is compiled once, for search's sake. */
+export function blockedIdsReader(db: Db): (blockerId: number) => Promise<number[]> {
+  const read = prepare(db, db.selectFrom('blocks').select('blockedId').where('blockerId', '=', 0));
+  return async blockerId => (await read([blockerId])).map(row => row.blockedId);
+}
+
+/** Deletes a step's worth of the blocks by and of a member. Returns whether there may be more. */
+export async function forgetBlocks({ db }: Transaction, memberId: number): Promise<boolean> {
+  const some = db
+    .selectFrom('blocks')
+    .select('id')
+    .where(block => block.or([block('blockerId', '=', memberId), block('blockedId', '=', memberId)]))
+    .limit(ROWS_PER_STEP);
+  return (await db.deleteFrom('blocks').where('id', 'in', some).executeTakeFirst()).numDeletedRows >= ROWS_PER_STEP;
+}
