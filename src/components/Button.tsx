@@ -11,6 +11,7 @@ const LOOKS = {
   secondary: { ground: 'fill', ink: 'text' },
   danger: { ground: 'danger', ink: 'onAccent' },
   quiet: { ground: null, ink: 'accent' },
+  muted: { ground: null, ink: 'muted' },
   quietDanger: { ground: null, ink: 'danger' },
 } satisfies Record<string, { ground: Tone | null; ink: Tone }>;
 
@@ -41,6 +42,11 @@ export function Button({ label, look = 'primary', icon, busy, grow, style, onPre
   );
 }
 
+/** A word in a page's header, for what is seldom needed. */
+export function HeaderButton(props: Pick<Props, 'label' | 'onPress'>): ReactNode {
+  return <Button {...props} look="muted" style={styles.inHeader} />;
+}
+
 export function IconButton({
   label,
   icon,
@@ -65,6 +71,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACE.s,
   },
+  inHeader: { paddingHorizontal: SPACE.s },
   grow: { flexGrow: 1 },
   label: { textAlign: 'center', flexShrink: 1 },
   iconButton: {

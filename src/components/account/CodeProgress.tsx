@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { accountApi, useCodeDeliveryQuery } from '../../utils/api/account';
-import { apiError } from '../../utils/api/http';
+import { isGone } from '../../utils/api/http';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
 
@@ -16,7 +16,7 @@ interface Props {
 export function CodeProgress({ requestId, email, isRepeat }: Props): ReactNode {
   const { currentData, error } = accountApi.endpoints.codeDelivery.useQueryState(requestId);
   // The request is gone once its code or link has been used elsewhere.
-  const delivery = apiError(error).status === 404 ? 'gone' : (currentData?.delivery ?? 'queued');
+  const delivery = isGone(error) ? 'gone' : (currentData?.delivery ?? 'queued');
   useCodeDeliveryQuery(requestId, { pollingInterval: delivery === 'queued' || delivery === 'delayed' ? POLL_MS : 0 });
 
   if (delivery === 'delayed')

@@ -10,6 +10,7 @@ import { Heading, Text } from '../../components/Text';
 import { useUser } from '../../utils/state/store';
 import { SPACE } from '../../utils/theme/tokens';
 import { AlertsSwitch } from './AlertsSwitch';
+import { BlockedMembers } from './BlockedMembers';
 import { Credits } from './Credits';
 import { LeaveButtons } from './LeaveButtons';
 import { PrivacyOptions } from './PrivacyOptions';
@@ -40,6 +41,7 @@ export function AccountPage(): ReactNode {
               </Stack>
               <Profile key={user.id} user={user} />
               <AlertsSwitch user={user} />
+              <BlockedMembers />
               <LeaveButtons user={user} />
             </>
           ) : (

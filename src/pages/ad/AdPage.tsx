@@ -1,12 +1,13 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import { type ReactNode, useEffect } from 'react';
 import { Button, IconButton } from '../../components/Button';
-import { EmptyState, ErrorState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/EmptyState';
+import { NotLoaded } from '../../components/NotLoaded';
+import { ReportButton } from '../../components/safety/ReportButton';
 import { Screen } from '../../components/Screen';
-import { Spinner } from '../../components/Spinner';
 import { TopNavigation } from '../../components/TabBar';
 import { useAdQuery } from '../../utils/api/ads';
-import { apiError } from '../../utils/api/http';
+import { isGone } from '../../utils/api/http';
 import { sharePage } from '../../utils/device/sharePage';
 import { showTab, type StackParams } from '../../utils/navigation/routes';
 import { adPath } from '../../utils/rules/pagePaths';
@@ -18,35 +19,41 @@ export function AdPage({ route, navigation }: StackScreenProps<StackParams, 'Ad'
   const { id } = route.params;
   const position = useAppSelector(state => state.browse.location);
   const { data, currentData, error, refetch } = useAdQuery({ id, position }, { refetchOnFocus: true });
-  const isGone = apiError(error).status === 404;
   // The ad stays while it is read again from a new position, and with it an offer that is being typed.
-  const ad = isGone ? undefined : data?.id === id ? data : currentData;
+  const ad = isGone(error) ? undefined : data?.id === id ? data : currentData;
   const title = ad?.title;
   useEffect(() => {
     if (title) navigation.setOptions({ title });
   }, [navigation, title]);
 
+  const actions = ad && (
+    <>
+      {!ad.own && (
+        <ReportButton
+          key={ad.id}
+          subject={{ kind: 'ad', id: ad.id }}
+          other={{ id: ad.sellerId, name: ad.sellerName, isBlocked: ad.isSellerBlocked }}
+        />
+      )}
+      <IconButton label="Share" icon="share-2" onPress={() => sharePage(ad.title, adPath(ad.id))} />
+    </>
+  );
   return (
     <>
       <TopNavigation />
-      <Screen
-        leave="back"
-        trailing={ad && <IconButton label="Share" icon="share-2" onPress={() => sharePage(ad.title, adPath(ad.id))} />}
-      >
+      <Screen leave="back" trailing={actions}>
         {ad ? (
           ad.own ? (
             <OwnerView ad={ad} />
           ) : (
             <BuyerView key={ad.id} ad={ad} />
           )
-        ) : isGone ? (
-          <EmptyState icon="slash" message="This ad is no longer available">
-            <Button label="Browse other ads" onPress={() => showTab(navigation, { screen: 'Browse' })} />
-          </EmptyState>
-        ) : error ? (
-          <ErrorState error={error} onRetry={refetch} />
         ) : (
-          <Spinner />
+          <NotLoaded error={error} onRetry={refetch}>
+            <EmptyState icon="slash" message="This ad is no longer available">
+              <Button label="Browse other ads" onPress={() => showTab(navigation, { screen: 'Browse' })} />
+            </EmptyState>
+          </NotLoaded>
         )}
       </Screen>
     </>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { useMakeOffer } from '../../components/offer/useMakeOffer';
+import { UnblockButton } from '../../components/safety/UnblockButton';
 import { showTab, useAppNavigation } from '../../utils/navigation/routes';
 import type { Ad } from '../../utils/rules/views';
 import { AdLayout } from './AdLayout';
@@ -12,6 +13,13 @@ export function BuyerView({ ad }: { ad: Ad }): ReactNode {
   const { buttons, sheet } = useMakeOffer(ad, showSent);
   const ask = <AskButton adId={ad.id} />;
 
+  if (ad.isSellerBlocked) {
+    return (
+      <AdLayout ad={ad} note="You have blocked this seller, so you cannot make an offer or write">
+        <UnblockButton grow id={ad.sellerId} name={ad.sellerName} />
+      </AdLayout>
+    );
+  }
   if (ad.myOfferStatus) {
     return (
       <AdLayout

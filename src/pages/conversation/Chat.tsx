@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ErrorState } from '../../components/EmptyState';
 import { BottomBar, Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
+import { UnblockButton } from '../../components/safety/UnblockButton';
 import { Spinner } from '../../components/Spinner';
 import { useIsKeyboardUp } from '../../utils/device/keyboard';
 import type { Conversation } from '../../utils/rules/conversationViews';
@@ -22,7 +23,7 @@ import { useThread } from './useThread';
 export function Chat({ conversation, memberId }: { conversation: Conversation; memberId: string }): ReactNode {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const { id, ad, offers, closedBecause } = conversation;
+  const { id, ad, offers, closedBecause, otherId, otherName, isOtherBlocked } = conversation;
   const seat = seatOf(memberId, id);
   const { thread, error, reload } = useThread(id);
   const unsent = useAppSelector(state => state.outbox.unsent);
@@ -72,6 +73,7 @@ export function Chat({ conversation, memberId }: { conversation: Conversation; m
         ) : (
           <Composer seat={seat} onSend={send} onFocusChange={setComposing} />
         )}
+        {otherId && isOtherBlocked && <UnblockButton id={otherId} name={otherName} />}
       </BottomBar>
     </>
   );

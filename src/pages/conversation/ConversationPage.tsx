@@ -2,13 +2,14 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import { type ReactNode, useEffect } from 'react';
 import { MemberGate } from '../../components/account/MemberGate';
 import { Button } from '../../components/Button';
-import { EmptyState, ErrorState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/EmptyState';
 import { MemberLink } from '../../components/MemberLink';
+import { NotLoaded } from '../../components/NotLoaded';
+import { ReportAndBlock } from '../../components/safety/ReportAndBlock';
 import { Screen } from '../../components/Screen';
-import { Spinner } from '../../components/Spinner';
 import { TopNavigation } from '../../components/TabBar';
 import { useConversationQuery } from '../../utils/api/conversations';
-import { apiError } from '../../utils/api/http';
+import { isGone } from '../../utils/api/http';
 import { LIVE } from '../../utils/api/offers';
 import { showTab, type StackParams } from '../../utils/navigation/routes';
 import { useUser } from '../../utils/state/store';
@@ -21,33 +22,36 @@ export function ConversationPage({ route, navigation }: StackScreenProps<StackPa
   const { id } = route.params;
   const user = useUser();
   const { currentData, error, refetch } = useConversationQuery(id, { ...(useIsInView() && FRESH), skip: !user });
-  const isGone = apiError(error).status === 404;
-  const conversation = isGone || !user ? undefined : currentData;
+  const conversation = isGone(error) || !user ? undefined : currentData;
   const title = conversation ? `Messages with ${conversation.otherName}` : 'Messages';
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   const other = conversation && (
     <MemberLink id={conversation.otherId} name={conversation.otherName} standing={conversation.otherStanding} />
   );
+  const actions = conversation?.otherId && (
+    <ReportAndBlock
+      subject={{ kind: 'conversation', id: conversation.id }}
+      other={{ id: conversation.otherId, name: conversation.otherName, isBlocked: conversation.isOtherBlocked }}
+    />
+  );
   return (
     <>
       <TopNavigation />
-      <Screen leave="back" width="form" title="Messages" heading={other}>
+      <Screen leave="back" width="form" title="Messages" heading={other} trailing={actions}>
         <MemberGate signInTitle="Sign in to read your messages">
           {({ id: memberId }) =>
             conversation ? (
               <Chat key={conversation.id} conversation={conversation} memberId={memberId} />
-            ) : isGone ? (
-              <EmptyState icon="slash" message="This conversation does not exist, or belongs to another account">
-                <Button
-                  label="Show your messages"
-                  onPress={() => showTab(navigation, { screen: 'Offers', params: { box: 'messages' } })}
-                />
-              </EmptyState>
-            ) : error ? (
-              <ErrorState error={error} onRetry={refetch} />
             ) : (
-              <Spinner />
+              <NotLoaded error={error} onRetry={refetch}>
+                <EmptyState icon="slash" message="This conversation does not exist, or belongs to another account">
+                  <Button
+                    label="Show your messages"
+                    onPress={() => showTab(navigation, { screen: 'Offers', params: { box: 'messages' } })}
+                  />
+                </EmptyState>
+              </NotLoaded>
             )
           }
         </MemberGate>

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { CardGrid } from '../../components/CardGrid';
 import { EmptyState } from '../../components/EmptyState';
 import { Stack } from '../../components/Layout';
+import { UnblockButton } from '../../components/safety/UnblockButton';
 import { Heading } from '../../components/Text';
 import { useMemberAdsInfiniteQuery, useMemberRatingsInfiniteQuery } from '../../utils/api/members';
 import { showTab, useAppNavigation } from '../../utils/navigation/routes';
@@ -46,13 +47,19 @@ export function MemberContent({ member, refetchMember }: Props): ReactNode {
           </Stack>
         }
         empty={
-          <EmptyState icon="tag" message={`${isMine ? 'You have' : `${displayName} has`} nothing on sale right now`}>
-            {isMine ? (
-              <Button look="secondary" label="Sell a game" onPress={() => navigation.navigate('Wizard')} />
-            ) : (
-              <Button look="secondary" label="Browse ads" onPress={() => showTab(navigation, { screen: 'Browse' })} />
-            )}
-          </EmptyState>
+          member.isBlocked ? (
+            <EmptyState icon="slash" message={`You have blocked ${displayName}, so their ads are not shown`}>
+              <UnblockButton id={id} name={displayName} />
+            </EmptyState>
+          ) : (
+            <EmptyState icon="tag" message={`${isMine ? 'You have' : `${displayName} has`} nothing on sale right now`}>
+              {isMine ? (
+                <Button look="secondary" label="Sell a game" onPress={() => navigation.navigate('Wizard')} />
+              ) : (
+                <Button look="secondary" label="Browse ads" onPress={() => showTab(navigation, { screen: 'Browse' })} />
+              )}
+            </EmptyState>
+          )
         }
       />
       {/* Outside the grid, since a list within a list does not scroll by itself. */}

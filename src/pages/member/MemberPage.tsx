@@ -1,11 +1,12 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import { type ReactNode, useEffect } from 'react';
 import { Button, IconButton } from '../../components/Button';
-import { EmptyState, ErrorState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/EmptyState';
+import { NotLoaded } from '../../components/NotLoaded';
+import { ReportAndBlock } from '../../components/safety/ReportAndBlock';
 import { Screen } from '../../components/Screen';
-import { Spinner } from '../../components/Spinner';
 import { TopNavigation } from '../../components/TabBar';
-import { apiError } from '../../utils/api/http';
+import { isGone } from '../../utils/api/http';
 import { useMemberQuery } from '../../utils/api/members';
 import { sharePage } from '../../utils/device/sharePage';
 import { showTab, type StackParams } from '../../utils/navigation/routes';
@@ -15,28 +16,31 @@ import { MemberContent } from './MemberContent';
 export function MemberPage({ route, navigation }: StackScreenProps<StackParams, 'Member'>): ReactNode {
   const { id } = route.params;
   const { currentData, error, refetch } = useMemberQuery(id, { refetchOnFocus: true, refetchOnMountOrArgChange: true });
-  const isGone = apiError(error).status === 404;
-  const member = isGone ? undefined : currentData;
+  const member = isGone(error) ? undefined : currentData;
   const title = member?.displayName ?? 'Member';
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
-  const share = member?.isPublic && (
-    <IconButton label="Share" icon="share-2" onPress={() => sharePage(title, memberPath(member.id))} />
+  const actions = member?.isPublic && (
+    <>
+      <ReportAndBlock
+        subject={{ kind: 'member', id: member.id }}
+        other={{ id: member.id, name: member.displayName, isBlocked: member.isBlocked }}
+      />
+      <IconButton label="Share" icon="share-2" onPress={() => sharePage(title, memberPath(member.id))} />
+    </>
   );
   return (
     <>
       <TopNavigation />
-      <Screen leave="back" trailing={share}>
+      <Screen leave="back" trailing={actions}>
         {member ? (
           <MemberContent key={member.id} member={member} refetchMember={refetch} />
-        ) : isGone ? (
-          <EmptyState icon="user-x" message="There is no member at this address">
-            <Button label="Browse ads" onPress={() => showTab(navigation, { screen: 'Browse' })} />
-          </EmptyState>
-        ) : error ? (
-          <ErrorState error={error} onRetry={refetch} />
         ) : (
-          <Spinner />
+          <NotLoaded error={error} onRetry={refetch}>
+            <EmptyState icon="user-x" message="There is no member at this address">
+              <Button label="Browse ads" onPress={() => showTab(navigation, { screen: 'Browse' })} />
+            </EmptyState>
+          </NotLoaded>
         )}
       </Screen>
     </>

@@ -9,7 +9,7 @@ import { GameRow } from '../../components/GameRow';
 import { Screen } from '../../components/Screen';
 import { Spinner } from '../../components/Spinner';
 import { TopNavigation } from '../../components/TabBar';
-import { apiError } from '../../utils/api/http';
+import { isGone } from '../../utils/api/http';
 import { useWishAdsInfiniteQuery, useWishQuery } from '../../utils/api/wishlist';
 import { termsText } from '../../utils/format/wish';
 import { showTab, type StackParams, useAppNavigation } from '../../utils/navigation/routes';
@@ -41,7 +41,7 @@ function MatchingAds({ id, user }: { id: string; user: User }): ReactNode {
   const [isEditing, setEditing] = useState(false);
   const edit = (): void => setEditing(true);
 
-  if ([error, ads.error].some(each => apiError(each).status === 404)) {
+  if ([error, ads.error].some(isGone)) {
     return (
       <EmptyState icon="slash" message="This game is not on your wishlist">
         <Button label="Show your wishlist" onPress={() => showTab(navigation, { screen: 'Wishlist' })} />

@@ -4,7 +4,7 @@ import { EmptyState, ErrorState } from '../../components/EmptyState';
 import { Spinner } from '../../components/Spinner';
 import { useAdQuery } from '../../utils/api/ads';
 import { useCurrentGames } from '../../utils/api/currentGames';
-import { apiError } from '../../utils/api/http';
+import { isGone } from '../../utils/api/http';
 import { showTab, useAppNavigation } from '../../utils/navigation/routes';
 import { isOpen } from '../../utils/rules/adStates';
 import type { User } from '../../utils/rules/views';
@@ -36,7 +36,7 @@ export function EditAd({ user, adId, draftId }: { user: User; adId: string; draf
     if (wasPublished) navigation.popTo('Ad', { id: adId });
   }
 
-  const status = apiError(error).status === 404 ? 'deleted' : ad?.own && ad.status;
+  const status = isGone(error) ? 'deleted' : ad?.own && ad.status;
   if (status && !isOpen(status)) {
     const leave = (): void => {
       dispatch(draftDiscarded(draftId));

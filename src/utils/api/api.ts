@@ -3,7 +3,7 @@ import type { Page } from '../rules/paging';
 import type { Meta } from '../rules/views';
 import { type Answer, type ApiError, type ApiRequest, send } from './http';
 
-export const TAGS = ['Search', 'Ad', 'MyAds', 'Offers', 'Wishlist', 'Conversations'] as const;
+export const TAGS = ['Search', 'Ad', 'MyAds', 'Offers', 'Wishlist', 'Conversations', 'Blocks'] as const;
 
 const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError, object, Answer> = send;
 

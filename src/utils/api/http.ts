@@ -83,6 +83,10 @@ export function apiError(error: unknown): ApiError {
   return { status: 0, message: 'Something went wrong. Try again', fields: {}, ...(error as Partial<ApiError>) };
 }
 
+export function isGone(error: unknown): boolean {
+  return apiError(error).status === 404;
+}
+
 /** The server gives its own pictures as paths, and the catalogue's as whole addresses. */
 export function pictureUrl(url: string): string {
   return url.startsWith('/') ? serverUrl + url : url;

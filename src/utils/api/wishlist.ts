@@ -3,7 +3,7 @@ import type { PlatformId } from '../rules/platforms';
 import type { Card } from '../rules/views';
 import type { Alert, WishlistItem } from '../rules/wishViews';
 import { api, BY_CURSOR, type PageParam, PRIVATE } from './api';
-import { apiError } from './http';
+import { isGone } from './http';
 
 export interface WishTerms {
   platformId?: PlatformId | null;
@@ -57,7 +57,7 @@ export const wishlistApi = api.injectEndpoints({
       // An item that is gone already is as the member wants it.
       async queryFn(id, _store, _options, send) {
         const { error } = await send({ method: 'DELETE', path: pathOf(id) });
-        return error && apiError(error).status !== 404 ? { error } : { data: null };
+        return error && !isGone(error) ? { error } : { data: null };
       },
       invalidatesTags: ['Wishlist'],
     }),

@@ -2,6 +2,7 @@ import { combineSlices, configureStore, type Unsubscribe } from '@reduxjs/toolki
 import { useDispatch, useSelector } from 'react-redux';
 import { api } from '../api/api';
 import { dropGoneAds } from '../api/dropGoneAds';
+import { followBlocks } from '../api/followBlocks';
 import type { User } from '../rules/views';
 import { browse } from './browse';
 import { connection } from './connection';
@@ -19,7 +20,8 @@ export function createStore(preloadedState: Partial<RootState>) {
   return configureStore({
     reducer,
     preloadedState,
-    middleware: defaults => defaults(DEV_CHECKS).prepend(dropGoneAds.middleware).concat(api.middleware),
+    middleware: defaults =>
+      defaults(DEV_CHECKS).prepend(dropGoneAds.middleware, followBlocks.middleware).concat(api.middleware),
   });
 }
 

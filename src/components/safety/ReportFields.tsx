@@ -1,0 +1,98 @@
+import { type ReactNode, useState } from 'react';
+import { apiError } from '../../utils/api/http';
+import { useSendReportMutation } from '../../utils/api/safety';
+import { type FieldErrors, fieldErrors } from '../../utils/rules/fields';
+import { LIMITS } from '../../utils/rules/limits';
+import { reportInput } from '../../utils/rules/moderationInput';
+import {
+  REPORT_REASON_IDS,
+  REPORT_REASONS,
+  type ReportKind,
+  type ReportReason,
+} from '../../utils/rules/moderationTerms';
+import type { Receipt } from '../../utils/rules/moderationViews';
+import { useUser } from '../../utils/state/store';
+import { useSubmit } from '../../utils/state/useSubmit';
+import { Button } from '../Button';
+import { ChooseOne } from '../Chips';
+import { TextField } from '../Field';
+import { BottomBar, FormScroll } from '../Layout';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
+
+export interface ReportSubject {
+  kind: ReportKind;
+  id: string;
+}
+
+export type ReportForm = { reason: ReportReason | null; note: string; email: string };
+export const EMPTY_REPORT: ReportForm = { reason: null, note: '', email: '' };
+
+interface Props {
+  subject: ReportSubject;
+  form: ReportForm;
+  onChange: (form: ReportForm) => void;
+  onSent: (receipt: Receipt) => void;
+}
+
+export function ReportFields({ subject: { kind, id }, form, onChange, onSent }: Props): ReactNode {
+  const [sendReport] = useSendReportMutation();
+  const { busy, errors, failure, submit } = useSubmit(form);
+  // To the server, a member whose session has ended is a visitor.
+  const [wasAskedForEmail, setAskedForEmail] = useState(false);
+  const needsEmail = !useUser() || wasAskedForEmail;
+
+  async function send(): Promise<FieldErrors | void> {
+    const body = { ...form, [`${kind}Id`]: id, email: needsEmail ? form.email : undefined };
+    const checked = reportInput.safeParse(body);
+    if (checked.error) return fieldErrors(checked.error);
+    const { data: receipt, error } = await sendReport(body);
+    if (receipt) return onSent(receipt);
+    if (apiError(error).fields.email) setAskedForEmail(true);
+    throw error;
+  }
+
+  return (
+    <>
+      <FormScroll>
+        <ChooseOne
+          label="What is wrong?"
+          options={REPORT_REASON_IDS.filter(reason => reason !== 'wrong_game' || kind === 'ad')}
+          nameOf={reason => REPORT_REASONS[reason]}
+          value={form.reason}
+          error={errors.reason}
+          onChange={reason => onChange({ ...form, reason })}
+        />
+        <TextField
+          multiline
+          label="What should we know? (optional)"
+          maxLength={LIMITS.reportNoteLength}
+          value={form.note}
+          error={errors.note}
+          onChangeText={note => onChange({ ...form, note })}
+        />
+        {needsEmail && (
+          <TextField
+            label="Your e-mail address"
+            hint="For the receipt and the decision"
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            value={form.email}
+            error={errors.email}
+            onChangeText={email => onChange({ ...form, email })}
+          />
+        )}
+        <Text size="small" tone="muted">
+          {kind === 'conversation' ? 'A moderator will read this conversation.' : 'A moderator will look at it.'} The
+          member is not told who reported them.
+        </Text>
+      </FormScroll>
+      <BottomBar>
+        <Notice isError>{failure}</Notice>
+        <Button label="Send report" busy={busy} onPress={() => submit(send)} />
+      </BottomBar>
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
+import type { Block } from '../rules/memberViews';
+import type { Page } from '../rules/paging';
+import { pageCached } from '../state/browse';
+import { sessionLoaded, type SessionState, signedIn, signedOut } from '../state/session';
+import { api } from './api';
+import { send } from './http';
+import { safetyApi } from './safety';
+
+/** Keeps Browse true to the blocks of whoever is signed in. */
+export const followBlocks = createListenerMiddleware<{ session: SessionState }>();
+
+// A card does not name its seller, so the whole kept page goes. The next search brings a new one.
+followBlocks.startListening({
+  matcher: safetyApi.endpoints.block.matchFulfilled,
+  effect: (_action, { dispatch }) => void dispatch(pageCached([])),
+});
+
+// A new search loses the reader's place, so a member without blocks is spared it.
+followBlocks.startListening({
+  matcher: isAnyOf(signedIn, sessionLoaded),
+  async effect(_action, store) {
+    if (!store.getState().session.token) return;
+    const { data } = await send({ path: '/me/blocks' }, store);
+    if ((data as Page<Block> | undefined)?.items.length === 0) return;
+    if (data) store.dispatch(pageCached([]));
+    store.dispatch(api.util.invalidateTags(['Search']));
+  },
+});
+
+followBlocks.startListening({
+  actionCreator: signedOut,
+  effect: (_action, { dispatch }) => void dispatch(api.util.invalidateTags(['Search'])),
+});
