@@ -1,14 +1,17 @@
 import fc from 'fast-check';
 import { haversine, kmBetween, toPoint } from '../../../src/utils/rules/distance';
+import { PAGE_SIZE } from '../../../src/utils/rules/paging';
 import { METHOD_IDS, POSTED_IDS, POSTED_WITHIN, SORTS } from '../../../src/utils/rules/searchTerms';
 import { seedAds } from '../../demo/seed';
 import { wordsOf } from '../../infra/text/words';
+import { signUp } from '../../testing/client';
 import { marketForEachTest } from '../../testing/eachTest';
 import { updateAd } from '../ads/store';
 import { importPostcodes } from '../places/merge';
 
 const market = marketForEachTest();
 const ADS = 1_200;
+const MOST_BLOCKED = 12;
 const sometimes = value => fc.option(value, { nil: undefined, freq: 2 });
 const position = fc.record({
   lat: fc.integer({ min: 5100, max: 5350 }).map(n => n / 100),
@@ -52,6 +55,9 @@ const edit = fc.tuple(
     edition: fc.constantFrom(null, 'Deluxe'),
   }),
 );
+
+/** Null for a visitor. Otherwise, of every four sellers, those whom the member has blocked. */
+const blockedQuarters = fc.option(fc.subarray([0, 1, 2, 3]), { freq: 2 });
 
 /** The spec's rules, applied to every row with no index. */
 function expectedIds(
@@ -97,10 +103,21 @@ test('any filters, paged to the end between random edits, give what a full scan 
   // In two goes, so that ids and dates are out of step.
   await seedAds(context, ADS / 2);
   await seedAds(context, ADS / 2);
-  let longest = 0;
+  const member = await signUp(market, 'Ana');
+  const sellers = await context.db.selectFrom('ads').select('sellerId').distinct().orderBy('sellerId').execute();
+  const blocked = new Set();
+  async function setBlocks(quarters) {
+    for (const [index, { sellerId }] of sellers.slice(0, MOST_BLOCKED).entries()) {
+      const isWanted = quarters.includes(index % 4);
+      if (isWanted !== blocked.has(sellerId)) await member.ok(isWanted ? 'PUT' : 'DELETE', `/me/blocks/${sellerId}`);
+      blocked[isWanted ? 'add' : 'delete'](sellerId);
+    }
+  }
+  let [longest, mostLeftOut] = [0, 0];
 
   await fc.assert(
-    fc.asyncProperty(query, fc.array(edit, { maxLength: 4 }), async (wanted, edits) => {
+    fc.asyncProperty(query, fc.array(edit, { maxLength: 4 }), blockedQuarters, async (wanted, edits, quarters) => {
+      if (quarters) await setBlocks(quarters);
       for (const [id, changes] of edits) await updateAd(context, id, changes);
       const ads = await context.db
         .selectFrom('ads')
@@ -115,11 +132,14 @@ test('any filters, paged to the end between random edits, give what a full scan 
 
       const cards = [];
       for (let cursor = ''; cursor !== null;) {
-        const page = await visitor.get(`/ads/search?${params}&cursor=${cursor}`);
+        const page = await (quarters ? member : visitor).get(`/ads/search?${params}&cursor=${cursor}`);
+        if (page.nextCursor) expect(page.items).toHaveLength(PAGE_SIZE);
         cards.push(...page.items);
         cursor = page.nextCursor;
       }
-      expect(cards.map(card => Number(card.id))).toEqual(expectedIds(ads, wanted));
+      const shown = ads.filter(ad => !quarters || !blocked.has(ad.sellerId));
+      expect(cards.map(card => Number(card.id))).toEqual(expectedIds(shown, wanted));
+      mostLeftOut = Math.max(mostLeftOut, expectedIds(ads, wanted).length - cards.length);
       const byId = new Map(
         ads.map(ad => [String(ad.id), [ad.title, ad.price && ad.price / 100, kmBetween(toPoint(viewer), toPoint(ad))]]),
       );
@@ -131,4 +151,5 @@ test('any filters, paged to the end between random edits, give what a full scan 
     { seed: 11, numRuns: 300, endOnFailure: true },
   );
   expect(longest).toBeGreaterThan(500);
+  expect(mostLeftOut).toBeGreaterThan(PAGE_SIZE);
 });
