@@ -14,6 +14,8 @@ import { ratingRoutes } from './features/deals/ratings/routes';
 import { offerRoutes } from './features/deals/routes';
 import { memberRoutes } from './features/members/routes';
 import { callerOfToken } from './features/members/sessions';
+import { gameQueueRoutes } from './features/moderation/games/routes';
+import { takedownRoutes } from './features/moderation/takedowns/routes';
 import { ownBanner } from './features/pages/ownBanner';
 import { sendPage, serveWebApp } from './features/pages/webApp';
 import { photoRoutes } from './features/photos/routes';
@@ -89,6 +91,7 @@ export async function buildApp(
   catalogueRoutes(api, context);
   adRoutes(api, context);
   adChangeRoutes(api, context);
+  takedownRoutes(api, context);
   offerRoutes(api, context);
   conversationRoutes(api, context);
   wishlistRoutes(api, context);
@@ -96,6 +99,7 @@ export async function buildApp(
   ratingRoutes(api, context);
   memberPageRoutes(api, context);
   blockRoutes(api, context);
+  gameQueueRoutes(api, context);
   privacyRoutes(api, context);
   await searchRoutes(api, context);
   await photoRoutes(api, context);

@@ -1,6 +1,7 @@
 import { keepSamplesFresh } from './demo/refreshSamples';
 import { expireAds } from './features/ads/expireAds';
 import { expiryMail } from './features/ads/expiryMail';
+import { clearHiddenAds } from './features/ads/hiding';
 import { requestMail } from './features/catalogue/requestMail';
 import { endOffersBetween } from './features/deals/blocks/endOffersBetween';
 import { declineOffers } from './features/deals/declineOffers';
@@ -10,7 +11,12 @@ import { offerMail, writtenOfferMail } from './features/deals/offerMail';
 import { renewAds } from './features/deals/renewAds';
 import { clearExpiredSignIns } from './features/members/clearExpiredSignIns';
 import { signInMail } from './features/members/signInMail';
+import { clearRejectedGame } from './features/moderation/games/clearRejectedGame';
+import { closeRequests } from './features/moderation/games/closeRequests';
+import { forgetOldSuspensions } from './features/members/suspension';
 import { followJoinedGame } from './features/moderation/joinGames';
+import { decisionMail } from './features/moderation/takedowns/decisionMail';
+import { enforceSuspension, liftSuspension } from './features/moderation/takedowns/members';
 import { erasePhotoFiles } from './features/photos/files';
 import { clearUnattachedPhotos } from './features/photos/store';
 import { eraseMember } from './features/privacy/deleteAccount';
@@ -30,6 +36,11 @@ export const JOBS: Job<unknown>[] = [
   requestMail,
   expireAds,
   expiryMail,
+  decisionMail,
+  enforceSuspension,
+  liftSuspension,
+  forgetOldSuspensions,
+  clearHiddenAds,
   renewAds,
   moveAdsToPlace,
   offerMail,
@@ -39,6 +50,8 @@ export const JOBS: Job<unknown>[] = [
   messageMail,
   messageMailTimer,
   followJoinedGame,
+  closeRequests,
+  clearRejectedGame,
   matchAd,
   alertMail,
   digestMail,

@@ -12,6 +12,7 @@ import { deleteReceivedRatings, eraseRatingTexts } from '../deals/ratings/forget
 import { forgetBlocks } from '../members/blocks';
 import { readProfile } from '../members/profile';
 import { forgetSignIns } from '../members/signIn';
+import { keepSuspension } from '../members/suspension';
 import { deletePhotos } from '../photos/store';
 import { forgetWishlist } from '../wishlist/wishes';
 import { eraseUnusedTitles } from './eraseTitles';
@@ -76,9 +77,11 @@ export function deleteAccount(outer: Context, memberId: number): Promise<void> {
         placeId: null,
         emailAlerts: null,
         unsubscribeToken: null,
+        isModerator: 0,
       })
       .where('id', '=', memberId)
       .execute();
+    await keepSuspension(context, memberId);
     await forgetSignIns(context, memberId, email);
     await workInSteps(context, eraseMember, { memberId, tag: mailTag(email), stage: 'ads', afterId: 0 });
   });
