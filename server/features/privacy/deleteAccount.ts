@@ -14,6 +14,7 @@ import { readProfile } from '../members/profile';
 import { forgetSignIns } from '../members/signIn';
 import { keepSuspension } from '../members/suspension';
 import { deletePhotos } from '../photos/store';
+import { forgetReporter, forgetVisitor } from '../reports/erase';
 import { forgetWishlist } from '../wishlist/wishes';
 import { eraseUnusedTitles } from './eraseTitles';
 import { queueTraceErasure } from './traces';
@@ -41,6 +42,7 @@ const STAGES = {
     (await deletePhotos(context, photo => photo('ownerId', '=', memberId))) ? 0 : null,
   wishlist: async (context, memberId) => ((await forgetWishlist(context, memberId)) ? 0 : null),
   blocks: async (context, memberId) => ((await forgetBlocks(context, memberId)) ? 0 : null),
+  reports: async (context, memberId) => ((await forgetReporter(context, memberId)) ? 0 : null),
   ratingsGiven: eraseRatingTexts,
   ratingsReceived: deleteReceivedRatings,
   requests: async (context, memberId) => ((await forgetRequests(context, memberId)) ? 0 : null),
@@ -83,6 +85,7 @@ export function deleteAccount(outer: Context, memberId: number): Promise<void> {
       .execute();
     await keepSuspension(context, memberId);
     await forgetSignIns(context, memberId, email);
+    await forgetVisitor(context, email);
     await workInSteps(context, eraseMember, { memberId, tag: mailTag(email), stage: 'ads', afterId: 0 });
   });
 }

@@ -59,9 +59,10 @@ describe('the list', () => {
     expect(await storedBlocks()).toEqual([]);
   });
 
-  test('a suspended member can block and unblock', async () => {
+  test('a suspended member can block and unblock, and be blocked', async () => {
     await market.context.db.updateTable('users').set({ suspendedAt: 1 }).where('id', '=', idOf(ana)).execute();
     for (const method of ['PUT', 'DELETE']) expect((await ana.call(method, pathOf(ben))).status).toBe(204);
+    expect((await ben.call('PUT', pathOf(ana))).status).toBe(204);
   });
 
   test('it is paged and has a limit, at which a repeat still succeeds', async () => {

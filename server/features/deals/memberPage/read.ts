@@ -7,34 +7,26 @@ import { byId, PAGE_PROBE, splitPage } from '../../../infra/db/paging';
 import { notFound } from '../../../infra/errors';
 import { selectCards, toCardFrom } from '../../ads/cards';
 import { hasBlocked } from '../../members/blocks';
+import { hasPublicPage } from '../../members/publicPage';
 import { toStanding } from '../../members/standing';
 
-/**
- * Ids can be counted through, so a page is public only once its member has shown their name to someone: in an ad, an
- * offer or a message. To anyone else, a member who only keeps a wishlist looks like one who never existed.
- */
 export async function readMember({ db }: Context, id: number, viewerId: number): Promise<Member> {
   const row = await db
     .selectFrom('users')
     .leftJoin('places', 'places.id', 'users.placeId')
-    .select(['displayName', 'town', 'createdAt', 'deals', 'goodRatings', 'badRatings'])
-    .select(({ or, exists }) =>
-      or([
-        exists(db.selectFrom('ads').select('id').where('sellerId', '=', id)),
-        exists(db.selectFrom('offers').select('id').where('buyerId', '=', id)),
-        exists(db.selectFrom('conversations').select('id').where('buyerId', '=', id).where('lastMessageId', '>', 0)),
-      ]).as('isPublic'),
-    )
+    .select(['displayName', 'town', 'createdAt', 'deals', 'goodRatings', 'badRatings', 'suspendedAt'])
+    .select(hasPublicPage(db, id).as('isPublic'))
     .select(hasBlocked(viewerId, id).as('isBlocked'))
     .where('users.id', '=', id)
     .executeTakeFirst();
-  if (!row?.displayName || !(row.isPublic || id === viewerId)) throw notFound('member');
+  const isPublic = Boolean(row?.isPublic) && row?.suspendedAt === null;
+  if (!row?.displayName || !(isPublic || id === viewerId)) throw notFound('member');
   return {
     id: String(id),
     displayName: row.displayName,
     town: row.town,
     createdAt: new Date(row.createdAt).toISOString(),
-    isPublic: Boolean(row.isPublic),
+    isPublic,
     isBlocked: Boolean(row.isBlocked),
     ...toStanding(row.deals, row.goodRatings, row.badRatings),
   };

@@ -32,13 +32,21 @@ export async function findSide({ db }: Context, conversationId: number, memberId
 /** Why no message can be sent, or null. A pause, a sale or a deletion closes nothing: a handover may be ahead. */
 export async function closedBecause(context: Context, { adId, memberId, otherId }: Side): Promise<string | null> {
   const { db } = context;
-  const { hiddenAt, email } = await db
+  const { hiddenAt, email, suspendedId } = await db
     .selectNoFrom([
       db.selectFrom('ads').select('hiddenAt').where('id', '=', adId).as('hiddenAt'),
       db.selectFrom('users').select('email').where('id', '=', otherId).as('email'),
+      db
+        .selectFrom('users')
+        .select('id')
+        .where('id', 'in', [memberId, otherId])
+        .where('suspendedAt', 'is not', null)
+        .limit(1)
+        .as('suspendedId'),
     ])
     .executeTakeFirstOrThrow();
   if (email === null) return 'This member has deleted their account';
+  if (suspendedId !== null) return suspendedId === memberId ? 'Your account is suspended' : 'This member is suspended';
   if (hiddenAt !== null) return 'This ad was taken down by the marketplace';
   return blockObstacle(context, memberId, otherId, 'This conversation is closed');
 }
