@@ -13,7 +13,9 @@ import { ratingRoutes } from './features/deals/ratings/routes';
 import { offerRoutes } from './features/deals/routes';
 import { memberRoutes } from './features/members/routes';
 import { callerOfToken } from './features/members/sessions';
+import { gameQueueRoutes } from './features/moderation/games/routes';
 import { queueRoutes } from './features/moderation/queue/routes';
+import { takedownRoutes } from './features/moderation/takedowns/routes';
 import { ownBanner } from './features/pages/ownBanner';
 import { sendPage, serveWebApp } from './features/pages/webApp';
 import { photoRoutes } from './features/photos/routes';
@@ -90,6 +92,7 @@ export async function buildApp(
   catalogueRoutes(api, context);
   adRoutes(api, context);
   adChangeRoutes(api, context);
+  takedownRoutes(api, context);
   offerRoutes(api, context);
   conversationRoutes(api, context);
   wishlistRoutes(api, context);
@@ -98,6 +101,7 @@ export async function buildApp(
   reportRoutes(api, context);
   queueRoutes(api, context);
   memberPageRoutes(api, context);
+  gameQueueRoutes(api, context);
   privacyRoutes(api, context);
   await searchRoutes(api, context);
   await photoRoutes(api, context);
