@@ -3,6 +3,7 @@ import { expireAds } from './features/ads/expireAds';
 import { expiryMail } from './features/ads/expiryMail';
 import { clearHiddenAds } from './features/ads/hiding';
 import { requestMail } from './features/catalogue/requestMail';
+import { endOffersBetween } from './features/deals/blocks/endOffersBetween';
 import { declineOffers } from './features/deals/declineOffers';
 import { moveAdsToPlace } from './features/deals/followSeller';
 import { messageMail, messageMailTimer } from './features/deals/messages/messageMail';
@@ -48,6 +49,7 @@ export const JOBS: Job<unknown>[] = [
   offerMail,
   writtenOfferMail,
   declineOffers,
+  endOffersBetween,
   messageMail,
   messageMailTimer,
   followJoinedGame,

@@ -4,6 +4,7 @@ import { useUser } from '../../utils/state/store';
 import { FormScroll } from '../Layout';
 import { Heading } from '../Text';
 import { ProfileForm } from './ProfileForm';
+import { Suspension } from './Restriction';
 import { SignInForm } from './SignInForm';
 
 interface Props {
@@ -23,6 +24,13 @@ export function MemberGate({ signInTitle, needsProfile, children }: Props): Reac
     return (
       <FormScroll>
         <SignInForm title={signInTitle} />
+      </FormScroll>
+    );
+  // What needs a profile is what others see, and a suspended member can only read.
+  if (needsProfile && user.suspension)
+    return (
+      <FormScroll>
+        <Suspension {...user.suspension} />
       </FormScroll>
     );
   if (needsProfile && !hasProfile(user)) {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LegalLinks } from '../../components/account/LegalLinks';
+import { Suspension } from '../../components/account/Restriction';
 import { SignInForm } from '../../components/account/SignInForm';
 import { Badge } from '../../components/Badge';
 import { FormScroll, Stack } from '../../components/Layout';
@@ -11,6 +12,7 @@ import { Heading, Text } from '../../components/Text';
 import { useUser } from '../../utils/state/store';
 import { SPACE } from '../../utils/theme/tokens';
 import { AlertsSwitch } from './AlertsSwitch';
+import { BlockedMembers } from './BlockedMembers';
 import { Credits } from './Credits';
 import { DownloadData } from './DownloadData';
 import { LeaveButtons } from './LeaveButtons';
@@ -40,8 +42,9 @@ export function AccountPage(): ReactNode {
                 <Text tone="muted">Signed in as {user.email}</Text>
                 {user.displayName !== null && <MemberLink id={user.id} name="Your member page" />}
               </Stack>
-              <Profile key={user.id} user={user} />
+              {user.suspension ? <Suspension {...user.suspension} /> : <Profile key={user.id} user={user} />}
               <AlertsSwitch user={user} />
+              <BlockedMembers />
               <Stack gap="s">
                 <DownloadData />
                 <LeaveButtons user={user} />

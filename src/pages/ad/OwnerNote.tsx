@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Restriction } from '../../components/account/Restriction';
 import { Icon } from '../../components/Icon';
 import { Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
@@ -46,6 +47,12 @@ export function OwnerNote({ ad: { id, status, own } }: { ad: Ad }): ReactNode {
       <Icon name="chevron-right" tone="accent" />
     </Touchable>
   );
+}
+
+/** Apart from the note, since a reason can be too long for the bar that holds it. */
+export function TakedownReason({ ad: { own } }: { ad: Ad }): ReactNode {
+  if (own?.isHiddenWithSeller) return <Restriction reason="It is down for as long as your account is suspended." />;
+  return <Restriction reason={own?.hiddenReason ? `Reason: ${own.hiddenReason}` : 'No reason was recorded.'} />;
 }
 
 const styles = StyleSheet.create({

@@ -6,6 +6,7 @@ import type { Context } from '../../../context';
 import { byId, PAGE_PROBE, splitPage } from '../../../infra/db/paging';
 import { notFound } from '../../../infra/errors';
 import { selectCards, toCardFrom } from '../../ads/cards';
+import { hasBlocked } from '../../members/blocks';
 import { hasPublicPage } from '../../members/publicPage';
 import { toStanding } from '../../members/standing';
 
@@ -15,6 +16,7 @@ export async function readMember({ db }: Context, id: number, viewerId: number):
     .leftJoin('places', 'places.id', 'users.placeId')
     .select(['displayName', 'town', 'createdAt', 'deals', 'goodRatings', 'badRatings', 'suspendedAt'])
     .select(hasPublicPage(db, id).as('isPublic'))
+    .select(hasBlocked(viewerId, id).as('isBlocked'))
     .where('users.id', '=', id)
     .executeTakeFirst();
   const isPublic = Boolean(row?.isPublic) && row?.suspendedAt === null;
@@ -25,6 +27,7 @@ export async function readMember({ db }: Context, id: number, viewerId: number):
     town: row.town,
     createdAt: new Date(row.createdAt).toISOString(),
     isPublic,
+    isBlocked: Boolean(row.isBlocked),
     ...toStanding(row.deals, row.goodRatings, row.badRatings),
   };
 }
