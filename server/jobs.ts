@@ -15,7 +15,7 @@ import { clearRejectedGame } from './features/moderation/games/clearRejectedGame
 import { closeRequests } from './features/moderation/games/closeRequests';
 import { forgetOldSuspensions } from './features/members/suspension';
 import { followJoinedGame } from './features/moderation/joinGames';
-import { decisionMail } from './features/moderation/takedowns/decisionMail';
+import { takedownMail } from './features/moderation/takedowns/takedownMail';
 import { enforceSuspension, liftSuspension } from './features/moderation/takedowns/members';
 import { erasePhotoFiles } from './features/photos/files';
 import { clearUnattachedPhotos } from './features/photos/store';
@@ -39,7 +39,7 @@ export const JOBS: Job<unknown>[] = [
   requestMail,
   expireAds,
   expiryMail,
-  decisionMail,
+  takedownMail,
   enforceSuspension,
   liftSuspension,
   forgetOldSuspensions,

@@ -5,7 +5,7 @@ import { endOffersOn } from '../../deals/adChanges';
 import { isSuspended } from '../../members/suspension';
 import { alertWishers } from '../../wishlist/matchAd';
 import type { Ruling } from '../log';
-import { logAndTell } from './decisionMail';
+import { logAndTell } from './takedownMail';
 
 /** Returns false, and does nothing, if the ad was already hidden for itself. */
 export async function hideAd(context: Transaction, adId: number, ruling: Ruling): Promise<boolean> {

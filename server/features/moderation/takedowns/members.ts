@@ -14,7 +14,7 @@ import { digest } from '../../members/sessions';
 import { isSuspended, keepSuspension, NOT_SUSPENDED } from '../../members/suspension';
 import { alertWishers } from '../../wishlist/matchAd';
 import type { Ruling } from '../log';
-import { logAndTell } from './decisionMail';
+import { logAndTell } from './takedownMail';
 
 const WHY_OFFERS_END = 'The marketplace has suspended their account. Send them no money and no game.';
 

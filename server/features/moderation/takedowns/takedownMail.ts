@@ -39,8 +39,8 @@ function statement({ settings, publicUrl }: Context, entryId: number, reason: st
   ];
 }
 
-export const decisionMail = mailJob<{ entryId: number; decision: Decision }>({
-  name: 'decision mail',
+export const takedownMail = mailJob<{ entryId: number; decision: Decision }>({
+  name: 'takedown mail',
   lane: 'mail',
   lifetime: 30 * DAY,
   async compose(context, { entryId, decision }) {
@@ -73,7 +73,7 @@ export async function logAndTell(
   subject: { memberId: number; adId?: number },
 ): Promise<void> {
   const entryId = await logAction(context, decision, ruling, subject);
-  await queueJobs(context, decisionMail, [
+  await queueJobs(context, takedownMail, [
     { payload: { entryId, decision }, sequence: `decisions ${subject.memberId}` },
   ]);
 }
