@@ -80,6 +80,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       .addColumn('createdAt', 'bigint', required),
     index('oneBlockPerPair', 'blocks', ['blockerId', 'blockedId']).unique(),
     index('blocksByBlocked', 'blocks', ['blockedId']),
+    index('offersByPair', 'offers', ['sellerId', 'buyerId', 'id']),
 
     // Requested games
     db.schema.alterTable('games').addColumn('isRejected', 'integer', zero),
