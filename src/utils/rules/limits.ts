@@ -19,6 +19,7 @@ export const LIMITS = {
   wishlistItems: 100,
   blocks: 1_000,
   alertsPerDay: 10,
+  exportsPerHour: 10,
   photosPerAd: 8,
   photoBytes: 10 * 1024 * 1024,
   photoPixels: 64_000_000,

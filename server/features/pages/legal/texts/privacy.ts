@@ -1,5 +1,6 @@
 import { AD_LIFETIME } from '../../../../../src/utils/rules/adStates';
-import { OBJECTION_DAYS } from '../../../../../src/utils/rules/moderationTerms';
+import { LIMITS } from '../../../../../src/utils/rules/limits';
+import { OBJECTION_DAYS, SUSPENSION_KEPT_DAYS } from '../../../../../src/utils/rules/moderationTerms';
 import { PAGE_PATHS } from '../../../../../src/utils/rules/pagePaths';
 import type { Settings } from '../../../../settings';
 import { SESSION_LIFETIME } from '../../../members/sessions';
@@ -47,7 +48,7 @@ The operator has access to the database itself. We use your data to give you the
 keep it free of fraud and abuse. Wishlist alerts are mailed only with your consent, which you can withdraw in Account
 or in any alert.
 
-A new member’s ads are checked automatically for links and phone numbers. The [terms](/terms) describe this and the
+In your first ${LIMITS.newMemberDays} days, your ads are checked automatically for links and phone numbers. The [terms](/terms) describe this and the
 other checks.
 
 ## Your device
@@ -67,14 +68,14 @@ ${otherServices(settings)}
 - A session lasts ${days(SESSION_LIFETIME)}, and a sign-in code ${minutes(CODE_LIFETIME)}. Requests for codes and wrong tries are cleared within hours, with their hash of your network address.
 - An ad pauses after ${days(AD_LIFETIME)}. Deleting it erases its description, place and photos.
 - A photo that is in no ad is erased after ${days(UNATTACHED_LIFETIME)}.
-- A hidden ad’s photos are kept for ${OBJECTION_DAYS} days, so that the decision can be undone.
-- The copy of what was reported is erased ${OBJECTION_DAYS} days after the decision, and not sooner if the ad or the account is deleted.
+- A hidden ad’s photos are kept for ${OBJECTION_DAYS} days, for moderators alone, so that the decision can be undone. A fingerprint of the ad is kept as long, even if you delete it, so that it cannot be posted again.
+- A report’s note, who made it and the copy of what was reported are erased ${OBJECTION_DAYS} days after the decision. Deleting the ad or the account that was reported does not erase the copy sooner.
 - The rest stays until you delete your account.
 
 ## Downloading and deleting your data
 
 In Account, “Download my data” gives you a file of what we store about you. It leaves out what would tell who reported
-or blocked you or which moderator decided, reports that are still open, and sign-in secrets.
+or blocked you or which moderator decided, open reports about you, the copies kept with reports, and sign-in secrets.
 
 “Delete account” erases your addresses, name, place, photos, messages, wishlist, blocks and the text of your ads at
 once. **You do not need the app for this:** sign in at ${accountPage} in any browser. Both work while you are suspended.
@@ -83,8 +84,9 @@ These outlast your account:
 
 - The game, terms and dates of your ads and offers, and whether your ratings were good or bad. They are part of other members’ records, and carry neither your name nor your words.
 - A game title that you added, while another member uses it.
-- Reports and the record of decisions, with the copies of what was reported for the time above.
-- If you are suspended, the reason and a hash of your address, so that signing up again does not lift the suspension.
+- Reports that you made, no longer linked to you, and copies of what was reported, for the time above.
+- The record of moderators’ decisions and their reasons, without your name or address.
+- If you are suspended, the reason and a hash of your address for ${SUSPENSION_KEPT_DAYS} days, so that signing up again does not lift the suspension.
 - Mail that was delivered, and any backups that the operator made earlier.
 
 ## Your rights

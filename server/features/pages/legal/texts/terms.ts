@@ -1,4 +1,5 @@
 import { AD_LIFETIME } from '../../../../../src/utils/rules/adStates';
+import { LIMITS } from '../../../../../src/utils/rules/limits';
 import { OBJECTION_DAYS } from '../../../../../src/utils/rules/moderationTerms';
 import { OFFER_LIFETIME, RATING_DAYS } from '../../../../../src/utils/rules/offerStates';
 import type { Settings } from '../../../../settings';
@@ -54,7 +55,7 @@ Some checks are automatic:
 - A name that poses as the marketplace or holds a link is refused.
 - An exact repeat of a hidden ad is refused.
 - One member’s ads for one game, photos, offers and messages are limited in number.
-- A new member’s ad that holds a link or a phone number goes to the moderators. It stays up unless one of them hides it.
+- In a member’s first ${LIMITS.newMemberDays} days, an ad that holds a link or a phone number goes to the moderators. It stays up unless one of them hides it.
 
 Nothing is hidden, and nobody is suspended, by software alone.
 

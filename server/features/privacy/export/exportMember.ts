@@ -1,0 +1,52 @@
+import { Readable } from 'node:stream';
+import type { Context } from '../../../context';
+import { readProfile } from '../../members/profile';
+import { readable } from './readable';
+import { SAFETY_SECTIONS } from './safetySections';
+import type { Section } from './section';
+import { SIGN_IN_SECTIONS } from './signInSections';
+import { TRADE_SECTIONS } from './tradeSections';
+
+const SECTIONS: Record<string, Section> = { ...TRADE_SECTIONS, ...SAFETY_SECTIONS, ...SIGN_IN_SECTIONS };
+
+const ABOUT =
+  'What Game Classifieds stores about you. Money is in euros, and times are in UTC. Left out are sign-in secrets, ' +
+  'notes of mail that is yet to be sent, open reports about you, the copies kept with reports, and whatever would ' +
+  'tell who reported or blocked you or which moderator decided.';
+
+function readAccount({ db }: Context, memberId: number): Promise<object> {
+  return db
+    .selectFrom('users')
+    .leftJoin('places', 'places.id', 'users.placeId')
+    .select(['users.id', 'email', 'contactEmail', 'displayName', 'placeId', 'country', 'postcode', 'town'])
+    .select(['createdAt', 'emailAlerts', 'deals', 'goodRatings', 'badRatings', 'isSample', 'isModerator'])
+    .select(['suspendedAt', 'suspensionReason', 'termsVersion', 'termsAcceptedAt'])
+    .where('users.id', '=', memberId)
+    .executeTakeFirstOrThrow();
+}
+
+function indented(value: object, depth: number): string {
+  return JSON.stringify(readable(value), null, 2).replaceAll('\n', `\n${'  '.repeat(depth)}`);
+}
+
+async function* jsonText(context: Context, member: Parameters<Section>[1]): AsyncIterable<string> {
+  const head = indented({ about: ABOUT, exportedAt: context.now() }, 0).replace(/\n}$/, '');
+  yield `${head},\n  "profile": ${indented(await readAccount(context, member.id), 1)}`;
+  for (const [name, section] of Object.entries(SECTIONS)) {
+    yield `,\n  "${name}": [`;
+    let count = 0;
+    for await (const rows of section(context, member))
+      if (rows.length > 0) yield rows.map(row => `${count++ > 0 ? ',' : ''}\n    ${indented(row, 2)}`).join('');
+    yield count > 0 ? '\n  ]' : ']';
+  }
+  yield '\n}\n';
+}
+
+/**
+ * One JSON object, read from the database only as fast as the client takes it. It holds no transaction, so a slow
+ * client stalls nobody. After a failure it stays unclosed, and so cannot pass for the whole.
+ */
+export async function exportMember(context: Context, memberId: number): Promise<Readable> {
+  const { email } = await readProfile(context, memberId);
+  return Readable.from(jsonText(context, { id: memberId, email }), { objectMode: false });
+}

@@ -1,0 +1,116 @@
+// What a member has listed, offered, written and wished for.
+import { type Expression, expressionBuilder, sql } from 'kysely';
+import { PARTIES, type Party } from '../../../../src/utils/rules/adTerms';
+import type { Context } from '../../../context';
+import { splitList, type Tables } from '../../../infra/db/schema';
+import { photoLinks } from '../../photos/store';
+import type { Section } from './section';
+import { walk } from './walk';
+
+const OTHER = { seller: 'buyer', buyer: 'seller' } as const;
+const { selectFrom } = expressionBuilder<Tables, never>();
+
+function gameTitle(gameId: string | Expression<number | null>) {
+  return selectFrom('games')
+    .select('title')
+    .where('games.id', '=', typeof gameId === 'string' ? sql.ref<number>(gameId) : gameId);
+}
+
+export function adTitle(adId: string) {
+  return gameTitle(selectFrom('ads').select('gameId').where('ads.id', '=', sql.ref<number>(adId)).$asScalar());
+}
+
+export function nameOf(memberId: string) {
+  return selectFrom('users').select('displayName').where('users.id', '=', sql.ref<number>(memberId));
+}
+
+function photoUrl({ publicUrl }: Context, id: string): string {
+  return publicUrl() + photoLinks(id).url;
+}
+
+function conversationsAs({ db }: Context, memberId: number, role: Party) {
+  const conversations = db
+    .selectFrom('conversations')
+    .select(['id', 'adId', adTitle('conversations.adId').as('title'), 'sellerId', 'buyerId'])
+    .select([nameOf(`conversations.${OTHER[role]}Id`).as('with'), 'askedAt', 'lastMessageId', `${role}Unread`])
+    .where(`${role}Id`, '=', memberId);
+  return walk(conversations, 'conversations', 'adId');
+}
+
+export const TRADE_SECTIONS = {
+  async *ads(context, member) {
+    const ads = context.db
+      .selectFrom('ads')
+      .select(['id', 'gameId', gameTitle('ads.gameId').as('title'), 'platformId', 'edition', 'condition', 'status'])
+      .select(['description', 'priceMode', 'price', 'minOffer', 'exchangeMode', 'exchangeGameId'])
+      .select([gameTitle('ads.exchangeGameId').as('exchangeTitle'), 'exchangePlatformId', 'topUpAmount', 'topUpPayer'])
+      .select(['inPerson', 'codEnabled', 'deliveryCost', 'placeId', 'town', 'lat', 'lng', 'photoIds'])
+      .select(['createdAt', 'updatedAt', 'soldAt', 'expiresAt', 'expiredAt'])
+      .select(['hiddenAt', 'hiddenReason', 'hiddenFrom', 'hiddenExpiredAt', 'isHiddenWithSeller'])
+      .where('sellerId', '=', member.id);
+    for await (const rows of walk(ads, 'ads', 'createdAt'))
+      yield rows.map(({ photoIds, ...ad }) => ({
+        ...ad,
+        photos: splitList(photoIds).map(id => photoUrl(context, id)),
+      }));
+  },
+  async *photos(context, member) {
+    const photos = context.db.selectFrom('photos').select(['id', 'adId', 'isHidden', 'createdAt']);
+    for await (const rows of walk(photos.where('ownerId', '=', member.id), 'photos', 'createdAt'))
+      yield rows.map(photo => ({ ...photo, url: photoUrl(context, photo.id) }));
+  },
+  async *offers({ db }, member) {
+    for (const role of PARTIES) {
+      const offers = db
+        .selectFrom('offers')
+        .select(['id', 'adId', 'gameId', gameTitle('offers.gameId').as('title'), 'platformId', 'condition', 'edition'])
+        .select(['sellerId', 'buyerId', nameOf(`offers.${OTHER[role]}Id`).as('with'), 'proposedBy', 'parentOfferId'])
+        .select(['status', 'type', 'isPurchase', 'amount', 'topUpAmount', 'topUpPayer', 'offeredGameId'])
+        .select([gameTitle('offers.offeredGameId').as('offeredTitle'), 'offeredPlatformId', 'offeredCondition'])
+        .select(['handover', 'deliveryCost', 'message', 'createdAt', 'acceptedAt', 'completedAt'])
+        .where(`${role}Id`, '=', member.id);
+      yield* walk(offers, 'offers');
+    }
+  },
+  async *conversations(context, member) {
+    for (const role of PARTIES) yield* conversationsAs(context, member.id, role);
+  },
+  /** Both sides' words, which the member can read anyway. */
+  async *messages(context, member) {
+    const messages = context.db
+      .selectFrom('messages')
+      .select(['id', 'conversationId', 'senderId', 'text', 'createdAt']);
+    for (const role of PARTIES)
+      for await (const conversations of conversationsAs(context, member.id, role))
+        for (const { id } of conversations.filter(each => each.lastMessageId !== null))
+          yield* walk(messages.where('conversationId', '=', id), 'messages');
+  },
+  async *ratings({ db }, member) {
+    const ratings = db
+      .selectFrom('ratings')
+      .select(['id', 'offerId', 'raterId', 'ratedId', 'positive', 'text', 'isLatest', 'createdAt']);
+    const given = ratings.select(nameOf('ratings.ratedId').as('to')).where('raterId', '=', member.id);
+    const received = ratings.select(nameOf('ratings.raterId').as('from')).where('ratedId', '=', member.id);
+    yield* walk(given, 'ratings', 'ratedId');
+    yield* walk(received, 'ratings', 'isLatest');
+  },
+  wishlist({ db }, member) {
+    const wishes = db
+      .selectFrom('wishes')
+      .select(['id', 'gameId', gameTitle('wishes.gameId').as('title'), 'platformId'])
+      .select(['maxPrice', 'maxKm', 'alertsOn', 'createdAt']);
+    return walk(wishes.where('userId', '=', member.id), 'wishes');
+  },
+  alerts({ db }, member) {
+    const alerts = db
+      .selectFrom('alerts')
+      .select(['id', 'wishId', 'adId', adTitle('alerts.adId').as('title'), 'status', 'reason', 'awaitsDigest', 'at']);
+    return walk(alerts.where('userId', '=', member.id), 'alerts');
+  },
+  gameRequests({ db }, member) {
+    const requests = db
+      .selectFrom('gameRequests')
+      .select(['id', 'title', 'platformId', 'gameId', 'wasMissing', 'createdAt']);
+    return walk(requests.where('userId', '=', member.id), 'gameRequests');
+  },
+} satisfies Record<string, Section>;
