@@ -103,8 +103,8 @@ export async function buildApp(
   await unsubscribeRoutes(api, context);
   ratingRoutes(api, context);
   memberPageRoutes(api, context);
-  gameQueueRoutes(api, context);
   blockRoutes(api, context);
+  gameQueueRoutes(api, context);
   privacyRoutes(api, context);
   await searchRoutes(api, context);
   await photoRoutes(api, context);

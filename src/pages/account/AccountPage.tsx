@@ -11,6 +11,7 @@ import { Heading, Text } from '../../components/Text';
 import { useUser } from '../../utils/state/store';
 import { SPACE } from '../../utils/theme/tokens';
 import { AlertsSwitch } from './AlertsSwitch';
+import { BlockedMembers } from './BlockedMembers';
 import { Credits } from './Credits';
 import { DownloadData } from './DownloadData';
 import { LeaveButtons } from './LeaveButtons';
@@ -42,6 +43,7 @@ export function AccountPage(): ReactNode {
               </Stack>
               <Profile key={user.id} user={user} />
               <AlertsSwitch user={user} />
+              <BlockedMembers />
               <Stack gap="s">
                 <DownloadData />
                 <LeaveButtons user={user} />
