@@ -32,6 +32,7 @@ const STAGES = {
       .limit(ADS_PER_STEP)
       .execute();
     for (const ad of ads) await moveAd(context, ad, 'delete');
+    await context.db.deleteFrom('expiryNotices').where('sellerId', '=', memberId).execute();
     return ads.length === ADS_PER_STEP ? 0 : null;
   },
   received: (context, memberId, afterId) => leaveOffers(context, memberId, 'seller', afterId),

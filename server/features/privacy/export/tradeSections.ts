@@ -54,6 +54,9 @@ export const TRADE_SECTIONS = {
         photos: splitList(photoIds).map(id => photoUrl(context, id)),
       }));
   },
+  async *expiryNotices({ db }, member) {
+    yield db.selectFrom('expiryNotices').select(['openedAt', 'dueAt']).where('sellerId', '=', member.id).execute();
+  },
   async *photos(context, member) {
     const photos = context.db.selectFrom('photos').select(['id', 'adId', 'isHidden', 'createdAt']);
     for await (const rows of walk(photos.where('ownerId', '=', member.id), 'photos', 'createdAt'))

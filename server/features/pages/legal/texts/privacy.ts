@@ -82,7 +82,7 @@ once. **You do not need the app for this:** sign in at ${accountPage} in any bro
 
 These outlast your account:
 
-- The game, terms and dates of your ads and offers, and whether your ratings were good or bad. They are part of other members’ records, and carry neither your name nor your words.
+- The game, terms and dates of your ads and offers, the dates of your conversations, and whether your ratings were good or bad. They are part of other members’ records, and carry neither your name nor your words.
 - A game title that you added, while another member uses it.
 - Reports that you made, no longer linked to you, and copies of what was reported, for the time above.
 - The record of moderators’ decisions and their reasons, without your name or address.

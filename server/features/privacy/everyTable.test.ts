@@ -1,0 +1,244 @@
+// A new table or column fails here until it is exported and erased, or this file says why it is not.
+import { sql } from 'kysely';
+import { AD_LIFETIME } from '../../../src/utils/rules/adStates';
+import { OBJECTION_DAYS, SUSPENSION_KEPT_DAYS } from '../../../src/utils/rules/moderationTerms';
+import { DAY, HOUR } from '../../../src/utils/rules/time';
+import { signUp } from '../../testing/client';
+import { agreeDeal, completeDeal, rate } from '../../testing/deals';
+import { marketForEachTest } from '../../testing/eachTest';
+import { memberColumns } from '../../testing/memberColumns';
+import { ask, write } from '../../testing/messages';
+import { signUpModerator } from '../../testing/moderators';
+import { everythingStored } from '../../testing/stored';
+import { publishWithPhotos, uploadPhoto } from '../../testing/trading';
+import { digest } from '../members/sessions';
+import { mailboxHash } from '../reports/mailbox';
+
+const market = marketForEachTest();
+
+/** In the member's name, addresses and all that they type. */
+const MARK = 'zora';
+const EMAIL = `${MARK}@example.com`;
+const CONTACT = `${MARK}.contact@example.com`;
+
+const NOT_ABOUT_MEMBERS = ['facts', 'places', 'games', 'gameNames', 'heldPhotos', 'jobs'];
+
+const OTHERS_RECORD = 'the other side’s record, without the member’s name or words';
+const MAIL_TIMES = { withheld: 'only paces mail about messages, which are exported', kept: OTHERS_RECORD };
+
+/** Each column's rows are `in` a section of the export or `withheld`, and go with the account unless they are `kept`. */
+const TREATMENTS: Record<string, { in?: string; withheld?: string; kept?: string }> = {
+  'users.email': { in: 'profile' },
+  'users.contactEmail': { in: 'profile' },
+  'users.suspendedEmailHash': { in: 'profile', kept: 'deleting does not lift a suspension' },
+  'sessions.userId': { in: 'sessions' },
+  'signInCodes.email': { in: 'signInCodes' },
+  'signInRequests.email': { in: 'signInRequests' },
+  'wrongCodes.emailHash': { in: 'wrongCodes' },
+  'gameRequests.userId': { in: 'gameRequests' },
+  'ads.sellerId': { in: 'ads', kept: OTHERS_RECORD },
+  'expiryNotices.sellerId': { in: 'expiryNotices' },
+  'photos.ownerId': { in: 'photos' },
+  'offers.sellerId': { in: 'offers', kept: OTHERS_RECORD },
+  'offers.buyerId': { in: 'offers', kept: OTHERS_RECORD },
+  'ratings.raterId': { in: 'ratings', kept: OTHERS_RECORD },
+  'ratings.ratedId': { in: 'ratings' },
+  'conversations.sellerId': { in: 'conversations', kept: OTHERS_RECORD },
+  'conversations.buyerId': { in: 'conversations', kept: OTHERS_RECORD },
+  'messages.senderId': { in: 'messages' },
+  'messageNotices.readerId': MAIL_TIMES,
+  'messageNotices.senderId': MAIL_TIMES,
+  'wishes.userId': { in: 'wishlist' },
+  'alerts.userId': { in: 'alerts' },
+  'blocks.blockerId': { in: 'blocks' },
+  'blocks.blockedId': { withheld: 'would tell who blocked them' },
+  'cases.memberId': { in: 'reportsAboutYou', kept: 'deleting does not remove evidence' },
+  'reports.reporterId': { in: 'reportsByYou' },
+  'reports.reporterEmail': { in: 'reportsByYou' },
+  'reports.mailboxHash': { in: 'reportsByYou' },
+  'moderationLog.memberId': { in: 'decisionsAboutYou', kept: 'the record of decisions' },
+  'moderationLog.moderatorId': { in: 'decisionsByYou', kept: 'the record of decisions' },
+};
+
+/** The other columns of exported rows that the export does not have under their own names, by reason. */
+const WITHHELD_COLUMNS = {
+  secret: [
+    'users.unsubscribeToken',
+    'sessions.tokenHash',
+    'signInCodes.seed',
+    'signInRequests.id',
+    'signInRequests.linkHash',
+    'signInRequests.networkHash',
+    'wrongCodes.networkHash',
+  ],
+  derivedFromWhatIsExported: [
+    'gameRequests.titleKey',
+    'ads.photoIds',
+    'ads.hiddenPhotoIds',
+    'ads.hiddenFingerprint',
+    'photos.contentHash',
+    'cases.keptUntil',
+  ],
+  bookkeeping: ['ads.revision', 'ads.idempotencyKey', 'messages.idempotencyKey', 'reports.isAnswered'],
+  setOnlyAfterDeletion: ['users.suspensionKeptUntil'],
+  aboutAnotherPerson: ['reports.evidence'],
+  couldTellWhoReported: [
+    ...['id', 'kind', 'subjectId', 'firstReportId', 'reportCount', 'openedAt'].map(name => `cases.${name}`),
+    'moderationLog.reportId',
+  ],
+};
+
+async function decide(moderator, adId, action) {
+  const { items } = await moderator.get('/moderation/reports');
+  const { id } = items.find(item => item.adId === adId);
+  await moderator.ok('POST', `/moderation/reports/${id}/${action}`, { reason: 'Against the terms' });
+}
+
+/** A member who has done, and undergone, everything that leaves a row. */
+async function busyMember() {
+  const zora = await signUpModerator(market, 'Zora');
+  const [ben, cleo, mo] = [
+    await signUp(market, 'Ben'),
+    await signUp(market, 'Cleo'),
+    await signUpModerator(market, 'Morgan'),
+  ];
+  await zora.ok('PATCH', '/me', { contactEmail: CONTACT, emailAlerts: true });
+
+  // The second ad is about to expire too, so the notice of the first stays open.
+  await zora.publish();
+  market.wait(2 * HOUR);
+  await zora.publish();
+  market.wait(AD_LIFETIME - HOUR);
+  await market.runJobs('chores');
+
+  await zora.ok('POST', '/games/requests', { title: `${MARK} quest` });
+  await zora.ok('POST', '/me/wishlist', { gameId: (await zora.adBody()).gameId, maxPrice: 30 });
+  const bens = await ben.publish();
+  await market.runJobs('chores');
+  await market.runJobs('alerts');
+  await uploadPhoto(zora);
+  const sale = await completeDeal(zora, ben, { description: `${MARK} sells`, edition: `${MARK} edition` });
+  await rate(zora, sale, true, `${MARK} rates`);
+  await rate(ben, sale, true, `Thanks, ${MARK}`);
+  await agreeDeal(ben, zora);
+  await zora.offer(bens, { message: `${MARK} offers` });
+  await write(ben, (await ask(zora, bens, `${MARK} asks`)).conversationId);
+
+  const reported = await publishWithPhotos(zora, 1);
+  await write(zora, (await ask(ben, reported)).conversationId, `${MARK} answers`);
+  await cleo.ok('POST', '/reports', { adId: reported.id, reason: 'fake', note: 'Cleo’s note' });
+  await decide(mo, reported.id, 'hide');
+  const [first, second] = [await ben.publish({ price: 31 }), await ben.publish({ price: 32 })];
+  await zora.ok('POST', '/reports', { adId: first.id, reason: 'fake', note: `${MARK} reports` });
+  await market.visitor.ok('POST', '/reports', { adId: second.id, reason: 'other', email: EMAIL });
+  for (const ad of [first, second]) await decide(mo, ad.id, 'dismiss');
+  await zora.ok('POST', `/moderation/ads/${(await ben.publish({ price: 33 })).id}/hide`, { reason: 'Not a game' });
+  await zora.ok('PUT', `/me/blocks/${ben.user.id}`);
+  await cleo.publish();
+  await cleo.ok('PUT', `/me/blocks/${zora.user.id}`);
+
+  await market.visitor.ok('POST', '/auth/code', { email: EMAIL });
+  await market.visitor.call('POST', '/auth/verify', { email: EMAIL, code: '000000' });
+  // A moderator cannot be suspended.
+  const role = market.context.db.updateTable('users').where('email', '=', EMAIL);
+  await role.set({ isModerator: 0 }).execute();
+  await mo.ok('POST', `/moderation/members/${zora.user.id}/suspend`, { reason: 'Repeated scams' });
+  return zora;
+}
+
+async function rowsOf(member, link: string): Promise<Record<string, unknown>[]> {
+  const [table, column] = link.split('.');
+  const values = column.endsWith('Id') ? [Number(member.user.id)] : [EMAIL, CONTACT, digest(EMAIL), mailboxHash(EMAIL)];
+  const query = sql`select * from ${sql.table(table)} where ${sql.ref(column)} in (${sql.join(values)})`;
+  return (await query.execute(market.context.db)).rows as never;
+}
+
+async function linksWithRows(member) {
+  const links: string[] = [];
+  for (const link of Object.keys(TREATMENTS)) if ((await rowsOf(member, link)).length > 0) links.push(link);
+  return links;
+}
+
+test('every table, and every column that refers to a member, has a stated treatment', async () => {
+  const { db } = market.context;
+  expect((await memberColumns(db)).sort()).toEqual(Object.keys(TREATMENTS).sort());
+  const stated = new Set([...NOT_ABOUT_MEMBERS, ...Object.keys(TREATMENTS).map(link => link.split('.')[0])]);
+  expect((await db.introspection.getTables()).map(table => table.name).sort()).toEqual([...stated].sort());
+});
+
+test('a new foreign key to members is found, whatever it is called', async () => {
+  const { db } = market.context;
+  await db.schema
+    .alterTable('games')
+    .addColumn('champion', 'integer', column => column.references('users.id'))
+    .execute();
+  expect(await memberColumns(db)).toContain('games.champion');
+});
+
+test('the export has every row and column about the member, even while they are suspended', async () => {
+  const zora = await busyMember();
+  expect(await linksWithRows(zora)).toEqual(Object.keys(TREATMENTS));
+  const exported = await zora.get('/me/export');
+  const excused = [...Object.keys(TREATMENTS), ...Object.values(WITHHELD_COLUMNS).flat()];
+
+  const missing: string[] = [];
+  for (const [link, treatment] of Object.entries(TREATMENTS)) {
+    if (treatment.withheld) continue;
+    const [table] = link.split('.');
+    const [rows, items] = [await rowsOf(zora, link), [exported[treatment.in!] ?? []].flat()];
+    const hasIds = 'id' in rows[0] && !excused.includes(`${table}.id`);
+    const isWhole = hasIds
+      ? rows.every(row => items.some(item => item.id === String(row.id)))
+      : items.length === rows.length;
+    if (!isWhole) missing.push(`rows by ${link}`);
+    for (const column of Object.keys(rows[0]))
+      if (!excused.includes(`${table}.${column}`) && !items.some(item => column in item))
+        missing.push(`${table}.${column}`);
+  }
+  expect(missing).toEqual([]);
+});
+
+test('the export has no secret, no other address, and no reporter, blocker or moderator', async () => {
+  const zora = await busyMember();
+  const text = JSON.stringify(await zora.get('/me/export'));
+  expect(new Set(text.match(/[\w.]+@[\w.]+/g))).toEqual(new Set([EMAIL, CONTACT]));
+  expect(text).not.toMatch(/Cleo|Morgan|moderatorId|reporterId|blockerId/);
+  for (const secret of WITHHELD_COLUMNS.secret) {
+    const [table, column] = secret.split('.');
+    const [row] = await rowsOf(
+      zora,
+      Object.keys(TREATMENTS).find(link => link.startsWith(`${table}.`))!,
+    );
+    expect(text).not.toContain(row[column]);
+  }
+});
+
+test('deletion leaves only what is stated, and in time none of the member’s words', async () => {
+  const zora = await busyMember();
+  await zora.ok('DELETE', '/me');
+  expect(await linksWithRows(zora)).toEqual(Object.keys(TREATMENTS).filter(link => TREATMENTS[link].kept));
+  const [account] = await rowsOf(zora, 'users.suspendedEmailHash');
+  expect(
+    Object.keys(account)
+      .filter(column => account[column])
+      .sort(),
+  ).toEqual([
+    'createdAt',
+    'deals',
+    'id',
+    'suspendedAt',
+    'suspendedEmailHash',
+    'suspensionKeptUntil',
+    'suspensionReason',
+  ]);
+  const rows = JSON.parse(await everythingStored(market.context)).flat();
+  const marked = rows.flatMap(row =>
+    Object.keys(row).filter(column => String(row[column]).toLowerCase().includes(MARK)),
+  );
+  expect(new Set(marked)).toEqual(new Set(['evidence', 'note']));
+
+  market.wait((Math.max(OBJECTION_DAYS, SUSPENSION_KEPT_DAYS) + 1) * DAY);
+  await market.runJobs('chores');
+  expect((await everythingStored(market.context)).toLowerCase()).not.toContain(MARK);
+  expect(await rowsOf(zora, 'users.suspendedEmailHash')).toEqual([]);
+});
