@@ -53,7 +53,7 @@ export function memberRoutes(api: Api, context: Context, termsVersion: string): 
 
   api.patch(
     '/me',
-    { config: WRITE_RATE, schema: { body: profileInput, response: { 200: userView } } },
+    { config: { ...WRITE_RATE, ...WHILE_SUSPENDED }, schema: { body: profileInput, response: { 200: userView } } },
     ({ memberId, body }) => updateProfile(context, memberId, body),
   );
 }

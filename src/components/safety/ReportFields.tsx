@@ -1,5 +1,4 @@
-import { type ReactNode, useState } from 'react';
-import { apiError } from '../../utils/api/http';
+import type { ReactNode } from 'react';
 import { useSendReportMutation } from '../../utils/api/safety';
 import { type FieldErrors, fieldErrors } from '../../utils/rules/fields';
 import { LIMITS } from '../../utils/rules/limits';
@@ -38,18 +37,13 @@ interface Props {
 export function ReportFields({ subject: { kind, id }, form, onChange, onSent }: Props): ReactNode {
   const [sendReport] = useSendReportMutation();
   const { busy, errors, failure, submit } = useSubmit(form);
-  // To the server, a member whose session has ended is a visitor.
-  const [wasAskedForEmail, setAskedForEmail] = useState(false);
-  const needsEmail = !useUser() || wasAskedForEmail;
+  const needsEmail = !useUser();
 
   async function send(): Promise<FieldErrors | void> {
     const body = { ...form, [`${kind}Id`]: id, email: needsEmail ? form.email : undefined };
     const checked = reportInput.safeParse(body);
     if (checked.error) return fieldErrors(checked.error);
-    const { data: receipt, error } = await sendReport(body);
-    if (receipt) return onSent(receipt);
-    if (apiError(error).fields.email) setAskedForEmail(true);
-    throw error;
+    onSent(await sendReport(body).unwrap());
   }
 
   return (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LegalLinks } from '../../components/account/LegalLinks';
+import { Suspension } from '../../components/account/Restriction';
 import { SignInForm } from '../../components/account/SignInForm';
 import { Badge } from '../../components/Badge';
 import { FormScroll, Stack } from '../../components/Layout';
@@ -41,7 +42,7 @@ export function AccountPage(): ReactNode {
                 <Text tone="muted">Signed in as {user.email}</Text>
                 {user.displayName !== null && <MemberLink id={user.id} name="Your member page" />}
               </Stack>
-              <Profile key={user.id} user={user} />
+              {user.suspension ? <Suspension {...user.suspension} /> : <Profile key={user.id} user={user} />}
               <AlertsSwitch user={user} />
               <BlockedMembers />
               <Stack gap="s">

@@ -7,6 +7,7 @@ import type { User } from '../rules/views';
 import { browse } from './browse';
 import { connection } from './connection';
 import { drafts } from './drafts';
+import { noticeSuspension } from './noticeSuspension';
 import { outbox } from './outbox';
 import { session } from './session';
 
@@ -21,7 +22,9 @@ export function createStore(preloadedState: Partial<RootState>) {
     reducer,
     preloadedState,
     middleware: defaults =>
-      defaults(DEV_CHECKS).prepend(dropGoneAds.middleware, followBlocks.middleware).concat(api.middleware),
+      defaults(DEV_CHECKS)
+        .prepend(dropGoneAds.middleware, noticeSuspension.middleware, followBlocks.middleware)
+        .concat(api.middleware),
   });
 }
 
