@@ -23,6 +23,7 @@ export const LIMITS = {
   wishlistItems: 100,
   blocks: 1_000,
   alertsPerDay: 10,
+  exportsPerHour: 10,
   activeAdsForOneGame: 50,
   photosPerAd: 8,
   photosPerMember: 12_000,
