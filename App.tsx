@@ -33,6 +33,10 @@ const ConversationPage = lazy(async () => ({ default: (await loadConversationPag
 const WizardPage = lazy(async () => ({ default: (await loadWizardPage()).WizardPage }));
 const WishlistPage = lazy(async () => ({ default: (await loadWishlistPage()).WishlistPage }));
 const MemberPage = lazy(async () => ({ default: (await loadMemberPage()).MemberPage }));
+// Few people ever need these, so they are not preloaded.
+const loadModeration = () => downloaded(import('./src/pages/moderation/pages'));
+const ModerationPage = lazy(async () => ({ default: (await loadModeration()).ModerationPage }));
+const CasePage = lazy(async () => ({ default: (await loadModeration()).CasePage }));
 const PRELOAD_AFTER_MS = 2_000;
 
 const Stack = createStackNavigator<StackParams>();
@@ -67,6 +71,8 @@ export function App(): ReactNode {
               <Stack.Screen name="Wizard" component={WizardPage} options={{ title: 'Sell a game' }} />
               <Stack.Screen name="Wish" component={WishPage} options={{ title: 'On sale now' }} />
               <Stack.Screen name="Member" component={MemberPage} options={{ title: 'Member' }} />
+              <Stack.Screen name="Moderation" component={ModerationPage} options={{ title: 'Moderation' }} />
+              <Stack.Screen name="Case" component={CasePage} options={{ title: 'Report' }} />
               <Stack.Screen name="Account" component={AccountPage} options={{ title: 'Account' }} />
               <Stack.Screen name="SignIn" component={SignInPage} options={{ title: 'Account' }} />
             </Stack.Navigator>

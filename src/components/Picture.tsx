@@ -11,17 +11,19 @@ export interface PictureProps {
   label?: string;
   /** Shown for as long as the picture cannot be loaded. */
   placeholder?: ReactNode;
+  /** Only a phone can send them. */
+  headers?: Record<string, string>;
 }
 
 /** Fills its parent, and keeps trying until it has loaded. */
-export function Picture({ url, fit, label, placeholder = <MissingPicture /> }: PictureProps): ReactNode {
+export function Picture({ url, fit, label, headers, placeholder = <MissingPicture /> }: PictureProps): ReactNode {
   const { hasFailed, isWaiting, onLoad, onError } = usePictureRetry(url);
   return (
     <>
       {hasFailed && placeholder}
       {!isWaiting && (
         <Image
-          source={{ uri: pictureUrl(url) }}
+          source={{ uri: pictureUrl(url), headers }}
           resizeMode={fit}
           alt={label}
           onLoad={onLoad}

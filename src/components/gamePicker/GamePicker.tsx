@@ -17,7 +17,8 @@ import { NotInList } from './NotInList';
 import type { OnPick, Purpose } from './purposes';
 
 interface Props {
-  purpose: Purpose;
+  /** Without one, there is no way on for a game that the catalogue lacks. */
+  purpose?: Purpose;
   /** That of the member's last ad. It narrows the list only until they type, so it never hides a game. */
   usualPlatform?: PlatformId | null;
   startText?: string;
@@ -53,7 +54,7 @@ export function GamePicker({ purpose, usualPlatform, startText = '', onPick }: P
     setForm(null);
   }
 
-  if (form) {
+  if (form && purpose) {
     // A title that is known from another platform keeps the catalogue's spelling.
     const known = page?.items.find(({ title }) => title.toLowerCase() === typed.title.toLowerCase());
     const start = { ...typed, title: known?.title ?? typed.title };
@@ -96,14 +97,16 @@ export function GamePicker({ purpose, usualPlatform, startText = '', onPick }: P
             setText={setText}
             setPlatform={setChosen}
           />
-          <NotInList
-            purpose={purpose}
-            // Text that finds games is likely the start of a title, so it is checked in the form first.
-            ready={page?.items.length === 0 && q !== '' && typed.title === q ? typed : null}
-            requested={requested}
-            onRequested={showThanks}
-            onOpen={setForm}
-          />
+          {purpose && (
+            <NotInList
+              purpose={purpose}
+              // Text that finds games is likely the start of a title, so it is checked in the form first.
+              ready={page?.items.length === 0 && q !== '' && typed.title === q ? typed : null}
+              requested={requested}
+              onRequested={showThanks}
+              onOpen={setForm}
+            />
+          )}
         </>
       )}
     </Stack>

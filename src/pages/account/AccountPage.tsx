@@ -12,6 +12,7 @@ import { SPACE } from '../../utils/theme/tokens';
 import { AlertsSwitch } from './AlertsSwitch';
 import { Credits } from './Credits';
 import { LeaveButtons } from './LeaveButtons';
+import { ModerationButton } from './ModerationButton';
 import { PrivacyOptions } from './PrivacyOptions';
 import { Profile } from './Profile';
 
@@ -38,6 +39,7 @@ export function AccountPage(): ReactNode {
                 <Text tone="muted">Signed in as {user.email}</Text>
                 {user.displayName !== null && <MemberLink id={user.id} name="Your member page" />}
               </Stack>
+              {user.role === 'moderator' && <ModerationButton />}
               <Profile key={user.id} user={user} />
               <AlertsSwitch user={user} />
               <LeaveButtons user={user} />

@@ -9,7 +9,7 @@ import { wishlistApi } from './wishlist';
 const RETRY_MS = 4_000;
 const { wishlist, wishAds, alerts } = wishlistApi.endpoints;
 const { memberAds, memberRatings } = membersApi.endpoints;
-const LISTS = [
+const LISTS: { name: string }[] = [
   adsApi.endpoints.search,
   adsApi.endpoints.myAds,
   offersApi.endpoints.offers,
@@ -20,6 +20,11 @@ const LISTS = [
   memberAds,
   memberRatings,
 ];
+
+/** For lists whose code is loaded later. */
+export function alsoRetry(...lists: typeof LISTS): void {
+  LISTS.push(...lists);
+}
 
 /**
  * Asks again for each list, or next page, that the server failed to give. It is not left to a screen's own refresh,

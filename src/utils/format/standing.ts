@@ -1,7 +1,7 @@
 import { dotted } from '../rules/adWording';
 import type { Standing } from '../rules/views';
 
-function counted(count: number, noun: string): string {
+export function counted(count: number, noun: string): string {
   return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 }
 

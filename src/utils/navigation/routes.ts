@@ -25,6 +25,8 @@ export type StackParams = {
   Ad: { id: string };
   Conversation: { id: string };
   Member: { id: string };
+  Moderation: { tab?: string; status?: string } | undefined;
+  Case: { id: string };
   Wizard: { draft?: string; ad?: string } | undefined;
   Wish: { id: string };
   Account: undefined;
@@ -58,6 +60,8 @@ export const linking: LinkingOptions<StackParams> = {
       Ad,
       Conversation,
       Member,
+      Moderation: PAGE_PATHS.Moderation,
+      Case: PAGE_PATHS.Case,
       Wish,
       Wizard,
       Account,

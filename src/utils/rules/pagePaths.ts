@@ -18,6 +18,10 @@ export const PAGE_PATHS = {
   Imprint: '/imprint',
 } as const;
 
+export function casePath(id: string): string {
+  return PAGE_PATHS.Case.replace(':id', id);
+}
+
 export function adPath(id: string): string {
   return PAGE_PATHS.Ad.replace(':id', id);
 }

@@ -1,0 +1,119 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Chip, ChipRows } from '../../components/Chips';
+import { Icon } from '../../components/Icon';
+import { Row, Stack } from '../../components/Layout';
+import { PageLink } from '../../components/PageLink';
+import { Price, Text } from '../../components/Text';
+import { useCasesInfiniteQuery } from '../../utils/api/moderation';
+import { counted } from '../../utils/format/standing';
+import { age } from '../../utils/format/time';
+import { useAppNavigation } from '../../utils/navigation/routes';
+import { useOnReturn } from '../../utils/navigation/useOnReturn';
+import { dotted } from '../../utils/rules/adWording';
+import { CASE_STATUSES, type CaseStatus, REPORT_REASONS } from '../../utils/rules/moderationTerms';
+import type { CaseSummary } from '../../utils/rules/moderationViews';
+import { casePath } from '../../utils/rules/pagePaths';
+import { cleanLine } from '../../utils/rules/text';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../../utils/theme/tokens';
+import { column, themed, useIsWide } from '../../utils/theme/useTheme';
+import { Queue } from './Queue';
+import { caseKind, caseTitle, KINDS, STATUS_NAMES } from './wording';
+
+const EMPTY: Record<CaseStatus, string> = {
+  open: 'No report is waiting',
+  actioned: 'No report has been acted on',
+  dismissed: 'No report has been dismissed',
+};
+
+export function CaseList({
+  status,
+  onStatus,
+}: {
+  status: CaseStatus;
+  onStatus: (status: CaseStatus) => void;
+}): ReactNode {
+  const styles = useStyles();
+  const query = useCasesInfiniteQuery(status);
+  useOnReturn(query.refetch);
+  return (
+    <>
+      <ChipRows role="radiogroup" aria-label="Status" style={styles.statuses}>
+        {CASE_STATUSES.map(option => (
+          <Chip
+            key={option}
+            role="radio"
+            label={STATUS_NAMES[option]}
+            isOn={option === status}
+            onPress={() => onStatus(option)}
+          />
+        ))}
+      </ChipRows>
+      <Queue key={status} query={query} empty={{ icon: 'check-circle', message: EMPTY[status] }}>
+        {item => <CaseRow item={item} />}
+      </Queue>
+    </>
+  );
+}
+
+const CaseRow = memo(function CaseRow({ item }: { item: CaseSummary }): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const isWide = useIsWide();
+  const { id, kind, status, reportCount, reason, note, createdAt } = item;
+  const isUrgent = status === 'open' && reportCount > 1;
+  const [title, subject, why] = [caseTitle(item), caseKind(item), REPORT_REASONS[reason]];
+  return (
+    <PageLink
+      path={casePath(id)}
+      aria-label={[title, subject, counted(reportCount, 'report'), why, age(createdAt)].join(', ')}
+      onOpen={() => navigation.navigate('Case', { id })}
+      style={styles.row}
+    >
+      <View style={[styles.count, isUrgent && styles.urgent]}>
+        <Price size="small" tone={isUrgent ? 'onAccent' : 'text'}>
+          {reportCount > 999 ? '999+' : reportCount}
+        </Price>
+      </View>
+      <Stack fill>
+        <Text strong numberOfLines={1}>
+          {title}
+        </Text>
+        <Row gap="xs">
+          <Icon name={KINDS[kind].icon} size={14} tone="muted" />
+          <Text size="small" tone="muted" numberOfLines={1} style={styles.line}>
+            {isWide ? subject : dotted(why, subject)}
+          </Text>
+        </Row>
+      </Stack>
+      {isWide && (
+        <Stack fill>
+          <Text size="small" strong>
+            {why}
+          </Text>
+          <Text size="small" tone="muted" numberOfLines={1}>
+            {cleanLine(note)}
+          </Text>
+        </Stack>
+      )}
+      <Text size="caption" tone="muted" style={isWide && styles.age}>
+        {age(createdAt)}
+      </Text>
+    </PageLink>
+  );
+});
+
+const useStyles = themed(colors => ({
+  statuses: { ...column('page'), paddingHorizontal: SPACE.l },
+  row: { minHeight: TOUCH_TARGET, paddingVertical: SPACE.xs, flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  count: {
+    minWidth: SPACE.xxl,
+    padding: SPACE.xs,
+    alignItems: 'center',
+    borderRadius: RADIUS.cover,
+    backgroundColor: colors.fill,
+  },
+  urgent: { backgroundColor: colors.danger },
+  line: { flex: 1 },
+  age: { width: 80, textAlign: 'right' },
+}));

@@ -1,0 +1,43 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row } from '../../components/Layout';
+import { Price, Text } from '../../components/Text';
+import { useModerationSummaryQuery } from '../../utils/api/moderation';
+import { LIVE } from '../../utils/api/offers';
+import type { Summary } from '../../utils/rules/moderationViews';
+import { SPACE } from '../../utils/theme/tokens';
+import { column, useIsWide } from '../../utils/theme/useTheme';
+
+const LABELS: Record<keyof Summary, string> = {
+  members: 'Members',
+  activeAds: 'Ads',
+  deals: 'Deals',
+  openReports: 'Open reports',
+  failingMail: 'Failing mail',
+};
+
+/** The summary keeps its room while it loads. The list below it is what tells of a failure. */
+export function Figures(): ReactNode {
+  const { currentData: summary } = useModerationSummaryQuery(undefined, useIsFocused() ? LIVE : undefined);
+  const isWide = useIsWide();
+  return (
+    <Row wrap role="group" aria-label="Summary" style={[styles.figures, isWide && styles.wide]}>
+      {(Object.keys(LABELS) as (keyof Summary)[]).map(name => (
+        <View key={name} accessible>
+          <Price size={isWide ? 'title' : 'body'} tone={name === 'failingMail' && summary?.[name] ? 'danger' : 'text'}>
+            {summary?.[name].toLocaleString('en') ?? '–'}
+          </Price>
+          <Text size="caption" tone="muted">
+            {LABELS[name]}
+          </Text>
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { ...column('page'), paddingHorizontal: SPACE.l, paddingBottom: SPACE.xs, justifyContent: 'space-between' },
+  wide: { justifyContent: 'flex-start', columnGap: 2 * SPACE.xxl, paddingBottom: SPACE.s },
+});

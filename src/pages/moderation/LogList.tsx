@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Layout';
+import { PageLink } from '../../components/PageLink';
+import { useModerationLogInfiniteQuery } from '../../utils/api/moderation';
+import { useAppNavigation } from '../../utils/navigation/routes';
+import { useOnReturn } from '../../utils/navigation/useOnReturn';
+import type { LogEntry } from '../../utils/rules/moderationViews';
+import { casePath } from '../../utils/rules/pagePaths';
+import { SPACE } from '../../utils/theme/tokens';
+import { LogLine } from './LogLine';
+import { Queue } from './Queue';
+import { type Ruling, undoing } from './rulings';
+import { useRulingSheet } from './useRulingSheet';
+
+export function LogList(): ReactNode {
+  const query = useModerationLogInfiniteQuery();
+  const { ask, sheet } = useRulingSheet();
+  useOnReturn(query.refetch);
+  return (
+    <>
+      <Queue query={query} empty={{ icon: 'list', message: 'What moderators do is listed here' }}>
+        {entry => <LogRow entry={entry} onUndo={ask} />}
+      </Queue>
+      {sheet}
+    </>
+  );
+}
+
+function LogRow({ entry, onUndo }: { entry: LogEntry; onUndo: (ruling: Ruling) => void }): ReactNode {
+  const navigation = useAppNavigation();
+  const { reportId: id, title, memberName } = entry;
+  const undo = undoing(entry);
+  const line = <LogLine entry={entry} />;
+  return (
+    <Row>
+      {id ? (
+        <PageLink path={casePath(id)} onOpen={() => navigation.navigate('Case', { id })} style={styles.line}>
+          {line}
+        </PageLink>
+      ) : (
+        <View style={styles.line}>{line}</View>
+      )}
+      {undo && (
+        <Button
+          look="secondary"
+          label={undo.label}
+          aria-label={`${undo.label}: ${title ?? memberName}`}
+          onPress={() => onUndo(undo)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ line: { flex: 1, paddingVertical: SPACE.s } });

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import type { IconName } from '../../components/Icon';
+import { PagedList, type PagedQuery } from '../../components/PagedList';
+import { SPACE } from '../../utils/theme/tokens';
+import { column, themed } from '../../utils/theme/useTheme';
+
+interface Props<Item> {
+  query: PagedQuery<Item>;
+  empty: { icon: IconName; message: string };
+  children: (item: Item) => ReactNode;
+}
+
+/** Ruled rows, which fit more on a screen than cards. It is never polled, so no row moves under a finger. */
+export function Queue<Item extends { id: string }>({ query, empty, children }: Props<Item>): ReactNode {
+  const styles = useStyles();
+  return (
+    <PagedList
+      query={query}
+      initialNumToRender={16}
+      renderItem={({ item }) => <View style={styles.row}>{children(item)}</View>}
+      contentContainerStyle={styles.list}
+      empty={
+        <EmptyState {...empty}>
+          <Button look="secondary" label="Check again" busy={query.isFetching} onPress={() => query.refetch()} />
+        </EmptyState>
+      }
+    />
+  );
+}
+
+const useStyles = themed(colors => ({
+  list: { ...column('page'), paddingHorizontal: SPACE.l },
+  row: { borderBottomWidth: 1, borderColor: colors.fill },
+}));

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { Chip, ChipRows } from '../../components/Chips';
+import { TextField } from '../../components/Field';
+import { BottomBar, FormScroll, Stack } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { type FieldErrors, fieldErrors } from '../../utils/rules/fields';
+import { LIMITS } from '../../utils/rules/limits';
+import { remarkInput, restrictionInput } from '../../utils/rules/moderationInput';
+import { useSubmit } from '../../utils/state/useSubmit';
+import type { Ruling } from './rulings';
+import { useRule } from './useRule';
+
+interface Props {
+  ruling: Ruling;
+  reason: string;
+  onReason: (reason: string) => void;
+  onClose: () => void;
+}
+
+export function RulingSheet({ ruling, reason, onReason, onClose }: Props): ReactNode {
+  const { path, body, title, confirmLabel, consequence, done, restricts, usualReasons } = ruling;
+  const rule = useRule();
+  const { busy, errors, failure, submit } = useSubmit({ reason });
+
+  async function send(): Promise<FieldErrors | void> {
+    const { data, error } = (restricts ? restrictionInput : remarkInput).safeParse({ reason });
+    if (error) return fieldErrors(error);
+    await rule(path, { ...body, ...data }, done);
+    onClose();
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <FormScroll>
+        <Text>{consequence.trim()}</Text>
+        <Stack gap="xs">
+          <TextField
+            multiline
+            label={restricts ? 'Reason' : 'Note for the log (optional)'}
+            maxLength={LIMITS.reportNoteLength}
+            value={reason}
+            error={errors.reason}
+            onChangeText={onReason}
+          />
+          {usualReasons && (
+            <ChipRows role="group" aria-label="Usual reasons">
+              {Object.entries(usualReasons).map(([name, words]) => (
+                <Chip
+                  key={name}
+                  label={name}
+                  isOn={reason.includes(words)}
+                  // Added to what was typed, which a tap must not lose.
+                  onPress={() =>
+                    onReason((reason.includes(words) ? reason.replace(words, '') : `${reason} ${words}`).trim())
+                  }
+                />
+              ))}
+            </ChipRows>
+          )}
+        </Stack>
+      </FormScroll>
+      <BottomBar>
+        <Notice isError>{failure}</Notice>
+        <Button look={restricts ? 'danger' : 'primary'} label={confirmLabel} busy={busy} onPress={() => submit(send)} />
+      </BottomBar>
+    </Sheet>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button';
+import { BottomBar, Row } from '../../../components/Layout';
+import { useCasesInfiniteQuery } from '../../../utils/api/moderation';
+import { useAppNavigation } from '../../../utils/navigation/routes';
+import { canChangeAd } from '../../../utils/rules/adStates';
+import type { Case } from '../../../utils/rules/moderationViews';
+import { useIsWide } from '../../../utils/theme/useTheme';
+import { dismissing, hiding, reinstating, restoring, type Ruling, suspending } from '../rulings';
+import { useRulingSheet } from '../useRulingSheet';
+
+/** While the case is open, each of these decides it. Afterwards they act on the ad or the member alone. */
+function rulingsFor({ id, status, adId, adStatus, memberId, memberName, member }: Case): Ruling[] {
+  const caseId = status === 'open' ? id : undefined;
+  const named = { id: memberId, name: memberName };
+  const rulings: Ruling[] = [];
+  if (adId && adStatus) {
+    if (canChangeAd(adStatus, 'hide')) rulings.push(hiding(adId, memberName, caseId));
+    else if (adStatus === 'hidden' && !caseId) rulings.push(restoring(adId, memberName));
+  }
+  rulings.push(member.isSuspended && !caseId ? reinstating(named) : suspending(named, caseId));
+  if (caseId) rulings.push(dismissing(caseId, memberName));
+  return rulings;
+}
+
+export function CaseActions({ item }: { item: Case }): ReactNode {
+  const isWide = useIsWide();
+  const { ask, sheet } = useRulingSheet();
+  const isOpen = item.status === 'open';
+  return (
+    <>
+      <BottomBar width="page">
+        <Row wrap style={isWide && styles.wide}>
+          {rulingsFor(item).map((ruling, index) => (
+            <Button
+              key={ruling.label}
+              grow={!isWide}
+              look={isOpen && index === 0 ? 'danger' : 'secondary'}
+              label={ruling.label}
+              onPress={() => ask(ruling)}
+            />
+          ))}
+          {!isOpen && <NextButton after={item.id} grow={!isWide} />}
+        </Row>
+      </BottomBar>
+      {sheet}
+    </>
+  );
+}
+
+/** Leads to the most reported open case, in this one's place, so that Back is always the queue. */
+function NextButton({ after, grow }: { after: string; grow: boolean }): ReactNode {
+  const navigation = useAppNavigation();
+  const { currentData, isLoading } = useCasesInfiniteQuery('open');
+  const next = currentData?.pages[0].items.find(({ id }) => id !== after);
+  return (
+    <Button
+      grow={grow}
+      label={next || isLoading ? 'Next' : 'Done'}
+      busy={isLoading}
+      onPress={() => (next ? navigation.setParams({ id: next.id }) : navigation.popTo('Moderation'))}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ wide: { justifyContent: 'flex-end' } });

@@ -1,0 +1,106 @@
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { EmptyState, ErrorState } from '../../../components/EmptyState';
+import { Row, Stack } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
+import { Spinner } from '../../../components/Spinner';
+import { Heading, Text } from '../../../components/Text';
+import { apiError } from '../../../utils/api/http';
+import { useCaseQuery, useCaseReportsInfiniteQuery } from '../../../utils/api/moderation';
+import { counted } from '../../../utils/format/standing';
+import { type StackParams, useAppNavigation } from '../../../utils/navigation/routes';
+import { adStateNote, dotted } from '../../../utils/rules/adWording';
+import type { Case } from '../../../utils/rules/moderationViews';
+import { SPACE } from '../../../utils/theme/tokens';
+import { column, useIsWide } from '../../../utils/theme/useTheme';
+import { ModeratorScreen } from '../ModeratorScreen';
+import { caseKind, caseTitle, STATUS_NAMES } from '../wording';
+import { CaseActions } from './CaseActions';
+import { copiesIn } from './copies';
+import { EvidencePanel } from './EvidencePanel';
+import { MemberPanel } from './MemberPanel';
+import { ReportsPanel } from './ReportsPanel';
+
+export function CasePage({ route }: StackScreenProps<StackParams, 'Case'>): ReactNode {
+  return (
+    <ModeratorScreen title="Report">
+      <CaseContent key={route.params.id} id={route.params.id} />
+    </ModeratorScreen>
+  );
+}
+
+function CaseContent({ id }: { id: string }): ReactNode {
+  const navigation = useAppNavigation();
+  const isWide = useIsWide();
+  const { currentData: item, error, refetch } = useCaseQuery(id, { refetchOnFocus: true });
+  const query = useCaseReportsInfiniteQuery(id, { refetchOnFocus: true });
+  const reports = query.currentData?.pages.flatMap(page => page.items);
+
+  if (apiError(error).status === 404)
+    return (
+      <EmptyState icon="flag" message="There is no report at this address">
+        <Button label="Open the queue" onPress={() => navigation.popTo('Moderation')} />
+      </EmptyState>
+    );
+  // Nothing can be decided until the evidence is there.
+  if (!item || !reports) {
+    const failure = error ?? query.error;
+    return failure ? <ErrorState error={failure} onRetry={() => [refetch(), query.refetch()]} /> : <Spinner />;
+  }
+
+  const copies = copiesIn(reports);
+  return (
+    <>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.page}>
+        <CaseHeading item={item} />
+        <Notice isError>{error ? 'Could not update. This is what you saw last.' : null}</Notice>
+        <Stack gap="m" style={isWide && styles.columns}>
+          <Stack gap="m" style={isWide && styles.evidence}>
+            {copies.map((copy, index) => (
+              <EvidencePanel
+                key={copy.reports[0].id}
+                copy={copy}
+                kind={item.kind}
+                number={copies.length > 1 ? index + 1 : null}
+              />
+            ))}
+          </Stack>
+          <Stack gap="m" style={isWide && styles.aside}>
+            <ReportsPanel reports={reports} total={item.reportCount} copies={copies} query={query} />
+            <MemberPanel item={item} />
+          </Stack>
+        </Stack>
+      </ScrollView>
+      <CaseActions item={item} />
+    </>
+  );
+}
+
+function CaseHeading({ item }: { item: Case }): ReactNode {
+  const { status, adStatus, member, reportCount } = item;
+  const adNote = adStatus && adStateNote({ status: adStatus, reserved: false });
+  return (
+    <Stack gap="xs">
+      <Heading>{caseTitle(item)}</Heading>
+      <Text size="small" tone="muted">
+        {dotted(caseKind(item), counted(reportCount, 'report'))}
+      </Text>
+      <Row wrap gap="xs">
+        <Badge label={STATUS_NAMES[status]} tone={status === 'open' ? 'accent' : 'fill'} />
+        {adNote && <Badge label={adNote} tone={adStatus === 'hidden' ? 'danger' : 'fill'} />}
+        {member.isSuspended && <Badge label="Member suspended" tone="danger" />}
+        {member.isDeleted && <Badge label="Account deleted" />}
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { ...column('page'), paddingHorizontal: SPACE.l, paddingBottom: SPACE.xl, gap: SPACE.m },
+  columns: { flexDirection: 'row', alignItems: 'flex-start' },
+  evidence: { flex: 3 },
+  aside: { flex: 2 },
+});

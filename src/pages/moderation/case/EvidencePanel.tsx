@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { Stack } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
+import { Price, Text } from '../../../components/Text';
+import { counted } from '../../../utils/format/standing';
+import { age, clockTime, dayName } from '../../../utils/format/time';
+import { copyFacts, dotted, priceText } from '../../../utils/rules/adWording';
+import type { ReportKind } from '../../../utils/rules/moderationTerms';
+import type { Evidence } from '../../../utils/rules/moderationViews';
+import { RADIUS, SPACE } from '../../../utils/theme/tokens';
+import { themed } from '../../../utils/theme/useTheme';
+import type { Copy } from './copies';
+import { EvidencePhotos } from './EvidencePhotos';
+import { Panel } from './Panel';
+
+interface Props {
+  copy: Copy;
+  kind: ReportKind;
+  /** Where the subject changed between reports. */
+  number: number | null;
+}
+
+export function EvidencePanel({ copy: { evidence, reports }, kind, number }: Props): ReactNode {
+  return (
+    <Panel
+      title={number ? `As reported, version ${number}` : 'As reported'}
+      aside={dotted(number && counted(reports.length, 'report'), age(reports[0].createdAt))}
+    >
+      {evidence ? (
+        <>
+          {kind === 'conversation' && <Messages evidence={evidence} />}
+          {evidence.ad && <ReportedAd ad={evidence.ad} />}
+          <Text tone="muted" size="small">
+            Display name:{' '}
+            <Text strong size={kind === 'member' ? 'heading' : 'small'}>
+              {evidence.displayName}
+            </Text>
+          </Text>
+        </>
+      ) : (
+        <Notice icon="clock">The copy has been erased, as it is some time after a decision.</Notice>
+      )}
+    </Panel>
+  );
+}
+
+function ReportedAd({ ad }: { ad: NonNullable<Evidence['ad']> }): ReactNode {
+  return (
+    <>
+      <Stack>
+        <Text strong>{ad.title}</Text>
+        <Text size="small" tone="muted">
+          <Price size="small">{priceText(ad)}</Price> · {dotted(copyFacts(ad), ad.town)}
+        </Text>
+      </Stack>
+      {ad.description !== '' && <Text selectable>{ad.description}</Text>}
+      {ad.gallery.length > 0 && <EvidencePhotos photos={ad.gallery} />}
+    </>
+  );
+}
+
+function Messages({ evidence: { messages, displayName } }: { evidence: Evidence }): ReactNode {
+  const styles = useStyles();
+  if (messages.length === 0) return <Text tone="muted">Nothing had been written.</Text>;
+  return (
+    <Stack gap="s">
+      {messages.map(({ isByReported, text, createdAt }, index) => (
+        <Stack key={index} style={[styles.message, isByReported ? styles.reported : styles.other]}>
+          <Text size="caption" tone="muted" strong={isByReported}>
+            {dotted(isByReported ? displayName : 'The reporter', `${dayName(createdAt)}, ${clockTime(createdAt)}`)}
+          </Text>
+          <Text selectable>{text}</Text>
+        </Stack>
+      ))}
+    </Stack>
+  );
+}
+
+const useStyles = themed(colors => ({
+  message: {
+    maxWidth: '88%',
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.s,
+    borderRadius: RADIUS.cover,
+    borderWidth: 1,
+    borderColor: colors.fill,
+  },
+  reported: { alignSelf: 'flex-start', backgroundColor: colors.fill },
+  other: { alignSelf: 'flex-end' },
+}));

@@ -1,0 +1,42 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { Row } from '../../../components/Layout';
+import { Sheet } from '../../../components/Sheet';
+import { Touchable } from '../../../components/Touchable';
+import type { Photo } from '../../../utils/rules/views';
+import { RADIUS, SPACE } from '../../../utils/theme/tokens';
+import { themed, useIsWide } from '../../../utils/theme/useTheme';
+import { HeldPhoto } from './HeldPhoto';
+
+export function EvidencePhotos({ photos }: { photos: Photo[] }): ReactNode {
+  const styles = useStyles();
+  const side = useIsWide() ? 144 : 96;
+  const [enlarged, setEnlarged] = useState<number | null>(null);
+  const nameOf = (index: number): string => `Photo ${index + 1} of ${photos.length}`;
+  return (
+    <Row wrap>
+      {photos.map(({ id, thumbnailUrl }, index) => (
+        <Touchable
+          key={id}
+          aria-label={nameOf(index)}
+          onPress={() => setEnlarged(index)}
+          style={[styles.tile, { width: side, height: side }]}
+        >
+          <HeldPhoto url={thumbnailUrl} fit="contain" />
+        </Touchable>
+      ))}
+      {enlarged !== null && (
+        <Sheet tall title={nameOf(enlarged)} onClose={() => setEnlarged(null)}>
+          <View style={styles.large}>
+            <HeldPhoto url={photos[enlarged].url} fit="contain" label="The reported photo" />
+          </View>
+        </Sheet>
+      )}
+    </Row>
+  );
+}
+
+const useStyles = themed(colors => ({
+  tile: { overflow: 'hidden', borderRadius: RADIUS.cover, backgroundColor: colors.fill },
+  large: { flex: 1, margin: SPACE.l },
+}));

@@ -1,0 +1,34 @@
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { MissingPicture } from '../../../components/MissingPicture';
+import { Picture, type PictureProps } from '../../../components/Picture';
+import { pictureUrl } from '../../../utils/api/http';
+import { usePictureRetry } from '../../../utils/state/usePictureRetry';
+import { usePhotoHeaders } from './usePhotoHeaders';
+
+/** An img cannot send a header, so the photo is fetched first and shown from memory. */
+export function HeldPhoto({ url, ...props }: PictureProps): ReactNode {
+  const headers = usePhotoHeaders(url);
+  const { hasFailed, isWaiting, onError } = usePictureRetry(url);
+  const [fetched, setFetched] = useState<{ url: string; copy: string } | null>(null);
+  const fail = useEffectEvent(onError);
+
+  useEffect(() => {
+    if (isWaiting) return;
+    const request = new AbortController();
+    let copy: string | undefined;
+    async function load(): Promise<void> {
+      const response = await fetch(pictureUrl(url), { headers, signal: request.signal });
+      if (!response.ok) return fail();
+      copy = URL.createObjectURL(await response.blob());
+      setFetched({ url, copy });
+    }
+    load().catch(() => request.signal.aborted || fail());
+    return () => {
+      request.abort();
+      if (copy) URL.revokeObjectURL(copy);
+    };
+  }, [headers, isWaiting, url]);
+
+  if (fetched?.url === url) return <Picture {...props} url={fetched.copy} />;
+  return hasFailed && <MissingPicture />;
+}

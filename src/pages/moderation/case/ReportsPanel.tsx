@@ -1,0 +1,66 @@
+import { type ReactNode, useState } from 'react';
+import { Button } from '../../../components/Button';
+import { Stack } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
+import type { PagedQuery } from '../../../components/PagedList';
+import { Text } from '../../../components/Text';
+import { apiError } from '../../../utils/api/http';
+import { age } from '../../../utils/format/time';
+import { dotted } from '../../../utils/rules/adWording';
+import { REPORT_REASONS } from '../../../utils/rules/moderationTerms';
+import type { Report } from '../../../utils/rules/moderationViews';
+import type { Copy } from './copies';
+import { Panel } from './Panel';
+
+/** Few enough to leave the member's history in view. */
+const SHOWN_AT_FIRST = 4;
+const SOURCES = { member: 'A member', visitor: 'A visitor', automatic: 'Automatic check' };
+
+interface Props {
+  reports: Report[];
+  total: number;
+  copies: Copy[];
+  query: PagedQuery<Report>;
+}
+
+export function ReportsPanel({ reports, total, copies, query }: Props): ReactNode {
+  const [isUnfolded, setUnfolded] = useState(false);
+  const shown = isUnfolded ? reports : reports.slice(0, SHOWN_AT_FIRST);
+  const isFolded = shown.length < reports.length;
+  const versions = new Map(copies.flatMap((copy, index) => copy.reports.map(({ id }) => [id, index + 1])));
+  return (
+    <Panel
+      title="Reports"
+      aside={shown.length < total ? `${shown.length} of ${total.toLocaleString('en')}` : undefined}
+    >
+      {shown.map(({ id, reason, note, source, reporterName, createdAt }) => (
+        <Stack key={id}>
+          <Text size="small" strong>
+            {REPORT_REASONS[reason]}
+          </Text>
+          {note !== '' && (
+            <Text size="small" selectable>
+              {note}
+            </Text>
+          )}
+          <Text size="caption" tone="muted">
+            {dotted(
+              reporterName ?? SOURCES[source],
+              age(createdAt),
+              copies.length > 1 && `Version ${versions.get(id)}`,
+            )}
+          </Text>
+        </Stack>
+      ))}
+      <Notice isError>{query.isFetchNextPageError ? apiError(query.error).message : null}</Notice>
+      {(isFolded || query.hasNextPage) && (
+        <Button
+          look="secondary"
+          label="Show more reports"
+          busy={query.isFetchingNextPage}
+          onPress={() => (isFolded ? setUnfolded(true) : query.fetchNextPage())}
+        />
+      )}
+    </Panel>
+  );
+}

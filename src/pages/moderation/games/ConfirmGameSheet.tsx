@@ -1,0 +1,65 @@
+import { type ReactNode, useState } from 'react';
+import { Button } from '../../../components/Button';
+import { TextField } from '../../../components/Field';
+import { BottomBar, FormScroll } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
+import { PlatformField } from '../../../components/PlatformChips';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { type FieldErrors, fieldErrors } from '../../../utils/rules/fields';
+import { LIMITS } from '../../../utils/rules/limits';
+import { gameConfirmation } from '../../../utils/rules/moderationInput';
+import type { GameLine } from '../../../utils/rules/moderationViews';
+import { useSubmit } from '../../../utils/state/useSubmit';
+import { useRule } from '../useRule';
+
+export function ConfirmGameSheet({ line, onClose }: { line: GameLine; onClose: () => void }): ReactNode {
+  const [form, setForm] = useState({ title: line.title, platformId: line.platformId, releaseYear: '' });
+  const rule = useRule();
+  const { busy, errors, failure, submit } = useSubmit(form);
+
+  async function confirm(): Promise<FieldErrors | void> {
+    const releaseYear = form.releaseYear.trim() === '' ? null : Number(form.releaseYear);
+    const { data: body, error } = gameConfirmation.safeParse({ ...form, releaseYear, key: line.key });
+    if (error) return fieldErrors(error);
+    await rule('games/confirm', body, 'Added to the catalogue');
+    onClose();
+  }
+
+  return (
+    <Sheet title="Confirm this game" onClose={onClose}>
+      <FormScroll>
+        <TextField
+          label="Title"
+          autoCorrect={false}
+          maxLength={LIMITS.titleLength}
+          value={form.title}
+          error={errors.title}
+          onChangeText={title => setForm({ ...form, title })}
+        />
+        <PlatformField
+          role="radio"
+          label="Platform"
+          chosen={form.platformId ? [form.platformId] : []}
+          error={errors.platformId}
+          onPress={platformId => setForm({ ...form, platformId })}
+        />
+        <TextField
+          label="Year of release (optional)"
+          inputMode="numeric"
+          maxLength={4}
+          value={form.releaseYear}
+          error={errors.releaseYear}
+          onChangeText={releaseYear => setForm({ ...form, releaseYear })}
+        />
+        <Text size="small" tone="muted">
+          It joins the catalogue under this title, which its ads and wishlists take too. Nobody is mailed.
+        </Text>
+      </FormScroll>
+      <BottomBar>
+        <Notice isError>{failure}</Notice>
+        <Button label="Add to the catalogue" busy={busy} onPress={() => submit(confirm)} />
+      </BottomBar>
+    </Sheet>
+  );
+}

@@ -1,0 +1,16 @@
+import { apiError } from '../../utils/api/http';
+import { type RulingPath, useRuleMutation } from '../../utils/api/moderation';
+import { toast, toastError } from '../../utils/device/toast';
+
+/** Sends a ruling and says how it went. It throws only what the form can mend, or try again. */
+export function useRule(): (path: RulingPath, body: object, done: string) => Promise<void> {
+  const [rule] = useRuleMutation();
+  return async (path, body, done) => {
+    const { error } = await rule({ path, body });
+    if (!error) return toast(done);
+    const { status, message } = apiError(error);
+    // Another moderator was first. The screen under the sheet is being read again, and will show what they did.
+    if (status === 409 || status === 404) return toastError(message);
+    throw error;
+  };
+}

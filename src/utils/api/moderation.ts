@@ -1,0 +1,82 @@
+import type { Dispatch } from '@reduxjs/toolkit';
+import type { CaseStatus } from '../rules/moderationTerms';
+import type { Case, CaseSummary, GameLine, LogEntry, Report, Summary } from '../rules/moderationViews';
+import type { Page } from '../rules/paging';
+import { refreshProfile } from '../state/refreshProfile';
+import type { AppDispatch } from '../state/store';
+import { api, BY_CURSOR, type PageParam, PRIVATE, TAGS } from './api';
+import { apiError, type ApiRequest } from './http';
+import { alsoRetry } from './retryLists';
+
+/** What a moderator can do, as a path below /moderation. */
+export type RulingPath =
+  | `reports/${string}/${'hide' | 'suspend' | 'dismiss'}`
+  | `ads/${string}/${'hide' | 'restore'}`
+  | `members/${string}/${'suspend' | 'reinstate'}`
+  | `games/${'confirm' | 'merge' | 'reject'}`;
+
+/** A refusal means that the role was taken. The new profile then closes the screen. */
+async function onQueryStarted(
+  _argument: unknown,
+  { dispatch, queryFulfilled }: { dispatch: Dispatch; queryFulfilled: Promise<unknown> },
+): Promise<void> {
+  await queryFulfilled.catch(async ({ error }: { error: unknown }) => {
+    if (apiError(error).status === 403) await (dispatch as AppDispatch)(refreshProfile);
+  });
+}
+
+const READ = { ...PRIVATE, providesTags: ['Moderation'], onQueryStarted } as const;
+const LIST = { ...READ, infiniteQueryOptions: BY_CURSOR };
+
+function pageOf(path: string, cursor: PageParam, query?: object): ApiRequest {
+  return { path: `/moderation/${path}`, query: { ...query, cursor: cursor || undefined } };
+}
+
+const moderationApi = api.enhanceEndpoints({ addTagTypes: ['Moderation'] }).injectEndpoints({
+  endpoints: build => ({
+    moderationSummary: build.query<Summary, void>({ ...READ, query: () => ({ path: '/moderation/summary' }) }),
+    cases: build.infiniteQuery<Page<CaseSummary>, CaseStatus, PageParam>({
+      ...LIST,
+      query: ({ queryArg: status, pageParam }) => pageOf('reports', pageParam, { status }),
+    }),
+    case: build.query<Case, string>({
+      ...READ,
+      query: id => ({ path: `/moderation/reports/${encodeURIComponent(id)}` }),
+    }),
+    caseReports: build.infiniteQuery<Page<Report>, string, PageParam>({
+      ...LIST,
+      query: ({ queryArg: id, pageParam }) => pageOf(`reports/${encodeURIComponent(id)}/reports`, pageParam),
+    }),
+    gameLines: build.infiniteQuery<Page<GameLine & { id: string }>, void, PageParam>({
+      ...LIST,
+      query: ({ pageParam }) => pageOf('games', pageParam),
+      transformResponse: (page: Page<GameLine>) => ({
+        ...page,
+        items: page.items.map(line => ({ ...line, id: line.key })),
+      }),
+    }),
+    moderationLog: build.infiniteQuery<Page<LogEntry>, void, PageParam>({
+      ...LIST,
+      query: ({ pageParam }) => pageOf('log', pageParam),
+    }),
+    // Tags are invalidated after a refusal too, so what another moderator did, or a lost answer, shows up.
+    rule: build.mutation<unknown, { path: RulingPath; body: object }>({
+      query: ({ path, body }) => ({ method: 'POST', path: `/moderation/${path}`, body }),
+      invalidatesTags: [...TAGS, 'Moderation'],
+      onQueryStarted,
+    }),
+  }),
+});
+
+const { cases, caseReports, gameLines, moderationLog } = moderationApi.endpoints;
+alsoRetry(cases, caseReports, gameLines, moderationLog);
+
+export const {
+  useModerationSummaryQuery,
+  useCasesInfiniteQuery,
+  useCaseQuery,
+  useCaseReportsInfiniteQuery,
+  useGameLinesInfiniteQuery,
+  useModerationLogInfiniteQuery,
+  useRuleMutation,
+} = moderationApi;
