@@ -34,7 +34,7 @@ const WizardPage = lazy(async () => ({ default: (await loadWizardPage()).WizardP
 const WishlistPage = lazy(async () => ({ default: (await loadWishlistPage()).WishlistPage }));
 const MemberPage = lazy(async () => ({ default: (await loadMemberPage()).MemberPage }));
 // Few people ever need these, so they are not preloaded.
-const loadModeration = () => downloaded(import('./src/pages/moderation/pages'));
+const loadModeration = () => downloaded(import('./src/pages/moderation/moderationPages'));
 const ModerationPage = lazy(async () => ({ default: (await loadModeration()).ModerationPage }));
 const CasePage = lazy(async () => ({ default: (await loadModeration()).CasePage }));
 const PRELOAD_AFTER_MS = 2_000;

@@ -1,10 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../../components/Layout';
 import { Price, Text } from '../../components/Text';
 import { useModerationSummaryQuery } from '../../utils/api/moderation';
-import { LIVE } from '../../utils/api/offers';
 import type { Summary } from '../../utils/rules/moderationViews';
 import { SPACE } from '../../utils/theme/tokens';
 import { column, useIsWide } from '../../utils/theme/useTheme';
@@ -19,7 +17,7 @@ const LABELS: Record<keyof Summary, string> = {
 
 /** The summary keeps its room while it loads. The list below it is what tells of a failure. */
 export function Figures(): ReactNode {
-  const { currentData: summary } = useModerationSummaryQuery(undefined, useIsFocused() ? LIVE : undefined);
+  const { currentData: summary } = useModerationSummaryQuery(undefined, { refetchOnFocus: true });
   const isWide = useIsWide();
   return (
     <Row wrap role="group" aria-label="Summary" style={[styles.figures, isWide && styles.wide]}>

@@ -4,6 +4,8 @@ import type { GameLine, LogEntry } from '../../utils/rules/moderationViews';
 
 export interface Ruling {
   path: RulingPath;
+  /** The id of its ad, member or case, or the key of its title. */
+  about: string;
   /** Sent beside the reason. */
   body?: object;
   title: string;
@@ -29,6 +31,7 @@ const REPORTERS_TOLD = 'Everyone who reported it is mailed the decision.';
 export function hiding(adId: string, sellerName: string, caseId?: string): Ruling {
   return {
     path: caseId ? `reports/${caseId}/hide` : `ads/${adId}/hide`,
+    about: adId,
     title: 'Hide this ad?',
     label: 'Hide ad',
     confirmLabel: 'Hide and send',
@@ -47,10 +50,11 @@ export function hiding(adId: string, sellerName: string, caseId?: string): Rulin
 export function suspending({ id, name }: Named, caseId?: string): Ruling {
   return {
     path: caseId ? `reports/${caseId}/suspend` : `members/${id}/suspend`,
+    about: id,
     title: `Suspend ${name}?`,
     label: 'Suspend',
     confirmLabel: 'Suspend and send',
-    consequence: `Their ads are taken down and their deals end. ${name} is mailed your reason and how to object. ${caseId ? REPORTERS_TOLD : ''}`,
+    consequence: `Their ads are taken down and their deals end. ${name} is mailed your reason and how to object. Every open report about them is closed, and its reporters are mailed the decision.`,
     done: `${name} is suspended`,
     restricts: true,
     usualReasons: {
@@ -64,6 +68,7 @@ export function suspending({ id, name }: Named, caseId?: string): Ruling {
 export function dismissing(caseId: string, memberName: string): Ruling {
   return {
     path: `reports/${caseId}/dismiss`,
+    about: caseId,
     title: 'Dismiss this report?',
     label: 'Dismiss',
     confirmLabel: 'Dismiss and send',
@@ -75,6 +80,7 @@ export function dismissing(caseId: string, memberName: string): Ruling {
 export function restoring(adId: string, sellerName: string): Ruling {
   return {
     path: `ads/${adId}/restore`,
+    about: adId,
     title: 'Restore this ad?',
     label: 'Restore ad',
     confirmLabel: 'Restore and send',
@@ -86,6 +92,7 @@ export function restoring(adId: string, sellerName: string): Ruling {
 export function reinstating({ id, name }: Named): Ruling {
   return {
     path: `members/${id}/reinstate`,
+    about: id,
     title: `Reinstate ${name}?`,
     label: 'Reinstate',
     confirmLabel: 'Reinstate and send',
@@ -104,12 +111,13 @@ export function rejecting({ key, title, gameId }: GameLine): Ruling {
   return {
     path: 'games/reject',
     body: { key },
+    about: key,
     title: `Reject “${title}”?`,
     label: 'Reject',
     confirmLabel: 'Reject title',
     consequence: gameId
-      ? 'It leaves the catalogue and its ads are hidden. Their sellers are mailed your reason and how to object.'
-      : 'The requests for it are dropped. Nobody is mailed, and your reason is logged.',
+      ? 'Its ads are hidden and it leaves all wishlists. The sellers are mailed your reason and how to object. This is final.'
+      : 'The requests for it are dropped. Nobody is mailed, and your reason is logged. This is final.',
     done: 'Title rejected',
     restricts: true,
     usualReasons: { 'Not a game': 'This is not a console game.', Offensive: 'The title is offensive.' },

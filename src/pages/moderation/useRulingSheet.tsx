@@ -11,7 +11,7 @@ export function useRulingSheet(): { ask: (ruling: Ruling) => void; sheet: ReactN
   const [reasons, setReasons] = useState<Record<string, string>>({});
   if (!ruling) return { ask, sheet: null };
 
-  const key = JSON.stringify([ruling.path, ruling.body]);
+  const key = JSON.stringify([ruling.label, ruling.about]);
   const sheet = (
     <RulingSheet
       ruling={ruling}

@@ -60,7 +60,7 @@ const moderationApi = api.enhanceEndpoints({ addTagTypes: ['Moderation'] }).inje
       query: ({ pageParam }) => pageOf('log', pageParam),
     }),
     // Tags are invalidated after a refusal too, so what another moderator did, or a lost answer, shows up.
-    rule: build.mutation<unknown, { path: RulingPath; body: object }>({
+    rule: build.mutation<{ message?: string }, { path: RulingPath; body: object }>({
       query: ({ path, body }) => ({ method: 'POST', path: `/moderation/${path}`, body }),
       invalidatesTags: [...TAGS, 'Moderation'],
       onQueryStarted,

@@ -72,6 +72,8 @@ export type Report = z.output<typeof reportView>;
 export const caseView = caseSummaryView.extend({
   /** The ad's status now, if the case has an ad. */
   adStatus: z.enum(AD_STATUSES).nullable(),
+  /** Only its seller’s suspension keeps the ad down, so it comes back with them. */
+  isAdHiddenWithSeller: z.boolean(),
   member: standingView.extend({
     createdAt: text,
     isDeleted: z.boolean(),

@@ -32,10 +32,13 @@ export async function readCase(context: Context, reportId: number, moderatorId: 
     .select(db.fn.countAll<number>().as('cases'))
     .where('memberId', '=', memberId)
     .executeTakeFirstOrThrow();
-  const ad = adId ? await db.selectFrom('ads').select('status').where('id', '=', adId).executeTakeFirst() : null;
+  const ad = adId
+    ? await db.selectFrom('ads').select(['status', 'isHiddenWithSeller']).where('id', '=', adId).executeTakeFirst()
+    : null;
   return {
     ...toCaseSummary(row),
     adStatus: ad?.status ?? null,
+    isAdHiddenWithSeller: Boolean(ad?.isHiddenWithSeller),
     member: {
       ...toStanding(member.deals, member.goodRatings, member.badRatings),
       createdAt: new Date(member.createdAt).toISOString(),

@@ -11,12 +11,22 @@ import { dismissing, hiding, reinstating, restoring, type Ruling, suspending } f
 import { useRulingSheet } from '../useRulingSheet';
 
 /** While the case is open, each of these decides it. Afterwards they act on the ad or the member alone. */
-function rulingsFor({ id, status, adId, adStatus, memberId, memberName, member }: Case): Ruling[] {
+function rulingsFor({
+  id,
+  status,
+  adId,
+  adStatus,
+  isAdHiddenWithSeller,
+  memberId,
+  memberName,
+  member,
+}: Case): Ruling[] {
   const caseId = status === 'open' ? id : undefined;
   const named = { id: memberId, name: memberName };
   const rulings: Ruling[] = [];
   if (adId && adStatus) {
-    if (canChangeAd(adStatus, 'hide')) rulings.push(hiding(adId, memberName, caseId));
+    if (canChangeAd(adStatus, 'hide') || (adStatus === 'hidden' && isAdHiddenWithSeller))
+      rulings.push(hiding(adId, memberName, caseId));
     else if (adStatus === 'hidden' && !caseId) rulings.push(restoring(adId, memberName));
   }
   rulings.push(member.isSuspended && !caseId ? reinstating(named) : suspending(named, caseId));

@@ -39,9 +39,11 @@ function CaseContent({ id }: { id: string }): ReactNode {
   const query = useCaseReportsInfiniteQuery(id, { refetchOnFocus: true });
   const reports = query.currentData?.pages.flatMap(page => page.items);
 
-  if (apiError(error).status === 404)
+  const { status, message } = apiError(error);
+  // A moderator is refused the reports about themselves.
+  if ([400, 403, 404].includes(status))
     return (
-      <EmptyState icon="flag" message="There is no report at this address">
+      <EmptyState icon="flag" message={status === 403 ? message : 'There is no report at this address'}>
         <Button label="Open the queue" onPress={() => navigation.popTo('Moderation')} />
       </EmptyState>
     );

@@ -53,7 +53,8 @@ export function ConfirmGameSheet({ line, onClose }: { line: GameLine; onClose: (
           onChangeText={releaseYear => setForm({ ...form, releaseYear })}
         />
         <Text size="small" tone="muted">
-          It joins the catalogue under this title, which its ads and wishlists take too. Nobody is mailed.
+          It joins the catalogue under this title, which its ads and wishlists take too. Members who asked for it are
+          told by mail.
         </Text>
       </FormScroll>
       <BottomBar>
