@@ -7,6 +7,7 @@ import type { Context } from './context';
 import { adRoutes } from './features/ads/routes';
 import { catalogueRoutes } from './features/catalogue/routes';
 import { adChangeRoutes } from './features/deals/adRoutes';
+import { blockRoutes } from './features/deals/blocks/routes';
 import { memberPageRoutes } from './features/deals/memberPage/routes';
 import { conversationRoutes } from './features/deals/messages/routes';
 import { ratingRoutes } from './features/deals/ratings/routes';
@@ -101,6 +102,7 @@ export async function buildApp(
   reportRoutes(api, context);
   queueRoutes(api, context);
   memberPageRoutes(api, context);
+  blockRoutes(api, context);
   gameQueueRoutes(api, context);
   privacyRoutes(api, context);
   await searchRoutes(api, context);

@@ -7,6 +7,7 @@ import { byId, PAGE_PROBE, splitPage } from '../../../infra/db/paging';
 import { notFound } from '../../../infra/errors';
 import { selectCards, toCardFrom } from '../../ads/cards';
 import { hasPublicPage } from '../../members/publicPage';
+import { hasBlocked } from '../../members/blocks';
 import { toStanding } from '../../members/standing';
 
 export async function readMember({ db }: Context, id: number, viewerId: number): Promise<Member> {
@@ -15,6 +16,7 @@ export async function readMember({ db }: Context, id: number, viewerId: number):
     .leftJoin('places', 'places.id', 'users.placeId')
     .select(['displayName', 'town', 'createdAt', 'deals', 'goodRatings', 'badRatings'])
     .select(hasPublicPage(db, id).as('isPublic'))
+    .select(hasBlocked(viewerId, id).as('isBlocked'))
     .where('users.id', '=', id)
     .executeTakeFirst();
   if (!row?.displayName || !(row.isPublic || id === viewerId)) throw notFound('member');
@@ -24,6 +26,7 @@ export async function readMember({ db }: Context, id: number, viewerId: number):
     town: row.town,
     createdAt: new Date(row.createdAt).toISOString(),
     isPublic: Boolean(row.isPublic),
+    isBlocked: Boolean(row.isBlocked),
     ...toStanding(row.deals, row.goodRatings, row.badRatings),
   };
 }
