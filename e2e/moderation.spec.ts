@@ -142,6 +142,18 @@ test('an ad that went down with its seller can be hidden for itself', async ({ m
   expect(await ben.search()).toHaveLength(1);
 });
 
+test('an ad that its seller deleted is still shown as it was', async ({ market, dataDir, open }) => {
+  const [mo, sam, ben] = [await moderatorOf(market, dataDir), await signUp(market, 'Sam'), await signUp(market, 'Ben')];
+  const ad = await sam.publish({ description: SCAM, photos: [(await sam.upload(await jpeg())).id] });
+  const { id } = await report(ben, { adId: ad.id });
+  await sam.ok('DELETE', `/ads/${ad.id}`);
+  const page = await open(`/moderation/case/${id}`, mo);
+  await expect(text(page, SCAM)).toBeVisible();
+  await expectLoaded(button(page, 'Photo 1 of 1').locator('img'));
+  await rule(page, 'Uphold', 'Uphold and send', 'A scam');
+  await expect(text(page, 'Acted on')).toBeVisible();
+});
+
 test('many reports show each version of an ad once', async ({ market, dataDir, open }) => {
   const [mo, sam] = [await moderatorOf(market, dataDir), await signUp(market, 'Sam')];
   const ad = await sam.publish({ description: SCAM });

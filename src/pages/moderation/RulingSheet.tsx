@@ -35,7 +35,7 @@ export function RulingSheet({ ruling, reason, onReason, onClose }: Props): React
   return (
     <Sheet title={title} onClose={onClose}>
       <FormScroll>
-        <Text>{consequence.trim()}</Text>
+        <Text>{consequence}</Text>
         <Stack gap="xs">
           <TextField
             multiline

@@ -35,7 +35,7 @@ export function hiding(adId: string, sellerName: string, caseId?: string): Rulin
     title: 'Hide this ad?',
     label: 'Hide ad',
     confirmLabel: 'Hide and send',
-    consequence: `Its open offers end. ${sellerName} is mailed your reason and how to object. ${caseId ? REPORTERS_TOLD : ''}`,
+    consequence: `Its open offers end. ${sellerName} is mailed your reason and how to object. Everyone with an open report on it is mailed the decision.`,
     done: 'Ad hidden',
     restricts: true,
     usualReasons: {
@@ -62,6 +62,20 @@ export function suspending({ id, name }: Named, caseId?: string): Ruling {
       Abuse: 'You insulted or harassed other members.',
       Spam: 'You posted spam.',
     },
+  };
+}
+
+/** For a case whose ad has been deleted, or hidden already. */
+export function upholding(caseId: string): Ruling {
+  return {
+    path: `reports/${caseId}/hide`,
+    about: caseId,
+    title: 'Uphold this report?',
+    label: 'Uphold',
+    confirmLabel: 'Uphold and send',
+    consequence: `The ad is already down, so your reason only goes into the member’s history. ${REPORTERS_TOLD}`,
+    done: 'Report upheld',
+    restricts: true,
   };
 }
 

@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../../utils/navigation/routes';
 import { canChangeAd } from '../../../utils/rules/adStates';
 import type { Case } from '../../../utils/rules/moderationViews';
 import { useIsWide } from '../../../utils/theme/useTheme';
-import { dismissing, hiding, reinstating, restoring, type Ruling, suspending } from '../rulings';
+import { dismissing, hiding, reinstating, restoring, type Ruling, suspending, upholding } from '../rulings';
 import { useRulingSheet } from '../useRulingSheet';
 
 /** While the case is open, each of these decides it. Afterwards they act on the ad or the member alone. */
@@ -27,7 +27,8 @@ function rulingsFor({
   if (adId && adStatus) {
     if (canChangeAd(adStatus, 'hide') || (adStatus === 'hidden' && isAdHiddenWithSeller))
       rulings.push(hiding(adId, memberName, caseId));
-    else if (adStatus === 'hidden' && !caseId) rulings.push(restoring(adId, memberName));
+    else if (caseId) rulings.push(upholding(caseId));
+    else if (adStatus === 'hidden') rulings.push(restoring(adId, memberName));
   }
   rulings.push(member.isSuspended && !caseId ? reinstating(named) : suspending(named, caseId));
   if (caseId) rulings.push(dismissing(caseId, memberName));
