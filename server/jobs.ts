@@ -22,7 +22,7 @@ import { eraseMember } from './features/privacy/deleteAccount';
 import { eraseFragments, eraseTraces } from './features/privacy/traces';
 import { closeMemberCases, tellReporters } from './features/reports/closeCases';
 import { eraseEvidence } from './features/reports/erase';
-import { decisionMail, receiptMail } from './features/reports/reportMail';
+import { outcomeMail, receiptMail } from './features/reports/reportMail';
 import { alertMail, digestMail } from './features/wishlist/alertMail';
 import { matchAd } from './features/wishlist/matchAd';
 import type { Job } from './infra/jobs/job';
@@ -57,7 +57,7 @@ export const JOBS: Job<unknown>[] = [
   alertMail,
   digestMail,
   receiptMail,
-  decisionMail,
+  outcomeMail,
   tellReporters,
   closeMemberCases,
   eraseEvidence,

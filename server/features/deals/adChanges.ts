@@ -9,6 +9,7 @@ import { moveAd } from '../ads/lifecycle';
 import { isAccepted } from '../ads/offerSql';
 import { findOwnAd, findPublished, hasRoomFor, TOO_MANY_COPIES } from '../ads/store';
 import { insertAd, rewriteAd } from '../ads/write';
+import { screenAd } from '../reports/screenAd';
 import { alertWishers } from '../wishlist/matchAd';
 import { declinePendingOffers } from './declineOffers';
 import { completeDeal, MOVED_OFFER_FIELDS, moveOffers } from './moveOffers';
@@ -30,6 +31,7 @@ export function publishAd(
     const earlier = idempotencyKey && (await findPublished(context, sellerId, idempotencyKey));
     if (earlier) return { id: earlier, created: false };
     const id = await insertAd(context, sellerId, input, idempotencyKey);
+    await screenAd(context, id);
     await alertWishers(context, id);
     return { id, created: true };
   });
@@ -112,6 +114,7 @@ export function editAd(
     if (seenVersion && Date.parse(seenVersion) !== ad.updatedAt)
       throw new Refusal(409, AD_CHANGED_SINCE, { updatedAt: AD_CHANGED_SINCE });
     await rewriteAd(context, ad, input);
+    await screenAd(context, id);
     await alertWishers(context, id, ad);
     if (await isStillSameItem(context, input, ad)) return;
     if ((await acceptedOffers(context, id)).length > 0) throw conflict(ITEM_IS_RESERVED);

@@ -26,7 +26,8 @@ export class PhotoCopier {
    * it may have been deleted just now, which only a newer list can tell.
    */
   async match(db: Db): Promise<boolean> {
-    const listed = new Set((await db.selectFrom('photos').select('id').execute()).map(row => row.id));
+    const photos = db.selectFrom('photos').select('id').unionAll(db.selectFrom('heldPhotos').select('photoId as id'));
+    const listed = new Set((await photos.execute()).map(row => row.id));
     const missedBefore = this.missing;
     this.missing = new Set();
     const wanted = [...listed].filter(id => !this.copied.has(id));

@@ -3,7 +3,7 @@ import { DAY } from '../../../src/utils/rules/time';
 import type { Transaction } from '../../infra/db/transaction';
 import { ROWS_PER_STEP, steppedJob, workInSteps } from '../../infra/jobs/steps';
 import { changeOpenCount } from './cases';
-import { type Decision, decisionMail, mailReporters } from './reportMail';
+import { type Decision, outcomeMail, mailReporters } from './reportMail';
 
 /** Each can queue a step's worth of mail. */
 const CASES_PER_STEP = 5;
@@ -22,7 +22,7 @@ export const tellReporters = steppedJob<{ caseId: number; afterId: number }>(
       .execute();
     const ids = reports.filter(row => !row.isAnswered && (row.reporterId || row.reporterEmail)).map(row => row.id);
     if (ids.length > 0) await db.updateTable('reports').set({ isAnswered: 1 }).where('id', 'in', ids).execute();
-    await mailReporters(context, decisionMail, ids);
+    await mailReporters(context, outcomeMail, ids);
     return reports.length === ROWS_PER_STEP ? { caseId, afterId: reports[reports.length - 1].id } : null;
   },
 );

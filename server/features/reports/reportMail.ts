@@ -65,7 +65,7 @@ export const receiptMail = mailJob<number>({
     ]),
 });
 
-export const decisionMail = mailJob<number>({
+export const outcomeMail = mailJob<number>({
   name: 'report decision',
   lane: 'mail',
   lifetime: LIFETIME,

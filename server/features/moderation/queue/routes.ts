@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { remarkInput, restrictionInput } from '../../../../src/utils/rules/moderationInput';
 import { CASE_STATUSES } from '../../../../src/utils/rules/moderationTerms';
 import {
   caseSummaryView,
@@ -11,6 +12,8 @@ import { cursorField, pageView } from '../../../../src/utils/rules/paging';
 import type { Context } from '../../../context';
 import { MODERATORS } from '../../../infra/http/access';
 import { type Api, idParams } from '../../../infra/http/api';
+import { WRITE_RATE } from '../../../infra/http/rateLimits';
+import { decideCase } from './decideCase';
 import { listCases } from './listCases';
 import { findCase, listReports, readCase } from './readCase';
 import { listLog } from './readLog';
@@ -42,6 +45,18 @@ export function queueRoutes(api: Api, context: Context): void {
     async ({ params, memberId, query }) =>
       listReports(context, (await findCase(context, params.id, memberId)).id, query.cursor),
   );
+
+  for (const decision of ['hide', 'suspend', 'dismiss'] as const) {
+    const body = decision === 'dismiss' ? remarkInput : restrictionInput;
+    api.post(
+      `/moderation/reports/:id/${decision}`,
+      { config: { ...MODERATORS, ...WRITE_RATE }, schema: { ...oneCase, body } },
+      async ({ params, memberId, body: { reason } }) => {
+        await decideCase(context, params.id, decision, { moderatorId: memberId, reason });
+        return readCase(context, params.id, memberId);
+      },
+    );
+  }
 
   api.get(
     '/moderation/log',

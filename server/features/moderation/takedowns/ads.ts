@@ -3,6 +3,7 @@ import { bringBack, putAway } from '../../ads/hiding';
 import { findAd, updateAd } from '../../ads/store';
 import { endOffersOn } from '../../deals/adChanges';
 import { isSuspended } from '../../members/suspension';
+import { closeCasesOnAd } from '../../reports/closeCases';
 import { alertWishers } from '../../wishlist/matchAd';
 import type { Ruling } from '../log';
 import { logAndTell } from './decisionMail';
@@ -16,6 +17,7 @@ export async function hideAd(context: Transaction, adId: number, ruling: Ruling)
   await updateAd(context, adId, { hiddenReason: ruling.reason, hiddenAt: context.now(), isHiddenWithSeller: 0 });
   await endOffersOn(context, ad, 'hide');
   await logAndTell(context, 'hide', ruling, { memberId: ad.sellerId, adId });
+  await closeCasesOnAd(context, adId);
   return true;
 }
 

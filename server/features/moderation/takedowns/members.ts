@@ -12,6 +12,7 @@ import { ADS_PER_STEP } from '../../ads/store';
 import { endOpenOffers } from '../../deals/leaveOffers';
 import { digest } from '../../members/sessions';
 import { isSuspended, keepSuspension, NOT_SUSPENDED } from '../../members/suspension';
+import { closeCasesOnMember } from '../../reports/closeCases';
 import { alertWishers } from '../../wishlist/matchAd';
 import type { Ruling } from '../log';
 import { logAndTell } from './decisionMail';
@@ -80,6 +81,7 @@ export async function suspendMember(context: Transaction, memberId: number, ruli
   if (!email) await keepSuspension(context, memberId);
   await logAndTell(context, 'suspend', ruling, { memberId });
   await workInSteps(context, enforceSuspension, { memberId, role: 'seller', afterId: 0 });
+  await closeCasesOnMember(context, memberId);
   return true;
 }
 

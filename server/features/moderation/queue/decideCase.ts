@@ -1,0 +1,45 @@
+import type { Context } from '../../../context';
+import { inTransaction, type Transaction } from '../../../infra/db/transaction';
+import { conflict } from '../../../infra/errors';
+import { closeCase } from '../../reports/closeCases';
+import type { Decision } from '../../reports/reportMail';
+import { logAction, type Ruling } from '../log';
+import { hideAd } from '../takedowns/ads';
+import { suspendMember } from '../takedowns/members';
+import type { CaseRow } from './listCases';
+import { findCase } from './readCase';
+
+const DECIDED: Record<Decision, string> = {
+  hide: 'its ad was hidden',
+  suspend: 'its member was suspended',
+  dismiss: 'it was dismissed',
+};
+
+/** Each returns whether it took something down, which is logged there. */
+const MEASURES: Record<Decision, (context: Transaction, row: CaseRow, ruling: Ruling) => Promise<boolean>> = {
+  async hide(context, { adId }, ruling) {
+    if (adId === null) throw conflict('This report names no ad of that member. Suspend them, or dismiss it');
+    const ad = await context.db.selectFrom('ads').select('status').where('id', '=', adId).executeTakeFirstOrThrow();
+    return ad.status !== 'deleted' && hideAd(context, adId, ruling);
+  },
+  suspend: (context, { memberId }, ruling) => suspendMember(context, memberId, ruling),
+  dismiss: async () => false,
+};
+
+/** The first decision stands. The same one again, as after a lost answer, succeeds and does nothing. */
+export function decideCase(
+  outer: Context,
+  reportId: number,
+  decision: Decision,
+  { moderatorId, reason }: { moderatorId: number; reason: string },
+): Promise<void> {
+  return inTransaction(outer, async context => {
+    const row = await findCase(context, reportId, moderatorId);
+    if (row.decision === decision) return;
+    if (row.decision) throw conflict(`This report has already been decided: ${DECIDED[row.decision]}`);
+    const ruling = { moderatorId, reason, reportId: row.reportId };
+    if (!(await MEASURES[decision](context, row, ruling)))
+      await logAction(context, decision, ruling, { memberId: row.memberId, adId: row.adId });
+    await closeCase(context, row.id, decision);
+  });
+}
