@@ -1,5 +1,9 @@
 /* eslint-disable @typescript-eslint/no-explicit-any -- tests read responses as plain JSON */
 import type { Receipt } from '../../src/utils/rules/moderationViews';
+import type { Context } from '../context';
+import { addReport } from '../features/reports/cases';
+import { adSubject } from '../features/reports/subjects';
+import { inTransaction } from '../infra/db/transaction';
 import type { Caller } from './client';
 
 /** Reports a scam. `about` has the subject's id, and whatever else is to be sent. */
@@ -17,4 +21,15 @@ export async function reportsIn(moderator: Caller, { id }: { id: string }): Prom
 
 export function decide(moderator: Caller, { id }: { id: string }, decision: string, reason = 'A scam'): Promise<any> {
   return moderator.ok('POST', `/moderation/reports/${id}/${decision}`, { reason });
+}
+
+/** More than the rates would let through. */
+export function addVisitorReports(context: Context, ad: { id: string; sellerId: string }, count: number) {
+  return inTransaction(context, async transaction => {
+    const subject = await adSubject(transaction, Number(ad.id), Number(ad.sellerId));
+    for (let index = 0; index < count; index++) {
+      const reporterEmail = `visitor${index}@example.com`;
+      await addReport(transaction, subject, { source: 'visitor', reporterEmail, reason: 'fake', note: '' });
+    }
+  });
 }
