@@ -7,12 +7,15 @@ import type { Context } from './context';
 import { adRoutes } from './features/ads/routes';
 import { catalogueRoutes } from './features/catalogue/routes';
 import { adChangeRoutes } from './features/deals/adRoutes';
+import { blockRoutes } from './features/deals/blocks/routes';
 import { memberPageRoutes } from './features/deals/memberPage/routes';
 import { conversationRoutes } from './features/deals/messages/routes';
 import { ratingRoutes } from './features/deals/ratings/routes';
 import { offerRoutes } from './features/deals/routes';
 import { memberRoutes } from './features/members/routes';
 import { callerOfToken } from './features/members/sessions';
+import { loadLegalPages } from './features/pages/legal/pages';
+import { legalRoutes } from './features/pages/legal/routes';
 import { gameQueueRoutes } from './features/moderation/games/routes';
 import { takedownRoutes } from './features/moderation/takedowns/routes';
 import { queueRoutes } from './features/moderation/queue/routes';
@@ -48,6 +51,7 @@ export async function buildApp(
   { webRoot, logger, onRoute }: AppOptions = {},
 ): Promise<FastifyInstance> {
   const { demo, mailgun, trustProxy } = context.settings;
+  const legalPages = loadLegalPages(context.settings);
   const onError = errorHandler(context);
   const app: FastifyInstance = Fastify({
     loggerInstance: logger as FastifyBaseLogger | undefined,
@@ -86,8 +90,10 @@ export async function buildApp(
     demo,
     mailInTerminal: !mailgun,
     banner: ownBanner(context.settings),
+    termsVersion: legalPages.terms.version,
   }));
-  memberRoutes(api, context);
+  legalRoutes(api, legalPages);
+  memberRoutes(api, context, legalPages.terms.version);
   placeRoutes(api, context);
   catalogueRoutes(api, context);
   adRoutes(api, context);
@@ -101,6 +107,7 @@ export async function buildApp(
   reportRoutes(api, context);
   queueRoutes(api, context);
   memberPageRoutes(api, context);
+  blockRoutes(api, context);
   gameQueueRoutes(api, context);
   privacyRoutes(api, context);
   await searchRoutes(api, context);

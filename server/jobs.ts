@@ -3,6 +3,7 @@ import { expireAds } from './features/ads/expireAds';
 import { expiryMail } from './features/ads/expiryMail';
 import { clearHiddenAds } from './features/ads/hiding';
 import { requestMail } from './features/catalogue/requestMail';
+import { endOffersBetween } from './features/deals/blocks/endOffersBetween';
 import { declineOffers } from './features/deals/declineOffers';
 import { moveAdsToPlace } from './features/deals/followSeller';
 import { messageMail, messageMailTimer } from './features/deals/messages/messageMail';
@@ -14,7 +15,7 @@ import { clearRejectedGame } from './features/moderation/games/clearRejectedGame
 import { closeRequests } from './features/moderation/games/closeRequests';
 import { forgetOldSuspensions } from './features/members/suspension';
 import { followJoinedGame } from './features/moderation/joinGames';
-import { decisionMail } from './features/moderation/takedowns/decisionMail';
+import { takedownMail } from './features/moderation/takedowns/takedownMail';
 import { enforceSuspension, liftSuspension } from './features/moderation/takedowns/members';
 import { erasePhotoFiles } from './features/photos/files';
 import { clearUnattachedPhotos } from './features/photos/store';
@@ -38,7 +39,7 @@ export const JOBS: Job<unknown>[] = [
   requestMail,
   expireAds,
   expiryMail,
-  decisionMail,
+  takedownMail,
   enforceSuspension,
   liftSuspension,
   forgetOldSuspensions,
@@ -48,6 +49,7 @@ export const JOBS: Job<unknown>[] = [
   offerMail,
   writtenOfferMail,
   declineOffers,
+  endOffersBetween,
   messageMail,
   messageMailTimer,
   followJoinedGame,

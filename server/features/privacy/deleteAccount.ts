@@ -9,6 +9,7 @@ import { forgetRequests } from '../catalogue/requests';
 import { leaveOffers } from '../deals/leaveOffers';
 import { eraseMessages } from '../deals/messages/erase';
 import { deleteReceivedRatings, eraseRatingTexts } from '../deals/ratings/forgetRatings';
+import { forgetBlocks } from '../members/blocks';
 import { readProfile } from '../members/profile';
 import { forgetSignIns } from '../members/signIn';
 import { keepSuspension } from '../members/suspension';
@@ -32,6 +33,7 @@ const STAGES = {
       .limit(ADS_PER_STEP)
       .execute();
     for (const ad of ads) await moveAd(context, ad, 'delete');
+    await context.db.deleteFrom('expiryNotices').where('sellerId', '=', memberId).execute();
     return ads.length === ADS_PER_STEP ? 0 : null;
   },
   received: (context, memberId, afterId) => leaveOffers(context, memberId, 'seller', afterId),
@@ -40,6 +42,7 @@ const STAGES = {
   photos: async (context, memberId) =>
     (await deletePhotos(context, photo => photo('ownerId', '=', memberId))) ? 0 : null,
   wishlist: async (context, memberId) => ((await forgetWishlist(context, memberId)) ? 0 : null),
+  blocks: async (context, memberId) => ((await forgetBlocks(context, memberId)) ? 0 : null),
   reports: async (context, memberId) => ((await forgetReporter(context, memberId)) ? 0 : null),
   ratingsGiven: eraseRatingTexts,
   ratingsReceived: deleteReceivedRatings,
@@ -78,6 +81,8 @@ export function deleteAccount(outer: Context, memberId: number): Promise<void> {
         emailAlerts: null,
         unsubscribeToken: null,
         isModerator: 0,
+        termsVersion: null,
+        termsAcceptedAt: null,
       })
       .where('id', '=', memberId)
       .execute();

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LegalLinks } from '../../components/account/LegalLinks';
+import { Suspension } from '../../components/account/Restriction';
 import { SignInForm } from '../../components/account/SignInForm';
 import { Badge } from '../../components/Badge';
 import { FormScroll, Stack } from '../../components/Layout';
@@ -10,7 +12,9 @@ import { Heading, Text } from '../../components/Text';
 import { useUser } from '../../utils/state/store';
 import { SPACE } from '../../utils/theme/tokens';
 import { AlertsSwitch } from './AlertsSwitch';
+import { BlockedMembers } from './BlockedMembers';
 import { Credits } from './Credits';
+import { DownloadData } from './DownloadData';
 import { LeaveButtons } from './LeaveButtons';
 import { PrivacyOptions } from './PrivacyOptions';
 import { Profile } from './Profile';
@@ -38,12 +42,22 @@ export function AccountPage(): ReactNode {
                 <Text tone="muted">Signed in as {user.email}</Text>
                 {user.displayName !== null && <MemberLink id={user.id} name="Your member page" />}
               </Stack>
-              <Profile key={user.id} user={user} />
+              {user.suspension ? <Suspension {...user.suspension} /> : <Profile key={user.id} user={user} />}
               <AlertsSwitch user={user} />
-              <LeaveButtons user={user} />
+              <BlockedMembers />
+              <Stack gap="s">
+                <DownloadData />
+                <LeaveButtons user={user} />
+              </Stack>
+              <LegalLinks />
             </>
           ) : (
-            <SignInForm title="Sign in to sell, buy and swap" />
+            <>
+              <SignInForm title="Sign in to sell, buy and swap" />
+              <Text size="small" tone="muted">
+                To download your data or delete your account, sign in first.
+              </Text>
+            </>
           )}
           <PrivacyOptions />
           <Credits />

@@ -40,7 +40,7 @@ export function AdLayout({ ad, note, sheet, aside, children }: Props): ReactNode
   const wishButton = !ad.own && (
     <WishButton look="secondary" label="Add game to wishlist" wish={{ gameId: ad.gameId, platformId }} />
   );
-  const byThePrice = (isWide || wishButton) && (
+  const byThePrice = (isWide || aside || wishButton) && (
     <Stack gap="s">
       {isWide && actions}
       {aside}

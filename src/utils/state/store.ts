@@ -2,10 +2,12 @@ import { combineSlices, configureStore, type Unsubscribe } from '@reduxjs/toolki
 import { useDispatch, useSelector } from 'react-redux';
 import { api } from '../api/api';
 import { dropGoneAds } from '../api/dropGoneAds';
+import { followBlocks } from '../api/followBlocks';
 import type { User } from '../rules/views';
 import { browse } from './browse';
 import { connection } from './connection';
 import { drafts } from './drafts';
+import { noticeSuspension } from './noticeSuspension';
 import { outbox } from './outbox';
 import { session } from './session';
 
@@ -19,7 +21,10 @@ export function createStore(preloadedState: Partial<RootState>) {
   return configureStore({
     reducer,
     preloadedState,
-    middleware: defaults => defaults(DEV_CHECKS).prepend(dropGoneAds.middleware).concat(api.middleware),
+    middleware: defaults =>
+      defaults(DEV_CHECKS)
+        .prepend(dropGoneAds.middleware, noticeSuspension.middleware, followBlocks.middleware)
+        .concat(api.middleware),
   });
 }
 

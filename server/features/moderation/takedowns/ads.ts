@@ -6,7 +6,7 @@ import { isSuspended } from '../../members/suspension';
 import { closeCasesOnAd } from '../../reports/closeCases';
 import { alertWishers } from '../../wishlist/matchAd';
 import type { Ruling } from '../log';
-import { logAndTell } from './decisionMail';
+import { logAndTell } from './takedownMail';
 
 /** Returns false, and does nothing, if the ad was already hidden for itself. */
 export async function hideAd(context: Transaction, adId: number, ruling: Ruling): Promise<boolean> {
