@@ -1,4 +1,6 @@
+import type { Row } from '../../../infra/db/schema';
 import type { Transaction } from '../../../infra/db/transaction';
+import { conflict } from '../../../infra/errors';
 import { bringBack, putAway } from '../../ads/hiding';
 import { findAd, updateAd } from '../../ads/store';
 import { endOffersOn } from '../../deals/adChanges';
@@ -8,9 +10,16 @@ import { alertWishers } from '../../wishlist/matchAd';
 import type { Ruling } from '../log';
 import { logAndTell } from './takedownMail';
 
+/** Hiding and restoring their own ad would let a moderator clear the reports on it. */
+async function findOthersAd(context: Transaction, adId: number, { moderatorId }: Ruling): Promise<Row<'ads'>> {
+  const ad = await findAd(context, adId);
+  if (ad.sellerId === moderatorId) throw conflict('Your own ad is for another moderator to decide on');
+  return ad;
+}
+
 /** Returns false, and does nothing, if the ad was already hidden for itself. */
 export async function hideAd(context: Transaction, adId: number, ruling: Ruling): Promise<boolean> {
-  const ad = await findAd(context, adId);
+  const ad = await findOthersAd(context, adId, ruling);
   if (ad.status === 'hidden' && !ad.isHiddenWithSeller) return false;
   if (ad.status !== 'hidden') await putAway(context, ad);
   // One that a suspension took down no longer comes back with its seller, and its time to object starts anew.
@@ -23,7 +32,7 @@ export async function hideAd(context: Transaction, adId: number, ruling: Ruling)
 
 /** Returns false, and does nothing, unless the ad was hidden for itself. A suspended seller's ad waits for them. */
 export async function restoreAd(context: Transaction, adId: number, ruling: Ruling): Promise<boolean> {
-  const ad = await findAd(context, adId);
+  const ad = await findOthersAd(context, adId, ruling);
   if (ad.status !== 'hidden' || ad.isHiddenWithSeller) return false;
   if (await isSuspended(context, ad.sellerId)) {
     await updateAd(context, adId, { hiddenReason: null, isHiddenWithSeller: 1 });
