@@ -15,7 +15,7 @@ import { clearRejectedGame } from './features/moderation/games/clearRejectedGame
 import { closeRequests } from './features/moderation/games/closeRequests';
 import { forgetOldSuspensions } from './features/members/suspension';
 import { followJoinedGame } from './features/moderation/joinGames';
-import { decisionMail } from './features/moderation/takedowns/decisionMail';
+import { takedownMail } from './features/moderation/takedowns/takedownMail';
 import { enforceSuspension, liftSuspension } from './features/moderation/takedowns/members';
 import { erasePhotoFiles } from './features/photos/files';
 import { clearUnattachedPhotos } from './features/photos/store';
@@ -23,7 +23,7 @@ import { eraseMember } from './features/privacy/deleteAccount';
 import { eraseFragments, eraseTraces } from './features/privacy/traces';
 import { closeMemberCases, tellReporters } from './features/reports/closeCases';
 import { eraseEvidence } from './features/reports/erase';
-import { decisionMail, receiptMail } from './features/reports/reportMail';
+import { outcomeMail, receiptMail } from './features/reports/reportMail';
 import { alertMail, digestMail } from './features/wishlist/alertMail';
 import { matchAd } from './features/wishlist/matchAd';
 import type { Job } from './infra/jobs/job';
@@ -39,7 +39,7 @@ export const JOBS: Job<unknown>[] = [
   requestMail,
   expireAds,
   expiryMail,
-  decisionMail,
+  takedownMail,
   enforceSuspension,
   liftSuspension,
   forgetOldSuspensions,
@@ -59,7 +59,7 @@ export const JOBS: Job<unknown>[] = [
   alertMail,
   digestMail,
   receiptMail,
-  decisionMail,
+  outcomeMail,
   tellReporters,
   closeMemberCases,
   eraseEvidence,

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LegalLinks } from '../../components/account/LegalLinks';
+import { Suspension } from '../../components/account/Restriction';
 import { SignInForm } from '../../components/account/SignInForm';
 import { Badge } from '../../components/Badge';
 import { FormScroll, Stack } from '../../components/Layout';
@@ -12,6 +14,7 @@ import { SPACE } from '../../utils/theme/tokens';
 import { AlertsSwitch } from './AlertsSwitch';
 import { BlockedMembers } from './BlockedMembers';
 import { Credits } from './Credits';
+import { DownloadData } from './DownloadData';
 import { LeaveButtons } from './LeaveButtons';
 import { ModerationButton } from './ModerationButton';
 import { PrivacyOptions } from './PrivacyOptions';
@@ -41,13 +44,22 @@ export function AccountPage(): ReactNode {
                 {user.displayName !== null && <MemberLink id={user.id} name="Your member page" />}
               </Stack>
               {user.role === 'moderator' && <ModerationButton />}
-              <Profile key={user.id} user={user} />
+              {user.suspension ? <Suspension {...user.suspension} /> : <Profile key={user.id} user={user} />}
               <AlertsSwitch user={user} />
               <BlockedMembers />
-              <LeaveButtons user={user} />
+              <Stack gap="s">
+                <DownloadData />
+                <LeaveButtons user={user} />
+              </Stack>
+              <LegalLinks />
             </>
           ) : (
-            <SignInForm title="Sign in to sell, buy and swap" />
+            <>
+              <SignInForm title="Sign in to sell, buy and swap" />
+              <Text size="small" tone="muted">
+                To download your data or delete your account, sign in first.
+              </Text>
+            </>
           )}
           <PrivacyOptions />
           <Credits />

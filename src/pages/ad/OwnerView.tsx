@@ -12,7 +12,7 @@ import { draftDiscarded, editDraftId } from '../../utils/state/drafts';
 import { useAppDispatch } from '../../utils/state/store';
 import { AdLayout } from './AdLayout';
 import { MarkSoldSheet } from './MarkSoldSheet';
-import { OwnerNote } from './OwnerNote';
+import { OwnerNote, TakedownReason } from './OwnerNote';
 import { deleteQuestion } from './ownerQuestions';
 
 type FinalAction = 'sold' | 'delete';
@@ -54,7 +54,12 @@ export function OwnerView({ ad }: { ad: Ad }): ReactNode {
     </>
   );
   return (
-    <AdLayout ad={ad} sheet={sheet} note={<OwnerNote ad={ad} />}>
+    <AdLayout
+      ad={ad}
+      sheet={sheet}
+      note={<OwnerNote ad={ad} />}
+      aside={status === 'hidden' && <TakedownReason ad={ad} />}
+    >
       {isOpen(status) && (
         <Button grow look="secondary" label="Edit" onPress={() => navigation.navigate('Wizard', { ad: id })} />
       )}

@@ -20,7 +20,12 @@ export const messageView = z.object({ message: text });
 const bannerView = z.object({ imageUrl: text, linkUrl: text, description: text });
 export type OwnBanner = z.output<typeof bannerView>;
 
-export const metaView = z.object({ demo: z.boolean(), mailInTerminal: z.boolean(), banner: bannerView.nullable() });
+export const metaView = z.object({
+  demo: z.boolean(),
+  mailInTerminal: z.boolean(),
+  banner: bannerView.nullable(),
+  termsVersion: text,
+});
 export type Meta = z.output<typeof metaView>;
 
 export const placeNameView = z.object({ id: text, country: text, postcode: optionalText, town: text });
@@ -164,6 +169,9 @@ export const adView = cardView.extend({
     .extend({
       place: placeNameView,
       pendingOffers: z.number(),
+      /** Why it was taken down. Null if it was not, or if no reason was stored. */
+      hiddenReason: optionalText.default(null),
+      isHiddenWithSeller: z.boolean().default(false),
       deal: z.object({ offerId: text, buyerName: text }).nullable(),
     })
     .nullable(),

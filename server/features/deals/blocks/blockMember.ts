@@ -4,12 +4,13 @@ import type { Cursor, Page } from '../../../../src/utils/rules/paging';
 import type { Context } from '../../../context';
 import { byId, PAGE_PROBE, splitPage } from '../../../infra/db/paging';
 import { inTransaction } from '../../../infra/db/transaction';
-import { conflict, Refusal } from '../../../infra/errors';
+import { conflict, notFound, Refusal } from '../../../infra/errors';
 import { workInSteps } from '../../../infra/jobs/steps';
 import { count } from '../../../infra/text/terminal';
+import { hasBlocked } from '../../members/blocks';
 import { readProfile } from '../../members/profile';
+import { hasPublicPage } from '../../members/publicPage';
 import { FORMER_MEMBER } from '../../members/standing';
-import { readMember } from '../memberPage/read';
 import { endOffersBetween } from './endOffersBetween';
 
 export function blockMember(outer: Context, blockerId: number, blockedId: number): Promise<void> {
@@ -18,8 +19,18 @@ export function blockMember(outer: Context, blockerId: number, blockedId: number
     // A block that arrived behind the deletion of its maker's account would never be erased.
     await readProfile(context, blockerId);
     if (blockedId === blockerId) throw new Refusal(403, 'You cannot block yourself');
-    // Only a member whose page is public, or the list of blocks would give away any name for its id.
-    if ((await readMember(context, blockedId, blockerId)).isBlocked) return;
+    const other = await db
+      .selectFrom('users')
+      .select([
+        'displayName',
+        hasPublicPage(db, blockedId).as('isPublic'),
+        hasBlocked(blockerId, blockedId).as('isBlocked'),
+      ])
+      .where('id', '=', blockedId)
+      .executeTakeFirst();
+    // Only a member who has shown their name, or the list of blocks would give away any name for its id.
+    if (!other?.displayName || !other.isPublic) throw notFound('member');
+    if (other.isBlocked) return;
 
     const { total } = await db
       .selectFrom('blocks')

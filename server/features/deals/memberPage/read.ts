@@ -6,26 +6,27 @@ import type { Context } from '../../../context';
 import { byId, PAGE_PROBE, splitPage } from '../../../infra/db/paging';
 import { notFound } from '../../../infra/errors';
 import { selectCards, toCardFrom } from '../../ads/cards';
-import { hasPublicPage } from '../../members/publicPage';
 import { hasBlocked } from '../../members/blocks';
+import { hasPublicPage } from '../../members/publicPage';
 import { toStanding } from '../../members/standing';
 
 export async function readMember({ db }: Context, id: number, viewerId: number): Promise<Member> {
   const row = await db
     .selectFrom('users')
     .leftJoin('places', 'places.id', 'users.placeId')
-    .select(['displayName', 'town', 'createdAt', 'deals', 'goodRatings', 'badRatings'])
+    .select(['displayName', 'town', 'createdAt', 'deals', 'goodRatings', 'badRatings', 'suspendedAt'])
     .select(hasPublicPage(db, id).as('isPublic'))
     .select(hasBlocked(viewerId, id).as('isBlocked'))
     .where('users.id', '=', id)
     .executeTakeFirst();
-  if (!row?.displayName || !(row.isPublic || id === viewerId)) throw notFound('member');
+  const isPublic = Boolean(row?.isPublic) && row?.suspendedAt === null;
+  if (!row?.displayName || !(isPublic || id === viewerId)) throw notFound('member');
   return {
     id: String(id),
     displayName: row.displayName,
     town: row.town,
     createdAt: new Date(row.createdAt).toISOString(),
-    isPublic: Boolean(row.isPublic),
+    isPublic,
     isBlocked: Boolean(row.isBlocked),
     ...toStanding(row.deals, row.goodRatings, row.badRatings),
   };
