@@ -161,6 +161,8 @@ async function linksWithRows(member) {
 
 test('every table, and every column that refers to a member, has a stated treatment', async () => {
   const { db } = market.context;
+  // A real server drops it before it first listens.
+  await db.schema.dropTable('unmovedPhotos').ifExists().execute();
   expect((await memberColumns(db)).sort()).toEqual(Object.keys(TREATMENTS).sort());
   const stated = new Set([...NOT_ABOUT_MEMBERS, ...Object.keys(TREATMENTS).map(link => link.split('.')[0])]);
   expect((await db.introspection.getTables()).map(table => table.name).sort()).toEqual([...stated].sort());
