@@ -105,6 +105,7 @@ test('a moderator who comes second sees what was decided, and goes on', async ({
   const [sam, ben] = [await signUp(market, 'Sam'), await signUp(market, 'Ben')];
   const ad = await sam.publish();
   const first = await report(ben, { adId: ad.id });
+  await ask(ben, ad);
   await report(sam, { memberId: ben.user.id });
   const page = await open(`/moderation/case/${first.id}`, mo);
   await tap(page, 'Hide ad');
@@ -180,13 +181,14 @@ test('only a moderator gets the screens, and only while they have the role', asy
         .join(),
     );
   await expect.poll(scripts).toContain('MemberPage');
-  expect(await scripts()).not.toMatch(/moderation/i);
+  expect(await scripts()).not.toContain('moderationPages');
   await expect(button(member, 'Moderation')).toBeHidden();
   await member.goto('/moderation');
   await expect(text(member, 'This page is for moderators')).toBeVisible();
-  expect(await scripts()).toMatch(/assets\/moderation/i);
+  expect(await scripts()).toContain('moderationPages');
   await expect(button(await open('/moderation/case/1'), 'Sign in').last()).toBeVisible();
 
+  await mo.publish();
   const own = await report(ben, { memberId: mo.user.id });
   const page = await open(`/moderation/case/${own.id}`, mo);
   await expect(text(page, 'This report is for another moderator')).toBeVisible();

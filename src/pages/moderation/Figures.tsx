@@ -37,5 +37,5 @@ export function Figures(): ReactNode {
 
 const styles = StyleSheet.create({
   figures: { ...column('page'), paddingHorizontal: SPACE.l, paddingBottom: SPACE.xs, justifyContent: 'space-between' },
-  wide: { justifyContent: 'flex-start', columnGap: 2 * SPACE.xxl, paddingBottom: SPACE.s },
+  wide: { justifyContent: 'flex-start', gap: 2 * SPACE.xxl, paddingBottom: SPACE.s },
 });

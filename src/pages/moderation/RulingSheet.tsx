@@ -40,6 +40,7 @@ export function RulingSheet({ ruling, reason, onReason, onClose }: Props): React
           <TextField
             multiline
             label={restricts ? 'Reason' : 'Note for the log (optional)'}
+            hint={restricts && 'Name nobody who made a report'}
             maxLength={LIMITS.reportNoteLength}
             value={reason}
             error={errors.reason}

@@ -94,6 +94,7 @@ function CaseHeading({ item }: { item: Case }): ReactNode {
         <Badge label={STATUS_NAMES[status]} tone={status === 'open' ? 'accent' : 'fill'} />
         {adNote && <Badge label={adNote} tone={adStatus === 'hidden' ? 'danger' : 'fill'} />}
         {member.isSuspended && <Badge label="Member suspended" tone="danger" />}
+        {member.otherCases > 0 && <Badge icon="flag" label={counted(member.otherCases, 'other case')} />}
         {member.isDeleted && <Badge label="Account deleted" />}
       </Row>
     </Stack>

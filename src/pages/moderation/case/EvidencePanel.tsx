@@ -29,6 +29,11 @@ export function EvidencePanel({ copy: { evidence, reports }, kind, number }: Pro
       {evidence ? (
         <>
           {kind === 'conversation' && <Messages evidence={evidence} />}
+          {kind === 'conversation' && evidence.ad && (
+            <Text size="small" strong tone="muted">
+              The ad that they wrote about
+            </Text>
+          )}
           {evidence.ad && <ReportedAd ad={evidence.ad} />}
           <Text tone="muted" size="small">
             Display name:{' '}
