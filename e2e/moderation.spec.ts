@@ -136,6 +136,12 @@ test('an ad that went down with its seller can be hidden for itself', async ({ m
   await rule(page, 'Suspend', 'Suspend and send', 'Fraud');
   await expect(text(page, 'Member suspended')).toBeVisible();
   await rule(page, 'Hide ad', 'Hide and send', 'A fake');
+  await rule(page, 'Restore ad', 'Restore and send');
+  await expect(text(page, 'The ad comes back once its seller is reinstated')).toBeVisible();
+  expect((await mo.get('/moderation/log')).items).toContainEqual(
+    expect.objectContaining({ action: 'hide', canUndo: false }),
+  );
+  await rule(page, 'Hide ad', 'Hide and send', 'A fake after all');
   await expect(button(page, 'Restore ad')).toBeVisible();
   await rule(page, 'Reinstate', 'Reinstate and send');
   expect(await ben.search()).toEqual([]);
