@@ -16,16 +16,16 @@ function selectEntries({ db }: Context) {
     .leftJoin('games', join => join.on(row => row('games.id', '=', row.fn.coalesce('entry.gameId', 'ads.gameId'))))
     .selectAll('entry')
     .select(['moderator.displayName as moderatorName', 'member.displayName as memberName', 'games.title'])
-    .select(['member.suspendedAt', 'ads.status as adStatus', 'ads.hiddenAt'])
+    .select(['member.suspendedAt', 'ads.status as adStatus', 'ads.hiddenAt', 'ads.isHiddenWithSeller'])
     .orderBy('entry.id', 'desc');
 }
 
 type EntryRow = InferResult<ReturnType<typeof selectEntries>>[number];
 
 /** An entry from before the restriction that is now in force was undone already. */
-function canUndo({ action, at, adStatus, hiddenAt, suspendedAt }: EntryRow): boolean {
+function canUndo({ action, at, adStatus, hiddenAt, isHiddenWithSeller, suspendedAt }: EntryRow): boolean {
   if (action === 'suspend') return suspendedAt !== null && suspendedAt <= at;
-  return action === 'hide' && adStatus === 'hidden' && hiddenAt !== null && hiddenAt <= at;
+  return action === 'hide' && adStatus === 'hidden' && !isHiddenWithSeller && hiddenAt !== null && hiddenAt <= at;
 }
 
 function toEntry(row: EntryRow): LogEntry {

@@ -171,6 +171,8 @@ test('reinstating brings back exactly what the suspension holds down', async () 
   await act('hide', hiddenDuring);
   for (const ad of [plain, restoredDuring]) expect((await act('restore', ad)).message).toMatch(/reinstated/);
   expect(await market.visitor.search()).toEqual([]);
+  const undoable = (await mo.get('/moderation/log')).items.filter(entry => entry.canUndo);
+  expect(undoable.map(entry => entry.adId)).toEqual([hiddenDuring.id, null, hiddenBefore.id]);
   await act('reinstate', ana.user);
   expect(await Promise.all(ads.map(statusOf))).toEqual(['active', 'hidden', 'hidden', 'active']);
 });
