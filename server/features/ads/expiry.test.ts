@@ -143,7 +143,7 @@ test('a backlog that takes several runs gives each seller one mail, and sample s
   market.wait(DAY);
   await ben.publish({ title: 'Hades' });
   market.wait(10 * DAY);
-  await ana.publish();
+  await ana.publish({ title: 'Hades' });
 
   market.wait(LIFETIME + 5 * DAY);
   await expireAds.run(market.context, {});
@@ -188,7 +188,8 @@ test('a seller who has deleted their account gets no mail', async () => {
 test('Renew all, even sent twice, resumes all of the member’s expired ads and nothing else', async () => {
   const resting = await ana.publish();
   await ana.ok('POST', `/ads/${resting.id}/pause`);
-  await copy(await ana.publish(), 3 * ADS_PER_STEP);
+  await copy(await ana.publish({ title: 'Hades' }), ADS_PER_STEP);
+  await copy(await ana.publish(), 2 * ADS_PER_STEP - 1);
   await ben.publish();
   market.wait(DAY);
   const running = await ana.publish();

@@ -117,7 +117,7 @@ test('a paused ad opens for whoever asked about that ad', async () => {
   expect(answers.map(answer => answer.status)).toEqual([200, 404, 404]);
 });
 
-test('a takedown closes the conversation for good, and its card shows no words or edits of the seller', async () => {
+test('a takedown closes the conversation, even once the ad is deleted, and its card shows no words or edits of the seller', async () => {
   const { conversationId: id } = await ask(ben, ad, 'Before');
   await takeDown();
   expect((await ana.call('PUT', `/ads/${ad.id}`, await ana.adBody({ price: 99 }))).status).toBe(409);
