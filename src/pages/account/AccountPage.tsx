@@ -16,6 +16,7 @@ import { BlockedMembers } from './BlockedMembers';
 import { Credits } from './Credits';
 import { DownloadData } from './DownloadData';
 import { LeaveButtons } from './LeaveButtons';
+import { ModerationButton } from './ModerationButton';
 import { PrivacyOptions } from './PrivacyOptions';
 import { Profile } from './Profile';
 
@@ -42,6 +43,7 @@ export function AccountPage(): ReactNode {
                 <Text tone="muted">Signed in as {user.email}</Text>
                 {user.displayName !== null && <MemberLink id={user.id} name="Your member page" />}
               </Stack>
+              {user.role === 'moderator' && <ModerationButton />}
               {user.suspension ? <Suspension {...user.suspension} /> : <Profile key={user.id} user={user} />}
               <AlertsSwitch user={user} />
               <BlockedMembers />
