@@ -49,7 +49,8 @@ for (const { name, options, look } of LOOKS) {
     test.slow();
     const [ana, ben] = [await signUp(market, 'Ana'), await signUp(market, 'Ben')];
     await ana.ok('PATCH', '/me', { displayName: 'Anastasia Wolkenstein-Rodenegg' });
-    const ad = await ana.publish();
+    // Not the default game, whose drawn case has a clipped motif that axe takes for the ground of the price.
+    const ad = await ana.publish({ title: 'Hades' });
     const { conversationId } = await ask(ben, ad);
     const page = await open(`/member/${ana.user.id}`, ben, options);
     await tap(page, 'Block');

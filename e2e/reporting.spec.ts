@@ -32,7 +32,7 @@ test('a report keeps its words through a close and a lost answer, and is made on
   expect((await ben.get('/me/blocks')).items).toEqual([]);
 });
 
-test('a member whose session has ended is asked for an address, and keeps their words', async ({
+test('a member whose session has ended can go on as a visitor, and keeps their words', async ({
   market,
   open,
   dataDir,
@@ -45,6 +45,8 @@ test('a member whose session has ended is asked for an address, and keeps their 
   await field(page, NOTE).fill('The name');
   await ben.ok('POST', '/auth/signout');
   await tap(page, 'Send report');
+  await expect(text(page, 'Your session has ended. Sign in again')).toBeVisible();
+  await tap(page, 'Close');
   await field(page, 'Your e-mail address').fill('ben@example.com');
   await tap(page, 'Send report');
   await expect(text(page, 'Report sent')).toBeVisible();

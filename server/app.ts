@@ -13,7 +13,7 @@ import { conversationRoutes } from './features/deals/messages/routes';
 import { ratingRoutes } from './features/deals/ratings/routes';
 import { offerRoutes } from './features/deals/routes';
 import { memberRoutes } from './features/members/routes';
-import { callerOfToken } from './features/members/sessions';
+import { callerReader } from './features/members/sessions';
 import { loadLegalPages } from './features/pages/legal/pages';
 import { legalRoutes } from './features/pages/legal/routes';
 import { gameQueueRoutes } from './features/moderation/games/routes';
@@ -76,7 +76,7 @@ export async function buildApp(
     done();
   });
   if (onRoute) app.addHook('onRoute', onRoute);
-  guardRoutes(app, token => callerOfToken(context, token));
+  guardRoutes(app, callerReader(context));
   await limitRates(app, trustProxy !== false);
   await serveOpenApi(app, { title: 'Game Classifieds', version });
 

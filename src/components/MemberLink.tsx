@@ -16,23 +16,25 @@ interface Props {
   name: string;
   /** Without it, the name stands alone. */
   standing?: Standing;
+  /** For a header, which must not grow with a long name. */
+  isCompact?: boolean;
 }
 
 /** A member's name and record, leading to their page. */
-export function MemberLink({ id, name, standing }: Props): ReactNode {
+export function MemberLink({ id, name, standing, isCompact }: Props): ReactNode {
   const navigation = useAppNavigation();
   if (id === null) return <Text strong>{name}</Text>;
   return (
     // Pushed, so that Back leads from one member's page to the one before.
     <PageLink path={memberPath(id)} onOpen={() => navigation.push('Member', { id })} style={styles.link}>
       <Row gap="xs">
-        <Text strong tone="accent" style={styles.name}>
+        <Text strong tone="accent" numberOfLines={isCompact ? 1 : undefined} style={styles.name}>
           {name}
         </Text>
         <Icon name="chevron-right" size={16} tone="accent" />
       </Row>
       {standing && (
-        <Text size="small" tone="muted">
+        <Text size="small" tone="muted" numberOfLines={isCompact ? 2 : undefined}>
           {standingText(standing)}
         </Text>
       )}

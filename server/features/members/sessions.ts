@@ -1,6 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { DAY } from '../../../src/utils/rules/time';
 import type { Context } from '../../context';
+import { prepare } from '../../infra/db/prepare';
 import type { Caller } from '../../infra/http/access';
 
 export const SESSION_LIFETIME = 90 * DAY;
@@ -22,18 +23,23 @@ export async function openSession({ db, now }: Context, userId: number): Promise
   return token;
 }
 
-/** Null if the token opens no session. */
-export async function callerOfToken({ db, now }: Context, token: string): Promise<Caller | null> {
-  const user = await db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['users.id', 'isModerator', 'suspendedAt'])
-    .where('tokenHash', '=', digest(token))
-    .where('expiresAt', '>', now())
-    .executeTakeFirst();
-  if (!user) return null;
-  const isSuspended = user.suspendedAt !== null;
-  return { id: user.id, isSuspended, isModerator: user.isModerator === 1 && !isSuspended };
+/** Returns a function that gives a token's member, or null. It is compiled once, since every search of theirs asks. */
+export function callerReader({ db, now }: Context): (token: string) => Promise<Caller | null> {
+  const read = prepare(
+    db,
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .select(['users.id', 'isModerator', 'suspendedAt'])
+      .where('tokenHash', '=', '')
+      .where('expiresAt', '>', 0),
+  );
+  return async token => {
+    const user = (await read([digest(token), now()])).at(0);
+    if (!user) return null;
+    const isSuspended = user.suspendedAt !== null;
+    return { id: user.id, isSuspended, isModerator: user.isModerator === 1 && !isSuspended };
+  };
 }
 
 export async function closeSession({ db }: Context, token: string): Promise<void> {

@@ -9,7 +9,7 @@ import { bearerToken, PUBLIC } from '../../infra/http/access';
 import { type Api, JPEG } from '../../infra/http/api';
 import { discardInTurns } from '../../infra/http/discard';
 import { hourly } from '../../infra/http/rateLimits';
-import { callerOfToken } from '../members/sessions';
+import { callerReader } from '../members/sessions';
 import { readPhoto, savePhoto } from './store';
 import { Uploads } from './Uploads';
 
@@ -44,7 +44,7 @@ export async function photoRoutes(api: Api, context: Context): Promise<void> {
       async (request, reply) => {
         // The token is looked at only for a photo that is not public.
         const { bytes, isPublic } = await readPhoto(context, request.params.id, size, async () =>
-          Boolean((await callerOfToken(context, bearerToken(request)))?.isModerator),
+          Boolean((await callerReader(context)(bearerToken(request)))?.isModerator),
         );
         // Private, so that no shared cache keeps serving a photo that was taken down.
         if (isPublic) reply.header('cache-control', 'private, max-age=86400');

@@ -27,7 +27,12 @@ export function ConversationPage({ route, navigation }: StackScreenProps<StackPa
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   const other = conversation && (
-    <MemberLink id={conversation.otherId} name={conversation.otherName} standing={conversation.otherStanding} />
+    <MemberLink
+      isCompact
+      id={conversation.otherId}
+      name={conversation.otherName}
+      standing={conversation.otherStanding}
+    />
   );
   const actions = conversation?.otherId && (
     <ReportAndBlock
