@@ -47,7 +47,9 @@ describe('an account too large for one step', () => {
     const bytes = await jpeg(16, 16);
     for (let count = 0; count < ROWS_PER_STEP + 5; count++) {
       await zora.upload(bytes);
-      await ben.offer(await zora.publish({ edition: 'Signed for Zorabel' }));
+      const { adId } = await ben.offer(await zora.publish({ edition: 'Signed for Zorabel' }));
+      // Only so many ads for one game can be active.
+      if (count % 3 > 0) await zora.ok('POST', `/ads/${adId}/pause`);
       await zora.ok('POST', '/games/requests', { title: `Zorabel Quest ${count}` });
     }
     await market.takeMail();
