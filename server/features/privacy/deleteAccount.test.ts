@@ -4,6 +4,7 @@ import { ROWS_PER_STEP } from '../../infra/jobs/steps';
 import { signUp } from '../../testing/client';
 import { marketForEachTest } from '../../testing/eachTest';
 import { jpeg } from '../../testing/fixtures';
+import { nthGame } from '../../testing/games';
 import { everythingStored, filesIn } from '../../testing/stored';
 
 const market = marketForEachTest();
@@ -47,7 +48,7 @@ describe('an account too large for one step', () => {
     const bytes = await jpeg(16, 16);
     for (let count = 0; count < ROWS_PER_STEP + 5; count++) {
       await zora.upload(bytes);
-      await ben.offer(await zora.publish({ edition: 'Signed for Zorabel' }));
+      await ben.offer(await zora.publish({ ...(await nthGame(zora, count)), edition: 'Signed for Zorabel' }));
       await zora.ok('POST', '/games/requests', { title: `Zorabel Quest ${count}` });
     }
     await market.takeMail();
