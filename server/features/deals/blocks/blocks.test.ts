@@ -36,7 +36,7 @@ async function addStrangers(count) {
 
 describe('the list', () => {
   test('blocking and unblocking can be repeated, and only the blocker sees the block', async () => {
-    for (const _ of [1, 2]) expect((await ana.call('PUT', pathOf(ben))).status).toBe(204);
+    for (let time = 0; time < 2; time++) expect((await ana.call('PUT', pathOf(ben))).status).toBe(204);
     expect((await ana.get('/me/blocks')).items).toEqual([
       { id: ben.user.id, displayName: 'Ben', blockedAt: expect.any(String) },
     ]);
@@ -48,7 +48,7 @@ describe('the list', () => {
 
     await ben.ok('DELETE', pathOf(ana));
     expect(await storedBlocks()).toHaveLength(1);
-    for (const _ of [1, 2]) expect((await ana.call('DELETE', pathOf(ben))).status).toBe(204);
+    for (let time = 0; time < 2; time++) expect((await ana.call('DELETE', pathOf(ben))).status).toBe(204);
     await ben.offer(anasAd);
   });
 
@@ -160,8 +160,11 @@ describe('offers', () => {
   test('they end behind more than a step’s worth of old ones', async () => {
     const { db } = market.context;
     await ben.offer(anasAd);
-    const { id: _id, ...terms } = await db.selectFrom('offers').selectAll().executeTakeFirstOrThrow();
-    await insertAll(db, 'offers', Array(2 * ROWS_PER_STEP).fill({ ...terms, status: 'withdrawn' }));
+    const terms = await db.selectFrom('offers').selectAll().executeTakeFirstOrThrow();
+    await db
+      .insertInto('offers')
+      .values(Array(2 * ROWS_PER_STEP).fill({ ...terms, id: undefined, status: 'withdrawn' }))
+      .execute();
     await ben.offer(await ana.publish());
     await ana.offer(bensAd);
     await block(ana, ben);
