@@ -23,7 +23,7 @@ test('a visitor sees name, town, date and record, and no address or position', a
   const bodies = (await answersTo(market.visitor, ana.user.id)).map(({ body }) => body);
   const standing = { deals: 1, ratings: { positive: 1, negative: 0 } };
   const { id, town, createdAt } = ana.user;
-  expect(bodies[0]).toEqual({ id, displayName: 'Ana', town, createdAt, isPublic: true, ...standing });
+  expect(bodies[0]).toEqual({ id, displayName: 'Ana', town, createdAt, isPublic: true, isBlocked: false, ...standing });
   expect(JSON.stringify(bodies)).not.toMatch(/@|10967|"lat"|"lng"|placeId/);
   expect(ad.sellerStanding).toEqual(standing);
 });
