@@ -1,11 +1,8 @@
-import type { Dispatch } from '@reduxjs/toolkit';
 import type { CaseStatus } from '../rules/moderationTerms';
 import type { Case, CaseSummary, GameLine, LogEntry, Report, Summary } from '../rules/moderationViews';
 import type { Page } from '../rules/paging';
-import { refreshProfile } from '../state/refreshProfile';
-import type { AppDispatch } from '../state/store';
 import { api, BY_CURSOR, type PageParam, PRIVATE, TAGS } from './api';
-import { apiError, type ApiRequest } from './http';
+import type { ApiRequest } from './http';
 import { alsoRetry } from './retryLists';
 
 /** What a moderator can do, as a path below /moderation. */
@@ -15,17 +12,7 @@ export type RulingPath =
   | `members/${string}/${'suspend' | 'reinstate'}`
   | `games/${'confirm' | 'merge' | 'reject'}`;
 
-/** A refusal means that the role was taken. The new profile then closes the screen. */
-async function onQueryStarted(
-  _argument: unknown,
-  { dispatch, queryFulfilled }: { dispatch: Dispatch; queryFulfilled: Promise<unknown> },
-): Promise<void> {
-  await queryFulfilled.catch(async ({ error }: { error: unknown }) => {
-    if (apiError(error).status === 403) await (dispatch as AppDispatch)(refreshProfile);
-  });
-}
-
-const READ = { ...PRIVATE, providesTags: ['Moderation'], onQueryStarted } as const;
+const READ = { ...PRIVATE, providesTags: ['Moderation'] } as const;
 const LIST = { ...READ, infiniteQueryOptions: BY_CURSOR };
 
 function pageOf(path: string, cursor: PageParam, query?: object): ApiRequest {
@@ -63,7 +50,6 @@ const moderationApi = api.enhanceEndpoints({ addTagTypes: ['Moderation'] }).inje
     rule: build.mutation<{ message?: string }, { path: RulingPath; body: object }>({
       query: ({ path, body }) => ({ method: 'POST', path: `/moderation/${path}`, body }),
       invalidatesTags: [...TAGS, 'Moderation'],
-      onQueryStarted,
     }),
   }),
 });
