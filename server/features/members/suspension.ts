@@ -22,12 +22,17 @@ export async function isSuspended({ db }: Context, memberId: number): Promise<bo
   return Boolean(await member.where('suspendedAt', 'is not', null).executeTakeFirst());
 }
 
+/** A `+tag` makes no other person. */
+export function addressHash(email: string): string {
+  return digest(email.replace(/\+[^@]*/, ''));
+}
+
 /** What a new account with this address starts with. */
 export function suspensionOfAddress({ db }: Context, email: string): Promise<Suspension | undefined> {
   return db
     .selectFrom('users')
     .select(['suspendedAt', 'suspensionReason', 'suspendedEmailHash'])
-    .where('suspendedEmailHash', '=', digest(email))
+    .where('suspendedEmailHash', '=', addressHash(email))
     .orderBy('id', 'desc')
     .limit(1)
     .executeTakeFirst();

@@ -10,8 +10,7 @@ import { ROWS_PER_STEP, steppedJob, workInSteps } from '../../../infra/jobs/step
 import { bringBack, putAway } from '../../ads/hiding';
 import { ADS_PER_STEP } from '../../ads/store';
 import { endOpenOffers } from '../../deals/leaveOffers';
-import { digest } from '../../members/sessions';
-import { isSuspended, keepSuspension, NOT_SUSPENDED } from '../../members/suspension';
+import { addressHash, isSuspended, keepSuspension, NOT_SUSPENDED } from '../../members/suspension';
 import { closeCasesOnMember } from '../../reports/closeCases';
 import { alertWishers } from '../../wishlist/matchAd';
 import type { Ruling } from '../log';
@@ -75,7 +74,11 @@ export async function suspendMember(context: Transaction, memberId: number, ruli
   if (suspendedAt !== null) return false;
   await context.db
     .updateTable('users')
-    .set({ suspendedAt: context.now(), suspensionReason: ruling.reason, suspendedEmailHash: email && digest(email) })
+    .set({
+      suspendedAt: context.now(),
+      suspensionReason: ruling.reason,
+      suspendedEmailHash: email && addressHash(email),
+    })
     .where('id', '=', memberId)
     .execute();
   if (!email) await keepSuspension(context, memberId);

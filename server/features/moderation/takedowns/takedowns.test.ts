@@ -197,6 +197,7 @@ test('a suspension outlasts the account, and is lifted through the old account a
   await ana.ok('DELETE', '/me');
   const again = await signUp(market, 'Ana', null);
   expect(again.user.suspension.reason).toBe(reason);
+  expect((await signUp(market, 'Ana+new', null)).user.suspension.reason).toBe(reason);
   await market.takeMail();
   await act('reinstate', ana.user);
   expect((await again.get('/me')).suspension).toBeNull();
