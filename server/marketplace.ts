@@ -1,14 +1,10 @@
-import { existsSync } from 'node:fs';
-import fs from 'node:fs/promises';
-import path from 'node:path';
 import type { Context } from './context';
-import { photosFolder, UNFINISHED_BACKUP } from './dataFolder';
+import { databaseFor } from './database';
+import { photosFolder } from './dataFolder';
 import { mergeBatch } from './features/catalogue/merge';
 import { STARTER_GAMES } from './features/catalogue/starterGames';
 import { insertTowns } from './features/places/towns';
 import { doOnce, readFact, writeFact } from './infra/db/facts';
-import { DATABASE_FILE, openDatabase } from './infra/db/open';
-import { UserError } from './infra/errors';
 import { localTransport } from './infra/mail/localMail';
 import type { Transport } from './infra/mail/mailJob';
 import { savedMailFolder } from './infra/mail/savedMail';
@@ -27,18 +23,7 @@ export async function openMarketplace(
   settings: Settings,
   { mustExist = false }: { mustExist?: boolean } = {},
 ): Promise<Context> {
-  const file = path.join(settings.dataDir, DATABASE_FILE);
-  if (existsSync(path.join(settings.dataDir, UNFINISHED_BACKUP)))
-    throw new UserError(`${settings.dataDir} is an unfinished backup. Run the backup command again to complete it`);
-  if (mustExist && !existsSync(file))
-    throw new UserError(
-      `There is no marketplace in ${settings.dataDir}. Set DATA_DIR to the folder that the server uses`,
-    );
-  await fs.mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
-  // SQLite would create the file readable by every user of the machine.
-  await fs.appendFile(file, '', { mode: 0o600 });
-
-  const db = await openDatabase(file);
+  const db = await databaseFor(settings, mustExist);
   const context: Context = {
     db,
     settings,
@@ -51,7 +36,7 @@ export async function openMarketplace(
   };
   if (!(await readFact(db, 'filesUpgraded'))) await (await import('./upgrade/upgradeFiles.js')).upgradeFiles(context);
   await doOnce(db, 'starterData', async transaction => {
-    printError(`Setting up ${settings.dataDir}`);
+    printError(`Setting up ${settings.databaseUrl ? 'the database at DATABASE_URL' : settings.dataDir}`);
     await insertTowns(transaction);
     await mergeBatch(transaction, STARTER_GAMES, emptyTally());
     await writeFact(transaction, 'catalogueUpgraded', true);

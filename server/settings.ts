@@ -23,6 +23,14 @@ export interface OperatorSettings {
   email: string | null;
 }
 
+export interface S3Settings {
+  /** A bucket's address, which may end in a folder. */
+  url: string;
+  region: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+}
+
 export interface Settings {
   demo: boolean;
   dataDir: string;
@@ -31,6 +39,9 @@ export interface Settings {
   publicUrl: string | null;
   logLevel: LogLevel;
   trustProxy: false | number | string;
+  databaseUrl: string | null;
+  bonsaiUrl: string | null;
+  s3: S3Settings | null;
   mailgun: MailgunSettings | null;
   igdb: IgdbSettings | null;
   geonamesUrl: string;
@@ -62,6 +73,14 @@ const environment = z.object({
     .toLowerCase()
     .pipe(z.enum(LOG_LEVELS, `must be one of: ${LOG_LEVELS.join(', ')}`))
     .optional(),
+  DATABASE_URL: z
+    .url({ protocol: /^postgres(ql)?$/, error: 'must be an address that starts with postgres://' })
+    .optional(),
+  BONSAI_URL: address.optional(),
+  S3_URL: address.optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
   MAILGUN_API_KEY: z.string().optional(),
   MAILGUN_DOMAIN: z.string().optional(),
   MAILGUN_URL: address.optional(),
@@ -94,7 +113,10 @@ export function readSettings(variables: NodeJS.ProcessEnv, { demo = false }: { d
     // The demo's terminal is where its visitors read their codes.
     logLevel: env.LOG_LEVEL ?? (demo ? 'warn' : 'info'),
     trustProxy: trustedProxies(env.TRUST_PROXY),
-    // The demo's sample members must never cause real mail.
+    // The demo's samples must never reach a real marketplace's stores, nor cause real mail.
+    databaseUrl: demo ? null : (env.DATABASE_URL ?? null),
+    bonsaiUrl: demo ? null : (env.BONSAI_URL ?? null),
+    s3: demo ? null : s3Settings(env),
     mailgun: demo ? null : mailgunSettings(env),
     igdb: igdbSettings(env),
     geonamesUrl: env.GEONAMES_URL,
@@ -106,6 +128,16 @@ export function readSettings(variables: NodeJS.ProcessEnv, { demo = false }: { d
     },
     pagesDir: env.PAGES_DIR ? path.resolve(env.PAGES_DIR) : null,
   };
+}
+
+function s3Settings(env: Environment): S3Settings | null {
+  if (!env.S3_URL && !env.S3_ACCESS_KEY_ID && !env.S3_SECRET_ACCESS_KEY) return null;
+  const [url, accessKeyId, secretAccessKey] = requireAll(env, 'S3', [
+    'S3_URL',
+    'S3_ACCESS_KEY_ID',
+    'S3_SECRET_ACCESS_KEY',
+  ]);
+  return { url, region: env.S3_REGION, accessKeyId, secretAccessKey };
 }
 
 function mailgunSettings(env: Environment): MailgunSettings | null {

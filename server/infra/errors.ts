@@ -14,6 +14,20 @@ export class Refusal extends UserError {
   }
 }
 
+/** A service that the server needs is away for now. */
+export class Outage extends Refusal {
+  /** What its client said, for the operator. */
+  readonly detail: string;
+
+  constructor(message: string, cause: unknown, status: number = 503) {
+    super(status, message);
+    this.detail = (cause as Error).message || codeOf(cause);
+  }
+}
+
+export const DISK_FULL = 'The server’s disk is full, so this change was not saved';
+export const DATABASE_BUSY = 'The database is busy. Try again in a moment';
+
 export function invalid(fields: FieldErrors): Refusal {
   return new Refusal(422, Object.values(fields)[0], fields);
 }
@@ -32,11 +46,11 @@ export function codeOf(error: unknown): string {
 
 /** Failures of the disk or database that the operator can mend, in plain words. */
 export function storageFailure(error: unknown): Refusal | null {
+  if (error instanceof Outage) return error;
   const code = codeOf(error);
-  if (['SQLITE_FULL', 'ENOSPC', 'EDQUOT', 'EFBIG'].includes(code))
-    return new Refusal(507, 'The server’s disk is full, so this change was not saved');
+  if (['SQLITE_FULL', 'ENOSPC', 'EDQUOT', 'EFBIG'].includes(code)) return new Refusal(507, DISK_FULL);
   if (code.startsWith('SQLITE_IOERR'))
     return new Refusal(507, 'The server cannot write to its disk, which may be full, so this change was not saved');
-  if (code.startsWith('SQLITE_BUSY')) return new Refusal(503, 'The database is busy. Try again in a moment');
+  if (code.startsWith('SQLITE_BUSY')) return new Refusal(503, DATABASE_BUSY);
   return null;
 }

@@ -8,6 +8,7 @@ import { STARTER_GAMES } from '../features/catalogue/starterGames';
 import { parsePostcodes } from '../features/places/geonames';
 import { importPostcodes } from '../features/places/merge';
 import { openDatabase } from '../infra/db/open';
+import { openPostgres } from '../infra/db/postgres/open';
 import { inTransaction } from '../infra/db/transaction';
 import { attemptJob, jobFor, recordOutcome } from '../infra/jobs/attempt';
 import type { Lane } from '../infra/jobs/job';
@@ -19,6 +20,7 @@ import { JOBS } from '../jobs';
 import { readSettings } from '../settings';
 import { Caller, type Marketplace } from './client';
 import { POSTCODES, scratchFolder } from './fixtures';
+import { takeRoom } from './services';
 
 export interface InMemoryMarketplace extends Marketplace {
   context: Context;
@@ -33,20 +35,22 @@ export interface InMemoryMarketplace extends Marketplace {
   close: () => Promise<void>;
 }
 
-/** The real server on an in-memory database, with the starter catalogue and a few postcodes. */
+/** The real server in this process, on an in-memory database unless services are named, with the starter catalogue and a few postcodes. */
 export async function startInMemory({ demo = false, env = {} } = {}): Promise<InMemoryMarketplace> {
-  const db = await openDatabase(':memory:');
+  const [dataDir, room] = [scratchFolder(), await takeRoom()];
+  // Read as for a real marketplace, since the demo itself uses no service.
+  const settings = { ...readSettings({ DATA_DIR: dataDir, ...room.env, ...env }), demo };
+  const db = await (settings.databaseUrl ? openPostgres(settings.databaseUrl) : openDatabase(':memory:'));
   await mergeGames(db, STARTER_GAMES);
   await importPostcodes(db, parsePostcodes(POSTCODES));
 
-  const dataDir = scratchFolder();
   const sent: Mail[] = [];
   let now = Date.now();
   const logs: string[] = [];
   const routes: RouteOptions[] = [];
   const context: Context = {
     db,
-    settings: readSettings({ DATA_DIR: dataDir, ...env }, { demo }),
+    settings,
     now: () => now,
     log: line => logs.push(line),
     publicUrl: () => 'https://games.example',
@@ -54,7 +58,6 @@ export async function startInMemory({ demo = false, env = {} } = {}): Promise<In
     sendMail: async mail => void sent.push(mail),
     jobsQueued: () => {},
   };
-  fs.mkdirSync(context.settings.dataDir, { recursive: true });
   await queuePeriodicJobs(context, JOBS);
   const app = await buildApp(context, { onRoute: route => routes.push(route) });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
@@ -89,6 +92,7 @@ export async function startInMemory({ demo = false, env = {} } = {}): Promise<In
       app.server.closeAllConnections();
       await app.close();
       await db.destroy();
+      await room.clear();
       fs.rmSync(dataDir, { recursive: true });
     },
   };

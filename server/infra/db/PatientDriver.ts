@@ -2,8 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { CompiledQuery, type DatabaseConnection, type QueryResult, SqliteDriver } from 'kysely';
 import pLimit from 'p-limit';
 import { codeOf } from '../errors';
-
-export const LOCK_WAIT_MS = 10_000;
+import { LOCK_WAIT_MS } from './lockWait';
 
 /** Waits for another process's write lock between turns of the event loop. SQLite's own wait would stop every request. */
 export class PatientDriver extends SqliteDriver {

@@ -7,6 +7,7 @@ import type { Tables } from './schema';
 
 const BATCH_SIZE = 500;
 const PAUSE_MS = 3;
+const ROWS_PER_INSERT = 50;
 
 /** Writes in short transactions with pauses between them, so that a running server gets its turns. */
 export async function inBatches<Item>(
@@ -23,13 +24,19 @@ export async function inBatches<Item>(
   }
 }
 
-/** Inserts rows that all have the same fields in the same order, compiling the statement once. */
+/** Inserts rows that all have the same fields in the same order, many to a statement, which is compiled once. */
 export async function insertAll<Table extends keyof Tables>(
   db: Db,
   table: Table,
   rows: Insertable<Tables[Table]>[],
 ): Promise<void> {
-  if (rows.length === 0) return;
-  const insert = prepare(db, db.insertInto(table).values(rows[0]));
-  for (const row of rows) await insert(Object.values(row));
+  const inGroups = rows.length - (rows.length % ROWS_PER_INSERT);
+  for (const [start, end, size] of [
+    [0, inGroups, ROWS_PER_INSERT],
+    [inGroups, rows.length, 1],
+  ]) {
+    if (start === end) continue;
+    const insert = prepare(db, db.insertInto(table).values(rows.slice(start, start + size)));
+    for (let at = start; at < end; at += size) await insert(rows.slice(at, at + size).flatMap(Object.values));
+  }
 }

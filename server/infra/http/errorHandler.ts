@@ -1,16 +1,17 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { FieldErrors } from '../../../src/utils/rules/fields';
 import type { Context } from '../../context';
-import { invalid, Refusal, storageFailure } from '../errors';
+import { invalid, Outage, Refusal, storageFailure } from '../errors';
 
 export function errorHandler(
   context: Context,
 ): (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => void {
   return (error, request, reply) => {
     const { status, message, fields } = refusalFor(error);
+    const cause = error instanceof Outage ? `${message} (${error.detail})` : message;
     // The route's pattern, not its URL: a query can hold a position.
     if (status >= 500)
-      context.log(`${request.method} ${request.routeOptions.url} failed: ${status === 500 ? error.stack : message}`);
+      context.log(`${request.method} ${request.routeOptions.url} failed: ${status === 500 ? error.stack : cause}`);
     void reply.status(status).header('cache-control', 'no-store').type('application/json').send({ message, fields });
   };
 }

@@ -1,0 +1,38 @@
+import { Migrator } from 'kysely';
+import { UserError } from '../errors';
+import * as initial from './migrations/001-initial';
+import * as jobsAndFiles from './migrations/002-jobs-and-files';
+import * as acceptedAt from './migrations/003-accepted-at';
+import * as gameNames from './migrations/004-game-names';
+import * as provisionalGames from './migrations/005-provisional-games';
+import * as placeRanks from './migrations/006-place-ranks';
+import * as wishlists from './migrations/007-wishlists';
+import * as adExpiry from './migrations/008-ad-expiry';
+import * as countersAndRatings from './migrations/009-counters-and-ratings';
+import * as conversations from './migrations/010-conversations';
+import * as moderation from './migrations/011-moderation';
+import type { Db } from './open';
+
+const MIGRATIONS = {
+  '001-initial': initial,
+  '002-jobs-and-files': jobsAndFiles,
+  '003-accepted-at': acceptedAt,
+  '004-game-names': gameNames,
+  '005-provisional-games': provisionalGames,
+  '006-place-ranks': placeRanks,
+  '007-wishlists': wishlists,
+  '008-ad-expiry': adExpiry,
+  '009-counters-and-ratings': countersAndRatings,
+  '010-conversations': conversations,
+  '011-moderation': moderation,
+};
+
+/** Brings a database to the newest schema, or closes it. */
+export async function migrate(db: Db): Promise<Db> {
+  const { error } = await new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } }).migrateToLatest();
+  if (!error) return db;
+  await db.destroy();
+  if (String(error).includes('corrupted migrations'))
+    throw new UserError('This data was written by a newer version of game-classifieds');
+  throw error;
+}

@@ -1,0 +1,24 @@
+import { Kysely, sql } from 'kysely';
+import { Outage, UserError } from '../../errors';
+import { migrate } from '../migrate';
+import type { Db } from '../open';
+import type { Tables } from '../schema';
+import { postgresDialect } from './dialect';
+
+/** Connects without changing anything. */
+export async function connectToPostgres(url: string): Promise<Db> {
+  const db = new Kysely<Tables>({ dialect: postgresDialect(url) });
+  try {
+    const { rows } = await sql<{ server_encoding: string }>`show server_encoding`.execute(db);
+    if (rows[0].server_encoding !== 'UTF8') throw new UserError('DATABASE_URL must name a database in UTF8 encoding');
+    return db;
+  } catch (error) {
+    await db.destroy();
+    throw error instanceof Outage ? new UserError(`DATABASE_URL leads to no usable database: ${error.detail}`) : error;
+  }
+}
+
+/** Opens a database at the newest schema. */
+export async function openPostgres(url: string): Promise<Db> {
+  return migrate(await connectToPostgres(url));
+}
