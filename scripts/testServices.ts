@@ -1,0 +1,53 @@
+// Runs the server's tests on real services. Arguments other than --no-kills go to Jest.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import os from 'node:os';
+import {
+  allStarted,
+  installOpenSearch,
+  installPostgres,
+  type Service,
+  settingsOf,
+  startOpenSearch,
+  startPostgres,
+  startSeaweed,
+  stopAll,
+} from './services';
+
+const STARTERS: Record<string, () => Promise<Service>> = {
+  TEST_DATABASE_URL: () => startPostgres({ fsync: false }),
+  TEST_BONSAI_URL: startOpenSearch,
+  TEST_S3_URL: startSeaweed,
+};
+/** Half of each test's time is spent waiting for a service, and each worker takes about a gigabyte. */
+const WORKERS = Math.min(Math.max(os.availableParallelism() - 1, 2), 4);
+
+async function main(args: string[]): Promise<number> {
+  const withKills = !args.includes('--no-kills');
+  // Here, so that the tests that start their own do not install side by side.
+  if (withKills) for (const install of [installPostgres, installOpenSearch]) install();
+
+  const missing = Object.keys(STARTERS).filter(name => !process.env[name]);
+  const services = await allStarted(missing.map(name => STARTERS[name]()));
+  try {
+    const addresses = Object.entries(settingsOf(services)).map(([name, value]) => [`TEST_${name}`, value]);
+    const jestArgs = args.filter(arg => arg !== '--no-kills');
+    if (!args.some(arg => /^(--maxWorkers|--runInBand|-w|-i)/.test(arg))) jestArgs.push(`--maxWorkers=${WORKERS}`);
+    const jest = spawn(process.execPath, [require.resolve('jest/bin/jest'), ...jestArgs], {
+      env: { ...process.env, ...Object.fromEntries(addresses), TEST_SERVICES: withKills ? 'all' : 'no-kills' },
+      stdio: 'inherit',
+    });
+    const [code] = await once(jest, 'exit');
+    return (code as number | null) ?? 1;
+  } finally {
+    await stopAll(services);
+  }
+}
+
+main(process.argv.slice(2)).then(
+  code => (process.exitCode = code),
+  (error: Error) => {
+    console.error(error.message, error.cause ?? '');
+    process.exitCode = 1;
+  },
+);
