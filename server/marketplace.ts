@@ -1,17 +1,19 @@
 import type { Context } from './context';
 import { databaseFor } from './database';
-import { photosFolder } from './dataFolder';
 import { mergeBatch } from './features/catalogue/merge';
 import { STARTER_GAMES } from './features/catalogue/starterGames';
 import { insertTowns } from './features/places/towns';
 import { doOnce, readFact, writeFact } from './infra/db/facts';
+import { isBusy } from './infra/errors';
 import { localTransport } from './infra/mail/localMail';
 import type { Transport } from './infra/mail/mailJob';
 import { savedMailFolder } from './infra/mail/savedMail';
-import { diskStore } from './infra/storage/diskStore';
 import { emptyTally } from './infra/text/tally';
 import { print, printError } from './infra/text/terminal';
+import { photoStoreFor } from './photoStore';
 import type { Settings } from './settings';
+
+const TRIES_WHILE_BUSY = 30;
 
 export function addressOf({ host, port }: Pick<Settings, 'host' | 'port'>): string {
   const reachable = host === '0.0.0.0' || host === '::' ? 'localhost' : host;
@@ -23,17 +25,40 @@ export async function openMarketplace(
   settings: Settings,
   { mustExist = false }: { mustExist?: boolean } = {},
 ): Promise<Context> {
-  const db = await databaseFor(settings, mustExist);
+  const [photoStore, sendMail] = [await photoStoreFor(settings), await transportFor(settings)];
   const context: Context = {
-    db,
+    db: await whenFree(() => databaseFor(settings, mustExist)),
     settings,
     now: Date.now,
     log: printError,
     publicUrl: () => settings.publicUrl ?? addressOf(settings),
-    photoStore: diskStore(photosFolder(settings.dataDir)),
-    sendMail: await transportFor(settings),
+    photoStore,
+    sendMail,
     jobsQueued: () => {},
   };
+  try {
+    await whenFree(() => setUp(context));
+    return context;
+  } catch (error) {
+    await context.db.destroy();
+    throw error;
+  }
+}
+
+/** Another process that starts at the same moment can hold the write lock for longer than a request would wait. */
+async function whenFree<Result>(step: () => Promise<Result>): Promise<Result> {
+  for (let tries = 1; ; tries++) {
+    try {
+      return await step();
+    } catch (error) {
+      if (!isBusy(error) || tries === TRIES_WHILE_BUSY) throw error;
+      printError('Waiting for another process that is writing to the database');
+    }
+  }
+}
+
+async function setUp(context: Context): Promise<void> {
+  const { db, settings } = context;
   if (!(await readFact(db, 'filesUpgraded'))) await (await import('./upgrade/upgradeFiles.js')).upgradeFiles(context);
   await doOnce(db, 'starterData', async transaction => {
     printError(`Setting up ${settings.databaseUrl ? 'the database at DATABASE_URL' : settings.dataDir}`);
@@ -44,7 +69,6 @@ export async function openMarketplace(
   if (!(await readFact(db, 'catalogueUpgraded')))
     await (await import('./upgrade/upgradeCatalogue.js')).upgradeCatalogue(context);
   if (!(await readFact(db, 'placesRanked'))) await (await import('./upgrade/upgradePlaces.js')).upgradePlaces(context);
-  return context;
 }
 
 async function transportFor({ mailgun, dataDir }: Settings): Promise<Transport> {

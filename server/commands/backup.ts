@@ -3,7 +3,7 @@ import path from 'node:path';
 import { photosFolder, UNFINISHED_BACKUP } from '../dataFolder';
 import { PhotoCopier } from '../features/photos/PhotoCopier';
 import { DATABASE_FILE } from '../infra/db/open';
-import { type Snapshot, withSnapshot } from '../infra/db/snapshot';
+import { type Snapshot, withSnapshot } from '../infra/db/sqlite/snapshot';
 import { UserError } from '../infra/errors';
 import { diskStore, syncFolder } from '../infra/storage/diskStore';
 import { count, printError, progressPrinter } from '../infra/text/terminal';

@@ -54,3 +54,8 @@ export function storageFailure(error: unknown): Refusal | null {
   if (code.startsWith('SQLITE_BUSY')) return new Refusal(503, DATABASE_BUSY);
   return null;
 }
+
+/** Whether a write gave up waiting for the write lock. */
+export function isBusy(error: unknown): boolean {
+  return storageFailure(error)?.message === DATABASE_BUSY;
+}

@@ -16,6 +16,7 @@ import { claimJobs } from '../infra/jobs/leases';
 import { queuePeriodicJobs } from '../infra/jobs/queue';
 import type { Mail } from '../infra/mail/mailJob';
 import { diskStore } from '../infra/storage/diskStore';
+import { s3Store } from '../infra/storage/s3Store';
 import { JOBS } from '../jobs';
 import { readSettings } from '../settings';
 import { Caller, type Marketplace } from './client';
@@ -54,7 +55,7 @@ export async function startInMemory({ demo = false, env = {} } = {}): Promise<In
     now: () => now,
     log: line => logs.push(line),
     publicUrl: () => 'https://games.example',
-    photoStore: diskStore(photosFolder(dataDir)),
+    photoStore: settings.s3 ? s3Store(settings.s3) : diskStore(photosFolder(dataDir)),
     sendMail: async mail => void sent.push(mail),
     jobsQueued: () => {},
   };

@@ -3,7 +3,7 @@ import type { Context } from '../context';
 import { type PhotoFiles, putPhotoFiles } from '../features/photos/files';
 import { readFact, writeFact } from '../infra/db/facts';
 import type { Db } from '../infra/db/open';
-import { dropAndShrink } from '../infra/db/upkeep';
+import { upkeepOf } from '../infra/db/upkeep';
 import { progressPrinter } from '../infra/text/terminal';
 import { tagSavedMail } from './tagSavedMail';
 
@@ -11,7 +11,7 @@ const PHOTOS_PER_BATCH = 32;
 
 export async function upgradeFiles(context: Context): Promise<void> {
   await movePhotos(context);
-  await dropAndShrink(context.db, 'unmovedPhotos');
+  await upkeepOf(context.db).dropAndShrink('unmovedPhotos');
   await tagSavedMail(context);
   await writeFact(context.db, 'filesUpgraded', true);
 }

@@ -1,7 +1,6 @@
 // What stays of a member outside the tables.
-import { rebuildDatabase } from '../../infra/db/rebuild';
 import type { Transaction } from '../../infra/db/transaction';
-import { emptyLog } from '../../infra/db/upkeep';
+import { upkeepOf } from '../../infra/db/upkeep';
 import type { Job } from '../../infra/jobs/job';
 import { localHour } from '../../infra/jobs/localTime';
 import { queueJobs, queueOnce } from '../../infra/jobs/queue';
@@ -17,19 +16,19 @@ export const eraseTraces: Job<string> = {
   lane: 'chores',
   async run({ db, settings }, tag, { createdAt }) {
     await eraseSavedMail(savedMailFolder(settings.dataDir), tag, createdAt);
-    if (!(await emptyLog(db))) throw new Error('another process is using the database’s log');
+    if (!(await upkeepOf(db).emptyLog())) throw new Error('another process is using the database’s log');
   },
 };
 
 export const eraseFragments: Job<object> = {
   name: 'erase fragments',
   lane: 'chores',
-  run: ({ db }) => rebuildDatabase(db),
+  run: ({ db }) => upkeepOf(db).eraseFragments(),
 };
 
 export async function queueTraceErasure(context: Transaction, tag: string): Promise<void> {
   await queueJobs(context, eraseTraces, [{ payload: tag, delayMs: TRACES_DELAY_MS }]);
-  // Writes wait for it, so all of a day's deletions share one run at night.
+  // Writes may wait for it, so all of a day's deletions share one run at night.
   const now = context.now();
   const night = localHour(now, QUIET_HOUR, now < localHour(now, QUIET_HOUR) ? 0 : 1);
   await queueOnce(context, eraseFragments, `${eraseFragments.name} ${night}`, night - now);

@@ -32,6 +32,7 @@ export async function writeFact(db: Db, name: Fact, fact: unknown): Promise<void
 
 /** Does the work in one transaction, unless this folder has had it done. */
 export async function doOnce(db: Db, name: Fact, work: (db: Db) => Promise<void>): Promise<void> {
+  if (await readFact(db, name)) return;
   await db.transaction().execute(async transaction => {
     if (await readFact(transaction, name)) return;
     await work(transaction);

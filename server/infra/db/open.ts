@@ -1,6 +1,6 @@
 import SQLite from 'better-sqlite3';
 import { Kysely } from 'kysely';
-import { dialectFor } from './dialect';
+import { dialectFor } from './sqlite/dialect';
 import { migrate } from './migrate';
 import { LOCK_WAIT_MS } from './lockWait';
 import type { Tables } from './schema';

@@ -1,18 +1,18 @@
-import { sql } from 'kysely';
+import { PostgresAdapter } from 'kysely';
 import type { Db } from './open';
+import { postgresUpkeep } from './postgres/upkeep';
+import { sqliteUpkeep } from './sqlite/upkeep';
 
-/** Deleted rows stay readable in the write-ahead log until it is emptied. Returns false while another process needs it. */
-export async function emptyLog(db: Db): Promise<boolean> {
-  const { rows } = await sql<{ busy: number }>`pragma wal_checkpoint(truncate)`.execute(db);
-  return rows[0].busy === 0;
+/** The chores that each kind of database does in its own way. None can run inside a transaction. */
+export interface Upkeep {
+  /** Clears deleted rows out of the write-ahead log. Returns false while another process needs it. */
+  emptyLog: () => Promise<boolean>;
+  /** Clears what is left of deleted rows out of the database's files. */
+  eraseFragments: () => Promise<void>;
+  /** Drops a large table and gives its space back. Writes may wait throughout, so it is for upgrades only. */
+  dropAndShrink: (table: string) => Promise<void>;
 }
 
-/** Drops a large table and gives its space back. It holds the write lock throughout, so it is for upgrades only. */
-export async function dropAndShrink(db: Db, table: string): Promise<void> {
-  // Overwriting the table would pass all of it through the log, and the rebuilt file has none of it anyway.
-  await sql`pragma secure_delete = off`.execute(db);
-  await db.schema.dropTable(table).ifExists().execute();
-  await sql`pragma secure_delete = on`.execute(db);
-  await sql`vacuum`.execute(db);
-  await emptyLog(db);
+export function upkeepOf(db: Db): Upkeep {
+  return db.getExecutor().adapter instanceof PostgresAdapter ? postgresUpkeep(db) : sqliteUpkeep(db);
 }

@@ -1,10 +1,10 @@
 import SQLite from 'better-sqlite3';
 import { Kysely } from 'kysely';
 import { dialectFor } from './dialect';
-import type { Db } from './open';
-import { LOCK_WAIT_MS } from './lockWait';
+import type { Db } from '../open';
+import { LOCK_WAIT_MS } from '../lockWait';
 import { rebuildFile } from './rebuild';
-import type { Tables } from './schema';
+import type { Tables } from '../schema';
 
 export interface Snapshot {
   db: Db;

@@ -1,0 +1,17 @@
+import { sql } from 'kysely';
+import type { Db } from '../open';
+import type { Upkeep } from '../upkeep';
+
+export function postgresUpkeep(db: Db): Upkeep {
+  return {
+    // The log, its archives and its replicas are in the host's hands.
+    emptyLog: async () => true,
+    // Left to itself, PostgreSQL keeps deleted rows until a table has many of them. Nobody waits for this kind of vacuum.
+    async eraseFragments() {
+      const { rows } = await sql<{ name: string }>`
+        select tablename as name from pg_tables where schemaname = current_schema()`.execute(db);
+      for (const { name } of rows) await sql`vacuum (truncate false, index_cleanup on) ${sql.id(name)}`.execute(db);
+    },
+    dropAndShrink: table => db.schema.dropTable(table).ifExists().execute(),
+  };
+}
