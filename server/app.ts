@@ -36,6 +36,7 @@ import { errorHandler } from './infra/http/errorHandler';
 import { RequestLog } from './infra/http/logs';
 import { serveOpenApi } from './infra/http/openApi';
 import { limitRates } from './infra/http/rateLimits';
+import { RecentActivity } from './infra/http/RecentActivity';
 
 const BODY_BYTES = 64 * 1024;
 
@@ -77,7 +78,8 @@ export async function buildApp(
   });
   if (onRoute) app.addHook('onRoute', onRoute);
   guardRoutes(app, callerReader(context));
-  await limitRates(app, trustProxy !== false);
+  const activity = await RecentActivity.open(context);
+  await limitRates(app, context, activity);
   await serveOpenApi(app, { title: 'Game Classifieds', version });
 
   api.get('/health', { config: PUBLIC, schema: { response: { 200: z.object({ status: z.string() }) } } }, async () => {
@@ -100,7 +102,7 @@ export async function buildApp(
   adChangeRoutes(api, context);
   takedownRoutes(api, context);
   offerRoutes(api, context);
-  conversationRoutes(api, context);
+  conversationRoutes(api, context, activity);
   wishlistRoutes(api, context);
   await unsubscribeRoutes(api, context);
   ratingRoutes(api, context);

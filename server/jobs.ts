@@ -26,6 +26,7 @@ import { eraseEvidence } from './features/reports/erase';
 import { outcomeMail, receiptMail } from './features/reports/reportMail';
 import { alertMail, digestMail } from './features/wishlist/alertMail';
 import { matchAd } from './features/wishlist/matchAd';
+import { clearOldActivity } from './infra/http/RecentActivity';
 import type { Job } from './infra/jobs/job';
 import { clearStaleUploads } from './infra/storage/spool';
 
@@ -33,6 +34,7 @@ import { clearStaleUploads } from './infra/storage/spool';
 export const JOBS: Job<unknown>[] = [
   signInMail,
   clearExpiredSignIns,
+  clearOldActivity,
   erasePhotoFiles,
   clearUnattachedPhotos,
   clearStaleUploads,

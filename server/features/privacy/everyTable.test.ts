@@ -22,6 +22,8 @@ const EMAIL = `${MARK}@example.com`;
 const CONTACT = `${MARK}.contact@example.com`;
 
 const NOT_ABOUT_MEMBERS = ['facts', 'places', 'games', 'gameNames', 'heldPhotos', 'jobs'];
+/** Keyed hashes that last two hours at most, as the privacy text says. */
+const SHORT_LIVED = ['recentActivity'];
 
 const OTHERS_RECORD = 'the other side’s record, without the member’s name or words';
 const MAIL_TIMES = { withheld: 'only paces mail about messages, which are exported', kept: OTHERS_RECORD };
@@ -164,7 +166,7 @@ test('every table, and every column that refers to a member, has a stated treatm
   // A real server drops it before it first listens.
   await db.schema.dropTable('unmovedPhotos').ifExists().execute();
   expect((await memberColumns(db)).sort()).toEqual(Object.keys(TREATMENTS).sort());
-  const stated = new Set([...NOT_ABOUT_MEMBERS, ...Object.keys(TREATMENTS).map(link => link.split('.')[0])]);
+  const stated = new Set([...NOT_ABOUT_MEMBERS, ...SHORT_LIVED, ...Object.keys(TREATMENTS).map(link => link.split('.')[0])]);
   expect((await db.introspection.getTables()).map(table => table.name).sort()).toEqual([...stated].sort());
 });
 

@@ -2,6 +2,7 @@ import type SQLite from 'better-sqlite3';
 import { type Dialect, type Driver, SqliteAdapter, SqliteDialect, type SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { PatientDriver } from './PatientDriver';
+import { honourUnflushed } from './unflushed';
 
 /** Kysely would migrate SQLite outside a transaction, and a kill halfway would leave half a schema. */
 class TransactionalAdapter extends SqliteAdapter {
@@ -37,7 +38,7 @@ function withQuickRows(statement: SQLite.Statement): SqliteStatement {
 export function dialectFor(sqlite: SQLite.Database): Dialect {
   const statements = new LRUCache<string, SqliteStatement>({
     max: 200,
-    memoMethod: text => withQuickRows(sqlite.prepare(text)),
+    memoMethod: text => honourUnflushed(sqlite, text, withQuickRows(sqlite.prepare(text))),
   });
   const database = {
     prepare: (text: string) => statements.memo(text),

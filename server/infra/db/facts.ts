@@ -3,6 +3,7 @@ import type { Db } from './open';
 /** What a data folder remembers about itself. */
 type Fact =
   | 'starterData'
+  | 'activityKey'
   | 'demoSamples'
   | 'demoDeals'
   | 'demoReports'

@@ -11,6 +11,7 @@ import * as adExpiry from './migrations/008-ad-expiry';
 import * as countersAndRatings from './migrations/009-counters-and-ratings';
 import * as conversations from './migrations/010-conversations';
 import * as moderation from './migrations/011-moderation';
+import * as recentActivity from './migrations/012-recent-activity';
 import type { Db } from './open';
 
 const MIGRATIONS = {
@@ -25,6 +26,7 @@ const MIGRATIONS = {
   '009-counters-and-ratings': countersAndRatings,
   '010-conversations': conversations,
   '011-moderation': moderation,
+  '012-recent-activity': recentActivity,
 };
 
 /** Brings a database to the newest schema, or closes it. */

@@ -318,6 +318,12 @@ export interface Tables {
     reason: string;
     at: number;
   };
+  recentActivity: {
+    /** A keyed hash of who did what. */
+    key: string;
+    hits: number;
+    endsAt: number;
+  };
   jobs: {
     id: Generated<number>;
     name: string;

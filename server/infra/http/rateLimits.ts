@@ -1,7 +1,10 @@
 import rateLimit, { normalizeIP, type RateLimitOptions } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { HOUR } from '../../../src/utils/rules/time';
+import type { Context } from '../../context';
 import { Refusal } from '../errors';
+import { sharedRateStore } from './rateStore';
+import type { RecentActivity } from './RecentActivity';
 
 /** Counted for each route: by member where there is one, else by network address. */
 export function hourly(max: number): { rateLimit: RateLimitOptions } {
@@ -16,10 +19,11 @@ export function networkOf(request: FastifyRequest): string {
   return normalizeIP(request.ip, 64);
 }
 
-export async function limitRates(app: FastifyInstance, trustsProxy: boolean): Promise<void> {
+export async function limitRates(app: FastifyInstance, context: Context, activity: RecentActivity): Promise<void> {
+  const trustsProxy = context.settings.trustProxy !== false;
   await app.register(rateLimit, {
     global: false,
-    cache: 50_000,
+    store: sharedRateStore(activity, context.now),
     keyGenerator: request => (request.memberId ? `member ${request.memberId}` : networkOf(request)),
     // A local proxy that names no client stands for everyone, and one stranger must not use up everyone's allowance.
     allowList: request => trustsProxy && !request.memberId && /^(127\.|::1$|::ffff:127\.)/.test(request.ip),

@@ -1,35 +1,41 @@
-/** A few of the app's polls. */
-const OPEN_MS = 6_000;
+import { LRUCache } from 'lru-cache';
+import type { Context } from '../../../context';
+import type { RecentActivity } from '../../../infra/http/RecentActivity';
 
-/**
- * Who has which conversation open. It is in memory because a poll must cost no write. A reader who polls another
- * process counts as away, which at worst brings them a mail that they did not need.
- */
+/** A reader who has left counts as there for this long, which at worst makes their mail a few seconds later. */
+const OPEN_MS = 45_000;
+/** Several of the app's polls, and the few seconds by which clocks may differ. */
+const RENEW_BEFORE_MS = 15_000;
+const READERS_REMEMBERED = 50_000;
+
+/** Who has which conversation open, at any process. Only one poll in twenty costs a write, and none waits for it. */
 export class Presence {
-  /** The oldest first. */
-  private readonly seenAt = new Map<string, number>();
+  private readonly notedUntil = new LRUCache<string, number>({ max: READERS_REMEMBERED });
 
-  constructor(private readonly now: () => number) {}
+  constructor(
+    private readonly context: Context,
+    private readonly activity: RecentActivity,
+  ) {}
 
   see(conversationId: number, memberId: number): void {
-    const key = keyOf(conversationId, memberId);
-    this.seenAt.delete(key);
-    this.seenAt.set(key, this.now());
-    for (const [oldest, time] of this.seenAt) {
-      if (this.isRecent(time)) break;
-      this.seenAt.delete(oldest);
-    }
+    const [name, now] = [nameOf(conversationId, memberId), this.context.now()];
+    if (this.isNotedHere(name, now + RENEW_BEFORE_MS)) return;
+    this.notedUntil.set(name, now + OPEN_MS);
+    this.activity
+      .noteUntil(name, now + OPEN_MS)
+      .catch((error: Error) => this.context.log(`An open conversation was not noted: ${error.message}`));
   }
 
-  hasOpen(conversationId: number, memberId: number): boolean {
-    return this.isRecent(this.seenAt.get(keyOf(conversationId, memberId)) ?? -Infinity);
+  async hasOpen(context: Context, conversationId: number, memberId: number): Promise<boolean> {
+    const name = nameOf(conversationId, memberId);
+    return this.isNotedHere(name, context.now()) || this.activity.isNoted(context, name);
   }
 
-  private isRecent(time: number): boolean {
-    return time > this.now() - OPEN_MS;
+  private isNotedHere(name: string, time: number): boolean {
+    return (this.notedUntil.get(name) ?? 0) > time;
   }
 }
 
-function keyOf(conversationId: number, memberId: number): string {
-  return `${conversationId} ${memberId}`;
+function nameOf(conversationId: number, memberId: number): string {
+  return `conversation ${conversationId} open for ${memberId}`;
 }

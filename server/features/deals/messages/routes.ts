@@ -10,6 +10,7 @@ import type { Context } from '../../../context';
 import { inTransaction, type Transaction } from '../../../infra/db/transaction';
 import { type Api, idParams } from '../../../infra/http/api';
 import { WRITE_RATE } from '../../../infra/http/rateLimits';
+import type { RecentActivity } from '../../../infra/http/RecentActivity';
 import { idempotencyKey } from '../../ads/routes';
 import { listMessages } from './history';
 import { openFromAd, openFromOffer } from './open';
@@ -32,8 +33,8 @@ const newMessage = {
   response: { 200: chatMessageView, 201: chatMessageView },
 };
 
-export function conversationRoutes(api: Api, context: Context): void {
-  const presence = new Presence(context.now);
+export function conversationRoutes(api: Api, context: Context, activity: RecentActivity): void {
+  const presence = new Presence(context, activity);
 
   api.get(
     '/me/conversations',

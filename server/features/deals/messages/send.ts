@@ -47,7 +47,7 @@ export async function sendMessage(
     .set(unread, conversation => conversation(unread, '+', 1))
     .where('id', '=', conversationId)
     .execute();
-  if (await raiseNotice(context, row, readerId, presence.hasOpen(conversationId, readerId)))
+  if (await raiseNotice(context, row, readerId, await presence.hasOpen(context, conversationId, readerId)))
     await planMail(context, { readerId, senderId });
   return { message: toMessage(row, senderId), created: true };
 }

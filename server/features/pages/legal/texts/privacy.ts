@@ -57,7 +57,9 @@ If you allow it, your position is rounded to about a kilometre and sent with you
 never stored. Your session, profile, drafts, filters, unsent messages and the last ads that you browsed are kept on
 your device. We set no cookies.
 
-Our logs hold no e-mail or network address. Your network address is used to limit how often requests are made.
+Our logs hold no e-mail or network address. To limit how often requests are made, we count them under a keyed hash of
+your account or, for a visitor, of your network address. In the same way we note that you have a conversation open, to
+spare you its e-mail. Both are cleared within two hours, and are not part of your download.
 
 ## Other services
 

@@ -1,0 +1,15 @@
+import { type Kysely, PostgresAdapter, sql } from 'kysely';
+import { required } from './columns';
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await db.schema
+    .createTable('recentActivity')
+    .addColumn('key', 'text', column => column.primaryKey())
+    .addColumn('hits', 'integer', required)
+    .addColumn('endsAt', 'bigint', required)
+    .execute();
+  await db.schema.createIndex('activityByEnd').on('recentActivity').column('endsAt').execute();
+  // Its writes then wait for no disk. A crash of the database empties it, which only starts the counts again.
+  if (db.getExecutor().adapter instanceof PostgresAdapter)
+    await sql`alter table "recentActivity" set unlogged`.execute(db);
+}
