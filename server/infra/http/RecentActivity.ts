@@ -5,7 +5,7 @@ import { readFact, writeFact } from '../db/facts';
 import { type Prepared, prepare } from '../db/prepare';
 import type { Row } from '../db/schema';
 import { inTransaction } from '../db/transaction';
-import { UNFLUSHED } from '../db/unflushed';
+import { UNFLUSHED } from '../db/sqlite/unflushed';
 import type { Job } from '../jobs/job';
 import { ROWS_PER_STEP, steppedJob } from '../jobs/steps';
 
