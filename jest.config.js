@@ -21,12 +21,19 @@ const phone = platform => ({
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
 });
 
+// `npm run test:services` sets this. Its run leaves out what `npm test` has covered and no service can change.
+const { TEST_SERVICES } = process.env;
+const KILLS_SERVICES = ['<rootDir>/server/outages.test.ts'];
+const EMBEDDED_ONLY = ['<rootDir>/server/upgrade'];
+const LEFT_OUT = { all: EMBEDDED_ONLY, 'no-kills': [...EMBEDDED_ONLY, ...KILLS_SERVICES] };
+
 module.exports = {
   testTimeout: 120_000,
   projects: [
     {
       displayName: 'node',
-      roots: ['<rootDir>/server', '<rootDir>/src', '<rootDir>/scripts'],
+      roots: ['<rootDir>/server', ...(TEST_SERVICES ? [] : ['<rootDir>/src', '<rootDir>/scripts'])],
+      testPathIgnorePatterns: LEFT_OUT[TEST_SERVICES] ?? KILLS_SERVICES,
       testMatch: ['**/*.test.ts'],
       // Node wants the built file's name in a dynamic import.
       moduleNameMapper: { '^(\\./(?:demo|infra|features|openSearch)/[\\w/]+)\\.js$': '$1' },
@@ -40,7 +47,6 @@ module.exports = {
         ],
       },
     },
-    phone('ios'),
-    phone('android'),
+    ...(TEST_SERVICES ? [] : [phone('ios'), phone('android')]),
   ],
 };

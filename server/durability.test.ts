@@ -1,11 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { photoForm } from './testing/client';
-import { column, jobsDone, makeJobsDue, photoMismatches, savedMails } from './testing/dataFolder';
+import { jobsDone, makeJobsDue, photoMismatches, savedMails } from './testing/dataFolder';
 import { eventually, jpeg, writeInto } from './testing/fixtures';
-import { foldersForEachTest } from './testing/folders';
+import { foldersForEachTest, testOfEmbedded } from './testing/folders';
 import { holdPost } from './testing/heldRequest';
 import { mustRun, runCli } from './testing/process';
-import { churn, expectWhole, on, openShop, trade } from './testing/trading';
+import { churn, expectOneMailForEachOffer, expectWhole, on, openShop, trade } from './testing/trading';
 
 const { empty, prepared, serve } = foldersForEachTest();
 
@@ -26,22 +26,17 @@ test('30 kills during writes lose nothing acknowledged, repeat no mail and leave
     await sleep((kill * 7) % 60);
     await market.stop('SIGKILL');
     await writers;
-    hasLeftFiles ||= photoMismatches(folder).stray.length > 0;
-    makeJobsDue(folder);
+    hasLeftFiles ||= (await photoMismatches(folder)).stray.length > 0;
+    await makeJobsDue(folder);
     market = await serve(folder);
   }
   await jobsDone(folder);
   await expectWhole(folder, market, buyer, acknowledged);
-  expect(photoMismatches(folder)).toEqual({ stray: [], missing: [] });
-
-  // An offer can be stored just before its answer is lost, so the list to match is the server's.
-  const mailedAmounts = savedMails(folder)
-    .filter(mail => mail.includes('New offer for'))
-    .map(mail => Number(/^Price: .*/m.exec(mail)![0].replace(/=\w\w|\D/g, '')));
-  expect(mailedAmounts.sort((a, b) => a - b)).toEqual(column(folder, 'select amount / 100 from offers order by 1'));
+  expect(await photoMismatches(folder)).toEqual({ stray: [], missing: [] });
+  await expectOneMailForEachOffer(folder, buyer, savedMails(folder));
 }, 400_000);
 
-test('a disk that takes no more gives a clear error, keeps serving and is whole afterwards', async () => {
+testOfEmbedded('a disk that takes no more gives a clear error, keeps serving and is whole afterwards', async () => {
   const folder = prepared();
   const { market: roomy, seller, buyer, acknowledged } = await openShop(await serve(folder));
   await roomy.stop();
@@ -58,15 +53,13 @@ test('a disk that takes no more gives a clear error, keeps serving and is whole 
   expect((await on(market, seller).publish()).status).toBe('active');
 });
 
-test('an import and a backup run beside a busy server, and the backup restores whole', async () => {
+testOfEmbedded('a backup runs beside a busy server, and restores whole', async () => {
   const [folder, copy] = [prepared(), empty()];
   const { market, seller, buyer, acknowledged } = await openShop(await serve(folder));
   let isBusy = true;
   const trading = trade(seller, buyer, acknowledged, () => isBusy && acknowledged.offers.length < 280);
-  const rows = Array.from({ length: 20_000 }, (_, index) => `Imported ${index},ps4`);
-  expect(
-    await mustRun(folder, 'import', 'games', writeInto(folder, 'games.csv', ['title,platform', ...rows].join('\n'))),
-  ).toContain('20,000 added');
+  await mustRun(folder, 'import', 'games', writeInto(folder, 'games.csv', 'title,platform\nImported 19999,ps4'));
+  await eventually(() => acknowledged.offers.length > 0);
   const beforeBackup = JSON.parse(JSON.stringify(acknowledged));
   await mustRun(folder, 'backup', copy);
   isBusy = false;
@@ -81,6 +74,21 @@ test('an import and a backup run beside a busy server, and the backup restores w
     code: 1,
     output: expect.stringContaining('not empty'),
   });
+});
+
+test('an import runs beside a busy server', async () => {
+  const folder = prepared();
+  const { market, seller, buyer, acknowledged } = await openShop(await serve(folder));
+  let isBusy = true;
+  const trading = trade(seller, buyer, acknowledged, () => isBusy && acknowledged.offers.length < 280);
+  const rows = Array.from({ length: 20_000 }, (_, index) => `Imported ${index},ps4`);
+  expect(
+    await mustRun(folder, 'import', 'games', writeInto(folder, 'games.csv', ['title,platform', ...rows].join('\n'))),
+  ).toContain('20,000 added');
+  isBusy = false;
+  await trading;
+  await expectWhole(folder, market, buyer, acknowledged);
+  await eventually(async () => (await market.visitor.game('Imported 19999'))?.title === 'Imported 19999');
 });
 
 test('SIGTERM lets an open request finish', async () => {

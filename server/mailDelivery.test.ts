@@ -1,6 +1,6 @@
 import { DAY } from '../src/utils/rules/time';
 import { signUpMany } from './testing/client';
-import { execute, jobsDone, makeJobsDue } from './testing/dataFolder';
+import { inDatabase, jobsDone, makeJobsDue } from './testing/dataFolder';
 import { mailgunForEachTest } from './testing/fakeMailgun';
 import { foldersForEachTest } from './testing/folders';
 import { mustRun } from './testing/process';
@@ -46,8 +46,13 @@ test('after a day’s stop, a queued offer mail is sent and a queued code is not
   await before.stop();
 
   // Only the queue is aged: the code's own rows stay, so that clearing them is not what holds the mail back.
-  execute(folder, `update jobs set createdAt = createdAt - ${DAY}`);
-  makeJobsDue(folder);
+  await inDatabase(folder, db =>
+    db
+      .updateTable('jobs')
+      .set(job => ({ createdAt: job('createdAt', '-', DAY) }))
+      .execute(),
+  );
+  await makeJobsDue(folder);
   mailgun.isDown = false;
   await serve(folder, { env: mailgun.env });
   await jobsDone(folder);

@@ -8,7 +8,7 @@ import { launch, mustRun, runCli } from '../testing/process';
 import { filesIn } from '../testing/stored';
 import { expectWhole, openShop, publishWithPhotos, replacePhotos } from '../testing/trading';
 
-const { empty, prepared, serve } = foldersForEachTest();
+const { empty, prepared, serve } = foldersForEachTest({ embedded: true });
 let folder, copy, seller, backup;
 beforeEach(async () => {
   [folder, copy] = [prepared(), empty()];
@@ -36,7 +36,7 @@ function gateAt(photoId) {
 }
 
 async function expectRestores(ads, deletedPhotos) {
-  expect(photoMismatches(copy)).toEqual({ stray: [], missing: [] });
+  expect(await photoMismatches(copy)).toEqual({ stray: [], missing: [] });
   const photos = ads.flatMap(ad => ad.gallery);
   await expectWhole(copy, await serve(copy), seller, { ads, photos, deletedPhotos, offers: [] });
 }
@@ -89,5 +89,5 @@ test('a photo whose file is lost is reported, and the rest is copied', async () 
     code: 0,
     output: expect.stringMatching(/missing from .*: 1\n/),
   });
-  expect(photoMismatches(copy)).toEqual({ stray: [], missing: filesOfPhoto(copy, lost.id) });
+  expect(await photoMismatches(copy)).toEqual({ stray: [], missing: filesOfPhoto(copy, lost.id) });
 });

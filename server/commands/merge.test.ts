@@ -2,7 +2,7 @@ import { signUp } from '../testing/client';
 import { column } from '../testing/dataFolder';
 import { listAnyway } from '../testing/entries';
 import { eventually, writeInto } from '../testing/fixtures';
-import { foldersForEachTest } from '../testing/folders';
+import { foldersForEachTest, testOfEmbedded } from '../testing/folders';
 import { mustRun, runCli } from '../testing/process';
 import { restoreRelease } from '../testing/releases/folder';
 
@@ -37,7 +37,7 @@ test('the operator finds the ids and merges while the server runs', async () => 
   await expectRefusal(ad.gameId, twin, `already merged into game ${kept}`);
 });
 
-test('an import closes a request that 0.1.0 stored, and its member is told', async () => {
+testOfEmbedded('an import closes a request that 0.1.0 stored, and its member is told', async () => {
   const folder = empty();
   restoreRelease(folder);
   expect(await mustRun(folder, 'requests')).toContain('\n1\tSample Quest\tSuper Nintendo');

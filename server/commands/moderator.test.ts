@@ -1,8 +1,8 @@
 import { SAMPLE_MODERATOR } from '../demo/sampleModerator';
 import { signUp } from '../testing/client';
-import { column } from '../testing/dataFolder';
+import { column, values } from '../testing/dataFolder';
 import { eventually } from '../testing/fixtures';
-import { foldersForEachTest } from '../testing/folders';
+import { foldersForEachTest, testOfEmbedded } from '../testing/folders';
 import { mustRun, runCli } from '../testing/process';
 import { restoreRelease } from '../testing/releases/folder';
 
@@ -22,14 +22,14 @@ test('the commands give and take the role and hide an ad, and are logged', async
   expect((await mo.get('/me')).role).toBe('member');
   expect((await runCli(folder, ['moderator', 'remove', 'mo@example.com'])).output).toMatch(/is not a moderator/);
   expect((await runCli(folder, ['moderator', 'add', 'mo'])).output).toMatch(/Enter an e-mail address/);
-  expect(column(folder, 'select action from moderationLog order by id')).toEqual([
+  expect(await values(folder, db => db.selectFrom('moderationLog').select('action').orderBy('id'))).toEqual([
     'addModerator',
     'hide',
     'removeModerator',
   ]);
 });
 
-test('an ad that 0.1.0 hid can be restored', async () => {
+testOfEmbedded('an ad that 0.1.0 hid can be restored', async () => {
   const folder = empty();
   restoreRelease(folder);
   const market = await serve(folder);

@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { Caller, type Marketplace } from './client';
 import { eventually, POSTCODES, scratchFolder, writeInto } from './fixtures';
+import { settingsFor } from './rooms';
 
 const CLI = path.join(__dirname, '../../dist/server/cli.js');
 
@@ -20,6 +21,7 @@ interface Running {
   exited: Promise<number | null>;
 }
 
+/** Uses no service unless `env` names one. */
 export function launch(dataDir: string, args: string[], { env, prelude }: Launch = {}): Running {
   const command = [process.execPath, CLI, ...args];
   const [program, ...rest] = prelude ? ['bash', '--norc', '-c', `${prelude}; exec "$@"`, 'bash', ...command] : command;
@@ -32,12 +34,16 @@ export function launch(dataDir: string, args: string[], { env, prelude }: Launch
   return { child, output: () => output, exited: once(child, 'close').then(([code]) => code as number | null) };
 }
 
+async function launchInRoom(dataDir: string, args: string[], options?: Launch): Promise<Running> {
+  return launch(dataDir, args, { ...options, env: { ...(await settingsFor(dataDir)), ...options?.env } });
+}
+
 export async function runCli(
   dataDir: string,
   args: string[],
   options?: Launch,
 ): Promise<{ code: number | null; output: string }> {
-  const { exited, output } = launch(dataDir, args, options);
+  const { exited, output } = await launchInRoom(dataDir, args, options);
   return { code: await exited, output: output() };
 }
 
@@ -47,9 +53,8 @@ export async function mustRun(dataDir: string, ...args: string[]): Promise<strin
   return output;
 }
 
-/** A new data folder with towns, the starter catalogue and a few postcodes. */
-export async function preparedFolder(): Promise<string> {
-  const folder = scratchFolder();
+/** A data folder, by default a new one, with towns, the starter catalogue and a few postcodes. */
+export async function preparedFolder(folder: string = scratchFolder()): Promise<string> {
   await mustRun(folder, 'import', 'places', writeInto(folder, 'postcodes.txt', POSTCODES));
   return folder;
 }
@@ -62,7 +67,7 @@ export async function startServer(
   dataDir: string,
   { demo, ...options }: Launch & { demo?: boolean } = {},
 ): Promise<ServerProcess> {
-  const running = launch(dataDir, demo ? ['serve', '--demo'] : ['serve'], options);
+  const running = await launchInRoom(dataDir, demo ? ['serve', '--demo'] : ['serve'], options);
   const { child, output, exited } = running;
   const url = await eventually(() => {
     if (child.exitCode !== null) throw new Error(`The server stopped: ${output()}`);

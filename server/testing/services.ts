@@ -22,11 +22,13 @@ async function administer(statement: string): Promise<void> {
   await client.query(statement).finally(() => client.end());
 }
 
-export async function takeRoom(): Promise<Room> {
+/** Its database is empty, or a copy of the template's, to which nobody may be connected. */
+export async function takeRoom(template?: Room): Promise<Room> {
   const name = `test_${randomBytes(8).toString('hex')}`;
   const env: Record<string, string> = {};
   if (TEST_DATABASE_URL) {
-    await administer(`create database ${name}`);
+    const original = template ? new URL(template.env.DATABASE_URL).pathname.slice(1) : 'default';
+    await administer(`create database ${name} template ${original}`);
     env.DATABASE_URL = Object.assign(new URL(TEST_DATABASE_URL), { pathname: name }).href;
   }
   if (TEST_BONSAI_URL) env.BONSAI_URL = TEST_BONSAI_URL;

@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { Context } from '../context';
 
 /** Every row of every table, as text. */
-export async function everythingStored({ db }: Context) {
+export async function everythingStored({ db }: Pick<Context, 'db'>) {
   const tables = await db.introspection.getTables();
   return JSON.stringify(
     await Promise.all(

@@ -2,9 +2,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
 import { type Marketplace, Member, signUp } from './client';
-import { column } from './dataFolder';
+import { column, values } from './dataFolder';
 import { jpeg } from './fixtures';
 import { nthGame } from './games';
+import { settingsFor } from './rooms';
 
 const PHOTO_WIDTH = 320;
 let published = 0;
@@ -23,9 +24,15 @@ export async function uploadPhoto(member: Member) {
   return member.upload(await jpeg(PHOTO_WIDTH, 240));
 }
 
+/** Names its game by id, since the picker needs the search engine and publishing does not. */
+async function publish(seller: Member, changes: object) {
+  const terms = { condition: 'good', priceMode: 'fixed', price: 25, inPerson: true };
+  return seller.ok('POST', '/ads', { ...terms, ...(await nthGame(seller, published++)), ...changes });
+}
+
 export async function publishWithPhotos(seller: Member, count: number) {
   const photos = await Promise.all(Array.from({ length: count }, () => uploadPhoto(seller)));
-  return seller.publish({ ...(await nthGame(seller, published++)), photos: photos.map(photo => photo.id) });
+  return publish(seller, { photos: photos.map(photo => photo.id) });
 }
 
 export async function replacePhotos(seller: Member, ad) {
@@ -43,11 +50,7 @@ export async function trade(seller: Member, buyer: Member, acknowledged, goesOn 
   while (goesOn()) {
     const photo = await uploadPhoto(seller);
     acknowledged.photos.push(photo);
-    const ad = await seller.publish({
-      ...(await nthGame(seller, published++)),
-      photos: [photo.id],
-      price: ++lastPrice,
-    });
+    const ad = await publish(seller, { photos: [photo.id], price: ++lastPrice });
     acknowledged.ads.push(ad);
     acknowledged.offers.push(await buyer.offer(ad));
     await sleep(10);
@@ -81,5 +84,18 @@ export async function expectWhole(folder: string, market: Marketplace, buyer: Me
   for (const ad of acknowledged.ads) expect((await visitor.get(`/ads/${ad.id}`)).photos).toEqual(ad.photos);
   for (const offer of acknowledged.offers)
     expect((await on(market, buyer).get(`/ads/${offer.adId}`)).myOfferStatus).toBe('pending');
+  if ((await settingsFor(folder)).DATABASE_URL) return;
   expect([column(folder, 'pragma integrity_check'), column(folder, 'pragma foreign_key_check')]).toEqual([['ok'], []]);
+}
+
+/** An offer can be stored just before its answer is lost, so the list to match is the database's. */
+export async function expectOneMailForEachOffer(folder: string, buyer: Member, mails: string[]): Promise<void> {
+  const mailedAmounts = mails
+    .filter(mail => mail.includes('New offer for') && mail.includes(`Buyer: ${buyer.user.displayName}`))
+    .map(mail => 100 * Number(/^Price: .*/m.exec(mail)![0].replace(/=\w\w|\D/g, '')));
+  const amounts = await values(folder, db =>
+    db.selectFrom('offers').select('amount').where('buyerId', '=', Number(buyer.user.id)).orderBy('amount'),
+  );
+  expect(amounts).not.toEqual([]);
+  expect(mailedAmounts.sort((a, b) => a - b)).toEqual(amounts);
 }

@@ -33,7 +33,7 @@ test('ads of 0.1.0 get their 60 days, or two weeks’ grace, and expire though t
   await market.stop();
 
   execute(folder, `update ads set expiresAt = expiresAt - ${20 * DAY}`);
-  makeJobsDue(folder);
+  await makeJobsDue(folder);
   market = await serve(folder, { env: mailgun.env });
   const expiryMail = () => mailgun.taken.filter(mail => mail.subject.endsWith('expired'));
   await eventually(() => expiryMail().length);

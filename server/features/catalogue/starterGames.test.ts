@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { PLATFORM_IDS } from '../../../src/utils/rules/platforms';
 import { marketForEachTest } from '../../testing/eachTest';
-import { foldersForEachTest } from '../../testing/folders';
+import { foldersForEachTest, testOfEmbedded } from '../../testing/folders';
 import { restoreRelease } from '../../testing/releases/folder';
 import { STARTER_GAMES } from './starterGames';
 
@@ -17,7 +17,7 @@ test('each starter game is an entry of its own, and every console has some', asy
   );
 });
 
-test('a 0.1.0 folder gains the games of the added consoles', async () => {
+testOfEmbedded('a 0.1.0 folder gains the games of the added consoles', async () => {
   const folder = empty();
   restoreRelease(folder);
   const { visitor } = await serve(folder);

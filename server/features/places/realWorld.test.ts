@@ -1,11 +1,12 @@
 // What people type and import, against the built-in towns and their populations.
-import fs from 'node:fs';
 import { signUp } from '../../testing/client';
-import { scratchFolder, writeInto } from '../../testing/fixtures';
+import { writeInto } from '../../testing/fixtures';
+import { folderWithRoom } from '../../testing/folders';
 import { AWKWARD_POSTCODES } from '../../testing/postcodeFiles';
 import { mustRun, startServer } from '../../testing/process';
+import { removeFolder } from '../../testing/rooms';
 
-const folder = scratchFolder();
+const folder = folderWithRoom();
 let market, ana, report;
 beforeAll(async () => {
   report = await mustRun(folder, 'import', 'places', writeInto(folder, 'postcodes.txt', AWKWARD_POSTCODES));
@@ -14,7 +15,7 @@ beforeAll(async () => {
 });
 afterAll(async () => {
   await market.stop('SIGKILL');
-  fs.rmSync(folder, { recursive: true });
+  await removeFolder(folder);
 });
 
 const suggest = (q, country?) =>

@@ -1,17 +1,17 @@
-import fs from 'node:fs';
 import { signUp } from '../../testing/client';
-import { scratchFolder } from '../../testing/fixtures';
+import { folderWithRoom } from '../../testing/folders';
 import { startServer } from '../../testing/process';
+import { removeFolder } from '../../testing/rooms';
 import { OTHER_NAMES } from './otherNames';
 
-const folder = scratchFolder();
+const folder = folderWithRoom();
 let market;
 beforeAll(async () => {
   market = await startServer(folder);
 });
 afterAll(async () => {
   await market.stop('SIGKILL');
-  fs.rmSync(folder, { recursive: true });
+  await removeFolder(folder);
 });
 
 const find = async query => (await market.visitor.get(`/places?${new URLSearchParams(query)}`)).items;

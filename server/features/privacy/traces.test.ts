@@ -1,12 +1,11 @@
 import fs from 'node:fs';
-import path from 'node:path';
 import { signUp } from '../../testing/client';
-import { column, execute, filesOfPhoto, jobsDone, savedMails } from '../../testing/dataFolder';
+import { column, execute, filesOfPhoto, inDatabase, jobsDone, photoFiles, savedMails } from '../../testing/dataFolder';
 import { eventually } from '../../testing/fixtures';
-import { foldersForEachTest } from '../../testing/folders';
+import { foldersForEachTest, testOfEmbedded } from '../../testing/folders';
 import { ask, write } from '../../testing/messages';
 import { mustRun } from '../../testing/process';
-import { filesIn } from '../../testing/stored';
+import { everythingStored, filesIn } from '../../testing/stored';
 import { openShop, publishWithPhotos, uploadPhoto } from '../../testing/trading';
 
 const { empty, prepared, serve } = foldersForEachTest();
@@ -34,21 +33,22 @@ test('a deleted account leaves no trace in any file of a running server, and oth
   await ben.offer(anasAd);
   await jobsDone(folder);
 
-  const traces = () => {
-    const texts = [...filesIn(folder).map(file => fs.readFileSync(file, 'latin1')), ...savedMails(folder)];
+  const traces = async () => {
+    const rows = await inDatabase(folder, db => everythingStored({ db }));
+    const texts = [rows, ...filesIn(folder).map(file => fs.readFileSync(file, 'latin1')), ...savedMails(folder)];
     return PERSONAL.filter(words => texts.some(text => text.includes(words)));
   };
-  expect(traces()).toEqual(PERSONAL);
+  expect(await traces()).toEqual(PERSONAL);
   await zora.ok('DELETE', '/me');
   await jobsDone(folder);
 
-  expect(traces()).toEqual([]);
-  expect(filesIn(path.join(folder, 'photos')).sort()).toEqual(filesOfPhoto(folder, anasAd.gallery[0].id));
+  expect(await traces()).toEqual([]);
+  expect((await photoFiles(folder)).sort()).toEqual(filesOfPhoto(folder, anasAd.gallery[0].id));
   for (const kept of [/^To: ana@.*\r\nSubject: New offer for/m, /^To: ben@.*\r\nSubject: \d{6} is your/m])
     expect(savedMails(folder)).toContainEqual(expect.stringMatching(kept));
 });
 
-test('fragments that SQLite did not overwrite go in one rebuild at night, and are in no backup', async () => {
+testOfEmbedded('fragments that SQLite did not overwrite go in one rebuild at night, and are in no backup', async () => {
   const [folder, copy] = [prepared(), empty()];
   const { market, seller, buyer } = await openShop(await serve(folder));
   // Whether moving rows leaves a copy depends on how pages happen to fill, so one is planted.

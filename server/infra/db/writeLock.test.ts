@@ -1,4 +1,4 @@
-import { connectTo } from '../../testing/dataFolder';
+import { inDatabase } from '../../testing/dataFolder';
 import { foldersForEachTest } from '../../testing/folders';
 import { holdPost } from '../../testing/heldRequest';
 import { openShop } from '../../testing/trading';
@@ -13,17 +13,19 @@ test('while another process holds the write lock, reads are answered and a write
   const events: string[] = [];
   const published = publishing.answer.then(({ status }) => events.push(`publish ${status}`));
 
-  const other = connectTo(folder).exec('begin immediate');
-  await publishing.release();
-  // The first round might overtake the publish.
-  for (let round = 0; round < 3; round++) {
-    expect(await market.visitor.get('/health')).toEqual({ status: 'ok' });
-    expect(await market.visitor.search()).toMatchObject([{ id: ad.id }]);
-    expect(await market.visitor.get(`/ads/${ad.id}`)).toMatchObject({ id: ad.id });
-    expect(await seller.get('/me')).toEqual(seller.user);
-  }
-  events.push('lock released');
-  other.close();
+  await inDatabase(folder, db =>
+    db.transaction().execute(async () => {
+      await publishing.release();
+      // The first round might overtake the publish.
+      for (let round = 0; round < 3; round++) {
+        expect(await market.visitor.get('/health')).toEqual({ status: 'ok' });
+        expect(await market.visitor.search()).toMatchObject([{ id: ad.id }]);
+        expect(await market.visitor.get(`/ads/${ad.id}`)).toMatchObject({ id: ad.id });
+        expect(await seller.get('/me')).toEqual(seller.user);
+      }
+      events.push('lock released');
+    }),
+  );
 
   await published;
   expect(events).toEqual(['lock released', 'publish 201']);
