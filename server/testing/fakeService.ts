@@ -20,7 +20,7 @@ export interface FakeService {
 }
 
 /** A local HTTP server that stands in for an outside service. */
-export async function startFakeService(answer: (request: Received) => Reply): Promise<FakeService> {
+export async function startFakeService(answer: (request: Received) => Reply | Promise<Reply>): Promise<FakeService> {
   const received: Received[] = [];
   const server = http.createServer(async (request, response) => {
     const entry = {
@@ -30,7 +30,7 @@ export async function startFakeService(answer: (request: Received) => Reply): Pr
       body: (await buffer(request)).toString(),
     };
     received.push(entry);
-    const reply = answer(entry);
+    const reply = await answer(entry);
     if (reply === 'drop') request.socket.destroy();
     if (typeof reply === 'string') return;
     response.writeHead(reply.status ?? 200, { 'content-type': 'application/json', ...reply.headers });
