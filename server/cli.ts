@@ -30,7 +30,7 @@ program
   .description('run the API and the web app')
   .action(async () => (await import('./serve.js')).serve(settings()));
 
-const importing = program.command('import').description('add to the catalogue or the postcodes');
+const importing = program.command('import').description('add to the catalogue or the postcodes, or move a marketplace');
 importing
   .command('games')
   .description('import a CSV file, or sync from IGDB')
@@ -46,6 +46,16 @@ importing
   .description('import postcodes')
   .argument('<source>', 'a GeoNames postcode file, or a country code such as DE to download it')
   .action(async (source: string) => (await import('./commands/importPlaces.js')).importPlaces(settings(), source));
+importing
+  .command('folder')
+  .description('copy an embedded marketplace into the empty database at DATABASE_URL, with its photos')
+  .argument('<dir>', 'its data folder, which stays as it is; stop its server first')
+  .action(async (folder: string) => (await import('./commands/importFolder.js')).importFolder(settings(), folder));
+importing
+  .command('photos')
+  .description('copy only the photos of a data folder, into the bucket at S3_URL or else into DATA_DIR')
+  .argument('<dir>', 'the data folder, which stays as it is; stop its server first')
+  .action(async (folder: string) => (await import('./commands/importPhotos.js')).importPhotos(settings(), folder));
 
 program
   .command('seed')
@@ -96,7 +106,7 @@ moderator
 
 program
   .command('backup')
-  .description('copy the marketplace, running or not, into a new folder')
+  .description('copy the marketplace, running or not, into a new folder; for PostgreSQL, use pg_dump')
   .argument('<dir>')
   .action(async (folder: string) => (await import('./commands/backup.js')).backup(settings(), folder));
 

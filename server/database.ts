@@ -1,28 +1,25 @@
 import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { UNFINISHED_BACKUP } from './dataFolder';
+import { makeFolder, POSTGRES_NOTE, refuseUnfinishedBackup } from './dataFolder';
 import { migrate } from './infra/db/migrate';
 import { DATABASE_FILE, type Db, openDatabase } from './infra/db/open';
 import { UserError } from './infra/errors';
+import { refuseUnfinishedMove } from './move/progress';
 import type { Settings } from './settings';
 
 /** Opens the database that the settings name, at the newest schema, and makes the data folder. */
 export async function databaseFor({ databaseUrl, dataDir }: Settings, mustExist: boolean): Promise<Db> {
-  if (!databaseUrl) return openEmbedded(dataDir, mustExist);
-  // Uploads and saved mail still lie there.
-  await makeFolder(dataDir);
-  return openShared(databaseUrl, mustExist);
-}
-
-async function makeFolder(dataDir: string): Promise<void> {
-  await fs.mkdir(dataDir, { recursive: true, mode: 0o700 });
+  refuseUnfinishedBackup(dataDir);
+  return databaseUrl ? openShared(databaseUrl, dataDir, mustExist) : openEmbedded(dataDir, mustExist);
 }
 
 async function openEmbedded(dataDir: string, mustExist: boolean): Promise<Db> {
-  const file = path.join(dataDir, DATABASE_FILE);
-  if (existsSync(path.join(dataDir, UNFINISHED_BACKUP)))
-    throw new UserError(`${dataDir} is an unfinished backup. Run the backup command again to complete it`);
+  const [file, note] = [DATABASE_FILE, POSTGRES_NOTE.name].map(name => path.join(dataDir, name));
+  if (existsSync(note))
+    throw new UserError(
+      `The database of ${dataDir} is in PostgreSQL. Set DATABASE_URL. To go on without what is stored there, delete ${note}`,
+    );
   if (mustExist && !existsSync(file))
     throw new UserError(`There is no marketplace in ${dataDir}. Set DATA_DIR to the folder that the server uses`);
   await makeFolder(dataDir);
@@ -31,11 +28,21 @@ async function openEmbedded(dataDir: string, mustExist: boolean): Promise<Db> {
   return openDatabase(file);
 }
 
-async function openShared(url: string, mustExist: boolean): Promise<Db> {
+async function openShared(url: string, dataDir: string, mustExist: boolean): Promise<Db> {
   const db = await (await import('./infra/db/postgres/open.js')).connectToPostgres(url);
-  if (mustExist && !(await db.introspection.getTables()).some(table => table.name === 'facts')) {
+  try {
+    const { hasTable } = await import('./infra/db/postgres/catalog.js');
+    const isSetUp = await hasTable(db, 'facts');
+    await refuseUnfinishedMove(isSetUp ? db : null, dataDir);
+    if (mustExist && !isSetUp)
+      throw new UserError('There is no marketplace at DATABASE_URL. Set it to the database that the server uses');
+    // Uploads and saved mail still lie there.
+    await makeFolder(dataDir);
+    const note = path.join(dataDir, POSTGRES_NOTE.name);
+    if (!existsSync(note)) await fs.writeFile(note, POSTGRES_NOTE.text);
+  } catch (error) {
     await db.destroy();
-    throw new UserError('There is no marketplace at DATABASE_URL. Set it to the database that the server uses');
+    throw error;
   }
   return migrate(db);
 }

@@ -10,10 +10,16 @@ import type { Transport } from './infra/mail/mailJob';
 import { savedMailFolder } from './infra/mail/savedMail';
 import { emptyTally } from './infra/text/tally';
 import { print, printError } from './infra/text/terminal';
-import { photoStoreFor } from './photoStore';
+import { checkPhotoStore, photoStoreFor } from './photoStore';
 import type { Settings } from './settings';
 
 const TRIES_WHILE_BUSY = 30;
+
+export interface Opening {
+  mustExist?: boolean;
+  /** False for the commands that bring the photos. */
+  checksPhotos?: boolean;
+}
 
 export function addressOf({ host, port }: Pick<Settings, 'host' | 'port'>): string {
   const reachable = host === '0.0.0.0' || host === '::' ? 'localhost' : host;
@@ -23,7 +29,7 @@ export function addressOf({ host, port }: Pick<Settings, 'host' | 'port'>): stri
 /** Opens the data folder, and sets up a new one with towns and the starter catalogue unless it must exist. */
 export async function openMarketplace(
   settings: Settings,
-  { mustExist = false }: { mustExist?: boolean } = {},
+  { mustExist = false, checksPhotos = true }: Opening = {},
 ): Promise<Context> {
   const [photoStore, sendMail] = [await photoStoreFor(settings), await transportFor(settings)];
   const context: Context = {
@@ -38,6 +44,7 @@ export async function openMarketplace(
   };
   try {
     await whenFree(() => setUp(context));
+    if (checksPhotos) await checkPhotoStore(context);
     return context;
   } catch (error) {
     await context.db.destroy();

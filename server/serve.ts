@@ -66,6 +66,7 @@ function greeting(settings: Settings, address: string): string {
     demo && 'This is a demo: its ads and sellers are samples.',
     demo && `To try moderation, report an ad, then sign in as ${SAMPLE_MODERATOR} and open Account, Moderation.`,
     `Data: ${dataDir}`,
+    settings.databaseUrl && !settings.s3 && 'Photos are kept there, so a server on another machine needs S3_URL first.',
     !mailgun && `Sign-in codes and other mail appear in this terminal, and in ${savedMailFolder(dataDir)}`,
     mailgun && !publicUrl && `PUBLIC_URL is not set, so links in mail lead to ${address}`,
     ...legalNotes(settings),

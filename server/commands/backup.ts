@@ -1,41 +1,68 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { photosFolder, UNFINISHED_BACKUP } from '../dataFolder';
+import { makeFolder, photosFolder, POSTGRES_NOTE, UNFINISHED_BACKUP } from '../dataFolder';
 import { PhotoCopier } from '../features/photos/PhotoCopier';
-import { DATABASE_FILE } from '../infra/db/open';
+import { forgetFacts } from '../infra/db/facts';
+import { DATABASE_FILE, type Db, openDatabase } from '../infra/db/open';
 import { type Snapshot, withSnapshot } from '../infra/db/sqlite/snapshot';
 import { UserError } from '../infra/errors';
 import { diskStore, syncFolder } from '../infra/storage/diskStore';
 import { count, printError, progressPrinter } from '../infra/text/terminal';
+import { photoStoreName } from '../photoStore';
 import type { Settings } from '../settings';
 import { withMarketplace } from './withMarketplace';
 
-export function backup(settings: Settings, target: string): Promise<void> {
+const USE_PG_DUMP = 'The database is in PostgreSQL: back it up with pg_dump, or with its host’s own backups.';
+const USE_BUCKET_TOOLS = 'The photos are in S3: use the bucket’s own versioning or replication, or a tool such as rclone.';
+/** Not zero, so that a nightly job from before the move does not go on passing. */
+const EXIT_PARTIAL = 2;
+
+export async function backup(settings: Settings, target: string): Promise<void> {
+  const { databaseUrl, s3, dataDir } = settings;
+  if (databaseUrl && s3) throw new UserError(['Nothing was backed up.', USE_PG_DUMP, USE_BUCKET_TOOLS].join('\n'));
   const folder = path.resolve(target);
-  return withMarketplace(settings, true, async ({ db, photoStore }) => {
+  // A backup has no use for the search engine, and must not depend on it.
+  await withMarketplace({ ...settings, bonsaiUrl: null }, true, async ({ db, photoStore }) => {
     const unfinished = await beginBackup(folder);
     const photos = new PhotoCopier(photoStore, diskStore(photosFolder(folder)), progressPrinter('photos'));
-    // Nearly all photos are copied ahead, so the snapshot is rarely taken twice: only when one of the last few
-    // is deleted between the snapshot and its copying.
-    await photos.match(db);
-    const finish = async (snapshot: Snapshot): Promise<boolean> => {
-      if (!(await photos.match(snapshot.db))) return false;
-      await snapshot.copyTo(unfinished);
-      return true;
-    };
-    while (!(await withSnapshot(path.join(settings.dataDir, DATABASE_FILE), finish)));
-    await fs.rename(unfinished, path.join(folder, DATABASE_FILE));
+    await (databaseUrl ? copyPhotosOnly(db, photos, unfinished) : copyWhole(db, photos, unfinished, dataDir));
+    await fs.rename(unfinished, path.join(folder, databaseUrl ? POSTGRES_NOTE.name : DATABASE_FILE));
     await syncFolder(folder);
 
     if (photos.lost > 0)
-      printError(`Photos whose files are missing from ${photosFolder(settings.dataDir)}: ${count(photos.lost)}`);
-    return `Copied to ${folder}. To restore, use that folder as DATA_DIR`;
+      printError(`Photos whose files are missing from ${photoStoreName(settings)}: ${count(photos.lost)}`);
+    if (databaseUrl) {
+      process.exitCode = EXIT_PARTIAL;
+      return `This is not a whole backup: only the photos were copied to ${folder}.\n${USE_PG_DUMP}`;
+    }
+    const restore = `Copied to ${folder}. To restore, use that folder as DATA_DIR`;
+    return s3 ? `${restore}. It has the photos from S3 too: “import photos” puts them back in a bucket` : restore;
   });
+}
+
+async function copyPhotosOnly(db: Db, photos: PhotoCopier, note: string): Promise<void> {
+  while (!(await photos.match(db)));
+  await fs.writeFile(note, POSTGRES_NOTE.text, { flush: true });
+}
+
+async function copyWhole(db: Db, photos: PhotoCopier, file: string, dataDir: string): Promise<void> {
+  // Nearly all photos are copied ahead, so the snapshot is rarely taken twice: only when one of the last few
+  // is deleted between the snapshot and its copying.
+  await photos.match(db);
+  const finish = async (snapshot: Snapshot): Promise<boolean> => {
+    if (!(await photos.match(snapshot.db))) return false;
+    await snapshot.copyTo(file);
+    return true;
+  };
+  while (!(await withSnapshot(path.join(dataDir, DATABASE_FILE), finish)));
+  // The copy's photos lie beside it, and the bucket and the search index will move on without it.
+  const copy = await openDatabase(file);
+  await forgetFacts(copy, 'photoPlace', 'photosCopied', 'searchIndexId').finally(() => copy.destroy());
 }
 
 /** Marks the folder as unfinished and clears what an interrupted backup left there. Returns the marking file. */
 async function beginBackup(folder: string): Promise<string> {
-  await fs.mkdir(folder, { recursive: true, mode: 0o700 });
+  await makeFolder(folder);
   const names = await fs.readdir(folder);
   const isOurs = (name: string): boolean =>
     name.startsWith(UNFINISHED_BACKUP) ||

@@ -1,9 +1,11 @@
 // The part of the upgrade from 0.1.0 that is outside the database. It can be interrupted anywhere, and goes on next time.
 import type { Context } from '../context';
+import { photosFolder } from '../dataFolder';
 import { type PhotoFiles, putPhotoFiles } from '../features/photos/files';
 import { readFact, writeFact } from '../infra/db/facts';
 import type { Db } from '../infra/db/open';
 import { upkeepOf } from '../infra/db/upkeep';
+import { diskStore } from '../infra/storage/diskStore';
 import { progressPrinter } from '../infra/text/terminal';
 import { tagSavedMail } from './tagSavedMail';
 
@@ -16,7 +18,9 @@ export async function upgradeFiles(context: Context): Promise<void> {
   await writeFact(context.db, 'filesUpgraded', true);
 }
 
-async function movePhotos({ db, photoStore }: Context): Promise<void> {
+async function movePhotos({ db, settings }: Context): Promise<void> {
+  // Never S3, which the write lock would have to wait for. “import photos” takes them there.
+  const photoStore = diskStore(photosFolder(settings.dataDir));
   const progress = progressPrinter('photos moved out of the database');
   // The write lock is held over each batch's files, so two processes that start together share the work.
   const moveBatch = async (transaction: Db): Promise<number> => {

@@ -1,7 +1,8 @@
 import type { Db } from '../../infra/db/open';
 import type { FileStore } from '../../infra/storage/fileStore';
 import type { Progress } from '../../infra/text/terminal';
-import { PHOTO_SIZES, photoKey, putPhotoFiles, removePhotoFiles } from './files';
+import { putPhotoFiles, readPhotoFiles, removePhotoFiles } from './files';
+import { listedPhotos } from './listed';
 
 const AT_ONCE = 4;
 
@@ -26,8 +27,7 @@ export class PhotoCopier {
    * it may have been deleted just now, which only a newer list can tell.
    */
   async match(db: Db): Promise<boolean> {
-    const photos = db.selectFrom('photos').select('id').unionAll(db.selectFrom('heldPhotos').select('photoId as id'));
-    const listed = new Set((await photos.execute()).map(row => row.id));
+    const listed = new Set((await listedPhotos(db).select('id').execute()).map(row => row.id));
     const missedBefore = this.missing;
     this.missing = new Set();
     const wanted = [...listed].filter(id => !this.copied.has(id));
@@ -45,8 +45,8 @@ export class PhotoCopier {
   }
 
   private async copy(id: string): Promise<void> {
-    const [image, thumbnail] = await Promise.all(PHOTO_SIZES.map(size => this.from.get(photoKey(id, size))));
-    if (image && thumbnail) await putPhotoFiles(this.to, id, { image, thumbnail });
-    (image && thumbnail ? this.copied : this.missing).add(id);
+    const files = await readPhotoFiles(this.from, id);
+    if (files) await putPhotoFiles(this.to, id, files);
+    (files ? this.copied : this.missing).add(id);
   }
 }

@@ -14,6 +14,11 @@ export async function putPhotoFiles(store: FileStore, id: string, files: PhotoFi
   for (const size of PHOTO_SIZES) await store.put(photoKey(id, size), files[size]);
 }
 
+export async function readPhotoFiles(store: Pick<FileStore, 'get'>, id: string): Promise<PhotoFiles | null> {
+  const [image, thumbnail] = await Promise.all(PHOTO_SIZES.map(size => store.get(photoKey(id, size))));
+  return image && thumbnail && { image, thumbnail };
+}
+
 export async function removePhotoFiles(store: FileStore, id: string): Promise<void> {
   for (const size of PHOTO_SIZES) await store.remove(photoKey(id, size));
 }

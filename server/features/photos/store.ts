@@ -40,7 +40,8 @@ export async function savePhoto(context: Context, ownerId: number, files: PhotoF
       await removeJob(transaction, cleanUp);
     });
   } catch (error) {
-    if (error instanceof Refusal) await removePhotoFiles(context.photoStore, id);
+    // After an outage the row may be there all the same. The queued job knows, and also makes up for a failure here.
+    if (error instanceof Refusal && error.status < 500) await removePhotoFiles(context.photoStore, id).catch(() => {});
     throw error;
   }
   return photoLinks(id);
@@ -61,17 +62,20 @@ async function checkRoom(context: Context, ownerId: number): Promise<void> {
 
 /** The row decides whether a photo exists: its files outlive it for a moment, or for as long as they are evidence. */
 export async function readPhoto(
-  { db, photoStore }: Context,
+  { db, photoStore, log }: Context,
   id: string,
   size: PhotoSize,
   isModerator: () => Promise<boolean>,
 ): Promise<{ bytes: Buffer; isPublic: boolean }> {
-  const row = await db.selectFrom('photos').select('isHidden').where('id', '=', id).executeTakeFirst();
+  const readRow = () => db.selectFrom('photos').select('isHidden').where('id', '=', id).executeTakeFirst();
+  const row = await readRow();
   const isPublic = row?.isHidden === 0;
   const isHeld = () =>
     db.selectFrom('heldPhotos').select('caseId').where('photoId', '=', id).limit(1).executeTakeFirst();
   const isServed = isPublic || ((await isModerator()) && (row ?? (await isHeld())));
   const bytes = isServed && (await photoStore.get(photoKey(id, size)));
+  // Unless it was deleted just now, another machine has the file, or it is lost.
+  if (bytes === null && (await readRow())) log(`${photoKey(id, size)} is missing from the photo store`);
   if (!bytes) throw notFound('photo');
   return { bytes, isPublic };
 }

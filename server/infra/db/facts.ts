@@ -8,9 +8,14 @@ type Fact =
   | 'demoReports'
   | 'openCases'
   | 'igdbSync'
+  | 'searchIndexId'
   | 'postcodeCountries'
   | 'placesRanked'
   | 'photosMovedUpTo'
+  | 'photoPlace'
+  | 'photosCopied'
+  | 'importingFolder'
+  | 'importedTrade'
   | 'filesUpgraded'
   | 'gamesRekeyedUpTo'
   | 'catalogueUpgraded'
@@ -28,6 +33,10 @@ export async function writeFact(db: Db, name: Fact, fact: unknown): Promise<void
     .values({ name, value })
     .onConflict(clash => clash.column('name').doUpdateSet({ value }))
     .execute();
+}
+
+export async function forgetFacts(db: Db, ...names: Fact[]): Promise<void> {
+  await db.deleteFrom('facts').where('name', 'in', names).execute();
 }
 
 /** Does the work in one transaction, unless this folder has had it done. */

@@ -10,7 +10,8 @@ const NO_BUCKET = 'S3_URL must be the address of a bucket, such as https://s3.ex
 export async function openS3(settings: S3Settings): Promise<FileStore> {
   const store = s3Store(settings);
   const bytes = randomBytes(16);
-  const key = `checks/${bytes.toString('hex')}`;
+  // No bucket can have this folder's name, so an address without a bucket fails.
+  const key = `_checks/${bytes.toString('hex')}`;
   const step = <Result>(action: string, call: Promise<Result>): Promise<Result> =>
     call.catch((error: unknown) => {
       throw error instanceof S3Failure ? new UserError(`${fault(error, action, settings)} (${error.detail})`) : error;

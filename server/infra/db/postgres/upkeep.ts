@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Db } from '../open';
 import type { Upkeep } from '../upkeep';
+import { tableNames } from './catalog';
 
 export function postgresUpkeep(db: Db): Upkeep {
   return {
@@ -8,9 +9,7 @@ export function postgresUpkeep(db: Db): Upkeep {
     emptyLog: async () => true,
     // Left to itself, PostgreSQL keeps deleted rows until a table has many of them. Nobody waits for this kind of vacuum.
     async eraseFragments() {
-      const { rows } = await sql<{ name: string }>`
-        select tablename as name from pg_tables where schemaname = current_schema()`.execute(db);
-      for (const { name } of rows) await sql`vacuum (truncate false, index_cleanup on) ${sql.id(name)}`.execute(db);
+      for (const name of await tableNames(db)) await sql`vacuum (truncate false, index_cleanup on) ${sql.id(name)}`.execute(db);
     },
     dropAndShrink: table => db.schema.dropTable(table).ifExists().execute(),
   };
