@@ -37,6 +37,7 @@ import { RequestLog } from './infra/http/logs';
 import { serveOpenApi } from './infra/http/openApi';
 import { limitRates } from './infra/http/rateLimits';
 import { RecentActivity } from './infra/http/RecentActivity';
+import type { Metrics } from './infra/metrics/Metrics';
 
 const BODY_BYTES = 64 * 1024;
 
@@ -44,12 +45,13 @@ interface AppOptions {
   /** The folder of the built web app. */
   webRoot?: string;
   logger?: Logger;
+  metrics?: Metrics;
   onRoute?: (route: RouteOptions) => void;
 }
 
 export async function buildApp(
   context: Context,
-  { webRoot, logger, onRoute }: AppOptions = {},
+  { webRoot, logger, metrics, onRoute }: AppOptions = {},
 ): Promise<FastifyInstance> {
   const { demo, mailgun, trustProxy } = context.settings;
   const legalPages = loadLegalPages(context.settings);
@@ -76,6 +78,7 @@ export async function buildApp(
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
     done();
   });
+  if (metrics) app.addHook('onResponse', async (request, reply) => metrics.countRequest(request, reply));
   if (onRoute) app.addHook('onRoute', onRoute);
   guardRoutes(app, callerReader(context));
   const activity = await RecentActivity.open(context);

@@ -12,6 +12,7 @@ import { savedMailFolder } from './infra/mail/savedMail';
 import { print } from './infra/text/terminal';
 import { JOBS } from './jobs';
 import { addressOf, openMarketplace } from './marketplace';
+import type { Monitoring } from './monitoring';
 import type { Settings } from './settings';
 
 const WEB_ROOT = path.join(__dirname, '..', 'web');
@@ -35,8 +36,11 @@ export async function serve(settings: Settings): Promise<void> {
     publicUrl: () => settings.publicUrl ?? address,
     jobsQueued: () => worker?.wake(),
   };
+  let monitoring: Monitoring | undefined;
   try {
-    const app = await buildApp(context, { webRoot: WEB_ROOT, logger });
+    if (settings.metrics)
+      monitoring = await (await import('./monitoring.js')).startMonitoring(context, settings.metrics);
+    const app = await buildApp(context, { webRoot: WEB_ROOT, logger, metrics: monitoring?.metrics });
     await app.listen({ host: settings.host, port: settings.port }).catch((error: unknown) => {
       throw codeOf(error) === 'EADDRINUSE'
         ? new UserError(`Port ${settings.port} is in use. Set PORT to another one`)
@@ -54,6 +58,7 @@ export async function serve(settings: Settings): Promise<void> {
     setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
     await app.close();
   } finally {
+    await monitoring?.close();
     await worker?.stop();
     await context.db.destroy();
   }

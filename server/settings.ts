@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { UserError } from './infra/errors';
 import { LOG_LEVELS, type LogLevel } from './infra/http/logs';
 import type { MailgunSettings } from './infra/mail/mailgun';
+import type { MetricsSettings } from './infra/metrics/listener';
 
 export interface IgdbSettings {
   clientId: string;
@@ -38,6 +39,7 @@ export interface Settings {
   port: number;
   publicUrl: string | null;
   logLevel: LogLevel;
+  metrics: MetricsSettings | null;
   trustProxy: false | number | string;
   databaseUrl: string | null;
   bonsaiUrl: string | null;
@@ -58,11 +60,14 @@ const publishedUrl = webUrl
   .refine(url => !url.username && !url.password, 'must hold no user name or password, since every visitor sees it')
   .transform(url => url.href);
 const BAD_PORT = 'must be a whole number from 0 to 65535';
+const port = z.coerce.number(BAD_PORT).int(BAD_PORT).min(0, BAD_PORT).max(65535, BAD_PORT);
 
 const environment = z.object({
   DATA_DIR: z.string().default('data'),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number(BAD_PORT).int(BAD_PORT).min(0, BAD_PORT).max(65535, BAD_PORT).default(3000),
+  PORT: port.default(3000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: port.optional(),
   PUBLIC_URL: address.optional(),
   TRUST_PROXY: z
     .string()
@@ -112,6 +117,7 @@ export function readSettings(variables: NodeJS.ProcessEnv, { demo = false }: { d
     publicUrl: env.PUBLIC_URL ?? null,
     // The demo's terminal is where its visitors read their codes.
     logLevel: env.LOG_LEVEL ?? (demo ? 'warn' : 'info'),
+    metrics: metricsSettings(env),
     trustProxy: trustedProxies(env.TRUST_PROXY),
     // The demo's samples must never reach a real marketplace's stores, nor cause real mail.
     databaseUrl: demo ? null : (env.DATABASE_URL ?? null),
@@ -138,6 +144,12 @@ function s3Settings(env: Environment): S3Settings | null {
     'S3_SECRET_ACCESS_KEY',
   ]);
   return { url, region: env.S3_REGION, accessKeyId, secretAccessKey };
+}
+
+function metricsSettings({ METRICS_HOST, METRICS_PORT, PORT }: Environment): MetricsSettings | null {
+  if (METRICS_PORT === undefined) return null;
+  if (METRICS_PORT === PORT && PORT !== 0) throw new UserError('METRICS_PORT must differ from PORT, which is public');
+  return { host: METRICS_HOST, port: METRICS_PORT };
 }
 
 function mailgunSettings(env: Environment): MailgunSettings | null {

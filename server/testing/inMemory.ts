@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import path from 'node:path';
 import type { RouteOptions } from 'fastify';
 import { buildApp } from '../app';
 import type { Context } from '../context';
@@ -7,7 +8,7 @@ import { mergeGames } from '../features/catalogue/merge';
 import { STARTER_GAMES } from '../features/catalogue/starterGames';
 import { parsePostcodes } from '../features/places/geonames';
 import { importPostcodes } from '../features/places/merge';
-import { openDatabase } from '../infra/db/open';
+import { DATABASE_FILE, openDatabase } from '../infra/db/open';
 import { openPostgres } from '../infra/db/postgres/open';
 import { inTransaction } from '../infra/db/transaction';
 import { attemptJob, jobFor, recordOutcome } from '../infra/jobs/attempt';
@@ -36,12 +37,29 @@ export interface InMemoryMarketplace extends Marketplace {
   close: () => Promise<void>;
 }
 
+/** A folder and settings that several processes open. They are the caller's to clear. */
+export interface Home {
+  dataDir: string;
+  env: Record<string, string>;
+}
+
+export function codeIn(mails: Mail[], email: string): string {
+  return mails.findLast(mail => mail.recipient === email)?.subject.slice(0, 6) ?? 'no code was sent';
+}
+
 /** The real server in this process, on an in-memory database unless services are named, with the starter catalogue and a few postcodes. */
-export async function startInMemory({ demo = false, env = {} } = {}): Promise<InMemoryMarketplace> {
-  const [dataDir, room] = [scratchFolder(), await takeRoom()];
+export async function startInMemory({
+  demo = false,
+  env = {},
+  home = undefined as Home | undefined,
+} = {}): Promise<InMemoryMarketplace> {
+  const [dataDir, room] = home
+    ? [home.dataDir, { env: home.env, clear: async () => {} }]
+    : [scratchFolder(), await takeRoom()];
+  const file = home ? path.join(dataDir, DATABASE_FILE) : ':memory:';
   // Read as for a real marketplace, since the demo itself uses no service.
   const settings = { ...readSettings({ DATA_DIR: dataDir, ...room.env, ...env }), demo };
-  const db = await (settings.databaseUrl ? openPostgres(settings.databaseUrl) : openDatabase(':memory:'));
+  const db = await (settings.databaseUrl ? openPostgres(settings.databaseUrl) : openDatabase(file));
   await mergeGames(db, STARTER_GAMES);
   await importPostcodes(db, parsePostcodes(POSTCODES));
 
@@ -87,14 +105,13 @@ export async function startInMemory({ demo = false, env = {} } = {}): Promise<In
     wait: ms => void (now += ms),
     runJobs,
     takeMail,
-    codeFor: async email =>
-      (await takeMail('codes')).findLast(mail => mail.recipient === email)?.subject.slice(0, 6) ?? 'no code was sent',
+    codeFor: async email => codeIn(await takeMail('codes'), email),
     async close() {
       app.server.closeAllConnections();
       await app.close();
       await db.destroy();
       await room.clear();
-      fs.rmSync(dataDir, { recursive: true });
+      if (!home) fs.rmSync(dataDir, { recursive: true });
     },
   };
 }

@@ -3,6 +3,7 @@ import { allowedActions, waitsForMe } from '../../../src/utils/rules/offerStates
 import { DAY } from '../../../src/utils/rules/time';
 import { signUp } from '../../testing/client';
 import { startInMemory } from '../../testing/inMemory';
+import { twoProcessesForFile } from '../../testing/twoProcesses';
 
 const KINDS = [
   'offer',
@@ -28,11 +29,14 @@ const KINDS = [
 const action = fc.record({ kind: fc.constantFrom(...KINDS), who: fc.nat(2), which: fc.nat(5) });
 const rounds = fc.array(fc.array(action, { minLength: 1, maxLength: 3 }), { minLength: 25, maxLength: 25 });
 
-test('random actions by three members, some at once, keep every promise about offers', async () => {
+test.each([
+  ['one process', startInMemory, 25],
+  ['two processes', twoProcessesForFile(), 6],
+])('in %s, random actions, some at once, keep every promise about offers', async (_name, start, numRuns) => {
   const seen = new Set();
   await fc.assert(
     fc.asyncProperty(rounds, async played => {
-      const market = await startInMemory();
+      const market = await start();
       try {
         const members = [await signUp(market, 'Ana'), await signUp(market, 'Ben'), await signUp(market, 'Cleo')];
         const ads = await Promise.all(
@@ -107,7 +111,7 @@ test('random actions by three members, some at once, keep every promise about of
         await market.close();
       }
     }),
-    { seed: 2027, numRuns: 25, endOnFailure: true },
+    { seed: 2027, numRuns, endOnFailure: true },
   );
   expect([...seen]).toEqual(
     expect.arrayContaining(['pending', 'accepted', 'declined', 'countered', 'withdrawn', 'expired', 'completed']),

@@ -1,4 +1,9 @@
+import { sql } from 'kysely';
+import { LIMITS } from '../../../src/utils/rules/limits';
+import { HOUR } from '../../../src/utils/rules/time';
 import { startInMemory } from '../../testing/inMemory';
+import { ON_POSTGRES } from '../../testing/services';
+import { inTransaction } from '../db/transaction';
 
 let market;
 afterEach(() => market.close());
@@ -45,3 +50,46 @@ test.each([
     expect([(await ask(200, stranger)).status, (await ask(201, me)).status]).toEqual([last, 200]);
   },
 );
+
+const stored = () => market.context.db.selectFrom('recentActivity').selectAll().execute();
+
+test('a flood that is already refused is not counted in the database, and the next hour starts afresh', async () => {
+  market = await startInMemory();
+  const refused = () => market.visitor.call('POST', '/reports', {}, { 'x-forwarded-for': '192.0.2.1' });
+  for (let index = 0; index < LIMITS.reportsPerHour; index++) expect((await refused()).status).toBe(422);
+  market.wait(HOUR - 1);
+  for (let index = 0; index < 5; index++) expect((await refused()).status).toBe(429);
+  expect(await stored()).toMatchObject([{ hits: LIMITS.reportsPerHour }]);
+  market.wait(1);
+  expect([(await refused()).status, await stored()]).toMatchObject([422, [{ hits: 1 }]]);
+});
+
+test('a network address is stored as a hash that differs between marketplaces, and is cleared', async () => {
+  const keys = [];
+  for (const isLast of [false, true]) {
+    market = await startInMemory();
+    await ask(0, '192.0.2.1');
+    keys.push(...(await stored()).map(row => row.key));
+    if (!isLast) await market.close();
+  }
+  expect(new Set(keys).size).toBe(2);
+  await market.runJobs('chores');
+  expect(await stored()).toHaveLength(1);
+  market.wait(HOUR);
+  await market.runJobs('chores');
+  expect(await stored()).toEqual([]);
+});
+
+(ON_POSTGRES ? test : test.skip)('on PostgreSQL, a count does not wait for the write lock', async () => {
+  market = await startInMemory();
+  const answer = await inTransaction(market.context, () =>
+    market.visitor.call('POST', '/reports', {}, { 'x-forwarded-for': '192.0.2.1' }),
+  );
+  expect([answer.status, await stored()]).toMatchObject([422, [{ hits: 1 }]]);
+});
+
+(ON_POSTGRES ? test.skip : test)('on SQLite, the writes after a count wait for the disk again', async () => {
+  market = await startInMemory();
+  await ask(0, '192.0.2.1');
+  expect((await sql`pragma synchronous`.execute(market.context.db)).rows).toEqual([{ synchronous: 2 }]);
+});

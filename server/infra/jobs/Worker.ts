@@ -4,13 +4,14 @@ import { inTransaction } from '../db/transaction';
 import { storageFailure } from '../errors';
 import { attemptJob, jobFor, recordOutcome } from './attempt';
 import { type Job, type JobRow, type Lane, LANES, type Outcome } from './job';
-import { claimJobs, LEASE_MS, renewLeases } from './leases';
+import { claimJobs, RENEW_MS, renewLeases } from './leases';
 import { queuePeriodicJobs } from './queue';
 
 const POLL_MS = 1_000;
-const RENEW_MS = LEASE_MS / 3;
 /** After a failure, so that an outage is not met with the whole queue at full speed. */
 const REST_MS = 1_000;
+/** No lease is renewed while the database is away. Once it is back, their holders get this long to do so. */
+const RECOVERY_MS = RENEW_MS + 2 * REST_MS;
 
 /** Runs due jobs until it is stopped. Any number of processes can each have one. */
 export class Worker {
@@ -22,6 +23,8 @@ export class Worker {
   private isWanted = false;
   private isStopped = false;
   private hasPeriodicJobs = false;
+  private wasCutOff = false;
+  private recoveredAt = 0;
 
   constructor(
     private readonly context: Context,
@@ -29,6 +32,7 @@ export class Worker {
   ) {
     // Polling finds work that has come due, and work that other processes queued.
     this.timers = [setInterval(() => this.wake(), POLL_MS), setInterval(() => this.renew(), RENEW_MS)];
+    for (const job of jobs) if (job.inEachProcess) this.timers.push(setInterval(() => this.runHere(job), job.every));
     this.wake();
   }
 
@@ -36,7 +40,10 @@ export class Worker {
     this.isWanted = true;
     if (this.round || this.isStopped) return;
     this.round = this.fillSlots()
-      .catch((error: Error) => this.context.log(`Jobs are held up: ${error.message}`))
+      .catch((error: Error) => {
+        this.wasCutOff = true;
+        this.context.log(`Jobs are held up: ${error.message}`);
+      })
       .finally(() => {
         this.round = null;
         if (this.isWanted) this.wake();
@@ -61,7 +68,8 @@ export class Worker {
       const free = LANES[lane].atOnce - [...this.slots.values()].filter(taken => taken === lane).length;
       if (free === 0) continue;
       const running = [...this.claimed].map(row => row.id);
-      for (const row of await claimJobs(this.context, lane, free, running)) {
+      const onlyUntried = this.wasCutOff || this.context.now() < this.recoveredAt;
+      for (const row of await claimJobs(this.context, lane, free, { running, onlyUntried })) {
         const slot: Promise<void> = this.work(row).finally(() => {
           this.slots.delete(slot);
           this.wake();
@@ -69,6 +77,8 @@ export class Worker {
         this.slots.set(slot, lane);
       }
     }
+    if (this.wasCutOff) this.recoveredAt = this.context.now() + RECOVERY_MS;
+    this.wasCutOff = false;
   }
 
   private async work(row: JobRow): Promise<void> {
@@ -93,6 +103,12 @@ export class Worker {
       this.claimed.delete(row);
     }
     return true;
+  }
+
+  private runHere(job: Job<unknown>): void {
+    const { name, lane } = job;
+    const row = { id: 0, name, lane, payload: '{}', sequence: null, runAt: null, attempts: 1 };
+    void attemptJob(this.context, job, { ...row, createdAt: this.context.now() });
   }
 
   private renew(): void {

@@ -26,6 +26,8 @@ export interface Job<Payload> {
   lifetime?: number;
   /** Makes it periodic: it needs no queueing, and is due again this long after each run. */
   every?: number;
+  /** A periodic job on what lies in the data folder, which on PostgreSQL each process may have to itself. */
+  inEachProcess?: true;
   run(context: Context, payload: Payload, row: JobRow): Promise<'skipped' | void>;
   /** Runs in the transaction that records each try's outcome. */
   onOutcome?(transaction: Transaction, payload: Payload, outcome: Outcome): Promise<unknown>;

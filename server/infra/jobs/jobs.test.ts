@@ -6,7 +6,7 @@ import { marketForEachTest } from '../../testing/eachTest';
 import { eventually } from '../../testing/fixtures';
 import { inTransaction } from '../db/transaction';
 import { recordOutcome } from './attempt';
-import { claimJobs, LEASE_MS, renewLeases } from './leases';
+import { claimJobs, LEASE_MS, RENEW_MS, renewLeases } from './leases';
 import { queueJobs, queuePeriodicJobs } from './queue';
 import { Worker } from './Worker';
 
@@ -115,4 +115,49 @@ test('two workers run each job once, several at a time', async () => {
   await Promise.all(workers.map(worker => worker.stop()));
   expect(ran.sort((a, b) => a - b)).toEqual(payloads);
   expect(most).toBeGreaterThan(1);
+});
+
+test('a process whose clock is seconds ahead leaves a renewed lease alone', async () => {
+  const ahead = { ...market.context, now: () => market.context.now() + 5_000 };
+  await queue(jobOf(jest.fn()), [{ payload: 1 }]);
+  const running = await claim();
+  for (let renewal = 0; renewal < 5; renewal++) {
+    market.wait(RENEW_MS);
+    expect(await claimJobs(ahead, 'mail', 1)).toEqual([]);
+    await renewLeases(market.context, running);
+  }
+});
+
+test('after an outage, a worker takes new jobs at once, and lapsed leases only when their holders had time', async () => {
+  const ran = [];
+  const job = jobOf(async (_context, payload) => void ran.push(payload));
+  await queue(job, [{ payload: 'held' }]);
+  await claim();
+  market.wait(2 * LEASE_MS);
+  await queue(job, [{ payload: 'new' }]);
+
+  let isDown = true;
+  const db = market.context.db.withPlugin({
+    transformQuery: ({ node }) => node,
+    transformResult: async ({ result }) => (isDown ? Promise.reject(new Error('away')) : result),
+  });
+  const worker = new Worker({ ...market.context, db }, [job, ...JOBS]);
+  try {
+    await eventually(() => market.logs.some(line => line.includes('held up')));
+    isDown = false;
+    await eventually(async () => (await queued()).length < 2);
+    expect(ran).toEqual(['new']);
+    market.wait(LEASE_MS);
+    await eventually(() => ran.includes('held'));
+  } finally {
+    await worker.stop();
+  }
+});
+
+test('a job on a process’s own folder runs there, though another has the queued one', async () => {
+  const job = jobOf(jest.fn(), { every: 10, inEachProcess: true });
+  await queuePeriodicJobs(market.context, [job]);
+  await claim();
+  const worker = new Worker(market.context, [job]);
+  await eventually(() => job.run.mock.calls.length > 0).finally(() => worker.stop());
 });

@@ -4,20 +4,32 @@ import { inTransaction, type Transaction } from '../db/transaction';
 import type { JobRow, Lane } from './job';
 
 export const LEASE_MS = 15_000;
+/** So early that the clocks of two processes may differ by several seconds. */
+export const RENEW_MS = LEASE_MS / 3;
 
-/** Takes up to `count` due jobs of a lane, longest due first, leaving out those that this process is running. */
+interface Exceptions {
+  /** The ids of those that this process is running. */
+  running?: number[];
+  /** Leaves out every job that was claimed before, since a living process may still have it. */
+  onlyUntried?: boolean;
+}
+
+/** Takes up to `count` due jobs of a lane, longest due first. */
 export async function claimJobs(
   context: Context,
   lane: Lane,
   count: number,
-  running: number[] = [],
+  { running = [], onlyUntried = false }: Exceptions = {},
 ): Promise<JobRow[]> {
-  const due = ({ db, now }: Context) =>
+  // Read before the wait for the lock, in which a lease can end only because its renewal waits too.
+  const time = context.now();
+  const due = ({ db }: Context) =>
     db
       .selectFrom('jobs')
       .select('id')
       .where('lane', '=', lane)
-      .where('runAt', '<=', now())
+      .where('runAt', '<=', time)
+      .$if(onlyUntried, jobs => jobs.where('attempts', '=', 0))
       .where('id', 'not in', [0, ...running])
       .orderBy('runAt')
       .orderBy('id')

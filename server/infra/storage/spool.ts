@@ -45,6 +45,7 @@ export const clearStaleUploads: Job<object> = {
   name: 'clear stale uploads',
   lane: 'chores',
   every: HOUR,
+  inEachProcess: true,
   async run({ settings, now }) {
     const folder = spoolFolder(settings.dataDir);
     await fs.mkdir(folder, { recursive: true, mode: 0o700 });

@@ -1,0 +1,17 @@
+import type { Context } from './context';
+import { type MetricsSettings, serveMetrics } from './infra/metrics/listener';
+import { Metrics } from './infra/metrics/Metrics';
+import { print } from './infra/text/terminal';
+import { addressOf } from './marketplace';
+
+export interface Monitoring {
+  metrics: Metrics;
+  close: () => Promise<unknown>;
+}
+
+export async function startMonitoring(context: Context, settings: MetricsSettings): Promise<Monitoring> {
+  const metrics = new Metrics(context, async () => 0);
+  const listener = await serveMetrics(metrics, settings);
+  print(`Metrics: ${addressOf(listener)}/metrics`);
+  return { metrics, close: listener.close };
+}
