@@ -29,7 +29,7 @@ module.exports = {
       roots: ['<rootDir>/server', '<rootDir>/src', '<rootDir>/scripts'],
       testMatch: ['**/*.test.ts'],
       // Node wants the built file's name in a dynamic import.
-      moduleNameMapper: { '^(\\./(?:demo|infra|features|openSearch)/[\\w/]+)\\.js$': '$1' },
+      moduleNameMapper: { '^(\\.\\.?/(?:demo|infra|features|embedded|opensearch)/[\\w/]+)\\.js$': '$1' },
       transform: {
         '\\.ts$': [
           'babel-jest',

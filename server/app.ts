@@ -25,6 +25,8 @@ import { photoRoutes } from './features/photos/routes';
 import { placeRoutes } from './features/places/routes';
 import { privacyRoutes } from './features/privacy/routes';
 import { reportRoutes } from './features/reports/routes';
+import type { SearchEngine } from './features/search/engine';
+import { engineFor } from './features/search/engineFor';
 import { searchRoutes } from './features/search/routes';
 import { wishlistRoutes } from './features/wishlist/routes';
 import { unsubscribeRoutes } from './features/wishlist/unsubscribe';
@@ -44,14 +46,17 @@ interface AppOptions {
   webRoot?: string;
   logger?: Logger;
   onRoute?: (route: RouteOptions) => void;
+  /** In place of the one that the settings name. */
+  searchEngine?: SearchEngine;
 }
 
 export async function buildApp(
   context: Context,
-  { webRoot, logger, onRoute }: AppOptions = {},
+  { webRoot, logger, onRoute, searchEngine }: AppOptions = {},
 ): Promise<FastifyInstance> {
   const { demo, mailgun, trustProxy } = context.settings;
   const legalPages = loadLegalPages(context.settings);
+  const search = searchEngine ?? (await engineFor(context));
   const onError = errorHandler(context);
   const app: FastifyInstance = Fastify({
     loggerInstance: logger as FastifyBaseLogger | undefined,
@@ -110,7 +115,7 @@ export async function buildApp(
   blockRoutes(api, context);
   gameQueueRoutes(api, context);
   privacyRoutes(api, context);
-  await searchRoutes(api, context);
+  await searchRoutes(api, context, search);
   await photoRoutes(api, context);
   // Loaded only here, since drawing brings the image library into this process.
   if (demo) (await import('./demo/routes.js')).demoRoutes(api, context);

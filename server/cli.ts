@@ -82,6 +82,11 @@ program
     (await import('./commands/hide.js')).hide(settings(), adId, reason),
   );
 
+program
+  .command('reindex')
+  .description('rebuild the OpenSearch indexes while the old ones serve')
+  .action(async () => (await import('./commands/reindex.js')).reindex(settings()));
+
 const moderator = program.command('moderator').description('give or take the role of moderator');
 moderator
   .command('add')

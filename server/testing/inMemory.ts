@@ -20,6 +20,7 @@ import { JOBS } from '../jobs';
 import { readSettings } from '../settings';
 import { Caller, type Marketplace } from './client';
 import { POSTCODES, scratchFolder } from './fixtures';
+import { engineFedOnDemand } from './searchIndexes';
 import { takeRoom } from './services';
 
 export interface InMemoryMarketplace extends Marketplace {
@@ -59,7 +60,8 @@ export async function startInMemory({ demo = false, env = {} } = {}): Promise<In
     jobsQueued: () => {},
   };
   await queuePeriodicJobs(context, JOBS);
-  const app = await buildApp(context, { onRoute: route => routes.push(route) });
+  const searchEngine = settings.bonsaiUrl ? await engineFedOnDemand(context, settings.bonsaiUrl) : undefined;
+  const app = await buildApp(context, { onRoute: route => routes.push(route), searchEngine });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
 
   async function runJobs(lane: Lane): Promise<number> {

@@ -1,37 +1,43 @@
-import { kmBetween, type Position, toPoint } from '../../../src/utils/rules/distance';
+import { kmBetween, type Point, type Position, toPoint } from '../../../src/utils/rules/distance';
 import { PAGE_SIZE } from '../../../src/utils/rules/paging';
 import { cardView } from '../../../src/utils/rules/views';
 import type { Db } from '../../infra/db/open';
 import { prepare } from '../../infra/db/prepare';
 import { selectCards, toCard } from '../ads/cards';
-import type { Mirror } from './Mirror';
+import type { KeptCards } from './engine';
 import { serializerFor } from './serializer';
 
 const serializeCard = serializerFor(cardView.omit({ distanceKm: true }));
 const NO_IDS = Array<number>(PAGE_SIZE).fill(0);
 
-/** Returns a function that gives the cards of up to a page of ads as JSON, with their distances from the viewer. */
-export function cardWriter(db: Db, mirror: Mirror): (ids: number[], viewer: Position | null) => Promise<string[]> {
-  const { ads, cards } = mirror;
-  const readCards = prepare(db, selectCards(db).where('ads.id', 'in', NO_IDS));
+export type CardWriter = (ids: number[], viewer: Position | null) => Promise<string[]>;
+
+/**
+ * Returns a function that gives the cards of up to a page of ads as JSON, with their distances from the viewer.
+ * An index may be behind, so an ad that is no longer active gets no card.
+ */
+export function cardWriter(db: Db, kept?: KeptCards): CardWriter {
+  const readCards = prepare(db, selectCards(db).select(['status', 'lat', 'lng']).where('ads.id', 'in', NO_IDS));
 
   return async (ids, viewer) => {
+    const from = viewer && toPoint(viewer);
     // A card is kept without its closing brace, since the distance differs for each viewer.
-    const unclosed = ids.map(id => cards.get(id));
-    const missing = ids.filter((_id, position) => unclosed[position] === undefined);
+    const closed = (json: string, at: Point): string => `${json},"distanceKm":${from && kmBetween(from, at)}}`;
+    const cards = ids.map(id => {
+      const json = kept?.get(id);
+      return kept && json && closed(json, kept.pointOf(id));
+    });
+    const missing = ids.filter((_id, position) => cards[position] === undefined);
     if (missing.length > 0) {
-      const { version } = mirror;
+      const version = kept?.version();
       for (const row of await readCards(Object.assign([...NO_IDS], missing))) {
+        if (row.status !== 'active') continue;
         const json = serializeCard(toCard(row)).slice(0, -1);
-        unclosed[ids.indexOf(row.id)] = json;
-        // Otherwise the row may be older than a change that the mirror has already taken in.
-        if (mirror.version === version) cards.set(row.id, json);
+        cards[ids.indexOf(row.id)] = closed(json, toPoint(row));
+        // Otherwise the row may be older than a change that the engine has already taken in.
+        if (kept && kept.version() === version) kept.set(row.id, json);
       }
     }
-    const from = viewer && toPoint(viewer);
-    return ids.map(
-      (id, position) =>
-        `${unclosed[position]},"distanceKm":${from && kmBetween(from, ads.grid.points[ads.columns.spot[id]])}}`,
-    );
+    return cards.filter(card => card !== undefined);
   };
 }

@@ -2,31 +2,22 @@ import type { FastifyReply } from 'fastify';
 import { adQuery, gameQuery } from '../../../src/utils/rules/searchInput';
 import { type AdPage, adPageView, type GamePage, gamePageView } from '../../../src/utils/rules/searchViews';
 import type { Context } from '../../context';
-import { splitPage } from '../../infra/db/paging';
 import type { Api } from '../../infra/http/api';
 import { currentGameId } from '../catalogue/games';
 import { gamesListedBy } from '../catalogue/requests';
 import { blockedIdsReader } from '../members/blocks';
 import { cardWriter } from './cardWriter';
-import { findGames } from './findGames';
-import { Mirror } from './Mirror';
+import type { SearchEngine } from './engine';
 import { searchAds } from './searchAds';
 
-const FOLLOW_MS = 250;
 const JSON_TYPE = 'application/json; charset=utf-8';
 
 /** Items are serialised by their schemas one at a time and kept, so these routes only put pages together. */
-export async function searchRoutes(api: Api, { db, now, log }: Context): Promise<void> {
-  const mirror = new Mirror(db);
-  const writeCards = cardWriter(db, mirror);
+export async function searchRoutes(api: Api, { db, now }: Context, engine: SearchEngine): Promise<void> {
+  const writeCards = cardWriter(db, engine.keptCards);
   const blockedBy = blockedIdsReader(db);
-  await mirror.load();
-  // Without this, the first search after a large import would wait for all of it.
-  const following = setInterval(
-    () => mirror.catchUp().catch((error: Error) => log(`Search is behind: ${error.message}`)),
-    FOLLOW_MS,
-  ).unref();
-  api.addHook('onClose', async () => clearInterval(following));
+  await engine.start();
+  api.addHook('onClose', () => engine.stop());
 
   api.get(
     '/ads/search',
@@ -34,14 +25,9 @@ export async function searchRoutes(api: Api, { db, now, log }: Context): Promise
     async ({ query, memberId }, reply) => {
       query.gameId &&= await currentGameId(db, query.gameId);
       const notSellers = memberId ? await blockedBy(memberId) : [];
-      await mirror.catchUp();
-      const { found, corrected, miss } = searchAds(mirror, { ...query, notSellers }, now());
-      const { items, nextCursor } = splitPage(found, entry => entry);
-      const cards = await writeCards(
-        items.map(({ id }) => id),
-        query.position,
-      );
-      sendJsonPage(reply, cards, { nextCursor, corrected, miss });
+      await engine.freshen('ads');
+      const { items, ...rest } = await searchAds(engine, writeCards, { ...query, notSellers }, now());
+      sendJsonPage(reply, items, rest);
     },
   );
 
@@ -50,8 +36,8 @@ export async function searchRoutes(api: Api, { db, now, log }: Context): Promise
     { config: { access: 'optional' }, schema: { querystring: gameQuery, response: { 200: gamePageView } } },
     async ({ query, memberId }, reply) => {
       const ownIds = memberId ? await gamesListedBy(db, memberId) : [];
-      await mirror.catchUp();
-      const { items, ...rest } = findGames(mirror.games, query, ownIds);
+      await engine.freshen('games');
+      const { items, ...rest } = await engine.findGames(query, ownIds);
       sendJsonPage(reply, items, rest);
     },
   );

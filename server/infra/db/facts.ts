@@ -8,6 +8,7 @@ type Fact =
   | 'demoReports'
   | 'openCases'
   | 'igdbSync'
+  | 'searchIndexId'
   | 'postcodeCountries'
   | 'placesRanked'
   | 'photosMovedUpTo'

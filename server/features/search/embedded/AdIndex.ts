@@ -1,42 +1,17 @@
-import { listedPrice } from '../../../src/utils/rules/adTerms';
-import { PLATFORM_IDS, type PlatformId } from '../../../src/utils/rules/platforms';
-import { type Method, METHOD_IDS } from '../../../src/utils/rules/searchTerms';
-import type { Row } from '../../infra/db/schema';
-import { AdColumns, ageKey, NO_PRICE } from './AdColumns';
+import { listedPrice } from '../../../../src/utils/rules/adTerms';
+import { PLATFORM_IDS, type PlatformId } from '../../../../src/utils/rules/platforms';
+import { type Method, METHOD_IDS } from '../../../../src/utils/rules/searchTerms';
+import { ageKey, type IndexedAd, methodsOf, NO_PRICE } from '../adKeys';
+import { AdColumns } from './AdColumns';
 import { AdList } from './AdList';
 import { Editions } from './Editions';
 import { Grid } from './Grid';
-
-export const INDEXED_AD_FIELDS = [
-  'id',
-  'revision',
-  'status',
-  'createdAt',
-  'sellerId',
-  'gameId',
-  'platformId',
-  'edition',
-  'price',
-  'minOffer',
-  'exchangeMode',
-  'inPerson',
-  'codEnabled',
-  'lat',
-  'lng',
-] as const;
-type IndexedAd = Pick<Row<'ads'>, (typeof INDEXED_AD_FIELDS)[number]>;
 
 /** How far an ad's traits are shifted to give its platform's position in `PLATFORM_IDS`. */
 export const PLATFORM_SHIFT = METHOD_IDS.length;
 
 export function methodBits(methods: readonly Method[]): number {
   return methods.reduce((bits, method) => bits | (1 << METHOD_IDS.indexOf(method)), 0);
-}
-
-/** Every ad is for sale, at a fixed price or for offers. */
-function methodsOf(ad: IndexedAd): Method[] {
-  const offered = { sale: true, exchange: ad.exchangeMode !== 'off', cod: ad.codEnabled, in_person: ad.inPerson };
-  return METHOD_IDS.filter(method => offered[method]);
 }
 
 /** The active ads, listed by date and by price, and by date within each game, edition, platform and map cell. */

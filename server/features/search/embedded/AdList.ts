@@ -1,5 +1,5 @@
-import type { Cursor } from '../../../src/utils/rules/paging';
-import { comesAfter } from '../../infra/db/Shortlist';
+import type { Cursor } from '../../../../src/utils/rules/paging';
+import { comesAfter } from '../../../infra/db/Shortlist';
 import { type AdColumns, copiedInto, type Order, roomFor } from './AdColumns';
 import { firstIndexWhere } from './bisect';
 

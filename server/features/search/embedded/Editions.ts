@@ -1,6 +1,6 @@
 import type { AdColumns } from './AdColumns';
 import { AdList } from './AdList';
-import { editionTerms } from './typed/terms';
+import { editionTerms } from '../typed/terms';
 import { WordIndex } from './WordIndex';
 
 /** The editions that active ads have now, each with a number, its words and its ads. */

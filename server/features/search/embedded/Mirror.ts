@@ -1,8 +1,9 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { Db } from '../../infra/db/open';
-import { prepare, type Prepared } from '../../infra/db/prepare';
-import { type RevisedTable, selectNewestRevision } from '../../infra/db/revisions';
-import { AdIndex, INDEXED_AD_FIELDS } from './AdIndex';
+import type { Db } from '../../../infra/db/open';
+import { prepare, type Prepared } from '../../../infra/db/prepare';
+import { type RevisedTable, selectNewestRevision } from '../../../infra/db/revisions';
+import { INDEXED_AD_FIELDS } from '../adKeys';
+import { AdIndex } from './AdIndex';
 import { CardCache } from './CardCache';
 import { GameIndex, INDEXED_GAME_FIELDS } from './GameIndex';
 

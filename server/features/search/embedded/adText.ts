@@ -1,11 +1,11 @@
-import { PLATFORM_IDS } from '../../../src/utils/rules/platforms';
+import { PLATFORM_IDS } from '../../../../src/utils/rules/platforms';
 import type { AdIndex } from './AdIndex';
 import type { AdList } from './AdList';
 import type { GameIndex } from './GameIndex';
 import type { FoundGames } from './GameRanks';
 import { type Source, sourceOf } from './plan';
-import { CLOSENESS } from './typed/closeness';
-import type { Understood } from './typed/understand';
+import { CLOSENESS } from '../typed/closeness';
+import type { Understood } from '../typed/understand';
 
 /** A search text in the index's own terms. */
 export interface TextCriteria {

@@ -1,4 +1,4 @@
-import { haversine, type Point, type Position, toPoint } from '../../../src/utils/rules/distance';
+import { haversine, type Point, type Position, toPoint } from '../../../../src/utils/rules/distance';
 import type { AdColumns } from './AdColumns';
 import { AdList } from './AdList';
 

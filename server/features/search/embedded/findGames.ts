@@ -1,13 +1,11 @@
-import { type PlatformId, PLATFORMS_BY_DEMAND } from '../../../src/utils/rules/platforms';
-import type { GameQuery } from '../../../src/utils/rules/searchInput';
-import type { GamePage } from '../../../src/utils/rules/searchViews';
-import { splitPage } from '../../infra/db/paging';
-import { Shortlist } from '../../infra/db/Shortlist';
+import { type PlatformId, PLATFORMS_BY_DEMAND } from '../../../../src/utils/rules/platforms';
+import type { GameQuery } from '../../../../src/utils/rules/searchInput';
+import { splitPage } from '../../../infra/db/paging';
+import { Shortlist } from '../../../infra/db/Shortlist';
+import type { GamesAsJson } from '../engine';
 import type { GameIndex } from './GameIndex';
-import { isSameName } from './typed/closeness';
-import { onlyPlatformOf } from './typed/reading';
-
-type GamesAsJson = Omit<GamePage, 'items'> & { items: string[] };
+import { isSameName } from '../typed/closeness';
+import { onlyPlatformOf } from '../typed/reading';
 
 /** A page of the picker. Of the provisional games it has only the member's own. */
 export function findGames(index: GameIndex, { q, platform, cursor }: GameQuery, ownIds: number[]): GamesAsJson {

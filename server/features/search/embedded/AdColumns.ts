@@ -1,12 +1,3 @@
-export const NO_PRICE = 2 ** 30;
-/** Above every age key. */
-export const FAR_FUTURE = 1e13;
-
-/** A time as a sort key: the newer, the lower. */
-export function ageKey(time: number): number {
-  return FAR_FUTURE - time;
-}
-
 /** The columns that lists of ads are sorted by. */
 export type Order = 'age' | 'price';
 

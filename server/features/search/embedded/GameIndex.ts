@@ -1,14 +1,14 @@
-import type { PlatformId } from '../../../src/utils/rules/platforms';
-import { gameSummaryView } from '../../../src/utils/rules/views';
-import { type Row, splitLines, splitList } from '../../infra/db/schema';
-import { toGameSummary } from '../catalogue/games';
+import type { PlatformId } from '../../../../src/utils/rules/platforms';
+import { gameSummaryView } from '../../../../src/utils/rules/views';
+import { type Row, splitLines, splitList } from '../../../infra/db/schema';
+import { toGameSummary } from '../../catalogue/games';
 import { type FoundGames, GameRanks } from './GameRanks';
-import { serializerFor } from './serializer';
-import { standingOf } from './typed/closeness';
-import type { Reading } from './typed/reading';
-import { Speller } from './typed/Speller';
-import { describeGame, type Terms } from './typed/terms';
-import { understand, type Understood } from './typed/understand';
+import { serializerFor } from '../serializer';
+import { standingOf } from '../typed/closeness';
+import type { Reading } from '../typed/reading';
+import { Speller } from '../typed/Speller';
+import { describeGame, type Terms } from '../typed/terms';
+import { understand, type Understood } from '../typed/understand';
 import { WordIndex } from './WordIndex';
 
 export const INDEXED_GAME_FIELDS = [

@@ -1,18 +1,13 @@
-import { FARTHEST_KM, haversineOfKm, type Point, toPoint } from '../../../src/utils/rules/distance';
-import type { Cursor } from '../../../src/utils/rules/paging';
-import { PLATFORM_IDS } from '../../../src/utils/rules/platforms';
-import { POSTED_WITHIN } from '../../../src/utils/rules/searchTerms';
-import { PAGE_PROBE } from '../../infra/db/paging';
-import { Shortlist } from '../../infra/db/Shortlist';
-import { ageKey, FAR_FUTURE, NO_PRICE } from './AdColumns';
+import type { Cursor } from '../../../../src/utils/rules/paging';
+import { PLATFORM_IDS } from '../../../../src/utils/rules/platforms';
+import { PAGE_PROBE } from '../../../infra/db/paging';
+import { Shortlist } from '../../../infra/db/Shortlist';
+import { areasToTry, FAR_FUTURE, keyRanges, SORT_KEYS } from '../adKeys';
 import { type AdIndex, methodBits } from './AdIndex';
-import type { AdSearch } from './AdSearch';
+import type { AdSearch } from '../AdSearch';
 import type { TextCriteria } from './adText';
 import { cheapestSource, type Source, sourceOf } from './plan';
-import { type Criteria, DISTANCE_SCALE, scan } from './scan';
-
-const SORT_KEYS = { newest: 'age', cheapest: 'price', nearest: 'distance' } as const;
-const RINGS_KM = [8, 24, 72, 216, 648];
+import { type Criteria, scan } from './scan';
 
 /** The ids and sort keys of one page of ads, and of one more if there is one. */
 export function findAds(ads: AdIndex, query: AdSearch, text: TextCriteria | null, now: number): Cursor[] {
@@ -48,39 +43,20 @@ function findAmong(ads: AdIndex, query: AdSearch, criteria: Criteria, byText: So
     return best;
   };
 
-  const { position, maxKm = FARTHEST_KM } = query;
-  if (!position || (query.sort !== 'nearest' && query.maxKm === undefined)) return within(null).entries;
-
-  const centre = toPoint(position);
-  if (query.sort === 'nearest') {
-    for (const km of RINGS_KM) {
-      const ring = circle(centre, km);
-      if (km >= maxKm) break;
-      if (ring.limit * DISTANCE_SCALE <= (query.cursor?.key ?? 0)) continue;
-      const best = within(ring);
-      if (best.isFull) return best.entries;
-    }
-  }
-  return within(circle(centre, maxKm)).entries;
-}
-
-/** The filter compares the rounded figure on the card, so 25 km reaches to just under 25.5. */
-function circle(centre: Point, km: number): NonNullable<Criteria['area']> {
-  return { centre, limit: haversineOfKm(Math.floor(km) + 0.5) };
+  let found: Cursor[] = [];
+  for (const area of areasToTry(query)) if (found.length < PAGE_PROBE) found = within(area).entries;
+  return found;
 }
 
 function criteriaOf(query: AdSearch, text: TextCriteria | null, now: number): Criteria {
-  const { platforms, methods, priceMin, priceMax, posted, sort = 'newest' } = query;
+  const { platforms, methods, sort = 'newest' } = query;
   return {
     sortBy: SORT_KEYS[sort],
     gameId: query.gameId,
     notSellers: query.notSellers.length > 0 ? new Set(query.notSellers) : null,
     platforms: platforms?.length ? PLATFORM_IDS.map(platform => platforms.includes(platform)) : null,
     methodBits: methods?.length ? methodBits(methods) : -1,
-    lowestPrice: priceMin ?? 0,
-    // An ad without a price is outside every range.
-    highestPrice: priceMax ?? (priceMin === null ? NO_PRICE : NO_PRICE - 1),
-    highestAge: ageKey(posted ? now - POSTED_WITHIN[posted] : 0),
+    ...keyRanges(query, now),
     text,
     closeness: null,
     area: null,

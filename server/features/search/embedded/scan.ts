@@ -1,28 +1,23 @@
-import { haversine, type Point } from '../../../src/utils/rules/distance';
-import { comesBefore, type Shortlist, START } from '../../infra/db/Shortlist';
+import { haversine } from '../../../../src/utils/rules/distance';
+import { comesBefore, type Shortlist, START } from '../../../infra/db/Shortlist';
+import { type Area, DISTANCE_SCALE, type KeyRanges } from '../adKeys';
 import type { Order } from './AdColumns';
 import { type AdIndex, PLATFORM_SHIFT } from './AdIndex';
 import type { AdList } from './AdList';
 import { LEAST_CLOSE, type TextCriteria } from './adText';
 
-/** Turns a haversine into a whole number that still tells neighbouring places apart. */
-export const DISTANCE_SCALE = 1e14;
-
 /** A query in the index's own terms. */
-export interface Criteria {
+export interface Criteria extends KeyRanges {
   sortBy: Order | 'distance';
   /** By platform number. */
   platforms: boolean[] | null;
   gameId?: number;
   notSellers: ReadonlySet<number> | null;
   methodBits: number;
-  lowestPrice: number;
-  highestPrice: number;
-  highestAge: number;
   text: TextCriteria | null;
   /** Only ads that fit the text just this well. */
   closeness: number | null;
-  area: { centre: Point; limit: number } | null;
+  area: Area | null;
 }
 
 /** Offers the shortlist every matching ad of the list that could still get in. */

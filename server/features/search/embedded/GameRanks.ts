@@ -1,7 +1,7 @@
 import { copiedInto, roomFor } from './AdColumns';
-import { closenessOfName, closenessOfWords, type Fit, isSameName, rankOf, untypedRankOf } from './typed/closeness';
-import type { Reading } from './typed/reading';
-import type { Shape } from './typed/terms';
+import { closenessOfName, closenessOfWords, type Fit, isSameName, rankOf, untypedRankOf } from '../typed/closeness';
+import type { Reading } from '../typed/reading';
+import type { Shape } from '../typed/terms';
 import type { WordMatches } from './WordIndex';
 
 /** Valid until the next search of the same index. */

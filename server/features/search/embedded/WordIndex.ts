@@ -1,7 +1,7 @@
 import { firstIndexWhere } from './bisect';
-import type { Meaning, Vocabulary } from './typed/reading';
-import type { Speller } from './typed/Speller';
-import { isNumber, isWordTerm, type Terms } from './typed/terms';
+import type { Meaning, Vocabulary } from '../typed/reading';
+import type { Speller } from '../typed/Speller';
+import { isNumber, isWordTerm, type Terms } from '../typed/terms';
 
 /** Pairs of an id and the bits of the words that the term stands for in its name. */
 type Postings = number[];

@@ -1,4 +1,4 @@
-import { PAGE_PROBE } from '../../infra/db/paging';
+import { PAGE_PROBE } from '../../../infra/db/paging';
 import type { AdIndex } from './AdIndex';
 import type { AdList } from './AdList';
 import type { Criteria } from './scan';

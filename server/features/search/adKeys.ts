@@ -1,0 +1,80 @@
+// What both engines filter and sort by. Cursors hold these keys, so a cursor of one engine is good for the other.
+import { FARTHEST_KM, haversineOfKm, type Point, toPoint } from '../../../src/utils/rules/distance';
+import { type Method, METHOD_IDS, POSTED_WITHIN } from '../../../src/utils/rules/searchTerms';
+import type { Row } from '../../infra/db/schema';
+import type { AdSearch } from './AdSearch';
+
+export const INDEXED_AD_FIELDS = [
+  'id',
+  'revision',
+  'status',
+  'createdAt',
+  'sellerId',
+  'gameId',
+  'platformId',
+  'edition',
+  'price',
+  'minOffer',
+  'exchangeMode',
+  'inPerson',
+  'codEnabled',
+  'lat',
+  'lng',
+] as const;
+export type IndexedAd = Pick<Row<'ads'>, (typeof INDEXED_AD_FIELDS)[number]>;
+
+export const NO_PRICE = 2 ** 30;
+/** Above every age key. In the order of best match, each closeness has a range of keys this long to itself. */
+export const FAR_FUTURE = 1e13;
+/** Turns a haversine into a whole number that still tells neighbouring places apart. */
+export const DISTANCE_SCALE = 1e14;
+export const SORT_KEYS = { newest: 'age', cheapest: 'price', nearest: 'distance' } as const;
+const RINGS_KM = [8, 24, 72, 216, 648];
+
+/** A time as a sort key: the newer, the lower. */
+export function ageKey(time: number): number {
+  return FAR_FUTURE - time;
+}
+
+/** Every ad is for sale, at a fixed price or for offers. */
+export function methodsOf(ad: IndexedAd): Method[] {
+  const offered = { sale: true, exchange: ad.exchangeMode !== 'off', cod: ad.codEnabled, in_person: ad.inPerson };
+  return METHOD_IDS.filter(method => offered[method]);
+}
+
+export interface KeyRanges {
+  lowestPrice: number;
+  highestPrice: number;
+  highestAge: number;
+}
+
+export function keyRanges({ priceMin, priceMax, posted }: AdSearch, now: number): KeyRanges {
+  return {
+    lowestPrice: priceMin ?? 0,
+    // An ad without a price is outside every range.
+    highestPrice: priceMax ?? (priceMin === null ? NO_PRICE : NO_PRICE - 1),
+    highestAge: ageKey(posted ? now - POSTED_WITHIN[posted] : 0),
+  };
+}
+
+export interface Area {
+  centre: Point;
+  km: number;
+  /** The haversine of `km`. An ad is inside if its own is lower. */
+  limit: number;
+}
+
+/** The first area that fills a page has the results, or else the last. Null is everywhere. */
+export function areasToTry({ position, sort, maxKm, cursor }: AdSearch): (Area | null)[] {
+  if (!position || (sort !== 'nearest' && maxKm === undefined)) return [null];
+  const centre = toPoint(position);
+  const widest = maxKm ?? FARTHEST_KM;
+  const rings = sort === 'nearest' ? RINGS_KM.filter(km => km < widest).map(km => circle(centre, km)) : [];
+  return [...rings.filter(ring => ring.limit * DISTANCE_SCALE > (cursor?.key ?? 0)), circle(centre, widest)];
+}
+
+/** The filter compares the rounded figure on the card, so 25 km reaches to just under 25.5. */
+function circle(centre: Point, shownKm: number): Area {
+  const km = Math.floor(shownKm) + 0.5;
+  return { centre, km, limit: haversineOfKm(km) };
+}

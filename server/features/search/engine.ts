@@ -1,0 +1,64 @@
+import type { Cursor } from '../../../src/utils/rules/paging';
+import type { PlatformId } from '../../../src/utils/rules/platforms';
+import type { GameQuery } from '../../../src/utils/rules/searchInput';
+import type { GamePage, Miss } from '../../../src/utils/rules/searchViews';
+import type { Point } from '../../../src/utils/rules/distance';
+import type { RevisedTable } from '../../infra/db/revisions';
+import type { AdSearch } from './AdSearch';
+import type { Reading } from './typed/reading';
+
+/** An ad and its sort key. */
+export interface FoundAd extends Cursor {
+  platformId: PlatformId;
+}
+
+/** What a text was taken to mean. An empty text has no reading. */
+export interface Meaning {
+  reading?: Reading;
+  /** The text that was read in place of a misspelt one. */
+  corrected?: string;
+  /** No game, edition or platform has such a name. */
+  isUnknown: boolean;
+}
+
+/** One text, to run with any filters. */
+export interface TextSearch {
+  /** One page of ads, and one more if there is one. */
+  run: (query: AdSearch) => Promise<FoundAd[]>;
+  meaning: () => Promise<Meaning>;
+  /** The game that the text most likely means, if it is about a title. */
+  likeliestGame: () => Promise<Miss['game']>;
+}
+
+/** A page of the picker, with each game serialised. */
+export type GamesAsJson = Omit<GamePage, 'items'> & { items: string[] };
+
+/** Serialised cards, kept by an engine that hears of every change before it answers. */
+export interface KeptCards {
+  /** Changes whenever the engine takes anything in. */
+  version: () => number;
+  get: (id: number) => string | undefined;
+  set: (id: number, json: string) => void;
+  pointOf: (id: number) => Point;
+}
+
+export interface IndexLag {
+  index: RevisedTable;
+  /** How many writes the index has not taken in. */
+  changes: number;
+  /** For how long it has been behind. */
+  seconds: number;
+}
+
+export interface SearchEngine {
+  /** Starts to follow the database. Fails if the engine cannot be reached. */
+  start: () => Promise<void>;
+  stop: () => Promise<void>;
+  /** Awaited before each search for these, so that an engine which can afford it takes in the latest writes. */
+  freshen: (table: RevisedTable) => Promise<void>;
+  adsAbout: (text: string, now: number) => TextSearch;
+  /** Of the provisional games it finds only the member's own. */
+  findGames: (query: GameQuery, ownIds: number[]) => Promise<GamesAsJson>;
+  lag: () => Promise<IndexLag[]>;
+  keptCards?: KeptCards;
+}

@@ -1,0 +1,47 @@
+import { listedPrice } from '../../../../src/utils/rules/adTerms';
+import { toPoint } from '../../../../src/utils/rules/distance';
+import type { IndexSpec } from '../../../infra/opensearch/FollowedIndex';
+import { ageKey, INDEXED_AD_FIELDS, type IndexedAd, methodsOf, NO_PRICE } from '../adKeys';
+
+const KEYWORD = { type: 'keyword' };
+const NUMBER = { type: 'long' };
+const COORDINATE = { type: 'double', index: false };
+
+/** The active ads, with nothing of their games but the id, so that a change to a game touches no ad. */
+export const ADS_INDEX: IndexSpec<IndexedAd> = {
+  table: 'ads',
+  format: 1,
+  columns: INDEXED_AD_FIELDS,
+  rowsPerStep: 500,
+  properties: {
+    id: NUMBER,
+    age: NUMBER,
+    price: NUMBER,
+    sellerId: KEYWORD,
+    gameId: KEYWORD,
+    platformId: KEYWORD,
+    edition: KEYWORD,
+    methods: KEYWORD,
+    location: { type: 'geo_point' },
+    // A geo_point is rounded, so exact distances come from the point on the unit sphere.
+    x: COORDINATE,
+    y: COORDINATE,
+    z: COORDINATE,
+  },
+  toDocument(ad) {
+    if (ad.status !== 'active') return null;
+    const { id, sellerId, gameId, platformId, edition } = ad;
+    return {
+      id,
+      age: ageKey(ad.createdAt),
+      price: listedPrice(ad) ?? NO_PRICE,
+      sellerId,
+      gameId,
+      platformId,
+      edition,
+      methods: methodsOf(ad),
+      location: { lat: ad.lat, lon: ad.lng },
+      ...toPoint(ad),
+    };
+  },
+};

@@ -1,0 +1,21 @@
+import type { GameQuery } from '../../../../src/utils/rules/searchInput';
+import type { Clause, FollowedIndex } from '../../../infra/opensearch/FollowedIndex';
+import type { GamesAsJson, Meaning, TextSearch } from '../engine';
+
+export interface Indexes {
+  ads: FollowedIndex;
+  games: FollowedIndex;
+}
+
+/** A typed text in the terms of the ads index. */
+export interface AdText extends Meaning, Pick<TextSearch, 'likeliestGame'> {
+  /** By closeness, the ads that fit that well, or null for none. An ad in several counts as the closest. */
+  clauses: (Clause | null)[];
+}
+
+/** All that search does with words. */
+export interface Titles {
+  /** For a text that is not blank. */
+  understandForAds: (text: string) => Promise<AdText>;
+  findGames: (query: GameQuery, ownIds: number[]) => Promise<GamesAsJson>;
+}

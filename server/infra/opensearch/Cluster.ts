@@ -1,0 +1,139 @@
+import { unescape } from 'node:querystring';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Client, errors } from '@opensearch-project/opensearch';
+import { codeOf, Outage } from '../errors';
+
+export const SEARCH_UNAVAILABLE = 'Search unavailable, try again';
+const FIRST_PAUSE_MS = 50;
+const LONGEST_PAUSE_MS = 4_000;
+/** Bonsai answers 429 past a plan's concurrency, and 403 during maintenance. */
+const ASKS_FOR_PAUSE = [403, 429];
+
+export interface Call {
+  method: 'GET' | 'PUT' | 'POST' | 'DELETE';
+  path: string;
+  query?: Record<string, string | number | boolean>;
+  body?: object;
+  /** In place of a body, for the bulk API. */
+  lines?: object[];
+}
+
+export interface Limits {
+  connections: number;
+  /** For one call, with its wait for a connection and its pauses. */
+  timeMs: number;
+}
+
+/** A call that failed. Its status is 0 if no answer came. */
+export class ClusterFailure extends Outage {
+  constructor(
+    readonly answered: number,
+    /** OpenSearch's name for the error. Its reason is left out, since that can quote a search and its position. */
+    readonly kind: string,
+  ) {
+    super(SEARCH_UNAVAILABLE, { message: `OpenSearch: ${answered || ''} ${kind}`.replace(/ +/g, ' ').trim() });
+  }
+}
+
+export function failedWith(error: unknown, status: number): boolean {
+  return error instanceof ClusterFailure && error.answered === status;
+}
+
+/** Calls to OpenSearch over a few connections, within a time limit, and slower when it asks for that. */
+export class Cluster {
+  private readonly client: Client;
+  private readonly closing = new AbortController();
+  private readonly inFlight = new Set<() => void>();
+  private pause = { ms: 0, until: 0, status: 0 };
+
+  constructor(
+    address: string,
+    private readonly limits: Limits,
+  ) {
+    const url = new URL(address);
+    const [username, password] = [url.username, url.password].map(part => unescape(part));
+    url.username = url.password = '';
+    this.client = new Client({
+      node: url.href,
+      auth: username || password ? { username, password } : undefined,
+      agent: { maxSockets: limits.connections, maxFreeSockets: limits.connections },
+      maxRetries: 0,
+      requestTimeout: limits.timeMs,
+    });
+  }
+
+  /** Every call here bears being sent twice. */
+  async call<Answer>(call: Call): Promise<Answer> {
+    const deadline = Date.now() + this.limits.timeMs;
+    for (let isFirst = true; ; isFirst = false) {
+      await this.waitOutPause(deadline);
+      try {
+        const answer = await this.send<Answer>(call, deadline);
+        if (this.pause.until < Date.now()) this.pause.ms >>= 1;
+        return answer;
+      } catch (error) {
+        const { answered, kind } = error as ClusterFailure;
+        if (ASKS_FOR_PAUSE.includes(answered)) this.slowDown(answered);
+        // The other side may have closed an idle connection just as it was used again.
+        else if (!isFirst || kind !== 'ECONNRESET') throw error;
+      }
+    }
+  }
+
+  /** All callers share the pause, and it grows once for each round of refusals. */
+  slowDown(status: number): void {
+    if (this.pause.until > Date.now()) return;
+    const ms = Math.min(LONGEST_PAUSE_MS, Math.max(FIRST_PAUSE_MS, this.pause.ms * 2));
+    this.pause = { ms, until: Date.now() + ms, status };
+  }
+
+  async close(): Promise<void> {
+    this.closing.abort();
+    for (const giveUp of this.inFlight) giveUp();
+    await this.client.close();
+  }
+
+  private async waitOutPause(deadline: number): Promise<void> {
+    while (this.pause.until > Date.now() && !this.closing.signal.aborted) {
+      const { ms, until, status } = this.pause;
+      // Spread out, so that those who waited are not refused together again.
+      const resumeAt = until + (Math.random() * ms) / 2;
+      if (resumeAt >= deadline) throw new ClusterFailure(status, 'asked for a pause');
+      await sleep(resumeAt - Date.now(), null, { signal: AbortSignal.any([this.closing.signal]) }).catch(() => {});
+    }
+    if (this.closing.signal.aborted) throw new ClusterFailure(0, 'closed');
+  }
+
+  private send<Answer>({ method, path, query, body, lines }: Call, deadline: number): Promise<Answer> {
+    return new Promise((resolve, reject) => {
+      const request = this.client.transport.request({ method, path, querystring: query, body, bulkBody: lines });
+      // The client's own limit starts only once a connection is free, and again with each byte that arrives.
+      const giveUp = (): void => {
+        reject(new ClusterFailure(0, `no answer within ${this.limits.timeMs} ms`));
+        request.abort();
+      };
+      const timer = setTimeout(giveUp, deadline - Date.now());
+      this.inFlight.add(giveUp);
+      request
+        .then(
+          // A web server at a wrong address may answer anything with a page.
+          ({ body: answer }) =>
+            typeof answer === 'object' ? resolve(answer as Answer) : reject(new ClusterFailure(0, 'not JSON')),
+          (error: Error) => reject(failureOf(error)),
+        )
+        .finally(() => {
+          clearTimeout(timer);
+          this.inFlight.delete(giveUp);
+        });
+    });
+  }
+}
+
+function failureOf(error: Error): ClusterFailure {
+  if (error instanceof errors.ResponseError) {
+    const { root_cause: causes, type } = error.meta.body?.error ?? {};
+    return new ClusterFailure(error.meta.statusCode ?? 0, causes?.[0]?.type ?? type ?? '');
+  }
+  const isReset = /ECONNRESET|EPIPE|socket hang up/.test(error.message);
+  return new ClusterFailure(0, isReset ? 'ECONNRESET' : error.message || codeOf(error) || error.name);
+}
