@@ -36,7 +36,7 @@ module.exports = {
       testPathIgnorePatterns: LEFT_OUT[TEST_SERVICES] ?? KILLS_SERVICES,
       testMatch: ['**/*.test.ts'],
       // Node wants the built file's name in a dynamic import.
-      moduleNameMapper: { '^(\\./(?:demo|infra|features|openSearch)/[\\w/]+)\\.js$': '$1' },
+      moduleNameMapper: { '^(\\.\\.?/(?:demo|infra|features|embedded|opensearch)/[\\w/]+)\\.js$': '$1' },
       transform: {
         '\\.ts$': [
           'babel-jest',
