@@ -10,7 +10,7 @@ import { runCli } from './testing/process';
 const { prepared, serve } = foldersForEachTest();
 
 test('metrics have a loopback port of their own, and name routes but nobody', async () => {
-  const market = await serve(await prepared(), { env: { METRICS_PORT: '0' } });
+  const market = await serve(prepared(), { env: { METRICS_PORT: '0' } });
   const [, url] = /Metrics: (http:\/\/127\.0\.0\.1:\d+)/.exec(market.output())!;
   const ana = await signUp(market, 'Ana');
   const ad = await ana.publish();
@@ -23,14 +23,18 @@ test('metrics have a loopback port of their own, and name routes but nobody', as
   });
   for (const status of [200, 404])
     expect(text).toContain(`http_request_duration_seconds_count{method="GET",route="/ads/:id",status="${status}"} 1`);
-  for (const line of [/^database_up 1$/m, /^search_index_lag_seconds \d/m, /^process_resident_memory_bytes \d/m])
+  for (const line of [
+    /^database_up 1$/m,
+    /^search_index_lag_seconds\{index="ads"\} \d/m,
+    /^process_resident_memory_bytes \d/m,
+  ])
     expect(text).toMatch(line);
   expect(text).not.toMatch(new RegExp(`ana@|lat=|/ads/999|${ana.token}`));
   expect(await market.stop()).toBe(0);
 });
 
 test('they are off unless asked for, and a port that cannot be had stops start-up', async () => {
-  const folder = await prepared();
+  const folder = prepared();
   expect((await serve(folder)).output()).not.toContain('Metrics');
   const taken = net.createServer().listen(0, '127.0.0.1');
   await once(taken, 'listening');
@@ -45,8 +49,8 @@ test('they are off unless asked for, and a port that cannot be had stops start-u
 
 test('a scrape gives each lane’s backlog, and still answers when the database fails and the index hangs', async () => {
   const market = await startInMemory();
-  let lagMs = Promise.resolve(1_500);
-  const metrics = new Metrics(market.context, () => lagMs);
+  let lags = Promise.resolve([{ index: 'ads', changes: 3, seconds: 1.5 }]);
+  const metrics = new Metrics(market.context, () => lags);
   for (const email of ['ana@example.com', 'ben@example.com']) {
     await market.visitor.ok('POST', '/auth/code', { email });
     market.wait(2_000);
@@ -58,11 +62,12 @@ test('a scrape gives each lane’s backlog, and still answers when the database 
       'jobs_due{lane="codes"} 2',
       'jobs_oldest_due_seconds{lane="codes"} 4',
       'jobs_queued{lane="mail"} 0',
-      'search_index_lag_seconds 1.5',
+      'search_index_lag_seconds{index="ads"} 1.5',
+      'search_index_lag_changes{index="ads"} 3',
     ]),
   );
 
-  lagMs = new Promise(() => {});
+  lags = new Promise(() => {});
   const inOutage = await metrics.scrape();
   expect(inOutage).toMatch(/^database_up 0$/m);
   expect(inOutage).not.toMatch(/^(jobs_|search_index_lag)/m);

@@ -1,4 +1,5 @@
 import type { Context } from './context';
+import type { SearchEngine } from './features/search/engine';
 import { type MetricsSettings, serveMetrics } from './infra/metrics/listener';
 import { Metrics } from './infra/metrics/Metrics';
 import { print } from './infra/text/terminal';
@@ -9,8 +10,12 @@ export interface Monitoring {
   close: () => Promise<unknown>;
 }
 
-export async function startMonitoring(context: Context, settings: MetricsSettings): Promise<Monitoring> {
-  const metrics = new Metrics(context, async () => 0);
+export async function startMonitoring(
+  context: Context,
+  search: SearchEngine,
+  settings: MetricsSettings,
+): Promise<Monitoring> {
+  const metrics = new Metrics(context, () => search.lag());
   const listener = await serveMetrics(metrics, settings);
   print(`Metrics: ${addressOf(listener)}/metrics`);
   return { metrics, close: listener.close };

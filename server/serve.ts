@@ -5,6 +5,7 @@ import { buildApp } from './app';
 import type { Context } from './context';
 import { SAMPLE_MODERATOR } from './demo/sampleModerator';
 import { legalNotes } from './features/pages/legal/pages';
+import { engineFor } from './features/search/engineFor';
 import { codeOf, UserError } from './infra/errors';
 import { createLogger } from './infra/http/logs';
 import { Worker } from './infra/jobs/Worker';
@@ -38,9 +39,10 @@ export async function serve(settings: Settings): Promise<void> {
   };
   let monitoring: Monitoring | undefined;
   try {
+    const searchEngine = await engineFor(context);
     if (settings.metrics)
-      monitoring = await (await import('./monitoring.js')).startMonitoring(context, settings.metrics);
-    const app = await buildApp(context, { webRoot: WEB_ROOT, logger, metrics: monitoring?.metrics });
+      monitoring = await (await import('./monitoring.js')).startMonitoring(context, searchEngine, settings.metrics);
+    const app = await buildApp(context, { webRoot: WEB_ROOT, logger, searchEngine, metrics: monitoring?.metrics });
     await app.listen({ host: settings.host, port: settings.port }).catch((error: unknown) => {
       throw codeOf(error) === 'EADDRINUSE'
         ? new UserError(`Port ${settings.port} is in use. Set PORT to another one`)

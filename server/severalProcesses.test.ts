@@ -20,7 +20,7 @@ const mailTo = name => mailgun.taken.filter(mail => mail.to === `${name}@example
 
 let folder, servers, market, ana, ben;
 beforeEach(async () => {
-  folder = await prepared();
+  folder = prepared();
   servers = await Promise.all([0, 1].map(() => serve(folder, { env: mailgun.env })));
   market = {
     ...servers[0],

@@ -31,11 +31,11 @@ export class Metrics {
     registers: [this.own],
   });
   private readonly backlogs = bounded(() => readBacklogs(this.context));
-  private readonly indexLagMs = bounded(() => this.readIndexLagMs());
+  private readonly lags = bounded(() => this.readLags());
 
   constructor(
     private readonly context: Context,
-    private readonly readIndexLagMs: () => Promise<number>,
+    private readonly readLags: () => Promise<{ index: string; changes: number; seconds: number }[]>,
   ) {
     collectDefaultMetrics({ register: this.own });
   }
@@ -46,7 +46,7 @@ export class Metrics {
 
   /** What cannot be read now is left out, since an old value or a zero would look healthy. */
   async scrape(): Promise<string> {
-    const [backlogs, lagMs] = await Promise.all([this.backlogs(), this.indexLagMs()]);
+    const [backlogs, lags] = await Promise.all([this.backlogs(), this.lags()]);
     const read = new Registry();
     const gauge = (name: string, help: string, labelNames: string[] = []): Gauge =>
       new Gauge({ name, help, labelNames, registers: [read] });
@@ -60,8 +60,12 @@ export class Metrics {
       queued.set({ lane }, backlog.queued);
       oldest.set({ lane }, backlog.longestWaitMs / 1000);
     }
-    if (lagMs !== null)
-      gauge('search_index_lag_seconds', 'How far the search index is behind the database').set(lagMs / 1000);
+    const lagSeconds = gauge('search_index_lag_seconds', 'For how long an index has been behind', ['index']);
+    const lagChanges = gauge('search_index_lag_changes', 'The writes that an index has not taken in', ['index']);
+    for (const { index, changes, seconds } of lags ?? []) {
+      lagSeconds.set({ index }, seconds);
+      lagChanges.set({ index }, changes);
+    }
     return Registry.merge([this.own, read]).metrics();
   }
 }
