@@ -24,7 +24,7 @@ const phone = platform => ({
 // `npm run test:services` sets this. Its run leaves out what `npm test` has covered and no service can change.
 const { TEST_SERVICES } = process.env;
 const KILLS_SERVICES = ['<rootDir>/server/outages.test.ts'];
-const EMBEDDED_ONLY = ['<rootDir>/server/upgrade'];
+const EMBEDDED_ONLY = ['<rootDir>/server/upgrade', '<rootDir>/server/commands/backup.test.ts'];
 const LEFT_OUT = { all: EMBEDDED_ONLY, 'no-kills': [...EMBEDDED_ONLY, ...KILLS_SERVICES] };
 
 module.exports = {

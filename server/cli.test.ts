@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { Caller, photoForm, signUp } from './testing/client';
+import { indexed } from './testing/dataFolder';
 import { startFakeService } from './testing/fakeService';
 import { eventually, jpeg, picture, writeInto } from './testing/fixtures';
 import { foldersForEachTest } from './testing/folders';
@@ -75,7 +76,9 @@ test('a refused import changes nothing; hide and imports reach a running server 
   expect((await runCli(folder, ['import', 'games', '--igdb'], { env })).output).toMatch(/1 games read[^]*1 added/);
   igdb.close();
 
+  await indexed(folder);
   const ad = await (await signUp(market, 'Ana')).publish({ title: 'moon farmer' });
+  await indexed(folder);
   expect(await market.visitor.search('q=moon')).toHaveLength(1);
   await mustRun(folder, 'hide', ad.id);
   expect(await market.visitor.search('q=moon')).toEqual([]);

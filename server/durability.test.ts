@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { photoForm } from './testing/client';
-import { jobsDone, makeJobsDue, photoMismatches, savedMails } from './testing/dataFolder';
+import { indexed, jobsDone, makeJobsDue, photoMismatches, savedMails } from './testing/dataFolder';
 import { eventually, jpeg, writeInto } from './testing/fixtures';
 import { foldersForEachTest, testOfEmbedded } from './testing/folders';
 import { holdPost } from './testing/heldRequest';
@@ -88,7 +88,8 @@ test('an import runs beside a busy server', async () => {
   isBusy = false;
   await trading;
   await expectWhole(folder, market, buyer, acknowledged);
-  await eventually(async () => (await market.visitor.game('Imported 19999'))?.title === 'Imported 19999');
+  await indexed(folder);
+  expect((await market.visitor.game('Imported 19999')).title).toBe('Imported 19999');
 });
 
 test('SIGTERM lets an open request finish', async () => {

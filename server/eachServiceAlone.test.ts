@@ -3,7 +3,7 @@ import path from 'node:path';
 import { photosFolder } from './dataFolder';
 import { DATABASE_FILE } from './infra/db/open';
 import { signUp } from './testing/client';
-import { eventually } from './testing/fixtures';
+import { indexed } from './testing/dataFolder';
 import { foldersForEachTest } from './testing/folders';
 import { giveRoom } from './testing/rooms';
 import { ON_OPENSEARCH, ON_POSTGRES, ON_S3, takeRoom } from './testing/services';
@@ -24,12 +24,12 @@ const named = Object.entries({ DATABASE: ON_POSTGRES, BONSAI: ON_OPENSEARCH, S3:
     const first = await serve(folder);
     const ana = await signUp(first, 'Ana', { country: 'DE', town: 'Berlin' });
     const photo = await uploadPhoto(ana);
-    await eventually(async () => (await ana.call('GET', '/games/search?q=zelda')).body.items?.length);
     const ad = await ana.publish({ photos: [photo.id] });
     expect(await first.stop()).toBe(0);
 
     const market = await serve(folder);
-    expect(await eventually(async () => (await market.visitor.search('q=zelda'))[0])).toMatchObject({ id: ad.id });
+    await indexed(folder);
+    expect(await market.visitor.search('q=zelda')).toMatchObject([{ id: ad.id }]);
     expect((await market.visitor.call('GET', photo.url)).status).toBe(200);
     expect(await on(market, ana).get('/me')).toMatchObject({ displayName: 'Ana' });
     expect(fs.existsSync(path.join(folder, DATABASE_FILE))).toBe(service !== 'DATABASE');

@@ -7,8 +7,9 @@ import { signUp } from './testing/client';
 import { inDatabase, jobsDone, savedMails } from './testing/dataFolder';
 import { mailgunForEachTest } from './testing/fakeMailgun';
 import { eventually, scratchFolder } from './testing/fixtures';
+import { removeFolder } from './testing/folders';
 import { preparedFolder, runCli, startServer } from './testing/process';
-import { giveRoom, removeFolder, settingsFor } from './testing/rooms';
+import { giveRoom, settingsFor } from './testing/rooms';
 import { takeRoom } from './testing/services';
 import { expectOneMailForEachOffer, expectWhole, on, trade } from './testing/trading';
 
@@ -32,7 +33,7 @@ afterEach(async () => {
   isTrading = false;
   await Promise.all(servers.splice(0).map(server => server.stop('SIGKILL')));
 });
-afterAll(() => Promise.all([stopAll(services), removeFolder(folder)]));
+afterAll(() => removeFolder(folder).finally(() => stopAll(services)));
 
 async function serve(env = {}) {
   const server = await startServer(folder, { env });
@@ -114,7 +115,7 @@ async function expectSearchToAgree(market) {
   );
   const scanned = ads.map(ad => ad.id);
   let found;
-  await eventually(async () => `${(found = await everyCard(market, 'sort=price_asc'))}` === `${scanned}`).finally(() =>
+  await eventually(async () => `${(found = await everyCard(market, 'sort=cheapest'))}` === `${scanned}`).finally(() =>
     expect(found).toEqual(scanned),
   );
 }

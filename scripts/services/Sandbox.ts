@@ -1,4 +1,4 @@
-import { type ChildProcess, execFileSync, spawn, type SpawnOptions } from 'node:child_process';
+import { type ChildProcess, execFileSync, spawn, type SpawnOptions, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
 import path from 'node:path';
@@ -21,12 +21,12 @@ export interface Command {
   env?: Record<string, string>;
 }
 
-function childrenOf(pid: number): number[] {
+function childrenOf(pid: number): string[] {
   const listed = `/proc/${pid}/task/${pid}/children`;
   const pids = fs.existsSync(listed)
     ? fs.readFileSync(listed, 'utf8')
     : execFileSync('sh', ['-c', `pgrep -P ${pid} || true`], { encoding: 'utf8' });
-  return pids.match(/\d+/g)?.map(Number) ?? [];
+  return pids.match(/\d+/g) ?? [];
 }
 
 /** A scratch folder with one program at a time running in it. Neither outlives this process. */
@@ -86,7 +86,8 @@ export class Sandbox {
     const exited = once(child, 'exit');
     // Frozen, it neither starts another nor notices that one has died.
     child.kill('SIGSTOP');
-    for (const pid of childrenOf(child.pid)) process.kill(pid, 'SIGKILL');
+    // Through the shell's kill, which bears a child that ended just before the freeze.
+    spawnSync('sh', ['-c', 'kill -KILL "$@"', 'sh', ...childrenOf(child.pid)]);
     child.kill('SIGKILL');
     await exited;
   }

@@ -1,5 +1,5 @@
 import { signUp } from '../testing/client';
-import { column } from '../testing/dataFolder';
+import { column, indexed } from '../testing/dataFolder';
 import { listAnyway } from '../testing/entries';
 import { eventually, writeInto } from '../testing/fixtures';
 import { foldersForEachTest, testOfEmbedded } from '../testing/folders';
@@ -14,6 +14,7 @@ test('the operator finds the ids and merges while the server runs', async () => 
   const folder = prepared();
   const market = await serve(folder);
   await importCsv(folder, 'Moon Farmer,switch,2019\nLuna Farm,ps4,2019');
+  await indexed(folder);
   const ana = await signUp(market, 'Ana');
   const ad = await listAnyway(ana, 'Mun Farmr', 'saturn');
   await ana.ok('POST', '/games/requests', { title: 'Sun Miner' });
@@ -31,6 +32,7 @@ test('the operator finds the ids and merges while the server runs', async () => 
   await expectRefusal('moon', kept, 'whole number');
 
   expect(await mustRun(folder, 'merge', ad.gameId, kept)).toContain(`merged into game ${kept}, Moon Farmer`);
+  await indexed(folder);
   expect(await market.visitor.search('q=moon farmer')).toMatchObject([{ id: ad.id, gameId: kept }]);
   await eventually(() => market.output().includes('Mail to ana@example.com: A game you asked for'));
   expect(await mustRun(folder, 'requests')).not.toContain('Farm');

@@ -13,6 +13,7 @@ import { dialectFor } from '../infra/db/sqlite/dialect';
 import { savedMailFolder } from '../infra/mail/savedMail';
 import { eventually } from './fixtures';
 import { settingsFor } from './rooms';
+import { untilIndexed } from './searchIndexes';
 import { filesIn } from './stored';
 
 export function connectTo(folder: string, options?: SQLite.Options): SQLite.Database {
@@ -60,6 +61,12 @@ export function jobsDone(folder: string): Promise<boolean> {
       .where('name', '!=', eraseFragments.name);
     return eventually(async () => !(await waiting.executeTakeFirst()));
   });
+}
+
+/** Waits until a running server's search knows of every write. Only OpenSearch is ever behind. */
+export async function indexed(folder: string): Promise<void> {
+  const { BONSAI_URL } = await settingsFor(folder);
+  if (BONSAI_URL) await inDatabase(folder, db => untilIndexed(db, BONSAI_URL));
 }
 
 export function filesOfPhoto(folder: string, id: string): string[] {

@@ -1,7 +1,11 @@
 import fs from 'node:fs';
+import path from 'node:path';
+import { DATABASE_FILE } from '../infra/db/open';
+import { inDatabase, indexed } from './dataFolder';
 import { scratchFolder } from './fixtures';
 import { preparedFolder, type ServerProcess, startServer } from './process';
-import { giveRoom, giveRoomIfEmpty, removeFolder } from './rooms';
+import { giveRoom, giveRoomIfEmpty, leaveRoom, settingsFor } from './rooms';
+import { removeIndexes } from './searchIndexes';
 import { ON_OPENSEARCH, ON_POSTGRES, ON_S3, type Room, takeRoom } from './services';
 
 interface Folders {
@@ -21,10 +25,26 @@ export function folderWithRoom(): string {
   return folder;
 }
 
+/** With all that it has in the services. Its servers must have stopped. */
+export async function removeFolder(folder: string): Promise<void> {
+  const { BONSAI_URL, DATABASE_URL } = await settingsFor(folder);
+  try {
+    if (BONSAI_URL && (DATABASE_URL || fs.existsSync(path.join(folder, DATABASE_FILE))))
+      await inDatabase(folder, async db => {
+        if ((await db.introspection.getTables()).some(({ name }) => name === 'facts'))
+          await removeIndexes(db, BONSAI_URL);
+      });
+  } finally {
+    fs.rmSync(folder, { recursive: true });
+    await leaveRoom(folder);
+  }
+}
+
 /** Data folders and server processes for a Jest file, all gone after each test. They use services unless `embedded`. */
 export function foldersForEachTest({ embedded = false } = {}): Folders {
   const folders: string[] = [];
   const servers: ServerProcess[] = [];
+  const firstIndexes = new Map<string, Promise<void>>();
   let template: string;
   let templateRoom: Room | undefined;
   beforeAll(async () => {
@@ -51,9 +71,14 @@ export function foldersForEachTest({ embedded = false } = {}): Folders {
       if (!embedded) giveRoom(folder, () => takeRoom(templateRoom));
       return folder;
     },
-    async serve(...options) {
-      const server = await startServer(...options);
+    async serve(folder, options) {
+      const server = await startServer(folder, options);
       servers.push(server);
+      // A new marketplace's search gives 503 until its indexes are built.
+      if (!options?.demo && !options?.env?.BONSAI_URL) {
+        if (!firstIndexes.has(folder)) firstIndexes.set(folder, indexed(folder));
+        await firstIndexes.get(folder);
+      }
       return server;
     },
   };

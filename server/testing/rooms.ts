@@ -24,9 +24,8 @@ export async function settingsFor(folder: string): Promise<Record<string, string
   return (await rooms.get(folder))?.env ?? {};
 }
 
-export async function removeFolder(folder: string): Promise<void> {
+export async function leaveRoom(folder: string): Promise<void> {
   const room = rooms.get(folder);
   for (const map of [ways, rooms]) map.delete(folder);
-  fs.rmSync(folder, { recursive: true });
   await (await room)?.clear();
 }

@@ -1,10 +1,9 @@
 // What people type and import, against the built-in towns and their populations.
 import { signUp } from '../../testing/client';
 import { writeInto } from '../../testing/fixtures';
-import { folderWithRoom } from '../../testing/folders';
+import { folderWithRoom, removeFolder } from '../../testing/folders';
 import { AWKWARD_POSTCODES } from '../../testing/postcodeFiles';
 import { mustRun, startServer } from '../../testing/process';
-import { removeFolder } from '../../testing/rooms';
 
 const folder = folderWithRoom();
 let market, ana, report;

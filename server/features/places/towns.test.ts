@@ -1,7 +1,6 @@
 import { signUp } from '../../testing/client';
-import { folderWithRoom } from '../../testing/folders';
+import { folderWithRoom, removeFolder } from '../../testing/folders';
 import { startServer } from '../../testing/process';
-import { removeFolder } from '../../testing/rooms';
 import { OTHER_NAMES } from './otherNames';
 
 const folder = folderWithRoom();

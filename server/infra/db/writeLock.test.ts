@@ -1,4 +1,4 @@
-import { inDatabase } from '../../testing/dataFolder';
+import { inDatabase, indexed } from '../../testing/dataFolder';
 import { foldersForEachTest } from '../../testing/folders';
 import { holdPost } from '../../testing/heldRequest';
 import { openShop } from '../../testing/trading';
@@ -9,6 +9,7 @@ test('while another process holds the write lock, reads are answered and a write
   const folder = prepared();
   const { market, seller } = await openShop(await serve(folder));
   const ad = await seller.publish();
+  await indexed(folder);
   const publishing = await holdPost(seller, '/ads', await seller.adBody({ title: 'Hades' }));
   const events: string[] = [];
   const published = publishing.answer.then(({ status }) => events.push(`publish ${status}`));
@@ -29,5 +30,6 @@ test('while another process holds the write lock, reads are answered and a write
 
   await published;
   expect(events).toEqual(['lock released', 'publish 201']);
+  await indexed(folder);
   expect(await market.visitor.search('q=hades')).toHaveLength(1);
 });
