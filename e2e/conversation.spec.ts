@@ -153,10 +153,10 @@ test('a reader who scrolled back is not moved, and misses nothing of a flood', a
   await expect(async () => {
     await log(page).press('Home');
     await expect(text(page, 'Note 1')).toBeInViewport({ timeout: 1_000 });
+    // Home scrolls smoothly, and earlier messages come meanwhile. The place is measured once it is at the very top.
+    expect(await log(page).evaluate(list => list.scrollHeight + list.scrollTop - list.clientHeight)).toBe(0);
   }).toPass();
   await expect(page.getByText('Never pay in advance')).toBeInViewport({ ratio: 1 });
-  // Home scrolls smoothly, so the place is measured once it has arrived.
-  await expect.poll(() => log(page).evaluate(list => list.scrollHeight + list.scrollTop - list.clientHeight)).toBe(0);
   const place = await text(page, 'Note 1').boundingBox();
 
   await page.context().setOffline(true);

@@ -1,3 +1,4 @@
+import omit from 'lodash/omit';
 import fc from 'fast-check';
 import { DAY, HOUR, MINUTE } from '../../../src/utils/rules/time';
 import { seedAds } from '../../demo/seed';
@@ -42,12 +43,12 @@ async function newMail() {
 /** Copies of an ad, in greater numbers than a member may publish in an hour. */
 async function copy(ad, count) {
   const { db } = market.context;
-  const model = await findAd(market.context, Number(ad.id));
+  const model = omit(await findAd(market.context, Number(ad.id)), 'id');
   const first = await nextRevision(db, 'ads');
   await insertAll(
     db,
     'ads',
-    Array.from({ length: count }, (_, index) => ({ ...model, id: null, revision: first + index })),
+    Array.from({ length: count }, (_, index) => ({ ...model, revision: first + index })),
   );
 }
 

@@ -1,8 +1,8 @@
 import net from 'node:net';
 import { text } from 'node:stream/consumers';
-import { sql } from 'kysely';
 import { MINUTE } from '../../../src/utils/rules/time';
 import { ROWS_PER_STEP } from '../../infra/jobs/steps';
+import { breakWrites } from '../../testing/brokenWrites';
 import { signUp, signUpMany } from '../../testing/client';
 import { marketForEachTest } from '../../testing/eachTest';
 
@@ -44,13 +44,11 @@ test('selling declines every offer and tells each buyer once, answering others b
 });
 
 test('after a change of condition, an old offer cannot be accepted before its turn, and a new one stays', async () => {
-  const { db } = market.context;
   const last = buyers.at(-1);
   const [old] = await last.offers('sent');
-  await sql`create trigger broken before update on offers when old.id = ${sql.lit(Number(old.id))}
-    begin select raise(abort, 'broken'); end`.execute(db);
+  const mend = await breakWrites(market.context, 'update', 'offers', `old.id = ${old.id}`);
   await seller.ok('PUT', `/ads/${ad.id}`, await seller.adBody({ condition: 'like_new' }));
-  await sql`drop trigger broken`.execute(db);
+  await mend();
 
   expect(await last.offers('sent')).toMatchObject([{ status: 'pending' }]);
   expect(await seller.call('POST', `/offers/${old.id}/accept`)).toMatchObject({

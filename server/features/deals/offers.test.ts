@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import { DAY } from '../../../src/utils/rules/time';
+import { breakWrites } from '../../testing/brokenWrites';
 import { signUp } from '../../testing/client';
 import { marketForEachTest } from '../../testing/eachTest';
 
@@ -138,9 +138,7 @@ test('each offer and answer sends the other side one mail with a link, at the si
 });
 
 test('an offer whose mail cannot be queued is not stored either', async () => {
-  await sql`create trigger broken before insert on jobs begin select raise(abort, 'broken'); end`.execute(
-    market.context.db,
-  );
+  await breakWrites(market.context, 'insert', 'jobs');
   expect((await ben.tryOffer(ad)).status).toBe(500);
   expect(await ben.offers('sent')).toEqual([]);
 });

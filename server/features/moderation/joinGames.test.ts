@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { sql } from 'kysely';
 import { MINUTE } from '../../../src/utils/rules/time';
+import { breakWrites } from '../../testing/brokenWrites';
 import { signUp } from '../../testing/client';
 import { marketForEachTest } from '../../testing/eachTest';
 import { adFor, listAnyway, storeGame, swapOf } from '../../testing/entries';
@@ -129,10 +129,10 @@ test('a job finishes a join that failed midway, even if its target has been join
   const ads = [];
   while (ads.length <= ADS_PER_STEP) ads.push(await ana.ok('POST', '/ads', adFor(old)));
   await ben.offer(ads[0]);
-  await sql`create trigger broken before update on offers begin select raise(abort, 'broken'); end`.execute(db);
+  const mend = await breakWrites(market.context, 'update', 'offers');
   await join(old, kept);
   await join(kept, other);
-  await sql`drop trigger broken`.execute(db);
+  await mend();
   expect(await ben.offers('sent')).toMatchObject([{ ad: { title: 'Mondbauer' } }]);
 
   market.wait(MINUTE);

@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
 import { MINUTE } from '../../../src/utils/rules/time';
 import { ROWS_PER_STEP } from '../../infra/jobs/steps';
+import { breakWrites } from '../../testing/brokenWrites';
 import { signUp } from '../../testing/client';
 import { marketForEachTest } from '../../testing/eachTest';
 import { jpeg } from '../../testing/fixtures';
@@ -68,11 +68,10 @@ describe('an account too large for one step', () => {
   });
 
   test('is finished by a job if a later step fails', async () => {
-    const { db } = market.context;
-    await sql`create trigger broken before update on offers begin select raise(abort, 'broken'); end`.execute(db);
+    const mend = await breakWrites(market.context, 'update', 'offers');
     await zora.ok('DELETE', '/me');
     expect(await everythingStored(market.context)).toMatch(/zorabel/i);
-    await sql`drop trigger broken`.execute(db);
+    await mend();
     market.wait(MINUTE);
     await market.runJobs('chores');
     await expectErased();

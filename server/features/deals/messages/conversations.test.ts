@@ -1,7 +1,7 @@
-import { sql } from 'kysely';
 import { LIMITS } from '../../../../src/utils/rules/limits';
 import { PAGE_SIZE } from '../../../../src/utils/rules/paging';
 import { HOUR } from '../../../../src/utils/rules/time';
+import { breakAllWrites } from '../../../testing/brokenWrites';
 import { signUp, ZELDA } from '../../../testing/client';
 import { marketForEachTest } from '../../../testing/eachTest';
 import { allPages, ask, read, write } from '../../../testing/messages';
@@ -199,7 +199,7 @@ test.each([
 test('a poll with nothing unread writes nothing', async () => {
   const { conversationId: id } = await ask(ben, ad);
   await read(ana, id);
-  await sql`pragma query_only = on`.execute(market.context.db);
+  await breakAllWrites(market.context);
   for (const member of [ana, ben]) expect(await read(member, id)).toHaveLength(1);
 });
 
