@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { Command, InvalidArgumentError } from 'commander';
 import { version } from '../package.json';
-import { codeOf, storageFailure, UserError } from './infra/errors';
+import { codeOf, Outage, storageFailure, UserError } from './infra/errors';
 import { printError } from './infra/text/terminal';
 import { readSettings, type Settings } from './settings';
 
@@ -113,5 +113,6 @@ program
 program.parseAsync().catch((error: Error) => {
   const isExplained = error instanceof UserError || codeOf(error) !== '';
   printError(storageFailure(error)?.message ?? (isExplained ? error.message : String(error.stack)));
+  if (error instanceof Outage) printError(error.detail);
   process.exitCode = 1;
 });

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import type { Context } from './context';
 import { photosFolder } from './dataFolder';
 import { photoKey } from './features/photos/files';
@@ -59,7 +60,9 @@ export async function checkPhotoStore(context: Context): Promise<void> {
 /** The newest are the ones that an earlier or unfinished copy lacks. So are the last in a copy's order. */
 async function findNewestPhotos({ db, settings, photoStore }: Context): Promise<boolean[]> {
   const copy = await readFact<Copy>(db, 'photosCopied');
-  const since = copy?.place === photoPlace(settings) ? copy.at : 0;
+  // A copy onto another machine’s disk says nothing about this one.
+  const isHere = settings.s3 !== null || existsSync(photosFolder(settings.dataDir));
+  const since = isHere && copy?.place === photoPlace(settings) ? copy.at : 0;
   const photos = db.selectFrom('photos').select('id').where('createdAt', '>=', since).limit(PHOTOS_LOOKED_FOR);
   const rows = await Promise.all((['createdAt', 'id'] as const).map(by => photos.orderBy(by, 'desc').execute()));
   return Promise.all(rows.flat().map(async ({ id }) => (await photoStore.get(photoKey(id, 'thumbnail'))) !== null));

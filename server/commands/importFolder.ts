@@ -92,7 +92,12 @@ async function noteArrival(target: Db, settings: Settings, trade: string | null)
   await writeFact(target, 'importedTrade', trade);
 }
 
-function report({ rows, tables, adapted }: CopiedRows, photos: CopiedPhotos, source: string, settings: Settings): string {
+function report(
+  { rows, tables, adapted }: CopiedRows,
+  photos: CopiedPhotos,
+  source: string,
+  settings: Settings,
+): string {
   return [
     `Copied and counted ${count(rows)} rows in ${tables} tables`,
     adapted > 0 && `Values changed to fit PostgreSQL, such as text with U+0000: ${count(adapted)}`,

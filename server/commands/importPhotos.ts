@@ -16,7 +16,8 @@ export function importPhotos(settings: Settings, folder: string): Promise<void> 
     true,
     async ({ db, photoStore, now }) => {
       // Only now, since the upgrade of a folder from 0.1.0 makes it.
-      if (!existsSync(source)) throw new UserError(`${source} does not exist. Give the data folder that has the photos`);
+      if (!existsSync(source))
+        throw new UserError(`${source} does not exist. Give the data folder that has the photos`);
       const startedAt = now();
       const copied = await copyPhotos(db, diskStore(source), photoStore);
       await notePhotosCopied(db, settings, startedAt);

@@ -94,6 +94,8 @@ async function copySequences(from: Db, to: Db, tables: TableMetadata[]): Promise
     const serial = columns.find(column => column.isAutoIncrementing);
     const next = (rows.find(row => row.name === name)?.seq ?? 0) + 1;
     if (serial)
-      await sql`select setval(pg_get_serial_sequence(quote_ident(${name}), ${serial.name}), ${next}, false)`.execute(to);
+      await sql`select setval(pg_get_serial_sequence(quote_ident(${name}), ${serial.name}), ${next}, false)`.execute(
+        to,
+      );
   }
 }

@@ -1,25 +1,15 @@
 // A new table or column fails here until it is exported and erased, or this file says why it is not.
 import { sql } from 'kysely';
-import { AD_LIFETIME } from '../../../src/utils/rules/adStates';
 import { OBJECTION_DAYS, SUSPENSION_KEPT_DAYS } from '../../../src/utils/rules/moderationTerms';
-import { DAY, HOUR } from '../../../src/utils/rules/time';
-import { signUp } from '../../testing/client';
-import { agreeDeal, completeDeal, rate } from '../../testing/deals';
+import { DAY } from '../../../src/utils/rules/time';
+import { busyMember, CONTACT, EMAIL, MARK } from '../../testing/busyMember';
 import { marketForEachTest } from '../../testing/eachTest';
 import { memberColumns } from '../../testing/memberColumns';
-import { ask, write } from '../../testing/messages';
-import { signUpModerator } from '../../testing/moderators';
 import { everythingStored } from '../../testing/stored';
-import { publishWithPhotos, uploadPhoto } from '../../testing/trading';
 import { digest } from '../members/sessions';
 import { mailboxHash } from '../reports/mailbox';
 
 const market = marketForEachTest();
-
-/** In the member's name, addresses and all that they type. */
-const MARK = 'zora';
-const EMAIL = `${MARK}@example.com`;
-const CONTACT = `${MARK}.contact@example.com`;
 
 const NOT_ABOUT_MEMBERS = ['facts', 'places', 'games', 'gameNames', 'heldPhotos', 'jobs'];
 /** Keyed hashes that last two hours at most, as the privacy text says. */
@@ -90,64 +80,6 @@ const WITHHELD_COLUMNS = {
   ],
 };
 
-async function decide(moderator, adId, action) {
-  const { items } = await moderator.get('/moderation/reports');
-  const { id } = items.find(item => item.adId === adId);
-  await moderator.ok('POST', `/moderation/reports/${id}/${action}`, { reason: 'Against the terms' });
-}
-
-/** A member who has done, and undergone, everything that leaves a row. */
-async function busyMember() {
-  const zora = await signUpModerator(market, 'Zora');
-  const [ben, cleo, mo] = [
-    await signUp(market, 'Ben'),
-    await signUp(market, 'Cleo'),
-    await signUpModerator(market, 'Morgan'),
-  ];
-  await zora.ok('PATCH', '/me', { contactEmail: CONTACT, emailAlerts: true });
-
-  // The second ad is about to expire too, so the notice of the first stays open.
-  await zora.publish();
-  market.wait(2 * HOUR);
-  await zora.publish();
-  market.wait(AD_LIFETIME - HOUR);
-  await market.runJobs('chores');
-
-  await zora.ok('POST', '/games/requests', { title: `${MARK} quest` });
-  await zora.ok('POST', '/me/wishlist', { gameId: (await zora.adBody()).gameId, maxPrice: 30 });
-  const bens = await ben.publish();
-  await market.runJobs('chores');
-  await market.runJobs('alerts');
-  await uploadPhoto(zora);
-  const sale = await completeDeal(zora, ben, { description: `${MARK} sells`, edition: `${MARK} edition` });
-  await rate(zora, sale, true, `${MARK} rates`);
-  await rate(ben, sale, true, `Thanks, ${MARK}`);
-  await agreeDeal(ben, zora);
-  await zora.offer(bens, { message: `${MARK} offers` });
-  await write(ben, (await ask(zora, bens, `${MARK} asks`)).conversationId);
-
-  const reported = await publishWithPhotos(zora, 1);
-  await write(zora, (await ask(ben, reported)).conversationId, `${MARK} answers`);
-  await cleo.ok('POST', '/reports', { adId: reported.id, reason: 'fake', note: 'Cleo’s note' });
-  await decide(mo, reported.id, 'hide');
-  const [first, second] = [await ben.publish({ price: 31 }), await ben.publish({ price: 32 })];
-  await zora.ok('POST', '/reports', { adId: first.id, reason: 'fake', note: `${MARK} reports` });
-  await market.visitor.ok('POST', '/reports', { adId: second.id, reason: 'other', email: EMAIL });
-  for (const ad of [first, second]) await decide(mo, ad.id, 'dismiss');
-  await zora.ok('POST', `/moderation/ads/${(await ben.publish({ price: 33 })).id}/hide`, { reason: 'Not a game' });
-  await zora.ok('PUT', `/me/blocks/${ben.user.id}`);
-  await cleo.publish();
-  await cleo.ok('PUT', `/me/blocks/${zora.user.id}`);
-
-  await market.visitor.ok('POST', '/auth/code', { email: EMAIL });
-  await market.visitor.call('POST', '/auth/verify', { email: EMAIL, code: '000000' });
-  // A moderator cannot be suspended.
-  const role = market.context.db.updateTable('users').where('email', '=', EMAIL);
-  await role.set({ isModerator: 0 }).execute();
-  await mo.ok('POST', `/moderation/members/${zora.user.id}/suspend`, { reason: 'Repeated scams' });
-  return zora;
-}
-
 async function rowsOf(member, link: string): Promise<Record<string, unknown>[]> {
   const [table, column] = link.split('.');
   const values = column.endsWith('Id') ? [Number(member.user.id)] : [EMAIL, CONTACT, digest(EMAIL), mailboxHash(EMAIL)];
@@ -166,7 +98,11 @@ test('every table, and every column that refers to a member, has a stated treatm
   // A real server drops it before it first listens.
   await db.schema.dropTable('unmovedPhotos').ifExists().execute();
   expect((await memberColumns(db)).sort()).toEqual(Object.keys(TREATMENTS).sort());
-  const stated = new Set([...NOT_ABOUT_MEMBERS, ...SHORT_LIVED, ...Object.keys(TREATMENTS).map(link => link.split('.')[0])]);
+  const stated = new Set([
+    ...NOT_ABOUT_MEMBERS,
+    ...SHORT_LIVED,
+    ...Object.keys(TREATMENTS).map(link => link.split('.')[0]),
+  ]);
   expect((await db.introspection.getTables()).map(table => table.name).sort()).toEqual([...stated].sort());
 });
 
@@ -180,7 +116,7 @@ test('a new foreign key to members is found, whatever it is called', async () =>
 });
 
 test('the export has every row and column about the member, even while they are suspended', async () => {
-  const zora = await busyMember();
+  const zora = await busyMember(market);
   expect(await linksWithRows(zora)).toEqual(Object.keys(TREATMENTS));
   const exported = await zora.get('/me/export');
   const excused = [...Object.keys(TREATMENTS), ...Object.values(WITHHELD_COLUMNS).flat()];
@@ -203,7 +139,7 @@ test('the export has every row and column about the member, even while they are 
 });
 
 test('the export has no secret, no other address, and no reporter, blocker or moderator', async () => {
-  const zora = await busyMember();
+  const zora = await busyMember(market);
   const text = JSON.stringify(await zora.get('/me/export'));
   expect(new Set(text.match(/[\w.]+@[\w.]+/g))).toEqual(new Set([EMAIL, CONTACT]));
   expect(text).not.toMatch(/Cleo|Morgan|moderatorId|reporterId|blockerId/);
@@ -218,7 +154,7 @@ test('the export has no secret, no other address, and no reporter, blocker or mo
 });
 
 test('deletion leaves only what is stated, and in time none of the member’s words', async () => {
-  const zora = await busyMember();
+  const zora = await busyMember(market);
   await zora.ok('DELETE', '/me');
   expect(await linksWithRows(zora)).toEqual(Object.keys(TREATMENTS).filter(link => TREATMENTS[link].kept));
   const [account] = await rowsOf(zora, 'users.suspendedEmailHash');

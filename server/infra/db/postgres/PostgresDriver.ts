@@ -1,6 +1,7 @@
 import type { CompiledQuery, DatabaseConnection, Driver, QueryResult } from 'kysely';
 import pg from 'pg';
 import { LOCK_WAIT_MS } from '../lockWait';
+import { THIS_PROCESS } from './catalog';
 import { explained } from './failures';
 
 /** Any number will do, as long as every process uses it. */
@@ -68,7 +69,14 @@ export class PostgresDriver implements Driver {
 
   constructor(connectionString: string) {
     const pool = (options: pg.PoolConfig): pg.Pool =>
-      new pg.Pool({ connectionString, types, keepAlive: true, connectionTimeoutMillis: LOCK_WAIT_MS, ...options })
+      new pg.Pool({
+        connectionString,
+        application_name: THIS_PROCESS,
+        types,
+        keepAlive: true,
+        connectionTimeoutMillis: LOCK_WAIT_MS,
+        ...options,
+      })
         .on('error', ignore)
         .on('connect', client => client.on('error', ignore));
     this.readers = pool({ max: READERS, query_timeout: 3 * LOCK_WAIT_MS });

@@ -1,8 +1,11 @@
 // What PostgreSQL says about itself. Other applications' schemas in the same database are left out.
+import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Db } from '../open';
 
-export const APPLICATION = 'game-classifieds';
+const APPLICATION = 'game-classifieds';
+/** The name that this process’s connections give. */
+export const THIS_PROCESS = `${APPLICATION} ${randomUUID()}`;
 
 export async function tableNames(db: Db): Promise<string[]> {
   const query = sql<{ name: string }>`select tablename as name from pg_tables where schemaname = current_schema()`;

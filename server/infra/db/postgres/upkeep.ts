@@ -9,7 +9,8 @@ export function postgresUpkeep(db: Db): Upkeep {
     emptyLog: async () => true,
     // Left to itself, PostgreSQL keeps deleted rows until a table has many of them. Nobody waits for this kind of vacuum.
     async eraseFragments() {
-      for (const name of await tableNames(db)) await sql`vacuum (truncate false, index_cleanup on) ${sql.id(name)}`.execute(db);
+      for (const name of await tableNames(db))
+        await sql`vacuum (truncate false, index_cleanup on) ${sql.id(name)}`.execute(db);
     },
     dropAndShrink: table => db.schema.dropTable(table).ifExists().execute(),
   };

@@ -15,7 +15,8 @@ function otherServices({ mailgun, igdb, banner, databaseUrl, bonsaiUrl, s3 }: Se
       '**A database host** stores your account, ads, offers, messages and our other records for us. What you delete can stay in its logs and backups for a time.',
     bonsaiUrl &&
       '**A search host** holds a copy of the active ads for us, with the centre of each one’s place. It gets what you search for and the rough position to search from, but not your name or address.',
-    s3 && '**A storage host** keeps the photos for us. They reach you through our server, so it does not see your network address.',
+    s3 &&
+      '**A storage host** keeps the photos for us. They reach you through our server, so it does not see your network address.',
     mailgun
       ? '**Mailgun** delivers our e-mail, and so gets your address and each mail’s text.'
       : '**No mail service** is set up. Mail is printed and saved on the server, where the operator can read it. The saved copy stays until the operator removes it or you delete your account.',
