@@ -25,6 +25,8 @@ import { photoRoutes } from './features/photos/routes';
 import { placeRoutes } from './features/places/routes';
 import { privacyRoutes } from './features/privacy/routes';
 import { reportRoutes } from './features/reports/routes';
+import type { SearchEngine } from './features/search/engine';
+import { engineFor } from './features/search/engineFor';
 import { searchRoutes } from './features/search/routes';
 import { wishlistRoutes } from './features/wishlist/routes';
 import { unsubscribeRoutes } from './features/wishlist/unsubscribe';
@@ -37,6 +39,7 @@ import { RequestLog } from './infra/http/logs';
 import { serveOpenApi } from './infra/http/openApi';
 import { limitRates } from './infra/http/rateLimits';
 import { RecentActivity } from './infra/http/RecentActivity';
+import type { Metrics } from './infra/metrics/Metrics';
 
 const BODY_BYTES = 64 * 1024;
 
@@ -44,15 +47,19 @@ interface AppOptions {
   /** The folder of the built web app. */
   webRoot?: string;
   logger?: Logger;
+  metrics?: Metrics;
   onRoute?: (route: RouteOptions) => void;
+  /** In place of the one that the settings name. */
+  searchEngine?: SearchEngine;
 }
 
 export async function buildApp(
   context: Context,
-  { webRoot, logger, onRoute }: AppOptions = {},
+  { webRoot, logger, metrics, onRoute, searchEngine }: AppOptions = {},
 ): Promise<FastifyInstance> {
   const { demo, mailgun, trustProxy } = context.settings;
   const legalPages = loadLegalPages(context.settings);
+  const search = searchEngine ?? (await engineFor(context));
   const onError = errorHandler(context);
   const app: FastifyInstance = Fastify({
     loggerInstance: logger as FastifyBaseLogger | undefined,
@@ -76,6 +83,7 @@ export async function buildApp(
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
     done();
   });
+  if (metrics) app.addHook('onResponse', async (request, reply) => metrics.countRequest(request, reply));
   if (onRoute) app.addHook('onRoute', onRoute);
   guardRoutes(app, callerReader(context));
   const activity = await RecentActivity.open(context);
@@ -112,7 +120,7 @@ export async function buildApp(
   blockRoutes(api, context);
   gameQueueRoutes(api, context);
   privacyRoutes(api, context);
-  await searchRoutes(api, context);
+  await searchRoutes(api, context, search);
   await photoRoutes(api, context);
   // Loaded only here, since drawing brings the image library into this process.
   if (demo) (await import('./demo/routes.js')).demoRoutes(api, context);
