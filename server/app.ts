@@ -38,6 +38,8 @@ import { errorHandler } from './infra/http/errorHandler';
 import { RequestLog } from './infra/http/logs';
 import { serveOpenApi } from './infra/http/openApi';
 import { limitRates } from './infra/http/rateLimits';
+import { RecentActivity } from './infra/http/RecentActivity';
+import type { Metrics } from './infra/metrics/Metrics';
 
 const BODY_BYTES = 64 * 1024;
 
@@ -45,6 +47,7 @@ interface AppOptions {
   /** The folder of the built web app. */
   webRoot?: string;
   logger?: Logger;
+  metrics?: Metrics;
   onRoute?: (route: RouteOptions) => void;
   /** In place of the one that the settings name. */
   searchEngine?: SearchEngine;
@@ -52,7 +55,7 @@ interface AppOptions {
 
 export async function buildApp(
   context: Context,
-  { webRoot, logger, onRoute, searchEngine }: AppOptions = {},
+  { webRoot, logger, metrics, onRoute, searchEngine }: AppOptions = {},
 ): Promise<FastifyInstance> {
   const { demo, mailgun, trustProxy } = context.settings;
   const legalPages = loadLegalPages(context.settings);
@@ -80,9 +83,11 @@ export async function buildApp(
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
     done();
   });
+  if (metrics) app.addHook('onResponse', async (request, reply) => metrics.countRequest(request, reply));
   if (onRoute) app.addHook('onRoute', onRoute);
   guardRoutes(app, callerReader(context));
-  await limitRates(app, trustProxy !== false);
+  const activity = await RecentActivity.open(context);
+  await limitRates(app, context, activity);
   await serveOpenApi(app, { title: 'Game Classifieds', version });
 
   api.get('/health', { config: PUBLIC, schema: { response: { 200: z.object({ status: z.string() }) } } }, async () => {
@@ -105,7 +110,7 @@ export async function buildApp(
   adChangeRoutes(api, context);
   takedownRoutes(api, context);
   offerRoutes(api, context);
-  conversationRoutes(api, context);
+  conversationRoutes(api, context, activity);
   wishlistRoutes(api, context);
   await unsubscribeRoutes(api, context);
   ratingRoutes(api, context);

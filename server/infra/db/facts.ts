@@ -3,6 +3,7 @@ import type { Db } from './open';
 /** What a data folder remembers about itself. */
 type Fact =
   | 'starterData'
+  | 'activityKey'
   | 'demoSamples'
   | 'demoDeals'
   | 'demoReports'
@@ -12,6 +13,10 @@ type Fact =
   | 'postcodeCountries'
   | 'placesRanked'
   | 'photosMovedUpTo'
+  | 'photoPlace'
+  | 'photosCopied'
+  | 'importingFolder'
+  | 'importedTrade'
   | 'filesUpgraded'
   | 'gamesRekeyedUpTo'
   | 'catalogueUpgraded'
@@ -31,8 +36,13 @@ export async function writeFact(db: Db, name: Fact, fact: unknown): Promise<void
     .execute();
 }
 
+export async function forgetFacts(db: Db, ...names: Fact[]): Promise<void> {
+  await db.deleteFrom('facts').where('name', 'in', names).execute();
+}
+
 /** Does the work in one transaction, unless this folder has had it done. */
 export async function doOnce(db: Db, name: Fact, work: (db: Db) => Promise<void>): Promise<void> {
+  if (await readFact(db, name)) return;
   await db.transaction().execute(async transaction => {
     if (await readFact(transaction, name)) return;
     await work(transaction);
