@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { buildApp } from '../../../app';
 import { seedAds } from '../../../demo/seed';
 import { inTransaction } from '../../../infra/db/transaction';
@@ -208,6 +209,30 @@ const isAdsBulk = ({ line }) => /-ads-.*_bulk/.test(line);
     await slow.catchUp();
     expect(await slow.servedRevision()).toBe(await slow.newestRevision());
     await expectAgreement(await startOnOpenSearch());
+  });
+
+  test('a feed that stalled for longer than a deletion is remembered takes back its old write', async () => {
+    await seedAds(market.context, 30);
+    const [stalled, quick] = [await adsFeed(), await adsFeed()];
+    await quick.catchUp();
+    await fetch(`${ADDRESS}/${quick.generations.serving}/_settings`, {
+      method: 'PUT',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify({ gc_deletes: '0s' }),
+    });
+    await change(1, { status: 'active', price: 60 });
+    proxy.trouble = async call => {
+      if (!isAdsBulk(call)) return;
+      proxy.trouble = () => undefined;
+      await change(1, { status: 'paused' });
+      await quick.catchUp();
+      // OpenSearch reads its clock five times a second.
+      await sleep(500);
+      const { now } = Date;
+      jest.spyOn(Date, 'now').mockImplementation(() => now() + 60_000);
+    };
+    await stalled.catchUp().finally(() => jest.restoreAllMocks());
+    expect(await (await fetch(`${ADDRESS}/${quick.generations.serving}/_doc/1`)).json()).toMatchObject({ found: false });
   });
 
   test('a rebuild leaves search working, loses no change made at any of its steps, and clears up', async () => {
