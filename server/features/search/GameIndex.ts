@@ -5,6 +5,7 @@ import { toGameSummary } from '../catalogue/games';
 import { type FoundGames, GameRanks } from './GameRanks';
 import { serializerFor } from './serializer';
 import { standingOf } from './typed/closeness';
+import { hasAnyOf, Likeliest, wantsOf } from './typed/fitting';
 import type { Reading } from './typed/reading';
 import { Speller } from './typed/Speller';
 import { describeGame, type Terms } from './typed/terms';
@@ -38,9 +39,6 @@ export interface Searcher {
   /** For each edition that has some of the typed words, their bits. */
   editionMasks?: (reading: Reading) => number[];
 }
-
-/** Puts a game that lacks the platform named behind those that have it, among equally close ones. */
-const ON_OTHER_PLATFORM = 1_000;
 
 const serializeSummary = serializerFor(gameSummaryView);
 
@@ -100,13 +98,8 @@ export class GameIndex {
 
   /** The likeliest of at least one. */
   best(found: FoundGames): number {
-    const { platforms } = found.reading;
-    let best = { id: 0, rank: Infinity };
-    for (const id of found.ids) {
-      const isElsewhere = platforms.length > 0 && !this.game(id).platforms.some(own => platforms.includes(own));
-      const rank = this.ranks.rank(found, id) + (isElsewhere ? ON_OTHER_PLATFORM : 0);
-      if (rank < best.rank) best = { id, rank };
-    }
+    const best = new Likeliest(found.reading);
+    for (const id of found.ids) best.offer(id, this.ranks.rank(found, id), this.game(id).platforms);
     return best.id;
   }
 
@@ -114,13 +107,10 @@ export class GameIndex {
     if (reading.needed === 0) return null;
     const matches = this.names.match(reading.meanings);
     const { masks } = matches;
-    const wants = [0, ...(editionMasks?.(reading) ?? [])].map(mask => reading.aboutTitle & ~mask);
+    const wants = wantsOf(reading, editionMasks?.(reading) ?? []);
     const ids: number[] = [];
-    for (const id of matches.ids) {
-      let fits = false;
-      for (const wanted of wants) fits ||= (masks[id] & wanted) === wanted;
-      if (fits && (!this.provisionalIds.has(id) || seesProvisional(id))) ids.push(id);
-    }
+    for (const id of matches.ids)
+      if (hasAnyOf(masks[id], wants) && (!this.provisionalIds.has(id) || seesProvisional(id))) ids.push(id);
     return ids.length > 0 || wants.includes(0) ? { reading, matches, ids } : null;
   }
 }

@@ -1,5 +1,5 @@
 import { copiedInto, roomFor } from './AdColumns';
-import { closenessOfName, closenessOfWords, type Fit, isSameName, rankOf, untypedRankOf } from './typed/closeness';
+import { closenessOf, type Fit, rankInSeries, rankOf, untypedRankOf } from './typed/closeness';
 import type { Reading } from './typed/reading';
 import type { Shape } from './typed/terms';
 import type { WordMatches } from './WordIndex';
@@ -41,14 +41,14 @@ export class GameRanks {
   }
 
   closeness(found: FoundGames, id: number): number {
-    const fit = this.fit(found.matches, id);
-    return isSameName(fit.cost) ? closenessOfName(this.titleOf(id), found.reading.titleText) : closenessOfWords(fit);
+    return closenessOf(this.fit(found.matches, id), found.reading.titleText, id, this.titleOf);
   }
 
   rank(found: FoundGames, id: number): number {
     const at = id * FIELDS;
     const seriesSize = this.seriesSizes[this.fields[at + SERIES]];
-    return rankOf(this.fit(found.matches, id), this.closeness(found, id), this.fields[at + STANDING], seriesSize);
+    const rank = rankOf(this.fit(found.matches, id), this.closeness(found, id), this.fields[at + STANDING]);
+    return rankInSeries(rank, seriesSize);
   }
 
   untypedRank(id: number): number {

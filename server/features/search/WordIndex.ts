@@ -1,7 +1,7 @@
-import { firstIndexWhere } from './bisect';
 import type { Meaning, Vocabulary } from './typed/reading';
 import type { Speller } from './typed/Speller';
-import { isNumber, isWordTerm, type Terms } from './typed/terms';
+import { isWordTerm, type Terms } from './typed/terms';
+import { WordList } from './typed/WordList';
 
 /** Pairs of an id and the bits of the words that the term stands for in its name. */
 type Postings = number[];
@@ -26,12 +26,13 @@ function emptyMatches(length: number): WordMatches {
 /** Finds ids by the terms of their names. */
 export class WordIndex implements Vocabulary {
   private readonly postings = new Map<string, Postings>();
-  /** Sorted, and apart by their first letter so that adding one moves few. */
-  private readonly words = new Map<string, string[]>();
+  private readonly words: WordList;
   private matches = emptyMatches(1024);
   private scratch = new Int32Array(1024);
 
-  constructor(private readonly speller?: Speller) {}
+  constructor(speller?: Speller) {
+    this.words = new WordList(speller);
+  }
 
   change(id: number, before: Terms = NO_TERMS, after: Terms = NO_TERMS): void {
     if (id >= this.scratch.length) {
@@ -47,8 +48,7 @@ export class WordIndex implements Vocabulary {
   }
 
   hasStart(letters: string): boolean {
-    const words = this.words.get(letters[0]) ?? [];
-    return words.at(positionIn(words, letters))?.startsWith(letters) ?? false;
+    return this.words.hasStart(letters);
   }
 
   /** Each word counts by its cheapest meaning. The result shares its memory with the next call's. */
@@ -83,8 +83,7 @@ export class WordIndex implements Vocabulary {
   }
 
   private postingsOf(term: string, isBegun: boolean): Postings[] {
-    const words = isBegun ? (this.words.get(term[0]) ?? []) : null;
-    const terms = words ? words.slice(positionIn(words, term), positionIn(words, `${term}\uffff`)) : [term];
+    const terms = isBegun ? this.words.startingWith(term) : [term];
     return terms.map(found => this.postings.get(found) ?? []);
   }
 
@@ -106,11 +105,7 @@ export class WordIndex implements Vocabulary {
   private add(id: number, term: string, bits: number): void {
     if (this.postings.get(term)?.push(id, bits)) return;
     this.postings.set(term, [id, bits]);
-    if (!isWordTerm(term)) return;
-    const words = this.words.get(term[0]) ?? [];
-    words.splice(positionIn(words, term), 0, term);
-    this.words.set(term[0], words);
-    if (!isNumber(term)) this.speller?.add(term);
+    if (isWordTerm(term)) this.words.add(term);
   }
 
   private remove(id: number, term: string): void {
@@ -120,13 +115,6 @@ export class WordIndex implements Vocabulary {
     postings.splice(position, 2);
     if (postings.length > 0) return;
     this.postings.delete(term);
-    if (!isWordTerm(term)) return;
-    const words = this.words.get(term[0]) ?? [];
-    words.splice(positionIn(words, term), 1);
-    this.speller?.remove(term);
+    if (isWordTerm(term)) this.words.remove(term);
   }
-}
-
-function positionIn(words: string[], word: string): number {
-  return firstIndexWhere(words.length, index => words[index] >= word);
 }

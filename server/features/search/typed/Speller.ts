@@ -36,6 +36,9 @@ function slipsBetween(a: string, b: string): number {
   return edits === 2 && a.length === b.length && [...a].sort().join() === [...b].sort().join() ? 1 : edits;
 }
 
+/** Which of two equally good guesses wins must not depend on the order in which words were learnt. */
+const byWord = (a: Correction, b: Correction): number => (a.word < b.word ? -1 : 1);
+
 /** Words that sound equally long. Comparing their letters as bits leaves few for the edit distance. */
 interface Shelf {
   words: string[];
@@ -83,7 +86,7 @@ export class Speller {
         if (slips <= most && words[index] !== typed) found.push({ word: words[index], slips });
       }
     }
-    return found;
+    return found.sort(byWord);
   }
 
   /** Longer words whose start is within one slip of a word that is still being typed. */
@@ -101,6 +104,6 @@ export class Speller {
         if (slips <= 1) found.push({ word: words[index], slips });
       }
     }
-    return found;
+    return found.sort(byWord);
   }
 }

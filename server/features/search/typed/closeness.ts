@@ -31,14 +31,24 @@ function spelling(text: string): string {
   return fold(text).replace(/[\s'"“”:;,.!?–—−-]+/g, '');
 }
 
-export function closenessOfName(title: string, text: string): number {
+function closenessOfName(title: string, text: string): number {
   if (title === text) return CLOSENESS.identical;
   return spelling(title) === spelling(text) ? CLOSENESS.asTyped : CLOSENESS.sameName;
 }
 
-export function closenessOfWords({ cost, telling, covered }: Fit): number {
+function closenessOfWords({ cost, telling, covered }: Fit): number {
   if (cost >= COST.begun) return CLOSENESS.begunWords;
   return (telling & ~covered) === 0 ? CLOSENESS.allWords : CLOSENESS.wholeWords;
+}
+
+/** The title is asked for only if it is needed, which is rare. */
+export function closenessOf(fit: Fit, text: string, id: number, titleOf: (id: number) => string): number {
+  return isSameName(fit.cost) ? closenessOfName(titleOf(id), text) : closenessOfWords(fit);
+}
+
+/** Capitals and punctuation make no ad the closer one. */
+export function closenessForAds(closeness: number): number {
+  return Math.max(CLOSENESS.asTyped, closeness);
 }
 
 // The weights below are in one unit, in which a game that everybody knows is about 90 ahead of an unknown one.
@@ -56,14 +66,14 @@ export function standingOf(title: string, popularity: number, platformCount: num
 /** A long series is a sign of fame too, and the only one that a plain list of titles gives. */
 const SERIES_FAME = Array.from({ length: LARGE_SERIES + 1 }, (_, size) => Math.round(16 * Math.log2(size || 1)));
 
-function countBits(bits: number): number {
+export function countBits(bits: number): number {
   let count = 0;
   for (let rest = bits; rest !== 0; rest &= rest - 1) count++;
   return count;
 }
 
-/** The lower, the likelier that this is the game meant. */
-export function rankOf(fit: Fit, closeness: number, standing: number, seriesSize: number): number {
+/** The lower, the likelier that this is the game meant. Its series is still to be taken into account. */
+export function rankOf(fit: Fit, closeness: number, standing: number): number {
   const { telling, numerals, subtitle, cost, covered } = fit;
   const left = telling & ~covered;
   const firstWord = telling & -telling;
@@ -76,9 +86,11 @@ export function rankOf(fit: Fit, closeness: number, standing: number, seriesSize
     (left !== 0 && (subtitle === 0 || (subtitle & left) !== 0) ? 12 : 0);
   // Initials spell out many an unknown title, so that alone must not put it above a famous one.
   const step = closeness === CLOSENESS.allWords ? CLOSENESS.wholeWords : closeness;
-  return (
-    step * RANKS_PER_CLOSENESS + standing + RANKS_PER_UNIT * (doubt - SERIES_FAME[Math.min(seriesSize, LARGE_SERIES)])
-  );
+  return step * RANKS_PER_CLOSENESS + standing + RANKS_PER_UNIT * doubt;
+}
+
+export function rankInSeries(rank: number, seriesSize: number): number {
+  return rank - RANKS_PER_UNIT * SERIES_FAME[Math.min(seriesSize, LARGE_SERIES)];
 }
 
 /** The rank of a game that no word was about, which follows those that one was. */

@@ -7,7 +7,7 @@ import type { Terms } from './terms';
 /** What understanding needs of an index. */
 export interface Finder<Found> {
   vocabulary: Vocabulary;
-  speller: Speller;
+  speller: Pick<Speller, 'near' | 'nearStart'>;
   /** Null if the reading fits no game. */
   find: (reading: Reading) => Found | null;
   termsOfBest: (found: Found) => Terms;

@@ -1,0 +1,33 @@
+import { type PlatformId, PLATFORMS_BY_DEMAND } from '../../../src/utils/rules/platforms';
+import type { GamePage } from '../../../src/utils/rules/searchViews';
+import { splitPage } from '../../infra/db/paging';
+import { type Shortlist, START } from '../../infra/db/Shortlist';
+import { onlyPlatformOf, type Reading } from './typed/reading';
+import type { Understood } from './typed/understand';
+
+type PageOf<Item> = Omit<GamePage, 'items'> & { items: Item[] };
+export type GamesAsJson = PageOf<string>;
+
+/** A game is on the platform chosen, and on one that was typed unless its `mask` shows that word to be in its title. */
+export function suitsPicker(platforms: PlatformId[], mask: number, reading: Reading, chosen?: PlatformId): boolean {
+  const { needed, platforms: named } = reading;
+  const own = platforms.filter(each => each === (chosen ?? each));
+  return named.length === 0 || (mask & needed) === needed ? own.length > 0 : own.some(each => named.includes(each));
+}
+
+/** The ids of a page. `platformsFound` gives those of the games that fit the words, and is null if none does. */
+export function pickerPage(
+  best: Shortlist,
+  { reading, corrected }: Omit<Understood<unknown>, 'found'>,
+  platformsFound: (() => PlatformId[]) | null,
+): PageOf<number> {
+  const { items, nextCursor } = splitPage(best.entries, entry => entry);
+  const others = items.length === 0 && best.after === START && platformsFound ? new Set(platformsFound()) : undefined;
+  return {
+    items: items.map(({ id }) => id),
+    nextCursor,
+    corrected,
+    platformId: onlyPlatformOf(reading),
+    elsewhere: others && { q: reading.titleText, platforms: PLATFORMS_BY_DEMAND.filter(each => others.has(each)) },
+  };
+}
