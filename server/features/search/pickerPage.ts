@@ -5,8 +5,7 @@ import { type Shortlist, START } from '../../infra/db/Shortlist';
 import { onlyPlatformOf, type Reading } from './typed/reading';
 import type { Understood } from './typed/understand';
 
-type PageOf<Item> = Omit<GamePage, 'items'> & { items: Item[] };
-export type GamesAsJson = PageOf<string>;
+export type GamesAsIds = Omit<GamePage, 'items'> & { items: number[] };
 
 /** A game is on the platform chosen, and on one that was typed unless its `mask` shows that word to be in its title. */
 export function suitsPicker(platforms: PlatformId[], mask: number, reading: Reading, chosen?: PlatformId): boolean {
@@ -20,7 +19,7 @@ export function pickerPage(
   best: Shortlist,
   { reading, corrected }: Omit<Understood<unknown>, 'found'>,
   platformsFound: (() => PlatformId[]) | null,
-): PageOf<number> {
+): GamesAsIds {
   const { items, nextCursor } = splitPage(best.entries, entry => entry);
   const others = items.length === 0 && best.after === START && platformsFound ? new Set(platformsFound()) : undefined;
   return {

@@ -1,9 +1,10 @@
-import type { PlatformId } from '../../../src/utils/rules/platforms';
-import type { GameQuery } from '../../../src/utils/rules/searchInput';
-import { Shortlist } from '../../infra/db/Shortlist';
+import type { PlatformId } from '../../../../src/utils/rules/platforms';
+import type { GameQuery } from '../../../../src/utils/rules/searchInput';
+import { Shortlist } from '../../../infra/db/Shortlist';
+import type { GamesAsJson } from '../engine';
 import type { GameIndex } from './GameIndex';
-import { type GamesAsJson, pickerPage, suitsPicker } from './pickerPage';
-import { isSameName } from './typed/closeness';
+import { pickerPage, suitsPicker } from '../pickerPage';
+import { isSameName } from '../typed/closeness';
 
 /** A page of the picker. Of the provisional games it has only the member's own. */
 export function findGames(index: GameIndex, { q, platform, cursor }: GameQuery, ownIds: number[]): GamesAsJson {

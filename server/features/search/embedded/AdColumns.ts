@@ -1,12 +1,4 @@
-export const NO_PRICE = 2 ** 30;
-/** Above every age key. */
-export const FAR_FUTURE = 1e13;
-
-/** A time as a sort key: the newer, the lower. */
-export function ageKey(time: number): number {
-  return FAR_FUTURE - time;
-}
-
+import { copiedInto, roomFor } from '../columns';
 /** The columns that lists of ads are sorted by. */
 export type Order = 'age' | 'price';
 
@@ -30,17 +22,4 @@ export class AdColumns {
     for (const name of ['price', 'game', 'edition', 'spot', 'seller'] as const)
       this[name] = copiedInto(new Int32Array(length), this[name]);
   }
-}
-
-/** A length that holds this index and leaves room to grow. */
-export function roomFor(index: number): number {
-  return Math.ceil(index * 1.25) + 4;
-}
-
-export function copiedInto<Column extends Float64Array | Int32Array | Uint16Array>(
-  larger: Column,
-  column: Column,
-): Column {
-  larger.set(column);
-  return larger;
 }

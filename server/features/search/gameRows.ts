@@ -1,0 +1,17 @@
+import { gameSummaryView } from '../../../src/utils/rules/views';
+import { type Row, splitLines } from '../../infra/db/schema';
+import { toGameSummary } from '../catalogue/games';
+import { serializerFor } from './serializer';
+import { describeGame } from './typed/terms';
+
+const serializeSummary = serializerFor(gameSummaryView);
+
+export function describeRow(
+  game: Pick<Row<'games'>, 'title' | 'otherNames' | 'releaseYear'>,
+): ReturnType<typeof describeGame> {
+  return describeGame({ ...game, otherNames: splitLines(game.otherNames) });
+}
+
+export function summaryJson(row: Parameters<typeof toGameSummary>[0]): string {
+  return serializeSummary(toGameSummary(row));
+}
