@@ -1,15 +1,14 @@
 import type { PlatformId } from '../../../../src/utils/rules/platforms';
-import { gameSummaryView } from '../../../../src/utils/rules/views';
-import { type Row, splitLines, splitList } from '../../../infra/db/schema';
-import { toGameSummary } from '../../catalogue/games';
+import { type Row, splitList } from '../../../infra/db/schema';
 import { type FoundGames, GameRanks } from './GameRanks';
-import { serializerFor } from '../serializer';
+import { describeRow, summaryJson } from '../gameRows';
 import { standingOf } from '../typed/closeness';
+import { hasAnyOf, Likeliest, wantsOf } from '../typed/fitting';
 import type { Reading } from '../typed/reading';
 import { Speller } from '../typed/Speller';
-import { describeGame, type Terms } from '../typed/terms';
+import type { Terms } from '../typed/terms';
 import { understand, type Understood } from '../typed/understand';
-import { WordIndex } from './WordIndex';
+import { WordIndex } from '../WordIndex';
 
 export const INDEXED_GAME_FIELDS = [
   'id',
@@ -39,18 +38,9 @@ export interface Searcher {
   editionMasks?: (reading: Reading) => number[];
 }
 
-/** Puts a game that lacks the platform named behind those that have it, among equally close ones. */
-const ON_OTHER_PLATFORM = 1_000;
-
-const serializeSummary = serializerFor(gameSummaryView);
-
 /** A string built by concatenation keeps all of its pieces alive; this copy does not. */
 function flat(text: string): string {
   return Buffer.from(text).toString();
-}
-
-function described(game: Pick<IndexedGame, 'title' | 'otherNames' | 'releaseYear'>): ReturnType<typeof describeGame> {
-  return describeGame({ ...game, otherNames: splitLines(game.otherNames) });
 }
 
 export class GameIndex {
@@ -65,7 +55,7 @@ export class GameIndex {
 
   put(row: Pick<Row<'games'>, (typeof INDEXED_GAME_FIELDS)[number]>): void {
     const { id, title, otherNames, releaseYear } = row;
-    const earlier = this.games[id] && described(this.games[id]).terms;
+    const earlier = this.games[id] && describeRow(this.games[id]).terms;
     this.provisionalIds.delete(id);
     if (row.mergedInto !== null) {
       this.names.change(id, earlier);
@@ -73,12 +63,12 @@ export class GameIndex {
       this.games[id] = undefined;
       return;
     }
-    const { terms, shape, series } = described(row);
+    const { terms, shape, series } = describeRow(row);
     const platforms = this.platformLists.get(row.platforms) ?? splitList<PlatformId>(row.platforms);
     this.platformLists.set(row.platforms, platforms);
     this.names.change(id, earlier, terms);
     this.ranks.put(id, shape, standingOf(title, row.popularity, platforms.length), series);
-    this.games[id] = { title, otherNames, releaseYear, platforms, json: flat(serializeSummary(toGameSummary(row))) };
+    this.games[id] = { title, otherNames, releaseYear, platforms, json: flat(summaryJson(row)) };
     if (row.isProvisional) this.provisionalIds.add(id);
   }
 
@@ -94,19 +84,15 @@ export class GameIndex {
       vocabulary: this.names,
       speller: this.speller,
       find: reading => this.find(reading, searcher),
-      termsOfBest: (found): Terms => (found.ids.length > 0 ? described(this.game(this.best(found))).terms : new Map()),
+      termsOfBest: (found): Terms =>
+        found.ids.length > 0 ? describeRow(this.game(this.best(found))).terms : new Map(),
     });
   }
 
   /** The likeliest of at least one. */
   best(found: FoundGames): number {
-    const { platforms } = found.reading;
-    let best = { id: 0, rank: Infinity };
-    for (const id of found.ids) {
-      const isElsewhere = platforms.length > 0 && !this.game(id).platforms.some(own => platforms.includes(own));
-      const rank = this.ranks.rank(found, id) + (isElsewhere ? ON_OTHER_PLATFORM : 0);
-      if (rank < best.rank) best = { id, rank };
-    }
+    const best = new Likeliest(found.reading);
+    for (const id of found.ids) best.offer(id, this.ranks.rank(found, id), this.game(id).platforms);
     return best.id;
   }
 
@@ -114,13 +100,10 @@ export class GameIndex {
     if (reading.needed === 0) return null;
     const matches = this.names.match(reading.meanings);
     const { masks } = matches;
-    const wants = [0, ...(editionMasks?.(reading) ?? [])].map(mask => reading.aboutTitle & ~mask);
+    const wants = wantsOf(reading, editionMasks?.(reading) ?? []);
     const ids: number[] = [];
-    for (const id of matches.ids) {
-      let fits = false;
-      for (const wanted of wants) fits ||= (masks[id] & wanted) === wanted;
-      if (fits && (!this.provisionalIds.has(id) || seesProvisional(id))) ids.push(id);
-    }
+    for (const id of matches.ids)
+      if (hasAnyOf(masks[id], wants) && (!this.provisionalIds.has(id) || seesProvisional(id))) ids.push(id);
     return ids.length > 0 || wants.includes(0) ? { reading, matches, ids } : null;
   }
 }

@@ -7,7 +7,7 @@ import { UserError } from '../../../infra/errors';
 import { Cluster, type ClusterFailure } from '../../../infra/opensearch/Cluster';
 import { Feed } from '../../../infra/opensearch/Feed';
 import { ADS_INDEX } from './adsIndex';
-import { GAMES_INDEX } from './gamesIndex';
+import { GAMES_INDEX } from './titles/gamesIndex';
 
 /** The smallest Bonsai plans allow few writes at once. */
 const WRITING = { connections: 2, timeMs: 20_000 };

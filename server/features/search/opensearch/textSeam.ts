@@ -15,6 +15,8 @@ export interface AdText extends Meaning, Pick<TextSearch, 'likeliestGame'> {
 
 /** All that search does with words. */
 export interface Titles {
+  /** Takes in the catalogue's new words. Each search does so itself, but should not have to wait for many. */
+  catchUp: () => Promise<void>;
   /** For a text that is not blank. */
   understandForAds: (text: string) => Promise<AdText>;
   findGames: (query: GameQuery, ownIds: number[]) => Promise<GamesAsJson>;
