@@ -7,12 +7,13 @@ import { Follower } from '../../../infra/opensearch/Follower';
 import type { GamesAsJson, IndexLag, SearchEngine, TextSearch } from '../engine';
 import { checkAddress, type Feeds, openFeeds } from './feeds';
 import { findAds } from './findAds';
-import { openTitles } from './openTitles';
+import { openTitles } from './titles/openTitles';
 import type { AdText, Indexes, Titles } from './textSeam';
 
 /** For all the calls that one text needs. After that, the search gives 503. */
 export const SEARCH_LIMIT_MS = 5_000;
 const SEARCH_CONNECTIONS = 8;
+const LEARN_MS = 500;
 
 /** Search in OpenSearch. Answers do not wait for the feed, so they can be a moment behind the database. */
 export class OpenSearchEngine implements SearchEngine {
@@ -20,6 +21,7 @@ export class OpenSearchEngine implements SearchEngine {
   private readonly indexes: Indexes;
   private readonly titles: Titles;
   private readonly followers: Follower[];
+  private learning?: NodeJS.Timeout;
 
   static async open(context: Context, address: string, limitMs: number = SEARCH_LIMIT_MS): Promise<OpenSearchEngine> {
     return new OpenSearchEngine(context, address, await openFeeds(context, address), limitMs);
@@ -35,7 +37,7 @@ export class OpenSearchEngine implements SearchEngine {
     const indexOf = (table: RevisedTable): FollowedIndex =>
       new FollowedIndex(this.searching, writing.feeds[table].generations.serving);
     this.indexes = { ads: indexOf('ads'), games: indexOf('games') };
-    this.titles = openTitles(db, this.indexes);
+    this.titles = openTitles(db, this.searching, this.indexes);
     this.followers = Object.values(writing.feeds).map(feed => new Follower(feed, log));
   }
 
@@ -44,10 +46,14 @@ export class OpenSearchEngine implements SearchEngine {
       await this.stop();
       throw error;
     });
+    await this.titles.catchUp();
+    // A failure here is the database's, which the feeds report.
+    this.learning = setInterval(() => this.titles.catchUp().catch(() => {}), LEARN_MS).unref();
     for (const follower of this.followers) follower.start();
   }
 
   async stop(): Promise<void> {
+    clearInterval(this.learning);
     const stopped = this.followers.map(follower => follower.stop());
     await Promise.all([...stopped, this.searching.close(), this.writing.cluster.close()]);
   }

@@ -5,6 +5,7 @@ import type { Clause, FollowedIndex } from '../../../infra/opensearch/FollowedIn
 import { type Area, areasToTry, DISTANCE_SCALE, FAR_FUTURE, keyRanges, SORT_KEYS } from '../adKeys';
 import type { AdSearch } from '../AdSearch';
 import type { FoundAd } from '../engine';
+import { anyOf } from './clauses';
 import type { AdText } from './textSeam';
 
 /** `haversine` of the rules, step for step, so that both engines agree to the last bit. */
@@ -61,10 +62,6 @@ export async function findAds(
     if (found.length === PAGE_PROBE) break;
   }
   return found;
-}
-
-function anyOf(clauses: Clause[]): Clause {
-  return { bool: { should: clauses, minimum_should_match: 1 } };
 }
 
 function filtersOf(query: AdSearch, now: number): Clause[] {
