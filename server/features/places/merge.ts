@@ -26,8 +26,11 @@ export async function importPostcodes(db: Db, rows: PostcodeRow[], progress?: Pr
 
   await retireFalseTowns(db, plan);
   const tally = await mergePlaces(db, [...plan.postcodes, ...plan.towns], progress);
-  const known = (await readFact<string[]>(db, 'postcodeCountries')) ?? [];
-  await writeFact(db, 'postcodeCountries', [...new Set([...known, ...countries])]);
+  // Under the lock, or two imports at once would each drop the other's country.
+  await db.transaction().execute(async transaction => {
+    const known = (await readFact<string[]>(transaction, 'postcodeCountries')) ?? [];
+    await writeFact(transaction, 'postcodeCountries', [...new Set([...known, ...countries])]);
+  });
   return tally;
 }
 

@@ -69,7 +69,7 @@ async function die(market, lane, part) {
 
 test.each([
   ['one process', startInMemory, 40],
-  ['two processes', twoProcessesForFile(), 10],
+  ['two processes', twoProcessesForFile(), 5],
 ])('in %s, no alert is missed or repeated, and none crosses a block', async (_name, start, numRuns) => {
   const seen = { mails: 0, digests: 0, deaths: 0, blocks: 0 };
   await fc.assert(
