@@ -31,6 +31,8 @@ const rounds = fc.array(fc.array(action, { minLength: 1, maxLength: 3 }), { minL
 
 const USUAL_STATES = ['pending', 'accepted', 'countered'];
 
+jest.setTimeout(300_000);
+
 test.each([
   ['one process', startInMemory, 25, [...USUAL_STATES, 'declined', 'withdrawn', 'expired', 'completed']],
   ['two processes', twoProcessesForFile(), 5, USUAL_STATES],

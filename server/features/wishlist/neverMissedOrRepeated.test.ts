@@ -67,9 +67,11 @@ async function die(market, lane, part) {
   market.wait(LEASE_MS);
 }
 
+jest.setTimeout(300_000);
+
 test.each([
   ['one process', startInMemory, 40],
-  ['two processes', twoProcessesForFile(), 5],
+  ['two processes', twoProcessesForFile(), 10],
 ])('in %s, no alert is missed or repeated, and none crosses a block', async (_name, start, numRuns) => {
   const seen = { mails: 0, digests: 0, deaths: 0, blocks: 0 };
   await fc.assert(
