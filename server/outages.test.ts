@@ -4,7 +4,7 @@ import { allStarted, settingsOf, startOpenSearch, startPostgres, stopAll } from 
 import { freePort } from '../scripts/services/ports';
 import { LEASE_MS } from './infra/jobs/leases';
 import { signUp } from './testing/client';
-import { inDatabase, jobsDone, savedMails } from './testing/dataFolder';
+import { inDatabase, savedMails } from './testing/dataFolder';
 import { mailgunForEachTest } from './testing/fakeMailgun';
 import { eventually, scratchFolder } from './testing/fixtures';
 import { removeFolder } from './testing/folders';
@@ -41,12 +41,20 @@ async function serve(env = {}) {
   return server;
 }
 
+/** Other jobs may be left: an upload that was cut short is cleared up an hour later. */
+function mailSent() {
+  return inDatabase(folder, db => {
+    const queued = db.selectFrom('jobs').select('id').where('lane', 'in', ['codes', 'mail']);
+    return eventually(async () => !(await queued.executeTakeFirst()));
+  });
+}
+
 /** Two servers, and a new seller and buyer who go on trading at both, whatever they are answered. */
 async function busyMarketplace(env = {}) {
   // Codes are read from a server's output, so it runs alone and without Mailgun.
   const first = await serve();
   const [seller, buyer] = [await signUp(first, `Seller${++shops}`), await signUp(first, `Buyer${shops}`)];
-  await jobsDone(folder);
+  await mailSent();
   await first.stop();
 
   const markets = await Promise.all([serve(env), serve(env)]);
@@ -79,7 +87,7 @@ async function busyMarketplace(env = {}) {
     await tradeGoesOn();
     isTrading = false;
     await Promise.all(traders);
-    await jobsDone(folder);
+    await mailSent();
     for (const market of markets) {
       await expectWhole(folder, market, buyer, acknowledged);
       await expectSearchToAgree(market);
