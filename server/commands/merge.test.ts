@@ -1,8 +1,8 @@
 import { signUp } from '../testing/client';
-import { column } from '../testing/dataFolder';
+import { column, indexed } from '../testing/dataFolder';
 import { listAnyway } from '../testing/entries';
 import { eventually, writeInto } from '../testing/fixtures';
-import { foldersForEachTest } from '../testing/folders';
+import { foldersForEachTest, testOfEmbedded } from '../testing/folders';
 import { mustRun, runCli } from '../testing/process';
 import { restoreRelease } from '../testing/releases/folder';
 
@@ -14,6 +14,7 @@ test('the operator finds the ids and merges while the server runs', async () => 
   const folder = prepared();
   const market = await serve(folder);
   await importCsv(folder, 'Moon Farmer,switch,2019\nLuna Farm,ps4,2019');
+  await indexed(folder);
   const ana = await signUp(market, 'Ana');
   const ad = await listAnyway(ana, 'Mun Farmr', 'saturn');
   await ana.ok('POST', '/games/requests', { title: 'Sun Miner' });
@@ -31,13 +32,14 @@ test('the operator finds the ids and merges while the server runs', async () => 
   await expectRefusal('moon', kept, 'whole number');
 
   expect(await mustRun(folder, 'merge', ad.gameId, kept)).toContain(`merged into game ${kept}, Moon Farmer`);
+  await indexed(folder);
   expect(await market.visitor.search('q=moon farmer')).toMatchObject([{ id: ad.id, gameId: kept }]);
   await eventually(() => market.output().includes('Mail to ana@example.com: A game you asked for'));
   expect(await mustRun(folder, 'requests')).not.toContain('Farm');
   await expectRefusal(ad.gameId, twin, `already merged into game ${kept}`);
 });
 
-test('an import closes a request that 0.1.0 stored, and its member is told', async () => {
+testOfEmbedded('an import closes a request that 0.1.0 stored, and its member is told', async () => {
   const folder = empty();
   restoreRelease(folder);
   expect(await mustRun(folder, 'requests')).toContain('\n1\tSample Quest\tSuper Nintendo');
