@@ -2,6 +2,8 @@ import { listedPrice } from '../../../../src/utils/rules/adTerms';
 import { toPoint } from '../../../../src/utils/rules/distance';
 import type { IndexSpec } from '../../../infra/opensearch/FollowedIndex';
 import { ageKey, INDEXED_AD_FIELDS, type IndexedAd, methodsOf, NO_PRICE } from '../adKeys';
+import { editionTerms } from '../typed/terms';
+import { keywordsOf } from './titles/gamesIndex';
 
 const KEYWORD = { type: 'keyword' };
 const NUMBER = { type: 'long' };
@@ -21,6 +23,7 @@ export const ADS_INDEX: IndexSpec<IndexedAd> = {
     gameId: KEYWORD,
     platformId: KEYWORD,
     edition: KEYWORD,
+    editionTerms: { ...KEYWORD, doc_values: false },
     methods: KEYWORD,
     location: { type: 'geo_point' },
     // A geo_point is rounded, so exact distances come from the point on the unit sphere.
@@ -39,6 +42,7 @@ export const ADS_INDEX: IndexSpec<IndexedAd> = {
       gameId,
       platformId,
       edition,
+      editionTerms: edition === null ? [] : keywordsOf(editionTerms(edition)),
       methods: methodsOf(ad),
       location: { lat: ad.lat, lon: ad.lng },
       ...toPoint(ad),
