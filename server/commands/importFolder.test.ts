@@ -95,7 +95,9 @@ onPostgres('every row of every table arrives, the API answers as before, and no 
     ...['/moderation/reports', '/moderation/log', '/moderation/games', '/ads/search', '/ads/3', heldPhoto],
     ...photos.flatMap(({ id }) => [`/photos/${id}`, `/photos/${id}/thumbnail`]),
   ];
-  await eventually(async () => (await after.visitor.search()).length === (await before.visitor.search()).length);
+  // A search engine answers once its new index is built.
+  for (const route of ['/ads/search', '/games/search?q=zelda'])
+    await eventually(async () => (await after.visitor.call('GET', route)).status === 200);
   for (const member of members)
     expect(await answers(on(after, member), paths)).toEqual(await answers(on(before, member), paths));
   expect((await on(after, members[2]).call('GET', heldPhoto)).status).toBe(200);

@@ -11,6 +11,7 @@ import { DATABASE_FILE, type Db } from '../infra/db/open';
 import { postgresDialect } from '../infra/db/postgres/dialect';
 import { dialectFor } from '../infra/db/sqlite/dialect';
 import { savedMailFolder } from '../infra/mail/savedMail';
+import { readSettings, type Settings } from '../settings';
 import { eventually } from './fixtures';
 import { settingsFor } from './rooms';
 import { untilIndexed } from './searchIndexes';
@@ -75,10 +76,13 @@ export function filesOfPhoto(folder: string, id: string): string[] {
 
 /** Objects in S3 are given the paths that they would have in the folder. */
 export async function photoFiles(folder: string): Promise<string[]> {
-  const { S3_URL, S3_ACCESS_KEY_ID: accessKeyId, S3_SECRET_ACCESS_KEY: secretAccessKey } = await settingsFor(folder);
-  if (!S3_URL) return filesIn(photosFolder(folder));
-  const client = new AwsClient({ accessKeyId, secretAccessKey, service: 's3', region: 'us-east-1' });
-  const [bucket, room] = [path.posix.dirname(S3_URL), path.posix.basename(S3_URL)];
+  return photoFilesOf(readSettings({ ...(await settingsFor(folder)), DATA_DIR: folder }));
+}
+
+export async function photoFilesOf({ s3, dataDir: folder }: Settings): Promise<string[]> {
+  if (!s3) return filesIn(photosFolder(folder));
+  const client = new AwsClient({ ...s3, service: 's3' });
+  const [bucket, room] = [path.posix.dirname(s3.url), path.posix.basename(s3.url)];
   const keys: string[] = [];
   for (let hasMore = true; hasMore;) {
     const query = new URLSearchParams({ prefix: `${room}/`, marker: keys.at(-1) ?? '' });

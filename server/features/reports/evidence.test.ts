@@ -2,10 +2,10 @@ import path from 'node:path';
 import { LIMITS } from '../../../src/utils/rules/limits';
 import { OBJECTION_DAYS } from '../../../src/utils/rules/moderationTerms';
 import { DAY, HOUR } from '../../../src/utils/rules/time';
-import { photosFolder } from '../../dataFolder';
 import { ROWS_PER_STEP } from '../../infra/jobs/steps';
 import { diskStore } from '../../infra/storage/diskStore';
 import { type Member, signUp } from '../../testing/client';
+import { photoFilesOf } from '../../testing/dataFolder';
 import { marketForEachTest } from '../../testing/eachTest';
 import { ask, write } from '../../testing/messages';
 import { signUpModerator } from '../../testing/moderators';
@@ -21,7 +21,7 @@ beforeEach(async () => {
   [ana, ben, mo] = [await signUp(market, 'Anabel'), await signUp(market, 'Benedikt'), await signUpModerator(market)];
 });
 
-const photoFiles = () => filesIn(photosFolder(market.context.settings.dataDir));
+const photoFiles = () => photoFilesOf(market.context.settings);
 const evidenceOf = async receipt => (await reportsIn(mo, receipt))[0].evidence;
 
 async function wait(ms: number) {
@@ -48,14 +48,14 @@ test('evidence outlasts an edit and the account, and is erased when the time to 
     ad: { description: 'Prepay me', price: 25, gallery: ad.gallery },
   });
   expect([(await mo.call('GET', url)).status, (await market.visitor.call('GET', url)).status]).toEqual([200, 404]);
-  expect(photoFiles()).toHaveLength(2);
+  expect(await photoFiles()).toHaveLength(2);
 
   await wait(HOUR);
   expect(await reportsIn(mo, receipt)).toMatchObject(
     ['member', 'visitor'].map(source => ({ source, reason: 'fake', note: '', evidence: null, reporterName: null })),
   );
   expect(await everythingStored(market.context)).not.toMatch(/anabel|prepay|vouchers|veronika/i);
-  expect([(await mo.call('GET', url)).status, photoFiles()]).toEqual([404, []]);
+  expect([(await mo.call('GET', url)).status, await photoFiles()]).toEqual([404, []]);
 });
 
 test('a release leaves a photo that is still in its ad, or held by another case', async () => {
@@ -67,7 +67,7 @@ test('a release leaves a photo that is still in its ad, or held by another case'
   expect(await market.context.db.selectFrom('heldPhotos').select('photoId').execute()).toEqual([
     { photoId: deleted.photos[0] },
   ]);
-  expect(photoFiles()).toHaveLength(4);
+  expect(await photoFiles()).toHaveLength(4);
 });
 
 test('a backup takes held photos along', async () => {
