@@ -1,4 +1,4 @@
-import { copiedInto, roomFor } from './AdColumns';
+import { copiedInto, roomFor } from '../columns';
 
 /** Room for about 100,000 cards. */
 const CAPACITY = 32 * 1024 * 1024;

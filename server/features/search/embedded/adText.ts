@@ -4,7 +4,8 @@ import type { AdList } from './AdList';
 import type { GameIndex } from './GameIndex';
 import type { FoundGames } from './GameRanks';
 import { type Source, sourceOf } from './plan';
-import { CLOSENESS } from '../typed/closeness';
+import { CLOSENESS, closenessForAds } from '../typed/closeness';
+import { neededOn } from '../typed/fitting';
 import type { Understood } from '../typed/understand';
 
 /** A search text in the index's own terms. */
@@ -40,7 +41,7 @@ export function understandForAds(ads: AdIndex, games: GameIndex, text: string): 
 
 export function textCriteria(ads: AdIndex, games: GameIndex, found: FoundGames): TextCriteria {
   const { reading, matches } = found;
-  const { needed, aboutTitle, platforms } = reading;
+  const { aboutTitle, platforms } = reading;
   const editions = ads.editions.words.match(reading.meanings);
   if (closeness.length < matches.masks.length) closeness = new Uint8Array(matches.masks.length);
 
@@ -48,8 +49,7 @@ export function textCriteria(ads: AdIndex, games: GameIndex, found: FoundGames):
   for (const id of found.ids) {
     const list = ads.byGame.get(id);
     if (!list?.size || (matches.masks[id] & aboutTitle) !== aboutTitle) continue;
-    // Capitals and punctuation make no ad the closer one.
-    closeness[id] = Math.max(CLOSENESS.asTyped, games.ranks.closeness(found, id));
+    closeness[id] = closenessForAds(games.ranks.closeness(found, id));
     lists[closeness[id]].push(list);
   }
   const include = (list: AdList | undefined): unknown => list && lists[LEAST_CLOSE].push(list);
@@ -59,7 +59,7 @@ export function textCriteria(ads: AdIndex, games: GameIndex, found: FoundGames):
   return {
     titleMasks: matches.masks,
     editionMasks: editions.masks,
-    needed: PLATFORM_IDS.map(platform => (platforms.includes(platform) ? aboutTitle : needed)),
+    needed: PLATFORM_IDS.map(platform => neededOn(platform, reading)),
     closeness,
     isAboutTitle: aboutTitle !== 0,
     sources: lists.map(sourceOf),
