@@ -36,7 +36,7 @@ export function s3Store({ url, ...signing }: S3Settings, tryLimitMs: number = TR
       const { headers } = request;
       // A redirect means a wrong address or region, and its signature would not fit the new one.
       const limits = { redirect: 'manual', signal: AbortSignal.timeout(tryLimitMs) } as const;
-      const answer = await fetch(request.url, { method, headers, body, ...limits });
+      const answer = await fetch(request.url, { method, headers, body: body as Buffer<ArrayBuffer>, ...limits });
       const bytes = Buffer.from(await answer.arrayBuffer());
       return answer.ok ? bytes : refusalIn(answer, bytes.toString());
     } catch (error) {
