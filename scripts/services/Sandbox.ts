@@ -9,6 +9,7 @@ const USER: SpawnOptions = IS_ROOT ? { uid: 65534, gid: 65534 } : {};
 
 // Its input names the running program, and ends when this process does, however that comes about.
 const JANITOR = `
+  trap '' HUP INT TERM
   while read -r line; do pid=$line; done
   if [ -n "$pid" ] && kill "-$1" "$pid"; then
     for wait in $(seq 100); do kill -0 "$pid" || break; sleep 0.1; done
