@@ -111,7 +111,7 @@ onPostgres('a folder of 0.1.0 arrives whole in a database on which a server has 
   const early = await Promise.all([serve(dataDir, env), serve(dataDir, env)]);
   expect(await importInto(dataDir, source, env)).toEqual(ends(1, /is using the database at DATABASE_URL. Stop it/));
   await Promise.all(early.map(server => server.stop()));
-  expect(await importInto(dataDir, source, env)).toEqual(ends(0, /photos are in/));
+  expect(await importInto(dataDir, source, env)).toEqual(ends(0, /Photos in .*: [1-9]\d*\n/));
   expect(contentsOf(source)).toEqual(untouched);
 
   const market = await serve(dataDir, env);
@@ -206,12 +206,12 @@ onPostgres('DATABASE_URL, set or unset by mistake, never shows an empty or outda
   const [[folder, { ana, ads }], env] = [await shop(), only(await newRoom(), 'S3')];
   const importPhotos = () => runCli(folder, ['import', 'photos', folder], { env });
   await expect(serve(folder, env)).rejects.toThrow(/missing from the bucket.*import photos/);
-  expect(await importPhotos()).toEqual(ends(0, /2 photos are in the bucket/));
+  expect(await importPhotos()).toEqual(ends(0, /Photos in the bucket at S3_URL: 2\n/));
   const onDisk = await serve(folder);
   ads.push(await publishWithPhotos(on(onDisk, ana), 1));
   await onDisk.stop();
   await expect(serve(folder, env)).rejects.toThrow('missing from the bucket');
-  expect(await importPhotos()).toEqual(ends(0, /3 photos are in the bucket/));
+  expect(await importPhotos()).toEqual(ends(0, /Photos in the bucket at S3_URL: 3\n/));
 
   const onS3 = await serve(folder, env);
   ads.push(await publishWithPhotos(on(onS3, ana), 1));

@@ -1,9 +1,10 @@
+import { realpathSync } from 'node:fs';
 import path from 'node:path';
 import v8 from 'node:v8';
 import { sql } from 'kysely';
 import { photosFolder } from '../dataFolder';
 import { forgetFacts, readFact, writeFact } from '../infra/db/facts';
-import type { Db } from '../infra/db/open';
+import { DATABASE_FILE, type Db } from '../infra/db/open';
 import { isUsedByOthers } from '../infra/db/postgres/catalog';
 import { openPostgres } from '../infra/db/postgres/open';
 import { UserError } from '../infra/errors';
@@ -105,9 +106,15 @@ function report(
     `Copied and counted ${count(rows)} rows in ${tables} tables`,
     adapted > 0 && `Values changed to fit PostgreSQL, such as text with U+0000: ${count(adapted)}`,
     describePhotos(photos, photoStoreName(settings)),
-    `Start the server with these settings. ${source} is unchanged, and its saved mail was not copied.`,
-    'Accounts that are deleted from now on stay in the old copy, so remove it once all is well',
+    'Start the server with these settings. Saved mail was not copied.',
+    `Accounts that are deleted from now on stay in the old copy. Once all is well, delete ${leftOver(source, settings)}`,
   ]
     .filter(Boolean)
     .join('\n');
+}
+
+/** The old folder may be the new DATA_DIR, or hold it, so only what the server no longer reads is named. */
+function leftOver(source: string, { dataDir, s3 }: Settings): string {
+  const keepsPhotos = !s3 && realpathSync(source) === realpathSync(dataDir);
+  return `${DATABASE_FILE}${keepsPhotos ? '' : ' and photos/'} in ${source}`;
 }

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { photoKey, putPhotoFiles, readPhotoFiles, removePhotoFiles } from '../features/photos/files';
-import { listedPhotos } from '../features/photos/listed';
+import { listedPhotos, pagesOfListedPhotos } from '../features/photos/listed';
 import type { Db } from '../infra/db/open';
 import type { FileStore } from '../infra/storage/fileStore';
 import { count, progressPrinter } from '../infra/text/terminal';
@@ -32,7 +32,7 @@ export async function copyPhotos(db: Db, from: Source, to: FileStore): Promise<C
   let pages = 0;
   while (await to.get(journalKey(pages))) pages++;
   const copied: CopiedPhotos = { listed: 0, lost: 0 };
-  for await (const ids of pagesOfIds(db)) {
+  for await (const ids of pagesOfListedPhotos(db, PAGE_SIZE)) {
     const states = await forEach(ids, id => stateOf(id, from, to));
     const wanted = ids.filter((_, index) => states[index] === 'wanted');
     if (wanted.length > 0) await to.put(journalKey(pages++), Buffer.from(wanted.join('\n')));
@@ -59,15 +59,6 @@ export async function copyPhotos(db: Db, from: Source, to: FileStore): Promise<C
   return copied;
 }
 
-async function* pagesOfIds(db: Db): AsyncGenerator<string[]> {
-  for (let after = ''; ;) {
-    const page = await listedPhotos(db).select('id').where('id', '>', after).orderBy('id').limit(PAGE_SIZE).execute();
-    if (page.length === 0) return;
-    after = page[page.length - 1].id;
-    yield page.map(row => row.id);
-  }
-}
-
 /** The thumbnail is written last, so a whole one stands for both files. */
 async function stateOf(id: string, from: Source, to: Source): Promise<'there' | 'wanted' | 'lost'> {
   const [original, copy] = await Promise.all([from, to].map(store => store.get(photoKey(id, 'thumbnail'))));
@@ -77,5 +68,5 @@ async function stateOf(id: string, from: Source, to: Source): Promise<'there' | 
 
 export function describePhotos({ listed, lost }: CopiedPhotos, store: string): string {
   const missing = lost > 0 ? `. Photos whose files were not found: ${count(lost)}` : '';
-  return `${count(listed - lost)} photos are in ${store}${missing}`;
+  return `Photos in ${store}: ${count(listed - lost)}${missing}`;
 }
