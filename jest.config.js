@@ -28,7 +28,8 @@ const EMBEDDED_ONLY = ['<rootDir>/server/upgrade', '<rootDir>/server/commands/ba
 const LEFT_OUT = { all: EMBEDDED_ONLY, 'no-kills': [...EMBEDDED_ONLY, ...KILLS_SERVICES] };
 
 module.exports = {
-  testTimeout: 120_000,
+  // With OpenSearch, a property test makes thousands of calls to it.
+  testTimeout: process.env.TEST_BONSAI_URL ? 600_000 : 120_000,
   projects: [
     {
       displayName: 'node',

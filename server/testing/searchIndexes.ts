@@ -1,6 +1,8 @@
 // OpenSearch follows the database a moment later. These let a test see its own writes, and clear up after it.
 import type { Context } from '../context';
 import type { SearchEngine } from '../features/search/engine';
+import { openFeeds } from '../features/search/opensearch/feeds';
+import { OpenSearchEngine } from '../features/search/opensearch/OpenSearchEngine';
 import { readFact } from '../infra/db/facts';
 import type { Db } from '../infra/db/open';
 import type { RevisedTable } from '../infra/db/revisions';
@@ -12,7 +14,6 @@ const PATIENT_MS = 60_000;
 
 async function withFeeds(db: Db, address: string, work: (feed: Feed) => Promise<unknown>): Promise<void> {
   if (!(await readFact(db, 'searchIndexId'))) return;
-  const { openFeeds } = await import('../features/search/opensearch/feeds.js');
   const { cluster, feeds } = await openFeeds({ db, log: () => {} }, address);
   await Promise.all(Object.values(feeds).map(work)).finally(() => cluster.close());
 }
@@ -33,7 +34,6 @@ export function removeIndexes(db: Db, address: string): Promise<void> {
 
 /** OpenSearch with no feed in the background: a search first feeds the indexes that it needs, so most tests make none. */
 export async function engineFedOnDemand(context: Context, address: string): Promise<SearchEngine> {
-  const { OpenSearchEngine } = await import('../features/search/opensearch/OpenSearchEngine.js');
   const engine = await OpenSearchEngine.open(context, address, PATIENT_MS);
   const { feeds } = engine.writing;
   const turns: Partial<Record<RevisedTable, Promise<void>>> = {};

@@ -1,6 +1,6 @@
 import { unescape } from 'node:querystring';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Client, errors } from '@opensearch-project/opensearch';
+import type { Client, errors } from '@opensearch-project/opensearch';
 import { codeOf, Outage } from '../errors';
 
 export const SEARCH_UNAVAILABLE = 'Search unavailable, try again';
@@ -41,25 +41,29 @@ export function failedWith(error: unknown, status: number): boolean {
 
 /** Calls to OpenSearch over a few connections, within a time limit, and slower when it asks for that. */
 export class Cluster {
-  private readonly client: Client;
   private readonly closing = new AbortController();
   private readonly inFlight = new Set<() => void>();
   private pause = { ms: 0, until: 0, status: 0 };
 
-  constructor(
-    address: string,
+  private constructor(
+    private readonly client: Client,
     private readonly limits: Limits,
-  ) {
+  ) {}
+
+  /** Loads the client library, and makes no call yet. */
+  static async at(address: string, limits: Limits): Promise<Cluster> {
+    const { Client } = await import('@opensearch-project/opensearch');
     const url = new URL(address);
     const [username, password] = [url.username, url.password].map(part => unescape(part));
     url.username = url.password = '';
-    this.client = new Client({
+    const client = new Client({
       node: url.href,
       auth: username || password ? { username, password } : undefined,
       agent: { maxSockets: limits.connections, maxFreeSockets: limits.connections },
       maxRetries: 0,
       requestTimeout: limits.timeMs,
     });
+    return new Cluster(client, limits);
   }
 
   /** Every call here bears being sent twice. */
@@ -130,9 +134,10 @@ export class Cluster {
 }
 
 function failureOf(error: Error): ClusterFailure {
-  if (error instanceof errors.ResponseError) {
-    const { root_cause: causes, type } = error.meta.body?.error ?? {};
-    return new ClusterFailure(error.meta.statusCode ?? 0, causes?.[0]?.type ?? type ?? '');
+  if (error.name === 'ResponseError') {
+    const { body, statusCode } = (error as errors.ResponseError).meta;
+    const { root_cause: causes, type } = body?.error ?? {};
+    return new ClusterFailure(statusCode ?? 0, causes?.[0]?.type ?? type ?? '');
   }
   const isReset = /ECONNRESET|EPIPE|socket hang up/.test(error.message);
   return new ClusterFailure(0, isReset ? 'ECONNRESET' : error.message || codeOf(error) || error.name);

@@ -17,23 +17,22 @@ const LEARN_MS = 500;
 
 /** Search in OpenSearch. Answers do not wait for the feed, so they can be a moment behind the database. */
 export class OpenSearchEngine implements SearchEngine {
-  private readonly searching: Cluster;
   private readonly indexes: Indexes;
   private readonly titles: Titles;
   private readonly followers: Follower[];
   private learning?: NodeJS.Timeout;
 
   static async open(context: Context, address: string, limitMs: number = SEARCH_LIMIT_MS): Promise<OpenSearchEngine> {
-    return new OpenSearchEngine(context, address, await openFeeds(context, address), limitMs);
+    const searching = await Cluster.at(address, { connections: SEARCH_CONNECTIONS, timeMs: limitMs });
+    return new OpenSearchEngine(context, searching, await openFeeds(context, address), limitMs);
   }
 
   private constructor(
     { db, log }: Context,
-    address: string,
+    private readonly searching: Cluster,
     readonly writing: Feeds,
     private readonly limitMs: number,
   ) {
-    this.searching = new Cluster(address, { connections: SEARCH_CONNECTIONS, timeMs: limitMs });
     const indexOf = (table: RevisedTable): FollowedIndex =>
       new FollowedIndex(this.searching, writing.feeds[table].generations.serving);
     this.indexes = { ads: indexOf('ads'), games: indexOf('games') };

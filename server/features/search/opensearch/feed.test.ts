@@ -232,7 +232,9 @@ const isAdsBulk = ({ line }) => /-ads-.*_bulk/.test(line);
       jest.spyOn(Date, 'now').mockImplementation(() => now() + 60_000);
     };
     await stalled.catchUp().finally(() => jest.restoreAllMocks());
-    expect(await (await fetch(`${ADDRESS}/${quick.generations.serving}/_doc/1`)).json()).toMatchObject({ found: false });
+    expect(await (await fetch(`${ADDRESS}/${quick.generations.serving}/_doc/1`)).json()).toMatchObject({
+      found: false,
+    });
   });
 
   test('a rebuild leaves search working, loses no change made at any of its steps, and clears up', async () => {

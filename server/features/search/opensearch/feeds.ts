@@ -31,7 +31,7 @@ async function indexIdOf(db: Db): Promise<string> {
 /** Calls OpenSearch only once a feed is used. */
 export async function openFeeds({ db, log }: Pick<Context, 'db' | 'log'>, address: string): Promise<Feeds> {
   const prefix = `classifieds-${await indexIdOf(db)}`;
-  const cluster = new Cluster(address, WRITING);
+  const cluster = await Cluster.at(address, WRITING);
   const [ads, games] = [ADS_INDEX, GAMES_INDEX].map(spec => new Feed(db, cluster, prefix, spec, log));
   return { cluster, feeds: { ads, games } };
 }
