@@ -3,7 +3,7 @@ import { ON_OPENSEARCH } from '../../../testing/services';
 import { amongAny } from './clauses';
 
 (ON_OPENSEARCH ? test : test.skip)('a list of values may be longer than OpenSearch allows in one query', async () => {
-  const cluster = new Cluster(process.env.TEST_BONSAI_URL, { connections: 1, timeMs: 60_000 });
+  const cluster = await Cluster.at(process.env.TEST_BONSAI_URL, { connections: 1, timeMs: 60_000 });
   const path = `/test-clauses-${crypto.randomUUID()}`;
   const ids = Array.from({ length: 140_000 }, (_, id) => id);
   const lines = [0, 65_535, 65_536, 139_999, 140_000].flatMap(id => [{ index: {} }, { id }]);
