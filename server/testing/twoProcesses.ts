@@ -47,6 +47,8 @@ export function twoProcessesForFile(): () => Promise<InMemoryMarketplace> {
     const home = { dataDir: scratchFolder(), env: room.env };
     const here = await startInMemory({ home });
     const twinUrl = await twin.exec('open', [home]);
+    // One after the other, since here the first search builds OpenSearch's index and no feed tries again.
+    for (const url of [here.url, twinUrl]) await new Caller(url).game('Hades');
     const setClock = async () => twin.exec('setClock', [here.context.now()]);
     let clockSet = setClock();
     const balancer = await startBalancer([here.url, twinUrl], () => clockSet);
