@@ -8,7 +8,7 @@ import { mergeGames } from '../features/catalogue/merge';
 import { STARTER_GAMES } from '../features/catalogue/starterGames';
 import { parsePostcodes } from '../features/places/geonames';
 import { importPostcodes } from '../features/places/merge';
-import { DATABASE_FILE, openDatabase } from '../infra/db/open';
+import { DATABASE_FILE, type Db, openDatabase } from '../infra/db/open';
 import { openPostgres } from '../infra/db/postgres/open';
 import { inTransaction } from '../infra/db/transaction';
 import { attemptJob, jobFor, recordOutcome } from '../infra/jobs/attempt';
@@ -23,7 +23,7 @@ import { readSettings } from '../settings';
 import { Caller, type Marketplace } from './client';
 import { POSTCODES, scratchFolder } from './fixtures';
 import { engineFedOnDemand } from './searchIndexes';
-import { takeRoom } from './services';
+import { type Room, takeRoom } from './services';
 
 export interface InMemoryMarketplace extends Marketplace {
   context: Context;
@@ -48,21 +48,34 @@ export function codeIn(mails: Mail[], email: string): string {
   return mails.findLast(mail => mail.recipient === email)?.subject.slice(0, 6) ?? 'no code was sent';
 }
 
+async function addStarterData(db: Db): Promise<void> {
+  await mergeGames(db, STARTER_GAMES);
+  await importPostcodes(db, parsePostcodes(POSTCODES));
+}
+
+/** Copying a PostgreSQL database is much quicker than building it. */
+export async function makeTemplate(): Promise<Room> {
+  const room = await takeRoom();
+  const db = await openPostgres(room.env.DATABASE_URL);
+  await addStarterData(db).finally(() => db.destroy());
+  return room;
+}
+
 /** The real server in this process, on an in-memory database unless services are named, with the starter catalogue and a few postcodes. */
 export async function startInMemory({
   demo = false,
   env = {},
   home = undefined as Home | undefined,
+  template = undefined as Room | undefined,
 } = {}): Promise<InMemoryMarketplace> {
   const [dataDir, room] = home
     ? [home.dataDir, { env: home.env, clear: async () => {} }]
-    : [scratchFolder(), await takeRoom()];
+    : [scratchFolder(), await takeRoom(template)];
   const file = home ? path.join(dataDir, DATABASE_FILE) : ':memory:';
   // Read as for a real marketplace, since the demo itself uses no service.
   const settings = { ...readSettings({ DATA_DIR: dataDir, ...room.env, ...env }), demo };
   const db = await (settings.databaseUrl ? openPostgres(settings.databaseUrl) : openDatabase(file));
-  await mergeGames(db, STARTER_GAMES);
-  await importPostcodes(db, parsePostcodes(POSTCODES));
+  if (!template) await addStarterData(db);
 
   const sent: Mail[] = [];
   let now = Date.now();

@@ -3,7 +3,7 @@ import { AD_STATUSES, isOpen } from '../../../src/utils/rules/adStates';
 import { LIMITS } from '../../../src/utils/rules/limits';
 import type { AdCount } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
-import { nextRevision } from '../../infra/db/revisions';
+import { newRevision } from '../../infra/db/revisions';
 import type { Row, Tables } from '../../infra/db/schema';
 import { notFound, Refusal } from '../../infra/errors';
 
@@ -42,7 +42,7 @@ export async function findPublished({ db }: Context, sellerId: number, idempoten
 export async function updateAd({ db }: Context, id: number, changes: Updateable<Tables['ads']> = {}): Promise<void> {
   await db
     .updateTable('ads')
-    .set({ ...changes, revision: await nextRevision(db, 'ads') })
+    .set({ ...changes, revision: newRevision('ads') })
     .where('id', '=', id)
     .execute();
 }

@@ -1,26 +1,32 @@
 import { type AdInput, photoErrors } from '../../../src/utils/rules/adInput';
 import { AD_LIFETIME, isOpen } from '../../../src/utils/rules/adStates';
 import type { Context } from '../../context';
-import { nextRevision } from '../../infra/db/revisions';
+import { newRevision } from '../../infra/db/revisions';
 import { joinList, type Row } from '../../infra/db/schema';
 import type { Transaction } from '../../infra/db/transaction';
 import { conflict, invalid } from '../../infra/errors';
 import { chosenGame, currentGameId, toGameSummary } from '../catalogue/games';
 import { requireProfile } from '../members/profile';
-import { attachPhotos } from '../photos/store';
+import { attachPhotos, deletePhotos } from '../photos/store';
 import { townKey } from '../places/keys';
 import { placeById, resolvePlace } from '../places/lookup';
 import { refuseRepeat } from './repeats';
 import { hasRoomFor, nextVersion, TOO_MANY_COPIES, updateAd } from './store';
+
+export interface WrittenAd {
+  id: number;
+  /** What its seller typed. A provisional game's title is a member's words too. */
+  words: string[];
+}
 
 export async function insertAd(
   context: Transaction,
   sellerId: number,
   input: AdInput,
   idempotencyKey?: string,
-): Promise<number> {
+): Promise<WrittenAd> {
   const { db, now } = context;
-  const terms = await checkedTerms(context, input, await requireProfile(context, sellerId));
+  const { terms, words } = await checkedTerms(context, input, await requireProfile(context, sellerId));
   await refuseRepeat(context, { ...terms, sellerId });
   await checkRoom(context, sellerId, terms.gameId);
   const createdAt = now();
@@ -34,22 +40,24 @@ export async function insertAd(
       createdAt,
       updatedAt: createdAt,
       expiresAt: createdAt + AD_LIFETIME,
-      revision: await nextRevision(db, 'ads'),
+      revision: newRevision('ads'),
     })
     .returning('id')
     .executeTakeFirstOrThrow();
   await attachPhotos(context, { id, sellerId }, input.photos);
-  return id;
+  return { id, words };
 }
 
-export async function rewriteAd(context: Transaction, ad: Row<'ads'>, input: AdInput): Promise<void> {
+export async function rewriteAd(context: Transaction, ad: Row<'ads'>, input: AdInput): Promise<WrittenAd> {
   if (!isOpen(ad.status) || ad.placeId === null) throw conflict(`This ad is ${ad.status}, so it cannot be edited`);
-  const terms = await checkedTerms(context, input, ad.placeId, ad);
+  const { terms, words } = await checkedTerms(context, input, ad.placeId, ad);
   await refuseRepeat(context, { ...terms, sellerId: ad.sellerId });
   if (ad.status === 'active' && terms.gameId !== (await currentGameId(context.db, ad.gameId)))
     await checkRoom(context, ad.sellerId, terms.gameId);
   await updateAd(context, ad.id, { ...terms, updatedAt: nextVersion(context, ad) });
+  await deletePhotos(context, photo => photo('adId', '=', ad.id).and('id', 'not in', ['', ...input.photos]));
   await attachPhotos(context, ad, input.photos);
+  return { id: ad.id, words };
 }
 
 async function checkRoom(context: Context, sellerId: number, gameId: number): Promise<void> {
@@ -64,7 +72,7 @@ async function checkedTerms(context: Context, input: AdInput, usualPlaceId: numb
   if (errors.photos) throw invalid(errors);
   const wanted = await wantedGame(context, input, before);
   const { id: placeId, town, lat, lng } = await placeOfAd(context, input, usualPlaceId);
-  return {
+  const columns = {
     ...terms,
     ...wanted,
     gameId: game.id,
@@ -76,6 +84,7 @@ async function checkedTerms(context: Context, input: AdInput, usualPlaceId: numb
     lat,
     lng,
   };
+  return { terms: columns, words: [input.description, input.edition ?? '', game.isProvisional ? game.title : ''] };
 }
 
 async function wantedGame(

@@ -2,7 +2,7 @@ import type { Updateable } from 'kysely';
 import { type PlatformId, WRONG_PLATFORM } from '../../../src/utils/rules/platforms';
 import type { Game, GameSummary } from '../../../src/utils/rules/views';
 import type { Db } from '../../infra/db/open';
-import { nextRevision } from '../../infra/db/revisions';
+import { newRevision } from '../../infra/db/revisions';
 import { type Row, splitList, type Tables } from '../../infra/db/schema';
 import { invalid, notFound } from '../../infra/errors';
 import { titleKey } from './record';
@@ -64,7 +64,7 @@ export async function chosenGame(
 export async function updateGame(db: Db, id: number, changes: Updateable<Tables['games']>): Promise<void> {
   await db
     .updateTable('games')
-    .set({ ...changes, revision: await nextRevision(db, 'games') })
+    .set({ ...changes, revision: newRevision('games') })
     .where('id', '=', id)
     .execute();
 }
@@ -75,7 +75,7 @@ export async function insertGame(
 ): Promise<number> {
   const { id } = await db
     .insertInto('games')
-    .values({ ...NO_DETAILS, ...game, titleKey: titleKey(game.title), revision: await nextRevision(db, 'games') })
+    .values({ ...NO_DETAILS, ...game, titleKey: titleKey(game.title), revision: newRevision('games') })
     .returning('id')
     .executeTakeFirstOrThrow();
   return id;

@@ -30,10 +30,10 @@ export function publishAd(
   return inTransaction(outer, async context => {
     const earlier = idempotencyKey && (await findPublished(context, sellerId, idempotencyKey));
     if (earlier) return { id: earlier, created: false };
-    const id = await insertAd(context, sellerId, input, idempotencyKey);
-    await screenAd(context, id);
-    await alertWishers(context, id);
-    return { id, created: true };
+    const ad = await insertAd(context, sellerId, input, idempotencyKey);
+    await screenAd(context, ad);
+    await alertWishers(context, ad.id);
+    return { id: ad.id, created: true };
   });
 }
 
@@ -113,8 +113,7 @@ export function editAd(
     const ad = await findOwnAd(context, id, sellerId);
     if (seenVersion && Date.parse(seenVersion) !== ad.updatedAt)
       throw new Refusal(409, AD_CHANGED_SINCE, { updatedAt: AD_CHANGED_SINCE });
-    await rewriteAd(context, ad, input);
-    await screenAd(context, id);
+    await screenAd(context, await rewriteAd(context, ad, input));
     await alertWishers(context, id, ad);
     if (await isStillSameItem(context, input, ad)) return;
     if ((await acceptedOffers(context, id)).length > 0) throw conflict(ITEM_IS_RESERVED);

@@ -106,27 +106,23 @@ export async function deletePhotos(context: Transaction, filter: PhotoFilter): P
   return ids.length === ROWS_PER_STEP;
 }
 
-/** Makes these the ad's only photos, and deletes those that it had besides. */
 export async function attachPhotos(
-  context: Transaction,
+  { db }: Transaction,
   ad: { id: number; sellerId: number },
   ids: string[],
 ): Promise<void> {
-  const { db } = context;
-  await deletePhotos(context, photo => photo('adId', '=', ad.id).and('id', 'not in', ['', ...ids]));
-
-  for (const [position, id] of ids.entries()) {
-    const photo = await db
-      .selectFrom('photos')
-      .select('adId')
-      .where('id', '=', id)
-      .where('ownerId', '=', ad.sellerId)
-      .executeTakeFirst();
-    if (!photo || (photo.adId !== null && photo.adId !== ad.id)) {
-      throw invalid({ photos: `Photo ${position + 1} is no longer available. Remove it and add it again` });
-    }
-    if (photo.adId === null) await db.updateTable('photos').set({ adId: ad.id }).where('id', '=', id).execute();
-  }
+  if (ids.length === 0) return;
+  const attached = await db
+    .updateTable('photos')
+    .set({ adId: ad.id })
+    .where('id', 'in', ids)
+    .where('ownerId', '=', ad.sellerId)
+    .where(photo => photo('adId', 'is', null).or('adId', '=', ad.id))
+    .returning('id')
+    .execute();
+  const lacking = ids.findIndex(id => !attached.some(photo => photo.id === id));
+  if (lacking >= 0)
+    throw invalid({ photos: `Photo ${lacking + 1} is no longer available. Remove it and add it again` });
 }
 
 export const clearUnattachedPhotos: Job<object> = {

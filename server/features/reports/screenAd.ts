@@ -3,27 +3,25 @@ import { LIMITS } from '../../../src/utils/rules/limits';
 import { hasPhoneNumber } from '../../../src/utils/rules/phoneNumbers';
 import { DAY } from '../../../src/utils/rules/time';
 import type { Transaction } from '../../infra/db/transaction';
+import type { WrittenAd } from '../ads/write';
 import { addReport } from './cases';
 import { adSubject } from './subjects';
 
 const SIGNS = { 'a link': hasLink, 'a phone number': hasPhoneNumber };
 
 /** Reports a new member's ad that leads buyers away from the marketplace, once. The ad stays up meanwhile. */
-export async function screenAd(context: Transaction, adId: number): Promise<void> {
+export async function screenAd(context: Transaction, { id: adId, words }: WrittenAd): Promise<void> {
   const { db, now } = context;
+  const found = Object.entries(SIGNS).flatMap(([sign, isIn]) => (words.some(isIn) ? [sign] : []));
+  if (found.length === 0) return;
   const ad = await db
     .selectFrom('ads')
     .innerJoin('users', 'users.id', 'ads.sellerId')
-    .innerJoin('games', 'games.id', 'ads.gameId')
-    .select(['sellerId', 'ads.description', 'edition', 'title', 'isProvisional'])
+    .select('sellerId')
     .where('ads.id', '=', adId)
     .where('users.createdAt', '>', now() - LIMITS.newMemberDays * DAY)
     .executeTakeFirst();
-  if (!ad) return;
-  // A provisional game's title is a member's words too.
-  const texts = [ad.description, ad.edition ?? '', ad.isProvisional ? ad.title : ''];
-  const found = Object.entries(SIGNS).flatMap(([sign, isIn]) => (texts.some(isIn) ? [sign] : []));
-  if (found.length === 0 || (await wasReportedAutomatically(context, adId))) return;
+  if (!ad || (await wasReportedAutomatically(context, adId))) return;
   await addReport(context, await adSubject(context, adId, ad.sellerId), {
     source: 'automatic',
     reason: 'other',

@@ -29,30 +29,29 @@ export async function alertWishers(
   adId: number,
   before?: WishedAd & Pick<Row<'ads'>, 'status'>,
 ): Promise<void> {
-  const ad = await activeAd(context, adId);
+  const ad = await selectActiveAd(context, adId)
+    .select(row =>
+      row
+        .selectFrom('wishes')
+        .select(wish => wish.fn.max<number | null>('wishes.id').as('id'))
+        .whereRef('wishes.gameId', '=', 'ads.gameId')
+        .as('lastWishId'),
+    )
+    .executeTakeFirst();
   const earlier = before?.status === 'active' ? wishedAd(before) : null;
-  if (!ad || isDeepStrictEqual(wishedAd(ad), earlier)) return;
-  const { lastWishId } = await context.db
-    .selectFrom('wishes')
-    .select(wish => wish.fn.max<number | null>('id').as('lastWishId'))
-    .where('gameId', '=', ad.gameId)
-    .executeTakeFirstOrThrow();
-  if (lastWishId) await queueJobs(context, matchAd, [{ payload: { adId, before: earlier, lastWishId, afterId: 0 } }]);
+  if (!ad?.lastWishId || isDeepStrictEqual(wishedAd(ad), earlier)) return;
+  const { lastWishId } = ad;
+  await queueJobs(context, matchAd, [{ payload: { adId, before: earlier, lastWishId, afterId: 0 } }]);
 }
 
-function activeAd({ db }: Transaction, id: number): Promise<WishedAd | undefined> {
-  return db
-    .selectFrom('ads')
-    .select(WISHED_AD_FIELDS)
-    .where('id', '=', id)
-    .where('status', '=', 'active')
-    .executeTakeFirst();
+function selectActiveAd({ db }: Transaction, id: number) {
+  return db.selectFrom('ads').select(WISHED_AD_FIELDS).where('id', '=', id).where('status', '=', 'active');
 }
 
 /** It reads the ad as it is now. A later change has a job of its own, so stopping at an inactive ad misses nothing. */
 export const matchAd = steppedJob<Matching>('match an ad with wishlists', async (context, work) => {
   const { adId, before, lastWishId, afterId } = work;
-  const ad = await activeAd(context, adId);
+  const ad = await selectActiveAd(context, adId).executeTakeFirst();
   if (!ad) return null;
   const wishes = await context.db
     .selectFrom('wishes')

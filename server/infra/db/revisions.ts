@@ -1,3 +1,4 @@
+import { type RawBuilder, sql } from 'kysely';
 import type { Db } from './open';
 
 export type RevisedTable = 'ads' | 'games';
@@ -13,4 +14,9 @@ export function selectNewestRevision(db: Db, table: RevisedTable) {
 export async function nextRevision(db: Db, table: RevisedTable): Promise<number> {
   const { newest } = await selectNewestRevision(db, table).executeTakeFirstOrThrow();
   return (newest ?? 0) + 1;
+}
+
+/** The same within the statement that writes one row, which spares a round trip while the write lock is held. */
+export function newRevision(table: RevisedTable): RawBuilder<number> {
+  return sql`(select coalesce(max(revision), 0) + 1 from ${sql.table(table)})`;
 }
