@@ -56,6 +56,8 @@ export interface SearchEngine {
   stop: () => Promise<void>;
   /** Awaited before each search for these, so that an engine which can afford it takes in the latest writes. */
   freshen: (table: RevisedTable) => Promise<void>;
+  /** Runs work that awaits nothing but this engine's searches, in the way that suits the engine. */
+  inTurn: <Result>(work: () => Promise<Result>) => Promise<Result>;
   adsAbout: (text: string, now: number) => TextSearch;
   /** Of the provisional games it finds only the member's own. */
   findGames: (query: GameQuery, ownIds: number[]) => Promise<GamesAsJson>;

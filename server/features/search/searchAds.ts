@@ -17,20 +17,21 @@ export async function searchAds(
   now: number,
 ): Promise<AdsAsJson> {
   const search = engine.adsAbout(query.q, now);
-  let found = await search.run(query);
-  const { corrected } = await search.meaning();
-  if (found.length === 0 && !query.cursor) {
-    const miss = await explainMiss(engine, { ...query, q: corrected ?? query.q }, search, now);
-    return { items: [], nextCursor: null, corrected, miss };
-  }
+  const { first, ...about } = await engine.inTurn(async () => {
+    const ads = await search.run(query);
+    const { corrected } = await search.meaning();
+    const isMiss = ads.length === 0 && !query.cursor;
+    const miss = isMiss ? await explainMiss(engine, { ...query, q: corrected ?? query.q }, search, now) : undefined;
+    return { first: ads, corrected, miss };
+  });
 
-  for (let pages = 1; ; pages++) {
+  for (let pages = 1, found = first; ; pages++) {
     const { items: ads, nextCursor } = splitPage(found, ad => ad);
     const items = await writeCards(
       ads.map(({ id }) => id),
       query.position,
     );
-    if (items.length > 0 || !nextCursor || pages === MOST_PAGES) return { items, nextCursor, corrected };
+    if (items.length > 0 || !nextCursor || pages === MOST_PAGES) return { items, nextCursor, ...about };
     found = await search.run({ ...query, cursor: ads.at(-1) });
   }
 }

@@ -25,6 +25,7 @@ export class EmbeddedEngine implements SearchEngine {
   private following?: NodeJS.Timeout;
   /** All texts share the arrays of matches, so only the latest one's are good. */
   private latest: Matched | null = null;
+  private lastTurn: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly context: Context) {
     const mirror = (this.mirror = new Mirror(context.db));
@@ -51,6 +52,11 @@ export class EmbeddedEngine implements SearchEngine {
 
   freshen(): Promise<void> {
     return this.mirror.catchUp();
+  }
+
+  /** One after another, or texts would keep overwriting each other's matches. None of them waits for anything. */
+  inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    return (this.lastTurn = this.lastTurn.then(work, work));
   }
 
   adsAbout(text: string, now: number): TextSearch {

@@ -57,7 +57,11 @@ export class OpenSearchEngine implements SearchEngine {
     await Promise.all([...stopped, this.searching.close(), this.writing.cluster.close()]);
   }
 
-  async freshen(_table: RevisedTable): Promise<void> {}
+  async freshen(): Promise<void> {}
+
+  inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    return work();
+  }
 
   adsAbout(text: string, now: number): TextSearch {
     let deadline: number | undefined;
