@@ -6,6 +6,7 @@ import { startFakeService } from './testing/fakeService';
 import { eventually, jpeg, picture, writeInto } from './testing/fixtures';
 import { foldersForEachTest } from './testing/folders';
 import { mustRun, runCli } from './testing/process';
+import { ON_POSTGRES, ON_S3 } from './testing/services';
 
 const { empty, prepared, serve } = foldersForEachTest();
 
@@ -41,7 +42,7 @@ test.each([
   [['import', 'games', '--igdb'], {}, 'Set IGDB_CLIENT_ID'],
   [['import', 'games', 'missing.csv'], {}, 'There is no file'],
   [['seed', '--ads', 'many'], {}, 'whole number'],
-  [['backup', 'copy'], {}, 'There is no marketplace'],
+  [['backup', 'copy'], {}, ON_POSTGRES && ON_S3 ? 'Nothing was backed up' : 'There is no marketplace'],
 ])('%j with %j stops with a message, having written nothing', async (args, env, message) => {
   const folder = empty();
   expect(await runCli(folder, args, { env })).toEqual({ code: 1, output: expect.stringContaining(message) });

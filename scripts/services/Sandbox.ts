@@ -5,7 +5,8 @@ import path from 'node:path';
 import { IS_ROOT } from './install';
 
 /** PostgreSQL and OpenSearch refuse to run as root. */
-const USER: SpawnOptions = IS_ROOT ? { uid: 65534, gid: 65534 } : {};
+const NOBODY = 65534;
+const USER: SpawnOptions = IS_ROOT ? { uid: NOBODY, gid: NOBODY } : {};
 
 // Its input names the running program, and ends when this process does, however that comes about.
 const JANITOR = `
@@ -94,16 +95,16 @@ export class Sandbox {
   }
 
   async remove(): Promise<void> {
-    this.janitor.stdin!.end();
+    this.janitor.stdin?.end();
     await this.removed;
   }
 
   private watch(child: ChildProcess | null): void {
     this.child = child;
-    if (this.janitor.stdin!.writable) this.janitor.stdin!.write(`${child?.pid ?? ''}\n`);
+    if (this.janitor.stdin?.writable) this.janitor.stdin.write(`${child?.pid ?? ''}\n`);
   }
 
   private handOver(file: string): void {
-    if (IS_ROOT) fs.chownSync(file, USER.uid!, USER.gid!);
+    if (IS_ROOT) fs.chownSync(file, NOBODY, NOBODY);
   }
 }

@@ -1,5 +1,6 @@
 // What people type and import, against the built-in towns and their populations.
 import { signUp } from '../../testing/client';
+import { indexed } from '../../testing/dataFolder';
 import { writeInto } from '../../testing/fixtures';
 import { folderWithRoom, removeFolder } from '../../testing/folders';
 import { AWKWARD_POSTCODES } from '../../testing/postcodeFiles';
@@ -10,6 +11,7 @@ let market, ana, report;
 beforeAll(async () => {
   report = await mustRun(folder, 'import', 'places', writeInto(folder, 'postcodes.txt', AWKWARD_POSTCODES));
   market = await startServer(folder);
+  await indexed(folder);
   ana = await signUp(market, 'Ana', { town: 'Stuttgart' });
 });
 afterAll(async () => {
