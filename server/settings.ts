@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { UserError } from './infra/errors';
 import { LOG_LEVELS, type LogLevel } from './infra/http/logs';
 import type { MailgunSettings } from './infra/mail/mailgun';
+import type { S3Settings } from './infra/storage/s3Store';
 import type { MetricsSettings } from './infra/metrics/listener';
 
 export interface IgdbSettings {
@@ -22,14 +23,6 @@ export interface OperatorSettings {
   name: string | null;
   address: string | null;
   email: string | null;
-}
-
-export interface S3Settings {
-  /** A bucket's address, which may end in a folder. */
-  url: string;
-  region: string;
-  accessKeyId: string;
-  secretAccessKey: string;
 }
 
 export interface Settings {

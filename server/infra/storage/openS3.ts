@@ -1,8 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import type { S3Settings } from '../../settings';
 import { UserError } from '../errors';
 import type { FileStore } from './fileStore';
-import { S3Failure, s3Store } from './s3Store';
+import { S3Failure, type S3Settings, s3Store } from './s3Store';
 
 const NO_BUCKET = 'S3_URL must be the address of a bucket, such as https://s3.example.com/photos';
 

@@ -1,12 +1,19 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { AwsClient } from 'aws4fetch';
-import type { S3Settings } from '../../settings';
 import { codeOf, Outage } from '../errors';
 import type { FileStore } from './fileStore';
 
 const TRIES = 3;
 const FIRST_PAUSE_MS = 100;
 const TRY_LIMIT_MS = 6_000;
+
+export interface S3Settings {
+  /** A bucket's address, which may end in a folder. */
+  url: string;
+  region: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+}
 
 /** A call that S3 refused, or never answered. It keeps nothing of the answer but its code, since S3 quotes the key there. */
 export class S3Failure extends Outage {
