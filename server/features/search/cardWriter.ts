@@ -24,7 +24,7 @@ export function cardWriter(db: Db, kept?: KeptCards): CardWriter {
     // A card is kept without its closing brace, since the distance differs for each viewer.
     const closed = (json: string, at: Point): string => `${json},"distanceKm":${from && kmBetween(from, at)}}`;
     const cards = ids.map(id => {
-      const json = kept?.get(id);
+      const json = kept?.cards.get(id);
       return kept && json && closed(json, kept.pointOf(id));
     });
     const missing = ids.filter((_id, position) => cards[position] === undefined);
@@ -35,7 +35,7 @@ export function cardWriter(db: Db, kept?: KeptCards): CardWriter {
         const json = serializeCard(toCard(row)).slice(0, -1);
         cards[ids.indexOf(row.id)] = closed(json, toPoint(row));
         // Otherwise the row may be older than a change that the engine has already taken in.
-        if (kept && kept.version() === version) kept.set(row.id, json);
+        if (kept && kept.version() === version) kept.cards.set(row.id, json);
       }
     }
     return cards.filter(card => card !== undefined);

@@ -37,8 +37,7 @@ export type GamesAsJson = Omit<GamePage, 'items'> & { items: string[] };
 export interface KeptCards {
   /** Changes whenever the engine takes anything in. */
   version: () => number;
-  get: (id: number) => string | undefined;
-  set: (id: number, json: string) => void;
+  cards: { get: (id: number) => string | undefined; set: (id: number, json: string) => void };
   pointOf: (id: number) => Point;
 }
 

@@ -31,8 +31,7 @@ export class EmbeddedEngine implements SearchEngine {
     const mirror = (this.mirror = new Mirror(context.db));
     this.keptCards = {
       version: () => mirror.version,
-      get: id => mirror.cards.get(id),
-      set: (id, json) => mirror.cards.set(id, json),
+      cards: mirror.cards,
       pointOf: id => mirror.ads.grid.points[mirror.ads.columns.spot[id]],
     };
   }
