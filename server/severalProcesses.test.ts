@@ -153,3 +153,20 @@ test('of two moderators’ decisions on one case, one stands and is logged', asy
   const { items } = await moderators[0].get('/moderation/log');
   expect(items.filter(entry => decisions.includes(entry.action))).toHaveLength(ROUNDS);
 });
+
+test('publishes that run side by side keep to the limit for one game, and none outlives a suspension', async () => {
+  const [body, limit] = [await ana.adBody(), LIMITS.activeAdsForOneGame];
+  const publishAll = (member, count) => atOnce(count, turn => at(turn, member).call('POST', '/ads', body));
+  for (const answers of await Promise.all([ana, ben].map(member => publishAll(member, limit + 6))))
+    expect(statusesOf(answers)).toEqual([...times(limit, 201), ...times(6, 422)]);
+
+  await mustRun(folder, 'moderator', 'add', 'ana@example.com');
+  const cleo = await signUp(market, 'Cleo');
+  await cleo.publish();
+  await Promise.all([
+    publishAll(cleo, 10),
+    at(1, ana).ok('POST', `/moderation/members/${cleo.user.id}/suspend`, { reason: 'Flooding' }),
+    publishAll(cleo, 10),
+  ]);
+  expect((await cleo.get('/me/ads')).items).toEqual([]);
+});

@@ -56,15 +56,16 @@ export async function readAd(
     )
     .where('ads.id', '=', id)
     .executeTakeFirst();
-  const myOffers = viewerId
-    ? await db
-        .selectFrom('offers')
-        .select(['status', 'createdAt'])
-        .where('adId', '=', id)
-        .where('buyerId', '=', viewerId)
-        .execute()
-    : [];
   const isSeller = row?.sellerId === viewerId;
+  const myOffers =
+    viewerId && !isSeller
+      ? await db
+          .selectFrom('offers')
+          .select(['status', 'createdAt'])
+          .where('adId', '=', id)
+          .where('buyerId', '=', viewerId)
+          .execute()
+      : [];
   if (!row || !(await isVisible(db, row, { id: viewerId, isSeller, hasOffered: myOffers.length > 0 })))
     throw notFound('ad');
 

@@ -3,7 +3,7 @@ import type { AdInput } from '../../../src/utils/rules/adInput';
 import { AD_CHANGED_SINCE, type AdAction, ITEM_IS_RESERVED, type OwnerAction } from '../../../src/utils/rules/adStates';
 import type { Context } from '../../context';
 import type { Row } from '../../infra/db/schema';
-import { inTransaction, type Transaction } from '../../infra/db/transaction';
+import { inTransaction, inTransactionOf, type Transaction } from '../../infra/db/transaction';
 import { conflict, Refusal } from '../../infra/errors';
 import { moveAd } from '../ads/lifecycle';
 import { isAccepted } from '../ads/offerSql';
@@ -27,7 +27,7 @@ export function publishAd(
   input: AdInput,
   idempotencyKey?: string,
 ): Promise<{ id: number; created: boolean }> {
-  return inTransaction(outer, async context => {
+  return inTransactionOf(outer, sellerId, async context => {
     const earlier = idempotencyKey && (await findPublished(context, sellerId, idempotencyKey));
     if (earlier) return { id: earlier, created: false };
     const ad = await insertAd(context, sellerId, input, idempotencyKey);

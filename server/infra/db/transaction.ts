@@ -1,4 +1,6 @@
 import type { Context } from '../../context';
+import type { Db } from './open';
+import { transactionOf } from './postgres/locks';
 
 /** The context with every query inside one transaction. It holds the write lock, so await nothing but queries. */
 export interface Transaction extends Context {
@@ -6,14 +8,28 @@ export interface Transaction extends Context {
   afterCommit: (work: (context: Context) => unknown) => void;
 }
 
-export async function inTransaction<Result>(
+type Work<Result> = (transaction: Transaction) => Promise<Result>;
+
+export function inTransaction<Result>(context: Context, work: Work<Result>): Promise<Result> {
+  return withFollowUps(context, work, run => context.db.transaction().execute(run));
+}
+
+/**
+ * On PostgreSQL, such transactions of different owners read side by side, up to their first write. So nothing that one
+ * reads until then may be written by another owner's.
+ */
+export function inTransactionOf<Result>(context: Context, ownerId: number, work: Work<Result>): Promise<Result> {
+  if (!context.settings.databaseUrl) return inTransaction(context, work);
+  return withFollowUps(context, work, run => transactionOf(context.db, ownerId, run));
+}
+
+async function withFollowUps<Result>(
   context: Context,
-  work: (transaction: Transaction) => Promise<Result>,
+  work: Work<Result>,
+  transact: (run: (db: Db) => Promise<Result>) => Promise<Result>,
 ): Promise<Result> {
   const followUps = new Set<(context: Context) => unknown>();
-  const result = await context.db
-    .transaction()
-    .execute(db => work({ ...context, db, afterCommit: followUp => followUps.add(followUp) }));
+  const result = await transact(db => work({ ...context, db, afterCommit: followUp => followUps.add(followUp) }));
   for (const followUp of followUps) await followUp(context);
   return result;
 }

@@ -1,20 +1,14 @@
-import type { CompiledQuery, DatabaseConnection, Driver, QueryResult } from 'kysely';
+import type { CompiledQuery, DatabaseConnection, Driver, QueryResult, TransactionSettings } from 'kysely';
 import pg from 'pg';
 import { LOCK_WAIT_MS } from '../lockWait';
 import { THIS_PROCESS } from './catalog';
 import { explained } from './failures';
+import { BEGIN_ALONE, BEGIN_SHARED, TAKE_TURN } from './locks';
 
-/** Any number will do, as long as every process uses it. */
-export const WRITE_LOCK = 4_711_001;
 const READERS = 8;
-/** One has the lock, and the next already waits for it. */
-const WRITERS = 2;
+const WRITERS = 4;
 /** Each connection keeps a plan for every named statement, and lists of values make endless texts. */
 const MAX_NAMED = 500;
-
-// A process that hangs with the lock loses it, so that the others can go on.
-const BEGIN = `begin; set local lock_timeout = ${LOCK_WAIT_MS};
-  set local idle_in_transaction_session_timeout = ${3 * LOCK_WAIT_MS}; select pg_advisory_xact_lock(${WRITE_LOCK})`;
 
 const types = new pg.TypeOverrides();
 for (const type of [pg.types.builtins.INT8, pg.types.builtins.NUMERIC]) types.setTypeParser(type, Number);
@@ -29,6 +23,7 @@ function ignore(): void {}
 /** Runs on any free reader, until it is given a writer for a transaction. */
 class Connection implements DatabaseConnection {
   writer: pg.PoolClient | null = null;
+  needsTurn = false;
 
   constructor(
     private readonly readers: pg.Pool,
@@ -36,6 +31,10 @@ class Connection implements DatabaseConnection {
   ) {}
 
   async executeQuery<Row>({ sql: text, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
+    if (this.needsTurn && !text.startsWith('select ')) {
+      this.needsTurn = false;
+      await this.writer?.query(TAKE_TURN).catch(rethrow);
+    }
     const query = { text, name: this.nameOf(text), values: parameters as unknown[] };
     const { rows, rowCount } = await (this.writer ?? this.readers).query(query).catch(rethrow);
     return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
@@ -59,7 +58,7 @@ class Connection implements DatabaseConnection {
 }
 
 /**
- * Every transaction takes one lock first, so the rules see one writer at a time, as with SQLite, and revisions are
+ * Every transaction takes a lock first, so the rules see one writer at a time, as with SQLite, and revisions are
  * committed in their order. Readers have connections of their own, and never wait behind that queue.
  */
 export class PostgresDriver implements Driver {
@@ -89,9 +88,10 @@ export class PostgresDriver implements Driver {
     return new Connection(this.readers, this.nameOf);
   }
 
-  async beginTransaction(connection: Connection): Promise<void> {
+  async beginTransaction(connection: Connection, { isolationLevel }: TransactionSettings): Promise<void> {
     connection.writer = await this.writers.connect().catch(rethrow);
-    await connection.writer.query(BEGIN).catch(rethrow);
+    connection.needsTurn = isolationLevel !== undefined;
+    await connection.writer.query(connection.needsTurn ? BEGIN_SHARED : BEGIN_ALONE).catch(rethrow);
   }
 
   commitTransaction(connection: Connection): Promise<void> {
