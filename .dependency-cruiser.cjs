@@ -8,7 +8,7 @@ const FLOORS = [
   ['ads'],
   ['reports', 'wishlist'],
   ['deals', 'search'],
-  ['moderation', 'pages', 'privacy'],
+  ['moderation', 'pages', 'prices', 'privacy', 'swaps'],
 ];
 const features = names => `^server/features/(${names.join('|')})/`;
 const floorRules = FLOORS.flatMap((names, floor) =>

@@ -12,6 +12,7 @@ import * as countersAndRatings from './migrations/009-counters-and-ratings';
 import * as conversations from './migrations/010-conversations';
 import * as moderation from './migrations/011-moderation';
 import * as recentActivity from './migrations/012-recent-activity';
+import * as swapsAndPrices from './migrations/013-swaps-and-prices';
 import type { Db } from './open';
 
 const MIGRATIONS = {
@@ -27,6 +28,7 @@ const MIGRATIONS = {
   '010-conversations': conversations,
   '011-moderation': moderation,
   '012-recent-activity': recentActivity,
+  '013-swaps-and-prices': swapsAndPrices,
 };
 
 /** Brings a database to the newest schema, or closes it. */

@@ -181,6 +181,8 @@ export interface Tables {
     edition: string | null;
     type: OfferType;
     amount: number | null;
+    /** The buyer's own ad, if that is the copy offered. */
+    offeredAdId: number | null;
     offeredGameId: number | null;
     offeredPlatformId: PlatformId | null;
     offeredCondition: Condition | null;

@@ -8,7 +8,10 @@ export const PAGE_PATHS = {
   Account: '/account',
   SignIn: '/sign-in',
   Wizard: '/sell',
+  SellSeveral: '/sell-several',
   Ad: '/ad/:id',
+  Game: '/game/:id',
+  Swaps: '/swaps',
   Conversation: '/conversation/:id',
   Member: '/member/:id',
   Moderation: '/moderation',
@@ -24,6 +27,10 @@ export function casePath(id: string): string {
 
 export function adPath(id: string): string {
   return PAGE_PATHS.Ad.replace(':id', id);
+}
+
+export function gamePath(id: string): string {
+  return PAGE_PATHS.Game.replace(':id', id);
 }
 
 export function memberPath(id: string): string {

@@ -1,0 +1,9 @@
+import type { Kysely } from 'kysely';
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  const steps = [
+    // Swaps of one ad for another
+    db.schema.alterTable('offers').addColumn('offeredAdId', 'integer', column => column.references('ads.id')),
+  ];
+  for (const step of steps) await step.execute();
+}
