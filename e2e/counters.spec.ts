@@ -75,7 +75,7 @@ test('an answered offer keeps its place, even when the server moves it to anothe
   await tap(first, 'Accept');
   await tap(page.getByRole('dialog'), 'Accept');
   await expect(first).toContainText(`buyer${PAGE_SIZE + 2}@example.com`);
-  await expect(page.getByRole('article').nth(1)).toContainText('You have accepted another offer on this ad');
+  await expect(page.getByRole('article').nth(1)).toContainText('Your ad is reserved for another deal');
   await expect(button(page, /new offer/)).toBeHidden();
 });
 

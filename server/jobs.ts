@@ -9,6 +9,7 @@ import { moveAdsToPlace } from './features/deals/followSeller';
 import { messageMail, messageMailTimer } from './features/deals/messages/messageMail';
 import { offerMail, writtenOfferMail } from './features/deals/offerMail';
 import { renewAds } from './features/deals/renewAds';
+import { withdrawOffers } from './features/deals/withdrawOffers';
 import { clearExpiredSignIns } from './features/members/clearExpiredSignIns';
 import { signInMail } from './features/members/signInMail';
 import { clearRejectedGame } from './features/moderation/games/clearRejectedGame';
@@ -51,6 +52,7 @@ export const JOBS: Job<unknown>[] = [
   offerMail,
   writtenOfferMail,
   declineOffers,
+  withdrawOffers,
   endOffersBetween,
   messageMail,
   messageMailTimer,

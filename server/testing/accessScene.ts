@@ -39,6 +39,7 @@ export const ACCESS = [
   ['DELETE /me/blocks/:id', 401, 204, 204, 204, 204, 204],
   ['GET /me/ads', 401, 200, 200, 200, 200, 200],
   ['GET /me/ads/count', 401, 422, 422, 422, 422, 422],
+  ['GET /me/ads/offerable', 401, 200, 200, 200, 200, 200],
   ['GET /me/ads/published', 401, 422, 422, 422, 422, 422],
   ['POST /me/ads/move', 401, 204, 204, 403, 204, 204],
   ['POST /me/ads/renew', 401, 204, 204, 403, 204, 204],

@@ -12,16 +12,23 @@ interface TopUpForm {
 interface Props {
   form: TopUpForm;
   errors: FieldErrors;
+  hint?: string;
   payerNames: Record<Party, string>;
   onChange: (changes: Partial<TopUpForm>) => void;
 }
 
-export function TopUpFields({ form, errors, payerNames, onChange }: Props): ReactNode {
+export function TopUpFields({
+  form,
+  errors,
+  hint = 'Money that evens out the swap',
+  payerNames,
+  onChange,
+}: Props): ReactNode {
   return (
     <>
       <MoneyField
         label="Top-up (optional)"
-        hint="Money that evens out the swap"
+        hint={hint}
         value={form.topUpAmount}
         error={errors.topUpAmount}
         onChangeText={topUpAmount => onChange({ topUpAmount })}

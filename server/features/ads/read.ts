@@ -1,7 +1,7 @@
 import type { AdStatus, MyAdTab } from '../../../src/utils/rules/adStates';
 import type { Position } from '../../../src/utils/rules/distance';
 import { toEuros } from '../../../src/utils/rules/money';
-import { statusAt } from '../../../src/utils/rules/offerStates';
+import { type OfferStatus, statusAt } from '../../../src/utils/rules/offerStates';
 import type { Cursor } from '../../../src/utils/rules/paging';
 import type { Ad, Expiry, MyAds } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
@@ -11,21 +11,23 @@ import { type Row, splitList } from '../../infra/db/schema';
 import { notFound } from '../../infra/errors';
 import { readGame } from '../catalogue/games';
 import { hasBlocked } from '../members/blocks';
-import { FORMER_MEMBER, toStanding } from '../members/standing';
+import { toStanding } from '../members/standing';
 import { photoLinks } from '../photos/store';
 import { placeById, toPlace } from '../places/lookup';
 import { selectCards, toCard, toCardFrom } from './cards';
-import { isAccepted, pendingOfferCount } from './offerSql';
+import { readDeal } from './deal';
+import { pendingOfferCount } from './offerSql';
 import { countAds, expiredAdsOf } from './store';
 
 interface Viewer {
   id: number;
   isSeller: boolean;
-  hasOffered: boolean;
+  /** They have made an offer on the ad, or been offered it. */
+  isInAnOffer: boolean;
 }
 
 async function isVisible(db: Db, ad: Pick<Row<'ads'>, 'id' | 'status'>, viewer: Viewer): Promise<boolean> {
-  if (ad.status === 'paused') return viewer.isSeller || viewer.hasOffered || hasAsked(db, ad.id, viewer.id);
+  if (ad.status === 'paused') return viewer.isSeller || viewer.isInAnOffer || hasAsked(db, ad.id, viewer.id);
   if (ad.status === 'hidden') return viewer.isSeller;
   return ad.status !== 'deleted';
 }
@@ -33,6 +35,11 @@ async function isVisible(db: Db, ad: Pick<Row<'ads'>, 'id' | 'status'>, viewer: 
 async function hasAsked(db: Db, adId: number, buyerId: number): Promise<boolean> {
   const conversation = db.selectFrom('conversations').select('id').where('adId', '=', adId);
   return Boolean(await conversation.where('buyerId', '=', buyerId).executeTakeFirst());
+}
+
+function openStatus(offers: Pick<Row<'offers'>, 'status' | 'createdAt'>[], now: number): OfferStatus | null {
+  const statuses = offers.map(offer => statusAt(offer, now));
+  return (['accepted', 'pending'] as const).find(status => statuses.includes(status)) ?? null;
 }
 
 function toExpiry({ expiresAt, expiredAt }: Pick<Row<'ads'>, keyof Expiry>): Expiry {
@@ -51,23 +58,24 @@ export async function readAd(
     .select(['deliveryCost', 'ads.description', 'placeId', 'lat', 'lng', 'updatedAt', 'exchangePlatformId'])
     .select(['expiresAt', 'expiredAt', 'hiddenReason', 'isHiddenWithSeller'])
     // Counted for the seller alone: a popular ad has many offers and many viewers.
-    .select(ad =>
-      ad.case().when('sellerId', '=', viewerId).then(pendingOfferCount(now())).else(0).end().as('pendingOffers'),
-    )
+    .select(ad => {
+      const forSeller = ad.case().when('sellerId', '=', viewerId);
+      return [
+        forSeller.then(pendingOfferCount(now())).else(0).end().as('pendingOffers'),
+        forSeller.then(pendingOfferCount(now(), 'offeredAdId')).else(0).end().as('pendingSwaps'),
+      ];
+    })
     .where('ads.id', '=', id)
     .executeTakeFirst();
   const isSeller = row?.sellerId === viewerId;
-  const myOffers =
-    viewerId && !isSeller
-      ? await db
-          .selectFrom('offers')
-          .select(['status', 'createdAt'])
-          .where('adId', '=', id)
-          .where('buyerId', '=', viewerId)
-          .execute()
-      : [];
-  if (!row || !(await isVisible(db, row, { id: viewerId, isSeller, hasOffered: myOffers.length > 0 })))
-    throw notFound('ad');
+  const isOther = Boolean(viewerId) && !isSeller;
+  const offers = db.selectFrom('offers').select(['status', 'createdAt']);
+  const myOffers = isOther ? await offers.where('adId', '=', id).where('buyerId', '=', viewerId).execute() : [];
+  const offersToMe = isOther
+    ? await offers.where('offeredAdId', '=', id).where('sellerId', '=', viewerId).execute()
+    : [];
+  const isInAnOffer = myOffers.length + offersToMe.length > 0;
+  if (!row || !(await isVisible(db, row, { id: viewerId, isSeller, isInAnOffer }))) throw notFound('ad');
 
   const seller = await db
     .selectFrom('users')
@@ -105,25 +113,14 @@ export async function readAd(
             pendingOffers: row.pendingOffers,
             hiddenReason: row.hiddenReason,
             isHiddenWithSeller: row.isHiddenWithSeller === 1,
-            deal: await dealOn(db, id),
+            pendingSwaps: row.pendingSwaps,
+            deal: await readDeal(db, id),
             ...toExpiry(row),
           }
         : null,
-    myOfferStatus:
-      myOffers.map(offer => statusAt(offer, now())).find(status => status === 'pending' || status === 'accepted') ??
-      null,
+    myOfferStatus: openStatus(myOffers, now()),
+    offeredToMeStatus: openStatus(offersToMe, now()),
   };
-}
-
-async function dealOn(db: Db, adId: number): Promise<NonNullable<Ad['own']>['deal']> {
-  const deal = await db
-    .selectFrom('offers')
-    .innerJoin('users', 'users.id', 'offers.buyerId')
-    .select(['offers.id', 'displayName'])
-    .where('adId', '=', adId)
-    .where(isAccepted)
-    .executeTakeFirst();
-  return deal ? { offerId: String(deal.id), buyerName: deal.displayName ?? FORMER_MEMBER } : null;
 }
 
 export async function listMyAds(context: Context, sellerId: number, tab: MyAdTab, cursor?: Cursor): Promise<MyAds> {

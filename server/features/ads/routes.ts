@@ -1,11 +1,12 @@
 import * as z from 'zod';
 import { MY_AD_TABS } from '../../../src/utils/rules/adStates';
-import { idField } from '../../../src/utils/rules/fields';
+import { idField, platformField } from '../../../src/utils/rules/fields';
 import { cursorField } from '../../../src/utils/rules/paging';
 import { viewerQuery } from '../../../src/utils/rules/searchInput';
-import { adCountView, adView, myAdsView, publicationView } from '../../../src/utils/rules/views';
+import { adCountView, adView, myAdsView, offerableAdsView, publicationView } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
 import { type Api, idParams } from '../../infra/http/api';
+import { listOfferableAds } from './offerable';
 import { listMyAds, readAd } from './read';
 import { countAdsAt, findPublished } from './store';
 
@@ -15,6 +16,12 @@ const myAdsQuery = z.object({
   status: z.enum(MY_AD_TABS, `Use one of: ${MY_AD_TABS.join(', ')}`).default('active'),
   cursor: cursorField,
 });
+const offerableQuery = z
+  .object({
+    gameId: idField('Give the id of a game').optional(),
+    platformId: platformField.optional(),
+  })
+  .refine(query => query.gameId || !query.platformId, { path: ['gameId'], message: 'Give the game of this platform' });
 
 export const oneAd = { params: idParams, response: { 200: adView } };
 
@@ -33,6 +40,12 @@ export function adRoutes(api: Api, context: Context): void {
     '/me/ads/count',
     { schema: { querystring: z.object({ placeId: placeIdField }), response: { 200: adCountView } } },
     ({ memberId, query }) => countAdsAt(context, memberId, query.placeId),
+  );
+
+  api.get(
+    '/me/ads/offerable',
+    { schema: { querystring: offerableQuery, response: { 200: offerableAdsView } } },
+    async ({ memberId, query }) => ({ items: await listOfferableAds(context, memberId, query) }),
   );
 
   api.get(

@@ -1,24 +1,43 @@
 // Changes to an ad, with what they do to its offers and to wishlists.
 import type { AdInput } from '../../../src/utils/rules/adInput';
-import { AD_CHANGED_SINCE, type AdAction, ITEM_IS_RESERVED, type OwnerAction } from '../../../src/utils/rules/adStates';
+import {
+  AD_CHANGED_SINCE,
+  type AdAction,
+  isOpen,
+  ITEM_IS_RESERVED,
+  type OwnerAction,
+} from '../../../src/utils/rules/adStates';
+import type { Party } from '../../../src/utils/rules/adTerms';
 import type { Context } from '../../context';
 import type { Row } from '../../infra/db/schema';
 import { inTransaction, inTransactionOf, type Transaction } from '../../infra/db/transaction';
 import { conflict, Refusal } from '../../infra/errors';
+import { findDeal } from '../ads/deal';
 import { moveAd } from '../ads/lifecycle';
-import { isAccepted } from '../ads/offerSql';
 import { findOwnAd, findPublished, hasRoomFor, TOO_MANY_COPIES } from '../ads/store';
 import { insertAd, rewriteAd } from '../ads/write';
 import { screenAd } from '../reports/screenAd';
 import { alertWishers } from '../wishlist/matchAd';
 import { declinePendingOffers } from './declineOffers';
-import { completeDeal, MOVED_OFFER_FIELDS, moveOffers } from './moveOffers';
+import { completeDeal, endOffersAs } from './moveOffers';
 import { isStillSameItem } from './sameItem';
+import { withdrawPendingOffers } from './withdrawOffers';
 
-const WHY_OFFERS_END: Partial<Record<AdAction, string>> = {
-  sold: 'The game has been sold.',
-  delete: 'The seller deleted the ad.',
-  hide: 'The ad was taken down.',
+/** By the role of the ad's owner: `seller` in the offers on the ad, and `buyer` in those made with it. */
+type Reasons = Record<Party, string>;
+
+const WHY_OFFERS_END: Partial<Record<AdAction, Reasons>> = {
+  sold: { seller: 'The game has been sold.', buyer: 'The game that was offered in exchange has been sold.' },
+  delete: { seller: 'The seller deleted the ad.', buyer: 'The ad that was offered in exchange was deleted.' },
+  hide: { seller: 'The ad was taken down.', buyer: 'The ad that was offered in exchange was taken down.' },
+};
+const ITEM_CHANGED: Reasons = {
+  seller: 'The seller changed the ad’s game, platform or condition.',
+  buyer: 'The ad that was offered in exchange has another game, platform or condition now.',
+};
+const SOLD_ELSEWHERE: Reasons = {
+  seller: 'The game was sold to someone else.',
+  buyer: 'The game that was offered in exchange was sold to someone else.',
 };
 
 export function publishAd(
@@ -53,16 +72,28 @@ export async function endOffersOn(
   ad: Pick<Row<'ads'>, 'id' | 'soldAt'>,
   action: AdAction,
 ): Promise<void> {
-  const reason = WHY_OFFERS_END[action];
-  if (!reason) return;
-  // A sale is final. Without one, a deal cannot outlive its ad.
-  if (action !== 'sold' && ad.soldAt === null)
-    await moveOffers(context, await acceptedOffers(context, ad.id), 'decline', 'seller', reason);
-  await declinePendingOffers(context, ad.id, reason);
+  const reasons = WHY_OFFERS_END[action];
+  if (!reasons) return;
+  // A sale is final. Without one, a deal cannot outlive either of its ads.
+  const deal = action !== 'sold' && ad.soldAt === null && (await findDeal(context.db, ad.id));
+  if (deal) await endOffersAs(context, [deal], deal.role, reasons[deal.role]);
+  await endPendingOffers(context, ad.id, reasons);
 }
 
-function acceptedOffers({ db }: Context, adId: number) {
-  return db.selectFrom('offers').select(MOVED_OFFER_FIELDS).where('adId', '=', adId).where(isAccepted).execute();
+async function endPendingOffers(context: Transaction, adId: number, reasons: Reasons): Promise<void> {
+  await declinePendingOffers(context, adId, reasons.seller);
+  await withdrawPendingOffers(context, adId, reasons.buyer);
+}
+
+async function sellOtherAd(context: Transaction, id: number): Promise<void> {
+  const ad = await context.db
+    .selectFrom('ads')
+    .select(['id', 'status', 'soldAt'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  // A suspension or an account's deletion takes ads down some steps before it ends their deals.
+  if (!isOpen(ad.status)) throw conflict('The other ad of this swap is no longer available, so it cannot be completed');
+  await takeAdAction(context, ad, 'sold');
 }
 
 /** `offerId` is the deal that the seller says it went to, null for none, or undefined for whichever is accepted. */
@@ -75,15 +106,16 @@ export function sellAd(
 ): Promise<void> {
   return inTransaction(outer, async context => {
     const ad = await findOwnAd(context, id, sellerId);
-    const deal = (await acceptedOffers(context, id)).at(0);
+    const deal = await findDeal(context.db, id);
     await takeAdAction(context, ad, 'sold');
     if (offerId && offerId !== deal?.id)
       throw conflict('That deal has been called off. Check the ad, then mark it sold again');
     if (!deal) return;
     if (seenOfferId !== undefined && seenOfferId !== deal.id)
       throw conflict('An offer on this ad has just been accepted. Say whether the game went to that buyer');
-    if (offerId === null) return moveOffers(context, [deal], 'decline', 'seller', 'The game was sold to someone else.');
-    await completeDeal(context, deal);
+    if (offerId === null) return endOffersAs(context, [deal], deal.role, SOLD_ELSEWHERE[deal.role]);
+    if (deal.otherAdId) await sellOtherAd(context, deal.otherAdId);
+    await completeDeal(context, deal, deal.role);
   });
 }
 
@@ -116,7 +148,7 @@ export function editAd(
     await screenAd(context, await rewriteAd(context, ad, input));
     await alertWishers(context, id, ad);
     if (await isStillSameItem(context, input, ad)) return;
-    if ((await acceptedOffers(context, id)).length > 0) throw conflict(ITEM_IS_RESERVED);
-    await declinePendingOffers(context, id, 'The seller changed the ad’s game, platform or condition.');
+    if (await findDeal(context.db, id)) throw conflict(ITEM_IS_RESERVED);
+    await endPendingOffers(context, id, ITEM_CHANGED);
   });
 }

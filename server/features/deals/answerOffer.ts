@@ -12,10 +12,10 @@ import type { Context } from '../../context';
 import { inTransaction, type Transaction } from '../../infra/db/transaction';
 import { conflict, invalid, Refusal } from '../../infra/errors';
 import { findAd } from '../ads/store';
-import { moveOffers } from './moveOffers';
+import { moveOffers, withdrawMirrorOffer } from './moveOffers';
 import { announce } from './offerMail';
 import { findOffer, type OfferRow, toOffer } from './read';
-import { isStillSameItem } from './sameItem';
+import { isOfferedCopyUnchanged, isStillSameItem } from './sameItem';
 
 /** The offer, once the state table lets this member take this action. */
 async function answerable(
@@ -37,6 +37,8 @@ async function answerable(
   if (row.isBlocked) throw conflict('This offer is no longer open');
   if (!(await isStillSameItem(context, row, await findAd(context, row.adId))))
     throw conflict('This offer was made before the ad’s game, platform or condition changed');
+  if (!(await isOfferedCopyUnchanged(context, row)))
+    throw conflict('This offer was made before the offered ad’s game, platform or condition changed');
   return [row, offer];
 }
 
@@ -55,11 +57,12 @@ export function answerOffer(
       });
     }
     await moveOffers(context, [row], action, offer.role);
+    if (action === 'accept') await withdrawMirrorOffer(context, row);
     return toOffer(await findOffer(context, id), memberId, context.now());
   });
 }
 
-/** The new offer has its parent's game, handover and delivery cost. */
+/** The new offer has its parent's game, offered ad, handover and delivery cost. */
 export function counterOffer(outer: Context, id: number, memberId: number, counter: CounterInput): Promise<Offer> {
   return inTransaction(outer, async context => {
     const { db, now } = context;

@@ -31,10 +31,14 @@ export const declineOffers = steppedJob<Declining>('decline offers', async (cont
   return offers.length < ROWS_PER_STEP ? null : { ...work, afterBuyerId: offers[ROWS_PER_STEP - 1].buyerId };
 });
 
-export async function declinePendingOffers(context: Transaction, adId: number, reason: string): Promise<void> {
-  const { last } = await context.db
+export async function lastOfferId({ db }: Transaction): Promise<number> {
+  const { last } = await db
     .selectFrom('offers')
     .select(offer => offer.fn.max<number | null>('id').as('last'))
     .executeTakeFirstOrThrow();
-  await workInSteps(context, declineOffers, { adId, reason, lastOfferId: last ?? 0, afterBuyerId: 0 });
+  return last ?? 0;
+}
+
+export async function declinePendingOffers(context: Transaction, adId: number, reason: string): Promise<void> {
+  await workInSteps(context, declineOffers, { adId, reason, lastOfferId: await lastOfferId(context), afterBuyerId: 0 });
 }

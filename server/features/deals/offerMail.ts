@@ -30,8 +30,19 @@ function subjectOf(news: News['status'], offer: Offer, title: string): string {
   return `The ${kind} for ${title} was withdrawn`;
 }
 
-function invitationOf(news: News['status'], { otherName, role }: Offer): string {
-  if (news === 'completed') return `Tell other players how it went with ${otherName}`;
+/** What became of the two ads of a swap. With a reason, the other's ad may be gone. */
+function swapNoteOf({ status, reason }: News, offer: Offer): string | null {
+  if (!offer.offeredAd) return null;
+  if (status === 'pending') return 'This swaps one ad for another. Accepting it reserves both.';
+  if (status === 'accepted')
+    return 'Both ads are now reserved. After the handover, either of you marks their own sold.';
+  if (status === 'completed') return 'Both ads are now marked sold, and their other offers have ended.';
+  if (!offer.calledOff) return null;
+  return reason ? 'Your ad is no longer reserved.' : 'Neither ad is reserved for it any more.';
+}
+
+function invitationOf(news: News['status'], { otherName, role, canRate }: Offer): string {
+  if (news === 'completed' && canRate) return `Tell other players how it went with ${otherName}`;
   return news === 'accepted'
     ? `Get the ${otherParty(role)}’s e-mail address and arrange the handover`
     : 'See the offer';
@@ -56,7 +67,8 @@ export const offerMail = mailJob<News>({
     if (!recipient || (await isSilenced(context.db, row, news))) return null;
     // The offer may have moved on while this mail waited.
     const offer = toOffer(row, row[`${reader}Id`], context.now());
-    if (status === 'completed' && !offer.canRate) return null;
+    // In a swap of two ads the reader's own ad was sold for them, which they must hear even if they have rated.
+    if (status === 'completed' && !offer.canRate && !offer.offeredAd) return null;
     const subject = subjectOf(status, offer, row.isProvisional ? 'a game' : row.title);
     const link = `${context.publicUrl()}${PAGE_PATHS.Offers}?box=${reader === 'seller' ? 'received' : 'sent'}`;
     const terms = [
@@ -66,7 +78,7 @@ export const offerMail = mailJob<News>({
     ]
       .map(({ label, value }) => `${label}: ${value}`)
       .join('\n');
-    const text = [`${subject}.`, reason, terms, `${invitationOf(status, offer)}:\n${link}`]
+    const text = [`${subject}.`, reason, swapNoteOf(news, offer), terms, `${invitationOf(status, offer)}:\n${link}`]
       .filter(Boolean)
       .join('\n\n');
     const other = row[`${otherParty(reader)}Email`];

@@ -7,7 +7,7 @@ import type { Offer } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
 import type { Db } from '../../infra/db/open';
 import { notFound } from '../../infra/errors';
-import { isReserved } from '../ads/offerSql';
+import { isInDeal, isReserved } from '../ads/offerSql';
 import { blockedEitherWay } from '../members/blocks';
 import { FORMER_MEMBER, toStanding } from '../members/standing';
 
@@ -19,6 +19,7 @@ export function selectOffers(db: Db) {
     .innerJoin('users as seller', 'seller.id', 'offer.sellerId')
     .innerJoin('users as buyer', 'buyer.id', 'offer.buyerId')
     .leftJoin('games as offered', 'offered.id', 'offer.offeredGameId')
+    .leftJoin('ads as offeredAd', 'offeredAd.id', 'offer.offeredAdId')
     .leftJoin('offers as parent', 'parent.id', 'offer.parentOfferId')
     .leftJoin('ratings as bySeller', join =>
       join.onRef('bySeller.offerId', '=', 'offer.id').onRef('bySeller.raterId', '=', 'offer.sellerId'),
@@ -41,6 +42,8 @@ export function selectOffers(db: Db) {
       'ads.soldAt',
       isReserved.as('reserved'),
     ])
+    .select(['offeredAd.status as offeredAdStatus', 'offeredAd.soldAt as offeredAdSoldAt'])
+    .select(({ ref }) => isInDeal(ref('offer.offeredAdId')).as('isOfferedAdReserved'))
     .select(({ ref }) => blockedEitherWay(ref('offer.sellerId'), ref('offer.buyerId')).as('isBlocked'))
     .select(['seller.displayName as sellerName', 'seller.contactEmail as sellerContact', 'seller.email as sellerEmail'])
     .select(['buyer.displayName as buyerName', 'buyer.contactEmail as buyerContact', 'buyer.email as buyerEmail']);
@@ -90,6 +93,12 @@ export function toOffer(row: OfferRow, viewerId: number, now: number): Offer {
     status: statusAt(row, now),
     calledOff: row.acceptedAt !== null && row.status !== 'accepted',
     type: row.type,
+    offeredAdId: row.offeredAdId ? String(row.offeredAdId) : null,
+    offeredAd: row.offeredAdStatus && {
+      status: row.offeredAdStatus,
+      reserved: Boolean(row.isOfferedAdReserved),
+      sold: row.offeredAdSoldAt !== null,
+    },
     offeredGameId: row.offeredGameId ? String(row.offeredGameId) : null,
     offeredGameTitle: row.offeredGameTitle,
     offeredPlatformId: row.offeredPlatformId,

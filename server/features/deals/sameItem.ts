@@ -1,6 +1,7 @@
 import { isSameItem } from '../../../src/utils/rules/adTerms';
 import type { Context } from '../../context';
 import type { Row } from '../../infra/db/schema';
+import { findAd } from '../ads/store';
 import { currentGameId } from '../catalogue/games';
 
 type Item = Pick<Row<'ads'>, 'gameId' | 'platformId' | 'condition'>;
@@ -9,4 +10,11 @@ type Item = Pick<Row<'ads'>, 'gameId' | 'platformId' | 'condition'>;
 export async function isStillSameItem({ db }: Context, a: Item, b: Item): Promise<boolean> {
   const current = async (item: Item): Promise<Item> => ({ ...item, gameId: await currentGameId(db, item.gameId) });
   return isSameItem(await current(a), await current(b));
+}
+
+/** Whether the ad that an offer gives, if any, is still the copy that the offer describes. */
+export async function isOfferedCopyUnchanged(context: Context, offer: Row<'offers'>): Promise<boolean> {
+  const { offeredAdId, offeredGameId: gameId, offeredPlatformId: platformId, offeredCondition: condition } = offer;
+  if (!offeredAdId || !gameId || !platformId || !condition) return true;
+  return isStillSameItem(context, { gameId, platformId, condition }, await findAd(context, offeredAdId));
 }

@@ -1,5 +1,5 @@
 import { LIMITS } from '../../../src/utils/rules/limits';
-import { type OfferInput, offerMismatches } from '../../../src/utils/rules/offerInput';
+import { offeredField, type OfferInput, offerMismatches } from '../../../src/utils/rules/offerInput';
 import { deliveryCostFor } from '../../../src/utils/rules/offerTerms';
 import { DAY } from '../../../src/utils/rules/time';
 import type { Ad, Offer } from '../../../src/utils/rules/views';
@@ -11,6 +11,7 @@ import { findAd } from '../ads/store';
 import { chosenGame, currentGameId } from '../catalogue/games';
 import { requireProfile } from '../members/profile';
 import { refuseIfBlocked } from './blocks/refuseIfBlocked';
+import { withOfferedCopy } from './offeredCopy';
 import { announce } from './offerMail';
 import { findOffer, toOffer } from './read';
 
@@ -26,8 +27,7 @@ export function sendOffer(outer: Context, adId: number, buyerId: number, sent: O
     if (status !== 'active')
       throw conflict(`This ad is ${status === 'hidden' ? 'no longer available' : status}, so it takes no offers`);
     await refuseIfBlocked(context, buyerId, sellerId, 'This ad takes no offers at the moment');
-    const input =
-      sent.type === 'exchange' ? { ...sent, offeredGameId: await currentGameId(db, sent.offeredGameId) } : sent;
+    const input = await withOfferedCopy(context, buyerId, sent);
     const { adUpdatedAt, ...terms } = input;
     await checkAgainstAd(context, input, await readAd(context, adId, buyerId), adUpdatedAt);
 
@@ -80,11 +80,14 @@ async function checkRepeats({ db, now }: Context, adId: number, buyerId: number)
 
 async function checkAgainstAd({ db }: Context, input: OfferInput, ad: Ad, seenVersion?: string): Promise<void> {
   if (ad.myOfferStatus === 'pending') throw conflict('You already have a pending offer on this ad');
-  if (ad.myOfferStatus === 'accepted') throw conflict('You already have a deal on this ad');
+  if (ad.myOfferStatus === 'accepted' || ad.offeredToMeStatus === 'accepted')
+    throw conflict('You already have a deal on this ad');
   if (seenVersion && seenVersion !== ad.updatedAt)
     throw conflict('The seller has just changed this ad. Check its terms, then send again');
   const mismatches = offerMismatches(input, ad);
   if (Object.keys(mismatches).length > 0) throw invalid(mismatches);
-  if (input.type === 'exchange')
-    await chosenGame(db, ['offeredGameId', input.offeredGameId], ['offeredPlatformId', input.offeredPlatformId]);
+  if (!input.offeredGameId) return;
+  // An ad's platform was checked when the ad was written.
+  const platformId = input.offeredAdId ? null : input.offeredPlatformId;
+  await chosenGame(db, [offeredField(input), input.offeredGameId], ['offeredPlatformId', platformId]);
 }

@@ -1,70 +1,76 @@
 import type { ReactNode } from 'react';
-import { ChooseOne } from '../Chips';
-import { Field } from '../Field';
+import type { Card } from '../../utils/rules/views';
+import { Button } from '../Button';
 import { GameField } from '../GameField';
-import { GameRow } from '../GameRow';
 import { TopUpFields } from '../TopUpFields';
-import { titleOn } from '../../utils/format/ad';
-import { CONDITION_IDS, conditionsOn } from '../../utils/rules/adTerms';
-import type { FieldErrors } from '../../utils/rules/fields';
-import { platformName } from '../../utils/rules/platforms';
-import type { Ad } from '../../utils/rules/views';
-import { offeredGame, offeredPlatform, type OfferForm } from './offerForm';
+import { offering, topUpHint } from './offerForm';
+import { OwnAds } from './OwnAds';
+import { type CopyProps, UnlistedCopyFields } from './UnlistedCopyFields';
 
-interface Props {
-  ad: Ad;
-  form: OfferForm;
-  errors: FieldErrors;
-  onChange: (changes: Partial<OfferForm>) => void;
+interface Props extends CopyProps {
+  /** Those of the buyer's ads that the seller would take. */
+  ownAds: Card[];
 }
 
-export function ExchangeFields({ ad, form, errors, onChange }: Props): ReactNode {
-  const game = offeredGame(form, ad);
-  const platformId = offeredPlatform(form, ad);
+export function ExchangeFields(props: Props): ReactNode {
+  const { ad, form, errors, onChange } = props;
   return (
     <>
-      {ad.exchangeGame ? (
-        <Field label="Your game" error={errors.offeredGameId}>
-          <GameRow
-            game={ad.exchangeGame}
-            platformId={platformId ?? ad.exchangeGame.platforms[0]}
-            facts={titleOn('The seller swaps only for this game', ad.exchangePlatformId)}
-          />
-        </Field>
-      ) : (
-        <GameField
-          label="Your game"
-          purpose="offer"
-          game={game}
-          platformId={platformId}
-          error={errors.offeredGameId}
-          onPick={(picked, offeredPlatformId) => onChange({ offeredGame: picked, offeredPlatformId })}
-        />
-      )}
-      {game && (
-        <ChooseOne
-          label="Its platform"
-          options={ad.exchangePlatformId ? [ad.exchangePlatformId] : game.platforms}
-          nameOf={platformName}
-          value={platformId}
-          error={errors.offeredPlatformId}
-          onChange={offeredPlatformId => onChange({ offeredPlatformId })}
-        />
-      )}
-      <ChooseOne
-        label="Its condition"
-        options={CONDITION_IDS}
-        nameOf={condition => conditionsOn(platformId)[condition].label}
-        value={form.offeredCondition}
-        error={errors.offeredCondition}
-        onChange={offeredCondition => onChange({ offeredCondition })}
-      />
+      <CopyFields {...props} />
       <TopUpFields
         form={form}
         errors={errors}
+        hint={topUpHint(form, ad)}
         payerNames={{ buyer: 'You pay', seller: 'You get' }}
-        onChange={onChange}
+        onChange={changes => onChange({ ...changes, isTopUpTyped: true })}
       />
+    </>
+  );
+}
+
+function CopyFields({ ownAds, ...props }: Props): ReactNode {
+  const { ad, form, errors, onChange } = props;
+  const offer = (own: Card | null): void => onChange(offering(own, form, ad));
+  if (form.offeredAd) {
+    return (
+      <OwnAds
+        label="Your game"
+        hint="If the swap is accepted, both ads are reserved"
+        error={errors.offeredAdId}
+        ads={[form.offeredAd]}
+        action="Change"
+        onPress={() => offer(null)}
+      />
+    );
+  }
+  if (ownAds.length === 0) return <UnlistedCopyFields {...props} />;
+  if (form.offeredGame) {
+    return (
+      <UnlistedCopyFields {...props} onOfferAd={offer}>
+        <Button look="quiet" label="Offer one of your ads" onPress={() => offer(null)} />
+      </UnlistedCopyFields>
+    );
+  }
+  const isMissing = errors.offeredGameId || errors.offeredPlatformId || errors.offeredCondition;
+  return (
+    <>
+      <OwnAds
+        label="Your ads"
+        error={isMissing && 'Choose the game you offer'}
+        ads={ownAds}
+        action="Choose"
+        onPress={offer}
+      />
+      {ad.exchangeGame ? (
+        <Button look="quiet" label="Another copy" onPress={() => onChange({ offeredGame: ad.exchangeGame })} />
+      ) : (
+        <GameField
+          label="Another game"
+          purpose="offer"
+          game={null}
+          onPick={(offeredGame, offeredPlatformId) => onChange({ offeredGame, offeredPlatformId })}
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useOfferableAdsQuery } from '../../utils/api/ads';
 import { useSendOfferMutation } from '../../utils/api/offers';
 import { toast } from '../../utils/device/toast';
 import { offerRangeText } from '../../utils/format/ad';
@@ -14,6 +15,7 @@ import { MoneyField } from '../Field';
 import { GameRow } from '../GameRow';
 import { BottomBar, FormScroll } from '../Layout';
 import { Notice } from '../Notice';
+import { Spinner } from '../Spinner';
 import { TermList } from '../TermList';
 import { Text } from '../Text';
 import { ExchangeFields } from './ExchangeFields';
@@ -23,7 +25,7 @@ import { OfferMessageField } from './OfferMessageField';
 const FIELDS: Record<OfferKind, string[]> = {
   buy: [],
   price: ['amount'],
-  exchange: ['offeredGameId', 'offeredPlatformId', 'offeredCondition', 'topUpAmount', 'topUpPayer'],
+  exchange: ['offeredAdId', 'offeredGameId', 'offeredPlatformId', 'offeredCondition', 'topUpAmount', 'topUpPayer'],
 };
 
 interface Props {
@@ -41,6 +43,13 @@ export function OfferFields({ ad, kind, form, onChange, onSent }: Props): ReactN
     Object.fromEntries([...FIELDS[kind], 'handover', 'message'].map(name => [name, body[name]])),
   );
   const checked = checkOffer(kind, form, ad);
+  // Should this fail, any game can still be offered through the picker.
+  const ownAds = useOfferableAdsQuery(
+    { gameId: ad.exchangeGame?.id, platformId: ad.exchangePlatformId ?? undefined },
+    { skip: kind !== 'exchange' },
+  );
+  // The list would otherwise push the fields away under a finger.
+  if (ownAds.isLoading && !form.offeredAd) return <Spinner />;
 
   function change(changes: Partial<OfferForm>): void {
     clear();
@@ -69,7 +78,15 @@ export function OfferFields({ ad, kind, form, onChange, onSent }: Props): ReactN
             onChangeText={amount => change({ amount })}
           />
         )}
-        {kind === 'exchange' && <ExchangeFields ad={ad} form={form} errors={errors} onChange={change} />}
+        {kind === 'exchange' && (
+          <ExchangeFields
+            ownAds={ownAds.currentData?.items ?? []}
+            ad={ad}
+            form={form}
+            errors={errors}
+            onChange={change}
+          />
+        )}
         <ChooseOne
           label="Handover"
           options={handoversOf(ad)}

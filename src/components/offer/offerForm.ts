@@ -1,19 +1,24 @@
-import { type Condition, type Handover, handoversOf, type Party } from '../../utils/rules/adTerms';
-import { fieldErrors, type FieldErrors } from '../../utils/rules/fields';
+import { type Condition, type Handover, handoversOf, listedPrice, type Party } from '../../utils/rules/adTerms';
+import { fieldErrors, type FieldErrors, type TopUp } from '../../utils/rules/fields';
 import { formatMoney, moneyText, toEuros } from '../../utils/rules/money';
 import { offerInput, offerMismatches } from '../../utils/rules/offerInput';
 import { deliveryCostFor, type OfferKind, offerTotal } from '../../utils/rules/offerTerms';
 import { type Term, totalTerm } from '../../utils/rules/offerWording';
 import type { PlatformId } from '../../utils/rules/platforms';
-import type { Ad, GameSummary } from '../../utils/rules/views';
+import { suggestedTopUp } from '../../utils/rules/swapTerms';
+import type { Ad, Card, GameSummary } from '../../utils/rules/views';
 
 export interface OfferForm {
   amount: string;
+  /** One of the buyer's own ads. It goes before the game, platform and condition. */
+  offeredAd: Card | null;
   offeredGame: GameSummary | null;
   offeredPlatformId: PlatformId | null;
   offeredCondition: Condition | null;
   topUpAmount: string;
   topUpPayer: Party | null;
+  /** A suggestion never replaces the buyer's own figure. */
+  isTopUpTyped: boolean;
   handover: Handover;
   message: string;
 }
@@ -22,18 +27,36 @@ export function kindLabel(kind: OfferKind, ad: Ad): string {
   return { buy: `Buy for ${formatMoney(ad.price ?? 0)}`, price: 'Propose price', exchange: 'Propose exchange' }[kind];
 }
 
+export function topUpFields({ topUpAmount, topUpPayer }: TopUp): Pick<OfferForm, keyof TopUp> {
+  return { topUpAmount: moneyText(topUpAmount), topUpPayer };
+}
+
 /** An exchange starts from the seller's own terms. */
 export function newOfferForm(ad: Ad): OfferForm {
   return {
     amount: '',
+    offeredAd: null,
     offeredGame: null,
     offeredPlatformId: null,
     offeredCondition: null,
-    topUpAmount: moneyText(ad.topUpAmount),
-    topUpPayer: ad.topUpPayer,
+    ...topUpFields(ad),
+    isTopUpTyped: false,
     handover: handoversOf(ad)[0],
     message: '',
   };
+}
+
+/** The changes that choose one of the buyer's ads, or none. */
+export function offering(own: Card | null, form: OfferForm, ad: Ad): Partial<OfferForm> {
+  const topUp = own ? suggestedTopUp(ad, own) : ad;
+  return { offeredAd: own, offeredGame: null, ...(!form.isTopUpTyped && topUpFields(topUp)) };
+}
+
+/** Where a top-up comes from that the buyer did not type. */
+export function topUpHint({ offeredAd, isTopUpTyped, topUpAmount }: OfferForm, ad: Ad): string | undefined {
+  if (!offeredAd || isTopUpTyped || !topUpAmount) return undefined;
+  if (ad.topUpAmount) return 'As the seller’s ad states';
+  return `Suggested from the two prices: ${[ad, offeredAd].map(each => formatMoney(listedPrice(each) ?? 0)).join(' and ')}`;
 }
 
 export function offeredGame(form: OfferForm, ad: Ad): GameSummary | null {
@@ -46,18 +69,22 @@ export function offeredPlatform(form: OfferForm, ad: Ad): PlatformId | null {
   return ad.exchangePlatformId ?? platforms.find(id => id === form.offeredPlatformId || platforms.length === 1) ?? null;
 }
 
+/** An ad's copy is sent with it, so that the server refuses if the ad has been edited since it was chosen. */
+function offeredCopy(form: OfferForm, ad: Ad): Record<string, unknown> {
+  const { offeredAd: own } = form;
+  return {
+    offeredAdId: own?.id,
+    offeredGameId: own?.gameId ?? offeredGame(form, ad)?.id,
+    offeredPlatformId: own?.platformId ?? offeredPlatform(form, ad),
+    offeredCondition: own?.condition ?? form.offeredCondition,
+  };
+}
+
 export function offerBody(kind: OfferKind, form: OfferForm, ad: Ad): Record<string, unknown> {
-  const { amount, offeredCondition, topUpAmount, topUpPayer, handover, message } = form;
+  const { amount, topUpAmount, topUpPayer, handover, message } = form;
   const terms =
     kind === 'exchange'
-      ? {
-          type: 'exchange',
-          offeredGameId: offeredGame(form, ad)?.id,
-          offeredPlatformId: offeredPlatform(form, ad),
-          offeredCondition,
-          topUpAmount,
-          topUpPayer,
-        }
+      ? { type: 'exchange', ...offeredCopy(form, ad), topUpAmount, topUpPayer }
       : { type: 'price', amount: kind === 'buy' ? ad.price : amount };
   return { ...terms, handover, message, adUpdatedAt: ad.updatedAt };
 }

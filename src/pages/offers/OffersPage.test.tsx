@@ -15,7 +15,7 @@ test('accepting one of two offers shows its address, and leaves the other only D
   await press('Accept');
   await expectText('ben@example.com');
   expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull();
-  await expectText(/You have accepted another offer on this ad/);
+  await expectText(/Your ad is reserved for another deal/);
   expect(screen.getAllByRole('button', { name: 'Decline' })).toHaveLength(1);
   expect(screen.getByRole('button', { name: 'Call off' })).toBeOnTheScreen();
 });

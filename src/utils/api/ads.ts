@@ -1,7 +1,8 @@
 import type { MyAdTab, OwnerAction } from '../rules/adStates';
 import type { Position } from '../rules/distance';
+import type { PlatformId } from '../rules/platforms';
 import type { AdPage } from '../rules/searchViews';
-import type { Ad, MyAds } from '../rules/views';
+import type { Ad, MyAds, OfferableAds } from '../rules/views';
 import { api, BY_CURSOR, type PageParam, PRIVATE, TAGS } from './api';
 
 export type SearchParams = Record<string, string | number | undefined>;
@@ -25,6 +26,11 @@ export const adsApi = api.injectEndpoints({
         path: '/me/ads',
         query: { status: queryArg, cursor: pageParam || undefined },
       }),
+      providesTags: ['MyAds'],
+    }),
+    offerableAds: build.query<OfferableAds, { gameId?: string; platformId?: PlatformId }>({
+      ...PRIVATE,
+      query: query => ({ path: '/me/ads/offerable', query }),
       providesTags: ['MyAds'],
     }),
     ad: build.query<Ad, { id: string; position?: Position | null }>({
@@ -56,6 +62,7 @@ export const adsApi = api.injectEndpoints({
 export const {
   useSearchInfiniteQuery,
   useMyAdsInfiniteQuery,
+  useOfferableAdsQuery,
   useAdQuery,
   useChangeAdMutation,
   useSellAdMutation,

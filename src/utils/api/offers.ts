@@ -29,7 +29,7 @@ export const offersApi = api.injectEndpoints({
     // Tags are invalidated after a refusal too, so the loser of a race sees the present state.
     sendOffer: build.mutation<Offer, { adId: string; body: object }>({
       query: ({ adId, body }) => ({ method: 'POST', path: `/ads/${adId}/offers`, body }),
-      invalidatesTags: ['Ad', 'Offers'],
+      invalidatesTags: ['Ad', 'MyAds', 'Offers'],
     }),
     answerOffer: build.mutation<Offer, { offer: Offer; action: AnswerAction }>({
       query: ({ offer, action }) => ({

@@ -37,4 +37,4 @@ export function expiredText(count: number): string {
 
 export const AD_CHANGED_SINCE = 'This ad has been changed since you began to edit it';
 export const ITEM_IS_RESERVED =
-  'You have accepted an offer for this copy. Call that deal off before you change its game, platform or condition';
+  'This copy is reserved for a deal. Call that deal off before you change its game, platform or condition';

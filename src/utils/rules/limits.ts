@@ -16,6 +16,7 @@ export const LIMITS = {
   reportedMessages: 200,
   newMemberDays: 7,
   offersOnOneAdPerDay: 8,
+  newestAdsToOffer: 5,
   minNameLength: 2,
   maxNameLength: 30,
   titleLength: 300,

@@ -10,6 +10,7 @@ import {
   platformField,
   readMoney,
   readTopUp,
+  refuse,
   textField,
 } from './fields';
 import { LIMITS } from './limits';
@@ -34,27 +35,47 @@ const priceOffer = z
     ...input,
     ...NO_TOP_UP,
     amount: readMoney(context, 'amount', input.amount, { min: LIMITS.minPriceCents, required: 'Enter your price' }),
+    offeredAdId: null,
     offeredGameId: null,
     offeredPlatformId: null,
     offeredCondition: null,
   }));
 
+const COPY_ERRORS = {
+  offeredGameId: 'Choose the game you offer',
+  offeredPlatformId: 'Choose a platform',
+  offeredCondition: 'Choose a condition',
+};
+
+/** The copy is one of the buyer's ads, or is described by its game, platform and condition. */
 const exchangeOffer = z
   .object({
     type: z.literal('exchange'),
-    offeredGameId: idField('Choose the game you offer'),
-    offeredPlatformId: platformField,
-    offeredCondition: conditionField,
+    offeredAdId: idField('Choose one of your own ads').nullish(),
+    offeredGameId: idField(COPY_ERRORS.offeredGameId).nullish(),
+    offeredPlatformId: platformField.nullish(),
+    offeredCondition: conditionField.nullish(),
     topUpAmount: moneyField,
     topUpPayer: payerField,
     ...shared,
   })
-  .transform((input, context) => ({ ...input, amount: null, ...readTopUp(context, input) }));
+  .transform((input, context) => {
+    const { offeredAdId = null, offeredGameId = null, offeredPlatformId = null, offeredCondition = null } = input;
+    const copy = { offeredGameId, offeredPlatformId, offeredCondition };
+    for (const field of Object.keys(copy) as (keyof typeof copy)[])
+      if (!offeredAdId && !copy[field]) refuse(context, field, COPY_ERRORS[field]);
+    return { ...input, ...copy, offeredAdId, amount: null, ...readTopUp(context, input) };
+  });
+
+/** The field to blame for the game that is offered. */
+export function offeredField(offer: OfferInput): 'offeredAdId' | 'offeredGameId' {
+  return offer.offeredAdId ? 'offeredAdId' : 'offeredGameId';
+}
 
 export const offerInput = z.discriminatedUnion('type', [priceOffer, exchangeOffer], 'Choose price or exchange');
 export type OfferInput = z.output<typeof offerInput>;
 
-/** What is wrong with a well-formed offer, given the ad that it is for. */
+/** What is wrong with a well-formed offer, given the ad that it is for. An offered ad's copy must be filled in. */
 export function offerMismatches(offer: OfferInput, ad: Ad): FieldErrors {
   const errors: FieldErrors = {};
   if (!handoversOf(ad).includes(offer.handover)) errors.handover = 'The seller does not offer this handover';
@@ -64,7 +85,8 @@ export function offerMismatches(offer: OfferInput, ad: Ad): FieldErrors {
     else if (ad.exchangeGame) {
       const { exchangeGame: game, exchangePlatformId: platformId } = ad;
       if (game.id !== String(offer.offeredGameId) || (platformId && platformId !== offer.offeredPlatformId))
-        errors.offeredGameId = `The seller only swaps for ${game.title}${platformId ? ` on ${PLATFORMS[platformId].name}` : ''}`;
+        errors[offeredField(offer)] =
+          `The seller only swaps for ${game.title}${platformId ? ` on ${PLATFORMS[platformId].name}` : ''}`;
     }
   } else if (ad.priceMode === 'fixed' && ad.price !== null && offer.amount !== centsOf(ad.price)) {
     errors.amount = `The price is fixed at ${formatMoney(ad.price)}`;

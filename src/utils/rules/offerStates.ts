@@ -1,6 +1,7 @@
-import { type AdStatus, isOpen } from './adStates';
+import { isOpen } from './adStates';
 import { otherParty, type Party } from './adTerms';
 import { DAY } from './time';
+import type { AdState } from './views';
 
 export const OFFER_STATUSES = ['pending', 'accepted', 'declined', 'countered', 'withdrawn', 'expired'] as const;
 export type OfferStatus = (typeof OFFER_STATUSES)[number];
@@ -43,7 +44,8 @@ export interface OfferSituation {
   proposedBy: Party;
   isPurchase: boolean;
   calledOff: boolean;
-  ad: { status: AdStatus; reserved: boolean; sold: boolean };
+  ad: AdState;
+  offeredAd: AdState | null;
 }
 
 export function waitsForMe({ status, role, proposedBy }: OfferSituation): boolean {
@@ -61,7 +63,7 @@ export function actorOf(
 
 /** Why this person cannot take this action now, or null if they can. */
 export function obstacleTo(action: OfferAction, offer: OfferSituation): string | null {
-  const { status, role, ad } = offer;
+  const { status, role, ad, offeredAd } = offer;
   const actor = actorOf(action, offer);
   if (role !== actor) return `Only the ${actor} can ${action} this offer`;
   if (status !== 'pending' && !(status === 'accepted' && OFFER_TRANSITIONS[action].callsOff))
@@ -71,10 +73,14 @@ export function obstacleTo(action: OfferAction, offer: OfferSituation): string |
 
   if (action === 'counter' && offer.isPurchase) return 'A purchase at the fixed price cannot be countered';
   if (!isOpen(ad.status)) return 'This ad is no longer available';
-  if (action !== 'accept' || !ad.reserved) return null;
-  return role === 'seller'
-    ? 'You have accepted another offer on this ad. Call that deal off first'
-    : 'The game is reserved for someone else. You can accept if that deal is called off';
+  if (offeredAd && !isOpen(offeredAd.status)) return 'The offered game is no longer available';
+  if (action !== 'accept') return null;
+
+  // A reservation counts whether its ad was asked for or offered, so one copy is never in two deals.
+  const [mine, theirs] = role === 'seller' ? [ad, offeredAd] : [offeredAd, ad];
+  if (mine?.reserved) return 'Your ad is reserved for another deal. Call that deal off first';
+  if (!theirs?.reserved) return null;
+  return `The ${role === 'seller' ? 'offered ' : ''}game is reserved for someone else. You can accept if that deal is called off`;
 }
 
 /** From when the offer was accepted, and again from when its deal was completed. */

@@ -143,6 +143,20 @@ export type AdCount = z.output<typeof adCountView>;
 export const publicationView = z.object({ adId: optionalText });
 export type Publication = z.output<typeof publicationView>;
 
+export const offerableAdsView = z.object({ items: z.array(cardView) });
+export type OfferableAds = z.output<typeof offerableAdsView>;
+
+const ownDealView = z.object({
+  offerId: text,
+  /** Whoever gets this copy. */
+  buyerName: text,
+  /** The owner's. They are the buyer if they offered this ad for another. */
+  role: party.default('seller'),
+  /** The ad that this one is swapped with. */
+  otherAdId: optionalText.default(null),
+});
+export type OwnDeal = z.output<typeof ownDealView>;
+
 export const adView = cardView.extend({
   status: z.enum(AD_STATUSES),
   sellerId: text,
@@ -172,13 +186,25 @@ export const adView = cardView.extend({
       /** Why it was taken down. Null if it was not, or if no reason was stored. */
       hiddenReason: optionalText.default(null),
       isHiddenWithSeller: z.boolean().default(false),
-      deal: z.object({ offerId: text, buyerName: text }).nullable(),
+      /** The owner's pending offers of this ad for others. */
+      pendingSwaps: z.number().default(0),
+      deal: ownDealView.nullable(),
     })
     .nullable(),
   /** The state of the viewer's own open offer on this ad. */
   myOfferStatus: z.enum(OFFER_STATUSES).nullable(),
+  /** The state of an open offer of this ad for one of the viewer's. */
+  offeredToMeStatus: z.enum(OFFER_STATUSES).nullable().default(null),
 });
 export type Ad = z.output<typeof adView>;
+
+const adStateView = z.object({
+  status: z.enum(AD_STATUSES),
+  reserved: z.boolean(),
+  /** Stays true when a sold ad is deleted or hidden. */
+  sold: z.boolean(),
+});
+export type AdState = z.output<typeof adStateView>;
 
 export const offerView = z.object({
   id: text,
@@ -191,7 +217,7 @@ export const offerView = z.object({
   parent: z.object({ amount: euros, topUpAmount: euros, topUpPayer: party.nullable() }).nullable(),
   /** Made at a fixed price. */
   isPurchase: z.boolean(),
-  /** The seller has said that the game went to this buyer. */
+  /** The seller, or in a swap of two ads either side, has said that the game was handed over. */
   completed: z.boolean(),
   canRate: z.boolean(),
   myRating: z.object({ positive: z.boolean(), text }).nullable(),
@@ -205,6 +231,9 @@ export const offerView = z.object({
   calledOff: z.boolean(),
   type: z.enum(OFFER_TYPES),
   amount: euros,
+  /** The buyer's own ad, if that is the copy offered, and its present state. */
+  offeredAdId: optionalText,
+  offeredAd: adStateView.nullable(),
   offeredGameId: optionalText,
   offeredGameTitle: optionalText,
   offeredPlatformId: platformId.nullable(),
@@ -223,10 +252,7 @@ export const offerView = z.object({
     platformId,
     condition,
     edition: optionalText,
-    status: z.enum(AD_STATUSES),
-    reserved: z.boolean(),
-    /** Stays true when a sold ad is deleted or hidden. */
-    sold: z.boolean(),
+    ...adStateView.shape,
   }),
 });
 export type Offer = z.output<typeof offerView>;

@@ -1,9 +1,9 @@
 import { otherParty, type Party } from '../../../../src/utils/rules/adTerms';
-import { actorOf, isStillOpen } from '../../../../src/utils/rules/offerStates';
+import { isStillOpen } from '../../../../src/utils/rules/offerStates';
 import type { Transaction } from '../../../infra/db/transaction';
 import { ROWS_PER_STEP, steppedJob } from '../../../infra/jobs/steps';
 import { hasBlocked, holds } from '../../members/blocks';
-import { MOVED_OFFER_FIELDS, moveOffers } from '../moveOffers';
+import { endOffersAs, MOVED_OFFER_FIELDS } from '../moveOffers';
 
 interface Parting {
   blockerId: number;
@@ -41,9 +41,6 @@ async function endSome(context: Transaction, { blockerId, blockedId, role, after
     .limit(ROWS_PER_STEP)
     .execute();
   const open = offers.filter(offer => isStillOpen(offer, context.now()));
-  for (const action of ['decline', 'withdraw'] as const) {
-    const theirs = open.filter(offer => actorOf(action, { ...offer, calledOff: false }) === role);
-    await moveOffers(context, theirs, action, role);
-  }
+  await endOffersAs(context, open, role);
   return offers[ROWS_PER_STEP - 1]?.id ?? null;
 }

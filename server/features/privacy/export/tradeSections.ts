@@ -68,7 +68,7 @@ export const TRADE_SECTIONS = {
         .selectFrom('offers')
         .select(['id', 'adId', 'gameId', gameTitle('offers.gameId').as('title'), 'platformId', 'condition', 'edition'])
         .select(['sellerId', 'buyerId', nameOf(`offers.${OTHER[role]}Id`).as('with'), 'proposedBy', 'parentOfferId'])
-        .select(['status', 'type', 'isPurchase', 'amount', 'topUpAmount', 'topUpPayer', 'offeredGameId'])
+        .select(['status', 'type', 'isPurchase', 'amount', 'topUpAmount', 'topUpPayer', 'offeredAdId', 'offeredGameId'])
         .select([gameTitle('offers.offeredGameId').as('offeredTitle'), 'offeredPlatformId', 'offeredCondition'])
         .select(['handover', 'deliveryCost', 'message', 'createdAt', 'acceptedAt', 'completedAt'])
         .where(`${role}Id`, '=', member.id);

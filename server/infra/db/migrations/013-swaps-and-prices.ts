@@ -1,9 +1,18 @@
-import type { Kysely } from 'kysely';
+import { type Kysely, sql } from 'kysely';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
+  const byOfferedAd = (name: string, columns: string[]) =>
+    db.schema
+      .createIndex(name)
+      .on('offers')
+      .columns(['offeredAdId', ...columns])
+      .where('offeredAdId', 'is not', null);
   const steps = [
     // Swaps of one ad for another
     db.schema.alterTable('offers').addColumn('offeredAdId', 'integer', column => column.references('ads.id')),
+    byOfferedAd('offersByOfferedAd', ['sellerId']),
+    byOfferedAd('pendingOffersByOfferedAd', ['id']).where(sql.ref('status'), '=', 'pending'),
+    byOfferedAd('oneAcceptedOfferPerOfferedAd', []).unique().where(sql.ref('status'), '=', 'accepted'),
   ];
   for (const step of steps) await step.execute();
 }

@@ -1,0 +1,31 @@
+import { LIMITS } from '../../../src/utils/rules/limits';
+import type { PlatformId } from '../../../src/utils/rules/platforms';
+import type { Card } from '../../../src/utils/rules/views';
+import type { Context } from '../../context';
+import { currentGameId } from '../catalogue/games';
+import { type CardRow, selectCards, toCard } from './cards';
+import { isReserved } from './offerSql';
+
+interface Wanted {
+  gameId?: number;
+  platformId?: PlatformId;
+}
+
+/** The member's ads that are free to go into a swap, newest first: every copy of one game, or else the last few. */
+export async function listOfferableAds({ db }: Context, sellerId: number, wanted: Wanted): Promise<Card[]> {
+  const free = selectCards(db)
+    .where('sellerId', '=', sellerId)
+    .where('status', '=', 'active')
+    .where(ad => ad.not(isReserved));
+  const toOwnCard = (row: CardRow): Card => ({ ...toCard(row), distanceKm: null });
+  if (!wanted.gameId)
+    return (await free.orderBy('ads.id', 'desc').limit(LIMITS.newestAdsToOffer).execute()).map(toOwnCard);
+
+  // A seller has few ads for one game. An order or a platform in the query would tempt the planner to a wider index.
+  const copies = await free.where('ads.gameId', '=', await currentGameId(db, wanted.gameId)).execute();
+  return copies
+    .filter(copy => !wanted.platformId || copy.platformId === wanted.platformId)
+    .sort((a, b) => b.id - a.id)
+    .slice(0, LIMITS.activeAdsForOneGame)
+    .map(toOwnCard);
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { copyFacts, dotted, priceText } from '../../utils/rules/adWording';
+import type { Card } from '../../utils/rules/views';
+import { RADIUS, SPACE } from '../../utils/theme/tokens';
+import { themed } from '../../utils/theme/useTheme';
+import { Field } from '../Field';
+import { GameRow } from '../GameRow';
+import { Stack } from '../Layout';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+interface Props {
+  label: string;
+  hint?: string;
+  error?: string;
+  ads: Card[];
+  /** What a press on a row does, in one word. */
+  action: string;
+  onPress: (ad: Card) => void;
+}
+
+/** The buyer's own ads, as copies to offer. */
+export function OwnAds({ ads, action, onPress, ...field }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <Field {...field}>
+      <Stack gap="s">
+        {ads.map(ad => (
+          <Touchable
+            key={ad.id}
+            onPress={() => onPress(ad)}
+            style={[styles.box, Boolean(field.error) && styles.invalid]}
+          >
+            <GameRow
+              game={ad}
+              platformId={ad.platformId}
+              facts={dotted(copyFacts(ad), priceText(ad))}
+              trailing={
+                <Text size="small" strong tone="accent">
+                  {action}
+                </Text>
+              }
+            />
+          </Touchable>
+        ))}
+      </Stack>
+    </Field>
+  );
+}
+
+const useStyles = themed(colors => ({
+  box: {
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.s,
+    borderRadius: RADIUS.cover,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
+  invalid: { borderColor: colors.danger },
+}));

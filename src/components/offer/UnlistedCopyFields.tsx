@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { ChooseOne } from '../Chips';
+import { Field } from '../Field';
+import { GameField } from '../GameField';
+import { GameRow } from '../GameRow';
+import { useOfferableAdsQuery } from '../../utils/api/ads';
+import { titleOn } from '../../utils/format/ad';
+import { CONDITION_IDS, conditionsOn } from '../../utils/rules/adTerms';
+import type { FieldErrors } from '../../utils/rules/fields';
+import { platformName } from '../../utils/rules/platforms';
+import type { Ad, Card } from '../../utils/rules/views';
+import { offeredGame, offeredPlatform, type OfferForm } from './offerForm';
+import { OwnAds } from './OwnAds';
+
+export interface CopyProps {
+  ad: Ad;
+  form: OfferForm;
+  errors: FieldErrors;
+  onChange: (changes: Partial<OfferForm>) => void;
+}
+
+interface Props extends CopyProps {
+  /** For a buyer with ads. The picker then also finds an ad that was not among the newest. */
+  onOfferAd?: (ad: Card) => void;
+  children?: ReactNode;
+}
+
+/** Describes a copy that has no ad. */
+export function UnlistedCopyFields({ ad, form, errors, onChange, onOfferAd, children }: Props): ReactNode {
+  const game = offeredGame(form, ad);
+  const platformId = offeredPlatform(form, ad);
+  const skip = !onOfferAd || Boolean(ad.exchangeGame);
+  const listed = useOfferableAdsQuery({ gameId: game?.id }, { skip }).currentData?.items ?? [];
+  return (
+    <>
+      {ad.exchangeGame ? (
+        <Field label="Your game" error={errors.offeredGameId}>
+          <GameRow
+            game={ad.exchangeGame}
+            platformId={platformId ?? ad.exchangeGame.platforms[0]}
+            facts={titleOn('The seller swaps only for this game', ad.exchangePlatformId)}
+          />
+        </Field>
+      ) : (
+        <GameField
+          label="Your game"
+          purpose="offer"
+          game={game}
+          platformId={platformId}
+          error={errors.offeredGameId}
+          onPick={(picked, offeredPlatformId) => onChange({ offeredGame: picked, offeredPlatformId })}
+        />
+      )}
+      {onOfferAd && listed.length > 0 && (
+        <OwnAds label="You have an ad for this game" ads={listed} action="Choose" onPress={onOfferAd} />
+      )}
+      {game && (
+        <ChooseOne
+          label="Its platform"
+          options={ad.exchangePlatformId ? [ad.exchangePlatformId] : game.platforms}
+          nameOf={platformName}
+          value={platformId}
+          error={errors.offeredPlatformId}
+          onChange={offeredPlatformId => onChange({ offeredPlatformId })}
+        />
+      )}
+      <ChooseOne
+        label="Its condition"
+        options={CONDITION_IDS}
+        nameOf={condition => conditionsOn(platformId)[condition].label}
+        value={form.offeredCondition}
+        error={errors.offeredCondition}
+        onChange={offeredCondition => onChange({ offeredCondition })}
+      />
+      {children}
+    </>
+  );
+}
