@@ -8,7 +8,10 @@ import { twoProcessesForFile } from '../../testing/twoProcesses';
 const KINDS = [
   'offer',
   'offer',
-  'offer',
+  'swap',
+  'swap',
+  'swap',
+  'swap',
   'offer',
   'accept',
   'accept',
@@ -29,12 +32,12 @@ const KINDS = [
 const action = fc.record({ kind: fc.constantFrom(...KINDS), who: fc.nat(2), which: fc.nat(5) });
 const rounds = fc.array(fc.array(action, { minLength: 1, maxLength: 3 }), { minLength: 25, maxLength: 25 });
 
-const USUAL_STATES = ['pending', 'accepted', 'countered'];
+const USUAL_STATES = ['pending', 'accepted', 'countered', 'swap agreed'];
 
 jest.setTimeout(300_000);
 
 test.each([
-  ['one process', startInMemory, 25, [...USUAL_STATES, 'declined', 'withdrawn', 'expired', 'completed']],
+  ['one process', startInMemory, 25, [...USUAL_STATES, 'declined', 'withdrawn', 'expired', 'completed', 'swapped']],
   ['two processes', twoProcessesForFile(), 5, USUAL_STATES],
 ])('in %s, random actions, some at once, keep every promise about offers', async (_name, start, numRuns, states) => {
   const seen = new Set();
@@ -44,7 +47,9 @@ test.each([
       try {
         const members = [await signUp(market, 'Ana'), await signUp(market, 'Ben'), await signUp(market, 'Cleo')];
         const ads = await Promise.all(
-          members.map((member, index) => member.publish({ priceMode: index ? 'offers' : 'fixed' })),
+          members.map((member, index) =>
+            member.publish({ priceMode: index ? 'offers' : 'fixed', exchangeMode: 'any' }),
+          ),
         );
         const completed = new Set();
         let price = 30;
@@ -54,6 +59,7 @@ test.each([
           const [member, own] = [members[who], ads[who]];
           if (kind === 'wait') return market.wait(4 * DAY);
           if (kind === 'offer') return member.tryOffer(ads[which % 3]);
+          if (kind === 'swap') return member.tryOffer(ads[which % 3], { type: 'exchange', offeredAdId: own.id });
           if (kind === 'edit')
             return member.call('PUT', `/ads/${own.id}`, {
               ...own,
@@ -66,7 +72,7 @@ test.each([
           if (!offer) return;
           const answer = await member.call('POST', `/offers/${offer.id}/${kind}`, {
             from: offer.status,
-            amount: price++,
+            ...(offer.type === 'price' ? { amount: price++ } : { topUpAmount: price++, topUpPayer: 'buyer' }),
           });
           // The app's buttons and the server's answers come from one table.
           if (isAlone) expect(answer.status < 300).toBe(allowedActions(offer).includes(kind));
@@ -81,27 +87,39 @@ test.each([
           );
           const offers = views.flat().filter(offer => offer.role === 'seller');
           const repeats = keys => keys.length - new Set(keys).size;
-          expect(repeats(offers.filter(offer => offer.status === 'accepted').map(offer => offer.adId))).toBe(0);
+          const deals = offers.filter(offer => offer.status === 'accepted');
+          const inDeals = deals.flatMap(deal => [deal.adId, deal.offeredAdId]).filter(Boolean);
+          expect(repeats(inDeals)).toBe(0);
           expect(
             repeats(offers.filter(offer => offer.status === 'pending').map(offer => `${offer.adId} ${offer.buyerId}`)),
           ).toBe(0);
-          for (const { id, status, ad, completed: isComplete } of offers) {
+          for (const { id, status, ad, offeredAd, completed: isComplete } of offers) {
             const counters = offers.filter(other => other.parentOfferId === id);
             expect(counters.length).toBe(Number(status === 'countered'));
             expect(isComplete).toBe(status === 'accepted' && ad.sold);
             if (isComplete) completed.add(id);
             else expect(completed).not.toContain(id);
-            if (ad.sold) expect(status).not.toBe('pending');
+            if (offeredAd && status === 'accepted') {
+              expect(offeredAd.sold).toBe(isComplete);
+              seen.add(isComplete ? 'swapped' : 'swap agreed');
+            }
+            if (ad.sold || offeredAd?.sold) expect(status).not.toBe('pending');
           }
           for (const offer of offers.filter(each => each.parentOfferId)) {
             const parent = offers.find(other => other.id === offer.parentOfferId);
             expect([parent.proposedBy === offer.proposedBy, parent.isPurchase]).toEqual([false, false]);
+            expect(offer.offeredAdId).toBe(parent.offeredAdId);
           }
           for (const [index, member] of members.entries()) {
-            const { sellerStanding } = await member.get(`/ads/${ads[index].id}`);
+            const { id, sellerStanding, reserved, condition, own } = await member.get(`/ads/${ads[index].id}`);
+            const deal = deals.find(each => [each.adId, each.offeredAdId].includes(id));
+            expect([reserved, own.deal?.offerId]).toEqual([Boolean(deal), deal?.id]);
+            for (const offer of offers.filter(each => each.offeredAdId === id))
+              if (['pending', 'accepted'].includes(offer.status)) expect(offer.offeredCondition).toBe(condition);
             expect(sellerStanding.deals).toBe(views[index].filter(offer => offer.completed).length);
             expect((await member.get('/me/inbox')).pending).toBe(views[index].filter(waitsForMe).length);
           }
+          for (const card of await market.visitor.search()) expect(card.reserved).toBe(inDeals.includes(card.id));
           if (completed.size > 0) seen.add('completed');
           for (const shown of [...views.flat(), ...answers.flatMap(answer => answer?.body ?? [])]) {
             seen.add(shown.status);

@@ -71,7 +71,7 @@ export function CounterSheet({ offer, form, onChange, onClose }: Props): ReactNo
       <BottomBar>
         {checked.total && <TermList terms={[{ ...checked.total, label: 'New total' }]} />}
         <Text size="caption" tone="muted">
-          {`This replaces ${offer.otherName}’s offer. If they accept, you have a deal and see each other’s e-mail address.`}
+          {`This replaces ${offer.otherName}’s offer. If they accept, ${offer.offeredAd ? 'both ads are reserved and you' : 'you have a deal and'} see each other’s e-mail address.`}
         </Text>
         <Notice isError>{summary}</Notice>
         <Button label="Send counter-offer" busy={busy} onPress={send} />

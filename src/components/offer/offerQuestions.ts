@@ -5,13 +5,15 @@ import type { Question } from '../ConfirmSheet';
 const LABELS = { accept: 'Accept', decline: 'Decline', withdraw: 'Withdraw' };
 
 /** No answer to an offer can be taken back, so each is confirmed first. */
-export function questionFor(action: AnswerAction, { status, role, otherName, parent }: Offer): Question {
+export function questionFor(action: AnswerAction, { status, role, otherName, parent, offeredAd }: Offer): Question {
   const told = `${otherName} gets an e-mail`;
   const reserved = `reserved for ${role === 'buyer' ? 'you' : 'them'}`;
+  const held = offeredAd ? 'both ads are reserved' : `the game is ${reserved}`;
+  const freed = offeredAd ? 'neither ad is reserved any more' : `the game is no longer ${reserved}`;
   if (status === 'accepted') {
     return {
       title: 'Call this deal off?',
-      consequence: `${told}, and the game is no longer ${reserved}.`,
+      consequence: `${told}, and ${freed}.`,
       confirmLabel: 'Call off',
       cancelLabel: 'Keep the deal',
       isDestructive: true,
@@ -20,8 +22,7 @@ export function questionFor(action: AnswerAction, { status, role, otherName, par
   const ending = parent ? `${told}, and the negotiation ends. Earlier offers do not come back.` : `${told}.`;
   return {
     title: `${LABELS[action]} this ${parent ? 'counter-offer' : 'offer'}?`,
-    consequence:
-      action === 'accept' ? `${told}, and the game is ${reserved}. You see each other’s e-mail address.` : ending,
+    consequence: action === 'accept' ? `${told}, and ${held}. You see each other’s e-mail address.` : ending,
     confirmLabel: LABELS[action],
     cancelLabel: 'Not now',
     isDestructive: action !== 'accept',

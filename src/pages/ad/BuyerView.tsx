@@ -20,6 +20,15 @@ export function BuyerView({ ad }: { ad: Ad }): ReactNode {
       </AdLayout>
     );
   }
+  // An offer of one's own can still be made while theirs is pending.
+  if (ad.offeredToMeStatus === 'accepted') {
+    const showReceived = (): void => showTab(navigation, { screen: 'Offers', params: { box: 'received' } });
+    return (
+      <AdLayout ad={ad} aside={ask} note="You have agreed a swap for this game">
+        <Button grow look="secondary" label="See your deal" onPress={showReceived} />
+      </AdLayout>
+    );
+  }
   if (ad.myOfferStatus) {
     return (
       <AdLayout
@@ -31,13 +40,15 @@ export function BuyerView({ ad }: { ad: Ad }): ReactNode {
       </AdLayout>
     );
   }
-  if (ad.status !== 'active') return <AdLayout ad={ad} note={`This ad is ${ad.status} and takes no offers`} />;
+  const offered = ad.offeredToMeStatus && `${ad.sellerName} offers you this game in a swap`;
+  if (ad.status !== 'active')
+    return <AdLayout ad={ad} note={offered ?? `This ad is ${ad.status} and takes no offers`} />;
   return (
     <AdLayout
       ad={ad}
       aside={ask}
       sheet={sheet}
-      note={ad.reserved ? 'Reserved, but you can offer in case that deal falls through' : undefined}
+      note={ad.reserved ? 'Reserved, but you can offer in case that deal falls through' : offered}
     >
       {buttons}
     </AdLayout>

@@ -5,25 +5,30 @@ import { Icon } from '../../components/Icon';
 import { Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import type { OfferFilter } from '../../utils/api/offers';
 import { pendingText } from '../../utils/format/ad';
 import { longDate } from '../../utils/format/time';
 import { showTab, useAppNavigation } from '../../utils/navigation/routes';
 import { dotted } from '../../utils/rules/adWording';
-import type { Ad } from '../../utils/rules/views';
+import type { Ad, OwnDeal } from '../../utils/rules/views';
 import { SPACE, TOUCH_TARGET } from '../../utils/theme/tokens';
+
+function dealText({ buyerName, otherAdId }: OwnDeal, isSold: boolean): string {
+  if (otherAdId) return `${isSold ? 'Swapped' : 'Reserved for a swap'} with ${buyerName}`;
+  return `${isSold ? 'Sold to' : 'Reserved for'} ${buyerName}`;
+}
 
 /** How the ad stands. While it has offers or a deal, this leads to them. */
 export function OwnerNote({ ad: { id, status, own } }: { ad: Ad }): ReactNode {
-  const navigation = useAppNavigation();
   const dates = dotted(
     own?.expiresAt && `Expires on ${longDate(own.expiresAt)}`,
     own?.expiredAt && `Expired on ${longDate(own.expiredAt)}`,
   );
-  const offers = dotted(
-    own?.deal && `${status === 'sold' ? 'Sold to' : 'Reserved for'} ${own.deal.buyerName}`,
-    own?.pendingOffers ? pendingText(own.pendingOffers) : null,
-  );
-  if (status === 'hidden' || !offers) {
+  const deal = own?.deal && dealText(own.deal, status === 'sold');
+  // A deal that the owner proposed with this ad is among their sent offers, on the other ad.
+  const sentFor = own?.deal?.role === 'buyer' ? own.deal.otherAdId : null;
+  const received = dotted(!sentFor && deal, own?.pendingOffers ? pendingText(own.pendingOffers) : null);
+  if (status === 'hidden' || (!deal && !received)) {
     return (
       <Text size="small" tone="muted">
         {status === 'hidden' ? 'The marketplace took this ad down' : dotted('Your ad', dates)}
@@ -31,15 +36,25 @@ export function OwnerNote({ ad: { id, status, own } }: { ad: Ad }): ReactNode {
     );
   }
   return (
+    <Stack>
+      {sentFor && deal && <OffersLink box="sent" adId={sentFor} label={deal} dates={received ? '' : dates} />}
+      {received !== '' && <OffersLink box="received" adId={id} label={received} dates={dates} />}
+    </Stack>
+  );
+}
+
+function OffersLink({ box, adId, label, dates }: Required<OfferFilter> & { label: string; dates: string }): ReactNode {
+  const navigation = useAppNavigation();
+  return (
     <Touchable
       role="link"
-      onPress={() => showTab(navigation, { screen: 'Offers', params: { box: 'received', ad: id } })}
+      onPress={() => showTab(navigation, { screen: 'Offers', params: { box, ad: adId } })}
       style={styles.link}
     >
       <Stack fill>
         <Text size="small" tone="muted">
           <Text size="small" strong tone="accent">
-            {offers}
+            {label}
           </Text>
           {dates && ` · ${dates}`}
         </Text>

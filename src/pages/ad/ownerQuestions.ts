@@ -7,7 +7,10 @@ import type { Ad } from '../../utils/rules/views';
 function withDeclinedOffers({ own }: Ad, ...sentences: (string | false)[]): string {
   const pending = own?.pendingOffers ?? 0;
   const declined = pending > 0 && `Your ${pendingText(pending)} ${pending === 1 ? 'is' : 'are'} declined by e-mail.`;
-  return [...sentences, declined].filter(Boolean).join(' ');
+  const swaps = own?.pendingSwaps ?? 0;
+  const withdrawn =
+    swaps > 0 && `The ${pendingText(swaps)} that you made with it ${swaps === 1 ? 'is' : 'are'} withdrawn by e-mail.`;
+  return [...sentences, declined, withdrawn].filter(Boolean).join(' ');
 }
 
 interface SaleQuestion {
@@ -26,10 +29,13 @@ export function saleQuestion(ad: Ad): SaleQuestion {
       answers: [{ label: 'Mark sold', offerId: null }],
     };
   }
+  const complete = deal.otherAdId
+    ? 'your swap is complete, and final: both ads are sold'
+    : 'your deal is complete, and final';
   return {
     title: `Did the game go to ${deal.buyerName}?`,
     paragraphs: [
-      `If so, your deal is complete, and final. If not, it is called off and ${deal.buyerName} gets an e-mail.`,
+      `If so, ${complete}. If not, it is called off and ${deal.buyerName} gets an e-mail.`,
       withDeclinedOffers(ad, 'Either way, the ad leaves Browse for good.'),
     ],
     answers: [
@@ -47,7 +53,7 @@ export function deleteQuestion(ad: Ad): Question {
       ad,
       'The ad and its photos are erased.',
       endsDeal &&
-        'The buyer you agreed with gets an e-mail, and no longer sees your e-mail address. If you have handed the game over, mark it sold first.',
+        `${ad.own?.deal?.otherAdId ? 'The player you swap' : 'The buyer you agreed'} with gets an e-mail, and no longer sees your e-mail address. If you have handed the game over, mark it sold first.`,
     ),
     confirmLabel: 'Delete',
     isDestructive: true,

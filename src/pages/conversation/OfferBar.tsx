@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row, Stack } from '../../components/Layout';
 import { OfferButtons } from '../../components/offer/OfferButtons';
+import { OfferedAdLink } from '../../components/offer/OfferedAdLink';
 import { useMakeOffer } from '../../components/offer/useMakeOffer';
 import { RateDeal } from '../../components/RateDeal';
 import { Text } from '../../components/Text';
@@ -32,9 +33,12 @@ export function OfferBar({ conversation, isHidden }: { conversation: Conversatio
             {dotted(
               open.status === 'accepted' ? 'Agreed' : offerName(open),
               totalTerm(open.total, role).value,
-              open.status === 'accepted' && role === 'seller' && 'Mark the ad sold after the handover',
+              open.status === 'accepted' &&
+                (role === 'seller' || open.offeredAd !== null) &&
+                'Mark the ad sold after the handover',
             )}
           </Text>
+          <OfferedAdLink offer={open} />
           <OfferButtons offer={open} />
         </>
       )}

@@ -8,6 +8,7 @@ import { MessageButton } from '../../components/MessageButton';
 import { ContactLink } from '../../components/offer/ContactLink';
 import { OfferBadge } from '../../components/offer/OfferBadge';
 import { OfferButtons } from '../../components/offer/OfferButtons';
+import { OfferedAdLink } from '../../components/offer/OfferedAdLink';
 import { RateDeal } from '../../components/RateDeal';
 import { TermList } from '../../components/TermList';
 import { Text } from '../../components/Text';
@@ -22,11 +23,11 @@ import type { Offer } from '../../utils/rules/views';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../utils/theme/tokens';
 import { themed } from '../../utils/theme/useTheme';
 
-function nextStep({ status, role, proposedBy, otherName, ad }: Offer): string | null {
+function nextStep({ status, role, proposedBy, otherName, ad, offeredAd }: Offer): string | null {
   if (status === 'pending' && role === proposedBy) return `Waiting for ${otherName} to answer.`;
-  if (status === 'accepted' && role === 'seller' && isOpen(ad.status))
-    return 'After the handover, open the ad and mark it sold.';
-  return null;
+  if (status !== 'accepted' || !isOpen(ad.status)) return null;
+  if (offeredAd) return 'After the handover, open your ad and mark it sold. That sells both.';
+  return role === 'seller' ? 'After the handover, open the ad and mark it sold.' : null;
 }
 
 export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer }): ReactNode {
@@ -64,6 +65,7 @@ export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer }): R
       </Touchable>
       {countered && <Text size="small">{`${countered}.`}</Text>}
       <TermList terms={describeTerms(offer)} />
+      <OfferedAdLink offer={offer} />
       {offer.message !== '' && (
         <Text size="small" selectable style={styles.message}>
           {offer.message}

@@ -1,6 +1,6 @@
 // What the seller is told about changing the game, platform or condition of an ad that has offers.
 import type { Question } from '../../components/ConfirmSheet';
-import { ITEM_IS_RESERVED } from '../../utils/rules/adStates';
+import { ITEM_IS_RESERVED, offersAtStake } from '../../utils/rules/adStates';
 import type { FieldErrors } from '../../utils/rules/fields';
 import type { Ad } from '../../utils/rules/views';
 import type { Section } from '../../utils/state/adForm';
@@ -13,7 +13,7 @@ const pending = (offers: number): string => (offers === 1 ? '1 pending offer' : 
 /** Shown before any change, so that it does not push the choices from under the finger. */
 export function itemNotice(ad: Ad): string | null {
   if (ad.reserved) return `${ITEM_IS_RESERVED}.`;
-  const offers = ad.own?.pendingOffers ?? 0;
+  const offers = offersAtStake(ad.own);
   return offers > 0 ? `Saving another game, platform or condition will decline ${pending(offers)}.` : null;
 }
 
@@ -28,7 +28,7 @@ export function offersQuestion(offers: number): Question {
   return {
     title: `Decline ${pending(offers)}?`,
     consequence:
-      'You changed the game, platform or condition. Saving declines what was offered for the old one, and tells each buyer.',
+      'You changed the game, platform or condition. Saving ends the offers for or with the old one, and tells each player.',
     confirmLabel: 'Save and decline',
     cancelLabel: 'Not now',
     isDestructive: true,

@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { offersAtStake } from '../rules/adStates';
 import { AD_CHANGED_SINCE } from '../rules/adStates';
 import type { Ad, Publication } from '../rules/views';
 import { adBody, changesItem, formOfAd } from '../state/adForm';
@@ -32,7 +33,7 @@ async function put({ form }: Draft, adId: string, updatedAt: string, store: Stor
 async function putOver(ad: Ad, { draft: asSaved, declinesOffers }: Save, store: Store): Promise<Result> {
   const draft = await withCurrentGames(asSaved, ad, store);
   if (differences(draft, ad).theirs.length > 0) return STALE;
-  const offers = !ad.reserved && changesItem(draft.form, formOfAd(ad)) ? (ad.own?.pendingOffers ?? 0) : 0;
+  const offers = !ad.reserved && changesItem(draft.form, formOfAd(ad)) ? offersAtStake(ad.own) : 0;
   if (offers > 0 && !declinesOffers) return { data: { outcome: 'wouldDecline', offers } };
   return put(draft, ad.id, ad.updatedAt, store);
 }

@@ -31,6 +31,11 @@ export function isOpen(status: AdStatus): boolean {
   return status === 'active' || status === 'paused';
 }
 
+/** The pending offers that end if an ad's copy changes: those on it, and those made with it. */
+export function offersAtStake(own: { pendingOffers: number; pendingSwaps: number } | null): number {
+  return own ? own.pendingOffers + own.pendingSwaps : 0;
+}
+
 export function expiredText(count: number): string {
   return count === 1 ? '1 ad has expired' : `${count.toLocaleString('en')} ads have expired`;
 }
