@@ -16,7 +16,7 @@ test('choosing one of my ads suggests the top-up, which never replaces one that 
   await press(/Hades/);
   await expectText('You pay 12 €');
   await type('Top-up (optional)', '10');
-  await press(/Hades.*Change/);
+  await press('Change');
   await press(/Celeste/);
   expect(screen.getByText('You pay 10 €')).toBeOnTheScreen();
   await press('Send offer');

@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { offersAtStake } from '../rules/adStates';
-import { AD_CHANGED_SINCE } from '../rules/adStates';
+import { AD_CHANGED_SINCE, offersAtStake } from '../rules/adStates';
 import type { Ad, Publication } from '../rules/views';
 import { adBody, changesItem, formOfAd } from '../state/adForm';
 import { differences } from '../state/draftMerge';
