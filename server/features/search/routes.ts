@@ -1,6 +1,6 @@
 import type { FastifyReply } from 'fastify';
 import { adQuery, gameQuery } from '../../../src/utils/rules/searchInput';
-import { type AdPage, adPageView, type GamePage, gamePageView } from '../../../src/utils/rules/searchViews';
+import { adPageView, gamePageView } from '../../../src/utils/rules/searchViews';
 import type { Context } from '../../context';
 import type { Api } from '../../infra/http/api';
 import { currentGameId } from '../catalogue/games';
@@ -26,8 +26,8 @@ export async function searchRoutes(api: Api, { db, now }: Context, engine: Searc
       query.gameId &&= await currentGameId(db, query.gameId);
       const notSellers = memberId ? await blockedBy(memberId) : [];
       await engine.freshen('ads');
-      const { items, ...rest } = await searchAds(engine, writeCards, { ...query, notSellers }, now());
-      sendJsonPage(reply, items, rest);
+      // Assigned, since spreading objects is slow enough to show on this path.
+      sendJsonPage(reply, await searchAds(engine, writeCards, Object.assign(query, { notSellers }), now()));
     },
   );
 
@@ -37,16 +37,13 @@ export async function searchRoutes(api: Api, { db, now }: Context, engine: Searc
     async ({ query, memberId }, reply) => {
       const ownIds = memberId ? await gamesListedBy(db, memberId) : [];
       await engine.freshen('games');
-      const { items, ...rest } = await engine.findGames(query, ownIds);
-      sendJsonPage(reply, items, rest);
+      sendJsonPage(reply, await engine.findGames(query, ownIds));
     },
   );
 }
 
-function sendJsonPage(
-  reply: FastifyReply,
-  items: string[],
-  rest: Omit<AdPage | GamePage, 'items'> & Pick<AdPage, 'miss'>,
-): void {
-  void reply.type(JSON_TYPE).send(`{"items":[${items.join()}],${JSON.stringify(rest).slice(1)}`);
+function sendJsonPage(reply: FastifyReply, page: { items?: string[] }): void {
+  const items = page.items?.join();
+  page.items = undefined;
+  void reply.type(JSON_TYPE).send(`{"items":[${items}],${JSON.stringify(page).slice(1)}`);
 }

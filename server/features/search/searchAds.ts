@@ -17,7 +17,7 @@ export async function searchAds(
   now: number,
 ): Promise<AdsAsJson> {
   const search = engine.adsAbout(query.q, now);
-  const { first, ...about } = await engine.inTurn(async () => {
+  const { first, corrected, miss } = await engine.inTurn(async () => {
     const ads = await search.run(query);
     const { corrected } = await search.meaning();
     const isMiss = ads.length === 0 && !query.cursor;
@@ -31,7 +31,7 @@ export async function searchAds(
       ads.map(({ id }) => id),
       query.position,
     );
-    if (items.length > 0 || !nextCursor || pages === MOST_PAGES) return { items, nextCursor, ...about };
+    if (items.length > 0 || !nextCursor || pages === MOST_PAGES) return { items, nextCursor, corrected, miss };
     found = await search.run({ ...query, cursor: ads.at(-1) });
   }
 }

@@ -1,4 +1,4 @@
-import type { FastifyContextConfig, FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyContextConfig, FastifyInstance, FastifyRequest, onRequestHookHandler } from 'fastify';
 import { Refusal } from '../errors';
 
 declare module 'fastify' {
@@ -33,10 +33,14 @@ export function bearerToken(request: FastifyRequest): string {
   return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 }
 
-function admit(caller: Caller | null, method: string, { access, whileSuspended }: FastifyContextConfig): void {
-  if (!caller && access !== 'optional') throw new Refusal(401, 'Sign in to continue');
-  if (access === 'moderator' && !caller?.isModerator) throw new Refusal(403, 'Only moderators can do this');
-  if (caller?.isSuspended && !whileSuspended && method !== 'GET' && method !== 'HEAD') throw suspended();
+function refusalFor(
+  caller: Caller | null,
+  method: string,
+  { access, whileSuspended }: FastifyContextConfig,
+): Refusal | undefined {
+  if (!caller && access !== 'optional') return new Refusal(401, 'Sign in to continue');
+  if (access === 'moderator' && !caller?.isModerator) return new Refusal(403, 'Only moderators can do this');
+  if (caller?.isSuspended && !whileSuspended && method !== 'GET' && method !== 'HEAD') return suspended();
 }
 
 export function guardRoutes(app: FastifyInstance, callerOf: (token: string) => Promise<Caller | null>): void {
@@ -45,12 +49,16 @@ export function guardRoutes(app: FastifyInstance, callerOf: (token: string) => P
   app.addHook('onRoute', route => {
     const config = route.config ?? {};
     if (config.access === 'public') return;
-    const identify = async (request: FastifyRequest): Promise<void> => {
+    // With a callback, so that a visitor's search awaits nothing here.
+    const identify: onRequestHookHandler = (request, _reply, done) => {
+      const proceed = (caller: Caller | null): void => {
+        request.memberId = caller?.id ?? 0;
+        request.isModerator = caller?.isModerator ?? false;
+        done(refusalFor(caller, request.method, config));
+      };
       const token = bearerToken(request);
-      const caller = token ? await callerOf(token) : null;
-      request.memberId = caller?.id ?? 0;
-      request.isModerator = caller?.isModerator ?? false;
-      admit(caller, request.method, config);
+      if (token) callerOf(token).then(proceed, done);
+      else proceed(null);
     };
     route.onRequest = [identify, ...[route.onRequest ?? []].flat()];
   });

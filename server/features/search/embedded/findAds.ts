@@ -50,13 +50,16 @@ function findAmong(ads: AdIndex, query: AdSearch, criteria: Criteria, byText: So
 
 function criteriaOf(query: AdSearch, text: TextCriteria | null, now: number): Criteria {
   const { platforms, methods, sort = 'newest' } = query;
+  const { lowestPrice, highestPrice, highestAge } = keyRanges(query, now);
   return {
     sortBy: SORT_KEYS[sort],
     gameId: query.gameId,
     notSellers: query.notSellers.length > 0 ? new Set(query.notSellers) : null,
     platforms: platforms?.length ? PLATFORM_IDS.map(platform => platforms.includes(platform)) : null,
     methodBits: methods?.length ? methodBits(methods) : -1,
-    ...keyRanges(query, now),
+    lowestPrice,
+    highestPrice,
+    highestAge,
     text,
     closeness: null,
     area: null,
