@@ -194,9 +194,13 @@ for (const [size, viewport] of Object.entries(VIEWPORTS)) {
       await tap(page, /^Remove .*Ocarina/);
       await click(page.getByRole('switch').last());
       await look('wishlist-removed');
+      // Sample sellers answer a wish within seconds, so the log is not empty for long.
+      await page.route('**/me/alerts*', route => route.fulfill({ json: { items: [], nextCursor: null } }));
+      await page.reload();
       await click(page.getByRole('tab', { name: 'Recent alerts' }));
       await expect(page.getByText('its ad shows up here')).toBeVisible();
       await look('wishlist-no-alerts');
+      await page.unroute('**/me/alerts*');
       const sold = await cleo.publish({ title: 'Bloodborne', price: 19 });
       const listed = await ben.publish({ title: 'Bloodborne', price: 22 });
       await expect.poll(() => market.output()).toContain(`/ad/${listed.id}`);

@@ -1,3 +1,4 @@
+import { answerMembers } from './demo/answerMembers';
 import { keepSamplesFresh } from './demo/refreshSamples';
 import { expireAds } from './features/ads/expireAds';
 import { expiryMail } from './features/ads/expiryMail';
@@ -29,6 +30,7 @@ import { matchAd } from './features/wishlist/matchAd';
 import { clearOldActivity } from './infra/http/RecentActivity';
 import type { Job } from './infra/jobs/job';
 import { clearStaleUploads } from './infra/storage/spool';
+import type { Settings } from './settings';
 
 /** Every kind of job that a server's worker runs. */
 export const JOBS: Job<unknown>[] = [
@@ -68,5 +70,8 @@ export const JOBS: Job<unknown>[] = [
   eraseMember,
   eraseTraces,
   eraseFragments,
-  keepSamplesFresh,
 ];
+
+export function jobsFor({ demo }: Settings): Job<unknown>[] {
+  return demo ? [...JOBS, keepSamplesFresh, answerMembers] : JOBS;
+}

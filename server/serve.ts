@@ -4,6 +4,7 @@ import v8 from 'node:v8';
 import { buildApp } from './app';
 import type { Context } from './context';
 import { SAMPLE_MODERATOR } from './demo/sampleModerator';
+import { SAMPLE_PLAYER } from './demo/samplePlayer';
 import { legalNotes } from './features/pages/legal/pages';
 import { engineFor } from './features/search/engineFor';
 import { codeOf, UserError } from './infra/errors';
@@ -11,7 +12,7 @@ import { createLogger } from './infra/http/logs';
 import { Worker } from './infra/jobs/Worker';
 import { savedMailFolder } from './infra/mail/savedMail';
 import { print } from './infra/text/terminal';
-import { JOBS } from './jobs';
+import { jobsFor } from './jobs';
 import { addressOf, openMarketplace } from './marketplace';
 import type { Monitoring } from './monitoring';
 import type { Settings } from './settings';
@@ -50,7 +51,7 @@ export async function serve(settings: Settings): Promise<void> {
     });
     address = addressOf({ host: settings.host, port: (app.server.address() as AddressInfo).port });
     // Only now, since links in mail need the address.
-    worker = new Worker(context, JOBS);
+    worker = new Worker(context, jobsFor(settings));
     const stopRequested = new Promise(resolve => ['SIGTERM', 'SIGINT'].forEach(signal => process.on(signal, resolve)));
     print(greeting(settings, address));
 
@@ -71,6 +72,7 @@ function greeting(settings: Settings, address: string): string {
   return [
     `Game Classifieds is running at ${address}`,
     demo && 'This is a demo: its ads and sellers are samples.',
+    demo && `Sign in as ${SAMPLE_PLAYER} to get alerts, an offer and swap matches within seconds.`,
     demo && `To try moderation, report an ad, then sign in as ${SAMPLE_MODERATOR} and open Account, Moderation.`,
     `Data: ${dataDir}`,
     settings.databaseUrl && !settings.s3 && 'Photos are kept there, so a server on another machine needs S3_URL first.',

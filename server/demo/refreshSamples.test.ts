@@ -2,6 +2,7 @@ import { DAY } from '../../src/utils/rules/time';
 import { signUp } from '../testing/client';
 import { marketForEachTest } from '../testing/eachTest';
 import { seedAds } from './seed';
+import { keepSamplesFresh } from './refreshSamples';
 import { setUpDemo } from './setUp';
 
 const market = marketForEachTest({ demo: true });
@@ -20,10 +21,9 @@ async function expectFreshSamples() {
 }
 
 async function passWithoutDemo(ms) {
-  market.context.settings.demo = false;
+  await market.context.db.deleteFrom('jobs').where('name', '=', keepSamplesFresh.name).execute();
   market.wait(ms);
   await market.runJobs('chores');
-  market.context.settings.demo = true;
 }
 
 test('a demo reopened after two months has recent samples, and a member’s ad expires as any would', async () => {

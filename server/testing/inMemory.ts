@@ -18,7 +18,7 @@ import { queuePeriodicJobs } from '../infra/jobs/queue';
 import type { Mail } from '../infra/mail/mailJob';
 import { diskStore } from '../infra/storage/diskStore';
 import { s3Store } from '../infra/storage/s3Store';
-import { JOBS } from '../jobs';
+import { jobsFor } from '../jobs';
 import { readSettings } from '../settings';
 import { Caller, type Marketplace } from './client';
 import { POSTCODES, scratchFolder } from './fixtures';
@@ -91,7 +91,7 @@ export async function startInMemory({
     sendMail: async mail => void sent.push(mail),
     jobsQueued: () => {},
   };
-  await queuePeriodicJobs(context, JOBS);
+  await queuePeriodicJobs(context, jobsFor(settings));
   const searchEngine = settings.bonsaiUrl ? await engineFedOnDemand(context, settings.bonsaiUrl) : undefined;
   const app = await buildApp(context, { onRoute: route => routes.push(route), searchEngine });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
@@ -100,7 +100,7 @@ export async function startInMemory({
     for (let tries = 0; ; tries++) {
       const [row] = await claimJobs(context, lane, 1);
       if (!row) return tries;
-      const job = jobFor(JOBS, row);
+      const job = jobFor(jobsFor(settings), row);
       const outcome = await attemptJob(context, job, row);
       await inTransaction(context, transaction => recordOutcome(transaction, job, row, outcome));
     }

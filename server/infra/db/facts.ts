@@ -7,6 +7,8 @@ type Fact =
   | 'demoSamples'
   | 'demoDeals'
   | 'demoReports'
+  | 'demoPlayer'
+  | 'demoAnswered'
   | 'openCases'
   | 'igdbSync'
   | 'searchIndexId'

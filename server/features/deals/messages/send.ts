@@ -22,7 +22,7 @@ export async function sendMessage(
   context: Transaction,
   side: Side,
   draft: Draft,
-  presence: Presence,
+  presence: Pick<Presence, 'hasOpen'>,
 ): Promise<{ message: ChatMessage; created: boolean }> {
   const { db, now } = context;
   const { conversationId, memberId: senderId, otherId: readerId } = side;
