@@ -23,6 +23,7 @@ import { ownBanner } from './features/pages/ownBanner';
 import { sendPage, serveWebApp } from './features/pages/webApp';
 import { photoRoutes } from './features/photos/routes';
 import { placeRoutes } from './features/places/routes';
+import { priceRoutes } from './features/prices/routes';
 import { privacyRoutes } from './features/privacy/routes';
 import { reportRoutes } from './features/reports/routes';
 import type { SearchEngine } from './features/search/engine';
@@ -106,6 +107,7 @@ export async function buildApp(
   memberRoutes(api, context, legalPages.terms.version);
   placeRoutes(api, context);
   catalogueRoutes(api, context);
+  priceRoutes(api, context);
   adRoutes(api, context);
   adChangeRoutes(api, context);
   takedownRoutes(api, context);

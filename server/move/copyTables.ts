@@ -29,6 +29,8 @@ export async function copyTables(from: Db, to: Db, progress: Progress): Promise<
   // Without them, rows can arrive in any order. Adding them back checks them all at once.
   const links = await foreignKeys(to);
   for (const { table, name } of links) await to.schema.alterTable(table).dropConstraint(name).execute();
+  // What triggers keep is copied like any other table.
+  for (const name of names) await sql`alter table ${sql.id(name)} disable trigger user`.execute(to);
   await sql`truncate ${sql.join(names.map(name => sql.id(name)))}`.execute(to);
   const copied: CopiedRows = { rows: 0, tables: tables.length, adapted: 0 };
   for (const table of tables)
@@ -41,6 +43,7 @@ export async function copyTables(from: Db, to: Db, progress: Progress): Promise<
     }
   for (const { table, name, definition } of links)
     await sql`alter table ${sql.id(table)} add constraint ${sql.id(name)} ${sql.raw(definition)}`.execute(to);
+  for (const name of names) await sql`alter table ${sql.id(name)} enable trigger user`.execute(to);
   await copySequences(from, to, tables);
 
   for (const [index, rows] of (await countRows(to, names)).entries())

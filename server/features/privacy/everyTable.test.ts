@@ -11,7 +11,7 @@ import { mailboxHash } from '../reports/mailbox';
 
 const market = marketForEachTest();
 
-const NOT_ABOUT_MEMBERS = ['facts', 'places', 'games', 'gameNames', 'heldPhotos', 'jobs'];
+const NOT_ABOUT_MEMBERS = ['facts', 'places', 'games', 'gameNames', 'askingPrices', 'heldPhotos', 'jobs'];
 /** Keyed hashes that last two hours at most, as the privacy text says. */
 const SHORT_LIVED = ['recentActivity'];
 

@@ -157,6 +157,8 @@ export interface Tables {
     expiredAt: number | null;
     revision: number;
   };
+  /** How many active ads ask each price. Triggers on `ads` keep it, so nothing else writes here. */
+  askingPrices: { gameId: number; platformId: PlatformId; price: number; copies: number };
   /** Sellers who are yet to be told of the ads that have expired since `openedAt`. */
   expiryNotices: { sellerId: number; openedAt: number; dueAt: number };
   photos: {

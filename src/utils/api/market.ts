@@ -1,0 +1,18 @@
+import type { Market } from '../rules/marketViews';
+import type { PlatformId } from '../rules/platforms';
+import { api } from './api';
+
+const marketApi = api.injectEndpoints({
+  endpoints: build => ({
+    market: build.query<Market, { gameId: string; platformId?: PlatformId | null }>({
+      query: ({ gameId, platformId }) => ({
+        path: `/games/${encodeURIComponent(gameId)}/market`,
+        query: { platform: platformId ?? undefined },
+      }),
+      // The member's own ads and wishes are in the figures.
+      providesTags: ['Search', 'Wishlist'],
+    }),
+  }),
+});
+
+export const { useMarketQuery } = marketApi;
