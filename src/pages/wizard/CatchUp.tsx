@@ -3,13 +3,13 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Field } from '../../components/Field';
 import { BottomBar, FormScroll, Row, Stack } from '../../components/Layout';
+import { OptionList } from '../../components/Option';
 import { Heading, Text } from '../../components/Text';
 import type { Ad } from '../../utils/rules/views';
 import { formOfAd } from '../../utils/state/adForm';
 import { differences, type Part, rebased } from '../../utils/state/draftMerge';
 import { type Draft, draftAmended, isLeftover } from '../../utils/state/drafts';
 import { useAppDispatch } from '../../utils/state/store';
-import { OptionList } from './Option';
 import { PART_WORDING } from './partWording';
 
 const names = (parts: Part[]): string => parts.map(part => PART_WORDING[part].name.toLowerCase()).join(', ');

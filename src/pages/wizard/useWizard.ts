@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { FormProps } from '../../components/adForm/formProps';
 import { apiError } from '../../utils/api/http';
 import { useSaveAdMutation } from '../../utils/api/saveAd';
 import { toast, toastError } from '../../utils/device/toast';
@@ -11,10 +12,9 @@ import { type Draft, draftChanged } from '../../utils/state/drafts';
 import { useRevealErrors } from '../../utils/state/revealErrors';
 import { useAppDispatch, useAppSelector, useIsOffline } from '../../utils/state/store';
 import { reservedErrors } from './itemChange';
-import type { StepProps } from './steps/stepProps';
 import { STEPS } from './steps/steps';
 
-export interface Wizard extends StepProps {
+export interface Wizard extends FormProps {
   step: number;
   /** A refusal that belongs to no field. */
   failure: string | null;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import type { FormProps } from '../../../components/adForm/formProps';
+import { OptionList } from '../../../components/Option';
 import { conditionsOn } from '../../../utils/rules/adTerms';
-import { OptionList } from '../Option';
-import type { StepProps } from './stepProps';
 
-export function ConditionStep({ form, errors, onChange }: StepProps): ReactNode {
+export function ConditionStep({ form, errors, onChange }: FormProps): ReactNode {
   return (
     <OptionList
       label="Condition"

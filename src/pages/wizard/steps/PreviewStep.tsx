@@ -1,16 +1,16 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactNode, useState } from 'react';
 import { AdContent } from '../../../components/adContent/AdContent';
+import type { FormProps } from '../../../components/adForm/formProps';
 import { useGameQuery } from '../../../utils/api/catalogue';
 import { adInput } from '../../../utils/rules/adInput';
 import { toEuros } from '../../../utils/rules/money';
-import { useUser } from '../../../utils/state/store';
 import { adBody } from '../../../utils/state/adForm';
-import type { StepProps } from './stepProps';
+import { useUser } from '../../../utils/state/store';
 
 const NO_DETAILS = { screenshotUrls: [], videoUrls: [], description: '', fromIgdb: false };
 
-export function PreviewStep({ form }: StepProps): ReactNode {
+export function PreviewStep({ form }: FormProps): ReactNode {
   const { currentData: game } = useGameQuery(form.game?.id ?? skipToken);
   const sellerName = useUser()?.displayName ?? '';
   const [createdAt] = useState(() => new Date().toISOString());

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
+import type { FormProps } from '../../../components/adForm/formProps';
 import { MoneyField } from '../../../components/Field';
-import { OptionList } from '../Option';
-import type { StepProps } from './stepProps';
+import { OptionList } from '../../../components/Option';
 
 const MODES = {
   fixed: { label: 'Fixed price', hint: 'Buyers take it at your price' },
   offers: { label: 'Open to offers', hint: 'Buyers propose a price, and you choose' },
 };
 
-export function PriceStep({ form, errors, onChange }: StepProps): ReactNode {
+export function PriceStep({ form, errors, onChange }: FormProps): ReactNode {
   const isFixed = form.priceMode === 'fixed';
   return (
     <>

@@ -1,18 +1,18 @@
 import type { ComponentType } from 'react';
+import { ContentFields } from '../../../components/adForm/ContentFields';
+import { ExchangeFields } from '../../../components/adForm/ExchangeFields';
+import type { FormProps } from '../../../components/adForm/formProps';
+import { GameFields } from '../../../components/adForm/GameFields';
+import { HandoverFields } from '../../../components/adForm/HandoverFields';
 import type { Section } from '../../../utils/state/adForm';
 import { ConditionStep } from './ConditionStep';
-import { ContentStep } from './ContentStep';
-import { ExchangeStep } from './ExchangeStep';
-import { GameStep } from './GameStep';
-import { HandoverStep } from './HandoverStep';
 import { PreviewStep } from './PreviewStep';
 import { PriceStep } from './PriceStep';
-import type { StepProps } from './stepProps';
 
 interface Step {
   name: string;
   question: string;
-  Fields: ComponentType<StepProps>;
+  Fields: ComponentType<FormProps>;
   section?: Section;
   /** The server's errors for these fields are shown on this step. */
   fields: string[];
@@ -22,7 +22,7 @@ export const STEPS: Step[] = [
   {
     name: 'Game',
     question: 'Which game are you selling?',
-    Fields: GameStep,
+    Fields: GameFields,
     section: 'game',
     fields: ['gameId', 'platformId', 'edition'],
   },
@@ -43,21 +43,21 @@ export const STEPS: Step[] = [
   {
     name: 'Exchange',
     question: 'Would you swap it?',
-    Fields: ExchangeStep,
+    Fields: ExchangeFields,
     section: 'exchange',
     fields: ['exchangeGameId', 'exchangePlatformId', 'topUpAmount', 'topUpPayer'],
   },
   {
     name: 'Handover',
     question: 'How will you hand it over?',
-    Fields: HandoverStep,
+    Fields: HandoverFields,
     section: 'handover',
     fields: ['inPerson', 'deliveryCost', 'placeId'],
   },
   {
     name: 'Photos',
     question: 'Show your copy',
-    Fields: ContentStep,
+    Fields: ContentFields,
     section: 'content',
     fields: ['description', 'photos'],
   },

@@ -1,17 +1,17 @@
 import { type ReactNode, useState } from 'react';
-import { Button } from '../../../components/Button';
-import { Field, MoneyField } from '../../../components/Field';
-import { Icon } from '../../../components/Icon';
-import { Row, Stack } from '../../../components/Layout';
-import { Text } from '../../../components/Text';
-import { placeText } from '../../../utils/format/place';
-import { HANDOVERS } from '../../../utils/rules/adTerms';
-import type { PlaceName } from '../../../utils/rules/views';
+import { placeText } from '../../utils/format/place';
+import { HANDOVERS } from '../../utils/rules/adTerms';
+import type { PlaceName } from '../../utils/rules/views';
+import { Button } from '../Button';
+import { Field, MoneyField } from '../Field';
+import { Icon } from '../Icon';
+import { Row, Stack } from '../Layout';
 import { Option } from '../Option';
+import { Text } from '../Text';
+import type { FormProps } from './formProps';
 import { PlaceSheet } from './PlaceSheet';
-import type { StepProps } from './stepProps';
 
-export function HandoverStep({ form, errors, onChange }: StepProps): ReactNode {
+export function HandoverFields({ form, errors, onChange }: FormProps): ReactNode {
   const [isMoving, setMoving] = useState(false);
   const { inPerson, codEnabled, place } = form;
   const move = (chosen: PlaceName): void => {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { ChooseOne } from '../../../components/Chips';
-import { GameField } from '../../../components/GameField';
-import { TopUpFields } from '../../../components/TopUpFields';
-import { platformName } from '../../../utils/rules/platforms';
+import { platformName } from '../../utils/rules/platforms';
+import { ChooseOne } from '../Chips';
+import { GameField } from '../GameField';
 import { OptionList } from '../Option';
-import type { StepProps } from './stepProps';
+import { TopUpFields } from '../TopUpFields';
+import type { FormProps } from './formProps';
 
 const MODES = {
   off: { label: 'No exchange', hint: 'Money only' },
@@ -12,7 +12,7 @@ const MODES = {
   specific: { label: 'A specific game', hint: 'Only the one that you name' },
 };
 
-export function ExchangeStep({ form, errors, onChange }: StepProps): ReactNode {
+export function ExchangeFields({ form, errors, onChange }: FormProps): ReactNode {
   const platforms = form.exchangeGame?.platforms ?? [];
   return (
     <>

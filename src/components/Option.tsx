@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { Field } from '../../components/Field';
-import { Icon } from '../../components/Icon';
-import { Stack } from '../../components/Layout';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { RADIUS, SPACE } from '../../utils/theme/tokens';
-import { themed } from '../../utils/theme/useTheme';
+import { RADIUS, SPACE } from '../utils/theme/tokens';
+import { themed } from '../utils/theme/useTheme';
+import { Field } from './Field';
+import { Icon } from './Icon';
+import { Stack } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface Wording {
   label: string;

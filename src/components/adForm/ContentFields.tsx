@@ -1,22 +1,22 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { ReactNode } from 'react';
-import { Button } from '../../../components/Button';
-import { Field, TextField } from '../../../components/Field';
-import { Row, Stack } from '../../../components/Layout';
-import { Notice } from '../../../components/Notice';
-import { pickPhotos } from '../../../utils/device/photos';
-import type { PhotoSource } from '../../../utils/device/photoTypes';
-import { toastError } from '../../../utils/device/toast';
-import { LIMITS } from '../../../utils/rules/limits';
-import type { DraftPhoto } from '../../../utils/state/drafts';
-import { useAppDispatch } from '../../../utils/state/store';
-import { uploadPhoto } from '../../../utils/state/uploadPhoto';
+import { pickPhotos } from '../../utils/device/photos';
+import type { PhotoSource } from '../../utils/device/photoTypes';
+import { toastError } from '../../utils/device/toast';
+import { LIMITS } from '../../utils/rules/limits';
+import type { DraftPhoto } from '../../utils/state/drafts';
+import { useAppDispatch } from '../../utils/state/store';
+import { uploadPhoto } from '../../utils/state/uploadPhoto';
+import { Button } from '../Button';
+import { Field, TextField } from '../Field';
+import { Row, Stack } from '../Layout';
+import { Notice } from '../Notice';
+import type { FormProps } from './formProps';
 import { PhotoTile } from './PhotoTile';
-import type { StepProps } from './stepProps';
 
 const PHOTO_HINT = 'Show the case and the game. Location data is removed from photos.';
 
-export function ContentStep({ draftId, form: { game, photos, description }, errors, onChange }: StepProps): ReactNode {
+export function ContentFields({ draftId, form: { game, photos, description }, errors, onChange }: FormProps): ReactNode {
   const dispatch = useAppDispatch();
   const room = Math.max(0, LIMITS.photosPerAd - photos.length);
   const upload = ({ key, local }: DraftPhoto): unknown => local && dispatch(uploadPhoto(draftId, key, local));

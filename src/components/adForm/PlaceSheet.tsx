@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../../components/Button';
-import { FormScroll, Stack } from '../../../components/Layout';
-import { Notice } from '../../../components/Notice';
-import { PlaceField } from '../../../components/PlaceField';
-import { Sheet } from '../../../components/Sheet';
-import type { PlaceName } from '../../../utils/rules/views';
-import { usePlaceInput } from '../../../utils/state/usePlaceInput';
-import { useSubmit } from '../../../utils/state/useSubmit';
+import type { PlaceName } from '../../utils/rules/views';
+import { usePlaceInput } from '../../utils/state/usePlaceInput';
+import { useSubmit } from '../../utils/state/useSubmit';
+import { Button } from '../Button';
+import { FormScroll, Stack } from '../Layout';
+import { Notice } from '../Notice';
+import { PlaceField } from '../PlaceField';
+import { Sheet } from '../Sheet';
 
 interface Props {
   onChoose: (place: PlaceName) => void;

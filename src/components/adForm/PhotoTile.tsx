@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { Picture } from '../../../components/Picture';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
-import type { DraftPhoto } from '../../../utils/state/drafts';
-import { useAppSelector } from '../../../utils/state/store';
-import { ON_PICTURE, RADIUS, SPACE, TOUCH_TARGET } from '../../../utils/theme/tokens';
-import { themed } from '../../../utils/theme/useTheme';
+import type { DraftPhoto } from '../../utils/state/drafts';
+import { useAppSelector } from '../../utils/state/store';
+import { ON_PICTURE, RADIUS, SPACE, TOUCH_TARGET } from '../../utils/theme/tokens';
+import { themed } from '../../utils/theme/useTheme';
+import { Icon } from '../Icon';
+import { Picture } from '../Picture';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 interface Props {
   photo: DraftPhoto;

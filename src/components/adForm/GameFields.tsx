@@ -1,15 +1,15 @@
 import { type ReactNode, useState } from 'react';
-import { ChooseOne, MoreChip } from '../../../components/Chips';
-import { TextField } from '../../../components/Field';
-import { GameField } from '../../../components/GameField';
-import { AnywayForm } from '../../../components/gamePicker/MissingGameForms';
-import { Notice } from '../../../components/Notice';
-import { Sheet } from '../../../components/Sheet';
-import { LIMITS } from '../../../utils/rules/limits';
-import { platformName } from '../../../utils/rules/platforms';
-import type { StepProps } from './stepProps';
+import { LIMITS } from '../../utils/rules/limits';
+import { platformName } from '../../utils/rules/platforms';
+import { ChooseOne, MoreChip } from '../Chips';
+import { TextField } from '../Field';
+import { GameField } from '../GameField';
+import { AnywayForm } from '../gamePicker/MissingGameForms';
+import { Notice } from '../Notice';
+import { Sheet } from '../Sheet';
+import type { FormProps } from './formProps';
 
-export function GameStep({ form, errors, onChange }: StepProps): ReactNode {
+export function GameFields({ form, errors, onChange }: FormProps): ReactNode {
   const [isAdding, setAdding] = useState(false);
   return (
     <>

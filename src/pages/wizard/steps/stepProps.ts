@@ -1,9 +1,0 @@
-import type { FieldErrors } from '../../../utils/rules/fields';
-import type { AdForm } from '../../../utils/state/drafts';
-
-export interface StepProps {
-  draftId: string;
-  form: AdForm;
-  errors: FieldErrors;
-  onChange: (changes: Partial<AdForm> | ((latest: AdForm) => Partial<AdForm>)) => void;
-}
