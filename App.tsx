@@ -1,44 +1,45 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { lazy, type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Platform, StatusBar } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { CrashBoundary } from './src/components/CrashBoundary';
 import { TabBar, TABS } from './src/components/TabBar';
 import { Toasts } from './src/components/Toasts';
-import { AccountPage } from './src/pages/account/AccountPage';
-import { SignInPage } from './src/pages/account/SignInPage';
 import { BrowsePage } from './src/pages/browse/BrowsePage';
-import { LegalPage } from './src/pages/legal/LegalPage';
-import { MyAdsPage } from './src/pages/myAds/MyAdsPage';
-import { OffersPage } from './src/pages/offers/OffersPage';
-import { WishPage } from './src/pages/wishlist/WishPage';
 import { KeyboardProvider } from './src/utils/device/keyboard';
-import { downloaded } from './src/utils/navigation/downloaded';
+import { type LazyPage, lazyPage } from './src/utils/navigation/lazyPage';
 import { linking, type StackParams, type TabParams, useAppNavigation } from './src/utils/navigation/routes';
-import { LEGAL_SCREENS } from './src/utils/rules/legalViews';
 import { useAppSelector } from './src/utils/state/store';
 import { useStartedStore } from './src/utils/state/useStartedStore';
 import { DARK } from './src/utils/theme/tokens';
 import { useColors, useIsWide } from './src/utils/theme/useTheme';
 
-// Browse should not wait for these on the web. Most bring the gesture and animation libraries.
-const loadAdPage = () => downloaded(import('./src/pages/ad/AdPage'));
-const loadConversationPage = () => downloaded(import('./src/pages/conversation/ConversationPage'));
-const loadWizardPage = () => downloaded(import('./src/pages/wizard/WizardPage'));
-const loadWishlistPage = () => downloaded(import('./src/pages/wishlist/WishlistPage'));
-const loadMemberPage = () => downloaded(import('./src/pages/member/MemberPage'));
-const AdPage = lazy(async () => ({ default: (await loadAdPage()).AdPage }));
-const ConversationPage = lazy(async () => ({ default: (await loadConversationPage()).ConversationPage }));
-const WizardPage = lazy(async () => ({ default: (await loadWizardPage()).WizardPage }));
-const WishlistPage = lazy(async () => ({ default: (await loadWishlistPage()).WishlistPage }));
-const MemberPage = lazy(async () => ({ default: (await loadMemberPage()).MemberPage }));
+// Every screen but Browse, which should not wait for them on the web: its title, its export and its file.
+const TAB_PAGES = {
+  Wishlist: lazyPage(TABS.Wishlist.title, 'WishlistPage', () => import('./src/pages/wishlist/WishlistPage')),
+  Offers: lazyPage(TABS.Offers.title, 'OffersPage', () => import('./src/pages/offers/OffersPage')),
+  MyAds: lazyPage(TABS.MyAds.title, 'MyAdsPage', () => import('./src/pages/myAds/MyAdsPage')),
+} satisfies Partial<Record<keyof TabParams, LazyPage>>;
+const PAGES = {
+  Account: lazyPage('Account', 'AccountPage', () => import('./src/pages/account/AccountPage')),
+  SignIn: lazyPage('Account', 'SignInPage', () => import('./src/pages/account/SignInPage')),
+  Ad: lazyPage('Ad', 'AdPage', () => import('./src/pages/ad/AdPage')),
+  Conversation: lazyPage('Messages', 'ConversationPage', () => import('./src/pages/conversation/ConversationPage')),
+  Member: lazyPage('Member', 'MemberPage', () => import('./src/pages/member/MemberPage')),
+  Wish: lazyPage('On sale now', 'WishPage', () => import('./src/pages/wishlist/WishPage')),
+  Wizard: lazyPage('Sell a game', 'WizardPage', () => import('./src/pages/wizard/WizardPage')),
+  Terms: lazyPage('Terms', 'LegalPage', () => import('./src/pages/legal/LegalPage')),
+  Privacy: lazyPage('Privacy', 'LegalPage', () => import('./src/pages/legal/LegalPage')),
+  Imprint: lazyPage('Imprint', 'LegalPage', () => import('./src/pages/legal/LegalPage')),
+} satisfies Partial<Record<keyof StackParams, LazyPage>>;
 // Few people ever need these, so they are not preloaded.
-const loadModeration = () => downloaded(import('./src/pages/moderation/moderationPages'));
-const ModerationPage = lazy(async () => ({ default: (await loadModeration()).ModerationPage }));
-const CasePage = lazy(async () => ({ default: (await loadModeration()).CasePage }));
+const RARE_PAGES = {
+  Moderation: lazyPage('Moderation', 'ModerationPage', () => import('./src/pages/moderation/moderationPages')),
+  Case: lazyPage('Report', 'CasePage', () => import('./src/pages/moderation/moderationPages')),
+} satisfies Partial<Record<keyof StackParams, LazyPage>>;
 const PRELOAD_AFTER_MS = 2_000;
 
 const Stack = createStackNavigator<StackParams>();
@@ -68,17 +69,8 @@ export function App(): ReactNode {
               screenLayout={guarded}
             >
               <Stack.Screen name="Tabs" component={TabScreens} />
-              <Stack.Screen name="Ad" component={AdPage} options={{ title: 'Ad' }} />
-              <Stack.Screen name="Conversation" component={ConversationPage} options={{ title: 'Messages' }} />
-              <Stack.Screen name="Wizard" component={WizardPage} options={{ title: 'Sell a game' }} />
-              <Stack.Screen name="Wish" component={WishPage} options={{ title: 'On sale now' }} />
-              <Stack.Screen name="Member" component={MemberPage} options={{ title: 'Member' }} />
-              <Stack.Screen name="Moderation" component={ModerationPage} options={{ title: 'Moderation' }} />
-              <Stack.Screen name="Case" component={CasePage} options={{ title: 'Report' }} />
-              <Stack.Screen name="Account" component={AccountPage} options={{ title: 'Account' }} />
-              <Stack.Screen name="SignIn" component={SignInPage} options={{ title: 'Account' }} />
-              {LEGAL_SCREENS.map(name => (
-                <Stack.Screen key={name} name={name} component={LegalPage} options={{ title: name }} />
+              {Object.entries({ ...PAGES, ...RARE_PAGES }).map(([name, { title, Page }]) => (
+                <Stack.Screen key={name} name={name as keyof StackParams} component={Page} options={{ title }} />
               ))}
             </Stack.Navigator>
           </NavigationContainer>
@@ -111,29 +103,17 @@ function TabScreens(): ReactNode {
     if (hasSessionExpired) navigation.navigate('SignIn');
   }, [hasSessionExpired, navigation]);
   useEffect(() => {
-    const timer = setTimeout(
-      () =>
-        Promise.allSettled([
-          loadAdPage(),
-          loadConversationPage(),
-          loadWizardPage(),
-          loadWishlistPage(),
-          loadMemberPage(),
-        ]),
-      PRELOAD_AFTER_MS,
-    );
+    const pages = Object.values({ ...TAB_PAGES, ...PAGES });
+    const timer = setTimeout(() => Promise.allSettled(pages.map(page => page.load())), PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
 
   return (
-    <Tabs.Navigator
-      tabBar={props => <TabBar {...props} />}
-      screenOptions={({ route }) => ({ headerShown: false, tabBarPosition, title: TABS[route.name].title })}
-    >
-      <Tabs.Screen name="Browse" component={BrowsePage} />
-      <Tabs.Screen name="Wishlist" component={WishlistPage} layout={bounded} />
-      <Tabs.Screen name="Offers" component={OffersPage} />
-      <Tabs.Screen name="MyAds" component={MyAdsPage} />
+    <Tabs.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false, tabBarPosition }}>
+      <Tabs.Screen name="Browse" component={BrowsePage} options={{ title: TABS.Browse.title }} />
+      {Object.entries(TAB_PAGES).map(([name, { title, Page }]) => (
+        <Tabs.Screen key={name} name={name as keyof TabParams} component={Page} options={{ title }} layout={bounded} />
+      ))}
     </Tabs.Navigator>
   );
 }
