@@ -27,6 +27,7 @@ const PAGES = {
   Account: lazyPage('Account', 'AccountPage', () => import('./src/pages/account/AccountPage')),
   SignIn: lazyPage('Account', 'SignInPage', () => import('./src/pages/account/SignInPage')),
   Ad: lazyPage('Ad', 'AdPage', () => import('./src/pages/ad/AdPage')),
+  Game: lazyPage('Game', 'GamePage', () => import('./src/pages/game/GamePage')),
   Conversation: lazyPage('Messages', 'ConversationPage', () => import('./src/pages/conversation/ConversationPage')),
   Member: lazyPage('Member', 'MemberPage', () => import('./src/pages/member/MemberPage')),
   Wish: lazyPage('On sale now', 'WishPage', () => import('./src/pages/wishlist/WishPage')),

@@ -11,10 +11,11 @@ interface Props {
   wish: NewWish;
   label: string;
   look: 'primary' | 'secondary';
+  grow?: boolean;
 }
 
 /** Adds a game with one tap, or says that the wishlist has it and leads there. */
-export function WishButton({ wish, label, look }: Props): ReactNode {
+export function WishButton({ wish, label, look, grow }: Props): ReactNode {
   const navigation = useAppNavigation();
   const isMember = useUser() !== null;
   const { add, busy, sheet } = useAddWish(item => toast(`Added to your wishlist: ${termsText(item)}`));
@@ -31,9 +32,9 @@ export function WishButton({ wish, label, look }: Props): ReactNode {
   return (
     <>
       {isWished ? (
-        <Button look="secondary" icon="check" label="On your wishlist" onPress={showWishlist} />
+        <Button grow={grow} look="secondary" icon="check" label="On your wishlist" onPress={showWishlist} />
       ) : (
-        <Button look={look} icon="heart" label={label} busy={busy} onPress={() => add(wish)} />
+        <Button grow={grow} look={look} icon="heart" label={label} busy={busy} onPress={() => add(wish)} />
       )}
       {sheet}
     </>

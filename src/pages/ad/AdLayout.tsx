@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AdContent } from '../../components/adContent/AdContent';
 import { Badge } from '../../components/Badge';
+import { GameLink } from '../../components/GameLink';
 import { BottomBar, Row, Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { WishButton } from '../../components/wishlist/WishButton';
@@ -40,11 +41,12 @@ export function AdLayout({ ad, note, sheet, aside, children }: Props): ReactNode
   const wishButton = !ad.own && (
     <WishButton look="secondary" label="Add game to wishlist" wish={{ gameId: ad.gameId, platformId }} />
   );
-  const byThePrice = (isWide || aside || wishButton) && (
+  const byThePrice = (
     <Stack gap="s">
       {isWide && actions}
       {aside}
       {wishButton}
+      <GameLink gameId={ad.gameId} />
     </Stack>
   );
   return (

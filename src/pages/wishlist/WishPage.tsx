@@ -5,6 +5,7 @@ import { MemberGate } from '../../components/account/MemberGate';
 import { Button } from '../../components/Button';
 import { CardGrid } from '../../components/CardGrid';
 import { EmptyState, ErrorState } from '../../components/EmptyState';
+import { GameLink } from '../../components/GameLink';
 import { GameRow } from '../../components/GameRow';
 import { Screen } from '../../components/Screen';
 import { Spinner } from '../../components/Spinner';
@@ -61,6 +62,7 @@ function MatchingAds({ id, user }: { id: string; user: User }): ReactNode {
               facts={termsText(item)}
               trailing={<Button look="quiet" label="Edit" onPress={edit} />}
             />
+            <GameLink gameId={item.gameId} />
           </View>
         }
         empty={
@@ -74,4 +76,4 @@ function MatchingAds({ id, user }: { id: string; user: User }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ terms: { paddingBottom: SPACE.xl } });
+const styles = StyleSheet.create({ terms: { paddingBottom: SPACE.m } });

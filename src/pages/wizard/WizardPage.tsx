@@ -5,19 +5,16 @@ import { StyleSheet } from 'react-native';
 import { MemberGate } from '../../components/account/MemberGate';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useCurrentGames } from '../../utils/api/currentGames';
 import { useFindPublished } from '../../utils/api/saveAd';
 import type { StackParams } from '../../utils/navigation/routes';
-import type { User } from '../../utils/rules/views';
-import { newForm } from '../../utils/state/adForm';
-import { type Draft, editDraftId, startingDraft } from '../../utils/state/drafts';
+import { type Draft, editDraftId } from '../../utils/state/drafts';
 import { useAppSelector, useUser } from '../../utils/state/store';
 import { SPACE } from '../../utils/theme/tokens';
 import { EditAd } from './EditAd';
-import { Wizard } from './Wizard';
+import { NewAd } from './NewAd';
 
 export function WizardPage({ route, navigation }: StackScreenProps<StackParams, 'Wizard'>): ReactNode {
-  const { ad: editedId, draft: requestedId } = route.params ?? {};
+  const { ad: editedId, draft: requestedId, ...picked } = route.params ?? {};
   const userId = useUser()?.id;
   const drafts = useAppSelector(state => state.drafts.byId);
   const [opened] = useState(() => ({ requested: drafts[requestedId ?? ''] as Draft | undefined, key: nanoid() }));
@@ -56,18 +53,12 @@ export function WizardPage({ route, navigation }: StackScreenProps<StackParams, 
           adId ? (
             <EditAd key={draftId} user={user} adId={adId} draftId={draftId} />
           ) : (
-            <NewAd key={draftId} user={user} draftId={draftId} />
+            <NewAd key={draftId} user={user} draftId={draftId} picked={picked} />
           )
         }
       </MemberGate>
     </Screen>
   );
-}
-
-function NewAd({ user, draftId }: { user: User; draftId: string }): ReactNode {
-  const habits = useAppSelector(state => state.drafts.habits[user.id]);
-  useCurrentGames(useAppSelector(state => state.drafts.byId[draftId]));
-  return <Wizard start={startingDraft({ id: draftId, ownerId: user.id, form: newForm(user, habits) })} />;
 }
 
 const styles = StyleSheet.create({ saved: { paddingRight: SPACE.m } });

@@ -16,7 +16,7 @@ const catalogueApi = api.injectEndpoints({
         query: { ...queryArg, cursor: pageParam || undefined },
       }),
     }),
-    game: build.query<Game, string>({ query: id => ({ path: `/games/${id}` }) }),
+    game: build.query<Game, string>({ query: id => ({ path: `/games/${encodeURIComponent(id)}` }) }),
     requestGame: build.mutation<unknown, NamedGame>({
       query: body => ({ method: 'POST', path: '/games/requests', body }),
     }),

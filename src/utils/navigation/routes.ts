@@ -23,11 +23,14 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams>;
   Ad: { id: string };
+  /** The view `copies` folds the game's media away. */
+  Game: { id: string; platform?: string; view?: string };
   Conversation: { id: string };
   Member: { id: string };
   Moderation: { tab?: string; status?: string } | undefined;
   Case: { id: string };
-  Wizard: { draft?: string; ad?: string } | undefined;
+  /** `game` and `platform` are what a new ad starts with. */
+  Wizard: { draft?: string; ad?: string; game?: string; platform?: string } | undefined;
   Wish: { id: string };
   Account: undefined;
   Terms: undefined;
@@ -61,6 +64,7 @@ export const linking: LinkingOptions<StackParams> = {
     screens: {
       Tabs: { screens: { Browse, Wishlist, Offers, MyAds } },
       Ad,
+      Game: PAGE_PATHS.Game,
       Conversation,
       Member,
       Moderation: PAGE_PATHS.Moderation,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { FormProps } from '../../../components/adForm/formProps';
 import { MoneyField } from '../../../components/Field';
 import { OptionList } from '../../../components/Option';
+import { PriceAdvice } from './PriceAdvice';
 
 const MODES = {
   fixed: { label: 'Fixed price', hint: 'Buyers take it at your price' },
@@ -33,6 +34,8 @@ export function PriceStep({ form, errors, onChange }: FormProps): ReactNode {
           onChangeText={minOffer => onChange({ minOffer })}
         />
       )}
+      {/* Last, so that it moves nothing when it arrives. */}
+      <PriceAdvice form={form} onChange={onChange} />
     </>
   );
 }

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { CardGrid } from '../../components/CardGrid';
+import { EmptyState } from '../../components/EmptyState';
+import { Row, Stack } from '../../components/Layout';
+import { Heading, Text } from '../../components/Text';
+import { useSearchInfiniteQuery } from '../../utils/api/ads';
+import { titleOn } from '../../utils/format/ad';
+import { useOnReturn } from '../../utils/navigation/useOnReturn';
+import type { Market } from '../../utils/rules/marketViews';
+import type { PlatformId } from '../../utils/rules/platforms';
+import type { Game } from '../../utils/rules/views';
+import { useAppSelector } from '../../utils/state/store';
+import { SPACE } from '../../utils/theme/tokens';
+import { GameHeader } from './GameHeader';
+import { PlatformChoice } from './PlatformChoice';
+import { PriceGuides } from './PriceGuides';
+
+interface Props {
+  game: Game;
+  market: Market;
+  refetchMarket: () => PromiseLike<unknown>;
+  /** Null for all. */
+  platformId: PlatformId | null;
+  onPlatform: (platformId: PlatformId | null) => void;
+  /** Set while the media and the description are folded away. */
+  onUnfold: (() => void) | null;
+}
+
+/** One scroll: what the game is, what it goes for, and who sells it. */
+export function GameContent({ game, market, refetchMarket, platformId, onPlatform, onUnfold }: Props): ReactNode {
+  const position = useAppSelector(state => state.browse.location);
+  const copies = useSearchInfiniteQuery({
+    gameId: game.id,
+    platforms: platformId ?? undefined,
+    ...(position ? { sort: 'nearest', lat: position.lat, lng: position.lng } : { sort: 'newest' }),
+  });
+  // Reading the copies again would lose the place in them. One that is seen to be gone leaves the list by itself.
+  useOnReturn(refetchMarket);
+  const refetch = (): Promise<unknown> => Promise.all([refetchMarket(), copies.refetch()]);
+  const platforms = market.platforms.map(each => each.platformId);
+  const isNarrowed = platformId !== null && platforms.length > 1;
+
+  return (
+    <CardGrid
+      // The list goes to its top when its arguments change, which a tap on a platform must not do.
+      query={{ ...copies, refetch, originalArgs: game.id }}
+      ListHeaderComponent={
+        <Stack gap="xl" style={styles.header}>
+          <GameHeader game={game} platformId={platformId} onUnfold={onUnfold} />
+          {platforms.length > 1 && <PlatformChoice platforms={platforms} value={platformId} onChange={onPlatform} />}
+          <PriceGuides guides={market.platforms.filter(each => !platformId || each.platformId === platformId)} />
+          <Row wrap style={styles.onSale}>
+            <Heading>On sale</Heading>
+            {copies.data?.pages[0].items.length !== 0 && (
+              <Text size="small" tone="muted">
+                {position ? 'Nearest first' : 'Newest first'}
+              </Text>
+            )}
+          </Row>
+        </Stack>
+      }
+      empty={
+        isNarrowed ? (
+          <EmptyState icon="tag" message={`${titleOn('Nobody is selling it', platformId)} right now`}>
+            <Button look="secondary" label="Show all platforms" onPress={() => onPlatform(null)} />
+          </EmptyState>
+        ) : (
+          <EmptyState
+            icon="tag"
+            message="Nobody is selling it right now. Your wishlist can tell you when someone does"
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACE.m },
+  onSale: { justifyContent: 'space-between' },
+});

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AboutGame } from '../../components/adContent/AboutGame';
+import { Gallery } from '../../components/adContent/Gallery';
+import { Button } from '../../components/Button';
+import { Cover } from '../../components/Cover';
+import { Row, Stack } from '../../components/Layout';
+import { Heading, Text } from '../../components/Text';
+import { WishButton } from '../../components/wishlist/WishButton';
+import { gameFacts } from '../../utils/format/ad';
+import { useAppNavigation } from '../../utils/navigation/routes';
+import type { PlatformId } from '../../utils/rules/platforms';
+import type { Game, Photo } from '../../utils/rules/views';
+import { WIDTH } from '../../utils/theme/tokens';
+import { useIsWide } from '../../utils/theme/useTheme';
+
+const NO_PHOTOS: Photo[] = [];
+
+interface Props {
+  game: Game;
+  platformId: PlatformId | null;
+  onUnfold: (() => void) | null;
+}
+
+export function GameHeader({ game, platformId: chosen, onUnfold }: Props): ReactNode {
+  const navigation = useAppNavigation();
+  const isWide = useIsWide();
+  // A wish or an ad can only name a platform that the catalogue has the game on.
+  const platformId = chosen && game.platforms.includes(chosen) ? chosen : null;
+  const hasScreenshots = game.screenshotUrls.length > 0;
+  const hasMore = hasScreenshots || game.description !== '' || game.videoUrls.length > 0;
+  const sell = (): void =>
+    navigation.navigate('Wizard', { game: game.id, ...(platformId && { platform: platformId }) });
+
+  return (
+    <Stack gap={isWide ? 'xxl' : 'l'} style={isWide && styles.columns}>
+      <Stack gap="l" fill={isWide} style={styles.texts}>
+        <Row gap="l">
+          <Cover game={game} platformId={platformId ?? game.platforms[0]} width={96} label={`Cover of ${game.title}`} />
+          <Stack fill gap="xs" style={styles.summary}>
+            <Heading level={1}>{game.title}</Heading>
+            <Text size="small" tone="muted">
+              {gameFacts(game)}
+            </Text>
+            {onUnfold && hasMore && (
+              <Button look="quiet" label="About the game" onPress={onUnfold} style={styles.unfold} />
+            )}
+          </Stack>
+        </Row>
+        <Row wrap>
+          <WishButton grow={!isWide} look="primary" label="Add to wishlist" wish={{ gameId: game.id, platformId }} />
+          <Button grow={!isWide} look="secondary" icon="tag" label="Sell yours" onPress={sell} />
+        </Row>
+        {!onUnfold && <AboutGame game={game} />}
+      </Stack>
+      {!onUnfold && hasScreenshots && (
+        <Stack fill={isWide}>
+          <Gallery photos={NO_PHOTOS} screenshotUrls={game.screenshotUrls} placeholder={null} />
+        </Stack>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', alignItems: 'flex-start' },
+  texts: { maxWidth: WIDTH.form },
+  summary: { alignItems: 'flex-start' },
+  unfold: { paddingHorizontal: 0 },
+});

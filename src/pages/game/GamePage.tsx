@@ -1,0 +1,62 @@
+import type { StackScreenProps } from '@react-navigation/stack';
+import { type ReactNode, useEffect } from 'react';
+import { Button, IconButton } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { NotLoaded } from '../../components/NotLoaded';
+import { Screen } from '../../components/Screen';
+import { TopNavigation } from '../../components/TabBar';
+import { useGameQuery } from '../../utils/api/catalogue';
+import { isGone } from '../../utils/api/http';
+import { useMarketQuery } from '../../utils/api/market';
+import { sharePage } from '../../utils/device/sharePage';
+import { showTab, type StackParams } from '../../utils/navigation/routes';
+import { gamePath } from '../../utils/rules/pagePaths';
+import { GameContent } from './GameContent';
+
+export function GamePage({ route, navigation }: StackScreenProps<StackParams, 'Game'>): ReactNode {
+  const { id, platform, view } = route.params;
+  const details = useGameQuery(id);
+  const prices = useMarketQuery({ gameId: id }, { refetchOnFocus: true, refetchOnMountOrArgChange: true });
+  const errors = [details.error, prices.error];
+  const market = prices.currentData;
+  // The page waits for its prices, which would otherwise push the copies from under a finger.
+  const game = market && !errors.some(isGone) ? details.currentData : undefined;
+  const platformId = market?.platforms.find(each => each.platformId === platform)?.platformId ?? null;
+  const title = game?.title ?? 'Game';
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  const share = game && (
+    <IconButton
+      label="Share"
+      icon="share-2"
+      onPress={() => sharePage(title, gamePath(game.id) + (platformId ? `?platform=${platformId}` : ''))}
+    />
+  );
+  return (
+    <>
+      <TopNavigation />
+      <Screen leave="back" trailing={share}>
+        {game && market ? (
+          <GameContent
+            key={game.id}
+            game={game}
+            market={market}
+            refetchMarket={prices.refetch}
+            platformId={platformId}
+            onPlatform={chosen => navigation.setParams({ platform: chosen ?? undefined })}
+            onUnfold={view === 'copies' ? () => navigation.setParams({ view: undefined }) : null}
+          />
+        ) : (
+          <NotLoaded
+            error={errors.find(isGone) ?? errors.find(Boolean)}
+            onRetry={() => Promise.all([details.refetch(), prices.refetch()])}
+          >
+            <EmptyState icon="slash" message="There is no game at this address">
+              <Button label="Browse ads" onPress={() => showTab(navigation, { screen: 'Browse' })} />
+            </EmptyState>
+          </NotLoaded>
+        )}
+      </Screen>
+    </>
+  );
+}
