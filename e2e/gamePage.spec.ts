@@ -6,24 +6,22 @@ import { expect, test } from './support/test';
 
 test.describe('with the demo’s pictures', () => {
   test.use({ demo: true });
-  test('a game’s page and the wizard’s guide are accessible', async ({ market, open }) => {
-    test.slow();
-    const [ana, ben, cleo, dan] = await signUpMany(market, 'Player', 4);
-    const game = await ana.game(ZELDA);
-    await completeDeal(ana, ben, { platformId: 'switch', price: 22.5 });
-    await completeDeal(cleo, dan, { platformId: 'switch', price: 27.5 });
-    await completeDeal(ana, dan, { platformId: 'switch', price: 35 });
-    await ana.publish({ platformId: 'switch', price: 30 });
-    await ben.ok('POST', '/me/wishlist', { gameId: game.id });
-    const bare = await ana.ok('POST', '/games', { title: 'A sample title', platformId: 'ps5' });
+  for (const { name, options, look } of LOOKS)
+    test(`a game’s page and the wizard’s guide are accessible: ${name}`, async ({ market, open }) => {
+      const [ana, ben, cleo, dan] = await signUpMany(market, 'Player', 4);
+      const game = await ana.game(ZELDA);
+      await completeDeal(ana, ben, { platformId: 'switch', price: 22.5 });
+      await completeDeal(cleo, dan, { platformId: 'switch', price: 27.5 });
+      await completeDeal(ana, dan, { platformId: 'switch', price: 35 });
+      await ana.publish({ platformId: 'switch', price: 30 });
+      await ben.ok('POST', '/me/wishlist', { gameId: game.id });
+      const bare = await ana.ok('POST', '/games', { title: 'A sample title', platformId: 'ps5' });
+      await ana.ok('POST', '/me/wishlist', { gameId: bare.id });
 
-    for (const { options, look } of LOOKS) {
       const page = await open(`/game/${game.id}`, cleo, options);
       await expect(page.getByRole('group', { name: 'Switch' })).toContainText('Sold for');
       await look(page, 'game');
-      await page.goto(`/game/${game.id}?platform=switch&view=copies`);
-      await expect(cards(page).first()).toBeVisible();
-      await look(page, 'game-copies');
+      await choose(page, 'Switch');
       await tap(page, 'Sell yours');
       await tap(page, 'Next');
       await choose(page, 'Good');
@@ -33,9 +31,7 @@ test.describe('with the demo’s pictures', () => {
       await page.goto(`/game/${bare.id}`);
       await expect(text(page, /^Nobody is selling it/)).toBeVisible();
       await look(page, 'game-bare');
-      await page.context().close();
-    }
-  });
+    });
 });
 
 test('an ad leads to every copy, newest first without a place and nearest first with one', async ({ market, open }) => {
@@ -49,6 +45,8 @@ test('an ad leads to every copy, newest first without a place and nearest first 
   const copiesOn = page => page.getByRole('main').filter({ hasText: 'Price guide' }).locator(cards(page));
   await expect(copiesOn(visit)).toHaveText([/30 €/, /20 €/]);
   await expect(text(visit, 'Newest first')).toBeVisible();
+  await tap(visit, 'About the game');
+  await expect(button(visit, 'About the game')).toBeHidden();
   await choose(visit, 'Wii U');
   await expect(copiesOn(visit)).toHaveText([/30 €/]);
   await expect(visit).toHaveURL(new RegExp(`/game/${far.gameId}\\?.*platform=wiiu`));

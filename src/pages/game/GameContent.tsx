@@ -50,7 +50,7 @@ export function GameContent({ game, market, refetchMarket, platformId, onPlatfor
         <Stack gap="xl" style={styles.header}>
           <GameHeader game={game} platformId={platformId} onUnfold={onUnfold} />
           {platforms.length > 1 && <PlatformChoice platforms={platforms} value={platformId} onChange={onPlatform} />}
-          <PriceGuides guides={market.platforms.filter(each => !platformId || each.platformId === platformId)} />
+          <PriceGuides market={market} platformId={platformId} />
           <Row wrap style={styles.onSale}>
             <Heading>On sale</Heading>
             {copies.data?.pages[0].items.length !== 0 && (
@@ -67,10 +67,7 @@ export function GameContent({ game, market, refetchMarket, platformId, onPlatfor
             <Button look="secondary" label="Show all platforms" onPress={() => onPlatform(null)} />
           </EmptyState>
         ) : (
-          <EmptyState
-            icon="tag"
-            message="Nobody is selling it right now. Your wishlist can tell you when someone does"
-          />
+          <EmptyState icon="tag" message="Nobody is selling it right now" />
         )
       }
     />

@@ -1,36 +1,43 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Stack } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
 import { PriceFigures } from '../../components/PriceFigures';
 import { Heading, Text } from '../../components/Text';
-import { hasFigures } from '../../utils/format/priceGuide';
+import { wantedText } from '../../utils/format/priceGuide';
 import type { Market } from '../../utils/rules/marketViews';
-import { platformName } from '../../utils/rules/platforms';
+import { type PlatformId, platformName } from '../../utils/rules/platforms';
+import { usualPrice } from '../../utils/rules/priceGuide';
 import { SPACE } from '../../utils/theme/tokens';
 import { useIsWide } from '../../utils/theme/useTheme';
 
 const WIDE_PANEL = 352;
 
-/** Leaves out each platform about which nothing is known, and is gone if that is all of them. */
-export function PriceGuides({ guides }: { guides: Market['platforms'] }): ReactNode {
+interface Props {
+  market: Market;
+  /** Null for all. */
+  platformId: PlatformId | null;
+}
+
+/** A panel for each platform that has prices. Without any, only how many want the game, if someone does. */
+export function PriceGuides({ market, platformId }: Props): ReactNode {
   const isWide = useIsWide();
-  const known = guides.filter(hasFigures);
-  if (known.length === 0) return null;
+  const shown = market.platforms.filter(guide => !platformId || guide.platformId === platformId);
+  const priced = shown.filter(guide => usualPrice(guide) !== null);
+  if (priced.length === 0) return <Notice icon="heart">{wantedText((platformId ? shown[0] : market).wantedBy)}</Notice>;
   return (
     <Stack gap="s">
       <Heading>Price guide</Heading>
       <Stack gap={isWide ? 'l' : 's'} style={isWide && styles.grid}>
-        {known.map(guide => (
+        {priced.map(guide => (
           <View key={guide.platformId} style={isWide && styles.cell}>
             <PriceFigures title={platformName(guide.platformId)} guide={guide} />
           </View>
         ))}
       </Stack>
-      {known.some(guide => guide.sold ?? guide.asking) && (
-        <Text size="caption" tone="muted" style={styles.note}>
-          Middle prices, without delivery. A sold price needs three deals between different people in the last year.
-        </Text>
-      )}
+      <Text size="caption" tone="muted" style={styles.note}>
+        Middle prices, without delivery. A sold price needs three deals between different people in the last year.
+      </Text>
     </Stack>
   );
 }
