@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, getPathFromState, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Platform, StatusBar } from 'react-native';
@@ -10,8 +10,10 @@ import { TabBar, TABS } from './src/components/TabBar';
 import { Toasts } from './src/components/Toasts';
 import { BrowsePage } from './src/pages/browse/BrowsePage';
 import { KeyboardProvider } from './src/utils/device/keyboard';
+import { noteAddress, noteReady } from './src/utils/device/servedPage';
 import { type LazyPage, lazyPage } from './src/utils/navigation/lazyPage';
 import { linking, type StackParams, type TabParams, useAppNavigation } from './src/utils/navigation/routes';
+import { SITE } from './src/utils/rules/site';
 import { useAppSelector } from './src/utils/state/store';
 import { useStartedStore } from './src/utils/state/useStartedStore';
 import { DARK } from './src/utils/theme/tokens';
@@ -60,7 +62,9 @@ export function App(): ReactNode {
           <NavigationContainer
             linking={linking}
             theme={theme}
-            documentTitle={{ formatter: options => `${options?.title ?? 'Browse'} · Game Classifieds` }}
+            onReady={noteReady}
+            onStateChange={state => state && noteAddress(() => getPathFromState(state, linking.config))}
+            documentTitle={{ formatter: options => `${options?.title ?? 'Browse'} · ${SITE.name}` }}
           >
             <Stack.Navigator
               // A browser measures a detached screen as 0 px, so a list under an ad would lose its rows and its place.

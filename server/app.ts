@@ -14,6 +14,7 @@ import { ratingRoutes } from './features/deals/ratings/routes';
 import { offerRoutes } from './features/deals/routes';
 import { memberRoutes } from './features/members/routes';
 import { callerReader } from './features/members/sessions';
+import { crawlingRoutes } from './features/pages/crawling/routes';
 import { loadLegalPages } from './features/pages/legal/pages';
 import { legalRoutes } from './features/pages/legal/routes';
 import { gameQueueRoutes } from './features/moderation/games/routes';
@@ -76,7 +77,7 @@ export async function buildApp(
   app.setErrorHandler(onError);
   app.setNotFoundHandler((request, reply) => {
     if (webRoot && request.method === 'GET' && request.headers.accept?.includes('text/html'))
-      return sendPage(reply.status(404));
+      return sendPage(context, webRoot, reply.status(404));
     throw new Refusal(404, 'There is no such route');
   });
   app.addHook('onRequest', (_request, reply, done) => {
@@ -103,6 +104,7 @@ export async function buildApp(
     termsVersion: legalPages.terms.version,
   }));
   legalRoutes(api, legalPages);
+  crawlingRoutes(api, context);
   memberRoutes(api, context, legalPages.terms.version);
   placeRoutes(api, context);
   catalogueRoutes(api, context);
@@ -124,6 +126,6 @@ export async function buildApp(
   await photoRoutes(api, context);
   // Loaded only here, since drawing brings the image library into this process.
   if (demo) (await import('./demo/routes.js')).demoRoutes(api, context);
-  if (webRoot) await serveWebApp(app, webRoot);
+  if (webRoot) await serveWebApp(app, context, webRoot);
   return app;
 }

@@ -14,6 +14,7 @@ body,
 /* Lists scroll inside the app and have their own pull to refresh. */
 html,
 body {
+  background: var(--background);
   overflow: hidden;
   overscroll-behavior: none;
 }

@@ -7,10 +7,13 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="color-scheme" content="light dark" />
-    <meta name="description" content="Buy, sell and swap used console games near you." />
     <title>Game Classifieds</title>
     <link rel="icon" href="/icon.svg" />
-    <link rel="stylesheet" href="/index.css" />
+    <style>
+      /* Built into the page, so that it paints without a second request. */
+      @import './index.css';
+      @import './firstView.css';
+    </style>
   </head>
   <body>
     <div id="root"></div>

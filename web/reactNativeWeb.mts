@@ -1,4 +1,5 @@
 // What Vite needs to run React Native code, in the build and in development.
+import path from 'node:path';
 import { transformAsync } from '@babel/core';
 import type { Plugin, UserConfig } from 'vite';
 
@@ -31,7 +32,7 @@ export function reactNativeWeb(mode: 'development' | 'production'): UserConfig {
     },
     oxc: { jsx: { runtime: 'automatic' } },
     resolve: {
-      alias: { 'react-native': 'react-native-web' },
+      alias: { 'react-native': 'react-native-web', qs: path.join(import.meta.dirname, 'formEncoding.ts') },
       extensions: [...extensions.map(extension => `.web${extension}`), ...extensions],
     },
   };

@@ -2,6 +2,7 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
 import { reactNativeWeb, worklets } from './reactNativeWeb.mts';
+import { themeVariables } from './themeVariables.mts';
 
 /** A running store keeps the reducers and endpoints that it was made with, so a change to them needs a new page. */
 const reloadForUtils: Plugin = {
@@ -19,7 +20,7 @@ export default defineConfig({
   ...shared,
   // Sign-in codes must stay in view.
   clearScreen: false,
-  plugins: [react(), reloadForUtils],
+  plugins: [react(), themeVariables, reloadForUtils],
   optimizeDeps: {
     rolldownOptions: {
       plugins: [worklets],

@@ -48,6 +48,7 @@ export const test = base.extend<Fixtures & { demo: boolean }>({
         'console',
         message => /Content Security Policy|script-src/.test(message.text()) && problems.push(message.text()),
       );
+      waitForAppAfterLoads(page);
       await page.goto(path);
       return page;
     });
@@ -55,6 +56,17 @@ export const test = base.extend<Fixtures & { demo: boolean }>({
     expect(problems).toEqual([]);
   },
 });
+
+/** A shared page shows its title and price before the app runs, which a test must not take for the app's. */
+function waitForAppAfterLoads(page: Page) {
+  const [goto, reload] = [page.goto.bind(page), page.reload.bind(page)];
+  const handedOver = async <Result>(result: Result) => {
+    await page.locator('#first-view').waitFor({ state: 'detached' });
+    return result;
+  };
+  page.goto = (...args) => goto(...args).then(handedOver);
+  page.reload = (...args) => reload(...args).then(handedOver);
+}
 
 export async function expectAccessible(page: Page) {
   // Colours are judged at rest, not under the pointer or halfway through a fade.

@@ -10,6 +10,8 @@ export const ACCESS = [
   ['GET /health', 200, 200, 200, 200, 200, 200],
   ['GET /meta', 200, 200, 200, 200, 200, 200],
   ['GET /openapi.json', 200, 200, 200, 200, 200, 200],
+  ['GET /robots.txt', 200, 200, 200, 200, 200, 200],
+  ['GET /sitemap.xml', 200, 200, 200, 200, 200, 200],
   ['GET /legal/terms', 200, 200, 200, 200, 200, 200],
   ['GET /legal/privacy', 200, 200, 200, 200, 200, 200],
   ['GET /legal/imprint', 200, 200, 200, 200, 200, 200],

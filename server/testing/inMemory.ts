@@ -67,6 +67,7 @@ export async function startInMemory({
   env = {},
   home = undefined as Home | undefined,
   template = undefined as Room | undefined,
+  webRoot = undefined as string | undefined,
 } = {}): Promise<InMemoryMarketplace> {
   const [dataDir, room] = home
     ? [home.dataDir, { env: home.env, clear: async () => {} }]
@@ -93,7 +94,7 @@ export async function startInMemory({
   };
   await queuePeriodicJobs(context, JOBS);
   const searchEngine = settings.bonsaiUrl ? await engineFedOnDemand(context, settings.bonsaiUrl) : undefined;
-  const app = await buildApp(context, { onRoute: route => routes.push(route), searchEngine });
+  const app = await buildApp(context, { onRoute: route => routes.push(route), searchEngine, webRoot });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
 
   async function runJobs(lane: Lane): Promise<number> {

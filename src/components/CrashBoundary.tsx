@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { DownloadError } from '../utils/navigation/downloaded';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { Spinner } from './Spinner';
+import { PageSpinner } from './PageSpinner';
 
 const MESSAGES = {
   download: 'This screen could not be downloaded. Check your connection',
@@ -27,7 +27,7 @@ export class CrashBoundary extends Component<{ children: ReactNode }, State> {
 
   render(): ReactNode {
     const { failure } = this.state;
-    if (!failure) return <Suspense fallback={<Spinner />}>{this.props.children}</Suspense>;
+    if (!failure) return <Suspense fallback={<PageSpinner />}>{this.props.children}</Suspense>;
     return (
       <EmptyState icon={failure === 'download' ? 'wifi-off' : 'alert-triangle'} message={MESSAGES[failure]}>
         <Button label="Try again" look="secondary" onPress={this.retry} />

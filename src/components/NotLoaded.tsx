@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { isGone } from '../utils/api/http';
 import { ErrorState } from './EmptyState';
-import { Spinner } from './Spinner';
+import { PageSpinner } from './PageSpinner';
 
 interface Props {
   error: unknown;
@@ -13,5 +13,5 @@ interface Props {
 /** Takes the place of a page's record while that is loading, has failed to load, or is gone. */
 export function NotLoaded({ error, onRetry, children }: Props): ReactNode {
   if (isGone(error)) return children;
-  return error ? <ErrorState error={error} onRetry={onRetry} /> : <Spinner />;
+  return error ? <ErrorState error={error} onRetry={onRetry} /> : <PageSpinner />;
 }

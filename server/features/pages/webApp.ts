@@ -1,8 +1,14 @@
 import path from 'node:path';
 import staticFiles from '@fastify/static';
-import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 import { PAGE_PATHS } from '../../../src/utils/rules/pagePaths';
+import type { Context } from '../../context';
 import { PUBLIC } from '../../infra/http/access';
+import { idParams } from '../../infra/http/api';
+import { reportFailure } from '../../infra/http/errorHandler';
+import { DEFAULT_PICTURE, type Preview, UNLISTED } from './previews/preview';
+import { previewOf } from './previews/screens';
+import { writePage } from './shell';
 
 const PAGE_HEADERS = {
   'content-security-policy': [
@@ -21,15 +27,43 @@ const PAGE_HEADERS = {
   'referrer-policy': 'strict-origin-when-cross-origin',
   'x-content-type-options': 'nosniff',
   'cache-control': 'no-cache',
+  'content-type': 'text/html; charset=utf-8',
 };
+const RETRY_AFTER_SECONDS = 30;
 
-export function sendPage(reply: FastifyReply): FastifyReply {
-  return reply.headers(PAGE_HEADERS).sendFile('index.html', { cacheControl: false });
+export async function sendPage(
+  context: Context,
+  root: string,
+  reply: FastifyReply,
+  preview: Preview = UNLISTED,
+  screen?: string,
+): Promise<FastifyReply> {
+  const page = await writePage(root, context.publicUrl(), preview, screen);
+  return reply.headers(PAGE_HEADERS).send(page);
 }
 
-export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
+export async function serveWebApp(app: FastifyInstance, context: Context, root: string): Promise<void> {
   await app.register(staticFiles, { root, serve: false, preCompressed: true });
-  for (const page of Object.values(PAGE_PATHS)) app.get(page, { config: PUBLIC }, (_request, reply) => sendPage(reply));
+
+  for (const screen of Object.keys(PAGE_PATHS) as (keyof typeof PAGE_PATHS)[]) {
+    app.get<{ Params: { id?: string } }>(PAGE_PATHS[screen], { config: PUBLIC }, async (request, reply) => {
+      const { id } = idParams.parse({ id: request.params.id ?? '' });
+      const query = /\?.*/.exec(request.url)?.[0] ?? '';
+      // Whatever the status, the app comes too: a paused ad opens for its seller, and an outage has its own screen.
+      const preview = await previewOf(context, screen, id, query !== '').catch((error: FastifyError): Preview => {
+        if (reportFailure(context, request, error).status === 404) reply.status(404);
+        else reply.status(503).header('retry-after', RETRY_AFTER_SECONDS);
+        // An outage must not take a page out of a search engine.
+        return { ...UNLISTED, isIndexed: reply.statusCode === 503 };
+      });
+      // Only a game that was merged into another has another path.
+      if (preview.path && preview.path !== PAGE_PATHS[screen].replace(':id', String(id)))
+        return reply.redirect(preview.path + query, 301);
+      return sendPage(context, root, reply, preview, screen);
+    });
+  }
+
+  app.get(DEFAULT_PICTURE, { config: PUBLIC }, (_request, reply) => reply.sendFile(DEFAULT_PICTURE, { maxAge: '1d' }));
 
   // A file's name holds a hash of its content, so it can be cached for good.
   app.get<{ Params: { file: string } }>('/assets/:file(^[\\w-][\\w.-]*$)', { config: PUBLIC }, (request, reply) =>

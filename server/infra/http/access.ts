@@ -21,6 +21,9 @@ export interface Caller {
   isSuspended: boolean;
 }
 
+/** In place of a member's id. */
+export const VISITOR = 0;
+
 export const PUBLIC = { access: 'public' } as const;
 export const MODERATORS = { access: 'moderator' } as const;
 export const WHILE_SUSPENDED = { whileSuspended: true } as const;

@@ -7,13 +7,20 @@ export function errorHandler(
   context: Context,
 ): (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => void {
   return (error, request, reply) => {
-    const { status, message, fields } = refusalFor(error);
-    const cause = error instanceof Outage ? `${message} (${error.detail})` : message;
-    // The route's pattern, not its URL: a query can hold a position.
-    if (status >= 500)
-      context.log(`${request.method} ${request.routeOptions.url} failed: ${status === 500 ? error.stack : cause}`);
+    const { status, message, fields } = reportFailure(context, request, error);
     void reply.status(status).header('cache-control', 'no-store').type('application/json').send({ message, fields });
   };
+}
+
+/** What to tell the caller. A failure of the server's own is logged. */
+export function reportFailure(context: Context, request: FastifyRequest, error: FastifyError): Refusal {
+  const refusal = refusalFor(error);
+  const { status, message } = refusal;
+  const cause = error instanceof Outage ? `${message} (${error.detail})` : message;
+  // The route's pattern, not its URL: a query can hold a position.
+  if (status >= 500)
+    context.log(`${request.method} ${request.routeOptions.url} failed: ${status === 500 ? error.stack : cause}`);
+  return refusal;
 }
 
 function refusalFor(error: FastifyError): Refusal {

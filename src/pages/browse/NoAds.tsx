@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Stack } from '../../components/Layout';
-import { useAppNavigation } from '../../utils/navigation/routes';
+import { Text } from '../../components/Text';
+import { showTab, useAppNavigation } from '../../utils/navigation/routes';
 import type { Miss } from '../../utils/rules/searchViews';
+import { SITE } from '../../utils/rules/site';
 import { filtersChanged, NO_FILTERS, type Search, textChanged } from '../../utils/state/browse';
 import { useAppDispatch } from '../../utils/state/store';
 import { activeCount } from './filters';
@@ -19,6 +22,7 @@ export function NoAds({ search, miss }: { search: Search; miss?: Miss }): ReactN
     dispatch(filtersChanged(filters));
   }
   const reset = (): void => show({ text: '', filters: NO_FILTERS });
+  const pickWish = (): void => showTab(navigation, { screen: 'Wishlist', params: { add: '' } });
 
   if (search.text && miss) {
     return (
@@ -43,8 +47,16 @@ export function NoAds({ search, miss }: { search: Search; miss?: Miss }): ReactN
       <Button label="Reset filters" onPress={reset} />
     </EmptyState>
   ) : (
-    <EmptyState icon="tag" message="Nothing is for sale yet, so yours could be the first ad">
-      <Button label="Sell a game" onPress={() => navigation.navigate('Wizard')} />
+    <EmptyState icon="tag" message={SITE.purpose}>
+      <Text tone="muted" style={styles.invitation}>
+        Nothing is for sale yet. Post the first ad, or name a game that you want and hear when it turns up.
+      </Text>
+      <Stack gap="s">
+        <Button label="Sell a game" onPress={() => navigation.navigate('Wizard')} />
+        <Button look="secondary" icon="heart" label="Wish for a game" onPress={pickWish} />
+      </Stack>
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({ invitation: { textAlign: 'center', maxWidth: 320 } });

@@ -1,7 +1,9 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 import superagent from 'superagent';
+import { takePreload } from '../device/servedPage';
 import { serverUrl } from '../device/serverUrl';
 import type { FieldErrors } from '../rules/fields';
+import { preloadAddress } from '../rules/site';
 import { connectionChanged } from '../state/connection';
 import { type SessionState, sessionExpired } from '../state/session';
 
@@ -48,7 +50,8 @@ export async function send(
 ): Promise<ApiResult> {
   const currentToken = (): string | null => (getState() as { session: SessionState }).session.token;
   const token = currentToken();
-  const request = superagent(method, serverUrl + path)
+  const isPlain = method === 'GET' && !token && Object.values(query).every(value => value === undefined);
+  const request = superagent(method, serverUrl + (takePreload(path) && isPlain ? preloadAddress(path) : path))
     .query(query)
     .set(token ? { ...headers, Authorization: `Bearer ${token}` } : headers)
     .timeout(upload || isLarge ? LONG_TIMEOUT_MS : TIMEOUT_MS)

@@ -1,4 +1,3 @@
-import pickBy from 'lodash/pickBy';
 import { fieldErrors } from '../rules/fields';
 import { LIMITS } from '../rules/limits';
 import { PLATFORM_IDS } from '../rules/platforms';
@@ -11,7 +10,7 @@ export type SearchAddress = Record<string, string | undefined>;
 
 export function addressOf({ text, filters }: Search): SearchAddress {
   const { priceMin, priceMax, maxKm, posted, platforms, methods, sort } = filters;
-  return pickBy({
+  const address = {
     q: text,
     priceMin,
     priceMax,
@@ -20,7 +19,8 @@ export function addressOf({ text, filters }: Search): SearchAddress {
     platforms: platforms.join(),
     methods: methods.join(),
     sort: sort === NO_FILTERS.sort ? undefined : sort,
-  });
+  };
+  return Object.fromEntries(Object.entries(address).filter(([, value]) => value));
 }
 
 /** Each value that Filters could not have set is left out. Null if nothing remains. */

@@ -1,0 +1,45 @@
+import { Readable } from 'node:stream';
+import * as z from 'zod';
+import type { Context } from '../../../context';
+import { PUBLIC } from '../../../infra/http/access';
+import type { Api } from '../../../infra/http/api';
+import { hourly } from '../../../infra/http/rateLimits';
+import { type SectionName, SECTIONS } from './sections';
+import { LAST_PART, type Part, SITEMAP_PATH, sitemapPart, wholeSitemap } from './sitemap';
+
+const CACHED = { 'cache-control': 'public, max-age=600' };
+const TEXT = { 200: { content: { 'text/plain': { schema: z.string() } } } };
+const XML = { 200: { content: { 'application/xml': { schema: z.custom<Readable>().meta({ type: 'string' }) } } } };
+
+const NO_PART = 'Name a part that the sitemap lists';
+// In the query, since a sitemap may list only what lies in or under its own folder.
+const partField = z
+  .string(NO_PART)
+  .regex(new RegExp(`^(${Object.keys(SECTIONS).join('|')})-\\d+$`), NO_PART)
+  .transform((text): Part => ({ section: text.split('-')[0] as SectionName, number: Number(text.split('-')[1]) }))
+  .refine(({ number }) => number <= LAST_PART, NO_PART);
+
+export function crawlingRoutes(api: Api, context: Context): void {
+  // Nothing is barred: a crawler must open a private page to see its `noindex`, and call the API to draw a public one.
+  api.get('/robots.txt', { config: PUBLIC, schema: { response: TEXT } }, async (_request, reply) =>
+    reply
+      .headers(CACHED)
+      .type('text/plain; charset=utf-8')
+      .send(`User-agent: *\nAllow: /\n\nSitemap: ${context.publicUrl()}${SITEMAP_PATH}\n`),
+  );
+
+  api.get(
+    SITEMAP_PATH,
+    {
+      config: { ...PUBLIC, ...hourly(1_000) },
+      schema: { querystring: z.object({ part: partField.optional() }), response: XML },
+    },
+    async ({ query: { part } }, reply) => {
+      const pieces = await (part ? sitemapPart(context, part) : wholeSitemap(context));
+      return reply
+        .headers(CACHED)
+        .type('application/xml; charset=utf-8')
+        .send(Readable.from(pieces, { objectMode: false }));
+    },
+  );
+}

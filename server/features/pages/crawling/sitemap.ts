@@ -1,0 +1,83 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { PAGE_PATHS } from '../../../../src/utils/rules/pagePaths';
+import type { Context } from '../../../context';
+import type { Db } from '../../../infra/db/open';
+import { notFound } from '../../../infra/errors';
+import { markup } from '../markup';
+import { type Entry, type Section, type SectionName, SECTIONS } from './sections';
+
+export const SITEMAP_PATH = '/sitemap.xml';
+
+/** The protocol allows 50,000 addresses in a file. A file is a range of ids, so an address stays in its file. */
+const IDS_PER_PART = 50_000;
+const IDS_PER_STEP = 1_000;
+/** Up to here, the sitemap is one file. */
+const MOST_LISTED_DIRECTLY = 5_000;
+/** Ids are 32-bit integers. */
+const LAST_ID = 2 ** 31 - 1;
+export const LAST_PART = Math.floor(LAST_ID / IDS_PER_PART);
+
+const XML = '<?xml version="1.0" encoding="UTF-8"?>\n';
+const NAMESPACE = 'xmlns="http://www.sitemaps.org/schemas/sitemap/0.9"';
+
+export interface Part {
+  section: SectionName;
+  number: number;
+}
+
+/** The first id of each stretch that has an entry. Empty ones are skipped, however many. */
+async function* stretches(db: Db, section: Section, from: number, to: number, length: number): AsyncGenerator<number> {
+  for (let start = from; start < to; start += length) {
+    const first = await section.firstFrom(db, start);
+    if (!first || first.id >= to) return;
+    start = first.id - (first.id % length);
+    yield start;
+    await letOthersRun();
+  }
+}
+
+async function* entriesOf(db: Db, section: Section, from: number, to: number): AsyncGenerator<Entry[]> {
+  for await (const start of stretches(db, section, from, to, IDS_PER_STEP))
+    yield section.between(db, start, Math.min(start + IDS_PER_STEP, to));
+}
+
+async function* urlSet(publicUrl: string, steps: Iterable<Entry[]> | AsyncIterable<Entry[]>): AsyncGenerator<string> {
+  const url = ({ path, changedAt }: Entry): string => {
+    const date = changedAt && markup`<lastmod>${new Date(changedAt).toISOString()}</lastmod>`;
+    return markup`<url><loc>${publicUrl + path}</loc>${date}</url>\n`.source;
+  };
+  yield `${XML}<urlset ${NAMESPACE}>\n`;
+  for await (const entries of steps) yield entries.map(url).join('');
+  yield '</urlset>\n';
+}
+
+async function index({ db, publicUrl }: Context): Promise<string[]> {
+  const lines = [];
+  for (const [name, section] of Object.entries(SECTIONS)) {
+    for await (const start of stretches(db, section, 0, LAST_ID, IDS_PER_PART)) {
+      const address = `${publicUrl()}${SITEMAP_PATH}?part=${name}-${start / IDS_PER_PART}`;
+      lines.push(markup`<sitemap><loc>${address}</loc></sitemap>\n`.source);
+    }
+  }
+  return [`${XML}<sitemapindex ${NAMESPACE}>\n`, ...lines, '</sitemapindex>\n'];
+}
+
+/** The addresses themselves while they are few, and else an index of parts. */
+export async function wholeSitemap(context: Context): Promise<Iterable<string> | AsyncIterable<string>> {
+  const entries: Entry[] = [{ path: PAGE_PATHS.Browse }];
+  for (const section of Object.values(SECTIONS)) {
+    for await (const step of entriesOf(context.db, section, 0, LAST_ID))
+      if (entries.push(...step) > MOST_LISTED_DIRECTLY) return index(context);
+  }
+  return urlSet(context.publicUrl(), [entries]);
+}
+
+/** Written step by step as it is sent. The protocol has no empty file, so a part that has emptied is missing. */
+export async function sitemapPart({ db, publicUrl }: Context, part: Part): Promise<AsyncIterable<string>> {
+  const section = SECTIONS[part.section];
+  const from = part.number * IDS_PER_PART;
+  const to = Math.min(from + IDS_PER_PART, LAST_ID);
+  const first = await section.firstFrom(db, from);
+  if (!first || first.id >= to) throw notFound('part of the sitemap');
+  return urlSet(publicUrl(), entriesOf(db, section, from, to));
+}

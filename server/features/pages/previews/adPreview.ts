@@ -1,0 +1,77 @@
+import { conditionsOn, HANDOVERS, handoversOf } from '../../../../src/utils/rules/adTerms';
+import { adStateNote, copyFacts, dotted, priceText } from '../../../../src/utils/rules/adWording';
+import { adPath } from '../../../../src/utils/rules/pagePaths';
+import { platformName, PLATFORMS } from '../../../../src/utils/rules/platforms';
+import type { Ad } from '../../../../src/utils/rules/views';
+import type { Context } from '../../../context';
+import { VISITOR } from '../../../infra/http/access';
+import { readAd } from '../../ads/read';
+import { type Markup, markup } from '../markup';
+import { cover, firstView, picture } from './firstView';
+import { absolute, DEFAULT_PICTURE, type Preview } from './preview';
+
+export async function adPreview(context: Context, id: number): Promise<Preview> {
+  const ad = await readAd(context, id, VISITOR);
+  const pictureUrl = ad.gallery[0]?.url ?? ad.coverUrl;
+  const facts = dotted(copyFacts(ad), ad.town, ad.exchangeMode !== 'off' && 'Open to a swap');
+  return {
+    title: dotted(adStateNote(ad), `${ad.title} (${platformName(ad.platformId)})`, priceText(ad)),
+    description: dotted(facts, ad.description),
+    isIndexed: ad.status === 'active',
+    path: adPath(ad.id),
+    picture: pictureUrl,
+    structuredData: {
+      '@context': 'https://schema.org',
+      '@type': 'Product',
+      name: ad.title,
+      description: ad.description || facts,
+      image: absolute(context.publicUrl(), pictureUrl ?? DEFAULT_PICTURE),
+      offers: { ...offerData(ad), url: absolute(context.publicUrl(), adPath(ad.id)) },
+    },
+    firstView: firstView(adView(ad)),
+    requests: [`/ads/${ad.id}`],
+  };
+}
+
+function offerData({ price, minOffer, condition, status, reserved }: Ad): object {
+  const availability = status === 'sold' ? 'SoldOut' : reserved ? 'LimitedAvailability' : 'InStock';
+  const priceCurrency = 'EUR';
+  // The lowest offer that the seller will look at is not a price.
+  const lowest = minOffer && { '@type': 'PriceSpecification', minPrice: minOffer, priceCurrency };
+  return {
+    '@type': 'Offer',
+    ...(price === null ? { priceSpecification: lowest || undefined } : { price }),
+    priceCurrency,
+    itemCondition: `https://schema.org/${condition === 'new_sealed' ? 'New' : 'Used'}Condition`,
+    availability: `https://schema.org/${availability}`,
+  };
+}
+
+/** Laid out as AdContent is. */
+function adView(ad: Ad): Markup {
+  const { game, gallery, platformId } = ad;
+  const slides = [...gallery.map(photo => photo.url), ...game.screenshotUrls];
+  const state = adStateNote(ad);
+  const condition = conditionsOn(platformId)[ad.condition];
+  const terms = [
+    [condition.label, condition.hint],
+    [dotted(...handoversOf(ad).map(handover => HANDOVERS[handover])), ad.town],
+  ];
+  const stageShape = gallery.length === 0 && slides.length > 0 ? 'screenshot' : 'photo';
+  return markup`<div class="columns">
+<div class="gallery">
+<div class="stage ${stageShape}">${slides.length > 0 ? picture(slides[0]) : cover(game.coverUrl)}</div>
+${slides.length > 1 && markup`<div class="thumbnails">${slides.map(() => markup`<span></span>`)}</div>`}
+</div>
+<div class="details">
+<div class="summary">${slides.length > 0 && cover(game.coverUrl)}<div>
+${state && markup`<p class="badge">${state}</p>`}
+<h1>${game.title}</h1>
+<p class="muted">${dotted(PLATFORMS[platformId].name, game.releaseYear, ad.edition)}</p>
+<p class="price">${priceText(ad)}</p>
+</div></div>
+<div class="buttons"><span></span><span></span><span></span></div>
+<dl>${terms.map(([term, detail]) => markup`<dt>${term}</dt><dd class="muted">${detail}</dd>`)}</dl>
+</div>
+</div>`;
+}

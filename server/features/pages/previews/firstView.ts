@@ -1,0 +1,16 @@
+// The parts of a first view. Their classes are styled in web/firstView.css.
+import { SITE } from '../../../../src/utils/rules/site';
+import { type Markup, markup } from '../markup';
+
+export function firstView(content: Markup): Markup {
+  return markup`<div id="first-view"><header><a href="/">${SITE.name}</a></header><main>${content}</main></div>`;
+}
+
+/** Its box has a size of its own, so the text never waits or moves for it. */
+export function picture(url: string): Markup {
+  return markup`<img src="${url}" alt="" referrerpolicy="no-referrer" fetchpriority="low">`;
+}
+
+export function cover(url: string | null): Markup {
+  return markup`<div class="cover">${url && picture(url)}</div>`;
+}

@@ -1,0 +1,37 @@
+import { SITE } from '../../../../src/utils/rules/site';
+import { type Markup, markup, scriptJson } from '../markup';
+import { absolute, DEFAULT_PICTURE, type Preview } from './preview';
+
+const DESCRIPTION_LENGTH = 200;
+
+function shortened(text: string): string {
+  const letters = [...text.replace(/\s+/g, ' ').trim()];
+  if (letters.length <= DESCRIPTION_LENGTH) return letters.join('');
+  return `${letters.slice(0, DESCRIPTION_LENGTH - 1).join('')}…`;
+}
+
+/** The app removes what has `data-page` once it shows another page, since a browser's own Share goes by these tags. */
+export function headTags(preview: Preview, publicUrl: string): Markup {
+  const { title, path, picture, structuredData, isIndexed } = preview;
+  const description = shortened(preview.description);
+  const url = path && absolute(publicUrl, path);
+  const image = absolute(publicUrl, picture ?? DEFAULT_PICTURE);
+  const openGraph = { type: 'website', site_name: SITE.name, title, description, url, image };
+  const named = {
+    description,
+    robots: !isIndexed && 'noindex',
+    'twitter:card': 'summary_large_image',
+    'twitter:title': title,
+    'twitter:description': description,
+    'twitter:image': image,
+  };
+  return markup`${[
+    markup`<title>${title === SITE.name ? title : `${title} · ${SITE.name}`}</title>`,
+    Object.entries(named).map(([name, text]) => text && markup`<meta name="${name}" content="${text}" data-page>`),
+    Object.entries(openGraph).map(
+      ([name, text]) => text && markup`<meta property="og:${name}" content="${text}" data-page>`,
+    ),
+    url && markup`<link rel="canonical" href="${url}" data-page>`,
+    structuredData && markup`<script type="application/ld+json" data-page>${scriptJson(structuredData)}</script>`,
+  ]}`;
+}

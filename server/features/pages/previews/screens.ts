@@ -1,0 +1,24 @@
+import { LEGAL_SCREENS } from '../../../../src/utils/rules/legalViews';
+import type { PAGE_PATHS } from '../../../../src/utils/rules/pagePaths';
+import type { Context } from '../../../context';
+import { adPreview } from './adPreview';
+import { gamePreview } from './gamePreview';
+import { memberPreview } from './memberPreview';
+import { type Preview, UNLISTED } from './preview';
+
+type Screen = keyof typeof PAGE_PATHS;
+
+/** Each reads as a visitor would, and refuses with 404 what a visitor may not see. */
+const RECORDS: Partial<Record<Screen, (context: Context, id: number) => Promise<Preview>>> = {
+  Ad: adPreview,
+  Game: gamePreview,
+  Member: memberPreview,
+};
+
+/** A screen is private unless it is named here. */
+export async function previewOf(context: Context, screen: Screen, id: number, hasQuery: boolean): Promise<Preview> {
+  if (RECORDS[screen]) return RECORDS[screen](context, id);
+  if (screen === 'Browse')
+    return { ...UNLISTED, isIndexed: true, requests: hasQuery ? ['/meta'] : ['/meta', '/ads/search'] };
+  return LEGAL_SCREENS.some(legal => legal === screen) ? { ...UNLISTED, title: screen, isIndexed: true } : UNLISTED;
+}

@@ -1,0 +1,13 @@
+// What the server wrote into the page that a browser opened. A phone has no such page.
+
+/** Keeps the server's first view over the app, until the function that it returns is called. */
+export const holdFirstView: () => () => void = () => () => {};
+
+/** Call once the navigator has drawn its first screens. */
+export const noteReady: () => void = () => {};
+
+/** Call with the app's address each time that it may have changed. */
+export const noteAddress: (address: () => string) => void = () => {};
+
+/** Whether the browser was told to fetch this API path early. True at most once for each. */
+export const takePreload: (path: string) => boolean = () => false;

@@ -1,0 +1,12 @@
+export const SITE = {
+  name: 'Game Classifieds',
+  purpose: 'Buy, sell and swap used console games with players near you.',
+};
+
+/**
+ * Where a page has the browser fetch a visitor's first answer while the scripts load. It is an address of its own, so
+ * that the browser gives that answer to no later request and to none with a token.
+ */
+export function preloadAddress(path: string): string {
+  return `${path}?preload`;
+}

@@ -1,0 +1,201 @@
+/* What the server writes into a shared page (server/features/pages/previews), placed where the app will draw it. */
+#first-view {
+  position: fixed;
+  inset: 0;
+  overflow-y: auto;
+  color: var(--text);
+  background: var(--background);
+  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+  overflow-wrap: anywhere;
+}
+
+/* The app lays itself out underneath, out of reach of keys and screen readers. */
+#first-view ~ #root {
+  visibility: hidden;
+}
+
+:where(#first-view) {
+  & * {
+    box-sizing: border-box;
+    margin: 0;
+    min-width: 0;
+  }
+
+  & header a,
+  & main {
+    max-width: var(--width-page);
+    margin: 0 auto;
+    padding: 0 var(--space-l);
+  }
+
+  & header a {
+    display: flex;
+    align-items: center;
+    height: 56px;
+    color: inherit;
+    text-decoration: none;
+  }
+
+  & :is(header a, h1) {
+    font-size: var(--size-heading);
+    line-height: var(--line-heading);
+    font-weight: 600;
+  }
+
+  & :is(.title, .price) {
+    font-size: var(--size-title);
+    line-height: var(--line-title);
+    font-weight: 600;
+    font-variant-numeric: tabular-nums;
+  }
+
+  & :is(.strong, dt) {
+    font-size: var(--size-body);
+    line-height: var(--line-body);
+    font-weight: 600;
+  }
+
+  & .muted {
+    font-size: var(--size-small);
+    line-height: var(--line-small);
+    color: var(--muted);
+  }
+
+  & .badge {
+    justify-self: start;
+    padding: var(--space-xs) var(--space-s);
+    border-radius: var(--radius-full);
+    font-size: var(--size-caption);
+    line-height: var(--line-caption);
+    font-weight: 600;
+    color: var(--background);
+    background: var(--text);
+  }
+
+  & :is(.columns, .details) {
+    display: grid;
+    align-items: start;
+    gap: var(--space-xl);
+  }
+
+  & :is(.stage, .cover, .thumbnails span) {
+    position: relative;
+    flex: none;
+    overflow: hidden;
+    border-radius: var(--radius-cover);
+    background: var(--fill);
+  }
+
+  & img {
+    position: absolute;
+    inset: 0;
+    width: 100%;
+    height: 100%;
+    object-fit: contain;
+  }
+
+  & .stage {
+    display: grid;
+    place-items: center;
+    aspect-ratio: 4 / 3;
+  }
+
+  & .screenshot {
+    aspect-ratio: 16 / 9;
+  }
+
+  & .cover {
+    width: 96px;
+    aspect-ratio: 3 / 4;
+  }
+
+  & .stage .cover {
+    width: 150px;
+    background: var(--surface);
+  }
+
+  & .thumbnails {
+    display: flex;
+    gap: var(--space-s);
+    margin-top: var(--space-s);
+    overflow: hidden;
+  }
+
+  & .thumbnails span {
+    width: 64px;
+    height: 48px;
+  }
+
+  & .summary {
+    display: flex;
+    align-items: center;
+    gap: var(--space-l);
+  }
+
+  & .summary > :last-child {
+    display: grid;
+    gap: var(--space-xs);
+  }
+
+  & .member {
+    padding-top: var(--space-m);
+  }
+
+  & .disc {
+    flex: none;
+    width: 64px;
+  }
+
+  & .buttons {
+    display: grid;
+    gap: var(--space-s);
+  }
+
+  & :is(.disc, .buttons span) {
+    height: 48px;
+    border-radius: var(--radius-full);
+    background: var(--fill);
+  }
+
+  & .member .disc {
+    height: 64px;
+  }
+
+  & dl {
+    padding: var(--space-l) var(--space-l) var(--space-l) 52px;
+    border-radius: var(--radius-sheet);
+    background: var(--surface);
+  }
+
+  & dd + dt {
+    margin-top: var(--space-l);
+  }
+
+  /* On a phone the first button is in the bottom bar. */
+  @media (max-width: 799.9px) {
+    & .buttons :first-child {
+      display: none;
+    }
+  }
+
+  @media (min-width: 800px) {
+    & header {
+      margin-bottom: 56px;
+      border-bottom: 1px solid var(--fill);
+      background: var(--surface);
+    }
+
+    & header a {
+      height: 64px;
+    }
+
+    & .columns {
+      grid-template-columns: 1.3fr 1fr;
+      gap: var(--space-xxl);
+    }
+
+    & .stage .cover {
+      width: 210px;
+    }
+  }
+}
