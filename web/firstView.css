@@ -162,7 +162,7 @@
   }
 
   & dl {
-    padding: var(--space-l) var(--space-l) var(--space-l) 52px;
+    padding: var(--space-l);
     border-radius: var(--radius-sheet);
     background: var(--surface);
   }
