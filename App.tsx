@@ -14,7 +14,7 @@ import { noteAddress, noteReady } from './src/utils/device/servedPage';
 import { type LazyPage, lazyPage } from './src/utils/navigation/lazyPage';
 import { linking, type StackParams, type TabParams, useAppNavigation } from './src/utils/navigation/routes';
 import { SITE } from './src/utils/rules/site';
-import { useAppSelector } from './src/utils/state/store';
+import { useAppSelector, useIsOffline } from './src/utils/state/store';
 import { useStartedStore } from './src/utils/state/useStartedStore';
 import { DARK } from './src/utils/theme/tokens';
 import { useColors, useIsWide } from './src/utils/theme/useTheme';
@@ -106,11 +106,14 @@ function TabScreens(): ReactNode {
   useEffect(() => {
     if (hasSessionExpired) navigation.navigate('SignIn');
   }, [hasSessionExpired, navigation]);
+  const isOffline = useIsOffline();
   useEffect(() => {
+    // A browser remembers a failed download until the page is loaded again.
+    if (isOffline) return;
     const pages = Object.values({ ...TAB_PAGES, ...PAGES });
     const timer = setTimeout(() => Promise.allSettled(pages.map(page => page.load())), PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [isOffline]);
 
   return (
     <Tabs.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false, tabBarPosition }}>

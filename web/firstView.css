@@ -2,6 +2,7 @@
 #first-view {
   position: fixed;
   inset: 0;
+  z-index: 1;
   overflow-y: auto;
   color: var(--text);
   background: var(--background);
@@ -9,9 +10,9 @@
   overflow-wrap: anywhere;
 }
 
-/* The app lays itself out underneath, out of reach of keys and screen readers. */
-#first-view ~ #root {
-  visibility: hidden;
+/* The app lays itself out underneath, out of reach of keys and screen readers. The navigator sets its own value. */
+#first-view ~ #root * {
+  visibility: hidden !important;
 }
 
 :where(#first-view) {
@@ -137,7 +138,7 @@
     gap: var(--space-xs);
   }
 
-  & .member {
+  & main > .summary {
     padding-top: var(--space-m);
   }
 
@@ -157,7 +158,7 @@
     background: var(--fill);
   }
 
-  & .member .disc {
+  & .summary .disc {
     height: 64px;
   }
 

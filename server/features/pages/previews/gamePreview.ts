@@ -28,11 +28,11 @@ export async function gamePreview({ db }: Context, id: number): Promise<Preview>
     path: gamePath(game.id),
     picture: game.coverUrl,
     firstView: firstView(markup`<div class="summary">${cover(game.coverUrl)}<div>
-<h1 class="title">${game.title}</h1>
+<h1>${game.title}</h1>
 <p class="muted">${facts}</p>
 <p class="strong">${onSale}</p>
 </div></div>`),
-    requests: [`/games/${game.id}`],
+    requests: [`/games/${game.id}`, `/games/${game.id}/market`],
   };
 }
 

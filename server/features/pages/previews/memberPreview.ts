@@ -18,7 +18,7 @@ export async function memberPreview(context: Context, id: number): Promise<Previ
     description: dotted(standingText(member), facts),
     isIndexed: true,
     path: memberPath(member.id),
-    firstView: firstView(markup`<div class="summary member"><div class="disc"></div><div>
+    firstView: firstView(markup`<div class="summary"><div class="disc"></div><div>
 <h1 class="title">${member.displayName}</h1>
 <p class="strong">${standingText(member)}</p>
 <p class="muted">${facts}</p>
