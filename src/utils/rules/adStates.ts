@@ -31,10 +31,15 @@ export function isOpen(status: AdStatus): boolean {
   return status === 'active' || status === 'paused';
 }
 
+/** The pending offers that end if an ad's copy changes: those on it, and those made with it. */
+export function offersAtStake(own: { pendingOffers: number; pendingSwaps: number } | null): number {
+  return own ? own.pendingOffers + own.pendingSwaps : 0;
+}
+
 export function expiredText(count: number): string {
   return count === 1 ? '1 ad has expired' : `${count.toLocaleString('en')} ads have expired`;
 }
 
 export const AD_CHANGED_SINCE = 'This ad has been changed since you began to edit it';
 export const ITEM_IS_RESERVED =
-  'You have accepted an offer for this copy. Call that deal off before you change its game, platform or condition';
+  'This copy is reserved for a deal. Call that deal off before you change its game, platform or condition';
