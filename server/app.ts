@@ -28,6 +28,7 @@ import { reportRoutes } from './features/reports/routes';
 import type { SearchEngine } from './features/search/engine';
 import { engineFor } from './features/search/engineFor';
 import { searchRoutes } from './features/search/routes';
+import { swapRoutes } from './features/swaps/routes';
 import { wishlistRoutes } from './features/wishlist/routes';
 import { unsubscribeRoutes } from './features/wishlist/unsubscribe';
 import { readFact } from './infra/db/facts';
@@ -113,6 +114,7 @@ export async function buildApp(
   conversationRoutes(api, context, activity);
   wishlistRoutes(api, context);
   await unsubscribeRoutes(api, context);
+  swapRoutes(api, context);
   ratingRoutes(api, context);
   reportRoutes(api, context);
   queueRoutes(api, context);

@@ -51,6 +51,7 @@ export const ACCESS = [
   ['GET /conversations/:id', 401, 404, 404, 404, 404, 200],
   ['GET /conversations/:id/messages', 401, 404, 404, 404, 404, 200],
   ['POST /conversations/:id/messages', 401, 404, 404, 403, 404, 201],
+  ['GET /me/swaps', 401, 200, 200, 200, 200, 200],
   ['GET /me/wishlist', 401, 200, 200, 200, 200, 200],
   ['POST /me/wishlist', 401, 201, 201, 403, 201, 201],
   ['GET /me/wishlist/:id', 401, 404, 404, 404, 404, 200],

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { HANDOVER_IDS, PARTIES } from './adTerms';
+import { OFFER_BOXES } from './offerStates';
 import { PLATFORM_IDS } from './platforms';
 import { cardView } from './views';
 
@@ -27,6 +28,8 @@ export const swapView = z.object({
   theirs: cardView,
   otherId: z.string(),
   otherName: z.string(),
+  /** An offer that waits for an answer: the member's own on `theirs`, or the other's of that game on `mine`. */
+  pendingOffer: z.enum(OFFER_BOXES).nullable(),
   /** What the offer sheet starts with. */
   handover: z.enum(HANDOVER_IDS),
   topUpAmount: z.number().nullable(),

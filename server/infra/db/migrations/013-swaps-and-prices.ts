@@ -1,4 +1,5 @@
 import type { Kysely } from 'kysely';
+import { addSwapMatches } from './013-swap-matches';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   const steps = [
@@ -6,4 +7,5 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     db.schema.alterTable('offers').addColumn('offeredAdId', 'integer', column => column.references('ads.id')),
   ];
   for (const step of steps) await step.execute();
+  await addSwapMatches(db);
 }

@@ -46,7 +46,7 @@ ${operatorDetails(settings)}
 - **Your postcode or town.** Others see the town, and a distance in whole kilometres from that place’s centre.
 - **Your ads and photos** are public. Photos are stored without their metadata, such as where they were taken.
 - **Offers and messages** are for you and the other side. Moderators can read a conversation only if it was reported.
-- **Your wishlist, alerts and blocks** are for you alone. Moderators see the game titles that you ask for or add.
+- **Your wishlist, alerts and blocks** are for you alone, with one exception: while you have an ad that swaps for any game, a member with whom it makes a swap match sees that you want their game. They see no other part of your wishlist. Moderators see the game titles that you ask for or add.
 - **Reports:** who made one (a visitor’s address), the reason, the note, and a copy of what was reported. They are for moderators. The person reported is never told who it was.
 - **Moderators’ decisions**, with who made each and why.
 

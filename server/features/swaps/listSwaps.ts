@@ -1,0 +1,71 @@
+import type { Swap } from '../../../src/utils/rules/marketViews';
+import { toEuros } from '../../../src/utils/rules/money';
+import type { Cursor, Page } from '../../../src/utils/rules/paging';
+import { suggestedTopUp } from '../../../src/utils/rules/swapTerms';
+import type { Context } from '../../context';
+import { selectCards, toCard } from '../ads/cards';
+import { isWaiting } from '../ads/offerSql';
+import { findSwaps } from './findSwaps';
+import type { FoundSwap } from './NearestSwaps';
+
+export async function listSwaps(context: Context, memberId: number, cursor?: Cursor): Promise<Page<Swap>> {
+  const { items, nextCursor } = await findSwaps(context.db, memberId, cursor);
+  if (items.length === 0) return { items: [], nextCursor };
+  const rows = await selectCards(context.db)
+    .select(['topUpAmount', 'topUpPayer'])
+    .select(ad => ad.selectFrom('users').select('displayName').whereRef('users.id', '=', 'ads.sellerId').as('name'))
+    .where(
+      'ads.id',
+      'in',
+      items.flatMap(({ mine, theirs }) => [mine.id, theirs.id]),
+    )
+    .where('status', '=', 'active')
+    .execute();
+  const ads = new Map(rows.map(row => [row.id, row]));
+  const pendingOfferOf = await readPendingOffers(context, items);
+
+  const swaps = items.flatMap((swap): Swap[] => {
+    const [own, other] = [ads.get(swap.mine.id), ads.get(swap.theirs.id)];
+    // The search takes turns with other requests, so an ad or its seller may have gone since.
+    if (!own || !other?.name) return [];
+    const mine = { ...toCard(own), distanceKm: null };
+    const theirs = { ...toCard(other), distanceKm: swap.km };
+    const stated = { topUpAmount: toEuros(other.topUpAmount), topUpPayer: other.topUpPayer };
+    return [
+      {
+        mine,
+        theirs,
+        otherId: String(swap.theirs.sellerId),
+        otherName: other.name,
+        pendingOffer: pendingOfferOf(swap),
+        handover: swap.handover,
+        ...suggestedTopUp({ ...theirs, ...stated }, mine),
+      },
+    ];
+  });
+  return { items: swaps, nextCursor };
+}
+
+/** A match stays listed while an offer waits, and leads to that offer and not to a second one. */
+async function readPendingOffers(
+  { db, now }: Context,
+  swaps: FoundSwap[],
+): Promise<(swap: FoundSwap) => Swap['pendingOffer']> {
+  const offers = await db
+    .selectFrom('offers')
+    .select(['adId', 'buyerId', 'offeredGameId'])
+    .where(isWaiting(now()))
+    .where(
+      'adId',
+      'in',
+      swaps.flatMap(({ mine, theirs }) => [mine.id, theirs.id]),
+    )
+    .where('buyerId', 'in', [...new Set(swaps.flatMap(({ mine, theirs }) => [mine.sellerId, theirs.sellerId]))])
+    .execute();
+  const offerOn = (ad: FoundSwap['mine'], buyerId: number): (typeof offers)[number] | undefined =>
+    offers.find(offer => offer.adId === ad.id && offer.buyerId === buyerId);
+  return ({ mine, theirs }) => {
+    if (offerOn(mine, theirs.sellerId)?.offeredGameId === theirs.gameId) return 'received';
+    return offerOn(theirs, mine.sellerId) ? 'sent' : null;
+  };
+}
