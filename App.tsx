@@ -30,6 +30,8 @@ const loadConversationPage = () => downloaded(import('./src/pages/conversation/C
 const loadWizardPage = () => downloaded(import('./src/pages/wizard/WizardPage'));
 const loadWishlistPage = () => downloaded(import('./src/pages/wishlist/WishlistPage'));
 const loadMemberPage = () => downloaded(import('./src/pages/member/MemberPage'));
+const loadSwapsPage = () => downloaded(import('./src/pages/swaps/SwapsPage'));
+const SwapsPage = lazy(async () => ({ default: (await loadSwapsPage()).SwapsPage }));
 const AdPage = lazy(async () => ({ default: (await loadAdPage()).AdPage }));
 const ConversationPage = lazy(async () => ({ default: (await loadConversationPage()).ConversationPage }));
 const WizardPage = lazy(async () => ({ default: (await loadWizardPage()).WizardPage }));
@@ -72,6 +74,7 @@ export function App(): ReactNode {
               <Stack.Screen name="Conversation" component={ConversationPage} options={{ title: 'Messages' }} />
               <Stack.Screen name="Wizard" component={WizardPage} options={{ title: 'Sell a game' }} />
               <Stack.Screen name="Wish" component={WishPage} options={{ title: 'On sale now' }} />
+              <Stack.Screen name="Swaps" component={SwapsPage} options={{ title: 'Swap matches' }} />
               <Stack.Screen name="Member" component={MemberPage} options={{ title: 'Member' }} />
               <Stack.Screen name="Moderation" component={ModerationPage} options={{ title: 'Moderation' }} />
               <Stack.Screen name="Case" component={CasePage} options={{ title: 'Report' }} />

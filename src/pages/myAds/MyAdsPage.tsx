@@ -6,10 +6,12 @@ import { CardGrid } from '../../components/CardGrid';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
+import { SwapsLink } from '../../components/SwapsLink';
 import { useMyAdsInfiniteQuery } from '../../utils/api/ads';
 import { type TabParams, useAppNavigation } from '../../utils/navigation/routes';
 import { useOnReturn } from '../../utils/navigation/useOnReturn';
 import { MY_AD_TABS, type MyAdTab } from '../../utils/rules/adStates';
+import { useUser } from '../../utils/state/store';
 import { DraftList } from './DraftList';
 import { ExpiredAds } from './ExpiredAds';
 
@@ -22,8 +24,9 @@ const EMPTY = {
 
 export function MyAdsPage({ route, navigation }: BottomTabScreenProps<TabParams, 'MyAds'>): ReactNode {
   const tab = MY_AD_TABS.find(name => name === route.params?.tab) ?? 'active';
+  const isMember = useUser() !== null;
   return (
-    <Screen title="My ads">
+    <Screen title="My ads" trailing={isMember && <SwapsLink />}>
       <MemberGate signInTitle="Sign in to see your ads">
         {user => (
           <>

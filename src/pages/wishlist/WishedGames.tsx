@@ -3,7 +3,9 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { BANNER_ROOM } from '../../components/ListBanner';
 import { PagedList } from '../../components/PagedList';
+import { Text } from '../../components/Text';
 import { useWishlistInfiniteQuery } from '../../utils/api/wishlist';
 import { useOnReturn } from '../../utils/navigation/useOnReturn';
 import type { User } from '../../utils/rules/views';
@@ -16,6 +18,9 @@ import { RemovedRow } from './RemovedRow';
 import { TermsSheet } from './TermsSheet';
 import { useRemovals } from './useRemovals';
 import { WishCard } from './WishCard';
+
+const WHO_SEES_IT =
+  'Your wishlist is private, except that a swap match shows the other player the one game of theirs that you want.';
 
 export function WishedGames({ user, onAdd }: { user: User; onAdd: () => void }): ReactNode {
   const dispatch = useAppDispatch();
@@ -36,6 +41,13 @@ export function WishedGames({ user, onAdd }: { user: User; onAdd: () => void }):
           refetch: () => Promise.all([query.refetch(), dispatch(refreshProfile)]),
         }}
         ListHeaderComponent={rows?.length && !user.emailAlerts ? <MailOffNotice /> : null}
+        ListFooterComponent={
+          rows?.length ? (
+            <Text size="small" tone="muted" style={styles.note}>
+              {WHO_SEES_IT}
+            </Text>
+          ) : null
+        }
         empty={
           <EmptyState icon="heart" message="We can e-mail you as soon as someone lists a game that you want">
             <Button label="Add a game" onPress={onAdd} />
@@ -58,4 +70,5 @@ export function WishedGames({ user, onAdd }: { user: User; onAdd: () => void }):
 const styles = StyleSheet.create({
   root: { flex: 1 },
   list: { ...column('form'), padding: SPACE.l, gap: SPACE.m },
+  note: { paddingTop: SPACE.s, paddingBottom: BANNER_ROOM },
 });

@@ -7,6 +7,7 @@ import type { OnPick } from '../../components/gamePicker/purposes';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { Sheet } from '../../components/Sheet';
+import { SwapsLink } from '../../components/SwapsLink';
 import { useAddWish } from '../../components/wishlist/useAddWish';
 import type { TabParams } from '../../utils/navigation/routes';
 import { LIMITS } from '../../utils/rules/limits';
@@ -35,7 +36,14 @@ export function WishlistPage({ route, navigation }: BottomTabScreenProps<TabPara
     <Screen
       title="Wishlist"
       width="form"
-      trailing={isMember && <Button look="secondary" icon="plus" label="Add" busy={busy} onPress={openPicker} />}
+      trailing={
+        isMember && (
+          <>
+            <SwapsLink />
+            <Button look="secondary" icon="plus" label="Add" busy={busy} onPress={openPicker} />
+          </>
+        )
+      }
     >
       <MemberGate signInTitle="Sign in to hear when a game you want is listed">
         {user => (

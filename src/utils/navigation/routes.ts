@@ -29,6 +29,7 @@ export type StackParams = {
   Case: { id: string };
   Wizard: { draft?: string; ad?: string } | undefined;
   Wish: { id: string };
+  Swaps: undefined;
   Account: undefined;
   Terms: undefined;
   Privacy: undefined;
@@ -66,6 +67,7 @@ export const linking: LinkingOptions<StackParams> = {
       Moderation: PAGE_PATHS.Moderation,
       Case: PAGE_PATHS.Case,
       Wish,
+      Swaps: PAGE_PATHS.Swaps,
       Wizard,
       Account,
       Terms: PAGE_PATHS.Terms,

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { Cover } from '../../components/Cover';
+import { Icon } from '../../components/Icon';
+import { Row, Stack } from '../../components/Layout';
+import { PageLink } from '../../components/PageLink';
+import { Price, Text } from '../../components/Text';
+import { showTab, useAppNavigation } from '../../utils/navigation/routes';
+import { copyFacts, priceText } from '../../utils/rules/adWording';
+import type { Swap } from '../../utils/rules/marketViews';
+import { adPath, memberPath } from '../../utils/rules/pagePaths';
+import type { Card } from '../../utils/rules/views';
+import { COVER_RATIO, RADIUS, SPACE, TOUCH_TARGET, TYPE } from '../../utils/theme/tokens';
+import { themed } from '../../utils/theme/useTheme';
+import { matchText, nextStepText } from './wording';
+
+const COVER_WIDTH = 96;
+
+export function SwapCard({ swap, onPropose }: { swap: Swap; onPropose: () => void }): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { mine, theirs, otherId, pendingOffer } = swap;
+  return (
+    <Stack role="article" gap="m" style={styles.card}>
+      <PageLink
+        path={memberPath(otherId)}
+        onOpen={() => navigation.push('Member', { id: otherId })}
+        style={styles.member}
+      >
+        <Row>
+          <Stack fill>
+            <Text strong>{matchText(swap)}</Text>
+          </Stack>
+          <Icon name="chevron-right" tone="muted" />
+        </Row>
+      </PageLink>
+      <Row style={styles.games}>
+        <SwappedGame label="You get" card={theirs} />
+        <Row style={styles.sign}>
+          <Icon name="repeat" size={24} tone="exchange" />
+        </Row>
+        <SwappedGame label="You give" card={mine} />
+      </Row>
+      <Text size="small" tone="muted" style={styles.centred}>
+        {nextStepText(swap)}
+      </Text>
+      {pendingOffer ? (
+        <Button
+          look="secondary"
+          label={pendingOffer === 'sent' ? 'See your offer' : 'See their offer'}
+          onPress={() =>
+            showTab(navigation, {
+              screen: 'Offers',
+              params: { box: pendingOffer, ad: (pendingOffer === 'sent' ? theirs : mine).id },
+            })
+          }
+        />
+      ) : (
+        <Button label="Propose exchange" onPress={onPropose} />
+      )}
+    </Stack>
+  );
+}
+
+function SwappedGame({ label, card }: { label: string; card: Card }): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  return (
+    <PageLink path={adPath(card.id)} onOpen={() => navigation.navigate('Ad', { id: card.id })} style={styles.game}>
+      <Text size="caption" strong tone="muted">
+        {label}
+      </Text>
+      <Cover game={card} platformId={card.platformId} width={COVER_WIDTH} />
+      <Stack style={styles.facts}>
+        <Price style={styles.centred}>{priceText(card)}</Price>
+        <Text size="small" numberOfLines={2} style={styles.centred}>
+          {card.title}
+        </Text>
+        <Text size="caption" tone="muted" numberOfLines={2} style={styles.centred}>
+          {copyFacts(card)}
+        </Text>
+      </Stack>
+    </PageLink>
+  );
+}
+
+const useStyles = themed(colors => ({
+  card: { padding: SPACE.l, borderRadius: RADIUS.sheet, backgroundColor: colors.surface },
+  member: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  games: { alignItems: 'flex-start' },
+  game: { flex: 1, alignItems: 'center', gap: SPACE.xs, borderRadius: RADIUS.cover },
+  facts: { alignSelf: 'stretch' },
+  // Level with the middle of the covers.
+  sign: { marginTop: TYPE.caption.lineHeight + SPACE.xs, height: COVER_WIDTH / COVER_RATIO },
+  centred: { textAlign: 'center' },
+}));

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { MemberGate } from '../../components/account/MemberGate';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { useSwapOffer } from '../../components/offer/useSwapOffer';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { TopNavigation } from '../../components/TabBar';
+import { useSwapsInfiniteQuery } from '../../utils/api/swaps';
+import { showTab, useAppNavigation } from '../../utils/navigation/routes';
+import { useOnReturn } from '../../utils/navigation/useOnReturn';
+import { SPACE } from '../../utils/theme/tokens';
+import { column } from '../../utils/theme/useTheme';
+import { SwapCard } from './SwapCard';
+
+export function SwapsPage(): ReactNode {
+  return (
+    <>
+      <TopNavigation />
+      <Screen title="Swap matches" leave="back" width="form">
+        <MemberGate signInTitle="Sign in to see your swap matches">{user => <Matches key={user.id} />}</MemberGate>
+      </Screen>
+    </>
+  );
+}
+
+function Matches(): ReactNode {
+  const navigation = useAppNavigation();
+  const query = useSwapsInfiniteQuery(undefined, { refetchOnFocus: true });
+  useOnReturn(query.refetch);
+  const { open, sheet } = useSwapOffer(() => showTab(navigation, { screen: 'Offers', params: { box: 'sent' } }));
+  return (
+    <>
+      <PagedList
+        query={query}
+        empty={
+          <EmptyState
+            icon="repeat"
+            message="A match shows here when a player has a game that you want and wants one that you swap"
+          >
+            <Button label="Show your wishlist" onPress={() => showTab(navigation, { screen: 'Wishlist' })} />
+          </EmptyState>
+        }
+        renderItem={({ item }) => <SwapCard swap={item} onPropose={() => open(item)} />}
+        contentContainerStyle={styles.list}
+      />
+      {sheet}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ list: { ...column('form'), padding: SPACE.l, gap: SPACE.m } });
