@@ -1,4 +1,5 @@
 import { type Kysely, sql } from 'kysely';
+import { addPriceGuide } from './013-price-guide';
 import { addSwapMatches } from './013-swap-matches';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
@@ -17,4 +18,5 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   ];
   for (const step of steps) await step.execute();
   await addSwapMatches(db);
+  await addPriceGuide(db);
 }
