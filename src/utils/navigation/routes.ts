@@ -32,6 +32,7 @@ export type StackParams = {
   /** `game` and `platform` are what a new ad starts with. */
   Wizard: { draft?: string; ad?: string; game?: string; platform?: string } | undefined;
   Wish: { id: string };
+  Swaps: undefined;
   Account: undefined;
   Terms: undefined;
   Privacy: undefined;
@@ -70,6 +71,7 @@ export const linking: LinkingOptions<StackParams> = {
       Moderation: PAGE_PATHS.Moderation,
       Case: PAGE_PATHS.Case,
       Wish,
+      Swaps: PAGE_PATHS.Swaps,
       Wizard,
       Account,
       Terms: PAGE_PATHS.Terms,
