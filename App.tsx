@@ -28,11 +28,13 @@ import { useColors, useIsWide } from './src/utils/theme/useTheme';
 const loadAdPage = () => downloaded(import('./src/pages/ad/AdPage'));
 const loadConversationPage = () => downloaded(import('./src/pages/conversation/ConversationPage'));
 const loadWizardPage = () => downloaded(import('./src/pages/wizard/WizardPage'));
+const loadSellSeveralPage = () => downloaded(import('./src/pages/sellSeveral/SellSeveralPage'));
 const loadWishlistPage = () => downloaded(import('./src/pages/wishlist/WishlistPage'));
 const loadMemberPage = () => downloaded(import('./src/pages/member/MemberPage'));
 const AdPage = lazy(async () => ({ default: (await loadAdPage()).AdPage }));
 const ConversationPage = lazy(async () => ({ default: (await loadConversationPage()).ConversationPage }));
 const WizardPage = lazy(async () => ({ default: (await loadWizardPage()).WizardPage }));
+const SellSeveralPage = lazy(async () => ({ default: (await loadSellSeveralPage()).SellSeveralPage }));
 const WishlistPage = lazy(async () => ({ default: (await loadWishlistPage()).WishlistPage }));
 const MemberPage = lazy(async () => ({ default: (await loadMemberPage()).MemberPage }));
 // Few people ever need these, so they are not preloaded.
@@ -71,6 +73,7 @@ export function App(): ReactNode {
               <Stack.Screen name="Ad" component={AdPage} options={{ title: 'Ad' }} />
               <Stack.Screen name="Conversation" component={ConversationPage} options={{ title: 'Messages' }} />
               <Stack.Screen name="Wizard" component={WizardPage} options={{ title: 'Sell a game' }} />
+              <Stack.Screen name="SellSeveral" component={SellSeveralPage} options={{ title: 'Sell several' }} />
               <Stack.Screen name="Wish" component={WishPage} options={{ title: 'On sale now' }} />
               <Stack.Screen name="Member" component={MemberPage} options={{ title: 'Member' }} />
               <Stack.Screen name="Moderation" component={ModerationPage} options={{ title: 'Moderation' }} />
@@ -117,6 +120,7 @@ function TabScreens(): ReactNode {
           loadAdPage(),
           loadConversationPage(),
           loadWizardPage(),
+          loadSellSeveralPage(),
           loadWishlistPage(),
           loadMemberPage(),
         ]),

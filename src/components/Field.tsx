@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { LIMITS } from '../utils/rules/limits';
 import { useInvalidField } from '../utils/state/revealErrors';
@@ -39,13 +39,14 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
   );
 }
 
-type TextFieldProps = FieldProps & TextInputProps & { label: string; trailing?: ReactNode };
+/** With `hidesLabel`, only a screen reader gets the label: for a list, where each row would repeat it. */
+type TextFieldProps = FieldProps & TextInputProps & { label: string; hidesLabel?: boolean; trailing?: ReactNode };
 
-export function TextField({ label, hint, error, trailing, style, ...props }: TextFieldProps): ReactNode {
+export function TextField({ label, hidesLabel, hint, error, trailing, style, ...props }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const [isFocused, setFocused] = useState(false);
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={hidesLabel ? undefined : label} hint={hint} error={error}>
       <Row style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         <TextInput
           aria-label={label}
@@ -81,6 +82,7 @@ interface SearchFieldProps extends TextInputProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  ref?: Ref<TextInput>;
 }
 
 export function SearchField({ label, ...props }: SearchFieldProps): ReactNode {

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { ScrollView, type ScrollViewProps, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InvalidFields, useScrollToError } from '../utils/state/revealErrors';
 import { SPACE } from '../utils/theme/tokens';
@@ -21,10 +21,10 @@ export function Row({ gap = 's', wrap, style, ...props }: Props & { wrap?: boole
 }
 
 /** Scrolls to its first error each time the form is refused. */
-export function FormScroll({ children }: { children: ReactNode }): ReactNode {
+export function FormScroll({ children, ...props }: ScrollViewProps): ReactNode {
   const { scroll, content, invalidFields } = useScrollToError();
   return (
-    <ScrollView ref={scroll} keyboardShouldPersistTaps="handled">
+    <ScrollView ref={scroll} keyboardShouldPersistTaps="handled" {...props}>
       <View ref={content} collapsable={false} style={styles.form}>
         <InvalidFields value={invalidFields}>{children}</InvalidFields>
       </View>

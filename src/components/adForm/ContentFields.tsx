@@ -16,7 +16,12 @@ import { PhotoTile } from './PhotoTile';
 
 const PHOTO_HINT = 'Show the case and the game. Location data is removed from photos.';
 
-export function ContentFields({ draftId, form: { game, photos, description }, errors, onChange }: FormProps): ReactNode {
+export function ContentFields({
+  draftId,
+  form: { game, photos, description },
+  errors,
+  onChange,
+}: FormProps): ReactNode {
   const dispatch = useAppDispatch();
   const room = Math.max(0, LIMITS.photosPerAd - photos.length);
   const upload = ({ key, local }: DraftPhoto): unknown => local && dispatch(uploadPhoto(draftId, key, local));

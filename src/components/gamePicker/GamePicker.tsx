@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
 import { useGamesInfiniteQuery } from '../../utils/api/catalogue';
 import { type NamedGame, namedGame } from '../../utils/format/namedGame';
 import { shortlistWith } from '../../utils/rules/platformGroups';
@@ -16,6 +16,11 @@ import { AnywayForm, RequestForm } from './MissingGameForms';
 import { NotInList } from './NotInList';
 import type { OnPick, Purpose } from './purposes';
 
+export interface PickerHandle {
+  /** Empties the field and puts the cursor in it, for a caller that keeps the picker open. */
+  startOver: () => void;
+}
+
 interface Props {
   /** Without one, there is no way on for a game that the catalogue lacks. */
   purpose?: Purpose;
@@ -23,9 +28,10 @@ interface Props {
   usualPlatform?: PlatformId | null;
   startText?: string;
   onPick: OnPick;
+  ref?: Ref<PickerHandle>;
 }
 
-export function GamePicker({ purpose, usualPlatform, startText = '', onPick }: Props): ReactNode {
+export function GamePicker({ purpose, usualPlatform, startText = '', onPick, ref }: Props): ReactNode {
   const [text, setText] = useState(startText);
   const [chosen, setChosen] = useState<PlatformId | 'all'>();
   const [showsPlatforms, setShowsPlatforms] = useState(false);
@@ -38,6 +44,14 @@ export function GamePicker({ purpose, usualPlatform, startText = '', onPick }: P
   const [leading, setLeading] = useState(usualPlatform ? [usualPlatform] : []);
   const page = useGamesInfiniteQuery({ q, platform }).currentData?.pages[0];
   const typed = namedGame(text, filter);
+  const field = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => ({
+    startOver() {
+      search('', chosen);
+      setForm(null);
+      field.current?.focus();
+    },
+  }));
 
   function search(newText: string, newChoice: typeof chosen): void {
     setText(newText);
@@ -68,7 +82,13 @@ export function GamePicker({ purpose, usualPlatform, startText = '', onPick }: P
   return (
     <Stack fill gap="xs">
       <View style={styles.search}>
-        <SearchField label="Search the catalogue" autoFocus value={text} onChangeText={next => search(next, chosen)} />
+        <SearchField
+          ref={field}
+          label="Search the catalogue"
+          autoFocus
+          value={text}
+          onChangeText={next => search(next, chosen)}
+        />
       </View>
       {showsPlatforms ? (
         <FormScroll>

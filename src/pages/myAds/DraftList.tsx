@@ -6,69 +6,98 @@ import { Row, Stack } from '../../components/Layout';
 import { Heading } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useFindPublished } from '../../utils/api/saveAd';
+import { gamesText } from '../../utils/format/ad';
 import { age } from '../../utils/format/time';
 import { useAppNavigation } from '../../utils/navigation/routes';
 import { dotted } from '../../utils/rules/adWording';
-import { type Draft, draftDiscarded, editDraftId, isLeftover } from '../../utils/state/drafts';
+import { type Draft, draftDiscarded, editDraftId, isLeftover, type Progress } from '../../utils/state/drafts';
+import { inShelfOrder, isUnanswered, progressText } from '../../utils/state/shelves';
 import { useAppDispatch, useAppSelector } from '../../utils/state/store';
 import { RADIUS, SPACE } from '../../utils/theme/tokens';
 import { themed } from '../../utils/theme/useTheme';
+
+/** A draft that stands alone, or the rows of a shelf. */
+interface Entry {
+  id: string;
+  drafts: Draft[];
+  savedAt: number;
+}
+
+function entriesOf(drafts: Draft[]): Entry[] {
+  const entries = new Map<string, Entry>();
+  for (const draft of inShelfOrder(drafts)) {
+    const id = draft.shelf?.id ?? draft.id;
+    const entry = entries.get(id) ?? { id, drafts: [], savedAt: 0 };
+    entry.drafts.push(draft);
+    entries.set(id, { ...entry, savedAt: Math.max(entry.savedAt, draft.savedAt) });
+  }
+  return [...entries.values()].sort((a, b) => b.savedAt - a.savedAt);
+}
+
+function stateOf(draft: Draft, progress?: Progress): string {
+  if (progress) return progressText(progress);
+  if (draft.shelf || !draft.adId) return 'Draft';
+  return isLeftover(draft) ? 'Already published' : 'Unsaved changes';
+}
+
+function lossOf({ drafts }: Entry): string {
+  if (drafts.length > 1) return `What you entered for these ${drafts.length} games will be lost. Published ads stay.`;
+  return drafts[0].adId
+    ? 'Changes made in the draft will be lost. The published ad stays as it is.'
+    : 'What you entered for it will be lost.';
+}
 
 export function DraftList({ ownerId }: { ownerId: string }): ReactNode {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const [doomed, setDoomed] = useState<Draft | null>(null);
-  const drafts = Object.values(useAppSelector(state => state.drafts.byId))
-    .filter(draft => draft.ownerId === ownerId)
-    .sort((a, b) => b.savedAt - a.savedAt);
-  useFindPublished(drafts);
-  if (drafts.length === 0) return null;
+  const [doomed, setDoomed] = useState<Entry | null>(null);
+  const own = Object.values(useAppSelector(state => state.drafts.byId)).filter(draft => draft.ownerId === ownerId);
+  const publishing = useAppSelector(state => state.drafts.publishing);
+  useFindPublished(own.filter(draft => !draft.shelf || (isUnanswered(draft) && !publishing[draft.shelf.id])));
+  if (own.length === 0) return null;
+
+  function open({ id, adId, shelf }: Draft): void {
+    if (shelf) navigation.navigate('SellSeveral', { draft: shelf.id });
+    else navigation.navigate('Wizard', adId && id === editDraftId(adId) ? { ad: adId } : { draft: id });
+  }
 
   return (
     <Stack gap="s" style={styles.list}>
       <Heading size="small">Drafts on this device</Heading>
-      {drafts.map(draft => {
-        const {
-          id,
-          adId,
-          savedAt,
-          form: { game, platformId },
-        } = draft;
+      {entriesOf(own).map(entry => {
+        const [first, ...others] = entry.drafts;
+        const { game, platformId } = first.form;
+        if (!game) return null;
+        const more = others.length > 0 ? ` and ${others.length} more` : '';
         return (
-          game && (
-            <Row key={id} style={styles.draft}>
-              <Touchable
-                onPress={() =>
-                  navigation.navigate('Wizard', adId && id === editDraftId(adId) ? { ad: adId } : { draft: id })
-                }
-                style={styles.open}
-              >
-                <GameRow
-                  game={game}
-                  platformId={platformId ?? game.platforms[0]}
-                  facts={dotted(
-                    isLeftover(draft) ? 'Already published' : adId ? 'Unsaved changes' : 'Draft',
-                    age(savedAt),
-                  )}
-                />
-              </Touchable>
-              <IconButton label={`Discard draft of ${game.title}`} icon="trash-2" onPress={() => setDoomed(draft)} />
-            </Row>
-          )
+          <Row key={entry.id} style={styles.draft}>
+            <Touchable onPress={() => open(first)} style={styles.open}>
+              <GameRow
+                game={game}
+                platformId={platformId ?? game.platforms[0]}
+                facts={dotted(
+                  stateOf(first, publishing[entry.id]),
+                  more && gamesText(entry.drafts.length),
+                  age(entry.savedAt),
+                )}
+              />
+            </Touchable>
+            <IconButton
+              label={`Discard draft of ${game.title}${more}`}
+              icon="trash-2"
+              onPress={() => setDoomed(entry)}
+            />
+          </Row>
         );
       })}
       {doomed && (
         <ConfirmSheet
           isDestructive
           title="Discard this draft?"
-          consequence={
-            doomed.adId
-              ? 'Changes made in the draft will be lost. The published ad stays as it is.'
-              : 'What you entered for it will be lost.'
-          }
+          consequence={lossOf(doomed)}
           confirmLabel="Discard"
-          onConfirm={() => dispatch(draftDiscarded(doomed.id))}
+          onConfirm={() => doomed.drafts.forEach(({ id }) => dispatch(draftDiscarded(id)))}
           onClose={() => setDoomed(null)}
         />
       )}

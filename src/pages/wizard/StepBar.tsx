@@ -11,9 +11,11 @@ interface Props {
   step: number;
   disabled: boolean;
   onGo: (step: number) => void;
+  /** A quiet action beside the question. */
+  children?: ReactNode;
 }
 
-export function StepBar({ step, disabled, onGo }: Props): ReactNode {
+export function StepBar({ step, disabled, onGo, children }: Props): ReactNode {
   const styles = useStyles();
   return (
     <Stack style={styles.header}>
@@ -30,8 +32,13 @@ export function StepBar({ step, disabled, onGo }: Props): ReactNode {
           </Touchable>
         ))}
       </Row>
-      <Text size="small" tone="muted">{`Step ${step + 1} of ${STEPS.length} · ${STEPS[step].name}`}</Text>
-      <Heading aria-live="polite">{STEPS[step].question}</Heading>
+      <Row>
+        <Stack fill>
+          <Text size="small" tone="muted">{`Step ${step + 1} of ${STEPS.length} · ${STEPS[step].name}`}</Text>
+          <Heading aria-live="polite">{STEPS[step].question}</Heading>
+        </Stack>
+        {children}
+      </Row>
     </Stack>
   );
 }

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { OfflineDraftNotice } from '../../components/adForm/DraftSaved';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { GamePicker } from '../../components/gamePicker/GamePicker';
@@ -14,6 +15,7 @@ import { useIsOffline } from '../../utils/state/store';
 import { SPACE } from '../../utils/theme/tokens';
 import { column } from '../../utils/theme/useTheme';
 import { itemNotice, offersQuestion } from './itemChange';
+import { SellSeveralButton } from './SellSeveralButton';
 import { StepBar } from './StepBar';
 import { STEPS } from './steps/steps';
 import { useWizard } from './useWizard';
@@ -37,7 +39,11 @@ export function Wizard({ start, ad }: { start: Draft; ad?: Ad }): ReactNode {
   const { Fields, section } = STEPS[step];
   const isLast = step === STEPS.length - 1;
 
-  const stepBar = <StepBar step={step} disabled={isPublishing} onGo={goTo} />;
+  const stepBar = (
+    <StepBar step={step} disabled={isPublishing} onGo={goTo}>
+      {step === 0 && !adId && <SellSeveralButton start={start} />}
+    </StepBar>
+  );
 
   if (!form.game) {
     return (
@@ -60,7 +66,7 @@ export function Wizard({ start, ad }: { start: Draft; ad?: Ad }): ReactNode {
         <Fields {...stepProps} />
       </FormScroll>
       <BottomBar>
-        {isOffline && <Notice icon="wifi-off">You’re offline. Your draft is saved on this device.</Notice>}
+        {isOffline && <OfflineDraftNotice />}
         {isLast && form.photos.some(photo => photo.refusal) && (
           <Notice>Photos that cannot be used are left out of the ad.</Notice>
         )}

@@ -1,10 +1,9 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import { nanoid } from '@reduxjs/toolkit';
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { MemberGate } from '../../components/account/MemberGate';
+import { DraftSaved } from '../../components/adForm/DraftSaved';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { useCurrentGames } from '../../utils/api/currentGames';
 import { useFindPublished } from '../../utils/api/saveAd';
 import type { StackParams } from '../../utils/navigation/routes';
@@ -12,7 +11,6 @@ import type { User } from '../../utils/rules/views';
 import { newForm } from '../../utils/state/adForm';
 import { type Draft, editDraftId, startingDraft } from '../../utils/state/drafts';
 import { useAppSelector, useUser } from '../../utils/state/store';
-import { SPACE } from '../../utils/theme/tokens';
 import { EditAd } from './EditAd';
 import { Wizard } from './Wizard';
 
@@ -39,18 +37,7 @@ export function WizardPage({ route, navigation }: StackScreenProps<StackParams, 
   }, [isSaved, adId, draftId, navigation]);
 
   return (
-    <Screen
-      title={adId ? 'Edit ad' : 'Sell a game'}
-      leave="close"
-      width="form"
-      trailing={
-        isSaved && (
-          <Text size="small" tone="muted" style={styles.saved}>
-            Draft saved
-          </Text>
-        )
-      }
-    >
+    <Screen title={adId ? 'Edit ad' : 'Sell a game'} leave="close" width="form" trailing={isSaved && <DraftSaved />}>
       <MemberGate needsProfile signInTitle="Sign in to sell a game">
         {user =>
           adId ? (
@@ -69,5 +56,3 @@ function NewAd({ user, draftId }: { user: User; draftId: string }): ReactNode {
   useCurrentGames(useAppSelector(state => state.drafts.byId[draftId]));
   return <Wizard start={startingDraft({ id: draftId, ownerId: user.id, form: newForm(user, habits) })} />;
 }
-
-const styles = StyleSheet.create({ saved: { paddingRight: SPACE.m } });

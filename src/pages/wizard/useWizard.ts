@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import type { FormProps } from '../../components/adForm/formProps';
 import { apiError } from '../../utils/api/http';
-import { useSaveAdMutation } from '../../utils/api/saveAd';
+import { NO_ANSWER, useSaveAdMutation } from '../../utils/api/saveAd';
 import { toast, toastError } from '../../utils/device/toast';
 import { useAppNavigation } from '../../utils/navigation/routes';
-import { photoErrors } from '../../utils/rules/adInput';
 import type { FieldErrors } from '../../utils/rules/fields';
 import type { Ad } from '../../utils/rules/views';
-import { sectionErrors } from '../../utils/state/adForm';
+import { isUploadingFor, sectionErrors } from '../../utils/state/adForm';
 import { type Draft, draftChanged } from '../../utils/state/drafts';
 import { useRevealErrors } from '../../utils/state/revealErrors';
 import { useAppDispatch, useAppSelector, useIsOffline } from '../../utils/state/store';
@@ -29,9 +28,6 @@ export interface Wizard extends FormProps {
   publish: (consent?: { declinesOffers: boolean }) => Promise<void>;
 }
 
-const PHOTO_MISSING = { photos: 'A photo has not been uploaded. Retry it or remove it' };
-const NO_ANSWER = 'The server did not answer, so this may not have gone through. It is safe to try again';
-
 /** The wizard's state is the stored draft, which is `start` until something changes. */
 export function useWizard(start: Draft, ad?: Ad): Wizard {
   const navigation = useAppNavigation();
@@ -48,7 +44,7 @@ export function useWizard(start: Draft, ad?: Ad): Wizard {
   const isDone = saving !== null && answer?.outcome === 'saved';
   const isPublishing = isLoading || isDone;
   const { form } = draft;
-  const isUploading = useAppSelector(state => form.photos.some(photo => photo.key in state.drafts.uploads));
+  const isUploading = useAppSelector(state => isUploadingFor(form, state.drafts.uploads));
   const [offersAtStake, setOffersAtStake] = useState(0);
   const [step, setStep] = useState(draft.step);
   // Errors show once the seller tries to move on, and from then on follow each change.
@@ -57,14 +53,8 @@ export function useWizard(start: Draft, ad?: Ad): Wizard {
 
   function errorsOf(index: number): FieldErrors {
     const { section } = STEPS[index];
-    const lacksPhoto =
-      section === 'content' && !isUploading && form.photos.some(photo => !photo.uploaded && !photo.refusal);
-    return {
-      ...(section === 'content' && photoErrors(form.game, form.photos.filter(photo => !photo.refusal).length)),
-      ...(lacksPhoto && PHOTO_MISSING),
-      ...(ad && section && reservedErrors(ad, form, section)),
-      ...(section && sectionErrors(section, form)),
-    };
+    if (!section) return {};
+    return { ...(ad && reservedErrors(ad, form, section)), ...sectionErrors(section, form, isUploading) };
   }
 
   /** Stops at the first step on the way that has an error. Returns whether it got there. */

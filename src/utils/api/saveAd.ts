@@ -20,6 +20,8 @@ type Outcome = { outcome: 'saved' | 'alreadyPublished' } | { outcome: 'wouldDecl
 type Result = { data: Outcome; error?: undefined } | { error: ApiError; data?: undefined };
 type Store = Parameters<typeof send>[1];
 
+export const NO_ANSWER = 'The server did not answer, so this may not have gone through. It is safe to try again';
+
 const SAVED: Result = { data: { outcome: 'saved' } };
 const STALE: Result = { error: { status: 409, message: AD_CHANGED_SINCE, fields: {} } };
 
@@ -67,7 +69,18 @@ async function publish(save: Save, store: Store): Promise<Result> {
   return { data: { outcome: 'alreadyPublished' } };
 }
 
-async function findPublished(id: string, store: Store): Promise<void> {
+export async function saveDraft(save: Save, store: Store): Promise<Result> {
+  const { id, adId, form, sent } = save.draft;
+  // Noted first, since the app may be closed before the answer.
+  store.dispatch(draftAmended({ id, sent: [...sent, form] }));
+  const result = await (adId ? edit(adId, save, store) : publish(save, store));
+  const mayHaveArrived = result.error && (result.error.status === 0 || result.error.status >= 500);
+  if (result === SAVED) store.dispatch(draftPublished(save.draft));
+  else if (!mayHaveArrived) store.dispatch(draftAmended({ id, sent }));
+  return result;
+}
+
+export async function findPublished(id: string, store: Store): Promise<void> {
   const { data } = await send({ path: '/me/ads/published', query: { key: id } }, store);
   const adId = (data as Publication | undefined)?.adId;
   if (adId) store.dispatch(draftFoundPublished({ id, adId }));
@@ -76,16 +89,7 @@ async function findPublished(id: string, store: Store): Promise<void> {
 const saveAdApi = api.injectEndpoints({
   endpoints: build => ({
     saveAd: build.mutation<Outcome, Save>({
-      async queryFn(save, store) {
-        const { id, adId, form, sent } = save.draft;
-        // Noted first, since the app may be closed before the answer.
-        store.dispatch(draftAmended({ id, sent: [...sent, form] }));
-        const result = await (adId ? edit(adId, save, store) : publish(save, store));
-        const mayHaveArrived = result.error && (result.error.status === 0 || result.error.status >= 500);
-        if (result === SAVED) store.dispatch(draftPublished(save.draft));
-        else if (!mayHaveArrived) store.dispatch(draftAmended({ id, sent }));
-        return result;
-      },
+      queryFn: (save, store) => saveDraft(save, store),
       invalidatesTags: (_result, error) => (error?.status === 0 ? [] : TAGS),
     }),
   }),

@@ -16,6 +16,10 @@ export function titleOn(title: string, platformId?: PlatformId | null): string {
   return platformId ? `${title} on ${platformName(platformId)}` : title;
 }
 
+export function gamesText(count: number): string {
+  return count === 1 ? '1 game' : `${count} games`;
+}
+
 export function pendingText(count: number): string {
   return `${count} pending ${count === 1 ? 'offer' : 'offers'}`;
 }

@@ -28,6 +28,7 @@ export type StackParams = {
   Moderation: { tab?: string; status?: string } | undefined;
   Case: { id: string };
   Wizard: { draft?: string; ad?: string } | undefined;
+  SellSeveral: { draft?: string } | undefined;
   Wish: { id: string };
   Account: undefined;
   Terms: undefined;
@@ -67,6 +68,7 @@ export const linking: LinkingOptions<StackParams> = {
       Case: PAGE_PATHS.Case,
       Wish,
       Wizard,
+      SellSeveral: PAGE_PATHS.SellSeveral,
       Account,
       Terms: PAGE_PATHS.Terms,
       Privacy: PAGE_PATHS.Privacy,

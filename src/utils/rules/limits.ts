@@ -25,6 +25,7 @@ export const LIMITS = {
   alertsPerDay: 10,
   exportsPerHour: 10,
   activeAdsForOneGame: 50,
+  gamesOnShelf: 200,
   photosPerAd: 8,
   photosPerMember: 12_000,
   photoBytes: 10 * 1024 * 1024,

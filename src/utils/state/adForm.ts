@@ -1,10 +1,10 @@
 import { placeOfUser } from '../format/place';
-import { AD_SECTIONS } from '../rules/adInput';
+import { AD_SECTIONS, photoErrors } from '../rules/adInput';
 import { isSameItem } from '../rules/adTerms';
 import { type FieldErrors, fieldErrors } from '../rules/fields';
 import { moneyText } from '../rules/money';
 import type { Ad, User } from '../rules/views';
-import type { AdForm, Habits } from './drafts';
+import type { AdForm, DraftsState, Habits } from './drafts';
 
 export type Section = keyof typeof AD_SECTIONS;
 
@@ -73,6 +73,16 @@ export function changesItem({ game, platformId, condition }: AdForm, from: AdFor
   );
 }
 
-export function sectionErrors(section: Section, form: AdForm): FieldErrors {
-  return fieldErrors(AD_SECTIONS[section].safeParse(adBody(form)).error);
+const PHOTO_MISSING = { photos: 'A photo has not been uploaded. Retry it or remove it' };
+
+export function isUploadingFor({ photos }: AdForm, uploads: DraftsState['uploads']): boolean {
+  return photos.some(photo => photo.key in uploads);
+}
+
+export function sectionErrors(section: Section, form: AdForm, isUploading: boolean): FieldErrors {
+  const errors = fieldErrors(AD_SECTIONS[section].safeParse(adBody(form)).error);
+  if (section !== 'content') return errors;
+  const usable = form.photos.filter(photo => !photo.refusal);
+  const lacksPhoto = !isUploading && usable.some(photo => !photo.uploaded);
+  return { ...photoErrors(form.game, usable.length), ...(lacksPhoto && PHOTO_MISSING), ...errors };
 }

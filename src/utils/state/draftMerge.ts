@@ -19,7 +19,7 @@ const PARTS = {
 } satisfies Record<string, (keyof AdForm)[]>;
 export type Part = keyof typeof PARTS;
 
-const fieldsOf = (part: Part, form: AdForm): Partial<AdForm> =>
+export const fieldsOf = (part: Part, form: AdForm): Partial<AdForm> =>
   Object.fromEntries(PARTS[part].map(name => [name, form[name]]));
 const photoId = ({ uploaded, key }: DraftPhoto): string => uploaded?.id ?? key;
 

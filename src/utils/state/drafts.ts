@@ -49,6 +49,21 @@ export interface Draft {
   base: { form: AdForm; version: string | null } | null;
   /** The forms that went to the server and got no answer, so that any of them may have arrived. */
   sent: AdForm[];
+  /** Null for a draft that stands alone. */
+  shelf: ShelfPlace | null;
+}
+
+/** Games that are sold in one pass are a shelf. Each row is a whole draft, with its own idempotency key. */
+export interface ShelfPlace {
+  id: string;
+  position: number;
+  /** Why the server would not publish the row as it stands. */
+  refusal: string | null;
+}
+
+export interface Progress {
+  done: number;
+  total: number;
 }
 
 export type Habits = Pick<AdForm, 'platformId' | 'inPerson' | 'codEnabled' | 'deliveryCost'>;
@@ -59,6 +74,8 @@ export interface DraftsState {
   habits: Record<string, Habits>;
   /** By photo key: how far its upload is, while one runs. */
   uploads: Record<string, number>;
+  /** By shelf: how far its publishing is, while that runs. */
+  publishing: Record<string, Progress>;
 }
 
 const GAME_FIELDS = ['game', 'exchangeGame'] as const;
@@ -83,7 +100,7 @@ export function replaceGames(draft: Draft, games: CurrentGames): void {
     }
 }
 
-const initialState: DraftsState = { byId: {}, habits: {}, uploads: {} };
+const initialState: DraftsState = { byId: {}, habits: {}, uploads: {}, publishing: {} };
 
 export const drafts = createSlice({
   name: 'drafts',
@@ -106,10 +123,30 @@ export const drafts = createSlice({
       const draft = state.byId[payload.id];
       if (draft) Object.assign(draft, payload);
     },
-    /** From here on the draft is an edit of the ad that it made. */
+    draftStored(state, { payload }: PayloadAction<Draft>) {
+      state.byId[payload.id] = payload;
+    },
+    /** A row that has gone meanwhile stays gone. */
+    rowsChanged(state, { payload }: PayloadAction<{ ids: string[]; savedAt: number; form: Partial<AdForm> }>) {
+      for (const row of payload.ids.map(id => state.byId[id])) {
+        if (!row?.shelf) continue;
+        Object.assign(row.form, payload.form);
+        row.savedAt = payload.savedAt;
+        row.shelf.refusal = null;
+      }
+    },
+    publishingProgressed(state, { payload }: PayloadAction<{ shelfId: string; progress: Progress | null }>) {
+      if (payload.progress) state.publishing[payload.shelfId] = payload.progress;
+      else delete state.publishing[payload.shelfId];
+    },
+    /** From here on the draft is an edit of the ad that it made. A shelf's row with nothing to add to its ad leaves. */
     draftFoundPublished(state, { payload: { id, adId } }: PayloadAction<{ id: string; adId: string }>) {
       const draft = state.byId[id];
       if (!draft || draft.adId) return;
+      if (draft.shelf && draft.sent.length > 0 && draft.sent.every(form => isEqual(form, draft.form))) {
+        delete state.byId[id];
+        return;
+      }
       draft.adId = adId;
       draft.base = draft.sent.length > 0 ? { form: draft.sent[0], version: null } : null;
     },
@@ -142,6 +179,9 @@ export const drafts = createSlice({
 export const {
   draftChanged,
   draftAmended,
+  draftStored,
+  rowsChanged,
+  publishingProgressed,
   draftFoundPublished,
   gamesRefreshed,
   draftDiscarded,
@@ -162,5 +202,5 @@ export function editDraftId(adId: string): string {
 }
 
 export function startingDraft(start: Pick<Draft, 'id' | 'ownerId' | 'form'> & Partial<Draft>): Draft {
-  return { adId: null, base: null, sent: [], step: 0, savedAt: 0, ...start };
+  return { adId: null, base: null, sent: [], shelf: null, step: 0, savedAt: 0, ...start };
 }

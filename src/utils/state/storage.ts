@@ -34,6 +34,7 @@ async function loadDrafts(): Promise<DraftsState> {
     byId: await readEachStored(DRAFT_PREFIX, STORED_DRAFT),
     habits: (await readStored('habits', STORED_HABITS)) ?? {},
     uploads: {},
+    publishing: {},
   };
 }
 

@@ -55,6 +55,11 @@ export const STORED_DRAFT: Format<Draft> = {
     savedAt: z.number(),
     base: z.object({ form, version: text.nullable() }).nullable(),
     sent: z.array(form),
+    shelf: z.object({ id: text, position: z.number(), refusal: text.nullable() }).nullable(),
   }),
-  migrations: [(old: object) => ({ ...old, base: null, sent: [] }), withExchangePlatform],
+  migrations: [
+    (old: object) => ({ ...old, base: null, sent: [] }),
+    withExchangePlatform,
+    (old: object) => ({ ...old, shelf: null }),
+  ],
 };

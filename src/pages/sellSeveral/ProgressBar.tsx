@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Progress } from '../../utils/state/drafts';
+import { RADIUS, SPACE } from '../../utils/theme/tokens';
+import { themed } from '../../utils/theme/useTheme';
+
+export function ProgressBar({ done, total }: Progress): ReactNode {
+  const styles = useStyles();
+  return (
+    <View
+      role="progressbar"
+      aria-label="Publishing"
+      aria-valuemin={0}
+      aria-valuemax={total}
+      aria-valuenow={done}
+      style={styles.track}
+    >
+      <View style={[styles.done, { width: `${(100 * done) / total}%` }]} />
+    </View>
+  );
+}
+
+const useStyles = themed(colors => ({
+  track: { width: 200, height: SPACE.xs, borderRadius: RADIUS.full, overflow: 'hidden', backgroundColor: colors.fill },
+  done: { height: '100%', backgroundColor: colors.accent },
+}));

@@ -1,0 +1,96 @@
+import { memo, type ReactNode, useState } from 'react';
+import type { FormProps } from '../../components/adForm/formProps';
+import { IconButton } from '../../components/Button';
+import { Field, MoneyField } from '../../components/Field';
+import { GameRow } from '../../components/GameRow';
+import { Row, Stack } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { Touchable } from '../../components/Touchable';
+import { useCurrentGames } from '../../utils/api/currentGames';
+import { dotted } from '../../utils/rules/adWording';
+import { platformName } from '../../utils/rules/platforms';
+import { isUploadingFor } from '../../utils/state/adForm';
+import type { AdForm, Draft } from '../../utils/state/drafts';
+import { useAppSelector } from '../../utils/state/store';
+import { RADIUS, SPACE } from '../../utils/theme/tokens';
+import { themed } from '../../utils/theme/useTheme';
+import { ConditionSelect } from './ConditionSelect';
+import { DetailsSheet } from './DetailsSheet';
+import { RowGuide } from './RowGuide';
+import { rowErrors } from './shelfForm';
+import type { ChangeRows } from './useShelf';
+
+interface Props {
+  row: Draft;
+  isNear: boolean;
+  showsErrors: boolean;
+  onChange: ChangeRows;
+  onRemove: (row: Draft) => void;
+}
+
+function photosText({ game, photos }: AdForm): string {
+  const count = photos.filter(photo => !photo.refusal).length;
+  if (count < photos.length) return 'A photo cannot be used';
+  if (count === 0) return game?.provisional ? 'Needs a photo' : '';
+  return count === 1 ? '1 photo' : `${count} photos`;
+}
+
+export const ShelfRow = memo(function ShelfRow({ row, isNear, showsErrors, onChange, onRemove }: Props): ReactNode {
+  const styles = useStyles();
+  const { form } = row;
+  const { game, platformId } = form;
+  const isUploading = useAppSelector(state => isUploadingFor(form, state.drafts.uploads));
+  const [showsDetails, setShowsDetails] = useState(false);
+  const [wasNear, setWasNear] = useState(false);
+  if (isNear && !wasNear) setWasNear(true);
+  useCurrentGames(wasNear ? row : undefined);
+  if (!game) return null;
+
+  const errors = showsErrors ? rowErrors(form, isUploading) : {};
+  const fields: FormProps = { draftId: row.id, form, errors, onChange: changes => onChange([row.id], changes) };
+  const { condition: conditionError, price: priceError, ...detailErrors } = errors;
+  const facts = dotted(
+    platformId ? platformName(platformId) : 'No platform yet',
+    form.edition,
+    isUploading ? 'Uploading…' : photosText(form),
+  );
+
+  return (
+    <Stack role="group" aria-label={game.title} gap="s" style={styles.row}>
+      <Field error={Object.values(detailErrors)[0] ?? row.shelf?.refusal ?? undefined}>
+        <Row style={styles.top}>
+          <Touchable onPress={() => setShowsDetails(true)} style={styles.game}>
+            <GameRow game={game} platformId={platformId ?? game.platforms[0]} facts={facts} />
+          </Touchable>
+          <IconButton label={`Photos of ${game.title}`} icon="camera" onPress={() => setShowsDetails(true)} />
+          <IconButton label={`Remove ${game.title}`} icon="x" onPress={() => onRemove(row)} />
+        </Row>
+      </Field>
+      {row.adId && <Notice>This game is already published. Publishing again saves your changes to its ad.</Notice>}
+      <Row style={styles.fields}>
+        <Stack fill>
+          <ConditionSelect {...fields} error={conditionError} />
+        </Stack>
+        <Stack fill>
+          <MoneyField
+            hidesLabel
+            label={`Price of ${game.title}`}
+            placeholder="Price"
+            value={form.price}
+            error={priceError}
+            onChangeText={price => fields.onChange({ price })}
+          />
+        </Stack>
+      </Row>
+      <RowGuide form={form} isWanted={wasNear} onPrice={price => fields.onChange({ price })} />
+      {showsDetails && <DetailsSheet {...fields} onClose={() => setShowsDetails(false)} />}
+    </Stack>
+  );
+});
+
+const useStyles = themed(colors => ({
+  row: { padding: SPACE.m, borderRadius: RADIUS.sheet, backgroundColor: colors.surface },
+  top: { gap: 0, marginRight: -SPACE.s },
+  game: { flex: 1 },
+  fields: { alignItems: 'flex-start' },
+}));

@@ -1,0 +1,103 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import { Spinner } from '../../components/Spinner';
+import { NO_ANSWER, useFindPublished } from '../../utils/api/saveAd';
+import { toast, toastError } from '../../utils/device/toast';
+import { showTab, useAppNavigation } from '../../utils/navigation/routes';
+import { useStepBack } from '../../utils/navigation/useStepBack';
+import type { User } from '../../utils/rules/views';
+import { isUploadingFor } from '../../utils/state/adForm';
+import type { Draft } from '../../utils/state/drafts';
+import { isUnanswered, progressText } from '../../utils/state/shelves';
+import { useAppDispatch, useAppSelector, useIsOffline } from '../../utils/state/store';
+import { PickStep } from './PickStep';
+import { ProgressBar } from './ProgressBar';
+import { publishShelf, type Tally } from './publishShelf';
+import { RowsStep } from './RowsStep';
+import { hasAny, rowErrors } from './shelfForm';
+import { TermsStep } from './TermsStep';
+import { useShelf } from './useShelf';
+
+/** `mend` is the list of rows, opened at the first that has an error. */
+type Step = 'pick' | 'rows' | 'mend' | 'terms';
+
+function announce({ published, refused, setAside, error }: Tally, isInView: boolean): void {
+  if (setAside > 0) toastError('A game was already published, and its ad has changed since. Its draft is in My ads');
+  else if (!isInView && (error || refused > 0)) toastError('Your draft needs another look. It is in My ads');
+  else if (published > 0) toast(published === 1 ? 'Your ad is live' : `${published} ads are live`);
+}
+
+export function ShelfSteps({ shelfId, user }: { shelfId: string; user: User }): ReactNode {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
+  const isOffline = useIsOffline();
+  const shelf = useShelf(shelfId, user);
+  const { rows } = shelf;
+  const progress = useAppSelector(state => state.drafts.publishing[shelfId]);
+  const uploads = useAppSelector(state => state.drafts.uploads);
+  const hasBegun = rows.some(({ sent, shelf: place }) => sent.length > 0 || place?.refusal);
+  // A single row is as a rule the game that the wizard handed over, and more are to follow.
+  const [step, setStep] = useState<Step>(hasBegun ? 'mend' : rows.length > 1 ? 'rows' : 'pick');
+  const [failure, setFailure] = useState<string | null>(null);
+  const [hasSent, setHasSent] = useState(false);
+  if (hasBegun && !hasSent) setHasSent(true);
+  // Publishing empties the shelf, and so does learning that its last row did get through.
+  const isDone = hasSent && step !== 'pick' && rows.length === 0 && !shelf.removed && !progress;
+
+  function goTo(target: Step): void {
+    shelf.forgetRemoved();
+    setFailure(null);
+    setStep(target);
+  }
+  useStepBack(step === 'pick' || progress || isDone ? null : () => goTo(step === 'terms' ? 'rows' : 'pick'));
+  useFindPublished(isOffline || progress ? [] : rows.filter(isUnanswered));
+  useEffect(() => {
+    if (isDone && isFocused) showTab(navigation, { screen: 'MyAds', params: { tab: 'active' } });
+  }, [isDone, isFocused, navigation]);
+
+  const isInvalid = ({ form }: Draft): boolean => hasAny(rowErrors(form, isUploadingFor(form, uploads)));
+
+  async function publish(): Promise<void> {
+    // An upload may have failed since the rows were checked.
+    if (rows.some(isInvalid)) return goTo('mend');
+    setFailure(null);
+    setHasSent(true);
+    const tally = await dispatch(publishShelf(shelfId, user.id));
+    // Being signed out has a screen of its own.
+    if (!tally || tally.error?.status === 401) return;
+    announce(tally, navigation.isFocused());
+    if (tally.error) setFailure(tally.error.status === 0 ? NO_ANSWER : tally.error.message);
+    else if (tally.refused > 0) goTo('mend');
+  }
+
+  if (progress)
+    return (
+      <EmptyState icon="upload-cloud" message={progressText(progress)}>
+        <ProgressBar {...progress} />
+      </EmptyState>
+    );
+  if (isDone) return <Spinner />;
+  if (step === 'pick') return <PickStep shelf={shelf} onNext={() => goTo('rows')} />;
+  if (step === 'terms' && rows.length > 0)
+    return (
+      <TermsStep
+        shelf={shelf}
+        failure={failure}
+        isUploading={rows.some(({ form }) => isUploadingFor(form, uploads))}
+        onBack={() => goTo('rows')}
+        onPublish={() => void publish()}
+      />
+    );
+  return (
+    <RowsStep
+      key={step}
+      shelf={shelf}
+      startsAtError={step === 'mend'}
+      isInvalid={isInvalid}
+      onAddMore={() => goTo('pick')}
+      onNext={() => goTo('terms')}
+    />
+  );
+}

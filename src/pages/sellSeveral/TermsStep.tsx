@@ -1,0 +1,61 @@
+import { type ReactNode, useState } from 'react';
+import { OfflineDraftNotice } from '../../components/adForm/DraftSaved';
+import { ExchangeFields } from '../../components/adForm/ExchangeFields';
+import type { FormProps } from '../../components/adForm/formProps';
+import { HandoverFields } from '../../components/adForm/HandoverFields';
+import { Button } from '../../components/Button';
+import { BottomBar, FormScroll, Row } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { Heading } from '../../components/Text';
+import { gamesText } from '../../utils/format/ad';
+import { useRevealErrors } from '../../utils/state/revealErrors';
+import { useIsOffline } from '../../utils/state/store';
+import { hasAny, termErrors } from './shelfForm';
+import type { Shelf } from './useShelf';
+
+interface Props {
+  shelf: Shelf;
+  failure: string | null;
+  isUploading: boolean;
+  onBack: () => void;
+  onPublish: () => void;
+}
+
+export function TermsStep({ shelf: { rows, changeAll }, failure, isUploading, onBack, onPublish }: Props): ReactNode {
+  const isOffline = useIsOffline();
+  const revealErrors = useRevealErrors();
+  const [showsErrors, setShowsErrors] = useState(false);
+  // Every row holds the same terms.
+  const [{ id, form }] = rows;
+  const errors = termErrors(form);
+  const fields: FormProps = { draftId: id, form, errors: showsErrors ? errors : {}, onChange: changeAll };
+
+  function publish(): void {
+    if (!hasAny(errors)) return onPublish();
+    setShowsErrors(true);
+    revealErrors();
+  }
+
+  return (
+    <>
+      <FormScroll>
+        <Heading aria-live="polite">How will you hand them over?</Heading>
+        <HandoverFields {...fields} />
+        <Heading>Would you swap them?</Heading>
+        <ExchangeFields {...fields} />
+      </FormScroll>
+      <BottomBar>
+        {isOffline ? <OfflineDraftNotice /> : <Notice isError>{failure}</Notice>}
+        <Row>
+          <Button look="secondary" label="Back" onPress={onBack} />
+          <Button
+            grow
+            label={isUploading ? 'Uploading photos…' : `Publish ${gamesText(rows.length)}`}
+            disabled={isOffline || isUploading}
+            onPress={publish}
+          />
+        </Row>
+      </BottomBar>
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { Row, Stack } from '../../components/Layout';
+import { Text } from '../../components/Text';
+
+export function UndoLine({ text, onUndo }: { text: string; onUndo?: () => void }): ReactNode {
+  return (
+    <Row gap="xs">
+      <Stack fill>
+        <Text aria-live="polite" size="small" tone="muted" numberOfLines={2}>
+          {text}
+        </Text>
+      </Stack>
+      {onUndo && <Button look="quiet" label="Undo" onPress={onUndo} />}
+    </Row>
+  );
+}
