@@ -38,8 +38,9 @@ export function ShelfSteps({ shelfId, user }: { shelfId: string; user: User }): 
   const progress = useAppSelector(state => state.drafts.publishing[shelfId]);
   const uploads = useAppSelector(state => state.drafts.uploads);
   const hasBegun = rows.some(({ sent, shelf: place }) => sent.length > 0 || place?.refusal);
-  // A single row is as a rule the game that the wizard handed over, and more are to follow.
-  const [step, setStep] = useState<Step>(hasBegun ? 'mend' : rows.length > 1 ? 'rows' : 'pick');
+  // One game without a price has just been handed over by the wizard, and more are to follow.
+  const isPicking = rows.length <= 1 && !rows[0]?.form.price;
+  const [step, setStep] = useState<Step>(hasBegun ? 'mend' : isPicking ? 'pick' : 'rows');
   const [failure, setFailure] = useState<string | null>(null);
   const [hasSent, setHasSent] = useState(false);
   if (hasBegun && !hasSent) setHasSent(true);

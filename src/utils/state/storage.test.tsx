@@ -50,6 +50,12 @@ test('an edit from before exchanges had a platform wants any, in each of its for
   expect((await loadState()).drafts.byId[old.id]).toMatchObject({ form, base: { form }, sent: [form] });
 });
 
+test('a draft from before shelves stands alone', async () => {
+  const { shelf, ...value } = Object.values((await loadState()).drafts.byId)[0];
+  await AsyncStorage.setItem(`draft:${value.id}`, JSON.stringify({ version: 3, value }));
+  expect([shelf, (await loadState()).drafts.byId[value.id]]).toEqual([null, { ...value, shelf: null }]);
+});
+
 test.each(
   ['user', 'location', 'cachedPage', 'habits', 'draft:broken'].flatMap(key => [
     [key, '{"cut'],
