@@ -44,6 +44,16 @@ test('two copies go out on shared terms, from habits, after a slip and a restart
     { price: 7.5, condition: 'disc_only', exchangeMode: 'any' },
     { price: 10, condition: 'good', exchangeMode: 'any' },
   ]);
+
+  screen.unmount();
+  await launch('sell-several');
+  await pick('elden', /Elden Ring/);
+  await press('Next (1)');
+  await press('Condition: not chosen');
+  await press(/^Worn/, 'radio');
+  await type('Price of Elden Ring', '20');
+  await press('Next');
+  await screen.findByRole('radio', { name: /^Any game/, checked: true });
 });
 
 test('a shelf is its member’s alone, and is discarded as one draft', async () => {

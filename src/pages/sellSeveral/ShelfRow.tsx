@@ -12,6 +12,7 @@ import { platformName } from '../../utils/rules/platforms';
 import { isUploadingFor } from '../../utils/state/adForm';
 import type { AdForm, Draft } from '../../utils/state/drafts';
 import { useAppSelector } from '../../utils/state/store';
+import { useLasting } from '../../utils/state/useLasting';
 import { RADIUS, SPACE } from '../../utils/theme/tokens';
 import { themed } from '../../utils/theme/useTheme';
 import { ConditionSelect } from './ConditionSelect';
@@ -19,6 +20,9 @@ import { DetailsSheet } from './DetailsSheet';
 import { RowGuide } from './RowGuide';
 import { rowErrors } from './shelfForm';
 import type { ChangeRows } from './useShelf';
+
+/** A row that is only scrolled past asks the server nothing. */
+const PASSING_MS = 200;
 
 interface Props {
   row: Draft;
@@ -42,7 +46,8 @@ export const ShelfRow = memo(function ShelfRow({ row, isNear, showsErrors, onCha
   const isUploading = useAppSelector(state => isUploadingFor(form, state.drafts.uploads));
   const [showsDetails, setShowsDetails] = useState(false);
   const [wasNear, setWasNear] = useState(false);
-  if (isNear && !wasNear) setWasNear(true);
+  const staysNear = useLasting(isNear, PASSING_MS);
+  if (staysNear && !wasNear) setWasNear(true);
   useCurrentGames(wasNear ? row : undefined);
   if (!game) return null;
 

@@ -7,7 +7,14 @@ import { LIMITS } from '../../utils/rules/limits';
 import type { PlatformId } from '../../utils/rules/platforms';
 import type { User } from '../../utils/rules/views';
 import { newForm } from '../../utils/state/adForm';
-import { type Draft, draftDiscarded, draftStored, rowsChanged, startingDraft } from '../../utils/state/drafts';
+import {
+  type AdForm,
+  type Draft,
+  draftDiscarded,
+  draftStored,
+  rowsChanged,
+  startingDraft,
+} from '../../utils/state/drafts';
 import { asRow, rowsOf } from '../../utils/state/shelves';
 import { useAppDispatch, useAppSelector } from '../../utils/state/store';
 import { termsOf } from './shelfForm';
@@ -71,7 +78,8 @@ export function useShelf(shelfId: string, user: User): Shelf {
     add(game, platformId) {
       if (isFull) return;
       const last = rows.at(-1);
-      const form = { ...newForm(user, habits), ...(last && termsOf(last.form)), game, platformId };
+      const terms: Partial<AdForm> = last ? termsOf(last.form) : { exchangeMode: habits?.takesAnyGame ? 'any' : 'off' };
+      const form = { ...newForm(user, habits), ...terms, game, platformId };
       const draft = startingDraft({ id: `${user.id}-${nanoid()}`, ownerId: user.id, form });
       dispatch(draftStored(asRow(draft, shelfId, (last?.shelf?.position ?? 0) + 1)));
     },

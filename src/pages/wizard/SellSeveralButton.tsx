@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../utils/navigation/routes';
 import { type Draft, draftStored } from '../../utils/state/drafts';
 import { asRow } from '../../utils/state/shelves';
 import { useAppDispatch, useAppSelector } from '../../utils/state/store';
-import { TOUCH_TARGET } from '../../utils/theme/tokens';
+import { TOUCH_TARGET, TYPE } from '../../utils/theme/tokens';
 
 /** A draft that has its game becomes the shelf's first row, and keeps its idempotency key. */
 export function SellSeveralButton({ start }: { start: Draft }): ReactNode {
@@ -30,4 +30,7 @@ export function SellSeveralButton({ start }: { start: Draft }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ target: { minHeight: TOUCH_TARGET, justifyContent: 'center' } });
+// The target reaches down over the question's line, so that the first step is laid out like the others.
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, marginBottom: TYPE.small.lineHeight - TOUCH_TARGET },
+});

@@ -11,7 +11,7 @@ interface Props {
   step: number;
   disabled: boolean;
   onGo: (step: number) => void;
-  /** A quiet action beside the question. */
+  /** A quiet action beside the step's name. */
   children?: ReactNode;
 }
 
@@ -32,19 +32,20 @@ export function StepBar({ step, disabled, onGo, children }: Props): ReactNode {
           </Touchable>
         ))}
       </Row>
-      <Row>
+      <Row style={styles.caption}>
         <Stack fill>
           <Text size="small" tone="muted">{`Step ${step + 1} of ${STEPS.length} · ${STEPS[step].name}`}</Text>
-          <Heading aria-live="polite">{STEPS[step].question}</Heading>
         </Stack>
         {children}
       </Row>
+      <Heading aria-live="polite">{STEPS[step].question}</Heading>
     </Stack>
   );
 }
 
 const useStyles = themed(colors => ({
   header: { marginTop: -SPACE.l },
+  caption: { alignItems: 'flex-start', zIndex: 1 },
   target: { flex: 1, height: TOUCH_TARGET, justifyContent: 'center' },
   segment: { height: SPACE.xs, borderRadius: RADIUS.full, backgroundColor: colors.fill },
   reached: { backgroundColor: colors.accent },

@@ -11,7 +11,7 @@ export type Section = keyof typeof AD_SECTIONS;
 export function newForm(user: User, habits?: Habits): AdForm {
   return {
     game: null,
-    platformId: null,
+    platformId: habits?.platformId ?? null,
     edition: '',
     condition: null,
     priceMode: 'fixed',
@@ -22,13 +22,12 @@ export function newForm(user: User, habits?: Habits): AdForm {
     exchangePlatformId: null,
     topUpAmount: '',
     topUpPayer: null,
-    inPerson: true,
-    codEnabled: false,
-    deliveryCost: '',
+    inPerson: habits?.inPerson ?? true,
+    codEnabled: habits?.codEnabled ?? false,
+    deliveryCost: habits?.deliveryCost ?? '',
     place: placeOfUser(user),
     description: '',
     photos: [],
-    ...habits,
   };
 }
 

@@ -66,7 +66,10 @@ export interface Progress {
   total: number;
 }
 
-export type Habits = Pick<AdForm, 'platformId' | 'inPerson' | 'codEnabled' | 'deliveryCost'>;
+export interface Habits extends Pick<AdForm, 'platformId' | 'inPerson' | 'codEnabled' | 'deliveryCost'> {
+  /** Only a shelf starts with this. The wizard asks about each game. */
+  takesAnyGame?: boolean;
+}
 
 export interface DraftsState {
   byId: Record<string, Draft>;
@@ -158,7 +161,8 @@ export const drafts = createSlice({
     },
     draftPublished(state, { payload: { id, ownerId, adId, form } }: PayloadAction<Draft>) {
       const { platformId, inPerson, codEnabled, deliveryCost } = form;
-      if (!adId) state.habits[ownerId] = { platformId, inPerson, codEnabled, deliveryCost };
+      const takesAnyGame = form.exchangeMode === 'any';
+      if (!adId) state.habits[ownerId] = { platformId, inPerson, codEnabled, deliveryCost, takesAnyGame };
       delete state.byId[id];
     },
     memberForgotten(state, { payload: ownerId }: PayloadAction<string>) {

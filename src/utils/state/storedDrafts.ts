@@ -37,7 +37,9 @@ const form = habits.extend({
   ),
 });
 
-export const STORED_HABITS: Format<DraftsState['habits']> = { schema: z.record(text, habits) };
+export const STORED_HABITS: Format<DraftsState['habits']> = {
+  schema: z.record(text, habits.extend({ takesAnyGame: z.boolean().optional() })),
+};
 
 function withExchangePlatform(old: { form: object; base: { form: object } | null; sent: object[] }): object {
   const onAny = (oldForm: object): object => ({ ...oldForm, exchangePlatformId: null });
