@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Stack } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { PriceFigures } from '../../components/PriceFigures';
+import { Heading, Text } from '../../components/Text';
+import { wantedText } from '../../utils/format/priceGuide';
+import type { Market } from '../../utils/rules/marketViews';
+import { type PlatformId, platformName } from '../../utils/rules/platforms';
+import { usualPrice } from '../../utils/rules/priceGuide';
+import { SPACE } from '../../utils/theme/tokens';
+import { useIsWide } from '../../utils/theme/useTheme';
+
+const WIDE_PANEL = 352;
+
+interface Props {
+  market: Market;
+  /** Null for all. */
+  platformId: PlatformId | null;
+}
+
+/** A panel for each platform that has prices. Without any, only how many want the game, if someone does. */
+export function PriceGuides({ market, platformId }: Props): ReactNode {
+  const isWide = useIsWide();
+  const shown = market.platforms.filter(guide => !platformId || guide.platformId === platformId);
+  const priced = shown.filter(guide => usualPrice(guide) !== null);
+  if (priced.length === 0) return <Notice icon="heart">{wantedText((platformId ? shown[0] : market).wantedBy)}</Notice>;
+  return (
+    <Stack gap="s">
+      <Heading>Price guide</Heading>
+      <Stack gap={isWide ? 'l' : 's'} style={isWide && styles.grid}>
+        {priced.map(guide => (
+          <View key={guide.platformId} style={isWide && styles.cell}>
+            <PriceFigures title={platformName(guide.platformId)} guide={guide} />
+          </View>
+        ))}
+      </Stack>
+      <Text size="caption" tone="muted" style={styles.note}>
+        Middle prices, without delivery. A sold price needs three deals between different people in the last year.
+      </Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { width: WIDE_PANEL },
+  note: { paddingTop: SPACE.xs },
+});
