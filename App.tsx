@@ -35,6 +35,7 @@ const PAGES = {
   Wish: lazyPage('On sale now', 'WishPage', () => import('./src/pages/wishlist/WishPage')),
   Swaps: lazyPage('Swap matches', 'SwapsPage', () => import('./src/pages/swaps/SwapsPage')),
   Wizard: lazyPage('Sell a game', 'WizardPage', () => import('./src/pages/wizard/WizardPage')),
+  SellSeveral: lazyPage('Sell several', 'SellSeveralPage', () => import('./src/pages/sellSeveral/SellSeveralPage')),
   Terms: lazyPage('Terms', 'LegalPage', () => import('./src/pages/legal/LegalPage')),
   Privacy: lazyPage('Privacy', 'LegalPage', () => import('./src/pages/legal/LegalPage')),
   Imprint: lazyPage('Imprint', 'LegalPage', () => import('./src/pages/legal/LegalPage')),

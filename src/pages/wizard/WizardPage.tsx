@@ -1,15 +1,13 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import { nanoid } from '@reduxjs/toolkit';
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { MemberGate } from '../../components/account/MemberGate';
+import { DraftSaved } from '../../components/adForm/DraftSaved';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { useFindPublished } from '../../utils/api/saveAd';
 import type { StackParams } from '../../utils/navigation/routes';
 import { type Draft, editDraftId } from '../../utils/state/drafts';
 import { useAppSelector, useUser } from '../../utils/state/store';
-import { SPACE } from '../../utils/theme/tokens';
 import { EditAd } from './EditAd';
 import { NewAd } from './NewAd';
 
@@ -36,18 +34,7 @@ export function WizardPage({ route, navigation }: StackScreenProps<StackParams, 
   }, [isSaved, adId, draftId, navigation]);
 
   return (
-    <Screen
-      title={adId ? 'Edit ad' : 'Sell a game'}
-      leave="close"
-      width="form"
-      trailing={
-        isSaved && (
-          <Text size="small" tone="muted" style={styles.saved}>
-            Draft saved
-          </Text>
-        )
-      }
-    >
+    <Screen title={adId ? 'Edit ad' : 'Sell a game'} leave="close" width="form" trailing={isSaved && <DraftSaved />}>
       <MemberGate needsProfile signInTitle="Sign in to sell a game">
         {user =>
           adId ? (
@@ -60,5 +47,3 @@ export function WizardPage({ route, navigation }: StackScreenProps<StackParams, 
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ saved: { paddingRight: SPACE.m } });
