@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, getPathFromState, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Platform, StatusBar } from 'react-native';
@@ -10,9 +10,11 @@ import { TabBar, TABS } from './src/components/TabBar';
 import { Toasts } from './src/components/Toasts';
 import { BrowsePage } from './src/pages/browse/BrowsePage';
 import { KeyboardProvider } from './src/utils/device/keyboard';
+import { noteAddress, noteReady } from './src/utils/device/servedPage';
 import { type LazyPage, lazyPage } from './src/utils/navigation/lazyPage';
 import { linking, type StackParams, type TabParams, useAppNavigation } from './src/utils/navigation/routes';
-import { useAppSelector } from './src/utils/state/store';
+import { SITE } from './src/utils/rules/site';
+import { useAppSelector, useIsOffline } from './src/utils/state/store';
 import { useStartedStore } from './src/utils/state/useStartedStore';
 import { DARK } from './src/utils/theme/tokens';
 import { useColors, useIsWide } from './src/utils/theme/useTheme';
@@ -31,7 +33,9 @@ const PAGES = {
   Conversation: lazyPage('Messages', 'ConversationPage', () => import('./src/pages/conversation/ConversationPage')),
   Member: lazyPage('Member', 'MemberPage', () => import('./src/pages/member/MemberPage')),
   Wish: lazyPage('On sale now', 'WishPage', () => import('./src/pages/wishlist/WishPage')),
+  Swaps: lazyPage('Swap matches', 'SwapsPage', () => import('./src/pages/swaps/SwapsPage')),
   Wizard: lazyPage('Sell a game', 'WizardPage', () => import('./src/pages/wizard/WizardPage')),
+  SellSeveral: lazyPage('Sell several', 'SellSeveralPage', () => import('./src/pages/sellSeveral/SellSeveralPage')),
   Terms: lazyPage('Terms', 'LegalPage', () => import('./src/pages/legal/LegalPage')),
   Privacy: lazyPage('Privacy', 'LegalPage', () => import('./src/pages/legal/LegalPage')),
   Imprint: lazyPage('Imprint', 'LegalPage', () => import('./src/pages/legal/LegalPage')),
@@ -61,7 +65,9 @@ export function App(): ReactNode {
           <NavigationContainer
             linking={linking}
             theme={theme}
-            documentTitle={{ formatter: options => `${options?.title ?? 'Browse'} · Game Classifieds` }}
+            onReady={noteReady}
+            onStateChange={state => state && noteAddress(() => getPathFromState(state, linking.config))}
+            documentTitle={{ formatter: options => `${options?.title ?? 'Browse'} · ${SITE.name}` }}
           >
             <Stack.Navigator
               // A browser measures a detached screen as 0 px, so a list under an ad would lose its rows and its place.
@@ -103,11 +109,14 @@ function TabScreens(): ReactNode {
   useEffect(() => {
     if (hasSessionExpired) navigation.navigate('SignIn');
   }, [hasSessionExpired, navigation]);
+  const isOffline = useIsOffline();
   useEffect(() => {
+    // A browser remembers a failed download until the page is loaded again.
+    if (isOffline) return;
     const pages = Object.values({ ...TAB_PAGES, ...PAGES });
     const timer = setTimeout(() => Promise.allSettled(pages.map(page => page.load())), PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [isOffline]);
 
   return (
     <Tabs.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false, tabBarPosition }}>

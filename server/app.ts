@@ -14,6 +14,7 @@ import { ratingRoutes } from './features/deals/ratings/routes';
 import { offerRoutes } from './features/deals/routes';
 import { memberRoutes } from './features/members/routes';
 import { callerReader } from './features/members/sessions';
+import { crawlingRoutes } from './features/pages/crawling/routes';
 import { loadLegalPages } from './features/pages/legal/pages';
 import { legalRoutes } from './features/pages/legal/routes';
 import { gameQueueRoutes } from './features/moderation/games/routes';
@@ -29,6 +30,7 @@ import { reportRoutes } from './features/reports/routes';
 import type { SearchEngine } from './features/search/engine';
 import { engineFor } from './features/search/engineFor';
 import { searchRoutes } from './features/search/routes';
+import { swapRoutes } from './features/swaps/routes';
 import { wishlistRoutes } from './features/wishlist/routes';
 import { unsubscribeRoutes } from './features/wishlist/unsubscribe';
 import { readFact } from './infra/db/facts';
@@ -77,7 +79,7 @@ export async function buildApp(
   app.setErrorHandler(onError);
   app.setNotFoundHandler((request, reply) => {
     if (webRoot && request.method === 'GET' && request.headers.accept?.includes('text/html'))
-      return sendPage(reply.status(404));
+      return sendPage(context, webRoot, reply.status(404));
     throw new Refusal(404, 'There is no such route');
   });
   app.addHook('onRequest', (_request, reply, done) => {
@@ -104,6 +106,7 @@ export async function buildApp(
     termsVersion: legalPages.terms.version,
   }));
   legalRoutes(api, legalPages);
+  crawlingRoutes(api, context);
   memberRoutes(api, context, legalPages.terms.version);
   placeRoutes(api, context);
   catalogueRoutes(api, context);
@@ -115,6 +118,7 @@ export async function buildApp(
   conversationRoutes(api, context, activity);
   wishlistRoutes(api, context);
   await unsubscribeRoutes(api, context);
+  swapRoutes(api, context);
   ratingRoutes(api, context);
   reportRoutes(api, context);
   queueRoutes(api, context);
@@ -126,6 +130,6 @@ export async function buildApp(
   await photoRoutes(api, context);
   // Loaded only here, since drawing brings the image library into this process.
   if (demo) (await import('./demo/routes.js')).demoRoutes(api, context);
-  if (webRoot) await serveWebApp(app, webRoot);
+  if (webRoot) await serveWebApp(app, context, webRoot);
   return app;
 }

@@ -31,7 +31,9 @@ export type StackParams = {
   Case: { id: string };
   /** `game` and `platform` are what a new ad starts with. */
   Wizard: { draft?: string; ad?: string; game?: string; platform?: string } | undefined;
+  SellSeveral: { draft?: string } | undefined;
   Wish: { id: string };
+  Swaps: undefined;
   Account: undefined;
   Terms: undefined;
   Privacy: undefined;
@@ -70,7 +72,9 @@ export const linking: LinkingOptions<StackParams> = {
       Moderation: PAGE_PATHS.Moderation,
       Case: PAGE_PATHS.Case,
       Wish,
+      Swaps: PAGE_PATHS.Swaps,
       Wizard,
+      SellSeveral: PAGE_PATHS.SellSeveral,
       Account,
       Terms: PAGE_PATHS.Terms,
       Privacy: PAGE_PATHS.Privacy,
