@@ -1,3 +1,4 @@
+import { FARTHEST_KM } from '../../../src/utils/rules/distance';
 import type { Cursor, Page } from '../../../src/utils/rules/paging';
 import type { SwapMatch } from '../../../src/utils/rules/swapMatch';
 import { PAGE_PROBE, splitPage } from '../../infra/db/paging';
@@ -32,9 +33,9 @@ export class NearestSwaps {
     if (swaps.length > PAGE_PROBE) swaps.pop();
   }
 
-  /** Whether no swap that is farther away can get in. */
-  liesWithin(km: number): boolean {
-    return this.swaps.length === PAGE_PROBE && this.swaps[PAGE_PROBE - 1].km <= km;
+  /** No swap that is farther away than this can get in. */
+  get reachKm(): number {
+    return this.swaps[PAGE_PROBE - 1]?.km ?? FARTHEST_KM;
   }
 
   page(): Page<FoundSwap> {

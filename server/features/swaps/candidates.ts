@@ -2,6 +2,7 @@
 import { expressionBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { FARTHEST_KM, type Position } from '../../../src/utils/rules/distance';
 import type { Db } from '../../infra/db/open';
+import { PAGE_PROBE } from '../../infra/db/paging';
 import type { Row, Tables } from '../../infra/db/schema';
 import { type Area, areaAround } from './area';
 import { chunksOf } from './lists';
@@ -21,18 +22,23 @@ export interface Sizes {
   fewRows: number;
 }
 
-const RINGS_KM = [5, 10, 20, 40, 80, 160, 320, 640, FARTHEST_KM];
+const FIRST_RING_KM = 10;
+/** About as many candidates as fill a page, since some fail the rule and some lie in an area's corners. */
+const ENOUGH = 1.5 * PAGE_PROBE;
+/** Up to so many games are looked up in a wishlist one by one. For more, it is quicker to go through the wishlist. */
+const FEW_GAMES = 3;
 const ad = expressionBuilder<Tables, 'ads'>();
 
 /**
  * Starts from the side with fewer rows: those who want the offered games, or the ads for the wanted ones. Where both
- * are many, so are the matches, and it reads outwards in rings until `isSettled` says that the page lies within one.
+ * are many, so are the matches, and it reads outwards in rings until one holds the page.
+ * `reach` gives the distance beyond which no match can get on the page any more.
  */
 export async function* candidateIds(
   db: Db,
   interest: Interest,
   { rowsPerRead, fewRows }: Sizes,
-  isSettled: (km: number) => boolean,
+  reach: () => number,
 ): AsyncGenerator<number[]> {
   const supply = await countUpTo(db, adsFor(db, interest.wanted).select('gameId'), fewRows);
   if (supply === 0) return;
@@ -43,12 +49,24 @@ export async function* candidateIds(
   }
 
   let inner: Area | null = null;
-  for (const km of supply < fewRows ? [FARTHEST_KM] : RINGS_KM) {
+  const waiting: number[] = [];
+  for (let km = supply < fewRows ? FARTHEST_KM : FIRST_RING_KM, seen = 0; ;) {
     const outer = areaAround(interest.positions, km);
-    yield* adsInRing(db, interest, outer, inner, rowsPerRead);
-    if (isSettled(km)) return;
+    for await (const ids of adsInRing(db, interest, outer, inner, rowsPerRead)) {
+      waiting.push(...ids);
+      seen += ids.length;
+      // Too few to fill a page wait for more, which saves reads. The empty list gives others their turn.
+      yield seen < PAGE_PROBE ? [] : waiting.splice(0);
+    }
+    if (km >= reach()) return yield waiting;
     inner = outer;
+    km = Math.min(reach(), widened(km, seen));
   }
+}
+
+/** The radius that would hold enough candidates, if they are spread as evenly as those seen so far. */
+function widened(km: number, seen: number): number {
+  return Math.ceil(km * Math.max(1.3, Math.sqrt(ENOUGH / (seen + 1))));
 }
 
 function adsFor(db: Db, gameIds: number[]) {
@@ -91,7 +109,11 @@ async function* adsInRing(
   // Selected and not filtered by, so that the limit also bounds the wishlists that one read looks into.
   const isKeen = ad.or([
     ad('exchangeGameId', 'is not', null),
-    ad.exists(wishes.where(isAmong('wishes.gameId', offered))),
+    ad.exists(
+      offered.length <= FEW_GAMES
+        ? wishes.where('wishes.gameId', 'in', offered)
+        : wishes.where(isAmong('wishes.gameId', offered)),
+    ),
   ]);
   for (let last: Mark | undefined; ;) {
     const fromGameId = last?.gameId ?? 0;

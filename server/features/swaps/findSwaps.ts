@@ -7,7 +7,7 @@ import { chunksOf, groupBy } from './lists';
 import { type FoundSwap, NearestSwaps } from './NearestSwaps';
 import { gamesWantedBy, isUpForSwap, readOtherSides, readOwnSides, type Side } from './sides';
 
-const SIZES: Sizes = { rowsPerRead: 500, fewRows: 1_000 };
+const SIZES: Sizes = { rowsPerRead: 500, fewRows: 400 };
 const CANDIDATES_PER_READ = 100;
 const PAIRS_PER_TURN = 2_000;
 
@@ -36,7 +36,7 @@ async function matchSides(db: Db, memberId: number, own: Side[], nearest: Neares
   const offered = [...ownByGame.keys()];
   const interest = { offered, wanted: [...wanted], positions: own.map(({ ad }) => ad) };
 
-  for await (const found of candidateIds(db, interest, sizes, km => nearest.liesWithin(km))) {
+  for await (const found of candidateIds(db, interest, sizes, () => nearest.reachKm)) {
     await nextTurn();
     for (const ids of chunksOf(found, CANDIDATES_PER_READ)) {
       await pairUp(ownByGame, await readOtherSides(db, memberId, ids, offered), nearest);

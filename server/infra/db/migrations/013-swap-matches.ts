@@ -13,7 +13,11 @@ export async function addSwapMatches(db: Kysely<unknown>): Promise<void> {
   const steps = [
     index('swapAdsByGame', ['gameId', 'status', 'lat', 'id', 'lng', 'sellerId', 'exchangeGameId', 'exchangeMode']),
     index('swapAdsBySeller', ['sellerId', 'status', 'gameId', 'id', 'exchangeMode']),
-    index('swapAdsByWantedGame', ['exchangeGameId', 'status', 'sellerId', 'exchangeMode']),
+    index('swapAdsByWantedGame', ['exchangeGameId', 'status', 'sellerId', 'exchangeMode']).where(
+      sql.ref('exchangeGameId'),
+      'is not',
+      null,
+    ),
   ];
   for (const step of steps) await step.execute();
 }
