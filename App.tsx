@@ -31,6 +31,7 @@ const PAGES = {
   Conversation: lazyPage('Messages', 'ConversationPage', () => import('./src/pages/conversation/ConversationPage')),
   Member: lazyPage('Member', 'MemberPage', () => import('./src/pages/member/MemberPage')),
   Wish: lazyPage('On sale now', 'WishPage', () => import('./src/pages/wishlist/WishPage')),
+  Swaps: lazyPage('Swap matches', 'SwapsPage', () => import('./src/pages/swaps/SwapsPage')),
   Wizard: lazyPage('Sell a game', 'WizardPage', () => import('./src/pages/wizard/WizardPage')),
   SellSeveral: lazyPage('Sell several', 'SellSeveralPage', () => import('./src/pages/sellSeveral/SellSeveralPage')),
   Terms: lazyPage('Terms', 'LegalPage', () => import('./src/pages/legal/LegalPage')),

@@ -33,6 +33,7 @@ export type StackParams = {
   Wizard: { draft?: string; ad?: string; game?: string; platform?: string } | undefined;
   SellSeveral: { draft?: string } | undefined;
   Wish: { id: string };
+  Swaps: undefined;
   Account: undefined;
   Terms: undefined;
   Privacy: undefined;
@@ -71,6 +72,7 @@ export const linking: LinkingOptions<StackParams> = {
       Moderation: PAGE_PATHS.Moderation,
       Case: PAGE_PATHS.Case,
       Wish,
+      Swaps: PAGE_PATHS.Swaps,
       Wizard,
       SellSeveral: PAGE_PATHS.SellSeveral,
       Account,

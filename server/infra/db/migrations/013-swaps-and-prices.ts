@@ -1,5 +1,6 @@
 import { type Kysely, sql } from 'kysely';
 import { addPriceGuide } from './013-price-guide';
+import { addSwapMatches } from './013-swap-matches';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   const byOfferedAd = (name: string, columns: string[]) =>
@@ -16,5 +17,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     byOfferedAd('oneAcceptedOfferPerOfferedAd', []).unique().where(sql.ref('status'), '=', 'accepted'),
   ];
   for (const step of steps) await step.execute();
+  await addSwapMatches(db);
   await addPriceGuide(db);
 }
