@@ -11,9 +11,11 @@ interface Props {
   step: number;
   disabled: boolean;
   onGo: (step: number) => void;
+  /** A quiet action beside the step's name. */
+  children?: ReactNode;
 }
 
-export function StepBar({ step, disabled, onGo }: Props): ReactNode {
+export function StepBar({ step, disabled, onGo, children }: Props): ReactNode {
   const styles = useStyles();
   return (
     <Stack style={styles.header}>
@@ -30,7 +32,12 @@ export function StepBar({ step, disabled, onGo }: Props): ReactNode {
           </Touchable>
         ))}
       </Row>
-      <Text size="small" tone="muted">{`Step ${step + 1} of ${STEPS.length} · ${STEPS[step].name}`}</Text>
+      <Row style={styles.caption}>
+        <Stack fill>
+          <Text size="small" tone="muted">{`Step ${step + 1} of ${STEPS.length} · ${STEPS[step].name}`}</Text>
+        </Stack>
+        {children}
+      </Row>
       <Heading aria-live="polite">{STEPS[step].question}</Heading>
     </Stack>
   );
@@ -38,6 +45,7 @@ export function StepBar({ step, disabled, onGo }: Props): ReactNode {
 
 const useStyles = themed(colors => ({
   header: { marginTop: -SPACE.l },
+  caption: { alignItems: 'flex-start', zIndex: 1 },
   target: { flex: 1, height: TOUCH_TARGET, justifyContent: 'center' },
   segment: { height: SPACE.xs, borderRadius: RADIUS.full, backgroundColor: colors.fill },
   reached: { backgroundColor: colors.accent },

@@ -31,6 +31,7 @@ export type StackParams = {
   Case: { id: string };
   /** `game` and `platform` are what a new ad starts with. */
   Wizard: { draft?: string; ad?: string; game?: string; platform?: string } | undefined;
+  SellSeveral: { draft?: string } | undefined;
   Wish: { id: string };
   Swaps: undefined;
   Account: undefined;
@@ -73,6 +74,7 @@ export const linking: LinkingOptions<StackParams> = {
       Wish,
       Swaps: PAGE_PATHS.Swaps,
       Wizard,
+      SellSeveral: PAGE_PATHS.SellSeveral,
       Account,
       Terms: PAGE_PATHS.Terms,
       Privacy: PAGE_PATHS.Privacy,

@@ -1,17 +1,17 @@
 import { placeOfUser } from '../format/place';
-import { AD_SECTIONS } from '../rules/adInput';
+import { AD_SECTIONS, photoErrors } from '../rules/adInput';
 import { isSameItem } from '../rules/adTerms';
 import { type FieldErrors, fieldErrors } from '../rules/fields';
 import { moneyText } from '../rules/money';
 import type { Ad, User } from '../rules/views';
-import type { AdForm, Habits } from './drafts';
+import type { AdForm, DraftsState, Habits } from './drafts';
 
 export type Section = keyof typeof AD_SECTIONS;
 
 export function newForm(user: User, habits?: Habits): AdForm {
   return {
     game: null,
-    platformId: null,
+    platformId: habits?.platformId ?? null,
     edition: '',
     condition: null,
     priceMode: 'fixed',
@@ -22,13 +22,12 @@ export function newForm(user: User, habits?: Habits): AdForm {
     exchangePlatformId: null,
     topUpAmount: '',
     topUpPayer: null,
-    inPerson: true,
-    codEnabled: false,
-    deliveryCost: '',
+    inPerson: habits?.inPerson ?? true,
+    codEnabled: habits?.codEnabled ?? false,
+    deliveryCost: habits?.deliveryCost ?? '',
     place: placeOfUser(user),
     description: '',
     photos: [],
-    ...habits,
   };
 }
 
@@ -73,6 +72,16 @@ export function changesItem({ game, platformId, condition }: AdForm, from: AdFor
   );
 }
 
-export function sectionErrors(section: Section, form: AdForm): FieldErrors {
-  return fieldErrors(AD_SECTIONS[section].safeParse(adBody(form)).error);
+const PHOTO_MISSING = { photos: 'A photo has not been uploaded. Retry it or remove it' };
+
+export function isUploadingFor({ photos }: AdForm, uploads: DraftsState['uploads']): boolean {
+  return photos.some(photo => photo.key in uploads);
+}
+
+export function sectionErrors(section: Section, form: AdForm, isUploading: boolean): FieldErrors {
+  const errors = fieldErrors(AD_SECTIONS[section].safeParse(adBody(form)).error);
+  if (section !== 'content') return errors;
+  const usable = form.photos.filter(photo => !photo.refusal);
+  const lacksPhoto = !isUploading && usable.some(photo => !photo.uploaded);
+  return { ...photoErrors(form.game, usable.length), ...(lacksPhoto && PHOTO_MISSING), ...errors };
 }
