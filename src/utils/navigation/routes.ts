@@ -23,12 +23,17 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams>;
   Ad: { id: string };
+  /** The view `copies` folds the game's media away. */
+  Game: { id: string; platform?: string; view?: string };
   Conversation: { id: string };
   Member: { id: string };
   Moderation: { tab?: string; status?: string } | undefined;
   Case: { id: string };
-  Wizard: { draft?: string; ad?: string } | undefined;
+  /** `game` and `platform` are what a new ad starts with. */
+  Wizard: { draft?: string; ad?: string; game?: string; platform?: string } | undefined;
+  SellSeveral: { draft?: string } | undefined;
   Wish: { id: string };
+  Swaps: undefined;
   Account: undefined;
   Terms: undefined;
   Privacy: undefined;
@@ -61,12 +66,15 @@ export const linking: LinkingOptions<StackParams> = {
     screens: {
       Tabs: { screens: { Browse, Wishlist, Offers, MyAds } },
       Ad,
+      Game: PAGE_PATHS.Game,
       Conversation,
       Member,
       Moderation: PAGE_PATHS.Moderation,
       Case: PAGE_PATHS.Case,
       Wish,
+      Swaps: PAGE_PATHS.Swaps,
       Wizard,
+      SellSeveral: PAGE_PATHS.SellSeveral,
       Account,
       Terms: PAGE_PATHS.Terms,
       Privacy: PAGE_PATHS.Privacy,

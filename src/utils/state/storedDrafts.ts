@@ -37,7 +37,9 @@ const form = habits.extend({
   ),
 });
 
-export const STORED_HABITS: Format<DraftsState['habits']> = { schema: z.record(text, habits) };
+export const STORED_HABITS: Format<DraftsState['habits']> = {
+  schema: z.record(text, habits.extend({ takesAnyGame: z.boolean().optional() })),
+};
 
 function withExchangePlatform(old: { form: object; base: { form: object } | null; sent: object[] }): object {
   const onAny = (oldForm: object): object => ({ ...oldForm, exchangePlatformId: null });
@@ -55,6 +57,11 @@ export const STORED_DRAFT: Format<Draft> = {
     savedAt: z.number(),
     base: z.object({ form, version: text.nullable() }).nullable(),
     sent: z.array(form),
+    shelf: z.object({ id: text, position: z.number(), refusal: text.nullable() }).nullable(),
   }),
-  migrations: [(old: object) => ({ ...old, base: null, sent: [] }), withExchangePlatform],
+  migrations: [
+    (old: object) => ({ ...old, base: null, sent: [] }),
+    withExchangePlatform,
+    (old: object) => ({ ...old, shelf: null }),
+  ],
 };

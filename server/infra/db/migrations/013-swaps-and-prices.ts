@@ -1,4 +1,6 @@
 import { type Kysely, sql } from 'kysely';
+import { addPriceGuide } from './013-price-guide';
+import { addSwapMatches } from './013-swap-matches';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   const byOfferedAd = (name: string, columns: string[]) =>
@@ -8,6 +10,13 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       .columns(['offeredAdId', ...columns])
       .where('offeredAdId', 'is not', null);
   const steps = [
+    // The sitemap, which skips the ads that have ended and reads no row
+    db.schema
+      .createIndex('activeAdsById')
+      .on('ads')
+      .columns(['id', 'updatedAt', 'status'])
+      .where(sql.ref('status'), '=', 'active'),
+
     // Swaps of one ad for another
     db.schema.alterTable('offers').addColumn('offeredAdId', 'integer', column => column.references('ads.id')),
     byOfferedAd('offersByOfferedAd', ['sellerId']),
@@ -15,4 +24,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     byOfferedAd('oneAcceptedOfferPerOfferedAd', []).unique().where(sql.ref('status'), '=', 'accepted'),
   ];
   for (const step of steps) await step.execute();
+  await addSwapMatches(db);
+  await addPriceGuide(db);
 }

@@ -1,0 +1,44 @@
+import { FARTHEST_KM } from '../../../src/utils/rules/distance';
+import type { Cursor, Page } from '../../../src/utils/rules/paging';
+import type { SwapMatch } from '../../../src/utils/rules/swapMatch';
+import { PAGE_PROBE, splitPage } from '../../infra/db/paging';
+import { comesAfter, comesBefore, START } from '../../infra/db/Shortlist';
+import type { Side } from './sides';
+
+export interface FoundSwap extends SwapMatch {
+  mine: Side['ad'];
+  theirs: Side['ad'];
+}
+
+/** More than any id, so that one number sorts by distance and then by their ad. */
+const ID_SPAN = 1e10;
+
+function cursorOf({ km, mine, theirs }: FoundSwap): Cursor {
+  return { key: (km + 1) * ID_SPAN - theirs.id, id: mine.id };
+}
+
+/** Keeps the page that follows a cursor: nearest first, then by their newest ad, then by the member's own newest. */
+export class NearestSwaps {
+  private readonly swaps: FoundSwap[] = [];
+
+  constructor(private readonly after: Cursor = START) {}
+
+  offer(swap: FoundSwap): void {
+    const { swaps } = this;
+    const { key, id } = cursorOf(swap);
+    if (!comesAfter(key, id, this.after)) return;
+    let position = swaps.length;
+    while (position > 0 && comesBefore(key, id, cursorOf(swaps[position - 1]))) position--;
+    swaps.splice(position, 0, swap);
+    if (swaps.length > PAGE_PROBE) swaps.pop();
+  }
+
+  /** No swap that is farther away than this can get in. */
+  get reachKm(): number {
+    return this.swaps[PAGE_PROBE - 1]?.km ?? FARTHEST_KM;
+  }
+
+  page(): Page<FoundSwap> {
+    return splitPage(this.swaps, cursorOf);
+  }
+}
