@@ -5,7 +5,11 @@ import { themeVariables } from './themeVariables.mts';
 
 export default defineConfig({
   ...reactNativeWeb('production'),
-  plugins: [worklets, themeVariables, compression({ include: /\.(js|css|ttf|svg)$/, threshold: 0, skipIfLargerOrEqual: false })],
+  plugins: [
+    worklets,
+    themeVariables,
+    compression({ include: /\.(js|css|ttf|svg)$/, threshold: 0, skipIfLargerOrEqual: false }),
+  ],
   build: {
     outDir: '../dist/web',
     emptyOutDir: true,
