@@ -1,7 +1,8 @@
 import path from 'node:path';
 import { type Plugin, runnerImport } from 'vite';
+import type * as tokens from '../src/utils/theme/tokens';
 
-type Tokens = typeof import('../src/utils/theme/tokens');
+type Tokens = typeof tokens;
 
 const TOKENS_FILE = path.join(import.meta.dirname, '../src/utils/theme/tokens.ts');
 
