@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { cursorField } from '../../../src/utils/rules/paging';
+import { seededRandom } from '../../demo/random';
 import { insertAll } from '../../infra/db/bulk';
 import { marketForEachTest } from '../../testing/eachTest';
 import { findSwaps } from './findSwaps';
@@ -194,24 +195,52 @@ function fullScan({ members, wishes, blocks }, ads, me) {
     .sort((a, b) => a.km - b.km || b.theirs - a.theirs || b.mine - a.mine);
 }
 
+/** Returns how many matches there are. */
+async function expectFullScan(world, { base, ads }, me) {
+  const found = [];
+  let cursor;
+  do {
+    const page = await findSwaps(market.context.db, base + me, cursor, world.sizes);
+    found.push(...page.items.map(({ km, theirs, mine }) => ({ km, theirs: theirs.id, mine: mine.id })));
+    cursor = cursorField.parse(page.nextCursor ?? undefined);
+  } while (cursor);
+  expect(found).toEqual(fullScan(world, ads, me));
+  return found.length;
+}
+
 test('every page of matches is that of a full scan, whichever side the search starts from', async () => {
   let mostMatches = 0;
   await fc.assert(
     fc.asyncProperty(aWorld, async world => {
-      const { base, ads } = await build(world);
-      for (let me = 0; me < MEMBERS; me++) {
-        const found = [];
-        let cursor;
-        do {
-          const page = await findSwaps(market.context.db, base + me, cursor, world.sizes);
-          found.push(...page.items.map(({ km, theirs, mine }) => ({ km, theirs: theirs.id, mine: mine.id })));
-          cursor = cursorField.parse(page.nextCursor ?? undefined);
-        } while (cursor);
-        expect(found).toEqual(fullScan(world, ads, me));
-        mostMatches = Math.max(mostMatches, found.length);
-      }
+      const built = await build(world);
+      for (let me = 0; me < MEMBERS; me++) mostMatches = Math.max(mostMatches, await expectFullScan(world, built, me));
     }),
     { seed: 14, numRuns: 12, endOnFailure: true },
   );
   expect(mostMatches).toBeGreaterThan(48);
+});
+
+test('a search among many scattered matches stops early, and misses no nearer one', async () => {
+  const random = seededRandom(14);
+  const terms = {
+    platformId: 'ps4',
+    condition: 'good',
+    status: 'active',
+    exchangeMode: 'specific',
+    wantsOn: null,
+    ways: 'meet',
+    reserved: [null],
+  };
+  const scattered = Array.from({ length: 300 }, () => [random.between(51.5, 53.5), random.between(12, 15)]);
+  const world = {
+    members: SPOTS.slice(0, 2).map(home => ({ home })),
+    ads: [
+      { ...terms, seller: 0, game: 0, wants: 1 },
+      ...scattered.map(spot => ({ ...terms, seller: 1, game: 1, wants: 0, spot })),
+    ],
+    wishes: [],
+    blocks: [],
+    sizes: { rowsPerRead: 20, fewRows: 1 },
+  };
+  expect(await expectFullScan(world, await build(world), 0)).toBe(300);
 });

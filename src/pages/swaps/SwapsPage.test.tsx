@@ -33,11 +33,11 @@ test('the way from Wishlist goes and comes with the wish', async () => {
   await wishFor(dana, 'Metroid Dread');
   await launch('wishlist', dana);
   await expectText(/a swap match shows the other player the one game/);
-  await expectText('1 swap');
+  await screen.findByRole('link', { name: '1 swap' });
   await press('Remove Metroid Dread');
-  await waitFor(() => expect(screen.queryByText('1 swap')).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('link', { name: '1 swap' })).toBeNull());
   await press('Undo');
-  await expectText('1 swap');
+  await screen.findByRole('link', { name: '1 swap' });
 });
 
 test('without matches, the page says where they come from', async () => {
