@@ -10,7 +10,11 @@ test('sample sellers have records that agree with their rows, and ratings that s
   const deals = await db.selectFrom('offers').selectAll().where('completedAt', 'is not', null).execute();
   const everyRating = [];
   let newcomers = 0;
-  for (const { id } of await db.selectFrom('users').select('id').where('isModerator', '=', 0).execute()) {
+  for (const { id } of await db
+    .selectFrom('users')
+    .select('id')
+    .where('displayName', 'like', 'Sample seller%')
+    .execute()) {
     const member = await market.visitor.get(`/members/${id}`);
     const { items } = await market.visitor.get(`/members/${id}/ratings`);
     const positive = items.filter(rating => rating.positive).length;

@@ -100,17 +100,20 @@ test('a member can have 16 uploads open, and gets the places back when they are 
     'content-type': 'multipart/form-data; boundary=b',
     expect: '100-continue',
   };
-  const stalled = Array.from({ length: 16 }, () =>
+  const stalled = Array.from({ length: 17 }, () =>
     http.request(`${market.url}/photos`, { method: 'POST', headers }).on('error', () => {}),
   );
+  // Whichever is admitted last is refused, which shows that all the others have their places.
+  const refusal = new Promise(resolve => stalled.forEach(request => request.on('response', resolve)));
   await Promise.all(stalled.map(request => once(request, 'continue')));
   stalled.forEach((request, index) =>
     request.write(index % 2 ? '--b' : '--b\r\nContent-Disposition: form-data; name="photo"; filename="a"\r\n\r\nabc'),
   );
+  expect(await refusal).toMatchObject({ statusCode: 429 });
   expect(await tryUpload()).toBe(429);
 
   stalled.forEach(request => request.destroy());
-  await eventually(async () => (await Promise.all(stalled.map(tryUpload))).every(status => status === 201), 10_000);
+  await eventually(async () => (await Promise.all(stalled.slice(1).map(tryUpload))).every(status => status === 201));
 });
 
 test('a photo belongs to its uploader and to one ad', async () => {
