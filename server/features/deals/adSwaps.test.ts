@@ -204,11 +204,17 @@ test('a new price or a merge of the offered ad’s game keeps the offer', async 
 test('another condition ends any number of offers in steps, and none can be accepted meanwhile', async () => {
   const { db } = market.context;
   await ben.offer(zelda, giving(hades));
-  const { id: _offerId, ...model } = await db.selectFrom('offers').selectAll().executeTakeFirstOrThrow();
+  const model = await db.selectFrom('offers').selectAll().executeTakeFirstOrThrow();
   let last;
   for (let n = 0; n < ROWS_PER_STEP + 5; n++) {
     const ad = await ana.ok('POST', '/ads', { ...zelda, ...(await nthGame(ana, n)) });
-    const terms = { ...model, adId: Number(ad.id), gameId: Number(ad.gameId), platformId: ad.platformId };
+    const terms = {
+      ...model,
+      id: undefined,
+      adId: Number(ad.id),
+      gameId: Number(ad.gameId),
+      platformId: ad.platformId,
+    };
     last = await db.insertInto('offers').values(terms).returning('id').executeTakeFirstOrThrow();
   }
   await market.takeMail();
