@@ -72,7 +72,7 @@ function greeting(settings: Settings, address: string): string {
   return [
     `Game Classifieds is running at ${address}`,
     demo && 'This is a demo: its ads and sellers are samples.',
-    demo && `Sign in as ${SAMPLE_PLAYER} to get alerts, an offer and swap matches within seconds.`,
+    demo && `Sign in as ${SAMPLE_PLAYER} to get alerts, an offer and swap matches at once.`,
     demo && `To try moderation, report an ad, then sign in as ${SAMPLE_MODERATOR} and open Account, Moderation.`,
     `Data: ${dataDir}`,
     settings.databaseUrl && !settings.s3 && 'Photos are kept there, so a server on another machine needs S3_URL first.',
