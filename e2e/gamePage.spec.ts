@@ -35,7 +35,8 @@ test.describe('with the demo’s pictures', () => {
 });
 
 test('an ad leads to every copy, newest first without a place and nearest first with one', async ({ market, open }) => {
-  const near = await (await signUp(market, 'Ana')).publish({ platformId: 'switch', price: 20 });
+  const ana = await signUp(market, 'Ana');
+  const near = await ana.publish({ platformId: 'switch', price: 20 });
   const ben = await signUp(market, 'Ben', { country: 'DE', postcode: '50667' });
   const far = await ben.publish({ platformId: 'wiiu', price: 30 });
   await ben.publish({ title: 'Hades' });
@@ -53,6 +54,9 @@ test('an ad leads to every copy, newest first without a place and nearest first 
   await visit.reload();
   await expect(copiesOn(visit)).toHaveText([/30 €/]);
   await expect(visit).toHaveTitle(new RegExp(ZELDA));
+
+  const atHome = await open(`/game/${near.gameId}`, ana);
+  await expect(copiesOn(atHome)).toHaveText([/20 €/, /30 €.*\d+ km/]);
 
   const page = await open('/', undefined, {
     permissions: ['geolocation'],

@@ -16,6 +16,7 @@ export const ACCESS = [
   ['GET /legal/privacy', 200, 200, 200, 200, 200, 200],
   ['GET /legal/imprint', 200, 200, 200, 200, 200, 200],
   ['GET /places', 200, 200, 200, 200, 200, 200],
+  ['GET /places/:id', 200, 200, 200, 200, 200, 200],
   ['GET /games/search', 200, 200, 200, 200, 200, 200],
   ['GET /games/:id', 200, 200, 200, 200, 200, 200],
   ['GET /games/:id/market', 200, 200, 200, 200, 200, 200],

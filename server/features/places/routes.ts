@@ -1,8 +1,10 @@
 import { placeSuggestionsView } from '../../../src/utils/rules/placeSuggestions';
 import { placeQuery } from '../../../src/utils/rules/searchInput';
+import { placeView } from '../../../src/utils/rules/views';
 import type { Context } from '../../context';
+import { notFound } from '../../infra/errors';
 import { PUBLIC } from '../../infra/http/access';
-import type { Api } from '../../infra/http/api';
+import { type Api, idParams } from '../../infra/http/api';
 import { toPlace } from './lookup';
 import { searchPlaces } from './search';
 
@@ -13,6 +15,16 @@ export function placeRoutes(api: Api, { db }: Context): void {
     async ({ query }) => {
       const { places, meant } = await searchPlaces(db, query.q, query.country);
       return { items: places.map(toPlace), nextCursor: null, meantId: meant ? String(meant.id) : null };
+    },
+  );
+
+  api.get(
+    '/places/:id',
+    { config: PUBLIC, schema: { params: idParams, response: { 200: placeView } } },
+    async ({ params }) => {
+      const place = await db.selectFrom('places').selectAll().where('id', '=', params.id).executeTakeFirst();
+      if (!place) throw notFound('place');
+      return toPlace(place);
     },
   );
 }

@@ -8,10 +8,10 @@ import { Heading, Text } from '../../components/Text';
 import { useSearchInfiniteQuery } from '../../utils/api/ads';
 import { titleOn } from '../../utils/format/ad';
 import { useOnReturn } from '../../utils/navigation/useOnReturn';
+import type { Position } from '../../utils/rules/distance';
 import type { Market } from '../../utils/rules/marketViews';
 import type { PlatformId } from '../../utils/rules/platforms';
 import type { Game } from '../../utils/rules/views';
-import { useAppSelector } from '../../utils/state/store';
 import { SPACE } from '../../utils/theme/tokens';
 import { GameHeader } from './GameHeader';
 import { PlatformChoice } from './PlatformChoice';
@@ -20,6 +20,7 @@ import { PriceGuides } from './PriceGuides';
 interface Props {
   game: Game;
   market: Market;
+  position: Position | null;
   refetchMarket: () => PromiseLike<unknown>;
   /** Null for all. */
   platformId: PlatformId | null;
@@ -29,8 +30,15 @@ interface Props {
 }
 
 /** One scroll: what the game is, what it goes for, and who sells it. */
-export function GameContent({ game, market, refetchMarket, platformId, onPlatform, onUnfold }: Props): ReactNode {
-  const position = useAppSelector(state => state.browse.location);
+export function GameContent({
+  game,
+  market,
+  position,
+  refetchMarket,
+  platformId,
+  onPlatform,
+  onUnfold,
+}: Props): ReactNode {
   const copies = useSearchInfiniteQuery({
     gameId: game.id,
     platforms: platformId ?? undefined,

@@ -12,11 +12,13 @@ import { sharePage } from '../../utils/device/sharePage';
 import { showTab, type StackParams } from '../../utils/navigation/routes';
 import { gamePath } from '../../utils/rules/pagePaths';
 import { GameContent } from './GameContent';
+import { useViewerPosition } from './useViewerPosition';
 
 export function GamePage({ route, navigation }: StackScreenProps<StackParams, 'Game'>): ReactNode {
   const { id, platform, view } = route.params;
   const details = useGameQuery(id);
   const prices = useMarketQuery({ gameId: id }, { refetchOnFocus: true, refetchOnMountOrArgChange: true });
+  const position = useViewerPosition();
   const errors = [details.error, prices.error];
   const market = prices.currentData;
   // The page waits for its prices, which would otherwise push the copies from under a finger.
@@ -36,11 +38,12 @@ export function GamePage({ route, navigation }: StackScreenProps<StackParams, 'G
     <>
       <TopNavigation />
       <Screen leave="back" trailing={share}>
-        {game && market ? (
+        {game && market && position !== undefined ? (
           <GameContent
             key={game.id}
             game={game}
             market={market}
+            position={position}
             refetchMarket={prices.refetch}
             platformId={platformId}
             onPlatform={chosen => navigation.setParams({ platform: chosen ?? undefined })}

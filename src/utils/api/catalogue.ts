@@ -2,7 +2,7 @@ import type { NamedGame } from '../format/namedGame';
 import type { PlaceSuggestions } from '../rules/placeSuggestions';
 import type { PlatformId } from '../rules/platforms';
 import type { GamePage } from '../rules/searchViews';
-import type { Game, GameSummary } from '../rules/views';
+import type { Game, GameSummary, Place } from '../rules/views';
 import { api, BY_CURSOR, type PageParam, PRIVATE } from './api';
 
 const catalogueApi = api.injectEndpoints({
@@ -21,6 +21,7 @@ const catalogueApi = api.injectEndpoints({
       query: body => ({ method: 'POST', path: '/games/requests', body }),
     }),
     addGame: build.mutation<GameSummary, NamedGame>({ query: body => ({ method: 'POST', path: '/games', body }) }),
+    place: build.query<Place, string>({ query: id => ({ path: `/places/${encodeURIComponent(id)}` }) }),
     places: build.query<PlaceSuggestions, string>({ query: q => ({ path: '/places', query: { q } }) }),
   }),
 });
@@ -30,6 +31,7 @@ export const {
   useGameQuery,
   useRequestGameMutation,
   useAddGameMutation,
+  usePlaceQuery,
   usePlacesQuery,
   useLazyPlacesQuery,
 } = catalogueApi;
