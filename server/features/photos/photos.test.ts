@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import http from 'node:http';
+import net from 'node:net';
 import path from 'node:path';
 import sharp from 'sharp';
 import { DAY, HOUR, MINUTE } from '../../../src/utils/rules/time';
@@ -114,6 +115,17 @@ test('a member can have 16 uploads open, and gets the places back when they are 
 
   stalled.forEach(request => request.destroy());
   await eventually(async () => (await Promise.all(stalled.slice(1).map(tryUpload))).every(status => status === 201));
+});
+
+test('an upload that is cut off before its form is read gives its place back', async () => {
+  const head = `POST /photos HTTP/1.1\r\nhost: a\r\nauthorization: Bearer ${ana.token}\r\ncontent-length: 99`;
+  for (let cut = 0; cut < 20; cut++) {
+    const socket = net.connect(Number(new URL(market.url).port), '127.0.0.1');
+    socket.resume().end(`${head}\r\ncontent-type: multipart/form-data; boundary=b\r\n\r\n--b`);
+    await once(socket, 'close');
+  }
+  const form = photoForm(await jpeg());
+  await eventually(async () => (await ana.call('POST', '/photos', form)).status === 201, 20_000);
 });
 
 test('a photo belongs to its uploader and to one ad', async () => {

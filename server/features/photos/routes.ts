@@ -58,6 +58,8 @@ async function* photoChunks(request: FastifyRequest): AsyncGenerator<Buffer> {
   const tooLarge = new Refusal(413, PHOTO_TOO_LARGE, { photo: PHOTO_TOO_LARGE });
   const malformed = invalid({ photo: 'Send one file in the multipart field “photo”' });
   if (Number(request.headers['content-length']) > LIMITS.photoBytes + FORM_OVERHEAD_BYTES) throw tooLarge;
+  // The parser would wait for ever for a request that was cut off before it began to listen.
+  if (request.raw.destroyed) throw malformed;
   const part = await request.file().catch(() => undefined);
   if (part?.fieldname !== 'photo') throw malformed;
   try {
