@@ -147,8 +147,11 @@ test('after an outage, a worker takes new jobs at once, and lapsed leases only w
     isDown = false;
     await eventually(async () => (await queued()).length < 2);
     expect(ran).toEqual(['new']);
-    market.wait(LEASE_MS);
-    await eventually(() => ran.includes('held'));
+    // The clock keeps running, since the worker may note its recovery only now.
+    await eventually(() => {
+      market.wait(100);
+      return ran.includes('held');
+    });
   } finally {
     await worker.stop();
   }
