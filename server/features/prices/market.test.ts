@@ -10,7 +10,6 @@ import { signUpModerator } from '../../testing/moderators';
 import { hideAsOperator } from '../../testing/takedowns';
 import { updateGame } from '../catalogue/games';
 import { joinGames } from '../moderation/joinGames';
-import { WISHES_PER_READ } from './wishers';
 
 const market = marketForEachTest();
 let ana, ben, cleo, dan, zelda;
@@ -149,7 +148,7 @@ test('a game with a crowd counts every wisher, and its latest deals', async () =
     .selectAll()
     .where('id', '=', Number((await completeDeal(await signUp(market, 'Eli'), ben, onSwitch(99))).id))
     .executeTakeFirstOrThrow();
-  const crowd = Array.from({ length: WISHES_PER_READ + 1 }, (_, index) => 1_000 + index);
+  const crowd = Array.from({ length: 1_001 }, (_, index) => 1_000 + index);
   await insertAll(
     db,
     'users',

@@ -1,9 +1,5 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { PlatformId } from '../../../src/utils/rules/platforms';
 import type { Db } from '../../infra/db/open';
-
-/** Few enough that other requests hardly wait while they are read. */
-export const WISHES_PER_READ = 1_000;
 
 export interface Wishers {
   total: number;
@@ -13,30 +9,32 @@ export interface Wishers {
 
 /** Counts each member once, however many items they have for the game. A suspended member cannot buy, so is left out. */
 export async function countWishers(db: Db, gameId: number): Promise<Wishers> {
-  const everyone = new Set<number>();
-  const byPlatform = new Map<PlatformId | null, Set<number>>();
-  for (let afterId = 0; ;) {
-    const wishes = await db
-      .selectFrom('wishes')
-      .innerJoin('users', 'users.id', 'wishes.userId')
-      .select(['wishes.id', 'userId', 'platformId', 'suspendedAt'])
-      .where('gameId', '=', gameId)
-      .where('wishes.id', '>', afterId)
-      .orderBy('wishes.id')
-      .limit(WISHES_PER_READ)
-      .execute();
-    for (const { userId, platformId, suspendedAt } of wishes) {
-      if (suspendedAt !== null) continue;
-      everyone.add(userId);
-      byPlatform.set(platformId, (byPlatform.get(platformId) ?? new Set<number>()).add(userId));
-    }
-    if (wishes.length < WISHES_PER_READ) break;
-    afterId = wishes[wishes.length - 1].id;
-    await nextTurn();
-  }
-  const onAny = byPlatform.get(null) ?? new Set();
+  // Only a suspended member has this hash, and it has an index.
+  const suspended = db.selectFrom('users').select('id').where('suspendedEmailHash', 'is not', null);
+  const wishes = db.selectFrom('wishes').where('gameId', '=', gameId).where('userId', 'not in', suspended);
+  const onAny = wishes.where('platformId', 'is', null);
+  const particular = wishes
+    .where('platformId', 'is not', null)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('wishes as other')
+            .select('other.userId')
+            .where('other.gameId', '=', gameId)
+            .where('other.platformId', 'is', null)
+            .whereRef('other.userId', '=', 'wishes.userId'),
+        ),
+      ),
+    );
+
+  const count = db.fn.countAll<number>().as('count');
+  const any = await onAny.select(count).executeTakeFirstOrThrow();
+  const byPlatform = await particular.select(['platformId', count]).groupBy('platformId').execute();
+  const others = await particular
+    .select(db.fn.count<number>('userId').distinct().as('count'))
+    .executeTakeFirstOrThrow();
   return {
-    total: everyone.size,
-    on: platformId => onAny.size + [...(byPlatform.get(platformId) ?? [])].filter(id => !onAny.has(id)).length,
+    total: any.count + others.count,
+    on: platformId => any.count + (byPlatform.find(row => row.platformId === platformId)?.count ?? 0),
   };
 }
