@@ -4,9 +4,6 @@ import { copiedInto, roomFor } from '../columns';
 import type { AdColumns, Order } from './AdColumns';
 import { firstIndexWhere } from '../bisect';
 
-/** Above this many waiting ids, one sort is cheaper than inserting each. */
-const SORT_ABOVE = 500;
-
 /** Ids of ads in one order, best last, so that a new ad is usually just appended. */
 export class AdList {
   size = 0;
@@ -35,16 +32,17 @@ export class AdList {
   /** The first `size` entries are the list. */
   inOrder(): Int32Array {
     const { ids, size } = this;
-    if (size - this.sorted > SORT_ABOVE) {
-      ids.subarray(0, size).sort((a, b) => this.compare(a, b));
-      this.sorted = size;
+    if (this.sorted === size) return ids;
+    // Merged in from the back, so that each id of a long list moves once, and none is sorted again.
+    const waiting = ids.slice(this.sorted, size).sort((a, b) => this.compare(a, b));
+    for (let index = waiting.length - 1, end = this.sorted; index >= 0; index--) {
+      const id = waiting[index];
+      const position = firstIndexWhere(end, at => this.compare(ids[at], id) > 0);
+      ids.copyWithin(position + index + 1, position, end);
+      ids[position + index] = id;
+      end = position;
     }
-    for (; this.sorted < size; this.sorted++) {
-      const id = ids[this.sorted];
-      const position = firstIndexWhere(this.sorted, index => this.compare(ids[index], id) > 0);
-      ids.copyWithin(position + 1, position, this.sorted);
-      ids[position] = id;
-    }
+    this.sorted = size;
     return ids;
   }
 
