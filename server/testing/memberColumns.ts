@@ -1,4 +1,5 @@
-import { PostgresAdapter, sql } from 'kysely';
+import { sql } from 'kysely';
+import { isPostgres } from '../infra/db/isPostgres';
 import type { Db } from '../infra/db/open';
 
 // Kysely's introspection has no foreign keys.
@@ -18,7 +19,7 @@ const POSTGRES_LINKS = sql<{ name: string }>`
  * that holds an address or its hash.
  */
 export async function memberColumns(db: Db): Promise<string[]> {
-  const links = db.getExecutor().adapter instanceof PostgresAdapter ? POSTGRES_LINKS : SQLITE_LINKS;
+  const links = isPostgres(db) ? POSTGRES_LINKS : SQLITE_LINKS;
   const linkNames = (await links.execute(db)).rows.map(row => row.name.split('.')[1]);
   const refers = (name: string) => linkNames.includes(name) || /(email|mailbox)(hash)?$/i.test(name);
   const tables = await db.introspection.getTables();

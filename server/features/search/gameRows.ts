@@ -4,6 +4,19 @@ import { toGameSummary } from '../catalogue/games';
 import { serializerFor } from './serializer';
 import { describeGame } from './typed/terms';
 
+/** What either engine needs to find and rank a game. */
+export const SEARCHED_GAME_FIELDS = [
+  'id',
+  'revision',
+  'title',
+  'otherNames',
+  'platforms',
+  'releaseYear',
+  'popularity',
+  'isProvisional',
+  'mergedInto',
+] as const;
+
 const serializeSummary = serializerFor(gameSummaryView);
 
 export function describeRow(

@@ -1,4 +1,5 @@
 import type { Context } from '../../context';
+import { isPostgres } from './isPostgres';
 import type { Db } from './open';
 import { transactionOf } from './postgres/locks';
 
@@ -19,7 +20,7 @@ export function inTransaction<Result>(context: Context, work: Work<Result>): Pro
  * reads until then may be written by another owner's.
  */
 export function inTransactionOf<Result>(context: Context, ownerId: number, work: Work<Result>): Promise<Result> {
-  if (!context.settings.databaseUrl) return inTransaction(context, work);
+  if (!isPostgres(context.db)) return inTransaction(context, work);
   return withFollowUps(context, work, run => transactionOf(context.db, ownerId, run));
 }
 

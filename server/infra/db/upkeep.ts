@@ -1,4 +1,4 @@
-import { PostgresAdapter } from 'kysely';
+import { isPostgres } from './isPostgres';
 import type { Db } from './open';
 import { postgresUpkeep } from './postgres/upkeep';
 import { sqliteUpkeep } from './sqlite/upkeep';
@@ -14,5 +14,5 @@ export interface Upkeep {
 }
 
 export function upkeepOf(db: Db): Upkeep {
-  return db.getExecutor().adapter instanceof PostgresAdapter ? postgresUpkeep(db) : sqliteUpkeep(db);
+  return isPostgres(db) ? postgresUpkeep(db) : sqliteUpkeep(db);
 }

@@ -1,5 +1,5 @@
-import * as z from 'zod';
 import { remarkInput, restrictionInput } from '../../../../src/utils/rules/moderationInput';
+import { messageView } from '../../../../src/utils/rules/views';
 import type { Context } from '../../../context';
 import { inTransaction, type Transaction } from '../../../infra/db/transaction';
 import { MODERATORS } from '../../../infra/http/access';
@@ -10,7 +10,7 @@ import type { Ruling } from '../log';
 import { hideAd, restoreAd } from './ads';
 import { reinstateMember, suspendMember } from './members';
 
-const response = { 200: z.object({ message: z.string() }) };
+const response = { 200: messageView };
 
 export function takedownRoutes(api: Api, context: Context): void {
   function decide(

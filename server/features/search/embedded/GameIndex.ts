@@ -1,7 +1,7 @@
 import type { PlatformId } from '../../../../src/utils/rules/platforms';
 import { type Row, splitList } from '../../../infra/db/schema';
 import { type FoundGames, GameRanks } from './GameRanks';
-import { describeRow, summaryJson } from '../gameRows';
+import { describeRow, SEARCHED_GAME_FIELDS, summaryJson } from '../gameRows';
 import { standingOf } from '../typed/closeness';
 import { hasAnyOf, Likeliest, wantsOf } from '../typed/fitting';
 import type { Reading } from '../typed/reading';
@@ -10,18 +10,7 @@ import type { Terms } from '../typed/terms';
 import { understand, type Understood } from '../typed/understand';
 import { WordIndex } from '../WordIndex';
 
-export const INDEXED_GAME_FIELDS = [
-  'id',
-  'revision',
-  'title',
-  'otherNames',
-  'platforms',
-  'releaseYear',
-  'coverUrl',
-  'popularity',
-  'isProvisional',
-  'mergedInto',
-] as const;
+export const INDEXED_GAME_FIELDS = [...SEARCHED_GAME_FIELDS, 'coverUrl'] as const;
 
 export interface IndexedGame {
   title: string;

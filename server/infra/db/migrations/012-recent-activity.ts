@@ -1,4 +1,5 @@
-import { type Kysely, PostgresAdapter, sql } from 'kysely';
+import { type Kysely, sql } from 'kysely';
+import { isPostgres } from '../isPostgres';
 import { required } from './columns';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
@@ -10,6 +11,5 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .execute();
   await db.schema.createIndex('activityByEnd').on('recentActivity').column('endsAt').execute();
   // Its writes then wait for no disk. A crash of the database empties it, which only starts the counts again.
-  if (db.getExecutor().adapter instanceof PostgresAdapter)
-    await sql`alter table "recentActivity" set unlogged`.execute(db);
+  if (isPostgres(db)) await sql`alter table "recentActivity" set unlogged`.execute(db);
 }

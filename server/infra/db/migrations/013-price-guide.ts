@@ -1,7 +1,8 @@
 // The part of migration 013 that the price guide reads.
 import { type Kysely, sql } from 'kysely';
+import { isPostgres } from '../isPostgres';
 import { required } from './columns';
-import { createTrigger, isPostgres } from './triggers';
+import { createTrigger } from './triggers';
 
 const KEY = '"gameId", "platformId", price';
 const OLD_PRICE = '"gameId" = old."gameId" and "platformId" = old."platformId" and price = old.price';

@@ -1,5 +1,6 @@
 // Released migrations use these, so add to them and change none.
-import { type Kysely, PostgresAdapter, sql } from 'kysely';
+import { type Kysely, sql } from 'kysely';
+import { isPostgres } from '../isPostgres';
 
 interface Trigger {
   name: string;
@@ -8,10 +9,6 @@ interface Trigger {
   /** A condition on `old` or `new`. */
   when: string;
   statements: string[];
-}
-
-export function isPostgres(db: Kysely<unknown>): boolean {
-  return db.getExecutor().adapter instanceof PostgresAdapter;
 }
 
 /** The two databases take the same statements, but PostgreSQL wants them in a function. */

@@ -1,28 +1,17 @@
 import type { PlatformId } from '../../../../../src/utils/rules/platforms';
 import { type Row, splitList } from '../../../../infra/db/schema';
 import type { IndexSpec, SearchAnswer } from '../../../../infra/opensearch/FollowedIndex';
-import { describeRow } from '../../gameRows';
+import { describeRow, SEARCHED_GAME_FIELDS } from '../../gameRows';
 import { standingOf } from '../../typed/closeness';
 import type { Shape, Terms } from '../../typed/terms';
 
-const COLUMNS = [
-  'id',
-  'revision',
-  'title',
-  'otherNames',
-  'platforms',
-  'releaseYear',
-  'popularity',
-  'isProvisional',
-  'mergedInto',
-] as const;
-type GameRow = Pick<Row<'games'>, (typeof COLUMNS)[number]>;
+type GameRow = Pick<Row<'games'>, (typeof SEARCHED_GAME_FIELDS)[number]>;
 
 /** Raise the format when `describeGame` or `standingOf` changes too. */
 export const GAMES_INDEX: IndexSpec<GameRow> = {
   table: 'games',
   format: 1,
-  columns: COLUMNS,
+  columns: SEARCHED_GAME_FIELDS,
   rowsPerStep: 200,
   toDocument,
   properties: {
