@@ -71,7 +71,13 @@ test('a sign-in sheet keeps the address and the code while the terms are read', 
 test('a form that was open while the terms changed says so, and the same code then works', async ({ market, open }) => {
   const page = await open('/imprint');
   const meta = await market.visitor.get('/meta');
-  await page.route('**/meta', route => route.fulfill({ json: { ...meta, termsVersion: 'earlier' } }), { times: 1 });
+  // The old terms hold until the code is sent, however often the app asks before that.
+  let termsVersion = 'earlier';
+  await page.route('**/meta', route => route.fulfill({ json: { ...meta, termsVersion } }));
+  await page.route('**/auth/verify', route => {
+    termsVersion = meta.termsVersion;
+    return route.continue();
+  });
   await page.goto('/account');
   await signIn(page, market, 'ana@example.com');
   await expect(page.getByText('The terms have just changed')).toBeVisible();
