@@ -36,6 +36,10 @@ export function ageKey(time: number): number {
   return FAR_FUTURE - time;
 }
 
+export function distanceKey(haversine: number): number {
+  return Math.floor(haversine * DISTANCE_SCALE);
+}
+
 /** Every ad is for sale, at a fixed price or for offers. */
 export function methodsOf(ad: IndexedAd): Method[] {
   const offered = { sale: true, exchange: ad.exchangeMode !== 'off', cod: ad.codEnabled, in_person: ad.inPerson };

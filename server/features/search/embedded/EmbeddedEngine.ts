@@ -32,7 +32,7 @@ export class EmbeddedEngine implements SearchEngine {
     this.keptCards = {
       version: () => mirror.version,
       cards: mirror.cards,
-      pointOf: id => mirror.ads.grid.points[mirror.ads.columns.spot[id]],
+      pointOf: id => mirror.ads.grid.spots.at(mirror.ads.columns.spot[id]),
     };
   }
 

@@ -1,9 +1,8 @@
 import { PLATFORM_IDS } from '../../../../src/utils/rules/platforms';
 import type { AdIndex } from './AdIndex';
-import type { AdList } from './AdList';
 import type { GameIndex } from './GameIndex';
 import type { FoundGames } from './GameRanks';
-import { type Source, sourceOf } from './plan';
+import { type Source, sourceOf, unionOf } from './Source';
 import { CLOSENESS, closenessForAds } from '../typed/closeness';
 import { neededOn } from '../typed/fitting';
 import type { Understood } from '../typed/understand';
@@ -31,7 +30,7 @@ let closeness = new Uint8Array(0);
 /** A provisional game counts while it has ads, so that an abandoned one never stands in the way of a correction. */
 export function understandForAds(ads: AdIndex, games: GameIndex, text: string): Understood<FoundGames> {
   return games.search(text, {
-    seesProvisional: id => Boolean(ads.byGame.get(id)?.size),
+    seesProvisional: id => ads.countOf(id) > 0,
     editionMasks: reading => {
       const { ids, masks } = ads.editions.words.match(reading.meanings);
       return [...new Set(ids.map(id => masks[id]))];
@@ -45,16 +44,16 @@ export function textCriteria(ads: AdIndex, games: GameIndex, found: FoundGames):
   const editions = ads.editions.words.match(reading.meanings);
   if (closeness.length < matches.masks.length) closeness = new Uint8Array(matches.masks.length);
 
-  const lists = Object.values(CLOSENESS).map((): AdList[] => []);
+  const gameIds = Object.values(CLOSENESS).map((): number[] => []);
   for (const id of found.ids) {
-    const list = ads.byGame.get(id);
-    if (!list?.size || (matches.masks[id] & aboutTitle) !== aboutTitle) continue;
+    if (ads.countOf(id) === 0 || (matches.masks[id] & aboutTitle) !== aboutTitle) continue;
     closeness[id] = closenessForAds(games.ranks.closeness(found, id));
-    lists[closeness[id]].push(list);
+    gameIds[closeness[id]].push(id);
   }
-  const include = (list: AdList | undefined): unknown => list && lists[LEAST_CLOSE].push(list);
-  for (const id of editions.ids) include(ads.editions.adsOf(id));
-  if (aboutTitle === 0) for (const platform of platforms) include(ads.byPlatform(platform));
+  const sources = gameIds.map(ids => ads.ofGames(ids));
+  const byEdition = editions.ids.map(id => ads.editions.adsOf(id)).filter(list => list !== undefined);
+  const byPlatform = aboutTitle === 0 ? platforms.map(platform => ads.byPlatform(platform)) : [];
+  sources[LEAST_CLOSE] = unionOf([sources[LEAST_CLOSE], sourceOf(byEdition), sourceOf(byPlatform)]);
 
   return {
     titleMasks: matches.masks,
@@ -62,6 +61,6 @@ export function textCriteria(ads: AdIndex, games: GameIndex, found: FoundGames):
     needed: PLATFORM_IDS.map(platform => neededOn(platform, reading)),
     closeness,
     isAboutTitle: aboutTitle !== 0,
-    sources: lists.map(sourceOf),
+    sources,
   };
 }

@@ -6,15 +6,15 @@ import { areasToTry, FAR_FUTURE, keyRanges, SORT_KEYS } from '../adKeys';
 import { type AdIndex, methodBits } from './AdIndex';
 import type { AdSearch } from '../AdSearch';
 import type { TextCriteria } from './adText';
-import { cheapestSource, type Source, sourceOf } from './plan';
+import { cheapestSource } from './plan';
 import { type Criteria, scan } from './scan';
+import { type Source, sourceOf, unionOf } from './Source';
 
 /** The ids and sort keys of one page of ads, and of one more if there is one. */
 export function findAds(ads: AdIndex, query: AdSearch, text: TextCriteria | null, now: number): Cursor[] {
   const criteria = criteriaOf(query, text, now);
   if (!text) return findAmong(ads, query, criteria, []);
-  if (query.sort || !text.isAboutTitle)
-    return findAmong(ads, query, criteria, [sourceOf(text.sources.flatMap(source => source.lists))]);
+  if (query.sort || !text.isAboutTitle) return findAmong(ads, query, criteria, [unionOf(text.sources)]);
 
   // Each closeness is searched in turn, and has a range of keys to itself.
   const found: Cursor[] = [];
@@ -31,15 +31,16 @@ export function findAds(ads: AdIndex, query: AdSearch, text: TextCriteria | null
 
 function findAmong(ads: AdIndex, query: AdSearch, criteria: Criteria, byText: Source[]): Cursor[] {
   const filtered = [...byText];
-  if (query.gameId) filtered.push(sourceOf([ads.byGame.get(query.gameId) ?? []].flat()));
+  if (query.gameId) filtered.push(ads.ofGames([query.gameId]));
   if (query.platforms?.length)
     filtered.push(sourceOf([...new Set(query.platforms)].map(platform => ads.byPlatform(platform))));
 
   const within = (area: Criteria['area']): Shortlist => {
     const inArea = { ...criteria, area };
-    const sources = area ? [...filtered, sourceOf(ads.grid.listsNear(area.centre, area.limit))] : filtered;
     const best = new Shortlist(query.cursor);
-    for (const list of cheapestSource(ads, inArea, sources).lists) scan(ads, list, inArea, best);
+    const near = area && (criteria.sortBy === 'distance' ? ads.grid.spotBySpot(area, best) : ads.grid.cellByCell(area));
+    const source = cheapestSource(ads, inArea, near ? [...filtered, near] : filtered);
+    for (const list of source.lists()) scan(ads, list, inArea, best);
     return best;
   };
 

@@ -1,20 +1,10 @@
 import { PAGE_PROBE } from '../../../infra/db/paging';
 import type { AdIndex } from './AdIndex';
-import type { AdList } from './AdList';
 import type { Criteria } from './scan';
+import { type Source, sourceOf } from './Source';
 
 /** Opening a list costs about as much as checking this many ads. */
 const LIST_COST = 8;
-
-/** Lists that together hold every ad that passes one of the filters. */
-export interface Source {
-  lists: AdList[];
-  size: number;
-}
-
-export function sourceOf(lists: AdList[]): Source {
-  return { lists, size: lists.reduce((sum, list) => sum + list.size, 0) };
-}
 
 /**
  * Picks the source that should need the fewest checks. Any source gives the same results,
@@ -25,18 +15,18 @@ export function cheapestSource(index: AdIndex, criteria: Criteria, filtered: Sou
   const share = {
     age: index.byAge.countBetween(0, criteria.highestAge) / total,
     price: index.byPrice.countBetween(criteria.lowestPrice, criteria.highestPrice) / total,
+    distance: 1,
   };
   const expectedMatches = filtered.reduce(
     (matches, { size }) => (matches * size) / total,
     total * share.age * share.price,
   );
 
-  const costOf = ({ lists, size }: Source): number => {
+  const costOf = ({ order, size, listCount }: Source): number => {
     if (size === 0) return 0;
-    const { order } = lists[0];
     // A list that runs in the order of the results is left as soon as the page is full.
     const part = order === criteria.sortBy ? Math.min(1, PAGE_PROBE / expectedMatches) : 1;
-    return lists.length * LIST_COST + size * share[order] * part;
+    return listCount * LIST_COST + size * share[order] * part;
   };
   return [...filtered, sourceOf([index.byAge]), sourceOf([index.byPrice])].reduce((best, source) =>
     costOf(source) < costOf(best) ? source : best,

@@ -1,6 +1,6 @@
 import { haversine } from '../../../../src/utils/rules/distance';
 import { comesBefore, type Shortlist, START } from '../../../infra/db/Shortlist';
-import { type Area, DISTANCE_SCALE, type KeyRanges } from '../adKeys';
+import { type Area, distanceKey, type KeyRanges } from '../adKeys';
 import type { Order } from './AdColumns';
 import { type AdIndex, PLATFORM_SHIFT } from './AdIndex';
 import type { AdList } from './AdList';
@@ -26,7 +26,7 @@ export function scan(index: AdIndex, list: AdList, criteria: Criteria, best: Sho
   const { sortBy, gameId, platforms, methodBits, lowestPrice, highestPrice, highestAge, text, closeness, area } =
     criteria;
   const { notSellers } = criteria;
-  const { points } = index.grid;
+  const { spots } = index.grid;
   const ids = list.inOrder();
   const runsInResultOrder = list.order === sortBy;
   const keys = index.columns[list.order];
@@ -42,9 +42,9 @@ export function scan(index: AdIndex, list: AdList, criteria: Criteria, best: Sho
     if (runsInResultOrder && !comesBefore(keys[id], id, best.bar)) return;
 
     // Each column read is a likely cache miss, so the check that refuses most ads comes first.
-    const distance = area ? haversine(area.centre, points[spot[id]]) : 0;
+    const distance = area ? haversine(area.centre, spots.at(spot[id])) : 0;
     if (area && distance >= area.limit) continue;
-    const key = sortBy === 'distance' ? Math.floor(distance * DISTANCE_SCALE) : sortBy === 'age' ? age[id] : price[id];
+    const key = sortBy === 'distance' ? distanceKey(distance) : sortBy === 'age' ? age[id] : price[id];
     if (!comesBefore(key, id, best.bar)) continue;
 
     const platform = traits[id] >> PLATFORM_SHIFT;
