@@ -17,6 +17,8 @@ export interface WordMatches {
   covered: Int32Array;
 }
 
+/** So few letters start hundreds of words, whose postings are therefore kept as one. */
+const SHORT_START = 2;
 const NO_TERMS: Terms = new Map();
 
 function emptyMatches(length: number): WordMatches {
@@ -26,6 +28,7 @@ function emptyMatches(length: number): WordMatches {
 /** Finds ids by the terms of their names. */
 export class WordIndex implements Vocabulary {
   private readonly postings = new Map<string, Postings>();
+  private readonly ofShortStarts = new Map<string, Postings>();
   private readonly words: WordList;
   private matches = emptyMatches(1024);
   private scratch = new Int32Array(1024);
@@ -83,8 +86,17 @@ export class WordIndex implements Vocabulary {
   }
 
   private postingsOf(term: string, isBegun: boolean): Postings[] {
-    const terms = isBegun ? this.words.startingWith(term) : [term];
-    return terms.map(found => this.postings.get(found) ?? []);
+    const of = (word: string): Postings => this.postings.get(word) ?? [];
+    if (!isBegun) return [of(term)];
+    if (term.length > SHORT_START || !this.hasStart(term)) return this.words.startingWith(term).map(of);
+    const joined = this.ofShortStarts.get(term) ?? this.words.startingWith(term).flatMap(of);
+    this.ofShortStarts.set(term, joined);
+    return [joined];
+  }
+
+  private forgetStartsOf(term: string): void {
+    if (this.ofShortStarts.size === 0) return;
+    for (let length = 1; length <= SHORT_START; length++) this.ofShortStarts.delete(term.slice(0, length));
   }
 
   /** The names in which one of the next terms stands right behind the first. */
@@ -103,12 +115,14 @@ export class WordIndex implements Vocabulary {
   }
 
   private add(id: number, term: string, bits: number): void {
+    this.forgetStartsOf(term);
     if (this.postings.get(term)?.push(id, bits)) return;
     this.postings.set(term, [id, bits]);
     if (isWordTerm(term)) this.words.add(term);
   }
 
   private remove(id: number, term: string): void {
+    this.forgetStartsOf(term);
     const postings = this.postings.get(term) ?? [];
     let position = postings.indexOf(id);
     while (position % 2 === 1) position = postings.indexOf(id, position + 1);
