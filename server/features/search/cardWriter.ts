@@ -1,19 +1,34 @@
-import { kmBetween, type Point, type Position, toPoint } from '../../../src/utils/rules/distance';
+import { FARTHEST_KM, kmBetween, type Point, type Position, toPoint } from '../../../src/utils/rules/distance';
 import { PAGE_SIZE } from '../../../src/utils/rules/paging';
 import { cardView } from '../../../src/utils/rules/views';
 import type { Db } from '../../infra/db/open';
 import { prepare } from '../../infra/db/prepare';
-import { selectCards, toCard } from '../ads/cards';
+import { type CardRow, selectCards, toCard } from '../ads/cards';
 import type { KeptCards } from './engine';
 import { serializerFor } from './serializer';
 
 const serializeCard = serializerFor(cardView.omit({ distanceKm: true }));
 const NO_IDS = Array<number>(PAGE_SIZE).fill(0);
 
-export type CardWriter = (ids: number[], viewer: Position | null) => Promise<string[]>;
+/** The JSON of a list of cards, in pieces and without its brackets. As bytes, kept cards are only copied to be sent. */
+export type CardWriter = (ids: number[], viewer: Position | null) => Promise<Uint8Array[]>;
+
+/** The distance differs for each viewer, so a card is kept up to that value, with the comma that goes before it. */
+function openCard(row: CardRow): Uint8Array {
+  return Buffer.from(`,${serializeCard(toCard(row)).slice(0, -1)},"distanceKm":`);
+}
+
+const NO_DISTANCE = Buffer.from('null}');
+const endings = Array<Uint8Array | undefined>(FARTHEST_KM + 1);
+
+function endingFor(from: Point | null, at: Point): Uint8Array {
+  if (!from) return NO_DISTANCE;
+  const km = kmBetween(from, at);
+  return (endings[km] ??= new TextEncoder().encode(`${km}}`));
+}
 
 /**
- * Returns a function that gives the cards of up to a page of ads as JSON, with their distances from the viewer.
+ * Returns a function that writes the cards of up to a page of ads, with their distances from the viewer.
  * An index may be behind, so an ad that is no longer active gets no card.
  */
 export function cardWriter(db: Db, kept?: KeptCards): CardWriter {
@@ -21,23 +36,24 @@ export function cardWriter(db: Db, kept?: KeptCards): CardWriter {
 
   return async (ids, viewer) => {
     const from = viewer && toPoint(viewer);
-    // A card is kept without its closing brace, since the distance differs for each viewer.
-    const closed = (json: string, at: Point): string => `${json},"distanceKm":${from && kmBetween(from, at)}}`;
     const cards = ids.map(id => {
-      const json = kept?.cards.get(id);
-      return kept && json && closed(json, kept.pointOf(id));
+      const start = kept?.cards.get(id);
+      return kept && start && { start, ending: endingFor(from, kept.pointOf(id)) };
     });
     const missing = ids.filter((_id, position) => cards[position] === undefined);
     if (missing.length > 0) {
       const version = kept?.version();
       for (const row of await readCards(Object.assign([...NO_IDS], missing))) {
         if (row.status !== 'active') continue;
-        const json = serializeCard(toCard(row)).slice(0, -1);
-        cards[ids.indexOf(row.id)] = closed(json, toPoint(row));
+        const start = openCard(row);
+        cards[ids.indexOf(row.id)] = { start, ending: endingFor(from, toPoint(row)) };
         // Otherwise the row may be older than a change that the engine has already taken in.
-        if (kept && kept.version() === version) kept.cards.set(row.id, json);
+        if (kept && kept.version() === version) kept.cards.set(row.id, start);
       }
     }
-    return cards.filter(card => card !== undefined);
+    const pieces: Uint8Array[] = [];
+    for (const card of cards)
+      if (card) pieces.push(pieces.length > 0 ? card.start : card.start.subarray(1), card.ending);
+    return pieces;
   };
 }

@@ -37,7 +37,7 @@ export type GamesAsJson = Omit<GamePage, 'items'> & { items: string[] };
 export interface KeptCards {
   /** Changes whenever the engine takes anything in. */
   version: () => number;
-  cards: { get: (id: number) => string | undefined; set: (id: number, json: string) => void };
+  cards: { get: (id: number) => Uint8Array | undefined; set: (id: number, json: Uint8Array) => void };
   pointOf: (id: number) => Point;
 }
 

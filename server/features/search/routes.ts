@@ -11,6 +11,7 @@ import type { SearchEngine } from './engine';
 import { searchAds } from './searchAds';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
+const PAGE_START = Buffer.from('{"items":[');
 
 /** Items are serialised by their schemas one at a time and kept, so these routes only put pages together. */
 export async function searchRoutes(api: Api, { db, now }: Context, engine: SearchEngine): Promise<void> {
@@ -27,7 +28,8 @@ export async function searchRoutes(api: Api, { db, now }: Context, engine: Searc
       const notSellers = memberId ? await blockedBy(memberId) : [];
       await engine.freshen('ads');
       // Assigned, since spreading objects is slow enough to show on this path.
-      sendJsonPage(reply, await searchAds(engine, writeCards, Object.assign(query, { notSellers }), now()));
+      const { items, rest } = await searchAds(engine, writeCards, Object.assign(query, { notSellers }), now());
+      sendJsonPage(reply, items, rest);
     },
   );
 
@@ -37,13 +39,14 @@ export async function searchRoutes(api: Api, { db, now }: Context, engine: Searc
     async ({ query, memberId }, reply) => {
       const ownIds = memberId ? await gamesListedBy(db, memberId) : [];
       await engine.freshen('games');
-      sendJsonPage(reply, await engine.findGames(query, ownIds));
+      const { items, ...rest } = await engine.findGames(query, ownIds);
+      sendJsonPage(reply, [Buffer.from(items.join())], rest);
     },
   );
 }
 
-function sendJsonPage(reply: FastifyReply, page: { items?: string[] }): void {
-  const items = page.items?.join();
-  page.items = undefined;
-  void reply.type(JSON_TYPE).send(`{"items":[${items}],${JSON.stringify(page).slice(1)}`);
+function sendJsonPage(reply: FastifyReply, items: Uint8Array[], rest: { nextCursor: string | null }): void {
+  void reply
+    .type(JSON_TYPE)
+    .send(Buffer.concat([PAGE_START, ...items, Buffer.from(`],${JSON.stringify(rest).slice(1)}`)]));
 }

@@ -8,7 +8,10 @@ import { explainMiss } from './explainMiss';
 /** How many pages are tried while an index that is behind gives only ads that have ended. */
 const MOST_PAGES = 4;
 
-type AdsAsJson = Omit<AdPage, 'items'> & { items: string[] };
+interface AdsAsJson {
+  items: Uint8Array[];
+  rest: Omit<AdPage, 'items'>;
+}
 
 export async function searchAds(
   engine: SearchEngine,
@@ -31,7 +34,8 @@ export async function searchAds(
       ads.map(({ id }) => id),
       query.position,
     );
-    if (items.length > 0 || !nextCursor || pages === MOST_PAGES) return { items, nextCursor, corrected, miss };
+    if (items.length > 0 || !nextCursor || pages === MOST_PAGES)
+      return { items, rest: { nextCursor, corrected, miss } };
     found = await search.run({ ...query, cursor: ads.at(-1) });
   }
 }
