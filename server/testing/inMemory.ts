@@ -25,6 +25,9 @@ import { POSTCODES, scratchFolder } from './fixtures';
 import { engineFedOnDemand } from './searchIndexes';
 import { type Room, takeRoom } from './services';
 
+/** A fixed local morning, since caps and digests go by the day and no result may depend on when a test is run. */
+const START = new Date(2027, 0, 4, 9).getTime();
+
 export interface InMemoryMarketplace extends Marketplace {
   context: Context;
   routes: RouteOptions[];
@@ -79,7 +82,7 @@ export async function startInMemory({
   if (!template) await addStarterData(db);
 
   const sent: Mail[] = [];
-  let now = Date.now();
+  let now = START;
   const logs: string[] = [];
   const routes: RouteOptions[] = [];
   const context: Context = {
