@@ -192,11 +192,10 @@ test('the picker takes a request for a missing game, and says when search is dow
   await expect(page.getByText('We have your request')).toBeVisible();
   expect(await mustRun(dataDir, 'requests')).toContain('1\tMoon Farmer 9');
 
-  await page.route('**/games/search*', route => route.fulfill({ status: 503, json: { message: 'Busy' } }), {
-    times: 1,
-  });
+  await page.route('**/games/search*', route => route.fulfill({ status: 503, json: { message: 'Busy' } }));
   await field(page, 'Search the catalogue').fill('halo');
   await expect(text(page, 'Search unavailable, try again')).toBeVisible();
+  await page.unrouteAll();
   await tap(page, 'Try again');
   await expect(button(page, /Halo 3/)).toBeVisible();
 });
