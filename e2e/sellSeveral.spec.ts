@@ -17,6 +17,7 @@ import {
   tick,
 } from './support/actions';
 import { LOOKS } from './support/looks';
+import { addShelfRows } from './support/storage';
 import { expect, test } from './support/test';
 
 const [KART, ODYSSEY, BLOODBORNE] = ['Mario Kart 8 Deluxe', 'Super Mario Odyssey', 'Bloodborne'];
@@ -210,19 +211,8 @@ test('a refused row stays with its reason, and a merged game is published as wha
 test('a full shelf asks for few guides, takes no more games, and scrolls to a far error', async ({ market, open }) => {
   const page = await open('/sell-several', await signUp(market, 'Ana'));
   await fillShelf(page, [KART, ODYSSEY]);
-  // The first row again and again, under other ids and games, and one near the end without a price.
-  await page.addInitScript(limit => {
-    const [key] = Object.keys(localStorage).filter(name => name.startsWith('draft:'));
-    for (let position = 3; position <= limit; position++) {
-      const stored = JSON.parse(localStorage[key]);
-      const { value } = stored;
-      value.id += position;
-      value.shelf.position = position;
-      value.form.game.id = String(1 + (position % 100));
-      if (position === limit - 20) value.form.price = '';
-      localStorage[key + position] = JSON.stringify(stored);
-    }
-  }, LIMITS.gamesOnShelf);
+  const rows = Array.from({ length: LIMITS.gamesOnShelf - 2 }, (_, index) => ({ gameId: String(1 + (index % 100)) }));
+  await addShelfRows(page, rows.with(-20, { gameId: '1', price: '' }));
   const guides = new Set();
   page.on('request', request => request.url().includes('/market') && guides.add(request.url()));
   await page.reload();
