@@ -19,6 +19,8 @@ export interface WordMatches {
 
 /** So few letters start hundreds of words, whose postings are therefore kept as one. */
 const SHORT_START = 2;
+/** Most terms have fewer. Theirs are copied to grow, since a push would leave each with room for as many more. */
+const FEW_POSTINGS = 16;
 const NO_TERMS: Terms = new Map();
 
 function emptyMatches(length: number): WordMatches {
@@ -116,9 +118,10 @@ export class WordIndex implements Vocabulary {
 
   private add(id: number, term: string, bits: number): void {
     this.forgetStartsOf(term);
-    if (this.postings.get(term)?.push(id, bits)) return;
-    this.postings.set(term, [id, bits]);
-    if (isWordTerm(term)) this.words.add(term);
+    const postings = this.postings.get(term) ?? [];
+    if (postings.length === 0 && isWordTerm(term)) this.words.add(term);
+    if (postings.length < FEW_POSTINGS) this.postings.set(term, postings.concat(id, bits));
+    else postings.push(id, bits);
   }
 
   private remove(id: number, term: string): void {
