@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { PlatformId } from '../../../src/utils/rules/platforms';
 import type { Db } from '../../infra/db/open';
 
@@ -7,34 +8,39 @@ export interface Wishers {
   on: (platformId: PlatformId) => number;
 }
 
-/** Counts each member once, however many items they have for the game. A suspended member cannot buy, so is left out. */
+/**
+ * Counts each member once, however many items they have for the game. A suspended member cannot buy, so is left out.
+ * It starts from the stored counts of items, and reads only the items of those two kinds of member.
+ */
 export async function countWishers(db: Db, gameId: number): Promise<Wishers> {
   // Only a suspended member has this hash, and it has an index.
   const suspended = db.selectFrom('users').select('id').where('suspendedEmailHash', 'is not', null);
-  const wishes = db.selectFrom('wishes').where('gameId', '=', gameId).where('userId', 'not in', suspended);
-  const onAny = wishes.where('platformId', 'is', null);
-  const particular = wishes
-    .where('platformId', 'is not', null)
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('wishes as other')
-            .select('other.userId')
-            .where('other.gameId', '=', gameId)
-            .where('other.platformId', 'is', null)
-            .whereRef('other.userId', '=', 'wishes.userId'),
-        ),
-      ),
-    );
+  const repeaters = db
+    .selectFrom('wishes')
+    .select('userId as id')
+    .where('gameId', '=', gameId)
+    .where('isRepeat', '=', sql.lit(1));
+  const exceptions = db
+    .selectFrom(suspended.union(repeaters).as('members'))
+    // Crossed, so that SQLite starts from these members and not from all the game's items.
+    .crossJoin('wishes')
+    .innerJoin('users', 'users.id', 'members.id')
+    .whereRef('userId', '=', 'members.id')
+    .where('gameId', '=', gameId)
+    .select(row => [
+      row.fn.coalesce('platformId', row.val('' as const)).as('platformId'),
+      row.lit<number>(-1).as('wishes'),
+      row.case().when('suspendedAt', 'is', null).then(row.ref('userId')).end().as('countsOnce'),
+    ]);
+  // One statement, so that both parts see the same moment.
+  const rows = await db
+    .selectFrom('wishCounts')
+    .select(row => ['platformId', 'wishes', row.lit<number | null>(null).as('countsOnce')])
+    .where('gameId', '=', gameId)
+    .unionAll(exceptions)
+    .execute();
 
-  const count = db.fn.countAll<number>().as('count');
-  const any = await onAny.select(count).executeTakeFirstOrThrow();
-  const byPlatform = await particular.select(['platformId', count]).groupBy('platformId').execute();
-  const others = await particular
-    .select(db.fn.count<number>('userId').distinct().as('count'))
-    .executeTakeFirstOrThrow();
-  return {
-    total: any.count + others.count,
-    on: platformId => any.count + (byPlatform.find(row => row.platformId === platformId)?.count ?? 0),
-  };
+  const count = (some: typeof rows): number =>
+    some.reduce((sum, row) => sum + row.wishes, new Set(some.flatMap(row => row.countsOnce ?? [])).size);
+  return { total: count(rows), on: platformId => count(rows.filter(row => [platformId, ''].includes(row.platformId))) };
 }

@@ -11,7 +11,7 @@ import { mailboxHash } from '../reports/mailbox';
 
 const market = marketForEachTest();
 
-const NOT_ABOUT_MEMBERS = ['facts', 'places', 'games', 'gameNames', 'askingPrices', 'heldPhotos', 'jobs'];
+const NOT_ABOUT_MEMBERS = ['facts', 'places', 'games', 'gameNames', 'askingPrices', 'wishCounts', 'heldPhotos', 'jobs'];
 /** Keyed hashes that last two hours at most, as the privacy text says. */
 const SHORT_LIVED = ['recentActivity'];
 
@@ -70,6 +70,7 @@ const WITHHELD_COLUMNS = {
     'ads.hiddenFingerprint',
     'photos.contentHash',
     'cases.keptUntil',
+    'wishes.isRepeat',
   ],
   bookkeeping: ['ads.revision', 'ads.idempotencyKey', 'messages.idempotencyKey', 'reports.isAnswered'],
   setOnlyAfterDeletion: ['users.suspensionKeptUntil'],

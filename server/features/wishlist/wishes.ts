@@ -8,7 +8,7 @@ import { ROWS_PER_STEP } from '../../infra/jobs/steps';
 import { chosenGame } from '../catalogue/games';
 import { readProfile } from '../members/profile';
 
-export type WishRow = Row<'wishes'>;
+export type WishRow = Omit<Row<'wishes'>, 'isRepeat'>;
 
 /** Newest first. */
 export function wishesOf({ db }: Context, userId: number): Promise<WishRow[]> {

@@ -255,7 +255,11 @@ export interface Tables {
     maxKm: number | null;
     alertsOn: Flag;
     createdAt: number;
+    /** Set by a trigger and never cleared. Of a member's items for one game, all but one at most have it. */
+    isRepeat: Generated<Flag>;
   };
+  /** Kept by triggers on `wishes`. Items for any platform are under the empty text. */
+  wishCounts: { gameId: number; platformId: PlatformId | ''; wishes: number };
   alerts: {
     id: Generated<number>;
     userId: number;

@@ -43,7 +43,6 @@ export async function addPriceGuide(db: Kysely<unknown>): Promise<void> {
   await createTrigger(db, { name: 'countOutChangedAd', after: UPDATE, ...COUNT_OUT });
   await createTrigger(db, { name: 'countOutRemovedAd', after: 'delete on ads', ...COUNT_OUT });
 
-  await db.schema.createIndex('wishesByPlatform').on('wishes').columns(['gameId', 'platformId', 'userId']).execute();
   await db.schema
     .createIndex('salesByGame')
     .on('offers')

@@ -18,6 +18,7 @@ export async function addSwapMatches(db: Kysely<unknown>): Promise<void> {
       'is not',
       null,
     ),
+    db.schema.createIndex('wishersByGame').on('wishes').columns(['gameId', 'userId']),
   ];
   for (const step of steps) await step.execute();
 }

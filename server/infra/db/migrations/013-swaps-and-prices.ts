@@ -1,6 +1,7 @@
 import { type Kysely, sql } from 'kysely';
 import { addPriceGuide } from './013-price-guide';
 import { addSwapMatches } from './013-swap-matches';
+import { addWishCounts } from './013-wish-counts';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   const byOfferedAd = (name: string, columns: string[]) =>
@@ -26,4 +27,5 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   for (const step of steps) await step.execute();
   await addSwapMatches(db);
   await addPriceGuide(db);
+  await addWishCounts(db);
 }
