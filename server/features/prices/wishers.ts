@@ -20,8 +20,10 @@ export async function countWishers(db: Db, gameId: number): Promise<Wishers> {
     .select('userId as id')
     .where('gameId', '=', gameId)
     .where('isRepeat', '=', sql.lit(1));
+  // For a plain union, SQLite would read all members in the order of their ids.
+  const members = db.selectFrom(suspended.unionAll(repeaters).as('both')).select('id').distinct();
   const exceptions = db
-    .selectFrom(suspended.union(repeaters).as('members'))
+    .selectFrom(members.as('members'))
     // Crossed, so that SQLite starts from these members and not from all the game's items.
     .crossJoin('wishes')
     .innerJoin('users', 'users.id', 'members.id')
