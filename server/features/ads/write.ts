@@ -19,16 +19,22 @@ export interface WrittenAd {
   words: string[];
 }
 
-export async function insertAd(
-  context: Transaction,
-  sellerId: number,
-  input: AdInput,
-  idempotencyKey?: string,
-): Promise<WrittenAd> {
-  const { db, now } = context;
+type CheckedAd = Awaited<ReturnType<typeof checkNewAd>>;
+
+/** Only reads, so publishes on PostgreSQL do this side by side. */
+export async function checkNewAd(context: Transaction, sellerId: number, input: AdInput) {
   const { terms, words } = await checkedTerms(context, input, await requireProfile(context, sellerId));
   await refuseRepeat(context, { ...terms, sellerId });
   await checkRoom(context, sellerId, terms.gameId);
+  return { sellerId, terms, words, photos: input.photos };
+}
+
+export async function insertAd(
+  context: Transaction,
+  { sellerId, terms, words, photos }: CheckedAd,
+  idempotencyKey?: string,
+): Promise<WrittenAd> {
+  const { db, now } = context;
   const createdAt = now();
   const { id } = await db
     .insertInto('ads')
@@ -44,7 +50,7 @@ export async function insertAd(
     })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await attachPhotos(context, { id, sellerId }, input.photos);
+  await attachPhotos(context, { id, sellerId }, photos);
   return { id, words };
 }
 

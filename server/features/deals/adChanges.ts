@@ -15,9 +15,9 @@ import { conflict, Refusal } from '../../infra/errors';
 import { findDeal } from '../ads/deal';
 import { moveAd } from '../ads/lifecycle';
 import { findOwnAd, findPublished, hasRoomFor, TOO_MANY_COPIES } from '../ads/store';
-import { insertAd, rewriteAd } from '../ads/write';
+import { checkNewAd, insertAd, rewriteAd } from '../ads/write';
 import { screenAd } from '../reports/screenAd';
-import { alertWishers } from '../wishlist/matchAd';
+import { alertWishers, prepareAlerts } from '../wishlist/matchAd';
 import { declinePendingOffers } from './declineOffers';
 import { completeDeal, endOffersAs } from './moveOffers';
 import { isStillSameItem } from './sameItem';
@@ -49,9 +49,11 @@ export function publishAd(
   return inTransactionOf(outer, sellerId, async context => {
     const earlier = idempotencyKey && (await findPublished(context, sellerId, idempotencyKey));
     if (earlier) return { id: earlier, created: false };
-    const ad = await insertAd(context, sellerId, input, idempotencyKey);
+    const checked = await checkNewAd(context, sellerId, input);
+    const alertAbout = await prepareAlerts(context, checked.terms.gameId);
+    const ad = await insertAd(context, checked, idempotencyKey);
     await screenAd(context, ad);
-    await alertWishers(context, ad.id);
+    await alertAbout(ad.id);
     return { id: ad.id, created: true };
   });
 }

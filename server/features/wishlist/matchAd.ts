@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { Expression } from 'kysely';
 import { matchesWish, type WishedAd } from '../../../src/utils/rules/wishMatch';
 import { insertAll } from '../../infra/db/bulk';
 import type { Row } from '../../infra/db/schema';
@@ -30,18 +31,30 @@ export async function alertWishers(
   before?: WishedAd & Pick<Row<'ads'>, 'status'>,
 ): Promise<void> {
   const ad = await selectActiveAd(context, adId)
-    .select(row =>
-      row
-        .selectFrom('wishes')
-        .select(wish => wish.fn.max<number | null>('wishes.id').as('id'))
-        .whereRef('wishes.gameId', '=', 'ads.gameId')
-        .as('lastWishId'),
-    )
+    .select(row => selectLastWish(context, row.ref('ads.gameId')).as('lastWishId'))
     .executeTakeFirst();
   const earlier = before?.status === 'active' ? wishedAd(before) : null;
-  if (!ad?.lastWishId || isDeepStrictEqual(wishedAd(ad), earlier)) return;
-  const { lastWishId } = ad;
-  await queueJobs(context, matchAd, [{ payload: { adId, before: earlier, lastWishId, afterId: 0 } }]);
+  if (ad && !isDeepStrictEqual(wishedAd(ad), earlier)) await queueMatching(context, adId, earlier, ad.lastWishId);
+}
+
+/** The same for a new ad. It reads before the ad is written, since from then on other publishes wait. */
+export async function prepareAlerts(context: Transaction, gameId: number): Promise<(adId: number) => Promise<void>> {
+  const { id } = await selectLastWish(context, gameId).executeTakeFirstOrThrow();
+  return adId => queueMatching(context, adId, null, id);
+}
+
+function selectLastWish({ db }: Transaction, gameId: number | Expression<number>) {
+  const wishes = db.selectFrom('wishes').where('wishes.gameId', '=', gameId);
+  return wishes.select(wish => wish.fn.max<number | null>('wishes.id').as('id'));
+}
+
+async function queueMatching(
+  context: Transaction,
+  adId: number,
+  before: WishedAd | null,
+  lastWishId: number | null,
+): Promise<void> {
+  if (lastWishId) await queueJobs(context, matchAd, [{ payload: { adId, before, lastWishId, afterId: 0 } }]);
 }
 
 function selectActiveAd({ db }: Transaction, id: number) {
