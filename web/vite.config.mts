@@ -1,5 +1,6 @@
 import { defineConfig } from 'vite';
 import { compression } from 'vite-plugin-compression2';
+import { compileHint } from './compileHint.mts';
 import { reactNativeWeb, worklets } from './reactNativeWeb.mts';
 import { themeVariables } from './themeVariables.mts';
 
@@ -8,6 +9,7 @@ export default defineConfig({
   plugins: [
     worklets,
     themeVariables,
+    compileHint,
     compression({ include: /\.(js|css|ttf|svg)$/, threshold: 0, skipIfLargerOrEqual: false }),
   ],
   build: {
