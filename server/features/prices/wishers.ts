@@ -21,7 +21,7 @@ export async function countWishers(db: Db, gameId: number): Promise<Wishers> {
     .where('gameId', '=', gameId)
     .where('isRepeat', '=', sql.lit(1));
   // For a plain union, SQLite would read all members in the order of their ids.
-  const members = db.selectFrom(suspended.unionAll(repeaters).as('both')).select('id').distinct();
+  const members = db.selectFrom(suspended.unionAll(repeaters).as('either')).select('id').distinct();
   const exceptions = db
     .selectFrom(members.as('members'))
     // Crossed, so that SQLite starts from these members and not from all the game's items.
