@@ -86,7 +86,8 @@ test('a copy in a deal is in no other, whether it was asked for or offered', asy
     .updateTable('offers')
     .set({ status: 'accepted' })
     .where('id', '=', Number(withHades.id));
-  await expect(forced.execute()).rejects.toThrow(/unique/i);
+  // Not toThrow: SQLite's errors get their class from the first test file of a worker, so are no Error in later ones.
+  await expect(forced.execute()).rejects.toMatchObject({ message: expect.stringMatching(/unique/i) });
 
   await ben.ok('POST', `/offers/${deal.id}/withdraw`, { from: 'accepted' });
   expect(await accept(cleo, withHades)).toMatchObject({ status: 'accepted' });
