@@ -5,18 +5,19 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import SQLite from 'better-sqlite3';
 import PostalMime from 'postal-mime';
 import { Caller, Member, signUp } from './testing/client';
+import { jobsDone } from './testing/dataFolder';
 import { eventually, jpeg } from './testing/fixtures';
 import { foldersForEachTest } from './testing/folders';
 import { launch, mustRun } from './testing/process';
-import { restoreRelease } from './testing/releases/folder';
+import { RELEASES, restoreRelease } from './testing/releases/folder';
 
 const { empty, serve } = foldersForEachTest();
 const sha256 = bytes => createHash('sha256').update(bytes).digest('hex');
 const on = (market, { tokens, answers }) => new Member(market.url, tokens[0], answers['/me'].body);
 
-function usedFolder() {
+function usedFolder(version?) {
   const folder = empty();
-  return { folder, release: restoreRelease(folder) };
+  return { folder, release: restoreRelease(folder, version) };
 }
 
 /** A running server may remove a file between the listing and the reading. */
@@ -59,9 +60,10 @@ async function expectWhole(market, release) {
   await expectPhotos(market, release.photoHashes);
 }
 
-test('a used 0.1.0 folder answers as it did, and trade goes on from there', async () => {
-  const { folder, release } = usedFolder();
+test.each(RELEASES)('a used %s folder answers as it did, and trade goes on from there', async version => {
+  const { folder, release } = usedFolder(version);
   const market = await serve(folder);
+  await jobsDone(folder);
   await expectWhole(market, release);
   expect(await mustRun(folder, 'requests')).toContain('Sample Quest');
 
@@ -74,7 +76,7 @@ test('a used 0.1.0 folder answers as it did, and trade goes on from there', asyn
   expect(ad.photos).toEqual([release.unattachedPhotoId]);
   await expectPhotos(market, release.photoHashes);
 
-  const newcomer = await signUp(market, 'Gus');
+  const newcomer = await signUp(market, 'Newcomer');
   const offer = await newcomer.offer(ad);
   expect(Number(ad.id)).toBeGreaterThan(release.lastIds.ads);
   expect(Number(newcomer.user.id)).toBeGreaterThan(release.lastIds.users);
@@ -97,6 +99,15 @@ test('offer mail that 0.1.0 left queued is sent in order, and its queued sign-in
     'Your offer for Moon Farmer was declined',
   ]);
   expect(subjectsTo('finn@example.com')).toEqual([]);
+});
+
+test('the jobs that 0.2.0 left queued send the mail that it would have sent', async () => {
+  const { folder, release } = usedFolder('0.2.0');
+  const market = await serve(folder);
+  await jobsDone(folder);
+  await market.stop();
+  const sent = [...market.output().matchAll(/Mail to (\S+): (.*)\n/g)].map(([, ...mail]) => mail);
+  expect(sent.sort()).toEqual(release.queuedMail.sort());
 });
 
 /** Adds 100 kB photos as 0.1.0 stored them, and returns their hashes by path. */

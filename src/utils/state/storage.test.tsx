@@ -8,6 +8,7 @@ import { saveToken } from '../device/tokenStore';
 import { readStored, writeStored } from './deviceStorage';
 import { loadState } from './storage';
 import STORED from './storedBy010.json';
+import STORED_BY_020 from './storedBy020.json';
 
 const market = marketForPhone();
 let ana;
@@ -40,6 +41,24 @@ test('what 0.1.0 stored opens whole', async () => {
   await launch('my-ads');
   await press(/^Hades/);
   expect(await screen.findByLabelText('Description (optional)')).toHaveDisplayValue('A sample draft');
+});
+
+test('what 0.2.0 stored opens whole', async () => {
+  await AsyncStorage.clear();
+  for (const [key, stored] of Object.entries(STORED_BY_020)) await AsyncStorage.setItem(key, JSON.stringify(stored));
+  const { user, habits, cachedPage, filters, location } = STORED_BY_020;
+  const under = prefix =>
+    Object.fromEntries(
+      Object.entries(STORED_BY_020).flatMap(([key, { value }]) =>
+        key.startsWith(prefix) ? [[key.slice(prefix.length), value]] : [],
+      ),
+    );
+  expect(await loadState()).toMatchObject({
+    session: { user: user.value },
+    browse: { cachedPage: cachedPage.value, filters: filters.value, location: location.value },
+    drafts: { byId: under('draft:'), habits: habits.value },
+    outbox: { typed: under('outbox:typed:'), unsent: under('outbox:unsent:') },
+  });
 });
 
 test('an edit from before exchanges had a platform wants any, in each of its forms', async () => {
