@@ -6,9 +6,10 @@ const FLOORS = [
   ['members'],
   ['photos'],
   ['ads'],
-  ['reports', 'wishlist'],
-  ['deals', 'search'],
-  ['moderation', 'pages', 'prices', 'privacy', 'swaps'],
+  ['offers', 'reports', 'search', 'wishlist'],
+  ['blocks', 'conversations', 'ratings', 'selling'],
+  ['moderation', 'profiles'],
+  ['curation', 'pages', 'prices', 'privacy', 'swaps'],
 ];
 const features = names => `^server/features/(${names.join('|')})/`;
 const floorRules = FLOORS.flatMap((names, floor) =>
@@ -26,7 +27,7 @@ const floorRules = FLOORS.flatMap((names, floor) =>
 
 module.exports = {
   forbidden: [
-    rule('no-cycles', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
+    rule('no-cycles', {}, { circular: true }),
     rule('imports-resolve', {}, { couldNotResolve: true }),
     rule(
       'pages-keep-to-themselves',
@@ -52,23 +53,25 @@ module.exports = {
     rule(
       'infra-knows-no-feature',
       { path: '^server/infra/' },
-      { path: '^server/', pathNot: '^server/(infra/|context)' },
+      { path: '^server/', pathNot: '^server/(infra/|context|settings)' },
     ),
     rule(
       'infra-knows-no-marketplace-rule',
       { path: '^server/infra/' },
-      { path: '^src/', pathNot: '^src/utils/rules/(fields|paging|text|time)', dependencyTypesNot: ['type-only'] },
+      { path: '^src/', pathNot: '^src/utils/rules/core/(fields|paging|text|time)', dependencyTypesNot: ['type-only'] },
     ),
     {
       ...rule('server-folders-form-no-cycle', { path: '^server/(features|infra)/' }, { circular: true }),
       scope: 'folder',
     },
-    rule('src-has-three-folders', {}, { path: '^src/', pathNot: '^src/(components/|pages/[^/]+/|utils/[^/]+/)' }),
+    rule('src-has-three-folders-of-folders', {}, { path: '^src/', pathNot: '^src/(components|pages|utils)/[^/]+/' }),
+    rule('rules-have-a-topic', {}, { path: '^src/utils/rules/[^/]+$' }),
   ],
   options: {
     exclude: '\\.test\\.|/testing/|\\.d\\.ts$',
     doNotFollow: 'node_modules',
     tsPreCompilationDeps: true,
+    webpackConfig: { fileName: 'scripts/aliases.cjs' },
     enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'require', 'node', 'default'] },
   },
 };

@@ -17,8 +17,24 @@ export default typescript.config(
     },
   },
   { files: ['App.tsx', 'src/**'], ignores: TESTS, ...reactHooks.configs.flat.recommended },
+  {
+    files: ['src/**', 'server/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(\\.\\./)+(?!\\.\\./|scripts/|\\w+\\.json$)',
+              message: 'Use #src/…, #server/… or #jest/… in place of climbing folders.',
+            },
+          ],
+        },
+      ],
+    },
+  },
   // Reducers change Immer drafts.
-  { files: ['src/utils/state/**'], rules: { '@typescript-eslint/no-dynamic-delete': 'off' } },
+  { files: ['src/utils/{state,drafts}/**'], rules: { '@typescript-eslint/no-dynamic-delete': 'off' } },
   {
     files: ['**/*.{js,cjs,mjs}'],
     languageOptions: { globals: globals.node },

@@ -1,3 +1,6 @@
+const { ALIAS, ALIAS_TARGET } = require('./scripts/aliases.cjs');
+
+const ALIASES = { [`${ALIAS.source}(.*)`]: `${ALIAS_TARGET}$2` };
 const ESM_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
@@ -17,7 +20,7 @@ const phone = platform => ({
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/jest/nativeModules.js', '<rootDir>/jest/network.js', '<rootDir>/jest/eachTest.js'],
   // The build of superagent that Metro picks.
-  moduleNameMapper: { '^superagent$': 'superagent/lib/client.js' },
+  moduleNameMapper: { ...ALIASES, '^superagent$': 'superagent/lib/client.js' },
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
 });
 
@@ -36,8 +39,7 @@ module.exports = {
       roots: ['<rootDir>/server', ...(TEST_SERVICES ? [] : ['<rootDir>/src', '<rootDir>/scripts'])],
       testPathIgnorePatterns: LEFT_OUT[TEST_SERVICES] ?? KILLS_SERVICES,
       testMatch: ['**/*.test.ts'],
-      // Node wants the built file's name in a dynamic import.
-      moduleNameMapper: { '^(\\.\\.?/(?:demo|infra|features|embedded|opensearch)/[\\w/]+)\\.js$': '$1' },
+      moduleNameMapper: ALIASES,
       transform: {
         '\\.ts$': [
           'babel-jest',

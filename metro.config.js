@@ -1,11 +1,9 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { ALIAS, ALIAS_TARGET } = require('./scripts/aliases.cjs');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
-
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {
+    resolveRequest: (context, name, platform) =>
+      context.resolveRequest(context, name.replace(ALIAS, ALIAS_TARGET), platform),
+  },
+});

@@ -1,6 +1,6 @@
-import { signUp } from '../server/testing/client';
-import { writeInto } from '../server/testing/fixtures';
-import { mustRun } from '../server/testing/process';
+import { signUp } from '#server/testing/client';
+import { writeInto } from '#server/testing/fixtures';
+import { mustRun } from '#server/testing/process';
 import { button, cards, click, doubleTap, field, tap, text } from './support/actions';
 import { expect, test } from './support/test';
 

@@ -1,4 +1,4 @@
-import { signUp } from '../server/testing/client';
+import { signUp } from '#server/testing/client';
 import { button, choose, click, field, pickGame, tap, text } from './support/actions';
 import { LOOKS } from './support/looks';
 import { expect, test } from './support/test';

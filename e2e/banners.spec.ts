@@ -2,12 +2,12 @@ import { once } from 'node:events';
 import http from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Page } from '@playwright/test';
-import { signUp } from '../server/testing/client';
-import { jpeg } from '../server/testing/fixtures';
-import { mustRun, startServer } from '../server/testing/process';
+import { signUp } from '#server/testing/client';
+import { jpeg } from '#server/testing/fixtures';
+import { mustRun, startServer } from '#server/testing/process';
 import { button, cards, click, field, tap, text } from './support/actions';
 import { signedInStorage } from './support/storage';
-import { test as plainTest, expect, expectAccessible } from './support/test';
+import { expect, expectAccessible, test as plainTest } from './support/test';
 
 const PHONE = { width: 390, height: 844 };
 const DESKTOP = { width: 1280, height: 800 };

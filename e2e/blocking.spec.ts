@@ -1,6 +1,6 @@
-import { signUp } from '../server/testing/client';
-import { agreeDeal } from '../server/testing/deals';
-import { ask } from '../server/testing/messages';
+import { signUp } from '#server/testing/client';
+import { agreeDeal } from '#server/testing/deals';
+import { ask } from '#server/testing/messages';
 import { button, cards, signIn, tap, text } from './support/actions';
 import { LOOKS } from './support/looks';
 import { expect, test } from './support/test';

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { type Member, signUp } from '../server/testing/client';
+import { type Member, signUp } from '#server/testing/client';
 import { button, choose, click, field, fillProfile, signIn, tap, text } from './support/actions';
 import { expect, expectAccessible, test } from './support/test';
 

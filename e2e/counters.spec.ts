@@ -1,5 +1,5 @@
-import { signUp, signUpMany } from '../server/testing/client';
-import { PAGE_SIZE } from '../src/utils/rules/paging';
+import { signUp, signUpMany } from '#server/testing/client';
+import { PAGE_SIZE } from '#src/utils/rules/core/paging';
 import { button, choose, click, field, tap, text } from './support/actions';
 import { expect, expectAccessible, test } from './support/test';
 

@@ -1,5 +1,5 @@
-import { signUp } from '../server/testing/client';
-import { eventually, jpeg } from '../server/testing/fixtures';
+import { signUp } from '#server/testing/client';
+import { eventually, jpeg } from '#server/testing/fixtures';
 import { cards, choose, click, pickGame, tap, text } from './support/actions';
 import { expect, test } from './support/test';
 

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import SQLite from 'better-sqlite3';
-import { signUp } from '../server/testing/client';
-import { DAY } from '../src/utils/rules/time';
+import { signUp } from '#server/testing/client';
+import { DAY } from '#src/utils/rules/core/time';
 import { button, cards, choose, click, field, fillProfile, pickGame, signIn, tap, text } from './support/actions';
 import { expect, test } from './support/test';
 

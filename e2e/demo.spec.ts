@@ -1,4 +1,4 @@
-import { SAMPLE_PLAYER } from '../server/demo/samplePlayer';
+import { SAMPLE_PLAYER } from '#server/demo/samplePlayer';
 import { cards, click, signIn, text } from './support/actions';
 import { LOOKS } from './support/looks';
 import { expect, test } from './support/test';

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { signUp } from '../server/testing/client';
-import { jpeg } from '../server/testing/fixtures';
+import { signUp } from '#server/testing/client';
+import { jpeg } from '#server/testing/fixtures';
 import { button, choose, field, goToStep, startAd, tap, text } from './support/actions';
 import { expect, expectAccessible, test } from './support/test';
 

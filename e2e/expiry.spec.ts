@@ -1,6 +1,6 @@
-import { signUp } from '../server/testing/client';
-import { expireInFolder } from '../server/testing/expiry';
-import { eventually } from '../server/testing/fixtures';
+import { signUp } from '#server/testing/client';
+import { expireInFolder } from '#server/testing/expiry';
+import { eventually } from '#server/testing/fixtures';
 import { button, cards, click, signIn, tap, text } from './support/actions';
 import { expect, expectAccessible, test } from './support/test';
 

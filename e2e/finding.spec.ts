@@ -1,6 +1,6 @@
-import { signUp } from '../server/testing/client';
-import { jpeg, writeInto } from '../server/testing/fixtures';
-import { mustRun } from '../server/testing/process';
+import { signUp } from '#server/testing/client';
+import { jpeg, writeInto } from '#server/testing/fixtures';
+import { mustRun } from '#server/testing/process';
 import { button, cards, choose, click, field, flickLeft, pullToRefresh, tap, text, tick } from './support/actions';
 import { expect, expectAccessible, test } from './support/test';
 

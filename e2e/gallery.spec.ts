@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { signUp } from '../server/testing/client';
-import { jpeg, writeInto } from '../server/testing/fixtures';
-import { mustRun } from '../server/testing/process';
+import { signUp } from '#server/testing/client';
+import { jpeg, writeInto } from '#server/testing/fixtures';
+import { mustRun } from '#server/testing/process';
 import { button, doubleTap, flickLeft, goToStep, tap, text } from './support/actions';
 import { expect, expectAccessible, test } from './support/test';
 

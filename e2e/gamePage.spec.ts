@@ -1,5 +1,5 @@
-import { signUp, signUpMany, ZELDA } from '../server/testing/client';
-import { completeDeal } from '../server/testing/deals';
+import { signUp, signUpMany, ZELDA } from '#server/testing/client';
+import { completeDeal } from '#server/testing/deals';
 import { button, cards, choose, click, field, pickGame, tap, text } from './support/actions';
 import { LOOKS } from './support/looks';
 import { expect, test } from './support/test';

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import type { Page } from '@playwright/test';
-import { parseMarkdown } from '../server/features/pages/legal/markdown';
-import { signUp, ZELDA } from '../server/testing/client';
+import { parseMarkdown } from '#server/features/pages/legal/markdown';
+import { signUp, ZELDA } from '#server/testing/client';
 import { click, field, signIn, tap, text } from './support/actions';
 import { expect, expectAccessible, test } from './support/test';
 

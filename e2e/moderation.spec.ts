@@ -1,9 +1,9 @@
-import { signUp, signUpMany, ZELDA } from '../server/testing/client';
-import { jpeg, picture } from '../server/testing/fixtures';
-import { ask, write } from '../server/testing/messages';
-import { mustRun } from '../server/testing/process';
-import { decide, queueOf, report } from '../server/testing/reports';
-import { PAGE_SIZE } from '../src/utils/rules/paging';
+import { signUp, signUpMany, ZELDA } from '#server/testing/client';
+import { jpeg, picture } from '#server/testing/fixtures';
+import { ask, write } from '#server/testing/messages';
+import { mustRun } from '#server/testing/process';
+import { decide, queueOf, report } from '#server/testing/reports';
+import { PAGE_SIZE } from '#src/utils/rules/core/paging';
 import { button, choose, click, field, pickGame, tap, text, tick } from './support/actions';
 import { expect, expectAccessible, test } from './support/test';
 

@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { signUp } from '../server/testing/client';
-import { picture } from '../server/testing/fixtures';
-import { LIMITS } from '../src/utils/rules/limits';
+import { signUp } from '#server/testing/client';
+import { picture } from '#server/testing/fixtures';
+import { LIMITS } from '#src/utils/rules/core/limits';
 import { addPhotos, goToStep, startAd, tap } from './support/actions';
 import { expect, expectAccessible, test } from './support/test';
 

@@ -1,6 +1,6 @@
-import { signUp } from '../server/testing/client';
-import { jpeg } from '../server/testing/fixtures';
-import { mustRun } from '../server/testing/process';
+import { signUp } from '#server/testing/client';
+import { jpeg } from '#server/testing/fixtures';
+import { mustRun } from '#server/testing/process';
 import {
   addPhotos,
   button,

@@ -1,4 +1,4 @@
-import { signUp } from '../server/testing/client';
+import { signUp } from '#server/testing/client';
 import { button, cards, choose, field, goToStep, startAd, tap, text } from './support/actions';
 import { expect, expectAccessible, test } from './support/test';
 

@@ -2,6 +2,8 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from '../scripts/chromium.cjs';
 
 export default defineConfig({
+  // Playwright takes import aliases from here alone.
+  tsconfig: 'tsconfig.json',
   outputDir: '../test-results',
   globalSetup: './support/template.ts',
   fullyParallel: true,

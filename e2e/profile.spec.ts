@@ -1,4 +1,4 @@
-import { signUp } from '../server/testing/client';
+import { signUp } from '#server/testing/client';
 import { field, tap, text } from './support/actions';
 import { expect, expectAccessible, test } from './support/test';
 

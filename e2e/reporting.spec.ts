@@ -1,6 +1,6 @@
-import { signUp } from '../server/testing/client';
-import { column } from '../server/testing/dataFolder';
-import { ask } from '../server/testing/messages';
+import { signUp } from '#server/testing/client';
+import { column } from '#server/testing/dataFolder';
+import { ask } from '#server/testing/messages';
 import { button, choose, doubleTap, field, tap, text } from './support/actions';
 import { LOOKS } from './support/looks';
 import { expect, test } from './support/test';

@@ -1,5 +1,5 @@
 // Walks through every screen of the demo. The pictures land in test-results/screens for a person to look at.
-import { signUp } from '../server/testing/client';
+import { signUp } from '#server/testing/client';
 import {
   addPhotos,
   button,

@@ -1,12 +1,12 @@
-import { startBonsaiProxy } from '../server/testing/bonsaiProxy';
-import { signUp } from '../server/testing/client';
-import { inDatabase } from '../server/testing/dataFolder';
-import { jpeg } from '../server/testing/fixtures';
-import { startServer } from '../server/testing/process';
-import { removeIndexes, untilIndexed } from '../server/testing/searchIndexes';
-import { ON_OPENSEARCH } from '../server/testing/services';
+import { startBonsaiProxy } from '#server/testing/bonsaiProxy';
+import { signUp } from '#server/testing/client';
+import { inDatabase } from '#server/testing/dataFolder';
+import { jpeg } from '#server/testing/fixtures';
+import { startServer } from '#server/testing/process';
+import { removeIndexes, untilIndexed } from '#server/testing/searchIndexes';
+import { ON_OPENSEARCH } from '#server/testing/services';
 import { addPhotos, cards, choose, field, goToStep, tap, text } from './support/actions';
-import { expect, test as base } from './support/test';
+import { test as base, expect } from './support/test';
 
 const ADDRESS = process.env.TEST_BONSAI_URL;
 

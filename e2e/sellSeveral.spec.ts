@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
-import { signUp } from '../server/testing/client';
-import { jpeg } from '../server/testing/fixtures';
-import { mustRun } from '../server/testing/process';
-import { LIMITS } from '../src/utils/rules/limits';
+import { signUp } from '#server/testing/client';
+import { jpeg } from '#server/testing/fixtures';
+import { mustRun } from '#server/testing/process';
+import { LIMITS } from '#src/utils/rules/core/limits';
 import {
   addPhotos,
   button,

@@ -1,6 +1,6 @@
-import { signUp, ZELDA } from '../server/testing/client';
-import { jpeg } from '../server/testing/fixtures';
-import { mustRun } from '../server/testing/process';
+import { signUp, ZELDA } from '#server/testing/client';
+import { jpeg } from '#server/testing/fixtures';
+import { mustRun } from '#server/testing/process';
 import {
   addPhotos,
   button,

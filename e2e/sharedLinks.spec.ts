@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { signUp, ZELDA } from '../server/testing/client';
-import { jpeg } from '../server/testing/fixtures';
+import { signUp, ZELDA } from '#server/testing/client';
+import { jpeg } from '#server/testing/fixtures';
 import { button, cards, field, signIn, tap, text } from './support/actions';
 import { LOOKS } from './support/looks';
 import { expect, test } from './support/test';

@@ -1,7 +1,7 @@
-import { signUp } from '../server/testing/client';
-import { startFakeService } from '../server/testing/fakeService';
-import { eventually } from '../server/testing/fixtures';
-import { startServer } from '../server/testing/process';
+import { signUp } from '#server/testing/client';
+import { startFakeService } from '#server/testing/fakeService';
+import { eventually } from '#server/testing/fixtures';
+import { startServer } from '#server/testing/process';
 import { field, tap, text } from './support/actions';
 import { expect, expectAccessible, test } from './support/test';
 

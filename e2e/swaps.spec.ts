@@ -1,5 +1,5 @@
-import { signUp } from '../server/testing/client';
-import { listForSwap, wishFor } from '../server/testing/swaps';
+import { signUp } from '#server/testing/client';
+import { listForSwap, wishFor } from '#server/testing/swaps';
 import { button, cards, click, field, pickGame, tap, text } from './support/actions';
 import { LOOKS } from './support/looks';
 import { expect, test } from './support/test';

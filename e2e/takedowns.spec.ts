@@ -1,5 +1,5 @@
-import { signUp } from '../server/testing/client';
-import { mustRun } from '../server/testing/process';
+import { signUp } from '#server/testing/client';
+import { mustRun } from '#server/testing/process';
 import { button, click, tap, text } from './support/actions';
 import { expect, expectAccessible, test } from './support/test';
 

@@ -1,6 +1,6 @@
-import { signUp, signUpMany } from '../server/testing/client';
-import { agreeDeal, completeDeal, rate } from '../server/testing/deals';
-import { PAGE_SIZE } from '../src/utils/rules/paging';
+import { signUp, signUpMany } from '#server/testing/client';
+import { agreeDeal, completeDeal, rate } from '#server/testing/deals';
+import { PAGE_SIZE } from '#src/utils/rules/core/paging';
 import { button, cards, choose, click, field, tap, text } from './support/actions';
 import { expect, expectAccessible, test } from './support/test';
 

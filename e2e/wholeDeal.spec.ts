@@ -1,5 +1,5 @@
 // Two members go from a question to their ratings, through the screens alone.
-import { signUp } from '../server/testing/client';
+import { signUp } from '#server/testing/client';
 import { button, cards, choose, click, field, pickGame, tap, text } from './support/actions';
 import { expect, test } from './support/test';
 

@@ -1,4 +1,4 @@
-import { signUp } from '../server/testing/client';
+import { signUp } from '#server/testing/client';
 import {
   button,
   cards,

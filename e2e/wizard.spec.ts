@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { signUp } from '../server/testing/client';
+import { signUp } from '#server/testing/client';
 import {
   addPhotos,
   button,

@@ -2,9 +2,9 @@ import fs from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { preparedFolder, startServer } from '#server/testing/process';
+import { saveToken } from '#src/utils/device/tokenStore';
 import { App } from '../App';
-import { preparedFolder, startServer } from '../server/testing/process';
-import { saveToken } from '../src/utils/device/tokenStore';
 import { WaitNeedsMeanwhile } from './WaitNeedsMeanwhile';
 
 /** One real server for a test file, and a phone with nothing stored for each test. */

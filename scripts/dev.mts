@@ -9,7 +9,7 @@ import { createServer } from 'vite';
 const HOST = '127.0.0.1';
 /** Vite keeps its files under this path, so all else but the pages can go to the server without a list of routes. */
 const BASE = '/@web/';
-const PAGE_PATHS_FILE = fileURLToPath(new URL('../src/utils/rules/pagePaths.ts', import.meta.url));
+const PAGE_PATHS_FILE = fileURLToPath(new URL('../src/utils/rules/core/pagePaths.ts', import.meta.url));
 
 async function isPage({ method, url = '' }: IncomingMessage): Promise<boolean> {
   // Loaded through Vite, so that a new page opens without a restart.

@@ -2,7 +2,7 @@
 import fs from 'node:fs';
 import { XMLParser } from 'fast-xml-parser';
 import plist from 'plist';
-import { APP_ID } from '../src/utils/device/appId';
+import { APP_ID } from '#src/utils/device/appId';
 
 const read = file => fs.readFileSync(file, 'utf8');
 const PROJECT = read('ios/GameClassifieds.xcodeproj/project.pbxproj');

@@ -1,4 +1,4 @@
-import { HOUR } from '../src/utils/rules/time';
+import { HOUR } from '#src/utils/rules/core/time';
 import { ACCESS, setScene } from './testing/accessScene';
 import { Caller, photoForm } from './testing/client';
 import { marketForEachTest } from './testing/eachTest';

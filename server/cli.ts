@@ -28,7 +28,7 @@ const settings = (): Settings => readSettings(process.env, program.opts());
 program
   .command('serve')
   .description('run the API and the web app')
-  .action(async () => (await import('./serve.js')).serve(settings()));
+  .action(async () => (await import('#server/serve')).serve(settings()));
 
 const importing = program.command('import').description('add to the catalogue or the postcodes, or move a marketplace');
 importing
@@ -38,41 +38,41 @@ importing
   .option('--igdb', 'sync from IGDB')
   .action(async (file: string | undefined, { igdb }: { igdb?: boolean }) => {
     if (Boolean(file) === Boolean(igdb)) throw new UserError('Give either a CSV file or --igdb');
-    const { importGamesFile, importGamesFromIgdb } = await import('./commands/importGames.js');
+    const { importGamesFile, importGamesFromIgdb } = await import('#server/commands/importGames');
     await (file ? importGamesFile(settings(), file) : importGamesFromIgdb(settings()));
   });
 importing
   .command('places')
   .description('import postcodes')
   .argument('<source>', 'a GeoNames postcode file, or a country code such as DE to download it')
-  .action(async (source: string) => (await import('./commands/importPlaces.js')).importPlaces(settings(), source));
+  .action(async (source: string) => (await import('#server/commands/importPlaces')).importPlaces(settings(), source));
 importing
   .command('folder')
   .description('copy an embedded marketplace into the empty database at DATABASE_URL, with its photos')
   .argument('<dir>', 'its data folder, which stays as it is; stop its server first')
-  .action(async (folder: string) => (await import('./commands/importFolder.js')).importFolder(settings(), folder));
+  .action(async (folder: string) => (await import('#server/commands/importFolder')).importFolder(settings(), folder));
 importing
   .command('photos')
   .description('copy only the photos of a data folder, into the bucket at S3_URL or else into DATA_DIR')
   .argument('<dir>', 'the data folder, which stays as it is; stop its server first')
-  .action(async (folder: string) => (await import('./commands/importPhotos.js')).importPhotos(settings(), folder));
+  .action(async (folder: string) => (await import('#server/commands/importPhotos')).importPhotos(settings(), folder));
 
 program
   .command('seed')
   .description('add sample ads to a folder that has no real members')
   .requiredOption('--ads <count>', 'how many', wholeNumber(MAX_SEED_ADS))
-  .action(async ({ ads }: { ads: number }) => (await import('./commands/seed.js')).seed(settings(), ads));
+  .action(async ({ ads }: { ads: number }) => (await import('#server/commands/seed')).seed(settings(), ads));
 
 program
   .command('requests')
   .description('list the titles that members asked to have added, with the ids of provisional games')
-  .action(async () => (await import('./commands/requests.js')).showRequests(settings()));
+  .action(async () => (await import('#server/commands/requests')).showRequests(settings()));
 
 program
   .command('games')
   .description('list the catalogue’s games that have this in their title, with their ids')
   .argument('<title...>')
-  .action(async (words: string[]) => (await import('./commands/games.js')).showGames(settings(), words.join(' ')));
+  .action(async (words: string[]) => (await import('#server/commands/games')).showGames(settings(), words.join(' ')));
 
 program
   .command('merge')
@@ -80,7 +80,7 @@ program
   .argument('<from-game-id>', 'the entry that goes; its id will lead to the other', wholeNumber(2 ** 31))
   .argument('<into-game-id>', 'the entry that stays', wholeNumber(2 ** 31))
   .action(async (fromId: number, intoId: number) =>
-    (await import('./commands/merge.js')).merge(settings(), fromId, intoId),
+    (await import('#server/commands/merge')).merge(settings(), fromId, intoId),
   );
 
 program
@@ -89,31 +89,31 @@ program
   .argument('<ad-id>', 'the number at the end of the ad’s address', wholeNumber(2 ** 31))
   .option('--reason <text>', 'what the seller is told', 'The ad breaks the marketplace’s terms.')
   .action(async (adId: number, { reason }: { reason: string }) =>
-    (await import('./commands/hide.js')).hide(settings(), adId, reason),
+    (await import('#server/commands/hide')).hide(settings(), adId, reason),
   );
 
 program
   .command('reindex')
   .description('rebuild the OpenSearch indexes while the old ones serve')
-  .action(async () => (await import('./commands/reindex.js')).reindex(settings()));
+  .action(async () => (await import('#server/commands/reindex')).reindex(settings()));
 
 const moderator = program.command('moderator').description('give or take the role of moderator');
 moderator
   .command('add')
   .description('make a member a moderator, even before their first sign-in')
   .argument('<email>')
-  .action(async (email: string) => (await import('./commands/moderator.js')).add(settings(), email));
+  .action(async (email: string) => (await import('#server/commands/moderator')).add(settings(), email));
 moderator
   .command('remove')
   .description('make a moderator a plain member again')
   .argument('<email>')
-  .action(async (email: string) => (await import('./commands/moderator.js')).remove(settings(), email));
+  .action(async (email: string) => (await import('#server/commands/moderator')).remove(settings(), email));
 
 program
   .command('backup')
   .description('copy the marketplace, running or not, into a new folder; for PostgreSQL, use pg_dump')
   .argument('<dir>')
-  .action(async (folder: string) => (await import('./commands/backup.js')).backup(settings(), folder));
+  .action(async (folder: string) => (await import('#server/commands/backup')).backup(settings(), folder));
 
 program.parseAsync().catch((error: Error) => {
   const isExplained = error instanceof UserError || codeOf(error) !== '';

@@ -1,5 +1,5 @@
-import type { Db } from './infra/db/open';
-import type { Transport } from './infra/mail/mailJob';
+import type { Db } from './infra/db/schema';
+import type { Transport } from './infra/mail/transport';
 import type { FileStore } from './infra/storage/fileStore';
 import type { Settings } from './settings';
 

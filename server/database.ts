@@ -3,7 +3,8 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { makeFolder, POSTGRES_NOTE, refuseUnfinishedBackup } from './dataFolder';
 import { migrate } from './infra/db/migrate';
-import { DATABASE_FILE, type Db, openDatabase } from './infra/db/open';
+import { DATABASE_FILE, openDatabase } from './infra/db/open';
+import type { Db } from './infra/db/schema';
 import { UserError } from './infra/errors';
 import { refuseUnfinishedMove } from './move/progress';
 import type { Settings } from './settings';
@@ -29,9 +30,9 @@ async function openEmbedded(dataDir: string, mustExist: boolean): Promise<Db> {
 }
 
 async function openShared(url: string, dataDir: string, mustExist: boolean): Promise<Db> {
-  const db = await (await import('./infra/db/postgres/open.js')).connectToPostgres(url);
+  const db = await (await import('#server/infra/db/postgres/open')).connectToPostgres(url);
   try {
-    const { hasTable } = await import('./infra/db/postgres/catalog.js');
+    const { hasTable } = await import('#server/infra/db/postgres/catalog');
     const isSetUp = await hasTable(db, 'facts');
     await refuseUnfinishedMove(isSetUp ? db : null, dataDir);
     if (mustExist && !isSetUp)

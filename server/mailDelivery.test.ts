@@ -1,4 +1,4 @@
-import { DAY } from '../src/utils/rules/time';
+import { DAY } from '#src/utils/rules/core/time';
 import { signUpMany } from './testing/client';
 import { inDatabase, jobsDone, makeJobsDue } from './testing/dataFolder';
 import { mailgunForEachTest } from './testing/fakeMailgun';

@@ -6,8 +6,8 @@ import { insertTowns } from './features/places/towns';
 import { doOnce, readFact, writeFact } from './infra/db/facts';
 import { isBusy } from './infra/errors';
 import { localTransport } from './infra/mail/localMail';
-import type { Transport } from './infra/mail/mailJob';
 import { savedMailFolder } from './infra/mail/savedMail';
+import type { Transport } from './infra/mail/transport';
 import { emptyTally } from './infra/text/tally';
 import { print, printError } from './infra/text/terminal';
 import { checkPhotoStore, photoStoreFor } from './photoStore';
@@ -66,7 +66,8 @@ async function whenFree<Result>(step: () => Promise<Result>): Promise<Result> {
 
 async function setUp(context: Context): Promise<void> {
   const { db, settings } = context;
-  if (!(await readFact(db, 'filesUpgraded'))) await (await import('./upgrade/upgradeFiles.js')).upgradeFiles(context);
+  if (!(await readFact(db, 'filesUpgraded')))
+    await (await import('#server/upgrade/upgradeFiles')).upgradeFiles(context);
   await doOnce(db, 'starterData', async transaction => {
     printError(`Setting up ${settings.databaseUrl ? 'the database at DATABASE_URL' : settings.dataDir}`);
     await insertTowns(transaction);
@@ -74,12 +75,13 @@ async function setUp(context: Context): Promise<void> {
     await writeFact(transaction, 'catalogueUpgraded', true);
   });
   if (!(await readFact(db, 'catalogueUpgraded')))
-    await (await import('./upgrade/upgradeCatalogue.js')).upgradeCatalogue(context);
-  if (!(await readFact(db, 'placesRanked'))) await (await import('./upgrade/upgradePlaces.js')).upgradePlaces(context);
+    await (await import('#server/upgrade/upgradeCatalogue')).upgradeCatalogue(context);
+  if (!(await readFact(db, 'placesRanked')))
+    await (await import('#server/upgrade/upgradePlaces')).upgradePlaces(context);
 }
 
 async function transportFor({ mailgun, dataDir }: Settings): Promise<Transport> {
   return mailgun
-    ? (await import('./infra/mail/mailgun.js')).mailgunTransport(mailgun)
+    ? (await import('#server/infra/mail/mailgun')).mailgunTransport(mailgun)
     : localTransport(savedMailFolder(dataDir), print);
 }

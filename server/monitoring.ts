@@ -1,9 +1,10 @@
 import type { Context } from './context';
 import type { SearchEngine } from './features/search/engine';
-import { type MetricsSettings, serveMetrics } from './infra/metrics/listener';
+import { serveMetrics } from './infra/metrics/listener';
 import { Metrics } from './infra/metrics/Metrics';
 import { print } from './infra/text/terminal';
 import { addressOf } from './marketplace';
+import type { MetricsSettings } from './settings';
 
 export interface Monitoring {
   metrics: Metrics;

@@ -3,7 +3,7 @@ import type { Context } from './context';
 import { photosFolder } from './dataFolder';
 import { photoKey } from './features/photos/files';
 import { readFact, writeFact } from './infra/db/facts';
-import type { Db } from './infra/db/open';
+import type { Db } from './infra/db/schema';
 import { UserError } from './infra/errors';
 import { diskStore } from './infra/storage/diskStore';
 import type { FileStore } from './infra/storage/fileStore';
@@ -21,7 +21,7 @@ interface Copy {
 
 /** Opens the store that the settings name. */
 export async function photoStoreFor({ s3, dataDir }: Settings): Promise<FileStore> {
-  return s3 ? (await import('./infra/storage/openS3.js')).openS3(s3) : diskStore(photosFolder(dataDir));
+  return s3 ? (await import('#server/infra/storage/openS3')).openS3(s3) : diskStore(photosFolder(dataDir));
 }
 
 export function photoPlace({ s3 }: Settings): string {

@@ -28,7 +28,7 @@ export async function serve(settings: Settings): Promise<void> {
   process.stdout.on('error', () => {});
   let address = addressOf(settings);
   const opened = await openMarketplace(settings);
-  if (settings.demo) await (await import('./demo/setUp.js')).setUpDemo(opened);
+  if (settings.demo) await (await import('#server/demo/setUp')).setUpDemo(opened);
 
   const logger = createLogger(settings.logLevel);
   let worker: Worker | undefined;
@@ -42,7 +42,7 @@ export async function serve(settings: Settings): Promise<void> {
   try {
     const searchEngine = await engineFor(context);
     if (settings.metrics)
-      monitoring = await (await import('./monitoring.js')).startMonitoring(context, searchEngine, settings.metrics);
+      monitoring = await (await import('#server/monitoring')).startMonitoring(context, searchEngine, settings.metrics);
     const app = await buildApp(context, { webRoot: WEB_ROOT, logger, searchEngine, metrics: monitoring?.metrics });
     await app.listen({ host: settings.host, port: settings.port }).catch((error: unknown) => {
       throw codeOf(error) === 'EADDRINUSE'

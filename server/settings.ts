@@ -2,15 +2,24 @@ import path from 'node:path';
 import * as z from 'zod';
 import { UserError } from './infra/errors';
 import { LOG_LEVELS, type LogLevel } from './infra/http/logs';
-import type { MailgunSettings } from './infra/mail/mailgun';
 import type { S3Settings } from './infra/storage/s3Store';
-import type { MetricsSettings } from './infra/metrics/listener';
 
 export interface IgdbSettings {
   clientId: string;
   clientSecret: string;
   apiUrl: string;
   tokenUrl: string;
+}
+
+export interface MetricsSettings {
+  host: string;
+  port: number;
+}
+
+export interface MailgunSettings {
+  key: string;
+  domain: string;
+  url: string;
 }
 
 export interface BannerSettings {

@@ -1,5 +1,5 @@
 // Each rule is raced between two servers of one marketplace, as an operator starts them.
-import { LIMITS } from '../src/utils/rules/limits';
+import { LIMITS } from '#src/utils/rules/core/limits';
 import { signUp, signUpMany } from './testing/client';
 import { mailgunForEachTest } from './testing/fakeMailgun';
 import { eventually } from './testing/fixtures';

@@ -2,6 +2,7 @@
 import path from 'node:path';
 import { transformAsync } from '@babel/core';
 import type { Plugin, UserConfig } from 'vite';
+import { ALIAS, ALIAS_TARGET } from '../scripts/aliases.cjs';
 
 /** Without this transform, the gallery's gestures fail silently. */
 export const worklets: Plugin = {
@@ -32,7 +33,11 @@ export function reactNativeWeb(mode: 'development' | 'production'): UserConfig {
     },
     oxc: { jsx: { runtime: 'automatic' } },
     resolve: {
-      alias: { 'react-native': 'react-native-web', qs: path.join(import.meta.dirname, 'formEncoding.ts') },
+      alias: [
+        { find: ALIAS, replacement: ALIAS_TARGET },
+        { find: 'react-native', replacement: 'react-native-web' },
+        { find: 'qs', replacement: path.join(import.meta.dirname, 'formEncoding.ts') },
+      ],
       extensions: [...extensions.map(extension => `.web${extension}`), ...extensions],
     },
   };

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Locator, Page } from '@playwright/test';
-import type { Marketplace } from '../../server/testing/client';
-import { DOUBLE_TAP } from '../../src/utils/state/doubleTap';
+import type { Marketplace } from '#server/testing/client';
+import { DOUBLE_TAP } from '#src/utils/hooks/doubleTap';
 
 export const button = (within: Page | Locator, name: string | RegExp) =>
   within.getByRole('button', { name, exact: true });

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { Member } from '../../server/testing/client';
+import type { Member } from '#server/testing/client';
 
 /** What the web app has stored once this member is signed in. */
 export function signedInStorage(origin: string, member: Member) {

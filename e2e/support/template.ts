@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import { preparedFolder } from '../../server/testing/process';
+import { preparedFolder } from '#server/testing/process';
 
 /** Sets up one data folder, which each test copies. */
 export default async function prepareTemplate() {

@@ -1,9 +1,9 @@
 import fs from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, type BrowserContextOptions, expect, type Page } from '@playwright/test';
-import type { Member } from '../../server/testing/client';
-import { scratchFolder } from '../../server/testing/fixtures';
-import { type ServerProcess, startServer } from '../../server/testing/process';
+import type { Member } from '#server/testing/client';
+import { scratchFolder } from '#server/testing/fixtures';
+import { type ServerProcess, startServer } from '#server/testing/process';
 import { signedInStorage } from './storage';
 
 interface Fixtures {

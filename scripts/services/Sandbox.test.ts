@@ -1,6 +1,6 @@
 import { spawn, spawnSync } from 'node:child_process';
 import fs from 'node:fs';
-import { eventually } from '../../server/testing/fixtures';
+import { eventually } from '#server/testing/fixtures';
 import { Sandbox } from './Sandbox';
 import { startService } from './service';
 

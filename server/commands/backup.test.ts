@@ -1,12 +1,12 @@
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
-import { photosFolder } from '../dataFolder';
-import { column, filesOfPhoto, jobsDone, photoMismatches } from '../testing/dataFolder';
-import { eventually } from '../testing/fixtures';
-import { foldersForEachTest } from '../testing/folders';
-import { launch, mustRun, runCli } from '../testing/process';
-import { filesIn } from '../testing/stored';
-import { expectWhole, openShop, publishWithPhotos, replacePhotos } from '../testing/trading';
+import { photosFolder } from '#server/dataFolder';
+import { column, filesOfPhoto, jobsDone, photoMismatches } from '#server/testing/dataFolder';
+import { eventually } from '#server/testing/fixtures';
+import { foldersForEachTest } from '#server/testing/folders';
+import { launch, mustRun, runCli } from '#server/testing/process';
+import { filesIn } from '#server/testing/stored';
+import { expectWhole, openShop, publishWithPhotos, replacePhotos } from '#server/testing/trading';
 
 const { empty, prepared, serve } = foldersForEachTest({ embedded: true });
 let folder, copy, seller, backup;

@@ -1,15 +1,16 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { makeFolder, photosFolder, POSTGRES_NOTE, UNFINISHED_BACKUP } from '../dataFolder';
-import { PhotoCopier } from '../features/photos/PhotoCopier';
-import { forgetFacts } from '../infra/db/facts';
-import { DATABASE_FILE, type Db, openDatabase } from '../infra/db/open';
-import { type Snapshot, withSnapshot } from '../infra/db/sqlite/snapshot';
-import { UserError } from '../infra/errors';
-import { diskStore, syncFolder } from '../infra/storage/diskStore';
-import { count, printError, progressPrinter } from '../infra/text/terminal';
-import { photoStoreName } from '../photoStore';
-import type { Settings } from '../settings';
+import { makeFolder, photosFolder, POSTGRES_NOTE, UNFINISHED_BACKUP } from '#server/dataFolder';
+import { PhotoCopier } from '#server/features/photos/PhotoCopier';
+import { forgetFacts } from '#server/infra/db/facts';
+import { DATABASE_FILE, openDatabase } from '#server/infra/db/open';
+import type { Db } from '#server/infra/db/schema';
+import { type Snapshot, withSnapshot } from '#server/infra/db/sqlite/snapshot';
+import { UserError } from '#server/infra/errors';
+import { diskStore, syncFolder } from '#server/infra/storage/diskStore';
+import { count, printError, progressPrinter } from '#server/infra/text/terminal';
+import { photoStoreName } from '#server/photoStore';
+import type { Settings } from '#server/settings';
 import { withMarketplace } from './withMarketplace';
 
 const USE_PG_DUMP = 'The database is in PostgreSQL: back it up with pg_dump, or with its host’s own backups.';

@@ -1,7 +1,7 @@
-import type { Context } from '../context';
-import { settlingRequests } from '../features/moderation/settleRequests';
-import { count, printError } from '../infra/text/terminal';
-import type { Settings } from '../settings';
+import type { Context } from '#server/context';
+import { settlingRequests } from '#server/features/curation/settleRequests';
+import { count, printError } from '#server/infra/text/terminal';
+import type { Settings } from '#server/settings';
 import { withMarketplace } from './withMarketplace';
 
 /** For a command that can answer members' requests. */

@@ -1,7 +1,7 @@
-import { type PlatformId, PLATFORMS } from '../../src/utils/rules/platforms';
-import { gamesContaining } from '../features/catalogue/gamesNamed';
-import { splitList } from '../infra/db/schema';
-import type { Settings } from '../settings';
+import { gamesContaining } from '#server/features/catalogue/gamesNamed';
+import { splitList } from '#server/infra/db/schema';
+import type { Settings } from '#server/settings';
+import { type PlatformId, PLATFORMS } from '#src/utils/rules/game/platforms';
 import { withMarketplace } from './withMarketplace';
 
 const MAX_LINES = 100;

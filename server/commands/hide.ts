@@ -1,8 +1,8 @@
-import { restrictionInput } from '../../src/utils/rules/moderationInput';
-import { hideAd } from '../features/moderation/takedowns/ads';
-import { inTransaction } from '../infra/db/transaction';
-import { UserError } from '../infra/errors';
-import type { Settings } from '../settings';
+import { hideAd } from '#server/features/moderation/takedowns/ads';
+import { inTransaction } from '#server/infra/db/transaction';
+import { UserError } from '#server/infra/errors';
+import type { Settings } from '#server/settings';
+import { restrictionInput } from '#src/utils/rules/moderation/moderationInput';
 import { withMarketplace } from './withMarketplace';
 
 export function hide(settings: Settings, adId: number, reason: string): Promise<void> {

@@ -2,22 +2,30 @@ import { realpathSync } from 'node:fs';
 import path from 'node:path';
 import v8 from 'node:v8';
 import { sql } from 'kysely';
-import { photosFolder } from '../dataFolder';
-import { forgetFacts, readFact, writeFact } from '../infra/db/facts';
-import { DATABASE_FILE, type Db } from '../infra/db/open';
-import { isUsedByOthers } from '../infra/db/postgres/catalog';
-import { openPostgres } from '../infra/db/postgres/open';
-import { UserError } from '../infra/errors';
-import { diskStore } from '../infra/storage/diskStore';
-import type { FileStore } from '../infra/storage/fileStore';
-import { count, print, progressPrinter } from '../infra/text/terminal';
-import { openMarketplace } from '../marketplace';
-import { type CopiedPhotos, copyPhotos, describePhotos } from '../move/copyPhotos';
-import { type CopiedRows, copyTables } from '../move/copyTables';
-import { tradeMark } from '../move/progress';
-import { WorkingCopy } from '../move/WorkingCopy';
-import { lastPhotoPlace, notePhotosCopied, ON_DISK, photoPlace, photoStoreFor, photoStoreName } from '../photoStore';
-import type { Settings } from '../settings';
+import { photosFolder } from '#server/dataFolder';
+import { forgetFacts, readFact, writeFact } from '#server/infra/db/facts';
+import { DATABASE_FILE } from '#server/infra/db/open';
+import { isUsedByOthers } from '#server/infra/db/postgres/catalog';
+import { openPostgres } from '#server/infra/db/postgres/open';
+import type { Db } from '#server/infra/db/schema';
+import { UserError } from '#server/infra/errors';
+import { diskStore } from '#server/infra/storage/diskStore';
+import type { FileStore } from '#server/infra/storage/fileStore';
+import { count, print, progressPrinter } from '#server/infra/text/terminal';
+import { openMarketplace } from '#server/marketplace';
+import { type CopiedPhotos, copyPhotos, describePhotos } from '#server/move/copyPhotos';
+import { type CopiedRows, copyTables } from '#server/move/copyTables';
+import { tradeMark } from '#server/move/progress';
+import { WorkingCopy } from '#server/move/WorkingCopy';
+import {
+  lastPhotoPlace,
+  notePhotosCopied,
+  ON_DISK,
+  photoPlace,
+  photoStoreFor,
+  photoStoreName,
+} from '#server/photoStore';
+import type { Settings } from '#server/settings';
 
 const EMBEDDED = { databaseUrl: null, bonsaiUrl: null, s3: null, mailgun: null };
 

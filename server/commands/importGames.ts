@@ -1,12 +1,12 @@
-import { igdbClient } from '../features/catalogue/igdb/igdbClient';
-import { syncIgdb } from '../features/catalogue/igdb/igdbSync';
-import { parseGames } from '../features/catalogue/lists/csv';
-import { mergeGames } from '../features/catalogue/merge';
-import { UserError } from '../infra/errors';
-import { tallyText } from '../infra/text/tally';
-import { count, printError, progressPrinter } from '../infra/text/terminal';
-import { readTextFile } from '../infra/text/textFile';
-import type { Settings } from '../settings';
+import { igdbClient } from '#server/features/catalogue/igdb/igdbClient';
+import { syncIgdb } from '#server/features/catalogue/igdb/igdbSync';
+import { parseGames } from '#server/features/catalogue/lists/csv';
+import { mergeGames } from '#server/features/catalogue/merge';
+import { UserError } from '#server/infra/errors';
+import { tallyText } from '#server/infra/text/tally';
+import { count, printError, progressPrinter } from '#server/infra/text/terminal';
+import { readTextFile } from '#server/infra/text/textFile';
+import type { Settings } from '#server/settings';
 import { changeCatalogue } from './changeCatalogue';
 
 export async function importGamesFile(settings: Settings, file: string): Promise<void> {

@@ -1,11 +1,11 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { photosFolder } from '../dataFolder';
-import { UserError } from '../infra/errors';
-import { diskStore } from '../infra/storage/diskStore';
-import { copyPhotos, describePhotos } from '../move/copyPhotos';
-import { notePhotosCopied, photoStoreName } from '../photoStore';
-import type { Settings } from '../settings';
+import { photosFolder } from '#server/dataFolder';
+import { UserError } from '#server/infra/errors';
+import { diskStore } from '#server/infra/storage/diskStore';
+import { copyPhotos, describePhotos } from '#server/move/copyPhotos';
+import { notePhotosCopied, photoStoreName } from '#server/photoStore';
+import type { Settings } from '#server/settings';
 import { withMarketplace } from './withMarketplace';
 
 /** Copies a data folder's photos into the store that the settings name. The database stays where it is. */

@@ -1,12 +1,12 @@
 import { existsSync } from 'node:fs';
-import { followPlaceNames } from '../features/ads/followPlaceNames';
-import { downloadPostcodes } from '../features/places/download';
-import { parsePostcodes } from '../features/places/geonames';
-import { importPostcodes } from '../features/places/merge';
-import { tallyText } from '../infra/text/tally';
-import { count, printError, progressPrinter } from '../infra/text/terminal';
-import { readTextFile } from '../infra/text/textFile';
-import type { Settings } from '../settings';
+import { followPlaceNames } from '#server/features/ads/followPlaceNames';
+import { downloadPostcodes } from '#server/features/places/download';
+import { parsePostcodes } from '#server/features/places/geonames';
+import { importPostcodes } from '#server/features/places/merge';
+import { tallyText } from '#server/infra/text/tally';
+import { count, printError, progressPrinter } from '#server/infra/text/terminal';
+import { readTextFile } from '#server/infra/text/textFile';
+import type { Settings } from '#server/settings';
 import { withMarketplace } from './withMarketplace';
 
 export async function importPlaces(settings: Settings, source: string): Promise<void> {

@@ -1,10 +1,10 @@
-import { signUp } from '../testing/client';
-import { column, indexed } from '../testing/dataFolder';
-import { listAnyway } from '../testing/entries';
-import { eventually, writeInto } from '../testing/fixtures';
-import { foldersForEachTest, testOfEmbedded } from '../testing/folders';
-import { mustRun, runCli } from '../testing/process';
-import { restoreRelease } from '../testing/releases/folder';
+import { signUp } from '#server/testing/client';
+import { column, indexed } from '#server/testing/dataFolder';
+import { listAnyway } from '#server/testing/entries';
+import { eventually, writeInto } from '#server/testing/fixtures';
+import { foldersForEachTest, testOfEmbedded } from '#server/testing/folders';
+import { mustRun, runCli } from '#server/testing/process';
+import { restoreRelease } from '#server/testing/releases/folder';
 
 const { empty, prepared, serve } = foldersForEachTest();
 const importCsv = (folder, rows) =>

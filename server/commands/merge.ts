@@ -1,5 +1,5 @@
-import { joinGames } from '../features/moderation/joinGames';
-import type { Settings } from '../settings';
+import { joinGames } from '#server/features/curation/joinGames';
+import type { Settings } from '#server/settings';
 import { changeCatalogue } from './changeCatalogue';
 
 export function merge(settings: Settings, fromId: number, intoId: number): Promise<void> {

@@ -1,10 +1,10 @@
-import { SAMPLE_MODERATOR } from '../demo/sampleModerator';
-import { signUp } from '../testing/client';
-import { column, values } from '../testing/dataFolder';
-import { eventually } from '../testing/fixtures';
-import { foldersForEachTest, testOfEmbedded } from '../testing/folders';
-import { mustRun, runCli } from '../testing/process';
-import { restoreRelease } from '../testing/releases/folder';
+import { SAMPLE_MODERATOR } from '#server/demo/sampleModerator';
+import { signUp } from '#server/testing/client';
+import { column, values } from '#server/testing/dataFolder';
+import { eventually } from '#server/testing/fixtures';
+import { foldersForEachTest, testOfEmbedded } from '#server/testing/folders';
+import { mustRun, runCli } from '#server/testing/process';
+import { restoreRelease } from '#server/testing/releases/folder';
 
 const { empty, prepared, serve } = foldersForEachTest();
 

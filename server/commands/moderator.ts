@@ -1,7 +1,7 @@
-import { emailField } from '../../src/utils/rules/accountInput';
-import { addModerator, removeModerator } from '../features/moderation/takedowns/roles';
-import { UserError } from '../infra/errors';
-import type { Settings } from '../settings';
+import { addModerator, removeModerator } from '#server/features/moderation/takedowns/roles';
+import { UserError } from '#server/infra/errors';
+import type { Settings } from '#server/settings';
+import { emailField } from '#src/utils/rules/member/accountInput';
 import { withMarketplace } from './withMarketplace';
 
 /** Also takes an address as a mail program copies it: "Mo <mo@example.com>". */

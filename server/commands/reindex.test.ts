@@ -1,12 +1,12 @@
-import { startBonsaiProxy } from '../testing/bonsaiProxy';
-import { signUp } from '../testing/client';
-import { indexed } from '../testing/dataFolder';
-import { startFakeService } from '../testing/fakeService';
-import { eventually } from '../testing/fixtures';
-import { foldersForEachTest } from '../testing/folders';
-import { launch, runCli } from '../testing/process';
-import { settingsFor } from '../testing/rooms';
-import { ON_OPENSEARCH } from '../testing/services';
+import { startBonsaiProxy } from '#server/testing/bonsaiProxy';
+import { signUp } from '#server/testing/client';
+import { indexed } from '#server/testing/dataFolder';
+import { startFakeService } from '#server/testing/fakeService';
+import { eventually } from '#server/testing/fixtures';
+import { foldersForEachTest } from '#server/testing/folders';
+import { launch, runCli } from '#server/testing/process';
+import { settingsFor } from '#server/testing/rooms';
+import { ON_OPENSEARCH } from '#server/testing/services';
 
 const { prepared, serve } = foldersForEachTest();
 const withPassword = url => ({ env: { BONSAI_URL: url.replace('//', '//user:hunter2@') } });

@@ -1,6 +1,6 @@
-import { checkAddress, openFeeds } from '../features/search/opensearch/feeds';
-import { Outage, UserError } from '../infra/errors';
-import type { Settings } from '../settings';
+import { checkAddress, openFeeds } from '#server/features/search/opensearch/feeds';
+import { Outage, UserError } from '#server/infra/errors';
+import type { Settings } from '#server/settings';
 import { withMarketplace } from './withMarketplace';
 
 export async function reindex(settings: Settings): Promise<void> {

@@ -1,6 +1,6 @@
-import { PLATFORMS } from '../../src/utils/rules/platforms';
-import { listRequests } from '../features/catalogue/listRequests';
-import type { Settings } from '../settings';
+import { listRequests } from '#server/features/catalogue/listRequests';
+import type { Settings } from '#server/settings';
+import { PLATFORMS } from '#src/utils/rules/game/platforms';
 import { withMarketplace } from './withMarketplace';
 
 const HEADER = 'Members\tTitle\tPlatform\tProvisional game';

@@ -1,6 +1,6 @@
-import { seedAds } from '../demo/seed';
-import { count, progressPrinter } from '../infra/text/terminal';
-import type { Settings } from '../settings';
+import { seedAds } from '#server/demo/seed';
+import { count, progressPrinter } from '#server/infra/text/terminal';
+import type { Settings } from '#server/settings';
 import { withMarketplace } from './withMarketplace';
 
 export function seed(settings: Settings, ads: number): Promise<void> {

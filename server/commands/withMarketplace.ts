@@ -1,7 +1,7 @@
-import type { Context } from '../context';
-import { print } from '../infra/text/terminal';
-import { type Opening, openMarketplace } from '../marketplace';
-import type { Settings } from '../settings';
+import type { Context } from '#server/context';
+import { print } from '#server/infra/text/terminal';
+import { type Opening, openMarketplace } from '#server/marketplace';
+import type { Settings } from '#server/settings';
 
 /** Opens the data folder for one command, and prints what the work returns. */
 export async function withMarketplace(

@@ -1,6 +1,6 @@
-import { Member, signUp } from '../testing/client';
-import { marketForEachTest } from '../testing/eachTest';
-import { listAnyway } from '../testing/entries';
+import { Member, signUp } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { listAnyway } from '#server/testing/entries';
 import { SAMPLE_PLAYER } from './samplePlayer';
 import { setUpDemo } from './setUp';
 

@@ -1,8 +1,8 @@
-import { DAY } from '../../src/utils/rules/time';
-import { signUp } from '../testing/client';
-import { marketForEachTest } from '../testing/eachTest';
-import { seedAds } from './seed';
+import { signUp } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { DAY } from '#src/utils/rules/core/time';
 import { keepSamplesFresh } from './refreshSamples';
+import { seedAds } from './seed';
 import { setUpDemo } from './setUp';
 
 const market = marketForEachTest({ demo: true });

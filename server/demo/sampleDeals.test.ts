@@ -1,5 +1,5 @@
-import { marketForEachTest } from '../testing/eachTest';
-import { everythingStored } from '../testing/stored';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { everythingStored } from '#server/testing/stored';
 import { setUpDemo } from './setUp';
 
 const market = marketForEachTest({ demo: true });

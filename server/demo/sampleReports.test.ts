@@ -1,7 +1,7 @@
-import { signUp } from '../testing/client';
-import { marketForEachTest } from '../testing/eachTest';
-import { signUpModerator } from '../testing/moderators';
-import { decide, queueOf, reportsIn } from '../testing/reports';
+import { signUp } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { signUpModerator } from '#server/testing/moderators';
+import { decide, queueOf, reportsIn } from '#server/testing/reports';
 import { addSampleReports } from './sampleReports';
 import { seedAds } from './seed';
 import { setUpDemo } from './setUp';

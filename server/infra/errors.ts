@@ -1,4 +1,4 @@
-import type { FieldErrors } from '../../src/utils/rules/fields';
+import type { FieldErrors } from '#src/utils/rules/core/fields';
 
 /** A failure whose message is written for the person who caused it. */
 export class UserError extends Error {}

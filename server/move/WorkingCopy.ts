@@ -2,10 +2,10 @@ import { existsSync, realpathSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-import { makeFolder, refuseUnfinishedBackup } from '../dataFolder';
-import { DATABASE_FILE } from '../infra/db/open';
-import { copyDatabaseFiles, isOpenElsewhere, writeStamp } from '../infra/db/sqlite/outside';
-import { codeOf, UserError } from '../infra/errors';
+import { makeFolder, refuseUnfinishedBackup } from '#server/dataFolder';
+import { DATABASE_FILE } from '#server/infra/db/open';
+import { copyDatabaseFiles, isOpenElsewhere, writeStamp } from '#server/infra/db/sqlite/outside';
+import { codeOf, UserError } from '#server/infra/errors';
 
 const PREFIX = 'game-classifieds-import-';
 

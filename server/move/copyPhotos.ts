@@ -1,9 +1,9 @@
 import pLimit from 'p-limit';
-import { photoKey, putPhotoFiles, readPhotoFiles, removePhotoFiles } from '../features/photos/files';
-import { listedPhotos, pagesOfListedPhotos } from '../features/photos/listed';
-import type { Db } from '../infra/db/open';
-import type { FileStore } from '../infra/storage/fileStore';
-import { count, progressPrinter } from '../infra/text/terminal';
+import { photoKey, putPhotoFiles, readPhotoFiles, removePhotoFiles } from '#server/features/photos/files';
+import { listedPhotos, pagesOfListedPhotos } from '#server/features/photos/listed';
+import type { Db } from '#server/infra/db/schema';
+import type { FileStore } from '#server/infra/storage/fileStore';
+import { count, progressPrinter } from '#server/infra/text/terminal';
 
 const PAGE_SIZE = 500;
 const AT_ONCE = 16;

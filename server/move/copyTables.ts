@@ -1,8 +1,8 @@
 import { sql, type TableMetadata } from 'kysely';
-import type { Db } from '../infra/db/open';
-import { foreignKeys, tableNames } from '../infra/db/postgres/catalog';
-import { UserError } from '../infra/errors';
-import { count, type Progress } from '../infra/text/terminal';
+import { foreignKeys, tableNames } from '#server/infra/db/postgres/catalog';
+import type { Db } from '#server/infra/db/schema';
+import { UserError } from '#server/infra/errors';
+import { count, type Progress } from '#server/infra/text/terminal';
 
 const BATCH_CHARACTERS = 2 ** 20;
 /** Stands for U+0000, which PostgreSQL cannot store. Leaving it out could make two keys equal. */

@@ -2,9 +2,10 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import SQLite from 'better-sqlite3';
-import { readFact } from '../infra/db/facts';
-import { DATABASE_FILE, type Db } from '../infra/db/open';
-import { UserError } from '../infra/errors';
+import { readFact } from '#server/infra/db/facts';
+import { DATABASE_FILE } from '#server/infra/db/open';
+import type { Db } from '#server/infra/db/schema';
+import { UserError } from '#server/infra/errors';
 
 /** Tells one state of a folder's trade from another, in any version's schema. Null if it has never had a member. */
 export function tradeMark(folder: string): string | null {

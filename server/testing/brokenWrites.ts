@@ -1,7 +1,7 @@
 // Makes the database itself refuse some writes, as a fault halfway through a change would.
 import { sql } from 'kysely';
-import type { Context } from '../context';
-import type { Tables } from '../infra/db/schema';
+import type { Context } from '#server/context';
+import type { Tables } from '#server/infra/db/schema';
 
 type Write = 'insert' | 'update' | 'delete';
 

@@ -1,5 +1,5 @@
-import { AD_LIFETIME } from '../../src/utils/rules/adStates';
-import { HOUR } from '../../src/utils/rules/time';
+import { AD_LIFETIME } from '#src/utils/rules/ad/adStates';
+import { HOUR } from '#src/utils/rules/core/time';
 import { type Member, signUp } from './client';
 import { agreeDeal, completeDeal, rate } from './deals';
 import type { InMemoryMarketplace } from './inMemory';

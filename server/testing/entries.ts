@@ -1,8 +1,8 @@
 // Catalogue entries and their ads, made without the picker, so that a test does not depend on how search ranks.
-import type { Context } from '../context';
-import { NO_DETAILS } from '../features/catalogue/games';
-import { titleKey } from '../features/catalogue/record';
-import { nextRevision } from '../infra/db/revisions';
+import type { Context } from '#server/context';
+import { NO_DETAILS } from '#server/features/catalogue/games';
+import { titleKey } from '#server/features/catalogue/record';
+import { nextRevision } from '#server/infra/db/revisions';
 import type { Member } from './client';
 import { jpeg } from './fixtures';
 

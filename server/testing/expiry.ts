@@ -1,4 +1,4 @@
-import { AD_LIFETIME } from '../../src/utils/rules/adStates';
+import { AD_LIFETIME } from '#src/utils/rules/ad/adStates';
 import { column, execute } from './dataFolder';
 import { eventually } from './fixtures';
 

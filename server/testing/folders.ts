@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { DATABASE_FILE } from '../infra/db/open';
+import { DATABASE_FILE } from '#server/infra/db/open';
 import { inDatabase, indexed } from './dataFolder';
 import { scratchFolder } from './fixtures';
 import { preparedFolder, type ServerProcess, startServer } from './process';

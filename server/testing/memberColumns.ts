@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { isPostgres } from '../infra/db/isPostgres';
-import type { Db } from '../infra/db/open';
+import { isPostgres } from '#server/infra/db/isPostgres';
+import type { Db } from '#server/infra/db/schema';
 
 // Kysely's introspection has no foreign keys.
 const SQLITE_LINKS = sql<{ name: string }>`

@@ -1,4 +1,4 @@
-import type { ChatMessage } from '../../src/utils/rules/conversationViews';
+import type { ChatMessage } from '#src/utils/rules/offer/conversationViews';
 import type { Caller } from './client';
 
 /** A buyer's message about an ad. */

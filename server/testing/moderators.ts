@@ -1,4 +1,4 @@
-import type { Context } from '../context';
+import type { Context } from '#server/context';
 import { type Marketplace, type Member, signUp } from './client';
 
 export async function signUpModerator(

@@ -2,8 +2,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { sql } from 'kysely';
-import { writeFact } from '../infra/db/facts';
-import { DATABASE_FILE } from '../infra/db/open';
+import { writeFact } from '#server/infra/db/facts';
+import { DATABASE_FILE } from '#server/infra/db/open';
 import { scratchFolder } from './fixtures';
 import { type InMemoryMarketplace, startInMemory } from './inMemory';
 import { type ServerProcess, startServer } from './process';

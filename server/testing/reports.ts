@@ -1,9 +1,9 @@
 /* eslint-disable @typescript-eslint/no-explicit-any -- tests read responses as plain JSON */
-import type { Receipt } from '../../src/utils/rules/moderationViews';
-import type { Context } from '../context';
-import { addReport } from '../features/reports/cases';
-import { adSubject } from '../features/reports/subjects';
-import { inTransaction } from '../infra/db/transaction';
+import type { Context } from '#server/context';
+import { addReport } from '#server/features/reports/cases';
+import { adSubject } from '#server/features/reports/subjects';
+import { inTransaction } from '#server/infra/db/transaction';
+import type { Receipt } from '#src/utils/rules/moderation/moderationViews';
 import type { Caller } from './client';
 
 /** Reports a scam. `about` has the subject's id, and whatever else is to be sent. */

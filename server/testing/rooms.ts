@@ -1,7 +1,7 @@
 // Which room in the services belongs to a data folder. A folder without one uses the embedded stores.
 import fs from 'node:fs';
 import path from 'node:path';
-import { DATABASE_FILE } from '../infra/db/open';
+import { DATABASE_FILE } from '#server/infra/db/open';
 import type { Room } from './services';
 
 const NO_ROOM: Room = { env: {}, clear: async () => {} };

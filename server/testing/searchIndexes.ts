@@ -1,12 +1,12 @@
 // OpenSearch follows the database a moment later. These let a test see its own writes, and clear up after it.
-import type { Context } from '../context';
-import type { SearchEngine } from '../features/search/engine';
-import { openFeeds } from '../features/search/opensearch/feeds';
-import { OpenSearchEngine } from '../features/search/opensearch/OpenSearchEngine';
-import { readFact } from '../infra/db/facts';
-import type { Db } from '../infra/db/open';
-import type { RevisedTable } from '../infra/db/revisions';
-import type { Feed } from '../infra/opensearch/Feed';
+import type { Context } from '#server/context';
+import type { SearchEngine } from '#server/features/search/engine';
+import { openFeeds } from '#server/features/search/opensearch/feeds';
+import { OpenSearchEngine } from '#server/features/search/opensearch/OpenSearchEngine';
+import { readFact } from '#server/infra/db/facts';
+import type { RevisedTable } from '#server/infra/db/revisions';
+import type { Db } from '#server/infra/db/schema';
+import type { Feed } from '#server/infra/opensearch/Feed';
 import { eventually } from './fixtures';
 
 /** A loaded machine must not turn a test's search into a 503. */

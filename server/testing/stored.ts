@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import type { Context } from '../context';
+import type { Context } from '#server/context';
 
 /** Every row of every table, as text. */
 export async function everythingStored({ db }: Pick<Context, 'db'>) {

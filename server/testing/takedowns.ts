@@ -1,6 +1,6 @@
-import type { Context } from '../context';
-import { hideAd } from '../features/moderation/takedowns/ads';
-import { inTransaction } from '../infra/db/transaction';
+import type { Context } from '#server/context';
+import { hideAd } from '#server/features/moderation/takedowns/ads';
+import { inTransaction } from '#server/infra/db/transaction';
 
 /** As the operator's command does. */
 export async function hideAsOperator(outer: Context, adId: number): Promise<void> {

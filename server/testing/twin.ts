@@ -1,6 +1,6 @@
 // The second process of `twoProcesses.ts`. Its clock and its jobs move only when it is told.
 import workerpool from 'workerpool';
-import type { Lane } from '../infra/jobs/job';
+import type { Lane } from '#server/infra/jobs/job';
 import { type Home, type InMemoryMarketplace, startInMemory } from './inMemory';
 
 let market: InMemoryMarketplace;

@@ -4,7 +4,7 @@ import fs from 'node:fs';
 import http from 'node:http';
 import type { AddressInfo } from 'node:net';
 import workerpool from 'workerpool';
-import type { Mail } from '../infra/mail/mailJob';
+import type { Mail } from '#server/infra/mail/transport';
 import { Caller } from './client';
 import { scratchFolder } from './fixtures';
 import { codeIn, type InMemoryMarketplace, startInMemory } from './inMemory';

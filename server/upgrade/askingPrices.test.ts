@@ -1,6 +1,6 @@
-import { column } from '../testing/dataFolder';
-import { foldersForEachTest } from '../testing/folders';
-import { restoreRelease } from '../testing/releases/folder';
+import { column } from '#server/testing/dataFolder';
+import { foldersForEachTest } from '#server/testing/folders';
+import { restoreRelease } from '#server/testing/releases/folder';
 
 const { empty, serve } = foldersForEachTest();
 

@@ -1,10 +1,10 @@
-import { DAY } from '../../src/utils/rules/time';
-import { Caller } from '../testing/client';
-import { column, execute, jobsDone, makeJobsDue } from '../testing/dataFolder';
-import { mailgunForEachTest } from '../testing/fakeMailgun';
-import { eventually } from '../testing/fixtures';
-import { foldersForEachTest } from '../testing/folders';
-import { restoreRelease } from '../testing/releases/folder';
+import { Caller } from '#server/testing/client';
+import { column, execute, jobsDone, makeJobsDue } from '#server/testing/dataFolder';
+import { mailgunForEachTest } from '#server/testing/fakeMailgun';
+import { eventually } from '#server/testing/fixtures';
+import { foldersForEachTest } from '#server/testing/folders';
+import { restoreRelease } from '#server/testing/releases/folder';
+import { DAY } from '#src/utils/rules/core/time';
 
 const { empty, serve } = foldersForEachTest();
 const mailgun = mailgunForEachTest();

@@ -1,10 +1,10 @@
-import type { Context } from '../context';
-import { findGame, updateGame } from '../features/catalogue/games';
-import { bestMatch, byCertainty, type Identity, joined } from '../features/catalogue/identity';
-import { groupByTitle } from '../features/catalogue/releases';
-import { joinGames, RefusedJoin } from '../features/moderation/joinGames';
-import { inTransaction } from '../infra/db/transaction';
-import { progressPrinter } from '../infra/text/terminal';
+import type { Context } from '#server/context';
+import { findGame, updateGame } from '#server/features/catalogue/games';
+import { bestMatch, byCertainty, type Identity, joined } from '#server/features/catalogue/identity';
+import { groupByTitle } from '#server/features/catalogue/releases';
+import { joinGames, RefusedJoin } from '#server/features/curation/joinGames';
+import { inTransaction } from '#server/infra/db/transaction';
+import { progressPrinter } from '#server/infra/text/terminal';
 
 type Entry = Identity & { id: number };
 type Join = [fromId: number, intoId: number];

@@ -1,7 +1,7 @@
-import { Member } from '../testing/client';
-import { column } from '../testing/dataFolder';
-import { foldersForEachTest } from '../testing/folders';
-import { restoreRelease } from '../testing/releases/folder';
+import { Member } from '#server/testing/client';
+import { column } from '#server/testing/dataFolder';
+import { foldersForEachTest } from '#server/testing/folders';
+import { restoreRelease } from '#server/testing/releases/folder';
 
 const { empty, serve } = foldersForEachTest();
 

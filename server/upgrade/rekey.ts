@@ -1,14 +1,13 @@
-import { updateGame } from '../features/catalogue/games';
-import { platformYearsOf } from '../features/catalogue/identity';
-import { readListedTitle } from '../features/catalogue/lists/listedTitle';
-import { withOtherNames } from '../features/catalogue/otherNames';
-import { titleKey } from '../features/catalogue/record';
-import { STARTER_GAMES } from '../features/catalogue/starterGames';
-import { inBatches } from '../infra/db/bulk';
-import { readFact, writeFact } from '../infra/db/facts';
-import type { Db } from '../infra/db/open';
-import { type Row, splitList } from '../infra/db/schema';
-import { progressPrinter } from '../infra/text/terminal';
+import { updateGame } from '#server/features/catalogue/games';
+import { platformYearsOf } from '#server/features/catalogue/identity';
+import { readListedTitle } from '#server/features/catalogue/lists/listedTitle';
+import { withOtherNames } from '#server/features/catalogue/otherNames';
+import { titleKey } from '#server/features/catalogue/record';
+import { STARTER_GAMES } from '#server/features/catalogue/starterGames';
+import { inBatches } from '#server/infra/db/bulk';
+import { readFact, writeFact } from '#server/infra/db/facts';
+import { type Db, type Row, splitList } from '#server/infra/db/schema';
+import { progressPrinter } from '#server/infra/text/terminal';
 
 const GAMES_PER_BATCH = 500;
 const STARTERS = new Set(STARTER_GAMES.map(game => `${titleKey(game.title)} ${game.releaseYear}`));

@@ -1,8 +1,8 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import PostalMime from 'postal-mime';
-import type { Context } from '../context';
-import { savedMailFolder, savedMailNames, taggedName } from '../infra/mail/savedMail';
+import type { Context } from '#server/context';
+import { savedMailFolder, savedMailNames, taggedName } from '#server/infra/mail/savedMail';
 
 /** Gives the mail that 0.1.0 saved the tags by which it is erased with an account. */
 export async function tagSavedMail({ db, settings }: Context): Promise<void> {

@@ -1,11 +1,11 @@
 import path from 'node:path';
 import SQLite from 'better-sqlite3';
-import { STARTER_GAMES } from '../features/catalogue/starterGames';
-import { Member } from '../testing/client';
-import { eventually, writeInto } from '../testing/fixtures';
-import { foldersForEachTest } from '../testing/folders';
-import { launch, mustRun } from '../testing/process';
-import { restoreRelease } from '../testing/releases/folder';
+import { STARTER_GAMES } from '#server/features/catalogue/starterGames';
+import { Member } from '#server/testing/client';
+import { eventually, writeInto } from '#server/testing/fixtures';
+import { foldersForEachTest } from '#server/testing/folders';
+import { launch, mustRun } from '#server/testing/process';
+import { restoreRelease } from '#server/testing/releases/folder';
 
 const { empty, serve } = foldersForEachTest();
 

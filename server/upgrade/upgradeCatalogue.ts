@@ -1,11 +1,11 @@
 // Brings a catalogue of 0.1.0 to what importing its games today would give. It can be interrupted anywhere, and goes on next time.
-import type { Context } from '../context';
-import { mergeBatch } from '../features/catalogue/merge';
-import { STARTER_GAMES } from '../features/catalogue/starterGames';
-import { settlingRequests } from '../features/moderation/settleRequests';
-import { writeFact } from '../infra/db/facts';
-import { inTransaction } from '../infra/db/transaction';
-import { emptyTally } from '../infra/text/tally';
+import type { Context } from '#server/context';
+import { mergeBatch } from '#server/features/catalogue/merge';
+import { STARTER_GAMES } from '#server/features/catalogue/starterGames';
+import { settlingRequests } from '#server/features/curation/settleRequests';
+import { writeFact } from '#server/infra/db/facts';
+import { inTransaction } from '#server/infra/db/transaction';
+import { emptyTally } from '#server/infra/text/tally';
 import { joinDuplicates } from './joinDuplicates';
 import { rekeyGames, rekeyRequests } from './rekey';
 

@@ -1,12 +1,12 @@
 // The part of the upgrade from 0.1.0 that is outside the database. It can be interrupted anywhere, and goes on next time.
-import type { Context } from '../context';
-import { photosFolder } from '../dataFolder';
-import { type PhotoFiles, putPhotoFiles } from '../features/photos/files';
-import { readFact, writeFact } from '../infra/db/facts';
-import type { Db } from '../infra/db/open';
-import { upkeepOf } from '../infra/db/upkeep';
-import { diskStore } from '../infra/storage/diskStore';
-import { progressPrinter } from '../infra/text/terminal';
+import type { Context } from '#server/context';
+import { photosFolder } from '#server/dataFolder';
+import { type PhotoFiles, putPhotoFiles } from '#server/features/photos/files';
+import { readFact, writeFact } from '#server/infra/db/facts';
+import type { Db } from '#server/infra/db/schema';
+import { upkeepOf } from '#server/infra/db/upkeepOf';
+import { diskStore } from '#server/infra/storage/diskStore';
+import { progressPrinter } from '#server/infra/text/terminal';
 import { tagSavedMail } from './tagSavedMail';
 
 const PHOTOS_PER_BATCH = 32;

@@ -1,10 +1,10 @@
-import { signUp } from '../testing/client';
-import { column, execute } from '../testing/dataFolder';
-import { writeInto } from '../testing/fixtures';
-import { foldersForEachTest } from '../testing/folders';
-import { AWKWARD_POSTCODES } from '../testing/postcodeFiles';
-import { mustRun } from '../testing/process';
-import { restoreRelease } from '../testing/releases/folder';
+import { signUp } from '#server/testing/client';
+import { column, execute } from '#server/testing/dataFolder';
+import { writeInto } from '#server/testing/fixtures';
+import { foldersForEachTest } from '#server/testing/folders';
+import { AWKWARD_POSTCODES } from '#server/testing/postcodeFiles';
+import { mustRun } from '#server/testing/process';
+import { restoreRelease } from '#server/testing/releases/folder';
 
 const { empty, serve } = foldersForEachTest();
 

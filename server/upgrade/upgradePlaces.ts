@@ -1,12 +1,12 @@
 // Brings the places of a 0.1.0 folder up to date. No id changes. It can be interrupted anywhere, and starts again.
-import type { Context } from '../context';
-import { withLeadingZeros } from '../features/places/countries';
-import { storedPostcodeKey } from '../features/places/keys';
-import { populationsOf, readCensus } from '../features/places/populations';
-import { inBatches } from '../infra/db/bulk';
-import { readFact, writeFact } from '../infra/db/facts';
-import type { Db } from '../infra/db/open';
-import { prepare } from '../infra/db/prepare';
+import type { Context } from '#server/context';
+import { withLeadingZeros } from '#server/features/places/countries';
+import { storedPostcodeKey } from '#server/features/places/keys';
+import { populationsOf, readCensus } from '#server/features/places/populations';
+import { inBatches } from '#server/infra/db/bulk';
+import { readFact, writeFact } from '#server/infra/db/facts';
+import { prepare } from '#server/infra/db/prepare';
+import type { Db } from '#server/infra/db/schema';
 
 export async function upgradePlaces({ db, log }: Context): Promise<void> {
   await addPopulations(db);

@@ -1,8 +1,8 @@
-import { MINUTE } from '../../../src/utils/rules/time';
-import { signUp } from '../../testing/client';
-import { marketForEachTest } from '../../testing/eachTest';
-import { jpeg } from '../../testing/fixtures';
-import { hideAsOperator } from '../../testing/takedowns';
+import { signUp } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { jpeg } from '#server/testing/fixtures';
+import { hideAsOperator } from '#server/testing/takedowns';
+import { MINUTE } from '#src/utils/rules/core/time';
 import { ADS_PER_STEP } from './store';
 
 const market = marketForEachTest();

@@ -1,10 +1,9 @@
 import type { InferResult } from 'kysely';
-import { kmBetween, type Position, toPoint } from '../../../src/utils/rules/distance';
-import { toEuros } from '../../../src/utils/rules/money';
-import type { Card } from '../../../src/utils/rules/views';
-import type { Db } from '../../infra/db/open';
-import { splitList } from '../../infra/db/schema';
-import { photoLinks } from '../photos/store';
+import { photoLinks } from '#server/features/photos/store';
+import { type Db, splitList } from '#server/infra/db/schema';
+import type { Card } from '#src/utils/rules/ad/cardViews';
+import { toEuros } from '#src/utils/rules/core/money';
+import { kmBetween, type Position, toPoint } from '#src/utils/rules/place/distance';
 import { isReserved } from './offerSql';
 
 export function selectCards(db: Db) {

@@ -1,6 +1,6 @@
-import type { OwnDeal } from '../../../src/utils/rules/views';
-import type { Db } from '../../infra/db/open';
-import { FORMER_MEMBER } from '../members/standing';
+import { FORMER_MEMBER } from '#server/features/members/standing';
+import type { Db } from '#server/infra/db/schema';
+import type { OwnDeal } from '#src/utils/rules/ad/adViews';
 import { isAccepted } from './offerSql';
 
 /** The accepted offer that holds this ad, and its owner's role in it: the buyer's, if it is the copy offered. */

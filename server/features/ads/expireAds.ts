@@ -1,8 +1,8 @@
-import { MINUTE } from '../../../src/utils/rules/time';
-import type { Transaction } from '../../infra/db/transaction';
-import type { Job } from '../../infra/jobs/job';
-import { queueJobs } from '../../infra/jobs/queue';
-import { runSteps } from '../../infra/jobs/steps';
+import type { Transaction } from '#server/infra/db/transaction';
+import type { Job } from '#server/infra/jobs/job';
+import { queueJobs } from '#server/infra/jobs/queue';
+import { runSteps } from '#server/infra/jobs/steps';
+import { MINUTE } from '#src/utils/rules/core/time';
 import { openNotices, settleDueNotices } from './expiryNotices';
 import { moveAd } from './lifecycle';
 import { ADS_PER_STEP } from './store';

@@ -1,9 +1,9 @@
-import { AD_LIFETIME_DAYS, expiredText } from '../../../src/utils/rules/adStates';
-import { PAGE_PATHS } from '../../../src/utils/rules/pagePaths';
-import { platformName } from '../../../src/utils/rules/platforms';
-import { DAY } from '../../../src/utils/rules/time';
-import { mailJob } from '../../infra/mail/mailJob';
-import { count } from '../../infra/text/terminal';
+import { mailJob } from '#server/infra/mail/mailJob';
+import { count } from '#server/infra/text/terminal';
+import { AD_LIFETIME_DAYS, expiredText } from '#src/utils/rules/ad/adStates';
+import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
+import { DAY } from '#src/utils/rules/core/time';
+import { platformName } from '#src/utils/rules/game/platforms';
 import { isReserved } from './offerSql';
 import { countAds, expiredAdsOf } from './store';
 

@@ -1,7 +1,7 @@
 // A notice gathers a seller's expired ads until no more are about to follow, and then becomes one mail.
-import { DAY, HOUR } from '../../../src/utils/rules/time';
-import type { Transaction } from '../../infra/db/transaction';
-import { queueJobs } from '../../infra/jobs/queue';
+import type { Transaction } from '#server/infra/db/transaction';
+import { queueJobs } from '#server/infra/jobs/queue';
+import { DAY, HOUR } from '#src/utils/rules/core/time';
 import { expiryMail } from './expiryMail';
 import { ADS_PER_STEP } from './store';
 

@@ -1,5 +1,5 @@
-import type { Context } from '../../context';
-import { inBatches } from '../../infra/db/bulk';
+import type { Context } from '#server/context';
+import { inBatches } from '#server/infra/db/bulk';
 import { updateAd } from './store';
 
 /** An ad holds a copy of its place's name, which an import can correct. */

@@ -1,12 +1,12 @@
 // A hidden ad's photos leave `photoIds`, so nothing that draws an ad can link to them.
-import { AD_LIFETIME } from '../../../src/utils/rules/adStates';
-import { OBJECTION_DAYS } from '../../../src/utils/rules/moderationTerms';
-import { DAY, HOUR } from '../../../src/utils/rules/time';
-import type { Row } from '../../infra/db/schema';
-import type { Transaction } from '../../infra/db/transaction';
-import type { Job } from '../../infra/jobs/job';
-import { steppedJob } from '../../infra/jobs/steps';
-import { deletePhotos, setPhotosHidden } from '../photos/store';
+import { deletePhotos, setPhotosHidden } from '#server/features/photos/store';
+import type { Row } from '#server/infra/db/schema';
+import type { Transaction } from '#server/infra/db/transaction';
+import type { Job } from '#server/infra/jobs/job';
+import { steppedJob } from '#server/infra/jobs/steps';
+import { AD_LIFETIME } from '#src/utils/rules/ad/adStates';
+import { DAY, HOUR } from '#src/utils/rules/core/time';
+import { OBJECTION_DAYS } from '#src/utils/rules/moderation/moderationTerms';
 import { moveAd } from './lifecycle';
 import { fingerprintOf } from './repeats';
 import { ADS_PER_STEP, updateAd } from './store';

@@ -1,8 +1,8 @@
-import { AD_LIFETIME, AD_TRANSITIONS, type AdAction, canChangeAd } from '../../../src/utils/rules/adStates';
-import type { Row } from '../../infra/db/schema';
-import type { Transaction } from '../../infra/db/transaction';
-import { conflict } from '../../infra/errors';
-import { deletePhotos } from '../photos/store';
+import { deletePhotos } from '#server/features/photos/store';
+import type { Row } from '#server/infra/db/schema';
+import type { Transaction } from '#server/infra/db/transaction';
+import { conflict } from '#server/infra/errors';
+import { AD_LIFETIME, AD_TRANSITIONS, type AdAction, canChangeAd } from '#src/utils/rules/ad/adStates';
 import { updateAd } from './store';
 
 const ERASED: Partial<Row<'ads'>> = {

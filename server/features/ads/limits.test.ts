@@ -1,12 +1,12 @@
-import { AD_LIFETIME } from '../../../src/utils/rules/adStates';
-import { LIMITS } from '../../../src/utils/rules/limits';
-import { OBJECTION_DAYS } from '../../../src/utils/rules/moderationTerms';
-import { DAY } from '../../../src/utils/rules/time';
-import { insertAll } from '../../infra/db/bulk';
-import { photoForm, signUp } from '../../testing/client';
-import { marketForEachTest } from '../../testing/eachTest';
-import { jpeg } from '../../testing/fixtures';
-import { hideAsOperator } from '../../testing/takedowns';
+import { insertAll } from '#server/infra/db/bulk';
+import { photoForm, signUp } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { jpeg } from '#server/testing/fixtures';
+import { hideAsOperator } from '#server/testing/takedowns';
+import { AD_LIFETIME } from '#src/utils/rules/ad/adStates';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { DAY } from '#src/utils/rules/core/time';
+import { OBJECTION_DAYS } from '#src/utils/rules/moderation/moderationTerms';
 
 const SCAM = 'Pay in advance by gift card and I will post it';
 const market = marketForEachTest();

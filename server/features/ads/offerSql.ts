@@ -1,7 +1,7 @@
 // States are written into the SQL, not bound, or the planner could not use the partial indexes.
 import { type Expression, expressionBuilder, type ExpressionWrapper, sql, type SqlBool } from 'kysely';
-import { OFFER_LIFETIME } from '../../../src/utils/rules/offerStates';
-import type { Tables } from '../../infra/db/schema';
+import type { Tables } from '#server/infra/db/schema';
+import { OFFER_LIFETIME } from '#src/utils/rules/offer/offerStates';
 
 /** The two ways in which an offer names an ad: as what it asks for, and as what it gives. */
 type AdColumn = 'adId' | 'offeredAdId';

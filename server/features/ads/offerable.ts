@@ -1,8 +1,8 @@
-import { LIMITS } from '../../../src/utils/rules/limits';
-import type { PlatformId } from '../../../src/utils/rules/platforms';
-import type { Card } from '../../../src/utils/rules/views';
-import type { Context } from '../../context';
-import { currentGameId } from '../catalogue/games';
+import type { Context } from '#server/context';
+import { currentGameId } from '#server/features/catalogue/games';
+import type { Card } from '#src/utils/rules/ad/cardViews';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { type CardRow, selectCards, toCard } from './cards';
 import { isReserved } from './offerSql';
 

@@ -1,10 +1,10 @@
 // What tells an exact repeat of a hidden ad. It is a hash, so it can outlast the ad and its seller's account.
-import { hasLink } from '../../../src/utils/rules/contactDetails';
-import type { Context } from '../../context';
-import { type Row, splitList } from '../../infra/db/schema';
-import { invalid } from '../../infra/errors';
-import { digest } from '../members/sessions';
-import { contentHashes } from '../photos/store';
+import type { Context } from '#server/context';
+import { digest } from '#server/features/members/sessions';
+import { contentHashes } from '#server/features/photos/store';
+import { type Row, splitList } from '#server/infra/db/schema';
+import { invalid } from '#server/infra/errors';
+import { hasLink } from '#server/infra/text/contactDetails';
 
 type Content = Pick<
   Row<'ads'>,

@@ -1,11 +1,11 @@
 import type { SelectQueryBuilder, Updateable } from 'kysely';
-import { AD_STATUSES, isOpen } from '../../../src/utils/rules/adStates';
-import { LIMITS } from '../../../src/utils/rules/limits';
-import type { AdCount } from '../../../src/utils/rules/views';
-import type { Context } from '../../context';
-import { newRevision } from '../../infra/db/revisions';
-import type { Row, Tables } from '../../infra/db/schema';
-import { notFound, Refusal } from '../../infra/errors';
+import type { Context } from '#server/context';
+import { newRevision } from '#server/infra/db/revisions';
+import type { Row, Tables } from '#server/infra/db/schema';
+import { notFound, Refusal } from '#server/infra/errors';
+import { AD_STATUSES, isOpen } from '#src/utils/rules/ad/adStates';
+import type { AdCount } from '#src/utils/rules/ad/adViews';
+import { LIMITS } from '#src/utils/rules/core/limits';
 
 /** An ad is changed by statements of its own, so a step of a large change takes fewer of them than of other rows. */
 export const ADS_PER_STEP = 20;

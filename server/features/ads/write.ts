@@ -1,15 +1,15 @@
-import { type AdInput, photoErrors } from '../../../src/utils/rules/adInput';
-import { AD_LIFETIME, isOpen } from '../../../src/utils/rules/adStates';
-import type { Context } from '../../context';
-import { newRevision } from '../../infra/db/revisions';
-import { joinList, type Row } from '../../infra/db/schema';
-import type { Transaction } from '../../infra/db/transaction';
-import { conflict, invalid } from '../../infra/errors';
-import { chosenGame, currentGameId, toGameSummary } from '../catalogue/games';
-import { requireProfile } from '../members/profile';
-import { attachPhotos, deletePhotos } from '../photos/store';
-import { townKey } from '../places/keys';
-import { placeById, resolvePlace } from '../places/lookup';
+import type { Context } from '#server/context';
+import { chosenGame, currentGameId, toGameSummary } from '#server/features/catalogue/games';
+import { requireProfile } from '#server/features/members/profile';
+import { attachPhotos, deletePhotos } from '#server/features/photos/store';
+import { townKey } from '#server/features/places/keys';
+import { placeById, resolvePlace } from '#server/features/places/lookup';
+import { newRevision } from '#server/infra/db/revisions';
+import { joinList, type Row } from '#server/infra/db/schema';
+import type { Transaction } from '#server/infra/db/transaction';
+import { conflict, invalid } from '#server/infra/errors';
+import { type AdInput, photoErrors } from '#src/utils/rules/ad/adInput';
+import { AD_LIFETIME, isOpen } from '#src/utils/rules/ad/adStates';
 import { refuseRepeat } from './repeats';
 import { hasRoomFor, nextVersion, TOO_MANY_COPIES, updateAd } from './store';
 

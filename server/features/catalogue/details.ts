@@ -1,4 +1,4 @@
-import { joinList, type Row } from '../../infra/db/schema';
+import { joinList, type Row } from '#server/infra/db/schema';
 import { withOtherNames } from './otherNames';
 import { type GameRecord, MAX_URLS } from './record';
 

@@ -1,10 +1,9 @@
 import type { Updateable } from 'kysely';
-import { type PlatformId, WRONG_PLATFORM } from '../../../src/utils/rules/platforms';
-import type { Game, GameSummary } from '../../../src/utils/rules/views';
-import type { Db } from '../../infra/db/open';
-import { newRevision } from '../../infra/db/revisions';
-import { type Row, splitList, type Tables } from '../../infra/db/schema';
-import { invalid, notFound } from '../../infra/errors';
+import { newRevision } from '#server/infra/db/revisions';
+import { type Db, type Row, splitList, type Tables } from '#server/infra/db/schema';
+import { invalid, notFound } from '#server/infra/errors';
+import type { Game, GameSummary } from '#src/utils/rules/game/gameViews';
+import { type PlatformId, WRONG_PLATFORM } from '#src/utils/rules/game/platforms';
 import { titleKey } from './record';
 
 export function toGameSummary(

@@ -1,12 +1,11 @@
 // Finds games by an exact title or other name. `gameNames` follows the games' revisions, so no writer has to know of it.
-import type { PlatformId } from '../../../src/utils/rules/platforms';
-import type { Context } from '../../context';
-import { readFact, writeFact } from '../../infra/db/facts';
-import type { Db } from '../../infra/db/open';
-import { nextRevision } from '../../infra/db/revisions';
-import { type Row, splitLines } from '../../infra/db/schema';
-import type { Transaction } from '../../infra/db/transaction';
-import { ROWS_PER_STEP, runSteps } from '../../infra/jobs/steps';
+import type { Context } from '#server/context';
+import { readFact, writeFact } from '#server/infra/db/facts';
+import { nextRevision } from '#server/infra/db/revisions';
+import { type Db, type Row, splitLines } from '#server/infra/db/schema';
+import type { Transaction } from '#server/infra/db/transaction';
+import { ROWS_PER_STEP, runSteps } from '#server/infra/jobs/steps';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { isOnPlatform } from './games';
 import { titleKey } from './record';
 

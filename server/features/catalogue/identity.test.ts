@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { openDatabase } from '../../infra/db/open';
-import { splitLines } from '../../infra/db/schema';
-import { marketForEachTest } from '../../testing/eachTest';
-import { joinGames } from '../moderation/joinGames';
+import { joinGames } from '#server/features/curation/joinGames';
+import { openDatabase } from '#server/infra/db/open';
+import { splitLines } from '#server/infra/db/schema';
+import { marketForEachTest } from '#server/testing/eachTest';
 import { parseGames } from './lists/csv';
 import { mergeGames } from './merge';
 import { MAX_OTHER_NAMES } from './otherNames';

@@ -1,6 +1,6 @@
 // Whether two things with one title are one game. A wrong join is worse than a duplicate.
-import type { PlatformId } from '../../../src/utils/rules/platforms';
-import { joinList, type Row, splitList } from '../../infra/db/schema';
+import { joinList, type Row, splitList } from '#server/infra/db/schema';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { LAUNCH_YEARS } from './launchYears';
 import { allPlatforms, type GameRecord, loneLetters } from './record';
 

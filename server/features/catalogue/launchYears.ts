@@ -1,4 +1,4 @@
-import type { PlatformId } from '../../../src/utils/rules/platforms';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
 
 /** When each console first came out anywhere. "Other console" has no year, and NaN fails every comparison. */
 export const LAUNCH_YEARS: Record<PlatformId, number> = {

@@ -1,7 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { PlatformId } from '../../../src/utils/rules/platforms';
-import type { Db } from '../../infra/db/open';
-import { splitList } from '../../infra/db/schema';
+import { type Db, splitList } from '#server/infra/db/schema';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { selectProvisionalGames } from './provisionalGames';
 import type { GameRequest } from './requests';
 

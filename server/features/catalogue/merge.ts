@@ -1,9 +1,8 @@
-import { inBatches, insertAll } from '../../infra/db/bulk';
-import type { Db } from '../../infra/db/open';
-import { nextRevision } from '../../infra/db/revisions';
-import type { Row } from '../../infra/db/schema';
-import { emptyTally, type Tally } from '../../infra/text/tally';
-import type { Progress } from '../../infra/text/terminal';
+import { inBatches, insertAll } from '#server/infra/db/bulk';
+import { nextRevision } from '#server/infra/db/revisions';
+import type { Db, Row } from '#server/infra/db/schema';
+import { emptyTally, type Tally } from '#server/infra/text/tally';
+import type { Progress } from '#server/infra/text/terminal';
 import { detailsFrom, type Sources } from './details';
 import { NO_DETAILS } from './games';
 import { bestMatch, joined } from './identity';

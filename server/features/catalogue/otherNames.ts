@@ -1,6 +1,6 @@
-import { LIMITS } from '../../../src/utils/rules/limits';
-import { cleanLine, visibleLength } from '../../../src/utils/rules/text';
-import { joinLines, splitLines } from '../../infra/db/schema';
+import { joinLines, splitLines } from '#server/infra/db/schema';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { cleanLine, visibleLength } from '#src/utils/rules/core/text';
 import { titleKey } from './record';
 
 export const MAX_OTHER_NAMES = 40;

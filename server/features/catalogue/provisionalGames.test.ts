@@ -1,7 +1,7 @@
-import { signUp } from '../../testing/client';
-import { marketForEachTest } from '../../testing/eachTest';
-import { adFor, listAnyway, storeGame } from '../../testing/entries';
-import { insertAll } from '../../infra/db/bulk';
+import { insertAll } from '#server/infra/db/bulk';
+import { signUp } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { adFor, listAnyway, storeGame } from '#server/testing/entries';
 import { listRequests } from './listRequests';
 import { gamesListedBy, MAX_OPEN_REQUESTS } from './requests';
 

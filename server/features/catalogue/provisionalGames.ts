@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
-import type { PlatformId } from '../../../src/utils/rules/platforms';
-import type { Context } from '../../context';
-import type { Db } from '../../infra/db/open';
-import { inTransaction } from '../../infra/db/transaction';
-import { invalid } from '../../infra/errors';
+import type { Context } from '#server/context';
+import type { Db } from '#server/infra/db/schema';
+import { inTransaction } from '#server/infra/db/transaction';
+import { invalid } from '#server/infra/errors';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { insertGame, isOnPlatform } from './games';
 import { gamesNamed, indexNewNames } from './gamesNamed';
 import { titleKey } from './record';

@@ -1,6 +1,6 @@
-import { PLATFORM_IDS, type PlatformId } from '../../../src/utils/rules/platforms';
-import { DIGITS_OF } from '../../infra/text/numerals';
-import { fold } from '../../infra/text/words';
+import { DIGITS_OF } from '#server/infra/text/numerals';
+import { fold } from '#server/infra/text/words';
+import { PLATFORM_IDS, type PlatformId } from '#src/utils/rules/game/platforms';
 
 /** A game as an import brings it. What is missing or empty leaves the stored value alone. */
 export interface GameRecord {

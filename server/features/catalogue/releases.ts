@@ -1,5 +1,5 @@
 // Puts an import's records into an order of their own, so that the order of a file's rows decides nothing.
-import { joinList } from '../../infra/db/schema';
+import { joinList } from '#server/infra/db/schema';
 import { byCertainty, type Identity, platformYearsOf } from './identity';
 import { allPlatforms, type GameRecord, possibleKeys, titleKey } from './record';
 

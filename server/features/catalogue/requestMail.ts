@@ -1,11 +1,11 @@
-import { PAGE_PATHS } from '../../../src/utils/rules/pagePaths';
-import { type PlatformId, PLATFORMS } from '../../../src/utils/rules/platforms';
-import { DAY } from '../../../src/utils/rules/time';
-import type { Db } from '../../infra/db/open';
-import type { Transaction } from '../../infra/db/transaction';
-import { queueJobs } from '../../infra/jobs/queue';
-import { mailJob } from '../../infra/mail/mailJob';
-import { count } from '../../infra/text/terminal';
+import type { Db } from '#server/infra/db/schema';
+import type { Transaction } from '#server/infra/db/transaction';
+import { queueJobs } from '#server/infra/jobs/queue';
+import { mailJob } from '#server/infra/mail/mailJob';
+import { count } from '#server/infra/text/terminal';
+import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
+import { DAY } from '#src/utils/rules/core/time';
+import { type PlatformId, PLATFORMS } from '#src/utils/rules/game/platforms';
 import { readGame } from './games';
 
 const MAX_NAMED = 50;

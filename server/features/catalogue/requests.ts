@@ -1,11 +1,10 @@
-import type { PlatformId } from '../../../src/utils/rules/platforms';
-import type { Context } from '../../context';
-import type { Db } from '../../infra/db/open';
-import type { Row } from '../../infra/db/schema';
-import { inTransaction, type Transaction } from '../../infra/db/transaction';
-import { conflict } from '../../infra/errors';
-import { ROWS_PER_STEP } from '../../infra/jobs/steps';
-import { count } from '../../infra/text/terminal';
+import type { Context } from '#server/context';
+import type { Db, Row } from '#server/infra/db/schema';
+import { inTransaction, type Transaction } from '#server/infra/db/transaction';
+import { conflict } from '#server/infra/errors';
+import { ROWS_PER_STEP } from '#server/infra/jobs/steps';
+import { count } from '#server/infra/text/terminal';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { gamesNamed, indexNewNames } from './gamesNamed';
 import { titleKey } from './record';
 

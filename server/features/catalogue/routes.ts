@@ -1,10 +1,11 @@
-import { newGame } from '../../../src/utils/rules/gameInput';
-import { gameRequest } from '../../../src/utils/rules/searchInput';
-import { gameView, messageView } from '../../../src/utils/rules/views';
-import type { Context } from '../../context';
-import { PUBLIC } from '../../infra/http/access';
-import { type Api, idParams } from '../../infra/http/api';
-import { hourly, WRITE_RATE } from '../../infra/http/rateLimits';
+import type { Context } from '#server/context';
+import { PUBLIC } from '#server/infra/http/access';
+import { type Api, idParams } from '#server/infra/http/api';
+import { hourly, WRITE_RATE } from '#server/infra/http/rateLimits';
+import { messageView } from '#src/utils/rules/core/siteViews';
+import { newGame } from '#src/utils/rules/game/gameInput';
+import { gameView } from '#src/utils/rules/game/gameViews';
+import { gameRequest } from '#src/utils/rules/search/searchInput';
 import { readGame } from './games';
 import { gameToList } from './provisionalGames';
 import { requestGame } from './requests';

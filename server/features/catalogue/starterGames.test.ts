@@ -1,8 +1,8 @@
 import sharp from 'sharp';
-import { PLATFORM_IDS } from '../../../src/utils/rules/platforms';
-import { marketForEachTest } from '../../testing/eachTest';
-import { foldersForEachTest, testOfEmbedded } from '../../testing/folders';
-import { restoreRelease } from '../../testing/releases/folder';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { foldersForEachTest, testOfEmbedded } from '#server/testing/folders';
+import { restoreRelease } from '#server/testing/releases/folder';
+import { PLATFORM_IDS } from '#src/utils/rules/game/platforms';
 import { STARTER_GAMES } from './starterGames';
 
 const market = marketForEachTest({ demo: true });

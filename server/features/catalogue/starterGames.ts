@@ -1,4 +1,4 @@
-import { splitList } from '../../infra/db/schema';
+import { splitList } from '#server/infra/db/schema';
 import type { GameRecord } from './record';
 
 // A new folder numbers these in order, so new ones go at the end.

@@ -1,10 +1,9 @@
 // Who has blocked whom. Each feature asks here, and decides what a block means for it.
 import { type Expression, expressionBuilder, type ExpressionWrapper, type SqlBool } from 'kysely';
-import type { Db } from '../../infra/db/open';
-import { prepare } from '../../infra/db/prepare';
-import type { Tables } from '../../infra/db/schema';
-import type { Transaction } from '../../infra/db/transaction';
-import { ROWS_PER_STEP } from '../../infra/jobs/steps';
+import { prepare } from '#server/infra/db/prepare';
+import type { Db, Tables } from '#server/infra/db/schema';
+import type { Transaction } from '#server/infra/db/transaction';
+import { ROWS_PER_STEP } from '#server/infra/jobs/steps';
 
 /** An id, or a column of the query that the condition is used in. */
 type MemberId = number | Expression<number>;

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { HOUR } from '../../../src/utils/rules/time';
-import type { Job } from '../../infra/jobs/job';
-import { ROWS_PER_STEP, steppedJob } from '../../infra/jobs/steps';
+import type { Job } from '#server/infra/jobs/job';
+import { ROWS_PER_STEP, steppedJob } from '#server/infra/jobs/steps';
+import { HOUR } from '#src/utils/rules/core/time';
 
 /** Each table with a key to find its rows by, the column that dates them, and how long after that they are dead. */
 const EXPIRING = [

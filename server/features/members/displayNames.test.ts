@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { signUp } from '../../testing/client';
-import { marketForEachTest } from '../../testing/eachTest';
+import { signUp } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
 import { objectionToName } from './displayNames';
 
 test.each([

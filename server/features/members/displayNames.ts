@@ -1,5 +1,5 @@
 // Checked on the server alone, since only it knows whether a name is new.
-import { hasLink } from '../../../src/utils/rules/contactDetails';
+import { hasLink } from '#server/infra/text/contactDetails';
 
 /** What passes for each letter: Cyrillic, Greek, small capitals, digits and signs. "I" and "l" pass for each other. */
 const LOOK_ALIKES = {

@@ -1,6 +1,6 @@
-import { DAY } from '../../../src/utils/rules/time';
-import { signUp } from '../../testing/client';
-import { marketForEachTest } from '../../testing/eachTest';
+import { signUp } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { DAY } from '#src/utils/rules/core/time';
 
 const market = marketForEachTest();
 

@@ -1,10 +1,10 @@
-import type { ProfileInput } from '../../../src/utils/rules/accountInput';
-import type { User } from '../../../src/utils/rules/views';
-import type { Context } from '../../context';
-import { inTransaction } from '../../infra/db/transaction';
-import { invalid, Refusal } from '../../infra/errors';
-import { suspended } from '../../infra/http/access';
-import { placeById, resolvePlace } from '../places/lookup';
+import type { Context } from '#server/context';
+import { placeById, resolvePlace } from '#server/features/places/lookup';
+import { inTransaction } from '#server/infra/db/transaction';
+import { invalid, Refusal } from '#server/infra/errors';
+import { suspended } from '#server/infra/http/access';
+import type { ProfileInput } from '#src/utils/rules/member/accountInput';
+import type { User } from '#src/utils/rules/member/accountViews';
 import { objectionToName } from './displayNames';
 
 export async function readProfile({ db }: Context, userId: number): Promise<User> {

@@ -1,5 +1,5 @@
 import { expressionBuilder } from 'kysely';
-import type { Db } from '../../infra/db/open';
+import type { Db } from '#server/infra/db/schema';
 
 /**
  * Ids can be counted through, so a page is public only once its member has shown their name to someone: in an ad, an

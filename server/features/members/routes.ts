@@ -1,10 +1,10 @@
 import * as z from 'zod';
-import { codeRequest, codeVerification, linkVerification, profileInput } from '../../../src/utils/rules/accountInput';
-import { codeDeliveryView, codeRequestView, sessionView, userView } from '../../../src/utils/rules/views';
-import type { Context } from '../../context';
-import { bearerToken, PUBLIC, WHILE_SUSPENDED } from '../../infra/http/access';
-import { type Api, NO_CONTENT } from '../../infra/http/api';
-import { hourly, networkOf, WRITE_RATE } from '../../infra/http/rateLimits';
+import type { Context } from '#server/context';
+import { bearerToken, PUBLIC, WHILE_SUSPENDED } from '#server/infra/http/access';
+import { type Api, NO_CONTENT } from '#server/infra/http/api';
+import { hourly, networkOf, WRITE_RATE } from '#server/infra/http/rateLimits';
+import { codeRequest, codeVerification, linkVerification, profileInput } from '#src/utils/rules/member/accountInput';
+import { codeDeliveryView, codeRequestView, sessionView, userView } from '#src/utils/rules/member/accountViews';
 import { readProfile, updateProfile } from './profile';
 import { closeSession } from './sessions';
 import { sendCode, verifyCode, verifyLink } from './signIn';

@@ -1,8 +1,8 @@
 import { hash, randomBytes } from 'node:crypto';
-import { DAY } from '../../../src/utils/rules/time';
-import type { Context } from '../../context';
-import { prepare } from '../../infra/db/prepare';
-import type { Caller } from '../../infra/http/access';
+import type { Context } from '#server/context';
+import { prepare } from '#server/infra/db/prepare';
+import type { Caller } from '#server/infra/http/access';
+import { DAY } from '#src/utils/rules/core/time';
 
 export const SESSION_LIFETIME = 90 * DAY;
 

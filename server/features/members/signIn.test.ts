@@ -1,6 +1,6 @@
-import { HOUR, MINUTE } from '../../../src/utils/rules/time';
-import { marketForEachTest } from '../../testing/eachTest';
-import { everythingStored } from '../../testing/stored';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { everythingStored } from '#server/testing/stored';
+import { HOUR, MINUTE } from '#src/utils/rules/core/time';
 import { codeFrom } from './signInMail';
 
 const market = marketForEachTest();

@@ -1,16 +1,16 @@
 // Nobody else's requests or tries keep a member out. Each mail repeats the one live code, a stranger's network runs
 // out of tries long before the address does, and a mail's link lasts as long as the limit on requests can be in force.
-import { HOUR } from '../../../src/utils/rules/time';
-import type { Session } from '../../../src/utils/rules/views';
-import type { Context } from '../../context';
-import { inTransaction, type Transaction } from '../../infra/db/transaction';
-import { invalid, Refusal } from '../../infra/errors';
-import { queueJobs } from '../../infra/jobs/queue';
+import type { Context } from '#server/context';
+import { inTransaction, type Transaction } from '#server/infra/db/transaction';
+import { invalid, Refusal } from '#server/infra/errors';
+import { queueJobs } from '#server/infra/jobs/queue';
+import { HOUR } from '#src/utils/rules/core/time';
+import type { Session } from '#src/utils/rules/member/accountViews';
 import { readProfile } from './profile';
 import { digest, newSecret, openSession } from './sessions';
 import { CODE_LIFETIME, codeFrom, signInMail } from './signInMail';
-import { recordTerms } from './terms';
 import { suspensionOfAddress } from './suspension';
+import { recordTerms } from './terms';
 
 /** For an e-mail address in any one hour: from one network, and from all together. */
 const HOURLY = {

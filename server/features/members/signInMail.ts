@@ -1,11 +1,11 @@
 import { createHash } from 'node:crypto';
-import { PAGE_PATHS } from '../../../src/utils/rules/pagePaths';
-import { MINUTE } from '../../../src/utils/rules/time';
-import type { CodeDelivery, Delivery } from '../../../src/utils/rules/views';
-import type { Context } from '../../context';
-import { notFound } from '../../infra/errors';
-import type { Outcome } from '../../infra/jobs/job';
-import { mailJob } from '../../infra/mail/mailJob';
+import type { Context } from '#server/context';
+import { notFound } from '#server/infra/errors';
+import type { Outcome } from '#server/infra/jobs/job';
+import { mailJob } from '#server/infra/mail/mailJob';
+import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
+import { MINUTE } from '#src/utils/rules/core/time';
+import type { CodeDelivery, Delivery } from '#src/utils/rules/member/accountViews';
 
 export const CODE_LIFETIME = 10 * MINUTE;
 

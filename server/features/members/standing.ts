@@ -1,5 +1,5 @@
-import type { Standing } from '../../../src/utils/rules/views';
-import type { Db } from '../../infra/db/open';
+import type { Db } from '#server/infra/db/schema';
+import type { Standing } from '#src/utils/rules/member/memberViews';
 
 export const FORMER_MEMBER = 'A former member';
 

@@ -1,11 +1,11 @@
 // A suspension belongs to an address: it passes from a deleted account to the next one that signs up with it.
-import { SUSPENSION_KEPT_DAYS } from '../../../src/utils/rules/moderationTerms';
-import { DAY, HOUR } from '../../../src/utils/rules/time';
-import type { Context } from '../../context';
-import type { Row } from '../../infra/db/schema';
-import type { Transaction } from '../../infra/db/transaction';
-import type { Job } from '../../infra/jobs/job';
-import { ROWS_PER_STEP, steppedJob } from '../../infra/jobs/steps';
+import type { Context } from '#server/context';
+import type { Row } from '#server/infra/db/schema';
+import type { Transaction } from '#server/infra/db/transaction';
+import type { Job } from '#server/infra/jobs/job';
+import { ROWS_PER_STEP, steppedJob } from '#server/infra/jobs/steps';
+import { DAY, HOUR } from '#src/utils/rules/core/time';
+import { SUSPENSION_KEPT_DAYS } from '#src/utils/rules/moderation/moderationTerms';
 import { digest } from './sessions';
 
 type Suspension = Pick<Row<'users'>, 'suspendedAt' | 'suspensionReason' | 'suspendedEmailHash'>;

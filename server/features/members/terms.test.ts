@@ -1,5 +1,5 @@
-import { Caller, signUp } from '../../testing/client';
-import { marketForEachTest } from '../../testing/eachTest';
+import { Caller, signUp } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
 
 const market = marketForEachTest();
 const email = 'ana@example.com';

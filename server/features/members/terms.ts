@@ -1,5 +1,5 @@
-import type { Transaction } from '../../infra/db/transaction';
-import { conflict } from '../../infra/errors';
+import type { Transaction } from '#server/infra/db/transaction';
+import { conflict } from '#server/infra/errors';
 
 /**
  * The version that a sign-in accepts. A form that was open while the terms changed is refused before its code is used.

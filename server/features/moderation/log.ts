@@ -1,5 +1,5 @@
-import type { Row } from '../../infra/db/schema';
-import type { Transaction } from '../../infra/db/transaction';
+import type { Row } from '#server/infra/db/schema';
+import type { Transaction } from '#server/infra/db/transaction';
 
 type Entry = Row<'moderationLog'>;
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import sharp from 'sharp';
-import { readSettings } from '../../settings';
-import { startInMemory } from '../../testing/inMemory';
+import { readSettings } from '#server/settings';
+import { startInMemory } from '#server/testing/inMemory';
 
 const env = { BANNER_IMAGE_URL: 'https://cdn.example/a b.png?v=2', BANNER_LINK_URL: 'https://shop.example/sale/' };
 

@@ -1,6 +1,6 @@
-import { PAGE_PATHS } from '../../../src/utils/rules/pagePaths';
-import type { OwnBanner } from '../../../src/utils/rules/views';
-import type { Settings } from '../../settings';
+import type { Settings } from '#server/settings';
+import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
+import type { OwnBanner } from '#src/utils/rules/core/siteViews';
 
 export const SAMPLE_BANNER: OwnBanner = {
   imageUrl: '/demo/banner',

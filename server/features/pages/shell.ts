@@ -1,8 +1,8 @@
 // The built web app's index.html, and what the server writes into it.
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { preloadAddress } from '../../../src/utils/rules/site';
-import { codeOf } from '../../infra/errors';
+import { codeOf } from '#server/infra/errors';
+import { preloadAddress } from '#src/utils/rules/core/site';
 import { markup } from './markup';
 import { headTags } from './previews/headTags';
 import type { Preview } from './previews/preview';

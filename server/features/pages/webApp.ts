@@ -1,11 +1,11 @@
 import path from 'node:path';
 import staticFiles from '@fastify/static';
 import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
-import { PAGE_PATHS } from '../../../src/utils/rules/pagePaths';
-import type { Context } from '../../context';
-import { PUBLIC } from '../../infra/http/access';
-import { idParams } from '../../infra/http/api';
-import { reportFailure } from '../../infra/http/errorHandler';
+import type { Context } from '#server/context';
+import { PUBLIC } from '#server/infra/http/access';
+import { idParams } from '#server/infra/http/api';
+import { reportFailure } from '#server/infra/http/errorHandler';
+import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
 import { DEFAULT_PICTURE, type Preview, UNLISTED } from './previews/preview';
 import { previewOf } from './previews/screens';
 import { writePage } from './shell';

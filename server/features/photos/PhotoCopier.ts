@@ -1,6 +1,6 @@
-import type { Db } from '../../infra/db/open';
-import type { FileStore } from '../../infra/storage/fileStore';
-import type { Progress } from '../../infra/text/terminal';
+import type { Db } from '#server/infra/db/schema';
+import type { FileStore } from '#server/infra/storage/fileStore';
+import type { Progress } from '#server/infra/text/terminal';
 import { putPhotoFiles, readPhotoFiles, removePhotoFiles } from './files';
 import { listedPhotos } from './listed';
 

@@ -1,7 +1,7 @@
 import pLimit, { type Limit } from 'p-limit';
 import workerpool from 'workerpool';
-import { invalid, Refusal } from '../../infra/errors';
-import { withSpool } from '../../infra/storage/spool';
+import { invalid, Refusal } from '#server/infra/errors';
+import { withSpool } from '#server/infra/storage/spool';
 import type { PhotoFiles } from './files';
 
 /** Two, both on the costliest photos allowed, take a busy server past 600 MB. */

@@ -1,9 +1,9 @@
 // The program of a decoder process: see Uploads.ts.
 import sharp, { type Metadata } from 'sharp';
 import workerpool from 'workerpool';
-import { LIMITS } from '../../../src/utils/rules/limits';
-import { invalid } from '../../infra/errors';
-import { count } from '../../infra/text/terminal';
+import { invalid } from '#server/infra/errors';
+import { count } from '#server/infra/text/terminal';
+import { LIMITS } from '#src/utils/rules/core/limits';
 import type { PhotoFiles } from './files';
 
 const THUMBNAIL_EDGE = 480;

@@ -1,5 +1,5 @@
-import type { Job } from '../../infra/jobs/job';
-import type { FileStore } from '../../infra/storage/fileStore';
+import type { Job } from '#server/infra/jobs/job';
+import type { FileStore } from '#server/infra/storage/fileStore';
 
 export const PHOTO_SIZES = ['image', 'thumbnail'] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];

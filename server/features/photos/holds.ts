@@ -1,7 +1,7 @@
 // A held photo's files outlast its row, for as long as a case needs them as evidence.
-import type { Transaction } from '../../infra/db/transaction';
-import { queueJobs } from '../../infra/jobs/queue';
-import { ROWS_PER_STEP } from '../../infra/jobs/steps';
+import type { Transaction } from '#server/infra/db/transaction';
+import { queueJobs } from '#server/infra/jobs/queue';
+import { ROWS_PER_STEP } from '#server/infra/jobs/steps';
 import { erasePhotoFiles } from './files';
 
 export async function holdPhotos({ db }: Transaction, caseId: number, ids: string[]): Promise<void> {

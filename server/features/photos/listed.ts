@@ -1,5 +1,5 @@
 // The photos whose files must exist: those with a row, and those that are only held as evidence.
-import type { Db } from '../../infra/db/open';
+import type { Db } from '#server/infra/db/schema';
 
 function withRow(db: Db) {
   return db.selectFrom('photos').select('id');

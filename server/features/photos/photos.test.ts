@@ -3,11 +3,11 @@ import http from 'node:http';
 import net from 'node:net';
 import path from 'node:path';
 import sharp from 'sharp';
-import { DAY, HOUR, MINUTE } from '../../../src/utils/rules/time';
-import { photoForm, signUp } from '../../testing/client';
-import { marketForEachTest } from '../../testing/eachTest';
-import { eventually, jpeg, picture, writeInto } from '../../testing/fixtures';
-import { filesIn } from '../../testing/stored';
+import { photoForm, signUp } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { eventually, jpeg, picture, writeInto } from '#server/testing/fixtures';
+import { filesIn } from '#server/testing/stored';
+import { DAY, HOUR, MINUTE } from '#src/utils/rules/core/time';
 
 const market = marketForEachTest();
 let ana;

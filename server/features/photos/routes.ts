@@ -1,15 +1,15 @@
 import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import { LIMITS, PHOTO_TOO_LARGE } from '../../../src/utils/rules/limits';
-import { photoView } from '../../../src/utils/rules/views';
-import type { Context } from '../../context';
-import { invalid, Refusal } from '../../infra/errors';
-import { bearerToken, PUBLIC } from '../../infra/http/access';
-import { type Api, JPEG } from '../../infra/http/api';
-import { discardInTurns } from '../../infra/http/discard';
-import { hourly } from '../../infra/http/rateLimits';
-import { callerReader } from '../members/sessions';
+import type { Context } from '#server/context';
+import { callerReader } from '#server/features/members/sessions';
+import { invalid, Refusal } from '#server/infra/errors';
+import { bearerToken, PUBLIC } from '#server/infra/http/access';
+import { type Api, JPEG } from '#server/infra/http/api';
+import { discardInTurns } from '#server/infra/http/discard';
+import { hourly } from '#server/infra/http/rateLimits';
+import { photoView } from '#src/utils/rules/ad/cardViews';
+import { LIMITS, PHOTO_TOO_LARGE } from '#src/utils/rules/core/limits';
 import { readPhoto, savePhoto } from './store';
 import { Uploads } from './Uploads';
 

@@ -1,17 +1,17 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
-import { LIMITS } from '../../../src/utils/rules/limits';
-import { DAY, HOUR } from '../../../src/utils/rules/time';
-import type { Photo } from '../../../src/utils/rules/views';
-import type { Context } from '../../context';
-import type { Tables } from '../../infra/db/schema';
-import { inTransaction, type Transaction } from '../../infra/db/transaction';
-import { invalid, notFound, Refusal } from '../../infra/errors';
-import type { Job } from '../../infra/jobs/job';
-import { queueJobs, removeJob } from '../../infra/jobs/queue';
-import { ROWS_PER_STEP, steppedJob } from '../../infra/jobs/steps';
-import { count } from '../../infra/text/terminal';
-import { readProfile } from '../members/profile';
+import type { Context } from '#server/context';
+import { readProfile } from '#server/features/members/profile';
+import type { Tables } from '#server/infra/db/schema';
+import { inTransaction, type Transaction } from '#server/infra/db/transaction';
+import { invalid, notFound, Refusal } from '#server/infra/errors';
+import type { Job } from '#server/infra/jobs/job';
+import { queueJobs, removeJob } from '#server/infra/jobs/queue';
+import { ROWS_PER_STEP, steppedJob } from '#server/infra/jobs/steps';
+import { count } from '#server/infra/text/terminal';
+import type { Photo } from '#src/utils/rules/ad/cardViews';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { DAY, HOUR } from '#src/utils/rules/core/time';
 import { erasePhotoFiles, type PhotoFiles, photoKey, type PhotoSize, putPhotoFiles, removePhotoFiles } from './files';
 
 /** Long enough for a draft to be picked up again. */

@@ -1,11 +1,11 @@
-import { MINUTE } from '../../../src/utils/rules/time';
-import { photoForm, signUp } from '../../testing/client';
-import { jpeg } from '../../testing/fixtures';
-import { startFlakyProxy } from '../../testing/flakyProxy';
-import { startInMemory } from '../../testing/inMemory';
-import { storesForEachTest } from '../../testing/moving';
-import { ON_S3 } from '../../testing/services';
-import { publishWithPhotos } from '../../testing/trading';
+import { photoForm, signUp } from '#server/testing/client';
+import { jpeg } from '#server/testing/fixtures';
+import { startFlakyProxy } from '#server/testing/flakyProxy';
+import { startInMemory } from '#server/testing/inMemory';
+import { storesForEachTest } from '#server/testing/moving';
+import { ON_S3 } from '#server/testing/services';
+import { publishWithPhotos } from '#server/testing/trading';
+import { MINUTE } from '#src/utils/rules/core/time';
 import { readPhotoFiles } from './files';
 
 const { newRoom, afterTest } = storesForEachTest();

@@ -1,8 +1,8 @@
-import { LIMITS } from '../../../src/utils/rules/limits';
-import { photoForm, signUpMany } from '../../testing/client';
-import { jpeg } from '../../testing/fixtures';
-import { foldersForEachTest } from '../../testing/folders';
-import { holdPost } from '../../testing/heldRequest';
+import { photoForm, signUpMany } from '#server/testing/client';
+import { jpeg } from '#server/testing/fixtures';
+import { foldersForEachTest } from '#server/testing/folders';
+import { holdPost } from '#server/testing/heldRequest';
+import { LIMITS } from '#src/utils/rules/core/limits';
 
 const { prepared, serve } = foldersForEachTest();
 

@@ -1,6 +1,6 @@
 import { unzipSync } from 'fflate';
-import { UserError } from '../../infra/errors';
-import { decodeText, MAX_FILE_BYTES } from '../../infra/text/textFile';
+import { UserError } from '#server/infra/errors';
+import { decodeText, MAX_FILE_BYTES } from '#server/infra/text/textFile';
 
 const TIMEOUT_MS = 120_000;
 

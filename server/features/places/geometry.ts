@@ -1,4 +1,4 @@
-import { kmBetween, type Position, toPoint } from '../../../src/utils/rules/distance';
+import { kmBetween, type Position, toPoint } from '#src/utils/rules/place/distance';
 
 const SAME_TOWN_KM = 15;
 // The outskirts of a large city are farther from its centre.

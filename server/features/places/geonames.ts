@@ -1,7 +1,7 @@
-import { cleanLine } from '../../../src/utils/rules/text';
-import { UserError } from '../../infra/errors';
-import { count } from '../../infra/text/terminal';
-import { quoted, readRows } from '../../infra/text/textFile';
+import { UserError } from '#server/infra/errors';
+import { count } from '#server/infra/text/terminal';
+import { quoted, readRows } from '#server/infra/text/textFile';
+import { cleanLine } from '#src/utils/rules/core/text';
 import { withLeadingZeros } from './countries';
 import { isOrganisation } from './organisations';
 

@@ -1,4 +1,4 @@
-import { wordsOf } from '../../infra/text/words';
+import { wordsOf } from '#server/infra/text/words';
 import { splitCountryPrefix } from './countries';
 
 const LONG_FORMS: Record<string, string> = { saint: 'st', sankt: 'st', sint: 'st' };

@@ -1,8 +1,7 @@
-import { unknownPlace } from '../../../src/utils/rules/placeTerms';
-import type { Place } from '../../../src/utils/rules/views';
-import type { Db } from '../../infra/db/open';
-import type { Row } from '../../infra/db/schema';
-import { invalid } from '../../infra/errors';
+import type { Db, Row } from '#server/infra/db/schema';
+import { invalid } from '#server/infra/errors';
+import { unknownPlace } from '#src/utils/rules/place/placeTerms';
+import type { Place } from '#src/utils/rules/place/placeViews';
 import { type Found, rivalsOf } from './ranking';
 import { searchPlaces } from './search';
 

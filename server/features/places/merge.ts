@@ -1,9 +1,8 @@
-import { inBatches, insertAll } from '../../infra/db/bulk';
-import { readFact, writeFact } from '../../infra/db/facts';
-import type { Db } from '../../infra/db/open';
-import type { Row } from '../../infra/db/schema';
-import { emptyTally, type Tally } from '../../infra/text/tally';
-import type { Progress } from '../../infra/text/terminal';
+import { inBatches, insertAll } from '#server/infra/db/bulk';
+import { readFact, writeFact } from '#server/infra/db/facts';
+import type { Db, Row } from '#server/infra/db/schema';
+import { emptyTally, type Tally } from '#server/infra/text/tally';
+import type { Progress } from '#server/infra/text/terminal';
 import { isSameTown, kmApart } from './geometry';
 import type { PostcodeRow } from './geonames';
 import { grouped, highest } from './lists';

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
-import { readFact } from '../../infra/db/facts';
-import { signUp } from '../../testing/client';
-import { marketForEachTest } from '../../testing/eachTest';
-import { startFakeService } from '../../testing/fakeService';
-import { POSTCODES } from '../../testing/fixtures';
+import { readFact } from '#server/infra/db/facts';
+import { signUp } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { startFakeService } from '#server/testing/fakeService';
+import { POSTCODES } from '#server/testing/fixtures';
 import { downloadPostcodes } from './download';
 import { parsePostcodes } from './geonames';
 import { importPostcodes } from './merge';

@@ -1,6 +1,6 @@
 // Decides which places a postcode file stands for.
-import { haversine, type Position, toPoint } from '../../../src/utils/rules/distance';
-import type { Row } from '../../infra/db/schema';
+import type { Row } from '#server/infra/db/schema';
+import { haversine, type Position, toPoint } from '#src/utils/rules/place/distance';
 import { centreOf, isSameArea, isSameTown, kmApart } from './geometry';
 import type { PostcodeRow } from './geonames';
 import { shortTownKey, storedPostcodeKey, townKey } from './keys';

@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
-import { readFact } from '../../infra/db/facts';
-import type { Db } from '../../infra/db/open';
-import type { Row } from '../../infra/db/schema';
+import { readFact } from '#server/infra/db/facts';
+import type { Db, Row } from '#server/infra/db/schema';
 import { EURO_COUNTRIES } from './countries';
 import { isSameTown } from './geometry';
 

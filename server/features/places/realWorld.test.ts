@@ -1,10 +1,10 @@
 // What people type and import, against the built-in towns and their populations.
-import { signUp } from '../../testing/client';
-import { indexed } from '../../testing/dataFolder';
-import { writeInto } from '../../testing/fixtures';
-import { folderWithRoom, removeFolder } from '../../testing/folders';
-import { AWKWARD_POSTCODES } from '../../testing/postcodeFiles';
-import { mustRun, startServer } from '../../testing/process';
+import { signUp } from '#server/testing/client';
+import { indexed } from '#server/testing/dataFolder';
+import { writeInto } from '#server/testing/fixtures';
+import { folderWithRoom, removeFolder } from '#server/testing/folders';
+import { AWKWARD_POSTCODES } from '#server/testing/postcodeFiles';
+import { mustRun, startServer } from '#server/testing/process';
 
 const folder = folderWithRoom();
 let market, ana, report;

@@ -1,10 +1,10 @@
-import { placeSuggestionsView } from '../../../src/utils/rules/placeSuggestions';
-import { placeQuery } from '../../../src/utils/rules/searchInput';
-import { placeView } from '../../../src/utils/rules/views';
-import type { Context } from '../../context';
-import { notFound } from '../../infra/errors';
-import { PUBLIC } from '../../infra/http/access';
-import { type Api, idParams } from '../../infra/http/api';
+import type { Context } from '#server/context';
+import { notFound } from '#server/infra/errors';
+import { PUBLIC } from '#server/infra/http/access';
+import { type Api, idParams } from '#server/infra/http/api';
+import { placeSuggestionsView } from '#src/utils/rules/place/placeSuggestions';
+import { placeView } from '#src/utils/rules/place/placeViews';
+import { placeQuery } from '#src/utils/rules/search/searchInput';
 import { toPlace } from './lookup';
 import { searchPlaces } from './search';
 

@@ -1,4 +1,4 @@
-import type { Db } from '../../infra/db/open';
+import type { Db } from '#server/infra/db/schema';
 import { splitCountryPrefix } from './countries';
 import { type Found, NOTHING, placeReader } from './ranking';
 import { searchPostcodes } from './searchPostcodes';

@@ -1,6 +1,6 @@
-import { signUp } from '../../testing/client';
-import { folderWithRoom, removeFolder } from '../../testing/folders';
-import { startServer } from '../../testing/process';
+import { signUp } from '#server/testing/client';
+import { folderWithRoom, removeFolder } from '#server/testing/folders';
+import { startServer } from '#server/testing/process';
 import { OTHER_NAMES } from './otherNames';
 
 const folder = folderWithRoom();

@@ -1,9 +1,8 @@
 import fs from 'node:fs/promises';
 import type { Insertable } from 'kysely';
-import { insertAll } from '../../infra/db/bulk';
-import { writeFact } from '../../infra/db/facts';
-import type { Db } from '../../infra/db/open';
-import type { Tables } from '../../infra/db/schema';
+import { insertAll } from '#server/infra/db/bulk';
+import { writeFact } from '#server/infra/db/facts';
+import type { Db, Tables } from '#server/infra/db/schema';
 import { townKey } from './keys';
 import { OTHER_NAMES } from './otherNames';
 import { populationsOf, readCensus } from './populations';

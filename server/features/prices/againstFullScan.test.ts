@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { DAY } from '../../../src/utils/rules/time';
-import { signUpMany, ZELDA } from '../../testing/client';
-import { marketForEachTest } from '../../testing/eachTest';
-import { signUpModerator } from '../../testing/moderators';
+import { signUpMany, ZELDA } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { signUpModerator } from '#server/testing/moderators';
+import { DAY } from '#src/utils/rules/core/time';
 
 const market = marketForEachTest();
 const MEMBERS = 6;

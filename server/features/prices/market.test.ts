@@ -1,15 +1,15 @@
 import { sql } from 'kysely';
-import { SOLD_FIGURE } from '../../../src/utils/rules/priceGuide';
-import { AD_LIFETIME } from '../../../src/utils/rules/adStates';
-import { DAY } from '../../../src/utils/rules/time';
-import { insertAll } from '../../infra/db/bulk';
-import { signUp, signUpMany, ZELDA } from '../../testing/client';
-import { agreeDeal, completeDeal } from '../../testing/deals';
-import { marketForEachTest } from '../../testing/eachTest';
-import { signUpModerator } from '../../testing/moderators';
-import { hideAsOperator } from '../../testing/takedowns';
-import { updateGame } from '../catalogue/games';
-import { joinGames } from '../moderation/joinGames';
+import { updateGame } from '#server/features/catalogue/games';
+import { joinGames } from '#server/features/curation/joinGames';
+import { insertAll } from '#server/infra/db/bulk';
+import { signUp, signUpMany, ZELDA } from '#server/testing/client';
+import { agreeDeal, completeDeal } from '#server/testing/deals';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { signUpModerator } from '#server/testing/moderators';
+import { hideAsOperator } from '#server/testing/takedowns';
+import { AD_LIFETIME } from '#src/utils/rules/ad/adStates';
+import { SOLD_FIGURE } from '#src/utils/rules/ad/priceGuide';
+import { DAY } from '#src/utils/rules/core/time';
 
 const market = marketForEachTest();
 let ana, ben, cleo, dan, zelda;

@@ -1,10 +1,10 @@
-import type { Market, PriceGuide } from '../../../src/utils/rules/marketViews';
-import type { PlatformId } from '../../../src/utils/rules/platforms';
-import { priceRange, soldRange } from '../../../src/utils/rules/priceGuide';
-import type { Context } from '../../context';
-import { splitList } from '../../infra/db/schema';
-import { notFound } from '../../infra/errors';
-import { findGame } from '../catalogue/games';
+import type { Context } from '#server/context';
+import { findGame } from '#server/features/catalogue/games';
+import { splitList } from '#server/infra/db/schema';
+import { notFound } from '#server/infra/errors';
+import type { Market, PriceGuide } from '#src/utils/rules/ad/marketViews';
+import { priceRange, soldRange } from '#src/utils/rules/ad/priceGuide';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { recentSales } from './sales';
 import { countWishers } from './wishers';
 

@@ -1,9 +1,9 @@
 import * as z from 'zod';
-import { platformField } from '../../../src/utils/rules/fields';
-import { marketView } from '../../../src/utils/rules/marketViews';
-import type { Context } from '../../context';
-import { PUBLIC } from '../../infra/http/access';
-import { type Api, idParams } from '../../infra/http/api';
+import type { Context } from '#server/context';
+import { PUBLIC } from '#server/infra/http/access';
+import { type Api, idParams } from '#server/infra/http/api';
+import { marketView } from '#src/utils/rules/ad/marketViews';
+import { platformField } from '#src/utils/rules/core/fields';
 import { readMarket } from './readMarket';
 
 const marketQuery = z.object({ platform: platformField.optional() });

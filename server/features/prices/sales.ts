@@ -1,9 +1,9 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
-import type { PlatformId } from '../../../src/utils/rules/platforms';
-import { type Sale, SOLD_FIGURE } from '../../../src/utils/rules/priceGuide';
-import { DAY } from '../../../src/utils/rules/time';
-import type { Context } from '../../context';
+import type { Context } from '#server/context';
+import { type Sale, SOLD_FIGURE } from '#src/utils/rules/ad/priceGuide';
+import { DAY } from '#src/utils/rules/core/time';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
 
 export interface DatedSale extends Sale {
   id: number;

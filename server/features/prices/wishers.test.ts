@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import { inTransaction } from '../../infra/db/transaction';
-import { signUpMany } from '../../testing/client';
-import { marketForEachTest } from '../../testing/eachTest';
-import { signUpModerator } from '../../testing/moderators';
-import { forgetWishlist, moveWishes } from '../wishlist/wishes';
+import { forgetWishlist, moveWishes } from '#server/features/wishlist/wishes';
+import { inTransaction } from '#server/infra/db/transaction';
+import { signUpMany } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { signUpModerator } from '#server/testing/moderators';
 import { countWishers } from './wishers';
 
 const market = marketForEachTest();

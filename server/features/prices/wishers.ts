@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import type { PlatformId } from '../../../src/utils/rules/platforms';
-import type { Db } from '../../infra/db/open';
+import type { Db } from '#server/infra/db/schema';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
 
 export interface Wishers {
   total: number;

@@ -1,11 +1,11 @@
-import { MINUTE } from '../../../src/utils/rules/time';
-import { ROWS_PER_STEP } from '../../infra/jobs/steps';
-import { breakWrites } from '../../testing/brokenWrites';
-import { signUp } from '../../testing/client';
-import { marketForEachTest } from '../../testing/eachTest';
-import { jpeg } from '../../testing/fixtures';
-import { nthGame } from '../../testing/games';
-import { everythingStored, filesIn } from '../../testing/stored';
+import { ROWS_PER_STEP } from '#server/infra/jobs/steps';
+import { breakWrites } from '#server/testing/brokenWrites';
+import { signUp } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { jpeg } from '#server/testing/fixtures';
+import { nthGame } from '#server/testing/games';
+import { everythingStored, filesIn } from '#server/testing/stored';
+import { MINUTE } from '#src/utils/rules/core/time';
 
 const market = marketForEachTest();
 

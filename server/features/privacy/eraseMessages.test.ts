@@ -1,9 +1,9 @@
-import { DAY } from '../../../src/utils/rules/time';
-import { ROWS_PER_STEP } from '../../infra/jobs/steps';
-import { signUp } from '../../testing/client';
-import { marketForEachTest } from '../../testing/eachTest';
-import { ask, read, write } from '../../testing/messages';
-import { everythingStored } from '../../testing/stored';
+import { ROWS_PER_STEP } from '#server/infra/jobs/steps';
+import { signUp } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { ask, read, write } from '#server/testing/messages';
+import { everythingStored } from '#server/testing/stored';
+import { DAY } from '#src/utils/rules/core/time';
 
 const market = marketForEachTest();
 

@@ -1,10 +1,10 @@
-import { ROWS_PER_STEP } from '../../infra/jobs/steps';
-import { signUp } from '../../testing/client';
-import { marketForEachTest } from '../../testing/eachTest';
-import { adFor, listAnyway, storeGame, swapOf } from '../../testing/entries';
-import { jpeg } from '../../testing/fixtures';
-import { everythingStored } from '../../testing/stored';
-import { joinGames } from '../moderation/joinGames';
+import { joinGames } from '#server/features/curation/joinGames';
+import { ROWS_PER_STEP } from '#server/infra/jobs/steps';
+import { signUp } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { adFor, listAnyway, storeGame, swapOf } from '#server/testing/entries';
+import { jpeg } from '#server/testing/fixtures';
+import { everythingStored } from '#server/testing/stored';
 
 const market = marketForEachTest();
 const isStored = async () => /zorabel/i.test(await everythingStored(market.context));

@@ -1,8 +1,8 @@
-import type { Db } from '../../infra/db/open';
-import type { Transaction } from '../../infra/db/transaction';
-import { ROWS_PER_STEP } from '../../infra/jobs/steps';
-import { gamesJoinedTo, updateGame } from '../catalogue/games';
-import { selectProvisionalGames } from '../catalogue/provisionalGames';
+import { gamesJoinedTo, updateGame } from '#server/features/catalogue/games';
+import { selectProvisionalGames } from '#server/features/catalogue/provisionalGames';
+import type { Db } from '#server/infra/db/schema';
+import type { Transaction } from '#server/infra/db/transaction';
+import { ROWS_PER_STEP } from '#server/infra/jobs/steps';
 
 /** Each takes several statements. */
 const TITLES_PER_STEP = 10;

@@ -1,13 +1,13 @@
 // A new table or column fails here until it is exported and erased, or this file says why it is not.
 import { sql } from 'kysely';
-import { OBJECTION_DAYS, SUSPENSION_KEPT_DAYS } from '../../../src/utils/rules/moderationTerms';
-import { DAY } from '../../../src/utils/rules/time';
-import { busyMember, CONTACT, EMAIL, MARK } from '../../testing/busyMember';
-import { marketForEachTest } from '../../testing/eachTest';
-import { memberColumns } from '../../testing/memberColumns';
-import { everythingStored } from '../../testing/stored';
-import { digest } from '../members/sessions';
-import { mailboxHash } from '../reports/mailbox';
+import { digest } from '#server/features/members/sessions';
+import { mailboxHash } from '#server/features/reports/mailbox';
+import { busyMember, CONTACT, EMAIL, MARK } from '#server/testing/busyMember';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { memberColumns } from '#server/testing/memberColumns';
+import { everythingStored } from '#server/testing/stored';
+import { DAY } from '#src/utils/rules/core/time';
+import { OBJECTION_DAYS, SUSPENSION_KEPT_DAYS } from '#src/utils/rules/moderation/moderationTerms';
 
 const market = marketForEachTest();
 

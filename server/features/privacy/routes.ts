@@ -1,11 +1,11 @@
 import type { Readable } from 'node:stream';
 import * as z from 'zod';
-import { EXPORT_FILE_NAME } from '../../../src/utils/rules/accountInput';
-import { LIMITS } from '../../../src/utils/rules/limits';
-import type { Context } from '../../context';
-import { WHILE_SUSPENDED } from '../../infra/http/access';
-import { type Api, NO_CONTENT } from '../../infra/http/api';
-import { hourly } from '../../infra/http/rateLimits';
+import type { Context } from '#server/context';
+import { WHILE_SUSPENDED } from '#server/infra/http/access';
+import { type Api, NO_CONTENT } from '#server/infra/http/api';
+import { hourly } from '#server/infra/http/rateLimits';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { EXPORT_FILE_NAME } from '#src/utils/rules/member/accountInput';
 import { deleteAccount } from './deleteAccount';
 import { exportMember } from './export/exportMember';
 

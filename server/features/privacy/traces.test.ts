@@ -1,12 +1,20 @@
 import fs from 'node:fs';
-import { signUp } from '../../testing/client';
-import { column, execute, filesOfPhoto, inDatabase, jobsDone, photoFiles, savedMails } from '../../testing/dataFolder';
-import { eventually } from '../../testing/fixtures';
-import { foldersForEachTest, testOfEmbedded } from '../../testing/folders';
-import { ask, write } from '../../testing/messages';
-import { mustRun } from '../../testing/process';
-import { everythingStored, filesIn } from '../../testing/stored';
-import { openShop, publishWithPhotos, uploadPhoto } from '../../testing/trading';
+import { signUp } from '#server/testing/client';
+import {
+  column,
+  execute,
+  filesOfPhoto,
+  inDatabase,
+  jobsDone,
+  photoFiles,
+  savedMails,
+} from '#server/testing/dataFolder';
+import { eventually } from '#server/testing/fixtures';
+import { foldersForEachTest, testOfEmbedded } from '#server/testing/folders';
+import { ask, write } from '#server/testing/messages';
+import { mustRun } from '#server/testing/process';
+import { everythingStored, filesIn } from '#server/testing/stored';
+import { openShop, publishWithPhotos, uploadPhoto } from '#server/testing/trading';
 
 const { empty, prepared, serve } = foldersForEachTest();
 const PERSONAL = [

@@ -1,10 +1,10 @@
 // What stays of a member outside the tables.
-import type { Transaction } from '../../infra/db/transaction';
-import { upkeepOf } from '../../infra/db/upkeep';
-import type { Job } from '../../infra/jobs/job';
-import { localHour } from '../../infra/jobs/localTime';
-import { queueJobs, queueOnce } from '../../infra/jobs/queue';
-import { eraseSavedMail, savedMailFolder } from '../../infra/mail/savedMail';
+import type { Transaction } from '#server/infra/db/transaction';
+import { upkeepOf } from '#server/infra/db/upkeepOf';
+import type { Job } from '#server/infra/jobs/job';
+import { localHour } from '#server/infra/jobs/localTime';
+import { queueJobs, queueOnce } from '#server/infra/jobs/queue';
+import { eraseSavedMail, savedMailFolder } from '#server/infra/mail/savedMail';
 
 /** Lets a mail that was being saved at the moment of deletion reach the disk first. */
 const TRACES_DELAY_MS = 1_000;

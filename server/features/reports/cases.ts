@@ -1,9 +1,8 @@
 import type { Insertable } from 'kysely';
-import { readFact, writeFact } from '../../infra/db/facts';
-import type { Db } from '../../infra/db/open';
-import type { Tables } from '../../infra/db/schema';
-import type { Transaction } from '../../infra/db/transaction';
-import { holdPhotos } from '../photos/holds';
+import { holdPhotos } from '#server/features/photos/holds';
+import { readFact, writeFact } from '#server/infra/db/facts';
+import type { Db, Tables } from '#server/infra/db/schema';
+import type { Transaction } from '#server/infra/db/transaction';
 import type { Subject } from './subjects';
 
 export type NewReport = Omit<Insertable<Tables['reports']>, 'caseId' | 'evidence' | 'createdAt'>;

@@ -1,9 +1,9 @@
-import { OBJECTION_DAYS } from '../../../src/utils/rules/moderationTerms';
-import { DAY } from '../../../src/utils/rules/time';
-import type { Transaction } from '../../infra/db/transaction';
-import { ROWS_PER_STEP, steppedJob, workInSteps } from '../../infra/jobs/steps';
+import type { Transaction } from '#server/infra/db/transaction';
+import { ROWS_PER_STEP, steppedJob, workInSteps } from '#server/infra/jobs/steps';
+import { DAY } from '#src/utils/rules/core/time';
+import { OBJECTION_DAYS } from '#src/utils/rules/moderation/moderationTerms';
 import { changeOpenCount } from './cases';
-import { type Decision, outcomeMail, mailReporters } from './reportMail';
+import { type Decision, mailReporters, outcomeMail } from './reportMail';
 
 /** Each can queue a step's worth of mail. */
 const CASES_PER_STEP = 5;

@@ -1,8 +1,8 @@
-import { HOUR } from '../../../src/utils/rules/time';
-import type { Transaction } from '../../infra/db/transaction';
-import type { Job } from '../../infra/jobs/job';
-import { ROWS_PER_STEP, steppedJob } from '../../infra/jobs/steps';
-import { releasePhotos } from '../photos/holds';
+import { releasePhotos } from '#server/features/photos/holds';
+import type { Transaction } from '#server/infra/db/transaction';
+import type { Job } from '#server/infra/jobs/job';
+import { ROWS_PER_STEP, steppedJob } from '#server/infra/jobs/steps';
+import { HOUR } from '#src/utils/rules/core/time';
 import { mailboxHash } from './mailbox';
 
 const NO_VISITOR = { reporterEmail: null, mailboxHash: null };

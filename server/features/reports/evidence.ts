@@ -1,11 +1,10 @@
 // Copies of what is reported, which no later edit or deletion reaches.
-import { LIMITS } from '../../../src/utils/rules/limits';
-import type { Evidence } from '../../../src/utils/rules/moderationViews';
-import type { Db } from '../../infra/db/open';
-import { type Row, splitList } from '../../infra/db/schema';
-import { selectCards, toCardFrom } from '../ads/cards';
-import { FORMER_MEMBER } from '../members/standing';
-import { photoLinks } from '../photos/store';
+import { selectCards, toCardFrom } from '#server/features/ads/cards';
+import { FORMER_MEMBER } from '#server/features/members/standing';
+import { photoLinks } from '#server/features/photos/store';
+import { type Db, type Row, splitList } from '#server/infra/db/schema';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import type { Evidence } from '#src/utils/rules/moderation/moderationViews';
 
 type Messages = Evidence['messages'];
 

@@ -1,4 +1,4 @@
-import { digest } from '../members/sessions';
+import { digest } from '#server/features/members/sessions';
 
 /** Many providers ignore dots and a `+tag`, so one mailbox has endless addresses. */
 export function mailboxHash(address: string): string {

@@ -1,13 +1,14 @@
-import { LIMITS } from '../../../src/utils/rules/limits';
-import { REPORT_REASONS } from '../../../src/utils/rules/moderationTerms';
-import { PAGE_PATHS } from '../../../src/utils/rules/pagePaths';
-import { DAY } from '../../../src/utils/rules/time';
-import type { Context } from '../../context';
-import type { Row } from '../../infra/db/schema';
-import type { Transaction } from '../../infra/db/transaction';
-import type { Job } from '../../infra/jobs/job';
-import { queueJobs } from '../../infra/jobs/queue';
-import { mailJob, type Message } from '../../infra/mail/mailJob';
+import type { Context } from '#server/context';
+import type { Row } from '#server/infra/db/schema';
+import type { Transaction } from '#server/infra/db/transaction';
+import type { Job } from '#server/infra/jobs/job';
+import { queueJobs } from '#server/infra/jobs/queue';
+import { mailJob } from '#server/infra/mail/mailJob';
+import type { Message } from '#server/infra/mail/transport';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
+import { DAY } from '#src/utils/rules/core/time';
+import { REPORT_REASONS } from '#src/utils/rules/moderation/moderationTerms';
 import { parseEvidence } from './evidence';
 
 export type Decision = NonNullable<Row<'cases'>['decision']>;

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
-import { LIMITS } from '../../../src/utils/rules/limits';
-import { DAY } from '../../../src/utils/rules/time';
-import { Caller, type Member, signUp } from '../../testing/client';
-import { marketForEachTest } from '../../testing/eachTest';
-import { ask } from '../../testing/messages';
-import { signUpModerator } from '../../testing/moderators';
-import { decide, queueOf, report, reportsIn } from '../../testing/reports';
+import { Caller, type Member, signUp } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { ask } from '#server/testing/messages';
+import { signUpModerator } from '#server/testing/moderators';
+import { decide, queueOf, report, reportsIn } from '#server/testing/reports';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { DAY } from '#src/utils/rules/core/time';
 import { mailboxHash } from './mailbox';
 
 const market = marketForEachTest({ env: { OPERATOR_EMAIL: 'help@games.example' } });

@@ -1,11 +1,11 @@
-import { LIMITS } from '../../../src/utils/rules/limits';
-import { reportInput } from '../../../src/utils/rules/moderationInput';
-import { receiptView } from '../../../src/utils/rules/moderationViews';
-import type { Context } from '../../context';
-import { Refusal } from '../../infra/errors';
-import { bearerToken, WHILE_SUSPENDED } from '../../infra/http/access';
-import type { Api } from '../../infra/http/api';
-import { hourly } from '../../infra/http/rateLimits';
+import type { Context } from '#server/context';
+import { Refusal } from '#server/infra/errors';
+import { bearerToken, WHILE_SUSPENDED } from '#server/infra/http/access';
+import type { Api } from '#server/infra/http/api';
+import { hourly } from '#server/infra/http/rateLimits';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { reportInput } from '#src/utils/rules/moderation/moderationInput';
+import { receiptView } from '#src/utils/rules/moderation/moderationViews';
 import { fileMemberReport, fileVisitorReport } from './fileReport';
 
 export function reportRoutes(api: Api, context: Context): void {

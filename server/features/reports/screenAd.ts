@@ -1,9 +1,9 @@
-import { hasLink } from '../../../src/utils/rules/contactDetails';
-import { LIMITS } from '../../../src/utils/rules/limits';
-import { hasPhoneNumber } from '../../../src/utils/rules/phoneNumbers';
-import { DAY } from '../../../src/utils/rules/time';
-import type { Transaction } from '../../infra/db/transaction';
-import type { WrittenAd } from '../ads/write';
+import type { WrittenAd } from '#server/features/ads/write';
+import type { Transaction } from '#server/infra/db/transaction';
+import { hasLink } from '#server/infra/text/contactDetails';
+import { hasPhoneNumber } from '#server/infra/text/phoneNumbers';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { DAY } from '#src/utils/rules/core/time';
 import { addReport } from './cases';
 import { adSubject } from './subjects';
 

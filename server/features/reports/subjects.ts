@@ -1,11 +1,11 @@
 // What can be reported: whatever the reporter can see, but for their own.
-import type { ReportKind } from '../../../src/utils/rules/moderationTerms';
-import type { Evidence } from '../../../src/utils/rules/moderationViews';
-import type { Context } from '../../context';
-import type { Row } from '../../infra/db/schema';
-import { notFound, Refusal } from '../../infra/errors';
-import { readAd } from '../ads/read';
-import { hasPublicPage } from '../members/publicPage';
+import type { Context } from '#server/context';
+import { readAd } from '#server/features/ads/read';
+import { hasPublicPage } from '#server/features/members/publicPage';
+import type { Row } from '#server/infra/db/schema';
+import { notFound, Refusal } from '#server/infra/errors';
+import type { ReportKind } from '#src/utils/rules/moderation/moderationTerms';
+import type { Evidence } from '#src/utils/rules/moderation/moderationViews';
 import { copyEvidence, copyMessages } from './evidence';
 
 export interface Subject extends Pick<Row<'cases'>, 'kind' | 'subjectId' | 'memberId' | 'adId'> {

@@ -1,4 +1,4 @@
-import type { AdQuery } from '../../../src/utils/rules/searchInput';
+import type { AdQuery } from '#src/utils/rules/search/searchInput';
 
 /** All that decides a search's results: what was asked for, and the filters that the server adds for its viewer. */
 export interface AdSearch extends AdQuery {

@@ -1,6 +1,6 @@
-import type { Meaning, Vocabulary } from './typed/reading';
+import type { Meaning } from './typed/reading';
 import type { Speller } from './typed/Speller';
-import { isWordTerm, type Terms } from './typed/terms';
+import { isWordTerm, type Terms, type Vocabulary } from './typed/terms';
 import { WordList } from './typed/WordList';
 
 /** Pairs of an id and the bits of the words that the term stands for in its name. */

@@ -1,7 +1,7 @@
 // What both engines filter and sort by. Cursors hold these keys, so a cursor of one engine is good for the other.
-import { FARTHEST_KM, haversineOfKm, type Point, toPoint } from '../../../src/utils/rules/distance';
-import { type Method, METHOD_IDS, POSTED_WITHIN } from '../../../src/utils/rules/searchTerms';
-import type { Row } from '../../infra/db/schema';
+import type { Row } from '#server/infra/db/schema';
+import { FARTHEST_KM, haversineOfKm, type Point, toPoint } from '#src/utils/rules/place/distance';
+import { type Method, METHOD_IDS, POSTED_WITHIN } from '#src/utils/rules/search/searchTerms';
 import type { AdSearch } from './AdSearch';
 
 export const INDEXED_AD_FIELDS = [

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
-import { haversine, kmBetween, toPoint } from '../../../src/utils/rules/distance';
-import { PAGE_SIZE } from '../../../src/utils/rules/paging';
-import { METHOD_IDS, POSTED_IDS, POSTED_WITHIN, SORTS } from '../../../src/utils/rules/searchTerms';
-import { seedAds } from '../../demo/seed';
-import { wordsOf } from '../../infra/text/words';
-import { signUp } from '../../testing/client';
-import { marketForEachTest } from '../../testing/eachTest';
-import { updateAd } from '../ads/store';
-import { importPostcodes } from '../places/merge';
+import { seedAds } from '#server/demo/seed';
+import { updateAd } from '#server/features/ads/store';
+import { importPostcodes } from '#server/features/places/merge';
+import { wordsOf } from '#server/infra/text/words';
+import { signUp } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { PAGE_SIZE } from '#src/utils/rules/core/paging';
+import { haversine, kmBetween, toPoint } from '#src/utils/rules/place/distance';
+import { METHOD_IDS, POSTED_IDS, POSTED_WITHIN, SORTS } from '#src/utils/rules/search/searchTerms';
 
 const market = marketForEachTest();
 const ADS = 1_200;

@@ -1,9 +1,9 @@
-import { FARTHEST_KM, kmBetween, type Point, type Position, toPoint } from '../../../src/utils/rules/distance';
-import { PAGE_SIZE } from '../../../src/utils/rules/paging';
-import { cardView } from '../../../src/utils/rules/views';
-import type { Db } from '../../infra/db/open';
-import { prepare } from '../../infra/db/prepare';
-import { type CardRow, selectCards, toCard } from '../ads/cards';
+import { type CardRow, selectCards, toCard } from '#server/features/ads/cards';
+import { prepare } from '#server/infra/db/prepare';
+import type { Db } from '#server/infra/db/schema';
+import { cardView } from '#src/utils/rules/ad/cardViews';
+import { PAGE_SIZE } from '#src/utils/rules/core/paging';
+import { FARTHEST_KM, kmBetween, type Point, type Position, toPoint } from '#src/utils/rules/place/distance';
 import type { KeptCards } from './engine';
 import { serializerFor } from './serializer';
 

@@ -1,9 +1,9 @@
-import type { Cursor } from '../../../src/utils/rules/paging';
-import type { PlatformId } from '../../../src/utils/rules/platforms';
-import type { GameQuery } from '../../../src/utils/rules/searchInput';
-import type { GamePage, Miss } from '../../../src/utils/rules/searchViews';
-import type { Point } from '../../../src/utils/rules/distance';
-import type { RevisedTable } from '../../infra/db/revisions';
+import type { RevisedTable } from '#server/infra/db/revisions';
+import type { Cursor } from '#src/utils/rules/core/paging';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
+import type { Point } from '#src/utils/rules/place/distance';
+import type { GameQuery } from '#src/utils/rules/search/searchInput';
+import type { GamePage, Miss } from '#src/utils/rules/search/searchViews';
 import type { AdSearch } from './AdSearch';
 import type { Reading } from './typed/reading';
 

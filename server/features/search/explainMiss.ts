@@ -1,7 +1,7 @@
-import { PAGE_SIZE } from '../../../src/utils/rules/paging';
-import { adQuery } from '../../../src/utils/rules/searchInput';
-import { DISTANCES_KM } from '../../../src/utils/rules/searchTerms';
-import type { Miss, WayOn } from '../../../src/utils/rules/searchViews';
+import { PAGE_SIZE } from '#src/utils/rules/core/paging';
+import { adQuery } from '#src/utils/rules/search/searchInput';
+import { DISTANCES_KM } from '#src/utils/rules/search/searchTerms';
+import type { Miss, WayOn } from '#src/utils/rules/search/searchViews';
 import type { AdSearch } from './AdSearch';
 import type { FoundAd, SearchEngine, TextSearch } from './engine';
 import { onlyPlatformOf } from './typed/reading';

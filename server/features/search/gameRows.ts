@@ -1,6 +1,6 @@
-import { gameSummaryView } from '../../../src/utils/rules/views';
-import { type Row, splitLines } from '../../infra/db/schema';
-import { toGameSummary } from '../catalogue/games';
+import { toGameSummary } from '#server/features/catalogue/games';
+import { type Row, splitLines } from '#server/infra/db/schema';
+import { gameSummaryView } from '#src/utils/rules/game/gameViews';
 import { serializerFor } from './serializer';
 import { describeGame } from './typed/terms';
 

@@ -1,7 +1,7 @@
-import { type PlatformId, PLATFORMS_BY_DEMAND } from '../../../src/utils/rules/platforms';
-import type { GamePage } from '../../../src/utils/rules/searchViews';
-import { splitPage } from '../../infra/db/paging';
-import { type Shortlist, START } from '../../infra/db/Shortlist';
+import { splitPage } from '#server/infra/db/paging';
+import { type Shortlist, START } from '#server/infra/db/Shortlist';
+import { type PlatformId, PLATFORMS_BY_DEMAND } from '#src/utils/rules/game/platforms';
+import type { GamePage } from '#src/utils/rules/search/searchViews';
 import { onlyPlatformOf, type Reading } from './typed/reading';
 import type { Understood } from './typed/understand';
 

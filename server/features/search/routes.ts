@@ -1,11 +1,11 @@
 import type { FastifyReply } from 'fastify';
-import { adQuery, gameQuery } from '../../../src/utils/rules/searchInput';
-import { adPageView, gamePageView } from '../../../src/utils/rules/searchViews';
-import type { Context } from '../../context';
-import type { Api } from '../../infra/http/api';
-import { currentGameId } from '../catalogue/games';
-import { gamesListedBy } from '../catalogue/requests';
-import { blockedIdsReader } from '../members/blocks';
+import type { Context } from '#server/context';
+import { currentGameId } from '#server/features/catalogue/games';
+import { gamesListedBy } from '#server/features/catalogue/requests';
+import { blockedIdsReader } from '#server/features/members/blocks';
+import type { Api } from '#server/infra/http/api';
+import { adQuery, gameQuery } from '#src/utils/rules/search/searchInput';
+import { adPageView, gamePageView } from '#src/utils/rules/search/searchViews';
 import { cardWriter } from './cardWriter';
 import type { SearchEngine } from './engine';
 import { searchAds } from './searchAds';

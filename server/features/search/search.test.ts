@@ -1,7 +1,7 @@
-import { DAY } from '../../../src/utils/rules/time';
-import { signUp } from '../../testing/client';
-import { marketForEachTest } from '../../testing/eachTest';
-import { mergeGames } from '../catalogue/merge';
+import { mergeGames } from '#server/features/catalogue/merge';
+import { signUp } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { DAY } from '#src/utils/rules/core/time';
 
 const market = marketForEachTest();
 const titles = async (q, more = '') =>

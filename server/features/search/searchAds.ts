@@ -1,5 +1,5 @@
-import type { AdPage } from '../../../src/utils/rules/searchViews';
-import { splitPage } from '../../infra/db/paging';
+import { splitPage } from '#server/infra/db/paging';
+import type { AdPage } from '#src/utils/rules/search/searchViews';
 import type { AdSearch } from './AdSearch';
 import type { CardWriter } from './cardWriter';
 import type { SearchEngine } from './engine';

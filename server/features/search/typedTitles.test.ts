@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { signUp } from '../../testing/client';
-import { marketForEachTest } from '../../testing/eachTest';
-import { mergeGames } from '../catalogue/merge';
-import { STARTER_GAMES } from '../catalogue/starterGames';
+import { mergeGames } from '#server/features/catalogue/merge';
+import { STARTER_GAMES } from '#server/features/catalogue/starterGames';
+import { signUp } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
 
 const market = marketForEachTest();
 const ask = (route, q, more = '') => market.visitor.get(`/${route}/search?q=${encodeURIComponent(q)}${more}`);

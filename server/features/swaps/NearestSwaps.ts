@@ -1,9 +1,9 @@
-import { FARTHEST_KM } from '../../../src/utils/rules/distance';
-import type { Cursor, Page } from '../../../src/utils/rules/paging';
-import type { SwapMatch } from '../../../src/utils/rules/swapMatch';
-import { PAGE_PROBE, splitPage } from '../../infra/db/paging';
-import { comesAfter, comesBefore, START } from '../../infra/db/Shortlist';
+import { PAGE_PROBE, splitPage } from '#server/infra/db/paging';
+import { comesAfter, comesBefore, START } from '#server/infra/db/Shortlist';
+import type { Cursor, Page } from '#src/utils/rules/core/paging';
+import { FARTHEST_KM } from '#src/utils/rules/place/distance';
 import type { Side } from './sides';
+import type { SwapMatch } from './swapMatch';
 
 export interface FoundSwap extends SwapMatch {
   mine: Side['ad'];

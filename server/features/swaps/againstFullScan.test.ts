@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { cursorField } from '../../../src/utils/rules/paging';
-import { seededRandom } from '../../demo/random';
-import { insertAll } from '../../infra/db/bulk';
-import { marketForEachTest } from '../../testing/eachTest';
+import { seededRandom } from '#server/demo/random';
+import { insertAll } from '#server/infra/db/bulk';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { cursorField } from '#src/utils/rules/core/paging';
 import { findSwaps } from './findSwaps';
 
 const market = marketForEachTest();

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { kmBetween, toPoint } from '../../../src/utils/rules/distance';
+import { kmBetween, toPoint } from '#src/utils/rules/place/distance';
 import { areaAround } from './area';
 
 const degrees = most => fc.integer({ min: -most * 100, max: most * 100 }).map(hundredths => hundredths / 100);

@@ -1,4 +1,4 @@
-import { FARTHEST_KM, type Position } from '../../../src/utils/rules/distance';
+import { FARTHEST_KM, type Position } from '#src/utils/rules/place/distance';
 
 /** In degrees, with its edges. */
 export interface Area {

@@ -1,9 +1,8 @@
 // Finds the ads that may match, by their games alone and from covering indexes. The rule has the last word.
 import { expressionBuilder, type SelectQueryBuilder, sql } from 'kysely';
-import { FARTHEST_KM, type Position } from '../../../src/utils/rules/distance';
-import type { Db } from '../../infra/db/open';
-import { PAGE_PROBE } from '../../infra/db/paging';
-import type { Row, Tables } from '../../infra/db/schema';
+import { PAGE_PROBE } from '#server/infra/db/paging';
+import type { Db, Row, Tables } from '#server/infra/db/schema';
+import { FARTHEST_KM, type Position } from '#src/utils/rules/place/distance';
 import { type Area, areaAround } from './area';
 import { chunksOf } from './lists';
 import { isAmong, isUpForSwap } from './sides';

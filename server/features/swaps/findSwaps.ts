@@ -1,11 +1,11 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { Cursor, Page } from '../../../src/utils/rules/paging';
-import { swapBetween } from '../../../src/utils/rules/swapMatch';
-import type { Db } from '../../infra/db/open';
+import type { Db } from '#server/infra/db/schema';
+import type { Cursor, Page } from '#src/utils/rules/core/paging';
 import { candidateIds, type Sizes } from './candidates';
 import { chunksOf, groupBy } from './lists';
 import { type FoundSwap, NearestSwaps } from './NearestSwaps';
 import { gamesWantedBy, isUpForSwap, readOtherSides, readOwnSides, type Side } from './sides';
+import { swapBetween } from './swapMatch';
 
 const SIZES: Sizes = { rowsPerRead: 500, fewRows: 400 };
 const CANDIDATES_PER_READ = 100;

@@ -1,10 +1,10 @@
-import type { Swap } from '../../../src/utils/rules/marketViews';
-import { toEuros } from '../../../src/utils/rules/money';
-import type { Cursor, Page } from '../../../src/utils/rules/paging';
-import { suggestedTopUp } from '../../../src/utils/rules/swapTerms';
-import type { Context } from '../../context';
-import { selectCards, toCard } from '../ads/cards';
-import { isWaiting } from '../ads/offerSql';
+import type { Context } from '#server/context';
+import { selectCards, toCard } from '#server/features/ads/cards';
+import { isWaiting } from '#server/features/ads/offerSql';
+import type { Swap } from '#src/utils/rules/ad/marketViews';
+import { toEuros } from '#src/utils/rules/core/money';
+import type { Cursor, Page } from '#src/utils/rules/core/paging';
+import { suggestedTopUp } from '#src/utils/rules/offer/swapTerms';
 import { findSwaps } from './findSwaps';
 import type { FoundSwap } from './NearestSwaps';
 

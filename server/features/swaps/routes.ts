@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import { swapView } from '../../../src/utils/rules/marketViews';
-import { cursorField, pageView } from '../../../src/utils/rules/paging';
-import type { Context } from '../../context';
-import type { Api } from '../../infra/http/api';
+import type { Context } from '#server/context';
+import type { Api } from '#server/infra/http/api';
+import { swapView } from '#src/utils/rules/ad/marketViews';
+import { cursorField, pageView } from '#src/utils/rules/core/paging';
 import { listSwaps } from './listSwaps';
 
 export function swapRoutes(api: Api, context: Context): void {

@@ -1,12 +1,11 @@
 // Reads ads as the rule for swaps needs them.
 import { expressionBuilder, sql } from 'kysely';
-import type { SwapAd, SwapSide } from '../../../src/utils/rules/swapMatch';
-import type { Db } from '../../infra/db/open';
-import type { Row, Tables } from '../../infra/db/schema';
-import { isReserved } from '../ads/offerSql';
-import { blockedEitherWay } from '../members/blocks';
-import { WISHED_AD_FIELDS } from '../wishlist/wishedAds';
+import { isReserved } from '#server/features/ads/offerSql';
+import { blockedEitherWay } from '#server/features/members/blocks';
+import { WISHED_AD_FIELDS } from '#server/features/wishlist/wishedAds';
+import type { Db, Row, Tables } from '#server/infra/db/schema';
 import { groupBy } from './lists';
+import type { SwapAd, SwapSide } from './swapMatch';
 
 export interface Side extends SwapSide {
   ad: SwapAd & Pick<Row<'ads'>, 'id'>;

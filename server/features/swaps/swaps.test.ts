@@ -1,8 +1,8 @@
-import { OFFER_LIFETIME } from '../../../src/utils/rules/offerStates';
-import { signUp } from '../../testing/client';
-import { marketForEachTest } from '../../testing/eachTest';
-import { listForSwap, wishFor } from '../../testing/swaps';
-import { joinGames } from '../moderation/joinGames';
+import { joinGames } from '#server/features/curation/joinGames';
+import { signUp } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { listForSwap, wishFor } from '#server/testing/swaps';
+import { OFFER_LIFETIME } from '#src/utils/rules/offer/offerStates';
 
 const market = marketForEachTest();
 const KOELN = { country: 'DE', postcode: '50667' };

@@ -1,8 +1,8 @@
-import type { Cursor, Page } from '../../../src/utils/rules/paging';
-import type { Alert } from '../../../src/utils/rules/wishViews';
-import type { Context } from '../../context';
-import { byId, PAGE_PROBE, splitPage } from '../../infra/db/paging';
-import { hasBlocked } from '../members/blocks';
+import type { Context } from '#server/context';
+import { hasBlocked } from '#server/features/members/blocks';
+import { byId, PAGE_PROBE, splitPage } from '#server/infra/db/paging';
+import type { Cursor, Page } from '#src/utils/rules/core/paging';
+import type { Alert } from '#src/utils/rules/wish/wishViews';
 import { activeCards, homeOf } from './wishedAds';
 
 /** Newest first. An alert that still waits to be sent is not in the log yet. */

@@ -1,10 +1,10 @@
-import { LIMITS } from '../../../src/utils/rules/limits';
-import { DAY } from '../../../src/utils/rules/time';
-import type { Context } from '../../context';
-import { inTransaction, type Transaction } from '../../infra/db/transaction';
-import { localHour } from '../../infra/jobs/localTime';
-import { queueUnlessQueued } from '../../infra/jobs/queue';
-import { mailJob } from '../../infra/mail/mailJob';
+import type { Context } from '#server/context';
+import { inTransaction, type Transaction } from '#server/infra/db/transaction';
+import { localHour } from '#server/infra/jobs/localTime';
+import { queueUnlessQueued } from '#server/infra/jobs/queue';
+import { mailJob } from '#server/infra/mail/mailJob';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { DAY } from '#src/utils/rules/core/time';
 import { alertMessage, digestMessage } from './alertMessages';
 import { setAlerts, skipped, stillDue } from './dueAlerts';
 

@@ -1,11 +1,11 @@
 import escapeHtml from 'escape-html';
-import { copyFacts, dotted, priceText } from '../../../src/utils/rules/adWording';
-import { LIMITS } from '../../../src/utils/rules/limits';
-import { adPath, PAGE_PATHS } from '../../../src/utils/rules/pagePaths';
-import type { Card } from '../../../src/utils/rules/views';
-import type { Context } from '../../context';
-import type { Message } from '../../infra/mail/mailJob';
-import { findGame } from '../catalogue/games';
+import type { Context } from '#server/context';
+import { findGame } from '#server/features/catalogue/games';
+import type { Message } from '#server/infra/mail/transport';
+import { copyFacts, dotted, priceText } from '#src/utils/rules/ad/adWording';
+import type { Card } from '#src/utils/rules/ad/cardViews';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { adPath, PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
 import type { Due } from './dueAlerts';
 import { unsubscribePath } from './unsubscribe';
 

@@ -1,11 +1,11 @@
-import { DAY, HOUR, MINUTE } from '../../../src/utils/rules/time';
-import { localHour } from '../../infra/jobs/localTime';
-import { mailgunTransport } from '../../infra/mail/mailgun';
-import { signUp, ZELDA } from '../../testing/client';
-import { marketForEachTest } from '../../testing/eachTest';
-import { mailgunForEachTest } from '../../testing/fakeMailgun';
-import { jpeg } from '../../testing/fixtures';
-import { updateGame } from '../catalogue/games';
+import { updateGame } from '#server/features/catalogue/games';
+import { localHour } from '#server/infra/jobs/localTime';
+import { mailgunTransport } from '#server/infra/mail/mailgun';
+import { signUp, ZELDA } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { mailgunForEachTest } from '#server/testing/fakeMailgun';
+import { jpeg } from '#server/testing/fixtures';
+import { DAY, HOUR, MINUTE } from '#src/utils/rules/core/time';
 
 const market = marketForEachTest();
 const mailgun = mailgunForEachTest();

@@ -1,13 +1,13 @@
 // The last look at alerts before their mail is written.
 import { randomBytes } from 'node:crypto';
-import type { Card } from '../../../src/utils/rules/views';
-import { matchesWish } from '../../../src/utils/rules/wishMatch';
-import type { SkipReason } from '../../../src/utils/rules/wishViews';
-import type { Row } from '../../infra/db/schema';
-import type { Transaction } from '../../infra/db/transaction';
-import { blockedEitherWay } from '../members/blocks';
+import { blockedEitherWay } from '#server/features/members/blocks';
+import type { Row } from '#server/infra/db/schema';
+import type { Transaction } from '#server/infra/db/transaction';
+import type { Card } from '#src/utils/rules/ad/cardViews';
+import type { SkipReason } from '#src/utils/rules/wish/wishViews';
 import { activeCards, homeOf, WISHED_AD_FIELDS } from './wishedAds';
 import { wishesOf } from './wishes';
+import { matchesWish } from './wishMatch';
 
 export type AlertState = Pick<Row<'alerts'>, 'status' | 'reason' | 'awaitsDigest'>;
 type Waiting = Pick<Row<'alerts'>, 'id' | 'adId' | 'wishId'>;

@@ -1,15 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Expression } from 'kysely';
-import { matchesWish, type WishedAd } from '../../../src/utils/rules/wishMatch';
-import { insertAll } from '../../infra/db/bulk';
-import type { Row } from '../../infra/db/schema';
-import type { Transaction } from '../../infra/db/transaction';
-import { queueJobs } from '../../infra/jobs/queue';
-import { ROWS_PER_STEP, steppedJob } from '../../infra/jobs/steps';
-import { blockedEitherWay } from '../members/blocks';
+import { blockedEitherWay } from '#server/features/members/blocks';
+import { insertAll } from '#server/infra/db/bulk';
+import type { Row } from '#server/infra/db/schema';
+import type { Transaction } from '#server/infra/db/transaction';
+import { queueJobs } from '#server/infra/jobs/queue';
+import { ROWS_PER_STEP, steppedJob } from '#server/infra/jobs/steps';
 import { alertMail } from './alertMail';
 import { type AlertState, skipped } from './dueAlerts';
 import { WISHED_AD_FIELDS, wishedAd } from './wishedAds';
+import { matchesWish, type WishedAd } from './wishMatch';
 
 interface Matching {
   adId: number;

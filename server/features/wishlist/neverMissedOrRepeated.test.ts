@@ -1,12 +1,12 @@
 import fc from 'fast-check';
-import { DAY, HOUR } from '../../../src/utils/rules/time';
-import { insertAll } from '../../infra/db/bulk';
-import { inTransaction } from '../../infra/db/transaction';
-import { claimJobs, LEASE_MS } from '../../infra/jobs/leases';
-import { ROWS_PER_STEP } from '../../infra/jobs/steps';
-import { signUp, signUpMany } from '../../testing/client';
-import { startInMemory } from '../../testing/inMemory';
-import { twoProcessesForFile } from '../../testing/twoProcesses';
+import { insertAll } from '#server/infra/db/bulk';
+import { inTransaction } from '#server/infra/db/transaction';
+import { claimJobs, LEASE_MS } from '#server/infra/jobs/leases';
+import { ROWS_PER_STEP } from '#server/infra/jobs/steps';
+import { signUp, signUpMany } from '#server/testing/client';
+import { startInMemory } from '#server/testing/inMemory';
+import { twoProcessesForFile } from '#server/testing/twoProcesses';
+import { DAY, HOUR } from '#src/utils/rules/core/time';
 import { alertMail } from './alertMail';
 import { matchAd } from './matchAd';
 

@@ -1,20 +1,20 @@
 // What is on sale now for a member's wishlist.
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { listedPrice } from '../../../src/utils/rules/adTerms';
-import type { Position } from '../../../src/utils/rules/distance';
-import { toEuros } from '../../../src/utils/rules/money';
-import type { Cursor, Page } from '../../../src/utils/rules/paging';
-import type { Card } from '../../../src/utils/rules/views';
-import { matchesWish } from '../../../src/utils/rules/wishMatch';
-import type { WishlistItem } from '../../../src/utils/rules/wishViews';
-import type { Context } from '../../context';
-import type { Db } from '../../infra/db/open';
-import { splitPage } from '../../infra/db/paging';
-import { Shortlist } from '../../infra/db/Shortlist';
-import { readGame } from '../catalogue/games';
-import { blockedIdsReader } from '../members/blocks';
+import type { Context } from '#server/context';
+import { readGame } from '#server/features/catalogue/games';
+import { blockedIdsReader } from '#server/features/members/blocks';
+import { splitPage } from '#server/infra/db/paging';
+import type { Db } from '#server/infra/db/schema';
+import { Shortlist } from '#server/infra/db/Shortlist';
+import { listedPrice } from '#src/utils/rules/ad/adTerms';
+import type { Card } from '#src/utils/rules/ad/cardViews';
+import { toEuros } from '#src/utils/rules/core/money';
+import type { Cursor, Page } from '#src/utils/rules/core/paging';
+import type { Position } from '#src/utils/rules/place/distance';
+import type { WishlistItem } from '#src/utils/rules/wish/wishViews';
 import { activeCards, homeOf, WISHED_AD_FIELDS } from './wishedAds';
 import type { WishRow } from './wishes';
+import { matchesWish } from './wishMatch';
 
 /** Few enough that other requests hardly wait while they are read. */
 const ADS_PER_READ = 1_000;

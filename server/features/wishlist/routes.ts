@@ -1,11 +1,11 @@
 import * as z from 'zod';
-import { cursorField, pageView } from '../../../src/utils/rules/paging';
-import { cardView } from '../../../src/utils/rules/views';
-import { wishChanges, wishInput } from '../../../src/utils/rules/wishInput';
-import { alertView, type WishlistItem, wishView } from '../../../src/utils/rules/wishViews';
-import type { Context } from '../../context';
-import { type Api, idParams, NO_CONTENT } from '../../infra/http/api';
-import { WRITE_RATE } from '../../infra/http/rateLimits';
+import type { Context } from '#server/context';
+import { type Api, idParams, NO_CONTENT } from '#server/infra/http/api';
+import { WRITE_RATE } from '#server/infra/http/rateLimits';
+import { cardView } from '#src/utils/rules/ad/cardViews';
+import { cursorField, pageView } from '#src/utils/rules/core/paging';
+import { wishChanges, wishInput } from '#src/utils/rules/wish/wishInput';
+import { alertView, type WishlistItem, wishView } from '#src/utils/rules/wish/wishViews';
 import { listAlerts } from './alertLog';
 import { listWishedAds, toWishlistItems } from './onSale';
 import { addWish, changeWish, findWish, removeWish, wishesOf, type WishRow } from './wishes';

@@ -1,10 +1,10 @@
 import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
-import { PAGE_PATHS } from '../../../src/utils/rules/pagePaths';
-import type { Context } from '../../context';
-import { notFound } from '../../infra/errors';
-import { PUBLIC } from '../../infra/http/access';
-import type { Api } from '../../infra/http/api';
+import type { Context } from '#server/context';
+import { notFound } from '#server/infra/errors';
+import { PUBLIC } from '#server/infra/http/access';
+import type { Api } from '#server/infra/http/api';
+import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
 
 export function unsubscribePath(token: string): string {
   return `/unsubscribe/${token}`;

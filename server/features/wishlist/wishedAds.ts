@@ -1,8 +1,8 @@
-import type { Position } from '../../../src/utils/rules/distance';
-import type { Card } from '../../../src/utils/rules/views';
-import type { WishedAd } from '../../../src/utils/rules/wishMatch';
-import type { Db } from '../../infra/db/open';
-import { selectCards, toCardFrom } from '../ads/cards';
+import { selectCards, toCardFrom } from '#server/features/ads/cards';
+import type { Db } from '#server/infra/db/schema';
+import type { Card } from '#src/utils/rules/ad/cardViews';
+import type { Position } from '#src/utils/rules/place/distance';
+import type { WishedAd } from './wishMatch';
 
 /** What a wish is compared with. The index `adsByGame` holds them all. */
 export const WISHED_AD_FIELDS = [

@@ -1,12 +1,12 @@
-import { LIMITS } from '../../../src/utils/rules/limits';
-import { ALREADY_WISHED, type WishChanges, type WishInput, WISHLIST_FULL } from '../../../src/utils/rules/wishInput';
-import type { Context } from '../../context';
-import type { Row } from '../../infra/db/schema';
-import { inTransaction, type Transaction } from '../../infra/db/transaction';
-import { conflict, invalid, notFound } from '../../infra/errors';
-import { ROWS_PER_STEP } from '../../infra/jobs/steps';
-import { chosenGame } from '../catalogue/games';
-import { readProfile } from '../members/profile';
+import type { Context } from '#server/context';
+import { chosenGame } from '#server/features/catalogue/games';
+import { readProfile } from '#server/features/members/profile';
+import type { Row } from '#server/infra/db/schema';
+import { inTransaction, type Transaction } from '#server/infra/db/transaction';
+import { conflict, invalid, notFound } from '#server/infra/errors';
+import { ROWS_PER_STEP } from '#server/infra/jobs/steps';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { ALREADY_WISHED, type WishChanges, type WishInput, WISHLIST_FULL } from '#src/utils/rules/wish/wishInput';
 
 export type WishRow = Omit<Row<'wishes'>, 'isRepeat'>;
 

@@ -1,7 +1,7 @@
-import { signUp, ZELDA } from '../../testing/client';
-import { marketForEachTest } from '../../testing/eachTest';
-import { mergeGames } from '../catalogue/merge';
-import { joinGames } from '../moderation/joinGames';
+import { mergeGames } from '#server/features/catalogue/merge';
+import { joinGames } from '#server/features/curation/joinGames';
+import { signUp, ZELDA } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
 
 const market = marketForEachTest();
 const KOELN = { country: 'DE', postcode: '50667' };

@@ -1,4 +1,4 @@
-import type { Cursor } from '../../../src/utils/rules/paging';
+import type { Cursor } from '#src/utils/rules/core/paging';
 import { PAGE_PROBE } from './paging';
 
 /** Results run from the lowest key up, and from the highest id down among equal keys. */

@@ -1,9 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Insertable } from 'kysely';
-import type { Progress } from '../text/terminal';
-import type { Db } from './open';
+import type { Progress } from '#server/infra/text/terminal';
 import { prepare } from './prepare';
-import type { Tables } from './schema';
+import type { Db, Tables } from './schema';
 
 const BATCH_SIZE = 500;
 const PAUSE_MS = 3;

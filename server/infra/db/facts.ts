@@ -1,4 +1,4 @@
-import type { Db } from './open';
+import type { Db } from './schema';
 
 /** What a data folder remembers about itself. */
 type Fact =

@@ -1,5 +1,5 @@
 import { Migrator } from 'kysely';
-import { UserError } from '../errors';
+import { UserError } from '#server/infra/errors';
 import * as initial from './migrations/001-initial';
 import * as jobsAndFiles from './migrations/002-jobs-and-files';
 import * as acceptedAt from './migrations/003-accepted-at';
@@ -13,7 +13,7 @@ import * as conversations from './migrations/010-conversations';
 import * as moderation from './migrations/011-moderation';
 import * as recentActivity from './migrations/012-recent-activity';
 import * as swapsAndPrices from './migrations/013-swaps-and-prices';
-import type { Db } from './open';
+import type { Db } from './schema';
 
 const MIGRATIONS = {
   '001-initial': initial,

@@ -1,11 +1,9 @@
 import SQLite from 'better-sqlite3';
 import { Kysely } from 'kysely';
-import { dialectFor } from './sqlite/dialect';
-import { migrate } from './migrate';
 import { LOCK_WAIT_MS } from './lockWait';
-import type { Tables } from './schema';
-
-export type Db = Kysely<Tables>;
+import { migrate } from './migrate';
+import type { Db, Tables } from './schema';
+import { dialectFor } from './sqlite/dialect';
 export const DATABASE_FILE = 'marketplace.sqlite';
 
 /** Opens a database file, or `:memory:`, at the newest schema. */

@@ -1,4 +1,4 @@
-import { type Cursor, cursorText, type Page, PAGE_SIZE } from '../../../src/utils/rules/paging';
+import { type Cursor, cursorText, type Page, PAGE_SIZE } from '#src/utils/rules/core/paging';
 
 /** One more than a page: the extra item only shows that there is a next page. */
 export const PAGE_PROBE = PAGE_SIZE + 1;

@@ -1,5 +1,5 @@
 import type { Compilable } from 'kysely';
-import type { Db } from './open';
+import type { Db } from './schema';
 
 export type Prepared<Row> = (parameters?: readonly unknown[]) => Promise<Row[]>;
 

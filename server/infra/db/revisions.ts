@@ -1,5 +1,5 @@
 import { type RawBuilder, sql } from 'kysely';
-import type { Db } from './open';
+import type { Db } from './schema';
 
 export type RevisedTable = 'ads' | 'games';
 

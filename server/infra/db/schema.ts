@@ -1,13 +1,18 @@
 // Times are Unix milliseconds, money is cents, and lists are text split by spaces.
-import type { Generated, Selectable } from 'kysely';
-import type { AdStatus } from '../../../src/utils/rules/adStates';
-import type { Condition, ExchangeMode, Handover, Party, PriceMode } from '../../../src/utils/rules/adTerms';
-import type { CaseStatus, ModerationAction, ReportKind, ReportReason } from '../../../src/utils/rules/moderationTerms';
-import type { OfferStatus } from '../../../src/utils/rules/offerStates';
-import type { OfferType } from '../../../src/utils/rules/offerTerms';
-import type { PlatformId } from '../../../src/utils/rules/platforms';
-import type { Delivery } from '../../../src/utils/rules/views';
-import type { Alert, SkipReason } from '../../../src/utils/rules/wishViews';
+import type { Generated, Kysely, Selectable } from 'kysely';
+import type { AdStatus } from '#src/utils/rules/ad/adStates';
+import type { Condition, ExchangeMode, Handover, Party, PriceMode } from '#src/utils/rules/ad/adTerms';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
+import type { Delivery } from '#src/utils/rules/member/accountViews';
+import type {
+  CaseStatus,
+  ModerationAction,
+  ReportKind,
+  ReportReason,
+} from '#src/utils/rules/moderation/moderationTerms';
+import type { OfferStatus } from '#src/utils/rules/offer/offerStates';
+import type { OfferType } from '#src/utils/rules/offer/offerTerms';
+import type { Alert, SkipReason } from '#src/utils/rules/wish/wishViews';
 
 /** 0 or 1. */
 type Flag = number;
@@ -364,3 +369,5 @@ export function splitLines(text: string): string[] {
 export function joinLines(lines: readonly string[]): string {
   return lines.join('\n');
 }
+
+export type Db = Kysely<Tables>;

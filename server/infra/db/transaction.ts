@@ -1,7 +1,7 @@
-import type { Context } from '../../context';
+import type { Context } from '#server/context';
 import { isPostgres } from './isPostgres';
-import type { Db } from './open';
 import { transactionOf } from './postgres/locks';
+import type { Db } from './schema';
 
 /** The context with every query inside one transaction. It holds the write lock, so await nothing but queries. */
 export interface Transaction extends Context {

@@ -1,8 +1,3 @@
-import { isPostgres } from './isPostgres';
-import type { Db } from './open';
-import { postgresUpkeep } from './postgres/upkeep';
-import { sqliteUpkeep } from './sqlite/upkeep';
-
 /** The chores that each kind of database does in its own way. None can run inside a transaction. */
 export interface Upkeep {
   /** Clears deleted rows out of the write-ahead log. Returns false while another process needs it. */
@@ -11,8 +6,4 @@ export interface Upkeep {
   eraseFragments: () => Promise<void>;
   /** Drops a large table and gives its space back. Writes may wait throughout, so it is for upgrades only. */
   dropAndShrink: (table: string) => Promise<void>;
-}
-
-export function upkeepOf(db: Db): Upkeep {
-  return isPostgres(db) ? postgresUpkeep(db) : sqliteUpkeep(db);
 }

@@ -1,7 +1,7 @@
-import { inDatabase, indexed } from '../../testing/dataFolder';
-import { foldersForEachTest } from '../../testing/folders';
-import { holdPost } from '../../testing/heldRequest';
-import { openShop } from '../../testing/trading';
+import { inDatabase, indexed } from '#server/testing/dataFolder';
+import { foldersForEachTest } from '#server/testing/folders';
+import { holdPost } from '#server/testing/heldRequest';
+import { openShop } from '#server/testing/trading';
 
 const { prepared, serve } = foldersForEachTest();
 

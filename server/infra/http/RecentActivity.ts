@@ -1,13 +1,13 @@
 import { createHmac, randomBytes } from 'node:crypto';
-import { MINUTE } from '../../../src/utils/rules/time';
-import type { Context } from '../../context';
-import { readFact, writeFact } from '../db/facts';
-import { type Prepared, prepare } from '../db/prepare';
-import type { Row } from '../db/schema';
-import { inTransaction } from '../db/transaction';
-import { UNFLUSHED } from '../db/sqlite/unflushed';
-import type { Job } from '../jobs/job';
-import { ROWS_PER_STEP, steppedJob } from '../jobs/steps';
+import type { Context } from '#server/context';
+import { readFact, writeFact } from '#server/infra/db/facts';
+import { prepare, type Prepared } from '#server/infra/db/prepare';
+import type { Row } from '#server/infra/db/schema';
+import { UNFLUSHED } from '#server/infra/db/sqlite/unflushed';
+import { inTransaction } from '#server/infra/db/transaction';
+import type { Job } from '#server/infra/jobs/job';
+import { ROWS_PER_STEP, steppedJob } from '#server/infra/jobs/steps';
+import { MINUTE } from '#src/utils/rules/core/time';
 
 export type Count = Pick<Row<'recentActivity'>, 'hits' | 'endsAt'>;
 

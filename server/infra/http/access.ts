@@ -1,5 +1,5 @@
 import type { FastifyContextConfig, FastifyInstance, FastifyRequest, onRequestHookHandler } from 'fastify';
-import { Refusal } from '../errors';
+import { Refusal } from '#server/infra/errors';
 
 declare module 'fastify' {
   interface FastifyContextConfig {

@@ -1,7 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import type { FieldErrors } from '../../../src/utils/rules/fields';
-import type { Context } from '../../context';
-import { invalid, Outage, Refusal, storageFailure } from '../errors';
+import type { Context } from '#server/context';
+import { invalid, Outage, Refusal, storageFailure } from '#server/infra/errors';
+import type { FieldErrors } from '#src/utils/rules/core/fields';
 
 export function errorHandler(
   context: Context,

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
-import { LIMITS } from '../../../src/utils/rules/limits';
-import { HOUR } from '../../../src/utils/rules/time';
-import { startInMemory } from '../../testing/inMemory';
-import { ON_POSTGRES } from '../../testing/services';
-import { inTransaction } from '../db/transaction';
+import { inTransaction } from '#server/infra/db/transaction';
+import { startInMemory } from '#server/testing/inMemory';
+import { ON_POSTGRES } from '#server/testing/services';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { HOUR } from '#src/utils/rules/core/time';
 
 let market;
 afterEach(() => market.close());

@@ -1,8 +1,8 @@
 import rateLimit, { normalizeIP, type RateLimitOptions } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { HOUR } from '../../../src/utils/rules/time';
-import type { Context } from '../../context';
-import { Refusal } from '../errors';
+import type { Context } from '#server/context';
+import { Refusal } from '#server/infra/errors';
+import { HOUR } from '#src/utils/rules/core/time';
 import { sharedRateStore } from './rateStore';
 import type { RecentActivity } from './RecentActivity';
 

@@ -1,7 +1,7 @@
 import type { FastifyRateLimitStore, FastifyRateLimitStoreCtor } from '@fastify/rate-limit';
 import type { RouteOptions } from 'fastify';
 import { LRUCache } from 'lru-cache';
-import { storageFailure } from '../errors';
+import { storageFailure } from '#server/infra/errors';
 import type { Count, RecentActivity } from './RecentActivity';
 
 const CALLERS_REMEMBERED = 50_000;

@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
-import type { Context } from '../../context';
-import { inTransaction } from '../db/transaction';
-import { storageFailure } from '../errors';
+import type { Context } from '#server/context';
+import { inTransaction } from '#server/infra/db/transaction';
+import { storageFailure } from '#server/infra/errors';
 import { attemptJob, jobFor, recordOutcome } from './attempt';
 import { type Job, type JobRow, type Lane, LANES, type Outcome } from './job';
 import { claimJobs, RENEW_MS, renewLeases } from './leases';

@@ -1,5 +1,5 @@
-import type { Context } from '../../context';
-import type { Transaction } from '../db/transaction';
+import type { Context } from '#server/context';
+import type { Transaction } from '#server/infra/db/transaction';
 import { FinalFailure, type Job, type JobRow, type Lane, LANES, type Outcome } from './job';
 import { holdJob } from './leases';
 import { queueOnce, removeJob } from './queue';

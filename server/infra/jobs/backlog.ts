@@ -1,4 +1,4 @@
-import type { Context } from '../../context';
+import type { Context } from '#server/context';
 import { LANES } from './job';
 
 export interface Backlog {

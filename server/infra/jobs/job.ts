@@ -1,7 +1,7 @@
-import { MINUTE } from '../../../src/utils/rules/time';
-import type { Context } from '../../context';
-import type { Row } from '../db/schema';
-import type { Transaction } from '../db/transaction';
+import type { Context } from '#server/context';
+import type { Row } from '#server/infra/db/schema';
+import type { Transaction } from '#server/infra/db/transaction';
+import { MINUTE } from '#src/utils/rules/core/time';
 
 /** Each lane has workers of its own, so a sign-in code never waits behind other mail, nor an offer behind alerts. */
 export const LANES = {

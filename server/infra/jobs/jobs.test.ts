@@ -1,10 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import fc from 'fast-check';
-import { HOUR } from '../../../src/utils/rules/time';
-import { JOBS } from '../../jobs';
-import { marketForEachTest } from '../../testing/eachTest';
-import { eventually } from '../../testing/fixtures';
-import { inTransaction } from '../db/transaction';
+import { inTransaction } from '#server/infra/db/transaction';
+import { JOBS } from '#server/jobs';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { eventually } from '#server/testing/fixtures';
+import { HOUR } from '#src/utils/rules/core/time';
 import { recordOutcome } from './attempt';
 import { claimJobs, LEASE_MS, RENEW_MS, renewLeases } from './leases';
 import { queueJobs, queuePeriodicJobs } from './queue';

@@ -1,6 +1,6 @@
 // A claimed job's `runAt` is the end of its lease, so the job of a process that died simply comes due again.
-import type { Context } from '../../context';
-import { inTransaction, type Transaction } from '../db/transaction';
+import type { Context } from '#server/context';
+import { inTransaction, type Transaction } from '#server/infra/db/transaction';
 import type { JobRow, Lane } from './job';
 
 export const LEASE_MS = 15_000;

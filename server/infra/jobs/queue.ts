@@ -1,6 +1,6 @@
-import type { Context } from '../../context';
-import type { Db } from '../db/open';
-import { inTransaction, type Transaction } from '../db/transaction';
+import type { Context } from '#server/context';
+import type { Db } from '#server/infra/db/schema';
+import { inTransaction, type Transaction } from '#server/infra/db/transaction';
 import type { Job } from './job';
 
 export interface Entry<Payload> {

@@ -1,7 +1,7 @@
 // Work that can be of any size is done in short transactions, so that nobody else waits for it.
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { Context } from '../../context';
-import { inTransaction, type Transaction } from '../db/transaction';
+import type { Context } from '#server/context';
+import { inTransaction, type Transaction } from '#server/infra/db/transaction';
 import type { Job } from './job';
 import { queueJobs, removeJob } from './queue';
 

@@ -1,18 +1,6 @@
-import type { Context } from '../../context';
-import type { Job, JobRow } from '../jobs/job';
-
-export interface Message {
-  recipient: string;
-  subject: string;
-  text: string;
-  html?: string;
-  headers?: Record<string, string>;
-  /** The addresses of other people whom the message names, so that a saved copy can be erased with their account. */
-  mentions?: string[];
-}
-
-export type Mail = Message & Pick<JobRow, 'id' | 'createdAt'>;
-export type Transport = (mail: Mail) => Promise<void>;
+import type { Context } from '#server/context';
+import type { Job } from '#server/infra/jobs/job';
+import type { Message } from './transport';
 
 interface MailKind<Payload> extends Omit<Job<Payload>, 'run' | 'every'> {
   lifetime: number;

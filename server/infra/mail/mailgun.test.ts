@@ -1,11 +1,11 @@
-import { DAY, HOUR, MINUTE } from '../../../src/utils/rules/time';
-import { JOBS } from '../../jobs';
-import { signUp } from '../../testing/client';
-import { marketForEachTest } from '../../testing/eachTest';
-import { type Reply, startFakeService } from '../../testing/fakeService';
-import { eventually } from '../../testing/fixtures';
-import { LANES } from '../jobs/job';
-import { Worker } from '../jobs/Worker';
+import { LANES } from '#server/infra/jobs/job';
+import { Worker } from '#server/infra/jobs/Worker';
+import { JOBS } from '#server/jobs';
+import { signUp } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { type Reply, startFakeService } from '#server/testing/fakeService';
+import { eventually } from '#server/testing/fixtures';
+import { DAY, HOUR, MINUTE } from '#src/utils/rules/core/time';
 import { mailgunTransport } from './mailgun';
 
 const market = marketForEachTest();

@@ -1,12 +1,7 @@
 import Mailgun from 'mailgun.js';
-import { FinalFailure } from '../jobs/job';
-import type { Transport } from './mailJob';
-
-export interface MailgunSettings {
-  key: string;
-  domain: string;
-  url: string;
-}
+import { FinalFailure } from '#server/infra/jobs/job';
+import type { MailgunSettings } from '#server/settings';
+import type { Transport } from './transport';
 
 export function mailgunTransport({ key, domain, url }: MailgunSettings, timeout: number = 10_000): Transport {
   const client = new Mailgun(FormData).client({ username: 'api', key, url, timeout });

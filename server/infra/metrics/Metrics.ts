@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
-import type { Context } from '../../context';
-import { readBacklogs } from '../jobs/backlog';
+import type { Context } from '#server/context';
+import { readBacklogs } from '#server/infra/jobs/backlog';
 
 const SECONDS = [0.001, 0.005, 0.025, 0.1, 0.25, 1, 2.5, 10];
 /** Well within Prometheus's usual ten seconds. */

@@ -1,12 +1,8 @@
 import type { AddressInfo } from 'node:net';
 import Fastify from 'fastify';
-import { codeOf, UserError } from '../errors';
+import { codeOf, UserError } from '#server/infra/errors';
+import type { MetricsSettings } from '#server/settings';
 import type { Metrics } from './Metrics';
-
-export interface MetricsSettings {
-  host: string;
-  port: number;
-}
 
 export interface MetricsListener extends MetricsSettings {
   close: () => Promise<unknown>;

@@ -1,7 +1,7 @@
 import { unescape } from 'node:querystring';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Client, errors } from '@opensearch-project/opensearch';
-import { codeOf, Outage } from '../errors';
+import { codeOf, Outage } from '#server/infra/errors';
 
 export const SEARCH_UNAVAILABLE = 'Search unavailable, try again';
 const FIRST_PAUSE_MS = 50;

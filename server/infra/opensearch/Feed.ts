@@ -1,6 +1,6 @@
-import type { Db } from '../db/open';
-import { selectNewestRevision } from '../db/revisions';
-import { UserError } from '../errors';
+import { selectNewestRevision } from '#server/infra/db/revisions';
+import type { Db } from '#server/infra/db/schema';
+import { UserError } from '#server/infra/errors';
 import { type Cluster, ClusterFailure, failedWith } from './Cluster';
 import type { IndexSpec, RevisedRow } from './FollowedIndex';
 import { CURSOR_ID, Generations } from './Generations';

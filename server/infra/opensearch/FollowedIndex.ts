@@ -1,5 +1,5 @@
-import type { RevisedTable } from '../db/revisions';
-import type { Row } from '../db/schema';
+import type { RevisedTable } from '#server/infra/db/revisions';
+import type { Row } from '#server/infra/db/schema';
 import { type Cluster, ClusterFailure } from './Cluster';
 
 /** An index that follows a table's revisions, with one document for a row, under the row's id. */

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Outage } from '../errors';
+import { Outage } from '#server/infra/errors';
 import type { Feed } from './Feed';
 
 const POLL_MS = 250;

@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { codeOf } from '../errors';
+import { codeOf } from '#server/infra/errors';
 import type { FileStore } from './fileStore';
 
 export function diskStore(root: string): FileStore {

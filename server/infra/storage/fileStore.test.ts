@@ -1,10 +1,10 @@
 import { randomBytes } from 'node:crypto';
-import { readSettings } from '../../settings';
-import { startFakeService } from '../../testing/fakeService';
-import { startFlakyProxy } from '../../testing/flakyProxy';
-import { only, storesForEachTest } from '../../testing/moving';
-import { runCli } from '../../testing/process';
-import { ON_S3 } from '../../testing/services';
+import { readSettings } from '#server/settings';
+import { startFakeService } from '#server/testing/fakeService';
+import { startFlakyProxy } from '#server/testing/flakyProxy';
+import { only, storesForEachTest } from '#server/testing/moving';
+import { runCli } from '#server/testing/process';
+import { ON_S3 } from '#server/testing/services';
 import { diskStore } from './diskStore';
 import { openS3 } from './openS3';
 import { s3Store } from './s3Store';

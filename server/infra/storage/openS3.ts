@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { UserError } from '../errors';
+import { UserError } from '#server/infra/errors';
 import type { FileStore } from './fileStore';
 import { S3Failure, type S3Settings, s3Store } from './s3Store';
 

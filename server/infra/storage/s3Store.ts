@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { AwsClient } from 'aws4fetch';
-import { codeOf, Outage } from '../errors';
+import { codeOf, Outage } from '#server/infra/errors';
 import type { FileStore } from './fileStore';
 
 const TRIES = 3;

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import pLimit from 'p-limit';
-import { HOUR } from '../../../src/utils/rules/time';
-import type { Job } from '../jobs/job';
+import type { Job } from '#server/infra/jobs/job';
+import { HOUR } from '#src/utils/rules/core/time';
 
 /** Left to itself, the system writes gigabytes out at once, and every commit waits behind them. */
 const MOST_UNFLUSHED_BYTES = 2 ** 20;

@@ -1,4 +1,4 @@
-import { cleanText } from '../../../src/utils/rules/text';
+import { cleanText } from '#src/utils/rules/core/text';
 
 /** Prints without control characters, so that members' text cannot steer the terminal. */
 export function print(text: string): void {

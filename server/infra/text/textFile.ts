@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
 import Papa from 'papaparse';
-import { codeOf, UserError } from '../errors';
+import { codeOf, UserError } from '#server/infra/errors';
 import { count } from './terminal';
 
 export const MAX_FILE_BYTES = 200 * 1024 * 1024;

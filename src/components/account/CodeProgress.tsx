@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { accountApi, useCodeDeliveryQuery } from '../../utils/api/account';
-import { isGone } from '../../utils/api/http';
-import { Notice } from '../Notice';
-import { Text } from '../Text';
+import { Notice } from '#src/components/ui/Notice';
+import { Text } from '#src/components/ui/Text';
+import { accountApi, useCodeDeliveryQuery } from '#src/utils/api/account';
+import { isGone } from '#src/utils/api/http';
 
 const POLL_MS = 1_500;
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAppNavigation } from '../../utils/navigation/routes';
-import { LEGAL_SCREENS } from '../../utils/rules/legalViews';
-import { PAGE_PATHS } from '../../utils/rules/pagePaths';
-import { TOUCH_TARGET } from '../../utils/theme/tokens';
-import { Row, Stack } from '../Layout';
-import { PageLink } from '../PageLink';
-import { Text } from '../Text';
+import { Row, Stack } from '#src/components/ui/Layout';
+import { PageLink } from '#src/components/ui/PageLink';
+import { Text } from '#src/components/ui/Text';
+import { useAppNavigation } from '#src/utils/navigation/routes';
+import { LEGAL_SCREENS } from '#src/utils/rules/core/legalViews';
+import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
+import { TOUCH_TARGET } from '#src/utils/theme/tokens';
 
 export function LegalLinks(): ReactNode {
   const navigation = useAppNavigation();

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import type { User } from '../../utils/rules/views';
-import { useUser } from '../../utils/state/store';
-import { FormScroll } from '../Layout';
-import { Heading } from '../Text';
+import { FormScroll } from '#src/components/ui/Layout';
+import { Heading } from '#src/components/ui/Text';
+import type { User } from '#src/utils/rules/member/accountViews';
+import { useUser } from '#src/utils/state/store';
 import { ProfileForm } from './ProfileForm';
 import { Suspension } from './Restriction';
 import { SignInForm } from './SignInForm';

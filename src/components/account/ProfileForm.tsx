@@ -1,17 +1,17 @@
 import { type ReactNode, useState } from 'react';
-import { type ProfileChanges, useSaveProfileMutation } from '../../utils/api/account';
-import { placeOfUser } from '../../utils/format/place';
-import { LIMITS } from '../../utils/rules/limits';
-import type { User } from '../../utils/rules/views';
-import { profileChanged } from '../../utils/state/session';
-import { useAppDispatch } from '../../utils/state/store';
-import { usePlaceInput } from '../../utils/state/usePlaceInput';
-import { useSubmit } from '../../utils/state/useSubmit';
-import { Button } from '../Button';
-import { TextField } from '../Field';
-import { Stack } from '../Layout';
-import { Notice } from '../Notice';
-import { PlaceField } from '../PlaceField';
+import { TextField } from '#src/components/form/Field';
+import { PlaceField } from '#src/components/form/PlaceField';
+import { Button } from '#src/components/ui/Button';
+import { Stack } from '#src/components/ui/Layout';
+import { Notice } from '#src/components/ui/Notice';
+import { type ProfileChanges, useSaveProfileMutation } from '#src/utils/api/account';
+import { placeOfUser } from '#src/utils/format/place';
+import { usePlaceInput } from '#src/utils/hooks/usePlaceInput';
+import { useSubmit } from '#src/utils/hooks/useSubmit';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import type { User } from '#src/utils/rules/member/accountViews';
+import { profileChanged } from '#src/utils/state/session';
+import { useAppDispatch } from '#src/utils/state/store';
 
 interface Props {
   user: User;

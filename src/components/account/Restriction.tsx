@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { longDate } from '../../utils/format/time';
-import { useAppNavigation } from '../../utils/navigation/routes';
-import { OBJECTION_DAYS } from '../../utils/rules/moderationTerms';
-import { PAGE_PATHS } from '../../utils/rules/pagePaths';
-import type { User } from '../../utils/rules/views';
-import { useFreshProfile } from '../../utils/state/useFreshProfile';
-import { TOUCH_TARGET } from '../../utils/theme/tokens';
-import { Stack } from '../Layout';
-import { Notice } from '../Notice';
-import { PageLink } from '../PageLink';
-import { Heading, Text } from '../Text';
+import { Stack } from '#src/components/ui/Layout';
+import { Notice } from '#src/components/ui/Notice';
+import { PageLink } from '#src/components/ui/PageLink';
+import { Heading, Text } from '#src/components/ui/Text';
+import { longDate } from '#src/utils/format/time';
+import { useFreshProfile } from '#src/utils/hooks/useFreshProfile';
+import { useAppNavigation } from '#src/utils/navigation/routes';
+import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
+import type { User } from '#src/utils/rules/member/accountViews';
+import { OBJECTION_DAYS } from '#src/utils/rules/moderation/moderationTerms';
+import { TOUCH_TARGET } from '#src/utils/theme/tokens';
 
 /** Why the marketplace took something away, and how to object. */
 export function Restriction({ reason }: { reason: string }): ReactNode {

@@ -1,13 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactNode, useCallback, useState } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
-import { embedUrl } from '../../utils/format/video';
-import type { Game } from '../../utils/rules/views';
-import { RADIUS } from '../../utils/theme/tokens';
-import { Button } from '../Button';
-import { Row, Stack } from '../Layout';
-import { Heading, Text } from '../Text';
+import { Button } from '#src/components/ui/Button';
+import { Row, Stack } from '#src/components/ui/Layout';
+import { Heading, Text } from '#src/components/ui/Text';
+import type { Game } from '#src/utils/rules/game/gameViews';
+import { RADIUS } from '#src/utils/theme/tokens';
 import { Player } from './Player';
+import { embedUrl } from './video';
 
 const FOLDED_LENGTH = 160;
 

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { offerRangeText, titleOn } from '../../utils/format/ad';
-import { longDate } from '../../utils/format/time';
-import { conditionsOn, HANDOVERS } from '../../utils/rules/adTerms';
-import { dotted } from '../../utils/rules/adWording';
-import { formatMoney } from '../../utils/rules/money';
-import type { Ad } from '../../utils/rules/views';
-import { RADIUS, SPACE } from '../../utils/theme/tokens';
-import { themed } from '../../utils/theme/useTheme';
-import { Icon, type IconName } from '../Icon';
-import { Row, Stack } from '../Layout';
-import { MemberLink } from '../MemberLink';
-import { Text } from '../Text';
+import { MemberLink } from '#src/components/member/MemberLink';
+import { Icon, type IconName } from '#src/components/ui/Icon';
+import { Row, Stack } from '#src/components/ui/Layout';
+import { Text } from '#src/components/ui/Text';
+import { offerRangeText, titleOn } from '#src/utils/format/ad';
+import { longDate } from '#src/utils/format/time';
+import { conditionsOn, HANDOVERS } from '#src/utils/rules/ad/adTerms';
+import type { Ad } from '#src/utils/rules/ad/adViews';
+import { dotted } from '#src/utils/rules/ad/adWording';
+import { formatMoney } from '#src/utils/rules/core/money';
+import { RADIUS, SPACE } from '#src/utils/theme/tokens';
+import { themed } from '#src/utils/theme/useTheme';
 
 export type Terms = Pick<
   Ad,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { ON_PICTURE, RADIUS, SPACE } from '../../utils/theme/tokens';
-import { Text } from '../Text';
+import { Text } from '#src/components/ui/Text';
+import { ON_PICTURE, RADIUS, SPACE } from '#src/utils/theme/tokens';
 
 /** Words that lie on a picture. */
 export function Caption({ style, children }: { style?: StyleProp<ViewStyle>; children: string }): ReactNode {

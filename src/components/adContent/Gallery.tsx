@@ -1,11 +1,11 @@
 import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { type GestureResponderEvent, Pressable } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import type { Photo } from '../../utils/rules/views';
-import { isSecondTap } from '../../utils/state/doubleTap';
-import { RADIUS, SPACE } from '../../utils/theme/tokens';
-import { themed } from '../../utils/theme/useTheme';
-import { Stack } from '../Layout';
+import { Stack } from '#src/components/ui/Layout';
+import { isSecondTap } from '#src/utils/hooks/doubleTap';
+import type { Photo } from '#src/utils/rules/ad/cardViews';
+import { RADIUS, SPACE } from '#src/utils/theme/tokens';
+import { themed } from '#src/utils/theme/useTheme';
 import { Caption } from './Caption';
 import { DRAG_FROM_POINTS, Pager } from './Pager';
 import { PhotoViewer } from './PhotoViewer';

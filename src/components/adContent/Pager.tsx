@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
 import { scheduleOnRN } from 'react-native-worklets';
-import { MissingPicture } from '../MissingPicture';
-import { Picture } from '../Picture';
+import { MissingPicture } from '#src/components/ui/MissingPicture';
+import { Picture } from '#src/components/ui/Picture';
 import type { Slide } from './slides';
 
 export const DRAG_FROM_POINTS = 10;

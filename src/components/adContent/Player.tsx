@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { WebView } from 'react-native-webview';
-import { APP_ID } from '../../utils/device/appId';
+import { APP_ID } from '#src/utils/device/appId';
 
 /** YouTube wants an app's id as the Referer of an embed, so the frame sits in a page with that address. */
 export function Player({ url }: { url: string }): ReactNode {

@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
-import { RADIUS, SPACE, TOUCH_TARGET } from '../../utils/theme/tokens';
-import { themed } from '../../utils/theme/useTheme';
-import { Picture } from '../Picture';
-import { Touchable } from '../Touchable';
+import { Picture } from '#src/components/ui/Picture';
+import { Touchable } from '#src/components/ui/Touchable';
+import { RADIUS, SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
+import { themed } from '#src/utils/theme/useTheme';
 import type { Slide } from './slides';
 
 const THUMBNAIL_WIDTH = 64;

@@ -1,4 +1,4 @@
-import type { Photo } from '../../utils/rules/views';
+import type { Photo } from '#src/utils/rules/ad/cardViews';
 
 export interface Slide {
   url: string;

@@ -1,16 +1,16 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { ReactNode } from 'react';
-import { pickPhotos } from '../../utils/device/photos';
-import type { PhotoSource } from '../../utils/device/photoTypes';
-import { toastError } from '../../utils/device/toast';
-import { LIMITS } from '../../utils/rules/limits';
-import type { DraftPhoto } from '../../utils/state/drafts';
-import { useAppDispatch } from '../../utils/state/store';
-import { uploadPhoto } from '../../utils/state/uploadPhoto';
-import { Button } from '../Button';
-import { Field, TextField } from '../Field';
-import { Row, Stack } from '../Layout';
-import { Notice } from '../Notice';
+import { Field, TextField } from '#src/components/form/Field';
+import { Button } from '#src/components/ui/Button';
+import { Row, Stack } from '#src/components/ui/Layout';
+import { Notice } from '#src/components/ui/Notice';
+import { pickPhotos } from '#src/utils/device/photos';
+import type { PhotoSource } from '#src/utils/device/photoTypes';
+import { toastError } from '#src/utils/device/toast';
+import type { DraftPhoto } from '#src/utils/drafts/drafts';
+import { uploadPhoto } from '#src/utils/drafts/uploadPhoto';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { useAppDispatch } from '#src/utils/state/store';
 import type { FormProps } from './formProps';
 import { PhotoTile } from './PhotoTile';
 

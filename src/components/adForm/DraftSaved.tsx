@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SPACE } from '../../utils/theme/tokens';
-import { Notice } from '../Notice';
-import { Text } from '../Text';
+import { Notice } from '#src/components/ui/Notice';
+import { Text } from '#src/components/ui/Text';
+import { SPACE } from '#src/utils/theme/tokens';
 
 /** For a screen's header. */
 export function DraftSaved(): ReactNode {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { platformName } from '../../utils/rules/platforms';
-import { ChooseOne } from '../Chips';
-import { GameField } from '../GameField';
-import { OptionList } from '../Option';
-import { TopUpFields } from '../TopUpFields';
+import { ChooseOne } from '#src/components/form/Chips';
+import { OptionList } from '#src/components/form/Option';
+import { TopUpFields } from '#src/components/form/TopUpFields';
+import { GameField } from '#src/components/gamePicker/GameField';
+import { platformName } from '#src/utils/rules/game/platforms';
 import type { FormProps } from './formProps';
 
 const MODES = {

@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
-import { LIMITS } from '../../utils/rules/limits';
-import { platformName } from '../../utils/rules/platforms';
-import { ChooseOne, MoreChip } from '../Chips';
-import { TextField } from '../Field';
-import { GameField } from '../GameField';
-import { AnywayForm } from '../gamePicker/MissingGameForms';
-import { Notice } from '../Notice';
-import { Sheet } from '../Sheet';
+import { ChooseOne, MoreChip } from '#src/components/form/Chips';
+import { TextField } from '#src/components/form/Field';
+import { GameField } from '#src/components/gamePicker/GameField';
+import { AnywayForm } from '#src/components/gamePicker/MissingGameForms';
+import { Notice } from '#src/components/ui/Notice';
+import { Sheet } from '#src/components/ui/Sheet';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { platformName } from '#src/utils/rules/game/platforms';
 import type { FormProps } from './formProps';
 
 export function GameFields({ form, errors, onChange }: FormProps): ReactNode {

@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
-import { placeText } from '../../utils/format/place';
-import { HANDOVERS } from '../../utils/rules/adTerms';
-import type { PlaceName } from '../../utils/rules/views';
-import { Button } from '../Button';
-import { Field, MoneyField } from '../Field';
-import { Icon } from '../Icon';
-import { Row, Stack } from '../Layout';
-import { Option } from '../Option';
-import { Text } from '../Text';
+import { Field, MoneyField } from '#src/components/form/Field';
+import { Option } from '#src/components/form/Option';
+import { Button } from '#src/components/ui/Button';
+import { Icon } from '#src/components/ui/Icon';
+import { Row, Stack } from '#src/components/ui/Layout';
+import { Text } from '#src/components/ui/Text';
+import { placeText } from '#src/utils/format/place';
+import { HANDOVERS } from '#src/utils/rules/ad/adTerms';
+import type { PlaceName } from '#src/utils/rules/place/placeViews';
 import type { FormProps } from './formProps';
 import { PlaceSheet } from './PlaceSheet';
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { DraftPhoto } from '../../utils/state/drafts';
-import { useAppSelector } from '../../utils/state/store';
-import { ON_PICTURE, RADIUS, SPACE, TOUCH_TARGET } from '../../utils/theme/tokens';
-import { themed } from '../../utils/theme/useTheme';
-import { Icon } from '../Icon';
-import { Picture } from '../Picture';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { Icon } from '#src/components/ui/Icon';
+import { Picture } from '#src/components/ui/Picture';
+import { Text } from '#src/components/ui/Text';
+import { Touchable } from '#src/components/ui/Touchable';
+import type { DraftPhoto } from '#src/utils/drafts/drafts';
+import { useAppSelector } from '#src/utils/state/store';
+import { ON_PICTURE, RADIUS, SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
+import { themed } from '#src/utils/theme/useTheme';
 
 interface Props {
   photo: DraftPhoto;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import type { PlaceName } from '../../utils/rules/views';
-import { usePlaceInput } from '../../utils/state/usePlaceInput';
-import { useSubmit } from '../../utils/state/useSubmit';
-import { Button } from '../Button';
-import { FormScroll, Stack } from '../Layout';
-import { Notice } from '../Notice';
-import { PlaceField } from '../PlaceField';
-import { Sheet } from '../Sheet';
+import { PlaceField } from '#src/components/form/PlaceField';
+import { Button } from '#src/components/ui/Button';
+import { FormScroll, Stack } from '#src/components/ui/Layout';
+import { Notice } from '#src/components/ui/Notice';
+import { Sheet } from '#src/components/ui/Sheet';
+import { usePlaceInput } from '#src/utils/hooks/usePlaceInput';
+import { useSubmit } from '#src/utils/hooks/useSubmit';
+import type { PlaceName } from '#src/utils/rules/place/placeViews';
 
 interface Props {
   onChoose: (place: PlaceName) => void;

@@ -1,5 +1,5 @@
-import type { FieldErrors } from '../../utils/rules/fields';
-import type { AdForm } from '../../utils/state/drafts';
+import type { AdForm } from '#src/utils/drafts/drafts';
+import type { FieldErrors } from '#src/utils/rules/core/fields';
 
 export interface FormProps {
   draftId: string;

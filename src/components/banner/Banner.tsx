@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { BannerAd, BannerAdSize } from 'react-native-google-mobile-ads';
-import { bannerUnitId } from '../../utils/device/adMob';
+import { bannerUnitId } from '#src/utils/device/adMob';
 
 export interface BannerProps {
   width: number;

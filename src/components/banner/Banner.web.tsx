@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { api } from '../../utils/api/api';
-import { pictureUrl } from '../../utils/api/http';
-import { RADIUS } from '../../utils/theme/tokens';
-import { Touchable } from '../Touchable';
+import { Touchable } from '#src/components/ui/Touchable';
+import { api } from '#src/utils/api/api';
+import { pictureUrl } from '#src/utils/api/http';
+import { RADIUS } from '#src/utils/theme/tokens';
 import type { BannerProps } from './Banner';
 
 // The page's address holds the search, so neither the picture's host nor the link's gets a referrer.

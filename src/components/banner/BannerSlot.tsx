@@ -1,8 +1,8 @@
 import { Component, memo, type ReactNode, useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { RADIUS, SPACE } from '../../utils/theme/tokens';
-import { themed } from '../../utils/theme/useTheme';
-import { Text } from '../Text';
+import { Text } from '#src/components/ui/Text';
+import { RADIUS, SPACE } from '#src/utils/theme/tokens';
+import { themed } from '#src/utils/theme/useTheme';
 import { Banner } from './Banner';
 import type { SlotHistory } from './SlotHistory';
 

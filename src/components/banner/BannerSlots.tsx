@@ -1,8 +1,8 @@
 import { createContext, type ReactNode, useContext, useMemo, useState } from 'react';
 import { type CellRendererProps, View } from 'react-native';
-import { useBannerSource } from '../../utils/device/banners';
-import type { Card } from '../../utils/rules/views';
-import { useIsOffline } from '../../utils/state/store';
+import { useBannerSource } from '#src/utils/device/banners';
+import type { Card } from '#src/utils/rules/ad/cardViews';
+import { useIsOffline } from '#src/utils/state/store';
 import { BannerSlot, type SlotSettings } from './BannerSlot';
 import { SlotHistory } from './SlotHistory';
 

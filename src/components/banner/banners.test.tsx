@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions, FlatList, Platform, RefreshControl } from 'react-native';
+import { cutNetwork, expectText, launch, marketForPhone, press, type } from '#jest/phoneApp';
+import { adMob } from '#jest/standIns/adMob';
+import { openLink } from '#jest/system';
+import { signUp } from '#server/testing/client';
 import config from '../../../app.json';
-import { cutNetwork, expectText, launch, marketForPhone, press, type } from '../../../jest/phoneApp';
-import { adMob } from '../../../jest/standIns/adMob';
-import { openLink } from '../../../jest/system';
-import { signUp } from '../../../server/testing/client';
 
 const market = marketForPhone();
 let ana;

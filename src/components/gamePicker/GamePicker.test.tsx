@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { launchCamera } from 'react-native-image-picker';
-import { expectText, launch, marketForPhone, meanwhile, press, type } from '../../../jest/phoneApp';
-import { signUp } from '../../../server/testing/client';
-import { jpeg, writeInto } from '../../../server/testing/fixtures';
-import { mustRun } from '../../../server/testing/process';
+import { expectText, launch, marketForPhone, meanwhile, press, type } from '#jest/phoneApp';
+import { signUp } from '#server/testing/client';
+import { jpeg, writeInto } from '#server/testing/fixtures';
+import { mustRun } from '#server/testing/process';
 
 const market = marketForPhone();
 

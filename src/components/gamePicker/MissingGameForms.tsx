@@ -1,16 +1,16 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { useAddGameMutation, useRequestGameMutation } from '../../utils/api/catalogue';
-import type { NamedGame } from '../../utils/format/namedGame';
-import { fieldErrors } from '../../utils/rules/fields';
-import { newGame } from '../../utils/rules/gameInput';
-import { LIMITS } from '../../utils/rules/limits';
-import { gameRequest } from '../../utils/rules/searchInput';
-import { useSubmit } from '../../utils/state/useSubmit';
-import { Button } from '../Button';
-import { TextField } from '../Field';
-import { BottomBar, FormScroll, Row } from '../Layout';
-import { Notice } from '../Notice';
-import { PlatformField } from '../PlatformChips';
+import { TextField } from '#src/components/form/Field';
+import { PlatformField } from '#src/components/game/PlatformChips';
+import { Button } from '#src/components/ui/Button';
+import { BottomBar, FormScroll, Row } from '#src/components/ui/Layout';
+import { Notice } from '#src/components/ui/Notice';
+import { useAddGameMutation, useRequestGameMutation } from '#src/utils/api/catalogue';
+import type { NamedGame } from '#src/utils/format/namedGame';
+import { useSubmit } from '#src/utils/hooks/useSubmit';
+import { fieldErrors } from '#src/utils/rules/core/fields';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { newGame } from '#src/utils/rules/game/gameInput';
+import { gameRequest } from '#src/utils/rules/search/searchInput';
 import { type OnPick, type Purpose, PURPOSES } from './purposes';
 
 interface Common {

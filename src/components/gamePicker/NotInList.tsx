@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useRequestGameMutation } from '../../utils/api/catalogue';
-import { titleOn } from '../../utils/format/ad';
-import type { NamedGame } from '../../utils/format/namedGame';
-import { useSubmit } from '../../utils/state/useSubmit';
-import { SPACE, TOUCH_TARGET } from '../../utils/theme/tokens';
-import { themed } from '../../utils/theme/useTheme';
-import { Row, Stack } from '../Layout';
-import { Notice } from '../Notice';
-import { Text } from '../Text';
-import { Touchable, type TouchableProps } from '../Touchable';
+import { Row, Stack } from '#src/components/ui/Layout';
+import { Notice } from '#src/components/ui/Notice';
+import { Text } from '#src/components/ui/Text';
+import { Touchable, type TouchableProps } from '#src/components/ui/Touchable';
+import { useRequestGameMutation } from '#src/utils/api/catalogue';
+import { titleOn } from '#src/utils/format/ad';
+import type { NamedGame } from '#src/utils/format/namedGame';
+import { useSubmit } from '#src/utils/hooks/useSubmit';
+import { SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
+import { themed } from '#src/utils/theme/useTheme';
 import { type Purpose, PURPOSES } from './purposes';
 
 interface Props {

@@ -1,5 +1,5 @@
-import type { PlatformId } from '../../utils/rules/platforms';
-import type { GameSummary } from '../../utils/rules/views';
+import type { GameSummary } from '#src/utils/rules/game/gameViews';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
 
 /** The platform is null where nothing tells which of the game's is meant. */
 export type OnPick = (game: GameSummary, platformId: PlatformId | null) => void;

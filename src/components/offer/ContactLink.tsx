@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
-import type { Offer } from '../../utils/rules/views';
-import { RADIUS, SPACE } from '../../utils/theme/tokens';
-import { themed } from '../../utils/theme/useTheme';
-import { Icon } from '../Icon';
-import { Stack } from '../Layout';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { Icon } from '#src/components/ui/Icon';
+import { Stack } from '#src/components/ui/Layout';
+import { Text } from '#src/components/ui/Text';
+import { Touchable } from '#src/components/ui/Touchable';
+import type { Offer } from '#src/utils/rules/offer/offerViews';
+import { RADIUS, SPACE } from '#src/utils/theme/tokens';
+import { themed } from '#src/utils/theme/useTheme';
 
 /** The other party's e-mail address, or nothing while the offer does not show it. */
 export function ContactLink({ offer: { ad, otherName, contactEmail } }: { offer: Offer }): ReactNode {

@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
-import { useCounterOfferMutation } from '../../utils/api/offers';
-import { toast } from '../../utils/device/toast';
-import { copyFacts } from '../../utils/rules/adWording';
-import { describeTerms } from '../../utils/rules/offerWording';
-import type { Offer } from '../../utils/rules/views';
-import { useSubmit } from '../../utils/state/useSubmit';
-import { Button } from '../Button';
-import { MoneyField } from '../Field';
-import { GameRow } from '../GameRow';
-import { BottomBar, FormScroll, Stack } from '../Layout';
-import { Notice } from '../Notice';
-import { Sheet } from '../Sheet';
-import { TermList } from '../TermList';
-import { Text } from '../Text';
-import { TopUpFields } from '../TopUpFields';
+import { MoneyField } from '#src/components/form/Field';
+import { TopUpFields } from '#src/components/form/TopUpFields';
+import { GameRow } from '#src/components/game/GameRow';
+import { Button } from '#src/components/ui/Button';
+import { BottomBar, FormScroll, Stack } from '#src/components/ui/Layout';
+import { Notice } from '#src/components/ui/Notice';
+import { Sheet } from '#src/components/ui/Sheet';
+import { Text } from '#src/components/ui/Text';
+import { useCounterOfferMutation } from '#src/utils/api/offers';
+import { toast } from '#src/utils/device/toast';
+import { useSubmit } from '#src/utils/hooks/useSubmit';
+import { copyFacts } from '#src/utils/rules/ad/adWording';
+import type { Offer } from '#src/utils/rules/offer/offerViews';
+import { describeTerms } from '#src/utils/rules/offer/offerWording';
 import { checkCounter, counterBody, type CounterForm } from './counterForm';
 import { OfferMessageField } from './OfferMessageField';
+import { TermList } from './TermList';
 
 const PAYER_NAMES = {
   buyer: { buyer: 'You pay', seller: 'You get' },

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import type { Card } from '../../utils/rules/views';
-import { Button } from '../Button';
-import { GameField } from '../GameField';
-import { TopUpFields } from '../TopUpFields';
+import { TopUpFields } from '#src/components/form/TopUpFields';
+import { GameField } from '#src/components/gamePicker/GameField';
+import { Button } from '#src/components/ui/Button';
+import type { Card } from '#src/utils/rules/ad/cardViews';
 import { offering, topUpHint } from './offerForm';
 import { OwnAds } from './OwnAds';
 import { type CopyProps, UnlistedCopyFields } from './UnlistedCopyFields';

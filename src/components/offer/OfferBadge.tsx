@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { waitsForMe } from '../../utils/rules/offerStates';
-import type { Offer } from '../../utils/rules/views';
-import { Badge } from '../Badge';
+import { Badge } from '#src/components/ui/Badge';
+import { waitsForMe } from '#src/utils/rules/offer/offerStates';
+import type { Offer } from '#src/utils/rules/offer/offerViews';
 
 const LABELS = {
   pending: 'Pending',

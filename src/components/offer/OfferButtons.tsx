@@ -1,20 +1,20 @@
 import { type ReactNode, useState } from 'react';
-import { apiError } from '../../utils/api/http';
-import { type AnswerAction, useAnswerOfferMutation } from '../../utils/api/offers';
-import { toastError } from '../../utils/device/toast';
-import { copyFacts } from '../../utils/rules/adWording';
-import { allowedActions, obstacleTo, type OfferAction, waitsForMe } from '../../utils/rules/offerStates';
-import { describeTerms } from '../../utils/rules/offerWording';
-import type { Offer } from '../../utils/rules/views';
-import { Button } from '../Button';
-import { ConfirmSheet } from '../ConfirmSheet';
-import { GameRow } from '../GameRow';
-import { Row } from '../Layout';
-import { TermList } from '../TermList';
-import { Text } from '../Text';
+import { GameRow } from '#src/components/game/GameRow';
+import { Button } from '#src/components/ui/Button';
+import { ConfirmSheet } from '#src/components/ui/ConfirmSheet';
+import { Row } from '#src/components/ui/Layout';
+import { Text } from '#src/components/ui/Text';
+import { apiError } from '#src/utils/api/http';
+import { type AnswerAction, useAnswerOfferMutation } from '#src/utils/api/offers';
+import { toastError } from '#src/utils/device/toast';
+import { copyFacts } from '#src/utils/rules/ad/adWording';
+import { allowedActions, obstacleTo, type OfferAction, waitsForMe } from '#src/utils/rules/offer/offerStates';
+import type { Offer } from '#src/utils/rules/offer/offerViews';
+import { describeTerms } from '#src/utils/rules/offer/offerWording';
 import { type CounterForm, newCounterForm } from './counterForm';
 import { CounterSheet } from './CounterSheet';
 import { questionFor } from './offerQuestions';
+import { TermList } from './TermList';
 
 export function OfferButtons({ offer }: { offer: Offer }): ReactNode {
   const [answerOffer] = useAnswerOfferMutation();

@@ -1,26 +1,26 @@
 import type { ReactNode } from 'react';
-import { useOfferableAdsQuery } from '../../utils/api/ads';
-import { useSendOfferMutation } from '../../utils/api/offers';
-import { toast } from '../../utils/device/toast';
-import { offerRangeText } from '../../utils/format/ad';
-import { type Handover, HANDOVERS, handoversOf } from '../../utils/rules/adTerms';
-import { copyFacts, dotted } from '../../utils/rules/adWording';
-import { formatMoney } from '../../utils/rules/money';
-import type { OfferKind } from '../../utils/rules/offerTerms';
-import type { Ad } from '../../utils/rules/views';
-import { useSubmit } from '../../utils/state/useSubmit';
-import { Button } from '../Button';
-import { ChooseOne } from '../Chips';
-import { MoneyField } from '../Field';
-import { GameRow } from '../GameRow';
-import { BottomBar, FormScroll } from '../Layout';
-import { Notice } from '../Notice';
-import { Spinner } from '../Spinner';
-import { TermList } from '../TermList';
-import { Text } from '../Text';
+import { ChooseOne } from '#src/components/form/Chips';
+import { MoneyField } from '#src/components/form/Field';
+import { GameRow } from '#src/components/game/GameRow';
+import { Button } from '#src/components/ui/Button';
+import { BottomBar, FormScroll } from '#src/components/ui/Layout';
+import { Notice } from '#src/components/ui/Notice';
+import { Spinner } from '#src/components/ui/Spinner';
+import { Text } from '#src/components/ui/Text';
+import { useOfferableAdsQuery } from '#src/utils/api/ads';
+import { useSendOfferMutation } from '#src/utils/api/offers';
+import { toast } from '#src/utils/device/toast';
+import { offerRangeText } from '#src/utils/format/ad';
+import { useSubmit } from '#src/utils/hooks/useSubmit';
+import { type Handover, HANDOVERS, handoversOf } from '#src/utils/rules/ad/adTerms';
+import type { Ad } from '#src/utils/rules/ad/adViews';
+import { copyFacts, dotted } from '#src/utils/rules/ad/adWording';
+import { formatMoney } from '#src/utils/rules/core/money';
+import type { OfferKind } from '#src/utils/rules/offer/offerTerms';
 import { ExchangeFields } from './ExchangeFields';
 import { checkOffer, offerBody, type OfferForm } from './offerForm';
 import { OfferMessageField } from './OfferMessageField';
+import { TermList } from './TermList';
 
 const FIELDS: Record<OfferKind, string[]> = {
   buy: [],

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { LIMITS } from '../../utils/rules/limits';
-import { TextField } from '../Field';
+import { TextField } from '#src/components/form/Field';
+import { LIMITS } from '#src/utils/rules/core/limits';
 
 interface Props {
   value: string;

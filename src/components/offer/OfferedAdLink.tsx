@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAppNavigation } from '../../utils/navigation/routes';
-import { adStateNote, dotted } from '../../utils/rules/adWording';
-import type { Offer } from '../../utils/rules/views';
-import { SPACE, TOUCH_TARGET } from '../../utils/theme/tokens';
-import { Icon } from '../Icon';
-import { Stack } from '../Layout';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { Icon } from '#src/components/ui/Icon';
+import { Stack } from '#src/components/ui/Layout';
+import { Text } from '#src/components/ui/Text';
+import { Touchable } from '#src/components/ui/Touchable';
+import { useAppNavigation } from '#src/utils/navigation/routes';
+import { adStateNote, dotted } from '#src/utils/rules/ad/adWording';
+import type { Offer } from '#src/utils/rules/offer/offerViews';
+import { SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
 
 /** Leads to the ad of the copy that is offered, which has its photos. Nothing for a copy without one. */
 export function OfferedAdLink({ offer }: { offer: Offer }): ReactNode {

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { copyFacts, dotted, priceText } from '../../utils/rules/adWording';
-import type { Card } from '../../utils/rules/views';
-import { RADIUS, SPACE } from '../../utils/theme/tokens';
-import { themed } from '../../utils/theme/useTheme';
-import { Field } from '../Field';
-import { GameRow } from '../GameRow';
-import { Stack } from '../Layout';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { Field } from '#src/components/form/Field';
+import { GameRow } from '#src/components/game/GameRow';
+import { Stack } from '#src/components/ui/Layout';
+import { Text } from '#src/components/ui/Text';
+import { Touchable } from '#src/components/ui/Touchable';
+import { copyFacts, dotted, priceText } from '#src/utils/rules/ad/adWording';
+import type { Card } from '#src/utils/rules/ad/cardViews';
+import { RADIUS, SPACE } from '#src/utils/theme/tokens';
+import { themed } from '#src/utils/theme/useTheme';
 
 interface Props {
   label: string;

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
-import { ChooseOne } from '../Chips';
-import { Field } from '../Field';
-import { GameField } from '../GameField';
-import { GameRow } from '../GameRow';
-import { useOfferableAdsQuery } from '../../utils/api/ads';
-import { titleOn } from '../../utils/format/ad';
-import { CONDITION_IDS, conditionsOn } from '../../utils/rules/adTerms';
-import type { FieldErrors } from '../../utils/rules/fields';
-import { platformName } from '../../utils/rules/platforms';
-import type { Ad, Card } from '../../utils/rules/views';
+import { ChooseOne } from '#src/components/form/Chips';
+import { Field } from '#src/components/form/Field';
+import { GameRow } from '#src/components/game/GameRow';
+import { GameField } from '#src/components/gamePicker/GameField';
+import { useOfferableAdsQuery } from '#src/utils/api/ads';
+import { titleOn } from '#src/utils/format/ad';
+import { CONDITION_IDS, conditionsOn } from '#src/utils/rules/ad/adTerms';
+import type { Ad } from '#src/utils/rules/ad/adViews';
+import type { Card } from '#src/utils/rules/ad/cardViews';
+import type { FieldErrors } from '#src/utils/rules/core/fields';
+import { platformName } from '#src/utils/rules/game/platforms';
 import { offeredGame, offeredPlatform, type OfferForm } from './offerForm';
 import { OwnAds } from './OwnAds';
 

@@ -1,10 +1,10 @@
-import type { Party } from '../../utils/rules/adTerms';
-import { fieldErrors, type FieldErrors } from '../../utils/rules/fields';
-import { moneyText, toEuros } from '../../utils/rules/money';
-import { counterInput, counterMismatches } from '../../utils/rules/offerInput';
-import { offerTotal } from '../../utils/rules/offerTerms';
-import { type Term, totalTerm } from '../../utils/rules/offerWording';
-import type { Offer } from '../../utils/rules/views';
+import type { Party } from '#src/utils/rules/ad/adTerms';
+import { type FieldErrors, fieldErrors } from '#src/utils/rules/core/fields';
+import { moneyText, toEuros } from '#src/utils/rules/core/money';
+import { counterInput, counterMismatches } from '#src/utils/rules/offer/offerInput';
+import { offerTotal } from '#src/utils/rules/offer/offerTerms';
+import type { Offer } from '#src/utils/rules/offer/offerViews';
+import { type Term, totalTerm } from '#src/utils/rules/offer/offerWording';
 
 export interface CounterForm {
   amount: string;

@@ -1,12 +1,14 @@
-import { type Condition, type Handover, handoversOf, listedPrice, type Party } from '../../utils/rules/adTerms';
-import { fieldErrors, type FieldErrors, type TopUp } from '../../utils/rules/fields';
-import { formatMoney, moneyText, toEuros } from '../../utils/rules/money';
-import { offerInput, offerMismatches } from '../../utils/rules/offerInput';
-import { deliveryCostFor, type OfferKind, offerTotal } from '../../utils/rules/offerTerms';
-import { type Term, totalTerm } from '../../utils/rules/offerWording';
-import type { PlatformId } from '../../utils/rules/platforms';
-import { suggestedTopUp } from '../../utils/rules/swapTerms';
-import type { Ad, Card, GameSummary } from '../../utils/rules/views';
+import { type Condition, type Handover, handoversOf, listedPrice, type Party } from '#src/utils/rules/ad/adTerms';
+import type { Ad } from '#src/utils/rules/ad/adViews';
+import type { Card } from '#src/utils/rules/ad/cardViews';
+import { type FieldErrors, fieldErrors, type TopUp } from '#src/utils/rules/core/fields';
+import { formatMoney, moneyText, toEuros } from '#src/utils/rules/core/money';
+import type { GameSummary } from '#src/utils/rules/game/gameViews';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
+import { offerInput, offerMismatches } from '#src/utils/rules/offer/offerInput';
+import { deliveryCostFor, type OfferKind, offerTotal } from '#src/utils/rules/offer/offerTerms';
+import { type Term, totalTerm } from '#src/utils/rules/offer/offerWording';
+import { suggestedTopUp } from '#src/utils/rules/offer/swapTerms';
 
 export interface OfferForm {
   amount: string;

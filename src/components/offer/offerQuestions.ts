@@ -1,6 +1,6 @@
-import type { AnswerAction } from '../../utils/api/offers';
-import type { Offer } from '../../utils/rules/views';
-import type { Question } from '../ConfirmSheet';
+import type { Question } from '#src/components/ui/ConfirmSheet';
+import type { AnswerAction } from '#src/utils/api/offers';
+import type { Offer } from '#src/utils/rules/offer/offerViews';
 
 const LABELS = { accept: 'Accept', decline: 'Decline', withdraw: 'Withdraw' };
 

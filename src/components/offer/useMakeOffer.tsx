@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { type OfferKind, offerKindsOf } from '../../utils/rules/offerTerms';
-import type { Ad } from '../../utils/rules/views';
-import { MemberGate } from '../account/MemberGate';
-import { Button } from '../Button';
-import { Sheet } from '../Sheet';
+import { MemberGate } from '#src/components/account/MemberGate';
+import { Button } from '#src/components/ui/Button';
+import { Sheet } from '#src/components/ui/Sheet';
+import type { Ad } from '#src/utils/rules/ad/adViews';
+import { type OfferKind, offerKindsOf } from '#src/utils/rules/offer/offerTerms';
 import { OfferFields } from './OfferFields';
 import { kindLabel, newOfferForm } from './offerForm';
 

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { HeaderButton } from '../Button';
-import { ConfirmSheet } from '../ConfirmSheet';
+import { HeaderButton } from '#src/components/ui/Button';
+import { ConfirmSheet } from '#src/components/ui/ConfirmSheet';
 import { blockConsequence, type Other, useBlock } from './useBlock';
 
 export function BlockButton({ other }: { other: Other }): ReactNode {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useUser } from '../../utils/state/store';
+import { useUser } from '#src/utils/state/store';
 import { BlockButton } from './BlockButton';
 import { ReportButton } from './ReportButton';
 import type { ReportSubject } from './ReportFields';

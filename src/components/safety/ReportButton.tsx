@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { HeaderButton } from '../Button';
+import { HeaderButton } from '#src/components/ui/Button';
 import { EMPTY_REPORT, type ReportSubject } from './ReportFields';
 import { ReportSheet } from './ReportSheet';
 import type { Other } from './useBlock';

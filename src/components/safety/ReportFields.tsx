@@ -1,23 +1,23 @@
 import type { ReactNode } from 'react';
-import { useSendReportMutation } from '../../utils/api/safety';
-import { type FieldErrors, fieldErrors } from '../../utils/rules/fields';
-import { LIMITS } from '../../utils/rules/limits';
-import { reportInput } from '../../utils/rules/moderationInput';
+import { ChooseOne } from '#src/components/form/Chips';
+import { TextField } from '#src/components/form/Field';
+import { Button } from '#src/components/ui/Button';
+import { BottomBar, FormScroll } from '#src/components/ui/Layout';
+import { Notice } from '#src/components/ui/Notice';
+import { Text } from '#src/components/ui/Text';
+import { useSendReportMutation } from '#src/utils/api/safety';
+import { useSubmit } from '#src/utils/hooks/useSubmit';
+import { type FieldErrors, fieldErrors } from '#src/utils/rules/core/fields';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { reportInput } from '#src/utils/rules/moderation/moderationInput';
 import {
   REPORT_REASON_IDS,
   REPORT_REASONS,
   type ReportKind,
   type ReportReason,
-} from '../../utils/rules/moderationTerms';
-import type { Receipt } from '../../utils/rules/moderationViews';
-import { useUser } from '../../utils/state/store';
-import { useSubmit } from '../../utils/state/useSubmit';
-import { Button } from '../Button';
-import { ChooseOne } from '../Chips';
-import { TextField } from '../Field';
-import { BottomBar, FormScroll } from '../Layout';
-import { Notice } from '../Notice';
-import { Text } from '../Text';
+} from '#src/utils/rules/moderation/moderationTerms';
+import type { Receipt } from '#src/utils/rules/moderation/moderationViews';
+import { useUser } from '#src/utils/state/store';
 
 export interface ReportSubject {
   kind: ReportKind;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import type { Receipt } from '../../utils/rules/moderationViews';
-import { useUser } from '../../utils/state/store';
-import { useSubmit } from '../../utils/state/useSubmit';
-import { Button } from '../Button';
-import { BottomBar, FormScroll, Row, Stack } from '../Layout';
-import { Notice } from '../Notice';
-import { Text } from '../Text';
+import { Button } from '#src/components/ui/Button';
+import { BottomBar, FormScroll, Row, Stack } from '#src/components/ui/Layout';
+import { Notice } from '#src/components/ui/Notice';
+import { Text } from '#src/components/ui/Text';
+import { useSubmit } from '#src/utils/hooks/useSubmit';
+import type { Receipt } from '#src/utils/rules/moderation/moderationViews';
+import { useUser } from '#src/utils/state/store';
 import { blockConsequence, type Other, useBlock } from './useBlock';
 
 interface Props {

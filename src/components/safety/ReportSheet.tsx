@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import type { Receipt } from '../../utils/rules/moderationViews';
-import { Sheet } from '../Sheet';
+import { Sheet } from '#src/components/ui/Sheet';
+import type { Receipt } from '#src/utils/rules/moderation/moderationViews';
 import { EMPTY_REPORT, ReportFields, type ReportForm, type ReportSubject } from './ReportFields';
 import { ReportReceipt } from './ReportReceipt';
 import type { Other } from './useBlock';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { apiError } from '../../utils/api/http';
-import { useUnblockMutation } from '../../utils/api/safety';
-import { toast, toastError } from '../../utils/device/toast';
-import { Button } from '../Button';
+import { Button } from '#src/components/ui/Button';
+import { apiError } from '#src/utils/api/http';
+import { useUnblockMutation } from '#src/utils/api/safety';
+import { toast, toastError } from '#src/utils/device/toast';
 
 /** Asks no question, since blocking again undoes it. */
 export function UnblockButton({ id, name, grow }: { id: string; name: string; grow?: boolean }): ReactNode {

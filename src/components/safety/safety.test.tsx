@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import { cutNetwork, expectText, launch, marketForPhone, meanwhile, press, type } from '../../../jest/phoneApp';
-import { signUp } from '../../../server/testing/client';
-import { column } from '../../../server/testing/dataFolder';
-import { ask } from '../../../server/testing/messages';
+import { cutNetwork, expectText, launch, marketForPhone, meanwhile, press, type } from '#jest/phoneApp';
+import { signUp } from '#server/testing/client';
+import { column } from '#server/testing/dataFolder';
+import { ask } from '#server/testing/messages';
 
 const market = marketForPhone();
 const NOTE = 'What should we know? (optional)';

@@ -1,5 +1,5 @@
-import { useBlockMutation } from '../../utils/api/safety';
-import { toast } from '../../utils/device/toast';
+import { useBlockMutation } from '#src/utils/api/safety';
+import { toast } from '#src/utils/device/toast';
 
 /** The member whom a page is about, or who is behind it. */
 export interface Other {

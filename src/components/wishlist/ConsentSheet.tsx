@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
-import { LIMITS } from '../../utils/rules/limits';
-import { useSaveEmailAlerts } from '../../utils/state/useSaveEmailAlerts';
-import { useSubmit } from '../../utils/state/useSubmit';
-import { Button } from '../Button';
-import { BottomBar, FormScroll, Row } from '../Layout';
-import { Notice } from '../Notice';
-import { Sheet } from '../Sheet';
-import { Text } from '../Text';
+import { Button } from '#src/components/ui/Button';
+import { BottomBar, FormScroll, Row } from '#src/components/ui/Layout';
+import { Notice } from '#src/components/ui/Notice';
+import { Sheet } from '#src/components/ui/Sheet';
+import { Text } from '#src/components/ui/Text';
+import { useSaveEmailAlerts } from '#src/utils/hooks/useSaveEmailAlerts';
+import { useSubmit } from '#src/utils/hooks/useSubmit';
+import { LIMITS } from '#src/utils/rules/core/limits';
 
 export function ConsentSheet({ email, onClose }: { email: string; onClose: () => void }): ReactNode {
   const save = useSaveEmailAlerts();

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { type NewWish, useWishlistInfiniteQuery } from '../../utils/api/wishlist';
-import { toast } from '../../utils/device/toast';
-import { termsText } from '../../utils/format/wish';
-import { showTab, useAppNavigation } from '../../utils/navigation/routes';
-import { useUser } from '../../utils/state/store';
-import { Button } from '../Button';
+import { Button } from '#src/components/ui/Button';
+import { type NewWish, useWishlistInfiniteQuery } from '#src/utils/api/wishlist';
+import { toast } from '#src/utils/device/toast';
+import { termsText } from '#src/utils/format/wish';
+import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
+import { useUser } from '#src/utils/state/store';
 import { useAddWish } from './useAddWish';
 
 interface Props {

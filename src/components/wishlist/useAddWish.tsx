@@ -1,14 +1,14 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { apiError } from '../../utils/api/http';
-import { type NewWish, useAddWishMutation } from '../../utils/api/wishlist';
-import { toast, toastError } from '../../utils/device/toast';
-import { ALREADY_WISHED } from '../../utils/rules/wishInput';
-import type { WishlistItem } from '../../utils/rules/wishViews';
-import { refreshProfile } from '../../utils/state/refreshProfile';
-import { useAppDispatch, useUser } from '../../utils/state/store';
-import { SignInForm } from '../account/SignInForm';
-import { FormScroll } from '../Layout';
-import { Sheet } from '../Sheet';
+import { SignInForm } from '#src/components/account/SignInForm';
+import { FormScroll } from '#src/components/ui/Layout';
+import { Sheet } from '#src/components/ui/Sheet';
+import { apiError } from '#src/utils/api/http';
+import { type NewWish, useAddWishMutation } from '#src/utils/api/wishlist';
+import { toast, toastError } from '#src/utils/device/toast';
+import { ALREADY_WISHED } from '#src/utils/rules/wish/wishInput';
+import type { WishlistItem } from '#src/utils/rules/wish/wishViews';
+import { refreshProfile } from '#src/utils/state/refreshProfile';
+import { useAppDispatch, useUser } from '#src/utils/state/store';
 import { ConsentSheet } from './ConsentSheet';
 
 export interface WishAdding {

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { getGenericPassword } from 'react-native-keychain';
-import { expectText, launch, marketForPhone, press, type } from '../../../jest/phoneApp';
-import { eventually } from '../../../server/testing/fixtures';
+import { expectText, launch, marketForPhone, press, type } from '#jest/phoneApp';
+import { eventually } from '#server/testing/fixtures';
 
 const market = marketForPhone();
 

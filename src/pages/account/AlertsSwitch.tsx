@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Field } from '../../components/Field';
-import { Toggle } from '../../components/Toggle';
-import type { User } from '../../utils/rules/views';
-import { useFreshProfile } from '../../utils/state/useFreshProfile';
-import { useSaveEmailAlerts } from '../../utils/state/useSaveEmailAlerts';
+import { Field } from '#src/components/form/Field';
+import { Toggle } from '#src/components/form/Toggle';
+import { useFreshProfile } from '#src/utils/hooks/useFreshProfile';
+import { useSaveEmailAlerts } from '#src/utils/hooks/useSaveEmailAlerts';
+import type { User } from '#src/utils/rules/member/accountViews';
 
 export function AlertsSwitch({ user }: { user: User }): ReactNode {
   const save = useSaveEmailAlerts();

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { Row, Stack } from '../../components/Layout';
-import { MemberLink } from '../../components/MemberLink';
-import { Notice } from '../../components/Notice';
-import { UnblockButton } from '../../components/safety/UnblockButton';
-import { Heading } from '../../components/Text';
-import { apiError } from '../../utils/api/http';
-import { useBlocksInfiniteQuery } from '../../utils/api/safety';
+import { MemberLink } from '#src/components/member/MemberLink';
+import { UnblockButton } from '#src/components/safety/UnblockButton';
+import { Button } from '#src/components/ui/Button';
+import { Row, Stack } from '#src/components/ui/Layout';
+import { Notice } from '#src/components/ui/Notice';
+import { Heading } from '#src/components/ui/Text';
+import { apiError } from '#src/utils/api/http';
+import { useBlocksInfiniteQuery } from '#src/utils/api/safety';
 
 /** Nothing at all for a member who has blocked nobody. */
 export function BlockedMembers(): ReactNode {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Linking, StyleSheet } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Stack } from '../../components/Layout';
-import { Heading, Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { SPACE, TOUCH_TARGET } from '../../utils/theme/tokens';
+import { Icon } from '#src/components/ui/Icon';
+import { Stack } from '#src/components/ui/Layout';
+import { Heading, Text } from '#src/components/ui/Text';
+import { Touchable } from '#src/components/ui/Touchable';
+import { SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
 
 const SOURCES = [
   { credit: 'Towns, populations and postcodes: GeoNames, CC BY 4.0', url: 'https://www.geonames.org' },

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { Stack } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
-import { useExportDataMutation } from '../../utils/api/account';
-import { saveFile } from '../../utils/device/saveFile';
-import { toast } from '../../utils/device/toast';
-import { EXPORT_FILE_NAME } from '../../utils/rules/accountInput';
-import type { FieldErrors } from '../../utils/rules/fields';
-import { useSubmit } from '../../utils/state/useSubmit';
+import { Button } from '#src/components/ui/Button';
+import { Stack } from '#src/components/ui/Layout';
+import { Notice } from '#src/components/ui/Notice';
+import { useExportDataMutation } from '#src/utils/api/account';
+import { saveFile } from '#src/utils/device/saveFile';
+import { toast } from '#src/utils/device/toast';
+import { useSubmit } from '#src/utils/hooks/useSubmit';
+import type { FieldErrors } from '#src/utils/rules/core/fields';
+import { EXPORT_FILE_NAME } from '#src/utils/rules/member/accountInput';
 
 export function DownloadData(): ReactNode {
   const [exportData, { reset }] = useExportDataMutation();

@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
-import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Stack } from '../../components/Layout';
-import { useDeleteAccountMutation, useSignOutMutation } from '../../utils/api/account';
-import { toast } from '../../utils/device/toast';
-import type { User } from '../../utils/rules/views';
-import { memberForgotten } from '../../utils/state/drafts';
-import { signedOut } from '../../utils/state/session';
-import { useAppDispatch } from '../../utils/state/store';
+import { Button } from '#src/components/ui/Button';
+import { ConfirmSheet } from '#src/components/ui/ConfirmSheet';
+import { Stack } from '#src/components/ui/Layout';
+import { useDeleteAccountMutation, useSignOutMutation } from '#src/utils/api/account';
+import { toast } from '#src/utils/device/toast';
+import { memberForgotten } from '#src/utils/drafts/drafts';
+import type { User } from '#src/utils/rules/member/accountViews';
+import { signedOut } from '#src/utils/state/session';
+import { useAppDispatch } from '#src/utils/state/store';
 
 export function LeaveButtons({ user }: { user: User }): ReactNode {
   const dispatch = useAppDispatch();

@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
-import { TermsNotice } from '../../components/account/LegalLinks';
-import { Button } from '../../components/Button';
-import { Stack } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
-import { Heading, Text } from '../../components/Text';
-import { type SignInLink, useSignOutMutation, useVerifyLinkMutation } from '../../utils/api/account';
-import { api } from '../../utils/api/api';
-import { toast } from '../../utils/device/toast';
-import { APP_SCHEME } from '../../utils/navigation/routes';
-import { PAGE_PATHS } from '../../utils/rules/pagePaths';
-import { signedIn, signedOut } from '../../utils/state/session';
-import { useAppDispatch, useUser } from '../../utils/state/store';
-import { useSubmit } from '../../utils/state/useSubmit';
-import { useTermsAcceptance } from '../../utils/state/useTermsAcceptance';
-import { useIsWide } from '../../utils/theme/useTheme';
+import { TermsNotice } from '#src/components/account/LegalLinks';
+import { Button } from '#src/components/ui/Button';
+import { Stack } from '#src/components/ui/Layout';
+import { Notice } from '#src/components/ui/Notice';
+import { Heading, Text } from '#src/components/ui/Text';
+import { type SignInLink, useSignOutMutation, useVerifyLinkMutation } from '#src/utils/api/account';
+import { api } from '#src/utils/api/api';
+import { toast } from '#src/utils/device/toast';
+import { useSubmit } from '#src/utils/hooks/useSubmit';
+import { useTermsAcceptance } from '#src/utils/hooks/useTermsAcceptance';
+import { APP_SCHEME } from '#src/utils/navigation/routes';
+import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
+import { signedIn, signedOut } from '#src/utils/state/session';
+import { useAppDispatch, useUser } from '#src/utils/state/store';
+import { useIsWide } from '#src/utils/theme/useTheme';
 
 /** Waits for a tap: mail scanners open links, and the link may be to someone else's account. */
 export function LinkSignIn({ email, link, onGiveUp }: SignInLink & { onGiveUp: () => void }): ReactNode {

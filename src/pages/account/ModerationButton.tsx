@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { useAppNavigation } from '../../utils/navigation/routes';
+import { Button } from '#src/components/ui/Button';
+import { useAppNavigation } from '#src/utils/navigation/routes';
 
 export function ModerationButton(): ReactNode {
   const navigation = useAppNavigation();

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { usePrivacyOptions } from '../../utils/device/banners';
-import { toastError } from '../../utils/device/toast';
-import { useSubmit } from '../../utils/state/useSubmit';
+import { Button } from '#src/components/ui/Button';
+import { usePrivacyOptions } from '#src/utils/device/banners';
+import { toastError } from '#src/utils/device/toast';
+import { useSubmit } from '#src/utils/hooks/useSubmit';
 
 /** Lets anyone, signed in or not, change what they told AdMob's consent form. */
 export function PrivacyOptions(): ReactNode {

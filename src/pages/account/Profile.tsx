@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { ProfileForm } from '../../components/account/ProfileForm';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { useCountAdsAtMutation, useMoveAdsMutation } from '../../utils/api/account';
-import { toast, toastError } from '../../utils/device/toast';
-import { placeOfUser } from '../../utils/format/place';
-import type { PlaceName, User } from '../../utils/rules/views';
+import { ProfileForm } from '#src/components/account/ProfileForm';
+import { ConfirmSheet } from '#src/components/ui/ConfirmSheet';
+import { useCountAdsAtMutation, useMoveAdsMutation } from '#src/utils/api/account';
+import { toast, toastError } from '#src/utils/device/toast';
+import { placeOfUser } from '#src/utils/format/place';
+import type { User } from '#src/utils/rules/member/accountViews';
+import type { PlaceName } from '#src/utils/rules/place/placeViews';
 
 /** The profile form, and after a change of place the question whether the ads come along. */
 export function Profile({ user }: { user: User }): ReactNode {

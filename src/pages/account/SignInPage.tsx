@@ -1,10 +1,10 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import { type ReactNode, useEffect } from 'react';
-import { SignInForm } from '../../components/account/SignInForm';
-import { FormScroll } from '../../components/Layout';
-import { Screen } from '../../components/Screen';
-import type { StackParams } from '../../utils/navigation/routes';
-import { useAppSelector } from '../../utils/state/store';
+import { SignInForm } from '#src/components/account/SignInForm';
+import { Screen } from '#src/components/shell/Screen';
+import { FormScroll } from '#src/components/ui/Layout';
+import type { StackParams } from '#src/utils/navigation/routes';
+import { useAppSelector } from '#src/utils/state/store';
 import { LinkSignIn } from './LinkSignIn';
 
 /** Account as it opens over another screen, from a link in mail or when a session has ended. It closes once the member is in. */

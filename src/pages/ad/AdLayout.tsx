@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { AdContent } from '../../components/adContent/AdContent';
-import { Badge } from '../../components/Badge';
-import { GameLink } from '../../components/GameLink';
-import { BottomBar, Row, Stack } from '../../components/Layout';
-import { Text } from '../../components/Text';
-import { WishButton } from '../../components/wishlist/WishButton';
-import type { Ad } from '../../utils/rules/views';
-import { SPACE } from '../../utils/theme/tokens';
-import { column, useIsWide } from '../../utils/theme/useTheme';
+import { AdContent } from '#src/components/adContent/AdContent';
+import { GameLink } from '#src/components/game/GameLink';
+import { Badge } from '#src/components/ui/Badge';
+import { BottomBar, Row, Stack } from '#src/components/ui/Layout';
+import { Text } from '#src/components/ui/Text';
+import { WishButton } from '#src/components/wishlist/WishButton';
+import type { Ad } from '#src/utils/rules/ad/adViews';
+import { SPACE } from '#src/utils/theme/tokens';
+import { column, useIsWide } from '#src/utils/theme/useTheme';
 
 interface Props {
   ad: Ad;

@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image, Modal, Share } from 'react-native';
-import { expectText, launch, marketForPhone, meanwhile, press, type } from '../../../jest/phoneApp';
-import { signUp } from '../../../server/testing/client';
-import { jpeg, writeInto } from '../../../server/testing/fixtures';
-import { mustRun } from '../../../server/testing/process';
+import { expectText, launch, marketForPhone, meanwhile, press, type } from '#jest/phoneApp';
+import { signUp } from '#server/testing/client';
+import { jpeg, writeInto } from '#server/testing/fixtures';
+import { mustRun } from '#server/testing/process';
 
 const market = marketForPhone();
 let ana;

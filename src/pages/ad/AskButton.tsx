@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { hasProfile, MemberGate } from '../../components/account/MemberGate';
-import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
-import { useOpenConversation } from '../../utils/navigation/useOpenConversation';
-import { useUser } from '../../utils/state/store';
+import { hasProfile, MemberGate } from '#src/components/account/MemberGate';
+import { Button } from '#src/components/ui/Button';
+import { Sheet } from '#src/components/ui/Sheet';
+import { useOpenConversation } from '#src/utils/navigation/useOpenConversation';
+import { useUser } from '#src/utils/state/store';
 
 /** Opens the conversation about an ad. A visitor signs in and gives a name on the way. */
 export function AskButton({ adId }: { adId: string }): ReactNode {

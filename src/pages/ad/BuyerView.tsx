@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { useMakeOffer } from '../../components/offer/useMakeOffer';
-import { UnblockButton } from '../../components/safety/UnblockButton';
-import { showTab, useAppNavigation } from '../../utils/navigation/routes';
-import type { Ad } from '../../utils/rules/views';
+import { useMakeOffer } from '#src/components/offer/useMakeOffer';
+import { UnblockButton } from '#src/components/safety/UnblockButton';
+import { Button } from '#src/components/ui/Button';
+import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
+import type { Ad } from '#src/utils/rules/ad/adViews';
 import { AdLayout } from './AdLayout';
 import { AskButton } from './AskButton';
 

@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
-import { Button } from '../../components/Button';
-import { BottomBar, FormScroll } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
-import { useSellAdMutation } from '../../utils/api/ads';
-import type { Ad } from '../../utils/rules/views';
-import { useLasting } from '../../utils/state/useLasting';
-import { useSubmit } from '../../utils/state/useSubmit';
+import { Button } from '#src/components/ui/Button';
+import { BottomBar, FormScroll } from '#src/components/ui/Layout';
+import { Notice } from '#src/components/ui/Notice';
+import { Sheet } from '#src/components/ui/Sheet';
+import { Text } from '#src/components/ui/Text';
+import { useSellAdMutation } from '#src/utils/api/ads';
+import { useLasting } from '#src/utils/hooks/useLasting';
+import { useSubmit } from '#src/utils/hooks/useSubmit';
+import type { Ad } from '#src/utils/rules/ad/adViews';
 import { saleQuestion } from './ownerQuestions';
 
 const TIME_TO_NOTICE_MS = 1_000;

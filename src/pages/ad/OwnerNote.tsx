@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Restriction } from '../../components/account/Restriction';
-import { Icon } from '../../components/Icon';
-import { Stack } from '../../components/Layout';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import type { OfferFilter } from '../../utils/api/offers';
-import { pendingText } from '../../utils/format/ad';
-import { longDate } from '../../utils/format/time';
-import { showTab, useAppNavigation } from '../../utils/navigation/routes';
-import { dotted } from '../../utils/rules/adWording';
-import type { Ad, OwnDeal } from '../../utils/rules/views';
-import { SPACE, TOUCH_TARGET } from '../../utils/theme/tokens';
+import { Restriction } from '#src/components/account/Restriction';
+import { Icon } from '#src/components/ui/Icon';
+import { Stack } from '#src/components/ui/Layout';
+import { Text } from '#src/components/ui/Text';
+import { Touchable } from '#src/components/ui/Touchable';
+import type { OfferFilter } from '#src/utils/api/offers';
+import { pendingText } from '#src/utils/format/ad';
+import { longDate } from '#src/utils/format/time';
+import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
+import type { Ad, OwnDeal } from '#src/utils/rules/ad/adViews';
+import { dotted } from '#src/utils/rules/ad/adWording';
+import { SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
 
 function dealText({ buyerName, otherAdId }: OwnDeal, isSold: boolean): string {
   if (otherAdId) return `${isSold ? 'Swapped' : 'Reserved for a swap'} with ${buyerName}`;

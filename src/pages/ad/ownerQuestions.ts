@@ -1,8 +1,8 @@
 // Each question says what is lost, and who will be told.
-import type { Question } from '../../components/ConfirmSheet';
-import { pendingText } from '../../utils/format/ad';
-import { isOpen } from '../../utils/rules/adStates';
-import type { Ad } from '../../utils/rules/views';
+import type { Question } from '#src/components/ui/ConfirmSheet';
+import { pendingText } from '#src/utils/format/ad';
+import { isOpen } from '#src/utils/rules/ad/adStates';
+import type { Ad } from '#src/utils/rules/ad/adViews';
 
 function withDeclinedOffers({ own }: Ad, ...sentences: (string | false)[]): string {
   const pending = own?.pendingOffers ?? 0;

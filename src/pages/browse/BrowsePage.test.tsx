@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Geolocation from '@react-native-community/geolocation';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Modal, RefreshControl } from 'react-native';
-import { cutNetwork, expectText, launch, marketForPhone, press, type } from '../../../jest/phoneApp';
-import { signUp } from '../../../server/testing/client';
+import { cutNetwork, expectText, launch, marketForPhone, press, type } from '#jest/phoneApp';
+import { signUp } from '#server/testing/client';
 
 const market = marketForPhone();
 beforeAll(async () => {

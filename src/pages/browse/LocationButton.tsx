@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { Touchable, type TouchableProps } from '../../components/Touchable';
-import { dotted } from '../../utils/rules/adWording';
-import type { ViewerLocation } from '../../utils/state/browse';
-import { SPACE, TOUCH_TARGET } from '../../utils/theme/tokens';
+import { Icon } from '#src/components/ui/Icon';
+import { Text } from '#src/components/ui/Text';
+import { Touchable, type TouchableProps } from '#src/components/ui/Touchable';
+import { dotted } from '#src/utils/rules/ad/adWording';
+import type { ViewerLocation } from '#src/utils/state/browse';
+import { SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
 
 export function LocationButton({
   location,

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { Row, Stack } from '../../components/Layout';
-import { PlaceField } from '../../components/PlaceField';
-import { Text } from '../../components/Text';
+import { PlaceField } from '#src/components/form/PlaceField';
+import { Button } from '#src/components/ui/Button';
+import { Icon } from '#src/components/ui/Icon';
+import { Row, Stack } from '#src/components/ui/Layout';
+import { Text } from '#src/components/ui/Text';
 import type { LocationChoice } from './useLocationChoice';
 
 export function LocationFields({ choice, error }: { choice: LocationChoice; error?: string }): ReactNode {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { Stack } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
-import { useAppSelector, useIsOffline } from '../../utils/state/store';
-import { SPACE } from '../../utils/theme/tokens';
+import { Button } from '#src/components/ui/Button';
+import { Stack } from '#src/components/ui/Layout';
+import { Notice } from '#src/components/ui/Notice';
+import { useAppSelector, useIsOffline } from '#src/utils/state/store';
+import { SPACE } from '#src/utils/theme/tokens';
 import { needsPlace } from './filters';
 
 /** Asks for a place when the device's is not to be had, or a shared address filters by distance. */

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { WishButton } from '../../components/wishlist/WishButton';
-import { showTab, useAppNavigation } from '../../utils/navigation/routes';
-import type { Miss } from '../../utils/rules/searchViews';
-import { wishChanges } from '../../utils/rules/wishInput';
-import type { Search } from '../../utils/state/browse';
+import { Button } from '#src/components/ui/Button';
+import { WishButton } from '#src/components/wishlist/WishButton';
+import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
+import type { Miss } from '#src/utils/rules/search/searchViews';
+import { wishChanges } from '#src/utils/rules/wish/wishInput';
+import type { Search } from '#src/utils/state/browse';
 
 /** Turns a search that found nothing into a wishlist item, with the search's own terms. */
 export function WishForMiss({ search: { text, filters }, miss }: { search: Search; miss: Miss }): ReactNode {

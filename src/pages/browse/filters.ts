@@ -1,6 +1,6 @@
-import type { SearchParams } from '../../utils/api/ads';
-import { addressOf } from '../../utils/navigation/searchAddress';
-import { type Filters, NO_FILTERS, type ViewerLocation } from '../../utils/state/browse';
+import type { SearchParams } from '#src/utils/api/ads';
+import { addressOf } from '#src/utils/navigation/searchAddress';
+import { type Filters, NO_FILTERS, type ViewerLocation } from '#src/utils/state/browse';
 
 /** Without a place, whatever needs one is left out. */
 export function searchParams(text: string, filters: Filters, location: ViewerLocation | null): SearchParams {

@@ -1,7 +1,7 @@
-import { titleOn } from '../../utils/format/ad';
-import { platformName } from '../../utils/rules/platforms';
-import type { Miss, WayOn } from '../../utils/rules/searchViews';
-import { type Filters, NO_FILTERS, type Search } from '../../utils/state/browse';
+import { titleOn } from '#src/utils/format/ad';
+import { platformName } from '#src/utils/rules/game/platforms';
+import type { Miss, WayOn } from '#src/utils/rules/search/searchViews';
+import { type Filters, NO_FILTERS, type Search } from '#src/utils/state/browse';
 import { activeCount } from './filters';
 
 export function missText({ reason, game, platformId, waysOn }: Miss, { text, filters }: Search): string {

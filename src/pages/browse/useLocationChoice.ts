@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { locate } from '../../utils/device/locate';
-import { placeText } from '../../utils/format/place';
-import { deviceLocation, type ViewerLocation } from '../../utils/state/browse';
-import { type PlaceInput, usePlaceInput } from '../../utils/state/usePlaceInput';
+import { locate } from '#src/utils/device/locate';
+import { placeText } from '#src/utils/format/place';
+import { type PlaceInput, usePlaceInput } from '#src/utils/hooks/usePlaceInput';
+import { deviceLocation, type ViewerLocation } from '#src/utils/state/browse';
 
 export interface LocationChoice {
   /** The saved or the device's location; while there is none, the place field shows. */

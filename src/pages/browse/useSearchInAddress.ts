@@ -1,9 +1,9 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
-import type { TabParams } from '../../utils/navigation/routes';
-import { addressOf } from '../../utils/navigation/searchAddress';
-import type { Search } from '../../utils/state/browse';
+import type { TabParams } from '#src/utils/navigation/routes';
+import { addressOf } from '#src/utils/navigation/searchAddress';
+import type { Search } from '#src/utils/state/browse';
 
 export type BrowseProps = BottomTabScreenProps<TabParams, 'Browse'>;
 

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { Cover } from '../../components/Cover';
-import { Icon } from '../../components/Icon';
-import { Stack } from '../../components/Layout';
-import { PageLink } from '../../components/PageLink';
-import { Text } from '../../components/Text';
-import { useAppNavigation } from '../../utils/navigation/routes';
-import { adStateNote, copyFacts, dotted, priceText } from '../../utils/rules/adWording';
-import type { Conversation } from '../../utils/rules/conversationViews';
-import { adPath } from '../../utils/rules/pagePaths';
-import { RADIUS, SPACE } from '../../utils/theme/tokens';
-import { themed } from '../../utils/theme/useTheme';
+import { Cover } from '#src/components/game/Cover';
+import { Icon } from '#src/components/ui/Icon';
+import { Stack } from '#src/components/ui/Layout';
+import { PageLink } from '#src/components/ui/PageLink';
+import { Text } from '#src/components/ui/Text';
+import { useAppNavigation } from '#src/utils/navigation/routes';
+import { adStateNote, copyFacts, dotted, priceText } from '#src/utils/rules/ad/adWording';
+import { adPath } from '#src/utils/rules/core/pagePaths';
+import type { Conversation } from '#src/utils/rules/offer/conversationViews';
+import { RADIUS, SPACE } from '#src/utils/theme/tokens';
+import { themed } from '#src/utils/theme/useTheme';
 
 export function AdLink({ ad }: { ad: Conversation['ad'] }): ReactNode {
   const styles = useStyles();

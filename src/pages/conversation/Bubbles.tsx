@@ -1,14 +1,14 @@
 import { memo, type ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { Row, Stack } from '../../components/Layout';
-import { Text } from '../../components/Text';
-import { clockTime } from '../../utils/format/time';
-import type { ChatMessage, Conversation } from '../../utils/rules/conversationViews';
-import { isSendingAt, messageDequeued, type UnsentMessage } from '../../utils/state/outbox';
-import { sendQueue } from '../../utils/state/sendQueue';
-import { useAppDispatch, useAppSelector } from '../../utils/state/store';
-import { RADIUS, SPACE } from '../../utils/theme/tokens';
-import { themed } from '../../utils/theme/useTheme';
+import { Button } from '#src/components/ui/Button';
+import { Row, Stack } from '#src/components/ui/Layout';
+import { Text } from '#src/components/ui/Text';
+import { clockTime } from '#src/utils/format/time';
+import type { ChatMessage, Conversation } from '#src/utils/rules/offer/conversationViews';
+import { isSendingAt, messageDequeued, type UnsentMessage } from '#src/utils/state/outbox';
+import { useAppDispatch, useAppSelector } from '#src/utils/state/store';
+import { RADIUS, SPACE } from '#src/utils/theme/tokens';
+import { themed } from '#src/utils/theme/useTheme';
+import { sendQueue } from './sendQueue';
 
 /** `author` is null for the member's own. */
 export const MessageBubble = memo(function MessageBubble({

@@ -1,15 +1,15 @@
 import { type ReactNode, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Row, Stack } from '../../components/Layout';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { chatMessageInput } from '../../utils/rules/conversationViews';
-import { LIMITS } from '../../utils/rules/limits';
-import { messageTyped } from '../../utils/state/outbox';
-import { useAppDispatch, useAppSelector } from '../../utils/state/store';
-import { RADIUS, SPACE, TOUCH_TARGET, TYPE } from '../../utils/theme/tokens';
-import { themed, useColors } from '../../utils/theme/useTheme';
+import { Icon } from '#src/components/ui/Icon';
+import { Row, Stack } from '#src/components/ui/Layout';
+import { Text } from '#src/components/ui/Text';
+import { Touchable } from '#src/components/ui/Touchable';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { chatMessageInput } from '#src/utils/rules/offer/conversationViews';
+import { messageTyped } from '#src/utils/state/outbox';
+import { useAppDispatch, useAppSelector } from '#src/utils/state/store';
+import { RADIUS, SPACE, TOUCH_TARGET, TYPE } from '#src/utils/theme/tokens';
+import { themed, useColors } from '#src/utils/theme/useTheme';
 import { GrowingInput } from './GrowingInput';
 
 const COUNT_FROM = LIMITS.chatMessageLength - 200;

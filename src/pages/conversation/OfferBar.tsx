@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Row, Stack } from '../../components/Layout';
-import { OfferButtons } from '../../components/offer/OfferButtons';
-import { OfferedAdLink } from '../../components/offer/OfferedAdLink';
-import { useMakeOffer } from '../../components/offer/useMakeOffer';
-import { RateDeal } from '../../components/RateDeal';
-import { Text } from '../../components/Text';
-import { useAdQuery } from '../../utils/api/ads';
-import { dotted } from '../../utils/rules/adWording';
-import type { Conversation } from '../../utils/rules/conversationViews';
-import { totalTerm } from '../../utils/rules/offerWording';
-import type { Ad } from '../../utils/rules/views';
+import { OfferButtons } from '#src/components/offer/OfferButtons';
+import { OfferedAdLink } from '#src/components/offer/OfferedAdLink';
+import { RateDeal } from '#src/components/offer/RateDeal';
+import { useMakeOffer } from '#src/components/offer/useMakeOffer';
+import { Row, Stack } from '#src/components/ui/Layout';
+import { Text } from '#src/components/ui/Text';
+import { useAdQuery } from '#src/utils/api/ads';
+import type { Ad } from '#src/utils/rules/ad/adViews';
+import { dotted } from '#src/utils/rules/ad/adWording';
+import type { Conversation } from '#src/utils/rules/offer/conversationViews';
+import { totalTerm } from '#src/utils/rules/offer/offerWording';
 import { offerName } from './OfferEntry';
 
 /** What can be done about the deal now. Hidden, it stays mounted, so that its sheets keep what was typed in them. */

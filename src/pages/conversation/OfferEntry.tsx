@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { Row, Stack } from '../../components/Layout';
-import { ContactLink } from '../../components/offer/ContactLink';
-import { OfferBadge } from '../../components/offer/OfferBadge';
-import { TermList } from '../../components/TermList';
-import { Text } from '../../components/Text';
-import { clockTime } from '../../utils/format/time';
-import { describeTerms } from '../../utils/rules/offerWording';
-import type { Offer } from '../../utils/rules/views';
-import { RADIUS, SPACE } from '../../utils/theme/tokens';
-import { themed } from '../../utils/theme/useTheme';
+import { ContactLink } from '#src/components/offer/ContactLink';
+import { OfferBadge } from '#src/components/offer/OfferBadge';
+import { TermList } from '#src/components/offer/TermList';
+import { Row, Stack } from '#src/components/ui/Layout';
+import { Text } from '#src/components/ui/Text';
+import { clockTime } from '#src/utils/format/time';
+import type { Offer } from '#src/utils/rules/offer/offerViews';
+import { describeTerms } from '#src/utils/rules/offer/offerWording';
+import { RADIUS, SPACE } from '#src/utils/theme/tokens';
+import { themed } from '#src/utils/theme/useTheme';
 
 export function offerName({ role, proposedBy, parentOfferId, otherName }: Offer): string {
   return `${role === proposedBy ? 'Your' : `${otherName}’s`} ${parentOfferId ? 'counter-offer' : 'offer'}`;

@@ -1,7 +1,7 @@
-import type { ChatMessage } from '../../utils/rules/conversationViews';
-import type { Page } from '../../utils/rules/paging';
-import type { Offer } from '../../utils/rules/views';
-import type { UnsentMessage } from '../../utils/state/outbox';
+import type { Page } from '#src/utils/rules/core/paging';
+import type { ChatMessage } from '#src/utils/rules/offer/conversationViews';
+import type { Offer } from '#src/utils/rules/offer/offerViews';
+import type { UnsentMessage } from '#src/utils/state/outbox';
 
 type Dated = { id: string; at: string } & ({ message: ChatMessage } | { offer: Offer });
 export type Entry = Dated | { id: string; at?: undefined; unsent: UnsentMessage };

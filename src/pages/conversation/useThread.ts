@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { api } from '../../utils/api/api';
-import { useLazyThreadQuery } from '../../utils/api/conversations';
-import type { Thread } from '../../utils/api/thread';
-import { useAppDispatch, useAppSelector } from '../../utils/state/store';
+import { api } from '#src/utils/api/api';
+import { useLazyThreadQuery } from '#src/utils/api/conversations';
+import type { Thread } from '#src/utils/api/thread';
+import { useAppDispatch, useAppSelector } from '#src/utils/state/store';
 
 /** Leaves half of three seconds for the request itself. */
 export const POLL_MS = 1_500;

@@ -1,18 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AboutGame } from '../../components/adContent/AboutGame';
-import { Gallery } from '../../components/adContent/Gallery';
-import { Button } from '../../components/Button';
-import { Cover } from '../../components/Cover';
-import { Row, Stack } from '../../components/Layout';
-import { Heading, Text } from '../../components/Text';
-import { WishButton } from '../../components/wishlist/WishButton';
-import { gameFacts } from '../../utils/format/ad';
-import { useAppNavigation } from '../../utils/navigation/routes';
-import type { PlatformId } from '../../utils/rules/platforms';
-import type { Game, Photo } from '../../utils/rules/views';
-import { WIDTH } from '../../utils/theme/tokens';
-import { useIsWide } from '../../utils/theme/useTheme';
+import { AboutGame } from '#src/components/adContent/AboutGame';
+import { Gallery } from '#src/components/adContent/Gallery';
+import { Cover } from '#src/components/game/Cover';
+import { Button } from '#src/components/ui/Button';
+import { Row, Stack } from '#src/components/ui/Layout';
+import { Heading, Text } from '#src/components/ui/Text';
+import { WishButton } from '#src/components/wishlist/WishButton';
+import { gameFacts } from '#src/utils/format/ad';
+import { useAppNavigation } from '#src/utils/navigation/routes';
+import type { Photo } from '#src/utils/rules/ad/cardViews';
+import type { Game } from '#src/utils/rules/game/gameViews';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
+import { WIDTH } from '#src/utils/theme/tokens';
+import { useIsWide } from '#src/utils/theme/useTheme';
 
 const NO_PHOTOS: Photo[] = [];
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { cutNetwork, expectText, launch, marketForPhone, meanwhile, press } from '../../../jest/phoneApp';
-import { sharing } from '../../../jest/standIns/sharing';
-import { signUp, ZELDA } from '../../../server/testing/client';
-import { serverUrl } from '../../utils/device/serverUrl';
+import { cutNetwork, expectText, launch, marketForPhone, meanwhile, press } from '#jest/phoneApp';
+import { sharing } from '#jest/standIns/sharing';
+import { signUp, ZELDA } from '#server/testing/client';
+import { serverUrl } from '#src/utils/device/serverUrl';
 
 const market = marketForPhone();
 

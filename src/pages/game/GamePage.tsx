@@ -1,16 +1,16 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import { type ReactNode, useEffect } from 'react';
-import { Button, IconButton } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { NotLoaded } from '../../components/NotLoaded';
-import { Screen } from '../../components/Screen';
-import { TopNavigation } from '../../components/TabBar';
-import { useGameQuery } from '../../utils/api/catalogue';
-import { isGone } from '../../utils/api/http';
-import { useMarketQuery } from '../../utils/api/market';
-import { sharePage } from '../../utils/device/sharePage';
-import { showTab, type StackParams } from '../../utils/navigation/routes';
-import { gamePath } from '../../utils/rules/pagePaths';
+import { Screen } from '#src/components/shell/Screen';
+import { TopNavigation } from '#src/components/shell/TabBar';
+import { Button, IconButton } from '#src/components/ui/Button';
+import { EmptyState } from '#src/components/ui/EmptyState';
+import { NotLoaded } from '#src/components/ui/NotLoaded';
+import { useGameQuery } from '#src/utils/api/catalogue';
+import { isGone } from '#src/utils/api/http';
+import { useMarketQuery } from '#src/utils/api/market';
+import { sharePage } from '#src/utils/device/sharePage';
+import { showTab, type StackParams } from '#src/utils/navigation/routes';
+import { gamePath } from '#src/utils/rules/core/pagePaths';
 import { GameContent } from './GameContent';
 import { useViewerPosition } from './useViewerPosition';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Chip, ChipRows } from '../../components/Chips';
-import { type PlatformId, platformName } from '../../utils/rules/platforms';
+import { Chip, ChipRows } from '#src/components/form/Chips';
+import { type PlatformId, platformName } from '#src/utils/rules/game/platforms';
 
 interface Props {
   platforms: PlatformId[];

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Stack } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
-import { PriceFigures } from '../../components/PriceFigures';
-import { Heading, Text } from '../../components/Text';
-import { wantedText } from '../../utils/format/priceGuide';
-import type { Market } from '../../utils/rules/marketViews';
-import { type PlatformId, platformName } from '../../utils/rules/platforms';
-import { usualPrice } from '../../utils/rules/priceGuide';
-import { SPACE } from '../../utils/theme/tokens';
-import { useIsWide } from '../../utils/theme/useTheme';
+import { PriceFigures } from '#src/components/game/PriceFigures';
+import { Stack } from '#src/components/ui/Layout';
+import { Notice } from '#src/components/ui/Notice';
+import { Heading, Text } from '#src/components/ui/Text';
+import { wantedText } from '#src/utils/format/priceGuide';
+import type { Market } from '#src/utils/rules/ad/marketViews';
+import { usualPrice } from '#src/utils/rules/ad/priceGuide';
+import { type PlatformId, platformName } from '#src/utils/rules/game/platforms';
+import { SPACE } from '#src/utils/theme/tokens';
+import { useIsWide } from '#src/utils/theme/useTheme';
 
 const WIDE_PANEL = 352;
 

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { usePlaceQuery } from '../../utils/api/catalogue';
-import type { Position } from '../../utils/rules/distance';
-import { useAppSelector, useUser } from '../../utils/state/store';
+import { usePlaceQuery } from '#src/utils/api/catalogue';
+import type { Position } from '#src/utils/rules/place/distance';
+import { useAppSelector, useUser } from '#src/utils/state/store';
 
 /** Browse's location, or else the place in the member's profile. Undefined while that is being looked up. */
 export function useViewerPosition(): Position | null | undefined {

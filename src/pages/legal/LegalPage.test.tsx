@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { cutNetwork, expectText, launch, marketForPhone, press, type } from '../../../jest/phoneApp';
-import { files } from '../../../jest/standIns/files';
-import { signUp } from '../../../server/testing/client';
+import { cutNetwork, expectText, launch, marketForPhone, press, type } from '#jest/phoneApp';
+import { files } from '#jest/standIns/files';
+import { signUp } from '#server/testing/client';
 
 const market = marketForPhone();
 

@@ -1,17 +1,17 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { ErrorState } from '../../components/EmptyState';
-import { Stack } from '../../components/Layout';
-import { Screen } from '../../components/Screen';
-import { Spinner } from '../../components/Spinner';
-import { TopNavigation } from '../../components/TabBar';
-import { Text } from '../../components/Text';
-import { useLegalPageQuery } from '../../utils/api/legal';
-import type { StackParams } from '../../utils/navigation/routes';
-import { LEGAL_PAGES, type LegalScreen } from '../../utils/rules/legalViews';
-import { SPACE } from '../../utils/theme/tokens';
-import { column } from '../../utils/theme/useTheme';
+import { Screen } from '#src/components/shell/Screen';
+import { TopNavigation } from '#src/components/shell/TabBar';
+import { ErrorState } from '#src/components/ui/EmptyState';
+import { Stack } from '#src/components/ui/Layout';
+import { Spinner } from '#src/components/ui/Spinner';
+import { Text } from '#src/components/ui/Text';
+import { useLegalPageQuery } from '#src/utils/api/legal';
+import type { StackParams } from '#src/utils/navigation/routes';
+import { LEGAL_PAGES, type LegalScreen } from '#src/utils/rules/core/legalViews';
+import { SPACE } from '#src/utils/theme/tokens';
+import { column } from '#src/utils/theme/useTheme';
 import { PageBlock } from './PageBlock';
 
 export function LegalPage({ route }: StackScreenProps<StackParams, LegalScreen>): ReactNode {

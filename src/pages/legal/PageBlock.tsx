@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Stack } from '../../components/Layout';
-import { Heading, Text } from '../../components/Text';
-import { type Block, type Content, QUOTE_MARGIN } from '../../utils/rules/legalViews';
-import { SPACE } from '../../utils/theme/tokens';
-import { themed } from '../../utils/theme/useTheme';
+import { Stack } from '#src/components/ui/Layout';
+import { Heading, Text } from '#src/components/ui/Text';
+import { type Block, type Content, QUOTE_MARGIN } from '#src/utils/rules/core/legalViews';
+import { SPACE } from '#src/utils/theme/tokens';
+import { themed } from '#src/utils/theme/useTheme';
 import { PageTable } from './PageTable';
 import { Spans } from './Spans';
 

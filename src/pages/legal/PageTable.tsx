@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Text } from '../../components/Text';
-import type { Span } from '../../utils/rules/legalViews';
-import { SPACE } from '../../utils/theme/tokens';
-import { themed } from '../../utils/theme/useTheme';
+import { Text } from '#src/components/ui/Text';
+import type { Span } from '#src/utils/rules/core/legalViews';
+import { SPACE } from '#src/utils/theme/tokens';
+import { themed } from '#src/utils/theme/useTheme';
 import { Spans } from './Spans';
 
 /** More would not fit a phone, so such a table scrolls sideways. */

@@ -1,11 +1,11 @@
 // React Native's own Text, since a span takes its size and colour from the text around it.
 import type { ReactNode } from 'react';
 import { type GestureResponderEvent, Linking, Platform, Text } from 'react-native';
-import { serverUrl } from '../../utils/device/serverUrl';
-import { toastError } from '../../utils/device/toast';
-import { useAppNavigation } from '../../utils/navigation/routes';
-import { linkedScreen, type Span } from '../../utils/rules/legalViews';
-import { themed } from '../../utils/theme/useTheme';
+import { serverUrl } from '#src/utils/device/serverUrl';
+import { toastError } from '#src/utils/device/toast';
+import { useAppNavigation } from '#src/utils/navigation/routes';
+import { linkedScreen, type Span } from '#src/utils/rules/core/legalViews';
+import { themed } from '#src/utils/theme/useTheme';
 
 export function Spans({ spans }: { spans: Span[] }): ReactNode {
   const styles = useStyles();

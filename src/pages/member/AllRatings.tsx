@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
-import { PagedList, type PagedQuery } from '../../components/PagedList';
-import { Sheet } from '../../components/Sheet';
-import type { Rating } from '../../utils/rules/memberViews';
-import { SPACE } from '../../utils/theme/tokens';
+import { PagedList, type PagedQuery } from '#src/components/list/PagedList';
+import { EmptyState } from '#src/components/ui/EmptyState';
+import { Sheet } from '#src/components/ui/Sheet';
+import type { Rating } from '#src/utils/rules/member/memberViews';
+import { SPACE } from '#src/utils/theme/tokens';
 import { RatingRow } from './RatingRow';
 
 interface Props {

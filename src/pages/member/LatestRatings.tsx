@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { ErrorState } from '../../components/EmptyState';
-import { Row, Stack } from '../../components/Layout';
-import type { PagedQuery } from '../../components/PagedList';
-import { Spinner } from '../../components/Spinner';
-import { Heading } from '../../components/Text';
-import type { Rating } from '../../utils/rules/memberViews';
-import { RADIUS, SPACE } from '../../utils/theme/tokens';
-import { themed, useIsWide } from '../../utils/theme/useTheme';
+import type { PagedQuery } from '#src/components/list/PagedList';
+import { Button } from '#src/components/ui/Button';
+import { ErrorState } from '#src/components/ui/EmptyState';
+import { Row, Stack } from '#src/components/ui/Layout';
+import { Spinner } from '#src/components/ui/Spinner';
+import { Heading } from '#src/components/ui/Text';
+import type { Rating } from '#src/utils/rules/member/memberViews';
+import { RADIUS, SPACE } from '#src/utils/theme/tokens';
+import { themed, useIsWide } from '#src/utils/theme/useTheme';
 import { RatingRow } from './RatingRow';
 
 interface Props {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { expectText, launch, marketForPhone, meanwhile, press, type } from '../../../jest/phoneApp';
-import { sharing } from '../../../jest/standIns/sharing';
-import { signUp, signUpMany } from '../../../server/testing/client';
-import { completeDeal, rate } from '../../../server/testing/deals';
-import { serverUrl } from '../../utils/device/serverUrl';
+import { expectText, launch, marketForPhone, meanwhile, press, type } from '#jest/phoneApp';
+import { sharing } from '#jest/standIns/sharing';
+import { signUp, signUpMany } from '#server/testing/client';
+import { completeDeal, rate } from '#server/testing/deals';
+import { serverUrl } from '#src/utils/device/serverUrl';
 
 const market = marketForPhone();
 

@@ -1,16 +1,16 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import { type ReactNode, useEffect } from 'react';
-import { Button, IconButton } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { NotLoaded } from '../../components/NotLoaded';
-import { ReportAndBlock } from '../../components/safety/ReportAndBlock';
-import { Screen } from '../../components/Screen';
-import { TopNavigation } from '../../components/TabBar';
-import { isGone } from '../../utils/api/http';
-import { useMemberQuery } from '../../utils/api/members';
-import { sharePage } from '../../utils/device/sharePage';
-import { showTab, type StackParams } from '../../utils/navigation/routes';
-import { memberPath } from '../../utils/rules/pagePaths';
+import { ReportAndBlock } from '#src/components/safety/ReportAndBlock';
+import { Screen } from '#src/components/shell/Screen';
+import { TopNavigation } from '#src/components/shell/TabBar';
+import { Button, IconButton } from '#src/components/ui/Button';
+import { EmptyState } from '#src/components/ui/EmptyState';
+import { NotLoaded } from '#src/components/ui/NotLoaded';
+import { isGone } from '#src/utils/api/http';
+import { useMemberQuery } from '#src/utils/api/members';
+import { sharePage } from '#src/utils/device/sharePage';
+import { showTab, type StackParams } from '#src/utils/navigation/routes';
+import { memberPath } from '#src/utils/rules/core/pagePaths';
 import { MemberContent } from './MemberContent';
 
 export function MemberPage({ route, navigation }: StackScreenProps<StackParams, 'Member'>): ReactNode {

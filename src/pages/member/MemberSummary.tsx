@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Row, Stack } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
-import { Heading, Text } from '../../components/Text';
-import { standingText } from '../../utils/format/standing';
-import { monthAndYear } from '../../utils/format/time';
-import { dotted } from '../../utils/rules/adWording';
-import type { Member } from '../../utils/rules/memberViews';
-import { RADIUS } from '../../utils/theme/tokens';
-import { themed } from '../../utils/theme/useTheme';
+import { Icon } from '#src/components/ui/Icon';
+import { Row, Stack } from '#src/components/ui/Layout';
+import { Notice } from '#src/components/ui/Notice';
+import { Heading, Text } from '#src/components/ui/Text';
+import { monthAndYear } from '#src/utils/format/time';
+import { dotted } from '#src/utils/rules/ad/adWording';
+import type { Member } from '#src/utils/rules/member/memberViews';
+import { standingText } from '#src/utils/rules/member/standingWording';
+import { RADIUS } from '#src/utils/theme/tokens';
+import { themed } from '#src/utils/theme/useTheme';
 
 export function MemberSummary({ member }: { member: Member }): ReactNode {
   const styles = useStyles();

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Row, Stack } from '../../components/Layout';
-import { MemberLink } from '../../components/MemberLink';
-import { Text } from '../../components/Text';
-import { Verdict } from '../../components/Verdict';
-import { longDate } from '../../utils/format/time';
-import { dotted } from '../../utils/rules/adWording';
-import type { Rating } from '../../utils/rules/memberViews';
-import { TOUCH_TARGET } from '../../utils/theme/tokens';
+import { MemberLink } from '#src/components/member/MemberLink';
+import { Verdict } from '#src/components/member/Verdict';
+import { Row, Stack } from '#src/components/ui/Layout';
+import { Text } from '#src/components/ui/Text';
+import { longDate } from '#src/utils/format/time';
+import { dotted } from '#src/utils/rules/ad/adWording';
+import type { Rating } from '#src/utils/rules/member/memberViews';
+import { TOUCH_TARGET } from '#src/utils/theme/tokens';
 
 const ROLES = { buyer: 'Buyer', seller: 'Seller' };
 

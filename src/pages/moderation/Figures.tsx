@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row } from '../../components/Layout';
-import { Price, Text } from '../../components/Text';
-import { useModerationSummaryQuery } from '../../utils/api/moderation';
-import type { Summary } from '../../utils/rules/moderationViews';
-import { SPACE } from '../../utils/theme/tokens';
-import { column, useIsWide } from '../../utils/theme/useTheme';
+import { Row } from '#src/components/ui/Layout';
+import { Price, Text } from '#src/components/ui/Text';
+import { useModerationSummaryQuery } from '#src/utils/api/moderation';
+import type { Summary } from '#src/utils/rules/moderation/moderationViews';
+import { SPACE } from '#src/utils/theme/tokens';
+import { column, useIsWide } from '#src/utils/theme/useTheme';
 
 const LABELS: Record<keyof Summary, string> = {
   members: 'Members',

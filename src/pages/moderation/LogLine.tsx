@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { Stack } from '../../components/Layout';
-import { Text } from '../../components/Text';
-import { clockTime, dayName } from '../../utils/format/time';
-import { dotted } from '../../utils/rules/adWording';
-import { MODERATION_ACTIONS } from '../../utils/rules/moderationTerms';
-import type { LogEntry } from '../../utils/rules/moderationViews';
+import { Stack } from '#src/components/ui/Layout';
+import { Text } from '#src/components/ui/Text';
+import { clockTime, dayName } from '#src/utils/format/time';
+import { dotted } from '#src/utils/rules/ad/adWording';
+import { MODERATION_ACTIONS } from '#src/utils/rules/moderation/moderationTerms';
+import type { LogEntry } from '#src/utils/rules/moderation/moderationViews';
 
 /** What was done, why, and by whom. */
 export function LogLine({ entry }: { entry: LogEntry }): ReactNode {

@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'react-native';
-import { expectText, launch, marketForPhone, meanwhile, press, type } from '../../../jest/phoneApp';
-import { signUp, ZELDA } from '../../../server/testing/client';
-import { jpeg } from '../../../server/testing/fixtures';
-import { mustRun } from '../../../server/testing/process';
-import { queueOf, report } from '../../../server/testing/reports';
-import { serverUrl } from '../../utils/device/serverUrl';
+import { expectText, launch, marketForPhone, meanwhile, press, type } from '#jest/phoneApp';
+import { signUp, ZELDA } from '#server/testing/client';
+import { jpeg } from '#server/testing/fixtures';
+import { mustRun } from '#server/testing/process';
+import { queueOf, report } from '#server/testing/reports';
+import { serverUrl } from '#src/utils/device/serverUrl';
 
 const market = marketForPhone();
 

@@ -1,8 +1,8 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
-import { Segments } from '../../components/Segments';
-import type { StackParams } from '../../utils/navigation/routes';
-import { CASE_STATUSES } from '../../utils/rules/moderationTerms';
+import { Segments } from '#src/components/ui/Segments';
+import type { StackParams } from '#src/utils/navigation/routes';
+import { CASE_STATUSES } from '#src/utils/rules/moderation/moderationTerms';
 import { CaseList } from './CaseList';
 import { Figures } from './Figures';
 import { GameList } from './games/GameList';

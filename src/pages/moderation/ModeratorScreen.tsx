@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
-import { TopNavigation } from '../../components/TabBar';
-import { showTab, useAppNavigation } from '../../utils/navigation/routes';
-import { useUser } from '../../utils/state/store';
-import { useFreshProfile } from '../../utils/state/useFreshProfile';
+import { Screen } from '#src/components/shell/Screen';
+import { TopNavigation } from '#src/components/shell/TabBar';
+import { Button } from '#src/components/ui/Button';
+import { EmptyState } from '#src/components/ui/EmptyState';
+import { useFreshProfile } from '#src/utils/hooks/useFreshProfile';
+import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
+import { useUser } from '#src/utils/state/store';
 
 /** Shows its content to moderators, and a way on to everyone else. */
 export function ModeratorScreen({ title, children }: { title: string; children: ReactNode }): ReactNode {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import type { IconName } from '../../components/Icon';
-import { PagedList, type PagedQuery } from '../../components/PagedList';
-import { SPACE } from '../../utils/theme/tokens';
-import { column, themed } from '../../utils/theme/useTheme';
+import { PagedList, type PagedQuery } from '#src/components/list/PagedList';
+import { Button } from '#src/components/ui/Button';
+import { EmptyState } from '#src/components/ui/EmptyState';
+import type { IconName } from '#src/components/ui/Icon';
+import { SPACE } from '#src/utils/theme/tokens';
+import { column, themed } from '#src/utils/theme/useTheme';
 
 interface Props<Item> {
   query: PagedQuery<Item>;

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { Chip, ChipRows } from '../../components/Chips';
-import { TextField } from '../../components/Field';
-import { BottomBar, FormScroll, Stack } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
-import { type FieldErrors, fieldErrors } from '../../utils/rules/fields';
-import { LIMITS } from '../../utils/rules/limits';
-import { remarkInput, restrictionInput } from '../../utils/rules/moderationInput';
-import { useSubmit } from '../../utils/state/useSubmit';
+import { Chip, ChipRows } from '#src/components/form/Chips';
+import { TextField } from '#src/components/form/Field';
+import { Button } from '#src/components/ui/Button';
+import { BottomBar, FormScroll, Stack } from '#src/components/ui/Layout';
+import { Notice } from '#src/components/ui/Notice';
+import { Sheet } from '#src/components/ui/Sheet';
+import { Text } from '#src/components/ui/Text';
+import { useSubmit } from '#src/utils/hooks/useSubmit';
+import { type FieldErrors, fieldErrors } from '#src/utils/rules/core/fields';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { remarkInput, restrictionInput } from '#src/utils/rules/moderation/moderationInput';
 import type { Ruling } from './rulings';
 import { useRule } from './useRule';
 

@@ -1,6 +1,6 @@
 // What each action does and whom it mails, as its sheet says before it is taken.
-import type { RulingPath } from '../../utils/api/moderation';
-import type { GameLine, LogEntry } from '../../utils/rules/moderationViews';
+import type { RulingPath } from '#src/utils/api/moderation';
+import type { GameLine, LogEntry } from '#src/utils/rules/moderation/moderationViews';
 
 export interface Ruling {
   path: RulingPath;

@@ -1,6 +1,6 @@
-import { apiError } from '../../utils/api/http';
-import { type RulingPath, useRuleMutation } from '../../utils/api/moderation';
-import { toast, toastError } from '../../utils/device/toast';
+import { apiError } from '#src/utils/api/http';
+import { type RulingPath, useRuleMutation } from '#src/utils/api/moderation';
+import { toast, toastError } from '#src/utils/device/toast';
 
 /** Sends a ruling and says how it went. It throws only what the form can mend, or try again. */
 export function useRule(): (path: RulingPath, body: object, done: string) => Promise<void> {

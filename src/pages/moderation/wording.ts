@@ -1,6 +1,6 @@
-import type { IconName } from '../../components/Icon';
-import type { CaseStatus, ReportKind } from '../../utils/rules/moderationTerms';
-import type { CaseSummary } from '../../utils/rules/moderationViews';
+import type { IconName } from '#src/components/ui/Icon';
+import type { CaseStatus, ReportKind } from '#src/utils/rules/moderation/moderationTerms';
+import type { CaseSummary } from '#src/utils/rules/moderation/moderationViews';
 
 export const STATUS_NAMES: Record<CaseStatus, string> = { open: 'Open', actioned: 'Acted on', dismissed: 'Dismissed' };
 

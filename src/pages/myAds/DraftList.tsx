@@ -1,20 +1,20 @@
 import { type ReactNode, useState } from 'react';
-import { IconButton } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { GameRow } from '../../components/GameRow';
-import { Row, Stack } from '../../components/Layout';
-import { Heading } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { useFindPublished } from '../../utils/api/saveAd';
-import { gamesText } from '../../utils/format/ad';
-import { age } from '../../utils/format/time';
-import { useAppNavigation } from '../../utils/navigation/routes';
-import { dotted } from '../../utils/rules/adWording';
-import { type Draft, draftDiscarded, editDraftId, isLeftover, type Progress } from '../../utils/state/drafts';
-import { inShelfOrder, isUnanswered, progressText } from '../../utils/state/shelves';
-import { useAppDispatch, useAppSelector } from '../../utils/state/store';
-import { RADIUS, SPACE } from '../../utils/theme/tokens';
-import { themed } from '../../utils/theme/useTheme';
+import { GameRow } from '#src/components/game/GameRow';
+import { IconButton } from '#src/components/ui/Button';
+import { ConfirmSheet } from '#src/components/ui/ConfirmSheet';
+import { Row, Stack } from '#src/components/ui/Layout';
+import { Heading } from '#src/components/ui/Text';
+import { Touchable } from '#src/components/ui/Touchable';
+import { useFindPublished } from '#src/utils/api/saveAd';
+import { type Draft, draftDiscarded, editDraftId, isLeftover, type Progress } from '#src/utils/drafts/drafts';
+import { inShelfOrder, isUnanswered, progressText } from '#src/utils/drafts/shelves';
+import { gamesText } from '#src/utils/format/ad';
+import { age } from '#src/utils/format/time';
+import { useAppNavigation } from '#src/utils/navigation/routes';
+import { dotted } from '#src/utils/rules/ad/adWording';
+import { useAppDispatch, useAppSelector } from '#src/utils/state/store';
+import { RADIUS, SPACE } from '#src/utils/theme/tokens';
+import { themed } from '#src/utils/theme/useTheme';
 
 /** A draft that stands alone, or the rows of a shelf. */
 interface Entry {

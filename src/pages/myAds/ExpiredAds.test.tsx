@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { cutNetwork, expectText, launch, marketForPhone, meanwhile, press } from '../../../jest/phoneApp';
-import { signUp } from '../../../server/testing/client';
-import { expireInFolder } from '../../../server/testing/expiry';
-import { longDate } from '../../utils/format/time';
+import { cutNetwork, expectText, launch, marketForPhone, meanwhile, press } from '#jest/phoneApp';
+import { signUp } from '#server/testing/client';
+import { expireInFolder } from '#server/testing/expiry';
+import { longDate } from '#src/utils/format/time';
 
 const market = marketForPhone();
 

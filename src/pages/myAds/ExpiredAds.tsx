@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { Row, Stack } from '../../components/Layout';
-import { Text } from '../../components/Text';
-import { useRenewAdsMutation } from '../../utils/api/ads';
-import { apiError } from '../../utils/api/http';
-import { toast, toastError } from '../../utils/device/toast';
-import { showTab, useAppNavigation } from '../../utils/navigation/routes';
-import { AD_LIFETIME_DAYS, expiredText } from '../../utils/rules/adStates';
-import { RADIUS, SPACE } from '../../utils/theme/tokens';
-import { themed } from '../../utils/theme/useTheme';
+import { Button } from '#src/components/ui/Button';
+import { Row, Stack } from '#src/components/ui/Layout';
+import { Text } from '#src/components/ui/Text';
+import { useRenewAdsMutation } from '#src/utils/api/ads';
+import { apiError } from '#src/utils/api/http';
+import { toast, toastError } from '#src/utils/device/toast';
+import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
+import { AD_LIFETIME_DAYS, expiredText } from '#src/utils/rules/ad/adStates';
+import { RADIUS, SPACE } from '#src/utils/theme/tokens';
+import { themed } from '#src/utils/theme/useTheme';
 
 /** Says how many ads have expired, and renews them; nothing at all while there are none. */
 export function ExpiredAds({ count }: { count: number }): ReactNode {

@@ -1,5 +1,5 @@
-import { expectText, launch, marketForPhone, press } from '../../../jest/phoneApp';
-import { signUp } from '../../../server/testing/client';
+import { expectText, launch, marketForPhone, press } from '#jest/phoneApp';
+import { signUp } from '#server/testing/client';
 
 const market = marketForPhone();
 

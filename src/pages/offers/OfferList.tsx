@@ -1,16 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Row, Stack } from '../../components/Layout';
-import { PagedList } from '../../components/PagedList';
-import { Text } from '../../components/Text';
-import { LIVE, type OfferFilter, useOffersInfiniteQuery } from '../../utils/api/offers';
-import { showTab, useAppNavigation } from '../../utils/navigation/routes';
-import { useOnReturn } from '../../utils/navigation/useOnReturn';
-import { SPACE } from '../../utils/theme/tokens';
-import { column } from '../../utils/theme/useTheme';
+import { PagedList } from '#src/components/list/PagedList';
+import { Button } from '#src/components/ui/Button';
+import { EmptyState } from '#src/components/ui/EmptyState';
+import { Row, Stack } from '#src/components/ui/Layout';
+import { Text } from '#src/components/ui/Text';
+import { LIVE, type OfferFilter, useOffersInfiniteQuery } from '#src/utils/api/offers';
+import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
+import { useOnReturn } from '#src/utils/navigation/useOnReturn';
+import { SPACE } from '#src/utils/theme/tokens';
+import { column } from '#src/utils/theme/useTheme';
 import { OfferCard } from './OfferCard';
 import { useHeldBack } from './useHeldBack';
 

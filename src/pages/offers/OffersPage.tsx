@@ -1,11 +1,11 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useEffect } from 'react';
-import { MemberGate } from '../../components/account/MemberGate';
-import { Screen } from '../../components/Screen';
-import { Segments } from '../../components/Segments';
-import { Spinner } from '../../components/Spinner';
-import { useInboxQuery } from '../../utils/api/offers';
-import type { TabParams } from '../../utils/navigation/routes';
+import { MemberGate } from '#src/components/account/MemberGate';
+import { Screen } from '#src/components/shell/Screen';
+import { Segments } from '#src/components/ui/Segments';
+import { Spinner } from '#src/components/ui/Spinner';
+import { useInboxQuery } from '#src/utils/api/offers';
+import type { TabParams } from '#src/utils/navigation/routes';
 import { ConversationList } from './ConversationList';
 import { OfferList } from './OfferList';
 import { useSegment } from './useSegment';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { waitsForMe } from '../../utils/rules/offerStates';
+import { waitsForMe } from '#src/utils/rules/offer/offerStates';
 import { keepOrder, NOTHING_SHOWN } from './heldOrder';
 
 const listed = offers =>

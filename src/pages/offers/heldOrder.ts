@@ -1,5 +1,5 @@
-import { waitsForMe } from '../../utils/rules/offerStates';
-import type { Offer } from '../../utils/rules/views';
+import { waitsForMe } from '#src/utils/rules/offer/offerStates';
+import type { Offer } from '#src/utils/rules/offer/offerViews';
 
 /** The cards of a list that is being read. */
 export interface HeldOrder {

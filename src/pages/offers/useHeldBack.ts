@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import type { PagedQuery } from '../../components/PagedList';
-import type { Page } from '../../utils/rules/paging';
-import type { Offer } from '../../utils/rules/views';
+import type { PagedQuery } from '#src/components/list/PagedList';
+import type { Page } from '#src/utils/rules/core/paging';
+import type { Offer } from '#src/utils/rules/offer/offerViews';
 import { type HeldOrder, keepOrder, NOTHING_SHOWN } from './heldOrder';
 
 type Pages = { pages: Page<Offer>[] } | undefined;

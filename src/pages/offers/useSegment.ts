@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { OFFERS_SEGMENTS, type OffersSegment, type TabParams } from '../../utils/navigation/routes';
+import { OFFERS_SEGMENTS, type OffersSegment, type TabParams } from '#src/utils/navigation/routes';
 
 type Address = TabParams['Offers'];
 

@@ -1,15 +1,15 @@
 import { type ReactNode, useState } from 'react';
-import type { FormProps } from '../../components/adForm/formProps';
-import { Field } from '../../components/Field';
-import { Icon } from '../../components/Icon';
-import { FormScroll, Stack } from '../../components/Layout';
-import { OptionList } from '../../components/Option';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { conditionsOn } from '../../utils/rules/adTerms';
-import { RADIUS, SPACE, TOUCH_TARGET } from '../../utils/theme/tokens';
-import { themed } from '../../utils/theme/useTheme';
+import type { FormProps } from '#src/components/adForm/formProps';
+import { Field } from '#src/components/form/Field';
+import { OptionList } from '#src/components/form/Option';
+import { Icon } from '#src/components/ui/Icon';
+import { FormScroll, Stack } from '#src/components/ui/Layout';
+import { Sheet } from '#src/components/ui/Sheet';
+import { Text } from '#src/components/ui/Text';
+import { Touchable } from '#src/components/ui/Touchable';
+import { conditionsOn } from '#src/utils/rules/ad/adTerms';
+import { RADIUS, SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
+import { themed } from '#src/utils/theme/useTheme';
 
 export function ConditionSelect({ form, error, onChange }: FormProps & { error?: string }): ReactNode {
   const styles = useStyles();

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { ContentFields } from '../../components/adForm/ContentFields';
-import type { FormProps } from '../../components/adForm/formProps';
-import { GameFields } from '../../components/adForm/GameFields';
-import { Button } from '../../components/Button';
-import { BottomBar, FormScroll } from '../../components/Layout';
-import { Sheet } from '../../components/Sheet';
+import { ContentFields } from '#src/components/adForm/ContentFields';
+import type { FormProps } from '#src/components/adForm/formProps';
+import { GameFields } from '#src/components/adForm/GameFields';
+import { Button } from '#src/components/ui/Button';
+import { BottomBar, FormScroll } from '#src/components/ui/Layout';
+import { Sheet } from '#src/components/ui/Sheet';
 
 /** What few rows need, and so has no place on the list: photos, a description, another platform, an edition. */
 export function DetailsSheet({ onClose, ...fields }: FormProps & { onClose: () => void }): ReactNode {

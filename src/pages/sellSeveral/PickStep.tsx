@@ -1,13 +1,13 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { Button } from '../../components/Button';
-import { ChooseOne } from '../../components/Chips';
-import { EmptyState } from '../../components/EmptyState';
-import { GamePicker, type PickerHandle } from '../../components/gamePicker/GamePicker';
-import { BottomBar, Row, Stack } from '../../components/Layout';
-import { titleOn } from '../../utils/format/ad';
-import { LIMITS } from '../../utils/rules/limits';
-import { platformName } from '../../utils/rules/platforms';
-import { column } from '../../utils/theme/useTheme';
+import { ChooseOne } from '#src/components/form/Chips';
+import { GamePicker, type PickerHandle } from '#src/components/gamePicker/GamePicker';
+import { Button } from '#src/components/ui/Button';
+import { EmptyState } from '#src/components/ui/EmptyState';
+import { BottomBar, Row, Stack } from '#src/components/ui/Layout';
+import { titleOn } from '#src/utils/format/ad';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { platformName } from '#src/utils/rules/game/platforms';
+import { column } from '#src/utils/theme/useTheme';
 import { UndoLine } from './UndoLine';
 import type { Shelf } from './useShelf';
 

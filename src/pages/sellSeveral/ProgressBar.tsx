@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Progress } from '../../utils/state/drafts';
-import { RADIUS, SPACE } from '../../utils/theme/tokens';
-import { themed } from '../../utils/theme/useTheme';
+import type { Progress } from '#src/utils/drafts/drafts';
+import { RADIUS, SPACE } from '#src/utils/theme/tokens';
+import { themed } from '#src/utils/theme/useTheme';
 
 export function ProgressBar({ done, total }: Progress): ReactNode {
   const styles = useStyles();

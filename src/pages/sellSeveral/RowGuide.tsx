@@ -1,14 +1,14 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Stack } from '../../components/Layout';
-import { PriceHint } from '../../components/PriceHint';
-import { Text } from '../../components/Text';
-import { useMarketQuery } from '../../utils/api/market';
-import { hasFigures } from '../../utils/format/priceGuide';
-import { moneyText } from '../../utils/rules/money';
-import type { AdForm } from '../../utils/state/drafts';
-import { SPACE, TOUCH_TARGET } from '../../utils/theme/tokens';
+import { Stack } from '#src/components/ui/Layout';
+import { Text } from '#src/components/ui/Text';
+import { useMarketQuery } from '#src/utils/api/market';
+import type { AdForm } from '#src/utils/drafts/drafts';
+import { hasFigures } from '#src/utils/format/priceGuide';
+import { moneyText } from '#src/utils/rules/core/money';
+import { SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
+import { PriceHint } from './PriceHint';
 
 interface Props {
   form: AdForm;

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { expectText, launch, marketForPhone, meanwhile, press, type } from '../../../jest/phoneApp';
-import { signUp } from '../../../server/testing/client';
+import { expectText, launch, marketForPhone, meanwhile, press, type } from '#jest/phoneApp';
+import { signUp } from '#server/testing/client';
 
 const market = marketForPhone();
 

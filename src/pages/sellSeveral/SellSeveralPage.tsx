@@ -1,12 +1,12 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import { nanoid } from '@reduxjs/toolkit';
 import { type ReactNode, useEffect, useState } from 'react';
-import { MemberGate } from '../../components/account/MemberGate';
-import { DraftSaved } from '../../components/adForm/DraftSaved';
-import { Screen } from '../../components/Screen';
-import type { StackParams } from '../../utils/navigation/routes';
-import { rowsOf } from '../../utils/state/shelves';
-import { useAppSelector } from '../../utils/state/store';
+import { MemberGate } from '#src/components/account/MemberGate';
+import { DraftSaved } from '#src/components/adForm/DraftSaved';
+import { Screen } from '#src/components/shell/Screen';
+import { rowsOf } from '#src/utils/drafts/shelves';
+import type { StackParams } from '#src/utils/navigation/routes';
+import { useAppSelector } from '#src/utils/state/store';
 import { ShelfSteps } from './ShelfSteps';
 
 export function SellSeveralPage({ route, navigation }: StackScreenProps<StackParams, 'SellSeveral'>): ReactNode {

@@ -1,15 +1,15 @@
 import { type ReactNode, useState } from 'react';
-import { OfflineDraftNotice } from '../../components/adForm/DraftSaved';
-import { ExchangeFields } from '../../components/adForm/ExchangeFields';
-import type { FormProps } from '../../components/adForm/formProps';
-import { HandoverFields } from '../../components/adForm/HandoverFields';
-import { Button } from '../../components/Button';
-import { BottomBar, FormScroll, Row } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
-import { Heading } from '../../components/Text';
-import { gamesText } from '../../utils/format/ad';
-import { useRevealErrors } from '../../utils/state/revealErrors';
-import { useIsOffline } from '../../utils/state/store';
+import { OfflineDraftNotice } from '#src/components/adForm/DraftSaved';
+import { ExchangeFields } from '#src/components/adForm/ExchangeFields';
+import type { FormProps } from '#src/components/adForm/formProps';
+import { HandoverFields } from '#src/components/adForm/HandoverFields';
+import { Button } from '#src/components/ui/Button';
+import { BottomBar, FormScroll, Row } from '#src/components/ui/Layout';
+import { Notice } from '#src/components/ui/Notice';
+import { Heading } from '#src/components/ui/Text';
+import { gamesText } from '#src/utils/format/ad';
+import { useRevealErrors } from '#src/utils/hooks/revealErrors';
+import { useIsOffline } from '#src/utils/state/store';
 import { hasAny, termErrors } from './shelfForm';
 import type { Shelf } from './useShelf';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { Row, Stack } from '../../components/Layout';
-import { Text } from '../../components/Text';
+import { Button } from '#src/components/ui/Button';
+import { Row, Stack } from '#src/components/ui/Layout';
+import { Text } from '#src/components/ui/Text';
 
 export function UndoLine({ text, onUndo }: { text: string; onUndo?: () => void }): ReactNode {
   return (

@@ -1,9 +1,9 @@
-import { api, TAGS } from '../../utils/api/api';
-import type { ApiError } from '../../utils/api/http';
-import { findPublished, saveDraft } from '../../utils/api/saveAd';
-import { type Draft, draftAmended, publishingProgressed } from '../../utils/state/drafts';
-import { isUnanswered, rowsOf } from '../../utils/state/shelves';
-import type { AppDispatch, RootState } from '../../utils/state/store';
+import { api, TAGS } from '#src/utils/api/api';
+import type { ApiError } from '#src/utils/api/http';
+import { findPublished, saveDraft } from '#src/utils/api/saveAd';
+import { type Draft, draftAmended, publishingProgressed } from '#src/utils/drafts/drafts';
+import { isUnanswered, rowsOf } from '#src/utils/drafts/shelves';
+import type { AppDispatch, RootState } from '#src/utils/state/store';
 
 interface Store {
   dispatch: AppDispatch;

@@ -1,7 +1,7 @@
-import type { FieldErrors } from '../../utils/rules/fields';
-import { type Section, sectionErrors } from '../../utils/state/adForm';
-import { fieldsOf } from '../../utils/state/draftMerge';
-import type { AdForm } from '../../utils/state/drafts';
+import { type Section, sectionErrors } from '#src/utils/drafts/adForm';
+import { fieldsOf } from '#src/utils/drafts/draftMerge';
+import type { AdForm } from '#src/utils/drafts/drafts';
+import type { FieldErrors } from '#src/utils/rules/core/fields';
 
 function errorsIn(sections: Section[], form: AdForm, isUploading: boolean): FieldErrors {
   return Object.assign({}, ...sections.map(section => sectionErrors(section, form, isUploading)));

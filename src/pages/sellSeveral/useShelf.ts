@@ -1,12 +1,9 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useCallback, useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import type { FormProps } from '../../components/adForm/formProps';
-import type { OnPick } from '../../components/gamePicker/purposes';
-import { LIMITS } from '../../utils/rules/limits';
-import type { PlatformId } from '../../utils/rules/platforms';
-import type { User } from '../../utils/rules/views';
-import { newForm } from '../../utils/state/adForm';
+import type { FormProps } from '#src/components/adForm/formProps';
+import type { OnPick } from '#src/components/gamePicker/purposes';
+import { newForm } from '#src/utils/drafts/adForm';
 import {
   type AdForm,
   type Draft,
@@ -14,9 +11,12 @@ import {
   draftStored,
   rowsChanged,
   startingDraft,
-} from '../../utils/state/drafts';
-import { asRow, rowsOf } from '../../utils/state/shelves';
-import { useAppDispatch, useAppSelector } from '../../utils/state/store';
+} from '#src/utils/drafts/drafts';
+import { asRow, rowsOf } from '#src/utils/drafts/shelves';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
+import type { User } from '#src/utils/rules/member/accountViews';
+import { useAppDispatch, useAppSelector } from '#src/utils/state/store';
 import { termsOf } from './shelfForm';
 
 export type ChangeRows = (ids: string[], changes: Parameters<FormProps['onChange']>[0]) => void;

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { expectText, launch, marketForPhone, meanwhile, press } from '../../../jest/phoneApp';
-import { signUp } from '../../../server/testing/client';
-import { listForSwap, wishFor } from '../../../server/testing/swaps';
+import { expectText, launch, marketForPhone, meanwhile, press } from '#jest/phoneApp';
+import { signUp } from '#server/testing/client';
+import { listForSwap, wishFor } from '#server/testing/swaps';
 
 const market = marketForPhone();
 

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { MemberGate } from '../../components/account/MemberGate';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { useSwapOffer } from '../../components/offer/useSwapOffer';
-import { PagedList } from '../../components/PagedList';
-import { Screen } from '../../components/Screen';
-import { TopNavigation } from '../../components/TabBar';
-import { useSwapsInfiniteQuery } from '../../utils/api/swaps';
-import { showTab, useAppNavigation } from '../../utils/navigation/routes';
-import { useOnReturn } from '../../utils/navigation/useOnReturn';
-import { SPACE } from '../../utils/theme/tokens';
-import { column } from '../../utils/theme/useTheme';
+import { MemberGate } from '#src/components/account/MemberGate';
+import { PagedList } from '#src/components/list/PagedList';
+import { Screen } from '#src/components/shell/Screen';
+import { TopNavigation } from '#src/components/shell/TabBar';
+import { Button } from '#src/components/ui/Button';
+import { EmptyState } from '#src/components/ui/EmptyState';
+import { useSwapsInfiniteQuery } from '#src/utils/api/swaps';
+import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
+import { useOnReturn } from '#src/utils/navigation/useOnReturn';
+import { SPACE } from '#src/utils/theme/tokens';
+import { column } from '#src/utils/theme/useTheme';
 import { SwapCard } from './SwapCard';
+import { useSwapOffer } from './useSwapOffer';
 
 export function SwapsPage(): ReactNode {
   return (

@@ -1,6 +1,6 @@
-import { dotted } from '../../utils/rules/adWording';
-import type { Swap } from '../../utils/rules/marketViews';
-import { formatMoney } from '../../utils/rules/money';
+import { dotted } from '#src/utils/rules/ad/adWording';
+import type { Swap } from '#src/utils/rules/ad/marketViews';
+import { formatMoney } from '#src/utils/rules/core/money';
 
 export function matchText({ otherName, theirs: { distanceKm } }: Swap): string {
   return `${otherName}, ${distanceKm ? `${distanceKm} km away` : 'close by'}, has the game you want and wants yours`;

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { PagedList } from '../../components/PagedList';
-import { useAlertsInfiniteQuery } from '../../utils/api/wishlist';
-import { useOnReturn } from '../../utils/navigation/useOnReturn';
-import type { Alert } from '../../utils/rules/wishViews';
-import { SPACE } from '../../utils/theme/tokens';
-import { column } from '../../utils/theme/useTheme';
+import { PagedList } from '#src/components/list/PagedList';
+import { Button } from '#src/components/ui/Button';
+import { EmptyState } from '#src/components/ui/EmptyState';
+import { useAlertsInfiniteQuery } from '#src/utils/api/wishlist';
+import { useOnReturn } from '#src/utils/navigation/useOnReturn';
+import type { Alert } from '#src/utils/rules/wish/wishViews';
+import { SPACE } from '#src/utils/theme/tokens';
+import { column } from '#src/utils/theme/useTheme';
 import { AlertRow } from './AlertRow';
 
 export function AlertList({ onAdd }: { onAdd: () => void }): ReactNode {

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { GameRow } from '../../components/GameRow';
-import { Icon } from '../../components/Icon';
-import { Stack } from '../../components/Layout';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { age } from '../../utils/format/time';
-import { useAppNavigation } from '../../utils/navigation/routes';
-import { copyFacts, dotted, priceText } from '../../utils/rules/adWording';
-import type { Alert, SkipReason } from '../../utils/rules/wishViews';
+import { GameRow } from '#src/components/game/GameRow';
+import { Icon } from '#src/components/ui/Icon';
+import { Stack } from '#src/components/ui/Layout';
+import { Text } from '#src/components/ui/Text';
+import { Touchable } from '#src/components/ui/Touchable';
+import { age } from '#src/utils/format/time';
+import { useAppNavigation } from '#src/utils/navigation/routes';
+import { copyFacts, dotted, priceText } from '#src/utils/rules/ad/adWording';
+import type { Alert, SkipReason } from '#src/utils/rules/wish/wishViews';
 
 const OUTCOMES: Record<Alert['status'], string> = {
   sent: 'E-mailed',

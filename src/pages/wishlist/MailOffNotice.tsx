@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { Stack } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
-import { useSaveEmailAlerts } from '../../utils/state/useSaveEmailAlerts';
-import { useSubmit } from '../../utils/state/useSubmit';
+import { Button } from '#src/components/ui/Button';
+import { Stack } from '#src/components/ui/Layout';
+import { Notice } from '#src/components/ui/Notice';
+import { useSaveEmailAlerts } from '#src/utils/hooks/useSaveEmailAlerts';
+import { useSubmit } from '#src/utils/hooks/useSubmit';
 
 export function MailOffNotice(): ReactNode {
   const save = useSaveEmailAlerts();

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { Row, Stack } from '../../components/Layout';
-import { Text } from '../../components/Text';
-import { useSubmit } from '../../utils/state/useSubmit';
-import { RADIUS, SPACE } from '../../utils/theme/tokens';
-import { themed } from '../../utils/theme/useTheme';
+import { Button } from '#src/components/ui/Button';
+import { Row, Stack } from '#src/components/ui/Layout';
+import { Text } from '#src/components/ui/Text';
+import { useSubmit } from '#src/utils/hooks/useSubmit';
+import { RADIUS, SPACE } from '#src/utils/theme/tokens';
+import { themed } from '#src/utils/theme/useTheme';
 
 /** Stands where a removed item was. It has no time limit, so Undo is there for a slow hand or a screen reader. */
 export function RemovedRow({ title, undo }: { title: string; undo: () => Promise<void> }): ReactNode {

@@ -1,10 +1,10 @@
 import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { Icon } from '../../components/Icon';
-import { HasDragged } from '../../components/Touchable';
-import { RADIUS, SPACE } from '../../utils/theme/tokens';
-import { themed } from '../../utils/theme/useTheme';
+import { Icon } from '#src/components/ui/Icon';
+import { HasDragged } from '#src/components/ui/Touchable';
+import { RADIUS, SPACE } from '#src/utils/theme/tokens';
+import { themed } from '#src/utils/theme/useTheme';
 
 const REMOVES_FROM = 100;
 

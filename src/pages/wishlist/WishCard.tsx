@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { GameRow } from '../../components/GameRow';
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Layout';
-import { Price } from '../../components/Text';
-import { Toggle } from '../../components/Toggle';
-import { Touchable } from '../../components/Touchable';
-import { useChangeWishMutation } from '../../utils/api/wishlist';
-import { titleOn } from '../../utils/format/ad';
-import { onSaleText, termsText } from '../../utils/format/wish';
-import { useAppNavigation } from '../../utils/navigation/routes';
-import type { WishlistItem } from '../../utils/rules/wishViews';
-import { SPACE } from '../../utils/theme/tokens';
-import { themed } from '../../utils/theme/useTheme';
+import { Toggle } from '#src/components/form/Toggle';
+import { GameRow } from '#src/components/game/GameRow';
+import { IconButton } from '#src/components/ui/Button';
+import { Icon } from '#src/components/ui/Icon';
+import { Row } from '#src/components/ui/Layout';
+import { Price } from '#src/components/ui/Text';
+import { Touchable } from '#src/components/ui/Touchable';
+import { useChangeWishMutation } from '#src/utils/api/wishlist';
+import { titleOn } from '#src/utils/format/ad';
+import { onSaleText, termsText } from '#src/utils/format/wish';
+import { useAppNavigation } from '#src/utils/navigation/routes';
+import type { WishlistItem } from '#src/utils/rules/wish/wishViews';
+import { SPACE } from '#src/utils/theme/tokens';
+import { themed } from '#src/utils/theme/useTheme';
 import { SwipeToRemove } from './SwipeToRemove';
 
 interface Props {

@@ -1,22 +1,22 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MemberGate } from '../../components/account/MemberGate';
-import { Button } from '../../components/Button';
-import { CardGrid } from '../../components/CardGrid';
-import { EmptyState, ErrorState } from '../../components/EmptyState';
-import { GameLink } from '../../components/GameLink';
-import { GameRow } from '../../components/GameRow';
-import { Screen } from '../../components/Screen';
-import { Spinner } from '../../components/Spinner';
-import { TopNavigation } from '../../components/TabBar';
-import { isGone } from '../../utils/api/http';
-import { useWishAdsInfiniteQuery, useWishQuery } from '../../utils/api/wishlist';
-import { termsText } from '../../utils/format/wish';
-import { showTab, type StackParams, useAppNavigation } from '../../utils/navigation/routes';
-import { useOnReturn } from '../../utils/navigation/useOnReturn';
-import type { User } from '../../utils/rules/views';
-import { SPACE } from '../../utils/theme/tokens';
+import { MemberGate } from '#src/components/account/MemberGate';
+import { CardGrid } from '#src/components/ad/CardGrid';
+import { GameLink } from '#src/components/game/GameLink';
+import { GameRow } from '#src/components/game/GameRow';
+import { Screen } from '#src/components/shell/Screen';
+import { TopNavigation } from '#src/components/shell/TabBar';
+import { Button } from '#src/components/ui/Button';
+import { EmptyState, ErrorState } from '#src/components/ui/EmptyState';
+import { Spinner } from '#src/components/ui/Spinner';
+import { isGone } from '#src/utils/api/http';
+import { useWishAdsInfiniteQuery, useWishQuery } from '#src/utils/api/wishlist';
+import { termsText } from '#src/utils/format/wish';
+import { showTab, type StackParams, useAppNavigation } from '#src/utils/navigation/routes';
+import { useOnReturn } from '#src/utils/navigation/useOnReturn';
+import type { User } from '#src/utils/rules/member/accountViews';
+import { SPACE } from '#src/utils/theme/tokens';
 import { TermsSheet } from './TermsSheet';
 
 /** The ads that match one wishlist item, cheapest first. */

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { cutNetwork, expectText, launch, marketForPhone, meanwhile, press, type } from '../../../jest/phoneApp';
-import { signUp } from '../../../server/testing/client';
-import { eventually } from '../../../server/testing/fixtures';
+import { cutNetwork, expectText, launch, marketForPhone, meanwhile, press, type } from '#jest/phoneApp';
+import { signUp } from '#server/testing/client';
+import { eventually } from '#server/testing/fixtures';
 
 const market = marketForPhone();
 const itemsOf = async member => (await member.get('/me/wishlist')).items;

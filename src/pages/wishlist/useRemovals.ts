@@ -1,10 +1,10 @@
 import { useCallback, useState } from 'react';
-import { apiError } from '../../utils/api/http';
-import { useAddWishMutation, useRemoveWishMutation } from '../../utils/api/wishlist';
-import { toastError } from '../../utils/device/toast';
-import { useOnReturn } from '../../utils/navigation/useOnReturn';
-import { ALREADY_WISHED } from '../../utils/rules/wishInput';
-import type { WishlistItem } from '../../utils/rules/wishViews';
+import { apiError } from '#src/utils/api/http';
+import { useAddWishMutation, useRemoveWishMutation } from '#src/utils/api/wishlist';
+import { toastError } from '#src/utils/device/toast';
+import { useOnReturn } from '#src/utils/navigation/useOnReturn';
+import { ALREADY_WISHED } from '#src/utils/rules/wish/wishInput';
+import type { WishlistItem } from '#src/utils/rules/wish/wishViews';
 
 interface Removal {
   item: WishlistItem;

@@ -1,15 +1,15 @@
 import { type ReactNode, useState } from 'react';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Field } from '../../components/Field';
-import { BottomBar, FormScroll, Row, Stack } from '../../components/Layout';
-import { OptionList } from '../../components/Option';
-import { Heading, Text } from '../../components/Text';
-import type { Ad } from '../../utils/rules/views';
-import { formOfAd } from '../../utils/state/adForm';
-import { differences, type Part, rebased } from '../../utils/state/draftMerge';
-import { type Draft, draftAmended, isLeftover } from '../../utils/state/drafts';
-import { useAppDispatch } from '../../utils/state/store';
+import { Field } from '#src/components/form/Field';
+import { OptionList } from '#src/components/form/Option';
+import { Button } from '#src/components/ui/Button';
+import { EmptyState } from '#src/components/ui/EmptyState';
+import { BottomBar, FormScroll, Row, Stack } from '#src/components/ui/Layout';
+import { Heading, Text } from '#src/components/ui/Text';
+import { formOfAd } from '#src/utils/drafts/adForm';
+import { differences, type Part, rebased } from '#src/utils/drafts/draftMerge';
+import { type Draft, draftAmended, isLeftover } from '#src/utils/drafts/drafts';
+import type { Ad } from '#src/utils/rules/ad/adViews';
+import { useAppDispatch } from '#src/utils/state/store';
 import { PART_WORDING } from './partWording';
 
 const names = (parts: Part[]): string => parts.map(part => PART_WORDING[part].name.toLowerCase()).join(', ');

@@ -1,12 +1,13 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactNode } from 'react';
-import { Spinner } from '../../components/Spinner';
-import { useGameQuery } from '../../utils/api/catalogue';
-import { useCurrentGames } from '../../utils/api/currentGames';
-import { type Game, gameSummaryView, type User } from '../../utils/rules/views';
-import { newForm } from '../../utils/state/adForm';
-import { type AdForm, type Draft, startingDraft } from '../../utils/state/drafts';
-import { useAppSelector } from '../../utils/state/store';
+import { Spinner } from '#src/components/ui/Spinner';
+import { useGameQuery } from '#src/utils/api/catalogue';
+import { useCurrentGames } from '#src/utils/api/currentGames';
+import { newForm } from '#src/utils/drafts/adForm';
+import { type AdForm, type Draft, startingDraft } from '#src/utils/drafts/drafts';
+import { type Game, gameSummaryView } from '#src/utils/rules/game/gameViews';
+import type { User } from '#src/utils/rules/member/accountViews';
+import { useAppSelector } from '#src/utils/state/store';
 import { Wizard } from './Wizard';
 
 interface Props {

@@ -1,13 +1,13 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { useAppNavigation } from '../../utils/navigation/routes';
-import { type Draft, draftStored } from '../../utils/state/drafts';
-import { asRow } from '../../utils/state/shelves';
-import { useAppDispatch, useAppSelector } from '../../utils/state/store';
-import { TOUCH_TARGET, TYPE } from '../../utils/theme/tokens';
+import { Text } from '#src/components/ui/Text';
+import { Touchable } from '#src/components/ui/Touchable';
+import { type Draft, draftStored } from '#src/utils/drafts/drafts';
+import { asRow } from '#src/utils/drafts/shelves';
+import { useAppNavigation } from '#src/utils/navigation/routes';
+import { useAppDispatch, useAppSelector } from '#src/utils/state/store';
+import { TOUCH_TARGET, TYPE } from '#src/utils/theme/tokens';
 
 /** A draft that has its game becomes the shelf's first row, and keeps its idempotency key. */
 export function SellSeveralButton({ start }: { start: Draft }): ReactNode {

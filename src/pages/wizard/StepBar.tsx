@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Row, Stack } from '../../components/Layout';
-import { Heading, Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { RADIUS, SPACE, TOUCH_TARGET } from '../../utils/theme/tokens';
-import { themed } from '../../utils/theme/useTheme';
+import { Row, Stack } from '#src/components/ui/Layout';
+import { Heading, Text } from '#src/components/ui/Text';
+import { Touchable } from '#src/components/ui/Touchable';
+import { RADIUS, SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
+import { themed } from '#src/utils/theme/useTheme';
 import { STEPS } from './steps/steps';
 
 interface Props {

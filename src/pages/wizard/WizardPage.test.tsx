@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, ScrollView, View } from 'react-native';
 import { launchCamera } from 'react-native-image-picker';
-import { expectText, launch, marketForPhone, meanwhile, press, type } from '../../../jest/phoneApp';
-import { signUp } from '../../../server/testing/client';
-import { jpeg, writeInto } from '../../../server/testing/fixtures';
+import { expectText, launch, marketForPhone, meanwhile, press, type } from '#jest/phoneApp';
+import { signUp } from '#server/testing/client';
+import { jpeg, writeInto } from '#server/testing/fixtures';
 
 const market = marketForPhone();
 

@@ -1,13 +1,13 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import { nanoid } from '@reduxjs/toolkit';
 import { type ReactNode, useEffect, useState } from 'react';
-import { MemberGate } from '../../components/account/MemberGate';
-import { DraftSaved } from '../../components/adForm/DraftSaved';
-import { Screen } from '../../components/Screen';
-import { useFindPublished } from '../../utils/api/saveAd';
-import type { StackParams } from '../../utils/navigation/routes';
-import { type Draft, editDraftId } from '../../utils/state/drafts';
-import { useAppSelector, useUser } from '../../utils/state/store';
+import { MemberGate } from '#src/components/account/MemberGate';
+import { DraftSaved } from '#src/components/adForm/DraftSaved';
+import { Screen } from '#src/components/shell/Screen';
+import { useFindPublished } from '#src/utils/api/saveAd';
+import { type Draft, editDraftId } from '#src/utils/drafts/drafts';
+import type { StackParams } from '#src/utils/navigation/routes';
+import { useAppSelector, useUser } from '#src/utils/state/store';
 import { EditAd } from './EditAd';
 import { NewAd } from './NewAd';
 

@@ -1,10 +1,10 @@
 // What the seller is told about changing the game, platform or condition of an ad that has offers.
-import type { Question } from '../../components/ConfirmSheet';
-import { ITEM_IS_RESERVED, offersAtStake } from '../../utils/rules/adStates';
-import type { FieldErrors } from '../../utils/rules/fields';
-import type { Ad } from '../../utils/rules/views';
-import type { Section } from '../../utils/state/adForm';
-import type { AdForm } from '../../utils/state/drafts';
+import type { Question } from '#src/components/ui/ConfirmSheet';
+import type { Section } from '#src/utils/drafts/adForm';
+import type { AdForm } from '#src/utils/drafts/drafts';
+import { ITEM_IS_RESERVED, offersAtStake } from '#src/utils/rules/ad/adStates';
+import type { Ad } from '#src/utils/rules/ad/adViews';
+import type { FieldErrors } from '#src/utils/rules/core/fields';
 
 const RESERVED = 'Change this back, or call the deal off in Offers first';
 

@@ -1,10 +1,10 @@
-import { titleOn } from '../../utils/format/ad';
-import { placeText } from '../../utils/format/place';
-import { conditionsOn, HANDOVERS } from '../../utils/rules/adTerms';
-import { dotted } from '../../utils/rules/adWording';
-import { platformName } from '../../utils/rules/platforms';
-import type { Part } from '../../utils/state/draftMerge';
-import type { AdForm } from '../../utils/state/drafts';
+import type { Part } from '#src/utils/drafts/draftMerge';
+import type { AdForm } from '#src/utils/drafts/drafts';
+import { titleOn } from '#src/utils/format/ad';
+import { placeText } from '#src/utils/format/place';
+import { conditionsOn, HANDOVERS } from '#src/utils/rules/ad/adTerms';
+import { dotted } from '#src/utils/rules/ad/adWording';
+import { platformName } from '#src/utils/rules/game/platforms';
 
 /** Amounts are shown as typed, since a draft's may be unfinished. */
 const euros = (typed: string, before: string = ''): string => typed && `${before}${typed.replace(/\s*€/, '')} €`;

@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import type { FormProps } from '../../components/adForm/formProps';
-import { apiError } from '../../utils/api/http';
-import { NO_ANSWER, useSaveAdMutation } from '../../utils/api/saveAd';
-import { toast, toastError } from '../../utils/device/toast';
-import { useAppNavigation } from '../../utils/navigation/routes';
-import type { FieldErrors } from '../../utils/rules/fields';
-import type { Ad } from '../../utils/rules/views';
-import { isUploadingFor, sectionErrors } from '../../utils/state/adForm';
-import { type Draft, draftChanged } from '../../utils/state/drafts';
-import { useRevealErrors } from '../../utils/state/revealErrors';
-import { useAppDispatch, useAppSelector, useIsOffline } from '../../utils/state/store';
+import type { FormProps } from '#src/components/adForm/formProps';
+import { apiError } from '#src/utils/api/http';
+import { NO_ANSWER, useSaveAdMutation } from '#src/utils/api/saveAd';
+import { toast, toastError } from '#src/utils/device/toast';
+import { isUploadingFor, sectionErrors } from '#src/utils/drafts/adForm';
+import { type Draft, draftChanged } from '#src/utils/drafts/drafts';
+import { useRevealErrors } from '#src/utils/hooks/revealErrors';
+import { useAppNavigation } from '#src/utils/navigation/routes';
+import type { Ad } from '#src/utils/rules/ad/adViews';
+import type { FieldErrors } from '#src/utils/rules/core/fields';
+import { useAppDispatch, useAppSelector, useIsOffline } from '#src/utils/state/store';
 import { reservedErrors } from './itemChange';
 import { STEPS } from './steps/steps';
 

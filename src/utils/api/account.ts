@@ -1,4 +1,5 @@
-import type { AdCount, CodeDelivery, CodeRequest, Session, User } from '../rules/views';
+import type { AdCount } from '#src/utils/rules/ad/adViews';
+import type { CodeDelivery, CodeRequest, Session, User } from '#src/utils/rules/member/accountViews';
 import { api, TAGS } from './api';
 
 export interface ProfileChanges {

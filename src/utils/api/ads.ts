@@ -1,8 +1,9 @@
-import type { MyAdTab, OwnerAction } from '../rules/adStates';
-import type { Position } from '../rules/distance';
-import type { PlatformId } from '../rules/platforms';
-import type { AdPage } from '../rules/searchViews';
-import type { Ad, MyAds, OfferableAds } from '../rules/views';
+import type { MyAdTab, OwnerAction } from '#src/utils/rules/ad/adStates';
+import type { Ad } from '#src/utils/rules/ad/adViews';
+import type { MyAds, OfferableAds } from '#src/utils/rules/ad/cardViews';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
+import type { Position } from '#src/utils/rules/place/distance';
+import type { AdPage } from '#src/utils/rules/search/searchViews';
 import { api, BY_CURSOR, type PageParam, PRIVATE, TAGS } from './api';
 
 export type SearchParams = Record<string, string | number | undefined>;

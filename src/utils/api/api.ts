@@ -1,6 +1,6 @@
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
-import type { Page } from '../rules/paging';
-import type { Meta } from '../rules/views';
+import type { Page } from '#src/utils/rules/core/paging';
+import type { Meta } from '#src/utils/rules/core/siteViews';
 import { type Answer, type ApiError, type ApiRequest, send } from './http';
 
 export const TAGS = ['Search', 'Ad', 'MyAds', 'Offers', 'Wishlist', 'Conversations', 'Blocks'] as const;

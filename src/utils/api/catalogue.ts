@@ -1,8 +1,9 @@
-import type { NamedGame } from '../format/namedGame';
-import type { PlaceSuggestions } from '../rules/placeSuggestions';
-import type { PlatformId } from '../rules/platforms';
-import type { GamePage } from '../rules/searchViews';
-import type { Game, GameSummary, Place } from '../rules/views';
+import type { NamedGame } from '#src/utils/format/namedGame';
+import type { Game, GameSummary } from '#src/utils/rules/game/gameViews';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
+import type { PlaceSuggestions } from '#src/utils/rules/place/placeSuggestions';
+import type { Place } from '#src/utils/rules/place/placeViews';
+import type { GamePage } from '#src/utils/rules/search/searchViews';
 import { api, BY_CURSOR, type PageParam, PRIVATE } from './api';
 
 const catalogueApi = api.injectEndpoints({

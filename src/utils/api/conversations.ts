@@ -1,5 +1,5 @@
-import type { ChatMessage, Conversation, ConversationSummary } from '../rules/conversationViews';
-import type { Page } from '../rules/paging';
+import type { Page } from '#src/utils/rules/core/paging';
+import type { ChatMessage, Conversation, ConversationSummary } from '#src/utils/rules/offer/conversationViews';
 import { api, BY_CURSOR, type PageParam, PRIVATE } from './api';
 import { apiError } from './http';
 import { joinMessages, NO_MESSAGES, reachesKnown, type Thread, withNewest } from './thread';

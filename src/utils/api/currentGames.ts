@@ -1,9 +1,10 @@
 // A draft holds copies of its games, which the catalogue may since have merged into others or confirmed.
 import { createNextState } from '@reduxjs/toolkit';
 import { useEffect, useState } from 'react';
-import { type Ad, gameSummaryView } from '../rules/views';
-import { type CurrentGames, type Draft, gameIdsOf, gamesRefreshed, replaceGames } from '../state/drafts';
-import { useAppDispatch } from '../state/store';
+import { type CurrentGames, type Draft, gameIdsOf, gamesRefreshed, replaceGames } from '#src/utils/drafts/drafts';
+import type { Ad } from '#src/utils/rules/ad/adViews';
+import { gameSummaryView } from '#src/utils/rules/game/gameViews';
+import { useAppDispatch } from '#src/utils/state/store';
 import { api } from './api';
 import { send } from './http';
 

@@ -1,5 +1,5 @@
 import { createListenerMiddleware } from '@reduxjs/toolkit';
-import { adLeftMarket } from '../state/browse';
+import { adLeftMarket } from '#src/utils/state/browse';
 import { adsApi } from './ads';
 import type { api } from './api';
 import type { Answer } from './http';

@@ -1,8 +1,8 @@
 import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
-import type { Block } from '../rules/memberViews';
-import type { Page } from '../rules/paging';
-import { pageCached } from '../state/browse';
-import { sessionLoaded, type SessionState, signedIn, signedOut } from '../state/session';
+import type { Page } from '#src/utils/rules/core/paging';
+import type { Block } from '#src/utils/rules/member/memberViews';
+import { pageCached } from '#src/utils/state/browse';
+import { sessionLoaded, type SessionState, signedIn, signedOut } from '#src/utils/state/session';
 import { api } from './api';
 import { send } from './http';
 import { safetyApi } from './safety';

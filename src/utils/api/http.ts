@@ -1,11 +1,11 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 import superagent from 'superagent';
-import { takePreload } from '../device/servedPage';
-import { serverUrl } from '../device/serverUrl';
-import type { FieldErrors } from '../rules/fields';
-import { preloadAddress } from '../rules/site';
-import { connectionChanged } from '../state/connection';
-import { type SessionState, sessionExpired } from '../state/session';
+import { takePreload } from '#src/utils/device/servedPage';
+import { serverUrl } from '#src/utils/device/serverUrl';
+import type { FieldErrors } from '#src/utils/rules/core/fields';
+import { preloadAddress } from '#src/utils/rules/core/site';
+import { connectionChanged } from '#src/utils/state/connection';
+import { sessionExpired, type SessionState } from '#src/utils/state/session';
 
 const TIMEOUT_MS = 15_000;
 const LONG_TIMEOUT_MS = 120_000;

@@ -1,4 +1,4 @@
-import type { LegalPage, LegalPageId } from '../rules/legalViews';
+import type { LegalPage, LegalPageId } from '#src/utils/rules/core/legalViews';
 import { api } from './api';
 
 export const { useLegalPageQuery } = api.injectEndpoints({

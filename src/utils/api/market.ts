@@ -1,5 +1,5 @@
-import type { Market } from '../rules/marketViews';
-import type { PlatformId } from '../rules/platforms';
+import type { Market } from '#src/utils/rules/ad/marketViews';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { api } from './api';
 
 const marketApi = api.injectEndpoints({

@@ -1,8 +1,9 @@
-import type { Position } from '../rules/distance';
-import type { Member, Rating } from '../rules/memberViews';
-import type { Page } from '../rules/paging';
-import type { RatingInput } from '../rules/ratingInput';
-import type { Card, Offer } from '../rules/views';
+import type { Card } from '#src/utils/rules/ad/cardViews';
+import type { Page } from '#src/utils/rules/core/paging';
+import type { Member, Rating } from '#src/utils/rules/member/memberViews';
+import type { Offer } from '#src/utils/rules/offer/offerViews';
+import type { RatingInput } from '#src/utils/rules/offer/ratingInput';
+import type { Position } from '#src/utils/rules/place/distance';
 import { api, BY_CURSOR, type PageParam, PRIVATE, TAGS } from './api';
 
 const pathOf = (id: string): string => `/members/${encodeURIComponent(id)}`;

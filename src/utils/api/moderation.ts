@@ -1,6 +1,13 @@
-import type { CaseStatus } from '../rules/moderationTerms';
-import type { Case, CaseSummary, GameLine, LogEntry, Report, Summary } from '../rules/moderationViews';
-import type { Page } from '../rules/paging';
+import type { Page } from '#src/utils/rules/core/paging';
+import type { CaseStatus } from '#src/utils/rules/moderation/moderationTerms';
+import type {
+  Case,
+  CaseSummary,
+  GameLine,
+  LogEntry,
+  Report,
+  Summary,
+} from '#src/utils/rules/moderation/moderationViews';
 import { api, BY_CURSOR, type PageParam, PRIVATE, TAGS } from './api';
 import type { ApiRequest } from './http';
 import { alsoRetry } from './retryLists';

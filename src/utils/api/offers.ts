@@ -1,6 +1,6 @@
-import type { OfferAction, OfferBox } from '../rules/offerStates';
-import type { Page } from '../rules/paging';
-import type { Inbox, Offer } from '../rules/views';
+import type { Page } from '#src/utils/rules/core/paging';
+import type { OfferAction, OfferBox } from '#src/utils/rules/offer/offerStates';
+import type { Inbox, Offer } from '#src/utils/rules/offer/offerViews';
 import { api, BY_CURSOR, type PageParam, PRIVATE, TAGS } from './api';
 
 /** For what another member can change while it is on screen. */

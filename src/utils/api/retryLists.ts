@@ -1,4 +1,4 @@
-import type { Store } from '../state/store';
+import type { Store } from '#src/utils/state/store';
 import { adsApi } from './ads';
 import { conversationsApi } from './conversations';
 import { apiError } from './http';

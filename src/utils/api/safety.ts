@@ -1,6 +1,6 @@
-import type { Block } from '../rules/memberViews';
-import type { Receipt } from '../rules/moderationViews';
-import type { Page } from '../rules/paging';
+import type { Page } from '#src/utils/rules/core/paging';
+import type { Block } from '#src/utils/rules/member/memberViews';
+import type { Receipt } from '#src/utils/rules/moderation/moderationViews';
 import { api, BY_CURSOR, type PageParam, PRIVATE, TAGS } from './api';
 
 const pathOf = (memberId: string): string => `/me/blocks/${encodeURIComponent(memberId)}`;

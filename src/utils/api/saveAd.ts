@@ -1,11 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { AD_CHANGED_SINCE, offersAtStake } from '../rules/adStates';
-import type { Ad, Publication } from '../rules/views';
-import { adBody, changesItem, formOfAd } from '../state/adForm';
-import { differences } from '../state/draftMerge';
-import { type Draft, draftAmended, draftFoundPublished, draftPublished } from '../state/drafts';
-import { useAppDispatch } from '../state/store';
+import { adBody, changesItem, formOfAd } from '#src/utils/drafts/adForm';
+import { differences } from '#src/utils/drafts/draftMerge';
+import { type Draft, draftAmended, draftFoundPublished, draftPublished } from '#src/utils/drafts/drafts';
+import { AD_CHANGED_SINCE, offersAtStake } from '#src/utils/rules/ad/adStates';
+import type { Ad, Publication } from '#src/utils/rules/ad/adViews';
+import { useAppDispatch } from '#src/utils/state/store';
 import { api, TAGS } from './api';
 import { withCurrentGames } from './currentGames';
 import { type ApiError, send } from './http';

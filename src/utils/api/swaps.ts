@@ -1,5 +1,5 @@
-import type { Swap } from '../rules/marketViews';
-import type { Page } from '../rules/paging';
+import type { Swap } from '#src/utils/rules/ad/marketViews';
+import type { Page } from '#src/utils/rules/core/paging';
 import { api, BY_CURSOR, type PageParam, PRIVATE } from './api';
 import { alsoRetry } from './retryLists';
 

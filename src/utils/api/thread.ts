@@ -1,5 +1,5 @@
-import type { ChatMessage } from '../rules/conversationViews';
-import type { Page } from '../rules/paging';
+import type { Page } from '#src/utils/rules/core/paging';
+import type { ChatMessage } from '#src/utils/rules/offer/conversationViews';
 
 /** What has been read of a conversation, newest first. Its cursor leads to what is older. */
 export interface Thread extends Page<ChatMessage> {

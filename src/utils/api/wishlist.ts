@@ -1,7 +1,7 @@
-import type { Page } from '../rules/paging';
-import type { PlatformId } from '../rules/platforms';
-import type { Card } from '../rules/views';
-import type { Alert, WishlistItem } from '../rules/wishViews';
+import type { Card } from '#src/utils/rules/ad/cardViews';
+import type { Page } from '#src/utils/rules/core/paging';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
+import type { Alert, WishlistItem } from '#src/utils/rules/wish/wishViews';
 import { api, BY_CURSOR, type PageParam, PRIVATE } from './api';
 import { isGone } from './http';
 

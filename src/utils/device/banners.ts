@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { api } from '../api/api';
-import { useAppDispatch } from '../state/store';
+import { api } from '#src/utils/api/api';
+import { useAppDispatch } from '#src/utils/state/store';
 import { type AdConsent, bannerUnitId, changeAdConsent, gatherAdConsent } from './adMob';
 
 // As a query, consent is gathered once for all screens, and again when the connection returns.

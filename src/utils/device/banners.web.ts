@@ -1,4 +1,4 @@
-import { useMetaQuery } from '../api/api';
+import { useMetaQuery } from '#src/utils/api/api';
 
 export function useBannerSource(): string | null {
   return useMetaQuery().data?.banner?.imageUrl ?? null;

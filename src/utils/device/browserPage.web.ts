@@ -1,4 +1,4 @@
-import { PAGE_PATHS } from '../rules/pagePaths';
+import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
 
 export const openedQuery: Record<string, string> =
   location.pathname === PAGE_PATHS.Browse ? Object.fromEntries(new URLSearchParams(location.search)) : {};

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { requested } from '../../../jest/network';
-import { expectText, launch, marketForPhone, meanwhile, press, type } from '../../../jest/phoneApp';
-import { location } from '../../../jest/standIns/location';
-import { signUp } from '../../../server/testing/client';
+import { requested } from '#jest/network';
+import { expectText, launch, marketForPhone, meanwhile, press, type } from '#jest/phoneApp';
+import { location } from '#jest/standIns/location';
+import { signUp } from '#server/testing/client';
 
 const market = marketForPhone();
 beforeAll(async () => {

@@ -1,4 +1,4 @@
-import { blur, type Position } from '../rules/distance';
+import { blur, type Position } from '#src/utils/rules/place/distance';
 import { geolocation } from './geolocation';
 
 /** The device's rough position, or null if it is refused or unknown. The exact one never leaves this function. */

@@ -1,5 +1,5 @@
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { LIMITS, PHOTO_TOO_LARGE } from '../rules/limits';
+import { LIMITS, PHOTO_TOO_LARGE } from '#src/utils/rules/core/limits';
 import { askForCamera } from './cameraAccess';
 import { type LocalPhoto, PHOTO_GONE, type PhotoSource, type PreparedPhoto } from './photoTypes';
 

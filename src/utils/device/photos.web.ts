@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { LIMITS } from '../rules/limits';
+import { LIMITS } from '#src/utils/rules/core/limits';
 import { type LocalPhoto, PHOTO_GONE, type PhotoSource, type PreparedPhoto } from './photoTypes';
 
 const UNREADABLE = 'This browser cannot open the file as a picture. Choose a JPEG or PNG';

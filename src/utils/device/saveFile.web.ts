@@ -1,4 +1,4 @@
-import { MINUTE } from '../rules/time';
+import { MINUTE } from '#src/utils/rules/core/time';
 
 export async function saveFile(fileName: string, mimeType: string, text: string): Promise<boolean> {
   const href = URL.createObjectURL(new Blob([text], { type: mimeType }));

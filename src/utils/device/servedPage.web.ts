@@ -1,4 +1,4 @@
-import { preloadAddress } from '../rules/site';
+import { preloadAddress } from '#src/utils/rules/core/site';
 
 const PICTURE_WAIT_MS = 500;
 const FRAME_MS = 16;

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { expectText, launch, marketForPhone, press } from '../../../jest/phoneApp';
-import { sharing } from '../../../jest/standIns/sharing';
-import { signUp } from '../../../server/testing/client';
+import { expectText, launch, marketForPhone, press } from '#jest/phoneApp';
+import { sharing } from '#jest/standIns/sharing';
+import { signUp } from '#server/testing/client';
 import { serverUrl } from './serverUrl';
 
 const market = marketForPhone();

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { expectText, launch, marketForPhone, press, type } from '../../../jest/phoneApp';
-import { keychain } from '../../../jest/standIns/keychain';
+import { expectText, launch, marketForPhone, press, type } from '#jest/phoneApp';
+import { keychain } from '#jest/standIns/keychain';
 
 const market = marketForPhone();
 

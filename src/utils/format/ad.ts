@@ -1,7 +1,8 @@
-import { dotted } from '../rules/adWording';
-import { formatMoney } from '../rules/money';
-import { type PlatformId, platformName } from '../rules/platforms';
-import type { Card, GameSummary } from '../rules/views';
+import { dotted } from '#src/utils/rules/ad/adWording';
+import type { Card } from '#src/utils/rules/ad/cardViews';
+import { formatMoney } from '#src/utils/rules/core/money';
+import type { GameSummary } from '#src/utils/rules/game/gameViews';
+import { type PlatformId, platformName } from '#src/utils/rules/game/platforms';
 
 /** What a buyer should know before proposing a price. */
 export function offerRangeText({ price, minOffer }: Pick<Card, 'price' | 'minOffer'>): string {

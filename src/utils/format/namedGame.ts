@@ -1,5 +1,5 @@
-import { platformsCalled } from '../rules/platformNames';
-import type { PlatformId } from '../rules/platforms';
+import { platformsCalled } from '#src/utils/rules/game/platformNames';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
 
 export interface NamedGame {
   title: string;

@@ -1,4 +1,5 @@
-import type { PlaceName, User } from '../rules/views';
+import type { User } from '#src/utils/rules/member/accountViews';
+import type { PlaceName } from '#src/utils/rules/place/placeViews';
 
 export function placeText({ postcode, town }: Pick<PlaceName, 'postcode' | 'town'>): string {
   return postcode ? `${postcode} ${town}` : town;

@@ -1,6 +1,6 @@
-import type { PriceGuide, PriceRange } from '../rules/marketViews';
-import { formatMoney, moneyText } from '../rules/money';
-import { counted } from './standing';
+import type { PriceGuide, PriceRange } from '#src/utils/rules/ad/marketViews';
+import { formatMoney, moneyText } from '#src/utils/rules/core/money';
+import { counted } from '#src/utils/rules/member/standingWording';
 
 export const FIGURES = {
   sold: { label: 'Sold for', unit: 'deal' },

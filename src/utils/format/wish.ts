@@ -1,7 +1,7 @@
-import { dotted } from '../rules/adWording';
-import { formatMoney } from '../rules/money';
-import { platformName } from '../rules/platforms';
-import type { WishlistItem } from '../rules/wishViews';
+import { dotted } from '#src/utils/rules/ad/adWording';
+import { formatMoney } from '#src/utils/rules/core/money';
+import { platformName } from '#src/utils/rules/game/platforms';
+import type { WishlistItem } from '#src/utils/rules/wish/wishViews';
 
 export function termsText({ platformId, maxPrice, maxKm }: WishlistItem): string {
   return dotted(

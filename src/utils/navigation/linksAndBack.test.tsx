@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Linking } from 'react-native';
-import { expectText, launch, marketForPhone, press } from '../../../jest/phoneApp';
-import { openLink, pressSystemBack, testOn } from '../../../jest/system';
-import { signUp } from '../../../server/testing/client';
+import { expectText, launch, marketForPhone, press } from '#jest/phoneApp';
+import { openLink, pressSystemBack, testOn } from '#jest/system';
+import { signUp } from '#server/testing/client';
 
 const market = marketForPhone();
 let ben, hades, bloodborne;

@@ -1,11 +1,11 @@
 import { type LinkingOptions, type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
 import { Linking } from 'react-native';
-import type { SignInLink } from '../api/account';
-import { serverUrl } from '../device/serverUrl';
-import type { MyAdTab } from '../rules/adStates';
-import { OFFER_BOXES } from '../rules/offerStates';
-import { PAGE_PATHS } from '../rules/pagePaths';
+import type { SignInLink } from '#src/utils/api/account';
+import { serverUrl } from '#src/utils/device/serverUrl';
+import type { MyAdTab } from '#src/utils/rules/ad/adStates';
+import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
+import { OFFER_BOXES } from '#src/utils/rules/offer/offerStates';
 import type { SearchAddress } from './searchAddress';
 
 export const OFFERS_SEGMENTS = [...OFFER_BOXES, 'messages'] as const;

@@ -1,9 +1,9 @@
-import { fieldErrors } from '../rules/fields';
-import { LIMITS } from '../rules/limits';
-import { PLATFORM_IDS } from '../rules/platforms';
-import { adQuery } from '../rules/searchInput';
-import { DISTANCES_KM, METHOD_IDS, POSTED_IDS, SORTS } from '../rules/searchTerms';
-import { NO_FILTERS, type Search } from '../state/browse';
+import { fieldErrors } from '#src/utils/rules/core/fields';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { PLATFORM_IDS } from '#src/utils/rules/game/platforms';
+import { adQuery } from '#src/utils/rules/search/searchInput';
+import { DISTANCES_KM, METHOD_IDS, POSTED_IDS, SORTS } from '#src/utils/rules/search/searchTerms';
+import { NO_FILTERS, type Search } from '#src/utils/state/browse';
 
 /** A search under the API's names, without its defaults. It never has a position, since addresses get shared. */
 export type SearchAddress = Record<string, string | undefined>;

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
-import { type Topic, useOpenConversationMutation } from '../api/conversations';
-import { apiError } from '../api/http';
-import { toastError } from '../device/toast';
+import { type Topic, useOpenConversationMutation } from '#src/utils/api/conversations';
+import { apiError } from '#src/utils/api/http';
+import { toastError } from '#src/utils/device/toast';
 import { useAppNavigation } from './routes';
 
 /** Shows the one conversation about an ad or an offer, which the server starts if need be. */

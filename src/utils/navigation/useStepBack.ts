@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { addEntryBehind, undoBack } from '../device/browserHistory';
+import { addEntryBehind, undoBack } from '#src/utils/device/browserHistory';
 
 /** While there is a `stepBack`, the browser's and Android's Back call it. The screen's own ways out still leave. */
 export function useStepBack(stepBack: (() => void) | null): void {

@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Position } from '../rules/distance';
-import type { PlatformId } from '../rules/platforms';
-import type { Method, Posted, Sort } from '../rules/searchTerms';
-import type { Card } from '../rules/views';
+import type { Card } from '#src/utils/rules/ad/cardViews';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
+import type { Position } from '#src/utils/rules/place/distance';
+import type { Method, Posted, Sort } from '#src/utils/rules/search/searchTerms';
 import { signedOut } from './session';
 
 export interface Filters {

@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import { locate } from '../device/locate';
+import { locate } from '#src/utils/device/locate';
 import { deviceAnswered, deviceAsked } from './browse';
 import type { Store } from './store';
 

@@ -1,5 +1,5 @@
-import { send } from '../api/http';
-import { onNetworkChange } from '../device/browserPage';
+import { send } from '#src/utils/api/http';
+import { onNetworkChange } from '#src/utils/device/browserPage';
 import { connectionChanged } from './connection';
 import type { Store } from './store';
 

@@ -1,5 +1,5 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import { conversationsApi } from '../api/conversations';
+import { conversationsApi } from '#src/utils/api/conversations';
 import { signedOut } from './session';
 
 /** Stored on the device as it is: a change of shape needs a migration in storedOutbox.ts. */

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Session, User } from '../rules/views';
+import type { Session, User } from '#src/utils/rules/member/accountViews';
 
 export interface SessionState {
   token: string | null;

@@ -1,12 +1,12 @@
 import { combineSlices, configureStore, type Unsubscribe } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
-import { api } from '../api/api';
-import { dropGoneAds } from '../api/dropGoneAds';
-import { followBlocks } from '../api/followBlocks';
-import type { User } from '../rules/views';
+import { api } from '#src/utils/api/api';
+import { dropGoneAds } from '#src/utils/api/dropGoneAds';
+import { followBlocks } from '#src/utils/api/followBlocks';
+import { drafts } from '#src/utils/drafts/drafts';
+import type { User } from '#src/utils/rules/member/accountViews';
 import { browse } from './browse';
 import { connection } from './connection';
-import { drafts } from './drafts';
 import { noticeSuspension } from './noticeSuspension';
 import { outbox } from './outbox';
 import { session } from './session';

@@ -1,4 +1,4 @@
-import type { PlatformId } from '../rules/platforms';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
 
 /** The tab that names the platform on a drawn case. White text is readable on all of them. */
 export const PLATFORM_COLORS: Record<PlatformId, string> = {

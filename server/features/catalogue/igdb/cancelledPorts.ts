@@ -1,7 +1,6 @@
-import type { PlatformId } from '../../../../src/utils/rules/platforms';
-import type { Db } from '../../../infra/db/open';
-import { nextRevision } from '../../../infra/db/revisions';
-import { joinList, splitList } from '../../../infra/db/schema';
+import { nextRevision } from '#server/infra/db/revisions';
+import { type Db, joinList, splitList } from '#server/infra/db/schema';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
 import type { IgdbRecord } from './igdbGames';
 
 /**

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import * as z from 'zod';
-import { UserError } from '../../../infra/errors';
-import type { IgdbSettings } from '../../../settings';
+import { UserError } from '#server/infra/errors';
+import type { IgdbSettings } from '#server/settings';
 
 export interface Pace {
   /** From one answer to the next request, so that no delay on the way can bunch them. IGDB allows four a second. */

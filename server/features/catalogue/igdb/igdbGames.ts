@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import type { PlatformId } from '../../../../src/utils/rules/platforms';
-import { cleanLine, cleanText } from '../../../../src/utils/rules/text';
-import type { GameRecord } from '../record';
+import type { GameRecord } from '#server/features/catalogue/record';
+import { cleanLine, cleanText } from '#src/utils/rules/core/text';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { otherNamesOf } from './igdbNames';
 import { IGDB_PLATFORM_IDS, portsOf } from './igdbPlatforms';
 

@@ -1,5 +1,5 @@
-import { splitLines } from '../../../infra/db/schema';
-import { withOtherNames } from '../otherNames';
+import { withOtherNames } from '#server/features/catalogue/otherNames';
+import { splitLines } from '#server/infra/db/schema';
 
 export interface IgdbName {
   name?: string;

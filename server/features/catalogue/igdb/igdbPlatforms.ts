@@ -1,4 +1,4 @@
-import { PLATFORM_IDS, type PlatformId } from '../../../../src/utils/rules/platforms';
+import { PLATFORM_IDS, type PlatformId } from '#src/utils/rules/game/platforms';
 
 /** IGDB counts the New 3DS, the Super Famicom and the Famicom as consoles of their own. */
 const IGDB_IDS: Record<PlatformId, number[]> = {

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { PLATFORM_IDS, PLATFORMS } from '../../../../src/utils/rules/platforms';
-import { decodeText } from '../../../infra/text/textFile';
-import { marketForEachTest } from '../../../testing/eachTest';
-import { mergeGames } from '../merge';
+import { mergeGames } from '#server/features/catalogue/merge';
+import { decodeText } from '#server/infra/text/textFile';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { PLATFORM_IDS, PLATFORMS } from '#src/utils/rules/game/platforms';
 import { parseGames } from './csv';
 
 const ROWS = [

@@ -1,11 +1,11 @@
-import { LIMITS } from '../../../../src/utils/rules/limits';
-import { platformNamed } from '../../../../src/utils/rules/platformNames';
-import { PLATFORM_IDS, type PlatformId } from '../../../../src/utils/rules/platforms';
-import { cleanLine, cleanText } from '../../../../src/utils/rules/text';
-import { UserError } from '../../../infra/errors';
-import { count } from '../../../infra/text/terminal';
-import { quoted, readRows } from '../../../infra/text/textFile';
-import { type GameRecord, MAX_URLS } from '../record';
+import { type GameRecord, MAX_URLS } from '#server/features/catalogue/record';
+import { UserError } from '#server/infra/errors';
+import { count } from '#server/infra/text/terminal';
+import { quoted, readRows } from '#server/infra/text/textFile';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { cleanLine, cleanText } from '#src/utils/rules/core/text';
+import { platformNamed } from '#src/utils/rules/game/platformNames';
+import { PLATFORM_IDS, type PlatformId } from '#src/utils/rules/game/platforms';
 import { type Column, findHeader, type Header } from './csvHeader';
 import { readListedTitle } from './listedTitle';
 

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
-import { UserError } from '../../../infra/errors';
-import { wordsOf } from '../../../infra/text/words';
+import { UserError } from '#server/infra/errors';
+import { wordsOf } from '#server/infra/text/words';
 
 const COLUMN_NAMES = {
   title: ['title', 'gametitle', 'gamename', 'productname', 'name', 'game'],

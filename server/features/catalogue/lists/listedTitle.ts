@@ -1,6 +1,6 @@
 // Undoes what lists do to titles.
-import { platformNamed } from '../../../../src/utils/rules/platformNames';
-import { cleanLine } from '../../../../src/utils/rules/text';
+import { cleanLine } from '#src/utils/rules/core/text';
+import { platformNamed } from '#src/utils/rules/game/platformNames';
 
 export interface ListedTitle {
   title: string;

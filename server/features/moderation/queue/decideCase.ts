@@ -1,11 +1,11 @@
-import type { Context } from '../../../context';
-import { inTransaction, type Transaction } from '../../../infra/db/transaction';
-import { conflict } from '../../../infra/errors';
-import { closeCase } from '../../reports/closeCases';
-import type { Decision } from '../../reports/reportMail';
-import { logAction, type Ruling } from '../log';
-import { hideAd } from '../takedowns/ads';
-import { suspendMember } from '../takedowns/members';
+import type { Context } from '#server/context';
+import { logAction, type Ruling } from '#server/features/moderation/log';
+import { hideAd } from '#server/features/moderation/takedowns/ads';
+import { suspendMember } from '#server/features/moderation/takedowns/members';
+import { closeCase } from '#server/features/reports/closeCases';
+import type { Decision } from '#server/features/reports/reportMail';
+import { inTransaction, type Transaction } from '#server/infra/db/transaction';
+import { conflict } from '#server/infra/errors';
 import type { CaseRow } from './listCases';
 import { findCase } from './readCase';
 

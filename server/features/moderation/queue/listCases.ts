@@ -1,11 +1,11 @@
 import type { InferResult } from 'kysely';
-import type { CaseStatus } from '../../../../src/utils/rules/moderationTerms';
-import type { CaseSummary } from '../../../../src/utils/rules/moderationViews';
-import type { Cursor, Page } from '../../../../src/utils/rules/paging';
-import type { Context } from '../../../context';
-import type { Db } from '../../../infra/db/open';
-import { PAGE_PROBE, splitPage } from '../../../infra/db/paging';
-import { FORMER_MEMBER } from '../../members/standing';
+import type { Context } from '#server/context';
+import { FORMER_MEMBER } from '#server/features/members/standing';
+import { PAGE_PROBE, splitPage } from '#server/infra/db/paging';
+import type { Db } from '#server/infra/db/schema';
+import type { Cursor, Page } from '#src/utils/rules/core/paging';
+import type { CaseStatus } from '#src/utils/rules/moderation/moderationTerms';
+import type { CaseSummary } from '#src/utils/rules/moderation/moderationViews';
 
 export function selectCases(db: Db) {
   return db

@@ -1,11 +1,11 @@
-import { PAGE_SIZE } from '../../../../src/utils/rules/paging';
-import { MINUTE } from '../../../../src/utils/rules/time';
-import { type Member, signUp, ZELDA } from '../../../testing/client';
-import { agreeDeal, completeDeal } from '../../../testing/deals';
-import { marketForEachTest } from '../../../testing/eachTest';
-import { allPages, ask } from '../../../testing/messages';
-import { signUpModerator } from '../../../testing/moderators';
-import { addVisitorReports, decide, queueOf, report, reportsIn } from '../../../testing/reports';
+import { type Member, signUp, ZELDA } from '#server/testing/client';
+import { agreeDeal, completeDeal } from '#server/testing/deals';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { allPages, ask } from '#server/testing/messages';
+import { signUpModerator } from '#server/testing/moderators';
+import { addVisitorReports, decide, queueOf, report, reportsIn } from '#server/testing/reports';
+import { PAGE_SIZE } from '#src/utils/rules/core/paging';
+import { MINUTE } from '#src/utils/rules/core/time';
 
 const market = marketForEachTest();
 let ana: Member, ben: Member, mo: Member, ad;

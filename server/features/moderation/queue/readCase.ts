@@ -1,11 +1,11 @@
-import type { Case, Report } from '../../../../src/utils/rules/moderationViews';
-import type { Cursor, Page } from '../../../../src/utils/rules/paging';
-import type { Context } from '../../../context';
-import { byId, PAGE_PROBE, splitPage } from '../../../infra/db/paging';
-import { notFound, Refusal } from '../../../infra/errors';
-import { countAds } from '../../ads/store';
-import { FORMER_MEMBER, toStanding } from '../../members/standing';
-import { parseEvidence } from '../../reports/evidence';
+import type { Context } from '#server/context';
+import { countAds } from '#server/features/ads/store';
+import { FORMER_MEMBER, toStanding } from '#server/features/members/standing';
+import { parseEvidence } from '#server/features/reports/evidence';
+import { byId, PAGE_PROBE, splitPage } from '#server/infra/db/paging';
+import { notFound, Refusal } from '#server/infra/errors';
+import type { Cursor, Page } from '#src/utils/rules/core/paging';
+import type { Case, Report } from '#src/utils/rules/moderation/moderationViews';
 import { type CaseRow, selectCases, toCaseSummary } from './listCases';
 import { historyOf } from './readLog';
 

@@ -1,9 +1,9 @@
 import type { InferResult } from 'kysely';
-import type { LogEntry } from '../../../../src/utils/rules/moderationViews';
-import type { Cursor, Page } from '../../../../src/utils/rules/paging';
-import type { Context } from '../../../context';
-import { byId, PAGE_PROBE, splitPage } from '../../../infra/db/paging';
-import { FORMER_MEMBER } from '../../members/standing';
+import type { Context } from '#server/context';
+import { FORMER_MEMBER } from '#server/features/members/standing';
+import { byId, PAGE_PROBE, splitPage } from '#server/infra/db/paging';
+import type { Cursor, Page } from '#src/utils/rules/core/paging';
+import type { LogEntry } from '#src/utils/rules/moderation/moderationViews';
 
 const HISTORY_LENGTH = 10;
 

@@ -1,18 +1,18 @@
 import * as z from 'zod';
-import { remarkInput, restrictionInput } from '../../../../src/utils/rules/moderationInput';
-import { CASE_STATUSES } from '../../../../src/utils/rules/moderationTerms';
+import type { Context } from '#server/context';
+import { MODERATORS } from '#server/infra/http/access';
+import { type Api, idParams } from '#server/infra/http/api';
+import { WRITE_RATE } from '#server/infra/http/rateLimits';
+import { cursorField, pageView } from '#src/utils/rules/core/paging';
+import { remarkInput, restrictionInput } from '#src/utils/rules/moderation/moderationInput';
+import { CASE_STATUSES } from '#src/utils/rules/moderation/moderationTerms';
 import {
   caseSummaryView,
   caseView,
   logEntryView,
   reportView,
   summaryView,
-} from '../../../../src/utils/rules/moderationViews';
-import { cursorField, pageView } from '../../../../src/utils/rules/paging';
-import type { Context } from '../../../context';
-import { MODERATORS } from '../../../infra/http/access';
-import { type Api, idParams } from '../../../infra/http/api';
-import { WRITE_RATE } from '../../../infra/http/rateLimits';
+} from '#src/utils/rules/moderation/moderationViews';
 import { decideCase } from './decideCase';
 import { listCases } from './listCases';
 import { findCase, listReports, readCase } from './readCase';

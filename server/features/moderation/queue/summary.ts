@@ -1,9 +1,9 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
-import type { Summary } from '../../../../src/utils/rules/moderationViews';
-import type { Context } from '../../../context';
-import type { Db } from '../../../infra/db/open';
-import { countOpenCases } from '../../reports/cases';
+import type { Context } from '#server/context';
+import { countOpenCases } from '#server/features/reports/cases';
+import type { Db } from '#server/infra/db/schema';
+import type { Summary } from '#src/utils/rules/moderation/moderationViews';
 
 /** An index counts this many within a millisecond. */
 const IDS_PER_SLICE = 10_000;

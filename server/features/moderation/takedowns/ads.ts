@@ -1,13 +1,13 @@
-import type { Row } from '../../../infra/db/schema';
-import type { Transaction } from '../../../infra/db/transaction';
-import { conflict } from '../../../infra/errors';
-import { bringBack, putAway } from '../../ads/hiding';
-import { findAd, updateAd } from '../../ads/store';
-import { endOffersOn } from '../../deals/adChanges';
-import { isSuspended } from '../../members/suspension';
-import { closeCasesOnAd } from '../../reports/closeCases';
-import { alertWishers } from '../../wishlist/matchAd';
-import type { Ruling } from '../log';
+import { bringBack, putAway } from '#server/features/ads/hiding';
+import { findAd, updateAd } from '#server/features/ads/store';
+import { isSuspended } from '#server/features/members/suspension';
+import type { Ruling } from '#server/features/moderation/log';
+import { closeCasesOnAd } from '#server/features/reports/closeCases';
+import { endOffersOn } from '#server/features/selling/adChanges';
+import { alertWishers } from '#server/features/wishlist/matchAd';
+import type { Row } from '#server/infra/db/schema';
+import type { Transaction } from '#server/infra/db/transaction';
+import { conflict } from '#server/infra/errors';
 import { logAndTell } from './takedownMail';
 
 /** Hiding and restoring their own ad would let a moderator clear the reports on it. */

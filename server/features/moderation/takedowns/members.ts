@@ -1,19 +1,19 @@
 // Each step first looks whether the member is suspended now, so a later decision stops the work of an earlier one.
 import { sql } from 'kysely';
-import { AD_TRANSITIONS } from '../../../../src/utils/rules/adStates';
-import type { Party } from '../../../../src/utils/rules/adTerms';
-import type { Context } from '../../../context';
-import type { Row } from '../../../infra/db/schema';
-import type { Transaction } from '../../../infra/db/transaction';
-import { conflict, notFound } from '../../../infra/errors';
-import { ROWS_PER_STEP, steppedJob, workInSteps } from '../../../infra/jobs/steps';
-import { bringBack, putAway } from '../../ads/hiding';
-import { ADS_PER_STEP } from '../../ads/store';
-import { endOpenOffers } from '../../deals/leaveOffers';
-import { addressHash, isSuspended, keepSuspension, NOT_SUSPENDED } from '../../members/suspension';
-import { closeCasesOnMember } from '../../reports/closeCases';
-import { alertWishers } from '../../wishlist/matchAd';
-import type { Ruling } from '../log';
+import type { Context } from '#server/context';
+import { bringBack, putAway } from '#server/features/ads/hiding';
+import { ADS_PER_STEP } from '#server/features/ads/store';
+import { addressHash, isSuspended, keepSuspension, NOT_SUSPENDED } from '#server/features/members/suspension';
+import type { Ruling } from '#server/features/moderation/log';
+import { endOpenOffers } from '#server/features/offers/leaveOffers';
+import { closeCasesOnMember } from '#server/features/reports/closeCases';
+import { alertWishers } from '#server/features/wishlist/matchAd';
+import type { Row } from '#server/infra/db/schema';
+import type { Transaction } from '#server/infra/db/transaction';
+import { conflict, notFound } from '#server/infra/errors';
+import { ROWS_PER_STEP, steppedJob, workInSteps } from '#server/infra/jobs/steps';
+import { AD_TRANSITIONS } from '#src/utils/rules/ad/adStates';
+import type { Party } from '#src/utils/rules/ad/adTerms';
 import { logAndTell } from './takedownMail';
 
 const WHY_OFFERS_END = 'The marketplace has suspended their account. Send them no money and no game.';

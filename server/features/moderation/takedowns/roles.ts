@@ -1,9 +1,9 @@
-import type { Context } from '../../../context';
-import { inTransaction } from '../../../infra/db/transaction';
-import { UserError } from '../../../infra/errors';
-import { findOrCreateMember } from '../../members/signIn';
-import { isSuspended } from '../../members/suspension';
-import { logAction } from '../log';
+import type { Context } from '#server/context';
+import { findOrCreateMember } from '#server/features/members/signIn';
+import { isSuspended } from '#server/features/members/suspension';
+import { logAction } from '#server/features/moderation/log';
+import { inTransaction } from '#server/infra/db/transaction';
+import { UserError } from '#server/infra/errors';
 
 const BY_OPERATOR = { moderatorId: null, reason: '' };
 

@@ -1,12 +1,12 @@
-import { remarkInput, restrictionInput } from '../../../../src/utils/rules/moderationInput';
-import { messageView } from '../../../../src/utils/rules/views';
-import type { Context } from '../../../context';
-import { inTransaction, type Transaction } from '../../../infra/db/transaction';
-import { MODERATORS } from '../../../infra/http/access';
-import { type Api, idParams } from '../../../infra/http/api';
-import { WRITE_RATE } from '../../../infra/http/rateLimits';
-import { findAd } from '../../ads/store';
-import type { Ruling } from '../log';
+import type { Context } from '#server/context';
+import { findAd } from '#server/features/ads/store';
+import type { Ruling } from '#server/features/moderation/log';
+import { inTransaction, type Transaction } from '#server/infra/db/transaction';
+import { MODERATORS } from '#server/infra/http/access';
+import { type Api, idParams } from '#server/infra/http/api';
+import { WRITE_RATE } from '#server/infra/http/rateLimits';
+import { messageView } from '#src/utils/rules/core/siteViews';
+import { remarkInput, restrictionInput } from '#src/utils/rules/moderation/moderationInput';
 import { hideAd, restoreAd } from './ads';
 import { reinstateMember, suspendMember } from './members';
 

@@ -1,11 +1,11 @@
-import { OBJECTION_DAYS } from '../../../../src/utils/rules/moderationTerms';
-import { adPath, PAGE_PATHS } from '../../../../src/utils/rules/pagePaths';
-import { DAY } from '../../../../src/utils/rules/time';
-import type { Context } from '../../../context';
-import type { Transaction } from '../../../infra/db/transaction';
-import { queueJobs } from '../../../infra/jobs/queue';
-import { mailJob } from '../../../infra/mail/mailJob';
-import { logAction, type Ruling } from '../log';
+import type { Context } from '#server/context';
+import { logAction, type Ruling } from '#server/features/moderation/log';
+import type { Transaction } from '#server/infra/db/transaction';
+import { queueJobs } from '#server/infra/jobs/queue';
+import { mailJob } from '#server/infra/mail/mailJob';
+import { adPath, PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
+import { DAY } from '#src/utils/rules/core/time';
+import { OBJECTION_DAYS } from '#src/utils/rules/moderation/moderationTerms';
 
 const DECISIONS = {
   hide: {

@@ -1,14 +1,14 @@
-import { AD_LIFETIME } from '../../../../src/utils/rules/adStates';
-import { OBJECTION_DAYS, SUSPENSION_KEPT_DAYS } from '../../../../src/utils/rules/moderationTerms';
-import { DAY, MINUTE } from '../../../../src/utils/rules/time';
-import { inTransaction } from '../../../infra/db/transaction';
-import { signUp } from '../../../testing/client';
-import { marketForEachTest } from '../../../testing/eachTest';
-import { jpeg } from '../../../testing/fixtures';
-import { ask, write } from '../../../testing/messages';
-import { signUpModerator } from '../../../testing/moderators';
-import { ADS_PER_STEP } from '../../ads/store';
-import { photoKey } from '../../photos/files';
+import { ADS_PER_STEP } from '#server/features/ads/store';
+import { photoKey } from '#server/features/photos/files';
+import { inTransaction } from '#server/infra/db/transaction';
+import { signUp } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { jpeg } from '#server/testing/fixtures';
+import { ask, write } from '#server/testing/messages';
+import { signUpModerator } from '#server/testing/moderators';
+import { AD_LIFETIME } from '#src/utils/rules/ad/adStates';
+import { DAY, MINUTE } from '#src/utils/rules/core/time';
+import { OBJECTION_DAYS, SUSPENSION_KEPT_DAYS } from '#src/utils/rules/moderation/moderationTerms';
 import { reinstateMember, suspendMember } from './members';
 
 const reason = 'Asks for payment in advance';

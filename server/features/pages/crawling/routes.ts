@@ -1,9 +1,9 @@
 import { Readable } from 'node:stream';
 import * as z from 'zod';
-import type { Context } from '../../../context';
-import { PUBLIC } from '../../../infra/http/access';
-import type { Api } from '../../../infra/http/api';
-import { hourly } from '../../../infra/http/rateLimits';
+import type { Context } from '#server/context';
+import { PUBLIC } from '#server/infra/http/access';
+import type { Api } from '#server/infra/http/api';
+import { hourly } from '#server/infra/http/rateLimits';
 import { type SectionName, SECTIONS } from './sections';
 import { LAST_PART, type Part, SITEMAP_PATH, sitemapPart, wholeSitemap } from './sitemap';
 

@@ -1,7 +1,7 @@
 // What the sitemap lists. Each query reads an index from a given id on, so none grows with the marketplace.
 import { sql } from 'kysely';
-import { adPath, gamePath } from '../../../../src/utils/rules/pagePaths';
-import type { Db } from '../../../infra/db/open';
+import type { Db } from '#server/infra/db/schema';
+import { adPath, gamePath } from '#src/utils/rules/core/pagePaths';
 
 export interface Entry {
   path: string;

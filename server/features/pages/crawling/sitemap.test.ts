@@ -1,8 +1,8 @@
 import { XMLParser } from 'fast-xml-parser';
-import { signUp } from '../../../testing/client';
-import { marketForEachTest } from '../../../testing/eachTest';
-import { jpeg } from '../../../testing/fixtures';
-import { hideAsOperator } from '../../../testing/takedowns';
+import { signUp } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { jpeg } from '#server/testing/fixtures';
+import { hideAsOperator } from '#server/testing/takedowns';
 
 const market = marketForEachTest();
 const SITE = 'https://games.example';

@@ -1,9 +1,9 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { PAGE_PATHS } from '../../../../src/utils/rules/pagePaths';
-import type { Context } from '../../../context';
-import type { Db } from '../../../infra/db/open';
-import { notFound } from '../../../infra/errors';
-import { markup } from '../markup';
+import type { Context } from '#server/context';
+import { markup } from '#server/features/pages/markup';
+import type { Db } from '#server/infra/db/schema';
+import { notFound } from '#server/infra/errors';
+import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
 import { type Entry, type Section, type SectionName, SECTIONS } from './sections';
 
 export const SITEMAP_PATH = '/sitemap.xml';

@@ -1,10 +1,10 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import fc from 'fast-check';
-import type { Block } from '../../../../src/utils/rules/legalViews';
-import { readSettings } from '../../../settings';
-import { scratchFolder } from '../../../testing/fixtures';
-import { startInMemory } from '../../../testing/inMemory';
+import { readSettings } from '#server/settings';
+import { scratchFolder } from '#server/testing/fixtures';
+import { startInMemory } from '#server/testing/inMemory';
+import type { Block } from '#src/utils/rules/core/legalViews';
 import { escapeMarkdown, parseMarkdown } from './markdown';
 import { legalNotes, loadLegalPages } from './pages';
 

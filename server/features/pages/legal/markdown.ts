@@ -1,12 +1,6 @@
 // Turns Markdown into the blocks that the app draws. What has no block of its own, such as HTML, stays as text.
 import MarkdownIt from 'markdown-it';
-import {
-  type Block,
-  type Content,
-  LEGAL_PAGE_IDS,
-  QUOTE_MARGIN,
-  type Span,
-} from '../../../../src/utils/rules/legalViews';
+import { type Block, type Content, LEGAL_PAGE_IDS, QUOTE_MARGIN, type Span } from '#src/utils/rules/core/legalViews';
 
 type Token = MarkdownIt.Token;
 

@@ -1,8 +1,8 @@
 // The operator's own pages, in PAGES_DIR.
 import fs from 'node:fs';
 import path from 'node:path';
-import { LEGAL_PAGE_IDS, type LegalPageId } from '../../../../src/utils/rules/legalViews';
-import { codeOf, UserError } from '../../../infra/errors';
+import { codeOf, UserError } from '#server/infra/errors';
+import { LEGAL_PAGE_IDS, type LegalPageId } from '#src/utils/rules/core/legalViews';
 
 const MAX_BYTES = 1024 * 1024;
 

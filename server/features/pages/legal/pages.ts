@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
-import { LEGAL_PAGE_IDS, type LegalPage, type LegalPageId } from '../../../../src/utils/rules/legalViews';
-import type { Settings } from '../../../settings';
+import type { Settings } from '#server/settings';
+import { LEGAL_PAGE_IDS, type LegalPage, type LegalPageId } from '#src/utils/rules/core/legalViews';
 import { parseMarkdown } from './markdown';
 import { findPageFiles, readPageFile } from './pageFiles';
 import { imprintText } from './texts/imprint';

@@ -1,6 +1,6 @@
-import { LEGAL_PAGE_IDS, legalPageView } from '../../../../src/utils/rules/legalViews';
-import { PUBLIC } from '../../../infra/http/access';
-import type { Api } from '../../../infra/http/api';
+import { PUBLIC } from '#server/infra/http/access';
+import type { Api } from '#server/infra/http/api';
+import { LEGAL_PAGE_IDS, legalPageView } from '#src/utils/rules/core/legalViews';
 import type { LegalPages } from './pages';
 
 export function legalRoutes(api: Api, pages: LegalPages): void {

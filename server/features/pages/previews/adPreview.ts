@@ -1,12 +1,12 @@
-import { conditionsOn, HANDOVERS, handoversOf } from '../../../../src/utils/rules/adTerms';
-import { adStateNote, copyFacts, dotted, priceText } from '../../../../src/utils/rules/adWording';
-import { adPath } from '../../../../src/utils/rules/pagePaths';
-import { platformName, PLATFORMS } from '../../../../src/utils/rules/platforms';
-import type { Ad } from '../../../../src/utils/rules/views';
-import type { Context } from '../../../context';
-import { VISITOR } from '../../../infra/http/access';
-import { readAd } from '../../ads/read';
-import { type Markup, markup } from '../markup';
+import type { Context } from '#server/context';
+import { readAd } from '#server/features/ads/read';
+import { type Markup, markup } from '#server/features/pages/markup';
+import { VISITOR } from '#server/infra/http/access';
+import { conditionsOn, HANDOVERS, handoversOf } from '#src/utils/rules/ad/adTerms';
+import type { Ad } from '#src/utils/rules/ad/adViews';
+import { adStateNote, copyFacts, dotted, priceText } from '#src/utils/rules/ad/adWording';
+import { adPath } from '#src/utils/rules/core/pagePaths';
+import { platformName, PLATFORMS } from '#src/utils/rules/game/platforms';
 import { cover, firstView, picture } from './firstView';
 import { absolute, DEFAULT_PICTURE, type Preview } from './preview';
 

@@ -1,6 +1,6 @@
 // The parts of a first view. Their classes are styled in web/firstView.css.
-import { SITE } from '../../../../src/utils/rules/site';
-import { type Markup, markup } from '../markup';
+import { type Markup, markup } from '#server/features/pages/markup';
+import { SITE } from '#src/utils/rules/core/site';
 
 export function firstView(content: Markup): Markup {
   return markup`<div id="first-view"><header><a href="/">${SITE.name}</a></header><main>${content}</main></div>`;

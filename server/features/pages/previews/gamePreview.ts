@@ -1,13 +1,13 @@
-import { listedPrice } from '../../../../src/utils/rules/adTerms';
-import { dotted } from '../../../../src/utils/rules/adWording';
-import { formatMoney, toEuros } from '../../../../src/utils/rules/money';
-import { gamePath } from '../../../../src/utils/rules/pagePaths';
-import { platformName } from '../../../../src/utils/rules/platforms';
-import type { Context } from '../../../context';
-import type { Db } from '../../../infra/db/open';
-import { notFound } from '../../../infra/errors';
-import { findGame, toGameSummary } from '../../catalogue/games';
-import { markup } from '../markup';
+import type { Context } from '#server/context';
+import { findGame, toGameSummary } from '#server/features/catalogue/games';
+import { markup } from '#server/features/pages/markup';
+import type { Db } from '#server/infra/db/schema';
+import { notFound } from '#server/infra/errors';
+import { listedPrice } from '#src/utils/rules/ad/adTerms';
+import { dotted } from '#src/utils/rules/ad/adWording';
+import { formatMoney, toEuros } from '#src/utils/rules/core/money';
+import { gamePath } from '#src/utils/rules/core/pagePaths';
+import { platformName } from '#src/utils/rules/game/platforms';
 import { cover, firstView } from './firstView';
 import type { Preview } from './preview';
 

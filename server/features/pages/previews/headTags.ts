@@ -1,5 +1,5 @@
-import { SITE } from '../../../../src/utils/rules/site';
-import { type Markup, markup, scriptJson } from '../markup';
+import { type Markup, markup, scriptJson } from '#server/features/pages/markup';
+import { SITE } from '#src/utils/rules/core/site';
 import { absolute, DEFAULT_PICTURE, type Preview } from './preview';
 
 const DESCRIPTION_LENGTH = 200;

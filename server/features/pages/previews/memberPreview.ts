@@ -1,10 +1,10 @@
-import { dotted } from '../../../../src/utils/rules/adWording';
-import { memberPath } from '../../../../src/utils/rules/pagePaths';
-import { standingText } from '../../../../src/utils/rules/standingWording';
-import type { Context } from '../../../context';
-import { VISITOR } from '../../../infra/http/access';
-import { readMember } from '../../deals/memberPage/read';
-import { markup } from '../markup';
+import type { Context } from '#server/context';
+import { markup } from '#server/features/pages/markup';
+import { readMember } from '#server/features/profiles/read';
+import { VISITOR } from '#server/infra/http/access';
+import { dotted } from '#src/utils/rules/ad/adWording';
+import { memberPath } from '#src/utils/rules/core/pagePaths';
+import { standingText } from '#src/utils/rules/member/standingWording';
 import { firstView } from './firstView';
 import type { Preview } from './preview';
 

@@ -1,5 +1,5 @@
-import { SITE } from '../../../../src/utils/rules/site';
-import type { Markup } from '../markup';
+import type { Markup } from '#server/features/pages/markup';
+import { SITE } from '#src/utils/rules/core/site';
 
 /** What a page says before the app runs: to chat apps, to search engines and to a slow phone. */
 export interface Preview {

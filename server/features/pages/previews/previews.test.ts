@@ -1,12 +1,12 @@
 import path from 'node:path';
 import fc from 'fast-check';
-import { signUp, ZELDA } from '../../../testing/client';
-import { marketForEachTest } from '../../../testing/eachTest';
-import { jpeg } from '../../../testing/fixtures';
-import { hideAsOperator } from '../../../testing/takedowns';
-import { PAGE_PATHS } from '../../../../src/utils/rules/pagePaths';
-import { updateGame } from '../../catalogue/games';
-import { markup, scriptJson } from '../markup';
+import { updateGame } from '#server/features/catalogue/games';
+import { markup, scriptJson } from '#server/features/pages/markup';
+import { signUp, ZELDA } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { jpeg } from '#server/testing/fixtures';
+import { hideAsOperator } from '#server/testing/takedowns';
+import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
 
 const market = marketForEachTest({ webRoot: path.join(__dirname, '../../../../dist/web') });
 const SITE = 'https://games.example';

@@ -1,6 +1,6 @@
-import { LEGAL_SCREENS } from '../../../../src/utils/rules/legalViews';
-import type { PAGE_PATHS } from '../../../../src/utils/rules/pagePaths';
-import type { Context } from '../../../context';
+import type { Context } from '#server/context';
+import { LEGAL_SCREENS } from '#src/utils/rules/core/legalViews';
+import type { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
 import { adPreview } from './adPreview';
 import { gamePreview } from './gamePreview';
 import { memberPreview } from './memberPreview';

@@ -1,10 +1,10 @@
-import { LIMITS } from '../../../../src/utils/rules/limits';
-import { ROWS_PER_STEP } from '../../../infra/jobs/steps';
-import { signUp, ZELDA } from '../../../testing/client';
-import { marketForEachTest } from '../../../testing/eachTest';
-import { ask } from '../../../testing/messages';
-import { signUpModerator } from '../../../testing/moderators';
-import { uploadPhoto } from '../../../testing/trading';
+import { ROWS_PER_STEP } from '#server/infra/jobs/steps';
+import { signUp, ZELDA } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { ask } from '#server/testing/messages';
+import { signUpModerator } from '#server/testing/moderators';
+import { uploadPhoto } from '#server/testing/trading';
+import { LIMITS } from '#src/utils/rules/core/limits';
 
 const market = marketForEachTest();
 

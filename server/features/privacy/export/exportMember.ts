@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
-import type { Context } from '../../../context';
-import { readProfile } from '../../members/profile';
+import type { Context } from '#server/context';
+import { readProfile } from '#server/features/members/profile';
 import { readable } from './readable';
 import { SAFETY_SECTIONS } from './safetySections';
 import type { Section } from './section';

@@ -1,4 +1,4 @@
-import { toEuros } from '../../../../src/utils/rules/money';
+import { toEuros } from '#src/utils/rules/core/money';
 
 type Stored = number | string;
 

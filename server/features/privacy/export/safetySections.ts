@@ -1,6 +1,6 @@
 // Blocks, reports and decisions. None may tell who reported or blocked the member, or which moderator acted.
-import type { ModerationAction } from '../../../../src/utils/rules/moderationTerms';
-import { mailboxHash } from '../../reports/mailbox';
+import { mailboxHash } from '#server/features/reports/mailbox';
+import type { ModerationAction } from '#src/utils/rules/moderation/moderationTerms';
 import type { Section } from './section';
 import { adTitle, nameOf } from './tradeSections';
 import { walk } from './walk';

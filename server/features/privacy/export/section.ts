@@ -1,4 +1,4 @@
-import type { Context } from '../../../context';
+import type { Context } from '#server/context';
 import type { Batches } from './walk';
 
 /** One list in the export. It names each column that it gives, so that a new secret is left out by default. */

@@ -1,5 +1,5 @@
 // When and how often, never a token, a code or a hash.
-import { digest } from '../../members/sessions';
+import { digest } from '#server/features/members/sessions';
 import type { Section } from './section';
 
 export const SIGN_IN_SECTIONS = {

@@ -1,9 +1,9 @@
 // What a member has listed, offered, written and wished for.
 import { type Expression, expressionBuilder, sql } from 'kysely';
-import { PARTIES, type Party } from '../../../../src/utils/rules/adTerms';
-import type { Context } from '../../../context';
-import { splitList, type Tables } from '../../../infra/db/schema';
-import { photoLinks } from '../../photos/store';
+import type { Context } from '#server/context';
+import { photoLinks } from '#server/features/photos/store';
+import { splitList, type Tables } from '#server/infra/db/schema';
+import { PARTIES, type Party } from '#src/utils/rules/ad/adTerms';
 import type { Section } from './section';
 import { walk } from './walk';
 

@@ -1,7 +1,7 @@
 import { setImmediate as letOthersIn } from 'node:timers/promises';
 import { type SelectQueryBuilder, sql } from 'kysely';
-import type { Tables } from '../../../infra/db/schema';
-import { ROWS_PER_STEP } from '../../../infra/jobs/steps';
+import type { Tables } from '#server/infra/db/schema';
+import { ROWS_PER_STEP } from '#server/infra/jobs/steps';
 
 export type Batches<Item = object> = AsyncIterable<Item[]>;
 

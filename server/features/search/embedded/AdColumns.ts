@@ -1,4 +1,4 @@
-import { copiedInto, roomFor } from '../columns';
+import { copiedInto, roomFor } from '#server/features/search/columns';
 /** The columns that lists of ads are sorted by. */
 export type Order = 'age' | 'price';
 

@@ -1,8 +1,8 @@
-import { listedPrice } from '../../../../src/utils/rules/adTerms';
-import { PLATFORM_IDS, type PlatformId } from '../../../../src/utils/rules/platforms';
-import { type Method, METHOD_IDS } from '../../../../src/utils/rules/searchTerms';
-import { ageKey, type IndexedAd, methodsOf, NO_PRICE } from '../adKeys';
-import { copiedInto, roomFor } from '../columns';
+import { ageKey, type IndexedAd, methodsOf, NO_PRICE } from '#server/features/search/adKeys';
+import { copiedInto, roomFor } from '#server/features/search/columns';
+import { listedPrice } from '#src/utils/rules/ad/adTerms';
+import { PLATFORM_IDS, type PlatformId } from '#src/utils/rules/game/platforms';
+import { type Method, METHOD_IDS } from '#src/utils/rules/search/searchTerms';
 import { AdColumns } from './AdColumns';
 import { AdList } from './AdList';
 import { Editions } from './Editions';

@@ -1,8 +1,8 @@
-import type { Cursor } from '../../../../src/utils/rules/paging';
-import { comesAfter } from '../../../infra/db/Shortlist';
-import { copiedInto, roomFor } from '../columns';
+import { firstIndexWhere } from '#server/features/search/bisect';
+import { copiedInto, roomFor } from '#server/features/search/columns';
+import { comesAfter } from '#server/infra/db/Shortlist';
+import type { Cursor } from '#src/utils/rules/core/paging';
 import type { AdColumns, Order } from './AdColumns';
-import { firstIndexWhere } from '../bisect';
 
 /** Ids of ads in one order, best last, so that a new ad is usually just appended. */
 export class AdList {

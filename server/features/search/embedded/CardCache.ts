@@ -1,4 +1,4 @@
-import { copiedInto, roomFor } from '../columns';
+import { copiedInto, roomFor } from '#server/features/search/columns';
 
 const SLAB_BYTES = 1024 * 1024;
 /** Room for about 100,000 cards. */

@@ -1,7 +1,7 @@
-import { signUpMany } from '../../../testing/client';
-import { marketForEachTest } from '../../../testing/eachTest';
+import { editionTerms } from '#server/features/search/typed/terms';
+import { signUpMany } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
 import { Mirror } from './Mirror';
-import { editionTerms } from '../typed/terms';
 
 const market = marketForEachTest();
 const ROUNDS = 500;

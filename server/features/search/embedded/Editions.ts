@@ -1,7 +1,7 @@
+import { editionTerms } from '#server/features/search/typed/terms';
+import { WordIndex } from '#server/features/search/WordIndex';
 import type { AdColumns } from './AdColumns';
 import { AdList } from './AdList';
-import { editionTerms } from '../typed/terms';
-import { WordIndex } from '../WordIndex';
 
 /** The editions that active ads have now, each with a number, its words and its ads. */
 export class Editions {

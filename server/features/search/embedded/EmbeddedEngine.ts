@@ -1,7 +1,14 @@
-import { PLATFORM_IDS } from '../../../../src/utils/rules/platforms';
-import type { GameQuery } from '../../../../src/utils/rules/searchInput';
-import type { Context } from '../../../context';
-import type { GamesAsJson, IndexLag, KeptCards, Meaning, SearchEngine, TextSearch } from '../engine';
+import type { Context } from '#server/context';
+import type {
+  GamesAsJson,
+  IndexLag,
+  KeptCards,
+  Meaning,
+  SearchEngine,
+  TextSearch,
+} from '#server/features/search/engine';
+import { PLATFORM_IDS } from '#src/utils/rules/game/platforms';
+import type { GameQuery } from '#src/utils/rules/search/searchInput';
 import { PLATFORM_SHIFT } from './AdIndex';
 import { type TextCriteria, textCriteria, understandForAds } from './adText';
 import { findAds } from './findAds';

@@ -1,14 +1,14 @@
-import type { PlatformId } from '../../../../src/utils/rules/platforms';
-import { type Row, splitList } from '../../../infra/db/schema';
+import { describeRow, SEARCHED_GAME_FIELDS, summaryJson } from '#server/features/search/gameRows';
+import { standingOf } from '#server/features/search/typed/closeness';
+import { hasAnyOf, Likeliest, wantsOf } from '#server/features/search/typed/fitting';
+import type { Reading } from '#server/features/search/typed/reading';
+import { Speller } from '#server/features/search/typed/Speller';
+import type { Terms } from '#server/features/search/typed/terms';
+import { understand, type Understood } from '#server/features/search/typed/understand';
+import { WordIndex } from '#server/features/search/WordIndex';
+import { type Row, splitList } from '#server/infra/db/schema';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { type FoundGames, GameRanks } from './GameRanks';
-import { describeRow, SEARCHED_GAME_FIELDS, summaryJson } from '../gameRows';
-import { standingOf } from '../typed/closeness';
-import { hasAnyOf, Likeliest, wantsOf } from '../typed/fitting';
-import type { Reading } from '../typed/reading';
-import { Speller } from '../typed/Speller';
-import type { Terms } from '../typed/terms';
-import { understand, type Understood } from '../typed/understand';
-import { WordIndex } from '../WordIndex';
 
 export const INDEXED_GAME_FIELDS = [...SEARCHED_GAME_FIELDS, 'coverUrl'] as const;
 

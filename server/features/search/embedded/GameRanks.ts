@@ -1,8 +1,8 @@
-import { copiedInto, roomFor } from '../columns';
-import { closenessOf, type Fit, rankInSeries, rankOf, untypedRankOf } from '../typed/closeness';
-import type { Reading } from '../typed/reading';
-import type { Shape } from '../typed/terms';
-import type { WordMatches } from '../WordIndex';
+import { copiedInto, roomFor } from '#server/features/search/columns';
+import { closenessOf, type Fit, rankInSeries, rankOf, untypedRankOf } from '#server/features/search/typed/closeness';
+import type { Reading } from '#server/features/search/typed/reading';
+import type { Shape } from '#server/features/search/typed/terms';
+import type { WordMatches } from '#server/features/search/WordIndex';
 
 /** Valid until the next search of the same index. */
 export interface FoundGames {

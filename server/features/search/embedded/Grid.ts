@@ -1,6 +1,6 @@
-import { haversine, type Position, toPoint } from '../../../../src/utils/rules/distance';
-import type { Shortlist } from '../../../infra/db/Shortlist';
-import { type Area, distanceKey } from '../adKeys';
+import { type Area, distanceKey } from '#server/features/search/adKeys';
+import type { Shortlist } from '#server/infra/db/Shortlist';
+import { haversine, type Position, toPoint } from '#src/utils/rules/place/distance';
 import type { AdColumns } from './AdColumns';
 import { AdList } from './AdList';
 import { Points } from './Points';

@@ -1,8 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { Db } from '../../../infra/db/open';
-import { prepare, type Prepared } from '../../../infra/db/prepare';
-import { type RevisedTable, selectNewestRevision } from '../../../infra/db/revisions';
-import { INDEXED_AD_FIELDS } from '../adKeys';
+import { INDEXED_AD_FIELDS } from '#server/features/search/adKeys';
+import { prepare, type Prepared } from '#server/infra/db/prepare';
+import { type RevisedTable, selectNewestRevision } from '#server/infra/db/revisions';
+import type { Db } from '#server/infra/db/schema';
 import { AdIndex } from './AdIndex';
 import { CardCache } from './CardCache';
 import { GameIndex, INDEXED_GAME_FIELDS } from './GameIndex';

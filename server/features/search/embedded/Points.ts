@@ -1,5 +1,5 @@
-import type { Point } from '../../../../src/utils/rules/distance';
-import { copiedInto, roomFor } from '../columns';
+import { copiedInto, roomFor } from '#server/features/search/columns';
+import type { Point } from '#src/utils/rules/place/distance';
 
 /** Numbered points in one flat array. As objects, each of their coordinates would lie somewhere else in memory. */
 export class Points {

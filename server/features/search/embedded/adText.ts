@@ -1,11 +1,11 @@
-import { PLATFORM_IDS } from '../../../../src/utils/rules/platforms';
+import { CLOSENESS, closenessForAds } from '#server/features/search/typed/closeness';
+import { neededOn } from '#server/features/search/typed/fitting';
+import type { Understood } from '#server/features/search/typed/understand';
+import { PLATFORM_IDS } from '#src/utils/rules/game/platforms';
 import type { AdIndex } from './AdIndex';
 import type { GameIndex } from './GameIndex';
 import type { FoundGames } from './GameRanks';
 import { type Source, sourceOf, unionOf } from './Source';
-import { CLOSENESS, closenessForAds } from '../typed/closeness';
-import { neededOn } from '../typed/fitting';
-import type { Understood } from '../typed/understand';
 
 /** A search text in the index's own terms. */
 export interface TextCriteria {

@@ -1,10 +1,10 @@
-import type { Cursor } from '../../../../src/utils/rules/paging';
-import { PLATFORM_IDS } from '../../../../src/utils/rules/platforms';
-import { PAGE_PROBE } from '../../../infra/db/paging';
-import { Shortlist } from '../../../infra/db/Shortlist';
-import { areasToTry, FAR_FUTURE, keyRanges, SORT_KEYS } from '../adKeys';
+import { areasToTry, FAR_FUTURE, keyRanges, SORT_KEYS } from '#server/features/search/adKeys';
+import type { AdSearch } from '#server/features/search/AdSearch';
+import { PAGE_PROBE } from '#server/infra/db/paging';
+import { Shortlist } from '#server/infra/db/Shortlist';
+import type { Cursor } from '#src/utils/rules/core/paging';
+import { PLATFORM_IDS } from '#src/utils/rules/game/platforms';
 import { type AdIndex, methodBits } from './AdIndex';
-import type { AdSearch } from '../AdSearch';
 import type { TextCriteria } from './adText';
 import { cheapestSource } from './plan';
 import { type Criteria, scan } from './scan';

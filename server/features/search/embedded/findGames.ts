@@ -1,10 +1,10 @@
-import type { PlatformId } from '../../../../src/utils/rules/platforms';
-import type { GameQuery } from '../../../../src/utils/rules/searchInput';
-import { Shortlist } from '../../../infra/db/Shortlist';
-import type { GamesAsJson } from '../engine';
+import type { GamesAsJson } from '#server/features/search/engine';
+import { pickerPage, suitsPicker } from '#server/features/search/pickerPage';
+import { isSameName } from '#server/features/search/typed/closeness';
+import { Shortlist } from '#server/infra/db/Shortlist';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
+import type { GameQuery } from '#src/utils/rules/search/searchInput';
 import type { GameIndex } from './GameIndex';
-import { pickerPage, suitsPicker } from '../pickerPage';
-import { isSameName } from '../typed/closeness';
 
 /** A page of the picker. Of the provisional games it has only the member's own. */
 export function findGames(index: GameIndex, { q, platform, cursor }: GameQuery, ownIds: number[]): GamesAsJson {

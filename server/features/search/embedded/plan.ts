@@ -1,4 +1,4 @@
-import { PAGE_PROBE } from '../../../infra/db/paging';
+import { PAGE_PROBE } from '#server/infra/db/paging';
 import type { AdIndex } from './AdIndex';
 import type { Criteria } from './scan';
 import { type Source, sourceOf } from './Source';

@@ -1,6 +1,6 @@
-import { haversine } from '../../../../src/utils/rules/distance';
-import { comesBefore, type Shortlist, START } from '../../../infra/db/Shortlist';
-import { type Area, distanceKey, type KeyRanges } from '../adKeys';
+import { type Area, distanceKey, type KeyRanges } from '#server/features/search/adKeys';
+import { comesBefore, type Shortlist, START } from '#server/infra/db/Shortlist';
+import { haversine } from '#src/utils/rules/place/distance';
 import type { Order } from './AdColumns';
 import { type AdIndex, PLATFORM_SHIFT } from './AdIndex';
 import type { AdList } from './AdList';

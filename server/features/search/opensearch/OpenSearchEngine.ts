@@ -1,14 +1,14 @@
-import type { GameQuery } from '../../../../src/utils/rules/searchInput';
-import type { Context } from '../../../context';
-import type { RevisedTable } from '../../../infra/db/revisions';
-import { Cluster, ClusterFailure } from '../../../infra/opensearch/Cluster';
-import { FollowedIndex } from '../../../infra/opensearch/FollowedIndex';
-import { Follower } from '../../../infra/opensearch/Follower';
-import type { GamesAsJson, IndexLag, SearchEngine, TextSearch } from '../engine';
+import type { Context } from '#server/context';
+import type { GamesAsJson, IndexLag, SearchEngine, TextSearch } from '#server/features/search/engine';
+import type { RevisedTable } from '#server/infra/db/revisions';
+import { Cluster, ClusterFailure } from '#server/infra/opensearch/Cluster';
+import { FollowedIndex } from '#server/infra/opensearch/FollowedIndex';
+import { Follower } from '#server/infra/opensearch/Follower';
+import type { GameQuery } from '#src/utils/rules/search/searchInput';
 import { checkAddress, type Feeds, openFeeds } from './feeds';
 import { findAds } from './findAds';
-import { openTitles } from './titles/openTitles';
 import type { AdText, Indexes, Titles } from './textSeam';
+import { openTitles } from './titles/openTitles';
 
 /** For all the calls that one text needs. After that, the search gives 503. */
 export const SEARCH_LIMIT_MS = 5_000;

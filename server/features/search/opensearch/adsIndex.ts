@@ -1,8 +1,8 @@
-import { listedPrice } from '../../../../src/utils/rules/adTerms';
-import { toPoint } from '../../../../src/utils/rules/distance';
-import type { IndexSpec } from '../../../infra/opensearch/FollowedIndex';
-import { ageKey, INDEXED_AD_FIELDS, type IndexedAd, methodsOf, NO_PRICE } from '../adKeys';
-import { editionTerms } from '../typed/terms';
+import { ageKey, INDEXED_AD_FIELDS, type IndexedAd, methodsOf, NO_PRICE } from '#server/features/search/adKeys';
+import { editionTerms } from '#server/features/search/typed/terms';
+import type { IndexSpec } from '#server/infra/opensearch/FollowedIndex';
+import { listedPrice } from '#src/utils/rules/ad/adTerms';
+import { toPoint } from '#src/utils/rules/place/distance';
 import { keywordsOf } from './titles/gamesIndex';
 
 const KEYWORD = { type: 'keyword' };

@@ -1,14 +1,14 @@
 import fc from 'fast-check';
-import { kmBetween, toPoint } from '../../../../src/utils/rules/distance';
-import { METHOD_IDS, POSTED_IDS, SORTS } from '../../../../src/utils/rules/searchTerms';
-import { buildApp } from '../../../app';
-import { seedAds } from '../../../demo/seed';
-import { inTransaction } from '../../../infra/db/transaction';
-import { Caller, signUp } from '../../../testing/client';
-import { marketForEachTest } from '../../../testing/eachTest';
-import { ON_OPENSEARCH } from '../../../testing/services';
-import { updateAd } from '../../ads/store';
-import { importPostcodes } from '../../places/merge';
+import { buildApp } from '#server/app';
+import { seedAds } from '#server/demo/seed';
+import { updateAd } from '#server/features/ads/store';
+import { importPostcodes } from '#server/features/places/merge';
+import { inTransaction } from '#server/infra/db/transaction';
+import { Caller, signUp } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { ON_OPENSEARCH } from '#server/testing/services';
+import { kmBetween, toPoint } from '#src/utils/rules/place/distance';
+import { METHOD_IDS, POSTED_IDS, SORTS } from '#src/utils/rules/search/searchTerms';
 
 const ADS = 400;
 const TEXTS = [

@@ -1,5 +1,5 @@
-import { Cluster } from '../../../infra/opensearch/Cluster';
-import { ON_OPENSEARCH } from '../../../testing/services';
+import { Cluster } from '#server/infra/opensearch/Cluster';
+import { ON_OPENSEARCH } from '#server/testing/services';
 import { amongAny } from './clauses';
 
 (ON_OPENSEARCH ? test : test.skip)('a list of values may be longer than OpenSearch allows in one query', async () => {

@@ -1,4 +1,4 @@
-import type { Clause } from '../../../infra/opensearch/FollowedIndex';
+import type { Clause } from '#server/infra/opensearch/FollowedIndex';
 
 /** OpenSearch's limit for one `terms` query. */
 const MOST_TERMS = 65_536;

@@ -1,15 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { buildApp } from '../../../app';
-import { seedAds } from '../../../demo/seed';
-import { inTransaction } from '../../../infra/db/transaction';
-import { startBonsaiProxy } from '../../../testing/bonsaiProxy';
-import { Caller, signUp } from '../../../testing/client';
-import { marketForEachTest } from '../../../testing/eachTest';
-import { eventually } from '../../../testing/fixtures';
-import { startInMemory } from '../../../testing/inMemory';
-import { removeIndexes, untilIndexed } from '../../../testing/searchIndexes';
-import { ON_OPENSEARCH } from '../../../testing/services';
-import { updateAd } from '../../ads/store';
+import { buildApp } from '#server/app';
+import { seedAds } from '#server/demo/seed';
+import { updateAd } from '#server/features/ads/store';
+import { inTransaction } from '#server/infra/db/transaction';
+import { startBonsaiProxy } from '#server/testing/bonsaiProxy';
+import { Caller, signUp } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { eventually } from '#server/testing/fixtures';
+import { startInMemory } from '#server/testing/inMemory';
+import { removeIndexes, untilIndexed } from '#server/testing/searchIndexes';
+import { ON_OPENSEARCH } from '#server/testing/services';
 import { openFeeds } from './feeds';
 import { OpenSearchEngine } from './OpenSearchEngine';
 

@@ -1,11 +1,11 @@
 import { randomBytes } from 'node:crypto';
-import type { Context } from '../../../context';
-import { readFact, writeFact } from '../../../infra/db/facts';
-import type { Db } from '../../../infra/db/open';
-import type { RevisedTable } from '../../../infra/db/revisions';
-import { UserError } from '../../../infra/errors';
-import { Cluster, type ClusterFailure } from '../../../infra/opensearch/Cluster';
-import { Feed } from '../../../infra/opensearch/Feed';
+import type { Context } from '#server/context';
+import { readFact, writeFact } from '#server/infra/db/facts';
+import type { RevisedTable } from '#server/infra/db/revisions';
+import type { Db } from '#server/infra/db/schema';
+import { UserError } from '#server/infra/errors';
+import { Cluster, type ClusterFailure } from '#server/infra/opensearch/Cluster';
+import { Feed } from '#server/infra/opensearch/Feed';
 import { ADS_INDEX } from './adsIndex';
 import { GAMES_INDEX } from './titles/gamesIndex';
 

@@ -1,10 +1,17 @@
-import type { Position } from '../../../../src/utils/rules/distance';
-import type { PlatformId } from '../../../../src/utils/rules/platforms';
-import { PAGE_PROBE } from '../../../infra/db/paging';
-import type { Clause, FollowedIndex } from '../../../infra/opensearch/FollowedIndex';
-import { type Area, areasToTry, DISTANCE_SCALE, FAR_FUTURE, keyRanges, SORT_KEYS } from '../adKeys';
-import type { AdSearch } from '../AdSearch';
-import type { FoundAd } from '../engine';
+import {
+  type Area,
+  areasToTry,
+  DISTANCE_SCALE,
+  FAR_FUTURE,
+  keyRanges,
+  SORT_KEYS,
+} from '#server/features/search/adKeys';
+import type { AdSearch } from '#server/features/search/AdSearch';
+import type { FoundAd } from '#server/features/search/engine';
+import { PAGE_PROBE } from '#server/infra/db/paging';
+import type { Clause, FollowedIndex } from '#server/infra/opensearch/FollowedIndex';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
+import type { Position } from '#src/utils/rules/place/distance';
 import { anyOf } from './clauses';
 import type { AdText } from './textSeam';
 

@@ -1,6 +1,6 @@
-import type { GameQuery } from '../../../../src/utils/rules/searchInput';
-import type { Clause, FollowedIndex } from '../../../infra/opensearch/FollowedIndex';
-import type { GamesAsJson, Meaning, TextSearch } from '../engine';
+import type { GamesAsJson, Meaning, TextSearch } from '#server/features/search/engine';
+import type { Clause, FollowedIndex } from '#server/infra/opensearch/FollowedIndex';
+import type { GameQuery } from '#src/utils/rules/search/searchInput';
 
 export interface Indexes {
   ads: FollowedIndex;

@@ -1,4 +1,4 @@
-import { firstIndexWhere } from '../bisect';
+import { firstIndexWhere } from '#server/features/search/bisect';
 import type { Speller } from './Speller';
 import { isNumber } from './terms';
 

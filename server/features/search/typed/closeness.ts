@@ -1,4 +1,4 @@
-import { fold } from '../../../infra/text/words';
+import { fold } from '#server/infra/text/words';
 import type { Shape } from './terms';
 
 /** What a way of reading a word adds to a title's cost. The first two are large enough to decide its closeness. */

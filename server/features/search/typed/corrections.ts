@@ -1,10 +1,10 @@
-import { DIGITS_OF } from '../../../infra/text/numerals';
+import { DIGITS_OF } from '#server/infra/text/numerals';
 import { COST } from './closeness';
+import type { Finder } from './finder';
 import { parseQuery, type Query, rewritten, type TypedWord } from './query';
-import { meaning, type Meaning, type Reading, readQuery } from './reading';
+import { type Meaning, meaning, type Reading, readQuery } from './reading';
 import { type Correction, Speller } from './Speller';
 import { initialsTerm, isNumber, nameTerm, partInitialsTerm, type Terms } from './terms';
-import type { Finder } from './understand';
 
 const PLATFORM_WORDS = ['switch', 'nintendo', 'playstation', 'xbox', 'gamecube', 'gameboy', 'dreamcast', 'megadrive'];
 const platformSpeller = new Speller();

@@ -1,4 +1,4 @@
-import { DIGITS_OF, ROMAN_OF } from '../../../infra/text/numerals';
+import { DIGITS_OF, ROMAN_OF } from '#server/infra/text/numerals';
 
 const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten'.split(' ');
 

@@ -1,4 +1,4 @@
-import type { PlatformId } from '../../../../src/utils/rules/platforms';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
 import type { Reading } from './reading';
 
 /** Puts a game that lacks the platform named behind those that have it, among equally close ones. */

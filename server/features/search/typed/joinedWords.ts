@@ -1,6 +1,5 @@
-import { DIGITS_OF } from '../../../infra/text/numerals';
-import type { Vocabulary } from './reading';
-import { initialsTerm } from './terms';
+import { DIGITS_OF } from '#server/infra/text/numerals';
+import { initialsTerm, type Vocabulary } from './terms';
 
 const LONGEST = 40;
 

@@ -1,5 +1,5 @@
-import { platformsCalled } from '../../../../src/utils/rules/platformNames';
-import type { PlatformId } from '../../../../src/utils/rules/platforms';
+import { platformsCalled } from '#src/utils/rules/game/platformNames';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { isNumber, tokensOf } from './terms';
 
 /** A word has one bit of a mask. */

@@ -1,15 +1,19 @@
-import type { PlatformId } from '../../../../src/utils/rules/platforms';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { COST } from './closeness';
 import { equivalentsOf } from './equivalents';
 import { splitsOf } from './joinedWords';
 import { isFollowedByNumber, joined, type PlatformName, type Query, rewritten, type TypedWord } from './query';
-import { ARTICLES, bitsOf, initialsTerm, isNumber, nameTerm, partInitialsTerm, UNNUMBERED, yearTerm } from './terms';
-
-/** The terms of the catalogue's names. */
-export interface Vocabulary {
-  has: (term: string) => boolean;
-  hasStart: (letters: string) => boolean;
-}
+import {
+  ARTICLES,
+  bitsOf,
+  initialsTerm,
+  isNumber,
+  nameTerm,
+  partInitialsTerm,
+  UNNUMBERED,
+  type Vocabulary,
+  yearTerm,
+} from './terms';
 
 /** One thing that some of the typed words may mean. */
 export interface Meaning {

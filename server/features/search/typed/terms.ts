@@ -1,6 +1,6 @@
 // What an index holds for a name. This folder knows no index, so any can be put behind it.
-import { DIGITS_OF } from '../../../infra/text/numerals';
-import { fold, wordsOf } from '../../../infra/text/words';
+import { DIGITS_OF } from '#server/infra/text/numerals';
+import { fold, wordsOf } from '#server/infra/text/words';
 
 /** Each term, with a bit for each of the name's words that it stands for. */
 export type Terms = Map<string, number>;
@@ -156,4 +156,10 @@ export function editionTerms(name: string): Terms {
   const terms: Terms = new Map();
   addName(terms, name, wordsIn(name, 0, ALL_BITS - 1));
   return new Map([...terms].filter(([term]) => isWordTerm(term)));
+}
+
+/** The terms of the catalogue's names. */
+export interface Vocabulary {
+  has: (term: string) => boolean;
+  hasStart: (letters: string) => boolean;
 }

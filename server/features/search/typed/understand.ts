@@ -1,17 +1,7 @@
 import { corrections } from './corrections';
+import type { Finder } from './finder';
 import { parseQuery } from './query';
-import { type Reading, readQuery, type Vocabulary } from './reading';
-import type { Speller } from './Speller';
-import type { Terms } from './terms';
-
-/** What understanding needs of an index. */
-export interface Finder<Found> {
-  vocabulary: Vocabulary;
-  speller: Pick<Speller, 'near' | 'nearStart'>;
-  /** Null if the reading fits no game. */
-  find: (reading: Reading) => Found | null;
-  termsOfBest: (found: Found) => Terms;
-}
+import { type Reading, readQuery } from './reading';
 
 export interface Understood<Found> {
   reading: Reading;

@@ -1,5 +1,5 @@
 import { type Kysely, sql } from 'kysely';
-import { DAY } from '../../../../src/utils/rules/time';
+import { DAY } from '#src/utils/rules/core/time';
 
 const LIFETIME = 60 * DAY;
 /** Earlier versions promised no expiry and recorded no resumes, so an old ad may have been put back only yesterday. */

@@ -1,5 +1,5 @@
 import { type Kysely, sql } from 'kysely';
-import { isPostgres } from '../isPostgres';
+import { isPostgres } from '#server/infra/db/isPostgres';
 import { required } from './columns';
 
 export async function up(db: Kysely<unknown>): Promise<void> {

@@ -1,6 +1,6 @@
 // The part of migration 013 that the price guide reads.
 import { type Kysely, sql } from 'kysely';
-import { isPostgres } from '../isPostgres';
+import { isPostgres } from '#server/infra/db/isPostgres';
 import { required } from './columns';
 import { createTrigger } from './triggers';
 

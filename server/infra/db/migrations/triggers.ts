@@ -1,6 +1,6 @@
 // Released migrations use these, so add to them and change none.
 import { type Kysely, sql } from 'kysely';
-import { isPostgres } from '../isPostgres';
+import { isPostgres } from '#server/infra/db/isPostgres';
 
 interface Trigger {
   name: string;

@@ -1,6 +1,6 @@
 import type { CompiledQuery, DatabaseConnection, Driver, QueryResult, TransactionSettings } from 'kysely';
 import pg from 'pg';
-import { LOCK_WAIT_MS } from '../lockWait';
+import { LOCK_WAIT_MS } from '#server/infra/db/lockWait';
 import { THIS_PROCESS } from './catalog';
 import { explained } from './failures';
 import { BEGIN_ALONE, BEGIN_SHARED, TAKE_TURN } from './locks';

@@ -1,7 +1,7 @@
 // What PostgreSQL says about itself. Other applications' schemas in the same database are left out.
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import type { Db } from '../open';
+import type { Db } from '#server/infra/db/schema';
 
 const APPLICATION = 'game-classifieds';
 /** The name that this process’s connections give. */

@@ -1,5 +1,5 @@
 import { DatabaseError } from 'pg';
-import { codeOf, DATABASE_BUSY, DISK_FULL, Outage, Refusal } from '../../errors';
+import { codeOf, DATABASE_BUSY, DISK_FULL, Outage, Refusal } from '#server/infra/errors';
 
 /** Lost connections, exhausted resources, shutdowns, a standby that takes no writes, and a transaction left idle. */
 const UNAVAILABLE = /^(08|28|3D|53|57|58|25006|25P03)/;

@@ -1,6 +1,6 @@
 // A transaction holds the write lock alone, unless it has an owner. Those share it, and take turns from their first write.
 import { type Kysely, sql } from 'kysely';
-import { LOCK_WAIT_MS } from '../lockWait';
+import { LOCK_WAIT_MS } from '#server/infra/db/lockWait';
 
 // Any numbers will do, as long as every process uses them.
 export const WRITE_LOCK = 4_711_001;

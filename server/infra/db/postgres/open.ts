@@ -1,8 +1,7 @@
 import { Kysely, sql } from 'kysely';
-import { Outage, UserError } from '../../errors';
-import { migrate } from '../migrate';
-import type { Db } from '../open';
-import type { Tables } from '../schema';
+import { migrate } from '#server/infra/db/migrate';
+import type { Db, Tables } from '#server/infra/db/schema';
+import { Outage, UserError } from '#server/infra/errors';
 import { postgresDialect } from './dialect';
 
 /** Connects without changing anything. */

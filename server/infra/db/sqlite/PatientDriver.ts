@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { CompiledQuery, type DatabaseConnection, type QueryResult, SqliteDriver } from 'kysely';
 import pLimit from 'p-limit';
-import { codeOf } from '../../errors';
-import { LOCK_WAIT_MS } from '../lockWait';
+import { LOCK_WAIT_MS } from '#server/infra/db/lockWait';
+import { codeOf } from '#server/infra/errors';
 
 /** Waits for another process's write lock between turns of the event loop. SQLite's own wait would stop every request. */
 export class PatientDriver extends SqliteDriver {

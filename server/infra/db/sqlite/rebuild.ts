@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { Worker as Thread } from 'node:worker_threads';
 import { sql } from 'kysely';
-import type { Db } from '../open';
-import { LOCK_WAIT_MS } from '../lockWait';
+import { LOCK_WAIT_MS } from '#server/infra/db/lockWait';
+import type { Db } from '#server/infra/db/schema';
 
 // Given as text, so that it runs the same from the build and from the source.
 const REBUILD = `

@@ -1,10 +1,9 @@
 import SQLite from 'better-sqlite3';
 import { Kysely } from 'kysely';
+import { LOCK_WAIT_MS } from '#server/infra/db/lockWait';
+import type { Db, Tables } from '#server/infra/db/schema';
 import { dialectFor } from './dialect';
-import type { Db } from '../open';
-import { LOCK_WAIT_MS } from '../lockWait';
 import { rebuildFile } from './rebuild';
-import type { Tables } from '../schema';
 
 export interface Snapshot {
   db: Db;

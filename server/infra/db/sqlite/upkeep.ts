@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import type { Db } from '../open';
-import type { Upkeep } from '../upkeep';
+import type { Db } from '#server/infra/db/schema';
+import type { Upkeep } from '#server/infra/db/upkeep';
 import { rebuildDatabase } from './rebuild';
 
 export function sqliteUpkeep(db: Db): Upkeep {

@@ -1,14 +1,22 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button';
-import { BottomBar, Row } from '../../../components/Layout';
-import { useCasesInfiniteQuery } from '../../../utils/api/moderation';
-import { useAppNavigation } from '../../../utils/navigation/routes';
-import { canChangeAd } from '../../../utils/rules/adStates';
-import type { Case } from '../../../utils/rules/moderationViews';
-import { useIsWide } from '../../../utils/theme/useTheme';
-import { dismissing, hiding, reinstating, restoring, type Ruling, suspending, upholding } from '../rulings';
-import { useRulingSheet } from '../useRulingSheet';
+import { Button } from '#src/components/ui/Button';
+import { BottomBar, Row } from '#src/components/ui/Layout';
+import {
+  dismissing,
+  hiding,
+  reinstating,
+  restoring,
+  type Ruling,
+  suspending,
+  upholding,
+} from '#src/pages/moderation/rulings';
+import { useRulingSheet } from '#src/pages/moderation/useRulingSheet';
+import { useCasesInfiniteQuery } from '#src/utils/api/moderation';
+import { useAppNavigation } from '#src/utils/navigation/routes';
+import { canChangeAd } from '#src/utils/rules/ad/adStates';
+import type { Case } from '#src/utils/rules/moderation/moderationViews';
+import { useIsWide } from '#src/utils/theme/useTheme';
 
 /** While the case is open, each of these decides it. Afterwards they act on the ad or the member alone. */
 function rulingsFor({

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { Row } from '../../../components/Layout';
-import { Sheet } from '../../../components/Sheet';
-import { Touchable } from '../../../components/Touchable';
-import type { Photo } from '../../../utils/rules/views';
-import { RADIUS, SPACE } from '../../../utils/theme/tokens';
-import { themed, useIsWide } from '../../../utils/theme/useTheme';
+import { Row } from '#src/components/ui/Layout';
+import { Sheet } from '#src/components/ui/Sheet';
+import { Touchable } from '#src/components/ui/Touchable';
+import type { Photo } from '#src/utils/rules/ad/cardViews';
+import { RADIUS, SPACE } from '#src/utils/theme/tokens';
+import { themed, useIsWide } from '#src/utils/theme/useTheme';
 import { HeldPhoto } from './HeldPhoto';
 
 export function EvidencePhotos({ photos }: { photos: Photo[] }): ReactNode {

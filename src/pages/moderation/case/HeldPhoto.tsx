@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Picture, type PictureProps } from '../../../components/Picture';
+import { Picture, type PictureProps } from '#src/components/ui/Picture';
 import { usePhotoHeaders } from './usePhotoHeaders';
 
 /** A photo that may be served to moderators only. */

@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { MissingPicture } from '../../../components/MissingPicture';
-import { Picture, type PictureProps } from '../../../components/Picture';
-import { pictureUrl } from '../../../utils/api/http';
-import { usePictureRetry } from '../../../utils/state/usePictureRetry';
+import { MissingPicture } from '#src/components/ui/MissingPicture';
+import { Picture, type PictureProps } from '#src/components/ui/Picture';
+import { pictureUrl } from '#src/utils/api/http';
+import { usePictureRetry } from '#src/utils/hooks/usePictureRetry';
 import { usePhotoHeaders } from './usePhotoHeaders';
 
 /** An img cannot send a header, so the photo is fetched first and shown from memory. */

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { Stack } from '../../../components/Layout';
-import { MemberLink } from '../../../components/MemberLink';
-import { Text } from '../../../components/Text';
-import { counted, standingText } from '../../../utils/format/standing';
-import { longDate } from '../../../utils/format/time';
-import { dotted } from '../../../utils/rules/adWording';
-import type { Case } from '../../../utils/rules/moderationViews';
-import { LogLine } from '../LogLine';
+import { MemberLink } from '#src/components/member/MemberLink';
+import { Stack } from '#src/components/ui/Layout';
+import { Text } from '#src/components/ui/Text';
+import { LogLine } from '#src/pages/moderation/LogLine';
+import { longDate } from '#src/utils/format/time';
+import { dotted } from '#src/utils/rules/ad/adWording';
+import { counted, standingText } from '#src/utils/rules/member/standingWording';
+import type { Case } from '#src/utils/rules/moderation/moderationViews';
 import { Panel } from './Panel';
 
 export function MemberPanel({ item: { member, memberId, memberName } }: { item: Case }): ReactNode {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Row, Stack } from '../../../components/Layout';
-import { Heading, Text } from '../../../components/Text';
-import { RADIUS, SPACE } from '../../../utils/theme/tokens';
-import { themed } from '../../../utils/theme/useTheme';
+import { Row, Stack } from '#src/components/ui/Layout';
+import { Heading, Text } from '#src/components/ui/Text';
+import { RADIUS, SPACE } from '#src/utils/theme/tokens';
+import { themed } from '#src/utils/theme/useTheme';
 
 export function Panel({ title, aside, children }: { title: string; aside?: string; children: ReactNode }): ReactNode {
   const styles = useStyles();

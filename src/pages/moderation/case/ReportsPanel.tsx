@@ -1,14 +1,14 @@
 import { type ReactNode, useState } from 'react';
-import { Button } from '../../../components/Button';
-import { Stack } from '../../../components/Layout';
-import { Notice } from '../../../components/Notice';
-import type { PagedQuery } from '../../../components/PagedList';
-import { Text } from '../../../components/Text';
-import { apiError } from '../../../utils/api/http';
-import { age } from '../../../utils/format/time';
-import { dotted } from '../../../utils/rules/adWording';
-import { REPORT_REASONS } from '../../../utils/rules/moderationTerms';
-import type { Report } from '../../../utils/rules/moderationViews';
+import type { PagedQuery } from '#src/components/list/PagedList';
+import { Button } from '#src/components/ui/Button';
+import { Stack } from '#src/components/ui/Layout';
+import { Notice } from '#src/components/ui/Notice';
+import { Text } from '#src/components/ui/Text';
+import { apiError } from '#src/utils/api/http';
+import { age } from '#src/utils/format/time';
+import { dotted } from '#src/utils/rules/ad/adWording';
+import { REPORT_REASONS } from '#src/utils/rules/moderation/moderationTerms';
+import type { Report } from '#src/utils/rules/moderation/moderationViews';
 import type { Copy } from './copies';
 import { Panel } from './Panel';
 

@@ -1,4 +1,4 @@
-import type { Evidence, Report } from '../../../utils/rules/moderationViews';
+import type { Evidence, Report } from '#src/utils/rules/moderation/moderationViews';
 
 /** What the subject looked like to one or more reporters. */
 export interface Copy {

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useAppSelector } from '../../../utils/state/store';
+import { useAppSelector } from '#src/utils/state/store';
 
 /** The moderator's token, for a photo on our own server and no other. It never goes into an address. */
 export function usePhotoHeaders(url: string): Record<string, string> | undefined {

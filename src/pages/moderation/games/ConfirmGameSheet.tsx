@@ -1,17 +1,17 @@
 import { type ReactNode, useState } from 'react';
-import { Button } from '../../../components/Button';
-import { TextField } from '../../../components/Field';
-import { BottomBar, FormScroll } from '../../../components/Layout';
-import { Notice } from '../../../components/Notice';
-import { PlatformField } from '../../../components/PlatformChips';
-import { Sheet } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
-import { type FieldErrors, fieldErrors } from '../../../utils/rules/fields';
-import { LIMITS } from '../../../utils/rules/limits';
-import { gameConfirmation } from '../../../utils/rules/moderationInput';
-import type { GameLine } from '../../../utils/rules/moderationViews';
-import { useSubmit } from '../../../utils/state/useSubmit';
-import { useRule } from '../useRule';
+import { TextField } from '#src/components/form/Field';
+import { PlatformField } from '#src/components/game/PlatformChips';
+import { Button } from '#src/components/ui/Button';
+import { BottomBar, FormScroll } from '#src/components/ui/Layout';
+import { Notice } from '#src/components/ui/Notice';
+import { Sheet } from '#src/components/ui/Sheet';
+import { Text } from '#src/components/ui/Text';
+import { useRule } from '#src/pages/moderation/useRule';
+import { useSubmit } from '#src/utils/hooks/useSubmit';
+import { type FieldErrors, fieldErrors } from '#src/utils/rules/core/fields';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { gameConfirmation } from '#src/utils/rules/moderation/moderationInput';
+import type { GameLine } from '#src/utils/rules/moderation/moderationViews';
 
 export function ConfirmGameSheet({ line, onClose }: { line: GameLine; onClose: () => void }): ReactNode {
   const [form, setForm] = useState({ title: line.title, platformId: line.platformId, releaseYear: '' });

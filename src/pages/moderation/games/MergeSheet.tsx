@@ -1,17 +1,17 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button';
-import { GamePicker } from '../../../components/gamePicker/GamePicker';
-import { GameRow } from '../../../components/GameRow';
-import { BottomBar, FormScroll, Row, Stack } from '../../../components/Layout';
-import { Notice } from '../../../components/Notice';
-import { Sheet } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
-import { gameFacts, titleOn } from '../../../utils/format/ad';
-import type { GameLine } from '../../../utils/rules/moderationViews';
-import type { GameSummary } from '../../../utils/rules/views';
-import { useSubmit } from '../../../utils/state/useSubmit';
-import { useRule } from '../useRule';
+import { GameRow } from '#src/components/game/GameRow';
+import { GamePicker } from '#src/components/gamePicker/GamePicker';
+import { Button } from '#src/components/ui/Button';
+import { BottomBar, FormScroll, Row, Stack } from '#src/components/ui/Layout';
+import { Notice } from '#src/components/ui/Notice';
+import { Sheet } from '#src/components/ui/Sheet';
+import { Text } from '#src/components/ui/Text';
+import { useRule } from '#src/pages/moderation/useRule';
+import { gameFacts, titleOn } from '#src/utils/format/ad';
+import { useSubmit } from '#src/utils/hooks/useSubmit';
+import type { GameSummary } from '#src/utils/rules/game/gameViews';
+import type { GameLine } from '#src/utils/rules/moderation/moderationViews';
 
 /** Picks and confirms in one sheet, so that going back finds the search as it was. */
 export function MergeSheet({ line, onClose }: { line: GameLine; onClose: () => void }): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import type { FormProps } from '../../../components/adForm/formProps';
-import { OptionList } from '../../../components/Option';
-import { conditionsOn } from '../../../utils/rules/adTerms';
+import type { FormProps } from '#src/components/adForm/formProps';
+import { OptionList } from '#src/components/form/Option';
+import { conditionsOn } from '#src/utils/rules/ad/adTerms';
 
 export function ConditionStep({ form, errors, onChange }: FormProps): ReactNode {
   return (

@@ -1,12 +1,12 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactNode, useState } from 'react';
-import { AdContent } from '../../../components/adContent/AdContent';
-import type { FormProps } from '../../../components/adForm/formProps';
-import { useGameQuery } from '../../../utils/api/catalogue';
-import { adInput } from '../../../utils/rules/adInput';
-import { toEuros } from '../../../utils/rules/money';
-import { adBody } from '../../../utils/state/adForm';
-import { useUser } from '../../../utils/state/store';
+import { AdContent } from '#src/components/adContent/AdContent';
+import type { FormProps } from '#src/components/adForm/formProps';
+import { useGameQuery } from '#src/utils/api/catalogue';
+import { adBody } from '#src/utils/drafts/adForm';
+import { adInput } from '#src/utils/rules/ad/adInput';
+import { toEuros } from '#src/utils/rules/core/money';
+import { useUser } from '#src/utils/state/store';
 
 const NO_DETAILS = { screenshotUrls: [], videoUrls: [], description: '', fromIgdb: false };
 

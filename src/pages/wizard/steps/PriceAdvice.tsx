@@ -1,14 +1,14 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactNode } from 'react';
-import type { FormProps } from '../../../components/adForm/formProps';
-import { Button } from '../../../components/Button';
-import { PriceFigures } from '../../../components/PriceFigures';
-import { useMarketQuery } from '../../../utils/api/market';
-import { hasFigures } from '../../../utils/format/priceGuide';
-import { formatMoney, moneyText } from '../../../utils/rules/money';
-import { platformName } from '../../../utils/rules/platforms';
-import { usualPrice } from '../../../utils/rules/priceGuide';
-import { useIsOffline } from '../../../utils/state/store';
+import type { FormProps } from '#src/components/adForm/formProps';
+import { PriceFigures } from '#src/components/game/PriceFigures';
+import { Button } from '#src/components/ui/Button';
+import { useMarketQuery } from '#src/utils/api/market';
+import { hasFigures } from '#src/utils/format/priceGuide';
+import { usualPrice } from '#src/utils/rules/ad/priceGuide';
+import { formatMoney, moneyText } from '#src/utils/rules/core/money';
+import { platformName } from '#src/utils/rules/game/platforms';
+import { useIsOffline } from '#src/utils/state/store';
 
 /** Selling does not depend on the guide, so it has no loading or error state. */
 export function PriceAdvice({ form: { game, platformId }, onChange }: Pick<FormProps, 'form' | 'onChange'>): ReactNode {

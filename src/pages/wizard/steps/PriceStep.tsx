@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import type { FormProps } from '../../../components/adForm/formProps';
-import { MoneyField } from '../../../components/Field';
-import { OptionList } from '../../../components/Option';
+import type { FormProps } from '#src/components/adForm/formProps';
+import { MoneyField } from '#src/components/form/Field';
+import { OptionList } from '#src/components/form/Option';
 import { PriceAdvice } from './PriceAdvice';
 
 const MODES = {

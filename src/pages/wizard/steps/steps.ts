@@ -1,10 +1,10 @@
 import type { ComponentType } from 'react';
-import { ContentFields } from '../../../components/adForm/ContentFields';
-import { ExchangeFields } from '../../../components/adForm/ExchangeFields';
-import type { FormProps } from '../../../components/adForm/formProps';
-import { GameFields } from '../../../components/adForm/GameFields';
-import { HandoverFields } from '../../../components/adForm/HandoverFields';
-import type { Section } from '../../../utils/state/adForm';
+import { ContentFields } from '#src/components/adForm/ContentFields';
+import { ExchangeFields } from '#src/components/adForm/ExchangeFields';
+import type { FormProps } from '#src/components/adForm/formProps';
+import { GameFields } from '#src/components/adForm/GameFields';
+import { HandoverFields } from '#src/components/adForm/HandoverFields';
+import type { Section } from '#src/utils/drafts/adForm';
 import { ConditionStep } from './ConditionStep';
 import { PreviewStep } from './PreviewStep';
 import { PriceStep } from './PriceStep';

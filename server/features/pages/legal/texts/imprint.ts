@@ -1,4 +1,4 @@
-import type { Settings } from '../../../../settings';
+import type { Settings } from '#server/settings';
 import { operatorContact, operatorDetails } from './parts';
 
 export function imprintText(settings: Settings): string {

@@ -1,7 +1,7 @@
 // What the built-in pages share. They are code, so that each figure in them is the one that the server uses.
-import { DAY, MINUTE } from '../../../../../src/utils/rules/time';
-import type { Settings } from '../../../../settings';
-import { escapeMarkdown } from '../markdown';
+import { escapeMarkdown } from '#server/features/pages/legal/markdown';
+import type { Settings } from '#server/settings';
+import { DAY, MINUTE } from '#src/utils/rules/core/time';
 
 export const days = (ms: number): string => `${ms / DAY} days`;
 export const minutes = (ms: number): string => `${ms / MINUTE} minutes`;

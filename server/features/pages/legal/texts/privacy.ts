@@ -1,12 +1,12 @@
-import { AD_LIFETIME } from '../../../../../src/utils/rules/adStates';
-import { LIMITS } from '../../../../../src/utils/rules/limits';
-import { OBJECTION_DAYS, SUSPENSION_KEPT_DAYS } from '../../../../../src/utils/rules/moderationTerms';
-import { PAGE_PATHS } from '../../../../../src/utils/rules/pagePaths';
-import type { Settings } from '../../../../settings';
-import { SESSION_LIFETIME } from '../../../members/sessions';
-import { CODE_LIFETIME } from '../../../members/signInMail';
-import { UNATTACHED_LIFETIME } from '../../../photos/store';
-import { escapeMarkdown } from '../markdown';
+import { SESSION_LIFETIME } from '#server/features/members/sessions';
+import { CODE_LIFETIME } from '#server/features/members/signInMail';
+import { escapeMarkdown } from '#server/features/pages/legal/markdown';
+import { UNATTACHED_LIFETIME } from '#server/features/photos/store';
+import type { Settings } from '#server/settings';
+import { AD_LIFETIME } from '#src/utils/rules/ad/adStates';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
+import { OBJECTION_DAYS, SUSPENSION_KEPT_DAYS } from '#src/utils/rules/moderation/moderationTerms';
 import { days, minutes, operatorContact, operatorDetails } from './parts';
 
 function otherServices({ mailgun, igdb, banner, databaseUrl, bonsaiUrl, s3 }: Settings): string {

@@ -1,8 +1,8 @@
-import { AD_LIFETIME } from '../../../../../src/utils/rules/adStates';
-import { LIMITS } from '../../../../../src/utils/rules/limits';
-import { OBJECTION_DAYS } from '../../../../../src/utils/rules/moderationTerms';
-import { OFFER_LIFETIME, RATING_DAYS } from '../../../../../src/utils/rules/offerStates';
-import type { Settings } from '../../../../settings';
+import type { Settings } from '#server/settings';
+import { AD_LIFETIME } from '#src/utils/rules/ad/adStates';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { OBJECTION_DAYS } from '#src/utils/rules/moderation/moderationTerms';
+import { OFFER_LIFETIME, RATING_DAYS } from '#src/utils/rules/offer/offerStates';
 import { days, operatorContact, operatorDetails } from './parts';
 
 export function termsText(settings: Settings): string {

@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import type { Reading } from '../../typed/reading';
+import type { Reading } from '#server/features/search/typed/reading';
 import type { Ask } from './ask';
 import { type Candidate, candidatesAmong } from './candidates';
 import { gamesIn, PACKED_ONLY, type PackedGame } from './gamesIndex';

@@ -1,7 +1,7 @@
-import { copiedInto, roomFor } from '../../columns';
-import { Speller } from '../../typed/Speller';
-import { isWordTerm } from '../../typed/terms';
-import { WordList } from '../../typed/WordList';
+import { copiedInto, roomFor } from '#server/features/search/columns';
+import { Speller } from '#server/features/search/typed/Speller';
+import { isWordTerm } from '#server/features/search/typed/terms';
+import { WordList } from '#server/features/search/typed/WordList';
 
 /** Marked like the other terms that are no words. */
 const seriesEntry = (name: string): string => `#${name}`;

@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { Db } from '../../../../infra/db/open';
-import { selectNewestRevision } from '../../../../infra/db/revisions';
-import { describeRow } from '../../gameRows';
+import { describeRow } from '#server/features/search/gameRows';
+import { selectNewestRevision } from '#server/infra/db/revisions';
+import type { Db } from '#server/infra/db/schema';
 import { Dictionary } from './Dictionary';
 
 /** Few enough that other requests hardly wait while they are taken in. */

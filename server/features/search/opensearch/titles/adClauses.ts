@@ -1,9 +1,9 @@
-import { PLATFORM_IDS, type PlatformId } from '../../../../../src/utils/rules/platforms';
-import type { Clause } from '../../../../infra/opensearch/FollowedIndex';
-import { CLOSENESS, closenessForAds } from '../../typed/closeness';
-import { neededOn } from '../../typed/fitting';
+import { amongAny, anyOf } from '#server/features/search/opensearch/clauses';
+import { CLOSENESS, closenessForAds } from '#server/features/search/typed/closeness';
+import { neededOn } from '#server/features/search/typed/fitting';
+import type { Clause } from '#server/infra/opensearch/FollowedIndex';
+import { PLATFORM_IDS, type PlatformId } from '#src/utils/rules/game/platforms';
 import type { FoundTitles } from './understandRemotely';
-import { amongAny, anyOf } from '../clauses';
 
 const LEAST_CLOSE = CLOSENESS.begunWords;
 

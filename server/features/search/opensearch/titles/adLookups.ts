@@ -1,7 +1,7 @@
 // What understanding a text needs to know of the active ads.
-import type { Reading } from '../../typed/reading';
-import { editionTerms } from '../../typed/terms';
-import { amongAny } from '../clauses';
+import { amongAny } from '#server/features/search/opensearch/clauses';
+import type { Reading } from '#server/features/search/typed/reading';
+import { editionTerms } from '#server/features/search/typed/terms';
 import type { Ask } from './ask';
 import { matchNames } from './matchNames';
 import type { EditionMasks } from './understandRemotely';

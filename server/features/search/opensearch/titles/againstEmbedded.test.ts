@@ -1,17 +1,17 @@
 import fc from 'fast-check';
-import { buildApp } from '../../../../app';
-import { seededRandom } from '../../../../demo/random';
-import { seedAds } from '../../../../demo/seed';
-import { wordsOf } from '../../../../infra/text/words';
-import { Caller, signUp } from '../../../../testing/client';
-import { marketForEachTest } from '../../../../testing/eachTest';
-import { ON_OPENSEARCH } from '../../../../testing/services';
-import { updateAd } from '../../../ads/store';
-import { insertGame, updateGame } from '../../../catalogue/games';
-import { mergeGames } from '../../../catalogue/merge';
-import { fileRequest } from '../../../catalogue/requests';
-import { STARTER_GAMES } from '../../../catalogue/starterGames';
-import { EmbeddedEngine } from '../../embedded/EmbeddedEngine';
+import { buildApp } from '#server/app';
+import { seededRandom } from '#server/demo/random';
+import { seedAds } from '#server/demo/seed';
+import { updateAd } from '#server/features/ads/store';
+import { insertGame, updateGame } from '#server/features/catalogue/games';
+import { mergeGames } from '#server/features/catalogue/merge';
+import { fileRequest } from '#server/features/catalogue/requests';
+import { STARTER_GAMES } from '#server/features/catalogue/starterGames';
+import { EmbeddedEngine } from '#server/features/search/embedded/EmbeddedEngine';
+import { wordsOf } from '#server/infra/text/words';
+import { Caller, signUp } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { ON_OPENSEARCH } from '#server/testing/services';
 
 const PLATFORMS = ['switch', 'ps4', 'ps5', 'wii', 'wiiu', 'ds', 'n64'];
 const EDITIONS = [

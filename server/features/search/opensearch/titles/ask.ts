@@ -1,6 +1,6 @@
-import { type Cluster, ClusterFailure } from '../../../../infra/opensearch/Cluster';
-import type { SearchAnswer } from '../../../../infra/opensearch/FollowedIndex';
-import type { Indexes } from '../textSeam';
+import type { Indexes } from '#server/features/search/opensearch/textSeam';
+import { type Cluster, ClusterFailure } from '#server/infra/opensearch/Cluster';
+import type { SearchAnswer } from '#server/infra/opensearch/FollowedIndex';
 import { batched } from './batched';
 
 export type Ask = <Aggregations = never>(

@@ -1,8 +1,8 @@
-import type { PlatformId } from '../../../../../src/utils/rules/platforms';
-import { splitList } from '../../../../infra/db/schema';
-import { closenessOf, rankOf } from '../../typed/closeness';
-import { hasAnyOf } from '../../typed/fitting';
-import type { Reading } from '../../typed/reading';
+import { closenessOf, rankOf } from '#server/features/search/typed/closeness';
+import { hasAnyOf } from '#server/features/search/typed/fitting';
+import type { Reading } from '#server/features/search/typed/reading';
+import { splitList } from '#server/infra/db/schema';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
 import type { PackedGame } from './gamesIndex';
 import { matchNames } from './matchNames';
 

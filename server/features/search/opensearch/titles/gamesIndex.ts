@@ -1,9 +1,9 @@
-import type { PlatformId } from '../../../../../src/utils/rules/platforms';
-import { type Row, splitList } from '../../../../infra/db/schema';
-import type { IndexSpec, SearchAnswer } from '../../../../infra/opensearch/FollowedIndex';
-import { describeRow, SEARCHED_GAME_FIELDS } from '../../gameRows';
-import { standingOf } from '../../typed/closeness';
-import type { Shape, Terms } from '../../typed/terms';
+import { describeRow, SEARCHED_GAME_FIELDS } from '#server/features/search/gameRows';
+import { standingOf } from '#server/features/search/typed/closeness';
+import type { Shape, Terms } from '#server/features/search/typed/terms';
+import { type Row, splitList } from '#server/infra/db/schema';
+import type { IndexSpec, SearchAnswer } from '#server/infra/opensearch/FollowedIndex';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
 
 type GameRow = Pick<Row<'games'>, (typeof SEARCHED_GAME_FIELDS)[number]>;
 

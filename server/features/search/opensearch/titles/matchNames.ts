@@ -1,6 +1,6 @@
-import type { Meaning } from '../../typed/reading';
-import type { Terms } from '../../typed/terms';
-import { WordIndex, type WordMatches } from '../../WordIndex';
+import type { Meaning } from '#server/features/search/typed/reading';
+import type { Terms } from '#server/features/search/typed/terms';
+import { WordIndex, type WordMatches } from '#server/features/search/WordIndex';
 
 /** Costs the names that OpenSearch found, as the embedded engine does. Their positions serve as ids. */
 export function matchNames(names: Iterable<[term: string, bits: number]>[], meanings: Meaning[]): WordMatches {

@@ -1,10 +1,10 @@
-import { buildApp } from '../../../../app';
-import { Cluster } from '../../../../infra/opensearch/Cluster';
-import { marketForEachTest } from '../../../../testing/eachTest';
-import { engineFedOnDemand } from '../../../../testing/searchIndexes';
-import { ON_OPENSEARCH } from '../../../../testing/services';
-import { updateGame } from '../../../catalogue/games';
-import { mergeGames } from '../../../catalogue/merge';
+import { buildApp } from '#server/app';
+import { updateGame } from '#server/features/catalogue/games';
+import { mergeGames } from '#server/features/catalogue/merge';
+import { Cluster } from '#server/infra/opensearch/Cluster';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { engineFedOnDemand } from '#server/testing/searchIndexes';
+import { ON_OPENSEARCH } from '#server/testing/services';
 
 (ON_OPENSEARCH ? describe : describe.skip)('titles in OpenSearch', () => {
   const market = marketForEachTest();

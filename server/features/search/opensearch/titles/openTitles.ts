@@ -1,7 +1,7 @@
-import type { Db } from '../../../../infra/db/open';
-import type { Cluster } from '../../../../infra/opensearch/Cluster';
-import { summaryJson } from '../../gameRows';
-import type { Indexes, Titles } from '../textSeam';
+import { summaryJson } from '#server/features/search/gameRows';
+import type { Indexes, Titles } from '#server/features/search/opensearch/textSeam';
+import type { Db } from '#server/infra/db/schema';
+import type { Cluster } from '#server/infra/opensearch/Cluster';
 import { adClauses } from './adClauses';
 import { editionsFor, gamesWithAds } from './adLookups';
 import { askingOf } from './ask';

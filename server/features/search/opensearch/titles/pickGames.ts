@@ -1,12 +1,12 @@
-import type { PlatformId } from '../../../../../src/utils/rules/platforms';
-import type { GameQuery } from '../../../../../src/utils/rules/searchInput';
-import { PAGE_PROBE } from '../../../../infra/db/paging';
-import { Shortlist } from '../../../../infra/db/Shortlist';
-import { type GamesAsIds, pickerPage, suitsPicker } from '../../pickerPage';
-import { CLOSENESS, untypedRankOf } from '../../typed/closeness';
-import type { Reading } from '../../typed/reading';
+import { amongAny } from '#server/features/search/opensearch/clauses';
+import { type GamesAsIds, pickerPage, suitsPicker } from '#server/features/search/pickerPage';
+import { CLOSENESS, untypedRankOf } from '#server/features/search/typed/closeness';
+import type { Reading } from '#server/features/search/typed/reading';
+import { PAGE_PROBE } from '#server/infra/db/paging';
+import { Shortlist } from '#server/infra/db/Shortlist';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
+import type { GameQuery } from '#src/utils/rules/search/searchInput';
 import type { Candidate } from './candidates';
-import { amongAny } from '../clauses';
 import { rankAmongAll, type Sources, understandRemotely } from './understandRemotely';
 
 /** The ids on a page of the picker. Of the provisional games it has only the member's own. */

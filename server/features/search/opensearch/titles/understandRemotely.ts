@@ -1,9 +1,10 @@
-import { rankInSeries } from '../../typed/closeness';
-import { Likeliest, wantsOf } from '../../typed/fitting';
-import type { Reading } from '../../typed/reading';
-import type { Correction } from '../../typed/Speller';
-import { isWordTerm, type Terms } from '../../typed/terms';
-import { type Finder, understand, type Understood } from '../../typed/understand';
+import { rankInSeries } from '#server/features/search/typed/closeness';
+import type { Finder } from '#server/features/search/typed/finder';
+import { Likeliest, wantsOf } from '#server/features/search/typed/fitting';
+import type { Reading } from '#server/features/search/typed/reading';
+import type { Correction } from '#server/features/search/typed/Speller';
+import { isWordTerm, type Terms } from '#server/features/search/typed/terms';
+import { understand, type Understood } from '#server/features/search/typed/understand';
 import type { Ask } from './ask';
 import { batched } from './batched';
 import type { CandidateReader } from './CandidateReader';

@@ -1,7 +1,7 @@
-import type { Clause } from '../../../../infra/opensearch/FollowedIndex';
-import { countBits } from '../../typed/closeness';
-import type { Meaning } from '../../typed/reading';
-import { amongAny, anyOf } from '../clauses';
+import { amongAny, anyOf } from '#server/features/search/opensearch/clauses';
+import { countBits } from '#server/features/search/typed/closeness';
+import type { Meaning } from '#server/features/search/typed/reading';
+import type { Clause } from '#server/infra/opensearch/FollowedIndex';
 import { asKeyword } from './gamesIndex';
 
 /**

@@ -1,0 +1,2 @@
+export const ALIAS: RegExp;
+export const ALIAS_TARGET: string;

@@ -1,0 +1,73 @@
+import type { Context } from '#server/context';
+import { hasBlocked } from '#server/features/members/blocks';
+import { readProfile } from '#server/features/members/profile';
+import { hasPublicPage } from '#server/features/members/publicPage';
+import { FORMER_MEMBER } from '#server/features/members/standing';
+import { byId, PAGE_PROBE, splitPage } from '#server/infra/db/paging';
+import { inTransaction } from '#server/infra/db/transaction';
+import { conflict, notFound, Refusal } from '#server/infra/errors';
+import { workInSteps } from '#server/infra/jobs/steps';
+import { count } from '#server/infra/text/terminal';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import type { Cursor, Page } from '#src/utils/rules/core/paging';
+import type { Block } from '#src/utils/rules/member/memberViews';
+import { endOffersBetween } from './endOffersBetween';
+
+export function blockMember(outer: Context, blockerId: number, blockedId: number): Promise<void> {
+  return inTransaction(outer, async context => {
+    const { db, now } = context;
+    // A block that arrived behind the deletion of its maker's account would never be erased.
+    await readProfile(context, blockerId);
+    if (blockedId === blockerId) throw new Refusal(403, 'You cannot block yourself');
+    const other = await db
+      .selectFrom('users')
+      .select([
+        'displayName',
+        hasPublicPage(db, blockedId).as('isPublic'),
+        hasBlocked(blockerId, blockedId).as('isBlocked'),
+      ])
+      .where('id', '=', blockedId)
+      .executeTakeFirst();
+    // Only a member who has shown their name, or the list of blocks would give away any name for its id.
+    if (!other?.displayName || !other.isPublic) throw notFound('member');
+    if (other.isBlocked) return;
+
+    const { total } = await db
+      .selectFrom('blocks')
+      .select(db.fn.countAll<number>().as('total'))
+      .where('blockerId', '=', blockerId)
+      .executeTakeFirstOrThrow();
+    if (total >= LIMITS.blocks)
+      throw conflict(`You can block ${count(LIMITS.blocks)} members at most. Unblock one in Account first`);
+    await db.insertInto('blocks').values({ blockerId, blockedId, createdAt: now() }).execute();
+    await workInSteps(context, endOffersBetween, { blockerId, blockedId, role: 'seller', afterId: 0 });
+  });
+}
+
+export function unblockMember(outer: Context, blockerId: number, blockedId: number): Promise<void> {
+  return inTransaction(outer, async ({ db }) => {
+    await db.deleteFrom('blocks').where('blockerId', '=', blockerId).where('blockedId', '=', blockedId).execute();
+  });
+}
+
+/** Newest first. */
+export async function listBlocks({ db }: Context, blockerId: number, cursor?: Cursor): Promise<Page<Block>> {
+  const rows = await db
+    .selectFrom('blocks')
+    .innerJoin('users', 'users.id', 'blocks.blockedId')
+    .select(['blocks.id', 'blockedId', 'displayName', 'blocks.createdAt'])
+    .where('blockerId', '=', blockerId)
+    .where('blocks.id', '<', cursor?.id ?? Number.MAX_SAFE_INTEGER)
+    .orderBy('blocks.id', 'desc')
+    .limit(PAGE_PROBE)
+    .execute();
+  const { items, nextCursor } = splitPage(rows, byId);
+  return {
+    items: items.map(({ blockedId, displayName, createdAt }) => ({
+      id: String(blockedId),
+      displayName: displayName ?? FORMER_MEMBER,
+      blockedAt: new Date(createdAt).toISOString(),
+    })),
+    nextCursor,
+  };
+}

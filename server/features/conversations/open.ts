@@ -1,0 +1,74 @@
+// An ad and a buyer have one conversation, whichever way leads to it.
+import type { Context } from '#server/context';
+import { findAd } from '#server/features/ads/store';
+import { refuseIfBlocked } from '#server/features/members/refuseIfBlocked';
+import { findOffer, toOffer } from '#server/features/offers/read';
+import type { Row } from '#server/infra/db/schema';
+import type { Transaction } from '#server/infra/db/transaction';
+import { conflict, Refusal } from '#server/infra/errors';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { HOUR } from '#src/utils/rules/core/time';
+
+type Subject = Pick<Row<'conversations'>, 'adId' | 'sellerId' | 'buyerId'>;
+
+async function findConversation({ db }: Context, adId: number, buyerId: number): Promise<number | undefined> {
+  const row = await db
+    .selectFrom('conversations')
+    .select('id')
+    .where('adId', '=', adId)
+    .where('buyerId', '=', buyerId)
+    .executeTakeFirst();
+  return row?.id;
+}
+
+async function begin({ db }: Transaction, subject: Subject, askedAt: number | null = null): Promise<number> {
+  const { adId, sellerId, buyerId } = subject;
+  const { id } = await db
+    .insertInto('conversations')
+    .values({ adId, sellerId, buyerId, askedAt })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+/** Returns the conversation's id. */
+export async function openFromAd(context: Transaction, adId: number, buyerId: number): Promise<number> {
+  const known = await findConversation(context, adId, buyerId);
+  if (known) return known;
+  const offer = await context.db
+    .selectFrom('offers')
+    .select(['adId', 'sellerId', 'buyerId'])
+    .where('adId', '=', adId)
+    .where('buyerId', '=', buyerId)
+    .limit(1)
+    .executeTakeFirst();
+  if (offer) return begin(context, offer);
+
+  const { sellerId, status } = await findAd(context, adId);
+  if (sellerId === buyerId) throw new Refusal(403, 'You cannot ask about your own ad');
+  if (status !== 'active')
+    throw conflict(`This ad is ${status === 'hidden' ? 'no longer available' : status}, so it takes no questions`);
+  await refuseIfBlocked(context, buyerId, sellerId, 'This ad takes no questions at the moment');
+  await checkPace(context, buyerId);
+  return begin(context, { adId, sellerId, buyerId }, context.now());
+}
+
+/** For either party. Returns the conversation's id. */
+export async function openFromOffer(context: Transaction, offerId: number, memberId: number): Promise<number> {
+  const offer = await findOffer(context, offerId);
+  // This refuses anyone else.
+  toOffer(offer, memberId, context.now());
+  return (await findConversation(context, offer.adId, offer.buyerId)) ?? begin(context, offer);
+}
+
+/** Counted here and not by route, since opening a conversation again is free. Offers have a limit of their own. */
+async function checkPace({ db, now }: Context, buyerId: number): Promise<void> {
+  const { count } = await db
+    .selectFrom('conversations')
+    .select(db.fn.countAll<number>().as('count'))
+    .where('buyerId', '=', buyerId)
+    .where('askedAt', '>', now() - HOUR)
+    .executeTakeFirstOrThrow();
+  if (count >= LIMITS.newConversationsPerHour)
+    throw new Refusal(429, `You have asked about ${count} ads in an hour. Try again later`);
+}

@@ -1,0 +1,110 @@
+import type { InferResult } from 'kysely';
+import type { Context } from '#server/context';
+import { selectCards, toCard } from '#server/features/ads/cards';
+import { hasBlocked } from '#server/features/members/blocks';
+import { FORMER_MEMBER, toStanding } from '#server/features/members/standing';
+import { selectOffers, toOffer } from '#server/features/offers/read';
+import { byId, PAGE_PROBE, splitPage } from '#server/infra/db/paging';
+import type { Db } from '#server/infra/db/schema';
+import { otherParty, type Party } from '#src/utils/rules/ad/adTerms';
+import type { Cursor, Page } from '#src/utils/rules/core/paging';
+import type { Conversation, ConversationSummary } from '#src/utils/rules/offer/conversationViews';
+import { toMessage } from './history';
+import { closedBecause, findSide, roleIn } from './sides';
+
+const SHOWN_OFFERS = 50;
+
+function selectSummaries(db: Db, memberId: number) {
+  return db
+    .selectFrom('conversations as conversation')
+    .innerJoin(selectCards(db).select(['status', 'hiddenAt']).as('ad'), 'ad.id', 'conversation.adId')
+    .innerJoin('users as other', join =>
+      join.on(row =>
+        row(
+          'other.id',
+          '=',
+          row.case().when('sellerId', '=', memberId).then(row.ref('buyerId')).else(row.ref('sellerId')).end(),
+        ),
+      ),
+    )
+    .leftJoin('messages as last', 'last.id', 'conversation.lastMessageId')
+    .selectAll('ad')
+    .select(['conversation.id as conversationId', 'sellerId', 'buyerId', 'sellerUnread', 'buyerUnread'])
+    .select(['other.email', 'other.displayName', 'lastMessageId'])
+    .select(['last.senderId', 'last.text', 'last.idempotencyKey', 'last.createdAt as sentAt']);
+}
+
+type SummaryRow = InferResult<ReturnType<typeof selectSummaries>>[number];
+
+function toSummary(row: SummaryRow, memberId: number): ConversationSummary {
+  const { conversationId, lastMessageId, senderId, text, idempotencyKey, sentAt } = row;
+  const role = roleIn(row, memberId);
+  // Its buyer can open the ad in every state in which it can be edited, so the card shows no edit that they may not
+  // see. What the seller wrote in an ad that was taken down is left out, as it is from a deleted one.
+  const card = toCard(role === 'buyer' && row.hiddenAt !== null ? { ...row, edition: null, town: '' } : row);
+  return {
+    id: String(conversationId),
+    adId: card.id,
+    role,
+    otherId: row.email === null ? null : String(row[`${otherParty(role)}Id`]),
+    otherName: row.displayName ?? FORMER_MEMBER,
+    ad: { ...card, distanceKm: null, status: row.status },
+    unread: row[`${role}Unread`],
+    lastMessage:
+      lastMessageId === null || senderId === null || text === null || sentAt === null
+        ? null
+        : toMessage({ id: lastMessageId, conversationId, senderId, text, idempotencyKey, createdAt: sentAt }, memberId),
+  };
+}
+
+export async function readConversation(context: Context, id: number, memberId: number): Promise<Conversation> {
+  const { db, now } = context;
+  const side = await findSide(context, id, memberId);
+  const row = await selectSummaries(db, memberId)
+    .select(['other.deals', 'other.goodRatings', 'other.badRatings'])
+    .select(hasBlocked(memberId, side.otherId).as('isOtherBlocked'))
+    .where('conversation.id', '=', id)
+    .executeTakeFirstOrThrow();
+  const offers = await selectOffers(db)
+    .where('offer.adId', '=', side.adId)
+    .where('offer.buyerId', '=', row.buyerId)
+    .orderBy('offer.id', 'desc')
+    .limit(SHOWN_OFFERS)
+    .execute();
+  return {
+    ...toSummary(row, memberId),
+    otherStanding: toStanding(row.deals, row.goodRatings, row.badRatings),
+    isOtherBlocked: Boolean(row.isOtherBlocked),
+    closedBecause: await closedBecause(context, side),
+    offers: offers.map(offer => toOffer(offer, memberId, now())),
+  };
+}
+
+/** Those that have a message, the latest first. */
+export async function listConversations(
+  { db }: Context,
+  memberId: number,
+  cursor?: Cursor,
+): Promise<Page<ConversationSummary>> {
+  // A page from each role's index, so that the cost does not grow with the member's conversations.
+  const latestAs = (role: Party) =>
+    db
+      .selectFrom(
+        db
+          .selectFrom('conversations')
+          .select('id')
+          .where(`${role}Id`, '=', memberId)
+          .where('lastMessageId', '<', cursor?.id ?? Number.MAX_SAFE_INTEGER)
+          .orderBy('lastMessageId', 'desc')
+          .limit(PAGE_PROBE)
+          .as('latest'),
+      )
+      .select('id');
+  const rows = await selectSummaries(db, memberId)
+    .where('conversation.id', 'in', latestAs('seller').unionAll(latestAs('buyer')))
+    .orderBy('lastMessageId', 'desc')
+    .limit(PAGE_PROBE)
+    .execute();
+  const { items, nextCursor } = splitPage(rows, row => byId({ id: row.lastMessageId ?? 0 }));
+  return { items: items.map(row => toSummary(row, memberId)), nextCursor };
+}

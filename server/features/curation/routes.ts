@@ -1,0 +1,55 @@
+import * as z from 'zod';
+import type { Context } from '#server/context';
+import { indexNewNames } from '#server/features/catalogue/gamesNamed';
+import { inTransaction } from '#server/infra/db/transaction';
+import { MODERATORS } from '#server/infra/http/access';
+import type { Api } from '#server/infra/http/api';
+import { WRITE_RATE } from '#server/infra/http/rateLimits';
+import { cursorField, pageView } from '#src/utils/rules/core/paging';
+import { messageView } from '#src/utils/rules/core/siteViews';
+import { gameConfirmation, gameMerge, gameRejection } from '#src/utils/rules/moderation/moderationInput';
+import { gameLineView } from '#src/utils/rules/moderation/moderationViews';
+import { confirmGame, mergeGame, rejectGame } from './decide';
+import { listGameLines } from './list';
+
+export function gameQueueRoutes(api: Api, outer: Context): void {
+  const config = { ...MODERATORS, ...WRITE_RATE };
+  const response = { 200: messageView };
+
+  api.get(
+    '/moderation/games',
+    {
+      config: MODERATORS,
+      schema: { querystring: z.object({ cursor: cursorField }), response: { 200: pageView(gameLineView) } },
+    },
+    ({ query }) => listGameLines(outer, query.cursor),
+  );
+
+  api.post(
+    '/moderation/games/confirm',
+    { config, schema: { body: gameConfirmation, response } },
+    async ({ memberId: moderatorId, body: { key, reason, ...entry } }) => {
+      await indexNewNames(outer);
+      await inTransaction(outer, context => confirmGame(context, key, entry, { moderatorId, reason }));
+      return { message: 'The game is in the catalogue' };
+    },
+  );
+
+  api.post(
+    '/moderation/games/merge',
+    { config, schema: { body: gameMerge, response } },
+    async ({ memberId: moderatorId, body: { key, reason, intoGameId } }) => {
+      await inTransaction(outer, context => mergeGame(context, key, intoGameId, { moderatorId, reason }));
+      return { message: 'The games are merged' };
+    },
+  );
+
+  api.post(
+    '/moderation/games/reject',
+    { config, schema: { body: gameRejection, response } },
+    async ({ memberId: moderatorId, body: { key, reason } }) => {
+      await inTransaction(outer, context => rejectGame(context, key, { moderatorId, reason }));
+      return { message: 'The title is rejected' };
+    },
+  );
+}

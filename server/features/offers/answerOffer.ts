@@ -1,0 +1,97 @@
+import type { Context } from '#server/context';
+import { findAd } from '#server/features/ads/store';
+import { inTransaction, type Transaction } from '#server/infra/db/transaction';
+import { conflict, invalid, Refusal } from '#server/infra/errors';
+import { otherParty } from '#src/utils/rules/ad/adTerms';
+import { type CounterInput, counterMismatches } from '#src/utils/rules/offer/offerInput';
+import {
+  actorOf,
+  obstacleTo,
+  OFFER_TRANSITIONS,
+  type OfferAction,
+  type OfferStatus,
+} from '#src/utils/rules/offer/offerStates';
+import type { Offer } from '#src/utils/rules/offer/offerViews';
+import { moveOffers, withdrawMirrorOffer } from './moveOffers';
+import { announce } from './offerMail';
+import { findOffer, type OfferRow, toOffer } from './read';
+import { isOfferedCopyUnchanged, isStillSameItem } from './sameItem';
+
+/** The offer, once the state table lets this member take this action. */
+async function answerable(
+  context: Transaction,
+  id: number,
+  memberId: number,
+  action: OfferAction,
+): Promise<[OfferRow, Offer]> {
+  const row = await findOffer(context, id);
+  const offer = toOffer(row, memberId, context.now());
+  const obstacle = obstacleTo(action, offer);
+  if (obstacle && actorOf(action, offer) === offer.role) throw conflict(obstacle);
+  // Whoever could have done this while it was pending has lost a race, and has done nothing forbidden.
+  if (obstacle && actorOf(action, { ...offer, status: 'pending', calledOff: false }) === offer.role)
+    throw conflict(`This offer is now ${offer.status}`);
+  if (obstacle) throw new Refusal(403, obstacle);
+  if (action === 'decline' || action === 'withdraw') return [row, offer];
+  // Among very many offers, this one's turn to be ended for a block or an edit may not have come yet.
+  if (row.isBlocked) throw conflict('This offer is no longer open');
+  if (!(await isStillSameItem(context, row, await findAd(context, row.adId))))
+    throw conflict('This offer was made before the ad’s game, platform or condition changed');
+  if (!(await isOfferedCopyUnchanged(context, row)))
+    throw conflict('This offer was made before the offered ad’s game, platform or condition changed');
+  return [row, offer];
+}
+
+export function answerOffer(
+  outer: Context,
+  id: number,
+  memberId: number,
+  action: Exclude<OfferAction, 'counter'>,
+  from: OfferStatus,
+): Promise<Offer> {
+  return inTransaction(outer, async context => {
+    const [row, offer] = await answerable(context, id, memberId, action);
+    if (offer.status !== from) {
+      throw new Refusal(409, `This offer is now ${offer.status}`, {
+        from: `To ${action} it all the same, send {"from": "${offer.status}"}`,
+      });
+    }
+    await moveOffers(context, [row], action, offer.role);
+    if (action === 'accept') await withdrawMirrorOffer(context, row);
+    return toOffer(await findOffer(context, id), memberId, context.now());
+  });
+}
+
+/** The new offer has its parent's game, offered ad, handover and delivery cost. */
+export function counterOffer(outer: Context, id: number, memberId: number, counter: CounterInput): Promise<Offer> {
+  return inTransaction(outer, async context => {
+    const { db, now } = context;
+    const [, offer] = await answerable(context, id, memberId, 'counter');
+    const mismatches = counterMismatches(counter, offer);
+    if (Object.keys(mismatches).length > 0) throw invalid(mismatches);
+
+    const { id: parentOfferId, ...terms } = await db
+      .updateTable('offers')
+      .set({ status: OFFER_TRANSITIONS.counter.to })
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    const { amount, topUpAmount, topUpPayer, message } = counter;
+    const payment = offer.type === 'price' ? { amount } : { topUpAmount, topUpPayer };
+    const made = await db
+      .insertInto('offers')
+      .values({
+        ...terms,
+        ...payment,
+        message,
+        parentOfferId,
+        proposedBy: offer.role,
+        status: 'pending',
+        createdAt: now(),
+      })
+      .returning(['id', 'sellerId', 'buyerId'])
+      .executeTakeFirstOrThrow();
+    await announce(context, [made], { status: 'pending', reader: otherParty(offer.role) });
+    return toOffer(await findOffer(context, made.id), memberId, now());
+  });
+}

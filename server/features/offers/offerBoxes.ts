@@ -1,0 +1,90 @@
+import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
+import type { Context } from '#server/context';
+import { byId, PAGE_PROBE, splitPage } from '#server/infra/db/paging';
+import type { Tables } from '#server/infra/db/schema';
+import { otherParty, type Party } from '#src/utils/rules/ad/adTerms';
+import type { Cursor, Page } from '#src/utils/rules/core/paging';
+import { OFFER_LIFETIME, type OfferBox } from '#src/utils/rules/offer/offerStates';
+import type { Inbox, Offer } from '#src/utils/rules/offer/offerViews';
+import { type OfferRow, selectOffers, toOffer } from './read';
+
+export interface BoxQuery {
+  box: OfferBox;
+  /** `negotiations` has only the latest offer of each, and first those that wait for the member. */
+  view: 'all' | 'negotiations';
+  adId?: number;
+  cursor?: Cursor;
+}
+
+const ROLES: Record<OfferBox, Party> = { received: 'seller', sent: 'buyer' };
+
+/** The state is written into the SQL, or the planner could not use the partial indexes. */
+function waitsFor(role: Party, now: number): Expression<SqlBool> {
+  const offer = expressionBuilder<{ offer: Tables['offers'] }, 'offer'>();
+  return offer.and([
+    offer('offer.status', '=', sql.lit('pending')),
+    offer('offer.proposedBy', '=', otherParty(role)),
+    offer('offer.createdAt', '>', now - OFFER_LIFETIME),
+  ]);
+}
+
+/** Among the waiting offers a cursor's key is a time, and among the others 0. */
+export async function listOffers(context: Context, memberId: number, query: BoxQuery): Promise<Page<Offer>> {
+  const { box, view, adId, cursor } = query;
+  const [role, now] = [ROLES[box], context.now()];
+  const inBox = selectOffers(context.db)
+    .where(`offer.${role}Id`, '=', memberId)
+    .$if(adId !== undefined, all => all.where('offer.adId', '=', adId ?? 0))
+    .limit(PAGE_PROBE);
+
+  let waiting: OfferRow[] = [];
+  if (view === 'negotiations' && cursor?.key !== 0) {
+    const { key, id } = cursor ?? { key: Number.MAX_SAFE_INTEGER, id: 0 };
+    waiting = await inBox
+      .where(waitsFor(role, now))
+      .where(offer => offer(offer.refTuple('offer.createdAt', 'offer.id'), '<', offer.tuple(key, id)))
+      .orderBy('offer.createdAt', 'desc')
+      .orderBy('offer.id', 'desc')
+      .execute();
+  }
+  const others =
+    waiting.length === PAGE_PROBE
+      ? []
+      : await inBox
+          .$if(view === 'negotiations', all =>
+            all.where('offer.status', '!=', 'countered').where(offer => offer.not(waitsFor(role, now))),
+          )
+          .where('offer.id', '<', cursor?.key === 0 ? cursor.id : Number.MAX_SAFE_INTEGER)
+          .orderBy('offer.id', 'desc')
+          .execute();
+  const { items, nextCursor } = splitPage([...waiting, ...others], row =>
+    waiting.includes(row) ? { key: row.createdAt, id: row.id } : byId(row),
+  );
+  return { items: items.map(row => toOffer(row, memberId, now)), nextCursor };
+}
+
+export async function readInbox({ db, now }: Context, memberId: number): Promise<Inbox> {
+  const waitingAs = (role: Party) =>
+    db
+      .selectFrom('offers as offer')
+      .select(db.fn.countAll<number>().as('count'))
+      .where(`offer.${role}Id`, '=', memberId)
+      .where(waitsFor(role, now()));
+  const unreadAs = (role: Party) =>
+    db
+      .selectFrom('conversations')
+      .select(db.fn.countAll<number>().as('count'))
+      .where(`${role}Id`, '=', memberId)
+      .where(`${role}Unread`, '>', sql.lit(0));
+  const counts = await db
+    .selectNoFrom([
+      waitingAs('seller').as('received'),
+      waitingAs('buyer').as('sent'),
+      unreadAs('seller').as('asked'),
+      unreadAs('buyer').as('answered'),
+    ])
+    .$castTo<Record<'received' | 'sent' | 'asked' | 'answered', number>>()
+    .executeTakeFirstOrThrow();
+  const { received, sent, asked, answered } = counts;
+  return { pending: received + sent, received, sent, unread: asked + answered };
+}

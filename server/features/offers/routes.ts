@@ -1,0 +1,51 @@
+import * as z from 'zod';
+import type { Context } from '#server/context';
+import { type Api, idParams } from '#server/infra/http/api';
+import { hourly, WRITE_RATE } from '#server/infra/http/rateLimits';
+import { idField } from '#src/utils/rules/core/fields';
+import { cursorField, pageView } from '#src/utils/rules/core/paging';
+import { answerInput, counterInput, offerInput } from '#src/utils/rules/offer/offerInput';
+import { OFFER_ACTIONS, OFFER_BOXES } from '#src/utils/rules/offer/offerStates';
+import { inboxView, offerView } from '#src/utils/rules/offer/offerViews';
+import { answerOffer, counterOffer } from './answerOffer';
+import { listOffers, readInbox } from './offerBoxes';
+import { sendOffer } from './write';
+
+const offersQuery = z.object({
+  box: z.enum(OFFER_BOXES, 'Use received or sent').default('received'),
+  view: z.enum(['all', 'negotiations'], 'Use all or negotiations').default('all'),
+  adId: idField('Give the id of an ad').optional(),
+  cursor: cursorField,
+});
+
+export function offerRoutes(api: Api, context: Context): void {
+  api.get(
+    '/me/offers',
+    { schema: { querystring: offersQuery, response: { 200: pageView(offerView) } } },
+    ({ memberId, query }) => listOffers(context, memberId, query),
+  );
+
+  api.get('/me/inbox', { schema: { response: { 200: inboxView } } }, ({ memberId }) => readInbox(context, memberId));
+
+  api.post(
+    '/ads/:id/offers',
+    { config: hourly(300), schema: { params: idParams, body: offerInput, response: { 201: offerView } } },
+    async ({ params, memberId, body }, reply) =>
+      reply.status(201).send(await sendOffer(context, params.id, memberId, body)),
+  );
+
+  api.post(
+    '/offers/:id/counter',
+    { config: WRITE_RATE, schema: { params: idParams, body: counterInput, response: { 201: offerView } } },
+    async ({ params, memberId, body }, reply) =>
+      reply.status(201).send(await counterOffer(context, params.id, memberId, body)),
+  );
+
+  for (const action of OFFER_ACTIONS.filter(each => each !== 'counter')) {
+    api.post(
+      `/offers/:id/${action}`,
+      { config: WRITE_RATE, schema: { params: idParams, body: answerInput, response: { 200: offerView } } },
+      ({ params, memberId, body }) => answerOffer(context, params.id, memberId, action, body.from),
+    );
+  }
+}

@@ -1,0 +1,33 @@
+import type { PriceMode } from '#src/utils/rules/ad/adTerms';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
+import { kmBetween, type Position, toPoint } from '#src/utils/rules/place/distance';
+
+/** Prices are in cents. */
+export interface Wish {
+  userId: number;
+  gameId: number;
+  platformId: PlatformId | null;
+  maxPrice: number | null;
+  maxKm: number | null;
+}
+
+export interface WishedAd extends Position {
+  sellerId: number;
+  gameId: number;
+  platformId: PlatformId;
+  priceMode: PriceMode;
+  price: number | null;
+  minOffer: number | null;
+  codEnabled: number | boolean;
+}
+
+/** Whether an ad is what a member who lives at `home` wants. */
+export function matchesWish(ad: WishedAd, wish: Wish, home: Position | null): boolean {
+  if (ad.sellerId === wish.userId || ad.gameId !== wish.gameId) return false;
+  if (wish.platformId !== null && ad.platformId !== wish.platformId) return false;
+  // Whatever a seller who takes offers asks, the least that they accept is what counts.
+  const leastPrice = (ad.priceMode === 'fixed' ? ad.price : ad.minOffer) ?? 0;
+  if (wish.maxPrice !== null && leastPrice > wish.maxPrice) return false;
+  if (wish.maxKm === null || ad.codEnabled || !home) return true;
+  return kmBetween(toPoint(home), toPoint(ad)) <= wish.maxKm;
+}

@@ -1,8 +1,0 @@
-import type { ReactNode } from 'react';
-import { RefreshControl, type RefreshControlProps } from 'react-native';
-import { useColors } from '../utils/theme/useTheme';
-
-export function PullToRefresh(props: RefreshControlProps): ReactNode {
-  const { accent, surface } = useColors();
-  return <RefreshControl tintColor={accent} colors={[accent]} progressBackgroundColor={surface} {...props} />;
-}

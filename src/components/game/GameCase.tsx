@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type PlatformId, platformName } from '#src/utils/rules/game/platforms';
+import { caseArt, type Shape } from '#src/utils/theme/caseArt';
+import { PLATFORM_COLORS } from '#src/utils/theme/caseColors';
+import { ON_PICTURE, RADIUS } from '#src/utils/theme/tokens';
+
+const MIN_LETTERED_WIDTH = 72;
+
+interface Props {
+  title: string;
+  platformId: PlatformId;
+  width: number;
+}
+
+function placed({ left, top, width, height, isRound, degrees = 0 }: Shape, unit: number): ViewStyle {
+  return {
+    position: 'absolute',
+    left: left * unit,
+    top: top * unit,
+    width: width * unit,
+    height: height * unit,
+    borderRadius: isRound ? RADIUS.full : 0,
+    transform: [{ rotate: `${degrees}deg` }],
+  };
+}
+
+/** Stands in for a cover. It is a picture, so its lettering scales with its width and not with the system's text size. */
+export function GameCase({ title, platformId, width }: Props): ReactNode {
+  const { ground, shape, ink, shapes, initial } = caseArt(title);
+  const unit = width / 100;
+  const tab = {
+    height: 14 * unit,
+    minWidth: 36 * unit,
+    paddingHorizontal: 6 * unit,
+    borderBottomRightRadius: 5 * unit,
+  };
+  return (
+    <View aria-hidden style={[styles.case, { paddingTop: 6 * unit, backgroundColor: ground }]}>
+      {shapes.map((each, index) => (
+        <View key={index} style={[placed(each, unit), { backgroundColor: shape }]} />
+      ))}
+      <NativeText allowFontScaling={false} style={[styles.lettering, { fontSize: 46 * unit, color: ink }]}>
+        {initial}
+      </NativeText>
+      <View style={[styles.tab, tab, { backgroundColor: PLATFORM_COLORS[platformId] }]}>
+        {width >= MIN_LETTERED_WIDTH && (
+          <NativeText
+            allowFontScaling={false}
+            style={[styles.lettering, { fontSize: 6.5 * unit, letterSpacing: unit / 2 }]}
+          >
+            {platformName(platformId).toUpperCase()}
+          </NativeText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  case: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  tab: { position: 'absolute', top: 0, left: 0, alignItems: 'center', justifyContent: 'center' },
+  lettering: { color: ON_PICTURE.text, fontWeight: '600' },
+});

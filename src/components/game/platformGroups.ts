@@ -1,0 +1,17 @@
+import { platformsCalled } from '#src/utils/rules/game/platformNames';
+import { PLATFORM_IDS, type PlatformId, PLATFORMS_BY_DEMAND } from '#src/utils/rules/game/platforms';
+
+const FAMILIES = ['Nintendo', 'PlayStation', 'Xbox', 'Sega'].map(name => ({ name, ids: platformsCalled(name) ?? [] }));
+
+/** Every platform once, under the name that a player would look for. */
+export const PLATFORM_GROUPS = [
+  ...FAMILIES,
+  { name: 'Others', ids: PLATFORM_IDS.filter(id => !FAMILIES.some(({ ids }) => ids.includes(id))) },
+];
+
+const USUAL = PLATFORMS_BY_DEMAND.slice(0, 10);
+
+/** The most traded platforms, after any chosen one that is not among them. */
+export function shortlistWith(chosen: PlatformId[]): PlatformId[] {
+  return [...chosen.filter(id => !USUAL.includes(id)), ...USUAL];
+}

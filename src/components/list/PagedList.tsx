@@ -1,0 +1,115 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { FlatList, type FlatListProps, Platform, StyleSheet, View } from 'react-native';
+import { ErrorState } from '#src/components/ui/EmptyState';
+import { Stack } from '#src/components/ui/Layout';
+import { Spinner } from '#src/components/ui/Spinner';
+import { apiError } from '#src/utils/api/http';
+import { useLasting } from '#src/utils/hooks/useLasting';
+import type { Page } from '#src/utils/rules/core/paging';
+import { useIsOffline } from '#src/utils/state/store';
+import { BANNER_ROOM, ListBanner, type StaleReason } from './ListBanner';
+import { PullToRefresh } from './PullToRefresh';
+
+/** How long the last search's cards stay for the next one's, which spares a flash of skeletons at each letter. */
+const HOLD_OVER_MS = 400;
+const SLOW_MS = 3_000;
+
+/** The part of an infinite query's result that a list needs. */
+export interface PagedQuery<Item> {
+  currentData?: { pages: Page<Item>[] };
+  originalArgs?: unknown;
+  error?: unknown;
+  isFetching: boolean;
+  isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
+  hasNextPage: boolean;
+  fetchNextPage: () => unknown;
+  refetch: () => PromiseLike<unknown>;
+}
+
+export interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data'> {
+  query: PagedQuery<Item>;
+  /** Shown under the banner, while the query fails and has no items of its own. */
+  standIn?: Item[];
+  empty: ReactElement;
+  loading?: ReactElement;
+}
+
+/** Endless paging, pull to refresh, and the loading, empty, offline and error states. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  standIn,
+  empty,
+  loading = <Spinner />,
+  contentContainerStyle,
+  ...list
+}: PagedListProps<Item>): ReactNode {
+  const { currentData, error, isFetching, isFetchingNextPage, hasNextPage, fetchNextPage, refetch } = query;
+  const found = useMemo(() => currentData && distinct(currentData.pages), [currentData]);
+  const heldOver = useHeldOver(found);
+  const items = found ?? standIn ?? (error ? undefined : heldOver);
+  const isOffline = useIsOffline();
+  const [isRefreshing, setRefreshing] = useState(false);
+  const ref = useRef<FlatList<Item>>(null);
+  useScrollToTop(ref);
+  // Another search starts at its first result.
+  useEffect(() => ref.current?.scrollToOffset({ offset: 0, animated: false }), [query.originalArgs]);
+
+  function refresh(): void {
+    setRefreshing(true);
+    void refetch().then(() => setRefreshing(false));
+  }
+
+  const isSlow = useLasting(isFetching && !isFetchingNextPage, SLOW_MS);
+  // An error stays through the retries that `retryLists` makes, so that it does not blink.
+  const hasFailed = Boolean(error) && !isRefreshing;
+  function staleReason(): StaleReason | null {
+    if (isOffline || (error && apiError(error).status === 0)) return 'offline';
+    // A next page that failed leaves the cards above it as true as they were.
+    if (error && !query.isFetchNextPageError && !isFetchingNextPage) return 'failed';
+    return isSlow ? 'slow' : null;
+  }
+  const reason = (found ?? standIn) && staleReason();
+
+  const footer = isFetchingNextPage ? (
+    <Spinner />
+  ) : (
+    query.isFetchNextPageError && !reason && <ErrorState error={error} onRetry={fetchNextPage} />
+  );
+  return (
+    <Stack fill>
+      <FlatList
+        ref={ref}
+        data={items}
+        keyExtractor={item => item.id}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        windowSize={7}
+        onEndReachedThreshold={2}
+        onEndReached={() => hasNextPage && !isFetching && !error && fetchNextPage()}
+        refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refresh} />}
+        ListEmptyComponent={found ? empty : hasFailed ? <ErrorState error={error} onRetry={refresh} /> : loading}
+        ListFooterComponent={items?.length ? <View style={styles.footer}>{footer}</View> : null}
+        contentContainerStyle={[{ flexGrow: 1 }, contentContainerStyle]}
+        {...list}
+      />
+      {reason && <ListBanner reason={reason} onRetry={refresh} />}
+    </Stack>
+  );
+}
+
+/** The last value that there was, for a moment after it has gone. */
+function useHeldOver<Value>(value: Value | undefined): Value | undefined {
+  const [last, setLast] = useState(value);
+  const isOver = useLasting(!value, HOLD_OVER_MS);
+  if (value && value !== last) setLast(value);
+  return isOver ? undefined : last;
+}
+
+/** An ad whose price changes between two pages can be on both. */
+function distinct<Item extends { id: string }>(pages: Page<Item>[]): Item[] {
+  return [...new Map(pages.flatMap(page => page.items).map(item => [item.id, item])).values()];
+}
+
+const styles = StyleSheet.create({ footer: { paddingBottom: BANNER_ROOM } });

@@ -1,0 +1,41 @@
+import { type ReactNode, useState } from 'react';
+import { Verdict } from '#src/components/member/Verdict';
+import { Button } from '#src/components/ui/Button';
+import { Stack } from '#src/components/ui/Layout';
+import { Text } from '#src/components/ui/Text';
+import type { Offer } from '#src/utils/rules/offer/offerViews';
+import { type RatingForm, RatingSheet } from './RatingSheet';
+
+/** The member's rating of a deal, or the way to give one. Nothing if there is neither. */
+export function RateDeal({ offer }: { offer: Offer }): ReactNode {
+  const { myRating, canRate, completed, calledOff, otherName } = offer;
+  const [isOpen, setOpen] = useState(false);
+  // Kept here, so that closing the sheet loses no words.
+  const [form, setForm] = useState<RatingForm>({ positive: null, text: '' });
+
+  if (myRating) {
+    return (
+      <Stack gap="xs">
+        <Verdict positive={myRating.positive}>{`Your rating: ${myRating.positive ? 'good' : 'bad'}`}</Verdict>
+        {myRating.text !== '' && (
+          <Text size="small" tone="muted">
+            {myRating.text}
+          </Text>
+        )}
+      </Stack>
+    );
+  }
+  // A member has one rating, so only a completed deal asks for it.
+  return (
+    <>
+      {canRate && (
+        <Button
+          look={completed ? 'primary' : 'quiet'}
+          label={completed || calledOff ? `Rate ${otherName}` : 'Rate after the handover'}
+          onPress={() => setOpen(true)}
+        />
+      )}
+      {isOpen && <RatingSheet offer={offer} form={form} onChange={setForm} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,175 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { CommonActions, useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
+import { Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '#src/components/ui/Button';
+import { Count } from '#src/components/ui/Count';
+import { Icon, type IconName } from '#src/components/ui/Icon';
+import { Row } from '#src/components/ui/Layout';
+import { Text } from '#src/components/ui/Text';
+import { Touchable } from '#src/components/ui/Touchable';
+import { LIVE, useInboxQuery } from '#src/utils/api/offers';
+import { showTab, type TabParams, useAppNavigation } from '#src/utils/navigation/routes';
+import type { Inbox } from '#src/utils/rules/offer/offerViews';
+import { useUser } from '#src/utils/state/store';
+import { RADIUS, SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
+import { column, themed, useIsWide } from '#src/utils/theme/useTheme';
+import { AccountButton } from './AccountButton';
+
+export const TABS: Record<keyof TabParams, { title: string; icon: IconName }> = {
+  Browse: { title: 'Browse', icon: 'search' },
+  Wishlist: { title: 'Wishlist', icon: 'heart' },
+  Offers: { title: 'Offers', icon: 'inbox' },
+  MyAds: { title: 'My ads', icon: 'tag' },
+};
+
+type TabName = keyof TabParams;
+
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const current = state.routes[state.index].name;
+  function open(name: TabName): void {
+    const target = state.routes.find(route => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    // A tab opens as it was left. Offers gets a fresh address that names no box, and so opens where something waits.
+    const params = name === 'Offers' && name !== current ? {} : undefined;
+    navigation.dispatch(CommonActions.navigate(name, params, { merge: !params }));
+  }
+  return <Bar current={current} onOpen={open} />;
+}
+
+/** A desktop's tabs, to put above a Screen that lies over the real ones. */
+export function TopNavigation(): ReactNode {
+  const navigation = useAppNavigation();
+  const { top } = useSafeAreaInsets();
+  const isWide = useIsWide();
+  // In a browser, a covered screen would otherwise stay within reach of the Tab key.
+  const reach = { inert: !useIsFocused() };
+  if (!isWide) return null;
+
+  // Both the bar and the Screen leave room for the status bar, which needs it once.
+  return (
+    <View {...reach} style={{ marginBottom: -top, zIndex: 1 }}>
+      <Bar onOpen={screen => showTab(navigation, screen === 'Offers' ? { screen, params: {} } : { screen })} />
+    </View>
+  );
+}
+
+/** Along the bottom of a phone with Sell in the middle; along the top of a desktop with Sell and Account at the end. */
+function Bar({ current, onOpen }: { current?: string; onOpen: (name: TabName) => void }): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const inbox = useInbox(current);
+  const sell = (): void => navigation.navigate('Wizard');
+
+  const tabs = (Object.keys(TABS) as TabName[]).map(name => (
+    <Tab
+      key={name}
+      {...TABS[name]}
+      isCurrent={name === current}
+      inbox={name === 'Offers' ? inbox : undefined}
+      onPress={() => onOpen(name)}
+    />
+  ));
+
+  return isWide ? (
+    <View role="navigation" style={[styles.bar, styles.top, { paddingTop: insets.top }]}>
+      <Row style={styles.topContent}>
+        <Row fill>
+          <View style={styles.mark}>
+            <Icon name="tag" size={18} tone="onAccent" />
+          </View>
+          <Text size="heading" strong numberOfLines={1}>
+            Game Classifieds
+          </Text>
+        </Row>
+        {tabs}
+        <Button label="Sell" icon="plus" onPress={sell} />
+        <AccountButton />
+      </Row>
+    </View>
+  ) : (
+    <View role="navigation" style={[styles.bar, styles.bottom, { paddingBottom: insets.bottom }]}>
+      {tabs.slice(0, 2)}
+      <Touchable onPress={sell} style={styles.tab}>
+        <View style={styles.sell}>
+          <Icon name="plus" tone="onAccent" />
+        </View>
+        <Text size="caption" strong maxFontSizeMultiplier={1.3}>
+          Sell
+        </Text>
+      </Touchable>
+      {tabs.slice(2)}
+    </View>
+  );
+}
+
+function useInbox(currentTab?: string): Inbox | undefined {
+  const isMember = useUser() !== null;
+  const { currentData, refetch, isUninitialized } = useInboxQuery(undefined, { ...LIVE, skip: !isMember });
+  useEffect(() => {
+    if (!isUninitialized) void refetch();
+  }, [currentTab, isUninitialized, refetch]);
+  return isMember ? currentData : undefined;
+}
+
+interface TabProps {
+  title: string;
+  icon: IconName;
+  isCurrent: boolean;
+  inbox?: Inbox;
+  onPress: () => void;
+}
+
+function Tab({ title, icon, isCurrent, inbox, onPress }: TabProps): ReactNode {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const { pending = 0, unread = 0 } = inbox ?? {};
+  const tone = isCurrent ? 'accent' : 'muted';
+  const state = Platform.OS === 'web' ? { 'aria-current': isCurrent && 'page' } : { 'aria-selected': isCurrent };
+  return (
+    <Touchable
+      aria-label={[title, pending && `${pending} pending`, unread && `${unread} unread`].filter(Boolean).join(', ')}
+      {...state}
+      onPress={onPress}
+      style={isWide ? styles.wideTab : styles.tab}
+    >
+      <View style={styles.icon}>
+        <Icon name={icon} size={22} tone={tone} />
+        <Count count={pending + unread} style={styles.count} />
+      </View>
+      <Text size={isWide ? 'small' : 'caption'} strong tone={tone} maxFontSizeMultiplier={1.3}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themed(colors => ({
+  bar: { backgroundColor: colors.surface, borderColor: colors.fill },
+  top: { borderBottomWidth: 1 },
+  topContent: { ...column('page'), paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
+  bottom: { flexDirection: 'row', borderTopWidth: 1 },
+  mark: { padding: SPACE.s, borderRadius: RADIUS.cover, backgroundColor: colors.accent },
+  tab: { flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  wideTab: {
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: SPACE.m,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+    borderRadius: RADIUS.full,
+  },
+  icon: { height: 28, justifyContent: 'center' },
+  sell: {
+    width: TOUCH_TARGET,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.accent,
+  },
+  count: { position: 'absolute', top: -2, left: 13 },
+}));

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from '#src/components/ui/Text';
+import { RADIUS, SPACE } from '#src/utils/theme/tokens';
+import { themed } from '#src/utils/theme/useTheme';
+
+export function Toasts(): ReactNode {
+  return (
+    <FlashMessage position="top" statusBarHeight={useSafeAreaInsets().top} duration={2_500} MessageComponent={Toast} />
+  );
+}
+
+function Toast({ message }: MessageComponentProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View
+      role="alert"
+      style={[
+        styles.toast,
+        message.type === 'danger' && styles.error,
+        { marginTop: useSafeAreaInsets().top + SPACE.s },
+      ]}
+    >
+      <Text size="small" strong tone="background">
+        {message.message}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themed(colors => ({
+  toast: {
+    alignSelf: 'center',
+    marginHorizontal: SPACE.l,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.m,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.text,
+  },
+  error: { backgroundColor: colors.danger },
+}));

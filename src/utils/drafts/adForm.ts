@@ -1,0 +1,88 @@
+import { placeOfUser } from '#src/utils/format/place';
+import { AD_SECTIONS, photoErrors } from '#src/utils/rules/ad/adInput';
+import { isSameItem } from '#src/utils/rules/ad/adTerms';
+import type { Ad } from '#src/utils/rules/ad/adViews';
+import { type FieldErrors, fieldErrors } from '#src/utils/rules/core/fields';
+import { moneyText } from '#src/utils/rules/core/money';
+import type { User } from '#src/utils/rules/member/accountViews';
+import type { AdForm, DraftsState, Habits } from './drafts';
+
+export type Section = keyof typeof AD_SECTIONS;
+
+export function newForm(user: User, habits?: Habits): AdForm {
+  return {
+    game: null,
+    platformId: habits?.platformId ?? null,
+    edition: '',
+    condition: null,
+    priceMode: 'fixed',
+    price: '',
+    minOffer: '',
+    exchangeMode: 'off',
+    exchangeGame: null,
+    exchangePlatformId: null,
+    topUpAmount: '',
+    topUpPayer: null,
+    inPerson: habits?.inPerson ?? true,
+    codEnabled: habits?.codEnabled ?? false,
+    deliveryCost: habits?.deliveryCost ?? '',
+    place: placeOfUser(user),
+    description: '',
+    photos: [],
+  };
+}
+
+export function formOfAd(ad: Ad): AdForm {
+  return {
+    game: ad.game,
+    platformId: ad.platformId,
+    condition: ad.condition,
+    priceMode: ad.priceMode,
+    exchangeMode: ad.exchangeMode,
+    exchangeGame: ad.exchangeGame,
+    exchangePlatformId: ad.exchangePlatformId,
+    topUpPayer: ad.topUpPayer,
+    inPerson: ad.inPerson,
+    codEnabled: ad.codEnabled,
+    description: ad.description,
+    edition: ad.edition ?? '',
+    price: moneyText(ad.price),
+    minOffer: moneyText(ad.minOffer),
+    topUpAmount: moneyText(ad.topUpAmount),
+    deliveryCost: moneyText(ad.deliveryCost),
+    place: ad.own?.place ?? null,
+    photos: ad.gallery.map(photo => ({ key: photo.id, uploaded: photo })),
+  };
+}
+
+/** Amounts go as typed: the server reads them with the same rules as the form. */
+export function adBody({ game, exchangeGame, place, photos, ...fields }: AdForm): object {
+  return {
+    ...fields,
+    gameId: game?.id,
+    exchangeGameId: exchangeGame?.id,
+    placeId: place?.id,
+    photos: photos.flatMap(photo => photo.uploaded?.id ?? []),
+  };
+}
+
+export function changesItem({ game, platformId, condition }: AdForm, from: AdForm): boolean {
+  return !isSameItem(
+    { gameId: game?.id ?? '', platformId: platformId ?? '', condition: condition ?? '' },
+    { gameId: from.game?.id ?? '', platformId: from.platformId ?? '', condition: from.condition ?? '' },
+  );
+}
+
+const PHOTO_MISSING = { photos: 'A photo has not been uploaded. Retry it or remove it' };
+
+export function isUploadingFor({ photos }: AdForm, uploads: DraftsState['uploads']): boolean {
+  return photos.some(photo => photo.key in uploads);
+}
+
+export function sectionErrors(section: Section, form: AdForm, isUploading: boolean): FieldErrors {
+  const errors = fieldErrors(AD_SECTIONS[section].safeParse(adBody(form)).error);
+  if (section !== 'content') return errors;
+  const usable = form.photos.filter(photo => !photo.refusal);
+  const lacksPhoto = !isUploading && usable.some(photo => !photo.uploaded);
+  return { ...photoErrors(form.game, usable.length), ...(lacksPhoto && PHOTO_MISSING), ...errors };
+}

@@ -1,1 +1,0 @@
-export { counted, standingText } from '../rules/standingWording';

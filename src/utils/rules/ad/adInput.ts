@@ -1,0 +1,108 @@
+import * as z from 'zod';
+import {
+  conditionField,
+  type FieldErrors,
+  idField,
+  moneyField,
+  NO_TOP_UP,
+  payerField,
+  platformField,
+  readMoney,
+  readTopUp,
+  refuse,
+  textField,
+} from '#src/utils/rules/core/fields';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { cleanLine, cleanText } from '#src/utils/rules/core/text';
+import type { GameSummary } from '#src/utils/rules/game/gameViews';
+import { EXCHANGE_MODES, PRICE_MODES } from './adTerms';
+
+const game = z.object({
+  gameId: idField('Choose a game'),
+  platformId: platformField,
+  edition: textField(LIMITS.editionLength, cleanLine)
+    .nullish()
+    .transform(edition => edition || null),
+});
+
+const condition = z.object({ condition: conditionField });
+
+const price = z
+  .object({ priceMode: z.enum(PRICE_MODES, 'Choose a fixed price or offers'), price: moneyField, minOffer: moneyField })
+  .transform((input, context) => {
+    const fixed = input.priceMode === 'fixed';
+    const asking = readMoney(context, 'price', input.price, {
+      min: LIMITS.minPriceCents,
+      required: fixed ? 'Price required' : undefined,
+    });
+    const minOffer = fixed ? null : readMoney(context, 'minOffer', input.minOffer);
+    if (asking !== null && minOffer !== null && minOffer > asking) {
+      refuse(context, 'minOffer', 'The minimum cannot be above the asking price');
+    }
+    return { priceMode: input.priceMode, price: asking, minOffer };
+  });
+
+const exchange = z
+  .object({
+    exchangeMode: z.enum(EXCHANGE_MODES, 'Choose off, any or specific').default('off'),
+    exchangeGameId: idField('Choose the game you want').nullish(),
+    /** Null for any platform. Left out of an edit, it stays as long as the wanted game does. */
+    exchangePlatformId: platformField.nullish(),
+    topUpAmount: moneyField,
+    topUpPayer: payerField,
+  })
+  .transform((input, context) => ({
+    exchangeMode: input.exchangeMode,
+    exchangeGameId:
+      input.exchangeMode === 'specific'
+        ? (input.exchangeGameId ?? refuse(context, 'exchangeGameId', 'Choose the game you want'))
+        : null,
+    exchangePlatformId: input.exchangeMode === 'specific' ? input.exchangePlatformId : null,
+    ...(input.exchangeMode === 'off' ? NO_TOP_UP : readTopUp(context, input)),
+  }));
+
+const handover = z
+  .object({
+    inPerson: z.boolean('Use true or false').default(false),
+    codEnabled: z.boolean('Use true or false').default(false),
+    deliveryCost: moneyField,
+    placeId: idField('Choose a place').nullish(),
+    town: textField(LIMITS.queryLength, cleanLine).nullish(),
+  })
+  .transform((input, context) => {
+    if (!input.inPerson && !input.codEnabled)
+      refuse(context, 'inPerson', 'Choose at least one way to hand the game over');
+    const rule = { max: LIMITS.maxDeliveryCents, required: 'Delivery cost required' };
+    return {
+      ...input,
+      deliveryCost: input.codEnabled ? readMoney(context, 'deliveryCost', input.deliveryCost, rule) : null,
+    };
+  });
+
+const content = z.object({
+  description: textField(LIMITS.descriptionLength, cleanText)
+    .nullish()
+    .transform(text => text ?? ''),
+  photos: z
+    .array(z.string('Give photo ids').max(64, 'Give photo ids'), 'Give a list of photo ids')
+    .max(LIMITS.photosPerAd, `An ad can have ${LIMITS.photosPerAd} photos at most`)
+    .refine(ids => new Set(ids).size === ids.length, 'The same photo is listed twice')
+    .default([]),
+});
+
+/** The catalogue cannot vouch for a provisional game, so its ad has to show the copy. */
+export function photoErrors(game: Pick<GameSummary, 'provisional'> | null, photoCount: number): FieldErrors {
+  return game?.provisional && photoCount === 0
+    ? { photos: 'Add a photo, since this game is not in the catalogue yet' }
+    : {};
+}
+
+/** One schema a wizard step. Amounts go in as euros and come out as cents. */
+export const AD_SECTIONS = { game, condition, price, exchange, handover, content };
+
+export const adInput = game.and(condition).and(price).and(exchange).and(handover).and(content);
+export type AdInput = z.output<typeof adInput>;
+
+export const adEdit = adInput.and(
+  z.object({ updatedAt: z.iso.datetime({ offset: true, error: 'Give the ad’s updatedAt' }).optional() }),
+);

@@ -1,0 +1,53 @@
+import * as z from 'zod';
+import { PLATFORM_IDS } from '#src/utils/rules/game/platforms';
+import { AD_STATUSES } from './adStates';
+import { CONDITION_IDS, EXCHANGE_MODES, PRICE_MODES } from './adTerms';
+
+export const photoView = z.object({ id: z.string(), url: z.string(), thumbnailUrl: z.string() });
+export type Photo = z.output<typeof photoView>;
+
+export const cardView = z.object({
+  id: z.string(),
+  gameId: z.string(),
+  title: z.string(),
+  coverUrl: z.string().nullable(),
+  thumbnailUrl: z.string().nullable(),
+  platformId: z.enum(PLATFORM_IDS),
+  edition: z.string().nullable(),
+  condition: z.enum(CONDITION_IDS),
+  priceMode: z.enum(PRICE_MODES),
+  price: z.number().nullable(),
+  minOffer: z.number().nullable(),
+  exchangeMode: z.enum(EXCHANGE_MODES),
+  town: z.string(),
+  distanceKm: z.number().nullable(),
+  reserved: z.boolean(),
+  createdAt: z.string(),
+});
+export type Card = z.output<typeof cardView>;
+
+export const expiryView = z.object({
+  /** When an active ad will be paused. */
+  expiresAt: z.string().nullable(),
+  /** When a paused ad ran out. Null if its seller paused it. */
+  expiredAt: z.string().nullable(),
+});
+export type Expiry = z.output<typeof expiryView>;
+
+export const myCardView = cardView.extend({
+  status: z.enum(AD_STATUSES),
+  pendingOffers: z.number(),
+  ...expiryView.shape,
+});
+export type MyCard = z.output<typeof myCardView>;
+
+export const myAdsView = z.object({
+  items: z.array(myCardView),
+  nextCursor: z.string().nullable(),
+  /** How many of the member's ads wait to be renewed, on whichever tab or page. */
+  expiredCount: z.number(),
+});
+export type MyAds = z.output<typeof myAdsView>;
+
+export const offerableAdsView = z.object({ items: z.array(cardView) });
+export type OfferableAds = z.output<typeof offerableAdsView>;

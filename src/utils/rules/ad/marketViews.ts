@@ -1,0 +1,38 @@
+import * as z from 'zod';
+import { PLATFORM_IDS } from '#src/utils/rules/game/platforms';
+import { OFFER_BOXES } from '#src/utils/rules/offer/offerStates';
+import { HANDOVER_IDS, PARTIES } from './adTerms';
+import { cardView } from './cardViews';
+
+/** In euros. */
+const priceRangeView = z.object({ count: z.number(), low: z.number(), median: z.number(), high: z.number() });
+export type PriceRange = z.output<typeof priceRangeView>;
+
+export const priceGuideView = z.object({
+  asking: priceRangeView.nullable(),
+  sold: priceRangeView.nullable(),
+  /** How many members have the game on their wishlist. */
+  wantedBy: z.number(),
+});
+export type PriceGuide = z.output<typeof priceGuideView>;
+
+/** For the platform that was asked for, or else for all together; and then for each one. */
+export const marketView = priceGuideView.extend({
+  platforms: z.array(priceGuideView.extend({ platformId: z.enum(PLATFORM_IDS) })),
+});
+export type Market = z.output<typeof marketView>;
+
+/** Two ads whose sellers each want the other's game. `theirs` has the distance between the two. */
+export const swapView = z.object({
+  mine: cardView,
+  theirs: cardView,
+  otherId: z.string(),
+  otherName: z.string(),
+  /** An offer that waits for an answer: the member's own on `theirs`, or the other's of that game on `mine`. */
+  pendingOffer: z.enum(OFFER_BOXES).nullable(),
+  /** What the offer sheet starts with. */
+  handover: z.enum(HANDOVER_IDS),
+  topUpAmount: z.number().nullable(),
+  topUpPayer: z.enum(PARTIES).nullable(),
+});
+export type Swap = z.output<typeof swapView>;

@@ -1,0 +1,14 @@
+import * as z from 'zod';
+
+export const messageView = z.object({ message: z.string() });
+
+const bannerView = z.object({ imageUrl: z.string(), linkUrl: z.string(), description: z.string() });
+export type OwnBanner = z.output<typeof bannerView>;
+
+export const metaView = z.object({
+  demo: z.boolean(),
+  mailInTerminal: z.boolean(),
+  banner: bannerView.nullable(),
+  termsVersion: z.string(),
+});
+export type Meta = z.output<typeof metaView>;

@@ -1,0 +1,49 @@
+import * as z from 'zod';
+import { AD_STATUSES } from '#src/utils/rules/ad/adStates';
+import { PARTIES } from '#src/utils/rules/ad/adTerms';
+import { cardView } from '#src/utils/rules/ad/cardViews';
+import { textField } from '#src/utils/rules/core/fields';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { cleanText } from '#src/utils/rules/core/text';
+import { standingView } from '#src/utils/rules/member/memberViews';
+import { offerView } from './offerViews';
+
+export const chatMessageInput = z.object({
+  text: textField(LIMITS.chatMessageLength, cleanText).min(1, 'Write a message'),
+});
+
+export const chatMessageView = z.object({
+  id: z.string(),
+  conversationId: z.string(),
+  senderId: z.string(),
+  text: z.string(),
+  createdAt: z.string(),
+  /** For its sender alone: the `Idempotency-Key` that it was sent with. */
+  key: z.string().nullable(),
+});
+export type ChatMessage = z.output<typeof chatMessageView>;
+
+export const conversationSummaryView = z.object({
+  id: z.string(),
+  adId: z.string(),
+  role: z.enum(PARTIES),
+  /** Null once their account is deleted. */
+  otherId: z.string().nullable(),
+  otherName: z.string(),
+  ad: cardView.extend({ status: z.enum(AD_STATUSES) }),
+  /** How many messages the member has not seen. */
+  unread: z.number(),
+  lastMessage: chatMessageView.nullable(),
+});
+export type ConversationSummary = z.output<typeof conversationSummaryView>;
+
+export const conversationView = conversationSummaryView.extend({
+  otherStanding: standingView,
+  /** By the viewer. */
+  isOtherBlocked: z.boolean(),
+  /** Why no message can be sent, if so. */
+  closedBecause: z.string().nullable(),
+  /** This buyer's latest offers on the ad, newest first. */
+  offers: z.array(offerView),
+});
+export type Conversation = z.output<typeof conversationView>;

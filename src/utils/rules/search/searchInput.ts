@@ -1,0 +1,81 @@
+import * as z from 'zod';
+import { idField, moneyField, platformField, readMoney, refuse, textField } from '#src/utils/rules/core/fields';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { cursorField } from '#src/utils/rules/core/paging';
+import { cleanLine } from '#src/utils/rules/core/text';
+import { PLATFORM_IDS } from '#src/utils/rules/game/platforms';
+import { countryField } from '#src/utils/rules/member/accountInput';
+import type { Position } from '#src/utils/rules/place/distance';
+import { METHOD_IDS, POSTED_IDS, SORTS } from './searchTerms';
+
+const queryText = z
+  .string('Give one search text')
+  .max(LIMITS.queryLength, `Use ${LIMITS.queryLength} characters at most`)
+  .default('');
+
+function numberField(min: number, max: number): z.ZodOptional<z.ZodType<number>> {
+  const message = `Give a number from ${min} to ${max}`;
+  return z.coerce.number(message).min(min, message).max(max, message).optional();
+}
+
+function listField<Value extends string>(values: readonly Value[]): z.ZodOptional<z.ZodType<Value[]>> {
+  const message = `Give a comma-separated list of: ${values.join(', ')}`;
+  return z
+    .string(message)
+    .transform(text =>
+      text
+        .toLowerCase()
+        .split(/[\s,]+/)
+        .filter(Boolean),
+    )
+    .pipe(z.array(z.enum(values, message)))
+    .optional();
+}
+
+export const positionFields = { lat: numberField(-90, 90), lng: numberField(-180, 180) };
+
+export const viewerQuery = z.object(positionFields).transform(({ lat, lng }) => ({ position: positionOf(lat, lng) }));
+
+export function positionOf(lat?: number, lng?: number): Position | null {
+  return lat !== undefined && lng !== undefined ? { lat, lng } : null;
+}
+
+export const adQuery = z
+  .object({
+    q: queryText,
+    gameId: idField('Give the id of a game').optional(),
+    priceMin: moneyField,
+    priceMax: moneyField,
+    ...positionFields,
+    maxKm: numberField(0, 25_000),
+    posted: z.enum(POSTED_IDS, `Use one of: ${POSTED_IDS.join(', ')}`).optional(),
+    platforms: listField(PLATFORM_IDS),
+    methods: listField(METHOD_IDS),
+    /** Without one, the closest titles come first, and then the newest. */
+    sort: z.enum(SORTS, `Use one of: ${SORTS.join(', ')}`).optional(),
+    cursor: cursorField,
+  })
+  .transform((input, context) => {
+    const { q, gameId, lat, lng, maxKm, posted, platforms, methods, sort, cursor } = input;
+    const priceMin = readMoney(context, 'priceMin', input.priceMin, { max: 100 * LIMITS.maxPriceCents });
+    const priceMax = readMoney(context, 'priceMax', input.priceMax, { max: 100 * LIMITS.maxPriceCents });
+    if (priceMin !== null && priceMax !== null && priceMin > priceMax) {
+      refuse(context, 'priceMax', 'The upper price cannot be below the lower one');
+    }
+    const position = positionOf(lat, lng);
+    if (!position && (lat !== undefined || lng !== undefined || maxKm !== undefined || sort === 'nearest')) {
+      refuse(context, lat === undefined ? 'lat' : 'lng', 'Searching by distance needs both lat and lng');
+    }
+    return { q, gameId, priceMin, priceMax, position, maxKm, posted, platforms, methods, sort, cursor };
+  });
+export type AdQuery = z.output<typeof adQuery>;
+
+export const gameQuery = z.object({ q: queryText, platform: platformField.optional(), cursor: cursorField });
+export type GameQuery = z.output<typeof gameQuery>;
+
+export const placeQuery = z.object({ q: queryText, country: countryField.optional() });
+
+export const gameRequest = z.object({
+  title: textField(LIMITS.titleLength, cleanLine).min(1, 'Enter the title'),
+  platformId: platformField.nullish(),
+});

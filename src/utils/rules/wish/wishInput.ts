@@ -1,0 +1,29 @@
+import * as z from 'zod';
+import { idField, moneyField, platformField, readMoney } from '#src/utils/rules/core/fields';
+import { LIMITS } from '#src/utils/rules/core/limits';
+
+const FARTHEST_WISH_KM = 25_000;
+const BAD_DISTANCE = `Give whole kilometres from 1 to ${FARTHEST_WISH_KM}`;
+
+const terms = z.object({
+  platformId: platformField.nullish(),
+  maxPrice: moneyField,
+  maxKm: z.number(BAD_DISTANCE).int(BAD_DISTANCE).min(1, BAD_DISTANCE).max(FARTHEST_WISH_KM, BAD_DISTANCE).nullish(),
+  alertsOn: z.boolean('Use true or false').optional(),
+});
+
+/** A field that is left out stays as it is, and null clears it. The price goes in as euros and comes out as cents. */
+export const wishChanges = terms.transform((input, context) => ({
+  ...input,
+  maxPrice:
+    input.maxPrice === undefined
+      ? undefined
+      : readMoney(context, 'maxPrice', input.maxPrice, { min: LIMITS.minPriceCents }),
+}));
+export type WishChanges = z.output<typeof wishChanges>;
+
+export const wishInput = z.object({ gameId: idField('Choose a game') }).and(wishChanges);
+export type WishInput = z.output<typeof wishInput>;
+
+export const ALREADY_WISHED = 'This game is already on your wishlist';
+export const WISHLIST_FULL = `A wishlist holds ${LIMITS.wishlistItems} games at most. Remove one first`;

@@ -1,0 +1,54 @@
+import type { Unsubscribe } from '@reduxjs/toolkit';
+import { loadToken, saveToken } from '#src/utils/device/tokenStore';
+import type { DraftsState } from '#src/utils/drafts/drafts';
+import { userView } from '#src/utils/rules/member/accountViews';
+import { type SessionState, SIGNED_OUT } from '#src/utils/state/session';
+import { type RootState, type Store, watch } from '#src/utils/state/store';
+import { keepEachStored, keepStored, readEachStored, readStored, reportUnsaved } from './deviceStorage';
+import { keepBrowseSaved, loadBrowse } from './storedBrowse';
+import { STORED_DRAFT, STORED_HABITS } from './storedDrafts';
+import { keepOutboxSaved, loadOutbox } from './storedOutbox';
+
+const DRAFT_PREFIX = 'draft:';
+const STORED_USER = { schema: userView };
+
+/** Each part is read by itself, so one that cannot be read costs no other. */
+export async function loadState(): Promise<Partial<RootState>> {
+  const [session, browse, drafts, outbox] = await Promise.all([
+    loadSession(),
+    loadBrowse(),
+    loadDrafts(),
+    loadOutbox(),
+  ]);
+  return { session, browse, drafts, outbox };
+}
+
+/** With a token and no profile, the profile comes from the server. */
+export async function loadSession(): Promise<SessionState> {
+  const [token, user] = await Promise.all([loadToken().catch(() => undefined), readStored('user', STORED_USER)]);
+  return token ? { ...SIGNED_OUT, token, user } : { ...SIGNED_OUT, isLocked: token === undefined };
+}
+
+async function loadDrafts(): Promise<DraftsState> {
+  return {
+    byId: await readEachStored(DRAFT_PREFIX, STORED_DRAFT),
+    habits: (await readStored('habits', STORED_HABITS)) ?? {},
+    uploads: {},
+    publishing: {},
+  };
+}
+
+export function keepStateSaved(store: Store): Unsubscribe[] {
+  return [
+    keepStored(store, 'user', STORED_USER, state => state.session.user),
+    keepStored(store, 'habits', STORED_HABITS, state => state.drafts.habits),
+    ...keepBrowseSaved(store),
+    watch(
+      store,
+      state => state.session.token,
+      token => void saveToken(token).catch(reportUnsaved),
+    ),
+    keepEachStored(store, DRAFT_PREFIX, STORED_DRAFT, state => state.drafts.byId),
+    ...keepOutboxSaved(store),
+  ];
+}

@@ -1,0 +1,58 @@
+import type { Unsubscribe } from '@reduxjs/toolkit';
+import * as z from 'zod';
+import { openedQuery } from '#src/utils/device/browserPage';
+import { searchInAddress } from '#src/utils/navigation/searchAddress';
+import { type Card, cardView } from '#src/utils/rules/ad/cardViews';
+import { PLATFORM_IDS } from '#src/utils/rules/game/platforms';
+import { METHOD_IDS, POSTED_IDS, SORTS } from '#src/utils/rules/search/searchTerms';
+import {
+  type BrowseState,
+  type Filters,
+  NO_FILTERS,
+  type ViewerLocation,
+  withoutDistances,
+} from '#src/utils/state/browse';
+import type { Store } from '#src/utils/state/store';
+import { type Format, keepStored, readStored } from './deviceStorage';
+
+/** Of the device, only the choice is kept: by the next start it may be anywhere. */
+const LOCATION: Format<ViewerLocation | 'device'> = {
+  schema: z.union([z.literal('device'), z.object({ lat: z.number(), lng: z.number(), label: z.string() })]),
+  migrations: [(old: ViewerLocation) => (old.label === 'Your location' ? 'device' : old)],
+};
+
+const FILTERS: Format<Filters> = {
+  schema: z.object({
+    priceMin: z.string(),
+    priceMax: z.string(),
+    maxKm: z.number().nullable(),
+    posted: z.enum(POSTED_IDS).nullable(),
+    platforms: z.array(z.enum(PLATFORM_IDS)),
+    methods: z.array(z.enum(METHOD_IDS)),
+    sort: z.enum(SORTS),
+  }),
+};
+
+const CACHED_PAGE: Format<Card[]> = { schema: z.array(cardView), migrations: [withoutDistances] };
+
+/** A search in the address that opened the page goes before the filters that were kept. */
+export async function loadBrowse(): Promise<BrowseState> {
+  const [location, filters, cachedPage] = await Promise.all([
+    readStored('location', LOCATION),
+    readStored('filters', FILTERS),
+    readStored('cachedPage', CACHED_PAGE),
+  ]);
+  return {
+    ...(searchInAddress(openedQuery) ?? { text: '', filters: filters ?? NO_FILTERS }),
+    ...(location === 'device' ? { location: null, device: 'locating' } : { location, device: 'unused' }),
+    cachedPage: cachedPage ?? [],
+  };
+}
+
+export function keepBrowseSaved(store: Store): Unsubscribe[] {
+  return [
+    keepStored(store, 'location', LOCATION, ({ browse }) => (browse.device === 'unused' ? browse.location : 'device')),
+    keepStored(store, 'filters', FILTERS, ({ browse }) => browse.filters),
+    keepStored(store, 'cachedPage', CACHED_PAGE, ({ browse }) => browse.cachedPage),
+  ];
+}
