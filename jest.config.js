@@ -1,3 +1,4 @@
+require('./scripts/testLocale.cjs');
 const { ALIAS, ALIAS_TARGET } = require('./scripts/aliases.cjs');
 
 const ALIASES = { [`${ALIAS.source}(.*)`]: `${ALIAS_TARGET}$2` };

@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from '../scripts/chromium.cjs';
+import { TEST_LOCALE } from '../scripts/testLocale.cjs';
 
 export default defineConfig({
   // Playwright takes import aliases from here alone.
@@ -13,6 +14,8 @@ export default defineConfig({
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: TEST_LOCALE.TZ,
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },

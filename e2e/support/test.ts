@@ -68,11 +68,17 @@ function waitForAppAfterLoads(page: Page) {
   page.reload = (...args) => reload(...args).then(handedOver);
 }
 
+/** axe overlooks that a drawn case clips its tilted stripes, and can take one for the background of the price below. */
+async function withoutStripes<Result>(page: Page, work: () => Promise<Result>) {
+  const style = await page.addStyleTag({ content: '[aria-hidden] > [style*="rotate"] { display: none }' });
+  return work().finally(() => style.evaluate(element => element.remove()));
+}
+
 export async function expectAccessible(page: Page) {
   // Colours are judged at rest, not under the pointer or halfway through a fade.
   await page.mouse.move(0, 0);
   await expect(async () => {
-    const { violations } = await new AxeBuilder({ page }).analyze();
+    const { violations } = await withoutStripes(page, () => new AxeBuilder({ page }).analyze());
     const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
     expect(serious.map(({ id, nodes }) => `${id}: ${nodes.map(node => node.html).join('\n')}`)).toEqual([]);
   }).toPass({ timeout: 20_000 });

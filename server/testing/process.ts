@@ -25,9 +25,10 @@ interface Running {
 export function launch(dataDir: string, args: string[], { env, prelude }: Launch = {}): Running {
   const command = [process.execPath, CLI, ...args];
   const [program, ...rest] = prelude ? ['bash', '--norc', '-c', `${prelude}; exec "$@"`, 'bash', ...command] : command;
-  // Only PATH is inherited, so a developer's own Mailgun or IGDB keys are never used.
+  // Nothing else is inherited, so a developer's own Mailgun or IGDB keys are never used.
+  const { PATH, TZ, LC_ALL } = process.env;
   const child = spawn(program, rest, {
-    env: { PATH: process.env.PATH, DATA_DIR: dataDir, PORT: '0', LOG_LEVEL: 'warn', ...env } as NodeJS.ProcessEnv,
+    env: { PATH, TZ, LC_ALL, DATA_DIR: dataDir, PORT: '0', LOG_LEVEL: 'warn', ...env } as NodeJS.ProcessEnv,
   });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.setEncoding('utf8').on('data', text => (output += text));

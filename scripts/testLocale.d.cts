@@ -1,0 +1,1 @@
+export const TEST_LOCALE: Record<'TZ' | 'LC_ALL' | 'LANGUAGE', string>;
