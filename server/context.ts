@@ -16,4 +16,8 @@ export interface Context {
   sendMail: Transport;
   /** Tells the worker not to wait for its next round. */
   jobsQueued: () => void;
+  /** Awaited between the steps of long work. It lets others run, and rejects once nobody wants the result. */
+  pause: () => Promise<void>;
+  /** Set for a member's request. Each of its transactions begins with it, since an account can go while a request waits. */
+  checkCaller?: (db: Db) => Promise<void>;
 }

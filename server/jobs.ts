@@ -1,22 +1,19 @@
 import { answerMembers } from './demo/answerMembers';
 import { keepSamplesFresh } from './demo/refreshSamples';
-import { expireAds } from './features/ads/expireAds';
 import { expiryMail } from './features/ads/expiryMail';
-import { clearHiddenAds } from './features/ads/hiding';
 import { endOffersBetween } from './features/blocks/endOffersBetween';
 import { requestMail } from './features/catalogue/requestMail';
 import { messageMail, messageMailTimer } from './features/conversations/messageMail';
 import { clearRejectedGame } from './features/curation/clearRejectedGame';
 import { closeRequests } from './features/curation/closeRequests';
-import { followJoinedGame } from './features/curation/joinGames';
+import { followJoinedGame } from './features/curation/followJoinedGame';
 import { clearExpiredSignIns } from './features/members/clearExpiredSignIns';
 import { signInMail } from './features/members/signInMail';
 import { forgetOldSuspensions } from './features/members/suspension';
 import { enforceSuspension, liftSuspension } from './features/moderation/takedowns/members';
 import { takedownMail } from './features/moderation/takedowns/takedownMail';
-import { declineOffers } from './features/offers/declineOffers';
+import { declineOffers, withdrawOffers } from './features/offers/endOffers';
 import { offerMail, writtenOfferMail } from './features/offers/offerMail';
-import { withdrawOffers } from './features/offers/withdrawOffers';
 import { erasePhotoFiles } from './features/photos/files';
 import { clearUnattachedPhotos } from './features/photos/store';
 import { eraseMember } from './features/privacy/deleteAccount';
@@ -24,7 +21,10 @@ import { eraseFragments, eraseTraces } from './features/privacy/traces';
 import { closeMemberCases, tellReporters } from './features/reports/closeCases';
 import { eraseEvidence } from './features/reports/erase';
 import { outcomeMail, receiptMail } from './features/reports/reportMail';
+import { noRoomMail } from './features/selling/copyLimit';
+import { expireAds } from './features/selling/expireAds';
 import { moveAdsToPlace } from './features/selling/followSeller';
+import { clearHiddenAds } from './features/selling/hiding';
 import { renewAds } from './features/selling/renewAds';
 import { alertMail, digestMail } from './features/wishlist/alertMail';
 import { matchAd } from './features/wishlist/matchAd';
@@ -49,6 +49,7 @@ export const JOBS: Job<unknown>[] = [
   liftSuspension,
   forgetOldSuspensions,
   clearHiddenAds,
+  noRoomMail,
   renewAds,
   moveAdsToPlace,
   offerMail,

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Context } from './context';
 import { databaseFor } from './database';
 import { mergeBatch } from './features/catalogue/merge';
@@ -41,6 +42,7 @@ export async function openMarketplace(
     photoStore,
     sendMail,
     jobsQueued: () => {},
+    pause: nextTurn,
   };
   try {
     await whenFree(() => setUp(context));

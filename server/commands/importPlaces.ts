@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
-import { followPlaceNames } from '#server/features/ads/followPlaceNames';
 import { downloadPostcodes } from '#server/features/places/download';
 import { parsePostcodes } from '#server/features/places/geonames';
 import { importPostcodes } from '#server/features/places/merge';
+import { followPlaces } from '#server/features/selling/followPlaces';
 import { tallyText } from '#server/infra/text/tally';
 import { count, printError, progressPrinter } from '#server/infra/text/terminal';
 import { readTextFile } from '#server/infra/text/textFile';
@@ -18,7 +18,7 @@ export async function importPlaces(settings: Settings, source: string): Promise<
   );
   await withMarketplace(settings, false, async context => {
     const tally = await importPostcodes(context.db, rows, progressPrinter('places'));
-    await followPlaceNames(context);
+    await followPlaces(context);
     return `${count(rows.length)} rows, postcodes: ${tallyText(tally)}`;
   });
 }

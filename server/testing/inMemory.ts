@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { RouteOptions } from 'fastify';
 import { buildApp } from '#server/app';
 import type { Context } from '#server/context';
@@ -95,6 +96,7 @@ export async function startInMemory({
     photoStore: settings.s3 ? s3Store(settings.s3) : diskStore(photosFolder(dataDir)),
     sendMail: async mail => void sent.push(mail),
     jobsQueued: () => {},
+    pause: nextTurn,
   };
   await queuePeriodicJobs(context, jobsFor(settings));
   const searchEngine = settings.bonsaiUrl ? await engineFedOnDemand(context, settings.bonsaiUrl) : undefined;

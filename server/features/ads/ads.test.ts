@@ -1,9 +1,9 @@
+import { SINGLE_ROWS_PER_STEP } from '#server/infra/jobs/stages';
 import { signUp } from '#server/testing/client';
 import { marketForEachTest } from '#server/testing/eachTest';
 import { jpeg } from '#server/testing/fixtures';
 import { hideAsOperator } from '#server/testing/takedowns';
 import { MINUTE } from '#src/utils/rules/core/time';
-import { ADS_PER_STEP } from './store';
 
 const market = marketForEachTest();
 let ana;
@@ -155,7 +155,7 @@ test('an ad has the distance of its card, for a viewer who gives a position', as
 
 test('a seller’s open ads can follow them from their old place, and no others do', async () => {
   const moving = [];
-  while (moving.length <= ADS_PER_STEP) moving.push(await ana.publish());
+  while (moving.length <= SINGLE_ROWS_PER_STEP) moving.push(await ana.publish());
   await ana.ok('POST', `/ads/${moving[0].id}/pause`);
   const staying = [
     await ana.publish({ town: 'Dresden' }),

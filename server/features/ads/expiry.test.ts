@@ -2,16 +2,17 @@ import fc from 'fast-check';
 import omit from 'lodash/omit';
 import { seedAds } from '#server/demo/seed';
 import { openSession } from '#server/features/members/sessions';
+import { expireAds } from '#server/features/selling/expireAds';
 import { insertAll } from '#server/infra/db/bulk';
 import { nextRevision } from '#server/infra/db/revisions';
+import { SINGLE_ROWS_PER_STEP } from '#server/infra/jobs/stages';
 import { mailgunTransport } from '#server/infra/mail/mailgun';
 import { Member, signUp } from '#server/testing/client';
 import { marketForEachTest } from '#server/testing/eachTest';
 import { mailgunForEachTest } from '#server/testing/fakeMailgun';
 import { DAY, HOUR, MINUTE } from '#src/utils/rules/core/time';
-import { expireAds, STEPS_PER_RUN } from './expireAds';
 import { expiryMail } from './expiryMail';
-import { ADS_PER_STEP, findAd } from './store';
+import { findAd } from './store';
 
 const market = marketForEachTest();
 const mailgun = mailgunForEachTest();
@@ -140,14 +141,15 @@ test('a backlog that takes several runs gives each seller one mail, and sample s
   await db.updateTable('users').set({ isSample: 1 }).execute();
   await seedAds(market.context, 30);
   await db.updateTable('users').set({ isSample: 0 }).where('id', 'in', [ana.user.id, ben.user.id]).execute();
-  await copy(await ana.publish(), STEPS_PER_RUN * ADS_PER_STEP);
+  await copy(await ana.publish(), 2_000);
   market.wait(DAY);
   await ben.publish({ title: 'Hades' });
   market.wait(10 * DAY);
   await ana.publish({ title: 'Hades' });
 
   market.wait(LIFETIME + 5 * DAY);
-  await expireAds.run(market.context, {});
+  const stopping = { ...market.context, pause: () => Promise.reject(new Error('the server is stopping')) };
+  await expect(expireAds.run(stopping, {})).rejects.toThrow('stopping');
   expect([(await ben.search()).length > 0, await newMail()]).toEqual([true, []]);
   await pass(0);
   expect(await ben.search()).toEqual([]);
@@ -189,8 +191,8 @@ test('a seller who has deleted their account gets no mail', async () => {
 test('Renew all, even sent twice, resumes all of the member’s expired ads and nothing else', async () => {
   const resting = await ana.publish();
   await ana.ok('POST', `/ads/${resting.id}/pause`);
-  await copy(await ana.publish({ title: 'Hades' }), ADS_PER_STEP);
-  await copy(await ana.publish(), 2 * ADS_PER_STEP - 1);
+  await copy(await ana.publish({ title: 'Hades' }), SINGLE_ROWS_PER_STEP);
+  await copy(await ana.publish(), 2 * SINGLE_ROWS_PER_STEP - 1);
   await ben.publish();
   market.wait(DAY);
   const running = await ana.publish();

@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import type { Context } from '#server/context';
 import { type Api, idParams } from '#server/infra/http/api';
 import { MY_AD_TABS } from '#src/utils/rules/ad/adStates';
 import { adCountView, adView, publicationView } from '#src/utils/rules/ad/adViews';
@@ -26,32 +25,36 @@ const offerableQuery = z
 
 export const oneAd = { params: idParams, response: { 200: adView } };
 
-export function adRoutes(api: Api, context: Context): void {
-  api.get('/me/ads', { schema: { querystring: myAdsQuery, response: { 200: myAdsView } } }, ({ memberId, query }) =>
-    listMyAds(context, memberId, query.status, query.cursor),
+export function adRoutes(api: Api): void {
+  api.get(
+    '/me/ads',
+    { schema: { querystring: myAdsQuery, response: { 200: myAdsView } } },
+    ({ context, memberId, query }) => listMyAds(context, memberId, query.status, query.cursor),
   );
 
   api.get(
     '/ads/:id',
     { config: { access: 'optional' }, schema: { ...oneAd, querystring: viewerQuery } },
-    ({ params, memberId, query }) => readAd(context, params.id, memberId, query.position),
+    ({ context, params, memberId, query }) => readAd(context, params.id, memberId, query.position),
   );
 
   api.get(
     '/me/ads/count',
     { schema: { querystring: z.object({ placeId: placeIdField }), response: { 200: adCountView } } },
-    ({ memberId, query }) => countAdsAt(context, memberId, query.placeId),
+    ({ context, memberId, query }) => countAdsAt(context, memberId, query.placeId),
   );
 
   api.get(
     '/me/ads/offerable',
     { schema: { querystring: offerableQuery, response: { 200: offerableAdsView } } },
-    async ({ memberId, query }) => ({ items: await listOfferableAds(context, memberId, query) }),
+    async ({ context, memberId, query }) => ({ items: await listOfferableAds(context, memberId, query) }),
   );
 
   api.get(
     '/me/ads/published',
     { schema: { querystring: z.object({ key: idempotencyKey }), response: { 200: publicationView } } },
-    async ({ memberId, query }) => ({ adId: (await findPublished(context, memberId, query.key))?.toString() ?? null }),
+    async ({ context, memberId, query }) => ({
+      adId: (await findPublished(context, memberId, query.key))?.toString() ?? null,
+    }),
   );
 }

@@ -1,6 +1,5 @@
 import type { Context } from '#server/context';
 import { hasBlocked } from '#server/features/members/blocks';
-import { readProfile } from '#server/features/members/profile';
 import { hasPublicPage } from '#server/features/members/publicPage';
 import { FORMER_MEMBER } from '#server/features/members/standing';
 import { byId, PAGE_PROBE, splitPage } from '#server/infra/db/paging';
@@ -16,8 +15,6 @@ import { endOffersBetween } from './endOffersBetween';
 export function blockMember(outer: Context, blockerId: number, blockedId: number): Promise<void> {
   return inTransaction(outer, async context => {
     const { db, now } = context;
-    // A block that arrived behind the deletion of its maker's account would never be erased.
-    await readProfile(context, blockerId);
     if (blockedId === blockerId) throw new Refusal(403, 'You cannot block yourself');
     const other = await db
       .selectFrom('users')
@@ -40,7 +37,7 @@ export function blockMember(outer: Context, blockerId: number, blockedId: number
     if (total >= LIMITS.blocks)
       throw conflict(`You can block ${count(LIMITS.blocks)} members at most. Unblock one in Account first`);
     await db.insertInto('blocks').values({ blockerId, blockedId, createdAt: now() }).execute();
-    await workInSteps(context, endOffersBetween, { blockerId, blockedId, role: 'seller', afterId: 0 });
+    await workInSteps(context, endOffersBetween, { blockerId, blockedId });
   });
 }
 

@@ -1,7 +1,7 @@
 import { insertAll } from '#server/infra/db/bulk';
 import { inTransaction } from '#server/infra/db/transaction';
 import { queueJobs } from '#server/infra/jobs/queue';
-import { ROWS_PER_STEP } from '#server/infra/jobs/steps';
+import { ROWS_PER_STEP } from '#server/infra/jobs/stages';
 import { signUp } from '#server/testing/client';
 import { agreeDeal, completeDeal, rate } from '#server/testing/deals';
 import { marketForEachTest } from '#server/testing/eachTest';

@@ -1,5 +1,5 @@
 import type { Updateable } from 'kysely';
-import { newRevision } from '#server/infra/db/revisions';
+import { insertRevised, updateRevised } from '#server/infra/db/revisions';
 import { type Db, type Row, splitList, type Tables } from '#server/infra/db/schema';
 import { invalid, notFound } from '#server/infra/errors';
 import type { Game, GameSummary } from '#src/utils/rules/game/gameViews';
@@ -31,6 +31,11 @@ export async function currentGameId(db: Db, id: number): Promise<number> {
   return (await findGame(db, id))?.id ?? id;
 }
 
+/** Two entries that were joined are one game, also while rows still name the one that went. */
+export async function areOneGame(db: Db, id: number, otherId: number): Promise<boolean> {
+  return id === otherId || (await currentGameId(db, id)) === (await currentGameId(db, otherId));
+}
+
 export function isOnPlatform(game: Pick<Row<'games'>, 'platforms'>, platformId: PlatformId): boolean {
   return splitList(game.platforms).includes(platformId);
 }
@@ -59,25 +64,15 @@ export async function chosenGame(
   return game;
 }
 
-/** Sets the revision too, since search notices a change only by that. */
-export async function updateGame(db: Db, id: number, changes: Updateable<Tables['games']>): Promise<void> {
-  await db
-    .updateTable('games')
-    .set({ ...changes, revision: newRevision('games') })
-    .where('id', '=', id)
-    .execute();
+export function updateGame(db: Db, id: number, changes: Updateable<Tables['games']>): Promise<void> {
+  return updateRevised(db, 'games', id, changes);
 }
 
 export async function insertGame(
   db: Db,
   game: Pick<Row<'games'>, 'title' | 'platforms'> & Partial<Pick<Row<'games'>, 'releaseYear' | 'isProvisional'>>,
 ): Promise<number> {
-  const { id } = await db
-    .insertInto('games')
-    .values({ ...NO_DETAILS, ...game, titleKey: titleKey(game.title), revision: newRevision('games') })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return id;
+  return (await insertRevised(db, 'games', { ...NO_DETAILS, ...game, titleKey: titleKey(game.title) })).id;
 }
 
 export function gamesJoinedTo(db: Db, id: number): Promise<Pick<Row<'games'>, 'id' | 'isProvisional'>[]> {

@@ -1,10 +1,11 @@
 // Finds games by an exact title or other name. `gameNames` follows the games' revisions, so no writer has to know of it.
 import type { Context } from '#server/context';
-import { readFact, writeFact } from '#server/infra/db/facts';
+import { numberFact, readFact, writeFact } from '#server/infra/db/facts';
 import { nextRevision } from '#server/infra/db/revisions';
 import { type Db, type Row, splitLines } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
-import { ROWS_PER_STEP, runSteps } from '#server/infra/jobs/steps';
+import { allRows } from '#server/infra/jobs/stages';
+import { runSteps } from '#server/infra/jobs/steps';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { isOnPlatform } from './games';
 import { titleKey } from './record';
@@ -19,15 +20,9 @@ async function indexedRevision(db: Db): Promise<number> {
   return (await readFact<number>(db, INDEXED_UP_TO)) ?? 0;
 }
 
-async function indexSome({ db }: Transaction, lastRevision: number): Promise<number | null> {
-  const games = await db
-    .selectFrom('games')
-    .select(['id', 'title', 'titleKey', 'otherNames', 'isProvisional', 'revision'])
-    .where('revision', '>', await indexedRevision(db))
-    .orderBy('revision')
-    .limit(ROWS_PER_STEP)
-    .execute();
-  if (games.length === 0) return null;
+type Named = Pick<Row<'games'>, 'id' | 'title' | 'titleKey' | 'otherNames' | 'isProvisional' | 'revision'>;
+
+async function indexNames({ db }: Transaction, games: Named[]): Promise<void> {
   for (const game of games) {
     const keys = game.isProvisional ? [] : keysOf(game).filter(key => key !== game.titleKey);
     if (keys.length === 0) continue;
@@ -37,15 +32,25 @@ async function indexSome({ db }: Transaction, lastRevision: number): Promise<num
       .onConflict(clash => clash.doNothing())
       .execute();
   }
-  const { revision } = games[games.length - 1];
-  await writeFact(db, INDEXED_UP_TO, revision);
-  return revision < lastRevision ? lastRevision : null;
+  await writeFact(db, INDEXED_UP_TO, games[games.length - 1].revision);
 }
 
 /** Call it before `gamesNamed`, outside any transaction. */
 export async function indexNewNames(context: Context): Promise<void> {
-  const lastRevision = (await nextRevision(context.db, 'games')) - 1;
-  if ((await indexedRevision(context.db)) < lastRevision) await runSteps(context, indexSome, lastRevision);
+  const next = await nextRevision(context.db, 'games');
+  if ((await indexedRevision(context.db)) + 1 >= next) return;
+  const newGames = allRows({
+    // Read in each step, so that requests which index side by side share the work.
+    rows: ({ db }) =>
+      db
+        .selectFrom('games')
+        .select(['id', 'title', 'titleKey', 'otherNames', 'isProvisional', 'revision'])
+        .where('revision', '>', numberFact(db, INDEXED_UP_TO))
+        .where('revision', '<', next)
+        .orderBy('revision'),
+    act: indexNames,
+  });
+  await runSteps(context, newGames);
 }
 
 /** The confirmed games with this title on all these platforms, or else those with it as another name. */

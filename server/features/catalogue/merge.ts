@@ -1,16 +1,16 @@
-import { inBatches, insertAll } from '#server/infra/db/bulk';
-import { nextRevision } from '#server/infra/db/revisions';
+import { inBatches } from '#server/infra/db/bulk';
+import { insertAllRevised } from '#server/infra/db/revisions';
 import type { Db, Row } from '#server/infra/db/schema';
 import { emptyTally, type Tally } from '#server/infra/text/tally';
 import type { Progress } from '#server/infra/text/terminal';
 import { detailsFrom, type Sources } from './details';
-import { NO_DETAILS } from './games';
+import { NO_DETAILS, updateGame } from './games';
 import { bestMatch, joined } from './identity';
 import type { GameRecord } from './record';
 import { groupByTitle, type Namesakes, type Release, releasesOf } from './releases';
 
 /** Without an id until it is inserted. */
-type Game = Omit<Row<'games'>, 'id'> & { id?: number };
+type Game = Omit<Row<'games'>, 'id' | 'revision'> & { id?: number };
 
 interface Options {
   /** Nothing that is stored is replaced. */
@@ -120,7 +120,7 @@ function findEntry(
 }
 
 function blankGame({ title, titleKey, releaseYear }: Release): Game {
-  return { ...NO_DETAILS, title, titleKey, releaseYear, platforms: '', revision: 0 };
+  return { ...NO_DETAILS, title, titleKey, releaseYear, platforms: '' };
 }
 
 /** IGDB's title and year replace a list's. */
@@ -129,12 +129,10 @@ function namingBy({ igdbId, title, titleKey, releaseYear }: Release): Partial<Ga
 }
 
 async function writeChanges(db: Db, touched: Map<Game, Sources & { before: Game }>, tally: Tally): Promise<void> {
-  let revision = await nextRevision(db, 'games');
   const added: Game[] = [];
   for (const [game, sources] of touched) {
     Object.assign(game, detailsFrom(game, sources));
     if (game.id === undefined) {
-      game.revision = revision++;
       added.push(game);
       tally.added++;
       continue;
@@ -142,12 +140,8 @@ async function writeChanges(db: Db, touched: Map<Game, Sources & { before: Game 
     const changed = (Object.keys(game) as (keyof Game)[]).filter(field => game[field] !== sources.before[field]);
     // What only helps later matching is no news to the operator.
     tally[changed.some(field => field !== 'platformYears') ? 'updated' : 'unchanged']++;
-    if (changed.length === 0) continue;
-    await db
-      .updateTable('games')
-      .set({ ...Object.fromEntries(changed.map(field => [field, game[field]])), revision: revision++ })
-      .where('id', '=', game.id)
-      .execute();
+    if (changed.length > 0)
+      await updateGame(db, game.id, Object.fromEntries(changed.map(field => [field, game[field]])));
   }
-  await insertAll(db, 'games', added);
+  await insertAllRevised(db, 'games', added);
 }

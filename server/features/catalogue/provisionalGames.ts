@@ -18,6 +18,13 @@ export function selectProvisionalGames(db: Db) {
     .where('platforms', '!=', '');
 }
 
+/** Those that have outlasted their requests. */
+export function selectUnrequestedGames(db: Db) {
+  return selectProvisionalGames(db).where(game =>
+    game.not(game.exists(game.selectFrom('gameRequests').select('gameId').whereRef('gameId', '=', 'games.id'))),
+  );
+}
+
 /** The game to list under a title. Among namesakes it does not guess: the member gets a provisional one. */
 export async function gameToList(
   outer: Context,

@@ -2,7 +2,6 @@ import type { Context } from '#server/context';
 import type { Db, Row } from '#server/infra/db/schema';
 import { inTransaction, type Transaction } from '#server/infra/db/transaction';
 import { conflict } from '#server/infra/errors';
-import { ROWS_PER_STEP } from '#server/infra/jobs/steps';
 import { count } from '#server/infra/text/terminal';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { gamesNamed, indexNewNames } from './gamesNamed';
@@ -55,13 +54,6 @@ export async function fileRequest(
     .insertInto('gameRequests')
     .values({ ...request, titleKey: key, createdAt: now() })
     .execute();
-}
-
-/** Deletes a step's worth of a member's requests. Returns whether there may be more. */
-export async function forgetRequests({ db }: Transaction, userId: number): Promise<boolean> {
-  const some = db.selectFrom('gameRequests').select('id').where('userId', '=', userId).limit(ROWS_PER_STEP);
-  const deletion = db.deleteFrom('gameRequests').where('id', 'in', some);
-  return (await deletion.executeTakeFirst()).numDeletedRows >= ROWS_PER_STEP;
 }
 
 /** The provisional games that this member's own picker shows. */

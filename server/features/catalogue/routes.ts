@@ -1,4 +1,3 @@
-import type { Context } from '#server/context';
 import { PUBLIC } from '#server/infra/http/access';
 import { type Api, idParams } from '#server/infra/http/api';
 import { hourly, WRITE_RATE } from '#server/infra/http/rateLimits';
@@ -10,15 +9,17 @@ import { readGame } from './games';
 import { gameToList } from './provisionalGames';
 import { requestGame } from './requests';
 
-export function catalogueRoutes(api: Api, context: Context): void {
-  api.get('/games/:id', { config: PUBLIC, schema: { params: idParams, response: { 200: gameView } } }, ({ params }) =>
-    readGame(context.db, params.id),
+export function catalogueRoutes(api: Api): void {
+  api.get(
+    '/games/:id',
+    { config: PUBLIC, schema: { params: idParams, response: { 200: gameView } } },
+    ({ context, params }) => readGame(context.db, params.id),
   );
 
   api.post(
     '/games',
     { config: hourly(500), schema: { body: newGame, response: { 200: gameView, 201: gameView } } },
-    async ({ memberId, body }, reply) => {
+    async ({ context, memberId, body }, reply) => {
       const { id, created } = await gameToList(context, memberId, body.title, body.platformId);
       return reply.status(created ? 201 : 200).send(await readGame(context.db, id));
     },
@@ -27,7 +28,7 @@ export function catalogueRoutes(api: Api, context: Context): void {
   api.post(
     '/games/requests',
     { config: WRITE_RATE, schema: { body: gameRequest, response: { 201: messageView } } },
-    async ({ memberId, body }, reply) => {
+    async ({ context, memberId, body }, reply) => {
       await requestGame(context, memberId, body.title, body.platformId ?? null);
       return reply.status(201).send({ message: 'Request sent' });
     },

@@ -1,25 +1,25 @@
-import type { Transaction } from '#server/infra/db/transaction';
-import { ROWS_PER_STEP } from '#server/infra/jobs/steps';
+import { allRows, idsOf, type Stage } from '#server/infra/jobs/stages';
 import { PARTIES } from '#src/utils/rules/ad/adTerms';
 
-/** Erases a step's worth of a deleted member's messages. Returns true if there may be more. */
-export async function eraseMessages({ db }: Transaction, senderId: number): Promise<boolean> {
-  const some = db.selectFrom('messages').select('id').where('senderId', '=', senderId).limit(ROWS_PER_STEP);
-  const erased = await db.deleteFrom('messages').where('id', 'in', some).returning('conversationId').execute();
-  if (erased.length === 0) return false;
-
-  const touched = db
-    .updateTable('conversations')
-    .where('id', 'in', [...new Set(erased.map(row => row.conversationId))]);
-  await touched
-    .set(conversation => ({
-      lastMessageId: conversation
-        .selectFrom('messages')
-        .select(message => message.fn.max('messages.id').as('id'))
-        .whereRef('conversationId', '=', 'conversations.id'),
-    }))
-    .execute();
-  // All that the other side has not read is going.
-  for (const role of PARTIES) await touched.set(`${role}Unread`, 0).where(`${role}Id`, '!=', senderId).execute();
-  return erased.length === ROWS_PER_STEP;
+/** Erases a deleted member's messages. */
+export function eraseMessages(senderId: number): Stage {
+  return allRows({
+    rows: ({ db }) => db.selectFrom('messages').select(['id', 'conversationId']).where('senderId', '=', senderId),
+    async act({ db }, messages) {
+      await db.deleteFrom('messages').where('id', 'in', idsOf(messages)).execute();
+      const touched = db
+        .updateTable('conversations')
+        .where('id', 'in', [...new Set(messages.map(message => message.conversationId))]);
+      await touched
+        .set(conversation => ({
+          lastMessageId: conversation
+            .selectFrom('messages')
+            .select(message => message.fn.max('messages.id').as('id'))
+            .whereRef('conversationId', '=', 'conversations.id'),
+        }))
+        .execute();
+      // All that the other side has not read is going.
+      for (const role of PARTIES) await touched.set(`${role}Unread`, 0).where(`${role}Id`, '!=', senderId).execute();
+    },
+  });
 }

@@ -1,10 +1,8 @@
 import * as z from 'zod';
-import type { Context } from '#server/context';
 import { idempotencyKey } from '#server/features/ads/routes';
 import { inTransaction, type Transaction } from '#server/infra/db/transaction';
 import { type Api, idParams } from '#server/infra/http/api';
 import { WRITE_RATE } from '#server/infra/http/rateLimits';
-import type { RecentActivity } from '#server/infra/http/RecentActivity';
 import { cursorField, pageView } from '#src/utils/rules/core/paging';
 import {
   chatMessageInput,
@@ -14,7 +12,7 @@ import {
 } from '#src/utils/rules/offer/conversationViews';
 import { listMessages } from './history';
 import { openFromAd, openFromOffer } from './open';
-import { Presence } from './Presence';
+import type { Presence } from './Presence';
 import { listConversations, readConversation } from './read';
 import { sendMessage } from './send';
 import { findSide } from './sides';
@@ -33,16 +31,14 @@ const newMessage = {
   response: { 200: chatMessageView, 201: chatMessageView },
 };
 
-export function conversationRoutes(api: Api, context: Context, activity: RecentActivity): void {
-  const presence = new Presence(context, activity);
-
+export function conversationRoutes(api: Api, presence: Presence): void {
   api.get(
     '/me/conversations',
     { schema: { querystring: pageQuery, response: { 200: pageView(conversationSummaryView) } } },
-    ({ memberId, query }) => listConversations(context, memberId, query.cursor),
+    ({ context, memberId, query }) => listConversations(context, memberId, query.cursor),
   );
 
-  api.get('/conversations/:id', { schema: oneConversation }, ({ params, memberId }) =>
+  api.get('/conversations/:id', { schema: oneConversation }, ({ context, params, memberId }) =>
     readConversation(context, params.id, memberId),
   );
 
@@ -53,7 +49,7 @@ export function conversationRoutes(api: Api, context: Context, activity: RecentA
       exposeHeadRoute: false,
       schema: { params: idParams, querystring: pageQuery, response: { 200: pageView(chatMessageView) } },
     },
-    async ({ params, memberId, query }) => {
+    async ({ context, params, memberId, query }) => {
       const side = await findSide(context, params.id, memberId);
       presence.see(params.id, memberId);
       return listMessages(context, side, query.cursor);
@@ -62,20 +58,24 @@ export function conversationRoutes(api: Api, context: Context, activity: RecentA
 
   for (const [path, open] of Object.entries(WAYS_TO_OPEN)) {
     api.put(`/${path}/:id/conversation`, { config: WRITE_RATE, schema: oneConversation }, async request => {
-      const { params, memberId } = request;
+      const { context, params, memberId } = request;
       const id = await inTransaction(context, transaction => open(transaction, params.id, memberId));
       return readConversation(context, id, memberId);
     });
   }
 
   for (const [path, find] of Object.entries(WAYS_TO_SEND)) {
-    api.post(`/${path}/:id/messages`, { schema: newMessage }, async ({ params, memberId, body, headers }, reply) => {
-      const draft = { text: body.text, idempotencyKey: headers['idempotency-key'] || null };
-      const { message, created } = await inTransaction(context, async transaction => {
-        const side = await findSide(transaction, await find(transaction, params.id, memberId), memberId);
-        return sendMessage(transaction, side, draft, presence);
-      });
-      return reply.status(created ? 201 : 200).send(message);
-    });
+    api.post(
+      `/${path}/:id/messages`,
+      { schema: newMessage },
+      async ({ context, params, memberId, body, headers }, reply) => {
+        const draft = { text: body.text, idempotencyKey: headers['idempotency-key'] || null };
+        const { message, created } = await inTransaction(context, async transaction => {
+          const side = await findSide(transaction, await find(transaction, params.id, memberId), memberId);
+          return sendMessage(transaction, side, draft, presence);
+        });
+        return reply.status(created ? 201 : 200).send(message);
+      },
+    );
   }
 }

@@ -1,5 +1,7 @@
 import { announceArrivals } from '#server/features/catalogue/requestMail';
-import { ROWS_PER_STEP, steppedJob } from '#server/infra/jobs/steps';
+import { eachRow, ROWS_PER_STEP } from '#server/infra/jobs/stages';
+import { steppedJob } from '#server/infra/jobs/steps';
+import { chunksOf } from '#server/infra/lists';
 
 interface Closing {
   requestIds: number[];
@@ -7,25 +9,26 @@ interface Closing {
   gameId: number | null;
 }
 
-/** Each may queue a mail. */
-const REQUESTS_PER_STEP = ROWS_PER_STEP / 2;
-
-export const closeRequests = steppedJob<Closing>('close requests', async (context, { requestIds, gameId }) => {
-  const closed = await context.db
-    .deleteFrom('gameRequests')
-    .where('id', 'in', [0, ...requestIds.slice(0, REQUESTS_PER_STEP)])
-    .returning(['userId', 'platformId', 'gameId'])
-    .execute();
-  if (gameId)
-    for (const userId of new Set(closed.map(request => request.userId))) {
-      const own = closed.filter(request => request.userId === userId);
-      const arrivals = own.map(({ platformId }) => ({ gameId, platformId }));
-      await announceArrivals(
-        context,
-        userId,
-        arrivals,
-        own.some(request => request.gameId !== null),
-      );
-    }
-  return requestIds.length > REQUESTS_PER_STEP ? { requestIds: requestIds.slice(REQUESTS_PER_STEP), gameId } : null;
-});
+export const closeRequests = steppedJob<Closing>('close requests', ({ requestIds, gameId }) =>
+  [...chunksOf(requestIds, ROWS_PER_STEP)].map(some =>
+    eachRow({
+      rows: ({ db }) => db.selectFrom('gameRequests').select('userId').distinct().where('id', 'in', some),
+      async act(context, { userId }) {
+        const closed = await context.db
+          .deleteFrom('gameRequests')
+          .where('id', 'in', some)
+          .where('userId', '=', userId)
+          .returning(['platformId', 'gameId'])
+          .execute();
+        const hadListed = closed.some(request => request.gameId !== null);
+        if (gameId)
+          await announceArrivals(
+            context,
+            userId,
+            closed.map(({ platformId }) => ({ gameId, platformId })),
+            hadListed,
+          );
+      },
+    }),
+  ),
+);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { ADS_PER_STEP } from '#server/features/ads/store';
+import { SINGLE_ROWS_PER_STEP } from '#server/infra/jobs/stages';
 import { breakWrites } from '#server/testing/brokenWrites';
 import { signUp } from '#server/testing/client';
 import { marketForEachTest } from '#server/testing/eachTest';
@@ -115,7 +115,9 @@ describe.each([
     const swapAd = await ana.ok('POST', '/ads', adFor(other, { ...wanting(old), exchangePlatformId: 'ps4' }));
     await joinSoFar([swapAd]);
     expect(await ben.offer(swapAd, swapOf(old))).toMatchObject({ offeredGameId: kept.id });
-    expect(await ana.ok('PUT', `/ads/${swapAd.id}`, adFor(other, wanting(old)))).toMatchObject({
+    expect(
+      await ana.ok('PUT', `/ads/${swapAd.id}`, adFor(other, { ...wanting(old), exchangePlatformId: 'ps4' })),
+    ).toMatchObject({
       exchangeGameId: kept.id,
       exchangePlatformId: 'ps4',
     });
@@ -127,7 +129,7 @@ describe.each([
 test('a job finishes a join that failed midway, even if its target has been joined since', async () => {
   const { db } = market.context;
   const ads = [];
-  while (ads.length <= ADS_PER_STEP) ads.push(await ana.ok('POST', '/ads', adFor(old)));
+  while (ads.length <= SINGLE_ROWS_PER_STEP) ads.push(await ana.ok('POST', '/ads', adFor(old)));
   await ben.offer(ads[0]);
   const mend = await breakWrites(market.context, 'update', 'offers');
   await join(old, kept);

@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import type { Context } from '#server/context';
 import { indexNewNames } from '#server/features/catalogue/gamesNamed';
 import { inTransaction } from '#server/infra/db/transaction';
 import { MODERATORS } from '#server/infra/http/access';
@@ -12,7 +11,7 @@ import { gameLineView } from '#src/utils/rules/moderation/moderationViews';
 import { confirmGame, mergeGame, rejectGame } from './decide';
 import { listGameLines } from './list';
 
-export function gameQueueRoutes(api: Api, outer: Context): void {
+export function gameQueueRoutes(api: Api): void {
   const config = { ...MODERATORS, ...WRITE_RATE };
   const response = { 200: messageView };
 
@@ -22,15 +21,15 @@ export function gameQueueRoutes(api: Api, outer: Context): void {
       config: MODERATORS,
       schema: { querystring: z.object({ cursor: cursorField }), response: { 200: pageView(gameLineView) } },
     },
-    ({ query }) => listGameLines(outer, query.cursor),
+    ({ context, query }) => listGameLines(context, query.cursor),
   );
 
   api.post(
     '/moderation/games/confirm',
     { config, schema: { body: gameConfirmation, response } },
-    async ({ memberId: moderatorId, body: { key, reason, ...entry } }) => {
-      await indexNewNames(outer);
-      await inTransaction(outer, context => confirmGame(context, key, entry, { moderatorId, reason }));
+    async ({ context, memberId: moderatorId, body: { key, reason, ...entry } }) => {
+      await indexNewNames(context);
+      await inTransaction(context, transaction => confirmGame(transaction, key, entry, { moderatorId, reason }));
       return { message: 'The game is in the catalogue' };
     },
   );
@@ -38,8 +37,8 @@ export function gameQueueRoutes(api: Api, outer: Context): void {
   api.post(
     '/moderation/games/merge',
     { config, schema: { body: gameMerge, response } },
-    async ({ memberId: moderatorId, body: { key, reason, intoGameId } }) => {
-      await inTransaction(outer, context => mergeGame(context, key, intoGameId, { moderatorId, reason }));
+    async ({ context, memberId: moderatorId, body: { key, reason, intoGameId } }) => {
+      await inTransaction(context, transaction => mergeGame(transaction, key, intoGameId, { moderatorId, reason }));
       return { message: 'The games are merged' };
     },
   );
@@ -47,8 +46,8 @@ export function gameQueueRoutes(api: Api, outer: Context): void {
   api.post(
     '/moderation/games/reject',
     { config, schema: { body: gameRejection, response } },
-    async ({ memberId: moderatorId, body: { key, reason } }) => {
-      await inTransaction(outer, context => rejectGame(context, key, { moderatorId, reason }));
+    async ({ context, memberId: moderatorId, body: { key, reason } }) => {
+      await inTransaction(context, transaction => rejectGame(transaction, key, { moderatorId, reason }));
       return { message: 'The title is rejected' };
     },
   );

@@ -2,8 +2,6 @@
 import { type Expression, expressionBuilder, type ExpressionWrapper, type SqlBool } from 'kysely';
 import { prepare } from '#server/infra/db/prepare';
 import type { Db, Tables } from '#server/infra/db/schema';
-import type { Transaction } from '#server/infra/db/transaction';
-import { ROWS_PER_STEP } from '#server/infra/jobs/steps';
 
 /** An id, or a column of the query that the condition is used in. */
 type MemberId = number | Expression<number>;
@@ -33,14 +31,4 @@ export async function holds(db: Db, condition: Condition): Promise<boolean> {
 export function blockedIdsReader(db: Db): (blockerId: number) => Promise<number[]> {
   const read = prepare(db, db.selectFrom('blocks').select('blockedId').where('blockerId', '=', 0));
   return async blockerId => (await read([blockerId])).map(row => row.blockedId);
-}
-
-/** Deletes a step's worth of the blocks by and of a member. Returns whether there may be more. */
-export async function forgetBlocks({ db }: Transaction, memberId: number): Promise<boolean> {
-  const some = db
-    .selectFrom('blocks')
-    .select('id')
-    .where(block => block.or([block('blockerId', '=', memberId), block('blockedId', '=', memberId)]))
-    .limit(ROWS_PER_STEP);
-  return (await db.deleteFrom('blocks').where('id', 'in', some).executeTakeFirst()).numDeletedRows >= ROWS_PER_STEP;
 }

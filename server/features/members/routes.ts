@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import type { Context } from '#server/context';
 import { bearerToken, PUBLIC, WHILE_SUSPENDED } from '#server/infra/http/access';
 import { type Api, NO_CONTENT } from '#server/infra/http/api';
-import { hourly, networkOf, WRITE_RATE } from '#server/infra/http/rateLimits';
+import { networkOf } from '#server/infra/http/clients';
+import { hourly, WRITE_RATE } from '#server/infra/http/rateLimits';
 import { codeRequest, codeVerification, linkVerification, profileInput } from '#src/utils/rules/member/accountInput';
 import { codeDeliveryView, codeRequestView, sessionView, userView } from '#src/utils/rules/member/accountViews';
 import { readProfile, updateProfile } from './profile';
@@ -11,7 +11,7 @@ import { sendCode, verifyCode, verifyLink } from './signIn';
 import { readDelivery } from './signInMail';
 import { acceptedVersion } from './terms';
 
-export function memberRoutes(api: Api, context: Context, termsVersion: string): void {
+export function memberRoutes(api: Api, termsVersion: string): void {
   const signIn = { ...PUBLIC, ...hourly(200) };
 
   api.post(
@@ -19,14 +19,14 @@ export function memberRoutes(api: Api, context: Context, termsVersion: string): 
     { config: signIn, schema: { body: codeRequest, response: { 200: codeRequestView } } },
     async request => ({
       message: 'A code is on its way',
-      requestId: await sendCode(context, request.body.email, networkOf(request)),
+      requestId: await sendCode(request.context, request.body.email, networkOf(request)),
     }),
   );
 
   api.get(
     '/auth/code/:id',
     { config: PUBLIC, schema: { params: z.object({ id: z.string() }), response: { 200: codeDeliveryView } } },
-    ({ params }) => readDelivery(context, params.id),
+    ({ context, params }) => readDelivery(context, params.id),
   );
 
   api.post(
@@ -34,26 +34,28 @@ export function memberRoutes(api: Api, context: Context, termsVersion: string): 
     { config: signIn, schema: { body: codeVerification, response: { 200: sessionView } } },
     request => {
       const { email, code, termsVersion: shown } = request.body;
-      return verifyCode(context, email, code, networkOf(request), acceptedVersion(termsVersion, shown));
+      return verifyCode(request.context, email, code, networkOf(request), acceptedVersion(termsVersion, shown));
     },
   );
 
   api.post(
     '/auth/link',
     { config: PUBLIC, schema: { body: linkVerification, response: { 200: sessionView } } },
-    ({ body }) => verifyLink(context, body.email, body.link, acceptedVersion(termsVersion, body.termsVersion)),
+    ({ context, body }) => verifyLink(context, body.email, body.link, acceptedVersion(termsVersion, body.termsVersion)),
   );
 
   api.post('/auth/signout', { config: WHILE_SUSPENDED, schema: { response: NO_CONTENT } }, async (request, reply) => {
-    await closeSession(context, bearerToken(request));
+    await closeSession(request.context, bearerToken(request));
     return reply.status(204).send();
   });
 
-  api.get('/me', { schema: { response: { 200: userView } } }, ({ memberId }) => readProfile(context, memberId));
+  api.get('/me', { schema: { response: { 200: userView } } }, ({ context, memberId }) =>
+    readProfile(context, memberId),
+  );
 
   api.patch(
     '/me',
     { config: { ...WRITE_RATE, ...WHILE_SUSPENDED }, schema: { body: profileInput, response: { 200: userView } } },
-    ({ memberId, body }) => updateProfile(context, memberId, body),
+    ({ context, memberId, body }) => updateProfile(context, memberId, body),
   );
 }

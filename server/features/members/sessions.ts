@@ -1,6 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { Context } from '#server/context';
 import { prepare } from '#server/infra/db/prepare';
+import type { Db, Row } from '#server/infra/db/schema';
 import type { Caller } from '#server/infra/http/access';
 import { DAY } from '#src/utils/rules/core/time';
 
@@ -36,10 +37,24 @@ export function callerReader({ db, now }: Context): (token: string) => Promise<C
   );
   return async token => {
     const user = (await read([digest(token), now()])).at(0);
-    if (!user) return null;
-    const isSuspended = user.suspendedAt !== null;
-    return { id: user.id, isSuspended, isModerator: user.isModerator === 1 && !isSuspended };
+    return user ? toCaller(user) : null;
   };
+}
+
+/** Null once the account is deleted. */
+export async function readCaller(db: Db, id: number): Promise<Caller | null> {
+  const user = await db
+    .selectFrom('users')
+    .select(['id', 'isModerator', 'suspendedAt'])
+    .where('id', '=', id)
+    .where('email', 'is not', null)
+    .executeTakeFirst();
+  return user ? toCaller(user) : null;
+}
+
+function toCaller({ id, isModerator, suspendedAt }: Pick<Row<'users'>, 'id' | 'isModerator' | 'suspendedAt'>): Caller {
+  const isSuspended = suspendedAt !== null;
+  return { id, isSuspended, isModerator: isModerator === 1 && !isSuspended };
 }
 
 export async function closeSession({ db }: Context, token: string): Promise<void> {

@@ -2,8 +2,8 @@
 import type { Context } from '#server/context';
 import type { Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
-import type { Job } from '#server/infra/jobs/job';
-import { ROWS_PER_STEP, steppedJob } from '#server/infra/jobs/steps';
+import { allRows, idsOf } from '#server/infra/jobs/stages';
+import { steppedJob } from '#server/infra/jobs/steps';
 import { DAY, HOUR } from '#src/utils/rules/core/time';
 import { SUSPENSION_KEPT_DAYS } from '#src/utils/rules/moderation/moderationTerms';
 import { digest } from './sessions';
@@ -48,11 +48,13 @@ export async function keepSuspension({ db, now }: Transaction, memberId: number)
     .execute();
 }
 
-export const forgetOldSuspensions: Job<object> = {
-  ...steppedJob<object>('forget old suspensions', async ({ db, now }) => {
-    const due = db.selectFrom('users').select('id').where('suspensionKeptUntil', '<', now()).limit(ROWS_PER_STEP);
-    const forgotten = await db.updateTable('users').set(NOT_SUSPENDED).where('id', 'in', due).returning('id').execute();
-    return forgotten.length === ROWS_PER_STEP ? {} : null;
-  }),
-  every: HOUR,
-};
+export const forgetOldSuspensions = steppedJob(
+  'forget old suspensions',
+  () => [
+    allRows({
+      rows: ({ db, now }) => db.selectFrom('users').select('id').where('suspensionKeptUntil', '<', now()),
+      act: ({ db }, users) => db.updateTable('users').set(NOT_SUSPENDED).where('id', 'in', idsOf(users)).execute(),
+    }),
+  ],
+  { every: HOUR },
+);

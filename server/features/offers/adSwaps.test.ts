@@ -1,5 +1,5 @@
 import { joinGames } from '#server/features/curation/joinGames';
-import { ROWS_PER_STEP } from '#server/infra/jobs/steps';
+import { ROWS_PER_STEP } from '#server/infra/jobs/stages';
 import { breakWrites } from '#server/testing/brokenWrites';
 import { signUp, ZELDA } from '#server/testing/client';
 import { rate } from '#server/testing/deals';

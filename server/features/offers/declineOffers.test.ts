@@ -1,6 +1,6 @@
 import net from 'node:net';
 import { text } from 'node:stream/consumers';
-import { ROWS_PER_STEP } from '#server/infra/jobs/steps';
+import { ROWS_PER_STEP } from '#server/infra/jobs/stages';
 import { breakWrites } from '#server/testing/brokenWrites';
 import { signUp, signUpMany } from '#server/testing/client';
 import { marketForEachTest } from '#server/testing/eachTest';

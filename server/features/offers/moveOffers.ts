@@ -1,6 +1,6 @@
 import { isWaiting } from '#server/features/ads/offerSql';
-import { updateAd } from '#server/features/ads/store';
 import { countDeal } from '#server/features/members/standing';
+import { raiseRevision } from '#server/infra/db/revisions';
 import type { Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { otherParty, type Party } from '#src/utils/rules/ad/adTerms';
@@ -35,8 +35,8 @@ export async function moveOffers(
     .execute();
   // The ads' cards gain or lose "Reserved".
   for (const { adId, offeredAdId } of offers.filter(({ status }) => status === 'accepted' || to === 'accepted')) {
-    await updateAd(context, adId);
-    if (offeredAdId) await updateAd(context, offeredAdId);
+    await raiseRevision(context.db, 'ads', adId);
+    if (offeredAdId) await raiseRevision(context.db, 'ads', offeredAdId);
   }
   await announce(context, offers, { status: to, reader: otherParty(actor), reason });
 }

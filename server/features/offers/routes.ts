@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import type { Context } from '#server/context';
 import { type Api, idParams } from '#server/infra/http/api';
 import { hourly, WRITE_RATE } from '#server/infra/http/rateLimits';
 import { idField } from '#src/utils/rules/core/fields';
@@ -18,26 +17,28 @@ const offersQuery = z.object({
   cursor: cursorField,
 });
 
-export function offerRoutes(api: Api, context: Context): void {
+export function offerRoutes(api: Api): void {
   api.get(
     '/me/offers',
     { schema: { querystring: offersQuery, response: { 200: pageView(offerView) } } },
-    ({ memberId, query }) => listOffers(context, memberId, query),
+    ({ context, memberId, query }) => listOffers(context, memberId, query),
   );
 
-  api.get('/me/inbox', { schema: { response: { 200: inboxView } } }, ({ memberId }) => readInbox(context, memberId));
+  api.get('/me/inbox', { schema: { response: { 200: inboxView } } }, ({ context, memberId }) =>
+    readInbox(context, memberId),
+  );
 
   api.post(
     '/ads/:id/offers',
     { config: hourly(300), schema: { params: idParams, body: offerInput, response: { 201: offerView } } },
-    async ({ params, memberId, body }, reply) =>
+    async ({ context, params, memberId, body }, reply) =>
       reply.status(201).send(await sendOffer(context, params.id, memberId, body)),
   );
 
   api.post(
     '/offers/:id/counter',
     { config: WRITE_RATE, schema: { params: idParams, body: counterInput, response: { 201: offerView } } },
-    async ({ params, memberId, body }, reply) =>
+    async ({ context, params, memberId, body }, reply) =>
       reply.status(201).send(await counterOffer(context, params.id, memberId, body)),
   );
 
@@ -45,7 +46,7 @@ export function offerRoutes(api: Api, context: Context): void {
     api.post(
       `/offers/:id/${action}`,
       { config: WRITE_RATE, schema: { params: idParams, body: answerInput, response: { 200: offerView } } },
-      ({ params, memberId, body }) => answerOffer(context, params.id, memberId, action, body.from),
+      ({ context, params, memberId, body }) => answerOffer(context, params.id, memberId, action, body.from),
     );
   }
 }

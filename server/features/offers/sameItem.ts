@@ -1,6 +1,6 @@
 import type { Context } from '#server/context';
 import { findAd } from '#server/features/ads/store';
-import { currentGameId } from '#server/features/catalogue/games';
+import { areOneGame } from '#server/features/catalogue/games';
 import type { Row } from '#server/infra/db/schema';
 import { isSameItem } from '#src/utils/rules/ad/adTerms';
 
@@ -8,8 +8,7 @@ type Item = Pick<Row<'ads'>, 'gameId' | 'platformId' | 'condition'>;
 
 /** Two entries that were joined are one game, so a join changes no item. */
 export async function isStillSameItem({ db }: Context, a: Item, b: Item): Promise<boolean> {
-  const current = async (item: Item): Promise<Item> => ({ ...item, gameId: await currentGameId(db, item.gameId) });
-  return isSameItem(await current(a), await current(b));
+  return isSameItem({ ...a, gameId: b.gameId }, b) && areOneGame(db, a.gameId, b.gameId);
 }
 
 /** Whether the ad that an offer gives, if any, is still the copy that the offer describes. */

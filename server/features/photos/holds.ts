@@ -1,7 +1,7 @@
 // A held photo's files outlast its row, for as long as a case needs them as evidence.
 import type { Transaction } from '#server/infra/db/transaction';
 import { queueJobs } from '#server/infra/jobs/queue';
-import { ROWS_PER_STEP } from '#server/infra/jobs/steps';
+import { allRows, idsOf, type Stage } from '#server/infra/jobs/stages';
 import { erasePhotoFiles } from './files';
 
 export async function holdPhotos({ db }: Transaction, caseId: number, ids: string[]): Promise<void> {
@@ -13,20 +13,23 @@ export async function holdPhotos({ db }: Transaction, caseId: number, ids: strin
     .execute();
 }
 
-/** Releases a step's worth, and erases those that were deleted meanwhile. Returns whether there may be more. */
-export async function releasePhotos(context: Transaction, caseId: number): Promise<boolean> {
-  const { db } = context;
-  const holds = await db
-    .selectFrom('heldPhotos')
-    .leftJoin('photos', 'photos.id', 'heldPhotos.photoId')
-    .select(['photoId', 'ownerId'])
-    .where('caseId', '=', caseId)
-    .limit(ROWS_PER_STEP)
-    .execute();
-  if (holds.length === 0) return false;
-  const ids = holds.map(hold => hold.photoId);
-  await db.deleteFrom('heldPhotos').where('caseId', '=', caseId).where('photoId', 'in', ids).execute();
-  const deleted = holds.filter(hold => hold.ownerId === null).map(hold => hold.photoId);
-  if (deleted.length > 0) await queueJobs(context, erasePhotoFiles, [{ payload: deleted }]);
-  return holds.length === ROWS_PER_STEP;
+/** Ends a case's holds, and erases the photos that were deleted meanwhile. */
+export function releasePhotos(caseId: number): Stage {
+  return allRows({
+    rows: ({ db }) =>
+      db
+        .selectFrom('heldPhotos')
+        .leftJoin('photos', 'photos.id', 'heldPhotos.photoId')
+        .select(['photoId as id', 'ownerId'])
+        .where('caseId', '=', caseId),
+    async act(context, holds) {
+      await context.db
+        .deleteFrom('heldPhotos')
+        .where('caseId', '=', caseId)
+        .where('photoId', 'in', idsOf(holds))
+        .execute();
+      const deleted = idsOf(holds.filter(hold => hold.ownerId === null));
+      if (deleted.length > 0) await queueJobs(context, erasePhotoFiles, [{ payload: deleted }]);
+    },
+  });
 }

@@ -1,7 +1,6 @@
 import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import type { Context } from '#server/context';
 import { callerReader } from '#server/features/members/sessions';
 import { invalid, Refusal } from '#server/infra/errors';
 import { bearerToken, PUBLIC } from '#server/infra/http/access';
@@ -16,9 +15,9 @@ import { Uploads } from './Uploads';
 const FORM_OVERHEAD_BYTES = 64 * 1024;
 const PHOTO_FORM = { consumes: ['multipart/form-data'], body: z.object({ photo: z.file() }) };
 
-export async function photoRoutes(api: Api, context: Context): Promise<void> {
+export async function photoRoutes(api: Api, dataDir: string): Promise<void> {
   await api.register(multipart, { limits: { fileSize: LIMITS.photoBytes, files: 1, parts: 8, fieldSize: 1024 } });
-  const uploads = new Uploads(context.settings.dataDir);
+  const uploads = new Uploads(dataDir);
   api.addHook('onClose', () => uploads.close());
 
   api.post(
@@ -30,7 +29,7 @@ export async function photoRoutes(api: Api, context: Context): Promise<void> {
     },
     async (request, reply) => {
       const files = await uploads.process(request.memberId, photoChunks(request));
-      return reply.status(201).send(await savePhoto(context, request.memberId, files));
+      return reply.status(201).send(await savePhoto(request.context, request.memberId, files));
     },
   );
 
@@ -42,6 +41,7 @@ export async function photoRoutes(api: Api, context: Context): Promise<void> {
       path,
       { config: PUBLIC, schema: { params: z.object({ id: z.string() }), response: JPEG } },
       async (request, reply) => {
+        const { context } = request;
         // The token is looked at only for a photo that is not public.
         const { bytes, isPublic } = await readPhoto(context, request.params.id, size, async () =>
           Boolean((await callerReader(context)(bearerToken(request)))?.isModerator),

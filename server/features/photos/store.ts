@@ -1,13 +1,10 @@
 import { hash, randomBytes } from 'node:crypto';
-import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import type { Context } from '#server/context';
-import { readProfile } from '#server/features/members/profile';
-import type { Tables } from '#server/infra/db/schema';
 import { inTransaction, type Transaction } from '#server/infra/db/transaction';
 import { invalid, notFound, Refusal } from '#server/infra/errors';
-import type { Job } from '#server/infra/jobs/job';
 import { queueJobs, removeJob } from '#server/infra/jobs/queue';
-import { ROWS_PER_STEP, steppedJob } from '#server/infra/jobs/steps';
+import { allRows, type Filter, idsOf, type Stage } from '#server/infra/jobs/stages';
+import { steppedJob } from '#server/infra/jobs/steps';
 import { count } from '#server/infra/text/terminal';
 import type { Photo } from '#src/utils/rules/ad/cardViews';
 import { LIMITS } from '#src/utils/rules/core/limits';
@@ -48,7 +45,6 @@ export async function savePhoto(context: Context, ownerId: number, files: PhotoF
 }
 
 async function checkRoom(context: Context, ownerId: number): Promise<void> {
-  await readProfile(context, ownerId);
   const { stored, attached } = await context.db
     .selectFrom('photos')
     .select(({ fn }) => [fn.countAll<number>().as('stored'), fn.count<number>('adId').as('attached')])
@@ -95,15 +91,15 @@ export async function contentHashes({ db }: Context, ids: string[]): Promise<str
   return photos.map(photo => photo.contentHash ?? photo.id).sort();
 }
 
-type PhotoFilter = (photo: ExpressionBuilder<Tables, 'photos'>) => Expression<SqlBool>;
-
-/** Deletes a step's worth of the photos that pass the filter. Returns whether there may be more. */
-export async function deletePhotos(context: Transaction, filter: PhotoFilter): Promise<boolean> {
-  const { db } = context;
-  const chosen = db.selectFrom('photos').select('id').where(filter).limit(ROWS_PER_STEP);
-  const ids = (await db.deleteFrom('photos').where('id', 'in', chosen).returning('id').execute()).map(row => row.id);
-  if (ids.length > 0) await queueJobs(context, erasePhotoFiles, [{ payload: ids }]);
-  return ids.length === ROWS_PER_STEP;
+/** Deletes the photos that pass the filter, and has their files removed. */
+export function deletePhotos(filter: Filter<'photos'>): Stage {
+  return allRows({
+    rows: ({ db }) => db.selectFrom('photos').select('id').where(filter),
+    async act(context, photos) {
+      await context.db.deleteFrom('photos').where('id', 'in', idsOf(photos)).execute();
+      await queueJobs(context, erasePhotoFiles, [{ payload: idsOf(photos) }]);
+    },
+  });
 }
 
 export async function attachPhotos(
@@ -125,10 +121,10 @@ export async function attachPhotos(
     throw invalid({ photos: `Photo ${lacking + 1} is no longer available. Remove it and add it again` });
 }
 
-export const clearUnattachedPhotos: Job<object> = {
-  ...steppedJob<object>('clear unattached photos', async context => {
-    const oldest = context.now() - UNATTACHED_LIFETIME;
-    return (await deletePhotos(context, photo => photo('adId', 'is', null).and('createdAt', '<', oldest))) ? {} : null;
-  }),
-  every: HOUR,
-};
+export const clearUnattachedPhotos = steppedJob(
+  'clear unattached photos',
+  (_work, { now }) => [
+    deletePhotos(photo => photo('adId', 'is', null).and('createdAt', '<', now() - UNATTACHED_LIFETIME)),
+  ],
+  { every: HOUR },
+);

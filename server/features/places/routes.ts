@@ -1,4 +1,3 @@
-import type { Context } from '#server/context';
 import { notFound } from '#server/infra/errors';
 import { PUBLIC } from '#server/infra/http/access';
 import { type Api, idParams } from '#server/infra/http/api';
@@ -8,12 +7,12 @@ import { placeQuery } from '#src/utils/rules/search/searchInput';
 import { toPlace } from './lookup';
 import { searchPlaces } from './search';
 
-export function placeRoutes(api: Api, { db }: Context): void {
+export function placeRoutes(api: Api): void {
   api.get(
     '/places',
     { config: PUBLIC, schema: { querystring: placeQuery, response: { 200: placeSuggestionsView } } },
-    async ({ query }) => {
-      const { places, meant } = await searchPlaces(db, query.q, query.country);
+    async ({ context, query }) => {
+      const { places, meant } = await searchPlaces(context.db, query.q, query.country);
       return { items: places.map(toPlace), nextCursor: null, meantId: meant ? String(meant.id) : null };
     },
   );
@@ -21,8 +20,8 @@ export function placeRoutes(api: Api, { db }: Context): void {
   api.get(
     '/places/:id',
     { config: PUBLIC, schema: { params: idParams, response: { 200: placeView } } },
-    async ({ params }) => {
-      const place = await db.selectFrom('places').selectAll().where('id', '=', params.id).executeTakeFirst();
+    async ({ context, params }) => {
+      const place = await context.db.selectFrom('places').selectAll().where('id', '=', params.id).executeTakeFirst();
       if (!place) throw notFound('place');
       return toPlace(place);
     },

@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import type { Context } from '#server/context';
 import { PUBLIC } from '#server/infra/http/access';
 import { type Api, idParams } from '#server/infra/http/api';
 import { marketView } from '#src/utils/rules/ad/marketViews';
@@ -8,10 +7,10 @@ import { readMarket } from './readMarket';
 
 const marketQuery = z.object({ platform: platformField.optional() });
 
-export function priceRoutes(api: Api, context: Context): void {
+export function priceRoutes(api: Api): void {
   api.get(
     '/games/:id/market',
     { config: PUBLIC, schema: { params: idParams, querystring: marketQuery, response: { 200: marketView } } },
-    ({ params, query }) => readMarket(context, params.id, query.platform),
+    ({ context, params, query }) => readMarket(context, params.id, query.platform),
   );
 }

@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Context } from '#server/context';
 import { type Sale, SOLD_FIGURE } from '#src/utils/rules/ad/priceGuide';
@@ -15,7 +14,11 @@ export interface DatedSale extends Sale {
  * A game's completed deals for money, newest first. An offer holds the amount after counters, without delivery, and the
  * game and platform that it was made on. A deal is left out if its ad was taken down or either side is suspended.
  */
-export async function recentSales({ db, now }: Context, gameId: number, platforms: PlatformId[]): Promise<DatedSale[]> {
+export async function recentSales(
+  { db, now, pause }: Context,
+  gameId: number,
+  platforms: PlatformId[],
+): Promise<DatedSale[]> {
   const sales: DatedSale[] = [];
   for (const platformId of platforms) {
     const latest = db
@@ -41,7 +44,7 @@ export async function recentSales({ db, now }: Context, gameId: number, platform
       .$narrowType<{ price: number; completedAt: number }>()
       .execute();
     sales.push(...found);
-    if (found.length > 0) await nextTurn();
+    if (found.length > 0) await pause();
   }
   return sales.sort((a, b) => b.completedAt - a.completedAt || b.id - a.id);
 }

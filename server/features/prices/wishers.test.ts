@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { forgetWishlist, moveWishes } from '#server/features/wishlist/wishes';
+import { moveWishes } from '#server/features/wishlist/wishes';
 import { inTransaction } from '#server/infra/db/transaction';
 import { signUpMany } from '#server/testing/client';
 import { marketForEachTest } from '#server/testing/eachTest';
@@ -30,8 +30,11 @@ test('whichever way items come, change and go, each free member counts once', as
       isTaken({ ...old, platformId }) ||
       db.updateTable('wishes').set({ platformId }).where('id', '=', old.id).execute(),
     remove: (_wish, old) => old && db.deleteFrom('wishes').where('id', '=', old.id).execute(),
-    merge: ({ gameId }) => inTransaction(context, each => moveWishes(each, gameId, 3 - gameId)),
-    forget: ({ userId }) => inTransaction(context, each => forgetWishlist(each, userId)),
+    async merge({ gameId }) {
+      const wishes = await db.selectFrom('wishes').selectAll().where('gameId', '=', gameId).execute();
+      if (wishes.length > 0) await inTransaction(context, each => moveWishes(each, wishes, 3 - gameId));
+    },
+    forget: ({ userId }) => db.deleteFrom('wishes').where('userId', '=', userId).execute(),
     suspendOrFree({ userId }) {
       const action = suspended.delete(userId) ? 'reinstate' : suspended.add(userId) && 'suspend';
       return mo.ok('POST', `/moderation/members/${userId}/${action}`, { reason: 'A sample reason' });

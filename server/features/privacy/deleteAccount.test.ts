@@ -1,4 +1,4 @@
-import { ROWS_PER_STEP } from '#server/infra/jobs/steps';
+import { ROWS_PER_STEP } from '#server/infra/jobs/stages';
 import { breakWrites } from '#server/testing/brokenWrites';
 import { signUp } from '#server/testing/client';
 import { marketForEachTest } from '#server/testing/eachTest';
@@ -68,7 +68,7 @@ describe('an account too large for one step', () => {
   });
 
   test('is finished by a job if a later step fails', async () => {
-    const mend = await breakWrites(market.context, 'update', 'offers');
+    const mend = await breakWrites(market.context, 'update', 'offers', 'old.id = 50');
     await zora.ok('DELETE', '/me');
     expect(await everythingStored(market.context)).toMatch(/zorabel/i);
     await mend();

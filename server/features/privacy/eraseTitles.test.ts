@@ -1,5 +1,5 @@
 import { joinGames } from '#server/features/curation/joinGames';
-import { ROWS_PER_STEP } from '#server/infra/jobs/steps';
+import { ROWS_PER_STEP } from '#server/infra/jobs/stages';
 import { signUp } from '#server/testing/client';
 import { marketForEachTest } from '#server/testing/eachTest';
 import { adFor, listAnyway, storeGame, swapOf } from '#server/testing/entries';

@@ -1,6 +1,5 @@
 import type { Readable } from 'node:stream';
 import * as z from 'zod';
-import type { Context } from '#server/context';
 import { WHILE_SUSPENDED } from '#server/infra/http/access';
 import { type Api, NO_CONTENT } from '#server/infra/http/api';
 import { hourly } from '#server/infra/http/rateLimits';
@@ -11,11 +10,11 @@ import { exportMember } from './export/exportMember';
 
 const exportView = z.custom<Readable>().meta({ type: 'object', description: 'Everything stored about the member' });
 
-export function privacyRoutes(api: Api, context: Context): void {
+export function privacyRoutes(api: Api): void {
   api.get(
     '/me/export',
     { config: hourly(LIMITS.exportsPerHour), schema: { response: { 200: exportView } } },
-    async ({ memberId }, reply) => {
+    async ({ context, memberId }, reply) => {
       const json = await exportMember(context, memberId);
       return reply
         .type('application/json; charset=utf-8')
@@ -24,8 +23,12 @@ export function privacyRoutes(api: Api, context: Context): void {
     },
   );
 
-  api.delete('/me', { config: WHILE_SUSPENDED, schema: { response: NO_CONTENT } }, async ({ memberId }, reply) => {
-    await deleteAccount(context, memberId);
-    return reply.status(204).send();
-  });
+  api.delete(
+    '/me',
+    { config: WHILE_SUSPENDED, schema: { response: NO_CONTENT } },
+    async ({ context, memberId }, reply) => {
+      await deleteAccount(context, memberId);
+      return reply.status(204).send();
+    },
+  );
 }

@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import type { Context } from '#server/context';
 import { listRatings } from '#server/features/ratings/listRatings';
 import { type Api, idParams } from '#server/infra/http/api';
 import { cardView } from '#src/utils/rules/ad/cardViews';
@@ -12,11 +11,11 @@ const pageQuery = z.object({ cursor: cursorField });
 // A token lets members see their own page before it is public, and applies their blocks.
 const config = { access: 'optional' } as const;
 
-export function memberPageRoutes(api: Api, context: Context): void {
+export function profileRoutes(api: Api): void {
   api.get(
     '/members/:id',
     { config, schema: { params: idParams, response: { 200: memberView } } },
-    ({ params, memberId }) => readMember(context, params.id, memberId),
+    ({ context, params, memberId }) => readMember(context, params.id, memberId),
   );
 
   api.get(
@@ -29,7 +28,7 @@ export function memberPageRoutes(api: Api, context: Context): void {
         response: { 200: pageView(cardView) },
       },
     },
-    async ({ params, memberId, query }) => {
+    async ({ context, params, memberId, query }) => {
       if ((await readMember(context, params.id, memberId)).isBlocked) return { items: [], nextCursor: null };
       return listActiveAds(context, params.id, positionOf(query.lat, query.lng), query.cursor);
     },
@@ -38,7 +37,7 @@ export function memberPageRoutes(api: Api, context: Context): void {
   api.get(
     '/members/:id/ratings',
     { config, schema: { params: idParams, querystring: pageQuery, response: { 200: pageView(ratingView) } } },
-    async ({ params, memberId, query }) => {
+    async ({ context, params, memberId, query }) => {
       await readMember(context, params.id, memberId);
       return listRatings(context, params.id, query.cursor);
     },

@@ -1,5 +1,4 @@
 import type { Context } from '#server/context';
-import { readProfile } from '#server/features/members/profile';
 import { findOffer, toOffer } from '#server/features/offers/read';
 import type { Row } from '#server/infra/db/schema';
 import { inTransaction, type Transaction } from '#server/infra/db/transaction';
@@ -57,8 +56,6 @@ export async function addRating(context: Transaction, rating: NewRating): Promis
 export function rateDeal(outer: Context, offerId: number, raterId: number, input: RatingInput): Promise<Offer> {
   return inTransaction(outer, async context => {
     const { now } = context;
-    // Words that arrived behind the deletion of their author's account would never be erased.
-    await readProfile(context, raterId);
     const row = await findOffer(context, offerId);
     const offer = toOffer(row, raterId, now());
     if (!offer.canRate) throw conflict(whyNotRatable(offer));

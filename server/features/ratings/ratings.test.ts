@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { inTransaction } from '#server/infra/db/transaction';
-import { ROWS_PER_STEP } from '#server/infra/jobs/steps';
+import { ROWS_PER_STEP } from '#server/infra/jobs/stages';
 import { signUp, signUpMany } from '#server/testing/client';
 import { agreeDeal, completeDeal, rate } from '#server/testing/deals';
 import { marketForEachTest } from '#server/testing/eachTest';

@@ -1,31 +1,24 @@
 import type { Transaction } from '#server/infra/db/transaction';
-import { ROWS_PER_STEP, steppedJob, workInSteps } from '#server/infra/jobs/steps';
+import { allRows, eachRow, idsOf } from '#server/infra/jobs/stages';
+import { steppedJob, workInSteps } from '#server/infra/jobs/steps';
 import { DAY } from '#src/utils/rules/core/time';
 import { OBJECTION_DAYS } from '#src/utils/rules/moderation/moderationTerms';
 import { changeOpenCount } from './cases';
 import { type Decision, mailReporters, outcomeMail } from './reportMail';
 
-/** Each can queue a step's worth of mail. */
-const CASES_PER_STEP = 5;
-
-export const tellReporters = steppedJob<{ caseId: number; afterId: number }>(
-  'tell reporters',
-  async (context, { caseId, afterId }) => {
-    const { db } = context;
-    const reports = await db
-      .selectFrom('reports')
-      .select(['id', 'reporterId', 'reporterEmail', 'isAnswered'])
-      .where('caseId', '=', caseId)
-      .where('id', '>', afterId)
-      .orderBy('id')
-      .limit(ROWS_PER_STEP)
-      .execute();
-    const ids = reports.filter(row => !row.isAnswered && (row.reporterId || row.reporterEmail)).map(row => row.id);
-    if (ids.length > 0) await db.updateTable('reports').set({ isAnswered: 1 }).where('id', 'in', ids).execute();
-    await mailReporters(context, outcomeMail, ids);
-    return reports.length === ROWS_PER_STEP ? { caseId, afterId: reports[reports.length - 1].id } : null;
-  },
-);
+export const tellReporters = steppedJob<{ caseId: number }>('tell reporters', ({ caseId }) => [
+  allRows({
+    rows: ({ db }) =>
+      db.selectFrom('reports').select(['id', 'reporterId', 'reporterEmail', 'isAnswered']).where('caseId', '=', caseId),
+    order: 'reports.id',
+    async act(context, reports) {
+      const ids = idsOf(reports.filter(row => !row.isAnswered && (row.reporterId || row.reporterEmail)));
+      if (ids.length > 0)
+        await context.db.updateTable('reports').set({ isAnswered: 1 }).where('id', 'in', ids).execute();
+      await mailReporters(context, outcomeMail, ids);
+    },
+  }),
+]);
 
 /** Records the decision and tells the reporters. Does nothing to a case that has been decided. */
 export async function closeCase(context: Transaction, caseId: number, decision: Decision): Promise<void> {
@@ -39,7 +32,7 @@ export async function closeCase(context: Transaction, caseId: number, decision: 
     .executeTakeFirst();
   if (numUpdatedRows === 0n) return;
   await changeOpenCount(context, -1);
-  await workInSteps(context, tellReporters, { caseId, afterId: 0 });
+  await workInSteps(context, tellReporters, { caseId });
 }
 
 /** Hiding answers the reports on the ad. One on a conversation about it may call for more, and stays open. */
@@ -56,18 +49,18 @@ export async function closeCasesOnAd(context: Transaction, adId: number): Promis
 
 export const closeMemberCases = steppedJob<{ memberId: number; openedBy: number }>(
   'close a member’s cases',
-  async (context, work) => {
-    const open = await context.db
-      .selectFrom('cases')
-      .select('id')
-      .where('memberId', '=', work.memberId)
-      .where('decidedAt', 'is', null)
-      .where('openedAt', '<=', work.openedBy)
-      .limit(CASES_PER_STEP)
-      .execute();
-    for (const { id } of open) await closeCase(context, id, 'suspend');
-    return open.length === CASES_PER_STEP ? work : null;
-  },
+  ({ memberId, openedBy }) => [
+    eachRow({
+      rows: ({ db }) =>
+        db
+          .selectFrom('cases')
+          .select('id')
+          .where('memberId', '=', memberId)
+          .where('decidedAt', 'is', null)
+          .where('openedAt', '<=', openedBy),
+      act: (context, { id }) => closeCase(context, id, 'suspend'),
+    }),
+  ],
 );
 
 /** A suspension answers all that has been reported about the member so far. */

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { PhotoCopier } from '#server/features/photos/PhotoCopier';
-import { ROWS_PER_STEP } from '#server/infra/jobs/steps';
+import { ROWS_PER_STEP } from '#server/infra/jobs/stages';
 import { diskStore } from '#server/infra/storage/diskStore';
 import { type Member, signUp } from '#server/testing/client';
 import { photoFilesOf } from '#server/testing/dataFolder';

@@ -1,5 +1,4 @@
 import type { Context } from '#server/context';
-import { readProfile } from '#server/features/members/profile';
 import { inTransaction, type Transaction } from '#server/infra/db/transaction';
 import { invalid, Refusal } from '#server/infra/errors';
 import { LIMITS } from '#src/utils/rules/core/limits';
@@ -21,8 +20,6 @@ function earlierReport({ db }: Context, subject: Subject) {
 export function fileMemberReport(outer: Context, reporterId: number, input: ReportInput): Promise<Receipt> {
   return inTransaction(outer, async context => {
     const { kind, subjectId, reason, note } = input;
-    // The account may have been deleted since its token was checked.
-    await readProfile(context, reporterId);
     const subject = await SUBJECT_FINDERS[kind](context, subjectId, reporterId);
     const earlier = await earlierReport(context, subject)
       .select(['id', 'evidence'])

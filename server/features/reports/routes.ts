@@ -1,4 +1,3 @@
-import type { Context } from '#server/context';
 import { Refusal } from '#server/infra/errors';
 import { bearerToken, WHILE_SUSPENDED } from '#server/infra/http/access';
 import type { Api } from '#server/infra/http/api';
@@ -8,7 +7,7 @@ import { reportInput } from '#src/utils/rules/moderation/moderationInput';
 import { receiptView } from '#src/utils/rules/moderation/moderationViews';
 import { fileMemberReport, fileVisitorReport } from './fileReport';
 
-export function reportRoutes(api: Api, context: Context): void {
+export function reportRoutes(api: Api): void {
   api.post(
     '/reports',
     {
@@ -16,7 +15,7 @@ export function reportRoutes(api: Api, context: Context): void {
       schema: { body: reportInput, response: { 201: receiptView } },
     },
     async (request, reply) => {
-      const { memberId, body } = request;
+      const { context, memberId, body } = request;
       // A member whose session has ended was shown no field for an address.
       if (!memberId && !body.email && bearerToken(request)) throw new Refusal(401, 'Sign in to continue');
       const receipt = await (memberId ? fileMemberReport(context, memberId, body) : fileVisitorReport(context, body));

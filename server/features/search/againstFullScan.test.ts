@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { seedAds } from '#server/demo/seed';
-import { updateAd } from '#server/features/ads/store';
 import { importPostcodes } from '#server/features/places/merge';
 import { wordsOf } from '#server/infra/text/words';
 import { signUp } from '#server/testing/client';
 import { marketForEachTest } from '#server/testing/eachTest';
+import { updateAd } from '#server/testing/stored';
 import { PAGE_SIZE } from '#src/utils/rules/core/paging';
 import { haversine, kmBetween, toPoint } from '#src/utils/rules/place/distance';
 import { METHOD_IDS, POSTED_IDS, POSTED_WITHIN, SORTS } from '#src/utils/rules/search/searchTerms';

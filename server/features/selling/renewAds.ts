@@ -1,33 +1,26 @@
 import type { Context } from '#server/context';
-import { ADS_PER_STEP, countAds, expiredAdsOf, hasRoomFor, TOO_MANY_COPIES } from '#server/features/ads/store';
+import { countAds, expiredAdsOf } from '#server/features/ads/store';
 import { inTransaction } from '#server/infra/db/transaction';
 import { conflict } from '#server/infra/errors';
+import { eachRow } from '#server/infra/jobs/stages';
 import { steppedJob, workInSteps } from '#server/infra/jobs/steps';
-import { takeAdAction } from './adChanges';
+import { BY_SELLER } from './changeAd';
+import { hasRoomFor, TOO_MANY_COPIES } from './copyLimit';
+import { moveAd } from './moveAd';
 
 interface Renewal {
   sellerId: number;
   /** An ad that expires later was not asked for, however late a job finishes the work. */
   askedAt: number;
-  /** The last ad that was looked at, since one that has no room stays expired. */
-  after?: [expiredAt: number, id: number];
 }
 
-export const renewAds = steppedJob<Renewal>('renew ads', async (context, renewal) => {
-  const [expiredAt, id] = renewal.after ?? [0, 0];
-  const due = expiredAdsOf(context, renewal.sellerId)
-    .selectAll()
-    .orderBy('expiredAt')
-    .orderBy('id')
-    .limit(ADS_PER_STEP);
-  // Two reads, since each of them can begin at its place in the index however many ads expired in one moment.
-  const ads = await due.where('expiredAt', '=', expiredAt).where('id', '>', id).execute();
-  if (ads.length === 0)
-    ads.push(...(await due.where('expiredAt', '>', expiredAt).where('expiredAt', '<=', renewal.askedAt).execute()));
-  for (const ad of ads) if (await hasRoomFor(context, ad)) await takeAdAction(context, ad, 'resume');
-  const last = ads.at(-1);
-  return last ? { ...renewal, after: [last.expiredAt ?? 0, last.id] } : null;
-});
+export const renewAds = steppedJob<Renewal>('renew ads', ({ sellerId, askedAt }) => [
+  eachRow({
+    rows: context => expiredAdsOf(context, sellerId).selectAll().where('expiredAt', '<=', askedAt),
+    order: 'ads.expiredAt',
+    act: async (context, ad) => (await hasRoomFor(context, ad)) && moveAd(context, ad, 'resume', BY_SELLER),
+  }),
+]);
 
 /** Resumes the member's expired ads as far as there is room. Those that they paused themselves stay paused. */
 export async function renewExpiredAds(outer: Context, sellerId: number): Promise<void> {

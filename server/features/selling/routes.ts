@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import type { Context } from '#server/context';
 import { readAd } from '#server/features/ads/read';
 import { idempotencyKey, oneAd, placeIdField } from '#server/features/ads/routes';
 import { WHILE_SUSPENDED } from '#server/infra/http/access';
@@ -8,32 +7,35 @@ import { WRITE_RATE } from '#server/infra/http/rateLimits';
 import { adEdit, adInput } from '#src/utils/rules/ad/adInput';
 import { adView } from '#src/utils/rules/ad/adViews';
 import { saleInput } from '#src/utils/rules/offer/offerInput';
-import { changeOwnAd, editAd, publishAd, sellAd } from './adChanges';
 import { followSeller } from './followSeller';
+import { changeOwnAd, editAd, publishAd, sellAd } from './ownAds';
 import { renewExpiredAds } from './renewAds';
 
 const publishHeaders = z.looseObject({ 'idempotency-key': idempotencyKey.optional() });
 
-/** Here and not with the ads, since each of these can end offers or cause alerts. */
-export function adChangeRoutes(api: Api, context: Context): void {
+export function sellingRoutes(api: Api): void {
   api.post(
     '/me/ads/move',
     { config: WRITE_RATE, schema: { body: z.object({ fromPlaceId: placeIdField }), response: NO_CONTENT } },
-    async ({ memberId, body }, reply) => {
+    async ({ context, memberId, body }, reply) => {
       await followSeller(context, memberId, body.fromPlaceId);
       return reply.status(204).send();
     },
   );
 
-  api.post('/me/ads/renew', { config: WRITE_RATE, schema: { response: NO_CONTENT } }, async ({ memberId }, reply) => {
-    await renewExpiredAds(context, memberId);
-    return reply.status(204).send();
-  });
+  api.post(
+    '/me/ads/renew',
+    { config: WRITE_RATE, schema: { response: NO_CONTENT } },
+    async ({ context, memberId }, reply) => {
+      await renewExpiredAds(context, memberId);
+      return reply.status(204).send();
+    },
+  );
 
   api.post(
     '/ads',
     { config: WRITE_RATE, schema: { headers: publishHeaders, body: adInput, response: { 200: adView, 201: adView } } },
-    async ({ memberId, body, headers }, reply) => {
+    async ({ context, memberId, body, headers }, reply) => {
       const { id, created } = await publishAd(context, memberId, body, headers['idempotency-key'] || undefined);
       return reply.status(created ? 201 : 200).send(await readAd(context, id, memberId));
     },
@@ -42,7 +44,7 @@ export function adChangeRoutes(api: Api, context: Context): void {
   api.put(
     '/ads/:id',
     { config: WRITE_RATE, schema: { ...oneAd, body: adEdit } },
-    async ({ params, memberId, body: { updatedAt, ...input } }) => {
+    async ({ context, params, memberId, body: { updatedAt, ...input } }) => {
       await editAd(context, params.id, memberId, input, updatedAt);
       return readAd(context, params.id, memberId);
     },
@@ -51,7 +53,7 @@ export function adChangeRoutes(api: Api, context: Context): void {
   api.delete(
     '/ads/:id',
     { config: { ...WRITE_RATE, ...WHILE_SUSPENDED }, schema: { params: idParams, response: NO_CONTENT } },
-    async ({ params, memberId }, reply) => {
+    async ({ context, params, memberId }, reply) => {
       await changeOwnAd(context, params.id, memberId, 'delete');
       return reply.status(204).send();
     },
@@ -60,14 +62,14 @@ export function adChangeRoutes(api: Api, context: Context): void {
   api.post(
     '/ads/:id/sold',
     { config: WRITE_RATE, schema: { ...oneAd, body: saleInput } },
-    async ({ params, memberId, body }) => {
+    async ({ context, params, memberId, body }) => {
       await sellAd(context, params.id, memberId, body.offerId, body.seenOfferId);
       return readAd(context, params.id, memberId);
     },
   );
 
   for (const action of ['pause', 'resume'] as const) {
-    api.post(`/ads/:id/${action}`, { config: WRITE_RATE, schema: oneAd }, async ({ params, memberId }) => {
+    api.post(`/ads/:id/${action}`, { config: WRITE_RATE, schema: oneAd }, async ({ context, params, memberId }) => {
       await changeOwnAd(context, params.id, memberId, action);
       return readAd(context, params.id, memberId);
     });

@@ -2,9 +2,9 @@
 import { expressionBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { PAGE_PROBE } from '#server/infra/db/paging';
 import type { Db, Row, Tables } from '#server/infra/db/schema';
+import { chunksOf } from '#server/infra/lists';
 import { FARTHEST_KM, type Position } from '#src/utils/rules/place/distance';
 import { type Area, areaAround } from './area';
-import { chunksOf } from './lists';
 import { isAmong, isUpForSwap } from './sides';
 
 /** What some ads of one member offer and ask for, and where they are. */

@@ -1,8 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Db } from '#server/infra/db/schema';
+import { chunksOf, groupBy } from '#server/infra/lists';
 import type { Cursor, Page } from '#src/utils/rules/core/paging';
 import { candidateIds, type Sizes } from './candidates';
-import { chunksOf, groupBy } from './lists';
 import { type FoundSwap, NearestSwaps } from './NearestSwaps';
 import { gamesWantedBy, isUpForSwap, readOtherSides, readOwnSides, type Side } from './sides';
 import { swapBetween } from './swapMatch';

@@ -4,7 +4,7 @@ import { isReserved } from '#server/features/ads/offerSql';
 import { blockedEitherWay } from '#server/features/members/blocks';
 import { WISHED_AD_FIELDS } from '#server/features/wishlist/wishedAds';
 import type { Db, Row, Tables } from '#server/infra/db/schema';
-import { groupBy } from './lists';
+import { groupBy } from '#server/infra/lists';
 import type { SwapAd, SwapSide } from './swapMatch';
 
 export interface Side extends SwapSide {

@@ -1,8 +1,10 @@
 // The last look at alerts before their mail is written.
 import { randomBytes } from 'node:crypto';
+import { areOneGame } from '#server/features/catalogue/games';
 import { blockedEitherWay } from '#server/features/members/blocks';
 import type { Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
+import { idsOf } from '#server/infra/jobs/stages';
 import type { Card } from '#src/utils/rules/ad/cardViews';
 import type { SkipReason } from '#src/utils/rules/wish/wishViews';
 import { activeCards, homeOf, WISHED_AD_FIELDS } from './wishedAds';
@@ -36,7 +38,6 @@ export async function setAlerts({ db, now }: Transaction, ids: number[], state: 
 export async function stillDue(context: Transaction, userId: number, alerts: Waiting[]): Promise<Due | null> {
   const { db } = context;
   const user = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
-  const idsOf = (some: Waiting[]): number[] => some.map(alert => alert.id);
   if (!user.email || !user.emailAlerts || user.suspendedAt !== null)
     return setAlerts(context, idsOf(alerts), skipped('consent')).then(() => null);
 
@@ -49,10 +50,12 @@ export async function stillDue(context: Transaction, userId: number, alerts: Wai
     .where('status', '=', 'active')
     .where(({ not, ref }) => not(blockedEitherWay(userId, ref('ads.sellerId'))))
     .execute();
-  const due = alerts.filter(({ adId, wishId }) => {
-    const [ad, wish] = [ads.find(({ id }) => id === adId), wishes.find(({ id }) => id === wishId)];
-    return ad && wish?.alertsOn && matchesWish(ad, wish, home);
-  });
+  const due: Waiting[] = [];
+  for (const alert of alerts) {
+    const [ad, wish] = [ads.find(({ id }) => id === alert.adId), wishes.find(({ id }) => id === alert.wishId)];
+    if (!ad || !wish?.alertsOn || !(await areOneGame(db, ad.gameId, wish.gameId))) continue;
+    if (matchesWish(ad, { ...wish, gameId: ad.gameId }, home)) due.push(alert);
+  }
   await setAlerts(context, idsOf(alerts.filter(alert => !due.includes(alert))), skipped('gone'));
   if (due.length === 0) return null;
 

@@ -1,11 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Expression } from 'kysely';
+import { areOneGame } from '#server/features/catalogue/games';
 import { blockedEitherWay } from '#server/features/members/blocks';
 import { insertAll } from '#server/infra/db/bulk';
-import type { Row } from '#server/infra/db/schema';
+import type { Db, Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { queueJobs } from '#server/infra/jobs/queue';
-import { ROWS_PER_STEP, steppedJob } from '#server/infra/jobs/steps';
+import { allRows, type Stage, stagesForEach } from '#server/infra/jobs/stages';
+import { steppedJob } from '#server/infra/jobs/steps';
 import { alertMail } from './alertMail';
 import { type AlertState, skipped } from './dueAlerts';
 import { WISHED_AD_FIELDS, wishedAd } from './wishedAds';
@@ -17,76 +19,80 @@ interface Matching {
   before: WishedAd | null;
   /** Items that were added after the change show the ad on the wishlist instead. */
   lastWishId: number;
-  afterId: number;
 }
 
 type Earlier = AlertState & Pick<Row<'alerts'>, 'userId' | 'wishId'>;
 
 const QUEUED: AlertState = { status: 'queued', reason: null, awaitsDigest: 0 };
 
-/** Call it after any change that can make an ad match an item. `before` is its row before that change. */
-export async function alertWishers(
-  context: Transaction,
-  adId: number,
-  before?: WishedAd & Pick<Row<'ads'>, 'status'>,
-): Promise<void> {
-  const ad = await selectActiveAd(context, adId)
-    .select(row => selectLastWish(context, row.ref('ads.gameId')).as('lastWishId'))
-    .executeTakeFirst();
-  const earlier = before?.status === 'active' ? wishedAd(before) : null;
-  if (ad && !isDeepStrictEqual(wishedAd(ad), earlier)) await queueMatching(context, adId, earlier, ad.lastWishId);
+/** Queues the alerts for the items that an ad matches now and did not before. */
+export async function alertWishers(context: Transaction, ad: Row<'ads'>, former: Row<'ads'> | null): Promise<void> {
+  const { db } = context;
+  if (ad.status !== 'active') return;
+  const before = former?.status === 'active' ? wishedAd(former) : null;
+  // A join of two games has its own alerts, from `alertAcross`.
+  if (before && (await areOneGame(db, before.gameId, ad.gameId))) before.gameId = ad.gameId;
+  if (isDeepStrictEqual(wishedAd(ad), before)) return;
+  const { lastWishId } = await db
+    .selectFrom('wishes')
+    .select(wish => wish.fn.max<number | null>('id').as('lastWishId'))
+    .where('gameId', '=', ad.gameId)
+    .executeTakeFirstOrThrow();
+  if (lastWishId) await queueJobs(context, matchAd, [{ payload: { adId: ad.id, before, lastWishId } }]);
 }
 
-/** The same for a new ad. It reads before the ad is written, since from then on other publishes wait. */
-export async function prepareAlerts(context: Transaction, gameId: number): Promise<(adId: number) => Promise<void>> {
-  const { id } = await selectLastWish(context, gameId).executeTakeFirstOrThrow();
-  return adId => queueMatching(context, adId, null, id);
+function activeAd(db: Db, id: number) {
+  return db.selectFrom('ads').where('ads.id', '=', id).where('status', '=', 'active');
 }
 
-function selectLastWish({ db }: Transaction, gameId: number | Expression<number>) {
-  const wishes = db.selectFrom('wishes').where('wishes.gameId', '=', gameId);
-  return wishes.select(wish => wish.fn.max<number | null>('wishes.id').as('id'));
-}
-
-async function queueMatching(
-  context: Transaction,
-  adId: number,
-  before: WishedAd | null,
-  lastWishId: number | null,
-): Promise<void> {
-  if (lastWishId) await queueJobs(context, matchAd, [{ payload: { adId, before, lastWishId, afterId: 0 } }]);
-}
-
-function selectActiveAd({ db }: Transaction, id: number) {
-  return db.selectFrom('ads').select(WISHED_AD_FIELDS).where('id', '=', id).where('status', '=', 'active');
-}
+type GameId = number | Expression<number | null>;
 
 /** It reads the ad as it is now. A later change has a job of its own, so stopping at an inactive ad misses nothing. */
-export const matchAd = steppedJob<Matching>('match an ad with wishlists', async (context, work) => {
-  const { adId, before, lastWishId, afterId } = work;
-  const ad = await selectActiveAd(context, adId).executeTakeFirst();
-  if (!ad) return null;
-  const wishes = await context.db
-    .selectFrom('wishes')
-    .innerJoin('users', 'users.id', 'wishes.userId')
-    .leftJoin('places', 'places.id', 'users.placeId')
-    .selectAll('wishes')
-    .select(['email', 'emailAlerts', 'lat', 'lng'])
-    .select(({ ref }) => blockedEitherWay(ad.sellerId, ref('wishes.userId')).as('isBlocked'))
-    .where('gameId', '=', ad.gameId)
-    .where('wishes.id', '>', afterId)
-    .where('wishes.id', '<=', lastWishId)
-    .orderBy('wishes.id')
-    .limit(ROWS_PER_STEP)
-    .execute();
-  const matched = wishes.filter(({ lat, lng, ...wish }) => {
-    const home = lat === null || lng === null ? null : { lat, lng };
-    if (!wish.email || !wish.alertsOn || wish.isBlocked) return false;
-    return matchesWish(ad, wish, home) && !(before && matchesWish(before, wish, home));
+function matchWishes({ adId, before, lastWishId }: Matching, wishedGame: (db: Db) => GameId): Stage {
+  return allRows({
+    rows: ({ db }) =>
+      db
+        .selectFrom('wishes')
+        .innerJoin('users', 'users.id', 'wishes.userId')
+        .leftJoin('places', 'places.id', 'users.placeId')
+        .selectAll('wishes')
+        .select(['email', 'emailAlerts', 'lat', 'lng'])
+        .select(({ ref }) =>
+          blockedEitherWay(activeAd(db, adId).select('sellerId').$asScalar(), ref('wishes.userId')).as('isBlocked'),
+        )
+        .where('wishes.gameId', '=', wishedGame(db))
+        .where('wishes.id', '<=', lastWishId),
+    order: 'wishes.id',
+    async act(context, wishes) {
+      const ad = await activeAd(context.db, adId).select(WISHED_AD_FIELDS).executeTakeFirst();
+      const matched = wishes.filter(({ lat, lng, ...row }) => {
+        if (!ad || !row.email || !row.alertsOn || row.isBlocked) return false;
+        const [wish, home] = [{ ...row, gameId: ad.gameId }, lat === null || lng === null ? null : { lat, lng }];
+        return matchesWish(ad, wish, home) && !(before && matchesWish(before, wish, home));
+      });
+      if (matched.length > 0) await logMatches(context, adId, matched);
+    },
   });
-  if (matched.length > 0) await logMatches(context, adId, matched);
-  return wishes.length === ROWS_PER_STEP ? { ...work, afterId: wishes[wishes.length - 1].id } : null;
-});
+}
+
+export const matchAd = steppedJob<Matching>('match an ad with wishlists', work => [
+  matchWishes(work, db => activeAd(db, work.adId).select('ads.gameId').$asScalar()),
+]);
+
+/** When two entries become one game, the ads of each are new to those who want the other. */
+export function alertAcross(listedGame: (db: Db) => GameId, wishedGame: (db: Db) => GameId): Stage {
+  return stagesForEach({
+    rows: ({ db }) =>
+      db
+        .selectFrom('ads')
+        .select('id')
+        .where('gameId', '=', listedGame(db))
+        .where('status', '=', 'active')
+        .where(({ exists }) => exists(db.selectFrom('wishes').select('id').where('gameId', '=', wishedGame(db)))),
+    order: 'ads.id',
+    stages: ({ id }) => [matchWishes({ adId: id, before: null, lastWishId: Number.MAX_SAFE_INTEGER }, wishedGame)],
+  });
+}
 
 async function logMatches(
   context: Transaction,

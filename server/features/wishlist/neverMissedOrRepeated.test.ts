@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { insertAll } from '#server/infra/db/bulk';
 import { inTransaction } from '#server/infra/db/transaction';
 import { claimJobs, LEASE_MS } from '#server/infra/jobs/leases';
-import { ROWS_PER_STEP } from '#server/infra/jobs/steps';
+import { ROWS_PER_STEP } from '#server/infra/jobs/stages';
 import { signUp, signUpMany } from '#server/testing/client';
 import { startInMemory } from '#server/testing/inMemory';
 import { twoProcessesForFile } from '#server/testing/twoProcesses';
@@ -126,7 +126,9 @@ test.each([
           if (kind === 'die matching')
             await die(market, 'chores', async (name, payload) => {
               if (name === matchAd.name)
-                seen.deaths += Number(Boolean(await inTransaction(context, each => matchAd.step(each, payload))));
+                seen.deaths += Number(
+                  Boolean(await inTransaction(context, each => matchAd.begin(payload, each)(each))),
+                );
             });
           if (kind === 'die sending')
             await die(market, 'alerts', async (name, payload, row) => {

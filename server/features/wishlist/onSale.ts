@@ -1,5 +1,4 @@
 // What is on sale now for a member's wishlist.
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Context } from '#server/context';
 import { readGame } from '#server/features/catalogue/games';
 import { blockedIdsReader } from '#server/features/members/blocks';
@@ -30,7 +29,7 @@ async function readWisher(db: Db, userId: number): Promise<Wisher> {
 }
 
 /** Each with its price as the key. */
-async function matchingAds(db: Db, wish: WishRow, { home, blocked }: Wisher): Promise<Cursor[]> {
+async function matchingAds({ db, pause }: Context, wish: WishRow, { home, blocked }: Wisher): Promise<Cursor[]> {
   const found: Cursor[] = [];
   for (let afterId = 0; ;) {
     const ads = await db
@@ -45,18 +44,19 @@ async function matchingAds(db: Db, wish: WishRow, { home, blocked }: Wisher): Pr
     for (const ad of ads)
       if (matchesWish(ad, wish, home) && !blocked.has(ad.sellerId))
         found.push({ key: listedPrice(ad) ?? UNPRICED, id: ad.id });
-    await nextTurn();
+    await pause();
     if (ads.length < ADS_PER_READ) return found;
     afterId = ads[ads.length - 1].id;
   }
 }
 
-export async function toWishlistItems({ db }: Context, userId: number, wishes: WishRow[]): Promise<WishlistItem[]> {
+export async function toWishlistItems(context: Context, userId: number, wishes: WishRow[]): Promise<WishlistItem[]> {
+  const { db } = context;
   const wisher = await readWisher(db, userId);
   const items: WishlistItem[] = [];
   for (const wish of wishes) {
     const game = await readGame(db, wish.gameId);
-    const ads = await matchingAds(db, wish, wisher);
+    const ads = await matchingAds(context, wish, wisher);
     const lowest = ads.reduce((least, { key }) => Math.min(least, key), UNPRICED);
     items.push({
       id: String(wish.id),
@@ -74,10 +74,11 @@ export async function toWishlistItems({ db }: Context, userId: number, wishes: W
 }
 
 /** Cheapest first, and then newest. */
-export async function listWishedAds({ db }: Context, wish: WishRow, cursor?: Cursor): Promise<Page<Card>> {
+export async function listWishedAds(context: Context, wish: WishRow, cursor?: Cursor): Promise<Page<Card>> {
+  const { db } = context;
   const wisher = await readWisher(db, wish.userId);
   const best = new Shortlist(cursor);
-  for (const { key, id } of await matchingAds(db, wish, wisher)) best.offer(key, id);
+  for (const { key, id } of await matchingAds(context, wish, wisher)) best.offer(key, id);
   const { items, nextCursor } = splitPage(best.entries, entry => entry);
   const cards = await activeCards(
     db,

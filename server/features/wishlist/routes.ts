@@ -13,11 +13,12 @@ import { addWish, changeWish, findWish, removeWish, wishesOf, type WishRow } fro
 const paged = z.object({ cursor: cursorField });
 const oneItem = { params: idParams, response: { 200: wishView } };
 
-export function wishlistRoutes(api: Api, context: Context): void {
-  const itemOf = async (wish: WishRow): Promise<WishlistItem> =>
-    (await toWishlistItems(context, wish.userId, [wish]))[0];
+async function itemOf(context: Context, wish: WishRow): Promise<WishlistItem> {
+  return (await toWishlistItems(context, wish.userId, [wish]))[0];
+}
 
-  api.get('/me/wishlist', { schema: { response: { 200: pageView(wishView) } } }, async ({ memberId }) => ({
+export function wishlistRoutes(api: Api): void {
+  api.get('/me/wishlist', { schema: { response: { 200: pageView(wishView) } } }, async ({ context, memberId }) => ({
     items: await toWishlistItems(context, memberId, await wishesOf(context, memberId)),
     nextCursor: null,
   }));
@@ -25,23 +26,25 @@ export function wishlistRoutes(api: Api, context: Context): void {
   api.post(
     '/me/wishlist',
     { config: WRITE_RATE, schema: { body: wishInput, response: { 201: wishView } } },
-    async ({ memberId, body }, reply) => reply.status(201).send(await itemOf(await addWish(context, memberId, body))),
+    async ({ context, memberId, body }, reply) =>
+      reply.status(201).send(await itemOf(context, await addWish(context, memberId, body))),
   );
 
-  api.get('/me/wishlist/:id', { schema: oneItem }, async ({ memberId, params }) =>
-    itemOf(await findWish(context, memberId, params.id)),
+  api.get('/me/wishlist/:id', { schema: oneItem }, async ({ context, memberId, params }) =>
+    itemOf(context, await findWish(context, memberId, params.id)),
   );
 
   api.patch(
     '/me/wishlist/:id',
     { config: WRITE_RATE, schema: { ...oneItem, body: wishChanges } },
-    async ({ memberId, params, body }) => itemOf(await changeWish(context, memberId, params.id, body)),
+    async ({ context, memberId, params, body }) =>
+      itemOf(context, await changeWish(context, memberId, params.id, body)),
   );
 
   api.delete(
     '/me/wishlist/:id',
     { config: WRITE_RATE, schema: { params: idParams, response: NO_CONTENT } },
-    async ({ memberId, params }, reply) => {
+    async ({ context, memberId, params }, reply) => {
       await removeWish(context, memberId, params.id);
       return reply.status(204).send();
     },
@@ -50,13 +53,13 @@ export function wishlistRoutes(api: Api, context: Context): void {
   api.get(
     '/me/wishlist/:id/ads',
     { schema: { params: idParams, querystring: paged, response: { 200: pageView(cardView) } } },
-    async ({ memberId, params, query }) =>
+    async ({ context, memberId, params, query }) =>
       listWishedAds(context, await findWish(context, memberId, params.id), query.cursor),
   );
 
   api.get(
     '/me/alerts',
     { schema: { querystring: paged, response: { 200: pageView(alertView) } } },
-    ({ memberId, query }) => listAlerts(context, memberId, query.cursor),
+    ({ context, memberId, query }) => listAlerts(context, memberId, query.cursor),
   );
 }

@@ -1,6 +1,5 @@
 import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
-import type { Context } from '#server/context';
 import { notFound } from '#server/infra/errors';
 import { PUBLIC } from '#server/infra/http/access';
 import type { Api } from '#server/infra/http/api';
@@ -32,14 +31,14 @@ button{font:inherit;font-weight:600;min-height:48px;padding:0 24px;border:0;bord
 }
 
 /** One-click unsubscribe, as in RFC 8058. A GET changes nothing, since mail scanners follow links. */
-export async function unsubscribeRoutes(api: Api, { db }: Context): Promise<void> {
+export async function unsubscribeRoutes(api: Api): Promise<void> {
   await api.register(async (scope: Api) => {
     // Mail providers send either kind of form, and what it says does not matter.
     scope.removeAllContentTypeParsers();
     scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, _body, done) => done(null));
 
-    scope.get(unsubscribePath(':token'), options, async ({ params, headers }, reply) => {
-      const user = await db
+    scope.get(unsubscribePath(':token'), options, async ({ context, params, headers }, reply) => {
+      const user = await context.db
         .selectFrom('users')
         .select('id')
         .where('unsubscribeToken', '=', params.token)
@@ -57,8 +56,11 @@ export async function unsubscribeRoutes(api: Api, { db }: Context): Promise<void
       return sendPage(reply, 'This link does not work', `<p>${why}</p>${TO_WISHLIST}`, 404);
     });
 
-    scope.post(unsubscribePath(':token'), options, async ({ params }, reply) => {
-      const update = db.updateTable('users').set({ emailAlerts: 0 }).where('unsubscribeToken', '=', params.token);
+    scope.post(unsubscribePath(':token'), options, async ({ context, params }, reply) => {
+      const update = context.db
+        .updateTable('users')
+        .set({ emailAlerts: 0 })
+        .where('unsubscribeToken', '=', params.token);
       if ((await update.executeTakeFirst()).numUpdatedRows === 0n) throw notFound('link');
       return sendPage(reply, 'Wishlist alerts are off', `<p>You can turn them on again at any time.</p>${TO_WISHLIST}`);
     });

@@ -4,7 +4,7 @@ import { readProfile } from '#server/features/members/profile';
 import type { Row } from '#server/infra/db/schema';
 import { inTransaction, type Transaction } from '#server/infra/db/transaction';
 import { conflict, invalid, notFound } from '#server/infra/errors';
-import { ROWS_PER_STEP } from '#server/infra/jobs/steps';
+import { idsOf } from '#server/infra/jobs/stages';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { ALREADY_WISHED, type WishChanges, type WishInput, WISHLIST_FULL } from '#src/utils/rules/wish/wishInput';
 
@@ -81,10 +81,8 @@ export function removeWish(outer: Context, userId: number, id: number): Promise<
   });
 }
 
-/** Points a step's worth of items at the game that theirs was merged into. Returns whether there may be more. */
-export async function moveWishes({ db }: Transaction, fromId: number, intoId: number): Promise<boolean> {
-  const wishes = await db.selectFrom('wishes').selectAll().where('gameId', '=', fromId).limit(ROWS_PER_STEP).execute();
-  if (wishes.length === 0) return false;
+/** Points items at the game that theirs was merged into. */
+export async function moveWishes({ db }: Transaction, wishes: WishRow[], intoId: number): Promise<void> {
   const members = wishes.map(wish => wish.userId);
   const kept = await db
     .selectFrom('wishes')
@@ -100,21 +98,5 @@ export async function moveWishes({ db }: Transaction, fromId: number, intoId: nu
     .deleteFrom('wishes')
     .where('id', 'in', [0, ...doubles.map(wish => wish.id)])
     .execute();
-  await db
-    .updateTable('wishes')
-    .set({ gameId: intoId })
-    .where(
-      'id',
-      'in',
-      wishes.map(wish => wish.id),
-    )
-    .execute();
-  return wishes.length === ROWS_PER_STEP;
-}
-
-/** Deletes a member's items, and a step's worth of their alerts. Returns whether there may be more. */
-export async function forgetWishlist({ db }: Transaction, userId: number): Promise<boolean> {
-  await db.deleteFrom('wishes').where('userId', '=', userId).execute();
-  const some = db.selectFrom('alerts').select('id').where('userId', '=', userId).limit(ROWS_PER_STEP);
-  return (await db.deleteFrom('alerts').where('id', 'in', some).executeTakeFirst()).numDeletedRows >= ROWS_PER_STEP;
+  await db.updateTable('wishes').set({ gameId: intoId }).where('id', 'in', idsOf(wishes)).execute();
 }

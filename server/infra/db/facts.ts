@@ -1,3 +1,4 @@
+import { type RawBuilder, sql } from 'kysely';
 import type { Db } from './schema';
 
 /** What a data folder remembers about itself. */
@@ -27,6 +28,11 @@ type Fact =
 export async function readFact<Value>(db: Db, name: Fact): Promise<Value | null> {
   const row = await db.selectFrom('facts').select('value').where('name', '=', name).executeTakeFirst();
   return row ? (JSON.parse(row.value) as Value) : null;
+}
+
+/** For use inside a query. It is 0 until the fact is written. */
+export function numberFact(db: Db, name: Fact): RawBuilder<number> {
+  return sql`coalesce(cast(${db.selectFrom('facts').select('value').where('name', '=', name)} as bigint), 0)`;
 }
 
 export async function writeFact(db: Db, name: Fact, fact: unknown): Promise<void> {

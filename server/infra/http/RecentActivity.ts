@@ -5,8 +5,8 @@ import { prepare, type Prepared } from '#server/infra/db/prepare';
 import type { Row } from '#server/infra/db/schema';
 import { UNFLUSHED } from '#server/infra/db/sqlite/unflushed';
 import { inTransaction } from '#server/infra/db/transaction';
-import type { Job } from '#server/infra/jobs/job';
-import { ROWS_PER_STEP, steppedJob } from '#server/infra/jobs/steps';
+import { deleteRows } from '#server/infra/jobs/stages';
+import { steppedJob } from '#server/infra/jobs/steps';
 import { MINUTE } from '#src/utils/rules/core/time';
 
 export type Count = Pick<Row<'recentActivity'>, 'hits' | 'endsAt'>;
@@ -80,16 +80,8 @@ function newKey(context: Context): Promise<string> {
   });
 }
 
-export const clearOldActivity: Job<object> = {
-  ...steppedJob<object>('clear old activity', async ({ db, now }) => {
-    const ended = db.selectFrom('recentActivity').select('key').where('endsAt', '<=', now()).limit(ROWS_PER_STEP);
-    const { numDeletedRows } = await db
-      .deleteFrom('recentActivity')
-      .where('key', 'in', ended)
-      // Asked again of each row, since a request can begin a new window in it meanwhile.
-      .where('endsAt', '<=', now())
-      .executeTakeFirst();
-    return numDeletedRows > 0 ? {} : null;
-  }),
-  every: 30 * MINUTE,
-};
+export const clearOldActivity = steppedJob(
+  'clear old activity',
+  (_work, { now }) => [deleteRows('recentActivity', row => row('endsAt', '<=', now()), 'key')],
+  { every: 30 * MINUTE },
+);

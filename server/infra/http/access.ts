@@ -1,4 +1,5 @@
 import type { FastifyContextConfig, FastifyInstance, FastifyRequest, onRequestHookHandler } from 'fastify';
+import type { Db } from '#server/infra/db/schema';
 import { Refusal } from '#server/infra/errors';
 
 declare module 'fastify' {
@@ -65,4 +66,15 @@ export function guardRoutes(app: FastifyInstance, callerOf: (token: string) => P
     };
     route.onRequest = [identify, ...[route.onRequest ?? []].flat()];
   });
+}
+
+export type CallerById = (db: Db, memberId: number) => Promise<Caller | null>;
+
+/** Applies the route's access rules again, to the member as they are by the time that the request has the write lock. */
+export function callerCheck(request: FastifyRequest, readCaller: CallerById): (db: Db) => Promise<void> {
+  return async db => {
+    const caller = await readCaller(db, request.memberId);
+    const refusal = refusalFor(caller, request.method, caller ? request.routeOptions.config : {});
+    if (refusal) throw refusal;
+  };
 }

@@ -50,7 +50,7 @@ export class Worker {
       });
   }
 
-  /** Lets running jobs finish. */
+  /** Lets running jobs finish. Long work ends after its present step, and is taken up again at the next start. */
   async stop(): Promise<void> {
     this.isStopped = true;
     await this.round;
@@ -84,10 +84,15 @@ export class Worker {
   private async work(row: JobRow): Promise<void> {
     const job = jobFor(this.jobs, row);
     this.claimed.add(row);
-    const outcome = await attemptJob(this.context, job, row);
+    const outcome = await attemptJob({ ...this.context, pause: () => this.pause() }, job, row);
     // Giving up on the record would have the job done a second time.
     while (!(await this.record(job, row, outcome)) && !this.isStopped) await sleep(REST_MS);
     if (outcome === 'delayed' && !this.isStopped) await sleep(REST_MS);
+  }
+
+  private async pause(): Promise<void> {
+    await this.context.pause();
+    if (this.isStopped) throw new Error('the server is stopping');
   }
 
   /** Returns false if the database took no write, and may later. */

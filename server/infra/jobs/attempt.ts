@@ -1,5 +1,6 @@
 import type { Context } from '#server/context';
 import type { Transaction } from '#server/infra/db/transaction';
+import { Refusal } from '#server/infra/errors';
 import { FinalFailure, type Job, type JobRow, type Lane, LANES, type Outcome } from './job';
 import { holdJob } from './leases';
 import { queueOnce, removeJob } from './queue';
@@ -12,7 +13,7 @@ export async function attemptJob(context: Context, job: Job<unknown>, row: JobRo
     if (context.now() >= row.createdAt + (job.lifetime ?? Infinity)) throw new FinalFailure('it has waited too long');
     return (await job.run(context, JSON.parse(row.payload), row)) ?? 'done';
   } catch (error) {
-    const isFinal = error instanceof FinalFailure;
+    const isFinal = error instanceof FinalFailure || (error instanceof Refusal && error.status < 500);
     const fate = isFinal ? 'failed for good' : 'will be tried again';
     context.log(`Job ${row.id} (${row.name}) ${fate}: ${(error as Error).message}`);
     return isFinal ? 'failed' : 'delayed';

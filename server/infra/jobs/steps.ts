@@ -1,28 +1,36 @@
-// Work that can be of any size is done in short transactions, so that nobody else waits for it.
-import { setImmediate as nextTurn } from 'node:timers/promises';
+// Runs stages in short transactions, so that nobody else waits for them.
 import type { Context } from '#server/context';
 import { inTransaction, type Transaction } from '#server/infra/db/transaction';
 import type { Job } from './job';
 import { queueJobs, removeJob } from './queue';
+import { inOrder, type Stage } from './stages';
 
-/** As many rows as one step changes within a few milliseconds. */
-export const ROWS_PER_STEP = 100;
 const TAKE_OVER_MS = 5_000;
 
-/** Does a bounded part of the work and returns what is left, or null. Repeating a step must do no harm. */
-type Step<Work> = (transaction: Transaction, work: Work) => Promise<Work | null>;
-
 export interface SteppedJob<Work> extends Job<Work> {
-  step: Step<Work>;
+  begin: (work: Work, context: Context) => Stage;
 }
 
-export async function runSteps<Work>(context: Context, step: Step<Work>, work: Work): Promise<void> {
-  const next = (rest: Work): Promise<Work | null> => inTransaction(context, transaction => step(transaction, rest));
-  for (let rest: Work | null = work; rest !== null; rest = await next(rest)) await nextTurn();
+interface Options<Work> extends Pick<Job<Work>, 'every'> {
+  /** Asked before each step, so that a later change can end the work. */
+  isWanted?: (transaction: Transaction, work: Work) => Promise<boolean>;
 }
 
-export function steppedJob<Work>(name: string, step: Step<Work>): SteppedJob<Work> {
-  return { name, lane: 'chores', step, run: (context, work) => runSteps(context, step, work) };
+export async function runSteps(context: Context, stage: Stage): Promise<void> {
+  while (await inTransaction(context, stage)) await context.pause();
+}
+
+/** After a crash the job starts again at its first stage, so repeating a stage must do no harm. */
+export function steppedJob<Work = object>(
+  name: string,
+  stages: (work: Work, context: Context) => Stage[],
+  { every, isWanted }: Options<Work> = {},
+): SteppedJob<Work> {
+  function begin(work: Work, context: Context): Stage {
+    const step = inOrder(stages(work, context));
+    return async transaction => (!isWanted || (await isWanted(transaction, work))) && step(transaction);
+  }
+  return { name, lane: 'chores', every, begin, run: (context, work) => runSteps(context, begin(work, context)) };
 }
 
 /**
@@ -34,12 +42,13 @@ export async function workInSteps<Work>(
   job: SteppedJob<Work>,
   work: NoInfer<Work>,
 ): Promise<void> {
-  const rest = await job.step(transaction, work);
-  if (rest === null) return;
-  const [id] = await queueJobs(transaction, job, [{ payload: rest, delayMs: TAKE_OVER_MS }]);
+  const stage = job.begin(work, transaction);
+  if (!(await stage(transaction))) return;
+  const [id] = await queueJobs(transaction, job, [{ payload: work, delayMs: TAKE_OVER_MS }]);
   transaction.afterCommit(async context => {
     try {
-      await runSteps(context, job.step, rest);
+      await context.pause();
+      await runSteps(context, stage);
       await inTransaction(context, last => removeJob(last, id));
     } catch (error) {
       context.log(`Job ${id} (${job.name}) will be finished later: ${(error as Error).message}`);

@@ -1,4 +1,4 @@
-import { nextRevision } from '#server/infra/db/revisions';
+import { updateGame } from '#server/features/catalogue/games';
 import { type Db, joinList, splitList } from '#server/infra/db/schema';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
 import type { IgdbRecord } from './igdbGames';
@@ -29,11 +29,7 @@ export async function dropCancelledPorts(db: Db, records: IgdbRecord[]): Promise
     }
     if (kept.length === 0 || kept.length === stored.length) continue;
 
-    await db
-      .updateTable('games')
-      .set({ platforms: joinList(kept), revision: await nextRevision(db, 'games') })
-      .where('id', '=', game.id)
-      .execute();
+    await updateGame(db, game.id, { platforms: joinList(kept) });
     dropped += stored.length - kept.length;
   }
   return dropped;

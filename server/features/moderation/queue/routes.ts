@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import type { Context } from '#server/context';
 import { MODERATORS } from '#server/infra/http/access';
 import { type Api, idParams } from '#server/infra/http/api';
 import { WRITE_RATE } from '#server/infra/http/rateLimits';
@@ -25,14 +24,14 @@ const queueQuery = pageQuery.extend({
 });
 const oneCase = { params: idParams, response: { 200: caseView } };
 
-export function queueRoutes(api: Api, context: Context): void {
+export function queueRoutes(api: Api): void {
   api.get(
     '/moderation/reports',
     { config: MODERATORS, schema: { querystring: queueQuery, response: { 200: pageView(caseSummaryView) } } },
-    ({ memberId, query }) => listCases(context, memberId, query.status, query.cursor),
+    ({ context, memberId, query }) => listCases(context, memberId, query.status, query.cursor),
   );
 
-  api.get('/moderation/reports/:id', { config: MODERATORS, schema: oneCase }, ({ params, memberId }) =>
+  api.get('/moderation/reports/:id', { config: MODERATORS, schema: oneCase }, ({ context, params, memberId }) =>
     readCase(context, params.id, memberId),
   );
 
@@ -42,7 +41,7 @@ export function queueRoutes(api: Api, context: Context): void {
       config: MODERATORS,
       schema: { params: idParams, querystring: pageQuery, response: { 200: pageView(reportView) } },
     },
-    async ({ params, memberId, query }) =>
+    async ({ context, params, memberId, query }) =>
       listReports(context, (await findCase(context, params.id, memberId)).id, query.cursor),
   );
 
@@ -51,7 +50,7 @@ export function queueRoutes(api: Api, context: Context): void {
     api.post(
       `/moderation/reports/:id/${decision}`,
       { config: { ...MODERATORS, ...WRITE_RATE }, schema: { ...oneCase, body } },
-      async ({ params, memberId, body: { reason } }) => {
+      async ({ context, params, memberId, body: { reason } }) => {
         await decideCase(context, params.id, decision, { moderatorId: memberId, reason });
         return readCase(context, params.id, memberId);
       },
@@ -61,10 +60,12 @@ export function queueRoutes(api: Api, context: Context): void {
   api.get(
     '/moderation/log',
     { config: MODERATORS, schema: { querystring: pageQuery, response: { 200: pageView(logEntryView) } } },
-    ({ memberId, query }) => listLog(context, memberId, query.cursor),
+    ({ context, memberId, query }) => listLog(context, memberId, query.cursor),
   );
 
-  api.get('/moderation/summary', { config: MODERATORS, schema: { response: { 200: summaryView } } }, ({ memberId }) =>
-    readSummary(context, memberId),
+  api.get(
+    '/moderation/summary',
+    { config: MODERATORS, schema: { response: { 200: summaryView } } },
+    ({ context, memberId }) => readSummary(context, memberId),
   );
 }

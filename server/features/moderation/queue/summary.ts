@@ -1,20 +1,18 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Context } from '#server/context';
 import { countOpenCases } from '#server/features/reports/cases';
-import type { Db } from '#server/infra/db/schema';
 import type { Summary } from '#src/utils/rules/moderation/moderationViews';
 
 /** An index counts this many within a millisecond. */
 const IDS_PER_SLICE = 10_000;
 
 /** Counts the rows in which a column is set, a slice at a time, so that other requests get their turns. */
-async function countSet(db: Db, table: 'users' | 'ads' | 'offers', column: string): Promise<number> {
+async function countSet({ db, pause }: Context, table: 'users' | 'ads' | 'offers', column: string): Promise<number> {
   const rows = db.selectFrom(table);
   const last = await rows.select('id').orderBy('id', 'desc').limit(1).executeTakeFirst();
   let total = 0;
   for (let after = 0; after < (last?.id ?? 0); after += IDS_PER_SLICE) {
-    if (after > 0) await nextTurn();
+    if (after > 0) await pause();
     const { count } = await rows
       .select(db.fn.countAll<number>().as('count'))
       .where('id', '>', after)
@@ -26,7 +24,8 @@ async function countSet(db: Db, table: 'users' | 'ads' | 'offers', column: strin
   return total;
 }
 
-export async function readSummary({ db }: Context, moderatorId: number): Promise<Summary> {
+export async function readSummary(context: Context, moderatorId: number): Promise<Summary> {
+  const { db } = context;
   const count = db.fn.countAll<number>().as('count');
   const ownCases = await db
     .selectFrom('cases')
@@ -44,8 +43,8 @@ export async function readSummary({ db }: Context, moderatorId: number): Promise
   return {
     openReports: (await countOpenCases(db)) - ownCases.count,
     failingMail: retried.count,
-    members: await countSet(db, 'users', 'email'),
-    activeAds: await countSet(db, 'ads', 'expiresAt'),
-    deals: await countSet(db, 'offers', 'completedAt'),
+    members: await countSet(context, 'users', 'email'),
+    activeAds: await countSet(context, 'ads', 'expiresAt'),
+    deals: await countSet(context, 'offers', 'completedAt'),
   };
 }

@@ -1,10 +1,9 @@
-import { bringBack, putAway } from '#server/features/ads/hiding';
-import { findAd, updateAd } from '#server/features/ads/store';
+import { findAd } from '#server/features/ads/store';
 import { isSuspended } from '#server/features/members/suspension';
 import type { Ruling } from '#server/features/moderation/log';
 import { closeCasesOnAd } from '#server/features/reports/closeCases';
-import { endOffersOn } from '#server/features/selling/adChanges';
-import { alertWishers } from '#server/features/wishlist/matchAd';
+import { BY_MARKETPLACE, changeAd } from '#server/features/selling/changeAd';
+import { bringBack, putAway } from '#server/features/selling/hiding';
 import type { Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { conflict } from '#server/infra/errors';
@@ -19,12 +18,17 @@ async function findOthersAd(context: Transaction, adId: number, { moderatorId }:
 
 /** Returns false, and does nothing, if the ad was already hidden for itself. */
 export async function hideAd(context: Transaction, adId: number, ruling: Ruling): Promise<boolean> {
-  const ad = await findOthersAd(context, adId, ruling);
+  return takeDown(context, await findOthersAd(context, adId, ruling), ruling);
+}
+
+/** The same as the consequence of another decision, which a moderator's own ad does not escape. */
+export async function takeDown(context: Transaction, ad: Row<'ads'>, ruling: Ruling): Promise<boolean> {
+  const { id: adId } = ad;
   if (ad.status === 'hidden' && !ad.isHiddenWithSeller) return false;
-  if (ad.status !== 'hidden') await putAway(context, ad);
+  const why = { hiddenReason: ruling.reason, isHiddenWithSeller: 0 };
+  if (ad.status !== 'hidden') await putAway(context, ad, BY_MARKETPLACE, why);
   // One that a suspension took down no longer comes back with its seller, and its time to object starts anew.
-  await updateAd(context, adId, { hiddenReason: ruling.reason, hiddenAt: context.now(), isHiddenWithSeller: 0 });
-  await endOffersOn(context, ad, 'hide');
+  else await changeAd(context, ad, { ...why, hiddenAt: context.now() }, BY_MARKETPLACE);
   await logAndTell(context, 'hide', ruling, { memberId: ad.sellerId, adId });
   await closeCasesOnAd(context, adId);
   return true;
@@ -34,12 +38,9 @@ export async function hideAd(context: Transaction, adId: number, ruling: Ruling)
 export async function restoreAd(context: Transaction, adId: number, ruling: Ruling): Promise<boolean> {
   const ad = await findOthersAd(context, adId, ruling);
   if (ad.status !== 'hidden' || ad.isHiddenWithSeller) return false;
-  if (await isSuspended(context, ad.sellerId)) {
-    await updateAd(context, adId, { hiddenReason: null, isHiddenWithSeller: 1 });
-  } else {
-    await bringBack(context, ad);
-    await alertWishers(context, adId);
-  }
+  if (await isSuspended(context, ad.sellerId))
+    await changeAd(context, ad, { hiddenReason: null, isHiddenWithSeller: 1 }, BY_MARKETPLACE);
+  else await bringBack(context, ad);
   await logAndTell(context, 'restore', ruling, { memberId: ad.sellerId, adId });
   return true;
 }

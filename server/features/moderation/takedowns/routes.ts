@@ -1,4 +1,3 @@
-import type { Context } from '#server/context';
 import { findAd } from '#server/features/ads/store';
 import type { Ruling } from '#server/features/moderation/log';
 import { inTransaction, type Transaction } from '#server/infra/db/transaction';
@@ -12,7 +11,7 @@ import { reinstateMember, suspendMember } from './members';
 
 const response = { 200: messageView };
 
-export function takedownRoutes(api: Api, context: Context): void {
+export function takedownRoutes(api: Api): void {
   function decide(
     path: string,
     body: typeof restrictionInput | typeof remarkInput,
@@ -21,7 +20,7 @@ export function takedownRoutes(api: Api, context: Context): void {
     api.post(
       `/moderation/${path}`,
       { config: { ...MODERATORS, ...WRITE_RATE }, schema: { params: idParams, body, response } },
-      async ({ params, memberId, body: { reason } }) => ({
+      async ({ context, params, memberId, body: { reason } }) => ({
         message: await inTransaction(context, transaction =>
           act(transaction, params.id, { moderatorId: memberId, reason }),
         ),

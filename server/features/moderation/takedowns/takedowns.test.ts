@@ -1,6 +1,6 @@
-import { ADS_PER_STEP } from '#server/features/ads/store';
 import { photoKey } from '#server/features/photos/files';
 import { inTransaction } from '#server/infra/db/transaction';
+import { SINGLE_ROWS_PER_STEP } from '#server/infra/jobs/stages';
 import { signUp } from '#server/testing/client';
 import { marketForEachTest } from '#server/testing/eachTest';
 import { jpeg } from '#server/testing/fixtures';
@@ -179,7 +179,7 @@ test('reinstating brings back exactly what the suspension holds down', async () 
 
 test.each([2, 3, 4])('the last of %i quick decisions wins, though their steps are left to jobs', async decisions => {
   const ads = [];
-  while (ads.length < 2 * ADS_PER_STEP + 5) ads.push(await ana.publish());
+  while (ads.length < 2 * SINGLE_ROWS_PER_STEP + 5) ads.push(await ana.publish());
   for (let made = 0; made < decisions; made++) {
     const decide = made % 2 ? reinstateMember : suspendMember;
     // As if the process died after each first step.

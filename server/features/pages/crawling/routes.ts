@@ -1,6 +1,5 @@
 import { Readable } from 'node:stream';
 import * as z from 'zod';
-import type { Context } from '#server/context';
 import { PUBLIC } from '#server/infra/http/access';
 import type { Api } from '#server/infra/http/api';
 import { hourly } from '#server/infra/http/rateLimits';
@@ -19,9 +18,9 @@ const partField = z
   .transform((text): Part => ({ section: text.split('-')[0] as SectionName, number: Number(text.split('-')[1]) }))
   .refine(({ number }) => number <= LAST_PART, NO_PART);
 
-export function crawlingRoutes(api: Api, context: Context): void {
+export function crawlingRoutes(api: Api): void {
   // Nothing is barred: a crawler must open a private page to see its `noindex`, and call the API to draw a public one.
-  api.get('/robots.txt', { config: PUBLIC, schema: { response: TEXT } }, async (_request, reply) =>
+  api.get('/robots.txt', { config: PUBLIC, schema: { response: TEXT } }, async ({ context }, reply) =>
     reply
       .headers(CACHED)
       .type('text/plain; charset=utf-8')
@@ -34,7 +33,7 @@ export function crawlingRoutes(api: Api, context: Context): void {
       config: { ...PUBLIC, ...hourly(1_000) },
       schema: { querystring: z.object({ part: partField.optional() }), response: XML },
     },
-    async ({ query: { part } }, reply) => {
+    async ({ context, query: { part } }, reply) => {
       const pieces = await (part ? sitemapPart(context, part) : wholeSitemap(context));
       return reply
         .headers(CACHED)

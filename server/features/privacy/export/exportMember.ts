@@ -35,8 +35,10 @@ async function* jsonText(context: Context, member: Parameters<Section>[1]): Asyn
   for (const [name, section] of Object.entries(SECTIONS)) {
     yield `,\n  "${name}": [`;
     let count = 0;
-    for await (const rows of section(context, member))
+    for await (const rows of section(context, member)) {
       if (rows.length > 0) yield rows.map(row => `${count++ > 0 ? ',' : ''}\n    ${indented(row, 2)}`).join('');
+      await context.pause();
+    }
     yield count > 0 ? '\n  ]' : ']';
   }
   yield '\n}\n';

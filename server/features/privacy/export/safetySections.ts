@@ -13,7 +13,7 @@ export const SAFETY_SECTIONS = {
     const blocks = db
       .selectFrom('blocks')
       .select(['id', 'blockedId', nameOf('blocks.blockedId').as('name'), 'createdAt']);
-    return walk(blocks.where('blockerId', '=', member.id), 'blocks', 'blockedId');
+    return walk(blocks.where('blockerId', '=', member.id), 'blocks.blockedId');
   },
   async *reportsByYou({ db }, member) {
     const reports = db
@@ -21,11 +21,11 @@ export const SAFETY_SECTIONS = {
       .innerJoin('cases', 'cases.id', 'reports.caseId')
       .select(['reports.id', 'caseId', 'kind', 'subjectId', 'source', 'reason', 'note', 'createdAt'])
       .select(['status', 'decidedAt']);
-    yield* walk(reports.where('reporterId', '=', member.id), 'reports', 'caseId');
+    yield* walk(reports.where('reporterId', '=', member.id), 'reports.caseId');
     const signedOut = reports
       .where('mailboxHash', '=', mailboxHash(member.email))
       .where('reporterEmail', '=', member.email);
-    yield* walk(signedOut, 'reports', 'caseId');
+    yield* walk(signedOut, 'reports.caseId');
   },
   /** That a conversation was reported, or when, would name its other party. */
   async *reportsAboutYou({ db }, member) {
@@ -34,7 +34,7 @@ export const SAFETY_SECTIONS = {
       .select(['id', 'kind', 'adId', 'title', 'status', 'decision', 'decidedAt'])
       .where('memberId', '=', member.id)
       .where('decidedAt', 'is not', null);
-    for await (const rows of walk(cases, 'cases', 'decidedAt'))
+    for await (const rows of walk(cases, 'cases.decidedAt'))
       yield rows.map(({ kind, adId, title, status, decision, decidedAt }) => ({
         ...(kind === 'ad' && { adId, title }),
         status,
@@ -49,11 +49,11 @@ export const SAFETY_SECTIONS = {
       .where('memberId', '=', member.id)
       // Those are among the reports above. Here, one could name the ad of a reported conversation.
       .where('action', '!=', 'dismiss');
-    for await (const rows of walk(entries, 'moderationLog'))
+    for await (const rows of walk(entries, 'moderationLog.id'))
       yield rows.map(entry => ({ ...entry, reason: EXPLAINED.includes(entry.action) ? entry.reason : null }));
   },
   decisionsByYou({ db }, member) {
     const entries = db.selectFrom('moderationLog').select(['id', 'action', 'adId', 'gameId', 'reason', 'at']);
-    return walk(entries.where('moderatorId', '=', member.id), 'moderationLog');
+    return walk(entries.where('moderatorId', '=', member.id), 'moderationLog.id');
   },
 } satisfies Record<string, Section>;

@@ -34,7 +34,7 @@ function conversationsAs({ db }: Context, memberId: number, role: Party) {
     .select(['id', 'adId', adTitle('conversations.adId').as('title'), 'sellerId', 'buyerId'])
     .select([nameOf(`conversations.${OTHER[role]}Id`).as('with'), 'askedAt', 'lastMessageId', `${role}Unread`])
     .where(`${role}Id`, '=', memberId);
-  return walk(conversations, 'conversations', 'adId');
+  return walk(conversations, 'conversations.adId');
 }
 
 export const TRADE_SECTIONS = {
@@ -48,7 +48,7 @@ export const TRADE_SECTIONS = {
       .select(['createdAt', 'updatedAt', 'soldAt', 'expiresAt', 'expiredAt'])
       .select(['hiddenAt', 'hiddenReason', 'hiddenFrom', 'hiddenExpiredAt', 'isHiddenWithSeller'])
       .where('sellerId', '=', member.id);
-    for await (const rows of walk(ads, 'ads', 'createdAt'))
+    for await (const rows of walk(ads, 'ads.createdAt'))
       yield rows.map(({ photoIds, ...ad }) => ({
         ...ad,
         photos: splitList(photoIds).map(id => photoUrl(context, id)),
@@ -59,7 +59,7 @@ export const TRADE_SECTIONS = {
   },
   async *photos(context, member) {
     const photos = context.db.selectFrom('photos').select(['id', 'adId', 'isHidden', 'createdAt']);
-    for await (const rows of walk(photos.where('ownerId', '=', member.id), 'photos', 'createdAt'))
+    for await (const rows of walk(photos.where('ownerId', '=', member.id), 'photos.createdAt'))
       yield rows.map(photo => ({ ...photo, url: photoUrl(context, photo.id) }));
   },
   async *offers({ db }, member) {
@@ -72,7 +72,7 @@ export const TRADE_SECTIONS = {
         .select([gameTitle('offers.offeredGameId').as('offeredTitle'), 'offeredPlatformId', 'offeredCondition'])
         .select(['handover', 'deliveryCost', 'message', 'createdAt', 'acceptedAt', 'completedAt'])
         .where(`${role}Id`, '=', member.id);
-      yield* walk(offers, 'offers');
+      yield* walk(offers, 'offers.id');
     }
   },
   async *conversations(context, member) {
@@ -86,7 +86,7 @@ export const TRADE_SECTIONS = {
     for (const role of PARTIES)
       for await (const conversations of conversationsAs(context, member.id, role))
         for (const { id } of conversations.filter(each => each.lastMessageId !== null))
-          yield* walk(messages.where('conversationId', '=', id), 'messages');
+          yield* walk(messages.where('conversationId', '=', id), 'messages.id');
   },
   async *ratings({ db }, member) {
     const ratings = db
@@ -94,26 +94,26 @@ export const TRADE_SECTIONS = {
       .select(['id', 'offerId', 'raterId', 'ratedId', 'positive', 'text', 'isLatest', 'createdAt']);
     const given = ratings.select(nameOf('ratings.ratedId').as('to')).where('raterId', '=', member.id);
     const received = ratings.select(nameOf('ratings.raterId').as('from')).where('ratedId', '=', member.id);
-    yield* walk(given, 'ratings', 'ratedId');
-    yield* walk(received, 'ratings', 'isLatest');
+    yield* walk(given, 'ratings.ratedId');
+    yield* walk(received, 'ratings.isLatest');
   },
   wishlist({ db }, member) {
     const wishes = db
       .selectFrom('wishes')
       .select(['id', 'gameId', gameTitle('wishes.gameId').as('title'), 'platformId'])
       .select(['maxPrice', 'maxKm', 'alertsOn', 'createdAt']);
-    return walk(wishes.where('userId', '=', member.id), 'wishes');
+    return walk(wishes.where('userId', '=', member.id), 'wishes.id');
   },
   alerts({ db }, member) {
     const alerts = db
       .selectFrom('alerts')
       .select(['id', 'wishId', 'adId', adTitle('alerts.adId').as('title'), 'status', 'reason', 'awaitsDigest', 'at']);
-    return walk(alerts.where('userId', '=', member.id), 'alerts');
+    return walk(alerts.where('userId', '=', member.id), 'alerts.id');
   },
   gameRequests({ db }, member) {
     const requests = db
       .selectFrom('gameRequests')
       .select(['id', 'title', 'platformId', 'gameId', 'wasMissing', 'createdAt']);
-    return walk(requests.where('userId', '=', member.id), 'gameRequests');
+    return walk(requests.where('userId', '=', member.id), 'gameRequests.id');
   },
 } satisfies Record<string, Section>;

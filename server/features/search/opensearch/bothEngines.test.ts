@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { buildApp } from '#server/app';
 import { seedAds } from '#server/demo/seed';
-import { updateAd } from '#server/features/ads/store';
 import { importPostcodes } from '#server/features/places/merge';
 import { inTransaction } from '#server/infra/db/transaction';
 import { Caller, signUp } from '#server/testing/client';
 import { marketForEachTest } from '#server/testing/eachTest';
 import { ON_OPENSEARCH } from '#server/testing/services';
+import { updateAd } from '#server/testing/stored';
 import { kmBetween, toPoint } from '#src/utils/rules/place/distance';
 import { METHOD_IDS, POSTED_IDS, SORTS } from '#src/utils/rules/search/searchTerms';
 

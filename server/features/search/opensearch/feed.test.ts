@@ -1,7 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { buildApp } from '#server/app';
 import { seedAds } from '#server/demo/seed';
-import { updateAd } from '#server/features/ads/store';
 import { inTransaction } from '#server/infra/db/transaction';
 import { startBonsaiProxy } from '#server/testing/bonsaiProxy';
 import { Caller, signUp } from '#server/testing/client';
@@ -10,6 +9,7 @@ import { eventually } from '#server/testing/fixtures';
 import { startInMemory } from '#server/testing/inMemory';
 import { removeIndexes, untilIndexed } from '#server/testing/searchIndexes';
 import { ON_OPENSEARCH } from '#server/testing/services';
+import { updateAd } from '#server/testing/stored';
 import { openFeeds } from './feeds';
 import { OpenSearchEngine } from './OpenSearchEngine';
 

@@ -1,9 +1,9 @@
-import type { CompiledQuery, DatabaseConnection, Driver, QueryResult, TransactionSettings } from 'kysely';
+import type { CompiledQuery, DatabaseConnection, Driver, QueryResult } from 'kysely';
 import pg from 'pg';
 import { LOCK_WAIT_MS } from '#server/infra/db/lockWait';
 import { THIS_PROCESS } from './catalog';
 import { explained } from './failures';
-import { BEGIN_ALONE, BEGIN_SHARED, TAKE_TURN } from './locks';
+import { BEGIN } from './locks';
 
 const READERS = 8;
 const WRITERS = 4;
@@ -23,7 +23,6 @@ function ignore(): void {}
 /** Runs on any free reader, until it is given a writer for a transaction. */
 class Connection implements DatabaseConnection {
   writer: pg.PoolClient | null = null;
-  needsTurn = false;
 
   constructor(
     private readonly readers: pg.Pool,
@@ -31,10 +30,6 @@ class Connection implements DatabaseConnection {
   ) {}
 
   async executeQuery<Row>({ sql: text, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
-    if (this.needsTurn && !text.startsWith('select ')) {
-      this.needsTurn = false;
-      await this.writer?.query(TAKE_TURN).catch(rethrow);
-    }
     const query = { text, name: this.nameOf(text), values: parameters as unknown[] };
     const { rows, rowCount } = await (this.writer ?? this.readers).query(query).catch(rethrow);
     return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
@@ -88,10 +83,9 @@ export class PostgresDriver implements Driver {
     return new Connection(this.readers, this.nameOf);
   }
 
-  async beginTransaction(connection: Connection, { isolationLevel }: TransactionSettings): Promise<void> {
+  async beginTransaction(connection: Connection): Promise<void> {
     connection.writer = await this.writers.connect().catch(rethrow);
-    connection.needsTurn = isolationLevel !== undefined;
-    await connection.writer.query(connection.needsTurn ? BEGIN_SHARED : BEGIN_ALONE).catch(rethrow);
+    await connection.writer.query(BEGIN).catch(rethrow);
   }
 
   commitTransaction(connection: Connection): Promise<void> {

@@ -46,7 +46,7 @@ const exchange = z
   .object({
     exchangeMode: z.enum(EXCHANGE_MODES, 'Choose off, any or specific').default('off'),
     exchangeGameId: idField('Choose the game you want').nullish(),
-    /** Null for any platform. Left out of an edit, it stays as long as the wanted game does. */
+    /** Null for any platform. */
     exchangePlatformId: platformField.nullish(),
     topUpAmount: moneyField,
     topUpPayer: payerField,
@@ -57,7 +57,7 @@ const exchange = z
       input.exchangeMode === 'specific'
         ? (input.exchangeGameId ?? refuse(context, 'exchangeGameId', 'Choose the game you want'))
         : null,
-    exchangePlatformId: input.exchangeMode === 'specific' ? input.exchangePlatformId : null,
+    exchangePlatformId: input.exchangeMode === 'specific' ? (input.exchangePlatformId ?? null) : null,
     ...(input.exchangeMode === 'off' ? NO_TOP_UP : readTopUp(context, input)),
   }));
 

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { buildApp } from '#server/app';
 import { seededRandom } from '#server/demo/random';
 import { seedAds } from '#server/demo/seed';
-import { updateAd } from '#server/features/ads/store';
 import { insertGame, updateGame } from '#server/features/catalogue/games';
 import { mergeGames } from '#server/features/catalogue/merge';
 import { fileRequest } from '#server/features/catalogue/requests';
@@ -12,6 +11,7 @@ import { wordsOf } from '#server/infra/text/words';
 import { Caller, signUp } from '#server/testing/client';
 import { marketForEachTest } from '#server/testing/eachTest';
 import { ON_OPENSEARCH } from '#server/testing/services';
+import { updateAd } from '#server/testing/stored';
 
 const PLATFORMS = ['switch', 'ps4', 'ps5', 'wii', 'wiiu', 'ds', 'n64'];
 const EDITIONS = [

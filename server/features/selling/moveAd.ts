@@ -1,9 +1,8 @@
-import { deletePhotos } from '#server/features/photos/store';
 import type { Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { conflict } from '#server/infra/errors';
-import { AD_LIFETIME, AD_TRANSITIONS, type AdAction, canChangeAd } from '#src/utils/rules/ad/adStates';
-import { updateAd } from './store';
+import { AD_TRANSITIONS, type AdAction, canChangeAd } from '#src/utils/rules/ad/adStates';
+import { type Cause, changeAd } from './changeAd';
 
 const ERASED: Partial<Row<'ads'>> = {
   photoIds: '',
@@ -21,8 +20,9 @@ const ERASED: Partial<Row<'ads'>> = {
 /** Moves an ad along its state table. */
 export async function moveAd(
   context: Transaction,
-  ad: Pick<Row<'ads'>, 'id' | 'status'>,
+  ad: Row<'ads'>,
   action: AdAction,
+  cause: Cause,
   changes: Partial<Row<'ads'>> = {},
 ): Promise<void> {
   if (!canChangeAd(ad.status, action)) {
@@ -30,14 +30,7 @@ export async function moveAd(
       ad.status === 'hidden' ? 'This ad was taken down by the marketplace' : `This ad is already ${ad.status}`,
     );
   }
-  const status = AD_TRANSITIONS[action].to;
-  await updateAd(context, ad.id, {
-    ...changes,
-    status,
-    expiresAt: status === 'active' ? context.now() + AD_LIFETIME : null,
-    expiredAt: action === 'expire' ? context.now() : null,
-    ...(action === 'sold' && { soldAt: context.now() }),
-    ...(action === 'delete' && ERASED),
-  });
-  if (action === 'delete') await deletePhotos(context, photo => photo('adId', '=', ad.id));
+  const stamps = { expire: { expiredAt: context.now() }, sold: { soldAt: context.now() }, delete: ERASED };
+  const more = (stamps as Partial<Record<AdAction, object>>)[action];
+  await changeAd(context, ad, { ...changes, ...more, status: AD_TRANSITIONS[action].to }, cause);
 }

@@ -1,0 +1,88 @@
+// Ends offers that have lost their ad or one of their parties.
+import { isWaiting } from '#server/features/ads/offerSql';
+import type { Db } from '#server/infra/db/schema';
+import type { Transaction } from '#server/infra/db/transaction';
+import { allRows, type Stage } from '#server/infra/jobs/stages';
+import { steppedJob, workInSteps } from '#server/infra/jobs/steps';
+import { PARTIES, type Party } from '#src/utils/rules/ad/adTerms';
+import { isStillOpen } from '#src/utils/rules/offer/offerStates';
+import { endOffersAs, MOVED_OFFER_FIELDS, moveOffers } from './moveOffers';
+
+function selectOffersToEnd(db: Db) {
+  return db
+    .selectFrom('offers')
+    .innerJoin('ads', 'ads.id', 'offers.adId')
+    .select([...MOVED_OFFER_FIELDS, 'offers.createdAt', 'proposedBy', 'soldAt']);
+}
+
+type Offers = ReturnType<typeof selectOffersToEnd>;
+
+interface Ending {
+  among: (offers: Offers, now: number) => Offers;
+  /** The order of the index that finds them. */
+  order?: 'offers.id' | 'offers.buyerId';
+  actor: Party;
+  /** Otherwise a seller declines and a buyer withdraws, whoever made the offer. */
+  asByHand?: boolean;
+  /** What the other side is told. */
+  reason?: string;
+}
+
+/** Ends those of the offers that are still open. */
+export function endOffers({ among, order = 'offers.id', actor, asByHand, reason }: Ending): Stage {
+  return allRows({
+    rows: ({ db, now }) => among(selectOffersToEnd(db), now()),
+    order,
+    act(context, offers) {
+      const open = offers.filter(offer => isStillOpen(offer, context.now()));
+      if (asByHand) return endOffersAs(context, open, actor, reason);
+      return moveOffers(context, open, actor === 'seller' ? 'decline' : 'withdraw', actor, reason);
+    },
+  });
+}
+
+export function endOffersOfMember(memberId: number, reason: string): Stage[] {
+  return PARTIES.map(role =>
+    endOffers({ among: offers => offers.where(`offers.${role}Id`, '=', memberId), actor: role, reason }),
+  );
+}
+
+interface UpTo {
+  reason: string;
+  /** Later offers name the ad as it is now. */
+  lastOfferId: number;
+}
+
+const pendingUpTo = (offers: Offers, now: number, { lastOfferId }: UpTo): Offers =>
+  offers.where(isWaiting(now)).where('offers.id', '<=', lastOfferId);
+
+export const declineOffers = steppedJob<UpTo & { adId: number }>('decline offers', work => [
+  endOffers({
+    among: (offers, now) => pendingUpTo(offers, now, work).where('adId', '=', work.adId),
+    order: 'offers.buyerId',
+    actor: 'seller',
+    reason: work.reason,
+  }),
+]);
+
+export const withdrawOffers = steppedJob<UpTo & { offeredAdId: number }>('withdraw offers', work => [
+  endOffers({
+    among: (offers, now) => pendingUpTo(offers, now, work).where('offeredAdId', '=', work.offeredAdId),
+    actor: 'buyer',
+    asByHand: true,
+    reason: work.reason,
+  }),
+]);
+
+/** By the role of the ad's owner: `seller` in the offers on the ad, and `buyer` in those made with it. */
+export type Reasons = Record<Party, string>;
+
+export async function endPendingOffers(context: Transaction, adId: number, reasons: Reasons): Promise<void> {
+  const { last } = await context.db
+    .selectFrom('offers')
+    .select(offer => offer.fn.max<number | null>('id').as('last'))
+    .executeTakeFirstOrThrow();
+  const lastOfferId = last ?? 0;
+  await workInSteps(context, declineOffers, { adId, reason: reasons.seller, lastOfferId });
+  await workInSteps(context, withdrawOffers, { offeredAdId: adId, reason: reasons.buyer, lastOfferId });
+}

@@ -1,0 +1,91 @@
+// What a seller does with an ad of their own.
+import type { Context } from '#server/context';
+import { findDeal } from '#server/features/ads/deal';
+import { findOwnAd, findPublished } from '#server/features/ads/store';
+import { termColumns } from '#server/features/ads/termColumns';
+import { requireProfile } from '#server/features/members/profile';
+import type { Reasons } from '#server/features/offers/endOffers';
+import { completeDeal, endOffersAs } from '#server/features/offers/moveOffers';
+import { inTransaction, type Transaction } from '#server/infra/db/transaction';
+import { conflict, Refusal } from '#server/infra/errors';
+import type { AdInput } from '#src/utils/rules/ad/adInput';
+import { AD_CHANGED_SINCE, isOpen, type OwnerAction } from '#src/utils/rules/ad/adStates';
+import { BY_MARKETPLACE, BY_SELLER, changeAd, createAd } from './changeAd';
+import { moveAd } from './moveAd';
+
+const SOLD_ELSEWHERE: Reasons = {
+  seller: 'The game was sold to someone else.',
+  buyer: 'The game that was offered in exchange was sold to someone else.',
+};
+
+export function publishAd(
+  outer: Context,
+  sellerId: number,
+  input: AdInput,
+  idempotencyKey: string | null = null,
+): Promise<{ id: number; created: boolean }> {
+  return inTransaction(outer, async context => {
+    const earlier = idempotencyKey && (await findPublished(context, sellerId, idempotencyKey));
+    if (earlier) return { id: earlier, created: false };
+    const terms = await termColumns(context, input, await requireProfile(context, sellerId));
+    return { id: (await createAd(context, { ...terms, sellerId, idempotencyKey })).id, created: true };
+  });
+}
+
+/** `seenVersion` is the `updatedAt` of the ad that the seller started from. */
+export function editAd(
+  outer: Context,
+  id: number,
+  sellerId: number,
+  input: AdInput,
+  seenVersion?: string,
+): Promise<void> {
+  return inTransaction(outer, async context => {
+    const ad = await findOwnAd(context, id, sellerId);
+    if (seenVersion && Date.parse(seenVersion) !== ad.updatedAt)
+      throw new Refusal(409, AD_CHANGED_SINCE, { updatedAt: AD_CHANGED_SINCE });
+    if (!isOpen(ad.status) || ad.placeId === null) throw conflict(`This ad is ${ad.status}, so it cannot be edited`);
+    await changeAd(context, ad, await termColumns(context, input, ad.placeId), BY_SELLER);
+  });
+}
+
+export function changeOwnAd(
+  outer: Context,
+  id: number,
+  memberId: number,
+  action: Exclude<OwnerAction, 'sold'>,
+): Promise<void> {
+  return inTransaction(outer, async context =>
+    moveAd(context, await findOwnAd(context, id, memberId), action, BY_SELLER),
+  );
+}
+
+/** `offerId` is the deal that the seller says it went to, null for none, or undefined for whichever is accepted. */
+export function sellAd(
+  outer: Context,
+  id: number,
+  sellerId: number,
+  offerId?: number | null,
+  seenOfferId?: number | null,
+): Promise<void> {
+  return inTransaction(outer, async context => {
+    const ad = await findOwnAd(context, id, sellerId);
+    const deal = await findDeal(context.db, id);
+    await moveAd(context, ad, 'sold', BY_SELLER);
+    if (offerId && offerId !== deal?.id)
+      throw conflict('That deal has been called off. Check the ad, then mark it sold again');
+    if (!deal) return;
+    if (seenOfferId !== undefined && seenOfferId !== deal.id)
+      throw conflict('An offer on this ad has just been accepted. Say whether the game went to that buyer');
+    if (offerId === null) return endOffersAs(context, [deal], deal.role, SOLD_ELSEWHERE[deal.role]);
+    if (deal.otherAdId) await sellOtherAd(context, deal.otherAdId);
+    await completeDeal(context, deal, deal.role);
+  });
+}
+
+async function sellOtherAd(context: Transaction, id: number): Promise<void> {
+  const ad = await context.db.selectFrom('ads').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+  // A job that 0.2.0 left unfinished may have taken the ad down without ending its deal yet.
+  if (!isOpen(ad.status)) throw conflict('The other ad of this swap is no longer available, so it cannot be completed');
+  await moveAd(context, ad, 'sold', BY_MARKETPLACE);
+}

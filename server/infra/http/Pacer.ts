@@ -1,0 +1,109 @@
+// The server has one thread. A client that floods it is slowed down for as long as anyone else is using it.
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { LRUCache } from 'lru-cache';
+
+/** The part of the thread's time that a flood may take. */
+const SHARE = 0.15;
+/** What a client can use at once before it counts as heavy. A screen takes a tenth of this. */
+const BURST_MS = 200;
+/** The thread's work counts as a client's for this long after a request or step of theirs began, at most. */
+const SLICE_MS = 50;
+const RECENT_MS = 1_000;
+/** Far more than a browser sends at once. */
+export const MOST_WAITING = 1_000;
+const CLIENTS_REMEMBERED = 10_000;
+
+/** The time for which the thread has been at work. */
+const busyTime = (): number => performance.now() - performance.nodeTiming.idleTime;
+
+/** One client's use of the thread. */
+export class Account {
+  private credit = BURST_MS;
+  private settled = { at: performance.now(), busy: 0 };
+  private running = 0;
+  private sliceEndsAt = 0;
+  private floodedAt = -Infinity;
+  private readonly waiting: (() => void)[] = [];
+
+  constructor(private readonly hasCompany: () => boolean) {}
+
+  get isOverrun(): boolean {
+    return this.waiting.length >= MOST_WAITING;
+  }
+
+  /** Calls back when the client may begin a request, which is at once unless it has used up its credit. */
+  admit(begin: () => void): void {
+    this.settle();
+    if (this.credit > 0) this.run(begin);
+    else this.enqueue(begin);
+  }
+
+  /** Between two steps of a request. A client's steps run singly, so twenty requests hold others up no more than one. */
+  nextStep(): Promise<void> {
+    this.end();
+    return new Promise(resolve => this.enqueue(resolve));
+  }
+
+  end(): void {
+    this.settle();
+    this.running = Math.max(0, this.running - 1);
+  }
+
+  private run(begin: () => void): void {
+    this.running++;
+    this.sliceEndsAt = performance.now() + SLICE_MS;
+    begin();
+  }
+
+  private enqueue(begin: () => void): void {
+    // Someone who waits for each answer before asking again is no flood, and is never slowed down.
+    if (this.waiting.push(begin) > 1) this.floodedAt = performance.now();
+    else void this.serveWaiting();
+  }
+
+  private async serveWaiting(): Promise<void> {
+    for (let hasMore = true; hasMore;) {
+      await nextTurn();
+      this.settle();
+      const isFlood = this.waiting.length > 1 || this.floodedAt > performance.now() - RECENT_MS;
+      // Time that nobody else wanted is free.
+      if (!isFlood || !this.hasCompany()) this.credit = Math.max(0, this.credit);
+      if (this.credit < 0) await sleep(-this.credit / SHARE);
+      this.settle();
+      const [begin] = this.waiting.splice(0, 1);
+      hasMore = this.waiting.length > 0;
+      this.run(begin);
+    }
+  }
+
+  private settle(): void {
+    const [before, now] = [this.settled, { at: performance.now(), busy: busyTime() }];
+    const used = this.running > 0 ? Math.min(now.busy - before.busy, Math.max(0, this.sliceEndsAt - before.at)) : 0;
+    this.credit = Math.max(-SLICE_MS, Math.min(BURST_MS, this.credit + (now.at - before.at) * SHARE - used));
+    this.settled = now;
+  }
+}
+
+export class Pacer {
+  private readonly accounts = new LRUCache<string, Account>({
+    max: CLIENTS_REMEMBERED,
+    memoMethod: client => new Account(() => this.lastSeenBesides(client) > performance.now() - RECENT_MS),
+  });
+  private latest = { client: null as string | null, at: -Infinity };
+  /** When someone other than the latest client was last seen. */
+  private otherAt = -Infinity;
+
+  /** Null for a request that cannot be told from anyone else's. */
+  see(client: string | null): void {
+    if (client !== this.latest.client) this.otherAt = this.latest.at;
+    this.latest = { client, at: performance.now() };
+  }
+
+  accountOf(client: string): Account {
+    return this.accounts.memo(client);
+  }
+
+  private lastSeenBesides(client: string): number {
+    return client === this.latest.client ? this.otherAt : this.latest.at;
+  }
+}
