@@ -6,8 +6,9 @@ import { signUp } from '#server/testing/client';
 import { jpeg } from '#server/testing/fixtures';
 import { mustRun, startServer } from '#server/testing/process';
 import { button, cards, click, field, tap, text } from './support/actions';
+import { LOOKS } from './support/looks';
 import { signedInStorage } from './support/storage';
-import { expect, expectAccessible, test as plainTest } from './support/test';
+import { expect, test as plainTest } from './support/test';
 
 const PHONE = { width: 390, height: 844 };
 const DESKTOP = { width: 1280, height: 800 };
@@ -197,15 +198,13 @@ plainTest.describe('the demo', () => {
   plainTest.use({ demo: true });
 
   plainTest('draws a sample that says it is one', async ({ open }) => {
-    for (const viewport of [PHONE, DESKTOP])
-      for (const colorScheme of ['light', 'dark'] as const) {
-        const page = await open('/', undefined, { viewport, colorScheme });
-        const sample = page.getByRole('link', { name: /^Sample banner/ }).first();
-        await sample.waitFor();
-        await sample.evaluate(link => link.scrollIntoView({ block: 'center' }));
-        await expectAccessible(page);
-        await page.screenshot({ path: `test-results/screens/banner-${viewport.width}-${colorScheme}.png` });
-        await page.close();
-      }
+    for (const { options, look } of LOOKS) {
+      const page = await open('/', undefined, options);
+      const sample = page.getByRole('link', { name: /^Sample banner/ }).first();
+      await sample.waitFor();
+      await sample.evaluate(link => link.scrollIntoView({ block: 'center' }));
+      await look(page, 'banner');
+      await page.close();
+    }
   });
 });

@@ -1,7 +1,8 @@
 import { signUp, signUpMany } from '#server/testing/client';
 import { PAGE_SIZE } from '#src/utils/rules/core/paging';
 import { button, choose, click, field, tap, text } from './support/actions';
-import { expect, expectAccessible, test } from './support/test';
+import { LOOKS } from './support/looks';
+import { expect, test } from './support/test';
 
 const counter = (member, offer, terms) => member.ok('POST', `/offers/${offer.id}/counter`, terms);
 const cardOf = (page, name) => page.getByRole('article').filter({ hasText: name });
@@ -137,37 +138,35 @@ test('Mark sold asks about a deal that was struck while its sheet was open', asy
   await expect((await open('/offers?box=sent', ben)).getByRole('article')).toContainText(/Called off.*Sold/);
 });
 
-for (const width of [390, 1280])
-  for (const colorScheme of ['light', 'dark'] as const)
-    test(`counters and Mark sold are accessible at ${width} px, ${colorScheme}`, async ({ market, open }) => {
-      test.slow();
-      const { ana, ben, ad, offer } = await haggle(market, { exchangeMode: 'any' });
-      await counter(ben, await counter(ana, offer, { amount: 28 }), { amount: 24, message: 'Meet me halfway?' });
-      const cleo = await signUp(market, 'Cleo');
-      const swap = { offeredGameId: (await cleo.game('Metroid Dread')).id, offeredPlatformId: 'switch' };
-      await cleo.offer(ad, { type: 'exchange', ...swap, offeredCondition: 'good' });
-      await cleo.ok('POST', `/ads/${ad.id}/messages`, { text: 'Is the case included?' });
-      const page = await open('/offers', ana, { viewport: { width, height: 844 }, colorScheme });
-      async function look(name, shown) {
-        await expect(text(page, shown).first()).toBeVisible();
-        await expectAccessible(page);
-        await page.screenshot({ path: `test-results/screens/counters-${width}-${colorScheme}-${name}.png` });
-      }
+for (const { name: size, options, look: inBothSchemes } of LOOKS)
+  test(`counters and Mark sold are accessible: ${size}`, async ({ market, open }) => {
+    test.slow();
+    const { ana, ben, ad, offer } = await haggle(market, { exchangeMode: 'any' });
+    await counter(ben, await counter(ana, offer, { amount: 28 }), { amount: 24, message: 'Meet me halfway?' });
+    const cleo = await signUp(market, 'Cleo');
+    const swap = { offeredGameId: (await cleo.game('Metroid Dread')).id, offeredPlatformId: 'switch' };
+    await cleo.offer(ad, { type: 'exchange', ...swap, offeredCondition: 'good' });
+    await cleo.ok('POST', `/ads/${ad.id}/messages`, { text: 'Is the case included?' });
+    const page = await open('/offers', ana, options);
+    async function look(name, shown) {
+      await expect(text(page, shown).first()).toBeVisible();
+      await inBothSchemes(page, `counters-${name}`);
+    }
 
-      await look('1-list', 'Your turn');
-      await tap(cardOf(page, 'Cleo'), 'Counter');
-      await field(page, 'Top-up (optional)').fill('6');
-      await choose(page, 'You get');
-      await look('2-sheet', 'You get 6 €');
-      await tap(page, 'Send counter-offer');
-      await tap(cardOf(page, 'Ben'), 'Accept');
-      await tap(page.getByRole('dialog'), 'Accept');
-      await look('3-accepted', 'Accepted');
-      await page.goto(`/ad/${ad.id}`);
-      await look('4-ad', 'Reserved for Ben · 1 pending offer');
-      await tap(page, 'Mark sold');
-      await look('5-sold', 'Did the game go to Ben?');
-      await tap(page, 'Yes, to Ben');
-      await click(page.getByRole('link', { name: 'Sold to Ben' }));
-      await look('6-completed', 'Completed');
-    });
+    await look('1-list', 'Your turn');
+    await tap(cardOf(page, 'Cleo'), 'Counter');
+    await field(page, 'Top-up (optional)').fill('6');
+    await choose(page, 'You get');
+    await look('2-sheet', 'You get 6 €');
+    await tap(page, 'Send counter-offer');
+    await tap(cardOf(page, 'Ben'), 'Accept');
+    await tap(page.getByRole('dialog'), 'Accept');
+    await look('3-accepted', 'Accepted');
+    await page.goto(`/ad/${ad.id}`);
+    await look('4-ad', 'Reserved for Ben · 1 pending offer');
+    await tap(page, 'Mark sold');
+    await look('5-sold', 'Did the game go to Ben?');
+    await tap(page, 'Yes, to Ben');
+    await click(page.getByRole('link', { name: 'Sold to Ben' }));
+    await look('6-completed', 'Completed');
+  });

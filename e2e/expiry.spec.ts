@@ -2,9 +2,8 @@ import { signUp } from '#server/testing/client';
 import { expireInFolder } from '#server/testing/expiry';
 import { eventually } from '#server/testing/fixtures';
 import { button, cards, click, signIn, tap, text } from './support/actions';
-import { expect, expectAccessible, test } from './support/test';
-
-const VIEWPORTS = { phone: { width: 390, height: 844 }, desktop: { width: 1280, height: 800 } };
+import { LOOKS } from './support/looks';
+import { expect, test } from './support/test';
 
 async function sellerWithExpiredAds(market, dataDir) {
   const ana = await signUp(market, 'Ana');
@@ -32,22 +31,19 @@ test('the mail’s link leads through sign-in to Renew all, which lists the expi
   await expect(cards(await open('/'))).toHaveCount(2);
 });
 
-for (const [size, viewport] of Object.entries(VIEWPORTS)) {
-  for (const colorScheme of ['light', 'dark'] as const) {
-    test(`expired ads are accessible: ${size}, ${colorScheme}`, async ({ market, dataDir, open }) => {
-      const page = await open('/my-ads', await sellerWithExpiredAds(market, dataDir), { viewport, colorScheme });
-      async function look(name, words) {
-        await expect(text(page, words)).toBeVisible();
-        await expectAccessible(page);
-        await page.screenshot({ path: `test-results/screens/${size}-${colorScheme}-expiry-${name}.png` });
-      }
-      await look('active', '2 ads have expired');
-      await click(page.getByRole('tab', { name: 'Paused' }));
-      await look('paused', 'Elden Ring');
-      await click(cards(page).nth(1));
-      await look('expired-ad', /^1 pending offer · Expired on \d+ \w+ \d{4}$/);
-      await tap(page, 'Renew');
-      await look('renewed-ad', /^1 pending offer · Expires on \d+ \w+ \d{4}$/);
-    });
-  }
+for (const { name: size, options, look: inBothSchemes } of LOOKS) {
+  test(`expired ads are accessible: ${size}`, async ({ market, dataDir, open }) => {
+    const page = await open('/my-ads', await sellerWithExpiredAds(market, dataDir), options);
+    async function look(name, words) {
+      await expect(text(page, words)).toBeVisible();
+      await inBothSchemes(page, `expiry-${name}`);
+    }
+    await look('active', '2 ads have expired');
+    await click(page.getByRole('tab', { name: 'Paused' }));
+    await look('paused', 'Elden Ring');
+    await click(cards(page).nth(1));
+    await look('expired-ad', /^1 pending offer · Expired on \d+ \w+ \d{4}$/);
+    await tap(page, 'Renew');
+    await look('renewed-ad', /^1 pending offer · Expires on \d+ \w+ \d{4}$/);
+  });
 }

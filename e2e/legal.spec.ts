@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import { parseMarkdown } from '#server/features/pages/legal/markdown';
 import { signUp, ZELDA } from '#server/testing/client';
 import { click, field, signIn, tap, text } from './support/actions';
-import { expect, expectAccessible, test } from './support/test';
+import { LOOKS } from './support/looks';
+import { expect, test } from './support/test';
 
 const link = (page: Page, name: string) => page.getByRole('link', { name, exact: true }).last();
 
@@ -20,19 +21,12 @@ const OWN_PAGE = `# Sample imprint
 | Address | Signing in | Until deletion | Nobody else |
 `;
 
-for (const [width, colorScheme] of [
-  [390, 'light'],
-  [390, 'dark'],
-  [1280, 'light'],
-  [1280, 'dark'],
-] as const)
-  test(`the legal pages and their links at ${width} px, ${colorScheme}`, async ({ market, open }) => {
-    const options = { viewport: { width, height: 844 }, colorScheme };
+for (const { name: size, options, look } of LOOKS)
+  test(`the legal pages and their links: ${size}`, async ({ market, open }) => {
     const page = await open('/account', undefined, options);
     const check = async (shown: Page, name: string, content: string) => {
       await expect(text(shown, content)).toBeVisible();
-      await expectAccessible(shown);
-      await shown.screenshot({ path: `test-results/screens/legal-${name}-${width}-${colorScheme}.png` });
+      await look(shown, `legal-${name}`);
     };
     await check(page, 'sign-in', 'By continuing you accept the terms.');
     await click(link(page, 'Terms'));

@@ -5,7 +5,8 @@ import { mustRun } from '#server/testing/process';
 import { decide, queueOf, report } from '#server/testing/reports';
 import { PAGE_SIZE } from '#src/utils/rules/core/paging';
 import { button, choose, click, field, pickGame, tap, text, tick } from './support/actions';
-import { expect, expectAccessible, test } from './support/test';
+import { LOOKS } from './support/looks';
+import { expect, test } from './support/test';
 
 const SCAM = 'Pay by gift card first, and I will post it.';
 
@@ -277,46 +278,42 @@ async function fillQueues(market, mo) {
   await ana.ok('POST', '/games', { title: 'Green elf game', platformId: 'switch' });
 }
 
-const VIEWPORTS = { phone: { width: 390, height: 844 }, desktop: { width: 1280, height: 800 } };
-for (const [size, viewport] of Object.entries(VIEWPORTS)) {
-  for (const colorScheme of ['light', 'dark'] as const) {
-    test(`the moderation screens are accessible: ${size}, ${colorScheme}`, async ({ market, dataDir, open }) => {
-      test.slow();
-      const mo = await moderatorOf(market, dataDir);
-      await fillQueues(market, mo);
-      const page = await open('/moderation', mo, { viewport, colorScheme });
-      async function look(name, sign) {
-        await expect(sign).toBeVisible();
-        await expectAccessible(page);
-        await page.screenshot({ path: `test-results/screens/moderation-${size}-${colorScheme}-${name}.png` });
-      }
+for (const { name: size, options, look: inBothSchemes } of LOOKS) {
+  test(`the moderation screens are accessible: ${size}`, async ({ market, dataDir, open }) => {
+    test.slow();
+    const mo = await moderatorOf(market, dataDir);
+    await fillQueues(market, mo);
+    const page = await open('/moderation', mo, options);
+    async function look(name, sign) {
+      await expect(sign).toBeVisible();
+      await inBothSchemes(page, `moderation-${name}`);
+    }
 
-      await look('queue', link(page, '5 reports'));
-      await expect(link(page, /\d reports?,/).first()).toContainText(ZELDA);
-      await expect(page.getByRole('group', { name: 'Summary' })).toContainText(
-        `${(await queueOf(mo)).length}Open reports`,
-      );
-      await click(link(page, 'Messages from Sam'));
-      await look('messages', text(page, 'Can I pick it up?'));
-      await page.goBack();
-      await click(link(page, '5 reports'));
-      await look('case', button(page, 'Photo 3 of 3').locator('img'));
-      await tap(page, 'Hide ad');
-      await tick(page, 'Scam');
-      await look('hide', page.getByText('Sam is mailed your reason'));
-      await tap(page, 'Hide and send');
-      await look('decided', button(page, 'Next'));
-      await page.goBack();
-      await tab(page, 'Log');
-      await look('log', text(page, '“A copied cartridge”'));
-      await tab(page, 'Games');
-      await look('games', text(page, 'moss gardn'));
-      await tap(page, /^Confirm moss/);
-      await look('confirm', field(page, 'Title'));
-      await tap(page, 'Close');
-      await tap(page, /^Merge Green/);
-      await pickGame(page, 'zelda breath', 'Breath of the Wild');
-      await look('merge', button(page, 'Merge for good'));
-    });
-  }
+    await look('queue', link(page, '5 reports'));
+    await expect(link(page, /\d reports?,/).first()).toContainText(ZELDA);
+    await expect(page.getByRole('group', { name: 'Summary' })).toContainText(
+      `${(await queueOf(mo)).length}Open reports`,
+    );
+    await click(link(page, 'Messages from Sam'));
+    await look('messages', text(page, 'Can I pick it up?'));
+    await page.goBack();
+    await click(link(page, '5 reports'));
+    await look('case', button(page, 'Photo 3 of 3').locator('img'));
+    await tap(page, 'Hide ad');
+    await tick(page, 'Scam');
+    await look('hide', page.getByText('Sam is mailed your reason'));
+    await tap(page, 'Hide and send');
+    await look('decided', button(page, 'Next'));
+    await page.goBack();
+    await tab(page, 'Log');
+    await look('log', text(page, '“A copied cartridge”'));
+    await tab(page, 'Games');
+    await look('games', text(page, 'moss gardn'));
+    await tap(page, /^Confirm moss/);
+    await look('confirm', field(page, 'Title'));
+    await tap(page, 'Close');
+    await tap(page, /^Merge Green/);
+    await pickGame(page, 'zelda breath', 'Breath of the Wild');
+    await look('merge', button(page, 'Merge for good'));
+  });
 }

@@ -8,16 +8,15 @@ export default defineConfig({
   outputDir: '../test-results',
   globalSetup: './support/template.ts',
   fullyParallel: true,
-  workers: 2,
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
-  reporter: 'list',
+  reporter: 'dot',
   use: {
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: TEST_LOCALE.TZ,
     actionTimeout: 15_000,
-    screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },
   },
 });

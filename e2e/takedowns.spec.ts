@@ -1,9 +1,9 @@
 import { signUp } from '#server/testing/client';
 import { mustRun } from '#server/testing/process';
 import { button, click, tap, text } from './support/actions';
-import { expect, expectAccessible, test } from './support/test';
+import { LOOKS } from './support/looks';
+import { expect, test } from './support/test';
 
-const VIEWPORTS = { phone: { width: 390, height: 844 }, desktop: { width: 1280, height: 800 } };
 const reason = 'It asks for payment in advance by gift card';
 
 async function moderatorOf(market, dataDir) {
@@ -30,24 +30,17 @@ test('a member who is suspended while the app is open learns why, and finds the 
   await expect(text(page, `Reason: ${reason}`)).toBeHidden();
 });
 
-for (const [size, viewport] of Object.entries(VIEWPORTS)) {
-  for (const colorScheme of ['light', 'dark'] as const) {
-    test(`a takedown and a suspension give their reason: ${size}, ${colorScheme}`, async ({
-      market,
-      dataDir,
-      open,
-    }) => {
-      const decide = await moderatorOf(market, dataDir);
-      const ana = await signUp(market, 'Ana');
-      const ad = await ana.publish();
-      await decide(`ads/${ad.id}/hide`);
-      await decide(`members/${ana.user.id}/suspend`);
-      for (const [name, path] of Object.entries({ ad: `/ad/${ad.id}`, account: '/account', sell: '/sell' })) {
-        const page = await open(path, ana, { viewport, colorScheme });
-        await expect(text(page, `Reason: ${reason}`)).toBeVisible();
-        await expectAccessible(page);
-        await page.screenshot({ path: `test-results/screens/${size}-${colorScheme}-takedown-${name}.png` });
-      }
-    });
-  }
+for (const { name: size, options, look: inBothSchemes } of LOOKS) {
+  test(`a takedown and a suspension give their reason: ${size}`, async ({ market, dataDir, open }) => {
+    const decide = await moderatorOf(market, dataDir);
+    const ana = await signUp(market, 'Ana');
+    const ad = await ana.publish();
+    await decide(`ads/${ad.id}/hide`);
+    await decide(`members/${ana.user.id}/suspend`);
+    for (const [name, path] of Object.entries({ ad: `/ad/${ad.id}`, account: '/account', sell: '/sell' })) {
+      const page = await open(path, ana, options);
+      await expect(text(page, `Reason: ${reason}`)).toBeVisible();
+      await inBothSchemes(page, `takedowns-${name}`);
+    }
+  });
 }

@@ -2,7 +2,8 @@ import { signUp, signUpMany } from '#server/testing/client';
 import { agreeDeal, completeDeal, rate } from '#server/testing/deals';
 import { PAGE_SIZE } from '#src/utils/rules/core/paging';
 import { button, cards, choose, click, field, tap, text } from './support/actions';
-import { expect, expectAccessible, test } from './support/test';
+import { LOOKS } from './support/looks';
+import { expect, test } from './support/test';
 
 const WORDS = 'What should others know? (optional)';
 
@@ -64,51 +65,39 @@ test('the sheet of ratings scrolls on past the first page', async ({ market, ope
   }).toPass();
 });
 
-const VIEWPORTS = { phone: { width: 390, height: 844 }, desktop: { width: 1280, height: 800 } };
+for (const { name: size, options, look: inBothSchemes } of LOOKS) {
+  test(`ratings and the member page are accessible: ${size}`, async ({ market, open }) => {
+    test.slow();
+    const ana = await signUp(market, 'Ana');
+    await ana.ok('PATCH', '/me', { displayName: 'Anastasia Wolkenstein-Rodenegg' });
+    const [ben, ...buyers] = await signUpMany(market, 'Buyer', 5);
+    const texts = ['Just as described, and well packed. '.repeat(8), '', 'Came an hour late.', 'Friendly and on time.'];
+    for (const [index, buyer] of buyers.entries())
+      await rate(buyer, await completeDeal(ana, buyer), index !== 2, texts[index]);
+    await completeDeal(ana, ben);
+    for (const title of ['Hades', 'Celeste', 'Elden Ring']) await ana.publish({ title });
 
-for (const [size, viewport] of Object.entries(VIEWPORTS)) {
-  for (const colorScheme of ['light', 'dark'] as const) {
-    test(`ratings and the member page are accessible: ${size}, ${colorScheme}`, async ({ market, open }) => {
-      test.slow();
-      const ana = await signUp(market, 'Ana');
-      await ana.ok('PATCH', '/me', { displayName: 'Anastasia Wolkenstein-Rodenegg' });
-      const [ben, ...buyers] = await signUpMany(market, 'Buyer', 5);
-      const texts = [
-        'Just as described, and well packed. '.repeat(8),
-        '',
-        'Came an hour late.',
-        'Friendly and on time.',
-      ];
-      for (const [index, buyer] of buyers.entries())
-        await rate(buyer, await completeDeal(ana, buyer), index !== 2, texts[index]);
-      await completeDeal(ana, ben);
-      for (const title of ['Hades', 'Celeste', 'Elden Ring']) await ana.publish({ title });
-
-      const page = await open('/offers?box=sent', ben, { viewport, colorScheme });
-      async function look(name) {
-        await expectAccessible(page);
-        await page.screenshot({ path: `test-results/screens/${size}-${colorScheme}-trust-${name}.png` });
-      }
-      await tap(page, /^Rate Anastasia/);
-      await choose(page, 'Good');
-      await look('rate');
-      await page.goto(`/member/${ana.user.id}`);
-      await expect(cards(page).filter({ visible: true })).toHaveCount(3);
-      await expect(text(page, 'Came an hour late.')).toBeVisible();
-      await look('member');
-      await tap(page, 'Show all ratings');
-      await expect(page.getByText('Just as described')).toBeVisible();
-      await look('ratings');
-      await tap(page, 'Close');
-      await click(cards(page).filter({ visible: true }).first());
-      await page.getByRole('link', { name: /^Anastasia/ }).scrollIntoViewIfNeeded();
-      await look('ad');
-      await page.goto('/account');
-      await expect(page.getByRole('link', { name: 'Your member page' })).toBeVisible();
-      await look('account');
-      await click(page.getByRole('link', { name: 'Your member page' }));
-      await expect(text(page, 'You have nothing on sale right now')).toBeVisible();
-      await look('own');
-    });
-  }
+    const page = await open('/offers?box=sent', ben, options);
+    const look = name => inBothSchemes(page, `trust-${name}`);
+    await tap(page, /^Rate Anastasia/);
+    await choose(page, 'Good');
+    await look('rate');
+    await page.goto(`/member/${ana.user.id}`);
+    await expect(cards(page).filter({ visible: true })).toHaveCount(3);
+    await expect(text(page, 'Came an hour late.')).toBeVisible();
+    await look('member');
+    await tap(page, 'Show all ratings');
+    await expect(page.getByText('Just as described')).toBeVisible();
+    await look('ratings');
+    await tap(page, 'Close');
+    await click(cards(page).filter({ visible: true }).first());
+    await page.getByRole('link', { name: /^Anastasia/ }).scrollIntoViewIfNeeded();
+    await look('ad');
+    await page.goto('/account');
+    await expect(page.getByRole('link', { name: 'Your member page' })).toBeVisible();
+    await look('account');
+    await click(page.getByRole('link', { name: 'Your member page' }));
+    await expect(text(page, 'You have nothing on sale right now')).toBeVisible();
+    await look('own');
+  });
 }

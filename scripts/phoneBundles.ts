@@ -27,6 +27,9 @@ try {
       platform,
       '--dev',
       'false',
+      // As in a release build, which leaves that to Hermes.
+      '--minify',
+      'false',
       '--entry-file',
       'index.js',
       '--bundle-output',

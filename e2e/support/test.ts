@@ -1,14 +1,13 @@
 import fs from 'node:fs';
-import AxeBuilder from '@axe-core/playwright';
 import { test as base, type BrowserContextOptions, expect, type Page } from '@playwright/test';
 import type { Member } from '#server/testing/client';
-import { scratchFolder } from '#server/testing/fixtures';
-import { type ServerProcess, startServer } from '#server/testing/process';
+import { preparedFolder, type PrintingMarketplace, startServer } from '#server/testing/process';
+import { serveHere } from './serveHere';
 import { signedInStorage } from './storage';
 
 interface Fixtures {
   dataDir: string;
-  market: ServerProcess;
+  market: PrintingMarketplace;
   /** Opens the app in a browser of its own, signed in if a member is given. */
   open: (path: string, member?: Member, options?: BrowserContextOptions) => Promise<Page>;
 }
@@ -17,15 +16,14 @@ export const test = base.extend<Fixtures & { demo: boolean }>({
   demo: [false, { option: true }],
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   dataDir: async ({}, provide) => {
-    const folder = scratchFolder();
-    fs.cpSync(process.env.TEMPLATE_DATA_DIR as string, folder, { recursive: true });
+    const folder = await preparedFolder();
     await provide(folder);
     fs.rmSync(folder, { recursive: true });
   },
   market: async ({ dataDir, demo }, provide) => {
-    const market = await startServer(dataDir, { demo });
+    const market = await (demo ? startServer(dataDir, { demo }) : serveHere(dataDir));
     await provide(market);
-    await market.stop('SIGKILL');
+    await market.stop();
   },
   open: async ({ browser, market }, provide) => {
     const problems: string[] = [];
@@ -52,6 +50,12 @@ export const test = base.extend<Fixtures & { demo: boolean }>({
       await page.goto(path);
       return page;
     });
+    if (test.info().status !== 'passed')
+      for (const [index, page] of browser
+        .contexts()
+        .flatMap(context => context.pages())
+        .entries())
+        await page.screenshot({ path: test.info().outputPath(`page-${index}.png`) });
     await Promise.all(browser.contexts().map(context => context.close()));
     expect(problems).toEqual([]);
   },
@@ -68,20 +72,5 @@ function waitForAppAfterLoads(page: Page) {
   page.reload = (...args) => reload(...args).then(handedOver);
 }
 
-/** axe overlooks that a drawn case clips its tilted stripes, and can take one for the background of the price below. */
-async function withoutStripes<Result>(page: Page, work: () => Promise<Result>) {
-  const style = await page.addStyleTag({ content: '[aria-hidden] > [style*="rotate"] { display: none }' });
-  return work().finally(() => style.evaluate(element => element.remove()));
-}
-
-export async function expectAccessible(page: Page) {
-  // Colours are judged at rest, not under the pointer or halfway through a fade.
-  await page.mouse.move(0, 0);
-  await expect(async () => {
-    const { violations } = await withoutStripes(page, () => new AxeBuilder({ page }).analyze());
-    const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-    expect(serious.map(({ id, nodes }) => `${id}: ${nodes.map(node => node.html).join('\n')}`)).toEqual([]);
-  }).toPass({ timeout: 20_000 });
-}
-
+export { expectAccessible } from './axe';
 export { expect };

@@ -1,4 +1,5 @@
 // Who may call each route, and a marketplace in which each has something to name.
+import { savePhoto } from '#server/features/photos/store';
 import { signUp } from './client';
 import { jpeg } from './fixtures';
 import type { InMemoryMarketplace } from './inMemory';
@@ -109,7 +110,11 @@ export async function setScene(market: InMemoryMarketplace) {
     await signUp(market, 'Suspended'),
     await signUpModerator(market),
   ];
-  const [photo, ad] = [await seller.upload(await jpeg()), await seller.publish({ priceMode: 'offers' })];
+  const [photo, ad] = [
+    // Stored directly, since starting a decoder would take longer than the rest of the scene.
+    await savePhoto(market.context, Number(seller.user.id), { image: await jpeg(8, 8), thumbnail: await jpeg(8, 8) }),
+    await seller.publish({ priceMode: 'offers' }),
+  ];
   const offer = await buyer.offer(ad, { message: 'Private words' });
   await buyer.ok('POST', `/ads/${ad.id}/messages`, { text: 'Private words in a message' });
   await seller.ok('POST', '/me/wishlist', { gameId: '2' });

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import SQLite from 'better-sqlite3';
 import type { RouteOptions } from 'fastify';
 import { buildApp } from '#server/app';
 import type { Context } from '#server/context';
@@ -21,7 +22,7 @@ import type { Mail } from '#server/infra/mail/transport';
 import { diskStore } from '#server/infra/storage/diskStore';
 import { s3Store } from '#server/infra/storage/s3Store';
 import { jobsFor } from '#server/jobs';
-import { readSettings } from '#server/settings';
+import { readSettings, type Settings } from '#server/settings';
 import { Caller, type Marketplace } from './client';
 import { POSTCODES, scratchFolder } from './fixtures';
 import { engineFedOnDemand } from './searchIndexes';
@@ -66,6 +67,27 @@ export async function makeTemplate(): Promise<Room> {
   return room;
 }
 
+let starterImage: Promise<Buffer> | undefined;
+
+/** So is copying an SQLite one. */
+async function makeStarterImage(): Promise<Buffer> {
+  const sqlite = new SQLite(':memory:');
+  const db = await openDatabase(sqlite);
+  await addStarterData(db);
+  return Promise.resolve(sqlite.serialize()).finally(() => db.destroy());
+}
+
+async function openWithStarterData(
+  { databaseUrl, dataDir }: Settings,
+  isShared: boolean,
+  isCopy: boolean,
+): Promise<Db> {
+  if (!databaseUrl && !isShared) return openDatabase(new SQLite(await (starterImage ??= makeStarterImage())));
+  const db = await (databaseUrl ? openPostgres(databaseUrl) : openDatabase(path.join(dataDir, DATABASE_FILE)));
+  if (!isCopy) await addStarterData(db);
+  return db;
+}
+
 /** The real server in this process, on an in-memory database unless services are named, with the starter catalogue and a few postcodes. */
 export async function startInMemory({
   demo = false,
@@ -77,11 +99,9 @@ export async function startInMemory({
   const [dataDir, room] = home
     ? [home.dataDir, { env: home.env, clear: async () => {} }]
     : [scratchFolder(), await takeRoom(template)];
-  const file = home ? path.join(dataDir, DATABASE_FILE) : ':memory:';
   // Read as for a real marketplace, since the demo itself uses no service.
   const settings = { ...readSettings({ DATA_DIR: dataDir, ...room.env, ...env }), demo };
-  const db = await (settings.databaseUrl ? openPostgres(settings.databaseUrl) : openDatabase(file));
-  if (!template) await addStarterData(db);
+  const db = await openWithStarterData(settings, Boolean(home), Boolean(template));
 
   const sent: Mail[] = [];
   let now = START;

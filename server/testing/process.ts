@@ -1,6 +1,7 @@
 // Runs the built command as an operator would.
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import fs from 'node:fs';
 import path from 'node:path';
 import { Caller, type Marketplace } from './client';
 import { eventually, POSTCODES, scratchFolder, writeInto } from './fixtures';
@@ -56,8 +57,34 @@ export async function mustRun(dataDir: string, ...args: string[]): Promise<strin
 
 /** A data folder, by default a new one, with towns, the starter catalogue and a few postcodes. */
 export async function preparedFolder(folder: string = scratchFolder()): Promise<string> {
-  await mustRun(folder, 'import', 'places', writeInto(folder, 'postcodes.txt', POSTCODES));
+  const template = process.env.TEMPLATE_DATA_DIR;
+  // Setting one up takes seconds, so a run of tests does it once.
+  if (template && Object.keys(await settingsFor(folder)).length === 0) fs.cpSync(template, folder, { recursive: true });
+  else await mustRun(folder, 'import', 'places', writeInto(folder, 'postcodes.txt', POSTCODES));
   return folder;
+}
+
+export interface PrintingMarketplace extends Marketplace {
+  output: () => string;
+}
+
+/** A marketplace whose mail is read from what its server prints. */
+export function printingMarketplace(url: string, output: () => string): PrintingMarketplace {
+  const codesRead = new Map<string, number>();
+  return {
+    url,
+    output,
+    visitor: new Caller(url),
+    codeFor: email =>
+      eventually(() => {
+        const codes = output()
+          .split(`Mail to ${email}: `)
+          .flatMap(text => /^\d{6}(?= is your)/.exec(text) ?? []);
+        if (codes.length === (codesRead.get(email) ?? 0)) return undefined;
+        codesRead.set(email, codes.length);
+        return codes.at(-1);
+      }),
+  };
 }
 
 export interface ServerProcess extends Marketplace, Running {
@@ -75,20 +102,9 @@ export async function startServer(
     return /running at (\S+)/.exec(output())?.[1];
   });
 
-  const codesRead = new Map<string, number>();
   return {
     ...running,
-    url,
-    visitor: new Caller(url),
-    codeFor: email =>
-      eventually(() => {
-        const codes = output()
-          .split(`Mail to ${email}: `)
-          .flatMap(text => /^\d{6}(?= is your)/.exec(text) ?? []);
-        if (codes.length === (codesRead.get(email) ?? 0)) return undefined;
-        codesRead.set(email, codes.length);
-        return codes.at(-1);
-      }),
+    ...printingMarketplace(url, output),
     stop(signal = 'SIGTERM') {
       child.kill(signal);
       return exited;

@@ -6,9 +6,9 @@ import type { Db, Tables } from './schema';
 import { dialectFor } from './sqlite/dialect';
 export const DATABASE_FILE = 'marketplace.sqlite';
 
-/** Opens a database file, or `:memory:`, at the newest schema. */
-export async function openDatabase(file: string): Promise<Db> {
-  const sqlite = new SQLite(file, { timeout: LOCK_WAIT_MS });
+/** Opens a database file, or takes over a connection, and brings it to the newest schema. */
+export async function openDatabase(source: string | SQLite.Database): Promise<Db> {
+  const sqlite = typeof source === 'string' ? new SQLite(source, { timeout: LOCK_WAIT_MS }) : source;
   sqlite.pragma('journal_mode = WAL');
   // Set on every connection: a reopened WAL file falls back to NORMAL, which can lose the last commits.
   sqlite.pragma('synchronous = FULL');
