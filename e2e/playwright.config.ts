@@ -5,10 +5,12 @@ import { TEST_LOCALE } from '../scripts/testLocale.cjs';
 export default defineConfig({
   // Playwright takes import aliases from here alone.
   tsconfig: 'tsconfig.json',
-  outputDir: '../test-results',
+  outputDir: '../test-results/failures',
+  // `npm run test:services` names OpenSearch, and runs only the test that needs it.
+  [process.env.TEST_BONSAI_URL ? 'testMatch' : 'testIgnore']: 'searchOutage.spec.ts',
   globalSetup: './support/template.ts',
   fullyParallel: true,
-  workers: '100%',
+  workers: '75%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'dot',

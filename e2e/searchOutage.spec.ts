@@ -4,7 +4,6 @@ import { inDatabase } from '#server/testing/dataFolder';
 import { jpeg } from '#server/testing/fixtures';
 import { startServer } from '#server/testing/process';
 import { removeIndexes, untilIndexed } from '#server/testing/searchIndexes';
-import { ON_OPENSEARCH } from '#server/testing/services';
 import { addPhotos, cards, choose, field, goToStep, tap, text } from './support/actions';
 import { test as base, expect } from './support/test';
 
@@ -24,7 +23,6 @@ const test = base.extend({
     await inDatabase(dataDir, db => removeIndexes(db, ADDRESS));
   },
 });
-test.skip(!ON_OPENSEARCH, 'Needs TEST_BONSAI_URL');
 
 test('with OpenSearch away, Browse keeps its page and a game can still be listed', async ({
   market,

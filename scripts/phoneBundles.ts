@@ -27,6 +27,8 @@ try {
       platform,
       '--dev',
       'false',
+      '--max-workers',
+      '2',
       // As in a release build, which leaves that to Hermes.
       '--minify',
       'false',

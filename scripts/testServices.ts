@@ -1,4 +1,4 @@
-// Runs the server's tests on real services. Arguments other than --no-kills go to Jest.
+// Runs the tests on real services. Arguments other than --no-kills go to Jest, and leave out the browser.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import os from 'node:os';
@@ -22,6 +22,16 @@ const STARTERS: Record<string, () => Promise<Service>> = {
 /** Half of each test's time is spent waiting for a service, and each worker takes about a gigabyte. */
 const WORKERS = Math.min(Math.max(os.availableParallelism() - 1, 2), 4);
 
+const OUTPUT = 'test-results/services';
+
+async function run(program: string, args: string[], env: NodeJS.ProcessEnv): Promise<number> {
+  const [code] = await once(
+    spawn(process.execPath, [require.resolve(program), ...args], { env, stdio: 'inherit' }),
+    'exit',
+  );
+  return (code as number | null) ?? 1;
+}
+
 async function main(args: string[]): Promise<number> {
   const withKills = !args.includes('--no-kills');
   // Here, so that the tests that start their own do not install side by side.
@@ -32,13 +42,18 @@ async function main(args: string[]): Promise<number> {
   try {
     const addresses = Object.entries(settingsOf(services)).map(([name, value]) => [`TEST_${name}`, value]);
     const jestArgs = args.filter(arg => arg !== '--no-kills');
+    const isWhole = jestArgs.length === 0;
     if (!args.some(arg => /^(--maxWorkers|--runInBand|-w|-i)/.test(arg))) jestArgs.push(`--maxWorkers=${WORKERS}`);
-    const jest = spawn(process.execPath, [require.resolve('jest/bin/jest'), ...jestArgs], {
-      env: { ...process.env, ...Object.fromEntries(addresses), TEST_SERVICES: withKills ? 'all' : 'no-kills' },
-      stdio: 'inherit',
-    });
-    const [code] = await once(jest, 'exit');
-    return (code as number | null) ?? 1;
+    const env: NodeJS.ProcessEnv = {
+      ...process.env,
+      ...Object.fromEntries(addresses),
+      TEST_SERVICES: withKills ? 'all' : 'no-kills',
+    };
+    const runs = [run('jest/bin/jest', jestArgs, env)];
+    // The browser's one test that needs a service. Its server keeps the embedded database.
+    const searchOnly = { ...process.env, TEST_BONSAI_URL: env.TEST_BONSAI_URL };
+    if (isWhole) runs.push(run('@playwright/test/cli', ['test', '-c', 'e2e', '--output', OUTPUT], searchOnly));
+    return Math.max(...(await Promise.all(runs)));
   } finally {
     await stopAll(services);
   }

@@ -2,6 +2,7 @@ import { type ChildProcess, execFileSync, spawn, type SpawnOptions, spawnSync } 
 import { once } from 'node:events';
 import fs from 'node:fs';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { IS_ROOT } from './install';
 
 /** PostgreSQL and OpenSearch refuse to run as root. */
@@ -29,6 +30,10 @@ function childrenOf(pid: number): string[] {
     ? fs.readFileSync(listed, 'utf8')
     : execFileSync('sh', ['-c', `pgrep -P ${pid} || true`], { encoding: 'utf8' });
   return pids.match(/\d+/g) ?? [];
+}
+
+function holdsMemory(pid: string): boolean {
+  return Number(spawnSync('ps', ['-o', 'rss=', '-p', pid], { encoding: 'utf8' }).stdout) > 0;
 }
 
 /** A scratch folder with one program at a time running in it. Neither outlives this process. */
@@ -89,9 +94,12 @@ export class Sandbox {
     // Frozen, it neither starts another nor notices that one has died.
     child.kill('SIGSTOP');
     // Through the shell's kill, which bears a child that ended just before the freeze.
-    spawnSync('sh', ['-c', 'kill -KILL "$@"', 'sh', ...childrenOf(child.pid)]);
+    const children = childrenOf(child.pid);
+    spawnSync('sh', ['-c', 'kill -KILL "$@"', 'sh', ...children]);
     child.kill('SIGKILL');
     await exited;
+    // PostgreSQL does not start while one of them still holds its shared memory.
+    while (children.some(holdsMemory)) await sleep(10);
   }
 
   async remove(): Promise<void> {

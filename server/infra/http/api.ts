@@ -2,6 +2,14 @@ import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { FastifyBaseLogger, FastifyInstance, RawServerDefault } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod';
+import type { Context } from '#server/context';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** What a route works with. Its long work is paced and ends with its client, and its transactions check its caller. */
+    readonly context: Context;
+  }
+}
 
 export type Api = FastifyInstance<
   RawServerDefault,

@@ -7,8 +7,6 @@ import { type Account, Pacer } from './Pacer';
 
 declare module 'fastify' {
   interface FastifyRequest {
-    /** What a route works with. Its long work is paced and ends with its client, and its transactions check its caller. */
-    readonly context: Context;
     /** Null where a proxy names no client and the request has no token. */
     account: Account | null;
   }

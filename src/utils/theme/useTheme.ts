@@ -1,8 +1,9 @@
-import { StyleSheet, useColorScheme, useWindowDimensions, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
+import { useIsDark } from '#src/utils/device/darkMode';
 import { type Colors, DARK, LIGHT, WIDTH } from './tokens';
 
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? DARK : LIGHT;
+  return useIsDark() ? DARK : LIGHT;
 }
 
 /** Builds a style sheet once for each scheme, and returns the hook that picks between them. */
