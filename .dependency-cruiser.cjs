@@ -49,6 +49,11 @@ module.exports = {
       { dependencyTypes: ['npm-dev', 'npm-no-pkg'], dependencyTypesNot: ['type-only'] },
     ),
     ...floorRules,
+    rule(
+      'only-changeAd-sets-off',
+      { pathNot: '^server/features/selling/changeAd' },
+      { path: '^server/features/selling/setOff' },
+    ),
     rule('features-have-a-floor', {}, { path: '^server/features/', pathNot: features(FLOORS.flat()) }),
     rule(
       'infra-knows-no-feature',

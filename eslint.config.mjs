@@ -5,6 +5,18 @@ import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.*', '**/testing/**', 'e2e/**', 'jest/**'];
 
+const banned = (...rules) => ({
+  'no-restricted-syntax': ['error', ...rules.map(([selector, message]) => ({ selector, message }))],
+});
+const UNREVISED_WRITE = [
+  'CallExpression:matches([callee.property.name=/^(updateTable|insertInto|deleteFrom)$/][arguments.0.value=/^(ads|games)\\b/], [callee.name="insertAll"][arguments.1.value=/^(ads|games)$/])',
+  'Write ads and games through infra/db/revisions.ts, or search will not notice.',
+];
+const AD_WRITE = [
+  'CallExpression[callee.name=/Revised$/][arguments.1.value="ads"]',
+  'Use changeAd or createAd, which keep the limits and set off what follows.',
+];
+
 export default typescript.config(
   { ignores: ['dist', 'data', 'android', 'ios', 'test-results'] },
   js.configs.recommended,
@@ -40,17 +52,18 @@ export default typescript.config(
     languageOptions: { globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  { files: ['server/**'], ignores: [...TESTS, '**/migrations/**'], rules: banned(UNREVISED_WRITE, AD_WRITE) },
+  // The samples are written in bulk, into a folder without members.
+  {
+    files: ['server/features/selling/changeAd.ts', 'server/demo/{seed,sampleDeals}.ts'],
+    rules: banned(UNREVISED_WRITE),
+  },
   {
     files: ['e2e/**'],
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'CallExpression[callee.property.name="click"]',
-          message: 'Use click() from support/actions: the app takes two quick clicks on one spot as one.',
-        },
-      ],
-    },
+    rules: banned([
+      'CallExpression[callee.property.name="click"]',
+      'Use click() from support/actions: the app takes two quick clicks on one spot as one.',
+    ]),
   },
   {
     files: TESTS,

@@ -53,6 +53,11 @@ test('the Podfile raises every pod target to an iOS that Xcode takes, and builds
     expect(Number(major)).toBeGreaterThanOrEqual(15);
 });
 
+test('the Podfile builds react-native-file-access without its call for disk space', () => {
+  expect(read('node_modules/react-native-file-access/ReactNativeFileAccess.podspec')).toContain('$RNFANoPrivacyAPI');
+  expect(read('ios/Podfile')).toMatch(/^\$RNFANoPrivacyAPI = true$[^]*use_native_modules/m);
+});
+
 test.each(['cli', 'cli-platform-ios', 'cli-platform-android'])('%s is 20.2 or later, for Xcode 27', name => {
   const version = JSON.parse(read('package.json')).devDependencies[`@react-native-community/${name}`];
   expect(version.localeCompare('20.2.0', 'en', { numeric: true })).toBeGreaterThanOrEqual(0);

@@ -34,7 +34,7 @@ import { sellingRoutes } from './features/selling/routes';
 import { swapRoutes } from './features/swaps/routes';
 import { wishlistRoutes } from './features/wishlist/routes';
 import { unsubscribeRoutes } from './features/wishlist/unsubscribe';
-import { readFact } from './infra/db/facts';
+import { isAnswering } from './infra/db/health';
 import { Refusal } from './infra/errors';
 import { guardRoutes, PUBLIC } from './infra/http/access';
 import { withZod } from './infra/http/api';
@@ -97,9 +97,7 @@ export async function buildApp(
   await serveOpenApi(app, { title: 'Game Classifieds', version });
 
   api.get('/health', { config: PUBLIC, schema: { response: { 200: z.object({ status: z.string() }) } } }, async () => {
-    await readFact(context.db, 'starterData').catch(() => {
-      throw new Refusal(503, 'The database does not answer');
-    });
+    if (!(await isAnswering(context.db))) throw new Refusal(503, 'The database does not answer');
     return { status: 'ok' };
   });
   api.get('/meta', { config: PUBLIC, schema: { response: { 200: metaView } } }, async () => ({

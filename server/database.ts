@@ -2,7 +2,6 @@ import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { makeFolder, POSTGRES_NOTE, refuseUnfinishedBackup } from './dataFolder';
-import { migrate } from './infra/db/migrate';
 import { DATABASE_FILE, openDatabase } from './infra/db/open';
 import type { Db } from './infra/db/schema';
 import { UserError } from './infra/errors';
@@ -30,7 +29,8 @@ async function openEmbedded(dataDir: string, mustExist: boolean): Promise<Db> {
 }
 
 async function openShared(url: string, dataDir: string, mustExist: boolean): Promise<Db> {
-  const db = await (await import('#server/infra/db/postgres/open')).connectToPostgres(url);
+  const { connectToPostgres, openPostgres } = await import('#server/infra/db/postgres/open');
+  const db = await connectToPostgres(url);
   try {
     const { hasTable } = await import('#server/infra/db/postgres/catalog');
     const isSetUp = await hasTable(db, 'facts');
@@ -41,9 +41,8 @@ async function openShared(url: string, dataDir: string, mustExist: boolean): Pro
     await makeFolder(dataDir);
     const note = path.join(dataDir, POSTGRES_NOTE.name);
     if (!existsSync(note)) await fs.writeFile(note, POSTGRES_NOTE.text);
-  } catch (error) {
+  } finally {
     await db.destroy();
-    throw error;
   }
-  return migrate(db);
+  return openPostgres(url);
 }

@@ -3,7 +3,8 @@ import { photoForm } from './testing/client';
 import { indexed, jobsDone, makeJobsDue, photoMismatches, savedMails } from './testing/dataFolder';
 import { eventually, jpeg, writeInto } from './testing/fixtures';
 import { foldersForEachTest, testOfEmbedded } from './testing/folders';
-import { holdPost } from './testing/heldRequest';
+import { holdRequest } from './testing/heldRequest';
+import { ask, read } from './testing/messages';
 import { mustRun, runCli } from './testing/process';
 import { churn, expectOneMailForEachOffer, expectWhole, on, openShop, trade } from './testing/trading';
 
@@ -39,13 +40,20 @@ test('30 kills during writes lose nothing acknowledged, repeat no mail and leave
 testOfEmbedded('a disk that takes no more gives a clear error, keeps serving and is whole afterwards', async () => {
   const folder = prepared();
   const { market: roomy, seller, buyer, acknowledged } = await openShop(await serve(folder));
+  const { conversationId } = await ask(seller, await buyer.publish({ title: 'Hades' }), 'Still there?');
   await roomy.stop();
   // A limit on file size fails writes as a full disk does, and needs no privileges.
   const full = await serve(folder, { prelude: 'ulimit -f 1000' });
   await expect(trade(on(full, seller), on(full, buyer), acknowledged)).rejects.toThrow(/507.*disk.*not saved/);
   expect((await on(full, seller).call('POST', '/photos', photoForm(await jpeg(1600, 1600)))).status).toBe(507);
   expect(acknowledged.ads.length).toBeGreaterThan(0);
-  expect(await full.visitor.search()).toHaveLength(acknowledged.ads.length);
+  expect(await full.visitor.search()).toHaveLength(acknowledged.ads.length + 1);
+  // Until not even the smallest change fits.
+  while (
+    (await on(full, buyer).call('PATCH', '/me', { displayName: `Buyer ${performance.now() | 0}` })).status === 200
+  );
+  expect(await read(on(full, buyer), conversationId)).toEqual(['Still there?']);
+  expect((await on(full, buyer).get('/me/inbox')).unread).toBe(1);
   await full.stop();
 
   const market = await serve(folder);
@@ -94,7 +102,7 @@ test('an import runs beside a busy server', async () => {
 
 test('SIGTERM lets an open request finish', async () => {
   const { market, seller } = await openShop(await serve(prepared()));
-  const publishing = await holdPost(seller, '/ads', await seller.adBody());
+  const publishing = await holdRequest(seller, 'POST', '/ads', await seller.adBody());
   const exited = market.stop('SIGTERM');
   await eventually(() =>
     market.visitor.get('/health').then(

@@ -34,7 +34,10 @@ export async function openMarketplace(
   settings: Settings,
   { mustExist = false, checksPhotos = true, show = print }: Opening = {},
 ): Promise<Context> {
-  const [photoStore, sendMail] = [await photoStoreFor(settings), await transportFor(settings, show)];
+  const [photoStore, sendMail] = [
+    await photoStoreFor(settings, { isBulk: !checksPhotos }),
+    await transportFor(settings, show),
+  ];
   const context: Context = {
     db: await whenFree(() => databaseFor(settings, mustExist)),
     settings,

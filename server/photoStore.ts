@@ -7,6 +7,7 @@ import type { Db } from './infra/db/schema';
 import { UserError } from './infra/errors';
 import { diskStore } from './infra/storage/diskStore';
 import type { FileStore } from './infra/storage/fileStore';
+import type { S3Options } from './infra/storage/s3Store';
 import type { Settings } from './settings';
 
 /** No path, since a data folder can be moved. */
@@ -20,8 +21,8 @@ interface Copy {
 }
 
 /** Opens the store that the settings name. */
-export async function photoStoreFor({ s3, dataDir }: Settings): Promise<FileStore> {
-  return s3 ? (await import('#server/infra/storage/openS3')).openS3(s3) : diskStore(photosFolder(dataDir));
+export async function photoStoreFor({ s3, dataDir }: Settings, options?: S3Options): Promise<FileStore> {
+  return s3 ? (await import('#server/infra/storage/openS3')).openS3(s3, options) : diskStore(photosFolder(dataDir));
 }
 
 export function photoPlace({ s3 }: Settings): string {

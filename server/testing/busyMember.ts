@@ -62,6 +62,7 @@ export async function busyMember(market: InMemoryMarketplace) {
   await cleo.ok('PUT', `/me/blocks/${zora.user.id}`);
 
   await market.visitor.ok('POST', '/auth/code', { email: EMAIL });
+  await market.takeMail('codes');
   await market.visitor.call('POST', '/auth/verify', { email: EMAIL, code: '000000' });
   // A moderator cannot be suspended.
   const role = market.context.db.updateTable('users').where('email', '=', EMAIL);

@@ -1,10 +1,7 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { type Db, splitList } from '#server/infra/db/schema';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { selectProvisionalGames } from './provisionalGames';
 import type { GameRequest } from './requests';
-
-const ROWS_PER_READ = 2_000;
 
 /** A title on a platform. */
 export interface RequestedGame {
@@ -32,7 +29,7 @@ function selectRequests(db: Db) {
 function toLines(games: ListedGame[], requests: Request[]): RequestedGame[] {
   const lines = new Map<string, RequestedGame>();
   function lineFor({ title, titleKey }: Named, platformId: PlatformId | null): RequestedGame {
-    const key = `${titleKey} ${platformId ?? 'any'}`;
+    const key = lineKey(titleKey, platformId);
     const line = lines.get(key) ?? { key, title, platformId, memberIds: new Set(), requestIds: [], gameId: null };
     lines.set(key, line);
     return line;
@@ -49,18 +46,13 @@ function toLines(games: ListedGame[], requests: Request[]): RequestedGame[] {
   return [...lines.values()];
 }
 
-async function readInTurns<Item extends { id: number }>(read: (afterId: number) => Promise<Item[]>): Promise<Item[]> {
-  const items: Item[] = [];
-  for (let some; (some = await read(items.at(-1)?.id ?? 0)).length > 0; await nextTurn()) items.push(...some);
-  return items;
+/** All requests and provisional games, for a command. */
+export async function listRequests(db: Db): Promise<RequestedGame[]> {
+  return toLines(await selectGames(db).orderBy('id').execute(), await selectRequests(db).orderBy('id').execute());
 }
 
-/** Requests and provisional games. */
-export async function listRequests(db: Db): Promise<RequestedGame[]> {
-  return toLines(
-    await readInTurns(id => selectGames(db).where('id', '>', id).orderBy('id').limit(ROWS_PER_READ).execute()),
-    await readInTurns(id => selectRequests(db).where('id', '>', id).orderBy('id').limit(ROWS_PER_READ).execute()),
-  );
+export function lineKey(titleKey: string, platformId: PlatformId | null): string {
+  return `${titleKey} ${platformId ?? 'any'}`;
 }
 
 /** The lines of one title, on every platform. */
@@ -73,6 +65,6 @@ export async function requestsForTitle(db: Db, titleKey: string): Promise<Reques
   return toLines(games, requests);
 }
 
-export function titleKeyOf(lineKey: string): string {
-  return lineKey.slice(0, lineKey.lastIndexOf(' '));
+export function titleKeyOf(key: string): string {
+  return key.slice(0, key.lastIndexOf(' '));
 }

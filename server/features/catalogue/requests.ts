@@ -56,6 +56,24 @@ export async function fileRequest(
     .execute();
 }
 
+/** Follows the request's game into another. If that is provisional too, the request is from now on for its title. */
+export async function moveRequest({ db }: Transaction, request: GameRequest): Promise<void> {
+  const { id, userId, platformId } = request;
+  const into = await db
+    .selectFrom('games as from')
+    .innerJoin('games', 'games.id', 'from.mergedInto')
+    .select(['games.id', 'games.titleKey', 'games.isProvisional'])
+    .where('from.id', '=', request.gameId)
+    .executeTakeFirstOrThrow();
+  const key = into.isProvisional ? into.titleKey : request.titleKey;
+  await db
+    .deleteFrom('gameRequests')
+    .where(twin => twin.and({ userId, titleKey: key, platformId }))
+    .where('id', '!=', id)
+    .execute();
+  await db.updateTable('gameRequests').set({ gameId: into.id, titleKey: key }).where('id', '=', id).execute();
+}
+
 /** The provisional games that this member's own picker shows. */
 export async function gamesListedBy(db: Db, userId: number): Promise<number[]> {
   const rows = await db.selectFrom('gameRequests').select('gameId').where('userId', '=', userId).execute();

@@ -1,4 +1,5 @@
 import type { Context } from '#server/context';
+import { inPassing } from '#server/infra/db/inPassing';
 import { byId, PAGE_PROBE, splitPage } from '#server/infra/db/paging';
 import type { Row } from '#server/infra/db/schema';
 import { inTransaction } from '#server/infra/db/transaction';
@@ -29,7 +30,7 @@ export async function listMessages(context: Context, side: Side, cursor?: Cursor
     .limit(PAGE_PROBE)
     .execute();
   // An open conversation is polled, so only news may cost a write.
-  if (!cursor && side.unread > 0 && rows.length > 0) await markRead(context, side, rows[0].id);
+  if (!cursor && side.unread > 0 && rows.length > 0) await inPassing(markRead(context, side, rows[0].id));
   const { items, nextCursor } = splitPage(rows, byId);
   return { items: items.map(row => toMessage(row, side.memberId)), nextCursor };
 }

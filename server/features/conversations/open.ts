@@ -11,7 +11,7 @@ import { HOUR } from '#src/utils/rules/core/time';
 
 type Subject = Pick<Row<'conversations'>, 'adId' | 'sellerId' | 'buyerId'>;
 
-async function findConversation({ db }: Context, adId: number, buyerId: number): Promise<number | undefined> {
+export async function findConversation({ db }: Context, adId: number, buyerId: number): Promise<number | undefined> {
   const row = await db
     .selectFrom('conversations')
     .select('id')
@@ -29,6 +29,14 @@ async function begin({ db }: Transaction, subject: Subject, askedAt: number | nu
     .returning('id')
     .executeTakeFirstOrThrow();
   return id;
+}
+
+/** For either party of an offer. */
+export async function knownFromOffer(context: Context, offerId: number, memberId: number): Promise<number | undefined> {
+  const offer = await findOffer(context, offerId);
+  // This refuses anyone else.
+  toOffer(offer, memberId, context.now());
+  return findConversation(context, offer.adId, offer.buyerId);
 }
 
 /** Returns the conversation's id. */
@@ -55,10 +63,7 @@ export async function openFromAd(context: Transaction, adId: number, buyerId: nu
 
 /** For either party. Returns the conversation's id. */
 export async function openFromOffer(context: Transaction, offerId: number, memberId: number): Promise<number> {
-  const offer = await findOffer(context, offerId);
-  // This refuses anyone else.
-  toOffer(offer, memberId, context.now());
-  return (await findConversation(context, offer.adId, offer.buyerId)) ?? begin(context, offer);
+  return (await knownFromOffer(context, offerId, memberId)) ?? begin(context, await findOffer(context, offerId));
 }
 
 /** Counted here and not by route, since opening a conversation again is free. Offers have a limit of their own. */

@@ -11,7 +11,7 @@ import {
   conversationView,
 } from '#src/utils/rules/offer/conversationViews';
 import { listMessages } from './history';
-import { openFromAd, openFromOffer } from './open';
+import { findConversation, knownFromOffer, openFromAd, openFromOffer } from './open';
 import type { Presence } from './Presence';
 import { listConversations, readConversation } from './read';
 import { sendMessage } from './send';
@@ -19,7 +19,10 @@ import { findSide } from './sides';
 
 /** Finds a conversation's id from the id in a path. */
 type Way = (context: Transaction, id: number, memberId: number) => Promise<number>;
-const WAYS_TO_OPEN: Record<string, Way> = { ads: openFromAd, offers: openFromOffer };
+const WAYS_TO_OPEN = {
+  ads: { find: findConversation, open: openFromAd },
+  offers: { find: knownFromOffer, open: openFromOffer },
+};
 const WAYS_TO_SEND: Record<string, Way> = { ads: openFromAd, conversations: async (_context, id) => id };
 
 const pageQuery = z.object({ cursor: cursorField });
@@ -56,10 +59,13 @@ export function conversationRoutes(api: Api, presence: Presence): void {
     },
   );
 
-  for (const [path, open] of Object.entries(WAYS_TO_OPEN)) {
+  for (const [path, { find, open }] of Object.entries(WAYS_TO_OPEN)) {
     api.put(`/${path}/:id/conversation`, { config: WRITE_RATE, schema: oneConversation }, async request => {
       const { context, params, memberId } = request;
-      const id = await inTransaction(context, transaction => open(transaction, params.id, memberId));
+      // Looking first lets a conversation that exists open while nothing can be written.
+      const id =
+        (await find(context, params.id, memberId)) ??
+        (await inTransaction(context, transaction => open(transaction, params.id, memberId)));
       return readConversation(context, id, memberId);
     });
   }

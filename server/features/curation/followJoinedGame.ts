@@ -1,6 +1,7 @@
 import type { Expression } from 'kysely';
 import type { GameColumn } from '#server/features/catalogue/gameColumns';
 import { currentGameId } from '#server/features/catalogue/games';
+import { moveRequest } from '#server/features/catalogue/requests';
 import { BY_MARKETPLACE, changeAd } from '#server/features/selling/changeAd';
 import { alertAcross } from '#server/features/wishlist/matchAd';
 import { moveWishes } from '#server/features/wishlist/wishes';
@@ -25,12 +26,12 @@ function adsBy(column: 'gameId' | 'exchangeGameId'): Follower {
     });
 }
 
-function rowsBy(table: 'offers' | 'gameRequests', column: 'gameId' | 'offeredGameId'): Follower {
+function offersBy(column: 'gameId' | 'offeredGameId'): Follower {
   return fromId =>
     allRows({
-      rows: ({ db }) => db.selectFrom(table).select('id').where(column, '=', fromId),
+      rows: ({ db }) => db.selectFrom('offers').select('id').where(column, '=', fromId),
       act: ({ db }, rows) =>
-        db.updateTable(table).set(column, targetOf(db, fromId)).where('id', 'in', idsOf(rows)).execute(),
+        db.updateTable('offers').set(column, targetOf(db, fromId)).where('id', 'in', idsOf(rows)).execute(),
     });
 }
 
@@ -43,9 +44,13 @@ const FOLLOWERS: Record<GameColumn, Follower> = {
     }),
   'ads.gameId': adsBy('gameId'),
   'ads.exchangeGameId': adsBy('exchangeGameId'),
-  'offers.gameId': rowsBy('offers', 'gameId'),
-  'offers.offeredGameId': rowsBy('offers', 'offeredGameId'),
-  'gameRequests.gameId': rowsBy('gameRequests', 'gameId'),
+  'offers.gameId': offersBy('gameId'),
+  'offers.offeredGameId': offersBy('offeredGameId'),
+  'gameRequests.gameId': fromId =>
+    eachRow({
+      rows: ({ db }) => db.selectFrom('gameRequests').selectAll().where('gameId', '=', fromId),
+      act: moveRequest,
+    }),
 };
 
 export const followJoinedGame = steppedJob<{ fromId: number }>(

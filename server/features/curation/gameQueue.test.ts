@@ -1,7 +1,12 @@
+import fc from 'fast-check';
+import { listRequests } from '#server/features/catalogue/listRequests';
+import { SINGLE_ROWS_PER_STEP } from '#server/infra/jobs/stages';
 import { signUp, signUpMany } from '#server/testing/client';
 import { marketForEachTest } from '#server/testing/eachTest';
 import { adFor, listAnyway, storeGame, swapOf } from '#server/testing/entries';
+import { allPages } from '#server/testing/messages';
 import { signUpModerator } from '#server/testing/moderators';
+import { joinGames } from './joinGames';
 
 const market = marketForEachTest();
 const queue = async () => (await mo.get('/moderation/games')).items;
@@ -116,4 +121,45 @@ test('rejecting hides the ads that show the title, tells their sellers why, and 
   expect((await ana.get(`/ads/${ad.id}`)).status).toBe('hidden');
   expect((await ben.call('POST', '/games', { title: 'CHEAP PILLS', platformId: 'ps4' })).status).toBe(422);
   expect((await ben.call('POST', '/ads', adFor(ad.game))).body.fields).toHaveProperty('gameId');
+});
+
+test('rejecting a title is carried through, also where the moderator’s own ad wants it', async () => {
+  const { gameId } = await listAnyway(ana, 'Not a game', 'saturn');
+  const wanting = { exchangeMode: 'specific', exchangeGameId: gameId };
+  for (let count = 0; count < SINGLE_ROWS_PER_STEP; count++) await ben.publish({ ...wanting, price: 1 + count });
+  await mo.publish(wanting);
+  await ben.ok('POST', '/me/wishlist', { gameId });
+  expect((await decide('reject', { key: (await queue())[0].key, reason: 'No game' })).status).toBe(200);
+  expect([await ben.search(), (await ben.get('/me/wishlist')).items, market.logs]).toEqual([[], [], []]);
+});
+
+test('the queue agrees with the requests themselves, whatever is asked, listed, merged and deleted', async () => {
+  const { context } = market;
+  const members = [ana, ben, await signUp(market, 'Cleo')];
+  const step = fc.tuple(
+    fc.constantFrom('ask', 'ask', 'list', 'list', 'merge', 'reject'),
+    fc.constantFrom(...members),
+    fc.constantFrom('Alpha', 'Beta', 'Gamma', 'Delta'),
+    fc.constantFrom('nes', 'saturn'),
+  );
+  for (const [number, [kind, member, name, platformId]] of fc.sample(step, { seed: 18, numRuns: 120 }).entries()) {
+    const title = `${name} Quest ${Math.floor(number / 30)}`;
+    const lines = await allPages(mo, '/moderation/games');
+    const provisional = [...new Set(lines.flatMap(line => line.gameId ?? []))].map(Number);
+    if (kind === 'ask') await ask(member, title, number % 3 ? platformId : undefined);
+    if (kind === 'list') await member.call('POST', '/games', { title, platformId });
+    if (kind === 'merge' && provisional.length > 1) await joinGames(context, provisional[0], provisional.at(-1));
+    if (kind === 'reject' && lines.length > 0) await decide('reject', { key: lines.at(-1).key, reason: 'No game' });
+
+    const recounted = (await listRequests(context.db)).filter(line => line.memberIds.size > 0);
+    recounted.sort((a, b) => b.memberIds.size - a.memberIds.size || a.requestIds[0] - b.requestIds[0]);
+    expect((await allPages(mo, '/moderation/games')).filter(line => line.members > 0)).toMatchObject(
+      recounted.map(({ key, title, memberIds, gameId }) => ({
+        key,
+        title,
+        members: memberIds.size,
+        gameId: gameId && String(gameId),
+      })),
+    );
+  }
 });

@@ -1,7 +1,9 @@
+import { attemptJob } from '#server/infra/jobs/attempt';
+import { claimJobs } from '#server/infra/jobs/leases';
 import { marketForEachTest } from '#server/testing/eachTest';
 import { everythingStored } from '#server/testing/stored';
 import { HOUR, MINUTE } from '#src/utils/rules/core/time';
-import { codeFrom } from './signInMail';
+import { codeFrom, signInMail } from './signInMail';
 
 const market = marketForEachTest();
 const EMAIL = 'ana@example.com';
@@ -135,4 +137,17 @@ test('what is left of an unfinished sign-in is cleared within two hours', async 
   market.wait(HOUR);
   await market.runJobs('chores');
   expect(await everythingStored(market.context)).not.toMatch(/ana@|emailHash/);
+});
+
+test('no table ever holds a usable link, and the link of a mail that is sent again stays good', async () => {
+  const email = 'ana@example.com';
+  await market.visitor.ok('POST', '/auth/code', { email });
+  const queued = await everythingStored(market.context);
+  const [row] = await claimJobs(market.context, 'codes', 1);
+  await attemptJob(market.context, signInMail, row);
+  market.wait(MINUTE);
+  const links = (await market.takeMail('codes')).map(({ text }) => /link=([\w-]+)/.exec(text)[1]);
+  expect(links).toHaveLength(2);
+  for (const link of links) expect(queued + (await everythingStored(market.context))).not.toContain(link);
+  expect((await market.visitor.call('POST', '/auth/link', { email, link: links[0] })).status).toBe(200);
 });

@@ -1,6 +1,7 @@
 // Nobody else's requests or tries keep a member out. Each mail repeats the one live code, a stranger's network runs
 // out of tries long before the address does, and a mail's link lasts as long as the limit on requests can be in force.
 import type { Context } from '#server/context';
+import { splitList } from '#server/infra/db/schema';
 import { inTransaction, type Transaction } from '#server/infra/db/transaction';
 import { invalid, Refusal } from '#server/infra/errors';
 import { queueJobs } from '#server/infra/jobs/queue';
@@ -50,12 +51,12 @@ export function sendCode(outer: Context, email: string, network: string): Promis
       .values({ email, ...code })
       .onConflict(clash => clash.column('email').doUpdateSet(code))
       .execute();
-    const [requestId, link] = [newSecret(), newSecret()];
+    const requestId = newSecret();
     await db
       .insertInto('signInRequests')
-      .values({ id: requestId, email, networkHash, linkHash: digest(link), delivery: 'queued', createdAt: now() })
+      .values({ id: requestId, email, networkHash, linkHashes: '', delivery: 'queued', createdAt: now() })
       .execute();
-    await queueJobs(context, signInMail, [{ payload: { requestId, link } }]);
+    await queueJobs(context, signInMail, [{ payload: { requestId } }]);
     return requestId;
   });
 }
@@ -86,7 +87,8 @@ export async function verifyCode(
 /** A link cannot be guessed, so it has no limit that a stranger could use up. */
 export function verifyLink(outer: Context, email: string, link: string, termsVersion: string): Promise<Session> {
   return inTransaction(outer, async context => {
-    if (await recentRequests(context, email).select('id').where('linkHash', '=', digest(link)).executeTakeFirst())
+    const requests = await recentRequests(context, email).select('linkHashes').execute();
+    if (requests.some(({ linkHashes }) => splitList(linkHashes).includes(digest(link))))
       return admit(context, email, termsVersion);
     throw invalid({ link: 'This link has been used or has expired. Ask for a new code' });
   });

@@ -1,11 +1,14 @@
 import { createHash } from 'node:crypto';
+import { sql } from 'kysely';
 import type { Context } from '#server/context';
+import { inTransaction } from '#server/infra/db/transaction';
 import { notFound } from '#server/infra/errors';
 import type { Outcome } from '#server/infra/jobs/job';
 import { mailJob } from '#server/infra/mail/mailJob';
 import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
 import { MINUTE } from '#src/utils/rules/core/time';
 import type { CodeDelivery, Delivery } from '#src/utils/rules/member/accountViews';
+import { digest, newSecret } from './sessions';
 
 export const CODE_LIFETIME = 10 * MINUTE;
 
@@ -21,11 +24,25 @@ export function codeFrom(seed: string): string {
   return String(createHash('sha256').update(seed).digest().readUIntBE(0, 6) % 1_000_000).padStart(6, '0');
 }
 
-export const signInMail = mailJob<{ requestId: string; link: string }>({
+/** Made as the mail is written, so that only its hash is ever stored. An earlier try's link stays good, since it may have arrived. */
+async function newLink(context: Context, requestId: string): Promise<string> {
+  const link = newSecret();
+  await inTransaction(context, ({ db }) =>
+    db
+      .updateTable('signInRequests')
+      .set(request => ({ linkHashes: sql`trim(${request.ref('linkHashes')} || ${` ${digest(link)}`})` }))
+      .where('id', '=', requestId)
+      .execute(),
+  );
+  return link;
+}
+
+export const signInMail = mailJob<{ requestId: string }>({
   name: 'sign-in mail',
   lane: 'codes',
   lifetime: CODE_LIFETIME,
-  async compose({ db, publicUrl }, { requestId, link }) {
+  async compose(context, { requestId }) {
+    const { db, publicUrl } = context;
     const request = await db
       .selectFrom('signInRequests')
       .innerJoin('signInCodes', 'signInCodes.email', 'signInRequests.email')
@@ -35,6 +52,7 @@ export const signInMail = mailJob<{ requestId: string; link: string }>({
     if (!request) return null;
     const { email } = request;
     const code = codeFrom(request.seed);
+    const link = await newLink(context, requestId);
     const text = [
       `Enter ${code} to sign in. The code works once, for ten minutes.`,
       `Or open this link within an hour:\n${publicUrl()}${PAGE_PATHS.SignIn}?${new URLSearchParams({ email, link })}`,

@@ -63,6 +63,8 @@ export async function serveWebApp(app: FastifyInstance, context: Context, root: 
     });
   }
 
+  for (const page of Object.values(PAGE_PATHS).filter(each => each !== '/'))
+    app.get(`${page}/`, { config: PUBLIC }, ({ url }, reply) => reply.redirect(url.replace(/\/(?=\?|$)/, ''), 301));
   app.get(DEFAULT_PICTURE, { config: PUBLIC }, (_request, reply) => reply.sendFile(DEFAULT_PICTURE, { maxAge: '1d' }));
 
   // A file's name holds a hash of its content, so it can be cached for good.

@@ -1,7 +1,7 @@
 import { photoForm, signUpMany } from '#server/testing/client';
 import { jpeg } from '#server/testing/fixtures';
 import { foldersForEachTest } from '#server/testing/folders';
-import { holdPost } from '#server/testing/heldRequest';
+import { holdRequest } from '#server/testing/heldRequest';
 import { LIMITS } from '#src/utils/rules/core/limits';
 
 const { prepared, serve } = foldersForEachTest();
@@ -23,7 +23,9 @@ test('with 128 uploads open the next is refused, and the places come back', asyn
   const members = await signUpMany(await serve(prepared()), 'Member', 17);
   const bytes = await jpeg(16, 16);
   const uploads = await Promise.all(
-    Array.from({ length: 129 }, (_, index) => holdPost(members[index % members.length], '/photos', photoForm(bytes))),
+    Array.from({ length: 129 }, (_, index) =>
+      holdRequest(members[index % members.length], 'POST', '/photos', photoForm(bytes)),
+    ),
   );
 
   const refused = await Promise.race(uploads.map(upload => upload.answer.then(() => upload)));

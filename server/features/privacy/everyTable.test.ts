@@ -4,14 +4,24 @@ import { digest } from '#server/features/members/sessions';
 import { mailboxHash } from '#server/features/reports/mailbox';
 import { busyMember, CONTACT, EMAIL, MARK } from '#server/testing/busyMember';
 import { marketForEachTest } from '#server/testing/eachTest';
-import { memberColumns } from '#server/testing/memberColumns';
+import { memberColumns } from '#server/testing/linkedColumns';
 import { everythingStored } from '#server/testing/stored';
 import { DAY } from '#src/utils/rules/core/time';
 import { OBJECTION_DAYS, SUSPENSION_KEPT_DAYS } from '#src/utils/rules/moderation/moderationTerms';
 
 const market = marketForEachTest();
 
-const NOT_ABOUT_MEMBERS = ['facts', 'places', 'games', 'gameNames', 'askingPrices', 'wishCounts', 'heldPhotos', 'jobs'];
+const NOT_ABOUT_MEMBERS = [
+  'requestCounts',
+  'facts',
+  'places',
+  'games',
+  'gameNames',
+  'askingPrices',
+  'wishCounts',
+  'heldPhotos',
+  'jobs',
+];
 /** Keyed hashes that last two hours at most, as the privacy text says. */
 const SHORT_LIVED = ['recentActivity'];
 
@@ -59,7 +69,7 @@ const WITHHELD_COLUMNS = {
     'sessions.tokenHash',
     'signInCodes.seed',
     'signInRequests.id',
-    'signInRequests.linkHash',
+    'signInRequests.linkHashes',
     'signInRequests.networkHash',
     'wrongCodes.networkHash',
   ],
@@ -80,6 +90,37 @@ const WITHHELD_COLUMNS = {
     'moderationLog.reportId',
   ],
 };
+
+/** The words by which the privacy page tells of each table about members. */
+const DECLARED_AS = {
+  users: 'Your sign-in address',
+  sessions: 'A session lasts',
+  signInCodes: 'a sign-in code',
+  signInRequests: 'Requests for codes',
+  wrongCodes: 'wrong tries',
+  gameRequests: 'game titles that you ask for',
+  ads: 'Your ads and photos',
+  expiryNotices: 'An ad pauses after',
+  photos: 'Your ads and photos',
+  offers: 'Offers and messages',
+  ratings: 'the ratings that you give',
+  conversations: 'Offers and messages',
+  messages: 'Offers and messages',
+  messageNotices: 'the dates of your conversations',
+  wishes: 'Your wishlist, alerts and blocks',
+  alerts: 'Your wishlist, alerts and blocks',
+  blocks: 'Your wishlist, alerts and blocks',
+  cases: 'Reports:',
+  reports: 'Reports:',
+  moderationLog: 'Moderators’ decisions',
+  recentActivity: 'a keyed hash',
+};
+
+test('the privacy page tells of every table about members', async () => {
+  const page = JSON.stringify(await market.visitor.get('/legal/privacy'));
+  const tables = [...SHORT_LIVED, ...Object.keys(TREATMENTS).map(link => link.split('.')[0])];
+  expect(tables.filter(table => !page.includes(DECLARED_AS[table] ?? 'nothing is declared'))).toEqual([]);
+});
 
 async function rowsOf(member, link: string): Promise<Record<string, unknown>[]> {
   const [table, column] = link.split('.');

@@ -1,8 +1,35 @@
 // What both engines filter and sort by. Cursors hold these keys, so a cursor of one engine is good for the other.
 import type { Row } from '#server/infra/db/schema';
+import type { AdField } from '#src/utils/rules/ad/adInput';
 import { FARTHEST_KM, haversineOfKm, type Point, toPoint } from '#src/utils/rules/place/distance';
 import { type Method, METHOD_IDS, POSTED_WITHIN } from '#src/utils/rules/search/searchTerms';
 import type { AdSearch } from './AdSearch';
+
+/** The key that each field of the ad form goes into, or null if search has no use for it. */
+export interface KeyOfField {
+  gameId: 'gameId';
+  platformId: 'platformId';
+  edition: 'edition';
+  condition: null;
+  priceMode: null;
+  price: 'price';
+  minOffer: 'price';
+  exchangeMode: 'methods';
+  exchangeGameId: null;
+  exchangePlatformId: null;
+  topUpAmount: null;
+  topUpPayer: null;
+  inPerson: 'methods';
+  codEnabled: 'methods';
+  deliveryCost: null;
+  placeId: 'location';
+  town: 'location';
+  description: null;
+  photos: null;
+}
+
+/** Each engine says where it keeps every one of these. */
+export type AdKey = NonNullable<KeyOfField[AdField]> | 'age' | 'sellerId';
 
 export const INDEXED_AD_FIELDS = [
   'id',

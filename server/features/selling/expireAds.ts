@@ -12,7 +12,7 @@ export const expireAds = steppedJob(
     const dueBy = now();
     return [
       eachRow({
-        rows: ({ db, now }) => db.selectFrom('ads').selectAll().where('expiresAt', '<=', dueBy).orderBy('expiresAt'),
+        rows: ({ db }) => db.selectFrom('ads').selectAll().where('expiresAt', '<=', dueBy).orderBy('expiresAt'),
         act: (context, ad) => moveAd(context, ad, 'expire', BY_MARKETPLACE),
       }),
       // Only now, so that a backlog of any length gives each seller one mail.

@@ -17,6 +17,18 @@ function cursorOf({ km, mine, theirs }: FoundSwap): Cursor {
   return { key: (km + 1) * ID_SPAN - theirs.id, id: mine.id };
 }
 
+/** The ids that an ad must have to get on the page from some place: `above < id <= upTo`. */
+export interface IdRange {
+  above: number;
+  upTo: number;
+}
+
+/** How far a place is from the nearest and the farthest of the member's own ads. */
+export interface Span {
+  nearestKm: number;
+  farthestKm: number;
+}
+
 /** Keeps the page that follows a cursor: nearest first, then by their newest ad, then by the member's own newest. */
 export class NearestSwaps {
   private readonly swaps: FoundSwap[] = [];
@@ -36,6 +48,14 @@ export class NearestSwaps {
   /** No swap that is farther away than this can get in. */
   get reachKm(): number {
     return this.swaps[PAGE_PROBE - 1]?.km ?? FARTHEST_KM;
+  }
+
+  idsThatFit({ nearestKm, farthestKm }: Span): IdRange {
+    const last = this.swaps[PAGE_PROBE - 1];
+    return {
+      above: last ? Math.max(0, (nearestKm + 1) * ID_SPAN - cursorOf(last).key - 1) : 0,
+      upTo: Math.min(ID_SPAN, (farthestKm + 1) * ID_SPAN - this.after.key),
+    };
   }
 
   page(): Page<FoundSwap> {

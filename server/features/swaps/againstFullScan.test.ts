@@ -200,7 +200,7 @@ async function expectFullScan(world, { base, ads }, me) {
   const found = [];
   let cursor;
   do {
-    const page = await findSwaps(market.context.db, base + me, cursor, world.sizes);
+    const page = await findSwaps(market.context, base + me, cursor, world.sizes);
     found.push(...page.items.map(({ km, theirs, mine }) => ({ km, theirs: theirs.id, mine: mine.id })));
     cursor = cursorField.parse(page.nextCursor ?? undefined);
   } while (cursor);

@@ -1,57 +1,109 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { Context } from '#server/context';
 import type { Db } from '#server/infra/db/schema';
+import { idsOf } from '#server/infra/jobs/stages';
 import { chunksOf, groupBy } from '#server/infra/lists';
 import type { Cursor, Page } from '#src/utils/rules/core/paging';
-import { candidateIds, type Sizes } from './candidates';
-import { type FoundSwap, NearestSwaps } from './NearestSwaps';
+import { kmBetween, type Position, toPoint } from '#src/utils/rules/place/distance';
+import { findCandidates, type Sizes } from './candidates';
+import type { Candidate, Interest, Opening } from './interest';
+import { type FoundSwap, NearestSwaps, type Span } from './NearestSwaps';
 import { gamesWantedBy, isUpForSwap, readOtherSides, readOwnSides, type Side } from './sides';
 import { swapBetween } from './swapMatch';
 
 const SIZES: Sizes = { rowsPerRead: 500, fewRows: 400 };
-const CANDIDATES_PER_READ = 100;
+/** The lists of games in a query stay far below what either database allows. */
+const OWN_GAMES_AT_ONCE = 2_000;
+/** The first read of whole ads, which is doubled up to the last. A few can fill a page, since each can match many. */
+const CANDIDATES_PER_READ = { first: 16, last: 128 };
 const PAIRS_PER_TURN = 2_000;
 
 /** A page of a member's matches. The sizes change only how it is found. */
 export async function findSwaps(
-  db: Db,
+  context: Context,
   memberId: number,
   cursor?: Cursor,
   sizes: Sizes = SIZES,
 ): Promise<Page<FoundSwap>> {
   const nearest = new NearestSwaps(cursor);
-  const own = db.selectFrom('ads').select('id').where(isUpForSwap).where('sellerId', '=', memberId);
-  const ownIds = (await own.execute()).map(({ id }) => id);
-  for (const ids of chunksOf(ownIds, sizes.rowsPerRead)) {
-    await matchSides(db, memberId, await readOwnSides(db, memberId, ids), nearest, sizes);
-    await nextTurn();
-  }
+  for (const interest of await readInterests(context.db, memberId))
+    await new Matcher(context, memberId, interest, nearest).run(sizes);
   return nearest.page();
 }
 
-async function matchSides(db: Db, memberId: number, own: Side[], nearest: NearestSwaps, sizes: Sizes): Promise<void> {
-  const wanted = new Set<number>();
-  for (const side of own) for (const gameId of gamesWantedBy(side)) wanted.add(gameId);
-  if (wanted.size === 0) return;
-  const ownByGame = groupBy(own, ({ ad }) => ad.gameId);
-  const offered = [...ownByGame.keys()];
-  const interest = { offered, wanted: [...wanted], positions: own.map(({ ad }) => ad) };
-
-  for await (const found of candidateIds(db, interest, sizes, () => nearest.reachKm)) {
-    await nextTurn();
-    for (const ids of chunksOf(found, CANDIDATES_PER_READ)) {
-      await pairUp(ownByGame, await readOtherSides(db, memberId, ids, offered), nearest);
-      await nextTurn();
-    }
-  }
+async function readInterests(db: Db, memberId: number): Promise<Interest[]> {
+  const own = db.selectFrom('ads').where(isUpForSwap).where('sellerId', '=', memberId).distinct();
+  const offered = (await own.select('gameId').execute()).map(ad => ad.gameId);
+  if (offered.length === 0) return [];
+  const terms = await own.select(['exchangeGameId', 'lat', 'lng']).execute();
+  const wishes = terms.some(ad => ad.exchangeGameId === null)
+    ? await db.selectFrom('wishes').select('gameId').where('userId', '=', memberId).execute()
+    : [];
+  const wanted = new Set([...terms.flatMap(ad => ad.exchangeGameId ?? []), ...wishes.map(wish => wish.gameId)]);
+  const positions = [...new Map(terms.map(ad => [placeKey(ad), ad])).values()];
+  return [...chunksOf(offered, OWN_GAMES_AT_ONCE)].flatMap(some =>
+    [...chunksOf([...wanted], OWN_GAMES_AT_ONCE)].map(games => ({ offered: some, wanted: games, positions })),
+  );
 }
 
-async function pairUp(ownByGame: Map<number, Side[]>, others: Side[], nearest: NearestSwaps): Promise<void> {
-  let pairs = 0;
-  for (const other of others)
-    for (const gameId of new Set(gamesWantedBy(other)))
-      for (const own of ownByGame.get(gameId) ?? []) {
-        const match = swapBetween(own, other);
-        if (match) nearest.offer({ ...match, mine: own.ad, theirs: other.ad });
-        if (++pairs % PAIRS_PER_TURN === 0) await nextTurn();
+const placeKey = ({ lat, lng }: Position): string => `${lat} ${lng}`;
+
+/** Reads whole ads only as far as they can still get on the page, and the member's own only once somebody wants them. */
+class Matcher {
+  private readonly ownByGame = new Map<number, Side[]>();
+  private readonly spans = new Map<string, Span>();
+  private readonly opening: Opening = {
+    reachKm: () => this.nearest.reachKm,
+    kmTo: position => this.spanOf(position).nearestKm,
+    idsAt: position => this.nearest.idsThatFit(this.spanOf(position)),
+  };
+
+  constructor(
+    private readonly context: Context,
+    private readonly memberId: number,
+    private readonly interest: Interest,
+    private readonly nearest: NearestSwaps,
+  ) {}
+
+  async run(sizes: Sizes): Promise<void> {
+    const { kmTo, idsAt } = this.opening;
+    const fits = (ad: Candidate): boolean => idsAt(ad).above < ad.id && ad.id <= idsAt(ad).upTo;
+    let size = CANDIDATES_PER_READ.first;
+    for await (const found of findCandidates(this.context.db, this.interest, sizes, this.opening)) {
+      let waiting = found.sort((one, other) => kmTo(one) - kmTo(other) || other.id - one.id);
+      while ((waiting = waiting.filter(fits)).length > 0) {
+        await this.context.pause();
+        await this.pairUp(idsOf(waiting.splice(0, size)));
+        size = Math.min(2 * size, CANDIDATES_PER_READ.last);
       }
+      await this.context.pause();
+    }
+  }
+
+  private spanOf(position: Position): Span {
+    let span = this.spans.get(placeKey(position));
+    if (span) return span;
+    const kms = this.interest.positions.map(own => kmBetween(toPoint(own), toPoint(position)));
+    this.spans.set(placeKey(position), (span = { nearestKm: Math.min(...kms), farthestKm: Math.max(...kms) }));
+    return span;
+  }
+
+  private async pairUp(ids: number[]): Promise<void> {
+    const { context, memberId, ownByGame } = this;
+    const others = await readOtherSides(context.db, memberId, ids, this.interest.offered);
+    const unread = [...new Set(others.flatMap(gamesWantedBy))].filter(
+      gameId => !ownByGame.has(gameId) && this.interest.offered.includes(gameId),
+    );
+    const read =
+      unread.length > 0 ? groupBy(await readOwnSides(context.db, memberId, unread), own => own.ad.gameId) : null;
+    for (const gameId of unread) ownByGame.set(gameId, read?.get(gameId) ?? []);
+
+    let pairs = 0;
+    for (const other of others)
+      for (const gameId of new Set(gamesWantedBy(other)))
+        for (const own of ownByGame.get(gameId) ?? []) {
+          const match = swapBetween(own, other);
+          if (match) this.nearest.offer({ ...match, mine: own.ad, theirs: other.ad });
+          if (++pairs % PAIRS_PER_TURN === 0) await context.pause();
+        }
+  }
 }

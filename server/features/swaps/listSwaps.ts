@@ -9,7 +9,7 @@ import { findSwaps } from './findSwaps';
 import type { FoundSwap } from './NearestSwaps';
 
 export async function listSwaps(context: Context, memberId: number, cursor?: Cursor): Promise<Page<Swap>> {
-  const { items, nextCursor } = await findSwaps(context.db, memberId, cursor);
+  const { items, nextCursor } = await findSwaps(context, memberId, cursor);
   if (items.length === 0) return { items: [], nextCursor };
   const rows = await selectCards(context.db)
     .select(['topUpAmount', 'topUpPayer'])

@@ -1,5 +1,5 @@
 // Reads ads as the rule for swaps needs them.
-import { expressionBuilder, sql } from 'kysely';
+import { type Expression, expressionBuilder, sql } from 'kysely';
 import { isReserved } from '#server/features/ads/offerSql';
 import { blockedEitherWay } from '#server/features/members/blocks';
 import { WISHED_AD_FIELDS } from '#server/features/wishlist/wishedAds';
@@ -39,7 +39,7 @@ const ALIKE_IN = [
 ] as const;
 
 /** Those of the ads that can be swapped. The oldest unreserved copy stands for all, or 50 copies would be 50 matches. */
-function selectSwappable(db: Db, ids: number[]) {
+function selectSwappable(db: Db, ids: number[] | Expression<number>) {
   const oldestFreeCopy = db
     .selectFrom('ads')
     .select('ads.id')
@@ -81,7 +81,9 @@ function selectWishes(db: Db) {
   return db.selectFrom('wishes').select(['userId', 'gameId', 'platformId', 'maxKm']);
 }
 
-export async function readOwnSides(db: Db, memberId: number, ids: number[]): Promise<Side[]> {
+export async function readOwnSides(db: Db, memberId: number, gameIds: number[]): Promise<Side[]> {
+  const own = db.selectFrom('ads').select('id').where(isUpForSwap).where('sellerId', '=', memberId);
+  const ids = own.where('gameId', 'in', gameIds).$asScalar();
   const wishes = await selectWishes(db).where('userId', '=', memberId).execute();
   return (await selectSwappable(db, ids).execute()).map(row => toSide(row, wishes));
 }

@@ -13,9 +13,12 @@ import * as conversations from './migrations/010-conversations';
 import * as moderation from './migrations/011-moderation';
 import * as recentActivity from './migrations/012-recent-activity';
 import * as swapsAndPrices from './migrations/013-swaps-and-prices';
+import * as requestCounts from './migrations/014-request-counts';
+import * as signInLinks from './migrations/015-sign-in-links';
+import * as rowSecurity from './migrations/016-row-security';
 import type { Db } from './schema';
 
-const MIGRATIONS = {
+export const MIGRATIONS = {
   '001-initial': initial,
   '002-jobs-and-files': jobsAndFiles,
   '003-accepted-at': acceptedAt,
@@ -29,6 +32,9 @@ const MIGRATIONS = {
   '011-moderation': moderation,
   '012-recent-activity': recentActivity,
   '013-swaps-and-prices': swapsAndPrices,
+  '014-request-counts': requestCounts,
+  '015-sign-in-links': signInLinks,
+  '016-row-security': rowSecurity,
 };
 
 /** Brings a database to the newest schema, or closes it. */

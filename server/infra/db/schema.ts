@@ -74,6 +74,8 @@ export interface Tables {
     wasMissing: Flag;
     createdAt: number;
   };
+  /** Kept by triggers on `gameRequests`. Requests for any platform are under the empty text. */
+  requestCounts: { titleKey: string; platformId: PlatformId | ''; members: number; firstId: number };
   users: {
     id: Generated<number>;
     /** Null once the account is deleted; the empty row keeps the other side's offers whole. */
@@ -108,7 +110,8 @@ export interface Tables {
     id: string;
     email: string;
     networkHash: string;
-    linkHash: string;
+    /** One for each try at sending the mail. */
+    linkHashes: string;
     delivery: Delivery;
     createdAt: number;
   };

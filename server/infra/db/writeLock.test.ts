@@ -1,6 +1,6 @@
 import { inDatabase, indexed } from '#server/testing/dataFolder';
 import { foldersForEachTest } from '#server/testing/folders';
-import { holdPost } from '#server/testing/heldRequest';
+import { holdRequest } from '#server/testing/heldRequest';
 import { openShop } from '#server/testing/trading';
 
 const { prepared, serve } = foldersForEachTest();
@@ -10,7 +10,7 @@ test('while another process holds the write lock, reads are answered and a write
   const { market, seller } = await openShop(await serve(folder));
   const ad = await seller.publish();
   await indexed(folder);
-  const publishing = await holdPost(seller, '/ads', await seller.adBody({ title: 'Hades' }));
+  const publishing = await holdRequest(seller, 'POST', '/ads', await seller.adBody({ title: 'Hades' }));
   const events: string[] = [];
   const published = publishing.answer.then(({ status }) => events.push(`publish ${status}`));
 

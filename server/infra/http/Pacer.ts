@@ -1,5 +1,4 @@
 // The server has one thread. A client that floods it is slowed down for as long as anyone else is using it.
-import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 
 /** The part of the thread's time that a flood may take. */
@@ -10,11 +9,11 @@ const BURST_MS = 200;
 const SLICE_MS = 50;
 const RECENT_MS = 1_000;
 /** Far more than a browser sends at once. */
-export const MOST_WAITING = 1_000;
+const MOST_WAITING = 1_000;
 const CLIENTS_REMEMBERED = 10_000;
 
 /** The time for which the thread has been at work. */
-const busyTime = (): number => performance.now() - performance.nodeTiming.idleTime;
+const threadTime = (): number => performance.now() - performance.nodeTiming.idleTime;
 
 /** One client's use of the thread. */
 export class Account {
@@ -25,7 +24,10 @@ export class Account {
   private floodedAt = -Infinity;
   private readonly waiting: (() => void)[] = [];
 
-  constructor(private readonly hasCompany: () => boolean) {}
+  constructor(
+    private readonly busyTime: () => number,
+    private readonly hasCompany: () => boolean,
+  ) {}
 
   get isOverrun(): boolean {
     return this.waiting.length >= MOST_WAITING;
@@ -63,12 +65,12 @@ export class Account {
 
   private async serveWaiting(): Promise<void> {
     for (let hasMore = true; hasMore;) {
-      await nextTurn();
+      await new Promise(resolve => setImmediate(resolve));
       this.settle();
       const isFlood = this.waiting.length > 1 || this.floodedAt > performance.now() - RECENT_MS;
       // Time that nobody else wanted is free.
       if (!isFlood || !this.hasCompany()) this.credit = Math.max(0, this.credit);
-      if (this.credit < 0) await sleep(-this.credit / SHARE);
+      if (this.credit < 0) await new Promise(resolve => setTimeout(resolve, -this.credit / SHARE));
       this.settle();
       const [begin] = this.waiting.splice(0, 1);
       hasMore = this.waiting.length > 0;
@@ -77,7 +79,7 @@ export class Account {
   }
 
   private settle(): void {
-    const [before, now] = [this.settled, { at: performance.now(), busy: busyTime() }];
+    const [before, now] = [this.settled, { at: performance.now(), busy: this.busyTime() }];
     const used = this.running > 0 ? Math.min(now.busy - before.busy, Math.max(0, this.sliceEndsAt - before.at)) : 0;
     this.credit = Math.max(-SLICE_MS, Math.min(BURST_MS, this.credit + (now.at - before.at) * SHARE - used));
     this.settled = now;
@@ -87,11 +89,14 @@ export class Account {
 export class Pacer {
   private readonly accounts = new LRUCache<string, Account>({
     max: CLIENTS_REMEMBERED,
-    memoMethod: client => new Account(() => this.lastSeenBesides(client) > performance.now() - RECENT_MS),
+    memoMethod: client =>
+      new Account(this.busyTime, () => this.lastSeenBesides(client) > performance.now() - RECENT_MS),
   });
   private latest = { client: null as string | null, at: -Infinity };
   /** When someone other than the latest client was last seen. */
   private otherAt = -Infinity;
+
+  constructor(private readonly busyTime: () => number = threadTime) {}
 
   /** Null for a request that cannot be told from anyone else's. */
   see(client: string | null): void {

@@ -1,7 +1,7 @@
 import type { FastifyRateLimitStore, FastifyRateLimitStoreCtor } from '@fastify/rate-limit';
 import type { RouteOptions } from 'fastify';
 import { LRUCache } from 'lru-cache';
-import { storageFailure } from '#server/infra/errors';
+import { inPassing } from '#server/infra/db/inPassing';
 import type { Count, RecentActivity } from './RecentActivity';
 
 const CALLERS_REMEMBERED = 50_000;
@@ -16,11 +16,7 @@ export function sharedRateStore(activity: RecentActivity, now: () => number): Fa
     const ownCount = { hits: hits + 1, endsAt };
     // A count only grows until its window ends, so the database need not hear of a flood.
     if (hits >= max) return ownCount;
-    const count = await activity.count(name, windowMs).catch((error: unknown) => {
-      // A full disk must not keep members from what only reads, such as their export.
-      if (storageFailure(error)?.status === 507) return ownCount;
-      throw error;
-    });
+    const count = (await inPassing(activity.count(name, windowMs))) ?? ownCount;
     lastSeen.set(name, count);
     return count;
   }

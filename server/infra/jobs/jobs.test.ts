@@ -1,13 +1,15 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import fc from 'fast-check';
 import { inTransaction } from '#server/infra/db/transaction';
+import { conflict } from '#server/infra/errors';
 import { JOBS } from '#server/jobs';
 import { marketForEachTest } from '#server/testing/eachTest';
 import { eventually } from '#server/testing/fixtures';
 import { HOUR } from '#src/utils/rules/core/time';
-import { recordOutcome } from './attempt';
+import { attemptJob, recordOutcome } from './attempt';
 import { claimJobs, LEASE_MS, RENEW_MS, renewLeases } from './leases';
 import { queueJobs, queuePeriodicJobs } from './queue';
+import { steppedJob } from './steps';
 import { Worker } from './Worker';
 
 const market = marketForEachTest();
@@ -163,4 +165,22 @@ test('a job on a process’s own folder runs there, though another has the queue
   await claim();
   const worker = new Worker(market.context, [job]);
   await eventually(() => job.run.mock.calls.length > 0).finally(() => worker.stop());
+});
+
+test('a job that is refused fails for good, and the log says why', async () => {
+  const job = jobOf(() => Promise.reject(conflict('Not in this state')));
+  await queue(job, [{ payload: 1 }]);
+  const [row] = await claim();
+  expect(await attemptJob(market.context, job, row)).toBe('failed');
+  expect(market.logs).toEqual([`Job ${row.id} (test) failed for good: Not in this state`]);
+});
+
+test('a worker that is stopped ends long work after a step, and leaves its job queued', async () => {
+  let steps = 0;
+  const job = { ...steppedJob('test', () => [async () => ++steps > 0]), lane: 'mail' as const };
+  await queue(job, [{ payload: {} }]);
+  const worker = new Worker(market.context, [job]);
+  await eventually(() => steps > 1);
+  await worker.stop();
+  expect(await queued()).toHaveLength(1);
 });

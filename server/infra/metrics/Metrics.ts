@@ -1,21 +1,21 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import type { Context } from '#server/context';
 import { readBacklogs } from '#server/infra/jobs/backlog';
+import { within } from '#server/infra/within';
 
 const SECONDS = [0.001, 0.005, 0.025, 0.1, 0.25, 1, 2.5, 10];
 /** Well within Prometheus's usual ten seconds. */
 const READ_WAIT_MS = 2_000;
 
-/** Gives null if the read fails or is slow. Scrapes share one that is under way, so that none pile up in an outage. */
-function bounded<Value>(read: () => Promise<Value>): () => Promise<Value | null> {
+/** Gives nothing if the read fails or is slow. Scrapes share one that is under way, so that none pile up in an outage. */
+function bounded<Value>(read: () => Promise<Value>): () => Promise<Value | null | undefined> {
   let reading: Promise<Value | null> | null = null;
   return () => {
     reading ??= read()
       .catch(() => null)
       .finally(() => (reading = null));
-    return Promise.race([reading, sleep(READ_WAIT_MS, null, { ref: false })]);
+    return within(READ_WAIT_MS, reading);
   };
 }
 

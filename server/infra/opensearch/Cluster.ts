@@ -6,8 +6,10 @@ import { codeOf, Outage } from '#server/infra/errors';
 export const SEARCH_UNAVAILABLE = 'Search unavailable, try again';
 const FIRST_PAUSE_MS = 50;
 const LONGEST_PAUSE_MS = 4_000;
-/** Bonsai answers 429 past a plan's concurrency, and 403 during maintenance. */
+/** Bonsai answers 429 past a plan's concurrency, and 403 during maintenance or past a plan's other limits. */
 const ASKS_FOR_PAUSE = [403, 429];
+/** What Bonsai's gateway answers while a node restarts. */
+const MAY_PASS = [502, 503, 504];
 
 export interface Call {
   method: 'GET' | 'PUT' | 'POST' | 'DELETE';
@@ -43,7 +45,7 @@ export function failedWith(error: unknown, status: number): boolean {
 export class Cluster {
   private readonly closing = new AbortController();
   private readonly inFlight = new Set<() => void>();
-  private pause = { ms: 0, until: 0, status: 0 };
+  private pause = { ms: 0, until: 0, status: 0, kind: '' };
 
   private constructor(
     private readonly client: Client,
@@ -77,18 +79,18 @@ export class Cluster {
         return answer;
       } catch (error) {
         const { answered, kind } = error as ClusterFailure;
-        if (ASKS_FOR_PAUSE.includes(answered)) this.slowDown(answered);
+        if (ASKS_FOR_PAUSE.includes(answered)) this.slowDown(answered, kind);
         // The other side may have closed an idle connection just as it was used again.
-        else if (!isFirst || kind !== 'ECONNRESET') throw error;
+        else if (!isFirst || !(kind === 'ECONNRESET' || MAY_PASS.includes(answered))) throw error;
       }
     }
   }
 
   /** All callers share the pause, and it grows once for each round of refusals. */
-  slowDown(status: number): void {
+  slowDown(status: number, kind: string = ''): void {
     if (this.pause.until > Date.now()) return;
     const ms = Math.min(LONGEST_PAUSE_MS, Math.max(FIRST_PAUSE_MS, this.pause.ms * 2));
-    this.pause = { ms, until: Date.now() + ms, status };
+    this.pause = { ms, until: Date.now() + ms, status, kind };
   }
 
   async close(): Promise<void> {
@@ -99,10 +101,10 @@ export class Cluster {
 
   private async waitOutPause(deadline: number): Promise<void> {
     while (this.pause.until > Date.now() && !this.closing.signal.aborted) {
-      const { ms, until, status } = this.pause;
+      const { ms, until, status, kind } = this.pause;
       // Spread out, so that those who waited are not refused together again.
       const resumeAt = until + (Math.random() * ms) / 2;
-      if (resumeAt >= deadline) throw new ClusterFailure(status, 'asked for a pause');
+      if (resumeAt >= deadline) throw new ClusterFailure(status, kind || 'asked for a pause');
       await sleep(resumeAt - Date.now(), null, { signal: AbortSignal.any([this.closing.signal]) }).catch(() => {});
     }
     if (this.closing.signal.aborted) throw new ClusterFailure(0, 'closed');
@@ -137,7 +139,9 @@ function failureOf(error: Error): ClusterFailure {
   if (error.name === 'ResponseError') {
     const { body, statusCode } = (error as errors.ResponseError).meta;
     const { root_cause: causes, type } = body?.error ?? {};
-    return new ClusterFailure(statusCode ?? 0, causes?.[0]?.type ?? type ?? '');
+    // Bonsai's own refusals have only a message, which says what is over the plan.
+    const message = statusCode === 403 ? String(body?.message ?? '').slice(0, 200) : '';
+    return new ClusterFailure(statusCode ?? 0, causes?.[0]?.type ?? type ?? message);
   }
   const isReset = /ECONNRESET|EPIPE|socket hang up/.test(error.message);
   return new ClusterFailure(0, isReset ? 'ECONNRESET' : error.message || codeOf(error) || error.name);

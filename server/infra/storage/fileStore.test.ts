@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { AwsClient } from 'aws4fetch';
 import { readSettings } from '#server/settings';
 import { startFakeService } from '#server/testing/fakeService';
 import { startFlakyProxy } from '#server/testing/flakyProxy';
@@ -57,12 +58,39 @@ for (const [name, isThere, open] of [
     expect(String(await store.get('a/b'))).toBe('bytes');
   });
 
+  test('a move outlasts more of SlowDown than a member is made to wait for', async () => {
+    const { proxy, settings } = await behindProxy();
+    let refusals = 0;
+    proxy.treat = () => (refusals-- > 0 ? refusal(503, 'SlowDown') : 'pass');
+    const put = (count, options?) => ((refusals = count), s3Store(settings, options).put('a/b', randomBytes(1)));
+    await put(4);
+    await expect(put(5)).rejects.toMatchObject({ status: 503 });
+    await put(5, { isBulk: true });
+  });
+
+  test('a removed file leaves no version in a bucket that keeps them', async () => {
+    const usual = await bucket();
+    const settings = { ...usual, url: `${new URL(usual.url).origin}/versions-${randomBytes(4).toString('hex')}` };
+    const client = new AwsClient({ ...settings, service: 's3' });
+    const store = s3Store(settings);
+    await client.fetch(settings.url, { method: 'PUT' });
+    await store.put('a/older', randomBytes(1));
+    const body = '<VersioningConfiguration><Status>Enabled</Status></VersioningConfiguration>';
+    await client.fetch(`${settings.url}?versioning`, { method: 'PUT', body });
+    for (const key of ['a/b', 'a/b', 'a/kept', 'a/older']) await store.put(key, randomBytes(1));
+    const versions = async () =>
+      (await (await client.fetch(`${settings.url}?versions`)).text()).match(/(?<=<Key>)[^<]+/g);
+    expect(await versions()).toHaveLength(5);
+    for (const key of ['a/b', 'a/older', 'a/never']) await store.remove(key);
+    expect(await versions()).toEqual(['a/kept']);
+  });
+
   test.each(['hang', 'drop', refusal(404, 'NoSuchBucket'), { status: 404 }, refusal(403, 'AccessDenied')] as const)(
     '%j is an outage, never a missing file',
     async trouble => {
       const { proxy, settings } = await behindProxy();
       proxy.treat = () => trouble;
-      const store = s3Store(settings, 100);
+      const store = s3Store(settings, { tryLimitMs: 100 });
       for (const call of [() => store.get('a/b'), () => store.remove('a/b'), () => store.put('a/b', randomBytes(1))])
         await expect(call()).rejects.toMatchObject({ status: 503 });
     },

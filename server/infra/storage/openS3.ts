@@ -1,13 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { UserError } from '#server/infra/errors';
 import type { FileStore } from './fileStore';
-import { S3Failure, type S3Settings, s3Store } from './s3Store';
+import { S3Failure, type S3Options, type S3Settings, s3Store } from './s3Store';
 
 const NO_BUCKET = 'S3_URL must be the address of a bucket, such as https://s3.example.com/photos';
 
 /** Proves that the bucket can be written, read and deleted from, or names the setting at fault. */
-export async function openS3(settings: S3Settings): Promise<FileStore> {
-  const store = s3Store(settings);
+export async function openS3(settings: S3Settings, options?: S3Options): Promise<FileStore> {
+  const store = s3Store(settings, options);
   const bytes = randomBytes(16);
   // No bucket can have this folder's name, so an address without a bucket fails.
   const key = `_checks/${bytes.toString('hex')}`;
@@ -19,7 +19,7 @@ export async function openS3(settings: S3Settings): Promise<FileStore> {
   await step('write to', store.put(key, bytes));
   const read = await step('read from', store.get(key));
   if (!read?.equals(bytes)) throw new UserError(`${NO_BUCKET}: it did not give back what was written`);
-  await step('delete from', store.remove(key));
+  await step('delete files and their versions from', store.remove(key));
   // Without the right to list, S3 answers for a missing file as it does for a forbidden one.
   if (await step('list', store.get(key))) throw new UserError(`${NO_BUCKET}: it still gives what was deleted`);
   return store;

@@ -1,5 +1,5 @@
 import { placeOfUser } from '#src/utils/format/place';
-import { AD_SECTIONS, photoErrors } from '#src/utils/rules/ad/adInput';
+import { AD_SECTIONS, type AdField, photoErrors } from '#src/utils/rules/ad/adInput';
 import { isSameItem } from '#src/utils/rules/ad/adTerms';
 import type { Ad } from '#src/utils/rules/ad/adViews';
 import { type FieldErrors, fieldErrors } from '#src/utils/rules/core/fields';
@@ -56,7 +56,13 @@ export function formOfAd(ad: Ad): AdForm {
 }
 
 /** Amounts go as typed: the server reads them with the same rules as the form. */
-export function adBody({ game, exchangeGame, place, photos, ...fields }: AdForm): object {
+export function adBody({
+  game,
+  exchangeGame,
+  place,
+  photos,
+  ...fields
+}: AdForm): Record<Exclude<AdField, 'town'>, unknown> {
   return {
     ...fields,
     gameId: game?.id,

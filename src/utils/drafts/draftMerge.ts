@@ -6,21 +6,31 @@ import { adBody, formOfAd } from './adForm';
 import type { AdForm, Draft, DraftPhoto } from './drafts';
 
 /** Fields that only make sense together go from one side or the other as a whole. */
-const PARTS = {
-  game: ['game', 'platformId'],
-  edition: ['edition'],
-  condition: ['condition'],
-  price: ['priceMode', 'price', 'minOffer'],
-  exchange: ['exchangeMode', 'exchangeGame', 'exchangePlatformId', 'topUpAmount', 'topUpPayer'],
-  handover: ['inPerson', 'codEnabled', 'deliveryCost'],
-  place: ['place'],
-  description: ['description'],
-  photos: ['photos'],
-} satisfies Record<string, (keyof AdForm)[]>;
-export type Part = keyof typeof PARTS;
+const PART_OF = {
+  game: 'game',
+  platformId: 'game',
+  edition: 'edition',
+  condition: 'condition',
+  priceMode: 'price',
+  price: 'price',
+  minOffer: 'price',
+  exchangeMode: 'exchange',
+  exchangeGame: 'exchange',
+  exchangePlatformId: 'exchange',
+  topUpAmount: 'exchange',
+  topUpPayer: 'exchange',
+  inPerson: 'handover',
+  codEnabled: 'handover',
+  deliveryCost: 'handover',
+  place: 'place',
+  description: 'description',
+  photos: 'photos',
+} as const satisfies Record<keyof AdForm, string>;
+export type Part = (typeof PART_OF)[keyof typeof PART_OF];
+const PARTS = [...new Set(Object.values(PART_OF))];
 
 export const fieldsOf = (part: Part, form: AdForm): Partial<AdForm> =>
-  Object.fromEntries(PARTS[part].map(name => [name, form[name]]));
+  Object.fromEntries(Object.entries(form).filter(([name]) => PART_OF[name as keyof AdForm] === part));
 const photoId = ({ uploaded, key }: DraftPhoto): string => uploaded?.id ?? key;
 
 /** A part as the server would keep it, so that "12,5" and "12.50" are one price. */
@@ -62,7 +72,7 @@ export interface Differences {
 export function differences(draft: Draft, ad: Ad): Differences {
   const live = formOfAd(ad);
   const changedIn = (form: AdForm): Part[] =>
-    (Object.keys(PARTS) as Part[]).filter(part => {
+    PARTS.filter(part => {
       const start = ancestor(part, draft, live);
       return !start || !isSame(part, start, form);
     });

@@ -151,6 +151,7 @@ describe('platforms', () => {
   test.each([
     ['a cancelled port', [48, 130], dates([48, FULL_RELEASE], [130, CANCELLED]), ['ps4']],
     ['a patch for a newer console', [48, 167], dates([48], [167, PATCH_ONLY]), ['ps4']],
+    ['a compatibility release on a newer console', [48, 167], dates([48], [167, 35]), ['ps4']],
     ['a patch, then a release', [48, 167], dates([48], [167, PATCH_ONLY], [167, FULL_RELEASE]), ['ps5', 'ps4']],
     ['a port cancelled in one region', [130], dates([130, CANCELLED], [130]), ['switch']],
     ['no dates', [48, 130], undefined, ['switch', 'ps4']],

@@ -38,7 +38,8 @@ export const IGDB_PLATFORM_IDS = Object.values(IGDB_IDS).flat();
 
 // Statuses of a release date. Most dates have none, which means an ordinary release.
 const CANCELLED = 5;
-const PATCH_ONLY = 36;
+/** The older console's copy runs there, as it is or with a patch. */
+const NO_OWN_COPY: ReleaseDate['status'][] = [35, 36];
 
 /** IGDB has one for each platform and region. */
 interface ReleaseDate {
@@ -48,7 +49,7 @@ interface ReleaseDate {
 
 export interface Ports {
   released: PlatformId[];
-  /** Without the patch-only ones: IGDB marks some so that also came in a box, and a list may know of that. */
+  /** Without those that only run an older copy: IGDB marks some so that also came in a box, and a list may know of that. */
   cancelled: PlatformId[];
 }
 
@@ -62,8 +63,8 @@ export function portsOf(listed: number[], dates: ReleaseDate[]): Ports {
   const ports: Ports = { released: [], cancelled: [] };
   for (const platform of PLATFORM_IDS) {
     const statuses = IGDB_IDS[platform].flatMap(statusesOn);
-    if (statuses.some(status => status !== CANCELLED && status !== PATCH_ONLY)) ports.released.push(platform);
-    else if (statuses.length > 0 && !statuses.includes(PATCH_ONLY)) ports.cancelled.push(platform);
+    if (statuses.some(status => status !== CANCELLED && !NO_OWN_COPY.includes(status))) ports.released.push(platform);
+    else if (statuses.length > 0 && statuses.every(status => status === CANCELLED)) ports.cancelled.push(platform);
   }
   return ports;
 }

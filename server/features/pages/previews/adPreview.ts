@@ -20,28 +20,29 @@ export async function adPreview(context: Context, id: number): Promise<Preview> 
     isIndexed: ad.status === 'active',
     path: adPath(ad.id),
     picture: pictureUrl,
-    structuredData: {
-      '@context': 'https://schema.org',
-      '@type': 'Product',
-      name: ad.title,
-      description: ad.description || facts,
-      image: absolute(context.publicUrl(), pictureUrl ?? DEFAULT_PICTURE),
-      offers: { ...offerData(ad), url: absolute(context.publicUrl(), adPath(ad.id)) },
-    },
+    // Search engines reject a Product without a price, and the lowest offer that the seller will look at is none.
+    structuredData:
+      ad.price === null
+        ? undefined
+        : {
+            '@context': 'https://schema.org',
+            '@type': 'Product',
+            name: ad.title,
+            description: ad.description || facts,
+            image: absolute(context.publicUrl(), pictureUrl ?? DEFAULT_PICTURE),
+            offers: { ...offerData(ad), url: absolute(context.publicUrl(), adPath(ad.id)) },
+          },
     firstView: firstView(adView(ad)),
     requests: [`/ads/${ad.id}`],
   };
 }
 
-function offerData({ price, minOffer, condition, status, reserved }: Ad): object {
+function offerData({ price, condition, status, reserved }: Ad): object {
   const availability = status === 'sold' ? 'SoldOut' : reserved ? 'LimitedAvailability' : 'InStock';
-  const priceCurrency = 'EUR';
-  // The lowest offer that the seller will look at is not a price.
-  const lowest = minOffer && { '@type': 'PriceSpecification', minPrice: minOffer, priceCurrency };
   return {
     '@type': 'Offer',
-    ...(price === null ? { priceSpecification: lowest || undefined } : { price }),
-    priceCurrency,
+    price,
+    priceCurrency: 'EUR',
     itemCondition: `https://schema.org/${condition === 'new_sealed' ? 'New' : 'Used'}Condition`,
     availability: `https://schema.org/${availability}`,
   };

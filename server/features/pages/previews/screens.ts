@@ -1,6 +1,6 @@
 import type { Context } from '#server/context';
 import { LEGAL_SCREENS } from '#src/utils/rules/core/legalViews';
-import type { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
+import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
 import { adPreview } from './adPreview';
 import { gamePreview } from './gamePreview';
 import { memberPreview } from './memberPreview';
@@ -19,6 +19,11 @@ const RECORDS: Partial<Record<Screen, (context: Context, id: number) => Promise<
 export async function previewOf(context: Context, screen: Screen, id: number, hasQuery: boolean): Promise<Preview> {
   if (RECORDS[screen]) return RECORDS[screen](context, id);
   if (screen === 'Browse')
-    return { ...UNLISTED, isIndexed: true, requests: hasQuery ? ['/meta'] : ['/meta', '/ads/search'] };
+    return {
+      ...UNLISTED,
+      isIndexed: true,
+      path: PAGE_PATHS.Browse,
+      requests: hasQuery ? ['/meta'] : ['/meta', '/ads/search'],
+    };
   return LEGAL_SCREENS.some(legal => legal === screen) ? { ...UNLISTED, title: screen, isIndexed: true } : UNLISTED;
 }

@@ -3,6 +3,7 @@ import { type Expression, expressionBuilder, sql } from 'kysely';
 import type { Context } from '#server/context';
 import { photoLinks } from '#server/features/photos/store';
 import { splitList, type Tables } from '#server/infra/db/schema';
+import type { AdField } from '#src/utils/rules/ad/adInput';
 import { PARTIES, type Party } from '#src/utils/rules/ad/adTerms';
 import type { Section } from './section';
 import { walk } from './walk';
@@ -37,14 +38,35 @@ function conversationsAs({ db }: Context, memberId: number, role: Party) {
   return walk(conversations, 'conversations.adId');
 }
 
+/** The column that holds each field of the ad form. */
+const AD_FORM = {
+  gameId: 'gameId',
+  platformId: 'platformId',
+  edition: 'edition',
+  condition: 'condition',
+  priceMode: 'priceMode',
+  price: 'price',
+  minOffer: 'minOffer',
+  exchangeMode: 'exchangeMode',
+  exchangeGameId: 'exchangeGameId',
+  exchangePlatformId: 'exchangePlatformId',
+  topUpAmount: 'topUpAmount',
+  topUpPayer: 'topUpPayer',
+  inPerson: 'inPerson',
+  codEnabled: 'codEnabled',
+  deliveryCost: 'deliveryCost',
+  placeId: 'placeId',
+  town: 'town',
+  description: 'description',
+  photos: 'photoIds',
+} as const satisfies Record<AdField, keyof Tables['ads']>;
+
 export const TRADE_SECTIONS = {
   async *ads(context, member) {
     const ads = context.db
       .selectFrom('ads')
-      .select(['id', 'gameId', gameTitle('ads.gameId').as('title'), 'platformId', 'edition', 'condition', 'status'])
-      .select(['description', 'priceMode', 'price', 'minOffer', 'exchangeMode', 'exchangeGameId'])
-      .select([gameTitle('ads.exchangeGameId').as('exchangeTitle'), 'exchangePlatformId', 'topUpAmount', 'topUpPayer'])
-      .select(['inPerson', 'codEnabled', 'deliveryCost', 'placeId', 'town', 'lat', 'lng', 'photoIds'])
+      .select(['id', gameTitle('ads.gameId').as('title'), 'status', ...Object.values(AD_FORM)])
+      .select([gameTitle('ads.exchangeGameId').as('exchangeTitle'), 'lat', 'lng'])
       .select(['createdAt', 'updatedAt', 'soldAt', 'expiresAt', 'expiredAt'])
       .select(['hiddenAt', 'hiddenReason', 'hiddenFrom', 'hiddenExpiredAt', 'isHiddenWithSeller'])
       .where('sellerId', '=', member.id);

@@ -1,6 +1,18 @@
+import type { AdKey } from '#server/features/search/adKeys';
 import { copiedInto, roomFor } from '#server/features/search/columns';
 /** The columns that lists of ads are sorted by. */
 export type Order = 'age' | 'price';
+
+const COLUMN_OF = {
+  age: 'age',
+  price: 'price',
+  platformId: 'traits',
+  methods: 'traits',
+  gameId: 'game',
+  edition: 'edition',
+  location: 'spot',
+  sellerId: 'seller',
+} as const satisfies Record<AdKey, keyof AdColumns>;
 
 /** What search needs of each active ad, in flat arrays indexed by the ad's id. */
 export class AdColumns {
@@ -17,9 +29,9 @@ export class AdColumns {
   makeRoomFor(id: number): void {
     if (id < this.age.length) return;
     const length = roomFor(id);
-    this.age = copiedInto(new Float64Array(length), this.age);
-    this.traits = copiedInto(new Uint16Array(length), this.traits);
-    for (const name of ['price', 'game', 'edition', 'spot', 'seller'] as const)
-      this[name] = copiedInto(new Int32Array(length), this[name]);
+    for (const name of new Set(Object.values(COLUMN_OF))) {
+      const Column = this[name].constructor as Int32ArrayConstructor;
+      (this[name] as Int32Array) = copiedInto(new Column(length), this[name] as Int32Array);
+    }
   }
 }

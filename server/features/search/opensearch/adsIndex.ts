@@ -1,4 +1,11 @@
-import { ageKey, INDEXED_AD_FIELDS, type IndexedAd, methodsOf, NO_PRICE } from '#server/features/search/adKeys';
+import {
+  type AdKey,
+  ageKey,
+  INDEXED_AD_FIELDS,
+  type IndexedAd,
+  methodsOf,
+  NO_PRICE,
+} from '#server/features/search/adKeys';
 import { editionTerms } from '#server/features/search/typed/terms';
 import type { IndexSpec } from '#server/infra/opensearch/FollowedIndex';
 import { listedPrice } from '#src/utils/rules/ad/adTerms';
@@ -31,7 +38,7 @@ export const ADS_INDEX: IndexSpec<IndexedAd> = {
     y: COORDINATE,
     z: COORDINATE,
   },
-  toDocument(ad) {
+  toDocument(ad): (Record<AdKey, unknown> & Record<string, unknown>) | null {
     if (ad.status !== 'active') return null;
     const { id, sellerId, gameId, platformId, edition } = ad;
     return {

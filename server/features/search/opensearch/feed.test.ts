@@ -111,6 +111,26 @@ const isAdsBulk = ({ line }) => /-ads-.*_bulk/.test(line);
     expect(Math.max(left.searches, left.bulks)).toBeLessThan(0);
   });
 
+  test.each([502, 503, 504])('one %i does not fail a search, and two do', async status => {
+    const server = await startOnOpenSearch();
+    await indexed();
+    for (const [failures, expected] of [
+      [1, 200],
+      [2, 503],
+    ]) {
+      let left = failures;
+      proxy.trouble = call => (isSearch(call) && left-- > 0 ? status : undefined);
+      expect((await server.ask()).status).toBe(expected);
+    }
+  });
+
+  test('the log has Bonsai’s words for a 403', async () => {
+    const server = await startOnOpenSearch({ limitMs: 1_000 });
+    proxy.trouble = call => (isSearch(call) ? 403 : undefined);
+    expect(await server.ask()).toMatchObject(UNAVAILABLE);
+    expect(market.logs.join()).toContain('403 Refused');
+  });
+
   test('a cluster that keeps answering 429 is asked less and less, and search gives 503', async () => {
     const server = await startOnOpenSearch({ limitMs: 2_000 });
     proxy.trouble = call => (isSearch(call) ? 429 : undefined);

@@ -45,7 +45,7 @@ export async function checkAddress(cluster: Cluster): Promise<void> {
       if (answered === 429) return { version: { number: 'unknown' } };
       throw new UserError(
         answered === 401 || answered === 403
-          ? `OpenSearch refuses the user name and password in BONSAI_URL, or is in maintenance (${answered})`
+          ? `OpenSearch refuses the user name and password in BONSAI_URL, is in maintenance or is over its plan (${detail})`
           : `OpenSearch cannot be reached at BONSAI_URL (${detail})`,
       );
     });

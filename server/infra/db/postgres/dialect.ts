@@ -1,5 +1,5 @@
 import { type DataTypeNode, type Dialect, PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler } from 'kysely';
-import { PostgresDriver } from './PostgresDriver';
+import { type DriverOptions, PostgresDriver } from './PostgresDriver';
 
 /** As SQLite has them: whole numbers of 64 bits, and text that sorts by its bytes, which ranges of prefixes need. */
 const COLUMN_TYPES: Record<string, string> = { integer: 'bigint', text: 'text collate "C"', blob: 'bytea' };
@@ -15,10 +15,12 @@ class Compiler extends PostgresQueryCompiler {
   }
 }
 
-export function postgresDialect(url: string): Dialect {
+export function postgresDialect(url: string, options: DriverOptions = {}): Dialect {
+  const driver = new PostgresDriver(url, options);
   return {
-    createAdapter: () => new PostgresAdapter(),
-    createDriver: () => new PostgresDriver(url),
+    // The adapter is the one part of a dialect that Kysely gives back.
+    createAdapter: () => Object.assign(new PostgresAdapter(), { isSilent: () => driver.isSilent }),
+    createDriver: () => driver,
     createIntrospector: db => new PostgresIntrospector(db),
     createQueryCompiler: () => new Compiler(),
   };

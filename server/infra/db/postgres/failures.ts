@@ -13,3 +13,12 @@ export function explained(error: unknown): unknown {
   if (error instanceof DatabaseError && !UNAVAILABLE.test(code)) return error;
   return new Outage('The database does not answer. Try again in a moment', error);
 }
+
+/** The client's own time limit has run out. It has no code. */
+export function isSilence(error: unknown): boolean {
+  return (error as Error).message === 'Query read timeout';
+}
+
+export function isReadOnly(error: unknown): boolean {
+  return codeOf(error) === '25006';
+}

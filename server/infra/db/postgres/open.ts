@@ -3,10 +3,11 @@ import { migrate } from '#server/infra/db/migrate';
 import type { Db, Tables } from '#server/infra/db/schema';
 import { Outage, UserError } from '#server/infra/errors';
 import { postgresDialect } from './dialect';
+import type { DriverOptions } from './PostgresDriver';
 
 /** Connects without changing anything. */
-export async function connectToPostgres(url: string): Promise<Db> {
-  const db = new Kysely<Tables>({ dialect: postgresDialect(url) });
+export async function connectToPostgres(url: string, options?: DriverOptions): Promise<Db> {
+  const db = new Kysely<Tables>({ dialect: postgresDialect(url, options) });
   try {
     const { rows } = await sql<{ server_encoding: string }>`show server_encoding`.execute(db);
     if (rows[0].server_encoding !== 'UTF8') throw new UserError('DATABASE_URL must name a database in UTF8 encoding');
@@ -18,6 +19,7 @@ export async function connectToPostgres(url: string): Promise<Db> {
 }
 
 /** Opens a database at the newest schema. */
-export async function openPostgres(url: string): Promise<Db> {
-  return migrate(await connectToPostgres(url));
+export async function openPostgres(url: string, options?: DriverOptions): Promise<Db> {
+  await (await migrate(await connectToPostgres(url, { isPatient: true }))).destroy();
+  return connectToPostgres(url, options);
 }

@@ -102,6 +102,8 @@ export const AD_SECTIONS = { game, condition, price, exchange, handover, content
 
 export const adInput = game.and(condition).and(price).and(exchange).and(handover).and(content);
 export type AdInput = z.output<typeof adInput>;
+/** Drafts, the export and search each have a table by this, so a new field fails to compile until they all know it. */
+export type AdField = keyof z.input<typeof adInput>;
 
 export const adEdit = adInput.and(
   z.object({ updatedAt: z.iso.datetime({ offset: true, error: 'Give the ad’s updatedAt' }).optional() }),

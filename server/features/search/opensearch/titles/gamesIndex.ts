@@ -7,7 +7,6 @@ import type { PlatformId } from '#src/utils/rules/game/platforms';
 
 type GameRow = Pick<Row<'games'>, (typeof SEARCHED_GAME_FIELDS)[number]>;
 
-/** Raise the format when `describeGame` or `standingOf` changes too. */
 export const GAMES_INDEX: IndexSpec<GameRow> = {
   table: 'games',
   format: 1,
