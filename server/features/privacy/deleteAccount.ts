@@ -10,7 +10,7 @@ import { forgetRatings } from '#server/features/ratings/forgetRatings';
 import { forgetReporter, forgetVisitor } from '#server/features/reports/erase';
 import { moveAd } from '#server/features/selling/moveAd';
 import { inTransaction } from '#server/infra/db/transaction';
-import { deleteRows, eachRow, once } from '#server/infra/jobs/stages';
+import { deleteRows, eachRow, oneStep } from '#server/infra/jobs/stages';
 import { steppedJob, workInSteps } from '#server/infra/jobs/steps';
 import { mailTag } from '#server/infra/mail/savedMail';
 import { AD_TRANSITIONS } from '#src/utils/rules/ad/adStates';
@@ -42,7 +42,7 @@ export const eraseMember = steppedJob<{ memberId: number; tag: string }>('erase 
   ...forgetRatings(memberId),
   deleteRows('gameRequests', request => request('userId', '=', memberId)),
   eraseUnusedTitles(),
-  once(context => queueTraceErasure(context, tag)),
+  oneStep(context => queueTraceErasure(context, tag)),
 ]);
 
 export function deleteAccount(outer: Context, memberId: number): Promise<void> {

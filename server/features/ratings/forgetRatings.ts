@@ -1,4 +1,4 @@
-import { allRows, deleteRows, idsOf, once, type Stage } from '#server/infra/jobs/stages';
+import { allRows, deleteRows, idsOf, oneStep, type Stage } from '#server/infra/jobs/stages';
 
 /** The ratings that a deleted member gave still count, or leaving would be a way to change another member's record. */
 export function forgetRatings(memberId: number): Stage[] {
@@ -9,7 +9,7 @@ export function forgetRatings(memberId: number): Stage[] {
       act: ({ db }, ratings) => db.updateTable('ratings').set({ text: '' }).where('id', 'in', idsOf(ratings)).execute(),
     }),
     deleteRows('ratings', rating => rating('ratedId', '=', memberId)),
-    once(({ db }) =>
+    oneStep(({ db }) =>
       db.updateTable('users').set({ goodRatings: 0, badRatings: 0 }).where('id', '=', memberId).execute(),
     ),
   ];

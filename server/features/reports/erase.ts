@@ -1,6 +1,6 @@
 import { releasePhotos } from '#server/features/photos/holds';
 import type { Transaction } from '#server/infra/db/transaction';
-import { allRows, idsOf, once, type Stage, stagesForEach } from '#server/infra/jobs/stages';
+import { allRows, idsOf, oneStep, type Stage, stagesForEach } from '#server/infra/jobs/stages';
 import { steppedJob } from '#server/infra/jobs/steps';
 import { HOUR } from '#src/utils/rules/core/time';
 import { mailboxHash } from './mailbox';
@@ -20,7 +20,9 @@ function eraseCase(caseId: number): Stage[] {
           .where('id', 'in', idsOf(reports))
           .execute(),
     }),
-    once(({ db }) => db.updateTable('cases').set({ title: null, keptUntil: null }).where('id', '=', caseId).execute()),
+    oneStep(({ db }) =>
+      db.updateTable('cases').set({ title: null, keptUntil: null }).where('id', '=', caseId).execute(),
+    ),
   ];
 }
 

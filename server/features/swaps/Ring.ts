@@ -27,8 +27,12 @@ export class Ring {
     private readonly inner: Area | null,
   ) {}
 
-  ads(gameIds: number[] = this.interest.wanted): Ads {
-    const ads = adsFor(this.db, gameIds).where(isIn(this.outer));
+  private othersAds(gameIds: number[] = this.interest.wanted): Ads {
+    return adsFor(this.db, gameIds).where('sellerId', '!=', this.interest.memberId);
+  }
+
+  ads(gameIds?: number[]): Ads {
+    const ads = this.othersAds(gameIds).where(isIn(this.outer));
     return this.inner ? ads.where(ad.not(isIn(this.inner))) : ads;
   }
 
@@ -51,7 +55,7 @@ export class Ring {
   async *placeByPlace(perRead: number, opening: Opening): AsyncGenerator<Candidate[]> {
     const places = await this.ads().select(['lat', 'lng']).distinct().execute();
     for (const place of places.sort((one, other) => opening.kmTo(one) - opening.kmTo(other))) {
-      const here = adsFor(this.db, this.interest.wanted).where('lat', '=', place.lat).where('lng', '=', place.lng);
+      const here = this.othersAds().where('lat', '=', place.lat).where('lng', '=', place.lng);
       let { upTo } = opening.idsAt(place);
       for (
         let size = Math.min(FIRST_ROWS, perRead);

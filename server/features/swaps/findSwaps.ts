@@ -26,7 +26,7 @@ export async function findSwaps(
 ): Promise<Page<FoundSwap>> {
   const nearest = new NearestSwaps(cursor);
   for (const interest of await readInterests(context.db, memberId))
-    await new Matcher(context, memberId, interest, nearest).run(sizes);
+    await new Matcher(context, interest, nearest).run(sizes);
   return nearest.page();
 }
 
@@ -41,7 +41,7 @@ async function readInterests(db: Db, memberId: number): Promise<Interest[]> {
   const wanted = new Set([...terms.flatMap(ad => ad.exchangeGameId ?? []), ...wishes.map(wish => wish.gameId)]);
   const positions = [...new Map(terms.map(ad => [placeKey(ad), ad])).values()];
   return [...chunksOf(offered, OWN_GAMES_AT_ONCE)].flatMap(some =>
-    [...chunksOf([...wanted], OWN_GAMES_AT_ONCE)].map(games => ({ offered: some, wanted: games, positions })),
+    [...chunksOf([...wanted], OWN_GAMES_AT_ONCE)].map(games => ({ memberId, offered: some, wanted: games, positions })),
   );
 }
 
@@ -59,18 +59,15 @@ class Matcher {
 
   constructor(
     private readonly context: Context,
-    private readonly memberId: number,
     private readonly interest: Interest,
     private readonly nearest: NearestSwaps,
   ) {}
 
   async run(sizes: Sizes): Promise<void> {
-    const { kmTo, idsAt } = this.opening;
-    const fits = (ad: Candidate): boolean => idsAt(ad).above < ad.id && ad.id <= idsAt(ad).upTo;
     let size = CANDIDATES_PER_READ.first;
     for await (const found of findCandidates(this.context.db, this.interest, sizes, this.opening)) {
-      let waiting = found.sort((one, other) => kmTo(one) - kmTo(other) || other.id - one.id);
-      while ((waiting = waiting.filter(fits)).length > 0) {
+      let waiting = found.sort(this.likeliestFirst);
+      while ((waiting = waiting.filter(this.fits)).length > 0) {
         await this.context.pause();
         await this.pairUp(idsOf(waiting.splice(0, size)));
         size = Math.min(2 * size, CANDIDATES_PER_READ.last);
@@ -78,6 +75,14 @@ class Matcher {
       await this.context.pause();
     }
   }
+
+  private readonly likeliestFirst = (one: Candidate, other: Candidate): number =>
+    this.spanOf(one).nearestKm - this.spanOf(other).nearestKm || other.id - one.id;
+
+  private readonly fits = (ad: Candidate): boolean => {
+    const { above, upTo } = this.opening.idsAt(ad);
+    return above < ad.id && ad.id <= upTo;
+  };
 
   private spanOf(position: Position): Span {
     let span = this.spans.get(placeKey(position));
@@ -88,18 +93,19 @@ class Matcher {
   }
 
   private async pairUp(ids: number[]): Promise<void> {
-    const { context, memberId, ownByGame } = this;
-    const others = await readOtherSides(context.db, memberId, ids, this.interest.offered);
+    const { context, ownByGame } = this;
+    const { memberId, offered } = this.interest;
+    const others = await readOtherSides(context.db, memberId, ids, offered);
     const unread = [...new Set(others.flatMap(gamesWantedBy))].filter(
-      gameId => !ownByGame.has(gameId) && this.interest.offered.includes(gameId),
+      gameId => !ownByGame.has(gameId) && offered.includes(gameId),
     );
     const read =
       unread.length > 0 ? groupBy(await readOwnSides(context.db, memberId, unread), own => own.ad.gameId) : null;
     for (const gameId of unread) ownByGame.set(gameId, read?.get(gameId) ?? []);
 
     let pairs = 0;
-    for (const other of others)
-      for (const gameId of new Set(gamesWantedBy(other)))
+    for (const other of others.sort((one, next) => this.likeliestFirst(one.ad, next.ad)))
+      for (const gameId of this.fits(other.ad) ? new Set(gamesWantedBy(other)) : [])
         for (const own of ownByGame.get(gameId) ?? []) {
           const match = swapBetween(own, other);
           if (match) this.nearest.offer({ ...match, mine: own.ad, theirs: other.ad });

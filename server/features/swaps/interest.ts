@@ -6,6 +6,7 @@ import type { IdRange } from './NearestSwaps';
 
 /** What some ads of one member offer and ask for, and where they are. */
 export interface Interest {
+  memberId: number;
   offered: number[];
   wanted: number[];
   positions: Position[];

@@ -37,8 +37,10 @@ export function swapBetween(one: SwapSide, other: SwapSide): SwapMatch | null {
 function wants({ ad, wishes, home }: SwapSide, offered: SwapAd): boolean {
   // A highest price is for buying, so it does not count here.
   if (ad.exchangeMode === 'any')
-    return wishes.some(({ gameId, platformId, maxKm }) =>
-      matchesWish(offered, { userId: ad.sellerId, gameId, platformId, maxKm, maxPrice: null }, home),
+    return wishes.some(
+      ({ gameId, platformId, maxKm }) =>
+        gameId === offered.gameId &&
+        matchesWish(offered, { userId: ad.sellerId, gameId, platformId, maxKm, maxPrice: null }, home),
     );
   return (
     ad.exchangeMode === 'specific' &&

@@ -86,7 +86,7 @@ export function deleteRows<Table extends keyof Tables>(table: Table, filter: Fil
 }
 
 /** For a little work that needs no steps. */
-export function once(act: (transaction: Transaction) => Promise<unknown>): Stage {
+export function oneStep(act: (transaction: Transaction) => Promise<unknown>): Stage {
   return transaction => act(transaction).then(() => false);
 }
 
