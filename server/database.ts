@@ -8,13 +8,18 @@ import { UserError } from './infra/errors';
 import { refuseUnfinishedMove } from './move/progress';
 import type { Settings } from './settings';
 
-/** Opens the database that the settings name, at the newest schema, and makes the data folder. */
-export async function databaseFor({ databaseUrl, dataDir }: Settings, mustExist: boolean): Promise<Db> {
-  refuseUnfinishedBackup(dataDir);
-  return databaseUrl ? openShared(databaseUrl, dataDir, mustExist) : openEmbedded(dataDir, mustExist);
+interface Use {
+  mustExist: boolean;
+  isServer: boolean;
 }
 
-async function openEmbedded(dataDir: string, mustExist: boolean): Promise<Db> {
+/** Opens the database that the settings name, at the newest schema, and makes the data folder. */
+export async function databaseFor({ databaseUrl, dataDir }: Settings, use: Use): Promise<Db> {
+  refuseUnfinishedBackup(dataDir);
+  return databaseUrl ? openShared(databaseUrl, dataDir, use) : openEmbedded(dataDir, use);
+}
+
+async function openEmbedded(dataDir: string, { mustExist, isServer }: Use): Promise<Db> {
   const [file, note] = [DATABASE_FILE, POSTGRES_NOTE.name].map(name => path.join(dataDir, name));
   if (existsSync(note))
     throw new UserError(
@@ -25,10 +30,10 @@ async function openEmbedded(dataDir: string, mustExist: boolean): Promise<Db> {
   await makeFolder(dataDir);
   // SQLite would create the file readable by every user of the machine.
   await fs.appendFile(file, '', { mode: 0o600 });
-  return openDatabase(file);
+  return openDatabase(file, { flushesInBackground: isServer });
 }
 
-async function openShared(url: string, dataDir: string, mustExist: boolean): Promise<Db> {
+async function openShared(url: string, dataDir: string, { mustExist }: Use): Promise<Db> {
   const { connectToPostgres, openPostgres } = await import('#server/infra/db/postgres/open');
   const db = await connectToPostgres(url);
   try {

@@ -45,13 +45,13 @@ testOfEmbedded('a disk that takes no more gives a clear error, keeps serving and
   // A limit on file size fails writes as a full disk does, and needs no privileges.
   const full = await serve(folder, { prelude: 'ulimit -f 1000' });
   await expect(trade(on(full, seller), on(full, buyer), acknowledged)).rejects.toThrow(/507.*disk.*not saved/);
-  expect((await on(full, seller).call('POST', '/photos', photoForm(await jpeg(1600, 1600)))).status).toBe(507);
-  expect(acknowledged.ads.length).toBeGreaterThan(0);
-  expect(await full.visitor.search()).toHaveLength(acknowledged.ads.length + 1);
   // Until not even the smallest change fits.
   while (
     (await on(full, buyer).call('PATCH', '/me', { displayName: `Buyer ${performance.now() | 0}` })).status === 200
   );
+  expect((await on(full, seller).call('POST', '/photos', photoForm(await jpeg(1600, 1600)))).status).toBe(507);
+  expect(acknowledged.ads.length).toBeGreaterThan(0);
+  expect(await full.visitor.search()).toHaveLength(acknowledged.ads.length + 1);
   expect(await read(on(full, buyer), conversationId)).toEqual(['Still there?']);
   expect((await on(full, buyer).get('/me/inbox')).unread).toBe(1);
   await full.stop();

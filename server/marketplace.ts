@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Context } from './context';
 import { databaseFor } from './database';
 import { mergeBatch } from './features/catalogue/merge';
@@ -11,6 +10,7 @@ import { savedMailFolder } from './infra/mail/savedMail';
 import type { Transport } from './infra/mail/transport';
 import { emptyTally } from './infra/text/tally';
 import { print, printError } from './infra/text/terminal';
+import { ownTurn } from './infra/turns';
 import { checkPhotoStore, photoStoreFor } from './photoStore';
 import type { Settings } from './settings';
 
@@ -20,6 +20,8 @@ export interface Opening {
   mustExist?: boolean;
   /** False for the commands that bring the photos. */
   checksPhotos?: boolean;
+  /** For the server, whose one thread must never wait for the disk. */
+  isServer?: boolean;
   /** Gets the mail that has no service to go to. */
   show?: (text: string) => void;
 }
@@ -32,14 +34,14 @@ export function addressOf({ host, port }: Pick<Settings, 'host' | 'port'>): stri
 /** Opens the data folder, and sets up a new one with towns and the starter catalogue unless it must exist. */
 export async function openMarketplace(
   settings: Settings,
-  { mustExist = false, checksPhotos = true, show = print }: Opening = {},
+  { mustExist = false, checksPhotos = true, isServer = false, show = print }: Opening = {},
 ): Promise<Context> {
   const [photoStore, sendMail] = [
     await photoStoreFor(settings, { isBulk: !checksPhotos }),
     await transportFor(settings, show),
   ];
   const context: Context = {
-    db: await whenFree(() => databaseFor(settings, mustExist)),
+    db: await whenFree(() => databaseFor(settings, { mustExist, isServer })),
     settings,
     now: Date.now,
     log: printError,
@@ -47,7 +49,7 @@ export async function openMarketplace(
     photoStore,
     sendMail,
     jobsQueued: () => {},
-    pause: nextTurn,
+    pause: ownTurn,
   };
   try {
     await whenFree(() => setUp(context));

@@ -1,3 +1,4 @@
+import { TermMap } from './TermMap';
 import type { Meaning } from './typed/reading';
 import type { Speller } from './typed/Speller';
 import { isWordTerm, type Terms, type Vocabulary } from './typed/terms';
@@ -29,7 +30,7 @@ function emptyMatches(length: number): WordMatches {
 
 /** Finds ids by the terms of their names. */
 export class WordIndex implements Vocabulary {
-  private readonly postings = new Map<string, Postings>();
+  private readonly postings = new TermMap<Postings>();
   private readonly ofShortStarts = new Map<string, Postings>();
   private readonly words: WordList;
   private matches = emptyMatches(1024);

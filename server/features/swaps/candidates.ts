@@ -27,18 +27,36 @@ const ENOUGH = 1.5 * PAGE_PROBE;
 export async function* findCandidates(db: Db, interest: Interest, sizes: Sizes, opening: Opening): Batches {
   const supply = await countUpTo(db, adsFor(db, interest.wanted).select('gameId'), sizes.fewRows);
   if (supply === 0) return;
-  const suitors = selectSuitors(db, interest.offered);
-  if ((await countUpTo(db, suitors, supply)) < supply) {
-    const sellerIds = new Set((await suitors.execute()).map(row => row.userId));
-    for (const some of chunksOf([...sellerIds], sizes.rowsPerRead)) {
-      const ads = db.selectFrom('ads').select(['id', 'lat', 'lng']).where(isUpForSwap).where('sellerId', 'in', some);
-      yield ads.where(isAmong('ads.gameId', interest.wanted)).execute();
-    }
-  } else yield* outwards(db, interest, sizes, opening, supply < sizes.fewRows ? FARTHEST_KM : FIRST_RING_KM);
+  const hasFewerSuitors = async (than: number): Promise<boolean> =>
+    (await countUpTo(db, selectSuitors(db, interest.offered), than)) < than;
+  if (!(await hasFewerSuitors(supply))) {
+    const firstKm = supply < sizes.fewRows ? FARTHEST_KM : FIRST_RING_KM;
+    if (yield* outwards(db, interest, sizes, opening, { firstKm, givesUp: hasFewerSuitors })) return;
+  }
+  const sellerIds = new Set((await selectSuitors(db, interest.offered).execute()).map(row => row.userId));
+  for (const some of chunksOf([...sellerIds], sizes.rowsPerRead)) {
+    const ads = db.selectFrom('ads').select(['id', 'lat', 'lng']).where(isUpForSwap).where('sellerId', 'in', some);
+    yield ads.where(isAmong('ads.gameId', interest.wanted)).execute();
+  }
 }
 
-/** A crowded ring is made thinner. One that is a kilometre wide has few places, whose newest ads come first. */
-async function* outwards(db: Db, interest: Interest, sizes: Sizes, opening: Opening, firstKm: number): Batches {
+interface Course {
+  firstKm: number;
+  /** Asked with the number of rows that were read without filling the page. */
+  givesUp: (rows: number) => Promise<boolean>;
+}
+
+/**
+ * A crowded ring is made thinner. One that is a kilometre wide has few places, whose newest ads come first.
+ * Returns false if it gave up.
+ */
+async function* outwards(
+  db: Db,
+  interest: Interest,
+  sizes: Sizes,
+  opening: Opening,
+  { firstKm, givesUp }: Course,
+): AsyncGenerator<Candidate[], boolean> {
   let inner: Area | null = null;
   let [doneKm, crowdedKm, km] = [-1, Infinity, firstKm];
   for (let mostRows = sizes.fewRows, seen = 0; ;) {
@@ -56,9 +74,10 @@ async function* outwards(db: Db, interest: Interest, sizes: Sizes, opening: Open
         seen += batch.length;
         yield batch;
       }
-    if (km >= opening.reachKm()) return;
+    if (km >= opening.reachKm()) return true;
     // Where few of the rows are matches, more of them must be read anyway.
     if (seen < ENOUGH) mostRows += rows;
+    if (rows > 0 && mostRows > 2 * sizes.fewRows && (await givesUp(mostRows))) return false;
     if (km >= crowdedKm || rows > 0) crowdedKm = Infinity;
     [inner, doneKm] = [ring.outer, km];
     km = Math.min(opening.reachKm(), widened(km, seen), Math.ceil((km + crowdedKm) / 2));

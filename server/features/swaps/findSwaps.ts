@@ -50,6 +50,8 @@ const placeKey = ({ lat, lng }: Position): string => `${lat} ${lng}`;
 /** Reads whole ads only as far as they can still get on the page, and the member's own only once somebody wants them. */
 class Matcher {
   private readonly ownByGame = new Map<number, Side[]>();
+  /** A search that changes sides finds some ads again. */
+  private readonly paired = new Set<number>();
   private readonly spans = new Map<string, Span>();
   private readonly opening: Opening = {
     reachKm: () => this.nearest.reachKm,
@@ -66,7 +68,7 @@ class Matcher {
   async run(sizes: Sizes): Promise<void> {
     let size = CANDIDATES_PER_READ.first;
     for await (const found of findCandidates(this.context.db, this.interest, sizes, this.opening)) {
-      let waiting = found.sort(this.likeliestFirst);
+      let waiting = found.filter(ad => !this.paired.has(ad.id)).sort(this.likeliestFirst);
       while ((waiting = waiting.filter(this.fits)).length > 0) {
         await this.context.pause();
         await this.pairUp(idsOf(waiting.splice(0, size)));
@@ -95,6 +97,7 @@ class Matcher {
   private async pairUp(ids: number[]): Promise<void> {
     const { context, ownByGame } = this;
     const { memberId, offered } = this.interest;
+    for (const id of ids) this.paired.add(id);
     const others = await readOtherSides(context.db, memberId, ids, offered);
     const unread = [...new Set(others.flatMap(gamesWantedBy))].filter(
       gameId => !ownByGame.has(gameId) && offered.includes(gameId),

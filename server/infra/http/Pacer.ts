@@ -5,8 +5,12 @@ import { LRUCache } from 'lru-cache';
 const SHARE = 0.15;
 /** What a client can use at once before it counts as heavy. A screen takes a tenth of this. */
 const BURST_MS = 200;
-/** The thread's work counts as a client's for this long after a request or step of theirs began, at most. */
+/** The thread's work counts as a client's while a request of theirs is open, but for no longer than this. */
 const SLICE_MS = 50;
+/** The same once a step has begun to wait for something, such as a slow reader. */
+const WAITING_MS = 2;
+/** A client's further requests are begun one in each turn. */
+const AT_ONCE = 4;
 const RECENT_MS = 1_000;
 /** Far more than a browser sends at once. */
 const MOST_WAITING = 1_000;
@@ -15,6 +19,9 @@ const CLIENTS_REMEMBERED = 10_000;
 /** The time for which the thread has been at work. */
 const threadTime = (): number => performance.now() - performance.nodeTiming.idleTime;
 
+/** Says that a request or step is over. Calling it again does nothing. */
+export type End = () => void;
+
 /** One client's use of the thread. */
 export class Account {
   private credit = BURST_MS;
@@ -22,7 +29,7 @@ export class Account {
   private running = 0;
   private sliceEndsAt = 0;
   private floodedAt = -Infinity;
-  private readonly waiting: (() => void)[] = [];
+  private readonly waiting: ((end: End) => void)[] = [];
 
   constructor(
     private readonly busyTime: () => number,
@@ -34,30 +41,33 @@ export class Account {
   }
 
   /** Calls back when the client may begin a request, which is at once unless it has used up its credit. */
-  admit(begin: () => void): void {
+  admit(begin: (end: End) => void): void {
     this.settle();
-    if (this.credit > 0) this.run(begin);
+    if (this.credit > 0 && this.running < AT_ONCE) this.run(begin);
     else this.enqueue(begin);
   }
 
   /** Between two steps of a request. A client's steps run singly, so twenty requests hold others up no more than one. */
-  nextStep(): Promise<void> {
-    this.end();
-    return new Promise(resolve => this.enqueue(resolve));
+  async nextStep(): Promise<End> {
+    const end = await new Promise<End>(resolve => this.enqueue(resolve));
+    // Runs once the promises that this step settles at once have all been followed.
+    process.nextTick(() => (this.sliceEndsAt = performance.now() + WAITING_MS));
+    return end;
   }
 
-  end(): void {
-    this.settle();
-    this.running = Math.max(0, this.running - 1);
-  }
-
-  private run(begin: () => void): void {
+  private run(begin: (end: End) => void): void {
+    let isOver = false;
     this.running++;
     this.sliceEndsAt = performance.now() + SLICE_MS;
-    begin();
+    begin(() => {
+      if (isOver) return;
+      isOver = true;
+      this.settle();
+      this.running--;
+    });
   }
 
-  private enqueue(begin: () => void): void {
+  private enqueue(begin: (end: End) => void): void {
     // Someone who waits for each answer before asking again is no flood, and is never slowed down.
     if (this.waiting.push(begin) > 1) this.floodedAt = performance.now();
     else void this.serveWaiting();

@@ -24,9 +24,9 @@ describe('a client', () => {
       for (let count = free; count > 0; count--) {
         free--;
         pacer.see('greedy');
-        account.admit(() => {
+        account.admit(end => {
           busyMs += 5;
-          account.end();
+          end();
           free++;
         });
       }

@@ -1,49 +1,74 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { ServerResponse } from 'node:http';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '#server/context';
 import { Refusal } from '#server/infra/errors';
 import { bearerToken, type CallerById, callerCheck } from './access';
 import { isUnnamed, networkOf } from './clients';
-import { type Account, Pacer } from './Pacer';
+import { type Account, type End, Pacer } from './Pacer';
 
 declare module 'fastify' {
   interface FastifyRequest {
-    /** Null where a proxy names no client and the request has no token. */
-    account: Account | null;
+    visit: Visit | null;
+    reply: FastifyReply | null;
   }
 }
-
-/** Nginx's status for a client that has left. Only the request log gets to see it. */
-const clientGone = (): Refusal => new Refusal(499, 'The client has gone');
 
 /** The long work of all who cannot be told apart shares one account. */
 const UNNAMED = '';
 
+/** One request's use of its client's account. */
+class Visit {
+  private end: End | undefined;
+
+  constructor(
+    private readonly account: Account,
+    private readonly response: ServerResponse,
+  ) {
+    response.once('close', () => this.end?.());
+  }
+
+  begin(done: (refusal?: Refusal) => void): void {
+    this.account.admit(end => done(this.takeTurn(end)));
+  }
+
+  async pause(): Promise<void> {
+    this.end?.();
+    const refusal = this.takeTurn(await this.account.nextStep());
+    if (refusal) throw refusal;
+  }
+
+  private takeTurn(end: End): Refusal | undefined {
+    this.end = end;
+    if (!this.response.destroyed) return;
+    end();
+    // Nginx's status for this. Only the request log gets to see it.
+    return new Refusal(499, 'The client has gone');
+  }
+}
+
+/** Paces each request, and gives it its `context`. */
 export function provideContext(app: FastifyInstance, context: Context, readCaller: CallerById): void {
   const pacer = new Pacer();
-  app.decorateRequest('account', null);
+  app.decorateRequest('visit', null);
+  app.decorateRequest('reply', null);
 
   app.addHook('onRequest', (request, reply, done) => {
     const client = isUnnamed(request, context.settings) ? bearerToken(request) || null : networkOf(request);
     pacer.see(client);
+    request.reply = reply;
     if (client === null) return done();
-    const account = (request.account = pacer.accountOf(client));
+    const account = pacer.accountOf(client);
     if (account.isOverrun) return done(new Refusal(429, 'Too many requests at once'));
-    account.admit(() => {
-      if (!request.socket.destroyed) reply.raw.once('close', () => account.end());
-      else account.end();
-      done(request.socket.destroyed ? clientGone() : undefined);
-    });
+    (request.visit = new Visit(account, reply.raw)).begin(done);
   });
-
-  async function pause(request: FastifyRequest): Promise<void> {
-    await (request.account ?? pacer.accountOf(UNNAMED)).nextStep();
-    if (request.socket.destroyed) throw clientGone();
-  }
 
   app.decorateRequest('context', {
     getter(this: FastifyRequest): Context {
-      const checkCaller = this.memberId ? callerCheck(this, readCaller) : undefined;
-      return { ...context, pause: () => pause(this), checkCaller };
+      return {
+        ...context,
+        pause: () => (this.visit ??= new Visit(pacer.accountOf(UNNAMED), (this.reply as FastifyReply).raw)).pause(),
+        checkCaller: this.memberId ? callerCheck(this, readCaller) : undefined,
+      };
     },
   });
 }

@@ -1,8 +1,8 @@
 import type SQLite from 'better-sqlite3';
 import { type Dialect, type Driver, SqliteAdapter, SqliteDialect, type SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import type { BackgroundDisk } from './BackgroundDisk';
 import { PatientDriver } from './PatientDriver';
-import { honourUnflushed } from './unflushed';
 
 /** Kysely would migrate SQLite outside a transaction, and a kill halfway would leave half a schema. */
 class TransactionalAdapter extends SqliteAdapter {
@@ -35,10 +35,10 @@ function withQuickRows(statement: SQLite.Statement): SqliteStatement {
 }
 
 /** Kysely's SQLite dialect, with prepared statements kept and transactions that are safe beside other processes. */
-export function dialectFor(sqlite: SQLite.Database): Dialect {
+export function dialectFor(sqlite: SQLite.Database, disk?: BackgroundDisk): Dialect {
   const statements = new LRUCache<string, SqliteStatement>({
     max: 200,
-    memoMethod: text => honourUnflushed(sqlite, text, withQuickRows(sqlite.prepare(text))),
+    memoMethod: text => withQuickRows(sqlite.prepare(text)),
   });
   const database = {
     prepare: (text: string) => statements.memo(text),
@@ -50,10 +50,11 @@ export function dialectFor(sqlite: SQLite.Database): Dialect {
   };
   return new (class extends SqliteDialect {
     override createAdapter(): SqliteAdapter {
-      return new TransactionalAdapter();
+      // The adapter is the one part of a dialect that Kysely gives back.
+      return Object.assign(new TransactionalAdapter(), { disk });
     }
     override createDriver(): Driver {
-      return new PatientDriver({ database });
+      return new PatientDriver(database, disk);
     }
   })({ database });
 }

@@ -21,7 +21,5 @@ export async function rebuildFile(file: string): Promise<void> {
 
 export async function rebuildDatabase(db: Db): Promise<void> {
   const { rows } = await sql<{ file: string }>`pragma database_list`.execute(db);
-  // Otherwise a commit of ours could find the log full of the new file, and copy it on this thread.
-  await sql`pragma wal_autocheckpoint = 0`.execute(db);
-  await rebuildFile(rows[0].file).finally(() => sql`pragma wal_autocheckpoint = 1000`.execute(db));
+  await rebuildFile(rows[0].file);
 }
