@@ -40,6 +40,7 @@ const LEFT_OUT = { all: EMBEDDED_ONLY, 'no-kills': [...EMBEDDED_ONLY, ...KILLS_S
 module.exports = {
   // With OpenSearch, a property test makes thousands of calls to it.
   testTimeout: process.env.TEST_BONSAI_URL ? 600_000 : 120_000,
+  maxWorkers: process.env.TEST_WORKERS ?? '75%',
   globalSetup: '<rootDir>/jest/globalSetup.js',
   // A worker keeps something of each file that it has run.
   workerIdleMemoryLimit: '1GB',

@@ -10,7 +10,7 @@ export default defineConfig({
   [process.env.TEST_BONSAI_URL ? 'testMatch' : 'testIgnore']: 'searchOutage.spec.ts',
   globalSetup: './support/template.ts',
   fullyParallel: true,
-  workers: '75%',
+  workers: Number(process.env.TEST_WORKERS) || '75%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'dot',

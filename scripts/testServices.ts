@@ -1,7 +1,6 @@
 // Runs the tests on real services. Arguments other than --no-kills go to Jest, and leave out the browser.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import os from 'node:os';
 import {
   allStarted,
   installOpenSearch,
@@ -19,8 +18,6 @@ const STARTERS: Record<string, () => Promise<Service>> = {
   TEST_BONSAI_URL: startOpenSearch,
   TEST_S3_URL: startSeaweed,
 };
-/** Half of each test's time is spent waiting for a service, and each worker takes about a gigabyte. */
-const WORKERS = Math.min(Math.max(os.availableParallelism() - 1, 2), 4);
 
 const OUTPUT = 'test-results/services';
 
@@ -42,8 +39,6 @@ async function main(args: string[]): Promise<number> {
   try {
     const addresses = Object.entries(settingsOf(services)).map(([name, value]) => [`TEST_${name}`, value]);
     const jestArgs = args.filter(arg => arg !== '--no-kills');
-    const isWhole = jestArgs.length === 0;
-    if (!args.some(arg => /^(--maxWorkers|--runInBand|-w|-i)/.test(arg))) jestArgs.push(`--maxWorkers=${WORKERS}`);
     const env: NodeJS.ProcessEnv = {
       ...process.env,
       ...Object.fromEntries(addresses),
@@ -52,7 +47,8 @@ async function main(args: string[]): Promise<number> {
     const runs = [run('jest/bin/jest', jestArgs, env)];
     // The browser's one test that needs a service. Its server keeps the embedded database.
     const searchOnly = { ...process.env, TEST_BONSAI_URL: env.TEST_BONSAI_URL };
-    if (isWhole) runs.push(run('@playwright/test/cli', ['test', '-c', 'e2e', '--output', OUTPUT], searchOnly));
+    if (jestArgs.length === 0)
+      runs.push(run('@playwright/test/cli', ['test', '-c', 'e2e', '--output', OUTPUT], searchOnly));
     return Math.max(...(await Promise.all(runs)));
   } finally {
     await stopAll(services);

@@ -15,7 +15,8 @@ export function installOpenSearch(): string {
   return prefix;
 }
 
-export async function startOpenSearch({ heapMb = 768 }: { heapMb?: number } = {}): Promise<Service> {
+/** Unless it is timed, Java leaves out its optimising compiler, which costs a short run more than it saves. */
+export async function startOpenSearch({ heapMb = 768, isTimed = false } = {}): Promise<Service> {
   const prefix = installOpenSearch();
   const [port, transportPort] = [await freePort(), await freePort()];
   const url = `http://${LOOPBACK}:${port}`;
@@ -47,7 +48,7 @@ export async function startOpenSearch({ heapMb = 768 }: { heapMb?: number } = {}
         OPENSEARCH_JAVA_HOME: path.join(prefix, 'lib/jvm'),
         OPENSEARCH_PATH_CONF: sandbox.folder,
         OPENSEARCH_TMPDIR: sandbox.folder,
-        OPENSEARCH_JAVA_OPTS: `-Xms${heapMb}m -Xmx${heapMb}m -XX:-UsePerfData`,
+        OPENSEARCH_JAVA_OPTS: `-Xms${heapMb}m -Xmx${heapMb}m -XX:-UsePerfData${isTimed ? '' : ' -XX:TieredStopAtLevel=1'}`,
       },
     },
     probe: () => expectOk(`${url}/_cluster/health?wait_for_status=yellow&timeout=5s`),

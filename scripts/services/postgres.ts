@@ -21,6 +21,13 @@ export async function startPostgres({ fsync = true }: { fsync?: boolean } = {}):
     unix_socket_directories: '',
     max_connections: 300,
     fsync,
+    ...(!fsync && {
+      full_page_writes: false,
+      wal_level: 'minimal',
+      max_wal_senders: 0,
+      autovacuum: false,
+      io_method: 'sync',
+    }),
   };
   return startService(sandbox, {
     name: 'PostgreSQL',
@@ -29,7 +36,7 @@ export async function startPostgres({ fsync = true }: { fsync?: boolean } = {}):
       program: `${prefix}/bin/initdb`,
       args: [
         ...['--pgdata=data', '--username=postgres', '--encoding=UTF8', '--no-sync'],
-        ...['--auth=scram-sha-256', `--pwfile=${sandbox.write('password', password)}`],
+        ...['--auth=scram-sha-256', '--set=scram_iterations=1', `--pwfile=${sandbox.write('password', password)}`],
         // Hosted databases sort text by a language's rules, so nothing may count on the order of bytes.
         ...['--locale=C', '--locale-provider=icu', '--icu-locale=en-US'],
       ],

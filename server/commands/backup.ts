@@ -14,8 +14,7 @@ import type { Settings } from '#server/settings';
 import { withMarketplace } from './withMarketplace';
 
 const USE_PG_DUMP = 'The database is in PostgreSQL: back it up with pg_dump, or with its host’s own backups.';
-const USE_BUCKET_TOOLS =
-  'The photos are in S3: use the bucket’s own versioning or replication, or a tool such as rclone.';
+const USE_BUCKET_TOOLS = 'The photos are in S3: use the bucket’s own replication, or a tool such as rclone.';
 /** Not zero, so that a nightly job from before the move does not go on passing. */
 const EXIT_PARTIAL = 2;
 

@@ -7,6 +7,7 @@ import { isAmong, isUpForSwap } from './sides';
 
 /** Up to so many games are looked up in a wishlist one by one. For more, it is quicker to go through the wishlist. */
 const FEW_GAMES = 3;
+const FEW_PLACES = 250;
 /** The first read at a place, which is doubled until it is a whole one. */
 const FIRST_ROWS = 50;
 
@@ -52,8 +53,14 @@ export class Ring {
     }
   }
 
+  /** The same in the page's order, so that it can stop early. That pays only where the places are few. */
   async *placeByPlace(perRead: number, opening: Opening): AsyncGenerator<Candidate[]> {
-    const places = await this.ads().select(['lat', 'lng']).distinct().execute();
+    const places = await this.ads()
+      .select(['lat', 'lng'])
+      .distinct()
+      .limit(FEW_PLACES + 1)
+      .execute();
+    if (places.length > FEW_PLACES) return yield* this.whole(perRead);
     for (const place of places.sort((one, other) => opening.kmTo(one) - opening.kmTo(other))) {
       const here = this.othersAds().where('lat', '=', place.lat).where('lng', '=', place.lng);
       let { upTo } = opening.idsAt(place);

@@ -2,7 +2,7 @@ import { copiedInto, roomFor } from '#server/features/search/columns';
 
 const SLAB_BYTES = 1024 * 1024;
 /** Room for about 100,000 cards. */
-const MOST_SLABS = 32;
+const MOST_SLABS = 24;
 const LENGTH_BYTES = 4;
 
 /**

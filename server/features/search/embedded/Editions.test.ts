@@ -33,7 +33,7 @@ test('after thousands of edits, the index holds only the live editions and their
   expect([...editions['byId'].values()].map(({ name }) => name).sort()).toEqual(live);
   expect(editions['freeIds'].length).toBeLessThanOrEqual(ads.length);
   const terms = new Set(live.flatMap(edition => [...editionTerms(edition).keys()]));
-  expect(new Set(editions.words['postings'].keys())).toEqual(terms);
+  expect(new Set(editions.words['postings']['shards'].flatMap(shard => [...shard.keys()]))).toEqual(terms);
   expect([...editions.words['words']['words'].values()].flat().filter(term => !terms.has(term))).toEqual([]);
 
   const found = async words => (await market.visitor.search(`q=${words}`)).map(card => card.id).sort();
