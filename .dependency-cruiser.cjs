@@ -11,6 +11,8 @@ const FLOORS = [
   ['moderation', 'profiles'],
   ['curation', 'pages', 'prices', 'privacy', 'swaps'],
 ];
+const SHARED = '^src/utils/(rules|text)/';
+
 const features = names => `^server/features/(${names.join('|')})/`;
 const floorRules = FLOORS.flatMap((names, floor) =>
   names.map(name =>
@@ -28,7 +30,7 @@ const floorRules = FLOORS.flatMap((names, floor) =>
 module.exports = {
   forbidden: [
     rule('no-cycles', {}, { circular: true }),
-    rule('imports-resolve', {}, { couldNotResolve: true }),
+    rule('imports-resolve', {}, { couldNotResolve: true, pathNot: '^virtual:' }),
     rule(
       'pages-keep-to-themselves',
       { path: '^src/pages/([^/]+)/' },
@@ -38,11 +40,12 @@ module.exports = {
     rule('utils-know-no-ui', { path: '^src/utils/' }, { path: '^src/(pages|components)/' }),
     rule(
       'rules-import-no-platform',
-      { path: '^src/utils/rules/' },
-      { pathNot: '^(src/utils/rules/|node_modules/(zod|punycode)/)' },
+      { path: SHARED },
+      { pathNot: [SHARED, '^node_modules/(zod|punycode|unicode-segmenter|i18next|intl-pluralrules)/', '^virtual:'] },
     ),
     rule('app-knows-no-server', { path: '^(src/|App)' }, { path: '^server/' }),
-    rule('server-takes-only-rules', { path: '^server/' }, { path: '^(src/|App)', pathNot: '^src/utils/rules/' }),
+    rule('server-takes-only-rules', { path: '^server/' }, { path: '^(src/|App)', pathNot: SHARED }),
+    rule('server-speaks-no-one-language', { path: ['^server/', SHARED] }, { path: '^src/utils/text/appLanguage' }),
     rule(
       'server-needs-no-dev-package',
       { path: '^server/' },
@@ -63,7 +66,11 @@ module.exports = {
     rule(
       'infra-knows-no-marketplace-rule',
       { path: '^server/infra/' },
-      { path: '^src/', pathNot: '^src/utils/rules/core/(fields|paging|text|time)', dependencyTypesNot: ['type-only'] },
+      {
+        path: '^src/',
+        pathNot: '^src/utils/(text/|rules/core/(fields|paging|text|time))',
+        dependencyTypesNot: ['type-only'],
+      },
     ),
     {
       ...rule('server-folders-form-no-cycle', { path: '^server/(features|infra)/' }, { circular: true }),

@@ -1,49 +1,71 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, getPathFromState, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Platform, StatusBar } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { useT } from '#src/utils/hooks/useT';
+import { isolate } from '#src/utils/text/isolate';
 import { CrashBoundary } from './src/components/shell/CrashBoundary';
-import { TabBar, TABS } from './src/components/shell/TabBar';
+import { TabBar } from './src/components/shell/TabBar';
 import { Toasts } from './src/components/shell/Toasts';
 import { BrowsePage } from './src/pages/browse/BrowsePage';
 import { KeyboardProvider } from './src/utils/device/keyboard';
 import { noteAddress, noteReady } from './src/utils/device/servedPage';
 import { useStartedStore } from './src/utils/hooks/useStartedStore';
 import { lazyPage, type LazyPage } from './src/utils/navigation/lazyPage';
-import { linking, type StackParams, type TabParams, useAppNavigation } from './src/utils/navigation/routes';
+import { linking, useAppNavigation, type StackParams, type TabParams } from './src/utils/navigation/routes';
 import { SITE } from './src/utils/rules/core/site';
 import { useAppSelector, useIsOffline } from './src/utils/state/store';
 import { DARK } from './src/utils/theme/tokens';
 import { useColors, useIsWide } from './src/utils/theme/useTheme';
 
-// Every screen but Browse, which should not wait for them on the web: its title, its export and its file.
+// Every screen but Browse, which should not wait for them on the web: its title, sentences, export and file.
 const TAB_PAGES = {
-  Wishlist: lazyPage(TABS.Wishlist.title, 'WishlistPage', () => import('./src/pages/wishlist/WishlistPage')),
-  Offers: lazyPage(TABS.Offers.title, 'OffersPage', () => import('./src/pages/offers/OffersPage')),
-  MyAds: lazyPage(TABS.MyAds.title, 'MyAdsPage', () => import('./src/pages/myAds/MyAdsPage')),
+  Wishlist: lazyPage(
+    'screen.Wishlist',
+    'wishlistPage',
+    'WishlistPage',
+    () => import('./src/pages/wishlist/WishlistPage'),
+  ),
+  Offers: lazyPage('screen.Offers', 'offersPage', 'OffersPage', () => import('./src/pages/offers/OffersPage')),
+  MyAds: lazyPage('screen.MyAds', 'myAdsPage', 'MyAdsPage', () => import('./src/pages/myAds/MyAdsPage')),
 } satisfies Partial<Record<keyof TabParams, LazyPage>>;
 const PAGES = {
-  Account: lazyPage('Account', 'AccountPage', () => import('./src/pages/account/AccountPage')),
-  SignIn: lazyPage('Account', 'SignInPage', () => import('./src/pages/account/SignInPage')),
-  Ad: lazyPage('Ad', 'AdPage', () => import('./src/pages/ad/AdPage')),
-  Game: lazyPage('Game', 'GamePage', () => import('./src/pages/game/GamePage')),
-  Conversation: lazyPage('Messages', 'ConversationPage', () => import('./src/pages/conversation/ConversationPage')),
-  Member: lazyPage('Member', 'MemberPage', () => import('./src/pages/member/MemberPage')),
-  Wish: lazyPage('On sale now', 'WishPage', () => import('./src/pages/wishlist/WishPage')),
-  Swaps: lazyPage('Swap matches', 'SwapsPage', () => import('./src/pages/swaps/SwapsPage')),
-  Wizard: lazyPage('Sell a game', 'WizardPage', () => import('./src/pages/wizard/WizardPage')),
-  SellSeveral: lazyPage('Sell several', 'SellSeveralPage', () => import('./src/pages/sellSeveral/SellSeveralPage')),
-  Terms: lazyPage('Terms', 'LegalPage', () => import('./src/pages/legal/LegalPage')),
-  Privacy: lazyPage('Privacy', 'LegalPage', () => import('./src/pages/legal/LegalPage')),
-  Imprint: lazyPage('Imprint', 'LegalPage', () => import('./src/pages/legal/LegalPage')),
+  Account: lazyPage('screen.Account', 'accountPage', 'AccountPage', () => import('./src/pages/account/AccountPage')),
+  SignIn: lazyPage('screen.Account', 'accountPage', 'SignInPage', () => import('./src/pages/account/SignInPage')),
+  Ad: lazyPage('screen.Ad', 'adPage', 'AdPage', () => import('./src/pages/ad/AdPage')),
+  Game: lazyPage('screen.Game', 'gamePage', 'GamePage', () => import('./src/pages/game/GamePage')),
+  Conversation: lazyPage(
+    'screen.Conversation',
+    'conversationPage',
+    'ConversationPage',
+    () => import('./src/pages/conversation/ConversationPage'),
+  ),
+  Member: lazyPage('screen.Member', 'memberPage', 'MemberPage', () => import('./src/pages/member/MemberPage')),
+  Wish: lazyPage('screen.Wish', 'wishlistPage', 'WishPage', () => import('./src/pages/wishlist/WishPage')),
+  Swaps: lazyPage('screen.Swaps', 'swapsPage', 'SwapsPage', () => import('./src/pages/swaps/SwapsPage')),
+  Wizard: lazyPage('screen.Wizard', 'wizardPage', 'WizardPage', () => import('./src/pages/wizard/WizardPage')),
+  SellSeveral: lazyPage(
+    'screen.SellSeveral',
+    'sellSeveralPage',
+    'SellSeveralPage',
+    () => import('./src/pages/sellSeveral/SellSeveralPage'),
+  ),
+  Terms: lazyPage('screen.Terms', 'legalPage', 'LegalPage', () => import('./src/pages/legal/LegalPage')),
+  Privacy: lazyPage('screen.Privacy', 'legalPage', 'LegalPage', () => import('./src/pages/legal/LegalPage')),
+  Imprint: lazyPage('screen.Imprint', 'legalPage', 'LegalPage', () => import('./src/pages/legal/LegalPage')),
 } satisfies Partial<Record<keyof StackParams, LazyPage>>;
 // Few people ever need these, so they are not preloaded.
 const RARE_PAGES = {
-  Moderation: lazyPage('Moderation', 'ModerationPage', () => import('./src/pages/moderation/moderationPages')),
-  Case: lazyPage('Report', 'CasePage', () => import('./src/pages/moderation/moderationPages')),
+  Moderation: lazyPage(
+    'screen.Moderation',
+    'moderationPage',
+    'ModerationPage',
+    () => import('./src/pages/moderation/moderationPages'),
+  ),
+  Case: lazyPage('screen.Case', 'moderationPage', 'CasePage', () => import('./src/pages/moderation/moderationPages')),
 } satisfies Partial<Record<keyof StackParams, LazyPage>>;
 const PRELOAD_AFTER_MS = 2_000;
 
@@ -51,6 +73,7 @@ const Stack = createStackNavigator<StackParams>();
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function App(): ReactNode {
+  const t = useT();
   const store = useStartedStore();
   const colors = useColors();
   const base = colors === DARK ? DarkTheme : DefaultTheme;
@@ -67,7 +90,7 @@ export function App(): ReactNode {
             theme={theme}
             onReady={noteReady}
             onStateChange={state => state && noteAddress(() => getPathFromState(state, linking.config))}
-            documentTitle={{ formatter: options => `${options?.title ?? 'Browse'} · ${SITE.name}` }}
+            documentTitle={{ formatter: options => `${isolate(options?.title ?? t('screen.Browse'))} · ${SITE.name}` }}
           >
             <Stack.Navigator
               // A browser measures a detached screen as 0 px, so a list under an ad would lose its rows and its place.
@@ -77,7 +100,12 @@ export function App(): ReactNode {
             >
               <Stack.Screen name="Tabs" component={TabScreens} />
               {Object.entries({ ...PAGES, ...RARE_PAGES }).map(([name, { title, Page }]) => (
-                <Stack.Screen key={name} name={name as keyof StackParams} component={Page} options={{ title }} />
+                <Stack.Screen
+                  key={name}
+                  name={name as keyof StackParams}
+                  component={Page}
+                  options={{ title: t(title) }}
+                />
               ))}
             </Stack.Navigator>
           </NavigationContainer>
@@ -103,6 +131,7 @@ function bounded({ children }: { children: ReactNode }): ReactElement {
 }
 
 function TabScreens(): ReactNode {
+  const t = useT();
   const navigation = useAppNavigation();
   const tabBarPosition = useIsWide() ? 'top' : 'bottom';
   const hasSessionExpired = useAppSelector(state => state.session.expired);
@@ -120,9 +149,15 @@ function TabScreens(): ReactNode {
 
   return (
     <Tabs.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false, tabBarPosition }}>
-      <Tabs.Screen name="Browse" component={BrowsePage} options={{ title: TABS.Browse.title }} />
+      <Tabs.Screen name="Browse" component={BrowsePage} options={{ title: t('screen.Browse') }} />
       {Object.entries(TAB_PAGES).map(([name, { title, Page }]) => (
-        <Tabs.Screen key={name} name={name as keyof TabParams} component={Page} options={{ title }} layout={bounded} />
+        <Tabs.Screen
+          key={name}
+          name={name as keyof TabParams}
+          component={Page}
+          options={{ title: t(title) }}
+          layout={bounded}
+        />
       ))}
     </Tabs.Navigator>
   );

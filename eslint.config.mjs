@@ -3,7 +3,21 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
+import { noSentences } from './scripts/noSentences.mjs';
+
 const TESTS = ['**/*.test.*', '**/testing/**', 'e2e/**', 'jest/**'];
+
+/** The catalogue itself, names of things, and what only an operator reads. */
+const WITHOUT_READERS = [
+  'src/utils/text/**',
+  'src/utils/rules/game/platform*',
+  'server/features/catalogue/{igdb/**,lists/**,starterGames.ts}',
+  'server/features/places/{download,geonames,otherNames}.ts',
+  'server/features/pages/legal/{pageFiles,pages}.ts',
+  'server/features/search/**',
+  'server/features/curation/joinGames.ts',
+  'server/infra/mail/{localMail,mailgun}.ts',
+];
 
 const banned = (...rules) => ({
   'no-restricted-syntax': ['error', ...rules.map(([selector, message]) => ({ selector, message }))],
@@ -44,6 +58,12 @@ export default typescript.config(
         },
       ],
     },
+  },
+  {
+    files: ['App.tsx', 'src/**', 'server/features/**', 'server/app.ts', 'server/infra/{http,mail}/**'],
+    ignores: [...TESTS, ...WITHOUT_READERS],
+    plugins: { text: { rules: { 'no-sentences': noSentences } } },
+    rules: { 'text/no-sentences': 'error' },
   },
   // Reducers change Immer drafts.
   { files: ['src/utils/{state,drafts}/**'], rules: { '@typescript-eslint/no-dynamic-delete': 'off' } },

@@ -27,7 +27,7 @@ for (const { name, options, look } of LOOKS) {
 
     const seller = await open('/offers', ana, options);
     await click(link(seller, 'Ben’s ad for Hades'));
-    await expect(text(seller, 'Ben offers you this game in a swap')).toBeVisible();
+    await expect(text(seller, 'Ben offers you this game in an exchange')).toBeVisible();
     await seller.goBack();
     await tap(seller, 'Accept');
     await expect(seller.getByRole('dialog')).toContainText('both ads are reserved');
@@ -36,11 +36,11 @@ for (const { name, options, look } of LOOKS) {
     await look(seller, 'ad-swap-agreed');
 
     await buyer.goto(`/ad/${hades.id}`);
-    await expect(link(buyer, 'Reserved for a swap with Ana')).toBeVisible();
+    await expect(link(buyer, 'Reserved for an exchange with Ana')).toBeVisible();
     await look(buyer, 'ad-swap-owner');
     await tap(buyer, 'Mark sold');
     await tap(buyer, 'Yes, to Ana');
-    await expect(link(buyer, 'Swapped with Ana')).toBeVisible();
+    await expect(link(buyer, 'Exchanged with Ana')).toBeVisible();
     expect(await ana.get(`/ads/${wanted.id}`)).toMatchObject({ status: 'sold' });
   });
 }

@@ -38,7 +38,7 @@ test('a loose copy is worded by its platform on cards, ads, offers and in mail',
   await tap(page, 'Send offer');
   await expect(text(page, 'Metroid Dread (Switch, cartridge only)')).toBeVisible();
   await eventually(() => market.output().includes('New offer for'));
-  expect(market.output()).toContain('Swap for: Metroid Dread (Switch, cartridge only)');
+  expect(market.output()).toContain('Exchange for: Metroid Dread (Switch, Cartridge only)');
 
   await page.goto('/sell');
   await pickGame(page, 'metroid dread', 'Metroid Dread');

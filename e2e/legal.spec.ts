@@ -34,7 +34,7 @@ for (const { name: size, options, look } of LOOKS)
     expect((await page.goto('/privacy'))?.status()).toBe(200);
     await check(page, 'privacy', 'How long we keep it');
     await page.route('**/legal/imprint', route =>
-      route.fulfill({ json: { version: 'sample', blocks: parseMarkdown(OWN_PAGE) } }),
+      route.fulfill({ json: { version: 'sample', blocks: parseMarkdown(ENGLISH, OWN_PAGE) } }),
     );
     await page.goto('/imprint');
     await check(page, 'own', 'Until deletion');

@@ -22,7 +22,7 @@ import { expect, test } from './support/test';
 
 test('checks 1 and 2: a new member signs in from Sell and publishes', async ({ market, open }) => {
   const page = await open('/');
-  await expect(page.getByText(/^Buy, sell and swap used console games/)).toBeVisible();
+  await expect(page.getByText(/^Buy, sell and exchange used console games/)).toBeVisible();
   await tap(page, 'Sell');
   await expect(page.getByRole('heading', { name: 'Sign in to sell a game' })).toBeVisible();
   await signIn(page, market, 'ana@example.com');

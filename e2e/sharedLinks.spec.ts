@@ -78,7 +78,7 @@ test('a paused ad is missing to the server’s page, and still opens for its sel
 test('an empty marketplace leads a visitor through sign-in to a first wish', async ({ market, open }) => {
   await signUp(market, 'Ana');
   const page = await open('/');
-  await expect(text(page, /^Buy, sell and swap used console games/)).toBeVisible();
+  await expect(text(page, /^Buy, sell and exchange used console games/)).toBeVisible();
   await tap(page, 'Wish for a game');
   await signIn(page, market, 'ana@example.com');
   await expect(field(page, 'Search the catalogue')).toBeVisible();

@@ -65,7 +65,7 @@ for (const { name, options, look } of LOOKS)
     await ana.offer(wanted);
 
     const page = await open('/wishlist', ana, options);
-    await expect(waysToSwaps(page)).toContainText('2 swaps');
+    await expect(waysToSwaps(page)).toContainText('2 matches');
     await expect(text(page, /^Your wishlist is private/)).toBeVisible();
     await look(page, 'wishlist-with-swaps');
     await click(waysToSwaps(page));

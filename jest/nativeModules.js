@@ -6,6 +6,7 @@ jest.mock('@react-native-async-storage/async-storage', () => require('@react-nat
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-image-picker', () => require('./standIns/camera').imagePicker);
 jest.mock('@react-native-community/geolocation', () => require('./standIns/location').geolocation);
+jest.mock('react-native-localize', () => require('./standIns/locales').library);
 jest.mock('react-native-keychain', () => require('./standIns/keychain').library);
 jest.mock('react-native-file-access', () => require('./standIns/files').fileAccess);
 jest.mock('@react-native-documents/picker', () => require('./standIns/files').picker);
@@ -25,6 +26,11 @@ Object.assign(
 require('./standIns/files');
 require('./standIns/keychain');
 require('./standIns/location');
+require('./standIns/locales');
+
+// Hermes lacks these.
+for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'DisplayNames', 'Locale'])
+  Reflect.deleteProperty(Intl, name);
 
 // The preset reports version 1000.0, which sends React Navigation to the deprecated API that it keeps for old releases.
 const [major, minor, patch] = require('react-native/package.json').version.split('.').map(Number);

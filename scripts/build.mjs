@@ -9,4 +9,5 @@ if (!fs.existsSync(path.join(ROOT, 'node_modules/typescript')))
 fs.rmSync(path.join(ROOT, 'dist'), { recursive: true, force: true });
 run('tsc -p server');
 fs.chmodSync(path.join(ROOT, 'dist/server/cli.js'), 0o755);
+run('tsx scripts/text/writePrompts.ts');
 run('vite build --config web/vite.config.mts --logLevel warn');

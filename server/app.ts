@@ -1,6 +1,8 @@
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, type RouteOptions } from 'fastify';
 import type { Logger } from 'pino';
 import * as z from 'zod';
+import { pageMeantBy } from '#src/utils/rules/core/pagePaths';
+import { SITE } from '#src/utils/rules/core/site';
 import { metaView } from '#src/utils/rules/core/siteViews';
 import { version } from '../package.json';
 import type { Context } from './context';
@@ -62,7 +64,7 @@ export async function buildApp(
   context: Context,
   { webRoot, logger, metrics, onRoute, searchEngine }: AppOptions = {},
 ): Promise<FastifyInstance> {
-  const { demo, mailgun, trustProxy } = context.settings;
+  const { demo, mailgun, trustProxy, defaultLanguage } = context.settings;
   const legalPages = loadLegalPages(context.settings);
   const search = searchEngine ?? (await engineFor(context));
   const onError = errorHandler(context);
@@ -80,9 +82,12 @@ export async function buildApp(
 
   app.setErrorHandler(onError);
   app.setNotFoundHandler((request, reply) => {
-    if (webRoot && request.method === 'GET' && request.headers.accept?.includes('text/html'))
-      return sendPage(context, webRoot, reply.status(404));
-    throw new Refusal(404, 'There is no such route');
+    if (webRoot && request.method === 'GET') {
+      const meant = pageMeantBy(request.url);
+      if (meant) return reply.redirect(meant, 301);
+      if (request.headers.accept?.includes('text/html')) return sendPage(request.context, webRoot, reply.status(404));
+    }
+    throw new Refusal(404, 'refusal.noRoute');
   });
   app.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
@@ -94,21 +99,22 @@ export async function buildApp(
   guardRoutes(app, callerReader(context));
   const activity = await RecentActivity.open(context);
   await limitRates(app, context, activity);
-  await serveOpenApi(app, { title: 'Game Classifieds', version });
+  await serveOpenApi(app, { title: SITE.name, version });
 
   api.get('/health', { config: PUBLIC, schema: { response: { 200: z.object({ status: z.string() }) } } }, async () => {
-    if (!(await isAnswering(context.db))) throw new Refusal(503, 'The database does not answer');
+    if (!(await isAnswering(context.db))) throw new Refusal(503, 'refusal.unhealthy');
     return { status: 'ok' };
   });
-  api.get('/meta', { config: PUBLIC, schema: { response: { 200: metaView } } }, async () => ({
+  api.get('/meta', { config: PUBLIC, schema: { response: { 200: metaView } } }, async request => ({
     demo,
+    defaultLanguage,
     mailInTerminal: !mailgun,
-    banner: ownBanner(context.settings),
-    termsVersion: legalPages.terms.version,
+    banner: ownBanner(request.context),
+    termsVersion: legalPages.terms[defaultLanguage].version,
   }));
   legalRoutes(api, legalPages);
   crawlingRoutes(api);
-  memberRoutes(api, legalPages.terms.version);
+  memberRoutes(api, legalPages.terms[defaultLanguage].version);
   placeRoutes(api);
   catalogueRoutes(api);
   priceRoutes(api);
@@ -131,6 +137,6 @@ export async function buildApp(
   await photoRoutes(api, context.settings.dataDir);
   // Loaded only here, since drawing brings the image library into this process.
   if (demo) (await import('#server/demo/routes')).demoRoutes(api, context);
-  if (webRoot) await serveWebApp(app, context, webRoot);
+  if (webRoot) await serveWebApp(app, webRoot);
   return app;
 }

@@ -1,3 +1,4 @@
+import type { Translator } from '#src/utils/text/translator';
 import type { Db } from './infra/db/schema';
 import type { Transport } from './infra/mail/transport';
 import type { FileStore } from './infra/storage/fileStore';
@@ -7,6 +8,8 @@ export interface Context {
   db: Db;
   settings: Settings;
   now: () => number;
+  /** In the caller's language, or else the marketplace's. Mail takes its reader's instead. */
+  t: Translator;
   /** Writes one line for the operator. Never give it an address, a token, a position or a sign-in code. */
   log: (line: string) => void;
   /** Where members open the app, for links in mail. */

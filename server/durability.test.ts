@@ -51,7 +51,7 @@ testOfEmbedded('a disk that takes no more gives a clear error, keeps serving and
   );
   expect((await on(full, seller).call('POST', '/photos', photoForm(await jpeg(1600, 1600)))).status).toBe(507);
   expect(acknowledged.ads.length).toBeGreaterThan(0);
-  expect(await full.visitor.search()).toHaveLength(acknowledged.ads.length + 1);
+  expect(await allPages(full.visitor, '/ads/search')).toHaveLength(acknowledged.ads.length + 1);
   expect(await read(on(full, buyer), conversationId)).toEqual(['Still there?']);
   expect((await on(full, buyer).get('/me/inbox')).unread).toBe(1);
   await full.stop();

@@ -1,3 +1,4 @@
+import { translatorFor } from '#src/utils/text/translator';
 import type { Context } from './context';
 import { databaseFor } from './database';
 import { mergeBatch } from './features/catalogue/merge';
@@ -44,6 +45,7 @@ export async function openMarketplace(
     db: await whenFree(() => databaseFor(settings, { mustExist, isServer })),
     settings,
     now: Date.now,
+    t: translatorFor(settings.defaultLanguage),
     log: printError,
     publicUrl: () => settings.publicUrl ?? addressOf(settings),
     photoStore,

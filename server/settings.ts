@@ -1,5 +1,7 @@
 import path from 'node:path';
 import * as z from 'zod';
+import type { Language } from '#src/utils/text/catalogues';
+import { firstSpoken, LANGUAGES } from '#src/utils/text/translator';
 import { UserError } from './infra/errors';
 import { LOG_LEVELS, type LogLevel } from './infra/http/logs';
 import type { S3Settings } from './infra/storage/s3Store';
@@ -40,6 +42,8 @@ export interface Settings {
   host: string;
   port: number;
   publicUrl: string | null;
+  /** For whoever asks for none that we speak. */
+  defaultLanguage: Language;
   logLevel: LogLevel;
   metrics: MetricsSettings | null;
   trustProxy: false | number | string;
@@ -75,6 +79,11 @@ const environment = z.object({
     .string()
     .regex(/^(true|false|\d+|[\da-f]*[.:][\da-f.:/, ]+)$/i, 'must be true, a number of proxies, or their addresses')
     .default('true'),
+  DEFAULT_LANGUAGE: z
+    .string()
+    .transform(tag => firstSpoken([tag]))
+    .pipe(z.enum(LANGUAGES, `must be one of: ${LANGUAGES.join(', ')}`))
+    .default('en'),
   LOG_LEVEL: z
     .string()
     .toLowerCase()
@@ -117,6 +126,7 @@ export function readSettings(variables: NodeJS.ProcessEnv, { demo = false }: { d
     host: env.HOST,
     port: env.PORT,
     publicUrl: env.PUBLIC_URL ?? null,
+    defaultLanguage: env.DEFAULT_LANGUAGE,
     // The demo's terminal is where its visitors read their codes.
     logLevel: env.LOG_LEVEL ?? (demo ? 'warn' : 'info'),
     metrics: metricsSettings(env),

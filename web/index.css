@@ -22,3 +22,8 @@ body {
 #root {
   display: flex;
 }
+
+/* Each line of a text takes its direction from its own words. */
+[dir='auto'] {
+  unicode-bidi: plaintext;
+}

@@ -17,7 +17,7 @@
   </head>
   <body>
     <div id="root"></div>
-    <noscript>Game Classifieds needs JavaScript.</noscript>
+    <noscript></noscript>
     <script type="module" src="/main.ts"></script>
   </body>
 </html>

@@ -1,5 +1,6 @@
 import { defineConfig } from 'vite';
 import { compression } from 'vite-plugin-compression2';
+import { catalogues } from './catalogues.mts';
 import { compileHint } from './compileHint.mts';
 import { reactNativeWeb, worklets } from './reactNativeWeb.mts';
 import { themeVariables } from './themeVariables.mts';
@@ -9,6 +10,7 @@ export default defineConfig({
   plugins: [
     worklets,
     themeVariables,
+    catalogues(),
     compileHint,
     compression({ include: /\.(js|css|ttf|svg)$/, threshold: 0, skipIfLargerOrEqual: false }),
   ],

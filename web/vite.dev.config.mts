@@ -1,6 +1,7 @@
 // The configuration of `npm run dev`. scripts/dev.mts adds the port and the proxy.
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
+import { catalogues } from './catalogues.mts';
 import { reactNativeWeb, worklets } from './reactNativeWeb.mts';
 import { themeVariables } from './themeVariables.mts';
 
@@ -20,7 +21,7 @@ export default defineConfig({
   ...shared,
   // Sign-in codes must stay in view.
   clearScreen: false,
-  plugins: [react(), themeVariables, reloadForUtils],
+  plugins: [react(), themeVariables, catalogues(), reloadForUtils],
   optimizeDeps: {
     rolldownOptions: {
       plugins: [worklets],

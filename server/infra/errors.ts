@@ -1,16 +1,19 @@
-import type { FieldErrors } from '#src/utils/rules/core/fields';
+import type { Problems } from '#src/utils/rules/core/fields';
+import type { Catalogue } from '#src/utils/text/keys';
+import type { Phrase } from '#src/utils/text/phrase';
+import { translatorFor } from '#src/utils/text/translator';
 
 /** A failure whose message is written for the person who caused it. */
 export class UserError extends Error {}
 
-/** A user error with the HTTP status and field messages that go with it. */
+/** A user error with the HTTP status and the fields' problems that go with it. Its `message` is English, for the operator. */
 export class Refusal extends UserError {
   constructor(
     readonly status: number,
-    message: string,
-    readonly fields: FieldErrors = {},
+    readonly problem: Phrase,
+    readonly fields: Problems = {},
   ) {
-    super(message);
+    super(translatorFor('en')(problem));
   }
 }
 
@@ -19,25 +22,22 @@ export class Outage extends Refusal {
   /** What its client said, for the operator. */
   readonly detail: string;
 
-  constructor(message: string, cause: unknown, status: number = 503) {
-    super(status, message);
+  constructor(problem: Phrase, cause: unknown, status: number = 503) {
+    super(status, problem);
     this.detail = (cause as Error).message || codeOf(cause);
   }
 }
 
-export const DISK_FULL = 'The server’s disk is full, so this change was not saved';
-export const DATABASE_BUSY = 'The database is busy. Try again in a moment';
-
-export function invalid(fields: FieldErrors): Refusal {
+export function invalid(fields: Problems): Refusal {
   return new Refusal(422, Object.values(fields)[0], fields);
 }
 
-export function conflict(message: string): Refusal {
-  return new Refusal(409, message);
+export function conflict(problem: Phrase): Refusal {
+  return new Refusal(409, problem);
 }
 
-export function notFound(thing: string): Refusal {
-  return new Refusal(404, `This ${thing} does not exist, or is no longer available`);
+export function notFound(thing: keyof Catalogue['refusal']['notFound']): Refusal {
+  return new Refusal(404, `refusal.notFound.${thing}`);
 }
 
 export function codeOf(error: unknown): string {
@@ -48,14 +48,13 @@ export function codeOf(error: unknown): string {
 export function storageFailure(error: unknown): Refusal | null {
   if (error instanceof Outage) return error;
   const code = codeOf(error);
-  if (['SQLITE_FULL', 'ENOSPC', 'EDQUOT', 'EFBIG'].includes(code)) return new Refusal(507, DISK_FULL);
-  if (code.startsWith('SQLITE_IOERR'))
-    return new Refusal(507, 'The server cannot write to its disk, which may be full, so this change was not saved');
-  if (code.startsWith('SQLITE_BUSY')) return new Refusal(503, DATABASE_BUSY);
+  if (['SQLITE_FULL', 'ENOSPC', 'EDQUOT', 'EFBIG'].includes(code)) return new Refusal(507, 'refusal.diskFull');
+  if (code.startsWith('SQLITE_IOERR')) return new Refusal(507, 'refusal.diskFailed');
+  if (code.startsWith('SQLITE_BUSY')) return new Refusal(503, 'refusal.databaseBusy');
   return null;
 }
 
 /** Whether a write gave up waiting for the write lock. */
 export function isBusy(error: unknown): boolean {
-  return storageFailure(error)?.message === DATABASE_BUSY;
+  return storageFailure(error)?.problem === 'refusal.databaseBusy';
 }

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import SQLite from 'better-sqlite3';
 import type { RouteOptions } from 'fastify';
+import { translatorFor } from '#src/utils/text/translator';
 import { buildApp } from '#server/app';
 import type { Context } from '#server/context';
 import { photosFolder } from '#server/dataFolder';
@@ -26,7 +27,7 @@ import { readSettings, type Settings } from '#server/settings';
 import { Caller, type Marketplace } from './client';
 import { POSTCODES, scratchFolder } from './fixtures';
 import { engineFedOnDemand } from './searchIndexes';
-import { type Room, takeRoom } from './services';
+import { takeRoom, type Room } from './services';
 
 /** A fixed local morning, since caps and digests go by the day and no result may depend on when a test is run. */
 const START = new Date(2027, 0, 4, 9).getTime();
@@ -117,6 +118,7 @@ export async function startInMemory({
     sendMail: async mail => void sent.push(mail),
     jobsQueued: () => {},
     pause: nextTurn,
+    t: translatorFor(settings.defaultLanguage),
   };
   await queuePeriodicJobs(context, jobsFor(settings));
   const searchEngine = settings.bonsaiUrl ? await engineFedOnDemand(context, settings.bonsaiUrl) : undefined;

@@ -1,6 +1,7 @@
-import { FORMER_MEMBER } from '#server/features/members/standing';
-import type { Db } from '#server/infra/db/schema';
 import type { OwnDeal } from '#src/utils/rules/ad/adViews';
+import type { Context } from '#server/context';
+import { shownName } from '#server/features/members/standing';
+import type { Db } from '#server/infra/db/schema';
 import { isAccepted } from './offerSql';
 
 /** The accepted offer that holds this ad, and its owner's role in it: the buyer's, if it is the copy offered. */
@@ -13,7 +14,7 @@ export async function findDeal(db: Db, adId: number) {
 }
 
 /** As the ad's owner sees it. */
-export async function readDeal(db: Db, adId: number): Promise<OwnDeal | null> {
+export async function readDeal({ db, t }: Context, adId: number): Promise<OwnDeal | null> {
   const deal = await findDeal(db, adId);
   if (!deal) return null;
   const { displayName } = await db
@@ -23,7 +24,7 @@ export async function readDeal(db: Db, adId: number): Promise<OwnDeal | null> {
     .executeTakeFirstOrThrow();
   return {
     offerId: String(deal.id),
-    buyerName: displayName ?? FORMER_MEMBER,
+    buyerName: shownName(t, displayName),
     role: deal.role,
     otherAdId: deal.otherAdId ? String(deal.otherAdId) : null,
   };

@@ -1,9 +1,9 @@
-import { mailJob } from '#server/infra/mail/mailJob';
-import { count } from '#server/infra/text/terminal';
-import { AD_LIFETIME_DAYS, expiredText } from '#src/utils/rules/ad/adStates';
+import { AD_LIFETIME_DAYS } from '#src/utils/rules/ad/adStates';
 import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
 import { DAY } from '#src/utils/rules/core/time';
 import { platformName } from '#src/utils/rules/game/platforms';
+import { mailJob } from '#server/infra/mail/mailJob';
+import { findReader } from '#server/infra/mail/readers';
 import { isReserved } from './offerSql';
 import { countAds, expiredAdsOf } from './store';
 
@@ -16,11 +16,7 @@ export const expiryMail = mailJob<{ sellerId: number; from: number; until: numbe
   lane: 'alerts',
   lifetime: 7 * DAY,
   async compose(context, { sellerId, from, until }) {
-    const { email } = await context.db
-      .selectFrom('users')
-      .select('email')
-      .where('id', '=', sellerId)
-      .executeTakeFirstOrThrow();
+    const { email, t } = await findReader(context, sellerId);
     const expired = expiredAdsOf(context, sellerId).where('expiredAt', '>=', from).where('expiredAt', '<=', until);
     const named = await expired
       .innerJoin('games', 'games.id', 'ads.gameId')
@@ -32,17 +28,14 @@ export const expiryMail = mailJob<{ sellerId: number; from: number; until: numbe
     if (!email || named.length === 0) return null;
 
     const total = named.length < NAMED_ADS ? named.length : await countAds(expired);
-    const subject = total === 1 ? `Your ad for ${named[0].title} has expired` : expiredText(total);
-    const lines = named.map(
-      ({ title, platformId, reserved }) =>
-        `- ${title} (${platformName(platformId)})${reserved ? ', reserved: mark it sold once you have handed it over' : ''}`,
+    const subject =
+      total === 1 ? t('mail.expiry.subject', { title: named[0].title }) : t('ad.expiredCount', { count: total });
+    const lines = named.map(({ title, platformId, reserved }) =>
+      t(reserved ? 'mail.expiry.reservedLine' : 'mail.expiry.line', { title, platform: platformName(t, platformId) }),
     );
-    if (total > named.length) lines.push(`- and ${count(total - named.length)} more`);
-    const text = [
-      `An ad is paused after ${AD_LIFETIME_DAYS} days, and buyers no longer find it. Its offers and any deal stay as they are.`,
-      lines.join('\n'),
-      `Still for sale? Choose “Renew all” for another ${AD_LIFETIME_DAYS} days:\n${context.publicUrl()}${PAGE_PATHS.MyAds}?tab=paused`,
-    ].join('\n\n');
+    if (total > named.length) lines.push(t('mail.andMore', { count: total - named.length }));
+    const link = `${context.publicUrl()}${PAGE_PATHS.MyAds}?tab=paused`;
+    const text = t('mail.expiry.text', { days: AD_LIFETIME_DAYS, ads: lines.join('\n'), link });
     return { recipient: email, subject, text };
   },
 });

@@ -48,11 +48,12 @@ function toExpiry({ expiresAt, expiredAt }: Pick<Row<'ads'>, keyof Expiry>): Exp
 }
 
 export async function readAd(
-  { db, now }: Context,
+  context: Context,
   id: number,
   viewerId: number,
   from: Position | null = null,
 ): Promise<Ad> {
+  const { db, now } = context;
   const row = await selectCards(db)
     .select(['status', 'sellerId', 'exchangeGameId', 'topUpAmount', 'topUpPayer', 'inPerson', 'codEnabled'])
     .select(['deliveryCost', 'ads.description', 'placeId', 'lat', 'lng', 'updatedAt', 'exchangePlatformId'])
@@ -114,7 +115,7 @@ export async function readAd(
             hiddenReason: row.hiddenReason,
             isHiddenWithSeller: row.isHiddenWithSeller === 1,
             pendingSwaps: row.pendingSwaps,
-            deal: await readDeal(db, id),
+            deal: await readDeal(context, id),
             ...toExpiry(row),
           }
         : null,

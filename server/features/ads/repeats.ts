@@ -37,6 +37,5 @@ export async function refuseRepeat(context: Context, ad: Content): Promise<void>
     .distinct()
     .where('hiddenFingerprint', '=', await fingerprintOf(context, ad))
     .execute();
-  if (twins.some(twin => twin.gameId === ad.gameId))
-    throw invalid({ description: 'This repeats an ad that the marketplace took down, so it cannot be published' });
+  if (twins.some(twin => twin.gameId === ad.gameId)) throw invalid({ description: 'refusal.repeatsHiddenAd' });
 }

@@ -1,27 +1,29 @@
 import * as z from 'zod';
-import { type Api, idParams } from '#server/infra/http/api';
 import { MY_AD_TABS } from '#src/utils/rules/ad/adStates';
 import { adCountView, adView, publicationView } from '#src/utils/rules/ad/adViews';
 import { myAdsView, offerableAdsView } from '#src/utils/rules/ad/cardViews';
-import { idField, platformField } from '#src/utils/rules/core/fields';
+import { idField, oneOf, platformField, saying } from '#src/utils/rules/core/fields';
 import { cursorField } from '#src/utils/rules/core/paging';
 import { viewerQuery } from '#src/utils/rules/search/searchInput';
+import { idParams, type Api } from '#server/infra/http/api';
 import { listOfferableAds } from './offerable';
 import { listMyAds, readAd } from './read';
 import { countAdsAt, findPublished } from './store';
 
-export const idempotencyKey = z.string('Give an idempotency key').max(200, 'Use 200 characters at most');
-export const placeIdField = idField('Give the id of a place');
+export const idempotencyKey = z
+  .string(saying('refusal.idempotencyKey'))
+  .max(200, saying('invalid.tooLong', { max: 200 }));
+export const placeIdField = idField('refusal.placeId');
 const myAdsQuery = z.object({
-  status: z.enum(MY_AD_TABS, `Use one of: ${MY_AD_TABS.join(', ')}`).default('active'),
+  status: oneOf(MY_AD_TABS).default('active'),
   cursor: cursorField,
 });
 const offerableQuery = z
   .object({
-    gameId: idField('Give the id of a game').optional(),
+    gameId: idField('invalid.gameId').optional(),
     platformId: platformField.optional(),
   })
-  .refine(query => query.gameId || !query.platformId, { path: ['gameId'], message: 'Give the game of this platform' });
+  .refine(query => query.gameId || !query.platformId, { path: ['gameId'], message: saying('refusal.platformAlone') });
 
 export const oneAd = { params: idParams, response: { 200: adView } };
 

@@ -18,7 +18,7 @@ export async function findAd({ db }: Context, id: number): Promise<Row<'ads'>> {
 
 export async function findOwnAd(context: Context, id: number, memberId: number): Promise<Row<'ads'>> {
   const ad = await findAd(context, id);
-  if (ad.sellerId !== memberId) throw new Refusal(403, 'Only its seller can change an ad');
+  if (ad.sellerId !== memberId) throw new Refusal(403, 'refusal.notYourAd');
   return ad;
 }
 

@@ -1,21 +1,21 @@
+import { LIMITS } from '#src/utils/rules/core/limits';
+import type { Cursor, Page } from '#src/utils/rules/core/paging';
+import type { Block } from '#src/utils/rules/member/memberViews';
+import { phrase } from '#src/utils/text/phrase';
 import type { Context } from '#server/context';
 import { hasBlocked } from '#server/features/members/blocks';
 import { hasPublicPage } from '#server/features/members/publicPage';
-import { FORMER_MEMBER } from '#server/features/members/standing';
+import { shownName } from '#server/features/members/standing';
 import { byId, PAGE_PROBE, splitPage } from '#server/infra/db/paging';
 import { inTransaction } from '#server/infra/db/transaction';
 import { conflict, notFound, Refusal } from '#server/infra/errors';
 import { workInSteps } from '#server/infra/jobs/steps';
-import { count } from '#server/infra/text/terminal';
-import { LIMITS } from '#src/utils/rules/core/limits';
-import type { Cursor, Page } from '#src/utils/rules/core/paging';
-import type { Block } from '#src/utils/rules/member/memberViews';
 import { endOffersBetween } from './endOffersBetween';
 
 export function blockMember(outer: Context, blockerId: number, blockedId: number): Promise<void> {
   return inTransaction(outer, async context => {
     const { db, now } = context;
-    if (blockedId === blockerId) throw new Refusal(403, 'You cannot block yourself');
+    if (blockedId === blockerId) throw new Refusal(403, 'refusal.blockSelf');
     const other = await db
       .selectFrom('users')
       .select([
@@ -34,8 +34,7 @@ export function blockMember(outer: Context, blockerId: number, blockedId: number
       .select(db.fn.countAll<number>().as('total'))
       .where('blockerId', '=', blockerId)
       .executeTakeFirstOrThrow();
-    if (total >= LIMITS.blocks)
-      throw conflict(`You can block ${count(LIMITS.blocks)} members at most. Unblock one in Account first`);
+    if (total >= LIMITS.blocks) throw conflict(phrase('refusal.tooManyBlocks', { max: LIMITS.blocks }));
     await db.insertInto('blocks').values({ blockerId, blockedId, createdAt: now() }).execute();
     await workInSteps(context, endOffersBetween, { blockerId, blockedId });
   });
@@ -48,7 +47,7 @@ export function unblockMember(outer: Context, blockerId: number, blockedId: numb
 }
 
 /** Newest first. */
-export async function listBlocks({ db }: Context, blockerId: number, cursor?: Cursor): Promise<Page<Block>> {
+export async function listBlocks({ db, t }: Context, blockerId: number, cursor?: Cursor): Promise<Page<Block>> {
   const rows = await db
     .selectFrom('blocks')
     .innerJoin('users', 'users.id', 'blocks.blockedId')
@@ -62,7 +61,7 @@ export async function listBlocks({ db }: Context, blockerId: number, cursor?: Cu
   return {
     items: items.map(({ blockedId, displayName, createdAt }) => ({
       id: String(blockedId),
-      displayName: displayName ?? FORMER_MEMBER,
+      displayName: shownName(t, displayName),
       blockedAt: new Date(createdAt).toISOString(),
     })),
     nextCursor,

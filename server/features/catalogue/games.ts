@@ -1,9 +1,9 @@
 import type { Updateable } from 'kysely';
-import { insertRevised, updateRevised } from '#server/infra/db/revisions';
-import { type Db, type Row, splitList, type Tables } from '#server/infra/db/schema';
-import { invalid, notFound } from '#server/infra/errors';
 import type { Game, GameSummary } from '#src/utils/rules/game/gameViews';
-import { type PlatformId, WRONG_PLATFORM } from '#src/utils/rules/game/platforms';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
+import { insertRevised, updateRevised } from '#server/infra/db/revisions';
+import { splitList, type Db, type Row, type Tables } from '#server/infra/db/schema';
+import { invalid, notFound } from '#server/infra/errors';
 import { titleKey } from './record';
 
 export function toGameSummary(
@@ -59,8 +59,8 @@ export async function chosenGame(
   [platformField, platformId]: [string, PlatformId | null],
 ): Promise<Row<'games'>> {
   const game = await findGame(db, gameId);
-  if (!game || game.isRejected) throw invalid({ [gameField]: 'Choose a game from the catalogue' });
-  if (platformId && !isOnPlatform(game, platformId)) throw invalid({ [platformField]: WRONG_PLATFORM });
+  if (!game || game.isRejected) throw invalid({ [gameField]: 'invalid.catalogueGame' });
+  if (platformId && !isOnPlatform(game, platformId)) throw invalid({ [platformField]: 'refusal.wrongPlatform' });
   return game;
 }
 

@@ -43,7 +43,7 @@ export async function gameToList(
       .where('titleKey', '=', titleKey(title))
       .execute();
     const earlier = namesakes.find(game => isOnPlatform(game, platformId));
-    if (earlier?.isRejected) throw invalid({ title: 'A moderator has turned this title down' });
+    if (earlier?.isRejected) throw invalid({ title: 'refusal.titleRejected' });
     const id = earlier?.id ?? (await insertGame(db, { title, platforms: platformId, isProvisional: 1 }));
     await fileRequest(context, { userId, title, platformId, gameId: id, wasMissing: Number(known.length === 0) });
     return { id, created: !earlier };

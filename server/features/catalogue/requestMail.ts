@@ -1,11 +1,12 @@
+import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
+import { DAY } from '#src/utils/rules/core/time';
+import { platformName, type PlatformId } from '#src/utils/rules/game/platforms';
+import type { Translator } from '#src/utils/text/translator';
 import type { Db } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { queueJobs } from '#server/infra/jobs/queue';
-import { mailJob } from '#server/infra/mail/mailJob';
-import { count } from '#server/infra/text/terminal';
-import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
-import { DAY } from '#src/utils/rules/core/time';
-import { type PlatformId, PLATFORMS } from '#src/utils/rules/game/platforms';
+import { mailJob, paragraphs } from '#server/infra/mail/mailJob';
+import { findReader } from '#server/infra/mail/readers';
 import { readGame } from './games';
 
 const MAX_NAMED = 50;
@@ -23,9 +24,9 @@ interface News {
   hadListed: boolean;
 }
 
-async function lineFor(db: Db, { gameId, platformId }: Arrival): Promise<string> {
+async function lineFor(t: Translator, db: Db, { gameId, platformId }: Arrival): Promise<string> {
   const { title, releaseYear, platforms } = await readGame(db, gameId);
-  const names = (platformId ? [platformId] : platforms).map(id => PLATFORMS[id].name);
+  const names = (platformId ? [platformId] : platforms).map(id => platformName(t, id, 'name'));
   return `- ${title}${releaseYear ? ` (${releaseYear})` : ''}: ${names.join(', ')}`;
 }
 
@@ -34,20 +35,20 @@ export const requestMail = mailJob<News>({
   name: 'request mail',
   lane: 'mail',
   lifetime: 7 * DAY,
-  async compose({ db, publicUrl }, { memberId, named, others, hadListed }) {
-    const { email } = await db.selectFrom('users').select('email').where('id', '=', memberId).executeTakeFirstOrThrow();
+  async compose(context, { memberId, named, others, hadListed }) {
+    const { email, t } = await findReader(context, memberId);
     if (!email) return null;
     // Several requests may have meant one game.
-    const lines = [...new Set(await Promise.all(named.map(arrival => lineFor(db, arrival))))];
-    if (others > 0) lines.push(`- and ${count(others)} more`);
-    const subject = `${lines.length === 1 ? 'A game you asked for is' : 'Games you asked for are'} in the catalogue`;
-    const text = [
+    const lines = [...new Set(await Promise.all(named.map(arrival => lineFor(t, context.db, arrival))))];
+    if (others > 0) lines.push(t('mail.andMore', { count: others }));
+    const subject = t('mail.request.subject', { count: lines.length });
+    const text = paragraphs(
       `${subject}:`,
       lines.join('\n'),
-      hadListed && 'What you have already listed now shows under the catalogue’s title. You need not list it again.',
-      `Sell a game:\n${publicUrl()}${PAGE_PATHS.Wizard}`,
-    ];
-    return { recipient: email, subject, text: text.filter(Boolean).join('\n\n') };
+      hadListed && t('mail.request.alreadyListed'),
+      t('mail.request.sell', { link: context.publicUrl() + PAGE_PATHS.Wizard }),
+    );
+    return { recipient: email, subject, text };
   },
 });
 

@@ -1,9 +1,9 @@
+import type { PlatformId } from '#src/utils/rules/game/platforms';
+import { phrase } from '#src/utils/text/phrase';
 import type { Context } from '#server/context';
 import type { Db, Row } from '#server/infra/db/schema';
 import { inTransaction, type Transaction } from '#server/infra/db/transaction';
 import { conflict } from '#server/infra/errors';
-import { count } from '#server/infra/text/terminal';
-import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { gamesNamed, indexNewNames } from './gamesNamed';
 import { titleKey } from './record';
 
@@ -48,8 +48,7 @@ export async function fileRequest(
     return;
   }
   const { open } = await own.select(row => row.fn.countAll<number>().as('open')).executeTakeFirstOrThrow();
-  if (open >= MAX_OPEN_REQUESTS)
-    throw conflict(`You have ${count(open)} titles waiting for the catalogue. Add more once some of them are in`);
+  if (open >= MAX_OPEN_REQUESTS) throw conflict(phrase('refusal.tooManyTitles', { count: open }));
   await db
     .insertInto('gameRequests')
     .values({ ...request, titleKey: key, createdAt: now() })

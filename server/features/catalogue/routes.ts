@@ -30,7 +30,7 @@ export function catalogueRoutes(api: Api): void {
     { config: WRITE_RATE, schema: { body: gameRequest, response: { 201: messageView } } },
     async ({ context, memberId, body }, reply) => {
       await requestGame(context, memberId, body.title, body.platformId ?? null);
-      return reply.status(201).send({ message: 'Request sent' });
+      return reply.status(201).send({ message: context.t('answer.requestSent') });
     },
   );
 }

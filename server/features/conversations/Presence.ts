@@ -37,5 +37,5 @@ export class Presence {
 }
 
 function nameOf(conversationId: number, memberId: number): string {
-  return `conversation ${conversationId} open for ${memberId}`;
+  return `open ${conversationId} ${memberId}`;
 }

@@ -1,14 +1,15 @@
+import { conversationPath, PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
+import { DAY } from '#src/utils/rules/core/time';
 import type { Context } from '#server/context';
 import { blockedEitherWay, holds } from '#server/features/members/blocks';
+import { shownName } from '#server/features/members/standing';
 import { inTransaction, type Transaction } from '#server/infra/db/transaction';
 import type { Job } from '#server/infra/jobs/job';
 import { queueJobs, queueUnlessQueued } from '#server/infra/jobs/queue';
-import { mailJob } from '#server/infra/mail/mailJob';
+import { mailJob, paragraphs } from '#server/infra/mail/mailJob';
+import { findReader } from '#server/infra/mail/readers';
 import type { Message } from '#server/infra/mail/transport';
-import { count } from '#server/infra/text/terminal';
-import { conversationPath, PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
-import { DAY } from '#src/utils/rules/core/time';
-import { nextMailAt, type Pair, settleTakenNotices, takeDueNotices, takenNotices } from './notices';
+import { nextMailAt, settleTakenNotices, takeDueNotices, takenNotices, type Pair } from './notices';
 
 const NAMED_CONVERSATIONS = 20;
 
@@ -24,24 +25,29 @@ async function compose(context: Context, pair: Pair): Promise<Message | null> {
     .orderBy('takenId', 'desc')
     .limit(NAMED_CONVERSATIONS)
     .execute();
-  const member = (id: number) =>
-    db.selectFrom('users').select(['email', 'displayName']).where('id', '=', id).executeTakeFirstOrThrow();
-  const [reader, sender] = [await member(pair.readerId), await member(pair.senderId)];
-  if (named.length === 0 || !reader.email || !sender.email) return null;
+  const { email: recipient, t } = await findReader(context, pair.readerId);
+  const sender = await db
+    .selectFrom('users')
+    .select(['email', 'displayName'])
+    .where('id', '=', pair.senderId)
+    .executeTakeFirstOrThrow();
+  if (named.length === 0 || !recipient || !sender.email) return null;
 
   const { total } = await taken.select(db.fn.countAll<number>().as('total')).executeTakeFirstOrThrow();
-  const subject =
-    total > 1
-      ? `New messages about ${count(total)} ads`
-      : `New message about ${named[0].isProvisional ? 'a game' : named[0].title}`;
-  const links = named.map(
-    ({ title, conversationId }) =>
-      `Game: ${title}\nRead and answer:\n${publicUrl()}${conversationPath(String(conversationId))}`,
+  const subject = t('mail.message.subject', {
+    count: total,
+    title: named[0].isProvisional ? t('mail.aGame') : named[0].title,
+  });
+  const text = paragraphs(
+    `${subject}.`,
+    t('mail.message.from', { name: shownName(t, sender.displayName) }),
+    ...named.map(({ title, conversationId }) =>
+      t('mail.message.link', { title, link: publicUrl() + conversationPath(String(conversationId)) }),
+    ),
+    total > named.length &&
+      t('mail.message.more', { count: total - named.length, link: `${publicUrl()}${PAGE_PATHS.Offers}?box=messages` }),
   );
-  if (total > named.length)
-    links.push(`And ${count(total - named.length)} more:\n${publicUrl()}${PAGE_PATHS.Offers}?box=messages`);
-  const text = [`${subject}.`, `From: ${sender.displayName}`, ...links].join('\n\n');
-  return { recipient: reader.email, subject, text, mentions: [sender.email] };
+  return { recipient, subject, text, mentions: [sender.email] };
 }
 
 export const messageMail: Job<Pair> = mailJob<Pair>({

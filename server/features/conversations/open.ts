@@ -1,4 +1,7 @@
 // An ad and a buyer have one conversation, whichever way leads to it.
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { HOUR } from '#src/utils/rules/core/time';
+import { phrase } from '#src/utils/text/phrase';
 import type { Context } from '#server/context';
 import { findAd } from '#server/features/ads/store';
 import { refuseIfBlocked } from '#server/features/members/refuseIfBlocked';
@@ -6,8 +9,6 @@ import { findOffer, toOffer } from '#server/features/offers/read';
 import type { Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { conflict, Refusal } from '#server/infra/errors';
-import { LIMITS } from '#src/utils/rules/core/limits';
-import { HOUR } from '#src/utils/rules/core/time';
 
 type Subject = Pick<Row<'conversations'>, 'adId' | 'sellerId' | 'buyerId'>;
 
@@ -35,7 +36,7 @@ async function begin({ db }: Transaction, subject: Subject, askedAt: number | nu
 export async function knownFromOffer(context: Context, offerId: number, memberId: number): Promise<number | undefined> {
   const offer = await findOffer(context, offerId);
   // This refuses anyone else.
-  toOffer(offer, memberId, context.now());
+  toOffer(context, offer, memberId);
   return findConversation(context, offer.adId, offer.buyerId);
 }
 
@@ -53,10 +54,9 @@ export async function openFromAd(context: Transaction, adId: number, buyerId: nu
   if (offer) return begin(context, offer);
 
   const { sellerId, status } = await findAd(context, adId);
-  if (sellerId === buyerId) throw new Refusal(403, 'You cannot ask about your own ad');
-  if (status !== 'active')
-    throw conflict(`This ad is ${status === 'hidden' ? 'no longer available' : status}, so it takes no questions`);
-  await refuseIfBlocked(context, buyerId, sellerId, 'This ad takes no questions at the moment');
+  if (sellerId === buyerId) throw new Refusal(403, 'refusal.askOwnAd');
+  if (status !== 'active') throw conflict(`refusal.takesNoQuestions.${status}`);
+  await refuseIfBlocked(context, buyerId, sellerId, 'refusal.noQuestionsNow');
   await checkPace(context, buyerId);
   return begin(context, { adId, sellerId, buyerId }, context.now());
 }
@@ -74,6 +74,5 @@ async function checkPace({ db, now }: Context, buyerId: number): Promise<void> {
     .where('buyerId', '=', buyerId)
     .where('askedAt', '>', now() - HOUR)
     .executeTakeFirstOrThrow();
-  if (count >= LIMITS.newConversationsPerHour)
-    throw new Refusal(429, `You have asked about ${count} ads in an hour. Try again later`);
+  if (count >= LIMITS.newConversationsPerHour) throw new Refusal(429, phrase('refusal.tooManyQuestions', { count }));
 }

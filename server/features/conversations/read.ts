@@ -1,14 +1,15 @@
 import type { InferResult } from 'kysely';
-import type { Context } from '#server/context';
-import { selectCards, toCard } from '#server/features/ads/cards';
-import { hasBlocked } from '#server/features/members/blocks';
-import { FORMER_MEMBER, toStanding } from '#server/features/members/standing';
-import { selectOffers, toOffer } from '#server/features/offers/read';
-import { byId, PAGE_PROBE, splitPage } from '#server/infra/db/paging';
-import type { Db } from '#server/infra/db/schema';
 import { otherParty, type Party } from '#src/utils/rules/ad/adTerms';
 import type { Cursor, Page } from '#src/utils/rules/core/paging';
 import type { Conversation, ConversationSummary } from '#src/utils/rules/offer/conversationViews';
+import type { Translator } from '#src/utils/text/translator';
+import type { Context } from '#server/context';
+import { selectCards, toCard } from '#server/features/ads/cards';
+import { hasBlocked } from '#server/features/members/blocks';
+import { shownName, toStanding } from '#server/features/members/standing';
+import { selectOffers, toOffer } from '#server/features/offers/read';
+import { byId, PAGE_PROBE, splitPage } from '#server/infra/db/paging';
+import type { Db } from '#server/infra/db/schema';
 import { toMessage } from './history';
 import { closedBecause, findSide, roleIn } from './sides';
 
@@ -36,7 +37,7 @@ function selectSummaries(db: Db, memberId: number) {
 
 type SummaryRow = InferResult<ReturnType<typeof selectSummaries>>[number];
 
-function toSummary(row: SummaryRow, memberId: number): ConversationSummary {
+function toSummary(t: Translator, row: SummaryRow, memberId: number): ConversationSummary {
   const { conversationId, lastMessageId, senderId, text, idempotencyKey, sentAt } = row;
   const role = roleIn(row, memberId);
   // Its buyer can open the ad in every state in which it can be edited, so the card shows no edit that they may not
@@ -47,7 +48,7 @@ function toSummary(row: SummaryRow, memberId: number): ConversationSummary {
     adId: card.id,
     role,
     otherId: row.email === null ? null : String(row[`${otherParty(role)}Id`]),
-    otherName: row.displayName ?? FORMER_MEMBER,
+    otherName: shownName(t, row.displayName),
     ad: { ...card, distanceKm: null, status: row.status },
     unread: row[`${role}Unread`],
     lastMessage:
@@ -58,7 +59,7 @@ function toSummary(row: SummaryRow, memberId: number): ConversationSummary {
 }
 
 export async function readConversation(context: Context, id: number, memberId: number): Promise<Conversation> {
-  const { db, now } = context;
+  const { db, t } = context;
   const side = await findSide(context, id, memberId);
   const row = await selectSummaries(db, memberId)
     .select(['other.deals', 'other.goodRatings', 'other.badRatings'])
@@ -72,17 +73,17 @@ export async function readConversation(context: Context, id: number, memberId: n
     .limit(SHOWN_OFFERS)
     .execute();
   return {
-    ...toSummary(row, memberId),
+    ...toSummary(t, row, memberId),
     otherStanding: toStanding(row.deals, row.goodRatings, row.badRatings),
     isOtherBlocked: Boolean(row.isOtherBlocked),
-    closedBecause: await closedBecause(context, side),
-    offers: offers.map(offer => toOffer(offer, memberId, now())),
+    closedBecause: await closedBecause(context, side).then(why => why && context.t(why)),
+    offers: offers.map(offer => toOffer(context, offer, memberId)),
   };
 }
 
 /** Those that have a message, the latest first. */
 export async function listConversations(
-  { db }: Context,
+  { db, t }: Context,
   memberId: number,
   cursor?: Cursor,
 ): Promise<Page<ConversationSummary>> {
@@ -106,5 +107,5 @@ export async function listConversations(
     .limit(PAGE_PROBE)
     .execute();
   const { items, nextCursor } = splitPage(rows, row => byId({ id: row.lastMessageId ?? 0 }));
-  return { items: items.map(row => toSummary(row, memberId)), nextCursor };
+  return { items: items.map(row => toSummary(t, row, memberId)), nextCursor };
 }

@@ -71,6 +71,5 @@ async function checkPace({ db, now }: Context, senderId: number): Promise<void> 
     .where('senderId', '=', senderId)
     .where('createdAt', '>', now() - HOUR)
     .executeTakeFirstOrThrow();
-  if (count >= LIMITS.chatMessagesPerHour)
-    throw new Refusal(429, 'You have sent too many messages in an hour. Try again later');
+  if (count >= LIMITS.chatMessagesPerHour) throw new Refusal(429, 'refusal.tooManyMessages');
 }

@@ -1,8 +1,9 @@
+import { otherParty, type Party } from '#src/utils/rules/ad/adTerms';
+import type { Phrase } from '#src/utils/text/phrase';
 import type { Context } from '#server/context';
 import { blockObstacle } from '#server/features/members/refuseIfBlocked';
 import type { Row } from '#server/infra/db/schema';
 import { notFound } from '#server/infra/errors';
-import { otherParty, type Party } from '#src/utils/rules/ad/adTerms';
 
 /** A conversation from where one of its two parties stands. */
 export interface Side {
@@ -30,7 +31,7 @@ export async function findSide({ db }: Context, conversationId: number, memberId
 }
 
 /** Why no message can be sent, or null. A pause, a sale or a deletion closes nothing: a handover may be ahead. */
-export async function closedBecause(context: Context, { adId, memberId, otherId }: Side): Promise<string | null> {
+export async function closedBecause(context: Context, { adId, memberId, otherId }: Side): Promise<Phrase | null> {
   const { db } = context;
   const { hiddenAt, email, suspendedId } = await db
     .selectNoFrom([
@@ -45,8 +46,8 @@ export async function closedBecause(context: Context, { adId, memberId, otherId 
         .as('suspendedId'),
     ])
     .executeTakeFirstOrThrow();
-  if (email === null) return 'This member has deleted their account';
-  if (suspendedId !== null) return suspendedId === memberId ? 'Your account is suspended' : 'This member is suspended';
-  if (hiddenAt !== null) return 'This ad was taken down by the marketplace';
-  return blockObstacle(context, memberId, otherId, 'This conversation is closed');
+  if (email === null) return 'refusal.memberDeleted';
+  if (suspendedId !== null) return suspendedId === memberId ? 'refusal.youAreSuspended' : 'refusal.memberSuspended';
+  if (hiddenAt !== null) return 'refusal.adIs.hidden';
+  return blockObstacle(context, memberId, otherId, 'refusal.conversationClosed');
 }

@@ -1,14 +1,14 @@
 // What a moderator can do with a requested title or a provisional game.
+import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { chosenGame, findGame, insertGame, isOnPlatform, updateGame } from '#server/features/catalogue/games';
 import { gamesNamed } from '#server/features/catalogue/gamesNamed';
-import { type RequestedGame, requestsForTitle, titleKeyOf } from '#server/features/catalogue/listRequests';
+import { requestsForTitle, titleKeyOf, type RequestedGame } from '#server/features/catalogue/listRequests';
 import { allPlatforms, titleKey } from '#server/features/catalogue/record';
-import { logAction, type Ruling } from '#server/features/moderation/log';
-import { joinList, type Row, splitList } from '#server/infra/db/schema';
+import { inWords, logAction, type Ruling } from '#server/features/moderation/log';
+import { joinList, splitList, type Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { conflict, invalid } from '#server/infra/errors';
 import { workInSteps } from '#server/infra/jobs/steps';
-import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { clearRejectedGame } from './clearRejectedGame';
 import { closeRequests } from './closeRequests';
 import { joinGamesIn } from './joinGames';
@@ -23,7 +23,7 @@ interface Entry {
 async function findLine({ db }: Transaction, key: string): Promise<RequestedGame> {
   const lines = await requestsForTitle(db, titleKeyOf(key));
   const line = lines.find(each => each.key === key);
-  if (!line) throw conflict('This title has already been dealt with');
+  if (!line) throw conflict('refusal.titleSettled');
   const together = line.gameId ? lines.filter(each => each.gameId === line.gameId) : [line];
   return { ...line, requestIds: together.flatMap(each => each.requestIds) };
 }
@@ -49,7 +49,7 @@ export async function confirmGame(context: Transaction, key: string, entry: Entr
   const line = await findLine(context, key);
   const known = await gamesNamed(db, title, [platformId]);
   if (known.some(game => !releaseYear || game.releaseYear === releaseYear))
-    throw invalid({ title: 'The catalogue has this title. Merge into it, or give another year for a namesake' });
+    throw invalid({ title: 'refusal.titleKnown' });
 
   const provisional = line.gameId ? await findGame(db, line.gameId) : undefined;
   // It keeps its own platforms, which ads may be on.
@@ -70,7 +70,7 @@ export async function mergeGame(context: Transaction, key: string, intoId: numbe
   const { db } = context;
   const line = await findLine(context, key);
   const into = await chosenGame(db, ['intoGameId', intoId], ['platformId', null]);
-  if (into.isProvisional) throw invalid({ intoGameId: 'This game is provisional too. Confirm it first' });
+  if (into.isProvisional) throw invalid({ intoGameId: 'refusal.targetProvisional' });
 
   if (line.gameId) await joinGamesIn(context, line.gameId, into.id);
   else if (line.platformId) await updateGame(db, into.id, { platforms: withPlatform(into, line.platformId) });
@@ -81,7 +81,7 @@ export async function mergeGame(context: Transaction, key: string, intoId: numbe
 export async function rejectGame(context: Transaction, key: string, ruling: Ruling): Promise<void> {
   const line = await findLine(context, key);
   const { gameId, requestIds } = line;
-  await logAction(context, 'rejectGame', gameId ? ruling : about(line, ruling), { gameId });
+  await logAction(context, 'rejectGame', gameId ? ruling : about(line, inWords(context.t, ruling)), { gameId });
   await workInSteps(context, closeRequests, { requestIds, gameId: null });
   if (!gameId) return;
   await updateGame(context.db, gameId, { isRejected: 1 });

@@ -30,7 +30,7 @@ export function gameQueueRoutes(api: Api): void {
     async ({ context, memberId: moderatorId, body: { key, reason, ...entry } }) => {
       await indexNewNames(context);
       await inTransaction(context, transaction => confirmGame(transaction, key, entry, { moderatorId, reason }));
-      return { message: 'The game is in the catalogue' };
+      return { message: context.t('answer.gameConfirmed') };
     },
   );
 
@@ -39,16 +39,16 @@ export function gameQueueRoutes(api: Api): void {
     { config, schema: { body: gameMerge, response } },
     async ({ context, memberId: moderatorId, body: { key, reason, intoGameId } }) => {
       await inTransaction(context, transaction => mergeGame(transaction, key, intoGameId, { moderatorId, reason }));
-      return { message: 'The games are merged' };
+      return { message: context.t('answer.gamesMerged') };
     },
   );
 
   api.post(
     '/moderation/games/reject',
     { config, schema: { body: gameRejection, response } },
-    async ({ context, memberId: moderatorId, body: { key, reason } }) => {
-      await inTransaction(context, transaction => rejectGame(transaction, key, { moderatorId, reason }));
-      return { message: 'The title is rejected' };
+    async ({ context, memberId: moderatorId, body: { key, ...why } }) => {
+      await inTransaction(context, transaction => rejectGame(transaction, key, { moderatorId, ...why }));
+      return { message: context.t('answer.titleRejected') };
     },
   );
 }

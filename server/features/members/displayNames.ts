@@ -1,4 +1,5 @@
 // Checked on the server alone, since only it knows whether a name is new.
+import type { Phrase } from '#src/utils/text/phrase';
 import { hasLink } from '#server/infra/text/contactDetails';
 
 /** What passes for each letter: Cyrillic, Greek, small capitals, digits and signs. "I" and "l" pass for each other. */
@@ -33,25 +34,35 @@ function skeleton(text: string): string {
   return letters.join('').replace(/\P{L}/gu, '').replace(/rn/g, 'm');
 }
 
-const anyOf = (words: string): string => `(?:${words.split(' ').map(skeleton).join('|')})`;
-const MARKETPLACE = new RegExp(anyOf('gameclassified gamesclassified'));
+const anyOf = (words: string): string => `(?:${words.split('|').map(skeleton).join('|')})`;
+const MARKETPLACE = new RegExp(anyOf('gameclassified|gamesclassified'));
 const STAFF = anyOf(
-  'support moderator moderation admin administrator administration staff official helpdesk customerservice customercare trustandsafety trustsafety modteam securityteam safetyteam marketplaceteam kundenservice kundendienst',
+  'support|moderator|moderation|admin|administrator|administration|staff|official|helpdesk|customerservice|customercare|trustandsafety|trustsafety|modteam|securityteam|safetyteam|marketplaceteam|kundenservice|kundendienst',
 );
-const BESIDE = anyOf('the gc team site marketplace customer tech live chat desk service account real');
+const BESIDE = anyOf('the|gc|team|site|marketplace|customer|tech|live|chat|desk|service|account|real');
 const STAFF_TITLE = new RegExp(`^${BESIDE}*(?:${STAFF}s?${BESIDE}*)+$`);
+
+const OF_SOMETHING_ELSE = new RegExp(`^of(?!${BESIDE}*$)`);
+
+/** By the words after a title. "Staff of Magnus" is a thing, while "Staff of the site" is a claim. */
+function isPartOfName(after: string[]): boolean {
+  const words = after.filter(word => /\p{L}/u.test(word));
+  return skeleton(words[0] ?? '') === 'of' && OF_SOMETHING_ELSE.test(skeleton(words.join('')));
+}
 
 /** A title counts as whole words, however they are spaced, so "Sup port" is one and "Supporter" is not. */
 function posesAsStaff(name: string): boolean {
   const plain = name.normalize('NFKD').replace(/[\p{M}\p{Default_Ignorable_Code_Point}]/gu, '');
   // A digit or sign can stand for a letter, as in "Adm1n", or beside a word, as in "Admin1".
   const words = plain.match(/\p{Lu}+(?!\p{Ll})|\p{Lu}?\p{Ll}+|\S/gu) ?? [];
-  const runs = words.flatMap((_, start) => words.slice(start).map((__, more) => words.slice(start, start + more + 1)));
-  return MARKETPLACE.test(skeleton(plain)) || runs.some(run => STAFF_TITLE.test(skeleton(run.join(''))));
+  const isTitle = (start: number, end: number): boolean =>
+    STAFF_TITLE.test(skeleton(words.slice(start, end).join(''))) && !isPartOfName(words.slice(end));
+  const hasTitle = words.some((_, start) => words.some((__, last) => last >= start && isTitle(start, last + 1)));
+  return MARKETPLACE.test(skeleton(plain)) || hasTitle;
 }
 
 /** Why a member cannot take this name, or null. */
-export function objectionToName(name: string): string | null {
-  if (hasLink(name)) return 'Choose a name without a web or e-mail address';
-  return posesAsStaff(name) ? 'Choose a name that cannot be taken for the marketplace or its staff' : null;
+export function objectionToName(name: string): Phrase | null {
+  if (hasLink(name)) return 'refusal.nameWithLink';
+  return posesAsStaff(name) ? 'refusal.namePoses' : null;
 }

@@ -1,13 +1,14 @@
-import type { Context } from '#server/context';
-import { placeById, resolvePlace } from '#server/features/places/lookup';
-import { inTransaction } from '#server/infra/db/transaction';
-import { invalid, Refusal } from '#server/infra/errors';
-import { suspended } from '#server/infra/http/access';
 import type { ProfileInput } from '#src/utils/rules/member/accountInput';
 import type { User } from '#src/utils/rules/member/accountViews';
+import type { Context } from '#server/context';
+import { placeById, resolvePlace } from '#server/features/places/lookup';
+import { inPassing } from '#server/infra/db/inPassing';
+import { inTransaction, type Transaction } from '#server/infra/db/transaction';
+import { invalid, Refusal } from '#server/infra/errors';
+import { suspended } from '#server/infra/http/access';
 import { objectionToName } from './displayNames';
 
-export async function readProfile({ db }: Context, userId: number): Promise<User> {
+export async function readProfile({ db, settings }: Context, userId: number): Promise<User> {
   const user = await db
     .selectFrom('users')
     .leftJoin('places', 'places.id', 'users.placeId')
@@ -22,11 +23,11 @@ export async function readProfile({ db }: Context, userId: number): Promise<User
       'createdAt',
       'emailAlerts',
     ])
-    .select(['isModerator', 'suspendedAt', 'suspensionReason'])
+    .select(['isModerator', 'suspendedAt', 'suspensionReason', 'language', 'isLanguageChosen'])
     .where('users.id', '=', userId)
     .executeTakeFirst();
   // The account can be deleted between the check of a request's token and its work.
-  if (!user?.email || !user.contactEmail) throw new Refusal(401, 'Sign in to continue');
+  if (!user?.email || !user.contactEmail) throw new Refusal(401, 'refusal.signIn');
   return {
     ...user,
     id: String(userId),
@@ -35,6 +36,8 @@ export async function readProfile({ db }: Context, userId: number): Promise<User
     placeId: user.placeId === null ? null : String(user.placeId),
     emailAlerts: user.emailAlerts === 1,
     alertsAnswered: user.emailAlerts !== null,
+    language: user.language ?? settings.defaultLanguage,
+    isLanguageChosen: user.isLanguageChosen === 1,
     role: user.isModerator ? 'moderator' : 'member',
     suspension:
       user.suspendedAt === null
@@ -44,25 +47,47 @@ export async function readProfile({ db }: Context, userId: number): Promise<User
   };
 }
 
+/** A member who has no language yet gets that of this request. */
+export async function adoptLanguage({ db, t }: Transaction, userId: number): Promise<void> {
+  await db
+    .updateTable('users')
+    .set({ language: t.language })
+    .where('id', '=', userId)
+    .where('language', 'is', null)
+    .execute();
+}
+
+/** The same, for a session that 0.2.0 began. */
+export async function readOwnProfile(context: Context, userId: number): Promise<User> {
+  const { language } = await context.db
+    .selectFrom('users')
+    .select('language')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  if (!language) await inPassing(inTransaction(context, transaction => adoptLanguage(transaction, userId)));
+  return readProfile(context, userId);
+}
+
 export async function requireName(context: Context, userId: number): Promise<User> {
   const user = await readProfile(context, userId);
   // Checked again here, in the change's transaction, since a suspension can come after the token's check.
   if (user.suspension) throw suspended();
-  if (!user.displayName) throw invalid({ displayName: 'Add a display name to your profile first' });
+  if (!user.displayName) throw invalid({ displayName: 'refusal.needsName' });
   return user;
 }
 
 /** A member needs a name and a place before a first ad or offer. Returns the place's id. */
 export async function requireProfile(context: Context, userId: number): Promise<number> {
   const { placeId } = await requireName(context, userId);
-  if (!placeId) throw invalid({ placeId: 'Add a postcode or town to your profile first' });
+  if (!placeId) throw invalid({ placeId: 'refusal.needsPlace' });
   return Number(placeId);
 }
 
 export function updateProfile(outer: Context, userId: number, input: ProfileInput): Promise<User> {
   return inTransaction(outer, async context => {
     const current = await readProfile(context, userId);
-    if (current.suspension && Object.keys(input).some(field => field !== 'emailAlerts')) throw suspended();
+    if (current.suspension && Object.keys(input).some(field => field !== 'emailAlerts' && field !== 'language'))
+      throw suspended();
     const objection =
       input.displayName && input.displayName !== current.displayName && objectionToName(input.displayName);
     if (objection) throw invalid({ displayName: objection });
@@ -70,6 +95,7 @@ export function updateProfile(outer: Context, userId: number, input: ProfileInpu
       displayName: input.displayName,
       contactEmail: input.contactEmail,
       emailAlerts: input.emailAlerts === undefined ? undefined : Number(input.emailAlerts),
+      ...(input.language && { language: input.language, isLanguageChosen: 1 }),
       placeId: await chosenPlace(context, input, current),
     };
     if (Object.values(changes).every(value => value === undefined)) return current;
@@ -84,6 +110,6 @@ async function chosenPlace({ db }: Context, input: ProfileInput, current: User):
   if (input.postcode)
     return (await resolvePlace(db, 'postcode', input.postcode, { country, usualCountry: current.country })).id;
   if (input.town) return (await resolvePlace(db, 'town', input.town, { country })).id;
-  if (country && country !== current.country) throw invalid({ postcode: 'Give a postcode or a town with the country' });
+  if (country && country !== current.country) throw invalid({ postcode: 'refusal.countryAlone' });
   return undefined;
 }

@@ -1,3 +1,4 @@
+import type { Phrase } from '#src/utils/text/phrase';
 import type { Context } from '#server/context';
 import { conflict } from '#server/infra/errors';
 import { blockedEitherWay, hasBlocked, holds } from './blocks';
@@ -7,17 +8,17 @@ export async function blockObstacle(
   { db }: Context,
   memberId: number,
   otherId: number,
-  neutral: string,
-): Promise<string | null> {
+  neutral: Phrase,
+): Promise<Phrase | null> {
   if (!(await holds(db, blockedEitherWay(memberId, otherId)))) return null;
-  return (await holds(db, hasBlocked(memberId, otherId))) ? 'You have blocked this member' : neutral;
+  return (await holds(db, hasBlocked(memberId, otherId))) ? 'refusal.youBlocked' : neutral;
 }
 
 export async function refuseIfBlocked(
   context: Context,
   memberId: number,
   otherId: number,
-  neutral: string,
+  neutral: Phrase,
 ): Promise<void> {
   const obstacle = await blockObstacle(context, memberId, otherId, neutral);
   if (obstacle) throw conflict(obstacle);

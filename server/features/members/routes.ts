@@ -1,11 +1,11 @@
 import * as z from 'zod';
-import { bearerToken, PUBLIC, WHILE_SUSPENDED } from '#server/infra/http/access';
-import { type Api, NO_CONTENT } from '#server/infra/http/api';
-import { networkOf } from '#server/infra/http/clients';
-import { hourly, WRITE_RATE } from '#server/infra/http/rateLimits';
 import { codeRequest, codeVerification, linkVerification, profileInput } from '#src/utils/rules/member/accountInput';
 import { codeDeliveryView, codeRequestView, sessionView, userView } from '#src/utils/rules/member/accountViews';
-import { readProfile, updateProfile } from './profile';
+import { bearerToken, PUBLIC, WHILE_SUSPENDED } from '#server/infra/http/access';
+import { NO_CONTENT, type Api } from '#server/infra/http/api';
+import { networkOf } from '#server/infra/http/clients';
+import { hourly, WRITE_RATE } from '#server/infra/http/rateLimits';
+import { readOwnProfile, updateProfile } from './profile';
 import { closeSession } from './sessions';
 import { sendCode, verifyCode, verifyLink } from './signIn';
 import { readDelivery } from './signInMail';
@@ -18,7 +18,7 @@ export function memberRoutes(api: Api, termsVersion: string): void {
     '/auth/code',
     { config: signIn, schema: { body: codeRequest, response: { 200: codeRequestView } } },
     async request => ({
-      message: 'A code is on its way',
+      message: request.context.t('answer.codeOnItsWay'),
       requestId: await sendCode(request.context, request.body.email, networkOf(request)),
     }),
   );
@@ -50,7 +50,7 @@ export function memberRoutes(api: Api, termsVersion: string): void {
   });
 
   api.get('/me', { schema: { response: { 200: userView } } }, ({ context, memberId }) =>
-    readProfile(context, memberId),
+    readOwnProfile(context, memberId),
   );
 
   api.patch(

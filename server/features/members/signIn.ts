@@ -1,13 +1,13 @@
 // Nobody else's requests or tries keep a member out. Each mail repeats the one live code, a stranger's network runs
 // out of tries long before the address does, and a mail's link lasts as long as the limit on requests can be in force.
+import { HOUR } from '#src/utils/rules/core/time';
+import type { Session } from '#src/utils/rules/member/accountViews';
 import type { Context } from '#server/context';
 import { splitList } from '#server/infra/db/schema';
 import { inTransaction, type Transaction } from '#server/infra/db/transaction';
 import { invalid, Refusal } from '#server/infra/errors';
 import { queueJobs } from '#server/infra/jobs/queue';
-import { HOUR } from '#src/utils/rules/core/time';
-import type { Session } from '#src/utils/rules/member/accountViews';
-import { readProfile } from './profile';
+import { adoptLanguage, readProfile } from './profile';
 import { digest, newSecret, openSession } from './sessions';
 import { CODE_LIFETIME, codeFrom, signInMail } from './signInMail';
 import { suspensionOfAddress } from './suspension';
@@ -15,14 +15,14 @@ import { recordTerms } from './terms';
 
 /** For an e-mail address in any one hour: from one network, and from all together. */
 const HOURLY = {
-  requests: { network: 10, all: 30, message: 'Too many codes were sent to this address' },
-  wrongCodes: { network: 5, all: 25, message: 'Too many wrong codes' },
+  requests: { network: 10, all: 30 },
+  wrongCodes: { network: 5, all: 25 },
 };
 
 function checkLimit(limit: keyof typeof HOURLY, events: { networkHash: string }[], networkHash: string): void {
-  const { network, all, message } = HOURLY[limit];
+  const { network, all } = HOURLY[limit];
   if (events.length >= all || events.filter(event => event.networkHash === networkHash).length >= network)
-    throw new Refusal(429, `${message}. Open the link in our newest e-mail, or try again in an hour`);
+    throw new Refusal(429, `refusal.signInLimit.${limit}`);
 }
 
 function recentRequests({ db, now }: Context, email: string) {
@@ -56,7 +56,7 @@ export function sendCode(outer: Context, email: string, network: string): Promis
       .insertInto('signInRequests')
       .values({ id: requestId, email, networkHash, linkHashes: '', delivery: 'queued', createdAt: now() })
       .execute();
-    await queueJobs(context, signInMail, [{ payload: { requestId } }]);
+    await queueJobs(context, signInMail, [{ payload: { requestId, language: context.t.language } }]);
     return requestId;
   });
 }
@@ -80,7 +80,7 @@ export async function verifyCode(
     await db.insertInto('wrongCodes').values({ emailHash, networkHash, at: now() }).execute();
     return null;
   });
-  if (!session) throw invalid({ code: 'This code is wrong or has expired' });
+  if (!session) throw invalid({ code: 'refusal.wrongCode' });
   return session;
 }
 
@@ -90,7 +90,7 @@ export function verifyLink(outer: Context, email: string, link: string, termsVer
     const requests = await recentRequests(context, email).select('linkHashes').execute();
     if (requests.some(({ linkHashes }) => splitList(linkHashes).includes(digest(link))))
       return admit(context, email, termsVersion);
-    throw invalid({ link: 'This link has been used or has expired. Ask for a new code' });
+    throw invalid({ link: 'refusal.usedLink' });
   });
 }
 
@@ -98,6 +98,7 @@ async function admit(context: Transaction, email: string, termsVersion: string):
   await voidCodeAndLinks(context, email);
   const userId = await findOrCreateMember(context, email);
   await recordTerms(context, userId, termsVersion);
+  await adoptLanguage(context, userId);
   return { token: await openSession(context, userId), user: await readProfile(context, userId) };
 }
 

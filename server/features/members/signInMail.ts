@@ -1,13 +1,16 @@
 import { createHash } from 'node:crypto';
 import { sql } from 'kysely';
+import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
+import { SITE } from '#src/utils/rules/core/site';
+import { MINUTE } from '#src/utils/rules/core/time';
+import type { CodeDelivery, Delivery } from '#src/utils/rules/member/accountViews';
+import type { Language } from '#src/utils/text/catalogues';
 import type { Context } from '#server/context';
 import { inTransaction } from '#server/infra/db/transaction';
 import { notFound } from '#server/infra/errors';
 import type { Outcome } from '#server/infra/jobs/job';
 import { mailJob } from '#server/infra/mail/mailJob';
-import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
-import { MINUTE } from '#src/utils/rules/core/time';
-import type { CodeDelivery, Delivery } from '#src/utils/rules/member/accountViews';
+import { translatorForReader } from '#server/infra/mail/readers';
 import { digest, newSecret } from './sessions';
 
 export const CODE_LIFETIME = 10 * MINUTE;
@@ -37,29 +40,31 @@ async function newLink(context: Context, requestId: string): Promise<string> {
   return link;
 }
 
-export const signInMail = mailJob<{ requestId: string }>({
+/** `language` is the request's, for an address that has none yet. */
+export const signInMail = mailJob<{ requestId: string; language?: Language }>({
   name: 'sign-in mail',
   lane: 'codes',
   lifetime: CODE_LIFETIME,
-  async compose(context, { requestId }) {
+  async compose(context, { requestId, language }) {
     const { db, publicUrl } = context;
     const request = await db
       .selectFrom('signInRequests')
       .innerJoin('signInCodes', 'signInCodes.email', 'signInRequests.email')
-      .select(['signInCodes.email', 'seed'])
-      .where('id', '=', requestId)
+      .leftJoin('users', 'users.email', 'signInRequests.email')
+      .select(['signInCodes.email', 'seed', 'users.language'])
+      .where('signInRequests.id', '=', requestId)
       .executeTakeFirst();
     if (!request) return null;
     const { email } = request;
     const code = codeFrom(request.seed);
     const link = await newLink(context, requestId);
-    const text = [
-      `Enter ${code} to sign in. The code works once, for ten minutes.`,
-      `Or open this link within an hour:\n${publicUrl()}${PAGE_PATHS.SignIn}?${new URLSearchParams({ email, link })}`,
-      `By signing in you accept the terms: ${publicUrl()}${PAGE_PATHS.Terms}`,
-      'If you did not ask for it, ignore this message.',
-    ].join('\n\n');
-    return { recipient: email, subject: `${code} is your Game Classifieds code`, text };
+    const t = translatorForReader(context, request.language ?? language);
+    const text = t('mail.signIn.text', {
+      code,
+      link: `${publicUrl()}${PAGE_PATHS.SignIn}?${new URLSearchParams({ email, link })}`,
+      terms: publicUrl() + PAGE_PATHS.Terms,
+    });
+    return { recipient: email, subject: t('mail.signIn.subject', { code, site: SITE.name }), text };
   },
   onOutcome: ({ db }, { requestId }, outcome) =>
     db.updateTable('signInRequests').set({ delivery: DELIVERY_AFTER[outcome] }).where('id', '=', requestId).execute(),

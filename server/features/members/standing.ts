@@ -1,7 +1,11 @@
-import type { Db } from '#server/infra/db/schema';
 import type { Standing } from '#src/utils/rules/member/memberViews';
+import type { Translator } from '#src/utils/text/translator';
+import type { Db } from '#server/infra/db/schema';
 
-export const FORMER_MEMBER = 'A former member';
+/** A deleted account has no name. */
+export function shownName(t: Translator, displayName: string | null): string {
+  return displayName || t('member.former');
+}
 
 export function toStanding(deals: number, positive: number, negative: number): Standing {
   return { deals, ratings: { positive, negative } };

@@ -6,7 +6,7 @@ import { conflict } from '#server/infra/errors';
  * An older app names none: the mail with the code says that signing in accepts the present terms.
  */
 export function acceptedVersion(current: string, shown: string | null | undefined): string {
-  if (shown && shown !== current) throw conflict('The terms have just changed. Read them, then sign in again');
+  if (shown && shown !== current) throw conflict('refusal.termsChanged');
   return current;
 }
 

@@ -6,7 +6,7 @@ import { rate } from '#server/testing/deals';
 import { marketForEachTest } from '#server/testing/eachTest';
 import { nthGame } from '#server/testing/games';
 import { signUpModerator } from '#server/testing/moderators';
-import { AD_LIFETIME, ITEM_IS_RESERVED } from '#src/utils/rules/ad/adStates';
+import { AD_LIFETIME } from '#src/utils/rules/ad/adStates';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { DAY, MINUTE } from '#src/utils/rules/core/time';
 
@@ -45,7 +45,7 @@ test('only an open, free ad of one’s own that fits and is as it was seen can b
   expect(await refusal(zelda, giving({ id: '999' }))).toBe('Choose one of your own ads');
   expect(await refusal(zelda, { ...giving(hades), offeredCondition: 'good' })).toMatch('Choose it again');
   const named = await ana.publish({ exchangeMode: 'specific', exchangeGameId: celeste.gameId });
-  expect(await refusal(named, giving(hades))).toBe('The seller only swaps for Celeste');
+  expect(await refusal(named, giving(hades))).toBe('The seller exchanges only for Celeste');
   await accept(ben, await cleo.offer(hades));
   expect(await refusal(zelda, giving(hades))).toBe('Your ad is reserved for another deal');
   await ben.ok('POST', `/ads/${hades.id}/sold`);
@@ -67,7 +67,7 @@ test('accepting reserves both ads, and calling off frees both', async () => {
     status: 409,
     body: { message: 'You already have a deal on this ad' },
   });
-  expect(await editHades({ condition: 'good' })).toMatchObject({ status: 409, body: { message: ITEM_IS_RESERVED } });
+  expect(await editHades({ condition: 'good' })).toMatchObject({ status: 409, body: { message: ENGLISH('invalid.itemIsReserved') } });
   expect(mailTo(await market.takeMail(), ben)).toEqual([expect.stringContaining('Both ads are now reserved')]);
 
   await ana.ok('POST', `/offers/${deal.id}/decline`, { from: 'accepted' });

@@ -1,9 +1,5 @@
-import type { Context } from '#server/context';
-import { findAd } from '#server/features/ads/store';
-import { inTransaction, type Transaction } from '#server/infra/db/transaction';
-import { conflict, invalid, Refusal } from '#server/infra/errors';
 import { otherParty } from '#src/utils/rules/ad/adTerms';
-import { type CounterInput, counterMismatches } from '#src/utils/rules/offer/offerInput';
+import { counterMismatches, type CounterInput } from '#src/utils/rules/offer/offerInput';
 import {
   actorOf,
   obstacleTo,
@@ -12,9 +8,14 @@ import {
   type OfferStatus,
 } from '#src/utils/rules/offer/offerStates';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
+import { phrase } from '#src/utils/text/phrase';
+import type { Context } from '#server/context';
+import { findAd } from '#server/features/ads/store';
+import { inTransaction, type Transaction } from '#server/infra/db/transaction';
+import { conflict, invalid, Refusal } from '#server/infra/errors';
 import { moveOffers, withdrawMirrorOffer } from './moveOffers';
 import { announce } from './offerMail';
-import { findOffer, type OfferRow, toOffer } from './read';
+import { findOffer, toOffer, type OfferRow } from './read';
 import { isOfferedCopyUnchanged, isStillSameItem } from './sameItem';
 
 /** The offer, once the state table lets this member take this action. */
@@ -25,20 +26,19 @@ async function answerable(
   action: OfferAction,
 ): Promise<[OfferRow, Offer]> {
   const row = await findOffer(context, id);
-  const offer = toOffer(row, memberId, context.now());
+  const offer = toOffer(context, row, memberId);
   const obstacle = obstacleTo(action, offer);
   if (obstacle && actorOf(action, offer) === offer.role) throw conflict(obstacle);
   // Whoever could have done this while it was pending has lost a race, and has done nothing forbidden.
   if (obstacle && actorOf(action, { ...offer, status: 'pending', calledOff: false }) === offer.role)
-    throw conflict(`This offer is now ${offer.status}`);
+    throw conflict(`refusal.offerIsNow.${offer.status}`);
   if (obstacle) throw new Refusal(403, obstacle);
   if (action === 'decline' || action === 'withdraw') return [row, offer];
   // Among very many offers, this one's turn to be ended for a block or an edit may not have come yet.
-  if (row.isBlocked) throw conflict('This offer is no longer open');
+  if (row.isBlocked) throw conflict('refusal.offerClosed');
   if (!(await isStillSameItem(context, row, await findAd(context, row.adId))))
-    throw conflict('This offer was made before the ad’s game, platform or condition changed');
-  if (!(await isOfferedCopyUnchanged(context, row)))
-    throw conflict('This offer was made before the offered ad’s game, platform or condition changed');
+    throw conflict('refusal.offerOlderThanAd');
+  if (!(await isOfferedCopyUnchanged(context, row))) throw conflict('refusal.offerOlderThanOfferedAd');
   return [row, offer];
 }
 
@@ -52,13 +52,13 @@ export function answerOffer(
   return inTransaction(outer, async context => {
     const [row, offer] = await answerable(context, id, memberId, action);
     if (offer.status !== from) {
-      throw new Refusal(409, `This offer is now ${offer.status}`, {
-        from: `To ${action} it all the same, send {"from": "${offer.status}"}`,
+      throw new Refusal(409, `refusal.offerIsNow.${offer.status}`, {
+        from: phrase('refusal.sendFrom', { status: offer.status }),
       });
     }
     await moveOffers(context, [row], action, offer.role);
     if (action === 'accept') await withdrawMirrorOffer(context, row);
-    return toOffer(await findOffer(context, id), memberId, context.now());
+    return toOffer(context, await findOffer(context, id), memberId);
   });
 }
 
@@ -92,6 +92,6 @@ export function counterOffer(outer: Context, id: number, memberId: number, count
       .returning(['id', 'sellerId', 'buyerId'])
       .executeTakeFirstOrThrow();
     await announce(context, [made], { status: 'pending', reader: otherParty(offer.role) });
-    return toOffer(await findOffer(context, made.id), memberId, now());
+    return toOffer(context, await findOffer(context, made.id), memberId);
   });
 }

@@ -1,7 +1,7 @@
 import { signUp } from '#server/testing/client';
 import { marketForEachTest } from '#server/testing/eachTest';
 import { hideAsOperator } from '#server/testing/takedowns';
-import { ITEM_IS_RESERVED } from '#src/utils/rules/ad/adStates';
+
 import { allowedActions } from '#src/utils/rules/offer/offerStates';
 
 const market = marketForEachTest();
@@ -52,7 +52,7 @@ test.each([{ condition: 'worn' }, { platformId: 'wiiu' }, { title: 'Hades' }])(
   'a reserved ad cannot become %j until the deal is called off',
   async changes => {
     const edit = async () => ana.call('PUT', `/ads/${ad.id}`, await ana.adBody(changes));
-    expect(await edit()).toMatchObject({ status: 409, body: { message: ITEM_IS_RESERVED } });
+    expect(await edit()).toMatchObject({ status: 409, body: { message: ENGLISH('invalid.itemIsReserved') } });
     expect(await ana.get(`/ads/${ad.id}`)).toMatchObject({ updatedAt: ad.updatedAt, reserved: true });
     await ana.ok('PUT', `/ads/${ad.id}`, { ...ad, price: 30 });
     await ana.ok('POST', `/offers/${offer.id}/decline`, { from: 'accepted' });

@@ -1,12 +1,13 @@
 // Ends offers that have lost their ad or one of their parties.
+import { PARTIES, type Party } from '#src/utils/rules/ad/adTerms';
+import { isStillOpen } from '#src/utils/rules/offer/offerStates';
 import { isWaiting } from '#server/features/ads/offerSql';
 import type { Db } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { allRows, type Stage } from '#server/infra/jobs/stages';
 import { steppedJob, workInSteps } from '#server/infra/jobs/steps';
-import { PARTIES, type Party } from '#src/utils/rules/ad/adTerms';
-import { isStillOpen } from '#src/utils/rules/offer/offerStates';
 import { endOffersAs, MOVED_OFFER_FIELDS, moveOffers } from './moveOffers';
+import type { EndReason } from './offerMail';
 
 function selectOffersToEnd(db: Db) {
   return db
@@ -25,7 +26,7 @@ interface Ending {
   /** Otherwise a seller declines and a buyer withdraws, whoever made the offer. */
   asByHand?: boolean;
   /** What the other side is told. */
-  reason?: string;
+  reason?: EndReason;
 }
 
 /** Ends those of the offers that are still open. */
@@ -41,14 +42,14 @@ export function endOffers({ among, order = 'offers.id', actor, asByHand, reason 
   });
 }
 
-export function endOffersOfMember(memberId: number, reason: string): Stage[] {
+export function endOffersOfMember(memberId: number, reason: EndReason): Stage[] {
   return PARTIES.map(role =>
     endOffers({ among: offers => offers.where(`offers.${role}Id`, '=', memberId), actor: role, reason }),
   );
 }
 
 interface UpTo {
-  reason: string;
+  reason: EndReason;
   /** Later offers name the ad as it is now. */
   lastOfferId: number;
 }
@@ -75,7 +76,7 @@ export const withdrawOffers = steppedJob<UpTo & { offeredAdId: number }>('withdr
 ]);
 
 /** By the role of the ad's owner: `seller` in the offers on the ad, and `buyer` in those made with it. */
-export type Reasons = Record<Party, string>;
+export type Reasons = Record<Party, EndReason>;
 
 export async function endPendingOffers(context: Transaction, adId: number, reasons: Reasons): Promise<void> {
   const { last } = await context.db

@@ -1,11 +1,11 @@
+import { otherParty, type Party } from '#src/utils/rules/ad/adTerms';
+import { actorOf, OFFER_TRANSITIONS, type OfferAction } from '#src/utils/rules/offer/offerStates';
 import { isWaiting } from '#server/features/ads/offerSql';
 import { countDeal } from '#server/features/members/standing';
 import { raiseRevision } from '#server/infra/db/revisions';
 import type { Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
-import { otherParty, type Party } from '#src/utils/rules/ad/adTerms';
-import { actorOf, OFFER_TRANSITIONS, type OfferAction } from '#src/utils/rules/offer/offerStates';
-import { announce, type OfferParties } from './offerMail';
+import { announce, type EndReason, type OfferParties } from './offerMail';
 
 export const MOVED_OFFER_FIELDS = [
   'offers.id',
@@ -23,7 +23,7 @@ export async function moveOffers(
   offers: MovedOffer[],
   action: Exclude<OfferAction, 'counter'>,
   actor: Party,
-  reason?: string,
+  reason?: EndReason,
 ): Promise<void> {
   if (offers.length === 0) return;
   const { to } = OFFER_TRANSITIONS[action];
@@ -46,7 +46,7 @@ export async function endOffersAs(
   context: Transaction,
   offers: (MovedOffer & Pick<Row<'offers'>, 'proposedBy'>)[],
   actor: Party,
-  reason?: string,
+  reason?: EndReason,
 ): Promise<void> {
   for (const action of ['decline', 'withdraw'] as const) {
     const theirs = offers.filter(offer => actorOf(action, { ...offer, calledOff: false }) === actor);

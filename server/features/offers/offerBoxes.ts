@@ -60,7 +60,7 @@ export async function listOffers(context: Context, memberId: number, query: BoxQ
   const { items, nextCursor } = splitPage([...waiting, ...others], row =>
     waiting.includes(row) ? { key: row.createdAt, id: row.id } : byId(row),
   );
-  return { items: items.map(row => toOffer(row, memberId, now)), nextCursor };
+  return { items: items.map(row => toOffer(context, row, memberId)), nextCursor };
 }
 
 export async function readInbox({ db, now }: Context, memberId: number): Promise<Inbox> {

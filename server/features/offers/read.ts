@@ -1,15 +1,15 @@
 import type { InferResult } from 'kysely';
-import type { Context } from '#server/context';
-import { isInDeal, isReserved } from '#server/features/ads/offerSql';
-import { blockedEitherWay } from '#server/features/members/blocks';
-import { FORMER_MEMBER, toStanding } from '#server/features/members/standing';
-import type { Db } from '#server/infra/db/schema';
-import { notFound } from '#server/infra/errors';
 import { otherParty } from '#src/utils/rules/ad/adTerms';
 import { toEuros } from '#src/utils/rules/core/money';
 import { isInRatingTime, statusAt } from '#src/utils/rules/offer/offerStates';
 import { offerTotal } from '#src/utils/rules/offer/offerTerms';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
+import type { Context } from '#server/context';
+import { isInDeal, isReserved } from '#server/features/ads/offerSql';
+import { blockedEitherWay } from '#server/features/members/blocks';
+import { shownName, toStanding } from '#server/features/members/standing';
+import type { Db } from '#server/infra/db/schema';
+import { notFound } from '#server/infra/errors';
 
 export function selectOffers(db: Db) {
   return db
@@ -58,7 +58,8 @@ export async function findOffer({ db }: Context, id: number): Promise<OfferRow> 
 }
 
 /** The offer as one of its two parties sees it. To anyone else it does not exist. */
-export function toOffer(row: OfferRow, viewerId: number, now: number): Offer {
+export function toOffer(context: Pick<Context, 'now' | 't'>, row: OfferRow, viewerId: number): Offer {
+  const now = context.now();
   if (viewerId !== row.sellerId && viewerId !== row.buyerId) throw notFound('offer');
   const role = viewerId === row.sellerId ? 'seller' : 'buyer';
   const other = otherParty(role);
@@ -87,7 +88,7 @@ export function toOffer(row: OfferRow, viewerId: number, now: number): Offer {
     canRate: myRating === null && otherExists && isInRatingTime(row, now),
     myRating: myRating === null ? null : { positive: Boolean(myRating), text: row[`${role}RatingText`] ?? '' },
     otherId: otherExists ? String(row[`${other}Id`]) : null,
-    otherName: row[`${other}Name`] ?? FORMER_MEMBER,
+    otherName: shownName(context.t, row[`${other}Name`]),
     otherStanding: toStanding(row[`${other}Deals`], row[`${other}Good`], row[`${other}Bad`]),
     contactEmail: row.status === 'accepted' && !row.isBlocked ? (row[`${other}Contact`] ?? undefined) : undefined,
     status: statusAt(row, now),

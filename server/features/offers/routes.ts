@@ -1,19 +1,19 @@
 import * as z from 'zod';
-import { type Api, idParams } from '#server/infra/http/api';
-import { hourly, WRITE_RATE } from '#server/infra/http/rateLimits';
-import { idField } from '#src/utils/rules/core/fields';
+import { idField, oneOf } from '#src/utils/rules/core/fields';
 import { cursorField, pageView } from '#src/utils/rules/core/paging';
 import { answerInput, counterInput, offerInput } from '#src/utils/rules/offer/offerInput';
 import { OFFER_ACTIONS, OFFER_BOXES } from '#src/utils/rules/offer/offerStates';
 import { inboxView, offerView } from '#src/utils/rules/offer/offerViews';
+import { idParams, type Api } from '#server/infra/http/api';
+import { hourly, WRITE_RATE } from '#server/infra/http/rateLimits';
 import { answerOffer, counterOffer } from './answerOffer';
 import { listOffers, readInbox } from './offerBoxes';
 import { sendOffer } from './write';
 
 const offersQuery = z.object({
-  box: z.enum(OFFER_BOXES, 'Use received or sent').default('received'),
-  view: z.enum(['all', 'negotiations'], 'Use all or negotiations').default('all'),
-  adId: idField('Give the id of an ad').optional(),
+  box: oneOf(OFFER_BOXES).default('received'),
+  view: oneOf(['all', 'negotiations']).default('all'),
+  adId: idField('invalid.adId').optional(),
   cursor: cursorField,
 });
 

@@ -1,3 +1,10 @@
+import type { Ad } from '#src/utils/rules/ad/adViews';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { DAY } from '#src/utils/rules/core/time';
+import { offeredField, offerMismatches, type OfferInput } from '#src/utils/rules/offer/offerInput';
+import { deliveryCostFor } from '#src/utils/rules/offer/offerTerms';
+import type { Offer } from '#src/utils/rules/offer/offerViews';
+import { phrase } from '#src/utils/text/phrase';
 import type { Context } from '#server/context';
 import { readAd } from '#server/features/ads/read';
 import { findAd } from '#server/features/ads/store';
@@ -6,12 +13,6 @@ import { requireProfile } from '#server/features/members/profile';
 import { refuseIfBlocked } from '#server/features/members/refuseIfBlocked';
 import { inTransaction } from '#server/infra/db/transaction';
 import { conflict, invalid, Refusal } from '#server/infra/errors';
-import type { Ad } from '#src/utils/rules/ad/adViews';
-import { LIMITS } from '#src/utils/rules/core/limits';
-import { DAY } from '#src/utils/rules/core/time';
-import { offeredField, type OfferInput, offerMismatches } from '#src/utils/rules/offer/offerInput';
-import { deliveryCostFor } from '#src/utils/rules/offer/offerTerms';
-import type { Offer } from '#src/utils/rules/offer/offerViews';
 import { withOfferedCopy } from './offeredCopy';
 import { announce } from './offerMail';
 import { findOffer, toOffer } from './read';
@@ -24,10 +25,9 @@ export function sendOffer(outer: Context, adId: number, buyerId: number, sent: O
       context,
       adId,
     );
-    if (sellerId === buyerId) throw new Refusal(403, 'You cannot make an offer on your own ad');
-    if (status !== 'active')
-      throw conflict(`This ad is ${status === 'hidden' ? 'no longer available' : status}, so it takes no offers`);
-    await refuseIfBlocked(context, buyerId, sellerId, 'This ad takes no offers at the moment');
+    if (sellerId === buyerId) throw new Refusal(403, 'refusal.offerOnOwnAd');
+    if (status !== 'active') throw conflict(`refusal.takesNoOffers.${status}`);
+    await refuseIfBlocked(context, buyerId, sellerId, 'refusal.noOffersNow');
     const input = await withOfferedCopy(context, buyerId, sent);
     const { adUpdatedAt, ...terms } = input;
     await checkAgainstAd(context, input, await readAd(context, adId, buyerId), adUpdatedAt);
@@ -61,7 +61,7 @@ export function sendOffer(outer: Context, adId: number, buyerId: number, sent: O
       .returning('id')
       .executeTakeFirstOrThrow();
     await announce(context, [{ id, sellerId, buyerId }], { status: 'pending', reader: 'seller' });
-    return toOffer(await findOffer(context, id), buyerId, now());
+    return toOffer(context, await findOffer(context, id), buyerId);
   });
 }
 
@@ -76,15 +76,13 @@ async function checkRepeats({ db, now }: Context, adId: number, buyerId: number)
     .where('createdAt', '>', now() - DAY)
     .execute();
   if (recent.length >= LIMITS.offersOnOneAdPerDay)
-    throw new Refusal(429, `You have made ${recent.length} offers on this ad in a day. Try again tomorrow`);
+    throw new Refusal(429, phrase('refusal.tooManyOffers', { count: recent.length }));
 }
 
 async function checkAgainstAd({ db }: Context, input: OfferInput, ad: Ad, seenVersion?: string): Promise<void> {
-  if (ad.myOfferStatus === 'pending') throw conflict('You already have a pending offer on this ad');
-  if (ad.myOfferStatus === 'accepted' || ad.offeredToMeStatus === 'accepted')
-    throw conflict('You already have a deal on this ad');
-  if (seenVersion && seenVersion !== ad.updatedAt)
-    throw conflict('The seller has just changed this ad. Check its terms, then send again');
+  if (ad.myOfferStatus === 'pending') throw conflict('refusal.alreadyOffered');
+  if (ad.myOfferStatus === 'accepted' || ad.offeredToMeStatus === 'accepted') throw conflict('refusal.alreadyDealt');
+  if (seenVersion && seenVersion !== ad.updatedAt) throw conflict('refusal.adJustChanged');
   const mismatches = offerMismatches(input, ad);
   if (Object.keys(mismatches).length > 0) throw invalid(mismatches);
   if (!input.offeredGameId) return;

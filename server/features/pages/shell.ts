@@ -1,8 +1,11 @@
 // The built web app's index.html, and what the server writes into it.
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import { preloadAddress, SITE } from '#src/utils/rules/core/site';
+import type { Language } from '#src/utils/text/catalogues';
+import { START_PART } from '#src/utils/text/parts';
+import type { Context } from '#server/context';
 import { codeOf } from '#server/infra/errors';
-import { preloadAddress } from '#src/utils/rules/core/site';
 import { markup } from './markup';
 import { headTags } from './previews/headTags';
 import type { Preview } from './previews/preview';
@@ -20,24 +23,38 @@ async function readManifest(root: string): Promise<Manifest> {
   }
 }
 
-/** A screen's own file and those that it imports. */
-function scriptsOf(manifest: Manifest, screen: string): string[] {
-  const keys = new Set(Object.keys(manifest).filter(key => manifest[key].name === `${screen}Page`));
+/** The first sentences in a language, and a screen's own with its file and those that it imports. */
+function scriptsOf(manifest: Manifest, language: Language, screen: string = ''): string[] {
+  const parts = [START_PART, `${screen.toLowerCase()}Page`];
+  const names = [`${screen}Page`, ...parts.map(part => `text-${language}-${part}`)];
+  const keys = new Set(Object.keys(manifest).filter(key => names.includes(manifest[key].name ?? '')));
   for (const key of keys) for (const imported of manifest[key].imports ?? []) keys.add(imported);
   return [...keys].flatMap(key => (manifest[key].isEntry ? [] : `/${manifest[key].file}`));
 }
 
 /** The files are read each time, so that a page never names the scripts of an earlier build. */
-export async function writePage(root: string, publicUrl: string, preview: Preview, screen?: string): Promise<string> {
+export async function writePage(
+  { t, publicUrl }: Context,
+  root: string,
+  preview: Preview,
+  screen?: string,
+): Promise<string> {
   const [shell, manifest] = await Promise.all([fs.readFile(path.join(root, 'index.html'), 'utf8'), readManifest(root)]);
-  const scripts = screen ? scriptsOf(manifest, screen).filter(script => !shell.includes(script)) : [];
+  const scripts = scriptsOf(manifest, t.language, screen).filter(script => !shell.includes(script));
   const preloads = markup`${[
     scripts.map(script => markup`<link rel="modulepreload" href="${script}" crossorigin>`),
     preview.requests?.map(route => markup`<link rel="preload" as="fetch" href="${preloadAddress(route)}" crossorigin>`),
   ]}`;
+  const written: Record<string, string> = {
+    '<html lang="en">': `<html lang="${t.language}">`,
+    '</head>': `${preloads.source}</head>`,
+    '<body>': `<body>${preview.firstView?.source ?? ''}`,
+    '<noscript>': markup`<noscript>${t('preview.needsScripts', { site: SITE.name })}`.source,
+  };
+
   // One pass with a function, so that nothing in a member's text is taken for a place or a pattern.
-  return shell.replace(/<title>.*?<\/title>|<\/head>|<body>/g, place => {
-    if (place === '</head>') return preloads.source + place;
-    return place === '<body>' ? place + (preview.firstView?.source ?? '') : headTags(preview, publicUrl).source;
-  });
+  return shell.replace(
+    /<html.*?>|<title>.*?<\/title>|<\/head>|<body>|<noscript>/g,
+    place => written[place] ?? headTags(preview, publicUrl()).source,
+  );
 }

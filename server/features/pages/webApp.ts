@@ -1,12 +1,12 @@
 import path from 'node:path';
 import staticFiles from '@fastify/static';
 import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
+import { PAGE_PATHS, pageMeantBy } from '#src/utils/rules/core/pagePaths';
 import type { Context } from '#server/context';
 import { PUBLIC } from '#server/infra/http/access';
 import { idParams } from '#server/infra/http/api';
 import { reportFailure } from '#server/infra/http/errorHandler';
-import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
-import { DEFAULT_PICTURE, type Preview, UNLISTED } from './previews/preview';
+import { DEFAULT_PICTURE, unlisted, type Preview } from './previews/preview';
 import { previewOf } from './previews/screens';
 import { writePage } from './shell';
 
@@ -27,6 +27,7 @@ const PAGE_HEADERS = {
   'referrer-policy': 'strict-origin-when-cross-origin',
   'x-content-type-options': 'nosniff',
   'cache-control': 'no-cache',
+  vary: 'accept-language',
   'content-type': 'text/html; charset=utf-8',
 };
 const RETRY_AFTER_SECONDS = 30;
@@ -35,18 +36,22 @@ export async function sendPage(
   context: Context,
   root: string,
   reply: FastifyReply,
-  preview: Preview = UNLISTED,
+  preview: Preview = unlisted(context.t),
   screen?: string,
 ): Promise<FastifyReply> {
-  const page = await writePage(root, context.publicUrl(), preview, screen);
+  const page = await writePage(context, root, preview, screen);
   return reply.headers(PAGE_HEADERS).send(page);
 }
 
-export async function serveWebApp(app: FastifyInstance, context: Context, root: string): Promise<void> {
+export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
   await app.register(staticFiles, { root, serve: false, preCompressed: true });
 
   for (const screen of Object.keys(PAGE_PATHS) as (keyof typeof PAGE_PATHS)[]) {
     app.get<{ Params: { id?: string } }>(PAGE_PATHS[screen], { config: PUBLIC }, async (request, reply) => {
+      const meant = pageMeantBy(request.url);
+      if (meant) return reply.redirect(meant, 301);
+
+      const { context } = request;
       const { id } = idParams.parse({ id: request.params.id ?? '' });
       const query = /\?.*/.exec(request.url)?.[0] ?? '';
       // Whatever the status, the app comes too: a paused ad opens for its seller, and an outage has its own screen.
@@ -54,7 +59,7 @@ export async function serveWebApp(app: FastifyInstance, context: Context, root: 
         if (reportFailure(context, request, error).status === 404) reply.status(404);
         else reply.status(503).header('retry-after', RETRY_AFTER_SECONDS);
         // An outage must not take a page out of a search engine.
-        return { ...UNLISTED, isIndexed: reply.statusCode === 503 };
+        return { ...unlisted(context.t), isIndexed: reply.statusCode === 503 };
       });
       // Only a game that was merged into another has another path.
       if (preview.path && preview.path !== PAGE_PATHS[screen].replace(':id', String(id)))
@@ -63,8 +68,6 @@ export async function serveWebApp(app: FastifyInstance, context: Context, root: 
     });
   }
 
-  for (const page of Object.values(PAGE_PATHS).filter(each => each !== '/'))
-    app.get(`${page}/`, { config: PUBLIC }, ({ url }, reply) => reply.redirect(url.replace(/\/(?=\?|$)/, ''), 301));
   app.get(DEFAULT_PICTURE, { config: PUBLIC }, (_request, reply) => reply.sendFile(DEFAULT_PICTURE, { maxAge: '1d' }));
 
   // A file's name holds a hash of its content, so it can be cached for good.

@@ -1,5 +1,6 @@
 import pLimit, { type Limit } from 'p-limit';
 import workerpool from 'workerpool';
+import { phrase } from '#src/utils/text/phrase';
 import { invalid, Refusal } from '#server/infra/errors';
 import { withSpool } from '#server/infra/storage/spool';
 import type { PhotoFiles } from './files';
@@ -37,8 +38,9 @@ export class Uploads {
   /** Refuses before it reads a chunk if too many uploads are open. */
   async process(memberId: number, chunks: AsyncIterable<Buffer>): Promise<PhotoFiles> {
     const member = this.members.get(memberId) ?? { open: 0, turns: pLimit(DECODERS) };
-    if (member.open >= OPEN_FOR_MEMBER) throw new Refusal(429, `Upload ${OPEN_FOR_MEMBER} photos at a time at most`);
-    if (this.open >= OPEN_IN_ALL) throw new Refusal(429, 'Many photos are being uploaded. Try again in a moment');
+    if (member.open >= OPEN_FOR_MEMBER)
+      throw new Refusal(429, phrase('refusal.tooManyUploads', { max: OPEN_FOR_MEMBER }));
+    if (this.open >= OPEN_IN_ALL) throw new Refusal(429, 'refusal.uploadsBusy');
     this.members.set(memberId, member);
     member.open++;
     this.open++;
@@ -59,8 +61,8 @@ export class Uploads {
       return await this.decoders.exec('processPhoto', [file]);
     } catch (error) {
       // A refusal arrives from the other process without its class.
-      const { status, message } = error as Refusal;
-      throw status === 422 ? invalid({ photo: message }) : error;
+      const { status, problem } = error as Refusal;
+      throw status === 422 ? invalid({ photo: problem }) : error;
     }
   }
 }

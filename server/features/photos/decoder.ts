@@ -1,15 +1,15 @@
 // The program of a decoder process: see Uploads.ts.
 import sharp, { type Metadata } from 'sharp';
 import workerpool from 'workerpool';
-import { invalid } from '#server/infra/errors';
-import { count } from '#server/infra/text/terminal';
 import { LIMITS } from '#src/utils/rules/core/limits';
+import { phrase, type Phrase } from '#src/utils/text/phrase';
+import { invalid } from '#server/infra/errors';
 import type { PhotoFiles } from './files';
 
 const THUMBNAIL_EDGE = 480;
 const MAX_PNG_WIDTH = 12_000;
 const MAX_WHOLE_BYTES = 150e6;
-const WRONG_FORMAT = 'This file is not a photo that we can use. Choose a JPEG or PNG';
+const WRONG_FORMAT = 'refusal.photoFormat';
 
 // No two uploads are alike, so a cache would only hold memory.
 sharp.cache(false);
@@ -25,7 +25,7 @@ async function processPhoto(file: string): Promise<PhotoFiles> {
     .toColourspace('srgb')
     .raw()
     .toBuffer({ resolveWithObject: true })
-    .catch(refuse('This photo is damaged. Choose another JPEG or PNG'));
+    .catch(refuse('refusal.photoDamaged'));
 
   const encode = (edge: number): Promise<Buffer> =>
     sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } })
@@ -40,10 +40,10 @@ async function processPhoto(file: string): Promise<PhotoFiles> {
 function checkCost({ format, width, height, channels, depth, isProgressive, chromaSubsampling }: Metadata): void {
   if (format !== 'jpeg' && format !== 'png') throw invalid({ photo: WRONG_FORMAT });
   if (width * height > LIMITS.photoPixels)
-    throw invalid({ photo: `A photo can have ${LIMITS.photoPixels / 1e6} megapixels at most` });
+    throw invalid({ photo: phrase('refusal.photoPixels', { max: LIMITS.photoPixels / 1e6 }) });
   // A PNG cannot be read at a smaller scale, and a thousand of its rows are held at a time.
   if (format === 'png' && width > MAX_PNG_WIDTH)
-    throw invalid({ photo: `A PNG can be ${count(MAX_PNG_WIDTH)} pixels wide at most. Save it as a JPEG` });
+    throw invalid({ photo: phrase('refusal.pngTooWide', { max: MAX_PNG_WIDTH }) });
 
   // An interlaced picture is held whole: a PNG as its samples, a JPEG as two bytes for each of them.
   // The header calls any halving of the colours 4:2:0, so count on the mildest.
@@ -52,7 +52,7 @@ function checkCost({ format, width, height, channels, depth, isProgressive, chro
   if (isProgressive && width * height * bytesPerPixel > MAX_WHOLE_BYTES) {
     const megapixels = Math.floor(MAX_WHOLE_BYTES / bytesPerPixel / 1e6);
     throw invalid({
-      photo: `An interlaced or progressive photo like this can have ${megapixels} megapixels at most. Save it smaller, or as a plain JPEG`,
+      photo: phrase('refusal.progressivePixels', { megapixels }),
     });
   }
 }
@@ -61,9 +61,9 @@ function within(edge: number) {
   return { width: edge, height: edge, fit: 'inside', withoutEnlargement: true } as const;
 }
 
-function refuse(message: string): () => never {
+function refuse(problem: Phrase): () => never {
   return () => {
-    throw invalid({ photo: message });
+    throw invalid({ photo: problem });
   };
 }
 

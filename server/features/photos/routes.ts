@@ -1,14 +1,14 @@
 import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
+import { photoView } from '#src/utils/rules/ad/cardViews';
+import { LIMITS } from '#src/utils/rules/core/limits';
 import { callerReader } from '#server/features/members/sessions';
 import { invalid, Refusal } from '#server/infra/errors';
 import { bearerToken, PUBLIC } from '#server/infra/http/access';
-import { type Api, JPEG } from '#server/infra/http/api';
+import { JPEG, type Api } from '#server/infra/http/api';
 import { discardInTurns } from '#server/infra/http/discard';
 import { hourly } from '#server/infra/http/rateLimits';
-import { photoView } from '#src/utils/rules/ad/cardViews';
-import { LIMITS, PHOTO_TOO_LARGE } from '#src/utils/rules/core/limits';
 import { readPhoto, savePhoto } from './store';
 import { Uploads } from './Uploads';
 
@@ -55,8 +55,8 @@ export async function photoRoutes(api: Api, dataDir: string): Promise<void> {
 }
 
 async function* photoChunks(request: FastifyRequest): AsyncGenerator<Buffer> {
-  const tooLarge = new Refusal(413, PHOTO_TOO_LARGE, { photo: PHOTO_TOO_LARGE });
-  const malformed = invalid({ photo: 'Send one file in the multipart field “photo”' });
+  const tooLarge = new Refusal(413, 'invalid.photoTooLarge', { photo: 'invalid.photoTooLarge' });
+  const malformed = invalid({ photo: 'refusal.photoField' });
   if (Number(request.headers['content-length']) > LIMITS.photoBytes + FORM_OVERHEAD_BYTES) throw tooLarge;
   // The parser would wait for ever for a request that was cut off before it began to listen.
   if (request.raw.destroyed) throw malformed;

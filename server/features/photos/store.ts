@@ -1,15 +1,15 @@
 import { hash, randomBytes } from 'node:crypto';
+import type { Photo } from '#src/utils/rules/ad/cardViews';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { DAY, HOUR } from '#src/utils/rules/core/time';
+import { phrase } from '#src/utils/text/phrase';
 import type { Context } from '#server/context';
 import { inTransaction, type Transaction } from '#server/infra/db/transaction';
 import { invalid, notFound, Refusal } from '#server/infra/errors';
 import { queueJobs, removeJob } from '#server/infra/jobs/queue';
-import { allRows, type Filter, idsOf, type Stage } from '#server/infra/jobs/stages';
+import { allRows, idsOf, type Filter, type Stage } from '#server/infra/jobs/stages';
 import { steppedJob } from '#server/infra/jobs/steps';
-import { count } from '#server/infra/text/terminal';
-import type { Photo } from '#src/utils/rules/ad/cardViews';
-import { LIMITS } from '#src/utils/rules/core/limits';
-import { DAY, HOUR } from '#src/utils/rules/core/time';
-import { erasePhotoFiles, type PhotoFiles, photoKey, type PhotoSize, putPhotoFiles, removePhotoFiles } from './files';
+import { erasePhotoFiles, photoKey, putPhotoFiles, removePhotoFiles, type PhotoFiles, type PhotoSize } from './files';
 
 /** Long enough for a draft to be picked up again. */
 export const UNATTACHED_LIFETIME = 30 * DAY;
@@ -51,9 +51,9 @@ async function checkRoom(context: Context, ownerId: number): Promise<void> {
     .where('ownerId', '=', ownerId)
     .executeTakeFirstOrThrow();
   if (stored >= LIMITS.photosPerMember)
-    throw new Refusal(429, `You can store ${count(LIMITS.photosPerMember)} photos. Delete some old ads first`);
+    throw new Refusal(429, phrase('refusal.tooManyStoredPhotos', { max: LIMITS.photosPerMember }));
   if (stored - attached >= MAX_UNATTACHED)
-    throw new Refusal(429, `You have ${MAX_UNATTACHED} photos that are in no ad. Publish some drafts first`);
+    throw new Refusal(429, phrase('refusal.tooManyLoosePhotos', { max: MAX_UNATTACHED }));
 }
 
 /** The row decides whether a photo exists: its files outlive it for a moment, or for as long as they are evidence. */
@@ -117,8 +117,7 @@ export async function attachPhotos(
     .returning('id')
     .execute();
   const lacking = ids.findIndex(id => !attached.some(photo => photo.id === id));
-  if (lacking >= 0)
-    throw invalid({ photos: `Photo ${lacking + 1} is no longer available. Remove it and add it again` });
+  if (lacking >= 0) throw invalid({ photos: phrase('refusal.photoGone', { number: lacking + 1 }) });
 }
 
 export const clearUnattachedPhotos = steppedJob(

@@ -38,14 +38,17 @@ export function parsePostcodes(text: string, notify?: (notice: string) => void):
   const skipped = new RowCount();
   const padded = new RowCount();
   readRows(text, first[1], (cells, line) => {
-    if (line < firstLine && !/\d/.test(cells[LATITUDE] ?? '')) return;
+    const hasPosition = [cells[LATITUDE], cells[LONGITUDE]].every(cell => /\d/.test(cell ?? ''));
+    if (line < firstLine && !hasPosition) return;
+    // A sum or a remark under the table.
+    if (!hasPosition && !/^[a-z]{2}$/i.test(cleanLine(cells[0]))) return skipped.add(line);
     if (cells.length <= LONGITUDE)
       throw new UserError(`it has ${cells.length} values, where a GeoNames postcode row has 12`);
     const [countryCell, postcodeCell, town, region] = cells.slice(0, REGION_CODE).map(cleanLine);
     if (!/^[a-z]{2}$/i.test(countryCell))
       throw new UserError(`${quoted(countryCell)} is not a two-letter country code`);
     if (!/^\w.{0,19}$/.test(postcodeCell)) throw new UserError(`${quoted(postcodeCell)} is not a postcode`);
-    if (!town || !cells[LATITUDE] || !cells[LONGITUDE]) return skipped.add(line);
+    if (!town || !hasPosition) return skipped.add(line);
     const country = countryCell.toUpperCase();
     const postcode = withLeadingZeros(country, postcodeCell.toUpperCase());
     if (postcode.length > postcodeCell.length) padded.add(line);

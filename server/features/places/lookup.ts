@@ -1,8 +1,9 @@
-import type { Db, Row } from '#server/infra/db/schema';
-import { invalid } from '#server/infra/errors';
 import { unknownPlace } from '#src/utils/rules/place/placeTerms';
 import type { Place } from '#src/utils/rules/place/placeViews';
-import { type Found, rivalsOf } from './ranking';
+import { phrase } from '#src/utils/text/phrase';
+import type { Db, Row } from '#server/infra/db/schema';
+import { invalid } from '#server/infra/errors';
+import { rivalsOf, type Found } from './ranking';
 import { searchPlaces } from './search';
 
 type PlaceRow = Row<'places'>;
@@ -20,7 +21,7 @@ export function toPlace({ id, country, postcode, town, region, lat, lng }: Place
 
 export async function placeById(db: Db, id: number): Promise<PlaceRow> {
   const place = await db.selectFrom('places').selectAll().where('id', '=', id).executeTakeFirst();
-  if (!place) throw invalid({ placeId: 'Choose a place from the list' });
+  if (!place) throw invalid({ placeId: 'refusal.unlistedPlace' });
   return place;
 }
 
@@ -32,11 +33,11 @@ export async function resolvePlace(db: Db, field: 'postcode' | 'town', typed: st
   const [best] = named;
   const rivals = rivalsOf(named);
   if (rivals.some(rival => rival.country !== best.country))
-    throw invalid({ country: `“${typed}” is in several countries. Give the country too` });
+    throw invalid({ country: phrase('refusal.severalCountries', { typed }) });
   throw invalid({
     [field]: rivals[0].postcode
-      ? `${rivals[0].postcode} is in ${rivals[0].town}, not in ${best.town}. Give one of the two`
-      : `Several towns are called “${typed}”. Give the postcode, or choose one from the list`,
+      ? phrase('refusal.postcodeElsewhere', { postcode: rivals[0].postcode, town: rivals[0].town, typed: best.town })
+      : phrase('refusal.severalTowns', { typed }),
   });
 }
 

@@ -22,7 +22,7 @@ export interface Plan {
   falseTowns: FalseTown[];
 }
 
-type PopulationOf = (row: PostcodeRow) => number;
+type PopulationOf = (row: PostcodeRow, keyOf: (name: string) => string) => number;
 
 const CITY_POPULATION = 100_000;
 
@@ -39,7 +39,7 @@ export function planPlaces(rows: PostcodeRow[], knownTowns: KnownTown[]): Plan {
   const townRows = clusters.flat();
   const runs = grouped(townRows, runName);
   const postcodes = [...grouped(townRows, postcodeName).values()].map(group =>
-    postcodeOf(withoutMisfiled(group, runs), row => populationOf(row, shortTownKey), rowCounts),
+    postcodeOf(withoutMisfiled(group, runs), populationOf, rowCounts),
   );
   const falseTowns = namesakes.flatMap(({ strays }) => strays).map(row => falseTown(row, row.town));
 
@@ -55,7 +55,12 @@ export function planPlaces(rows: PostcodeRow[], knownTowns: KnownTown[]): Plan {
     }
   }
 
-  const towns = clusters.map(group => ({
+  // Rows with a city's name belong to that city, also where they lie apart from the rest at its edge.
+  const parts = grouped(clusters, ([row]) => populationOf(row, townKey) >= CITY_POPULATION);
+  falseTowns.push(
+    ...(parts.get(true) ?? []).map(group => falseTown({ ...group[0], ...centreOf(group) }, group[0].town)),
+  );
+  const towns = (parts.get(false) ?? []).map(group => ({
     ...placeAt(group, group[0]),
     postcode: null,
     searchKey: townKey(group[0].town),
@@ -91,7 +96,7 @@ function falseTown({ country, town, lat, lng }: PostcodeRow, realTown: string): 
 }
 
 /** The population of the known town of a row's name and area, with names compared by the given key. */
-function populationReader(knownTowns: KnownTown[]): (row: PostcodeRow, keyOf: (name: string) => string) => number {
+function populationReader(knownTowns: KnownTown[]): PopulationOf {
   const byShortName = grouped(knownTowns, town => shortTownKey(town.town));
   return (row, keyOf) => {
     const namesakes = byShortName.get(shortTownKey(row.town)) ?? [];
@@ -104,14 +109,21 @@ function reaches(town: KnownTown, row: PostcodeRow): boolean {
   return town.population >= CITY_POPULATION ? isSameArea(town, row) : isSameTown(town, row);
 }
 
+/** A district may carry its city's name before its own, as Brno-Trnitá does. */
+function cityOf(row: PostcodeRow, populationOf: PopulationOf): PostcodeRow[] {
+  const city = { ...row, town: row.town.split(/ ?[-–] ?/)[0] };
+  return populationOf(city, townKey) >= CITY_POPULATION ? [city] : [];
+}
+
 /** A postcode is named after its largest town; failing that, the one with most postcodes, then the most central. */
 function postcodeOf(group: PostcodeRow[], populationOf: PopulationOf, rowCounts: Map<string, number>): NewPlace {
   if (group.every(row => row.town === group[0].town)) return placeAt(group, group[0]);
   const centre = toPoint(centreOf(group));
   const [{ row }] = group
+    .flatMap(candidate => [candidate, ...cityOf(candidate, populationOf)])
     .map(candidate => ({
       row: candidate,
-      population: populationOf(candidate),
+      population: populationOf(candidate, shortTownKey),
       rowCount: rowCounts.get(townName(candidate)) ?? 0,
       offCentre: haversine(toPoint(candidate), centre),
     }))

@@ -17,8 +17,6 @@ import { AD_TRANSITIONS } from '#src/utils/rules/ad/adStates';
 import { eraseUnusedTitles } from './eraseTitles';
 import { queueTraceErasure } from './traces';
 
-const WHY_OFFERS_END = 'They have deleted their account.';
-
 export const eraseMember = steppedJob<{ memberId: number; tag: string }>('erase member', ({ memberId, tag }) => [
   // Ads go first, so that no offer can arrive behind the stages that end them.
   eachRow({
@@ -28,10 +26,10 @@ export const eraseMember = steppedJob<{ memberId: number; tag: string }>('erase 
         .selectAll()
         .where('sellerId', '=', memberId)
         .where('status', 'in', AD_TRANSITIONS.delete.from),
-    act: (context, ad) => moveAd(context, ad, 'delete', { by: 'seller', reason: WHY_OFFERS_END }),
+    act: (context, ad) => moveAd(context, ad, 'delete', { by: 'seller', reason: 'accountDeleted' }),
   }),
   deleteRows('expiryNotices', notice => notice('sellerId', '=', memberId), 'sellerId'),
-  ...endOffersOfMember(memberId, WHY_OFFERS_END),
+  ...endOffersOfMember(memberId, 'accountDeleted'),
   ...eraseOfferWords(memberId),
   eraseMessages(memberId),
   deletePhotos(photo => photo('ownerId', '=', memberId)),
@@ -58,6 +56,8 @@ export function deleteAccount(outer: Context, memberId: number): Promise<void> {
         emailAlerts: null,
         unsubscribeToken: null,
         isModerator: 0,
+        language: null,
+        isLanguageChosen: 0,
         termsVersion: null,
         termsAcceptedAt: null,
       })

@@ -24,8 +24,8 @@ test('a member’s provisional titles go with the account, and the other side’
   await zora.ok('DELETE', '/me');
 
   expect(await isStored()).toBe(false);
-  expect(await ben.offers('sent')).toMatchObject([{ status: 'declined', ad: { title: 'A removed title' } }]);
-  expect(await ben.offers('received')).toMatchObject([{ offeredGameTitle: 'A removed title' }]);
+  expect(await ben.offers('sent')).toMatchObject([{ status: 'declined', ad: { title: '[…]' } }]);
+  expect(await ben.offers('received')).toMatchObject([{ offeredGameTitle: '[…]' }]);
   for (const { id } of [ad.game, slip]) expect((await ben.call('GET', `/games/${id}`)).status).toBe(404);
   const draft = adFor(known, { exchangeMode: 'specific', exchangeGameId: ad.gameId });
   expect((await ben.call('POST', '/ads', draft)).status).toBe(422);

@@ -5,7 +5,8 @@ import type { Rows } from '#server/infra/db/keyset';
 import type { Db } from '#server/infra/db/schema';
 import { eachRow, idsOf, type Stage } from '#server/infra/jobs/stages';
 
-const ERASED = { title: 'A removed title', titleKey: '', platforms: '' };
+/** The mark for left-out words is the same in every language. */
+const ERASED = { title: '[…]', titleKey: '', platforms: '' };
 
 function liveAds(db: Db) {
   return db.selectFrom('ads').where('status', '!=', 'deleted');

@@ -1,11 +1,11 @@
-import type { Context } from '#server/context';
-import { FORMER_MEMBER } from '#server/features/members/standing';
-import { byId, PAGE_PROBE, splitPage } from '#server/infra/db/paging';
 import type { Cursor, Page } from '#src/utils/rules/core/paging';
 import type { Rating } from '#src/utils/rules/member/memberViews';
+import type { Context } from '#server/context';
+import { shownName } from '#server/features/members/standing';
+import { byId, PAGE_PROBE, splitPage } from '#server/infra/db/paging';
 
 /** The ratings that count for a member, newest first. */
-export async function listRatings({ db }: Context, ratedId: number, cursor?: Cursor): Promise<Page<Rating>> {
+export async function listRatings({ db, t }: Context, ratedId: number, cursor?: Cursor): Promise<Page<Rating>> {
   const rows = await db
     .selectFrom('ratings')
     .innerJoin('offers', 'offers.id', 'ratings.offerId')
@@ -26,7 +26,7 @@ export async function listRatings({ db }: Context, ratedId: number, cursor?: Cur
       text: row.text,
       createdAt: new Date(row.createdAt).toISOString(),
       raterId: row.displayName === null ? null : String(row.raterId),
-      raterName: row.displayName ?? FORMER_MEMBER,
+      raterName: shownName(t, row.displayName),
       raterRole: row.raterId === row.sellerId ? 'seller' : 'buyer',
       completed: row.completedAt !== null,
       calledOff: row.status !== 'accepted',

@@ -1,19 +1,20 @@
+import { otherParty } from '#src/utils/rules/ad/adTerms';
+import { RATING_DAYS } from '#src/utils/rules/offer/offerStates';
+import type { Offer } from '#src/utils/rules/offer/offerViews';
+import type { RatingInput } from '#src/utils/rules/offer/ratingInput';
+import { phrase, type Phrase } from '#src/utils/text/phrase';
 import type { Context } from '#server/context';
 import { findOffer, toOffer } from '#server/features/offers/read';
 import type { Row } from '#server/infra/db/schema';
 import { inTransaction, type Transaction } from '#server/infra/db/transaction';
 import { conflict } from '#server/infra/errors';
-import { otherParty } from '#src/utils/rules/ad/adTerms';
-import { RATING_DAYS } from '#src/utils/rules/offer/offerStates';
-import type { Offer } from '#src/utils/rules/offer/offerViews';
-import type { RatingInput } from '#src/utils/rules/offer/ratingInput';
 
 /** Only words the refusal. `canRate` is the rule. */
-function whyNotRatable({ myRating, otherId, status, calledOff }: Offer): string {
-  if (myRating) return 'You have already rated this deal';
-  if (status !== 'accepted' && !calledOff) return 'Only an offer that was accepted can be rated';
-  if (otherId === null) return 'This member has deleted their account';
-  return `A deal can be rated for ${RATING_DAYS} days, and they are over`;
+function whyNotRatable({ myRating, otherId, status, calledOff }: Offer): Phrase {
+  if (myRating) return 'refusal.alreadyRated';
+  if (status !== 'accepted' && !calledOff) return 'refusal.noDealToRate';
+  if (otherId === null) return 'refusal.memberDeleted';
+  return phrase('refusal.ratingTimeOver', { days: RATING_DAYS });
 }
 
 async function count({ db }: Transaction, memberId: number, positive: boolean, change: 1 | -1): Promise<void> {
@@ -55,12 +56,11 @@ export async function addRating(context: Transaction, rating: NewRating): Promis
 
 export function rateDeal(outer: Context, offerId: number, raterId: number, input: RatingInput): Promise<Offer> {
   return inTransaction(outer, async context => {
-    const { now } = context;
     const row = await findOffer(context, offerId);
-    const offer = toOffer(row, raterId, now());
+    const offer = toOffer(context, row, raterId);
     if (!offer.canRate) throw conflict(whyNotRatable(offer));
 
     await addRating(context, { offerId, raterId, ratedId: row[`${otherParty(offer.role)}Id`], ...input });
-    return toOffer(await findOffer(context, offerId), raterId, now());
+    return toOffer(context, await findOffer(context, offerId), raterId);
   });
 }

@@ -5,7 +5,7 @@ import { steppedJob } from '#server/infra/jobs/steps';
 import { HOUR } from '#src/utils/rules/core/time';
 import { mailboxHash } from './mailbox';
 
-const NO_VISITOR = { reporterEmail: null, mailboxHash: null };
+const NO_VISITOR = { reporterEmail: null, visitorLanguage: null, mailboxHash: null };
 
 function eraseCase(caseId: number): Stage[] {
   return [

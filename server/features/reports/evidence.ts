@@ -1,15 +1,22 @@
 // Copies of what is reported, which no later edit or deletion reaches.
-import { selectCards, toCardFrom } from '#server/features/ads/cards';
-import { FORMER_MEMBER } from '#server/features/members/standing';
-import { photoLinks } from '#server/features/photos/store';
-import { type Db, type Row, splitList } from '#server/infra/db/schema';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import type { Evidence } from '#src/utils/rules/moderation/moderationViews';
+import type { Translator } from '#src/utils/text/translator';
+import { selectCards, toCardFrom } from '#server/features/ads/cards';
+import { shownName } from '#server/features/members/standing';
+import { photoLinks } from '#server/features/photos/store';
+import { splitList, type Db, type Row } from '#server/infra/db/schema';
 
 type Messages = Evidence['messages'];
 
 /** Reporting again adds to a conversation's copy, up to this many messages. */
 const MOST_MESSAGES = 2 * LIMITS.reportedMessages;
+
+/** With a name for a member who had left before they were reported. */
+export function readEvidence(t: Translator, stored: string | null): Evidence | null {
+  const evidence = parseEvidence(stored);
+  return evidence && { ...evidence, displayName: shownName(t, evidence.displayName) };
+}
 
 export function parseEvidence(stored: string | null): Evidence | null {
   return stored === null ? null : (JSON.parse(stored) as Evidence);
@@ -26,7 +33,7 @@ export async function copyEvidence(
     .select('displayName')
     .where('id', '=', memberId)
     .executeTakeFirstOrThrow();
-  return { displayName: member.displayName ?? FORMER_MEMBER, ad: adId ? await copyAd(db, adId) : null, messages };
+  return { displayName: member.displayName ?? '', ad: adId ? await copyAd(db, adId) : null, messages };
 }
 
 async function copyAd(db: Db, id: number): Promise<Evidence['ad']> {

@@ -11,8 +11,6 @@ import { mailboxHash } from './mailbox';
 import { mailReporters, receiptMail } from './reportMail';
 import { type Subject, SUBJECT_FINDERS } from './subjects';
 
-const THANKS = 'Thank you. A moderator will look at it, and we will e-mail you the decision';
-
 function earlierReport({ db }: Context, subject: Subject) {
   return db.selectFrom('reports').where('caseId', '=', openCaseOn(db, subject).select('cases.id'));
 }
@@ -27,11 +25,11 @@ export function fileMemberReport(outer: Context, reporterId: number, input: Repo
       .executeTakeFirst();
     if (earlier) {
       if (kind === 'conversation') await extendCopy(context, earlier, subject);
-      return { id: String(earlier.id), message: 'You have already reported this. We will e-mail you the decision' };
+      return { id: String(earlier.id), message: context.t('answer.alreadyReported') };
     }
     const id = await addReport(context, subject, { source: 'member', reporterId, reason, note });
     await mailReporters(context, receiptMail, [id]);
-    return { id: String(id), message: THANKS };
+    return { id: String(id), message: context.t('answer.thanksForReport') };
   });
 }
 
@@ -50,19 +48,26 @@ async function extendCopy(
  */
 export async function fileVisitorReport(outer: Context, input: ReportInput): Promise<Receipt> {
   const { kind, subjectId, reason, note, email } = input;
-  if (kind === 'conversation') throw new Refusal(401, 'Sign in to report a conversation');
-  if (!email) throw invalid({ email: 'Enter your e-mail address, so that we can tell you the decision' });
+  if (kind === 'conversation') throw new Refusal(401, 'refusal.signInToReport');
+  if (!email) throw invalid({ email: 'refusal.reporterEmail' });
   const mailbox = mailboxHash(email);
   return inTransaction(outer, async context => {
     const subject = await SUBJECT_FINDERS[kind](context, subjectId, 0);
     if (!(await earlierReport(context, subject).select('id').where('mailboxHash', '=', mailbox).executeTakeFirst())) {
       const reporterEmail = (await hasRoomForMail(context, mailbox)) ? email : null;
-      const report = { source: 'visitor', mailboxHash: mailbox, reporterEmail, reason, note } as const;
+      const report = {
+        source: 'visitor',
+        mailboxHash: mailbox,
+        reporterEmail,
+        visitorLanguage: context.t.language,
+        reason,
+        note,
+      } as const;
       const id = await addReport(context, subject, report);
       if (reporterEmail) await mailReporters(context, receiptMail, [id]);
     }
     const { firstReportId } = await openCaseOn(context.db, subject).select('firstReportId').executeTakeFirstOrThrow();
-    return { id: String(firstReportId), message: THANKS };
+    return { id: String(firstReportId), message: context.t('answer.thanksForReport') };
   });
 }
 

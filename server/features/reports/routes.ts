@@ -17,7 +17,7 @@ export function reportRoutes(api: Api): void {
     async (request, reply) => {
       const { context, memberId, body } = request;
       // A member whose session has ended was shown no field for an address.
-      if (!memberId && !body.email && bearerToken(request)) throw new Refusal(401, 'Sign in to continue');
+      if (!memberId && !body.email && bearerToken(request)) throw new Refusal(401, 'refusal.signIn');
       const receipt = await (memberId ? fileMemberReport(context, memberId, body) : fileVisitorReport(context, body));
       return reply.status(201).send(receipt);
     },

@@ -1,13 +1,26 @@
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { DAY } from '#src/utils/rules/core/time';
+import type { Catalogue } from '#src/utils/text/keys';
+import type { Translator } from '#src/utils/text/translator';
 import type { Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { hasLink } from '#server/infra/text/contactDetails';
 import { hasPhoneNumber } from '#server/infra/text/phoneNumbers';
-import { LIMITS } from '#src/utils/rules/core/limits';
-import { DAY } from '#src/utils/rules/core/time';
 import { addReport } from './cases';
 import { adSubject } from './subjects';
 
-const SIGNS = { 'a link': hasLink, 'a phone number': hasPhoneNumber };
+type Finding = keyof Catalogue['answer']['finding'];
+
+/** A report's note as a moderator reads it. */
+export function noteOf(t: Translator, { source, note }: Pick<Row<'reports'>, 'source' | 'note'>): string {
+  return source === 'automatic' && note ? t(`answer.finding.${note as Finding}`) : note;
+}
+
+function findingIn(words: string[]): Finding | null {
+  const [link, phoneNumber] = [words.some(hasLink), words.some(hasPhoneNumber)];
+  if (link) return phoneNumber ? 'linkAndPhoneNumber' : 'link';
+  return phoneNumber ? 'phoneNumber' : null;
+}
 
 /** Reports a new member's ad that leads buyers away from the marketplace, once. The ad stays up meanwhile. */
 export async function screenAd(context: Transaction, ad: Row<'ads'>): Promise<void> {
@@ -22,12 +35,12 @@ export async function screenAd(context: Transaction, ad: Row<'ads'>): Promise<vo
   if (!game) return;
   // A provisional game's title is a member's words too.
   const words = [ad.description, ad.edition ?? '', game.isProvisional ? game.title : ''];
-  const found = Object.entries(SIGNS).flatMap(([sign, isIn]) => (words.some(isIn) ? [sign] : []));
-  if (found.length === 0 || (await wasReportedAutomatically(context, ad.id))) return;
+  const note = findingIn(words);
+  if (!note || (await wasReportedAutomatically(context, ad.id))) return;
   await addReport(context, await adSubject(context, ad.id, ad.sellerId), {
     source: 'automatic',
     reason: 'other',
-    note: `A new member’s ad holds ${found.join(' and ')}.`,
+    note,
   });
 }
 

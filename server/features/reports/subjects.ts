@@ -22,12 +22,12 @@ export async function adSubject({ db }: Context, id: number, sellerId: number): 
 export const SUBJECT_FINDERS: Record<ReportKind, Finder> = {
   async ad(context, id, reporterId) {
     const sellerId = Number((await readAd(context, id, reporterId)).sellerId);
-    if (sellerId === reporterId) throw new Refusal(403, 'You cannot report your own ad');
+    if (sellerId === reporterId) throw new Refusal(403, 'refusal.reportOwnAd');
     return adSubject(context, id, sellerId);
   },
 
   async member({ db }, id, reporterId) {
-    if (id === reporterId) throw new Refusal(403, 'You cannot report yourself');
+    if (id === reporterId) throw new Refusal(403, 'refusal.reportSelf');
     const shown = db.selectFrom('users').select('id').where('displayName', 'is not', null).where(hasPublicPage(db, id));
     if (!(await shown.where('id', '=', id).executeTakeFirst())) throw notFound('member');
     return { kind: 'member', subjectId: id, memberId: id, adId: null, evidence: await copyEvidence(db, id, null) };

@@ -1,11 +1,12 @@
 // The one way to make or change an ad. It compares the ad before and after, so a caller says only what is to change.
+import { AD_LIFETIME, type AdStatus } from '#src/utils/rules/ad/adStates';
 import { refuseRepeat } from '#server/features/ads/repeats';
 import type { AdTermColumns } from '#server/features/ads/termColumns';
+import type { EndReason } from '#server/features/offers/offerMail';
 import { insertRevised, updateRevised } from '#server/infra/db/revisions';
 import type { Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { conflict, invalid } from '#server/infra/errors';
-import { AD_LIFETIME, type AdStatus } from '#src/utils/rules/ad/adStates';
 import { hasRoomFor, tellOfNoRoom, TOO_MANY_COPIES } from './copyLimit';
 import { setOff } from './setOff';
 
@@ -16,7 +17,7 @@ export interface Cause {
   /** A seller can be refused. What the marketplace does always goes through, and keeps the limits in its own way. */
   by: 'seller' | 'marketplace';
   /** What those are told whose offers end, in place of the usual words. */
-  reason?: string;
+  reason?: EndReason;
 }
 
 export const BY_SELLER: Cause = { by: 'seller' };

@@ -25,11 +25,7 @@ export async function moveAd(
   cause: Cause,
   changes: Partial<Row<'ads'>> = {},
 ): Promise<void> {
-  if (!canChangeAd(ad.status, action)) {
-    throw conflict(
-      ad.status === 'hidden' ? 'This ad was taken down by the marketplace' : `This ad is already ${ad.status}`,
-    );
-  }
+  if (!canChangeAd(ad.status, action)) throw conflict(`refusal.adIs.${ad.status}`);
   const stamps = { expire: { expiredAt: context.now() }, sold: { soldAt: context.now() }, delete: ERASED };
   const more = (stamps as Partial<Record<AdAction, object>>)[action];
   await changeAd(context, ad, { ...changes, ...more, status: AD_TRANSITIONS[action].to }, cause);

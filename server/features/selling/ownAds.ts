@@ -1,4 +1,6 @@
 // What a seller does with an ad of their own.
+import type { AdInput } from '#src/utils/rules/ad/adInput';
+import { isOpen, type OwnerAction } from '#src/utils/rules/ad/adStates';
 import type { Context } from '#server/context';
 import { findDeal } from '#server/features/ads/deal';
 import { findOwnAd, findPublished } from '#server/features/ads/store';
@@ -8,15 +10,10 @@ import type { Reasons } from '#server/features/offers/endOffers';
 import { completeDeal, endOffersAs } from '#server/features/offers/moveOffers';
 import { inTransaction, type Transaction } from '#server/infra/db/transaction';
 import { conflict, Refusal } from '#server/infra/errors';
-import type { AdInput } from '#src/utils/rules/ad/adInput';
-import { AD_CHANGED_SINCE, isOpen, type OwnerAction } from '#src/utils/rules/ad/adStates';
 import { BY_MARKETPLACE, BY_SELLER, changeAd, createAd } from './changeAd';
 import { moveAd } from './moveAd';
 
-const SOLD_ELSEWHERE: Reasons = {
-  seller: 'The game was sold to someone else.',
-  buyer: 'The game that was offered in exchange was sold to someone else.',
-};
+const SOLD_ELSEWHERE: Reasons = { seller: 'soldElsewhere', buyer: 'offeredSoldElsewhere' };
 
 export function publishAd(
   outer: Context,
@@ -43,9 +40,10 @@ export function editAd(
   return inTransaction(outer, async context => {
     const ad = await findOwnAd(context, id, sellerId);
     if (seenVersion && Date.parse(seenVersion) !== ad.updatedAt)
-      throw new Refusal(409, AD_CHANGED_SINCE, { updatedAt: AD_CHANGED_SINCE });
-    if (!isOpen(ad.status) || ad.placeId === null) throw conflict(`This ad is ${ad.status}, so it cannot be edited`);
-    await changeAd(context, ad, await termColumns(context, input, ad.placeId), BY_SELLER);
+      throw new Refusal(409, 'invalid.adChangedSince', { updatedAt: 'invalid.adChangedSince' });
+    if (!isOpen(ad.status)) throw conflict(`invalid.notEditable.${ad.status}`);
+    // Only a deleted ad has no place.
+    await changeAd(context, ad, await termColumns(context, input, ad.placeId as number), BY_SELLER);
   });
 }
 
@@ -72,11 +70,9 @@ export function sellAd(
     const ad = await findOwnAd(context, id, sellerId);
     const deal = await findDeal(context.db, id);
     await moveAd(context, ad, 'sold', BY_SELLER);
-    if (offerId && offerId !== deal?.id)
-      throw conflict('That deal has been called off. Check the ad, then mark it sold again');
+    if (offerId && offerId !== deal?.id) throw conflict('refusal.dealCalledOff');
     if (!deal) return;
-    if (seenOfferId !== undefined && seenOfferId !== deal.id)
-      throw conflict('An offer on this ad has just been accepted. Say whether the game went to that buyer');
+    if (seenOfferId !== undefined && seenOfferId !== deal.id) throw conflict('refusal.dealJustMade');
     if (offerId === null) return endOffersAs(context, [deal], deal.role, SOLD_ELSEWHERE[deal.role]);
     if (deal.otherAdId) await sellOtherAd(context, deal.otherAdId);
     await completeDeal(context, deal, deal.role);
@@ -86,6 +82,6 @@ export function sellAd(
 async function sellOtherAd(context: Transaction, id: number): Promise<void> {
   const ad = await context.db.selectFrom('ads').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
   // A job that 0.2.0 left unfinished may have taken the ad down without ending its deal yet.
-  if (!isOpen(ad.status)) throw conflict('The other ad of this swap is no longer available, so it cannot be completed');
+  if (!isOpen(ad.status)) throw conflict('refusal.otherAdGone');
   await moveAd(context, ad, 'sold', BY_MARKETPLACE);
 }

@@ -1,35 +1,33 @@
 // What follows from a change to an ad. Only changeAd.ts calls this.
+import type { AdStatus } from '#src/utils/rules/ad/adStates';
 import { findDeal } from '#server/features/ads/deal';
 import { openNotice } from '#server/features/ads/expiryNotices';
 import { endPendingOffers, type Reasons } from '#server/features/offers/endOffers';
 import { endOffersAs } from '#server/features/offers/moveOffers';
+import type { EndReason } from '#server/features/offers/offerMail';
 import { isStillSameItem } from '#server/features/offers/sameItem';
 import { attachPhotos, deletePhotos, setPhotosHidden } from '#server/features/photos/store';
 import { screenAd } from '#server/features/reports/screenAd';
 import { alertWishers } from '#server/features/wishlist/matchAd';
-import { type Row, splitList } from '#server/infra/db/schema';
+import { splitList, type Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { conflict } from '#server/infra/errors';
-import { type AdStatus, ITEM_IS_RESERVED } from '#src/utils/rules/ad/adStates';
 
 type Ad = Row<'ads'>;
 
 const WHY_OFFERS_END: Partial<Record<AdStatus, Reasons>> = {
-  sold: { seller: 'The game has been sold.', buyer: 'The game that was offered in exchange has been sold.' },
-  deleted: { seller: 'The seller deleted the ad.', buyer: 'The ad that was offered in exchange was deleted.' },
-  hidden: { seller: 'The ad was taken down.', buyer: 'The ad that was offered in exchange was taken down.' },
+  sold: { seller: 'sold', buyer: 'offeredSold' },
+  deleted: { seller: 'deleted', buyer: 'offeredDeleted' },
+  hidden: { seller: 'hidden', buyer: 'offeredHidden' },
 };
-const ITEM_CHANGED: Reasons = {
-  seller: 'The seller changed the ad’s game, platform or condition.',
-  buyer: 'The ad that was offered in exchange has another game, platform or condition now.',
-};
+const ITEM_CHANGED: Reasons = { seller: 'changed', buyer: 'offeredChanged' };
 
 /** `before` is null for a new ad. */
 export async function setOff(
   context: Transaction,
   ad: Ad,
   before: Ad | null,
-  { isEdit, reason }: { isEdit: boolean; reason?: string },
+  { isEdit, reason }: { isEdit: boolean; reason?: EndReason },
 ): Promise<void> {
   await followWithPhotos(context, ad, before);
   if (isEdit) await screenAd(context, ad);
@@ -51,7 +49,7 @@ async function followWithPhotos(context: Transaction, ad: Ad, before: Ad | null)
     await setPhotosHidden(context, ad.id, Boolean(ad.hiddenPhotoIds));
 }
 
-async function followWithOffers(context: Transaction, ad: Ad, before: Ad, reason?: string): Promise<void> {
+async function followWithOffers(context: Transaction, ad: Ad, before: Ad, reason?: EndReason): Promise<void> {
   const usual = ad.status !== before.status && WHY_OFFERS_END[ad.status];
   if (usual) {
     const reasons = reason ? { seller: reason, buyer: reason } : usual;
@@ -60,7 +58,7 @@ async function followWithOffers(context: Transaction, ad: Ad, before: Ad, reason
     if (deal) await endOffersAs(context, [deal], deal.role, reasons[deal.role]);
     await endPendingOffers(context, ad.id, reasons);
   } else if (!(await isStillSameItem(context, ad, before))) {
-    if (await findDeal(context.db, ad.id)) throw conflict(ITEM_IS_RESERVED);
+    if (await findDeal(context.db, ad.id)) throw conflict('invalid.itemIsReserved');
     await endPendingOffers(context, ad.id, ITEM_CHANGED);
   }
 }

@@ -26,7 +26,7 @@ test('the game on another platform is refused, unless the ad names none', async 
   const [ben, cleo] = [await signUp(market, 'Ben'), await signUp(market, 'Cleo')];
   expect(await ben.tryOffer(ad, swapOf(wanted))).toMatchObject({
     status: 422,
-    body: { fields: { offeredGameId: 'The seller only swaps for Moon Farmer on PlayStation 5' } },
+    body: { fields: { offeredGameId: 'The seller exchanges only for Moon Farmer on PlayStation 5' } },
   });
   await ben.offer(ad, swapOf(wanted, { offeredPlatformId: 'ps5' }));
   expect(await platformAfter({ exchangePlatformId: null })).toBeNull();

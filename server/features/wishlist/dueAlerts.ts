@@ -1,12 +1,14 @@
 // The last look at alerts before their mail is written.
 import { randomBytes } from 'node:crypto';
+import type { Card } from '#src/utils/rules/ad/cardViews';
+import type { SkipReason } from '#src/utils/rules/wish/wishViews';
+import type { Translator } from '#src/utils/text/translator';
 import { areOneGame } from '#server/features/catalogue/games';
 import { blockedEitherWay } from '#server/features/members/blocks';
 import type { Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { idsOf } from '#server/infra/jobs/stages';
-import type { Card } from '#src/utils/rules/ad/cardViews';
-import type { SkipReason } from '#src/utils/rules/wish/wishViews';
+import { translatorForReader } from '#server/infra/mail/readers';
 import { activeCards, homeOf, WISHED_AD_FIELDS } from './wishedAds';
 import { wishesOf } from './wishes';
 import { matchesWish } from './wishMatch';
@@ -18,6 +20,7 @@ export interface Due {
   alertIds: number[];
   cards: Card[];
   recipient: string;
+  t: Translator;
   unsubscribeToken: string;
 }
 
@@ -67,5 +70,11 @@ export async function stillDue(context: Transaction, userId: number, alerts: Wai
     due.map(alert => alert.adId),
     home,
   );
-  return { alertIds: idsOf(due), cards: [...cards.values()], recipient: user.email, unsubscribeToken };
+  return {
+    alertIds: idsOf(due),
+    cards: [...cards.values()],
+    recipient: user.email,
+    t: translatorForReader(context, user.language),
+    unsubscribeToken,
+  };
 }

@@ -1,3 +1,6 @@
+import { LIMITS } from '#src/utils/rules/core/limits';
+import type { WishChanges, WishInput } from '#src/utils/rules/wish/wishInput';
+import { phrase } from '#src/utils/text/phrase';
 import type { Context } from '#server/context';
 import { chosenGame } from '#server/features/catalogue/games';
 import { readProfile } from '#server/features/members/profile';
@@ -5,8 +8,6 @@ import type { Row } from '#server/infra/db/schema';
 import { inTransaction, type Transaction } from '#server/infra/db/transaction';
 import { conflict, invalid, notFound } from '#server/infra/errors';
 import { idsOf } from '#server/infra/jobs/stages';
-import { LIMITS } from '#src/utils/rules/core/limits';
-import { ALREADY_WISHED, type WishChanges, type WishInput, WISHLIST_FULL } from '#src/utils/rules/wish/wishInput';
 
 export type WishRow = Omit<Row<'wishes'>, 'isRepeat'>;
 
@@ -22,7 +23,7 @@ export async function findWish({ db }: Context, userId: number, id: number): Pro
     .where('id', '=', id)
     .where('userId', '=', userId)
     .executeTakeFirst();
-  if (!wish) throw notFound('wishlist item');
+  if (!wish) throw notFound('wish');
   return wish;
 }
 
@@ -39,7 +40,8 @@ export function addWish(outer: Context, userId: number, { gameId, ...changes }: 
       createdAt: context.now(),
     };
     const wish = await changed(context, blank, changes, others);
-    if (others.length >= LIMITS.wishlistItems) throw conflict(WISHLIST_FULL);
+    if (others.length >= LIMITS.wishlistItems)
+      throw conflict(phrase('refusal.wishlistFull', { max: LIMITS.wishlistItems }));
     return context.db.insertInto('wishes').values(wish).returningAll().executeTakeFirstOrThrow();
   });
 }
@@ -66,11 +68,12 @@ async function changed(
     alertsOn = wish.alertsOn,
   } = changes;
   const { placeId } = await readProfile(context, userId);
-  if (maxKm !== null && !placeId) throw invalid({ maxKm: 'Add a postcode or town to your profile first' });
+  if (maxKm !== null && !placeId) throw invalid({ maxKm: 'refusal.needsPlace' });
   // A platform that the game has lost since does not stand in the way of other changes.
   const newPlatform = platformId === wish.platformId ? null : platformId;
   const { id: gameId } = await chosenGame(context.db, ['gameId', wish.gameId], ['platformId', newPlatform]);
-  if (others.some(other => other.gameId === gameId && other.platformId === platformId)) throw conflict(ALREADY_WISHED);
+  if (others.some(other => other.gameId === gameId && other.platformId === platformId))
+    throw conflict('refusal.alreadyWished');
   return { userId, gameId, platformId, maxPrice, maxKm, alertsOn: Number(alertsOn), createdAt };
 }
 

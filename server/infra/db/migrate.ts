@@ -16,6 +16,7 @@ import * as swapsAndPrices from './migrations/013-swaps-and-prices';
 import * as requestCounts from './migrations/014-request-counts';
 import * as signInLinks from './migrations/015-sign-in-links';
 import * as rowSecurity from './migrations/016-row-security';
+import * as languages from './migrations/017-languages';
 import type { Db } from './schema';
 
 export const MIGRATIONS = {
@@ -35,6 +36,7 @@ export const MIGRATIONS = {
   '014-request-counts': requestCounts,
   '015-sign-in-links': signInLinks,
   '016-row-security': rowSecurity,
+  '017-languages': languages,
 };
 
 /** Brings a database to the newest schema, or closes it. */

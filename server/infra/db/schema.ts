@@ -13,6 +13,7 @@ import type {
 import type { OfferStatus } from '#src/utils/rules/offer/offerStates';
 import type { OfferType } from '#src/utils/rules/offer/offerTerms';
 import type { Alert, SkipReason } from '#src/utils/rules/wish/wishViews';
+import type { Language } from '#src/utils/text/catalogues';
 
 /** 0 or 1. */
 type Flag = number;
@@ -102,6 +103,9 @@ export interface Tables {
     /** The terms that were shown at the latest sign-in. */
     termsVersion: string | null;
     termsAcceptedAt: number | null;
+    /** Of their mail: that of their first request, until they choose one. */
+    language: Language | null;
+    isLanguageChosen: Generated<Flag>;
     createdAt: number;
   };
   sessions: { tokenHash: string; userId: number; expiresAt: number };
@@ -307,12 +311,15 @@ export interface Tables {
     reporterId: number | null;
     /** A visitor's, unless their mailbox had had its mail for the day. */
     reporterEmail: string | null;
+    /** Of the mail to a visitor. */
+    visitorLanguage: Language | null;
     /** The same for every spelling of a visitor's address. */
     mailboxHash: string | null;
     source: Generated<'member' | 'visitor' | 'automatic'>;
     /** The mail with the decision has been queued. */
     isAnswered: Generated<Flag>;
     reason: ReportReason;
+    /** An automatic report has the code of what was found. */
     note: string;
     /** JSON. Null once erased. */
     evidence: string | null;

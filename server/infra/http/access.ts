@@ -30,7 +30,7 @@ export const MODERATORS = { access: 'moderator' } as const;
 export const WHILE_SUSPENDED = { whileSuspended: true } as const;
 
 export function suspended(): Refusal {
-  return new Refusal(403, 'Your account is suspended. Account says why, and how to object');
+  return new Refusal(403, 'refusal.suspended');
 }
 
 export function bearerToken(request: FastifyRequest): string {
@@ -42,8 +42,8 @@ function refusalFor(
   method: string,
   { access, whileSuspended }: FastifyContextConfig,
 ): Refusal | undefined {
-  if (!caller && access !== 'optional') return new Refusal(401, 'Sign in to continue');
-  if (access === 'moderator' && !caller?.isModerator) return new Refusal(403, 'Only moderators can do this');
+  if (!caller && access !== 'optional') return new Refusal(401, 'refusal.signIn');
+  if (access === 'moderator' && !caller?.isModerator) return new Refusal(403, 'refusal.onlyModerators');
   if (caller?.isSuspended && !whileSuspended && method !== 'GET' && method !== 'HEAD') return suspended();
 }
 

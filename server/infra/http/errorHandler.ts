@@ -1,14 +1,21 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { phraseIn, worded, type Problems } from '#src/utils/rules/core/fields';
+import { unfolded, type Phrase } from '#src/utils/text/phrase';
 import type { Context } from '#server/context';
 import { invalid, Outage, Refusal, storageFailure } from '#server/infra/errors';
-import type { FieldErrors } from '#src/utils/rules/core/fields';
+import { translatorOf } from './language';
+
+/** Of a request that Fastify could not read, by status. */
+const UNREADABLE: Record<number, Phrase> = { 413: 'refusal.bodyTooLarge', 415: 'refusal.notJson' };
 
 export function errorHandler(
   context: Context,
 ): (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => void {
   return (error, request, reply) => {
-    const { status, message, fields } = reportFailure(context, request, error);
-    void reply.status(status).header('cache-control', 'no-store').type('application/json').send({ message, fields });
+    const { status, problem, fields } = reportFailure(context, request, error);
+    const t = translatorOf(request, context.settings);
+    const body = { ...unfolded(problem), message: t(problem), fields: worded(t, fields) };
+    void reply.status(status).header('cache-control', 'no-store').type('application/json').send(body);
   };
 }
 
@@ -26,17 +33,18 @@ export function reportFailure(context: Context, request: FastifyRequest, error: 
 function refusalFor(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
   if (error.validation) return invalid(fieldsOf(error.validation));
-  if (error.statusCode && error.statusCode < 500) return new Refusal(error.statusCode, error.message);
-  return storageFailure(error) ?? new Refusal(500, 'Something went wrong on the server. Try again');
+  if (error.statusCode && error.statusCode < 500)
+    return new Refusal(error.statusCode, UNREADABLE[error.statusCode] ?? 'refusal.unreadable');
+  return storageFailure(error) ?? new Refusal(500, 'refusal.server');
 }
 
 /** The first message for each field. */
-function fieldsOf(issues: NonNullable<FastifyError['validation']>): FieldErrors {
-  const fields: FieldErrors = {};
+function fieldsOf(issues: NonNullable<FastifyError['validation']>): Problems {
+  const fields: Problems = {};
   for (const { instancePath, message } of issues) {
     const field = instancePath.split('/')[1];
-    if (!field) return { body: 'Send a JSON object' };
-    fields[field] ??= String(message);
+    if (!field) return { body: 'refusal.notAnObject' };
+    fields[field] ??= phraseIn(message);
   }
   return fields;
 }

@@ -4,7 +4,14 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { PUBLIC } from './access';
 
-const refusal = z.object({ message: z.string(), fields: z.record(z.string(), z.string()) }).describe('A refusal');
+const refusal = z
+  .object({
+    code: z.string(),
+    params: z.record(z.string(), z.union([z.string(), z.number()])),
+    message: z.string(),
+    fields: z.record(z.string(), z.string()),
+  })
+  .describe('A refusal');
 const SIGNED_IN = { session: [] };
 const SECURITY = { member: [SIGNED_IN], moderator: [SIGNED_IN], optional: [SIGNED_IN, {}], public: [] };
 

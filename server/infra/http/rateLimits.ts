@@ -1,8 +1,9 @@
 import rateLimit, { type RateLimitOptions } from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
+import { HOUR, MINUTE } from '#src/utils/rules/core/time';
+import { phrase } from '#src/utils/text/phrase';
 import type { Context } from '#server/context';
 import { Refusal } from '#server/infra/errors';
-import { HOUR } from '#src/utils/rules/core/time';
 import { isUnnamed, networkOf } from './clients';
 import { sharedRateStore } from './rateStore';
 import type { RecentActivity } from './RecentActivity';
@@ -21,6 +22,7 @@ export async function limitRates(app: FastifyInstance, context: Context, activit
     store: sharedRateStore(activity, context.now),
     keyGenerator: request => (request.memberId ? `member ${request.memberId}` : networkOf(request)),
     allowList: request => !request.memberId && isUnnamed(request, context.settings),
-    errorResponseBuilder: (_request, { after }) => new Refusal(429, `Too many requests. Try again in ${after}`),
+    errorResponseBuilder: (_request, { ttl }) =>
+      new Refusal(429, phrase('refusal.tooManyRequests', { count: Math.ceil(ttl / MINUTE) })),
   });
 }

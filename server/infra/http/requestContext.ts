@@ -2,9 +2,10 @@ import type { ServerResponse } from 'node:http';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '#server/context';
 import { Refusal } from '#server/infra/errors';
-import { bearerToken, type CallerById, callerCheck } from './access';
+import { bearerToken, callerCheck, type CallerById } from './access';
 import { isUnnamed, networkOf } from './clients';
-import { type Account, type End, Pacer } from './Pacer';
+import { translatorOf } from './language';
+import { Pacer, type Account, type End } from './Pacer';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -42,7 +43,7 @@ class Visit {
     if (!this.response.destroyed) return;
     end();
     // Nginx's status for this. Only the request log gets to see it.
-    return new Refusal(499, 'The client has gone');
+    return new Refusal(499, 'refusal.clientGone');
   }
 }
 
@@ -58,7 +59,7 @@ export function provideContext(app: FastifyInstance, context: Context, readCalle
     request.reply = reply;
     if (client === null) return done();
     const account = pacer.accountOf(client);
-    if (account.isOverrun) return done(new Refusal(429, 'Too many requests at once'));
+    if (account.isOverrun) return done(new Refusal(429, 'refusal.tooManyAtOnce'));
     (request.visit = new Visit(account, reply.raw)).begin(done);
   });
 
@@ -66,6 +67,7 @@ export function provideContext(app: FastifyInstance, context: Context, readCalle
     getter(this: FastifyRequest): Context {
       return {
         ...context,
+        t: translatorOf(this, context.settings),
         pause: () => (this.visit ??= new Visit(pacer.accountOf(UNNAMED), (this.reply as FastifyReply).raw)).pause(),
         checkCaller: this.memberId ? callerCheck(this, readCaller) : undefined,
       };

@@ -18,3 +18,8 @@ export function mailJob<Payload>({ compose, ...job }: MailKind<Payload>): Job<Pa
     },
   };
 }
+
+/** A mail's text, from those of its paragraphs that apply. */
+export function paragraphs(...parts: (string | number | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join('\n\n');
+}

@@ -1,9 +1,10 @@
 import { unescape } from 'node:querystring';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Client, errors } from '@opensearch-project/opensearch';
+import type { Phrase } from '#src/utils/text/phrase';
 import { codeOf, Outage } from '#server/infra/errors';
 
-export const SEARCH_UNAVAILABLE = 'Search unavailable, try again';
+export const SEARCH_UNAVAILABLE: Phrase = 'invalid.searchAway';
 const FIRST_PAUSE_MS = 50;
 const LONGEST_PAUSE_MS = 4_000;
 /** Bonsai answers 429 past a plan's concurrency, and 403 during maintenance or past a plan's other limits. */

@@ -28,7 +28,7 @@ export class S3Failure extends Outage {
     readonly region: string | null = null,
   ) {
     const detail = answerStatus ? `S3 answered ${answerStatus} ${reason}`.trim() : `S3 gave no answer: ${reason}`;
-    super('Photos are unavailable. Try again in a moment', new Error(detail));
+    super('refusal.photosAway', new Error(detail));
   }
 
   get asksToSlowDown(): boolean {

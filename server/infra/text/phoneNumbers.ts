@@ -16,6 +16,8 @@ const NORTH_AMERICAN = /^(?:1[ .-])?(?:\([2-9]\d\d\) ?|[2-9]\d\d[.-])\d{3}[.-]\d
 /** A country's code, or a trunk zero that is not a decimal's or padding. */
 const DIALLED = /(?<=^|[ (])(?:\+ ?[1-9]|00 ?[1-9]|0 ?[1-9])/;
 const DATE = /(?<![\d.])(?:\d\d?([./-])\d\d?\1|\d\d?[./])(?:19|20)\d\d(?!\d)/g;
+/** With a year of two digits, day and month must be possible, and no further pair may follow as in 06.12.11.10.09. */
+const SHORT_DATE = /(?<!\d)(?=\d\d?([./-]))(?<!\d\1)(?:[0-2]?\d|3[01])\1(?:[0-2]?\d|3[01])\1\d\d(?!\1?\d)/g;
 const YEARS = /^(?:(?:19|20)\d\d\D*)+$/;
 
 /** UPC and EAN codes end in a check digit, and are written whole or with their first digit apart. */
@@ -58,6 +60,7 @@ export function hasPhoneNumber(typed: string): boolean {
     .replace(/[\p{Cf}\p{M}]/gu, '')
     .replace(/\p{Pd}/gu, '-')
     .replace(DATE, ';')
+    .replace(SHORT_DATE, ';')
     .replace(PHONE_WORD, PHONE);
   return [...text.matchAll(RUN)].some(({ 0: found, index }) => {
     const run = found.trimStart();

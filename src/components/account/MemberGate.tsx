@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { FormScroll } from '#src/components/ui/Layout';
 import { Heading } from '#src/components/ui/Text';
+import { useT } from '#src/utils/hooks/useT';
 import type { User } from '#src/utils/rules/member/accountViews';
 import { useUser } from '#src/utils/state/store';
 import { ProfileForm } from './ProfileForm';
@@ -19,6 +20,7 @@ export function hasProfile(user: User | null): boolean {
 
 /** Asks for what is missing in the place of its content, so that the member ends up where they were going. */
 export function MemberGate({ signInTitle, needsProfile, children }: Props): ReactNode {
+  const t = useT();
   const user = useUser();
   if (!user)
     return (
@@ -36,7 +38,7 @@ export function MemberGate({ signInTitle, needsProfile, children }: Props): Reac
   if (needsProfile && !hasProfile(user)) {
     return (
       <FormScroll>
-        <Heading>Tell other players who you are</Heading>
+        <Heading>{t('account.introduce')}</Heading>
         <ProfileForm user={user} brief />
       </FormScroll>
     );

@@ -1,14 +1,14 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { TextField } from '#src/components/form/Field';
 import { PlaceField } from '#src/components/form/PlaceField';
 import { Button } from '#src/components/ui/Button';
 import { Stack } from '#src/components/ui/Layout';
 import { Notice } from '#src/components/ui/Notice';
-import { type ProfileChanges, useSaveProfileMutation } from '#src/utils/api/account';
+import { useSaveProfileMutation, type ProfileChanges } from '#src/utils/api/account';
 import { placeOfUser } from '#src/utils/format/place';
 import { usePlaceInput } from '#src/utils/hooks/usePlaceInput';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
-import { LIMITS } from '#src/utils/rules/core/limits';
+import { useT } from '#src/utils/hooks/useT';
 import type { User } from '#src/utils/rules/member/accountViews';
 import { profileChanged } from '#src/utils/state/session';
 import { useAppDispatch } from '#src/utils/state/store';
@@ -22,6 +22,7 @@ interface Props {
 
 /** Sends only what was edited here, and shows the rest as the server has it, so another device's changes survive. */
 export function ProfileForm({ user, brief, onSaved }: Props): ReactNode {
+  const t = useT();
   const dispatch = useAppDispatch();
   const [saveProfile] = useSaveProfileMutation();
   const [edits, setEdits] = useState<ProfileChanges>({});
@@ -48,24 +49,20 @@ export function ProfileForm({ user, brief, onSaved }: Props): ReactNode {
   return (
     <Stack gap="l">
       <TextField
-        label="Display name"
-        hint="Shown on your ads, offers, ratings and member page"
+        label={t('account.displayName')}
+        hint={t('account.displayNameHint')}
         autoComplete="nickname"
-        maxLength={LIMITS.maxNameLength}
+
         value={displayName}
         error={errors.displayName}
         readOnly={busy}
         onChangeText={typed => setEdits({ ...edits, displayName: typed })}
       />
-      <PlaceField
-        input={place}
-        hint="Others see the town and a rough distance, never an address"
-        error={errors.placeId}
-      />
+      <PlaceField input={place} hint={t('account.placeHint')} error={errors.placeId} />
       {!brief && (
         <TextField
-          label="Contact e-mail"
-          hint="Shown only to the other side of an accepted offer"
+          label={t('account.contactEmail')}
+          hint={t('account.contactEmailHint')}
           inputMode="email"
           autoCapitalize="none"
           autoCorrect={false}
@@ -76,7 +73,7 @@ export function ProfileForm({ user, brief, onSaved }: Props): ReactNode {
         />
       )}
       <Notice isError>{failure}</Notice>
-      <Button label={brief ? 'Continue' : 'Save profile'} busy={busy} onPress={save} />
+      <Button label={brief ? t('ui.continue') : t('account.saveProfile')} busy={busy} onPress={save} />
     </Stack>
   );
 }

@@ -6,6 +6,7 @@ import { PageLink } from '#src/components/ui/PageLink';
 import { Heading, Text } from '#src/components/ui/Text';
 import { longDate } from '#src/utils/format/time';
 import { useFreshProfile } from '#src/utils/hooks/useFreshProfile';
+import { useT } from '#src/utils/hooks/useT';
 import { useAppNavigation } from '#src/utils/navigation/routes';
 import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
 import type { User } from '#src/utils/rules/member/accountViews';
@@ -14,16 +15,17 @@ import { TOUCH_TARGET } from '#src/utils/theme/tokens';
 
 /** Why the marketplace took something away, and how to object. */
 export function Restriction({ reason }: { reason: string }): ReactNode {
+  const t = useT();
   const navigation = useAppNavigation();
   return (
     <Stack gap="s">
       <Notice icon="alert-circle">{reason}</Notice>
       <Text size="small" tone="muted">
-        If this is a mistake, you can object within {OBJECTION_DAYS} days. Write to the address in the imprint.
+        {t('account.howToObject', { days: OBJECTION_DAYS })}
       </Text>
       <PageLink path={PAGE_PATHS.Imprint} onOpen={() => navigation.navigate('Imprint')} style={styles.link}>
         <Text strong tone="accent">
-          Open the imprint
+          {t('account.openImprint')}
         </Text>
       </PageLink>
     </Stack>
@@ -31,13 +33,14 @@ export function Restriction({ reason }: { reason: string }): ReactNode {
 }
 
 export function Suspension({ reason, since }: NonNullable<User['suspension']>): ReactNode {
+  const t = useT();
   // It may have been lifted.
   useFreshProfile();
   return (
     <Stack gap="s">
-      <Heading>Your account is suspended</Heading>
-      <Text>Since {longDate(since)} you cannot sell, offer or write. You can still download or delete your data.</Text>
-      <Restriction reason={`Reason: ${reason}`} />
+      <Heading>{t('account.suspended')}</Heading>
+      <Text>{t('account.suspendedSince', { date: longDate(t, since) })}</Text>
+      <Restriction reason={t('account.reason', { reason })} />
     </Stack>
   );
 }

@@ -8,6 +8,7 @@ import { Heading, Text } from '#src/components/ui/Text';
 import { useSendCodeMutation, useVerifyCodeMutation } from '#src/utils/api/account';
 import { useMetaQuery } from '#src/utils/api/api';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
+import { useT } from '#src/utils/hooks/useT';
 import { useTermsAcceptance } from '#src/utils/hooks/useTermsAcceptance';
 import { codeRequested, signedIn, signInTyped } from '#src/utils/state/session';
 import { useAppDispatch, useAppSelector } from '#src/utils/state/store';
@@ -16,6 +17,7 @@ import { CodeProgress } from './CodeProgress';
 import { TermsNotice } from './LegalLinks';
 
 export function SignInForm({ title }: { title: string }): ReactNode {
+  const t = useT();
   const dispatch = useAppDispatch();
   const { data: meta } = useMetaQuery();
   const [sendCode] = useSendCodeMutation();
@@ -47,19 +49,13 @@ export function SignInForm({ title }: { title: string }): ReactNode {
   return (
     <Stack gap="l">
       <Stack gap="xs">
-        <Heading>{sent ? 'Check your e-mail' : title}</Heading>
-        {sent ? (
-          <CodeProgress {...sent} />
-        ) : (
-          <Text tone="muted">
-            We e-mail you a code, so there is no password. If you are new, this creates your account.
-          </Text>
-        )}
+        <Heading>{sent ? t('account.checkMail') : title}</Heading>
+        {sent ? <CodeProgress {...sent} /> : <Text tone="muted">{t('account.noPassword')}</Text>}
       </Stack>
       {sent ? (
         <TextField
           key="code"
-          label="Code"
+          label={t('account.code')}
           autoFocus
           inputMode="numeric"
           autoComplete="one-time-code"
@@ -72,7 +68,7 @@ export function SignInForm({ title }: { title: string }): ReactNode {
       ) : (
         <TextField
           key="email"
-          label="E-mail address"
+          label={t('account.email')}
           inputMode="email"
           autoComplete="email"
           autoCapitalize="none"
@@ -85,16 +81,20 @@ export function SignInForm({ title }: { title: string }): ReactNode {
         />
       )}
       <Notice isError>{failure}</Notice>
-      <Button label={sent ? 'Sign in' : 'Send code'} busy={busy} onPress={sent ? signIn : askForCode} />
+      <Button
+        label={sent ? t('account.signIn') : t('account.sendCode')}
+        busy={busy}
+        onPress={sent ? signIn : askForCode}
+      />
       {sent && (
         <Row wrap>
-          <Button grow look="quiet" label="Send again" onPress={askForCode} />
-          <Button grow look="quiet" label="Change address" onPress={changeAddress} />
+          <Button grow look="quiet" label={t('ui.sendAgain')} onPress={askForCode} />
+          <Button grow look="quiet" label={t('account.changeAddress')} onPress={changeAddress} />
         </Row>
       )}
       <TermsNotice />
       {meta?.mailInTerminal && (
-        <Notice icon="terminal">{`${meta.demo ? 'This is a demo and' : 'This server'} sends no mail. Your code appears in the terminal that runs it.`}</Notice>
+        <Notice icon="terminal">{t(meta.demo ? 'account.demoSendsNoMail' : 'account.serverSendsNoMail')}</Notice>
       )}
     </Stack>
   );

@@ -5,8 +5,8 @@ import { Badge } from '#src/components/ui/Badge';
 import { Row, Stack } from '#src/components/ui/Layout';
 import { PageLink } from '#src/components/ui/PageLink';
 import { Price, Text } from '#src/components/ui/Text';
-import { pendingText } from '#src/utils/format/ad';
 import { age } from '#src/utils/format/time';
+import { useT } from '#src/utils/hooks/useT';
 import { useAppNavigation } from '#src/utils/navigation/routes';
 import { copyFacts, priceText } from '#src/utils/rules/ad/adWording';
 import type { Card, MyCard } from '#src/utils/rules/ad/cardViews';
@@ -21,6 +21,7 @@ export const AdCard = memo(function AdCard({
   card: Card & Partial<MyCard>;
   width: number;
 }): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const navigation = useAppNavigation();
 
@@ -33,27 +34,29 @@ export const AdCard = memo(function AdCard({
       <View>
         <Cover game={card} platformId={card.platformId} width={width} />
         <Stack gap="xs" style={styles.badges}>
-          {card.exchangeMode !== 'off' && <Badge label="Exchange" icon="repeat" tone="exchange" />}
-          {card.reserved && card.status !== 'sold' && <Badge label="Reserved" tone="text" />}
-          {card.expiredAt ? <Badge label="Expired" tone="danger" /> : null}
-          {card.status === 'hidden' && <Badge label="Taken down" tone="danger" />}
-          {card.pendingOffers ? <Badge label={pendingText(card.pendingOffers)} tone="accent" /> : null}
+          {card.exchangeMode !== 'off' && <Badge label={t('method.exchange')} icon="repeat" tone="exchange" />}
+          {card.reserved && card.status !== 'sold' && <Badge label={t('ad.reserved')} tone="text" />}
+          {card.expiredAt ? <Badge label={t('ad.expired')} tone="danger" /> : null}
+          {card.status === 'hidden' && <Badge label={t('ad.takenDown')} tone="danger" />}
+          {card.pendingOffers ? (
+            <Badge label={t('ad.pendingOffers', { count: card.pendingOffers })} tone="accent" />
+          ) : null}
         </Stack>
       </View>
       <View>
-        <Price>{priceText(card)}</Price>
+        <Price>{priceText(t, card)}</Price>
         <Text size="small" numberOfLines={2}>
           {card.title}
         </Text>
         <Text size="caption" tone="muted" numberOfLines={1} style={styles.facts}>
-          {copyFacts(card)}
+          {copyFacts(t, card)}
         </Text>
         <Row gap="xs">
           <Text size="caption" tone="muted" numberOfLines={1} style={styles.place}>
             {card.distanceKm === null ? card.town : `${card.distanceKm} km`}
           </Text>
           <Text size="caption" tone="muted" style={styles.age}>
-            · {age(card.createdAt)}
+            · {age(t, card.createdAt)}
           </Text>
         </Row>
       </View>

@@ -1,7 +1,8 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BannerSlots, RowWithBanner } from '#src/components/banner/BannerSlots';
 import { PagedList, type PagedListProps } from '#src/components/list/PagedList';
+import { useT } from '#src/utils/hooks/useT';
 import type { Card } from '#src/utils/rules/ad/cardViews';
 import { SPACE, WIDTH } from '#src/utils/theme/tokens';
 import { column, useIsWide } from '#src/utils/theme/useTheme';
@@ -12,6 +13,7 @@ type Props = Pick<PagedListProps<Card>, 'query' | 'standIn' | 'empty' | 'ListHea
 };
 
 export function CardGrid({ withBanners, ...props }: Props): ReactNode {
+  const t = useT();
   const window = useWindowDimensions();
   // A scroll bar can make the content narrower than the window.
   const [contentWidth, setContentWidth] = useState(window.width);
@@ -33,7 +35,7 @@ export function CardGrid({ withBanners, ...props }: Props): ReactNode {
       columnWrapperStyle={[styles.row, { gap }]}
       contentContainerStyle={styles.content}
       loading={
-        <View role="progressbar" aria-label="Loading ads" style={[styles.skeletons, { columnGap: gap }]}>
+        <View role="progressbar" aria-label={t('ad.loading')} style={[styles.skeletons, { columnGap: gap }]}>
           {Array.from({ length: columns * 3 }, (_, index) => (
             <AdCardSkeleton key={index} width={width} />
           ))}

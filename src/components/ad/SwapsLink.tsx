@@ -5,6 +5,7 @@ import { Row } from '#src/components/ui/Layout';
 import { PageLink } from '#src/components/ui/PageLink';
 import { Text } from '#src/components/ui/Text';
 import { useSwapsInfiniteQuery } from '#src/utils/api/swaps';
+import { useT } from '#src/utils/hooks/useT';
 import { useAppNavigation } from '#src/utils/navigation/routes';
 import { useOnReturn } from '#src/utils/navigation/useOnReturn';
 import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
@@ -16,6 +17,7 @@ const WORDED_FROM = 390;
 
 /** Leads to a member's swap matches, while there are any. It takes free room in a header, so it moves nothing. */
 export function SwapsLink(): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { width, fontScale } = useWindowDimensions();
@@ -25,7 +27,7 @@ export function SwapsLink(): ReactNode {
   if (!page?.items.length) return null;
 
   const count = `${page.items.length}${page.nextCursor ? '+' : ''}`;
-  const label = `${count} ${count === '1' ? 'swap' : 'swaps'}`;
+  const label = t(page.nextCursor ? 'wish.manyMatches' : 'wish.matches', { count: page.items.length });
   return (
     <PageLink
       path={PAGE_PATHS.Swaps}

@@ -1,9 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactNode, useCallback, useState } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { Button } from '#src/components/ui/Button';
 import { Row, Stack } from '#src/components/ui/Layout';
 import { Heading, Text } from '#src/components/ui/Text';
+import { useT } from '#src/utils/hooks/useT';
 import type { Game } from '#src/utils/rules/game/gameViews';
 import { RADIUS } from '#src/utils/theme/tokens';
 import { Player } from './Player';
@@ -12,6 +13,7 @@ import { embedUrl } from './video';
 const FOLDED_LENGTH = 160;
 
 export function AboutGame({ game: { description, videoUrls, fromIgdb } }: { game: Game }): ReactNode {
+  const t = useT();
   const [isUnfolded, setUnfolded] = useState(false);
   // The player loads only on a tap, so that YouTube hears of no visit.
   const [playing, setPlaying] = useState<string | null>(null);
@@ -26,7 +28,7 @@ export function AboutGame({ game: { description, videoUrls, fromIgdb } }: { game
   };
   return (
     <Stack gap="s">
-      <Heading>About the game</Heading>
+      <Heading>{t('game.about')}</Heading>
       {description !== '' && (
         <Text>
           {isLong && !isUnfolded
@@ -37,7 +39,7 @@ export function AboutGame({ game: { description, videoUrls, fromIgdb } }: { game
       {isLong && (
         <Button
           look="quiet"
-          label={isUnfolded ? 'Show less' : 'Show more'}
+          label={isUnfolded ? t('ui.showLess') : t('ui.showMore')}
           aria-expanded={isUnfolded}
           onPress={() => setUnfolded(!isUnfolded)}
           style={styles.fold}
@@ -54,14 +56,14 @@ export function AboutGame({ game: { description, videoUrls, fromIgdb } }: { game
             key={url}
             look="secondary"
             icon="play"
-            label={index === 0 ? 'Play video' : `Video ${index + 1}`}
+            label={index === 0 ? t('game.playVideo') : t('game.video', { number: index + 1 })}
             onPress={() => play(url)}
           />
         ))}
       </Row>
       {fromIgdb && (
         <Text size="caption" tone="muted">
-          Game information from IGDB.com
+          {t('game.fromIgdb')}
         </Text>
       )}
     </Stack>

@@ -3,9 +3,11 @@ import { StyleSheet } from 'react-native';
 import { Cover } from '#src/components/game/Cover';
 import { Row, Stack } from '#src/components/ui/Layout';
 import { Heading, Price, Text } from '#src/components/ui/Text';
+import { useT } from '#src/utils/hooks/useT';
 import type { Ad } from '#src/utils/rules/ad/adViews';
-import { dotted, priceText } from '#src/utils/rules/ad/adWording';
-import { PLATFORMS } from '#src/utils/rules/game/platforms';
+import { priceText } from '#src/utils/rules/ad/adWording';
+import { platformName } from '#src/utils/rules/game/platforms';
+import { dotted } from '#src/utils/text/isolate';
 import { WIDTH } from '#src/utils/theme/tokens';
 import { AboutGame } from './AboutGame';
 import { AdTerms, type Terms } from './AdTerms';
@@ -25,10 +27,11 @@ interface Props {
 
 /** An ad as buyers see it, on its own page and in the wizard's preview. */
 export function AdContent({ ad, badge, actions, sideBySide, headingLevel }: Props): ReactNode {
+  const t = useT();
   const { game, platformId } = ad;
   const hasPictures = ad.gallery.length + game.screenshotUrls.length > 0;
   const coverAt = (width: number): ReactNode => (
-    <Cover game={game} platformId={platformId} width={width} label={`Cover of ${game.title}`} />
+    <Cover game={game} platformId={platformId} width={width} label={t('game.cover', { title: game.title })} />
   );
 
   // One tree for both widths, so that turning a phone keeps the picture and a playing video.
@@ -49,9 +52,9 @@ export function AdContent({ ad, badge, actions, sideBySide, headingLevel }: Prop
               {badge}
               <Heading level={headingLevel}>{game.title}</Heading>
               <Text size="small" tone="muted">
-                {dotted(PLATFORMS[platformId].name, game.releaseYear, ad.edition)}
+                {dotted(platformName(t, platformId, 'name'), game.releaseYear, ad.edition)}
               </Text>
-              <Price size="title">{priceText(ad)}</Price>
+              <Price size="title">{priceText(t, ad)}</Price>
             </Stack>
           </Row>
           {actions}
@@ -61,7 +64,7 @@ export function AdContent({ ad, badge, actions, sideBySide, headingLevel }: Prop
       <Stack gap="xl" style={styles.texts}>
         {ad.description !== '' && (
           <Stack gap="s">
-            <Heading>From the seller</Heading>
+            <Heading>{t('ad.fromSeller')}</Heading>
             <Text selectable>{ad.description}</Text>
           </Stack>
         )}

@@ -5,10 +5,11 @@ import { Row, Stack } from '#src/components/ui/Layout';
 import { Text } from '#src/components/ui/Text';
 import { offerRangeText, titleOn } from '#src/utils/format/ad';
 import { longDate } from '#src/utils/format/time';
-import { conditionsOn, HANDOVERS } from '#src/utils/rules/ad/adTerms';
+import { useT } from '#src/utils/hooks/useT';
 import type { Ad } from '#src/utils/rules/ad/adViews';
-import { dotted } from '#src/utils/rules/ad/adWording';
-import { formatMoney } from '#src/utils/rules/core/money';
+import { conditionOn } from '#src/utils/rules/ad/adWording';
+import { dotted } from '#src/utils/text/isolate';
+import type { Translator } from '#src/utils/text/translator';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
 
@@ -39,42 +40,46 @@ interface Line {
   detail?: string;
 }
 
-function linesOf(ad: Terms): Line[] {
-  const { label, hint } = conditionsOn(ad.platformId)[ad.condition];
-  const distance = typeof ad.distanceKm === 'number' && `${ad.distanceKm} km away`;
+function linesOf(t: Translator, ad: Terms): Line[] {
+  const { label, hint } = conditionOn(t, ad.platformId, ad.condition);
+  const distance = typeof ad.distanceKm === 'number' && t('ad.kmAway', { km: ad.distanceKm });
   const lines: (Line | false)[] = [
     { icon: 'disc', title: label, detail: hint },
     {
       icon: 'tag',
-      title: ad.priceMode === 'fixed' ? 'Fixed price' : 'Open to offers',
+      title: ad.priceMode === 'fixed' ? t('ad.priceMode.fixed') : t('ad.priceMode.offers'),
       // The heading has the price, or the lowest offer where there is none.
-      detail: ad.price === null ? undefined : offerRangeText({ price: null, minOffer: ad.minOffer }),
+      detail: ad.price === null ? undefined : offerRangeText(t, { price: null, minOffer: ad.minOffer }),
     },
     ad.exchangeMode !== 'off' && {
       icon: 'repeat',
-      title: `Exchange for ${ad.exchangeGame ? titleOn(ad.exchangeGame.title, ad.exchangePlatformId) : 'any game'}`,
-      detail: ad.topUpAmount ? `The ${ad.topUpPayer} adds ${formatMoney(ad.topUpAmount)}` : undefined,
+      title: ad.exchangeGame
+        ? t('ad.exchangeFor', { game: titleOn(t, ad.exchangeGame.title, ad.exchangePlatformId) })
+        : t('ad.exchangeForAny'),
+      detail:
+        ad.topUpAmount && ad.topUpPayer ? t(`ad.topUpBy.${ad.topUpPayer}`, { amount: ad.topUpAmount }) : undefined,
     },
-    ad.inPerson && { icon: 'map-pin', title: HANDOVERS.in_person, detail: ad.town },
+    ad.inPerson && { icon: 'map-pin', title: t('method.in_person'), detail: ad.town },
     ad.codEnabled && {
       icon: 'truck',
-      title: HANDOVERS.cod,
-      detail: ad.deliveryCost ? `Delivery costs ${formatMoney(ad.deliveryCost)}` : 'Free delivery',
+      title: t('method.cod'),
+      detail: ad.deliveryCost ? t('ad.deliveryCosts', { amount: ad.deliveryCost }) : t('ad.freeDelivery'),
     },
     {
       icon: 'user',
       // A preview has no seller's id, and no way out of the wizard.
       title: <MemberLink id={ad.sellerId ?? null} name={ad.sellerName} standing={ad.sellerStanding} />,
-      detail: dotted(ad.town, distance, `Posted ${longDate(ad.createdAt)}`),
+      detail: dotted(ad.town, distance, t('ad.posted', { date: longDate(t, ad.createdAt) })),
     },
   ];
   return lines.filter(line => line !== false);
 }
 
 export function AdTerms({ ad }: { ad: Terms }): ReactNode {
+  const t = useT();
   return (
     <Stack gap="l" style={useStyles().panel}>
-      {linesOf(ad).map(({ icon, title, detail }) => (
+      {linesOf(t, ad).map(({ icon, title, detail }) => (
         <Row key={icon} gap="l">
           <Icon name={icon} tone={icon === 'repeat' ? 'exchange' : 'muted'} />
           <Stack fill>

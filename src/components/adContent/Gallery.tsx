@@ -1,8 +1,9 @@
-import { type ReactNode, useMemo, useRef, useState } from 'react';
-import { type GestureResponderEvent, Pressable } from 'react-native';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { Pressable, type GestureResponderEvent } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Stack } from '#src/components/ui/Layout';
 import { isSecondTap } from '#src/utils/hooks/doubleTap';
+import { useT } from '#src/utils/hooks/useT';
 import type { Photo } from '#src/utils/rules/ad/cardViews';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
@@ -20,13 +21,14 @@ interface Props {
 }
 
 export function Gallery({ photos, screenshotUrls, placeholder }: Props): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const [shown, setShown] = useState(0);
   const [isFullScreen, setFullScreen] = useState(false);
   // Where the finger came down, until it starts to drag. A browser reports a click at the end of a drag too.
   const tapStart = useRef<{ x: number; y: number } | null>(null);
-  const slides = useMemo(() => slidesOf(photos, screenshotUrls), [photos, screenshotUrls]);
+  const slides = useMemo(() => slidesOf(t, photos, screenshotUrls), [t, photos, screenshotUrls]);
   const index = Math.min(shown, slides.length - 1);
   const aspectRatio = photos.length > 0 || slides.length === 0 ? 4 / 3 : 16 / 9;
 
@@ -54,7 +56,7 @@ export function Gallery({ photos, screenshotUrls, placeholder }: Props): ReactNo
         ) : (
           <Pressable
             role="button"
-            aria-label={`Open ${slides[index].label} full screen`}
+            aria-label={t('gallery.open', { picture: slides[index].label })}
             onStartShouldSetResponderCapture={noteStart}
             onPress={open}
             style={styles.opener}

@@ -1,10 +1,11 @@
-import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
 import { scheduleOnRN } from 'react-native-worklets';
 import { MissingPicture } from '#src/components/ui/MissingPicture';
 import { Picture } from '#src/components/ui/Picture';
+import { useT } from '#src/utils/hooks/useT';
 import type { Slide } from './slides';
 
 export const DRAG_FROM_POINTS = 10;
@@ -45,6 +46,7 @@ export function Pager(props: Props): ReactNode {
 }
 
 function FixedPager({ slides, index, size, isLocked, onTurn, onDragStart }: Props): ReactNode {
+  const t = useT();
   const { width } = size;
   const last = slides.length - 1;
   const [firstIndex] = useState(index);
@@ -79,11 +81,7 @@ function FixedPager({ slides, index, size, isLocked, onTurn, onDragStart }: Prop
       onScrollStart={onDragStart}
       onConfigurePanGesture={configure}
       renderItem={({ item }) => (
-        <Picture
-          url={item.url}
-          fit="contain"
-          placeholder={<MissingPicture message="This picture has not loaded yet" />}
-        />
+        <Picture url={item.url} fit="contain" placeholder={<MissingPicture message={t('gallery.notLoaded')} />} />
       )}
     />
   );

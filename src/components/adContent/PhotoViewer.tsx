@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Modal, StatusBar, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { Icon, type IconName } from '#src/components/ui/Icon';
 import { Row } from '#src/components/ui/Layout';
 import { Touchable } from '#src/components/ui/Touchable';
 import { useKeys } from '#src/utils/device/keys';
+import { useT } from '#src/utils/hooks/useT';
 import { DARK, ON_PICTURE, RADIUS, SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
 import { Caption } from './Caption';
 import { Pager, type Size } from './Pager';
@@ -23,6 +24,7 @@ interface Props {
 
 /** The gallery's pictures on the whole screen, open for as long as it is rendered. */
 export function PhotoViewer(props: Props): ReactNode {
+  const t = useT();
   // A screen that opens on top, such as sign-in, would otherwise lie under the picture.
   if (!useIsFocused()) return null;
 
@@ -33,7 +35,7 @@ export function PhotoViewer(props: Props): ReactNode {
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
-      aria-label="Pictures"
+      aria-label={t('gallery.label')}
       onRequestClose={props.onClose}
     >
       <StatusBar barStyle="light-content" />
@@ -43,6 +45,7 @@ export function PhotoViewer(props: Props): ReactNode {
 }
 
 function Stage({ slides, index, onTurn, onClose }: Props): ReactNode {
+  const t = useT();
   const insets = useSafeAreaInsets();
   const [size, setSize] = useState<Size | null>(null);
   const { ref, onUpdate, isZoomed, zoomIn, zoomOut, pan } = useZoom();
@@ -82,17 +85,17 @@ function Stage({ slides, index, onTurn, onClose }: Props): ReactNode {
       )}
       <View style={[styles.controls, insets]}>
         <Row style={styles.top}>
-          <Control label="Close" icon="x" onPress={onClose} />
+          <Control label={t('ui.close')} icon="x" onPress={onClose} />
           {isZoomed ? (
-            <Control label="Zoom out" icon="zoom-out" onPress={zoomOut} />
+            <Control label={t('gallery.zoomOut')} icon="zoom-out" onPress={zoomOut} />
           ) : (
-            <Control label="Zoom in" icon="zoom-in" onPress={zoomIn} />
+            <Control label={t('gallery.zoomIn')} icon="zoom-in" onPress={zoomIn} />
           )}
         </Row>
         <Row gap="l" style={styles.bottom}>
-          {slides.length > 1 && <Control label="Previous picture" icon="chevron-left" onPress={() => turn(-1)} />}
+          {slides.length > 1 && <Control label={t('gallery.previous')} icon="chevron-left" onPress={() => turn(-1)} />}
           <Caption>{slides[index].caption}</Caption>
-          {slides.length > 1 && <Control label="Next picture" icon="chevron-right" onPress={() => turn(1)} />}
+          {slides.length > 1 && <Control label={t('gallery.next')} icon="chevron-right" onPress={() => turn(1)} />}
         </Row>
       </View>
     </GestureHandlerRootView>

@@ -1,7 +1,8 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Picture } from '#src/components/ui/Picture';
 import { Touchable } from '#src/components/ui/Touchable';
+import { useT } from '#src/utils/hooks/useT';
 import { RADIUS, SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
 import type { Slide } from './slides';
@@ -17,6 +18,7 @@ interface Props {
 
 /** A strip that keeps the current picture in its middle. */
 export function Thumbnails({ slides, index, width, onChoose }: Props): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const strip = useRef<ScrollView>(null);
   useEffect(() => {
@@ -28,7 +30,7 @@ export function Thumbnails({ slides, index, width, onChoose }: Props): ReactNode
       {slides.map(({ label, thumbnailUrl }, place) => (
         <Touchable
           key={label}
-          aria-label={`Show ${label}`}
+          aria-label={t('gallery.show', { picture: label })}
           onPress={() => onChoose(place)}
           style={[styles.thumbnail, place === index && styles.current]}
         >

@@ -1,4 +1,5 @@
 import type { Photo } from '#src/utils/rules/ad/cardViews';
+import type { Translator } from '#src/utils/text/translator';
 
 export interface Slide {
   url: string;
@@ -8,10 +9,10 @@ export interface Slide {
 }
 
 /** The seller's photos, and then the catalogue's screenshots. */
-export function slidesOf(photos: Photo[], screenshotUrls: string[]): Slide[] {
+export function slidesOf(t: Translator, photos: Photo[], screenshotUrls: string[]): Slide[] {
   const pictures = [
-    ...photos.map((photo, index) => ({ ...photo, kind: 'Seller’s photo', index })),
-    ...screenshotUrls.map((url, index) => ({ url, thumbnailUrl: url, kind: 'Screenshot', index })),
+    ...photos.map((photo, index) => ({ ...photo, kind: t('gallery.photo'), index })),
+    ...screenshotUrls.map((url, index) => ({ url, thumbnailUrl: url, kind: t('gallery.screenshot'), index })),
   ];
   return pictures.map(({ url, thumbnailUrl, kind, index }, place) => ({
     url,

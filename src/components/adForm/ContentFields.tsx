@@ -9,12 +9,11 @@ import type { PhotoSource } from '#src/utils/device/photoTypes';
 import { toastError } from '#src/utils/device/toast';
 import type { DraftPhoto } from '#src/utils/drafts/drafts';
 import { uploadPhoto } from '#src/utils/drafts/uploadPhoto';
+import { useT } from '#src/utils/hooks/useT';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { useAppDispatch } from '#src/utils/state/store';
 import type { FormProps } from './formProps';
 import { PhotoTile } from './PhotoTile';
-
-const PHOTO_HINT = 'Show the case and the game. Location data is removed from photos.';
 
 export function ContentFields({
   draftId,
@@ -22,13 +21,14 @@ export function ContentFields({
   errors,
   onChange,
 }: FormProps): ReactNode {
+  const t = useT();
   const dispatch = useAppDispatch();
   const room = Math.max(0, LIMITS.photosPerAd - photos.length);
   const upload = ({ key, local }: DraftPhoto): unknown => local && dispatch(uploadPhoto(draftId, key, local));
 
   async function add(source: PhotoSource): Promise<void> {
     const picked = await pickPhotos(source, room);
-    if (picked.length > room) toastError(`An ad can have ${LIMITS.photosPerAd} photos, so the rest were left out`);
+    if (picked.length > room) toastError(t('adForm.photosLeftOut', { max: LIMITS.photosPerAd }));
     const added = picked.slice(0, room).map(local => ({ key: nanoid(), local }));
     // Built on the latest list, since uploads may have finished while the picker was open.
     onChange(latest => ({ photos: [...latest.photos, ...added] }));
@@ -39,8 +39,8 @@ export function ContentFields({
   return (
     <>
       <Field
-        label={`Photos (${photos.length} of ${LIMITS.photosPerAd})`}
-        hint={`${game?.provisional ? 'This game needs at least one. ' : ''}${PHOTO_HINT}`}
+        label={t('adForm.photos', { count: photos.length, max: LIMITS.photosPerAd })}
+        hint={t(game?.provisional ? 'adForm.neededPhotoHint' : 'adForm.photoHint')}
         error={errors.photos}
       >
         <Stack gap="s">
@@ -50,7 +50,7 @@ export function ContentFields({
                 <PhotoTile
                   key={photo.key}
                   photo={photo}
-                  name={`photo ${index + 1}`}
+                  number={index + 1}
                   onRetry={() => upload(photo)}
                   onRemove={() => onChange({ photos: photos.filter(other => other !== photo) })}
                 />
@@ -59,14 +59,18 @@ export function ContentFields({
           )}
           {photos.map(
             ({ key, refusal }, index) =>
-              refusal && <Notice key={key} isError>{`Photo ${index + 1}: ${refusal}`}</Notice>,
+              refusal && (
+                <Notice key={key} isError>
+                  {t('adForm.photoRefused', { number: index + 1, reason: refusal })}
+                </Notice>
+              ),
           )}
           <Row wrap>
             <Button
               grow
               look="secondary"
               icon="camera"
-              label="Take photo"
+              label={t('adForm.takePhoto')}
               disabled={room === 0}
               onPress={() => addFrom('camera')}
             />
@@ -74,7 +78,7 @@ export function ContentFields({
               grow
               look="secondary"
               icon="image"
-              label="From library"
+              label={t('adForm.fromLibrary')}
               disabled={room === 0}
               onPress={() => addFrom('library')}
             />
@@ -82,10 +86,10 @@ export function ContentFields({
         </Stack>
       </Field>
       <TextField
-        label="Description (optional)"
-        hint="The game’s own description is added for you, so tell buyers about your copy"
+        label={t('adForm.description')}
+        hint={t('adForm.descriptionHint')}
         multiline
-        maxLength={LIMITS.descriptionLength}
+
         value={description}
         error={errors.description}
         onChangeText={text => onChange({ description: text })}

@@ -3,28 +3,26 @@ import { ChooseOne } from '#src/components/form/Chips';
 import { OptionList } from '#src/components/form/Option';
 import { TopUpFields } from '#src/components/form/TopUpFields';
 import { GameField } from '#src/components/gamePicker/GameField';
+import { useT } from '#src/utils/hooks/useT';
+import { EXCHANGE_MODES } from '#src/utils/rules/ad/adTerms';
 import { platformName } from '#src/utils/rules/game/platforms';
 import type { FormProps } from './formProps';
 
-const MODES = {
-  off: { label: 'No exchange', hint: 'Money only' },
-  any: { label: 'Any game', hint: 'Buyers can offer a game of their choice' },
-  specific: { label: 'A specific game', hint: 'Only the one that you name' },
-};
-
 export function ExchangeFields({ form, errors, onChange }: FormProps): ReactNode {
+  const t = useT();
   const platforms = form.exchangeGame?.platforms ?? [];
   return (
     <>
       <OptionList
-        label="Exchange"
-        options={MODES}
+        label={t('method.exchange')}
+        options={EXCHANGE_MODES}
+        wordingOf={mode => ({ label: t(`adForm.exchange.${mode}.label`), hint: t(`adForm.exchange.${mode}.hint`) })}
         value={form.exchangeMode}
         onChange={exchangeMode => onChange({ exchangeMode })}
       />
       {form.exchangeMode === 'specific' && (
         <GameField
-          label="Game you want"
+          label={t('adForm.wantedGame')}
           purpose="want"
           game={form.exchangeGame}
           platformId={form.exchangePlatformId}
@@ -34,9 +32,9 @@ export function ExchangeFields({ form, errors, onChange }: FormProps): ReactNode
       )}
       {form.exchangeMode === 'specific' && (platforms.length > 1 || errors.exchangePlatformId) && (
         <ChooseOne
-          label="Its platform"
+          label={t('game.itsPlatform')}
           options={[null, ...platforms]}
-          nameOf={id => (id ? platformName(id) : 'Any platform')}
+          nameOf={id => (id ? platformName(t, id) : t('game.anyPlatform'))}
           value={form.exchangePlatformId}
           error={errors.exchangePlatformId}
           onChange={exchangePlatformId => onChange({ exchangePlatformId })}
@@ -46,7 +44,7 @@ export function ExchangeFields({ form, errors, onChange }: FormProps): ReactNode
         <TopUpFields
           form={form}
           errors={errors}
-          payerNames={{ seller: 'I pay', buyer: 'The buyer pays' }}
+          payerNames={{ seller: 'adForm.iPay', buyer: 'adForm.buyerPays' }}
           onChange={onChange}
         />
       )}

@@ -5,29 +5,31 @@ import { Picture } from '#src/components/ui/Picture';
 import { Text } from '#src/components/ui/Text';
 import { Touchable } from '#src/components/ui/Touchable';
 import type { DraftPhoto } from '#src/utils/drafts/drafts';
+import { useT } from '#src/utils/hooks/useT';
 import { useAppSelector } from '#src/utils/state/store';
 import { ON_PICTURE, RADIUS, SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
 
 interface Props {
   photo: DraftPhoto;
-  name: string;
+  number: number;
   onRetry: () => void;
   onRemove: () => void;
 }
 
-export function PhotoTile({ photo, name, onRetry, onRemove }: Props): ReactNode {
+export function PhotoTile({ photo, number, onRetry, onRemove }: Props): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const progress: number | undefined = useAppSelector(state => state.drafts.uploads[photo.key]);
   const url = photo.uploaded?.thumbnailUrl ?? photo.local?.uri;
   const percent = Math.round((progress ?? 0) * 100);
   return (
     <View style={styles.tile}>
-      {url && !photo.refusal && <Picture url={url} fit="cover" label={`Your ${name}`} />}
+      {url && !photo.refusal && <Picture url={url} fit="cover" label={t('adForm.yourPhoto', { number })} />}
       {progress !== undefined ? (
         <View
           role="progressbar"
-          aria-label={`Uploading ${name}`}
+          aria-label={t('adForm.uploadingPhoto', { number })}
           aria-valuemin={0}
           aria-valuemax={100}
           aria-valuenow={percent}
@@ -44,15 +46,15 @@ export function PhotoTile({ photo, name, onRetry, onRemove }: Props): ReactNode 
         </View>
       ) : (
         !photo.uploaded && (
-          <Touchable aria-label={`Retry ${name}`} onPress={onRetry} style={styles.veil}>
+          <Touchable aria-label={t('adForm.retryPhoto', { number })} onPress={onRetry} style={styles.veil}>
             <Icon name="refresh-cw" color={ON_PICTURE.text} />
             <Text size="small" strong style={styles.ink}>
-              Retry
+              {t('adForm.retry')}
             </Text>
           </Touchable>
         )
       )}
-      <Touchable aria-label={`Remove ${name}`} onPress={onRemove} style={styles.remove}>
+      <Touchable aria-label={t('adForm.removePhoto', { number })} onPress={onRemove} style={styles.remove}>
         <View style={styles.removeMark}>
           <Icon name="x" size={16} color={ON_PICTURE.text} />
         </View>

@@ -6,6 +6,7 @@ import { Notice } from '#src/components/ui/Notice';
 import { Sheet } from '#src/components/ui/Sheet';
 import { usePlaceInput } from '#src/utils/hooks/usePlaceInput';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
+import { useT } from '#src/utils/hooks/useT';
 import type { PlaceName } from '#src/utils/rules/place/placeViews';
 
 interface Props {
@@ -14,6 +15,7 @@ interface Props {
 }
 
 export function PlaceSheet({ onChoose, onClose }: Props): ReactNode {
+  const t = useT();
   const input = usePlaceInput(null);
   const { busy, errors, failure, submit } = useSubmit({ place: input.text });
   const takeTyped = (): void =>
@@ -24,12 +26,12 @@ export function PlaceSheet({ onChoose, onClose }: Props): ReactNode {
     });
 
   return (
-    <Sheet tall title="Where the game is" onClose={onClose}>
+    <Sheet tall title={t('adForm.place')} onClose={onClose}>
       <FormScroll>
         <Stack gap="l">
           <PlaceField input={{ ...input, choose: onChoose }} error={errors.place} onSubmit={takeTyped} />
           <Notice isError>{failure}</Notice>
-          <Button label="Use this place" busy={busy} onPress={takeTyped} />
+          <Button label={t('place.use')} busy={busy} onPress={takeTyped} />
         </Stack>
       </FormScroll>
     </Sheet>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Touchable } from '#src/components/ui/Touchable';
 import { api } from '#src/utils/api/api';
 import { pictureUrl } from '#src/utils/api/http';
+import { useT } from '#src/utils/hooks/useT';
 import { RADIUS } from '#src/utils/theme/tokens';
 import type { BannerProps } from './Banner';
 
@@ -11,6 +12,7 @@ const PICTURE = { maxWidth: '100%', maxHeight: '100%', margin: 'auto', objectFit
 
 /** The operator's own banner. Its link is out of reach until the picture is there. */
 export function Banner({ width, height, hasLoaded, onLoad, onError }: BannerProps): ReactNode {
+  const t = useT();
   const banner = api.endpoints.meta.useQueryState().data?.banner;
   if (!banner) return null;
   const link = { href: banner.linkUrl, hrefAttrs: NEW_TAB };
@@ -18,7 +20,7 @@ export function Banner({ width, height, hasLoaded, onLoad, onError }: BannerProp
     <Touchable
       role="link"
       {...link}
-      aria-label={`${banner.description} (opens in a new tab)`}
+      aria-label={t('ui.opensNewTab', { name: banner.description })}
       style={{ width, height, borderRadius: RADIUS.cover, overflow: 'hidden', display: hasLoaded ? 'flex' : 'none' }}
     >
       <img

@@ -1,6 +1,7 @@
-import { Component, memo, type ReactNode, useCallback, useEffect, useState } from 'react';
+import { Component, memo, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '#src/components/ui/Text';
+import { useT } from '#src/utils/hooks/useT';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
 import { Banner } from './Banner';
@@ -25,6 +26,7 @@ export const BannerSlot = memo(function BannerSlot({
   slot: number;
   settings: SlotSettings;
 }): ReactNode {
+  const t = useT();
   const { width, history, round, isOffline } = settings;
   const styles = useStyles();
   const [isExpected] = useState(() => history.expectsBanner(slot, isOffline));
@@ -53,7 +55,7 @@ export const BannerSlot = memo(function BannerSlot({
     <View aria-hidden={!hasLoaded} style={hasRoom ? styles.open : styles.collapsed}>
       {hasRoom && (
         <Text size="caption" tone="muted">
-          Advertisement
+          {t('ui.advertisement')}
         </Text>
       )}
       <View style={styles.frame}>

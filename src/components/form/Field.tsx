@@ -1,10 +1,11 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { IconButton } from '#src/components/ui/Button';
 import { Icon } from '#src/components/ui/Icon';
 import { Row, Stack } from '#src/components/ui/Layout';
 import { Text } from '#src/components/ui/Text';
 import { useInvalidField } from '#src/utils/hooks/revealErrors';
+import { useT } from '#src/utils/hooks/useT';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { RADIUS, SPACE, TOUCH_TARGET, TYPE } from '#src/utils/theme/tokens';
 import { themed, useColors } from '#src/utils/theme/useTheme';
@@ -86,6 +87,7 @@ interface SearchFieldProps extends TextInputProps {
 }
 
 export function SearchField({ label, ...props }: SearchFieldProps): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const [isFocused, setFocused] = useState(false);
   return (
@@ -105,7 +107,12 @@ export function SearchField({ label, ...props }: SearchFieldProps): ReactNode {
         style={styles.input}
       />
       {props.value !== '' && (
-        <IconButton label="Clear search" icon="x" disabled={props.readOnly} onPress={() => props.onChangeText('')} />
+        <IconButton
+          label={t('ui.clearSearch')}
+          icon="x"
+          disabled={props.readOnly}
+          onPress={() => props.onChangeText('')}
+        />
       )}
     </Row>
   );

@@ -37,7 +37,8 @@ export function Option({
 
 interface ListProps<Value extends string> {
   label: string;
-  options: Record<Value, Wording>;
+  options: readonly Value[];
+  wordingOf: (option: Value) => Wording;
   value: Value | null;
   error?: string;
   onChange: (value: Value) => void;
@@ -46,6 +47,7 @@ interface ListProps<Value extends string> {
 export function OptionList<Value extends string>({
   label,
   options,
+  wordingOf,
   value,
   error,
   onChange,
@@ -53,10 +55,10 @@ export function OptionList<Value extends string>({
   return (
     <Field error={error}>
       <Stack gap="s" role="radiogroup" aria-label={label}>
-        {(Object.keys(options) as Value[]).map(option => (
+        {options.map(option => (
           <Option
             key={option}
-            {...options[option]}
+            {...wordingOf(option)}
             role="radio"
             isOn={option === value}
             onPress={() => onChange(option)}

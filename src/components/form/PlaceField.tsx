@@ -8,10 +8,11 @@ import { apiError } from '#src/utils/api/http';
 import { placeText } from '#src/utils/format/place';
 import { useDebounced } from '#src/utils/hooks/useDebounced';
 import type { PlaceInput } from '#src/utils/hooks/usePlaceInput';
-import { dotted } from '#src/utils/rules/ad/adWording';
+import { useT } from '#src/utils/hooks/useT';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { unknownPlace } from '#src/utils/rules/place/placeTerms';
 import type { PlaceName } from '#src/utils/rules/place/placeViews';
+import { dotted } from '#src/utils/text/isolate';
 import { RADIUS, SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
 import { TextField } from './Field';
@@ -28,6 +29,7 @@ interface Props {
 }
 
 export function PlaceField({ input: { text, chosen, type, choose }, hint, error, onSubmit }: Props): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const typed = useDebounced(text.trim());
   const isSearching = !chosen && typed.length >= MIN_TYPED;
@@ -35,13 +37,13 @@ export function PlaceField({ input: { text, chosen, type, choose }, hint, error,
   const problem = failure
     ? apiError(failure).message
     : currentData?.items.length === 0
-      ? unknownPlace(typed)
+      ? t(unknownPlace(typed))
       : undefined;
 
   return (
     <Stack gap="xs">
       <TextField
-        label="Postcode or town"
+        label={t('place.label')}
         value={text}
         onChangeText={type}
         onSubmitEditing={onSubmit}

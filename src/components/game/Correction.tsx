@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
 import { Text } from '#src/components/ui/Text';
+import { useT } from '#src/utils/hooks/useT';
 
 interface Props {
   page?: { items: unknown[]; corrected?: string };
@@ -9,10 +10,11 @@ interface Props {
 
 /** Says that the results are for another spelling than the one typed. */
 export function Correction({ page, style }: Props): ReactNode {
+  const t = useT();
   if (!page?.corrected || page.items.length === 0) return null;
   return (
     <Text role="status" size="small" tone="muted" style={style}>
-      Showing results for <Text size="small" strong>{`“${page.corrected}”`}</Text>
+      {t('game.showingResultsFor', { text: page.corrected })}
     </Text>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, View, type ViewStyle } from 'react-native';
-import { type PlatformId, platformName } from '#src/utils/rules/game/platforms';
+import { StyleSheet, Text as NativeText, View, type ViewStyle } from 'react-native';
+import { useT } from '#src/utils/hooks/useT';
+import { platformName, type PlatformId } from '#src/utils/rules/game/platforms';
 import { caseArt, type Shape } from '#src/utils/theme/caseArt';
 import { PLATFORM_COLORS } from '#src/utils/theme/caseColors';
 import { ON_PICTURE, RADIUS } from '#src/utils/theme/tokens';
@@ -27,6 +28,7 @@ function placed({ left, top, width, height, isRound, degrees = 0 }: Shape, unit:
 
 /** Stands in for a cover. It is a picture, so its lettering scales with its width and not with the system's text size. */
 export function GameCase({ title, platformId, width }: Props): ReactNode {
+  const t = useT();
   const { ground, shape, ink, shapes, initial } = caseArt(title);
   const unit = width / 100;
   const tab = {
@@ -49,7 +51,7 @@ export function GameCase({ title, platformId, width }: Props): ReactNode {
             allowFontScaling={false}
             style={[styles.lettering, { fontSize: 6.5 * unit, letterSpacing: unit / 2 }]}
           >
-            {platformName(platformId).toUpperCase()}
+            {platformName(t, platformId).toUpperCase()}
           </NativeText>
         )}
       </View>

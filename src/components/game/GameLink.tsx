@@ -3,12 +3,14 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '#src/components/ui/Icon';
 import { PageLink } from '#src/components/ui/PageLink';
 import { Text } from '#src/components/ui/Text';
+import { useT } from '#src/utils/hooks/useT';
 import { useAppNavigation } from '#src/utils/navigation/routes';
 import { gamePath } from '#src/utils/rules/core/pagePaths';
 import { RADIUS, SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
 
 /** Leads to a game's page, with its media folded away so that the prices and copies are in view. */
 export function GameLink({ gameId }: { gameId: string }): ReactNode {
+  const t = useT();
   const navigation = useAppNavigation();
   return (
     <PageLink
@@ -17,7 +19,7 @@ export function GameLink({ gameId }: { gameId: string }): ReactNode {
       style={styles.link}
     >
       <Text strong tone="accent" style={styles.label}>
-        All copies and prices
+        {t('game.allCopies')}
       </Text>
       <Icon name="chevron-right" size={18} tone="accent" />
     </PageLink>

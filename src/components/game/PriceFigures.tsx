@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row, Stack } from '#src/components/ui/Layout';
 import { Price, Text } from '#src/components/ui/Text';
-import { type Figure, FIGURES, spreadText, wantedText } from '#src/utils/format/priceGuide';
+import { FIGURES, spreadText, wantedText } from '#src/utils/format/priceGuide';
+import { useT } from '#src/utils/hooks/useT';
 import type { PriceGuide } from '#src/utils/rules/ad/marketViews';
-import { formatMoney } from '#src/utils/rules/core/money';
+import { formatMoney } from '#src/utils/text/translator';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
 
@@ -17,7 +18,8 @@ interface Props {
 
 /** One platform's price guide: each median with its count and its extremes. */
 export function PriceFigures({ title, guide, children }: Props): ReactNode {
-  const figures = (Object.keys(FIGURES) as Figure[]).flatMap(figure => {
+  const t = useT();
+  const figures = FIGURES.flatMap(figure => {
     const range = guide[figure];
     return range ? [{ figure, range }] : [];
   });
@@ -27,7 +29,7 @@ export function PriceFigures({ title, guide, children }: Props): ReactNode {
         <Text strong>{title}</Text>
         {guide.wantedBy > 0 && (
           <Text size="small" strong tone="muted">
-            {wantedText(guide.wantedBy)}
+            {wantedText(t, guide.wantedBy)}
           </Text>
         )}
       </Row>
@@ -36,10 +38,10 @@ export function PriceFigures({ title, guide, children }: Props): ReactNode {
           {figures.map(({ figure, range }) => (
             <Stack key={figure} fill>
               <Text size="small">
-                {FIGURES[figure].label} <Price size="heading">{formatMoney(range.median)}</Price>
+                {t(`prices.${figure}.label`)} <Price size="heading">{formatMoney(t, range.median)}</Price>
               </Text>
               <Text size="small" tone="muted">
-                {spreadText(figure, range)}
+                {spreadText(t, figure, range)}
               </Text>
             </Stack>
           ))}

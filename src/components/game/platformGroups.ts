@@ -3,10 +3,10 @@ import { PLATFORM_IDS, type PlatformId, PLATFORMS_BY_DEMAND } from '#src/utils/r
 
 const FAMILIES = ['Nintendo', 'PlayStation', 'Xbox', 'Sega'].map(name => ({ name, ids: platformsCalled(name) ?? [] }));
 
-/** Every platform once, under the name that a player would look for. */
+/** Every platform once, under the name that a player would look for. The rest have none. */
 export const PLATFORM_GROUPS = [
   ...FAMILIES,
-  { name: 'Others', ids: PLATFORM_IDS.filter(id => !FAMILIES.some(({ ids }) => ids.includes(id))) },
+  { name: '', ids: PLATFORM_IDS.filter(id => !FAMILIES.some(({ ids }) => ids.includes(id))) },
 ];
 
 const USUAL = PLATFORMS_BY_DEMAND.slice(0, 10);

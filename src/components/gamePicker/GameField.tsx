@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Field } from '#src/components/form/Field';
 import { GameRow } from '#src/components/game/GameRow';
 import { Icon } from '#src/components/ui/Icon';
@@ -7,6 +7,7 @@ import { Sheet } from '#src/components/ui/Sheet';
 import { Text } from '#src/components/ui/Text';
 import { Touchable } from '#src/components/ui/Touchable';
 import { gameFacts } from '#src/utils/format/ad';
+import { useT } from '#src/utils/hooks/useT';
 import type { GameSummary } from '#src/utils/rules/game/gameViews';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { RADIUS, SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
@@ -25,6 +26,7 @@ interface Props {
 
 /** Shows the chosen game, and opens the picker to choose another. */
 export function GameField({ label, purpose, game, platformId, error, onPick }: Props): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const [isPicking, setPicking] = useState(false);
   const pick: OnPick = (...choice) => {
@@ -38,17 +40,17 @@ export function GameField({ label, purpose, game, platformId, error, onPick }: P
           <GameRow
             game={game}
             platformId={platformId ?? game.platforms[0]}
-            facts={gameFacts(game)}
+            facts={gameFacts(t, game)}
             trailing={
               <Text size="small" strong tone="accent">
-                Change
+                {t('ui.change')}
               </Text>
             }
           />
         ) : (
           <Row>
             <Icon name="search" tone="muted" />
-            <Text tone="muted">Choose a game</Text>
+            <Text tone="muted">{t('picker.choose')}</Text>
           </Row>
         )}
       </Touchable>

@@ -1,5 +1,5 @@
-import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { Chip, ChipStrip, MoreChip } from '#src/components/form/Chips';
 import { SearchField } from '#src/components/form/Field';
 import { AllPlatforms } from '#src/components/game/PlatformChips';
@@ -7,9 +7,10 @@ import { shortlistWith } from '#src/components/game/platformGroups';
 import { Button } from '#src/components/ui/Button';
 import { FormScroll, Stack } from '#src/components/ui/Layout';
 import { useGamesInfiniteQuery } from '#src/utils/api/catalogue';
-import { type NamedGame, namedGame } from '#src/utils/format/namedGame';
+import { namedGame, type NamedGame } from '#src/utils/format/namedGame';
 import { useDebounced } from '#src/utils/hooks/useDebounced';
-import { type PlatformId, platformName } from '#src/utils/rules/game/platforms';
+import { useT } from '#src/utils/hooks/useT';
+import { platformName, type PlatformId } from '#src/utils/rules/game/platforms';
 import { SPACE } from '#src/utils/theme/tokens';
 import { GameResults } from './GameResults';
 import { AnywayForm, RequestForm } from './MissingGameForms';
@@ -32,6 +33,7 @@ interface Props {
 }
 
 export function GamePicker({ purpose, usualPlatform, startText = '', onPick, ref }: Props): ReactNode {
+  const t = useT();
   const [text, setText] = useState(startText);
   const [chosen, setChosen] = useState<PlatformId | 'all'>();
   const [showsPlatforms, setShowsPlatforms] = useState(false);
@@ -84,7 +86,7 @@ export function GamePicker({ purpose, usualPlatform, startText = '', onPick, ref
       <View style={styles.search}>
         <SearchField
           ref={field}
-          label="Search the catalogue"
+          label={t('picker.search')}
           autoFocus
           value={text}
           onChangeText={next => search(next, chosen)}
@@ -92,22 +94,22 @@ export function GamePicker({ purpose, usualPlatform, startText = '', onPick, ref
       </View>
       {showsPlatforms ? (
         <FormScroll>
-          <Button look="secondary" label="Search all platforms" onPress={() => search(text, 'all')} />
+          <Button look="secondary" label={t('picker.allPlatforms')} onPress={() => search(text, 'all')} />
           <AllPlatforms role="checkbox" chosen={platform ? [platform] : []} onPress={chooseFromAll} />
         </FormScroll>
       ) : (
         <>
           <ChipStrip>
-            <Chip label="All" isOn={!platform} onPress={() => search(text, 'all')} />
+            <Chip label={t('picker.all')} isOn={!platform} onPress={() => search(text, 'all')} />
             {[...new Set([...leading, ...shortlistWith([])])].map(id => (
               <Chip
                 key={id}
-                label={platformName(id)}
+                label={platformName(t, id)}
                 isOn={id === platform}
                 onPress={() => search(text, id === platform ? 'all' : id)}
               />
             ))}
-            <MoreChip label="More platforms" onPress={() => setShowsPlatforms(true)} />
+            <MoreChip label={t('game.morePlatforms')} onPress={() => setShowsPlatforms(true)} />
           </ChipStrip>
           <GameResults
             q={q}

@@ -8,8 +8,9 @@ import { Spinner } from '#src/components/ui/Spinner';
 import { Touchable } from '#src/components/ui/Touchable';
 import { useGamesInfiniteQuery } from '#src/utils/api/catalogue';
 import { gameFacts } from '#src/utils/format/ad';
+import { useT } from '#src/utils/hooks/useT';
 import type { GameSummary } from '#src/utils/rules/game/gameViews';
-import { type PlatformId, platformName } from '#src/utils/rules/game/platforms';
+import { platformName, type PlatformId } from '#src/utils/rules/game/platforms';
 import type { GamePage } from '#src/utils/rules/search/searchViews';
 import { SPACE } from '#src/utils/theme/tokens';
 import type { OnPick } from './purposes';
@@ -28,6 +29,7 @@ interface Props {
 
 // Memoised, so that a keystroke redraws the field and not the list.
 export const GameResults = memo(function GameResults(props: Props): ReactNode {
+  const t = useT();
   const { q, platform, likelyPlatform, onPick, setText, setPlatform } = props;
   const { data, currentData, isError, isFetching, hasNextPage, fetchNextPage, refetch } = useGamesInfiniteQuery({
     q,
@@ -35,8 +37,8 @@ export const GameResults = memo(function GameResults(props: Props): ReactNode {
   });
   if (isError && !currentData && !isFetching) {
     return (
-      <EmptyState icon="alert-triangle" message="Search unavailable, try again">
-        <Button label="Try again" look="secondary" onPress={() => refetch()} />
+      <EmptyState icon="alert-triangle" message={t('invalid.searchAway')}>
+        <Button label={t('ui.tryAgain')} look="secondary" onPress={() => refetch()} />
       </EmptyState>
     );
   }
@@ -63,7 +65,7 @@ export const GameResults = memo(function GameResults(props: Props): ReactNode {
       }
       renderItem={({ item: game }) => (
         <Touchable onPress={() => onPick(game, platformOf(game))} style={styles.result}>
-          <GameRow game={game} platformId={platformOf(game) ?? game.platforms[0]} facts={gameFacts(game)} />
+          <GameRow game={game} platformId={platformOf(game) ?? game.platforms[0]} facts={gameFacts(t, game)} />
         </Touchable>
       )}
     />
@@ -79,15 +81,22 @@ function NotFound({
   platform?: PlatformId;
   onWiden: (text: string) => void;
 }): ReactNode {
-  if (!elsewhere?.platforms.length) return <EmptyState icon="search" message="Game not found" />;
+  const t = useT();
+  if (!elsewhere?.platforms.length) return <EmptyState icon="search" message={t('picker.notFound')} />;
   // Where the text names a platform that has the game, it is the chip that hides it.
   const lacking = [platformId, platform].find(id => id && !elsewhere.platforms.includes(id));
-  const names = elsewhere.platforms.slice(0, NAMED_PLATFORMS).map(platformName).join(', ');
+  const names = elsewhere.platforms
+    .slice(0, NAMED_PLATFORMS)
+    .map(id => platformName(t, id))
+    .join(', ');
   return (
-    <EmptyState icon="search" message={`Game not found on ${lacking ? platformName(lacking) : 'that platform'}`}>
+    <EmptyState
+      icon="search"
+      message={lacking ? t('picker.notFoundOn', { platform: platformName(t, lacking) }) : t('picker.notFoundThere')}
+    >
       <Button
         look="secondary"
-        label={`Show it on ${names}${elsewhere.platforms.length > NAMED_PLATFORMS ? ' and more' : ''}`}
+        label={t(elsewhere.platforms.length > NAMED_PLATFORMS ? 'picker.showOnAndMore' : 'picker.showOn', { names })}
         onPress={() => onWiden(elsewhere.q)}
       />
     </EmptyState>

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { TextField } from '#src/components/form/Field';
 import { PlatformField } from '#src/components/game/PlatformChips';
 import { Button } from '#src/components/ui/Button';
@@ -7,11 +7,11 @@ import { Notice } from '#src/components/ui/Notice';
 import { useAddGameMutation, useRequestGameMutation } from '#src/utils/api/catalogue';
 import type { NamedGame } from '#src/utils/format/namedGame';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
+import { useT } from '#src/utils/hooks/useT';
 import { fieldErrors } from '#src/utils/rules/core/fields';
-import { LIMITS } from '#src/utils/rules/core/limits';
 import { newGame } from '#src/utils/rules/game/gameInput';
 import { gameRequest } from '#src/utils/rules/search/searchInput';
-import { type OnPick, type Purpose, PURPOSES } from './purposes';
+import type { OnPick, Purpose } from './purposes';
 
 interface Common {
   start: NamedGame;
@@ -20,14 +20,15 @@ interface Common {
 
 /** Asks the moderators for a game. */
 export function RequestForm({ onRequested, ...props }: Common & { onRequested: (game: NamedGame) => void }): ReactNode {
+  const t = useT();
   const [requestGame] = useRequestGameMutation();
   return (
     <TitleForm
       {...props}
       schema={gameRequest}
-      platformLabel="Platform (optional)"
-      effect="We tell you by e-mail when the game has been added."
-      action="Request addition"
+      platformLabel={t('picker.optionalPlatform')}
+      effect={t('picker.requestEffect')}
+      action={t('picker.request')}
       send={game => requestGame(game).unwrap()}
       onSent={(_answer, game) => onRequested(game)}
     />
@@ -36,14 +37,15 @@ export function RequestForm({ onRequested, ...props }: Common & { onRequested: (
 
 /** Goes on with a game that the catalogue lacks, or lacks on this platform. */
 export function AnywayForm({ purpose, onPick, ...props }: Common & { purpose: Purpose; onPick: OnPick }): ReactNode {
+  const t = useT();
   const [addGame] = useAddGameMutation();
   return (
     <TitleForm
       {...props}
       schema={newGame}
-      platformLabel="Platform"
-      effect={PURPOSES[purpose].effect}
-      action={PURPOSES[purpose].anyway}
+      platformLabel={t('game.platform')}
+      effect={t(`picker.${purpose}.effect`)}
+      action={t(`picker.${purpose}.anyway`)}
       send={game => addGame(game).unwrap()}
       onSent={(game, { platformId }) => onPick(game, platformId ?? null)}
     />
@@ -60,6 +62,7 @@ interface Props<Answer> extends Common {
 }
 
 function TitleForm<Answer>(props: Props<Answer>): ReactNode {
+  const t = useT();
   const { start, schema, platformLabel, effect, action, send, onSent, onBack } = props;
   const [title, setTitle] = useState(start.title);
   const [platformId, setPlatformId] = useState(start.platformId);
@@ -74,7 +77,7 @@ function TitleForm<Answer>(props: Props<Answer>): ReactNode {
   const confirm = (): void =>
     submit(async () => {
       const { data, error } = schema.safeParse({ title, platformId });
-      if (!data) return fieldErrors(error);
+      if (!data) return fieldErrors(t, error);
       const game = { title: data.title, platformId };
       const answer = await send(game);
       if (isOpen.current) onSent(answer, game);
@@ -84,12 +87,12 @@ function TitleForm<Answer>(props: Props<Answer>): ReactNode {
     <>
       <FormScroll>
         <TextField
-          label="Title"
-          hint="In full, as it is on the box"
+          label={t('game.title')}
+          hint={t('picker.titleHint')}
           autoCapitalize="words"
           autoCorrect={false}
           autoFocus={start.title === ''}
-          maxLength={LIMITS.titleLength}
+
           value={title}
           error={errors.title}
           onChangeText={setTitle}
@@ -106,7 +109,7 @@ function TitleForm<Answer>(props: Props<Answer>): ReactNode {
       <BottomBar>
         <Notice isError>{summary}</Notice>
         <Row>
-          <Button look="secondary" label="Back" onPress={onBack} />
+          <Button look="secondary" label={t('ui.back')} onPress={onBack} />
           <Button grow label={action} busy={busy} onPress={confirm} />
         </Row>
       </BottomBar>

@@ -7,9 +7,10 @@ import { useRequestGameMutation } from '#src/utils/api/catalogue';
 import { titleOn } from '#src/utils/format/ad';
 import type { NamedGame } from '#src/utils/format/namedGame';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
+import { useT } from '#src/utils/hooks/useT';
 import { SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
-import { type Purpose, PURPOSES } from './purposes';
+import type { Purpose } from './purposes';
 
 interface Props {
   purpose: Purpose;
@@ -22,6 +23,7 @@ interface Props {
 
 /** Stays under the list while that scrolls, since a list that pages on has no end to put it at. */
 export function NotInList({ purpose, ready, requested, onRequested, onOpen }: Props): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const [requestGame] = useRequestGameMutation();
   const { busy, summary, submit } = useSubmit({ typed: JSON.stringify(ready) });
@@ -37,17 +39,20 @@ export function NotInList({ purpose, ready, requested, onRequested, onOpen }: Pr
     <Stack style={styles.bar}>
       <Stack aria-live="polite" style={Boolean(requested ?? summary) && styles.outcome}>
         <Notice icon="check">
-          {requested && `Thanks. We have your request for ${titleOn(`“${requested.title}”`, requested.platformId)}`}
+          {requested &&
+            t('picker.requested', {
+              game: titleOn(t, t('format.quoted', { text: requested.title }), requested.platformId),
+            })}
         </Notice>
         <Notice isError>{summary}</Notice>
       </Stack>
       <Row wrap style={styles.line}>
         <Text size="small" tone="muted" style={styles.question}>
-          Not in the list?
+          {t('picker.notInList')}
         </Text>
         <Row wrap gap="m">
-          <Action label="Request addition" disabled={busy} onPress={request} />
-          <Action label={PURPOSES[purpose].anyway} onPress={() => onOpen('anyway')} />
+          <Action label={t('picker.request')} disabled={busy} onPress={request} />
+          <Action label={t(`picker.${purpose}.anyway`)} onPress={() => onOpen('anyway')} />
         </Row>
       </Row>
     </Stack>

@@ -5,13 +5,14 @@ import { Button } from '#src/components/ui/Button';
 import { Icon } from '#src/components/ui/Icon';
 import { Row, Stack } from '#src/components/ui/Layout';
 import { Text } from '#src/components/ui/Text';
+import { useT } from '#src/utils/hooks/useT';
 import { RADIUS, SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
 import { column, themed } from '#src/utils/theme/useTheme';
 
 const REASONS = {
-  offline: { icon: 'wifi-off', tone: 'danger', words: 'You’re offline' },
-  failed: { icon: 'alert-triangle', tone: 'danger', words: 'Could not update' },
-  slow: { icon: 'clock', tone: 'muted', words: 'Still loading' },
+  offline: { icon: 'wifi-off', tone: 'danger' },
+  failed: { icon: 'alert-triangle', tone: 'danger' },
+  slow: { icon: 'clock', tone: 'muted' },
 } as const;
 export type StaleReason = keyof typeof REASONS;
 
@@ -20,8 +21,9 @@ export const BANNER_ROOM = TOUCH_TARGET + SPACE.xl;
 
 /** Says why a list may be out of date. It floats over the list's foot, so no card moves when it comes or goes. */
 export function ListBanner({ reason, onRetry }: { reason: StaleReason; onRetry: () => void }): ReactNode {
+  const t = useT();
   const styles = useStyles();
-  const { icon, tone, words } = REASONS[reason];
+  const { icon, tone } = REASONS[reason];
   // A list under another screen has nothing to announce.
   if (!useIsFocused()) return null;
   return (
@@ -29,9 +31,11 @@ export function ListBanner({ reason, onRetry }: { reason: StaleReason; onRetry: 
       <Row gap="m" role="alert" style={styles.banner}>
         <Icon name={icon} size={18} tone={tone} />
         <Stack fill>
-          <Text size="small" tone={tone}>{`${words}. This is what you saw last.`}</Text>
+          <Text size="small" tone={tone}>
+            {t(`ui.stale.${reason}`)}
+          </Text>
         </Stack>
-        {reason !== 'slow' && <Button look="quiet" label="Try again" onPress={onRetry} />}
+        {reason !== 'slow' && <Button look="quiet" label={t('ui.tryAgain')} onPress={onRetry} />}
       </Row>
     </View>
   );

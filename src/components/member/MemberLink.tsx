@@ -4,6 +4,7 @@ import { Icon } from '#src/components/ui/Icon';
 import { Row } from '#src/components/ui/Layout';
 import { PageLink } from '#src/components/ui/PageLink';
 import { Text } from '#src/components/ui/Text';
+import { useT } from '#src/utils/hooks/useT';
 import { useAppNavigation } from '#src/utils/navigation/routes';
 import { memberPath } from '#src/utils/rules/core/pagePaths';
 import type { Standing } from '#src/utils/rules/member/memberViews';
@@ -22,6 +23,7 @@ interface Props {
 
 /** A member's name and record, leading to their page. */
 export function MemberLink({ id, name, standing, isCompact }: Props): ReactNode {
+  const t = useT();
   const navigation = useAppNavigation();
   if (id === null) return <Text strong>{name}</Text>;
   return (
@@ -35,7 +37,7 @@ export function MemberLink({ id, name, standing, isCompact }: Props): ReactNode 
       </Row>
       {standing && (
         <Text size="small" tone="muted" numberOfLines={isCompact ? 2 : undefined}>
-          {standingText(standing)}
+          {standingText(t, standing)}
         </Text>
       )}
     </PageLink>

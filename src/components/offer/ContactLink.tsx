@@ -4,12 +4,14 @@ import { Icon } from '#src/components/ui/Icon';
 import { Stack } from '#src/components/ui/Layout';
 import { Text } from '#src/components/ui/Text';
 import { Touchable } from '#src/components/ui/Touchable';
+import { useT } from '#src/utils/hooks/useT';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
 
 /** The other party's e-mail address, or nothing while the offer does not show it. */
 export function ContactLink({ offer: { ad, otherName, contactEmail } }: { offer: Offer }): ReactNode {
+  const t = useT();
   const styles = useStyles();
   if (!contactEmail) return null;
   const address = encodeURIComponent(contactEmail).replace('%40', '@');
@@ -23,7 +25,7 @@ export function ContactLink({ offer: { ad, otherName, contactEmail } }: { offer:
       <Icon name="mail" tone="exchange" />
       <Stack fill>
         <Text size="small" tone="muted">
-          {`Write to ${otherName}${ad.sold ? '' : ' to arrange the handover'}`}
+          {t(ad.sold ? 'offer.writeTo' : 'offer.writeToArrange', { name: otherName })}
         </Text>
         <Text strong tone="exchange" selectable>
           {contactEmail}

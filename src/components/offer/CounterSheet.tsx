@@ -10,6 +10,7 @@ import { Text } from '#src/components/ui/Text';
 import { useCounterOfferMutation } from '#src/utils/api/offers';
 import { toast } from '#src/utils/device/toast';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
+import { useT } from '#src/utils/hooks/useT';
 import { copyFacts } from '#src/utils/rules/ad/adWording';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
 import { describeTerms } from '#src/utils/rules/offer/offerWording';
@@ -18,9 +19,9 @@ import { OfferMessageField } from './OfferMessageField';
 import { TermList } from './TermList';
 
 const PAYER_NAMES = {
-  buyer: { buyer: 'You pay', seller: 'You get' },
-  seller: { buyer: 'You get', seller: 'You pay' },
-};
+  buyer: { buyer: 'offer.payer.me', seller: 'offer.payer.them' },
+  seller: { buyer: 'offer.payer.them', seller: 'offer.payer.me' },
+} as const;
 
 interface Props {
   offer: Offer;
@@ -30,10 +31,11 @@ interface Props {
 }
 
 export function CounterSheet({ offer, form, onChange, onClose }: Props): ReactNode {
+  const t = useT();
   const [counterOffer] = useCounterOfferMutation();
   const body = counterBody(form, offer);
   const { busy, errors, summary, submit, clear } = useSubmit(body);
-  const checked = checkCounter(form, offer);
+  const checked = checkCounter(t, form, offer);
 
   function change(changes: Partial<CounterForm>): void {
     clear();
@@ -43,22 +45,24 @@ export function CounterSheet({ offer, form, onChange, onClose }: Props): ReactNo
     submit(async () => {
       if (Object.keys(checked.errors).length > 0) return checked.errors;
       await counterOffer({ offer, body }).unwrap();
-      toast('Counter-offer sent');
+      toast(t('offer.counterSent'));
       onClose();
     });
 
   return (
-    <Sheet title="Counter-offer" onClose={onClose}>
+    <Sheet title={t('offer.counterTitle')} onClose={onClose}>
       <FormScroll>
         <Stack gap="m">
-          <GameRow game={offer.ad} platformId={offer.ad.platformId} facts={copyFacts(offer.ad)} />
-          <Text size="small" strong>{`${offer.otherName}’s offer`}</Text>
-          <TermList terms={describeTerms(offer)} />
+          <GameRow game={offer.ad} platformId={offer.ad.platformId} facts={copyFacts(t, offer.ad)} />
+          <Text size="small" strong>
+            {t('offer.theirs.first', { name: offer.otherName })}
+          </Text>
+          <TermList terms={describeTerms(t, offer)} />
         </Stack>
         {offer.type === 'price' ? (
           <MoneyField
-            label="Your price"
-            hint={offer.deliveryCost ? 'Without delivery, which is added to the total' : undefined}
+            label={t('offer.yourPrice')}
+            hint={offer.deliveryCost ? t('offer.withoutDelivery') : undefined}
             value={form.amount}
             error={errors.amount}
             onChangeText={amount => change({ amount })}
@@ -69,12 +73,12 @@ export function CounterSheet({ offer, form, onChange, onClose }: Props): ReactNo
         <OfferMessageField value={form.message} error={errors.message} onChangeText={message => change({ message })} />
       </FormScroll>
       <BottomBar>
-        {checked.total && <TermList terms={[{ ...checked.total, label: 'New total' }]} />}
+        {checked.total && <TermList terms={[{ ...checked.total, label: t('offer.newTotal') }]} />}
         <Text size="caption" tone="muted">
-          {`This replaces ${offer.otherName}’s offer. If they accept, ${offer.offeredAd ? 'both ads are reserved and you' : 'you have a deal and'} see each other’s e-mail address.`}
+          {t(offer.offeredAd ? 'offer.counterEffectOnTwoAds' : 'offer.counterEffect', { name: offer.otherName })}
         </Text>
         <Notice isError>{summary}</Notice>
-        <Button label="Send counter-offer" busy={busy} onPress={send} />
+        <Button label={t('offer.sendCounter')} busy={busy} onPress={send} />
       </BottomBar>
     </Sheet>
   );

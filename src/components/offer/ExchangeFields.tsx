@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { TopUpFields } from '#src/components/form/TopUpFields';
 import { GameField } from '#src/components/gamePicker/GameField';
 import { Button } from '#src/components/ui/Button';
+import { useT } from '#src/utils/hooks/useT';
 import type { Card } from '#src/utils/rules/ad/cardViews';
 import { offering, topUpHint } from './offerForm';
 import { OwnAds } from './OwnAds';
-import { type CopyProps, UnlistedCopyFields } from './UnlistedCopyFields';
+import { UnlistedCopyFields, type CopyProps } from './UnlistedCopyFields';
 
 interface Props extends CopyProps {
   /** Those of the buyer's ads that the seller would take. */
@@ -13,6 +14,7 @@ interface Props extends CopyProps {
 }
 
 export function ExchangeFields(props: Props): ReactNode {
+  const t = useT();
   const { ad, form, errors, onChange } = props;
   return (
     <>
@@ -20,8 +22,8 @@ export function ExchangeFields(props: Props): ReactNode {
       <TopUpFields
         form={form}
         errors={errors}
-        hint={topUpHint(form, ad)}
-        payerNames={{ buyer: 'You pay', seller: 'You get' }}
+        hint={topUpHint(t, form, ad)}
+        payerNames={{ buyer: 'offer.payer.me', seller: 'offer.payer.them' }}
         onChange={changes => onChange({ ...changes, isTopUpTyped: true })}
       />
     </>
@@ -29,16 +31,17 @@ export function ExchangeFields(props: Props): ReactNode {
 }
 
 function CopyFields({ ownAds, ...props }: Props): ReactNode {
+  const t = useT();
   const { ad, form, errors, onChange } = props;
-  const offer = (own: Card | null): void => onChange(offering(own, form, ad));
+  const offer = (own: Card | null): void => onChange(offering(t, own, form, ad));
   if (form.offeredAd) {
     return (
       <OwnAds
-        label="Your game"
-        hint="If the swap is accepted, both ads are reserved"
+        label={t('offer.yourGame')}
+        hint={t('offer.bothReserved')}
         error={errors.offeredAdId}
         ads={[form.offeredAd]}
-        action="Change"
+        action={t('ui.change')}
         onPress={() => offer(null)}
       />
     );
@@ -47,7 +50,7 @@ function CopyFields({ ownAds, ...props }: Props): ReactNode {
   if (form.offeredGame) {
     return (
       <UnlistedCopyFields {...props} onOfferAd={offer}>
-        <Button look="quiet" label="Offer one of your ads" onPress={() => offer(null)} />
+        <Button look="quiet" label={t('offer.offerOwnAd')} onPress={() => offer(null)} />
       </UnlistedCopyFields>
     );
   }
@@ -55,17 +58,21 @@ function CopyFields({ ownAds, ...props }: Props): ReactNode {
   return (
     <>
       <OwnAds
-        label="Your ads"
-        error={isMissing && 'Choose the game you offer'}
+        label={t('offer.yourAds')}
+        error={isMissing && t('invalid.offeredGame')}
         ads={ownAds}
-        action="Choose"
+        action={t('ui.choose')}
         onPress={offer}
       />
       {ad.exchangeGame ? (
-        <Button look="quiet" label="Another copy" onPress={() => onChange({ offeredGame: ad.exchangeGame })} />
+        <Button
+          look="quiet"
+          label={t('offer.anotherCopy')}
+          onPress={() => onChange({ offeredGame: ad.exchangeGame })}
+        />
       ) : (
         <GameField
-          label="Another game"
+          label={t('offer.anotherGame')}
           purpose="offer"
           game={null}
           onPick={(offeredGame, offeredPlatformId) => onChange({ offeredGame, offeredPlatformId })}

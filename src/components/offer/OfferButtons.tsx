@@ -1,22 +1,24 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { GameRow } from '#src/components/game/GameRow';
 import { Button } from '#src/components/ui/Button';
 import { ConfirmSheet } from '#src/components/ui/ConfirmSheet';
 import { Row } from '#src/components/ui/Layout';
 import { Text } from '#src/components/ui/Text';
 import { apiError } from '#src/utils/api/http';
-import { type AnswerAction, useAnswerOfferMutation } from '#src/utils/api/offers';
+import { useAnswerOfferMutation, type AnswerAction } from '#src/utils/api/offers';
 import { toastError } from '#src/utils/device/toast';
+import { useT } from '#src/utils/hooks/useT';
 import { copyFacts } from '#src/utils/rules/ad/adWording';
-import { allowedActions, obstacleTo, type OfferAction, waitsForMe } from '#src/utils/rules/offer/offerStates';
+import { allowedActions, obstacleTo, waitsForMe, type OfferAction } from '#src/utils/rules/offer/offerStates';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
 import { describeTerms } from '#src/utils/rules/offer/offerWording';
-import { type CounterForm, newCounterForm } from './counterForm';
+import { newCounterForm, type CounterForm } from './counterForm';
 import { CounterSheet } from './CounterSheet';
 import { questionFor } from './offerQuestions';
 import { TermList } from './TermList';
 
 export function OfferButtons({ offer }: { offer: Offer }): ReactNode {
+  const t = useT();
   const [answerOffer] = useAnswerOfferMutation();
   // The offer as it was when the question opened: an answer is never applied to a state that came later.
   const [asking, setAsking] = useState<{ offer: Offer; action: OfferAction } | null>(null);
@@ -33,21 +35,21 @@ export function OfferButtons({ offer }: { offer: Offer }): ReactNode {
 
   function sheetFor(asked: Offer, action: OfferAction): ReactNode {
     if (action === 'counter') {
-      const form = counters[asked.id] ?? newCounterForm(asked);
+      const form = counters[asked.id] ?? newCounterForm(t, asked);
       const change = (changes: Partial<CounterForm>): void => setCounters({ [asked.id]: { ...form, ...changes } });
       return <CounterSheet offer={asked} form={form} onChange={change} onClose={close} />;
     }
     return (
-      <ConfirmSheet {...questionFor(action, asked)} onConfirm={() => answer(asked, action)} onClose={close}>
-        <GameRow game={asked.ad} platformId={asked.ad.platformId} facts={copyFacts(asked.ad)} />
-        <TermList terms={describeTerms(asked)} />
+      <ConfirmSheet {...questionFor(t, action, asked)} onConfirm={() => answer(asked, action)} onClose={close}>
+        <GameRow game={asked.ad} platformId={asked.ad.platformId} facts={copyFacts(t, asked.ad)} />
+        <TermList terms={describeTerms(t, asked)} />
       </ConfirmSheet>
     );
   }
 
   return (
     <>
-      {whyNoAccept && <Text size="small" tone="muted">{`${whyNoAccept}.`}</Text>}
+      {whyNoAccept && <Text size="small" tone="muted">{`${t(whyNoAccept)}.`}</Text>}
       {actions.length > 0 && (
         <Row wrap>
           {actions.map(action => (
@@ -55,7 +57,7 @@ export function OfferButtons({ offer }: { offer: Offer }): ReactNode {
               key={action}
               grow
               look={action === 'accept' ? 'primary' : 'secondary'}
-              label={action === 'counter' ? 'Counter' : questionFor(action, offer).confirmLabel}
+              label={action === 'counter' ? t('offer.counter') : questionFor(t, action, offer).confirmLabel}
               onPress={() => setAsking({ offer, action })}
             />
           ))}

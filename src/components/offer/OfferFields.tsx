@@ -12,11 +12,13 @@ import { useSendOfferMutation } from '#src/utils/api/offers';
 import { toast } from '#src/utils/device/toast';
 import { offerRangeText } from '#src/utils/format/ad';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
-import { type Handover, HANDOVERS, handoversOf } from '#src/utils/rules/ad/adTerms';
+import { useT } from '#src/utils/hooks/useT';
+import { handoversOf, type Handover } from '#src/utils/rules/ad/adTerms';
 import type { Ad } from '#src/utils/rules/ad/adViews';
-import { copyFacts, dotted } from '#src/utils/rules/ad/adWording';
-import { formatMoney } from '#src/utils/rules/core/money';
+import { copyFacts } from '#src/utils/rules/ad/adWording';
 import type { OfferKind } from '#src/utils/rules/offer/offerTerms';
+import { dotted } from '#src/utils/text/isolate';
+import { formatMoney } from '#src/utils/text/translator';
 import { ExchangeFields } from './ExchangeFields';
 import { checkOffer, offerBody, type OfferForm } from './offerForm';
 import { OfferMessageField } from './OfferMessageField';
@@ -37,12 +39,13 @@ interface Props {
 }
 
 export function OfferFields({ ad, kind, form, onChange, onSent }: Props): ReactNode {
+  const t = useT();
   const [sendOffer] = useSendOfferMutation();
   const body = offerBody(kind, form, ad);
   const { busy, errors, summary, submit, clear } = useSubmit(
     Object.fromEntries([...FIELDS[kind], 'handover', 'message'].map(name => [name, body[name]])),
   );
-  const checked = checkOffer(kind, form, ad);
+  const checked = checkOffer(t, kind, form, ad);
   // Should this fail, any game can still be offered through the picker.
   const ownAds = useOfferableAdsQuery(
     { gameId: ad.exchangeGame?.id, platformId: ad.exchangePlatformId ?? undefined },
@@ -59,20 +62,20 @@ export function OfferFields({ ad, kind, form, onChange, onSent }: Props): ReactN
     submit(async () => {
       if (Object.keys(checked.errors).length > 0) return checked.errors;
       await sendOffer({ adId: ad.id, body }).unwrap();
-      toast('Offer sent');
+      toast(t(kind === 'buy' ? 'offer.askedToBuy' : 'offer.sent'));
       onSent();
     });
 
   const handoverName = (handover: Handover): string =>
-    dotted(HANDOVERS[handover], handover === 'cod' ? formatMoney(ad.deliveryCost ?? 0) : ad.town);
+    dotted(t(`method.${handover}`), handover === 'cod' ? formatMoney(t, ad.deliveryCost ?? 0) : ad.town);
   return (
     <>
       <FormScroll>
-        <GameRow game={ad} platformId={ad.platformId} facts={copyFacts(ad)} />
+        <GameRow game={ad} platformId={ad.platformId} facts={copyFacts(t, ad)} />
         {kind === 'price' && (
           <MoneyField
-            label="Your price"
-            hint={offerRangeText(ad)}
+            label={t('offer.yourPrice')}
+            hint={offerRangeText(t, ad)}
             value={form.amount}
             error={errors.amount}
             onChangeText={amount => change({ amount })}
@@ -88,7 +91,7 @@ export function OfferFields({ ad, kind, form, onChange, onSent }: Props): ReactN
           />
         )}
         <ChooseOne
-          label="Handover"
+          label={t('offer.handover')}
           options={handoversOf(ad)}
           nameOf={handoverName}
           value={form.handover}
@@ -100,10 +103,10 @@ export function OfferFields({ ad, kind, form, onChange, onSent }: Props): ReactN
       <BottomBar>
         {checked.total && <TermList terms={[checked.total]} />}
         <Text size="caption" tone="muted">
-          If {ad.sellerName} accepts, you see each other’s e-mail address. The marketplace holds no money.
+          {t('offer.effect', { name: ad.sellerName })}
         </Text>
         <Notice isError>{summary}</Notice>
-        <Button label="Send offer" busy={busy} onPress={send} />
+        <Button label={t(kind === 'buy' ? 'offer.askToBuy' : 'offer.send')} busy={busy} onPress={send} />
       </BottomBar>
     </>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { TextField } from '#src/components/form/Field';
-import { LIMITS } from '#src/utils/rules/core/limits';
+import { useT } from '#src/utils/hooks/useT';
 
 interface Props {
   value: string;
@@ -9,5 +9,6 @@ interface Props {
 }
 
 export function OfferMessageField(props: Props): ReactNode {
-  return <TextField label="Message (optional)" multiline maxLength={LIMITS.messageLength} {...props} />;
+  const t = useT();
+  return <TextField label={t('offer.message')} multiline {...props} />;
 }

@@ -4,8 +4,10 @@ import { GameRow } from '#src/components/game/GameRow';
 import { Stack } from '#src/components/ui/Layout';
 import { Text } from '#src/components/ui/Text';
 import { Touchable } from '#src/components/ui/Touchable';
-import { copyFacts, dotted, priceText } from '#src/utils/rules/ad/adWording';
+import { useT } from '#src/utils/hooks/useT';
+import { copyFacts, priceText } from '#src/utils/rules/ad/adWording';
 import type { Card } from '#src/utils/rules/ad/cardViews';
+import { dotted } from '#src/utils/text/isolate';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
 
@@ -21,6 +23,7 @@ interface Props {
 
 /** The buyer's own ads, as copies to offer. */
 export function OwnAds({ ads, action, onPress, ...field }: Props): ReactNode {
+  const t = useT();
   const styles = useStyles();
   return (
     <Field {...field}>
@@ -34,7 +37,7 @@ export function OwnAds({ ads, action, onPress, ...field }: Props): ReactNode {
             <GameRow
               game={ad}
               platformId={ad.platformId}
-              facts={dotted(copyFacts(ad), priceText(ad))}
+              facts={dotted(copyFacts(t, ad), priceText(t, ad))}
               trailing={
                 <Text size="small" strong tone="accent">
                   {action}

@@ -1,13 +1,15 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Verdict } from '#src/components/member/Verdict';
 import { Button } from '#src/components/ui/Button';
 import { Stack } from '#src/components/ui/Layout';
 import { Text } from '#src/components/ui/Text';
+import { useT } from '#src/utils/hooks/useT';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
-import { type RatingForm, RatingSheet } from './RatingSheet';
+import { RatingSheet, type RatingForm } from './RatingSheet';
 
 /** The member's rating of a deal, or the way to give one. Nothing if there is neither. */
 export function RateDeal({ offer }: { offer: Offer }): ReactNode {
+  const t = useT();
   const { myRating, canRate, completed, calledOff, otherName } = offer;
   const [isOpen, setOpen] = useState(false);
   // Kept here, so that closing the sheet loses no words.
@@ -16,7 +18,7 @@ export function RateDeal({ offer }: { offer: Offer }): ReactNode {
   if (myRating) {
     return (
       <Stack gap="xs">
-        <Verdict positive={myRating.positive}>{`Your rating: ${myRating.positive ? 'good' : 'bad'}`}</Verdict>
+        <Verdict positive={myRating.positive}>{t(myRating.positive ? 'rating.yoursGood' : 'rating.yoursBad')}</Verdict>
         {myRating.text !== '' && (
           <Text size="small" tone="muted">
             {myRating.text}
@@ -31,7 +33,7 @@ export function RateDeal({ offer }: { offer: Offer }): ReactNode {
       {canRate && (
         <Button
           look={completed ? 'primary' : 'quiet'}
-          label={completed || calledOff ? `Rate ${otherName}` : 'Rate after the handover'}
+          label={completed || calledOff ? t('rating.rate', { name: otherName }) : t('rating.afterHandover')}
           onPress={() => setOpen(true)}
         />
       )}

@@ -9,8 +9,10 @@ import { Text } from '#src/components/ui/Text';
 import { useRateDealMutation } from '#src/utils/api/members';
 import { toast } from '#src/utils/device/toast';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
-import { type FieldErrors, fieldErrors } from '#src/utils/rules/core/fields';
+import { useT } from '#src/utils/hooks/useT';
+import { fieldErrors, type FieldErrors } from '#src/utils/rules/core/fields';
 import { LIMITS } from '#src/utils/rules/core/limits';
+import { lengthOf } from '#src/utils/rules/core/text';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
 import { ratingInput } from '#src/utils/rules/offer/ratingInput';
 
@@ -24,49 +26,47 @@ interface Props {
 }
 
 export function RatingSheet({ offer, form, onChange, onClose }: Props): ReactNode {
+  const t = useT();
   const { otherName, completed, calledOff } = offer;
   const [rateDeal] = useRateDealMutation();
   const { busy, errors, failure, submit } = useSubmit(form);
 
   async function publish(): Promise<FieldErrors | void> {
     const { data: body, error } = ratingInput.safeParse(form);
-    if (!body) return fieldErrors(error);
+    if (!body) return fieldErrors(t, error);
     await rateDeal({ offerId: offer.id, body }).unwrap();
-    toast('Rating published');
+    toast(t('rating.published'));
     onClose();
   }
 
   return (
-    <Sheet title={`Rate ${otherName}`} onClose={onClose}>
+    <Sheet title={t('rating.rate', { name: otherName })} onClose={onClose}>
       <FormScroll>
-        {!completed && !calledOff && (
-          <Notice icon="clock">You can rate this deal only once. If you have not had the handover yet, wait.</Notice>
-        )}
+        {!completed && !calledOff && <Notice icon="clock">{t('rating.onlyOnce')}</Notice>}
         <ChooseOne
-          label="How did it go?"
+          label={t('rating.question')}
           options={[true, false]}
-          nameOf={positive => (positive ? 'Good' : 'Bad')}
+          nameOf={positive => (positive ? t('rating.good') : t('rating.bad'))}
           value={form.positive}
           error={errors.positive}
           onChange={positive => onChange({ ...form, positive })}
         />
         <TextField
           multiline
-          label="What should others know? (optional)"
-          hint={`${form.text.length} of ${LIMITS.ratingLength} characters`}
-          maxLength={LIMITS.ratingLength}
+          label={t('rating.words')}
+          hint={t('ui.characters', { length: lengthOf(form.text), max: LIMITS.ratingLength })}
+
           value={form.text}
           error={errors.text}
           onChangeText={text => onChange({ ...form, text })}
         />
         <Text size="small" tone="muted">
-          Your rating is public and final. It shows with your name on their page, in place of any that you gave them
-          before.
+          {t('rating.effect')}
         </Text>
       </FormScroll>
       <BottomBar>
         <Notice isError>{failure}</Notice>
-        <Button label="Publish rating" busy={busy} onPress={() => submit(publish)} />
+        <Button label={t('rating.publish')} busy={busy} onPress={() => submit(publish)} />
       </BottomBar>
     </Sheet>
   );

@@ -4,9 +4,10 @@ import { Field } from '#src/components/form/Field';
 import { GameRow } from '#src/components/game/GameRow';
 import { GameField } from '#src/components/gamePicker/GameField';
 import { useOfferableAdsQuery } from '#src/utils/api/ads';
-import { titleOn } from '#src/utils/format/ad';
-import { CONDITION_IDS, conditionsOn } from '#src/utils/rules/ad/adTerms';
+import { useT } from '#src/utils/hooks/useT';
+import { CONDITION_IDS } from '#src/utils/rules/ad/adTerms';
 import type { Ad } from '#src/utils/rules/ad/adViews';
+import { conditionOn } from '#src/utils/rules/ad/adWording';
 import type { Card } from '#src/utils/rules/ad/cardViews';
 import type { FieldErrors } from '#src/utils/rules/core/fields';
 import { platformName } from '#src/utils/rules/game/platforms';
@@ -28,6 +29,7 @@ interface Props extends CopyProps {
 
 /** Describes a copy that has no ad. */
 export function UnlistedCopyFields({ ad, form, errors, onChange, onOfferAd, children }: Props): ReactNode {
+  const t = useT();
   const game = offeredGame(form, ad);
   const platformId = offeredPlatform(form, ad);
   const skip = !onOfferAd || Boolean(ad.exchangeGame);
@@ -35,16 +37,20 @@ export function UnlistedCopyFields({ ad, form, errors, onChange, onOfferAd, chil
   return (
     <>
       {ad.exchangeGame ? (
-        <Field label="Your game" error={errors.offeredGameId}>
+        <Field label={t('offer.yourGame')} error={errors.offeredGameId}>
           <GameRow
             game={ad.exchangeGame}
             platformId={platformId ?? ad.exchangeGame.platforms[0]}
-            facts={titleOn('The seller swaps only for this game', ad.exchangePlatformId)}
+            facts={
+              ad.exchangePlatformId
+                ? t('offer.onlyThisGameOn', { platform: platformName(t, ad.exchangePlatformId) })
+                : t('offer.onlyThisGame')
+            }
           />
         </Field>
       ) : (
         <GameField
-          label="Your game"
+          label={t('offer.yourGame')}
           purpose="offer"
           game={game}
           platformId={platformId}
@@ -53,22 +59,22 @@ export function UnlistedCopyFields({ ad, form, errors, onChange, onOfferAd, chil
         />
       )}
       {onOfferAd && listed.length > 0 && (
-        <OwnAds label="You have an ad for this game" ads={listed} action="Choose" onPress={onOfferAd} />
+        <OwnAds label={t('offer.youHaveAnAd')} ads={listed} action={t('ui.choose')} onPress={onOfferAd} />
       )}
       {game && (
         <ChooseOne
-          label="Its platform"
+          label={t('game.itsPlatform')}
           options={ad.exchangePlatformId ? [ad.exchangePlatformId] : game.platforms}
-          nameOf={platformName}
+          nameOf={id => platformName(t, id)}
           value={platformId}
           error={errors.offeredPlatformId}
           onChange={offeredPlatformId => onChange({ offeredPlatformId })}
         />
       )}
       <ChooseOne
-        label="Its condition"
+        label={t('offer.itsCondition')}
         options={CONDITION_IDS}
-        nameOf={condition => conditionsOn(platformId)[condition].label}
+        nameOf={condition => conditionOn(t, platformId, condition).label}
         value={form.offeredCondition}
         error={errors.offeredCondition}
         onChange={offeredCondition => onChange({ offeredCondition })}

@@ -30,11 +30,11 @@ test('the offered ad shows its deal, and marking it sold sells both', async () =
   const offer = await dan.offer(wanted, { type: 'exchange', offeredAdId: own.id });
   await cleo.ok('POST', `/offers/${offer.id}/accept`);
   await launch(`ad/${own.id}`, dan);
-  await expectText('Reserved for a swap with Cleo');
+  await expectText('Reserved for an exchange with Cleo');
   await press('Mark sold');
   await expectText(/both ads are sold/);
   await press('Yes, to Cleo');
-  await press(/Swapped with Cleo/, 'link');
+  await press(/Exchanged with Cleo/, 'link');
   await expectText('Completed');
   expect(await meanwhile(cleo.get(`/ads/${wanted.id}`))).toMatchObject({ status: 'sold' });
 });

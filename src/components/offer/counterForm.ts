@@ -1,10 +1,11 @@
 import type { Party } from '#src/utils/rules/ad/adTerms';
-import { type FieldErrors, fieldErrors } from '#src/utils/rules/core/fields';
-import { moneyText, toEuros } from '#src/utils/rules/core/money';
+import { fieldErrors, worded, type FieldErrors } from '#src/utils/rules/core/fields';
+import { toEuros } from '#src/utils/rules/core/money';
 import { counterInput, counterMismatches } from '#src/utils/rules/offer/offerInput';
 import { offerTotal } from '#src/utils/rules/offer/offerTerms';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
-import { type Term, totalTerm } from '#src/utils/rules/offer/offerWording';
+import { totalTerm, type Term } from '#src/utils/rules/offer/offerWording';
+import { moneyText, type Translator } from '#src/utils/text/translator';
 
 export interface CounterForm {
   amount: string;
@@ -14,8 +15,8 @@ export interface CounterForm {
 }
 
 /** A top-up starts as it stands, since an empty one would already be a counter: a straight swap. */
-export function newCounterForm({ topUpAmount, topUpPayer }: Offer): CounterForm {
-  return { amount: '', topUpAmount: moneyText(topUpAmount), topUpPayer, message: '' };
+export function newCounterForm(t: Translator, { topUpAmount, topUpPayer }: Offer): CounterForm {
+  return { amount: '', topUpAmount: moneyText(t, topUpAmount), topUpPayer, message: '' };
 }
 
 export function counterBody(
@@ -26,9 +27,13 @@ export function counterBody(
 }
 
 /** What is wrong with the form, and its total once it is complete. */
-export function checkCounter(form: CounterForm, offer: Offer): { errors: FieldErrors; total: Term | null } {
+export function checkCounter(
+  t: Translator,
+  form: CounterForm,
+  offer: Offer,
+): { errors: FieldErrors; total: Term | null } {
   const { data: counter, error } = counterInput.safeParse(counterBody(form, offer));
-  if (!counter) return { errors: fieldErrors(error), total: null };
+  if (!counter) return { errors: fieldErrors(t, error), total: null };
   const buyerPays = offerTotal({
     amount: toEuros(counter.amount),
     topUpAmount: toEuros(counter.topUpAmount),
@@ -36,5 +41,8 @@ export function checkCounter(form: CounterForm, offer: Offer): { errors: FieldEr
     deliveryCost: offer.deliveryCost,
   });
   const lacksPrice = offer.type === 'price' && counter.amount === null;
-  return { errors: counterMismatches(counter, offer), total: lacksPrice ? null : totalTerm(buyerPays, offer.role) };
+  return {
+    errors: worded(t, counterMismatches(counter, offer)),
+    total: lacksPrice ? null : totalTerm(t, buyerPays, offer.role),
+  };
 }

@@ -1,14 +1,15 @@
-import { type Condition, type Handover, handoversOf, listedPrice, type Party } from '#src/utils/rules/ad/adTerms';
+import { handoversOf, listedPrice, type Condition, type Handover, type Party } from '#src/utils/rules/ad/adTerms';
 import type { Ad } from '#src/utils/rules/ad/adViews';
 import type { Card } from '#src/utils/rules/ad/cardViews';
-import { type FieldErrors, fieldErrors, type TopUp } from '#src/utils/rules/core/fields';
-import { formatMoney, moneyText, toEuros } from '#src/utils/rules/core/money';
+import { fieldErrors, worded, type FieldErrors, type TopUp } from '#src/utils/rules/core/fields';
+import { toEuros } from '#src/utils/rules/core/money';
 import type { GameSummary } from '#src/utils/rules/game/gameViews';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { offerInput, offerMismatches } from '#src/utils/rules/offer/offerInput';
-import { deliveryCostFor, type OfferKind, offerTotal } from '#src/utils/rules/offer/offerTerms';
-import { type Term, totalTerm } from '#src/utils/rules/offer/offerWording';
+import { deliveryCostFor, offerTotal, type OfferKind } from '#src/utils/rules/offer/offerTerms';
+import { totalTerm, type Term } from '#src/utils/rules/offer/offerWording';
 import { suggestedTopUp } from '#src/utils/rules/offer/swapTerms';
+import { moneyText, type Translator } from '#src/utils/text/translator';
 
 export interface OfferForm {
   amount: string;
@@ -25,23 +26,23 @@ export interface OfferForm {
   message: string;
 }
 
-export function kindLabel(kind: OfferKind, ad: Ad): string {
-  return { buy: `Buy for ${formatMoney(ad.price ?? 0)}`, price: 'Propose price', exchange: 'Propose exchange' }[kind];
+export function kindLabel(t: Translator, kind: OfferKind, ad: Ad): string {
+  return t(`offer.make.${kind}`, { price: ad.price ?? 0 });
 }
 
-export function topUpFields({ topUpAmount, topUpPayer }: TopUp): Pick<OfferForm, keyof TopUp> {
-  return { topUpAmount: moneyText(topUpAmount), topUpPayer };
+export function topUpFields(t: Translator, { topUpAmount, topUpPayer }: TopUp): Pick<OfferForm, keyof TopUp> {
+  return { topUpAmount: moneyText(t, topUpAmount), topUpPayer };
 }
 
 /** An exchange starts from the seller's own terms. */
-export function newOfferForm(ad: Ad): OfferForm {
+export function newOfferForm(t: Translator, ad: Ad): OfferForm {
   return {
     amount: '',
     offeredAd: null,
     offeredGame: null,
     offeredPlatformId: null,
     offeredCondition: null,
-    ...topUpFields(ad),
+    ...topUpFields(t, ad),
     isTopUpTyped: false,
     handover: handoversOf(ad)[0],
     message: '',
@@ -49,16 +50,20 @@ export function newOfferForm(ad: Ad): OfferForm {
 }
 
 /** The changes that choose one of the buyer's ads, or none. */
-export function offering(own: Card | null, form: OfferForm, ad: Ad): Partial<OfferForm> {
+export function offering(t: Translator, own: Card | null, form: OfferForm, ad: Ad): Partial<OfferForm> {
   const topUp = own ? suggestedTopUp(ad, own) : ad;
-  return { offeredAd: own, offeredGame: null, ...(!form.isTopUpTyped && topUpFields(topUp)) };
+  return { offeredAd: own, offeredGame: null, ...(!form.isTopUpTyped && topUpFields(t, topUp)) };
 }
 
 /** Where a top-up comes from that the buyer did not type. */
-export function topUpHint({ offeredAd, isTopUpTyped, topUpAmount }: OfferForm, ad: Ad): string | undefined {
+export function topUpHint(
+  t: Translator,
+  { offeredAd, isTopUpTyped, topUpAmount }: OfferForm,
+  ad: Ad,
+): string | undefined {
   if (!offeredAd || isTopUpTyped || !topUpAmount) return undefined;
-  if (ad.topUpAmount) return 'As the seller’s ad states';
-  return `Suggested from the two prices: ${[ad, offeredAd].map(each => formatMoney(listedPrice(each) ?? 0)).join(' and ')}`;
+  if (ad.topUpAmount) return t('offer.topUpAsStated');
+  return t('offer.topUpSuggested', { theirs: listedPrice(ad) ?? 0, mine: listedPrice(offeredAd) ?? 0 });
 }
 
 export function offeredGame(form: OfferForm, ad: Ad): GameSummary | null {
@@ -92,14 +97,19 @@ export function offerBody(kind: OfferKind, form: OfferForm, ad: Ad): Record<stri
 }
 
 /** What is wrong with the form, and its total once it is complete. */
-export function checkOffer(kind: OfferKind, form: OfferForm, ad: Ad): { errors: FieldErrors; total: Term | null } {
+export function checkOffer(
+  t: Translator,
+  kind: OfferKind,
+  form: OfferForm,
+  ad: Ad,
+): { errors: FieldErrors; total: Term | null } {
   const { data: offer, error } = offerInput.safeParse(offerBody(kind, form, ad));
-  if (!offer) return { errors: fieldErrors(error), total: null };
+  if (!offer) return { errors: fieldErrors(t, error), total: null };
   const buyerPays = offerTotal({
     amount: toEuros(offer.amount),
     topUpAmount: toEuros(offer.topUpAmount),
     topUpPayer: offer.topUpPayer,
     deliveryCost: deliveryCostFor(offer.handover, ad.deliveryCost),
   });
-  return { errors: offerMismatches(offer, ad), total: totalTerm(buyerPays, 'buyer') };
+  return { errors: worded(t, offerMismatches(offer, ad)), total: totalTerm(t, buyerPays, 'buyer') };
 }

@@ -1,30 +1,30 @@
 import type { Question } from '#src/components/ui/ConfirmSheet';
 import type { AnswerAction } from '#src/utils/api/offers';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
-
-const LABELS = { accept: 'Accept', decline: 'Decline', withdraw: 'Withdraw' };
+import type { Translator } from '#src/utils/text/translator';
 
 /** No answer to an offer can be taken back, so each is confirmed first. */
-export function questionFor(action: AnswerAction, { status, role, otherName, parent, offeredAd }: Offer): Question {
-  const told = `${otherName} gets an e-mail`;
-  const reserved = `reserved for ${role === 'buyer' ? 'you' : 'them'}`;
-  const held = offeredAd ? 'both ads are reserved' : `the game is ${reserved}`;
-  const freed = offeredAd ? 'neither ad is reserved any more' : `the game is no longer ${reserved}`;
+export function questionFor(
+  t: Translator,
+  action: AnswerAction,
+  { status, role, otherName: name, parent, offeredAd }: Offer,
+): Question {
+  const held = offeredAd ? 'bothAds' : role;
   if (status === 'accepted') {
     return {
-      title: 'Call this deal off?',
-      consequence: `${told}, and ${freed}.`,
-      confirmLabel: 'Call off',
-      cancelLabel: 'Keep the deal',
+      title: t('offer.callOffQuestion'),
+      consequence: t(`offer.callOffEffect.${held}`, { name }),
+      confirmLabel: t('offer.callOff'),
+      cancelLabel: t('offer.keepDeal'),
       isDestructive: true,
     };
   }
-  const ending = parent ? `${told}, and the negotiation ends. Earlier offers do not come back.` : `${told}.`;
+  const ending = t(parent ? 'offer.negotiationEnds' : 'offer.otherIsMailed', { name });
   return {
-    title: `${LABELS[action]} this ${parent ? 'counter-offer' : 'offer'}?`,
-    consequence: action === 'accept' ? `${told}, and ${held}. You see each other’s e-mail address.` : ending,
-    confirmLabel: LABELS[action],
-    cancelLabel: 'Not now',
+    title: t(`offer.${action}.${parent ? 'counterQuestion' : 'question'}`),
+    consequence: action === 'accept' ? t(`offer.acceptEffect.${held}`, { name }) : ending,
+    confirmLabel: t(`offer.${action}.label`),
+    cancelLabel: t('ui.notNow'),
     isDestructive: action !== 'accept',
   };
 }

@@ -1,17 +1,19 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { MemberGate } from '#src/components/account/MemberGate';
 import { Button } from '#src/components/ui/Button';
 import { Sheet } from '#src/components/ui/Sheet';
+import { useT } from '#src/utils/hooks/useT';
 import type { Ad } from '#src/utils/rules/ad/adViews';
-import { type OfferKind, offerKindsOf } from '#src/utils/rules/offer/offerTerms';
+import { offerKindsOf, type OfferKind } from '#src/utils/rules/offer/offerTerms';
 import { OfferFields } from './OfferFields';
 import { kindLabel, newOfferForm } from './offerForm';
 
 /** A button for each kind of offer that the ad takes, and the sheet that they open. */
 export function useMakeOffer(ad: Ad, onSent?: () => void): { buttons: ReactNode; sheet: ReactNode } {
+  const t = useT();
   const [kind, setKind] = useState<OfferKind | null>(null);
   // Held here, so that what was typed outlives a closed sheet or an ended session.
-  const [form, setForm] = useState(() => newOfferForm(ad));
+  const [form, setForm] = useState(() => newOfferForm(t, ad));
   const kinds = offerKindsOf(ad);
 
   const buttons = kinds.map(each => (
@@ -19,13 +21,13 @@ export function useMakeOffer(ad: Ad, onSent?: () => void): { buttons: ReactNode;
       key={each}
       grow
       look={each === 'exchange' ? 'secondary' : 'primary'}
-      label={kindLabel(each, ad)}
+      label={kindLabel(t, each, ad)}
       onPress={() => setKind(each)}
     />
   ));
   const sheet = kind && kinds.includes(kind) && (
-    <Sheet title={kindLabel(kind, ad)} onClose={() => setKind(null)}>
-      <MemberGate needsProfile signInTitle="Sign in to make an offer">
+    <Sheet title={kindLabel(t, kind, ad)} onClose={() => setKind(null)}>
+      <MemberGate needsProfile signInTitle={t('offer.signIn')}>
         {() => (
           <OfferFields
             ad={ad}

@@ -1,20 +1,22 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { HeaderButton } from '#src/components/ui/Button';
 import { ConfirmSheet } from '#src/components/ui/ConfirmSheet';
-import { blockConsequence, type Other, useBlock } from './useBlock';
+import { useT } from '#src/utils/hooks/useT';
+import { useBlock, type Other } from './useBlock';
 
 export function BlockButton({ other }: { other: Other }): ReactNode {
+  const t = useT();
   const block = useBlock(other);
   const [isConfirming, setConfirming] = useState(false);
   return (
     <>
-      {!other.isBlocked && <HeaderButton label="Block" onPress={() => setConfirming(true)} />}
+      {!other.isBlocked && <HeaderButton label={t('safety.block')} onPress={() => setConfirming(true)} />}
       {isConfirming && (
         <ConfirmSheet
           isDestructive
-          title={`Block ${other.name}?`}
-          consequence={blockConsequence(other.name)}
-          confirmLabel="Block"
+          title={t('safety.blockQuestion', { name: other.name })}
+          consequence={t('safety.blockEffect', { name: other.name })}
+          confirmLabel={t('safety.block')}
           onConfirm={block}
           onClose={() => setConfirming(false)}
         />

@@ -7,15 +7,10 @@ import { Notice } from '#src/components/ui/Notice';
 import { Text } from '#src/components/ui/Text';
 import { useSendReportMutation } from '#src/utils/api/safety';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
-import { type FieldErrors, fieldErrors } from '#src/utils/rules/core/fields';
-import { LIMITS } from '#src/utils/rules/core/limits';
+import { useT } from '#src/utils/hooks/useT';
+import { fieldErrors, type FieldErrors } from '#src/utils/rules/core/fields';
 import { reportInput } from '#src/utils/rules/moderation/moderationInput';
-import {
-  REPORT_REASON_IDS,
-  REPORT_REASONS,
-  type ReportKind,
-  type ReportReason,
-} from '#src/utils/rules/moderation/moderationTerms';
+import { REPORT_REASON_IDS, type ReportKind, type ReportReason } from '#src/utils/rules/moderation/moderationTerms';
 import type { Receipt } from '#src/utils/rules/moderation/moderationViews';
 import { useUser } from '#src/utils/state/store';
 
@@ -35,6 +30,7 @@ interface Props {
 }
 
 export function ReportFields({ subject: { kind, id }, form, onChange, onSent }: Props): ReactNode {
+  const t = useT();
   const [sendReport] = useSendReportMutation();
   const { busy, errors, failure, submit } = useSubmit(form);
   const needsEmail = !useUser();
@@ -42,7 +38,7 @@ export function ReportFields({ subject: { kind, id }, form, onChange, onSent }: 
   async function send(): Promise<FieldErrors | void> {
     const body = { ...form, [`${kind}Id`]: id, email: needsEmail ? form.email : undefined };
     const checked = reportInput.safeParse(body);
-    if (checked.error) return fieldErrors(checked.error);
+    if (checked.error) return fieldErrors(t, checked.error);
     onSent(await sendReport(body).unwrap());
   }
 
@@ -50,25 +46,25 @@ export function ReportFields({ subject: { kind, id }, form, onChange, onSent }: 
     <>
       <FormScroll>
         <ChooseOne
-          label="What is wrong?"
+          label={t('safety.whatIsWrong')}
           options={REPORT_REASON_IDS.filter(reason => reason !== 'wrong_game' || kind === 'ad')}
-          nameOf={reason => REPORT_REASONS[reason]}
+          nameOf={reason => t(`reportReason.${reason}`)}
           value={form.reason}
           error={errors.reason}
           onChange={reason => onChange({ ...form, reason })}
         />
         <TextField
           multiline
-          label="What should we know? (optional)"
-          maxLength={LIMITS.reportNoteLength}
+          label={t('safety.note')}
+
           value={form.note}
           error={errors.note}
           onChangeText={note => onChange({ ...form, note })}
         />
         {needsEmail && (
           <TextField
-            label="Your e-mail address"
-            hint="For the receipt and the decision"
+            label={t('safety.email')}
+            hint={t('safety.emailHint')}
             inputMode="email"
             autoComplete="email"
             autoCapitalize="none"
@@ -79,13 +75,12 @@ export function ReportFields({ subject: { kind, id }, form, onChange, onSent }: 
           />
         )}
         <Text size="small" tone="muted">
-          {kind === 'conversation' ? 'A moderator will read this conversation.' : 'A moderator will look at it.'} The
-          member is not told who reported them.
+          {t(kind === 'conversation' ? 'safety.moderatorReads' : 'safety.moderatorLooks')}
         </Text>
       </FormScroll>
       <BottomBar>
         <Notice isError>{failure}</Notice>
-        <Button label="Send report" busy={busy} onPress={() => submit(send)} />
+        <Button label={t('safety.send')} busy={busy} onPress={() => submit(send)} />
       </BottomBar>
     </>
   );

@@ -4,9 +4,10 @@ import { BottomBar, FormScroll, Row, Stack } from '#src/components/ui/Layout';
 import { Notice } from '#src/components/ui/Notice';
 import { Text } from '#src/components/ui/Text';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
+import { useT } from '#src/utils/hooks/useT';
 import type { Receipt } from '#src/utils/rules/moderation/moderationViews';
 import { useUser } from '#src/utils/state/store';
-import { blockConsequence, type Other, useBlock } from './useBlock';
+import { useBlock, type Other } from './useBlock';
 
 interface Props {
   receipt: Receipt;
@@ -16,6 +17,7 @@ interface Props {
 
 /** It asks about a block in the same sheet, since a phone cannot open one sheet while another closes. */
 export function ReportReceipt({ receipt, other, onClose }: Props): ReactNode {
+  const t = useT();
   const block = useBlock(other);
   const { busy, failure, submit } = useSubmit();
   const mayBlock = useUser() !== null && !other.isBlocked;
@@ -25,9 +27,9 @@ export function ReportReceipt({ receipt, other, onClose }: Props): ReactNode {
         <Text role="alert">{receipt.message}</Text>
         {mayBlock && (
           <Stack gap="xs">
-            <Text strong>Block {other.name} too?</Text>
+            <Text strong>{t('safety.blockToo', { name: other.name })}</Text>
             <Text size="small" tone="muted">
-              {blockConsequence(other.name)}
+              {t('safety.blockEffect', { name: other.name })}
             </Text>
           </Stack>
         )}
@@ -39,12 +41,12 @@ export function ReportReceipt({ receipt, other, onClose }: Props): ReactNode {
             <Button
               grow
               look="secondary"
-              label="Block"
+              label={t('safety.block')}
               busy={busy}
               onPress={() => submit(() => block().then(onClose))}
             />
           )}
-          <Button grow label="Done" onPress={onClose} />
+          <Button grow label={t('ui.done')} onPress={onClose} />
         </Row>
       </BottomBar>
     </>

@@ -1,17 +1,13 @@
-import { Component, type ReactNode, Suspense } from 'react';
+import { Component, Suspense, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Button } from '#src/components/ui/Button';
 import { EmptyState } from '#src/components/ui/EmptyState';
 import { PageSpinner } from '#src/components/ui/PageSpinner';
 import { DownloadError } from '#src/utils/navigation/downloaded';
-
-const MESSAGES = {
-  download: 'This screen could not be downloaded. Check your connection',
-  crash: 'This screen stopped because of a fault in the app',
-};
+import { appT } from '#src/utils/text/appLanguage';
 
 interface State {
-  failure: keyof typeof MESSAGES | null;
+  failure: 'download' | 'crash' | null;
 }
 
 /** Catches a screen that fails to draw or, on the web, to download. */
@@ -28,9 +24,13 @@ export class CrashBoundary extends Component<{ children: ReactNode }, State> {
   render(): ReactNode {
     const { failure } = this.state;
     if (!failure) return <Suspense fallback={<PageSpinner />}>{this.props.children}</Suspense>;
+    const t = appT();
     return (
-      <EmptyState icon={failure === 'download' ? 'wifi-off' : 'alert-triangle'} message={MESSAGES[failure]}>
-        <Button label="Try again" look="secondary" onPress={this.retry} />
+      <EmptyState
+        icon={failure === 'download' ? 'wifi-off' : 'alert-triangle'}
+        message={t(`ui.screenFailed.${failure}`)}
+      >
+        <Button label={t('ui.tryAgain')} look="secondary" onPress={this.retry} />
       </EmptyState>
     );
   }

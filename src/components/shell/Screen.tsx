@@ -6,6 +6,7 @@ import { IconButton } from '#src/components/ui/Button';
 import { Row } from '#src/components/ui/Layout';
 import { Heading } from '#src/components/ui/Text';
 import { KeyboardAvoidingView } from '#src/utils/device/keyboard';
+import { useT } from '#src/utils/hooks/useT';
 import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
 import { SPACE } from '#src/utils/theme/tokens';
 import { column, useIsWide } from '#src/utils/theme/useTheme';
@@ -23,6 +24,7 @@ interface Props {
 }
 
 export function Screen({ title, heading, leave, width = 'page', trailing, children }: Props): ReactNode {
+  const t = useT();
   const navigation = useAppNavigation();
   const { top, bottom } = useSafeAreaInsets();
   const isUnderTabBar = useIsWide() && !leave;
@@ -44,7 +46,7 @@ export function Screen({ title, heading, leave, width = 'page', trailing, childr
       <Row style={[column(width), styles.header, leave && styles.withButtons, hasAccountButton && styles.withAccount]}>
         {leave && (
           <IconButton
-            label={leave === 'back' ? 'Back' : 'Close'}
+            label={leave === 'back' ? t('ui.back') : t('ui.close')}
             icon={leave === 'back' ? 'arrow-left' : 'x'}
             onPress={goBack}
           />

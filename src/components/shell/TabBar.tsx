@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { CommonActions, useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '#src/components/ui/Button';
@@ -10,19 +10,16 @@ import { Row } from '#src/components/ui/Layout';
 import { Text } from '#src/components/ui/Text';
 import { Touchable } from '#src/components/ui/Touchable';
 import { LIVE, useInboxQuery } from '#src/utils/api/offers';
-import { showTab, type TabParams, useAppNavigation } from '#src/utils/navigation/routes';
+import { useT } from '#src/utils/hooks/useT';
+import { showTab, useAppNavigation, type TabParams } from '#src/utils/navigation/routes';
+import { SITE } from '#src/utils/rules/core/site';
 import type { Inbox } from '#src/utils/rules/offer/offerViews';
 import { useUser } from '#src/utils/state/store';
 import { RADIUS, SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
 import { column, themed, useIsWide } from '#src/utils/theme/useTheme';
 import { AccountButton } from './AccountButton';
 
-export const TABS: Record<keyof TabParams, { title: string; icon: IconName }> = {
-  Browse: { title: 'Browse', icon: 'search' },
-  Wishlist: { title: 'Wishlist', icon: 'heart' },
-  Offers: { title: 'Offers', icon: 'inbox' },
-  MyAds: { title: 'My ads', icon: 'tag' },
-};
+const ICONS: Record<keyof TabParams, IconName> = { Browse: 'search', Wishlist: 'heart', Offers: 'inbox', MyAds: 'tag' };
 
 type TabName = keyof TabParams;
 
@@ -57,6 +54,7 @@ export function TopNavigation(): ReactNode {
 
 /** Along the bottom of a phone with Sell in the middle; along the top of a desktop with Sell and Account at the end. */
 function Bar({ current, onOpen }: { current?: string; onOpen: (name: TabName) => void }): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
@@ -64,10 +62,11 @@ function Bar({ current, onOpen }: { current?: string; onOpen: (name: TabName) =>
   const inbox = useInbox(current);
   const sell = (): void => navigation.navigate('Wizard');
 
-  const tabs = (Object.keys(TABS) as TabName[]).map(name => (
+  const tabs = (Object.keys(ICONS) as TabName[]).map(name => (
     <Tab
       key={name}
-      {...TABS[name]}
+      title={t(`tab.${name}`)}
+      icon={ICONS[name]}
       isCurrent={name === current}
       inbox={name === 'Offers' ? inbox : undefined}
       onPress={() => onOpen(name)}
@@ -82,11 +81,11 @@ function Bar({ current, onOpen }: { current?: string; onOpen: (name: TabName) =>
             <Icon name="tag" size={18} tone="onAccent" />
           </View>
           <Text size="heading" strong numberOfLines={1}>
-            Game Classifieds
+            {SITE.name}
           </Text>
         </Row>
         {tabs}
-        <Button label="Sell" icon="plus" onPress={sell} />
+        <Button label={t('tab.sell')} icon="plus" onPress={sell} />
         <AccountButton />
       </Row>
     </View>
@@ -98,7 +97,7 @@ function Bar({ current, onOpen }: { current?: string; onOpen: (name: TabName) =>
           <Icon name="plus" tone="onAccent" />
         </View>
         <Text size="caption" strong maxFontSizeMultiplier={1.3}>
-          Sell
+          {t('tab.sell')}
         </Text>
       </Touchable>
       {tabs.slice(2)}
@@ -124,6 +123,7 @@ interface TabProps {
 }
 
 function Tab({ title, icon, isCurrent, inbox, onPress }: TabProps): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const isWide = useIsWide();
   const { pending = 0, unread = 0 } = inbox ?? {};
@@ -131,7 +131,9 @@ function Tab({ title, icon, isCurrent, inbox, onPress }: TabProps): ReactNode {
   const state = Platform.OS === 'web' ? { 'aria-current': isCurrent && 'page' } : { 'aria-selected': isCurrent };
   return (
     <Touchable
-      aria-label={[title, pending && `${pending} pending`, unread && `${unread} unread`].filter(Boolean).join(', ')}
+      aria-label={[title, pending && t('tab.pending', { count: pending }), unread && t('tab.unread', { count: unread })]
+        .filter(Boolean)
+        .join(', ')}
       {...state}
       onPress={onPress}
       style={isWide ? styles.wideTab : styles.tab}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
+import { useT } from '#src/utils/hooks/useT';
 import { Button } from './Button';
 import { BottomBar, FormScroll, Row } from './Layout';
 import { Notice } from './Notice';
@@ -25,12 +26,13 @@ export function ConfirmSheet({
   title,
   consequence,
   confirmLabel,
-  cancelLabel = 'Cancel',
+  cancelLabel,
   isDestructive,
   onConfirm,
   onClose,
   children,
 }: Props): ReactNode {
+  const t = useT();
   const { busy, failure, submit } = useSubmit();
   const confirm = async (): Promise<void> => {
     await onConfirm();
@@ -45,7 +47,7 @@ export function ConfirmSheet({
       </FormScroll>
       <BottomBar>
         <Row wrap>
-          <Button grow look="secondary" label={cancelLabel} onPress={onClose} />
+          <Button grow look="secondary" label={cancelLabel ?? t('ui.cancel')} onPress={onClose} />
           <Button
             grow
             look={isDestructive ? 'danger' : 'primary'}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { apiError } from '#src/utils/api/http';
+import { useT } from '#src/utils/hooks/useT';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
 import { Button } from './Button';
@@ -31,10 +32,11 @@ export function EmptyState({ icon, message, children }: Props): ReactNode {
 }
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactNode {
+  const t = useT();
   const { status, message } = apiError(error);
   return (
     <EmptyState icon={status === 0 ? 'wifi-off' : 'alert-triangle'} message={message}>
-      <Button label="Try again" look="secondary" onPress={() => onRetry()} />
+      <Button label={t('ui.tryAgain')} look="secondary" onPress={() => onRetry()} />
     </EmptyState>
   );
 }

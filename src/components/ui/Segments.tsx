@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useT } from '#src/utils/hooks/useT';
 import { SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
 import { column, themed } from '#src/utils/theme/useTheme';
 import { Count } from './Count';
@@ -8,7 +9,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props<Tab extends string> {
-  labels: Record<Tab, string>;
+  tabs: readonly Tab[];
+  nameOf: (tab: Tab) => string;
   /** How many things wait in each. */
   counts?: Record<Tab, number>;
   value: Tab;
@@ -17,28 +19,30 @@ interface Props<Tab extends string> {
 }
 
 export function Segments<Tab extends string>({
-  labels,
+  tabs,
+  nameOf,
   counts,
   value,
   onChange,
   width = 'page',
 }: Props<Tab>): ReactNode {
+  const t = useT();
   const styles = useStyles();
   return (
     <View style={[column(width), styles.frame]}>
       <Row role="tablist" style={styles.track}>
-        {(Object.keys(labels) as Tab[]).map(tab => (
+        {tabs.map(tab => (
           <Touchable
             key={tab}
             role="tab"
-            aria-label={counts?.[tab] ? `${labels[tab]}, ${counts[tab]} waiting` : undefined}
+            aria-label={counts?.[tab] ? t('ui.waiting', { name: nameOf(tab), count: counts[tab] }) : undefined}
             aria-selected={tab === value}
             onPress={() => onChange(tab)}
             style={[styles.segment, tab === value && styles.selected]}
           >
             <View>
               <Text strong tone={tab === value ? 'accent' : 'muted'}>
-                {labels[tab]}
+                {nameOf(tab)}
               </Text>
               <Count count={counts?.[tab] ?? 0} style={styles.count} />
             </View>

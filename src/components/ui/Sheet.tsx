@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useRef } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Easing, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import ModalBox from 'react-native-modalbox';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoidingView } from '#src/utils/device/keyboard';
 import { isSecondTap } from '#src/utils/hooks/doubleTap';
+import { useT } from '#src/utils/hooks/useT';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed, useIsWide } from '#src/utils/theme/useTheme';
 import { IconButton } from './Button';
@@ -24,6 +25,7 @@ interface Props {
 
 /** A bottom sheet on a phone and a dialog on a desktop, open for as long as it is rendered. */
 export function Sheet({ title, onClose, tall, children }: Props): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const box = useRef<ModalBox>(null);
   const isWide = useIsWide();
@@ -69,7 +71,7 @@ export function Sheet({ title, onClose, tall, children }: Props): ReactNode {
               <Stack fill>
                 <Heading>{title}</Heading>
               </Stack>
-              <IconButton label="Close" icon="x" onPress={close} />
+              <IconButton label={t('ui.close')} icon="x" onPress={close} />
             </Row>
             {children}
           </View>

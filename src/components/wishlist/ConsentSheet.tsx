@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '#src/components/ui/Button';
 import { BottomBar, FormScroll, Row } from '#src/components/ui/Layout';
 import { Notice } from '#src/components/ui/Notice';
@@ -6,9 +6,11 @@ import { Sheet } from '#src/components/ui/Sheet';
 import { Text } from '#src/components/ui/Text';
 import { useSaveEmailAlerts } from '#src/utils/hooks/useSaveEmailAlerts';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
+import { useT } from '#src/utils/hooks/useT';
 import { LIMITS } from '#src/utils/rules/core/limits';
 
 export function ConsentSheet({ email, onClose }: { email: string; onClose: () => void }): ReactNode {
+  const t = useT();
   const save = useSaveEmailAlerts();
   const [given, setGiven] = useState<boolean | null>(null);
   const { busy, failure, submit } = useSubmit();
@@ -25,17 +27,21 @@ export function ConsentSheet({ email, onClose }: { email: string; onClose: () =>
     onClose();
   }
   return (
-    <Sheet title="Get alerts by e-mail?" onClose={dismiss}>
+    <Sheet title={t('wish.consentQuestion')} onClose={dismiss}>
       <FormScroll>
-        <Text>
-          {`We write to ${email} when a game on your wishlist is listed: ${LIMITS.alertsPerDay} alerts a day at most, and the rest in one digest. You can stop them in Account, or from any alert.`}
-        </Text>
+        <Text>{t('wish.consentEffect', { email, max: LIMITS.alertsPerDay })}</Text>
         <Notice isError>{failure}</Notice>
       </FormScroll>
       <BottomBar>
         <Row wrap>
-          <Button grow look="secondary" label="No thanks" busy={busy && !given} onPress={() => answer(false)} />
-          <Button grow label="E-mail me" busy={busy && given === true} onPress={() => answer(true)} />
+          <Button
+            grow
+            look="secondary"
+            label={t('wish.noThanks')}
+            busy={busy && !given}
+            onPress={() => answer(false)}
+          />
+          <Button grow label={t('wish.mailMe')} busy={busy && given === true} onPress={() => answer(true)} />
         </Row>
       </BottomBar>
     </Sheet>

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { Button } from '#src/components/ui/Button';
-import { type NewWish, useWishlistInfiniteQuery } from '#src/utils/api/wishlist';
+import { useWishlistInfiniteQuery, type NewWish } from '#src/utils/api/wishlist';
 import { toast } from '#src/utils/device/toast';
 import { termsText } from '#src/utils/format/wish';
+import { useT } from '#src/utils/hooks/useT';
 import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
 import { useUser } from '#src/utils/state/store';
 import { useAddWish } from './useAddWish';
@@ -16,9 +17,10 @@ interface Props {
 
 /** Adds a game with one tap, or says that the wishlist has it and leads there. */
 export function WishButton({ wish, label, look, grow }: Props): ReactNode {
+  const t = useT();
   const navigation = useAppNavigation();
   const isMember = useUser() !== null;
-  const { add, busy, sheet } = useAddWish(item => toast(`Added to your wishlist: ${termsText(item)}`));
+  const { add, busy, sheet } = useAddWish(item => toast(t('wish.added', { terms: termsText(t, item) })));
   const { currentData } = useWishlistInfiniteQuery(undefined, {
     skip: !isMember,
     refetchOnFocus: true,
@@ -32,7 +34,7 @@ export function WishButton({ wish, label, look, grow }: Props): ReactNode {
   return (
     <>
       {isWished ? (
-        <Button grow={grow} look="secondary" icon="check" label="On your wishlist" onPress={showWishlist} />
+        <Button grow={grow} look="secondary" icon="check" label={t('wish.isWished')} onPress={showWishlist} />
       ) : (
         <Button grow={grow} look={look} icon="heart" label={label} busy={busy} onPress={() => add(wish)} />
       )}

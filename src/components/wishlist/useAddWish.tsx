@@ -1,11 +1,11 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { SignInForm } from '#src/components/account/SignInForm';
 import { FormScroll } from '#src/components/ui/Layout';
 import { Sheet } from '#src/components/ui/Sheet';
 import { apiError } from '#src/utils/api/http';
-import { type NewWish, useAddWishMutation } from '#src/utils/api/wishlist';
+import { useAddWishMutation, type NewWish } from '#src/utils/api/wishlist';
 import { toast, toastError } from '#src/utils/device/toast';
-import { ALREADY_WISHED } from '#src/utils/rules/wish/wishInput';
+import { useT } from '#src/utils/hooks/useT';
 import type { WishlistItem } from '#src/utils/rules/wish/wishViews';
 import { refreshProfile } from '#src/utils/state/refreshProfile';
 import { useAppDispatch, useUser } from '#src/utils/state/store';
@@ -24,6 +24,7 @@ interface Outcome {
 }
 
 export function useAddWish(onAdded?: (item: WishlistItem) => void): WishAdding {
+  const t = useT();
   const dispatch = useAppDispatch();
   const user = useUser();
   const [addWish] = useAddWishMutation();
@@ -39,12 +40,12 @@ export function useAddWish(onAdded?: (item: WishlistItem) => void): WishAdding {
     return request;
   });
   const settle = useEffectEvent(({ data, error }: Outcome): void => {
-    const { status, message } = apiError(error);
+    const { status, code, message } = apiError(error);
     // The session has ended, so the game waits for the sign-in.
     if (status === 401) return;
     setWanted(null);
     if (data) onAdded?.(data);
-    else if (message === ALREADY_WISHED) toast(message);
+    else if (code === 'refusal.alreadyWished') toast(message);
     else return toastError(message);
     setHasAdded(true);
   });
@@ -55,9 +56,9 @@ export function useAddWish(onAdded?: (item: WishlistItem) => void): WishAdding {
   const sheet = user
     ? hasAdded && !user.alertsAnswered && <ConsentSheet email={user.email} onClose={() => setHasAdded(false)} />
     : wanted && (
-        <Sheet title="Add to wishlist" onClose={() => setWanted(null)}>
+        <Sheet title={t('wish.add')} onClose={() => setWanted(null)}>
           <FormScroll>
-            <SignInForm title="Sign in, and the game is added" />
+            <SignInForm title={t('wish.signIn')} />
           </FormScroll>
         </Sheet>
       );

@@ -9,29 +9,32 @@ import { TopNavigation } from '#src/components/shell/TabBar';
 import { Badge } from '#src/components/ui/Badge';
 import { FormScroll, Stack } from '#src/components/ui/Layout';
 import { Heading, Text } from '#src/components/ui/Text';
+import { useT } from '#src/utils/hooks/useT';
 import { useUser } from '#src/utils/state/store';
 import { SPACE } from '#src/utils/theme/tokens';
 import { AlertsSwitch } from './AlertsSwitch';
 import { BlockedMembers } from './BlockedMembers';
 import { Credits } from './Credits';
 import { DownloadData } from './DownloadData';
+import { LanguageChoice } from './LanguageChoice';
 import { LeaveButtons } from './LeaveButtons';
 import { ModerationButton } from './ModerationButton';
 import { PrivacyOptions } from './PrivacyOptions';
 import { Profile } from './Profile';
 
 export function AccountPage(): ReactNode {
+  const t = useT();
   const user = useUser();
   return (
     <>
       <TopNavigation />
       <Screen
-        title="Account"
+        title={t('screen.Account')}
         leave="back"
         width="form"
         trailing={
           <View style={styles.beta}>
-            <Badge label="Beta" tone="accent" />
+            <Badge label={t('accountPage.beta')} tone="accent" />
           </View>
         }
       >
@@ -39,13 +42,13 @@ export function AccountPage(): ReactNode {
           {user ? (
             <>
               <Stack gap="xs">
-                <Heading>Profile</Heading>
-                <Text tone="muted">Signed in as {user.email}</Text>
-                {user.displayName !== null && <MemberLink id={user.id} name="Your member page" />}
+                <Heading>{t('accountPage.profile')}</Heading>
+                <Text tone="muted">{t('accountPage.signedInAs', { email: user.email })}</Text>
+                {user.displayName !== null && <MemberLink id={user.id} name={t('accountPage.memberPage')} />}
               </Stack>
               {user.role === 'moderator' && <ModerationButton />}
               {user.suspension ? <Suspension {...user.suspension} /> : <Profile key={user.id} user={user} />}
-              <AlertsSwitch user={user} />
+              <LanguageChoice /> <AlertsSwitch user={user} />
               <BlockedMembers />
               <Stack gap="s">
                 <DownloadData />
@@ -55,10 +58,11 @@ export function AccountPage(): ReactNode {
             </>
           ) : (
             <>
-              <SignInForm title="Sign in to sell, buy and swap" />
+              <SignInForm title={t('accountPage.signIn')} />
               <Text size="small" tone="muted">
-                To download your data or delete your account, sign in first.
-              </Text>
+                {t('accountPage.signInForData')}
+              </Text>{' '}
+              <LanguageChoice />
             </>
           )}
           <PrivacyOptions />

@@ -3,14 +3,16 @@ import { Field } from '#src/components/form/Field';
 import { Toggle } from '#src/components/form/Toggle';
 import { useFreshProfile } from '#src/utils/hooks/useFreshProfile';
 import { useSaveEmailAlerts } from '#src/utils/hooks/useSaveEmailAlerts';
+import { useT } from '#src/utils/hooks/useT';
 import type { User } from '#src/utils/rules/member/accountViews';
 
 export function AlertsSwitch({ user }: { user: User }): ReactNode {
+  const t = useT();
   const save = useSaveEmailAlerts();
   useFreshProfile();
   return (
-    <Field hint={`Sent to ${user.email} when a game on your wishlist is listed`}>
-      <Toggle label="E-mail alerts" isOn={user.emailAlerts} save={save} />
+    <Field hint={t('accountPage.alertsHint', { email: user.email })}>
+      <Toggle label={t('accountPage.alerts')} isOn={user.emailAlerts} save={save} />
     </Field>
   );
 }

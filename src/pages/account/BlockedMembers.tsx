@@ -7,15 +7,17 @@ import { Notice } from '#src/components/ui/Notice';
 import { Heading } from '#src/components/ui/Text';
 import { apiError } from '#src/utils/api/http';
 import { useBlocksInfiniteQuery } from '#src/utils/api/safety';
+import { useT } from '#src/utils/hooks/useT';
 
 /** Nothing at all for a member who has blocked nobody. */
 export function BlockedMembers(): ReactNode {
+  const t = useT();
   const query = useBlocksInfiniteQuery(undefined, { refetchOnFocus: true });
   const blocks = query.data?.pages.flatMap(page => page.items) ?? [];
   if (blocks.length === 0) return null;
   return (
     <Stack gap="s">
-      <Heading>Blocked members</Heading>
+      <Heading>{t('accountPage.blocked')}</Heading>
       {blocks.map(({ id, displayName }) => (
         <Row key={id}>
           <Stack fill>
@@ -26,7 +28,12 @@ export function BlockedMembers(): ReactNode {
       ))}
       {query.isFetchNextPageError && <Notice isError>{apiError(query.error).message}</Notice>}
       {query.hasNextPage && (
-        <Button look="quiet" label="Show more" busy={query.isFetchingNextPage} onPress={() => query.fetchNextPage()} />
+        <Button
+          look="quiet"
+          label={t('ui.showMore')}
+          busy={query.isFetchingNextPage}
+          onPress={() => query.fetchNextPage()}
+        />
       )}
     </Stack>
   );

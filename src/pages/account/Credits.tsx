@@ -4,22 +4,24 @@ import { Icon } from '#src/components/ui/Icon';
 import { Stack } from '#src/components/ui/Layout';
 import { Heading, Text } from '#src/components/ui/Text';
 import { Touchable } from '#src/components/ui/Touchable';
+import { useT } from '#src/utils/hooks/useT';
 import { SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
 
 const SOURCES = [
-  { credit: 'Towns, populations and postcodes: GeoNames, CC BY 4.0', url: 'https://www.geonames.org' },
-  { credit: 'Game information, where an ad says so: IGDB.com', url: 'https://www.igdb.com' },
-];
+  { credit: 'accountPage.placesCredit', url: 'https://www.geonames.org' },
+  { credit: 'accountPage.gamesCredit', url: 'https://www.igdb.com' },
+] as const;
 
 export function Credits(): ReactNode {
+  const t = useT();
   return (
     <Stack>
-      <Heading size="small">Data credits</Heading>
+      <Heading size="small">{t('accountPage.credits')}</Heading>
       {SOURCES.map(({ credit, url }) => (
         <Touchable key={url} role="link" onPress={() => Linking.openURL(url)} style={styles.link}>
           <Stack fill>
             <Text size="small" tone="muted">
-              {credit}
+              {t(credit)}{' '}
             </Text>
           </Stack>
           <Icon name="external-link" size={16} tone="muted" />

@@ -6,10 +6,12 @@ import { useExportDataMutation } from '#src/utils/api/account';
 import { saveFile } from '#src/utils/device/saveFile';
 import { toast } from '#src/utils/device/toast';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
+import { useT } from '#src/utils/hooks/useT';
 import type { FieldErrors } from '#src/utils/rules/core/fields';
 import { EXPORT_FILE_NAME } from '#src/utils/rules/member/accountInput';
 
 export function DownloadData(): ReactNode {
+  const t = useT();
   const [exportData, { reset }] = useExportDataMutation();
   const { busy, failure, submit } = useSubmit();
 
@@ -17,15 +19,21 @@ export function DownloadData(): ReactNode {
     const text = await exportData().unwrap();
     reset();
     try {
-      if (await saveFile(EXPORT_FILE_NAME, 'application/json', text)) toast('Your data is downloaded');
+      if (await saveFile(EXPORT_FILE_NAME, 'application/json', text)) toast(t('accountPage.downloaded'));
     } catch {
-      return { file: 'The file could not be saved. Check that there is room for it and try again' };
+      return { file: t('accountPage.notSaved') };
     }
   }
 
   return (
     <Stack gap="s">
-      <Button look="secondary" icon="download" label="Download my data" busy={busy} onPress={() => submit(download)} />
+      <Button
+        look="secondary"
+        icon="download"
+        label={t('accountPage.download')}
+        busy={busy}
+        onPress={() => submit(download)}
+      />
       <Notice isError>{failure}</Notice>
     </Stack>
   );

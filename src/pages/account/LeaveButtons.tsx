@@ -1,15 +1,17 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '#src/components/ui/Button';
 import { ConfirmSheet } from '#src/components/ui/ConfirmSheet';
 import { Stack } from '#src/components/ui/Layout';
 import { useDeleteAccountMutation, useSignOutMutation } from '#src/utils/api/account';
 import { toast } from '#src/utils/device/toast';
 import { memberForgotten } from '#src/utils/drafts/drafts';
+import { useT } from '#src/utils/hooks/useT';
 import type { User } from '#src/utils/rules/member/accountViews';
 import { signedOut } from '#src/utils/state/session';
 import { useAppDispatch } from '#src/utils/state/store';
 
 export function LeaveButtons({ user }: { user: User }): ReactNode {
+  const t = useT();
   const dispatch = useAppDispatch();
   const [endSession, { isLoading }] = useSignOutMutation();
   const [deleteAccount] = useDeleteAccountMutation();
@@ -21,19 +23,19 @@ export function LeaveButtons({ user }: { user: User }): ReactNode {
     await deleteAccount().unwrap();
     dispatch(memberForgotten(user.id));
     dispatch(signedOut());
-    toast('Your account is deleted');
+    toast(t('accountPage.deleted'));
   }
 
   return (
     <Stack gap="s">
-      <Button look="secondary" icon="log-out" label="Sign out" busy={isLoading} onPress={signOut} />
-      <Button look="quietDanger" label="Delete account" onPress={() => setConfirming(true)} />
+      <Button look="secondary" icon="log-out" label={t('accountPage.signOut')} busy={isLoading} onPress={signOut} />
+      <Button look="quietDanger" label={t('accountPage.delete')} onPress={() => setConfirming(true)} />
       {isConfirming && (
         <ConfirmSheet
           isDestructive
-          title="Delete your account?"
-          consequence="Your ads, photos, messages and address are erased at once, and your open offers and deals end: the other side gets an e-mail. Ratings that you gave still count, without your name or words. This cannot be undone."
-          confirmLabel="Delete account"
+          title={t('accountPage.deleteQuestion')}
+          consequence={t('accountPage.deleteEffect')}
+          confirmLabel={t('accountPage.delete')}
           onConfirm={erase}
           onClose={() => setConfirming(false)}
         />

@@ -5,10 +5,11 @@ import { Button } from '#src/components/ui/Button';
 import { Stack } from '#src/components/ui/Layout';
 import { Notice } from '#src/components/ui/Notice';
 import { Heading, Text } from '#src/components/ui/Text';
-import { type SignInLink, useSignOutMutation, useVerifyLinkMutation } from '#src/utils/api/account';
+import { useSignOutMutation, useVerifyLinkMutation, type SignInLink } from '#src/utils/api/account';
 import { api } from '#src/utils/api/api';
 import { toast } from '#src/utils/device/toast';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
+import { useT } from '#src/utils/hooks/useT';
 import { useTermsAcceptance } from '#src/utils/hooks/useTermsAcceptance';
 import { APP_SCHEME } from '#src/utils/navigation/routes';
 import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
@@ -18,6 +19,7 @@ import { useIsWide } from '#src/utils/theme/useTheme';
 
 /** Waits for a tap: mail scanners open links, and the link may be to someone else's account. */
 export function LinkSignIn({ email, link, onGiveUp }: SignInLink & { onGiveUp: () => void }): ReactNode {
+  const t = useT();
   const dispatch = useAppDispatch();
   const user = useUser();
   const isPhoneBrowser = !useIsWide() && Platform.OS === 'web';
@@ -35,7 +37,7 @@ export function LinkSignIn({ email, link, onGiveUp }: SignInLink & { onGiveUp: (
         dispatch(api.util.resetApiState());
       }
       dispatch(signedIn(session));
-      toast(`Signed in as ${session.user.email}`);
+      toast(t('accountPage.signedInAs', { email: session.user.email }));
     });
   const openInApp = (): unknown =>
     Linking.openURL(`${APP_SCHEME}${PAGE_PATHS.SignIn.slice(1)}?${new URLSearchParams({ email, link })}`);
@@ -43,16 +45,20 @@ export function LinkSignIn({ email, link, onGiveUp }: SignInLink & { onGiveUp: (
   return (
     <Stack gap="l">
       <Stack gap="xs">
-        <Heading>Sign in with your link</Heading>
-        <Text tone="muted">{`This signs you in as ${email}${user ? `, in place of ${user.email}` : ''}.`}</Text>
+        <Heading>{t('accountPage.linkHeading')}</Heading>
+        <Text tone="muted">
+          {user
+            ? t('accountPage.linkReplaces', { email, current: user.email })
+            : t('accountPage.linkSignsIn', { email })}
+        </Text>
       </Stack>
       <Notice isError>{failure}</Notice>
       {errors.link || errors.email ? (
-        <Button label="Use a code instead" onPress={onGiveUp} />
+        <Button label={t('accountPage.useCode')} onPress={onGiveUp} />
       ) : (
         <>
-          <Button label="Sign in" busy={busy} onPress={signIn} />
-          {isPhoneBrowser && <Button look="quiet" label="I have the app: open it there" onPress={openInApp} />}
+          <Button label={t('account.signIn')} busy={busy} onPress={signIn} />
+          {isPhoneBrowser && <Button look="quiet" label={t('accountPage.openInApp')} onPress={openInApp} />}
           <TermsNotice />
         </>
       )}

@@ -1,14 +1,16 @@
 import type { StackScreenProps } from '@react-navigation/stack';
-import { type ReactNode, useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { SignInForm } from '#src/components/account/SignInForm';
 import { Screen } from '#src/components/shell/Screen';
 import { FormScroll } from '#src/components/ui/Layout';
+import { useT } from '#src/utils/hooks/useT';
 import type { StackParams } from '#src/utils/navigation/routes';
 import { useAppSelector } from '#src/utils/state/store';
 import { LinkSignIn } from './LinkSignIn';
 
 /** Account as it opens over another screen, from a link in mail or when a session has ended. It closes once the member is in. */
 export function SignInPage({ route, navigation }: StackScreenProps<StackParams, 'SignIn'>): ReactNode {
+  const t = useT();
   const { user, expired } = useAppSelector(state => state.session);
   const { email, link } = route.params ?? {};
   const isDone = user !== null && (!link || user.email === email);
@@ -17,7 +19,7 @@ export function SignInPage({ route, navigation }: StackScreenProps<StackParams, 
   }, [navigation, isDone]);
 
   return (
-    <Screen title="Account" leave="close" width="form">
+    <Screen title={t('screen.Account')} leave="close" width="form">
       <FormScroll>
         {email && link ? (
           <LinkSignIn
@@ -27,7 +29,7 @@ export function SignInPage({ route, navigation }: StackScreenProps<StackParams, 
             onGiveUp={() => navigation.setParams({ email: undefined, link: undefined })}
           />
         ) : (
-          <SignInForm title={expired ? 'Your session has ended. Sign in again' : 'Sign in'} />
+          <SignInForm title={expired ? t('accountPage.sessionEnded') : t('account.signIn')} />
         )}
       </FormScroll>
     </Screen>

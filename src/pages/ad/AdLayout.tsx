@@ -6,7 +6,9 @@ import { Badge } from '#src/components/ui/Badge';
 import { BottomBar, Row, Stack } from '#src/components/ui/Layout';
 import { Text } from '#src/components/ui/Text';
 import { WishButton } from '#src/components/wishlist/WishButton';
+import { useT } from '#src/utils/hooks/useT';
 import type { Ad } from '#src/utils/rules/ad/adViews';
+import type { Translator } from '#src/utils/text/translator';
 import { SPACE } from '#src/utils/theme/tokens';
 import { column, useIsWide } from '#src/utils/theme/useTheme';
 
@@ -23,6 +25,7 @@ interface Props {
 
 /** The ad, with its buttons beside the price on a desktop and in a bar that stays in view on a phone. */
 export function AdLayout({ ad, note, sheet, aside, children }: Props): ReactNode {
+  const t = useT();
   const isWide = useIsWide();
   const actions = (
     <Stack gap="s">
@@ -39,7 +42,7 @@ export function AdLayout({ ad, note, sheet, aside, children }: Props): ReactNode
   // An item can only name a platform that the catalogue has the game on.
   const platformId = ad.game.platforms.includes(ad.platformId) ? ad.platformId : null;
   const wishButton = !ad.own && (
-    <WishButton look="secondary" label="Add game to wishlist" wish={{ gameId: ad.gameId, platformId }} />
+    <WishButton look="secondary" label={t('adPage.wish')} wish={{ gameId: ad.gameId, platformId }} />
   );
   const byThePrice = (
     <Stack gap="s">
@@ -53,7 +56,7 @@ export function AdLayout({ ad, note, sheet, aside, children }: Props): ReactNode
     <>
       {/* An ad with one picture and little text has nothing else by which a keyboard could scroll it. */}
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        <AdContent ad={ad} badge={stateBadge(ad)} actions={byThePrice} sideBySide={isWide} headingLevel={1} />
+        <AdContent ad={ad} badge={stateBadge(t, ad)} actions={byThePrice} sideBySide={isWide} headingLevel={1} />
       </ScrollView>
       {!isWide && <BottomBar width="page">{actions}</BottomBar>}
       {sheet}
@@ -61,11 +64,11 @@ export function AdLayout({ ad, note, sheet, aside, children }: Props): ReactNode
   );
 }
 
-function stateBadge({ status, reserved, own }: Ad): ReactNode {
-  if (status === 'sold') return <Badge label="Sold" tone="text" />;
-  if (status === 'paused') return <Badge label={own?.expiredAt ? 'Expired' : 'Paused'} />;
-  if (status === 'hidden') return <Badge label="Taken down" tone="danger" />;
-  return reserved && <Badge label="Reserved" tone="text" />;
+function stateBadge(t: Translator, { status, reserved, own }: Ad): ReactNode {
+  if (status === 'sold') return <Badge label={t('ad.state.sold')} tone="text" />;
+  if (status === 'paused') return <Badge label={own?.expiredAt ? t('ad.expired') : t('adPage.paused')} />;
+  if (status === 'hidden') return <Badge label={t('ad.takenDown')} tone="danger" />;
+  return reserved && <Badge label={t('ad.reserved')} tone="text" />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import type { StackScreenProps } from '@react-navigation/stack';
-import { type ReactNode, useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ReportButton } from '#src/components/safety/ReportButton';
 import { Screen } from '#src/components/shell/Screen';
 import { TopNavigation } from '#src/components/shell/TabBar';
@@ -9,6 +9,7 @@ import { NotLoaded } from '#src/components/ui/NotLoaded';
 import { useAdQuery } from '#src/utils/api/ads';
 import { isGone } from '#src/utils/api/http';
 import { sharePage } from '#src/utils/device/sharePage';
+import { useT } from '#src/utils/hooks/useT';
 import { showTab, type StackParams } from '#src/utils/navigation/routes';
 import { adPath } from '#src/utils/rules/core/pagePaths';
 import { useAppSelector } from '#src/utils/state/store';
@@ -16,6 +17,7 @@ import { BuyerView } from './BuyerView';
 import { OwnerView } from './OwnerView';
 
 export function AdPage({ route, navigation }: StackScreenProps<StackParams, 'Ad'>): ReactNode {
+  const t = useT();
   const { id } = route.params;
   const position = useAppSelector(state => state.browse.location);
   const { data, currentData, error, refetch } = useAdQuery({ id, position }, { refetchOnFocus: true });
@@ -35,7 +37,7 @@ export function AdPage({ route, navigation }: StackScreenProps<StackParams, 'Ad'
           other={{ id: ad.sellerId, name: ad.sellerName, isBlocked: ad.isSellerBlocked }}
         />
       )}
-      <IconButton label="Share" icon="share-2" onPress={() => sharePage(ad.title, adPath(ad.id))} />
+      <IconButton label={t('ui.share')} icon="share-2" onPress={() => sharePage(ad.title, adPath(ad.id))} />
     </>
   );
   return (
@@ -50,8 +52,8 @@ export function AdPage({ route, navigation }: StackScreenProps<StackParams, 'Ad'
           )
         ) : (
           <NotLoaded error={error} onRetry={refetch}>
-            <EmptyState icon="slash" message="This ad is no longer available">
-              <Button label="Browse other ads" onPress={() => showTab(navigation, { screen: 'Browse' })} />
+            <EmptyState icon="slash" message={t('ad.gone')}>
+              <Button label={t('adPage.browseOthers')} onPress={() => showTab(navigation, { screen: 'Browse' })} />
             </EmptyState>
           </NotLoaded>
         )}

@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import { useMakeOffer } from '#src/components/offer/useMakeOffer';
 import { UnblockButton } from '#src/components/safety/UnblockButton';
 import { Button } from '#src/components/ui/Button';
+import { useT } from '#src/utils/hooks/useT';
 import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
 import type { Ad } from '#src/utils/rules/ad/adViews';
 import { AdLayout } from './AdLayout';
 import { AskButton } from './AskButton';
 
 export function BuyerView({ ad }: { ad: Ad }): ReactNode {
+  const t = useT();
   const navigation = useAppNavigation();
   const showSent = (): void => showTab(navigation, { screen: 'Offers', params: { box: 'sent' } });
   const { buttons, sheet } = useMakeOffer(ad, showSent);
@@ -15,7 +17,7 @@ export function BuyerView({ ad }: { ad: Ad }): ReactNode {
 
   if (ad.isSellerBlocked) {
     return (
-      <AdLayout ad={ad} note="You have blocked this seller, so you cannot make an offer or write">
+      <AdLayout ad={ad} note={t('adPage.blocked')}>
         <UnblockButton grow id={ad.sellerId} name={ad.sellerName} />
       </AdLayout>
     );
@@ -24,8 +26,8 @@ export function BuyerView({ ad }: { ad: Ad }): ReactNode {
   if (ad.offeredToMeStatus === 'accepted') {
     const showReceived = (): void => showTab(navigation, { screen: 'Offers', params: { box: 'received' } });
     return (
-      <AdLayout ad={ad} aside={ask} note="You have agreed a swap for this game">
-        <Button grow look="secondary" label="See your deal" onPress={showReceived} />
+      <AdLayout ad={ad} aside={ask} note={t('adPage.exchangeAgreed')}>
+        <Button grow look="secondary" label={t('adPage.seeDeal')} onPress={showReceived} />
       </AdLayout>
     );
   }
@@ -34,22 +36,16 @@ export function BuyerView({ ad }: { ad: Ad }): ReactNode {
       <AdLayout
         ad={ad}
         aside={ask}
-        note={ad.myOfferStatus === 'accepted' ? 'Your offer was accepted' : 'Your offer is pending'}
+        note={ad.myOfferStatus === 'accepted' ? t('adPage.accepted') : t('offer.isPending')}
       >
-        <Button grow look="secondary" label="See your offer" onPress={showSent} />
+        <Button grow look="secondary" label={t('offer.seeYours')} onPress={showSent} />
       </AdLayout>
     );
   }
-  const offered = ad.offeredToMeStatus && `${ad.sellerName} offers you this game in a swap`;
-  if (ad.status !== 'active')
-    return <AdLayout ad={ad} note={offered ?? `This ad is ${ad.status} and takes no offers`} />;
+  const offered = ad.offeredToMeStatus && t('adPage.offeredToYou', { name: ad.sellerName });
+  if (ad.status !== 'active') return <AdLayout ad={ad} note={offered ?? t(`adPage.takesNoOffers.${ad.status}`)} />;
   return (
-    <AdLayout
-      ad={ad}
-      aside={ask}
-      sheet={sheet}
-      note={ad.reserved ? 'Reserved, but you can offer in case that deal falls through' : offered}
-    >
+    <AdLayout ad={ad} aside={ask} sheet={sheet} note={ad.reserved ? t('adPage.reservedButOpen') : offered}>
       {buttons}
     </AdLayout>
   );

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '#src/components/ui/Button';
 import { BottomBar, FormScroll } from '#src/components/ui/Layout';
 import { Notice } from '#src/components/ui/Notice';
@@ -7,6 +7,7 @@ import { Text } from '#src/components/ui/Text';
 import { useSellAdMutation } from '#src/utils/api/ads';
 import { useLasting } from '#src/utils/hooks/useLasting';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
+import { useT } from '#src/utils/hooks/useT';
 import type { Ad } from '#src/utils/rules/ad/adViews';
 import { saleQuestion } from './ownerQuestions';
 
@@ -20,10 +21,11 @@ interface Props {
 
 /** The server refuses an answer about any deal but the present one. The ad is then read again, and the sheet asks anew. */
 export function MarkSoldSheet({ ad, onSold, onClose }: Props): ReactNode {
+  const t = useT();
   const [sellAd] = useSellAdMutation();
   const { busy, failure, submit } = useSubmit();
   const [chosen, setChosen] = useState<string | null>(null);
-  const { title, paragraphs, answers } = saleQuestion(ad);
+  const { title, paragraphs, answers } = saleQuestion(t, ad);
   const seenOfferId = ad.own?.deal?.offerId ?? null;
   // A tap that was meant for the question before must not answer this one.
   const [noticedOfferId, setNoticedOfferId] = useState(seenOfferId);
@@ -57,7 +59,7 @@ export function MarkSoldSheet({ ad, onSold, onClose }: Props): ReactNode {
             onPress={() => sell(offerId)}
           />
         ))}
-        <Button look="quiet" label="Cancel" onPress={onClose} />
+        <Button look="quiet" label={t('ui.cancel')} onPress={onClose} />
       </BottomBar>
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button, IconButton } from '#src/components/ui/Button';
 import { ConfirmSheet } from '#src/components/ui/ConfirmSheet';
 import { useChangeAdMutation } from '#src/utils/api/ads';
@@ -6,6 +6,7 @@ import { api } from '#src/utils/api/api';
 import { apiError } from '#src/utils/api/http';
 import { toast, toastError } from '#src/utils/device/toast';
 import { draftDiscarded, editDraftId } from '#src/utils/drafts/drafts';
+import { useT } from '#src/utils/hooks/useT';
 import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
 import { canChangeAd, isOpen, type OwnerAction } from '#src/utils/rules/ad/adStates';
 import type { Ad } from '#src/utils/rules/ad/adViews';
@@ -17,9 +18,8 @@ import { deleteQuestion } from './ownerQuestions';
 
 type FinalAction = 'sold' | 'delete';
 
-const DONE = { pause: 'Ad paused', resume: 'Ad is live again', sold: 'Marked as sold', delete: 'Ad deleted' };
-
 export function OwnerView({ ad }: { ad: Ad }): ReactNode {
+  const t = useT();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const [changeAd, { isLoading }] = useChangeAdMutation();
@@ -33,7 +33,7 @@ export function OwnerView({ ad }: { ad: Ad }): ReactNode {
   }
 
   function finish(action: OwnerAction): void {
-    toast(DONE[action]);
+    toast(t(`adPage.after.${action}`));
     if (action === 'sold' || action === 'delete') dispatch(draftDiscarded(editDraftId(id)));
     if (action === 'delete') showTab(navigation, { screen: 'MyAds' });
   }
@@ -47,7 +47,9 @@ export function OwnerView({ ad }: { ad: Ad }): ReactNode {
   const close = (): void => setAsking(null);
   const sheet = (
     <>
-      {asking === 'delete' && <ConfirmSheet {...deleteQuestion(ad)} onConfirm={() => act('delete')} onClose={close} />}
+      {asking === 'delete' && (
+        <ConfirmSheet {...deleteQuestion(t, ad)} onConfirm={() => act('delete')} onClose={close} />
+      )}
       {asking === 'sold' && canChangeAd(status, 'sold') && (
         <MarkSoldSheet ad={ad} onSold={() => finish('sold')} onClose={close} />
       )}
@@ -61,25 +63,25 @@ export function OwnerView({ ad }: { ad: Ad }): ReactNode {
       aside={status === 'hidden' && <TakedownReason ad={ad} />}
     >
       {isOpen(status) && (
-        <Button grow look="secondary" label="Edit" onPress={() => navigation.navigate('Wizard', { ad: id })} />
+        <Button grow look="secondary" label={t('ui.edit')} onPress={() => navigation.navigate('Wizard', { ad: id })} />
       )}
       {canChangeAd(status, 'pause') && (
-        <Button grow look="secondary" label="Pause" disabled={isLoading} onPress={() => act('pause')} />
+        <Button grow look="secondary" label={t('adPage.pause')} disabled={isLoading} onPress={() => act('pause')} />
       )}
       {canChangeAd(status, 'resume') && (
         <Button
           grow
           look="secondary"
-          label={own?.expiredAt ? 'Renew' : 'Resume'}
+          label={own?.expiredAt ? t('adPage.renew') : t('adPage.resume')}
           disabled={isLoading}
           onPress={() => act('resume')}
         />
       )}
-      {canChangeAd(status, 'sold') && <Button grow label="Mark sold" onPress={() => ask('sold')} />}
+      {canChangeAd(status, 'sold') && <Button grow label={t('adPage.markSold')} onPress={() => ask('sold')} />}
       {isOpen(status) ? (
-        <IconButton label="Delete" icon="trash-2" onPress={() => ask('delete')} />
+        <IconButton label={t('adPage.delete')} icon="trash-2" onPress={() => ask('delete')} />
       ) : (
-        <Button grow look="secondary" icon="trash-2" label="Delete" onPress={() => ask('delete')} />
+        <Button grow look="secondary" icon="trash-2" label={t('adPage.delete')} onPress={() => ask('delete')} />
       )}
     </AdLayout>
   );

@@ -1,15 +1,14 @@
 // Each question says what is lost, and who will be told.
 import type { Question } from '#src/components/ui/ConfirmSheet';
-import { pendingText } from '#src/utils/format/ad';
 import { isOpen } from '#src/utils/rules/ad/adStates';
 import type { Ad } from '#src/utils/rules/ad/adViews';
+import type { Translator } from '#src/utils/text/translator';
 
-function withDeclinedOffers({ own }: Ad, ...sentences: (string | false)[]): string {
+function withDeclinedOffers(t: Translator, { own }: Ad, ...sentences: (string | false)[]): string {
   const pending = own?.pendingOffers ?? 0;
-  const declined = pending > 0 && `Your ${pendingText(pending)} ${pending === 1 ? 'is' : 'are'} declined by e-mail.`;
+  const declined = pending > 0 && t('adPage.offersDeclined', { count: pending });
   const swaps = own?.pendingSwaps ?? 0;
-  const withdrawn =
-    swaps > 0 && `The ${pendingText(swaps)} that you made with it ${swaps === 1 ? 'is' : 'are'} withdrawn by e-mail.`;
+  const withdrawn = swaps > 0 && t('adPage.offersWithdrawn', { count: swaps });
   return [...sentences, declined, withdrawn].filter(Boolean).join(' ');
 }
 
@@ -20,42 +19,40 @@ interface SaleQuestion {
   answers: { label: string; offerId: string | null }[];
 }
 
-export function saleQuestion(ad: Ad): SaleQuestion {
+export function saleQuestion(t: Translator, ad: Ad): SaleQuestion {
   const deal = ad.own?.deal;
   if (!deal) {
     return {
-      title: 'Mark as sold?',
-      paragraphs: [withDeclinedOffers(ad, 'The ad leaves Browse for good.')],
-      answers: [{ label: 'Mark sold', offerId: null }],
+      title: t('adPage.soldQuestion'),
+      paragraphs: [withDeclinedOffers(t, ad, t('adPage.leavesBrowse'))],
+      answers: [{ label: t('adPage.markSold'), offerId: null }],
     };
   }
-  const complete = deal.otherAdId
-    ? 'your swap is complete, and final: both ads are sold'
-    : 'your deal is complete, and final';
+
   return {
-    title: `Did the game go to ${deal.buyerName}?`,
+    title: t('adPage.buyerQuestion', { name: deal.buyerName }),
     paragraphs: [
-      `If so, ${complete}. If not, it is called off and ${deal.buyerName} gets an e-mail.`,
-      withDeclinedOffers(ad, 'Either way, the ad leaves Browse for good.'),
+      t(`adPage.saleEffect.${deal.otherAdId ? 'exchange' : 'sale'}`, { name: deal.buyerName }),
+      withDeclinedOffers(t, ad, t('adPage.leavesEitherWay')),
     ],
     answers: [
-      { label: `Yes, to ${deal.buyerName}`, offerId: deal.offerId },
-      { label: 'No, to someone else', offerId: null },
+      { label: t('adPage.yesTo', { name: deal.buyerName }), offerId: deal.offerId },
+      { label: t('adPage.toSomeoneElse'), offerId: null },
     ],
   };
 }
 
-export function deleteQuestion(ad: Ad): Question {
+export function deleteQuestion(t: Translator, ad: Ad): Question {
   const endsDeal = ad.reserved && isOpen(ad.status);
   return {
-    title: endsDeal ? 'Delete this ad and call off its deal?' : 'Delete this ad?',
+    title: endsDeal ? t('adPage.deleteWithDealQuestion') : t('adPage.deleteQuestion'),
     consequence: withDeclinedOffers(
+      t,
       ad,
-      'The ad and its photos are erased.',
-      endsDeal &&
-        `${ad.own?.deal?.otherAdId ? 'The player you swap' : 'The buyer you agreed'} with gets an e-mail, and no longer sees your e-mail address. If you have handed the game over, mark it sold first.`,
+      t('adPage.deleteEffect'),
+      endsDeal && t(`adPage.deleteEndsDeal.${ad.own?.deal?.otherAdId ? 'exchange' : 'sale'}`),
     ),
-    confirmLabel: 'Delete',
+    confirmLabel: t('adPage.delete'),
     isDestructive: true,
   };
 }

@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { type ReactNode, useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardGrid } from '#src/components/ad/CardGrid';
 import { Chip, ChipStrip, toggled } from '#src/components/form/Chips';
@@ -14,9 +14,11 @@ import { useSearchInfiniteQuery } from '#src/utils/api/ads';
 import { useMetaQuery } from '#src/utils/api/api';
 import { apiError } from '#src/utils/api/http';
 import { useDebounced } from '#src/utils/hooks/useDebounced';
+import { useT } from '#src/utils/hooks/useT';
 import { platformName } from '#src/utils/rules/game/platforms';
 import { filtersChanged, pageCached, textChanged } from '#src/utils/state/browse';
 import { useAppDispatch, useAppSelector, useIsOffline } from '#src/utils/state/store';
+import { dotted } from '#src/utils/text/isolate';
 import { SPACE } from '#src/utils/theme/tokens';
 import { column } from '#src/utils/theme/useTheme';
 import { activeCount, needsPlace, searchParams } from './filters';
@@ -24,9 +26,10 @@ import { FiltersSheet } from './FiltersSheet';
 import { LocationButton } from './LocationButton';
 import { NoAds } from './NoAds';
 import { PlaceNotice } from './PlaceNotice';
-import { type BrowseProps, useSearchInAddress } from './useSearchInAddress';
+import { useSearchInAddress, type BrowseProps } from './useSearchInAddress';
 
 export function BrowsePage(props: BrowseProps): ReactNode {
+  const t = useT();
   const dispatch = useAppDispatch();
   const { text, filters, location, device, cachedPage } = useAppSelector(state => state.browse);
   const setText = (typed: string): unknown => dispatch(textChanged(typed));
@@ -50,7 +53,7 @@ export function BrowsePage(props: BrowseProps): ReactNode {
 
   return (
     <Screen
-      title="Browse"
+      title={t('screen.Browse')}
       trailing={
         <LocationButton
           location={location}
@@ -64,12 +67,12 @@ export function BrowsePage(props: BrowseProps): ReactNode {
       <Stack gap="xs" style={column('page')}>
         <Row style={styles.inset}>
           <Stack fill>
-            <SearchField label="Search games" value={text} readOnly={isOffline} onChangeText={setText} />
+            <SearchField label={t('browse.search')} value={text} readOnly={isOffline} onChangeText={setText} />
           </Stack>
           <Button
             look={filterCount ? 'primary' : 'secondary'}
             icon="sliders"
-            label={filterCount ? `Filters · ${filterCount}` : 'Filters'}
+            label={dotted(t('browse.filters'), filterCount)}
             disabled={isOffline}
             onPress={() => setFiltering(true)}
           />
@@ -79,7 +82,7 @@ export function BrowsePage(props: BrowseProps): ReactNode {
             {shortlistWith(filters.platforms).map(id => (
               <Chip
                 key={id}
-                label={platformName(id)}
+                label={platformName(t, id)}
                 isOn={filters.platforms.includes(id)}
                 onPress={() => dispatch(filtersChanged({ platforms: toggled(filters.platforms, id) }))}
               />
@@ -97,7 +100,7 @@ export function BrowsePage(props: BrowseProps): ReactNode {
           <>
             {isDemo && (
               <View style={styles.demo}>
-                <Notice>This is a demo with sample ads. Sign-in codes appear in the terminal.</Notice>
+                <Notice>{t('browse.demo')}</Notice>
               </View>
             )}
             <PlaceNotice onChoose={() => setFiltering(true)} />

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ChooseMany, ChooseOne, toggled } from '#src/components/form/Chips';
 import { MoneyField } from '#src/components/form/Field';
@@ -8,22 +8,18 @@ import { BottomBar, FormScroll, Row, Stack } from '#src/components/ui/Layout';
 import { Notice } from '#src/components/ui/Notice';
 import { Sheet } from '#src/components/ui/Sheet';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
+import { useT } from '#src/utils/hooks/useT';
 import { fieldErrors } from '#src/utils/rules/core/fields';
 import { adQuery } from '#src/utils/rules/search/searchInput';
-import { DISTANCES_KM, METHOD_IDS, METHODS, POSTED_IDS, SORTS } from '#src/utils/rules/search/searchTerms';
-import { type Filters, filtersChanged, locationChanged, NO_FILTERS } from '#src/utils/state/browse';
+import { DISTANCES_KM, METHOD_IDS, POSTED_IDS, SORTS } from '#src/utils/rules/search/searchTerms';
+import { filtersChanged, locationChanged, NO_FILTERS, type Filters } from '#src/utils/state/browse';
 import { useAppDispatch, useAppSelector } from '#src/utils/state/store';
 import { needsPlace, searchParams } from './filters';
 import { LocationFields } from './LocationFields';
 import { useLocationChoice } from './useLocationChoice';
 
-const SORT_NAMES = { newest: 'Newest', cheapest: 'Cheapest', nearest: 'Nearest' };
-/** The default is sent as no sort at all, which puts the closest titles before the newest ads. */
-const BEST_MATCH = 'Best match';
-const POSTED_NAMES = { '24h': '24 hours', '7d': '7 days', '30d': '30 days' };
-const NEEDS_LOCATION = 'Searching by distance needs a place. Type one, or use your location';
-
 export function FiltersSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const t = useT();
   const dispatch = useAppDispatch();
   const saved = useAppSelector(state => state.browse);
   const [filters, setFilters] = useState(saved.filters);
@@ -44,9 +40,9 @@ export function FiltersSheet({ onClose }: { onClose: () => void }): ReactNode {
   const apply = (): void =>
     submit(async () => {
       const found = await where.resolve();
-      const problems = fieldErrors(adQuery.safeParse(searchParams('', filters, null)).error);
+      const problems = fieldErrors(t, adQuery.safeParse(searchParams('', filters, null)).error);
       if ('error' in found) return { ...problems, place: found.error };
-      if (!found.location && needsPlace(filters)) return { ...problems, place: NEEDS_LOCATION };
+      if (!found.location && needsPlace(filters)) return { ...problems, place: t('browse.needsPlace') };
       if (Object.keys(problems).length > 0) return problems;
       // A device that has yet to answer is not given up for an empty field.
       if (found.location !== saved.location || saved.device !== 'locating') dispatch(locationChanged(found.location));
@@ -55,20 +51,20 @@ export function FiltersSheet({ onClose }: { onClose: () => void }): ReactNode {
     });
 
   return (
-    <Sheet title="Filters" onClose={onClose}>
+    <Sheet title={t('browse.filters')} onClose={onClose}>
       <FormScroll>
         <LocationFields choice={where} error={errors.place} />
         <ChooseOne
-          label="Distance"
+          label={t('wish.distance')}
           options={[...DISTANCES_KM, null]}
-          nameOf={km => (km ? `${km} km` : 'Any')}
+          nameOf={km => (km ? `${km} km` : t('browse.anyDistance'))}
           value={filters.maxKm}
           onChange={maxKm => change({ maxKm })}
         />
         <Row gap="m" style={styles.prices}>
           <Stack fill>
             <MoneyField
-              label="Price from"
+              label={t('browse.priceFrom')}
               value={filters.priceMin}
               error={errors.priceMin}
               onChangeText={priceMin => change({ priceMin })}
@@ -76,7 +72,7 @@ export function FiltersSheet({ onClose }: { onClose: () => void }): ReactNode {
           </Stack>
           <Stack fill>
             <MoneyField
-              label="Price to"
+              label={t('browse.priceTo')}
               value={filters.priceMax}
               error={errors.priceMax}
               onChangeText={priceMax => change({ priceMax })}
@@ -84,28 +80,29 @@ export function FiltersSheet({ onClose }: { onClose: () => void }): ReactNode {
           </Stack>
         </Row>
         <ChooseOne
-          label="Sort by"
+          label={t('browse.sortBy')}
           options={SORTS}
-          nameOf={sort => (sort === NO_FILTERS.sort && saved.text.trim() ? BEST_MATCH : SORT_NAMES[sort])}
+          // The default is sent as no sort at all, which puts the closest titles before the newest ads.
+          nameOf={sort => t(sort === NO_FILTERS.sort && saved.text.trim() ? 'browse.bestMatch' : `browse.sort.${sort}`)}
           value={filters.sort}
           onChange={sort => change({ sort })}
         />
         <ChooseMany
-          label="Methods"
+          label={t('browse.methods')}
           options={METHOD_IDS}
-          nameOf={method => METHODS[method]}
+          nameOf={method => t(`method.${method}`)}
           values={filters.methods}
           onChange={methods => change({ methods })}
         />
         <ChooseOne
-          label="Posted within"
+          label={t('browse.postedWithin')}
           options={[...POSTED_IDS, null]}
-          nameOf={posted => (posted ? POSTED_NAMES[posted] : 'Any time')}
+          nameOf={posted => (posted ? t(`browse.posted.${posted}`) : t('browse.anyTime'))}
           value={filters.posted}
           onChange={posted => change({ posted })}
         />
         <PlatformField
-          label="Platforms"
+          label={t('browse.platforms')}
           role="checkbox"
           chosen={filters.platforms}
           onPress={id => change({ platforms: toggled(filters.platforms, id) })}
@@ -114,8 +111,8 @@ export function FiltersSheet({ onClose }: { onClose: () => void }): ReactNode {
       <BottomBar>
         <Notice isError>{summary}</Notice>
         <Row>
-          <Button look="secondary" label="Reset" onPress={() => change(NO_FILTERS)} />
-          <Button grow label="Apply" busy={busy} onPress={apply} />
+          <Button look="secondary" label={t('browse.reset')} onPress={() => change(NO_FILTERS)} />
+          <Button grow label={t('browse.apply')} busy={busy} onPress={apply} />
         </Row>
       </BottomBar>
     </Sheet>

@@ -4,10 +4,10 @@ import { Button } from '#src/components/ui/Button';
 import { EmptyState } from '#src/components/ui/EmptyState';
 import { Stack } from '#src/components/ui/Layout';
 import { Text } from '#src/components/ui/Text';
+import { useT } from '#src/utils/hooks/useT';
 import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
-import { SITE } from '#src/utils/rules/core/site';
 import type { Miss } from '#src/utils/rules/search/searchViews';
-import { filtersChanged, NO_FILTERS, type Search, textChanged } from '#src/utils/state/browse';
+import { filtersChanged, NO_FILTERS, textChanged, type Search } from '#src/utils/state/browse';
 import { useAppDispatch } from '#src/utils/state/store';
 import { activeCount } from './filters';
 import { missText, searchOf, wayText } from './miss';
@@ -15,6 +15,7 @@ import { WishForMiss } from './WishForMiss';
 
 /** Why a search found nothing, and the ways on from there. */
 export function NoAds({ search, miss }: { search: Search; miss?: Miss }): ReactNode {
+  const t = useT();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   function show({ text, filters }: Search): void {
@@ -26,34 +27,34 @@ export function NoAds({ search, miss }: { search: Search; miss?: Miss }): ReactN
 
   if (search.text && miss) {
     return (
-      <EmptyState icon="search" message={missText(miss, search)}>
+      <EmptyState icon="search" message={missText(t, miss, search)}>
         <Stack gap="s">
           {miss.waysOn.map((way, index) => (
             <Button
-              key={wayText(way)}
+              key={wayText(t, way)}
               look={index === 0 ? 'primary' : 'secondary'}
-              label={wayText(way)}
+              label={wayText(t, way)}
               onPress={() => show(searchOf(way, search.filters))}
             />
           ))}
           <WishForMiss search={search} miss={miss} />
-          {miss.waysOn.length === 0 && <Button look="secondary" label="Show all ads" onPress={reset} />}
+          {miss.waysOn.length === 0 && <Button look="secondary" label={t('browse.showAll')} onPress={reset} />}
         </Stack>
       </EmptyState>
     );
   }
   return search.text || activeCount(search.filters) > 0 ? (
-    <EmptyState icon="search" message="No ads match these filters">
-      <Button label="Reset filters" onPress={reset} />
+    <EmptyState icon="search" message={t('browse.noFilteredAds.any')}>
+      <Button label={t('browse.resetFilters')} onPress={reset} />
     </EmptyState>
   ) : (
-    <EmptyState icon="tag" message={SITE.purpose}>
+    <EmptyState icon="tag" message={t('site.purpose')}>
       <Text tone="muted" style={styles.invitation}>
-        Nothing is for sale yet. Post the first ad, or name a game that you want and hear when it turns up.
+        {t('browse.nothingYet')}
       </Text>
       <Stack gap="s">
-        <Button label="Sell a game" onPress={() => navigation.navigate('Wizard')} />
-        <Button look="secondary" icon="heart" label="Wish for a game" onPress={pickWish} />
+        <Button label={t('screen.Wizard')} onPress={() => navigation.navigate('Wizard')} />
+        <Button look="secondary" icon="heart" label={t('browse.wishForAGame')} onPress={pickWish} />
       </Stack>
     </EmptyState>
   );

@@ -1,27 +1,30 @@
 import { titleOn } from '#src/utils/format/ad';
 import { platformName } from '#src/utils/rules/game/platforms';
 import type { Miss, WayOn } from '#src/utils/rules/search/searchViews';
-import { type Filters, NO_FILTERS, type Search } from '#src/utils/state/browse';
+import { NO_FILTERS, type Filters, type Search } from '#src/utils/state/browse';
+import type { Translator } from '#src/utils/text/translator';
 import { activeCount } from './filters';
 
-export function missText({ reason, game, platformId, waysOn }: Miss, { text, filters }: Search): string {
-  if (reason === 'unknown') return `We know no game called “${text}”`;
+export function missText(t: Translator, { reason, game, platformId, waysOn }: Miss, { text, filters }: Search): string {
+  if (reason === 'unknown') return t('browse.unknownGame', { text });
   if (reason === 'unlisted') {
-    const sought = game?.title ?? (platformId ? `${platformName(platformId)} games` : `“${text}”`);
-    return `Nobody is selling ${sought} right now`;
+    if (!game && platformId) return t('browse.nobodySellsFor', { platform: platformName(t, platformId) });
+    return t('browse.nobodySells', { title: game?.title ?? t('format.quoted', { text }) });
   }
+
   // A way to another platform has the text without the words that name this one.
   const title = waysOn.find(way => way.kind === 'platform')?.q;
-  const ads =
-    title === undefined ? `No ads for “${text}”` : titleOn(title ? `No ads for “${title}”` : 'No ads', platformId);
-  return activeCount({ ...filters, sort: NO_FILTERS.sort }) > 0 ? `${ads} match these filters` : ads;
+  const reach = activeCount({ ...filters, sort: NO_FILTERS.sort }) > 0 ? 'noFilteredAds' : 'noAds';
+  if (title === undefined || !platformId)
+    return title === '' ? t(`browse.${reach}.any`) : t(`browse.${reach}.text`, { text: title ?? text });
+  return t(`browse.${reach}.${title ? 'textOn' : 'anyOn'}`, { text: title, platform: platformName(t, platformId) });
 }
 
-export function wayText({ kind, platformId, maxKm, count, more }: WayOn): string {
-  const ads = more ? `${count}+ ads` : `${count} ${count === 1 ? 'ad' : 'ads'}`;
-  if (kind === 'platform') return titleOn(ads, platformId);
-  if (kind === 'all') return `${ads} without filters`;
-  return maxKm ? `${ads} within ${maxKm} km` : `${ads} at any distance`;
+export function wayText(t: Translator, { kind, platformId, maxKm, count, more }: WayOn): string {
+  const ads = t(more ? 'browse.manyAds' : 'ad.count', { count });
+  if (kind === 'platform') return titleOn(t, ads, platformId);
+  if (kind === 'all') return t('browse.withoutFilters', { ads });
+  return maxKm ? t('browse.withinKm', { ads, km: maxKm }) : t('browse.atAnyDistance', { ads });
 }
 
 /** The search that a way on stands for. */

@@ -4,14 +4,17 @@ import { Icon } from '#src/components/ui/Icon';
 import { Stack } from '#src/components/ui/Layout';
 import { PageLink } from '#src/components/ui/PageLink';
 import { Text } from '#src/components/ui/Text';
+import { useT } from '#src/utils/hooks/useT';
 import { useAppNavigation } from '#src/utils/navigation/routes';
-import { adStateNote, copyFacts, dotted, priceText } from '#src/utils/rules/ad/adWording';
+import { adStateNote, copyFacts, priceText } from '#src/utils/rules/ad/adWording';
 import { adPath } from '#src/utils/rules/core/pagePaths';
 import type { Conversation } from '#src/utils/rules/offer/conversationViews';
+import { dotted } from '#src/utils/text/isolate';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
 
 export function AdLink({ ad }: { ad: Conversation['ad'] }): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const navigation = useAppNavigation();
   return (
@@ -22,7 +25,7 @@ export function AdLink({ ad }: { ad: Conversation['ad'] }): ReactNode {
           {ad.title}
         </Text>
         <Text size="small" tone="muted" numberOfLines={1}>
-          {dotted(adStateNote(ad), priceText(ad), copyFacts(ad))}
+          {dotted(adStateNote(t, ad), priceText(t, ad), copyFacts(t, ad))}
         </Text>
       </Stack>
       <Icon name="chevron-right" tone="muted" />

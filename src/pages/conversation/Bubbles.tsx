@@ -3,6 +3,7 @@ import { Button } from '#src/components/ui/Button';
 import { Row, Stack } from '#src/components/ui/Layout';
 import { Text } from '#src/components/ui/Text';
 import { clockTime } from '#src/utils/format/time';
+import { useT } from '#src/utils/hooks/useT';
 import type { ChatMessage, Conversation } from '#src/utils/rules/offer/conversationViews';
 import { isSendingAt, messageDequeued, type UnsentMessage } from '#src/utils/state/outbox';
 import { useAppDispatch, useAppSelector } from '#src/utils/state/store';
@@ -18,7 +19,8 @@ export const MessageBubble = memo(function MessageBubble({
   message: ChatMessage;
   author: string | null;
 }): ReactNode {
-  return <Bubble text={message.text} author={author} note={clockTime(message.createdAt)} />;
+  const t = useT();
+  return <Bubble text={message.text} author={author} note={clockTime(t, message.createdAt)} />;
 });
 
 interface UnsentProps {
@@ -28,21 +30,26 @@ interface UnsentProps {
 }
 
 export function UnsentBubble({ message: { key, seat, text }, memberId, conversation }: UnsentProps): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const isSending = useAppSelector(state => isSendingAt(state.outbox, seat));
   const failure = useAppSelector(state => state.outbox.attempts[seat]?.failure);
-  if (isSending) return <Bubble text={text} author={null} note="Sending…" />;
+  if (isSending) return <Bubble text={text} author={null} note={t('conversationPage.sending')} />;
   return (
-    <Stack role="article" aria-label="You" style={[styles.bubble, styles.failed]}>
+    <Stack role="article" aria-label={t('conversationPage.you')} style={[styles.bubble, styles.failed]}>
       <Text selectable>{text}</Text>
       <Text role="alert" size="small" tone="danger">
-        {failure ? `Not sent. ${failure}` : 'Not sent'}
+        {failure ? t('conversationPage.notSentBecause', { reason: failure }) : t('conversationPage.notSent')}
       </Text>
       <Row wrap style={styles.choices}>
-        <Button look="quietDanger" label="Discard" onPress={() => dispatch(messageDequeued(key))} />
+        <Button look="quietDanger" label={t('ui.discard')} onPress={() => dispatch(messageDequeued(key))} />
         {!conversation.closedBecause && (
-          <Button look="quiet" label="Send again" onPress={() => dispatch(sendQueue(memberId, conversation.id))} />
+          <Button
+            look="quiet"
+            label={t('ui.sendAgain')}
+            onPress={() => dispatch(sendQueue(memberId, conversation.id))}
+          />
         )}
       </Row>
     </Stack>
@@ -50,10 +57,15 @@ export function UnsentBubble({ message: { key, seat, text }, memberId, conversat
 }
 
 function Bubble({ text, author, note }: { text: string; author: string | null; note: string }): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const isMine = author === null;
   return (
-    <Stack role="article" aria-label={author ?? 'You'} style={[styles.bubble, isMine ? styles.mine : styles.theirs]}>
+    <Stack
+      role="article"
+      aria-label={author ?? t('conversationPage.you')}
+      style={[styles.bubble, isMine ? styles.mine : styles.theirs]}
+    >
       <Text selectable tone={isMine ? 'onAccent' : 'text'}>
         {text}
       </Text>

@@ -1,5 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { UnblockButton } from '#src/components/safety/UnblockButton';
 import { ErrorState } from '#src/components/ui/EmptyState';
@@ -7,6 +7,7 @@ import { BottomBar, Stack } from '#src/components/ui/Layout';
 import { Notice } from '#src/components/ui/Notice';
 import { Spinner } from '#src/components/ui/Spinner';
 import { useIsKeyboardUp } from '#src/utils/device/keyboard';
+import { useT } from '#src/utils/hooks/useT';
 import type { Conversation } from '#src/utils/rules/offer/conversationViews';
 import { messageQueued, queueAt, seatOf } from '#src/utils/state/outbox';
 import { useAppDispatch, useAppSelector, useIsOffline } from '#src/utils/state/store';
@@ -21,6 +22,7 @@ import { Timeline, type TimelineHandle } from './Timeline';
 import { useThread } from './useThread';
 
 export function Chat({ conversation, memberId }: { conversation: Conversation; memberId: string }): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { id, ad, offers, closedBecause, otherId, otherName, isOtherBlocked } = conversation;
@@ -50,7 +52,7 @@ export function Chat({ conversation, memberId }: { conversation: Conversation; m
           {!isCramped && <AdLink ad={ad} />}
           {thread && (isOffline || Boolean(error)) && (
             <Notice isError icon={isOffline ? 'wifi-off' : 'alert-triangle'}>
-              {`${isOffline ? 'You’re offline' : 'Could not update'}. This is what you saw last.`}
+              {t(isOffline ? 'ui.stale.offline' : 'ui.stale.failed')}
             </Notice>
           )}
         </Stack>

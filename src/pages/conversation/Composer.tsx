@@ -1,10 +1,12 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { Icon } from '#src/components/ui/Icon';
 import { Row, Stack } from '#src/components/ui/Layout';
 import { Text } from '#src/components/ui/Text';
 import { Touchable } from '#src/components/ui/Touchable';
+import { useT } from '#src/utils/hooks/useT';
 import { LIMITS } from '#src/utils/rules/core/limits';
+import { cleanText, fitsIn, lengthOf } from '#src/utils/rules/core/text';
 import { chatMessageInput } from '#src/utils/rules/offer/conversationViews';
 import { messageTyped } from '#src/utils/state/outbox';
 import { useAppDispatch, useAppSelector } from '#src/utils/state/store';
@@ -22,14 +24,15 @@ interface Props {
 }
 
 export function Composer({ seat, onSend, onFocusChange }: Props): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const input = useRef<TextInput>(null);
   const typed = useAppSelector(state => state.outbox.typed[seat] ?? '');
   const [isFocused, setFocused] = useState(false);
   const message = chatMessageInput.safeParse({ text: typed }).data;
-  // Not a maxLength, which would cut a pasted text without a word.
-  const isTooLong = !message && typed.length > LIMITS.chatMessageLength;
+  const length = lengthOf(typed);
+  const isTooLong = !fitsIn(cleanText(typed), LIMITS.chatMessageLength);
 
   function send(): void {
     if (!message) return;
@@ -46,9 +49,9 @@ export function Composer({ seat, onSend, onFocusChange }: Props): ReactNode {
       <Row style={styles.row}>
         <GrowingInput
           ref={input}
-          aria-label="Message"
+          aria-label={t('conversationPage.message')}
           aria-invalid={isTooLong}
-          placeholder="Write a message"
+          placeholder={t('conversationPage.placeholder')}
           placeholderTextColor={useColors().muted}
           value={typed}
           onChangeText={text => dispatch(messageTyped({ seat, text }))}
@@ -57,13 +60,13 @@ export function Composer({ seat, onSend, onFocusChange }: Props): ReactNode {
           onBlur={() => changeFocus(false)}
           style={[styles.input, isFocused && styles.focused, isTooLong && styles.invalid]}
         />
-        <Touchable aria-label="Send" disabled={!message} onPress={send} style={styles.send}>
+        <Touchable aria-label={t('conversationPage.send')} disabled={!message} onPress={send} style={styles.send}>
           <Icon name="arrow-up" size={22} tone="onAccent" />
         </Touchable>
       </Row>
-      {typed.length > COUNT_FROM && (
+      {(isTooLong || length > COUNT_FROM) && (
         <Text size="caption" tone={isTooLong ? 'danger' : 'muted'} role={isTooLong ? 'alert' : undefined}>
-          {`${isTooLong ? 'Too long: ' : ''}${typed.length} of ${LIMITS.chatMessageLength} characters`}
+          {t(isTooLong ? 'conversationPage.tooLong' : 'ui.characters', { length, max: LIMITS.chatMessageLength })}
         </Text>
       )}
     </Stack>

@@ -1,5 +1,5 @@
 import type { StackScreenProps } from '@react-navigation/stack';
-import { type ReactNode, useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { MemberGate } from '#src/components/account/MemberGate';
 import { MemberLink } from '#src/components/member/MemberLink';
 import { ReportAndBlock } from '#src/components/safety/ReportAndBlock';
@@ -11,6 +11,7 @@ import { NotLoaded } from '#src/components/ui/NotLoaded';
 import { useConversationQuery } from '#src/utils/api/conversations';
 import { isGone } from '#src/utils/api/http';
 import { LIVE } from '#src/utils/api/offers';
+import { useT } from '#src/utils/hooks/useT';
 import { showTab, type StackParams } from '#src/utils/navigation/routes';
 import { useUser } from '#src/utils/state/store';
 import { Chat } from './Chat';
@@ -19,11 +20,12 @@ import { POLL_MS, useIsInView } from './useThread';
 const FRESH = { ...LIVE, pollingInterval: POLL_MS };
 
 export function ConversationPage({ route, navigation }: StackScreenProps<StackParams, 'Conversation'>): ReactNode {
+  const t = useT();
   const { id } = route.params;
   const user = useUser();
   const { currentData, error, refetch } = useConversationQuery(id, { ...(useIsInView() && FRESH), skip: !user });
   const conversation = isGone(error) || !user ? undefined : currentData;
-  const title = conversation ? `Messages with ${conversation.otherName}` : 'Messages';
+  const title = conversation ? t('conversationPage.title', { name: conversation.otherName }) : t('screen.Conversation');
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   const other = conversation && (
@@ -43,16 +45,16 @@ export function ConversationPage({ route, navigation }: StackScreenProps<StackPa
   return (
     <>
       <TopNavigation />
-      <Screen leave="back" width="form" title="Messages" heading={other} trailing={actions}>
-        <MemberGate signInTitle="Sign in to read your messages">
+      <Screen leave="back" width="form" title={t('screen.Conversation')} heading={other} trailing={actions}>
+        <MemberGate signInTitle={t('conversationPage.signIn')}>
           {({ id: memberId }) =>
             conversation ? (
               <Chat key={conversation.id} conversation={conversation} memberId={memberId} />
             ) : (
               <NotLoaded error={error} onRetry={refetch}>
-                <EmptyState icon="slash" message="This conversation does not exist, or belongs to another account">
+                <EmptyState icon="slash" message={t('conversationPage.missing')}>
                   <Button
-                    label="Show your messages"
+                    label={t('conversationPage.showAll')}
                     onPress={() => showTab(navigation, { screen: 'Offers', params: { box: 'messages' } })}
                   />
                 </EmptyState>

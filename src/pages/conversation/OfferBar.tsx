@@ -7,14 +7,16 @@ import { useMakeOffer } from '#src/components/offer/useMakeOffer';
 import { Row, Stack } from '#src/components/ui/Layout';
 import { Text } from '#src/components/ui/Text';
 import { useAdQuery } from '#src/utils/api/ads';
+import { useT } from '#src/utils/hooks/useT';
 import type { Ad } from '#src/utils/rules/ad/adViews';
-import { dotted } from '#src/utils/rules/ad/adWording';
 import type { Conversation } from '#src/utils/rules/offer/conversationViews';
 import { totalTerm } from '#src/utils/rules/offer/offerWording';
+import { dotted } from '#src/utils/text/isolate';
 import { offerName } from './OfferEntry';
 
 /** What can be done about the deal now. Hidden, it stays mounted, so that its sheets keep what was typed in them. */
 export function OfferBar({ conversation, isHidden }: { conversation: Conversation; isHidden: boolean }): ReactNode {
+  const t = useT();
   const { adId, ad, role, offers, closedBecause } = conversation;
   const open = offers.find(({ status }) => status === 'pending' || status === 'accepted');
   const deal = offers.find(({ canRate }) => canRate);
@@ -31,11 +33,11 @@ export function OfferBar({ conversation, isHidden }: { conversation: Conversatio
         <>
           <Text size="small" tone="muted" numberOfLines={2}>
             {dotted(
-              open.status === 'accepted' ? 'Agreed' : offerName(open),
-              totalTerm(open.total, role).value,
+              open.status === 'accepted' ? t('conversationPage.agreed') : offerName(t, open),
+              totalTerm(t, open.total, role).value,
               open.status === 'accepted' &&
                 (role === 'seller' || open.offeredAd !== null) &&
-                'Mark the ad sold after the handover',
+                t('conversationPage.markSoldLater'),
             )}
           </Text>
           <OfferedAdLink offer={open} />

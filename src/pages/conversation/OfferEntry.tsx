@@ -5,33 +5,37 @@ import { TermList } from '#src/components/offer/TermList';
 import { Row, Stack } from '#src/components/ui/Layout';
 import { Text } from '#src/components/ui/Text';
 import { clockTime } from '#src/utils/format/time';
+import { useT } from '#src/utils/hooks/useT';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
 import { describeTerms } from '#src/utils/rules/offer/offerWording';
+import type { Translator } from '#src/utils/text/translator';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
 
-export function offerName({ role, proposedBy, parentOfferId, otherName }: Offer): string {
-  return `${role === proposedBy ? 'Your' : `${otherName}’s`} ${parentOfferId ? 'counter-offer' : 'offer'}`;
+export function offerName(t: Translator, { role, proposedBy, parentOfferId, otherName }: Offer): string {
+  const kind = parentOfferId ? 'counter' : 'first';
+  return role === proposedBy ? t(`offer.yours.${kind}`) : t(`offer.theirs.${kind}`, { name: otherName });
 }
 
 /** An offer among the messages, on the side of whoever made it. */
 export function OfferEntry({ offer }: { offer: Offer }): ReactNode {
+  const t = useT();
   const styles = useStyles();
   return (
     <Stack role="article" gap="s" style={[styles.card, offer.role === offer.proposedBy && styles.mine]}>
       <Row>
         <Stack fill>
           <Text size="small" strong>
-            {offerName(offer)}
+            {offerName(t, offer)}
           </Text>
         </Stack>
         <OfferBadge offer={offer} />
       </Row>
-      <TermList terms={describeTerms(offer)} />
+      <TermList terms={describeTerms(t, offer)} />
       {offer.message !== '' && <Text selectable>{offer.message}</Text>}
       <ContactLink offer={offer} />
       <Text size="caption" tone="muted" style={styles.time}>
-        {clockTime(offer.createdAt)}
+        {clockTime(t, offer.createdAt)}
       </Text>
     </Stack>
   );

@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '#src/components/ui/Button';
 import { Stack } from '#src/components/ui/Layout';
@@ -6,12 +6,13 @@ import { Notice } from '#src/components/ui/Notice';
 import { Text } from '#src/components/ui/Text';
 import { useOlderMessagesMutation } from '#src/utils/api/conversations';
 import { dayName } from '#src/utils/format/time';
+import { useT } from '#src/utils/hooks/useT';
 import type { Conversation } from '#src/utils/rules/offer/conversationViews';
 import { SPACE } from '#src/utils/theme/tokens';
 import { column } from '#src/utils/theme/useTheme';
 import { BottomUpList, type BottomUpListHandle } from './BottomUpList';
 import { MessageBubble, UnsentBubble } from './Bubbles';
-import { type Entry, withoutNews } from './entries';
+import { withoutNews, type Entry } from './entries';
 import { OfferEntry } from './OfferEntry';
 
 /** Nearer to the end than this, the reader is following the conversation. */
@@ -31,6 +32,7 @@ interface Props {
 
 /** What comes while the reader has scrolled back waits behind a button, so that nothing moves. */
 export function Timeline({ conversation, memberId, entries, olderCursor, ref }: Props): ReactNode {
+  const t = useT();
   const list = useRef<BottomUpListHandle>(null);
   const [seen, setSeen] = useState<Set<string> | null>(null);
   const shown = seen ? withoutNews(entries, seen) : entries;
@@ -51,11 +53,11 @@ export function Timeline({ conversation, memberId, entries, olderCursor, ref }: 
   }
 
   function renderEntry(entry: Entry, index: number): ReactNode {
-    const day = entry.at && dayName(entry.at);
+    const day = entry.at && dayName(t, entry.at);
     const before = shown.at(index + 1)?.at;
     return (
       <Stack gap="s" style={styles.entry}>
-        {day && day !== (before && dayName(before)) && (
+        {day && day !== (before && dayName(t, before)) && (
           <Text size="caption" strong tone="muted" style={styles.day}>
             {day}
           </Text>
@@ -77,25 +79,27 @@ export function Timeline({ conversation, memberId, entries, olderCursor, ref }: 
   const top = olderCursor ? (
     <Button
       look="quiet"
-      label={older.isError ? 'Could not load earlier messages. Try again' : 'Earlier messages'}
+      label={older.isError ? t('conversationPage.earlierFailed') : t('conversationPage.earlier')}
       busy={older.isLoading}
       onPress={loadOlder}
     />
   ) : (
-    <Notice icon="shield">Never pay in advance. Money changes hands when the game does.</Notice>
+    <Notice icon="shield">{t('conversationPage.neverPrepay')}</Notice>
   );
   return (
     <Stack fill>
       <BottomUpList
         ref={list}
-        label="Messages"
+        label={t('screen.Conversation')}
         items={shown}
         renderItem={renderEntry}
         top={<Stack style={styles.entry}>{top}</Stack>}
         onScrolledBack={follow}
         onNearTop={() => older.isError || loadOlder()}
       />
-      {waiting > 0 && <Button icon="arrow-down" label={`${waiting} new`} onPress={showNewest} style={styles.news} />}
+      {waiting > 0 && (
+        <Button icon="arrow-down" label={t('ui.new', { count: waiting })} onPress={showNewest} style={styles.news} />
+      )}
     </Stack>
   );
 }

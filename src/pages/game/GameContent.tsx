@@ -6,11 +6,11 @@ import { EmptyState } from '#src/components/ui/EmptyState';
 import { Row, Stack } from '#src/components/ui/Layout';
 import { Heading, Text } from '#src/components/ui/Text';
 import { useSearchInfiniteQuery } from '#src/utils/api/ads';
-import { titleOn } from '#src/utils/format/ad';
+import { useT } from '#src/utils/hooks/useT';
 import { useOnReturn } from '#src/utils/navigation/useOnReturn';
 import type { Market } from '#src/utils/rules/ad/marketViews';
 import type { Game } from '#src/utils/rules/game/gameViews';
-import type { PlatformId } from '#src/utils/rules/game/platforms';
+import { platformName, type PlatformId } from '#src/utils/rules/game/platforms';
 import type { Position } from '#src/utils/rules/place/distance';
 import { SPACE } from '#src/utils/theme/tokens';
 import { GameHeader } from './GameHeader';
@@ -39,6 +39,7 @@ export function GameContent({
   onPlatform,
   onUnfold,
 }: Props): ReactNode {
+  const t = useT();
   const copies = useSearchInfiniteQuery({
     gameId: game.id,
     platforms: platformId ?? undefined,
@@ -60,10 +61,10 @@ export function GameContent({
           {platforms.length > 1 && <PlatformChoice platforms={platforms} value={platformId} onChange={onPlatform} />}
           <PriceGuides market={market} platformId={platformId} />
           <Row wrap style={styles.onSale}>
-            <Heading>On sale</Heading>
+            <Heading>{t('ad.onSale')}</Heading>
             {copies.data?.pages[0].items.length !== 0 && (
               <Text size="small" tone="muted">
-                {position ? 'Nearest first' : 'Newest first'}
+                {position ? t('gamePage.nearestFirst') : t('gamePage.newestFirst')}
               </Text>
             )}
           </Row>
@@ -71,11 +72,11 @@ export function GameContent({
       }
       empty={
         isNarrowed ? (
-          <EmptyState icon="tag" message={`${titleOn('Nobody is selling it', platformId)} right now`}>
-            <Button look="secondary" label="Show all platforms" onPress={() => onPlatform(null)} />
+          <EmptyState icon="tag" message={t('gamePage.nobodySellsOn', { platform: platformName(t, platformId) })}>
+            <Button look="secondary" label={t('gamePage.showAllPlatforms')} onPress={() => onPlatform(null)} />
           </EmptyState>
         ) : (
-          <EmptyState icon="tag" message="Nobody is selling it right now" />
+          <EmptyState icon="tag" message={t('gamePage.nobodySells')} />
         )
       }
     />

@@ -8,6 +8,7 @@ import { Row, Stack } from '#src/components/ui/Layout';
 import { Heading, Text } from '#src/components/ui/Text';
 import { WishButton } from '#src/components/wishlist/WishButton';
 import { gameFacts } from '#src/utils/format/ad';
+import { useT } from '#src/utils/hooks/useT';
 import { useAppNavigation } from '#src/utils/navigation/routes';
 import type { Photo } from '#src/utils/rules/ad/cardViews';
 import type { Game } from '#src/utils/rules/game/gameViews';
@@ -24,6 +25,7 @@ interface Props {
 }
 
 export function GameHeader({ game, platformId: chosen, onUnfold }: Props): ReactNode {
+  const t = useT();
   const navigation = useAppNavigation();
   const isWide = useIsWide();
   // A wish or an ad can only name a platform that the catalogue has the game on.
@@ -37,20 +39,25 @@ export function GameHeader({ game, platformId: chosen, onUnfold }: Props): React
     <Stack gap={isWide ? 'xxl' : 'l'} style={isWide && styles.columns}>
       <Stack gap="l" fill={isWide} style={styles.texts}>
         <Row gap="l">
-          <Cover game={game} platformId={platformId ?? game.platforms[0]} width={96} label={`Cover of ${game.title}`} />
+          <Cover
+            game={game}
+            platformId={platformId ?? game.platforms[0]}
+            width={96}
+            label={t('game.cover', { title: game.title })}
+          />
           <Stack fill gap="xs" style={styles.summary}>
             <Heading level={1}>{game.title}</Heading>
             <Text size="small" tone="muted">
-              {gameFacts(game)}
+              {gameFacts(t, game)}
             </Text>
             {onUnfold && hasMore && (
-              <Button look="quiet" label="About the game" onPress={onUnfold} style={styles.unfold} />
+              <Button look="quiet" label={t('game.about')} onPress={onUnfold} style={styles.unfold} />
             )}
           </Stack>
         </Row>
         <Row wrap>
-          <WishButton grow={!isWide} look="primary" label="Add to wishlist" wish={{ gameId: game.id, platformId }} />
-          <Button grow={!isWide} look="secondary" icon="tag" label="Sell yours" onPress={sell} />
+          <WishButton grow={!isWide} look="primary" label={t('wish.add')} wish={{ gameId: game.id, platformId }} />
+          <Button grow={!isWide} look="secondary" icon="tag" label={t('gamePage.sellYours')} onPress={sell} />
         </Row>
         {!onUnfold && <AboutGame game={game} />}
       </Stack>

@@ -1,5 +1,5 @@
 import type { StackScreenProps } from '@react-navigation/stack';
-import { type ReactNode, useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Screen } from '#src/components/shell/Screen';
 import { TopNavigation } from '#src/components/shell/TabBar';
 import { Button, IconButton } from '#src/components/ui/Button';
@@ -9,12 +9,14 @@ import { useGameQuery } from '#src/utils/api/catalogue';
 import { isGone } from '#src/utils/api/http';
 import { useMarketQuery } from '#src/utils/api/market';
 import { sharePage } from '#src/utils/device/sharePage';
+import { useT } from '#src/utils/hooks/useT';
 import { showTab, type StackParams } from '#src/utils/navigation/routes';
 import { gamePath } from '#src/utils/rules/core/pagePaths';
 import { GameContent } from './GameContent';
 import { useViewerPosition } from './useViewerPosition';
 
 export function GamePage({ route, navigation }: StackScreenProps<StackParams, 'Game'>): ReactNode {
+  const t = useT();
   const { id, platform, view } = route.params;
   const details = useGameQuery(id);
   const prices = useMarketQuery({ gameId: id }, { refetchOnFocus: true, refetchOnMountOrArgChange: true });
@@ -24,12 +26,12 @@ export function GamePage({ route, navigation }: StackScreenProps<StackParams, 'G
   // The page waits for its prices, which would otherwise push the copies from under a finger.
   const game = market && !errors.some(isGone) ? details.currentData : undefined;
   const platformId = market?.platforms.find(each => each.platformId === platform)?.platformId ?? null;
-  const title = game?.title ?? 'Game';
+  const title = game?.title ?? t('screen.Game');
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   const share = game && (
     <IconButton
-      label="Share"
+      label={t('ui.share')}
       icon="share-2"
       onPress={() => sharePage(title, gamePath(game.id) + (platformId ? `?platform=${platformId}` : ''))}
     />
@@ -54,8 +56,8 @@ export function GamePage({ route, navigation }: StackScreenProps<StackParams, 'G
             error={errors.find(isGone) ?? errors.find(Boolean)}
             onRetry={() => Promise.all([details.refetch(), prices.refetch()])}
           >
-            <EmptyState icon="slash" message="There is no game at this address">
-              <Button label="Browse ads" onPress={() => showTab(navigation, { screen: 'Browse' })} />
+            <EmptyState icon="slash" message={t('gamePage.missing')}>
+              <Button label={t('ad.browse')} onPress={() => showTab(navigation, { screen: 'Browse' })} />
             </EmptyState>
           </NotLoaded>
         )}

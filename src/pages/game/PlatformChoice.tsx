@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Chip, ChipRows } from '#src/components/form/Chips';
-import { type PlatformId, platformName } from '#src/utils/rules/game/platforms';
+import { useT } from '#src/utils/hooks/useT';
+import { platformName, type PlatformId } from '#src/utils/rules/game/platforms';
 
 interface Props {
   platforms: PlatformId[];
@@ -10,13 +11,14 @@ interface Props {
 }
 
 export function PlatformChoice({ platforms, value, onChange }: Props): ReactNode {
+  const t = useT();
   return (
-    <ChipRows role="radiogroup" aria-label="Platform">
+    <ChipRows role="radiogroup" aria-label={t('game.platform')}>
       {[null, ...platforms].map(id => (
         <Chip
           key={id ?? 'all'}
           role="radio"
-          label={id ? platformName(id) : 'All platforms'}
+          label={id ? platformName(t, id) : t('gamePage.allPlatforms')}
           isOn={id === value}
           onPress={() => onChange(id)}
         />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { PagedList, type PagedQuery } from '#src/components/list/PagedList';
 import { EmptyState } from '#src/components/ui/EmptyState';
 import { Sheet } from '#src/components/ui/Sheet';
+import { useT } from '#src/utils/hooks/useT';
 import type { Rating } from '#src/utils/rules/member/memberViews';
 import { SPACE } from '#src/utils/theme/tokens';
 import { RatingRow } from './RatingRow';
@@ -14,8 +15,9 @@ interface Props {
 }
 
 export function AllRatings({ name, query, onClose }: Props): ReactNode {
+  const t = useT();
   return (
-    <Sheet tall title={`Ratings of ${name}`} onClose={onClose}>
+    <Sheet tall title={t('memberPage.ratingsOf', { name })} onClose={onClose}>
       <PagedList
         query={query}
         renderItem={({ item }) => (
@@ -23,7 +25,7 @@ export function AllRatings({ name, query, onClose }: Props): ReactNode {
             <RatingRow rating={item} />
           </View>
         )}
-        empty={<EmptyState icon="thumbs-up" message="No ratings yet" />}
+        empty={<EmptyState icon="thumbs-up" message={t('member.noRatings')} />}
       />
     </Sheet>
   );

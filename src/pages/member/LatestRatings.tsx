@@ -5,6 +5,7 @@ import { ErrorState } from '#src/components/ui/EmptyState';
 import { Row, Stack } from '#src/components/ui/Layout';
 import { Spinner } from '#src/components/ui/Spinner';
 import { Heading } from '#src/components/ui/Text';
+import { useT } from '#src/utils/hooks/useT';
 import type { Rating } from '#src/utils/rules/member/memberViews';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed, useIsWide } from '#src/utils/theme/useTheme';
@@ -18,6 +19,7 @@ interface Props {
 
 /** Few enough to leave the ads in view. */
 export function LatestRatings({ query, total, onShowAll }: Props): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const isWide = useIsWide();
   const shown = isWide ? 3 : 2;
@@ -27,9 +29,9 @@ export function LatestRatings({ query, total, onShowAll }: Props): ReactNode {
     <Stack gap="s">
       <Row>
         <Stack fill>
-          <Heading>Ratings</Heading>
+          <Heading>{t('memberPage.ratings')}</Heading>
         </Stack>
-        {total > shown && <Button look="quiet" label="Show all ratings" onPress={onShowAll} />}
+        {total > shown && <Button look="quiet" label={t('memberPage.allRatings')} onPress={onShowAll} />}
       </Row>
       {latest ? (
         <Stack gap={isWide ? 'xl' : 's'} style={isWide && styles.columns}>

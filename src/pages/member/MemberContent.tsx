@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CardGrid } from '#src/components/ad/CardGrid';
 import { UnblockButton } from '#src/components/safety/UnblockButton';
@@ -7,6 +7,7 @@ import { EmptyState } from '#src/components/ui/EmptyState';
 import { Stack } from '#src/components/ui/Layout';
 import { Heading } from '#src/components/ui/Text';
 import { useMemberAdsInfiniteQuery, useMemberRatingsInfiniteQuery } from '#src/utils/api/members';
+import { useT } from '#src/utils/hooks/useT';
 import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
 import { useOnReturn } from '#src/utils/navigation/useOnReturn';
 import type { Member } from '#src/utils/rules/member/memberViews';
@@ -23,6 +24,7 @@ interface Props {
 
 /** One scroll: who they are, what others say, and what they sell. */
 export function MemberContent({ member, refetchMember }: Props): ReactNode {
+  const t = useT();
   const { id, displayName } = member;
   const navigation = useAppNavigation();
   const isMine = useUser()?.id === id;
@@ -43,20 +45,27 @@ export function MemberContent({ member, refetchMember }: Props): ReactNode {
           <Stack gap="xl" style={styles.header}>
             <MemberSummary member={member} />
             {total > 0 && <LatestRatings query={ratings} total={total} onShowAll={() => setShowsAll(true)} />}
-            <Heading>On sale</Heading>
+            <Heading>{t('ad.onSale')}</Heading>
           </Stack>
         }
         empty={
           member.isBlocked ? (
-            <EmptyState icon="slash" message={`You have blocked ${displayName}, so their ads are not shown`}>
+            <EmptyState icon="slash" message={t('memberPage.blocked', { name: displayName })}>
               <UnblockButton id={id} name={displayName} />
             </EmptyState>
           ) : (
-            <EmptyState icon="tag" message={`${isMine ? 'You have' : `${displayName} has`} nothing on sale right now`}>
+            <EmptyState
+              icon="tag"
+              message={isMine ? t('memberPage.youSellNothing') : t('memberPage.sellsNothing', { name: displayName })}
+            >
               {isMine ? (
-                <Button look="secondary" label="Sell a game" onPress={() => navigation.navigate('Wizard')} />
+                <Button look="secondary" label={t('screen.Wizard')} onPress={() => navigation.navigate('Wizard')} />
               ) : (
-                <Button look="secondary" label="Browse ads" onPress={() => showTab(navigation, { screen: 'Browse' })} />
+                <Button
+                  look="secondary"
+                  label={t('ad.browse')}
+                  onPress={() => showTab(navigation, { screen: 'Browse' })}
+                />
               )}
             </EmptyState>
           )

@@ -5,13 +5,15 @@ import { Row, Stack } from '#src/components/ui/Layout';
 import { Notice } from '#src/components/ui/Notice';
 import { Heading, Text } from '#src/components/ui/Text';
 import { monthAndYear } from '#src/utils/format/time';
-import { dotted } from '#src/utils/rules/ad/adWording';
+import { useT } from '#src/utils/hooks/useT';
 import type { Member } from '#src/utils/rules/member/memberViews';
 import { standingText } from '#src/utils/rules/member/standingWording';
+import { dotted } from '#src/utils/text/isolate';
 import { RADIUS } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
 
 export function MemberSummary({ member }: { member: Member }): ReactNode {
+  const t = useT();
   const styles = useStyles();
   return (
     <Stack gap="l">
@@ -23,15 +25,13 @@ export function MemberSummary({ member }: { member: Member }): ReactNode {
           <Heading level={1} size="title">
             {member.displayName}
           </Heading>
-          <Text strong>{standingText(member)}</Text>
+          <Text strong>{standingText(t, member)}</Text>
           <Text size="small" tone="muted">
-            {dotted(member.town, `Member since ${monthAndYear(member.createdAt)}`)}
+            {dotted(member.town, t('member.since', { month: monthAndYear(t, member.createdAt) }))}
           </Text>
         </Stack>
       </Row>
-      {!member.isPublic && (
-        <Notice icon="eye-off">Only you can see this page until your first ad, offer or message.</Notice>
-      )}
+      {!member.isPublic && <Notice icon="eye-off">{t('memberPage.private')}</Notice>}
     </Stack>
   );
 }

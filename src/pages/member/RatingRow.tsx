@@ -5,18 +5,19 @@ import { Verdict } from '#src/components/member/Verdict';
 import { Row, Stack } from '#src/components/ui/Layout';
 import { Text } from '#src/components/ui/Text';
 import { longDate } from '#src/utils/format/time';
-import { dotted } from '#src/utils/rules/ad/adWording';
+import { useT } from '#src/utils/hooks/useT';
 import type { Rating } from '#src/utils/rules/member/memberViews';
+import { dotted } from '#src/utils/text/isolate';
+import type { Translator } from '#src/utils/text/translator';
 import { TOUCH_TARGET } from '#src/utils/theme/tokens';
 
-const ROLES = { buyer: 'Buyer', seller: 'Seller' };
-
-function outcomeOf({ completed, calledOff }: Rating): string {
-  if (completed) return 'Deal completed';
-  return calledOff ? 'Deal called off' : 'Deal not completed';
+function outcomeOf(t: Translator, { completed, calledOff }: Rating): string {
+  if (completed) return t('memberPage.completed');
+  return calledOff ? t('memberPage.calledOff') : t('memberPage.notCompleted');
 }
 
 export function RatingRow({ rating }: { rating: Rating }): ReactNode {
+  const t = useT();
   const { positive, text, raterId, raterName, raterRole, createdAt } = rating;
   return (
     <Stack gap="xs">
@@ -24,11 +25,11 @@ export function RatingRow({ rating }: { rating: Rating }): ReactNode {
         <Stack fill>
           <MemberLink id={raterId} name={raterName} />
         </Stack>
-        <Verdict positive={positive}>{positive ? 'Good' : 'Bad'}</Verdict>
+        <Verdict positive={positive}>{positive ? t('rating.good') : t('rating.bad')}</Verdict>
       </Row>
       {text !== '' && <Text selectable>{text}</Text>}
       <Text size="small" tone="muted">
-        {dotted(ROLES[raterRole], outcomeOf(rating), longDate(createdAt))}
+        {dotted(t(`offer.party.${raterRole}`), outcomeOf(t, rating), longDate(t, createdAt))}
       </Text>
     </Stack>
   );

@@ -7,24 +7,18 @@ import { PageLink } from '#src/components/ui/PageLink';
 import { Price, Text } from '#src/components/ui/Text';
 import { useCasesInfiniteQuery } from '#src/utils/api/moderation';
 import { age } from '#src/utils/format/time';
+import { useT } from '#src/utils/hooks/useT';
 import { useAppNavigation } from '#src/utils/navigation/routes';
 import { useOnReturn } from '#src/utils/navigation/useOnReturn';
-import { dotted } from '#src/utils/rules/ad/adWording';
 import { casePath } from '#src/utils/rules/core/pagePaths';
 import { cleanLine } from '#src/utils/rules/core/text';
-import { counted } from '#src/utils/rules/member/standingWording';
-import { CASE_STATUSES, type CaseStatus, REPORT_REASONS } from '#src/utils/rules/moderation/moderationTerms';
+import { CASE_STATUSES, type CaseStatus } from '#src/utils/rules/moderation/moderationTerms';
 import type { CaseSummary } from '#src/utils/rules/moderation/moderationViews';
+import { dotted } from '#src/utils/text/isolate';
 import { RADIUS, SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
 import { column, themed, useIsWide } from '#src/utils/theme/useTheme';
 import { Queue } from './Queue';
-import { caseKind, caseTitle, KINDS, STATUS_NAMES } from './wording';
-
-const EMPTY: Record<CaseStatus, string> = {
-  open: 'No report is waiting',
-  actioned: 'No report has been acted on',
-  dismissed: 'No report has been dismissed',
-};
+import { caseKind, caseTitle, KIND_ICONS } from './wording';
 
 export function CaseList({
   status,
@@ -33,23 +27,24 @@ export function CaseList({
   status: CaseStatus;
   onStatus: (status: CaseStatus) => void;
 }): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const query = useCasesInfiniteQuery(status);
   useOnReturn(query.refetch);
   return (
     <>
-      <ChipRows role="radiogroup" aria-label="Status" style={styles.statuses}>
+      <ChipRows role="radiogroup" aria-label={t('moderationPage.statusLabel')} style={styles.statuses}>
         {CASE_STATUSES.map(option => (
           <Chip
             key={option}
             role="radio"
-            label={STATUS_NAMES[option]}
+            label={t(`moderationPage.status.${option}`)}
             isOn={option === status}
             onPress={() => onStatus(option)}
           />
         ))}
       </ChipRows>
-      <Queue key={status} query={query} empty={{ icon: 'check-circle', message: EMPTY[status] }}>
+      <Queue key={status} query={query} empty={{ icon: 'check-circle', message: t(`moderationPage.empty.${status}`) }}>
         {item => <CaseRow item={item} />}
       </Queue>
     </>
@@ -57,16 +52,23 @@ export function CaseList({
 }
 
 const CaseRow = memo(function CaseRow({ item }: { item: CaseSummary }): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const isWide = useIsWide();
   const { id, kind, status, reportCount, reason, note, createdAt } = item;
   const isUrgent = status === 'open' && reportCount > 1;
-  const [title, subject, why] = [caseTitle(item), caseKind(item), REPORT_REASONS[reason]];
+  const [title, subject, why] = [caseTitle(t, item), caseKind(t, item), t(`reportReason.${reason}`)];
   return (
     <PageLink
       path={casePath(id)}
-      aria-label={[title, subject, counted(reportCount, 'report'), why, age(createdAt)].join(', ')}
+      aria-label={[
+        title,
+        subject,
+        t('moderationPage.reportCount', { count: reportCount }),
+        why,
+        age(t, createdAt),
+      ].join(', ')}
       onOpen={() => navigation.navigate('Case', { id })}
       style={styles.row}
     >
@@ -80,7 +82,7 @@ const CaseRow = memo(function CaseRow({ item }: { item: CaseSummary }): ReactNod
           {title}
         </Text>
         <Row gap="xs">
-          <Icon name={KINDS[kind].icon} size={14} tone="muted" />
+          <Icon name={KIND_ICONS[kind]} size={14} tone="muted" />
           <Text size="small" tone="muted" numberOfLines={1} style={styles.line}>
             {isWide ? subject : dotted(why, subject)}
           </Text>
@@ -97,7 +99,7 @@ const CaseRow = memo(function CaseRow({ item }: { item: CaseSummary }): ReactNod
         </Stack>
       )}
       <Text size="caption" tone="muted" style={isWide && styles.age}>
-        {age(createdAt)}
+        {age(t, createdAt)}
       </Text>
     </PageLink>
   );

@@ -3,31 +3,27 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from '#src/components/ui/Layout';
 import { Price, Text } from '#src/components/ui/Text';
 import { useModerationSummaryQuery } from '#src/utils/api/moderation';
+import { useT } from '#src/utils/hooks/useT';
 import type { Summary } from '#src/utils/rules/moderation/moderationViews';
 import { SPACE } from '#src/utils/theme/tokens';
 import { column, useIsWide } from '#src/utils/theme/useTheme';
 
-const LABELS: Record<keyof Summary, string> = {
-  members: 'Members',
-  activeAds: 'Ads',
-  deals: 'Deals',
-  openReports: 'Open reports',
-  failingMail: 'Failing mail',
-};
+const FIGURES: (keyof Summary)[] = ['members', 'activeAds', 'deals', 'openReports', 'failingMail'];
 
 /** The summary keeps its room while it loads. The list below it is what tells of a failure. */
 export function Figures(): ReactNode {
+  const t = useT();
   const { currentData: summary } = useModerationSummaryQuery(undefined, { refetchOnFocus: true });
   const isWide = useIsWide();
   return (
-    <Row wrap role="group" aria-label="Summary" style={[styles.figures, isWide && styles.wide]}>
-      {(Object.keys(LABELS) as (keyof Summary)[]).map(name => (
+    <Row wrap role="group" aria-label={t('moderationPage.summary')} style={[styles.figures, isWide && styles.wide]}>
+      {FIGURES.map(name => (
         <View key={name} accessible>
           <Price size={isWide ? 'title' : 'body'} tone={name === 'failingMail' && summary?.[name] ? 'danger' : 'text'}>
-            {summary?.[name].toLocaleString('en') ?? '–'}
+            {summary?.[name].toLocaleString(t.language) ?? '–'}
           </Price>
           <Text size="caption" tone="muted">
-            {LABELS[name]}
+            {t(`moderationPage.figure.${name}`)}
           </Text>
         </View>
       ))}

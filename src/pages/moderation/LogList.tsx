@@ -4,6 +4,7 @@ import { Button } from '#src/components/ui/Button';
 import { Row } from '#src/components/ui/Layout';
 import { PageLink } from '#src/components/ui/PageLink';
 import { useModerationLogInfiniteQuery } from '#src/utils/api/moderation';
+import { useT } from '#src/utils/hooks/useT';
 import { useAppNavigation } from '#src/utils/navigation/routes';
 import { useOnReturn } from '#src/utils/navigation/useOnReturn';
 import { casePath } from '#src/utils/rules/core/pagePaths';
@@ -11,16 +12,17 @@ import type { LogEntry } from '#src/utils/rules/moderation/moderationViews';
 import { SPACE } from '#src/utils/theme/tokens';
 import { LogLine } from './LogLine';
 import { Queue } from './Queue';
-import { type Ruling, undoing } from './rulings';
+import { undoing, type Ruling } from './rulings';
 import { useRulingSheet } from './useRulingSheet';
 
 export function LogList(): ReactNode {
+  const t = useT();
   const query = useModerationLogInfiniteQuery();
   const { ask, sheet } = useRulingSheet();
   useOnReturn(query.refetch);
   return (
     <>
-      <Queue query={query} empty={{ icon: 'list', message: 'What moderators do is listed here' }}>
+      <Queue query={query} empty={{ icon: 'list', message: t('moderationPage.emptyLog') }}>
         {entry => <LogRow entry={entry} onUndo={ask} />}
       </Queue>
       {sheet}
@@ -29,9 +31,10 @@ export function LogList(): ReactNode {
 }
 
 function LogRow({ entry, onUndo }: { entry: LogEntry; onUndo: (ruling: Ruling) => void }): ReactNode {
+  const t = useT();
   const navigation = useAppNavigation();
   const { reportId: id, title, memberName } = entry;
-  const undo = undoing(entry);
+  const undo = undoing(t, entry);
   const line = <LogLine entry={entry} />;
   return (
     <Row>

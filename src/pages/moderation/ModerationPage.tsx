@@ -1,6 +1,7 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { Segments } from '#src/components/ui/Segments';
+import { useT } from '#src/utils/hooks/useT';
 import type { StackParams } from '#src/utils/navigation/routes';
 import { CASE_STATUSES } from '#src/utils/rules/moderation/moderationTerms';
 import { CaseList } from './CaseList';
@@ -9,20 +10,21 @@ import { GameList } from './games/GameList';
 import { LogList } from './LogList';
 import { ModeratorScreen } from './ModeratorScreen';
 
-const SEGMENT_NAMES = { reports: 'Reports', games: 'Games', log: 'Log' };
-const SEGMENTS = Object.keys(SEGMENT_NAMES) as (keyof typeof SEGMENT_NAMES)[];
+const SEGMENTS = ['reports', 'games', 'log'] as const;
 
 export function ModerationPage({
   route: { params },
   navigation,
 }: StackScreenProps<StackParams, 'Moderation'>): ReactNode {
+  const t = useT();
   const segment = SEGMENTS.find(name => name === params?.tab) ?? 'reports';
   const status = CASE_STATUSES.find(name => name === params?.status) ?? 'open';
   return (
-    <ModeratorScreen title="Moderation">
+    <ModeratorScreen title={t('screen.Moderation')}>
       <Figures />
       <Segments
-        labels={SEGMENT_NAMES}
+        tabs={SEGMENTS}
+        nameOf={name => t(`moderationPage.tab.${name}`)}
         value={segment}
         onChange={tab => navigation.setParams({ tab, status: undefined })}
       />

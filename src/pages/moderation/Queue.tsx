@@ -4,6 +4,7 @@ import { PagedList, type PagedQuery } from '#src/components/list/PagedList';
 import { Button } from '#src/components/ui/Button';
 import { EmptyState } from '#src/components/ui/EmptyState';
 import type { IconName } from '#src/components/ui/Icon';
+import { useT } from '#src/utils/hooks/useT';
 import { SPACE } from '#src/utils/theme/tokens';
 import { column, themed } from '#src/utils/theme/useTheme';
 
@@ -15,6 +16,7 @@ interface Props<Item> {
 
 /** Ruled rows, which fit more on a screen than cards. It is never polled, so no row moves under a finger. */
 export function Queue<Item extends { id: string }>({ query, empty, children }: Props<Item>): ReactNode {
+  const t = useT();
   const styles = useStyles();
   return (
     <PagedList
@@ -24,7 +26,12 @@ export function Queue<Item extends { id: string }>({ query, empty, children }: P
       contentContainerStyle={styles.list}
       empty={
         <EmptyState {...empty}>
-          <Button look="secondary" label="Check again" busy={query.isFetching} onPress={() => query.refetch()} />
+          <Button
+            look="secondary"
+            label={t('moderationPage.checkAgain')}
+            busy={query.isFetching}
+            onPress={() => query.refetch()}
+          />
         </EmptyState>
       }
     />

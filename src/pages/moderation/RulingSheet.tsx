@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Chip, ChipRows } from '#src/components/form/Chips';
+import { useState, type ReactNode } from 'react';
+import { Chip, ChipRows, toggled } from '#src/components/form/Chips';
 import { TextField } from '#src/components/form/Field';
 import { Button } from '#src/components/ui/Button';
 import { BottomBar, FormScroll, Stack } from '#src/components/ui/Layout';
@@ -7,9 +7,10 @@ import { Notice } from '#src/components/ui/Notice';
 import { Sheet } from '#src/components/ui/Sheet';
 import { Text } from '#src/components/ui/Text';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
-import { type FieldErrors, fieldErrors } from '#src/utils/rules/core/fields';
-import { LIMITS } from '#src/utils/rules/core/limits';
+import { useT } from '#src/utils/hooks/useT';
+import { fieldErrors, type FieldErrors } from '#src/utils/rules/core/fields';
 import { remarkInput, restrictionInput } from '#src/utils/rules/moderation/moderationInput';
+import type { Ground } from '#src/utils/rules/moderation/moderationTerms';
 import type { Ruling } from './rulings';
 import { useRule } from './useRule';
 
@@ -21,13 +22,15 @@ interface Props {
 }
 
 export function RulingSheet({ ruling, reason, onReason, onClose }: Props): ReactNode {
-  const { path, body, title, confirmLabel, consequence, done, restricts, usualReasons } = ruling;
+  const t = useT();
+  const { path, body, title, confirmLabel, consequence, done, restricts, usualGrounds } = ruling;
+  const [grounds, setGrounds] = useState<Ground[]>([]);
   const rule = useRule();
-  const { busy, errors, failure, submit } = useSubmit({ reason });
+  const { busy, errors, failure, submit } = useSubmit({ reason: [reason, ...grounds].join() });
 
   async function send(): Promise<FieldErrors | void> {
-    const { data, error } = (restricts ? restrictionInput : remarkInput).safeParse({ reason });
-    if (error) return fieldErrors(error);
+    const { data, error } = (restricts ? restrictionInput : remarkInput).safeParse({ reason, grounds });
+    if (error) return fieldErrors(t, error);
     await rule(path, { ...body, ...data }, done);
     onClose();
   }
@@ -39,28 +42,30 @@ export function RulingSheet({ ruling, reason, onReason, onClose }: Props): React
         <Stack gap="xs">
           <TextField
             multiline
-            label={restricts ? 'Reason' : 'Note for the log (optional)'}
-            hint={restricts && 'Name nobody who made a report'}
-            maxLength={LIMITS.reportNoteLength}
+            label={restricts ? t('moderationPage.reason') : t('moderationPage.remark')}
+            hint={restricts && t('moderationPage.reasonHint')}
+
             value={reason}
             error={errors.reason}
             onChangeText={onReason}
           />
-          {usualReasons && (
-            <ChipRows role="group" aria-label="Usual reasons">
-              {Object.entries(usualReasons).map(([name, words]) => (
+          {usualGrounds && (
+            <ChipRows role="group" aria-label={t('moderationPage.usualReasons')}>
+              {usualGrounds.map(ground => (
                 <Chip
-                  key={name}
-                  label={name}
-                  isOn={reason.includes(words)}
-                  // Added to what was typed, which a tap must not lose.
-                  onPress={() =>
-                    onReason((reason.includes(words) ? reason.replace(words, '') : `${reason} ${words}`).trim())
-                  }
+                  key={ground}
+                  label={t(`moderationPage.groundName.${ground}`)}
+                  isOn={grounds.includes(ground)}
+                  onPress={() => setGrounds(toggled(grounds, ground))}
                 />
               ))}
             </ChipRows>
           )}
+          <Notice icon="globe">
+            {grounds.length > 0
+              ? t('moderationPage.groundsSent', { words: grounds.map(ground => t(`ground.${ground}`)).join(' ') })
+              : null}
+          </Notice>
         </Stack>
       </FormScroll>
       <BottomBar>

@@ -1,20 +1,17 @@
 import type { IconName } from '#src/components/ui/Icon';
-import type { CaseStatus, ReportKind } from '#src/utils/rules/moderation/moderationTerms';
+import type { ReportKind } from '#src/utils/rules/moderation/moderationTerms';
 import type { CaseSummary } from '#src/utils/rules/moderation/moderationViews';
+import type { Translator } from '#src/utils/text/translator';
 
-export const STATUS_NAMES: Record<CaseStatus, string> = { open: 'Open', actioned: 'Acted on', dismissed: 'Dismissed' };
+export const KIND_ICONS: Record<ReportKind, IconName> = { ad: 'tag', member: 'user', conversation: 'message-circle' };
 
-export const KINDS: Record<ReportKind, { name: string; icon: IconName }> = {
-  ad: { name: 'Ad', icon: 'tag' },
-  member: { name: 'Member', icon: 'user' },
-  conversation: { name: 'Conversation', icon: 'message-circle' },
-};
-
-export function caseTitle({ kind, title, memberName }: CaseSummary): string {
+export function caseTitle(t: Translator, { kind, title, memberName }: CaseSummary): string {
   if (kind === 'member') return memberName;
-  return kind === 'conversation' ? `Messages from ${memberName}` : (title ?? `An ad by ${memberName}`);
+  return kind === 'conversation'
+    ? t('moderationPage.messagesFrom', { name: memberName })
+    : (title ?? t('moderationPage.anAdBy', { name: memberName }));
 }
 
-export function caseKind({ kind, memberName }: CaseSummary): string {
-  return kind === 'ad' ? `Ad by ${memberName}` : KINDS[kind].name;
+export function caseKind(t: Translator, { kind, memberName }: CaseSummary): string {
+  return t(`moderationPage.kind.${kind}`, { name: memberName });
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { GameRow } from '#src/components/game/GameRow';
 import { IconButton } from '#src/components/ui/Button';
 import { ConfirmSheet } from '#src/components/ui/ConfirmSheet';
@@ -6,13 +6,14 @@ import { Row, Stack } from '#src/components/ui/Layout';
 import { Heading } from '#src/components/ui/Text';
 import { Touchable } from '#src/components/ui/Touchable';
 import { useFindPublished } from '#src/utils/api/saveAd';
-import { type Draft, draftDiscarded, editDraftId, isLeftover, type Progress } from '#src/utils/drafts/drafts';
+import { draftDiscarded, editDraftId, isLeftover, type Draft, type Progress } from '#src/utils/drafts/drafts';
 import { inShelfOrder, isUnanswered, progressText } from '#src/utils/drafts/shelves';
-import { gamesText } from '#src/utils/format/ad';
 import { age } from '#src/utils/format/time';
+import { useT } from '#src/utils/hooks/useT';
 import { useAppNavigation } from '#src/utils/navigation/routes';
-import { dotted } from '#src/utils/rules/ad/adWording';
 import { useAppDispatch, useAppSelector } from '#src/utils/state/store';
+import { dotted } from '#src/utils/text/isolate';
+import type { Translator } from '#src/utils/text/translator';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
 
@@ -34,20 +35,19 @@ function entriesOf(drafts: Draft[]): Entry[] {
   return [...entries.values()].sort((a, b) => b.savedAt - a.savedAt);
 }
 
-function stateOf(draft: Draft, progress?: Progress): string {
-  if (progress) return progressText(progress);
-  if (draft.shelf || !draft.adId) return 'Draft';
-  return isLeftover(draft) ? 'Already published' : 'Unsaved changes';
+function stateOf(t: Translator, draft: Draft, progress?: Progress): string {
+  if (progress) return progressText(t, progress);
+  if (draft.shelf || !draft.adId) return t('myAdsPage.draft');
+  return isLeftover(draft) ? t('myAdsPage.alreadyPublished') : t('myAdsPage.unsaved');
 }
 
-function lossOf({ drafts }: Entry): string {
-  if (drafts.length > 1) return `What you entered for these ${drafts.length} games will be lost. Published ads stay.`;
-  return drafts[0].adId
-    ? 'Changes made in the draft will be lost. The published ad stays as it is.'
-    : 'What you entered for it will be lost.';
+function lossOf(t: Translator, { drafts }: Entry): string {
+  if (drafts.length > 1) return t('myAdsPage.shelfLost', { count: drafts.length });
+  return drafts[0].adId ? t('myAdsPage.changesLost') : t('myAdsPage.draftLost');
 }
 
 export function DraftList({ ownerId }: { ownerId: string }): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -64,12 +64,12 @@ export function DraftList({ ownerId }: { ownerId: string }): ReactNode {
 
   return (
     <Stack gap="s" style={styles.list}>
-      <Heading size="small">Drafts on this device</Heading>
+      <Heading size="small">{t('myAdsPage.drafts')}</Heading>
       {entriesOf(own).map(entry => {
         const [first, ...others] = entry.drafts;
         const { game, platformId } = first.form;
         if (!game) return null;
-        const more = others.length > 0 ? ` and ${others.length} more` : '';
+        const more = others.length;
         return (
           <Row key={entry.id} style={styles.draft}>
             <Touchable onPress={() => open(first)} style={styles.open}>
@@ -77,14 +77,14 @@ export function DraftList({ ownerId }: { ownerId: string }): ReactNode {
                 game={game}
                 platformId={platformId ?? game.platforms[0]}
                 facts={dotted(
-                  stateOf(first, publishing[entry.id]),
-                  more && gamesText(entry.drafts.length),
-                  age(entry.savedAt),
+                  stateOf(t, first, publishing[entry.id]),
+                  more && t('game.count', { count: entry.drafts.length }),
+                  age(t, entry.savedAt),
                 )}
               />
             </Touchable>
             <IconButton
-              label={`Discard draft of ${game.title}${more}`}
+              label={t(more ? 'myAdsPage.discardSeveral' : 'myAdsPage.discardOne', { title: game.title, more })}
               icon="trash-2"
               onPress={() => setDoomed(entry)}
             />
@@ -94,9 +94,9 @@ export function DraftList({ ownerId }: { ownerId: string }): ReactNode {
       {doomed && (
         <ConfirmSheet
           isDestructive
-          title="Discard this draft?"
-          consequence={lossOf(doomed)}
-          confirmLabel="Discard"
+          title={t('myAdsPage.discardQuestion')}
+          consequence={lossOf(t, doomed)}
+          confirmLabel={t('ui.discard')}
           onConfirm={() => doomed.drafts.forEach(({ id }) => dispatch(draftDiscarded(id)))}
           onClose={() => setDoomed(null)}
         />

@@ -31,10 +31,10 @@ test('the owner sees when an ad expired, and its new date after renewing it', as
   const { seller, expired } = await sellerWithExpiredAd('Ben');
   const dates = async () => (await meanwhile(seller.get(`/ads/${expired.id}`))).own;
   await launch(`ad/${expired.id}`, seller);
-  await expectText(`Your ad · Expired on ${longDate((await dates()).expiredAt)}`);
+  await expectText(`Your ad · Expired on ${longDate(ENGLISH, (await dates()).expiredAt)}`);
   await press('Renew');
   await expectText('Pause');
-  await expectText(`Your ad · Expires on ${longDate((await dates()).expiresAt)}`);
+  await expectText(`Your ad · Expires on ${longDate(ENGLISH, (await dates()).expiresAt)}`);
 });
 
 test('Renew all without a connection says so, and stays on offer', async () => {

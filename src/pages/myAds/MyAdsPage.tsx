@@ -8,29 +8,31 @@ import { Button } from '#src/components/ui/Button';
 import { EmptyState } from '#src/components/ui/EmptyState';
 import { Segments } from '#src/components/ui/Segments';
 import { useMyAdsInfiniteQuery } from '#src/utils/api/ads';
-import { type TabParams, useAppNavigation } from '#src/utils/navigation/routes';
+import { useT } from '#src/utils/hooks/useT';
+import { useAppNavigation, type TabParams } from '#src/utils/navigation/routes';
 import { useOnReturn } from '#src/utils/navigation/useOnReturn';
 import { MY_AD_TABS, type MyAdTab } from '#src/utils/rules/ad/adStates';
 import { useUser } from '#src/utils/state/store';
 import { DraftList } from './DraftList';
 import { ExpiredAds } from './ExpiredAds';
 
-const TAB_NAMES = { active: 'Active', paused: 'Paused', sold: 'Sold' };
-const EMPTY = {
-  active: { icon: 'tag', message: 'You have nothing for sale right now' },
-  paused: { icon: 'pause', message: 'Paused and expired ads wait here, out of buyers’ sight' },
-  sold: { icon: 'check', message: 'Games that you mark as sold are kept here' },
-} as const;
+const EMPTY_ICONS = { active: 'tag', paused: 'pause', sold: 'check' } as const;
 
 export function MyAdsPage({ route, navigation }: BottomTabScreenProps<TabParams, 'MyAds'>): ReactNode {
+  const t = useT();
   const tab = MY_AD_TABS.find(name => name === route.params?.tab) ?? 'active';
   const isMember = useUser() !== null;
   return (
-    <Screen title="My ads" trailing={isMember && <SwapsLink />}>
-      <MemberGate signInTitle="Sign in to see your ads">
+    <Screen title={t('screen.MyAds')} trailing={isMember && <SwapsLink />}>
+      <MemberGate signInTitle={t('myAdsPage.signIn')}>
         {user => (
           <>
-            <Segments labels={TAB_NAMES} value={tab} onChange={chosen => navigation.setParams({ tab: chosen })} />
+            <Segments
+              tabs={MY_AD_TABS}
+              nameOf={name => t(`myAdsPage.tab.${name}`)}
+              value={tab}
+              onChange={chosen => navigation.setParams({ tab: chosen })}
+            />
             <MyAds key={tab} tab={tab} ownerId={user.id} />
           </>
         )}
@@ -40,6 +42,7 @@ export function MyAdsPage({ route, navigation }: BottomTabScreenProps<TabParams,
 }
 
 function MyAds({ tab, ownerId }: { tab: MyAdTab; ownerId: string }): ReactNode {
+  const t = useT();
   const navigation = useAppNavigation();
   const query = useMyAdsInfiniteQuery(tab, { refetchOnFocus: true });
   useOnReturn(query.refetch);
@@ -53,8 +56,8 @@ function MyAds({ tab, ownerId }: { tab: MyAdTab; ownerId: string }): ReactNode {
         </>
       }
       empty={
-        <EmptyState {...EMPTY[tab]}>
-          <Button label="Sell a game" onPress={() => navigation.navigate('Wizard')} />
+        <EmptyState icon={EMPTY_ICONS[tab]} message={t(`myAdsPage.empty.${tab}`)}>
+          <Button label={t('screen.Wizard')} onPress={() => navigation.navigate('Wizard')} />
         </EmptyState>
       }
     />

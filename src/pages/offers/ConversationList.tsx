@@ -11,9 +11,10 @@ import { Touchable } from '#src/components/ui/Touchable';
 import { useConversationsInfiniteQuery } from '#src/utils/api/conversations';
 import { LIVE } from '#src/utils/api/offers';
 import { age } from '#src/utils/format/time';
+import { useT } from '#src/utils/hooks/useT';
 import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
 import { useOnReturn } from '#src/utils/navigation/useOnReturn';
-import { cleanLine } from '#src/utils/rules/core/text';
+import { beginningOf, cleanLine } from '#src/utils/rules/core/text';
 import type { ConversationSummary } from '#src/utils/rules/offer/conversationViews';
 import { useUser } from '#src/utils/state/store';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
@@ -24,6 +25,7 @@ const FRESH = { ...LIVE, pollingInterval: 5_000 };
 const PREVIEW_LENGTH = 120;
 
 export function ConversationList(): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const query = useConversationsInfiniteQuery(undefined, useIsFocused() ? FRESH : undefined);
@@ -32,8 +34,8 @@ export function ConversationList(): ReactNode {
     <PagedList
       query={query}
       empty={
-        <EmptyState icon="message-circle" message="Questions to sellers and from buyers are kept here">
-          <Button label="Find a game" onPress={() => showTab(navigation, { screen: 'Browse' })} />
+        <EmptyState icon="message-circle" message={t('offersPage.noMessages')}>
+          <Button label={t('game.find')} onPress={() => showTab(navigation, { screen: 'Browse' })} />
         </EmptyState>
       }
       renderItem={({ item }) => <ConversationRow conversation={item} />}
@@ -47,10 +49,11 @@ const ConversationRow = memo(function ConversationRow({
 }: {
   conversation: ConversationSummary;
 }): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const isMine = lastMessage?.senderId === useUser()?.id;
-  const preview = [...cleanLine(lastMessage?.text ?? '')].slice(0, PREVIEW_LENGTH).join('');
+  const preview = beginningOf(cleanLine(lastMessage?.text ?? ''), PREVIEW_LENGTH);
   return (
     <Touchable role="link" onPress={() => navigation.navigate('Conversation', { id })} style={styles.row}>
       <Cover game={ad} platformId={ad.platformId} width={48} />
@@ -61,7 +64,7 @@ const ConversationRow = memo(function ConversationRow({
           </Text>
           {lastMessage && (
             <Text size="caption" tone="muted">
-              {age(lastMessage.createdAt)}
+              {age(t, lastMessage.createdAt)}
             </Text>
           )}
         </Row>
@@ -70,9 +73,9 @@ const ConversationRow = memo(function ConversationRow({
         </Text>
         <Row style={styles.last}>
           <Text size="small" strong={unread > 0} numberOfLines={1} style={styles.line}>
-            {isMine ? `You: ${preview}` : preview}
+            {isMine ? t('offersPage.youWrote', { text: preview }) : preview}
           </Text>
-          {unread > 0 && <Badge tone="accent" label={`${unread} new`} />}
+          {unread > 0 && <Badge tone="accent" label={t('ui.new', { count: unread })} />}
         </Row>
       </Stack>
     </Touchable>

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useState } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { GameRow } from '#src/components/game/GameRow';
 import { MemberLink } from '#src/components/member/MemberLink';
@@ -13,29 +13,33 @@ import { Row, Stack } from '#src/components/ui/Layout';
 import { Text } from '#src/components/ui/Text';
 import { Touchable } from '#src/components/ui/Touchable';
 import { age } from '#src/utils/format/time';
+import { useT } from '#src/utils/hooks/useT';
 import { useAppNavigation } from '#src/utils/navigation/routes';
 import { isOpen } from '#src/utils/rules/ad/adStates';
-import { adStateNote, copyFacts, dotted } from '#src/utils/rules/ad/adWording';
+import { adStateNote, copyFacts } from '#src/utils/rules/ad/adWording';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
 import { describeTerms } from '#src/utils/rules/offer/offerWording';
+import { dotted } from '#src/utils/text/isolate';
+import type { Translator } from '#src/utils/text/translator';
 import { RADIUS, SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
 import { MessageButton } from './MessageButton';
 import { counteredText } from './wording';
 
-function nextStep({ status, role, proposedBy, otherName, ad, offeredAd }: Offer): string | null {
-  if (status === 'pending' && role === proposedBy) return `Waiting for ${otherName} to answer.`;
+function nextStep(t: Translator, { status, role, proposedBy, otherName, ad, offeredAd }: Offer): string | null {
+  if (status === 'pending' && role === proposedBy) return t('offersPage.waitingFor', { name: otherName });
   if (status !== 'accepted' || !isOpen(ad.status)) return null;
-  if (offeredAd) return 'After the handover, open your ad and mark it sold. That sells both.';
-  return role === 'seller' ? 'After the handover, open the ad and mark it sold.' : null;
+  if (offeredAd) return t('offersPage.markBothSold');
+  return role === 'seller' ? t('offersPage.markSold') : null;
 }
 
 export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer }): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { ad } = offer;
-  const adNote = adStateNote(ad);
-  const [countered, next] = [counteredText(offer), nextStep(offer)];
+  const adNote = adStateNote(t, ad);
+  const [countered, next] = [counteredText(t, offer), nextStep(t, offer)];
   // When the other side withdraws, the card loses its buttons, and must not pull the next one's under a finger.
   const [pending, setPending] = useState({ width: 0, height: 0 });
   const { width } = useWindowDimensions();
@@ -59,12 +63,12 @@ export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer }): R
         <GameRow
           game={ad}
           platformId={ad.platformId}
-          facts={dotted(copyFacts(ad), adNote)}
+          facts={dotted(copyFacts(t, ad), adNote)}
           trailing={<Icon name="chevron-right" tone="muted" />}
         />
       </Touchable>
-      {countered && <Text size="small">{`${countered}.`}</Text>}
-      <TermList terms={describeTerms(offer)} />
+      {countered && <Text size="small">{countered}</Text>}
+      <TermList terms={describeTerms(t, offer)} />
       <OfferedAdLink offer={offer} />
       {offer.message !== '' && (
         <Text size="small" selectable style={styles.message}>
@@ -81,7 +85,7 @@ export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer }): R
       <RateDeal offer={offer} />
       <Row style={styles.foot}>
         <Text size="small" tone="muted">
-          {age(offer.createdAt)}
+          {age(t, offer.createdAt)}
         </Text>
         <MessageButton offer={offer} />
       </Row>

@@ -6,7 +6,8 @@ import { Button } from '#src/components/ui/Button';
 import { EmptyState } from '#src/components/ui/EmptyState';
 import { Row, Stack } from '#src/components/ui/Layout';
 import { Text } from '#src/components/ui/Text';
-import { LIVE, type OfferFilter, useOffersInfiniteQuery } from '#src/utils/api/offers';
+import { LIVE, useOffersInfiniteQuery, type OfferFilter } from '#src/utils/api/offers';
+import { useT } from '#src/utils/hooks/useT';
 import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
 import { useOnReturn } from '#src/utils/navigation/useOnReturn';
 import { SPACE } from '#src/utils/theme/tokens';
@@ -15,22 +16,23 @@ import { OfferCard } from './OfferCard';
 import { useHeldBack } from './useHeldBack';
 
 export function OfferList({ box, adId, onShowAll }: OfferFilter & { onShowAll: () => void }): ReactNode {
+  const t = useT();
   const navigation = useAppNavigation();
   const { query, round, heldBack, release } = useHeldBack(
     useOffersInfiniteQuery({ box, adId }, useIsFocused() ? LIVE : undefined),
   );
   useOnReturn(query.refetch);
   const empty = adId ? (
-    <EmptyState icon="inbox" message="There are no offers on this ad">
-      <Button label="Show all offers" onPress={onShowAll} />
+    <EmptyState icon="inbox" message={t('offersPage.noneOnAd')}>
+      <Button label={t('offersPage.showAllOffers')} onPress={onShowAll} />
     </EmptyState>
   ) : box === 'received' ? (
-    <EmptyState icon="inbox" message="Offers on your ads arrive here">
-      <Button label="Sell a game" onPress={() => navigation.navigate('Wizard')} />
+    <EmptyState icon="inbox" message={t('offersPage.noneReceived')}>
+      <Button label={t('screen.Wizard')} onPress={() => navigation.navigate('Wizard')} />
     </EmptyState>
   ) : (
-    <EmptyState icon="send" message="You have not made an offer yet">
-      <Button label="Find a game" onPress={() => showTab(navigation, { screen: 'Browse' })} />
+    <EmptyState icon="send" message={t('offersPage.noneSent')}>
+      <Button label={t('game.find')} onPress={() => showTab(navigation, { screen: 'Browse' })} />
     </EmptyState>
   );
   return (
@@ -39,10 +41,10 @@ export function OfferList({ box, adId, onShowAll }: OfferFilter & { onShowAll: (
         <Row style={styles.filter}>
           <Stack fill>
             <Text size="small" tone="muted">
-              Offers on one ad
+              {t('offersPage.onOneAd')}
             </Text>
           </Stack>
-          <Button look="quiet" label="Show all" onPress={onShowAll} />
+          <Button look="quiet" label={t('offersPage.showAll')} onPress={onShowAll} />
         </Row>
       )}
       <Stack fill>
@@ -56,7 +58,7 @@ export function OfferList({ box, adId, onShowAll }: OfferFilter & { onShowAll: (
         {heldBack > 0 && (
           <Button
             icon="arrow-up"
-            label={`${heldBack} new ${heldBack === 1 ? 'offer' : 'offers'}`}
+            label={t('offersPage.newOffers', { count: heldBack })}
             onPress={release}
             style={styles.news}
           />

@@ -1,16 +1,13 @@
-import type { Party } from '#src/utils/rules/ad/adTerms';
-import { formatMoney } from '#src/utils/rules/core/money';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
-
-/** The part of an offer that a counter can change, to follow "an offer of". */
-function paymentPhrase({ amount, topUpAmount, topUpPayer }: NonNullable<Offer['parent']>, reader: Party): string {
-  if (amount !== null) return formatMoney(amount);
-  if (!topUpAmount) return 'a straight swap';
-  return `a swap where you ${topUpPayer === reader ? 'pay' : 'get'} ${formatMoney(topUpAmount)}`;
-}
+import type { Translator } from '#src/utils/text/translator';
 
 /** Who countered what, or null for a first offer. */
-export function counteredText({ parent, role, proposedBy, otherName }: Offer): string | null {
-  const who = proposedBy === role ? `You countered ${otherName}’s` : `${otherName} countered your`;
-  return parent && `${who} offer of ${paymentPhrase(parent, role)}`;
+export function counteredText(t: Translator, { parent, role, proposedBy, otherName: name }: Offer): string | null {
+  if (!parent) return null;
+  const { amount, topUpAmount, topUpPayer } = parent;
+  const exchange = !topUpAmount ? 'even' : topUpPayer === role ? 'paying' : 'getting';
+  return t(
+    `offersPage.${proposedBy === role ? 'youCountered' : 'theyCountered'}.${amount === null ? exchange : 'price'}`,
+    { name, amount: amount ?? topUpAmount ?? 0 },
+  );
 }

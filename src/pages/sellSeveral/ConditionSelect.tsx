@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { FormProps } from '#src/components/adForm/formProps';
 import { Field } from '#src/components/form/Field';
 import { OptionList } from '#src/components/form/Option';
@@ -7,33 +7,36 @@ import { FormScroll, Stack } from '#src/components/ui/Layout';
 import { Sheet } from '#src/components/ui/Sheet';
 import { Text } from '#src/components/ui/Text';
 import { Touchable } from '#src/components/ui/Touchable';
-import { conditionsOn } from '#src/utils/rules/ad/adTerms';
+import { useT } from '#src/utils/hooks/useT';
+import { CONDITION_IDS } from '#src/utils/rules/ad/adTerms';
+import { conditionOn } from '#src/utils/rules/ad/adWording';
 import { RADIUS, SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
 
 export function ConditionSelect({ form, error, onChange }: FormProps & { error?: string }): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const [isOpen, setOpen] = useState(false);
-  const conditions = conditionsOn(form.platformId);
-  const chosen = form.condition && conditions[form.condition].label;
+  const chosen = form.condition && conditionOn(t, form.platformId, form.condition).label;
   return (
     <Field error={error}>
       <Touchable
-        aria-label={`Condition: ${chosen ?? 'not chosen'}`}
+        aria-label={chosen ? t('sellSeveralPage.conditionIs', { condition: chosen }) : t('sellSeveralPage.noCondition')}
         onPress={() => setOpen(true)}
         style={[styles.box, Boolean(error) && styles.invalid]}
       >
         <Stack fill>
-          <Text tone={chosen ? 'text' : 'muted'}>{chosen ?? 'Condition'}</Text>
+          <Text tone={chosen ? 'text' : 'muted'}>{chosen ?? t('condition.label')}</Text>
         </Stack>
         <Icon name="chevron-down" size={18} tone="muted" />
       </Touchable>
       {isOpen && (
-        <Sheet title={form.game?.title ?? 'Condition'} onClose={() => setOpen(false)}>
+        <Sheet title={form.game?.title ?? t('condition.label')} onClose={() => setOpen(false)}>
           <FormScroll>
             <OptionList
-              label="Condition"
-              options={conditions}
+              label={t('condition.label')}
+              options={CONDITION_IDS}
+              wordingOf={condition => conditionOn(t, form.platformId, condition)}
               value={form.condition}
               onChange={condition => {
                 setOpen(false);

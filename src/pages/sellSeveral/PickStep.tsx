@@ -1,10 +1,11 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { ChooseOne } from '#src/components/form/Chips';
 import { GamePicker, type PickerHandle } from '#src/components/gamePicker/GamePicker';
 import { Button } from '#src/components/ui/Button';
 import { EmptyState } from '#src/components/ui/EmptyState';
 import { BottomBar, Row, Stack } from '#src/components/ui/Layout';
 import { titleOn } from '#src/utils/format/ad';
+import { useT } from '#src/utils/hooks/useT';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { platformName } from '#src/utils/rules/game/platforms';
 import { column } from '#src/utils/theme/useTheme';
@@ -12,6 +13,7 @@ import { UndoLine } from './UndoLine';
 import type { Shelf } from './useShelf';
 
 export function PickStep({ shelf, onNext }: { shelf: Shelf; onNext: () => void }): ReactNode {
+  const t = useT();
   const { rows } = shelf;
   const picker = useRef<PickerHandle>(null);
   const startOver = (): void => picker.current?.startOver();
@@ -24,10 +26,7 @@ export function PickStep({ shelf, onNext }: { shelf: Shelf; onNext: () => void }
     <>
       <Stack fill style={column('form')}>
         {shelf.isFull ? (
-          <EmptyState
-            icon="layers"
-            message={`A list holds ${LIMITS.gamesOnShelf} games. Publish these, then start another`}
-          />
+          <EmptyState icon="layers" message={t('sellSeveralPage.full', { max: LIMITS.gamesOnShelf })} />
         ) : (
           <GamePicker
             ref={picker}
@@ -43,9 +42,9 @@ export function PickStep({ shelf, onNext }: { shelf: Shelf; onNext: () => void }
       <BottomBar>
         {last && game && !last.form.platformId && (
           <ChooseOne
-            label="Which platform is it for?"
+            label={t('sellSeveralPage.whichPlatform')}
             options={game.platforms}
-            nameOf={platformName}
+            nameOf={id => platformName(t, id)}
             value={null}
             onChange={platformId => {
               shelf.change([last.id], { platformId });
@@ -56,7 +55,11 @@ export function PickStep({ shelf, onNext }: { shelf: Shelf; onNext: () => void }
         <Row gap="xs">
           <Stack fill>
             <UndoLine
-              text={game ? `Added ${titleOn(game.title, last.form.platformId)}` : 'Pick your games one after another'}
+              text={
+                game
+                  ? t('sellSeveralPage.added', { game: titleOn(t, game.title, last.form.platformId) })
+                  : t('sellSeveralPage.pickHint')
+              }
               onUndo={
                 last && rows.length > countAtStart
                   ? () => {
@@ -67,7 +70,11 @@ export function PickStep({ shelf, onNext }: { shelf: Shelf; onNext: () => void }
               }
             />
           </Stack>
-          <Button label={last ? `Next (${rows.length})` : 'Next'} disabled={!last} onPress={onNext} />
+          <Button
+            label={last ? t('sellSeveralPage.next', { count: rows.length }) : t('ui.next')}
+            disabled={!last}
+            onPress={onNext}
+          />
         </Row>
       </BottomBar>
     </>

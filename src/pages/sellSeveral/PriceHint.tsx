@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { Button } from '#src/components/ui/Button';
 import { Row, Stack } from '#src/components/ui/Layout';
 import { Text } from '#src/components/ui/Text';
-import { FIGURES, hasFigures, spreadText, wantedText } from '#src/utils/format/priceGuide';
+import { hasFigures, spreadText, wantedText } from '#src/utils/format/priceGuide';
+import { useT } from '#src/utils/hooks/useT';
 import type { PriceGuide } from '#src/utils/rules/ad/marketViews';
 import { usualPrice } from '#src/utils/rules/ad/priceGuide';
-import { formatMoney } from '#src/utils/rules/core/money';
+import { formatMoney } from '#src/utils/text/translator';
 
 interface Props {
   /** From `useMarketQuery`. */
@@ -16,6 +17,7 @@ interface Props {
 
 /** A price guide in two short lines, for a row of a list; nothing at all while there is nothing to say. */
 export function PriceHint({ guide, onUse }: Props): ReactNode {
+  const t = useT();
   if (!guide || !hasFigures(guide)) return null;
   const usual = usualPrice(guide);
   const figure = guide.sold ? 'sold' : 'asking';
@@ -25,17 +27,17 @@ export function PriceHint({ guide, onUse }: Props): ReactNode {
       <Stack fill>
         {range && (
           <Text size="small" tone="muted">
-            {`${FIGURES[figure].label} ${formatMoney(range.median)} (${spreadText(figure, range)})`}
+            {`${t(`prices.${figure}.label`)} ${formatMoney(t, range.median)} (${spreadText(t, figure, range)})`}
           </Text>
         )}
         {guide.wantedBy > 0 && (
           <Text size="small" tone="muted">
-            {wantedText(guide.wantedBy)}
+            {wantedText(t, guide.wantedBy)}
           </Text>
         )}
       </Stack>
       {usual !== null && onUse && (
-        <Button look="quiet" label={`Use ${formatMoney(usual)}`} onPress={() => onUse(usual)} />
+        <Button look="quiet" label={t('sellSeveralPage.usePrice', { price: usual })} onPress={() => onUse(usual)} />
       )}
     </Row>
   );

@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Progress } from '#src/utils/drafts/drafts';
+import { useT } from '#src/utils/hooks/useT';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
 
 export function ProgressBar({ done, total }: Progress): ReactNode {
+  const t = useT();
   const styles = useStyles();
   return (
     <View
       role="progressbar"
-      aria-label="Publishing"
+      aria-label={t('sellSeveralPage.publishing')}
       aria-valuemin={0}
       aria-valuemax={total}
       aria-valuenow={done}

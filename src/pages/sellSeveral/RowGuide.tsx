@@ -6,7 +6,8 @@ import { Text } from '#src/components/ui/Text';
 import { useMarketQuery } from '#src/utils/api/market';
 import type { AdForm } from '#src/utils/drafts/drafts';
 import { hasFigures } from '#src/utils/format/priceGuide';
-import { moneyText } from '#src/utils/rules/core/money';
+import { useT } from '#src/utils/hooks/useT';
+import { moneyText } from '#src/utils/text/translator';
 import { SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
 import { PriceHint } from './PriceHint';
 
@@ -18,15 +19,14 @@ interface Props {
 
 /** Keeps its room while it loads, so that the rows below do not move under a finger. */
 export function RowGuide({ form: { game, platformId }, isWanted, onPrice }: Props): ReactNode {
+  const t = useT();
   const { currentData: guide, isError } = useMarketQuery(
     isWanted && game ? { gameId: game.id, platformId } : skipToken,
   );
-  const lack = guide
-    ? !hasFigures(guide) && 'No prices for this game yet'
-    : isError && 'The price guide is not available';
+  const lack = guide ? !hasFigures(guide) && t('sellSeveralPage.noPrices') : isError && t('sellSeveralPage.noGuide');
   return (
     <Stack style={styles.room}>
-      <PriceHint guide={guide} onUse={euros => onPrice(moneyText(euros))} />
+      <PriceHint guide={guide} onUse={euros => onPrice(moneyText(t, euros))} />
       {lack && (
         <Text size="small" tone="muted">
           {lack}

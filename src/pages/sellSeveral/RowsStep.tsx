@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { OfflineDraftNotice } from '#src/components/adForm/DraftSaved';
 import { ChooseOne } from '#src/components/form/Chips';
 import { Button } from '#src/components/ui/Button';
@@ -6,9 +6,10 @@ import { EmptyState } from '#src/components/ui/EmptyState';
 import { BottomBar, FormScroll, Row, Stack } from '#src/components/ui/Layout';
 import { Heading } from '#src/components/ui/Text';
 import type { Draft } from '#src/utils/drafts/drafts';
-import { gamesText } from '#src/utils/format/ad';
 import { useRevealErrors } from '#src/utils/hooks/revealErrors';
-import { CONDITION_IDS, conditionsOn } from '#src/utils/rules/ad/adTerms';
+import { useT } from '#src/utils/hooks/useT';
+import { CONDITION_IDS } from '#src/utils/rules/ad/adTerms';
+import { conditionOn } from '#src/utils/rules/ad/adWording';
 import { useIsOffline } from '#src/utils/state/store';
 import { ShelfRow } from './ShelfRow';
 import { UndoLine } from './UndoLine';
@@ -24,6 +25,7 @@ interface Props {
 }
 
 export function RowsStep({ shelf, startsAtError, isInvalid, onAddMore, onNext }: Props): ReactNode {
+  const t = useT();
   const { rows, removed } = shelf;
   const isOffline = useIsOffline();
   const revealErrors = useRevealErrors();
@@ -46,16 +48,16 @@ export function RowsStep({ shelf, startsAtError, isInvalid, onAddMore, onNext }:
   return (
     <>
       {rows.length === 0 ? (
-        <EmptyState icon="layers" message="There are no games on this list" />
+        <EmptyState icon="layers" message={t('sellSeveralPage.empty')} />
       ) : (
         <FormScroll {...scrollProps}>
           <Stack gap="m">
-            <Heading aria-live="polite">{`Condition and price of ${gamesText(rows.length)}`}</Heading>
+            <Heading aria-live="polite">{t('sellSeveralPage.rowsHeading', { count: rows.length })}</Heading>
             {rows.length > 1 && (
               <ChooseOne
-                label="Set all conditions"
+                label={t('sellSeveralPage.allConditions')}
                 options={CONDITION_IDS}
-                nameOf={id => conditionsOn(null)[id].label}
+                nameOf={id => conditionOn(t, null, id).label}
                 value={CONDITION_IDS.find(id => rows.every(row => row.form.condition === id)) ?? null}
                 onChange={condition => shelf.changeAll({ condition })}
               />
@@ -75,10 +77,15 @@ export function RowsStep({ shelf, startsAtError, isInvalid, onAddMore, onNext }:
       )}
       <BottomBar>
         {isOffline && <OfflineDraftNotice />}
-        {removed && <UndoLine text={`Removed ${removed.form.game?.title}`} onUndo={shelf.restore} />}
+        {removed && (
+          <UndoLine
+            text={t('sellSeveralPage.removed', { title: removed.form.game?.title ?? '' })}
+            onUndo={shelf.restore}
+          />
+        )}
         <Row>
-          <Button look="secondary" icon="plus" label="Add more" onPress={onAddMore} />
-          <Button grow label="Next" disabled={rows.length === 0} onPress={next} />
+          <Button look="secondary" icon="plus" label={t('sellSeveralPage.addMore')} onPress={onAddMore} />
+          <Button grow label={t('ui.next')} disabled={rows.length === 0} onPress={next} />
         </Row>
       </BottomBar>
     </>

@@ -1,15 +1,17 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import { nanoid } from '@reduxjs/toolkit';
-import { type ReactNode, useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { MemberGate } from '#src/components/account/MemberGate';
 import { DraftSaved } from '#src/components/adForm/DraftSaved';
 import { Screen } from '#src/components/shell/Screen';
 import { rowsOf } from '#src/utils/drafts/shelves';
+import { useT } from '#src/utils/hooks/useT';
 import type { StackParams } from '#src/utils/navigation/routes';
 import { useAppSelector } from '#src/utils/state/store';
 import { ShelfSteps } from './ShelfSteps';
 
 export function SellSeveralPage({ route, navigation }: StackScreenProps<StackParams, 'SellSeveral'>): ReactNode {
+  const t = useT();
   const [newId] = useState(() => nanoid());
   const shelfId = route.params?.draft ?? newId;
   const isSaved = useAppSelector(state => rowsOf(state.drafts, shelfId, state.session.user?.id).length > 0);
@@ -20,8 +22,8 @@ export function SellSeveralPage({ route, navigation }: StackScreenProps<StackPar
   }, [isSaved, shelfId, navigation]);
 
   return (
-    <Screen title="Sell several" leave="close" width="form" trailing={isSaved && <DraftSaved />}>
-      <MemberGate needsProfile signInTitle="Sign in to sell your games">
+    <Screen title={t('screen.SellSeveral')} leave="close" width="form" trailing={isSaved && <DraftSaved />}>
+      <MemberGate needsProfile signInTitle={t('sellSeveralPage.signIn')}>
         {user => <ShelfSteps key={`${user.id} ${shelfId}`} user={user} shelfId={shelfId} />}
       </MemberGate>
     </Screen>

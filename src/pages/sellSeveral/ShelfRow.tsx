@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useState } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import type { FormProps } from '#src/components/adForm/formProps';
 import { Field, MoneyField } from '#src/components/form/Field';
 import { GameRow } from '#src/components/game/GameRow';
@@ -10,9 +10,11 @@ import { useCurrentGames } from '#src/utils/api/currentGames';
 import { isUploadingFor } from '#src/utils/drafts/adForm';
 import type { AdForm, Draft } from '#src/utils/drafts/drafts';
 import { useLasting } from '#src/utils/hooks/useLasting';
-import { dotted } from '#src/utils/rules/ad/adWording';
+import { useT } from '#src/utils/hooks/useT';
 import { platformName } from '#src/utils/rules/game/platforms';
 import { useAppSelector } from '#src/utils/state/store';
+import { dotted } from '#src/utils/text/isolate';
+import type { Translator } from '#src/utils/text/translator';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
 import { ConditionSelect } from './ConditionSelect';
@@ -32,14 +34,15 @@ interface Props {
   onRemove: (row: Draft) => void;
 }
 
-function photosText({ game, photos }: AdForm): string {
+function photosText(t: Translator, { game, photos }: AdForm): string {
   const count = photos.filter(photo => !photo.refusal).length;
-  if (count < photos.length) return 'A photo cannot be used';
-  if (count === 0) return game?.provisional ? 'Needs a photo' : '';
-  return count === 1 ? '1 photo' : `${count} photos`;
+  if (count < photos.length) return t('sellSeveralPage.unusablePhoto');
+  if (count === 0) return game?.provisional ? t('sellSeveralPage.needsPhoto') : '';
+  return t('sellSeveralPage.photos', { count });
 }
 
 export const ShelfRow = memo(function ShelfRow({ row, isNear, showsErrors, onChange, onRemove }: Props): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const { form } = row;
   const { game, platformId } = form;
@@ -51,13 +54,13 @@ export const ShelfRow = memo(function ShelfRow({ row, isNear, showsErrors, onCha
   useCurrentGames(wasNear ? row : undefined);
   if (!game) return null;
 
-  const errors = showsErrors ? rowErrors(form, isUploading) : {};
+  const errors = showsErrors ? rowErrors(t, form, isUploading) : {};
   const fields: FormProps = { draftId: row.id, form, errors, onChange: changes => onChange([row.id], changes) };
   const { condition: conditionError, price: priceError, ...detailErrors } = errors;
   const facts = dotted(
-    platformId ? platformName(platformId) : 'No platform yet',
+    platformId ? platformName(t, platformId) : t('sellSeveralPage.noPlatform'),
     form.edition,
-    isUploading ? 'Uploading…' : photosText(form),
+    isUploading ? t('sellSeveralPage.uploading') : photosText(t, form),
   );
 
   return (
@@ -67,11 +70,19 @@ export const ShelfRow = memo(function ShelfRow({ row, isNear, showsErrors, onCha
           <Touchable onPress={() => setShowsDetails(true)} style={styles.game}>
             <GameRow game={game} platformId={platformId ?? game.platforms[0]} facts={facts} />
           </Touchable>
-          <IconButton label={`Photos of ${game.title}`} icon="camera" onPress={() => setShowsDetails(true)} />
-          <IconButton label={`Remove ${game.title}`} icon="x" onPress={() => onRemove(row)} />
+          <IconButton
+            label={t('sellSeveralPage.photosOf', { title: game.title })}
+            icon="camera"
+            onPress={() => setShowsDetails(true)}
+          />
+          <IconButton
+            label={t('sellSeveralPage.remove', { title: game.title })}
+            icon="x"
+            onPress={() => onRemove(row)}
+          />
         </Row>
       </Field>
-      {row.adId && <Notice>This game is already published. Publishing again saves your changes to its ad.</Notice>}
+      {row.adId && <Notice>{t('sellSeveralPage.alreadyPublished')}</Notice>}
       <Row style={styles.fields}>
         <Stack fill>
           <ConditionSelect {...fields} error={conditionError} />
@@ -79,8 +90,8 @@ export const ShelfRow = memo(function ShelfRow({ row, isNear, showsErrors, onCha
         <Stack fill>
           <MoneyField
             hidesLabel
-            label={`Price of ${game.title}`}
-            placeholder="Price"
+            label={t('sellSeveralPage.priceOf', { title: game.title })}
+            placeholder={t('ad.price')}
             value={form.price}
             error={priceError}
             onChangeText={price => fields.onChange({ price })}

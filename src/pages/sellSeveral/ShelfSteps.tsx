@@ -1,16 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { EmptyState } from '#src/components/ui/EmptyState';
 import { Spinner } from '#src/components/ui/Spinner';
-import { NO_ANSWER, useFindPublished } from '#src/utils/api/saveAd';
+import { useFindPublished } from '#src/utils/api/saveAd';
 import { toast, toastError } from '#src/utils/device/toast';
 import { isUploadingFor } from '#src/utils/drafts/adForm';
 import type { Draft } from '#src/utils/drafts/drafts';
 import { isUnanswered, progressText } from '#src/utils/drafts/shelves';
+import { useT } from '#src/utils/hooks/useT';
 import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
 import { useStepBack } from '#src/utils/navigation/useStepBack';
 import type { User } from '#src/utils/rules/member/accountViews';
 import { useAppDispatch, useAppSelector, useIsOffline } from '#src/utils/state/store';
+import type { Translator } from '#src/utils/text/translator';
 import { PickStep } from './PickStep';
 import { ProgressBar } from './ProgressBar';
 import { publishShelf, type Tally } from './publishShelf';
@@ -22,13 +24,14 @@ import { useShelf } from './useShelf';
 /** `mend` is the list of rows, opened at the first that has an error. */
 type Step = 'pick' | 'rows' | 'mend' | 'terms';
 
-function announce({ published, refused, setAside, error }: Tally, isInView: boolean): void {
-  if (setAside > 0) toastError('A game was already published, and its ad has changed since. Its draft is in My ads');
-  else if (!isInView && (error || refused > 0)) toastError('Your draft needs another look. It is in My ads');
-  else if (published > 0) toast(published === 1 ? 'Your ad is live' : `${published} ads are live`);
+function announce(t: Translator, { published, refused, setAside, error }: Tally, isInView: boolean): void {
+  if (setAside > 0) toastError(t('sellSeveralPage.setAside'));
+  else if (!isInView && (error || refused > 0)) toastError(t('adForm.needsAnotherLook'));
+  else if (published > 0) toast(t('adForm.live', { count: published }));
 }
 
 export function ShelfSteps({ shelfId, user }: { shelfId: string; user: User }): ReactNode {
+  const t = useT();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
@@ -58,7 +61,7 @@ export function ShelfSteps({ shelfId, user }: { shelfId: string; user: User }): 
     if (isDone && isFocused) showTab(navigation, { screen: 'MyAds', params: { tab: 'active' } });
   }, [isDone, isFocused, navigation]);
 
-  const isInvalid = ({ form }: Draft): boolean => hasAny(rowErrors(form, isUploadingFor(form, uploads)));
+  const isInvalid = ({ form }: Draft): boolean => hasAny(rowErrors(t, form, isUploadingFor(form, uploads)));
 
   async function publish(): Promise<void> {
     // An upload may have failed since the rows were checked.
@@ -68,14 +71,14 @@ export function ShelfSteps({ shelfId, user }: { shelfId: string; user: User }): 
     const tally = await dispatch(publishShelf(shelfId, user.id));
     // Being signed out has a screen of its own.
     if (!tally || tally.error?.status === 401) return;
-    announce(tally, navigation.isFocused());
-    if (tally.error) setFailure(tally.error.status === 0 ? NO_ANSWER : tally.error.message);
+    announce(t, tally, navigation.isFocused());
+    if (tally.error) setFailure(tally.error.status === 0 ? t('adForm.noAnswer') : tally.error.message);
     else if (tally.refused > 0) goTo('mend');
   }
 
   if (progress)
     return (
-      <EmptyState icon="upload-cloud" message={progressText(progress)}>
+      <EmptyState icon="upload-cloud" message={progressText(t, progress)}>
         <ProgressBar {...progress} />
       </EmptyState>
     );

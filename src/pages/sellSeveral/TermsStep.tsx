@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { OfflineDraftNotice } from '#src/components/adForm/DraftSaved';
 import { ExchangeFields } from '#src/components/adForm/ExchangeFields';
 import type { FormProps } from '#src/components/adForm/formProps';
@@ -7,8 +7,8 @@ import { Button } from '#src/components/ui/Button';
 import { BottomBar, FormScroll, Row } from '#src/components/ui/Layout';
 import { Notice } from '#src/components/ui/Notice';
 import { Heading } from '#src/components/ui/Text';
-import { gamesText } from '#src/utils/format/ad';
 import { useRevealErrors } from '#src/utils/hooks/revealErrors';
+import { useT } from '#src/utils/hooks/useT';
 import { useIsOffline } from '#src/utils/state/store';
 import { hasAny, termErrors } from './shelfForm';
 import type { Shelf } from './useShelf';
@@ -22,12 +22,13 @@ interface Props {
 }
 
 export function TermsStep({ shelf: { rows, changeAll }, failure, isUploading, onBack, onPublish }: Props): ReactNode {
+  const t = useT();
   const isOffline = useIsOffline();
   const revealErrors = useRevealErrors();
   const [showsErrors, setShowsErrors] = useState(false);
   // Every row holds the same terms.
   const [{ id, form }] = rows;
-  const errors = termErrors(form);
+  const errors = termErrors(t, form);
   const fields: FormProps = { draftId: id, form, errors: showsErrors ? errors : {}, onChange: changeAll };
 
   function publish(): void {
@@ -39,18 +40,18 @@ export function TermsStep({ shelf: { rows, changeAll }, failure, isUploading, on
   return (
     <>
       <FormScroll>
-        <Heading aria-live="polite">How will you hand them over?</Heading>
+        <Heading aria-live="polite">{t('sellSeveralPage.handoverQuestion')}</Heading>
         <HandoverFields {...fields} />
-        <Heading>Would you swap them?</Heading>
+        <Heading>{t('sellSeveralPage.exchangeQuestion')}</Heading>
         <ExchangeFields {...fields} />
       </FormScroll>
       <BottomBar>
         {isOffline ? <OfflineDraftNotice /> : <Notice isError>{failure}</Notice>}
         <Row>
-          <Button look="secondary" label="Back" onPress={onBack} />
+          <Button look="secondary" label={t('ui.back')} onPress={onBack} />
           <Button
             grow
-            label={isUploading ? 'Uploading photos…' : `Publish ${gamesText(rows.length)}`}
+            label={isUploading ? t('adForm.uploading') : t('sellSeveralPage.publish', { count: rows.length })}
             disabled={isOffline || isUploading}
             onPress={publish}
           />

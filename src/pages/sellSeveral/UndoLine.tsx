@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { Button } from '#src/components/ui/Button';
 import { Row, Stack } from '#src/components/ui/Layout';
 import { Text } from '#src/components/ui/Text';
+import { useT } from '#src/utils/hooks/useT';
 
 export function UndoLine({ text, onUndo }: { text: string; onUndo?: () => void }): ReactNode {
+  const t = useT();
   return (
     <Row gap="xs">
       <Stack fill>
@@ -11,7 +13,7 @@ export function UndoLine({ text, onUndo }: { text: string; onUndo?: () => void }
           {text}
         </Text>
       </Stack>
-      {onUndo && <Button look="quiet" label="Undo" onPress={onUndo} />}
+      {onUndo && <Button look="quiet" label={t('ui.undo')} onPress={onUndo} />}
     </Row>
   );
 }

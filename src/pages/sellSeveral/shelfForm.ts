@@ -1,18 +1,19 @@
-import { type Section, sectionErrors } from '#src/utils/drafts/adForm';
+import { sectionErrors, type Section } from '#src/utils/drafts/adForm';
 import { fieldsOf } from '#src/utils/drafts/draftMerge';
 import type { AdForm } from '#src/utils/drafts/drafts';
 import type { FieldErrors } from '#src/utils/rules/core/fields';
+import type { Translator } from '#src/utils/text/translator';
 
-function errorsIn(sections: Section[], form: AdForm, isUploading: boolean): FieldErrors {
-  return Object.assign({}, ...sections.map(section => sectionErrors(section, form, isUploading)));
+function errorsIn(t: Translator, sections: Section[], form: AdForm, isUploading: boolean): FieldErrors {
+  return Object.assign({}, ...sections.map(section => sectionErrors(t, section, form, isUploading)));
 }
 
-export function rowErrors(form: AdForm, isUploading: boolean): FieldErrors {
-  return errorsIn(['game', 'condition', 'price', 'content'], form, isUploading);
+export function rowErrors(t: Translator, form: AdForm, isUploading: boolean): FieldErrors {
+  return errorsIn(t, ['game', 'condition', 'price', 'content'], form, isUploading);
 }
 
-export function termErrors(form: AdForm): FieldErrors {
-  return errorsIn(['handover', 'exchange'], form, false);
+export function termErrors(t: Translator, form: AdForm): FieldErrors {
+  return errorsIn(t, ['handover', 'exchange'], form, false);
 }
 
 /** What all the rows of a shelf have in common. */

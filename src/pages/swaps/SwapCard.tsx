@@ -5,6 +5,7 @@ import { Icon } from '#src/components/ui/Icon';
 import { Row, Stack } from '#src/components/ui/Layout';
 import { PageLink } from '#src/components/ui/PageLink';
 import { Price, Text } from '#src/components/ui/Text';
+import { useT } from '#src/utils/hooks/useT';
 import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
 import { copyFacts, priceText } from '#src/utils/rules/ad/adWording';
 import type { Card } from '#src/utils/rules/ad/cardViews';
@@ -17,6 +18,7 @@ import { matchText, nextStepText } from './wording';
 const COVER_WIDTH = 96;
 
 export function SwapCard({ swap, onPropose }: { swap: Swap; onPropose: () => void }): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { mine, theirs, otherId, pendingOffer } = swap;
@@ -29,25 +31,25 @@ export function SwapCard({ swap, onPropose }: { swap: Swap; onPropose: () => voi
       >
         <Row>
           <Stack fill>
-            <Text strong>{matchText(swap)}</Text>
+            <Text strong>{matchText(t, swap)}</Text>
           </Stack>
           <Icon name="chevron-right" tone="muted" />
         </Row>
       </PageLink>
       <Row style={styles.games}>
-        <SwappedGame label="You get" card={theirs} />
+        <SwappedGame label={t('swapsPage.get')} card={theirs} />
         <Row style={styles.sign}>
           <Icon name="repeat" size={24} tone="exchange" />
         </Row>
-        <SwappedGame label="You give" card={mine} />
+        <SwappedGame label={t('swapsPage.give')} card={mine} />
       </Row>
       <Text size="small" tone="muted" style={styles.centred}>
-        {nextStepText(swap)}
+        {nextStepText(t, swap)}
       </Text>
       {pendingOffer ? (
         <Button
           look="secondary"
-          label={pendingOffer === 'sent' ? 'See your offer' : 'See their offer'}
+          label={pendingOffer === 'sent' ? t('offer.seeYours') : t('swapsPage.seeTheirs')}
           onPress={() =>
             showTab(navigation, {
               screen: 'Offers',
@@ -56,13 +58,14 @@ export function SwapCard({ swap, onPropose }: { swap: Swap; onPropose: () => voi
           }
         />
       ) : (
-        <Button label="Propose exchange" onPress={onPropose} />
+        <Button label={t('offer.make.exchange')} onPress={onPropose} />
       )}
     </Stack>
   );
 }
 
 function SwappedGame({ label, card }: { label: string; card: Card }): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const navigation = useAppNavigation();
   return (
@@ -72,12 +75,12 @@ function SwappedGame({ label, card }: { label: string; card: Card }): ReactNode 
       </Text>
       <Cover game={card} platformId={card.platformId} width={COVER_WIDTH} />
       <Stack style={styles.facts}>
-        <Price style={styles.centred}>{priceText(card)}</Price>
+        <Price style={styles.centred}>{priceText(t, card)}</Price>
         <Text size="small" numberOfLines={2} style={styles.centred}>
           {card.title}
         </Text>
         <Text size="caption" tone="muted" numberOfLines={2} style={styles.centred}>
-          {copyFacts(card)}
+          {copyFacts(t, card)}
         </Text>
       </Stack>
     </PageLink>

@@ -10,7 +10,7 @@ test('My ads leads to a match, whose offer is sent as suggested and then shows a
   await listForSwap(ana, 'Hades', 'Bloodborne', { price: 30 });
   const mine = await listForSwap(ben, 'Bloodborne', 'Hades', { price: 22 });
   await launch('my-ads', ben);
-  await press('1 swap', 'link');
+  await press('1 match', 'link');
   await expectText('Ana, close by, has the game you want and wants yours');
   await expectText('In person · Suggested top-up: you pay 8 €');
   await press('Propose exchange');
@@ -21,7 +21,7 @@ test('My ads leads to a match, whose offer is sent as suggested and then shows a
   ]);
 
   await press('My ads');
-  await press('1 swap', 'link');
+  await press('1 match', 'link');
   await press('See your offer');
   await expectText('Offers on one ad');
 });
@@ -32,12 +32,12 @@ test('the way from Wishlist goes and comes with the wish', async () => {
   await listForSwap(dana, 'Elden Ring', null);
   await wishFor(dana, 'Metroid Dread');
   await launch('wishlist', dana);
-  await expectText(/a swap match shows the other player the one game/);
-  await screen.findByRole('link', { name: '1 swap' });
+  await expectText(/an exchange match shows the other player the one game/);
+  await screen.findByRole('link', { name: '1 match' });
   await press('Remove Metroid Dread');
-  await waitFor(() => expect(screen.queryByRole('link', { name: '1 swap' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('link', { name: '1 match' })).toBeNull());
   await press('Undo');
-  await screen.findByRole('link', { name: '1 swap' });
+  await screen.findByRole('link', { name: '1 match' });
 });
 
 test('without matches, the page says where they come from', async () => {

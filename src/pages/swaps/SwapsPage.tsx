@@ -7,6 +7,7 @@ import { TopNavigation } from '#src/components/shell/TabBar';
 import { Button } from '#src/components/ui/Button';
 import { EmptyState } from '#src/components/ui/EmptyState';
 import { useSwapsInfiniteQuery } from '#src/utils/api/swaps';
+import { useT } from '#src/utils/hooks/useT';
 import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
 import { useOnReturn } from '#src/utils/navigation/useOnReturn';
 import { SPACE } from '#src/utils/theme/tokens';
@@ -15,17 +16,19 @@ import { SwapCard } from './SwapCard';
 import { useSwapOffer } from './useSwapOffer';
 
 export function SwapsPage(): ReactNode {
+  const t = useT();
   return (
     <>
       <TopNavigation />
-      <Screen title="Swap matches" leave="back" width="form">
-        <MemberGate signInTitle="Sign in to see your swap matches">{user => <Matches key={user.id} />}</MemberGate>
+      <Screen title={t('screen.Swaps')} leave="back" width="form">
+        <MemberGate signInTitle={t('swapsPage.signIn')}>{user => <Matches key={user.id} />}</MemberGate>
       </Screen>
     </>
   );
 }
 
 function Matches(): ReactNode {
+  const t = useT();
   const navigation = useAppNavigation();
   const query = useSwapsInfiniteQuery(undefined, { refetchOnFocus: true });
   useOnReturn(query.refetch);
@@ -35,11 +38,8 @@ function Matches(): ReactNode {
       <PagedList
         query={query}
         empty={
-          <EmptyState
-            icon="repeat"
-            message="A match shows here when a player has a game that you want and wants one that you swap"
-          >
-            <Button label="Show your wishlist" onPress={() => showTab(navigation, { screen: 'Wishlist' })} />
+          <EmptyState icon="repeat" message={t('swapsPage.empty')}>
+            <Button label={t('wish.show')} onPress={() => showTab(navigation, { screen: 'Wishlist' })} />
           </EmptyState>
         }
         renderItem={({ item }) => <SwapCard swap={item} onPropose={() => open(item)} />}

@@ -1,13 +1,14 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { MemberGate } from '#src/components/account/MemberGate';
 import { OfferFields } from '#src/components/offer/OfferFields';
-import { newOfferForm, type OfferForm, topUpFields } from '#src/components/offer/offerForm';
+import { newOfferForm, topUpFields, type OfferForm } from '#src/components/offer/offerForm';
 import { Button } from '#src/components/ui/Button';
 import { EmptyState } from '#src/components/ui/EmptyState';
 import { NotLoaded } from '#src/components/ui/NotLoaded';
 import { Sheet } from '#src/components/ui/Sheet';
 import { useAdQuery } from '#src/utils/api/ads';
 import { isGone } from '#src/utils/api/http';
+import { useT } from '#src/utils/hooks/useT';
 import type { Swap } from '#src/utils/rules/ad/marketViews';
 
 export type SwapStart = Pick<Swap, 'mine' | 'theirs' | 'handover' | 'topUpAmount' | 'topUpPayer'>;
@@ -16,14 +17,15 @@ const keyOf = ({ mine, theirs }: SwapStart): string => `${mine.id} ${theirs.id}`
 
 /** Opens the offer sheet away from the ad's page, filled in with a swap. */
 export function useSwapOffer(onSent?: () => void): { open: (swap: SwapStart) => void; sheet: ReactNode } {
+  const t = useT();
   const [swap, setSwap] = useState<SwapStart | null>(null);
   // Held here, so that what was typed outlives a closed sheet.
   const [edits, setEdits] = useState<Record<string, Partial<OfferForm>>>({});
   const close = (): void => setSwap(null);
 
   const sheet = swap && (
-    <Sheet title="Propose exchange" onClose={close}>
-      <MemberGate needsProfile signInTitle="Sign in to make an offer">
+    <Sheet title={t('offer.make.exchange')} onClose={close}>
+      <MemberGate needsProfile signInTitle={t('offer.signIn')}>
         {() => (
           <SwapFields
             swap={swap}
@@ -51,13 +53,14 @@ interface Props {
 }
 
 function SwapFields({ swap, edits, onChange, onSent, onClose }: Props): ReactNode {
+  const t = useT();
   const { currentData: ad, error, refetch } = useAdQuery({ id: swap.theirs.id });
   const ending = (message: string): ReactNode => (
     <EmptyState icon="slash" message={message}>
-      <Button label="Back to the list" onPress={onClose} />
+      <Button label={t('swapsPage.backToList')} onPress={onClose} />
     </EmptyState>
   );
-  const gone = ending('This ad is no longer available');
+  const gone = ending(t('ad.gone'));
   if (!ad || isGone(error)) {
     return (
       <NotLoaded error={error} onRetry={refetch}>
@@ -65,10 +68,16 @@ function SwapFields({ swap, edits, onChange, onSent, onClose }: Props): ReactNod
       </NotLoaded>
     );
   }
-  if (ad.myOfferStatus) return ending('You already have an offer on this ad');
+  if (ad.myOfferStatus) return ending(t('swapsPage.alreadyOffered'));
   if (ad.status !== 'active') return gone;
-  if (ad.exchangeMode === 'off') return ending('This ad no longer takes exchanges');
+  if (ad.exchangeMode === 'off') return ending(t('swapsPage.noLongerExchanges'));
 
-  const form = { ...newOfferForm(ad), offeredAd: swap.mine, handover: swap.handover, ...topUpFields(swap), ...edits };
+  const form = {
+    ...newOfferForm(t, ad),
+    offeredAd: swap.mine,
+    handover: swap.handover,
+    ...topUpFields(t, swap),
+    ...edits,
+  };
   return <OfferFields ad={ad} kind="exchange" form={form} onChange={onChange} onSent={onSent} />;
 }

@@ -1,16 +1,21 @@
-import { dotted } from '#src/utils/rules/ad/adWording';
 import type { Swap } from '#src/utils/rules/ad/marketViews';
-import { formatMoney } from '#src/utils/rules/core/money';
+import { dotted } from '#src/utils/text/isolate';
+import type { Translator } from '#src/utils/text/translator';
 
-export function matchText({ otherName, theirs: { distanceKm } }: Swap): string {
-  return `${otherName}, ${distanceKm ? `${distanceKm} km away` : 'close by'}, has the game you want and wants yours`;
+export function matchText(t: Translator, { otherName, theirs: { distanceKm } }: Swap): string {
+  return distanceKm
+    ? t('swapsPage.match', { name: otherName, km: distanceKm })
+    : t('swapsPage.closeMatch', { name: otherName });
 }
 
 /** What the offer would start with, or the offer that already waits. */
-export function nextStepText({ pendingOffer, otherName, handover, topUpAmount, topUpPayer }: Swap): string {
-  if (pendingOffer === 'sent') return 'Your offer is pending';
-  if (pendingOffer === 'received') return `${otherName} has already proposed this swap`;
+export function nextStepText(
+  t: Translator,
+  { pendingOffer, otherName, handover, topUpAmount, topUpPayer }: Swap,
+): string {
+  if (pendingOffer === 'sent') return t('offer.isPending');
+  if (pendingOffer === 'received') return t('swapsPage.alreadyProposed', { name: otherName });
   const topUp =
-    topUpAmount && `Suggested top-up: you ${topUpPayer === 'buyer' ? 'pay' : 'get'} ${formatMoney(topUpAmount)}`;
-  return dotted(handover === 'cod' ? 'By post' : 'In person', topUp);
+    topUpAmount && t(topUpPayer === 'buyer' ? 'swapsPage.youPay' : 'swapsPage.youGet', { amount: topUpAmount });
+  return dotted(t(`method.${handover}`), topUp);
 }

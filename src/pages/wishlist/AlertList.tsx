@@ -4,6 +4,7 @@ import { PagedList } from '#src/components/list/PagedList';
 import { Button } from '#src/components/ui/Button';
 import { EmptyState } from '#src/components/ui/EmptyState';
 import { useAlertsInfiniteQuery } from '#src/utils/api/wishlist';
+import { useT } from '#src/utils/hooks/useT';
 import { useOnReturn } from '#src/utils/navigation/useOnReturn';
 import type { Alert } from '#src/utils/rules/wish/wishViews';
 import { SPACE } from '#src/utils/theme/tokens';
@@ -11,6 +12,7 @@ import { column } from '#src/utils/theme/useTheme';
 import { AlertRow } from './AlertRow';
 
 export function AlertList({ onAdd }: { onAdd: () => void }): ReactNode {
+  const t = useT();
   const query = useAlertsInfiniteQuery(undefined, { refetchOnFocus: true });
   useOnReturn(query.refetch);
   const alerts = query.currentData?.pages.flatMap(({ items }) => items);
@@ -18,8 +20,8 @@ export function AlertList({ onAdd }: { onAdd: () => void }): ReactNode {
     <PagedList
       query={{ ...query, currentData: alerts && { pages: [{ items: onePerAd(alerts), nextCursor: null }] } }}
       empty={
-        <EmptyState icon="bell" message="When a game on your wishlist is listed, its ad shows up here">
-          <Button label="Add a game" onPress={onAdd} />
+        <EmptyState icon="bell" message={t('wishlistPage.noAlerts')}>
+          <Button label={t('wishlistPage.addGame')} onPress={onAdd} />
         </EmptyState>
       }
       renderItem={({ item }) => <AlertRow alert={item} />}

@@ -5,31 +5,25 @@ import { Stack } from '#src/components/ui/Layout';
 import { Text } from '#src/components/ui/Text';
 import { Touchable } from '#src/components/ui/Touchable';
 import { age } from '#src/utils/format/time';
+import { useT } from '#src/utils/hooks/useT';
 import { useAppNavigation } from '#src/utils/navigation/routes';
-import { copyFacts, dotted, priceText } from '#src/utils/rules/ad/adWording';
-import type { Alert, SkipReason } from '#src/utils/rules/wish/wishViews';
-
-const OUTCOMES: Record<Alert['status'], string> = {
-  sent: 'E-mailed',
-  failed: 'The e-mail could not be sent',
-  skipped: 'Not e-mailed',
-};
-const SKIPS: Partial<Record<SkipReason, string>> = {
-  consent: 'Not e-mailed: alerts were off',
-  digest: 'Kept for the morning digest',
-};
+import { copyFacts, priceText } from '#src/utils/rules/ad/adWording';
+import type { Alert } from '#src/utils/rules/wish/wishViews';
+import { dotted } from '#src/utils/text/isolate';
 
 export function AlertRow({ alert: { ad, title, status, reason, sentAt } }: { alert: Alert }): ReactNode {
+  const t = useT();
   const navigation = useAppNavigation();
+  const fate = status === 'skipped' && (reason === 'consent' || reason === 'digest') ? reason : status;
   const outcome = (
     <Text size="caption" tone="muted">
-      {dotted(age(sentAt), (status === 'skipped' && reason && SKIPS[reason]) || OUTCOMES[status])}
+      {dotted(age(t, sentAt), t(`wishlistPage.alert.${fate}`))}
     </Text>
   );
   if (!ad) {
     return (
       <Stack>
-        <Text tone="muted">{`${title} is no longer on sale`}</Text>
+        <Text tone="muted">{t('wishlistPage.noLongerOnSale', { title })}</Text>
         {outcome}
       </Stack>
     );
@@ -39,7 +33,7 @@ export function AlertRow({ alert: { ad, title, status, reason, sentAt } }: { ale
       <GameRow
         game={ad}
         platformId={ad.platformId}
-        facts={dotted(priceText(ad), copyFacts(ad), ad.distanceKm === null ? ad.town : `${ad.distanceKm} km`)}
+        facts={dotted(priceText(t, ad), copyFacts(t, ad), ad.distanceKm === null ? ad.town : `${ad.distanceKm} km`)}
         trailing={<Icon name="chevron-right" tone="muted" />}
       >
         {outcome}

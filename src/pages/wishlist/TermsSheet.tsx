@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ChooseOne } from '#src/components/form/Chips';
 import { MoneyField } from '#src/components/form/Field';
 import { PlaceField } from '#src/components/form/PlaceField';
@@ -11,8 +11,8 @@ import { useSaveProfileMutation } from '#src/utils/api/account';
 import { useChangeWishMutation, type WishTerms } from '#src/utils/api/wishlist';
 import { usePlaceInput } from '#src/utils/hooks/usePlaceInput';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
+import { useT } from '#src/utils/hooks/useT';
 import { fieldErrors } from '#src/utils/rules/core/fields';
-import { moneyText } from '#src/utils/rules/core/money';
 import { platformName } from '#src/utils/rules/game/platforms';
 import type { User } from '#src/utils/rules/member/accountViews';
 import { DISTANCES_KM } from '#src/utils/rules/search/searchTerms';
@@ -20,6 +20,7 @@ import { wishChanges } from '#src/utils/rules/wish/wishInput';
 import type { WishlistItem } from '#src/utils/rules/wish/wishViews';
 import { profileChanged } from '#src/utils/state/session';
 import { useAppDispatch } from '#src/utils/state/store';
+import { moneyText } from '#src/utils/text/translator';
 
 interface Props {
   item: WishlistItem;
@@ -29,11 +30,12 @@ interface Props {
 
 /** Sends only what was edited here, so another device's changes survive. */
 export function TermsSheet({ item, user, onClose }: Props): ReactNode {
+  const t = useT();
   const dispatch = useAppDispatch();
   const [changeWish] = useChangeWishMutation();
   const [saveProfile] = useSaveProfileMutation();
   const [edits, setEdits] = useState<WishTerms & { maxPrice?: string }>({});
-  const { platformId = item.platformId, maxPrice = moneyText(item.maxPrice), maxKm = item.maxKm } = edits;
+  const { platformId = item.platformId, maxPrice = moneyText(t, item.maxPrice), maxKm = item.maxKm } = edits;
   const place = usePlaceInput(null);
   const needsPlace = maxKm !== null && !user.placeId;
   // Only an edit clears a refusal. The item itself is read again after one, and may have changed elsewhere.
@@ -47,7 +49,7 @@ export function TermsSheet({ item, user, onClose }: Props): ReactNode {
   const save = (): void =>
     submit(async () => {
       const { error } = wishChanges.safeParse(edits);
-      if (error) return fieldErrors(error);
+      if (error) return fieldErrors(t, error);
       if (needsPlace) {
         const found = await place.resolve();
         if ('error' in found) return { placeId: found.error };
@@ -61,15 +63,15 @@ export function TermsSheet({ item, user, onClose }: Props): ReactNode {
     <Sheet title={item.game.title} onClose={onClose}>
       <FormScroll>
         <ChooseOne
-          label="Platform"
+          label={t('game.platform')}
           options={[...new Set([...item.game.platforms, item.platformId, null])]}
-          nameOf={id => (id ? platformName(id) : 'Any platform')}
+          nameOf={id => (id ? platformName(t, id) : t('game.anyPlatform'))}
           value={platformId}
           error={errors.platformId}
           onChange={chosen => setEdits({ ...edits, platformId: chosen })}
         />
         <MoneyField
-          label="Highest price (optional)"
+          label={t('wishlistPage.highestPrice')}
           value={maxPrice}
           error={errors.maxPrice}
           onChangeText={typed => setEdits({ ...edits, maxPrice: typed })}
@@ -77,28 +79,22 @@ export function TermsSheet({ item, user, onClose }: Props): ReactNode {
         />
         <Stack gap="xs">
           <ChooseOne
-            label={user.town ? `Distance from ${user.town}` : 'Distance'}
+            label={user.town ? t('wishlistPage.distanceFrom', { town: user.town }) : t('wish.distance')}
             options={[...new Set([...DISTANCES_KM, item.maxKm, null])]}
-            nameOf={km => (km ? `${km} km` : 'Any distance')}
+            nameOf={km => (km ? `${km} km` : t('wishlistPage.anyDistance'))}
             value={maxKm}
             error={errors.maxKm}
             onChange={chosen => setEdits({ ...edits, maxKm: chosen })}
           />
           <Text size="small" tone="muted">
-            An ad with cash on delivery is always in reach
+            {t('wishlistPage.codInReach')}
           </Text>
         </Stack>
-        {needsPlace && (
-          <PlaceField
-            input={place}
-            hint="Distances count from here. It goes into your profile"
-            error={errors.placeId}
-          />
-        )}
+        {needsPlace && <PlaceField input={place} hint={t('wishlistPage.placeHint')} error={errors.placeId} />}
       </FormScroll>
       <BottomBar>
         <Notice isError>{summary}</Notice>
-        <Button label="Save" busy={busy} onPress={save} />
+        <Button label={t('ui.save')} busy={busy} onPress={save} />
       </BottomBar>
     </Sheet>
   );

@@ -10,6 +10,7 @@ import { Touchable } from '#src/components/ui/Touchable';
 import { useChangeWishMutation } from '#src/utils/api/wishlist';
 import { titleOn } from '#src/utils/format/ad';
 import { onSaleText, termsText } from '#src/utils/format/wish';
+import { useT } from '#src/utils/hooks/useT';
 import { useAppNavigation } from '#src/utils/navigation/routes';
 import type { WishlistItem } from '#src/utils/rules/wish/wishViews';
 import { SPACE } from '#src/utils/theme/tokens';
@@ -23,11 +24,12 @@ interface Props {
 }
 
 export function WishCard({ item, onEdit, onRemove }: Props): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const [changeWish] = useChangeWishMutation();
   const { id, game, platformId, onSale } = item;
-  const name = titleOn(game.title, platformId);
+  const name = titleOn(t, game.title, platformId);
   return (
     <SwipeToRemove onRemove={onRemove}>
       <View role="article" style={styles.card}>
@@ -35,24 +37,24 @@ export function WishCard({ item, onEdit, onRemove }: Props): ReactNode {
           <GameRow
             game={game}
             platformId={platformId ?? game.platforms[0]}
-            facts={termsText(item)}
+            facts={termsText(t, item)}
             trailing={<Icon name="chevron-right" tone="muted" />}
           >
             <Price size="small" strong={onSale.count > 0} tone={onSale.count > 0 ? 'accent' : 'muted'}>
-              {onSaleText(onSale)}
+              {onSaleText(t, onSale)}
             </Price>
           </GameRow>
         </Touchable>
         <Row style={styles.controls}>
           <Toggle
-            label="Alerts"
-            name={`Alerts for ${name}`}
+            label={t('wishlistPage.alerts')}
+            name={t('wishlistPage.alertsFor', { name })}
             isOn={item.alertsOn}
             save={alertsOn => changeWish({ id, changes: { alertsOn } }).unwrap()}
           />
           <Row gap="xs">
-            <IconButton label={`Edit ${name}`} icon="edit-2" onPress={onEdit} />
-            <IconButton label={`Remove ${name}`} icon="trash-2" onPress={onRemove} />
+            <IconButton label={t('wishlistPage.edit', { name })} icon="edit-2" onPress={onEdit} />
+            <IconButton label={t('wishlistPage.remove', { name })} icon="trash-2" onPress={onRemove} />
           </Row>
         </Row>
       </View>

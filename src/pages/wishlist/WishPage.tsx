@@ -1,5 +1,5 @@
 import type { StackScreenProps } from '@react-navigation/stack';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MemberGate } from '#src/components/account/MemberGate';
 import { CardGrid } from '#src/components/ad/CardGrid';
@@ -13,7 +13,8 @@ import { Spinner } from '#src/components/ui/Spinner';
 import { isGone } from '#src/utils/api/http';
 import { useWishAdsInfiniteQuery, useWishQuery } from '#src/utils/api/wishlist';
 import { termsText } from '#src/utils/format/wish';
-import { showTab, type StackParams, useAppNavigation } from '#src/utils/navigation/routes';
+import { useT } from '#src/utils/hooks/useT';
+import { showTab, useAppNavigation, type StackParams } from '#src/utils/navigation/routes';
 import { useOnReturn } from '#src/utils/navigation/useOnReturn';
 import type { User } from '#src/utils/rules/member/accountViews';
 import { SPACE } from '#src/utils/theme/tokens';
@@ -21,12 +22,13 @@ import { TermsSheet } from './TermsSheet';
 
 /** The ads that match one wishlist item, cheapest first. */
 export function WishPage({ route }: StackScreenProps<StackParams, 'Wish'>): ReactNode {
+  const t = useT();
   const { id } = route.params;
   return (
     <>
       <TopNavigation />
-      <Screen title="On sale now" leave="back">
-        <MemberGate signInTitle="Sign in to see your wishlist">
+      <Screen title={t('screen.Wish')} leave="back">
+        <MemberGate signInTitle={t('wishlistPage.signInToSee')}>
           {user => <MatchingAds key={id} id={id} user={user} />}
         </MemberGate>
       </Screen>
@@ -35,6 +37,7 @@ export function WishPage({ route }: StackScreenProps<StackParams, 'Wish'>): Reac
 }
 
 function MatchingAds({ id, user }: { id: string; user: User }): ReactNode {
+  const t = useT();
   const navigation = useAppNavigation();
   const { currentData: item, error, refetch } = useWishQuery(id, { refetchOnFocus: true });
   const ads = useWishAdsInfiniteQuery(id, { refetchOnFocus: true });
@@ -44,8 +47,8 @@ function MatchingAds({ id, user }: { id: string; user: User }): ReactNode {
 
   if ([error, ads.error].some(isGone)) {
     return (
-      <EmptyState icon="slash" message="This game is not on your wishlist">
-        <Button label="Show your wishlist" onPress={() => showTab(navigation, { screen: 'Wishlist' })} />
+      <EmptyState icon="slash" message={t('wishlistPage.notWished')}>
+        <Button label={t('wish.show')} onPress={() => showTab(navigation, { screen: 'Wishlist' })} />
       </EmptyState>
     );
   }
@@ -59,15 +62,15 @@ function MatchingAds({ id, user }: { id: string; user: User }): ReactNode {
             <GameRow
               game={item.game}
               platformId={item.platformId ?? item.game.platforms[0]}
-              facts={termsText(item)}
-              trailing={<Button look="quiet" label="Edit" onPress={edit} />}
+              facts={termsText(t, item)}
+              trailing={<Button look="quiet" label={t('ui.edit')} onPress={edit} />}
             />
             <GameLink gameId={item.gameId} />
           </View>
         }
         empty={
-          <EmptyState icon="search" message="Nobody is selling it on these terms right now">
-            <Button look="secondary" label="Change the terms" onPress={edit} />
+          <EmptyState icon="search" message={t('wishlistPage.nobodySells')}>
+            <Button look="secondary" label={t('wishlistPage.changeTerms')} onPress={edit} />
           </EmptyState>
         }
       />

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { BANNER_ROOM } from '#src/components/list/ListBanner';
@@ -7,6 +7,7 @@ import { Button } from '#src/components/ui/Button';
 import { EmptyState } from '#src/components/ui/EmptyState';
 import { Text } from '#src/components/ui/Text';
 import { useWishlistInfiniteQuery } from '#src/utils/api/wishlist';
+import { useT } from '#src/utils/hooks/useT';
 import { useOnReturn } from '#src/utils/navigation/useOnReturn';
 import type { User } from '#src/utils/rules/member/accountViews';
 import { refreshProfile } from '#src/utils/state/refreshProfile';
@@ -19,10 +20,8 @@ import { TermsSheet } from './TermsSheet';
 import { useRemovals } from './useRemovals';
 import { WishCard } from './WishCard';
 
-const WHO_SEES_IT =
-  'Your wishlist is private, except that a swap match shows the other player the one game of theirs that you want.';
-
 export function WishedGames({ user, onAdd }: { user: User; onAdd: () => void }): ReactNode {
+  const t = useT();
   const dispatch = useAppDispatch();
   const query = useWishlistInfiniteQuery(undefined, { refetchOnFocus: true, refetchOnMountOrArgChange: true });
   useOnReturn(query.refetch);
@@ -44,13 +43,13 @@ export function WishedGames({ user, onAdd }: { user: User; onAdd: () => void }):
         ListFooterComponent={
           rows?.length ? (
             <Text size="small" tone="muted" style={styles.note}>
-              {WHO_SEES_IT}
+              {t('wishlistPage.whoSeesIt')}
             </Text>
           ) : null
         }
         empty={
-          <EmptyState icon="heart" message="We can e-mail you as soon as someone lists a game that you want">
-            <Button label="Add a game" onPress={onAdd} />
+          <EmptyState icon="heart" message={t('wishlistPage.empty')}>
+            <Button label={t('wishlistPage.addGame')} onPress={onAdd} />
           </EmptyState>
         }
         renderItem={({ item }) =>

@@ -10,15 +10,17 @@ import { Segments } from '#src/components/ui/Segments';
 import { Sheet } from '#src/components/ui/Sheet';
 import { useAddWish } from '#src/components/wishlist/useAddWish';
 import { useFreshProfile } from '#src/utils/hooks/useFreshProfile';
+import { useT } from '#src/utils/hooks/useT';
 import type { TabParams } from '#src/utils/navigation/routes';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { useUser } from '#src/utils/state/store';
 import { AlertList } from './AlertList';
 import { WishedGames } from './WishedGames';
 
-const TAB_NAMES = { games: 'Games', alerts: 'Recent alerts' };
+const TABS = ['games', 'alerts'] as const;
 
 export function WishlistPage({ route, navigation }: BottomTabScreenProps<TabParams, 'Wishlist'>): ReactNode {
+  const t = useT();
   const tab = route.params?.tab === 'alerts' ? 'alerts' : 'games';
   // An address can hold anything.
   const pickerText = route.params?.add?.toString().slice(0, LIMITS.queryLength);
@@ -34,29 +36,30 @@ export function WishlistPage({ route, navigation }: BottomTabScreenProps<TabPara
   };
   return (
     <Screen
-      title="Wishlist"
+      title={t('screen.Wishlist')}
       width="form"
       trailing={
         isMember && (
           <>
             <SwapsLink />
-            <Button look="secondary" icon="plus" label="Add" busy={busy} onPress={openPicker} />
+            <Button look="secondary" icon="plus" label={t('wishlistPage.add')} busy={busy} onPress={openPicker} />
           </>
         )
       }
     >
-      <MemberGate signInTitle="Sign in to hear when a game you want is listed">
+      <MemberGate signInTitle={t('wishlistPage.signIn')}>
         {user => (
           <>
             <Segments
               width="form"
-              labels={TAB_NAMES}
+              tabs={TABS}
+              nameOf={name => t(`wishlistPage.tab.${name}`)}
               value={tab}
               onChange={chosen => navigation.setParams({ tab: chosen })}
             />
             {tab === 'games' ? <WishedGames user={user} onAdd={openPicker} /> : <AlertList onAdd={openPicker} />}
             {pickerText !== undefined && (
-              <Sheet tall title="Add to wishlist" onClose={closePicker}>
+              <Sheet tall title={t('wish.add')} onClose={closePicker}>
                 <GamePicker purpose="wish" startText={pickerText} onPick={pick} />
               </Sheet>
             )}

@@ -3,7 +3,6 @@ import { apiError } from '#src/utils/api/http';
 import { useAddWishMutation, useRemoveWishMutation } from '#src/utils/api/wishlist';
 import { toastError } from '#src/utils/device/toast';
 import { useOnReturn } from '#src/utils/navigation/useOnReturn';
-import { ALREADY_WISHED } from '#src/utils/rules/wish/wishInput';
 import type { WishlistItem } from '#src/utils/rules/wish/wishViews';
 
 interface Removal {
@@ -41,8 +40,8 @@ export function useRemovals(items?: WishlistItem[]): Removals {
     await removalOf(item)?.request;
     const { gameId, platformId, maxPrice, maxKm, alertsOn } = item;
     const { error } = await addWish({ gameId, platformId, maxPrice, maxKm, alertsOn });
-    const { message } = apiError(error);
-    if (error && message !== ALREADY_WISHED) toastError(message);
+    const { code, message } = apiError(error);
+    if (error && code !== 'refusal.alreadyWished') toastError(message);
     else forget(item);
   }
 

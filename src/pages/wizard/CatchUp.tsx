@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Field } from '#src/components/form/Field';
 import { OptionList } from '#src/components/form/Option';
 import { Button } from '#src/components/ui/Button';
@@ -6,27 +6,28 @@ import { EmptyState } from '#src/components/ui/EmptyState';
 import { BottomBar, FormScroll, Row, Stack } from '#src/components/ui/Layout';
 import { Heading, Text } from '#src/components/ui/Text';
 import { formOfAd } from '#src/utils/drafts/adForm';
-import { differences, type Part, rebased } from '#src/utils/drafts/draftMerge';
-import { type Draft, draftAmended, isLeftover } from '#src/utils/drafts/drafts';
+import { differences, rebased, type Part } from '#src/utils/drafts/draftMerge';
+import { draftAmended, isLeftover, type Draft } from '#src/utils/drafts/drafts';
+import { useT } from '#src/utils/hooks/useT';
 import type { Ad } from '#src/utils/rules/ad/adViews';
 import { useAppDispatch } from '#src/utils/state/store';
-import { PART_WORDING } from './partWording';
-
-const names = (parts: Part[]): string => parts.map(part => PART_WORDING[part].name.toLowerCase()).join(', ');
+import { DESCRIBE_PART } from './partWording';
 
 /** Shows how a draft and its ad have drifted apart, and lets the seller carry the draft over or drop it. */
 export function CatchUp({ draft, ad, onDiscard }: { draft: Draft; ad: Ad; onDiscard: () => void }): ReactNode {
+  const t = useT();
   const dispatch = useAppDispatch();
   const [insisted, setInsisted] = useState<Part[]>([]);
   const { mine, theirs, contested } = differences(draft, ad);
   const agreed = (parts: Part[]): Part[] => parts.filter(part => !contested.includes(part));
-  const published = `This draft is already published${ad.status === 'paused' ? ', and its ad is paused' : ''}`;
-  const changed = draft.base ? 'This ad has changed since you began to edit it' : 'This ad differs from your draft';
+  const names = (parts: Part[]): string => parts.map(part => t(`wizardPage.part.${part}`)).join(', ');
+  const published = t(ad.status === 'paused' ? 'wizardPage.publishedAndPaused' : 'wizardPage.published');
+  const changed = draft.base ? t('wizardPage.changedSince') : t('wizardPage.differs');
 
   if (isLeftover(draft) && mine.length === 0) {
     return (
       <EmptyState icon="check-circle" message={published}>
-        <Button label="View ad" onPress={onDiscard} />
+        <Button label={t('wizardPage.viewAd')} onPress={onDiscard} />
       </EmptyState>
     );
   }
@@ -35,20 +36,21 @@ export function CatchUp({ draft, ad, onDiscard }: { draft: Draft; ad: Ad; onDisc
       <FormScroll>
         <Stack gap="s">
           <Heading aria-live="polite">{isLeftover(draft) ? published : changed}</Heading>
-          {agreed(theirs).length > 0 && <Text>{`Kept from the ad: ${names(agreed(theirs))}.`}</Text>}
-          {agreed(mine).length > 0 && <Text>{`Carried over from your draft: ${names(agreed(mine))}.`}</Text>}
-          <Text tone="muted">The ad stays as it is until you save.</Text>
+          {agreed(theirs).length > 0 && <Text>{t('wizardPage.keptFromAd', { parts: names(agreed(theirs)) })}</Text>}
+          {agreed(mine).length > 0 && <Text>{t('wizardPage.carriedOver', { parts: names(agreed(mine)) })}</Text>}
+          <Text tone="muted">{t('wizardPage.staysUntilSaved')}</Text>
         </Stack>
         {contested.map(part => {
-          const { name, describe } = PART_WORDING[part];
+          const name = t(`wizardPage.part.${part}`);
           return (
             <Field key={part} label={name}>
               <OptionList
                 label={name}
-                options={{
-                  ad: { label: 'As on the ad', hint: describe(formOfAd(ad)) || 'None' },
-                  draft: { label: 'As in your draft', hint: describe(draft.form) || 'None' },
-                }}
+                options={['ad', 'draft']}
+                wordingOf={side => ({
+                  label: t(`wizardPage.asIn.${side}`),
+                  hint: DESCRIBE_PART[part](side === 'ad' ? formOfAd(ad) : draft.form, t) || t('wizardPage.none'),
+                })}
                 value={insisted.includes(part) ? 'draft' : 'ad'}
                 onChange={side =>
                   setInsisted([...insisted.filter(other => other !== part), ...(side === 'draft' ? [part] : [])])
@@ -60,8 +62,8 @@ export function CatchUp({ draft, ad, onDiscard }: { draft: Draft; ad: Ad; onDisc
       </FormScroll>
       <BottomBar>
         <Row wrap>
-          <Button grow look="secondary" label="Discard draft" onPress={onDiscard} />
-          <Button grow label="Continue" onPress={() => dispatch(draftAmended(rebased(draft, ad, insisted)))} />
+          <Button grow look="secondary" label={t('wizardPage.discardDraft')} onPress={onDiscard} />
+          <Button grow label={t('ui.continue')} onPress={() => dispatch(draftAmended(rebased(draft, ad, insisted)))} />
         </Row>
       </BottomBar>
     </>

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Button } from '#src/components/ui/Button';
 import { EmptyState, ErrorState } from '#src/components/ui/EmptyState';
 import { Spinner } from '#src/components/ui/Spinner';
@@ -7,7 +7,8 @@ import { useCurrentGames } from '#src/utils/api/currentGames';
 import { isGone } from '#src/utils/api/http';
 import { formOfAd } from '#src/utils/drafts/adForm';
 import { differences, isBehind, rebased } from '#src/utils/drafts/draftMerge';
-import { type Draft, draftAmended, draftDiscarded, isLeftover, startingDraft } from '#src/utils/drafts/drafts';
+import { draftAmended, draftDiscarded, isLeftover, startingDraft, type Draft } from '#src/utils/drafts/drafts';
+import { useT } from '#src/utils/hooks/useT';
 import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
 import { isOpen } from '#src/utils/rules/ad/adStates';
 import type { User } from '#src/utils/rules/member/accountViews';
@@ -17,6 +18,7 @@ import { Wizard } from './Wizard';
 
 /** The wizard for an ad that exists, once the draft and the ad agree on where they stand. */
 export function EditAd({ user, adId, draftId }: { user: User; adId: string; draftId: string }): ReactNode {
+  const t = useT();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { currentData: ad, error, isFetching, refetch } = useAdQuery({ id: adId }, { refetchOnMountOrArgChange: true });
@@ -42,10 +44,13 @@ export function EditAd({ user, adId, draftId }: { user: User; adId: string; draf
       dispatch(draftDiscarded(draftId));
       showTab(navigation, { screen: 'MyAds' });
     };
-    const subject = wasPublished ? 'This draft was already published. Its ad' : 'This ad';
+
     return (
-      <EmptyState icon="lock" message={`${subject} is ${status}, so it cannot be edited`}>
-        <Button look="secondary" label={draft ? 'Discard draft' : 'My ads'} onPress={leave} />
+      <EmptyState
+        icon="lock"
+        message={t(wasPublished ? `wizardPage.publishedAndClosed.${status}` : `invalid.notEditable.${status}`)}
+      >
+        <Button look="secondary" label={draft ? t('wizardPage.discardDraft') : t('screen.MyAds')} onPress={leave} />
       </EmptyState>
     );
   }
@@ -60,6 +65,6 @@ export function EditAd({ user, adId, draftId }: { user: User; adId: string; draf
   return error ? (
     <ErrorState error={error} onRetry={refetch} />
   ) : (
-    <EmptyState icon="lock" message="Only its seller can edit an ad" />
+    <EmptyState icon="lock" message={t('wizardPage.onlySeller')} />
   );
 }

@@ -3,14 +3,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '#src/components/ui/Text';
 import { Touchable } from '#src/components/ui/Touchable';
-import { type Draft, draftStored } from '#src/utils/drafts/drafts';
+import { draftStored, type Draft } from '#src/utils/drafts/drafts';
 import { asRow } from '#src/utils/drafts/shelves';
+import { useT } from '#src/utils/hooks/useT';
 import { useAppNavigation } from '#src/utils/navigation/routes';
 import { useAppDispatch, useAppSelector } from '#src/utils/state/store';
 import { TOUCH_TARGET, TYPE } from '#src/utils/theme/tokens';
 
 /** A draft that has its game becomes the shelf's first row, and keeps its idempotency key. */
 export function SellSeveralButton({ start }: { start: Draft }): ReactNode {
+  const t = useT();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const draft = useAppSelector(state => state.drafts.byId[start.id]) ?? start;
@@ -24,7 +26,7 @@ export function SellSeveralButton({ start }: { start: Draft }): ReactNode {
   return (
     <Touchable onPress={sellSeveral} style={styles.target}>
       <Text size="small" strong tone="accent">
-        Sell several
+        {t('screen.SellSeveral')}
       </Text>
     </Touchable>
   );

@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { Row, Stack } from '#src/components/ui/Layout';
 import { Heading, Text } from '#src/components/ui/Text';
 import { Touchable } from '#src/components/ui/Touchable';
+import { useT } from '#src/utils/hooks/useT';
+import { dotted } from '#src/utils/text/isolate';
 import { RADIUS, SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
 import { STEPS } from './steps/steps';
@@ -16,6 +18,7 @@ interface Props {
 }
 
 export function StepBar({ step, disabled, onGo, children }: Props): ReactNode {
+  const t = useT();
   const styles = useStyles();
   return (
     <Stack style={styles.header}>
@@ -23,7 +26,7 @@ export function StepBar({ step, disabled, onGo, children }: Props): ReactNode {
         {STEPS.map(({ name }, index) => (
           <Touchable
             key={name}
-            aria-label={`Step ${index + 1}: ${name}`}
+            aria-label={t('wizardPage.stepName', { number: index + 1, name: t(`wizardPage.step.${name}.name`) })}
             disabled={disabled}
             onPress={() => onGo(index)}
             style={styles.target}
@@ -34,11 +37,16 @@ export function StepBar({ step, disabled, onGo, children }: Props): ReactNode {
       </Row>
       <Row style={styles.caption}>
         <Stack fill>
-          <Text size="small" tone="muted">{`Step ${step + 1} of ${STEPS.length} · ${STEPS[step].name}`}</Text>
+          <Text size="small" tone="muted">
+            {dotted(
+              t('wizardPage.stepOf', { number: step + 1, total: STEPS.length }),
+              t(`wizardPage.step.${STEPS[step].name}.name`),
+            )}
+          </Text>
         </Stack>
         {children}
       </Row>
-      <Heading aria-live="polite">{STEPS[step].question}</Heading>
+      <Heading aria-live="polite">{t(`wizardPage.step.${STEPS[step].name}.question`)}</Heading>
     </Stack>
   );
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OfflineDraftNotice } from '#src/components/adForm/DraftSaved';
 import { GamePicker } from '#src/components/gamePicker/GamePicker';
@@ -8,6 +8,7 @@ import { ConfirmSheet } from '#src/components/ui/ConfirmSheet';
 import { BottomBar, FormScroll, Row, Stack } from '#src/components/ui/Layout';
 import { Notice } from '#src/components/ui/Notice';
 import type { Draft } from '#src/utils/drafts/drafts';
+import { useT } from '#src/utils/hooks/useT';
 import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
 import { useStepBack } from '#src/utils/navigation/useStepBack';
 import type { Ad } from '#src/utils/rules/ad/adViews';
@@ -22,6 +23,7 @@ import { useWizard } from './useWizard';
 
 /** `ad` is the one being edited, as the server has it. */
 export function Wizard({ start, ad }: { start: Draft; ad?: Ad }): ReactNode {
+  const t = useT();
   const navigation = useAppNavigation();
   const isOffline = useIsOffline();
   const { adId } = start;
@@ -62,33 +64,33 @@ export function Wizard({ start, ad }: { start: Draft; ad?: Ad }): ReactNode {
       {/* The step bar scrolls away with the fields, to leave them room above a keyboard. */}
       <FormScroll key={step}>
         {stepBar}
-        {ad && (section === 'game' || section === 'condition') && <Notice>{itemNotice(ad)}</Notice>}
+        {ad && (section === 'game' || section === 'condition') && <Notice>{itemNotice(t, ad)}</Notice>}
         <Fields {...stepProps} />
       </FormScroll>
       <BottomBar>
         {isOffline && <OfflineDraftNotice />}
-        {isLast && form.photos.some(photo => photo.refusal) && (
-          <Notice>Photos that cannot be used are left out of the ad.</Notice>
-        )}
+        {isLast && form.photos.some(photo => photo.refusal) && <Notice>{t('wizardPage.photosLeftOut')}</Notice>}
         <Notice isError>{failure}</Notice>
         <Row>
-          {step > 0 && <Button look="secondary" label="Back" disabled={isPublishing} onPress={() => goTo(step - 1)} />}
+          {step > 0 && (
+            <Button look="secondary" label={t('ui.back')} disabled={isPublishing} onPress={() => goTo(step - 1)} />
+          )}
           {isLast ? (
             <Button
               grow
-              label={isUploading ? 'Uploading photos…' : adId ? 'Save changes' : 'Publish'}
+              label={isUploading ? t('adForm.uploading') : adId ? t('wizardPage.saveChanges') : t('wizardPage.publish')}
               busy={isPublishing}
               disabled={isOffline || isUploading}
               onPress={() => publish()}
             />
           ) : (
-            <Button grow label="Next" onPress={() => goTo(step + 1)} />
+            <Button grow label={t('ui.next')} onPress={() => goTo(step + 1)} />
           )}
         </Row>
       </BottomBar>
       {offersAtStake > 0 && (
         <ConfirmSheet
-          {...offersQuestion(offersAtStake)}
+          {...offersQuestion(t, offersAtStake)}
           onConfirm={() => void publish({ declinesOffers: true })}
           onClose={keepOffers}
         />

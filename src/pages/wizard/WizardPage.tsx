@@ -1,17 +1,19 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import { nanoid } from '@reduxjs/toolkit';
-import { type ReactNode, useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { MemberGate } from '#src/components/account/MemberGate';
 import { DraftSaved } from '#src/components/adForm/DraftSaved';
 import { Screen } from '#src/components/shell/Screen';
 import { useFindPublished } from '#src/utils/api/saveAd';
-import { type Draft, editDraftId } from '#src/utils/drafts/drafts';
+import { editDraftId, type Draft } from '#src/utils/drafts/drafts';
+import { useT } from '#src/utils/hooks/useT';
 import type { StackParams } from '#src/utils/navigation/routes';
 import { useAppSelector, useUser } from '#src/utils/state/store';
 import { EditAd } from './EditAd';
 import { NewAd } from './NewAd';
 
 export function WizardPage({ route, navigation }: StackScreenProps<StackParams, 'Wizard'>): ReactNode {
+  const t = useT();
   const { ad: editedId, draft: requestedId, ...picked } = route.params ?? {};
   const userId = useUser()?.id;
   const drafts = useAppSelector(state => state.drafts.byId);
@@ -34,8 +36,13 @@ export function WizardPage({ route, navigation }: StackScreenProps<StackParams, 
   }, [isSaved, adId, draftId, navigation]);
 
   return (
-    <Screen title={adId ? 'Edit ad' : 'Sell a game'} leave="close" width="form" trailing={isSaved && <DraftSaved />}>
-      <MemberGate needsProfile signInTitle="Sign in to sell a game">
+    <Screen
+      title={adId ? t('wizardPage.editAd') : t('screen.Wizard')}
+      leave="close"
+      width="form"
+      trailing={isSaved && <DraftSaved />}
+    >
+      <MemberGate needsProfile signInTitle={t('wizardPage.signIn')}>
         {user =>
           adId ? (
             <EditAd key={draftId} user={user} adId={adId} draftId={draftId} />

@@ -2,35 +2,32 @@
 import type { Question } from '#src/components/ui/ConfirmSheet';
 import type { Section } from '#src/utils/drafts/adForm';
 import type { AdForm } from '#src/utils/drafts/drafts';
-import { ITEM_IS_RESERVED, offersAtStake } from '#src/utils/rules/ad/adStates';
+import { offersAtStake } from '#src/utils/rules/ad/adStates';
 import type { Ad } from '#src/utils/rules/ad/adViews';
 import type { FieldErrors } from '#src/utils/rules/core/fields';
-
-const RESERVED = 'Change this back, or call the deal off in Offers first';
-
-const pending = (offers: number): string => (offers === 1 ? '1 pending offer' : `${offers} pending offers`);
+import type { Translator } from '#src/utils/text/translator';
 
 /** Shown before any change, so that it does not push the choices from under the finger. */
-export function itemNotice(ad: Ad): string | null {
-  if (ad.reserved) return `${ITEM_IS_RESERVED}.`;
+export function itemNotice(t: Translator, ad: Ad): string | null {
+  if (ad.reserved) return `${t('invalid.itemIsReserved')}.`;
   const offers = offersAtStake(ad.own);
-  return offers > 0 ? `Saving another game, platform or condition will decline ${pending(offers)}.` : null;
+  return offers > 0 ? t('wizardPage.savingDeclines', { count: offers }) : null;
 }
 
-export function reservedErrors(ad: Ad, form: AdForm, section: Section): FieldErrors {
+export function reservedErrors(t: Translator, ad: Ad, form: AdForm, section: Section): FieldErrors {
   if (!ad.reserved) return {};
-  if (section === 'game' && form.game?.id !== ad.gameId) return { gameId: RESERVED };
-  if (section === 'game' && form.platformId !== ad.platformId) return { platformId: RESERVED };
-  return section === 'condition' && form.condition !== ad.condition ? { condition: RESERVED } : {};
+  const error = t('wizardPage.changeBack');
+  if (section === 'game' && form.game?.id !== ad.gameId) return { gameId: error };
+  if (section === 'game' && form.platformId !== ad.platformId) return { platformId: error };
+  return section === 'condition' && form.condition !== ad.condition ? { condition: error } : {};
 }
 
-export function offersQuestion(offers: number): Question {
+export function offersQuestion(t: Translator, offers: number): Question {
   return {
-    title: `Decline ${pending(offers)}?`,
-    consequence:
-      'You changed the game, platform or condition. Saving ends the offers for or with the old one, and tells each player.',
-    confirmLabel: 'Save and decline',
-    cancelLabel: 'Not now',
+    title: t('wizardPage.declineQuestion', { count: offers }),
+    consequence: t('wizardPage.declineEffect'),
+    confirmLabel: t('wizardPage.saveAndDecline'),
+    cancelLabel: t('ui.notNow'),
     isDestructive: true,
   };
 }

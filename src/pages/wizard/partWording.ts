@@ -2,42 +2,46 @@ import type { Part } from '#src/utils/drafts/draftMerge';
 import type { AdForm } from '#src/utils/drafts/drafts';
 import { titleOn } from '#src/utils/format/ad';
 import { placeText } from '#src/utils/format/place';
-import { conditionsOn, HANDOVERS } from '#src/utils/rules/ad/adTerms';
-import { dotted } from '#src/utils/rules/ad/adWording';
+import { conditionOn } from '#src/utils/rules/ad/adWording';
 import { platformName } from '#src/utils/rules/game/platforms';
+import { dotted } from '#src/utils/text/isolate';
+import type { Translator } from '#src/utils/text/translator';
 
 /** Amounts are shown as typed, since a draft's may be unfinished. */
-const euros = (typed: string, before: string = ''): string => typed && `${before}${typed.replace(/\s*€/, '')} €`;
-
-function describeExchange(form: AdForm): string {
-  const { exchangeMode, exchangeGame, exchangePlatformId, topUpAmount, topUpPayer } = form;
-  if (exchangeMode === 'off') return 'No exchange';
-  const wanted = exchangeMode === 'any' ? 'Any game' : exchangeGame && titleOn(exchangeGame.title, exchangePlatformId);
-  return dotted(wanted, euros(topUpAmount, topUpPayer === 'seller' ? 'You add ' : 'The buyer adds '));
+function euros(t: Translator, typed: string): string {
+  return typed && t('format.money', { amount: typed.replace(/\s*€/, '') });
 }
 
-export const PART_WORDING: Record<Part, { name: string; describe: (form: AdForm) => string }> = {
-  game: {
-    name: 'Game',
-    describe: ({ game, platformId }) => dotted(game?.title, platformId && platformName(platformId)),
-  },
-  edition: { name: 'Edition', describe: form => form.edition },
-  condition: {
-    name: 'Condition',
-    describe: ({ condition, platformId }) => (condition ? conditionsOn(platformId)[condition].label : ''),
-  },
-  price: {
-    name: 'Price',
-    describe: ({ priceMode, price, minOffer }) =>
-      priceMode === 'fixed' ? euros(price) : dotted('Open to offers', euros(price), euros(minOffer, 'At least ')),
-  },
-  exchange: { name: 'Exchange', describe: describeExchange },
-  handover: {
-    name: 'Handover',
-    describe: ({ inPerson, codEnabled, deliveryCost }) =>
-      dotted(inPerson ? HANDOVERS.in_person : '', codEnabled ? `${HANDOVERS.cod} ${euros(deliveryCost)}` : ''),
-  },
-  place: { name: 'Place', describe: ({ place }) => (place ? placeText(place) : '') },
-  description: { name: 'Description', describe: form => form.description },
-  photos: { name: 'Photos', describe: form => String(form.photos.length) },
+function describeExchange(form: AdForm, t: Translator): string {
+  const { exchangeMode, exchangeGame, exchangePlatformId, topUpPayer } = form;
+  if (exchangeMode === 'off') return t('adForm.exchange.off.label');
+  const wanted =
+    exchangeMode === 'any'
+      ? t('adForm.exchange.any.label')
+      : exchangeGame && titleOn(t, exchangeGame.title, exchangePlatformId);
+  const amount = euros(t, form.topUpAmount);
+  return dotted(
+    wanted,
+    amount && t(topUpPayer === 'seller' ? 'wizardPage.youAdd' : 'wizardPage.buyerAdds', { amount }),
+  );
+}
+
+export const DESCRIBE_PART: Record<Part, (form: AdForm, t: Translator) => string> = {
+  game: ({ game, platformId }, t) => dotted(game?.title, platformId && platformName(t, platformId)),
+  edition: form => form.edition,
+  condition: ({ condition, platformId }, t) => (condition ? conditionOn(t, platformId, condition).label : ''),
+  price: ({ priceMode, price, minOffer }, t) =>
+    priceMode === 'fixed'
+      ? euros(t, price)
+      : dotted(
+          t('ad.priceMode.offers'),
+          euros(t, price),
+          minOffer && t('wizardPage.atLeast', { amount: euros(t, minOffer) }),
+        ),
+  exchange: describeExchange,
+  handover: ({ inPerson, codEnabled, deliveryCost }, t) =>
+    dotted(inPerson && t('method.in_person'), codEnabled && `${t('method.cod')} ${euros(t, deliveryCost)}`),
+  place: ({ place }) => (place ? placeText(place) : ''),
+  description: form => form.description,
+  photos: form => String(form.photos.length),
 };

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import type { FormProps } from '#src/components/adForm/formProps';
 import { apiError } from '#src/utils/api/http';
-import { NO_ANSWER, useSaveAdMutation } from '#src/utils/api/saveAd';
+import { useSaveAdMutation } from '#src/utils/api/saveAd';
 import { toast, toastError } from '#src/utils/device/toast';
 import { isUploadingFor, sectionErrors } from '#src/utils/drafts/adForm';
-import { type Draft, draftChanged } from '#src/utils/drafts/drafts';
+import { draftChanged, type Draft } from '#src/utils/drafts/drafts';
 import { useRevealErrors } from '#src/utils/hooks/revealErrors';
+import { useT } from '#src/utils/hooks/useT';
 import { useAppNavigation } from '#src/utils/navigation/routes';
 import type { Ad } from '#src/utils/rules/ad/adViews';
 import type { FieldErrors } from '#src/utils/rules/core/fields';
@@ -30,6 +31,7 @@ export interface Wizard extends FormProps {
 
 /** The wizard's state is the stored draft, which is `start` until something changes. */
 export function useWizard(start: Draft, ad?: Ad): Wizard {
+  const t = useT();
   const navigation = useAppNavigation();
   const isOffline = useIsOffline();
   const revealErrors = useRevealErrors();
@@ -54,7 +56,7 @@ export function useWizard(start: Draft, ad?: Ad): Wizard {
   function errorsOf(index: number): FieldErrors {
     const { section } = STEPS[index];
     if (!section) return {};
-    return { ...(ad && reservedErrors(ad, form, section)), ...sectionErrors(section, form, isUploading) };
+    return { ...(ad && reservedErrors(t, ad, form, section)), ...sectionErrors(t, section, form, isUploading) };
   }
 
   /** Stops at the first step on the way that has an error. Returns whether it got there. */
@@ -73,15 +75,15 @@ export function useWizard(start: Draft, ad?: Ad): Wizard {
     setRefusal(null);
     dispatch(draftChanged({ start, savedAt: Date.now(), step: STEPS.length - 1 }));
     const { data, error } = await saveAd({ draft, declinesOffers });
-    if (data?.outcome === 'saved') return toast(draft.adId ? 'Changes saved' : 'Your ad is live');
+    if (data?.outcome === 'saved') return toast(draft.adId ? t('wizardPage.saved') : t('adForm.live', { count: 1 }));
     // Being signed out has a screen of its own.
     if (apiError(error).status === 401) return;
-    if (!navigation.isFocused()) return toastError('Your draft needs another look. It is in My ads');
+    if (!navigation.isFocused()) return toastError(t('adForm.needsAnotherLook'));
     if (data?.outcome === 'wouldDecline') setOffersAtStake(data.offers);
     if (!error) return;
     const { status, message, fields } = apiError(error);
     const refusedStep = STEPS.findIndex(each => each.fields.some(name => name in fields));
-    const failure = refusedStep >= 0 ? null : status === 0 ? NO_ANSWER : message;
+    const failure = refusedStep >= 0 ? null : status === 0 ? t('adForm.noAnswer') : message;
     setRefusal({ fields, failure });
     if (refusedStep >= 0) setStep(refusedStep);
     revealErrors();

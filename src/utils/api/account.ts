@@ -1,5 +1,6 @@
 import type { AdCount } from '#src/utils/rules/ad/adViews';
 import type { CodeDelivery, CodeRequest, Session, User } from '#src/utils/rules/member/accountViews';
+import type { Language } from '#src/utils/text/catalogues';
 import { api, TAGS } from './api';
 
 export interface ProfileChanges {
@@ -7,6 +8,7 @@ export interface ProfileChanges {
   placeId?: string;
   contactEmail?: string;
   emailAlerts?: boolean;
+  language?: Language;
 }
 
 export interface SignInLink {

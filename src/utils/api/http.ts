@@ -6,6 +6,8 @@ import type { FieldErrors } from '#src/utils/rules/core/fields';
 import { preloadAddress } from '#src/utils/rules/core/site';
 import { connectionChanged } from '#src/utils/state/connection';
 import { sessionExpired, type SessionState } from '#src/utils/state/session';
+import { appT } from '#src/utils/text/appLanguage';
+import type { Key } from '#src/utils/text/keys';
 
 const TIMEOUT_MS = 15_000;
 const LONG_TIMEOUT_MS = 120_000;
@@ -25,6 +27,8 @@ export interface ApiRequest {
 export interface ApiError {
   /** 0 when no answer came. */
   status: number;
+  /** The server's name for its refusal. */
+  code?: Key;
   message: string;
   fields: FieldErrors;
 }
@@ -53,6 +57,7 @@ export async function send(
   const isPlain = method === 'GET' && !token && Object.values(query).every(value => value === undefined);
   const request = superagent(method, serverUrl + (takePreload(path) && isPlain ? preloadAddress(path) : path))
     .query(query)
+    .set('Accept-Language', appT().language)
     .set(token ? { ...headers, Authorization: `Bearer ${token}` } : headers)
     .timeout(upload || isLarge ? LONG_TIMEOUT_MS : TIMEOUT_MS)
     .ok(() => true);
@@ -66,8 +71,7 @@ export async function send(
   const response = await request.catch(() => null);
   const isUnreachable = !response || UNREACHABLE_STATUSES.includes(response.status);
   dispatch(connectionChanged({ offline: isUnreachable }));
-  if (isUnreachable)
-    return { error: { status: 0, message: 'You’re offline. Check your connection and try again', fields: {} } };
+  if (isUnreachable) return { error: { status: 0, message: appT()('device.offline'), fields: {} } };
 
   const { status } = response;
   const meta = { status, path };
@@ -77,7 +81,8 @@ export async function send(
     meta,
     error: {
       status,
-      message: response.body?.message ?? 'Something went wrong. Try again',
+      code: response.body?.code,
+      message: response.body?.message ?? appT()('ui.unknownError'),
       fields: response.body?.fields ?? {},
     },
   };
@@ -85,7 +90,7 @@ export async function send(
 
 /** What a query or mutation failed with, in one shape. */
 export function apiError(error: unknown): ApiError {
-  return { status: 0, message: 'Something went wrong. Try again', fields: {}, ...(error as Partial<ApiError>) };
+  return { status: 0, message: appT()('ui.unknownError'), fields: {}, ...(error as Partial<ApiError>) };
 }
 
 export function isGone(error: unknown): boolean {

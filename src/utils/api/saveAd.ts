@@ -2,13 +2,14 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { adBody, changesItem, formOfAd } from '#src/utils/drafts/adForm';
 import { differences } from '#src/utils/drafts/draftMerge';
-import { type Draft, draftAmended, draftFoundPublished, draftPublished } from '#src/utils/drafts/drafts';
-import { AD_CHANGED_SINCE, offersAtStake } from '#src/utils/rules/ad/adStates';
+import { draftAmended, draftFoundPublished, draftPublished, type Draft } from '#src/utils/drafts/drafts';
+import { offersAtStake } from '#src/utils/rules/ad/adStates';
 import type { Ad, Publication } from '#src/utils/rules/ad/adViews';
 import { useAppDispatch } from '#src/utils/state/store';
+import { appT } from '#src/utils/text/appLanguage';
 import { api, TAGS } from './api';
 import { withCurrentGames } from './currentGames';
-import { type ApiError, send } from './http';
+import { send, type ApiError } from './http';
 
 interface Save {
   draft: Draft;
@@ -20,10 +21,8 @@ type Outcome = { outcome: 'saved' | 'alreadyPublished' } | { outcome: 'wouldDecl
 type Result = { data: Outcome; error?: undefined } | { error: ApiError; data?: undefined };
 type Store = Parameters<typeof send>[1];
 
-export const NO_ANSWER = 'The server did not answer, so this may not have gone through. It is safe to try again';
-
 const SAVED: Result = { data: { outcome: 'saved' } };
-const STALE: Result = { error: { status: 409, message: AD_CHANGED_SINCE, fields: {} } };
+const stale = (): Result => ({ error: { status: 409, message: appT()('invalid.adChangedSince'), fields: {} } });
 
 async function put({ form }: Draft, adId: string, updatedAt: string, store: Store): Promise<Result> {
   const { error } = await send({ method: 'PUT', path: `/ads/${adId}`, body: { ...adBody(form), updatedAt } }, store);
@@ -33,7 +32,7 @@ async function put({ form }: Draft, adId: string, updatedAt: string, store: Stor
 /** Saves over the ad as it is now, if that undoes nobody's change and declines no offer unasked. */
 async function putOver(ad: Ad, { draft: asSaved, declinesOffers }: Save, store: Store): Promise<Result> {
   const draft = await withCurrentGames(asSaved, ad, store);
-  if (differences(draft, ad).theirs.length > 0) return STALE;
+  if (differences(draft, ad).theirs.length > 0) return stale();
   const offers = !ad.reserved && changesItem(draft.form, formOfAd(ad)) ? offersAtStake(ad.own) : 0;
   if (offers > 0 && !declinesOffers) return { data: { outcome: 'wouldDecline', offers } };
   return put(draft, ad.id, ad.updatedAt, store);
@@ -61,7 +60,7 @@ async function publish(save: Save, store: Store): Promise<Result> {
 
   // An earlier try got through after all. Changes since then follow it, if the ad is still as that try left it.
   const ad = answer.data as Ad;
-  const result = ad.status === 'active' && ad.updatedAt === ad.createdAt ? await putOver(ad, save, store) : STALE;
+  const result = ad.status === 'active' && ad.updatedAt === ad.createdAt ? await putOver(ad, save, store) : stale();
   if (result === SAVED || result.error?.status === 0) return result;
   // This try made nothing, so it must not pass for the form that the ad started from.
   store.dispatch(draftAmended({ id, sent: save.draft.sent }));

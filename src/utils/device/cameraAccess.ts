@@ -1,5 +1,6 @@
 import { Alert, Linking, Platform } from 'react-native';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
+import { appT } from '#src/utils/text/appLanguage';
 
 /**
  * Whether the camera may be opened. On iOS image-picker opens it even when it is refused, as a black screen.
@@ -7,10 +8,11 @@ import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
  */
 export async function askForCamera(): Promise<boolean> {
   if (Platform.OS !== 'ios' || (await request(PERMISSIONS.IOS.CAMERA)) !== RESULTS.BLOCKED) return true;
+  const t = appT();
   // iOS asks only once, so Settings is the one place to change the answer.
-  Alert.alert('The camera is not allowed', 'Allow it in Settings, or choose a photo from the library.', [
-    { text: 'Not now', style: 'cancel' },
-    { text: 'Open Settings', onPress: () => void Linking.openSettings() },
+  Alert.alert(t('device.cameraRefused'), t('device.allowCamera'), [
+    { text: t('ui.notNow'), style: 'cancel' },
+    { text: t('device.openSettings'), onPress: () => void Linking.openSettings() },
   ]);
   return false;
 }

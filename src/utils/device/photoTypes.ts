@@ -1,3 +1,5 @@
+import type { Phrase } from '#src/utils/text/phrase';
+
 export type PhotoSource = 'camera' | 'library';
 
 /** A picture that is still on the device. */
@@ -7,6 +9,4 @@ export interface LocalPhoto {
 }
 
 /** What to attach to the upload, or why trying would not help. */
-export type PreparedPhoto = { part: Blob } | { refusal: string };
-
-export const PHOTO_GONE = 'This photo is no longer on the device. Remove it and add it again';
+export type PreparedPhoto = { part: Blob } | { refusal: Phrase };

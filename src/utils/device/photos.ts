@@ -1,7 +1,8 @@
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { LIMITS, PHOTO_TOO_LARGE } from '#src/utils/rules/core/limits';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { appT } from '#src/utils/text/appLanguage';
 import { askForCamera } from './cameraAccess';
-import { type LocalPhoto, PHOTO_GONE, type PhotoSource, type PreparedPhoto } from './photoTypes';
+import type { LocalPhoto, PhotoSource, PreparedPhoto } from './photoTypes';
 
 const OPTIONS = {
   mediaType: 'photo',
@@ -12,26 +13,20 @@ const OPTIONS = {
   assetRepresentationMode: 'compatible',
 } as const;
 
-const PROBLEMS = {
-  permission: 'Allow access to the camera and photos in Settings',
-  camera_unavailable: 'This device has no camera. Choose from the library',
-  others: 'The photo could not be opened. Try another',
-};
-
 export async function pickPhotos(source: PhotoSource, selectionLimit: number): Promise<LocalPhoto[]> {
   if (source === 'camera' && !(await askForCamera())) return [];
   const { assets = [], errorCode } = await (source === 'camera'
     ? launchCamera(OPTIONS)
     : launchImageLibrary({ ...OPTIONS, selectionLimit }));
-  if (errorCode) throw new Error(PROBLEMS[errorCode]);
+  if (errorCode) throw new Error(appT()(`device.picker.${errorCode}`));
   return assets.flatMap(({ uri, fileSize = 0 }) => (uri ? { uri, bytes: fileSize } : []));
 }
 
 export async function preparePhoto({ uri, bytes }: LocalPhoto): Promise<PreparedPhoto> {
-  if (bytes > LIMITS.photoBytes) return { refusal: PHOTO_TOO_LARGE };
+  if (bytes > LIMITS.photoBytes) return { refusal: 'invalid.photoTooLarge' };
   // The picker's copy lies in a cache that the phone may purge. Uploading a missing file hangs on iOS, and looks like
   // a lost connection on Android, while reading it fails at once on both.
-  if (!(await fetch(uri).catch(() => null))) return { refusal: PHOTO_GONE };
+  if (!(await fetch(uri).catch(() => null))) return { refusal: 'device.photoGone' };
   // React Native's FormData takes a description of a file where a browser's takes a Blob.
   return { part: { uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob };
 }

@@ -1,8 +1,7 @@
 import pLimit from 'p-limit';
 import { LIMITS } from '#src/utils/rules/core/limits';
-import { type LocalPhoto, PHOTO_GONE, type PhotoSource, type PreparedPhoto } from './photoTypes';
+import type { LocalPhoto, PhotoSource, PreparedPhoto } from './photoTypes';
 
-const UNREADABLE = 'This browser cannot open the file as a picture. Choose a JPEG or PNG';
 const JPEG_QUALITY = 0.9;
 // A camera's photo can take 200 MB once it is decoded, and eight can be chosen at once.
 const oneAtATime = pLimit(1);
@@ -24,9 +23,9 @@ export function pickPhotos(source: PhotoSource, selectionLimit: number): Promise
 /** Whatever the browser can show is sent as a JPEG, no larger than the server would keep it. */
 export async function preparePhoto({ uri }: LocalPhoto): Promise<PreparedPhoto> {
   // A file's address ends with the page that made it, so a draft's is dead after a reload.
-  if (!(await fetch(uri).catch(() => null))) return { refusal: PHOTO_GONE };
+  if (!(await fetch(uri).catch(() => null))) return { refusal: 'device.photoGone' };
   const part = await oneAtATime(() => load(uri).then(toJpeg)).catch(() => null);
-  return part ? { part } : { refusal: UNREADABLE };
+  return part ? { part } : { refusal: 'device.photoUnreadable' };
 }
 
 /** An image element turns a photo upright, and takes more formats than createImageBitmap. */

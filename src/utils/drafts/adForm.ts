@@ -1,10 +1,11 @@
 import { placeOfUser } from '#src/utils/format/place';
-import { AD_SECTIONS, type AdField, photoErrors } from '#src/utils/rules/ad/adInput';
+import { AD_SECTIONS, photoErrors, type AdField } from '#src/utils/rules/ad/adInput';
 import { isSameItem } from '#src/utils/rules/ad/adTerms';
 import type { Ad } from '#src/utils/rules/ad/adViews';
-import { type FieldErrors, fieldErrors } from '#src/utils/rules/core/fields';
-import { moneyText } from '#src/utils/rules/core/money';
+import { fieldErrors, worded, type FieldErrors, type Problems } from '#src/utils/rules/core/fields';
 import type { User } from '#src/utils/rules/member/accountViews';
+import { appT } from '#src/utils/text/appLanguage';
+import { moneyText, type Translator } from '#src/utils/text/translator';
 import type { AdForm, DraftsState, Habits } from './drafts';
 
 export type Section = keyof typeof AD_SECTIONS;
@@ -33,6 +34,7 @@ export function newForm(user: User, habits?: Habits): AdForm {
 }
 
 export function formOfAd(ad: Ad): AdForm {
+  const t = appT();
   return {
     game: ad.game,
     platformId: ad.platformId,
@@ -46,10 +48,10 @@ export function formOfAd(ad: Ad): AdForm {
     codEnabled: ad.codEnabled,
     description: ad.description,
     edition: ad.edition ?? '',
-    price: moneyText(ad.price),
-    minOffer: moneyText(ad.minOffer),
-    topUpAmount: moneyText(ad.topUpAmount),
-    deliveryCost: moneyText(ad.deliveryCost),
+    price: moneyText(t, ad.price),
+    minOffer: moneyText(t, ad.minOffer),
+    topUpAmount: moneyText(t, ad.topUpAmount),
+    deliveryCost: moneyText(t, ad.deliveryCost),
     place: ad.own?.place ?? null,
     photos: ad.gallery.map(photo => ({ key: photo.id, uploaded: photo })),
   };
@@ -79,16 +81,16 @@ export function changesItem({ game, platformId, condition }: AdForm, from: AdFor
   );
 }
 
-const PHOTO_MISSING = { photos: 'A photo has not been uploaded. Retry it or remove it' };
+const PHOTO_MISSING: Problems = { photos: 'invalid.photoNotUploaded' };
 
 export function isUploadingFor({ photos }: AdForm, uploads: DraftsState['uploads']): boolean {
   return photos.some(photo => photo.key in uploads);
 }
 
-export function sectionErrors(section: Section, form: AdForm, isUploading: boolean): FieldErrors {
-  const errors = fieldErrors(AD_SECTIONS[section].safeParse(adBody(form)).error);
+export function sectionErrors(t: Translator, section: Section, form: AdForm, isUploading: boolean): FieldErrors {
+  const errors = fieldErrors(t, AD_SECTIONS[section].safeParse(adBody(form)).error);
   if (section !== 'content') return errors;
   const usable = form.photos.filter(photo => !photo.refusal);
   const lacksPhoto = !isUploading && usable.some(photo => !photo.uploaded);
-  return { ...photoErrors(form.game, usable.length), ...(lacksPhoto && PHOTO_MISSING), ...errors };
+  return { ...worded(t, { ...photoErrors(form.game, usable.length), ...(lacksPhoto && PHOTO_MISSING) }), ...errors };
 }

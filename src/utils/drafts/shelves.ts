@@ -1,3 +1,4 @@
+import type { Translator } from '#src/utils/text/translator';
 import type { Draft, DraftsState, Progress } from './drafts';
 
 export function inShelfOrder(drafts: Draft[]): Draft[] {
@@ -23,6 +24,6 @@ export function isUnanswered({ adId, sent }: Draft): boolean {
   return !adId && sent.length > 0;
 }
 
-export function progressText({ done, total }: Progress): string {
-  return `Publishing ${done + 1} of ${total}…`;
+export function progressText(t: Translator, { done, total }: Progress): string {
+  return t('adForm.publishing', { number: done + 1, total });
 }

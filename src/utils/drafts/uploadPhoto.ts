@@ -3,7 +3,8 @@ import { preparePhoto } from '#src/utils/device/photos';
 import type { LocalPhoto } from '#src/utils/device/photoTypes';
 import type { Photo } from '#src/utils/rules/ad/cardViews';
 import type { AppDispatch, RootState } from '#src/utils/state/store';
-import { type DraftPhoto, uploadEnded, uploadProgressed } from './drafts';
+import { appT } from '#src/utils/text/appLanguage';
+import { uploadEnded, uploadProgressed, type DraftPhoto } from './drafts';
 
 const RETRY_DELAYS_MS = [500, 1_000, 2_000];
 
@@ -16,7 +17,7 @@ export function uploadPhoto(draftId: string, key: string, local: LocalPhoto) {
       for (let attempt = 0; ; attempt++) {
         // Each time, since the file can go between two tries.
         const prepared = await preparePhoto(local);
-        if ('refusal' in prepared) return prepared;
+        if ('refusal' in prepared) return { refusal: appT()(prepared.refusal) };
         const { data, error } = await send(
           { method: 'POST', path: '/photos', upload: { photo: prepared.part, onProgress } },
           { dispatch, getState },

@@ -1,26 +1,18 @@
-import { dotted } from '#src/utils/rules/ad/adWording';
 import type { Card } from '#src/utils/rules/ad/cardViews';
-import { formatMoney } from '#src/utils/rules/core/money';
 import type { GameSummary } from '#src/utils/rules/game/gameViews';
-import { type PlatformId, platformName } from '#src/utils/rules/game/platforms';
+import { platformName, type PlatformId } from '#src/utils/rules/game/platforms';
+import { dotted } from '#src/utils/text/isolate';
+import type { Translator } from '#src/utils/text/translator';
 
 /** What a buyer should know before proposing a price. */
-export function offerRangeText({ price, minOffer }: Pick<Card, 'price' | 'minOffer'>): string {
-  return dotted(price && `Asking ${formatMoney(price)}`, minOffer && `Offers from ${formatMoney(minOffer)}`);
+export function offerRangeText(t: Translator, { price, minOffer }: Pick<Card, 'price' | 'minOffer'>): string {
+  return dotted(price && t('ad.asking', { price }), minOffer && t('ad.offersFrom', { price: minOffer }));
 }
 
-export function gameFacts({ platforms, releaseYear, provisional }: GameSummary): string {
-  return dotted(releaseYear, platforms.map(platformName).join(', '), provisional && 'Not yet in the catalogue');
+export function gameFacts(t: Translator, { platforms, releaseYear, provisional }: GameSummary): string {
+  return dotted(releaseYear, platforms.map(id => platformName(t, id)).join(', '), provisional && t('game.provisional'));
 }
 
-export function titleOn(title: string, platformId?: PlatformId | null): string {
-  return platformId ? `${title} on ${platformName(platformId)}` : title;
-}
-
-export function gamesText(count: number): string {
-  return count === 1 ? '1 game' : `${count} games`;
-}
-
-export function pendingText(count: number): string {
-  return `${count} pending ${count === 1 ? 'offer' : 'offers'}`;
+export function titleOn(t: Translator, title: string, platformId?: PlatformId | null): string {
+  return platformId ? t('game.titleOn', { title, platform: platformName(t, platformId) }) : title;
 }

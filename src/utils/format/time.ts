@@ -1,40 +1,38 @@
-import moment from 'moment';
+import moment, { type Moment } from 'moment';
+import type { Translator } from '#src/utils/text/translator';
 
-// Short enough for a card's line of facts.
-moment.updateLocale('en', {
-  relativeTime: {
-    s: '1 min',
-    ss: '1 min',
-    m: '1 min',
-    mm: '%d min',
-    h: '1 h',
-    hh: '%d h',
-    d: '1 d',
-    dd: '%d d',
-    M: '1 mo',
-    MM: '%d mo',
-    y: '1 y',
-    yy: '%d y',
-  },
-});
-
-export function age(time: string | number): string {
-  return moment().diff(time, 'seconds') < 45 ? 'just now' : moment(time).fromNow();
+/** Moment's own locales would be a second file for each language, so it gets its words from the catalogue. */
+function momentIn(t: Translator, time: string | number): Moment {
+  const locale = `catalogue-${t.language}`;
+  if (!moment.locales().includes(locale)) {
+    const ago = (unit: 'minutes' | 'hours' | 'days' | 'months' | 'years') => (count: number) =>
+      t(`time.ago.${unit}`, { count });
+    const [m, h, d, M, y] = [ago('minutes'), ago('hours'), ago('days'), ago('months'), ago('years')];
+    moment.defineLocale(locale, {
+      months: t('time.months').split(' '),
+      relativeTime: { past: '%s', m, mm: m, h, hh: h, d, dd: d, M, MM: M, y, yy: y },
+    });
+  }
+  return moment(time).locale(locale);
 }
 
-export function longDate(time: string | number): string {
-  return moment(time).format('D MMMM YYYY');
+export function age(t: Translator, time: string | number): string {
+  return moment().diff(time, 'seconds') < 45 ? t('time.justNow') : momentIn(t, time).fromNow();
 }
 
-export function clockTime(time: string): string {
-  return moment(time).format('HH:mm');
+export function longDate(t: Translator, time: string | number): string {
+  return momentIn(t, time).format(t('time.datePattern'));
 }
 
-export function dayName(time: string): string {
+export function clockTime(t: Translator, time: string): string {
+  return momentIn(t, time).format(t('time.clockPattern'));
+}
+
+export function dayName(t: Translator, time: string): string {
   const days = moment().startOf('day').diff(moment(time).startOf('day'), 'days');
-  return ['Today', 'Yesterday'][days] ?? longDate(time);
+  return [t('time.today'), t('time.yesterday')][days] ?? longDate(t, time);
 }
 
-export function monthAndYear(time: string): string {
-  return moment(time).format('MMMM YYYY');
+export function monthAndYear(t: Translator, time: string): string {
+  return momentIn(t, time).format(t('time.monthPattern'));
 }

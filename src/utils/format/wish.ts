@@ -1,17 +1,17 @@
-import { dotted } from '#src/utils/rules/ad/adWording';
-import { formatMoney } from '#src/utils/rules/core/money';
 import { platformName } from '#src/utils/rules/game/platforms';
 import type { WishlistItem } from '#src/utils/rules/wish/wishViews';
+import { dotted } from '#src/utils/text/isolate';
+import type { Translator } from '#src/utils/text/translator';
 
-export function termsText({ platformId, maxPrice, maxKm }: WishlistItem): string {
+export function termsText(t: Translator, { platformId, maxPrice, maxKm }: WishlistItem): string {
   return dotted(
-    platformId ? platformName(platformId) : 'Any platform',
-    maxPrice && `up to ${formatMoney(maxPrice)}`,
-    maxKm && `within ${maxKm} km`,
+    platformId ? platformName(t, platformId) : t('game.anyPlatform'),
+    maxPrice && t('wish.upTo', { price: maxPrice }),
+    maxKm && t('wish.within', { km: maxKm }),
   );
 }
 
-export function onSaleText({ count, lowestPrice }: WishlistItem['onSale']): string {
-  if (count === 0) return 'None on sale now';
-  return lowestPrice === null ? `${count} open to offers` : `${count} from ${formatMoney(lowestPrice)}`;
+export function onSaleText(t: Translator, { count, lowestPrice }: WishlistItem['onSale']): string {
+  if (count === 0) return t('wish.noneOnSale');
+  return lowestPrice === null ? t('wish.openToOffers', { count }) : t('wish.onSaleFrom', { count, price: lowestPrice });
 }

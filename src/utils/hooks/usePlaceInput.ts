@@ -3,6 +3,7 @@ import { useLazyPlacesQuery } from '#src/utils/api/catalogue';
 import { placeText } from '#src/utils/format/place';
 import { unknownPlace } from '#src/utils/rules/place/placeTerms';
 import type { Place, PlaceName } from '#src/utils/rules/place/placeViews';
+import { useT } from './useT';
 
 export interface PlaceInput<Initial = never> {
   text: string;
@@ -15,6 +16,7 @@ export interface PlaceInput<Initial = never> {
 }
 
 export function usePlaceInput<Initial extends PlaceName = never>(initial: Initial | null): PlaceInput<Initial> {
+  const t = useT();
   // Until it is edited, the field follows `initial`.
   const [edit, setEdit] = useState<{ text: string; chosen: Place | null } | null>(null);
   const { text, chosen } = edit ?? { text: initial ? placeText(initial) : '', chosen: initial };
@@ -30,11 +32,11 @@ export function usePlaceInput<Initial extends PlaceName = never>(initial: Initia
     async resolve() {
       if (chosen) return { place: chosen };
       const typed = text.trim();
-      if (!typed) return { error: 'Enter your postcode or town' };
+      if (!typed) return { error: t('place.missing') };
       const { items, meantId } = await findPlaces(typed, true).unwrap();
-      if (items.length === 0) return { error: unknownPlace(typed) };
+      if (items.length === 0) return { error: t(unknownPlace(typed)) };
       const place = items.length === 1 ? items[0] : items.find(({ id }) => id === meantId);
-      if (!place) return { error: 'Choose your place from the list' };
+      if (!place) return { error: t('place.chooseFromList') };
       choose(place);
       return { place };
     },

@@ -5,10 +5,11 @@ import { api } from '#src/utils/api/api';
 import { send } from '#src/utils/api/http';
 import { retryLists } from '#src/utils/api/retryLists';
 import { followDevice } from '#src/utils/state/followDevice';
+import { followLanguage, speakLanguageOf } from '#src/utils/state/followLanguage';
 import { followNetwork } from '#src/utils/state/followNetwork';
 import { refreshProfile } from '#src/utils/state/refreshProfile';
 import { sessionLoaded } from '#src/utils/state/session';
-import { createStore, type Store, watch } from '#src/utils/state/store';
+import { createStore, watch, type Store } from '#src/utils/state/store';
 import { keepStateSaved, loadSession, loadState } from '#src/utils/storage/storage';
 
 const RECONNECT_MS = 3_000;
@@ -19,8 +20,14 @@ export function useStartedStore(): Store | null {
   useEffect(() => {
     // Fast Refresh runs every effect again, and must find the same store.
     if (store) return keepInStep(store);
-    void loadState().then(state => setStore(createStore(state)));
+    void startStore().then(setStore);
   }, [store]);
+  return store;
+}
+
+async function startStore(): Promise<Store> {
+  const store = createStore(await loadState());
+  await speakLanguageOf(store);
   return store;
 }
 
@@ -34,6 +41,7 @@ function keepInStep(store: Store): () => void {
   };
   const watchers = [
     ...keepStateSaved(store),
+    ...followLanguage(store),
     followDevice(store),
     followNetwork(store),
     retryLists(store),

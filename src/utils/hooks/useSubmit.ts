@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { apiError } from '#src/utils/api/http';
 import type { FieldErrors } from '#src/utils/rules/core/fields';
 import { useRevealErrors } from './revealErrors';
+import { useT } from './useT';
 
 export interface Submission {
   busy: boolean;
@@ -17,6 +18,7 @@ export interface Submission {
 
 /** `values` has the form's fields by name. A field's error lasts until that field changes, any other until one does. */
 export function useSubmit(values: Record<string, unknown> = {}): Submission {
+  const t = useT();
   const running = useRef(false);
   const revealErrors = useRevealErrors();
   const [busy, setBusy] = useState(false);
@@ -42,6 +44,6 @@ export function useSubmit(values: Record<string, unknown> = {}): Submission {
   const stands = (name: string): boolean => (name in values ? !changed.includes(name) : changed.length === 0);
   const errors = Object.fromEntries(Object.entries(refused.errors).filter(([name]) => stands(name)));
   const failure = Object.entries(errors).find(([name]) => !(name in values))?.[1] ?? null;
-  const summary = failure ?? (Object.keys(errors).length > 0 ? 'A field above needs your attention' : null);
+  const summary = failure ?? (Object.keys(errors).length > 0 ? t('ui.fieldAbove') : null);
   return { busy, errors, failure, summary, submit: work => void run(work), clear: () => setErrors({}) };
 }

@@ -1,10 +1,15 @@
-import { type LinkingOptions, type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import {
+  getStateFromPath,
+  useNavigation,
+  type LinkingOptions,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
 import { Linking } from 'react-native';
 import type { SignInLink } from '#src/utils/api/account';
 import { serverUrl } from '#src/utils/device/serverUrl';
 import type { MyAdTab } from '#src/utils/rules/ad/adStates';
-import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
+import { PAGE_PATHS, pageMeantBy } from '#src/utils/rules/core/pagePaths';
 import { OFFER_BOXES } from '#src/utils/rules/offer/offerStates';
 import type { SearchAddress } from './searchAddress';
 
@@ -60,6 +65,7 @@ export const linking: LinkingOptions<StackParams> = {
   prefixes: [APP_SCHEME, serverUrl],
   // React Navigation's own gives up after 150 ms, which a phone that is starting cold can miss.
   getInitialURL: () => Linking.getInitialURL(),
+  getStateFromPath: (path, config) => getStateFromPath(pageMeantBy(path.replace(/^\/?/, '/')) ?? path, config),
   config: {
     // A shared link opens over Browse, so that Back leads somewhere.
     initialRouteName: 'Tabs',

@@ -1,4 +1,4 @@
-import { fieldErrors } from '#src/utils/rules/core/fields';
+import { problemsIn } from '#src/utils/rules/core/fields';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { PLATFORM_IDS } from '#src/utils/rules/game/platforms';
 import { adQuery } from '#src/utils/rules/search/searchInput';
@@ -26,7 +26,7 @@ export function addressOf({ text, filters }: Search): SearchAddress {
 /** Each value that Filters could not have set is left out. Null if nothing remains. */
 export function searchInAddress(address: SearchAddress): Search | null {
   const { q = '', priceMin = '', priceMax = '' } = address;
-  const refused = fieldErrors(adQuery.safeParse({ priceMin, priceMax }).error);
+  const refused = problemsIn(adQuery.safeParse({ priceMin, priceMax }).error);
   const search: Search = {
     text: q.length > LIMITS.queryLength ? '' : q.trim(),
     filters: {

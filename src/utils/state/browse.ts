@@ -21,6 +21,7 @@ export interface Search {
 }
 
 export interface ViewerLocation extends Position {
+  /** Empty for the device's. */
   label: string;
   isDevice?: boolean;
 }
@@ -46,7 +47,7 @@ export const NO_FILTERS: Filters = {
 const NEW_BROWSE: BrowseState = { text: '', filters: NO_FILTERS, location: null, device: 'unused', cachedPage: [] };
 
 export function deviceLocation(position: Position): ViewerLocation {
-  return { ...position, label: 'Your location', isDevice: true };
+  return { ...position, label: '', isDevice: true };
 }
 
 /** Kept cards may be shown somewhere else, so they name their town. */

@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Unsubscribe } from '@reduxjs/toolkit';
 import * as z from 'zod';
 import { toastError } from '#src/utils/device/toast';
-import { type RootState, type Store, watch } from '#src/utils/state/store';
+import { watch, type RootState, type Store } from '#src/utils/state/store';
+import { appT } from '#src/utils/text/appLanguage';
 
 /** How one kind of value is kept on the device. Its version is one more than the number of its migrations. */
 export interface Format<Value> {
@@ -75,5 +76,5 @@ async function keysWith(prefix: string): Promise<string[]> {
 }
 
 export function reportUnsaved(): void {
-  toastError('Could not save to this device. Is its storage full?');
+  toastError(appT()('device.storageFull'));
 }

@@ -1,9 +1,11 @@
 import type { Unsubscribe } from '@reduxjs/toolkit';
+import * as z from 'zod';
 import { loadToken, saveToken } from '#src/utils/device/tokenStore';
 import type { DraftsState } from '#src/utils/drafts/drafts';
 import { userView } from '#src/utils/rules/member/accountViews';
-import { type SessionState, SIGNED_OUT } from '#src/utils/state/session';
-import { type RootState, type Store, watch } from '#src/utils/state/store';
+import { SIGNED_OUT, type SessionState } from '#src/utils/state/session';
+import { watch, type RootState, type Store } from '#src/utils/state/store';
+import { LANGUAGES } from '#src/utils/text/translator';
 import { keepEachStored, keepStored, readEachStored, readStored, reportUnsaved } from './deviceStorage';
 import { keepBrowseSaved, loadBrowse } from './storedBrowse';
 import { STORED_DRAFT, STORED_HABITS } from './storedDrafts';
@@ -11,16 +13,20 @@ import { keepOutboxSaved, loadOutbox } from './storedOutbox';
 
 const DRAFT_PREFIX = 'draft:';
 const STORED_USER = { schema: userView };
+const STORED_LANGUAGE = {
+  schema: z.object({ chosen: z.enum(LANGUAGES).nullable(), usual: z.enum(LANGUAGES).nullable() }),
+};
 
 /** Each part is read by itself, so one that cannot be read costs no other. */
 export async function loadState(): Promise<Partial<RootState>> {
-  const [session, browse, drafts, outbox] = await Promise.all([
+  const [session, browse, drafts, outbox, language] = await Promise.all([
     loadSession(),
     loadBrowse(),
     loadDrafts(),
     loadOutbox(),
+    readStored('language', STORED_LANGUAGE),
   ]);
-  return { session, browse, drafts, outbox };
+  return { session, browse, drafts, outbox, ...(language && { language }) };
 }
 
 /** With a token and no profile, the profile comes from the server. */
@@ -42,6 +48,7 @@ export function keepStateSaved(store: Store): Unsubscribe[] {
   return [
     keepStored(store, 'user', STORED_USER, state => state.session.user),
     keepStored(store, 'habits', STORED_HABITS, state => state.drafts.habits),
+    keepStored(store, 'language', STORED_LANGUAGE, state => state.language),
     ...keepBrowseSaved(store),
     watch(
       store,

@@ -18,6 +18,7 @@ import { type Format, keepStored, readStored } from './deviceStorage';
 /** Of the device, only the choice is kept: by the next start it may be anywhere. */
 const LOCATION: Format<ViewerLocation | 'device'> = {
   schema: z.union([z.literal('device'), z.object({ lat: z.number(), lng: z.number(), label: z.string() })]),
+  // eslint-disable-next-line text/no-sentences -- what 0.1.0 stored
   migrations: [(old: ViewerLocation) => (old.label === 'Your location' ? 'device' : old)],
 };
 

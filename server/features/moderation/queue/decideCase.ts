@@ -9,16 +9,10 @@ import { conflict } from '#server/infra/errors';
 import type { CaseRow } from './listCases';
 import { findCase } from './readCase';
 
-const DECIDED: Record<Decision, string> = {
-  hide: 'its ad was hidden',
-  suspend: 'its member was suspended',
-  dismiss: 'it was dismissed',
-};
-
 /** Each returns whether it took something down, which is logged there. */
 const MEASURES: Record<Decision, (context: Transaction, row: CaseRow, ruling: Ruling) => Promise<boolean>> = {
   async hide(context, { adId }, ruling) {
-    if (adId === null) throw conflict('This report names no ad of that member. Suspend them, or dismiss it');
+    if (adId === null) throw conflict('refusal.reportWithoutAd');
     const ad = await context.db.selectFrom('ads').select('status').where('id', '=', adId).executeTakeFirstOrThrow();
     return ad.status !== 'deleted' && hideAd(context, adId, ruling);
   },
@@ -31,13 +25,13 @@ export function decideCase(
   outer: Context,
   reportId: number,
   decision: Decision,
-  { moderatorId, reason }: { moderatorId: number; reason: string },
+  why: Ruling & { moderatorId: number },
 ): Promise<void> {
   return inTransaction(outer, async context => {
-    const row = await findCase(context, reportId, moderatorId);
+    const row = await findCase(context, reportId, why.moderatorId);
     if (row.decision === decision) return;
-    if (row.decision) throw conflict(`This report has already been decided: ${DECIDED[row.decision]}`);
-    const ruling = { moderatorId, reason, reportId: row.reportId };
+    if (row.decision) throw conflict(`refusal.alreadyDecided.${row.decision}`);
+    const ruling = { ...why, reportId: row.reportId };
     if (!(await MEASURES[decision](context, row, ruling)))
       await logAction(context, decision, ruling, { memberId: row.memberId, adId: row.adId });
     await closeCase(context, row.id, decision);

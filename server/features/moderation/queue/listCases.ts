@@ -1,11 +1,13 @@
 import type { InferResult } from 'kysely';
-import type { Context } from '#server/context';
-import { FORMER_MEMBER } from '#server/features/members/standing';
-import { PAGE_PROBE, splitPage } from '#server/infra/db/paging';
-import type { Db } from '#server/infra/db/schema';
 import type { Cursor, Page } from '#src/utils/rules/core/paging';
 import type { CaseStatus } from '#src/utils/rules/moderation/moderationTerms';
 import type { CaseSummary } from '#src/utils/rules/moderation/moderationViews';
+import type { Translator } from '#src/utils/text/translator';
+import type { Context } from '#server/context';
+import { shownName } from '#server/features/members/standing';
+import { noteOf } from '#server/features/reports/screenAd';
+import { PAGE_PROBE, splitPage } from '#server/infra/db/paging';
+import type { Db } from '#server/infra/db/schema';
 
 export function selectCases(db: Db) {
   return db
@@ -13,12 +15,12 @@ export function selectCases(db: Db) {
     .innerJoin('reports', 'reports.id', 'cases.firstReportId')
     .innerJoin('users', 'users.id', 'cases.memberId')
     .selectAll('cases')
-    .select(['reports.id as reportId', 'reason', 'note', 'displayName']);
+    .select(['reports.id as reportId', 'reason', 'note', 'source', 'displayName']);
 }
 
 export type CaseRow = InferResult<ReturnType<typeof selectCases>>[number];
 
-export function toCaseSummary(row: CaseRow): CaseSummary {
+export function toCaseSummary(t: Translator, row: CaseRow): CaseSummary {
   return {
     id: String(row.reportId),
     kind: row.kind,
@@ -26,18 +28,18 @@ export function toCaseSummary(row: CaseRow): CaseSummary {
     ...(row.adId !== null && { adId: String(row.adId) }),
     ...(row.kind === 'conversation' && { conversationId: String(row.subjectId) }),
     memberId: String(row.memberId),
-    memberName: row.displayName ?? FORMER_MEMBER,
+    memberName: shownName(t, row.displayName),
     title: row.title,
     reportCount: row.reportCount,
     reason: row.reason,
-    note: row.note,
+    note: noteOf(t, row),
     createdAt: new Date(row.openedAt).toISOString(),
   };
 }
 
 /** Open cases come most reported first, decided ones latest first, and equals oldest first. */
 export async function listCases(
-  { db }: Context,
+  { db, t }: Context,
   moderatorId: number,
   status: CaseStatus,
   cursor?: Cursor,
@@ -60,5 +62,5 @@ export async function listCases(
     .limit(PAGE_PROBE - equal.length)
     .execute();
   const { items, nextCursor } = splitPage([...equal, ...lower], row => ({ key: row[rank] ?? 0, id: row.id }));
-  return { items: items.map(toCaseSummary), nextCursor };
+  return { items: items.map(id => toCaseSummary(t, id)), nextCursor };
 }

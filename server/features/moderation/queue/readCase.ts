@@ -1,12 +1,13 @@
-import type { Context } from '#server/context';
-import { countAds } from '#server/features/ads/store';
-import { FORMER_MEMBER, toStanding } from '#server/features/members/standing';
-import { parseEvidence } from '#server/features/reports/evidence';
-import { byId, PAGE_PROBE, splitPage } from '#server/infra/db/paging';
-import { notFound, Refusal } from '#server/infra/errors';
 import type { Cursor, Page } from '#src/utils/rules/core/paging';
 import type { Case, Report } from '#src/utils/rules/moderation/moderationViews';
-import { type CaseRow, selectCases, toCaseSummary } from './listCases';
+import type { Context } from '#server/context';
+import { countAds } from '#server/features/ads/store';
+import { toStanding } from '#server/features/members/standing';
+import { readEvidence } from '#server/features/reports/evidence';
+import { noteOf } from '#server/features/reports/screenAd';
+import { byId, PAGE_PROBE, splitPage } from '#server/infra/db/paging';
+import { notFound, Refusal } from '#server/infra/errors';
+import { selectCases, toCaseSummary, type CaseRow } from './listCases';
 import { historyOf } from './readLog';
 
 /** By the id of any of its reports. A case about the moderator is closed to them: even a note can tell who wrote it. */
@@ -14,12 +15,12 @@ export async function findCase({ db }: Context, reportId: number, moderatorId: n
   const caseId = db.selectFrom('reports').select('caseId').where('id', '=', reportId);
   const row = await selectCases(db).where('cases.id', '=', caseId).executeTakeFirst();
   if (!row) throw notFound('report');
-  if (row.memberId === moderatorId) throw new Refusal(403, 'This report is for another moderator');
+  if (row.memberId === moderatorId) throw new Refusal(403, 'refusal.reportAboutYou');
   return row;
 }
 
 export async function readCase(context: Context, reportId: number, moderatorId: number): Promise<Case> {
-  const { db } = context;
+  const { db, t } = context;
   const row = await findCase(context, reportId, moderatorId);
   const { memberId, adId } = row;
   const member = await db
@@ -36,7 +37,7 @@ export async function readCase(context: Context, reportId: number, moderatorId: 
     ? await db.selectFrom('ads').select(['status', 'isHiddenWithSeller']).where('id', '=', adId).executeTakeFirst()
     : null;
   return {
-    ...toCaseSummary(row),
+    ...toCaseSummary(t, row),
     adStatus: ad?.status ?? null,
     isAdHiddenWithSeller: Boolean(ad?.isHiddenWithSeller),
     member: {
@@ -52,7 +53,7 @@ export async function readCase(context: Context, reportId: number, moderatorId: 
 }
 
 /** Oldest first. */
-export async function listReports({ db }: Context, caseId: number, cursor?: Cursor): Promise<Page<Report>> {
+export async function listReports({ db, t }: Context, caseId: number, cursor?: Cursor): Promise<Page<Report>> {
   const rows = await db
     .selectFrom('reports')
     .leftJoin('users', 'users.id', 'reports.reporterId')
@@ -67,12 +68,12 @@ export async function listReports({ db }: Context, caseId: number, cursor?: Curs
     items: items.map(({ id, reason, note, source, evidence, createdAt, reporterId, displayName }) => ({
       id: String(id),
       reason,
-      note,
+      note: noteOf(t, { source, note }),
       source,
       // Until the erasure, only a deleted account takes a member's link away.
-      reporterName: source === 'member' && !reporterId && evidence ? FORMER_MEMBER : displayName,
+      reporterName: source === 'member' && !reporterId && evidence ? t('member.former') : displayName,
       createdAt: new Date(createdAt).toISOString(),
-      evidence: parseEvidence(evidence),
+      evidence: readEvidence(t, evidence),
     })),
     nextCursor,
   };

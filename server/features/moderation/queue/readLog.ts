@@ -1,9 +1,10 @@
 import type { InferResult } from 'kysely';
-import type { Context } from '#server/context';
-import { FORMER_MEMBER } from '#server/features/members/standing';
-import { byId, PAGE_PROBE, splitPage } from '#server/infra/db/paging';
 import type { Cursor, Page } from '#src/utils/rules/core/paging';
 import type { LogEntry } from '#src/utils/rules/moderation/moderationViews';
+import type { Translator } from '#src/utils/text/translator';
+import type { Context } from '#server/context';
+import { shownName } from '#server/features/members/standing';
+import { byId, PAGE_PROBE, splitPage } from '#server/infra/db/paging';
 
 const HISTORY_LENGTH = 10;
 
@@ -28,14 +29,15 @@ function canUndo({ action, at, adStatus, hiddenAt, isHiddenWithSeller, suspended
   return action === 'hide' && adStatus === 'hidden' && !isHiddenWithSeller && hiddenAt !== null && hiddenAt <= at;
 }
 
-function toEntry(row: EntryRow): LogEntry {
+function toEntry(t: Translator, row: EntryRow): LogEntry {
   const text = (id: number | null): string | null => (id === null ? null : String(id));
   return {
     id: String(row.id),
     action: row.action,
-    moderatorName: row.moderatorId === null ? null : (row.moderatorName ?? `Moderator ${row.moderatorId}`),
+    moderatorName:
+      row.moderatorId === null ? null : (row.moderatorName ?? t('answer.moderator', { id: row.moderatorId })),
     memberId: text(row.memberId),
-    memberName: row.memberId === null ? null : (row.memberName ?? FORMER_MEMBER),
+    memberName: row.memberId === null ? null : shownName(t, row.memberName),
     adId: text(row.adId),
     title: row.title,
     reportId: text(row.reportId),
@@ -53,11 +55,11 @@ export async function listLog(context: Context, readerId: number, cursor?: Curso
     .limit(PAGE_PROBE)
     .execute();
   const { items, nextCursor } = splitPage(rows, byId);
-  return { items: items.map(toEntry), nextCursor };
+  return { items: items.map(row => toEntry(context.t, row)), nextCursor };
 }
 
 export async function historyOf(context: Context, memberId: number): Promise<LogEntry[]> {
   return (await selectEntries(context).where('entry.memberId', '=', memberId).limit(HISTORY_LENGTH).execute()).map(
-    toEntry,
+    row => toEntry(context.t, row),
   );
 }

@@ -1,7 +1,5 @@
 import * as z from 'zod';
-import { MODERATORS } from '#server/infra/http/access';
-import { type Api, idParams } from '#server/infra/http/api';
-import { WRITE_RATE } from '#server/infra/http/rateLimits';
+import { oneOf } from '#src/utils/rules/core/fields';
 import { cursorField, pageView } from '#src/utils/rules/core/paging';
 import { remarkInput, restrictionInput } from '#src/utils/rules/moderation/moderationInput';
 import { CASE_STATUSES } from '#src/utils/rules/moderation/moderationTerms';
@@ -12,6 +10,9 @@ import {
   reportView,
   summaryView,
 } from '#src/utils/rules/moderation/moderationViews';
+import { MODERATORS } from '#server/infra/http/access';
+import { idParams, type Api } from '#server/infra/http/api';
+import { WRITE_RATE } from '#server/infra/http/rateLimits';
 import { decideCase } from './decideCase';
 import { listCases } from './listCases';
 import { findCase, listReports, readCase } from './readCase';
@@ -20,7 +21,7 @@ import { readSummary } from './summary';
 
 const pageQuery = z.object({ cursor: cursorField });
 const queueQuery = pageQuery.extend({
-  status: z.enum(CASE_STATUSES, `Use one of ${CASE_STATUSES.join(', ')}`).default('open'),
+  status: oneOf(CASE_STATUSES).default('open'),
 });
 const oneCase = { params: idParams, response: { 200: caseView } };
 
@@ -50,8 +51,8 @@ export function queueRoutes(api: Api): void {
     api.post(
       `/moderation/reports/:id/${decision}`,
       { config: { ...MODERATORS, ...WRITE_RATE }, schema: { ...oneCase, body } },
-      async ({ context, params, memberId, body: { reason } }) => {
-        await decideCase(context, params.id, decision, { moderatorId: memberId, reason });
+      async ({ context, params, memberId, body: why }) => {
+        await decideCase(context, params.id, decision, { moderatorId: memberId, ...why });
         return readCase(context, params.id, memberId);
       },
     );

@@ -1,6 +1,6 @@
 import { findAd } from '#server/features/ads/store';
 import { isSuspended } from '#server/features/members/suspension';
-import type { Ruling } from '#server/features/moderation/log';
+import { addressedTo, type Ruling } from '#server/features/moderation/log';
 import { closeCasesOnAd } from '#server/features/reports/closeCases';
 import { BY_MARKETPLACE, changeAd } from '#server/features/selling/changeAd';
 import { bringBack, putAway } from '#server/features/selling/hiding';
@@ -12,7 +12,7 @@ import { logAndTell } from './takedownMail';
 /** Hiding and restoring their own ad would let a moderator clear the reports on it. */
 async function findOthersAd(context: Transaction, adId: number, { moderatorId }: Ruling): Promise<Row<'ads'>> {
   const ad = await findAd(context, adId);
-  if (ad.sellerId === moderatorId) throw conflict('Your own ad is for another moderator to decide on');
+  if (ad.sellerId === moderatorId) throw conflict('refusal.decideOwnAd');
   return ad;
 }
 
@@ -22,9 +22,10 @@ export async function hideAd(context: Transaction, adId: number, ruling: Ruling)
 }
 
 /** The same as the consequence of another decision, which a moderator's own ad does not escape. */
-export async function takeDown(context: Transaction, ad: Row<'ads'>, ruling: Ruling): Promise<boolean> {
+export async function takeDown(context: Transaction, ad: Row<'ads'>, decided: Ruling): Promise<boolean> {
   const { id: adId } = ad;
   if (ad.status === 'hidden' && !ad.isHiddenWithSeller) return false;
+  const ruling = await addressedTo(context, ad.sellerId, decided);
   const why = { hiddenReason: ruling.reason, isHiddenWithSeller: 0 };
   if (ad.status !== 'hidden') await putAway(context, ad, BY_MARKETPLACE, why);
   // One that a suspension took down no longer comes back with its seller, and its time to object starts anew.

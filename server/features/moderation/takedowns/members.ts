@@ -1,8 +1,9 @@
 // Each step first looks whether the member is suspended now, so a later decision stops the work of an earlier one.
 import { sql } from 'kysely';
+import { AD_TRANSITIONS } from '#src/utils/rules/ad/adStates';
 import type { Context } from '#server/context';
 import { addressHash, isSuspended, keepSuspension, NOT_SUSPENDED } from '#server/features/members/suspension';
-import type { Ruling } from '#server/features/moderation/log';
+import { addressedTo, type Ruling } from '#server/features/moderation/log';
 import { endOffersOfMember } from '#server/features/offers/endOffers';
 import { closeCasesOnMember } from '#server/features/reports/closeCases';
 import type { Cause } from '#server/features/selling/changeAd';
@@ -12,11 +13,9 @@ import type { Transaction } from '#server/infra/db/transaction';
 import { conflict, notFound } from '#server/infra/errors';
 import { eachRow } from '#server/infra/jobs/stages';
 import { steppedJob, workInSteps } from '#server/infra/jobs/steps';
-import { AD_TRANSITIONS } from '#src/utils/rules/ad/adStates';
 import { logAndTell } from './takedownMail';
 
-const WHY_OFFERS_END = 'The marketplace has suspended their account. Send them no money and no game.';
-const SUSPENSION: Cause = { by: 'marketplace', reason: WHY_OFFERS_END };
+const SUSPENSION: Cause = { by: 'marketplace', reason: 'suspended' };
 
 export const enforceSuspension = steppedJob<{ memberId: number }>(
   'enforce a suspension',
@@ -31,7 +30,7 @@ export const enforceSuspension = steppedJob<{ memberId: number }>(
           .where('status', 'in', AD_TRANSITIONS.hide.from),
       act: (context, ad) => putAway(context, ad, SUSPENSION, { hiddenReason: null, isHiddenWithSeller: 1 }),
     }),
-    ...endOffersOfMember(memberId, WHY_OFFERS_END),
+    ...endOffersOfMember(memberId, 'suspended'),
   ],
   { isWanted: (context, { memberId }) => isSuspended(context, memberId) },
 );
@@ -55,11 +54,13 @@ async function findMember({ db }: Context, id: number): Promise<Row<'users'>> {
 }
 
 /** Returns false, and does nothing, if the member was already suspended. */
-export async function suspendMember(context: Transaction, memberId: number, ruling: Ruling): Promise<boolean> {
+export async function suspendMember(context: Transaction, memberId: number, decided: Ruling): Promise<boolean> {
   const { email, isModerator, suspendedAt } = await findMember(context, memberId);
-  if (memberId === ruling.moderatorId) throw conflict('You cannot suspend yourself');
-  if (isModerator) throw conflict('A moderator cannot be suspended. Ask the operator to take the role away first');
+  if (memberId === decided.moderatorId) throw conflict('refusal.suspendSelf');
+  if (isModerator) throw conflict('refusal.suspendModerator');
   if (suspendedAt !== null) return false;
+
+  const ruling = await addressedTo(context, memberId, decided);
   await context.db
     .updateTable('users')
     .set({

@@ -1,16 +1,17 @@
 import { Readable } from 'node:stream';
 import * as z from 'zod';
+import { saying } from '#src/utils/rules/core/fields';
 import { PUBLIC } from '#server/infra/http/access';
 import type { Api } from '#server/infra/http/api';
 import { hourly } from '#server/infra/http/rateLimits';
-import { type SectionName, SECTIONS } from './sections';
-import { LAST_PART, type Part, SITEMAP_PATH, sitemapPart, wholeSitemap } from './sitemap';
+import { SECTIONS, type SectionName } from './sections';
+import { LAST_PART, SITEMAP_PATH, sitemapPart, wholeSitemap, type Part } from './sitemap';
 
 const CACHED = { 'cache-control': 'public, max-age=600' };
 const TEXT = { 200: { content: { 'text/plain': { schema: z.string() } } } };
 const XML = { 200: { content: { 'application/xml': { schema: z.custom<Readable>().meta({ type: 'string' }) } } } };
 
-const NO_PART = 'Name a part that the sitemap lists';
+const NO_PART = saying('refusal.notFound.sitemap');
 // In the query, since a sitemap may list only what lies in or under its own folder.
 const partField = z
   .string(NO_PART)

@@ -40,12 +40,12 @@ test('a large one has an index, whose parts list each address once and are never
   const { db } = market.context;
   const row = await db.selectFrom('ads').selectAll().executeTakeFirstOrThrow();
   // Across the border of two parts, then a part with only an ad that has ended, and one far out.
-  const ids = [...Array.from({ length: 5_000 }, (_, index) => 47_500 + index), 2_000_000_000];
+  const ids = [...Array.from({ length: 5_000 }, (_, index) => 47_500 + index), 4_000_000];
   const rows = [...ids, 100_000].map(id => ({ ...row, id, revision: id, status: id === 100_000 ? 'sold' : 'active' }));
   while (rows.length > 0) await db.insertInto('ads').values(rows.splice(0, 500)).execute();
 
   const { parts } = await read('/sitemap.xml');
-  expect(parts).toEqual(['ads-0', 'ads-1', 'ads-40000', 'games-0'].map(part => `/sitemap.xml?part=${part}`));
+  expect(parts).toEqual(['ads-0', 'ads-1', 'ads-80', 'games-0'].map(part => `/sitemap.xml?part=${part}`));
   const pages = (await Promise.all(parts.map(read))).flatMap(part => part.pages);
   expect(pages).toEqual([...[ad.id, ...ids].map(id => `/ad/${id}`), `/game/${ad.gameId}`]);
 

@@ -82,6 +82,6 @@ export async function sitemapPart(context: Context, part: Part): Promise<AsyncIt
   const from = part.number * IDS_PER_PART;
   const to = Math.min(from + IDS_PER_PART, LAST_ID);
   const first = await section.firstFrom(context.db, from);
-  if (!first || first.id >= to) throw notFound('part of the sitemap');
+  if (!first || first.id >= to) throw notFound('sitemap');
   return urlSet(context.publicUrl(), entriesOf(context, section, from, to));
 }

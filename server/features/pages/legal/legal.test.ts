@@ -20,7 +20,7 @@ const textOf = (blocks: Block[]) =>
   spansOf(blocks)
     .map(span => span.text)
     .join('');
-const pagesWith = env => loadLegalPages(readSettings(env));
+const pagesWith = (env, language = 'en') => Object.fromEntries(Object.entries(loadLegalPages(readSettings(env))).map(([id, page]) => [id, page[language]]));
 
 let folder: string;
 beforeEach(() => void (folder = scratchFolder()));
@@ -95,13 +95,13 @@ test.each([
 
 test('HTML and unsafe links stay text', () => {
   const source = '<script>alert(1)</script> [a](javascript:alert(2)) [b](intent://x) [c](//example) [d](privacy.md)';
-  const blocks = parseMarkdown(source);
+  const blocks = parseMarkdown(ENGLISH, source);
   expect(textOf(blocks)).toBe('<script>alert(1)</script> [a](javascript:alert(2)) b (intent://x) c (//example) d');
   expect(spansOf(blocks).flatMap(span => span.url ?? [])).toEqual(['/privacy']);
 });
 
 test('lists keep their numbers and their nesting', () => {
-  const blocks = parseMarkdown('3. a\n   - b\n\n     c\n4. > d');
+  const blocks = parseMarkdown(ENGLISH, '3. a\n   - b\n\n     c\n4. > d');
   expect(blocks.map(block => block.margins)).toEqual([['3.'], ['', '•'], ['', ''], ['4.', '>']]);
 });
 
@@ -128,7 +128,7 @@ test('no word of any mix of Markdown is lost', () => {
         .flat()
         .join('')
         .replace(/W/g, () => `w${count++}x`);
-      const text = textOf(parseMarkdown(source)).toLowerCase();
+      const text = textOf(parseMarkdown(ENGLISH, source)).toLowerCase();
       for (let word = 0; word < count; word++) expect(text).toContain(`w${word}x`);
     }),
     { seed: 1, numRuns: 300 },
@@ -139,7 +139,7 @@ test('an escaped value stands for itself', () => {
   fc.assert(
     fc.property(
       fc.string(),
-      value => void expect(textOf(parseMarkdown(`a ${escapeMarkdown(value)} z`))).toBe(`a ${value} z`),
+      value => void expect(textOf(parseMarkdown(ENGLISH, `a ${escapeMarkdown(value)} z`))).toBe(`a ${value} z`),
     ),
     { seed: 1 },
   );

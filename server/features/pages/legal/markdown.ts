@@ -1,7 +1,8 @@
 // Turns Markdown into the blocks that the app draws. What has no block of its own, such as HTML, stays as text.
+import GithubSlugger from 'github-slugger';
 import MarkdownIt from 'markdown-it';
-import { type Block, type Content, LEGAL_PAGE_IDS, QUOTE_MARGIN, type Span } from '#src/utils/rules/core/legalViews';
-
+import { LEGAL_PAGE_IDS, QUOTE_MARGIN, type Block, type Content, type Span } from '#src/utils/rules/core/legalViews';
+import type { Translator } from '#src/utils/text/translator';
 type Token = MarkdownIt.Token;
 
 const parser = new MarkdownIt({ html: false, linkify: true });
@@ -20,6 +21,7 @@ function plain(text: string): Span {
 /** Null for what the app must not or cannot open. The pages' files can link to each other. */
 function targetOf(href: string): string | null {
   const page = LEGAL_PAGE_IDS.find(id => new RegExp(`^(\\./)?${id}(\\.md)?(#.*)?$`, 'i').test(href));
+  if (href.startsWith('#')) return `#${GithubSlugger.slug(parser.normalizeLinkText(href))}`;
   return page ? `/${page}` : SAFE_LINK.test(href) ? href : null;
 }
 
@@ -27,7 +29,7 @@ function attribute(token: Token, name: string): string {
   return String(token.attrGet(name) ?? '');
 }
 
-function spansOf(tokens: Token[]): Span[] {
+function spansOf(t: Translator, tokens: Token[]): Span[] {
   const spans: Span[] = [];
   const marks: Span['marks'] = [];
   let link: Token | null = null;
@@ -35,7 +37,7 @@ function spansOf(tokens: Token[]): Span[] {
     text && spans.push({ text, marks: [...marks], url: link && targetOf(attribute(link, 'href')), ...changes });
   /** A link's title, and an address that leads nowhere, would otherwise be lost. */
   const addAsides = (token: Token, href: string): void => {
-    const isShown = targetOf(href) !== null || href.startsWith('#');
+    const isShown = targetOf(href) !== null;
     for (const aside of [attribute(token, 'title'), isShown ? '' : parser.normalizeLinkText(href)])
       if (aside) add(` (${aside})`);
   };
@@ -52,7 +54,7 @@ function spansOf(tokens: Token[]): Span[] {
     } else if (token.type === 'image') {
       // A link, since a picture would make every reader's device call its host.
       const source = attribute(token, 'src');
-      add(token.content || 'Picture', link ? {} : { url: targetOf(source) });
+      add(token.content || t('legal.picture'), link ? {} : { url: targetOf(source) });
       addAsides(token, source);
     } else if (token.type === 'code_inline') add(token.content, { marks: [...marks, 'code'] });
     else if (token.type === 'hardbreak') add('\n');
@@ -62,10 +64,10 @@ function spansOf(tokens: Token[]): Span[] {
 }
 
 /** The parser cuts a row to its header's width, so what is left of the line joins the last cell. */
-function rowOf(cells: Token[], line: string): Span[][] {
+function rowOf(t: Translator, cells: Token[], line: string): Span[][] {
   let rest = line.replaceAll('\\|', '|');
   for (const { content } of cells) rest = rest.slice(rest.indexOf(content) + content.length);
-  const row = cells.map(cell => spansOf(cell.children ?? []));
+  const row = cells.map(cell => spansOf(t, cell.children ?? []));
   const surplus = rest.replace(/^[\s|]+|[\s|]+$/g, '');
   if (surplus) row.at(-1)?.push(plain(` | ${surplus}`));
   return row;
@@ -83,11 +85,12 @@ function unusedDefinitions(tokens: Token[], { references = {} }: MarkdownIt.Env)
     }));
 }
 
-export function parseMarkdown(text: string): Block[] {
+export function parseMarkdown(t: Translator, text: string): Block[] {
   const env: MarkdownIt.Env = {};
   const tokens = parser.parse(text, env);
   const lines = text.split('\n');
   const blocks: Block[] = [];
+  const anchors = new GithubSlugger();
   const nextNumbers: (number | null)[] = [];
   let margins: string[] = [];
   let rows: Span[][][] = [];
@@ -101,11 +104,14 @@ export function parseMarkdown(text: string): Block[] {
   for (const [index, token] of tokens.entries()) {
     const next = tokens[index + 1];
     switch (token.type) {
-      case 'heading_open':
-        add({ kind: 'heading', level: Number(token.tag[1]), spans: spansOf(next.children ?? []) });
+      case 'heading_open': {
+        const spans = spansOf(t, next.children ?? []);
+        const anchor = anchors.slug(spans.map(span => span.text).join(''));
+        add({ kind: 'heading', level: Number(token.tag[1]), anchor, spans });
         break;
+      }
       case 'paragraph_open':
-        add({ kind: 'paragraph', spans: spansOf(next.children ?? []) });
+        add({ kind: 'paragraph', spans: spansOf(t, next.children ?? []) });
         break;
       case 'fence':
       case 'code_block':
@@ -148,7 +154,7 @@ export function parseMarkdown(text: string): Block[] {
         row.cells.push(next);
         break;
       case 'tr_close':
-        rows.push(rowOf(row.cells, row.line));
+        rows.push(rowOf(t, row.cells, row.line));
     }
   }
   unusedDefinitions(tokens, env).forEach(add);

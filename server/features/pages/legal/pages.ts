@@ -1,31 +1,40 @@
 import { hash } from 'node:crypto';
-import type { Settings } from '#server/settings';
 import { LEGAL_PAGE_IDS, type LegalPage, type LegalPageId } from '#src/utils/rules/core/legalViews';
+import type { Language } from '#src/utils/text/catalogues';
+import { LANGUAGES, translatorFor } from '#src/utils/text/translator';
+import type { Settings } from '#server/settings';
+import { builtInText } from './builtIn';
 import { parseMarkdown } from './markdown';
 import { findPageFiles, readPageFile } from './pageFiles';
-import { imprintText } from './texts/imprint';
-import { privacyText } from './texts/privacy';
-import { termsText } from './texts/terms';
 
-export type LegalPages = Record<LegalPageId, LegalPage>;
-
-const BUILT_IN = { terms: termsText, privacy: privacyText, imprint: imprintText };
+export type LegalPages = Record<LegalPageId, Record<Language, LegalPage>>;
 
 export function loadLegalPages(settings: Settings): LegalPages {
-  const files = findPageFiles(settings.pagesDir);
+  const files = findPageFiles(settings);
   const pages = LEGAL_PAGE_IDS.map(id => {
-    const file = files[id];
-    const text = file ? readPageFile(file) : BUILT_IN[id](settings);
-    return [id, { version: hash('sha256', text).slice(0, 12), blocks: parseMarkdown(text) }];
+    const own = files[id];
+    const texts = LANGUAGES.map(language =>
+      own ? readPageFile(own[language]) : builtInText(translatorFor(language), id, settings),
+    );
+    // One version for all languages, since a member can accept the terms in one and read them in another.
+    const version = hash('sha256', [...new Set(texts)].join('\n')).slice(0, 12);
+    const inLanguage = (language: Language, index: number): [Language, LegalPage] => [
+      language,
+      { version, blocks: parseMarkdown(translatorFor(language), texts[index]) },
+    ];
+    return [id, Object.fromEntries(LANGUAGES.map(inLanguage))];
   });
   return Object.fromEntries(pages);
 }
 
 /** What the operator should know of the pages when the server starts. */
-export function legalNotes({ demo, operator, pagesDir }: Settings): string[] {
-  const files = findPageFiles(pagesDir);
+export function legalNotes(settings: Settings): string[] {
+  const { demo, operator, pagesDir } = settings;
+  const files = findPageFiles(settings);
   const unset = Object.entries(operator).flatMap(([name, value]) => (value ? [] : `OPERATOR_${name.toUpperCase()}`));
-  const sources = LEGAL_PAGE_IDS.map(id => `${id} ${files[id] ? `from ${files[id]}` : 'built in'}`);
+  const sources = LEGAL_PAGE_IDS.map(
+    id => `${id} ${files[id] ? `from ${[...new Set(Object.values(files[id]))].join(' and ')}` : 'built in'}`,
+  );
   const usesBuiltIn = LEGAL_PAGE_IDS.some(id => !files[id]);
   return [
     ...(pagesDir ? [`Legal pages: ${sources.join(', ')}`] : []),

@@ -5,5 +5,9 @@ import type { LegalPages } from './pages';
 
 export function legalRoutes(api: Api, pages: LegalPages): void {
   for (const id of LEGAL_PAGE_IDS)
-    api.get(`/legal/${id}`, { config: PUBLIC, schema: { response: { 200: legalPageView } } }, async () => pages[id]);
+    api.get(
+      `/legal/${id}`,
+      { config: PUBLIC, schema: { response: { 200: legalPageView } } },
+      async ({ context }) => pages[id][context.t.language],
+    );
 }

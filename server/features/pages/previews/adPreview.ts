@@ -1,21 +1,24 @@
+import { handoversOf } from '#src/utils/rules/ad/adTerms';
+import type { Ad } from '#src/utils/rules/ad/adViews';
+import { adStateNote, conditionOn, copyFacts, priceText } from '#src/utils/rules/ad/adWording';
+import { adPath } from '#src/utils/rules/core/pagePaths';
+import { platformName } from '#src/utils/rules/game/platforms';
+import { dotted, isolate } from '#src/utils/text/isolate';
+import type { Translator } from '#src/utils/text/translator';
 import type { Context } from '#server/context';
 import { readAd } from '#server/features/ads/read';
-import { type Markup, markup } from '#server/features/pages/markup';
+import { markup, type Markup } from '#server/features/pages/markup';
 import { VISITOR } from '#server/infra/http/access';
-import { conditionsOn, HANDOVERS, handoversOf } from '#src/utils/rules/ad/adTerms';
-import type { Ad } from '#src/utils/rules/ad/adViews';
-import { adStateNote, copyFacts, dotted, priceText } from '#src/utils/rules/ad/adWording';
-import { adPath } from '#src/utils/rules/core/pagePaths';
-import { platformName, PLATFORMS } from '#src/utils/rules/game/platforms';
 import { cover, firstView, picture } from './firstView';
 import { absolute, DEFAULT_PICTURE, type Preview } from './preview';
 
 export async function adPreview(context: Context, id: number): Promise<Preview> {
+  const { t } = context;
   const ad = await readAd(context, id, VISITOR);
   const pictureUrl = ad.gallery[0]?.url ?? ad.coverUrl;
-  const facts = dotted(copyFacts(ad), ad.town, ad.exchangeMode !== 'off' && 'Open to a swap');
+  const facts = dotted(copyFacts(t, ad), ad.town, ad.exchangeMode !== 'off' && t('preview.openToExchange'));
   return {
-    title: dotted(adStateNote(ad), `${ad.title} (${platformName(ad.platformId)})`, priceText(ad)),
+    title: dotted(adStateNote(t, ad), `${isolate(ad.title)} (${platformName(t, ad.platformId)})`, priceText(t, ad)),
     description: dotted(facts, ad.description),
     isIndexed: ad.status === 'active',
     path: adPath(ad.id),
@@ -32,7 +35,7 @@ export async function adPreview(context: Context, id: number): Promise<Preview> 
             image: absolute(context.publicUrl(), pictureUrl ?? DEFAULT_PICTURE),
             offers: { ...offerData(ad), url: absolute(context.publicUrl(), adPath(ad.id)) },
           },
-    firstView: firstView(adView(ad)),
+    firstView: firstView(adView(t, ad)),
     requests: [`/ads/${ad.id}`],
   };
 }
@@ -49,14 +52,14 @@ function offerData({ price, condition, status, reserved }: Ad): object {
 }
 
 /** Laid out as AdContent is. */
-function adView(ad: Ad): Markup {
+function adView(t: Translator, ad: Ad): Markup {
   const { game, gallery, platformId } = ad;
   const slides = [...gallery.map(photo => photo.url), ...game.screenshotUrls];
-  const state = adStateNote(ad);
-  const condition = conditionsOn(platformId)[ad.condition];
+  const state = adStateNote(t, ad);
+  const condition = conditionOn(t, platformId, ad.condition);
   const terms = [
     [condition.label, condition.hint],
-    [dotted(...handoversOf(ad).map(handover => HANDOVERS[handover])), ad.town],
+    [dotted(...handoversOf(ad).map(handover => t(`method.${handover}`))), ad.town],
   ];
   const stageShape = gallery.length === 0 && slides.length > 0 ? 'screenshot' : 'photo';
   return markup`<div class="columns">
@@ -68,8 +71,8 @@ ${slides.length > 1 && markup`<div class="thumbnails">${slides.map(() => markup`
 <div class="summary">${slides.length > 0 && cover(game.coverUrl)}<div>
 ${state && markup`<p class="badge">${state}</p>`}
 <h1>${game.title}</h1>
-<p class="muted">${dotted(PLATFORMS[platformId].name, game.releaseYear, ad.edition)}</p>
-<p class="price">${priceText(ad)}</p>
+<p class="muted">${dotted(platformName(t, platformId, 'name'), game.releaseYear, ad.edition)}</p>
+<p class="price">${priceText(t, ad)}</p>
 </div></div>
 <div class="buttons"><span></span><span></span><span></span></div>
 <dl>${terms.map(([term, detail]) => markup`<dt>${term}</dt><dd class="muted">${detail}</dd>`)}</dl>

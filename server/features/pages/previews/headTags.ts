@@ -1,13 +1,13 @@
-import { type Markup, markup, scriptJson } from '#server/features/pages/markup';
 import { SITE } from '#src/utils/rules/core/site';
+import { beginningOf, lengthOf } from '#src/utils/rules/core/text';
+import { markup, scriptJson, type Markup } from '#server/features/pages/markup';
 import { absolute, DEFAULT_PICTURE, type Preview } from './preview';
 
 const DESCRIPTION_LENGTH = 200;
 
 function shortened(text: string): string {
-  const letters = [...text.replace(/\s+/g, ' ').trim()];
-  if (letters.length <= DESCRIPTION_LENGTH) return letters.join('');
-  return `${letters.slice(0, DESCRIPTION_LENGTH - 1).join('')}…`;
+  const line = text.replace(/\s+/g, ' ').trim();
+  return lengthOf(line) <= DESCRIPTION_LENGTH ? line : `${beginningOf(line, DESCRIPTION_LENGTH - 1)}…`;
 }
 
 /** The app removes what has `data-page` once it shows another page, since a browser's own Share goes by these tags. */

@@ -1,5 +1,6 @@
-import type { Markup } from '#server/features/pages/markup';
 import { SITE } from '#src/utils/rules/core/site';
+import type { Translator } from '#src/utils/text/translator';
+import type { Markup } from '#server/features/pages/markup';
 
 /** What a page says before the app runs: to chat apps, to search engines and to a slow phone. */
 export interface Preview {
@@ -19,7 +20,9 @@ export interface Preview {
 export const DEFAULT_PICTURE = '/share.png';
 
 /** Says nothing of a private page, nor of one that is missing. */
-export const UNLISTED: Preview = { title: SITE.name, description: SITE.purpose, isIndexed: false };
+export function unlisted(t: Translator): Preview {
+  return { title: SITE.name, description: t('site.purpose'), isIndexed: false };
+}
 
 export function absolute(publicUrl: string, url: string): string {
   return url.startsWith('/') ? publicUrl + url : url;

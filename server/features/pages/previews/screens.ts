@@ -1,10 +1,10 @@
-import type { Context } from '#server/context';
 import { LEGAL_SCREENS } from '#src/utils/rules/core/legalViews';
 import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
+import type { Context } from '#server/context';
 import { adPreview } from './adPreview';
 import { gamePreview } from './gamePreview';
 import { memberPreview } from './memberPreview';
-import { type Preview, UNLISTED } from './preview';
+import { unlisted, type Preview } from './preview';
 
 type Screen = keyof typeof PAGE_PATHS;
 
@@ -20,10 +20,11 @@ export async function previewOf(context: Context, screen: Screen, id: number, ha
   if (RECORDS[screen]) return RECORDS[screen](context, id);
   if (screen === 'Browse')
     return {
-      ...UNLISTED,
+      ...unlisted(context.t),
       isIndexed: true,
       path: PAGE_PATHS.Browse,
       requests: hasQuery ? ['/meta'] : ['/meta', '/ads/search'],
     };
-  return LEGAL_SCREENS.some(legal => legal === screen) ? { ...UNLISTED, title: screen, isIndexed: true } : UNLISTED;
+  const legal = LEGAL_SCREENS.find(each => each === screen);
+  return { ...unlisted(context.t), ...(legal && { title: context.t(`screen.${legal}`), isIndexed: true }) };
 }

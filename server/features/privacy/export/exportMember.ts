@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { SITE } from '#src/utils/rules/core/site';
 import type { Context } from '#server/context';
 import { readProfile } from '#server/features/members/profile';
 import { readable } from './readable';
@@ -9,18 +10,13 @@ import { TRADE_SECTIONS } from './tradeSections';
 
 const SECTIONS: Record<string, Section> = { ...TRADE_SECTIONS, ...SAFETY_SECTIONS, ...SIGN_IN_SECTIONS };
 
-const ABOUT =
-  'What Game Classifieds stores about you. Money is in euros, and times are in UTC. Left out are sign-in secrets, ' +
-  'notes of mail that is yet to be sent, open reports about you, the copies kept with reports, and whatever would ' +
-  'tell who reported or blocked you or which moderator decided.';
-
 function readAccount({ db }: Context, memberId: number): Promise<object> {
   return db
     .selectFrom('users')
     .leftJoin('places', 'places.id', 'users.placeId')
     .select(['users.id', 'email', 'contactEmail', 'displayName', 'placeId', 'country', 'postcode', 'town'])
     .select(['createdAt', 'emailAlerts', 'deals', 'goodRatings', 'badRatings', 'isSample', 'isModerator'])
-    .select(['suspendedAt', 'suspensionReason', 'termsVersion', 'termsAcceptedAt'])
+    .select(['suspendedAt', 'suspensionReason', 'termsVersion', 'termsAcceptedAt', 'language', 'isLanguageChosen'])
     .where('users.id', '=', memberId)
     .executeTakeFirstOrThrow();
 }
@@ -30,7 +26,10 @@ function indented(value: object, depth: number): string {
 }
 
 async function* jsonText(context: Context, member: Parameters<Section>[1]): AsyncIterable<string> {
-  const head = indented({ about: ABOUT, exportedAt: context.now() }, 0).replace(/\n}$/, '');
+  const head = indented(
+    { about: context.t('answer.aboutExport', { site: SITE.name }), exportedAt: context.now() },
+    0,
+  ).replace(/\n}$/, '');
   yield `${head},\n  "profile": ${indented(await readAccount(context, member.id), 1)}`;
   for (const [name, section] of Object.entries(SECTIONS)) {
     yield `,\n  "${name}": [`;

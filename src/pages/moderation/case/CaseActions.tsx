@@ -7,43 +7,40 @@ import {
   hiding,
   reinstating,
   restoring,
-  type Ruling,
   suspending,
   upholding,
+  type Ruling,
 } from '#src/pages/moderation/rulings';
 import { useRulingSheet } from '#src/pages/moderation/useRulingSheet';
 import { useCasesInfiniteQuery } from '#src/utils/api/moderation';
+import { useT } from '#src/utils/hooks/useT';
 import { useAppNavigation } from '#src/utils/navigation/routes';
 import { canChangeAd } from '#src/utils/rules/ad/adStates';
 import type { Case } from '#src/utils/rules/moderation/moderationViews';
+import type { Translator } from '#src/utils/text/translator';
 import { useIsWide } from '#src/utils/theme/useTheme';
 
 /** While the case is open, each of these decides it. Afterwards they act on the ad or the member alone. */
-function rulingsFor({
-  id,
-  status,
-  adId,
-  adStatus,
-  isAdHiddenWithSeller,
-  memberId,
-  memberName,
-  member,
-}: Case): Ruling[] {
+function rulingsFor(
+  t: Translator,
+  { id, status, adId, adStatus, isAdHiddenWithSeller, memberId, memberName, member }: Case,
+): Ruling[] {
   const caseId = status === 'open' ? id : undefined;
   const named = { id: memberId, name: memberName };
   const rulings: Ruling[] = [];
   if (adId && adStatus) {
     if (canChangeAd(adStatus, 'hide') || (adStatus === 'hidden' && isAdHiddenWithSeller))
-      rulings.push(hiding(adId, memberName, caseId));
-    else if (caseId) rulings.push(upholding(caseId));
-    else if (adStatus === 'hidden') rulings.push(restoring(adId, memberName));
+      rulings.push(hiding(t, adId, memberName, caseId));
+    else if (caseId) rulings.push(upholding(t, caseId));
+    else if (adStatus === 'hidden') rulings.push(restoring(t, adId, memberName));
   }
-  rulings.push(member.isSuspended && !caseId ? reinstating(named) : suspending(named, caseId));
-  if (caseId) rulings.push(dismissing(caseId, memberName));
+  rulings.push(member.isSuspended && !caseId ? reinstating(t, named) : suspending(t, named, caseId));
+  if (caseId) rulings.push(dismissing(t, caseId, memberName));
   return rulings;
 }
 
 export function CaseActions({ item }: { item: Case }): ReactNode {
+  const t = useT();
   const isWide = useIsWide();
   const { ask, sheet } = useRulingSheet();
   const isOpen = item.status === 'open';
@@ -51,7 +48,7 @@ export function CaseActions({ item }: { item: Case }): ReactNode {
     <>
       <BottomBar width="page">
         <Row wrap style={isWide && styles.wide}>
-          {rulingsFor(item).map((ruling, index) => (
+          {rulingsFor(t, item).map((ruling, index) => (
             <Button
               key={ruling.label}
               grow={!isWide}
@@ -70,13 +67,14 @@ export function CaseActions({ item }: { item: Case }): ReactNode {
 
 /** Leads to the most reported open case, in this one's place, so that Back is always the queue. */
 function NextButton({ after, grow }: { after: string; grow: boolean }): ReactNode {
+  const t = useT();
   const navigation = useAppNavigation();
   const { currentData, isLoading } = useCasesInfiniteQuery('open');
   const next = currentData?.pages[0].items.find(({ id }) => id !== after);
   return (
     <Button
       grow={grow}
-      label={next || isLoading ? 'Next' : 'Done'}
+      label={next || isLoading ? t('ui.next') : t('ui.done')}
       busy={isLoading}
       onPress={() => (next ? navigation.setParams({ id: next.id }) : navigation.popTo('Moderation'))}
     />

@@ -9,13 +9,14 @@ import { Notice } from '#src/components/ui/Notice';
 import { Spinner } from '#src/components/ui/Spinner';
 import { Heading, Text } from '#src/components/ui/Text';
 import { ModeratorScreen } from '#src/pages/moderation/ModeratorScreen';
-import { caseKind, caseTitle, STATUS_NAMES } from '#src/pages/moderation/wording';
+import { caseKind, caseTitle } from '#src/pages/moderation/wording';
 import { apiError } from '#src/utils/api/http';
 import { useCaseQuery, useCaseReportsInfiniteQuery } from '#src/utils/api/moderation';
-import { type StackParams, useAppNavigation } from '#src/utils/navigation/routes';
-import { adStateNote, dotted } from '#src/utils/rules/ad/adWording';
-import { counted } from '#src/utils/rules/member/standingWording';
+import { useT } from '#src/utils/hooks/useT';
+import { useAppNavigation, type StackParams } from '#src/utils/navigation/routes';
+import { adStateNote } from '#src/utils/rules/ad/adWording';
 import type { Case } from '#src/utils/rules/moderation/moderationViews';
+import { dotted } from '#src/utils/text/isolate';
 import { SPACE } from '#src/utils/theme/tokens';
 import { column, useIsWide } from '#src/utils/theme/useTheme';
 import { CaseActions } from './CaseActions';
@@ -25,14 +26,16 @@ import { MemberPanel } from './MemberPanel';
 import { ReportsPanel } from './ReportsPanel';
 
 export function CasePage({ route }: StackScreenProps<StackParams, 'Case'>): ReactNode {
+  const t = useT();
   return (
-    <ModeratorScreen title="Report">
+    <ModeratorScreen title={t('screen.Case')}>
       <CaseContent key={route.params.id} id={route.params.id} />
     </ModeratorScreen>
   );
 }
 
 function CaseContent({ id }: { id: string }): ReactNode {
+  const t = useT();
   const navigation = useAppNavigation();
   const isWide = useIsWide();
   const { currentData: item, error, refetch } = useCaseQuery(id, { refetchOnFocus: true });
@@ -43,8 +46,8 @@ function CaseContent({ id }: { id: string }): ReactNode {
   // A moderator is refused the reports about themselves.
   if ([400, 403, 404].includes(status))
     return (
-      <EmptyState icon="flag" message={status === 403 ? message : 'There is no report at this address'}>
-        <Button label="Open the queue" onPress={() => navigation.popTo('Moderation')} />
+      <EmptyState icon="flag" message={status === 403 ? message : t('moderationPage.missing')}>
+        <Button label={t('moderationPage.openQueue')} onPress={() => navigation.popTo('Moderation')} />
       </EmptyState>
     );
   // Nothing can be decided until the evidence is there.
@@ -58,7 +61,7 @@ function CaseContent({ id }: { id: string }): ReactNode {
     <>
       <ScrollView tabIndex={0} contentContainerStyle={styles.page}>
         <CaseHeading item={item} />
-        <Notice isError>{error ? 'Could not update. This is what you saw last.' : null}</Notice>
+        <Notice isError>{error ? t('ui.stale.failed') : null}</Notice>
         <Stack gap="m" style={isWide && styles.columns}>
           <Stack gap="m" style={isWide && styles.evidence}>
             {copies.map((copy, index) => (
@@ -82,20 +85,23 @@ function CaseContent({ id }: { id: string }): ReactNode {
 }
 
 function CaseHeading({ item }: { item: Case }): ReactNode {
+  const t = useT();
   const { status, adStatus, member, reportCount } = item;
-  const adNote = adStatus && adStateNote({ status: adStatus, reserved: false });
+  const adNote = adStatus && adStateNote(t, { status: adStatus, reserved: false });
   return (
     <Stack gap="xs">
-      <Heading>{caseTitle(item)}</Heading>
+      <Heading>{caseTitle(t, item)}</Heading>
       <Text size="small" tone="muted">
-        {dotted(caseKind(item), counted(reportCount, 'report'))}
+        {dotted(caseKind(t, item), t('moderationPage.reportCount', { count: reportCount }))}
       </Text>
       <Row wrap gap="xs">
-        <Badge label={STATUS_NAMES[status]} tone={status === 'open' ? 'accent' : 'fill'} />
+        <Badge label={t(`moderationPage.status.${status}`)} tone={status === 'open' ? 'accent' : 'fill'} />
         {adNote && <Badge label={adNote} tone={adStatus === 'hidden' ? 'danger' : 'fill'} />}
-        {member.isSuspended && <Badge label="Member suspended" tone="danger" />}
-        {member.otherCases > 0 && <Badge icon="flag" label={counted(member.otherCases, 'other case')} />}
-        {member.isDeleted && <Badge label="Account deleted" />}
+        {member.isSuspended && <Badge label={t('moderationPage.memberSuspended')} tone="danger" />}
+        {member.otherCases > 0 && (
+          <Badge icon="flag" label={t('moderationPage.otherCases', { count: member.otherCases })} />
+        )}
+        {member.isDeleted && <Badge label={t('moderationPage.accountDeleted')} />}
       </Row>
     </Stack>
   );

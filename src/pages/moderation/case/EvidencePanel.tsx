@@ -3,10 +3,11 @@ import { Stack } from '#src/components/ui/Layout';
 import { Notice } from '#src/components/ui/Notice';
 import { Price, Text } from '#src/components/ui/Text';
 import { age, clockTime, dayName } from '#src/utils/format/time';
-import { copyFacts, dotted, priceText } from '#src/utils/rules/ad/adWording';
-import { counted } from '#src/utils/rules/member/standingWording';
+import { useT } from '#src/utils/hooks/useT';
+import { copyFacts, priceText } from '#src/utils/rules/ad/adWording';
 import type { ReportKind } from '#src/utils/rules/moderation/moderationTerms';
 import type { Evidence } from '#src/utils/rules/moderation/moderationViews';
+import { dotted } from '#src/utils/text/isolate';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
 import type { Copy } from './copies';
@@ -21,41 +22,43 @@ interface Props {
 }
 
 export function EvidencePanel({ copy: { evidence, reports }, kind, number }: Props): ReactNode {
+  const t = useT();
   return (
     <Panel
-      title={number ? `As reported, version ${number}` : 'As reported'}
-      aside={dotted(number && counted(reports.length, 'report'), age(reports[0].createdAt))}
+      title={number ? t('moderationPage.asReportedVersion', { number }) : t('moderationPage.asReported')}
+      aside={dotted(number && t('moderationPage.reportCount', { count: reports.length }), age(t, reports[0].createdAt))}
     >
       {evidence ? (
         <>
           {kind === 'conversation' && <Messages evidence={evidence} />}
           {kind === 'conversation' && evidence.ad && (
             <Text size="small" strong tone="muted">
-              The ad that they wrote about
+              {t('moderationPage.adOfConversation')}
             </Text>
           )}
           {evidence.ad && <ReportedAd ad={evidence.ad} />}
           <Text tone="muted" size="small">
-            Display name:{' '}
+            {t('account.displayName')}:{' '}
             <Text strong size={kind === 'member' ? 'heading' : 'small'}>
               {evidence.displayName}
             </Text>
           </Text>
         </>
       ) : (
-        <Notice icon="clock">The copy has been erased, as it is some time after a decision.</Notice>
+        <Notice icon="clock">{t('moderationPage.erased')}</Notice>
       )}
     </Panel>
   );
 }
 
 function ReportedAd({ ad }: { ad: NonNullable<Evidence['ad']> }): ReactNode {
+  const t = useT();
   return (
     <>
       <Stack>
         <Text strong>{ad.title}</Text>
         <Text size="small" tone="muted">
-          <Price size="small">{priceText(ad)}</Price> · {dotted(copyFacts(ad), ad.town)}
+          <Price size="small">{priceText(t, ad)}</Price> · {dotted(copyFacts(t, ad), ad.town)}
         </Text>
       </Stack>
       {ad.description !== '' && <Text selectable>{ad.description}</Text>}
@@ -65,14 +68,18 @@ function ReportedAd({ ad }: { ad: NonNullable<Evidence['ad']> }): ReactNode {
 }
 
 function Messages({ evidence: { messages, displayName } }: { evidence: Evidence }): ReactNode {
+  const t = useT();
   const styles = useStyles();
-  if (messages.length === 0) return <Text tone="muted">Nothing had been written.</Text>;
+  if (messages.length === 0) return <Text tone="muted">{t('moderationPage.nothingWritten')}</Text>;
   return (
     <Stack gap="s">
       {messages.map(({ isByReported, text, createdAt }, index) => (
         <Stack key={index} style={[styles.message, isByReported ? styles.reported : styles.other]}>
           <Text size="caption" tone="muted" strong={isByReported}>
-            {dotted(isByReported ? displayName : 'The reporter', `${dayName(createdAt)}, ${clockTime(createdAt)}`)}
+            {dotted(
+              isByReported ? displayName : t('moderationPage.reporter'),
+              `${dayName(t, createdAt)}, ${clockTime(t, createdAt)}`,
+            )}
           </Text>
           <Text selectable>{text}</Text>
         </Stack>

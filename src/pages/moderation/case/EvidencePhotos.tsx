@@ -1,18 +1,20 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row } from '#src/components/ui/Layout';
 import { Sheet } from '#src/components/ui/Sheet';
 import { Touchable } from '#src/components/ui/Touchable';
+import { useT } from '#src/utils/hooks/useT';
 import type { Photo } from '#src/utils/rules/ad/cardViews';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed, useIsWide } from '#src/utils/theme/useTheme';
 import { HeldPhoto } from './HeldPhoto';
 
 export function EvidencePhotos({ photos }: { photos: Photo[] }): ReactNode {
+  const t = useT();
   const styles = useStyles();
   const side = useIsWide() ? 144 : 96;
   const [enlarged, setEnlarged] = useState<number | null>(null);
-  const nameOf = (index: number): string => `Photo ${index + 1} of ${photos.length}`;
+  const nameOf = (index: number): string => t('moderationPage.photo', { number: index + 1, total: photos.length });
   return (
     <Row wrap>
       {photos.map(({ id, thumbnailUrl }, index) => (
@@ -28,7 +30,7 @@ export function EvidencePhotos({ photos }: { photos: Photo[] }): ReactNode {
       {enlarged !== null && (
         <Sheet tall title={nameOf(enlarged)} onClose={() => setEnlarged(null)}>
           <View style={styles.large}>
-            <HeldPhoto url={photos[enlarged].url} fit="contain" label="The reported photo" />
+            <HeldPhoto url={photos[enlarged].url} fit="contain" label={t('moderationPage.reportedPhoto')} />
           </View>
         </Sheet>
       )}

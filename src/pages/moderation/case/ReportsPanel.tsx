@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { PagedQuery } from '#src/components/list/PagedList';
 import { Button } from '#src/components/ui/Button';
 import { Stack } from '#src/components/ui/Layout';
@@ -6,15 +6,14 @@ import { Notice } from '#src/components/ui/Notice';
 import { Text } from '#src/components/ui/Text';
 import { apiError } from '#src/utils/api/http';
 import { age } from '#src/utils/format/time';
-import { dotted } from '#src/utils/rules/ad/adWording';
-import { REPORT_REASONS } from '#src/utils/rules/moderation/moderationTerms';
+import { useT } from '#src/utils/hooks/useT';
 import type { Report } from '#src/utils/rules/moderation/moderationViews';
+import { dotted } from '#src/utils/text/isolate';
 import type { Copy } from './copies';
 import { Panel } from './Panel';
 
 /** Few enough to leave the member's history in view. */
 const SHOWN_AT_FIRST = 4;
-const SOURCES = { member: 'A member', visitor: 'A visitor', automatic: 'Automatic check' };
 
 interface Props {
   reports: Report[];
@@ -24,19 +23,20 @@ interface Props {
 }
 
 export function ReportsPanel({ reports, total, copies, query }: Props): ReactNode {
+  const t = useT();
   const [isUnfolded, setUnfolded] = useState(false);
   const shown = isUnfolded ? reports : reports.slice(0, SHOWN_AT_FIRST);
   const isFolded = shown.length < reports.length;
   const versions = new Map(copies.flatMap((copy, index) => copy.reports.map(({ id }) => [id, index + 1])));
   return (
     <Panel
-      title="Reports"
-      aside={shown.length < total ? `${shown.length} of ${total.toLocaleString('en')}` : undefined}
+      title={t('moderationPage.tab.reports')}
+      aside={shown.length < total ? t('moderationPage.someOf', { shown: shown.length, total }) : undefined}
     >
       {shown.map(({ id, reason, note, source, reporterName, createdAt }) => (
         <Stack key={id}>
           <Text size="small" strong>
-            {REPORT_REASONS[reason]}
+            {t(`reportReason.${reason}`)}
           </Text>
           {note !== '' && (
             <Text size="small" selectable>
@@ -45,9 +45,9 @@ export function ReportsPanel({ reports, total, copies, query }: Props): ReactNod
           )}
           <Text size="caption" tone="muted">
             {dotted(
-              reporterName ?? SOURCES[source],
-              age(createdAt),
-              copies.length > 1 && `Version ${versions.get(id)}`,
+              reporterName ?? t(`moderationPage.source.${source}`),
+              age(t, createdAt),
+              copies.length > 1 && t('moderationPage.version', { number: versions.get(id) ?? 1 }),
             )}
           </Text>
         </Stack>
@@ -56,7 +56,7 @@ export function ReportsPanel({ reports, total, copies, query }: Props): ReactNod
       {(isFolded || query.hasNextPage) && (
         <Button
           look="secondary"
-          label="Show more reports"
+          label={t('moderationPage.moreReports')}
           busy={query.isFetchingNextPage}
           onPress={() => (isFolded ? setUnfolded(true) : query.fetchNextPage())}
         />

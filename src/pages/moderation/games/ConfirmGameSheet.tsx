@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { TextField } from '#src/components/form/Field';
 import { PlatformField } from '#src/components/game/PlatformChips';
 import { Button } from '#src/components/ui/Button';
@@ -8,12 +8,13 @@ import { Sheet } from '#src/components/ui/Sheet';
 import { Text } from '#src/components/ui/Text';
 import { useRule } from '#src/pages/moderation/useRule';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
-import { type FieldErrors, fieldErrors } from '#src/utils/rules/core/fields';
-import { LIMITS } from '#src/utils/rules/core/limits';
+import { useT } from '#src/utils/hooks/useT';
+import { fieldErrors, type FieldErrors } from '#src/utils/rules/core/fields';
 import { gameConfirmation } from '#src/utils/rules/moderation/moderationInput';
 import type { GameLine } from '#src/utils/rules/moderation/moderationViews';
 
 export function ConfirmGameSheet({ line, onClose }: { line: GameLine; onClose: () => void }): ReactNode {
+  const t = useT();
   const [form, setForm] = useState({ title: line.title, platformId: line.platformId, releaseYear: '' });
   const rule = useRule();
   const { busy, errors, failure, submit } = useSubmit(form);
@@ -21,31 +22,31 @@ export function ConfirmGameSheet({ line, onClose }: { line: GameLine; onClose: (
   async function confirm(): Promise<FieldErrors | void> {
     const releaseYear = form.releaseYear.trim() === '' ? null : Number(form.releaseYear);
     const { data: body, error } = gameConfirmation.safeParse({ ...form, releaseYear, key: line.key });
-    if (error) return fieldErrors(error);
-    await rule('games/confirm', body, 'Added to the catalogue');
+    if (error) return fieldErrors(t, error);
+    await rule('games/confirm', body, t('moderationPage.addedToCatalogue'));
     onClose();
   }
 
   return (
-    <Sheet title="Confirm this game" onClose={onClose}>
+    <Sheet title={t('moderationPage.confirmGame')} onClose={onClose}>
       <FormScroll>
         <TextField
-          label="Title"
+          label={t('game.title')}
           autoCorrect={false}
-          maxLength={LIMITS.titleLength}
+
           value={form.title}
           error={errors.title}
           onChangeText={title => setForm({ ...form, title })}
         />
         <PlatformField
           role="radio"
-          label="Platform"
+          label={t('game.platform')}
           chosen={form.platformId ? [form.platformId] : []}
           error={errors.platformId}
           onPress={platformId => setForm({ ...form, platformId })}
         />
         <TextField
-          label="Year of release (optional)"
+          label={t('moderationPage.year')}
           inputMode="numeric"
           maxLength={4}
           value={form.releaseYear}
@@ -53,13 +54,12 @@ export function ConfirmGameSheet({ line, onClose }: { line: GameLine; onClose: (
           onChangeText={releaseYear => setForm({ ...form, releaseYear })}
         />
         <Text size="small" tone="muted">
-          It joins the catalogue under this title, which its ads and wishlists take too. Members who asked for it are
-          told by mail.
+          {t('moderationPage.confirmEffect')}
         </Text>
       </FormScroll>
       <BottomBar>
         <Notice isError>{failure}</Notice>
-        <Button label="Add to the catalogue" busy={busy} onPress={() => submit(confirm)} />
+        <Button label={t('moderationPage.addToCatalogue')} busy={busy} onPress={() => submit(confirm)} />
       </BottomBar>
     </Sheet>
   );

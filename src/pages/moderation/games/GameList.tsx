@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '#src/components/ui/Button';
 import { Row, Stack } from '#src/components/ui/Layout';
@@ -8,40 +8,42 @@ import { rejecting } from '#src/pages/moderation/rulings';
 import { useRulingSheet } from '#src/pages/moderation/useRulingSheet';
 import { useGameLinesInfiniteQuery } from '#src/utils/api/moderation';
 import { titleOn } from '#src/utils/format/ad';
-import { dotted } from '#src/utils/rules/ad/adWording';
+import { useT } from '#src/utils/hooks/useT';
 import { platformName } from '#src/utils/rules/game/platforms';
-import { counted } from '#src/utils/rules/member/standingWording';
 import type { GameLine } from '#src/utils/rules/moderation/moderationViews';
+import { dotted } from '#src/utils/text/isolate';
 import { SPACE } from '#src/utils/theme/tokens';
 import { ConfirmGameSheet } from './ConfirmGameSheet';
 import { MergeSheet } from './MergeSheet';
 
-type Choice = 'Confirm' | 'Merge' | 'Reject';
+type Choice = 'confirm' | 'merge' | 'reject';
 
 /** Titles that members asked for, or listed anyway. */
 export function GameList(): ReactNode {
+  const t = useT();
   const query = useGameLinesInfiniteQuery();
   const { ask, sheet } = useRulingSheet();
   const [open, setOpen] = useState<{ choice: Choice; line: GameLine } | null>(null);
   const close = (): void => setOpen(null);
   return (
     <>
-      <Queue query={query} empty={{ icon: 'check-circle', message: 'No title is waiting' }}>
+      <Queue query={query} empty={{ icon: 'check-circle', message: t('moderationPage.noTitles') }}>
         {line => (
           <LineRow
             line={line}
-            onChoose={choice => (choice === 'Reject' ? ask(rejecting(line)) : setOpen({ choice, line }))}
+            onChoose={choice => (choice === 'reject' ? ask(rejecting(t, line)) : setOpen({ choice, line }))}
           />
         )}
       </Queue>
-      {open?.choice === 'Confirm' && <ConfirmGameSheet line={open.line} onClose={close} />}
-      {open?.choice === 'Merge' && <MergeSheet line={open.line} onClose={close} />}
+      {open?.choice === 'confirm' && <ConfirmGameSheet line={open.line} onClose={close} />}
+      {open?.choice === 'merge' && <MergeSheet line={open.line} onClose={close} />}
       {sheet}
     </>
   );
 }
 
 function LineRow({ line, onChoose }: { line: GameLine; onChoose: (choice: Choice) => void }): ReactNode {
+  const t = useT();
   const { title, platformId, members, gameId, ads } = line;
   return (
     <Row wrap style={styles.row}>
@@ -49,19 +51,19 @@ function LineRow({ line, onChoose }: { line: GameLine; onChoose: (choice: Choice
         <Text strong>{title}</Text>
         <Text size="small" tone="muted">
           {dotted(
-            platformId ? platformName(platformId) : 'No platform named',
-            members > 0 && counted(members, 'member'),
-            gameId ? `Provisional, with ${counted(ads, 'ad')}` : 'Requested',
+            platformId ? platformName(t, platformId) : t('moderationPage.noPlatform'),
+            members > 0 && t('moderationPage.members', { count: members }),
+            gameId ? t('moderationPage.provisional', { count: ads }) : t('moderationPage.requested'),
           )}
         </Text>
       </Stack>
       <Row wrap gap="xs" style={styles.choices}>
-        {(['Confirm', 'Merge', 'Reject'] as const).map(choice => (
+        {(['confirm', 'merge', 'reject'] as const).map(choice => (
           <Button
             key={choice}
-            look={choice === 'Reject' ? 'quietDanger' : 'quiet'}
-            label={choice}
-            aria-label={`${choice} ${titleOn(title, platformId)}`}
+            look={choice === 'reject' ? 'quietDanger' : 'quiet'}
+            label={t(`moderationPage.choice.${choice}`)}
+            aria-label={t(`moderationPage.choiceFor.${choice}`, { title: titleOn(t, title, platformId) })}
             onPress={() => onChoose(choice)}
           />
         ))}

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GameRow } from '#src/components/game/GameRow';
 import { GamePicker } from '#src/components/gamePicker/GamePicker';
@@ -10,44 +10,48 @@ import { Text } from '#src/components/ui/Text';
 import { useRule } from '#src/pages/moderation/useRule';
 import { gameFacts, titleOn } from '#src/utils/format/ad';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
+import { useT } from '#src/utils/hooks/useT';
 import type { GameSummary } from '#src/utils/rules/game/gameViews';
 import type { GameLine } from '#src/utils/rules/moderation/moderationViews';
 
 /** Picks and confirms in one sheet, so that going back finds the search as it was. */
 export function MergeSheet({ line, onClose }: { line: GameLine; onClose: () => void }): ReactNode {
+  const t = useT();
   const [target, setTarget] = useState<GameSummary | null>(null);
   const rule = useRule();
   const { busy, failure, submit } = useSubmit({ target });
 
   async function merge({ id }: GameSummary): Promise<void> {
-    await rule('games/merge', { key: line.key, intoGameId: id }, 'Merged');
+    await rule('games/merge', { key: line.key, intoGameId: id }, t('moderationPage.merged'));
     onClose();
   }
 
   return (
-    <Sheet tall={!target} title={`Merge “${line.title}” into`} onClose={onClose}>
+    <Sheet tall={!target} title={t('moderationPage.mergeInto', { title: line.title })} onClose={onClose}>
       <Stack fill style={target && styles.hidden}>
         <GamePicker startText={line.title} onPick={setTarget} />
       </Stack>
       {target && (
         <>
           <FormScroll>
-            <GameRow game={target} platformId={target.platforms[0]} facts={gameFacts(target)} />
+            <GameRow game={target} platformId={target.platforms[0]} facts={gameFacts(t, target)} />
             <Text>
               {target.provisional
-                ? 'This title is provisional itself. Choose a game from the catalogue.'
-                : `${titleOn(`“${line.title}”`, line.platformId)} becomes this game, and its ads, offers and wishlists follow. Members who asked for it are told by mail. This cannot be undone.`}
+                ? t('moderationPage.targetProvisional')
+                : t('moderationPage.mergeEffect', {
+                    title: titleOn(t, t('format.quoted', { text: line.title }), line.platformId),
+                  })}
             </Text>
             <Notice isError>{failure}</Notice>
           </FormScroll>
           <BottomBar>
             <Row wrap>
-              <Button grow look="secondary" label="Choose another" onPress={() => setTarget(null)} />
+              <Button grow look="secondary" label={t('moderationPage.chooseAnother')} onPress={() => setTarget(null)} />
               {!target.provisional && (
                 <Button
                   grow
                   look="danger"
-                  label="Merge for good"
+                  label={t('moderationPage.mergeForGood')}
                   busy={busy}
                   onPress={() => submit(() => merge(target))}
                 />

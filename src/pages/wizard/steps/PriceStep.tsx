@@ -2,33 +2,32 @@ import type { ReactNode } from 'react';
 import type { FormProps } from '#src/components/adForm/formProps';
 import { MoneyField } from '#src/components/form/Field';
 import { OptionList } from '#src/components/form/Option';
+import { useT } from '#src/utils/hooks/useT';
+import { PRICE_MODES } from '#src/utils/rules/ad/adTerms';
 import { PriceAdvice } from './PriceAdvice';
 
-const MODES = {
-  fixed: { label: 'Fixed price', hint: 'Buyers take it at your price' },
-  offers: { label: 'Open to offers', hint: 'Buyers propose a price, and you choose' },
-};
-
 export function PriceStep({ form, errors, onChange }: FormProps): ReactNode {
+  const t = useT();
   const isFixed = form.priceMode === 'fixed';
   return (
     <>
       <OptionList
-        label="Kind of price"
-        options={MODES}
+        label={t('wizardPage.priceKind')}
+        options={PRICE_MODES}
+        wordingOf={mode => ({ label: t(`ad.priceMode.${mode}`), hint: t(`wizardPage.priceModeHint.${mode}`) })}
         value={form.priceMode}
         onChange={priceMode => onChange({ priceMode })}
       />
       <MoneyField
-        label={isFixed ? 'Price' : 'Asking price (optional)'}
+        label={isFixed ? t('ad.price') : t('wizardPage.askingPrice')}
         value={form.price}
         error={errors.price}
         onChangeText={price => onChange({ price })}
       />
       {!isFixed && (
         <MoneyField
-          label="Minimum offer (optional)"
-          hint="Buyers see it, and cannot offer less"
+          label={t('wizardPage.minOffer')}
+          hint={t('wizardPage.minOfferHint')}
           value={form.minOffer}
           error={errors.minOffer}
           onChangeText={minOffer => onChange({ minOffer })}

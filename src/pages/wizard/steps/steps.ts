@@ -5,13 +5,13 @@ import type { FormProps } from '#src/components/adForm/formProps';
 import { GameFields } from '#src/components/adForm/GameFields';
 import { HandoverFields } from '#src/components/adForm/HandoverFields';
 import type { Section } from '#src/utils/drafts/adForm';
+import type { Catalogue } from '#src/utils/text/keys';
 import { ConditionStep } from './ConditionStep';
 import { PreviewStep } from './PreviewStep';
 import { PriceStep } from './PriceStep';
 
 interface Step {
-  name: string;
-  question: string;
+  name: keyof Catalogue['wizardPage']['step'];
   Fields: ComponentType<FormProps>;
   section?: Section;
   /** The server's errors for these fields are shown on this step. */
@@ -20,46 +20,40 @@ interface Step {
 
 export const STEPS: Step[] = [
   {
-    name: 'Game',
-    question: 'Which game are you selling?',
+    name: 'game',
     Fields: GameFields,
     section: 'game',
     fields: ['gameId', 'platformId', 'edition'],
   },
   {
-    name: 'Condition',
-    question: 'What condition is it in?',
+    name: 'condition',
     Fields: ConditionStep,
     section: 'condition',
     fields: ['condition'],
   },
   {
-    name: 'Price',
-    question: 'What do you want for it?',
+    name: 'price',
     Fields: PriceStep,
     section: 'price',
     fields: ['price', 'minOffer'],
   },
   {
-    name: 'Exchange',
-    question: 'Would you swap it?',
+    name: 'exchange',
     Fields: ExchangeFields,
     section: 'exchange',
     fields: ['exchangeGameId', 'exchangePlatformId', 'topUpAmount', 'topUpPayer'],
   },
   {
-    name: 'Handover',
-    question: 'How will you hand it over?',
+    name: 'handover',
     Fields: HandoverFields,
     section: 'handover',
     fields: ['inPerson', 'deliveryCost', 'placeId'],
   },
   {
-    name: 'Photos',
-    question: 'Show your copy',
+    name: 'photos',
     Fields: ContentFields,
     section: 'content',
     fields: ['description', 'photos'],
   },
-  { name: 'Preview', question: 'This is what buyers will see', Fields: PreviewStep, fields: [] },
+  { name: 'preview', Fields: PreviewStep, fields: [] },
 ];

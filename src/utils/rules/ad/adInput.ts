@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import {
   conditionField,
-  type FieldErrors,
   idField,
   moneyField,
   NO_TOP_UP,
@@ -10,7 +9,9 @@ import {
   readMoney,
   readTopUp,
   refuse,
+  saying,
   textField,
+  type Problems,
 } from '#src/utils/rules/core/fields';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { cleanLine, cleanText } from '#src/utils/rules/core/text';
@@ -18,7 +19,7 @@ import type { GameSummary } from '#src/utils/rules/game/gameViews';
 import { EXCHANGE_MODES, PRICE_MODES } from './adTerms';
 
 const game = z.object({
-  gameId: idField('Choose a game'),
+  gameId: idField('invalid.game'),
   platformId: platformField,
   edition: textField(LIMITS.editionLength, cleanLine)
     .nullish()
@@ -28,24 +29,24 @@ const game = z.object({
 const condition = z.object({ condition: conditionField });
 
 const price = z
-  .object({ priceMode: z.enum(PRICE_MODES, 'Choose a fixed price or offers'), price: moneyField, minOffer: moneyField })
+  .object({ priceMode: z.enum(PRICE_MODES, saying('invalid.priceMode')), price: moneyField, minOffer: moneyField })
   .transform((input, context) => {
     const fixed = input.priceMode === 'fixed';
     const asking = readMoney(context, 'price', input.price, {
       min: LIMITS.minPriceCents,
-      required: fixed ? 'Price required' : undefined,
+      required: fixed ? 'invalid.priceRequired' : undefined,
     });
     const minOffer = fixed ? null : readMoney(context, 'minOffer', input.minOffer);
     if (asking !== null && minOffer !== null && minOffer > asking) {
-      refuse(context, 'minOffer', 'The minimum cannot be above the asking price');
+      refuse(context, 'minOffer', 'invalid.minimumAbovePrice');
     }
     return { priceMode: input.priceMode, price: asking, minOffer };
   });
 
 const exchange = z
   .object({
-    exchangeMode: z.enum(EXCHANGE_MODES, 'Choose off, any or specific').default('off'),
-    exchangeGameId: idField('Choose the game you want').nullish(),
+    exchangeMode: z.enum(EXCHANGE_MODES, saying('invalid.exchangeMode')).default('off'),
+    exchangeGameId: idField('invalid.wantedGame').nullish(),
     /** Null for any platform. */
     exchangePlatformId: platformField.nullish(),
     topUpAmount: moneyField,
@@ -55,7 +56,7 @@ const exchange = z
     exchangeMode: input.exchangeMode,
     exchangeGameId:
       input.exchangeMode === 'specific'
-        ? (input.exchangeGameId ?? refuse(context, 'exchangeGameId', 'Choose the game you want'))
+        ? (input.exchangeGameId ?? refuse(context, 'exchangeGameId', 'invalid.wantedGame'))
         : null,
     exchangePlatformId: input.exchangeMode === 'specific' ? (input.exchangePlatformId ?? null) : null,
     ...(input.exchangeMode === 'off' ? NO_TOP_UP : readTopUp(context, input)),
@@ -63,16 +64,15 @@ const exchange = z
 
 const handover = z
   .object({
-    inPerson: z.boolean('Use true or false').default(false),
-    codEnabled: z.boolean('Use true or false').default(false),
+    inPerson: z.boolean(saying('invalid.boolean')).default(false),
+    codEnabled: z.boolean(saying('invalid.boolean')).default(false),
     deliveryCost: moneyField,
-    placeId: idField('Choose a place').nullish(),
+    placeId: idField('invalid.place').nullish(),
     town: textField(LIMITS.queryLength, cleanLine).nullish(),
   })
   .transform((input, context) => {
-    if (!input.inPerson && !input.codEnabled)
-      refuse(context, 'inPerson', 'Choose at least one way to hand the game over');
-    const rule = { max: LIMITS.maxDeliveryCents, required: 'Delivery cost required' };
+    if (!input.inPerson && !input.codEnabled) refuse(context, 'inPerson', 'invalid.noHandover');
+    const rule = { max: LIMITS.maxDeliveryCents, required: 'invalid.deliveryCostRequired' } as const;
     return {
       ...input,
       deliveryCost: input.codEnabled ? readMoney(context, 'deliveryCost', input.deliveryCost, rule) : null,
@@ -84,17 +84,15 @@ const content = z.object({
     .nullish()
     .transform(text => text ?? ''),
   photos: z
-    .array(z.string('Give photo ids').max(64, 'Give photo ids'), 'Give a list of photo ids')
-    .max(LIMITS.photosPerAd, `An ad can have ${LIMITS.photosPerAd} photos at most`)
-    .refine(ids => new Set(ids).size === ids.length, 'The same photo is listed twice')
+    .array(z.string(saying('invalid.photoId')).max(64, saying('invalid.photoId')), saying('invalid.photoIds'))
+    .max(LIMITS.photosPerAd, saying('invalid.tooManyPhotos', { max: LIMITS.photosPerAd }))
+    .refine(ids => new Set(ids).size === ids.length, saying('invalid.photoTwice'))
     .default([]),
 });
 
 /** The catalogue cannot vouch for a provisional game, so its ad has to show the copy. */
-export function photoErrors(game: Pick<GameSummary, 'provisional'> | null, photoCount: number): FieldErrors {
-  return game?.provisional && photoCount === 0
-    ? { photos: 'Add a photo, since this game is not in the catalogue yet' }
-    : {};
+export function photoErrors(game: Pick<GameSummary, 'provisional'> | null, photoCount: number): Problems {
+  return game?.provisional && photoCount === 0 ? { photos: 'invalid.photoNeeded' } : {};
 }
 
 /** One schema a wizard step. Amounts go in as euros and come out as cents. */
@@ -106,5 +104,5 @@ export type AdInput = z.output<typeof adInput>;
 export type AdField = keyof z.input<typeof adInput>;
 
 export const adEdit = adInput.and(
-  z.object({ updatedAt: z.iso.datetime({ offset: true, error: 'Give the ad’s updatedAt' }).optional() }),
+  z.object({ updatedAt: z.iso.datetime({ offset: true, error: saying('invalid.updatedAt') }).optional() }),
 );

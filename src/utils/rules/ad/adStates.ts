@@ -27,7 +27,7 @@ export function canChangeAd(status: AdStatus, action: AdAction): boolean {
 }
 
 /** An open ad can be edited, and its offers can still be accepted. */
-export function isOpen(status: AdStatus): boolean {
+export function isOpen(status: AdStatus): status is 'active' | 'paused' {
   return status === 'active' || status === 'paused';
 }
 
@@ -35,11 +35,3 @@ export function isOpen(status: AdStatus): boolean {
 export function offersAtStake(own: { pendingOffers: number; pendingSwaps: number } | null): number {
   return own ? own.pendingOffers + own.pendingSwaps : 0;
 }
-
-export function expiredText(count: number): string {
-  return count === 1 ? '1 ad has expired' : `${count.toLocaleString('en')} ads have expired`;
-}
-
-export const AD_CHANGED_SINCE = 'This ad has been changed since you began to edit it';
-export const ITEM_IS_RESERVED =
-  'This copy is reserved for a deal. Call that deal off before you change its game, platform or condition';

@@ -1,29 +1,38 @@
-import { formatMoney } from '#src/utils/rules/core/money';
-import { platformName } from '#src/utils/rules/game/platforms';
+import { platformName, PLATFORMS, type PlatformId } from '#src/utils/rules/game/platforms';
+import { dotted } from '#src/utils/text/isolate';
+import { formatMoney, type Translator } from '#src/utils/text/translator';
 import type { AdStatus } from './adStates';
-import { conditionsOn } from './adTerms';
+import type { Condition } from './adTerms';
 import type { Card } from './cardViews';
 
-export function priceText({ priceMode, price, minOffer }: Pick<Card, 'priceMode' | 'price' | 'minOffer'>): string {
-  if (price !== null) return priceMode === 'fixed' ? formatMoney(price) : `${formatMoney(price)} or offer`;
-  return minOffer ? `Offers from ${formatMoney(minOffer)}` : 'Offers';
+export function priceText(
+  t: Translator,
+  { priceMode, price, minOffer }: Pick<Card, 'priceMode' | 'price' | 'minOffer'>,
+): string {
+  if (price !== null) return priceMode === 'fixed' ? formatMoney(t, price) : t('ad.priceOrOffer', { price });
+  return minOffer ? t('ad.offersFrom', { price: minOffer }) : t('ad.offersOnly');
 }
 
-export function dotted(...facts: (string | number | null | undefined | false)[]): string {
-  return facts.filter(Boolean).join(' · ');
+/** A condition as it is worded on a platform, and neutrally where its medium is not known. */
+export function conditionOn(
+  t: Translator,
+  platformId: PlatformId | null,
+  condition: Condition,
+): { label: string; hint: string } {
+  const name = (condition === 'disc_only' && platformId && PLATFORMS[platformId].medium) || condition;
+  return { label: t(`condition.${name}.label`), hint: t(`condition.${name}.hint`) };
 }
 
-export function copyFacts({
-  platformId,
-  condition,
-  edition,
-}: Pick<Card, 'platformId' | 'condition' | 'edition'>): string {
-  return dotted(platformName(platformId), conditionsOn(platformId)[condition].label, edition);
+export function copyFacts(
+  t: Translator,
+  { platformId, condition, edition }: Pick<Card, 'platformId' | 'condition' | 'edition'>,
+): string {
+  return dotted(platformName(t, platformId), conditionOn(t, platformId, condition).label, edition);
 }
-
-const STATE_NOTES = { active: null, paused: 'Ad paused', sold: 'Sold', hidden: 'Ad taken down', deleted: 'Ad deleted' };
 
 /** Null for an ad that is simply on sale. */
-export function adStateNote(ad: { status: AdStatus; reserved: boolean; sold?: boolean }): string | null {
-  return STATE_NOTES[ad.sold ? 'sold' : ad.status] ?? (ad.reserved ? 'Reserved' : null);
+export function adStateNote(t: Translator, ad: { status: AdStatus; reserved: boolean; sold?: boolean }): string | null {
+  const status = ad.sold ? 'sold' : ad.status;
+  if (status !== 'active') return t(`ad.state.${status}`);
+  return ad.reserved ? t('ad.reserved') : null;
 }

@@ -17,14 +17,14 @@ export function linkedScreen(url: string): LegalScreen | 'Account' | undefined {
 const spanView = z.object({
   text: z.string(),
   marks: z.array(z.enum(['strong', 'em', 's', 'code'])),
-  /** A web, mail or phone address, or a path on this server. */
+  /** A web, mail or phone address, a path on this server, or `#` and a heading's anchor. */
   url: z.string().nullable(),
 });
 export type Span = z.output<typeof spanView>;
 const spans = z.array(spanView);
 
 const contentView = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('heading'), level: z.int(), spans }),
+  z.object({ kind: z.literal('heading'), level: z.int(), anchor: z.string(), spans }),
   z.object({ kind: z.literal('paragraph'), spans }),
   z.object({ kind: z.literal('table'), rows: z.array(z.array(spans)) }),
   z.object({ kind: z.literal('rule') }),

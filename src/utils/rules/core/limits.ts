@@ -33,5 +33,3 @@ export const LIMITS = {
   photoPixels: 64_000_000,
   photoEdge: 1_600,
 } as const;
-
-export const PHOTO_TOO_LARGE = 'A photo can be 10 MB at most';

@@ -1,4 +1,6 @@
-export type ParsedMoney = { cents: number } | { error: string };
+import { phrase, type Phrase } from '#src/utils/text/phrase';
+
+export type ParsedMoney = { cents: number } | { error: Phrase };
 
 const CURRENCY = /^(?:€|euros?|eur)\s*|\s*(?:€|euros?|eur)$/gi;
 const PLAIN = /^(\d*)(?:[.,](\d{0,2}))?$/;
@@ -11,7 +13,7 @@ export function parseMoney(input: string | number): ParsedMoney {
     .trim()
     .replace(CURRENCY, '')
     .replace(/[.,][-–]$/, '');
-  if (/^[-−]/.test(text)) return { error: 'An amount cannot be negative' };
+  if (/^[-−]/.test(text)) return { error: 'invalid.amountNegative' };
 
   const plain = PLAIN.exec(text);
   if (plain && /\d/.test(text)) return toCents(plain[1], plain[2]);
@@ -20,13 +22,16 @@ export function parseMoney(input: string | number): ParsedMoney {
     const tail = THREE_DIGIT_TAIL.exec(text);
     if (tail) {
       return {
-        error: `Do you mean ${tail[1]}${tail[2]} € or ${tail[1]}.${tail[2].slice(0, 2)} €? Type the one you mean`,
+        error: phrase('invalid.amountAmbiguous', {
+          whole: Number(tail[1] + tail[2]),
+          decimal: Number(`${tail[1]}.${tail[2].slice(0, 2)}`),
+        }),
       };
     }
     const grouped = GROUPED.exec(text);
     if (grouped) return toCents(grouped[1].replace(/\D/g, ''), grouped[3]);
   }
-  return { error: /^\d*[.,]\d+$/.test(text) ? 'Use two decimals at most' : 'Enter an amount, such as 12.50' };
+  return { error: /^\d*[.,]\d+$/.test(text) ? 'invalid.amountDecimals' : 'invalid.amountFormat' };
 }
 
 function toCents(euros: string, fraction: string = ''): ParsedMoney {
@@ -41,14 +46,4 @@ export function toEuros(cents: number | null): number | null {
 
 export function centsOf(euros: number): number {
   return Math.round(euros * 100);
-}
-
-/** The text that an amount has in a form field; `parseMoney` reads it back unchanged. */
-export function moneyText(euros: number | null): string {
-  if (euros === null) return '';
-  return Number.isInteger(euros) ? String(euros) : euros.toFixed(2);
-}
-
-export function formatMoney(euros: number): string {
-  return `${moneyText(euros)} €`;
 }

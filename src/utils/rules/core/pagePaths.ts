@@ -40,3 +40,12 @@ export function memberPath(id: string): string {
 export function conversationPath(id: string): string {
   return PAGE_PATHS.Conversation.replace(':id', id);
 }
+
+const PAGES = Object.values(PAGE_PATHS).map(path => path.replace(':id', '\\d+'));
+const WITH_PUNCTUATION = new RegExp(`^(${PAGES.join('|')})(?:[^\\w?%]|%[\\da-f]{2})+(\\?.*)?$`, 'i');
+
+/** The page's own address, for one that has taken a slash, a full stop or a bracket along from a sentence. */
+export function pageMeantBy(address: string): string | null {
+  const [, path, query = ''] = WITH_PUNCTUATION.exec(address) ?? [];
+  return path ? path + query : null;
+}

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { saying } from './fields';
 
 export const PAGE_SIZE = 24;
 
@@ -12,7 +13,7 @@ export function cursorText({ key, id }: Cursor): string {
   return `${key}_${id}`;
 }
 
-const BAD_CURSOR = 'Pass nextCursor from the previous page';
+const BAD_CURSOR = saying('invalid.cursor');
 export const cursorField = z
   .string(BAD_CURSOR)
   .regex(/^\d{1,15}_\d{1,10}$/, BAD_CURSOR)

@@ -1,7 +1,4 @@
-export const SITE = {
-  name: 'Game Classifieds',
-  purpose: 'Buy, sell and swap used console games with players near you.',
-};
+export const SITE = { name: 'Game Classifieds' };
 
 /**
  * Where a page has the browser fetch a visitor's first answer while the scripts load. It is an address of its own, so

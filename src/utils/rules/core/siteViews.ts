@@ -10,5 +10,6 @@ export const metaView = z.object({
   mailInTerminal: z.boolean(),
   banner: bannerView.nullable(),
   termsVersion: z.string(),
+  defaultLanguage: z.string(),
 });
 export type Meta = z.output<typeof metaView>;

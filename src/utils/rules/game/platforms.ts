@@ -1,3 +1,5 @@
+import type { Translator } from '#src/utils/text/translator';
+
 interface Platform {
   name: string;
   short: string;
@@ -56,8 +58,6 @@ const MOST_TRADED: PlatformId[] = [
 ];
 export const PLATFORMS_BY_DEMAND = [...new Set([...MOST_TRADED, ...PLATFORM_IDS])];
 
-export function platformName(id: PlatformId): string {
-  return PLATFORMS[id].short;
+export function platformName(t: Translator, id: PlatformId, length: 'short' | 'name' = 'short'): string {
+  return id === 'other' ? t('game.otherConsole') : PLATFORMS[id][length];
 }
-
-export const WRONG_PLATFORM = 'Choose a platform that this game came out on';

@@ -11,10 +11,14 @@ export const userView = z.object({
   country: z.string().nullable(),
   postcode: z.string().nullable(),
   town: z.string().nullable(),
-  // The defaults are for a profile that 0.1.0 stored on a device.
+  // The defaults are for a profile that an earlier release stored on a device.
   emailAlerts: z.boolean().default(false),
   /** Whether the member has ever said yes or no to alerts. */
   alertsAnswered: z.boolean().default(false),
+  /** Of the member's mail. */
+  language: z.string().default('en'),
+  /** The member has picked it, so the app speaks it on each of their devices. */
+  isLanguageChosen: z.boolean().default(false),
   role: z.enum(ROLES).default('member'),
   suspension: z.object({ reason: z.string(), since: z.string() }).nullable().default(null),
   createdAt: z.string(),

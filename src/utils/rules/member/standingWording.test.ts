@@ -7,5 +7,5 @@ test.each([
   [0, 0, 1, 'No deals yet · 1 bad rating'],
   [1200, 1, 2, '1,200 deals · 1 good rating, 2 bad'],
 ])('%d deals, %d good and %d bad read "%s"', (deals, positive, negative, text) => {
-  expect(standingText({ deals, ratings: { positive, negative } })).toBe(text);
+  expect(standingText(ENGLISH, { deals, ratings: { positive, negative } })).toBe(text);
 });

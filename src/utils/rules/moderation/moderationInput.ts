@@ -1,20 +1,21 @@
 import * as z from 'zod';
-import { idField, platformField, refuse, textField } from '#src/utils/rules/core/fields';
+import { idField, oneOf, platformField, refuse, saying, textField } from '#src/utils/rules/core/fields';
 import { LIMITS } from '#src/utils/rules/core/limits';
-import { cleanText, visibleLength } from '#src/utils/rules/core/text';
+import { cleanText } from '#src/utils/rules/core/text';
 import { newGame } from '#src/utils/rules/game/gameInput';
 import { emailField } from '#src/utils/rules/member/accountInput';
-import { REPORT_KINDS, REPORT_REASON_IDS } from './moderationTerms';
+import { GROUNDS, REPORT_KINDS, REPORT_REASON_IDS } from './moderationTerms';
 
-const words = textField(LIMITS.reportNoteLength, cleanText);
-const optionalWords = words.nullish().transform(text => text ?? '');
+const optionalWords = textField(LIMITS.reportNoteLength, cleanText)
+  .nullish()
+  .transform(text => text ?? '');
 
 export const reportInput = z
   .object({
-    adId: idField('Give the id of an ad').nullish(),
-    memberId: idField('Give the id of a member').nullish(),
-    conversationId: idField('Give the id of a conversation').nullish(),
-    reason: z.enum(REPORT_REASON_IDS, 'Choose a reason'),
+    adId: idField('invalid.adId').nullish(),
+    memberId: idField('invalid.memberId').nullish(),
+    conversationId: idField('invalid.conversationId').nullish(),
+    reason: z.enum(REPORT_REASON_IDS, saying('invalid.reportReason')),
     note: optionalWords,
     /** A visitor's. */
     email: emailField.nullish(),
@@ -24,13 +25,15 @@ export const reportInput = z
       const subjectId = ids[`${kind}Id`];
       return subjectId ? [{ kind, subjectId }] : [];
     });
-    if (subjects.length !== 1) refuse(context, 'adId', 'Give one of adId, memberId and conversationId');
+    if (subjects.length !== 1) refuse(context, 'adId', 'invalid.reportSubject');
     return { ...subjects[0], reason, note, email: email ?? null };
   });
 export type ReportInput = z.output<typeof reportInput>;
 
 /** For hiding and suspending. The member reads it. */
-export const restrictionInput = z.object({ reason: words.refine(text => visibleLength(text) > 0, 'Give a reason') });
+export const restrictionInput = z
+  .object({ reason: optionalWords, grounds: z.array(oneOf(GROUNDS)).max(GROUNDS.length).optional() })
+  .refine(({ reason, grounds }) => reason || grounds?.length, { path: ['reason'], message: saying('invalid.reason') });
 
 /** For an action whose reason is only logged. */
 export const remarkInput = z
@@ -39,13 +42,13 @@ export const remarkInput = z
   .transform(body => body ?? { reason: '' });
 
 /** Names a line of the games queue. */
-const gameLine = z.object({ key: z.string('Give the key of a line'), reason: optionalWords });
+const gameLine = z.object({ key: z.string(saying('invalid.lineKey')), reason: optionalWords });
 
-const BAD_YEAR = 'Enter a year, such as 2017';
+const BAD_YEAR = saying('invalid.year');
 export const gameConfirmation = gameLine.extend({
   title: newGame.shape.title,
   platformId: platformField,
   releaseYear: z.int(BAD_YEAR).min(1970, BAD_YEAR).max(2100, BAD_YEAR).nullish(),
 });
-export const gameMerge = gameLine.extend({ intoGameId: idField('Choose a game from the catalogue') });
-export const gameRejection = gameLine.extend(restrictionInput.shape);
+export const gameMerge = gameLine.extend({ intoGameId: idField('invalid.catalogueGame') });
+export const gameRejection = restrictionInput.safeExtend({ key: gameLine.shape.key });

@@ -3,32 +3,38 @@ export const ROLES = ['member', 'moderator'] as const;
 export const REPORT_KINDS = ['ad', 'member', 'conversation'] as const;
 export type ReportKind = (typeof REPORT_KINDS)[number];
 
-export const REPORT_REASONS = {
-  fake: 'Scam or fake',
-  wrong_game: 'Wrong game',
-  offensive: 'Offensive',
-  other: 'Something else',
-} as const;
-export type ReportReason = keyof typeof REPORT_REASONS;
-export const REPORT_REASON_IDS = Object.keys(REPORT_REASONS) as ReportReason[];
+export const REPORT_REASON_IDS = ['fake', 'wrong_game', 'offensive', 'other'] as const;
+export type ReportReason = (typeof REPORT_REASON_IDS)[number];
+
+/** The usual reasons for a restriction. A moderator picks them, and the member reads them in their own language. */
+export const GROUNDS = [
+  'fakeAd',
+  'wrongGame',
+  'offensiveAd',
+  'cheating',
+  'abuse',
+  'spam',
+  'notAGame',
+  'offensiveTitle',
+] as const;
+export type Ground = (typeof GROUNDS)[number];
 
 export const CASE_STATUSES = ['open', 'actioned', 'dismissed'] as const;
 export type CaseStatus = (typeof CASE_STATUSES)[number];
 
-export const MODERATION_ACTIONS = {
-  hide: 'Hid an ad',
-  restore: 'Restored an ad',
-  dismiss: 'Dismissed a report',
-  suspend: 'Suspended a member',
-  reinstate: 'Reinstated a member',
-  confirmGame: 'Confirmed a game',
-  mergeGame: 'Merged a game',
-  rejectGame: 'Rejected a game',
-  addModerator: 'Added a moderator',
-  removeModerator: 'Removed a moderator',
-} as const;
-export type ModerationAction = keyof typeof MODERATION_ACTIONS;
-export const MODERATION_ACTION_IDS = Object.keys(MODERATION_ACTIONS) as ModerationAction[];
+export const MODERATION_ACTION_IDS = [
+  'hide',
+  'restore',
+  'dismiss',
+  'suspend',
+  'reinstate',
+  'confirmGame',
+  'mergeGame',
+  'rejectGame',
+  'addModerator',
+  'removeModerator',
+] as const;
+export type ModerationAction = (typeof MODERATION_ACTION_IDS)[number];
 
 /** Six months: how long the Digital Services Act gives a member to object. */
 export const OBJECTION_DAYS = 183;

@@ -2,14 +2,14 @@ import * as z from 'zod';
 import { AD_STATUSES } from '#src/utils/rules/ad/adStates';
 import { PARTIES } from '#src/utils/rules/ad/adTerms';
 import { cardView } from '#src/utils/rules/ad/cardViews';
-import { textField } from '#src/utils/rules/core/fields';
+import { saying, textField } from '#src/utils/rules/core/fields';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { cleanText } from '#src/utils/rules/core/text';
 import { standingView } from '#src/utils/rules/member/memberViews';
 import { offerView } from './offerViews';
 
 export const chatMessageInput = z.object({
-  text: textField(LIMITS.chatMessageLength, cleanText).min(1, 'Write a message'),
+  text: textField(LIMITS.chatMessageLength, cleanText).min(1, saying('invalid.message')),
 });
 
 export const chatMessageView = z.object({

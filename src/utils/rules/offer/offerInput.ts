@@ -3,7 +3,6 @@ import { HANDOVER_IDS, handoversOf } from '#src/utils/rules/ad/adTerms';
 import type { Ad } from '#src/utils/rules/ad/adViews';
 import {
   conditionField,
-  type FieldErrors,
   idField,
   moneyField,
   NO_TOP_UP,
@@ -12,17 +11,20 @@ import {
   readMoney,
   readTopUp,
   refuse,
+  saying,
   textField,
+  type Problems,
 } from '#src/utils/rules/core/fields';
 import { LIMITS } from '#src/utils/rules/core/limits';
-import { centsOf, formatMoney } from '#src/utils/rules/core/money';
+import { centsOf } from '#src/utils/rules/core/money';
 import { cleanText } from '#src/utils/rules/core/text';
 import { PLATFORMS } from '#src/utils/rules/game/platforms';
+import { phrase } from '#src/utils/text/phrase';
 import { OFFER_STATUSES } from './offerStates';
 import type { Offer } from './offerViews';
 
 const shared = {
-  handover: z.enum(HANDOVER_IDS, 'Choose a handover'),
+  handover: z.enum(HANDOVER_IDS, saying('invalid.handover')),
   message: textField(LIMITS.messageLength, cleanText)
     .nullish()
     .transform(text => text ?? ''),
@@ -35,7 +37,7 @@ const priceOffer = z
   .transform((input, context) => ({
     ...input,
     ...NO_TOP_UP,
-    amount: readMoney(context, 'amount', input.amount, { min: LIMITS.minPriceCents, required: 'Enter your price' }),
+    amount: readMoney(context, 'amount', input.amount, { min: LIMITS.minPriceCents, required: 'invalid.yourPrice' }),
     offeredAdId: null,
     offeredGameId: null,
     offeredPlatformId: null,
@@ -43,16 +45,16 @@ const priceOffer = z
   }));
 
 const COPY_ERRORS = {
-  offeredGameId: 'Choose the game you offer',
-  offeredPlatformId: 'Choose a platform',
-  offeredCondition: 'Choose a condition',
-};
+  offeredGameId: 'invalid.offeredGame',
+  offeredPlatformId: 'invalid.platform',
+  offeredCondition: 'invalid.condition',
+} as const;
 
 /** The copy is one of the buyer's ads, or is described by its game, platform and condition. */
 const exchangeOffer = z
   .object({
     type: z.literal('exchange'),
-    offeredAdId: idField('Choose one of your own ads').nullish(),
+    offeredAdId: idField('invalid.ownAd').nullish(),
     offeredGameId: idField(COPY_ERRORS.offeredGameId).nullish(),
     offeredPlatformId: platformField.nullish(),
     offeredCondition: conditionField.nullish(),
@@ -73,33 +75,34 @@ export function offeredField(offer: OfferInput): 'offeredAdId' | 'offeredGameId'
   return offer.offeredAdId ? 'offeredAdId' : 'offeredGameId';
 }
 
-export const offerInput = z.discriminatedUnion('type', [priceOffer, exchangeOffer], 'Choose price or exchange');
+export const offerInput = z.discriminatedUnion('type', [priceOffer, exchangeOffer], saying('invalid.offerType'));
 export type OfferInput = z.output<typeof offerInput>;
 
 /** What is wrong with a well-formed offer, given the ad that it is for. An offered ad's copy must be filled in. */
-export function offerMismatches(offer: OfferInput, ad: Ad): FieldErrors {
-  const errors: FieldErrors = {};
-  if (!handoversOf(ad).includes(offer.handover)) errors.handover = 'The seller does not offer this handover';
+export function offerMismatches(offer: OfferInput, ad: Ad): Problems {
+  const errors: Problems = {};
+  if (!handoversOf(ad).includes(offer.handover)) errors.handover = 'invalid.handoverNotOffered';
 
   if (offer.type === 'exchange') {
-    if (ad.exchangeMode === 'off') errors.type = 'This ad takes no exchanges';
+    if (ad.exchangeMode === 'off') errors.type = 'invalid.noExchange';
     else if (ad.exchangeGame) {
       const { exchangeGame: game, exchangePlatformId: platformId } = ad;
       if (game.id !== String(offer.offeredGameId) || (platformId && platformId !== offer.offeredPlatformId))
-        errors[offeredField(offer)] =
-          `The seller only swaps for ${game.title}${platformId ? ` on ${PLATFORMS[platformId].name}` : ''}`;
+        errors[offeredField(offer)] = platformId
+          ? phrase('invalid.onlyForGameOn', { title: game.title, platform: PLATFORMS[platformId].name })
+          : phrase('invalid.onlyForGame', { title: game.title });
     }
   } else if (ad.priceMode === 'fixed' && ad.price !== null && offer.amount !== centsOf(ad.price)) {
-    errors.amount = `The price is fixed at ${formatMoney(ad.price)}`;
+    errors.amount = phrase('invalid.priceIsFixed', { price: ad.price });
   } else if (ad.minOffer !== null && (offer.amount ?? 0) < centsOf(ad.minOffer)) {
-    errors.amount = `The seller takes offers from ${formatMoney(ad.minOffer)}`;
+    errors.amount = phrase('invalid.belowMinimum', { price: ad.minOffer });
   }
   return errors;
 }
 
 /** `from` is the state that the caller saw: a withdrawal that crosses an acceptance must lose, not undo it. */
 export const answerInput = z
-  .object({ from: z.enum(OFFER_STATUSES, 'Use pending or accepted').optional() })
+  .object({ from: z.enum(OFFER_STATUSES, saying('invalid.from')).optional() })
   .nullish()
   .transform(input => ({ from: input?.from ?? 'pending' }));
 
@@ -114,18 +117,18 @@ export const counterInput = z
 export type CounterInput = z.output<typeof counterInput>;
 
 /** What is wrong with a well-formed counter, given the offer that it answers. */
-export function counterMismatches(counter: CounterInput, offer: Offer): FieldErrors {
+export function counterMismatches(counter: CounterInput, offer: Offer): Problems {
   if (offer.type === 'price') {
-    if (counter.amount === null) return { amount: 'Enter your price' };
-    return counter.amount === centsOf(offer.amount ?? 0) ? { amount: 'Change the price, or accept the offer' } : {};
+    if (counter.amount === null) return { amount: 'invalid.yourPrice' };
+    return counter.amount === centsOf(offer.amount ?? 0) ? { amount: 'invalid.samePrice' } : {};
   }
-  if (counter.amount !== null) return { amount: 'An exchange is countered with a top-up' };
+  if (counter.amount !== null) return { amount: 'invalid.counterWithTopUp' };
   const isSame =
     (counter.topUpAmount ?? 0) === centsOf(offer.topUpAmount ?? 0) && counter.topUpPayer === offer.topUpPayer;
-  return isSame ? { topUpAmount: 'Change the top-up, or accept the offer' } : {};
+  return isSame ? { topUpAmount: 'invalid.sameTopUp' } : {};
 }
 
-const dealField = idField('Give the id of the accepted offer, or null').nullish();
+const dealField = idField('invalid.dealId').nullish();
 
 /**
  * `offerId` is the accepted offer that the game went to, or null for someone else. Left out, it is any accepted offer.

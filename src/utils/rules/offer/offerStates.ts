@@ -1,6 +1,7 @@
-import { type AdStatus, isOpen } from '#src/utils/rules/ad/adStates';
+import { isOpen, type AdStatus } from '#src/utils/rules/ad/adStates';
 import { otherParty, type Party } from '#src/utils/rules/ad/adTerms';
 import { DAY } from '#src/utils/rules/core/time';
+import type { Phrase } from '#src/utils/text/phrase';
 
 export const OFFER_STATUSES = ['pending', 'accepted', 'declined', 'countered', 'withdrawn', 'expired'] as const;
 export type OfferStatus = (typeof OFFER_STATUSES)[number];
@@ -67,25 +68,25 @@ export function actorOf(
 }
 
 /** Why this person cannot take this action now, or null if they can. */
-export function obstacleTo(action: OfferAction, offer: OfferSituation): string | null {
+export function obstacleTo(action: OfferAction, offer: OfferSituation): Phrase | null {
   const { status, role, ad, offeredAd } = offer;
   const actor = actorOf(action, offer);
-  if (role !== actor) return `Only the ${actor} can ${action} this offer`;
+  if (role !== actor) return `obstacle.onlyBy.${actor}.${action}`;
   if (status !== 'pending' && !(status === 'accepted' && OFFER_TRANSITIONS[action].callsOff))
-    return `This offer is already ${status}`;
-  if (ad.sold) return 'This game is already sold';
+    return `obstacle.already.${status}`;
+  if (ad.sold) return 'obstacle.sold';
   if (action === 'decline' || action === 'withdraw') return null;
 
-  if (action === 'counter' && offer.isPurchase) return 'A purchase at the fixed price cannot be countered';
-  if (!isOpen(ad.status)) return 'This ad is no longer available';
-  if (offeredAd && !isOpen(offeredAd.status)) return 'The offered game is no longer available';
+  if (action === 'counter' && offer.isPurchase) return 'obstacle.fixedPrice';
+  if (!isOpen(ad.status)) return 'obstacle.adGone';
+  if (offeredAd && !isOpen(offeredAd.status)) return 'obstacle.offeredGameGone';
   if (action !== 'accept') return null;
 
   // A reservation counts whether its ad was asked for or offered, so one copy is never in two deals.
   const [mine, theirs] = role === 'seller' ? [ad, offeredAd] : [offeredAd, ad];
-  if (mine?.reserved) return 'Your ad is reserved for another deal. Call that deal off first';
+  if (mine?.reserved) return 'obstacle.yoursReserved';
   if (!theirs?.reserved) return null;
-  return `The ${role === 'seller' ? 'offered ' : ''}game is reserved for someone else. You can accept if that deal is called off`;
+  return role === 'seller' ? 'obstacle.offeredGameReserved' : 'obstacle.gameReserved';
 }
 
 /** From when the offer was accepted, and again from when its deal was completed. */

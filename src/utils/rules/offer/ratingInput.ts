@@ -1,10 +1,10 @@
 import * as z from 'zod';
-import { textField } from '#src/utils/rules/core/fields';
+import { saying, textField } from '#src/utils/rules/core/fields';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { cleanLine } from '#src/utils/rules/core/text';
 
 export const ratingInput = z.object({
-  positive: z.boolean('Choose good or bad'),
+  positive: z.boolean(saying('invalid.verdict')),
   // One paragraph, so that no rating can push the others off a member's page.
   text: textField(LIMITS.ratingLength, cleanLine)
     .nullish()

@@ -1,5 +1,14 @@
 import * as z from 'zod';
-import { idField, moneyField, platformField, readMoney, refuse, textField } from '#src/utils/rules/core/fields';
+import {
+  idField,
+  moneyField,
+  oneOf,
+  platformField,
+  readMoney,
+  refuse,
+  saying,
+  textField,
+} from '#src/utils/rules/core/fields';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { cursorField } from '#src/utils/rules/core/paging';
 import { cleanLine } from '#src/utils/rules/core/text';
@@ -9,17 +18,17 @@ import type { Position } from '#src/utils/rules/place/distance';
 import { METHOD_IDS, POSTED_IDS, SORTS } from './searchTerms';
 
 const queryText = z
-  .string('Give one search text')
-  .max(LIMITS.queryLength, `Use ${LIMITS.queryLength} characters at most`)
+  .string(saying('invalid.searchText'))
+  .max(LIMITS.queryLength, saying('invalid.tooLong', { max: LIMITS.queryLength }))
   .default('');
 
 function numberField(min: number, max: number): z.ZodOptional<z.ZodType<number>> {
-  const message = `Give a number from ${min} to ${max}`;
+  const message = saying('invalid.numberRange', { min, max });
   return z.coerce.number(message).min(min, message).max(max, message).optional();
 }
 
 function listField<Value extends string>(values: readonly Value[]): z.ZodOptional<z.ZodType<Value[]>> {
-  const message = `Give a comma-separated list of: ${values.join(', ')}`;
+  const message = saying('invalid.listOf', { values: values.join(', ') });
   return z
     .string(message)
     .transform(text =>
@@ -43,16 +52,16 @@ export function positionOf(lat?: number, lng?: number): Position | null {
 export const adQuery = z
   .object({
     q: queryText,
-    gameId: idField('Give the id of a game').optional(),
+    gameId: idField('invalid.gameId').optional(),
     priceMin: moneyField,
     priceMax: moneyField,
     ...positionFields,
     maxKm: numberField(0, 25_000),
-    posted: z.enum(POSTED_IDS, `Use one of: ${POSTED_IDS.join(', ')}`).optional(),
+    posted: oneOf(POSTED_IDS).optional(),
     platforms: listField(PLATFORM_IDS),
     methods: listField(METHOD_IDS),
     /** Without one, the closest titles come first, and then the newest. */
-    sort: z.enum(SORTS, `Use one of: ${SORTS.join(', ')}`).optional(),
+    sort: oneOf(SORTS).optional(),
     cursor: cursorField,
   })
   .transform((input, context) => {
@@ -60,11 +69,11 @@ export const adQuery = z
     const priceMin = readMoney(context, 'priceMin', input.priceMin, { max: 100 * LIMITS.maxPriceCents });
     const priceMax = readMoney(context, 'priceMax', input.priceMax, { max: 100 * LIMITS.maxPriceCents });
     if (priceMin !== null && priceMax !== null && priceMin > priceMax) {
-      refuse(context, 'priceMax', 'The upper price cannot be below the lower one');
+      refuse(context, 'priceMax', 'invalid.priceOrder');
     }
     const position = positionOf(lat, lng);
     if (!position && (lat !== undefined || lng !== undefined || maxKm !== undefined || sort === 'nearest')) {
-      refuse(context, lat === undefined ? 'lat' : 'lng', 'Searching by distance needs both lat and lng');
+      refuse(context, lat === undefined ? 'lat' : 'lng', 'invalid.position');
     }
     return { q, gameId, priceMin, priceMax, position, maxKm, posted, platforms, methods, sort, cursor };
   });
@@ -76,6 +85,6 @@ export type GameQuery = z.output<typeof gameQuery>;
 export const placeQuery = z.object({ q: queryText, country: countryField.optional() });
 
 export const gameRequest = z.object({
-  title: textField(LIMITS.titleLength, cleanLine).min(1, 'Enter the title'),
+  title: textField(LIMITS.titleLength, cleanLine).min(1, saying('invalid.title')),
   platformId: platformField.nullish(),
 });

@@ -1,9 +1,8 @@
-import { HANDOVERS } from '#src/utils/rules/ad/adTerms';
+import { HANDOVER_IDS } from '#src/utils/rules/ad/adTerms';
 import { DAY } from '#src/utils/rules/core/time';
 
-export const METHODS = { sale: 'Sale', exchange: 'Exchange', ...HANDOVERS } as const;
-export type Method = keyof typeof METHODS;
-export const METHOD_IDS = Object.keys(METHODS) as Method[];
+export const METHOD_IDS = ['sale', 'exchange', ...HANDOVER_IDS] as const;
+export type Method = (typeof METHOD_IDS)[number];
 
 export const POSTED_WITHIN = { '24h': DAY, '7d': 7 * DAY, '30d': 30 * DAY } as const;
 export type Posted = keyof typeof POSTED_WITHIN;

@@ -1,15 +1,15 @@
 import * as z from 'zod';
-import { idField, moneyField, platformField, readMoney } from '#src/utils/rules/core/fields';
+import { idField, moneyField, platformField, readMoney, saying } from '#src/utils/rules/core/fields';
 import { LIMITS } from '#src/utils/rules/core/limits';
 
 const FARTHEST_WISH_KM = 25_000;
-const BAD_DISTANCE = `Give whole kilometres from 1 to ${FARTHEST_WISH_KM}`;
+const BAD_DISTANCE = saying('invalid.distance', { max: FARTHEST_WISH_KM });
 
 const terms = z.object({
   platformId: platformField.nullish(),
   maxPrice: moneyField,
   maxKm: z.number(BAD_DISTANCE).int(BAD_DISTANCE).min(1, BAD_DISTANCE).max(FARTHEST_WISH_KM, BAD_DISTANCE).nullish(),
-  alertsOn: z.boolean('Use true or false').optional(),
+  alertsOn: z.boolean(saying('invalid.boolean')).optional(),
 });
 
 /** A field that is left out stays as it is, and null clears it. The price goes in as euros and comes out as cents. */
@@ -22,8 +22,5 @@ export const wishChanges = terms.transform((input, context) => ({
 }));
 export type WishChanges = z.output<typeof wishChanges>;
 
-export const wishInput = z.object({ gameId: idField('Choose a game') }).and(wishChanges);
+export const wishInput = z.object({ gameId: idField('invalid.game') }).and(wishChanges);
 export type WishInput = z.output<typeof wishInput>;
-
-export const ALREADY_WISHED = 'This game is already on your wishlist';
-export const WISHLIST_FULL = `A wishlist holds ${LIMITS.wishlistItems} games at most. Remove one first`;

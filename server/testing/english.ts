@@ -1,0 +1,2 @@
+export const ENGLISH = translatorFor('en');
+export const GERMAN = translatorFor('de');

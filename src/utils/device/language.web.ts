@@ -1,0 +1,9 @@
+export function deviceLanguages(): readonly string[] {
+  return navigator.languages;
+}
+
+export const servedLanguage: string = document.documentElement.lang;
+
+export function markLanguage(language: string): void {
+  document.documentElement.lang = language;
+}
