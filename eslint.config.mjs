@@ -3,7 +3,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-import { noSentences } from './scripts/noSentences.mjs';
+import { noSentences } from './scripts/text/noSentences.cjs';
 
 const TESTS = ['**/*.test.*', '**/testing/**', 'e2e/**', 'jest/**'];
 

@@ -28,7 +28,7 @@ test('check 9: a visitor buys at the fixed price by cash on delivery', async ({ 
   await choose(buyer, 'Cash on delivery');
   await expect(text(buyer, 'You pay 28.90 €')).toBeVisible();
   await expect(buyer.getByText(/each other’s e-mail address.*holds no money/)).toBeVisible();
-  await tap(buyer, 'Send offer');
+  await tap(buyer, 'Ask to buy');
   await expect(buyer.getByRole('tab', { name: 'Sent', selected: true })).toBeVisible();
 
   const seller = await open('/my-ads', ana);

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import type { Page } from '@playwright/test';
 import { parseMarkdown } from '#server/features/pages/legal/markdown';
 import { signUp, ZELDA } from '#server/testing/client';
+import { ENGLISH } from '#server/testing/english';
 import { click, field, signIn, tap, text } from './support/actions';
 import { LOOKS } from './support/looks';
 import { expect, test } from './support/test';
@@ -92,4 +93,16 @@ test('the privacy notice leads to downloading and deleting in a browser', async 
   await tap(page, 'Delete account');
   await tap(page.getByRole('dialog'), 'Delete account');
   await expect(text(page, 'Your account is deleted')).toBeVisible();
+});
+
+test('a link to a heading of the page jumps to it', async ({ open }) => {
+  const page = await open('/');
+  const source = `See [Fees](#fees--costs)\n\n${'A line\n\n'.repeat(80)}## Fees & costs\n\nNone`;
+  await page.route('**/legal/terms', route =>
+    route.fulfill({ json: { version: 'sample', blocks: parseMarkdown(ENGLISH, source) } }),
+  );
+  await page.goto('/terms');
+  await expect(text(page, 'Fees & costs')).not.toBeInViewport();
+  await click(link(page, 'Fees'));
+  await expect(text(page, 'Fees & costs')).toBeInViewport();
 });

@@ -4,7 +4,7 @@ import { button, cards, click, field, pickGame, tap, text } from './support/acti
 import { LOOKS } from './support/looks';
 import { expect, test } from './support/test';
 
-const waysToSwaps = page => page.getByRole('link', { name: /^\d+\+? swaps?$/ }).filter({ visible: true });
+const waysToSwaps = page => page.getByRole('link', { name: /^\d+\+? match(es)?$/ }).filter({ visible: true });
 
 test('two members complete a matched swap, from a wish to both ads being sold', async ({ market, open }) => {
   test.slow();

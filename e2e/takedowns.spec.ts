@@ -21,9 +21,9 @@ test('a member who is suspended while the app is open learns why, and finds the 
   const [ana, ben] = [await signUp(market, 'Ana'), await signUp(market, 'Ben')];
   const page = await open(`/ad/${(await ben.publish()).id}`, ana);
   await tap(page, /^Buy/);
-  await expect(button(page, 'Send offer')).toBeVisible();
+  await expect(button(page, 'Ask to buy')).toBeVisible();
   await decide(`members/${ana.user.id}/suspend`);
-  await tap(page, 'Send offer');
+  await tap(page, 'Ask to buy');
   await expect(text(page, `Reason: ${reason}`)).toBeVisible();
   await click(page.getByRole('link', { name: 'Open the imprint' }));
   await expect(page).toHaveURL(/\/imprint$/);

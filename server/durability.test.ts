@@ -4,7 +4,7 @@ import { indexed, jobsDone, makeJobsDue, photoMismatches, savedMails } from './t
 import { eventually, jpeg, writeInto } from './testing/fixtures';
 import { foldersForEachTest, testOfEmbedded } from './testing/folders';
 import { holdRequest } from './testing/heldRequest';
-import { ask, read } from './testing/messages';
+import { allPages, ask, read } from './testing/messages';
 import { mustRun, runCli } from './testing/process';
 import { churn, expectOneMailForEachOffer, expectWhole, on, openShop, trade } from './testing/trading';
 

@@ -11,6 +11,7 @@ export class Caller {
   constructor(
     readonly url: string,
     readonly token?: string,
+    readonly language?: string,
   ) {}
 
   async call(method: string, path: string, body?: unknown, headers: Record<string, string> = {}): Promise<Answer> {
@@ -20,6 +21,7 @@ export class Caller {
       headers: {
         ...(isJson && { 'content-type': 'application/json' }),
         ...(this.token && { authorization: `Bearer ${this.token}` }),
+        ...(this.language && { 'accept-language': this.language }),
         ...headers,
       },
       body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
@@ -67,8 +69,9 @@ export class Member extends Caller {
     url: string,
     token: string,
     readonly user: any,
+    language?: string,
   ) {
-    super(url, token);
+    super(url, token, language);
   }
 
   /** A valid ad for 25 €, in person, with these changes. */

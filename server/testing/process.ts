@@ -79,7 +79,7 @@ export function printingMarketplace(url: string, output: () => string): Printing
       eventually(() => {
         const codes = output()
           .split(`Mail to ${email}: `)
-          .flatMap(text => /^\d{6}(?= is your)/.exec(text) ?? []);
+          .flatMap(text => /^\d{6}(?= is)/.exec(text) ?? []);
         if (codes.length === (codesRead.get(email) ?? 0)) return undefined;
         codesRead.set(email, codes.length);
         return codes.at(-1);

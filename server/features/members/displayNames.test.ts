@@ -18,6 +18,7 @@ test.each([
   'Mödérator Max',
   '𝐒𝐭𝐚𝐟𝐟',
   'Mod Team',
+  'Staff of the site',
   'Customer-Service',
   'cheapgames.com',
 ])('%s is refused', name => expect(objectionToName(name)).not.toBeNull());
@@ -32,6 +33,8 @@ test.each([
   'Мария',
   '山田',
   'Falstaff',
+  'M.de Vries',
+  'StaffOfMagnus',
 ])('%s is fine', name => expect(objectionToName(name)).toBeNull());
 
 test('no case or spacing gets a title through', () => {

@@ -4,6 +4,7 @@ import { breakWrites } from '#server/testing/brokenWrites';
 import { signUp, ZELDA } from '#server/testing/client';
 import { rate } from '#server/testing/deals';
 import { marketForEachTest } from '#server/testing/eachTest';
+import { ENGLISH } from '#server/testing/english';
 import { nthGame } from '#server/testing/games';
 import { signUpModerator } from '#server/testing/moderators';
 import { AD_LIFETIME } from '#src/utils/rules/ad/adStates';
@@ -67,7 +68,10 @@ test('accepting reserves both ads, and calling off frees both', async () => {
     status: 409,
     body: { message: 'You already have a deal on this ad' },
   });
-  expect(await editHades({ condition: 'good' })).toMatchObject({ status: 409, body: { message: ENGLISH('invalid.itemIsReserved') } });
+  expect(await editHades({ condition: 'good' })).toMatchObject({
+    status: 409,
+    body: { message: ENGLISH('invalid.itemIsReserved') },
+  });
   expect(mailTo(await market.takeMail(), ben)).toEqual([expect.stringContaining('Both ads are now reserved')]);
 
   await ana.ok('POST', `/offers/${deal.id}/decline`, { from: 'accepted' });

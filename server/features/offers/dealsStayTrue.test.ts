@@ -1,7 +1,7 @@
 import { signUp } from '#server/testing/client';
 import { marketForEachTest } from '#server/testing/eachTest';
+import { ENGLISH } from '#server/testing/english';
 import { hideAsOperator } from '#server/testing/takedowns';
-
 import { allowedActions } from '#src/utils/rules/offer/offerStates';
 
 const market = marketForEachTest();

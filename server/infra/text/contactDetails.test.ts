@@ -33,6 +33,8 @@ test.each([
   'Like new.PS4/PS5',
   'Works well. Net price',
   'Super Smash Bros.Ultimate',
+  'M.de Vries',
+  'Sprachen: EN.FR.DE',
 ])('%s holds none', text => expect(hasLink(text)).toBe(false));
 
 test('a link is found whatever stands around it, and words without a stop or a slash hold none', () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { cutNetwork, expectText, launch, marketForPhone, meanwhile, press } from '#jest/phoneApp';
 import { signUp } from '#server/testing/client';
+import { ENGLISH } from '#server/testing/english';
 import { expireInFolder } from '#server/testing/expiry';
 import { longDate } from '#src/utils/format/time';
 

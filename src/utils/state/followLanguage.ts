@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '@reduxjs/toolkit';
 import { api } from '#src/utils/api/api';
-import { markLanguage } from '#src/utils/device/language';
+import { markLanguage, whenLanguagesMayChange } from '#src/utils/device/language';
 import { toastError } from '#src/utils/device/toast';
 import { appT, speak } from '#src/utils/text/appLanguage';
 import { firstSpoken } from '#src/utils/text/translator';
@@ -19,12 +19,11 @@ export function followLanguage(store: Store): Unsubscribe[] {
     store.dispatch(api.internalActions.onOnline());
   }
 
+  const follow = (): void => void change().catch(() => toastError(appT()('language.notDownloaded')));
+
   return [
-    watch(
-      store,
-      state => languageOf(state.language),
-      () => void change().catch(() => toastError(appT()('language.notDownloaded'))),
-    ),
+    watch(store, state => languageOf(state.language), follow),
+    whenLanguagesMayChange(() => languageOf(store.getState().language) !== appT().language && follow()),
     watch(
       store,
       ({ session: { user } }) => (user?.isLanguageChosen ? firstSpoken([user.language]) : undefined),

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import fc from 'fast-check';
 import { readSettings } from '#server/settings';
+import { ENGLISH } from '#server/testing/english';
 import { scratchFolder } from '#server/testing/fixtures';
 import { startInMemory } from '#server/testing/inMemory';
 import type { Block } from '#src/utils/rules/core/legalViews';
@@ -20,7 +21,8 @@ const textOf = (blocks: Block[]) =>
   spansOf(blocks)
     .map(span => span.text)
     .join('');
-const pagesWith = (env, language = 'en') => Object.fromEntries(Object.entries(loadLegalPages(readSettings(env))).map(([id, page]) => [id, page[language]]));
+const pagesWith = (env, language = 'en') =>
+  Object.fromEntries(Object.entries(loadLegalPages(readSettings(env))).map(([id, page]) => [id, page[language]]));
 
 let folder: string;
 beforeEach(() => void (folder = scratchFolder()));
@@ -63,12 +65,12 @@ test.each([
   expect(textOf(pagesWith({}).privacy.blocks)).not.toContain(name);
 });
 
-const GERMAN = '# Größe\r\n\r\n25 €\r\n';
+const UMLAUTS = '# Größe\r\n\r\n25 €\r\n';
 test.each([
-  ['terms.md', Buffer.from(`\ufeff${GERMAN}`)],
-  ['Terms.MD', Buffer.from(`\ufeff${GERMAN}`, 'utf16le')],
-  ['TERMS.markdown', Buffer.from(`\ufeff${GERMAN}`, 'utf16le').swap16()],
-  ['terms.md.txt', Buffer.from(GERMAN, 'utf16le')],
+  ['terms.md', Buffer.from(`\ufeff${UMLAUTS}`)],
+  ['Terms.MD', Buffer.from(`\ufeff${UMLAUTS}`, 'utf16le')],
+  ['TERMS.markdown', Buffer.from(`\ufeff${UMLAUTS}`, 'utf16le').swap16()],
+  ['terms.md.txt', Buffer.from(UMLAUTS, 'utf16le')],
 ])('%s replaces its page alone, and its version follows the text and not the encoding', (name, bytes) => {
   save(name, bytes);
   const { terms, privacy } = pagesWith({ PAGES_DIR: folder });
@@ -143,4 +145,16 @@ test('an escaped value stands for itself', () => {
     ),
     { seed: 1 },
   );
+});
+
+test('terms.de.md stands beside terms.md, and a change to either is a new version of both', () => {
+  const terms = language => pagesWith({ PAGES_DIR: folder }, language).terms;
+  save('terms.de.md', 'Unsere Regeln');
+  expect(textOf(terms('en').blocks)).toBe('Unsere Regeln');
+  save('terms.md', 'Our rules');
+  expect(['en', 'de'].map(language => textOf(terms(language).blocks))).toEqual(['Our rules', 'Unsere Regeln']);
+  const { version } = terms('en');
+  save('terms.de.md', 'Neue Regeln');
+  expect(terms('en').version).not.toBe(version);
+  expect(terms('de').version).toBe(terms('en').version);
 });

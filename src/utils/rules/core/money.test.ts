@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { centsOf, moneyText, parseMoney, toEuros } from './money';
+import { formatMoney, LANGUAGES, moneyText, translatorFor } from '#src/utils/text/translator';
+import { centsOf, parseMoney, toEuros } from './money';
 
 test.each([
   ['12,50', 1250],
@@ -33,14 +34,17 @@ test.each([
   ['$12', 'Enter an amount'],
   ['.', 'Enter an amount'],
 ])('%p is refused with %p', (typed, message) =>
-  expect(parseMoney(typed)).toEqual({ error: expect.stringContaining(message) }),
+  expect(translatorFor('en')(parseMoney(typed).error)).toContain(message),
 );
 
 test('any amount survives the wire and an edit form', () => {
   fc.assert(
     fc.property(fc.integer({ min: 0, max: 500_000 }), cents => {
       const euros = toEuros(cents);
-      for (const form of [euros, moneyText(euros), `${moneyText(euros).replace('.', ',')} €`])
+      for (const form of [
+        euros,
+        ...LANGUAGES.map(translatorFor).flatMap(t => [moneyText(t, euros), formatMoney(t, euros)]),
+      ])
         expect(parseMoney(form)).toEqual({ cents });
       expect(centsOf(euros)).toBe(cents);
     }),

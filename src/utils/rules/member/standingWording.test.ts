@@ -1,3 +1,4 @@
+import { ENGLISH } from '#server/testing/english';
 import { standingText } from './standingWording';
 
 test.each([

@@ -11,7 +11,7 @@ const UNSHOWN = /Error$|Failure$|^(steppedJob)$|(^|\.)(log|describe|meta|select|
 const PROTOCOL = /^Bearer |distinct from$/;
 const PASSING = /^(ConditionalExpression|LogicalExpression|TemplateLiteral|JSXExpressionContainer)$/;
 
-export const noSentences = {
+exports.noSentences = {
   meta: { messages: { inline: 'Put “{{text}}” into the catalogue in src/utils/text, and word it with t.' } },
   create(context) {
     const nameOf = node => context.sourceCode.getText(node);
