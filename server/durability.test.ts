@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { photoForm } from './testing/client';
 import { indexed, jobsDone, makeJobsDue, photoMismatches, savedMails } from './testing/dataFolder';
@@ -45,10 +46,8 @@ testOfEmbedded('a disk that takes no more gives a clear error, keeps serving and
   // A limit on file size fails writes as a full disk does, and needs no privileges.
   const full = await serve(folder, { prelude: 'ulimit -f 1000' });
   await expect(trade(on(full, seller), on(full, buyer), acknowledged)).rejects.toThrow(/507.*disk.*not saved/);
-  // Until not even the smallest change fits.
-  while (
-    (await on(full, buyer).call('PATCH', '/me', { displayName: `Buyer ${performance.now() | 0}` })).status === 200
-  );
+  // A checkpoint can make room in the log again, so from here on nothing fits.
+  execFileSync('prlimit', ['--fsize=1', `--pid=${full.child.pid}`]);
   expect((await on(full, seller).call('POST', '/photos', photoForm(await jpeg(1600, 1600)))).status).toBe(507);
   expect(acknowledged.ads.length).toBeGreaterThan(0);
   expect(await allPages(full.visitor, '/ads/search')).toHaveLength(acknowledged.ads.length + 1);

@@ -101,8 +101,8 @@ test('an alert and its unsubscribe page are in German', async () => {
   await ben.ok('PATCH', '/me', { emailAlerts: true });
   await ben.ok('POST', '/me/wishlist', { gameId: (await ben.game('Hades')).id });
   await ana.publish({ title: 'Hades', price: 12.5, priceMode: 'offers' });
-  await market.runJobs('alerts');
-  const [alert] = await market.takeMail();
+  await market.runJobs('chores');
+  const [alert] = await market.takeMail('alerts');
   expect(alert.subject).toBe('Hades ist zu haben: 12,50 € VB');
   const page = String(await speaking('de').get(/\/unsubscribe\/\S+/.exec(alert.text)[0]));
   expect(page).toMatch(/<html lang="de">.*Benachrichtigungen abbestellen\?/s);

@@ -39,7 +39,7 @@ function faultsOfLanguage(language: string, own: Sentences, english: Sentences):
 function keyPatternsIn(source: string): RegExp[] {
   const written =
     `${source}\n${source.replace(/\$\{[^{}`]*\}/g, '*')}`.match(/(?<=['`])[a-z]\w*(\.[\w*]+)+(?=['`])/g) ?? [];
-  return written.map(key => new RegExp(`^${key.replaceAll('.', '\\.').replaceAll('*', '\\w+')}$`));
+  return [...new Set(written)].map(key => new RegExp(`^${key.replaceAll('.', '\\.').replaceAll('*', '\\w+')}$`));
 }
 
 /** A browser has a screen's sentences only once it has that screen, and never the server's. */

@@ -2,12 +2,13 @@ import { addModerator, removeModerator } from '#server/features/moderation/taked
 import { UserError } from '#server/infra/errors';
 import type { Settings } from '#server/settings';
 import { emailField } from '#src/utils/rules/member/accountInput';
+import { firstProblemIn } from './firstProblemIn';
 import { withMarketplace } from './withMarketplace';
 
 /** Also takes an address as a mail program copies it: "Mo <mo@example.com>". */
 function addressIn(typed: string): string {
   const { data, error } = emailField.safeParse(/<([^<>]*)>\s*$/.exec(typed)?.[1] ?? typed.replace(/^mailto:/i, ''));
-  if (error) throw new UserError(error.issues[0].message);
+  if (error) throw new UserError(firstProblemIn(error));
   return data;
 }
 

@@ -1,8 +1,9 @@
 import pLimit, { type Limit } from 'p-limit';
 import workerpool from 'workerpool';
-import { phrase } from '#src/utils/text/phrase';
 import { invalid, Refusal } from '#server/infra/errors';
 import { withSpool } from '#server/infra/storage/spool';
+import { phrase } from '#src/utils/text/phrase';
+import type { Decoded } from './decoder';
 import type { PhotoFiles } from './files';
 
 /** Two, both on the costliest photos allowed, take a busy server past 600 MB. */
@@ -57,12 +58,8 @@ export class Uploads {
   }
 
   private async decode(file: string): Promise<PhotoFiles> {
-    try {
-      return await this.decoders.exec('processPhoto', [file]);
-    } catch (error) {
-      // A refusal arrives from the other process without its class.
-      const { status, problem } = error as Refusal;
-      throw status === 422 ? invalid({ photo: problem }) : error;
-    }
+    const decoded: Decoded = await this.decoders.exec('decode', [file]);
+    if ('problem' in decoded) throw invalid({ photo: decoded.problem });
+    return decoded;
   }
 }

@@ -1,9 +1,9 @@
 // The program of a decoder process: see Uploads.ts.
 import sharp, { type Metadata } from 'sharp';
 import workerpool from 'workerpool';
+import { invalid, Refusal } from '#server/infra/errors';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { phrase, type Phrase } from '#src/utils/text/phrase';
-import { invalid } from '#server/infra/errors';
 import type { PhotoFiles } from './files';
 
 const THUMBNAIL_EDGE = 480;
@@ -67,7 +67,19 @@ function refuse(problem: Phrase): () => never {
   };
 }
 
-// The pixels lie outside the heap, so V8 would let many photos' worth pile up before collecting them.
-workerpool.worker({
-  processPhoto: (file: string) => processPhoto(file).finally(() => setImmediate(() => globalThis.gc?.())),
-});
+/** A refusal is sent as a result, since an error loses its class and its parameters between processes. */
+export type Decoded = PhotoFiles | { problem: Phrase };
+
+async function decode(file: string): Promise<Decoded> {
+  try {
+    return await processPhoto(file);
+  } catch (error) {
+    if (error instanceof Refusal) return { problem: error.problem };
+    throw error;
+  } finally {
+    // The pixels lie outside the heap, so V8 would let many photos' worth pile up before collecting them.
+    setImmediate(() => globalThis.gc?.());
+  }
+}
+
+workerpool.worker({ decode });

@@ -72,7 +72,9 @@ test.each([
 ])('a file with %s reads the same', (_name, text) => expect(parsePostcodes(text)).toEqual(parsePostcodes(POSTCODES)));
 
 test('a bad row is named by line and cause', () => {
-  expect(() => parsePostcodes(POSTCODES.replace('52.8', 'north'))).toThrow('Line 3: “north” is not a latitude');
+  expect(() => parsePostcodes(POSTCODES.replace('52.8', '52.8 north'))).toThrow(
+    'Line 3: “52.8 north” is not a latitude',
+  );
   expect(() => parsePostcodes(POSTCODES.replace('DE', 'Germany'))).toThrow(
     'Line 1: “Germany” is not a two-letter country code',
   );

@@ -19,7 +19,8 @@ export function hasLink(typed: string): boolean {
   return [...text.matchAll(DOTTED)].some(({ 1: name, 2: ending, 3: path, index }) => {
     if (text[index - 1] === '@' || ending.toLowerCase() === 'com') return true;
     // Initials and lists of codes, as in "M.de Vries" and "EN.FR.DE".
-    if (/^\p{L}{1,2}$/u.test(name) && path === undefined) return false;
+    const followsName = /\p{L}{3}\.$/u.test(text.slice(Math.max(0, index - 4), index));
+    if (/^\p{L}{1,2}$/u.test(name) && path === undefined && !followsName) return false;
     // A capital after the stop begins a sentence, unless the whole is in capitals.
     if (ending !== ending.toLowerCase() && `${name}${ending}` !== `${name}${ending}`.toUpperCase()) return false;
     if (isOneOf(SURE_ENDINGS, ending)) return true;

@@ -17,7 +17,8 @@ const NORTH_AMERICAN = /^(?:1[ .-])?(?:\([2-9]\d\d\) ?|[2-9]\d\d[.-])\d{3}[.-]\d
 const DIALLED = /(?<=^|[ (])(?:\+ ?[1-9]|00 ?[1-9]|0 ?[1-9])/;
 const DATE = /(?<![\d.])(?:\d\d?([./-])\d\d?\1|\d\d?[./])(?:19|20)\d\d(?!\d)/g;
 /** With a year of two digits, day and month must be possible, and no further pair may follow as in 06.12.11.10.09. */
-const SHORT_DATE = /(?<!\d)(?=\d\d?([./-]))(?<!\d\1)(?:[0-2]?\d|3[01])\1(?:[0-2]?\d|3[01])\1\d\d(?!\1?\d)/g;
+const SHORT_DATE =
+  /(?<!\d|\+[\d ()./-]{1,24})(?=\d\d?([./-]))(?<!\d\1)(?:[0-2]?\d|3[01])\1(?:[0-2]?\d|3[01])\1\d\d(?!\1?\d)/g;
 const YEARS = /^(?:(?:19|20)\d\d\D*)+$/;
 
 /** UPC and EAN codes end in a check digit, and are written whole or with their first digit apart. */

@@ -57,6 +57,7 @@ test.each([390, 1024])('at %i points, a banner of the full width follows every 8
   resize(width);
   await browse();
   await expectBanners(2);
+  await waitFor(() => expect(screen.getAllByText('Advertisement')).toHaveLength(2));
   const order = screen.getAllByText(/^(\d+\s€|Advertisement)$/).map(node => node.props.children);
   expect(order.flatMap((text, index) => (text === 'Advertisement' ? [index] : []))).toEqual([8, 17]);
   expect(banners()[0].props).toMatchObject({

@@ -27,7 +27,15 @@ test('what 0.1.0 stored opens whole', async () => {
   const { session, browse, drafts } = await loadState();
   expect([session.token, session.user, browse.cachedPage, drafts.habits]).toEqual([
     ana.token,
-    { ...STORED.user, emailAlerts: false, alertsAnswered: false, role: 'member', suspension: null },
+    {
+      ...STORED.user,
+      emailAlerts: false,
+      alertsAnswered: false,
+      role: 'member',
+      suspension: null,
+      language: 'en',
+      isLanguageChosen: false,
+    },
     // They were from wherever the phone was then.
     STORED.cachedPage.map(card => ({ ...card, distanceKm: null })),
     STORED.habits,

@@ -20,7 +20,7 @@ export const SAFETY_SECTIONS = {
       .selectFrom('reports')
       .innerJoin('cases', 'cases.id', 'reports.caseId')
       .select(['reports.id', 'caseId', 'kind', 'subjectId', 'source', 'reason', 'note', 'createdAt'])
-      .select(['status', 'decidedAt']);
+      .select(['visitorLanguage', 'status', 'decidedAt']);
     yield* walk(reports.where('reporterId', '=', member.id), 'reports.caseId');
     const signedOut = reports
       .where('mailboxHash', '=', mailboxHash(member.email))
