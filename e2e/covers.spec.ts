@@ -36,7 +36,7 @@ test('a loose copy is worded by its platform on cards, ads, offers and in mail',
   await pickGame(page, 'metroid dread', 'Metroid Dread');
   await choose(page, 'Cartridge only');
   await tap(page, 'Send offer');
-  await expect(text(page, 'Metroid Dread (Switch, cartridge only)')).toBeVisible();
+  await expect(text(page, 'Metroid Dread (Switch, Cartridge only)')).toBeVisible();
   await eventually(() => market.output().includes('New offer for'));
   expect(market.output()).toContain('Exchange for: Metroid Dread (Switch, Cartridge only)');
 

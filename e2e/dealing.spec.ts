@@ -76,7 +76,7 @@ test('a swap with a top-up is agreed, then called off', async ({ market, open })
   await expect(button(buyer, 'Withdraw')).toBeVisible();
 
   const seller = await open('/offers', ana);
-  await expect(seller.getByRole('article')).toContainText(/Elden Ring \(PS5, like new\).*You pay 5 €/);
+  await expect(seller.getByRole('article')).toContainText(/Elden Ring \(PS5, Like new\).*You pay 5 €/);
   await acceptAndSeeContacts(seller, buyer);
   await tap(buyer, 'Call off');
   await expect(button(buyer, 'Keep the deal')).toBeVisible();

@@ -10,14 +10,14 @@ for (const { name, options, look } of LOOKS.slice(0, 1))
     expect(market.output()).toContain(SAMPLE_PLAYER);
     const page = await open('/wishlist', undefined, options);
     await signIn(page, market, SAMPLE_PLAYER);
-    await expect(page.getByRole('link', { name: /^\d+\+? swaps?$/ })).toBeVisible();
+    await expect(page.getByRole('link', { name: /^\d+\+? match(es)?$/ })).toBeVisible();
     await look(page, 'demo-wishlist');
     await expect.poll(() => market.output().split(`Mail to ${SAMPLE_PLAYER}`).length).toBeGreaterThan(5);
     await click(page.getByRole('tab', { name: 'Recent alerts' }));
     await expect(text(page, /E-mailed$/)).toHaveCount(3);
     await look(page, 'demo-alerts');
 
-    await click(page.getByRole('link', { name: /^\d+\+? swaps?$/ }));
+    await click(page.getByRole('link', { name: /^\d+\+? match(es)?$/ }));
     await expect(page.getByRole('link', { name: /^Sample seller \d+, .*wants yours/ }).first()).toBeVisible();
     await look(page, 'demo-swaps');
     await click(page.getByRole('link', { name: /^You get/ }).first());

@@ -84,7 +84,7 @@ test('an abandoned edit carries only its own changes over to the newer ad', asyn
   const photos = [(await ana.upload(await jpeg())).id];
   await change(ana, ad, { price: 40, photos });
   await tap(page, 'Edit');
-  await expect(text(page, 'Kept from the ad: price, photos.')).toBeVisible();
+  await expect(text(page, 'Kept from the ad: Price, Photos.')).toBeVisible();
   await tap(page, 'Continue');
   await goToStep(page, 'Preview');
   await save(page);

@@ -46,7 +46,7 @@ test('a German lists, haggles and completes with an English buyer', async ({ mar
     await expect(text(seller, question)).toBeVisible();
   }
   await tap(seller, 'Einstellen');
-  await expect(cards(seller)).toContainText([/22,50 € VB.*Wie neu/]);
+  await expect(cards(seller)).toContainText([/22,50\s€ VB.*Wie neu/]);
 
   const buyer = await open('/', await signUp(market, 'Ben'));
   await expect(cards(buyer)).toContainText([/22\.50 € or offer.*Like new/]);
@@ -57,7 +57,7 @@ test('a German lists, haggles and completes with an English buyer', async ({ mar
   await expectMail(market, 'jana', 'Neues Angebot für Hades');
 
   await seller.goto('/offers');
-  await expect(seller.getByRole('article')).toContainText(/Du bist dran.*Du bekommst 17,50 €/);
+  await expect(seller.getByRole('article')).toContainText(/Du bist dran.*Du bekommst 17,50\s€/);
   await tap(seller, 'Gegenangebot');
   await field(seller, 'Dein Preis').fill('20');
   await tap(seller, 'Gegenangebot senden');
@@ -69,7 +69,7 @@ test('a German lists, haggles and completes with an English buyer', async ({ mar
 
   await tap(seller, 'Anzeigen');
   await click(cards(seller).filter({ visible: true }).last());
-  await tap(seller, 'Verkauft');
+  await tap(seller, 'Als verkauft markieren');
   await tap(seller, 'Ja, an Ben');
   await expect(seller.getByRole('link', { name: 'Verkauft an Ben' })).toBeVisible();
   await expectMail(market, 'ben', 'Your deal for Hades is complete');
@@ -81,7 +81,7 @@ test('a German finds a game, and Account changes the language at once and on eac
   for (const title of ['Hades', 'Elden Ring']) await ana.publish({ title, price: 12.5 });
   const page = await open('/', ana, GERMAN_BROWSER);
   await field(page, 'Spiele suchen').fill('hadse');
-  await expect(cards(page)).toContainText([/12,50 €.*Hades.*gerade eben/]);
+  await expect(cards(page)).toContainText([/12,50\s€.*Hades.*gerade eben/]);
   await tap(page, 'Konto');
   await choose(page, 'English');
   await expect(page.locator('html')).toHaveAttribute('lang', 'en');

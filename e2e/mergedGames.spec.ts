@@ -66,5 +66,5 @@ test('an open offer sheet is sent after its game was merged', async ({ market, d
   await choose(page, 'Good');
   await duplicate.merge();
   await tap(page, 'Send offer');
-  await expect(text(page, 'Bloodborne (PS4, good)')).toBeVisible();
+  await expect(text(page, 'Bloodborne (PS4, Good)')).toBeVisible();
 });

@@ -119,7 +119,7 @@ test('a moderator who comes second sees what was decided, and goes on', async ({
   await expect(page.getByRole('dialog')).toBeHidden();
   expect(await ben.get(`/ads/${ad.id}`)).toMatchObject({ status: 'active' });
   await tap(page, 'Hide ad');
-  await expect(field(page, 'Reason')).toHaveValue(/^My own words. The ad looks like a scam/);
+  await expect(field(page, 'Reason')).toHaveValue('My own words.');
   await tap(page, 'Close');
 
   await tap(page, 'Next');

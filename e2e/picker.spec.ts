@@ -172,5 +172,5 @@ test('an exchange for a named game keeps its platform, from the draft to the off
   await expect(buyer.getByRole('radiogroup', { name: 'Its platform' }).getByRole('radio')).toHaveText(['PS5']);
   await choose(buyer, 'Good');
   await tap(buyer, 'Send offer');
-  await expect(text(buyer, 'Hades (PS5, good)')).toBeVisible();
+  await expect(text(buyer, 'Hades (PS5, Good)')).toBeVisible();
 });

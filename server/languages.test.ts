@@ -25,7 +25,7 @@ test.each([
 test('a refusal gives its parameters, and words them and its fields in the language asked for', async () => {
   const ad = await (await signUp(market, 'Ana')).publish({ priceMode: 'offers', minOffer: '12.50' });
   const ben = await signUp(market, 'Ben');
-  const message = 'Der Verkäufer nimmt Angebote ab 12,50 € an';
+  const message = 'Der Verkäufer nimmt Angebote ab 12,50\u00a0€ an';
   expect((await new Member(market.url, ben.token, ben.user, 'de').tryOffer(ad, { amount: '9,50' })).body).toEqual({
     code: 'invalid.belowMinimum',
     params: { price: 12.5 },
@@ -66,7 +66,7 @@ test('each side gets mail in their own language, whoever caused it', async () =>
   const [toBen] = await market.takeMail();
   expect(toBen.subject).toBe('Dein Angebot für Hades wurde abgelehnt');
   expect(toBen.text).toContain('Der Verkäufer hat die Anzeige gelöscht.');
-  expect(toBen.text).toContain('12,50 €');
+  expect(toBen.text).toContain('12,50\u00a0€');
 });
 
 test('a choice holds for queued mail, and outlasts a sign-in in another language', async () => {
@@ -103,7 +103,7 @@ test('an alert and its unsubscribe page are in German', async () => {
   await ana.publish({ title: 'Hades', price: 12.5, priceMode: 'offers' });
   await market.runJobs('chores');
   const [alert] = await market.takeMail('alerts');
-  expect(alert.subject).toBe('Hades ist zu haben: 12,50 € VB');
+  expect(alert.subject).toBe('Hades ist zu haben: 12,50\u00a0€ VB');
   const page = String(await speaking('de').get(/\/unsubscribe\/\S+/.exec(alert.text)[0]));
   expect(page).toMatch(/<html lang="de">.*Benachrichtigungen abbestellen\?/s);
 });
@@ -112,7 +112,7 @@ test('a shared ad’s preview follows the language, and tells caches so', async 
   const ad = await (await signUp(market, 'Ana')).publish({ price: 12.5 });
   const { body, headers } = await speaking('de').call('GET', `/ad/${ad.id}`, undefined, { accept: 'text/html' });
   expect(String(body)).toMatch(/<html lang="de".*og:description" content="[^"]*Gut/s);
-  expect(String(body)).toContain('12,50 €');
+  expect(String(body)).toContain('12,50\u00a0€');
   expect(String(body)).not.toContain('text-en-');
   expect(headers.get('vary')).toMatch(/accept-language/i);
 });

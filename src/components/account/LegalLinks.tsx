@@ -13,7 +13,7 @@ export function LegalLinks(): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
   return (
-    <Row wrap gap="l">
+    <Row wrap gap="l" style={styles.links}>
       {LEGAL_SCREENS.map(screen => (
         <PageLink key={screen} path={PAGE_PATHS[screen]} onOpen={() => navigation.navigate(screen)} style={styles.link}>
           <Text size="small" tone="accent" strong>
@@ -39,5 +39,6 @@ export function TermsNotice(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  links: { rowGap: 0 },
   link: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { HeaderButton } from '#src/components/ui/Button';
+import { IconButton } from '#src/components/ui/Button';
 import { ConfirmSheet } from '#src/components/ui/ConfirmSheet';
 import { useT } from '#src/utils/hooks/useT';
 import { useBlock, type Other } from './useBlock';
@@ -10,7 +10,7 @@ export function BlockButton({ other }: { other: Other }): ReactNode {
   const [isConfirming, setConfirming] = useState(false);
   return (
     <>
-      {!other.isBlocked && <HeaderButton label={t('safety.block')} onPress={() => setConfirming(true)} />}
+      {!other.isBlocked && <IconButton icon="slash" label={t('safety.block')} onPress={() => setConfirming(true)} />}
       {isConfirming && (
         <ConfirmSheet
           isDestructive

@@ -54,7 +54,7 @@ export function Screen({ title, heading, leave, width = 'page', trailing, childr
         <Row fill={Boolean(leave)} style={!leave && styles.tabTitle}>
           {heading ??
             (title && (
-              <Heading level={1} size={leave ? 'heading' : 'title'} numberOfLines={1}>
+              <Heading level={1} size={leave ? 'heading' : 'title'} numberOfLines={leave ? 2 : 1}>
                 {title}
               </Heading>
             ))}

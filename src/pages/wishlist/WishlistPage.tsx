@@ -5,7 +5,7 @@ import { SwapsLink } from '#src/components/ad/SwapsLink';
 import { GamePicker } from '#src/components/gamePicker/GamePicker';
 import type { OnPick } from '#src/components/gamePicker/purposes';
 import { Screen } from '#src/components/shell/Screen';
-import { Button } from '#src/components/ui/Button';
+import { IconButton } from '#src/components/ui/Button';
 import { Segments } from '#src/components/ui/Segments';
 import { Sheet } from '#src/components/ui/Sheet';
 import { useAddWish } from '#src/components/wishlist/useAddWish';
@@ -42,7 +42,7 @@ export function WishlistPage({ route, navigation }: BottomTabScreenProps<TabPara
         isMember && (
           <>
             <SwapsLink />
-            <Button look="secondary" icon="plus" label={t('wishlistPage.add')} busy={busy} onPress={openPicker} />
+            <IconButton icon="plus" label={t('wishlistPage.add')} disabled={busy} onPress={openPicker} />
           </>
         )
       }

@@ -7,7 +7,7 @@ export const de: Catalogue = {
     notDownloaded: 'Diese Sprache konnte nicht geladen werden. Prüf deine Verbindung und lade die Seite neu',
   },
 
-  format: { decimalMark: ',', money: '{{amount}} €', quoted: '„{{text}}“' },
+  format: { decimalMark: ',', money: '{{amount}}\u00a0€', quoted: '„{{text}}“' },
 
   time: {
     locale: 'de-DE',
@@ -537,6 +537,9 @@ export const de: Catalogue = {
     spam: 'Du hast Spam verbreitet.',
     notAGame: 'Das ist kein Konsolenspiel.',
     offensiveTitle: 'Der Titel ist anstößig.',
+    personalData: 'Die Bewertung gibt persönliche Daten preis.',
+    offensiveRating: 'Die Bewertung beleidigt oder droht.',
+    illegalGame: 'Dieses Spiel darf nicht öffentlich angeboten werden.',
   },
 
   invalid: {
@@ -616,7 +619,7 @@ export const de: Catalogue = {
     gameId: 'Gib die ID eines Spiels an',
     memberId: 'Gib die ID eines Mitglieds an',
     conversationId: 'Gib die ID einer Unterhaltung an',
-    reportSubject: 'Gib genau eins von adId, memberId und conversationId an',
+    reportSubject: 'Gib genau eins von adId, memberId, conversationId und ratingId an',
     reportReason: 'Wähle einen Grund',
     reason: 'Gib einen Grund an',
     lineKey: 'Gib den Schlüssel einer Zeile an',
@@ -627,6 +630,9 @@ export const de: Catalogue = {
     position: 'Die Suche nach Entfernung braucht lat und lng',
     distance: 'Gib ganze Kilometer von 1 bis {{max}} an',
     searchAway: 'Suche nicht verfügbar, versuch es noch einmal',
+    ratingId: 'Gib die ID einer Bewertung an',
+    gameBarred: 'Dieses Spiel kann hier nicht eingestellt werden. {{reason}}',
+    mergePlatform: 'Das Spiel gibt es nicht für diese Plattform. Wähle eine seiner Plattformen oder ergänze diese',
   },
 
   browse: {
@@ -763,7 +769,7 @@ export const de: Catalogue = {
     pause: 'Pausieren',
     resume: 'Fortsetzen',
     renew: 'Verlängern',
-    markSold: 'Verkauft',
+    markSold: 'Als verkauft markieren',
     delete: 'Löschen',
     after: {
       pause: 'Anzeige pausiert',
@@ -925,7 +931,7 @@ export const de: Catalogue = {
     signIn: 'Melde dich an und erfahre, wenn ein Wunschspiel eingestellt wird',
     signInToSee: 'Melde dich an, um deine Wunschliste zu sehen',
     tab: { games: 'Spiele', alerts: 'Neue Funde' },
-    add: 'Neu',
+    add: 'Hinzufügen',
     addGame: 'Spiel hinzufügen',
     empty: 'Wir können dir schreiben, sobald jemand ein Spiel einstellt, das du suchst',
     whoSeesIt:
@@ -936,7 +942,7 @@ export const de: Catalogue = {
     alertsFor: 'Benachrichtigen bei {{name}}',
     edit: '{{name}} bearbeiten',
     remove: '{{name}} entfernen',
-    removed: '{{title}} entfernt',
+    removed: 'Entfernt: {{title}}',
     highestPrice: 'Höchstpreis (optional)',
     distanceFrom: 'Entfernung von {{town}}',
     anyDistance: 'Egal',
@@ -1029,8 +1035,8 @@ export const de: Catalogue = {
   sellSeveralPage: {
     signIn: 'Melde dich an, um deine Spiele zu verkaufen',
     pickHint: 'Wähle deine Spiele nacheinander',
-    added: '{{game}} hinzugefügt',
-    removed: '{{title}} entfernt',
+    added: 'Dabei: {{game}}',
+    removed: 'Entfernt: {{title}}',
     next: 'Weiter ({{count}})',
     whichPlatform: 'Für welche Plattform ist es?',
     full: 'Auf eine Liste passen {{max}} Spiele. Stell diese ein und beginne dann eine neue',
@@ -1215,7 +1221,7 @@ export const de: Catalogue = {
       'Es kommt unter diesem Titel in den Katalog, auch für seine Anzeigen und Wunschlisten. Wer es vorgeschlagen hat, bekommt eine E-Mail.',
     addToCatalogue: 'In den Katalog aufnehmen',
     addedToCatalogue: 'In den Katalog aufgenommen',
-    mergeInto: '„{{title}}“ zuordnen zu',
+    mergeInto: '„{{title}}“ zuordnen',
     targetProvisional: 'Dieser Titel ist selbst vorläufig. Wähle ein Spiel aus dem Katalog.',
     mergeEffect:
       'Aus {{title}} wird dieses Spiel, samt Anzeigen, Angeboten und Wunschlisten. Wer es vorgeschlagen hat, bekommt eine E-Mail. Das lässt sich nicht rückgängig machen.',
@@ -1258,6 +1264,7 @@ export const de: Catalogue = {
       request: 'Diese Anfrage gibt es nicht oder nicht mehr',
       sitemap: 'Diesen Teil der Sitemap gibt es nicht oder nicht mehr',
       wish: 'Diesen Eintrag der Wunschliste gibt es nicht oder nicht mehr',
+      rating: 'Diese Bewertung gibt es nicht oder nicht mehr',
     },
     signIn: 'Melde dich an, um fortzufahren',
     onlyModerators: 'Das kann nur die Moderation',
@@ -1385,6 +1392,21 @@ export const de: Catalogue = {
     titleKnown:
       'Diesen Titel gibt es im Katalog. Ordne ihn zu, oder gib für ein gleichnamiges Spiel ein anderes Jahr an',
     targetProvisional: 'Dieses Spiel ist auch vorläufig. Bestätige es zuerst',
+    sameAddress: 'Das ist deine jetzige Adresse',
+    addressTaken: 'Zu dieser Adresse gibt es schon ein Konto. Lösch es zuerst oder nimm eine andere Adresse',
+    addressSuspended: 'Diese Adresse gehört zu einem gesperrten Konto',
+    unconfirmedAddress: 'Eine neue Kontaktadresse musst du mit einem Code bestätigen',
+    memberJustDeleted: {
+      one: 'Dieses Mitglied hat sein Konto gelöscht. Du kannst die Nachrichten noch {{count}} Tag lesen und melden',
+      other: 'Dieses Mitglied hat sein Konto gelöscht. Du kannst die Nachrichten noch {{count}} Tage lesen und melden',
+    },
+    memberForgotten:
+      'Dieses Konto ist gelöscht, und es ist nichts mehr da, woran eine Sperre die Person erkennen könnte',
+    laterDeal: 'Du hast einen neueren Deal mit diesem Mitglied. Bewerte den',
+    ratingWithContact: 'Eine Bewertung ist öffentlich. Lass Adressen, Telefonnummern und Links weg',
+    decideOwnRating: 'Über eine Bewertung von dir oder über dich entscheidet jemand anderes',
+    restoreBarred: 'Das Spiel dieser Anzeige ist verboten. Heb zuerst das Verbot auf',
+    barProvisional: 'Dieser Titel ist vorläufig. Lehn ihn stattdessen ab',
   },
 
   answer: {
@@ -1414,6 +1436,14 @@ export const de: Catalogue = {
     sampleBanner: 'Beispielbanner: Hier stehen dein eigenes Bild und dein Link',
     aboutExport:
       'Was {{site}} über dich speichert. Beträge sind in Euro, Zeiten in UTC. Nicht enthalten sind Anmeldegeheimnisse, Vermerke zu noch nicht gesendeten E-Mails, offene Meldungen über dich, die zu Meldungen aufbewahrten Kopien und alles, was verraten würde, wer dich gemeldet oder blockiert oder wer entschieden hat.',
+    noteAdded: 'Danke. Deine Notiz steht jetzt bei deiner Meldung',
+    member: 'Mitglied {{id}}',
+    nothingToDo: 'Das ist schon erledigt',
+    ratingRemoved: 'Die Bewertung ist entfernt',
+    ratingRestored: 'Die Bewertung ist wieder da',
+    gameBarred: 'Das Spiel ist verboten',
+    gameUnbarred: 'Das Spiel kann wieder eingestellt werden',
+    platformAdded: '{{title}} war schon im Katalog und steht dort jetzt auch für {{platform}}',
   },
 
   mail: {
@@ -1476,6 +1506,7 @@ Wenn du den Code nicht angefordert hast, ignoriere diese E-Mail.`,
       offeredChanged: 'Spiel, Plattform oder Zustand der zum Tausch angebotenen Anzeige haben sich geändert.',
       suspended: 'Der Marktplatz hat das andere Konto gesperrt. Schick kein Geld und kein Spiel.',
       accountDeleted: 'Das andere Konto wurde gelöscht.',
+      corrected: 'Die Moderation hat die Plattform des Spiels korrigiert.',
     },
     message: {
       subject: { one: 'Neue Nachricht über {{title}}', other: 'Neue Nachrichten zu {{count, number}} Anzeigen' },
@@ -1554,12 +1585,14 @@ Du kannst sie fortsetzen, sobald Platz ist:
         suspend:
           'Danke für deine Meldung. Die Moderation hat gehandelt: Das Mitglied ist gesperrt, seine Anzeigen sind ausgeblendet.',
         dismiss: 'Danke für deine Meldung. Die Moderation hat sie geprüft und nichts unternommen.',
+        hideRating: 'Danke für deine Meldung. Die Moderation hat gehandelt: Die Bewertung ist entfernt.',
       },
       objection: 'Wenn du das anders siehst, schreib an {{contact}} und nenne die Meldung {{id}}.',
       about: {
         ad: 'Gemeldet: Anzeige {{id}}, am {{date}}',
         member: 'Gemeldet: Mitglied {{id}}, am {{date}}',
         conversation: 'Gemeldet: Unterhaltung {{id}}, am {{date}}',
+        rating: 'Gemeldet: Bewertung {{id}}, am {{date}}',
       },
       game: 'Spiel: {{title}}',
       member: 'Mitglied: {{name}}',
@@ -1594,6 +1627,37 @@ Du kannst sie fortsetzen, sobald Platz ist:
 Du kannst innerhalb von {{days}} Tagen kostenlos widersprechen. Nenne die Entscheidung {{id}}, sag, warum sie falsch ist, und schreib an {{contact}}
 
 Du kannst dich auch an eine außergerichtliche Streitbeilegungsstelle oder an ein Gericht wenden.`,
+      hideRating: {
+        subject: 'Eine Bewertung von dir wurde entfernt',
+        effect: 'Sie wird nicht mehr gezeigt und zählt nicht mehr.',
+      },
+      restoreRating: {
+        subject: 'Eine Bewertung von dir ist wieder da',
+        effect: 'Die Entscheidung, sie zu entfernen, wurde zurückgenommen.',
+      },
+    },
+    address: {
+      code: {
+        signIn:
+          'Gib {{code}} ein, um dich künftig mit dieser Adresse bei {{site}} anzumelden. Der Code gilt zehn Minuten.\n\nWenn du ihn nicht angefordert hast, ignoriere diese E-Mail.',
+        contact:
+          'Gib {{code}} ein, um diese Adresse bei {{site}} als Kontaktadresse zu nutzen. Der Code gilt zehn Minuten.\n\nWenn du ihn nicht angefordert hast, ignoriere diese E-Mail.',
+      },
+      changed: 'Deine Anmeldeadresse wurde geändert',
+      notice:
+        'Dein Konto bei {{site}} meldet sich jetzt mit {{email}} an und nicht mehr mit dieser Adresse.\n\nWenn du das nicht warst, schreib sofort an {{contact}}',
+    },
+    warning: {
+      subject: 'Schick kein Geld an ein Mitglied, das wir gesperrt haben',
+      text: 'Du hattest kürzlich mit einem Mitglied zu tun, dessen Konto wir jetzt gesperrt haben. Schick kein Geld und kein Spiel.\n\nMitglied: {{name}}\nSpiel: {{title}}\n\nWenn du schon bezahlt und nichts bekommen hast, wende dich an deine Bank und die Polizei und schreib an {{contact}}',
+    },
+    rejection: {
+      subject: 'Ein Titel, den du gesucht hast, wurde abgelehnt',
+      lost: {
+        wish: 'Die Moderation hat den Titel „{{title}}“ abgelehnt. Er steht deshalb nicht mehr auf deiner Wunschliste.',
+        exchange:
+          'Die Moderation hat den Titel „{{title}}“ abgelehnt. Deine Anzeige sucht ihn deshalb nicht mehr im Tausch. Sie bleibt zum Verkauf online, samt Angeboten und einem etwaigen Deal.',
+      },
     },
   },
 

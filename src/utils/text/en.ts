@@ -515,6 +515,9 @@ export const en = {
     spam: 'You posted spam.',
     notAGame: 'This is not a console game.',
     offensiveTitle: 'The title is offensive.',
+    personalData: 'The rating gives away someone’s personal data.',
+    offensiveRating: 'The rating insults or threatens.',
+    illegalGame: 'The law does not allow this game to be offered in public.',
   },
 
   invalid: {
@@ -593,7 +596,7 @@ export const en = {
     gameId: 'Give the id of a game',
     memberId: 'Give the id of a member',
     conversationId: 'Give the id of a conversation',
-    reportSubject: 'Give one of adId, memberId and conversationId',
+    reportSubject: 'Give one of adId, memberId, conversationId and ratingId',
     reportReason: 'Choose a reason',
     reason: 'Give a reason',
     lineKey: 'Give the key of a line',
@@ -604,6 +607,9 @@ export const en = {
     position: 'Searching by distance needs both lat and lng',
     distance: 'Give whole kilometres from 1 to {{max}}',
     searchAway: 'Search unavailable, try again',
+    ratingId: 'Give the id of a rating',
+    gameBarred: 'This game cannot be listed here. {{reason}}',
+    mergePlatform: 'That game is not on this platform. Choose one of its own, or add this one',
   },
 
   browse: {
@@ -1216,6 +1222,7 @@ export const en = {
       request: 'This request does not exist, or is no longer available',
       sitemap: 'This part of the sitemap does not exist, or is no longer available',
       wish: 'This wishlist item does not exist, or is no longer available',
+      rating: 'This rating does not exist, or is no longer available',
     },
     signIn: 'Sign in to continue',
     onlyModerators: 'Only moderators can do this',
@@ -1337,6 +1344,20 @@ export const en = {
     titleSettled: 'This title has already been dealt with',
     titleKnown: 'The catalogue has this title. Merge into it, or give another year for a namesake',
     targetProvisional: 'This game is provisional too. Confirm it first',
+    sameAddress: 'This is the address that you have now',
+    addressTaken: 'This address already has an account. Delete that one first, or choose another address',
+    addressSuspended: 'This address belongs to a suspended account',
+    unconfirmedAddress: 'A new contact address has to be confirmed with a code',
+    memberJustDeleted: {
+      one: 'This member has deleted their account. You can read and report their messages for {{count}} more day',
+      other: 'This member has deleted their account. You can read and report their messages for {{count}} more days',
+    },
+    memberForgotten: 'This account is deleted, and nothing is left by which a suspension could meet its owner',
+    laterDeal: 'You have a later deal with this member. Rate that one',
+    ratingWithContact: 'A rating is public, so leave out addresses, phone numbers and links',
+    decideOwnRating: 'A rating by you or about you is for another moderator to decide on',
+    restoreBarred: 'This ad’s game is barred. Lift the bar first',
+    barProvisional: 'This title is provisional. Reject it instead',
   },
 
   answer: {
@@ -1366,6 +1387,14 @@ export const en = {
     sampleBanner: 'Sample banner: your own picture and link go here',
     aboutExport:
       'What {{site}} stores about you. Money is in euros, and times are in UTC. Left out are sign-in secrets, notes of mail that is yet to be sent, open reports about you, the copies kept with reports, and whatever would tell who reported or blocked you or which moderator decided.',
+    noteAdded: 'Thank you. Your note has been added to your report',
+    member: 'Member {{id}}',
+    nothingToDo: 'That has been done already',
+    ratingRemoved: 'The rating is removed',
+    ratingRestored: 'The rating is restored',
+    gameBarred: 'The game is barred',
+    gameUnbarred: 'The game can be listed again',
+    platformAdded: '{{title}} was in the catalogue, and is now on {{platform}} too',
   },
 
   mail: {
@@ -1427,6 +1456,7 @@ If you did not ask for it, ignore this message.`,
       offeredChanged: 'The ad that was offered in exchange has another game, platform or condition now.',
       suspended: 'The marketplace has suspended their account. Send them no money and no game.',
       accountDeleted: 'They have deleted their account.',
+      corrected: 'A moderator has corrected the game’s platform.',
     },
     message: {
       subject: { one: 'New message about {{title}}', other: 'New messages about {{count, number}} ads' },
@@ -1502,12 +1532,14 @@ You can resume them once there is room:
         suspend:
           'Thank you for your report. A moderator has acted on it: the member has been suspended, and their ads taken down.',
         dismiss: 'Thank you for your report. A moderator has looked at it and has taken no action.',
+        hideRating: 'Thank you for your report. A moderator has acted on it: the rating has been removed.',
       },
       objection: 'If you disagree, write to {{contact}} and name report {{id}}.',
       about: {
         ad: 'Reported: ad {{id}}, on {{date}}',
         member: 'Reported: member {{id}}, on {{date}}',
         conversation: 'Reported: conversation {{id}}, on {{date}}',
+        rating: 'Reported: rating {{id}}, on {{date}}',
       },
       game: 'Game: {{title}}',
       member: 'Member: {{name}}',
@@ -1540,6 +1572,34 @@ You can resume them once there is room:
 You can object within {{days}} days, free of charge. Name decision {{id}}, say why it is wrong, and write to {{contact}}
 
 You can also turn to an out-of-court dispute settlement body, or to a court.`,
+      hideRating: { subject: 'A rating that you gave was removed', effect: 'It no longer shows or counts.' },
+      restoreRating: {
+        subject: 'A rating that you gave was restored',
+        effect: 'The decision to remove it has been reversed.',
+      },
+    },
+    address: {
+      code: {
+        signIn:
+          'Enter {{code}} to make this the address with which you sign in to {{site}}. The code works for ten minutes.\n\nIf you did not ask for it, ignore this message.',
+        contact:
+          'Enter {{code}} to make this your contact address on {{site}}. The code works for ten minutes.\n\nIf you did not ask for it, ignore this message.',
+      },
+      changed: 'Your sign-in address has changed',
+      notice:
+        'Your account on {{site}} now signs in with {{email}}, and no longer with this address.\n\nIf that was not you, write at once to {{contact}}',
+    },
+    warning: {
+      subject: 'Send no money to a member whom we have suspended',
+      text: 'You have lately dealt with a member whose account we have now suspended. Send them no money and no game.\n\nMember: {{name}}\nGame: {{title}}\n\nIf you have already paid and got nothing, tell your bank and the police, and write to {{contact}}',
+    },
+    rejection: {
+      subject: 'A title that you wanted was turned down',
+      lost: {
+        wish: 'A moderator has turned down the title “{{title}}”, so it has left your wishlist.',
+        exchange:
+          'A moderator has turned down the title “{{title}}”, so your ad no longer asks for it in exchange. The ad stays up for sale, with its offers and any deal.',
+      },
     },
   },
 

@@ -7,7 +7,7 @@ const [english, german] = [translatorFor('en'), translatorFor('de')];
 test('amounts, numbers and plurals follow the language', () => {
   const said = t => [t('offer.youPay', { amount: 12.5 }), ...[1, 1200].map(count => t('member.deals', { count }))];
   expect(said(english)).toEqual(['You pay 12.50 €', '1 deal', '1,200 deals']);
-  expect(said(german)).toEqual(['Du zahlst 12,50 €', '1 Deal', '1.200 Deals']);
+  expect(said(german)).toEqual(['Du zahlst 12,50\u00a0€', '1 Deal', '1.200 Deals']);
 });
 
 test('a member’s words stay as they are, whatever they look like', () => {
