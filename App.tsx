@@ -15,9 +15,9 @@ import { KeyboardProvider } from './src/utils/device/keyboard';
 import { noteAddress, noteReady } from './src/utils/device/servedPage';
 import { useStartedStore } from './src/utils/hooks/useStartedStore';
 import { lazyPage, type LazyPage } from './src/utils/navigation/lazyPage';
-import { linking, useAppNavigation, type StackParams, type TabParams } from './src/utils/navigation/routes';
+import { linking, type StackParams, type TabParams } from './src/utils/navigation/routes';
 import { SITE } from './src/utils/rules/core/site';
-import { useAppSelector, useIsOffline } from './src/utils/state/store';
+import { useIsOffline } from './src/utils/state/store';
 import { DARK } from './src/utils/theme/tokens';
 import { useColors, useIsWide } from './src/utils/theme/useTheme';
 
@@ -132,12 +132,8 @@ function bounded({ children }: { children: ReactNode }): ReactElement {
 
 function TabScreens(): ReactNode {
   const t = useT();
-  const navigation = useAppNavigation();
   const tabBarPosition = useIsWide() ? 'top' : 'bottom';
-  const hasSessionExpired = useAppSelector(state => state.session.expired);
-  useEffect(() => {
-    if (hasSessionExpired) navigation.navigate('SignIn');
-  }, [hasSessionExpired, navigation]);
+
   const isOffline = useIsOffline();
   useEffect(() => {
     // A browser remembers a failed download until the page is loaded again.

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { parseMarkdown } from '#server/features/pages/legal/markdown';
 import { signUp, ZELDA } from '#server/testing/client';
 import { ENGLISH } from '#server/testing/english';
+import { unzipped } from '#server/testing/unzipped';
 import { click, field, signIn, tap, text } from './support/actions';
 import { LOOKS } from './support/looks';
 import { expect, test } from './support/test';
@@ -77,7 +78,7 @@ test('a form that was open while the terms changed says so, and the same code th
   await signIn(page, market, 'ana@example.com');
   await expect(page.getByText('The terms have just changed')).toBeVisible();
   await tap(page, 'Sign in');
-  await expect(text(page, 'Signed in as ana@example.com')).toBeVisible();
+  await expect(text(page, 'ana@example.com')).toBeVisible();
 });
 
 test('the privacy notice leads to downloading and deleting in a browser', async ({ market, open }) => {
@@ -88,8 +89,8 @@ test('the privacy notice leads to downloading and deleting in a browser', async 
   const downloading = page.waitForEvent('download');
   await tap(page, 'Download my data');
   const download = await downloading;
-  expect(download.suggestedFilename()).toBe('game-classifieds-data.json');
-  expect(JSON.parse(fs.readFileSync(await download.path(), 'utf8')).ads).toMatchObject([{ title: ZELDA, price: 25 }]);
+  expect(download.suggestedFilename()).toBe('game-classifieds-data.zip');
+  expect(unzipped(fs.readFileSync(await download.path())).data.ads).toMatchObject([{ title: ZELDA, price: 25 }]);
   await tap(page, 'Delete account');
   await tap(page.getByRole('dialog'), 'Delete account');
   await expect(text(page, 'Your account is deleted')).toBeVisible();

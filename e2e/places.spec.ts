@@ -9,7 +9,7 @@ test('the profile takes the big city when nothing is picked, and asks about town
   open,
 }) => {
   const ana = await signUp(market, 'Ana');
-  const page = await open('/account', ana);
+  const page = await open('/account?part=profile', ana);
   await field(page, PLACE).fill('Neustadt');
   await tap(page, 'Save profile');
   await expect(text(page, 'Choose your place from the list')).toBeVisible();

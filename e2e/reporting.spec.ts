@@ -46,7 +46,6 @@ test('a member whose session has ended can go on as a visitor, and keeps their w
   await ben.ok('POST', '/auth/signout');
   await tap(page, 'Send report');
   await expect(text(page, 'Your session has ended. Sign in again')).toBeVisible();
-  await tap(page, 'Close');
   await field(page, 'Your e-mail address').fill('ben@example.com');
   await tap(page, 'Send report');
   await expect(text(page, 'Report sent')).toBeVisible();

@@ -12,7 +12,7 @@ for (const width of [320, 800])
     for (const [name, path] of Object.entries(TABS)) {
       await tap(page, name);
       await tap(page, 'Account');
-      await expect(text(page, 'Signed in as ana@example.com')).toBeVisible();
+      await expect(text(page, 'ana@example.com')).toBeVisible();
       await expect(page).toHaveURL('/account');
       await tap(page, 'Back');
       await expect(page).toHaveURL(path);

@@ -4,19 +4,24 @@ import { expiryMail } from './features/ads/expiryMail';
 import { endOffersBetween } from './features/blocks/endOffersBetween';
 import { requestMail } from './features/catalogue/requestMail';
 import { messageMail, messageMailTimer } from './features/conversations/messageMail';
-import { clearRejectedGame } from './features/curation/clearRejectedGame';
+import { clearRejectedGame, rejectionMail } from './features/curation/clearRejectedGame';
 import { closeRequests } from './features/curation/closeRequests';
+import { correctPlatform } from './features/curation/correctPlatform';
 import { followJoinedGame } from './features/curation/followJoinedGame';
+import { addressCodeMail, eraseFormerMail, formerAddressMail } from './features/members/addressMail';
 import { clearExpiredSignIns } from './features/members/clearExpiredSignIns';
 import { signInMail } from './features/members/signInMail';
 import { forgetOldSuspensions } from './features/members/suspension';
-import { enforceSuspension, liftSuspension } from './features/moderation/takedowns/members';
+import { enforceBar } from './features/moderation/takedowns/games';
+import { enforceSuspension, liftSuspension, suspendOtherAccounts } from './features/moderation/takedowns/members';
 import { takedownMail } from './features/moderation/takedowns/takedownMail';
+import { queueWarnings, warningMail } from './features/moderation/takedowns/warnPartners';
 import { declineOffers, withdrawOffers } from './features/offers/endOffers';
 import { offerMail, writtenOfferMail } from './features/offers/offerMail';
 import { erasePhotoFiles } from './features/photos/files';
 import { clearUnattachedPhotos } from './features/photos/store';
 import { eraseMember } from './features/privacy/deleteAccount';
+import { forgetDeletedMembers } from './features/privacy/keptForOthers';
 import { eraseFragments, eraseTraces } from './features/privacy/traces';
 import { closeMemberCases, tellReporters } from './features/reports/closeCases';
 import { eraseEvidence } from './features/reports/erase';
@@ -36,6 +41,9 @@ import type { Settings } from './settings';
 /** Every kind of job that a server's worker runs. */
 export const JOBS: Job<unknown>[] = [
   signInMail,
+  addressCodeMail,
+  formerAddressMail,
+  eraseFormerMail,
   clearExpiredSignIns,
   clearOldActivity,
   erasePhotoFiles,
@@ -46,6 +54,10 @@ export const JOBS: Job<unknown>[] = [
   expiryMail,
   takedownMail,
   enforceSuspension,
+  suspendOtherAccounts,
+  queueWarnings,
+  warningMail,
+  enforceBar,
   liftSuspension,
   forgetOldSuspensions,
   clearHiddenAds,
@@ -61,7 +73,9 @@ export const JOBS: Job<unknown>[] = [
   messageMailTimer,
   followJoinedGame,
   closeRequests,
+  correctPlatform,
   clearRejectedGame,
+  rejectionMail,
   matchAd,
   alertMail,
   digestMail,
@@ -71,6 +85,7 @@ export const JOBS: Job<unknown>[] = [
   closeMemberCases,
   eraseEvidence,
   eraseMember,
+  forgetDeletedMembers,
   eraseTraces,
   eraseFragments,
 ];

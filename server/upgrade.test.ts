@@ -110,6 +110,22 @@ test('the jobs that 0.2.0 left queued send the mail that it would have sent', as
   expect(sent.sort()).toEqual(release.queuedMail.sort());
 });
 
+test('0.2.0’s suspensions still meet their addresses, its suspended raters stop counting, and its log has titles', async () => {
+  const { folder, release } = usedFolder('0.2.0');
+  new SQLite(path.join(folder, 'marketplace.sqlite'))
+    .exec(
+      `update ratings set raterId = 7 where id = 3;
+      insert into moderationLog (moderatorId, action, reason, at) values (1, 'rejectGame', '“A toaster” No game', 1)`,
+    )
+    .close();
+  const market = await serve(folder);
+  for (const name of ['Ida', 'Finn+new']) expect((await signUp(market, name, null)).user.suspension).not.toBeNull();
+  expect((await market.visitor.get('/members/3')).ratings).toEqual({ positive: 0, negative: 0 });
+  expect((await market.visitor.get('/members/2/ratings')).items).toHaveLength(1);
+  const { items } = await on(market, release.members.mo).get('/moderation/log');
+  expect(items[0]).toMatchObject({ title: 'A toaster', reason: 'No game' });
+});
+
 /** Adds 100 kB photos as 0.1.0 stored them, and returns their hashes by path. */
 async function addPhotos(folder, ownerId, count) {
   const picture = await jpeg(64, 48);

@@ -1,12 +1,18 @@
 // The app's cache folder, and the system's “Save as”.
 
-/** `outcome` is 'saved', 'dismissed' or 'failed'. `cache` maps paths to texts, and `saved` file names to texts. */
+/** `outcome` is 'saved', 'dismissed' or 'failed'. `cache` maps paths to bytes, and `saved` file names to bytes. */
 const files = {};
 
 const fileAccess = {
   Dirs: { CacheDir: '/app cache' },
   FileSystem: {
-    writeFile: async (path, text) => void files.cache.set(path, text),
+    // It writes the body of any answer, a refusal's too.
+    async fetch(url, { headers, path }) {
+      const answer = await fetch(url.replace(/^https?:\/\/[^/]+/, global.reachableServer), { headers });
+      files.cache.set(path, Buffer.from(await answer.arrayBuffer()));
+      return { ok: answer.ok, status: answer.status, getHeader: name => answer.headers.get(name) ?? undefined };
+    },
+    readFile: async path => files.cache.get(path).toString(),
     exists: async path => files.cache.has(path),
     unlink: async path => void files.cache.delete(path),
   },

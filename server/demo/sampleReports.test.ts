@@ -12,7 +12,7 @@ test('the demo’s reports say that they are samples, and do not come back once 
   await setUpDemo(market.context);
   const mo = await signUpModerator(market);
   const cases = await queueOf(mo);
-  expect(cases.map(each => each.reportCount)).toEqual([3, 1, 1]);
+  expect(cases.map(each => each.reportCount)).toEqual([3, 1, 1, 1]);
   for (const each of cases) {
     for (const { note } of await reportsIn(mo, each)) expect(note).toMatch(/^This is a sample report\./);
     await decide(mo, each, 'dismiss');

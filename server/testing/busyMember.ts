@@ -1,6 +1,6 @@
 import { AD_LIFETIME } from '#src/utils/rules/ad/adStates';
 import { HOUR } from '#src/utils/rules/core/time';
-import { type Member, signUp } from './client';
+import { changeAddress, signUp, type Member } from './client';
 import { agreeDeal, completeDeal, rate } from './deals';
 import type { InMemoryMarketplace } from './inMemory';
 import { ask, write } from './messages';
@@ -26,7 +26,8 @@ export async function busyMember(market: InMemoryMarketplace) {
     await signUp(market, 'Cleo'),
     await signUpModerator(market, 'Morgan'),
   ];
-  await zora.ok('PATCH', '/me', { contactEmail: CONTACT, emailAlerts: true });
+  await zora.ok('PATCH', '/me', { emailAlerts: true });
+  await changeAddress(market, zora, CONTACT, '/me/contact-email');
 
   // The second ad is about to expire too, so the notice of the first stays open.
   await zora.publish();
@@ -61,6 +62,7 @@ export async function busyMember(market: InMemoryMarketplace) {
   await cleo.publish();
   await cleo.ok('PUT', `/me/blocks/${zora.user.id}`);
 
+  await zora.ok('POST', '/me/email', { email: CONTACT });
   await market.visitor.ok('POST', '/auth/code', { email: EMAIL });
   await market.takeMail('codes');
   await market.visitor.call('POST', '/auth/verify', { email: EMAIL, code: '000000' });

@@ -138,3 +138,14 @@ export async function signUpMany(market: Marketplace, name: string, count: numbe
   while (members.length < count) members.push(await signUp(market, `${name}${members.length + 1}`));
   return members;
 }
+
+/** The sign-in address, or with `/me/contact-email` the contact address. */
+export async function changeAddress(
+  market: Marketplace,
+  member: Member,
+  email: string,
+  path = '/me/email',
+): Promise<any> {
+  await member.ok('POST', path, { email });
+  return member.ok('POST', `${path}/confirm`, { code: await market.codeFor(email) });
+}

@@ -25,7 +25,7 @@ export async function columnsLinkingTo(db: Db, table: string): Promise<string[]>
  */
 export async function memberColumns(db: Db): Promise<string[]> {
   const linkNames = (await columnsLinkingTo(db, 'users')).map(name => name.split('.')[1]);
-  const refers = (name: string) => linkNames.includes(name) || /(email|mailbox)(hash)?$/i.test(name);
+  const refers = (name: string) => linkNames.includes(name) || /(email|mailbox|address)(hash)?$/i.test(name);
   const tables = await db.introspection.getTables();
   return tables.flatMap(table => table.columns.flatMap(({ name }) => (refers(name) ? `${table.name}.${name}` : [])));
 }

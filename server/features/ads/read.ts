@@ -1,18 +1,18 @@
 import type { Context } from '#server/context';
 import { readGame } from '#server/features/catalogue/games';
-import { hasBlocked } from '#server/features/members/blocks';
+import { hasBlocked, holds } from '#server/features/members/blocks';
 import { toStanding } from '#server/features/members/standing';
 import { photoLinks } from '#server/features/photos/store';
 import { placeById, toPlace } from '#server/features/places/lookup';
 import { byId, PAGE_PROBE, splitPage } from '#server/infra/db/paging';
-import { type Db, type Row, splitList } from '#server/infra/db/schema';
+import { splitList, type Db, type Row } from '#server/infra/db/schema';
 import { notFound } from '#server/infra/errors';
 import type { AdStatus, MyAdTab } from '#src/utils/rules/ad/adStates';
 import type { Ad } from '#src/utils/rules/ad/adViews';
 import type { Expiry, MyAds } from '#src/utils/rules/ad/cardViews';
 import { toEuros } from '#src/utils/rules/core/money';
 import type { Cursor } from '#src/utils/rules/core/paging';
-import { type OfferStatus, statusAt } from '#src/utils/rules/offer/offerStates';
+import { statusAt, type OfferStatus } from '#src/utils/rules/offer/offerStates';
 import type { Position } from '#src/utils/rules/place/distance';
 import { selectCards, toCard, toCardFrom } from './cards';
 import { readDeal } from './deal';
@@ -26,8 +26,12 @@ interface Viewer {
   isInAnOffer: boolean;
 }
 
-async function isVisible(db: Db, ad: Pick<Row<'ads'>, 'id' | 'status'>, viewer: Viewer): Promise<boolean> {
-  if (ad.status === 'paused') return viewer.isSeller || viewer.isInAnOffer || hasAsked(db, ad.id, viewer.id);
+async function isVisible(db: Db, ad: Pick<Row<'ads'>, 'id' | 'status' | 'sellerId'>, viewer: Viewer): Promise<boolean> {
+  if (ad.status === 'paused' && !viewer.isSeller)
+    return (
+      (viewer.isInAnOffer || (await hasAsked(db, ad.id, viewer.id))) &&
+      !(await holds(db, hasBlocked(ad.sellerId, viewer.id)))
+    );
   if (ad.status === 'hidden') return viewer.isSeller;
   return ad.status !== 'deleted';
 }

@@ -1,11 +1,11 @@
 // Turns the ad form into an ad's columns.
 import type { Context } from '#server/context';
-import { chosenGame, toGameSummary } from '#server/features/catalogue/games';
+import { chosenGame, refuseIfBarred, toGameSummary } from '#server/features/catalogue/games';
 import { townKey } from '#server/features/places/keys';
 import { placeById, resolvePlace } from '#server/features/places/lookup';
 import { joinList, type Row } from '#server/infra/db/schema';
 import { invalid } from '#server/infra/errors';
-import { type AdInput, photoErrors } from '#src/utils/rules/ad/adInput';
+import { photoErrors, type AdInput } from '#src/utils/rules/ad/adInput';
 
 export type AdTermColumns = Awaited<ReturnType<typeof termColumns>>;
 
@@ -23,6 +23,7 @@ export async function termColumns(context: Context, input: AdInput, usualPlaceId
   const { db } = context;
   const { photos, inPerson, codEnabled, exchangeGameId, ...terms } = input;
   const game = await chosenGame(db, ['gameId', input.gameId], ['platformId', input.platformId]);
+  refuseIfBarred(game, 'gameId');
   const errors = photoErrors(toGameSummary(game), photos.length);
   if (errors.photos) throw invalid(errors);
   const wanted = exchangeGameId

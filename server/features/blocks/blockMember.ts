@@ -53,6 +53,7 @@ export async function listBlocks({ db, t }: Context, blockerId: number, cursor?:
     .innerJoin('users', 'users.id', 'blocks.blockedId')
     .select(['blocks.id', 'blockedId', 'displayName', 'blocks.createdAt'])
     .where('blockerId', '=', blockerId)
+    .where('displayName', 'is not', null)
     .where('blocks.id', '<', cursor?.id ?? Number.MAX_SAFE_INTEGER)
     .orderBy('blocks.id', 'desc')
     .limit(PAGE_PROBE)

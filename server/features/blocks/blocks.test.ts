@@ -148,10 +148,11 @@ describe('offers', () => {
   });
 
   test('both can still rate a deal, but see no address', async () => {
-    const [completed, calledOff] = [await completeDeal(ana, ben), await agreeDeal(ben, ana)];
+    await completeDeal(ana, ben);
+    const calledOff = await agreeDeal(ben, ana);
     await block(ana, ben);
     expect(JSON.stringify([await ben.offers('sent'), await ana.offers('received')])).not.toContain('@');
-    await rate(ben, completed, false);
+    await rate(ben, calledOff, false);
     await rate(ana, calledOff, false);
     for (const { user } of [ana, ben])
       expect((await market.visitor.get(`/members/${user.id}`)).ratings).toEqual({ positive: 0, negative: 1 });

@@ -1,9 +1,10 @@
 import type { Updateable } from 'kysely';
-import type { Game, GameSummary } from '#src/utils/rules/game/gameViews';
-import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { insertRevised, updateRevised } from '#server/infra/db/revisions';
 import { splitList, type Db, type Row, type Tables } from '#server/infra/db/schema';
 import { invalid, notFound } from '#server/infra/errors';
+import type { Game, GameSummary } from '#src/utils/rules/game/gameViews';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
+import { phrase } from '#src/utils/text/phrase';
 import { titleKey } from './record';
 
 export function toGameSummary(
@@ -49,6 +50,7 @@ export async function readGame(db: Db, id: number): Promise<Game> {
     videoUrls: splitList(row.videoUrls),
     description: row.description,
     fromIgdb: row.igdbId !== null,
+    barredReason: row.barredReason,
   };
 }
 
@@ -62,6 +64,10 @@ export async function chosenGame(
   if (!game || game.isRejected) throw invalid({ [gameField]: 'invalid.catalogueGame' });
   if (platformId && !isOnPlatform(game, platformId)) throw invalid({ [platformField]: 'refusal.wrongPlatform' });
   return game;
+}
+
+export function refuseIfBarred({ barredReason }: Pick<Row<'games'>, 'barredReason'>, field: string): void {
+  if (barredReason !== null) throw invalid({ [field]: phrase('invalid.gameBarred', { reason: barredReason }) });
 }
 
 export function updateGame(db: Db, id: number, changes: Updateable<Tables['games']>): Promise<void> {
@@ -91,5 +97,6 @@ export const NO_DETAILS = {
   popularity: 0,
   isProvisional: 0,
   isRejected: 0,
+  barredReason: null,
   mergedInto: null,
 };

@@ -4,7 +4,7 @@ import type { Db } from '#server/infra/db/schema';
 import { inTransaction } from '#server/infra/db/transaction';
 import { invalid } from '#server/infra/errors';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
-import { insertGame, isOnPlatform } from './games';
+import { insertGame, isOnPlatform, refuseIfBarred } from './games';
 import { gamesNamed, indexNewNames } from './gamesNamed';
 import { titleKey } from './record';
 import { fileRequest } from './requests';
@@ -38,6 +38,8 @@ export async function gameToList(
     const known = await gamesNamed(db, title, [platformId]);
     if (known.length === 1) return { id: known[0].id, created: false };
 
+    // Another platform is no way round a bar.
+    for (const game of await gamesNamed(db, title, [])) refuseIfBarred(game, 'title');
     const namesakes = await selectProvisionalGames(db)
       .select(['id', 'platforms', 'isRejected'])
       .where('titleKey', '=', titleKey(title))

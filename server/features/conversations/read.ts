@@ -32,17 +32,24 @@ function selectSummaries(db: Db, memberId: number) {
     .selectAll('ad')
     .select(['conversation.id as conversationId', 'sellerId', 'buyerId', 'sellerUnread', 'buyerUnread'])
     .select(['other.email', 'other.displayName', 'lastMessageId'])
+    .select(({ ref }) => hasBlocked(ref('other.id'), memberId).as('isBlockedByOther'))
     .select(['last.senderId', 'last.text', 'last.idempotencyKey', 'last.createdAt as sentAt']);
 }
 
 type SummaryRow = InferResult<ReturnType<typeof selectSummaries>>[number];
 
+/** The card shows nothing of an ad that its buyer may no longer open. A deleted ad has lost its words anyway. */
+function withheldFromBuyer({ hiddenAt, status, isBlockedByOther }: SummaryRow): Partial<SummaryRow> {
+  const words = { edition: null, town: '' };
+  if (status === 'paused' && isBlockedByOther)
+    return { ...words, photoIds: '', priceMode: 'offers', price: null, minOffer: null };
+  return hiddenAt === null ? {} : words;
+}
+
 function toSummary(t: Translator, row: SummaryRow, memberId: number): ConversationSummary {
   const { conversationId, lastMessageId, senderId, text, idempotencyKey, sentAt } = row;
   const role = roleIn(row, memberId);
-  // Its buyer can open the ad in every state in which it can be edited, so the card shows no edit that they may not
-  // see. What the seller wrote in an ad that was taken down is left out, as it is from a deleted one.
-  const card = toCard(role === 'buyer' && row.hiddenAt !== null ? { ...row, edition: null, town: '' } : row);
+  const card = toCard({ ...row, ...(role === 'buyer' && withheldFromBuyer(row)) });
   return {
     id: String(conversationId),
     adId: card.id,
@@ -62,7 +69,7 @@ export async function readConversation(context: Context, id: number, memberId: n
   const { db, t } = context;
   const side = await findSide(context, id, memberId);
   const row = await selectSummaries(db, memberId)
-    .select(['other.deals', 'other.goodRatings', 'other.badRatings'])
+    .select(['other.deals', 'other.goodRatings', 'other.badRatings', 'other.wordsKeptUntil'])
     .select(hasBlocked(memberId, side.otherId).as('isOtherBlocked'))
     .where('conversation.id', '=', id)
     .executeTakeFirstOrThrow();
@@ -76,6 +83,7 @@ export async function readConversation(context: Context, id: number, memberId: n
     ...toSummary(t, row, memberId),
     otherStanding: toStanding(row.deals, row.goodRatings, row.badRatings),
     isOtherBlocked: Boolean(row.isOtherBlocked),
+    canReport: row.email !== null || row.wordsKeptUntil !== null,
     closedBecause: await closedBecause(context, side).then(why => why && context.t(why)),
     offers: offers.map(offer => toOffer(context, offer, memberId)),
   };

@@ -1,9 +1,10 @@
-import { otherParty, type Party } from '#src/utils/rules/ad/adTerms';
-import type { Phrase } from '#src/utils/text/phrase';
 import type { Context } from '#server/context';
 import { blockObstacle } from '#server/features/members/refuseIfBlocked';
 import type { Row } from '#server/infra/db/schema';
 import { notFound } from '#server/infra/errors';
+import { otherParty, type Party } from '#src/utils/rules/ad/adTerms';
+import { DAY } from '#src/utils/rules/core/time';
+import { phrase, type Phrase } from '#src/utils/text/phrase';
 
 /** A conversation from where one of its two parties stands. */
 export interface Side {
@@ -33,10 +34,11 @@ export async function findSide({ db }: Context, conversationId: number, memberId
 /** Why no message can be sent, or null. A pause, a sale or a deletion closes nothing: a handover may be ahead. */
 export async function closedBecause(context: Context, { adId, memberId, otherId }: Side): Promise<Phrase | null> {
   const { db } = context;
-  const { hiddenAt, email, suspendedId } = await db
+  const { hiddenAt, email, keptUntil, suspendedId } = await db
     .selectNoFrom([
       db.selectFrom('ads').select('hiddenAt').where('id', '=', adId).as('hiddenAt'),
       db.selectFrom('users').select('email').where('id', '=', otherId).as('email'),
+      db.selectFrom('users').select('wordsKeptUntil').where('id', '=', otherId).as('keptUntil'),
       db
         .selectFrom('users')
         .select('id')
@@ -46,7 +48,10 @@ export async function closedBecause(context: Context, { adId, memberId, otherId 
         .as('suspendedId'),
     ])
     .executeTakeFirstOrThrow();
-  if (email === null) return 'refusal.memberDeleted';
+  if (email === null)
+    return keptUntil === null
+      ? 'refusal.memberDeleted'
+      : phrase('refusal.memberJustDeleted', { count: Math.max(1, Math.ceil((keptUntil - context.now()) / DAY)) });
   if (suspendedId !== null) return suspendedId === memberId ? 'refusal.youAreSuspended' : 'refusal.memberSuspended';
   if (hiddenAt !== null) return 'refusal.adIs.hidden';
   return blockObstacle(context, memberId, otherId, 'refusal.conversationClosed');

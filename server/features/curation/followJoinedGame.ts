@@ -1,13 +1,16 @@
 import type { Expression } from 'kysely';
 import type { GameColumn } from '#server/features/catalogue/gameColumns';
-import { currentGameId } from '#server/features/catalogue/games';
+import { currentGameId, findGame } from '#server/features/catalogue/games';
 import { moveRequest } from '#server/features/catalogue/requests';
+import { enforceBar } from '#server/features/moderation/takedowns/games';
 import { BY_MARKETPLACE, changeAd } from '#server/features/selling/changeAd';
 import { alertAcross } from '#server/features/wishlist/matchAd';
 import { moveWishes } from '#server/features/wishlist/wishes';
 import type { Db } from '#server/infra/db/schema';
-import { allRows, eachRow, idsOf, type Stage } from '#server/infra/jobs/stages';
-import { steppedJob } from '#server/infra/jobs/steps';
+import type { Transaction } from '#server/infra/db/transaction';
+import { allRows, eachRow, idsOf, oneStep, type Stage } from '#server/infra/jobs/stages';
+import { steppedJob, workInSteps } from '#server/infra/jobs/steps';
+import { correctionStages, type Correction } from './correctPlatform';
 
 /** Moves the rows that name one entry to the entry that it was joined to. */
 type Follower = (fromId: number) => Stage;
@@ -53,16 +56,28 @@ const FOLLOWERS: Record<GameColumn, Follower> = {
     }),
 };
 
-export const followJoinedGame = steppedJob<{ fromId: number }>(
+export const followJoinedGame = steppedJob<{ fromId: number; correction?: Correction }>(
   'follow a joined game',
-  ({ fromId }) => {
+  ({ fromId, correction }) => {
     const [from, into] = [() => fromId, (db: Db) => targetOf(db, fromId)];
-    // The alerts go first, while the rows still say which entry they were for.
     return [
+      ...(correction ? correctionStages(fromId, correction) : []),
+      // The alerts go before the rows move, while those still say which entry they were for.
       alertAcross(from, into),
       alertAcross(into, from),
       ...Object.values(FOLLOWERS).map(follow => follow(fromId)),
+      oneStep(context => enforceAnyBar(context, fromId)),
     ];
   },
   { isWanted: async ({ db }, { fromId }) => (await currentGameId(db, fromId)) !== fromId },
 );
+
+/** A bar on either entry holds for the ads of both. */
+async function enforceAnyBar(context: Transaction, fromId: number): Promise<void> {
+  const game = await findGame(context.db, fromId);
+  if (game?.barredReason)
+    await workInSteps(context, enforceBar, {
+      gameId: game.id,
+      ruling: { moderatorId: null, reason: game.barredReason },
+    });
+}

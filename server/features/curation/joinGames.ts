@@ -3,10 +3,11 @@ import type { Context } from '#server/context';
 import { findGame, gamesJoinedTo, updateGame } from '#server/features/catalogue/games';
 import { withOtherNames } from '#server/features/catalogue/otherNames';
 import { allPlatforms } from '#server/features/catalogue/record';
-import { joinList, type Row, splitLines, splitList, type Tables } from '#server/infra/db/schema';
+import { joinList, splitLines, splitList, type Row, type Tables } from '#server/infra/db/schema';
 import { inTransaction, type Transaction } from '#server/infra/db/transaction';
 import { UserError } from '#server/infra/errors';
 import { workInSteps } from '#server/infra/jobs/steps';
+import type { Correction } from './correctPlatform';
 import { followJoinedGame } from './followJoinedGame';
 
 type Game = Row<'games'>;
@@ -18,7 +19,12 @@ export function joinGames(outer: Context, fromId: number, intoId: number): Promi
   return inTransaction(outer, context => joinGamesIn(context, fromId, intoId));
 }
 
-export async function joinGamesIn(context: Transaction, fromId: number, intoId: number): Promise<Game> {
+export async function joinGamesIn(
+  context: Transaction,
+  fromId: number,
+  intoId: number,
+  correction?: Correction,
+): Promise<Game> {
   const [from, into] = [await requireGame(context, fromId), await requireGame(context, intoId)];
   if (fromId === intoId) throw new RefusedJoin('Give two different games');
   if (from.id !== fromId && from.id !== into.id)
@@ -28,7 +34,7 @@ export async function joinGamesIn(context: Transaction, fromId: number, intoId: 
     throw new RefusedJoin(`Game ${into.id} is provisional. Merge it into game ${from.id} instead`);
 
   if (from.id !== into.id) await joinRows(context, from, into);
-  await workInSteps(context, followJoinedGame, { fromId });
+  await workInSteps(context, followJoinedGame, { fromId, correction });
   return requireGame(context, into.id);
 }
 
@@ -59,6 +65,7 @@ function gainsOf(into: Game, from: Game): Updateable<Tables['games']> {
     screenshotUrls: into.screenshotUrls || from.screenshotUrls,
     videoUrls: into.videoUrls || from.videoUrls,
     description: into.description || from.description,
+    barredReason: into.barredReason ?? from.barredReason,
     popularity: Math.max(into.popularity, from.popularity),
   };
 }

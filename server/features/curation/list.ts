@@ -1,13 +1,15 @@
 import type { Context } from '#server/context';
+import { selectCards, toCard } from '#server/features/ads/cards';
 import { isOnPlatform } from '#server/features/catalogue/games';
 import { lineKey } from '#server/features/catalogue/listRequests';
 import { selectProvisionalGames, selectUnrequestedGames } from '#server/features/catalogue/provisionalGames';
 import { PAGE_PROBE, splitPage } from '#server/infra/db/paging';
-import { type Db, splitList } from '#server/infra/db/schema';
+import { splitList, type Db } from '#server/infra/db/schema';
 import type { Cursor, Page } from '#src/utils/rules/core/paging';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
 import type { GameLine } from '#src/utils/rules/moderation/moderationViews';
 
+const ADS_SHOWN = 4;
 const MOST = 2 ** 31;
 
 interface Line {
@@ -73,7 +75,7 @@ export async function listGameLines({ db }: Context, cursor: Cursor = { key: 1, 
     .where('titleKey', 'in', ['', ...page.items.map(line => line.titleKey)])
     .orderBy('id')
     .execute();
-  const items = page.items.map(({ titleKey, title, platformId, members }): GameLine => {
+  const items = page.items.map(async ({ titleKey, title, platformId, members }): Promise<GameLine> => {
     const game = games.findLast(each => each.titleKey === titleKey && platformId && isOnPlatform(each, platformId));
     const gameId = game ? String(game.id) : null;
     return {
@@ -83,7 +85,13 @@ export async function listGameLines({ db }: Context, cursor: Cursor = { key: 1, 
       members,
       gameId,
       ads: game?.ads ?? 0,
+      someAds: game?.ads ? await someAdsFor(db, game.id) : [],
     };
   });
-  return { ...page, items };
+  return { ...page, items: await Promise.all(items) };
+}
+
+async function someAdsFor(db: Db, gameId: number): Promise<GameLine['someAds']> {
+  const ads = selectCards(db).where('ads.gameId', '=', gameId).where('status', '=', 'active');
+  return (await ads.limit(ADS_SHOWN).execute()).map(toCard);
 }

@@ -29,16 +29,18 @@ export function gameQueueRoutes(api: Api): void {
     { config, schema: { body: gameConfirmation, response } },
     async ({ context, memberId: moderatorId, body: { key, reason, ...entry } }) => {
       await indexNewNames(context);
-      await inTransaction(context, transaction => confirmGame(transaction, key, entry, { moderatorId, reason }));
-      return { message: context.t('answer.gameConfirmed') };
+      const done = await inTransaction(context, transaction =>
+        confirmGame(transaction, key, entry, { moderatorId, reason }),
+      );
+      return { message: context.t(done) };
     },
   );
 
   api.post(
     '/moderation/games/merge',
     { config, schema: { body: gameMerge, response } },
-    async ({ context, memberId: moderatorId, body: { key, reason, intoGameId } }) => {
-      await inTransaction(context, transaction => mergeGame(transaction, key, intoGameId, { moderatorId, reason }));
+    async ({ context, memberId: moderatorId, body: { key, reason, ...into } }) => {
+      await inTransaction(context, transaction => mergeGame(transaction, key, into, { moderatorId, reason }));
       return { message: context.t('answer.gamesMerged') };
     },
   );

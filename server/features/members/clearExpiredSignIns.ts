@@ -7,6 +7,7 @@ export const clearExpiredSignIns = steppedJob(
   (_work, { now }) => [
     deleteRows('sessions', row => row('expiresAt', '<=', now()), 'tokenHash'),
     deleteRows('signInCodes', row => row('expiresAt', '<=', now()), 'email'),
+    deleteRows('addressChanges', row => row('expiresAt', '<=', now())),
     deleteRows('signInRequests', row => row('createdAt', '<=', now() - HOUR)),
     deleteRows('wrongCodes', row => row('at', '<=', now() - HOUR), 'at'),
   ],

@@ -91,6 +91,8 @@ export function updateProfile(outer: Context, userId: number, input: ProfileInpu
     const objection =
       input.displayName && input.displayName !== current.displayName && objectionToName(input.displayName);
     if (objection) throw invalid({ displayName: objection });
+    if (input.contactEmail && ![current.email, current.contactEmail].includes(input.contactEmail))
+      throw invalid({ contactEmail: 'refusal.unconfirmedAddress' });
     const changes = {
       displayName: input.displayName,
       contactEmail: input.contactEmail,

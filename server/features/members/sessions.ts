@@ -4,6 +4,7 @@ import { prepare } from '#server/infra/db/prepare';
 import type { Db, Row } from '#server/infra/db/schema';
 import type { Caller } from '#server/infra/http/access';
 import { DAY } from '#src/utils/rules/core/time';
+import { deviceOf } from './deviceOf';
 
 export const SESSION_LIFETIME = 90 * DAY;
 
@@ -15,11 +16,17 @@ export function newSecret(): string {
   return randomBytes(32).toString('base64url');
 }
 
-export async function openSession({ db, now }: Context, userId: number): Promise<string> {
+export async function openSession({ db, now }: Context, userId: number, userAgent?: string): Promise<string> {
   const token = newSecret();
   await db
     .insertInto('sessions')
-    .values({ tokenHash: digest(token), userId, expiresAt: now() + SESSION_LIFETIME })
+    .values({
+      tokenHash: digest(token),
+      userId,
+      expiresAt: now() + SESSION_LIFETIME,
+      seenAt: now(),
+      ...deviceOf(userAgent),
+    })
     .execute();
   return token;
 }

@@ -1,16 +1,16 @@
 // Nobody else's requests or tries keep a member out. Each mail repeats the one live code, a stranger's network runs
 // out of tries long before the address does, and a mail's link lasts as long as the limit on requests can be in force.
-import { HOUR } from '#src/utils/rules/core/time';
-import type { Session } from '#src/utils/rules/member/accountViews';
 import type { Context } from '#server/context';
 import { splitList } from '#server/infra/db/schema';
 import { inTransaction, type Transaction } from '#server/infra/db/transaction';
 import { invalid, Refusal } from '#server/infra/errors';
 import { queueJobs } from '#server/infra/jobs/queue';
+import { HOUR } from '#src/utils/rules/core/time';
+import type { Session } from '#src/utils/rules/member/accountViews';
+import { addressHash, inheritBlocks, suspensionOf } from './person';
 import { adoptLanguage, readProfile } from './profile';
 import { digest, newSecret, openSession } from './sessions';
 import { CODE_LIFETIME, codeFrom, signInMail } from './signInMail';
-import { suspensionOfAddress } from './suspension';
 import { recordTerms } from './terms';
 
 /** For an e-mail address in any one hour: from one network, and from all together. */
@@ -66,7 +66,7 @@ export async function verifyCode(
   email: string,
   code: string,
   network: string,
-  termsVersion: string,
+  arrival: Arrival,
 ): Promise<Session> {
   const session = await inTransaction(outer, async context => {
     const { db, now } = context;
@@ -75,7 +75,7 @@ export async function verifyCode(
     checkLimit('wrongCodes', await wrong.where('at', '>', now() - HOUR).execute(), networkHash);
 
     const seed = await liveSeed(context, email);
-    if (seed && codeFrom(seed) === code) return admit(context, email, termsVersion);
+    if (seed && codeFrom(seed) === code) return admit(context, email, arrival);
     // Returning, not throwing, so that the wrong try is committed.
     await db.insertInto('wrongCodes').values({ emailHash, networkHash, at: now() }).execute();
     return null;
@@ -85,48 +85,51 @@ export async function verifyCode(
 }
 
 /** A link cannot be guessed, so it has no limit that a stranger could use up. */
-export function verifyLink(outer: Context, email: string, link: string, termsVersion: string): Promise<Session> {
+export function verifyLink(outer: Context, email: string, link: string, arrival: Arrival): Promise<Session> {
   return inTransaction(outer, async context => {
     const requests = await recentRequests(context, email).select('linkHashes').execute();
     if (requests.some(({ linkHashes }) => splitList(linkHashes).includes(digest(link))))
-      return admit(context, email, termsVersion);
+      return admit(context, email, arrival);
     throw invalid({ link: 'refusal.usedLink' });
   });
 }
 
-async function admit(context: Transaction, email: string, termsVersion: string): Promise<Session> {
+interface Arrival {
+  termsVersion: string;
+  userAgent?: string;
+}
+
+async function admit(context: Transaction, email: string, { termsVersion, userAgent }: Arrival): Promise<Session> {
   await voidCodeAndLinks(context, email);
   const userId = await findOrCreateMember(context, email);
   await recordTerms(context, userId, termsVersion);
   await adoptLanguage(context, userId);
-  return { token: await openSession(context, userId), user: await readProfile(context, userId) };
+  return { token: await openSession(context, userId, userAgent), user: await readProfile(context, userId) };
 }
 
-async function voidCodeAndLinks({ db }: Transaction, email: string): Promise<void> {
+export async function voidCodeAndLinks({ db }: Transaction, email: string): Promise<void> {
   await db.deleteFrom('signInCodes').where('email', '=', email).execute();
   await db.deleteFrom('signInRequests').where('email', '=', email).execute();
 }
 
 export async function findOrCreateMember(context: Transaction, email: string): Promise<number> {
   const { db, now } = context;
-  const member =
-    (await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst()) ??
-    (await db
-      .insertInto('users')
-      .values({
-        email,
-        contactEmail: email,
-        isSample: 0,
-        createdAt: now(),
-        ...(await suspensionOfAddress(context, email)),
-      })
-      .returning('id')
-      .executeTakeFirstOrThrow());
-  return member.id;
+  const known = await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
+  if (known) return known.id;
+  const hash = await addressHash(context, email);
+  const suspension = await suspensionOf(context, hash);
+  const { id } = await db
+    .insertInto('users')
+    .values({ email, contactEmail: email, addressHash: hash, isSample: 0, createdAt: now(), ...suspension })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await inheritBlocks(context, id, hash);
+  return id;
 }
 
 export async function forgetSignIns(context: Transaction, userId: number, email: string): Promise<void> {
   await voidCodeAndLinks(context, email);
   await context.db.deleteFrom('wrongCodes').where('emailHash', '=', digest(email)).execute();
   await context.db.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await context.db.deleteFrom('addressChanges').where('userId', '=', userId).execute();
 }

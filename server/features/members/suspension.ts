@@ -1,41 +1,19 @@
-// A suspension belongs to an address: it passes from a deleted account to the next one that signs up with it.
 import type { Context } from '#server/context';
-import type { Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { allRows, idsOf } from '#server/infra/jobs/stages';
 import { steppedJob } from '#server/infra/jobs/steps';
 import { DAY, HOUR } from '#src/utils/rules/core/time';
 import { SUSPENSION_KEPT_DAYS } from '#src/utils/rules/moderation/moderationTerms';
-import { digest } from './sessions';
-
-type Suspension = Pick<Row<'users'>, 'suspendedAt' | 'suspensionReason' | 'suspendedEmailHash'>;
 
 export const NOT_SUSPENDED = {
   suspendedAt: null,
   suspensionReason: null,
-  suspendedEmailHash: null,
   suspensionKeptUntil: null,
 };
 
 export async function isSuspended({ db }: Context, memberId: number): Promise<boolean> {
   const member = db.selectFrom('users').select('id').where('id', '=', memberId);
   return Boolean(await member.where('suspendedAt', 'is not', null).executeTakeFirst());
-}
-
-/** A `+tag` makes no other person. */
-export function addressHash(email: string): string {
-  return digest(email.replace(/\+[^@]*/, ''));
-}
-
-/** What a new account with this address starts with. */
-export function suspensionOfAddress({ db }: Context, email: string): Promise<Suspension | undefined> {
-  return db
-    .selectFrom('users')
-    .select(['suspendedAt', 'suspensionReason', 'suspendedEmailHash'])
-    .where('suspendedEmailHash', '=', addressHash(email))
-    .orderBy('id', 'desc')
-    .limit(1)
-    .executeTakeFirst();
 }
 
 /** For a deleted account: starts the time for which its suspension, if it has one, is remembered. */

@@ -31,7 +31,7 @@ export async function logAction(
   { db, now, t }: Transaction,
   action: Entry['action'],
   ruling: Ruling,
-  subject: Partial<Pick<Entry, 'memberId' | 'adId' | 'gameId'>>,
+  subject: Partial<Pick<Entry, 'memberId' | 'adId' | 'gameId' | 'title' | 'ratingId'>>,
 ): Promise<number> {
   const { id } = await db
     .insertInto('moderationLog')

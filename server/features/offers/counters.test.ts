@@ -3,6 +3,7 @@ import { marketForEachTest } from '#server/testing/eachTest';
 import { jpeg } from '#server/testing/fixtures';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { DAY } from '#src/utils/rules/core/time';
+import { WORDS_KEPT_DAYS } from '#src/utils/rules/moderation/moderationTerms';
 
 const market = marketForEachTest();
 let ana, ben, ad;
@@ -197,11 +198,17 @@ test('no name and no provisional title is in a subject', async () => {
 test.each([
   ['seller', () => [ana, ben, 'sent'], ['', 'From Ben']],
   ['buyer', () => [ben, ana, 'received'], ['From Ana', '']],
-])('a %s who leaves ends the negotiation, and takes only their own words', async (_role, parties, messages) => {
-  await counter(ana, await ben.offer(ad, { message: 'From Ben' }), { amount: 28, message: 'From Ana' });
-  const [leaver, other, box] = parties();
-  await leaver.ok('DELETE', '/me');
-  const offers = await other.offers(box);
-  expect(offers.map(offer => offer.message)).toEqual(messages);
-  expect(offers.filter(offer => offer.status === 'pending' || offer.otherId)).toEqual([]);
-});
+])(
+  'a %s who leaves ends the negotiation, and after 30 days takes only their own words',
+  async (_role, parties, messages) => {
+    await counter(ana, await ben.offer(ad, { message: 'From Ben' }), { amount: 28, message: 'From Ana' });
+    const [leaver, other, box] = parties();
+    await leaver.ok('DELETE', '/me');
+    expect((await other.offers(box)).map(offer => offer.status)).not.toContain('pending');
+    market.wait(WORDS_KEPT_DAYS * DAY);
+    await market.runJobs('chores');
+    const offers = await other.offers(box);
+    expect(offers.map(offer => offer.message)).toEqual(messages);
+    expect(offers.filter(offer => offer.status === 'pending' || offer.otherId)).toEqual([]);
+  },
+);

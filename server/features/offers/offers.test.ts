@@ -1,5 +1,5 @@
 import { breakWrites } from '#server/testing/brokenWrites';
-import { signUp } from '#server/testing/client';
+import { changeAddress, signUp } from '#server/testing/client';
 import { marketForEachTest } from '#server/testing/eachTest';
 import { DAY } from '#src/utils/rules/core/time';
 
@@ -50,7 +50,7 @@ test('totals count delivery and the direction of a top-up', async () => {
 });
 
 test('acceptance reserves the ad and shares contact addresses, until the deal is called off', async () => {
-  await ana.ok('PATCH', '/me', { contactEmail: 'trades@example.com' });
+  await changeAddress(market, ana, 'trades@example.com', '/me/contact-email');
   const [first, second] = [await ben.offer(ad), await cleo.offer(ad)];
   expect((await answer(ana, first, 'accept')).body.contactEmail).toBe('ben@example.com');
   expect(await ben.offers('sent')).toMatchObject([{ contactEmail: 'trades@example.com' }]);
@@ -114,7 +114,7 @@ describe('two actions at once have one winner', () => {
 });
 
 test('each offer and answer sends the other side one mail with a link, at the sign-in address', async () => {
-  await ben.ok('PATCH', '/me', { contactEmail: 'other@example.com' });
+  await changeAddress(market, ben, 'other@example.com', '/me/contact-email');
   const offer = await ben.offer(ad);
   await cleo.offer(ad);
   await answer(ana, offer, 'accept');

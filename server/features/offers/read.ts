@@ -1,15 +1,34 @@
-import type { InferResult } from 'kysely';
-import { otherParty } from '#src/utils/rules/ad/adTerms';
-import { toEuros } from '#src/utils/rules/core/money';
-import { isInRatingTime, statusAt } from '#src/utils/rules/offer/offerStates';
-import { offerTotal } from '#src/utils/rules/offer/offerTerms';
-import type { Offer } from '#src/utils/rules/offer/offerViews';
+import { expressionBuilder, type InferResult } from 'kysely';
 import type { Context } from '#server/context';
 import { isInDeal, isReserved } from '#server/features/ads/offerSql';
 import { blockedEitherWay } from '#server/features/members/blocks';
 import { shownName, toStanding } from '#server/features/members/standing';
-import type { Db } from '#server/infra/db/schema';
+import type { Db, Tables } from '#server/infra/db/schema';
 import { notFound } from '#server/infra/errors';
+import { otherParty, PARTIES } from '#src/utils/rules/ad/adTerms';
+import { toEuros } from '#src/utils/rules/core/money';
+import { isInRatingTime, statusAt } from '#src/utils/rules/offer/offerStates';
+import { offerTotal } from '#src/utils/rules/offer/offerTerms';
+import type { Offer } from '#src/utils/rules/offer/offerViews';
+
+const outer = expressionBuilder<Tables & { offer: Tables['offers'] }, 'offer'>();
+
+/** Between the same two members, in either role. A member has one rating of another, and it is about their latest deal. */
+const hasLaterDeal = outer.or(
+  PARTIES.map(role =>
+    outer.exists(
+      outer
+        .selectFrom('offers as later')
+        .select('later.id')
+        .whereRef('later.sellerId', '=', `offer.${role}Id`)
+        .whereRef('later.buyerId', '=', `offer.${otherParty(role)}Id`)
+        .whereRef('later.acceptedAt', '>=', 'offer.acceptedAt')
+        .where(row =>
+          row(row.refTuple('later.acceptedAt', 'later.id'), '>', row.refTuple('offer.acceptedAt', 'offer.id')),
+        ),
+    ),
+  ),
+);
 
 export function selectOffers(db: Db) {
   return db
@@ -29,8 +48,17 @@ export function selectOffers(db: Db) {
     )
     .selectAll('offer')
     .select(['parent.amount as parentAmount', 'parent.topUpAmount as parentTopUp', 'parent.topUpPayer as parentPayer'])
-    .select(['bySeller.positive as sellerRating', 'bySeller.text as sellerRatingText'])
-    .select(['byBuyer.positive as buyerRating', 'byBuyer.text as buyerRatingText'])
+    .select([
+      'bySeller.positive as sellerRating',
+      'bySeller.text as sellerRatingText',
+      'bySeller.removedAt as sellerRatingRemovedAt',
+    ])
+    .select([
+      'byBuyer.positive as buyerRating',
+      'byBuyer.text as buyerRatingText',
+      'byBuyer.removedAt as buyerRatingRemovedAt',
+    ])
+    .select(hasLaterDeal.as('hasLaterDeal'))
     .select(['seller.deals as sellerDeals', 'seller.goodRatings as sellerGood', 'seller.badRatings as sellerBad'])
     .select(['buyer.deals as buyerDeals', 'buyer.goodRatings as buyerGood', 'buyer.badRatings as buyerBad'])
     .select([
@@ -85,8 +113,15 @@ export function toOffer(context: Pick<Context, 'now' | 't'>, row: OfferRow, view
     isPurchase: Boolean(row.isPurchase),
     completed: row.completedAt !== null,
     // A block changes nothing here, or it would be a way out of a deserved rating.
-    canRate: myRating === null && otherExists && isInRatingTime(row, now),
-    myRating: myRating === null ? null : { positive: Boolean(myRating), text: row[`${role}RatingText`] ?? '' },
+    canRate: myRating === null && otherExists && !row.hasLaterDeal && isInRatingTime(row, now),
+    myRating:
+      myRating === null
+        ? null
+        : {
+            positive: Boolean(myRating),
+            text: row[`${role}RatingText`] ?? '',
+            isRemoved: row[`${role}RatingRemovedAt`] !== null,
+          },
     otherId: otherExists ? String(row[`${other}Id`]) : null,
     otherName: shownName(context.t, row[`${other}Name`]),
     otherStanding: toStanding(row[`${other}Deals`], row[`${other}Good`], row[`${other}Bad`]),

@@ -1,3 +1,11 @@
+import type { Context } from '#server/context';
+import { readAd } from '#server/features/ads/read';
+import { findAd } from '#server/features/ads/store';
+import { chosenGame, currentGameId, refuseIfBarred } from '#server/features/catalogue/games';
+import { requireProfile } from '#server/features/members/profile';
+import { refuseIfBlocked } from '#server/features/members/refuseIfBlocked';
+import { inTransaction } from '#server/infra/db/transaction';
+import { conflict, invalid, Refusal } from '#server/infra/errors';
 import type { Ad } from '#src/utils/rules/ad/adViews';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { DAY } from '#src/utils/rules/core/time';
@@ -5,14 +13,6 @@ import { offeredField, offerMismatches, type OfferInput } from '#src/utils/rules
 import { deliveryCostFor } from '#src/utils/rules/offer/offerTerms';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
 import { phrase } from '#src/utils/text/phrase';
-import type { Context } from '#server/context';
-import { readAd } from '#server/features/ads/read';
-import { findAd } from '#server/features/ads/store';
-import { chosenGame, currentGameId } from '#server/features/catalogue/games';
-import { requireProfile } from '#server/features/members/profile';
-import { refuseIfBlocked } from '#server/features/members/refuseIfBlocked';
-import { inTransaction } from '#server/infra/db/transaction';
-import { conflict, invalid, Refusal } from '#server/infra/errors';
 import { withOfferedCopy } from './offeredCopy';
 import { announce } from './offerMail';
 import { findOffer, toOffer } from './read';
@@ -88,5 +88,6 @@ async function checkAgainstAd({ db }: Context, input: OfferInput, ad: Ad, seenVe
   if (!input.offeredGameId) return;
   // An ad's platform was checked when the ad was written.
   const platformId = input.offeredAdId ? null : input.offeredPlatformId;
-  await chosenGame(db, [offeredField(input), input.offeredGameId], ['offeredPlatformId', platformId]);
+  const field = offeredField(input);
+  refuseIfBarred(await chosenGame(db, [field, input.offeredGameId], ['offeredPlatformId', platformId]), field);
 }

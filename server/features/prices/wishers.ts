@@ -13,8 +13,7 @@ export interface Wishers {
  * It starts from the stored counts of items, and reads only the items of those two kinds of member.
  */
 export async function countWishers(db: Db, gameId: number): Promise<Wishers> {
-  // Only a suspended member has this hash, and it has an index.
-  const suspended = db.selectFrom('users').select('id').where('suspendedEmailHash', 'is not', null);
+  const suspended = db.selectFrom('users').select('id').where('suspendedAt', 'is not', null);
   const repeaters = db
     .selectFrom('wishes')
     .select('userId as id')

@@ -14,7 +14,7 @@ test('deleting an account removes its ads, closes its offers and erases what was
   const photo = await zora.upload(await jpeg());
   const ad = await zora.publish({ photos: [photo.id], description: 'Ring the Zorabel bell' });
   await zora.ok('POST', `/offers/${(await ben.offer(ad)).id}/accept`);
-  await zora.offer(await ben.publish({ title: 'Hades' }), { message: 'Zorabel here' });
+  await zora.offer(await ben.publish({ title: 'Hades' }), { message: 'Is it boxed?' });
   await market.takeMail();
 
   await zora.ok('DELETE', '/me');

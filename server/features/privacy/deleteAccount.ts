@@ -1,20 +1,23 @@
 import type { Context } from '#server/context';
-import { eraseMessages } from '#server/features/conversations/erase';
+import { inheritBlocks } from '#server/features/members/person';
 import { readProfile } from '#server/features/members/profile';
 import { forgetSignIns } from '#server/features/members/signIn';
 import { keepSuspension } from '#server/features/members/suspension';
 import { endOffersOfMember } from '#server/features/offers/endOffers';
-import { eraseOfferWords } from '#server/features/offers/eraseOffers';
+import { eraseEditions } from '#server/features/offers/eraseOffers';
 import { deletePhotos } from '#server/features/photos/store';
 import { forgetRatings } from '#server/features/ratings/forgetRatings';
 import { forgetReporter, forgetVisitor } from '#server/features/reports/erase';
 import { moveAd } from '#server/features/selling/moveAd';
-import { inTransaction } from '#server/infra/db/transaction';
+import { inTransaction, type Transaction } from '#server/infra/db/transaction';
 import { deleteRows, eachRow, oneStep } from '#server/infra/jobs/stages';
 import { steppedJob, workInSteps } from '#server/infra/jobs/steps';
 import { mailTag } from '#server/infra/mail/savedMail';
 import { AD_TRANSITIONS } from '#src/utils/rules/ad/adStates';
+import { DAY } from '#src/utils/rules/core/time';
+import { WORDS_KEPT_DAYS } from '#src/utils/rules/moderation/moderationTerms';
 import { eraseUnusedTitles } from './eraseTitles';
+import { forgetWhatIsDue, hadDealings } from './keptForOthers';
 import { queueTraceErasure } from './traces';
 
 export const eraseMember = steppedJob<{ memberId: number; tag: string }>('erase member', ({ memberId, tag }) => [
@@ -30,16 +33,16 @@ export const eraseMember = steppedJob<{ memberId: number; tag: string }>('erase 
   }),
   deleteRows('expiryNotices', notice => notice('sellerId', '=', memberId), 'sellerId'),
   ...endOffersOfMember(memberId, 'accountDeleted'),
-  ...eraseOfferWords(memberId),
-  eraseMessages(memberId),
+  eraseEditions(memberId),
   deletePhotos(photo => photo('ownerId', '=', memberId)),
   deleteRows('wishes', wish => wish('userId', '=', memberId)),
   deleteRows('alerts', alert => alert('userId', '=', memberId)),
-  deleteRows('blocks', block => block('blockerId', '=', memberId).or('blockedId', '=', memberId)),
+  deleteRows('blocks', block => block('blockerId', '=', memberId)),
   forgetReporter(memberId),
   ...forgetRatings(memberId),
   deleteRows('gameRequests', request => request('userId', '=', memberId)),
   eraseUnusedTitles(),
+  ...forgetWhatIsDue(memberId),
   oneStep(context => queueTraceErasure(context, tag)),
 ]);
 
@@ -60,12 +63,27 @@ export function deleteAccount(outer: Context, memberId: number): Promise<void> {
         isLanguageChosen: 0,
         termsVersion: null,
         termsAcceptedAt: null,
+        wordsKeptUntil: context.now() + ((await hadDealings(context, memberId)) ? WORDS_KEPT_DAYS * DAY : 0),
       })
       .where('id', '=', memberId)
       .execute();
     await keepSuspension(context, memberId);
+    await passBlocksOn(context, memberId);
     await forgetSignIns(context, memberId, email);
     await forgetVisitor(context, email);
     await workInSteps(context, eraseMember, { memberId, tag: mailTag(email) });
   });
+}
+
+/** To another account that the person already has. */
+async function passBlocksOn(context: Transaction, memberId: number): Promise<void> {
+  const other = await context.db
+    .selectFrom('users as deleted')
+    .innerJoin('users', 'users.addressHash', 'deleted.addressHash')
+    .select(['users.id', 'users.addressHash'])
+    .where('deleted.id', '=', memberId)
+    .where('users.email', 'is not', null)
+    .limit(1)
+    .executeTakeFirst();
+  if (other?.addressHash) await inheritBlocks(context, other.id, other.addressHash);
 }

@@ -1,12 +1,14 @@
 // A new table or column fails here until it is exported and erased, or this file says why it is not.
 import { sql } from 'kysely';
+import { addressHash } from '#server/features/members/person';
 import { digest } from '#server/features/members/sessions';
 import { mailboxHash } from '#server/features/reports/mailbox';
+import { inTransaction } from '#server/infra/db/transaction';
 import { busyMember, CONTACT, EMAIL, MARK } from '#server/testing/busyMember';
 import { marketForEachTest } from '#server/testing/eachTest';
 import { memberColumns } from '#server/testing/linkedColumns';
 import { everythingStored } from '#server/testing/stored';
-import { DAY } from '#src/utils/rules/core/time';
+import { DAY, HOUR } from '#src/utils/rules/core/time';
 import { OBJECTION_DAYS, SUSPENSION_KEPT_DAYS } from '#src/utils/rules/moderation/moderationTerms';
 
 const market = marketForEachTest();
@@ -32,7 +34,9 @@ const MAIL_TIMES = { withheld: 'only paces mail about messages, which are export
 const TREATMENTS: Record<string, { in?: string; withheld?: string; kept?: string }> = {
   'users.email': { in: 'profile' },
   'users.contactEmail': { in: 'profile' },
-  'users.suspendedEmailHash': { in: 'profile', kept: 'deleting does not lift a suspension' },
+  'users.addressHash': { in: 'profile', kept: 'deleting is no escape from a block or a suspension' },
+  'addressChanges.userId': { in: 'addressChanges' },
+  'addressChanges.address': { in: 'addressChanges' },
   'sessions.userId': { in: 'sessions' },
   'signInCodes.email': { in: 'signInCodes' },
   'signInRequests.email': { in: 'signInRequests' },
@@ -47,13 +51,13 @@ const TREATMENTS: Record<string, { in?: string; withheld?: string; kept?: string
   'ratings.ratedId': { in: 'ratings' },
   'conversations.sellerId': { in: 'conversations', kept: OTHERS_RECORD },
   'conversations.buyerId': { in: 'conversations', kept: OTHERS_RECORD },
-  'messages.senderId': { in: 'messages' },
+  'messages.senderId': { in: 'messages', kept: 'for 30 days, so that they can be reported' },
   'messageNotices.readerId': MAIL_TIMES,
   'messageNotices.senderId': MAIL_TIMES,
   'wishes.userId': { in: 'wishlist' },
   'alerts.userId': { in: 'alerts' },
   'blocks.blockerId': { in: 'blocks' },
-  'blocks.blockedId': { withheld: 'would tell who blocked them' },
+  'blocks.blockedId': { withheld: 'would tell who blocked them', kept: 'for as long as the address’s hash' },
   'cases.memberId': { in: 'reportsAboutYou', kept: 'deleting does not remove evidence' },
   'reports.reporterId': { in: 'reportsByYou' },
   'reports.reporterEmail': { in: 'reportsByYou' },
@@ -68,6 +72,7 @@ const WITHHELD_COLUMNS = {
     'users.unsubscribeToken',
     'sessions.tokenHash',
     'signInCodes.seed',
+    'addressChanges.seed',
     'signInRequests.id',
     'signInRequests.linkHashes',
     'signInRequests.networkHash',
@@ -83,7 +88,7 @@ const WITHHELD_COLUMNS = {
     'wishes.isRepeat',
   ],
   bookkeeping: ['ads.revision', 'ads.idempotencyKey', 'messages.idempotencyKey', 'reports.isAnswered'],
-  setOnlyAfterDeletion: ['users.suspensionKeptUntil'],
+  setOnlyAfterDeletion: ['users.suspensionKeptUntil', 'users.wordsKeptUntil'],
   aboutAnotherPerson: ['reports.evidence'],
   couldTellWhoReported: [
     ...['id', 'kind', 'subjectId', 'firstReportId', 'reportCount', 'openedAt'].map(name => `cases.${name}`),
@@ -98,6 +103,7 @@ const DECLARED_AS = {
   signInCodes: 'a sign-in code',
   signInRequests: 'Requests for codes',
   wrongCodes: 'wrong tries',
+  addressChanges: 'A new address that you do not confirm',
   gameRequests: 'game titles that you ask for',
   ads: 'Your ads and photos',
   expiryNotices: 'An ad pauses after',
@@ -124,7 +130,10 @@ test('the privacy page tells of every table about members', async () => {
 
 async function rowsOf(member, link: string): Promise<Record<string, unknown>[]> {
   const [table, column] = link.split('.');
-  const values = column.endsWith('Id') ? [Number(member.user.id)] : [EMAIL, CONTACT, digest(EMAIL), mailboxHash(EMAIL)];
+  const hash = await inTransaction(market.context, context => addressHash(context, EMAIL));
+  const values = column.endsWith('Id')
+    ? [Number(member.user.id)]
+    : [EMAIL, CONTACT, digest(EMAIL), mailboxHash(EMAIL), hash];
   const query = sql`select * from ${sql.table(table)} where ${sql.ref(column)} in (${sql.join(values)})`;
   return (await query.execute(market.context.db)).rows as never;
 }
@@ -199,28 +208,32 @@ test('deletion leaves only what is stated, and in time none of the member’s wo
   const zora = await busyMember(market);
   await zora.ok('DELETE', '/me');
   expect(await linksWithRows(zora)).toEqual(Object.keys(TREATMENTS).filter(link => TREATMENTS[link].kept));
-  const [account] = await rowsOf(zora, 'users.suspendedEmailHash');
+  const [account] = await rowsOf(zora, 'users.addressHash');
   expect(
     Object.keys(account)
       .filter(column => account[column])
       .sort(),
   ).toEqual([
+    'addressHash',
     'createdAt',
     'deals',
     'id',
     'suspendedAt',
-    'suspendedEmailHash',
     'suspensionKeptUntil',
     'suspensionReason',
+    'wordsKeptUntil',
   ]);
   const rows = JSON.parse(await everythingStored(market.context)).flat();
   const marked = rows.flatMap(row =>
     Object.keys(row).filter(column => String(row[column]).toLowerCase().includes(MARK)),
   );
-  expect(new Set(marked)).toEqual(new Set(['evidence', 'note']));
+  expect(new Set(marked)).toEqual(new Set(['evidence', 'note', 'text', 'message']));
 
   market.wait((Math.max(OBJECTION_DAYS, SUSPENSION_KEPT_DAYS) + 1) * DAY);
   await market.runJobs('chores');
   expect((await everythingStored(market.context)).toLowerCase()).not.toContain(MARK);
-  expect(await rowsOf(zora, 'users.suspendedEmailHash')).toEqual([]);
+  market.wait(HOUR);
+  await market.runJobs('chores');
+  for (const link of ['users.addressHash', 'messages.senderId', 'blocks.blockedId'])
+    expect(await rowsOf(zora, link)).toEqual([]);
 });

@@ -6,6 +6,7 @@ import {
   filesOfPhoto,
   inDatabase,
   jobsDone,
+  makeJobsDue,
   photoFiles,
   savedMails,
 } from '#server/testing/dataFolder';
@@ -15,6 +16,8 @@ import { ask, write } from '#server/testing/messages';
 import { mustRun } from '#server/testing/process';
 import { everythingStored, filesIn } from '#server/testing/stored';
 import { openShop, publishWithPhotos, uploadPhoto } from '#server/testing/trading';
+import { DAY } from '#src/utils/rules/core/time';
+import { WORDS_KEPT_DAYS } from '#src/utils/rules/moderation/moderationTerms';
 
 const { empty, prepared, serve } = foldersForEachTest();
 const PERSONAL = [
@@ -26,7 +29,7 @@ const PERSONAL = [
   'Ask the echidna',
 ];
 
-test('a deleted account leaves no trace in any file of a running server, and others’ mail stays', async () => {
+test('a deleted account leaves only its messages in a running server’s files, after 30 days nothing, and others’ mail stays', async () => {
   const folder = prepared();
   const { market, seller: ana, buyer: ben } = await openShop(await serve(folder));
   const zora = await signUp(market, 'Zorabel');
@@ -49,8 +52,20 @@ test('a deleted account leaves no trace in any file of a running server, and oth
   expect(await traces()).toEqual(PERSONAL);
   await zora.ok('DELETE', '/me');
   await jobsDone(folder);
+  expect(await traces()).toEqual([message, question]);
 
-  expect(await traces()).toEqual([]);
+  // Moves the account's one date, since the clock of a running server cannot be moved.
+  await inDatabase(folder, db =>
+    db
+      .updateTable('users')
+      .set(user => ({ wordsKeptUntil: user('wordsKeptUntil', '-', WORDS_KEPT_DAYS * DAY) }))
+      .execute(),
+  );
+  await eventually(async () => {
+    await makeJobsDue(folder);
+    await jobsDone(folder);
+    return (await traces()).length === 0;
+  });
   expect((await photoFiles(folder)).sort()).toEqual(filesOfPhoto(folder, anasAd.gallery[0].id));
   for (const kept of [/^To: ana@.*\r\nSubject: New offer for/m, /^To: ben@.*\r\nSubject: \d{6} is your/m])
     expect(savedMails(folder)).toContainEqual(expect.stringMatching(kept));

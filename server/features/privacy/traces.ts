@@ -28,7 +28,11 @@ export const eraseFragments: Job<object> = {
 
 export async function queueTraceErasure(context: Transaction, tag: string): Promise<void> {
   await queueJobs(context, eraseTraces, [{ payload: tag, delayMs: TRACES_DELAY_MS }]);
-  // Writes may wait for it, so all of a day's deletions share one run at night.
+  await queueFragmentErasure(context);
+}
+
+/** Writes may wait for it, so all of a day's deletions share one run at night. */
+export async function queueFragmentErasure(context: Transaction): Promise<void> {
   const now = context.now();
   const night = localHour(now, QUIET_HOUR, now < localHour(now, QUIET_HOUR) ? 0 : 1);
   await queueOnce(context, eraseFragments, `${eraseFragments.name} ${night}`, night - now);

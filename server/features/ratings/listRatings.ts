@@ -14,6 +14,7 @@ export async function listRatings({ db, t }: Context, ratedId: number, cursor?: 
     .select(['offers.sellerId', 'offers.status', 'offers.completedAt'])
     .where('ratedId', '=', ratedId)
     .where('isLatest', '=', 1)
+    .where('isCounted', '=', 1)
     .where('ratings.id', '<', cursor?.id ?? Number.MAX_SAFE_INTEGER)
     .orderBy('ratings.id', 'desc')
     .limit(PAGE_PROBE)

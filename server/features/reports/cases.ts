@@ -3,6 +3,7 @@ import { holdPhotos } from '#server/features/photos/holds';
 import { readFact, writeFact } from '#server/infra/db/facts';
 import type { Db, Tables } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
+import type { Evidence } from '#src/utils/rules/moderation/moderationViews';
 import type { Subject } from './subjects';
 
 export type NewReport = Omit<Insertable<Tables['reports']>, 'caseId' | 'evidence' | 'createdAt'>;
@@ -37,14 +38,10 @@ async function openCase(context: Transaction, { evidence, ...subject }: Subject)
 
 /** Adds a report to its subject's open case, or opens one. Returns the report's id. */
 export async function addReport(context: Transaction, subject: Subject, report: NewReport): Promise<number> {
-  const { db, now } = context;
+  const { db } = context;
   const { id: caseId } =
     (await openCaseOn(db, subject).select('id').executeTakeFirst()) ?? (await openCase(context, subject));
-  const { id } = await db
-    .insertInto('reports')
-    .values({ ...report, caseId, evidence: JSON.stringify(subject.evidence), createdAt: now() })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+  const id = await addToCase(context, caseId, subject.evidence, report);
   await db
     .updateTable('cases')
     .set(row => ({
@@ -53,6 +50,21 @@ export async function addReport(context: Transaction, subject: Subject, report: 
     }))
     .where('id', '=', caseId)
     .execute();
-  await holdPhotos(context, caseId, subject.evidence.ad?.gallery.map(photo => photo.id) ?? []);
+  return id;
+}
+
+/** Without counting it, which is all that an edit or a further note needs. Returns its id. */
+export async function addToCase(
+  context: Transaction,
+  caseId: number,
+  evidence: Evidence,
+  report: NewReport,
+): Promise<number> {
+  const { id } = await context.db
+    .insertInto('reports')
+    .values({ ...report, caseId, evidence: JSON.stringify(evidence), createdAt: context.now() })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await holdPhotos(context, caseId, evidence.ad?.gallery.map(photo => photo.id) ?? []);
   return id;
 }

@@ -35,13 +35,13 @@ export async function closeCase(context: Transaction, caseId: number, decision: 
   await workInSteps(context, tellReporters, { caseId });
 }
 
-/** Hiding answers the reports on the ad. One on a conversation about it may call for more, and stays open. */
-export async function closeCasesOnAd(context: Transaction, adId: number): Promise<void> {
+/** Hiding answers the reports on the ad or rating. One on a conversation about an ad may call for more, and stays open. */
+export async function closeCasesOn(context: Transaction, kind: 'ad' | 'rating', subjectId: number): Promise<void> {
   const open = await context.db
     .selectFrom('cases')
     .select('id')
-    .where('kind', '=', 'ad')
-    .where('subjectId', '=', adId)
+    .where('kind', '=', kind)
+    .where('subjectId', '=', subjectId)
     .where('decidedAt', 'is', null)
     .executeTakeFirst();
   if (open) await closeCase(context, open.id, 'hide');

@@ -48,11 +48,12 @@ test('evidence outlasts an edit and the account, and is erased when the time to 
     ad: { description: 'Prepay me', price: 25, gallery: ad.gallery },
   });
   expect([(await mo.call('GET', url)).status, (await market.visitor.call('GET', url)).status]).toEqual([200, 404]);
-  expect(await photoFiles()).toHaveLength(2);
+  // The reported photo and that of the edit, in two sizes.
+  expect(await photoFiles()).toHaveLength(4);
 
   await wait(HOUR);
   expect(await reportsIn(mo, receipt)).toMatchObject(
-    ['member', 'visitor'].map(source => ({ source, reason: 'fake', note: '', evidence: null, reporterName: null })),
+    ['member', 'visitor', 'edit'].map(source => ({ source, note: '', evidence: null, reporterName: null })),
   );
   expect(await everythingStored(market.context)).not.toMatch(/anabel|prepay|vouchers|veronika/i);
   expect([(await mo.call('GET', url)).status, await photoFiles()]).toEqual([404, []]);

@@ -1,36 +1,48 @@
 import type { Context } from '#server/context';
+import type { Row } from '#server/infra/db/schema';
 import { inTransaction, type Transaction } from '#server/infra/db/transaction';
 import { invalid, Refusal } from '#server/infra/errors';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { DAY } from '#src/utils/rules/core/time';
 import type { ReportInput } from '#src/utils/rules/moderation/moderationInput';
 import type { Receipt } from '#src/utils/rules/moderation/moderationViews';
-import { addReport, openCaseOn } from './cases';
+import { addReport, addToCase, openCaseOn } from './cases';
 import { parseEvidence, withLaterMessages } from './evidence';
 import { mailboxHash } from './mailbox';
 import { mailReporters, receiptMail } from './reportMail';
-import { type Subject, SUBJECT_FINDERS } from './subjects';
+import { SUBJECT_FINDERS, type Subject } from './subjects';
 
 function earlierReport({ db }: Context, subject: Subject) {
-  return db.selectFrom('reports').where('caseId', '=', openCaseOn(db, subject).select('cases.id'));
+  return db.selectFrom('reports').selectAll().where('caseId', '=', openCaseOn(db, subject).select('cases.id'));
 }
 
 export function fileMemberReport(outer: Context, reporterId: number, input: ReportInput): Promise<Receipt> {
   return inTransaction(outer, async context => {
     const { kind, subjectId, reason, note } = input;
     const subject = await SUBJECT_FINDERS[kind](context, subjectId, reporterId);
-    const earlier = await earlierReport(context, subject)
-      .select(['id', 'evidence'])
-      .where('reporterId', '=', reporterId)
-      .executeTakeFirst();
+    const earlier = await earlierReport(context, subject).where('reporterId', '=', reporterId).executeTakeFirst();
     if (earlier) {
       if (kind === 'conversation') await extendCopy(context, earlier, subject);
-      return { id: String(earlier.id), message: context.t('answer.alreadyReported') };
+      const isNews = await addNote(context, earlier, subject, input);
+      return { id: String(earlier.id), message: context.t(isNews ? 'answer.noteAdded' : 'answer.alreadyReported') };
     }
     const id = await addReport(context, subject, { source: 'member', reporterId, reason, note });
     await mailReporters(context, receiptMail, [id]);
     return { id: String(id), message: context.t('answer.thanksForReport') };
   });
+}
+
+/** Returns false, and adds nothing, for a note that is empty or that the reporter has sent before. */
+async function addNote(
+  context: Transaction,
+  first: Row<'reports'>,
+  subject: Subject,
+  { reason, note }: ReportInput,
+): Promise<boolean> {
+  const further = context.db.selectFrom('reports').select('id').where('followsId', '=', first.id);
+  if (!note || note === first.note || (await further.where('note', '=', note).executeTakeFirst())) return false;
+  await addToCase(context, first.caseId, subject.evidence, { source: first.source, followsId: first.id, reason, note });
+  return true;
 }
 
 async function extendCopy(
@@ -53,7 +65,9 @@ export async function fileVisitorReport(outer: Context, input: ReportInput): Pro
   const mailbox = mailboxHash(email);
   return inTransaction(outer, async context => {
     const subject = await SUBJECT_FINDERS[kind](context, subjectId, 0);
-    if (!(await earlierReport(context, subject).select('id').where('mailboxHash', '=', mailbox).executeTakeFirst())) {
+    const earlier = await earlierReport(context, subject).where('mailboxHash', '=', mailbox).executeTakeFirst();
+    if (earlier) await addNote(context, earlier, subject, input);
+    else {
       const reporterEmail = (await hasRoomForMail(context, mailbox)) ? email : null;
       const report = {
         source: 'visitor',

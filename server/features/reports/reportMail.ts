@@ -1,9 +1,5 @@
-import { LIMITS } from '#src/utils/rules/core/limits';
-import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
-import { SITE } from '#src/utils/rules/core/site';
-import { DAY } from '#src/utils/rules/core/time';
-import type { Translator } from '#src/utils/text/translator';
 import type { Context } from '#server/context';
+import { operatorAddress } from '#server/features/members/operatorAddress';
 import type { Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import type { Job } from '#server/infra/jobs/job';
@@ -11,16 +7,15 @@ import { queueJobs } from '#server/infra/jobs/queue';
 import { mailJob, paragraphs } from '#server/infra/mail/mailJob';
 import { translatorForReader } from '#server/infra/mail/readers';
 import type { Message } from '#server/infra/mail/transport';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { SITE } from '#src/utils/rules/core/site';
+import { DAY } from '#src/utils/rules/core/time';
+import type { Translator } from '#src/utils/text/translator';
 import { readEvidence } from './evidence';
 
 export type Decision = NonNullable<Row<'cases'>['decision']>;
 
 const LIFETIME = 7 * DAY;
-
-/** Ends a sentence such as “Write to …”. */
-export function operatorAddress(t: Translator, { settings, publicUrl }: Context): string {
-  return settings.operator.email ?? t('mail.imprintAddress', { link: publicUrl() + PAGE_PATHS.Imprint });
-}
 
 function findReport({ db }: Context, id: number) {
   return db
@@ -48,13 +43,13 @@ interface Wording {
 async function toReporter(
   context: Context,
   reportId: number,
-  word: (t: Translator, decision: Decision | null) => Wording | null,
+  word: (t: Translator, decision: Decision | 'hideRating' | null) => Wording | null,
 ): Promise<Message | null> {
   const report = await findReport(context, reportId);
   const { memberEmail, reporterEmail, reportedEmail } = report;
   const recipient = memberEmail ?? reporterEmail;
   const t = translatorForReader(context, report.language ?? report.visitorLanguage);
-  const wording = word(t, report.decision);
+  const wording = word(t, report.kind === 'rating' && report.decision === 'hide' ? 'hideRating' : report.decision);
   if (!recipient || !wording) return null;
 
   const evidence = memberEmail ? readEvidence(t, report.evidence) : null;

@@ -41,4 +41,14 @@ export const SUBJECT_FINDERS: Record<ReportKind, Finder> = {
     const evidence = await copyEvidence(db, memberId, row.adId, await copyMessages(db, row, memberId));
     return { kind: 'conversation', subjectId: id, memberId, adId: isAboutSeller ? row.adId : null, evidence };
   },
+
+  async rating({ db }, id, reporterId) {
+    const shown = db.selectFrom('ratings').select(['raterId', 'positive', 'text']).where('isCounted', '=', 1);
+    const row = await shown.where('id', '=', id).executeTakeFirst();
+    if (!row) throw notFound('rating');
+    if (row.raterId === reporterId) throw new Refusal(403, 'refusal.reportSelf');
+    const rating = { positive: Boolean(row.positive), text: row.text };
+    const evidence = { ...(await copyEvidence(db, row.raterId, null)), rating };
+    return { kind: 'rating', subjectId: id, memberId: row.raterId, adId: null, evidence };
+  },
 };

@@ -1,24 +1,16 @@
 // The one way to make or change an ad. It compares the ad before and after, so a caller says only what is to change.
-import { AD_LIFETIME, type AdStatus } from '#src/utils/rules/ad/adStates';
 import { refuseRepeat } from '#server/features/ads/repeats';
 import type { AdTermColumns } from '#server/features/ads/termColumns';
-import type { EndReason } from '#server/features/offers/offerMail';
 import { insertRevised, updateRevised } from '#server/infra/db/revisions';
 import type { Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { conflict, invalid } from '#server/infra/errors';
+import { AD_LIFETIME, type AdStatus } from '#src/utils/rules/ad/adStates';
 import { hasRoomFor, tellOfNoRoom, TOO_MANY_COPIES } from './copyLimit';
-import { setOff } from './setOff';
+import { setOff, type Cause } from './setOff';
 
 type Ad = Row<'ads'>;
 type Changes = Partial<Omit<Ad, 'id' | 'sellerId' | 'revision'>>;
-
-export interface Cause {
-  /** A seller can be refused. What the marketplace does always goes through, and keeps the limits in its own way. */
-  by: 'seller' | 'marketplace';
-  /** What those are told whose offers end, in place of the usual words. */
-  reason?: EndReason;
-}
 
 export const BY_SELLER: Cause = { by: 'seller' };
 export const BY_MARKETPLACE: Cause = { by: 'marketplace' };
@@ -36,7 +28,7 @@ export async function createAd(
     createdAt: now,
     updatedAt: now,
   });
-  await setOff(context, ad, null, { isEdit: true });
+  await setOff(context, ad, null, { ...BY_SELLER, isEdit: true });
   return ad;
 }
 
@@ -53,7 +45,7 @@ export async function changeAd(context: Transaction, before: Ad, asked: Changes,
     ...(await withinCopyLimit(context, { ...before, ...asked }, before, cause)),
   };
   await updateRevised(context.db, 'ads', before.id, changes);
-  await setOff(context, { ...before, ...changes }, before, { isEdit, reason: cause.reason });
+  await setOff(context, { ...before, ...changes }, before, { ...cause, isEdit });
 }
 
 function statusColumns(status: AdStatus, now: number): Pick<Ad, 'status' | 'expiresAt' | 'expiredAt'> {

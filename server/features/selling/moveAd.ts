@@ -1,8 +1,9 @@
 import type { Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { conflict } from '#server/infra/errors';
-import { AD_TRANSITIONS, type AdAction, canChangeAd } from '#src/utils/rules/ad/adStates';
-import { type Cause, changeAd } from './changeAd';
+import { AD_TRANSITIONS, canChangeAd, type AdAction } from '#src/utils/rules/ad/adStates';
+import { changeAd } from './changeAd';
+import type { Cause } from './setOff';
 
 const ERASED: Partial<Row<'ads'>> = {
   photoIds: '',

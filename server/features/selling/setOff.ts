@@ -15,6 +15,13 @@ import { conflict } from '#server/infra/errors';
 
 type Ad = Row<'ads'>;
 
+export interface Cause {
+  /** A seller can be refused. What the marketplace does always goes through, and keeps the limits in its own way. */
+  by: 'seller' | 'marketplace';
+  /** What those are told whose offers end, in place of the usual words. */
+  reason?: EndReason;
+}
+
 const WHY_OFFERS_END: Partial<Record<AdStatus, Reasons>> = {
   sold: { seller: 'sold', buyer: 'offeredSold' },
   deleted: { seller: 'deleted', buyer: 'offeredDeleted' },
@@ -27,12 +34,12 @@ export async function setOff(
   context: Transaction,
   ad: Ad,
   before: Ad | null,
-  { isEdit, reason }: { isEdit: boolean; reason?: EndReason },
+  { isEdit, ...cause }: Cause & { isEdit: boolean },
 ): Promise<void> {
   await followWithPhotos(context, ad, before);
-  if (isEdit) await screenAd(context, ad);
+  if (isEdit) await screenAd(context, ad, before);
   await alertWishers(context, ad, before);
-  if (before) await followWithOffers(context, ad, before, reason);
+  if (before) await followWithOffers(context, ad, before, cause);
   if (ad.expiredAt !== null && before?.status === 'active') await openNotice(context, before, ad.expiredAt);
 }
 
@@ -49,7 +56,7 @@ async function followWithPhotos(context: Transaction, ad: Ad, before: Ad | null)
     await setPhotosHidden(context, ad.id, Boolean(ad.hiddenPhotoIds));
 }
 
-async function followWithOffers(context: Transaction, ad: Ad, before: Ad, reason?: EndReason): Promise<void> {
+async function followWithOffers(context: Transaction, ad: Ad, before: Ad, { by, reason }: Cause): Promise<void> {
   const usual = ad.status !== before.status && WHY_OFFERS_END[ad.status];
   if (usual) {
     const reasons = reason ? { seller: reason, buyer: reason } : usual;
@@ -58,7 +65,8 @@ async function followWithOffers(context: Transaction, ad: Ad, before: Ad, reason
     if (deal) await endOffersAs(context, [deal], deal.role, reasons[deal.role]);
     await endPendingOffers(context, ad.id, reasons);
   } else if (!(await isStillSameItem(context, ad, before))) {
-    if (await findDeal(context.db, ad.id)) throw conflict('invalid.itemIsReserved');
-    await endPendingOffers(context, ad.id, ITEM_CHANGED);
+    // A moderator's correction is about the same copy, so it leaves a deal alone.
+    if (by === 'seller' && (await findDeal(context.db, ad.id))) throw conflict('invalid.itemIsReserved');
+    await endPendingOffers(context, ad.id, reason ? { seller: reason, buyer: reason } : ITEM_CHANGED);
   }
 }

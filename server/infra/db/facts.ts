@@ -1,10 +1,12 @@
-import { type RawBuilder, sql } from 'kysely';
+import { randomBytes } from 'node:crypto';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db } from './schema';
 
 /** What a data folder remembers about itself. */
 type Fact =
   | 'starterData'
   | 'activityKey'
+  | 'addressKey'
   | 'demoSamples'
   | 'demoDeals'
   | 'demoReports'
@@ -56,4 +58,13 @@ export async function doOnce(db: Db, name: Fact, work: (db: Db) => Promise<void>
     await work(transaction);
     await writeFact(transaction, name, true);
   });
+}
+
+/** A random key, made on first use. Call it in a transaction, since another process may be about to make it too. */
+export async function secretFact(db: Db, name: 'activityKey' | 'addressKey'): Promise<string> {
+  const known = await readFact<string>(db, name);
+  if (known) return known;
+  const key = randomBytes(32).toString('base64url');
+  await writeFact(db, name, key);
+  return key;
 }

@@ -17,6 +17,7 @@ import * as requestCounts from './migrations/014-request-counts';
 import * as signInLinks from './migrations/015-sign-in-links';
 import * as rowSecurity from './migrations/016-row-security';
 import * as languages from './migrations/017-languages';
+import * as remedies from './migrations/018-remedies';
 import type { Db } from './schema';
 
 export const MIGRATIONS = {
@@ -37,6 +38,7 @@ export const MIGRATIONS = {
   '015-sign-in-links': signInLinks,
   '016-row-security': rowSecurity,
   '017-languages': languages,
+  '018-remedies': remedies,
 };
 
 /** Brings a database to the newest schema, or closes it. */

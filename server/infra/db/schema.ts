@@ -3,12 +3,14 @@ import type { Generated, Kysely, Selectable } from 'kysely';
 import type { AdStatus } from '#src/utils/rules/ad/adStates';
 import type { Condition, ExchangeMode, Handover, Party, PriceMode } from '#src/utils/rules/ad/adTerms';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
+import type { AddressPurpose } from '#src/utils/rules/member/accountInput';
 import type { Delivery } from '#src/utils/rules/member/accountViews';
 import type {
   CaseStatus,
   ModerationAction,
   ReportKind,
   ReportReason,
+  ReportSource,
 } from '#src/utils/rules/moderation/moderationTerms';
 import type { OfferStatus } from '#src/utils/rules/offer/offerStates';
 import type { OfferType } from '#src/utils/rules/offer/offerTerms';
@@ -57,6 +59,8 @@ export interface Tables {
     isProvisional: Flag;
     /** A provisional game that a moderator turned down. Nobody can choose it. */
     isRejected: Generated<Flag>;
+    /** Set while a moderator keeps it from being listed. Sellers read it. */
+    barredReason: string | null;
     /** The entry that this one was joined to, which is itself joined to no other. */
     mergedInto: number | null;
     revision: number;
@@ -96,8 +100,10 @@ export interface Tables {
     isModerator: Generated<Flag>;
     suspendedAt: number | null;
     suspensionReason: string | null;
-    /** Kept when a suspended account is deleted, so that signing up again does not lift the suspension. */
-    suspendedEmailHash: string | null;
+    /** The same for all accounts of one person. It outlasts a deletion for as long as anyone may need a remedy. */
+    addressHash: string | null;
+    /** Until when a deleted account's messages stay for those who got them. */
+    wordsKeptUntil: number | null;
     /** Set once a suspended account is deleted. */
     suspensionKeptUntil: number | null;
     /** The terms that were shown at the latest sign-in. */
@@ -108,7 +114,26 @@ export interface Tables {
     isLanguageChosen: Generated<Flag>;
     createdAt: number;
   };
-  sessions: { tokenHash: string; userId: number; expiresAt: number };
+  sessions: {
+    tokenHash: string;
+    userId: number;
+    expiresAt: number;
+    /** As the device named them at sign-in. The phone app is no browser. */
+    browser: string | null;
+    system: string | null;
+    /** When the app was last opened, to within a day. Null until it has been since 0.2.0. */
+    seenAt: number | null;
+  };
+  /** A new address that waits for its code, or a former sign-in address that is yet to be told. */
+  addressChanges: {
+    id: Generated<number>;
+    userId: number;
+    purpose: AddressPurpose | 'notice';
+    address: string;
+    seed: string | null;
+    wrongTries: Generated<number>;
+    expiresAt: number;
+  };
   signInCodes: { email: string; seed: string; expiresAt: number };
   signInRequests: {
     id: string;
@@ -221,8 +246,12 @@ export interface Tables {
     ratedId: number;
     positive: Flag;
     text: string;
-    /** Only the latest of one member's ratings of another counts. */
+    /** Of one member's ratings of another. */
     isLatest: Flag;
+    /** By a moderator. */
+    removedAt: number | null;
+    /** It is the latest, it is not removed, and its author is not suspended. `recount` keeps it so. */
+    isCounted: Generated<Flag>;
     createdAt: number;
   };
   conversations: {
@@ -315,11 +344,13 @@ export interface Tables {
     visitorLanguage: Language | null;
     /** The same for every spelling of a visitor's address. */
     mailboxHash: string | null;
-    source: Generated<'member' | 'visitor' | 'automatic'>;
+    source: Generated<ReportSource>;
+    /** For a further note: its reporter's first report. Like an edit, it does not count, and names nobody itself. */
+    followsId: number | null;
     /** The mail with the decision has been queued. */
     isAnswered: Generated<Flag>;
     reason: ReportReason;
-    /** An automatic report has the code of what was found. */
+    /** An automatic report, or an edit, has the code of what was found. */
     note: string;
     /** JSON. Null once erased. */
     evidence: string | null;
@@ -337,6 +368,9 @@ export interface Tables {
     memberId: number | null;
     adId: number | null;
     gameId: number | null;
+    /** A requested title, which no game's row holds. */
+    title: string | null;
+    ratingId: number | null;
     reportId: number | null;
     reason: string;
     at: number;

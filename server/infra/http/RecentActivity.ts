@@ -1,6 +1,6 @@
-import { createHmac, randomBytes } from 'node:crypto';
+import { createHmac } from 'node:crypto';
 import type { Context } from '#server/context';
-import { readFact, writeFact } from '#server/infra/db/facts';
+import { readFact, secretFact } from '#server/infra/db/facts';
 import { prepare, type Prepared } from '#server/infra/db/prepare';
 import type { Row } from '#server/infra/db/schema';
 import { UNFLUSHED } from '#server/infra/db/sqlite/unflushed';
@@ -72,12 +72,7 @@ export class RecentActivity {
 }
 
 function newKey(context: Context): Promise<string> {
-  return inTransaction(context, async ({ db }) => {
-    // Another process may have been first.
-    const key = (await readFact<string>(db, 'activityKey')) ?? randomBytes(32).toString('base64url');
-    await writeFact(db, 'activityKey', key);
-    return key;
-  });
+  return inTransaction(context, ({ db }) => secretFact(db, 'activityKey'));
 }
 
 export const clearOldActivity = steppedJob(

@@ -23,6 +23,9 @@ export interface Release {
   members: Record<string, { tokens: string[]; answers: Answers }>;
 }
 
+/** Fields that follow from a rule that has changed since, and not from what was stored. */
+const RULES_CHANGED = ['canRate'];
+
 const ISO_TIME = /\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z/g;
 const UNIX_TIME = /\b1[789]\d{11}\b/g;
 
@@ -37,7 +40,9 @@ export function restoreRelease(folder: string, version: Version = '0.1.0'): Rele
   database.exec(shiftTimes(read('marketplace.sql'), shift)).close();
   if (version === '0.1.0') restoreMail(path.join(source, 'mail'), path.join(folder, 'mail'), shift);
   else fs.cpSync(path.join(source, 'photos'), path.join(folder, 'photos'), { recursive: true });
-  return JSON.parse(shiftTimes(read('answers.json'), shift)) as Release;
+  return JSON.parse(shiftTimes(read('answers.json'), shift), (name, value) =>
+    RULES_CHANGED.includes(name) ? undefined : value,
+  ) as Release;
 }
 
 function shiftTimes(text: string, shift: number): string {

@@ -15,7 +15,7 @@ import { useAppDispatch } from '#src/utils/state/store';
 
 interface Props {
   user: User;
-  /** Asks only for what a first ad or offer needs. */
+  /** It stands before a first ad or offer. */
   brief?: boolean;
   onSaved?: (saved: User) => unknown;
 }
@@ -26,9 +26,9 @@ export function ProfileForm({ user, brief, onSaved }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const [saveProfile] = useSaveProfileMutation();
   const [edits, setEdits] = useState<ProfileChanges>({});
-  const { displayName = user.displayName ?? '', contactEmail = user.contactEmail } = edits;
+  const { displayName = user.displayName ?? '' } = edits;
   const place = usePlaceInput(placeOfUser(user));
-  const { busy, errors, failure, submit } = useSubmit({ displayName, contactEmail, placeId: place.text });
+  const { busy, errors, failure, submit } = useSubmit({ displayName, placeId: place.text });
 
   const save = (): void =>
     submit(async () => {
@@ -59,19 +59,7 @@ export function ProfileForm({ user, brief, onSaved }: Props): ReactNode {
         onChangeText={typed => setEdits({ ...edits, displayName: typed })}
       />
       <PlaceField input={place} hint={t('account.placeHint')} error={errors.placeId} />
-      {!brief && (
-        <TextField
-          label={t('account.contactEmail')}
-          hint={t('account.contactEmailHint')}
-          inputMode="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          value={contactEmail}
-          error={errors.contactEmail}
-          readOnly={busy}
-          onChangeText={typed => setEdits({ ...edits, contactEmail: typed })}
-        />
-      )}
+
       <Notice isError>{failure}</Notice>
       <Button label={brief ? t('ui.continue') : t('account.saveProfile')} busy={busy} onPress={save} />
     </Stack>

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { TextField } from '#src/components/form/Field';
+import { CodeField, EmailField } from '#src/components/form/MailFields';
 import { Button } from '#src/components/ui/Button';
 import { Row, Stack } from '#src/components/ui/Layout';
 import { Notice } from '#src/components/ui/Notice';
@@ -12,7 +11,6 @@ import { useT } from '#src/utils/hooks/useT';
 import { useTermsAcceptance } from '#src/utils/hooks/useTermsAcceptance';
 import { codeRequested, signedIn, signInTyped } from '#src/utils/state/session';
 import { useAppDispatch, useAppSelector } from '#src/utils/state/store';
-import { SPACE, TYPE } from '#src/utils/theme/tokens';
 import { CodeProgress } from './CodeProgress';
 import { TermsNotice } from './LegalLinks';
 
@@ -53,26 +51,10 @@ export function SignInForm({ title }: { title: string }): ReactNode {
         {sent ? <CodeProgress {...sent} /> : <Text tone="muted">{t('account.noPassword')}</Text>}
       </Stack>
       {sent ? (
-        <TextField
-          key="code"
-          label={t('account.code')}
-          autoFocus
-          inputMode="numeric"
-          autoComplete="one-time-code"
-          value={code}
-          error={errors.code}
-          onChangeText={setCode}
-          onSubmitEditing={signIn}
-          style={styles.code}
-        />
+        <CodeField value={code} error={errors.code} onChangeText={setCode} onSubmitEditing={signIn} />
       ) : (
-        <TextField
-          key="email"
+        <EmailField
           label={t('account.email')}
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
           enterKeyHint="send"
           value={email}
           error={errors.email}
@@ -99,5 +81,3 @@ export function SignInForm({ title }: { title: string }): ReactNode {
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ code: { fontSize: TYPE.heading.fontSize, letterSpacing: SPACE.xs } });

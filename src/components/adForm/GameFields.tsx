@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useState, type ReactNode } from 'react';
 import { ChooseOne, MoreChip } from '#src/components/form/Chips';
 import { TextField } from '#src/components/form/Field';
@@ -5,6 +6,7 @@ import { GameField } from '#src/components/gamePicker/GameField';
 import { AnywayForm } from '#src/components/gamePicker/MissingGameForms';
 import { Notice } from '#src/components/ui/Notice';
 import { Sheet } from '#src/components/ui/Sheet';
+import { useGameQuery } from '#src/utils/api/catalogue';
 import { useT } from '#src/utils/hooks/useT';
 import { platformName } from '#src/utils/rules/game/platforms';
 import type { FormProps } from './formProps';
@@ -12,6 +14,7 @@ import type { FormProps } from './formProps';
 export function GameFields({ form, errors, onChange }: FormProps): ReactNode {
   const t = useT();
   const [isAdding, setAdding] = useState(false);
+  const reason = useGameQuery(form.game?.id ?? skipToken).currentData?.barredReason;
   return (
     <>
       <GameField
@@ -19,7 +22,7 @@ export function GameFields({ form, errors, onChange }: FormProps): ReactNode {
         purpose="sell"
         game={form.game}
         platformId={form.platformId}
-        error={errors.gameId}
+        error={reason ? t('invalid.gameBarred', { reason }) : errors.gameId}
         onPick={(game, platformId) => onChange({ game, platformId })}
       />
       {form.game?.provisional && <Notice icon="camera">{t('adForm.newGameNeedsPhoto')}</Notice>}

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Verdict } from '#src/components/member/Verdict';
 import { Button } from '#src/components/ui/Button';
 import { Stack } from '#src/components/ui/Layout';
+import { Notice } from '#src/components/ui/Notice';
 import { Text } from '#src/components/ui/Text';
 import { useT } from '#src/utils/hooks/useT';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
@@ -19,6 +20,7 @@ export function RateDeal({ offer }: { offer: Offer }): ReactNode {
     return (
       <Stack gap="xs">
         <Verdict positive={myRating.positive}>{t(myRating.positive ? 'rating.yoursGood' : 'rating.yoursBad')}</Verdict>
+        {myRating.isRemoved && <Notice>{t('rating.removed')}</Notice>}
         {myRating.text !== '' && (
           <Text size="small" tone="muted">
             {myRating.text}

@@ -6,18 +6,20 @@ import { useBlock, type Other } from './useBlock';
 
 export function BlockButton({ other }: { other: Other }): ReactNode {
   const t = useT();
-  const block = useBlock(other);
+  const block = useBlock();
   const [isConfirming, setConfirming] = useState(false);
   return (
     <>
-      {!other.isBlocked && <IconButton icon="slash" label={t('safety.block')} onPress={() => setConfirming(true)} />}
+      {!other.isBlocked && (
+        <IconButton icon="slash" tone="muted" label={t('safety.block')} onPress={() => setConfirming(true)} />
+      )}
       {isConfirming && (
         <ConfirmSheet
           isDestructive
           title={t('safety.blockQuestion', { name: other.name })}
           consequence={t('safety.blockEffect', { name: other.name })}
           confirmLabel={t('safety.block')}
-          onConfirm={block}
+          onConfirm={() => block(other)}
           onClose={() => setConfirming(false)}
         />
       )}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ChooseOne } from '#src/components/form/Chips';
 import { TextField } from '#src/components/form/Field';
+import { EmailField } from '#src/components/form/MailFields';
 import { Button } from '#src/components/ui/Button';
 import { BottomBar, FormScroll } from '#src/components/ui/Layout';
 import { Notice } from '#src/components/ui/Notice';
@@ -62,13 +63,9 @@ export function ReportFields({ subject: { kind, id }, form, onChange, onSent }: 
           onChangeText={note => onChange({ ...form, note })}
         />
         {needsEmail && (
-          <TextField
+          <EmailField
             label={t('safety.email')}
             hint={t('safety.emailHint')}
-            inputMode="email"
-            autoComplete="email"
-            autoCapitalize="none"
-            autoCorrect={false}
             value={form.email}
             error={errors.email}
             onChangeText={email => onChange({ ...form, email })}

@@ -11,16 +11,16 @@ import { useBlock, type Other } from './useBlock';
 
 interface Props {
   receipt: Receipt;
-  other: Other;
+  other?: Other;
   onClose: () => void;
 }
 
 /** It asks about a block in the same sheet, since a phone cannot open one sheet while another closes. */
 export function ReportReceipt({ receipt, other, onClose }: Props): ReactNode {
   const t = useT();
-  const block = useBlock(other);
+  const block = useBlock();
   const { busy, failure, submit } = useSubmit();
-  const mayBlock = useUser() !== null && !other.isBlocked;
+  const mayBlock = useUser() !== null && other && !other.isBlocked;
   return (
     <>
       <FormScroll>
@@ -43,7 +43,7 @@ export function ReportReceipt({ receipt, other, onClose }: Props): ReactNode {
               look="secondary"
               label={t('safety.block')}
               busy={busy}
-              onPress={() => submit(() => block().then(onClose))}
+              onPress={() => submit(() => block(other).then(onClose))}
             />
           )}
           <Button grow label={t('ui.done')} onPress={onClose} />

@@ -8,7 +8,7 @@ import type { Other } from './useBlock';
 
 interface Props {
   subject: ReportSubject;
-  other: Other;
+  other?: Other;
   form: ReportForm;
   onChange: (form: ReportForm) => void;
   onClose: () => void;

@@ -9,11 +9,11 @@ export interface Other {
   isBlocked: boolean;
 }
 
-/** Returns a function that blocks the member, and throws if the server refuses. */
-export function useBlock({ id, name }: Other): () => Promise<void> {
+/** Returns a function that blocks a member, and throws if the server refuses. */
+export function useBlock(): (other: Other) => Promise<void> {
   const t = useT();
   const [block] = useBlockMutation();
-  return async () => {
+  return async ({ id, name }) => {
     await block(id).unwrap();
     toast(t('safety.blocked', { name }));
   };

@@ -50,12 +50,13 @@ export function HeaderButton(props: Pick<Props, 'label' | 'onPress'>): ReactNode
 export function IconButton({
   label,
   icon,
+  tone,
   style,
   ...props
-}: TouchableProps & { label: string; icon: IconName }): ReactNode {
+}: TouchableProps & { label: string; icon: IconName; tone?: Tone }): ReactNode {
   return (
     <Touchable aria-label={label} {...props} style={[styles.iconButton, style]}>
-      <Icon name={icon} size={22} />
+      <Icon name={icon} size={22} tone={tone} />
     </Touchable>
   );
 }

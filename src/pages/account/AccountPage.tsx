@@ -1,74 +1,76 @@
+import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LegalLinks } from '#src/components/account/LegalLinks';
-import { Suspension } from '#src/components/account/Restriction';
 import { SignInForm } from '#src/components/account/SignInForm';
-import { MemberLink } from '#src/components/member/MemberLink';
 import { Screen } from '#src/components/shell/Screen';
 import { TopNavigation } from '#src/components/shell/TabBar';
 import { Badge } from '#src/components/ui/Badge';
-import { FormScroll, Stack } from '#src/components/ui/Layout';
-import { Heading, Text } from '#src/components/ui/Text';
+import { FormScroll } from '#src/components/ui/Layout';
+import { Text } from '#src/components/ui/Text';
 import { useT } from '#src/utils/hooks/useT';
+import { ACCOUNT_PARTS, type AccountPart, type StackParams } from '#src/utils/navigation/routes';
+import type { User } from '#src/utils/rules/member/accountViews';
 import { useUser } from '#src/utils/state/store';
 import { SPACE } from '#src/utils/theme/tokens';
-import { AlertsSwitch } from './AlertsSwitch';
-import { BlockedMembers } from './BlockedMembers';
+import { AddressForm } from './AddressForm';
 import { Credits } from './Credits';
-import { DownloadData } from './DownloadData';
+import { Devices } from './Devices';
 import { LanguageChoice } from './LanguageChoice';
-import { LeaveButtons } from './LeaveButtons';
-import { ModerationButton } from './ModerationButton';
+import { Overview } from './Overview';
 import { PrivacyOptions } from './PrivacyOptions';
 import { Profile } from './Profile';
 
-export function AccountPage(): ReactNode {
+const PARTS: Record<AccountPart, (user: User) => ReactNode> = {
+  profile: user => <Profile key={user.id} user={user} />,
+  signIn: user => <AddressForm purpose="signIn" user={user} />,
+  contact: user => <AddressForm purpose="contact" user={user} />,
+  devices: () => <Devices />,
+};
+
+export function AccountPage({ route }: StackScreenProps<StackParams, 'Account'>): ReactNode {
   const t = useT();
   const user = useUser();
+  const part = user && ACCOUNT_PARTS.find(name => name === route.params?.part);
   return (
     <>
       <TopNavigation />
       <Screen
-        title={t('screen.Account')}
+        title={part ? t(`accountPage.part.${part}`) : t('screen.Account')}
         leave="back"
         width="form"
         trailing={
-          <View style={styles.beta}>
-            <Badge label={t('accountPage.beta')} tone="accent" />
-          </View>
+          !part && (
+            <View style={styles.beta}>
+              <Badge label={t('accountPage.beta')} tone="accent" />
+            </View>
+          )
         }
       >
         <FormScroll>
-          {user ? (
-            <>
-              <Stack gap="xs">
-                <Heading>{t('accountPage.profile')}</Heading>
-                <Text tone="muted">{t('accountPage.signedInAs', { email: user.email })}</Text>
-                {user.displayName !== null && <MemberLink id={user.id} name={t('accountPage.memberPage')} />}
-              </Stack>
-              {user.role === 'moderator' && <ModerationButton />}
-              {user.suspension ? <Suspension {...user.suspension} /> : <Profile key={user.id} user={user} />}
-              <LanguageChoice /> <AlertsSwitch user={user} />
-              <BlockedMembers />
-              <Stack gap="s">
-                <DownloadData />
-                <LeaveButtons user={user} />
-              </Stack>
-              <LegalLinks />
-            </>
+          {part ? (
+            PARTS[part](user)
           ) : (
             <>
-              <SignInForm title={t('accountPage.signIn')} />
-              <Text size="small" tone="muted">
-                {t('accountPage.signInForData')}
-              </Text>{' '}
-              <LanguageChoice />
+              {user ? <Overview user={user} /> : <SignedOut />}
+              <PrivacyOptions />
+              <Credits />
             </>
           )}
-          <PrivacyOptions />
-          <Credits />
         </FormScroll>
       </Screen>
+    </>
+  );
+}
+
+function SignedOut(): ReactNode {
+  const t = useT();
+  return (
+    <>
+      <SignInForm title={t('accountPage.signIn')} />
+      <Text size="small" tone="muted">
+        {t('accountPage.signInForData')}
+      </Text>
+      <LanguageChoice />
     </>
   );
 }

@@ -1,40 +1,35 @@
 import type { ReactNode } from 'react';
-import { Button } from '#src/components/ui/Button';
-import { Stack } from '#src/components/ui/Layout';
 import { Notice } from '#src/components/ui/Notice';
-import { useExportDataMutation } from '#src/utils/api/account';
-import { saveFile } from '#src/utils/device/saveFile';
+import { saveDownload } from '#src/utils/device/saveDownload';
+import { serverUrl } from '#src/utils/device/serverUrl';
 import { toast } from '#src/utils/device/toast';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
 import { useT } from '#src/utils/hooks/useT';
 import type { FieldErrors } from '#src/utils/rules/core/fields';
-import { EXPORT_FILE_NAME } from '#src/utils/rules/member/accountInput';
+import { EXPORT_FILE_STEM } from '#src/utils/rules/member/accountInput';
+import { useAppSelector } from '#src/utils/state/store';
+import { AccountRow } from './AccountRow';
 
 export function DownloadData(): ReactNode {
   const t = useT();
-  const [exportData, { reset }] = useExportDataMutation();
+  const token = useAppSelector(state => state.session.token);
   const { busy, failure, submit } = useSubmit();
 
   async function download(): Promise<FieldErrors | void> {
-    const text = await exportData().unwrap();
-    reset();
+    const headers = { Authorization: `Bearer ${token}`, 'Accept-Language': t.language };
     try {
-      if (await saveFile(EXPORT_FILE_NAME, 'application/json', text)) toast(t('accountPage.downloaded'));
+      const outcome = await saveDownload(`${serverUrl}/me/export.zip`, headers, `${EXPORT_FILE_STEM}.zip`);
+      if (outcome === 'saved') toast(t('accountPage.downloaded'));
+      else if (outcome !== 'dismissed') return { file: outcome.message };
     } catch {
       return { file: t('accountPage.notSaved') };
     }
   }
 
   return (
-    <Stack gap="s">
-      <Button
-        look="secondary"
-        icon="download"
-        label={t('accountPage.download')}
-        busy={busy}
-        onPress={() => submit(download)}
-      />
+    <>
+      <AccountRow icon="download" label={t('accountPage.download')} busy={busy} onPress={() => submit(download)} />
       <Notice isError>{failure}</Notice>
-    </Stack>
+    </>
   );
 }

@@ -5,7 +5,7 @@ import { Button } from '#src/components/ui/Button';
 import { Stack } from '#src/components/ui/Layout';
 import { Notice } from '#src/components/ui/Notice';
 import { Heading, Text } from '#src/components/ui/Text';
-import { useSignOutMutation, useVerifyLinkMutation, type SignInLink } from '#src/utils/api/account';
+import { useVerifyLinkMutation, type SignInLink } from '#src/utils/api/account';
 import { api } from '#src/utils/api/api';
 import { toast } from '#src/utils/device/toast';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
@@ -13,7 +13,8 @@ import { useT } from '#src/utils/hooks/useT';
 import { useTermsAcceptance } from '#src/utils/hooks/useTermsAcceptance';
 import { APP_SCHEME } from '#src/utils/navigation/routes';
 import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
-import { signedIn, signedOut } from '#src/utils/state/session';
+import { signedIn } from '#src/utils/state/session';
+import { signOut } from '#src/utils/state/signOut';
 import { useAppDispatch, useUser } from '#src/utils/state/store';
 import { useIsWide } from '#src/utils/theme/useTheme';
 
@@ -24,15 +25,14 @@ export function LinkSignIn({ email, link, onGiveUp }: SignInLink & { onGiveUp: (
   const user = useUser();
   const isPhoneBrowser = !useIsWide() && Platform.OS === 'web';
   const [verifyLink] = useVerifyLinkMutation();
-  const [endSession] = useSignOutMutation();
+
   const acceptingTerms = useTermsAcceptance();
   const { busy, errors, failure, submit } = useSubmit();
   const signIn = (): void =>
     submit(async () => {
       const session = await acceptingTerms(termsVersion => verifyLink({ email, link, termsVersion }).unwrap());
       if (user) {
-        await endSession();
-        dispatch(signedOut());
+        await dispatch(signOut);
         // Screens underneath still hold the other member's ads and offers.
         dispatch(api.util.resetApiState());
       }

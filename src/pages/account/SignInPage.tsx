@@ -5,13 +5,13 @@ import { Screen } from '#src/components/shell/Screen';
 import { FormScroll } from '#src/components/ui/Layout';
 import { useT } from '#src/utils/hooks/useT';
 import type { StackParams } from '#src/utils/navigation/routes';
-import { useAppSelector } from '#src/utils/state/store';
+import { useUser } from '#src/utils/state/store';
 import { LinkSignIn } from './LinkSignIn';
 
-/** Account as it opens over another screen, from a link in mail or when a session has ended. It closes once the member is in. */
+/** Account as it opens over another screen, such as from a link in mail. It closes once the member is in. */
 export function SignInPage({ route, navigation }: StackScreenProps<StackParams, 'SignIn'>): ReactNode {
   const t = useT();
-  const { user, expired } = useAppSelector(state => state.session);
+  const user = useUser();
   const { email, link } = route.params ?? {};
   const isDone = user !== null && (!link || user.email === email);
   useEffect(() => {
@@ -29,7 +29,7 @@ export function SignInPage({ route, navigation }: StackScreenProps<StackParams, 
             onGiveUp={() => navigation.setParams({ email: undefined, link: undefined })}
           />
         ) : (
-          <SignInForm title={expired ? t('accountPage.sessionEnded') : t('account.signIn')} />
+          <SignInForm title={t('account.signIn')} />
         )}
       </FormScroll>
     </Screen>

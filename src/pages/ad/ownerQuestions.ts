@@ -50,6 +50,7 @@ export function deleteQuestion(t: Translator, ad: Ad): Question {
       t,
       ad,
       t('adPage.deleteEffect'),
+      ad.status === 'hidden' && t('adPage.deleteEndsObjection'),
       endsDeal && t(`adPage.deleteEndsDeal.${ad.own?.deal?.otherAdId ? 'exchange' : 'sale'}`),
     ),
     confirmLabel: t('adPage.delete'),

@@ -25,7 +25,7 @@ export function AdLink({ ad }: { ad: Conversation['ad'] }): ReactNode {
           {ad.title}
         </Text>
         <Text size="small" tone="muted" numberOfLines={1}>
-          {dotted(adStateNote(t, ad), priceText(t, ad), copyFacts(t, ad))}
+          {dotted(adStateNote(t, ad), ad.status !== 'paused' && priceText(t, ad), copyFacts(t, ad))}
         </Text>
       </Stack>
       <Icon name="chevron-right" tone="muted" />

@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { MemberGate } from '#src/components/account/MemberGate';
 import { MemberLink } from '#src/components/member/MemberLink';
 import { ReportAndBlock } from '#src/components/safety/ReportAndBlock';
+import { ReportButton } from '#src/components/safety/ReportButton';
 import { Screen } from '#src/components/shell/Screen';
 import { TopNavigation } from '#src/components/shell/TabBar';
 import { Button } from '#src/components/ui/Button';
@@ -36,11 +37,14 @@ export function ConversationPage({ route, navigation }: StackScreenProps<StackPa
       standing={conversation.otherStanding}
     />
   );
-  const actions = conversation?.otherId && (
+  const subject = { kind: 'conversation', id } as const;
+  const actions = conversation?.otherId ? (
     <ReportAndBlock
-      subject={{ kind: 'conversation', id: conversation.id }}
+      subject={subject}
       other={{ id: conversation.otherId, name: conversation.otherName, isBlocked: conversation.isOtherBlocked }}
     />
+  ) : (
+    conversation?.canReport && <ReportButton key={id} subject={subject} />
   );
   return (
     <>

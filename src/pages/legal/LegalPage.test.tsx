@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { cutNetwork, expectText, launch, marketForPhone, press, type } from '#jest/phoneApp';
 import { files } from '#jest/standIns/files';
 import { signUp } from '#server/testing/client';
+import { unzipped } from '#server/testing/unzipped';
 
 const market = marketForPhone();
 
@@ -31,6 +32,6 @@ test('a member’s data goes to “Save as” as a file, and no copy stays behin
   files.outcome = 'saved';
   await press('Download my data');
   await expectText('Your data is downloaded');
-  expect(JSON.parse(files.saved.get('game-classifieds-data.json')).profile.email).toBe('cleo@example.com');
+  expect(unzipped(files.saved.get('game-classifieds-data.zip')).data.profile.email).toBe('cleo@example.com');
   expect(files.cache.size).toBe(0);
 });

@@ -31,7 +31,8 @@ test('an ad leads to its seller, with their ratings, their other ads and a link 
 
 test('Account leads to one’s own page, which says while it is not public', async () => {
   await launch('account', await signUp(market, 'Cleo'));
-  await press(/Your member page/, 'link');
+  await press(/Profile/);
+  await press(/Your member page/);
   await expectText(/^Only you can see this page/);
   await expectText('You have nothing on sale right now');
   expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();

@@ -21,9 +21,17 @@ interface Props {
   onClose: () => void;
 }
 
-export function RulingSheet({ ruling, reason, onReason, onClose }: Props): ReactNode {
+export function RulingSheet(props: Props): ReactNode {
+  return (
+    <Sheet title={props.ruling.title} onClose={props.onClose}>
+      <RulingForm {...props} />
+    </Sheet>
+  );
+}
+
+export function RulingForm({ ruling, reason, onReason, onClose }: Props): ReactNode {
   const t = useT();
-  const { path, body, title, confirmLabel, consequence, done, restricts, usualGrounds } = ruling;
+  const { path, body, confirmLabel, consequence, done, restricts, usualGrounds } = ruling;
   const [grounds, setGrounds] = useState<Ground[]>([]);
   const rule = useRule();
   const { busy, errors, failure, submit } = useSubmit({ reason: [reason, ...grounds].join() });
@@ -36,7 +44,7 @@ export function RulingSheet({ ruling, reason, onReason, onClose }: Props): React
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <>
       <FormScroll>
         <Text>{consequence}</Text>
         <Stack gap="xs">
@@ -72,6 +80,6 @@ export function RulingSheet({ ruling, reason, onReason, onClose }: Props): React
         <Notice isError>{failure}</Notice>
         <Button look={restricts ? 'danger' : 'primary'} label={confirmLabel} busy={busy} onPress={() => submit(send)} />
       </BottomBar>
-    </Sheet>
+    </>
   );
 }

@@ -1,5 +1,6 @@
 // What each action does and whom it mails, as its sheet says before it is taken.
 import type { RulingPath } from '#src/utils/api/moderation';
+import type { GameSummary } from '#src/utils/rules/game/gameViews';
 import type { Ground } from '#src/utils/rules/moderation/moderationTerms';
 import type { GameLine, LogEntry } from '#src/utils/rules/moderation/moderationViews';
 import type { Catalogue } from '#src/utils/text/keys';
@@ -80,9 +81,37 @@ export function reinstating(t: Translator, { id, name }: Named): Ruling {
   return { ...wordingOf(t, 'reinstate', name), path: `members/${id}/reinstate`, about: id };
 }
 
-export function undoing(t: Translator, { canUndo, action, adId, memberId, memberName }: LogEntry): Ruling | null {
+/** With a case, it decides that case too. */
+export function removingRating(t: Translator, { id, name }: Named, caseId?: string): Ruling {
+  return {
+    ...wordingOf(t, 'hideRating', name),
+    path: caseId ? `reports/${caseId}/hide` : `ratings/${id}/hide`,
+    about: id,
+    restricts: true,
+    usualGrounds: ['personalData', 'offensiveRating'],
+  };
+}
+
+export function restoringRating(t: Translator, { id, name }: Named): Ruling {
+  return { ...wordingOf(t, 'restoreRating', name), path: `ratings/${id}/restore`, about: id };
+}
+
+export function barring(t: Translator, { id, title }: GameSummary): Ruling {
+  return {
+    ...wordingOf(t, 'bar', title),
+    path: `games/${id}/bar`,
+    about: id,
+    restricts: true,
+    usualGrounds: ['illegalGame'],
+  };
+}
+
+export function undoing(t: Translator, entry: LogEntry): Ruling | null {
+  const { canUndo, action, adId, gameId, ratingId, memberId, memberName, title } = entry;
   if (!canUndo) return null;
   const name = memberName ?? t('member.former');
+  if (ratingId) return restoringRating(t, { id: ratingId, name });
+  if (gameId) return { ...wordingOf(t, 'unbar', title ?? ''), path: `games/${gameId}/unbar`, about: gameId };
   if (action === 'hide' && adId) return restoring(t, adId, name);
   return action === 'suspend' && memberId ? reinstating(t, { id: memberId, name }) : null;
 }

@@ -3,10 +3,16 @@ import type { ReportKind } from '#src/utils/rules/moderation/moderationTerms';
 import type { CaseSummary } from '#src/utils/rules/moderation/moderationViews';
 import type { Translator } from '#src/utils/text/translator';
 
-export const KIND_ICONS: Record<ReportKind, IconName> = { ad: 'tag', member: 'user', conversation: 'message-circle' };
+export const KIND_ICONS: Record<ReportKind, IconName> = {
+  ad: 'tag',
+  member: 'user',
+  conversation: 'message-circle',
+  rating: 'thumbs-down',
+};
 
 export function caseTitle(t: Translator, { kind, title, memberName }: CaseSummary): string {
   if (kind === 'member') return memberName;
+  if (kind === 'rating') return t('moderationPage.ratingBy', { name: memberName });
   return kind === 'conversation'
     ? t('moderationPage.messagesFrom', { name: memberName })
     : (title ?? t('moderationPage.anAdBy', { name: memberName }));

@@ -42,7 +42,13 @@ export function WishlistPage({ route, navigation }: BottomTabScreenProps<TabPara
         isMember && (
           <>
             <SwapsLink />
-            <IconButton icon="plus" label={t('wishlistPage.add')} disabled={busy} onPress={openPicker} />
+            <IconButton
+              icon="plus"
+              label={t('wishlistPage.add')}
+              aria-busy={busy}
+              disabled={busy}
+              onPress={openPicker}
+            />
           </>
         )
       }

@@ -1,7 +1,9 @@
 import type { AdCount } from '#src/utils/rules/ad/adViews';
-import type { CodeDelivery, CodeRequest, Session, User } from '#src/utils/rules/member/accountViews';
+import type { Page } from '#src/utils/rules/core/paging';
+import { ADDRESS_PATHS, type AddressPurpose } from '#src/utils/rules/member/accountInput';
+import type { CodeDelivery, CodeRequest, Device, Session, User } from '#src/utils/rules/member/accountViews';
 import type { Language } from '#src/utils/text/catalogues';
-import { api, TAGS } from './api';
+import { api, PRIVATE, TAGS } from './api';
 
 export interface ProfileChanges {
   displayName?: string;
@@ -16,7 +18,7 @@ export interface SignInLink {
   link: string;
 }
 
-export const accountApi = api.injectEndpoints({
+export const accountApi = api.enhanceEndpoints({ addTagTypes: ['Devices'] }).injectEndpoints({
   endpoints: build => ({
     sendCode: build.mutation<CodeRequest, { email: string }>({
       query: body => ({ method: 'POST', path: '/auth/code', body }),
@@ -28,7 +30,7 @@ export const accountApi = api.injectEndpoints({
     verifyCode: build.mutation<Session, { email: string; code: string; termsVersion?: string }>({
       query: body => ({ method: 'POST', path: '/auth/verify', body }),
     }),
-    signOut: build.mutation<unknown, void>({ query: () => ({ method: 'POST', path: '/auth/signout' }) }),
+
     loadProfile: build.mutation<User, void>({ query: () => ({ path: '/me' }) }),
     saveProfile: build.mutation<User, ProfileChanges>({
       query: body => ({ method: 'PATCH', path: '/me', body }),
@@ -39,9 +41,20 @@ export const accountApi = api.injectEndpoints({
       query: fromPlaceId => ({ method: 'POST', path: '/me/ads/move', body: { fromPlaceId } }),
       invalidatesTags: TAGS,
     }),
-    exportData: build.mutation<string, void>({
-      query: () => ({ path: '/me/export', isLarge: true }),
-      transformResponse: data => JSON.stringify(data, null, 2),
+    askForAddress: build.mutation<unknown, { purpose: AddressPurpose; email: string }>({
+      query: ({ purpose, email }) => ({ method: 'POST', path: ADDRESS_PATHS[purpose], body: { email } }),
+    }),
+    confirmAddress: build.mutation<User, { purpose: AddressPurpose; code: string }>({
+      query: ({ purpose, code }) => ({ method: 'POST', path: `${ADDRESS_PATHS[purpose]}/confirm`, body: { code } }),
+    }),
+    devices: build.query<Page<Device>, void>({
+      ...PRIVATE,
+      query: () => ({ path: '/me/sessions' }),
+      providesTags: ['Devices'],
+    }),
+    signOutOthers: build.mutation<unknown, void>({
+      query: () => ({ method: 'DELETE', path: '/me/sessions' }),
+      invalidatesTags: ['Devices'],
     }),
     deleteAccount: build.mutation<unknown, void>({
       query: () => ({ method: 'DELETE', path: '/me' }),
@@ -55,10 +68,13 @@ export const {
   useCodeDeliveryQuery,
   useVerifyLinkMutation,
   useVerifyCodeMutation,
-  useSignOutMutation,
+
   useSaveProfileMutation,
   useCountAdsAtMutation,
   useMoveAdsMutation,
-  useExportDataMutation,
+  useAskForAddressMutation,
+  useConfirmAddressMutation,
+  useDevicesQuery,
+  useSignOutOthersMutation,
   useDeleteAccountMutation,
 } = accountApi;

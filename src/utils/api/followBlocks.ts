@@ -2,7 +2,7 @@ import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 import type { Page } from '#src/utils/rules/core/paging';
 import type { Block } from '#src/utils/rules/member/memberViews';
 import { pageCached } from '#src/utils/state/browse';
-import { sessionLoaded, type SessionState, signedIn, signedOut } from '#src/utils/state/session';
+import { sessionExpired, sessionLoaded, signedIn, signedOut, type SessionState } from '#src/utils/state/session';
 import { api } from './api';
 import { send } from './http';
 import { safetyApi } from './safety';
@@ -29,6 +29,6 @@ followBlocks.startListening({
 });
 
 followBlocks.startListening({
-  actionCreator: signedOut,
+  matcher: isAnyOf(signedOut, sessionExpired),
   effect: (_action, { dispatch }) => void dispatch(api.util.invalidateTags(['Search'])),
 });

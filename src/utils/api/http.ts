@@ -20,8 +20,8 @@ export interface ApiRequest {
   body?: object;
   headers?: Record<string, string>;
   upload?: { photo: Blob; onProgress: (fraction: number) => void };
-  /** The answer can take minutes to arrive. */
-  isLarge?: boolean;
+  /** In place of the session's. */
+  token?: string;
 }
 
 export interface ApiError {
@@ -49,17 +49,17 @@ interface Store {
 
 /** Every call goes through here, so this is also where the app learns that it is offline or signed out. */
 export async function send(
-  { method = 'GET', path, query = {}, body, headers = {}, upload, isLarge }: ApiRequest,
+  { method = 'GET', path, query = {}, body, headers = {}, upload, token: otherToken }: ApiRequest,
   { dispatch, getState }: Store,
 ): Promise<ApiResult> {
   const currentToken = (): string | null => (getState() as { session: SessionState }).session.token;
-  const token = currentToken();
+  const token = otherToken ?? currentToken();
   const isPlain = method === 'GET' && !token && Object.values(query).every(value => value === undefined);
   const request = superagent(method, serverUrl + (takePreload(path) && isPlain ? preloadAddress(path) : path))
     .query(query)
     .set('Accept-Language', appT().language)
     .set(token ? { ...headers, Authorization: `Bearer ${token}` } : headers)
-    .timeout(upload || isLarge ? LONG_TIMEOUT_MS : TIMEOUT_MS)
+    .timeout(upload ? LONG_TIMEOUT_MS : TIMEOUT_MS)
     .ok(() => true);
   if (upload) {
     // Attached, not sent as a FormData body: superagent takes React Native's FormData for a plain object.

@@ -15,7 +15,8 @@ import { alsoRetry } from './retryLists';
 /** What a moderator can do, as a path below /moderation. */
 export type RulingPath =
   | `reports/${string}/${'hide' | 'suspend' | 'dismiss'}`
-  | `ads/${string}/${'hide' | 'restore'}`
+  | `${'ads' | 'ratings'}/${string}/${'hide' | 'restore'}`
+  | `games/${string}/${'bar' | 'unbar'}`
   | `members/${string}/${'suspend' | 'reinstate'}`
   | `games/${'confirm' | 'merge' | 'reject'}`;
 

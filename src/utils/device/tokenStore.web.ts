@@ -1,11 +1,10 @@
 // Browsers have no keychain. The page's content security policy keeps other scripts away from this storage.
-const KEY = 'sessionToken';
 
-export async function loadToken(): Promise<string | null> {
-  return localStorage.getItem(KEY);
+export async function loadToken(slot: string = 'session'): Promise<string | null> {
+  return localStorage.getItem(`${slot}Token`);
 }
 
-export async function saveToken(token: string | null): Promise<void> {
-  if (token) localStorage.setItem(KEY, token);
-  else localStorage.removeItem(KEY);
+export async function saveToken(token: string | null, slot: string = 'session'): Promise<void> {
+  if (token) localStorage.setItem(`${slot}Token`, token);
+  else localStorage.removeItem(`${slot}Token`);
 }

@@ -4,13 +4,16 @@ import { AppState } from 'react-native';
 import { api } from '#src/utils/api/api';
 import { send } from '#src/utils/api/http';
 import { retryLists } from '#src/utils/api/retryLists';
+import { toastError } from '#src/utils/device/toast';
 import { followDevice } from '#src/utils/state/followDevice';
 import { followLanguage, speakLanguageOf } from '#src/utils/state/followLanguage';
 import { followNetwork } from '#src/utils/state/followNetwork';
 import { refreshProfile } from '#src/utils/state/refreshProfile';
 import { sessionLoaded } from '#src/utils/state/session';
+import { finishSignOuts } from '#src/utils/state/signOut';
 import { createStore, watch, type Store } from '#src/utils/state/store';
 import { keepStateSaved, loadSession, loadState } from '#src/utils/storage/storage';
+import { appT } from '#src/utils/text/appLanguage';
 
 const RECONNECT_MS = 3_000;
 
@@ -52,6 +55,11 @@ function keepInStep(store: Store): () => void {
     ),
     watch(
       store,
+      state => state.session.expired,
+      hasEnded => hasEnded && toastError(appT()('account.sessionEnded')),
+    ),
+    watch(
+      store,
       state => state.connection.offline,
       offline => offline || resume(onOnline()),
     ),
@@ -75,7 +83,9 @@ function keepInStep(store: Store): () => void {
 }
 
 /** A locked keychain may have opened since, and another device may have changed the profile. */
-async function refreshSession({ dispatch, getState }: Store): Promise<void> {
+async function refreshSession(store: Store): Promise<void> {
+  const { dispatch, getState } = store;
+  void finishSignOuts(store);
   if (getState().session.isLocked) dispatch(sessionLoaded(await loadSession()));
   await dispatch(refreshProfile);
 }

@@ -16,6 +16,9 @@ import type { SearchAddress } from './searchAddress';
 export const OFFERS_SEGMENTS = [...OFFER_BOXES, 'messages'] as const;
 export type OffersSegment = (typeof OFFERS_SEGMENTS)[number];
 
+export const ACCOUNT_PARTS = ['profile', 'signIn', 'contact', 'devices'] as const;
+export type AccountPart = (typeof ACCOUNT_PARTS)[number];
+
 export type TabParams = {
   Browse: SearchAddress | undefined;
   /** `add` opens the picker, with that text. */
@@ -39,7 +42,7 @@ export type StackParams = {
   SellSeveral: { draft?: string } | undefined;
   Wish: { id: string };
   Swaps: undefined;
-  Account: undefined;
+  Account: { part?: AccountPart } | undefined;
   Terms: undefined;
   Privacy: undefined;
   Imprint: undefined;

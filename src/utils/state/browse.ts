@@ -1,9 +1,9 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { Card } from '#src/utils/rules/ad/cardViews';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
 import type { Position } from '#src/utils/rules/place/distance';
 import type { Method, Posted, Sort } from '#src/utils/rules/search/searchTerms';
-import { signedOut } from './session';
+import { sessionExpired, signedOut } from './session';
 
 export interface Filters {
   priceMin: string;
@@ -86,7 +86,7 @@ export const browse = createSlice({
       state.cachedPage = state.cachedPage.filter(({ id }) => id !== payload);
     },
   },
-  extraReducers: builder => builder.addCase(signedOut, () => NEW_BROWSE),
+  extraReducers: builder => builder.addMatcher(isAnyOf(signedOut, sessionExpired), () => NEW_BROWSE),
 });
 
 export const { textChanged, filtersChanged, locationChanged, deviceAsked, deviceAnswered, pageCached, adLeftMarket } =

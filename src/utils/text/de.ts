@@ -126,9 +126,7 @@ export const de: Catalogue = {
   account: {
     displayName: 'Anzeigename',
     displayNameHint: 'Steht bei deinen Anzeigen, Angeboten, Bewertungen und auf deiner Profilseite',
-    placeHint: 'Andere sehen den Ort und eine ungefähre Entfernung, nie eine Adresse',
-    contactEmail: 'Kontakt-E-Mail',
-    contactEmailHint: 'Sieht nur die andere Seite eines angenommenen Angebots',
+    placeHint: 'Andere sehen den Ort und können aus Entfernungen das PLZ-Gebiet erkennen. Nur der Ort verrät weniger',
     saveProfile: 'Profil speichern',
     introduce: 'Sag den anderen, wer du bist',
     checkMail: 'Schau in dein Postfach',
@@ -155,6 +153,7 @@ export const de: Catalogue = {
     howToObject:
       'Wenn das ein Irrtum ist, kannst du innerhalb von {{days}} Tagen widersprechen. Schreib an die Adresse im Impressum.',
     openImprint: 'Impressum öffnen',
+    sessionEnded: 'Deine Sitzung ist abgelaufen. Melde dich neu an',
   },
 
   game: {
@@ -290,7 +289,7 @@ export const de: Catalogue = {
     deliveryCost: 'Versandkosten',
     deliveryCostHint: '0 für kostenlosen Versand',
     place: 'Standort des Spiels',
-    placeHint: 'Käufer sehen den Ort und eine ungefähre Entfernung',
+    placeHint: 'Käufer sehen den Ort und können aus Entfernungen das PLZ-Gebiet erkennen. Nur der Ort verrät weniger',
     photos: 'Fotos ({{count}} von {{max}})',
     photoHint: 'Zeig Hülle und Spiel. Standortdaten entfernen wir aus den Fotos.',
     neededPhotoHint:
@@ -464,6 +463,7 @@ export const de: Catalogue = {
     published: 'Bewertung veröffentlicht',
     yoursGood: 'Deine Bewertung: gut',
     yoursBad: 'Deine Bewertung: schlecht',
+    removed: 'Die Moderation hat deine Bewertung entfernt',
   },
 
   member: {
@@ -501,7 +501,12 @@ export const de: Catalogue = {
 
   safety: {
     report: 'Melden',
-    reportThis: { ad: 'Anzeige melden', member: 'Mitglied melden', conversation: 'Unterhaltung melden' },
+    reportThis: {
+      ad: 'Anzeige melden',
+      member: 'Mitglied melden',
+      conversation: 'Unterhaltung melden',
+      rating: 'Bewertung melden',
+    },
     whatIsWrong: 'Was stimmt nicht?',
     note: 'Was sollten wir wissen? (optional)',
     email: 'Deine E-Mail-Adresse',
@@ -697,12 +702,10 @@ export const de: Catalogue = {
 
   accountPage: {
     beta: 'Beta',
-    profile: 'Profil',
     signedInAs: 'Angemeldet als {{email}}',
     memberPage: 'Deine Profilseite',
     signIn: 'Melde dich an zum Verkaufen, Kaufen und Tauschen',
     signInForData: 'Melde dich an, um deine Daten herunterzuladen oder dein Konto zu löschen.',
-    sessionEnded: 'Deine Sitzung ist abgelaufen. Melde dich neu an',
     language: 'Sprache',
     mailLanguage: 'Die Sprache deiner E-Mails ist {{language}}. Tippe auf eine Sprache, damit sie auch dort gilt',
     alerts: 'E-Mail-Benachrichtigungen',
@@ -720,12 +723,13 @@ export const de: Catalogue = {
     moved: 'Nach {{town}} verlegt',
     download: 'Meine Daten herunterladen',
     downloaded: 'Deine Daten sind heruntergeladen',
-    notSaved: 'Die Datei ließ sich nicht speichern. Prüf, ob genug Platz ist, und versuch es noch einmal',
+    notSaved:
+      'Die Datei ließ sich nicht speichern. Prüf deine Verbindung und den freien Speicher und versuch es noch einmal',
     signOut: 'Abmelden',
     delete: 'Konto löschen',
     deleteQuestion: 'Dein Konto löschen?',
     deleteEffect:
-      'Deine Anzeigen, Fotos, Nachrichten und deine Adresse werden sofort gelöscht. Offene Angebote und Deals enden, die andere Seite bekommt eine E-Mail. Bewertungen von dir zählen weiter, ohne deinen Namen und deine Worte. Das lässt sich nicht rückgängig machen.',
+      'Deine Anzeigen, Fotos, dein Name und deine Adresse werden sofort gelöscht. Offene Angebote und Deals enden, die andere Seite bekommt eine E-Mail. Wem du geschrieben hast, kann deine Nachrichten noch {{days}} Tage lesen und melden. So lange, und solange eine Meldung über dich offen ist, gilt eine Blockierung oder Sperre auch für ein neues Konto mit deiner Adresse. Bewertungen von dir zählen weiter, ohne deinen Namen und deine Worte. Das lässt sich nicht rückgängig machen.',
     deleted: 'Dein Konto ist gelöscht',
     linkHeading: 'Mit deinem Link anmelden',
     linkSignsIn: 'Damit meldest du dich als {{email}} an.',
@@ -738,6 +742,24 @@ export const de: Catalogue = {
     credits: 'Datenquellen',
     placesCredit: 'Orte, Einwohnerzahlen und Postleitzahlen: GeoNames, CC BY 4.0',
     gamesCredit: 'Spielinformationen, wo eine Anzeige das angibt: IGDB.com',
+    part: { profile: 'Profil', signIn: 'Anmeldeadresse', contact: 'Kontakt-E-Mail', devices: 'Geräte' },
+    addressUse: {
+      signIn:
+        'Hierhin gehen deine Anmeldecodes und alle E-Mails von uns. Bei einer Änderung sagen wir dieser Adresse Bescheid.',
+      contact: 'Sieht nur die andere Seite eines angenommenen Angebots.',
+    },
+    newAddress: 'Neue Adresse',
+    codeOnItsWay: 'Er ist unterwegs an {{email}}',
+    useAddress: 'Diese Adresse nutzen',
+    addressChanged: 'Adresse geändert',
+    deviceName: '{{program}} auf {{system}}',
+    app: 'App',
+    unknownDevice: 'Unbekanntes Gerät',
+    thisDevice: 'Dieses Gerät',
+    lastUsed: 'Zuletzt genutzt: {{day}}',
+    signedInOn: 'Angemeldet am {{date}}',
+    signOutOthers: 'Die anderen abmelden',
+    othersSignedOut: 'Deine anderen Geräte sind abgemeldet',
   },
 
   adPage: {
@@ -804,6 +826,8 @@ export const de: Catalogue = {
       exchange:
         'Dein Tauschpartner bekommt eine E-Mail und sieht deine Adresse nicht mehr. Hast du das Spiel schon übergeben, markiere es zuerst als verkauft.',
     },
+    deleteEndsObjection:
+      'Damit endet auch jeder Widerspruch, denn eine gelöschte Anzeige lässt sich nicht wieder einblenden.',
   },
 
   conversationPage: {
@@ -1088,7 +1112,7 @@ export const de: Catalogue = {
     },
     checkAgain: 'Neu laden',
     reportCount: { one: '{{count, number}} Meldung', other: '{{count, number}} Meldungen' },
-    kind: { ad: 'Anzeige von {{name}}', member: 'Mitglied', conversation: 'Unterhaltung' },
+    kind: { ad: 'Anzeige von {{name}}', member: 'Mitglied', conversation: 'Unterhaltung', rating: 'Bewertung' },
     messagesFrom: 'Nachrichten von {{name}}',
     anAdBy: 'Eine Anzeige von {{name}}',
     missing: 'Unter dieser Adresse gibt es keine Meldung',
@@ -1114,7 +1138,7 @@ export const de: Catalogue = {
     },
     notOtherwiseReported: 'Sonst nicht gemeldet',
     someOf: '{{shown}} von {{total, number}}',
-    source: { member: 'Ein Mitglied', visitor: 'Ein Gast', automatic: 'Automatische Prüfung' },
+    source: { member: 'Ein Mitglied', visitor: 'Ein Gast', automatic: 'Automatische Prüfung', edit: 'Der Verkäufer' },
     moreReports: 'Mehr Meldungen zeigen',
     reason: 'Grund',
     reasonHint: 'Nenne niemanden, der gemeldet hat',
@@ -1130,6 +1154,9 @@ export const de: Catalogue = {
       spam: 'Spam',
       notAGame: 'Kein Spiel',
       offensiveTitle: 'Anstößig',
+      personalData: 'Persönliche Daten',
+      offensiveRating: 'Beleidigend',
+      illegalGame: 'Gesetzlich verboten',
     },
     ruling: {
       hide: {
@@ -1145,7 +1172,7 @@ export const de: Catalogue = {
         label: 'Sperren',
         confirmLabel: 'Sperren und senden',
         consequence:
-          'Die Anzeigen werden ausgeblendet, die Deals enden. {{name}} erfährt per E-Mail deinen Grund und wie man widerspricht. Alle offenen Meldungen dazu werden geschlossen, und die Meldenden bekommen die Entscheidung.',
+          'Anzeigen und Bewertungen werden ausgeblendet und die Deals enden, in jedem Konto dieser Adresse. Wer kürzlich mit der Person zu tun hatte, wird vor Zahlungen gewarnt. {{name}} erfährt per E-Mail deinen Grund und wie man widerspricht. Alle offenen Meldungen dazu werden geschlossen, und die Meldenden bekommen die Entscheidung.',
         done: '{{name}} ist gesperrt',
       },
       uphold: {
@@ -1184,8 +1211,38 @@ export const de: Catalogue = {
         label: 'Ablehnen',
         confirmLabel: 'Titel ablehnen',
         consequence:
-          'Seine Anzeigen werden ausgeblendet, und er verschwindet von allen Wunschlisten. Die Verkäufer erfahren per E-Mail deinen Grund und wie man widerspricht. Das ist endgültig.',
+          'Seine Anzeigen werden ausgeblendet, die Verkäufer erfahren per E-Mail deinen Grund und wie man widerspricht. Wer den Titel nur gesucht hat, verliert diesen Wunsch und erfährt deinen Grund. Blendest du eine der Anzeigen wieder ein, steht der Titel wieder in der Liste.',
         done: 'Titel abgelehnt',
+      },
+      hideRating: {
+        title: 'Bewertung entfernen?',
+        label: 'Entfernen',
+        confirmLabel: 'Entfernen und senden',
+        consequence:
+          'Sie wird nicht mehr gezeigt und zählt nicht mehr. {{name}} erfährt per E-Mail deinen Grund und wie man widerspricht. Alle Meldenden bekommen die Entscheidung.',
+        done: 'Bewertung entfernt',
+      },
+      restoreRating: {
+        title: 'Bewertung wiederherstellen?',
+        label: 'Wiederherstellen',
+        confirmLabel: 'Wiederherstellen und senden',
+        consequence: 'Sie wird wieder gezeigt und zählt wieder, und {{name}} erfährt es per E-Mail.',
+        done: 'Bewertung wiederhergestellt',
+      },
+      bar: {
+        title: '„{{name}}“ verbieten?',
+        label: 'Spiel verbieten',
+        confirmLabel: 'Verbieten und senden',
+        consequence:
+          'Niemand kann es mehr einstellen oder anbieten, und wer es versucht, liest deinen Grund. Seine Anzeigen werden ausgeblendet, die Verkäufer erfahren per E-Mail deinen Grund und wie man widerspricht. Im Protokoll lässt sich das Verbot aufheben.',
+        done: 'Spiel verboten',
+      },
+      unbar: {
+        title: 'Verbot für „{{name}}“ aufheben?',
+        label: 'Aufheben',
+        confirmLabel: 'Verbot aufheben',
+        consequence: 'Es kann wieder eingestellt werden. Ausgeblendete Anzeigen bleiben es, bis du sie einblendest.',
+        done: 'Verbot aufgehoben',
       },
     },
     rejectRequestEffect:
@@ -1204,6 +1261,10 @@ export const de: Catalogue = {
       rejectGame: 'Spiel abgelehnt',
       addModerator: 'Moderator ernannt',
       removeModerator: 'Moderator entfernt',
+      barGame: 'Spiel verboten',
+      unbarGame: 'Verbot aufgehoben',
+      hideRating: 'Bewertung entfernt',
+      restoreRating: 'Bewertung wiederhergestellt',
     },
     noTitles: 'Kein Titel wartet',
     noPlatform: 'Keine Plattform genannt',
@@ -1218,7 +1279,7 @@ export const de: Catalogue = {
     confirmGame: 'Spiel bestätigen',
     year: 'Erscheinungsjahr (optional)',
     confirmEffect:
-      'Es kommt unter diesem Titel in den Katalog, auch für seine Anzeigen und Wunschlisten. Wer es vorgeschlagen hat, bekommt eine E-Mail.',
+      'Es kommt mit diesem Titel und dieser Plattform in den Katalog, auch für seine Anzeigen und Wunschlisten. Steht der Titel dort für andere Plattformen, bekommt jenes Spiel diese dazu: Gib für ein gleichnamiges Spiel ein anderes Jahr an. Wer es vorgeschlagen hat, bekommt eine E-Mail.',
     addToCatalogue: 'In den Katalog aufnehmen',
     addedToCatalogue: 'In den Katalog aufgenommen',
     mergeInto: '„{{title}}“ zuordnen',
@@ -1228,6 +1289,15 @@ export const de: Catalogue = {
     chooseAnother: 'Anderes wählen',
     mergeForGood: 'Endgültig zuordnen',
     merged: 'Zugeordnet',
+    ratingBy: 'Bewertung von {{name}}',
+    edited: 'Die Anzeige wurde geändert',
+    furtherNote: 'Nachtrag',
+    asEditedVersion: 'Nach einer Änderung, Version {{number}}',
+    openAd: 'Anzeige öffnen',
+    adFor: 'Anzeige {{number}} für {{title}}',
+    lacksPlatform: 'Im Katalog steht es nicht für {{platform}}',
+    addPlatform: '{{platform}} dauerhaft ergänzen',
+    moveToPlatform: 'Anzeigen zu {{platform}} verschieben',
   },
 
   refusal: {
@@ -1415,9 +1485,9 @@ export const de: Catalogue = {
     thanksForReport: 'Danke. Die Moderation sieht sich das an, und wir schicken dir die Entscheidung per E-Mail',
     alreadyReported: 'Das hast du schon gemeldet. Wir schicken dir die Entscheidung per E-Mail',
     finding: {
-      link: 'Die Anzeige eines neuen Mitglieds enthält einen Link.',
-      phoneNumber: 'Die Anzeige eines neuen Mitglieds enthält eine Telefonnummer.',
-      linkAndPhoneNumber: 'Die Anzeige eines neuen Mitglieds enthält einen Link und eine Telefonnummer.',
+      link: 'Die Anzeige enthält einen Link.',
+      phoneNumber: 'Die Anzeige enthält eine Telefonnummer.',
+      linkAndPhoneNumber: 'Die Anzeige enthält einen Link und eine Telefonnummer.',
     },
     moderator: 'Moderator {{id}}',
     adHidden: 'Die Anzeige ist ausgeblendet',
@@ -1735,7 +1805,7 @@ die [Datenschutzerklärung](/privacy) sagt.
 
 ## Melden und Blockieren
 
-Alle können eine Anzeige oder ein Mitglied melden, Mitglieder auch eine eigene Unterhaltung. Du bekommst eine Bestätigung
+Alle können eine Anzeige, eine Bewertung oder ein Mitglied melden, Mitglieder auch eine eigene Unterhaltung. Du bekommst eine Bestätigung
 und später die Entscheidung. Wen du meldest, erfährt nicht, wer du bist.
 
 Blockierst du ein Mitglied, enden die offenen Angebote zwischen euch. Angebote, Nachrichten und Benachrichtigungen hören in
@@ -1743,17 +1813,18 @@ beide Richtungen auf, und du siehst seine Anzeigen nicht mehr. Deine Blockierung
 
 ## Moderation
 
-Über jede Meldung entscheidet ein Mensch. Die Moderation kann sie verwerfen, die Anzeige ausblenden oder das Mitglied
-sperren. Eine Sperre blendet die Anzeigen des Mitglieds aus und beendet seine Deals. Wer gesperrt ist, kann seine Daten
+Über jede Meldung entscheidet ein Mensch. Die Moderation kann sie verwerfen, die Anzeige ausblenden, die Bewertung entfernen oder das Mitglied
+sperren. Eine Sperre blendet die Anzeigen und Bewertungen des Mitglieds aus, beendet seine Deals und warnt alle, die kürzlich mit ihm zu tun hatten. Wer gesperrt ist, kann seine Daten
 weiter herunterladen und löschen, und das Löschen des Kontos hebt die Sperre nicht auf. Die Moderation korrigiert außerdem
-Spieltitel, die Mitglieder anlegen, ordnet sie zu oder lehnt sie ab.
+Spieltitel, die Mitglieder anlegen, ordnet sie zu oder lehnt sie ab, und sie kann verbieten, ein Spiel einzustellen.
 
 Einige Prüfungen laufen automatisch:
 
 - Ein Name, der sich als Marktplatz ausgibt oder einen Link enthält, wird abgelehnt.
 - Die genaue Wiederholung einer ausgeblendeten Anzeige wird abgelehnt.
+- Eine Bewertung mit Adresse, Telefonnummer oder Link wird abgelehnt.
 - Die Zahl der Anzeigen für ein Spiel, der Fotos, Angebote und Nachrichten eines Mitglieds ist begrenzt.
-- In den ersten {{newMemberDays}} Tagen eines Mitglieds geht eine Anzeige mit Link oder Telefonnummer an die Moderation. Sie bleibt online, solange sie niemand ausblendet.
+- In den ersten {{newMemberDays}} Tagen eines Mitglieds geht eine Anzeige mit Link oder Telefonnummer an die Moderation, ebenso eine solche Änderung an einer gemeldeten Anzeige. Sie bleibt online, solange sie niemand ausblendet.
 
 Software allein blendet nichts aus und sperrt niemanden.
 
@@ -1776,9 +1847,10 @@ Im [Konto](/account) kannst du jederzeit deine Daten herunterladen und dein Kont
 ## Was wir speichern und wer es sieht
 
 - **Deine Anmeldeadresse**, deine Sprache, deine Einstellung zu Benachrichtigungen und die Bedingungen, die du akzeptiert hast. Andere Mitglieder sehen das nicht.
+- **Deine Geräte:** zu jeder Anmeldung die Art des Browsers und Systems und der Tag der letzten Nutzung. Nur du siehst sie.
 - **Deine Kontaktadresse.** Das ist deine Anmeldeadresse, bis du sie änderst. Die andere Seite eines angenommenen Angebots sieht sie.
 - **Anzeigename, Ort, Beitrittsdatum, Zahl deiner Deals und deine Bewertungen.** Sie sind öffentlich, sobald du eine Anzeige, ein Angebot oder eine Nachricht verfasst hast. Das gilt auch für Bewertungen, die du abgibst.
-- **Deine PLZ oder dein Ort.** Andere sehen den Ort und eine Entfernung in ganzen Kilometern von dessen Mittelpunkt.
+- **Deine PLZ oder dein Ort.** Andere sehen den Ort und eine Entfernung in ganzen Kilometern von dessen Mittelpunkt. Aus wenigen solchen Entfernungen lässt sich dein PLZ-Gebiet erkennen. Gibst du nur einen Ort an, erkennt man nur den Ort.
 - **Deine Anzeigen und Fotos** sind öffentlich. Fotos speichern wir ohne Metadaten wie den Aufnahmeort.
 - **Angebote und Nachrichten** sind für dich und die andere Seite. Die Moderation kann eine Unterhaltung nur lesen, wenn sie gemeldet wurde.
 - **Wunschliste, Benachrichtigungen und Blockierungen** siehst nur du, mit einer Ausnahme: Solange eine deiner Anzeigen jedes Spiel im Tausch nimmt, sieht ein Mitglied, mit dem sie einen Tauschtreffer ergibt, dass du sein Spiel suchst. Mehr von deiner Wunschliste sieht es nicht. Die Moderation sieht die Spieltitel, die du vorschlägst oder anlegst.
@@ -1808,7 +1880,7 @@ geöffnet hast, um dir die E-Mail dazu zu ersparen. Beides wird binnen zwei Stun
 
 ## Wie lange wir speichern
 
-- Eine Sitzung gilt {{sessionDays}} Tage, ein Anmeldecode {{codeMinutes}} Minuten. Anfragen nach Codes und Fehlversuche werden binnen Stunden gelöscht, samt dem Hashwert deiner IP-Adresse.
+- Eine Sitzung gilt {{sessionDays}} Tage, ein Anmeldecode {{codeMinutes}} Minuten. Eine neue Adresse, die du nicht bestätigst, wird binnen Stunden gelöscht, eine frühere, sobald sie von der Änderung erfahren hat. Anfragen nach Codes und Fehlversuche werden binnen Stunden gelöscht, samt dem Hashwert deiner IP-Adresse.
 - Eine Anzeige wird nach {{adDays}} Tagen pausiert. Löschst du sie, werden Beschreibung, Ort und Fotos gelöscht.
 - Ein Foto, das in keiner Anzeige ist, wird nach {{photoDays}} Tagen gelöscht.
 - Die Fotos einer ausgeblendeten Anzeige bewahren wir {{objectionDays}} Tage nur für die Moderation auf, damit sich die Entscheidung rückgängig machen lässt. So lange bleibt auch ein Fingerabdruck der Anzeige, selbst wenn du sie löschst, damit sie nicht erneut eingestellt wird.
@@ -1817,16 +1889,18 @@ geöffnet hast, um dir die E-Mail dazu zu ersparen. Beides wird binnen zwei Stun
 
 ## Deine Daten herunterladen und löschen
 
-Im Konto gibt dir „Meine Daten herunterladen“ eine Datei mit dem, was wir über dich speichern. Nicht enthalten ist, was
+Im Konto gibt dir „Meine Daten herunterladen“ eine Datei mit dem, was wir über dich speichern, samt deinen Fotos. Nicht enthalten ist, was
 verraten würde, wer dich gemeldet oder blockiert oder wer entschieden hat, außerdem offene Meldungen über dich, die zu
 Meldungen aufbewahrten Kopien und Anmeldegeheimnisse.
 
-„Konto löschen“ löscht sofort deine Adressen, Namen, Ort, Fotos, Nachrichten, Wunschliste, Blockierungen und die Texte deiner
+„Konto löschen“ löscht sofort deine Adressen, Namen, Ort, Fotos, Wunschliste, Blockierungen und die Texte deiner
 Anzeigen. **Die App brauchst du dafür nicht:** Melde dich in einem beliebigen Browser unter {{accountPage}} an. Beides geht auch, wenn du gesperrt bist.
 
 Das überdauert dein Konto:
 
 - Spiel, Bedingungen und Daten deiner Anzeigen und Angebote, die Daten deiner Unterhaltungen und ob deine Bewertungen gut oder schlecht waren. Sie gehören zum Verlauf anderer Mitglieder und tragen weder deinen Namen noch deine Worte.
+- Deine Nachrichten, für {{keptDays}} Tage und ohne deinen Namen, damit die Empfänger sie noch lesen und melden können.
+- Ein mit einem Schlüssel gebildeter Hashwert deiner Adresse, für diese {{keptDays}} Tage, wenn du Angebote oder Nachrichten hattest, und solange eine Meldung über dich offen ist. Durch ihn gelten eine Sperre und die Blockierungen anderer auch für ein neues Konto mit dieser Adresse.
 - Ein Spieltitel, den du angelegt hast, solange ein anderes Mitglied ihn nutzt.
 - Meldungen von dir, nicht mehr mit dir verknüpft, und Kopien des Gemeldeten, für die oben genannte Zeit.
 - Das Protokoll der Moderationsentscheidungen mit ihren Gründen, ohne deinen Namen und deine Adresse.

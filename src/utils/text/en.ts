@@ -125,9 +125,7 @@ export const en = {
   account: {
     displayName: 'Display name',
     displayNameHint: 'Shown on your ads, offers, ratings and member page',
-    placeHint: 'Others see the town and a rough distance, never an address',
-    contactEmail: 'Contact e-mail',
-    contactEmailHint: 'Shown only to the other side of an accepted offer',
+    placeHint: 'Others see the town, and can tell the postcode area from distances. Giving only a town shows less',
     saveProfile: 'Save profile',
     introduce: 'Tell other players who you are',
     checkMail: 'Check your e-mail',
@@ -151,6 +149,7 @@ export const en = {
     reason: 'Reason: {{reason}}',
     howToObject: 'If this is a mistake, you can object within {{days}} days. Write to the address in the imprint.',
     openImprint: 'Open the imprint',
+    sessionEnded: 'Your session has ended. Sign in again',
   },
 
   game: {
@@ -274,7 +273,7 @@ export const en = {
     deliveryCost: 'Delivery cost',
     deliveryCostHint: 'Enter 0 for free delivery',
     place: 'Where the game is',
-    placeHint: 'Buyers see the town and a rough distance',
+    placeHint: 'Buyers see the town, and can tell the postcode area from distances. Giving only a town shows less',
     photos: 'Photos ({{count}} of {{max}})',
     photoHint: 'Show the case and the game. Location data is removed from photos.',
     neededPhotoHint: 'This game needs at least one. Show the case and the game. Location data is removed from photos.',
@@ -447,6 +446,7 @@ export const en = {
     published: 'Rating published',
     yoursGood: 'Your rating: good',
     yoursBad: 'Your rating: bad',
+    removed: 'A moderator has removed your rating',
   },
 
   member: {
@@ -484,7 +484,12 @@ export const en = {
 
   safety: {
     report: 'Report',
-    reportThis: { ad: 'Report this ad', member: 'Report this member', conversation: 'Report this conversation' },
+    reportThis: {
+      ad: 'Report this ad',
+      member: 'Report this member',
+      conversation: 'Report this conversation',
+      rating: 'Report this rating',
+    },
     whatIsWrong: 'What is wrong?',
     note: 'What should we know? (optional)',
     email: 'Your e-mail address',
@@ -673,12 +678,10 @@ export const en = {
 
   accountPage: {
     beta: 'Beta',
-    profile: 'Profile',
     signedInAs: 'Signed in as {{email}}',
     memberPage: 'Your member page',
     signIn: 'Sign in to sell, buy and exchange',
     signInForData: 'To download your data or delete your account, sign in first.',
-    sessionEnded: 'Your session has ended. Sign in again',
     language: 'Language',
     mailLanguage: 'The language of your e-mails is {{language}}. Tap a language to use it for them too',
     alerts: 'E-mail alerts',
@@ -696,12 +699,12 @@ export const en = {
     moved: 'Moved to {{town}}',
     download: 'Download my data',
     downloaded: 'Your data is downloaded',
-    notSaved: 'The file could not be saved. Check that there is room for it and try again',
+    notSaved: 'The file could not be saved. Check your connection and that there is room for it, then try again',
     signOut: 'Sign out',
     delete: 'Delete account',
     deleteQuestion: 'Delete your account?',
     deleteEffect:
-      'Your ads, photos, messages and address are erased at once, and your open offers and deals end: the other side gets an e-mail. Ratings that you gave still count, without your name or words. This cannot be undone.',
+      'Your ads, photos, name and address are erased at once, and your open offers and deals end: the other side gets an e-mail. Those you wrote to can read and report your messages for {{days}} more days. For that long, and while a report about you is open, a block or a suspension also meets a new account with your address. Ratings that you gave still count, without your name or words. This cannot be undone.',
     deleted: 'Your account is deleted',
     linkHeading: 'Sign in with your link',
     linkSignsIn: 'This signs you in as {{email}}.',
@@ -713,6 +716,23 @@ export const en = {
     credits: 'Data credits',
     placesCredit: 'Towns, populations and postcodes: GeoNames, CC BY 4.0',
     gamesCredit: 'Game information, where an ad says so: IGDB.com',
+    part: { profile: 'Profile', signIn: 'Sign-in address', contact: 'Contact e-mail', devices: 'Devices' },
+    addressUse: {
+      signIn: 'Your sign-in codes and all our mail go here. We tell this address when it is changed.',
+      contact: 'Shown only to the other side of an accepted offer.',
+    },
+    newAddress: 'New address',
+    codeOnItsWay: 'It is on its way to {{email}}',
+    useAddress: 'Use this address',
+    addressChanged: 'Address changed',
+    deviceName: '{{program}} on {{system}}',
+    app: 'The app',
+    unknownDevice: 'Unknown device',
+    thisDevice: 'This device',
+    lastUsed: 'Last used: {{day}}',
+    signedInOn: 'Signed in on {{date}}',
+    signOutOthers: 'Sign out the others',
+    othersSignedOut: 'Your other devices are signed out',
   },
 
   adPage: {
@@ -774,6 +794,7 @@ export const en = {
       exchange:
         'The player you exchange with gets an e-mail, and no longer sees your e-mail address. If you have handed the game over, mark it sold first.',
     },
+    deleteEndsObjection: 'That ends any objection, since a deleted ad cannot be restored.',
   },
 
   conversationPage: {
@@ -1052,7 +1073,7 @@ export const en = {
     },
     checkAgain: 'Check again',
     reportCount: { one: '{{count, number}} report', other: '{{count, number}} reports' },
-    kind: { ad: 'Ad by {{name}}', member: 'Member', conversation: 'Conversation' },
+    kind: { ad: 'Ad by {{name}}', member: 'Member', conversation: 'Conversation', rating: 'Rating' },
     messagesFrom: 'Messages from {{name}}',
     anAdBy: 'An ad by {{name}}',
     missing: 'There is no report at this address',
@@ -1078,7 +1099,7 @@ export const en = {
     },
     notOtherwiseReported: 'Not reported for anything else',
     someOf: '{{shown}} of {{total, number}}',
-    source: { member: 'A member', visitor: 'A visitor', automatic: 'Automatic check' },
+    source: { member: 'A member', visitor: 'A visitor', automatic: 'Automatic check', edit: 'The seller' },
     moreReports: 'Show more reports',
     reason: 'Reason',
     reasonHint: 'Name nobody who made a report',
@@ -1094,6 +1115,9 @@ export const en = {
       spam: 'Spam',
       notAGame: 'Not a game',
       offensiveTitle: 'Offensive',
+      personalData: 'Personal data',
+      offensiveRating: 'Offensive',
+      illegalGame: 'Not allowed by law',
     },
     ruling: {
       hide: {
@@ -1109,7 +1133,7 @@ export const en = {
         label: 'Suspend',
         confirmLabel: 'Suspend and send',
         consequence:
-          'Their ads are taken down and their deals end. {{name}} is mailed your reason and how to object. Every open report about them is closed, and its reporters are mailed the decision.',
+          'Their ads and ratings are taken down and their deals end, in every account that their address has. Whoever has lately dealt with them is warned not to pay. {{name}} is mailed your reason and how to object. Every open report about them is closed, and its reporters are mailed the decision.',
         done: '{{name}} is suspended',
       },
       uphold: {
@@ -1147,8 +1171,38 @@ export const en = {
         label: 'Reject',
         confirmLabel: 'Reject title',
         consequence:
-          'Its ads are hidden and it leaves all wishlists. The sellers are mailed your reason and how to object. This is final.',
+          'Its ads are hidden, and their sellers are mailed your reason and how to object. Whoever only wanted it loses that wish, and is mailed your reason. Restoring one of its ads brings the title back into the queue.',
         done: 'Title rejected',
+      },
+      hideRating: {
+        title: 'Remove this rating?',
+        label: 'Remove rating',
+        confirmLabel: 'Remove and send',
+        consequence:
+          'It no longer shows or counts. {{name}} is mailed your reason and how to object. Everyone who reported it is mailed the decision.',
+        done: 'Rating removed',
+      },
+      restoreRating: {
+        title: 'Restore this rating?',
+        label: 'Restore rating',
+        confirmLabel: 'Restore and send',
+        consequence: 'It shows and counts again, and {{name}} is told by mail.',
+        done: 'Rating restored',
+      },
+      bar: {
+        title: 'Bar “{{name}}”?',
+        label: 'Bar a game',
+        confirmLabel: 'Bar and send',
+        consequence:
+          'Nobody can list or offer it any more, and whoever tries reads your reason. Its ads are hidden, and their sellers are mailed your reason and how to object. The log can lift the bar.',
+        done: 'Game barred',
+      },
+      unbar: {
+        title: 'Lift the bar on “{{name}}”?',
+        label: 'Lift bar',
+        confirmLabel: 'Lift the bar',
+        consequence: 'It can be listed again. Its hidden ads stay hidden until you restore them.',
+        done: 'Bar lifted',
       },
     },
     rejectRequestEffect: 'The requests for it are dropped. Nobody is mailed, and your reason is logged. This is final.',
@@ -1166,6 +1220,10 @@ export const en = {
       rejectGame: 'Rejected a game',
       addModerator: 'Added a moderator',
       removeModerator: 'Removed a moderator',
+      barGame: 'Barred a game',
+      unbarGame: 'Lifted a bar',
+      hideRating: 'Removed a rating',
+      restoreRating: 'Restored a rating',
     },
     noTitles: 'No title is waiting',
     noPlatform: 'No platform named',
@@ -1177,7 +1235,7 @@ export const en = {
     confirmGame: 'Confirm this game',
     year: 'Year of release (optional)',
     confirmEffect:
-      'It joins the catalogue under this title, which its ads and wishlists take too. Members who asked for it are told by mail.',
+      'It joins the catalogue under this title and platform, which its ads and wishlists take too. If the catalogue has the title on other platforms, that game gains this one: give another year for a namesake. Members who asked for it are told by mail.',
     addToCatalogue: 'Add to the catalogue',
     addedToCatalogue: 'Added to the catalogue',
     mergeInto: 'Merge “{{title}}” into',
@@ -1187,6 +1245,15 @@ export const en = {
     chooseAnother: 'Choose another',
     mergeForGood: 'Merge for good',
     merged: 'Merged',
+    ratingBy: 'A rating by {{name}}',
+    edited: 'The ad was edited',
+    furtherNote: 'Further note',
+    asEditedVersion: 'After an edit, version {{number}}',
+    openAd: 'Open the ad',
+    adFor: 'Ad {{number}} for {{title}}',
+    lacksPlatform: 'The catalogue does not have it on {{platform}}',
+    addPlatform: 'Add {{platform}} for good',
+    moveToPlatform: 'Move its ads to {{platform}}',
   },
 
   refusal: {
@@ -1366,9 +1433,9 @@ export const en = {
     thanksForReport: 'Thank you. A moderator will look at it, and we will e-mail you the decision',
     alreadyReported: 'You have already reported this. We will e-mail you the decision',
     finding: {
-      link: 'A new member’s ad holds a link.',
-      phoneNumber: 'A new member’s ad holds a phone number.',
-      linkAndPhoneNumber: 'A new member’s ad holds a link and a phone number.',
+      link: 'The ad holds a link.',
+      phoneNumber: 'The ad holds a phone number.',
+      linkAndPhoneNumber: 'The ad holds a link and a phone number.',
     },
     moderator: 'Moderator {{id}}',
     adHidden: 'The ad is hidden',
@@ -1677,7 +1744,7 @@ You keep the rights to your words and photos, and let us store and show them for
 
 ## Reporting and blocking
 
-Anyone can report an ad or a member, and a member can report a conversation of their own. You get a receipt and later
+Anyone can report an ad, a rating or a member, and a member can report a conversation of their own. You get a receipt and later
 the decision. The person whom you report is not told who you are.
 
 Blocking a member ends the open offers between you, stops offers, messages and alerts both ways, and keeps their ads
@@ -1685,16 +1752,17 @@ from you. Your blocks are listed in [Account](/account).
 
 ## Moderation
 
-A person decides each report. A moderator can dismiss it, hide the ad, or suspend the member. Suspension takes down the
-member’s ads and ends their deals. A suspended member can still download and delete their data, and deleting the
-account does not lift the suspension. Moderators also correct, merge or reject the game titles that members add.
+A person decides each report. A moderator can dismiss it, hide the ad, remove the rating, or suspend the member. Suspension takes down the
+member’s ads and ratings, ends their deals, and warns those who have lately dealt with them. A suspended member can still download and delete their data, and deleting the
+account does not lift the suspension. Moderators also correct, merge or reject the game titles that members add, and can bar a game from being listed.
 
 Some checks are automatic:
 
 - A name that poses as the marketplace or holds a link is refused.
 - An exact repeat of a hidden ad is refused.
+- A rating that holds an address, a phone number or a link is refused.
 - One member’s ads for one game, photos, offers and messages are limited in number.
-- In a member’s first {{newMemberDays}} days, an ad that holds a link or a phone number goes to the moderators. It stays up unless one of them hides it.
+- In a member’s first {{newMemberDays}} days, an ad that holds a link or a phone number goes to the moderators. So does such an edit of an ad that has been reported. It stays up unless one of them hides it.
 
 Nothing is hidden, and nobody is suspended, by software alone.
 
@@ -1718,9 +1786,10 @@ When these terms change, so does the version below. We record the version that y
 ## What we store, and who sees it
 
 - **Your sign-in address**, your language, your alert setting, and the terms that you accepted. Other members do not see them.
+- **Your devices:** for each sign-in the kind of browser and system, and the day on which it was last used. Only you see them.
 - **Your contact address**, which is your sign-in address until you change it. The other side of an accepted offer sees it.
 - **Your display name, town, joining date, number of deals and ratings.** They are public once you have made an ad, an offer or a message. So are the ratings that you give.
-- **Your postcode or town.** Others see the town, and a distance in whole kilometres from that place’s centre.
+- **Your postcode or town.** Others see the town, and a distance in whole kilometres from that place’s centre. From a few such distances they can tell your postcode area. If you give only a town, they can tell only the town.
 - **Your ads and photos** are public. Photos are stored without their metadata, such as where they were taken.
 - **Offers and messages** are for you and the other side. Moderators can read a conversation only if it was reported.
 - **Your wishlist, alerts and blocks** are for you alone, with one exception: while you have an ad that takes any game in exchange, a member with whom it makes an exchange match sees that you want their game. They see no other part of your wishlist. Moderators see the game titles that you ask for or add.
@@ -1750,7 +1819,7 @@ spare you its e-mail. Both are cleared within two hours, and are not part of you
 
 ## How long we keep it
 
-- A session lasts {{sessionDays}} days, and a sign-in code {{codeMinutes}} minutes. Requests for codes and wrong tries are cleared within hours, with their hash of your network address.
+- A session lasts {{sessionDays}} days, and a sign-in code {{codeMinutes}} minutes. A new address that you do not confirm is cleared within hours, and a former one once it has been told of the change. Requests for codes and wrong tries are cleared within hours, with their hash of your network address.
 - An ad pauses after {{adDays}} days. Deleting it erases its description, place and photos.
 - A photo that is in no ad is erased after {{photoDays}} days.
 - A hidden ad’s photos are kept for {{objectionDays}} days, for moderators alone, so that the decision can be undone. A fingerprint of the ad is kept as long, even if you delete it, so that it cannot be posted again.
@@ -1759,15 +1828,17 @@ spare you its e-mail. Both are cleared within two hours, and are not part of you
 
 ## Downloading and deleting your data
 
-In Account, “Download my data” gives you a file of what we store about you. It leaves out what would tell who reported
+In Account, “Download my data” gives you a file of what we store about you, with your photos. It leaves out what would tell who reported
 or blocked you or which moderator decided, open reports about you, the copies kept with reports, and sign-in secrets.
 
-“Delete account” erases your addresses, name, place, photos, messages, wishlist, blocks and the text of your ads at
+“Delete account” erases your addresses, name, place, photos, wishlist, blocks and the text of your ads at
 once. **You do not need the app for this:** sign in at {{accountPage}} in any browser. Both work while you are suspended.
 
 These outlast your account:
 
 - The game, terms and dates of your ads and offers, the dates of your conversations, and whether your ratings were good or bad. They are part of other members’ records, and carry neither your name nor your words.
+- Your messages, for {{keptDays}} days and without your name, so that those who got them can still read and report them.
+- A keyed hash of your address, for those {{keptDays}} days if you had offers or messages, and while a report about you is open. By it a suspension, and other members’ blocks, meet a new account with that address.
 - A game title that you added, while another member uses it.
 - Reports that you made, no longer linked to you, and copies of what was reported, for the time above.
 - The record of moderators’ decisions and their reasons, without your name or address.

@@ -27,6 +27,7 @@ export function toCaseSummary(t: Translator, row: CaseRow): CaseSummary {
     status: row.status,
     ...(row.adId !== null && { adId: String(row.adId) }),
     ...(row.kind === 'conversation' && { conversationId: String(row.subjectId) }),
+    ...(row.kind === 'rating' && { ratingId: String(row.subjectId) }),
     memberId: String(row.memberId),
     memberName: shownName(t, row.displayName),
     title: row.title,

@@ -25,7 +25,7 @@ export async function readCase(context: Context, reportId: number, moderatorId: 
   const { memberId, adId } = row;
   const member = await db
     .selectFrom('users')
-    .select(['email', 'createdAt', 'suspendedAt', 'deals', 'goodRatings', 'badRatings'])
+    .select(['email', 'addressHash', 'createdAt', 'suspendedAt', 'deals', 'goodRatings', 'badRatings'])
     .where('id', '=', memberId)
     .executeTakeFirstOrThrow();
   const { cases } = await db
@@ -36,14 +36,20 @@ export async function readCase(context: Context, reportId: number, moderatorId: 
   const ad = adId
     ? await db.selectFrom('ads').select(['status', 'isHiddenWithSeller']).where('id', '=', adId).executeTakeFirst()
     : null;
+  const rating =
+    row.kind === 'rating'
+      ? await db.selectFrom('ratings').select('removedAt').where('id', '=', row.subjectId).executeTakeFirst()
+      : null;
   return {
     ...toCaseSummary(t, row),
+    isRatingRemoved: rating ? rating.removedAt !== null : null,
     adStatus: ad?.status ?? null,
     isAdHiddenWithSeller: Boolean(ad?.isHiddenWithSeller),
     member: {
       ...toStanding(member.deals, member.goodRatings, member.badRatings),
       createdAt: new Date(member.createdAt).toISOString(),
       isDeleted: member.email === null,
+      isForgotten: member.email === null && member.addressHash === null,
       isSuspended: member.suspendedAt !== null,
       activeAds: await countAds(db.selectFrom('ads').where('sellerId', '=', memberId).where('status', '=', 'active')),
       otherCases: cases - 1,
@@ -56,22 +62,27 @@ export async function readCase(context: Context, reportId: number, moderatorId: 
 export async function listReports({ db, t }: Context, caseId: number, cursor?: Cursor): Promise<Page<Report>> {
   const rows = await db
     .selectFrom('reports')
-    .leftJoin('users', 'users.id', 'reports.reporterId')
-    .select(['reports.id', 'reason', 'note', 'source', 'evidence', 'reports.createdAt', 'reporterId', 'displayName'])
-    .where('caseId', '=', caseId)
+    .innerJoin('reports as first', join =>
+      join.on(row => row('first.id', '=', row.fn.coalesce('reports.followsId', 'reports.id'))),
+    )
+    .leftJoin('users', 'users.id', 'first.reporterId')
+    .selectAll('reports')
+    .select(['users.id as memberId', 'displayName'])
+    .where('reports.caseId', '=', caseId)
     .where('reports.id', '>', cursor?.id ?? 0)
     .orderBy('reports.id')
     .limit(PAGE_PROBE)
     .execute();
   const { items, nextCursor } = splitPage(rows, byId);
   return {
-    items: items.map(({ id, reason, note, source, evidence, createdAt, reporterId, displayName }) => ({
+    items: items.map(({ id, reason, note, source, evidence, createdAt, followsId, memberId, displayName }) => ({
       id: String(id),
       reason,
       note: noteOf(t, { source, note }),
       source,
+      isCounted: source !== 'edit' && followsId === null,
       // Until the erasure, only a deleted account takes a member's link away.
-      reporterName: source === 'member' && !reporterId && evidence ? t('member.former') : displayName,
+      reporterName: source === 'member' && !memberId && evidence ? t('member.former') : displayName,
       createdAt: new Date(createdAt).toISOString(),
       evidence: readEvidence(t, evidence),
     })),

@@ -15,8 +15,10 @@ function selectEntries({ db }: Context) {
     .leftJoin('users as member', 'member.id', 'entry.memberId')
     .leftJoin('ads', 'ads.id', 'entry.adId')
     .leftJoin('games', join => join.on(row => row('games.id', '=', row.fn.coalesce('entry.gameId', 'ads.gameId'))))
+    .leftJoin('ratings', 'ratings.id', 'entry.ratingId')
     .selectAll('entry')
-    .select(['moderator.displayName as moderatorName', 'member.displayName as memberName', 'games.title'])
+    .select(['moderator.displayName as moderatorName', 'member.displayName as memberName', 'member.email'])
+    .select(['games.title as gameTitle', 'barredReason', 'removedAt'])
     .select(['member.suspendedAt', 'ads.status as adStatus', 'ads.hiddenAt', 'ads.isHiddenWithSeller'])
     .orderBy('entry.id', 'desc');
 }
@@ -24,9 +26,27 @@ function selectEntries({ db }: Context) {
 type EntryRow = InferResult<ReturnType<typeof selectEntries>>[number];
 
 /** An entry from before the restriction that is now in force was undone already. */
-function canUndo({ action, at, adStatus, hiddenAt, isHiddenWithSeller, suspendedAt }: EntryRow): boolean {
+function canUndo({
+  action,
+  at,
+  adStatus,
+  hiddenAt,
+  isHiddenWithSeller,
+  suspendedAt,
+  removedAt,
+  barredReason,
+}: EntryRow): boolean {
+  if (action === 'barGame') return barredReason !== null;
+  if (action === 'hideRating') return removedAt !== null && removedAt <= at;
   if (action === 'suspend') return suspendedAt !== null && suspendedAt <= at;
   return action === 'hide' && adStatus === 'hidden' && !isHiddenWithSeller && hiddenAt !== null && hiddenAt <= at;
+}
+
+/** A moderator needs no display name. */
+function memberNameIn(t: Translator, { action, memberId: id, memberName, email }: EntryRow): string | null {
+  if (id === null) return null;
+  if (memberName || !email) return shownName(t, memberName);
+  return t(action === 'addModerator' || action === 'removeModerator' ? 'answer.moderator' : 'answer.member', { id });
 }
 
 function toEntry(t: Translator, row: EntryRow): LogEntry {
@@ -37,9 +57,11 @@ function toEntry(t: Translator, row: EntryRow): LogEntry {
     moderatorName:
       row.moderatorId === null ? null : (row.moderatorName ?? t('answer.moderator', { id: row.moderatorId })),
     memberId: text(row.memberId),
-    memberName: row.memberId === null ? null : shownName(t, row.memberName),
+    memberName: memberNameIn(t, row),
     adId: text(row.adId),
-    title: row.title,
+    gameId: text(row.gameId),
+    ratingId: text(row.ratingId),
+    title: [row.title, row.gameTitle].filter(Boolean).join(' → ') || null,
     reportId: text(row.reportId),
     reason: row.reason,
     at: new Date(row.at).toISOString(),

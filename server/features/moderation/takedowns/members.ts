@@ -1,19 +1,21 @@
 // Each step first looks whether the member is suspended now, so a later decision stops the work of an earlier one.
 import { sql } from 'kysely';
-import { AD_TRANSITIONS } from '#src/utils/rules/ad/adStates';
 import type { Context } from '#server/context';
-import { addressHash, isSuspended, keepSuspension, NOT_SUSPENDED } from '#server/features/members/suspension';
+import { isSuspended, keepSuspension, NOT_SUSPENDED } from '#server/features/members/suspension';
 import { addressedTo, type Ruling } from '#server/features/moderation/log';
 import { endOffersOfMember } from '#server/features/offers/endOffers';
+import { recountRatingsBy } from '#server/features/ratings/counting';
 import { closeCasesOnMember } from '#server/features/reports/closeCases';
-import type { Cause } from '#server/features/selling/changeAd';
 import { bringBack, putAway } from '#server/features/selling/hiding';
+import type { Cause } from '#server/features/selling/setOff';
 import type { Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { conflict, notFound } from '#server/infra/errors';
 import { eachRow } from '#server/infra/jobs/stages';
 import { steppedJob, workInSteps } from '#server/infra/jobs/steps';
+import { AD_TRANSITIONS } from '#src/utils/rules/ad/adStates';
 import { logAndTell } from './takedownMail';
+import { warnPartners } from './warnPartners';
 
 const SUSPENSION: Cause = { by: 'marketplace', reason: 'suspended' };
 
@@ -31,6 +33,7 @@ export const enforceSuspension = steppedJob<{ memberId: number }>(
       act: (context, ad) => putAway(context, ad, SUSPENSION, { hiddenReason: null, isHiddenWithSeller: 1 }),
     }),
     ...endOffersOfMember(memberId, 'suspended'),
+    recountRatingsBy(memberId),
   ],
   { isWanted: (context, { memberId }) => isSuspended(context, memberId) },
 );
@@ -43,6 +46,7 @@ export const liftSuspension = steppedJob<{ memberId: number }>(
         db.selectFrom('ads').selectAll().where('sellerId', '=', memberId).where('isHiddenWithSeller', '=', sql.lit(1)),
       act: bringBack,
     }),
+    recountRatingsBy(memberId),
   ],
   { isWanted: async (context, { memberId }) => !(await isSuspended(context, memberId)) },
 );
@@ -53,40 +57,59 @@ async function findMember({ db }: Context, id: number): Promise<Row<'users'>> {
   return member;
 }
 
-/** Returns false, and does nothing, if the member was already suspended. */
-export async function suspendMember(context: Transaction, memberId: number, decided: Ruling): Promise<boolean> {
-  const { email, isModerator, suspendedAt } = await findMember(context, memberId);
-  if (memberId === decided.moderatorId) throw conflict('refusal.suspendSelf');
-  if (isModerator) throw conflict('refusal.suspendModerator');
-  if (suspendedAt !== null) return false;
-
+async function suspendAccount(context: Transaction, memberId: number, decided: Ruling): Promise<void> {
   const ruling = await addressedTo(context, memberId, decided);
-  await context.db
+  const { email } = await context.db
     .updateTable('users')
-    .set({
-      suspendedAt: context.now(),
-      suspensionReason: ruling.reason,
-      suspendedEmailHash: email && addressHash(email),
-    })
+    .set({ suspendedAt: context.now(), suspensionReason: ruling.reason })
     .where('id', '=', memberId)
-    .execute();
+    .returning('email')
+    .executeTakeFirstOrThrow();
   if (!email) await keepSuspension(context, memberId);
   await logAndTell(context, 'suspend', ruling, { memberId });
+  await warnPartners(context, memberId);
   await workInSteps(context, enforceSuspension, { memberId });
   await closeCasesOnMember(context, memberId);
+}
+
+export const suspendOtherAccounts = steppedJob<{ memberId: number; ruling: Ruling }>(
+  'suspend a person’s other accounts',
+  ({ memberId, ruling }) => [
+    eachRow({
+      rows: ({ db }) =>
+        db
+          .selectFrom('users')
+          .select('id')
+          .where('addressHash', '=', db.selectFrom('users').select('addressHash').where('id', '=', memberId))
+          .where('suspendedAt', 'is', null)
+          .where('isModerator', '=', 0),
+      act: (context, { id }) => suspendAccount(context, id, ruling),
+    }),
+  ],
+  { isWanted: (context, { memberId }) => isSuspended(context, memberId) },
+);
+
+/** Meets every account that the address has. Returns false, and does nothing, if the member was already suspended. */
+export async function suspendMember(context: Transaction, memberId: number, ruling: Ruling): Promise<boolean> {
+  const { email, addressHash, isModerator, suspendedAt } = await findMember(context, memberId);
+  if (memberId === ruling.moderatorId) throw conflict('refusal.suspendSelf');
+  if (isModerator) throw conflict('refusal.suspendModerator');
+  if (suspendedAt !== null) return false;
+  if (!email && !addressHash) throw conflict('refusal.memberForgotten');
+  await suspendAccount(context, memberId, ruling);
+  await workInSteps(context, suspendOtherAccounts, { memberId, ruling });
   return true;
 }
 
 /** Frees every account that the address has had. Returns false, and does nothing, if the member was not suspended. */
 export async function reinstateMember(context: Transaction, memberId: number, ruling: Ruling): Promise<boolean> {
-  const { suspendedAt, suspendedEmailHash } = await findMember(context, memberId);
+  const { suspendedAt, addressHash } = await findMember(context, memberId);
   if (suspendedAt === null) return false;
   const accounts = await context.db
     .updateTable('users')
     .set(NOT_SUSPENDED)
-    .where(user =>
-      suspendedEmailHash ? user('suspendedEmailHash', '=', suspendedEmailHash) : user('id', '=', memberId),
-    )
+    .where('suspendedAt', 'is not', null)
+    .where(user => (addressHash ? user('addressHash', '=', addressHash) : user('id', '=', memberId)))
     .returning(['id', 'email'])
     .execute();
   for (const { id, email } of accounts) {

@@ -1,16 +1,17 @@
-import { adPath, PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
-import { DAY } from '#src/utils/rules/core/time';
-import { OBJECTION_DAYS } from '#src/utils/rules/moderation/moderationTerms';
-import type { Translator } from '#src/utils/text/translator';
 import type { Context } from '#server/context';
+import { operatorAddress } from '#server/features/members/operatorAddress';
 import { logAction, type Ruling } from '#server/features/moderation/log';
-import { operatorAddress } from '#server/features/reports/reportMail';
 import type { Transaction } from '#server/infra/db/transaction';
 import { queueJobs } from '#server/infra/jobs/queue';
 import { mailJob, paragraphs } from '#server/infra/mail/mailJob';
 import { translatorForReader } from '#server/infra/mail/readers';
+import { adPath, PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
+import { DAY } from '#src/utils/rules/core/time';
+import { OBJECTION_DAYS, RESTRICTIONS, type ModerationAction } from '#src/utils/rules/moderation/moderationTerms';
+import type { Catalogue } from '#src/utils/text/keys';
+import type { Translator } from '#src/utils/text/translator';
 
-type Decision = 'hide' | 'restore' | 'suspend' | 'reinstate';
+type Decision = keyof Catalogue['mail']['decision'] & ModerationAction;
 
 /** What the Digital Services Act calls a statement of reasons. */
 function statement(t: Translator, context: Context, entryId: number, reason: string): string {
@@ -31,7 +32,7 @@ export const takedownMail = mailJob<{ entryId: number; decision: Decision }>({
       .innerJoin('users', 'users.id', 'entry.memberId')
       .leftJoin('ads', 'ads.id', 'entry.adId')
       .leftJoin('games', 'games.id', 'ads.gameId')
-      .select(['email', 'language', 'reason', 'adId', 'title', 'isHiddenWithSeller'])
+      .select(['email', 'language', 'reason', 'adId', 'games.title', 'isHiddenWithSeller'])
       .where('entry.id', '=', entryId)
       .executeTakeFirst();
     if (!entry?.email) return null;
@@ -43,7 +44,7 @@ export const takedownMail = mailJob<{ entryId: number; decision: Decision }>({
         t('mail.decision.ad', { title: entry.title ?? '', link: context.publicUrl() + adPath(String(entry.adId)) }),
       decision === 'restore' && entry.isHiddenWithSeller && t('mail.decision.waitsForSeller'),
       // The reason for undoing is a note for the log.
-      (decision === 'hide' || decision === 'suspend') && statement(t, context, entryId, entry.reason),
+      RESTRICTIONS.includes(decision) && statement(t, context, entryId, entry.reason),
     );
     return { recipient: entry.email, subject, text };
   },
@@ -54,7 +55,7 @@ export async function logAndTell(
   context: Transaction,
   decision: Decision,
   ruling: Ruling,
-  subject: { memberId: number; adId?: number },
+  subject: { memberId: number; adId?: number; ratingId?: number },
 ): Promise<void> {
   const entryId = await logAction(context, decision, ruling, subject);
   await queueJobs(context, takedownMail, [

@@ -1,16 +1,16 @@
+import { SESSION_LIFETIME } from '#server/features/members/sessions';
+import { CODE_LIFETIME } from '#server/features/members/signInMail';
+import { UNATTACHED_LIFETIME } from '#server/features/photos/store';
+import type { Settings } from '#server/settings';
 import { AD_LIFETIME_DAYS } from '#src/utils/rules/ad/adStates';
 import type { LegalPageId } from '#src/utils/rules/core/legalViews';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
 import { SITE } from '#src/utils/rules/core/site';
 import { DAY, MINUTE } from '#src/utils/rules/core/time';
-import { OBJECTION_DAYS, SUSPENSION_KEPT_DAYS } from '#src/utils/rules/moderation/moderationTerms';
+import { OBJECTION_DAYS, SUSPENSION_KEPT_DAYS, WORDS_KEPT_DAYS } from '#src/utils/rules/moderation/moderationTerms';
 import { OFFER_LIFETIME, RATING_DAYS } from '#src/utils/rules/offer/offerStates';
 import type { Translator } from '#src/utils/text/translator';
-import { SESSION_LIFETIME } from '#server/features/members/sessions';
-import { CODE_LIFETIME } from '#server/features/members/signInMail';
-import { UNATTACHED_LIFETIME } from '#server/features/photos/store';
-import type { Settings } from '#server/settings';
 import { escapeMarkdown } from './markdown';
 
 // The built-in pages take each figure from the code that uses it.
@@ -57,6 +57,7 @@ export function builtInText(t: Translator, page: LegalPageId, settings: Settings
     ratingDays: RATING_DAYS,
     newMemberDays: LIMITS.newMemberDays,
     objectionDays: OBJECTION_DAYS,
+    keptDays: WORDS_KEPT_DAYS,
     suspensionDays: SUSPENSION_KEPT_DAYS,
     sessionDays: SESSION_LIFETIME / DAY,
     codeMinutes: CODE_LIFETIME / MINUTE,

@@ -1,12 +1,10 @@
 // Blocks, reports and decisions. None may tell who reported or blocked the member, or which moderator acted.
 import { mailboxHash } from '#server/features/reports/mailbox';
-import type { ModerationAction } from '#src/utils/rules/moderation/moderationTerms';
+import { idsOf } from '#server/infra/jobs/stages';
+import { RESTRICTIONS } from '#src/utils/rules/moderation/moderationTerms';
 import type { Section } from './section';
 import { adTitle, nameOf } from './tradeSections';
 import { walk } from './walk';
-
-/** The reason for any other action is a note among moderators, which may name a reporter. */
-const EXPLAINED: ModerationAction[] = ['hide', 'suspend', 'rejectGame'];
 
 export const SAFETY_SECTIONS = {
   blocks({ db }, member) {
@@ -20,12 +18,15 @@ export const SAFETY_SECTIONS = {
       .selectFrom('reports')
       .innerJoin('cases', 'cases.id', 'reports.caseId')
       .select(['reports.id', 'caseId', 'kind', 'subjectId', 'source', 'reason', 'note', 'createdAt'])
-      .select(['visitorLanguage', 'status', 'decidedAt']);
-    yield* walk(reports.where('reporterId', '=', member.id), 'reports.caseId');
+      .select(['followsId', 'visitorLanguage', 'status', 'decidedAt']);
     const signedOut = reports
       .where('mailboxHash', '=', mailboxHash(member.email))
       .where('reporterEmail', '=', member.email);
-    yield* walk(signedOut, 'reports.caseId');
+    for (const own of [reports.where('reporterId', '=', member.id), signedOut])
+      for await (const first of walk(own, 'reports.caseId')) {
+        yield first;
+        yield* walk(reports.where('followsId', 'in', idsOf(first)), 'reports.id');
+      }
   },
   /** That a conversation was reported, or when, would name its other party. */
   async *reportsAboutYou({ db }, member) {
@@ -45,15 +46,17 @@ export const SAFETY_SECTIONS = {
   async *decisionsAboutYou({ db }, member) {
     const entries = db
       .selectFrom('moderationLog')
-      .select(['id', 'action', 'adId', adTitle('moderationLog.adId').as('title'), 'gameId', 'reason', 'at'])
+      .select(['id', 'action', 'adId', adTitle('moderationLog.adId').as('title'), 'gameId', 'ratingId', 'reason', 'at'])
       .where('memberId', '=', member.id)
       // Those are among the reports above. Here, one could name the ad of a reported conversation.
       .where('action', '!=', 'dismiss');
     for await (const rows of walk(entries, 'moderationLog.id'))
-      yield rows.map(entry => ({ ...entry, reason: EXPLAINED.includes(entry.action) ? entry.reason : null }));
+      yield rows.map(entry => ({ ...entry, reason: RESTRICTIONS.includes(entry.action) ? entry.reason : null }));
   },
   decisionsByYou({ db }, member) {
-    const entries = db.selectFrom('moderationLog').select(['id', 'action', 'adId', 'gameId', 'reason', 'at']);
+    const entries = db
+      .selectFrom('moderationLog')
+      .select(['id', 'action', 'adId', 'gameId', 'title', 'ratingId', 'reason', 'at']);
     return walk(entries.where('moderatorId', '=', member.id), 'moderationLog.id');
   },
 } satisfies Record<string, Section>;

@@ -4,7 +4,19 @@ import type { Section } from './section';
 
 export const SIGN_IN_SECTIONS = {
   async *sessions({ db }, { id }) {
-    yield db.selectFrom('sessions').select('expiresAt').where('userId', '=', id).orderBy('expiresAt').execute();
+    yield db
+      .selectFrom('sessions')
+      .select(['browser', 'system', 'seenAt', 'expiresAt'])
+      .where('userId', '=', id)
+      .orderBy('expiresAt')
+      .execute();
+  },
+  async *addressChanges({ db }, { id }) {
+    yield db
+      .selectFrom('addressChanges')
+      .select(['id', 'purpose', 'address', 'wrongTries', 'expiresAt'])
+      .where('userId', '=', id)
+      .execute();
   },
   async *signInCodes({ db }, { email }) {
     yield db.selectFrom('signInCodes').select('expiresAt').where('email', '=', email).execute();

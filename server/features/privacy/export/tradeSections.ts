@@ -113,7 +113,18 @@ export const TRADE_SECTIONS = {
   async *ratings({ db }, member) {
     const ratings = db
       .selectFrom('ratings')
-      .select(['id', 'offerId', 'raterId', 'ratedId', 'positive', 'text', 'isLatest', 'createdAt']);
+      .select([
+        'id',
+        'offerId',
+        'raterId',
+        'ratedId',
+        'positive',
+        'text',
+        'isLatest',
+        'isCounted',
+        'removedAt',
+        'createdAt',
+      ]);
     const given = ratings.select(nameOf('ratings.ratedId').as('to')).where('raterId', '=', member.id);
     const received = ratings.select(nameOf('ratings.raterId').as('from')).where('ratedId', '=', member.id);
     yield* walk(given, 'ratings.ratedId');

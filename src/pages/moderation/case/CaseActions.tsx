@@ -6,7 +6,9 @@ import {
   dismissing,
   hiding,
   reinstating,
+  removingRating,
   restoring,
+  restoringRating,
   suspending,
   upholding,
   type Ruling,
@@ -23,7 +25,7 @@ import { useIsWide } from '#src/utils/theme/useTheme';
 /** While the case is open, each of these decides it. Afterwards they act on the ad or the member alone. */
 function rulingsFor(
   t: Translator,
-  { id, status, adId, adStatus, isAdHiddenWithSeller, memberId, memberName, member }: Case,
+  { id, status, adId, adStatus, isAdHiddenWithSeller, ratingId, isRatingRemoved, memberId, memberName, member }: Case,
 ): Ruling[] {
   const caseId = status === 'open' ? id : undefined;
   const named = { id: memberId, name: memberName };
@@ -34,7 +36,12 @@ function rulingsFor(
     else if (caseId) rulings.push(upholding(t, caseId));
     else if (adStatus === 'hidden') rulings.push(restoring(t, adId, memberName));
   }
-  rulings.push(member.isSuspended && !caseId ? reinstating(t, named) : suspending(t, named, caseId));
+  if (ratingId && isRatingRemoved !== null) {
+    const rating = { id: ratingId, name: memberName };
+    rulings.push(isRatingRemoved ? restoringRating(t, rating) : removingRating(t, rating, caseId));
+  }
+  if (!member.isForgotten)
+    rulings.push(member.isSuspended && !caseId ? reinstating(t, named) : suspending(t, named, caseId));
   if (caseId) rulings.push(dismissing(t, caseId, memberName));
   return rulings;
 }

@@ -6,6 +6,7 @@ import { Button } from '#src/components/ui/Button';
 import { EmptyState, ErrorState } from '#src/components/ui/EmptyState';
 import { Row, Stack } from '#src/components/ui/Layout';
 import { Notice } from '#src/components/ui/Notice';
+import { PageLink } from '#src/components/ui/PageLink';
 import { Spinner } from '#src/components/ui/Spinner';
 import { Heading, Text } from '#src/components/ui/Text';
 import { ModeratorScreen } from '#src/pages/moderation/ModeratorScreen';
@@ -15,9 +16,10 @@ import { useCaseQuery, useCaseReportsInfiniteQuery } from '#src/utils/api/modera
 import { useT } from '#src/utils/hooks/useT';
 import { useAppNavigation, type StackParams } from '#src/utils/navigation/routes';
 import { adStateNote } from '#src/utils/rules/ad/adWording';
+import { adPath } from '#src/utils/rules/core/pagePaths';
 import type { Case } from '#src/utils/rules/moderation/moderationViews';
 import { dotted } from '#src/utils/text/isolate';
-import { SPACE } from '#src/utils/theme/tokens';
+import { SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
 import { column, useIsWide } from '#src/utils/theme/useTheme';
 import { CaseActions } from './CaseActions';
 import { copiesIn } from './copies';
@@ -86,7 +88,8 @@ function CaseContent({ id }: { id: string }): ReactNode {
 
 function CaseHeading({ item }: { item: Case }): ReactNode {
   const t = useT();
-  const { status, adStatus, member, reportCount } = item;
+  const navigation = useAppNavigation();
+  const { status, adId, adStatus, isRatingRemoved, member, reportCount } = item;
   const adNote = adStatus && adStateNote(t, { status: adStatus, reserved: false });
   return (
     <Stack gap="xs">
@@ -97,17 +100,26 @@ function CaseHeading({ item }: { item: Case }): ReactNode {
       <Row wrap gap="xs">
         <Badge label={t(`moderationPage.status.${status}`)} tone={status === 'open' ? 'accent' : 'fill'} />
         {adNote && <Badge label={adNote} tone={adStatus === 'hidden' ? 'danger' : 'fill'} />}
+        {isRatingRemoved && <Badge label={t('moderationPage.ruling.hideRating.done')} tone="danger" />}
         {member.isSuspended && <Badge label={t('moderationPage.memberSuspended')} tone="danger" />}
         {member.otherCases > 0 && (
           <Badge icon="flag" label={t('moderationPage.otherCases', { count: member.otherCases })} />
         )}
         {member.isDeleted && <Badge label={t('moderationPage.accountDeleted')} />}
+        {adId && (adStatus === 'active' || adStatus === 'sold') && (
+          <PageLink path={adPath(adId)} onOpen={() => navigation.navigate('Ad', { id: adId })} style={styles.adLink}>
+            <Text size="small" strong tone="accent">
+              {t('moderationPage.openAd')}
+            </Text>
+          </PageLink>
+        )}
       </Row>
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
+  adLink: { minHeight: TOUCH_TARGET, paddingHorizontal: SPACE.s, justifyContent: 'center' },
   page: { ...column('page'), paddingHorizontal: SPACE.l, paddingBottom: SPACE.xl, gap: SPACE.m },
   columns: { flexDirection: 'row', alignItems: 'flex-start' },
   evidence: { flex: 3 },

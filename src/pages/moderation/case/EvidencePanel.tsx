@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Verdict } from '#src/components/member/Verdict';
 import { Stack } from '#src/components/ui/Layout';
 import { Notice } from '#src/components/ui/Notice';
 import { Price, Text } from '#src/components/ui/Text';
@@ -23,10 +24,12 @@ interface Props {
 
 export function EvidencePanel({ copy: { evidence, reports }, kind, number }: Props): ReactNode {
   const t = useT();
+  const count = reports.filter(report => report.isCounted).length;
+  const numbered = reports[0].source === 'edit' ? 'moderationPage.asEditedVersion' : 'moderationPage.asReportedVersion';
   return (
     <Panel
-      title={number ? t('moderationPage.asReportedVersion', { number }) : t('moderationPage.asReported')}
-      aside={dotted(number && t('moderationPage.reportCount', { count: reports.length }), age(t, reports[0].createdAt))}
+      title={number ? t(numbered, { number }) : t('moderationPage.asReported')}
+      aside={dotted(number && count && t('moderationPage.reportCount', { count }), age(t, reports[0].createdAt))}
     >
       {evidence ? (
         <>
@@ -37,6 +40,14 @@ export function EvidencePanel({ copy: { evidence, reports }, kind, number }: Pro
             </Text>
           )}
           {evidence.ad && <ReportedAd ad={evidence.ad} />}
+          {evidence.rating && (
+            <Stack gap="xs">
+              <Verdict positive={evidence.rating.positive}>
+                {t(evidence.rating.positive ? 'rating.good' : 'rating.bad')}
+              </Verdict>
+              <Text selectable>{evidence.rating.text}</Text>
+            </Stack>
+          )}
           <Text tone="muted" size="small">
             {t('account.displayName')}:{' '}
             <Text strong size={kind === 'member' ? 'heading' : 'small'}>

@@ -26,17 +26,20 @@ export function ReportsPanel({ reports, total, copies, query }: Props): ReactNod
   const t = useT();
   const [isUnfolded, setUnfolded] = useState(false);
   const shown = isUnfolded ? reports : reports.slice(0, SHOWN_AT_FIRST);
+  const counted = shown.filter(report => report.isCounted).length;
   const isFolded = shown.length < reports.length;
   const versions = new Map(copies.flatMap((copy, index) => copy.reports.map(({ id }) => [id, index + 1])));
   return (
     <Panel
       title={t('moderationPage.tab.reports')}
-      aside={shown.length < total ? t('moderationPage.someOf', { shown: shown.length, total }) : undefined}
+      aside={counted < total ? t('moderationPage.someOf', { shown: counted, total }) : undefined}
     >
-      {shown.map(({ id, reason, note, source, reporterName, createdAt }) => (
+      {shown.map(({ id, reason, note, source, isCounted, reporterName, createdAt }) => (
         <Stack key={id}>
           <Text size="small" strong>
-            {t(`reportReason.${reason}`)}
+            {source === 'edit'
+              ? t('moderationPage.edited')
+              : dotted(t(`reportReason.${reason}`), !isCounted && t('moderationPage.furtherNote'))}
           </Text>
           {note !== '' && (
             <Text size="small" selectable>

@@ -13,7 +13,10 @@ import { platformName } from '#src/utils/rules/game/platforms';
 import type { GameLine } from '#src/utils/rules/moderation/moderationViews';
 import { dotted } from '#src/utils/text/isolate';
 import { SPACE } from '#src/utils/theme/tokens';
+import { column } from '#src/utils/theme/useTheme';
+import { BarSheet } from './BarSheet';
 import { ConfirmGameSheet } from './ConfirmGameSheet';
+import { LineAds } from './LineAds';
 import { MergeSheet } from './MergeSheet';
 
 type Choice = 'confirm' | 'merge' | 'reject';
@@ -24,9 +27,18 @@ export function GameList(): ReactNode {
   const query = useGameLinesInfiniteQuery();
   const { ask, sheet } = useRulingSheet();
   const [open, setOpen] = useState<{ choice: Choice; line: GameLine } | null>(null);
+  const [isBarring, setBarring] = useState(false);
   const close = (): void => setOpen(null);
   return (
     <>
+      <Row style={[column('page'), styles.bar]}>
+        <Button
+          look="quiet"
+          icon="slash"
+          label={t('moderationPage.ruling.bar.label')}
+          onPress={() => setBarring(true)}
+        />
+      </Row>
       <Queue query={query} empty={{ icon: 'check-circle', message: t('moderationPage.noTitles') }}>
         {line => (
           <LineRow
@@ -37,7 +49,8 @@ export function GameList(): ReactNode {
       </Queue>
       {open?.choice === 'confirm' && <ConfirmGameSheet line={open.line} onClose={close} />}
       {open?.choice === 'merge' && <MergeSheet line={open.line} onClose={close} />}
-      {sheet}
+      {isBarring && <BarSheet onClose={() => setBarring(false)} />}
+      {sheet}{' '}
     </>
   );
 }
@@ -57,6 +70,7 @@ function LineRow({ line, onChoose }: { line: GameLine; onChoose: (choice: Choice
           )}
         </Text>
       </Stack>
+      <LineAds line={line} />
       <Row wrap gap="xs" style={styles.choices}>
         {(['confirm', 'merge', 'reject'] as const).map(choice => (
           <Button
@@ -73,6 +87,7 @@ function LineRow({ line, onChoose }: { line: GameLine; onChoose: (choice: Choice
 }
 
 const styles = StyleSheet.create({
+  bar: { justifyContent: 'flex-end' },
   row: { rowGap: 0 },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 280, paddingTop: SPACE.s, paddingBottom: SPACE.xs },
   // The labels line up with the text, though their targets reach past it.

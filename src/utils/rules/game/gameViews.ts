@@ -17,5 +17,7 @@ export const gameView = gameSummaryView.extend({
   videoUrls: z.array(z.string()),
   description: z.string(),
   fromIgdb: z.boolean(),
+  /** Why it cannot be listed, if so. */
+  barredReason: z.string().nullable().default(null),
 });
 export type Game = z.output<typeof gameView>;

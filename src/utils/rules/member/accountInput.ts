@@ -39,7 +39,11 @@ export const countryField = z
 /** Of the terms that the form linked to. */
 const termsVersion = z.string(saying('invalid.termsVersion')).nullish();
 
-export const EXPORT_FILE_NAME = 'game-classifieds-data.json';
+export const EXPORT_FILE_STEM = 'game-classifieds-data';
+
+export const ADDRESS_PATHS = { signIn: '/me/email', contact: '/me/contact-email' } as const;
+export type AddressPurpose = keyof typeof ADDRESS_PATHS;
+export const addressConfirmation = z.object({ code });
 
 export const codeRequest = z.object({ email: emailField });
 export const codeVerification = z.object({ email: emailField, code, termsVersion });

@@ -35,3 +35,13 @@ export type Delivery = CodeDelivery['delivery'];
 
 export const sessionView = z.object({ token: z.string(), user: userView });
 export type Session = z.output<typeof sessionView>;
+
+export const deviceView = z.object({
+  /** Null for the phone app, and where it is not known. */
+  browser: z.string().nullable(),
+  system: z.string().nullable(),
+  createdAt: z.string(),
+  seenAt: z.string(),
+  isCurrent: z.boolean(),
+});
+export type Device = z.output<typeof deviceView>;

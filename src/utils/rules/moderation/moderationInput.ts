@@ -15,6 +15,7 @@ export const reportInput = z
     adId: idField('invalid.adId').nullish(),
     memberId: idField('invalid.memberId').nullish(),
     conversationId: idField('invalid.conversationId').nullish(),
+    ratingId: idField('invalid.ratingId').nullish(),
     reason: z.enum(REPORT_REASON_IDS, saying('invalid.reportReason')),
     note: optionalWords,
     /** A visitor's. */
@@ -50,5 +51,9 @@ export const gameConfirmation = gameLine.extend({
   platformId: platformField,
   releaseYear: z.int(BAD_YEAR).min(1970, BAD_YEAR).max(2100, BAD_YEAR).nullish(),
 });
-export const gameMerge = gameLine.extend({ intoGameId: idField('invalid.catalogueGame') });
+export const gameMerge = gameLine.extend({
+  intoGameId: idField('invalid.catalogueGame'),
+  /** Needed if that game lacks the line's platform: one of its own to move the ads to, or the line's to add it. */
+  platformId: platformField.nullish(),
+});
 export const gameRejection = restrictionInput.safeExtend({ key: gameLine.shape.key });

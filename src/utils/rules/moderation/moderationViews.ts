@@ -4,7 +4,13 @@ import { AD_STATUSES } from '#src/utils/rules/ad/adStates';
 import { cardView, photoView } from '#src/utils/rules/ad/cardViews';
 import { PLATFORM_IDS } from '#src/utils/rules/game/platforms';
 import { standingView } from '#src/utils/rules/member/memberViews';
-import { CASE_STATUSES, MODERATION_ACTION_IDS, REPORT_KINDS, REPORT_REASON_IDS } from './moderationTerms';
+import {
+  CASE_STATUSES,
+  MODERATION_ACTION_IDS,
+  REPORT_KINDS,
+  REPORT_REASON_IDS,
+  REPORT_SOURCES,
+} from './moderationTerms';
 
 const text = z.string();
 const optionalText = z.string().nullable();
@@ -18,6 +24,7 @@ export const evidenceView = z.object({
   ad: cardView.extend({ description: text, gallery: z.array(photoView) }).nullable(),
   /** Oldest first. */
   messages: z.array(z.object({ isByReported: z.boolean(), text, createdAt: text })),
+  rating: z.object({ positive: z.boolean(), text }).optional(),
 });
 export type Evidence = z.output<typeof evidenceView>;
 
@@ -29,12 +36,14 @@ export const logEntryView = z.object({
   memberId: optionalText,
   memberName: optionalText,
   adId: optionalText,
+  gameId: optionalText,
+  ratingId: optionalText,
   /** Of the ad or the game. */
   title: optionalText,
   reportId: optionalText,
   reason: text,
   at: text,
-  /** The ad is still hidden and can be restored, or the member is still suspended. */
+  /** What it took away is still away, and can be given back. */
   canUndo: z.boolean(),
 });
 export type LogEntry = z.output<typeof logEntryView>;
@@ -46,6 +55,7 @@ export const caseSummaryView = z.object({
   status: z.enum(CASE_STATUSES),
   adId: text.optional(),
   conversationId: text.optional(),
+  ratingId: text.optional(),
   memberId: text,
   memberName: text,
   /** The ad's, as it was first reported. */
@@ -62,7 +72,9 @@ export const reportView = z.object({
   id: text,
   reason: z.enum(REPORT_REASON_IDS),
   note: text,
-  source: z.enum(['member', 'visitor', 'automatic']),
+  source: z.enum(REPORT_SOURCES),
+  /** False for an edit, and for a reporter's further note. */
+  isCounted: z.boolean(),
   reporterName: optionalText,
   createdAt: text,
   /** Null once erased. */
@@ -75,10 +87,14 @@ export const caseView = caseSummaryView.extend({
   adStatus: z.enum(AD_STATUSES).nullable(),
   /** Only its seller’s suspension keeps the ad down, so it comes back with them. */
   isAdHiddenWithSeller: z.boolean(),
+  /** Null unless the case is about a rating that still exists. */
+  isRatingRemoved: z.boolean().nullable(),
   member: standingView.extend({
     createdAt: text,
     isDeleted: z.boolean(),
     isSuspended: z.boolean(),
+    /** The account is deleted, and nothing is left by which a suspension could meet them. */
+    isForgotten: z.boolean(),
     activeAds: z.number(),
     /** How many other cases are or were about the member. */
     otherCases: z.number(),
@@ -97,6 +113,8 @@ export const gameLineView = z.object({
   /** The provisional game, and how many active ads it has. */
   gameId: optionalText,
   ads: z.number(),
+  /** The first few of them. */
+  someAds: z.array(z.object({ id: text, thumbnailUrl: optionalText })),
 });
 export type GameLine = z.output<typeof gameLineView>;
 

@@ -41,6 +41,8 @@ export const conversationView = conversationSummaryView.extend({
   otherStanding: standingView,
   /** By the viewer. */
   isOtherBlocked: z.boolean(),
+  /** False once the other's account is deleted and their messages are erased. */
+  canReport: z.boolean(),
   /** Why no message can be sent, if so. */
   closedBecause: z.string().nullable(),
   /** This buyer's latest offers on the ad, newest first. */

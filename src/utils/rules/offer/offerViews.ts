@@ -33,7 +33,7 @@ export const offerView = z.object({
   /** The seller, or in a swap of two ads either side, has said that the game was handed over. */
   completed: z.boolean(),
   canRate: z.boolean(),
-  myRating: z.object({ positive: z.boolean(), text: z.string() }).nullable(),
+  myRating: z.object({ positive: z.boolean(), text: z.string(), isRemoved: z.boolean() }).nullable(),
   /** Null once their account is deleted. */
   otherId: z.string().nullable(),
   otherName: z.string(),
