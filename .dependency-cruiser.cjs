@@ -4,7 +4,7 @@ const rule = (name, from, to) => ({ name, severity: 'error', from, to });
 const FLOORS = [
   ['catalogue', 'places'],
   ['members'],
-  ['photos'],
+  ['notifications', 'photos'],
   ['ads'],
   ['offers', 'reports', 'search', 'wishlist'],
   ['blocks', 'conversations', 'ratings', 'selling'],

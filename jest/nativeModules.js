@@ -7,6 +7,7 @@ jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-image-picker', () => require('./standIns/camera').imagePicker);
 jest.mock('@react-native-community/geolocation', () => require('./standIns/location').geolocation);
 jest.mock('react-native-localize', () => require('./standIns/locales').library);
+jest.mock('@react-native-firebase/messaging', () => require('./standIns/push').messaging);
 jest.mock('react-native-keychain', () => require('./standIns/keychain').library);
 jest.mock('react-native-file-access', () => require('./standIns/files').fileAccess);
 jest.mock('@react-native-documents/picker', () => require('./standIns/files').picker);

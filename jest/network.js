@@ -70,16 +70,22 @@ class Request extends EventTarget {
         body: toWire(body),
         signal: this.connection.signal,
       });
-      Object.assign(this, { responseText: await this.answer.text(), status: this.answer.status });
+      Object.assign(this, { responseText: '', status: this.answer.status, readyState: 3 });
+      for await (const text of this.answer.body?.pipeThrough(new TextDecoderStream()) ?? []) {
+        this.responseText += text;
+        this.onreadystatechange?.();
+      }
     } catch {
       this.status = 0;
     }
     this.readyState = 4;
+    this.onreadystatechange?.();
     this.dispatchEvent(new Event('readystatechange'));
   }
 }
 
 // superagent keeps the `window` that it finds when it loads. Test code goes on using Node's own FormData.
+global.XMLHttpRequest = Request;
 const { window } = global;
 global.window = { XMLHttpRequest: Request, FormData: PhoneFormData };
 require('superagent');

@@ -5,14 +5,15 @@ import { Linking } from 'react-native';
 import { preparedFolder, startServer } from '#server/testing/process';
 import { saveToken } from '#src/utils/device/tokenStore';
 import { App } from '../App';
+import { dropRequests } from './network';
 import { WaitNeedsMeanwhile } from './WaitNeedsMeanwhile';
 
 /** One real server for a test file, and a phone with nothing stored for each test. */
-export function marketForPhone() {
+export function marketForPhone(settings = async () => ({})) {
   const market = {};
   beforeAll(async () => {
     const folder = await preparedFolder();
-    const server = await startServer(folder);
+    const server = await startServer(folder, { env: await settings() });
     Object.assign(market, server, { folder, codeFor: email => meanwhile(server.codeFor(email)) });
   });
   beforeEach(async () => {
@@ -29,15 +30,16 @@ export function marketForPhone() {
 
 export function cutNetwork() {
   global.reachableServer = 'no network';
+  void dropRequests();
 }
 
-/** Starts the app as a link would, signed in if a member is given. */
+/** Starts the app as a link would, or with null as its icon would, signed in if a member is given. */
 export async function launch(path = '', member?) {
   if (member) {
     await saveToken(member.token);
     await AsyncStorage.setItem('user', JSON.stringify(member.user));
   }
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(`gameclassifieds://${path}`);
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(path === null ? null : `gameclassifieds://${path}`);
   render(<WaitNeedsMeanwhile />);
   render(<App />);
   // The app draws nothing until it has read the phone's storage.

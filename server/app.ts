@@ -16,6 +16,8 @@ import { memberRoutes } from './features/members/routes';
 import { callerReader, readCaller } from './features/members/sessions';
 import { queueRoutes } from './features/moderation/queue/routes';
 import { takedownRoutes } from './features/moderation/takedowns/routes';
+import { notificationRoutes } from './features/notifications/routes';
+import { Streams } from './features/notifications/Streams';
 import { offerRoutes } from './features/offers/routes';
 import { crawlingRoutes } from './features/pages/crawling/routes';
 import { loadLegalPages } from './features/pages/legal/pages';
@@ -47,6 +49,7 @@ import { limitRates } from './infra/http/rateLimits';
 import { RecentActivity } from './infra/http/RecentActivity';
 import { provideContext } from './infra/http/requestContext';
 import type { Metrics } from './infra/metrics/Metrics';
+import { vapidKeys } from './infra/push/webPush';
 
 const BODY_BYTES = 64 * 1024;
 
@@ -64,7 +67,7 @@ export async function buildApp(
   context: Context,
   { webRoot, logger, metrics, onRoute, searchEngine }: AppOptions = {},
 ): Promise<FastifyInstance> {
-  const { demo, mailgun, trustProxy, defaultLanguage } = context.settings;
+  const { demo, fcm, mailgun, trustProxy, defaultLanguage } = context.settings;
   const legalPages = loadLegalPages(context.settings);
   const search = searchEngine ?? (await engineFor(context));
   const onError = errorHandler(context);
@@ -98,6 +101,8 @@ export async function buildApp(
   provideContext(app, context, readCaller);
   guardRoutes(app, callerReader(context));
   const activity = await RecentActivity.open(context);
+  const streams = new Streams(context);
+  const push = { webKey: (await vapidKeys(context.db)).publicKey, hasFcm: fcm !== null };
   await limitRates(app, context, activity);
   await serveOpenApi(app, { title: SITE.name, version });
 
@@ -108,6 +113,7 @@ export async function buildApp(
   api.get('/meta', { config: PUBLIC, schema: { response: { 200: metaView } } }, async request => ({
     demo,
     defaultLanguage,
+    push,
     mailInTerminal: !mailgun,
     banner: ownBanner(request.context),
     termsVersion: legalPages.terms[defaultLanguage].version,
@@ -122,7 +128,8 @@ export async function buildApp(
   sellingRoutes(api);
   takedownRoutes(api);
   offerRoutes(api);
-  conversationRoutes(api, new Presence(context, activity));
+  conversationRoutes(api, new Presence(context, activity, streams));
+  notificationRoutes(api, streams);
   wishlistRoutes(api);
   await unsubscribeRoutes(api);
   swapRoutes(api);

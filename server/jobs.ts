@@ -16,8 +16,11 @@ import { enforceBar } from './features/moderation/takedowns/games';
 import { enforceSuspension, liftSuspension, suspendOtherAccounts } from './features/moderation/takedowns/members';
 import { takedownMail } from './features/moderation/takedowns/takedownMail';
 import { queueWarnings, warningMail } from './features/moderation/takedowns/warnPartners';
+import { clearOldNews } from './features/notifications/keeping';
+import { sendPush } from './features/notifications/push';
 import { declineOffers, withdrawOffers } from './features/offers/endOffers';
 import { offerMail, writtenOfferMail } from './features/offers/offerMail';
+import { tellConversations } from './features/offers/tellOfAd';
 import { erasePhotoFiles } from './features/photos/files';
 import { clearUnattachedPhotos } from './features/photos/store';
 import { eraseMember } from './features/privacy/deleteAccount';
@@ -46,6 +49,9 @@ export const JOBS: Job<unknown>[] = [
   eraseFormerMail,
   clearExpiredSignIns,
   clearOldActivity,
+  clearOldNews,
+  sendPush,
+  tellConversations,
   erasePhotoFiles,
   clearUnattachedPhotos,
   clearStaleUploads,

@@ -4,6 +4,7 @@ import type { Language } from '#src/utils/text/catalogues';
 import { firstSpoken, LANGUAGES } from '#src/utils/text/translator';
 import { UserError } from './infra/errors';
 import { LOG_LEVELS, type LogLevel } from './infra/http/logs';
+import { readServiceAccount, type FcmSettings } from './infra/push/serviceAccount';
 import type { S3Settings } from './infra/storage/s3Store';
 
 export interface IgdbSettings {
@@ -57,6 +58,9 @@ export interface Settings {
   operator: OperatorSettings;
   /** Holds the Markdown files that replace built-in legal pages. */
   pagesDir: string | null;
+  /** Beside the browsers' own, each with its port if that is not the usual one. */
+  pushHosts: string[];
+  fcm: FcmSettings | null;
 }
 
 const webUrl = z.url({ protocol: /^https?$/, error: 'must be an address that starts with http:// or https://' });
@@ -111,6 +115,9 @@ const environment = z.object({
   OPERATOR_ADDRESS: z.string().optional(),
   OPERATOR_EMAIL: z.email({ pattern: z.regexes.html5Email, error: 'must be an e-mail address' }).optional(),
   PAGES_DIR: z.string().optional(),
+  PUSH_HOSTS: z.string().default(''),
+  FCM_CREDENTIALS: z.string().optional(),
+  FCM_URL: address.optional(),
 });
 type Environment = z.output<typeof environment>;
 
@@ -145,6 +152,10 @@ export function readSettings(variables: NodeJS.ProcessEnv, { demo = false }: { d
       email: env.OPERATOR_EMAIL ?? null,
     },
     pagesDir: env.PAGES_DIR ? path.resolve(env.PAGES_DIR) : null,
+    pushHosts: env.PUSH_HOSTS.toLowerCase()
+      .split(/[\s,;]+/)
+      .filter(Boolean),
+    fcm: demo ? null : fcmSettings(env),
   };
 }
 
@@ -174,6 +185,12 @@ function igdbSettings(env: Environment): IgdbSettings | null {
   if (!env.IGDB_CLIENT_ID && !env.IGDB_CLIENT_SECRET) return null;
   const [clientId, clientSecret] = requireAll(env, 'IGDB', ['IGDB_CLIENT_ID', 'IGDB_CLIENT_SECRET']);
   return { clientId, clientSecret, apiUrl: env.IGDB_URL, tokenUrl: env.IGDB_TOKEN_URL };
+}
+
+function fcmSettings(env: Environment): FcmSettings | null {
+  if (!env.FCM_CREDENTIALS && !env.FCM_URL) return null;
+  const [file] = requireAll(env, 'FCM', ['FCM_CREDENTIALS']);
+  return { account: readServiceAccount(file), url: env.FCM_URL ?? 'https://fcm.googleapis.com' };
 }
 
 function bannerSettings(env: Environment): BannerSettings | null {

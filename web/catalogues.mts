@@ -20,7 +20,8 @@ function indexOf(catalogues: Catalogues, partOf: typeof textParts.partOf): strin
 }
 
 /** Cuts each language's one file into the parts that a browser downloads. */
-export async function catalogues(): Promise<Plugin> { const { partOf } = (await runnerImport<typeof textParts>(PARTS_FILE)).module;
+export async function catalogues(): Promise<Plugin> {
+  const { partOf } = (await runnerImport<typeof textParts>(PARTS_FILE)).module;
   let reading: ReturnType<typeof runnerImport<Catalogues>> | undefined;
   return {
     name: 'catalogues',

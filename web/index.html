@@ -9,6 +9,8 @@
     <meta name="color-scheme" content="light dark" />
     <title>Game Classifieds</title>
     <link rel="icon" href="/icon.svg" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/maskable-192.png" />
     <style>
       /* Built into the page, so that it paints without a second request. */
       @import './index.css';

@@ -5,3 +5,6 @@ import { name } from '../app.json';
 
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
+
+// Only a built app has one, and only a secure page can use it.
+if (!__DEV__) navigator.serviceWorker?.register('/sw.js').catch(() => {});

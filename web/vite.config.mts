@@ -2,6 +2,7 @@ import { defineConfig } from 'vite';
 import { compression } from 'vite-plugin-compression2';
 import { catalogues } from './catalogues.mts';
 import { compileHint } from './compileHint.mts';
+import { installing } from './installing.mts';
 import { reactNativeWeb, worklets } from './reactNativeWeb.mts';
 import { themeVariables } from './themeVariables.mts';
 
@@ -11,6 +12,7 @@ export default defineConfig({
     worklets,
     themeVariables,
     catalogues(),
+    installing,
     compileHint,
     compression({ include: /\.(js|css|ttf|svg)$/, threshold: 0, skipIfLargerOrEqual: false }),
   ],

@@ -45,4 +45,8 @@ beforeEach(() => {
   for (const launch of Object.values(imagePicker)) launch.mockClear();
 });
 
-module.exports = { camera, imagePicker, nativeModules: { RNPermissions: { request } } };
+module.exports = {
+  camera,
+  imagePicker,
+  nativeModules: { RNPermissions: { request, ...require('./push').permissions } },
+};

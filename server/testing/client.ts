@@ -26,6 +26,11 @@ export class Caller {
       },
       body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
     });
+    // A stream has no end to wait for.
+    if (response.headers.get('content-type') === 'text/event-stream') {
+      await response.body?.cancel();
+      return { status: response.status, headers: response.headers, body: '' };
+    }
     const bytes = Buffer.from(await response.arrayBuffer());
     const gaveJson = response.headers.get('content-type')?.includes('json');
     return {

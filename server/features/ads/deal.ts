@@ -24,6 +24,7 @@ export async function readDeal({ db, t }: Context, adId: number): Promise<OwnDea
     .executeTakeFirstOrThrow();
   return {
     offerId: String(deal.id),
+    conversationId: String(deal.conversationId),
     buyerName: shownName(t, displayName),
     role: deal.role,
     otherAdId: deal.otherAdId ? String(deal.otherAdId) : null,

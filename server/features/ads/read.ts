@@ -12,7 +12,7 @@ import type { Ad } from '#src/utils/rules/ad/adViews';
 import type { Expiry, MyAds } from '#src/utils/rules/ad/cardViews';
 import { toEuros } from '#src/utils/rules/core/money';
 import type { Cursor } from '#src/utils/rules/core/paging';
-import { statusAt, type OfferStatus } from '#src/utils/rules/offer/offerStates';
+import { statusAt } from '#src/utils/rules/offer/offerStates';
 import type { Position } from '#src/utils/rules/place/distance';
 import { selectCards, toCard, toCardFrom } from './cards';
 import { readDeal } from './deal';
@@ -41,9 +41,12 @@ async function hasAsked(db: Db, adId: number, buyerId: number): Promise<boolean>
   return Boolean(await conversation.where('buyerId', '=', buyerId).executeTakeFirst());
 }
 
-function openStatus(offers: Pick<Row<'offers'>, 'status' | 'createdAt'>[], now: number): OfferStatus | null {
-  const statuses = offers.map(offer => statusAt(offer, now));
-  return (['accepted', 'pending'] as const).find(status => statuses.includes(status)) ?? null;
+/** An accepted one before a pending one. */
+function openOffer<Found extends Pick<Row<'offers'>, 'status' | 'createdAt'>>(
+  offers: Found[],
+  now: number,
+): Found | undefined {
+  return offers.find(offer => offer.status === 'accepted') ?? offers.find(offer => statusAt(offer, now) === 'pending');
 }
 
 function toExpiry({ expiresAt, expiredAt }: Pick<Row<'ads'>, keyof Expiry>): Expiry {
@@ -74,7 +77,7 @@ export async function readAd(
     .executeTakeFirst();
   const isSeller = row?.sellerId === viewerId;
   const isOther = Boolean(viewerId) && !isSeller;
-  const offers = db.selectFrom('offers').select(['status', 'createdAt']);
+  const offers = db.selectFrom('offers').select(['id', 'status', 'createdAt']);
   const myOffers = isOther ? await offers.where('adId', '=', id).where('buyerId', '=', viewerId).execute() : [];
   const offersToMe = isOther
     ? await offers.where('offeredAdId', '=', id).where('sellerId', '=', viewerId).execute()
@@ -87,6 +90,7 @@ export async function readAd(
     .select(['displayName', 'deals', 'goodRatings', 'badRatings', hasBlocked(viewerId, row.sellerId).as('isBlocked')])
     .where('id', '=', row.sellerId)
     .executeTakeFirstOrThrow();
+  const [mine, toMe] = [openOffer(myOffers, now()), openOffer(offersToMe, now())];
   const photos = splitList(row.photoIds);
   // The row may still name a game that was just joined to another.
   const game = await readGame(db, row.gameId);
@@ -123,8 +127,10 @@ export async function readAd(
             ...toExpiry(row),
           }
         : null,
-    myOfferStatus: openStatus(myOffers, now()),
-    offeredToMeStatus: openStatus(offersToMe, now()),
+    myOfferStatus: mine?.status ?? null,
+    offeredToMeStatus: toMe?.status ?? null,
+    myOfferId: mine ? String(mine.id) : null,
+    offeredToMeId: toMe ? String(toMe.id) : null,
   };
 }
 

@@ -1,15 +1,16 @@
-import { LIMITS } from '#src/utils/rules/core/limits';
-import type { Cursor, Page } from '#src/utils/rules/core/paging';
-import type { Block } from '#src/utils/rules/member/memberViews';
-import { phrase } from '#src/utils/text/phrase';
 import type { Context } from '#server/context';
 import { hasBlocked } from '#server/features/members/blocks';
 import { hasPublicPage } from '#server/features/members/publicPage';
 import { shownName } from '#server/features/members/standing';
+import { nudge } from '#server/features/notifications/notify';
 import { byId, PAGE_PROBE, splitPage } from '#server/infra/db/paging';
 import { inTransaction } from '#server/infra/db/transaction';
 import { conflict, notFound, Refusal } from '#server/infra/errors';
 import { workInSteps } from '#server/infra/jobs/steps';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import type { Cursor, Page } from '#src/utils/rules/core/paging';
+import type { Block } from '#src/utils/rules/member/memberViews';
+import { phrase } from '#src/utils/text/phrase';
 import { endOffersBetween } from './endOffersBetween';
 
 export function blockMember(outer: Context, blockerId: number, blockedId: number): Promise<void> {
@@ -36,6 +37,7 @@ export function blockMember(outer: Context, blockerId: number, blockedId: number
       .executeTakeFirstOrThrow();
     if (total >= LIMITS.blocks) throw conflict(phrase('refusal.tooManyBlocks', { max: LIMITS.blocks }));
     await db.insertInto('blocks').values({ blockerId, blockedId, createdAt: now() }).execute();
+    await nudge(context, blockerId);
     await workInSteps(context, endOffersBetween, { blockerId, blockedId });
   });
 }

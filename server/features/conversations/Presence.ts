@@ -1,20 +1,22 @@
 import { LRUCache } from 'lru-cache';
 import type { Context } from '#server/context';
+import { Streams } from '#server/features/notifications/Streams';
 import type { RecentActivity } from '#server/infra/http/RecentActivity';
 
 /** A reader who has left counts as there for this long, which at worst makes their mail a few seconds later. */
 const OPEN_MS = 45_000;
-/** Several of the app's polls, and the few seconds by which clocks may differ. */
+/** More than the few seconds by which clocks may differ. */
 const RENEW_BEFORE_MS = 15_000;
 const READERS_REMEMBERED = 50_000;
 
-/** Who has which conversation open, at any process. Only one poll in twenty costs a write, and none waits for it. */
+/** Who may be about to read a message: they have a stream here, or have just read the conversation at any process. */
 export class Presence {
   private readonly notedUntil = new LRUCache<string, number>({ max: READERS_REMEMBERED });
 
   constructor(
     private readonly context: Context,
     private readonly activity: RecentActivity,
+    private readonly streams: Pick<Streams, 'isOpenFor'>,
   ) {}
 
   see(conversationId: number, memberId: number): void {
@@ -28,7 +30,9 @@ export class Presence {
 
   async hasOpen(context: Context, conversationId: number, memberId: number): Promise<boolean> {
     const name = nameOf(conversationId, memberId);
-    return this.isNotedHere(name, context.now()) || this.activity.isNoted(context, name);
+    return (
+      this.streams.isOpenFor(memberId) || this.isNotedHere(name, context.now()) || this.activity.isNoted(context, name)
+    );
   }
 
   private isNotedHere(name: string, time: number): boolean {

@@ -1,3 +1,4 @@
+import { markSeen } from '#server/features/notifications/seen';
 import { allRows, idsOf, type Stage } from '#server/infra/jobs/stages';
 import { PARTIES } from '#src/utils/rules/ad/adTerms';
 
@@ -5,7 +6,8 @@ import { PARTIES } from '#src/utils/rules/ad/adTerms';
 export function eraseMessages(senderId: number): Stage {
   return allRows({
     rows: ({ db }) => db.selectFrom('messages').select(['id', 'conversationId']).where('senderId', '=', senderId),
-    async act({ db }, messages) {
+    async act(context, messages) {
+      const { db } = context;
       await db.deleteFrom('messages').where('id', 'in', idsOf(messages)).execute();
       const touched = db
         .updateTable('conversations')
@@ -19,7 +21,15 @@ export function eraseMessages(senderId: number): Stage {
         }))
         .execute();
       // All that the other side has not read is going.
-      for (const role of PARTIES) await touched.set(`${role}Unread`, 0).where(`${role}Id`, '!=', senderId).execute();
+      for (const role of PARTIES) {
+        const readers = await touched
+          .set(`${role}Unread`, 0)
+          .where(`${role}Id`, '!=', senderId)
+          .returning(['id', `${role}Id as memberId`])
+          .execute();
+        for (const { id, memberId } of readers)
+          await markSeen(context, memberId, row => row('conversationId', '=', id).and('kind', '=', 'message'));
+      }
     },
   });
 }

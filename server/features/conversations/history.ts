@@ -1,10 +1,14 @@
+import * as z from 'zod';
 import type { Context } from '#server/context';
+import { isStep } from '#server/features/notifications/activity';
+import { nudge } from '#server/features/notifications/notify';
+import { markSeen } from '#server/features/notifications/seen';
 import { inPassing } from '#server/infra/db/inPassing';
 import { byId, PAGE_PROBE, splitPage } from '#server/infra/db/paging';
 import type { Row } from '#server/infra/db/schema';
 import { inTransaction } from '#server/infra/db/transaction';
 import type { Cursor, Page } from '#src/utils/rules/core/paging';
-import type { ChatMessage } from '#src/utils/rules/offer/conversationViews';
+import { seenInput, type ChatMessage } from '#src/utils/rules/offer/conversationViews';
 import { dropNotice } from './notices';
 import type { Side } from './sides';
 
@@ -19,8 +23,12 @@ export function toMessage(row: Row<'messages'>, viewerId: number): ChatMessage {
   };
 }
 
-/** Newest first. A first page marks the conversation read, as far as its newest message. */
-export async function listMessages(context: Context, side: Side, cursor?: Cursor): Promise<Page<ChatMessage>> {
+/** Newest first. Unless the reader only peeks, a first page marks the messages read, as far as its newest. */
+export async function listMessages(
+  context: Context,
+  side: Side,
+  { cursor, peek }: { cursor?: Cursor; peek?: boolean },
+): Promise<Page<ChatMessage>> {
   const rows = await context.db
     .selectFrom('messages')
     .selectAll()
@@ -29,15 +37,18 @@ export async function listMessages(context: Context, side: Side, cursor?: Cursor
     .orderBy('id', 'desc')
     .limit(PAGE_PROBE)
     .execute();
-  // An open conversation is polled, so only news may cost a write.
-  if (!cursor && side.unread > 0 && rows.length > 0) await inPassing(markRead(context, side, rows[0].id));
+  // Only news may cost a write.
+  if (!cursor && !peek && side.unread > 0 && rows.length > 0)
+    await inPassing(markRead(context, side, { messageId: rows[0].id }));
   const { items, nextCursor } = splitPage(rows, byId);
   return { items: items.map(row => toMessage(row, side.memberId)), nextCursor };
 }
 
-function markRead(outer: Context, side: Side, newestId: number): Promise<void> {
+/** As far as this message and this step. */
+export function markRead(outer: Context, side: Side, { messageId, stepId }: z.output<typeof seenInput>): Promise<void> {
   return inTransaction(outer, async context => {
     const { db } = context;
+    const newestId = messageId ?? 0;
     const later = db
       .selectFrom('messages')
       .select(db.fn.countAll<number>().as('count'))
@@ -52,5 +63,11 @@ function markRead(outer: Context, side: Side, newestId: number): Promise<void> {
       .where(`${side.role}Unread`, '>', later)
       .execute();
     await dropNotice(context, side, newestId);
+    const wasUnseen = await markSeen(context, side.memberId, row =>
+      row('conversationId', '=', side.conversationId).and(
+        row('messageId', '<=', newestId).or(isStep.and(row('id', '<=', stepId ?? 0))),
+      ),
+    );
+    if (wasUnseen) await nudge(context, side.memberId, side.conversationId);
   });
 }

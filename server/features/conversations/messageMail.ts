@@ -45,7 +45,7 @@ async function compose(context: Context, pair: Pair): Promise<Message | null> {
       t('mail.message.link', { title, link: publicUrl() + conversationPath(String(conversationId)) }),
     ),
     total > named.length &&
-      t('mail.message.more', { count: total - named.length, link: `${publicUrl()}${PAGE_PATHS.Offers}?box=messages` }),
+      t('mail.message.more', { count: total - named.length, link: publicUrl() + PAGE_PATHS.Offers }),
   );
   return { recipient, subject, text, mentions: [sender.email] };
 }

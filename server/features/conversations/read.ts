@@ -1,21 +1,23 @@
 import type { InferResult } from 'kysely';
-import { otherParty, type Party } from '#src/utils/rules/ad/adTerms';
-import type { Cursor, Page } from '#src/utils/rules/core/paging';
-import type { Conversation, ConversationSummary } from '#src/utils/rules/offer/conversationViews';
-import type { Translator } from '#src/utils/text/translator';
 import type { Context } from '#server/context';
 import { selectCards, toCard } from '#server/features/ads/cards';
 import { hasBlocked } from '#server/features/members/blocks';
 import { shownName, toStanding } from '#server/features/members/standing';
+import { isMuted, selectSteps, toActivity } from '#server/features/notifications/activity';
 import { selectOffers, toOffer } from '#server/features/offers/read';
 import { byId, PAGE_PROBE, splitPage } from '#server/infra/db/paging';
 import type { Db } from '#server/infra/db/schema';
+import { otherParty, type Party } from '#src/utils/rules/ad/adTerms';
+import type { Cursor, Page } from '#src/utils/rules/core/paging';
+import type { Conversation, ConversationSummary } from '#src/utils/rules/offer/conversationViews';
+import type { Translator } from '#src/utils/text/translator';
 import { toMessage } from './history';
 import { closedBecause, findSide, roleIn } from './sides';
 
 const SHOWN_OFFERS = 50;
+const SHOWN_STEPS = 150;
 
-function selectSummaries(db: Db, memberId: number) {
+export function selectSummaries(db: Db, memberId: number) {
   return db
     .selectFrom('conversations as conversation')
     .innerJoin(selectCards(db).select(['status', 'hiddenAt']).as('ad'), 'ad.id', 'conversation.adId')
@@ -33,6 +35,7 @@ function selectSummaries(db: Db, memberId: number) {
     .select(['conversation.id as conversationId', 'sellerId', 'buyerId', 'sellerUnread', 'buyerUnread'])
     .select(['other.email', 'other.displayName', 'lastMessageId'])
     .select(({ ref }) => hasBlocked(ref('other.id'), memberId).as('isBlockedByOther'))
+    .select(({ eb, ref }) => eb.parens(isMuted(memberId, ref('other.id'))).as('isMuted'))
     .select(['last.senderId', 'last.text', 'last.idempotencyKey', 'last.createdAt as sentAt']);
 }
 
@@ -46,7 +49,7 @@ function withheldFromBuyer({ hiddenAt, status, isBlockedByOther }: SummaryRow): 
   return hiddenAt === null ? {} : words;
 }
 
-function toSummary(t: Translator, row: SummaryRow, memberId: number): ConversationSummary {
+export function toSummary(t: Translator, row: SummaryRow, memberId: number): ConversationSummary {
   const { conversationId, lastMessageId, senderId, text, idempotencyKey, sentAt } = row;
   const role = roleIn(row, memberId);
   const card = toCard({ ...row, ...(role === 'buyer' && withheldFromBuyer(row)) });
@@ -57,7 +60,7 @@ function toSummary(t: Translator, row: SummaryRow, memberId: number): Conversati
     otherId: row.email === null ? null : String(row[`${otherParty(role)}Id`]),
     otherName: shownName(t, row.displayName),
     ad: { ...card, distanceKm: null, status: row.status },
-    unread: row[`${role}Unread`],
+    unread: row.isMuted ? 0 : row[`${role}Unread`],
     lastMessage:
       lastMessageId === null || senderId === null || text === null || sentAt === null
         ? null
@@ -79,6 +82,7 @@ export async function readConversation(context: Context, id: number, memberId: n
     .orderBy('offer.id', 'desc')
     .limit(SHOWN_OFFERS)
     .execute();
+  const steps = await selectSteps(db, memberId, id).selectAll().limit(SHOWN_STEPS).execute();
   return {
     ...toSummary(t, row, memberId),
     otherStanding: toStanding(row.deals, row.goodRatings, row.badRatings),
@@ -86,6 +90,7 @@ export async function readConversation(context: Context, id: number, memberId: n
     canReport: row.email !== null || row.wordsKeptUntil !== null,
     closedBecause: await closedBecause(context, side).then(why => why && context.t(why)),
     offers: offers.map(offer => toOffer(context, offer, memberId)),
+    steps: steps.map(toActivity),
   };
 }
 

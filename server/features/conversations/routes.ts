@@ -1,17 +1,27 @@
 import * as z from 'zod';
 import { idempotencyKey } from '#server/features/ads/routes';
+import { findConversation } from '#server/features/offers/conversationFor';
+import { readOffer } from '#server/features/offers/read';
 import { inTransaction, type Transaction } from '#server/infra/db/transaction';
-import { type Api, idParams } from '#server/infra/http/api';
+import { WHILE_SUSPENDED } from '#server/infra/http/access';
+import { idParams, NO_CONTENT, type Api } from '#server/infra/http/api';
 import { WRITE_RATE } from '#server/infra/http/rateLimits';
+import { idField, oneOf, saying } from '#src/utils/rules/core/fields';
 import { cursorField, pageView } from '#src/utils/rules/core/paging';
 import {
   chatMessageInput,
   chatMessageView,
   conversationSummaryView,
   conversationView,
+  negotiationView,
+  seenInput,
 } from '#src/utils/rules/offer/conversationViews';
-import { listMessages } from './history';
-import { findConversation, knownFromOffer, openFromAd, openFromOffer } from './open';
+import { OFFER_BOXES } from '#src/utils/rules/offer/offerStates';
+import { inboxView } from '#src/utils/rules/offer/offerViews';
+import { listMessages, markRead } from './history';
+import { readInbox } from './inbox';
+import { listNegotiations } from './negotiations';
+import { openFromAd } from './open';
 import type { Presence } from './Presence';
 import { listConversations, readConversation } from './read';
 import { sendMessage } from './send';
@@ -19,13 +29,12 @@ import { findSide } from './sides';
 
 /** Finds a conversation's id from the id in a path. */
 type Way = (context: Transaction, id: number, memberId: number) => Promise<number>;
-const WAYS_TO_OPEN = {
-  ads: { find: findConversation, open: openFromAd },
-  offers: { find: knownFromOffer, open: openFromOffer },
-};
+
 const WAYS_TO_SEND: Record<string, Way> = { ads: openFromAd, conversations: async (_context, id) => id };
 
 const pageQuery = z.object({ cursor: cursorField });
+const listQuery = pageQuery.extend({ box: oneOf(OFFER_BOXES).optional(), adId: idField('invalid.adId').optional() });
+const messagesQuery = pageQuery.extend({ peek: z.stringbool(saying('invalid.boolean')).optional() });
 const oneConversation = { params: idParams, response: { 200: conversationView } };
 const newMessage = {
   params: idParams,
@@ -50,25 +59,52 @@ export function conversationRoutes(api: Api, presence: Presence): void {
     {
       // It would mark messages read without giving them.
       exposeHeadRoute: false,
-      schema: { params: idParams, querystring: pageQuery, response: { 200: pageView(chatMessageView) } },
+      schema: { params: idParams, querystring: messagesQuery, response: { 200: pageView(chatMessageView) } },
     },
     async ({ context, params, memberId, query }) => {
       const side = await findSide(context, params.id, memberId);
       presence.see(params.id, memberId);
-      return listMessages(context, side, query.cursor);
+      return listMessages(context, side, query);
     },
   );
 
-  for (const [path, { find, open }] of Object.entries(WAYS_TO_OPEN)) {
-    api.put(`/${path}/:id/conversation`, { config: WRITE_RATE, schema: oneConversation }, async request => {
-      const { context, params, memberId } = request;
+  api.post(
+    '/conversations/:id/seen',
+    { config: WHILE_SUSPENDED, schema: { params: idParams, body: seenInput, response: NO_CONTENT } },
+    async ({ context, params, memberId, body }, reply) => {
+      await markRead(context, await findSide(context, params.id, memberId), body);
+      return reply.status(204).send();
+    },
+  );
+
+  api.get(
+    '/me/negotiations',
+    { schema: { querystring: listQuery, response: { 200: pageView(negotiationView) } } },
+    ({ context, memberId, query }) => listNegotiations(context, memberId, query),
+  );
+
+  api.get('/me/inbox', { schema: { response: { 200: inboxView } } }, ({ context, memberId }) =>
+    readInbox(context, memberId),
+  );
+
+  api.put(
+    '/ads/:id/conversation',
+    { config: WRITE_RATE, schema: oneConversation },
+    async ({ context, params, memberId }) => {
       // Looking first lets a conversation that exists open while nothing can be written.
       const id =
-        (await find(context, params.id, memberId)) ??
-        (await inTransaction(context, transaction => open(transaction, params.id, memberId)));
+        (await findConversation(context, params.id, memberId)) ??
+        (await inTransaction(context, transaction => openFromAd(transaction, params.id, memberId)));
       return readConversation(context, id, memberId);
-    });
-  }
+    },
+  );
+
+  api.put(
+    '/offers/:id/conversation',
+    { config: WRITE_RATE, schema: oneConversation },
+    async ({ context, params, memberId }) =>
+      readConversation(context, Number((await readOffer(context, params.id, memberId)).conversationId), memberId),
+  );
 
   for (const [path, find] of Object.entries(WAYS_TO_SEND)) {
     api.post(

@@ -1,5 +1,6 @@
 import type { Context } from '#server/context';
 import { requireName } from '#server/features/members/profile';
+import { tellParties } from '#server/features/notifications/notify';
 import type { Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { conflict, Refusal } from '#server/infra/errors';
@@ -47,6 +48,11 @@ export async function sendMessage(
     .set(unread, conversation => conversation(unread, '+', 1))
     .where('id', '=', conversationId)
     .execute();
+  const [sellerId, buyerId] = side.role === 'seller' ? [senderId, readerId] : [readerId, senderId];
+  await tellParties(context, [{ conversationId, adId: side.adId, sellerId, buyerId, messageId: row.id }], {
+    kind: 'message',
+    actor: side.role,
+  });
   if (await raiseNotice(context, row, readerId, await presence.hasOpen(context, conversationId, readerId)))
     await planMail(context, { readerId, senderId });
   return { message: toMessage(row, senderId), created: true };

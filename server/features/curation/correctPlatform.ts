@@ -1,5 +1,5 @@
+import type { Cause } from '#server/features/selling/cause';
 import { changeAd } from '#server/features/selling/changeAd';
-import type { Cause } from '#server/features/selling/setOff';
 import { eachRow, type Stage } from '#server/infra/jobs/stages';
 import { steppedJob } from '#server/infra/jobs/steps';
 import type { PlatformId } from '#src/utils/rules/game/platforms';

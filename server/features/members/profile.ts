@@ -23,7 +23,15 @@ export async function readProfile({ db, settings }: Context, userId: number): Pr
       'createdAt',
       'emailAlerts',
     ])
-    .select(['isModerator', 'suspendedAt', 'suspensionReason', 'language', 'isLanguageChosen'])
+    .select([
+      'isModerator',
+      'suspendedAt',
+      'suspensionReason',
+      'language',
+      'isLanguageChosen',
+      'pushDeals',
+      'pushWishes',
+    ])
     .where('users.id', '=', userId)
     .executeTakeFirst();
   // The account can be deleted between the check of a request's token and its work.
@@ -35,6 +43,8 @@ export async function readProfile({ db, settings }: Context, userId: number): Pr
     contactEmail: user.contactEmail,
     placeId: user.placeId === null ? null : String(user.placeId),
     emailAlerts: user.emailAlerts === 1,
+    pushDeals: user.pushDeals === 1,
+    pushWishes: user.pushWishes === 1,
     alertsAnswered: user.emailAlerts !== null,
     language: user.language ?? settings.defaultLanguage,
     isLanguageChosen: user.isLanguageChosen === 1,
@@ -83,11 +93,15 @@ export async function requireProfile(context: Context, userId: number): Promise<
   return Number(placeId);
 }
 
+/** Others see none of these, so a suspended member can change them. */
+const PREFERENCES = ['emailAlerts', 'pushDeals', 'pushWishes', 'language'];
+
+const flag = (isOn?: boolean): number | undefined => (isOn === undefined ? undefined : Number(isOn));
+
 export function updateProfile(outer: Context, userId: number, input: ProfileInput): Promise<User> {
   return inTransaction(outer, async context => {
     const current = await readProfile(context, userId);
-    if (current.suspension && Object.keys(input).some(field => field !== 'emailAlerts' && field !== 'language'))
-      throw suspended();
+    if (current.suspension && Object.keys(input).some(field => !PREFERENCES.includes(field))) throw suspended();
     const objection =
       input.displayName && input.displayName !== current.displayName && objectionToName(input.displayName);
     if (objection) throw invalid({ displayName: objection });
@@ -96,7 +110,9 @@ export function updateProfile(outer: Context, userId: number, input: ProfileInpu
     const changes = {
       displayName: input.displayName,
       contactEmail: input.contactEmail,
-      emailAlerts: input.emailAlerts === undefined ? undefined : Number(input.emailAlerts),
+      emailAlerts: flag(input.emailAlerts),
+      pushDeals: flag(input.pushDeals),
+      pushWishes: flag(input.pushWishes),
       ...(input.language && { language: input.language, isLanguageChosen: 1 }),
       placeId: await chosenPlace(context, input, current),
     };

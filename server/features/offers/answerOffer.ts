@@ -1,4 +1,7 @@
-import { otherParty } from '#src/utils/rules/ad/adTerms';
+import type { Context } from '#server/context';
+import { findAd } from '#server/features/ads/store';
+import { inTransaction, type Transaction } from '#server/infra/db/transaction';
+import { conflict, invalid, Refusal } from '#server/infra/errors';
 import { counterMismatches, type CounterInput } from '#src/utils/rules/offer/offerInput';
 import {
   actorOf,
@@ -9,10 +12,6 @@ import {
 } from '#src/utils/rules/offer/offerStates';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
 import { phrase } from '#src/utils/text/phrase';
-import type { Context } from '#server/context';
-import { findAd } from '#server/features/ads/store';
-import { inTransaction, type Transaction } from '#server/infra/db/transaction';
-import { conflict, invalid, Refusal } from '#server/infra/errors';
 import { moveOffers, withdrawMirrorOffer } from './moveOffers';
 import { announce } from './offerMail';
 import { findOffer, toOffer, type OfferRow } from './read';
@@ -89,9 +88,9 @@ export function counterOffer(outer: Context, id: number, memberId: number, count
         status: 'pending',
         createdAt: now(),
       })
-      .returning(['id', 'sellerId', 'buyerId'])
+      .returningAll()
       .executeTakeFirstOrThrow();
-    await announce(context, [made], { status: 'pending', reader: otherParty(offer.role) });
+    await announce(context, [made], { kind: 'countered', actor: offer.role });
     return toOffer(context, await findOffer(context, made.id), memberId);
   });
 }

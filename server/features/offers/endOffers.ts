@@ -1,13 +1,13 @@
 // Ends offers that have lost their ad or one of their parties.
-import { PARTIES, type Party } from '#src/utils/rules/ad/adTerms';
-import { isStillOpen } from '#src/utils/rules/offer/offerStates';
 import { isWaiting } from '#server/features/ads/offerSql';
 import type { Db } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { allRows, type Stage } from '#server/infra/jobs/stages';
 import { steppedJob, workInSteps } from '#server/infra/jobs/steps';
+import { PARTIES, type Party } from '#src/utils/rules/ad/adTerms';
+import type { EndReason } from '#src/utils/rules/offer/activityViews';
+import { isStillOpen } from '#src/utils/rules/offer/offerStates';
 import { endOffersAs, MOVED_OFFER_FIELDS, moveOffers } from './moveOffers';
-import type { EndReason } from './offerMail';
 
 function selectOffersToEnd(db: Db) {
   return db

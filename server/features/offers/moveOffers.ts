@@ -1,21 +1,25 @@
-import { otherParty, type Party } from '#src/utils/rules/ad/adTerms';
-import { actorOf, OFFER_TRANSITIONS, type OfferAction } from '#src/utils/rules/offer/offerStates';
 import { isWaiting } from '#server/features/ads/offerSql';
 import { countDeal } from '#server/features/members/standing';
+import { grouped } from '#server/features/places/lists';
 import { raiseRevision } from '#server/infra/db/revisions';
 import type { Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
-import { announce, type EndReason, type OfferParties } from './offerMail';
+import type { Party } from '#src/utils/rules/ad/adTerms';
+import type { EndReason } from '#src/utils/rules/offer/activityViews';
+import { actorOf, OFFER_TRANSITIONS, type OfferAction } from '#src/utils/rules/offer/offerStates';
+import { announce, type OfferParties } from './offerMail';
+import { tellOfAd } from './tellOfAd';
 
 export const MOVED_OFFER_FIELDS = [
   'offers.id',
+  'conversationId',
   'adId',
   'offeredAdId',
   'offers.sellerId',
   'buyerId',
   'offers.status',
 ] as const;
-type MovedOffer = OfferParties & Pick<Row<'offers'>, 'adId' | 'offeredAdId' | 'status'>;
+type MovedOffer = OfferParties & Pick<Row<'offers'>, 'offeredAdId' | 'status'>;
 
 /** Moves offers along the state table, and tells the other side of each. */
 export async function moveOffers(
@@ -30,15 +34,18 @@ export async function moveOffers(
   const ids = offers.map(offer => offer.id);
   await context.db
     .updateTable('offers')
-    .set({ status: to, ...(to === 'accepted' && { acceptedAt: context.now() }) })
+    .set({ status: to, endedBecause: reason, ...(to === 'accepted' && { acceptedAt: context.now() }) })
     .where('id', 'in', ids)
     .execute();
   // The ads' cards gain or lose "Reserved".
   for (const { adId, offeredAdId } of offers.filter(({ status }) => status === 'accepted' || to === 'accepted')) {
-    await raiseRevision(context.db, 'ads', adId);
-    if (offeredAdId) await raiseRevision(context.db, 'ads', offeredAdId);
+    for (const id of offeredAdId ? [adId, offeredAdId] : [adId]) {
+      await raiseRevision(context.db, 'ads', id);
+      await tellOfAd(context, id, { kind: 'changed' });
+    }
   }
-  await announce(context, offers, { status: to, reader: otherParty(actor), reason });
+  for (const [wasDeal, some] of grouped(offers, offer => offer.status === 'accepted'))
+    await announce(context, some, { kind: wasDeal ? 'calledOff' : to, actor, reason });
 }
 
 /** Ends each of these open offers as this party could have ended it by hand. */
@@ -55,16 +62,18 @@ export async function endOffersAs(
 }
 
 /** An offer of the same two ads the other way round is settled by this deal. Both know of it, so no mail goes out. */
-export async function withdrawMirrorOffer({ db, now }: Transaction, deal: MovedOffer): Promise<void> {
+export async function withdrawMirrorOffer(context: Transaction, deal: MovedOffer): Promise<void> {
   if (!deal.offeredAdId) return;
-  await db
+  const mirrors = await context.db
     .updateTable('offers')
-    .set({ status: OFFER_TRANSITIONS.withdraw.to })
+    .set({ status: OFFER_TRANSITIONS.withdraw.to, endedBecause: 'agreedOtherWay' })
     .where('adId', '=', deal.offeredAdId)
     .where('buyerId', '=', deal.sellerId)
     .where('offeredAdId', '=', deal.adId)
-    .where(isWaiting(now()))
+    .where(isWaiting(context.now()))
+    .returningAll()
     .execute();
+  await announce(context, mirrors, { kind: 'withdrawn', actor: 'buyer', reason: 'agreedOtherWay', isQuiet: true });
 }
 
 /** Final. The other side is told, since that is when they think of rating. */
@@ -72,5 +81,5 @@ export async function completeDeal(context: Transaction, deal: OfferParties, act
   const { db, now } = context;
   await db.updateTable('offers').set({ completedAt: now() }).where('id', '=', deal.id).execute();
   await countDeal(db, [deal.sellerId, deal.buyerId]);
-  await announce(context, [deal], { status: 'completed', reader: otherParty(actor) });
+  await announce(context, [deal], { kind: 'completed', actor });
 }

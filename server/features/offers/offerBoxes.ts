@@ -1,12 +1,13 @@
-import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
+import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import type { Context } from '#server/context';
+import { isInDeal } from '#server/features/ads/offerSql';
 import { byId, PAGE_PROBE, splitPage } from '#server/infra/db/paging';
 import type { Tables } from '#server/infra/db/schema';
 import { otherParty, type Party } from '#src/utils/rules/ad/adTerms';
 import type { Cursor, Page } from '#src/utils/rules/core/paging';
 import { OFFER_LIFETIME, type OfferBox } from '#src/utils/rules/offer/offerStates';
-import type { Inbox, Offer } from '#src/utils/rules/offer/offerViews';
-import { type OfferRow, selectOffers, toOffer } from './read';
+import type { Offer } from '#src/utils/rules/offer/offerViews';
+import { selectOffers, toOffer, type OfferRow } from './read';
 
 export interface BoxQuery {
   box: OfferBox;
@@ -16,7 +17,7 @@ export interface BoxQuery {
   cursor?: Cursor;
 }
 
-const ROLES: Record<OfferBox, Party> = { received: 'seller', sent: 'buyer' };
+export const ROLE_IN_BOX: Record<OfferBox, Party> = { received: 'seller', sent: 'buyer' };
 
 /** The state is written into the SQL, or the planner could not use the partial indexes. */
 function waitsFor(role: Party, now: number): Expression<SqlBool> {
@@ -31,7 +32,7 @@ function waitsFor(role: Party, now: number): Expression<SqlBool> {
 /** Among the waiting offers a cursor's key is a time, and among the others 0. */
 export async function listOffers(context: Context, memberId: number, query: BoxQuery): Promise<Page<Offer>> {
   const { box, view, adId, cursor } = query;
-  const [role, now] = [ROLES[box], context.now()];
+  const [role, now] = [ROLE_IN_BOX[box], context.now()];
   const inBox = selectOffers(context.db)
     .where(`offer.${role}Id`, '=', memberId)
     .$if(adId !== undefined, all => all.where('offer.adId', '=', adId ?? 0))
@@ -63,28 +64,12 @@ export async function listOffers(context: Context, memberId: number, query: BoxQ
   return { items: items.map(row => toOffer(context, row, memberId)), nextCursor };
 }
 
-export async function readInbox({ db, now }: Context, memberId: number): Promise<Inbox> {
-  const waitingAs = (role: Party) =>
-    db
-      .selectFrom('offers as offer')
-      .select(db.fn.countAll<number>().as('count'))
-      .where(`offer.${role}Id`, '=', memberId)
-      .where(waitsFor(role, now()));
-  const unreadAs = (role: Party) =>
-    db
-      .selectFrom('conversations')
-      .select(db.fn.countAll<number>().as('count'))
-      .where(`${role}Id`, '=', memberId)
-      .where(`${role}Unread`, '>', sql.lit(0));
-  const counts = await db
-    .selectNoFrom([
-      waitingAs('seller').as('received'),
-      waitingAs('buyer').as('sent'),
-      unreadAs('seller').as('asked'),
-      unreadAs('buyer').as('answered'),
-    ])
-    .$castTo<Record<'received' | 'sent' | 'asked' | 'answered', number>>()
-    .executeTakeFirstOrThrow();
-  const { received, sent, asked, answered } = counts;
-  return { pending: received + sent, received, sent, unread: asked + answered };
+/** The offers that wait for the member's answer, without those that a reservation keeps from being accepted. */
+export function selectWaiting({ db, now }: Context, memberId: number, role: Party) {
+  return db
+    .selectFrom('offers as offer')
+    .where(`offer.${role}Id`, '=', memberId)
+    .where(waitsFor(role, now()))
+    .where(({ not, ref }) => not(isInDeal(ref('offer.adId'))))
+    .where(offer => offer('offer.offeredAdId', 'is', null).or(offer.not(isInDeal(offer.ref('offer.offeredAdId')))));
 }

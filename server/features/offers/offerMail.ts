@@ -1,92 +1,85 @@
-import { otherParty, type Party } from '#src/utils/rules/ad/adTerms';
-import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
-import { OFFER_LIFETIME, type OfferStatus } from '#src/utils/rules/offer/offerStates';
-import type { Offer } from '#src/utils/rules/offer/offerViews';
-import { describeTerms } from '#src/utils/rules/offer/offerWording';
-import { isolate } from '#src/utils/text/isolate';
-import type { Catalogue } from '#src/utils/text/keys';
-import type { Translator } from '#src/utils/text/translator';
 import { hasBlocked, holds } from '#server/features/members/blocks';
+import { tellParties, type Happening } from '#server/features/notifications/notify';
 import type { Db, Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { queueJobs } from '#server/infra/jobs/queue';
 import { mailJob, paragraphs } from '#server/infra/mail/mailJob';
 import { findReader } from '#server/infra/mail/readers';
+import { otherParty } from '#src/utils/rules/ad/adTerms';
+import { conversationPath } from '#src/utils/rules/core/pagePaths';
+import { OFFER_LIFETIME } from '#src/utils/rules/offer/offerStates';
+import type { Offer } from '#src/utils/rules/offer/offerViews';
+import { describeTerms } from '#src/utils/rules/offer/offerWording';
+import { isolate } from '#src/utils/text/isolate';
+import type { Translator } from '#src/utils/text/translator';
 import { findOffer, toOffer, type OfferRow } from './read';
 
-/** Why an offer has ended although nobody answered it. Jobs store these. */
-export type EndReason = keyof Catalogue['mail']['ending'];
-
-/** An offer's state when it changed, for one of its parties. */
-interface News {
-  offerId: number;
-  status: Exclude<OfferStatus, 'countered' | 'expired'> | 'completed';
-  reader: Party;
-  reason?: EndReason;
-}
+type News = Row<'activity'>;
 
 /** No member's own words, names included, are in a subject. */
-function subjectOf(t: Translator, news: News['status'], offer: Offer, title: string): string {
-  const { calledOff, parentOfferId, role, proposedBy } = offer;
-  const kind = parentOfferId ? 'counter' : 'first';
-  if (news === 'completed') return t('mail.offer.completed', { title });
-  if (calledOff && news === offer.status) return t('mail.offer.calledOff', { title });
-  if (news === 'pending') return t(`mail.offer.${kind}.pending`, { title });
-  if (role !== proposedBy) return t(`mail.offer.${kind}.theirsWithdrawn`, { title });
-  return t(`mail.offer.${kind}.${news}`, { title });
+function subjectOf(t: Translator, { kind }: News, { parentOfferId, role, proposedBy }: Offer, title: string): string {
+  const which = parentOfferId ? 'counter' : 'first';
+  if (kind === 'completed' || kind === 'calledOff') return t(`mail.offer.${kind}`, { title });
+  if (kind !== 'accepted' && kind !== 'declined' && kind !== 'withdrawn')
+    return t(`mail.offer.${which}.pending`, { title });
+  return t(`mail.offer.${which}.${role === proposedBy ? kind : 'theirsWithdrawn'}`, { title });
 }
 
 /** What became of the two ads of a swap. With a reason, the other's ad may be gone. */
-function swapNoteOf(t: Translator, { status, reason }: News, offer: Offer): string | null {
+function swapNoteOf(t: Translator, { kind, reason }: News, offer: Offer): string | null {
   if (!offer.offeredAd) return null;
-  if (status === 'pending' || status === 'accepted' || status === 'completed') return t(`mail.offer.twoAds.${status}`);
-  return offer.calledOff ? t(reason ? 'mail.offer.twoAds.yoursFreed' : 'mail.offer.twoAds.bothFreed') : null;
+  if (kind === 'offered' || kind === 'countered') return t('mail.offer.twoAds.pending');
+  if (kind === 'accepted' || kind === 'completed') return t(`mail.offer.twoAds.${kind}`);
+  return kind === 'calledOff' ? t(reason ? 'mail.offer.twoAds.yoursFreed' : 'mail.offer.twoAds.bothFreed') : null;
 }
 
-function invitationOf(t: Translator, news: News['status'], { otherName, role, canRate }: Offer): string {
+function invitationOf(t: Translator, news: News['kind'], { otherName, role, canRate }: Offer): string {
   if (news === 'completed' && canRate) return t('mail.offer.rate', { name: otherName });
   return t(news === 'accepted' ? `mail.offer.arrangeWith.${otherParty(role)}` : 'mail.offer.see');
 }
 
 /** A blocker hears nothing more. The other hears only that an offer has ended, so as not to wait for a handover. */
-async function isSilenced(db: Db, row: OfferRow, { status, reader }: News): Promise<boolean> {
+async function isSilenced(db: Db, row: OfferRow, { kind, memberId, otherId }: News): Promise<boolean> {
   if (!row.isBlocked) return false;
-  const hasEnded = status === 'declined' || status === 'withdrawn';
-  return !hasEnded || holds(db, hasBlocked(row[`${reader}Id`], row[`${otherParty(reader)}Id`]));
+  const hasEnded = kind === 'declined' || kind === 'withdrawn' || kind === 'calledOff';
+  return !hasEnded || holds(db, hasBlocked(memberId, otherId ?? 0));
 }
 
 /** Addresses and messages stay in the app, behind sign-in. */
-export const offerMail = mailJob<News>({
+export const offerMail = mailJob<number>({
   name: 'offer mail',
   lane: 'mail',
   lifetime: OFFER_LIFETIME,
-  async compose(context, news) {
-    const { offerId, status, reader, reason } = news;
-    const row = await findOffer(context, offerId);
-    const { email: recipient, t } = await findReader(context, row[`${reader}Id`]);
+  async compose(context, activityId) {
+    const news = await context.db.selectFrom('activity').selectAll().where('id', '=', activityId).executeTakeFirst();
+    if (!news?.offerId) return null;
+    const { kind, memberId, reason } = news;
+    const row = await findOffer(context, news.offerId);
+    const { email: recipient, t } = await findReader(context, memberId);
     if (!recipient || (await isSilenced(context.db, row, news))) return null;
     // The offer may have moved on while this mail waited.
-    const offer = toOffer({ ...context, t }, row, row[`${reader}Id`]);
+    const offer = toOffer({ ...context, t }, row, memberId);
+    const other = otherParty(offer.role);
     // In a swap of two ads the reader's own ad was sold for them, which they must hear even if they have rated.
-    if (status === 'completed' && !offer.canRate && !offer.offeredAd) return null;
-    const subject = subjectOf(t, status, offer, row.isProvisional ? t('mail.aGame') : row.title);
-    const link = `${context.publicUrl()}${PAGE_PATHS.Offers}?box=${reader === 'seller' ? 'received' : 'sent'}`;
+    if (kind === 'completed' && !offer.canRate && !offer.offeredAd) return null;
+    const subject = subjectOf(t, news, offer, row.isProvisional ? t('mail.aGame') : row.title);
+    const link = context.publicUrl() + conversationPath(offer.conversationId);
     const terms = [
       { label: t('game.label'), value: row.title },
-      { label: t(`offer.party.${otherParty(reader)}`), value: offer.otherName },
+      { label: t(`offer.party.${other}`), value: offer.otherName },
       ...describeTerms(t, offer),
     ]
       .map(({ label, value }) => `${label}: ${isolate(value)}`)
       .join('\n');
     const text = paragraphs(
       `${subject}.`,
-      reason && t(`mail.ending.${reason}`),
+      reason && t(`ending.${reason}`),
       swapNoteOf(t, news, offer),
       terms,
-      `${invitationOf(t, status, offer)}:\n${link}`,
+      `${invitationOf(t, kind, offer)}:\n${link}`,
     );
-    const other = row[`${otherParty(reader)}Email`];
-    return { recipient, subject, text, mentions: other ? [other] : [] };
+    const otherEmail = row[`${other}Email`];
+    return { recipient, subject, text, mentions: otherEmail ? [otherEmail] : [] };
   },
 });
 
@@ -101,20 +94,15 @@ export const writtenOfferMail = mailJob<{ memberId: number; subject: string; tex
   },
 });
 
-export type OfferParties = Pick<Row<'offers'>, 'id' | 'sellerId' | 'buyerId'>;
+export type OfferParties = Pick<Row<'offers'>, 'id' | 'conversationId' | 'adId' | 'sellerId' | 'buyerId'>;
 
-/** Tells one party of each offer. A member's mails go out in the order of the events. */
-export async function announce(
-  context: Transaction,
-  offers: OfferParties[],
-  news: Omit<News, 'offerId'>,
-): Promise<void> {
+/** Tells of a step in each offer. A member's mails go out in the order of the events. */
+export async function announce(context: Transaction, offers: OfferParties[], step: Happening): Promise<void> {
+  const about = offers.map(offer => ({ ...offer, offerId: offer.id }));
+  const news = await tellParties(context, about, step);
   await queueJobs(
     context,
     offerMail,
-    offers.map(offer => ({
-      payload: { offerId: offer.id, ...news },
-      sequence: `offer mail ${offer[`${news.reader}Id`]}`,
-    })),
+    news.map(({ id, memberId }) => ({ payload: id, sequence: `offer mail ${memberId}` })),
   );
 }

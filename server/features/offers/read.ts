@@ -104,6 +104,7 @@ export function toOffer(context: Pick<Context, 'now' | 't'>, row: OfferRow, view
     id: String(row.id),
     adId: String(row.adId),
     buyerId: String(row.buyerId),
+    conversationId: String(row.conversationId),
     role,
     proposedBy: row.proposedBy,
     parentOfferId: row.parentOfferId ? String(row.parentOfferId) : null,
@@ -128,6 +129,7 @@ export function toOffer(context: Pick<Context, 'now' | 't'>, row: OfferRow, view
     contactEmail: row.status === 'accepted' && !row.isBlocked ? (row[`${other}Contact`] ?? undefined) : undefined,
     status: statusAt(row, now),
     calledOff: row.acceptedAt !== null && row.status !== 'accepted',
+    endedBecause: row.endedBecause,
     type: row.type,
     offeredAdId: row.offeredAdId ? String(row.offeredAdId) : null,
     offeredAd: row.offeredAdStatus && {
@@ -155,4 +157,8 @@ export function toOffer(context: Pick<Context, 'now' | 't'>, row: OfferRow, view
       sold: row.soldAt !== null,
     },
   };
+}
+
+export async function readOffer(context: Context, id: number, viewerId: number): Promise<Offer> {
+  return toOffer(context, await findOffer(context, id), viewerId);
 }

@@ -1,13 +1,14 @@
 import * as z from 'zod';
+import { idParams, type Api } from '#server/infra/http/api';
+import { hourly, WRITE_RATE } from '#server/infra/http/rateLimits';
 import { idField, oneOf } from '#src/utils/rules/core/fields';
 import { cursorField, pageView } from '#src/utils/rules/core/paging';
 import { answerInput, counterInput, offerInput } from '#src/utils/rules/offer/offerInput';
 import { OFFER_ACTIONS, OFFER_BOXES } from '#src/utils/rules/offer/offerStates';
-import { inboxView, offerView } from '#src/utils/rules/offer/offerViews';
-import { idParams, type Api } from '#server/infra/http/api';
-import { hourly, WRITE_RATE } from '#server/infra/http/rateLimits';
+import { offerView } from '#src/utils/rules/offer/offerViews';
 import { answerOffer, counterOffer } from './answerOffer';
-import { listOffers, readInbox } from './offerBoxes';
+import { listOffers } from './offerBoxes';
+import { readOffer } from './read';
 import { sendOffer } from './write';
 
 const offersQuery = z.object({
@@ -24,8 +25,10 @@ export function offerRoutes(api: Api): void {
     ({ context, memberId, query }) => listOffers(context, memberId, query),
   );
 
-  api.get('/me/inbox', { schema: { response: { 200: inboxView } } }, ({ context, memberId }) =>
-    readInbox(context, memberId),
+  api.get(
+    '/offers/:id',
+    { schema: { params: idParams, response: { 200: offerView } } },
+    ({ context, params, memberId }) => readOffer(context, params.id, memberId),
   );
 
   api.post(

@@ -13,6 +13,7 @@ import { offeredField, offerMismatches, type OfferInput } from '#src/utils/rules
 import { deliveryCostFor } from '#src/utils/rules/offer/offerTerms';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
 import { phrase } from '#src/utils/text/phrase';
+import { conversationFor } from './conversationFor';
 import { withOfferedCopy } from './offeredCopy';
 import { announce } from './offerMail';
 import { findOffer, toOffer } from './read';
@@ -42,10 +43,12 @@ export function sendOffer(outer: Context, adId: number, buyerId: number, sent: O
       .where('buyerId', '=', buyerId)
       .where('status', '=', 'pending')
       .execute();
+    const conversationId = await conversationFor(context, { adId, sellerId, buyerId });
     const { id } = await db
       .insertInto('offers')
       .values({
         ...terms,
+        conversationId,
         adId,
         sellerId,
         buyerId,
@@ -60,7 +63,7 @@ export function sendOffer(outer: Context, adId: number, buyerId: number, sent: O
       })
       .returning('id')
       .executeTakeFirstOrThrow();
-    await announce(context, [{ id, sellerId, buyerId }], { status: 'pending', reader: 'seller' });
+    await announce(context, [{ id, conversationId, adId, sellerId, buyerId }], { kind: 'offered', actor: 'buyer' });
     return toOffer(context, await findOffer(context, id), buyerId);
   });
 }

@@ -1,11 +1,12 @@
 import path from 'node:path';
 import staticFiles from '@fastify/static';
 import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
-import { PAGE_PATHS, pageMeantBy } from '#src/utils/rules/core/pagePaths';
 import type { Context } from '#server/context';
 import { PUBLIC } from '#server/infra/http/access';
 import { idParams } from '#server/infra/http/api';
 import { reportFailure } from '#server/infra/http/errorHandler';
+import { PAGE_PATHS, pageMeantBy } from '#src/utils/rules/core/pagePaths';
+import { installationRoutes } from './installing';
 import { DEFAULT_PICTURE, unlisted, type Preview } from './previews/preview';
 import { previewOf } from './previews/screens';
 import { writePage } from './shell';
@@ -69,6 +70,8 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
   }
 
   app.get(DEFAULT_PICTURE, { config: PUBLIC }, (_request, reply) => reply.sendFile(DEFAULT_PICTURE, { maxAge: '1d' }));
+
+  installationRoutes(app);
 
   // A file's name holds a hash of its content, so it can be cached for good.
   app.get<{ Params: { file: string } }>('/assets/:file(^[\\w-][\\w.-]*$)', { config: PUBLIC }, (request, reply) =>

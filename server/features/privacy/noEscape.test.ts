@@ -9,12 +9,12 @@ import { DAY, HOUR } from '#src/utils/rules/core/time';
 const market = marketForEachTest();
 
 /** Sam asks Vera for money, and leaves. */
-async function scam(beforeLeaving = async _scene => {}) {
+async function scam(beforeLeaving?) {
   const [sam, vera, mo] = [await signUp(market, 'Sam'), await signUp(market, 'Vera'), await signUpModerator(market)];
   const { conversationId } = await ask(vera, await sam.publish());
   await write(sam, conversationId, 'Pay me first');
   const scene = { sam, vera, mo, conversationId };
-  await beforeLeaving(scene);
+  await beforeLeaving?.(scene);
   await sam.ok('DELETE', '/me');
   return scene;
 }

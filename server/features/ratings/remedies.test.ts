@@ -59,7 +59,7 @@ test('a rating is reported, removed with a statement of reasons, and restored', 
   ).toMatch(/Reason: An insult/);
   expect((await mo.get('/moderation/log')).items).toMatchObject([{ action: 'hideRating', ratingId, canUndo: true }]);
 
-  for (const _ of ['first', 'repeat']) await mo.ok('POST', `/moderation/ratings/${ratingId}/restore`);
+  for (let times = 0; times < 2; times++) await mo.ok('POST', `/moderation/ratings/${ratingId}/restore`);
   expect(await recordOf(vera)).toEqual([1, 1]);
   expect(await market.takeMail()).toMatchObject([{ subject: 'A rating that you gave was restored' }]);
 });

@@ -6,8 +6,9 @@ import type { Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { conflict, invalid } from '#server/infra/errors';
 import { AD_LIFETIME, type AdStatus } from '#src/utils/rules/ad/adStates';
+import type { Cause } from './cause';
 import { hasRoomFor, tellOfNoRoom, TOO_MANY_COPIES } from './copyLimit';
-import { setOff, type Cause } from './setOff';
+import { setOff } from './setOff';
 
 type Ad = Row<'ads'>;
 type Changes = Partial<Omit<Ad, 'id' | 'sellerId' | 'revision'>>;

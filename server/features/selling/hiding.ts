@@ -6,9 +6,9 @@ import { eachRow } from '#server/infra/jobs/stages';
 import { steppedJob } from '#server/infra/jobs/steps';
 import { DAY, HOUR } from '#src/utils/rules/core/time';
 import { OBJECTION_DAYS } from '#src/utils/rules/moderation/moderationTerms';
+import type { Cause } from './cause';
 import { BY_MARKETPLACE, changeAd } from './changeAd';
 import { moveAd } from './moveAd';
-import type { Cause } from './setOff';
 
 /** Hides the ad, and notes what `bringBack` needs. */
 export async function putAway(

@@ -2,8 +2,8 @@ import type { Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { conflict } from '#server/infra/errors';
 import { AD_TRANSITIONS, canChangeAd, type AdAction } from '#src/utils/rules/ad/adStates';
+import type { Cause } from './cause';
 import { changeAd } from './changeAd';
-import type { Cause } from './setOff';
 
 const ERASED: Partial<Row<'ads'>> = {
   photoIds: '',

@@ -1,26 +1,20 @@
 // What follows from a change to an ad. Only changeAd.ts calls this.
-import type { AdStatus } from '#src/utils/rules/ad/adStates';
 import { findDeal } from '#server/features/ads/deal';
 import { openNotice } from '#server/features/ads/expiryNotices';
 import { endPendingOffers, type Reasons } from '#server/features/offers/endOffers';
 import { endOffersAs } from '#server/features/offers/moveOffers';
-import type { EndReason } from '#server/features/offers/offerMail';
 import { isStillSameItem } from '#server/features/offers/sameItem';
+import { tellOfAd } from '#server/features/offers/tellOfAd';
 import { attachPhotos, deletePhotos, setPhotosHidden } from '#server/features/photos/store';
 import { screenAd } from '#server/features/reports/screenAd';
 import { alertWishers } from '#server/features/wishlist/matchAd';
 import { splitList, type Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { conflict } from '#server/infra/errors';
+import type { AdStatus } from '#src/utils/rules/ad/adStates';
+import type { Cause } from './cause';
 
 type Ad = Row<'ads'>;
-
-export interface Cause {
-  /** A seller can be refused. What the marketplace does always goes through, and keeps the limits in its own way. */
-  by: 'seller' | 'marketplace';
-  /** What those are told whose offers end, in place of the usual words. */
-  reason?: EndReason;
-}
 
 const WHY_OFFERS_END: Partial<Record<AdStatus, Reasons>> = {
   sold: { seller: 'sold', buyer: 'offeredSold' },
@@ -39,7 +33,10 @@ export async function setOff(
   await followWithPhotos(context, ad, before);
   if (isEdit) await screenAd(context, ad, before);
   await alertWishers(context, ad, before);
-  if (before) await followWithOffers(context, ad, before, cause);
+  if (before) {
+    await followWithOffers(context, ad, before, cause);
+    await followWithConversations(context, ad, before);
+  }
   if (ad.expiredAt !== null && before?.status === 'active') await openNotice(context, before, ad.expiredAt);
 }
 
@@ -69,4 +66,12 @@ async function followWithOffers(context: Transaction, ad: Ad, before: Ad, { by, 
     if (by === 'seller' && (await findDeal(context.db, ad.id))) throw conflict('invalid.itemIsReserved');
     await endPendingOffers(context, ad.id, reason ? { seller: reason, buyer: reason } : ITEM_CHANGED);
   }
+}
+
+/** A new price and the ad's end are lines in its conversations. Of any other change their screens just hear. */
+function followWithConversations(context: Transaction, ad: Ad, before: Ad): Promise<void> {
+  const ending = ad.status !== before.status && WHY_OFFERS_END[ad.status]?.seller;
+  if (ending) return tellOfAd(context, ad.id, { kind: 'adEnded', reason: ending });
+  const isNewPrice = ad.price !== null && ad.price !== before.price;
+  return tellOfAd(context, ad.id, isNewPrice ? { kind: 'priceChanged', price: ad.price } : { kind: 'changed' });
 }

@@ -37,7 +37,7 @@ export async function listSwaps(context: Context, memberId: number, cursor?: Cur
         theirs,
         otherId: String(swap.theirs.sellerId),
         otherName: other.name,
-        pendingOffer: pendingOfferOf(swap),
+        ...pendingOfferOf(swap),
         handover: swap.handover,
         ...suggestedTopUp({ ...theirs, ...stated }, mine),
       },
@@ -50,10 +50,10 @@ export async function listSwaps(context: Context, memberId: number, cursor?: Cur
 async function readPendingOffers(
   { db, now }: Context,
   swaps: FoundSwap[],
-): Promise<(swap: FoundSwap) => Swap['pendingOffer']> {
+): Promise<(swap: FoundSwap) => Pick<Swap, 'pendingOffer' | 'pendingOfferId'>> {
   const offers = await db
     .selectFrom('offers')
-    .select(['adId', 'buyerId', 'offeredGameId'])
+    .select(['id', 'adId', 'buyerId', 'offeredGameId'])
     .where(isWaiting(now()))
     .where(
       'adId',
@@ -65,7 +65,9 @@ async function readPendingOffers(
   const offerOn = (ad: FoundSwap['mine'], buyerId: number): (typeof offers)[number] | undefined =>
     offers.find(offer => offer.adId === ad.id && offer.buyerId === buyerId);
   return ({ mine, theirs }) => {
-    if (offerOn(mine, theirs.sellerId)?.offeredGameId === theirs.gameId) return 'received';
-    return offerOn(theirs, mine.sellerId) ? 'sent' : null;
+    const [received, sent] = [offerOn(mine, theirs.sellerId), offerOn(theirs, mine.sellerId)];
+    if (received?.offeredGameId === theirs.gameId)
+      return { pendingOffer: 'received', pendingOfferId: String(received.id) };
+    return { pendingOffer: sent ? 'sent' : null, pendingOfferId: sent ? String(sent.id) : null };
   };
 }

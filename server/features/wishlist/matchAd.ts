@@ -2,14 +2,15 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Expression } from 'kysely';
 import { areOneGame } from '#server/features/catalogue/games';
 import { blockedEitherWay } from '#server/features/members/blocks';
+import { notify } from '#server/features/notifications/notify';
 import { insertAll } from '#server/infra/db/bulk';
 import type { Db, Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { queueJobs } from '#server/infra/jobs/queue';
-import { allRows, type Stage, stagesForEach } from '#server/infra/jobs/stages';
+import { allRows, stagesForEach, type Stage } from '#server/infra/jobs/stages';
 import { steppedJob } from '#server/infra/jobs/steps';
 import { alertMail } from './alertMail';
-import { type AlertState, skipped } from './dueAlerts';
+import { skipped, type AlertState } from './dueAlerts';
 import { WISHED_AD_FIELDS, wishedAd } from './wishedAds';
 import { matchesWish, type WishedAd } from './wishMatch';
 
@@ -109,12 +110,14 @@ async function logMatches(
     .execute();
   const rows = [];
   const toMail: number[] = [];
+  const toTell: number[] = [];
   for (const { id: wishId, userId, emailAlerts } of wishes) {
     // An ad that was gone when its turn came has not had its one alert yet.
     const earlier = known.filter(alert => alert.userId === userId && alert.reason !== 'gone');
     if (earlier.some(alert => alert.wishId === wishId)) continue;
     const state = emailAlerts ? stateBeside(earlier) : skipped('consent');
     if (!state) toMail.push(userId);
+    if (earlier.length === 0) toTell.push(userId);
     known.push({ ...(state ?? QUEUED), userId, wishId });
     rows.push({ ...(state ?? QUEUED), userId, wishId, adId, at: now() });
   }
@@ -133,6 +136,10 @@ async function logMatches(
     )
     .execute();
   await insertAll(db, 'alerts', rows);
+  await notify(
+    context,
+    toTell.map(memberId => ({ memberId, kind: 'alert', adId, isMine: 0, isSeen: 0 })),
+  );
   await queueJobs(
     context,
     alertMail,

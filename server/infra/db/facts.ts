@@ -7,6 +7,7 @@ type Fact =
   | 'starterData'
   | 'activityKey'
   | 'addressKey'
+  | 'pushKey'
   | 'demoSamples'
   | 'demoDeals'
   | 'demoReports'
@@ -61,10 +62,15 @@ export async function doOnce(db: Db, name: Fact, work: (db: Db) => Promise<void>
 }
 
 /** A random key, made on first use. Call it in a transaction, since another process may be about to make it too. */
-export async function secretFact(db: Db, name: 'activityKey' | 'addressKey'): Promise<string> {
+export async function secretFact(db: Db, name: Fact & `${string}Key`): Promise<string> {
   const known = await readFact<string>(db, name);
   if (known) return known;
   const key = randomBytes(32).toString('base64url');
   await writeFact(db, name, key);
   return key;
+}
+
+/** The same outside a transaction. It writes only the first time. */
+export async function openSecret(db: Db, name: Fact & `${string}Key`): Promise<string> {
+  return (await readFact<string>(db, name)) ?? db.transaction().execute(transaction => secretFact(transaction, name));
 }

@@ -18,6 +18,7 @@ import * as signInLinks from './migrations/015-sign-in-links';
 import * as rowSecurity from './migrations/016-row-security';
 import * as languages from './migrations/017-languages';
 import * as remedies from './migrations/018-remedies';
+import * as activity from './migrations/019-activity';
 import type { Db } from './schema';
 
 export const MIGRATIONS = {
@@ -39,6 +40,7 @@ export const MIGRATIONS = {
   '016-row-security': rowSecurity,
   '017-languages': languages,
   '018-remedies': remedies,
+  '019-activity': activity,
 };
 
 /** Brings a database to the newest schema, or closes it. */

@@ -12,6 +12,7 @@ import type {
   ReportReason,
   ReportSource,
 } from '#src/utils/rules/moderation/moderationTerms';
+import type { ActivityKind, EndReason } from '#src/utils/rules/offer/activityViews';
 import type { OfferStatus } from '#src/utils/rules/offer/offerStates';
 import type { OfferType } from '#src/utils/rules/offer/offerTerms';
 import type { Alert, SkipReason } from '#src/utils/rules/wish/wishViews';
@@ -95,6 +96,9 @@ export interface Tables {
     badRatings: Generated<number>;
     /** Null until the member has answered. */
     emailAlerts: Flag | null;
+    pushDeals: Generated<Flag>;
+    pushWishes: Generated<Flag>;
+    swapsSeenAt: number | null;
     /** Turns alerts off, and can do nothing else. */
     unsubscribeToken: string | null;
     isModerator: Generated<Flag>;
@@ -123,6 +127,9 @@ export interface Tables {
     system: string | null;
     /** When the app was last opened, to within a day. Null until it has been since 0.2.0. */
     seenAt: number | null;
+    /** A browser's push address with its keys as JSON, or a phone's token without any. They end with the session. */
+    pushAddress: string | null;
+    pushKeys: string | null;
   };
   /** A new address that waits for its code, or a former sign-in address that is yet to be told. */
   addressChanges: {
@@ -210,6 +217,7 @@ export interface Tables {
   };
   offers: {
     id: Generated<number>;
+    conversationId: Generated<number>;
     adId: number;
     sellerId: number;
     buyerId: number;
@@ -230,6 +238,7 @@ export interface Tables {
     handover: Handover;
     deliveryCost: number | null;
     message: string;
+    endedBecause: EndReason | null;
     /** Stays when the deal is called off. */
     acceptedAt: number | null;
     completedAt: number | null;
@@ -265,6 +274,28 @@ export interface Tables {
     lastMessageId: number | null;
     sellerUnread: Generated<number>;
     buyerUnread: Generated<number>;
+    /** Of its latest message or offer, or answer to one. Null while it has none. */
+    activeAt: number | null;
+  };
+
+  /** What has happened to a member, or been done by them. The badges, the live stream, push and mail read it. */
+  activity: {
+    id: Generated<number>;
+    memberId: number;
+    kind: ActivityKind;
+    isMine: Flag;
+    isSeen: Flag;
+    /** The other side of the conversation. */
+    otherId: number | null;
+    conversationId: number | null;
+    adId: number | null;
+    offerId: number | null;
+    messageId: number | null;
+    reason: EndReason | null;
+    price: number | null;
+    createdAt: number;
+    /** Null for a step, which lasts as long as its conversation, and for a message until it is seen. */
+    keptUntil: number | null;
   };
   messages: {
     id: Generated<number>;

@@ -1,10 +1,9 @@
 import { createHmac } from 'node:crypto';
 import type { Context } from '#server/context';
-import { readFact, secretFact } from '#server/infra/db/facts';
+import { openSecret } from '#server/infra/db/facts';
 import { prepare, type Prepared } from '#server/infra/db/prepare';
 import type { Row } from '#server/infra/db/schema';
 import { UNFLUSHED } from '#server/infra/db/sqlite/unflushed';
-import { inTransaction } from '#server/infra/db/transaction';
 import { deleteRows } from '#server/infra/jobs/stages';
 import { steppedJob } from '#server/infra/jobs/steps';
 import { MINUTE } from '#src/utils/rules/core/time';
@@ -43,7 +42,7 @@ export class RecentActivity {
   }
 
   static async open(context: Context): Promise<RecentActivity> {
-    return new RecentActivity(context, (await readFact<string>(context.db, 'activityKey')) ?? (await newKey(context)));
+    return new RecentActivity(context, await openSecret(context.db, 'activityKey'));
   }
 
   /** Counts one more in the window that the first one began. */
@@ -69,10 +68,6 @@ export class RecentActivity {
   private keyOf(name: string): string {
     return createHmac('sha256', this.secret).update(name).digest('base64url').slice(0, 22);
   }
-}
-
-function newKey(context: Context): Promise<string> {
-  return inTransaction(context, ({ db }) => secretFact(db, 'activityKey'));
 }
 
 export const clearOldActivity = steppedJob(

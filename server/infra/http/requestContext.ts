@@ -32,6 +32,11 @@ class Visit {
     this.account.admit(end => done(this.takeTurn(end)));
   }
 
+  /** For an answer that stays open and idle, which must not count as its client's work. */
+  leave(): void {
+    this.end?.();
+  }
+
   async pause(): Promise<void> {
     this.end?.();
     const refusal = this.takeTurn(await this.account.nextStep());

@@ -7,6 +7,7 @@ import { MINUTE } from '#src/utils/rules/core/time';
 export const LANES = {
   codes: { atOnce: 8, longestRetryMs: 15_000 },
   mail: { atOnce: 8, longestRetryMs: 5 * MINUTE },
+  push: { atOnce: 8, longestRetryMs: 5 * MINUTE },
   alerts: { atOnce: 4, longestRetryMs: 5 * MINUTE },
   chores: { atOnce: 4, longestRetryMs: 5 * MINUTE },
 };

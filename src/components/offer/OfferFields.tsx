@@ -17,6 +17,7 @@ import { handoversOf, type Handover } from '#src/utils/rules/ad/adTerms';
 import type { Ad } from '#src/utils/rules/ad/adViews';
 import { copyFacts } from '#src/utils/rules/ad/adWording';
 import type { OfferKind } from '#src/utils/rules/offer/offerTerms';
+import type { Offer } from '#src/utils/rules/offer/offerViews';
 import { dotted } from '#src/utils/text/isolate';
 import { formatMoney } from '#src/utils/text/translator';
 import { ExchangeFields } from './ExchangeFields';
@@ -35,7 +36,7 @@ interface Props {
   kind: OfferKind;
   form: OfferForm;
   onChange: (changes: Partial<OfferForm>) => void;
-  onSent: () => void;
+  onSent: (offer: Offer) => void;
 }
 
 export function OfferFields({ ad, kind, form, onChange, onSent }: Props): ReactNode {
@@ -61,9 +62,9 @@ export function OfferFields({ ad, kind, form, onChange, onSent }: Props): ReactN
   const send = (): void =>
     submit(async () => {
       if (Object.keys(checked.errors).length > 0) return checked.errors;
-      await sendOffer({ adId: ad.id, body }).unwrap();
+      const offer = await sendOffer({ adId: ad.id, body }).unwrap();
       toast(t(kind === 'buy' ? 'offer.askedToBuy' : 'offer.sent'));
-      onSent();
+      onSent(offer);
     });
 
   const handoverName = (handover: Handover): string =>

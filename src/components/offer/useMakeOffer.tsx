@@ -5,11 +5,12 @@ import { Sheet } from '#src/components/ui/Sheet';
 import { useT } from '#src/utils/hooks/useT';
 import type { Ad } from '#src/utils/rules/ad/adViews';
 import { offerKindsOf, type OfferKind } from '#src/utils/rules/offer/offerTerms';
+import type { Offer } from '#src/utils/rules/offer/offerViews';
 import { OfferFields } from './OfferFields';
 import { kindLabel, newOfferForm } from './offerForm';
 
 /** A button for each kind of offer that the ad takes, and the sheet that they open. */
-export function useMakeOffer(ad: Ad, onSent?: () => void): { buttons: ReactNode; sheet: ReactNode } {
+export function useMakeOffer(ad: Ad, onSent?: (offer: Offer) => void): { buttons: ReactNode; sheet: ReactNode } {
   const t = useT();
   const [kind, setKind] = useState<OfferKind | null>(null);
   // Held here, so that what was typed outlives a closed sheet or an ended session.
@@ -34,9 +35,9 @@ export function useMakeOffer(ad: Ad, onSent?: () => void): { buttons: ReactNode;
             kind={kind}
             form={form}
             onChange={changes => setForm({ ...form, ...changes })}
-            onSent={() => {
+            onSent={offer => {
               setKind(null);
-              onSent?.();
+              onSent?.(offer);
             }}
           />
         )}

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { CommonActions, useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '#src/components/ui/Button';
@@ -9,12 +9,10 @@ import { Icon, type IconName } from '#src/components/ui/Icon';
 import { Row } from '#src/components/ui/Layout';
 import { Text } from '#src/components/ui/Text';
 import { Touchable } from '#src/components/ui/Touchable';
-import { LIVE, useInboxQuery } from '#src/utils/api/offers';
+import { useNews } from '#src/utils/hooks/useNews';
 import { useT } from '#src/utils/hooks/useT';
 import { showTab, useAppNavigation, type TabParams } from '#src/utils/navigation/routes';
 import { SITE } from '#src/utils/rules/core/site';
-import type { Inbox } from '#src/utils/rules/offer/offerViews';
-import { useUser } from '#src/utils/state/store';
 import { RADIUS, SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
 import { column, themed, useIsWide } from '#src/utils/theme/useTheme';
 import { AccountButton } from './AccountButton';
@@ -28,7 +26,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   function open(name: TabName): void {
     const target = state.routes.find(route => route.name === name)?.key;
     navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-    // A tab opens as it was left. Offers gets a fresh address that names no box, and so opens where something waits.
+    // A tab opens as it was left, but for Offers, which must show all that its badge counts.
     const params = name === 'Offers' && name !== current ? {} : undefined;
     navigation.dispatch(CommonActions.navigate(name, params, { merge: !params }));
   }
@@ -59,7 +57,8 @@ function Bar({ current, onOpen }: { current?: string; onOpen: (name: TabName) =>
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
-  const inbox = useInbox(current);
+  const { unseen, wishHits, newSwaps } = useNews();
+  const news: Partial<Record<TabName, number>> = { Offers: unseen, Wishlist: wishHits + newSwaps };
   const sell = (): void => navigation.navigate('Wizard');
 
   const tabs = (Object.keys(ICONS) as TabName[]).map(name => (
@@ -68,7 +67,7 @@ function Bar({ current, onOpen }: { current?: string; onOpen: (name: TabName) =>
       title={t(`tab.${name}`)}
       icon={ICONS[name]}
       isCurrent={name === current}
-      inbox={name === 'Offers' ? inbox : undefined}
+      count={news[name] ?? 0}
       onPress={() => onOpen(name)}
     />
   ));
@@ -105,42 +104,31 @@ function Bar({ current, onOpen }: { current?: string; onOpen: (name: TabName) =>
   );
 }
 
-function useInbox(currentTab?: string): Inbox | undefined {
-  const isMember = useUser() !== null;
-  const { currentData, refetch, isUninitialized } = useInboxQuery(undefined, { ...LIVE, skip: !isMember });
-  useEffect(() => {
-    if (!isUninitialized) void refetch();
-  }, [currentTab, isUninitialized, refetch]);
-  return isMember ? currentData : undefined;
-}
-
 interface TabProps {
   title: string;
   icon: IconName;
   isCurrent: boolean;
-  inbox?: Inbox;
+  count: number;
   onPress: () => void;
 }
 
-function Tab({ title, icon, isCurrent, inbox, onPress }: TabProps): ReactNode {
+function Tab({ title, icon, isCurrent, count, onPress }: TabProps): ReactNode {
   const t = useT();
   const styles = useStyles();
   const isWide = useIsWide();
-  const { pending = 0, unread = 0 } = inbox ?? {};
+
   const tone = isCurrent ? 'accent' : 'muted';
   const state = Platform.OS === 'web' ? { 'aria-current': isCurrent && 'page' } : { 'aria-selected': isCurrent };
   return (
     <Touchable
-      aria-label={[title, pending && t('tab.pending', { count: pending }), unread && t('tab.unread', { count: unread })]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={count ? t('ui.waiting', { name: title, count }) : title}
       {...state}
       onPress={onPress}
       style={isWide ? styles.wideTab : styles.tab}
     >
       <View style={styles.icon}>
         <Icon name={icon} size={22} tone={tone} />
-        <Count count={pending + unread} style={styles.count} />
+        <Count count={count} style={styles.count} />
       </View>
       <Text size={isWide ? 'small' : 'caption'} strong tone={tone} maxFontSizeMultiplier={1.3}>
         {title}

@@ -7,9 +7,10 @@ import { memberForgotten } from '#src/utils/drafts/drafts';
 import { useT } from '#src/utils/hooks/useT';
 import type { User } from '#src/utils/rules/member/accountViews';
 import { WORDS_KEPT_DAYS } from '#src/utils/rules/moderation/moderationTerms';
+import { waitingIn } from '#src/utils/state/outbox';
 import { signedOut } from '#src/utils/state/session';
 import { signOut } from '#src/utils/state/signOut';
-import { useAppDispatch } from '#src/utils/state/store';
+import { useAppDispatch, useAppSelector } from '#src/utils/state/store';
 import { AccountRow } from './AccountRow';
 
 export function LeaveButtons({ user }: { user: User }): ReactNode {
@@ -17,7 +18,8 @@ export function LeaveButtons({ user }: { user: User }): ReactNode {
   const dispatch = useAppDispatch();
 
   const [deleteAccount] = useDeleteAccountMutation();
-  const [isConfirming, setConfirming] = useState(false);
+  const [asking, ask] = useState<'signOut' | 'delete' | null>(null);
+  const unsent = useAppSelector(state => waitingIn(state.outbox.unsent, user.id).length);
 
   async function erase(): Promise<void> {
     await deleteAccount().unwrap();
@@ -28,16 +30,30 @@ export function LeaveButtons({ user }: { user: User }): ReactNode {
 
   return (
     <Stack>
-      <AccountRow icon="log-out" label={t('accountPage.signOut')} onPress={() => dispatch(signOut)} />
-      <AccountRow icon="trash-2" tone="danger" label={t('accountPage.delete')} onPress={() => setConfirming(true)} />
-      {isConfirming && (
+      <AccountRow
+        icon="log-out"
+        label={t('accountPage.signOut')}
+        onPress={() => (unsent ? ask('signOut') : dispatch(signOut))}
+      />
+      <AccountRow icon="trash-2" tone="danger" label={t('accountPage.delete')} onPress={() => ask('delete')} />
+      {asking === 'signOut' && (
+        <ConfirmSheet
+          isDestructive
+          title={t('accountPage.signOutQuestion')}
+          consequence={t('accountPage.unsentAreLost', { count: unsent })}
+          confirmLabel={t('accountPage.signOut')}
+          onConfirm={() => dispatch(signOut)}
+          onClose={() => ask(null)}
+        />
+      )}
+      {asking === 'delete' && (
         <ConfirmSheet
           isDestructive
           title={t('accountPage.deleteQuestion')}
           consequence={t('accountPage.deleteEffect', { days: WORDS_KEPT_DAYS })}
           confirmLabel={t('accountPage.delete')}
           onConfirm={erase}
-          onClose={() => setConfirming(false)}
+          onClose={() => ask(null)}
         />
       )}
     </Stack>

@@ -13,6 +13,7 @@ import { BlockedMembers } from './BlockedMembers';
 import { DownloadData } from './DownloadData';
 import { LanguageChoice } from './LanguageChoice';
 import { LeaveButtons } from './LeaveButtons';
+import { PushSwitches } from './PushSwitches';
 
 export function Overview({ user }: { user: User }): ReactNode {
   const t = useT();
@@ -43,6 +44,7 @@ export function Overview({ user }: { user: User }): ReactNode {
         )}
       </Stack>
       <LanguageChoice />
+      <PushSwitches user={user} />
       <AlertsSwitch user={user} />
       <BlockedMembers />
       <Stack>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { useDeal } from '#src/components/offer/useDeal';
 import { useMakeOffer } from '#src/components/offer/useMakeOffer';
 import { UnblockButton } from '#src/components/safety/UnblockButton';
-import { Button } from '#src/components/ui/Button';
 import { useT } from '#src/utils/hooks/useT';
-import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
+import { useAppNavigation } from '#src/utils/navigation/routes';
 import type { Ad } from '#src/utils/rules/ad/adViews';
 import { AdLayout } from './AdLayout';
 import { AskButton } from './AskButton';
@@ -11,8 +11,12 @@ import { AskButton } from './AskButton';
 export function BuyerView({ ad }: { ad: Ad }): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
-  const showSent = (): void => showTab(navigation, { screen: 'Offers', params: { box: 'sent' } });
-  const { buttons, sheet } = useMakeOffer(ad, showSent);
+  const { buttons, sheet } = useMakeOffer(ad, offer =>
+    navigation.navigate('Conversation', { id: offer.conversationId }),
+  );
+  // An offer of one's own can still be made while theirs is pending.
+  const dealId = ad.offeredToMeStatus === 'accepted' ? ad.offeredToMeId : ad.myOfferId;
+  const deal = useDeal(dealId);
   const ask = <AskButton adId={ad.id} />;
 
   if (ad.isSellerBlocked) {
@@ -22,26 +26,13 @@ export function BuyerView({ ad }: { ad: Ad }): ReactNode {
       </AdLayout>
     );
   }
-  // An offer of one's own can still be made while theirs is pending.
-  if (ad.offeredToMeStatus === 'accepted') {
-    const showReceived = (): void => showTab(navigation, { screen: 'Offers', params: { box: 'received' } });
+  if (dealId)
     return (
-      <AdLayout ad={ad} aside={ask} note={t('adPage.exchangeAgreed')}>
-        <Button grow look="secondary" label={t('adPage.seeDeal')} onPress={showReceived} />
+      <AdLayout ad={ad} note={deal?.note}>
+        {deal?.button}
       </AdLayout>
     );
-  }
-  if (ad.myOfferStatus) {
-    return (
-      <AdLayout
-        ad={ad}
-        aside={ask}
-        note={ad.myOfferStatus === 'accepted' ? t('adPage.accepted') : t('offer.isPending')}
-      >
-        <Button grow look="secondary" label={t('offer.seeYours')} onPress={showSent} />
-      </AdLayout>
-    );
-  }
+
   const offered = ad.offeredToMeStatus && t('adPage.offeredToYou', { name: ad.sellerName });
   if (ad.status !== 'active') return <AdLayout ad={ad} note={offered ?? t(`adPage.takesNoOffers.${ad.status}`)} />;
   return (

@@ -5,7 +5,6 @@ import { Icon } from '#src/components/ui/Icon';
 import { Stack } from '#src/components/ui/Layout';
 import { Text } from '#src/components/ui/Text';
 import { Touchable } from '#src/components/ui/Touchable';
-import type { OfferFilter } from '#src/utils/api/offers';
 import { longDate } from '#src/utils/format/time';
 import { useT } from '#src/utils/hooks/useT';
 import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
@@ -21,18 +20,14 @@ function dealText(t: Translator, { buyerName, otherAdId }: OwnDeal, isSold: bool
 /** How the ad stands. While it has offers or a deal, this leads to them. */
 export function OwnerNote({ ad: { id, status, own } }: { ad: Ad }): ReactNode {
   const t = useT();
+  const navigation = useAppNavigation();
   const dates = dotted(
     own?.expiresAt && t('adPage.expiresOn', { date: longDate(t, own.expiresAt) }),
     own?.expiredAt && t('adPage.expiredOn', { date: longDate(t, own.expiredAt) }),
   );
-  const deal = own?.deal && dealText(t, own.deal, status === 'sold');
-  // A deal that the owner proposed with this ad is among their sent offers, on the other ad.
-  const sentFor = own?.deal?.role === 'buyer' ? own.deal.otherAdId : null;
-  const received = dotted(
-    !sentFor && deal,
-    own?.pendingOffers ? t('ad.pendingOffers', { count: own.pendingOffers }) : null,
-  );
-  if (status === 'hidden' || (!deal && !received)) {
+  const deal = own?.deal;
+  const pending = own?.pendingOffers ?? 0;
+  if (status === 'hidden' || (!deal && !pending)) {
     return (
       <Text size="small" tone="muted">
         {status === 'hidden' ? t('adPage.takenDown') : dotted(t('adPage.yours'), dates)}
@@ -41,20 +36,27 @@ export function OwnerNote({ ad: { id, status, own } }: { ad: Ad }): ReactNode {
   }
   return (
     <Stack>
-      {sentFor && deal && <OffersLink box="sent" adId={sentFor} label={deal} dates={received ? '' : dates} />}
-      {received !== '' && <OffersLink box="received" adId={id} label={received} dates={dates} />}
+      {deal && (
+        <NoteLink
+          label={dealText(t, deal, status === 'sold')}
+          dates={pending ? '' : dates}
+          onPress={() => navigation.navigate('Conversation', { id: deal.conversationId })}
+        />
+      )}
+      {pending > 0 && (
+        <NoteLink
+          label={t('ad.pendingOffers', { count: pending })}
+          dates={dates}
+          onPress={() => showTab(navigation, { screen: 'Offers', params: { ad: id } })}
+        />
+      )}
     </Stack>
   );
 }
 
-function OffersLink({ box, adId, label, dates }: Required<OfferFilter> & { label: string; dates: string }): ReactNode {
-  const navigation = useAppNavigation();
+function NoteLink({ label, dates, onPress }: { label: string; dates: string; onPress: () => void }): ReactNode {
   return (
-    <Touchable
-      role="link"
-      onPress={() => showTab(navigation, { screen: 'Offers', params: { box, ad: adId } })}
-      style={styles.link}
-    >
+    <Touchable role="link" onPress={onPress} style={styles.link}>
       <Stack fill>
         <Text size="small" tone="muted">
           <Text size="small" strong tone="accent">

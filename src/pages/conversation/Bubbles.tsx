@@ -6,10 +6,10 @@ import { clockTime } from '#src/utils/format/time';
 import { useT } from '#src/utils/hooks/useT';
 import type { ChatMessage, Conversation } from '#src/utils/rules/offer/conversationViews';
 import { isSendingAt, messageDequeued, type UnsentMessage } from '#src/utils/state/outbox';
+import { sendQueue } from '#src/utils/state/sendQueue';
 import { useAppDispatch, useAppSelector } from '#src/utils/state/store';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
-import { sendQueue } from './sendQueue';
 
 /** `author` is null for the member's own. */
 export const MessageBubble = memo(function MessageBubble({
@@ -37,14 +37,18 @@ export function UnsentBubble({ message: { key, seat, text }, memberId, conversat
   const failure = useAppSelector(state => state.outbox.attempts[seat]?.failure);
   if (isSending) return <Bubble text={text} author={null} note={t('conversationPage.sending')} />;
   return (
-    <Stack role="article" aria-label={t('conversationPage.you')} style={[styles.bubble, styles.failed]}>
+    <Stack
+      role="article"
+      aria-label={t('conversationPage.you')}
+      style={[styles.bubble, styles.unsent, failure !== undefined && styles.refused]}
+    >
       <Text selectable>{text}</Text>
-      <Text role="alert" size="small" tone="danger">
+      <Text role="alert" size="small" tone={failure ? 'danger' : 'muted'}>
         {failure ? t('conversationPage.notSentBecause', { reason: failure }) : t('conversationPage.notSent')}
       </Text>
       <Row wrap style={styles.choices}>
         <Button look="quietDanger" label={t('ui.discard')} onPress={() => dispatch(messageDequeued(key))} />
-        {!conversation.closedBecause && (
+        {failure && !conversation.closedBecause && (
           <Button
             look="quiet"
             label={t('ui.sendAgain')}
@@ -87,11 +91,12 @@ const useStyles = themed(colors => ({
   },
   mine: { alignSelf: 'flex-end', borderBottomRightRadius: SPACE.xs, backgroundColor: colors.accent },
   theirs: { alignSelf: 'flex-start', borderBottomLeftRadius: SPACE.xs, backgroundColor: colors.fill },
-  failed: {
+  refused: { borderColor: colors.danger },
+  unsent: {
     alignSelf: 'flex-end',
     paddingBottom: 0,
     borderWidth: 1,
-    borderColor: colors.danger,
+    borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
   note: { alignSelf: 'flex-end' },

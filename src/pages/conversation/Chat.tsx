@@ -1,15 +1,19 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { PushQuestion } from '#src/components/account/PushQuestion';
 import { UnblockButton } from '#src/components/safety/UnblockButton';
 import { ErrorState } from '#src/components/ui/EmptyState';
 import { BottomBar, Stack } from '#src/components/ui/Layout';
 import { Notice } from '#src/components/ui/Notice';
 import { Spinner } from '#src/components/ui/Spinner';
+import type { Thread } from '#src/utils/api/thread';
 import { useIsKeyboardUp } from '#src/utils/device/keyboard';
 import { useT } from '#src/utils/hooks/useT';
 import type { Conversation } from '#src/utils/rules/offer/conversationViews';
+import { accountOf } from '#src/utils/rules/offer/dealAccount';
 import { messageQueued, queueAt, seatOf } from '#src/utils/state/outbox';
+import { sendQueue } from '#src/utils/state/sendQueue';
 import { useAppDispatch, useAppSelector, useIsOffline } from '#src/utils/state/store';
 import { SPACE } from '#src/utils/theme/tokens';
 import { column, themed } from '#src/utils/theme/useTheme';
@@ -17,21 +21,27 @@ import { AdLink } from './AdLink';
 import { Composer } from './Composer';
 import { entriesOf } from './entries';
 import { OfferBar } from './OfferBar';
-import { sendQueue } from './sendQueue';
 import { Timeline, type TimelineHandle } from './Timeline';
-import { useThread } from './useThread';
 
-export function Chat({ conversation, memberId }: { conversation: Conversation; memberId: string }): ReactNode {
+interface Props {
+  conversation: Conversation;
+  thread?: Thread;
+  error: unknown;
+  onRetry: () => unknown;
+  memberId: string;
+}
+
+export function Chat({ conversation, thread, error, onRetry, memberId }: Props): ReactNode {
   const t = useT();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { id, ad, offers, closedBecause, otherId, otherName, isOtherBlocked } = conversation;
   const seat = seatOf(memberId, id);
-  const { thread, error, reload } = useThread(id);
+
   const unsent = useAppSelector(state => state.outbox.unsent);
   const entries = useMemo(
-    () => thread && entriesOf(thread, offers, queueAt(unsent, seat)),
-    [thread, offers, unsent, seat],
+    () => thread && entriesOf(t, thread, conversation, queueAt(unsent, seat)),
+    [t, thread, conversation, unsent, seat],
   );
   const timeline = useRef<TimelineHandle>(null);
   const [isComposing, setComposing] = useState(false);
@@ -50,6 +60,7 @@ export function Chat({ conversation, memberId }: { conversation: Conversation; m
       <View style={styles.head}>
         <Stack gap="s" style={styles.top}>
           {!isCramped && <AdLink ad={ad} />}
+          {!isCramped && offers.some(offer => accountOf(t, offer).turn === 'theirs') && <PushQuestion about="offer" />}
           {thread && (isOffline || Boolean(error)) && (
             <Notice isError icon={isOffline ? 'wifi-off' : 'alert-triangle'}>
               {t(isOffline ? 'ui.stale.offline' : 'ui.stale.failed')}
@@ -58,15 +69,9 @@ export function Chat({ conversation, memberId }: { conversation: Conversation; m
         </Stack>
       </View>
       {thread && entries ? (
-        <Timeline
-          ref={timeline}
-          conversation={conversation}
-          memberId={memberId}
-          entries={entries}
-          olderCursor={thread.nextCursor}
-        />
+        <Timeline ref={timeline} conversation={conversation} memberId={memberId} entries={entries} thread={thread} />
       ) : (
-        <Stack fill>{error ? <ErrorState error={error} onRetry={reload} /> : <Spinner />}</Stack>
+        <Stack fill>{error ? <ErrorState error={error} onRetry={onRetry} /> : <Spinner />}</Stack>
       )}
       <BottomBar>
         <OfferBar conversation={conversation} isHidden={isCramped} />

@@ -9,23 +9,15 @@ import { TopNavigation } from '#src/components/shell/TabBar';
 import { Button } from '#src/components/ui/Button';
 import { EmptyState } from '#src/components/ui/EmptyState';
 import { NotLoaded } from '#src/components/ui/NotLoaded';
-import { useConversationQuery } from '#src/utils/api/conversations';
-import { isGone } from '#src/utils/api/http';
-import { LIVE } from '#src/utils/api/offers';
 import { useT } from '#src/utils/hooks/useT';
 import { showTab, type StackParams } from '#src/utils/navigation/routes';
-import { useUser } from '#src/utils/state/store';
 import { Chat } from './Chat';
-import { POLL_MS, useIsInView } from './useThread';
-
-const FRESH = { ...LIVE, pollingInterval: POLL_MS };
+import { useChat } from './useChat';
 
 export function ConversationPage({ route, navigation }: StackScreenProps<StackParams, 'Conversation'>): ReactNode {
   const t = useT();
   const { id } = route.params;
-  const user = useUser();
-  const { currentData, error, refetch } = useConversationQuery(id, { ...(useIsInView() && FRESH), skip: !user });
-  const conversation = isGone(error) || !user ? undefined : currentData;
+  const { conversation, thread, error, reload } = useChat(id);
   const title = conversation ? t('conversationPage.title', { name: conversation.otherName }) : t('screen.Conversation');
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
@@ -53,13 +45,20 @@ export function ConversationPage({ route, navigation }: StackScreenProps<StackPa
         <MemberGate signInTitle={t('conversationPage.signIn')}>
           {({ id: memberId }) =>
             conversation ? (
-              <Chat key={conversation.id} conversation={conversation} memberId={memberId} />
+              <Chat
+                key={conversation.id}
+                conversation={conversation}
+                thread={thread}
+                error={error}
+                onRetry={reload}
+                memberId={memberId}
+              />
             ) : (
-              <NotLoaded error={error} onRetry={refetch}>
+              <NotLoaded error={error} onRetry={reload}>
                 <EmptyState icon="slash" message={t('conversationPage.missing')}>
                   <Button
                     label={t('conversationPage.showAll')}
-                    onPress={() => showTab(navigation, { screen: 'Offers', params: { box: 'messages' } })}
+                    onPress={() => showTab(navigation, { screen: 'Offers', params: {} })}
                   />
                 </EmptyState>
               </NotLoaded>

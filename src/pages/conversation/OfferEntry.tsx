@@ -1,21 +1,18 @@
 import type { ReactNode } from 'react';
-import { ContactLink } from '#src/components/offer/ContactLink';
 import { OfferBadge } from '#src/components/offer/OfferBadge';
 import { TermList } from '#src/components/offer/TermList';
 import { Row, Stack } from '#src/components/ui/Layout';
 import { Text } from '#src/components/ui/Text';
 import { clockTime } from '#src/utils/format/time';
 import { useT } from '#src/utils/hooks/useT';
+import { accountOf, offerName } from '#src/utils/rules/offer/dealAccount';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
 import { describeTerms } from '#src/utils/rules/offer/offerWording';
-import type { Translator } from '#src/utils/text/translator';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
-
-export function offerName(t: Translator, { role, proposedBy, parentOfferId, otherName }: Offer): string {
-  const kind = parentOfferId ? 'counter' : 'first';
-  return role === proposedBy ? t(`offer.yours.${kind}`) : t(`offer.theirs.${kind}`, { name: otherName });
-}
+import { ContactLink } from './ContactLink';
+import { OfferedAdLink } from './OfferedAdLink';
+import { RateDeal } from './RateDeal';
 
 /** An offer among the messages, on the side of whoever made it. */
 export function OfferEntry({ offer }: { offer: Offer }): ReactNode {
@@ -32,8 +29,11 @@ export function OfferEntry({ offer }: { offer: Offer }): ReactNode {
         <OfferBadge offer={offer} />
       </Row>
       <TermList terms={describeTerms(t, offer)} />
+      <OfferedAdLink offer={offer} />
       {offer.message !== '' && <Text selectable>{offer.message}</Text>}
       <ContactLink offer={offer} />
+      {/* Once the deal is over, the bar below asks for the rating. */}
+      {(offer.myRating || accountOf(t, offer).isUnderWay) && <RateDeal offer={offer} />}
       <Text size="caption" tone="muted" style={styles.time}>
         {clockTime(t, offer.createdAt)}
       </Text>

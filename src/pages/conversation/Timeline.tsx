@@ -5,15 +5,18 @@ import { Stack } from '#src/components/ui/Layout';
 import { Notice } from '#src/components/ui/Notice';
 import { Text } from '#src/components/ui/Text';
 import { useOlderMessagesMutation } from '#src/utils/api/conversations';
-import { dayName } from '#src/utils/format/time';
+import type { Thread } from '#src/utils/api/thread';
+import { clockTime, dayName } from '#src/utils/format/time';
 import { useT } from '#src/utils/hooks/useT';
 import type { Conversation } from '#src/utils/rules/offer/conversationViews';
+import { dotted } from '#src/utils/text/isolate';
 import { SPACE } from '#src/utils/theme/tokens';
 import { column } from '#src/utils/theme/useTheme';
 import { BottomUpList, type BottomUpListHandle } from './BottomUpList';
 import { MessageBubble, UnsentBubble } from './Bubbles';
 import { withoutNews, type Entry } from './entries';
 import { OfferEntry } from './OfferEntry';
+import { useMarkSeen } from './useMarkSeen';
 
 /** Nearer to the end than this, the reader is following the conversation. */
 const FOLLOWING_WITHIN = 48;
@@ -26,17 +29,19 @@ interface Props {
   conversation: Conversation;
   memberId: string;
   entries: Entry[];
-  olderCursor: string | null;
+  thread: Thread;
   ref: Ref<TimelineHandle>;
 }
 
 /** What comes while the reader has scrolled back waits behind a button, so that nothing moves. */
-export function Timeline({ conversation, memberId, entries, olderCursor, ref }: Props): ReactNode {
+export function Timeline({ conversation, memberId, entries, thread, ref }: Props): ReactNode {
   const t = useT();
+  const olderCursor = thread.nextCursor;
   const list = useRef<BottomUpListHandle>(null);
   const [seen, setSeen] = useState<Set<string> | null>(null);
   const shown = seen ? withoutNews(entries, seen) : entries;
   const waiting = entries.length - shown.length;
+  useMarkSeen(conversation, thread, seen === null);
   const [readOlder, older] = useOlderMessagesMutation();
 
   function showNewest(): void {
@@ -62,7 +67,11 @@ export function Timeline({ conversation, memberId, entries, olderCursor, ref }: 
             {day}
           </Text>
         )}
-        {'offer' in entry ? (
+        {'line' in entry ? (
+          <Text role="article" size="small" tone="muted" style={styles.line}>
+            {dotted(entry.line, clockTime(t, entry.at))}
+          </Text>
+        ) : 'offer' in entry ? (
           <OfferEntry offer={entry.offer} />
         ) : 'message' in entry ? (
           <MessageBubble
@@ -106,6 +115,7 @@ export function Timeline({ conversation, memberId, entries, olderCursor, ref }: 
 
 const styles = StyleSheet.create({
   entry: { ...column('form'), paddingHorizontal: SPACE.l, paddingBottom: SPACE.s },
+  line: { textAlign: 'center' },
   day: { alignSelf: 'center', paddingTop: SPACE.s },
   news: { position: 'absolute', bottom: SPACE.s, alignSelf: 'center' },
 });

@@ -1,14 +1,35 @@
 import type { Page } from '#src/utils/rules/core/paging';
-import type { ChatMessage } from '#src/utils/rules/offer/conversationViews';
+import type { ChatMessage, Conversation } from '#src/utils/rules/offer/conversationViews';
+import { isProposal, stepText } from '#src/utils/rules/offer/dealAccount';
+import { OFFER_LIFETIME } from '#src/utils/rules/offer/offerStates';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
 import type { UnsentMessage } from '#src/utils/state/outbox';
+import type { Translator } from '#src/utils/text/translator';
 
-type Dated = { id: string; at: string } & ({ message: ChatMessage } | { offer: Offer });
+type Dated = { id: string; at: string } & ({ message: ChatMessage } | { offer: Offer } | { line: string });
 export type Entry = Dated | { id: string; at?: undefined; unsent: UnsentMessage };
 
-/** Messages and offers in one order, newest first, after what is still to be sent. */
-export function entriesOf(messages: Page<ChatMessage>, offers: Offer[], queue: UnsentMessage[]): Entry[] {
-  // An offer from before the messages that have been read would sit where others are missing.
+/** Each step that no offer's own card shows. An offer expires by the clock, so nothing has stored that step. */
+function linesOf(t: Translator, { steps, offers, otherName }: Conversation): Dated[] {
+  const expiryOf = (offer: Offer): string => new Date(Date.parse(offer.createdAt) + OFFER_LIFETIME).toISOString();
+  return [
+    ...steps
+      .filter(step => !isProposal(step))
+      .map(step => ({ id: `step ${step.id}`, at: step.createdAt, line: stepText(t, step, otherName) })),
+    ...offers
+      .filter(offer => offer.status === 'expired')
+      .map(offer => ({ id: `expiry ${offer.id}`, at: expiryOf(offer), line: t('deal.expired') })),
+  ];
+}
+
+/** Messages, offers and steps in one order, newest first, after what is still to be sent. */
+export function entriesOf(
+  t: Translator,
+  messages: Page<ChatMessage>,
+  conversation: Conversation,
+  queue: UnsentMessage[],
+): Entry[] {
+  // An offer or a step from before the messages that have been read would sit where others are missing.
   const since = (messages.nextCursor && messages.items.at(-1)?.createdAt) || '';
   const dated: Dated[] = [
     // A message keeps the id that it waited under, and with it its place on the screen.
@@ -17,10 +38,9 @@ export function entriesOf(messages: Page<ChatMessage>, offers: Offer[], queue: U
       at: message.createdAt,
       message,
     })),
-    ...offers
-      .filter(offer => offer.createdAt >= since)
-      .map(offer => ({ id: `offer ${offer.id}`, at: offer.createdAt, offer })),
-  ];
+    ...linesOf(t, conversation),
+    ...conversation.offers.map(offer => ({ id: `offer ${offer.id}`, at: offer.createdAt, offer })),
+  ].filter(entry => entry.at >= since);
   const arrived = new Set(dated.map(({ id }) => id));
   const waiting = queue.map(unsent => ({ id: `key ${unsent.key}`, unsent })).filter(({ id }) => !arrived.has(id));
   return [...waiting.reverse(), ...dated.sort((one, other) => Date.parse(other.at) - Date.parse(one.at))];

@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { MemberGate } from '#src/components/account/MemberGate';
+import { PushQuestion } from '#src/components/account/PushQuestion';
 import { CardGrid } from '#src/components/ad/CardGrid';
 import { SwapsLink } from '#src/components/ad/SwapsLink';
 import { Screen } from '#src/components/shell/Screen';
@@ -51,6 +52,7 @@ function MyAds({ tab, ownerId }: { tab: MyAdTab; ownerId: string }): ReactNode {
       query={query}
       ListHeaderComponent={
         <>
+          {tab === 'active' && Boolean(query.currentData?.pages[0].items.length) && <PushQuestion about="ad" />}
           {tab !== 'sold' && <ExpiredAds count={query.currentData?.pages[0].expiredCount ?? 0} />}
           {tab === 'active' && <DraftList ownerId={ownerId} />}
         </>

@@ -1,54 +1,47 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { MemberGate } from '#src/components/account/MemberGate';
+import { Chip, ChipRows } from '#src/components/form/Chips';
 import { Screen } from '#src/components/shell/Screen';
-import { Segments } from '#src/components/ui/Segments';
-import { Spinner } from '#src/components/ui/Spinner';
-import { useInboxQuery } from '#src/utils/api/offers';
 import { useT } from '#src/utils/hooks/useT';
-import { OFFERS_SEGMENTS, type TabParams } from '#src/utils/navigation/routes';
-import { ConversationList } from './ConversationList';
-import { OfferList } from './OfferList';
-import { useSegment } from './useSegment';
+import type { TabParams } from '#src/utils/navigation/routes';
+import { OFFER_BOXES } from '#src/utils/rules/offer/offerStates';
+import { SPACE } from '#src/utils/theme/tokens';
+import { column } from '#src/utils/theme/useTheme';
+import { NegotiationList } from './NegotiationList';
 
-type Props = BottomTabScreenProps<TabParams, 'Offers'>;
-
-export function OffersPage(props: Props): ReactNode {
+export function OffersPage({ route: { params }, navigation }: BottomTabScreenProps<TabParams, 'Offers'>): ReactNode {
   const t = useT();
+  // An address can hold anything.
+  const box = OFFER_BOXES.find(name => name === params?.box);
+  const adId = params?.ad;
+  const showAll = (): void => navigation.setParams({ box: undefined, ad: undefined });
   return (
     <Screen title={t('screen.Offers')} width="form">
-      <MemberGate signInTitle={t('offersPage.signIn')}>{() => <Inbox {...props} />}</MemberGate>
+      <MemberGate signInTitle={t('offersPage.signIn')}>
+        {user => (
+          <>
+            <ChipRows style={styles.chips}>
+              {adId ? (
+                <Chip isOn label={t('offersPage.onOneAd')} onPress={showAll} />
+              ) : (
+                OFFER_BOXES.map(name => (
+                  <Chip
+                    key={name}
+                    label={t(`offersPage.box.${name}`)}
+                    isOn={name === box}
+                    onPress={() => navigation.setParams({ box: name === box ? undefined : name })}
+                  />
+                ))
+              )}
+            </ChipRows>
+            <NegotiationList key={`${box} ${adId}`} memberId={user.id} box={box} adId={adId} onShowAll={showAll} />
+          </>
+        )}
+      </MemberGate>
     </Screen>
   );
 }
 
-function Inbox({ route: { params }, navigation }: Props): ReactNode {
-  const t = useT();
-  const { currentData: inbox, error } = useInboxQuery();
-  const counts = { received: inbox?.received ?? 0, sent: inbox?.sent ?? 0, messages: inbox?.unread ?? 0 };
-  const segment = useSegment(params, inbox || error ? counts : null);
-  // So that a reload stays here once nothing waits. Received is where a bare address then leads anyway.
-  useEffect(() => {
-    if (segment && segment !== (params?.box ?? 'received')) navigation.setParams({ box: segment });
-  }, [navigation, params, segment]);
-  if (!segment) return <Spinner />;
-
-  const show = (box: typeof segment): void => navigation.setParams({ box, ad: undefined });
-  return (
-    <>
-      <Segments
-        width="form"
-        tabs={OFFERS_SEGMENTS}
-        nameOf={name => t(`offersPage.tab.${name}`)}
-        counts={counts}
-        value={segment}
-        onChange={show}
-      />
-      {segment === 'messages' ? (
-        <ConversationList />
-      ) : (
-        <OfferList key={`${segment} ${params?.ad}`} box={segment} adId={params?.ad} onShowAll={() => show(segment)} />
-      )}
-    </>
-  );
-}
+const styles = StyleSheet.create({ chips: { ...column('form'), paddingHorizontal: SPACE.l } });

@@ -1,44 +1,46 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { PagedQuery } from '#src/components/list/PagedList';
 import type { Page } from '#src/utils/rules/core/paging';
-import type { Offer } from '#src/utils/rules/offer/offerViews';
-import { type HeldOrder, keepOrder, NOTHING_SHOWN } from './heldOrder';
+import type { Negotiation } from '#src/utils/rules/offer/conversationViews';
+import { keepOrder, NOTHING_SHOWN, type HeldOrder } from './heldOrder';
 
-type Pages = { pages: Page<Offer>[] } | undefined;
+type Pages = { pages: Page<Negotiation>[] } | undefined;
 
-const offersIn = (data: Pages): Offer[] => data?.pages.flatMap(page => page.items) ?? [];
+const rowsIn = (data: Pages): Negotiation[] => data?.pages.flatMap(page => page.items) ?? [];
 
 interface Held {
   /** What `order` was last brought up to date with. */
   data: Pages;
-  order: HeldOrder;
+  order: HeldOrder<Negotiation>;
   round: number;
 }
 
 interface HeldBack {
-  query: PagedQuery<Offer>;
-  /** Changes when new offers are let in, so that the list can start again at its top. */
+  query: PagedQuery<Negotiation>;
+  /** Changes when new rows are let in, so that the list can start again at its top. */
   round: number;
   heldBack: number;
   release: () => void;
 }
 
 function sortedAnew({ order, round }: Held, data: Pages): Held {
-  const hasNews = keepOrder(order, offersIn(data)).heldBack > 0;
-  return { data, order: keepOrder(NOTHING_SHOWN, offersIn(data)), round: round + Number(hasNews) };
+  const hasNews = keepOrder(order, rowsIn(data)).heldBack > 0;
+  return { data, order: keepOrder(NOTHING_SHOWN, rowsIn(data)), round: round + Number(hasNews) };
 }
 
-/** Keeps a list that is being read in its order, and new offers out of it, until its reader asks for them. */
-export function useHeldBack(query: PagedQuery<Offer> & { refetch: () => PromiseLike<{ data?: Pages }> }): HeldBack {
+/** Keeps a list that is being read in its order, and new rows out of it, until its reader asks for them. */
+export function useHeldBack(
+  query: PagedQuery<Negotiation> & { refetch: () => PromiseLike<{ data?: Pages }> },
+): HeldBack {
   const { currentData, hasNextPage, isFetching, error, fetchNextPage } = query;
   const fetchAgain: () => PromiseLike<{ data?: Pages }> = query.refetch;
   const [held, setHeld] = useState<Held>({ data: undefined, order: NOTHING_SHOWN, round: 0 });
   if (currentData !== held.data)
-    setHeld({ ...held, data: currentData, order: keepOrder(held.order, offersIn(currentData)) });
-  const { shown, heldBack, hasLostCard } = held.order;
+    setHeld({ ...held, data: currentData, order: keepOrder(held.order, rowsIn(currentData)) });
+  const { shown, heldBack, hasLostRow } = held.order;
 
-  // An offer that no longer waits for me can fall behind the pages that were read.
-  const mustReadOn = hasLostCard && hasNextPage && !isFetching && !error;
+  // A row that no longer waits for me can fall behind the pages that were read.
+  const mustReadOn = hasLostRow && hasNextPage && !isFetching && !error;
   useEffect(() => {
     if (mustReadOn) fetchNextPage();
   }, [mustReadOn, fetchNextPage, currentData]);

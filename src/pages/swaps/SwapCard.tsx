@@ -1,19 +1,20 @@
 import type { ReactNode } from 'react';
 import { Cover } from '#src/components/game/Cover';
+import { useDeal } from '#src/components/offer/useDeal';
 import { Button } from '#src/components/ui/Button';
 import { Icon } from '#src/components/ui/Icon';
 import { Row, Stack } from '#src/components/ui/Layout';
 import { PageLink } from '#src/components/ui/PageLink';
 import { Price, Text } from '#src/components/ui/Text';
 import { useT } from '#src/utils/hooks/useT';
-import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
+import { useAppNavigation } from '#src/utils/navigation/routes';
 import { copyFacts, priceText } from '#src/utils/rules/ad/adWording';
 import type { Card } from '#src/utils/rules/ad/cardViews';
 import type { Swap } from '#src/utils/rules/ad/marketViews';
 import { adPath, memberPath } from '#src/utils/rules/core/pagePaths';
 import { COVER_RATIO, RADIUS, SPACE, TOUCH_TARGET, TYPE } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
-import { matchText, nextStepText } from './wording';
+import { matchText, suggestionText } from './wording';
 
 const COVER_WIDTH = 96;
 
@@ -21,7 +22,8 @@ export function SwapCard({ swap, onPropose }: { swap: Swap; onPropose: () => voi
   const t = useT();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { mine, theirs, otherId, pendingOffer } = swap;
+  const { mine, theirs, otherId, pendingOfferId } = swap;
+  const deal = useDeal(pendingOfferId);
   return (
     <Stack role="article" gap="m" style={styles.card}>
       <PageLink
@@ -44,22 +46,9 @@ export function SwapCard({ swap, onPropose }: { swap: Swap; onPropose: () => voi
         <SwappedGame label={t('swapsPage.give')} card={mine} />
       </Row>
       <Text size="small" tone="muted" style={styles.centred}>
-        {nextStepText(t, swap)}
+        {pendingOfferId ? deal?.note : suggestionText(t, swap)}
       </Text>
-      {pendingOffer ? (
-        <Button
-          look="secondary"
-          label={pendingOffer === 'sent' ? t('offer.seeYours') : t('swapsPage.seeTheirs')}
-          onPress={() =>
-            showTab(navigation, {
-              screen: 'Offers',
-              params: { box: pendingOffer, ad: (pendingOffer === 'sent' ? theirs : mine).id },
-            })
-          }
-        />
-      ) : (
-        <Button label={t('offer.make.exchange')} onPress={onPropose} />
-      )}
+      {pendingOfferId ? <Row>{deal?.button}</Row> : <Button label={t('offer.make.exchange')} onPress={onPropose} />}
     </Stack>
   );
 }

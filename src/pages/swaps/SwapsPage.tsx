@@ -7,6 +7,7 @@ import { TopNavigation } from '#src/components/shell/TabBar';
 import { Button } from '#src/components/ui/Button';
 import { EmptyState } from '#src/components/ui/EmptyState';
 import { useSwapsInfiniteQuery } from '#src/utils/api/swaps';
+import { useMarkListSeen } from '#src/utils/hooks/useNews';
 import { useT } from '#src/utils/hooks/useT';
 import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
 import { useOnReturn } from '#src/utils/navigation/useOnReturn';
@@ -32,7 +33,8 @@ function Matches(): ReactNode {
   const navigation = useAppNavigation();
   const query = useSwapsInfiniteQuery(undefined, { refetchOnFocus: true });
   useOnReturn(query.refetch);
-  const { open, sheet } = useSwapOffer(() => showTab(navigation, { screen: 'Offers', params: { box: 'sent' } }));
+  const { open, sheet } = useSwapOffer(offer => navigation.navigate('Conversation', { id: offer.conversationId }));
+  useMarkListSeen('swaps');
   return (
     <>
       <PagedList

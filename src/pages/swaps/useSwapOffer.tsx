@@ -10,13 +10,14 @@ import { useAdQuery } from '#src/utils/api/ads';
 import { isGone } from '#src/utils/api/http';
 import { useT } from '#src/utils/hooks/useT';
 import type { Swap } from '#src/utils/rules/ad/marketViews';
+import type { Offer } from '#src/utils/rules/offer/offerViews';
 
 export type SwapStart = Pick<Swap, 'mine' | 'theirs' | 'handover' | 'topUpAmount' | 'topUpPayer'>;
 
 const keyOf = ({ mine, theirs }: SwapStart): string => `${mine.id} ${theirs.id}`;
 
 /** Opens the offer sheet away from the ad's page, filled in with a swap. */
-export function useSwapOffer(onSent?: () => void): { open: (swap: SwapStart) => void; sheet: ReactNode } {
+export function useSwapOffer(onSent: (offer: Offer) => void): { open: (swap: SwapStart) => void; sheet: ReactNode } {
   const t = useT();
   const [swap, setSwap] = useState<SwapStart | null>(null);
   // Held here, so that what was typed outlives a closed sheet.
@@ -32,9 +33,9 @@ export function useSwapOffer(onSent?: () => void): { open: (swap: SwapStart) => 
             edits={edits[keyOf(swap)]}
             onChange={changes => setEdits({ ...edits, [keyOf(swap)]: { ...edits[keyOf(swap)], ...changes } })}
             onClose={close}
-            onSent={() => {
+            onSent={offer => {
               close();
-              onSent?.();
+              onSent(offer);
             }}
           />
         )}
@@ -48,7 +49,7 @@ interface Props {
   swap: SwapStart;
   edits?: Partial<OfferForm>;
   onChange: (changes: Partial<OfferForm>) => void;
-  onSent: () => void;
+  onSent: (offer: Offer) => void;
   onClose: () => void;
 }
 

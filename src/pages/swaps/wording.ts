@@ -8,13 +8,8 @@ export function matchText(t: Translator, { otherName, theirs: { distanceKm } }: 
     : t('swapsPage.closeMatch', { name: otherName });
 }
 
-/** What the offer would start with, or the offer that already waits. */
-export function nextStepText(
-  t: Translator,
-  { pendingOffer, otherName, handover, topUpAmount, topUpPayer }: Swap,
-): string {
-  if (pendingOffer === 'sent') return t('offer.isPending');
-  if (pendingOffer === 'received') return t('swapsPage.alreadyProposed', { name: otherName });
+/** What an offer would start with. */
+export function suggestionText(t: Translator, { handover, topUpAmount, topUpPayer }: Swap): string {
   const topUp =
     topUpAmount && t(topUpPayer === 'buyer' ? 'swapsPage.youPay' : 'swapsPage.youGet', { amount: topUpAmount });
   return dotted(t(`method.${handover}`), topUp);

@@ -4,6 +4,7 @@ import { PagedList } from '#src/components/list/PagedList';
 import { Button } from '#src/components/ui/Button';
 import { EmptyState } from '#src/components/ui/EmptyState';
 import { useAlertsInfiniteQuery } from '#src/utils/api/wishlist';
+import { useMarkListSeen } from '#src/utils/hooks/useNews';
 import { useT } from '#src/utils/hooks/useT';
 import { useOnReturn } from '#src/utils/navigation/useOnReturn';
 import type { Alert } from '#src/utils/rules/wish/wishViews';
@@ -15,6 +16,7 @@ export function AlertList({ onAdd }: { onAdd: () => void }): ReactNode {
   const t = useT();
   const query = useAlertsInfiniteQuery(undefined, { refetchOnFocus: true });
   useOnReturn(query.refetch);
+  useMarkListSeen('alerts');
   const alerts = query.currentData?.pages.flatMap(({ items }) => items);
   return (
     <PagedList

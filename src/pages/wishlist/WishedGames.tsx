@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PushQuestion } from '#src/components/account/PushQuestion';
 import { BANNER_ROOM } from '#src/components/list/ListBanner';
 import { PagedList } from '#src/components/list/PagedList';
 import { Button } from '#src/components/ui/Button';
@@ -39,7 +40,14 @@ export function WishedGames({ user, onAdd }: { user: User; onAdd: () => void }):
           originalArgs: rows?.[0]?.id,
           refetch: () => Promise.all([query.refetch(), dispatch(refreshProfile)]),
         }}
-        ListHeaderComponent={rows?.length && !user.emailAlerts ? <MailOffNotice /> : null}
+        ListHeaderComponent={
+          rows?.length ? (
+            <>
+              <PushQuestion about="wish" />
+              {!user.emailAlerts && <MailOffNotice />}
+            </>
+          ) : null
+        }
         ListFooterComponent={
           rows?.length ? (
             <Text size="small" tone="muted" style={styles.note}>

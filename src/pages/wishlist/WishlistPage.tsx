@@ -10,6 +10,7 @@ import { Segments } from '#src/components/ui/Segments';
 import { Sheet } from '#src/components/ui/Sheet';
 import { useAddWish } from '#src/components/wishlist/useAddWish';
 import { useFreshProfile } from '#src/utils/hooks/useFreshProfile';
+import { useNews } from '#src/utils/hooks/useNews';
 import { useT } from '#src/utils/hooks/useT';
 import type { TabParams } from '#src/utils/navigation/routes';
 import { LIMITS } from '#src/utils/rules/core/limits';
@@ -26,6 +27,7 @@ export function WishlistPage({ route, navigation }: BottomTabScreenProps<TabPara
   const pickerText = route.params?.add?.toString().slice(0, LIMITS.queryLength);
   const isMember = useUser() !== null;
   const { add, busy, sheet } = useAddWish();
+  const { wishHits } = useNews();
   useFreshProfile();
 
   const openPicker = (): void => navigation.setParams({ tab: undefined, add: '' });
@@ -60,6 +62,7 @@ export function WishlistPage({ route, navigation }: BottomTabScreenProps<TabPara
               width="form"
               tabs={TABS}
               nameOf={name => t(`wishlistPage.tab.${name}`)}
+              counts={{ games: 0, alerts: wishHits }}
               value={tab}
               onChange={chosen => navigation.setParams({ tab: chosen })}
             />

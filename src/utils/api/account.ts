@@ -10,6 +10,8 @@ export interface ProfileChanges {
   placeId?: string;
   contactEmail?: string;
   emailAlerts?: boolean;
+  pushDeals?: boolean;
+  pushWishes?: boolean;
   language?: Language;
 }
 

@@ -1,36 +1,47 @@
 import type { Page } from '#src/utils/rules/core/paging';
-import type { ChatMessage, Conversation, ConversationSummary } from '#src/utils/rules/offer/conversationViews';
-import { api, BY_CURSOR, type PageParam, PRIVATE } from './api';
+import type { WishList } from '#src/utils/rules/offer/activityViews';
+import type { ChatMessage, Conversation, Negotiation } from '#src/utils/rules/offer/conversationViews';
+import type { OfferBox } from '#src/utils/rules/offer/offerStates';
+import type { Inbox } from '#src/utils/rules/offer/offerViews';
+import { api, BY_CURSOR, PRIVATE, type PageParam } from './api';
 import { apiError } from './http';
-import { joinMessages, NO_MESSAGES, reachesKnown, type Thread, withNewest } from './thread';
+import { joinMessages, NO_MESSAGES, reachesKnown, withNewest, type Thread } from './thread';
 
-/** What a conversation is reached from: an ad for its buyer, an offer for either party. */
-export type Topic = { adId: string } | { offerId: string };
+export interface NegotiationFilter {
+  box?: OfferBox;
+  adId?: string;
+}
+
+const ABOUT_DEALS = { ...PRIVATE, providesTags: ['Offers', 'Conversations'] } as const;
 
 const pathOf = (id: string): string => `/conversations/${encodeURIComponent(id)}`;
 
 export const conversationsApi = api.injectEndpoints({
   endpoints: build => ({
-    conversations: build.infiniteQuery<Page<ConversationSummary>, void, PageParam>({
-      ...PRIVATE,
+    inbox: build.query<Inbox, void>({ ...ABOUT_DEALS, query: () => ({ path: '/me/inbox' }) }),
+    negotiations: build.infiniteQuery<Page<Negotiation>, NegotiationFilter, PageParam>({
+      ...ABOUT_DEALS,
       infiniteQueryOptions: BY_CURSOR,
-      query: ({ pageParam }) => ({ path: '/me/conversations', query: { cursor: pageParam || undefined } }),
-      providesTags: ['Conversations'],
-    }),
-    openConversation: build.mutation<Conversation, Topic>({
-      query: topic => ({
-        method: 'PUT',
-        path: `${'adId' in topic ? `/ads/${topic.adId}` : `/offers/${topic.offerId}`}/conversation`,
+      query: ({ queryArg, pageParam }) => ({
+        path: '/me/negotiations',
+        query: { ...queryArg, cursor: pageParam || undefined },
       }),
     }),
-    conversation: build.query<Conversation, string>({
-      ...PRIVATE,
-      query: id => ({ path: pathOf(id) }),
-      providesTags: ['Offers'],
+    openConversation: build.mutation<Conversation, string>({
+      query: adId => ({ method: 'PUT', path: `/ads/${adId}/conversation` }),
     }),
-    // Asking marks the conversation read, so this has no tag by which it could be asked for out of sight.
+    conversation: build.query<Conversation, string>({ ...ABOUT_DEALS, query: id => ({ path: pathOf(id) }) }),
+    markSeen: build.mutation<unknown, { id: string; messageId?: string; stepId?: string }>({
+      query: ({ id, ...body }) => ({ method: 'POST', path: `${pathOf(id)}/seen`, body }),
+      invalidatesTags: ['Conversations'],
+    }),
+    markListSeen: build.mutation<unknown, WishList>({
+      query: list => ({ method: 'POST', path: `/me/${list}/seen` }),
+      invalidatesTags: ['Conversations'],
+    }),
     thread: build.query<Thread, string>({
       ...PRIVATE,
+      providesTags: (_thread, _error, id) => [{ type: 'Messages', id }],
       async queryFn(id, { getState }, _options, send) {
         const known = cachedThread(getState(), id);
         const items: ChatMessage[] = [];
@@ -38,7 +49,7 @@ export const conversationsApi = api.injectEndpoints({
         do {
           const { data, error } = await send({
             path: `${pathOf(id)}/messages`,
-            query: { cursor: nextCursor ?? undefined },
+            query: { cursor: nextCursor ?? undefined, peek: true },
           });
           if (error) return { error: apiError(error) };
           const page = data as Page<ChatMessage>;
@@ -78,9 +89,12 @@ function cachedThread(state: unknown, id: string): Thread | undefined {
 }
 
 export const {
-  useConversationsInfiniteQuery,
+  useInboxQuery,
+  useNegotiationsInfiniteQuery,
+  useMarkSeenMutation,
+  useMarkListSeenMutation,
   useOpenConversationMutation,
   useConversationQuery,
-  useLazyThreadQuery,
+  useThreadQuery,
   useOlderMessagesMutation,
 } = conversationsApi;

@@ -101,3 +101,9 @@ export function isGone(error: unknown): boolean {
 export function pictureUrl(url: string): string {
   return url.startsWith('/') ? serverUrl + url : url;
 }
+
+/** Whether the same request may succeed later. */
+export function mayPass(error: unknown): boolean {
+  const { status } = apiError(error);
+  return status === 0 || status === 429 || status >= 500;
+}

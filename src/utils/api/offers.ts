@@ -1,66 +1,51 @@
-import type { Page } from '#src/utils/rules/core/paging';
-import type { OfferAction, OfferBox } from '#src/utils/rules/offer/offerStates';
-import type { Inbox, Offer } from '#src/utils/rules/offer/offerViews';
-import { api, BY_CURSOR, type PageParam, PRIVATE, TAGS } from './api';
-
-/** For what another member can change while it is on screen. */
-export const LIVE = { pollingInterval: 20_000, skipPollingIfUnfocused: true, refetchOnFocus: true };
+import type { BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import { OFFER_TRANSITIONS, type OfferAction } from '#src/utils/rules/offer/offerStates';
+import type { Offer } from '#src/utils/rules/offer/offerViews';
+import { appT } from '#src/utils/text/appLanguage';
+import { api, PRIVATE, TAGS } from './api';
+import type { ApiError, ApiRequest } from './http';
 
 /** Every action but a counter, which has terms of its own. */
 export type AnswerAction = Exclude<OfferAction, 'counter'>;
 
-export interface OfferFilter {
-  box: OfferBox;
-  adId?: string;
+type Send = (request: ApiRequest) => ReturnType<BaseQueryFn<ApiRequest, unknown, ApiError>>;
+
+/** An action whose answer was lost, or that is repeated after that, has succeeded if the offer is as it would leave it. */
+async function act(
+  send: Send,
+  offer: Offer,
+  action: OfferAction,
+  body: object,
+): Promise<{ data: null } | { error: ApiError }> {
+  const { error } = await send({ method: 'POST', path: `/offers/${offer.id}/${action}`, body });
+  if (!error) return { data: null };
+  if (error.status !== 0 && error.status !== 409) return { error };
+  const now = (await send({ path: `/offers/${offer.id}` })).data as Offer | undefined;
+  if (now?.status === OFFER_TRANSITIONS[action].to && !now.endedBecause) return { data: null };
+  return { error: now || error.status !== 0 ? error : { ...error, message: appT()('offer.noAnswer') } };
 }
 
-export const offersApi = api.injectEndpoints({
+const offersApi = api.injectEndpoints({
   endpoints: build => ({
-    offers: build.infiniteQuery<Page<Offer>, OfferFilter, PageParam>({
+    offer: build.query<Offer, string>({
       ...PRIVATE,
-      infiniteQueryOptions: BY_CURSOR,
-      query: ({ queryArg, pageParam }) => ({
-        path: '/me/offers',
-        query: { ...queryArg, view: 'negotiations', cursor: pageParam || undefined },
-      }),
+      query: id => ({ path: `/offers/${id}` }),
       providesTags: ['Offers'],
     }),
-    inbox: build.query<Inbox, void>({ ...PRIVATE, query: () => ({ path: '/me/inbox' }), providesTags: ['Offers'] }),
     // Tags are invalidated after a refusal too, so the loser of a race sees the present state.
     sendOffer: build.mutation<Offer, { adId: string; body: object }>({
       query: ({ adId, body }) => ({ method: 'POST', path: `/ads/${adId}/offers`, body }),
       invalidatesTags: ['Ad', 'MyAds', 'Offers'],
     }),
-    answerOffer: build.mutation<Offer, { offer: Offer; action: AnswerAction }>({
-      query: ({ offer, action }) => ({
-        method: 'POST',
-        path: `/offers/${offer.id}/${action}`,
-        body: { from: offer.status },
-      }),
+    answerOffer: build.mutation<null, { offer: Offer; action: AnswerAction }>({
+      queryFn: ({ offer, action }, _store, _options, send) => act(send, offer, action, { from: offer.status }),
       invalidatesTags: TAGS,
     }),
-    counterOffer: build.mutation<Offer, { offer: Offer; body: object }>({
-      query: ({ offer, body }) => ({ method: 'POST', path: `/offers/${offer.id}/counter`, body }),
+    counterOffer: build.mutation<null, { offer: Offer; body: object }>({
+      queryFn: ({ offer, body }, _store, _options, send) => act(send, offer, 'counter', body),
       invalidatesTags: TAGS,
-      // The counter takes its parent's place at once, however long the lists take to be read again.
-      async onQueryStarted({ offer }, { dispatch, getState, queryFulfilled }): Promise<void> {
-        const made = await queryFulfilled.catch(() => null);
-        if (!made) return;
-        for (const filter of offersApi.util.selectCachedArgsForQuery(getState(), 'offers'))
-          dispatch(
-            offersApi.util.updateQueryData('offers', filter, ({ pages }) => {
-              for (const page of pages) page.items = page.items.map(each => (each.id === offer.id ? made.data : each));
-            }),
-          );
-      },
     }),
   }),
 });
 
-export const {
-  useOffersInfiniteQuery,
-  useInboxQuery,
-  useSendOfferMutation,
-  useAnswerOfferMutation,
-  useCounterOfferMutation,
-} = offersApi;
+export const { useOfferQuery, useSendOfferMutation, useAnswerOfferMutation, useCounterOfferMutation } = offersApi;

@@ -1,9 +1,8 @@
 import type { Store } from '#src/utils/state/store';
 import { adsApi } from './ads';
 import { conversationsApi } from './conversations';
-import { apiError } from './http';
+import { mayPass } from './http';
 import { membersApi } from './members';
-import { offersApi } from './offers';
 import { wishlistApi } from './wishlist';
 
 const RETRY_MS = 4_000;
@@ -12,8 +11,10 @@ const { memberAds, memberRatings } = membersApi.endpoints;
 const LISTS: { name: string }[] = [
   adsApi.endpoints.search,
   adsApi.endpoints.myAds,
-  offersApi.endpoints.offers,
-  conversationsApi.endpoints.conversations,
+  conversationsApi.endpoints.negotiations,
+  conversationsApi.endpoints.conversation,
+  conversationsApi.endpoints.thread,
+  conversationsApi.endpoints.inbox,
   wishlist,
   wishAds,
   alerts,
@@ -45,9 +46,4 @@ export function retryLists({ dispatch, getState }: Store): () => void {
     }
   }, RETRY_MS);
   return () => clearInterval(timer);
-}
-
-function mayPass(error: unknown): boolean {
-  const { status } = apiError(error);
-  return status === 0 || status === 429 || status >= 500;
 }

@@ -3,12 +3,15 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { api } from '#src/utils/api/api';
 import { send } from '#src/utils/api/http';
+import { followLive } from '#src/utils/api/live';
 import { retryLists } from '#src/utils/api/retryLists';
 import { toastError } from '#src/utils/device/toast';
 import { followDevice } from '#src/utils/state/followDevice';
 import { followLanguage, speakLanguageOf } from '#src/utils/state/followLanguage';
 import { followNetwork } from '#src/utils/state/followNetwork';
+import { followPush } from '#src/utils/state/followPush';
 import { refreshProfile } from '#src/utils/state/refreshProfile';
+import { keepSending } from '#src/utils/state/sendQueue';
 import { sessionLoaded } from '#src/utils/state/session';
 import { finishSignOuts } from '#src/utils/state/signOut';
 import { createStore, watch, type Store } from '#src/utils/state/store';
@@ -48,6 +51,9 @@ function keepInStep(store: Store): () => void {
     followDevice(store),
     followNetwork(store),
     retryLists(store),
+    followLive(store),
+    keepSending(store),
+    ...followPush(store),
     watch(
       store,
       state => state.session.token,

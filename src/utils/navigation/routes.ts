@@ -7,14 +7,12 @@ import {
 import type { StackNavigationProp } from '@react-navigation/stack';
 import { Linking } from 'react-native';
 import type { SignInLink } from '#src/utils/api/account';
+import { startingPushPath, whenPushIsTapped } from '#src/utils/device/push';
 import { serverUrl } from '#src/utils/device/serverUrl';
 import type { MyAdTab } from '#src/utils/rules/ad/adStates';
 import { PAGE_PATHS, pageMeantBy } from '#src/utils/rules/core/pagePaths';
-import { OFFER_BOXES } from '#src/utils/rules/offer/offerStates';
+import type { OfferBox } from '#src/utils/rules/offer/offerStates';
 import type { SearchAddress } from './searchAddress';
-
-export const OFFERS_SEGMENTS = [...OFFER_BOXES, 'messages'] as const;
-export type OffersSegment = (typeof OFFERS_SEGMENTS)[number];
 
 export const ACCOUNT_PARTS = ['profile', 'signIn', 'contact', 'devices'] as const;
 export type AccountPart = (typeof ACCOUNT_PARTS)[number];
@@ -24,8 +22,8 @@ export type TabParams = {
   /** `add` opens the picker, with that text. */
   Wishlist: { tab?: 'games' | 'alerts'; add?: string } | undefined;
   MyAds: { tab?: MyAdTab } | undefined;
-  /** `ad` narrows the box to the offers on one ad. */
-  Offers: { box?: OffersSegment; ad?: string } | undefined;
+  /** Each narrows the list. */
+  Offers: { box?: OfferBox; ad?: string } | undefined;
 };
 
 export type StackParams = {
@@ -64,10 +62,20 @@ const { Browse, Wishlist, Offers, MyAds, Account, Ad, Conversation, Member, Wish
 
 export const APP_SCHEME = 'gameclassifieds://';
 
+const linkTo = (path: string): string => APP_SCHEME + path.slice(1);
+
 export const linking: LinkingOptions<StackParams> = {
   prefixes: [APP_SCHEME, serverUrl],
   // React Navigation's own gives up after 150 ms, which a phone that is starting cold can miss.
-  getInitialURL: () => Linking.getInitialURL(),
+  getInitialURL: async () => (await Linking.getInitialURL()) ?? startingPushPath().then(path => path && linkTo(path)),
+  subscribe(open) {
+    const links = Linking.addEventListener('url', ({ url }) => open(url));
+    const stopTaps = whenPushIsTapped(path => open(linkTo(path)));
+    return () => {
+      links.remove();
+      stopTaps();
+    };
+  },
   getStateFromPath: (path, config) => getStateFromPath(pageMeantBy(path.replace(/^\/?/, '/')) ?? path, config),
   config: {
     // A shared link opens over Browse, so that Back leads somewhere.

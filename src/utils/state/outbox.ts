@@ -17,7 +17,7 @@ export interface OutboxState {
   typed: Record<string, string>;
   /** By key: the messages that the server is not known to have. */
   unsent: Record<string, UnsentMessage>;
-  /** By seat: whether its queue is being sent, or why that stopped. */
+  /** By seat: whether its queue is being sent, or why the server refused it. Any other queue waits for a connection. */
   attempts: Record<string, { failure: string | null }>;
 }
 
@@ -30,6 +30,12 @@ export function queueAt(unsent: OutboxState['unsent'], seat: string): UnsentMess
   return Object.values(unsent)
     .filter(message => message.seat === seat)
     .sort((one, other) => one.order - other.order);
+}
+
+/** The conversations in which a member has messages waiting. */
+export function waitingIn(unsent: OutboxState['unsent'], memberId: string): string[] {
+  const seats = Object.values(unsent).map(({ seat }) => seat.split(':'));
+  return [...new Set(seats.flatMap(([member, conversationId]) => (member === memberId ? conversationId : [])))];
 }
 
 export function isSendingAt({ attempts }: OutboxState, seat: string): boolean {
@@ -52,6 +58,9 @@ export const outbox = createSlice({
       delete state.typed[payload.seat];
     },
     messageDequeued(state, { payload: key }: PayloadAction<string>) {
+      const seat = state.unsent[key]?.seat;
+      // The refusal may have been this message's, so the others get another try.
+      if (state.attempts[seat]?.failure) delete state.attempts[seat];
       delete state.unsent[key];
     },
     sendingStarted(state, { payload: seat }: PayloadAction<string>) {

@@ -7,12 +7,14 @@ import { drafts } from '#src/utils/drafts/drafts';
 import type { User } from '#src/utils/rules/member/accountViews';
 import { browse } from './browse';
 import { connection } from './connection';
+import { kept } from './kept';
 import { language } from './language';
 import { noticeSuspension } from './noticeSuspension';
 import { outbox } from './outbox';
+import { push } from './push';
 import { session } from './session';
 
-const reducer = combineSlices(api, browse, connection, drafts, language, outbox, session);
+const reducer = combineSlices(api, browse, connection, drafts, kept, language, outbox, push, session);
 export type RootState = ReturnType<typeof reducer>;
 
 // Both checks walk the whole state at every action. Immer freezes it anyway, and the cache holds only parsed JSON.

@@ -8,10 +8,12 @@ import { watch, type RootState, type Store } from '#src/utils/state/store';
 import { LANGUAGES } from '#src/utils/text/translator';
 import { keepEachStored, keepStored, readEachStored, readStored, reportUnsaved } from './deviceStorage';
 import { keepBrowseSaved, loadBrowse } from './storedBrowse';
+import { keepConversationsSaved, loadKept } from './storedConversations';
 import { STORED_DRAFT, STORED_HABITS } from './storedDrafts';
 import { keepOutboxSaved, loadOutbox } from './storedOutbox';
 
 const DRAFT_PREFIX = 'draft:';
+const STORED_FLAG = { schema: z.boolean() };
 const STORED_USER = { schema: userView };
 const STORED_LANGUAGE = {
   schema: z.object({ chosen: z.enum(LANGUAGES).nullable(), usual: z.enum(LANGUAGES).nullable() }),
@@ -19,14 +21,24 @@ const STORED_LANGUAGE = {
 
 /** Each part is read by itself, so one that cannot be read costs no other. */
 export async function loadState(): Promise<Partial<RootState>> {
-  const [session, browse, drafts, outbox, language] = await Promise.all([
+  const [session, browse, drafts, outbox, kept, push, language] = await Promise.all([
     loadSession(),
     loadBrowse(),
     loadDrafts(),
     loadOutbox(),
+    loadKept(),
+    readStored('pushDeclined', STORED_FLAG),
     readStored('language', STORED_LANGUAGE),
   ]);
-  return { session, browse, drafts, outbox, ...(language && { language }) };
+  return {
+    session,
+    browse,
+    drafts,
+    outbox,
+    ...(session.token && { kept }),
+    push: { permission: null, isDeclined: push === true },
+    ...(language && { language }),
+  };
 }
 
 /** With a token and no profile, the profile comes from the server. */
@@ -57,5 +69,7 @@ export function keepStateSaved(store: Store): Unsubscribe[] {
     ),
     keepEachStored(store, DRAFT_PREFIX, STORED_DRAFT, state => state.drafts.byId),
     ...keepOutboxSaved(store),
+    ...keepConversationsSaved(store),
+    keepStored(store, 'pushDeclined', STORED_FLAG, state => state.push.isDeclined),
   ];
 }

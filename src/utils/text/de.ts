@@ -95,8 +95,6 @@ export const de: Catalogue = {
     Offers: 'Angebote',
     MyAds: 'Anzeigen',
     sell: 'Verkaufen',
-    pending: '{{count}} offen',
-    unread: '{{count}} ungelesen',
   },
 
   device: {
@@ -369,8 +367,6 @@ export const de: Catalogue = {
     yours: { first: 'Dein Angebot', counter: 'Dein Gegenangebot' },
     theirs: { first: 'Angebot von {{name}}', counter: 'Gegenangebot von {{name}}' },
     yourTurn: 'Du bist dran',
-    completed: 'Abgeschlossen',
-    calledOff: 'Abgesagt',
     status: {
       pending: 'Offen',
       accepted: 'Angenommen',
@@ -378,9 +374,10 @@ export const de: Catalogue = {
       countered: 'Gegenangebot',
       withdrawn: 'Zurückgezogen',
       expired: 'Abgelaufen',
+      completed: 'Abgeschlossen',
+      calledOff: 'Abgesagt',
+      ended: 'Beendet',
     },
-    isPending: 'Dein Angebot ist noch offen',
-    seeYours: 'Dein Angebot ansehen',
     counter: 'Gegenangebot',
     counterTitle: 'Gegenangebot',
     sendCounter: 'Gegenangebot senden',
@@ -415,6 +412,27 @@ export const de: Catalogue = {
     },
     writeTo: 'Schreib {{name}}',
     writeToArrange: 'Schreib {{name}}, um die Übergabe abzusprechen',
+    onHold: 'Wartet',
+    counterEffectOnHold:
+      'Das ersetzt das Angebot von {{name}}. Annehmen geht gerade nicht, weil ein Spiel darin für einen anderen Deal reserviert ist.',
+    noAnswer: 'Es kam keine Antwort. Ob es geklappt hat, siehst du, sobald du wieder online bist',
+  },
+
+  ending: {
+    sold: 'Das Spiel wurde verkauft.',
+    offeredSold: 'Das zum Tausch angebotene Spiel wurde verkauft.',
+    soldElsewhere: 'Das Spiel wurde an jemand anderen verkauft.',
+    offeredSoldElsewhere: 'Das zum Tausch angebotene Spiel wurde an jemand anderen verkauft.',
+    deleted: 'Der Verkäufer hat die Anzeige gelöscht.',
+    offeredDeleted: 'Die zum Tausch angebotene Anzeige wurde gelöscht.',
+    hidden: 'Die Anzeige wurde ausgeblendet.',
+    offeredHidden: 'Die zum Tausch angebotene Anzeige wurde ausgeblendet.',
+    changed: 'Der Verkäufer hat Spiel, Plattform oder Zustand der Anzeige geändert.',
+    offeredChanged: 'Spiel, Plattform oder Zustand der zum Tausch angebotenen Anzeige haben sich geändert.',
+    suspended: 'Der Marktplatz hat das andere Konto gesperrt. Schick kein Geld und kein Spiel.',
+    accountDeleted: 'Das andere Konto wurde gelöscht.',
+    corrected: 'Die Moderation hat die Plattform des Spiels korrigiert.',
+    agreedOtherWay: 'Derselbe Tausch wurde bei der anderen Anzeige vereinbart.',
   },
 
   obstacle: {
@@ -638,6 +656,7 @@ export const de: Catalogue = {
     ratingId: 'Gib die ID einer Bewertung an',
     gameBarred: 'Dieses Spiel kann hier nicht eingestellt werden. {{reason}}',
     mergePlatform: 'Das Spiel gibt es nicht für diese Plattform. Wähle eine seiner Plattformen oder ergänze diese',
+    pushDevice: 'Gib das Push-Abo eines Browsers oder das Token eines Telefons an',
   },
 
   browse: {
@@ -760,6 +779,19 @@ export const de: Catalogue = {
     signedInOn: 'Angemeldet am {{date}}',
     signOutOthers: 'Die anderen abmelden',
     othersSignedOut: 'Deine anderen Geräte sind abgemeldet',
+    push: {
+      pushDeals: 'Push zu Deals und Nachrichten',
+      pushWishes: 'Push zur Wunschliste',
+      allowHere: 'Push auf diesem Gerät erlauben',
+      denied: 'Dieses Gerät blockiert Push. In seinen Einstellungen kannst du es erlauben',
+      unsupported:
+        'Dieses Gerät bekommt kein Push. Im Browser eines iPhones musst du die App erst zum Home-Bildschirm hinzufügen',
+    },
+    signOutQuestion: 'Trotz ungesendeter Nachrichten abmelden?',
+    unsentAreLost: {
+      one: 'In {{count}} Unterhaltung sind Nachrichten noch nicht gesendet. Beim Abmelden gehen sie verloren.',
+      other: 'In {{count}} Unterhaltungen sind Nachrichten noch nicht gesendet. Beim Abmelden gehen sie verloren.',
+    },
   },
 
   adPage: {
@@ -769,9 +801,6 @@ export const de: Catalogue = {
     ask: 'Frage stellen',
     signInToAsk: 'Melde dich an, um dem Verkäufer zu schreiben',
     blocked: 'Du hast diesen Verkäufer blockiert und kannst weder bieten noch schreiben',
-    exchangeAgreed: 'Ihr habt einen Tausch für dieses Spiel vereinbart',
-    seeDeal: 'Deinen Deal ansehen',
-    accepted: 'Dein Angebot wurde angenommen',
     offeredToYou: '{{name}} bietet dir dieses Spiel zum Tausch an',
     takesNoOffers: {
       paused: 'Diese Anzeige ist pausiert und nimmt keine Angebote an',
@@ -834,20 +863,18 @@ export const de: Catalogue = {
     title: 'Nachrichten mit {{name}}',
     signIn: 'Melde dich an, um deine Nachrichten zu lesen',
     missing: 'Diese Unterhaltung gibt es nicht, oder sie gehört zu einem anderen Konto',
-    showAll: 'Zu deinen Nachrichten',
+    showAll: 'Deine Angebote zeigen',
     you: 'Du',
     message: 'Nachricht',
     placeholder: 'Nachricht schreiben',
     send: 'Senden',
     sending: 'Wird gesendet …',
-    notSent: 'Nicht gesendet',
+    notSent: 'Noch nicht gesendet. Sie geht von selbst raus, sobald es eine Verbindung gibt',
     notSentBecause: 'Nicht gesendet. {{reason}}',
     tooLong: 'Zu lang: {{length}} von {{max}} Zeichen',
     earlier: 'Frühere Nachrichten',
     earlierFailed: 'Frühere Nachrichten nicht geladen. Erneut versuchen',
     neverPrepay: 'Zahl nie im Voraus. Geld gibt es erst bei der Übergabe.',
-    agreed: 'Vereinbart',
-    markSoldLater: 'Nach der Übergabe als verkauft markieren',
   },
 
   gamePage: {
@@ -905,33 +932,16 @@ export const de: Catalogue = {
 
   offersPage: {
     signIn: 'Melde dich an, um deine Angebote zu sehen',
-    tab: { received: 'Erhalten', sent: 'Gesendet', messages: 'Chats' },
-    noMessages: 'Hier stehen deine Fragen an Verkäufer und die von Käufern',
     youWrote: 'Du: {{text}}',
-    message: 'Nachricht',
-    messageTo: 'Nachricht an {{name}}',
-    waitingFor: '{{name}} hat noch nicht geantwortet.',
-    markBothSold: 'Öffne nach der Übergabe deine Anzeige und markiere sie als verkauft. Das gilt dann für beide.',
-    markSold: 'Öffne nach der Übergabe die Anzeige und markiere sie als verkauft.',
     onOneAd: 'Angebote zu einer Anzeige',
     noneOnAd: 'Zu dieser Anzeige gibt es keine Angebote',
     showAll: 'Alle zeigen',
-    showAllOffers: 'Alle Angebote zeigen',
-    noneReceived: 'Hier kommen Angebote zu deinen Anzeigen an',
-    noneSent: 'Du hast noch kein Angebot gemacht',
-    newOffers: { one: '{{count}} neues Angebot', other: '{{count}} neue Angebote' },
-    youCountered: {
-      price: 'Dein Gegenangebot zu {{amount, money}} von {{name}}.',
-      even: 'Dein Gegenangebot zum Tausch ohne Zuzahlung von {{name}}.',
-      paying: 'Dein Gegenangebot zum Tausch von {{name}}, bei dem du {{amount, money}} zahlst.',
-      getting: 'Dein Gegenangebot zum Tausch von {{name}}, bei dem du {{amount, money}} bekommst.',
-    },
-    theyCountered: {
-      price: 'Gegenangebot von {{name}} zu deinen {{amount, money}}.',
-      even: 'Gegenangebot von {{name}} zu deinem Tausch ohne Zuzahlung.',
-      paying: 'Gegenangebot von {{name}} zu deinem Tausch, bei dem du {{amount, money}} zahlst.',
-      getting: 'Gegenangebot von {{name}} zu deinem Tausch, bei dem du {{amount, money}} bekommst.',
-    },
+    noneReceived: 'Hier kommen Angebote und Fragen zu deinen Anzeigen an',
+    noneSent: 'Du hast noch kein Angebot gemacht und keine Frage gestellt',
+    box: { received: 'Erhalten', sent: 'Gesendet' },
+    none: 'Hier stehen deine Angebote und Nachrichten',
+    new: 'Neu',
+    notSent: 'Nicht gesendet: {{text}}',
   },
 
   swapsPage: {
@@ -944,8 +954,6 @@ export const de: Catalogue = {
     give: 'Du gibst',
     youPay: 'Vorschlag: Du zahlst {{amount, money}} dazu',
     youGet: 'Vorschlag: Du bekommst {{amount, money}} dazu',
-    alreadyProposed: '{{name}} hat diesen Tausch schon vorgeschlagen',
-    seeTheirs: 'Angebot ansehen',
     backToList: 'Zurück zur Liste',
     alreadyOffered: 'Du hast zu dieser Anzeige schon ein Angebot gemacht',
     noLongerExchanges: 'Bei dieser Anzeige ist kein Tausch mehr möglich',
@@ -1477,6 +1485,8 @@ export const de: Catalogue = {
     decideOwnRating: 'Über eine Bewertung von dir oder über dich entscheidet jemand anderes',
     restoreBarred: 'Das Spiel dieser Anzeige ist verboten. Heb zuerst das Verbot auf',
     barProvisional: 'Dieser Titel ist vorläufig. Lehn ihn stattdessen ab',
+    pushHost: 'Das ist nicht die Adresse eines Push-Dienstes für Browser',
+    noFcm: 'Dieser Marktplatz schickt kein Push an Telefone',
   },
 
   answer: {
@@ -1563,26 +1573,12 @@ Wenn du den Code nicht angefordert hast, ignoriere diese E-Mail.`,
       },
       see: 'Zum Angebot',
     },
-    ending: {
-      sold: 'Das Spiel wurde verkauft.',
-      offeredSold: 'Das zum Tausch angebotene Spiel wurde verkauft.',
-      soldElsewhere: 'Das Spiel wurde an jemand anderen verkauft.',
-      offeredSoldElsewhere: 'Das zum Tausch angebotene Spiel wurde an jemand anderen verkauft.',
-      deleted: 'Der Verkäufer hat die Anzeige gelöscht.',
-      offeredDeleted: 'Die zum Tausch angebotene Anzeige wurde gelöscht.',
-      hidden: 'Die Anzeige wurde ausgeblendet.',
-      offeredHidden: 'Die zum Tausch angebotene Anzeige wurde ausgeblendet.',
-      changed: 'Der Verkäufer hat Spiel, Plattform oder Zustand der Anzeige geändert.',
-      offeredChanged: 'Spiel, Plattform oder Zustand der zum Tausch angebotenen Anzeige haben sich geändert.',
-      suspended: 'Der Marktplatz hat das andere Konto gesperrt. Schick kein Geld und kein Spiel.',
-      accountDeleted: 'Das andere Konto wurde gelöscht.',
-      corrected: 'Die Moderation hat die Plattform des Spiels korrigiert.',
-    },
     message: {
       subject: { one: 'Neue Nachricht über {{title}}', other: 'Neue Nachrichten zu {{count, number}} Anzeigen' },
       from: 'Von: {{name}}',
       link: 'Spiel: {{title}}\nLesen und antworten:\n{{link}}',
       more: 'Und {{count, number}} weitere:\n{{link}}',
+      push: '{{name}} hat dir geschrieben',
     },
     alert: {
       subject: '{{title}} ist zu haben: {{price}}',
@@ -1773,6 +1769,9 @@ Du kannst dich auch an eine außergerichtliche Streitbeilegungsstelle oder an ei
       adMob:
         '**AdMob** (Google) liefert die Werbebanner in der Handy-App, falls deine App welche zeigt. Wo das Gesetz eine Einwilligung verlangt, fragt es vorher, und du kannst deine Antwort im Konto ändern. Google erhält dann deine IP-Adresse und Angaben zu deinem Gerät. Die Web-App nutzt es nicht.',
       banner: '**Unser eigenes Banner** in der Web-App wird von {{host}} geladen, wo man deine IP-Adresse sieht.',
+      webPush:
+        '**Der Push-Dienst deines Browsers** (Google, Mozilla, Microsoft oder Apple) überträgt unsere Push-Mitteilungen, wenn du sie erlaubst. Er sieht, wann eine gesendet wird, und kann sie nicht lesen.',
+      fcm: '**Firebase Cloud Messaging** (Google), auf einem iPhone auch Apple, überträgt unsere Push-Mitteilungen an die App, wenn du sie erlaubst. Sie bekommen den Text: Spieltitel, Name des Mitglieds und was passiert ist, aber keine Nachricht.',
     },
     terms: `Auf {{site}} kannst du gebrauchte Konsolenspiele kaufen, verkaufen und tauschen. Mit der Anmeldung akzeptierst du diese Bedingungen.
 
@@ -1847,12 +1846,13 @@ Im [Konto](/account) kannst du jederzeit deine Daten herunterladen und dein Kont
 ## Was wir speichern und wer es sieht
 
 - **Deine Anmeldeadresse**, deine Sprache, deine Einstellung zu Benachrichtigungen und die Bedingungen, die du akzeptiert hast. Andere Mitglieder sehen das nicht.
-- **Deine Geräte:** zu jeder Anmeldung die Art des Browsers und Systems und der Tag der letzten Nutzung. Nur du siehst sie.
+- **Deine Geräte:** zu jeder Anmeldung die Art des Browsers und Systems, der Tag der letzten Nutzung und, wenn du Push erlaubst, die Push-Adresse. Nur du siehst sie.
 - **Deine Kontaktadresse.** Das ist deine Anmeldeadresse, bis du sie änderst. Die andere Seite eines angenommenen Angebots sieht sie.
 - **Anzeigename, Ort, Beitrittsdatum, Zahl deiner Deals und deine Bewertungen.** Sie sind öffentlich, sobald du eine Anzeige, ein Angebot oder eine Nachricht verfasst hast. Das gilt auch für Bewertungen, die du abgibst.
 - **Deine PLZ oder dein Ort.** Andere sehen den Ort und eine Entfernung in ganzen Kilometern von dessen Mittelpunkt. Aus wenigen solchen Entfernungen lässt sich dein PLZ-Gebiet erkennen. Gibst du nur einen Ort an, erkennt man nur den Ort.
 - **Deine Anzeigen und Fotos** sind öffentlich. Fotos speichern wir ohne Metadaten wie den Aufnahmeort.
 - **Angebote und Nachrichten** sind für dich und die andere Seite. Die Moderation kann eine Unterhaltung nur lesen, wenn sie gemeldet wurde.
+- **Was passiert ist**, in deinen Unterhaltungen und auf deiner Wunschliste, und ob du es gesehen hast, siehst nur du. Die andere Seite sieht die Schritte eures Deals.
 - **Wunschliste, Benachrichtigungen und Blockierungen** siehst nur du, mit einer Ausnahme: Solange eine deiner Anzeigen jedes Spiel im Tausch nimmt, sieht ein Mitglied, mit dem sie einen Tauschtreffer ergibt, dass du sein Spiel suchst. Mehr von deiner Wunschliste sieht es nicht. Die Moderation sieht die Spieltitel, die du vorschlägst oder anlegst.
 - **Meldungen:** wer gemeldet hat (bei Gästen die Adresse), der Grund, die Notiz und eine Kopie des Gemeldeten. Sie sind für die Moderation. Die gemeldete Person erfährt nie, wer es war.
 - **Entscheidungen der Moderation**, jeweils mit Urheber und Grund.
@@ -1867,7 +1867,7 @@ beschreiben diese und die übrigen Prüfungen.
 ## Dein Gerät
 
 Wenn du es erlaubst, wird dein Standort auf etwa einen Kilometer gerundet und mit deinen Anfragen gesendet, um Entfernungen
-zu berechnen. Gespeichert wird er nie. Sitzung, Profil, Sprache, Entwürfe, Filter, ungesendete Nachrichten und die zuletzt
+zu berechnen. Gespeichert wird er nie. Sitzung, Profil, Sprache, Entwürfe, Filter, ungesendete Nachrichten, deine letzten Unterhaltungen und die zuletzt
 angesehenen Anzeigen bleiben auf deinem Gerät. Wir setzen keine Cookies.
 
 Unsere Protokolle enthalten keine E-Mail- oder IP-Adresse. Um die Zahl der Anfragen zu begrenzen, zählen wir sie unter einem
@@ -1922,5 +1922,41 @@ Mitglieder, Gäste und Behörden schreiben an {{contact}}.
 Um uns auf eine rechtswidrige oder falsche Anzeige hinzuweisen, wähle auf ihrer Seite „Melden“. Dafür brauchst du kein Konto.
 
 Jede Anzeige stammt von dem Mitglied, das dort genannt ist. Siehe die [Nutzungsbedingungen](/terms) und die [Datenschutzerklärung](/privacy).`,
+  },
+
+  deal: {
+    markSoldLater: 'Markiere die Anzeige nach der Übergabe als verkauft',
+    arrange: 'Sprich die Übergabe mit {{name}} ab',
+    waitsForYou: 'Du bist dran: {{name}} wartet auf deine Antwort',
+    waitingFor: '{{name}} hat noch nicht geantwortet',
+    onHold: 'Annehmen geht gerade nicht, weil ein Spiel darin für einen anderen Deal reserviert ist',
+    open: 'Zur Unterhaltung',
+    answer: 'Antworten',
+    youAreSuspended: 'Dein Konto wurde gesperrt.',
+    offBecause: 'Der Deal ist abgesagt. {{why}}',
+    endedBecause: 'Das Angebot ist beendet. {{why}}',
+    expired: 'Das Angebot ist abgelaufen',
+    step: {
+      offered: { mine: 'Du hast ein Angebot gemacht', theirs: '{{name}} hat ein Angebot gemacht' },
+      countered: { mine: 'Du hast ein Gegenangebot gemacht', theirs: '{{name}} hat ein Gegenangebot gemacht' },
+      accepted: { mine: 'Du hast angenommen', theirs: '{{name}} hat angenommen' },
+      declined: { mine: 'Du hast abgelehnt', theirs: '{{name}} hat abgelehnt' },
+      withdrawn: { mine: 'Du hast dein Angebot zurückgezogen', theirs: '{{name}} hat das Angebot zurückgezogen' },
+      calledOff: { mine: 'Du hast den Deal abgesagt', theirs: '{{name}} hat den Deal abgesagt' },
+      completed: { mine: 'Du hast den Deal abgeschlossen', theirs: '{{name}} hat den Deal abgeschlossen' },
+      priceChanged: {
+        mine: 'Du hast den Preis auf {{price, money}} geändert',
+        theirs: '{{name}} hat den Preis auf {{price, money}} geändert',
+      },
+    },
+  },
+
+  push: {
+    question: {
+      offer: 'Antwort sofort erfahren?',
+      ad: 'Von Angeboten sofort erfahren?',
+      wish: 'Von neuen Anzeigen sofort erfahren?',
+    },
+    allow: 'Push erlauben',
   },
 };

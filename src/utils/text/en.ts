@@ -94,8 +94,6 @@ export const en = {
     Offers: 'Offers',
     MyAds: 'My ads',
     sell: 'Sell',
-    pending: '{{count}} pending',
-    unread: '{{count}} unread',
   },
 
   device: {
@@ -351,8 +349,6 @@ export const en = {
     yours: { first: 'Your offer', counter: 'Your counter-offer' },
     theirs: { first: '{{name}}’s offer', counter: '{{name}}’s counter-offer' },
     yourTurn: 'Your turn',
-    completed: 'Completed',
-    calledOff: 'Called off',
     status: {
       pending: 'Pending',
       accepted: 'Accepted',
@@ -360,9 +356,10 @@ export const en = {
       countered: 'Countered',
       withdrawn: 'Withdrawn',
       expired: 'Expired',
+      completed: 'Completed',
+      calledOff: 'Called off',
+      ended: 'Ended',
     },
-    isPending: 'Your offer is pending',
-    seeYours: 'See your offer',
     counter: 'Counter',
     counterTitle: 'Counter-offer',
     sendCounter: 'Send counter-offer',
@@ -399,6 +396,27 @@ export const en = {
     },
     writeTo: 'Write to {{name}}',
     writeToArrange: 'Write to {{name}} to arrange the handover',
+    onHold: 'On hold',
+    counterEffectOnHold:
+      'This replaces {{name}}’s offer. They cannot accept it now, since a game in it is reserved for another deal.',
+    noAnswer: 'No answer came, so this may or may not have gone through. You will see which once you are back online',
+  },
+
+  ending: {
+    sold: 'The game has been sold.',
+    offeredSold: 'The game that was offered in exchange has been sold.',
+    soldElsewhere: 'The game was sold to someone else.',
+    offeredSoldElsewhere: 'The game that was offered in exchange was sold to someone else.',
+    deleted: 'The seller deleted the ad.',
+    offeredDeleted: 'The ad that was offered in exchange was deleted.',
+    hidden: 'The ad was taken down.',
+    offeredHidden: 'The ad that was offered in exchange was taken down.',
+    changed: 'The seller changed the ad’s game, platform or condition.',
+    offeredChanged: 'The ad that was offered in exchange has another game, platform or condition now.',
+    suspended: 'The marketplace has suspended their account. Send them no money and no game.',
+    accountDeleted: 'They have deleted their account.',
+    corrected: 'A moderator has corrected the game’s platform.',
+    agreedOtherWay: 'The same exchange was agreed on the other ad.',
   },
 
   obstacle: {
@@ -615,6 +633,7 @@ export const en = {
     ratingId: 'Give the id of a rating',
     gameBarred: 'This game cannot be listed here. {{reason}}',
     mergePlatform: 'That game is not on this platform. Choose one of its own, or add this one',
+    pushDevice: 'Give a browser’s push subscription, or a phone’s token',
   },
 
   browse: {
@@ -733,6 +752,18 @@ export const en = {
     signedInOn: 'Signed in on {{date}}',
     signOutOthers: 'Sign out the others',
     othersSignedOut: 'Your other devices are signed out',
+    push: {
+      pushDeals: 'Push about deals and messages',
+      pushWishes: 'Push about your wishlist',
+      allowHere: 'Allow push on this device',
+      denied: 'This device blocks push. You can allow it in its settings',
+      unsupported: 'This device gets no push. In an iPhone’s browser, add the app to the home screen first',
+    },
+    signOutQuestion: 'Sign out with unsent messages?',
+    unsentAreLost: {
+      one: 'Messages in {{count}} conversation have not gone out yet. Signing out drops them.',
+      other: 'Messages in {{count}} conversations have not gone out yet. Signing out drops them.',
+    },
   },
 
   adPage: {
@@ -742,9 +773,6 @@ export const en = {
     ask: 'Ask the seller',
     signInToAsk: 'Sign in to write to the seller',
     blocked: 'You have blocked this seller, so you cannot make an offer or write',
-    exchangeAgreed: 'You have agreed an exchange for this game',
-    seeDeal: 'See your deal',
-    accepted: 'Your offer was accepted',
     offeredToYou: '{{name}} offers you this game in an exchange',
     takesNoOffers: {
       paused: 'This ad is paused and takes no offers',
@@ -801,20 +829,18 @@ export const en = {
     title: 'Messages with {{name}}',
     signIn: 'Sign in to read your messages',
     missing: 'This conversation does not exist, or belongs to another account',
-    showAll: 'Show your messages',
+    showAll: 'Show your offers',
     you: 'You',
     message: 'Message',
     placeholder: 'Write a message',
     send: 'Send',
     sending: 'Sending…',
-    notSent: 'Not sent',
+    notSent: 'Not sent yet. It goes out by itself once there is a connection',
     notSentBecause: 'Not sent. {{reason}}',
     tooLong: 'Too long: {{length}} of {{max}} characters',
     earlier: 'Earlier messages',
     earlierFailed: 'Could not load earlier messages. Try again',
     neverPrepay: 'Never pay in advance. Money changes hands when the game does.',
-    agreed: 'Agreed',
-    markSoldLater: 'Mark the ad sold after the handover',
   },
 
   gamePage: {
@@ -872,33 +898,16 @@ export const en = {
 
   offersPage: {
     signIn: 'Sign in to see your offers',
-    tab: { received: 'Received', sent: 'Sent', messages: 'Messages' },
-    noMessages: 'Questions to sellers and from buyers are kept here',
     youWrote: 'You: {{text}}',
-    message: 'Message',
-    messageTo: 'Message {{name}}',
-    waitingFor: 'Waiting for {{name}} to answer.',
-    markBothSold: 'After the handover, open your ad and mark it sold. That sells both.',
-    markSold: 'After the handover, open the ad and mark it sold.',
     onOneAd: 'Offers on one ad',
     noneOnAd: 'There are no offers on this ad',
     showAll: 'Show all',
-    showAllOffers: 'Show all offers',
-    noneReceived: 'Offers on your ads arrive here',
-    noneSent: 'You have not made an offer yet',
-    newOffers: { one: '{{count}} new offer', other: '{{count}} new offers' },
-    youCountered: {
-      price: 'You countered {{name}}’s offer of {{amount, money}}.',
-      even: 'You countered {{name}}’s offer of an even exchange.',
-      paying: 'You countered {{name}}’s offer of an exchange where you pay {{amount, money}}.',
-      getting: 'You countered {{name}}’s offer of an exchange where you get {{amount, money}}.',
-    },
-    theyCountered: {
-      price: '{{name}} countered your offer of {{amount, money}}.',
-      even: '{{name}} countered your offer of an even exchange.',
-      paying: '{{name}} countered your offer of an exchange where you pay {{amount, money}}.',
-      getting: '{{name}} countered your offer of an exchange where you get {{amount, money}}.',
-    },
+    noneReceived: 'Offers and questions about your ads arrive here',
+    noneSent: 'You have not made an offer or asked a question yet',
+    box: { received: 'Received', sent: 'Sent' },
+    none: 'Your offers and messages show here',
+    new: 'New',
+    notSent: 'Not sent: {{text}}',
   },
 
   swapsPage: {
@@ -910,8 +919,6 @@ export const en = {
     give: 'You give',
     youPay: 'Suggested top-up: you pay {{amount, money}}',
     youGet: 'Suggested top-up: you get {{amount, money}}',
-    alreadyProposed: '{{name}} has already proposed this exchange',
-    seeTheirs: 'See their offer',
     backToList: 'Back to the list',
     alreadyOffered: 'You already have an offer on this ad',
     noLongerExchanges: 'This ad no longer takes exchanges',
@@ -1425,6 +1432,8 @@ export const en = {
     decideOwnRating: 'A rating by you or about you is for another moderator to decide on',
     restoreBarred: 'This ad’s game is barred. Lift the bar first',
     barProvisional: 'This title is provisional. Reject it instead',
+    pushHost: 'This is not the address of a browser’s push service',
+    noFcm: 'This marketplace sends no push to phones',
   },
 
   answer: {
@@ -1510,26 +1519,12 @@ If you did not ask for it, ignore this message.`,
       },
       see: 'See the offer',
     },
-    ending: {
-      sold: 'The game has been sold.',
-      offeredSold: 'The game that was offered in exchange has been sold.',
-      soldElsewhere: 'The game was sold to someone else.',
-      offeredSoldElsewhere: 'The game that was offered in exchange was sold to someone else.',
-      deleted: 'The seller deleted the ad.',
-      offeredDeleted: 'The ad that was offered in exchange was deleted.',
-      hidden: 'The ad was taken down.',
-      offeredHidden: 'The ad that was offered in exchange was taken down.',
-      changed: 'The seller changed the ad’s game, platform or condition.',
-      offeredChanged: 'The ad that was offered in exchange has another game, platform or condition now.',
-      suspended: 'The marketplace has suspended their account. Send them no money and no game.',
-      accountDeleted: 'They have deleted their account.',
-      corrected: 'A moderator has corrected the game’s platform.',
-    },
     message: {
       subject: { one: 'New message about {{title}}', other: 'New messages about {{count, number}} ads' },
       from: 'From: {{name}}',
       link: 'Game: {{title}}\nRead and answer:\n{{link}}',
       more: 'And {{count, number}} more:\n{{link}}',
+      push: '{{name}} has written to you',
     },
     alert: {
       subject: '{{title}} is for sale: {{price}}',
@@ -1712,6 +1707,9 @@ You can also turn to an out-of-court dispute settlement body, or to a court.`,
       adMob:
         '**AdMob** (Google) serves the banners in the phone app, if your app shows any. Where the law requires consent, it asks first, and you can change your answer in Account. Google then gets your network address and facts about your device. The web app does not use it.',
       banner: '**Our own banner** in the web app loads from {{host}}, which sees your network address.',
+      webPush:
+        '**Your browser’s push service** (Google, Mozilla, Microsoft or Apple) carries our push, if you allow it. It sees when one is sent, and cannot read it.',
+      fcm: '**Firebase Cloud Messaging** (Google), and on an iPhone Apple, carries our push to the phone app, if you allow it. They get its text: a game’s title, a member’s name and what happened, but no message.',
     },
     terms: `{{site}} lets players buy, sell and exchange used console games. You accept these terms by signing in.
 
@@ -1786,12 +1784,13 @@ When these terms change, so does the version below. We record the version that y
 ## What we store, and who sees it
 
 - **Your sign-in address**, your language, your alert setting, and the terms that you accepted. Other members do not see them.
-- **Your devices:** for each sign-in the kind of browser and system, and the day on which it was last used. Only you see them.
+- **Your devices:** for each sign-in the kind of browser and system, the day on which it was last used, and its push address if you allow push. Only you see them.
 - **Your contact address**, which is your sign-in address until you change it. The other side of an accepted offer sees it.
 - **Your display name, town, joining date, number of deals and ratings.** They are public once you have made an ad, an offer or a message. So are the ratings that you give.
 - **Your postcode or town.** Others see the town, and a distance in whole kilometres from that place’s centre. From a few such distances they can tell your postcode area. If you give only a town, they can tell only the town.
 - **Your ads and photos** are public. Photos are stored without their metadata, such as where they were taken.
 - **Offers and messages** are for you and the other side. Moderators can read a conversation only if it was reported.
+- **What has happened** in your conversations and on your wishlist, and whether you have seen it, is for you alone. The other side sees the steps of your deal.
 - **Your wishlist, alerts and blocks** are for you alone, with one exception: while you have an ad that takes any game in exchange, a member with whom it makes an exchange match sees that you want their game. They see no other part of your wishlist. Moderators see the game titles that you ask for or add.
 - **Reports:** who made one (a visitor’s address), the reason, the note, and a copy of what was reported. They are for moderators. The person reported is never told who it was.
 - **Moderators’ decisions**, with who made each and why.
@@ -1806,7 +1805,7 @@ other checks.
 ## Your device
 
 If you allow it, your position is rounded to about a kilometre and sent with your requests, to work out distances. It is
-never stored. Your session, profile, language, drafts, filters, unsent messages and the last ads that you browsed are kept on
+never stored. Your session, profile, language, drafts, filters, unsent messages, your latest conversations and the last ads that you browsed are kept on
 your device. We set no cookies.
 
 Our logs hold no e-mail or network address. To limit how often requests are made, we count them under a keyed hash of
@@ -1860,5 +1859,37 @@ Members, visitors and authorities can write to {{contact}}.
 To tell us of an illegal or false ad, choose Report on its page. You need no account for that.
 
 Each ad comes from the member who is named on it. See the [terms](/terms) and the [privacy notice](/privacy).`,
+  },
+
+  deal: {
+    markSoldLater: 'Mark the ad sold after the handover',
+    arrange: 'Arrange the handover with {{name}}',
+    waitsForYou: 'It is your turn to answer {{name}}',
+    waitingFor: 'Waiting for {{name}} to answer',
+    onHold: 'It cannot be accepted now, since a game in it is reserved for another deal',
+    open: 'Open the conversation',
+    answer: 'Answer',
+    youAreSuspended: 'Your account was suspended.',
+    offBecause: 'The deal is off. {{why}}',
+    endedBecause: 'The offer has ended. {{why}}',
+    expired: 'The offer has expired',
+    step: {
+      offered: { mine: 'You made an offer', theirs: '{{name}} made an offer' },
+      countered: { mine: 'You made a counter-offer', theirs: '{{name}} made a counter-offer' },
+      accepted: { mine: 'You accepted', theirs: '{{name}} accepted' },
+      declined: { mine: 'You declined', theirs: '{{name}} declined' },
+      withdrawn: { mine: 'You withdrew your offer', theirs: '{{name}} withdrew the offer' },
+      calledOff: { mine: 'You called the deal off', theirs: '{{name}} called the deal off' },
+      completed: { mine: 'You marked the deal complete', theirs: '{{name}} marked the deal complete' },
+      priceChanged: {
+        mine: 'You changed the price to {{price, money}}',
+        theirs: '{{name}} changed the price to {{price, money}}',
+      },
+    },
+  },
+
+  push: {
+    question: { offer: 'Hear the answer at once?', ad: 'Hear of offers at once?', wish: 'Hear of new ads at once?' },
+    allow: 'Allow push',
   },
 } as const;

@@ -38,7 +38,7 @@ export async function readSummary(context: Context, moderatorId: number): Promis
     .selectFrom('jobs')
     .select(count)
     .where('attempts', '>', sql.lit(1))
-    .where('lane', '!=', 'chores')
+    .where('lane', 'not in', ['chores', 'push'])
     .executeTakeFirstOrThrow();
   return {
     openReports: (await countOpenCases(db)) - ownCases.count,

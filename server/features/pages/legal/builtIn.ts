@@ -30,13 +30,15 @@ function operatorDetails(t: Translator, { demo, operator: { name, address, email
   return demo ? `${t('legal.demo')}\n\n${details}` : details;
 }
 
-function otherServices(t: Translator, { mailgun, igdb, banner, databaseUrl, bonsaiUrl, s3 }: Settings): string {
+function otherServices(t: Translator, { mailgun, fcm, igdb, banner, databaseUrl, bonsaiUrl, s3 }: Settings): string {
   const services = [
     databaseUrl && t('legal.service.database'),
     bonsaiUrl && t('legal.service.search'),
     s3 && t('legal.service.storage'),
     t(mailgun ? 'legal.service.mailgun' : 'legal.service.noMail'),
     t(igdb ? 'legal.service.igdbPictures' : 'legal.service.pictures'),
+    t('legal.service.webPush'),
+    fcm && t('legal.service.fcm'),
     t('legal.service.youTube'),
     t('legal.service.adMob'),
     banner && t('legal.service.banner', { host: escapeMarkdown(new URL(banner.imageUrl).host) }),

@@ -17,6 +17,7 @@ function readAccount({ db }: Context, memberId: number): Promise<object> {
     .select(['users.id', 'email', 'contactEmail', 'displayName', 'placeId', 'country', 'postcode', 'town'])
     .select(['createdAt', 'emailAlerts', 'deals', 'goodRatings', 'badRatings', 'isSample', 'isModerator'])
     .select(['suspendedAt', 'suspensionReason', 'termsVersion', 'termsAcceptedAt', 'language', 'isLanguageChosen'])
+    .select(['pushDeals', 'pushWishes', 'swapsSeenAt'])
     .where('users.id', '=', memberId)
     .executeTakeFirstOrThrow();
 }

@@ -7,7 +7,10 @@ const FORMS: [RegExp, (value: Stored) => unknown][] = [
   [/^id$|Id$/, String],
   [/^at$|At$/, value => new Date(Number(value)).toISOString()],
   [/^(price|maxPrice|minOffer|amount|topUpAmount|deliveryCost)$/, value => toEuros(Number(value))],
-  [/^is[A-Z]|^(inPerson|codEnabled|emailAlerts|alertsOn|awaitsDigest|positive|wasMissing)$/, Boolean],
+  [
+    /^is[A-Z]|^(inPerson|codEnabled|emailAlerts|pushDeals|pushWishes|alertsOn|awaitsDigest|positive|wasMissing)$/,
+    Boolean,
+  ],
 ];
 
 function readableValue(name: string, value: Stored | null): unknown {

@@ -33,7 +33,13 @@ function conversationsAs({ db }: Context, memberId: number, role: Party) {
   const conversations = db
     .selectFrom('conversations')
     .select(['id', 'adId', adTitle('conversations.adId').as('title'), 'sellerId', 'buyerId'])
-    .select([nameOf(`conversations.${OTHER[role]}Id`).as('with'), 'askedAt', 'lastMessageId', `${role}Unread`])
+    .select([
+      nameOf(`conversations.${OTHER[role]}Id`).as('with'),
+      'askedAt',
+      'activeAt',
+      'lastMessageId',
+      `${role}Unread`,
+    ])
     .where(`${role}Id`, '=', memberId);
   return walk(conversations, 'conversations.adId');
 }
@@ -92,6 +98,7 @@ export const TRADE_SECTIONS = {
         .select(['sellerId', 'buyerId', nameOf(`offers.${OTHER[role]}Id`).as('with'), 'proposedBy', 'parentOfferId'])
         .select(['status', 'type', 'isPurchase', 'amount', 'topUpAmount', 'topUpPayer', 'offeredAdId', 'offeredGameId'])
         .select([gameTitle('offers.offeredGameId').as('offeredTitle'), 'offeredPlatformId', 'offeredCondition'])
+        .select(['conversationId', 'endedBecause'])
         .select(['handover', 'deliveryCost', 'message', 'createdAt', 'acceptedAt', 'completedAt'])
         .where(`${role}Id`, '=', member.id);
       yield* walk(offers, 'offers.id');
@@ -130,6 +137,25 @@ export const TRADE_SECTIONS = {
     yield* walk(given, 'ratings.ratedId');
     yield* walk(received, 'ratings.isLatest');
   },
+  activity({ db }, member) {
+    const rows = db
+      .selectFrom('activity')
+      .select([
+        'id',
+        'kind',
+        'isMine',
+        'isSeen',
+        'conversationId',
+        'adId',
+        'offerId',
+        'messageId',
+        'reason',
+        'price',
+        'createdAt',
+      ]);
+    return walk(rows.where('memberId', '=', member.id), 'activity.id');
+  },
+
   wishlist({ db }, member) {
     const wishes = db
       .selectFrom('wishes')

@@ -17,6 +17,7 @@ export type Publication = z.output<typeof publicationView>;
 
 const ownDealView = z.object({
   offerId: z.string(),
+  conversationId: z.string(),
   /** Whoever gets this copy. */
   buyerName: z.string(),
   /** The owner's. They are the buyer if they offered this ad for another. */
@@ -64,5 +65,8 @@ export const adView = cardView.extend({
   myOfferStatus: z.enum(OFFER_STATUSES).nullable(),
   /** The state of an open offer of this ad for one of the viewer's. */
   offeredToMeStatus: z.enum(OFFER_STATUSES).nullable().default(null),
+  /** The ids of those two. */
+  myOfferId: z.string().nullable(),
+  offeredToMeId: z.string().nullable(),
 });
 export type Ad = z.output<typeof adView>;

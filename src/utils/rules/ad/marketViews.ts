@@ -30,6 +30,7 @@ export const swapView = z.object({
   otherName: z.string(),
   /** An offer that waits for an answer: the member's own on `theirs`, or the other's of that game on `mine`. */
   pendingOffer: z.enum(OFFER_BOXES).nullable(),
+  pendingOfferId: z.string().nullable(),
   /** What the offer sheet starts with. */
   handover: z.enum(HANDOVER_IDS),
   topUpAmount: z.number().nullable(),

@@ -11,5 +11,7 @@ export const metaView = z.object({
   banner: bannerView.nullable(),
   termsVersion: z.string(),
   defaultLanguage: z.string(),
+  /** What a browser subscribes with, and whether phones can get push. */
+  push: z.object({ webKey: z.string(), hasFcm: z.boolean() }),
 });
 export type Meta = z.output<typeof metaView>;

@@ -57,6 +57,8 @@ export const profileInput = z
     ),
     contactEmail: emailField,
     emailAlerts: z.boolean(saying('invalid.boolean')),
+    pushDeals: z.boolean(saying('invalid.boolean')),
+    pushWishes: z.boolean(saying('invalid.boolean')),
     language: oneOf(LANGUAGES),
     placeId: idField('invalid.home'),
     country: countryField.nullable(),

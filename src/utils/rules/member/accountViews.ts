@@ -15,6 +15,9 @@ export const userView = z.object({
   emailAlerts: z.boolean().default(false),
   /** Whether the member has ever said yes or no to alerts. */
   alertsAnswered: z.boolean().default(false),
+  /** About deals and messages, and about wishes, on each device that allows it. */
+  pushDeals: z.boolean().default(true),
+  pushWishes: z.boolean().default(true),
   /** Of the member's mail. */
   language: z.string().default('en'),
   /** The member has picked it, so the app speaks it on each of their devices. */

@@ -2,10 +2,11 @@ import * as z from 'zod';
 import { AD_STATUSES } from '#src/utils/rules/ad/adStates';
 import { PARTIES } from '#src/utils/rules/ad/adTerms';
 import { cardView } from '#src/utils/rules/ad/cardViews';
-import { saying, textField } from '#src/utils/rules/core/fields';
+import { idField, saying, textField } from '#src/utils/rules/core/fields';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { cleanText } from '#src/utils/rules/core/text';
 import { standingView } from '#src/utils/rules/member/memberViews';
+import { activityView } from './activityViews';
 import { offerView } from './offerViews';
 
 export const chatMessageInput = z.object({
@@ -47,5 +48,23 @@ export const conversationView = conversationSummaryView.extend({
   closedBecause: z.string().nullable(),
   /** This buyer's latest offers on the ad, newest first. */
   offers: z.array(offerView),
+  /** The latest, newest first. */
+  steps: z.array(activityView),
 });
 export type Conversation = z.output<typeof conversationView>;
+
+/** A conversation as a row of Offers, with its latest offer and step. */
+export const negotiationView = conversationSummaryView.extend({
+  offer: offerView.nullable(),
+  step: activityView.nullable(),
+  hasUnseen: z.boolean(),
+  /** The list runs from the highest down, and among equals by id. */
+  rank: z.number(),
+});
+export type Negotiation = z.output<typeof negotiationView>;
+
+/** The newest message and step that were on the screen. */
+export const seenInput = z.object({
+  messageId: idField('invalid.value').nullish(),
+  stepId: idField('invalid.value').nullish(),
+});

@@ -54,10 +54,6 @@ export interface OfferSituation {
   offeredAd: AdState | null;
 }
 
-export function waitsForMe({ status, role, proposedBy }: OfferSituation): boolean {
-  return status === 'pending' && role !== proposedBy;
-}
-
 export function actorOf(
   action: OfferAction,
   { status, proposedBy, calledOff }: Pick<OfferSituation, 'status' | 'proposedBy' | 'calledOff'>,

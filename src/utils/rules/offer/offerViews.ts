@@ -17,6 +17,7 @@ export const offerView = z.object({
   id: z.string(),
   adId: z.string(),
   buyerId: z.string(),
+  conversationId: z.string(),
   role: z.enum(PARTIES),
   proposedBy: z.enum(PARTIES),
   /** The offer that this one counters, and its payment. */
@@ -42,6 +43,8 @@ export const offerView = z.object({
   status: z.enum(OFFER_STATUSES),
   /** Declined or withdrawn after it had been accepted. */
   calledOff: z.boolean(),
+  /** A code, if it was declined or withdrawn by no choice of either side. */
+  endedBecause: z.string().nullable(),
   type: z.enum(OFFER_TYPES),
   amount: z.number().nullable(),
   /** The buyer's own ad, if that is the copy offered, and its present state. */
@@ -71,11 +74,17 @@ export const offerView = z.object({
 export type Offer = z.output<typeof offerView>;
 
 export const inboxView = z.object({
-  /** Offers that wait for the member's answer: in all, and in each box. */
+  /** Offers that wait for the member's answer, and can be accepted: in all, and in each box. */
   pending: z.number(),
   received: z.number(),
   sent: z.number(),
   /** Conversations with unread messages. */
   unread: z.number(),
+  /** Conversations that wait for the member, or hold something that they have not seen. */
+  unseen: z.number(),
+  /** Wishlist alerts that the member has not seen. */
+  wishHits: z.number(),
+  /** An exchange match with an ad from after this is new. */
+  swapsSeenAt: z.string(),
 });
 export type Inbox = z.output<typeof inboxView>;

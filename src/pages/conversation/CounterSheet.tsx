@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { MoneyField } from '#src/components/form/Field';
 import { TopUpFields } from '#src/components/form/TopUpFields';
 import { GameRow } from '#src/components/game/GameRow';
+import { OfferMessageField } from '#src/components/offer/OfferMessageField';
+import { TermList } from '#src/components/offer/TermList';
 import { Button } from '#src/components/ui/Button';
 import { BottomBar, FormScroll, Stack } from '#src/components/ui/Layout';
 import { Notice } from '#src/components/ui/Notice';
@@ -12,11 +14,10 @@ import { toast } from '#src/utils/device/toast';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
 import { useT } from '#src/utils/hooks/useT';
 import { copyFacts } from '#src/utils/rules/ad/adWording';
+import { accountOf } from '#src/utils/rules/offer/dealAccount';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
 import { describeTerms } from '#src/utils/rules/offer/offerWording';
 import { checkCounter, counterBody, type CounterForm } from './counterForm';
-import { OfferMessageField } from './OfferMessageField';
-import { TermList } from './TermList';
 
 const PAYER_NAMES = {
   buyer: { buyer: 'offer.payer.me', seller: 'offer.payer.them' },
@@ -36,6 +37,8 @@ export function CounterSheet({ offer, form, onChange, onClose }: Props): ReactNo
   const body = counterBody(form, offer);
   const { busy, errors, summary, submit, clear } = useSubmit(body);
   const checked = checkCounter(t, form, offer);
+  const ifAccepted = offer.offeredAd ? 'offer.counterEffectOnTwoAds' : 'offer.counterEffect';
+  const effect = accountOf(t, offer).turn ? ifAccepted : 'offer.counterEffectOnHold';
 
   function change(changes: Partial<CounterForm>): void {
     clear();
@@ -75,7 +78,7 @@ export function CounterSheet({ offer, form, onChange, onClose }: Props): ReactNo
       <BottomBar>
         {checked.total && <TermList terms={[{ ...checked.total, label: t('offer.newTotal') }]} />}
         <Text size="caption" tone="muted">
-          {t(offer.offeredAd ? 'offer.counterEffectOnTwoAds' : 'offer.counterEffect', { name: offer.otherName })}
+          {t(effect, { name: offer.otherName })}
         </Text>
         <Notice isError>{summary}</Notice>
         <Button label={t('offer.sendCounter')} busy={busy} onPress={send} />

@@ -1,21 +1,21 @@
 import { useState, type ReactNode } from 'react';
 import { GameRow } from '#src/components/game/GameRow';
+import { TermList } from '#src/components/offer/TermList';
 import { Button } from '#src/components/ui/Button';
 import { ConfirmSheet } from '#src/components/ui/ConfirmSheet';
 import { Row } from '#src/components/ui/Layout';
-import { Text } from '#src/components/ui/Text';
 import { apiError } from '#src/utils/api/http';
 import { useAnswerOfferMutation, type AnswerAction } from '#src/utils/api/offers';
 import { toastError } from '#src/utils/device/toast';
 import { useT } from '#src/utils/hooks/useT';
 import { copyFacts } from '#src/utils/rules/ad/adWording';
-import { allowedActions, obstacleTo, waitsForMe, type OfferAction } from '#src/utils/rules/offer/offerStates';
+import { accountOf } from '#src/utils/rules/offer/dealAccount';
+import type { OfferAction } from '#src/utils/rules/offer/offerStates';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
 import { describeTerms } from '#src/utils/rules/offer/offerWording';
 import { newCounterForm, type CounterForm } from './counterForm';
 import { CounterSheet } from './CounterSheet';
 import { questionFor } from './offerQuestions';
-import { TermList } from './TermList';
 
 export function OfferButtons({ offer }: { offer: Offer }): ReactNode {
   const t = useT();
@@ -24,8 +24,8 @@ export function OfferButtons({ offer }: { offer: Offer }): ReactNode {
   const [asking, setAsking] = useState<{ offer: Offer; action: OfferAction } | null>(null);
   // Held here by the offer's id, so that what was typed outlives a closed sheet.
   const [counters, setCounters] = useState<Record<string, CounterForm>>({});
-  const actions = allowedActions(offer).reverse();
-  const whyNoAccept = waitsForMe(offer) && obstacleTo('accept', offer);
+  const actions = accountOf(t, offer).actions.reverse();
+
   const close = (): void => setAsking(null);
 
   async function answer(asked: Offer, action: AnswerAction): Promise<void> {
@@ -49,7 +49,6 @@ export function OfferButtons({ offer }: { offer: Offer }): ReactNode {
 
   return (
     <>
-      {whyNoAccept && <Text size="small" tone="muted">{`${t(whyNoAccept)}.`}</Text>}
       {actions.length > 0 && (
         <Row wrap>
           {actions.map(action => (

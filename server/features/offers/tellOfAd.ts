@@ -1,0 +1,69 @@
+import { expressionBuilder } from 'kysely';
+import { isWaiting } from '#server/features/ads/offerSql';
+import { blockedEitherWay, holds } from '#server/features/members/blocks';
+import { isStep } from '#server/features/notifications/activity';
+import { tellParties, type Happening } from '#server/features/notifications/notify';
+import type { Tables } from '#server/infra/db/schema';
+import type { Transaction } from '#server/infra/db/transaction';
+import { queueJobs } from '#server/infra/jobs/queue';
+import { allRows } from '#server/infra/jobs/stages';
+import { steppedJob } from '#server/infra/jobs/steps';
+
+// A change to an ad reaches its conversations, and those in which it is offered.
+
+type AdNews = Pick<Happening, 'kind' | 'reason' | 'price'>;
+
+const PARTIES_FIELDS = ['adId', 'sellerId', 'buyerId'] as const;
+
+/** It runs in the background, since a popular ad has many conversations. */
+export const tellConversations = steppedJob<{ adId: number; news: AdNews; at: number }>(
+  'tell an ad’s conversations',
+  ({ adId, news, at }) => [
+    allRows({
+      rows: ({ db }) =>
+        db
+          .selectFrom('conversations')
+          .select(['id', 'id as conversationId', ...PARTIES_FIELDS])
+          .select(({ ref }) =>
+            blockedEitherWay(ref('conversations.sellerId'), ref('conversations.buyerId')).as('isBlocked'),
+          )
+          .select(({ exists, selectFrom }) =>
+            exists(
+              selectFrom('activity')
+                .select('activity.id')
+                .whereRef('memberId', '=', 'conversations.buyerId')
+                .whereRef('conversationId', '=', 'conversations.id')
+                .where(isStep)
+                .where('kind', 'in', ['declined', 'withdrawn', 'calledOff', 'completed'])
+                .where('activity.createdAt', '>=', at),
+            ).as('hasJustEnded'),
+          )
+          .where('adId', '=', adId),
+      order: 'conversations.buyerId',
+      act(context, conversations) {
+        // Where an offer has ended with the ad, its line says so already.
+        const told = conversations.filter(each => !each.isBlocked && !(news.kind === 'adEnded' && each.hasJustEnded));
+        return tellParties(context, told, { ...news, createdAt: at, actor: 'seller', isQuiet: true });
+      },
+    }),
+    allRows({
+      rows: ({ db, now }) =>
+        db
+          .selectFrom('offers')
+          .select(['id', 'conversationId', ...PARTIES_FIELDS])
+          .where('offeredAdId', '=', adId)
+          .where(isWaiting(now())),
+      order: 'offers.id',
+      act: (context, offers) => tellParties(context, offers, { kind: 'changed', actor: 'buyer', isQuiet: true }),
+    }),
+  ],
+);
+
+export async function tellOfAd(context: Transaction, adId: number, news: AdNews): Promise<void> {
+  const { db, now } = context;
+  const { or, exists } = expressionBuilder<Tables, never>();
+  const talks = db.selectFrom('conversations').select('id').where('adId', '=', adId);
+  const offers = db.selectFrom('offers').select('id').where('offeredAdId', '=', adId).where(isWaiting(now()));
+  if (await holds(db, or([exists(talks), exists(offers)])))
+    await queueJobs(context, tellConversations, [{ payload: { adId, news, at: now() }, sequence: `ad news ${adId}` }]);
+}
