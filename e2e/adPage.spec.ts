@@ -1,7 +1,7 @@
 import { signUp } from '#server/testing/client';
 import { writeInto } from '#server/testing/fixtures';
 import { mustRun } from '#server/testing/process';
-import { button, cards, click, doubleTap, field, tap, text } from './support/actions';
+import { button, cards, click, conversationOf, doubleTap, field, tap, text } from './support/actions';
 import { expect, test } from './support/test';
 
 const PHONE = { width: 390, height: 844 };
@@ -47,9 +47,9 @@ test('long words wrap, in an ad and in an offer', async ({ market, dataDir, open
   await importGame(dataDir, `Moon ${word(50)}`);
   const ana = await signUp(market, word(30));
   const ad = await ana.publish({ title: `Moon ${word(50)}`, edition: word(60), description: word(200) });
-  await (await signUp(market, 'M'.repeat(30))).offer(ad, { message: word(200) });
+  const offer = await (await signUp(market, 'M'.repeat(30))).offer(ad, { message: word(200) });
 
-  for (const path of [`/ad/${ad.id}`, '/offers']) {
+  for (const path of [`/ad/${ad.id}`, conversationOf(offer)]) {
     const page = await open(path, ana, { viewport: { width: 320, height: 640 } });
     await expect(text(page, word(200))).toBeVisible();
     for (const each of await text(page.getByRole('main'), /WWW|MMM/).all()) {

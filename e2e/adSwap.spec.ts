@@ -1,5 +1,5 @@
 import { signUp } from '#server/testing/client';
-import { button, choose, click, field, pickGame, tap, text } from './support/actions';
+import { button, choose, click, field, openDeal, pickGame, tap, text } from './support/actions';
 import { LOOKS } from './support/looks';
 import { expect, test } from './support/test';
 
@@ -26,6 +26,7 @@ for (const { name, options, look } of LOOKS) {
     await expect(link(buyer, 'Your ad for Hades')).toBeVisible();
 
     const seller = await open('/offers', ana, options);
+    await openDeal(seller);
     await click(link(seller, 'Ben’s ad for Hades'));
     await expect(text(seller, 'Ben offers you this game in an exchange')).toBeVisible();
     await seller.goBack();

@@ -1,10 +1,21 @@
 import type { Page } from '@playwright/test';
-import { type Member, signUp } from '#server/testing/client';
-import { button, choose, click, field, fillProfile, signIn, tap, text } from './support/actions';
+import { signUp, type Member } from '#server/testing/client';
+import {
+  button,
+  choose,
+  click,
+  deals,
+  field,
+  fillProfile,
+  openDeal,
+  signIn,
+  tap,
+  text,
+  timeline,
+} from './support/actions';
 import { expect, expectAccessible, test } from './support/test';
 
 const DESKTOP = { viewport: { width: 1280, height: 800 } };
-const log = (page: Page) => page.getByRole('log', { name: 'Messages' });
 const composer = (page: Page) => field(page, 'Message');
 const MESSAGES = /\/conversations\/\d+\/messages/;
 
@@ -34,7 +45,7 @@ async function write(page: Page, words: string) {
 }
 
 const notes = async (page: Page) =>
-  (await text(log(page), /^Note \d+$/).allTextContents()).map(note => Number(note.slice(5)));
+  (await text(timeline(page), /^Note \d+$/).allTextContents()).map(note => Number(note.slice(5)));
 const range = (from: number, to: number) => Array.from({ length: to - from + 1 }, (_, index) => from + index);
 
 test('a visitor asks from a small phone, signing in on the way, and the seller answers', async ({ market, open }) => {
@@ -50,14 +61,14 @@ test('a visitor asks from a small phone, signing in on the way, and the seller a
   await buyer.screenshot({ path: 'test-results/screens/conversation-320.png' });
   const address = buyer.url();
 
-  const seller = await open('/offers?box=messages', ana, DESKTOP);
+  const seller = await open('/offers', ana, DESKTOP);
   await expect(text(seller, '1 new')).toBeVisible();
   await click(seller.getByRole('link', { name: /Is the case included/ }));
   await composer(seller).fill('Yes.');
   await seller.keyboard.press('Shift+Enter');
   await seller.keyboard.type('<b>See</b> https://example.com');
   await seller.keyboard.press('Enter');
-  const answer = log(buyer).getByRole('article', { name: 'Ana' });
+  const answer = timeline(buyer).getByRole('article', { name: 'Ana' });
   await expect(answer).toHaveText(/^Yes\.\n<b>See<\/b> https:\/\/example\.com\d\d:\d\d$/);
   await expect(answer.locator('a, b')).toHaveCount(0);
 
@@ -88,11 +99,12 @@ test('a deal is made, completed and rated in the conversation, which stays open'
   await tap(seller, 'Send counter-offer');
   await tap(buyer, 'Accept');
   await tap(buyer.getByRole('dialog'), 'Accept');
-  await expect(log(buyer).getByRole('article')).toHaveText([
+  await expect(timeline(buyer).getByRole('article')).toHaveText([
     /^Hello/,
     /^Your offerCountered.*18/,
     /^Would that do/,
     /^Ana’s counter-offerAccepted.*22.*ana@example\.com/,
+    /^You accepted/,
   ]);
 
   await ana.ok('POST', `/ads/${ad.id}/sold`);
@@ -108,53 +120,93 @@ test('a deal is made, completed and rated in the conversation, which stays open'
   await expect(seller).toHaveURL(`/ad/${ad.id}`);
 });
 
-test('messages that failed outlive a reload, and go in their order or are discarded', async ({ market, open }) => {
+test('messages written offline go out by themselves, in their order, after a reconnect or a restart', async ({
+  market,
+  open,
+}) => {
   const { ben, address, stored } = await begin(market);
   const page = await open(address, ben);
-  await page.route(MESSAGES, route => (route.request().method() === 'POST' ? route.abort() : route.fallback()));
-  for (const [index, words] of ['One', 'Two', 'Three'].entries()) {
-    await write(page, words);
-    await expect(button(page, 'Send again')).toHaveCount(index + 1);
-  }
+  await expect(timeline(page)).toBeVisible();
+  await page.context().setOffline(true);
+  for (const words of ['One', 'Two', 'Three']) await write(page, words);
+  await expect(text(page, /^Not sent yet/)).toHaveCount(3);
   await expectAccessible(page);
   await page.screenshot({ path: 'test-results/screens/conversation-unsent.png' });
-  await page.reload();
-  await page.unroute(MESSAGES);
   await click(button(page, 'Discard').nth(1));
-  await click(button(page, 'Send again').last());
+  await page.context().setOffline(false);
   await expect.poll(stored).toEqual(['One', 'Three']);
-  await expect(log(page).getByRole('article')).toHaveText([/^One\d/, /^Three\d/]);
+
+  await page.context().setOffline(true);
+  await write(page, 'Four');
+  await expect(text(page, /^Not sent yet/)).toHaveCount(1);
+  await page.goto('about:blank');
+  await page.context().setOffline(false);
+  await page.goto('/');
+  await expect.poll(stored).toEqual(['One', 'Three', 'Four']);
+});
+
+test('a first question that failed shows in Offers, and signing out asks before it drops it', async ({
+  market,
+  open,
+}) => {
+  const { ben, ad, stored } = await begin(market);
+  const page = await open(`/ad/${ad.id}`, ben);
+  await page.route(MESSAGES, route => (route.request().method() === 'POST' ? route.abort() : route.fallback()));
+  await tap(page, 'Ask the seller');
+  await write(page, 'Still there?');
+  await tap(page, 'Back');
+  await page.goto('/offers');
+  await expect(deals(page)).toHaveText([/Ana.*Not sent: Still there\?/]);
+  await tap(page, 'Account');
+  await tap(page, 'Sign out');
+  await expect(page.getByRole('dialog')).toContainText('Messages in 1 conversation have not gone out yet');
+  await tap(page, 'Cancel');
+  await page.unroute(MESSAGES);
+  await expect.poll(stored, { timeout: 30_000 }).toEqual(['Still there?']);
+});
+
+test('a conversation opens without the server, as it was last loaded', async ({ market, open }) => {
+  const { ana, ben, address, say, stored } = await begin(market);
+  await say(ana, 'Platform 4, at six');
+  const page = await open(address, ben);
+  await expect(text(page, 'Platform 4, at six')).toBeVisible();
+  await page.goto('/offers');
+  await expect(deals(page)).toHaveCount(1);
+  await page.context().setOffline(true);
+  await openDeal(page);
+  await expect(text(timeline(page), 'Platform 4, at six')).toBeVisible();
+  await write(page, 'On my way');
+  await page.context().setOffline(false);
+  await expect.poll(stored).toEqual(['Platform 4, at six', 'On my way']);
 });
 
 test('a message whose answer was lost arrives once', async ({ market, open }) => {
   const { ben, address, stored } = await begin(market);
   const page = await open(address, ben);
-  await expect(log(page)).toBeVisible();
+  await expect(timeline(page)).toBeVisible();
   await page.route(MESSAGES, async route => {
     if (route.request().method() === 'POST') await route.fetch();
     await route.abort();
   });
   await write(page, 'Once');
-  const repeated = page.waitForEvent('requestfailed', request => request.method() === 'POST');
-  await tap(page, 'Send again');
-  await repeated;
-  await expect(button(page, 'Send again')).toBeVisible();
+  await expect(text(page, /^Not sent yet/)).toBeVisible();
+  await page.waitForEvent('requestfailed', request => request.method() === 'POST');
   await page.unroute(MESSAGES);
-  await expect(log(page).getByRole('article')).toHaveText([/^Once\d/]);
+  await expect(timeline(page).getByRole('article')).toHaveText([/^Once\d/]);
   expect(await stored()).toEqual(['Once']);
 });
 
 test('a reader who scrolled back is not moved, and misses nothing of a flood', async ({ market, open }) => {
-  const { ana, ben, address, sayMany } = await begin(market);
+  const { ana, ben, address, sayMany, unreadFor } = await begin(market);
   await sayMany(ana, 1, 60);
   const page = await open(address, ben);
   await expect(text(page, 'Note 60')).toBeInViewport();
   await expect(text(page, 'Note 1')).toHaveCount(0);
   await expect(async () => {
-    await log(page).press('Home');
+    await timeline(page).press('Home');
     await expect(text(page, 'Note 1')).toBeInViewport({ timeout: 1_000 });
     // Home scrolls smoothly, and earlier messages come meanwhile. The place is measured once it is at the very top.
-    expect(await log(page).evaluate(list => list.scrollHeight + list.scrollTop - list.clientHeight)).toBe(0);
+    expect(await timeline(page).evaluate(list => list.scrollHeight + list.scrollTop - list.clientHeight)).toBe(0);
   }).toPass();
   await expect(page.getByText('Never pay in advance')).toBeInViewport({ ratio: 1 });
   const place = await text(page, 'Note 1').boundingBox();
@@ -165,7 +217,9 @@ test('a reader who scrolled back is not moved, and misses nothing of a flood', a
   await page.context().setOffline(false);
   await expect(button(page, '60 new')).toBeVisible();
   await expect.poll(() => text(page, 'Note 1').boundingBox()).toEqual(place);
+  expect(await unreadFor(ben)).toBe(60);
   await tap(page, '60 new');
+  await expect.poll(() => unreadFor(ben)).toBe(0);
   await expect(text(page, 'Note 120')).toBeInViewport();
   expect(await notes(page)).toEqual(range(1, 120));
 });
@@ -184,7 +238,7 @@ test('nothing is marked read under another screen or in a hidden tab', async ({ 
     covered: [() => click(page.getByRole('link', { name: /Zelda/ })), () => page.goBack()],
     hidden: [() => show('hidden'), () => show('visible')],
   };
-  await expect(log(page)).toBeVisible();
+  await expect(timeline(page)).toBeVisible();
   for (const [name, [leave, comeBack]] of Object.entries(absences)) {
     await leave();
     await page.context().setOffline(true);
@@ -196,8 +250,8 @@ test('nothing is marked read under another screen or in a hidden tab', async ({ 
     await page.evaluate(() => fetch('/health'));
     expect(await unreadFor(ben)).toBe(1);
     await comeBack();
-    await expect(text(log(page), name)).toBeVisible();
-    expect(await unreadFor(ben)).toBe(0);
+    await expect(text(timeline(page), name)).toBeVisible();
+    await expect.poll(() => unreadFor(ben)).toBe(0);
   }
 });
 
@@ -236,5 +290,5 @@ test('a link asks for sign-in, shows a stranger nothing, and says when the other
   await expect(
     text(page, (await ben.get(address.replace('conversation', 'conversations'))).closedBecause),
   ).toBeVisible();
-  await expect(text(page, 'Private')).toHaveCount(0);
+  await expect(text(page, 'Private')).toBeVisible();
 });

@@ -1,13 +1,25 @@
 import { signUp, signUpMany } from '#server/testing/client';
 import { PAGE_SIZE } from '#src/utils/rules/core/paging';
-import { button, choose, click, field, tap, text } from './support/actions';
+import {
+  answer,
+  button,
+  choose,
+  click,
+  conversationOf,
+  deals,
+  field,
+  openDeal,
+  tap,
+  text,
+  tick,
+  timeline,
+} from './support/actions';
 import { LOOKS } from './support/looks';
 import { expect, test } from './support/test';
 
 const counter = (member, offer, terms) => member.ok('POST', `/offers/${offer.id}/counter`, terms);
-const cardOf = (page, name) => page.getByRole('article').filter({ hasText: name });
-const segment = (page, name) => page.getByRole('tab', { name, exact: true, selected: true });
-const poll = page => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+const rowOf = (page, name) => deals(page).filter({ hasText: name });
+const ANSWERS = /Accept|Counter|Decline|Withdraw/;
 
 async function haggle(market, adTerms = {}, offerTerms = {}) {
   const [ana, ben] = [await signUp(market, 'Ana'), await signUp(market, 'Ben')];
@@ -15,93 +27,115 @@ async function haggle(market, adTerms = {}, offerTerms = {}) {
   return { ana, ben, ad, offer: await ben.offer(ad, { amount: 20, ...offerTerms }) };
 }
 
-test('a counter is checked, keeps its words, and shows at once in its parent’s place', async ({ market, open }) => {
-  const { ana, ben, ad } = await haggle(market, { codEnabled: true, deliveryCost: 4 }, { handover: 'cod' });
-  await (await signUp(market, 'Cleo')).offer(ad);
-  const page = await open('/offers', ana);
-  await tap(cardOf(page, 'Cleo'), 'Counter');
-  await tap(page, 'Close');
-  await tap(cardOf(page, 'Ben'), 'Counter');
+test('a counter is checked, keeps its words, and shows at once', async ({ market, open }) => {
+  const { ana, ben, offer } = await haggle(market, { codEnabled: true, deliveryCost: 4 }, { handover: 'cod' });
+  const page = await open(conversationOf(offer), ana);
+  await tap(page, 'Counter');
   await tap(page, 'Send counter-offer');
   await expect(text(page, 'Enter your price')).toBeVisible();
   await field(page, 'Your price').fill('26,50');
   await field(page, 'Message (optional)').fill('It has the map');
   await expect(text(page, 'You get 30.50 €')).toBeVisible();
   await tap(page, 'Close');
-  await tap(cardOf(page, 'Ben'), 'Counter');
+  await tap(page, 'Counter');
 
   await page.route(/\/counter$/, route => route.abort(), { times: 1 });
   await tap(page, 'Send counter-offer');
   await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
-  // The lists never answer again.
-  await page.route(/\/me\/offers/, () => undefined);
+  // The conversation never answers again.
+  await page.route(/\/conversations\/\d+$/, () => undefined);
   await tap(page, 'Send counter-offer');
-  await expect(page.getByRole('article')).toContainText([
-    /Cleo.*Your turn/,
-    /You countered Ben’s offer of 20 €.*It has the map.*Waiting for Ben/,
-  ]);
-  await expect(button(cardOf(page, 'Ben'), /Accept|Counter|Decline|Withdraw/)).toHaveText(['Withdraw']);
+  await expect(page.getByRole('article')).toContainText([/Ben’s offerCountered/, /Your counter-offer.*It has the map/]);
+  await expect(button(page, ANSWERS)).toHaveText(['Withdraw']);
   expect(await ben.offers('sent')).toMatchObject([{ amount: 26.5, total: 30.5 }, { status: 'countered' }]);
 });
 
-test('the other side’s counter moves nothing, and comes first once I ask for it', async ({ market, open }) => {
+test('the other side’s counter moves no row, and comes first when I return', async ({ market, open }) => {
   const { ana, ben, ad, offer } = await haggle(market);
-  await counter(ana, await (await signUp(market, 'Cleo')).offer(ad), { amount: 29 });
   const mine = await counter(ana, offer, { amount: 28 });
+  await counter(ana, await (await signUp(market, 'Cleo')).offer(ad), { amount: 29 });
   await (await signUp(market, 'Dana')).offer(ad);
   const page = await open('/offers', ana);
-  await expect(page.getByRole('article')).toContainText(['Dana', 'Ben', 'Cleo']);
-  const places = async () => Promise.all(['Dana', 'Ben', 'Cleo'].map(name => cardOf(page, name).boundingBox()));
+  await expect(deals(page)).toContainText(['Dana', 'Cleo', 'Ben']);
+  const places = async () => Promise.all(['Dana', 'Ben', 'Cleo'].map(name => rowOf(page, name).boundingBox()));
   const before = await places();
 
   await counter(ben, mine, { amount: 24 });
-  await poll(page);
-  await expect(cardOf(page, 'Ben')).toContainText(/Countered.*28 €/);
-  await expect(button(cardOf(page, 'Ben'), /Accept|Withdraw/)).toHaveCount(0);
+  await expect(rowOf(page, 'Ben')).toContainText(/Your turn.*You get 24 €/);
   expect(await places()).toEqual(before);
-  await tap(page, '1 new offer');
-  await expect(page.getByRole('article')).toContainText([
-    /Your turn.*Ben countered your offer of 28 €/,
-    'Dana',
-    'Cleo',
-  ]);
+  await tap(page, 'Browse');
+  await tap(page, 'Offers, 2 waiting');
+  await expect(deals(page)).toContainText(['Ben', 'Dana', 'Cleo']);
 });
 
-test('an answered offer keeps its place, even when the server moves it to another page', async ({ market, open }) => {
+test('a row keeps its place, even when the server moves it to another page', async ({ market, open }) => {
   const ana = await signUp(market, 'Ana');
   const ad = await ana.publish();
-  for (const buyer of await signUpMany(market, 'Buyer', PAGE_SIZE + 2)) await buyer.offer(ad);
+  const offers = [];
+  for (const buyer of await signUpMany(market, 'Buyer', PAGE_SIZE + 2)) offers.push(await buyer.offer(ad));
   const page = await open('/offers', ana);
-  const first = page.getByRole('article').first();
-  await tap(first, 'Accept');
-  await tap(page.getByRole('dialog'), 'Accept');
-  await expect(first).toContainText(`buyer${PAGE_SIZE + 2}@example.com`);
-  await expect(page.getByRole('article').nth(1)).toContainText('Your ad is reserved for another deal');
-  await expect(button(page, /new offer/)).toBeHidden();
+  await expect(deals(page).first()).toContainText('Your turn');
+  await ana.ok('POST', `/offers/${offers.at(-1).id}/decline`);
+  await expect(deals(page).first()).toContainText(new RegExp(`Buyer${PAGE_SIZE + 2}Declined`));
+  await expect(button(page, /^\d+ new$/)).toBeHidden();
 });
 
-test('Offers opens where something waits, unless the address names a box', async ({ market, open }) => {
+test('accepted offers badge the buyer, chips narrow the list, and an offer on hold waits for nobody', async ({
+  market,
+  open,
+}) => {
   const { ana, ben, ad, offer } = await haggle(market);
   await counter(ana, offer, { amount: 28 });
-  await ana.ok('POST', `/offers/${(await (await signUp(market, 'Cleo')).offer(ad)).id}/accept`);
-  await expect(segment(await open('/offers', ben), 'Sent, 1 waiting')).toBeVisible();
-  const page = await open('/offers?box=received', ben);
-  await expect(page.getByRole('tab', { name: 'Sent, 1 waiting', selected: false })).toBeVisible();
+  const cleo = await signUp(market, 'Cleo');
+  await ben.offer(await cleo.publish({ title: 'Hades' }));
+  const agreed = await cleo.offer(ad);
+  const page = await open('/', cleo);
+  await expect(button(page, 'Offers, 1 waiting')).toBeVisible();
+  await ana.ok('POST', `/offers/${agreed.id}/accept`);
+  await tap(page, 'Offers, 2 waiting');
+  await expect(deals(page)).toHaveCount(2);
+  await tick(page, 'Sent');
+  await expect(deals(page)).toHaveText([/AnaAccepted.*Ana accepted/]);
+  await tick(page, 'Received');
+  await expect(deals(page)).toHaveText([/BenYour turn/]);
 
-  await tap(page, 'Browse');
-  await tap(page, 'Offers, 1 pending');
-  await expect(page.getByText('The game is reserved for someone else')).toBeVisible();
-  await expect(button(page, 'Accept')).toBeHidden();
-  await tap(page, 'Decline');
-  await expect(page.getByRole('dialog')).toContainText(/Decline this counter-offer\?.*Ana gets an e-mail/);
-  await tap(page.getByRole('dialog'), 'Decline');
-  await expect(segment(page, 'Sent')).toBeVisible();
+  const waiting = await open('/offers', ben);
+  await openDeal(waiting, 'On hold');
+  await expect(waiting.getByText('The game is reserved for someone else')).toBeVisible();
+  await expect(button(waiting, 'Accept')).toBeHidden();
+  await tap(waiting, 'Counter');
+  await expect(waiting.getByRole('dialog')).toContainText('cannot be accepted');
+  await expect(waiting.getByRole('dialog')).not.toContainText('you have a deal');
+  await tap(waiting, 'Close');
+  await tap(waiting, 'Back');
+  await expect(button(waiting, 'Offers')).toBeVisible();
+});
 
-  await ben.ok('POST', `/ads/${ad.id}/messages`, { text: 'Tell me if that falls through' });
-  const seller = await open('/', ana);
-  await tap(seller, 'Offers, 1 unread');
-  await expect(segment(seller, 'Messages, 1 waiting')).toBeVisible();
-  await expect(text(seller, 'Tell me if that falls through')).toBeVisible();
+test('the ad says that it is my turn and leads to that deal, whose end is explained', async ({ market, open }) => {
+  const { ana, ben, ad, offer } = await haggle(market);
+  await ben.offer(await ana.publish({ title: 'Hades' }));
+  const page = await open(`/ad/${ad.id}`, ben);
+  await expect(text(page, 'Waiting for Ana to answer')).toBeVisible();
+  await counter(ana, offer, { amount: 28 });
+  await expect(text(page, 'It is your turn to answer Ana')).toBeVisible();
+  await tap(page, 'Answer');
+  await expect(page).toHaveURL(conversationOf(offer));
+
+  await ana.ok('PATCH', `/ads/${ad.id}`, { condition: 'worn' });
+  await expect(timeline(page).getByRole('article')).toContainText([
+    /Ana’s counter-offerEnded/,
+    /The offer has ended\. The seller changed the ad’s game, platform or condition/,
+  ]);
+  await expect(page.getByText('Declined')).toHaveCount(0);
+});
+
+test('a lost answer to Accept ends in the true state', async ({ market, open }) => {
+  const { ana, offer } = await haggle(market);
+  const page = await open(conversationOf(offer), ana);
+  await page.route(/\/accept$/, route => route.fetch().then(() => route.abort()));
+  await answer(page, 'Accept');
+  await expect(text(page, 'ben@example.com')).toBeVisible();
+  await expect(page.getByText(/try again/i)).toHaveCount(0);
 });
 
 test('“1 pending offer” leads to that ad’s offers', async ({ market, open }) => {
@@ -109,13 +143,14 @@ test('“1 pending offer” leads to that ad’s offers', async ({ market, open 
   await ben.offer(await ana.publish({ title: 'Hades' }));
   const page = await open(`/ad/${ad.id}`, ana);
   await click(page.getByRole('link', { name: '1 pending offer' }));
-  await expect(page.getByRole('article')).toHaveText([/Breath of the Wild/]);
+  await expect(deals(page)).toHaveText([/Breath of the Wild/]);
   await page.reload();
-  await expect(page.getByRole('article')).toHaveText([/Breath of the Wild/]);
-  await tap(page, 'Show all');
-  await expect(page.getByRole('article')).toHaveCount(2);
-  await expect(page).toHaveURL('/offers?box=received');
-  await expect(button(cardOf(page, 'Hades'), /Accept|Counter/)).toHaveText(['Accept']);
+  await expect(deals(page)).toHaveText([/Breath of the Wild/]);
+  await tick(page, 'Offers on one ad');
+  await expect(deals(page)).toHaveCount(2);
+  await expect(page).toHaveURL('/offers');
+  await openDeal(page, 'Hades');
+  await expect(button(page, /Accept|Counter/)).toHaveText(['Accept']);
 });
 
 test('Mark sold asks about a deal that was struck while its sheet was open', async ({ market, open }) => {
@@ -124,7 +159,14 @@ test('Mark sold asks about a deal that was struck while its sheet was open', asy
   const page = await open(`/ad/${ad.id}`, ana);
   await expect(button(page, 'Mark sold')).toBeVisible();
   await Promise.all([page.waitForResponse(new RegExp(`/ads/${ad.id}`)), tap(page, 'Mark sold')]);
-  await ben.ok('POST', `/offers/${mine.id}/accept`);
+  await page.route(
+    /\/sold$/,
+    async route => {
+      await ben.ok('POST', `/offers/${mine.id}/accept`);
+      await route.fallback();
+    },
+    { times: 1 },
+  );
 
   await tap(page.getByRole('dialog'), 'Mark sold');
   await expect(text(page, 'Did the game go to Ben?')).toBeVisible();
@@ -135,7 +177,7 @@ test('Mark sold asks about a deal that was struck while its sheet was open', asy
   await tap(page, 'Mark sold');
   await tap(page, 'No, to someone else');
   await expect(text(page, 'Marked as sold')).toBeVisible();
-  await expect((await open('/offers?box=sent', ben)).getByRole('article')).toContainText(/Called off.*Sold/);
+  await expect(deals(await open('/offers', ben))).toContainText(/Called off.*sold to someone else/);
 });
 
 for (const { name: size, options, look: inBothSchemes } of LOOKS)
@@ -154,13 +196,15 @@ for (const { name: size, options, look: inBothSchemes } of LOOKS)
     }
 
     await look('1-list', 'Your turn');
-    await tap(cardOf(page, 'Cleo'), 'Counter');
+    await openDeal(page, 'Cleo');
+    await tap(page, 'Counter');
     await field(page, 'Top-up (optional)').fill('6');
     await choose(page, 'You get');
     await look('2-sheet', 'You get 6 €');
     await tap(page, 'Send counter-offer');
-    await tap(cardOf(page, 'Ben'), 'Accept');
-    await tap(page.getByRole('dialog'), 'Accept');
+    await tap(page, 'Back');
+    await openDeal(page, 'Ben');
+    await answer(page, 'Accept');
     await look('3-accepted', 'Accepted');
     await page.goto(`/ad/${ad.id}`);
     await look('4-ad', 'Reserved for Ben · 1 pending offer');

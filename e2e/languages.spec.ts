@@ -1,6 +1,6 @@
 import { signUp } from '#server/testing/client';
 import { ask } from '#server/testing/messages';
-import { cards, choose, click, field, tap, text } from './support/actions';
+import { cards, choose, click, deals, field, openDeal, tap, text } from './support/actions';
 import { expect, test } from './support/test';
 
 const GERMAN_BROWSER = { locale: 'de-DE' };
@@ -57,7 +57,8 @@ test('a German lists, haggles and completes with an English buyer', async ({ mar
   await expectMail(market, 'jana', 'Neues Angebot für Hades');
 
   await seller.goto('/offers');
-  await expect(seller.getByRole('article')).toContainText(/Du bist dran.*Du bekommst 17,50\s€/);
+  await expect(deals(seller)).toContainText(/Du bist dran.*Du bekommst 17,50\s€/);
+  await openDeal(seller);
   await tap(seller, 'Gegenangebot');
   await field(seller, 'Dein Preis').fill('20');
   await tap(seller, 'Gegenangebot senden');
@@ -67,7 +68,7 @@ test('a German lists, haggles and completes with an English buyer', async ({ mar
   await tap(buyer.getByRole('dialog'), 'Accept');
   await expectMail(market, 'jana', 'Dein Gegenangebot für Hades wurde angenommen');
 
-  await tap(seller, 'Anzeigen');
+  await seller.goto('/my-ads');
   await click(cards(seller).filter({ visible: true }).last());
   await tap(seller, 'Als verkauft markieren');
   await tap(seller, 'Ja, an Ben');

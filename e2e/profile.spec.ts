@@ -1,12 +1,12 @@
 import { signUp } from '#server/testing/client';
-import { field, tap, text } from './support/actions';
+import { field, networkRests, tap, text } from './support/actions';
 import { expect, expectAccessible, test } from './support/test';
 
 test('saving only the town keeps the name that another device changed', async ({ market, open }) => {
   const ana = await signUp(market, 'Ana');
   const page = await open('/account?part=profile', ana);
   await field(page, 'Postcode or town').fill('50667');
-  await page.waitForLoadState('networkidle');
+  await networkRests(page);
   const changes = { displayName: 'Ana B' };
   await ana.ok('PATCH', '/me', changes);
   await expect(field(page, 'Display name')).toHaveValue('Ana');

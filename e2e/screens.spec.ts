@@ -6,8 +6,10 @@ import {
   cards,
   choose,
   click,
+  deals,
   field,
   fillProfile,
+  openDeal,
   pickGame,
   signIn,
   tap,
@@ -142,11 +144,14 @@ for (const { name: size, options, look: inBothSchemes } of LOOKS) {
     await look('confirm');
     await tap(page, 'Cancel');
     await tap(page, 'Back');
-    await tap(page, 'Offers, 2 pending');
-    await click(button(page, 'Accept').first());
+    await tap(page, 'Offers, 2 waiting');
+    await openDeal(page, 'Cleo');
+    await tap(page, 'Accept');
     await look('accept');
     await tap(page.getByRole('dialog'), 'Accept');
     await expect(text(page, 'cleo@example.com')).toBeVisible();
+    await tap(page, 'Back');
+    await expect(deals(page)).toContainText([/Accepted/, /On hold/]);
     await look('offers');
     await tap(page, 'Account');
     await expect(text(page, 'Beta')).toBeVisible();
@@ -215,7 +220,7 @@ for (const { name: size, options, look: inBothSchemes } of LOOKS) {
     test.slow();
     const [ana, ben] = [await signUp(market, 'Ana'), await signUp(market, 'Ben')];
     const ad = await ana.publish({ priceMode: 'offers', exchangeMode: 'any' });
-    const page = await open('/offers?box=messages', ben, options);
+    const page = await open('/offers', ben, options);
     const look = numbered(name => inBothSchemes(page, `deal-${name}`));
     await expect(button(page, 'Find a game')).toBeVisible();
     await look('messages-empty');
@@ -229,13 +234,13 @@ for (const { name: size, options, look: inBothSchemes } of LOOKS) {
     await expect(page.getByRole('article', { name: 'You' })).toHaveText(/\d$/);
 
     const { id } = await ben.ok('PUT', `/ads/${ad.id}/conversation`);
-    await page.goto('/offers?box=messages');
+    await page.goto('/offers');
     await ana.ok('POST', `/conversations/${id}/messages`, { text: 'Yes, and the map. It has no scratches.' });
     const offer = await ben.offer(ad, { amount: 18, message: 'I could come by tonight.' });
     await ana.ok('POST', `/offers/${offer.id}/counter`, { amount: 22 });
-    await expect(text(page, '1 new')).toBeVisible();
+    await expect(deals(page)).toContainText(/Your turn.*1 new/);
     await look('messages');
-    await click(page.getByRole('link', { name: /Yes, and the map/ }));
+    await openDeal(page);
     await expect(text(page, 'Ana’s counter-offer')).toBeVisible();
     await look('conversation');
     await tap(page, 'Counter');

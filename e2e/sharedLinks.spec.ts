@@ -63,7 +63,7 @@ test('a visitor’s first request is the preloaded one, and an ad’s tags go wi
 
   // A member never gets the answer that was fetched for a visitor.
   await ben.offer(ad);
-  await expect(text(await open(`/ad/${ad.id}`, ben), 'Your offer is pending')).toBeVisible();
+  await expect(text(await open(`/ad/${ad.id}`, ben), 'Waiting for Ana to answer')).toBeVisible();
 });
 
 test('a paused ad is missing to the server’s page, and still opens for its seller', async ({ market, open }) => {

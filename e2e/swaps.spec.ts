@@ -69,6 +69,6 @@ for (const { name, options, look } of LOOKS)
     await expect(text(page, /^Your wishlist is private/)).toBeVisible();
     await look(page, 'wishlist-with-swaps');
     await click(waysToSwaps(page));
-    await expect(text(page, 'Your offer is pending')).toBeVisible();
+    await expect(text(page, 'Waiting for Ben to answer')).toBeVisible();
     await look(page, 'swaps');
   });

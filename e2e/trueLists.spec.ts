@@ -138,7 +138,7 @@ test('a search that hangs or fails shows so, and mends itself', async ({ market,
 for (const [path, list] of [
   ['/', SEARCH],
   ['/my-ads', /\/me\/ads/],
-  ['/offers', /\/me\/offers/],
+  ['/offers', /\/me\/negotiations/],
 ] as const)
   test(`${path} says that a refresh failed or that it is offline`, async ({ market, open }) => {
     const ana = await signUp(market, 'Ana');

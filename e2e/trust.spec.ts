@@ -1,7 +1,7 @@
 import { signUp, signUpMany } from '#server/testing/client';
 import { agreeDeal, completeDeal, rate } from '#server/testing/deals';
 import { PAGE_SIZE } from '#src/utils/rules/core/paging';
-import { button, cards, choose, click, field, tap, text } from './support/actions';
+import { button, cards, choose, click, field, openDeal, tap, text } from './support/actions';
 import { LOOKS } from './support/looks';
 import { expect, test } from './support/test';
 
@@ -34,7 +34,8 @@ test('a seller’s page opens from their ad, and from its shared link', async ({
 test('a rating waits for the handover, keeps its words, and outlives a lost answer', async ({ market, open }) => {
   const [ana, ben] = [await signUp(market, 'Ana'), await signUp(market, 'Ben')];
   await agreeDeal(ana, ben);
-  const page = await open('/offers?box=sent', ben);
+  const page = await open('/offers', ben);
+  await openDeal(page);
   await tap(page, 'Rate after the handover');
   await expect(page.getByText('You can rate this deal only once')).toBeVisible();
   await expect(page.getByText('public and final')).toBeVisible();
@@ -77,7 +78,8 @@ for (const { name: size, options, look: inBothSchemes } of LOOKS) {
     await completeDeal(ana, ben);
     for (const title of ['Hades', 'Celeste', 'Elden Ring']) await ana.publish({ title });
 
-    const page = await open('/offers?box=sent', ben, options);
+    const page = await open('/offers', ben, options);
+    await openDeal(page);
     const look = name => inBothSchemes(page, `trust-${name}`);
     await tap(page, /^Rate Anastasia/);
     await choose(page, 'Good');

@@ -1,6 +1,6 @@
 // Two members go from a question to their ratings, through the screens alone.
 import { signUp } from '#server/testing/client';
-import { button, cards, choose, click, field, pickGame, tap, text } from './support/actions';
+import { button, cards, choose, click, deals, field, openDeal, pickGame, tap, text, timeline } from './support/actions';
 import { expect, test } from './support/test';
 
 const DEALS = {
@@ -51,7 +51,7 @@ for (const [kind, { propose, fieldName, counters }] of Object.entries(DEALS))
     await expect.poll(async () => (await ana.get('/me/inbox')).unread).toBe(1);
 
     const seller = await open('/', ana);
-    await tap(seller, 'Offers, 1 unread');
+    await tap(seller, 'Offers, 1 waiting');
     await click(seller.getByRole('link', { name: 'Is the case included?' }));
     await say(seller, 'Yes, and the map');
     await expect(text(buyer, 'Yes, and the map')).toBeVisible();
@@ -59,20 +59,21 @@ for (const [kind, { propose, fieldName, counters }] of Object.entries(DEALS))
     await tap(buyer, 'Back');
     await propose(buyer);
     await tap(buyer, 'Send offer');
-    await expect(text(buyer, 'Waiting for Ana to answer.')).toBeVisible();
+    await expect(text(buyer, /Waiting for Ana to answer$/)).toBeVisible();
 
-    // The seller counters in the conversation, and the buyer in Offers.
+    // The seller stays in the conversation, and the buyer comes back to it through Offers.
+    await buyer.goto('/');
     await tap(seller, 'Counter');
     await field(seller, fieldName).fill(counters[0]);
     await tap(seller, 'Send counter-offer');
     await expect(button(seller, 'Withdraw')).toBeVisible();
-    await tap(buyer, 'Browse');
-    await tap(buyer, 'Offers, 1 pending');
-    await expect(buyer.getByRole('article')).toContainText(new RegExp(`Your turn.*You pay ${counters[0]} €`));
+    await tap(buyer, 'Offers, 1 waiting');
+    await expect(deals(buyer)).toContainText(new RegExp(`Your turn.*You pay ${counters[0]} €`));
+    await openDeal(buyer);
     await tap(buyer, 'Counter');
     await field(buyer, fieldName).fill(counters[1]);
     await tap(buyer, 'Send counter-offer');
-    await expect(text(buyer, 'Waiting for Ana to answer.')).toBeVisible();
+    await expect(text(buyer, /Waiting for Ana to answer$/)).toBeVisible();
 
     await tap(seller, 'Accept');
     await expect(seller.getByRole('dialog')).toContainText(`You get ${counters[1]} €`);
@@ -86,8 +87,7 @@ for (const [kind, { propose, fieldName, counters }] of Object.entries(DEALS))
     await click(seller.getByRole('link', { name: 'Sold to Ben' }));
     await rate(seller, 'Ben', 'On time');
 
-    await buyer.reload();
-    await expect(buyer.getByRole('article')).toContainText(/Completed.*ana@example\.com/);
+    await expect(timeline(buyer)).toContainText(/Completed.*ana@example\.com.*Ana marked the deal complete/);
     await rate(buyer, 'Ana', 'Just as described');
     await click(buyer.getByRole('link', { name: /Ana.*1 deal · 1 good rating/ }));
     await expect(buyer).toHaveURL(`/member/${ana.user.id}`);

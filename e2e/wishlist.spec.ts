@@ -7,6 +7,7 @@ import {
   doubleTap,
   field,
   flickLeft,
+  networkRests,
   pickGame,
   signIn,
   swipe,
@@ -87,7 +88,7 @@ test('a yes on another device is not asked for again, and a no there shows here'
   const ben = await signUp(market, 'Ben');
   const page = await open('/wishlist', ben);
   await tap(page, 'Add');
-  await page.waitForLoadState('networkidle');
+  await networkRests(page);
   await ben.ok('PATCH', '/me', { emailAlerts: true });
   await pickGame(page, 'hades', 'Hades');
   await expect(rows(page)).toHaveCount(1);
@@ -255,7 +256,7 @@ test('offline, a removal and a switch go back and say why; an item that is gone 
   await click(toggle(page, 'Alerts for Hades'));
   await expect(toggle(page, 'Alerts for Hades')).toBeChecked();
   await Promise.all([page.waitForResponse('/me/wishlist'), page.context().setOffline(false)]);
-  await page.waitForLoadState('networkidle');
+  await networkRests(page);
 
   await ben.ok('DELETE', `/me/wishlist/${id}`);
   await Promise.all([page.waitForResponse('/me/wishlist'), tap(page, 'Remove Hades')]);

@@ -28,6 +28,7 @@ require('./standIns/files');
 require('./standIns/keychain');
 require('./standIns/location');
 require('./standIns/locales');
+require('./standIns/push');
 
 // Hermes lacks these.
 for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'DisplayNames', 'Locale'])

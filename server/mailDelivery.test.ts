@@ -63,11 +63,11 @@ test('without PUBLIC_URL, mail caused by hide links to the running server', asyn
   const { folder, members } = await folderWith(openShop);
   const market = await serve(folder, { env: mailgun.env });
   const ad = await on(market, members.seller).publish();
-  await on(market, members.buyer).offer(ad);
+  const { conversationId } = await on(market, members.buyer).offer(ad);
   await mustRun(folder, 'hide', ad.id);
   await jobsDone(folder);
 
   const [mail] = mailgun.taken.filter(({ to }) => to === 'ben@example.com');
   expect(mail.text).toContain('taken down');
-  expect(mail.text.match(/http\S+/g)).toEqual([`${market.url}/offers?box=sent`]);
+  expect(mail.text.match(/http\S+/g)).toEqual([`${market.url}/conversation/${conversationId}`]);
 });

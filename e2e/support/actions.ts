@@ -10,6 +10,11 @@ export const text = (within: Page | Locator, content: string | RegExp) =>
   within.getByText(content, { exact: true }).filter({ visible: true });
 export const cards = (page: Page) => page.getByRole('link').and(page.locator('[href^="/ad/"]'));
 
+/** The rows of Offers. */
+export const deals = (page: Page) => page.locator('a[href^="/conversation/"]').filter({ visible: true });
+export const timeline = (page: Page) => page.getByRole('log').filter({ visible: true });
+export const conversationOf = (offer: { conversationId: string }) => `/conversation/${offer.conversationId}`;
+
 const lastClicks = new WeakMap<Page, { time: number; x: number; y: number }>();
 
 /** One deliberate click: where the app would take it for half of a double tap, it waits as a person would. */
@@ -48,6 +53,22 @@ export const choose = (page: Page, name: string) => click(page.getByRole('radio'
 export const tick = (within: Page | Locator, name: string) =>
   click(within.getByRole('checkbox', { name: new RegExp(`^${name}`) }).first());
 export const goToStep = (page: Page, name: string) => tap(page, new RegExp(`^Step \\d: ${name}$`));
+
+export const openDeal = (page: Page, words: string | RegExp = '') =>
+  click(deals(page).filter({ hasText: words }).first());
+
+/** Taps an answer to an offer, and confirms it. */
+export async function answer(page: Page, name: string) {
+  await tap(page, name);
+  await tap(page.getByRole('dialog'), name);
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+}
+
+/** Playwright's `networkidle` never comes while the stream of events is open. */
+export async function networkRests(page: Page) {
+  const finished = () => page.evaluate(() => performance.getEntriesByType('resource').length);
+  for (let before = -1; before < (before = await finished());) await sleep(500);
+}
 
 export async function signIn(page: Page, market: Marketplace, email: string) {
   await field(page, 'E-mail address').fill(email);

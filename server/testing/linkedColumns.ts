@@ -21,11 +21,11 @@ export async function columnsLinkingTo(db: Db, table: string): Promise<string[]>
 
 /**
  * Each `table.column` that refers to a member: a foreign key to `users`, a column named like one of those, and one
- * that holds an address or its hash.
+ * that holds an e-mail address or its hash.
  */
 export async function memberColumns(db: Db): Promise<string[]> {
   const linkNames = (await columnsLinkingTo(db, 'users')).map(name => name.split('.')[1]);
-  const refers = (name: string) => linkNames.includes(name) || /(email|mailbox|address)(hash)?$/i.test(name);
+  const refers = (name: string) => linkNames.includes(name) || /(email|mailbox|(?<!push)address)(hash)?$/i.test(name);
   const tables = await db.introspection.getTables();
   return tables.flatMap(table => table.columns.flatMap(({ name }) => (refers(name) ? `${table.name}.${name}` : [])));
 }

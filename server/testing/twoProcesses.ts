@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import fs from 'node:fs';
 import http from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { pipeline } from 'node:stream';
 import workerpool from 'workerpool';
 import type { Mail } from '#server/infra/mail/transport';
 import { Caller } from './client';
@@ -17,9 +18,11 @@ async function startBalancer(urls: string[], isReady: () => Promise<unknown>) {
   const server = http.createServer({ keepAliveTimeout: 0 }, async (request, response) => {
     const target = urls[turn++ % urls.length] + request.url;
     await isReady();
-    const passed = http.request(target, { method: request.method, headers: request.headers, agent }, answer =>
-      answer.pipe(response.writeHead(answer.statusCode!, answer.headers)),
-    );
+    const passed = http.request(target, { method: request.method, headers: request.headers, agent }, answer => {
+      response.writeHead(answer.statusCode!, answer.headers).flushHeaders();
+      // Unlike `pipe`, this ends a stream of events on one side when the other hangs up.
+      pipeline(answer, response, () => {});
+    });
     request.pipe(passed.on('error', error => response.destroy(error)));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');

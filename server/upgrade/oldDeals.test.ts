@@ -1,7 +1,8 @@
 import { Member } from '#server/testing/client';
 import { column } from '#server/testing/dataFolder';
 import { foldersForEachTest } from '#server/testing/folders';
-import { restoreRelease } from '#server/testing/releases/folder';
+import { allPages } from '#server/testing/messages';
+import { RELEASES, restoreRelease } from '#server/testing/releases/folder';
 
 const { empty, serve } = foldersForEachTest();
 
@@ -29,4 +30,22 @@ test('offers of 0.1.0 are the buyer’s, purchases stay purchases, and a sold de
   expect(idsOf(offers.filter(offer => offer.isPurchase))).toEqual(purchases.sort());
   expect(idsOf(offers.filter(offer => offer.completed))).toEqual(sold.sort());
   expect(column(folder, 'select sum(deals) from users')).toEqual([2 * sold.length]);
+});
+
+test.each(RELEASES)('each offer and unread message of %s has its row in Offers', async version => {
+  const folder = empty();
+  const { members } = restoreRelease(folder, version);
+  const market = await serve(folder);
+  let checked = 0;
+  for (const { tokens } of Object.values(members).filter(({ answers }) => answers['/me'].status === 200)) {
+    const member = new Member(market.url, tokens[0], {});
+    const rows = await allPages(member, '/me/negotiations');
+    for (const offer of [...(await member.offers('received')), ...(await member.offers('sent'))]) {
+      expect(rows.find(row => row.id === offer.conversationId)).toMatchObject({ adId: offer.adId, role: offer.role });
+      checked++;
+    }
+    for (const { id, unread } of await allPages(member, '/me/conversations'))
+      expect(rows.find(row => row.id === id)).toMatchObject({ unread, ...(unread > 0 && { hasUnseen: true }) });
+  }
+  expect(checked).toBeGreaterThan(5);
 });

@@ -108,7 +108,7 @@ test('one member’s questions about many ads bring three mails, and then one fo
   market.wait(HOUR);
   const rest = await market.takeMail();
   expect(rest).toMatchObject([
-    { subject: 'New messages about 25 ads', text: expect.stringMatching(/5 more.*\n.*\/offers\?box=messages$/) },
+    { subject: 'New messages about 25 ads', text: expect.stringMatching(/5 more.*\n.*\/offers$/) },
   ]);
   expect(linksIn(rest[0])).toHaveLength(20);
   expect(await mailedAfter(DAY)).toEqual([]);

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { ROWS_PER_STEP } from '#server/infra/jobs/stages';
 import { signUp } from '#server/testing/client';
 import { listen } from '#server/testing/eventStream';

@@ -59,6 +59,7 @@ test('accepting reserves both ads, and calling off frees both', async () => {
   expect(await reservedIds()).toEqual([hades.id, zelda.id]);
   expect((await ben.get(`/ads/${hades.id}`)).own.deal).toEqual({
     offerId: deal.id,
+    conversationId: deal.conversationId,
     buyerName: 'Ana',
     role: 'buyer',
     otherAdId: zelda.id,

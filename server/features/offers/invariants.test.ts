@@ -3,7 +3,7 @@ import { signUp } from '#server/testing/client';
 import { startInMemory } from '#server/testing/inMemory';
 import { twoProcessesForFile } from '#server/testing/twoProcesses';
 import { DAY } from '#src/utils/rules/core/time';
-import { allowedActions, waitsForMe } from '#src/utils/rules/offer/offerStates';
+import { allowedActions } from '#src/utils/rules/offer/offerStates';
 
 const KINDS = [
   'offer',
@@ -117,7 +117,8 @@ test.each([
             for (const offer of offers.filter(each => each.offeredAdId === id))
               if (['pending', 'accepted'].includes(offer.status)) expect(offer.offeredCondition).toBe(condition);
             expect(sellerStanding.deals).toBe(views[index].filter(offer => offer.completed).length);
-            expect((await member.get('/me/inbox')).pending).toBe(views[index].filter(waitsForMe).length);
+            const acceptable = views[index].filter(offer => allowedActions(offer).includes('accept'));
+            expect((await member.get('/me/inbox')).pending).toBe(acceptable.length);
           }
           for (const card of await market.visitor.search()) expect(card.reserved).toBe(inDeals.includes(card.id));
           if (completed.size > 0) seen.add('completed');

@@ -116,23 +116,23 @@ describe('two actions at once have one winner', () => {
 test('each offer and answer sends the other side one mail with a link, at the sign-in address', async () => {
   await changeAddress(market, ben, 'other@example.com', '/me/contact-email');
   const offer = await ben.offer(ad);
-  await cleo.offer(ad);
+  const other = await cleo.offer(ad);
   await answer(ana, offer, 'accept');
   await answer(ana, offer, 'accept');
   await answer(ben, offer, 'withdraw', { from: 'accepted' });
   await ana.ok('POST', `/ads/${ad.id}/sold`);
   const expected = [
-    ['ana', 'New offer', 'received'],
-    ['ana', 'New offer', 'received'],
-    ['ben', 'accepted', 'sent'],
-    ['ana', 'called off', 'received'],
-    ['cleo', 'declined', 'sent'],
+    ['ana', 'New offer', offer],
+    ['ana', 'New offer', other],
+    ['ben', 'accepted', offer],
+    ['ana', 'called off', offer],
+    ['cleo', 'declined', other],
   ];
   expect(await market.takeMail()).toMatchObject(
-    expected.map(([name, words, box]) => ({
+    expected.map(([name, words, { conversationId }]) => ({
       recipient: `${name}@example.com`,
       subject: expect.stringContaining(words),
-      text: expect.stringContaining(`https://games.example/offers?box=${box}`),
+      text: expect.stringContaining(`https://games.example/conversation/${conversationId}`),
     })),
   );
 });

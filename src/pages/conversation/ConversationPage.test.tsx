@@ -43,7 +43,7 @@ test('a buyer asks from the ad, and gets answers, also after the app was in the 
   await expectText('And the map');
 });
 
-test('a message that failed and one half typed outlive a restart', async () => {
+test('after a restart, a message that failed goes out, and one half typed is still there', async () => {
   await launch(`conversation/${id}`, ben);
   await expectText(/^Never pay in advance/);
   cutNetwork();
@@ -55,7 +55,8 @@ test('a message that failed and one half typed outlive a restart', async () => {
 
   global.reachableServer = market.url;
   await launch(`conversation/${id}`, ben);
-  await expectText('Not sent');
+  await waitFor(async () => expect(await stored()).toEqual(['First']));
+  await expectText('First');
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Second');
   await press('Send');
   await waitFor(async () => expect(await stored()).toEqual(['First', 'Second']));

@@ -46,7 +46,8 @@ test('a link to nobody says so', async () => {
 test('a buyer rates a completed deal', async () => {
   const [dana, eli] = [await signUp(market, 'Dana'), await signUp(market, 'Eli')];
   await completeDeal(dana, eli);
-  await launch('offers?box=sent', eli);
+  await launch('offers', eli);
+  await press(/Dana/, 'link');
   await press('Rate Dana');
   await press('Publish rating');
   await expectText('Choose good or bad');

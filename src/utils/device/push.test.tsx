@@ -3,9 +3,9 @@ import { expectText, launch, marketForPhone, meanwhile, press } from '#jest/phon
 import { phone } from '#jest/standIns/push';
 import { openLink } from '#jest/system';
 import { signUp } from '#server/testing/client';
+import { column } from '#server/testing/dataFolder';
 import { ask } from '#server/testing/messages';
 import { startFcm } from '#server/testing/pushServices';
-import { column } from '#src/utils/theme/useTheme';
 
 let fcm;
 const market = marketForPhone(async () => (fcm = await startFcm()).env);

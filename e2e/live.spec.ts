@@ -1,0 +1,173 @@
+import { seededRandom } from '#server/demo/random';
+import { signUp } from '#server/testing/client';
+import { ask, write } from '#server/testing/messages';
+import { wishFor } from '#server/testing/swaps';
+import {
+  answer,
+  button,
+  click,
+  conversationOf,
+  deals,
+  field,
+  networkRests,
+  tap,
+  text,
+  timeline,
+} from './support/actions';
+import { expect, test } from './support/test';
+
+const DESKTOP = { viewport: { width: 1280, height: 800 } };
+const STEPS = 40;
+
+test('a new price shows in the conversation at once, as a line and on the button', async ({ market, open }) => {
+  const [ana, ben] = [await signUp(market, 'Ana'), await signUp(market, 'Ben')];
+  const ad = await ana.publish({ price: 30 });
+  const page = await open(conversationOf(await ask(ben, ad)), ben);
+  await expect(button(page, 'Buy for 30 €')).toBeVisible();
+  await ana.ok('PATCH', `/ads/${ad.id}`, { price: 22 });
+  await expect(button(page, 'Buy for 22 €')).toBeVisible();
+  await expect(timeline(page).getByRole('article').last()).toContainText('Ana changed the price to 22 €');
+});
+
+test('an open conversation asks nothing while nothing happens', async ({ market, open }) => {
+  const [ana, ben] = [await signUp(market, 'Ana'), await signUp(market, 'Ben')];
+  const message = await ask(ben, await ana.publish());
+  const page = await open('/', ben);
+  await page.clock.install();
+  await page.goto(conversationOf(message));
+  await expect(timeline(page)).toBeVisible();
+  await networkRests(page);
+  const asked = [];
+  page.on('request', request => asked.push(request.url()));
+  await page.clock.runFor(15_000);
+  await networkRests(page);
+  expect(asked).toEqual([]);
+});
+
+for (const [fault, mistreat] of Object.entries({ refuses: route => route.fulfill({ status: 502 }), holds: () => {} }))
+  test(`the app catches up behind a proxy that ${fault} the stream`, async ({ market, open }) => {
+    const [ana, ben] = [await signUp(market, 'Ana'), await signUp(market, 'Ben')];
+    const message = await ask(ben, await ana.publish());
+    const page = await open('/', ben);
+    await page.route('/me/events', mistreat);
+    await page.goto(conversationOf(message));
+    for (const words of ['First', 'Second']) {
+      await expect(timeline(page)).toBeVisible();
+      await write(ana, message.conversationId, words);
+      await expect(text(page, words)).toBeVisible();
+    }
+  });
+
+test('a hit badges the Wishlist tab until its list was opened', async ({ market, open }) => {
+  const [ana, ben] = [await signUp(market, 'Ana'), await signUp(market, 'Ben')];
+  await wishFor(ben, 'Hades');
+  const page = await open('/', ben);
+  await expect(button(page, 'Wishlist')).toBeVisible();
+  await ana.publish({ title: 'Hades' });
+  await tap(page, 'Wishlist, 1 waiting');
+  await click(page.getByRole('tab', { name: /^Recent alerts/ }));
+  await expect(button(page, 'Wishlist')).toBeVisible();
+});
+
+const STATES = { pending: 'Pending', accepted: 'Accepted', declined: 'Declined', withdrawn: 'Withdrawn' };
+
+/** What the screens must say, worked out from the API and not by the app's own rules. */
+function labelOf({ status, calledOff, role, proposedBy }) {
+  if (calledOff) return 'Called off';
+  return status === 'pending' && role !== proposedBy ? 'Your turn' : STATES[status];
+}
+
+for (const seed of [21, 2027])
+  test(`in a random walk, both members' screens agree with the API (seed ${seed})`, async ({ market, open }) => {
+    test.slow();
+    const random = seededRandom(seed);
+    const [ana, ben] = [await signUp(market, 'Ana'), await signUp(market, 'Ben')];
+    const ad = await ana.publish({ priceMode: 'offers', price: 60 });
+    const first = await ask(ben, ad);
+    const address = `/conversations/${first.conversationId}`;
+    const sides = [];
+    for (const member of [ana, ben]) {
+      const chat = await open(conversationOf(first), member, DESKTOP);
+      // A second device, which shows the list.
+      sides.push({ member, chat, list: await open('/offers', member), isOffline: false });
+    }
+    const [seller, buyer] = sides;
+    const written = [first.text];
+    const done = new Set();
+    let amount = 10;
+
+    async function propose({ chat }, opener, sender) {
+      await tap(chat, opener);
+      await field(chat, 'Your price').fill(String(++amount));
+      await tap(chat, sender);
+      await expect(chat.getByRole('dialog')).toBeHidden();
+    }
+    async function connect(side, isOffline) {
+      side.isOffline = isOffline;
+      for (const page of [side.chat, side.list]) await page.context().setOffline(isOffline);
+    }
+    async function movesOf(side) {
+      const [offer] = (await side.member.get(address)).offers;
+      const label = offer && labelOf(offer);
+      const anywhere = {
+        async write() {
+          written.push(`Note ${written.length}`);
+          await field(side.chat, 'Message').fill(written.at(-1));
+          await tap(side.chat, 'Send');
+        },
+        [side.isOffline ? 'return' : 'leave']: () => connect(side, !side.isOffline),
+        ...(side === seller && { reprice: () => ana.ok('PATCH', `/ads/${ad.id}`, { price: 60 + ++amount }) }),
+      };
+      if (side.isOffline) return anywhere;
+      const answering = {
+        'Your turn': {
+          counter: () => propose(side, 'Counter', 'Send counter-offer'),
+          accept: () => answer(side.chat, 'Accept'),
+          decline: () => answer(side.chat, 'Decline'),
+        },
+        Pending: { withdraw: () => answer(side.chat, 'Withdraw') },
+        Accepted: { callOff: () => answer(side.chat, 'Call off') },
+      }[label];
+      const dealing = answering ?? (side === buyer && { offer: () => propose(side, 'Propose price', 'Send offer') });
+      return dealing && random.between(0, 1) < 0.6 ? dealing : anywhere;
+    }
+    async function expectAgreement({ member, chat, list }) {
+      const { ad: shown, offers, role } = await member.get(address);
+      const { unseen } = await member.get('/me/inbox');
+      const soon = { timeout: 1_000 };
+      await expect(chat.getByRole('link', { name: /Zelda/ })).toContainText(`${shown.price} €`, soon);
+      for (const page of [chat, list])
+        await expect(button(page, unseen ? `Offers, ${unseen} waiting` : 'Offers')).toBeVisible(soon);
+      const label = offers[0] && labelOf(offers[0]);
+      // With the conversation in view, nothing stays unseen.
+      expect(unseen).toBe(Number(label === 'Your turn'));
+      if (!label) return;
+      const card = timeline(chat)
+        .getByRole('article')
+        .filter({ hasText: /^(Your|\w+’s) (counter-)?offer/ })
+        .last();
+      await expect(card).toContainText(
+        new RegExp(`${label}.*You ${role === 'buyer' ? 'pay' : 'get'} ${offers[0].total} €`),
+        soon,
+      );
+      await expect(deals(list)).toContainText(label, soon);
+      await expect(button(chat, 'Accept')).toHaveCount(Number(label === 'Your turn'), soon);
+    }
+
+    for (let step = 0; step < STEPS; step++) {
+      const [name, move] = random.pick(Object.entries(await movesOf(random.pick(sides))));
+      await test.step(`${step}: ${name}`, async () => {
+        await move();
+        for (const side of sides)
+          if (!side.isOffline) await expect(() => expectAgreement(side)).toPass({ timeout: 15_000 });
+      });
+      done.add(name);
+    }
+    for (const side of sides) await connect(side, false);
+    for (const side of sides) {
+      await expect(() => expectAgreement(side)).toPass({ timeout: 15_000 });
+      await expect(text(timeline(side.chat), /^Note \d+$/)).toHaveCount(written.length - 1);
+    }
+    expect((await ana.get(`${address}/messages`)).items.map(message => message.text).sort()).toEqual(written.sort());
+    expect([...done]).toEqual(expect.arrayContaining(['leave', 'return', 'write', 'offer']));
+  });
