@@ -129,7 +129,7 @@ test('check 12: marking an ad sold declines both offers and takes it out of Brow
   await expect(text(page, 'Sold')).toBeVisible();
   await tap(page, 'Back');
   await expect(page.getByText('Nothing is for sale yet')).toBeVisible();
-  await tap(page, 'Offers');
+  await tap(page, /^Offers/);
   await expect(deals(page)).toHaveText([/Ended.*The game has been sold/, /Ended.*The game has been sold/]);
   await tap(page, 'My ads');
   await click(page.getByRole('tab', { name: 'Sold' }));

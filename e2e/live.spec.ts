@@ -24,7 +24,7 @@ test('a new price shows in the conversation at once, as a line and on the button
   const ad = await ana.publish({ price: 30 });
   const page = await open(conversationOf(await ask(ben, ad)), ben);
   await expect(button(page, 'Buy for 30 €')).toBeVisible();
-  await ana.ok('PATCH', `/ads/${ad.id}`, { price: 22 });
+  await ana.ok('PUT', `/ads/${ad.id}`, await ana.adBody({ price: 22 }));
   await expect(button(page, 'Buy for 22 €')).toBeVisible();
   await expect(timeline(page).getByRole('article').last()).toContainText('Ana changed the price to 22 €');
 });
@@ -38,7 +38,7 @@ test('an open conversation asks nothing while nothing happens', async ({ market,
   await expect(timeline(page)).toBeVisible();
   await networkRests(page);
   const asked = [];
-  page.on('request', request => asked.push(request.url()));
+  page.on('request', request => request.url().includes('/assets/') || asked.push(request.url()));
   await page.clock.runFor(15_000);
   await networkRests(page);
   expect(asked).toEqual([]);
@@ -116,7 +116,10 @@ for (const seed of [21, 2027])
           await tap(side.chat, 'Send');
         },
         [side.isOffline ? 'return' : 'leave']: () => connect(side, !side.isOffline),
-        ...(side === seller && { reprice: () => ana.ok('PATCH', `/ads/${ad.id}`, { price: 60 + ++amount }) }),
+        ...(side === seller && {
+          reprice: async () =>
+            ana.ok('PUT', `/ads/${ad.id}`, await ana.adBody({ priceMode: 'offers', price: 60 + ++amount })),
+        }),
       };
       if (side.isOffline) return anywhere;
       const answering = {

@@ -1,7 +1,7 @@
 import { signUp } from '#server/testing/client';
 import { jpeg } from '#server/testing/fixtures';
 import { mustRun } from '#server/testing/process';
-import { button, cards, choose, field, goToStep, pickGame, tap, text } from './support/actions';
+import { button, cards, choose, field, goToStep, networkRests, pickGame, tap, text } from './support/actions';
 import { expect, test } from './support/test';
 
 /** A member's own entry for Bloodborne, and the way to merge it into the catalogue's. */
@@ -47,7 +47,7 @@ for (const reopens of [false, true]) {
     await duplicate.merge();
     // A newer version of the ad, with nothing changed, makes the app compare its draft with it.
     await ana.ok('PUT', `/ads/${ad.id}`, await ana.adBody({ title: 'Bloodborne', photos }));
-    if (reopens) await page.reload();
+    await (reopens ? page.reload() : networkRests(page));
     await tap(page, 'Save changes');
     await expect(text(page, 'Changes saved')).toBeVisible();
     expect(await ana.search()).toMatchObject([{ title: 'Bloodborne', price: 19 }]);

@@ -4,7 +4,7 @@ import { hasPublicPage } from '#server/features/members/publicPage';
 import { shownName } from '#server/features/members/standing';
 import { nudge } from '#server/features/notifications/notify';
 import { byId, PAGE_PROBE, splitPage } from '#server/infra/db/paging';
-import { inTransaction } from '#server/infra/db/transaction';
+import { inTransaction, type Transaction } from '#server/infra/db/transaction';
 import { conflict, notFound, Refusal } from '#server/infra/errors';
 import { workInSteps } from '#server/infra/jobs/steps';
 import { LIMITS } from '#src/utils/rules/core/limits';
@@ -37,15 +37,25 @@ export function blockMember(outer: Context, blockerId: number, blockedId: number
       .executeTakeFirstOrThrow();
     if (total >= LIMITS.blocks) throw conflict(phrase('refusal.tooManyBlocks', { max: LIMITS.blocks }));
     await db.insertInto('blocks').values({ blockerId, blockedId, createdAt: now() }).execute();
-    await nudge(context, blockerId);
+    await nudgeBoth(context, blockerId, blockedId);
     await workInSteps(context, endOffersBetween, { blockerId, blockedId });
   });
 }
 
 export function unblockMember(outer: Context, blockerId: number, blockedId: number): Promise<void> {
-  return inTransaction(outer, async ({ db }) => {
-    await db.deleteFrom('blocks').where('blockerId', '=', blockerId).where('blockedId', '=', blockedId).execute();
+  return inTransaction(outer, async context => {
+    const block = context.db.deleteFrom('blocks').where('blockerId', '=', blockerId).where('blockedId', '=', blockedId);
+    if (await block.returning('id').executeTakeFirst()) await nudgeBoth(context, blockerId, blockedId);
   });
+}
+
+/** The other's apps hear of it only if the two have a conversation, which has just closed or opened. */
+async function nudgeBoth(context: Transaction, blockerId: number, blockedId: number): Promise<void> {
+  await nudge(context, blockerId);
+  const shared = (sellerId: number, buyerId: number) =>
+    context.db.selectFrom('conversations').select('id').where('sellerId', '=', sellerId).where('buyerId', '=', buyerId);
+  if (await shared(blockerId, blockedId).unionAll(shared(blockedId, blockerId)).limit(1).executeTakeFirst())
+    await nudge(context, blockedId);
 }
 
 /** Newest first. */

@@ -33,7 +33,11 @@ export function selectUnseen(db: Db, memberId: number) {
 }
 
 /** Newest first. */
-export function selectSteps(db: Db, memberId: number, conversationId: number | Expression<number>) {
+export function selectSteps(
+  db: Db,
+  memberId: number | Expression<number>,
+  conversationId: number | Expression<number>,
+) {
   return db
     .selectFrom('activity')
     .where('activity.memberId', '=', memberId)

@@ -1,7 +1,7 @@
 import { expressionBuilder } from 'kysely';
 import { isWaiting } from '#server/features/ads/offerSql';
 import { blockedEitherWay, holds } from '#server/features/members/blocks';
-import { isStep } from '#server/features/notifications/activity';
+import { selectSteps } from '#server/features/notifications/activity';
 import { tellParties, type Happening } from '#server/features/notifications/notify';
 import type { Tables } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
@@ -27,22 +27,18 @@ export const tellConversations = steppedJob<{ adId: number; news: AdNews; at: nu
           .select(({ ref }) =>
             blockedEitherWay(ref('conversations.sellerId'), ref('conversations.buyerId')).as('isBlocked'),
           )
-          .select(({ exists, selectFrom }) =>
-            exists(
-              selectFrom('activity')
-                .select('activity.id')
-                .whereRef('memberId', '=', 'conversations.buyerId')
-                .whereRef('conversationId', '=', 'conversations.id')
-                .where(isStep)
-                .where('kind', 'in', ['declined', 'withdrawn', 'calledOff', 'completed'])
-                .where('activity.createdAt', '>=', at),
-            ).as('hasJustEnded'),
+          .select(({ ref }) =>
+            selectSteps(db, ref('conversations.buyerId'), ref('conversations.id'))
+              .select(step => step.fn.coalesce('activity.reason', 'activity.kind').as('what'))
+              .limit(1)
+              .as('lastStep'),
           )
           .where('adId', '=', adId),
       order: 'conversations.buyerId',
       act(context, conversations) {
         // Where an offer has ended with the ad, its line says so already.
-        const told = conversations.filter(each => !each.isBlocked && !(news.kind === 'adEnded' && each.hasJustEnded));
+        const sayingSo: unknown[] = news.reason ? [news.reason, 'soldElsewhere', 'completed'] : [];
+        const told = conversations.filter(each => !each.isBlocked && !sayingSo.includes(each.lastStep));
         return tellParties(context, told, { ...news, createdAt: at, actor: 'seller', isQuiet: true });
       },
     }),
