@@ -1,7 +1,10 @@
 import sharp from 'sharp';
 import { signUp } from '#server/testing/client';
 import { button, tap, text } from './support/actions';
+import { findChromium } from '../scripts/chromium.cjs';
 import { expect, test } from './support/test';
+
+test.use({ channel: 'chromium', launchOptions: { executablePath: findChromium({ whole: true }) } });
 
 test('the web app has a manifest whose icons are what it says', async ({ open }) => {
   const page = await open('/');
