@@ -202,7 +202,10 @@ test('the picker takes a request for a missing game, and says when search is dow
 
 test('an ended session opens Account, and signing in leads back to the draft', async ({ market, open }) => {
   const ana = await signUp(market, 'Ana');
-  const page = await open('/sell', ana);
+  const page = await open('/', ana);
+  // The stream would tell of it before Publish does.
+  await page.route('/me/events', () => {});
+  await page.goto('/sell');
   await startAd(page, '41');
   await goToStep(page, 'Preview');
   await ana.ok('POST', '/auth/signout');

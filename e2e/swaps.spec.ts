@@ -33,16 +33,16 @@ test('two members complete a matched swap, from a wish to both ads being sold', 
   await tap(buyer.getByRole('article'), 'Propose exchange');
   await expect(field(buyer, 'Top-up (optional)')).toHaveValue('8');
   await tap(buyer, 'Send offer');
-  await expect(text(buyer, 'Waiting for Ana to answer.')).toBeVisible();
+  await expect(text(buyer, /Waiting for Ana to answer$/)).toBeVisible();
 
   const seller = await open('/my-ads', ana);
   await click(waysToSwaps(seller));
-  await tap(seller, 'See their offer');
+  await tap(seller, 'Answer');
   await tap(seller, 'Accept');
   await expect(seller.getByRole('dialog')).toContainText('You get 8 €');
   await tap(seller.getByRole('dialog'), 'Accept');
   await expect(seller.getByRole('dialog')).toBeHidden();
-  await tap(seller, 'My ads');
+  await seller.goto('/my-ads');
   await expect(waysToSwaps(seller)).toHaveCount(0);
   await click(cards(seller).filter({ visible: true }).last());
   await tap(seller, 'Mark sold');
