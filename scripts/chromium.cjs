@@ -9,9 +9,5 @@ exports.findChromium = ({ whole = false } = {}) => {
   const folders = (process.env.PATH ?? '').split(path.delimiter);
   const names = [...(whole ? [] : ['chromium-headless-shell']), 'chromium', 'chromium-browser', 'google-chrome'];
   const candidates = names.flatMap(name => folders.map(folder => path.join(folder, name)));
-  // The headless shell needs a quarter less time than the whole browser.
-  const candidates = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'].flatMap(name =>
-    folders.map(folder => path.join(folder, name)),
-  );
   return process.env.CHROMIUM ?? candidates.find(file => fs.existsSync(file));
 };
