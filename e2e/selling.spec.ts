@@ -200,7 +200,7 @@ test('the picker takes a request for a missing game, and says when search is dow
   await expect(button(page, /Halo 3/)).toBeVisible();
 });
 
-test('an ended session opens Account, and signing in leads back to the draft', async ({ market, open }) => {
+test('an ended session asks for sign-in where the member is, and signing in leads back to the draft', async ({ market, open }) => {
   const ana = await signUp(market, 'Ana');
   const page = await open('/', ana);
   // The stream would tell of it before Publish does.
@@ -210,7 +210,7 @@ test('an ended session opens Account, and signing in leads back to the draft', a
   await goToStep(page, 'Preview');
   await ana.ok('POST', '/auth/signout');
   await tap(page, 'Publish');
-  await expect(page.getByRole('heading', { name: 'Account' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Sign in to sell a game' })).toBeVisible();
   await signIn(page, market, 'ana@example.com');
   await tap(page, 'Publish');
   await expect(cards(page)).toHaveText([/41 €/]);
