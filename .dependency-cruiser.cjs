@@ -8,7 +8,7 @@ const FLOORS = [
   ['ads'],
   ['offers', 'reports', 'search', 'wishlist'],
   ['blocks', 'conversations', 'ratings', 'selling'],
-  ['moderation', 'profiles'],
+  ['handovers', 'moderation', 'profiles'],
   ['curation', 'pages', 'prices', 'privacy', 'swaps'],
 ];
 const SHARED = '^src/utils/(rules|text)/';

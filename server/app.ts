@@ -12,6 +12,7 @@ import { catalogueRoutes } from './features/catalogue/routes';
 import { Presence } from './features/conversations/Presence';
 import { conversationRoutes } from './features/conversations/routes';
 import { gameQueueRoutes } from './features/curation/routes';
+import { handoverRoutes } from './features/handovers/routes';
 import { memberRoutes } from './features/members/routes';
 import { callerReader, readCaller } from './features/members/sessions';
 import { queueRoutes } from './features/moderation/queue/routes';
@@ -137,6 +138,7 @@ export async function buildApp(
   reportRoutes(api);
   queueRoutes(api);
   profileRoutes(api);
+  handoverRoutes(api);
   blockRoutes(api);
   gameQueueRoutes(api);
   privacyRoutes(api);

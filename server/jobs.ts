@@ -8,6 +8,7 @@ import { clearRejectedGame, rejectionMail } from './features/curation/clearRejec
 import { closeRequests } from './features/curation/closeRequests';
 import { correctPlatform } from './features/curation/correctPlatform';
 import { followJoinedGame } from './features/curation/followJoinedGame';
+import { followDeals } from './features/handovers/followDeals';
 import { addressCodeMail, eraseFormerMail, formerAddressMail } from './features/members/addressMail';
 import { clearExpiredSignIns } from './features/members/clearExpiredSignIns';
 import { signInMail } from './features/members/signInMail';
@@ -75,6 +76,7 @@ export const JOBS: Job<unknown>[] = [
   declineOffers,
   withdrawOffers,
   endOffersBetween,
+  followDeals,
   messageMail,
   messageMailTimer,
   followJoinedGame,

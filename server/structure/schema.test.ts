@@ -16,7 +16,7 @@ const market = marketForEachTest();
 
 test('every column that refers to a game is named so that `GameColumn` finds it', async () => {
   const columns = await columnsLinkingTo(market.context.db, 'games');
-  expect(columns).toContain('offers.offeredGameId');
+  expect(columns).toContain('ads.exchangeGameId');
   expect(columns.filter(name => !/\.(gameId|\w+GameId)$/.test(name))).toEqual(['games.mergedInto']);
 });
 

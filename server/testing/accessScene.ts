@@ -1,6 +1,7 @@
 // Who may call each route, and a marketplace in which each has something to name.
 import { savePhoto } from '#server/features/photos/store';
 import { signUp } from './client';
+import { ADDRESS } from './deals';
 import { jpeg } from './fixtures';
 import type { InMemoryMarketplace } from './inMemory';
 import { signUpModerator } from './moderators';
@@ -25,6 +26,7 @@ export const ACCESS = [
   ['GET /ads/:id', 200, 200, 200, 200, 200, 200],
   ['GET /members/:id', 200, 200, 200, 200, 200, 200],
   ['GET /members/:id/ads', 200, 200, 200, 200, 200, 200],
+  ['GET /members/:id/listings', 200, 200, 200, 200, 200, 200],
   ['GET /members/:id/ratings', 200, 200, 200, 200, 200, 200],
   ['GET /photos/:id', 200, 200, 200, 200, 200, 200],
   ['GET /photos/:id/thumbnail', 200, 200, 200, 200, 200, 200],
@@ -98,6 +100,11 @@ export const ACCESS = [
   ['POST /offers/:id/counter', 401, 404, 404, 403, 404, 201],
   ['POST /offers/:id/decline', 401, 404, 404, 403, 404, 200],
   ['POST /offers/:id/withdraw', 401, 404, 404, 403, 404, 200],
+  ['PUT /offers/:id/meeting', 401, 404, 404, 403, 404, 409],
+  ['PUT /offers/:id/address', 401, 404, 404, 403, 404, 409],
+  ['POST /offers/:id/shipment', 401, 404, 404, 403, 404, 409],
+  ['POST /offers/:id/confirm', 401, 404, 404, 403, 404, 409],
+  ['POST /offers/:id/dispute', 401, 404, 404, 404, 404, 409],
   ['POST /reports', 201, 201, 201, 201, 201, 403],
   ['GET /moderation/summary', 401, 403, 403, 403, 200, 403],
   ['GET /moderation/log', 401, 403, 403, 403, 200, 403],
@@ -157,6 +164,10 @@ export async function setScene(market: InMemoryMarketplace) {
     reason: 'other',
     key: (await moderator.get('/moderation/games')).items[0].key,
     intoGameId: '1',
+    ...ADDRESS,
+    at: '2027-01-09T17:00:00Z',
+    place: 'The station',
+    carrier: 'dhl',
   };
   const ids: Record<string, string> = { photos: photo.id, ads: ad.id, offers: offer.id };
   const pathOf = (pattern: string): string =>

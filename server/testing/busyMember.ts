@@ -1,7 +1,7 @@
 import { AD_LIFETIME } from '#src/utils/rules/ad/adStates';
 import { HOUR } from '#src/utils/rules/core/time';
 import { changeAddress, signUp, type Member } from './client';
-import { agreeDeal, completeDeal, rate } from './deals';
+import { ADDRESS, agreeDeal, BY_POST, completeDeal, rate } from './deals';
 import type { InMemoryMarketplace } from './inMemory';
 import { ask, write } from './messages';
 import { signUpModerator } from './moderators';
@@ -46,6 +46,10 @@ export async function busyMember(market: InMemoryMarketplace) {
   await rate(zora, sale, true, `${MARK} rates`);
   await rate(ben, sale, true, `Thanks, ${MARK}`);
   await agreeDeal(ben, zora);
+  const posted = await zora.offer(await ben.publish({ ...BY_POST, price: 34 }), { handover: 'cod' });
+  await ben.ok('POST', `/offers/${posted.id}/accept`);
+  await zora.ok('PUT', `/offers/${posted.id}/address`, { ...ADDRESS, name: `${MARK} at home` });
+  for (const member of [zora, ben]) await member.ok('POST', `/offers/${posted.id}/confirm`);
   await zora.offer(bens, { message: `${MARK} offers` });
   await write(ben, (await ask(zora, bens, `${MARK} asks`)).conversationId);
 

@@ -77,7 +77,7 @@ test('duplicates are joined with their ads and offers, and namesakes stay apart'
   ]);
 
   expect(
-    select(folder, 'select id from ads where gameId = 1001 union select id from offers where gameId = 1001'),
+    select(folder, 'select id from ads where gameId = 1001 union select id from offerItems where gameId = 1001'),
   ).toEqual([]);
   const ben = new Member(market.url, release.members.ben.tokens[0], null);
   expect(await ben.get('/me/offers?box=sent')).toMatchObject(

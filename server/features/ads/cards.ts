@@ -1,9 +1,10 @@
+import type { Listing } from '#src/utils/rules/ad/cardViews';
 import type { InferResult } from 'kysely';
 import { photoLinks } from '#server/features/photos/store';
-import { type Db, splitList } from '#server/infra/db/schema';
+import { splitList, type Db } from '#server/infra/db/schema';
 import type { Card } from '#src/utils/rules/ad/cardViews';
 import { toEuros } from '#src/utils/rules/core/money';
-import { kmBetween, type Position, toPoint } from '#src/utils/rules/place/distance';
+import { kmBetween, toPoint, type Position } from '#src/utils/rules/place/distance';
 import { isReserved } from './offerSql';
 
 export function selectCards(db: Db) {
@@ -40,4 +41,25 @@ export function toCard(row: CardRow): Omit<Card, 'distanceKm'> {
 
 export function toCardFrom(from: Position | null, row: CardRow & Position): Card {
   return { ...toCard(row), distanceKm: from && kmBetween(toPoint(from), toPoint(row)) };
+}
+
+export function selectListings(db: Db) {
+  return selectCards(db)
+    .select(['exchangeGameId', 'exchangePlatformId', 'topUpAmount', 'topUpPayer'])
+    .select(['inPerson', 'codEnabled', 'deliveryCost', 'updatedAt']);
+}
+
+export function toListing(row: InferResult<ReturnType<typeof selectListings>>[number]): Listing {
+  return {
+    ...toCard(row),
+    distanceKm: null,
+    exchangeGameId: row.exchangeGameId?.toString() ?? null,
+    exchangePlatformId: row.exchangePlatformId,
+    topUpAmount: toEuros(row.topUpAmount),
+    topUpPayer: row.topUpPayer,
+    inPerson: Boolean(row.inPerson),
+    codEnabled: Boolean(row.codEnabled),
+    deliveryCost: toEuros(row.deliveryCost),
+    updatedAt: new Date(row.updatedAt).toISOString(),
+  };
 }

@@ -1,9 +1,9 @@
+import type { Listing } from '#src/utils/rules/ad/cardViews';
 import type { Context } from '#server/context';
 import { currentGameId } from '#server/features/catalogue/games';
-import type { Card } from '#src/utils/rules/ad/cardViews';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
-import { type CardRow, selectCards, toCard } from './cards';
+import { selectListings, toListing } from './cards';
 import { isReserved } from './offerSql';
 
 interface Wanted {
@@ -12,14 +12,14 @@ interface Wanted {
 }
 
 /** The member's ads that are free to go into a swap, newest first: every copy of one game, or else the last few. */
-export async function listOfferableAds({ db }: Context, sellerId: number, wanted: Wanted): Promise<Card[]> {
-  const free = selectCards(db)
+export async function listOfferableAds({ db }: Context, sellerId: number, wanted: Wanted): Promise<Listing[]> {
+  const free = selectListings(db)
     .where('sellerId', '=', sellerId)
     .where('status', '=', 'active')
     .where(ad => ad.not(isReserved));
-  const toOwnCard = (row: CardRow): Card => ({ ...toCard(row), distanceKm: null });
+
   if (!wanted.gameId)
-    return (await free.orderBy('ads.id', 'desc').limit(LIMITS.newestAdsToOffer).execute()).map(toOwnCard);
+    return (await free.orderBy('ads.id', 'desc').limit(LIMITS.newestAdsToOffer).execute()).map(toListing);
 
   // A seller has few ads for one game. An order or a platform in the query would tempt the planner to a wider index.
   const copies = await free.where('ads.gameId', '=', await currentGameId(db, wanted.gameId)).execute();
@@ -27,5 +27,5 @@ export async function listOfferableAds({ db }: Context, sellerId: number, wanted
     .filter(copy => !wanted.platformId || copy.platformId === wanted.platformId)
     .sort((a, b) => b.id - a.id)
     .slice(0, LIMITS.activeAdsForOneGame)
-    .map(toOwnCard);
+    .map(toListing);
 }

@@ -10,13 +10,12 @@ import { notFound } from '#server/infra/errors';
 import type { AdStatus, MyAdTab } from '#src/utils/rules/ad/adStates';
 import type { Ad } from '#src/utils/rules/ad/adViews';
 import type { Expiry, MyAds } from '#src/utils/rules/ad/cardViews';
-import { toEuros } from '#src/utils/rules/core/money';
 import type { Cursor } from '#src/utils/rules/core/paging';
 import { statusAt } from '#src/utils/rules/offer/offerStates';
-import type { Position } from '#src/utils/rules/place/distance';
-import { selectCards, toCard, toCardFrom } from './cards';
+import { kmBetween, toPoint, type Position } from '#src/utils/rules/place/distance';
+import { selectCards, selectListings, toCard, toCardFrom, toListing } from './cards';
 import { readDeal } from './deal';
-import { pendingOfferCount } from './offerSql';
+import { holdsAnyOf, pendingOfferCount } from './offerSql';
 import { countAds, expiredAdsOf } from './store';
 
 interface Viewer {
@@ -49,6 +48,24 @@ function openOffer<Found extends Pick<Row<'offers'>, 'status' | 'createdAt'>>(
   return offers.find(offer => offer.status === 'accepted') ?? offers.find(offer => statusAt(offer, now) === 'pending');
 }
 
+/** The offers between two members that hold this ad, or belong to its conversation. */
+function offersAbout(db: Db, adId: number, [one, other]: number[]) {
+  const from = (sellerId: number, buyerId: number) =>
+    db
+      .selectFrom('offers')
+      .select(['id', 'buyerId', 'status', 'createdAt'])
+      .where('sellerId', '=', sellerId)
+      .where('buyerId', '=', buyerId)
+      .where(offer => offer.or([holdsAnyOf([adId]), offer('offers.adId', '=', adId).and('completedAt', 'is', null)]));
+  return from(one, other).unionAll(from(other, one)).execute();
+}
+
+async function kmFromHome(db: Db, memberId: number, ad: Position): Promise<number | null> {
+  const homes = db.selectFrom('users').innerJoin('places', 'places.id', 'users.placeId').select(['lat', 'lng']);
+  const home = memberId ? await homes.where('users.id', '=', memberId).executeTakeFirst() : undefined;
+  return home ? kmBetween(toPoint(home), toPoint(ad)) : null;
+}
+
 function toExpiry({ expiresAt, expiredAt }: Pick<Row<'ads'>, keyof Expiry>): Expiry {
   const text = (time: number | null): string | null => (time === null ? null : new Date(time).toISOString());
   return { expiresAt: text(expiresAt), expiredAt: text(expiredAt) };
@@ -61,33 +78,39 @@ export async function readAd(
   from: Position | null = null,
 ): Promise<Ad> {
   const { db, now } = context;
-  const row = await selectCards(db)
-    .select(['status', 'sellerId', 'exchangeGameId', 'topUpAmount', 'topUpPayer', 'inPerson', 'codEnabled'])
-    .select(['deliveryCost', 'ads.description', 'placeId', 'lat', 'lng', 'updatedAt', 'exchangePlatformId'])
+  const row = await selectListings(db)
+    .select(['status', 'sellerId', 'ads.description', 'placeId', 'lat', 'lng'])
     .select(['expiresAt', 'expiredAt', 'hiddenReason', 'isHiddenWithSeller'])
     // Counted for the seller alone: a popular ad has many offers and many viewers.
     .select(ad => {
       const forSeller = ad.case().when('sellerId', '=', viewerId);
       return [
         forSeller.then(pendingOfferCount(now())).else(0).end().as('pendingOffers'),
-        forSeller.then(pendingOfferCount(now(), 'offeredAdId')).else(0).end().as('pendingSwaps'),
+        forSeller.then(pendingOfferCount(now(), 'buyer')).else(0).end().as('pendingSwaps'),
       ];
     })
     .where('ads.id', '=', id)
     .executeTakeFirst();
   const isSeller = row?.sellerId === viewerId;
-  const isOther = Boolean(viewerId) && !isSeller;
-  const offers = db.selectFrom('offers').select(['id', 'status', 'createdAt']);
-  const myOffers = isOther ? await offers.where('adId', '=', id).where('buyerId', '=', viewerId).execute() : [];
-  const offersToMe = isOther
-    ? await offers.where('offeredAdId', '=', id).where('sellerId', '=', viewerId).execute()
-    : [];
+  const offers = row && viewerId && !isSeller ? await offersAbout(db, id, [row.sellerId, viewerId]) : [];
+  const myOffers = offers.filter(offer => offer.buyerId === viewerId);
+  const offersToMe = offers.filter(offer => offer.buyerId !== viewerId);
   const isInAnOffer = myOffers.length + offersToMe.length > 0;
   if (!row || !(await isVisible(db, row, { id: viewerId, isSeller, isInAnOffer }))) throw notFound('ad');
 
   const seller = await db
     .selectFrom('users')
     .select(['displayName', 'deals', 'goodRatings', 'badRatings', hasBlocked(viewerId, row.sellerId).as('isBlocked')])
+    .select(({ exists }) =>
+      exists(
+        db
+          .selectFrom('ads')
+          .select('ads.id')
+          .where('sellerId', '=', row.sellerId)
+          .where('status', '=', 'active')
+          .where('ads.id', '!=', id),
+      ).as('hasMore'),
+    )
     .where('id', '=', row.sellerId)
     .executeTakeFirstOrThrow();
   const [mine, toMe] = [openOffer(myOffers, now()), openOffer(offersToMe, now())];
@@ -96,25 +119,21 @@ export async function readAd(
   const game = await readGame(db, row.gameId);
   const exchangeGame = row.exchangeGameId ? await readGame(db, row.exchangeGameId) : null;
   return {
+    ...toListing(row),
     ...toCardFrom(from, { ...row, gameId: Number(game.id), title: game.title, coverUrl: game.coverUrl }),
     status: row.status,
     sellerId: String(row.sellerId),
     sellerName: seller.displayName ?? '',
     sellerStanding: toStanding(seller.deals, seller.goodRatings, seller.badRatings),
+    sellerHasMore: Boolean(seller.hasMore),
     isSellerBlocked: Boolean(seller.isBlocked),
     game,
     exchangeGameId: exchangeGame?.id ?? null,
     exchangeGame,
-    exchangePlatformId: row.exchangePlatformId,
-    topUpAmount: toEuros(row.topUpAmount),
-    topUpPayer: row.topUpPayer,
-    inPerson: Boolean(row.inPerson),
-    codEnabled: Boolean(row.codEnabled),
-    deliveryCost: toEuros(row.deliveryCost),
+    kmFromHome: await kmFromHome(db, viewerId, row),
     description: row.description,
     photos,
     gallery: photos.map(photoLinks),
-    updatedAt: new Date(row.updatedAt).toISOString(),
     own:
       isSeller && row.placeId
         ? {

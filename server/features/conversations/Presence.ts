@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import type { Context } from '#server/context';
-import { Streams } from '#server/features/notifications/Streams';
+import type { Streams } from '#server/features/notifications/Streams';
 import type { RecentActivity } from '#server/infra/http/RecentActivity';
 
 /** A reader who has left counts as there for this long, which at worst makes their mail a few seconds later. */

@@ -1,14 +1,16 @@
-import * as z from 'zod';
+import type * as z from 'zod';
 import type { Context } from '#server/context';
 import { isStep } from '#server/features/notifications/activity';
 import { nudge } from '#server/features/notifications/notify';
 import { markSeen } from '#server/features/notifications/seen';
+import { photoLinks } from '#server/features/photos/store';
 import { inPassing } from '#server/infra/db/inPassing';
 import { byId, PAGE_PROBE, splitPage } from '#server/infra/db/paging';
 import type { Row } from '#server/infra/db/schema';
 import { inTransaction } from '#server/infra/db/transaction';
 import type { Cursor, Page } from '#src/utils/rules/core/paging';
-import { seenInput, type ChatMessage } from '#src/utils/rules/offer/conversationViews';
+import type { seenInput } from '#src/utils/rules/offer/conversationViews';
+import { type ChatMessage } from '#src/utils/rules/offer/conversationViews';
 import { dropNotice } from './notices';
 import type { Side } from './sides';
 
@@ -18,6 +20,7 @@ export function toMessage(row: Row<'messages'>, viewerId: number): ChatMessage {
     conversationId: String(row.conversationId),
     senderId: String(row.senderId),
     text: row.text,
+    photo: row.photoId ? photoLinks(row.photoId) : null,
     createdAt: new Date(row.createdAt).toISOString(),
     key: row.senderId === viewerId ? row.idempotencyKey : null,
   };

@@ -1,6 +1,6 @@
 import type { Context } from '#server/context';
 import { selectUnseen } from '#server/features/notifications/activity';
-import { selectWaiting } from '#server/features/offers/offerBoxes';
+import { selectAgreed, selectWaiting } from '#server/features/offers/offerBoxes';
 import type { Party } from '#src/utils/rules/ad/adTerms';
 import type { Inbox } from '#src/utils/rules/offer/offerViews';
 
@@ -14,7 +14,9 @@ export async function readInbox(context: Context, memberId: number): Promise<Inb
     .select('conversationId')
     .where('conversationId', 'is not', null)
     .union(waiting('seller').select('conversationId'))
-    .union(waiting('buyer').select('conversationId'));
+    .union(waiting('buyer').select('conversationId'))
+    .union(selectAgreed(context, memberId, 'seller').select('conversationId').where('isSellerDue', '=', 1))
+    .union(selectAgreed(context, memberId, 'buyer').select('conversationId').where('isBuyerDue', '=', 1));
   const { received, sent, seenAt, ...counts } = await db
     .selectFrom('users')
     .select(user => [

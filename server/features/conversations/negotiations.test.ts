@@ -86,7 +86,7 @@ test('every step is a line on both sides, with who did it and why', async () => 
     'Ana changed the price to 22 €',
     'You made an offer',
     'Ana made a counter-offer',
-    'The offer has ended. The seller changed the ad’s game, platform or condition.',
+    'The offer has ended. The seller changed the ad’s game, platform, condition or edition.',
     'The seller deleted the ad.',
   ]);
   expect((await linesOf(ana, conversationId)).slice(1, 3)).toEqual(['You accepted', 'Ben called the deal off']);

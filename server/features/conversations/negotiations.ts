@@ -1,8 +1,8 @@
 import type { Context } from '#server/context';
-import { isAccepted } from '#server/features/ads/offerSql';
+import { isAmongOffersOf } from '#server/features/ads/offerSql';
 import { selectSteps, selectUnseen, toActivity } from '#server/features/notifications/activity';
-import { ROLE_IN_BOX, selectWaiting } from '#server/features/offers/offerBoxes';
-import { selectOffers, toOffer } from '#server/features/offers/read';
+import { ROLE_IN_BOX, selectAgreed, selectWaiting } from '#server/features/offers/offerBoxes';
+import { loadOffers, selectOffers, toOffer } from '#server/features/offers/read';
 import { PAGE_PROBE, splitPage } from '#server/infra/db/paging';
 import { idsOf } from '#server/infra/jobs/stages';
 import { PARTIES, type Party } from '#src/utils/rules/ad/adTerms';
@@ -24,11 +24,7 @@ export interface NegotiationQuery {
 
 /** Agreed deals, and offers that wait for the member. States are written out for the partial indexes. */
 function comingFirst(context: Context, memberId: number, role: Party) {
-  const agreed = context.db
-    .selectFrom('offers')
-    .where(`${role}Id`, '=', memberId)
-    .where(isAccepted)
-    .where('completedAt', 'is', null);
+  const agreed = selectAgreed(context, memberId, role);
   return selectWaiting(context, memberId, role).select('conversationId').unionAll(agreed.select('conversationId'));
 }
 
@@ -45,7 +41,18 @@ async function ranked(context: Context, memberId: number, { box, adId, cursor }:
         .where('id', bonus ? 'in' : 'not in', comingFirst(context, memberId, role))
         // The first group is found by its ids, and must not be looked for among all of the member's.
         .$if(!bonus, all => all.where(`${role}Id`, '=', memberId))
-        .$if(adId !== undefined, all => all.where('adId', '=', adId ?? 0))
+        .$if(adId !== undefined, all =>
+          all.where(row =>
+            row('adId', '=', adId ?? 0).or(
+              'id',
+              'in',
+              context.db
+                .selectFrom('offers')
+                .select('conversationId')
+                .where(isAmongOffersOf(adId ?? 0, 'seller')),
+            ),
+          ),
+        )
         .where('activeAt', 'is not', null)
         .where(row => row(row.refTuple('activeAt', 'id'), '<', row.tuple(key - bonus, id)))
         .orderBy('activeAt', 'desc')
@@ -80,13 +87,14 @@ export async function listNegotiations(
     ])
     .where('conversation.id', 'in', idsOf(places))
     .execute();
-  const offers = await selectOffers(db)
-    .where(
+  const offers = await loadOffers(
+    db,
+    selectOffers(db).where(
       'offer.id',
       'in',
       rows.map(row => row.offerId ?? 0),
-    )
-    .execute();
+    ),
+  );
   const steps = await db
     .selectFrom('activity')
     .selectAll()

@@ -4,7 +4,7 @@ import { selectCards, toCard } from '#server/features/ads/cards';
 import { hasBlocked } from '#server/features/members/blocks';
 import { shownName, toStanding } from '#server/features/members/standing';
 import { isMuted, selectSteps, toActivity } from '#server/features/notifications/activity';
-import { selectOffers, toOffer } from '#server/features/offers/read';
+import { loadOffers, selectOffers, toOffer } from '#server/features/offers/read';
 import { byId, PAGE_PROBE, splitPage } from '#server/infra/db/paging';
 import type { Db } from '#server/infra/db/schema';
 import { otherParty, type Party } from '#src/utils/rules/ad/adTerms';
@@ -36,7 +36,7 @@ export function selectSummaries(db: Db, memberId: number) {
     .select(['other.email', 'other.displayName', 'lastMessageId'])
     .select(({ ref }) => hasBlocked(ref('other.id'), memberId).as('isBlockedByOther'))
     .select(({ eb, ref }) => eb.parens(isMuted(memberId, ref('other.id'))).as('isMuted'))
-    .select(['last.senderId', 'last.text', 'last.idempotencyKey', 'last.createdAt as sentAt']);
+    .select(['last.senderId', 'last.text', 'last.photoId', 'last.idempotencyKey', 'last.createdAt as sentAt']);
 }
 
 type SummaryRow = InferResult<ReturnType<typeof selectSummaries>>[number];
@@ -50,7 +50,7 @@ function withheldFromBuyer({ hiddenAt, status, isBlockedByOther }: SummaryRow): 
 }
 
 export function toSummary(t: Translator, row: SummaryRow, memberId: number): ConversationSummary {
-  const { conversationId, lastMessageId, senderId, text, idempotencyKey, sentAt } = row;
+  const { conversationId, lastMessageId, senderId, text, photoId, idempotencyKey, sentAt } = row;
   const role = roleIn(row, memberId);
   const card = toCard({ ...row, ...(role === 'buyer' && withheldFromBuyer(row)) });
   return {
@@ -64,7 +64,10 @@ export function toSummary(t: Translator, row: SummaryRow, memberId: number): Con
     lastMessage:
       lastMessageId === null || senderId === null || text === null || sentAt === null
         ? null
-        : toMessage({ id: lastMessageId, conversationId, senderId, text, idempotencyKey, createdAt: sentAt }, memberId),
+        : toMessage(
+            { id: lastMessageId, conversationId, senderId, text, photoId, idempotencyKey, createdAt: sentAt },
+            memberId,
+          ),
   };
 }
 
@@ -76,12 +79,12 @@ export async function readConversation(context: Context, id: number, memberId: n
     .select(hasBlocked(memberId, side.otherId).as('isOtherBlocked'))
     .where('conversation.id', '=', id)
     .executeTakeFirstOrThrow();
-  const offers = await selectOffers(db)
+  const latest = selectOffers(db)
     .where('offer.adId', '=', side.adId)
     .where('offer.buyerId', '=', row.buyerId)
     .orderBy('offer.id', 'desc')
-    .limit(SHOWN_OFFERS)
-    .execute();
+    .limit(SHOWN_OFFERS);
+  const offers = await loadOffers(db, latest);
   const steps = await selectSteps(db, memberId, id).selectAll().limit(SHOWN_STEPS).execute();
   return {
     ...toSummary(t, row, memberId),

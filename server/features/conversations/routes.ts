@@ -111,7 +111,7 @@ export function conversationRoutes(api: Api, presence: Presence): void {
       `/${path}/:id/messages`,
       { schema: newMessage },
       async ({ context, params, memberId, body, headers }, reply) => {
-        const draft = { text: body.text, idempotencyKey: headers['idempotency-key'] || null };
+        const draft = { ...body, idempotencyKey: headers['idempotency-key'] || null };
         const { message, created } = await inTransaction(context, async transaction => {
           const side = await findSide(transaction, await find(transaction, params.id, memberId), memberId);
           return sendMessage(transaction, side, draft, presence);

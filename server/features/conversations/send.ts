@@ -1,6 +1,7 @@
 import type { Context } from '#server/context';
 import { requireName } from '#server/features/members/profile';
 import { tellParties } from '#server/features/notifications/notify';
+import { sendPhoto } from '#server/features/photos/store';
 import type { Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { conflict, Refusal } from '#server/infra/errors';
@@ -16,6 +17,7 @@ import { closedBecause, type Side } from './sides';
 
 export interface Draft {
   text: string;
+  photoId?: string | null;
   idempotencyKey: string | null;
 }
 
@@ -35,6 +37,7 @@ export async function sendMessage(
   const obstacle = await closedBecause(context, side);
   if (obstacle) throw conflict(obstacle);
   await checkPace(context, senderId);
+  if (draft.photoId) await sendPhoto(context, draft.photoId, senderId, conversationId);
 
   const row = await db
     .insertInto('messages')

@@ -1,4 +1,4 @@
-import type { Expression } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { GameColumn } from '#server/features/catalogue/gameColumns';
 import { currentGameId, findGame } from '#server/features/catalogue/games';
 import { moveRequest } from '#server/features/catalogue/requests';
@@ -29,15 +29,6 @@ function adsBy(column: 'gameId' | 'exchangeGameId'): Follower {
     });
 }
 
-function offersBy(column: 'gameId' | 'offeredGameId'): Follower {
-  return fromId =>
-    allRows({
-      rows: ({ db }) => db.selectFrom('offers').select('id').where(column, '=', fromId),
-      act: ({ db }, rows) =>
-        db.updateTable('offers').set(column, targetOf(db, fromId)).where('id', 'in', idsOf(rows)).execute(),
-    });
-}
-
 /** Each of these columns needs an index. */
 const FOLLOWERS: Record<GameColumn, Follower> = {
   'wishes.gameId': fromId =>
@@ -47,8 +38,16 @@ const FOLLOWERS: Record<GameColumn, Follower> = {
     }),
   'ads.gameId': adsBy('gameId'),
   'ads.exchangeGameId': adsBy('exchangeGameId'),
-  'offers.gameId': offersBy('gameId'),
-  'offers.offeredGameId': offersBy('offeredGameId'),
+  'offerItems.gameId': fromId =>
+    allRows({
+      rows: ({ db }) => db.selectFrom('offerItems').select('id').where('gameId', '=', fromId),
+      act: ({ db }, rows) =>
+        db
+          .updateTable('offerItems')
+          .set('gameId', sql`${targetOf(db, fromId)}`)
+          .where('id', 'in', idsOf(rows))
+          .execute(),
+    }),
   'gameRequests.gameId': fromId =>
     eachRow({
       rows: ({ db }) => db.selectFrom('gameRequests').selectAll().where('gameId', '=', fromId),

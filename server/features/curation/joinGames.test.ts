@@ -131,7 +131,7 @@ test('a job finishes a join that failed midway, even if its target has been join
   const ads = [];
   while (ads.length <= SINGLE_ROWS_PER_STEP) ads.push(await ana.ok('POST', '/ads', adFor(old)));
   await ben.offer(ads[0]);
-  const mend = await breakWrites(market.context, 'update', 'offers');
+  const mend = await breakWrites(market.context, 'update', 'offerItems');
   await join(old, kept);
   await join(kept, other);
   await mend();

@@ -10,7 +10,7 @@ import { activityView, LIVE_PATH, WISH_LISTS } from '#src/utils/rules/offer/acti
 import { listActivity } from './activity';
 import { setPushDevice } from './pushDevices';
 import { markListSeen } from './seen';
-import { Streams } from './Streams';
+import type { Streams } from './Streams';
 
 const STREAM_HEADERS = {
   'content-type': 'text/event-stream',

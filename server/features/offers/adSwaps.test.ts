@@ -61,6 +61,7 @@ test('accepting reserves both ads, and calling off frees both', async () => {
     offerId: deal.id,
     conversationId: deal.conversationId,
     buyerName: 'Ana',
+    copies: 1,
     role: 'buyer',
     otherAdId: zelda.id,
   });
@@ -88,9 +89,8 @@ test('a copy in a deal is in no other, whether it was asked for or offered', asy
   for (const offer of [withHades, withZelda])
     expect((await tryAccept(cleo, offer)).body.message).toMatch('The offered game is reserved for someone else');
   const forced = market.context.db
-    .updateTable('offers')
-    .set({ status: 'accepted' })
-    .where('id', '=', Number(withHades.id));
+    .insertInto('reservations')
+    .values({ adId: Number(hades.id), offerId: Number(withHades.id) });
   // Not toThrow: SQLite's errors get their class from the first test file of a worker, so are no Error in later ones.
   await expect(forced.execute()).rejects.toMatchObject({ message: expect.stringMatching(/unique/i) });
 
@@ -123,15 +123,15 @@ test.each(['seller', 'buyer'])(
     await market.takeMail();
 
     await first.ok('POST', `/ads/${firstAd.id}/sold`, { offerId: deal.id });
-    expect((await second.call('POST', `/ads/${secondAd.id}/sold`, { offerId: deal.id })).status).toBe(409);
+    await second.ok('POST', `/ads/${secondAd.id}/sold`, { offerId: deal.id });
     for (const ad of [zelda, hades])
       expect(await cleo.get(`/ads/${ad.id}`)).toMatchObject({ status: 'sold', sellerStanding: { deals: 1 } });
     expect(await market.visitor.search()).toMatchObject([{ id: celeste.id }]);
     expect(await cleo.offers('sent')).toMatchObject([{ status: 'declined' }, { status: 'declined' }]);
     expect(await cleo.offers('received')).toMatchObject([{ status: 'withdrawn' }, { status: 'withdrawn' }]);
     const mails = await market.takeMail();
-    expect(mailTo(mails, first)).toEqual([]);
-    expect(mailTo(mails, second)).toEqual([expect.stringContaining('Both ads are now marked sold')]);
+    expect(mailTo(mails, first)).toEqual([expect.stringContaining('is complete')]);
+    expect(mailTo(mails, second)).toEqual([expect.stringContaining('confirmed the handover')]);
     expect(
       mailTo(mails, cleo)
         .map(text => text.split('\n\n')[1])
@@ -196,7 +196,7 @@ test('an expired offered ad keeps its offer, and only those who were offered it 
   expect(await ana.get(`/ads/${hades.id}`)).toMatchObject({ status: 'paused', offeredToMeStatus: 'pending' });
   expect((await cleo.call('GET', `/ads/${hades.id}`)).status).toBe(404);
   await accept(ana, offer);
-  await ana.ok('POST', `/ads/${zelda.id}/sold`);
+  await ben.ok('POST', `/offers/${offer.id}/confirm`);
   expect(await ben.get(`/ads/${hades.id}`)).toMatchObject({ status: 'sold' });
 });
 
@@ -208,26 +208,18 @@ test('a new price or a merge of the offered ad’s game keeps the offer', async 
 });
 
 test('another condition ends any number of offers in steps, and none can be accepted meanwhile', async () => {
-  const { db } = market.context;
   await ben.offer(zelda, giving(hades));
-  const model = await db.selectFrom('offers').selectAll().executeTakeFirstOrThrow();
   let last;
   for (let n = 0; n < ROWS_PER_STEP + 5; n++) {
-    const ad = await ana.ok('POST', '/ads', { ...zelda, ...(await nthGame(ana, n)) });
-    const terms = {
-      ...model,
-      id: undefined,
-      adId: Number(ad.id),
-      gameId: Number(ad.gameId),
-      platformId: ad.platformId,
-    };
-    last = await db.insertInto('offers').values(terms).returning('id').executeTakeFirstOrThrow();
+    last = await ben.offer(await ana.ok('POST', '/ads', { ...zelda, ...(await nthGame(ana, n)) }), giving(hades));
   }
   await market.takeMail();
   const mend = await breakWrites(market.context, 'update', 'offers', `old.id = ${last.id}`);
   await editHades({ condition: 'good' });
   await mend();
-  expect((await tryAccept(ana, last)).body.message).toMatch('the offered ad’s game, platform or condition changed');
+  expect((await tryAccept(ana, last)).body.message).toMatch(
+    'the offered ad’s game, platform, condition or edition changed',
+  );
   await ben.offer(celeste, giving(hades));
 
   market.wait(MINUTE);

@@ -1,8 +1,7 @@
 import type { Context } from '#server/context';
-import { findAd } from '#server/features/ads/store';
 import { inTransaction, type Transaction } from '#server/infra/db/transaction';
 import { conflict, invalid, Refusal } from '#server/infra/errors';
-import { counterMismatches, type CounterInput } from '#src/utils/rules/offer/offerInput';
+import { counterMismatches, keptItems, type CounterInput } from '#src/utils/rules/offer/offerInput';
 import {
   actorOf,
   obstacleTo,
@@ -10,12 +9,15 @@ import {
   type OfferAction,
   type OfferStatus,
 } from '#src/utils/rules/offer/offerStates';
+import { deliveryCostFor } from '#src/utils/rules/offer/offerTerms';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
+import { itemsOf } from '#src/utils/rules/offer/offerWording';
 import { phrase } from '#src/utils/text/phrase';
+import { addItems } from './items';
 import { moveOffers, withdrawMirrorOffer } from './moveOffers';
 import { announce } from './offerMail';
 import { findOffer, toOffer, type OfferRow } from './read';
-import { isOfferedCopyUnchanged, isStillSameItem } from './sameItem';
+import { findChangedItem } from './sameItem';
 
 /** The offer, once the state table lets this member take this action. */
 async function answerable(
@@ -35,9 +37,9 @@ async function answerable(
   if (action === 'decline' || action === 'withdraw') return [row, offer];
   // Among very many offers, this one's turn to be ended for a block or an edit may not have come yet.
   if (row.isBlocked) throw conflict('refusal.offerClosed');
-  if (!(await isStillSameItem(context, row, await findAd(context, row.adId))))
-    throw conflict('refusal.offerOlderThanAd');
-  if (!(await isOfferedCopyUnchanged(context, row))) throw conflict('refusal.offerOlderThanOfferedAd');
+  const changed = await findChangedItem(context, row.items);
+  if (changed)
+    throw conflict(changed.owner === 'seller' ? 'refusal.offerOlderThanAd' : 'refusal.offerOlderThanOfferedAd');
   return [row, offer];
 }
 
@@ -61,11 +63,11 @@ export function answerOffer(
   });
 }
 
-/** The new offer has its parent's game, offered ad, handover and delivery cost. */
+/** The new offer has its parent's handover, and those of its copies that are not dropped. */
 export function counterOffer(outer: Context, id: number, memberId: number, counter: CounterInput): Promise<Offer> {
   return inTransaction(outer, async context => {
     const { db, now } = context;
-    const [, offer] = await answerable(context, id, memberId, 'counter');
+    const [row, offer] = await answerable(context, id, memberId, 'counter');
     const mismatches = counterMismatches(counter, offer);
     if (Object.keys(mismatches).length > 0) throw invalid(mismatches);
 
@@ -76,12 +78,14 @@ export function counterOffer(outer: Context, id: number, memberId: number, count
       .returningAll()
       .executeTakeFirstOrThrow();
     const { amount, topUpAmount, topUpPayer, message } = counter;
+    const items = keptItems(row.items, counter.dropAdIds);
     const payment = offer.type === 'price' ? { amount } : { topUpAmount, topUpPayer };
     const made = await db
       .insertInto('offers')
       .values({
         ...terms,
         ...payment,
+        deliveryCost: deliveryCostFor(offer.handover, itemsOf({ items }, 'seller')),
         message,
         parentOfferId,
         proposedBy: offer.role,
@@ -90,6 +94,7 @@ export function counterOffer(outer: Context, id: number, memberId: number, count
       })
       .returningAll()
       .executeTakeFirstOrThrow();
+    await addItems(context, made.id, items);
     await announce(context, [made], { kind: 'countered', actor: offer.role });
     return toOffer(context, await findOffer(context, made.id), memberId);
   });

@@ -156,11 +156,12 @@ describe('marking an ad sold', () => {
   test.each([
     ['with no body', () => undefined],
     ['naming the deal', () => ({ offerId: deal.id })],
-  ])('%s completes the deal for good, and counts it once for both', async (_name, body) => {
+  ])('%s is the seller’s word, for good, and the buyer’s then counts the deal once for both', async (_name, body) => {
     expect((await ana.get(`/ads/${ad.id}`)).own.deal).toMatchObject({ offerId: deal.id, buyerName: 'Ben' });
-    expect([(await sell(body())).body.sellerStanding.deals, (await sell(body())).status]).toEqual([1, 409]);
+    expect([(await sell(body())).body.sellerStanding.deals, (await sell(body())).status]).toEqual([0, 409]);
+    await ben.ok('POST', `/offers/${deal.id}/confirm`);
     expect(await ana.offers('received')).toMatchObject([{ completed: true, otherStanding: { deals: 1 } }]);
-    expect(await subjects()).toEqual(['b: Your deal for Z is complete']);
+    expect(await subjects()).toEqual(['b: News of your deal for Z', 'a: Your deal for Z is complete']);
     expect((await act(ben, deal, 'withdraw', { from: 'accepted' })).status).toBe(409);
   });
 

@@ -53,7 +53,7 @@ test('after a change of condition, an old offer cannot be accepted before its tu
   expect(await last.offers('sent')).toMatchObject([{ status: 'pending' }]);
   expect(await seller.call('POST', `/offers/${old.id}/accept`)).toMatchObject({
     status: 409,
-    body: { message: expect.stringContaining('condition changed') },
+    body: { message: expect.stringContaining('edition changed') },
   });
   const newer = await (await signUp(market, 'Cleo')).offer(ad);
 

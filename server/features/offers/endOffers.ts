@@ -1,5 +1,5 @@
 // Ends offers that have lost their ad or one of their parties.
-import { isWaiting } from '#server/features/ads/offerSql';
+import { isAmongOffersOf, isWaiting } from '#server/features/ads/offerSql';
 import type { Db } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { allRows, type Stage } from '#server/infra/jobs/stages';
@@ -7,37 +7,30 @@ import { steppedJob, workInSteps } from '#server/infra/jobs/steps';
 import { PARTIES, type Party } from '#src/utils/rules/ad/adTerms';
 import type { EndReason } from '#src/utils/rules/offer/activityViews';
 import { isStillOpen } from '#src/utils/rules/offer/offerStates';
-import { endOffersAs, MOVED_OFFER_FIELDS, moveOffers } from './moveOffers';
+import { endOffersAs, MOVED_OFFER_FIELDS, moveOffers, type Why } from './moveOffers';
 
 function selectOffersToEnd(db: Db) {
-  return db
-    .selectFrom('offers')
-    .innerJoin('ads', 'ads.id', 'offers.adId')
-    .select([...MOVED_OFFER_FIELDS, 'offers.createdAt', 'proposedBy', 'soldAt']);
+  return db.selectFrom('offers').select([...MOVED_OFFER_FIELDS, 'offers.createdAt', 'proposedBy']);
 }
 
 type Offers = ReturnType<typeof selectOffersToEnd>;
 
-interface Ending {
+interface Ending extends Why {
   among: (offers: Offers, now: number) => Offers;
-  /** The order of the index that finds them. */
-  order?: 'offers.id' | 'offers.buyerId';
   actor: Party;
   /** Otherwise a seller declines and a buyer withdraws, whoever made the offer. */
   asByHand?: boolean;
-  /** What the other side is told. */
-  reason?: EndReason;
 }
 
 /** Ends those of the offers that are still open. */
-export function endOffers({ among, order = 'offers.id', actor, asByHand, reason }: Ending): Stage {
+export function endOffers({ among, actor, asByHand, ...why }: Ending): Stage {
   return allRows({
     rows: ({ db, now }) => among(selectOffersToEnd(db), now()),
-    order,
+    order: 'offers.id',
     act(context, offers) {
       const open = offers.filter(offer => isStillOpen(offer, context.now()));
-      if (asByHand) return endOffersAs(context, open, actor, reason);
-      return moveOffers(context, open, actor === 'seller' ? 'decline' : 'withdraw', actor, reason);
+      if (asByHand) return endOffersAs(context, open, actor, why);
+      return moveOffers(context, open, actor === 'seller' ? 'decline' : 'withdraw', actor, why);
     },
   });
 }
@@ -59,8 +52,8 @@ const pendingUpTo = (offers: Offers, now: number, { lastOfferId }: UpTo): Offers
 
 export const declineOffers = steppedJob<UpTo & { adId: number }>('decline offers', work => [
   endOffers({
-    among: (offers, now) => pendingUpTo(offers, now, work).where('adId', '=', work.adId),
-    order: 'offers.buyerId',
+    among: (offers, now) => pendingUpTo(offers, now, work).where(isAmongOffersOf(work.adId, 'seller')),
+    adId: work.adId,
     actor: 'seller',
     reason: work.reason,
   }),
@@ -68,7 +61,8 @@ export const declineOffers = steppedJob<UpTo & { adId: number }>('decline offers
 
 export const withdrawOffers = steppedJob<UpTo & { offeredAdId: number }>('withdraw offers', work => [
   endOffers({
-    among: (offers, now) => pendingUpTo(offers, now, work).where('offeredAdId', '=', work.offeredAdId),
+    among: (offers, now) => pendingUpTo(offers, now, work).where(isAmongOffersOf(work.offeredAdId, 'buyer')),
+    adId: work.offeredAdId,
     actor: 'buyer',
     asByHand: true,
     reason: work.reason,

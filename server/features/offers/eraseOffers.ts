@@ -17,12 +17,25 @@ function erasing(role: Party, memberId: number, erase: (offers: Offers) => Offer
 type Offers = UpdateQueryBuilder<Tables, 'offers', 'offers', UpdateResult>;
 
 /** The copy of what their ads said. */
-export function eraseEditions(memberId: number): Stage {
-  return erasing('seller', memberId, offers => offers.set({ edition: null }));
+export function eraseEditions(memberId: number): Stage[] {
+  return PARTIES.map(role =>
+    allRows({
+      rows: ({ db }) => db.selectFrom('offers').select('id').where(`${role}Id`, '=', memberId),
+      order: 'offers.id',
+      act: ({ db }, offers) =>
+        db
+          .updateTable('offerItems')
+          .set({ edition: null })
+          .where('offerId', 'in', idsOf(offers))
+          .where('owner', '=', role)
+          .execute(),
+    }),
+  );
 }
 
 export function eraseOfferWords(memberId: number): Stage[] {
-  return PARTIES.map(role =>
+  return PARTIES.flatMap(role => [
     erasing(role, memberId, offers => offers.set({ message: '' }).where('proposedBy', '=', role)),
-  );
+    erasing(role, memberId, offers => offers.set({ meetingPlace: null }).where('meetingBy', '=', role)),
+  ]);
 }

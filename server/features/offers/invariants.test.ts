@@ -4,6 +4,7 @@ import { startInMemory } from '#server/testing/inMemory';
 import { twoProcessesForFile } from '#server/testing/twoProcesses';
 import { DAY } from '#src/utils/rules/core/time';
 import { allowedActions } from '#src/utils/rules/offer/offerStates';
+import { itemsOf } from '#src/utils/rules/offer/offerWording';
 
 const KINDS = [
   'offer',
@@ -28,16 +29,31 @@ const KINDS = [
   'wait',
   'sold',
   'sold elsewhere',
+  'bundle',
+  'bundle',
+  'bundle swap',
+  'bundle swap',
+  'drop',
+  'confirm',
+  'confirm',
+  'confirm',
+  'dispute',
+  'accept',
 ];
 const action = fc.record({ kind: fc.constantFrom(...KINDS), who: fc.nat(2), which: fc.nat(5) });
 const rounds = fc.array(fc.array(action, { minLength: 1, maxLength: 3 }), { minLength: 25, maxLength: 25 });
 
-const USUAL_STATES = ['pending', 'accepted', 'countered', 'swap agreed'];
+const USUAL_STATES = ['pending', 'accepted', 'countered', 'swap agreed', 'bundle agreed'];
 
 jest.setTimeout(300_000);
 
 test.each([
-  ['one process', startInMemory, 25, [...USUAL_STATES, 'declined', 'withdrawn', 'expired', 'completed', 'swapped']],
+  [
+    'one process',
+    startInMemory,
+    25,
+    [...USUAL_STATES, 'declined', 'withdrawn', 'expired', 'completed', 'swapped', 'disputed'],
+  ],
   ['two processes', twoProcessesForFile(), 5, USUAL_STATES],
 ])('in %s, random actions, some at once, keep every promise about offers', async (_name, start, numRuns, states) => {
   const seen = new Set();
@@ -46,9 +62,11 @@ test.each([
       const market = await start();
       try {
         const members = [await signUp(market, 'Ana'), await signUp(market, 'Ben'), await signUp(market, 'Cleo')];
-        const ads = await Promise.all(
+        const shelves = await Promise.all(
           members.map((member, index) =>
-            member.publish({ priceMode: index ? 'offers' : 'fixed', exchangeMode: 'any' }),
+            Promise.all(
+              [0, 1, 2].map(() => member.publish({ priceMode: index ? 'offers' : 'fixed', exchangeMode: 'any' })),
+            ),
           ),
         );
         const completed = new Set();
@@ -56,8 +74,20 @@ test.each([
         let views = members.map(() => []);
 
         async function act({ kind, who, which }, isAlone) {
+          const ads = shelves.map(shelf => shelf[which >> 2]);
           const [member, own] = [members[who], ads[who]];
-          if (kind === 'wait') return market.wait(4 * DAY);
+          if (kind === 'wait')
+            return Promise.resolve(market.wait(4 * DAY)).then(async () => void (await market.runJobs('chores')));
+          // Bundles overlap in the middle ad of each shelf.
+          const pairOf = shelf => shelf.slice(which % 2, (which % 2) + 2);
+          const [first, second] = pairOf(shelves[which % 3]);
+          if (kind === 'bundle') return member.tryOffer(first, { extraAdIds: [second.id], amount: 50 });
+          if (kind === 'bundle swap')
+            return member.tryOffer(first, {
+              type: 'exchange',
+              extraAdIds: [second.id],
+              offeredAdIds: pairOf(shelves[who]).map(({ id }) => id),
+            });
           if (kind === 'offer') return member.tryOffer(ads[which % 3]);
           if (kind === 'swap') return member.tryOffer(ads[which % 3], { type: 'exchange', offeredAdId: own.id });
           if (kind === 'edit')
@@ -70,12 +100,20 @@ test.each([
           if (['pause', 'resume', 'sold'].includes(kind)) return member.call('POST', `/ads/${own.id}/${kind}`);
           const offer = views[who][which % views[who].length];
           if (!offer) return;
+          const deal = views[who].find(each => each.status === 'accepted' && !each.completed) ?? offer;
+          if (kind === 'confirm' || kind === 'dispute') return member.call('POST', `/offers/${deal.id}/${kind}`);
+          if (kind === 'drop')
+            return member.call('POST', `/offers/${offer.id}/counter`, {
+              dropAdIds: [offer.adId],
+              ...(offer.type === 'price' && { amount: price++ }),
+            });
           const answer = await member.call('POST', `/offers/${offer.id}/${kind}`, {
             from: offer.status,
             ...(offer.type === 'price' ? { amount: price++ } : { topUpAmount: price++, topUpPayer: 'buyer' }),
           });
           // The app's buttons and the server's answers come from one table.
-          if (isAlone) expect(answer.status < 300).toBe(allowedActions(offer).includes(kind));
+          if (isAlone && !(kind === 'counter' && offer.isPurchase))
+            expect(answer.status < 300).toBe(allowedActions(offer).includes(kind));
           return answer;
         }
 
@@ -88,35 +126,48 @@ test.each([
           const offers = views.flat().filter(offer => offer.role === 'seller');
           const repeats = keys => keys.length - new Set(keys).size;
           const deals = offers.filter(offer => offer.status === 'accepted');
-          const inDeals = deals.flatMap(deal => [deal.adId, deal.offeredAdId]).filter(Boolean);
+          const inDeals = deals.flatMap(deal => deal.items.map(item => item.adId));
           expect(repeats(inDeals)).toBe(0);
           expect(
-            repeats(offers.filter(offer => offer.status === 'pending').map(offer => `${offer.adId} ${offer.buyerId}`)),
+            repeats(
+              offers
+                .filter(offer => offer.status === 'pending')
+                .flatMap(offer => itemsOf(offer, 'seller').map(item => `${item.adId} ${offer.buyerId}`)),
+            ),
           ).toBe(0);
-          for (const { id, status, ad, offeredAd, completed: isComplete } of offers) {
+          for (const { id, status, items, offeredAd, confirmedBy, disputed, completed: isComplete } of offers) {
             const counters = offers.filter(other => other.parentOfferId === id);
             expect(counters.length).toBe(Number(status === 'countered'));
-            expect(isComplete).toBe(status === 'accepted' && ad.sold);
+            if (confirmedBy.length !== 1) expect(isComplete).toBe(confirmedBy.length === 2);
+            if (disputed) seen.add('disputed');
             if (isComplete) completed.add(id);
             else expect(completed).not.toContain(id);
-            if (offeredAd && status === 'accepted') {
-              expect(offeredAd.sold).toBe(isComplete);
-              seen.add(isComplete ? 'swapped' : 'swap agreed');
+            if (status === 'accepted') {
+              // Nobody's word sells another's copy.
+              for (const { owner, ad } of items) expect(ad.sold).toBe(isComplete || confirmedBy.includes(owner));
+              if (offeredAd) seen.add(isComplete ? 'swapped' : 'swap agreed');
+              if (items.length > 2) seen.add('bundle agreed');
             }
-            if (ad.sold || offeredAd?.sold) expect(status).not.toBe('pending');
+            if (items.some(item => item.ad.sold)) expect(status).not.toBe('pending');
           }
           for (const offer of offers.filter(each => each.parentOfferId)) {
             const parent = offers.find(other => other.id === offer.parentOfferId);
-            expect([parent.proposedBy === offer.proposedBy, parent.isPurchase]).toEqual([false, false]);
-            expect(offer.offeredAdId).toBe(parent.offeredAdId);
+            expect(parent.proposedBy).not.toBe(offer.proposedBy);
+            expect(parent.items).toEqual(expect.arrayContaining(offer.items));
+            if (parent.isPurchase) expect(offer.items.length).toBeLessThan(parent.items.length);
           }
           for (const [index, member] of members.entries()) {
-            const { id, sellerStanding, reserved, condition, own } = await member.get(`/ads/${ads[index].id}`);
-            const deal = deals.find(each => [each.adId, each.offeredAdId].includes(id));
-            expect([reserved, own.deal?.offerId]).toEqual([Boolean(deal), deal?.id]);
-            for (const offer of offers.filter(each => each.offeredAdId === id))
-              if (['pending', 'accepted'].includes(offer.status)) expect(offer.offeredCondition).toBe(condition);
-            expect(sellerStanding.deals).toBe(views[index].filter(offer => offer.completed).length);
+            const ads = await Promise.all(shelves[index].map(({ id }) => member.get(`/ads/${id}`)));
+            for (const { id, reserved, condition, own } of ads) {
+              const copyIn = offer => offer.items.find(item => item.adId === id);
+              expect([reserved, own.deal?.offerId]).toEqual([deals.some(copyIn), deals.find(copyIn)?.id]);
+              const open = offers.filter(offer => copyIn(offer) && ['pending', 'accepted'].includes(offer.status));
+              for (const offer of open) expect(copyIn(offer).condition).toBe(condition);
+              expect(own.pendingOffers + own.pendingSwaps).toBe(
+                open.filter(offer => offer.status === 'pending').length,
+              );
+            }
+            expect(ads[0].sellerStanding.deals).toBe(views[index].filter(offer => offer.completed).length);
             const acceptable = views[index].filter(offer => allowedActions(offer).includes('accept'));
             expect((await member.get('/me/inbox')).pending).toBe(acceptable.length);
           }

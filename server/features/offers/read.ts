@@ -1,15 +1,18 @@
 import { expressionBuilder, type InferResult } from 'kysely';
 import type { Context } from '#server/context';
-import { isInDeal, isReserved } from '#server/features/ads/offerSql';
 import { blockedEitherWay } from '#server/features/members/blocks';
 import { shownName, toStanding } from '#server/features/members/standing';
-import type { Db, Tables } from '#server/infra/db/schema';
+import type { Db, Row, Tables } from '#server/infra/db/schema';
 import { notFound } from '#server/infra/errors';
+import { idsOf } from '#server/infra/jobs/stages';
+import { groupBy } from '#server/infra/lists';
 import { otherParty, PARTIES } from '#src/utils/rules/ad/adTerms';
 import { toEuros } from '#src/utils/rules/core/money';
 import { isInRatingTime, statusAt } from '#src/utils/rules/offer/offerStates';
 import { offerTotal } from '#src/utils/rules/offer/offerTerms';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
+import { readItems, toItem, type ItemRow } from './items';
+import { progressOf } from './progress';
 
 const outer = expressionBuilder<Tables & { offer: Tables['offers'] }, 'offer'>();
 
@@ -33,12 +36,10 @@ const hasLaterDeal = outer.or(
 export function selectOffers(db: Db) {
   return db
     .selectFrom('offers as offer')
-    .innerJoin('ads', 'ads.id', 'offer.adId')
-    .innerJoin('games', 'games.id', 'offer.gameId')
+
     .innerJoin('users as seller', 'seller.id', 'offer.sellerId')
     .innerJoin('users as buyer', 'buyer.id', 'offer.buyerId')
-    .leftJoin('games as offered', 'offered.id', 'offer.offeredGameId')
-    .leftJoin('ads as offeredAd', 'offeredAd.id', 'offer.offeredAdId')
+
     .leftJoin('offers as parent', 'parent.id', 'offer.parentOfferId')
     .leftJoin('ratings as bySeller', join =>
       join.onRef('bySeller.offerId', '=', 'offer.id').onRef('bySeller.raterId', '=', 'offer.sellerId'),
@@ -61,26 +62,31 @@ export function selectOffers(db: Db) {
     .select(hasLaterDeal.as('hasLaterDeal'))
     .select(['seller.deals as sellerDeals', 'seller.goodRatings as sellerGood', 'seller.badRatings as sellerBad'])
     .select(['buyer.deals as buyerDeals', 'buyer.goodRatings as buyerGood', 'buyer.badRatings as buyerBad'])
-    .select([
-      'games.title',
-      'games.coverUrl',
-      'games.isProvisional',
-      'offered.title as offeredGameTitle',
-      'ads.status as adStatus',
-      'ads.soldAt',
-      isReserved.as('reserved'),
-    ])
-    .select(['offeredAd.status as offeredAdStatus', 'offeredAd.soldAt as offeredAdSoldAt'])
-    .select(({ ref }) => isInDeal(ref('offer.offeredAdId')).as('isOfferedAdReserved'))
+
     .select(({ ref }) => blockedEitherWay(ref('offer.sellerId'), ref('offer.buyerId')).as('isBlocked'))
     .select(['seller.displayName as sellerName', 'seller.contactEmail as sellerContact', 'seller.email as sellerEmail'])
     .select(['buyer.displayName as buyerName', 'buyer.contactEmail as buyerContact', 'buyer.email as buyerEmail']);
 }
 
-export type OfferRow = InferResult<ReturnType<typeof selectOffers>>[number];
+type Offers = ReturnType<typeof selectOffers>;
+export type OfferRow = InferResult<Offers>[number] & { items: ItemRow[]; parcels: Row<'parcels'>[] };
+
+export async function loadOffers(db: Db, offers: Offers): Promise<OfferRow[]> {
+  const rows = await offers.execute();
+  if (rows.length === 0) return [];
+  const items = groupBy(await readItems(db, idsOf(rows)), item => item.offerId);
+  const posted = idsOf(rows.filter(row => row.status === 'accepted' && row.handover === 'cod'));
+  const parcels =
+    posted.length > 0 ? await db.selectFrom('parcels').selectAll().where('offerId', 'in', posted).execute() : [];
+  return rows.map(row => ({
+    ...row,
+    items: items.get(row.id) ?? [],
+    parcels: parcels.filter(each => each.offerId === row.id),
+  }));
+}
 
 export async function findOffer({ db }: Context, id: number): Promise<OfferRow> {
-  const row = await selectOffers(db).where('offer.id', '=', id).executeTakeFirst();
+  const [row] = await loadOffers(db, selectOffers(db).where('offer.id', '=', id));
   if (!row) throw notFound('offer');
   return row;
 }
@@ -99,10 +105,17 @@ export function toOffer(context: Pick<Context, 'now' | 't'>, row: OfferRow, view
   };
   const myRating = row[`${role}Rating`];
   const otherExists = row[`${other}Email`] !== null;
-  const { title, coverUrl, platformId, condition, edition } = row;
+  const items = row.items.map(toItem);
+  const [{ adId, ad, title, coverUrl, platformId, condition, edition }] = items;
+  const given = items.find(item => item.owner === 'buyer');
+  const progress = progressOf(row);
+  const calledOff = row.acceptedAt !== null && row.status !== 'accepted';
   return {
     id: String(row.id),
-    adId: String(row.adId),
+    adId: String(adId),
+    items,
+    ...progress,
+    endedByAdId: row.endedByAdId?.toString() ?? null,
     buyerId: String(row.buyerId),
     conversationId: String(row.conversationId),
     role,
@@ -128,34 +141,21 @@ export function toOffer(context: Pick<Context, 'now' | 't'>, row: OfferRow, view
     otherStanding: toStanding(row[`${other}Deals`], row[`${other}Good`], row[`${other}Bad`]),
     contactEmail: row.status === 'accepted' && !row.isBlocked ? (row[`${other}Contact`] ?? undefined) : undefined,
     status: statusAt(row, now),
-    calledOff: row.acceptedAt !== null && row.status !== 'accepted',
+    calledOff,
+    disputed: calledOff && progress.confirmedBy.length > 0 && !row.endedBecause,
     endedBecause: row.endedBecause,
-    type: row.type,
-    offeredAdId: row.offeredAdId ? String(row.offeredAdId) : null,
-    offeredAd: row.offeredAdStatus && {
-      status: row.offeredAdStatus,
-      reserved: Boolean(row.isOfferedAdReserved),
-      sold: row.offeredAdSoldAt !== null,
-    },
-    offeredGameId: row.offeredGameId ? String(row.offeredGameId) : null,
-    offeredGameTitle: row.offeredGameTitle,
-    offeredPlatformId: row.offeredPlatformId,
-    offeredCondition: row.offeredCondition,
-    handover: row.handover,
+    offeredAdId: given?.adId ?? null,
+    offeredAd: given?.ad ?? null,
+    offeredGameId: given?.gameId ?? null,
+    offeredGameTitle: given?.title ?? null,
+    offeredPlatformId: given?.platformId ?? null,
+    offeredCondition: given?.condition ?? null,
     ...payments,
     total: offerTotal(payments),
     message: row.message,
     createdAt: new Date(row.createdAt).toISOString(),
-    ad: {
-      title,
-      coverUrl,
-      platformId,
-      condition,
-      edition,
-      status: row.adStatus,
-      reserved: Boolean(row.reserved),
-      sold: row.soldAt !== null,
-    },
+    // A seller's copy always has an ad.
+    ad: { title, coverUrl, platformId, condition, edition, ...(ad as NonNullable<typeof ad>) },
   };
 }
 

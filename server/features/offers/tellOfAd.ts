@@ -9,57 +9,63 @@ import { queueJobs } from '#server/infra/jobs/queue';
 import { allRows } from '#server/infra/jobs/stages';
 import { steppedJob } from '#server/infra/jobs/steps';
 
-// A change to an ad reaches its conversations, and those in which it is offered.
+// A change to an ad reaches its conversations, and those of the other offers that hold it.
 
 type AdNews = Pick<Happening, 'kind' | 'reason' | 'price'>;
 
 const PARTIES_FIELDS = ['adId', 'sellerId', 'buyerId'] as const;
 
 /** It runs in the background, since a popular ad has many conversations. */
-export const tellConversations = steppedJob<{ adId: number; news: AdNews; at: number }>(
+export const tellConversations = steppedJob<{ adIds: number[]; news: AdNews; at: number }>(
   'tell an ad’s conversations',
-  ({ adId, news, at }) => [
-    allRows({
-      rows: ({ db }) =>
-        db
-          .selectFrom('conversations')
-          .select(['id', 'id as conversationId', ...PARTIES_FIELDS])
-          .select(({ ref }) =>
-            blockedEitherWay(ref('conversations.sellerId'), ref('conversations.buyerId')).as('isBlocked'),
-          )
-          .select(({ ref }) =>
-            selectSteps(db, ref('conversations.buyerId'), ref('conversations.id'))
-              .select(step => step.fn.coalesce('activity.reason', 'activity.kind').as('what'))
-              .limit(1)
-              .as('lastStep'),
-          )
-          .where('adId', '=', adId),
-      order: 'conversations.buyerId',
-      act(context, conversations) {
-        // Where an offer has ended with the ad, its line says so already.
-        const sayingSo: unknown[] = news.reason ? [news.reason, 'soldElsewhere', 'completed'] : [];
-        const told = conversations.filter(each => !each.isBlocked && !sayingSo.includes(each.lastStep));
-        return tellParties(context, told, { ...news, createdAt: at, actor: 'seller', isQuiet: true });
-      },
-    }),
-    allRows({
-      rows: ({ db, now }) =>
-        db
-          .selectFrom('offers')
-          .select(['id', 'conversationId', ...PARTIES_FIELDS])
-          .where('offeredAdId', '=', adId)
-          .where(isWaiting(now())),
-      order: 'offers.id',
-      act: (context, offers) => tellParties(context, offers, { kind: 'changed', actor: 'buyer', isQuiet: true }),
-    }),
-  ],
+  ({ adIds, news, at }) =>
+    adIds.flatMap(adId => [
+      allRows({
+        rows: ({ db }) =>
+          db
+            .selectFrom('conversations')
+            .select(['id', 'id as conversationId', ...PARTIES_FIELDS])
+            .select(({ ref }) =>
+              blockedEitherWay(ref('conversations.sellerId'), ref('conversations.buyerId')).as('isBlocked'),
+            )
+            .select(({ ref }) =>
+              selectSteps(db, ref('conversations.buyerId'), ref('conversations.id'))
+                .select(step => step.fn.coalesce('activity.reason', 'activity.kind').as('what'))
+                .limit(1)
+                .as('lastStep'),
+            )
+            .where('adId', '=', adId),
+        order: 'conversations.buyerId',
+        act(context, conversations) {
+          // Where an offer has ended with the ad, its line says so already.
+          const sayingSo: unknown[] = news.reason
+            ? [news.reason, 'soldElsewhere', 'confirmed', 'completed', 'unopposed']
+            : [];
+          const told = conversations.filter(each => !each.isBlocked && !sayingSo.includes(each.lastStep));
+          return tellParties(context, told, { ...news, createdAt: at, actor: 'seller', isQuiet: true });
+        },
+      }),
+      allRows({
+        rows: ({ db, now }) =>
+          db
+            .selectFrom('offers')
+            .select(['id', 'conversationId', ...PARTIES_FIELDS])
+            .where('id', 'in', db.selectFrom('offerItems').select('offerId').where('offerItems.adId', '=', adId))
+            .where('offers.adId', '!=', adId)
+            .where(isWaiting(now())),
+        order: 'offers.id',
+        act: (context, offers) => tellParties(context, offers, { kind: 'changed', actor: 'buyer', isQuiet: true }),
+      }),
+    ]),
 );
 
-export async function tellOfAd(context: Transaction, adId: number, news: AdNews): Promise<void> {
+export async function tellOfAds(context: Transaction, adIds: number[], news: AdNews): Promise<void> {
   const { db, now } = context;
   const { or, exists } = expressionBuilder<Tables, never>();
-  const talks = db.selectFrom('conversations').select('id').where('adId', '=', adId);
-  const offers = db.selectFrom('offers').select('id').where('offeredAdId', '=', adId).where(isWaiting(now()));
-  if (await holds(db, or([exists(talks), exists(offers)])))
-    await queueJobs(context, tellConversations, [{ payload: { adId, news, at: now() }, sequence: `ad news ${adId}` }]);
+  const talks = db.selectFrom('conversations').select('id').where('adId', 'in', adIds);
+  const items = db.selectFrom('offerItems').select('id').where('adId', 'in', adIds);
+  if (await holds(db, or([exists(talks), exists(items)])))
+    await queueJobs(context, tellConversations, [
+      { payload: { adIds, news, at: now() }, sequence: `ad news ${adIds[0]}` },
+    ]);
 }

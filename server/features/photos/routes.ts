@@ -43,8 +43,8 @@ export async function photoRoutes(api: Api, dataDir: string): Promise<void> {
       async (request, reply) => {
         const { context } = request;
         // The token is looked at only for a photo that is not public.
-        const { bytes, isPublic } = await readPhoto(context, request.params.id, size, async () =>
-          Boolean((await callerReader(context)(bearerToken(request)))?.isModerator),
+        const { bytes, isPublic } = await readPhoto(context, request.params.id, size, () =>
+          callerReader(context)(bearerToken(request)),
         );
         // Private, so that no shared cache keeps serving a photo that was taken down.
         if (isPublic) reply.header('cache-control', 'private, max-age=86400');

@@ -1,19 +1,25 @@
 import { hash, randomBytes } from 'node:crypto';
+import type { ExpressionBuilder } from 'kysely';
+import type { Context } from '#server/context';
+import type { Tables } from '#server/infra/db/schema';
+import { inTransaction, type Transaction } from '#server/infra/db/transaction';
+import { invalid, notFound, Refusal } from '#server/infra/errors';
+import type { Caller } from '#server/infra/http/access';
+import { queueJobs, removeJob } from '#server/infra/jobs/queue';
+import { allRows, idsOf, type Filter, type Stage } from '#server/infra/jobs/stages';
+import { steppedJob } from '#server/infra/jobs/steps';
 import type { Photo } from '#src/utils/rules/ad/cardViews';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { DAY, HOUR } from '#src/utils/rules/core/time';
 import { phrase } from '#src/utils/text/phrase';
-import type { Context } from '#server/context';
-import { inTransaction, type Transaction } from '#server/infra/db/transaction';
-import { invalid, notFound, Refusal } from '#server/infra/errors';
-import { queueJobs, removeJob } from '#server/infra/jobs/queue';
-import { allRows, idsOf, type Filter, type Stage } from '#server/infra/jobs/stages';
-import { steppedJob } from '#server/infra/jobs/steps';
 import { erasePhotoFiles, photoKey, putPhotoFiles, removePhotoFiles, type PhotoFiles, type PhotoSize } from './files';
 
 /** Long enough for a draft to be picked up again. */
 export const UNATTACHED_LIFETIME = 30 * DAY;
 const MAX_UNATTACHED = 500;
+
+const isLoose = (photo: ExpressionBuilder<Tables, 'photos'>) =>
+  photo('adId', 'is', null).and('conversationId', 'is', null);
 
 export function photoLinks(id: string): Photo {
   return { id, url: `/photos/${id}`, thumbnailUrl: `/photos/${id}/thumbnail` };
@@ -47,7 +53,10 @@ export async function savePhoto(context: Context, ownerId: number, files: PhotoF
 async function checkRoom(context: Context, ownerId: number): Promise<void> {
   const { stored, attached } = await context.db
     .selectFrom('photos')
-    .select(({ fn }) => [fn.countAll<number>().as('stored'), fn.count<number>('adId').as('attached')])
+    .select(({ fn }) => [
+      fn.countAll<number>().as('stored'),
+      fn.count<number>(fn.coalesce('adId', 'conversationId')).as('attached'),
+    ])
     .where('ownerId', '=', ownerId)
     .executeTakeFirstOrThrow();
   if (stored >= LIMITS.photosPerMember)
@@ -61,14 +70,23 @@ export async function readPhoto(
   { db, photoStore, log }: Context,
   id: string,
   size: PhotoSize,
-  isModerator: () => Promise<boolean>,
+  readCaller: () => Promise<Caller | null>,
 ): Promise<{ bytes: Buffer; isPublic: boolean }> {
-  const readRow = () => db.selectFrom('photos').select('isHidden').where('id', '=', id).executeTakeFirst();
+  const readRow = () =>
+    db
+      .selectFrom('photos')
+      .leftJoin('conversations', 'conversations.id', 'photos.conversationId')
+      .select(['isHidden', 'conversationId', 'sellerId', 'buyerId'])
+      .where('photos.id', '=', id)
+      .executeTakeFirst();
   const row = await readRow();
-  const isPublic = row?.isHidden === 0;
+  const isPublic = row?.isHidden === 0 && row.conversationId === null;
   const isHeld = () =>
     db.selectFrom('heldPhotos').select('caseId').where('photoId', '=', id).limit(1).executeTakeFirst();
-  const isServed = isPublic || ((await isModerator()) && (row ?? (await isHeld())));
+  const caller = isPublic ? null : await readCaller();
+  const isParty = caller && [row?.sellerId, row?.buyerId].includes(caller.id);
+  // A moderator sees a conversation's photo only once it has been reported.
+  const isServed = isPublic || isParty || (caller?.isModerator && (row?.isHidden || (await isHeld())));
   const bytes = isServed && (await photoStore.get(photoKey(id, size)));
   // Unless it was deleted just now, another machine has the file, or it is lost.
   if (bytes === null && (await readRow())) log(`${photoKey(id, size)} is missing from the photo store`);
@@ -113,6 +131,7 @@ export async function attachPhotos(
     .set({ adId: ad.id })
     .where('id', 'in', ids)
     .where('ownerId', '=', ad.sellerId)
+    .where('conversationId', 'is', null)
     .where(photo => photo('adId', 'is', null).or('adId', '=', ad.id))
     .returning('id')
     .execute();
@@ -120,10 +139,19 @@ export async function attachPhotos(
   if (lacking >= 0) throw invalid({ photos: phrase('refusal.photoGone', { number: lacking + 1 }) });
 }
 
+export async function sendPhoto(
+  { db }: Transaction,
+  id: string,
+  ownerId: number,
+  conversationId: number,
+): Promise<void> {
+  const loose = db.updateTable('photos').where('id', '=', id).where('ownerId', '=', ownerId).where(isLoose);
+  if (!(await loose.set({ conversationId }).returning('id').executeTakeFirst()))
+    throw invalid({ photoId: phrase('refusal.photoGone', { number: 1 }) });
+}
+
 export const clearUnattachedPhotos = steppedJob(
   'clear unattached photos',
-  (_work, { now }) => [
-    deletePhotos(photo => photo('adId', 'is', null).and('createdAt', '<', now() - UNATTACHED_LIFETIME)),
-  ],
+  (_work, { now }) => [deletePhotos(photo => isLoose(photo).and('createdAt', '<', now() - UNATTACHED_LIFETIME))],
   { every: HOUR },
 );

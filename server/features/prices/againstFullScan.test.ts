@@ -18,7 +18,14 @@ function rangeOf(cents: number[]) {
 async function scanner() {
   const { db, now } = market.context;
   const ads = await db.selectFrom('ads').selectAll().execute();
-  const offers = await db.selectFrom('offers').selectAll().orderBy('completedAt').orderBy('id').execute();
+  const offers = await db
+    .selectFrom('offers')
+    .innerJoin('offerItems', 'offerId', 'offers.id')
+    .selectAll('offers')
+    .select(['gameId', 'platformId'])
+    .orderBy('completedAt')
+    .orderBy('offers.id')
+    .execute();
   const wishes = await db.selectFrom('wishes').selectAll().execute();
   const users = await db.selectFrom('users').selectAll().execute();
   const isFree = id => users.some(user => user.id === id && user.suspendedAt === null);
@@ -70,6 +77,7 @@ test('after any changes, every guide is what a scan of all rows gives', async ()
       const { body: offer } = await members[step.other].tryOffer(ad, { amount: 1 + step.pick / 100 });
       await seller.call('POST', `/offers/${offer.id}/accept`);
       await seller.call('POST', `/ads/${ad.id}/sold`, { offerId: offer.id });
+      await members[step.other].call('POST', `/offers/${offer.id}/confirm`);
     },
     edit: (step, ad) => ad.seller.call('PUT', `/ads/${ad.id}`, terms(step)),
     pause: own('pause'),

@@ -1,9 +1,8 @@
-import { sql } from 'kysely';
 import { updateGame } from '#server/features/catalogue/games';
 import { joinGames } from '#server/features/curation/joinGames';
 import { insertAll } from '#server/infra/db/bulk';
 import { signUp, signUpMany, ZELDA } from '#server/testing/client';
-import { agreeDeal, completeDeal } from '#server/testing/deals';
+import { agreeDeal, completeDeal, copyItems } from '#server/testing/deals';
 import { marketForEachTest } from '#server/testing/eachTest';
 import { signUpModerator } from '#server/testing/moderators';
 import { hideAsOperator } from '#server/testing/takedowns';
@@ -77,6 +76,7 @@ test('a deal counts once it is completed, at the amount after counters, without 
   });
   await ben.ok('POST', `/offers/${swap.id}/accept`);
   await ben.ok('POST', `/ads/${swapped.id}/sold`, { offerId: swap.id });
+  await dan.ok('POST', `/offers/${swap.id}/confirm`);
   expect((await guide()).sold).toBeNull();
 
   const ad = await ana.publish({ ...onSwitch(90), priceMode: 'offers', codEnabled: true, deliveryCost: 5 });
@@ -84,6 +84,7 @@ test('a deal counts once it is completed, at the amount after counters, without 
   const counter = await ana.ok('POST', `/offers/${first.id}/counter`, { amount: 45 });
   await dan.ok('POST', `/offers/${counter.id}/accept`);
   await ana.ok('POST', `/ads/${ad.id}/sold`, { offerId: counter.id });
+  await dan.ok('POST', `/offers/${counter.id}/confirm`);
   await ana.ok('DELETE', `/ads/${ad.id}`);
   await cleo.ok('DELETE', '/me');
   market.wait(364 * DAY);
@@ -157,14 +158,14 @@ test('a game with a crowd counts every wisher, and its latest deals', async () =
   await insertAll(
     db,
     'wishes',
-    crowd.map(userId => ({ userId, gameId: deal.gameId, alertsOn: 0, createdAt: now() })),
+    crowd.map(userId => ({ userId, gameId: Number(zelda.id), alertsOn: 0, createdAt: now() })),
   );
-  // One ad has one accepted offer, which these copies need not respect.
-  await sql`drop index "oneAcceptedOfferPerAd"`.execute(db);
+
   await insertAll(
     db,
     'offers',
     crowd.map((buyerId, index) => ({ ...deal, id: id + 1 + index, buyerId, amount: 500 })),
   );
+  await copyItems(db, id);
   expect(await guide()).toMatchObject({ wantedBy: crowd.length, sold: range(SOLD_FIGURE.latestDeals, 5, 5, 5) });
 });

@@ -1,6 +1,5 @@
-import { sql } from 'kysely';
 import type { Context } from '#server/context';
-import { type Sale, SOLD_FIGURE } from '#src/utils/rules/ad/priceGuide';
+import { SOLD_FIGURE, type Sale } from '#src/utils/rules/ad/priceGuide';
 import { DAY } from '#src/utils/rules/core/time';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
 
@@ -11,7 +10,7 @@ export interface DatedSale extends Sale {
 }
 
 /**
- * A game's completed deals for money, newest first. An offer holds the amount after counters, without delivery, and the
+ * The completed sales of a game by itself, newest first. An offer holds the amount after counters, without delivery, and the
  * game and platform that it was made on. A deal is left out if its ad was taken down or either side is suspended.
  */
 export async function recentSales(
@@ -22,22 +21,21 @@ export async function recentSales(
   const sales: DatedSale[] = [];
   for (const platformId of platforms) {
     const latest = db
-      .selectFrom('offers')
-      .select(['id', 'adId', 'sellerId', 'buyerId', 'platformId', 'amount', 'completedAt'])
+      .selectFrom('offerItems')
+      .select(['offerId as id', 'adId', 'platformId', 'countedAt'])
       .where('gameId', '=', gameId)
       .where('platformId', '=', platformId)
-      // Written into the SQL, for the partial index.
-      .where('type', '=', sql.lit('price'))
-      .where('completedAt', '>', now() - SOLD_FIGURE.days * DAY)
-      .orderBy('completedAt', 'desc')
-      .orderBy('id', 'desc')
+      .where('countedAt', '>', now() - SOLD_FIGURE.days * DAY)
+      .orderBy('countedAt', 'desc')
+      .orderBy('offerId', 'desc')
       .limit(SOLD_FIGURE.latestDeals);
     const found = await db
       .selectFrom(latest.as('deal'))
+      .innerJoin('offers', 'offers.id', 'deal.id')
       .innerJoin('ads', 'ads.id', 'deal.adId')
-      .innerJoin('users as seller', 'seller.id', 'deal.sellerId')
-      .innerJoin('users as buyer', 'buyer.id', 'deal.buyerId')
-      .select(['deal.id', 'deal.sellerId', 'deal.buyerId', 'deal.platformId', 'amount as price', 'completedAt'])
+      .innerJoin('users as seller', 'seller.id', 'offers.sellerId')
+      .innerJoin('users as buyer', 'buyer.id', 'offers.buyerId')
+      .select(['deal.id', 'offers.sellerId', 'offers.buyerId', 'deal.platformId', 'amount as price', 'completedAt'])
       .where('ads.hiddenAt', 'is', null)
       .where('seller.suspendedAt', 'is', null)
       .where('buyer.suspendedAt', 'is', null)

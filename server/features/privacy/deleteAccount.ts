@@ -33,8 +33,10 @@ export const eraseMember = steppedJob<{ memberId: number; tag: string }>('erase 
   }),
   deleteRows('expiryNotices', notice => notice('sellerId', '=', memberId), 'sellerId'),
   ...endOffersOfMember(memberId, 'accountDeleted'),
-  eraseEditions(memberId),
-  deletePhotos(photo => photo('ownerId', '=', memberId)),
+  ...eraseEditions(memberId),
+  deleteRows('parcels', parcel => parcel('recipientId', '=', memberId), 'offerId'),
+  // Those in conversations stay for as long as their messages.
+  deletePhotos(photo => photo('ownerId', '=', memberId).and('conversationId', 'is', null)),
   deleteRows('activity', row => row('memberId', '=', memberId)),
   deleteRows('wishes', wish => wish('userId', '=', memberId)),
   deleteRows('alerts', alert => alert('userId', '=', memberId)),

@@ -12,8 +12,20 @@ function liveAds(db: Db) {
   return db.selectFrom('ads').where('status', '!=', 'deleted');
 }
 
-function offersOfMembers(db: Db, party: 'sellerId' | 'buyerId') {
-  return db.selectFrom('offers').innerJoin('users', 'users.id', party).where('email', 'is not', null);
+function copiesOfMembers(db: Db) {
+  return db
+    .selectFrom('offerItems')
+    .innerJoin('offers', 'offers.id', 'offerItems.offerId')
+    .innerJoin('users', join =>
+      join.on(row =>
+        row(
+          'users.id',
+          '=',
+          row.case().when('owner', '=', 'seller').then(row.ref('sellerId')).else(row.ref('buyerId')).end(),
+        ),
+      ),
+    )
+    .where('email', 'is not', null);
 }
 
 /** A member uses a game that they asked for, list, want or have offered. Being the other side of an offer is no use. */
@@ -22,8 +34,7 @@ const USES: Record<GameColumn, (db: Db) => Rows<object>> = {
   'wishes.gameId': db => db.selectFrom('wishes'),
   'ads.gameId': liveAds,
   'ads.exchangeGameId': liveAds,
-  'offers.gameId': db => offersOfMembers(db, 'sellerId'),
-  'offers.offeredGameId': db => offersOfMembers(db, 'buyerId'),
+  'offerItems.gameId': copiesOfMembers,
 };
 
 async function isInUse(db: Db, gameIds: number[]): Promise<boolean> {

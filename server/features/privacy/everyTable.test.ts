@@ -27,6 +27,9 @@ const NOT_ABOUT_MEMBERS = [
 /** Keyed hashes that last two hours at most, as the privacy text says. */
 const SHORT_LIVED = ['recentActivity'];
 
+/** They name no member, and are exported and kept with their offer. */
+const PARTS_OF_OFFERS = ['offerItems', 'reservations'];
+
 const OTHERS_RECORD = 'the other side’s record, without the member’s name or words';
 const MAIL_TIMES = { withheld: 'only paces mail about messages, which are exported', kept: OTHERS_RECORD };
 
@@ -47,6 +50,7 @@ const TREATMENTS: Record<string, { in?: string; withheld?: string; kept?: string
   'photos.ownerId': { in: 'photos' },
   'offers.sellerId': { in: 'offers', kept: OTHERS_RECORD },
   'offers.buyerId': { in: 'offers', kept: OTHERS_RECORD },
+  'parcels.recipientId': { in: 'parcels' },
   'ratings.raterId': { in: 'ratings', kept: OTHERS_RECORD },
   'ratings.ratedId': { in: 'ratings' },
   'conversations.sellerId': { in: 'conversations', kept: OTHERS_RECORD },
@@ -89,6 +93,7 @@ const WITHHELD_COLUMNS = {
     'cases.keptUntil',
     'wishes.isRepeat',
     'activity.keptUntil',
+    ...['isSellerDue', 'isBuyerDue', 'dueAt', 'isStalled', 'isMeetingReminded'].map(name => `offers.${name}`),
   ],
   bookkeeping: ['ads.revision', 'ads.idempotencyKey', 'messages.idempotencyKey', 'reports.isAnswered'],
   reachesTheDevice: ['sessions.pushAddress', 'sessions.pushKeys'],
@@ -113,6 +118,7 @@ const DECLARED_AS = {
   expiryNotices: 'An ad pauses after',
   photos: 'Your ads and photos',
   offers: 'Offers and messages',
+  parcels: 'A postal address',
   ratings: 'the ratings that you give',
   conversations: 'Offers and messages',
   messages: 'Offers and messages',
@@ -156,6 +162,7 @@ test('every table, and every column that refers to a member, has a stated treatm
   expect((await memberColumns(db)).sort()).toEqual(Object.keys(TREATMENTS).sort());
   const stated = new Set([
     ...NOT_ABOUT_MEMBERS,
+    ...PARTS_OF_OFFERS,
     ...SHORT_LIVED,
     ...Object.keys(TREATMENTS).map(link => link.split('.')[0]),
   ]);

@@ -3,6 +3,7 @@ import type { Context } from '#server/context';
 import { eraseMessages } from '#server/features/conversations/erase';
 import { holds } from '#server/features/members/blocks';
 import { eraseOfferWords } from '#server/features/offers/eraseOffers';
+import { deletePhotos } from '#server/features/photos/store';
 import type { Db, Tables } from '#server/infra/db/schema';
 import { deleteRows, oneStep, stagesForEach, type Stage } from '#server/infra/jobs/stages';
 import { steppedJob } from '#server/infra/jobs/steps';
@@ -28,6 +29,7 @@ function eraseWords(memberId: number): Stage[] {
   return [
     ...eraseOfferWords(memberId),
     eraseMessages(memberId),
+    deletePhotos(photo => photo('ownerId', '=', memberId)),
     oneStep(({ db }) => db.updateTable('users').set({ wordsKeptUntil: null }).where('id', '=', memberId).execute()),
     oneStep(queueFragmentErasure),
   ];

@@ -4,6 +4,7 @@ import { readFact, writeFact } from '#server/infra/db/facts';
 import type { Db, Tables } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import type { Evidence } from '#src/utils/rules/moderation/moderationViews';
+import { photosIn } from './evidence';
 import type { Subject } from './subjects';
 
 export type NewReport = Omit<Insertable<Tables['reports']>, 'caseId' | 'evidence' | 'createdAt'>;
@@ -65,6 +66,6 @@ export async function addToCase(
     .values({ ...report, caseId, evidence: JSON.stringify(evidence), createdAt: context.now() })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await holdPhotos(context, caseId, evidence.ad?.gallery.map(photo => photo.id) ?? []);
+  await holdPhotos(context, caseId, photosIn(evidence));
   return id;
 }

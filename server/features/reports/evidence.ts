@@ -1,11 +1,12 @@
 // Copies of what is reported, which no later edit or deletion reaches.
-import { LIMITS } from '#src/utils/rules/core/limits';
-import type { Evidence } from '#src/utils/rules/moderation/moderationViews';
-import type { Translator } from '#src/utils/text/translator';
 import { selectCards, toCardFrom } from '#server/features/ads/cards';
 import { shownName } from '#server/features/members/standing';
 import { photoLinks } from '#server/features/photos/store';
 import { splitList, type Db, type Row } from '#server/infra/db/schema';
+import { idsOf } from '#server/infra/jobs/stages';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import type { Evidence } from '#src/utils/rules/moderation/moderationViews';
+import type { Translator } from '#src/utils/text/translator';
 
 type Messages = Evidence['messages'];
 
@@ -20,6 +21,10 @@ export function readEvidence(t: Translator, stored: string | null): Evidence | n
 
 export function parseEvidence(stored: string | null): Evidence | null {
   return stored === null ? null : (JSON.parse(stored) as Evidence);
+}
+
+export function photosIn({ ad, messages }: Evidence): string[] {
+  return idsOf([...(ad?.gallery ?? []), ...messages.flatMap(message => message.photo ?? [])]);
 }
 
 export async function copyEvidence(
@@ -48,7 +53,7 @@ async function copyAd(db: Db, id: number): Promise<Evidence['ad']> {
 export async function copyMessages(db: Db, conversation: Row<'conversations'>, reportedId: number): Promise<Messages> {
   const messages = await db
     .selectFrom('messages')
-    .select(['senderId', 'text', 'createdAt'])
+    .select(['senderId', 'text', 'photoId', 'createdAt'])
     .where('conversationId', '=', conversation.id)
     .orderBy('id', 'desc')
     .limit(LIMITS.reportedMessages)
@@ -65,12 +70,14 @@ export async function copyMessages(db: Db, conversation: Row<'conversations'>, r
   const withOffers = offers.map(({ proposedBy, message, createdAt }) => ({
     senderId: conversation[`${proposedBy}Id`],
     text: message,
+    photoId: null,
     createdAt,
   }));
   return [...withOffers.reverse(), ...messages.reverse()]
     .sort((a, b) => a.createdAt - b.createdAt)
     .slice(-LIMITS.reportedMessages)
-    .map(({ senderId, text, createdAt }) => ({
+    .map(({ senderId, text, photoId, createdAt }) => ({
+      ...(photoId && { photo: photoLinks(photoId) }),
       isByReported: senderId === reportedId,
       text,
       createdAt: new Date(createdAt).toISOString(),

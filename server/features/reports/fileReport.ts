@@ -1,4 +1,5 @@
 import type { Context } from '#server/context';
+import { holdPhotos } from '#server/features/photos/holds';
 import type { Row } from '#server/infra/db/schema';
 import { inTransaction, type Transaction } from '#server/infra/db/transaction';
 import { invalid, Refusal } from '#server/infra/errors';
@@ -7,7 +8,7 @@ import { DAY } from '#src/utils/rules/core/time';
 import type { ReportInput } from '#src/utils/rules/moderation/moderationInput';
 import type { Receipt } from '#src/utils/rules/moderation/moderationViews';
 import { addReport, addToCase, openCaseOn } from './cases';
-import { parseEvidence, withLaterMessages } from './evidence';
+import { parseEvidence, photosIn, withLaterMessages } from './evidence';
 import { mailboxHash } from './mailbox';
 import { mailReporters, receiptMail } from './reportMail';
 import { SUBJECT_FINDERS, type Subject } from './subjects';
@@ -46,12 +47,13 @@ async function addNote(
 }
 
 async function extendCopy(
-  { db }: Transaction,
+  context: Transaction,
   report: { id: number; evidence: string | null },
   { evidence }: Subject,
 ): Promise<void> {
   const copy = withLaterMessages(parseEvidence(report.evidence) ?? evidence, evidence);
-  await db.updateTable('reports').set('evidence', JSON.stringify(copy)).where('id', '=', report.id).execute();
+  const extended = context.db.updateTable('reports').set('evidence', JSON.stringify(copy)).where('id', '=', report.id);
+  await holdPhotos(context, (await extended.returning('caseId').executeTakeFirstOrThrow()).caseId, photosIn(copy));
 }
 
 /**

@@ -11,7 +11,7 @@ export interface KeyOfField {
   platformId: 'platformId';
   edition: 'edition';
   condition: null;
-  priceMode: null;
+  priceMode: 'methods';
   price: 'price';
   minOffer: 'price';
   exchangeMode: 'methods';
@@ -40,6 +40,7 @@ export const INDEXED_AD_FIELDS = [
   'gameId',
   'platformId',
   'edition',
+  'priceMode',
   'price',
   'minOffer',
   'exchangeMode',
@@ -67,9 +68,13 @@ export function distanceKey(haversine: number): number {
   return Math.floor(haversine * DISTANCE_SCALE);
 }
 
-/** Every ad is for sale, at a fixed price or for offers. */
 export function methodsOf(ad: IndexedAd): Method[] {
-  const offered = { sale: true, exchange: ad.exchangeMode !== 'off', cod: ad.codEnabled, in_person: ad.inPerson };
+  const offered = {
+    sale: ad.priceMode !== 'swap',
+    exchange: ad.exchangeMode !== 'off',
+    cod: ad.codEnabled,
+    in_person: ad.inPerson,
+  };
   return METHOD_IDS.filter(method => offered[method]);
 }
 

@@ -1,16 +1,17 @@
 // What a seller does with an ad of their own.
-import type { AdInput } from '#src/utils/rules/ad/adInput';
-import { isOpen, type OwnerAction } from '#src/utils/rules/ad/adStates';
 import type { Context } from '#server/context';
 import { findDeal } from '#server/features/ads/deal';
 import { findOwnAd, findPublished } from '#server/features/ads/store';
 import { termColumns } from '#server/features/ads/termColumns';
 import { requireProfile } from '#server/features/members/profile';
 import type { Reasons } from '#server/features/offers/endOffers';
-import { completeDeal, endOffersAs } from '#server/features/offers/moveOffers';
-import { inTransaction, type Transaction } from '#server/infra/db/transaction';
+import { endOffersAs } from '#server/features/offers/moveOffers';
+import { inTransaction } from '#server/infra/db/transaction';
 import { conflict, Refusal } from '#server/infra/errors';
-import { BY_MARKETPLACE, BY_SELLER, changeAd, createAd } from './changeAd';
+import type { AdInput } from '#src/utils/rules/ad/adInput';
+import { isOpen, type OwnerAction } from '#src/utils/rules/ad/adStates';
+import { BY_SELLER, changeAd, createAd } from './changeAd';
+import { confirmDeal } from './confirmDeal';
 import { moveAd } from './moveAd';
 
 const SOLD_ELSEWHERE: Reasons = { seller: 'soldElsewhere', buyer: 'offeredSoldElsewhere' };
@@ -73,15 +74,8 @@ export function sellAd(
     if (offerId && offerId !== deal?.id) throw conflict('refusal.dealCalledOff');
     if (!deal) return;
     if (seenOfferId !== undefined && seenOfferId !== deal.id) throw conflict('refusal.dealJustMade');
-    if (offerId === null) return endOffersAs(context, [deal], deal.role, SOLD_ELSEWHERE[deal.role]);
-    if (deal.otherAdId) await sellOtherAd(context, deal.otherAdId);
-    await completeDeal(context, deal, deal.role);
+    if (offerId === null)
+      return endOffersAs(context, [deal], deal.role, { reason: SOLD_ELSEWHERE[deal.role], adId: id });
+    await confirmDeal(context, deal.id, sellerId);
   });
-}
-
-async function sellOtherAd(context: Transaction, id: number): Promise<void> {
-  const ad = await context.db.selectFrom('ads').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
-  // A job that 0.2.0 left unfinished may have taken the ad down without ending its deal yet.
-  if (!isOpen(ad.status)) throw conflict('refusal.otherAdGone');
-  await moveAd(context, ad, 'sold', BY_MARKETPLACE);
 }

@@ -4,7 +4,7 @@ import { openNotice } from '#server/features/ads/expiryNotices';
 import { endPendingOffers, type Reasons } from '#server/features/offers/endOffers';
 import { endOffersAs } from '#server/features/offers/moveOffers';
 import { isStillSameItem } from '#server/features/offers/sameItem';
-import { tellOfAd } from '#server/features/offers/tellOfAd';
+import { tellOfAds } from '#server/features/offers/tellOfAd';
 import { attachPhotos, deletePhotos, setPhotosHidden } from '#server/features/photos/store';
 import { screenAd } from '#server/features/reports/screenAd';
 import { alertWishers } from '#server/features/wishlist/matchAd';
@@ -59,7 +59,7 @@ async function followWithOffers(context: Transaction, ad: Ad, before: Ad, { by, 
     const reasons = reason ? { seller: reason, buyer: reason } : usual;
     // A sale is final. Without one, a deal cannot outlive either of its ads.
     const deal = ad.soldAt === null && (await findDeal(context.db, ad.id));
-    if (deal) await endOffersAs(context, [deal], deal.role, reasons[deal.role]);
+    if (deal) await endOffersAs(context, [deal], deal.role, { reason: reasons[deal.role], adId: ad.id });
     await endPendingOffers(context, ad.id, reasons);
   } else if (!(await isStillSameItem(context, ad, before))) {
     // A moderator's correction is about the same copy, so it leaves a deal alone.
@@ -71,7 +71,7 @@ async function followWithOffers(context: Transaction, ad: Ad, before: Ad, { by, 
 /** A new price and the ad's end are lines in its conversations. Of any other change their screens just hear. */
 function followWithConversations(context: Transaction, ad: Ad, before: Ad): Promise<void> {
   const ending = ad.status !== before.status && WHY_OFFERS_END[ad.status]?.seller;
-  if (ending) return tellOfAd(context, ad.id, { kind: 'adEnded', reason: ending });
+  if (ending) return tellOfAds(context, [ad.id], { kind: 'adEnded', reason: ending });
   const isNewPrice = ad.price !== null && ad.price !== before.price;
-  return tellOfAd(context, ad.id, isNewPrice ? { kind: 'priceChanged', price: ad.price } : { kind: 'changed' });
+  return tellOfAds(context, [ad.id], isNewPrice ? { kind: 'priceChanged', price: ad.price } : { kind: 'changed' });
 }

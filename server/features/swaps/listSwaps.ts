@@ -1,8 +1,9 @@
 import type { Context } from '#server/context';
-import { selectCards, toCard } from '#server/features/ads/cards';
+import { selectListings, toListing } from '#server/features/ads/cards';
 import { isWaiting } from '#server/features/ads/offerSql';
+import { groupBy } from '#server/infra/lists';
+import { otherParty, type Party } from '#src/utils/rules/ad/adTerms';
 import type { Swap } from '#src/utils/rules/ad/marketViews';
-import { toEuros } from '#src/utils/rules/core/money';
 import type { Cursor, Page } from '#src/utils/rules/core/paging';
 import { suggestedTopUp } from '#src/utils/rules/offer/swapTerms';
 import { findSwaps } from './findSwaps';
@@ -11,8 +12,7 @@ import type { FoundSwap } from './NearestSwaps';
 export async function listSwaps(context: Context, memberId: number, cursor?: Cursor): Promise<Page<Swap>> {
   const { items, nextCursor } = await findSwaps(context, memberId, cursor);
   if (items.length === 0) return { items: [], nextCursor };
-  const rows = await selectCards(context.db)
-    .select(['topUpAmount', 'topUpPayer'])
+  const rows = await selectListings(context.db)
     .select(ad => ad.selectFrom('users').select('displayName').whereRef('users.id', '=', 'ads.sellerId').as('name'))
     .where(
       'ads.id',
@@ -28,9 +28,8 @@ export async function listSwaps(context: Context, memberId: number, cursor?: Cur
     const [own, other] = [ads.get(swap.mine.id), ads.get(swap.theirs.id)];
     // The search takes turns with other requests, so an ad or its seller may have gone since.
     if (!own || !other?.name) return [];
-    const mine = { ...toCard(own), distanceKm: null };
-    const theirs = { ...toCard(other), distanceKm: swap.km };
-    const stated = { topUpAmount: toEuros(other.topUpAmount), topUpPayer: other.topUpPayer };
+    const mine = toListing(own);
+    const theirs = { ...toListing(other), distanceKm: swap.km };
     return [
       {
         mine,
@@ -39,7 +38,7 @@ export async function listSwaps(context: Context, memberId: number, cursor?: Cur
         otherName: other.name,
         ...pendingOfferOf(swap),
         handover: swap.handover,
-        ...suggestedTopUp({ ...theirs, ...stated }, mine),
+        ...suggestedTopUp([theirs], [mine]),
       },
     ];
   });
@@ -51,23 +50,26 @@ async function readPendingOffers(
   { db, now }: Context,
   swaps: FoundSwap[],
 ): Promise<(swap: FoundSwap) => Pick<Swap, 'pendingOffer' | 'pendingOfferId'>> {
-  const offers = await db
-    .selectFrom('offers')
-    .select(['id', 'adId', 'buyerId', 'offeredGameId'])
-    .where(isWaiting(now()))
-    .where(
-      'adId',
-      'in',
-      swaps.flatMap(({ mine, theirs }) => [mine.id, theirs.id]),
-    )
-    .where('buyerId', 'in', [...new Set(swaps.flatMap(({ mine, theirs }) => [mine.sellerId, theirs.sellerId]))])
-    .execute();
-  const offerOn = (ad: FoundSwap['mine'], buyerId: number): (typeof offers)[number] | undefined =>
-    offers.find(offer => offer.adId === ad.id && offer.buyerId === buyerId);
+  const memberId = swaps[0].mine.sellerId;
+  const others = [...new Set(swaps.map(swap => swap.theirs.sellerId))];
+  const copiesAs = (role: Party) =>
+    db
+      .selectFrom('offers')
+      .innerJoin('offerItems', 'offerItems.offerId', 'offers.id')
+      .select(['offerId', 'offerItems.adId', 'gameId', 'buyerId', 'owner'])
+      .where(`${role}Id`, '=', memberId)
+      .where(`${otherParty(role)}Id`, 'in', others)
+      .where(isWaiting(now()));
+  const offers = [
+    ...groupBy(await copiesAs('seller').unionAll(copiesAs('buyer')).execute(), item => item.offerId).values(),
+  ];
+
   return ({ mine, theirs }) => {
-    const [received, sent] = [offerOn(mine, theirs.sellerId), offerOn(theirs, mine.sellerId)];
-    if (received?.offeredGameId === theirs.gameId)
-      return { pendingOffer: 'received', pendingOfferId: String(received.id) };
-    return { pendingOffer: sent ? 'sent' : null, pendingOfferId: sent ? String(sent.id) : null };
+    // A buyer may have described their copy, and not named its ad.
+    const has = (items: (typeof offers)[number], ad: FoundSwap['mine']): boolean =>
+      items.some(item => (item.adId ? item.adId === ad.id : item.buyerId === ad.sellerId && item.gameId === ad.gameId));
+    const found = offers.find(items => has(items, mine) && has(items, theirs))?.[0];
+    if (!found) return { pendingOffer: null, pendingOfferId: null };
+    return { pendingOffer: found.buyerId === memberId ? 'sent' : 'received', pendingOfferId: String(found.offerId) };
   };
 }

@@ -1,10 +1,11 @@
 import { matchesWish, type Wish, type WishedAd } from '#server/features/wishlist/wishMatch';
-import type { ExchangeMode, Handover } from '#src/utils/rules/ad/adTerms';
+import { handoversOf, type ExchangeMode, type Handover } from '#src/utils/rules/ad/adTerms';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
-import { kmBetween, type Position, toPoint } from '#src/utils/rules/place/distance';
+import { suitedHandover } from '#src/utils/rules/offer/offerTerms';
+import { kmBetween, toPoint, type Position } from '#src/utils/rules/place/distance';
 
-/** Where both ways are open, a swap farther away than this starts as one by post. */
-const MEETING_KM = 50;
+/** Nobody is asked to meet farther away than this, unless a wish for one of the two games says so. */
+const MEETING_KM = 100;
 
 export interface SwapAd extends WishedAd {
   exchangeMode: ExchangeMode;
@@ -28,10 +29,18 @@ export interface SwapMatch {
 /** Null unless each side wants the other's game, and both meet in person or both post. Blocks are the caller's. */
 export function swapBetween(one: SwapSide, other: SwapSide): SwapMatch | null {
   const [a, b] = [one.ad, other.ad];
-  const [canMeet, canPost] = [a.inPerson && b.inPerson, a.codEnabled && b.codEnabled];
-  if (a.sellerId === b.sellerId || !(canMeet || canPost) || !wants(one, b) || !wants(other, a)) return null;
+  if (a.sellerId === b.sellerId || !wants(one, b) || !wants(other, a)) return null;
   const km = kmBetween(toPoint(a), toPoint(b));
-  return { km, handover: canMeet && (km <= MEETING_KM || !canPost) ? 'in_person' : 'cod' };
+  const isInReach = km <= MEETING_KM || wouldTravel(one, b, km) || wouldTravel(other, a, km);
+  const ways = handoversOf({
+    inPerson: Boolean(a.inPerson && b.inPerson && isInReach),
+    codEnabled: Boolean(a.codEnabled && b.codEnabled),
+  });
+  return ways.length > 0 ? { km, handover: suitedHandover(ways, km) } : null;
+}
+
+function wouldTravel({ wishes }: SwapSide, offered: SwapAd, km: number): boolean {
+  return wishes.some(wish => wish.gameId === offered.gameId && (wish.maxKm ?? 0) >= km);
 }
 
 function wants({ ad, wishes, home }: SwapSide, offered: SwapAd): boolean {

@@ -27,7 +27,7 @@ export function matchesWish(ad: WishedAd, wish: Wish, home: Position | null): bo
   if (wish.platformId !== null && ad.platformId !== wish.platformId) return false;
   // Whatever a seller who takes offers asks, the least that they accept is what counts.
   const leastPrice = (ad.priceMode === 'fixed' ? ad.price : ad.minOffer) ?? 0;
-  if (wish.maxPrice !== null && leastPrice > wish.maxPrice) return false;
+  if (wish.maxPrice !== null && (ad.priceMode === 'swap' || leastPrice > wish.maxPrice)) return false;
   if (wish.maxKm === null || ad.codEnabled || !home) return true;
   return kmBetween(toPoint(home), toPoint(ad)) <= wish.maxKm;
 }

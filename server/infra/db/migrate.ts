@@ -19,6 +19,7 @@ import * as rowSecurity from './migrations/016-row-security';
 import * as languages from './migrations/017-languages';
 import * as remedies from './migrations/018-remedies';
 import * as activity from './migrations/019-activity';
+import * as wholeDeals from './migrations/020-whole-deals';
 import type { Db } from './schema';
 
 export const MIGRATIONS = {
@@ -41,6 +42,7 @@ export const MIGRATIONS = {
   '017-languages': languages,
   '018-remedies': remedies,
   '019-activity': activity,
+  '020-whole-deals': wholeDeals,
 };
 
 /** Brings a database to the newest schema, or closes it. */

@@ -21,9 +21,12 @@ function newRevision(table: RevisedTable): RawBuilder<number> {
   return sql`(select coalesce(max(revision), 0) + 1 from ${sql.table(table)})`;
 }
 
-/** Has search read the row again, for a change that lies in another table. */
-export function raiseRevision(db: Db, table: RevisedTable, id: number): Promise<void> {
-  return updateRevised(db, table, id, {});
+/** Has search read the rows again, for a change that lies in another table. */
+export async function raiseRevisions(db: Db, table: RevisedTable, ids: number[]): Promise<void> {
+  const first = await nextRevision(db, table);
+  const places = ids.map((id, index) => sql`when ${sql.lit(id)} then ${sql.lit(first + index)}`);
+  const revision = sql<number>`case id ${sql.join(places, sql` `)} end`;
+  if (ids.length > 0) await db.updateTable(table).set({ revision }).where('id', 'in', ids).execute();
 }
 
 export async function updateRevised<Table extends RevisedTable>(

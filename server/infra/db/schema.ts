@@ -13,6 +13,7 @@ import type {
   ReportSource,
 } from '#src/utils/rules/moderation/moderationTerms';
 import type { ActivityKind, EndReason } from '#src/utils/rules/offer/activityViews';
+import type { Carrier } from '#src/utils/rules/offer/handoverInput';
 import type { OfferStatus } from '#src/utils/rules/offer/offerStates';
 import type { OfferType } from '#src/utils/rules/offer/offerTerms';
 import type { Alert, SkipReason } from '#src/utils/rules/wish/wishViews';
@@ -209,6 +210,8 @@ export interface Tables {
     id: string;
     ownerId: number;
     adId: number | null;
+    /** Set once it is sent in a message. It is then served to the two parties alone. */
+    conversationId: number | null;
     /** Served to moderators alone. */
     isHidden: Generated<Flag>;
     /** Null for a photo from 0.1.0. */
@@ -218,21 +221,13 @@ export interface Tables {
   offers: {
     id: Generated<number>;
     conversationId: Generated<number>;
+    /** The ad that its conversation is about. */
     adId: number;
     sellerId: number;
     buyerId: number;
     status: OfferStatus;
-    gameId: number;
-    platformId: PlatformId;
-    condition: Condition;
-    edition: string | null;
     type: OfferType;
     amount: number | null;
-    /** The buyer's own ad, if that is the copy offered. */
-    offeredAdId: number | null;
-    offeredGameId: number | null;
-    offeredPlatformId: PlatformId | null;
-    offeredCondition: Condition | null;
     topUpAmount: number | null;
     topUpPayer: Party | null;
     handover: Handover;
@@ -247,6 +242,54 @@ export interface Tables {
     /** Made at a fixed price. */
     isPurchase: Generated<Flag>;
     createdAt: number;
+    /** The ad whose sale, change or removal ended it. */
+    endedByAdId: number | null;
+    meetingAt: number | null;
+    meetingPlace: string | null;
+    meetingBy: Party | null;
+    isMeetingAgreed: Generated<Flag>;
+    isMeetingReminded: Generated<Flag>;
+    /** When that side said that the handover has happened. */
+    sellerConfirmedAt: number | null;
+    buyerConfirmedAt: number | null;
+    /** Of the latest step towards the handover. */
+    steppedAt: number | null;
+    /** The reminder after that step has gone out. */
+    isStalled: Generated<Flag>;
+    /** `planDeal` derives these three, for the badge and for the clock's next work. */
+    isSellerDue: Generated<Flag>;
+    isBuyerDue: Generated<Flag>;
+    dueAt: number | null;
+  };
+  /** The copies in an offer, as they were described when it was made. */
+  offerItems: {
+    id: Generated<number>;
+    offerId: number;
+    owner: Party;
+    /** Null for a buyer's copy that has no ad. */
+    adId: number | null;
+    gameId: number;
+    platformId: PlatformId;
+    condition: Condition;
+    edition: string | null;
+    price: number | null;
+    deliveryCost: number | null;
+    /** When a sale of this copy alone was completed. The price guide reads those. */
+    countedAt: number | null;
+  };
+  /** The accepted offer that holds an ad. Its key keeps one copy out of two deals, and it outlasts the sale. */
+  reservations: { adId: number; offerId: number };
+  parcels: {
+    offerId: number;
+    recipientId: number;
+    name: string;
+    street: string;
+    postcode: string;
+    town: string;
+    country: string;
+    /** Set once it is sent. */
+    carrier: Carrier | null;
+    trackingNumber: string | null;
   };
   ratings: {
     id: Generated<number>;
@@ -302,6 +345,7 @@ export interface Tables {
     conversationId: number;
     senderId: number;
     text: string;
+    photoId: string | null;
     idempotencyKey: string | null;
     createdAt: number;
   };

@@ -25,6 +25,9 @@ export const de: Catalogue = {
       months: 'vor {{count}} Mon.',
       years: { one: 'vor {{count}} Jahr', other: 'vor {{count}} Jahren' },
     },
+    tomorrow: 'Morgen',
+    weekdays: 'So Mo Di Mi Do Fr Sa',
+    dayPattern: 'D.M.',
   },
 
   site: { purpose: 'Kaufe, verkaufe und tausche gebrauchte Konsolenspiele in deiner Nähe.' },
@@ -223,7 +226,7 @@ export const de: Catalogue = {
     offersFrom: 'VB, ab {{price, money}}',
     offersOnly: 'VB',
     asking: 'Preisvorstellung {{price, money}}',
-    priceMode: { fixed: 'Festpreis', offers: 'Verhandlungsbasis (VB)' },
+    priceMode: { fixed: 'Festpreis', offers: 'Verhandlungsbasis (VB)', swap: 'Nur Tausch' },
     exchangeFor: 'Tausch gegen {{game}}',
     exchangeForAny: 'Tausch gegen jedes Spiel',
     topUpBy: {
@@ -266,6 +269,8 @@ export const de: Catalogue = {
     zoomIn: 'Vergrößern',
     zoomOut: 'Verkleinern',
     notLoaded: 'Dieses Bild ist noch nicht geladen',
+    plainPhoto: 'Foto',
+    photoOf: 'Foto {{number}} von {{total}}',
   },
 
   adForm: {
@@ -354,7 +359,7 @@ export const de: Catalogue = {
     party: { buyer: 'Käufer', seller: 'Verkäufer' },
     yourGame: 'Dein Spiel',
     yourAds: 'Deine Anzeigen',
-    bothReserved: 'Wird der Tausch angenommen, sind beide Anzeigen reserviert',
+    bothReserved: 'Wird der Tausch angenommen, sind die Anzeigen beider Seiten reserviert',
     offerOwnAd: 'Eine deiner Anzeigen anbieten',
     anotherCopy: 'Anderes Exemplar',
     anotherGame: 'Anderes Spiel',
@@ -377,6 +382,7 @@ export const de: Catalogue = {
       completed: 'Abgeschlossen',
       calledOff: 'Abgesagt',
       ended: 'Beendet',
+      disputed: 'Widersprochen',
     },
     counter: 'Gegenangebot',
     counterTitle: 'Gegenangebot',
@@ -399,6 +405,8 @@ export const de: Catalogue = {
       seller: '{{name}} bekommt eine E-Mail, und das Spiel ist reserviert. Ihr seht gegenseitig eure E-Mail-Adressen.',
       bothAds:
         '{{name}} bekommt eine E-Mail, und beide Anzeigen sind reserviert. Ihr seht gegenseitig eure E-Mail-Adressen.',
+      allAds:
+        '{{name}} bekommt eine E-Mail, und alle diese Anzeigen sind reserviert. Ihr seht gegenseitig eure E-Mail-Adressen.',
     },
     otherIsMailed: '{{name}} bekommt eine E-Mail.',
     negotiationEnds: '{{name}} bekommt eine E-Mail, und die Verhandlung endet. Frühere Angebote gelten nicht wieder.',
@@ -409,13 +417,30 @@ export const de: Catalogue = {
       buyer: '{{name}} bekommt eine E-Mail, und das Spiel ist nicht mehr für dich reserviert.',
       seller: '{{name}} bekommt eine E-Mail, und das Spiel ist nicht mehr reserviert.',
       bothAds: '{{name}} bekommt eine E-Mail, und keine der beiden Anzeigen ist mehr reserviert.',
+      allAds: '{{name}} bekommt eine E-Mail, und keine dieser Anzeigen ist mehr reserviert.',
     },
-    writeTo: 'Schreib {{name}}',
-    writeToArrange: 'Schreib {{name}}, um die Übergabe abzusprechen',
     onHold: 'Wartet',
     counterEffectOnHold:
       'Das ersetzt das Angebot von {{name}}. Annehmen geht gerade nicht, weil ein Spiel darin für einen anderen Deal reserviert ist.',
     noAnswer: 'Es kam keine Antwort. Ob es geklappt hat, siehst du, sobald du wieder online bist',
+    backToList: 'Zurück zur Liste',
+    alreadyOffered: 'Du hast zu dieser Anzeige schon ein Angebot gemacht',
+    noLongerExchanges: 'Bei dieser Anzeige ist kein Tausch mehr möglich',
+    yourStep: 'Du bist dran',
+    andMore: { one: '{{title}} und {{count}} weiteres', other: '{{title}} und {{count}} weitere' },
+    games: { one: '{{count}} Spiel', other: '{{count}} Spiele' },
+    becauseOf: '{{title}}: {{text}}',
+    several: 'Mehrere Spiele',
+    addTheirs: 'Mehr von {{name}} dazunehmen',
+    changeGames: 'Spiele von {{name}} ändern',
+    addOwn: 'Noch eins von dir dazunehmen',
+    yourGames: 'Deine Spiele',
+    leaveOut: 'Weglassen',
+    nothingToAdd: 'Keine weitere Anzeige passt zu diesem Angebot',
+    goOn: 'Weiter',
+    goOnWith: { one: 'Weiter mit {{count}} Spiel', other: 'Weiter mit {{count}} Spielen' },
+    extraGone: 'Ein gewähltes Spiel ist nicht mehr zu haben und fällt weg',
+    topUpAsBothState: 'Nach den Angaben in den Anzeigen',
   },
 
   ending: {
@@ -427,8 +452,8 @@ export const de: Catalogue = {
     offeredDeleted: 'Die zum Tausch angebotene Anzeige wurde gelöscht.',
     hidden: 'Die Anzeige wurde ausgeblendet.',
     offeredHidden: 'Die zum Tausch angebotene Anzeige wurde ausgeblendet.',
-    changed: 'Der Verkäufer hat Spiel, Plattform oder Zustand der Anzeige geändert.',
-    offeredChanged: 'Spiel, Plattform oder Zustand der zum Tausch angebotenen Anzeige haben sich geändert.',
+    changed: 'Der Verkäufer hat Spiel, Plattform, Zustand oder Edition der Anzeige geändert.',
+    offeredChanged: 'Spiel, Plattform, Zustand oder Edition der zum Tausch angebotenen Anzeige haben sich geändert.',
     suspended: 'Der Marktplatz hat das andere Konto gesperrt. Schick kein Geld und kein Spiel.',
     accountDeleted: 'Das andere Konto wurde gelöscht.',
     corrected: 'Die Moderation hat die Plattform des Spiels korrigiert.',
@@ -469,8 +494,6 @@ export const de: Catalogue = {
 
   rating: {
     rate: '{{name}} bewerten',
-    afterHandover: 'Nach der Übergabe bewerten',
-    onlyOnce: 'Du kannst diesen Deal nur einmal bewerten. Warte damit bis nach der Übergabe.',
     question: 'Wie ist es gelaufen?',
     good: 'Gut',
     bad: 'Schlecht',
@@ -586,7 +609,7 @@ export const de: Catalogue = {
     platform: 'Wähle eine Plattform',
     condition: 'Wähle einen Zustand',
     title: 'Gib den Titel ein',
-    priceMode: 'Wähle Festpreis oder Verhandlungsbasis',
+    priceMode: 'Wähle Festpreis, Verhandlungsbasis oder nur Tausch',
     priceRequired: 'Preis fehlt',
     minimumAbovePrice: 'Das Minimum darf nicht über deiner Preisvorstellung liegen',
     exchangeMode: 'Wähle off, any oder specific',
@@ -605,7 +628,7 @@ export const de: Catalogue = {
     updatedAt: 'Gib updatedAt der Anzeige an',
     adChangedSince: 'Diese Anzeige wurde geändert, seit du sie bearbeitest',
     itemIsReserved:
-      'Dieses Exemplar ist für einen Deal reserviert. Sag ihn ab, bevor du Spiel, Plattform oder Zustand änderst',
+      'Dieses Exemplar ist für einen Deal reserviert. Sag ihn ab, bevor du Spiel, Plattform, Zustand oder Edition änderst',
     notEditable: {
       sold: 'Diese Anzeige ist verkauft und lässt sich nicht mehr bearbeiten',
       hidden: 'Diese Anzeige ist ausgeblendet und lässt sich nicht bearbeiten',
@@ -657,6 +680,20 @@ export const de: Catalogue = {
     gameBarred: 'Dieses Spiel kann hier nicht eingestellt werden. {{reason}}',
     mergePlatform: 'Das Spiel gibt es nicht für diese Plattform. Wähle eine seiner Plattformen oder ergänze diese',
     pushDevice: 'Gib das Push-Abo eines Browsers oder das Token eines Telefons an',
+    swapOnlyNeedsExchange: 'Eine Anzeige nur zum Tausch muss den Tausch erlauben',
+    swapOnly: 'Diese Anzeige ist nur zum Tausch',
+    tooManyGames: 'Ein Angebot umfasst höchstens {{max}} Spiele je Seite',
+    notOnTheseTerms: '{{title}} gibt es zu diesen Bedingungen nicht',
+    notInOffer: 'Diese Anzeige gehört nicht zu diesem Angebot',
+    keepOneGame: 'Lass auf jeder Seite mindestens ein Spiel stehen',
+    dropToCounter: 'Das sind Festpreise. Lass ein Spiel weg oder nimm das Angebot an',
+    meetingTime: 'Gib eine Uhrzeit ein, etwa 18:30',
+    meetingPlace: 'Gib an, wo ihr euch treffen wollt',
+    meetingPassed: 'Diese Zeit ist schon vorbei. Schlag eine andere vor',
+    meetingTooFar: 'Wähle einen Tag in den nächsten {{days}} Tagen',
+    addressLine: 'Füll dieses Feld aus',
+    carrier: 'Wähle einen Paketdienst',
+    trackingNumber: 'Eine Sendungsnummer hat bis zu 40 Buchstaben und Ziffern',
   },
 
   browse: {
@@ -832,11 +869,6 @@ export const de: Catalogue = {
     leavesBrowse: 'Die Anzeige verschwindet endgültig aus der Suche.',
     leavesEitherWay: 'So oder so verschwindet die Anzeige endgültig aus der Suche.',
     buyerQuestion: 'Ging das Spiel an {{name}}?',
-    saleEffect: {
-      sale: 'Wenn ja, ist euer Deal endgültig abgeschlossen. Wenn nicht, wird er abgesagt und {{name}} bekommt eine E-Mail.',
-      exchange:
-        'Wenn ja, ist euer Tausch endgültig abgeschlossen und beide Anzeigen sind verkauft. Wenn nicht, wird er abgesagt und {{name}} bekommt eine E-Mail.',
-    },
     yesTo: 'Ja, an {{name}}',
     toSomeoneElse: 'Nein, an jemand anderen',
     offersDeclined: {
@@ -857,6 +889,15 @@ export const de: Catalogue = {
     },
     deleteEndsObjection:
       'Damit endet auch jeder Widerspruch, denn eine gelöschte Anzeige lässt sich nicht wieder einblenden.',
+    saleEffect: {
+      one: 'Wenn ja, bitten wir {{name}} um die Bestätigung. Wenn nicht, wird der Deal abgesagt und {{name}} bekommt eine E-Mail.',
+      other:
+        'Wenn ja, sind deine {{count}} Anzeigen in diesem Deal verkauft, und wir bitten {{name}} um die Bestätigung. Wenn nicht, wird der Deal abgesagt und {{name}} bekommt eine E-Mail.',
+    },
+    moreWished: {
+      one: 'Der Verkäufer hat noch {{count}} Spiel von deiner Wunschliste',
+      other: 'Der Verkäufer hat noch {{count}} Spiele von deiner Wunschliste',
+    },
   },
 
   conversationPage: {
@@ -875,6 +916,57 @@ export const de: Catalogue = {
     earlier: 'Frühere Nachrichten',
     earlierFailed: 'Frühere Nachrichten nicht geladen. Erneut versuchen',
     neverPrepay: 'Zahl nie im Voraus. Geld gibt es erst bei der Übergabe.',
+    gamesToKeep: 'Spiele im Deal',
+    wasItAScam: 'Wollte dich jemand betrügen?',
+    sendTheRest: 'Den Rest erneut anbieten',
+    removeWishes: { one: 'Spiel von der Wunschliste nehmen', other: '{{count}} Spiele von der Wunschliste nehmen' },
+    markSold: 'Als verkauft markieren',
+    gotIt: 'Habe ich erhalten',
+    agree: 'Dem Treffen zustimmen',
+    giveUp: 'Deal absagen',
+    dispute: 'Stimmt nicht',
+    step: { meet: 'Treffen vorschlagen', address: 'Anschrift angeben', ship: 'Als verschickt markieren' },
+    change: {
+      meeting: 'Andere Zeit oder anderen Ort vorschlagen',
+      address: 'Anschrift ändern',
+      shipment: 'Paketdienst oder Nummer ändern',
+    },
+    confirmQuestion: 'Hat die Übergabe stattgefunden?',
+    sellsAds: {
+      one: 'Deine Anzeige wird endgültig als verkauft markiert.',
+      other: 'Deine {{count}} Anzeigen werden endgültig als verkauft markiert.',
+    },
+    completesNow: 'Der Deal ist dann abgeschlossen.',
+    asksOther: 'Wir bitten {{name}} um die Bestätigung. Ohne Widerspruch zählt der Deal nach {{days}} Tagen.',
+    disputeQuestion: 'Die Übergabe hat nicht stattgefunden?',
+    disputeEffect:
+      'Der Deal endet und zählt nicht. Deine Anzeigen darin sind wieder frei, und {{name}} bekommt eine E-Mail.',
+    parcelToYou: 'Paket an dich',
+    yourParcel: 'Dein Paket',
+    track: 'Verfolgen',
+    meetingNote:
+      'Wähle einen öffentlichen Ort. {{name}} stimmt zu oder schlägt etwas anderes vor, und ihr werdet beide erinnert.',
+    propose: 'Vorschlagen',
+    day: 'Tag',
+    time: 'Uhrzeit',
+    place: 'Ort',
+    addressNote: 'Nur {{name}} sieht sie. Sie wird bei einer Absage gelöscht, und {{days}} Tage nach dem Abschluss.',
+    sendAddress: 'Anschrift senden',
+    address: {
+      name: 'Vor- und Nachname',
+      street: 'Straße und Hausnummer',
+      postcode: 'Postleitzahl',
+      town: 'Ort',
+      country: 'Land',
+    },
+    remember: 'Anschrift merken',
+    rememberHint: 'Auf diesem Gerät, bis du dich abmeldest',
+    shipmentNote: '{{name}} bekommt eine E-Mail und kann das Paket mit der Nummer verfolgen.',
+    carrier: 'Paketdienst',
+    otherCarrier: 'Anderer',
+    trackingNumber: 'Sendungsnummer (optional)',
+    addPhoto: 'Foto senden',
+    photoFailed: 'Das Foto konnte nicht hochgeladen werden. Prüfe deine Verbindung und versuch es noch einmal',
   },
 
   gamePage: {
@@ -905,6 +997,7 @@ export const de: Catalogue = {
     blocked: 'Du hast {{name}} blockiert, deshalb siehst du keine Anzeigen',
     sellsNothing: '{{name}} bietet gerade nichts an',
     youSellNothing: 'Du bietest gerade nichts an',
+    chooseSeveral: 'Mehrere wählen',
   },
 
   myAdsPage: {
@@ -954,9 +1047,8 @@ export const de: Catalogue = {
     give: 'Du gibst',
     youPay: 'Vorschlag: Du zahlst {{amount, money}} dazu',
     youGet: 'Vorschlag: Du bekommst {{amount, money}} dazu',
-    backToList: 'Zurück zur Liste',
-    alreadyOffered: 'Du hast zu dieser Anzeige schon ein Angebot gemacht',
-    noLongerExchanges: 'Bei dieser Anzeige ist kein Tausch mehr möglich',
+    more: { one: '{{count}} weiterer Treffer', other: '{{count}} weitere Treffer' },
+    pair: '{{theirs}} gegen dein {{mine}}',
   },
 
   wishlistPage: {
@@ -1012,6 +1104,7 @@ export const de: Catalogue = {
     priceModeHint: {
       fixed: 'Käufer nehmen es zu deinem Preis',
       offers: 'Käufer schlagen einen Preis vor, du entscheidest',
+      swap: 'Kein Preis. Du möchtest ein anderes Spiel dafür',
     },
     askingPrice: 'Preisvorstellung (optional)',
     minOffer: 'Mindestangebot (optional)',
@@ -1024,12 +1117,12 @@ export const de: Catalogue = {
     saved: 'Änderungen gespeichert',
     changeBack: 'Mach das rückgängig oder sag zuerst unter „Angebote“ den Deal ab',
     savingDeclines: {
-      one: 'Änderst du Spiel, Plattform oder Zustand, wird {{count}} offenes Angebot abgelehnt.',
-      other: 'Änderst du Spiel, Plattform oder Zustand, werden {{count}} offene Angebote abgelehnt.',
+      one: 'Änderst du Spiel, Plattform, Zustand oder Edition, wird {{count}} offenes Angebot abgelehnt.',
+      other: 'Änderst du Spiel, Plattform, Zustand oder Edition, werden {{count}} offene Angebote abgelehnt.',
     },
     declineQuestion: { one: '{{count}} offenes Angebot ablehnen?', other: '{{count}} offene Angebote ablehnen?' },
     declineEffect:
-      'Du hast Spiel, Plattform oder Zustand geändert. Beim Speichern enden die Angebote für und mit dem bisherigen Exemplar, und alle Beteiligten erfahren es.',
+      'Du hast Spiel, Plattform, Zustand oder Edition geändert. Beim Speichern enden die Angebote für und mit dem bisherigen Exemplar, und alle Beteiligten erfahren es.',
     saveAndDecline: 'Speichern und ablehnen',
     onlySeller: 'Nur der Verkäufer kann eine Anzeige bearbeiten',
     published: 'Dieser Entwurf ist schon eingestellt',
@@ -1135,7 +1228,6 @@ export const de: Catalogue = {
     erased: 'Die Kopie wurde gelöscht, wie immer einige Zeit nach einer Entscheidung.',
     nothingWritten: 'Es war noch nichts geschrieben.',
     reporter: 'Meldende Person',
-    photo: 'Foto {{number}} von {{total}}',
     reportedPhoto: 'Das gemeldete Foto',
     history: 'Mitglied und Verlauf',
     joined: 'Dabei seit {{date}}',
@@ -1416,7 +1508,7 @@ export const de: Catalogue = {
       deleted: 'Deine Anzeige ist gelöscht und lässt sich nicht anbieten',
     },
     offeredAdReserved: 'Deine Anzeige ist für einen anderen Deal reserviert',
-    offeredAdChanged: 'Spiel, Plattform oder Zustand deiner Anzeige haben sich geändert. Wähle sie neu',
+    offeredAdChanged: 'Spiel, Plattform, Zustand oder Edition deiner Anzeige haben sich geändert. Wähle sie neu',
     offerIsNow: {
       pending: 'Dieses Angebot ist noch offen',
       accepted: 'Dieses Angebot ist inzwischen angenommen',
@@ -1427,9 +1519,10 @@ export const de: Catalogue = {
     },
     sendFrom: 'Um es trotzdem zu tun, sende {"from": "{{status}}"}',
     offerClosed: 'Dieses Angebot ist nicht mehr offen',
-    offerOlderThanAd: 'Dieses Angebot kam, bevor sich Spiel, Plattform oder Zustand der Anzeige geändert haben',
+    offerOlderThanAd:
+      'Dieses Angebot kam, bevor sich Spiel, Plattform, Zustand oder Edition der Anzeige geändert haben',
     offerOlderThanOfferedAd:
-      'Dieses Angebot kam, bevor sich Spiel, Plattform oder Zustand der angebotenen Anzeige geändert haben',
+      'Dieses Angebot kam, bevor sich Spiel, Plattform, Zustand oder Edition der angebotenen Anzeige geändert haben',
     alreadyRated: 'Du hast diesen Deal schon bewertet',
     noDealToRate: 'Bewerten lässt sich nur ein angenommenes Angebot',
     ratingTimeOver: 'Ein Deal lässt sich {{days}} Tage lang bewerten, und die sind vorbei',
@@ -1487,6 +1580,16 @@ export const de: Catalogue = {
     barProvisional: 'Dieser Titel ist vorläufig. Lehn ihn stattdessen ab',
     pushHost: 'Das ist nicht die Adresse eines Push-Dienstes für Browser',
     noFcm: 'Dieser Marktplatz schickt kein Push an Telefone',
+    extraAdGone: 'Eine der weiteren Anzeigen gibt es bei diesem Verkäufer nicht mehr',
+    extraAlreadyOffered: 'Eine der weiteren Anzeigen steckt in einem anderen offenen Angebot von dir',
+    dealIsComplete: 'Dieser Deal ist abgeschlossen',
+    nothingToDispute: 'Die andere Seite hat die Übergabe nicht bestätigt',
+    dealIsBy: { in_person: 'Bei diesem Deal ist die Übergabe persönlich', cod: 'Dieser Deal geht per Post' },
+    alreadyHandedOver: 'Eine Seite hat die Übergabe schon bestätigt',
+    getsNoParcel: 'In diesem Deal bekommst du kein Paket',
+    sendsNoParcel: 'In diesem Deal verschickst du kein Paket',
+    noAddressYet: 'Die andere Seite hat noch keine Anschrift angegeben',
+    alreadySent: 'Das Paket ist schon verschickt',
   },
 
   answer: {
@@ -1561,8 +1664,7 @@ Wenn du den Code nicht angefordert hast, ignoriere diese E-Mail.`,
       twoAds: {
         pending: 'Hier wird Anzeige gegen Anzeige getauscht. Mit der Annahme sind beide reserviert.',
         accepted:
-          'Beide Anzeigen sind jetzt reserviert. Nach der Übergabe markiert einer von euch die eigene als verkauft.',
-        completed: 'Beide Anzeigen sind jetzt als verkauft markiert, ihre übrigen Angebote sind beendet.',
+          'Beide Anzeigen sind jetzt reserviert. Nach der Übergabe markiert jede Seite ihre eigene als verkauft.',
         yoursFreed: 'Deine Anzeige ist nicht mehr reserviert.',
         bothFreed: 'Keine der beiden Anzeigen ist mehr dafür reserviert.',
       },
@@ -1572,6 +1674,8 @@ Wenn du den Code nicht angefordert hast, ignoriere diese E-Mail.`,
         seller: 'Hol dir die E-Mail-Adresse des Verkäufers und sprich die Übergabe ab',
       },
       see: 'Zum Angebot',
+      handover: 'Neues zu deinem Deal für {{title}}',
+      confirmOrObject: 'Bestätige es oder widersprich. Ohne Antwort gilt der Deal in {{days}} Tagen als abgeschlossen',
     },
     message: {
       subject: { one: 'Neue Nachricht über {{title}}', other: 'Neue Nachrichten zu {{count, number}} Anzeigen' },
@@ -1851,7 +1955,8 @@ Im [Konto](/account) kannst du jederzeit deine Daten herunterladen und dein Kont
 - **Anzeigename, Ort, Beitrittsdatum, Zahl deiner Deals und deine Bewertungen.** Sie sind öffentlich, sobald du eine Anzeige, ein Angebot oder eine Nachricht verfasst hast. Das gilt auch für Bewertungen, die du abgibst.
 - **Deine PLZ oder dein Ort.** Andere sehen den Ort und eine Entfernung in ganzen Kilometern von dessen Mittelpunkt. Aus wenigen solchen Entfernungen lässt sich dein PLZ-Gebiet erkennen. Gibst du nur einen Ort an, erkennt man nur den Ort.
 - **Deine Anzeigen und Fotos** sind öffentlich. Fotos speichern wir ohne Metadaten wie den Aufnahmeort.
-- **Angebote und Nachrichten** sind für dich und die andere Seite. Die Moderation kann eine Unterhaltung nur lesen, wenn sie gemeldet wurde.
+- **Angebote und Nachrichten** sind für dich und die andere Seite. Die Moderation kann eine Unterhaltung samt Fotos nur sehen, wenn sie gemeldet wurde.
+- **Eine Postanschrift oder einen Treffpunkt** sieht nur die andere Seite des Deals. Wir löschen beides, wenn der Deal abgesagt wird, und 30 Tage nach seinem Abschluss.
 - **Was passiert ist**, in deinen Unterhaltungen und auf deiner Wunschliste, und ob du es gesehen hast, siehst nur du. Die andere Seite sieht die Schritte eures Deals.
 - **Wunschliste, Benachrichtigungen und Blockierungen** siehst nur du, mit einer Ausnahme: Solange eine deiner Anzeigen jedes Spiel im Tausch nimmt, sieht ein Mitglied, mit dem sie einen Tauschtreffer ergibt, dass du sein Spiel suchst. Mehr von deiner Wunschliste sieht es nicht. Die Moderation sieht die Spieltitel, die du vorschlägst oder anlegst.
 - **Meldungen:** wer gemeldet hat (bei Gästen die Adresse), der Grund, die Notiz und eine Kopie des Gemeldeten. Sie sind für die Moderation. Die gemeldete Person erfährt nie, wer es war.
@@ -1925,8 +2030,6 @@ Jede Anzeige stammt von dem Mitglied, das dort genannt ist. Siehe die [Nutzungsb
   },
 
   deal: {
-    markSoldLater: 'Markiere die Anzeige nach der Übergabe als verkauft',
-    arrange: 'Sprich die Übergabe mit {{name}} ab',
     waitsForYou: 'Du bist dran: {{name}} wartet auf deine Antwort',
     waitingFor: '{{name}} hat noch nicht geantwortet',
     onHold: 'Annehmen geht gerade nicht, weil ein Spiel darin für einen anderen Deal reserviert ist',
@@ -1943,11 +2046,43 @@ Jede Anzeige stammt von dem Mitglied, das dort genannt ist. Siehe die [Nutzungsb
       declined: { mine: 'Du hast abgelehnt', theirs: '{{name}} hat abgelehnt' },
       withdrawn: { mine: 'Du hast dein Angebot zurückgezogen', theirs: '{{name}} hat das Angebot zurückgezogen' },
       calledOff: { mine: 'Du hast den Deal abgesagt', theirs: '{{name}} hat den Deal abgesagt' },
-      completed: { mine: 'Du hast den Deal abgeschlossen', theirs: '{{name}} hat den Deal abgeschlossen' },
+      completed: {
+        mine: 'Du hast auch bestätigt. Der Deal ist abgeschlossen',
+        theirs: '{{name}} hat auch bestätigt. Der Deal ist abgeschlossen',
+      },
       priceChanged: {
         mine: 'Du hast den Preis auf {{price, money}} geändert',
         theirs: '{{name}} hat den Preis auf {{price, money}} geändert',
       },
+      meetingProposed: { mine: 'Du hast ein Treffen vorgeschlagen', theirs: '{{name}} hat ein Treffen vorgeschlagen' },
+      meetingAgreed: { mine: 'Du hast dem Treffen zugestimmt', theirs: '{{name}} hat dem Treffen zugestimmt' },
+      addressGiven: { mine: 'Du hast deine Anschrift angegeben', theirs: '{{name}} hat eine Anschrift angegeben' },
+      shipped: { mine: 'Du hast das Paket abgeschickt', theirs: '{{name}} hat das Paket abgeschickt' },
+      confirmed: { mine: 'Du hast die Übergabe bestätigt', theirs: '{{name}} hat die Übergabe bestätigt' },
+      disputed: { mine: 'Du hast der Übergabe widersprochen', theirs: '{{name}} hat der Übergabe widersprochen' },
+    },
+    next: {
+      meet: 'Mach mit {{name}} Zeit und Ort aus',
+      agree: '{{name}} schlägt ein Treffen vor',
+      address: '{{name}} braucht deine Anschrift',
+      ship: 'Schick das Paket an {{name}}',
+      in_person: 'Bestätige, sobald du {{name}} getroffen hast',
+      cod: 'Bestätige, sobald das Paket von {{name}} da ist',
+      answerClaim: '{{name}} sagt, dass die Übergabe stattgefunden hat',
+      awaitConfirmation: '{{name}} muss noch bestätigen',
+    },
+    awaiting: {
+      meet: '{{name}} muss noch ein Treffen vorschlagen',
+      agree: '{{name}} muss noch zustimmen',
+      address: 'Die Anschrift von {{name}} fehlt noch',
+      ship: '{{name}} muss das Paket noch abschicken',
+      confirm: 'Das Paket ist unterwegs zu {{name}}',
+    },
+    reminder: {
+      meetingSoon: 'Dein Treffen mit {{name}} ist bald',
+      reminded: 'Dein Deal mit {{name}} wartet auf deinen nächsten Schritt',
+      stalled: '{{name}} hat seit drei Tagen nichts unternommen',
+      unopposed: 'Niemand hat widersprochen, daher ist dein Deal mit {{name}} abgeschlossen',
     },
   },
 

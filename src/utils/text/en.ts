@@ -24,6 +24,9 @@ export const en = {
       months: '{{count}} mo ago',
       years: '{{count}} y ago',
     },
+    tomorrow: 'Tomorrow',
+    weekdays: 'Sun Mon Tue Wed Thu Fri Sat',
+    dayPattern: 'D/M',
   },
 
   site: { purpose: 'Buy, sell and exchange used console games with players near you.' },
@@ -218,7 +221,7 @@ export const en = {
     offersFrom: 'Offers from {{price, money}}',
     offersOnly: 'Offers',
     asking: 'Asking {{price, money}}',
-    priceMode: { fixed: 'Fixed price', offers: 'Open to offers' },
+    priceMode: { fixed: 'Fixed price', offers: 'Open to offers', swap: 'Exchange only' },
     exchangeFor: 'Exchange for {{game}}',
     exchangeForAny: 'Exchange for any game',
     topUpBy: { seller: 'The seller adds {{amount, money}}', buyer: 'The buyer adds {{amount, money}}' },
@@ -250,6 +253,8 @@ export const en = {
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     notLoaded: 'This picture has not loaded yet',
+    plainPhoto: 'Photo',
+    photoOf: 'Photo {{number}} of {{total}}',
   },
 
   adForm: {
@@ -336,7 +341,7 @@ export const en = {
     party: { buyer: 'Buyer', seller: 'Seller' },
     yourGame: 'Your game',
     yourAds: 'Your ads',
-    bothReserved: 'If the exchange is accepted, both ads are reserved',
+    bothReserved: 'If the exchange is accepted, the ads of both sides are reserved',
     offerOwnAd: 'Offer one of your ads',
     anotherCopy: 'Another copy',
     anotherGame: 'Another game',
@@ -359,6 +364,7 @@ export const en = {
       completed: 'Completed',
       calledOff: 'Called off',
       ended: 'Ended',
+      disputed: 'Disputed',
     },
     counter: 'Counter',
     counterTitle: 'Counter-offer',
@@ -383,6 +389,7 @@ export const en = {
       buyer: '{{name}} gets an e-mail, and the game is reserved for you. You see each other’s e-mail address.',
       seller: '{{name}} gets an e-mail, and the game is reserved for them. You see each other’s e-mail address.',
       bothAds: '{{name}} gets an e-mail, and both ads are reserved. You see each other’s e-mail address.',
+      allAds: '{{name}} gets an e-mail, and all these ads are reserved. You see each other’s e-mail addresses.',
     },
     otherIsMailed: '{{name}} gets an e-mail.',
     negotiationEnds: '{{name}} gets an e-mail, and the negotiation ends. Earlier offers do not come back.',
@@ -393,13 +400,30 @@ export const en = {
       buyer: '{{name}} gets an e-mail, and the game is no longer reserved for you.',
       seller: '{{name}} gets an e-mail, and the game is no longer reserved for them.',
       bothAds: '{{name}} gets an e-mail, and neither ad is reserved any more.',
+      allAds: '{{name}} gets an e-mail, and none of these ads is reserved any more.',
     },
-    writeTo: 'Write to {{name}}',
-    writeToArrange: 'Write to {{name}} to arrange the handover',
     onHold: 'On hold',
     counterEffectOnHold:
       'This replaces {{name}}’s offer. They cannot accept it now, since a game in it is reserved for another deal.',
     noAnswer: 'No answer came, so this may or may not have gone through. You will see which once you are back online',
+    backToList: 'Back to the list',
+    alreadyOffered: 'You already have an offer on this ad',
+    noLongerExchanges: 'This ad no longer takes exchanges',
+    yourStep: 'Your step',
+    andMore: { one: '{{title}} and {{count}} more', other: '{{title}} and {{count}} more' },
+    games: { one: '{{count}} game', other: '{{count}} games' },
+    becauseOf: '{{title}}: {{text}}',
+    several: 'Several games',
+    addTheirs: 'Add more from {{name}}',
+    changeGames: 'Change the games from {{name}}',
+    addOwn: 'Add another of yours',
+    yourGames: 'Your games',
+    leaveOut: 'Leave out',
+    nothingToAdd: 'No other ad fits this offer',
+    goOn: 'Go on',
+    goOnWith: { one: 'Go on with {{count}} game', other: 'Go on with {{count}} games' },
+    extraGone: 'A game that you chose is no longer on sale, and is left out',
+    topUpAsBothState: 'From what the ads ask',
   },
 
   ending: {
@@ -411,8 +435,8 @@ export const en = {
     offeredDeleted: 'The ad that was offered in exchange was deleted.',
     hidden: 'The ad was taken down.',
     offeredHidden: 'The ad that was offered in exchange was taken down.',
-    changed: 'The seller changed the ad’s game, platform or condition.',
-    offeredChanged: 'The ad that was offered in exchange has another game, platform or condition now.',
+    changed: 'The seller changed the ad’s game, platform, condition or edition.',
+    offeredChanged: 'The ad that was offered in exchange has another game, platform, condition or edition now.',
     suspended: 'The marketplace has suspended their account. Send them no money and no game.',
     accountDeleted: 'They have deleted their account.',
     corrected: 'A moderator has corrected the game’s platform.',
@@ -452,8 +476,6 @@ export const en = {
 
   rating: {
     rate: 'Rate {{name}}',
-    afterHandover: 'Rate after the handover',
-    onlyOnce: 'You can rate this deal only once. If you have not had the handover yet, wait.',
     question: 'How did it go?',
     good: 'Good',
     bad: 'Bad',
@@ -564,7 +586,7 @@ export const en = {
     platform: 'Choose a platform',
     condition: 'Choose a condition',
     title: 'Enter the title',
-    priceMode: 'Choose a fixed price or offers',
+    priceMode: 'Choose a fixed price, offers or exchange only',
     priceRequired: 'Price required',
     minimumAbovePrice: 'The minimum cannot be above the asking price',
     exchangeMode: 'Choose off, any or specific',
@@ -583,7 +605,7 @@ export const en = {
     updatedAt: 'Give the ad’s updatedAt',
     adChangedSince: 'This ad has been changed since you began to edit it',
     itemIsReserved:
-      'This copy is reserved for a deal. Call that deal off before you change its game, platform or condition',
+      'This copy is reserved for a deal. Call that deal off before you change its game, platform, condition or edition',
     notEditable: {
       sold: 'This ad is sold, so it cannot be edited',
       hidden: 'This ad is hidden, so it cannot be edited',
@@ -634,6 +656,20 @@ export const en = {
     gameBarred: 'This game cannot be listed here. {{reason}}',
     mergePlatform: 'That game is not on this platform. Choose one of its own, or add this one',
     pushDevice: 'Give a browser’s push subscription, or a phone’s token',
+    swapOnlyNeedsExchange: 'An ad that is only for exchange needs exchange on',
+    swapOnly: 'This ad is only for exchange',
+    tooManyGames: 'An offer holds at most {{max}} games from each side',
+    notOnTheseTerms: '{{title}} is not to be had on these terms',
+    notInOffer: 'That ad is not in this offer',
+    keepOneGame: 'Keep at least one game on each side',
+    dropToCounter: 'These prices are fixed. Leave out a game, or accept the offer',
+    meetingTime: 'Enter a time, such as 18:30',
+    meetingPlace: 'Say where you want to meet',
+    meetingPassed: 'That time has passed. Propose another',
+    meetingTooFar: 'Choose a day within the next {{days}} days',
+    addressLine: 'Fill this in',
+    carrier: 'Choose a carrier',
+    trackingNumber: 'A tracking number has up to 40 letters and digits',
   },
 
   browse: {
@@ -799,11 +835,6 @@ export const en = {
     leavesBrowse: 'The ad leaves Browse for good.',
     leavesEitherWay: 'Either way, the ad leaves Browse for good.',
     buyerQuestion: 'Did the game go to {{name}}?',
-    saleEffect: {
-      sale: 'If so, your deal is complete, and final. If not, it is called off and {{name}} gets an e-mail.',
-      exchange:
-        'If so, your exchange is complete, and final: both ads are sold. If not, it is called off and {{name}} gets an e-mail.',
-    },
     yesTo: 'Yes, to {{name}}',
     toSomeoneElse: 'No, to someone else',
     offersDeclined: {
@@ -823,6 +854,15 @@ export const en = {
         'The player you exchange with gets an e-mail, and no longer sees your e-mail address. If you have handed the game over, mark it sold first.',
     },
     deleteEndsObjection: 'That ends any objection, since a deleted ad cannot be restored.',
+    saleEffect: {
+      one: 'If so, {{name}} is asked to confirm it. If not, the deal is called off and {{name}} gets an e-mail.',
+      other:
+        'If so, your {{count}} ads in this deal are sold, and {{name}} is asked to confirm it. If not, the deal is called off and {{name}} gets an e-mail.',
+    },
+    moreWished: {
+      one: 'This seller has {{count}} more game from your wishlist',
+      other: 'This seller has {{count}} more games from your wishlist',
+    },
   },
 
   conversationPage: {
@@ -841,6 +881,48 @@ export const en = {
     earlier: 'Earlier messages',
     earlierFailed: 'Could not load earlier messages. Try again',
     neverPrepay: 'Never pay in advance. Money changes hands when the game does.',
+    gamesToKeep: 'Games in the deal',
+    wasItAScam: 'Did someone try to cheat you?',
+    sendTheRest: 'Send the rest again',
+    removeWishes: { one: 'Take this game off your wishlist', other: 'Take {{count}} games off your wishlist' },
+    markSold: 'Mark sold',
+    gotIt: 'I have got it',
+    agree: 'Agree to meet',
+    giveUp: 'Call the deal off',
+    dispute: 'It did not happen',
+    step: { meet: 'Propose a meeting', address: 'Give your address', ship: 'Mark sent' },
+    change: {
+      meeting: 'Propose another time or place',
+      address: 'Change your address',
+      shipment: 'Change the carrier or number',
+    },
+    confirmQuestion: 'Has the handover happened?',
+    sellsAds: { one: 'Your ad is marked sold, for good.', other: 'Your {{count}} ads are marked sold, for good.' },
+    completesNow: 'The deal is then complete.',
+    asksOther: '{{name}} is asked to confirm. Without an objection, the deal counts after {{days}} days.',
+    disputeQuestion: 'The handover did not happen?',
+    disputeEffect:
+      'The deal ends and does not count. Any ads of yours in it are free again, and {{name}} gets an e-mail.',
+    parcelToYou: 'Parcel to you',
+    yourParcel: 'Your parcel',
+    track: 'Track',
+    meetingNote: 'Choose a public place. {{name}} agrees or proposes another, and you both get a reminder.',
+    propose: 'Propose',
+    day: 'Day',
+    time: 'Time',
+    place: 'Place',
+    addressNote:
+      'Only {{name}} sees it. It is erased if the deal is called off, and {{days}} days after it is complete.',
+    sendAddress: 'Send address',
+    address: { name: 'Full name', street: 'Street and number', postcode: 'Postcode', town: 'Town', country: 'Country' },
+    remember: 'Remember it',
+    rememberHint: 'On this device, until you sign out',
+    shipmentNote: '{{name}} gets an e-mail, and can track the parcel by its number.',
+    carrier: 'Carrier',
+    otherCarrier: 'Another',
+    trackingNumber: 'Tracking number (optional)',
+    addPhoto: 'Send a photo',
+    photoFailed: 'The photo could not be uploaded. Check your connection and try again',
   },
 
   gamePage: {
@@ -871,6 +953,7 @@ export const en = {
     blocked: 'You have blocked {{name}}, so their ads are not shown',
     sellsNothing: '{{name}} has nothing on sale right now',
     youSellNothing: 'You have nothing on sale right now',
+    chooseSeveral: 'Choose several',
   },
 
   myAdsPage: {
@@ -919,9 +1002,8 @@ export const en = {
     give: 'You give',
     youPay: 'Suggested top-up: you pay {{amount, money}}',
     youGet: 'Suggested top-up: you get {{amount, money}}',
-    backToList: 'Back to the list',
-    alreadyOffered: 'You already have an offer on this ad',
-    noLongerExchanges: 'This ad no longer takes exchanges',
+    more: { one: '{{count}} more match', other: '{{count}} more matches' },
+    pair: '{{theirs}} for your {{mine}}',
   },
 
   wishlistPage: {
@@ -974,7 +1056,11 @@ export const en = {
       preview: { name: 'Preview', question: 'This is what buyers will see' },
     },
     priceKind: 'Kind of price',
-    priceModeHint: { fixed: 'Buyers take it at your price', offers: 'Buyers propose a price, and you choose' },
+    priceModeHint: {
+      fixed: 'Buyers take it at your price',
+      offers: 'Buyers propose a price, and you choose',
+      swap: 'No price. You want another game for it',
+    },
     askingPrice: 'Asking price (optional)',
     minOffer: 'Minimum offer (optional)',
     minOfferHint: 'Buyers see it, and cannot offer less',
@@ -986,12 +1072,12 @@ export const en = {
     saved: 'Changes saved',
     changeBack: 'Change this back, or call the deal off in Offers first',
     savingDeclines: {
-      one: 'Saving another game, platform or condition will decline {{count}} pending offer.',
-      other: 'Saving another game, platform or condition will decline {{count}} pending offers.',
+      one: 'Saving another game, platform, condition or edition will decline {{count}} pending offer.',
+      other: 'Saving another game, platform, condition or edition will decline {{count}} pending offers.',
     },
     declineQuestion: { one: 'Decline {{count}} pending offer?', other: 'Decline {{count}} pending offers?' },
     declineEffect:
-      'You changed the game, platform or condition. Saving ends the offers for or with the old one, and tells each player.',
+      'You changed the game, platform, condition or edition. Saving ends the offers for or with the old one, and tells each player.',
     saveAndDecline: 'Save and decline',
     onlySeller: 'Only its seller can edit an ad',
     published: 'This draft is already published',
@@ -1095,7 +1181,6 @@ export const en = {
     erased: 'The copy has been erased, as it is some time after a decision.',
     nothingWritten: 'Nothing had been written.',
     reporter: 'The reporter',
-    photo: 'Photo {{number}} of {{total}}',
     reportedPhoto: 'The reported photo',
     history: 'Member and history',
     joined: 'Joined {{date}}',
@@ -1366,7 +1451,7 @@ export const en = {
       deleted: 'Your ad is deleted, so it cannot be offered',
     },
     offeredAdReserved: 'Your ad is reserved for another deal',
-    offeredAdChanged: 'Your ad has another game, platform or condition now. Choose it again',
+    offeredAdChanged: 'Your ad has another game, platform, condition or edition now. Choose it again',
     offerIsNow: {
       pending: 'This offer is now pending',
       accepted: 'This offer is now accepted',
@@ -1377,8 +1462,8 @@ export const en = {
     },
     sendFrom: 'To do it all the same, send {"from": "{{status}}"}',
     offerClosed: 'This offer is no longer open',
-    offerOlderThanAd: 'This offer was made before the ad’s game, platform or condition changed',
-    offerOlderThanOfferedAd: 'This offer was made before the offered ad’s game, platform or condition changed',
+    offerOlderThanAd: 'This offer was made before the ad’s game, platform, condition or edition changed',
+    offerOlderThanOfferedAd: 'This offer was made before the offered ad’s game, platform, condition or edition changed',
     alreadyRated: 'You have already rated this deal',
     noDealToRate: 'Only an offer that was accepted can be rated',
     ratingTimeOver: 'A deal can be rated for {{days}} days, and they are over',
@@ -1434,6 +1519,16 @@ export const en = {
     barProvisional: 'This title is provisional. Reject it instead',
     pushHost: 'This is not the address of a browser’s push service',
     noFcm: 'This marketplace sends no push to phones',
+    extraAdGone: 'One of the further ads is no longer on sale from this seller',
+    extraAlreadyOffered: 'One of the further ads is in another open offer of yours',
+    dealIsComplete: 'This deal is complete',
+    nothingToDispute: 'The other side has not said that the handover happened',
+    dealIsBy: { in_person: 'This deal is handed over in person', cod: 'This deal goes by post' },
+    alreadyHandedOver: 'One of you has already confirmed the handover',
+    getsNoParcel: 'You get no parcel in this deal',
+    sendsNoParcel: 'You send no parcel in this deal',
+    noAddressYet: 'The other side has not given an address yet',
+    alreadySent: 'The parcel has already been sent',
   },
 
   answer: {
@@ -1507,8 +1602,7 @@ If you did not ask for it, ignore this message.`,
       calledOff: 'The deal for {{title}} was called off',
       twoAds: {
         pending: 'This exchanges one ad for another. Accepting it reserves both.',
-        accepted: 'Both ads are now reserved. After the handover, either of you marks their own sold.',
-        completed: 'Both ads are now marked sold, and their other offers have ended.',
+        accepted: 'Both ads are now reserved. After the handover, each of you marks their own sold.',
         yoursFreed: 'Your ad is no longer reserved.',
         bothFreed: 'Neither ad is reserved for it any more.',
       },
@@ -1518,6 +1612,9 @@ If you did not ask for it, ignore this message.`,
         seller: 'Get the seller’s e-mail address and arrange the handover',
       },
       see: 'See the offer',
+      handover: 'News of your deal for {{title}}',
+      confirmOrObject:
+        'Confirm it, or say that it did not happen. Without an answer, the deal counts as complete in {{days}} days',
     },
     message: {
       subject: { one: 'New message about {{title}}', other: 'New messages about {{count, number}} ads' },
@@ -1789,7 +1886,8 @@ When these terms change, so does the version below. We record the version that y
 - **Your display name, town, joining date, number of deals and ratings.** They are public once you have made an ad, an offer or a message. So are the ratings that you give.
 - **Your postcode or town.** Others see the town, and a distance in whole kilometres from that place’s centre. From a few such distances they can tell your postcode area. If you give only a town, they can tell only the town.
 - **Your ads and photos** are public. Photos are stored without their metadata, such as where they were taken.
-- **Offers and messages** are for you and the other side. Moderators can read a conversation only if it was reported.
+- **Offers and messages** are for you and the other side. Moderators can read a conversation, and see its photos, only if it was reported.
+- **A postal address or a meeting place** is for the other side of that deal alone. It is erased when the deal is called off, and 30 days after it is complete.
 - **What has happened** in your conversations and on your wishlist, and whether you have seen it, is for you alone. The other side sees the steps of your deal.
 - **Your wishlist, alerts and blocks** are for you alone, with one exception: while you have an ad that takes any game in exchange, a member with whom it makes an exchange match sees that you want their game. They see no other part of your wishlist. Moderators see the game titles that you ask for or add.
 - **Reports:** who made one (a visitor’s address), the reason, the note, and a copy of what was reported. They are for moderators. The person reported is never told who it was.
@@ -1862,8 +1960,6 @@ Each ad comes from the member who is named on it. See the [terms](/terms) and th
   },
 
   deal: {
-    markSoldLater: 'Mark the ad sold after the handover',
-    arrange: 'Arrange the handover with {{name}}',
     waitsForYou: 'It is your turn to answer {{name}}',
     waitingFor: 'Waiting for {{name}} to answer',
     onHold: 'It cannot be accepted now, since a game in it is reserved for another deal',
@@ -1880,11 +1976,46 @@ Each ad comes from the member who is named on it. See the [terms](/terms) and th
       declined: { mine: 'You declined', theirs: '{{name}} declined' },
       withdrawn: { mine: 'You withdrew your offer', theirs: '{{name}} withdrew the offer' },
       calledOff: { mine: 'You called the deal off', theirs: '{{name}} called the deal off' },
-      completed: { mine: 'You marked the deal complete', theirs: '{{name}} marked the deal complete' },
+      completed: {
+        mine: 'You confirmed too. The deal is complete',
+        theirs: '{{name}} confirmed too. The deal is complete',
+      },
       priceChanged: {
         mine: 'You changed the price to {{price, money}}',
         theirs: '{{name}} changed the price to {{price, money}}',
       },
+      meetingProposed: { mine: 'You proposed a meeting', theirs: '{{name}} proposed a meeting' },
+      meetingAgreed: { mine: 'You agreed to the meeting', theirs: '{{name}} agreed to the meeting' },
+      addressGiven: { mine: 'You gave your address', theirs: '{{name}} gave an address' },
+      shipped: { mine: 'You sent the parcel', theirs: '{{name}} sent the parcel' },
+      confirmed: { mine: 'You confirmed the handover', theirs: '{{name}} confirmed the handover' },
+      disputed: {
+        mine: 'You said that the handover did not happen',
+        theirs: '{{name}} says that the handover did not happen',
+      },
+    },
+    next: {
+      meet: 'Agree on a time and a place with {{name}}',
+      agree: '{{name}} proposes a meeting',
+      address: '{{name}} needs your address',
+      ship: 'Send the parcel to {{name}}',
+      in_person: 'Confirm once you have met {{name}}',
+      cod: 'Confirm once the parcel from {{name}} is here',
+      answerClaim: '{{name}} says that the handover has happened',
+      awaitConfirmation: 'Waiting for {{name}} to confirm',
+    },
+    awaiting: {
+      meet: 'Waiting for {{name}} to propose a meeting',
+      agree: 'Waiting for {{name}} to agree',
+      address: 'Waiting for the address of {{name}}',
+      ship: 'Waiting for {{name}} to send the parcel',
+      confirm: 'Waiting for the parcel to reach {{name}}',
+    },
+    reminder: {
+      meetingSoon: 'Your meeting with {{name}} is soon',
+      reminded: 'Your deal with {{name}} waits for your next step',
+      stalled: '{{name}} has taken no step for three days',
+      unopposed: 'Nobody objected, so your deal with {{name}} is complete',
     },
   },
 

@@ -81,9 +81,13 @@ export async function warnPartners(context: Transaction, memberId: number): Prom
       .where(`${role}Id`, '=', memberId)
       .where('messages.createdAt', '>', now() - LATELY);
     const open = offers
-      .innerJoin('ads', 'ads.id', 'offers.adId')
       .select(`offers.${partner} as partnerId`)
-      .where(offer => offer.or([isWaiting(now()), isAccepted.and(offer('soldAt', 'is', null))]));
+      .where(offer =>
+        offer.or([
+          isWaiting(now()),
+          offer.and([isAccepted, ...PARTIES.map(each => offer(`${each}ConfirmedAt`, 'is', null))]),
+        ]),
+      );
     for (const { partnerId, adId } of await deals.union(talks).execute()) adByPartner.set(partnerId, adId);
     for (const { partnerId } of await open.execute()) told.add(partnerId);
   }

@@ -1,8 +1,11 @@
 // What a member has listed, offered, written and wished for.
-import { type Expression, expressionBuilder, sql } from 'kysely';
+import { expressionBuilder, sql, type Expression } from 'kysely';
 import type { Context } from '#server/context';
+import { readItems, type ItemRow } from '#server/features/offers/items';
 import { photoLinks } from '#server/features/photos/store';
 import { splitList, type Tables } from '#server/infra/db/schema';
+import { idsOf } from '#server/infra/jobs/stages';
+import { groupBy } from '#server/infra/lists';
 import type { AdField } from '#src/utils/rules/ad/adInput';
 import { PARTIES, type Party } from '#src/utils/rules/ad/adTerms';
 import type { Section } from './section';
@@ -42,6 +45,36 @@ function conversationsAs({ db }: Context, memberId: number, role: Party) {
     ])
     .where(`${role}Id`, '=', memberId);
   return walk(conversations, 'conversations.adId');
+}
+
+/** Each side's first copy also stands among the offer's own fields. */
+function copiesOf(rows: ItemRow[]): object {
+  const items = rows.map(({ owner, adId, gameId, title, platformId, condition, edition, price, deliveryCost }) => ({
+    owner,
+    adId,
+    gameId,
+    title,
+    platformId,
+    condition,
+    edition,
+    price,
+    deliveryCost,
+  }));
+  const [{ gameId, title, platformId, condition, edition }] = items;
+  const given = items.find(item => item.owner === 'buyer');
+  return {
+    gameId,
+    title,
+    platformId,
+    condition,
+    edition,
+    offeredAdId: given?.adId ?? null,
+    offeredGameId: given?.gameId ?? null,
+    offeredTitle: given?.title ?? null,
+    offeredPlatformId: given?.platformId ?? null,
+    offeredCondition: given?.condition ?? null,
+    items,
+  };
 }
 
 /** The column that holds each field of the ad form. */
@@ -86,7 +119,7 @@ export const TRADE_SECTIONS = {
     yield db.selectFrom('expiryNotices').select(['openedAt', 'dueAt']).where('sellerId', '=', member.id).execute();
   },
   async *photos(context, member) {
-    const photos = context.db.selectFrom('photos').select(['id', 'adId', 'isHidden', 'createdAt']);
+    const photos = context.db.selectFrom('photos').select(['id', 'adId', 'conversationId', 'isHidden', 'createdAt']);
     for await (const rows of walk(photos.where('ownerId', '=', member.id), 'photos.createdAt'))
       yield rows.map(photo => ({ ...photo, url: photoUrl(context, photo.id) }));
   },
@@ -94,15 +127,23 @@ export const TRADE_SECTIONS = {
     for (const role of PARTIES) {
       const offers = db
         .selectFrom('offers')
-        .select(['id', 'adId', 'gameId', gameTitle('offers.gameId').as('title'), 'platformId', 'condition', 'edition'])
+        .select(['id', 'adId'])
         .select(['sellerId', 'buyerId', nameOf(`offers.${OTHER[role]}Id`).as('with'), 'proposedBy', 'parentOfferId'])
-        .select(['status', 'type', 'isPurchase', 'amount', 'topUpAmount', 'topUpPayer', 'offeredAdId', 'offeredGameId'])
-        .select([gameTitle('offers.offeredGameId').as('offeredTitle'), 'offeredPlatformId', 'offeredCondition'])
-        .select(['conversationId', 'endedBecause'])
+        .select(['status', 'type', 'isPurchase', 'amount', 'topUpAmount', 'topUpPayer'])
+        .select(['conversationId', 'endedBecause', 'endedByAdId', 'sellerConfirmedAt', 'buyerConfirmedAt'])
+        .select(['meetingAt', 'meetingPlace', 'meetingBy', 'isMeetingAgreed', 'steppedAt'])
         .select(['handover', 'deliveryCost', 'message', 'createdAt', 'acceptedAt', 'completedAt'])
         .where(`${role}Id`, '=', member.id);
-      yield* walk(offers, 'offers.id');
+      for await (const rows of walk(offers, 'offers.id')) {
+        const items = groupBy(await readItems(db, [0, ...idsOf(rows)]), item => item.offerId);
+        yield rows.map(offer => ({ ...offer, ...copiesOf(items.get(offer.id) ?? []) }));
+      }
     }
+  },
+
+  /** The other side's address is theirs, and stays in the deal. */
+  async *parcels({ db }, member) {
+    yield db.selectFrom('parcels').selectAll().where('recipientId', '=', member.id).execute();
   },
   async *conversations(context, member) {
     for (const role of PARTIES) yield* conversationsAs(context, member.id, role);
@@ -111,7 +152,7 @@ export const TRADE_SECTIONS = {
   async *messages(context, member) {
     const messages = context.db
       .selectFrom('messages')
-      .select(['id', 'conversationId', 'senderId', 'text', 'createdAt']);
+      .select(['id', 'conversationId', 'senderId', 'text', 'photoId', 'createdAt']);
     for (const role of PARTIES)
       for await (const conversations of conversationsAs(context, member.id, role))
         for (const { id } of conversations.filter(each => each.lastMessageId !== null))

@@ -31,6 +31,7 @@ const condition = z.object({ condition: conditionField });
 const price = z
   .object({ priceMode: z.enum(PRICE_MODES, saying('invalid.priceMode')), price: moneyField, minOffer: moneyField })
   .transform((input, context) => {
+    if (input.priceMode === 'swap') return { priceMode: input.priceMode, price: null, minOffer: null };
     const fixed = input.priceMode === 'fixed';
     const asking = readMoney(context, 'price', input.price, {
       min: LIMITS.minPriceCents,
@@ -51,6 +52,11 @@ const exchange = z
     exchangePlatformId: platformField.nullish(),
     topUpAmount: moneyField,
     topUpPayer: payerField,
+    priceMode: z.unknown().optional(),
+  })
+  .refine(input => input.priceMode !== 'swap' || input.exchangeMode !== 'off', {
+    path: ['exchangeMode'],
+    message: saying('invalid.swapOnlyNeedsExchange'),
   })
   .transform((input, context) => ({
     exchangeMode: input.exchangeMode,

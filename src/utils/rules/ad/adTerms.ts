@@ -1,7 +1,7 @@
 export const CONDITION_IDS = ['new_sealed', 'like_new', 'good', 'worn', 'disc_only'] as const;
 export type Condition = (typeof CONDITION_IDS)[number];
 
-export const PRICE_MODES = ['fixed', 'offers'] as const;
+export const PRICE_MODES = ['fixed', 'offers', 'swap'] as const;
 export type PriceMode = (typeof PRICE_MODES)[number];
 
 export const EXCHANGE_MODES = ['off', 'any', 'specific'] as const;
@@ -30,9 +30,15 @@ interface Item {
   gameId: number | string;
   platformId: string;
   condition: string;
+  edition: string | null;
 }
 
-/** An offer is for one item. With another game, platform or condition, an ad is no longer what it was made on. */
+/** An offer is for one item. With another game, platform, condition or edition, an ad is no longer what it was made on. */
 export function isSameItem(a: Item, b: Item): boolean {
-  return String(a.gameId) === String(b.gameId) && a.platformId === b.platformId && a.condition === b.condition;
+  return (
+    String(a.gameId) === String(b.gameId) &&
+    a.platformId === b.platformId &&
+    a.condition === b.condition &&
+    a.edition === b.edition
+  );
 }

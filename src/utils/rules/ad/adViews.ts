@@ -1,12 +1,11 @@
 import * as z from 'zod';
 import { gameSummaryView, gameView } from '#src/utils/rules/game/gameViews';
-import { PLATFORM_IDS } from '#src/utils/rules/game/platforms';
 import { standingView } from '#src/utils/rules/member/memberViews';
 import { OFFER_STATUSES } from '#src/utils/rules/offer/offerStates';
 import { placeNameView } from '#src/utils/rules/place/placeViews';
 import { AD_STATUSES } from './adStates';
 import { PARTIES } from './adTerms';
-import { cardView, expiryView, photoView } from './cardViews';
+import { expiryView, listingView, photoView } from './cardViews';
 
 export const adCountView = z.object({ count: z.number() });
 export type AdCount = z.output<typeof adCountView>;
@@ -24,30 +23,27 @@ const ownDealView = z.object({
   role: z.enum(PARTIES).default('seller'),
   /** The ad that this one is swapped with. */
   otherAdId: z.string().nullable().default(null),
+  /** How many of the owner's copies the deal holds, this one included. */
+  copies: z.number(),
 });
 export type OwnDeal = z.output<typeof ownDealView>;
 
-export const adView = cardView.extend({
+export const adView = listingView.extend({
   status: z.enum(AD_STATUSES),
   sellerId: z.string(),
   sellerName: z.string(),
   sellerStanding: standingView,
+  /** Another active ad. */
+  sellerHasMore: z.boolean(),
   /** By the viewer. */
   isSellerBlocked: z.boolean().default(false),
   game: gameView,
-  exchangeGameId: z.string().nullable(),
   exchangeGame: gameSummaryView.nullable(),
-  /** Null for any platform. */
-  exchangePlatformId: z.enum(PLATFORM_IDS).nullable(),
-  topUpAmount: z.number().nullable(),
-  topUpPayer: z.enum(PARTIES).nullable(),
-  inPerson: z.boolean(),
-  codEnabled: z.boolean(),
-  deliveryCost: z.number().nullable(),
+  /** From the place in the viewer's profile. */
+  kmFromHome: z.number().nullable(),
   description: z.string(),
   photos: z.array(z.string()),
   gallery: z.array(photoView),
-  updatedAt: z.string(),
   /** For the seller alone. */
   own: expiryView
     .extend({

@@ -9,6 +9,7 @@ export function priceText(
   t: Translator,
   { priceMode, price, minOffer }: Pick<Card, 'priceMode' | 'price' | 'minOffer'>,
 ): string {
+  if (priceMode === 'swap') return t('ad.priceMode.swap');
   if (price !== null) return priceMode === 'fixed' ? formatMoney(t, price) : t('ad.priceOrOffer', { price });
   return minOffer ? t('ad.offersFrom', { price: minOffer }) : t('ad.offersOnly');
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { PLATFORM_IDS } from '#src/utils/rules/game/platforms';
 import { AD_STATUSES } from './adStates';
-import { CONDITION_IDS, EXCHANGE_MODES, PRICE_MODES } from './adTerms';
+import { CONDITION_IDS, EXCHANGE_MODES, PARTIES, PRICE_MODES } from './adTerms';
 
 export const photoView = z.object({ id: z.string(), url: z.string(), thumbnailUrl: z.string() });
 export type Photo = z.output<typeof photoView>;
@@ -49,5 +49,19 @@ export const myAdsView = z.object({
 });
 export type MyAds = z.output<typeof myAdsView>;
 
-export const offerableAdsView = z.object({ items: z.array(cardView) });
+/** A card with the terms that an offer must keep. */
+export const listingView = cardView.extend({
+  exchangeGameId: z.string().nullable(),
+  /** Null for any platform. */
+  exchangePlatformId: z.enum(PLATFORM_IDS).nullable(),
+  topUpAmount: z.number().nullable(),
+  topUpPayer: z.enum(PARTIES).nullable(),
+  inPerson: z.boolean(),
+  codEnabled: z.boolean(),
+  deliveryCost: z.number().nullable(),
+  updatedAt: z.string(),
+});
+export type Listing = z.output<typeof listingView>;
+
+export const offerableAdsView = z.object({ items: z.array(listingView) });
 export type OfferableAds = z.output<typeof offerableAdsView>;

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { PLATFORM_IDS } from '#src/utils/rules/game/platforms';
 import { OFFER_BOXES } from '#src/utils/rules/offer/offerStates';
 import { HANDOVER_IDS, PARTIES } from './adTerms';
-import { cardView } from './cardViews';
+import { listingView } from './cardViews';
 
 /** In euros. */
 const priceRangeView = z.object({ count: z.number(), low: z.number(), median: z.number(), high: z.number() });
@@ -24,11 +24,11 @@ export type Market = z.output<typeof marketView>;
 
 /** Two ads whose sellers each want the other's game. `theirs` has the distance between the two. */
 export const swapView = z.object({
-  mine: cardView,
-  theirs: cardView,
+  mine: listingView,
+  theirs: listingView,
   otherId: z.string(),
   otherName: z.string(),
-  /** An offer that waits for an answer: the member's own on `theirs`, or the other's of that game on `mine`. */
+  /** An offer of one of these two for the other that waits for an answer. */
   pendingOffer: z.enum(OFFER_BOXES).nullable(),
   pendingOfferId: z.string().nullable(),
   /** What the offer sheet starts with. */

@@ -16,6 +16,8 @@ export const LIMITS = {
   reportedMessages: 200,
   newMemberDays: 7,
   offersOnOneAdPerDay: 8,
+  gamesOnOneSide: 20,
+  addressLineLength: 100,
   newestAdsToOffer: 5,
   minNameLength: 2,
   maxNameLength: 30,

@@ -23,7 +23,7 @@ export const evidenceView = z.object({
   displayName: text,
   ad: cardView.extend({ description: text, gallery: z.array(photoView) }).nullable(),
   /** Oldest first. */
-  messages: z.array(z.object({ isByReported: z.boolean(), text, createdAt: text })),
+  messages: z.array(z.object({ isByReported: z.boolean(), text, photo: photoView.nullish(), createdAt: text })),
   rating: z.object({ positive: z.boolean(), text }).optional(),
 });
 export type Evidence = z.output<typeof evidenceView>;

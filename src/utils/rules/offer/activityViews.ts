@@ -1,6 +1,20 @@
 import * as z from 'zod';
 import type { Catalogue } from '#src/utils/text/keys';
 
+/** Steps that the clock takes. `stalled` is for whoever waits for the one who is `reminded`, and `unopposed` completes a deal. */
+export const REMINDER_KINDS = ['meetingSoon', 'reminded', 'stalled', 'unopposed'] as const;
+export type ReminderKind = (typeof REMINDER_KINDS)[number];
+
+export const HANDOVER_KINDS = [
+  'meetingProposed',
+  'meetingAgreed',
+  'addressGiven',
+  'shipped',
+  'confirmed',
+  'disputed',
+  ...REMINDER_KINDS,
+] as const;
+
 /** What a conversation shows as a line or a card, beside its messages. */
 export const STEP_KINDS = [
   'offered',
@@ -12,6 +26,7 @@ export const STEP_KINDS = [
   'completed',
   'priceChanged',
   'adEnded',
+  ...HANDOVER_KINDS,
 ] as const;
 export type StepKind = (typeof STEP_KINDS)[number];
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { AD_STATUSES } from '#src/utils/rules/ad/adStates';
 import { PARTIES } from '#src/utils/rules/ad/adTerms';
-import { cardView } from '#src/utils/rules/ad/cardViews';
+import { cardView, photoView } from '#src/utils/rules/ad/cardViews';
 import { idField, saying, textField } from '#src/utils/rules/core/fields';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { cleanText } from '#src/utils/rules/core/text';
@@ -9,15 +9,20 @@ import { standingView } from '#src/utils/rules/member/memberViews';
 import { activityView } from './activityViews';
 import { offerView } from './offerViews';
 
-export const chatMessageInput = z.object({
-  text: textField(LIMITS.chatMessageLength, cleanText).min(1, saying('invalid.message')),
-});
+export const chatMessageInput = z
+  .object({
+    text: textField(LIMITS.chatMessageLength, cleanText).default(''),
+    photoId: z.string(saying('invalid.photoId')).max(64, saying('invalid.photoId')).nullish(),
+  })
+  .refine(({ text, photoId }) => text || photoId, { path: ['text'], message: saying('invalid.message') });
 
 export const chatMessageView = z.object({
   id: z.string(),
   conversationId: z.string(),
   senderId: z.string(),
   text: z.string(),
+  /** Its addresses need the token of one of the two parties. */
+  photo: photoView.nullable(),
   createdAt: z.string(),
   /** For its sender alone: the `Idempotency-Key` that it was sent with. */
   key: z.string().nullable(),

@@ -1,11 +1,13 @@
+import { otherParty } from '#src/utils/rules/ad/adTerms';
 import type { Translator } from '#src/utils/text/translator';
-import type { Activity, EndReason, StepKind } from './activityViews';
+import { REMINDER_KINDS, type Activity, type EndReason, type ReminderKind, type StepKind } from './activityViews';
+import { isDue, parcelTo, stepFor, type HandoverStep } from './handoverSteps';
 import { allowedActions, obstacleTo, type OfferAction, type OfferStatus } from './offerStates';
 import type { Offer } from './offerViews';
 
 // The one account of a deal. Every screen, mail and push takes its state, turn, words and actions from here.
 
-export type DealState = OfferStatus | 'calledOff' | 'completed' | 'ended';
+export type DealState = OfferStatus | 'calledOff' | 'completed' | 'disputed' | 'ended';
 
 export interface DealAccount {
   state: DealState;
@@ -18,34 +20,56 @@ export interface DealAccount {
   /** What comes next, if anything does. */
   next: string | null;
   actions: OfferAction[];
+  /** The member's next step towards the handover. */
+  step: HandoverStep | null;
 }
 
-function stateOf({ status, completed, calledOff, endedBecause }: Offer): DealState {
+function stateOf({ status, completed, calledOff, disputed, endedBecause }: Offer): DealState {
+  if (disputed) return 'disputed';
   if (completed) return 'completed';
   if (calledOff) return 'calledOff';
   return endedBecause ? 'ended' : status;
 }
 
+function handoverNote(t: Translator, offer: Offer, step: HandoverStep | null): string {
+  const { role, otherName: name, confirmedBy } = offer;
+  const isClaimed = confirmedBy.length > 0;
+  if (isClaimed) return t(step ? 'deal.next.answerClaim' : 'deal.next.awaitConfirmation', { name });
+  if (step) return t(`deal.next.${step === 'confirm' ? offer.handover : step}`, { name });
+  if (offer.stalled && !parcelTo(otherParty(role), offer)?.shipment) return t('deal.reminder.stalled', { name });
+  return t(`deal.awaiting.${stepFor(otherParty(role), offer) ?? 'confirm'}`, { name });
+}
+
 function nextStepOf(t: Translator, offer: Offer, turn: DealAccount['turn']): string | null {
-  const { status, role, proposedBy, otherName: name, ad, offeredAd } = offer;
-  if (status === 'accepted' && !ad.sold)
-    return t(role === 'seller' || offeredAd ? 'deal.markSoldLater' : 'deal.arrange', { name });
+  const { status, role, proposedBy, otherName: name } = offer;
   if (status !== 'pending') return null;
   if (turn) return t(turn === 'mine' ? 'deal.waitsForYou' : 'deal.waitingFor', { name });
   return t((role !== proposedBy && obstacleTo('accept', offer)) || 'deal.onHold');
 }
 
 export function accountOf(t: Translator, offer: Offer): DealAccount {
-  const { status, role, proposedBy, ad, offeredAd } = offer;
+  const { status, role, proposedBy, items } = offer;
   const state = stateOf(offer);
-  const isOnHold = status === 'pending' && (ad.reserved || Boolean(offeredAd?.reserved));
-  const turn = status !== 'pending' || isOnHold ? null : role === proposedBy ? 'theirs' : 'mine';
+  const isAgreed = state === 'accepted';
+  const isOnHold = status === 'pending' && items.some(item => item.ad?.reserved);
+  const answering = status !== 'pending' || isOnHold ? null : role === proposedBy ? 'theirs' : 'mine';
+  const turn = isAgreed && isDue(role, offer) ? 'mine' : answering;
+  const step = isAgreed ? stepFor(role, offer) : null;
   return {
     state,
     turn,
-    isUnderWay: status === 'pending' || (state === 'accepted' && !ad.sold),
-    label: t(turn === 'mine' ? 'offer.yourTurn' : isOnHold ? 'offer.onHold' : `offer.status.${state}`),
-    next: nextStepOf(t, offer, turn),
+    step,
+    isUnderWay: status === 'pending' || isAgreed,
+    label: t(
+      answering === 'mine'
+        ? 'offer.yourTurn'
+        : turn === 'mine'
+          ? 'offer.yourStep'
+          : isOnHold
+            ? 'offer.onHold'
+            : `offer.status.${state}`,
+    ),
+    next: isAgreed ? handoverNote(t, offer, step) : nextStepOf(t, offer, turn),
     actions: allowedActions(offer),
   };
 }
@@ -62,7 +86,8 @@ export function stepText(
     const why = t(isMine && reason === 'suspended' ? 'deal.youAreSuspended' : `ending.${reason}`);
     return kind === 'adEnded' ? why : t(kind === 'calledOff' ? 'deal.offBecause' : 'deal.endedBecause', { why });
   }
-  return t(`deal.step.${kind as Exclude<StepKind, 'adEnded'>}.${isMine ? 'mine' : 'theirs'}`, {
+  if (REMINDER_KINDS.some(each => each === kind)) return t(`deal.reminder.${kind as ReminderKind}`, { name });
+  return t(`deal.step.${kind as Exclude<StepKind, 'adEnded' | ReminderKind>}.${isMine ? 'mine' : 'theirs'}`, {
     name,
     price: price ?? 0,
   });

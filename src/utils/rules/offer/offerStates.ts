@@ -1,5 +1,5 @@
 import { isOpen, type AdStatus } from '#src/utils/rules/ad/adStates';
-import { otherParty, type Party } from '#src/utils/rules/ad/adTerms';
+import { otherParty, PARTIES, type Party } from '#src/utils/rules/ad/adTerms';
 import { DAY } from '#src/utils/rules/core/time';
 import type { Phrase } from '#src/utils/text/phrase';
 
@@ -30,12 +30,15 @@ export function statusAt(offer: { status: OfferStatus; createdAt: number }, now:
   return offer.status === 'pending' && offer.createdAt <= now - OFFER_LIFETIME ? 'expired' : offer.status;
 }
 
-/** A deal that ended in a sale is history, not an open offer. */
-export function isStillOpen(
-  offer: { status: OfferStatus; createdAt: number; soldAt: number | null },
-  now: number,
-): boolean {
-  return statusAt(offer, now) === 'pending' || (offer.status === 'accepted' && !offer.soldAt);
+/** Once either side says that the handover has happened, only the other's answer can end a deal. */
+export function isStillOpen(offer: { status: OfferStatus; createdAt: number } & Confirmations, now: number): boolean {
+  return statusAt(offer, now) === 'pending' || (offer.status === 'accepted' && confirmers(offer).length === 0);
+}
+
+type Confirmations = Record<`${Party}ConfirmedAt`, number | null>;
+
+export function confirmers(offer: Confirmations): Party[] {
+  return PARTIES.filter(role => offer[`${role}ConfirmedAt`] !== null);
 }
 
 interface AdState {
@@ -50,8 +53,8 @@ export interface OfferSituation {
   proposedBy: Party;
   isPurchase: boolean;
   calledOff: boolean;
-  ad: AdState;
-  offeredAd: AdState | null;
+  confirmedBy: Party[];
+  items: { owner: Party; ad: AdState | null }[];
 }
 
 export function actorOf(
@@ -65,23 +68,24 @@ export function actorOf(
 
 /** Why this person cannot take this action now, or null if they can. */
 export function obstacleTo(action: OfferAction, offer: OfferSituation): Phrase | null {
-  const { status, role, ad, offeredAd } = offer;
+  const { status, role, items } = offer;
+  const anyOf = (owner: Party, isSo: (ad: AdState) => boolean): boolean =>
+    items.some(item => item.owner === owner && item.ad !== null && isSo(item.ad));
   const actor = actorOf(action, offer);
   if (role !== actor) return `obstacle.onlyBy.${actor}.${action}`;
   if (status !== 'pending' && !(status === 'accepted' && OFFER_TRANSITIONS[action].callsOff))
     return `obstacle.already.${status}`;
-  if (ad.sold) return 'obstacle.sold';
+  if (offer.confirmedBy.length > 0 || anyOf('seller', ad => ad.sold)) return 'obstacle.sold';
   if (action === 'decline' || action === 'withdraw') return null;
 
-  if (action === 'counter' && offer.isPurchase) return 'obstacle.fixedPrice';
-  if (!isOpen(ad.status)) return 'obstacle.adGone';
-  if (offeredAd && !isOpen(offeredAd.status)) return 'obstacle.offeredGameGone';
+  if (action === 'counter' && offer.isPurchase && items.length === 1) return 'obstacle.fixedPrice';
+  if (anyOf('seller', ad => !isOpen(ad.status))) return 'obstacle.adGone';
+  if (anyOf('buyer', ad => !isOpen(ad.status))) return 'obstacle.offeredGameGone';
   if (action !== 'accept') return null;
 
   // A reservation counts whether its ad was asked for or offered, so one copy is never in two deals.
-  const [mine, theirs] = role === 'seller' ? [ad, offeredAd] : [offeredAd, ad];
-  if (mine?.reserved) return 'obstacle.yoursReserved';
-  if (!theirs?.reserved) return null;
+  if (anyOf(role, ad => ad.reserved)) return 'obstacle.yoursReserved';
+  if (!anyOf(otherParty(role), ad => ad.reserved)) return null;
   return role === 'seller' ? 'obstacle.offeredGameReserved' : 'obstacle.gameReserved';
 }
 

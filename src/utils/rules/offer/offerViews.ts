@@ -3,6 +3,7 @@ import { AD_STATUSES } from '#src/utils/rules/ad/adStates';
 import { CONDITION_IDS, HANDOVER_IDS, PARTIES } from '#src/utils/rules/ad/adTerms';
 import { PLATFORM_IDS } from '#src/utils/rules/game/platforms';
 import { standingView } from '#src/utils/rules/member/memberViews';
+import { ADDRESS_FIELDS, CARRIER_IDS } from './handoverInput';
 import { OFFER_STATUSES } from './offerStates';
 import { OFFER_TYPES } from './offerTerms';
 
@@ -12,6 +13,33 @@ const adStateView = z.object({
   /** Stays true when a sold ad is deleted or hidden. */
   sold: z.boolean(),
 });
+
+/** A copy as it was described when the offer was made. */
+const itemView = z.object({
+  owner: z.enum(PARTIES),
+  adId: z.string().nullable(),
+  gameId: z.string(),
+  title: z.string(),
+  coverUrl: z.string().nullable(),
+  platformId: z.enum(PLATFORM_IDS),
+  condition: z.enum(CONDITION_IDS),
+  edition: z.string().nullable(),
+  price: z.number().nullable(),
+  deliveryCost: z.number().nullable(),
+  /** Its ad's present state. */
+  ad: adStateView.nullable(),
+});
+export type OfferItem = z.output<typeof itemView>;
+
+const parcelView = z.object({
+  to: z.enum(PARTIES),
+  /** Null after a block. */
+  address: z.record(z.enum(ADDRESS_FIELDS), z.string()).nullable(),
+  shipment: z
+    .object({ carrier: z.enum(CARRIER_IDS), trackingNumber: z.string().nullable(), trackingUrl: z.string().nullable() })
+    .nullable(),
+});
+export type Parcel = z.output<typeof parcelView>;
 
 export const offerView = z.object({
   id: z.string(),
@@ -31,8 +59,21 @@ export const offerView = z.object({
     .nullable(),
   /** Made at a fixed price. */
   isPurchase: z.boolean(),
-  /** The seller, or in a swap of two ads either side, has said that the game was handed over. */
+  /** Both sides have said that the handover happened, or one has and the other did not object in time. */
   completed: z.boolean(),
+  confirmedBy: z.array(z.enum(PARTIES)),
+  /** When one side's word completes it. */
+  completesAt: z.string().nullable(),
+  /** Called off by saying that a handover, which the other side had confirmed, did not happen. */
+  disputed: z.boolean(),
+  /** Nobody has taken a step for three days. */
+  stalled: z.boolean(),
+  meeting: z.object({ at: z.string(), place: z.string(), proposedBy: z.enum(PARTIES), agreed: z.boolean() }).nullable(),
+  parcels: z.array(parcelView),
+  /** The seller's first. `adId`, `ad` and the fields about the offered copy repeat each side's first. */
+  items: z.array(itemView),
+  /** The ad whose sale, change or removal ended it. */
+  endedByAdId: z.string().nullable(),
   canRate: z.boolean(),
   myRating: z.object({ positive: z.boolean(), text: z.string(), isRemoved: z.boolean() }).nullable(),
   /** Null once their account is deleted. */
