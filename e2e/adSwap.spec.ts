@@ -1,5 +1,5 @@
 import { signUp } from '#server/testing/client';
-import { button, choose, click, field, openDeal, pickGame, tap, text } from './support/actions';
+import { answer, button, choose, click, field, openDeal, pickGame, tap, text } from './support/actions';
 import { LOOKS } from './support/looks';
 import { expect, test } from './support/test';
 
@@ -42,6 +42,7 @@ for (const { name, options, look } of LOOKS) {
     await tap(buyer, 'Mark sold');
     await tap(buyer, 'Yes, to Ana');
     await expect(link(buyer, 'Exchanged with Ana')).toBeVisible();
+    await answer(seller, 'Mark sold');
     expect(await ana.get(`/ads/${wanted.id}`)).toMatchObject({ status: 'sold' });
   });
 }

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { signUp, type Member } from '#server/testing/client';
 import {
+  answer,
   button,
   choose,
   click,
@@ -109,6 +110,8 @@ test('a deal is made, completed and rated in the conversation, which stays open'
   ]);
 
   await ana.ok('POST', `/ads/${ad.id}/sold`);
+  await expect(text(buyer, /Ana says that the handover has happened$/)).toBeVisible();
+  await answer(buyer, 'I have got it');
   await tap(buyer, 'Rate Ana');
   await choose(buyer, 'Good');
   await tap(buyer, 'Publish rating');

@@ -123,7 +123,7 @@ test('the ad says that it is my turn and leads to that deal, whose end is explai
   await ana.ok('PUT', `/ads/${ad.id}`, await ana.adBody({ priceMode: 'offers', price: 30, condition: 'worn' }));
   await expect(timeline(page).getByRole('article')).toContainText([
     /Ana’s counter-offerEnded/,
-    /The offer has ended\. The seller changed the ad’s game, platform or condition/,
+    /The offer has ended\. The seller changed the ad’s game, platform, condition or edition/,
   ]);
   await expect(page.getByText('Declined')).toHaveCount(0);
 });
@@ -211,5 +211,5 @@ for (const { name: size, options, look: inBothSchemes } of LOOKS)
     await look('5-sold', 'Did the game go to Ben?');
     await tap(page, 'Yes, to Ben');
     await click(page.getByRole('link', { name: 'Sold to Ben' }));
-    await look('6-completed', 'Completed');
+    await look('6-sold', /Waiting for Ben to confirm$/);
   });

@@ -1,6 +1,6 @@
 import { signUp } from '#server/testing/client';
 import { ask } from '#server/testing/messages';
-import { cards, choose, click, deals, field, openDeal, tap, text } from './support/actions';
+import { answer, cards, choose, click, deals, field, openDeal, tap, text } from './support/actions';
 import { expect, test } from './support/test';
 
 const GERMAN_BROWSER = { locale: 'de-DE' };
@@ -73,7 +73,9 @@ test('a German lists, haggles and completes with an English buyer', async ({ mar
   await tap(seller, 'Als verkauft markieren');
   await tap(seller, 'Ja, an Ben');
   await expect(seller.getByRole('link', { name: 'Verkauft an Ben' })).toBeVisible();
-  await expectMail(market, 'ben', 'Your deal for Hades is complete');
+  await expectMail(market, 'ben', 'News of your deal for Hades');
+  await answer(buyer, 'I have got it');
+  await expectMail(market, 'jana', 'Dein Deal für Hades ist abgeschlossen');
   expect([await downloadedLanguages(seller), await downloadedLanguages(buyer)]).toEqual([['de'], ['en']]);
 });
 

@@ -200,7 +200,10 @@ test('the picker takes a request for a missing game, and says when search is dow
   await expect(button(page, /Halo 3/)).toBeVisible();
 });
 
-test('an ended session asks for sign-in where the member is, and signing in leads back to the draft', async ({ market, open }) => {
+test('an ended session asks for sign-in where the member is, and signing in leads back to the draft', async ({
+  market,
+  open,
+}) => {
   const ana = await signUp(market, 'Ana');
   const page = await open('/', ana);
   // The stream would tell of it before Publish does.

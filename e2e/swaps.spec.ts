@@ -1,6 +1,6 @@
 import { signUp } from '#server/testing/client';
 import { listForSwap, wishFor } from '#server/testing/swaps';
-import { button, cards, click, field, pickGame, tap, text } from './support/actions';
+import { answer, button, cards, click, field, pickGame, tap, text } from './support/actions';
 import { LOOKS } from './support/looks';
 import { expect, test } from './support/test';
 
@@ -47,6 +47,8 @@ test('two members complete a matched swap, from a wish to both ads being sold', 
   await click(cards(seller).filter({ visible: true }).last());
   await tap(seller, 'Mark sold');
   await tap(seller, /^Yes, .* Ben$/);
+  await expect(text(buyer, /Ana says that the handover has happened$/)).toBeVisible();
+  await answer(buyer, 'Mark sold');
   for (const [owner, ad] of [
     [ana, anas],
     [ben, bens],

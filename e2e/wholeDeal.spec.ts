@@ -1,6 +1,19 @@
 // Two members go from a question to their ratings, through the screens alone.
 import { signUp } from '#server/testing/client';
-import { button, cards, choose, click, deals, field, openDeal, pickGame, tap, text, timeline } from './support/actions';
+import {
+  answer,
+  button,
+  cards,
+  choose,
+  click,
+  deals,
+  field,
+  openDeal,
+  pickGame,
+  tap,
+  text,
+  timeline,
+} from './support/actions';
 import { expect, test } from './support/test';
 
 const DEALS = {
@@ -85,9 +98,10 @@ for (const [kind, { propose, fieldName, counters }] of Object.entries(DEALS))
     await tap(seller, 'Mark sold');
     await tap(seller, 'Yes, to Ben');
     await click(seller.getByRole('link', { name: 'Sold to Ben' }));
+    await answer(buyer, 'I have got it');
     await rate(seller, 'Ben', 'On time');
 
-    await expect(timeline(buyer)).toContainText(/Completed.*ana@example\.com.*Ana marked the deal complete/);
+    await expect(timeline(buyer)).toContainText(/Completed.*ana@example\.com.*The deal is complete/);
     await rate(buyer, 'Ana', 'Just as described');
     await click(buyer.getByRole('link', { name: /Ana.*1 deal · 1 good rating/ }));
     await expect(buyer).toHaveURL(`/member/${ana.user.id}`);

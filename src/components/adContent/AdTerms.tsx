@@ -47,7 +47,7 @@ function linesOf(t: Translator, ad: Terms): Line[] {
     { icon: 'disc', title: label, detail: hint },
     {
       icon: 'tag',
-      title: ad.priceMode === 'fixed' ? t('ad.priceMode.fixed') : t('ad.priceMode.offers'),
+      title: t(`ad.priceMode.${ad.priceMode}`),
       // The heading has the price, or the lowest offer where there is none.
       detail: ad.price === null ? undefined : offerRangeText(t, { price: null, minOffer: ad.minOffer }),
     },

@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ChooseOne } from '#src/components/form/Chips';
 import { MoneyField } from '#src/components/form/Field';
 import { GameRow } from '#src/components/game/GameRow';
 import { Button } from '#src/components/ui/Button';
-import { BottomBar, FormScroll } from '#src/components/ui/Layout';
+import { BottomBar, FormScroll, Stack } from '#src/components/ui/Layout';
 import { Notice } from '#src/components/ui/Notice';
 import { Spinner } from '#src/components/ui/Spinner';
 import { Text } from '#src/components/ui/Text';
@@ -13,17 +13,22 @@ import { toast } from '#src/utils/device/toast';
 import { offerRangeText } from '#src/utils/format/ad';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
 import { useT } from '#src/utils/hooks/useT';
-import { handoversOf, type Handover } from '#src/utils/rules/ad/adTerms';
+import type { Handover, Party } from '#src/utils/rules/ad/adTerms';
 import type { Ad } from '#src/utils/rules/ad/adViews';
-import { copyFacts } from '#src/utils/rules/ad/adWording';
-import type { OfferKind } from '#src/utils/rules/offer/offerTerms';
+import { copyFacts, priceText } from '#src/utils/rules/ad/adWording';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { goTogether } from '#src/utils/rules/offer/offerInput';
+import { commonHandovers, deliveryCostFor, pricesOf, type OfferKind } from '#src/utils/rules/offer/offerTerms';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
+import { useUser } from '#src/utils/state/store';
 import { dotted } from '#src/utils/text/isolate';
 import { formatMoney } from '#src/utils/text/translator';
 import { ExchangeFields } from './ExchangeFields';
-import { checkOffer, offerBody, type OfferForm } from './offerForm';
+import { ListingPicker } from './ListingPicker';
+import { checkOffer, kindFor, offerBody, shownTerms, type OfferForm } from './offerForm';
 import { OfferMessageField } from './OfferMessageField';
 import { TermList } from './TermList';
+import { useListings } from './useListings';
 
 const FIELDS: Record<OfferKind, string[]> = {
   buy: [],
@@ -39,21 +44,27 @@ interface Props {
   onSent: (offer: Offer) => void;
 }
 
-export function OfferFields({ ad, kind, form, onChange, onSent }: Props): ReactNode {
+export function OfferFields({ ad, kind: asked, form, onChange, onSent }: Props): ReactNode {
   const t = useT();
   const [sendOffer] = useSendOfferMutation();
-  const body = offerBody(kind, form, ad);
+  const memberId = useUser()?.id ?? '';
+  const [picking, setPicking] = useState<Party | null>(null);
+  const { listings: extras, isSettled } = useListings(ad.sellerId, form.extraAdIds);
+  const [wanted, ads] = [{ ad, extras }, [ad, ...extras]];
+  const kind = kindFor(asked, wanted);
+  const { amount, handover } = shownTerms(t, form, wanted);
+  const body = offerBody(t, kind, form, wanted);
   const { busy, errors, summary, submit, clear } = useSubmit(
     Object.fromEntries([...FIELDS[kind], 'handover', 'message'].map(name => [name, body[name]])),
   );
-  const checked = checkOffer(t, kind, form, ad);
+  const checked = checkOffer(t, kind, form, wanted);
   // Should this fail, any game can still be offered through the picker.
   const ownAds = useOfferableAdsQuery(
     { gameId: ad.exchangeGame?.id, platformId: ad.exchangePlatformId ?? undefined },
     { skip: kind !== 'exchange' },
   );
   // The list would otherwise push the fields away under a finger.
-  if (ownAds.isLoading && !form.offeredAd) return <Spinner />;
+  if (ownAds.isLoading && form.offeredAds.length === 0) return <Spinner />;
 
   function change(changes: Partial<OfferForm>): void {
     clear();
@@ -67,25 +78,76 @@ export function OfferFields({ ad, kind, form, onChange, onSent }: Props): ReactN
       onSent(offer);
     });
 
-  const handoverName = (handover: Handover): string =>
-    dotted(t(`method.${handover}`), handover === 'cod' ? formatMoney(t, ad.deliveryCost ?? 0) : ad.town);
+  const handoverName = (way: Handover): string =>
+    dotted(t(`method.${way}`), way === 'cod' ? formatMoney(t, deliveryCostFor(way, ads) ?? 0) : ad.town);
+  const { asked: sum, least } = pricesOf(ads);
+
+  function pick(changes: Partial<OfferForm>): void {
+    change(changes);
+    setPicking(null);
+  }
+
+  if (picking === 'seller') {
+    return (
+      <ListingPicker
+        memberId={ad.sellerId}
+        chosen={extras}
+        most={LIMITS.gamesOnOneSide - 1}
+        fits={(other, ticked) =>
+          other.id !== ad.id && goTogether([ad, ...ticked, other], kind === 'exchange' ? 'exchange' : 'price')
+        }
+        onDone={chosen => pick({ extraAdIds: chosen.map(({ id }) => id), amount: null })}
+      />
+    );
+  }
+  if (picking === 'buyer') {
+    return (
+      <ListingPicker
+        memberId={memberId}
+        chosen={form.offeredAds}
+        most={LIMITS.gamesOnOneSide}
+        fits={own => !own.reserved}
+        onDone={offeredAds => pick({ offeredAds })}
+      />
+    );
+  }
   return (
     <>
       <FormScroll>
-        <GameRow game={ad} platformId={ad.platformId} facts={copyFacts(t, ad)} />
+        <Stack gap="s">
+          {ads.map(each => (
+            <GameRow
+              key={each.id}
+              game={each}
+              platformId={each.platformId}
+              facts={dotted(extras.length > 0 && priceText(t, each), copyFacts(t, each))}
+            />
+          ))}
+          {isSettled && extras.length < form.extraAdIds.length && <Notice>{t('offer.extraGone')}</Notice>}
+          {ad.sellerHasMore && (
+            <Button
+              look="quiet"
+              icon="plus"
+              label={t(extras.length > 0 ? 'offer.changeGames' : 'offer.addTheirs', { name: ad.sellerName })}
+              onPress={() => setPicking('seller')}
+            />
+          )}
+        </Stack>
         {kind === 'price' && (
           <MoneyField
             label={t('offer.yourPrice')}
-            hint={offerRangeText(t, ad)}
-            value={form.amount}
+            hint={offerRangeText(t, extras.length > 0 ? { price: sum || null, minOffer: least || null } : ad)}
+            value={amount}
             error={errors.amount}
-            onChangeText={amount => change({ amount })}
+            onChangeText={typed => change({ amount: typed })}
           />
         )}
         {kind === 'exchange' && (
           <ExchangeFields
             ownAds={ownAds.currentData?.items ?? []}
             ad={ad}
+            extras={extras}
+            onAddOwn={() => setPicking('buyer')}
             form={form}
             errors={errors}
             onChange={change}
@@ -93,11 +155,11 @@ export function OfferFields({ ad, kind, form, onChange, onSent }: Props): ReactN
         )}
         <ChooseOne
           label={t('offer.handover')}
-          options={handoversOf(ad)}
+          options={commonHandovers(ads)}
           nameOf={handoverName}
-          value={form.handover}
+          value={handover}
           error={errors.handover}
-          onChange={handover => change({ handover })}
+          onChange={way => change({ handover: way })}
         />
         <OfferMessageField value={form.message} error={errors.message} onChangeText={message => change({ message })} />
       </FormScroll>
@@ -107,7 +169,7 @@ export function OfferFields({ ad, kind, form, onChange, onSent }: Props): ReactN
           {t('offer.effect', { name: ad.sellerName })}
         </Text>
         <Notice isError>{summary}</Notice>
-        <Button label={t(kind === 'buy' ? 'offer.askToBuy' : 'offer.send')} busy={busy} onPress={send} />
+        <Button label={t(kind === 'buy' ? 'offer.askToBuy' : 'offer.send')} busy={busy || !isSettled} onPress={send} />
       </BottomBar>
     </>
   );

@@ -6,7 +6,7 @@ import { Text } from '#src/components/ui/Text';
 import { Touchable } from '#src/components/ui/Touchable';
 import { useT } from '#src/utils/hooks/useT';
 import { copyFacts, priceText } from '#src/utils/rules/ad/adWording';
-import type { Card } from '#src/utils/rules/ad/cardViews';
+import type { Listing } from '#src/utils/rules/ad/cardViews';
 import { dotted } from '#src/utils/text/isolate';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
@@ -15,10 +15,10 @@ interface Props {
   label: string;
   hint?: string;
   error?: string;
-  ads: Card[];
+  ads: Listing[];
   /** What a press on a row does, in one word. */
   action: string;
-  onPress: (ad: Card) => void;
+  onPress: (ad: Listing) => void;
 }
 
 /** The buyer's own ads, as copies to offer. */

@@ -8,7 +8,7 @@ import { useT } from '#src/utils/hooks/useT';
 import { CONDITION_IDS } from '#src/utils/rules/ad/adTerms';
 import type { Ad } from '#src/utils/rules/ad/adViews';
 import { conditionOn } from '#src/utils/rules/ad/adWording';
-import type { Card } from '#src/utils/rules/ad/cardViews';
+import type { Listing } from '#src/utils/rules/ad/cardViews';
 import type { FieldErrors } from '#src/utils/rules/core/fields';
 import { platformName } from '#src/utils/rules/game/platforms';
 import { offeredGame, offeredPlatform, type OfferForm } from './offerForm';
@@ -23,7 +23,7 @@ export interface CopyProps {
 
 interface Props extends CopyProps {
   /** For a buyer with ads. The picker then also finds an ad that was not among the newest. */
-  onOfferAd?: (ad: Card) => void;
+  onOfferAd?: (ad: Listing) => void;
   children?: ReactNode;
 }
 

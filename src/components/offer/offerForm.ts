@@ -1,69 +1,99 @@
-import { handoversOf, listedPrice, type Condition, type Handover, type Party } from '#src/utils/rules/ad/adTerms';
+import type { Condition, Handover, Party } from '#src/utils/rules/ad/adTerms';
 import type { Ad } from '#src/utils/rules/ad/adViews';
-import type { Card } from '#src/utils/rules/ad/cardViews';
-import { fieldErrors, worded, type FieldErrors, type TopUp } from '#src/utils/rules/core/fields';
+import type { Listing } from '#src/utils/rules/ad/cardViews';
+import { fieldErrors, worded, type FieldErrors } from '#src/utils/rules/core/fields';
 import { toEuros } from '#src/utils/rules/core/money';
 import type { GameSummary } from '#src/utils/rules/game/gameViews';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { offerInput, offerMismatches } from '#src/utils/rules/offer/offerInput';
-import { deliveryCostFor, offerTotal, type OfferKind } from '#src/utils/rules/offer/offerTerms';
+import {
+  commonHandovers,
+  deliveryCostFor,
+  offerTotal,
+  pricesOf,
+  suitedHandover,
+  type OfferKind,
+} from '#src/utils/rules/offer/offerTerms';
 import { totalTerm, type Term } from '#src/utils/rules/offer/offerWording';
 import { suggestedTopUp } from '#src/utils/rules/offer/swapTerms';
 import { moneyText, type Translator } from '#src/utils/text/translator';
 
 export interface OfferForm {
-  amount: string;
-  /** One of the buyer's own ads. It goes before the game, platform and condition. */
-  offeredAd: Card | null;
+  /** Null until the buyer types one. */
+  amount: string | null;
+  /** Further ads of the same seller. */
+  extraAdIds: string[];
+  /** Some of the buyer's own ads. They go before the game, platform and condition. */
+  offeredAds: Listing[];
   offeredGame: GameSummary | null;
   offeredPlatformId: PlatformId | null;
   offeredCondition: Condition | null;
-  topUpAmount: string;
-  topUpPayer: Party | null;
-  /** A suggestion never replaces the buyer's own figure. */
-  isTopUpTyped: boolean;
-  handover: Handover;
+  /** Null until the buyer types one. A suggestion never replaces their own figure. */
+  topUp: TypedTopUp | null;
+  /** Null until the buyer chooses. */
+  handover: Handover | null;
   message: string;
 }
+
+export interface TypedTopUp {
+  topUpAmount: string;
+  topUpPayer: Party | null;
+}
+
+/** The ads that an offer asks for. */
+export interface Wanted {
+  ad: Ad;
+  extras: Listing[];
+}
+
+export const NEW_OFFER: OfferForm = {
+  amount: null,
+  extraAdIds: [],
+  offeredAds: [],
+  offeredGame: null,
+  offeredPlatformId: null,
+  offeredCondition: null,
+  topUp: null,
+  handover: null,
+  message: '',
+};
 
 export function kindLabel(t: Translator, kind: OfferKind, ad: Ad): string {
   return t(`offer.make.${kind}`, { price: ad.price ?? 0 });
 }
 
-export function topUpFields(t: Translator, { topUpAmount, topUpPayer }: TopUp): Pick<OfferForm, keyof TopUp> {
-  return { topUpAmount: moneyText(t, topUpAmount), topUpPayer };
+/** Among several ads, one that takes offers opens the price of all. */
+export function kindFor(asked: OfferKind, { ad, extras }: Wanted): OfferKind {
+  return asked === 'exchange' ? asked : pricesOf([ad, ...extras]).isFixed ? 'buy' : 'price';
 }
 
-/** An exchange starts from the seller's own terms. */
-export function newOfferForm(t: Translator, ad: Ad): OfferForm {
+/** What the fields show: the buyer's own choices, or else what suits the ads. */
+export function shownTerms(
+  t: Translator,
+  form: OfferForm,
+  { ad, extras }: Wanted,
+): TypedTopUp & { amount: string; handover: Handover } {
+  const ads = [ad, ...extras];
+  const ways = commonHandovers(ads);
+  const { topUpAmount, topUpPayer } = suggestedTopUp(ads, form.offeredAds);
   return {
-    amount: '',
-    offeredAd: null,
-    offeredGame: null,
-    offeredPlatformId: null,
-    offeredCondition: null,
-    ...topUpFields(t, ad),
-    isTopUpTyped: false,
-    handover: handoversOf(ad)[0],
-    message: '',
+    amount: form.amount ?? (extras.length > 0 ? moneyText(t, pricesOf(ads).asked || null) : ''),
+    ...(form.topUp ?? { topUpAmount: moneyText(t, topUpAmount), topUpPayer }),
+    handover: ways.find(way => way === form.handover) ?? suitedHandover(ways, ad.kmFromHome),
   };
-}
-
-/** The changes that choose one of the buyer's ads, or none. */
-export function offering(t: Translator, own: Card | null, form: OfferForm, ad: Ad): Partial<OfferForm> {
-  const topUp = own ? suggestedTopUp(ad, own) : ad;
-  return { offeredAd: own, offeredGame: null, ...(!form.isTopUpTyped && topUpFields(t, topUp)) };
 }
 
 /** Where a top-up comes from that the buyer did not type. */
 export function topUpHint(
   t: Translator,
-  { offeredAd, isTopUpTyped, topUpAmount }: OfferForm,
-  ad: Ad,
+  { offeredAds: mine, topUp }: OfferForm,
+  { ad, extras }: Wanted,
 ): string | undefined {
-  if (!offeredAd || isTopUpTyped || !topUpAmount) return undefined;
-  if (ad.topUpAmount) return t('offer.topUpAsStated');
-  return t('offer.topUpSuggested', { theirs: listedPrice(ad) ?? 0, mine: listedPrice(offeredAd) ?? 0 });
+  const theirs = [ad, ...extras];
+  if (mine.length === 0 || topUp || !suggestedTopUp(theirs, mine).topUpAmount) return undefined;
+  if (mine.some(own => own.topUpAmount)) return t('offer.topUpAsBothState');
+  if (theirs.some(each => each.topUpAmount)) return t('offer.topUpAsStated');
+  return t('offer.topUpSuggested', { theirs: pricesOf(theirs).asked, mine: pricesOf(mine).asked });
 }
 
 export function offeredGame(form: OfferForm, ad: Ad): GameSummary | null {
@@ -78,22 +108,30 @@ export function offeredPlatform(form: OfferForm, ad: Ad): PlatformId | null {
 
 /** An ad's copy is sent with it, so that the server refuses if the ad has been edited since it was chosen. */
 function offeredCopy(form: OfferForm, ad: Ad): Record<string, unknown> {
-  const { offeredAd: own } = form;
+  const own = form.offeredAds.at(0);
   return {
-    offeredAdId: own?.id,
+    offeredAdIds: form.offeredAds.map(({ id }) => id),
     offeredGameId: own?.gameId ?? offeredGame(form, ad)?.id,
     offeredPlatformId: own?.platformId ?? offeredPlatform(form, ad),
     offeredCondition: own?.condition ?? form.offeredCondition,
   };
 }
 
-export function offerBody(kind: OfferKind, form: OfferForm, ad: Ad): Record<string, unknown> {
-  const { amount, topUpAmount, topUpPayer, handover, message } = form;
+export function offerBody(t: Translator, kind: OfferKind, form: OfferForm, wanted: Wanted): Record<string, unknown> {
+  const { ad, extras } = wanted;
+  const { amount, topUpAmount, topUpPayer, handover } = shownTerms(t, form, wanted);
   const terms =
     kind === 'exchange'
       ? { type: 'exchange', ...offeredCopy(form, ad), topUpAmount, topUpPayer }
-      : { type: 'price', amount: kind === 'buy' ? ad.price : amount };
-  return { ...terms, handover, message, adUpdatedAt: ad.updatedAt };
+      : { type: 'price', amount: kind === 'buy' ? pricesOf([ad, ...extras]).asked : amount };
+  return {
+    ...terms,
+    handover,
+    message: form.message,
+    adUpdatedAt: ad.updatedAt,
+    extraAdIds: extras.map(({ id }) => id),
+    extraUpdatedAt: Object.fromEntries(extras.map(({ id, updatedAt }) => [id, updatedAt])),
+  };
 }
 
 /** What is wrong with the form, and its total once it is complete. */
@@ -101,15 +139,18 @@ export function checkOffer(
   t: Translator,
   kind: OfferKind,
   form: OfferForm,
-  ad: Ad,
+  wanted: Wanted,
 ): { errors: FieldErrors; total: Term | null } {
-  const { data: offer, error } = offerInput.safeParse(offerBody(kind, form, ad));
+  const { ad, extras } = wanted;
+  const { data: offer, error } = offerInput.safeParse(offerBody(t, kind, form, wanted));
   if (!offer) return { errors: fieldErrors(t, error), total: null };
   const buyerPays = offerTotal({
     amount: toEuros(offer.amount),
     topUpAmount: toEuros(offer.topUpAmount),
     topUpPayer: offer.topUpPayer,
-    deliveryCost: deliveryCostFor(offer.handover, ad.deliveryCost),
+    deliveryCost: deliveryCostFor(offer.handover, [ad, ...extras]),
   });
-  return { errors: worded(t, offerMismatches(offer, ad)), total: totalTerm(t, buyerPays, 'buyer') };
+  const described = { gameId: offer.offeredGameId ?? '', platformId: offer.offeredPlatformId ?? '' };
+  const copies = form.offeredAds.length > 0 ? form.offeredAds : [described];
+  return { errors: worded(t, offerMismatches(offer, ad, extras, copies)), total: totalTerm(t, buyerPays, 'buyer') };
 }

@@ -19,7 +19,7 @@ test('a German phone finds a game and makes an offer, and Account changes the la
   await type('Dein Preis', '19.50');
   await expectText('Du zahlst 19,50 €');
   await press('Angebot senden');
-  await expectText('Ana hat noch nicht geantwortet.');
+  await expectText(/Ana hat noch nicht geantwortet$/);
   expect(await meanwhile(ana.offers('received'))).toMatchObject([{ amount: 19.5 }]);
 
   await openLink('gameclassifieds://account');

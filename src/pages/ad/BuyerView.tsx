@@ -7,17 +7,23 @@ import { useAppNavigation } from '#src/utils/navigation/routes';
 import type { Ad } from '#src/utils/rules/ad/adViews';
 import { AdLayout } from './AdLayout';
 import { AskButton } from './AskButton';
+import { MoreWished } from './MoreWished';
 
 export function BuyerView({ ad }: { ad: Ad }): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
-  const { buttons, sheet } = useMakeOffer(ad, offer =>
+  const { buttons, sheet, openWith } = useMakeOffer(ad, offer =>
     navigation.navigate('Conversation', { id: offer.conversationId }),
   );
   // An offer of one's own can still be made while theirs is pending.
   const dealId = ad.offeredToMeStatus === 'accepted' ? ad.offeredToMeId : ad.myOfferId;
   const deal = useDeal(dealId);
-  const ask = <AskButton adId={ad.id} />;
+  const ask = (
+    <>
+      <AskButton adId={ad.id} />
+      <MoreWished ad={ad} onPress={openWith} />
+    </>
+  );
 
   if (ad.isSellerBlocked) {
     return (

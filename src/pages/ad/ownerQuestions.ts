@@ -32,7 +32,7 @@ export function saleQuestion(t: Translator, ad: Ad): SaleQuestion {
   return {
     title: t('adPage.buyerQuestion', { name: deal.buyerName }),
     paragraphs: [
-      t(`adPage.saleEffect.${deal.otherAdId ? 'exchange' : 'sale'}`, { name: deal.buyerName }),
+      t('adPage.saleEffect', { name: deal.buyerName, count: deal.copies }),
       withDeclinedOffers(t, ad, t('adPage.leavesEitherWay')),
     ],
     answers: [

@@ -1,9 +1,11 @@
 import { memo, type ReactNode } from 'react';
+import { PrivatePhotos } from '#src/components/safety/PrivatePhotos';
 import { Button } from '#src/components/ui/Button';
 import { Row, Stack } from '#src/components/ui/Layout';
 import { Text } from '#src/components/ui/Text';
 import { clockTime } from '#src/utils/format/time';
 import { useT } from '#src/utils/hooks/useT';
+import type { Photo } from '#src/utils/rules/ad/cardViews';
 import type { ChatMessage, Conversation } from '#src/utils/rules/offer/conversationViews';
 import { isSendingAt, messageDequeued, type UnsentMessage } from '#src/utils/state/outbox';
 import { sendQueue } from '#src/utils/state/sendQueue';
@@ -20,7 +22,7 @@ export const MessageBubble = memo(function MessageBubble({
   author: string | null;
 }): ReactNode {
   const t = useT();
-  return <Bubble text={message.text} author={author} note={clockTime(t, message.createdAt)} />;
+  return <Bubble text={message.text} photo={message.photo} author={author} note={clockTime(t, message.createdAt)} />;
 });
 
 interface UnsentProps {
@@ -29,20 +31,20 @@ interface UnsentProps {
   conversation: Conversation;
 }
 
-export function UnsentBubble({ message: { key, seat, text }, memberId, conversation }: UnsentProps): ReactNode {
+export function UnsentBubble({ message: { key, seat, text, photo }, memberId, conversation }: UnsentProps): ReactNode {
   const t = useT();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const isSending = useAppSelector(state => isSendingAt(state.outbox, seat));
   const failure = useAppSelector(state => state.outbox.attempts[seat]?.failure);
-  if (isSending) return <Bubble text={text} author={null} note={t('conversationPage.sending')} />;
+  if (isSending) return <Bubble text={text} photo={photo} author={null} note={t('conversationPage.sending')} />;
   return (
     <Stack
       role="article"
       aria-label={t('conversationPage.you')}
       style={[styles.bubble, styles.unsent, failure !== undefined && styles.refused]}
     >
-      <Text selectable>{text}</Text>
+      <Text selectable>{text || t('gallery.plainPhoto')}</Text>
       <Text role="alert" size="small" tone={failure ? 'danger' : 'muted'}>
         {failure ? t('conversationPage.notSentBecause', { reason: failure }) : t('conversationPage.notSent')}
       </Text>
@@ -60,7 +62,17 @@ export function UnsentBubble({ message: { key, seat, text }, memberId, conversat
   );
 }
 
-function Bubble({ text, author, note }: { text: string; author: string | null; note: string }): ReactNode {
+function Bubble({
+  text,
+  photo,
+  author,
+  note,
+}: {
+  text: string;
+  photo?: Photo | null;
+  author: string | null;
+  note: string;
+}): ReactNode {
   const t = useT();
   const styles = useStyles();
   const isMine = author === null;
@@ -70,9 +82,12 @@ function Bubble({ text, author, note }: { text: string; author: string | null; n
       aria-label={author ?? t('conversationPage.you')}
       style={[styles.bubble, isMine ? styles.mine : styles.theirs]}
     >
-      <Text selectable tone={isMine ? 'onAccent' : 'text'}>
-        {text}
-      </Text>
+      {photo && <PrivatePhotos photos={[photo]} label={t('gallery.plainPhoto')} />}
+      {text !== '' && (
+        <Text selectable tone={isMine ? 'onAccent' : 'text'}>
+          {text}
+        </Text>
+      )}
       <Text size="caption" tone={isMine ? 'onAccent' : 'muted'} style={styles.note}>
         {note}
       </Text>

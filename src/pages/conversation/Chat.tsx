@@ -10,6 +10,7 @@ import { Spinner } from '#src/components/ui/Spinner';
 import type { Thread } from '#src/utils/api/thread';
 import { useIsKeyboardUp } from '#src/utils/device/keyboard';
 import { useT } from '#src/utils/hooks/useT';
+import type { Photo } from '#src/utils/rules/ad/cardViews';
 import type { Conversation } from '#src/utils/rules/offer/conversationViews';
 import { accountOf } from '#src/utils/rules/offer/dealAccount';
 import { messageQueued, queueAt, seatOf } from '#src/utils/state/outbox';
@@ -49,8 +50,8 @@ export function Chat({ conversation, thread, error, onRetry, memberId }: Props):
   const isCramped = useIsKeyboardUp() && isComposing;
   const isOffline = useIsOffline();
 
-  function send(text: string): void {
-    dispatch(messageQueued({ key: nanoid(), seat, text }));
+  function send(text: string, photo?: Photo): void {
+    dispatch(messageQueued({ key: nanoid(), seat, text, photo }));
     void dispatch(sendQueue(memberId, id));
     timeline.current?.showNewest();
   }

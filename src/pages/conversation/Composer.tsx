@@ -5,6 +5,7 @@ import { Row, Stack } from '#src/components/ui/Layout';
 import { Text } from '#src/components/ui/Text';
 import { Touchable } from '#src/components/ui/Touchable';
 import { useT } from '#src/utils/hooks/useT';
+import type { Photo } from '#src/utils/rules/ad/cardViews';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { cleanText, fitsIn, lengthOf } from '#src/utils/rules/core/text';
 import { chatMessageInput } from '#src/utils/rules/offer/conversationViews';
@@ -12,6 +13,7 @@ import { messageTyped } from '#src/utils/state/outbox';
 import { useAppDispatch, useAppSelector } from '#src/utils/state/store';
 import { RADIUS, SPACE, TOUCH_TARGET, TYPE } from '#src/utils/theme/tokens';
 import { themed, useColors } from '#src/utils/theme/useTheme';
+import { AddPhoto } from './AddPhoto';
 import { GrowingInput } from './GrowingInput';
 
 const COUNT_FROM = LIMITS.chatMessageLength - 200;
@@ -19,7 +21,7 @@ const MAX_LINES = 5;
 
 interface Props {
   seat: string;
-  onSend: (text: string) => void;
+  onSend: (text: string, photo?: Photo) => void;
   onFocusChange: (isFocused: boolean) => void;
 }
 
@@ -47,6 +49,7 @@ export function Composer({ seat, onSend, onFocusChange }: Props): ReactNode {
   return (
     <Stack gap="xs">
       <Row style={styles.row}>
+        <AddPhoto onUploaded={photo => onSend('', photo)} />
         <GrowingInput
           ref={input}
           aria-label={t('conversationPage.message')}

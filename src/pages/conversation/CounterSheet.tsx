@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ChooseMany } from '#src/components/form/Chips';
 import { MoneyField } from '#src/components/form/Field';
 import { TopUpFields } from '#src/components/form/TopUpFields';
 import { GameRow } from '#src/components/game/GameRow';
@@ -16,7 +17,7 @@ import { useT } from '#src/utils/hooks/useT';
 import { copyFacts } from '#src/utils/rules/ad/adWording';
 import { accountOf } from '#src/utils/rules/offer/dealAccount';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
-import { describeTerms } from '#src/utils/rules/offer/offerWording';
+import { describeTerms, itemsOf } from '#src/utils/rules/offer/offerWording';
 import { checkCounter, counterBody, type CounterForm } from './counterForm';
 
 const PAYER_NAMES = {
@@ -40,6 +41,8 @@ export function CounterSheet({ offer, form, onChange, onClose }: Props): ReactNo
   const ifAccepted = offer.offeredAd ? 'offer.counterEffectOnTwoAds' : 'offer.counterEffect';
   const effect = accountOf(t, offer).turn ? ifAccepted : 'offer.counterEffectOnHold';
 
+  const droppable = offer.items.flatMap(({ adId, owner }) => (adId && itemsOf(offer, owner).length > 1 ? adId : []));
+
   function change(changes: Partial<CounterForm>): void {
     clear();
     onChange(changes);
@@ -62,6 +65,16 @@ export function CounterSheet({ offer, form, onChange, onClose }: Props): ReactNo
           </Text>
           <TermList terms={describeTerms(t, offer)} />
         </Stack>
+        {droppable.length > 0 && (
+          <ChooseMany
+            label={t('conversationPage.gamesToKeep')}
+            options={droppable}
+            nameOf={id => offer.items.find(item => item.adId === id)?.title ?? ''}
+            values={droppable.filter(id => !form.dropAdIds.includes(id))}
+            error={errors.dropAdIds}
+            onChange={kept => change({ dropAdIds: droppable.filter(id => !kept.includes(id)) })}
+          />
+        )}
         {offer.type === 'price' ? (
           <MoneyField
             label={t('offer.yourPrice')}

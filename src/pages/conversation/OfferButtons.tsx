@@ -12,11 +12,12 @@ import { copyFacts } from '#src/utils/rules/ad/adWording';
 import { accountOf } from '#src/utils/rules/offer/dealAccount';
 import type { OfferAction } from '#src/utils/rules/offer/offerStates';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
-import { describeTerms } from '#src/utils/rules/offer/offerWording';
+import { describeTerms, itemsOf } from '#src/utils/rules/offer/offerWording';
 import { newCounterForm, type CounterForm } from './counterForm';
 import { CounterSheet } from './CounterSheet';
 import { questionFor } from './offerQuestions';
 
+/** The answers to an offer. Of a deal only "Call off" is left, which is quiet. */
 export function OfferButtons({ offer }: { offer: Offer }): ReactNode {
   const t = useT();
   const [answerOffer] = useAnswerOfferMutation();
@@ -41,7 +42,9 @@ export function OfferButtons({ offer }: { offer: Offer }): ReactNode {
     }
     return (
       <ConfirmSheet {...questionFor(t, action, asked)} onConfirm={() => answer(asked, action)} onClose={close}>
-        <GameRow game={asked.ad} platformId={asked.ad.platformId} facts={copyFacts(t, asked.ad)} />
+        {itemsOf(asked, 'seller').length === 1 && (
+          <GameRow game={asked.ad} platformId={asked.ad.platformId} facts={copyFacts(t, asked.ad)} />
+        )}
         <TermList terms={describeTerms(t, asked)} />
       </ConfirmSheet>
     );
@@ -55,7 +58,7 @@ export function OfferButtons({ offer }: { offer: Offer }): ReactNode {
             <Button
               key={action}
               grow
-              look={action === 'accept' ? 'primary' : 'secondary'}
+              look={action === 'accept' ? 'primary' : offer.status === 'accepted' ? 'muted' : 'secondary'}
               label={action === 'counter' ? t('offer.counter') : questionFor(t, action, offer).confirmLabel}
               onPress={() => setAsking({ offer, action })}
             />

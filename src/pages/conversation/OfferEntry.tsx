@@ -5,13 +5,13 @@ import { Row, Stack } from '#src/components/ui/Layout';
 import { Text } from '#src/components/ui/Text';
 import { clockTime } from '#src/utils/format/time';
 import { useT } from '#src/utils/hooks/useT';
-import { accountOf, offerName } from '#src/utils/rules/offer/dealAccount';
+import { offerName } from '#src/utils/rules/offer/dealAccount';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
 import { describeTerms } from '#src/utils/rules/offer/offerWording';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
 import { ContactLink } from './ContactLink';
-import { OfferedAdLink } from './OfferedAdLink';
+import { ItemLinks } from './ItemLinks';
 import { RateDeal } from './RateDeal';
 
 /** An offer among the messages, on the side of whoever made it. */
@@ -29,11 +29,11 @@ export function OfferEntry({ offer }: { offer: Offer }): ReactNode {
         <OfferBadge offer={offer} />
       </Row>
       <TermList terms={describeTerms(t, offer)} />
-      <OfferedAdLink offer={offer} />
+      {offer.status !== 'countered' && <ItemLinks offer={offer} />}
       {offer.message !== '' && <Text selectable>{offer.message}</Text>}
       <ContactLink offer={offer} />
-      {/* Once the deal is over, the bar below asks for the rating. */}
-      {(offer.myRating || accountOf(t, offer).isUnderWay) && <RateDeal offer={offer} />}
+      {/* The bar below asks for the rating, once the deal is over. */}
+      {offer.myRating && <RateDeal offer={offer} />}
       <Text size="caption" tone="muted" style={styles.time}>
         {clockTime(t, offer.createdAt)}
       </Text>

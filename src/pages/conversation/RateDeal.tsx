@@ -11,7 +11,7 @@ import { RatingSheet, type RatingForm } from './RatingSheet';
 /** The member's rating of a deal, or the way to give one. Nothing if there is neither. */
 export function RateDeal({ offer }: { offer: Offer }): ReactNode {
   const t = useT();
-  const { myRating, canRate, completed, calledOff, otherName } = offer;
+  const { myRating, canRate, completed, otherName } = offer;
   const [isOpen, setOpen] = useState(false);
   // Kept here, so that closing the sheet loses no words.
   const [form, setForm] = useState<RatingForm>({ positive: null, text: '' });
@@ -35,7 +35,7 @@ export function RateDeal({ offer }: { offer: Offer }): ReactNode {
       {canRate && (
         <Button
           look={completed ? 'primary' : 'quiet'}
-          label={completed || calledOff ? t('rating.rate', { name: otherName }) : t('rating.afterHandover')}
+          label={t('rating.rate', { name: otherName })}
           onPress={() => setOpen(true)}
         />
       )}

@@ -27,7 +27,7 @@ interface Props {
 
 export function RatingSheet({ offer, form, onChange, onClose }: Props): ReactNode {
   const t = useT();
-  const { otherName, completed, calledOff } = offer;
+  const { otherName } = offer;
   const [rateDeal] = useRateDealMutation();
   const { busy, errors, failure, submit } = useSubmit(form);
 
@@ -42,7 +42,6 @@ export function RatingSheet({ offer, form, onChange, onClose }: Props): ReactNod
   return (
     <Sheet title={t('rating.rate', { name: otherName })} onClose={onClose}>
       <FormScroll>
-        {!completed && !calledOff && <Notice icon="clock">{t('rating.onlyOnce')}</Notice>}
         <ChooseOne
           label={t('rating.question')}
           options={[true, false]}

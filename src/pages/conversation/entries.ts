@@ -1,8 +1,10 @@
 import type { Page } from '#src/utils/rules/core/paging';
+import type { Activity } from '#src/utils/rules/offer/activityViews';
 import type { ChatMessage, Conversation } from '#src/utils/rules/offer/conversationViews';
 import { isProposal, stepText } from '#src/utils/rules/offer/dealAccount';
 import { OFFER_LIFETIME } from '#src/utils/rules/offer/offerStates';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
+import { aboutCause } from '#src/utils/rules/offer/offerWording';
 import type { UnsentMessage } from '#src/utils/state/outbox';
 import type { Translator } from '#src/utils/text/translator';
 
@@ -11,11 +13,21 @@ export type Entry = Dated | { id: string; at?: undefined; unsent: UnsentMessage 
 
 /** Each step that no offer's own card shows. An offer expires by the clock, so nothing has stored that step. */
 function linesOf(t: Translator, { steps, offers, otherName }: Conversation): Dated[] {
+  function lineFor(step: Activity): string {
+    const text = stepText(t, step, otherName);
+    return step.reason
+      ? aboutCause(
+          t,
+          offers.find(offer => offer.id === step.offerId),
+          text,
+        )
+      : text;
+  }
   const expiryOf = (offer: Offer): string => new Date(Date.parse(offer.createdAt) + OFFER_LIFETIME).toISOString();
   return [
     ...steps
       .filter(step => !isProposal(step))
-      .map(step => ({ id: `step ${step.id}`, at: step.createdAt, line: stepText(t, step, otherName) })),
+      .map(step => ({ id: `step ${step.id}`, at: step.createdAt, line: lineFor(step) })),
     ...offers
       .filter(offer => offer.status === 'expired')
       .map(offer => ({ id: `expiry ${offer.id}`, at: expiryOf(offer), line: t('deal.expired') })),

@@ -1,15 +1,17 @@
 import type { Question } from '#src/components/ui/ConfirmSheet';
 import type { AnswerAction } from '#src/utils/api/offers';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
+import { itemsOf } from '#src/utils/rules/offer/offerWording';
 import type { Translator } from '#src/utils/text/translator';
 
 /** No answer to an offer can be taken back, so each is confirmed first. */
 export function questionFor(
   t: Translator,
   action: AnswerAction,
-  { status, role, otherName: name, parent, offeredAd }: Offer,
+  { status, role, otherName: name, parent, items }: Offer,
 ): Question {
-  const held = offeredAd ? 'bothAds' : role;
+  const ads = items.filter(item => item.ad).length;
+  const held = ads > 2 || itemsOf({ items }, 'seller').length > 1 ? 'allAds' : ads > 1 ? 'bothAds' : role;
   if (status === 'accepted') {
     return {
       title: t('offer.callOffQuestion'),

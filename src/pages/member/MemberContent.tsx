@@ -4,7 +4,7 @@ import { CardGrid } from '#src/components/ad/CardGrid';
 import { UnblockButton } from '#src/components/safety/UnblockButton';
 import { Button } from '#src/components/ui/Button';
 import { EmptyState } from '#src/components/ui/EmptyState';
-import { Stack } from '#src/components/ui/Layout';
+import { Row, Stack } from '#src/components/ui/Layout';
 import { Heading } from '#src/components/ui/Text';
 import { useMemberAdsInfiniteQuery, useMemberRatingsInfiniteQuery } from '#src/utils/api/members';
 import { useT } from '#src/utils/hooks/useT';
@@ -16,6 +16,7 @@ import { SPACE } from '#src/utils/theme/tokens';
 import { AllRatings } from './AllRatings';
 import { LatestRatings } from './LatestRatings';
 import { MemberSummary } from './MemberSummary';
+import { useChooseSeveral } from './useChooseSeveral';
 
 interface Props {
   member: Member;
@@ -35,6 +36,8 @@ export function MemberContent({ member, refetchMember }: Props): ReactNode {
   const refetch = (): Promise<unknown> => Promise.all([refetchMember(), ratings.refetch(), ads.refetch()]);
   useOnReturn(refetch);
   const [showsAll, setShowsAll] = useState(false);
+  const several = useChooseSeveral(id);
+  const hasSeveral = !isMine && (ads.currentData?.pages[0].items.length ?? 0) > 1;
   const total = member.ratings.positive + member.ratings.negative;
 
   return (
@@ -45,7 +48,10 @@ export function MemberContent({ member, refetchMember }: Props): ReactNode {
           <Stack gap="xl" style={styles.header}>
             <MemberSummary member={member} />
             {total > 0 && <LatestRatings query={ratings} total={total} onShowAll={() => setShowsAll(true)} />}
-            <Heading>{t('ad.onSale')}</Heading>
+            <Row wrap style={styles.onSale}>
+              <Heading>{t('ad.onSale')}</Heading>
+              {hasSeveral && several.button}
+            </Row>
           </Stack>
         }
         empty={
@@ -72,9 +78,13 @@ export function MemberContent({ member, refetchMember }: Props): ReactNode {
         }
       />
       {/* Outside the grid, since a list within a list does not scroll by itself. */}
+      {several.sheet}
       {showsAll && <AllRatings name={displayName} query={ratings} onClose={() => setShowsAll(false)} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: SPACE.m } });
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACE.m },
+  onSale: { justifyContent: 'space-between', minHeight: 48 },
+});

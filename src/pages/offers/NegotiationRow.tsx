@@ -10,6 +10,7 @@ import { useT } from '#src/utils/hooks/useT';
 import { useAppNavigation } from '#src/utils/navigation/routes';
 import { conversationPath } from '#src/utils/rules/core/pagePaths';
 import type { Negotiation } from '#src/utils/rules/offer/conversationViews';
+import { bundleTitle } from '#src/utils/rules/offer/offerWording';
 import { queueAt, seatOf } from '#src/utils/state/outbox';
 import { useAppSelector } from '#src/utils/state/store';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
@@ -42,7 +43,7 @@ export const NegotiationRow = memo(function NegotiationRow({
         </Row>
         <Row>
           <Text size="small" tone="muted" numberOfLines={1} style={styles.words}>
-            {ad.title}
+            {offer ? bundleTitle(t, offer.ad.title, offer) : ad.title}
           </Text>
           {event && (
             <Text size="caption" tone="muted">
@@ -58,7 +59,7 @@ export const NegotiationRow = memo(function NegotiationRow({
             numberOfLines={1}
             style={styles.words}
           >
-            {unsent ? t('offersPage.notSent', { text: preview(unsent.text) }) : event?.text}
+            {unsent ? t('offersPage.notSent', { text: preview(t, unsent) }) : event?.text}
           </Text>
           {hasUnseen && <Badge tone="text" label={unread > 0 ? t('ui.new', { count: unread }) : t('offersPage.new')} />}
         </Row>

@@ -17,7 +17,7 @@ test('accepting one of two offers shows its address, and puts the other on hold'
   await expectText('ben@example.com');
   expect(screen.getByRole('button', { name: 'Call off' })).toBeOnTheScreen();
   await press('Back');
-  await press(/Cleo.*On hold/, 'link');
+  await press(/Cleo/, 'link');
   await expectText(/Your ad is reserved for another deal/);
   expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull();
   expect(screen.getByRole('button', { name: 'Decline' })).toBeOnTheScreen();
@@ -29,7 +29,7 @@ test('a buyer is led to the seller’s counter, counters it, and then waits', as
   await dora.ok('POST', `/offers/${offer.id}/counter`, { amount: 22 });
   await launch('', emil);
   await press('Offers, 1 waiting');
-  await press(/Dora.*Your turn/, 'link');
+  await press(/Dora/, 'link');
   await expectText('Dora’s counter-offer');
   await press('Counter');
   await type('Your price', '22');
@@ -42,14 +42,16 @@ test('a buyer is led to the seller’s counter, counters it, and then waits', as
   expect((await meanwhile(dora.offers('received')))[0]).toMatchObject({ amount: 18.5, status: 'pending' });
 });
 
-test('Mark sold completes the deal, and the ad leads to it', async () => {
+test('Mark sold asks the buyer to confirm, and the ad leads to the deal', async () => {
   const [finn, gus] = [await signUp(market, 'Finn'), await signUp(market, 'Gus')];
   const ad = await finn.publish();
-  await finn.ok('POST', `/offers/${(await gus.offer(ad)).id}/accept`);
+  const deal = await finn.ok('POST', `/offers/${(await gus.offer(ad)).id}/accept`);
   await launch(`ad/${ad.id}`, finn);
   await press('Mark sold');
   await expectText('Did the game go to Gus?');
   await press('Yes, to Gus');
   await press(/Sold to Gus/, 'link');
+  await expectText(/Waiting for Gus to confirm$/);
+  await meanwhile(gus.ok('POST', `/offers/${deal.id}/confirm`));
   await expectText('Completed');
 });

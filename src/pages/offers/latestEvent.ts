@@ -13,8 +13,8 @@ interface LatestEvent {
   text: string;
 }
 
-export function preview(text: string): string {
-  return beginningOf(cleanLine(text), PREVIEW_LENGTH);
+export function preview(t: Translator, { text }: { text: string }): string {
+  return beginningOf(cleanLine(text), PREVIEW_LENGTH) || t('gallery.plainPhoto');
 }
 
 /** The newest of a row's message, step and offer. */
@@ -28,8 +28,8 @@ export function latestEvent(
       at: lastMessage.createdAt,
       text:
         lastMessage.senderId === memberId
-          ? t('offersPage.youWrote', { text: preview(lastMessage.text) })
-          : preview(lastMessage.text),
+          ? t('offersPage.youWrote', { text: preview(t, lastMessage) })
+          : preview(t, lastMessage),
     },
     step && !isProposal(step) && { at: step.createdAt, text: stepText(t, step, otherName) },
     offer && { at: offer.createdAt, text: dotted(totalTerm(t, offer.total, offer.role).value, offerName(t, offer)) },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { Cover } from '#src/components/game/Cover';
 import { useDeal } from '#src/components/offer/useDeal';
 import { Button } from '#src/components/ui/Button';
@@ -14,15 +14,27 @@ import type { Swap } from '#src/utils/rules/ad/marketViews';
 import { adPath, memberPath } from '#src/utils/rules/core/pagePaths';
 import { COVER_RATIO, RADIUS, SPACE, TOUCH_TARGET, TYPE } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
+import { evenTrade, tradeOf, type Trade } from './trades';
 import { matchText, suggestionText } from './wording';
 
 const COVER_WIDTH = 96;
 
-export function SwapCard({ swap, onPropose }: { swap: Swap; onPropose: () => void }): ReactNode {
+/** One member's matches: the trade that has been offered, or else the most even one, and a way to the others. */
+export function SwapCard({ swaps, onPropose }: { swaps: Swap[]; onPropose: (trade: Trade) => void }): ReactNode {
   const t = useT();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { mine, theirs, otherId, pendingOfferId } = swap;
+  const [showsAll, setShowsAll] = useState(false);
+  const pendingOfferId = swaps.find(each => each.pendingOfferId)?.pendingOfferId ?? null;
+  const trade = useMemo(
+    () => (pendingOfferId ? tradeOf(swaps.filter(each => each.pendingOfferId === pendingOfferId)) : evenTrade(swaps)),
+    [swaps, pendingOfferId],
+  );
+  const { mine, theirs, swap } = trade;
+  const { otherId } = swap;
+  const isShown = (pair: Swap): boolean =>
+    mine.some(({ id }) => id === pair.mine.id) && theirs.some(({ id }) => id === pair.theirs.id);
+  const others = swaps.filter(pair => !isShown(pair));
   const deal = useDeal(pendingOfferId);
   return (
     <Stack role="article" gap="m" style={styles.card}>
@@ -39,16 +51,42 @@ export function SwapCard({ swap, onPropose }: { swap: Swap; onPropose: () => voi
         </Row>
       </PageLink>
       <Row style={styles.games}>
-        <SwappedGame label={t('swapsPage.get')} card={theirs} />
+        <Side label={t('swapsPage.get')} cards={theirs} />
         <Row style={styles.sign}>
           <Icon name="repeat" size={24} tone="exchange" />
         </Row>
-        <SwappedGame label={t('swapsPage.give')} card={mine} />
+        <Side label={t('swapsPage.give')} cards={mine} />
       </Row>
       <Text size="small" tone="muted" style={styles.centred}>
-        {pendingOfferId ? deal?.note : suggestionText(t, swap)}
+        {pendingOfferId ? deal?.note : suggestionText(t, trade)}
       </Text>
-      {pendingOfferId ? <Row>{deal?.button}</Row> : <Button label={t('offer.make.exchange')} onPress={onPropose} />}
+      {pendingOfferId ? (
+        <Row>{deal?.button}</Row>
+      ) : (
+        <Button label={t('offer.make.exchange')} onPress={() => onPropose(trade)} />
+      )}
+      {others.length > 0 && !showsAll && (
+        <Button look="quiet" label={t('swapsPage.more', { count: others.length })} onPress={() => setShowsAll(true)} />
+      )}
+      {showsAll &&
+        others.map(pair => (
+          <Button
+            key={`${pair.mine.id} ${pair.theirs.id}`}
+            look="secondary"
+            label={t('swapsPage.pair', { theirs: pair.theirs.title, mine: pair.mine.title })}
+            onPress={() => onPropose(tradeOf([pair]))}
+          />
+        ))}
+    </Stack>
+  );
+}
+
+function Side({ label, cards }: { label: string; cards: Card[] }): ReactNode {
+  return (
+    <Stack fill gap="m">
+      {cards.map((card, index) => (
+        <SwappedGame key={card.id} label={index === 0 ? label : '+'} card={card} />
+      ))}
     </Stack>
   );
 }
@@ -80,7 +118,7 @@ const useStyles = themed(colors => ({
   card: { padding: SPACE.l, borderRadius: RADIUS.sheet, backgroundColor: colors.surface },
   member: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
   games: { alignItems: 'flex-start' },
-  game: { flex: 1, alignItems: 'center', gap: SPACE.xs, borderRadius: RADIUS.cover },
+  game: { alignItems: 'center', gap: SPACE.xs, borderRadius: RADIUS.cover },
   facts: { alignSelf: 'stretch' },
   // Level with the middle of the covers.
   sign: { marginTop: TYPE.caption.lineHeight + SPACE.xs, height: COVER_WIDTH / COVER_RATIO },

@@ -15,7 +15,7 @@ test('My ads leads to a match, whose offer is sent as suggested and then shows a
   await expectText('In person · Suggested top-up: you pay 8 €');
   await press('Propose exchange');
   await press('Send offer');
-  await expectText('Waiting for Ana to answer.');
+  await expectText(/Waiting for Ana to answer$/);
   expect(await meanwhile(ana.offers('received'))).toMatchObject([
     { offeredAdId: mine.id, topUpAmount: 8, topUpPayer: 'buyer' },
   ]);

@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { MemberGate } from '#src/components/account/MemberGate';
 import { PagedList } from '#src/components/list/PagedList';
+import { NEW_OFFER, type OfferForm } from '#src/components/offer/offerForm';
+import { OfferSheet } from '#src/components/offer/OfferSheet';
 import { Screen } from '#src/components/shell/Screen';
 import { TopNavigation } from '#src/components/shell/TabBar';
 import { Button } from '#src/components/ui/Button';
@@ -14,7 +16,7 @@ import { useOnReturn } from '#src/utils/navigation/useOnReturn';
 import { SPACE } from '#src/utils/theme/tokens';
 import { column } from '#src/utils/theme/useTheme';
 import { SwapCard } from './SwapCard';
-import { useSwapOffer } from './useSwapOffer';
+import { byMember, type Trade } from './trades';
 
 export function SwapsPage(): ReactNode {
   const t = useT();
@@ -33,21 +35,39 @@ function Matches(): ReactNode {
   const navigation = useAppNavigation();
   const query = useSwapsInfiniteQuery(undefined, { refetchOnFocus: true });
   useOnReturn(query.refetch);
-  const { open, sheet } = useSwapOffer(offer => navigation.navigate('Conversation', { id: offer.conversationId }));
+  const pages = useMemo(() => query.currentData && { pages: byMember(query.currentData.pages) }, [query.currentData]);
+  const [trade, setTrade] = useState<Trade | null>(null);
+  // Held here, so that what was typed outlives a closed sheet.
+  const [edits, setEdits] = useState<Record<string, Partial<OfferForm>>>({});
+
+  function sheetFor({ mine, theirs: [first, ...others], swap }: Trade): ReactNode {
+    const key = [...mine, first, ...others].map(({ id }) => id).join();
+    const start = { offeredAds: mine, extraAdIds: others.map(({ id }) => id), handover: swap.handover };
+    return (
+      <OfferSheet
+        title={t('offer.make.exchange')}
+        adId={first.id}
+        kind="exchange"
+        form={{ ...NEW_OFFER, ...start, ...edits[key] }}
+        onChange={changes => setEdits({ ...edits, [key]: { ...edits[key], ...changes } })}
+        onClose={() => setTrade(null)}
+      />
+    );
+  }
   useMarkListSeen('swaps');
   return (
     <>
       <PagedList
-        query={query}
+        query={{ ...query, currentData: pages }}
         empty={
           <EmptyState icon="repeat" message={t('swapsPage.empty')}>
             <Button label={t('wish.show')} onPress={() => showTab(navigation, { screen: 'Wishlist' })} />
           </EmptyState>
         }
-        renderItem={({ item }) => <SwapCard swap={item} onPropose={() => open(item)} />}
+        renderItem={({ item }) => <SwapCard swaps={item.swaps} onPropose={setTrade} />}
         contentContainerStyle={styles.list}
       />
-      {sheet}
+      {trade && sheetFor(trade)}
     </>
   );
 }

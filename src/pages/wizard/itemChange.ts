@@ -1,10 +1,11 @@
-// What the seller is told about changing the game, platform or condition of an ad that has offers.
+// What the seller is told about changing the game, platform, condition or edition of an ad that has offers.
 import type { Question } from '#src/components/ui/ConfirmSheet';
 import type { Section } from '#src/utils/drafts/adForm';
 import type { AdForm } from '#src/utils/drafts/drafts';
 import { offersAtStake } from '#src/utils/rules/ad/adStates';
 import type { Ad } from '#src/utils/rules/ad/adViews';
 import type { FieldErrors } from '#src/utils/rules/core/fields';
+import { cleanLine } from '#src/utils/rules/core/text';
 import type { Translator } from '#src/utils/text/translator';
 
 /** Shown before any change, so that it does not push the choices from under the finger. */
@@ -19,6 +20,7 @@ export function reservedErrors(t: Translator, ad: Ad, form: AdForm, section: Sec
   const error = t('wizardPage.changeBack');
   if (section === 'game' && form.game?.id !== ad.gameId) return { gameId: error };
   if (section === 'game' && form.platformId !== ad.platformId) return { platformId: error };
+  if (section === 'game' && cleanLine(form.edition) !== (ad.edition ?? '')) return { edition: error };
   return section === 'condition' && form.condition !== ad.condition ? { condition: error } : {};
 }
 

@@ -33,11 +33,13 @@ export const DESCRIBE_PART: Record<Part, (form: AdForm, t: Translator) => string
   price: ({ priceMode, price, minOffer }, t) =>
     priceMode === 'fixed'
       ? euros(t, price)
-      : dotted(
-          t('ad.priceMode.offers'),
-          euros(t, price),
-          minOffer && t('wizardPage.atLeast', { amount: euros(t, minOffer) }),
-        ),
+      : priceMode === 'swap'
+        ? t('ad.priceMode.swap')
+        : dotted(
+            t('ad.priceMode.offers'),
+            euros(t, price),
+            minOffer && t('wizardPage.atLeast', { amount: euros(t, minOffer) }),
+          ),
   exchange: describeExchange,
   handover: ({ inPerson, codEnabled, deliveryCost }, t) =>
     dotted(inPerson && t('method.in_person'), codEnabled && `${t('method.cod')} ${euros(t, deliveryCost)}`),

@@ -72,12 +72,12 @@ export const conversationsApi = api.injectEndpoints({
         );
       },
     }),
-    sendMessage: build.mutation<ChatMessage, { conversationId: string; key: string; text: string }>({
-      query: ({ conversationId, key, text }) => ({
+    sendMessage: build.mutation<ChatMessage, { conversationId: string; key: string; text: string; photoId?: string }>({
+      query: ({ conversationId, key, ...body }) => ({
         method: 'POST',
         path: `${pathOf(conversationId)}/messages`,
         headers: { 'Idempotency-Key': key },
-        body: { text },
+        body,
       }),
       invalidatesTags: ['Conversations'],
     }),

@@ -1,10 +1,10 @@
-import type { Card } from '#src/utils/rules/ad/cardViews';
+import type { Card, Listing } from '#src/utils/rules/ad/cardViews';
 import type { Page } from '#src/utils/rules/core/paging';
 import type { Member, Rating } from '#src/utils/rules/member/memberViews';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
 import type { RatingInput } from '#src/utils/rules/offer/ratingInput';
 import type { Position } from '#src/utils/rules/place/distance';
-import { api, BY_CURSOR, type PageParam, PRIVATE, TAGS } from './api';
+import { api, BY_CURSOR, PRIVATE, TAGS, type PageParam } from './api';
 
 const pathOf = (id: string): string => `/members/${encodeURIComponent(id)}`;
 
@@ -20,6 +20,19 @@ export const membersApi = api.injectEndpoints({
       query: ({ queryArg: { id, position }, pageParam }) => ({
         path: `${pathOf(id)}/ads`,
         query: { lat: position?.lat, lng: position?.lng, cursor: pageParam || undefined },
+      }),
+    }),
+    listings: build.query<Page<Listing>, { id: string; ids?: string; wished?: true }>({
+      ...PRIVATE,
+      providesTags: ['Ad', 'Wishlist'],
+      query: ({ id, ...query }) => ({ path: `${pathOf(id)}/listings`, query }),
+    }),
+    allListings: build.infiniteQuery<Page<Listing>, string, PageParam>({
+      ...LIKE_AN_AD,
+      infiniteQueryOptions: BY_CURSOR,
+      query: ({ queryArg, pageParam }) => ({
+        path: `${pathOf(queryArg)}/listings`,
+        query: { cursor: pageParam || undefined },
       }),
     }),
     memberRatings: build.infiniteQuery<Page<Rating>, string, PageParam>({
@@ -38,5 +51,11 @@ export const membersApi = api.injectEndpoints({
   }),
 });
 
-export const { useMemberQuery, useMemberAdsInfiniteQuery, useMemberRatingsInfiniteQuery, useRateDealMutation } =
-  membersApi;
+export const {
+  useListingsQuery,
+  useAllListingsInfiniteQuery,
+  useMemberQuery,
+  useMemberAdsInfiniteQuery,
+  useMemberRatingsInfiniteQuery,
+  useRateDealMutation,
+} = membersApi;

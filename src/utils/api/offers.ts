@@ -25,6 +25,8 @@ async function act(
   return { error: now || error.status !== 0 ? error : { ...error, message: appT()('offer.noAnswer') } };
 }
 
+const STEP_METHODS = { meeting: 'PUT', address: 'PUT', shipment: 'POST', confirm: 'POST', dispute: 'POST' } as const;
+
 const offersApi = api.injectEndpoints({
   endpoints: build => ({
     offer: build.query<Offer, string>({
@@ -41,6 +43,11 @@ const offersApi = api.injectEndpoints({
       queryFn: ({ offer, action }, _store, _options, send) => act(send, offer, action, { from: offer.status }),
       invalidatesTags: TAGS,
     }),
+    // The server takes each of these twice without harm, so a lost answer only needs another tap.
+    takeStep: build.mutation<Offer, { id: string; step: keyof typeof STEP_METHODS; body?: object }>({
+      query: ({ id, step, body }) => ({ method: STEP_METHODS[step], path: `/offers/${id}/${step}`, body }),
+      invalidatesTags: TAGS,
+    }),
     counterOffer: build.mutation<null, { offer: Offer; body: object }>({
       queryFn: ({ offer, body }, _store, _options, send) => act(send, offer, 'counter', body),
       invalidatesTags: TAGS,
@@ -48,4 +55,10 @@ const offersApi = api.injectEndpoints({
   }),
 });
 
-export const { useOfferQuery, useSendOfferMutation, useAnswerOfferMutation, useCounterOfferMutation } = offersApi;
+export const {
+  useTakeStepMutation,
+  useOfferQuery,
+  useSendOfferMutation,
+  useAnswerOfferMutation,
+  useCounterOfferMutation,
+} = offersApi;

@@ -17,7 +17,7 @@ const swapsApi = api.injectEndpoints({
         items: items.map(swap => ({ ...swap, id: `${swap.mine.id} ${swap.theirs.id}` })),
         nextCursor,
       }),
-      providesTags: ['MyAds', 'Wishlist', 'Offers', 'Blocks'],
+      providesTags: ['Ad', 'MyAds', 'Wishlist', 'Offers', 'Blocks'],
     }),
   }),
 });

@@ -3,6 +3,7 @@ import { AD_SECTIONS, photoErrors, type AdField } from '#src/utils/rules/ad/adIn
 import { isSameItem } from '#src/utils/rules/ad/adTerms';
 import type { Ad } from '#src/utils/rules/ad/adViews';
 import { fieldErrors, worded, type FieldErrors, type Problems } from '#src/utils/rules/core/fields';
+import { cleanLine } from '#src/utils/rules/core/text';
 import type { User } from '#src/utils/rules/member/accountViews';
 import { appT } from '#src/utils/text/appLanguage';
 import { moneyText, type Translator } from '#src/utils/text/translator';
@@ -74,13 +75,15 @@ export function adBody({
   };
 }
 
-export function changesItem({ game, platformId, condition }: AdForm, from: AdForm): boolean {
-  return !isSameItem(
-    { gameId: game?.id ?? '', platformId: platformId ?? '', condition: condition ?? '' },
-    { gameId: from.game?.id ?? '', platformId: from.platformId ?? '', condition: from.condition ?? '' },
-  );
+export function changesItem(form: AdForm, from: AdForm): boolean {
+  const itemOf = ({ game, platformId, condition, edition }: AdForm) => ({
+    gameId: game?.id ?? '',
+    platformId: platformId ?? '',
+    condition: condition ?? '',
+    edition: cleanLine(edition),
+  });
+  return !isSameItem(itemOf(form), itemOf(from));
 }
-
 const PHOTO_MISSING: Problems = { photos: 'invalid.photoNotUploaded' };
 
 export function isUploadingFor({ photos }: AdForm, uploads: DraftsState['uploads']): boolean {

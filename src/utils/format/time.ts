@@ -36,3 +36,10 @@ export function dayName(t: Translator, time: string): string {
 export function monthAndYear(t: Translator, time: string): string {
   return momentIn(t, time).format(t('time.monthPattern'));
 }
+
+/** For a day that is near. */
+export function comingDay(t: Translator, time: string | number): string {
+  const days = moment(time).startOf('day').diff(moment().startOf('day'), 'days');
+  const weekday = t('time.weekdays').split(' ')[moment(time).day()];
+  return [t('time.today'), t('time.tomorrow')][days] ?? `${weekday} ${momentIn(t, time).format(t('time.dayPattern'))}`;
+}

@@ -1,5 +1,6 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { conversationsApi } from '#src/utils/api/conversations';
+import type { Photo } from '#src/utils/rules/ad/cardViews';
 import { signedOut } from './session';
 
 /** Stored on the device as it is: a change of shape needs a migration in storedOutbox.ts. */
@@ -8,6 +9,8 @@ export interface UnsentMessage {
   key: string;
   seat: string;
   text: string;
+  /** Uploaded already. */
+  photo?: Photo;
   /** Its place in the queue. */
   order: number;
 }
@@ -55,7 +58,7 @@ export const outbox = createSlice({
     messageQueued(state, { payload }: PayloadAction<Omit<UnsentMessage, 'order'>>) {
       const last = queueAt(state.unsent, payload.seat).at(-1);
       state.unsent[payload.key] = { ...payload, order: (last?.order ?? 0) + 1 };
-      delete state.typed[payload.seat];
+      if (!payload.photo) delete state.typed[payload.seat];
     },
     messageDequeued(state, { payload: key }: PayloadAction<string>) {
       const seat = state.unsent[key]?.seat;

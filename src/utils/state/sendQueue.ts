@@ -20,7 +20,7 @@ export function sendQueue(memberId: string, conversationId: string) {
       if (!next) break;
       const { data: sent, error } = await dispatch(
         conversationsApi.endpoints.sendMessage.initiate(
-          { conversationId, key: next.key, text: next.text },
+          { conversationId, key: next.key, text: next.text, photoId: next.photo?.id },
           { track: false },
         ),
       );

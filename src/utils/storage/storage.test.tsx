@@ -31,6 +31,8 @@ test('what 0.1.0 stored opens whole', async () => {
       ...STORED.user,
       emailAlerts: false,
       alertsAnswered: false,
+      pushDeals: true,
+      pushWishes: true,
       role: 'member',
       suspension: null,
       language: 'en',

@@ -1,8 +1,9 @@
 import type { Unsubscribe } from '@reduxjs/toolkit';
 import * as z from 'zod';
+import { photoView } from '#src/utils/rules/ad/cardViews';
 import type { OutboxState, UnsentMessage } from '#src/utils/state/outbox';
-import { type Store, watch } from '#src/utils/state/store';
-import { type Format, keepEachStored, readEachStored, removeEachStored } from './deviceStorage';
+import { watch, type Store } from '#src/utils/state/store';
+import { keepEachStored, readEachStored, removeEachStored, type Format } from './deviceStorage';
 
 const PREFIX = 'outbox:';
 const TYPED_PREFIX = `${PREFIX}typed:`;
@@ -10,7 +11,13 @@ const UNSENT_PREFIX = `${PREFIX}unsent:`;
 
 const STORED_TYPED: Format<string> = { schema: z.string() };
 const STORED_UNSENT: Format<UnsentMessage> = {
-  schema: z.object({ key: z.string(), seat: z.string(), text: z.string(), order: z.number() }),
+  schema: z.object({
+    key: z.string(),
+    seat: z.string(),
+    text: z.string(),
+    photo: photoView.optional(),
+    order: z.number(),
+  }),
 };
 
 export async function loadOutbox(): Promise<OutboxState> {

@@ -12,7 +12,7 @@ import { dotted } from '#src/utils/text/isolate';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
 import type { Copy } from './copies';
-import { EvidencePhotos } from './EvidencePhotos';
+import { PrivatePhotos } from '#src/components/safety/PrivatePhotos';
 import { Panel } from './Panel';
 
 interface Props {
@@ -73,7 +73,7 @@ function ReportedAd({ ad }: { ad: NonNullable<Evidence['ad']> }): ReactNode {
         </Text>
       </Stack>
       {ad.description !== '' && <Text selectable>{ad.description}</Text>}
-      {ad.gallery.length > 0 && <EvidencePhotos photos={ad.gallery} />}
+      {ad.gallery.length > 0 && <PrivatePhotos photos={ad.gallery} label={t('moderationPage.reportedPhoto')} />}
     </>
   );
 }
@@ -84,7 +84,7 @@ function Messages({ evidence: { messages, displayName } }: { evidence: Evidence 
   if (messages.length === 0) return <Text tone="muted">{t('moderationPage.nothingWritten')}</Text>;
   return (
     <Stack gap="s">
-      {messages.map(({ isByReported, text, createdAt }, index) => (
+      {messages.map(({ isByReported, text, photo, createdAt }, index) => (
         <Stack key={index} style={[styles.message, isByReported ? styles.reported : styles.other]}>
           <Text size="caption" tone="muted" strong={isByReported}>
             {dotted(
@@ -92,7 +92,8 @@ function Messages({ evidence: { messages, displayName } }: { evidence: Evidence 
               `${dayName(t, createdAt)}, ${clockTime(t, createdAt)}`,
             )}
           </Text>
-          <Text selectable>{text}</Text>
+          {photo && <PrivatePhotos photos={[photo]} label={t('moderationPage.reportedPhoto')} />}
+          {text !== '' && <Text selectable>{text}</Text>}
         </Stack>
       ))}
     </Stack>

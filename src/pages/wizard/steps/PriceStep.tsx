@@ -8,7 +8,6 @@ import { PriceAdvice } from './PriceAdvice';
 
 export function PriceStep({ form, errors, onChange }: FormProps): ReactNode {
   const t = useT();
-  const isFixed = form.priceMode === 'fixed';
   return (
     <>
       <OptionList
@@ -16,8 +15,20 @@ export function PriceStep({ form, errors, onChange }: FormProps): ReactNode {
         options={PRICE_MODES}
         wordingOf={mode => ({ label: t(`ad.priceMode.${mode}`), hint: t(`wizardPage.priceModeHint.${mode}`) })}
         value={form.priceMode}
-        onChange={priceMode => onChange({ priceMode })}
+        onChange={priceMode =>
+          onChange({ priceMode, ...(priceMode === 'swap' && form.exchangeMode === 'off' && { exchangeMode: 'any' }) })
+        }
       />
+      {form.priceMode !== 'swap' && <PriceFields form={form} errors={errors} onChange={onChange} />}
+    </>
+  );
+}
+
+function PriceFields({ form, errors, onChange }: Omit<FormProps, 'draftId'>): ReactNode {
+  const t = useT();
+  const isFixed = form.priceMode === 'fixed';
+  return (
+    <>
       <MoneyField
         label={isFixed ? t('ad.price') : t('wizardPage.askingPrice')}
         value={form.price}

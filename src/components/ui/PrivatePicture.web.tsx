@@ -1,12 +1,12 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { MissingPicture } from '#src/components/ui/MissingPicture';
-import { Picture, type PictureProps } from '#src/components/ui/Picture';
+import { MissingPicture } from './MissingPicture';
+import { Picture, type PictureProps } from './Picture';
 import { pictureUrl } from '#src/utils/api/http';
 import { usePictureRetry } from '#src/utils/hooks/usePictureRetry';
 import { usePhotoHeaders } from './usePhotoHeaders';
 
 /** An img cannot send a header, so the photo is fetched first and shown from memory. */
-export function HeldPhoto({ url, ...props }: PictureProps): ReactNode {
+export function PrivatePicture({ url, ...props }: PictureProps): ReactNode {
   const headers = usePhotoHeaders(url);
   const { hasFailed, isWaiting, onError } = usePictureRetry(url);
   const [fetched, setFetched] = useState<{ url: string; copy: string } | null>(null);

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useAppSelector } from '#src/utils/state/store';
 
-/** The moderator's token, for a photo on our own server and no other. It never goes into an address. */
+/** The member's token, for a photo on our own server and no other. It never goes into an address. */
 export function usePhotoHeaders(url: string): Record<string, string> | undefined {
   const token = useAppSelector(state => state.session.token);
   const isOurs = /^\/\w/.test(url);

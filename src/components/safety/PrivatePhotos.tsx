@@ -7,14 +7,15 @@ import { useT } from '#src/utils/hooks/useT';
 import type { Photo } from '#src/utils/rules/ad/cardViews';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed, useIsWide } from '#src/utils/theme/useTheme';
-import { HeldPhoto } from './HeldPhoto';
+import { PrivatePicture } from '#src/components/ui/PrivatePicture';
 
-export function EvidencePhotos({ photos }: { photos: Photo[] }): ReactNode {
+/** Photos of a report or a conversation, which a tap enlarges. `label` describes the large one. */
+export function PrivatePhotos({ photos, label }: { photos: Photo[]; label: string }): ReactNode {
   const t = useT();
   const styles = useStyles();
   const side = useIsWide() ? 144 : 96;
   const [enlarged, setEnlarged] = useState<number | null>(null);
-  const nameOf = (index: number): string => t('moderationPage.photo', { number: index + 1, total: photos.length });
+  const nameOf = (index: number): string => t('gallery.photoOf', { number: index + 1, total: photos.length });
   return (
     <Row wrap>
       {photos.map(({ id, thumbnailUrl }, index) => (
@@ -24,13 +25,13 @@ export function EvidencePhotos({ photos }: { photos: Photo[] }): ReactNode {
           onPress={() => setEnlarged(index)}
           style={[styles.tile, { width: side, height: side }]}
         >
-          <HeldPhoto url={thumbnailUrl} fit="contain" />
+          <PrivatePicture url={thumbnailUrl} fit="contain" />
         </Touchable>
       ))}
       {enlarged !== null && (
         <Sheet tall title={nameOf(enlarged)} onClose={() => setEnlarged(null)}>
           <View style={styles.large}>
-            <HeldPhoto url={photos[enlarged].url} fit="contain" label={t('moderationPage.reportedPhoto')} />
+            <PrivatePicture url={photos[enlarged].url} fit="contain" label={label} />
           </View>
         </Sheet>
       )}
