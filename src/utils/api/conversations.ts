@@ -31,9 +31,9 @@ export const conversationsApi = api.injectEndpoints({
       query: adId => ({ method: 'PUT', path: `/ads/${adId}/conversation` }),
     }),
     conversation: build.query<Conversation, string>({ ...ABOUT_DEALS, query: id => ({ path: pathOf(id) }) }),
+    // This and `sendMessage` outdate nothing themselves: the stream tells every device of them, this one too.
     markSeen: build.mutation<unknown, { id: string; messageId?: string; stepId?: string }>({
       query: ({ id, ...body }) => ({ method: 'POST', path: `${pathOf(id)}/seen`, body }),
-      invalidatesTags: ['Conversations'],
     }),
     markListSeen: build.mutation<unknown, WishList>({
       query: list => ({ method: 'POST', path: `/me/${list}/seen` }),
@@ -79,7 +79,6 @@ export const conversationsApi = api.injectEndpoints({
         headers: { 'Idempotency-Key': key },
         body,
       }),
-      invalidatesTags: ['Conversations'],
     }),
   }),
 });
