@@ -56,7 +56,7 @@ export function OfferBar({ conversation, isHidden }: { conversation: Conversatio
         </Row>
       )}
       {completed && <FulfilledWishes offer={completed} />}
-      {mayOffer && fullAd && <NewOffer ad={fullAd} />}
+      {mayOffer && fullAd?.myOfferStatus === null && <NewOffer ad={fullAd} />}
       {toRate && <RateDeal key={toRate.id} offer={toRate} />}
     </Stack>
   );
