@@ -41,7 +41,7 @@ export function Timeline({ conversation, memberId, entries, thread, ref }: Props
   const [seen, setSeen] = useState<Set<string> | null>(null);
   const shown = seen ? withoutNews(entries, seen) : entries;
   const waiting = entries.length - shown.length;
-  useMarkSeen(conversation, thread, seen === null);
+  useMarkSeen(conversation, thread, memberId, seen === null);
   const [readOlder, older] = useOlderMessagesMutation();
 
   function showNewest(): void {

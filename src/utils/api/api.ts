@@ -3,7 +3,17 @@ import type { Page } from '#src/utils/rules/core/paging';
 import type { Meta } from '#src/utils/rules/core/siteViews';
 import { type Answer, type ApiError, type ApiRequest, send } from './http';
 
-export const TAGS = ['Search', 'Ad', 'MyAds', 'Offers', 'Wishlist', 'Conversations', 'Messages', 'Blocks'] as const;
+export const TAGS = [
+  'Search',
+  'Ad',
+  'MyAds',
+  'Offers',
+  'Wishlist',
+  'Conversations',
+  'Badges',
+  'Messages',
+  'Blocks',
+] as const;
 
 const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError, object, Answer> = send;
 

@@ -12,15 +12,18 @@ export interface NegotiationFilter {
   adId?: string;
 }
 
-const ABOUT_DEALS = { ...PRIVATE, providesTags: ['Offers', 'Conversations'] } as const;
-
 const pathOf = (id: string): string => `/conversations/${encodeURIComponent(id)}`;
 
 export const conversationsApi = api.injectEndpoints({
   endpoints: build => ({
-    inbox: build.query<Inbox, void>({ ...ABOUT_DEALS, query: () => ({ path: '/me/inbox' }) }),
+    inbox: build.query<Inbox, void>({
+      ...PRIVATE,
+      providesTags: ['Offers', 'Badges'],
+      query: () => ({ path: '/me/inbox' }),
+    }),
     negotiations: build.infiniteQuery<Page<Negotiation>, NegotiationFilter, PageParam>({
-      ...ABOUT_DEALS,
+      ...PRIVATE,
+      providesTags: ['Offers', 'Conversations'],
       infiniteQueryOptions: BY_CURSOR,
       query: ({ queryArg, pageParam }) => ({
         path: '/me/negotiations',
@@ -30,14 +33,18 @@ export const conversationsApi = api.injectEndpoints({
     openConversation: build.mutation<Conversation, string>({
       query: adId => ({ method: 'PUT', path: `/ads/${adId}/conversation` }),
     }),
-    conversation: build.query<Conversation, string>({ ...ABOUT_DEALS, query: id => ({ path: pathOf(id) }) }),
+    conversation: build.query<Conversation, string>({
+      ...PRIVATE,
+      providesTags: ['Offers'],
+      query: id => ({ path: pathOf(id) }),
+    }),
     // This and `sendMessage` outdate nothing themselves: the stream tells every device of them, this one too.
     markSeen: build.mutation<unknown, { id: string; messageId?: string; stepId?: string }>({
       query: ({ id, ...body }) => ({ method: 'POST', path: `${pathOf(id)}/seen`, body }),
     }),
     markListSeen: build.mutation<unknown, WishList>({
       query: list => ({ method: 'POST', path: `/me/${list}/seen` }),
-      invalidatesTags: ['Conversations'],
+      invalidatesTags: ['Badges'],
     }),
     thread: build.query<Thread, string>({
       ...PRIVATE,

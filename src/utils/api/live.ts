@@ -12,10 +12,12 @@ type Tags = Parameters<typeof api.util.invalidateTags>[0];
 const ALL_THAT_IS_LIVE: Tags = ['Offers', 'Messages', 'Ad', 'MyAds'];
 const RETRY_MS = 2_000;
 
-function outdatedBy({ kind, conversationId, adId }: Activity): Tags {
-  if (kind === 'message') return ['Conversations', { type: 'Messages', id: conversationId ?? '' }];
-  if (kind === 'alert') return ['Conversations', 'Wishlist'];
-  return adId ? ['Offers', 'Ad', 'MyAds'] : ['Conversations'];
+/** Most events are a message or its being seen, so those read as little as they can. */
+function outdatedBy({ kind, isMine, conversationId, adId }: Activity): Tags {
+  if (kind === 'message')
+    return [...(isMine ? [] : ['Badges' as const]), 'Conversations', { type: 'Messages', id: conversationId ?? '' }];
+  if (kind === 'alert') return ['Badges', 'Wishlist'];
+  return conversationId && !adId ? ['Badges', 'Conversations'] : ['Offers', 'Ad', 'MyAds'];
 }
 
 /** A browser keeps only six connections to a host, so an app that is out of view lets go of its stream. */
