@@ -130,6 +130,8 @@ for (const { name, options, look } of LOOKS) {
     await expect(text(seller, 'Enter a time, such as 18:30')).toBeVisible();
     await field(seller, 'Time').fill('18.30');
     await field(seller, 'Place').fill('Hermannplatz, at the fountain');
+    await tap(seller, 'Close');
+    await tap(seller, 'Propose a meeting');
     await look(seller, 'meeting-3-propose');
     await tap(seller, 'Propose');
     await tap(buyer, 'Propose another time or place');

@@ -49,3 +49,20 @@ test.each(RELEASES)('each offer and unread message of %s has its row in Offers',
   }
   expect(checked).toBeGreaterThan(5);
 });
+
+test('the deals of 0.2.0 keep their ads reserved, and a completed one needs no second word', async () => {
+  const folder = empty();
+  const { members } = restoreRelease(folder, '0.2.0');
+  const market = await serve(folder);
+  const deals = [];
+  for (const { tokens } of Object.values(members).filter(({ answers }) => answers['/me'].status === 200)) {
+    const member = new Member(market.url, tokens[0], {});
+    for (const deal of (await member.offers('received')).filter(({ status }) => status === 'accepted')) {
+      expect(deal.confirmedBy).toEqual(deal.completed ? ['seller', 'buyer'] : []);
+      expect(deal.items.filter(({ ad }) => ad && !ad.reserved)).toEqual([]);
+      expect(deal.stalled).toBe(false);
+      deals.push(deal.completed);
+    }
+  }
+  expect(new Set(deals)).toEqual(new Set([true, false]));
+});

@@ -89,8 +89,13 @@ async function moveCopies(db: Kysely<unknown>): Promise<void> {
     sql`insert into reservations ("adId", "offerId")
       select item."adId", max("offerId") from "offerItems" as item join offers on offers.id = "offerId"
       where status = 'accepted' and item."adId" is not null group by item."adId"`,
-    sql`update offers set "sellerConfirmedAt" = "completedAt", "buyerConfirmedAt" = "completedAt", "steppedAt" = "acceptedAt"
-      where status = 'accepted'`,
+    sql`update offers set "sellerConfirmedAt" = "completedAt", "buyerConfirmedAt" = "completedAt"
+      where "completedAt" is not null`,
+    // A deal that is under way starts on its steps now. By post, the first is an address.
+    sql`update offers set "steppedAt" = ${Date.now()}, "dueAt" = ${Date.now()},
+      "isBuyerDue" = case when handover = 'cod' then 1 else 0 end,
+      "isSellerDue" = case when handover = 'cod' and type = 'exchange' then 1 else 0 end
+      where status = 'accepted' and "completedAt" is null`,
   ];
   for (const statement of statements) await statement.execute(db);
 }

@@ -16,7 +16,7 @@ const AUTOFILL = {
   country: 'country',
 } as const;
 
-export function AddressSheet(props: StepProps): ReactNode {
+export function AddressSheet({ typed, onType, ...props }: StepProps<Address>): ReactNode {
   const t = useT();
   const dispatch = useAppDispatch();
   const { offer, onSend } = props;
@@ -29,7 +29,7 @@ export function AddressSheet(props: StepProps): ReactNode {
     town: user?.town ?? '',
     country: user?.country ?? '',
   };
-  const [address, setAddress] = useState<Address>(parcelTo(offer.role, offer)?.address ?? remembered ?? fromProfile);
+  const address = { ...(parcelTo(offer.role, offer)?.address ?? remembered ?? fromProfile), ...typed };
   const [remembers, setRemembers] = useState(remembered !== null);
 
   async function send(body: object): Promise<void> {
@@ -56,7 +56,7 @@ export function AddressSheet(props: StepProps): ReactNode {
               autoComplete={AUTOFILL[field]}
               value={address[field]}
               error={errors[field]}
-              onChangeText={typed => setAddress({ ...address, [field]: typed })}
+              onChangeText={text => onType({ [field]: text })}
             />
           ))}
           <Option

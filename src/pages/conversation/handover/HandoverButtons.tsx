@@ -17,6 +17,7 @@ import { AddressSheet } from './AddressSheet';
 import { HandoverFacts } from './HandoverFacts';
 import { MeetingSheet } from './MeetingSheet';
 import { ShipmentSheet } from './ShipmentSheet';
+import type { StepProps } from './StepSheet';
 
 type Asking = 'meeting' | 'address' | 'shipment' | 'confirm' | 'dispute';
 
@@ -29,6 +30,7 @@ export function HandoverButtons({ offer }: { offer: Offer }): ReactNode {
   const [answerOffer] = useAnswerOfferMutation();
   const { busy, failure, submit } = useSubmit();
   const [asking, setAsking] = useState<Asking | null>(null);
+  const [typed, setTyped] = useState<Partial<Record<Asking, object>>>({});
   const { id, role, meeting, confirmedBy } = offer;
   const { step } = accountOf(t, offer);
   const isClaimed = confirmedBy.length > 0;
@@ -36,9 +38,20 @@ export function HandoverButtons({ offer }: { offer: Offer }): ReactNode {
   const confirmLabel = t(
     itemsOf(offer, role).some(item => item.ad) ? 'conversationPage.markSold' : 'conversationPage.gotIt',
   );
-  const send = async (name: Asking, body?: object): Promise<void> =>
-    void (await takeStep({ id, step: name, body }).unwrap());
-  const sheet = { offer, onClose: () => setAsking(null) };
+  const close = (): void => setAsking(null);
+
+  async function send(name: Asking, body?: object): Promise<void> {
+    await takeStep({ id, step: name, body }).unwrap();
+    setTyped({ ...typed, [name]: undefined });
+  }
+
+  const propsFor = (name: Asking): StepProps => ({
+    offer,
+    typed: typed[name],
+    onType: changes => setTyped({ ...typed, [name]: { ...typed[name], ...changes } }),
+    onSend: body => send(name, body),
+    onClose: close,
+  });
 
   const callOff = async (): Promise<void> =>
     void (await answerOffer({ offer, action: role === 'seller' ? 'decline' : 'withdraw' }).unwrap());
@@ -71,14 +84,14 @@ export function HandoverButtons({ offer }: { offer: Offer }): ReactNode {
         </Row>
       )}
 
-      {asking === 'meeting' && <MeetingSheet {...sheet} onSend={body => send('meeting', body)} />}
-      {asking === 'address' && <AddressSheet {...sheet} onSend={body => send('address', body)} />}
-      {asking === 'shipment' && <ShipmentSheet {...sheet} onSend={body => send('shipment', body)} />}
+      {asking === 'meeting' && <MeetingSheet {...propsFor(asking)} />}
+      {asking === 'address' && <AddressSheet {...propsFor(asking)} />}
+      {asking === 'shipment' && <ShipmentSheet {...propsFor(asking)} />}
       {(asking === 'confirm' || asking === 'dispute') && (
         <ConfirmSheet
           {...questionAbout(t, asking, offer, confirmLabel)}
           onConfirm={() => send(asking)}
-          onClose={sheet.onClose}
+          onClose={close}
         />
       )}
     </>

@@ -9,15 +9,20 @@ import { StepSheet, type StepProps } from './StepSheet';
 
 const DAYS_SHOWN = 10;
 
-export function MeetingSheet(props: StepProps): ReactNode {
+export function MeetingSheet({
+  typed,
+  onType,
+  ...props
+}: StepProps<{ day: number; time: string; place: string }>): ReactNode {
   const t = useT();
   const { meeting, otherName: name } = props.offer;
   const [days] = useState(() => comingDays(DAYS_SHOWN));
-  const [day, setDay] = useState(
-    () => (meeting && days.filter(start => start <= Date.parse(meeting.at)).at(-1)) ?? days[1],
-  );
-  const [time, setTime] = useState(meeting ? clockTime(t, meeting.at) : '');
-  const [place, setPlace] = useState(meeting?.place ?? '');
+  const { day, time, place } = {
+    day: (meeting && days.filter(start => start <= Date.parse(meeting.at)).at(-1)) ?? days[1],
+    time: meeting ? clockTime(t, meeting.at) : '',
+    place: meeting?.place ?? '',
+    ...typed,
+  };
   return (
     <StepSheet
       {...props}
@@ -34,7 +39,7 @@ export function MeetingSheet(props: StepProps): ReactNode {
             options={days}
             nameOf={start => comingDay(t, start)}
             value={day}
-            onChange={setDay}
+            onChange={start => onType({ day: start })}
           />
           <TextField
             label={t('conversationPage.time')}
@@ -42,9 +47,14 @@ export function MeetingSheet(props: StepProps): ReactNode {
             inputMode="decimal"
             value={time}
             error={errors.at}
-            onChangeText={setTime}
+            onChangeText={text => onType({ time: text })}
           />
-          <TextField label={t('conversationPage.place')} value={place} error={errors.place} onChangeText={setPlace} />
+          <TextField
+            label={t('conversationPage.place')}
+            value={place}
+            error={errors.place}
+            onChangeText={text => onType({ place: text })}
+          />
         </>
       )}
     </StepSheet>

@@ -1,20 +1,19 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ChooseOne } from '#src/components/form/Chips';
 import { TextField } from '#src/components/form/Field';
 import { Text } from '#src/components/ui/Text';
 import { useT } from '#src/utils/hooks/useT';
 import { otherParty } from '#src/utils/rules/ad/adTerms';
-import { CARRIER_IDS, CARRIERS, shipmentInput } from '#src/utils/rules/offer/handoverInput';
+import { CARRIER_IDS, CARRIERS, shipmentInput, type Shipment } from '#src/utils/rules/offer/handoverInput';
 import { parcelTo } from '#src/utils/rules/offer/handoverSteps';
 import { addressText } from './HandoverFacts';
 import { StepSheet, type StepProps } from './StepSheet';
 
-export function ShipmentSheet(props: StepProps): ReactNode {
+export function ShipmentSheet({ typed, onType, ...props }: StepProps<Shipment>): ReactNode {
   const t = useT();
   const { offer } = props;
   const parcel = parcelTo(otherParty(offer.role), offer);
-  const [carrier, setCarrier] = useState(parcel?.shipment?.carrier ?? null);
-  const [trackingNumber, setTrackingNumber] = useState(parcel?.shipment?.trackingNumber ?? '');
+  const { carrier = null, trackingNumber = null } = { ...parcel?.shipment, ...typed };
   return (
     <StepSheet
       {...props}
@@ -33,15 +32,15 @@ export function ShipmentSheet(props: StepProps): ReactNode {
             nameOf={id => CARRIERS[id]?.[0] ?? t('conversationPage.otherCarrier')}
             value={carrier}
             error={errors.carrier}
-            onChange={setCarrier}
+            onChange={id => onType({ carrier: id })}
           />
           <TextField
             label={t('conversationPage.trackingNumber')}
             autoCapitalize="characters"
             autoCorrect={false}
-            value={trackingNumber}
+            value={trackingNumber ?? ''}
             error={errors.trackingNumber}
-            onChangeText={setTrackingNumber}
+            onChangeText={text => onType({ trackingNumber: text })}
           />
         </>
       )}

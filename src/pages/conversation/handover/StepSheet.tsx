@@ -10,13 +10,16 @@ import { useT } from '#src/utils/hooks/useT';
 import { fieldErrors, type FieldErrors } from '#src/utils/rules/core/fields';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
 
-export interface StepProps {
+/** What has been typed is held by the caller, so that it outlives a closed sheet. */
+export interface StepProps<Form = object> {
   offer: Offer;
+  typed: Partial<Form> | undefined;
+  onType: (changes: Partial<Form>) => void;
   onSend: (body: object) => Promise<void>;
   onClose: () => void;
 }
 
-interface Props extends StepProps {
+interface Props extends Pick<StepProps, 'onSend' | 'onClose'> {
   title: string;
   note: string;
   sendLabel: string;
