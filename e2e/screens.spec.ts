@@ -2,6 +2,7 @@
 import { signUp } from '#server/testing/client';
 import {
   addPhotos,
+  answer,
   button,
   cards,
   choose,
@@ -252,6 +253,8 @@ for (const { name: size, options, look: inBothSchemes } of LOOKS) {
     await expect(button(page, 'Call off')).toBeVisible();
     await look('conversation-agreed');
     await ana.ok('POST', `/ads/${ad.id}/sold`);
+    await expect(button(page, 'It did not happen')).toBeVisible();
+    await answer(page, 'I have got it');
     await tap(page, 'Rate Ana');
     await choose(page, 'Good');
     await field(page, 'What should others know? (optional)').fill('Friendly and on time.');

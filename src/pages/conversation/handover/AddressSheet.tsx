@@ -8,11 +8,12 @@ import { addressKept } from '#src/utils/state/kept';
 import { useAppDispatch, useAppSelector, useUser } from '#src/utils/state/store';
 import { StepSheet, type StepProps } from './StepSheet';
 
+/** Browsers and phones have no name for the town in common. */
 const AUTOFILL = {
   name: 'name',
   street: 'street-address',
   postcode: 'postal-code',
-  town: 'postal-address-locality',
+  town: undefined,
   country: 'country',
 } as const;
 

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '#src/components/ui/Button';
 import { ConfirmSheet, type Question } from '#src/components/ui/ConfirmSheet';
 import { Row } from '#src/components/ui/Layout';
@@ -56,7 +57,7 @@ export function HandoverButtons({ offer }: { offer: Offer }): ReactNode {
   const callOff = async (): Promise<void> =>
     void (await answerOffer({ offer, action: role === 'seller' ? 'decline' : 'withdraw' }).unwrap());
   const quiet = (label: string, opens: Asking): ReactNode => (
-    <Button grow look="quiet" label={label} onPress={() => setAsking(opens)} />
+    <Button look="quiet" label={label} onPress={() => setAsking(opens)} />
   );
 
   return (
@@ -78,7 +79,7 @@ export function HandoverButtons({ offer }: { offer: Offer }): ReactNode {
       )}
       {givesUp && <Button label={t('conversationPage.giveUp')} busy={busy} onPress={() => submit(callOff)} />}
       {!confirmedBy.includes(role) && (
-        <Row wrap>
+        <Row wrap style={styles.others}>
           {step !== 'confirm' && quiet(confirmLabel, 'confirm')}
           {isClaimed ? quiet(t('conversationPage.dispute'), 'dispute') : !givesUp && <OfferButtons offer={offer} />}
         </Row>
@@ -119,3 +120,5 @@ function questionAbout(t: Translator, asking: 'confirm' | 'dispute', offer: Offe
     confirmLabel,
   };
 }
+
+const styles = StyleSheet.create({ others: { justifyContent: 'space-evenly', rowGap: 0 } });
