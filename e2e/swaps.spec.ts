@@ -59,12 +59,12 @@ test('two members complete a matched swap, from a wish to both ads being sold', 
 for (const { name, options, look } of LOOKS)
   test(`swap matches: ${name}`, async ({ market, open }) => {
     const [ana, ben] = [await signUp(market, 'Ana'), await signUp(market, 'Ben', { country: 'DE', postcode: '10115' })];
-    await listForSwap(ana, 'The Legend of Zelda: Breath of the Wild', null, { price: 35 });
+    const own = await listForSwap(ana, 'The Legend of Zelda: Breath of the Wild', null, { price: 35 });
     const wanted = await listForSwap(ben, 'Elden Ring', null, { priceMode: 'offers', price: null, minOffer: 20 });
     await listForSwap(ben, 'Hades', null, { price: 18, edition: 'Collector’s Edition' });
     await wishFor(ben, 'Breath of the Wild');
     for (const title of ['Hades', 'Elden Ring']) await wishFor(ana, title);
-    await ana.offer(wanted);
+    await ana.offer(wanted, { type: 'exchange', offeredAdId: own.id });
 
     const page = await open('/wishlist', ana, options);
     await expect(waysToSwaps(page)).toContainText('2 matches');
