@@ -15,9 +15,7 @@ const ESM_PACKAGES = [
 
 const phone = platform => ({
   displayName: platform,
-  // Names the folder of the cache that both platforms share.
-  id: 'phone',
-  transform: { '^.+\\.(js|ts|tsx)$': '<rootDir>/jest/phoneTransform.js' },
+
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
   resolver: 'react-native-reanimated/jest/resolver',

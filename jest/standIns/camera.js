@@ -3,6 +3,7 @@ const fs = require('node:fs');
 const path = require('node:path');
 const { pathToFileURL } = require('node:url');
 const { Platform } = require('react-native');
+const { permissions } = require('./push');
 
 /** `answer` is what the member says to iOS's one prompt. `files` is what they take or choose; none is a cancel. */
 const camera = {};
@@ -20,6 +21,7 @@ function assetsOf(files) {
 }
 
 async function request(permission) {
+  if (permission === 'android.permission.POST_NOTIFICATIONS') return (await permissions.requestNotifications()).status;
   if (Platform.OS !== 'ios' || permission !== 'ios.permission.CAMERA') return 'unavailable';
   if (camera.access === 'unasked') {
     camera.prompts++;
@@ -48,5 +50,5 @@ beforeEach(() => {
 module.exports = {
   camera,
   imagePicker,
-  nativeModules: { RNPermissions: { request, ...require('./push').permissions } },
+  nativeModules: { RNPermissions: { request, ...permissions } },
 };

@@ -24,6 +24,8 @@ const messaging = {
 
 // The library calls a permission that has not been asked for yet “denied”, and a refused one “blocked”.
 const permissions = {
+  // Android asks this way since version 13.
+  check: async name => (name === 'android.permission.POST_NOTIFICATIONS' ? phone.status : 'unavailable'),
   checkNotifications: async () => ({ status: phone.status, settings: {} }),
   async requestNotifications() {
     phone.asked++;

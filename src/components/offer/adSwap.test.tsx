@@ -24,7 +24,7 @@ test('choosing one of my ads suggests the top-up, which never replaces one that 
   expect(await meanwhile(ana.offers('received'))).toMatchObject([{ offeredAdId: celeste.id, total: 10 }]);
 });
 
-test('the offered ad shows its deal, and marking it sold sells both', async () => {
+test('the offered ad shows its deal, and marking it sold asks the other side', async () => {
   const [cleo, dan] = [await signUp(market, 'Cleo'), await signUp(market, 'Dan')];
   const [wanted, own] = [await cleo.publish({ exchangeMode: 'any' }), await dan.publish({ title: 'Hades' })];
   const offer = await dan.offer(wanted, { type: 'exchange', offeredAdId: own.id });
@@ -32,9 +32,9 @@ test('the offered ad shows its deal, and marking it sold sells both', async () =
   await launch(`ad/${own.id}`, dan);
   await expectText('Reserved for an exchange with Cleo');
   await press('Mark sold');
-  await expectText(/both ads are sold/);
+  await expectText(/Cleo is asked to confirm/);
   await press('Yes, to Cleo');
   await press(/Exchanged with Cleo/, 'link');
-  await expectText('Completed');
-  expect(await meanwhile(cleo.get(`/ads/${wanted.id}`))).toMatchObject({ status: 'sold' });
+  await expectText(/Waiting for Cleo to confirm$/);
+  expect(await meanwhile(cleo.get(`/ads/${wanted.id}`))).toMatchObject({ status: 'active', reserved: true });
 });

@@ -20,10 +20,9 @@ test('My ads leads to a match, whose offer is sent as suggested and then shows a
     { offeredAdId: mine.id, topUpAmount: 8, topUpPayer: 'buyer' },
   ]);
 
-  await press('My ads');
-  await press('1 match', 'link');
-  await press('See your offer');
-  await expectText('Offers on one ad');
+  await press('Back');
+  await press('Open the conversation');
+  await expectText('Your offer');
 });
 
 test('the way from Wishlist goes and comes with the wish', async () => {
