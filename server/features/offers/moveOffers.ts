@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 import { isWaiting } from '#server/features/ads/offerSql';
 import { countDeal } from '#server/features/members/standing';
-import { grouped } from '#server/features/places/lists';
 import { raiseRevisions } from '#server/infra/db/revisions';
 import type { Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { idsOf } from '#server/infra/jobs/stages';
+import { groupBy } from '#server/infra/lists';
 import type { Party } from '#src/utils/rules/ad/adTerms';
 import type { EndReason, StepKind } from '#src/utils/rules/offer/activityViews';
 import { actorOf, confirmers, OFFER_TRANSITIONS, type OfferAction } from '#src/utils/rules/offer/offerStates';
@@ -59,7 +59,7 @@ export async function moveOffers(
   }
   const kindOf = (offer: MovedOffer): StepKind =>
     offer.status !== 'accepted' ? to : confirmers(offer).length > 0 && !reason ? 'disputed' : 'calledOff';
-  for (const [kind, some] of grouped(offers, kindOf)) await announce(context, some, { kind, actor, reason });
+  for (const [kind, some] of groupBy(offers, kindOf)) await announce(context, some, { kind, actor, reason });
 }
 
 /** Ends each of these open offers as this party could have ended it by hand. */

@@ -1,12 +1,13 @@
 import { inBatches, insertAll } from '#server/infra/db/bulk';
 import { readFact, writeFact } from '#server/infra/db/facts';
 import type { Db, Row } from '#server/infra/db/schema';
+import { groupBy } from '#server/infra/lists';
 import { emptyTally, type Tally } from '#server/infra/text/tally';
 import type { Progress } from '#server/infra/text/terminal';
 import { isSameTown, kmApart } from './geometry';
 import type { PostcodeRow } from './geonames';
-import { grouped, highest } from './lists';
-import { type FalseTown, type NewPlace, type Plan, planPlaces } from './plan';
+import { highest } from './lists';
+import { planPlaces, type FalseTown, type NewPlace, type Plan } from './plan';
 
 type Keyed = Pick<NewPlace, 'country' | 'searchKey'>;
 
@@ -36,7 +37,7 @@ export async function importPostcodes(db: Db, rows: PostcodeRow[], progress?: Pr
 async function storedLike(db: Db, places: Keyed[]): Promise<Map<string, Row<'places'>[]>> {
   const keys = places.map(place => place.searchKey);
   const stored = db.selectFrom('places').selectAll().where('searchKey', 'in', keys).where('isRetired', '=', 0);
-  return grouped(await stored.execute(), nameOf);
+  return groupBy(await stored.execute(), nameOf);
 }
 
 /** Counts postcodes. A stored postcode keeps its id and takes the new name and centre; a stored town stays as it is. */
@@ -65,7 +66,7 @@ async function mergePlaces(db: Db, places: NewPlace[], progress?: Progress): Pro
 
 /** Release 0.1.0 stored companies and strays as towns. Whoever chose one keeps it, under the real town's name. */
 async function retireFalseTowns(db: Db, { towns, falseTowns }: Plan): Promise<void> {
-  const realTowns = grouped(towns, nameOf);
+  const realTowns = groupBy(towns, nameOf);
   const retire = async (transaction: Db, place: Row<'places'>, namesakes: FalseTown[]): Promise<void> => {
     if (place.population > 0 || realTowns.get(nameOf(place))?.some(town => isSameTown(town, place))) return;
     const nearest = highest(namesakes, town => -kmApart(town, place));
@@ -73,7 +74,7 @@ async function retireFalseTowns(db: Db, { towns, falseTowns }: Plan): Promise<vo
     const changes = { isRetired: 1, town: nearest.realTown };
     await transaction.updateTable('places').set(changes).where('id', '=', place.id).execute();
   };
-  await inBatches(db, [...grouped(falseTowns, nameOf)], async (transaction, batch) => {
+  await inBatches(db, [...groupBy(falseTowns, nameOf)], async (transaction, batch) => {
     const stored = await storedLike(
       transaction,
       batch.map(([, [town]]) => town),

@@ -1,10 +1,11 @@
 // Decides which places a postcode file stands for.
 import type { Row } from '#server/infra/db/schema';
-import { haversine, type Position, toPoint } from '#src/utils/rules/place/distance';
+import { groupBy } from '#server/infra/lists';
+import { haversine, toPoint, type Position } from '#src/utils/rules/place/distance';
 import { centreOf, isSameArea, isSameTown, kmApart } from './geometry';
 import type { PostcodeRow } from './geonames';
 import { shortTownKey, storedPostcodeKey, townKey } from './keys';
-import { grouped, highest } from './lists';
+import { highest } from './lists';
 
 export type NewPlace = Omit<Row<'places'>, 'id' | 'population' | 'isRetired'>;
 export type KnownTown = Pick<Row<'places'>, 'country' | 'town' | 'region' | 'lat' | 'lng' | 'population'>;
@@ -31,14 +32,14 @@ const townName = (row: PostcodeRow): string => `${row.country} ${row.region} ${r
 export function planPlaces(rows: PostcodeRow[], knownTowns: KnownTown[]): Plan {
   const populationOf = populationReader(knownTowns);
   const isCompany = (row: PostcodeRow): boolean => row.isOrganisation === true && populationOf(row, townKey) === 0;
-  const sorted = grouped(rows, isCompany);
-  const namesakes = [...grouped(sorted.get(false) ?? [], townName).values()].map(townsOfOneName);
+  const sorted = groupBy(rows, isCompany);
+  const namesakes = [...groupBy(sorted.get(false) ?? [], townName).values()].map(townsOfOneName);
   const clusters = namesakes.flatMap(({ towns }) => towns);
   const rowCounts = new Map(namesakes.map(({ towns }) => [townName(towns[0][0]), towns.flat().length]));
 
   const townRows = clusters.flat();
-  const runs = grouped(townRows, runName);
-  const postcodes = [...grouped(townRows, postcodeName).values()].map(group =>
+  const runs = groupBy(townRows, runName);
+  const postcodes = [...groupBy(townRows, postcodeName).values()].map(group =>
     postcodeOf(withoutMisfiled(group, runs), populationOf, rowCounts),
   );
   const falseTowns = namesakes.flatMap(({ strays }) => strays).map(row => falseTown(row, row.town));
@@ -47,7 +48,7 @@ export function planPlaces(rows: PostcodeRow[], knownTowns: KnownTown[]): Plan {
   if (companies) {
     const byName = new Map(postcodes.map(place => [`${place.country} ${place.searchKey}`, place]));
     const hostOf = hostFinder(townRows, byName, knownTowns);
-    for (const [name, group] of grouped(companies, postcodeName)) {
+    for (const [name, group] of groupBy(companies, postcodeName)) {
       const host = hostOf(group[0]);
       if (!host) continue;
       falseTowns.push(...group.map(row => falseTown(row, host.town)));
@@ -56,7 +57,7 @@ export function planPlaces(rows: PostcodeRow[], knownTowns: KnownTown[]): Plan {
   }
 
   // Rows with a city's name belong to that city, also where they lie apart from the rest at its edge.
-  const parts = grouped(clusters, ([row]) => populationOf(row, townKey) >= CITY_POPULATION);
+  const parts = groupBy(clusters, ([row]) => populationOf(row, townKey) >= CITY_POPULATION);
   falseTowns.push(
     ...(parts.get(true) ?? []).map(group => falseTown({ ...group[0], ...centreOf(group) }, group[0].town)),
   );
@@ -97,7 +98,7 @@ function falseTown({ country, town, lat, lng }: PostcodeRow, realTown: string): 
 
 /** The population of the known town of a row's name and area, with names compared by the given key. */
 function populationReader(knownTowns: KnownTown[]): PopulationOf {
-  const byShortName = grouped(knownTowns, town => shortTownKey(town.town));
+  const byShortName = groupBy(knownTowns, town => shortTownKey(town.town));
   return (row, keyOf) => {
     const namesakes = byShortName.get(shortTownKey(row.town)) ?? [];
     const here = namesakes.filter(town => reaches(town, row) && keyOf(town.town) === keyOf(row.town));
@@ -166,7 +167,7 @@ function hostFinder(
   knownTowns: KnownTown[],
 ): (company: PostcodeRow) => Pick<NewPlace, 'town' | 'region'> | undefined {
   const districtName = (row: PostcodeRow): string => `${row.country} ${row.district}`;
-  const districts = grouped(
+  const districts = groupBy(
     rows.filter(row => row.district),
     districtName,
   );
