@@ -3,7 +3,7 @@ import type { ItemRow } from '#server/features/offers/items';
 import { completeDeal, endOffersAs } from '#server/features/offers/moveOffers';
 import { announce } from '#server/features/offers/offerMail';
 import { noteStep } from '#server/features/offers/progress';
-import { findOffer, readOffer, toOffer, type OfferRow } from '#server/features/offers/read';
+import { findOffer, toOffer, type OfferRow } from '#server/features/offers/read';
 import type { Transaction } from '#server/infra/db/transaction';
 import { conflict } from '#server/infra/errors';
 import { isOpen } from '#src/utils/rules/ad/adStates';
@@ -20,9 +20,13 @@ import { moveAd } from './moveAd';
 export async function findDealUnderWay(context: Transaction, id: number, memberId: number): Promise<[OfferRow, Offer]> {
   const row = await findOffer(context, id);
   const offer = toOffer(context, row, memberId);
-  if (offer.completed) throw conflict('refusal.dealIsComplete');
-  if (offer.status !== 'accepted') throw conflict(`refusal.offerIsNow.${offer.status}`);
+  requireUnderWay(offer);
   return [row, offer];
+}
+
+function requireUnderWay({ completed, status }: Offer): void {
+  if (completed) throw conflict('refusal.dealIsComplete');
+  if (status !== 'accepted') throw conflict(`refusal.offerIsNow.${status}`);
 }
 
 async function sellCopies(context: Transaction, items: ItemRow[], cause: Cause): Promise<void> {
@@ -32,9 +36,11 @@ async function sellCopies(context: Transaction, items: ItemRow[], cause: Cause):
 
 /** Saying it again changes nothing. */
 export async function confirmDeal(context: Transaction, id: number, memberId: number): Promise<void> {
-  const { role, confirmedBy, calledOff } = await readOffer(context, id, memberId);
+  const deal = await findOffer(context, id);
+  const offer = toOffer(context, deal, memberId);
+  const { role, confirmedBy, calledOff } = offer;
   if (confirmedBy.includes(role) && !calledOff) return;
-  const [deal] = await findDealUnderWay(context, id, memberId);
+  requireUnderWay(offer);
   // A job may have taken an ad down without ending its deal yet.
   if (deal.items.some(({ status, soldAt }) => status && soldAt === null && !isOpen(status)))
     throw conflict('refusal.otherAdGone');
@@ -45,9 +51,11 @@ export async function confirmDeal(context: Transaction, id: number, memberId: nu
 }
 
 export async function disputeDeal(context: Transaction, id: number, memberId: number): Promise<void> {
-  const { role, confirmedBy, disputed } = await readOffer(context, id, memberId);
+  const deal = await findOffer(context, id);
+  const offer = toOffer(context, deal, memberId);
+  const { role, confirmedBy, disputed } = offer;
   if (disputed && !confirmedBy.includes(role)) return;
-  const [deal] = await findDealUnderWay(context, id, memberId);
+  requireUnderWay(offer);
   if (!confirmedBy.includes(otherParty(role))) throw conflict('refusal.nothingToDispute');
   await endOffersAs(context, [deal], role);
 }
