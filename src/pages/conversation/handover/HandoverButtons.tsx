@@ -8,9 +8,8 @@ import { OfferButtons } from '#src/pages/conversation/OfferButtons';
 import { useAnswerOfferMutation, useTakeStepMutation } from '#src/utils/api/offers';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
 import { useT } from '#src/utils/hooks/useT';
-import { otherParty } from '#src/utils/rules/ad/adTerms';
-import { accountOf } from '#src/utils/rules/offer/dealAccount';
-import { OBJECTION_TIME_DAYS, parcelTo } from '#src/utils/rules/offer/handoverSteps';
+import { accountOf, isLeftWaiting } from '#src/utils/rules/offer/dealAccount';
+import { OBJECTION_TIME_DAYS } from '#src/utils/rules/offer/handoverSteps';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
 import { itemsOf } from '#src/utils/rules/offer/offerWording';
 import type { Translator } from '#src/utils/text/translator';
@@ -35,7 +34,7 @@ export function HandoverButtons({ offer }: { offer: Offer }): ReactNode {
   const { id, role, meeting, confirmedBy } = offer;
   const { step } = accountOf(t, offer);
   const isClaimed = confirmedBy.length > 0;
-  const givesUp = offer.stalled && !step && !isClaimed && !parcelTo(otherParty(role), offer)?.shipment;
+  const givesUp = isLeftWaiting(offer);
   const confirmLabel = t(
     itemsOf(offer, role).some(item => item.ad) ? 'conversationPage.markSold' : 'conversationPage.gotIt',
   );

@@ -31,12 +31,18 @@ function stateOf({ status, completed, calledOff, disputed, endedBecause }: Offer
   return endedBecause ? 'ended' : status;
 }
 
+/** The other side has let three days pass, and this one has sent nothing that a call-off would lose. */
+export function isLeftWaiting(offer: Offer): boolean {
+  const { role, stalled, confirmedBy } = offer;
+  return stalled && confirmedBy.length === 0 && !stepFor(role, offer) && !parcelTo(otherParty(role), offer)?.shipment;
+}
+
 function handoverNote(t: Translator, offer: Offer, step: HandoverStep | null): string {
   const { role, otherName: name, confirmedBy } = offer;
   const isClaimed = confirmedBy.length > 0;
   if (isClaimed) return t(step ? 'deal.next.answerClaim' : 'deal.next.awaitConfirmation', { name });
   if (step) return t(`deal.next.${step === 'confirm' ? offer.handover : step}`, { name });
-  if (offer.stalled && !parcelTo(otherParty(role), offer)?.shipment) return t('deal.reminder.stalled', { name });
+  if (isLeftWaiting(offer)) return t('deal.reminder.stalled', { name });
   return t(`deal.awaiting.${stepFor(otherParty(role), offer) ?? 'confirm'}`, { name });
 }
 
