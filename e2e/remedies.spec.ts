@@ -56,7 +56,7 @@ for (const { name: size, options, look } of LOOKS) {
     await tap(page, 'Merge for good');
     await expect.poll(async () => (await sam.get(`/ads/${ad.id}`)).platformId).toBe('switch');
 
-    await tap(page, 'Bar a game');
+    await tap(page, 'Correct a game');
     await pickGame(page, 'mario kart 8', 'Mario Kart 8 Deluxe');
     await field(page, 'Reason').fill('A sample reason.');
     await look(page, 'remedy-bar');

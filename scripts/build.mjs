@@ -8,6 +8,8 @@ if (!fs.existsSync(path.join(ROOT, 'node_modules/typescript')))
 
 fs.rmSync(path.join(ROOT, 'dist'), { recursive: true, force: true });
 run('tsc -p server');
+const STARTER_GAMES = 'server/features/catalogue/starter/games.tsv';
+fs.copyFileSync(path.join(ROOT, STARTER_GAMES), path.join(ROOT, 'dist', STARTER_GAMES));
 fs.chmodSync(path.join(ROOT, 'dist/server/cli.js'), 0o755);
 run('tsx scripts/text/writePrompts.ts');
 run('vite build --config web/vite.config.mts --logLevel warn');

@@ -1,11 +1,19 @@
 #!/usr/bin/env node
 import { Command, InvalidArgumentError } from 'commander';
-import { version } from '../package.json';
+import { version } from '#server/infra/version';
 import { codeOf, Outage, storageFailure, UserError } from './infra/errors';
 import { printError } from './infra/text/terminal';
 import { readSettings, type Settings } from './settings';
 
 const MAX_SEED_ADS = 10_000_000;
+const PICTURES = 'also show covers and screenshots, which belong to their publishers';
+
+interface GameSources {
+  igdb?: boolean;
+  open?: boolean;
+  libretro?: string;
+  pictures?: boolean;
+}
 
 function wholeNumber(max: number): (text: string) => number {
   return text => {
@@ -30,16 +38,32 @@ program
   .description('run the API and the web app')
   .action(async () => (await import('#server/serve')).serve(settings()));
 
+program
+  .command('setup')
+  .description('import a country’s postcodes and the open catalogue; it can be repeated')
+  .requiredOption('--country <code>', 'such as DE')
+  .option('--pictures', PICTURES)
+  .action(async ({ country, pictures = false }: { country: string; pictures?: boolean }) =>
+    (await import('#server/commands/setup')).setup(settings(), country, pictures),
+  );
+
 const importing = program.command('import').description('add to the catalogue or the postcodes, or move a marketplace');
 importing
   .command('games')
-  .description('import a CSV file, or sync from IGDB')
+  .description('import a CSV file, the open catalogue or a copy of libretro-database, or sync from IGDB')
   .argument('[file]', 'CSV with title, platform, and optionally year, cover, screenshots, videos, description')
   .option('--igdb', 'sync from IGDB')
-  .action(async (file: string | undefined, { igdb }: { igdb?: boolean }) => {
-    if (Boolean(file) === Boolean(igdb)) throw new UserError('Give either a CSV file or --igdb');
-    const { importGamesFile, importGamesFromIgdb } = await import('#server/commands/importGames');
-    await (file ? importGamesFile(settings(), file) : importGamesFromIgdb(settings()));
+  .option('--open', 'read Wikidata, Wikipedia and libretro-database, which need no key')
+  .option('--libretro <dir>', 'read a copy of libretro-database, with whichever consoles it has')
+  .option('--pictures', PICTURES)
+  .action(async (file: string | undefined, { igdb, open, libretro, pictures = false }: GameSources) => {
+    if ([file, igdb, open, libretro].filter(Boolean).length !== 1)
+      throw new UserError('Give either a CSV file or --igdb, --open or --libretro');
+    if (pictures && !open && !libretro) throw new UserError('--pictures goes with --open or --libretro');
+    const commands = await import('#server/commands/importGames');
+    if (file) await commands.importGamesFile(settings(), file);
+    else if (libretro) await commands.importGamesFromLibretro(settings(), libretro, pictures);
+    else await (open ? commands.importOpenCatalogue(settings(), pictures) : commands.importGamesFromIgdb(settings()));
   });
 importing
   .command('places')
@@ -76,11 +100,21 @@ program
 
 program
   .command('merge')
-  .description('join two entries for good, with their ads and offers; “games” and “requests” show the ids')
+  .description('join two entries, with their ads and offers; “games” and “requests” show the ids')
   .argument('<from-game-id>', 'the entry that goes; its id will lead to the other', wholeNumber(2 ** 31))
   .argument('<into-game-id>', 'the entry that stays', wholeNumber(2 ** 31))
   .action(async (fromId: number, intoId: number) =>
     (await import('#server/commands/merge')).merge(settings(), fromId, intoId),
+  );
+
+program
+  .command('split')
+  .description('undo a wrong join: move some platforms, with their ads and wishes, to an entry of their own')
+  .argument('<game-id>', '“games” shows the ids', wholeNumber(2 ** 31))
+  .argument('<platform...>')
+  .option('--year <year>', 'the new entry’s year', wholeNumber(2100))
+  .action(async (id: number, platforms: string[], { year }: { year?: number }) =>
+    (await import('#server/commands/split')).split(settings(), id, platforms, year),
   );
 
 program

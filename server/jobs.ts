@@ -1,13 +1,16 @@
+import { refreshCatalogue } from './commands/refreshCatalogue';
 import { answerMembers } from './demo/answerMembers';
 import { keepSamplesFresh } from './demo/refreshSamples';
 import { expiryMail } from './features/ads/expiryMail';
 import { endOffersBetween } from './features/blocks/endOffersBetween';
+import { erasePictures, trimPictures } from './features/catalogue/pictures/kept';
 import { requestMail } from './features/catalogue/requestMail';
 import { messageMail, messageMailTimer } from './features/conversations/messageMail';
 import { clearRejectedGame, rejectionMail } from './features/curation/clearRejectedGame';
 import { closeRequests } from './features/curation/closeRequests';
 import { correctPlatform } from './features/curation/correctPlatform';
 import { followJoinedGame } from './features/curation/followJoinedGame';
+import { followSplitGame } from './features/curation/followSplitGame';
 import { followDeals } from './features/handovers/followDeals';
 import { addressCodeMail, eraseFormerMail, formerAddressMail } from './features/members/addressMail';
 import { clearExpiredSignIns } from './features/members/clearExpiredSignIns';
@@ -80,6 +83,10 @@ export const JOBS: Job<unknown>[] = [
   messageMail,
   messageMailTimer,
   followJoinedGame,
+  followSplitGame,
+  erasePictures,
+  trimPictures,
+  refreshCatalogue,
   closeRequests,
   correctPlatform,
   clearRejectedGame,

@@ -2,7 +2,7 @@ import { translatorFor } from '#src/utils/text/translator';
 import type { Context } from './context';
 import { databaseFor } from './database';
 import { mergeBatch } from './features/catalogue/merge';
-import { STARTER_GAMES } from './features/catalogue/starterGames';
+import { CATALOGUE_EDITION, starterGames } from './features/catalogue/starter/starterGames';
 import { insertTowns } from './features/places/towns';
 import { doOnce, readFact, writeFact } from './infra/db/facts';
 import { isBusy } from './infra/errors';
@@ -82,10 +82,11 @@ async function setUp(context: Context): Promise<void> {
   await doOnce(db, 'starterData', async transaction => {
     printError(`Setting up ${settings.databaseUrl ? 'the database at DATABASE_URL' : settings.dataDir}`);
     await insertTowns(transaction);
-    await mergeBatch(transaction, STARTER_GAMES, emptyTally());
+    await mergeBatch(transaction, starterGames(), emptyTally());
     await writeFact(transaction, 'catalogueUpgraded', true);
+    await writeFact(transaction, 'catalogueEdition', CATALOGUE_EDITION);
   });
-  if (!(await readFact(db, 'catalogueUpgraded')))
+  if (((await readFact<number>(db, 'catalogueEdition')) ?? 0) < CATALOGUE_EDITION)
     await (await import('#server/upgrade/upgradeCatalogue')).upgradeCatalogue(context);
   if (!(await readFact(db, 'placesRanked')))
     await (await import('#server/upgrade/upgradePlaces')).upgradePlaces(context);

@@ -14,6 +14,14 @@ export interface IgdbSettings {
   tokenUrl: string;
 }
 
+export interface OpenSources {
+  wikidata: string;
+  /** With `{lang}` in place of the language. */
+  wikipedia: string;
+  libretro: string;
+  libretroPictures: string;
+}
+
 export interface MetricsSettings {
   host: string;
   port: number;
@@ -54,6 +62,10 @@ export interface Settings {
   mailgun: MailgunSettings | null;
   igdb: IgdbSettings | null;
   geonamesUrl: string;
+  openSources: OpenSources;
+  /** The hosts on a private network that catalogue pictures may come from. */
+  pictureHosts: string[];
+  pictureRoomBytes: number;
   banner: BannerSettings | null;
   operator: OperatorSettings;
   /** Holds the Markdown files that replace built-in legal pages. */
@@ -63,12 +75,23 @@ export interface Settings {
   fcm: FcmSettings | null;
 }
 
-const webUrl = z.url({ protocol: /^https?$/, error: 'must be an address that starts with http:// or https://' });
+const NO_WEB_URL = 'must be an address that starts with http:// or https://';
+const webUrl = z.url({ protocol: /^https?$/, error: NO_WEB_URL });
 const address = webUrl.transform(url => url.replace(/\/+$/, ''));
 const publishedUrl = webUrl
   .transform(url => new URL(url))
   .refine(url => !url.username && !url.password, 'must hold no user name or password, since every visitor sees it')
   .transform(url => url.href);
+const hosts = z
+  .string()
+  .default('')
+  .transform(text =>
+    text
+      .toLowerCase()
+      .split(/[\s,;]+/)
+      .filter(Boolean),
+  );
+const BAD_SIZE = 'must be a number of megabytes above 0';
 const BAD_PORT = 'must be a whole number from 0 to 65535';
 const port = z.coerce.number(BAD_PORT).int(BAD_PORT).min(0, BAD_PORT).max(65535, BAD_PORT);
 
@@ -109,13 +132,23 @@ const environment = z.object({
   IGDB_URL: address.default('https://api.igdb.com'),
   IGDB_TOKEN_URL: address.default('https://id.twitch.tv/oauth2/token'),
   GEONAMES_URL: address.default('https://download.geonames.org/export/zip'),
+  WIKIDATA_URL: address.default('https://query.wikidata.org/sparql'),
+  WIKIPEDIA_URL: z
+    .string()
+    .refine(url => url.includes('{lang}'), 'must have {lang} in place of the language')
+    .refine(url => webUrl.safeParse(url.replaceAll('{lang}', 'en')).success, NO_WEB_URL)
+    .default('https://{lang}.wikipedia.org/w/api.php'),
+  LIBRETRO_URL: address.default('https://raw.githubusercontent.com/libretro/libretro-database/master'),
+  LIBRETRO_PICTURES_URL: address.default('https://thumbnails.libretro.com'),
+  PICTURE_HOSTS: hosts,
+  PICTURE_ROOM_MB: z.coerce.number(BAD_SIZE).positive(BAD_SIZE).default(2_000),
   BANNER_IMAGE_URL: publishedUrl.optional(),
   BANNER_LINK_URL: publishedUrl.optional(),
   OPERATOR_NAME: z.string().optional(),
   OPERATOR_ADDRESS: z.string().optional(),
   OPERATOR_EMAIL: z.email({ pattern: z.regexes.html5Email, error: 'must be an e-mail address' }).optional(),
   PAGES_DIR: z.string().optional(),
-  PUSH_HOSTS: z.string().default(''),
+  PUSH_HOSTS: hosts,
   FCM_CREDENTIALS: z.string().optional(),
   FCM_URL: address.optional(),
 });
@@ -145,6 +178,14 @@ export function readSettings(variables: NodeJS.ProcessEnv, { demo = false }: { d
     mailgun: demo ? null : mailgunSettings(env),
     igdb: igdbSettings(env),
     geonamesUrl: env.GEONAMES_URL,
+    openSources: {
+      wikidata: env.WIKIDATA_URL,
+      wikipedia: env.WIKIPEDIA_URL,
+      libretro: env.LIBRETRO_URL,
+      libretroPictures: env.LIBRETRO_PICTURES_URL,
+    },
+    pictureHosts: env.PICTURE_HOSTS,
+    pictureRoomBytes: env.PICTURE_ROOM_MB * 1e6,
     banner: bannerSettings(env),
     operator: {
       name: env.OPERATOR_NAME ?? null,
@@ -152,9 +193,7 @@ export function readSettings(variables: NodeJS.ProcessEnv, { demo = false }: { d
       email: env.OPERATOR_EMAIL ?? null,
     },
     pagesDir: env.PAGES_DIR ? path.resolve(env.PAGES_DIR) : null,
-    pushHosts: env.PUSH_HOSTS.toLowerCase()
-      .split(/[\s,;]+/)
-      .filter(Boolean),
+    pushHosts: env.PUSH_HOSTS,
     fcm: demo ? null : fcmSettings(env),
   };
 }

@@ -27,3 +27,7 @@ body {
 [dir='auto'] {
   unicode-bidi: plaintext;
 }
+
+[data-lettering]::before {
+  content: attr(data-lettering);
+}

@@ -21,6 +21,8 @@ export const ACCESS = [
   ['GET /places/:id', 200, 200, 200, 200, 200, 200],
   ['GET /games/search', 200, 200, 200, 200, 200, 200],
   ['GET /games/:id', 200, 200, 200, 200, 200, 200],
+  ['GET /games/:id/cover', 404, 404, 404, 404, 404, 404],
+  ['GET /games/:id/pictures/:key', 404, 404, 404, 404, 404, 404],
   ['GET /games/:id/market', 200, 200, 200, 200, 200, 200],
   ['GET /ads/search', 200, 200, 200, 200, 200, 200],
   ['GET /ads/:id', 200, 200, 200, 200, 200, 200],
@@ -120,6 +122,9 @@ export const ACCESS = [
   ['POST /moderation/members/:id/reinstate', 401, 403, 403, 403, 200, 403],
   ['POST /moderation/ratings/:id/hide', 401, 403, 403, 403, 200, 403],
   ['POST /moderation/ratings/:id/restore', 401, 403, 403, 403, 200, 403],
+  ['GET /moderation/games/:id/pictures', 401, 403, 403, 403, 200, 403],
+  ['POST /moderation/games/:id/pictures/:key/remove', 401, 403, 403, 403, 200, 403],
+  ['POST /moderation/games/:id/split', 401, 403, 403, 403, 200, 403],
   ['POST /moderation/games/:id/bar', 401, 403, 403, 403, 200, 403],
   ['POST /moderation/games/:id/unbar', 401, 403, 403, 403, 200, 403],
   ['GET /moderation/games', 401, 403, 403, 403, 200, 403],
@@ -168,6 +173,7 @@ export async function setScene(market: InMemoryMarketplace) {
     at: '2027-01-09T17:00:00Z',
     place: 'The station',
     carrier: 'dhl',
+    platforms: ['wiiu'],
   };
   const ids: Record<string, string> = { photos: photo.id, ads: ad.id, offers: offer.id };
   const pathOf = (pattern: string): string =>

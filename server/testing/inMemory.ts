@@ -3,12 +3,11 @@ import path from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import SQLite from 'better-sqlite3';
 import type { RouteOptions } from 'fastify';
-import { translatorFor } from '#src/utils/text/translator';
 import { buildApp } from '#server/app';
 import type { Context } from '#server/context';
 import { photosFolder } from '#server/dataFolder';
 import { mergeGames } from '#server/features/catalogue/merge';
-import { STARTER_GAMES } from '#server/features/catalogue/starterGames';
+import { BEST_KNOWN, starterGames } from '#server/features/catalogue/starter/starterGames';
 import { parsePostcodes } from '#server/features/places/geonames';
 import { importPostcodes } from '#server/features/places/merge';
 import { DATABASE_FILE, openDatabase } from '#server/infra/db/open';
@@ -24,6 +23,7 @@ import { diskStore } from '#server/infra/storage/diskStore';
 import { s3Store } from '#server/infra/storage/s3Store';
 import { jobsFor } from '#server/jobs';
 import { readSettings, type Settings } from '#server/settings';
+import { translatorFor } from '#src/utils/text/translator';
 import { Caller, type Marketplace } from './client';
 import { POSTCODES, scratchFolder } from './fixtures';
 import { engineFedOnDemand } from './searchIndexes';
@@ -56,7 +56,7 @@ export function codeIn(mails: Mail[], email: string): string {
 }
 
 async function addStarterData(db: Db): Promise<void> {
-  await mergeGames(db, STARTER_GAMES);
+  await mergeGames(db, starterGames().slice(0, BEST_KNOWN));
   await importPostcodes(db, parsePostcodes(POSTCODES));
 }
 
@@ -89,7 +89,7 @@ async function openWithStarterData(
   return db;
 }
 
-/** The real server in this process, on an in-memory database unless services are named, with the starter catalogue and a few postcodes. */
+/** The real server in this process, on an in-memory database unless services are named, with the best-known starter games and a few postcodes. */
 export async function startInMemory({
   demo = false,
   env = {},

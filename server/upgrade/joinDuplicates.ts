@@ -13,9 +13,21 @@ type Join = [fromId: number, intoId: number];
 export async function joinDuplicates(context: Context): Promise<void> {
   const entries = await context.db
     .selectFrom('games')
-    .select(['id', 'title', 'titleKey', 'igdbId', 'releaseYear', 'platforms', 'platformYears'])
+    .select([
+      'id',
+      'title',
+      'titleKey',
+      'igdbId',
+      'sourceIds',
+      'releaseYear',
+      'platforms',
+      'platformYears',
+      'elsewhere',
+    ])
     .where('mergedInto', 'is', null)
     .where('isProvisional', '=', 0)
+    // What was split stays apart.
+    .where('elsewhere', '=', '')
     .orderBy('id')
     .execute();
   const joins = groupByTitle(entries).flatMap(({ items }) => joinsAmong(items));

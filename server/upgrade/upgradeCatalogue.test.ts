@@ -1,6 +1,6 @@
 import path from 'node:path';
 import SQLite from 'better-sqlite3';
-import { STARTER_GAMES } from '#server/features/catalogue/starterGames';
+import { starterGames } from '#server/features/catalogue/starter/starterGames';
 import { Member } from '#server/testing/client';
 import { eventually, writeInto } from '#server/testing/fixtures';
 import { foldersForEachTest } from '#server/testing/folders';
@@ -70,7 +70,9 @@ test('duplicates are joined with their ads and offers, and namesakes stay apart'
     'The Legend of Zelda: The Wind Waker 2002',
     ...['1007', '1008', '1009', '1010', '1011'],
   ]);
-  expect(games[1].coverUrl).toBe('https://example.com/gta.jpg');
+  expect(select(folder, `select coverUrl from games where id = ${games[1].id}`)).toEqual([
+    { coverUrl: 'https://example.com/gta.jpg' },
+  ]);
   expect(games[3].platforms).toContain('ps5');
   expect(select(folder, 'select title, otherNames from games where id = 1011')).toEqual([
     { title: 'Wario Land: Shake It!', otherNames: 'Wario Land: The Shake Dimension' },
@@ -107,7 +109,11 @@ test('every starter game is there and well known, what the operator imported sta
   const wellKnown = select(folder, 'select title from games where popularity > 0 and mergedInto is null').map(
     game => game.title,
   );
-  expect(wellKnown.sort()).toEqual(STARTER_GAMES.map(game => game.title).sort());
+  expect(wellKnown.sort()).toEqual(
+    starterGames()
+      .map(game => game.title)
+      .sort(),
+  );
   expect(select(folder, "select description from games where title = 'Halo 3'")).toEqual([
     { description: 'Our words' },
   ]);
@@ -124,7 +130,7 @@ test('every starter game is there and well known, what the operator imported sta
 
 test('kills during the upgrade, and two processes that finish it together, change nothing in its result', async () => {
   const games = Array.from({ length: 400 }, (_, index) => [
-    [`Farm ${index} IIJP`, 'ps3', 2012],
+    [`Farm ${index} 2JP`, 'ps3', 2012],
     [`Farm ${index} 2`, 'ps4', 2013],
     [`Farm ${index} 2`, 'switch', null],
     [`Farm ${index} 2`, 'ps3', 2016],

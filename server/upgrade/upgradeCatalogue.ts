@@ -1,21 +1,25 @@
-// Brings a catalogue of 0.1.0 to what importing its games today would give. It can be interrupted anywhere, and goes on next time.
 import type { Context } from '#server/context';
-import { mergeBatch } from '#server/features/catalogue/merge';
-import { STARTER_GAMES } from '#server/features/catalogue/starterGames';
+import { mergeGames } from '#server/features/catalogue/merge';
+import { CATALOGUE_EDITION, starterGames } from '#server/features/catalogue/starter/starterGames';
 import { settlingRequests } from '#server/features/curation/settleRequests';
-import { writeFact } from '#server/infra/db/facts';
-import { inTransaction } from '#server/infra/db/transaction';
-import { emptyTally } from '#server/infra/text/tally';
+import { forgetFacts, readFact, writeFact } from '#server/infra/db/facts';
 import { joinDuplicates } from './joinDuplicates';
-import { rekeyGames, rekeyRequests } from './rekey';
+import { rekeyGames, rekeyRequests, rereadTitles } from './rekey';
 
+/** Brings a catalogue to what importing its games today would give. It can be interrupted anywhere, and goes on next time. */
 export async function upgradeCatalogue(context: Context): Promise<void> {
-  await rekeyGames(context.db);
-  await rekeyRequests(context.db);
+  const { db } = context;
+  const isFirstRelease = !(await readFact(db, 'catalogueUpgraded'));
+  const starters = starterGames();
+  if (isFirstRelease) await rereadTitles(db, starters);
+  await rekeyGames(db, starters);
+  await rekeyRequests(db);
+  await forgetFacts(db, 'namesIndexedUpTo');
   await settlingRequests(context, async () => {
     // Starter games come first, since a new one may be the original of a stored port.
-    await inTransaction(context, ({ db }) => mergeBatch(db, STARTER_GAMES, emptyTally(), { onlyFillGaps: true }));
+    await mergeGames(db, starters, undefined, { onlyFillGaps: true });
     await joinDuplicates(context);
   });
-  await writeFact(context.db, 'catalogueUpgraded', true);
+  await writeFact(db, 'catalogueUpgraded', true);
+  await writeFact(db, 'catalogueEdition', CATALOGUE_EDITION);
 }

@@ -1,30 +1,32 @@
-import type { Listing } from '#src/utils/rules/ad/cardViews';
 import type { InferResult } from 'kysely';
+import { TITLE, titleIn } from '#server/features/catalogue/games';
+import { coverLink } from '#server/features/catalogue/pictures/slots';
 import { photoLinks } from '#server/features/photos/store';
 import { splitList, type Db } from '#server/infra/db/schema';
-import type { Card } from '#src/utils/rules/ad/cardViews';
+import type { Card, Listing } from '#src/utils/rules/ad/cardViews';
 import { toEuros } from '#src/utils/rules/core/money';
 import { kmBetween, toPoint, type Position } from '#src/utils/rules/place/distance';
+import type { Translator } from '#src/utils/text/translator';
 import { isReserved } from './offerSql';
 
 export function selectCards(db: Db) {
   return db
     .selectFrom('ads')
     .innerJoin('games', 'games.id', 'ads.gameId')
-    .select(['ads.id', 'ads.gameId', 'title', 'coverUrl', 'photoIds', 'platformId', 'edition', 'condition'])
+    .select(['ads.id', 'ads.gameId', ...TITLE, 'coverUrl', 'covers', 'photoIds', 'platformId', 'edition', 'condition'])
     .select(['priceMode', 'price', 'minOffer', 'exchangeMode', 'town', 'createdAt'])
     .select(isReserved.as('reserved'));
 }
 
 export type CardRow = InferResult<ReturnType<typeof selectCards>>[number];
 
-export function toCard(row: CardRow): Omit<Card, 'distanceKm'> {
+export function toCard(t: Translator, row: CardRow): Omit<Card, 'distanceKm'> {
   const [firstPhoto] = splitList(row.photoIds);
   return {
     id: String(row.id),
     gameId: String(row.gameId),
-    title: row.title,
-    coverUrl: row.coverUrl,
+    title: titleIn(t, row),
+    coverUrl: coverLink(row.gameId, row, row.platformId),
     thumbnailUrl: firstPhoto ? photoLinks(firstPhoto).thumbnailUrl : null,
     platformId: row.platformId,
     edition: row.edition,
@@ -39,8 +41,8 @@ export function toCard(row: CardRow): Omit<Card, 'distanceKm'> {
   };
 }
 
-export function toCardFrom(from: Position | null, row: CardRow & Position): Card {
-  return { ...toCard(row), distanceKm: from && kmBetween(toPoint(from), toPoint(row)) };
+export function toCardFrom(t: Translator, from: Position | null, row: CardRow & Position): Card {
+  return { ...toCard(t, row), distanceKm: from && kmBetween(toPoint(from), toPoint(row)) };
 }
 
 export function selectListings(db: Db) {
@@ -49,9 +51,9 @@ export function selectListings(db: Db) {
     .select(['inPerson', 'codEnabled', 'deliveryCost', 'updatedAt']);
 }
 
-export function toListing(row: InferResult<ReturnType<typeof selectListings>>[number]): Listing {
+export function toListing(t: Translator, row: InferResult<ReturnType<typeof selectListings>>[number]): Listing {
   return {
-    ...toCard(row),
+    ...toCard(t, row),
     distanceKm: null,
     exchangeGameId: row.exchangeGameId?.toString() ?? null,
     exchangePlatformId: row.exchangePlatformId,

@@ -1,9 +1,10 @@
+import { TITLE, titleIn } from '#server/features/catalogue/games';
+import { mailJob } from '#server/infra/mail/mailJob';
+import { findReader } from '#server/infra/mail/readers';
 import { AD_LIFETIME_DAYS } from '#src/utils/rules/ad/adStates';
 import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
 import { DAY } from '#src/utils/rules/core/time';
 import { platformName } from '#src/utils/rules/game/platforms';
-import { mailJob } from '#server/infra/mail/mailJob';
-import { findReader } from '#server/infra/mail/readers';
 import { isReserved } from './offerSql';
 import { countAds, expiredAdsOf } from './store';
 
@@ -20,7 +21,7 @@ export const expiryMail = mailJob<{ sellerId: number; from: number; until: numbe
     const expired = expiredAdsOf(context, sellerId).where('expiredAt', '>=', from).where('expiredAt', '<=', until);
     const named = await expired
       .innerJoin('games', 'games.id', 'ads.gameId')
-      .select(['title', 'platformId', isReserved.as('reserved')])
+      .select([...TITLE, 'platformId', isReserved.as('reserved')])
       .orderBy('expiredAt')
       .orderBy('ads.id')
       .limit(NAMED_ADS)
@@ -29,9 +30,12 @@ export const expiryMail = mailJob<{ sellerId: number; from: number; until: numbe
 
     const total = named.length < NAMED_ADS ? named.length : await countAds(expired);
     const subject =
-      total === 1 ? t('mail.expiry.subject', { title: named[0].title }) : t('ad.expiredCount', { count: total });
-    const lines = named.map(({ title, platformId, reserved }) =>
-      t(reserved ? 'mail.expiry.reservedLine' : 'mail.expiry.line', { title, platform: platformName(t, platformId) }),
+      total === 1 ? t('mail.expiry.subject', { title: titleIn(t, named[0]) }) : t('ad.expiredCount', { count: total });
+    const lines = named.map(({ platformId, reserved, ...game }) =>
+      t(reserved ? 'mail.expiry.reservedLine' : 'mail.expiry.line', {
+        title: titleIn(t, game),
+        platform: platformName(t, platformId),
+      }),
     );
     if (total > named.length) lines.push(t('mail.andMore', { count: total - named.length }));
     const link = `${context.publicUrl()}${PAGE_PATHS.MyAds}?tab=paused`;

@@ -12,14 +12,16 @@ interface Wanted {
 }
 
 /** The member's ads that are free to go into a swap, newest first: every copy of one game, or else the last few. */
-export async function listOfferableAds({ db }: Context, sellerId: number, wanted: Wanted): Promise<Listing[]> {
+export async function listOfferableAds({ db, t }: Context, sellerId: number, wanted: Wanted): Promise<Listing[]> {
   const free = selectListings(db)
     .where('sellerId', '=', sellerId)
     .where('status', '=', 'active')
     .where(ad => ad.not(isReserved));
 
   if (!wanted.gameId)
-    return (await free.orderBy('ads.id', 'desc').limit(LIMITS.newestAdsToOffer).execute()).map(toListing);
+    return (await free.orderBy('ads.id', 'desc').limit(LIMITS.newestAdsToOffer).execute()).map(row =>
+      toListing(t, row),
+    );
 
   // A seller has few ads for one game. An order or a platform in the query would tempt the planner to a wider index.
   const copies = await free.where('ads.gameId', '=', await currentGameId(db, wanted.gameId)).execute();
@@ -27,5 +29,5 @@ export async function listOfferableAds({ db }: Context, sellerId: number, wanted
     .filter(copy => !wanted.platformId || copy.platformId === wanted.platformId)
     .sort((a, b) => b.id - a.id)
     .slice(0, LIMITS.activeAdsForOneGame)
-    .map(toListing);
+    .map(row => toListing(t, row));
 }

@@ -11,6 +11,7 @@ import type { AdStatus, MyAdTab } from '#src/utils/rules/ad/adStates';
 import type { Ad } from '#src/utils/rules/ad/adViews';
 import type { Expiry, MyAds } from '#src/utils/rules/ad/cardViews';
 import type { Cursor } from '#src/utils/rules/core/paging';
+import { forPlatform } from '#src/utils/rules/game/pictureUrls';
 import { statusAt } from '#src/utils/rules/offer/offerStates';
 import { kmBetween, toPoint, type Position } from '#src/utils/rules/place/distance';
 import { selectCards, selectListings, toCard, toCardFrom, toListing } from './cards';
@@ -77,7 +78,7 @@ export async function readAd(
   viewerId: number,
   from: Position | null = null,
 ): Promise<Ad> {
-  const { db, now } = context;
+  const { db, now, t } = context;
   const row = await selectListings(db)
     .select(['status', 'sellerId', 'ads.description', 'placeId', 'lat', 'lng'])
     .select(['expiresAt', 'expiredAt', 'hiddenReason', 'isHiddenWithSeller'])
@@ -116,11 +117,14 @@ export async function readAd(
   const [mine, toMe] = [openOffer(myOffers, now()), openOffer(offersToMe, now())];
   const photos = splitList(row.photoIds);
   // The row may still name a game that was just joined to another.
-  const game = await readGame(db, row.gameId);
-  const exchangeGame = row.exchangeGameId ? await readGame(db, row.exchangeGameId) : null;
+  const game = await readGame(context, row.gameId);
+  const exchangeGame = row.exchangeGameId ? await readGame(context, row.exchangeGameId) : null;
   return {
-    ...toListing(row),
-    ...toCardFrom(from, { ...row, gameId: Number(game.id), title: game.title, coverUrl: game.coverUrl }),
+    ...toListing(t, row),
+    ...toCardFrom(t, from, row),
+    gameId: game.id,
+    title: game.title,
+    coverUrl: game.coverUrl && forPlatform(game.coverUrl, row.platformId),
     status: row.status,
     sellerId: String(row.sellerId),
     sellerName: seller.displayName ?? '',
@@ -154,7 +158,7 @@ export async function readAd(
 }
 
 export async function listMyAds(context: Context, sellerId: number, tab: MyAdTab, cursor?: Cursor): Promise<MyAds> {
-  const { db, now } = context;
+  const { db, now, t } = context;
   const newestWith = (status: AdStatus) =>
     selectCards(db)
       .select(['status', 'expiresAt', 'expiredAt', pendingOfferCount(now()).as('pendingOffers')])
@@ -171,7 +175,7 @@ export async function listMyAds(context: Context, sellerId: number, tab: MyAdTab
   const { items, nextCursor } = splitPage(rows, byId);
   return {
     items: items.map(row => ({
-      ...toCard(row),
+      ...toCard(t, row),
       distanceKm: null,
       status: row.status,
       pendingOffers: row.pendingOffers,

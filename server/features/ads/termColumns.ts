@@ -24,7 +24,7 @@ export async function termColumns(context: Context, input: AdInput, usualPlaceId
   const { photos, inPerson, codEnabled, exchangeGameId, ...terms } = input;
   const game = await chosenGame(db, ['gameId', input.gameId], ['platformId', input.platformId]);
   refuseIfBarred(game, 'gameId');
-  const errors = photoErrors(toGameSummary(game), photos.length);
+  const errors = photoErrors(toGameSummary(context.t, game), photos.length);
   if (errors.photos) throw invalid(errors);
   const wanted = exchangeGameId
     ? await chosenGame(db, ['exchangeGameId', exchangeGameId], ['exchangePlatformId', input.exchangePlatformId])

@@ -1,21 +1,53 @@
 import type { Updateable } from 'kysely';
+import type { Context } from '#server/context';
 import { insertRevised, updateRevised } from '#server/infra/db/revisions';
-import { splitList, type Db, type Row, type Tables } from '#server/infra/db/schema';
+import { readMap, splitList, type Db, type Row, type Tables } from '#server/infra/db/schema';
 import { invalid, notFound } from '#server/infra/errors';
 import type { Game, GameSummary } from '#src/utils/rules/game/gameViews';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { phrase } from '#src/utils/text/phrase';
-import { titleKey } from './record';
+import type { Translator } from '#src/utils/text/translator';
+import { withoutMissing } from './pictures/kept';
+import { coverLink, screenshotsOf, slotLink } from './pictures/slots';
+import { titleKey, type LocalTitles, type Texts } from './record';
 
-export function toGameSummary(
-  row: Pick<Row<'games'>, 'id' | 'title' | 'platforms' | 'releaseYear' | 'coverUrl' | 'isProvisional'>,
-): GameSummary {
+export type Elsewhere = Record<PlatformId, number>;
+
+/** The columns for `titleIn`. */
+export const TITLE = ['games.title', 'games.localTitles'] as const;
+
+/** In the reader's language, where the catalogue has it. */
+export function titleIn({ language }: Translator, game: Pick<Row<'games'>, 'title' | 'localTitles'>): string {
+  return readMap<LocalTitles>(game.localTitles)[language] ?? game.title;
+}
+
+/** For a subject or a push, where no member's own words may stand. */
+export function checkedTitle(
+  t: Translator,
+  game: Pick<Row<'games'>, 'title' | 'localTitles' | 'isProvisional'>,
+): string {
+  return game.isProvisional ? t('mail.aGame') : titleIn(t, game);
+}
+
+export const SUMMARY_FIELDS = [
+  'id',
+  'title',
+  'localTitles',
+  'platforms',
+  'releaseYear',
+  'coverUrl',
+  'covers',
+  'isProvisional',
+] as const;
+export type SummaryRow = Pick<Row<'games'>, (typeof SUMMARY_FIELDS)[number]>;
+
+export function toGameSummary(t: Translator, row: SummaryRow): GameSummary {
   return {
     id: String(row.id),
-    title: row.title,
+    title: titleIn(t, row),
     platforms: splitList(row.platforms),
     releaseYear: row.releaseYear,
-    coverUrl: row.coverUrl,
+    coverUrl: coverLink(row.id, row),
     ...(row.isProvisional ? { provisional: true } : {}),
   };
 }
@@ -32,26 +64,48 @@ export async function currentGameId(db: Db, id: number): Promise<number> {
   return (await findGame(db, id))?.id ?? id;
 }
 
-/** Two entries that were joined are one game, also while rows still name the one that went. */
-export async function areOneGame(db: Db, id: number, otherId: number): Promise<boolean> {
-  return id === otherId || (await currentGameId(db, id)) === (await currentGameId(db, otherId));
+/** The same for a copy on one platform, which a split may have given to another entry. */
+async function findGameOn(db: Db, id: number, platformId: PlatformId | null): Promise<Row<'games'> | undefined> {
+  const game = await findGame(db, id);
+  const holderId =
+    game && platformId && !isOnPlatform(game, platformId) && readMap<Elsewhere>(game.elsewhere)[platformId];
+  return holderId ? findGameOn(db, holderId, platformId) : game;
+}
+
+/** Whether a copy is of one game under both ids, as it is while rows are on their way after a join or a split. */
+export async function areOneGame(db: Db, id: number, otherId: number, platformId: PlatformId): Promise<boolean> {
+  if (id === otherId) return true;
+  const [one, other] = [await findGameOn(db, id, platformId), await findGameOn(db, otherId, platformId)];
+  return one !== undefined && one.id === other?.id;
 }
 
 export function isOnPlatform(game: Pick<Row<'games'>, 'platforms'>, platformId: PlatformId): boolean {
   return splitList(game.platforms).includes(platformId);
 }
 
-export async function readGame(db: Db, id: number): Promise<Game> {
-  const row = await findGame(db, id);
+export async function readGame(context: Pick<Context, 'db' | 'now' | 't'>, id: number): Promise<Game> {
+  const row = await findGame(context.db, id);
   if (!row) throw notFound('game');
+  const { text, articleUrl = null } = descriptionIn(context.t, row);
   return {
-    ...toGameSummary(row),
-    screenshotUrls: splitList(row.screenshotUrls),
+    ...toGameSummary(context.t, row),
+    screenshotUrls: (await withoutMissing(context, screenshotsOf(row))).map(slot => slotLink(row.id, slot)),
     videoUrls: splitList(row.videoUrls),
-    description: row.description,
+    description: text,
+    articleUrl,
     fromIgdb: row.igdbId !== null,
+    ageRatings: splitList(row.ageRatings),
     barredReason: row.barredReason,
   };
+}
+
+/** The reader's language comes first. IGDB and lists count as English, and there they are the richer source. */
+export function descriptionIn(
+  { language }: Translator,
+  row: Pick<Row<'games'>, 'description' | 'texts'>,
+): { text: string; articleUrl?: string } {
+  const texts: Texts = { ...readMap(row.texts), ...(row.description && { en: { text: row.description } }) };
+  return texts[language] ?? texts.en ?? Object.values(texts)[0] ?? { text: '' };
 }
 
 /** Refuses, under the given field names, a game that is not in the catalogue or a platform that it is not on. */
@@ -60,7 +114,7 @@ export async function chosenGame(
   [gameField, gameId]: [string, number],
   [platformField, platformId]: [string, PlatformId | null],
 ): Promise<Row<'games'>> {
-  const game = await findGame(db, gameId);
+  const game = await findGameOn(db, gameId, platformId);
   if (!game || game.isRejected) throw invalid({ [gameField]: 'invalid.catalogueGame' });
   if (platformId && !isOnPlatform(game, platformId)) throw invalid({ [platformField]: 'refusal.wrongPlatform' });
   return game;
@@ -76,7 +130,7 @@ export function updateGame(db: Db, id: number, changes: Updateable<Tables['games
 
 export async function insertGame(
   db: Db,
-  game: Pick<Row<'games'>, 'title' | 'platforms'> & Partial<Pick<Row<'games'>, 'releaseYear' | 'isProvisional'>>,
+  game: Pick<Row<'games'>, 'title' | 'platforms'> & Partial<Omit<Row<'games'>, 'id' | 'revision'>>,
 ): Promise<number> {
   return (await insertRevised(db, 'games', { ...NO_DETAILS, ...game, titleKey: titleKey(game.title) })).id;
 }
@@ -88,7 +142,15 @@ export function gamesJoinedTo(db: Db, id: number): Promise<Pick<Row<'games'>, 'i
 /** The columns of a game of which nothing is known yet. */
 export const NO_DETAILS = {
   igdbId: null,
+  sourceIds: '',
   platformYears: '',
+  elsewhere: '',
+  localTitles: '',
+  texts: '',
+  covers: '',
+  shots: '',
+  removedUrls: '',
+  ageRatings: '',
   coverUrl: null,
   screenshotUrls: '',
   videoUrls: '',

@@ -2,36 +2,51 @@
 import type { Context } from '#server/context';
 import { numberFact, readFact, writeFact } from '#server/infra/db/facts';
 import { nextRevision } from '#server/infra/db/revisions';
-import { type Db, type Row, splitLines } from '#server/infra/db/schema';
+import { splitLines, splitList, type Db, type Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { allRows } from '#server/infra/jobs/stages';
 import { runSteps } from '#server/infra/jobs/steps';
+import { chunksOf } from '#server/infra/lists';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { isOnPlatform } from './games';
-import { titleKey } from './record';
+import { bareKey, titleKey } from './record';
 
 const INDEXED_UP_TO = 'namesIndexedUpTo';
+const ROWS_PER_INSERT = 1_000;
+
+export function keysOfTitle(title: string): string[] {
+  return [titleKey(title), bareKey(title)];
+}
+
+export function keysOfNames(title: string, otherNames: string[]): string[] {
+  return [...new Set([title, ...otherNames].flatMap(keysOfTitle))];
+}
 
 function keysOf(game: Pick<Row<'games'>, 'title' | 'otherNames'>): string[] {
-  return [game.title, ...splitLines(game.otherNames)].map(name => titleKey(name));
+  return keysOfNames(game.title, splitLines(game.otherNames));
 }
 
 async function indexedRevision(db: Db): Promise<number> {
   return (await readFact<number>(db, INDEXED_UP_TO)) ?? 0;
 }
 
-type Named = Pick<Row<'games'>, 'id' | 'title' | 'titleKey' | 'otherNames' | 'isProvisional' | 'revision'>;
+type Named = Pick<
+  Row<'games'>,
+  'id' | 'title' | 'titleKey' | 'otherNames' | 'sourceIds' | 'isProvisional' | 'revision'
+>;
 
 async function indexNames({ db }: Transaction, games: Named[]): Promise<void> {
-  for (const game of games) {
-    const keys = game.isProvisional ? [] : keysOf(game).filter(key => key !== game.titleKey);
-    if (keys.length === 0) continue;
+  const rows = games.flatMap(game =>
+    (game.isProvisional ? [] : [...keysOf(game), ...splitList(game.sourceIds)])
+      .filter(key => key !== game.titleKey)
+      .map(nameKey => ({ nameKey, gameId: game.id })),
+  );
+  for (const some of chunksOf(rows, ROWS_PER_INSERT))
     await db
       .insertInto('gameNames')
-      .values(keys.map(nameKey => ({ nameKey, gameId: game.id })))
+      .values(some)
       .onConflict(clash => clash.doNothing())
       .execute();
-  }
   await writeFact(db, INDEXED_UP_TO, games[games.length - 1].revision);
 }
 
@@ -44,7 +59,7 @@ export async function indexNewNames(context: Context): Promise<void> {
     rows: ({ db }) =>
       db
         .selectFrom('games')
-        .select(['id', 'title', 'titleKey', 'otherNames', 'isProvisional', 'revision'])
+        .select(['id', 'title', 'titleKey', 'otherNames', 'sourceIds', 'isProvisional', 'revision'])
         .where('revision', '>', numberFact(db, INDEXED_UP_TO))
         .where('revision', '<', next)
         .orderBy('revision'),
@@ -78,7 +93,12 @@ export async function gamesNamed(db: Db, title: string, platforms: PlatformId[])
 export async function gamesContaining(context: Context, text: string, limit: number): Promise<Row<'games'>[]> {
   await indexNewNames(context);
   const pattern = `%${titleKey(text)}%`;
-  const byOtherName = context.db.selectFrom('gameNames').select('gameId').where('nameKey', 'like', pattern);
+  const byOtherName = context.db
+    .selectFrom('gameNames')
+    .select('gameId')
+    .where('nameKey', 'like', pattern)
+    // Sources' ids are no names.
+    .where('nameKey', 'not like', '%:%');
   return context.db
     .selectFrom('games')
     .selectAll()

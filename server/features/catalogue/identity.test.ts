@@ -24,6 +24,7 @@ describe('beside the starter catalogue', () => {
     ['Grand Theft Auto V,ps3,2013', 'Grand Theft Auto V,ps4,2014', 'Grand Theft Auto V,ps5,2022'],
     ['Grand Theft Auto 5,ps4,2014'],
     ['Metroid Prime,GameCube,2003'],
+    ['Pokemon Schwert,switch,2019'],
     ['Minecraft,ps5,'],
     ['Cuphead,ps4,2020'],
     ['Final Fantasy 7,ps1,1997'],
@@ -144,7 +145,10 @@ async function catalogueAfter(...files) {
 }
 
 test.each([
-  [1, 'Metroid Prime,gamecube,2002', 'Metroid Prime,gamecube,2003'],
+  [1, 'Batman: Arkham City GOTY,ps3,2012', 'Batman: Arkham City – Game of the Year Edition,xbox360,2012'],
+  [1, 'Jikkyō Powerful Pro Yakyū 2011,ps3,2011', 'Jikkyou Powerful Pro Yakyuu 2011,ps3,2011'],
+  [2, 'Mega Man 4,nes,1992', 'Mega Man IV,gameboy,1993'],
+  [2, 'Mega Man 3,nes,1992', 'Mega Man III,gameboy,1992'],
   [1, 'Final Fantasy 7,ps1,1997', 'Final Fantasy VII,ps1,1997'],
   [1, 'Ratchet and Clank,ps2,2002', 'Ratchet & Clank,ps2,2002'],
   [1, "Baldur's Gate 3,ps5,2023", "Baldur's Gate III,xboxseries,2023"],
@@ -169,6 +173,21 @@ test.each([
   expect(await catalogueAfter([one, other])).toHaveLength(count);
   expect(await catalogueAfter([one], [other])).toHaveLength(count);
   expect(await catalogueAfter([other], [one])).toHaveLength(count);
+});
+
+test('one list does not name a game twice on a platform, but two lists may date it by two regions', async () => {
+  const rows = ['Teenage Mutant Ninja Turtles,3ds,2013', 'Teenage Mutant Ninja Turtles,3ds,2014'];
+  expect(await catalogueAfter(rows)).toHaveLength(2);
+  expect(await catalogueAfter([rows[0]], [rows[1]])).toHaveLength(1);
+});
+
+test('a port between two namesakes joins the earlier, and does not chain them', async () => {
+  const [games, port] = [['Spider-Man,ps1,2000', 'Spider-Man,gamecube,2002'], 'Spider-Man,dreamcast,2001'];
+  for (const files of [[[...games, port]], [games, [port]]])
+    expect((await catalogueAfter(...files)).map(game => JSON.parse(game).platforms).sort()).toEqual([
+      'gamecube',
+      'ps1 dreamcast',
+    ]);
 });
 
 const anyRows = fc.array(
@@ -199,7 +218,7 @@ test('the order of rows decides nothing, and a second import writes nothing', as
 
 test('rows of one title are matched together, however far apart they are in the file', async () => {
   const filler = Array.from({ length: 1_200 }, (_, n) => `Filler ${n},wii,2009`);
-  const rows = ['Moon Farmer,ps3,2011', 'Moon Farmer,ps4,2015', 'Moon Farmer,xbox360,2013', 'Moon Farmer,xboxone,2014'];
+  const rows = ['Moon Farmer,ps4,2015', 'Moon Farmer,switch,2019', 'Moon Farmer,wiiu,2016', 'Moon Farmer,xboxone,2017'];
   const games = await catalogueAfter([...rows.slice(0, 2), ...filler, ...rows.slice(2)]);
   expect(games.filter(game => game.includes('Moon Farmer'))).toHaveLength(1);
 });

@@ -1,13 +1,13 @@
 // Whether two things with one title are one game. A wrong join is worse than a duplicate.
-import { joinList, type Row, splitList } from '#server/infra/db/schema';
+import { joinList, readMap, splitList, type Row } from '#server/infra/db/schema';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { LAUNCH_YEARS } from './launchYears';
-import { allPlatforms, type GameRecord, loneLetters } from './record';
+import { allPlatforms, romanNumerals, type GameRecord } from './record';
 
 /** What is known of which game a stored entry or an imported row is. */
 export type Identity = Pick<
   Row<'games'>,
-  'title' | 'titleKey' | 'igdbId' | 'releaseYear' | 'platforms' | 'platformYears'
+  'title' | 'titleKey' | 'igdbId' | 'sourceIds' | 'releaseYear' | 'platforms' | 'platformYears' | 'elsewhere'
 >;
 
 /** In years. */
@@ -38,6 +38,7 @@ const REASONS = [
   'otherRegion',
   'knownPort',
   'likelyPort',
+  'likelyOriginal',
   'hasThePlatforms',
   'sharesAPlatform',
   'sameEra',
@@ -46,32 +47,67 @@ type Reason = (typeof REASONS)[number];
 
 const platformsOf = (game: Identity): PlatformId[] => splitList<PlatformId>(game.platforms);
 const launchesOf = (platforms: PlatformId[]): number[] => platforms.map(platform => LAUNCH_YEARS[platform]);
+const oldestLaunch = (game: Identity): number => Math.min(...launchesOf(platformsOf(game)));
+const idFrom = (source: string, game: Identity): string | undefined =>
+  splitList(game.sourceIds).find(id => id.startsWith(`${source}:`));
 const spread = (years: number[]): number => Math.max(...years) - Math.min(...years);
 const anyWithin = (span: number, some: number[], others: number[]): boolean =>
   some.some(one => others.some(other => Math.abs(one - other) <= span));
 
-/** A first year does not date the platforms of a game that has been ported over the years. */
+/** A first year dates no platform: it may be that of the arcade, or of Japan. IGDB's is taken for consoles of one launch. */
 export function platformYearsOf(
   { releaseYear, isFirstYear, igdbId }: Pick<GameRecord, 'releaseYear' | 'isFirstYear' | 'igdbId'>,
   platforms: PlatformId[],
 ): string {
-  const wasPorted = (isFirstYear || igdbId) && spread(launchesOf(platforms)) > SPAN.oneLaunch;
-  if (releaseYear === null || wasPorted) return '';
+  const isUndated = igdbId ? spread(launchesOf(platforms)) > SPAN.oneLaunch : isFirstYear;
+  if (releaseYear === null || isUndated) return '';
   return joinList(platforms.map(platform => `${platform}:${releaseYear}`).sort());
 }
 
 /** What is known of a game once another is found to be the same. */
-export function joined(game: Identity, other: Identity): Pick<Identity, 'releaseYear' | 'platforms' | 'platformYears'> {
+export function joined(
+  game: Identity,
+  other: Identity,
+): Pick<Identity, 'releaseYear' | 'platforms' | 'platformYears' | 'sourceIds'> {
   const years = [game.releaseYear, other.releaseYear].filter(year => year !== null);
-  const union = (field: 'platforms' | 'platformYears', inOrder: (items: string[]) => string[]): string =>
-    game[field] === '' || game[field] === other[field]
-      ? other[field]
-      : joinList(inOrder([...splitList(game[field]), ...splitList(other[field])]));
+  const elsewhere = readMap(game.elsewhere);
+  const union = (field: 'platforms' | 'platformYears' | 'sourceIds'): string[] => [
+    ...new Set([
+      ...splitList(game[field]),
+      ...splitList(other[field]).filter(item => !(platformIn(item) in elsewhere)),
+    ]),
+  ];
+  const isYearSettled = game.igdbId !== null || game.elsewhere !== '';
   return {
-    releaseYear: (game.igdbId && game.releaseYear) || (years.length > 0 ? Math.min(...years) : null),
-    platforms: union('platforms', platforms => allPlatforms(platforms as PlatformId[])),
-    platformYears: union('platformYears', releases => [...new Set(releases)].sort()),
+    releaseYear: (isYearSettled && game.releaseYear) || (years.length > 0 ? Math.min(...years) : null),
+    platforms: joinList(allPlatforms(union('platforms') as PlatformId[])),
+    platformYears: joinList(union('platformYears').sort()),
+    sourceIds: joinList(union('sourceIds').sort()),
   };
+}
+
+/** Of a platform, a year on one, or a libretro id: `ps3`, `ps3:2013` or `libretro:ps3:BLES-01807`. */
+export function platformIn(item: string): string {
+  return item.replace(/^libretro:/, '').split(':')[0];
+}
+
+/** A source that has an id for each of the two holds them for two games. */
+export function haveOwnIds(game: Identity, other: Identity): boolean {
+  return (game.igdbId !== null && other.igdbId !== null) || areTwoItems(game, other);
+}
+
+function areTwoItems(game: Identity, other: Identity): boolean {
+  const [one, another] = [game, other].map(each => idFrom('wikidata', each));
+  return Boolean(one && another && one !== another);
+}
+
+/** One list does not name one game twice on a platform. */
+export function areListedApart(one: Identity, other: Identity): boolean {
+  const platforms = splitList(one.platformYears).map(platformIn);
+  return (
+    one.releaseYear !== other.releaseYear &&
+    splitList(other.platformYears).some(release => platforms.includes(platformIn(release)))
+  );
 }
 
 export interface Match<Game> {
@@ -93,22 +129,36 @@ export function bestMatch<Game extends Identity>(games: Game[], newcomer: Identi
 
 function reasonToJoin(game: Identity, newcomer: Identity): Reason | undefined {
   const isSameYear = game.releaseYear !== null && game.releaseYear === newcomer.releaseYear;
+  if (areTwoItems(game, newcomer)) return undefined;
   if (game.igdbId !== null && newcomer.igdbId !== null) return isSameYear ? 'sameYear' : undefined;
   const releases = splitList(game.platformYears);
   if (splitList(newcomer.platformYears).some(release => releases.includes(release))) return 'sameRelease';
-  if (isSameYear) return 'sameYear';
 
-  // X is taken for 10 only in one year, and V for 5 only in one year or on one platform.
-  if (game.titleKey !== newcomer.titleKey) return undefined;
   const shared = platformsOf(newcomer).filter(platform => platformsOf(game).includes(platform));
-  if (shared.length === 0 && loneLetters(game.title) !== loneLetters(newcomer.title)) return undefined;
+  // IV is taken for 4 only on one platform, or in one year on consoles of one time.
+  const areNumberedAlike = shared.length > 0 || romanNumerals(game.title) === romanNumerals(newcomer.title);
+  if (isSameYear && (areNumberedAlike || areContemporaries(game, newcomer))) return 'sameYear';
+  // X is taken for 10 only in one year.
+  if (!areNumberedAlike || game.titleKey !== newcomer.titleKey) return undefined;
   // IGDB names all of a game's platforms, so a game on none of them is another.
   if (shared.length === 0 && newcomer.igdbId !== null) return undefined;
 
   if (game.releaseYear === null || newcomer.releaseYear === null) return reasonWithoutYear(game, newcomer, shared);
-  return shared.length > 0
-    ? reasonOnSharedPlatforms(game, newcomer, shared, [game.releaseYear, newcomer.releaseYear])
-    : reasonOnOtherPlatforms(game, newcomer);
+  const years: Years = [game.releaseYear, newcomer.releaseYear];
+  if (shared.length === 0) return reasonOnOtherPlatforms(game, newcomer, years);
+  // libretro has the years of few regions, so they do not tell its game from the one that a console is known to have.
+  return (
+    reasonOnSharedPlatforms(game, newcomer, shared, years) ??
+    (idFrom('libretro', newcomer) ? 'hasThePlatforms' : undefined)
+  );
+}
+
+/** The game's first year, and the newcomer's. */
+type Years = [number, number];
+
+/** By the consoles that they began on, so that no port makes a bridge to the next generation. */
+function areContemporaries(game: Identity, other: Identity): boolean {
+  return Math.abs(oldestLaunch(game) - oldestLaunch(other)) <= SPAN.contemporaries;
 }
 
 /** A year from before the console's launch is the game's first, and says nothing about this platform. */
@@ -128,7 +178,7 @@ function reasonOnSharedPlatforms(
   game: Identity,
   newcomer: Identity,
   shared: PlatformId[],
-  [firstYear, year]: [number, number],
+  [firstYear, year]: Years,
 ): Reason | undefined {
   // A game comes out once on a platform.
   const cameOutTwice = shared.some(platform =>
@@ -140,22 +190,25 @@ function reasonOnSharedPlatforms(
   const yearsThere = shared.flatMap(platform => yearsOn(game, platform));
   if (anyWithin(SPAN.regions, [year], [firstYear, ...yearsThere])) return 'otherRegion';
 
+  // The stored year may be that of Europe, and the newcomer's the first anywhere.
+  const isFirstYear = newcomer.platformYears === '' && yearsThere.includes(firstYear);
+  if (isFirstYear && year < firstYear && firstYear - year <= SPAN.knownPort) return 'knownPort';
+
   const lastYearOfPort = (launch: number): number =>
     launch >= firstYear ? launch + SPAN.knownPortToNewConsole : firstYear + SPAN.knownPort;
-  const mayBePort = newcomer.igdbId === null && yearsThere.length === 0 && year > firstYear;
+  const mayBePort =
+    newcomer.igdbId === null && newcomer.platformYears !== '' && yearsThere.length === 0 && year > firstYear;
   return mayBePort && launchesOf(shared).some(launch => year >= launch && year <= lastYearOfPort(launch))
     ? 'knownPort'
     : undefined;
 }
 
-function reasonOnOtherPlatforms(game: Identity, newcomer: Identity): Reason | undefined {
-  const areContemporaries = anyWithin(
-    SPAN.contemporaries,
-    launchesOf(platformsOf(game)),
-    launchesOf(platformsOf(newcomer)),
-  );
-  const span = areContemporaries ? SPAN.unknownPort : SPAN.regions;
-  return anyWithin(span, knownYears(game), knownYears(newcomer)) ? 'likelyPort' : undefined;
+function reasonOnOtherPlatforms(game: Identity, newcomer: Identity, [firstYear, year]: Years): Reason | undefined {
+  const isNear = areContemporaries(game, newcomer)
+    ? anyWithin(SPAN.unknownPort, knownYears(game), knownYears(newcomer))
+    : anyWithin(SPAN.regions, [firstYear], [year]);
+  if (!isNear) return undefined;
+  return year > firstYear ? 'likelyPort' : 'likelyOriginal';
 }
 
 function reasonWithoutYear(game: Identity, newcomer: Identity, shared: PlatformId[]): Reason | undefined {

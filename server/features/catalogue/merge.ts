@@ -1,36 +1,48 @@
 import { inBatches } from '#server/infra/db/bulk';
 import { insertAllRevised } from '#server/infra/db/revisions';
-import type { Db, Row } from '#server/infra/db/schema';
+import { splitList, type Db } from '#server/infra/db/schema';
 import { emptyTally, type Tally } from '#server/infra/text/tally';
 import type { Progress } from '#server/infra/text/terminal';
+import { wordsOf } from '#server/infra/text/words';
 import { detailsFrom, type Sources } from './details';
 import { NO_DETAILS, updateGame } from './games';
-import { bestMatch, joined } from './identity';
+import { areListedApart, bestMatch, haveOwnIds, joined } from './identity';
+import { TELLING_WORDS, withLookalikes } from './lookalikes';
+import { withOtherNames } from './otherNames';
 import type { GameRecord } from './record';
-import { groupByTitle, type Namesakes, type Release, releasesOf } from './releases';
+import { groupByTitle, releasesOf, type Namesakes, type Release } from './releases';
+import { StoredGames, type Game } from './storedGames';
 
-/** Without an id until it is inserted. */
-type Game = Omit<Row<'games'>, 'id' | 'revision'> & { id?: number };
+// Ids and other names are looked up in `gameNames`, so call `indexNewNames` before an import.
 
 interface Options {
-  /** Nothing that is stored is replaced. */
+  /** Nothing that is stored is replaced, and what may be one of several stored games is not added. */
   onlyFillGaps?: boolean;
 }
 
-/** The stored games that a batch may be about. */
-interface Stored {
-  byId: Map<number, Row<'games'>>;
-  byIgdbId: Map<number | null, Game>;
-  byKey: Map<string, Game[]>;
+interface Found {
+  entry: Game;
+  isSure: boolean;
 }
 
+type Touched = Map<Game, Sources & { before: Game }>;
+
 /** All records with one title are in one batch, so batch borders decide nothing. The tally counts games. */
-export async function mergeGames(db: Db, records: GameRecord[], progress?: Progress): Promise<Tally> {
+export async function mergeGames(
+  db: Db,
+  records: GameRecord[],
+  progress?: Progress,
+  options?: Options,
+): Promise<Tally> {
   const tally = emptyTally();
+  const { lastId } = await db
+    .selectFrom('games')
+    .select(game => game.fn.max<number | null>('id').as('lastId'))
+    .executeTakeFirstOrThrow();
   await inBatches(
     db,
-    groupByTitle(records),
-    (transaction, titles) => mergeTitles(transaction, titles, tally),
+    groupByTitle(await withLookalikes(db, records)),
+    (transaction, titles) => mergeTitles(transaction, titles, tally, lastId ?? 0, options),
     progress,
   );
   return tally;
@@ -38,64 +50,64 @@ export async function mergeGames(db: Db, records: GameRecord[], progress?: Progr
 
 /** Adds new games and fills in known ones. No game loses its id or a platform, so no ad breaks. Call it inside a transaction. */
 export async function mergeBatch(db: Db, records: GameRecord[], tally: Tally, options?: Options): Promise<void> {
-  if (records.length > 0) await mergeTitles(db, groupByTitle(records), tally, options);
+  if (records.length > 0) await mergeTitles(db, groupByTitle(records), tally, Infinity, options);
 }
 
-async function mergeTitles(db: Db, titles: Namesakes[], tally: Tally, { onlyFillGaps }: Options = {}): Promise<void> {
-  const stored = await readStored(db, titles);
-  const survivorOf = (game: Game): Game => stored.byId.get(game.mergedInto ?? 0) ?? game;
-  const touched = new Map<Game, Sources & { before: Game }>();
+async function mergeTitles(
+  db: Db,
+  titles: Namesakes[],
+  tally: Tally,
+  lastId: number,
+  { onlyFillGaps }: Options = {},
+): Promise<void> {
+  const stored = await StoredGames.read(db, titles, lastId);
+  const touched: Touched = new Map();
 
   /** Finds or makes the release's game. Returns the list that its records belong on, if it is sure of the game. */
-  function place(release: Release, namesakes: Game[]): GameRecord[] | undefined {
-    const known = release.igdbId ? stored.byIgdbId.get(release.igdbId) : undefined;
-    const found = known ? { entry: known, isSure: true } : findEntry(namesakes, release, survivorOf);
+  function place(release: Release, namesakes: Game[], placed: Map<Release, Game>): GameRecord[] | undefined {
+    const taken = [...placed].flatMap(([other, entry]) => (areListedApart(release, other) ? entry : []));
+    const isFree = (entry: Game): boolean => !taken.includes(entry);
+    const known = stored.withIdOf(release);
+    const found = known
+      ? { entry: known, isSure: true }
+      : (findEntry(stored, namesakes.filter(isFree), release, onlyFillGaps) ??
+        findByOtherName(stored, stored.otherwiseNamed(release).filter(isFree), release));
+    if (!found && release.records.every(record => record.onlyIfKnown)) return undefined;
+
     const entry = found?.entry ?? blankGame(release);
     if (!found) namesakes.push(entry);
-    const game = survivorOf(entry);
+    const game = stored.standingFor(entry, release);
     const sources = touched.get(game) ?? { before: { ...game }, replacing: [], filling: [] };
     touched.set(game, sources);
     if (found && !found.isSure) return undefined;
+    placed.set(release, entry);
 
     // A second IGDB entry with the same title and year, or one that was merged away, does not speak for the game.
     const isTwin = release.igdbId && game.igdbId && release.igdbId !== game.igdbId;
     if (onlyFillGaps || isTwin || entry !== game) {
-      Object.assign(game, joined(game, release), game.releaseYear && { releaseYear: game.releaseYear });
+      const gains = joined(game, known ? { ...release, sourceIds: '' } : release);
+      const keepsYear = game.releaseYear && !release.records[0].isFirstYear;
+      Object.assign(game, gains, keepsYear && { releaseYear: game.releaseYear });
       return sources.filling;
     }
-    Object.assign(game, joined(game, release), namingBy(release));
-    if (release.igdbId) stored.byIgdbId.set(release.igdbId, game);
+    Object.assign(game, joined(game, release), namingBy(release, game));
+    stored.noteIds(game);
     return sources.replacing;
   }
 
   for (const title of titles) {
-    const namesakes = title.keys.flatMap(key => stored.byKey.get(key) ?? []);
+    const namesakes = stored.titled(title.keys);
     const releases = releasesOf(title);
+    const placed = new Map<Release, Game>();
     // Details are handed out once all of a title's games are known, as they will be when the file comes again.
-    if (releases.length > 1) for (const release of inMatchingOrder(releases, namesakes)) place(release, namesakes);
+    if (releases.length > 1)
+      for (const release of inMatchingOrder(releases, namesakes)) place(release, namesakes, placed);
     for (const release of releases) {
-      const list = place(release, namesakes);
+      const list = place(release, namesakes, placed);
       for (const record of release.records) list?.push(record);
     }
   }
   await writeChanges(db, touched, tally);
-}
-
-async function readStored(db: Db, titles: Namesakes[]): Promise<Stored> {
-  const keys = titles.flatMap(title => title.keys);
-  const igdbIds = titles.flatMap(title => title.items.flatMap(record => record.igdbId ?? []));
-  const games = db.selectFrom('games').selectAll();
-  const byTitle = await games.where('titleKey', 'in', keys).where('isProvisional', '=', 0).execute();
-  const fromIgdb = igdbIds.length > 0 ? await games.where('igdbId', 'in', igdbIds).execute() : [];
-  const survivorIds = [...byTitle, ...fromIgdb].flatMap(game => game.mergedInto ?? []);
-  const survivors = survivorIds.length > 0 ? await games.where('id', 'in', survivorIds).execute() : [];
-
-  const byId = new Map([...byTitle, ...fromIgdb, ...survivors].map(game => [game.id, game]));
-  const oldestFirst = [...byId.values()].sort((one, other) => one.id - other.id);
-  const byKey = new Map<string, Game[]>();
-  for (const game of oldestFirst)
-    if (!game.isProvisional) byKey.set(game.titleKey, [...(byKey.get(game.titleKey) ?? []), game]);
-  return { byId, byKey, byIgdbId: new Map(oldestFirst.map(game => [game.igdbId, game])) };
 }
 
 /** A stored game goes to the release with its very year before one with a year near it can take it. */
@@ -107,16 +119,38 @@ function inMatchingOrder(releases: Release[], stored: Game[]): Release[] {
 
 /** A row without a year can be one of several stored games. It is then not a new game, and is sure of none. */
 function findEntry(
+  stored: StoredGames,
   namesakes: Game[],
   release: Release,
-  survivorOf: (game: Game) => Game,
-): { entry: Game; isSure: boolean } | undefined {
+  addsNoDouble?: boolean,
+): Found | undefined {
   const { games, isAmongThem } = bestMatch(namesakes, release);
-  const isOneGame = new Set(games.map(survivorOf)).size === 1;
-  if (!isOneGame && !isAmongThem) return undefined;
-  const undated = games.find(game => survivorOf(game).releaseYear === null);
-  const entry = undated ?? games.find(game => game.mergedInto === null) ?? games[0];
+  const standing = (game: Game): Game => stored.standingFor(game, release);
+  const isOneGame = new Set(games.map(standing)).size === 1;
+  if (!isOneGame && !isAmongThem)
+    return addsNoDouble && games.length > 0 ? { entry: games[0], isSure: false } : undefined;
+  const undated = games.find(game => standing(game).releaseYear === null);
+  const entry = undated ?? games.find(game => standing(game) === game) ?? games[0];
   return { entry, isSure: isOneGame || release.releaseYear !== null || undated !== undefined };
+}
+
+/** Another name says less than a title, so it must lead to one game. A short one must also share a platform. */
+function findByOtherName(stored: StoredGames, named: Game[], release: Release): Found | undefined {
+  const platforms = splitList(release.platforms);
+  const games = named.filter(
+    game =>
+      (splitList(game.platforms).some(platform => platforms.includes(platform)) ||
+        isTelling(game.title, release.title)) &&
+      !haveOwnIds(game, release) &&
+      game.titleKey !== release.titleKey &&
+      bestMatch([game], { ...release, titleKey: game.titleKey }).games.length > 0,
+  );
+  const standing = new Set(games.map(game => stored.standingFor(game, release)));
+  return standing.size === 1 ? { entry: games.find(game => standing.has(game)) ?? games[0], isSure: true } : undefined;
+}
+
+function isTelling(...titles: string[]): boolean {
+  return titles.every(title => wordsOf(title).length >= TELLING_WORDS);
 }
 
 function blankGame({ title, titleKey, releaseYear }: Release): Game {
@@ -124,11 +158,13 @@ function blankGame({ title, titleKey, releaseYear }: Release): Game {
 }
 
 /** IGDB's title and year replace a list's. */
-function namingBy({ igdbId, title, titleKey, releaseYear }: Release): Partial<Game> {
-  return igdbId ? { igdbId, title, titleKey, ...(releaseYear && { releaseYear }) } : {};
+function namingBy({ igdbId, title, titleKey, releaseYear }: Release, game: Game): Partial<Game> {
+  if (!igdbId) return {};
+  const otherNames = withOtherNames(title, game.otherNames, game.igdbId ? [] : [game.title]);
+  return { igdbId, title, titleKey, otherNames, ...(releaseYear && game.elsewhere === '' && { releaseYear }) };
 }
 
-async function writeChanges(db: Db, touched: Map<Game, Sources & { before: Game }>, tally: Tally): Promise<void> {
+async function writeChanges(db: Db, touched: Touched, tally: Tally): Promise<void> {
   const added: Game[] = [];
   for (const [game, sources] of touched) {
     Object.assign(game, detailsFrom(game, sources));
@@ -139,7 +175,7 @@ async function writeChanges(db: Db, touched: Map<Game, Sources & { before: Game 
     }
     const changed = (Object.keys(game) as (keyof Game)[]).filter(field => game[field] !== sources.before[field]);
     // What only helps later matching is no news to the operator.
-    tally[changed.some(field => field !== 'platformYears') ? 'updated' : 'unchanged']++;
+    tally[changed.some(field => field !== 'platformYears' && field !== 'sourceIds') ? 'updated' : 'unchanged']++;
     if (changed.length > 0)
       await updateGame(db, game.id, Object.fromEntries(changed.map(field => [field, game[field]])));
   }

@@ -1,6 +1,13 @@
 import { DIGITS_OF } from '#server/infra/text/numerals';
 import { fold } from '#server/infra/text/words';
+import type { AgeRating } from '#src/utils/rules/game/ageRatings';
 import { PLATFORM_IDS, type PlatformId } from '#src/utils/rules/game/platforms';
+import type { Language } from '#src/utils/text/catalogues';
+
+export type LocalTitles = Partial<Record<Language, string>>;
+export type Texts = Partial<Record<Language, { text: string; articleUrl?: string }>>;
+/** For each platform, the addresses at which its picture may be, the likeliest first. */
+export type PictureMap = Partial<Record<PlatformId | 'any', string[]>>;
 
 /** A game as an import brings it. What is missing or empty leaves the stored value alone. */
 export interface GameRecord {
@@ -10,7 +17,16 @@ export interface GameRecord {
   /** The year is the game's first anywhere, as IGDB's always is. A list gives the year on the row's platform. */
   isFirstYear?: boolean;
   igdbId?: number;
+  /** Only a record of an open source has them. */
+  sourceIds?: string[];
+  /** Its title may be a translation of one that we have, so it can fill in a game and makes none. */
+  onlyIfKnown?: boolean;
   otherNames?: string[];
+  localTitles?: LocalTitles;
+  texts?: Texts;
+  covers?: PictureMap;
+  shots?: PictureMap;
+  ageRatings?: AgeRating[];
   popularity?: number;
   coverUrl?: string;
   screenshotUrls?: string[];
@@ -27,7 +43,8 @@ function keyWords(title: string): string[] {
   const words = fold(title)
     // Apostrophes, the dots of "R.I.P." and the comma of "40,000" part no words.
     .replace(/'|(?<=\b[a-z])\.(?=[a-z]\b)|(?<=\d),(?=\d{3}\b)/g, '')
-    .replace(/&/g, ' and ')
+    .replace(/&| \+ /g, ' and ')
+    .replace(/\b(?:goty|game of the year)(?: edition)?\b/, 'goty')
     .split(PUNCTUATION)
     .filter(Boolean);
   // Pokémon Red Version is Pokémon Red.
@@ -37,15 +54,17 @@ function keyWords(title: string): string[] {
 }
 
 function keyOf(words: string[]): string {
-  return words.reduce((key, word, position) => {
+  const joined = words.reduce((key, word, position) => {
     const plain = (position > 0 && word !== 'x' && DIGITS_OF.get(word)) || word;
     // I-II is not XII.
     return /^\d/.test(plain) && /\d$/.test(key) ? `${key}.${plain}` : key + plain;
   }, '');
+  // A long Japanese vowel is written ō, ou or oo. This also makes Colours and Colors one word.
+  return joined.replace(/(o)[ou]+|(u)u+/g, '$1$2');
 }
 
 /**
- * Ignores case, accents, punctuation, "&" for "and" and the kind of numeral, but not the signs that tell games apart,
+ * Ignores case, accents, punctuation, "&" for "and", long vowels and the kind of numeral, but not the signs that tell games apart,
  * as in N+ and N++. X stays a letter, since Mega Man X is not Mega Man 10.
  */
 export function titleKey(title: string): string {
@@ -62,11 +81,20 @@ export function possibleKeys(title: string): string[] {
   return [...new Set([withTenAs('10'), withTenAs('x'), own])];
 }
 
-/** The words that may be a letter or a numeral, as in Mega Man V, which is not Mega Man 5. */
-export function loneLetters(title: string): string {
+/** Mega Man IV is not Mega Man 4. */
+export function romanNumerals(title: string): string {
   return keyWords(title)
-    .filter(word => /^[iv]$/.test(word))
+    .filter((word, position) => position > 0 && DIGITS_OF.has(word))
     .join('');
+}
+
+const BRAND =
+  /^(?:james bond(?= 007)|(?:walt )?disney(?:'s)?(?:[\W]+pixar)?|nickelodeon|dreamworks|ea sports|(?:marvel|tom clancy|sid meier|peter jackson|clive barker)'s)\W+(?=\w)/;
+const AFTERWORD = /(?<=\w)\W+(?:(?:the|a) (?:video ?|official )?game|for dreamcast|game of the movie)$/;
+
+/** The key without the words that a box has and a list often leaves out, as in "Tom Clancy's Splinter Cell". */
+export function bareKey(title: string): string {
+  return titleKey(fold(title).replace(BRAND, '').replace(AFTERWORD, ''));
 }
 
 export function allPlatforms(...lists: PlatformId[][]): PlatformId[] {

@@ -33,7 +33,8 @@ export function releasesOf({ keys, items }: Namesakes): Release[] {
   for (const record of [...items].sort(byWriting)) {
     const { title, releaseYear, igdbId = null } = record;
     const key = keys.length === 1 ? keys[0] : titleKey(title);
-    const name = `${key} ${igdbId} ${releaseYear ?? joinList(allPlatforms(record.platforms))}`;
+    const sourceIds = joinList(record.sourceIds ?? []);
+    const name = `${key} ${igdbId} ${sourceIds} ${releaseYear ?? joinList(allPlatforms(record.platforms))}`;
     const release = releases.get(name);
     if (release) release.records.push(record);
     else
@@ -41,9 +42,11 @@ export function releasesOf({ keys, items }: Namesakes): Release[] {
         title,
         titleKey: key,
         igdbId,
+        sourceIds,
         releaseYear,
         platforms: '',
         platformYears: '',
+        elsewhere: '',
         records: [record],
       });
   }
@@ -61,6 +64,7 @@ function byWriting(one: GameRecord, other: GameRecord): number {
     Number(title === title.toLowerCase() || title === title.toUpperCase());
   return (
     (one.igdbId ?? 0) - (other.igdbId ?? 0) ||
+    (other.popularity ?? 0) - (one.popularity ?? 0) ||
     isOneCase(one) - isOneCase(other) ||
     other.title.length - one.title.length ||
     (JSON.stringify(one) < JSON.stringify(other) ? -1 : 1)

@@ -1,12 +1,11 @@
-import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
-import { DAY } from '#src/utils/rules/core/time';
-import { platformName, type PlatformId } from '#src/utils/rules/game/platforms';
-import type { Translator } from '#src/utils/text/translator';
-import type { Db } from '#server/infra/db/schema';
+import type { Context } from '#server/context';
 import type { Transaction } from '#server/infra/db/transaction';
 import { queueJobs } from '#server/infra/jobs/queue';
 import { mailJob, paragraphs } from '#server/infra/mail/mailJob';
 import { findReader } from '#server/infra/mail/readers';
+import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
+import { DAY } from '#src/utils/rules/core/time';
+import { platformName, type PlatformId } from '#src/utils/rules/game/platforms';
 import { readGame } from './games';
 
 const MAX_NAMED = 50;
@@ -24,9 +23,9 @@ interface News {
   hadListed: boolean;
 }
 
-async function lineFor(t: Translator, db: Db, { gameId, platformId }: Arrival): Promise<string> {
-  const { title, releaseYear, platforms } = await readGame(db, gameId);
-  const names = (platformId ? [platformId] : platforms).map(id => platformName(t, id, 'name'));
+async function lineFor(context: Context, { gameId, platformId }: Arrival): Promise<string> {
+  const { title, releaseYear, platforms } = await readGame(context, gameId);
+  const names = (platformId ? [platformId] : platforms).map(id => platformName(context.t, id, 'name'));
   return `- ${title}${releaseYear ? ` (${releaseYear})` : ''}: ${names.join(', ')}`;
 }
 
@@ -39,7 +38,7 @@ export const requestMail = mailJob<News>({
     const { email, t } = await findReader(context, memberId);
     if (!email) return null;
     // Several requests may have meant one game.
-    const lines = [...new Set(await Promise.all(named.map(arrival => lineFor(t, context.db, arrival))))];
+    const lines = [...new Set(await Promise.all(named.map(arrival => lineFor({ ...context, t }, arrival))))];
     if (others > 0) lines.push(t('mail.andMore', { count: others }));
     const subject = t('mail.request.subject', { count: lines.length });
     const text = paragraphs(

@@ -13,7 +13,7 @@ export function catalogueRoutes(api: Api): void {
   api.get(
     '/games/:id',
     { config: PUBLIC, schema: { params: idParams, response: { 200: gameView } } },
-    ({ context, params }) => readGame(context.db, params.id),
+    ({ context, params }) => readGame(context, params.id),
   );
 
   api.post(
@@ -21,7 +21,7 @@ export function catalogueRoutes(api: Api): void {
     { config: hourly(500), schema: { body: newGame, response: { 200: gameView, 201: gameView } } },
     async ({ context, memberId, body }, reply) => {
       const { id, created } = await gameToList(context, memberId, body.title, body.platformId);
-      return reply.status(created ? 201 : 200).send(await readGame(context.db, id));
+      return reply.status(created ? 201 : 200).send(await readGame(context, id));
     },
   );
 

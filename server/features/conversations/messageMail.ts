@@ -1,6 +1,5 @@
-import { conversationPath, PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
-import { DAY } from '#src/utils/rules/core/time';
 import type { Context } from '#server/context';
+import { checkedTitle, TITLE, titleIn } from '#server/features/catalogue/games';
 import { blockedEitherWay, holds } from '#server/features/members/blocks';
 import { shownName } from '#server/features/members/standing';
 import { inTransaction, type Transaction } from '#server/infra/db/transaction';
@@ -9,6 +8,8 @@ import { queueJobs, queueUnlessQueued } from '#server/infra/jobs/queue';
 import { mailJob, paragraphs } from '#server/infra/mail/mailJob';
 import { findReader } from '#server/infra/mail/readers';
 import type { Message } from '#server/infra/mail/transport';
+import { conversationPath, PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
+import { DAY } from '#src/utils/rules/core/time';
 import { nextMailAt, settleTakenNotices, takeDueNotices, takenNotices, type Pair } from './notices';
 
 const NAMED_CONVERSATIONS = 20;
@@ -21,7 +22,7 @@ async function compose(context: Context, pair: Pair): Promise<Message | null> {
     .innerJoin('conversations', 'conversations.id', 'conversationId')
     .innerJoin('ads', 'ads.id', 'conversations.adId')
     .innerJoin('games', 'games.id', 'ads.gameId')
-    .select(['conversationId', 'title', 'isProvisional'])
+    .select(['conversationId', ...TITLE, 'isProvisional'])
     .orderBy('takenId', 'desc')
     .limit(NAMED_CONVERSATIONS)
     .execute();
@@ -36,13 +37,13 @@ async function compose(context: Context, pair: Pair): Promise<Message | null> {
   const { total } = await taken.select(db.fn.countAll<number>().as('total')).executeTakeFirstOrThrow();
   const subject = t('mail.message.subject', {
     count: total,
-    title: named[0].isProvisional ? t('mail.aGame') : named[0].title,
+    title: checkedTitle(t, named[0]),
   });
   const text = paragraphs(
     `${subject}.`,
     t('mail.message.from', { name: shownName(t, sender.displayName) }),
-    ...named.map(({ title, conversationId }) =>
-      t('mail.message.link', { title, link: publicUrl() + conversationPath(String(conversationId)) }),
+    ...named.map(({ conversationId, ...game }) =>
+      t('mail.message.link', { title: titleIn(t, game), link: publicUrl() + conversationPath(String(conversationId)) }),
     ),
     total > named.length &&
       t('mail.message.more', { count: total - named.length, link: publicUrl() + PAGE_PATHS.Offers }),

@@ -52,7 +52,7 @@ function withheldFromBuyer({ hiddenAt, status, isBlockedByOther }: SummaryRow): 
 export function toSummary(t: Translator, row: SummaryRow, memberId: number): ConversationSummary {
   const { conversationId, lastMessageId, senderId, text, photoId, idempotencyKey, sentAt } = row;
   const role = roleIn(row, memberId);
-  const card = toCard({ ...row, ...(role === 'buyer' && withheldFromBuyer(row)) });
+  const card = toCard(t, { ...row, ...(role === 'buyer' && withheldFromBuyer(row)) });
   return {
     id: String(conversationId),
     adId: card.id,

@@ -2,11 +2,14 @@ import type { Updateable } from 'kysely';
 import type { Context } from '#server/context';
 import { findGame, gamesJoinedTo, updateGame } from '#server/features/catalogue/games';
 import { withOtherNames } from '#server/features/catalogue/otherNames';
+import { withoutRemoved } from '#server/features/catalogue/pictures/slots';
 import { allPlatforms } from '#server/features/catalogue/record';
-import { joinList, splitLines, splitList, type Row, type Tables } from '#server/infra/db/schema';
+import { joinList, readMap, splitLines, splitList, writeMap, type Row, type Tables } from '#server/infra/db/schema';
 import { inTransaction, type Transaction } from '#server/infra/db/transaction';
 import { UserError } from '#server/infra/errors';
 import { workInSteps } from '#server/infra/jobs/steps';
+import { strictestRatings, type AgeRating } from '#src/utils/rules/game/ageRatings';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
 import type { Correction } from './correctPlatform';
 import { followJoinedGame } from './followJoinedGame';
 
@@ -56,13 +59,30 @@ async function joinRows({ db }: Transaction, from: Game, into: Game): Promise<vo
 
 function gainsOf(into: Game, from: Game): Updateable<Tables['games']> {
   const names = from.isProvisional ? [] : [from.title, ...splitLines(from.otherNames)];
+  const platforms = allPlatforms(splitList(into.platforms), splitList(from.platforms));
+  const both = (map: 'localTitles' | 'texts' | 'covers' | 'shots'): string =>
+    writeMap({ ...readMap(from[map]), ...readMap(into[map]) });
+  const removed = [...new Set([into, from].flatMap(game => splitList(game.removedUrls)))];
+  const pictures = {
+    coverUrl: into.coverUrl ?? from.coverUrl,
+    screenshotUrls: into.screenshotUrls || from.screenshotUrls,
+    covers: both('covers'),
+    shots: both('shots'),
+  };
+  const elsewhere = Object.entries({ ...readMap(from.elsewhere), ...readMap(into.elsewhere) });
   return {
-    platforms: joinList(allPlatforms(splitList(into.platforms), splitList(from.platforms))),
+    ...withoutRemoved(pictures, removed),
+    removedUrls: joinList(removed),
+    platforms: joinList(platforms),
+    elsewhere: writeMap(
+      Object.fromEntries(elsewhere.filter(([platform]) => !platforms.includes(platform as PlatformId))),
+    ),
+    localTitles: both('localTitles'),
+    texts: both('texts'),
+    ageRatings: joinList(strictestRatings([into, from].flatMap(game => splitList<AgeRating>(game.ageRatings)))),
     otherNames: withOtherNames(into.title, into.otherNames, names),
     igdbId: into.igdbId ?? from.igdbId,
     releaseYear: into.releaseYear ?? from.releaseYear,
-    coverUrl: into.coverUrl ?? from.coverUrl,
-    screenshotUrls: into.screenshotUrls || from.screenshotUrls,
     videoUrls: into.videoUrls || from.videoUrls,
     description: into.description || from.description,
     barredReason: into.barredReason ?? from.barredReason,

@@ -8,6 +8,7 @@ import { splitList, type Db } from '#server/infra/db/schema';
 import type { Cursor, Page } from '#src/utils/rules/core/paging';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
 import type { GameLine } from '#src/utils/rules/moderation/moderationViews';
+import type { Translator } from '#src/utils/text/translator';
 
 const ADS_SHOWN = 4;
 const MOST = 2 ** 31;
@@ -56,7 +57,7 @@ async function unrequestedLines(db: Db, after: Mark): Promise<Line[]> {
   }));
 }
 
-export async function listGameLines({ db }: Context, cursor: Cursor = { key: 1, id: 0 }): Promise<Page<GameLine>> {
+export async function listGameLines({ db, t }: Context, cursor: Cursor = { key: 1, id: 0 }): Promise<Page<GameLine>> {
   const after = { members: MOST - cursor.key, firstId: MOST - cursor.id };
   const lines = await requestedLines(db, after);
   if (lines.length < PAGE_PROBE) lines.push(...(await unrequestedLines(db, after)));
@@ -85,13 +86,13 @@ export async function listGameLines({ db }: Context, cursor: Cursor = { key: 1, 
       members,
       gameId,
       ads: game?.ads ?? 0,
-      someAds: game?.ads ? await someAdsFor(db, game.id) : [],
+      someAds: game?.ads ? await someAdsFor(t, db, game.id) : [],
     };
   });
   return { ...page, items: await Promise.all(items) };
 }
 
-async function someAdsFor(db: Db, gameId: number): Promise<GameLine['someAds']> {
+async function someAdsFor(t: Translator, db: Db, gameId: number): Promise<GameLine['someAds']> {
   const ads = selectCards(db).where('ads.gameId', '=', gameId).where('status', '=', 'active');
-  return (await ads.limit(ADS_SHOWN).execute()).map(toCard);
+  return (await ads.limit(ADS_SHOWN).execute()).map(row => toCard(t, row));
 }

@@ -1,4 +1,5 @@
 import type { Context } from '#server/context';
+import { checkedTitle, TITLE } from '#server/features/catalogue/games';
 import { blockedEitherWay } from '#server/features/members/blocks';
 import { shownName } from '#server/features/members/standing';
 import type { Row } from '#server/infra/db/schema';
@@ -20,11 +21,11 @@ export async function noticeOf(context: Context, news: Row<'activity'>): Promise
     .selectFrom('ads')
     .innerJoin('games', 'games.id', 'ads.gameId')
     .selectAll('ads')
-    .select(['title', 'isProvisional'])
+    .select([...TITLE, 'isProvisional'])
     .select(({ ref }) => blockedEitherWay(memberId, ref('ads.sellerId')).as('isBlocked'))
     .where('ads.id', '=', news.adId)
     .executeTakeFirstOrThrow();
-  const title = ad.isProvisional ? t('mail.aGame') : ad.title;
+  const title = checkedTitle(t, ad);
 
   if (kind === 'alert') {
     if (ad.status !== 'active' || ad.isBlocked || (await isPastDailyCap(context, news))) return null;

@@ -1,9 +1,12 @@
 import type { InferResult } from 'kysely';
+import { TITLE, titleIn } from '#server/features/catalogue/games';
+import { coverLink } from '#server/features/catalogue/pictures/slots';
 import { insertAll } from '#server/infra/db/bulk';
 import type { Db, Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { toEuros } from '#src/utils/rules/core/money';
 import type { OfferItem } from '#src/utils/rules/offer/offerViews';
+import type { Translator } from '#src/utils/text/translator';
 
 // The copies in offers, and the reservations that a deal makes of them.
 
@@ -14,7 +17,15 @@ function selectItems(db: Db) {
     .leftJoin('ads', 'ads.id', 'item.adId')
     .leftJoin('reservations', 'reservations.adId', 'item.adId')
     .selectAll('item')
-    .select(['title', 'coverUrl', 'isProvisional', 'ads.status', 'ads.soldAt', 'reservations.offerId as heldBy']);
+    .select([
+      ...TITLE,
+      'coverUrl',
+      'covers',
+      'isProvisional',
+      'ads.status',
+      'ads.soldAt',
+      'reservations.offerId as heldBy',
+    ]);
 }
 
 export type ItemRow = InferResult<ReturnType<typeof selectItems>>[number];
@@ -24,10 +35,12 @@ export function readItems(db: Db, offerIds: number[]): Promise<ItemRow[]> {
   return selectItems(db).where('item.offerId', 'in', offerIds).orderBy('item.id').execute();
 }
 
-export function toItem(row: ItemRow): OfferItem {
-  const { owner, title, coverUrl, platformId, condition, edition, status } = row;
+export function toItem(t: Translator, row: ItemRow): OfferItem {
+  const { owner, platformId, condition, edition, status } = row;
   return {
-    ...{ owner, title, coverUrl, platformId, condition, edition },
+    ...{ owner, platformId, condition, edition },
+    title: titleIn(t, row),
+    coverUrl: coverLink(row.gameId, row, platformId),
     adId: row.adId?.toString() ?? null,
     gameId: String(row.gameId),
     price: toEuros(row.price),

@@ -1,3 +1,4 @@
+import { checkedTitle } from '#server/features/catalogue/games';
 import { hasBlocked, holds } from '#server/features/members/blocks';
 import { toActivity } from '#server/features/notifications/activity';
 import { notify, tellParties, type Happening } from '#server/features/notifications/notify';
@@ -70,11 +71,11 @@ export const offerMail = mailJob<number>({
     const offer = toOffer({ ...context, t }, row, memberId);
     const other = otherParty(offer.role);
     if (kind === 'completed' && !offer.canRate) return null;
-    const [{ title, isProvisional }] = row.items;
-    const subject = subjectOf(t, news, offer, bundleTitle(t, isProvisional ? t('mail.aGame') : title, offer));
+
+    const subject = subjectOf(t, news, offer, bundleTitle(t, checkedTitle(t, row.items[0]), offer));
     const link = context.publicUrl() + conversationPath(offer.conversationId);
     const terms = [
-      ...(itemsOf(offer, 'seller').length === 1 ? [{ label: t('game.label'), value: title }] : []),
+      ...(itemsOf(offer, 'seller').length === 1 ? [{ label: t('game.label'), value: offer.ad.title }] : []),
       { label: t(`offer.party.${other}`), value: offer.otherName },
       ...describeTerms(t, offer),
     ]

@@ -42,7 +42,7 @@ export async function offeredCopies(context: Context, buyerId: number, sent: Off
     if (!ad) throw refusal('invalid.ownAd');
     if (!isOpen(ad.status)) throw refusal(`refusal.cannotBeOffered.${ad.status}`);
     if (ad.reserved) throw refusal('refusal.offeredAdReserved');
-    items.push(await itemOf(db, 'buyer', toListing(ad)));
+    items.push(await itemOf(db, 'buyer', toListing(context.t, ad)));
   }
   // Whatever the buyer gave besides is what they saw of the first, and nobody offers a copy that they did not mean.
   const [first] = items;

@@ -105,7 +105,7 @@ export function toOffer(context: Pick<Context, 'now' | 't'>, row: OfferRow, view
   };
   const myRating = row[`${role}Rating`];
   const otherExists = row[`${other}Email`] !== null;
-  const items = row.items.map(toItem);
+  const items = row.items.map(item => toItem(context.t, item));
   const [{ adId, ad, title, coverUrl, platformId, condition, edition }] = items;
   const given = items.find(item => item.owner === 'buyer');
   const progress = progressOf(row);

@@ -6,9 +6,9 @@ import type { NewItem } from './items';
 
 type Item = Pick<Row<'ads'>, 'gameId' | 'platformId' | 'condition' | 'edition'>;
 
-/** Two entries that were joined are one game, so a join changes no item. */
+/** Neither a join nor a split changes an item. */
 export async function isStillSameItem({ db }: Context, a: Item, b: Item): Promise<boolean> {
-  return isSameItem({ ...a, gameId: b.gameId }, b) && (a.gameId === b.gameId || areOneGame(db, a.gameId, b.gameId));
+  return isSameItem({ ...a, gameId: b.gameId }, b) && areOneGame(db, a.gameId, b.gameId, a.platformId);
 }
 
 /** The first of an offer's copies whose ad now describes another. */

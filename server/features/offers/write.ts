@@ -80,7 +80,7 @@ async function checkRepeats({ db, now }: Context, adId: number, buyerId: number)
 }
 
 /** The further ads, once each is on sale, as the buyer saw it, and in no other open offer of theirs. */
-async function readExtras({ db, now }: Context, sent: OfferInput, ad: Ad, buyerId: number): Promise<Listing[]> {
+async function readExtras({ db, now, t }: Context, sent: OfferInput, ad: Ad, buyerId: number): Promise<Listing[]> {
   const ids = sent.extraAdIds.filter(id => String(id) !== ad.id);
   if (ids.length === 0) return [];
   const sellerId = Number(ad.sellerId);
@@ -88,7 +88,7 @@ async function readExtras({ db, now }: Context, sent: OfferInput, ad: Ad, buyerI
   const extras = ids.map(id => {
     const row = rows.find(each => each.id === id && each.sellerId === sellerId && each.status === 'active');
     if (!row) throw invalid({ extraAdIds: 'refusal.extraAdGone' });
-    return toListing(row);
+    return toListing(t, row);
   });
   if (extras.some(({ id, updatedAt }) => (sent.extraUpdatedAt?.[id] ?? updatedAt) !== updatedAt))
     throw conflict('refusal.adJustChanged');

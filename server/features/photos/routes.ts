@@ -1,24 +1,24 @@
 import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import { photoView } from '#src/utils/rules/ad/cardViews';
-import { LIMITS } from '#src/utils/rules/core/limits';
 import { callerReader } from '#server/features/members/sessions';
 import { invalid, Refusal } from '#server/infra/errors';
 import { bearerToken, PUBLIC } from '#server/infra/http/access';
 import { JPEG, type Api } from '#server/infra/http/api';
 import { discardInTurns } from '#server/infra/http/discard';
 import { hourly } from '#server/infra/http/rateLimits';
+import { photoView } from '#src/utils/rules/ad/cardViews';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { Decoders } from './Decoders';
 import { readPhoto, savePhoto } from './store';
 import { Uploads } from './Uploads';
 
 const FORM_OVERHEAD_BYTES = 64 * 1024;
 const PHOTO_FORM = { consumes: ['multipart/form-data'], body: z.object({ photo: z.file() }) };
 
-export async function photoRoutes(api: Api, dataDir: string): Promise<void> {
+export async function photoRoutes(api: Api, dataDir: string, decoders: Decoders): Promise<void> {
   await api.register(multipart, { limits: { fileSize: LIMITS.photoBytes, files: 1, parts: 8, fieldSize: 1024 } });
-  const uploads = new Uploads(dataDir);
-  api.addHook('onClose', () => uploads.close());
+  const uploads = new Uploads(dataDir, decoders);
 
   api.post(
     '/photos',

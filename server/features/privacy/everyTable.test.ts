@@ -19,6 +19,7 @@ const NOT_ABOUT_MEMBERS = [
   'places',
   'games',
   'gameNames',
+  'pictures',
   'askingPrices',
   'wishCounts',
   'heldPhotos',

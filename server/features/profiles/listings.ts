@@ -15,13 +15,17 @@ export interface ListingQuery {
 
 /** A member's active ads with their terms, for putting several into one offer. */
 export async function listListings(
-  { db }: Context,
+  { db, t }: Context,
   sellerId: number,
   viewerId: number,
   { ids, wished, cursor }: ListingQuery,
 ): Promise<Page<Listing>> {
   const active = selectListings(db).where('sellerId', '=', sellerId).where('status', '=', 'active');
-  if (ids) return { items: (await active.where('ads.id', 'in', ids).execute()).map(toListing), nextCursor: null };
+  if (ids)
+    return {
+      items: (await active.where('ads.id', 'in', ids).execute()).map(row => toListing(t, row)),
+      nextCursor: null,
+    };
   if (wished) {
     const wanted = db
       .selectFrom('wishes')
@@ -34,9 +38,9 @@ export async function listListings(
       .where(row => row.not(isReserved))
       .groupBy('ads.gameId');
     const rows = await selectListings(db).where('ads.id', 'in', wanted).limit(LIMITS.gamesOnOneSide).execute();
-    return { items: rows.map(toListing), nextCursor: null };
+    return { items: rows.map(row => toListing(t, row)), nextCursor: null };
   }
   const newest = active.where('ads.id', '<', cursor?.id ?? Number.MAX_SAFE_INTEGER).orderBy('ads.id', 'desc');
   const { items, nextCursor } = splitPage(await newest.limit(PAGE_PROBE).execute(), byId);
-  return { items: items.map(toListing), nextCursor };
+  return { items: items.map(row => toListing(t, row)), nextCursor };
 }

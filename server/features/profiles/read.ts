@@ -33,7 +33,7 @@ export async function readMember({ db }: Context, id: number, viewerId: number):
 }
 
 export async function listActiveAds(
-  { db }: Context,
+  { db, t }: Context,
   sellerId: number,
   from: Position | null,
   cursor?: Cursor,
@@ -48,7 +48,7 @@ export async function listActiveAds(
     .execute();
   const { items, nextCursor } = splitPage(rows, byId);
   return {
-    items: items.map(row => toCardFrom(from, row)),
+    items: items.map(row => toCardFrom(t, from, row)),
     nextCursor,
   };
 }

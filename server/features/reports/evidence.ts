@@ -6,7 +6,7 @@ import { splitList, type Db, type Row } from '#server/infra/db/schema';
 import { idsOf } from '#server/infra/jobs/stages';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import type { Evidence } from '#src/utils/rules/moderation/moderationViews';
-import type { Translator } from '#src/utils/text/translator';
+import { translatorFor, type Translator } from '#src/utils/text/translator';
 
 type Messages = Evidence['messages'];
 
@@ -46,7 +46,11 @@ async function copyAd(db: Db, id: number): Promise<Evidence['ad']> {
     .select(['ads.description', 'lat', 'lng'])
     .where('ads.id', '=', id)
     .executeTakeFirstOrThrow();
-  return { ...toCardFrom(null, row), description: row.description, gallery: splitList(row.photoIds).map(photoLinks) };
+  return {
+    ...toCardFrom(translatorFor('en'), null, row),
+    description: row.description,
+    gallery: splitList(row.photoIds).map(photoLinks),
+  };
 }
 
 /** The latest of a conversation's messages, with those that came with its offers. */

@@ -3,8 +3,9 @@ import type { Cursor } from '#src/utils/rules/core/paging';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
 import type { Point } from '#src/utils/rules/place/distance';
 import type { GameQuery } from '#src/utils/rules/search/searchInput';
-import type { GamePage, Miss } from '#src/utils/rules/search/searchViews';
+import type { Language } from '#src/utils/text/catalogues';
 import type { AdSearch } from './AdSearch';
+import type { GamesAsIds } from './pickerPage';
 import type { Reading } from './typed/reading';
 
 /** An ad and its sort key. */
@@ -27,17 +28,17 @@ export interface TextSearch {
   run: (query: AdSearch) => Promise<FoundAd[]>;
   meaning: () => Promise<Meaning>;
   /** The game that the text most likely means, if it is about a title. */
-  likeliestGame: () => Promise<Miss['game']>;
+  likeliestGame: () => Promise<number | undefined>;
 }
-
-/** A page of the picker, with each game serialised. */
-export type GamesAsJson = Omit<GamePage, 'items'> & { items: string[] };
 
 /** Serialised cards, kept by an engine that hears of every change before it answers. */
 export interface KeptCards {
   /** Changes whenever the engine takes anything in. */
   version: () => number;
-  cards: { get: (id: number) => Uint8Array | undefined; set: (id: number, json: Uint8Array) => void };
+  cards: (language: Language) => {
+    get: (id: number) => Uint8Array | undefined;
+    set: (id: number, json: Uint8Array) => void;
+  };
   pointOf: (id: number) => Point;
 }
 
@@ -59,7 +60,7 @@ export interface SearchEngine {
   inTurn: <Result>(work: () => Promise<Result>) => Promise<Result>;
   adsAbout: (text: string, now: number) => TextSearch;
   /** Of the provisional games it finds only the member's own. */
-  findGames: (query: GameQuery, ownIds: number[]) => Promise<GamesAsJson>;
+  findGames: (query: GameQuery, ownIds: number[]) => Promise<GamesAsIds>;
   lag: () => Promise<IndexLag[]>;
   keptCards?: KeptCards;
 }

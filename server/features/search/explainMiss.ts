@@ -19,7 +19,7 @@ export async function explainMiss(
   asked: AdSearch,
   search: TextSearch,
   now: number,
-): Promise<Miss> {
+): Promise<Omit<Miss, 'game'> & { gameId?: number }> {
   // Only counts are needed, and this order is the quickest to fill a page in.
   const query: AdSearch = { ...asked, sort: 'newest' };
   const { reading, isUnknown } = await search.meaning();
@@ -28,12 +28,12 @@ export async function explainMiss(
   const namesPlatform = Boolean(reading?.aboutTitle && reading.platforms.length > 0);
   const q = reading && namesPlatform ? reading.titleText : query.q;
   const anyPlatform = namesPlatform ? engine.adsAbout(q, now) : search;
-  const [game, farther, everywhere] = await Promise.all([
+  const [gameId, farther, everywhere] = await Promise.all([
     search.likeliestGame(),
     widerDistance(query, search),
     anyPlatform.run({ ...UNFILTERED, gameId: query.gameId, notSellers: query.notSellers }),
   ]);
-  const about = { game, platformId: reading && onlyPlatformOf(reading) };
+  const about = { gameId, platformId: reading && onlyPlatformOf(reading) };
   if (everywhere.length === 0) return { ...about, reason: 'unlisted', waysOn: [] };
 
   const mayChangePlatform = reading?.aboutTitle && (namesPlatform || query.platforms?.length);

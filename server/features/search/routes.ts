@@ -4,17 +4,18 @@ import { currentGameId } from '#server/features/catalogue/games';
 import { gamesListedBy } from '#server/features/catalogue/requests';
 import { blockedIdsReader } from '#server/features/members/blocks';
 import type { Api } from '#server/infra/http/api';
+import { translatorOf } from '#server/infra/http/language';
 import { adQuery, gameQuery } from '#src/utils/rules/search/searchInput';
 import { adPageView, gamePageView } from '#src/utils/rules/search/searchViews';
 import { cardWriter } from './cardWriter';
 import type { SearchEngine } from './engine';
 import { searchAds } from './searchAds';
+import { summariesOf } from './summaries';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 const PAGE_START = Buffer.from('{"items":[');
 
-/** Items are serialised by their schemas one at a time and kept, so these routes only put pages together. */
-export async function searchRoutes(api: Api, { db, now }: Context, engine: SearchEngine): Promise<void> {
+export async function searchRoutes(api: Api, { db, now, settings }: Context, engine: SearchEngine): Promise<void> {
   const writeCards = cardWriter(db, engine.keptCards);
   const blockedBy = blockedIdsReader(db);
   await engine.start();
@@ -23,12 +24,16 @@ export async function searchRoutes(api: Api, { db, now }: Context, engine: Searc
   api.get(
     '/ads/search',
     { config: { access: 'optional' }, schema: { querystring: adQuery, response: { 200: adPageView } } },
-    async ({ query, memberId }, reply) => {
+    async (request, reply) => {
+      const { query, memberId } = request;
       query.gameId &&= await currentGameId(db, query.gameId);
       const notSellers = memberId ? await blockedBy(memberId) : [];
       await engine.freshen('ads');
       // Assigned, since spreading objects is slow enough to show on this path.
-      const { items, rest } = await searchAds(engine, writeCards, Object.assign(query, { notSellers }), now());
+      const { items, rest } = await searchAds(
+        { engine, writeCards, db, t: translatorOf(request, settings), now: now() },
+        Object.assign(query, { notSellers }),
+      );
       sendJsonPage(reply, items, rest);
     },
   );
@@ -36,15 +41,16 @@ export async function searchRoutes(api: Api, { db, now }: Context, engine: Searc
   api.get(
     '/games/search',
     { config: { access: 'optional' }, schema: { querystring: gameQuery, response: { 200: gamePageView } } },
-    async ({ query, memberId }, reply) => {
+    async ({ context, query, memberId }) => {
       const ownIds = memberId ? await gamesListedBy(db, memberId) : [];
       await engine.freshen('games');
       const { items, ...rest } = await engine.findGames(query, ownIds);
-      sendJsonPage(reply, [Buffer.from(items.join())], rest);
+      return { items: await summariesOf(context, items), ...rest };
     },
   );
 }
 
+/** Cards are serialised by their schema one at a time and kept, so this only puts a page together. */
 function sendJsonPage(reply: FastifyReply, items: Uint8Array[], rest: { nextCursor: string | null }): void {
   void reply
     .type(JSON_TYPE)

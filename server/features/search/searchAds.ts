@@ -1,41 +1,79 @@
+import type { Context } from '#server/context';
 import { splitPage } from '#server/infra/db/paging';
 import type { AdPage } from '#src/utils/rules/search/searchViews';
 import type { AdSearch } from './AdSearch';
 import type { CardWriter } from './cardWriter';
-import type { SearchEngine } from './engine';
+import type { FoundAd, SearchEngine, TextSearch } from './engine';
 import { explainMiss } from './explainMiss';
+import { summariesOf } from './summaries';
+import { withoutEdition } from './typed/editions';
 
 /** How many pages are tried while an index that is behind gives only ads that have ended. */
 const MOST_PAGES = 4;
+
+interface Means extends Pick<Context, 'db' | 't'> {
+  engine: SearchEngine;
+  writeCards: CardWriter;
+  now: number;
+}
 
 interface AdsAsJson {
   items: Uint8Array[];
   rest: Omit<AdPage, 'items'>;
 }
 
-export async function searchAds(
-  engine: SearchEngine,
-  writeCards: CardWriter,
-  query: AdSearch,
-  now: number,
-): Promise<AdsAsJson> {
-  const search = engine.adsAbout(query.q, now);
-  const { first, corrected, miss } = await engine.inTurn(async () => {
-    const ads = await search.run(query);
-    const { corrected } = await search.meaning();
-    const isMiss = ads.length === 0 && !query.cursor;
-    const miss = isMiss ? await explainMiss(engine, { ...query, q: corrected ?? query.q }, search, now) : undefined;
-    return { first: ads, corrected, miss };
-  });
+interface Outcome extends Pick<AdPage, 'corrected' | 'missingEdition'> {
+  search: TextSearch;
+  ads: FoundAd[];
+}
 
+export async function searchAds(means: Means, query: AdSearch): Promise<AdsAsJson> {
+  const { engine, writeCards, t, now } = means;
+  const {
+    search,
+    ads: first,
+    corrected,
+    missingEdition,
+    why,
+  } = await engine.inTurn(async () => {
+    const outcome = await runText(means, query);
+    const isMiss = outcome.ads.length === 0 && !query.cursor;
+    const asked = isMiss && { ...query, q: outcome.corrected ?? query.q };
+    return Object.assign(outcome, { why: asked && (await explainMiss(engine, asked, outcome.search, now)) });
+  });
+  if (why) {
+    const { gameId, ...miss } = why;
+    const [game] = await summariesOf(means, gameId ? [gameId] : []);
+    return { items: [], rest: { nextCursor: null, corrected, miss: { ...miss, game } } };
+  }
   for (let pages = 1, found = first; ; pages++) {
     const { items: ads, nextCursor } = splitPage(found, ad => ad);
     const items = await writeCards(
+      t,
       ads.map(({ id }) => id),
       query.position,
     );
     if (items.length > 0 || !nextCursor || pages === MOST_PAGES)
-      return { items, rest: { nextCursor, corrected, miss } };
+      return { items, rest: { nextCursor, corrected, missingEdition } };
     found = await search.run({ ...query, cursor: ads.at(-1) });
   }
+}
+
+/** Where no copy of a game is in the edition that was typed, it finds the other copies. */
+async function runText({ engine, now }: Means, query: AdSearch): Promise<Outcome> {
+  const search = engine.adsAbout(query.q, now);
+  const asTyped = { search, ads: await search.run(query), corrected: (await search.meaning()).corrected };
+  const typed = (asTyped.corrected || asTyped.ads.length === 0) && withoutEdition(query.q);
+  if (!typed) return asTyped;
+
+  const keepsEdition = !asTyped.corrected || withoutEdition(asTyped.corrected);
+  if (!keepsEdition) return { ...asTyped, missingEdition: typed.edition };
+  if (asTyped.ads.length > 0 || (query.cursor && (await search.run({ ...query, cursor: undefined })).length > 0))
+    return asTyped;
+  const meant = await search.likeliestGame();
+  const plain = engine.adsAbout(typed.text, now);
+  // Mario Kart 8 Deluxe is a game of its own.
+  if (meant !== (await plain.likeliestGame())) return asTyped;
+  const corrected = (await plain.meaning()).corrected ?? typed.text;
+  return { search: plain, ads: await plain.run(query), corrected, missingEdition: typed.edition };
 }

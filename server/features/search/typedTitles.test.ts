@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { mergeGames } from '#server/features/catalogue/merge';
-import { STARTER_GAMES } from '#server/features/catalogue/starterGames';
+import { BEST_KNOWN, starterGames } from '#server/features/catalogue/starter/starterGames';
 import { signUp } from '#server/testing/client';
 import { marketForEachTest } from '#server/testing/eachTest';
 
@@ -212,7 +212,8 @@ test('without a sort, pages run from the closest title to the least close, each 
 });
 
 test('every title finds itself first, and is found with one slip in a long word', async () => {
-  for (const { title } of STARTER_GAMES) expect(titlesOf(await ask('games', title))[0]).toBe(title);
+  for (const { title } of starterGames().slice(0, BEST_KNOWN))
+    expect(titlesOf(await ask('games', title))[0]).toBe(title);
 
   const slips = {
     dropped: (word, at) => word.slice(0, at) + word.slice(at + 1),
@@ -221,7 +222,10 @@ test('every title finds itself first, and is found with one slip in a long word'
     wrong: (word, at) => `${word.slice(0, at)}j${word.slice(at + 1)}`,
   };
   const LONG_WORD = /\b[A-Z][a-z]{5,}\b(?!['’-])/;
-  const titles = STARTER_GAMES.map(game => game.title).filter(title => LONG_WORD.test(title));
+  const titles = starterGames()
+    .slice(0, BEST_KNOWN)
+    .map(game => game.title)
+    .filter(title => LONG_WORD.test(title));
   await fc.assert(
     fc.asyncProperty(
       fc.constantFrom(...titles),
@@ -271,4 +275,65 @@ test('any text gets an answer, and what it says was corrected needs no correctin
     }),
     { seed: 4, numRuns: 400 },
   );
+});
+
+describe('words beside the title', () => {
+  beforeEach(() =>
+    mergeGames(market.context.db, [
+      ...[
+        'Darksiders II',
+        'Yurukill: The Calumniation Games',
+        'Mario & Sonic at the Olympic Games',
+        'Pokémon Shield',
+        'Pokémon Brilliant Diamond',
+        'Pokémon Shining Pearl',
+      ].map(title => ({ title, releaseYear: 2021, platforms: ['switch', 'ps5'] })),
+      { title: 'Mario Kart 8', releaseYear: 2014, platforms: ['wiiu'] },
+    ]),
+  );
+
+  test.each([
+    ['Witcher 3 Game of the Year Edition', ['The Witcher 3: Wild Hunt']],
+    ['gta 5 premium edition', ['Grand Theft Auto V']],
+    ['skyrim 10th anniversary edition', ['The Elder Scrolls V: Skyrim']],
+    ['dark sidres 2', ['Darksiders II']],
+    ['pokemon swsh', ['Pokémon Shield', 'Pokémon Sword']],
+    ['pokemon bdsp', ['Pokémon Brilliant Diamond', 'Pokémon Shining Pearl']],
+  ])('"%s" finds %j', async (typed, titles) => {
+    expect(titlesOf(await ask('games', typed)).sort()).toEqual(titles);
+  });
+
+  test.each([
+    ['ps5 games', 'ps5'],
+    ['mario games', 'mario'],
+    ['switch spiele', 'switch'],
+    ['Spiele für Switch', 'switch'],
+  ])('"%s" is searched as "%s"', async (typed, meant) => {
+    const ana = await signUp(market, 'Ana');
+    await Promise.all([sell(ana, 'Returnal'), sell(ana, 'Super Mario Odyssey')]);
+    for (const route of ['ads', 'games'])
+      expect((await ask(route, typed)).items).toEqual((await ask(route, meant)).items);
+    expect((await ask('ads', typed)).items).toHaveLength(1);
+  });
+
+  test('an edition that no copy has gives the other copies, page after page, and says so', async () => {
+    const ana = await signUp(market, 'Ana');
+    for (let copies = 0; copies < 26; copies++) await sell(ana, 'Grand Theft Auto V');
+    await sell(ana, 'Mario Kart 8');
+    const expectOthers = async () => {
+      const first = await ask('ads', 'gta 5 steelbook');
+      expect(first).toMatchObject({ missingEdition: 'steelbook', corrected: 'gta 5' });
+      expect([
+        ...first.items,
+        ...(await ask('ads', 'gta 5 steelbook', `&cursor=${first.nextCursor}`)).items,
+      ]).toHaveLength(26);
+    };
+    await expectOthers();
+    await sell(ana, 'Returnal', 'ps5', { edition: 'Steelbook' });
+    await expectOthers();
+
+    const { id } = await sell(ana, 'Grand Theft Auto V', undefined, { edition: 'Steelbook' });
+    expect(await ask('ads', 'gta 5 steelbook')).toEqual({ items: [expect.objectContaining({ id })], nextCursor: null });
+    expect((await ask('ads', 'mario kart 8 deluxe')).miss).toMatchObject({ game: { title: 'Mario Kart 8 Deluxe' } });
+  });
 });

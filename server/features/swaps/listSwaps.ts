@@ -28,8 +28,8 @@ export async function listSwaps(context: Context, memberId: number, cursor?: Cur
     const [own, other] = [ads.get(swap.mine.id), ads.get(swap.theirs.id)];
     // The search takes turns with other requests, so an ad or its seller may have gone since.
     if (!own || !other?.name) return [];
-    const mine = toListing(own);
-    const theirs = { ...toListing(other), distanceKm: swap.km };
+    const mine = toListing(context.t, own);
+    const theirs = { ...toListing(context.t, other), distanceKm: swap.km };
     return [
       {
         mine,

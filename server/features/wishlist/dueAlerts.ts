@@ -56,7 +56,7 @@ export async function stillDue(context: Transaction, userId: number, alerts: Wai
   const due: Waiting[] = [];
   for (const alert of alerts) {
     const [ad, wish] = [ads.find(({ id }) => id === alert.adId), wishes.find(({ id }) => id === alert.wishId)];
-    if (!ad || !wish?.alertsOn || !(await areOneGame(db, ad.gameId, wish.gameId))) continue;
+    if (!ad || !wish?.alertsOn || !(await areOneGame(db, ad.gameId, wish.gameId, ad.platformId))) continue;
     if (matchesWish(ad, { ...wish, gameId: ad.gameId }, home)) due.push(alert);
   }
   await setAlerts(context, idsOf(alerts.filter(alert => !due.includes(alert))), skipped('gone'));
@@ -65,8 +65,9 @@ export async function stillDue(context: Transaction, userId: number, alerts: Wai
   const unsubscribeToken = user.unsubscribeToken ?? randomBytes(24).toString('base64url');
   if (!user.unsubscribeToken)
     await db.updateTable('users').set({ unsubscribeToken }).where('id', '=', userId).execute();
+  const t = translatorForReader(context, user.language);
   const cards = await activeCards(
-    db,
+    { db, t },
     due.map(alert => alert.adId),
     home,
   );
@@ -74,7 +75,7 @@ export async function stillDue(context: Transaction, userId: number, alerts: Wai
     alertIds: idsOf(due),
     cards: [...cards.values()],
     recipient: user.email,
-    t: translatorForReader(context, user.language),
+    t,
     unsubscribeToken,
   };
 }

@@ -32,7 +32,7 @@ export async function alertWishers(context: Transaction, ad: Row<'ads'>, former:
   if (ad.status !== 'active') return;
   const before = former?.status === 'active' ? wishedAd(former) : null;
   // A join of two games has its own alerts, from `alertAcross`.
-  if (before && (await areOneGame(db, before.gameId, ad.gameId))) before.gameId = ad.gameId;
+  if (before && (await areOneGame(db, before.gameId, ad.gameId, ad.platformId))) before.gameId = ad.gameId;
   if (isDeepStrictEqual(wishedAd(ad), before)) return;
   const { lastWishId } = await db
     .selectFrom('wishes')

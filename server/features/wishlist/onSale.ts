@@ -55,7 +55,7 @@ export async function toWishlistItems(context: Context, userId: number, wishes: 
   const wisher = await readWisher(db, userId);
   const items: WishlistItem[] = [];
   for (const wish of wishes) {
-    const game = await readGame(db, wish.gameId);
+    const game = await readGame(context, wish.gameId);
     const ads = await matchingAds(context, wish, wisher);
     const lowest = ads.reduce((least, { key }) => Math.min(least, key), UNPRICED);
     items.push({
@@ -81,7 +81,7 @@ export async function listWishedAds(context: Context, wish: WishRow, cursor?: Cu
   for (const { key, id } of await matchingAds(context, wish, wisher)) best.offer(key, id);
   const { items, nextCursor } = splitPage(best.entries, entry => entry);
   const cards = await activeCards(
-    db,
+    context,
     items.map(({ id }) => id),
     wisher.home,
   );

@@ -1,3 +1,4 @@
+import type { Context } from '#server/context';
 import { selectCards, toCardFrom } from '#server/features/ads/cards';
 import type { Db } from '#server/infra/db/schema';
 import type { Card } from '#src/utils/rules/ad/cardViews';
@@ -33,11 +34,15 @@ export async function homeOf(db: Db, userId: number): Promise<Position | null> {
 }
 
 /** By id, the cards of those of the ads that are active. */
-export async function activeCards(db: Db, ids: number[], from: Position | null): Promise<Map<number, Card>> {
+export async function activeCards(
+  { db, t }: Pick<Context, 'db' | 't'>,
+  ids: number[],
+  from: Position | null,
+): Promise<Map<number, Card>> {
   const rows = await selectCards(db)
     .select(['lat', 'lng'])
     .where('ads.id', 'in', [0, ...ids])
     .where('status', '=', 'active')
     .execute();
-  return new Map(rows.map(row => [row.id, toCardFrom(from, row)]));
+  return new Map(rows.map(row => [row.id, toCardFrom(t, from, row)]));
 }

@@ -15,6 +15,8 @@ type Fact =
   | 'demoAnswered'
   | 'openCases'
   | 'igdbSync'
+  | 'openCatalogue'
+  | 'catalogueEdition'
   | 'searchIndexId'
   | 'postcodeCountries'
   | 'placesRanked'

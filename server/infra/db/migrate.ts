@@ -20,6 +20,7 @@ import * as languages from './migrations/017-languages';
 import * as remedies from './migrations/018-remedies';
 import * as activity from './migrations/019-activity';
 import * as wholeDeals from './migrations/020-whole-deals';
+import * as openCatalogue from './migrations/021-open-catalogue';
 import type { Db } from './schema';
 
 export const MIGRATIONS = {
@@ -43,6 +44,7 @@ export const MIGRATIONS = {
   '018-remedies': remedies,
   '019-activity': activity,
   '020-whole-deals': wholeDeals,
+  '021-open-catalogue': openCatalogue,
 };
 
 /** Brings a database to the newest schema, or closes it. */

@@ -1,4 +1,4 @@
-// Times are Unix milliseconds, money is cents, and lists are text split by spaces.
+// Times are Unix milliseconds, money is cents, lists are text split by spaces, and maps are JSON or the empty text.
 import type { Generated, Kysely, Selectable } from 'kysely';
 import type { AdStatus } from '#src/utils/rules/ad/adStates';
 import type { Condition, ExchangeMode, Handover, Party, PriceMode } from '#src/utils/rules/ad/adTerms';
@@ -49,13 +49,27 @@ export interface Tables {
     platforms: string;
     /** The years that imports gave for its platforms, as in `ps3:2013 ps4:2014`. */
     platformYears: Generated<string>;
+    /** Its ids in the open sources, such as `wikidata:Q17185964`. */
+    sourceIds: string;
+    /** A map from a language to the title in it, where that is another. */
+    localTitles: string;
+    /** A map from a language to a starter sentence or Wikipedia's paragraph. `description` is from IGDB or a list. */
+    texts: string;
+    /** Maps from a platform, or `any`, to the addresses at which one picture may be. */
+    covers: string;
+    shots: string;
+    /** Of the pictures that a moderator has removed. */
+    removedUrls: string;
+    ageRatings: string;
+    /** A map from each platform that a split has given to another entry, to that entry's id. */
+    elsewhere: string;
     coverUrl: string | null;
     screenshotUrls: string;
     videoUrls: string;
     description: string;
     /** One on each line. */
     otherNames: string;
-    /** IGDB's number of ratings; 0 if unknown. */
+    /** IGDB's number of ratings, or an estimate of it; 0 if unknown. */
     popularity: number;
     /** Made by a member, and not yet confirmed. */
     isProvisional: Flag;
@@ -67,7 +81,16 @@ export interface Tables {
     mergedInto: number | null;
     revision: number;
   };
-  /** The keys of a game's names, other than its `titleKey`. */
+  /** Catalogue pictures that were asked for, by a hash of their address. Their files can always be fetched again. */
+  pictures: {
+    key: string;
+    /** 0 while the photo store does not have both files whole. */
+    bytes: number;
+    /** To within a day. */
+    usedAt: number;
+    missingUntil: number;
+  };
+  /** The keys of a game's names, other than its `titleKey`, and its `sourceIds`. */
   gameNames: { nameKey: string; gameId: number };
   gameRequests: {
     id: Generated<number>;
@@ -487,6 +510,16 @@ export function splitLines(text: string): string[] {
 
 export function joinLines(lines: readonly string[]): string {
   return lines.join('\n');
+}
+
+export function readMap<Map extends object>(text: string): Partial<Map> {
+  return text === '' ? {} : JSON.parse(text);
+}
+
+/** Equal maps give equal texts. */
+export function writeMap(map: object): string {
+  const entries = Object.entries(map).sort(([one], [other]) => (one < other ? -1 : 1));
+  return entries.length === 0 ? '' : JSON.stringify(Object.fromEntries(entries));
 }
 
 export type Db = Kysely<Tables>;

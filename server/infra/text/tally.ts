@@ -13,3 +13,9 @@ export function emptyTally(): Tally {
 export function tallyText({ added, updated, unchanged }: Tally): string {
   return `${count(added)} added, ${count(updated)} updated, ${count(unchanged)} unchanged`;
 }
+
+export function addTo(total: Tally, { added, updated, unchanged }: Tally): void {
+  total.added += added;
+  total.updated += updated;
+  total.unchanged += unchanged;
+}

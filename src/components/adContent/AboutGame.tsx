@@ -2,24 +2,28 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { Button } from '#src/components/ui/Button';
+import { Credit } from '#src/components/ui/Credit';
 import { Row, Stack } from '#src/components/ui/Layout';
 import { Heading, Text } from '#src/components/ui/Text';
 import { useT } from '#src/utils/hooks/useT';
 import type { Game } from '#src/utils/rules/game/gameViews';
+import { PLATFORMS, type PlatformId } from '#src/utils/rules/game/platforms';
 import { RADIUS } from '#src/utils/theme/tokens';
 import { Player } from './Player';
-import { embedUrl } from './video';
+import { embedUrl, videoSearchUrl } from './video';
 
 const FOLDED_LENGTH = 160;
 
-export function AboutGame({ game: { description, videoUrls, fromIgdb } }: { game: Game }): ReactNode {
+export function AboutGame({ game, platformId }: { game: Game; platformId: PlatformId | null }): ReactNode {
+  const { title, description, articleUrl, videoUrls, fromIgdb, provisional } = game;
   const t = useT();
   const [isUnfolded, setUnfolded] = useState(false);
   // The player loads only on a tap, so that YouTube hears of no visit.
   const [playing, setPlaying] = useState<string | null>(null);
   // A covered screen stays mounted, and its video would play on out of reach.
   useFocusEffect(useCallback(() => () => setPlaying(null), []));
-  if (!description && videoUrls.length === 0) return null;
+  if (provisional) return null;
+  const platform = platformId && platformId !== 'other' ? PLATFORMS[platformId].name : '';
 
   const isLong = description.length > FOLDED_LENGTH;
   const play = (videoUrl: string): unknown => {
@@ -45,6 +49,7 @@ export function AboutGame({ game: { description, videoUrls, fromIgdb } }: { game
           style={styles.fold}
         />
       )}
+      {articleUrl && <Credit url={articleUrl}>{t('game.fromWikipedia')}</Credit>}
       {playing && (
         <View style={styles.player}>
           <Player url={playing} />
@@ -60,6 +65,16 @@ export function AboutGame({ game: { description, videoUrls, fromIgdb } }: { game
             onPress={() => play(url)}
           />
         ))}
+        {videoUrls.length === 0 && (
+          <Button
+            look="quiet"
+            role="link"
+            icon="external-link"
+            label={t('game.findVideo')}
+            onPress={() => Linking.openURL(videoSearchUrl(`${title} ${platform}`.trim()))}
+            style={styles.fold}
+          />
+        )}
       </Row>
       {fromIgdb && (
         <Text size="caption" tone="muted">

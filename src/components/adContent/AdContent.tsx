@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Cover } from '#src/components/game/Cover';
 import { Row, Stack } from '#src/components/ui/Layout';
@@ -6,6 +6,8 @@ import { Heading, Price, Text } from '#src/components/ui/Text';
 import { useT } from '#src/utils/hooks/useT';
 import type { Ad } from '#src/utils/rules/ad/adViews';
 import { priceText } from '#src/utils/rules/ad/adWording';
+import { ratingName } from '#src/utils/rules/game/ageRatings';
+import { screenshotsOn } from '#src/utils/rules/game/pictureUrls';
 import { platformName } from '#src/utils/rules/game/platforms';
 import { dotted } from '#src/utils/text/isolate';
 import { WIDTH } from '#src/utils/theme/tokens';
@@ -29,7 +31,11 @@ interface Props {
 export function AdContent({ ad, badge, actions, sideBySide, headingLevel }: Props): ReactNode {
   const t = useT();
   const { game, platformId } = ad;
-  const hasPictures = ad.gallery.length + game.screenshotUrls.length > 0;
+  const screenshotUrls = useMemo(
+    () => screenshotsOn(game.screenshotUrls, platformId),
+    [game.screenshotUrls, platformId],
+  );
+  const hasPictures = ad.gallery.length + screenshotUrls.length > 0;
   const coverAt = (width: number): ReactNode => (
     <Cover game={game} platformId={platformId} width={width} label={t('game.cover', { title: game.title })} />
   );
@@ -39,11 +45,7 @@ export function AdContent({ ad, badge, actions, sideBySide, headingLevel }: Prop
     <Stack gap="xl">
       <Stack gap={sideBySide ? 'xxl' : 'xl'} style={sideBySide && styles.columns}>
         <Stack style={sideBySide && styles.wider}>
-          <Gallery
-            photos={ad.gallery}
-            screenshotUrls={game.screenshotUrls}
-            placeholder={coverAt(sideBySide ? 210 : 150)}
-          />
+          <Gallery photos={ad.gallery} screenshotUrls={screenshotUrls} placeholder={coverAt(sideBySide ? 210 : 150)} />
         </Stack>
         <Stack gap="xl" fill={sideBySide}>
           <Row gap="l">
@@ -52,7 +54,12 @@ export function AdContent({ ad, badge, actions, sideBySide, headingLevel }: Prop
               {badge}
               <Heading level={headingLevel}>{game.title}</Heading>
               <Text size="small" tone="muted">
-                {dotted(platformName(t, platformId, 'name'), game.releaseYear, ad.edition)}
+                {dotted(
+                  platformName(t, platformId, 'name'),
+                  game.releaseYear,
+                  ad.edition,
+                  ...game.ageRatings.map(ratingName),
+                )}
               </Text>
               <Price size="title">{priceText(t, ad)}</Price>
             </Stack>
@@ -68,7 +75,7 @@ export function AdContent({ ad, badge, actions, sideBySide, headingLevel }: Prop
             <Text selectable>{ad.description}</Text>
           </Stack>
         )}
-        <AboutGame game={game} />
+        <AboutGame game={game} platformId={platformId} />
       </Stack>
     </Stack>
   );

@@ -1,4 +1,5 @@
 import type { Photo } from '#src/utils/rules/ad/cardViews';
+import { inSize } from '#src/utils/rules/game/pictureUrls';
 import type { Translator } from '#src/utils/text/translator';
 
 export interface Slide {
@@ -12,7 +13,12 @@ export interface Slide {
 export function slidesOf(t: Translator, photos: Photo[], screenshotUrls: string[]): Slide[] {
   const pictures = [
     ...photos.map((photo, index) => ({ ...photo, kind: t('gallery.photo'), index })),
-    ...screenshotUrls.map((url, index) => ({ url, thumbnailUrl: url, kind: t('gallery.screenshot'), index })),
+    ...screenshotUrls.map((url, index) => ({
+      url,
+      thumbnailUrl: inSize(url, 'small'),
+      kind: t('gallery.screenshot'),
+      index,
+    })),
   ];
   return pictures.map(({ url, thumbnailUrl, kind, index }, place) => ({
     url,

@@ -6,3 +6,7 @@ export function embedUrl(videoUrl: string): string | null {
   const id = YOUTUBE.exec(videoUrl)?.[1];
   return id ? `https://www.youtube-nocookie.com/embed/${id}?autoplay=1&playsinline=1&rel=0` : null;
 }
+
+export function videoSearchUrl(words: string): string {
+  return `https://www.youtube.com/results?search_query=${encodeURIComponent(words)}`;
+}

@@ -4,7 +4,7 @@ import { Text } from '#src/components/ui/Text';
 import { useT } from '#src/utils/hooks/useT';
 
 interface Props {
-  page?: { items: unknown[]; corrected?: string };
+  page?: { items: unknown[]; corrected?: string; missingEdition?: string };
   style: StyleProp<TextStyle>;
 }
 
@@ -14,7 +14,9 @@ export function Correction({ page, style }: Props): ReactNode {
   if (!page?.corrected || page.items.length === 0) return null;
   return (
     <Text role="status" size="small" tone="muted" style={style}>
-      {t('game.showingResultsFor', { text: page.corrected })}
+      {page.missingEdition
+        ? t('game.noneInEdition', { edition: page.missingEdition, text: page.corrected })
+        : t('game.showingResultsFor', { text: page.corrected })}
     </Text>
   );
 }

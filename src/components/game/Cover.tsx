@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Picture } from '#src/components/ui/Picture';
+import { forPlatform, inSize } from '#src/utils/rules/game/pictureUrls';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { COVER_RATIO, RADIUS } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
 import { GameCase } from './GameCase';
+
+/** In points. */
+const LARGEST_SMALL = 200;
 
 interface Props {
   game: { title: string; coverUrl: string | null; thumbnailUrl?: string | null };
@@ -20,7 +24,16 @@ export function Cover({ game: { title, coverUrl, thumbnailUrl }, platformId, wid
   const standIn = thumbnailUrl ? <Picture url={thumbnailUrl} fit="cover" placeholder={gameCase} /> : gameCase;
   return (
     <View style={[styles.cover, { width, height: width / COVER_RATIO }]}>
-      {coverUrl ? <Picture url={coverUrl} fit="contain" label={label} placeholder={standIn} /> : standIn}
+      {coverUrl ? (
+        <Picture
+          url={inSize(forPlatform(coverUrl, platformId), width > LARGEST_SMALL ? 'large' : 'small')}
+          fit="contain"
+          label={label}
+          placeholder={standIn}
+        />
+      ) : (
+        standIn
+      )}
     </View>
   );
 }

@@ -5,8 +5,16 @@ import { platformName, type PlatformId } from '#src/utils/rules/game/platforms';
 import { caseArt, type Shape } from '#src/utils/theme/caseArt';
 import { PLATFORM_COLORS } from '#src/utils/theme/caseColors';
 import { ON_PICTURE, RADIUS } from '#src/utils/theme/tokens';
+import { Lettering } from './Lettering';
 
+/** Any narrower, and no word could be read. */
 const MIN_LETTERED_WIDTH = 72;
+/** In hundredths of the width. A long word or title gets smaller letters, so that none is broken. */
+const titleSize = (title: string): number =>
+  Math.max(
+    10,
+    Math.min(15, 135 / Math.max(...title.split(/[\s-]/).map(word => word.length)), 85 / Math.sqrt(title.length)),
+  );
 
 interface Props {
   title: string;
@@ -31,6 +39,7 @@ export function GameCase({ title, platformId, width }: Props): ReactNode {
   const t = useT();
   const { ground, shape, ink, shapes, initial } = caseArt(title);
   const unit = width / 100;
+  const fontSize = titleSize(title) * unit;
   const tab = {
     height: 14 * unit,
     minWidth: 36 * unit,
@@ -42,9 +51,17 @@ export function GameCase({ title, platformId, width }: Props): ReactNode {
       {shapes.map((each, index) => (
         <View key={index} style={[placed(each, unit), { backgroundColor: shape }]} />
       ))}
-      <NativeText allowFontScaling={false} style={[styles.lettering, { fontSize: 46 * unit, color: ink }]}>
-        {initial}
-      </NativeText>
+      {width >= MIN_LETTERED_WIDTH ? (
+        <Lettering
+          style={[styles.lettering, { fontSize, lineHeight: 1.15 * fontSize, paddingHorizontal: 6 * unit, color: ink }]}
+        >
+          {title}
+        </Lettering>
+      ) : (
+        <Lettering style={[styles.lettering, { fontSize: 46 * unit, color: ink }]}>
+          {initial}
+        </Lettering>
+      )}
       <View style={[styles.tab, tab, { backgroundColor: PLATFORM_COLORS[platformId] }]}>
         {width >= MIN_LETTERED_WIDTH && (
           <NativeText
@@ -52,7 +69,7 @@ export function GameCase({ title, platformId, width }: Props): ReactNode {
             style={[styles.lettering, { fontSize: 6.5 * unit, letterSpacing: unit / 2 }]}
           >
             {platformName(t, platformId).toUpperCase()}
-          </NativeText>
+          </Lettering>
         )}
       </View>
     </View>
@@ -62,5 +79,5 @@ export function GameCase({ title, platformId, width }: Props): ReactNode {
 const styles = StyleSheet.create({
   case: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   tab: { position: 'absolute', top: 0, left: 0, alignItems: 'center', justifyContent: 'center' },
-  lettering: { color: ON_PICTURE.text, fontWeight: '600' },
+  lettering: { color: ON_PICTURE.text, fontWeight: '600', textAlign: 'center' },
 });

@@ -45,7 +45,11 @@ export function GamePicker({ purpose, usualPlatform, startText = '', onPick, ref
   // A platform that is not in view at the start of the strip is put there.
   const [leading, setLeading] = useState(usualPlatform ? [usualPlatform] : []);
   const page = useGamesInfiniteQuery({ q, platform }).currentData?.pages[0];
-  const typed = namedGame(text, filter);
+  const typed = namedGame(
+    text,
+    filter,
+    page?.items.map(game => game.title),
+  );
   const field = useRef<TextInput>(null);
   useImperativeHandle(ref, () => ({
     startOver() {
@@ -71,14 +75,11 @@ export function GamePicker({ purpose, usualPlatform, startText = '', onPick, ref
   }
 
   if (form && purpose) {
-    // A title that is known from another platform keeps the catalogue's spelling.
-    const known = page?.items.find(({ title }) => title.toLowerCase() === typed.title.toLowerCase());
-    const start = { ...typed, title: known?.title ?? typed.title };
     const onBack = (): void => setForm(null);
     return form === 'request' ? (
-      <RequestForm start={start} onRequested={showThanks} onBack={onBack} />
+      <RequestForm start={typed} onRequested={showThanks} onBack={onBack} />
     ) : (
-      <AnywayForm start={start} purpose={purpose} onPick={onPick} onBack={onBack} />
+      <AnywayForm start={typed} purpose={purpose} onPick={onPick} onBack={onBack} />
     );
   }
   return (

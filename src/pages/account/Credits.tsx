@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
-import { Linking, StyleSheet } from 'react-native';
-import { Icon } from '#src/components/ui/Icon';
+import { Credit } from '#src/components/ui/Credit';
 import { Stack } from '#src/components/ui/Layout';
-import { Heading, Text } from '#src/components/ui/Text';
-import { Touchable } from '#src/components/ui/Touchable';
+import { Heading } from '#src/components/ui/Text';
 import { useT } from '#src/utils/hooks/useT';
-import { SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
 
 const SOURCES = [
   { credit: 'accountPage.placesCredit', url: 'https://www.geonames.org' },
+  { credit: 'accountPage.wikidataCredit', url: 'https://www.wikidata.org' },
+  { credit: 'accountPage.libretroCredit', url: 'https://github.com/libretro/libretro-database' },
   { credit: 'accountPage.gamesCredit', url: 'https://www.igdb.com' },
 ] as const;
 
@@ -18,19 +17,10 @@ export function Credits(): ReactNode {
     <Stack>
       <Heading size="small">{t('accountPage.credits')}</Heading>
       {SOURCES.map(({ credit, url }) => (
-        <Touchable key={url} role="link" onPress={() => Linking.openURL(url)} style={styles.link}>
-          <Stack fill>
-            <Text size="small" tone="muted">
-              {t(credit)}{' '}
-            </Text>
-          </Stack>
-          <Icon name="external-link" size={16} tone="muted" />
-        </Touchable>
+        <Credit key={url} url={url}>
+          {t(credit)}
+        </Credit>
       ))}
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  link: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
-});

@@ -11,8 +11,10 @@ import { gameFacts } from '#src/utils/format/ad';
 import { useT } from '#src/utils/hooks/useT';
 import { useAppNavigation } from '#src/utils/navigation/routes';
 import type { Photo } from '#src/utils/rules/ad/cardViews';
+import { ratingName } from '#src/utils/rules/game/ageRatings';
 import type { Game } from '#src/utils/rules/game/gameViews';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
+import { dotted } from '#src/utils/text/isolate';
 import { WIDTH } from '#src/utils/theme/tokens';
 import { useIsWide } from '#src/utils/theme/useTheme';
 
@@ -31,7 +33,7 @@ export function GameHeader({ game, platformId: chosen, onUnfold }: Props): React
   // A wish or an ad can only name a platform that the catalogue has the game on.
   const platformId = chosen && game.platforms.includes(chosen) ? chosen : null;
   const hasScreenshots = game.screenshotUrls.length > 0;
-  const hasMore = hasScreenshots || game.description !== '' || game.videoUrls.length > 0;
+
   const sell = (): void =>
     navigation.navigate('Wizard', { game: game.id, ...(platformId && { platform: platformId }) });
 
@@ -48,9 +50,9 @@ export function GameHeader({ game, platformId: chosen, onUnfold }: Props): React
           <Stack fill gap="xs" style={styles.summary}>
             <Heading level={1}>{game.title}</Heading>
             <Text size="small" tone="muted">
-              {gameFacts(t, game)}
+              {dotted(gameFacts(t, game), ...game.ageRatings.map(ratingName))}
             </Text>
-            {onUnfold && hasMore && (
+            {onUnfold && !game.provisional && (
               <Button look="quiet" label={t('game.about')} onPress={onUnfold} style={styles.unfold} />
             )}
           </Stack>
@@ -59,7 +61,7 @@ export function GameHeader({ game, platformId: chosen, onUnfold }: Props): React
           <WishButton grow={!isWide} look="primary" label={t('wish.add')} wish={{ gameId: game.id, platformId }} />
           <Button grow={!isWide} look="secondary" icon="tag" label={t('gamePage.sellYours')} onPress={sell} />
         </Row>
-        {!onUnfold && <AboutGame game={game} />}
+        {!onUnfold && <AboutGame game={game} platformId={platformId} />}
       </Stack>
       {!onUnfold && hasScreenshots && (
         <Stack fill={isWide}>

@@ -1,6 +1,6 @@
 // What each action does and whom it mails, as its sheet says before it is taken.
 import type { RulingPath } from '#src/utils/api/moderation';
-import type { GameSummary } from '#src/utils/rules/game/gameViews';
+import type { GamePicture, GameSummary } from '#src/utils/rules/game/gameViews';
 import type { Ground } from '#src/utils/rules/moderation/moderationTerms';
 import type { GameLine, LogEntry } from '#src/utils/rules/moderation/moderationViews';
 import type { Catalogue } from '#src/utils/text/keys';
@@ -104,6 +104,10 @@ export function barring(t: Translator, { id, title }: GameSummary): Ruling {
     restricts: true,
     usualGrounds: ['illegalGame'],
   };
+}
+
+export function removingPicture(t: Translator, { id, title }: GameSummary, { key }: GamePicture): Ruling {
+  return { ...wordingOf(t, 'removePicture', title), path: `games/${id}/pictures/${key}/remove`, about: key };
 }
 
 export function undoing(t: Translator, entry: LogEntry): Ruling | null {

@@ -5,6 +5,7 @@ import { type Answer, type ApiError, type ApiRequest, send } from './http';
 
 export const TAGS = [
   'Search',
+  'Games',
   'Ad',
   'MyAds',
   'Offers',

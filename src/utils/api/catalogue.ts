@@ -11,13 +11,17 @@ const catalogueApi = api.injectEndpoints({
     games: build.infiniteQuery<GamePage, { q: string; platform?: PlatformId }, PageParam>({
       // The answer has the member's own provisional games.
       ...PRIVATE,
+      providesTags: ['Games'],
       infiniteQueryOptions: BY_CURSOR,
       query: ({ queryArg, pageParam }) => ({
         path: '/games/search',
         query: { ...queryArg, cursor: pageParam || undefined },
       }),
     }),
-    game: build.query<Game, string>({ query: id => ({ path: `/games/${encodeURIComponent(id)}` }) }),
+    game: build.query<Game, string>({
+      query: id => ({ path: `/games/${encodeURIComponent(id)}` }),
+      providesTags: ['Games'],
+    }),
     requestGame: build.mutation<unknown, NamedGame>({
       query: body => ({ method: 'POST', path: '/games/requests', body }),
     }),

@@ -1,4 +1,5 @@
 import type { Page } from '#src/utils/rules/core/paging';
+import type { GamePicture } from '#src/utils/rules/game/gameViews';
 import type { CaseStatus } from '#src/utils/rules/moderation/moderationTerms';
 import type {
   Case,
@@ -8,7 +9,7 @@ import type {
   Report,
   Summary,
 } from '#src/utils/rules/moderation/moderationViews';
-import { api, BY_CURSOR, type PageParam, PRIVATE, TAGS } from './api';
+import { api, BY_CURSOR, PRIVATE, TAGS, type PageParam } from './api';
 import type { ApiRequest } from './http';
 import { alsoRetry } from './retryLists';
 
@@ -16,7 +17,7 @@ import { alsoRetry } from './retryLists';
 export type RulingPath =
   | `reports/${string}/${'hide' | 'suspend' | 'dismiss'}`
   | `${'ads' | 'ratings'}/${string}/${'hide' | 'restore'}`
-  | `games/${string}/${'bar' | 'unbar'}`
+  | `games/${string}/${'bar' | 'unbar' | 'split' | `pictures/${string}/remove`}`
   | `members/${string}/${'suspend' | 'reinstate'}`
   | `games/${'confirm' | 'merge' | 'reject'}`;
 
@@ -50,6 +51,10 @@ const moderationApi = api.enhanceEndpoints({ addTagTypes: ['Moderation'] }).inje
         items: page.items.map(line => ({ ...line, id: line.key })),
       }),
     }),
+    gamePictures: build.query<{ items: GamePicture[] }, string>({
+      ...READ,
+      query: id => ({ path: `/moderation/games/${id}/pictures` }),
+    }),
     moderationLog: build.infiniteQuery<Page<LogEntry>, void, PageParam>({
       ...LIST,
       query: ({ pageParam }) => pageOf('log', pageParam),
@@ -71,6 +76,7 @@ export const {
   useCaseQuery,
   useCaseReportsInfiniteQuery,
   useGameLinesInfiniteQuery,
+  useGamePicturesQuery,
   useModerationLogInfiniteQuery,
   useRuleMutation,
 } = moderationApi;

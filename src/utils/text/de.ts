@@ -178,6 +178,9 @@ export const de: Catalogue = {
     allCopies: 'Alle Exemplare und Preise',
     showingResultsFor: 'Ergebnisse für „{{text}}“',
     find: 'Spiel finden',
+    noneInEdition: 'Keins in dieser Ausgabe ({{edition}}). Andere Exemplare von „{{text}}“',
+    findVideo: 'Video auf YouTube suchen',
+    fromWikipedia: 'Aus Wikipedia, CC BY-SA 4.0',
   },
 
   picker: {
@@ -694,6 +697,7 @@ export const de: Catalogue = {
     addressLine: 'Füll dieses Feld aus',
     carrier: 'Wähle einen Paketdienst',
     trackingNumber: 'Eine Sendungsnummer hat bis zu 40 Buchstaben und Ziffern',
+    splitPlatforms: 'Wähle mindestens eine Plattform und lass mindestens eine übrig',
   },
 
   browse: {
@@ -829,6 +833,8 @@ export const de: Catalogue = {
       one: 'In {{count}} Unterhaltung sind Nachrichten noch nicht gesendet. Beim Abmelden gehen sie verloren.',
       other: 'In {{count}} Unterhaltungen sind Nachrichten noch nicht gesendet. Beim Abmelden gehen sie verloren.',
     },
+    wikidataCredit: 'Titel, Jahre und Altersfreigaben, falls importiert: Wikidata, CC0',
+    libretroCredit: 'Retro-Titel, falls importiert: libretro-database, CC BY-SA 4.0. Bilder gehören ihren Herausgebern',
   },
 
   adPage: {
@@ -1344,6 +1350,14 @@ export const de: Catalogue = {
         consequence: 'Es kann wieder eingestellt werden. Ausgeblendete Anzeigen bleiben es, bis du sie einblendest.',
         done: 'Verbot aufgehoben',
       },
+      removePicture: {
+        title: 'Dieses Bild von {{name}} entfernen?',
+        label: 'Entfernen',
+        confirmLabel: 'Endgültig entfernen',
+        consequence:
+          'Es wird von diesem Server gelöscht, und kein Import bringt es zurück. Niemand wird benachrichtigt.',
+        done: 'Das Bild ist entfernt',
+      },
     },
     rejectRequestEffect:
       'Die Vorschläge dazu entfallen. Niemand bekommt eine E-Mail, dein Grund wird protokolliert. Das ist endgültig.',
@@ -1358,6 +1372,8 @@ export const de: Catalogue = {
       reinstate: 'Mitglied entsperrt',
       confirmGame: 'Spiel bestätigt',
       mergeGame: 'Spiel zusammengeführt',
+      splitGame: 'Spiel geteilt',
+      removePicture: 'Bild entfernt',
       rejectGame: 'Spiel abgelehnt',
       addModerator: 'Moderator ernannt',
       removeModerator: 'Moderator entfernt',
@@ -1398,6 +1414,17 @@ export const de: Catalogue = {
     lacksPlatform: 'Im Katalog steht es nicht für {{platform}}',
     addPlatform: '{{platform}} dauerhaft ergänzen',
     moveToPlatform: 'Anzeigen zu {{platform}} verschieben',
+    correctGame: 'Spiel korrigieren',
+    picturesNotLoaded: 'Bilder erneut laden',
+    removeNumber: 'Bild {{number}} entfernen: {{name}}',
+    picture: { cover: 'Cover', screenshot: 'Screenshot' },
+    split: {
+      label: 'In zwei teilen',
+      effect:
+        'Wenn „{{title}}“ in Wahrheit zwei Spiele sind, wähle die Plattformen des einen. Sie bekommen einen eigenen Eintrag, mit ihren Anzeigen, Angeboten und Wünschen. Ein Wunsch für jede Plattform bleibt bei diesem Eintrag. Niemand wird benachrichtigt.',
+      platforms: 'Plattformen des anderen Spiels',
+      confirm: 'Teilen',
+    },
   },
 
   refusal: {
@@ -1435,6 +1462,7 @@ export const de: Catalogue = {
       sitemap: 'Diesen Teil der Sitemap gibt es nicht oder nicht mehr',
       wish: 'Diesen Eintrag der Wunschliste gibt es nicht oder nicht mehr',
       rating: 'Diese Bewertung gibt es nicht oder nicht mehr',
+      picture: 'Dieses Bild gibt es nicht',
     },
     signIn: 'Melde dich an, um fortzufahren',
     onlyModerators: 'Das kann nur die Moderation',
@@ -1590,6 +1618,7 @@ export const de: Catalogue = {
     sendsNoParcel: 'In diesem Deal verschickst du kein Paket',
     noAddressYet: 'Die andere Seite hat noch keine Anschrift angegeben',
     alreadySent: 'Das Paket ist schon verschickt',
+    picturesBusy: 'Gerade werden viele Bilder geladen. Versuch es gleich noch einmal',
   },
 
   answer: {
@@ -1627,6 +1656,8 @@ export const de: Catalogue = {
     gameBarred: 'Das Spiel ist verboten',
     gameUnbarred: 'Das Spiel kann wieder eingestellt werden',
     platformAdded: '{{title}} war schon im Katalog und steht dort jetzt auch für {{platform}}',
+    pictureRemoved: 'Das Bild ist entfernt',
+    gameSplit: 'Das Spiel besteht jetzt aus zwei Einträgen',
   },
 
   mail: {

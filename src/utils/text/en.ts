@@ -174,6 +174,9 @@ export const en = {
     allCopies: 'All copies and prices',
     showingResultsFor: 'Showing results for “{{text}}”',
     find: 'Find a game',
+    noneInEdition: 'None in that edition ({{edition}}). Showing other copies of “{{text}}”',
+    findVideo: 'Find a video on YouTube',
+    fromWikipedia: 'From Wikipedia, CC BY-SA 4.0',
   },
 
   picker: {
@@ -670,6 +673,7 @@ export const en = {
     addressLine: 'Fill this in',
     carrier: 'Choose a carrier',
     trackingNumber: 'A tracking number has up to 40 letters and digits',
+    splitPlatforms: 'Choose at least one platform, and leave at least one',
   },
 
   browse: {
@@ -800,6 +804,8 @@ export const en = {
       one: 'Messages in {{count}} conversation have not gone out yet. Signing out drops them.',
       other: 'Messages in {{count}} conversations have not gone out yet. Signing out drops them.',
     },
+    wikidataCredit: 'Titles, years and age ratings, if imported: Wikidata, CC0',
+    libretroCredit: 'Retro titles, if imported: libretro-database, CC BY-SA 4.0. Pictures belong to their publishers',
   },
 
   adPage: {
@@ -1296,6 +1302,13 @@ export const en = {
         consequence: 'It can be listed again. Its hidden ads stay hidden until you restore them.',
         done: 'Bar lifted',
       },
+      removePicture: {
+        title: 'Remove this picture of {{name}}?',
+        label: 'Remove',
+        confirmLabel: 'Remove for good',
+        consequence: 'It is erased from this server, and no import brings it back. Nobody is told.',
+        done: 'The picture is removed',
+      },
     },
     rejectRequestEffect: 'The requests for it are dropped. Nobody is mailed, and your reason is logged. This is final.',
     emptyLog: 'What moderators do is listed here',
@@ -1309,6 +1322,8 @@ export const en = {
       reinstate: 'Reinstated a member',
       confirmGame: 'Confirmed a game',
       mergeGame: 'Merged a game',
+      splitGame: 'Split a game',
+      removePicture: 'Removed a picture',
       rejectGame: 'Rejected a game',
       addModerator: 'Added a moderator',
       removeModerator: 'Removed a moderator',
@@ -1346,6 +1361,17 @@ export const en = {
     lacksPlatform: 'The catalogue does not have it on {{platform}}',
     addPlatform: 'Add {{platform}} for good',
     moveToPlatform: 'Move its ads to {{platform}}',
+    correctGame: 'Correct a game',
+    picturesNotLoaded: 'Load its pictures again',
+    removeNumber: 'Remove picture {{number}}: {{name}}',
+    picture: { cover: 'Cover', screenshot: 'Screenshot' },
+    split: {
+      label: 'Split in two',
+      effect:
+        'If “{{title}}” is really two games, choose the platforms of one. They get an entry of their own, with their ads, offers and wishes. A wish for any platform stays with this entry. Nobody is told.',
+      platforms: 'Platforms of the other game',
+      confirm: 'Split',
+    },
   },
 
   refusal: {
@@ -1382,6 +1408,7 @@ export const en = {
       sitemap: 'This part of the sitemap does not exist, or is no longer available',
       wish: 'This wishlist item does not exist, or is no longer available',
       rating: 'This rating does not exist, or is no longer available',
+      picture: 'There is no such picture',
     },
     signIn: 'Sign in to continue',
     onlyModerators: 'Only moderators can do this',
@@ -1529,6 +1556,7 @@ export const en = {
     sendsNoParcel: 'You send no parcel in this deal',
     noAddressYet: 'The other side has not given an address yet',
     alreadySent: 'The parcel has already been sent',
+    picturesBusy: 'Many pictures are being fetched. Try again in a moment',
   },
 
   answer: {
@@ -1566,6 +1594,8 @@ export const en = {
     gameBarred: 'The game is barred',
     gameUnbarred: 'The game can be listed again',
     platformAdded: '{{title}} was in the catalogue, and is now on {{platform}} too',
+    pictureRemoved: 'The picture is removed',
+    gameSplit: 'The game is now two entries',
   },
 
   mail: {

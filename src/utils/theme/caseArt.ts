@@ -40,7 +40,7 @@ function hashOf(text: string): number {
   return [...text].reduce((hash, letter) => Math.imul(hash ^ letter.charCodeAt(0), 16_777_619) >>> 0, 2_166_136_261);
 }
 
-/** A title always gets the same art. It has only an initial, since the title stands beside every case. */
+/** A title always gets the same art. The initial is for a case that is too small for the title. */
 export function caseArt(title: string): CaseArt {
   const hash = hashOf(title);
   const name = title.replace(/^(the|an?) /i, '');

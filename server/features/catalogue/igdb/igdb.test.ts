@@ -60,14 +60,22 @@ test('a known game gains its media and keeps its id, platforms and ads', async (
     { id: 8, platforms: [130] },
   ];
   expect(await sync()).toEqual({ added: 0, updated: 1, unchanged: 0 });
-  const coverUrl = 'https://images.igdb.com/igdb/image/upload/t_cover_big/co1.jpg';
+  expect(
+    await market.context.db.selectFrom('games').select(['coverUrl', 'screenshotUrls']).where('id', '=', 1).execute(),
+  ).toEqual([
+    {
+      coverUrl: 'https://images.igdb.com/igdb/image/upload/t_cover_big/co1.jpg',
+      screenshotUrls: 'https://images.igdb.com/igdb/image/upload/t_screenshot_big/sc1.jpg',
+    },
+  ]);
+  const coverUrl = expect.stringMatching(/^\/games\/1\/cover/);
   expect((await market.visitor.get(`/ads/${ad.id}`)).game).toMatchObject({
     id: ad.gameId,
     platforms: ['switch', 'wiiu'],
     description: 'New words',
     fromIgdb: true,
     coverUrl,
-    screenshotUrls: ['https://images.igdb.com/igdb/image/upload/t_screenshot_big/sc1.jpg'],
+    screenshotUrls: [expect.stringMatching(/^\/games\/1\/pictures/)],
     videoUrls: ['https://www.youtube.com/watch?v=abc_DEF-123'],
   });
   expect(await market.visitor.search()).toMatchObject([{ coverUrl }]);

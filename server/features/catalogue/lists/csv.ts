@@ -108,12 +108,14 @@ function readGame(cell: (column: Column) => string, platforms: PlatformId[], yea
     throw new UserError(`the title is over ${LIMITS.titleLength} characters`);
   const listed = readListedTitle(cell('title'));
   if (!listed.title) throw new UserError('the title is empty');
+  const coverUrl = readUrls(cell('cover')).at(0);
   return {
     title: listed.title,
     otherNames: [...readAliases(cell('aliases')), ...listed.otherNames],
     platforms,
     releaseYear: listed.year ?? year,
-    coverUrl: readUrls(cell('cover'))[0],
+    coverUrl,
+    covers: coverUrl ? Object.fromEntries(platforms.map(platform => [platform, [coverUrl]])) : undefined,
     screenshotUrls: readUrls(cell('screenshots')),
     videoUrls: readUrls(cell('videos')),
     description,

@@ -1,4 +1,5 @@
 import type { Context } from '#server/context';
+import { TITLE, titleIn } from '#server/features/catalogue/games';
 import { operatorAddress } from '#server/features/members/operatorAddress';
 import { logAction, type Ruling } from '#server/features/moderation/log';
 import type { Transaction } from '#server/infra/db/transaction';
@@ -32,7 +33,7 @@ export const takedownMail = mailJob<{ entryId: number; decision: Decision }>({
       .innerJoin('users', 'users.id', 'entry.memberId')
       .leftJoin('ads', 'ads.id', 'entry.adId')
       .leftJoin('games', 'games.id', 'ads.gameId')
-      .select(['email', 'language', 'reason', 'adId', 'games.title', 'isHiddenWithSeller'])
+      .select(['email', 'language', 'reason', 'adId', ...TITLE, 'isHiddenWithSeller'])
       .where('entry.id', '=', entryId)
       .executeTakeFirst();
     if (!entry?.email) return null;
@@ -41,7 +42,10 @@ export const takedownMail = mailJob<{ entryId: number; decision: Decision }>({
     const text = paragraphs(
       `${subject}. ${t(`mail.decision.${decision}.effect`, { days: OBJECTION_DAYS })}`,
       entry.adId &&
-        t('mail.decision.ad', { title: entry.title ?? '', link: context.publicUrl() + adPath(String(entry.adId)) }),
+        t('mail.decision.ad', {
+          title: titleIn(t, { title: entry.title ?? '', localTitles: entry.localTitles ?? '' }),
+          link: context.publicUrl() + adPath(String(entry.adId)),
+        }),
       decision === 'restore' && entry.isHiddenWithSeller && t('mail.decision.waitsForSeller'),
       // The reason for undoing is a note for the log.
       RESTRICTIONS.includes(decision) && statement(t, context, entryId, entry.reason),

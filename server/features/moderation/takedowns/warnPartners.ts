@@ -1,4 +1,5 @@
 import { isAccepted, isWaiting } from '#server/features/ads/offerSql';
+import { checkedTitle, TITLE } from '#server/features/catalogue/games';
 import { operatorAddress } from '#server/features/members/operatorAddress';
 import { shownName } from '#server/features/members/standing';
 import { inTransaction, type Transaction } from '#server/infra/db/transaction';
@@ -30,14 +31,14 @@ export const warningMail = mailJob<Warning>({
     const about = await context.db
       .selectFrom(['users', 'ads'])
       .innerJoin('games', 'games.id', 'ads.gameId')
-      .select(['email', 'displayName', 'suspendedAt', 'title', 'isProvisional'])
+      .select(['email', 'displayName', 'suspendedAt', ...TITLE, 'isProvisional'])
       .where('users.id', '=', memberId)
       .where('ads.id', '=', adId)
       .executeTakeFirstOrThrow();
     if (!recipient || about.suspendedAt === null) return null;
     const text = t('mail.warning.text', {
       name: shownName(t, about.displayName),
-      title: about.isProvisional ? t('mail.aGame') : about.title,
+      title: checkedTitle(t, about),
       contact: operatorAddress(t, context),
     });
     return { recipient, subject: t('mail.warning.subject'), text, mentions: about.email ? [about.email] : [] };

@@ -1,21 +1,22 @@
-import { handoversOf } from '#src/utils/rules/ad/adTerms';
-import type { Ad } from '#src/utils/rules/ad/adViews';
-import { adStateNote, conditionOn, copyFacts, priceText } from '#src/utils/rules/ad/adWording';
-import { adPath } from '#src/utils/rules/core/pagePaths';
-import { platformName } from '#src/utils/rules/game/platforms';
-import { dotted, isolate } from '#src/utils/text/isolate';
-import type { Translator } from '#src/utils/text/translator';
 import type { Context } from '#server/context';
 import { readAd } from '#server/features/ads/read';
 import { markup, type Markup } from '#server/features/pages/markup';
 import { VISITOR } from '#server/infra/http/access';
+import { handoversOf } from '#src/utils/rules/ad/adTerms';
+import type { Ad } from '#src/utils/rules/ad/adViews';
+import { adStateNote, conditionOn, copyFacts, priceText } from '#src/utils/rules/ad/adWording';
+import { adPath } from '#src/utils/rules/core/pagePaths';
+import { inSize, screenshotsOn } from '#src/utils/rules/game/pictureUrls';
+import { platformName } from '#src/utils/rules/game/platforms';
+import { dotted, isolate } from '#src/utils/text/isolate';
+import type { Translator } from '#src/utils/text/translator';
 import { cover, firstView, picture } from './firstView';
 import { absolute, DEFAULT_PICTURE, type Preview } from './preview';
 
 export async function adPreview(context: Context, id: number): Promise<Preview> {
   const { t } = context;
   const ad = await readAd(context, id, VISITOR);
-  const pictureUrl = ad.gallery[0]?.url ?? ad.coverUrl;
+  const pictureUrl = ad.gallery[0]?.url ?? (ad.coverUrl && inSize(ad.coverUrl, 'large'));
   const facts = dotted(copyFacts(t, ad), ad.town, ad.exchangeMode !== 'off' && t('preview.openToExchange'));
   return {
     title: dotted(adStateNote(t, ad), `${isolate(ad.title)} (${platformName(t, ad.platformId)})`, priceText(t, ad)),
@@ -54,7 +55,7 @@ function offerData({ price, condition, status, reserved }: Ad): object {
 /** Laid out as AdContent is. */
 function adView(t: Translator, ad: Ad): Markup {
   const { game, gallery, platformId } = ad;
-  const slides = [...gallery.map(photo => photo.url), ...game.screenshotUrls];
+  const slides = [...gallery.map(photo => photo.url), ...screenshotsOn(game.screenshotUrls, platformId)];
   const state = adStateNote(t, ad);
   const condition = conditionOn(t, platformId, ad.condition);
   const terms = [
@@ -64,11 +65,11 @@ function adView(t: Translator, ad: Ad): Markup {
   const stageShape = gallery.length === 0 && slides.length > 0 ? 'screenshot' : 'photo';
   return markup`<div class="columns">
 <div class="gallery">
-<div class="stage ${stageShape}">${slides.length > 0 ? picture(slides[0]) : cover(game.coverUrl)}</div>
+<div class="stage ${stageShape}">${slides.length > 0 ? picture(slides[0]) : cover(ad.coverUrl)}</div>
 ${slides.length > 1 && markup`<div class="thumbnails">${slides.map(() => markup`<span></span>`)}</div>`}
 </div>
 <div class="details">
-<div class="summary">${slides.length > 0 && cover(game.coverUrl)}<div>
+<div class="summary">${slides.length > 0 && cover(ad.coverUrl)}<div>
 ${state && markup`<p class="badge">${state}</p>`}
 <h1>${game.title}</h1>
 <p class="muted">${dotted(platformName(t, platformId, 'name'), game.releaseYear, ad.edition)}</p>

@@ -1,14 +1,15 @@
-import { listedPrice } from '#src/utils/rules/ad/adTerms';
-import { toEuros } from '#src/utils/rules/core/money';
-import { gamePath } from '#src/utils/rules/core/pagePaths';
-import { platformName } from '#src/utils/rules/game/platforms';
-import { dotted } from '#src/utils/text/isolate';
-import type { Translator } from '#src/utils/text/translator';
 import type { Context } from '#server/context';
-import { findGame, toGameSummary } from '#server/features/catalogue/games';
+import { descriptionIn, findGame, toGameSummary } from '#server/features/catalogue/games';
 import { markup } from '#server/features/pages/markup';
 import type { Db } from '#server/infra/db/schema';
 import { notFound } from '#server/infra/errors';
+import { listedPrice } from '#src/utils/rules/ad/adTerms';
+import { toEuros } from '#src/utils/rules/core/money';
+import { gamePath } from '#src/utils/rules/core/pagePaths';
+import { inSize } from '#src/utils/rules/game/pictureUrls';
+import { platformName } from '#src/utils/rules/game/platforms';
+import { dotted } from '#src/utils/text/isolate';
+import type { Translator } from '#src/utils/text/translator';
 import { cover, firstView } from './firstView';
 import type { Preview } from './preview';
 
@@ -18,16 +19,18 @@ const MOST_COUNTED = 100;
 export async function gamePreview({ db, t }: Context, id: number): Promise<Preview> {
   const row = await findGame(db, id);
   if (!row || row.isRejected) throw notFound('game');
-  const game = toGameSummary(row);
+  const game = toGameSummary(t, row);
   const facts = dotted(game.releaseYear, game.platforms.map(id => platformName(t, id)).join(', '));
+  // Wikipedia's words may only be shown with their link.
+  const { text, articleUrl } = descriptionIn(t, row);
   const onSale = await onSaleText(t, db, row.id);
   return {
     title: game.title,
-    description: dotted(onSale, facts, row.description),
+    description: dotted(onSale, facts, !articleUrl && text),
     // No moderator has seen a provisional title yet.
     isIndexed: !game.provisional,
     path: gamePath(game.id),
-    picture: game.coverUrl,
+    picture: game.coverUrl && inSize(game.coverUrl, 'large'),
     firstView: firstView(markup`<div class="summary">${cover(game.coverUrl)}<div>
 <h1>${game.title}</h1>
 <p class="muted">${facts}</p>

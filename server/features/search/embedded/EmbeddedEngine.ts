@@ -1,16 +1,10 @@
 import type { Context } from '#server/context';
-import type {
-  GamesAsJson,
-  IndexLag,
-  KeptCards,
-  Meaning,
-  SearchEngine,
-  TextSearch,
-} from '#server/features/search/engine';
+import type { IndexLag, KeptCards, Meaning, SearchEngine, TextSearch } from '#server/features/search/engine';
+import type { GamesAsIds } from '#server/features/search/pickerPage';
 import { PLATFORM_IDS } from '#src/utils/rules/game/platforms';
 import type { GameQuery } from '#src/utils/rules/search/searchInput';
 import { PLATFORM_SHIFT } from './AdIndex';
-import { type TextCriteria, textCriteria, understandForAds } from './adText';
+import { textCriteria, understandForAds, type TextCriteria } from './adText';
 import { findAds } from './findAds';
 import { findGames } from './findGames';
 import type { FoundGames } from './GameRanks';
@@ -38,7 +32,7 @@ export class EmbeddedEngine implements SearchEngine {
     const mirror = (this.mirror = new Mirror(context.db));
     this.keptCards = {
       version: () => mirror.version,
-      cards: mirror.cards,
+      cards: language => mirror.cards[language],
       pointOf: id => mirror.ads.grid.spots.at(mirror.ads.columns.spot[id]),
     };
   }
@@ -85,12 +79,12 @@ export class EmbeddedEngine implements SearchEngine {
       meaning: async () => (first ?? matched()).meaning,
       async likeliestGame() {
         const { found } = matched();
-        if (found?.reading.aboutTitle && found.ids.length > 0) return JSON.parse(games.game(games.best(found)).json);
+        if (found?.reading.aboutTitle && found.ids.length > 0) return games.best(found);
       },
     };
   }
 
-  async findGames(query: GameQuery, ownIds: number[]): Promise<GamesAsJson> {
+  async findGames(query: GameQuery, ownIds: number[]): Promise<GamesAsIds> {
     this.latest = null;
     return findGames(this.mirror.games, query, ownIds);
   }

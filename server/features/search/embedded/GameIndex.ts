@@ -1,4 +1,4 @@
-import { describeRow, SEARCHED_GAME_FIELDS, summaryJson } from '#server/features/search/gameRows';
+import { describeRow, SEARCHED_GAME_FIELDS } from '#server/features/search/gameRows';
 import { standingOf } from '#server/features/search/typed/closeness';
 import { hasAnyOf, Likeliest, wantsOf } from '#server/features/search/typed/fitting';
 import type { Reading } from '#server/features/search/typed/reading';
@@ -6,30 +6,21 @@ import { Speller } from '#server/features/search/typed/Speller';
 import type { Terms } from '#server/features/search/typed/terms';
 import { understand, type Understood } from '#server/features/search/typed/understand';
 import { WordIndex } from '#server/features/search/WordIndex';
-import { type Row, splitList } from '#server/infra/db/schema';
+import { splitList, type Row } from '#server/infra/db/schema';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
-import { type FoundGames, GameRanks } from './GameRanks';
-
-export const INDEXED_GAME_FIELDS = [...SEARCHED_GAME_FIELDS, 'coverUrl'] as const;
+import { GameRanks, type FoundGames } from './GameRanks';
 
 export interface IndexedGame {
   title: string;
   otherNames: string;
   releaseYear: number | null;
   platforms: PlatformId[];
-  /** The summary, serialised. */
-  json: string;
 }
 
 export interface Searcher {
   seesProvisional: (id: number) => boolean;
   /** For each edition that has some of the typed words, their bits. */
   editionMasks?: (reading: Reading) => number[];
-}
-
-/** A string built by concatenation keeps all of its pieces alive; this copy does not. */
-function flat(text: string): string {
-  return Buffer.from(text).toString();
 }
 
 export class GameIndex {
@@ -42,7 +33,7 @@ export class GameIndex {
   /** Most games share their list of platforms with many others. */
   private readonly platformLists = new Map<string, PlatformId[]>();
 
-  put(row: Pick<Row<'games'>, (typeof INDEXED_GAME_FIELDS)[number]>): void {
+  put(row: Pick<Row<'games'>, (typeof SEARCHED_GAME_FIELDS)[number]>): void {
     const { id, title, otherNames, releaseYear } = row;
     const earlier = this.games[id] && describeRow(this.games[id]).terms;
     this.provisionalIds.delete(id);
@@ -57,7 +48,7 @@ export class GameIndex {
     this.platformLists.set(row.platforms, platforms);
     this.names.change(id, earlier, terms);
     this.ranks.put(id, shape, standingOf(title, row.popularity, platforms.length), series);
-    this.games[id] = { title, otherNames, releaseYear, platforms, json: flat(summaryJson(row)) };
+    this.games[id] = { title, otherNames, releaseYear, platforms };
     if (row.isProvisional) this.provisionalIds.add(id);
   }
 

@@ -1,11 +1,14 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { INDEXED_AD_FIELDS } from '#server/features/search/adKeys';
+import { SEARCHED_GAME_FIELDS } from '#server/features/search/gameRows';
 import { prepare, type Prepared } from '#server/infra/db/prepare';
-import { type RevisedTable, selectNewestRevision } from '#server/infra/db/revisions';
+import { selectNewestRevision, type RevisedTable } from '#server/infra/db/revisions';
 import type { Db } from '#server/infra/db/schema';
+import type { Language } from '#src/utils/text/catalogues';
+import { LANGUAGES } from '#src/utils/text/translator';
 import { AdIndex } from './AdIndex';
 import { CardCache } from './CardCache';
-import { GameIndex, INDEXED_GAME_FIELDS } from './GameIndex';
+import { GameIndex } from './GameIndex';
 
 /** Few enough that other requests hardly wait while they are taken in. */
 const ROWS_PER_READ: Record<RevisedTable, number> = { ads: 200, games: 50 };
@@ -16,7 +19,10 @@ type Revisions = Record<RevisedTable, number | null>;
 export class Mirror {
   readonly ads = new AdIndex();
   readonly games = new GameIndex();
-  readonly cards = new CardCache();
+  readonly cards = Object.fromEntries(LANGUAGES.map(language => [language, new CardCache()])) as Record<
+    Language,
+    CardCache
+  >;
   private readonly seen: Record<RevisedTable, number> = { ads: 0, games: 0 };
   private looking: Promise<Revisions[]> | null = null;
   private taking: Promise<void> | null = null;
@@ -72,7 +78,7 @@ export class Mirror {
   private async takeGames(): Promise<number> {
     const rows = await this.db
       .selectFrom('games')
-      .select(INDEXED_GAME_FIELDS)
+      .select(SEARCHED_GAME_FIELDS)
       .where('revision', '>', this.seen.games)
       .orderBy('revision')
       .limit(ROWS_PER_READ.games)
@@ -81,7 +87,7 @@ export class Mirror {
       this.games.put(row);
       this.seen.games = row.revision;
     }
-    this.cards.clear();
+    for (const language of LANGUAGES) this.cards[language].clear();
     return rows.length;
   }
 
@@ -95,7 +101,7 @@ export class Mirror {
       .execute();
     for (const row of rows) {
       this.ads.put(row);
-      this.cards.forget(row.id);
+      for (const language of LANGUAGES) this.cards[language].forget(row.id);
       this.seen.ads = row.revision;
     }
     return rows.length;

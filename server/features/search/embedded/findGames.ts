@@ -1,5 +1,4 @@
-import type { GamesAsJson } from '#server/features/search/engine';
-import { pickerPage, suitsPicker } from '#server/features/search/pickerPage';
+import { pickerPage, suitsPicker, type GamesAsIds } from '#server/features/search/pickerPage';
 import { isSameName } from '#server/features/search/typed/closeness';
 import { Shortlist } from '#server/infra/db/Shortlist';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
@@ -7,7 +6,7 @@ import type { GameQuery } from '#src/utils/rules/search/searchInput';
 import type { GameIndex } from './GameIndex';
 
 /** A page of the picker. Of the provisional games it has only the member's own. */
-export function findGames(index: GameIndex, { q, platform, cursor }: GameQuery, ownIds: number[]): GamesAsJson {
+export function findGames(index: GameIndex, { q, platform, cursor }: GameQuery, ownIds: number[]): GamesAsIds {
   const seesProvisional = (id: number): boolean => ownIds.includes(id);
   const { reading, found, corrected } = index.search(q, { seesProvisional });
   const best = new Shortlist(cursor);
@@ -26,6 +25,5 @@ export function findGames(index: GameIndex, { q, platform, cursor }: GameQuery, 
   }
 
   const platformsFound = (): PlatformId[] => found?.ids.flatMap(id => index.game(id).platforms) ?? [];
-  const { items, ...rest } = pickerPage(best, { reading, corrected }, found?.ids.length ? platformsFound : null);
-  return { items: items.map(id => index.game(id).json), ...rest };
+  return pickerPage(best, { reading, corrected }, found?.ids.length ? platformsFound : null);
 }

@@ -1,11 +1,12 @@
 import type { Context } from '#server/context';
-import type { GamesAsJson, IndexLag, SearchEngine, TextSearch } from '#server/features/search/engine';
+import type { IndexLag, SearchEngine, TextSearch } from '#server/features/search/engine';
+import type { GamesAsIds } from '#server/features/search/pickerPage';
 import type { RevisedTable } from '#server/infra/db/revisions';
 import { Cluster, ClusterFailure } from '#server/infra/opensearch/Cluster';
 import { FollowedIndex } from '#server/infra/opensearch/FollowedIndex';
 import { Follower } from '#server/infra/opensearch/Follower';
 import type { GameQuery } from '#src/utils/rules/search/searchInput';
-import { checkAddress, type Feeds, openFeeds } from './feeds';
+import { checkAddress, openFeeds, type Feeds } from './feeds';
 import { findAds } from './findAds';
 import type { AdText, Indexes, Titles } from './textSeam';
 import { openTitles } from './titles/openTitles';
@@ -77,7 +78,7 @@ export class OpenSearchEngine implements SearchEngine {
     };
   }
 
-  findGames(query: GameQuery, ownIds: number[]): Promise<GamesAsJson> {
+  findGames(query: GameQuery, ownIds: number[]): Promise<GamesAsIds> {
     return this.before(Date.now() + this.limitMs, this.titles.findGames(query, ownIds));
   }
 

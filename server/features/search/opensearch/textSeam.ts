@@ -1,4 +1,5 @@
-import type { GamesAsJson, Meaning, TextSearch } from '#server/features/search/engine';
+import type { Meaning, TextSearch } from '#server/features/search/engine';
+import type { GamesAsIds } from '#server/features/search/pickerPage';
 import type { Clause, FollowedIndex } from '#server/infra/opensearch/FollowedIndex';
 import type { GameQuery } from '#src/utils/rules/search/searchInput';
 
@@ -19,5 +20,5 @@ export interface Titles {
   catchUp: () => Promise<void>;
   /** For a text that is not blank. */
   understandForAds: (text: string) => Promise<AdText>;
-  findGames: (query: GameQuery, ownIds: number[]) => Promise<GamesAsJson>;
+  findGames: (query: GameQuery, ownIds: number[]) => Promise<GamesAsIds>;
 }

@@ -1,9 +1,10 @@
 import { DIGITS_OF } from '#server/infra/text/numerals';
 import { COST } from './closeness';
+import { editionsIn } from './editions';
 import type { Finder } from './finder';
-import { parseQuery, type Query, rewritten, type TypedWord } from './query';
-import { type Meaning, meaning, type Reading, readQuery } from './reading';
-import { type Correction, Speller } from './Speller';
+import { parseQuery, rewritten, without, type Query, type TypedWord } from './query';
+import { meaning, readQuery, type Meaning, type Reading } from './reading';
+import { Speller, type Correction } from './Speller';
 import { initialsTerm, isNumber, nameTerm, partInitialsTerm, type Terms } from './terms';
 
 const PLATFORM_WORDS = ['switch', 'nintendo', 'playstation', 'xbox', 'gamecube', 'gameboy', 'dreamcast', 'megadrive'];
@@ -13,9 +14,7 @@ for (const word of PLATFORM_WORDS) platformSpeller.add(word);
 /** Words about a copy and not its game. */
 const ABOUT_A_COPY = new Set(
   `used new sealed mint boxed box case manual complete cib loose only disc disk cartridge physical copy original pal
-  ntsc cheap with steelbook platinum classics essentials hits selects goty deluxe special limited collectors standard`.split(
-    /\s+/,
-  ),
+  ntsc cheap with`.split(/\s+/),
 );
 
 /** Other texts to try for one that fits no game, the likeliest first. */
@@ -40,13 +39,43 @@ export function* corrections<Found>(reading: Reading, finder: Finder<Found>): Ge
     const meant = ABOUT_A_COPY.has(word.text) ? '' : platformMeant(word, query, unknown.includes(word));
     if (meant !== undefined) asides.set(word, meant);
   }
-  const plainer = asides.size > 0 ? rewritten(query, asides) : '';
-  if (plainer) yield plainer;
+  const editions = [...editionsIn(query)];
+  const withoutAsides = (edition: TypedWord[]): string =>
+    rewritten(query, new Map([...asides, ...edition.map((word): [TypedWord, string] => [word, ''])]));
+  const plainTexts = (asides.size > 0 ? [[], ...editions] : editions).map(withoutAsides).filter(Boolean);
+  yield* plainTexts;
+  const plainer = editions.length > 0 ? withoutAsides(editions[0]) : plainTexts.at(0);
   yield* respelled(unknown);
+  yield* rejoined(query, unknown, finder);
   // A slip can make another word. But a series with a number that it has not reached is no slip for another series.
   if (words.length > 1 || query.words.length === 1) yield* respelled(suspects);
   if (plainer) yield* corrections(readQuery(parseQuery(plainer), vocabulary, true), finder);
   else yield* namesWithin(reading, finder);
+}
+
+/** "dark sidres": a word that was both split and misspelt. */
+function* rejoined<Found>(query: Query, unknown: TypedWord[], { speller }: Finder<Found>): Generator<string> {
+  for (const [index, second] of query.words.entries()) {
+    const first = query.words[index - 1];
+    if (
+      !first ||
+      ![first, second].some(word => unknown.includes(word)) ||
+      isNumber(first.text) ||
+      isNumber(second.text)
+    )
+      continue;
+    for (const { word } of speller
+      .near(first.text + second.text)
+      .sort((a, b) => a.slips - b.slips)
+      .slice(0, 3))
+      yield rewritten(
+        query,
+        new Map([
+          [first, word],
+          [second, ''],
+        ]),
+      );
+  }
 }
 
 /** A platform's name with a slip, or half typed behind a title. */
@@ -94,8 +123,7 @@ function* namesWithin<Found>({ query, needed, aboutTitle }: Reading, { vocabular
       const left = words.slice(start, start + extra);
       const kept = words.filter(word => !left.includes(word));
       if (left.some(({ text }) => isNumber(text) || DIGITS_OF.has(text))) continue;
-      if (vocabulary.has(nameTerm(kept.map(word => word.text))))
-        yield rewritten(query, new Map(left.map(word => [word, ''])));
+      if (vocabulary.has(nameTerm(kept.map(word => word.text)))) yield without(query, left);
     }
   }
 }

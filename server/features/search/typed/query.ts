@@ -74,3 +74,7 @@ export function rewritten({ pieces, words }: Query, changes: Map<TypedWord, stri
     .filter(Boolean)
     .join(' ');
 }
+
+export function without(query: Query, words: TypedWord[]): string {
+  return rewritten(query, new Map(words.map(word => [word, ''])));
+}

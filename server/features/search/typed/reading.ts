@@ -2,7 +2,7 @@ import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { COST } from './closeness';
 import { equivalentsOf } from './equivalents';
 import { splitsOf } from './joinedWords';
-import { isFollowedByNumber, joined, type PlatformName, type Query, rewritten, type TypedWord } from './query';
+import { isFollowedByNumber, joined, without, type PlatformName, type Query, type TypedWord } from './query';
 import {
   ARTICLES,
   bitsOf,
@@ -11,8 +11,9 @@ import {
   nameTerm,
   partInitialsTerm,
   UNNUMBERED,
-  type Vocabulary,
+  versionTerm,
   yearTerm,
+  type Vocabulary,
 } from './terms';
 
 /** One thing that some of the typed words may mean. */
@@ -40,7 +41,10 @@ export interface Reading {
 
 const OFTEN_MISREMEMBERED = new Set([...ARTICLES, 'and']);
 /** Words that people put round a title. */
-const FILLERS = new Set([...ARTICLES, ...'and n of for on in to part game games video edition version'.split(' ')]);
+const FILLERS = new Set([...ARTICLES, ...'and n of for on in to part game spiel video edition version'.split(' ')]);
+/** What is looked for, as in "switch games", and how that is tied to the rest. */
+const GENERAL = new Set(['games', 'videogames', 'spiele', 'videospiele']);
+const AFTER_GENERAL = new Set(['for', 'on', 'fur', 'fuer']);
 const LONGEST_SPLIT_WORD = 3;
 const SHORTEST_LONE_WORD = 4;
 
@@ -51,7 +55,9 @@ export function readQuery(query: Query, vocabulary: Vocabulary, isLenient: boole
   // The Wii in "wii sports" is the title's.
   const isTitle = inPlatforms.length < words.length && vocabulary.has(asName(words).terms[0]);
   const platformNames = isTitle ? [] : query.platformNames;
-  const titleWords = isTitle ? words : words.filter(word => !inPlatforms.includes(word));
+  const general = generalWordsIn(words);
+  const besidePlatforms = isTitle ? words : words.filter(word => !inPlatforms.includes(word));
+  const titleWords = isTitle ? words : besidePlatforms.filter(word => !general.includes(word));
 
   const isSpare = (word: TypedWord): boolean =>
     (isLenient ? FILLERS : OFTEN_MISREMEMBERED).has(word.text) && !isFollowedByNumber(word, words);
@@ -65,7 +71,10 @@ export function readQuery(query: Query, vocabulary: Vocabulary, isLenient: boole
     ...platformNames.flatMap(name => meaningsInTitles(name, query, vocabulary)),
     ...splitWords(titleWords, words, vocabulary),
     asName(words),
-    ...(isLenient ? withNumbersAside(wanted, titleWords) : []),
+    ...(isLenient ? [...withNumbersAside(wanted, titleWords), ...eitherVersion(titleWords, vocabulary)] : []),
+    ...(titleWords.length > 0 && titleWords.length < besidePlatforms.length && besidePlatforms.length < words.length
+      ? [asName(besidePlatforms)]
+      : []),
     ...(titleWords.length > 0 && titleWords.length < words.length ? [asName(titleWords)] : []),
   ];
   const platformWords = platformNames.flatMap(name => name.words);
@@ -75,8 +84,26 @@ export function readQuery(query: Query, vocabulary: Vocabulary, isLenient: boole
     needed: aboutTitle | bitsOf(platformWords),
     aboutTitle,
     platforms: platformsOf(platformNames),
-    titleText: rewritten(query, new Map(platformWords.map(word => [word, '']))),
+    titleText: without(query, titleWords.length > 0 ? platformWords : words),
   };
+}
+
+/** None if the text has nothing else. */
+function generalWordsIn(words: TypedWord[]): TypedWord[] {
+  const general = words.filter(
+    ({ text }, index) => GENERAL.has(text) || (AFTER_GENERAL.has(text) && GENERAL.has(words[index - 1]?.text)),
+  );
+  return general.length < words.length ? general : [];
+}
+
+/** "pokemon swsh" is Sword or Shield. */
+function eitherVersion(words: TypedWord[], vocabulary: Vocabulary): Meaning[] {
+  return words.slice(1).flatMap(({ text, bit }, before) => {
+    const halves = [text.slice(0, 2), text.slice(2)].map(letters => versionTerm(words[before].text, letters));
+    return text.length === 4 && halves.every(half => vocabulary.has(half))
+      ? halves.map(half => meaning(bit, [half], COST.initials))
+      : [];
+  });
 }
 
 export function onlyPlatformOf({ platforms }: Reading): PlatformId | undefined {

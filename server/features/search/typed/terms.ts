@@ -17,10 +17,11 @@ export const nameTerm = (words: string[]): string => `=${sameName(words)}`;
 export const partInitialsTerm = (letters: string): string => `^${letters}`;
 export const initialsTerm = (letters: string): string => `~${letters}`;
 export const yearTerm = (year: number | string): string => `@${year}`;
+export const versionTerm = (series: string, letters: string): string => `$${series} ${letters}`;
 export const UNNUMBERED = '#';
 
 export function isWordTerm(term: string): boolean {
-  return !'=^~@#'.includes(term[0]);
+  return !'=^~@#$'.includes(term[0]);
 }
 
 export function isNumber(word: string): boolean {
@@ -113,6 +114,13 @@ function addName(terms: Terms, name: string, words: Word[]): void {
   }
 }
 
+/** One of a pair of versions goes by two letters: the SW of Pokémon Sword, or the BD of Pokémon Brilliant Diamond. */
+function addVersion(terms: Terms, [series, ...rest]: Word[]): void {
+  const own = rest.filter(word => word.text !== 'version');
+  if (own.length === 0 || own.length > 2 || own.some(word => word.isNumeral)) return;
+  terms.set(versionTerm(series.text, own.length === 1 ? own[0].text.slice(0, 2) : lettersOf(own)), bitsOf(rest));
+}
+
 export interface Named {
   title: string;
   otherNames: string[];
@@ -136,6 +144,7 @@ export function describeGame({ title, otherNames, releaseYear }: Named): {
   const words = wordsIn(title, 0, TITLE_BITS - 1);
   addName(terms, title, words);
   for (const name of otherNames) addName(terms, name, wordsIn(name, TITLE_BITS, ALL_BITS - 1));
+  addVersion(terms, words);
   const numerals = bitsOf(words.filter(word => word.isNumeral));
   if (numerals === 0) terms.set(UNNUMBERED, 0);
   // FIFA 23 came out in 2022, and is not "fifa 2022".

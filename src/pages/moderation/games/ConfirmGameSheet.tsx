@@ -12,6 +12,7 @@ import { useT } from '#src/utils/hooks/useT';
 import { fieldErrors, type FieldErrors } from '#src/utils/rules/core/fields';
 import { gameConfirmation } from '#src/utils/rules/moderation/moderationInput';
 import type { GameLine } from '#src/utils/rules/moderation/moderationViews';
+import { typedYear, YearField } from './YearField';
 
 export function ConfirmGameSheet({ line, onClose }: { line: GameLine; onClose: () => void }): ReactNode {
   const t = useT();
@@ -20,7 +21,7 @@ export function ConfirmGameSheet({ line, onClose }: { line: GameLine; onClose: (
   const { busy, errors, failure, submit } = useSubmit(form);
 
   async function confirm(): Promise<FieldErrors | void> {
-    const releaseYear = form.releaseYear.trim() === '' ? null : Number(form.releaseYear);
+    const releaseYear = typedYear(form.releaseYear);
     const { data: body, error } = gameConfirmation.safeParse({ ...form, releaseYear, key: line.key });
     if (error) return fieldErrors(t, error);
     await rule('games/confirm', body, t('moderationPage.addedToCatalogue'));
@@ -45,10 +46,7 @@ export function ConfirmGameSheet({ line, onClose }: { line: GameLine; onClose: (
           error={errors.platformId}
           onPress={platformId => setForm({ ...form, platformId })}
         />
-        <TextField
-          label={t('moderationPage.year')}
-          inputMode="numeric"
-          maxLength={4}
+        <YearField
           value={form.releaseYear}
           error={errors.releaseYear}
           onChangeText={releaseYear => setForm({ ...form, releaseYear })}

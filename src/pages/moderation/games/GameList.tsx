@@ -14,8 +14,8 @@ import type { GameLine } from '#src/utils/rules/moderation/moderationViews';
 import { dotted } from '#src/utils/text/isolate';
 import { SPACE } from '#src/utils/theme/tokens';
 import { column } from '#src/utils/theme/useTheme';
-import { BarSheet } from './BarSheet';
 import { ConfirmGameSheet } from './ConfirmGameSheet';
+import { CorrectSheet } from './CorrectSheet';
 import { LineAds } from './LineAds';
 import { MergeSheet } from './MergeSheet';
 
@@ -27,16 +27,16 @@ export function GameList(): ReactNode {
   const query = useGameLinesInfiniteQuery();
   const { ask, sheet } = useRulingSheet();
   const [open, setOpen] = useState<{ choice: Choice; line: GameLine } | null>(null);
-  const [isBarring, setBarring] = useState(false);
+  const [isCorrecting, setCorrecting] = useState(false);
   const close = (): void => setOpen(null);
   return (
     <>
       <Row style={[column('page'), styles.bar]}>
         <Button
           look="quiet"
-          icon="slash"
-          label={t('moderationPage.ruling.bar.label')}
-          onPress={() => setBarring(true)}
+          icon="edit-2"
+          label={t('moderationPage.correctGame')}
+          onPress={() => setCorrecting(true)}
         />
       </Row>
       <Queue query={query} empty={{ icon: 'check-circle', message: t('moderationPage.noTitles') }}>
@@ -49,8 +49,8 @@ export function GameList(): ReactNode {
       </Queue>
       {open?.choice === 'confirm' && <ConfirmGameSheet line={open.line} onClose={close} />}
       {open?.choice === 'merge' && <MergeSheet line={open.line} onClose={close} />}
-      {isBarring && <BarSheet onClose={() => setBarring(false)} />}
-      {sheet}{' '}
+      {isCorrecting && <CorrectSheet onClose={() => setCorrecting(false)} />}
+      {sheet}
     </>
   );
 }

@@ -8,7 +8,15 @@ import { adInput } from '#src/utils/rules/ad/adInput';
 import { toEuros } from '#src/utils/rules/core/money';
 import { useUser } from '#src/utils/state/store';
 
-const NO_DETAILS = { screenshotUrls: [], videoUrls: [], description: '', fromIgdb: false, barredReason: null };
+const NO_DETAILS = {
+  screenshotUrls: [],
+  videoUrls: [],
+  description: '',
+  articleUrl: null,
+  ageRatings: [],
+  fromIgdb: false,
+  barredReason: null,
+};
 
 export function PreviewStep({ form }: FormProps): ReactNode {
   const { currentData: game } = useGameQuery(form.game?.id ?? skipToken);

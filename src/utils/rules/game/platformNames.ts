@@ -83,3 +83,9 @@ export function platformNamed(name: string): PlatformId | undefined {
 export function platformsCalled(words: string): PlatformId[] | undefined {
   return IN_SEARCHES.get(nameKey(words));
 }
+
+/** The one console that these words mean for a copy in hand. "Xbox" could be any, but nobody calls an Advance a Game Boy. */
+export function consoleCalled(words: string): PlatformId | undefined {
+  const named = platformsCalled(words);
+  return named?.length === 1 || named === FAMILIES.gameboy ? named.at(-1) : undefined;
+}

@@ -3,6 +3,7 @@ import { idField, oneOf, platformField, refuse, saying, textField } from '#src/u
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { cleanText } from '#src/utils/rules/core/text';
 import { newGame } from '#src/utils/rules/game/gameInput';
+import { PLATFORM_IDS } from '#src/utils/rules/game/platforms';
 import { emailField } from '#src/utils/rules/member/accountInput';
 import { GROUNDS, REPORT_KINDS, REPORT_REASON_IDS } from './moderationTerms';
 
@@ -46,10 +47,11 @@ export const remarkInput = z
 const gameLine = z.object({ key: z.string(saying('invalid.lineKey')), reason: optionalWords });
 
 const BAD_YEAR = saying('invalid.year');
+const releaseYear = z.int(BAD_YEAR).min(1970, BAD_YEAR).max(2100, BAD_YEAR).nullish();
 export const gameConfirmation = gameLine.extend({
   title: newGame.shape.title,
   platformId: platformField,
-  releaseYear: z.int(BAD_YEAR).min(1970, BAD_YEAR).max(2100, BAD_YEAR).nullish(),
+  releaseYear,
 });
 export const gameMerge = gameLine.extend({
   intoGameId: idField('invalid.catalogueGame'),
@@ -57,3 +59,14 @@ export const gameMerge = gameLine.extend({
   platformId: platformField.nullish(),
 });
 export const gameRejection = restrictionInput.safeExtend({ key: gameLine.shape.key });
+
+export const gameSplit = z.object({
+  /** Those that get an entry of their own. */
+  platforms: z
+    .array(platformField, saying('invalid.splitPlatforms'))
+    .min(1, saying('invalid.splitPlatforms'))
+    .max(PLATFORM_IDS.length),
+  releaseYear,
+  reason: optionalWords,
+});
+export type GameSplit = z.output<typeof gameSplit>;

@@ -37,6 +37,8 @@ export const MODERATION_ACTION_IDS = [
   'reinstate',
   'confirmGame',
   'mergeGame',
+  'splitGame',
+  'removePicture',
   'rejectGame',
   'barGame',
   'unbarGame',

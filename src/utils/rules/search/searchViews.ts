@@ -48,6 +48,8 @@ export type Miss = z.output<typeof missView>;
 
 export const adPageView = searchPage.extend({
   items: z.array(cardView),
+  /** The edition that was typed, if no copy has it. The items are then the game's other copies. */
+  missingEdition: z.string().optional(),
   /** On a first page with no items. */
   miss: missView.optional(),
 });

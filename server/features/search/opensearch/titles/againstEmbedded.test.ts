@@ -5,7 +5,7 @@ import { seedAds } from '#server/demo/seed';
 import { insertGame, updateGame } from '#server/features/catalogue/games';
 import { mergeGames } from '#server/features/catalogue/merge';
 import { fileRequest } from '#server/features/catalogue/requests';
-import { STARTER_GAMES } from '#server/features/catalogue/starterGames';
+import { BEST_KNOWN, starterGames } from '#server/features/catalogue/starter/starterGames';
 import { EmbeddedEngine } from '#server/features/search/embedded/EmbeddedEngine';
 import { wordsOf } from '#server/infra/text/words';
 import { Caller, signUp } from '#server/testing/client';
@@ -53,7 +53,9 @@ const ADS = 500;
   }
 
   const random = seededRandom(13);
-  const common = STARTER_GAMES.flatMap(game => wordsOf(game.title));
+  const common = starterGames()
+    .slice(0, BEST_KNOWN)
+    .flatMap(game => wordsOf(game.title));
   const rare = () => [1, 2, 3].map(() => random.pick([...'bdklmst']) + random.pick([...'aeio'])).join('');
   const madeUpTitle = () =>
     [

@@ -9,7 +9,7 @@ type GameRow = Pick<Row<'games'>, (typeof SEARCHED_GAME_FIELDS)[number]>;
 
 export const GAMES_INDEX: IndexSpec<GameRow> = {
   table: 'games',
-  format: 1,
+  format: 2,
   columns: SEARCHED_GAME_FIELDS,
   rowsPerStep: 200,
   toDocument,

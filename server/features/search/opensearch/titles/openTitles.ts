@@ -1,4 +1,3 @@
-import { summaryJson } from '#server/features/search/gameRows';
 import type { Indexes, Titles } from '#server/features/search/opensearch/textSeam';
 import type { Db } from '#server/infra/db/schema';
 import type { Cluster } from '#server/infra/opensearch/Cluster';
@@ -8,7 +7,7 @@ import { askingOf } from './ask';
 import { CandidateReader } from './CandidateReader';
 import { DictionaryFollower } from './DictionaryFollower';
 import { pickGames } from './pickGames';
-import { likeliestOf, type Sources, understandRemotely } from './understandRemotely';
+import { likeliestOf, understandRemotely, type Sources } from './understandRemotely';
 
 export function openTitles(db: Db, cluster: Cluster, indexes: Indexes): Titles {
   const follower = new DictionaryFollower(db);
@@ -22,10 +21,7 @@ export function openTitles(db: Db, cluster: Cluster, indexes: Indexes): Titles {
   return {
     catchUp: () => follower.catchUp(),
 
-    async findGames(query, ownIds) {
-      const { items, ...rest } = await pickGames(await sources(), query, ownIds);
-      return { items: await summariesOf(db, items), ...rest };
-    },
+    findGames: async (query, ownIds) => pickGames(await sources(), query, ownIds),
 
     async understandForAds(text) {
       const at = await sources();
@@ -40,23 +36,9 @@ export function openTitles(db: Db, cluster: Cluster, indexes: Indexes): Titles {
         isUnknown: !found,
         clauses: found ? adClauses(found) : [],
         async likeliestGame() {
-          if (!found?.reading.aboutTitle || found.games.length === 0) return undefined;
-          const json = (await summariesOf(db, [likeliestOf(found, dictionary)])).at(0);
-          return json && JSON.parse(json);
+          if (found?.reading.aboutTitle && found.games.length > 0) return likeliestOf(found, dictionary);
         },
       };
     },
   };
-}
-
-/** From the database, as cards are, so that an index that is behind never shows a game that was merged or erased. */
-async function summariesOf(db: Db, ids: number[]): Promise<string[]> {
-  if (ids.length === 0) return [];
-  const rows = await db
-    .selectFrom('games')
-    .select(['id', 'title', 'platforms', 'releaseYear', 'coverUrl', 'isProvisional'])
-    .where('id', 'in', ids)
-    .where('mergedInto', 'is', null)
-    .execute();
-  return rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)).map(summaryJson);
 }
