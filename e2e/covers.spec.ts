@@ -3,7 +3,7 @@ import { eventually, jpeg } from '#server/testing/fixtures';
 import { cards, choose, click, pickGame, tap, text } from './support/actions';
 import { expect, test } from './support/test';
 
-test('without a cover, the seller’s photo fills the card, and a drawn case does not repeat the title', async ({
+test('without a cover, the seller’s photo fills the card, and a drawn case carries its title as part of the picture', async ({
   market,
   open,
 }) => {
@@ -16,6 +16,7 @@ test('without a cover, the seller’s photo fills the card, and a drawn case doe
   expect(photo).toEqual({ ...card, height: expect.closeTo((card!.width * 4) / 3, 0) });
   await expect(page.getByText('Hades')).toHaveCount(1);
   await expect(page.getByText('Bloodborne')).toHaveCount(1);
+  await expect(page.locator('[data-lettering=Bloodborne]')).toBeVisible();
 });
 
 test('a loose copy is worded by its platform on cards, ads, offers and in mail', async ({ market, open }) => {

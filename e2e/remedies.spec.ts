@@ -58,6 +58,7 @@ for (const { name: size, options, look } of LOOKS) {
 
     await tap(page, 'Correct a game');
     await pickGame(page, 'mario kart 8', 'Mario Kart 8 Deluxe');
+    await tap(page, 'Bar a game');
     await field(page, 'Reason').fill('A sample reason.');
     await look(page, 'remedy-bar');
     await tap(page, 'Bar and send');

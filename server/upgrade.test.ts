@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import fs from 'node:fs';
-import mapValues from 'lodash/mapValues';
+import { asOfToday } from '#server/testing/releases/answers';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import SQLite from 'better-sqlite3';
@@ -39,21 +39,13 @@ function filesBelow(folder) {
   );
 }
 
-/** The catalogue's pictures now have addresses on this server. */
-function withPicturesFromHere(value, name = '') {
-  if (typeof value === 'string' && /^(coverUrl|screenshotUrls)$/.test(name))
-    return expect.stringMatching(/^\/games\/\d+\//);
-  if (Array.isArray(value)) return value.map(each => withPicturesFromHere(each, name));
-  return value && typeof value === 'object' ? mapValues(value, withPicturesFromHere) : value;
-}
-
 async function expectAnswers(caller, answers) {
   const present = {};
   for (const route of Object.keys(answers)) {
     const { status, body } = await caller.call('GET', route);
     present[route] = { status, body };
   }
-  expect(present).toMatchObject(withPicturesFromHere(answers));
+  expect(present).toMatchObject(asOfToday(answers));
 }
 
 async function expectPhotos(market, hashes) {

@@ -36,7 +36,7 @@ test('a change to what OpenSearch holds of a game needs a higher `format`', () =
       popularity: id,
     }),
   );
-  expect({ [GAMES_INDEX.format]: fingerprint([GAMES_INDEX.properties, documents]) }).toEqual({ 1: '200d9268c4a2' });
+  expect({ [GAMES_INDEX.format]: fingerprint([GAMES_INDEX.properties, documents]) }).toEqual({ 2: 'ac1ee6a8b6c1' });
 });
 
 test('a change to what OpenSearch holds of an ad needs a higher `format`', () => {

@@ -5,6 +5,7 @@ import { Member } from '#server/testing/client';
 import { eventually, writeInto } from '#server/testing/fixtures';
 import { foldersForEachTest } from '#server/testing/folders';
 import { launch, mustRun } from '#server/testing/process';
+import { asOfToday } from '#server/testing/releases/answers';
 import { restoreRelease } from '#server/testing/releases/folder';
 
 const { empty, serve } = foldersForEachTest();
@@ -83,7 +84,7 @@ test('duplicates are joined with their ads and offers, and namesakes stay apart'
   ).toEqual([]);
   const ben = new Member(market.url, release.members.ben.tokens[0], null);
   expect(await ben.get('/me/offers?box=sent')).toMatchObject(
-    release.members.ben.answers['/me/offers?box=sent'].body as object,
+    asOfToday(release.members.ben.answers['/me/offers?box=sent'].body as object),
   );
 
   const list = 'title,platform,year\nMoon Farmer,ps4,2020\nGrand Theft Auto V,ps5,2022\nGame of Thrones,ps3,2014';

@@ -3,6 +3,7 @@ import { joinGames } from '#server/features/curation/joinGames';
 import { openDatabase } from '#server/infra/db/open';
 import { splitLines } from '#server/infra/db/schema';
 import { marketForEachTest } from '#server/testing/eachTest';
+import { indexNewNames } from './gamesNamed';
 import { parseGames } from './lists/csv';
 import { mergeGames } from './merge';
 import { MAX_OTHER_NAMES } from './otherNames';
@@ -36,6 +37,7 @@ describe('beside the starter catalogue', () => {
   ];
   test.each(ONE_GAME.map(rows => [rows]))('%j is a starter game', async rows => {
     const before = await allGames(market.context.db);
+    await indexNewNames(market.context);
     for (const row of rows) await load(row);
     const identities = games => games.map(game => [game.id, game.title, game.releaseYear]);
     expect(identities(await allGames(market.context.db))).toEqual(identities(before));

@@ -47,7 +47,7 @@ type Reason = (typeof REASONS)[number];
 
 const platformsOf = (game: Identity): PlatformId[] => splitList<PlatformId>(game.platforms);
 const launchesOf = (platforms: PlatformId[]): number[] => platforms.map(platform => LAUNCH_YEARS[platform]);
-const oldestLaunch = (game: Identity): number => Math.min(...launchesOf(platformsOf(game)));
+
 const idFrom = (source: string, game: Identity): string | undefined =>
   splitList(game.sourceIds).find(id => id.startsWith(`${source}:`));
 const spread = (years: number[]): number => Math.max(...years) - Math.min(...years);
@@ -117,9 +117,15 @@ export interface Match<Game> {
   isAmongThem: boolean;
 }
 
-/** Compares a newcomer with the games that have one of its title's keys. */
-export function bestMatch<Game extends Identity>(games: Game[], newcomer: Identity): Match<Game> {
-  const reasons = games.map(game => reasonToJoin(game, newcomer));
+/** Compares a newcomer with the games that have one of its title's keys, or with those that share another name with it. */
+export function bestMatch<Game extends Identity>(
+  games: Game[],
+  newcomer: Identity,
+  byOtherName?: boolean,
+): Match<Game> {
+  const reasons = games.map(game =>
+    reasonToJoin(game, byOtherName ? { ...newcomer, titleKey: game.titleKey } : newcomer),
+  );
   const best = REASONS.find(reason => reasons.includes(reason));
   return {
     games: best ? games.filter((_, position) => reasons[position] === best) : [],
@@ -158,7 +164,11 @@ type Years = [number, number];
 
 /** By the consoles that they began on, so that no port makes a bridge to the next generation. */
 function areContemporaries(game: Identity, other: Identity): boolean {
-  return Math.abs(oldestLaunch(game) - oldestLaunch(other)) <= SPAN.contemporaries;
+  const isPort = (each: Identity, platform: PlatformId): boolean =>
+    yearsOn(each, platform).length > 0 && !yearsOn(each, platform).includes(Number(each.releaseYear));
+  const firstLaunches = (each: Identity): number[] =>
+    launchesOf(platformsOf(each).filter(platform => !isPort(each, platform)));
+  return anyWithin(SPAN.contemporaries, firstLaunches(game), firstLaunches(other));
 }
 
 /** A year from before the console's launch is the game's first, and says nothing about this platform. */

@@ -1,3 +1,4 @@
+import { distance } from 'fastest-levenshtein';
 import { splitLines, splitList, type Db } from '#server/infra/db/schema';
 import { groupBy } from '#server/infra/lists';
 import { DIGITS_OF } from '#server/infra/text/numerals';
@@ -14,6 +15,7 @@ import type { GameRecord } from './record';
 const SMALL_WORDS = new Set('the of and a ver version edition game video'.split(' '));
 /** So many words are hardly ever alike by chance. */
 export const TELLING_WORDS = 4;
+const [LETTERS_FOR_A_SLIP, MOST_SLIPS] = [10, 3];
 const PORT_MARKS = new Set(['64', 'hd', '3d']);
 
 interface Title {
@@ -91,13 +93,29 @@ function pairUp(brought: Title[], stored: Title[]): Map<Title, Title> {
     if (newcomers.has(short) && lonely.has(longer[0])) pairs.set(short, longer[0]);
     if (lonely.has(short) && newcomers.has(longer[0])) pairs.set(longer[0], short);
   }
+  const numbers = (title: Title): string => title.words.filter(word => /\d/.test(word) || word.length === 1).join();
+  const unpaired = groupBy(
+    [...lonely].filter(title => title.from !== 'elsewhere'),
+    title => `${title.keys[0].slice(0, 3)} ${numbers(title)}`,
+  );
+  for (const title of newcomers) {
+    const alike =
+      unpaired.get(`${title.keys[0].slice(0, 3)} ${numbers(title)}`)?.filter(other => isSpeltAlike(title, other)) ?? [];
+    if (alike.length === 1 && !pairs.has(title)) pairs.set(title, alike[0]);
+  }
   return pairs;
+}
+
+/** Japanese titles above all are written in several ways. */
+function isSpeltAlike(one: Title, other: Title): boolean {
+  const [key, otherKey] = [one.keys[0], other.keys[0]];
+  return one.from !== other.from && distance(key, otherKey) <= Math.min(MOST_SLIPS, key.length / LETTERS_FOR_A_SLIP);
 }
 
 function isSameGame(short: Title, long: Title): boolean {
   const further = long.words.filter(word => !short.words.includes(word) && !PORT_MARKS.has(word));
   if (short.from === long.from || further.some(word => /^\d+$/.test(word))) return false;
   if (short.from === 'elsewhere' || long.from === 'elsewhere')
-    return short.words.length >= TELLING_WORDS && further.length <= 1;
+    return short.words.length >= TELLING_WORDS && (further.length <= 1 || long.title.endsWith(`: ${short.title}`));
   return short.words.length > 1 || further.length === 0;
 }

@@ -6,7 +6,7 @@ import type { Progress } from '#server/infra/text/terminal';
 import { wordsOf } from '#server/infra/text/words';
 import { detailsFrom, type Sources } from './details';
 import { NO_DETAILS, updateGame } from './games';
-import { areListedApart, bestMatch, haveOwnIds, joined } from './identity';
+import { areListedApart, bestMatch, haveOwnIds, joined, type Match } from './identity';
 import { TELLING_WORDS, withLookalikes } from './lookalikes';
 import { withOtherNames } from './otherNames';
 import type { GameRecord } from './record';
@@ -70,8 +70,8 @@ async function mergeTitles(
     const known = stored.withIdOf(release);
     const found = known
       ? { entry: known, isSure: true }
-      : (findEntry(stored, namesakes.filter(isFree), release, onlyFillGaps) ??
-        findByOtherName(stored, stored.otherwiseNamed(release).filter(isFree), release));
+      : (findEntry(stored, bestMatch(namesakes.filter(isFree), release), release, onlyFillGaps) ??
+        findEntry(stored, matchByOtherName(stored.otherwiseNamed(release).filter(isFree), release), release));
     if (!found && release.records.every(record => record.onlyIfKnown)) return undefined;
 
     const entry = found?.entry ?? blankGame(release);
@@ -120,11 +120,10 @@ function inMatchingOrder(releases: Release[], stored: Game[]): Release[] {
 /** A row without a year can be one of several stored games. It is then not a new game, and is sure of none. */
 function findEntry(
   stored: StoredGames,
-  namesakes: Game[],
+  { games, isAmongThem }: Match<Game>,
   release: Release,
   addsNoDouble?: boolean,
 ): Found | undefined {
-  const { games, isAmongThem } = bestMatch(namesakes, release);
   const standing = (game: Game): Game => stored.standingFor(game, release);
   const isOneGame = new Set(games.map(standing)).size === 1;
   if (!isOneGame && !isAmongThem)
@@ -134,19 +133,17 @@ function findEntry(
   return { entry, isSure: isOneGame || release.releaseYear !== null || undated !== undefined };
 }
 
-/** Another name says less than a title, so it must lead to one game. A short one must also share a platform. */
-function findByOtherName(stored: StoredGames, named: Game[], release: Release): Found | undefined {
+/** Another name says less than a title, so a short one must also share a platform. */
+function matchByOtherName(named: Game[], release: Release): Match<Game> {
   const platforms = splitList(release.platforms);
   const games = named.filter(
     game =>
       (splitList(game.platforms).some(platform => platforms.includes(platform)) ||
         isTelling(game.title, release.title)) &&
       !haveOwnIds(game, release) &&
-      game.titleKey !== release.titleKey &&
-      bestMatch([game], { ...release, titleKey: game.titleKey }).games.length > 0,
+      game.titleKey !== release.titleKey,
   );
-  const standing = new Set(games.map(game => stored.standingFor(game, release)));
-  return standing.size === 1 ? { entry: games.find(game => standing.has(game)) ?? games[0], isSure: true } : undefined;
+  return bestMatch(games, release, true);
 }
 
 function isTelling(...titles: string[]): boolean {

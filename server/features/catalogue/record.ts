@@ -37,7 +37,7 @@ export interface GameRecord {
 /** The most screenshots, and the most videos, that a game has. */
 export const MAX_URLS = 50;
 
-const PUNCTUATION = /[\s"“”:;,.!?()[\]/•·–—−-]+/;
+const PUNCTUATION = /[\s"“”:;,.!?()[\]/•·★☆°*~–—−-]+/;
 
 function keyWords(title: string): string[] {
   const words = fold(title)
@@ -90,7 +90,8 @@ export function romanNumerals(title: string): string {
 
 const BRAND =
   /^(?:james bond(?= 007)|(?:walt )?disney(?:'s)?(?:[\W]+pixar)?|nickelodeon|dreamworks|ea sports|(?:marvel|tom clancy|sid meier|peter jackson|clive barker)'s)\W+(?=\w)/;
-const AFTERWORD = /(?<=\w)\W+(?:(?:the|a) (?:video ?|official )?game|for dreamcast|game of the movie)$/;
+const AFTERWORD =
+  /(?<=\w)\W+(?:(?:the|a) (?:video ?|official )?game|a telltale games series|for dreamcast|game of the movie)$/;
 
 /** The key without the words that a box has and a list often leaves out, as in "Tom Clancy's Splinter Cell". */
 export function bareKey(title: string): string {

@@ -1,7 +1,7 @@
 // Puts an import's records into an order of their own, so that the order of a file's rows decides nothing.
 import { joinList } from '#server/infra/db/schema';
-import { byCertainty, type Identity, platformYearsOf } from './identity';
-import { allPlatforms, type GameRecord, possibleKeys, titleKey } from './record';
+import { byCertainty, platformYearsOf, type Identity } from './identity';
+import { allPlatforms, possibleKeys, romanNumerals, titleKey, type GameRecord } from './record';
 
 /** Records that are one game on their face: one title and year or, without a year, one title and platform. */
 export interface Release extends Identity {
@@ -34,7 +34,7 @@ export function releasesOf({ keys, items }: Namesakes): Release[] {
     const { title, releaseYear, igdbId = null } = record;
     const key = keys.length === 1 ? keys[0] : titleKey(title);
     const sourceIds = joinList(record.sourceIds ?? []);
-    const name = `${key} ${igdbId} ${sourceIds} ${releaseYear ?? joinList(allPlatforms(record.platforms))}`;
+    const name = `${key} ${romanNumerals(title)} ${igdbId} ${sourceIds} ${releaseYear ?? joinList(allPlatforms(record.platforms))}`;
     const release = releases.get(name);
     if (release) release.records.push(record);
     else

@@ -37,7 +37,7 @@ test('the game that stays gains what it lacks, and the old id leads to it', asyn
     title: 'Moon Farmer',
     platforms: ['switch', 'ps4'],
     releaseYear: 2019,
-    coverUrl: 'https://example.com/old.jpg',
+    coverUrl: expect.stringMatching(/^\/games\/220\/cover/),
     description: 'Kept words',
   });
   expect(await rowOf(kept)).toMatchObject({ otherNames: 'Mondbauer\nLuna Farm', igdbId: 77, popularity: 40 });

@@ -122,7 +122,7 @@ test('a barred game’s ads are hidden, and whoever tries to list or offer it re
 });
 
 test('a merge is no way round a bar', async () => {
-  const [game, ad] = [await ana.game('Bloodborne'), await listAnyway('Bloodbourne', 'ps4')];
+  const [game, ad] = [await ana.game('Bloodborne'), await listAnyway('Bloodburn', 'ps4')];
   await mo.ok('POST', `/moderation/games/${game.id}/bar`, { grounds: ['illegalGame'] });
   await rule('merge', { intoGameId: game.id });
   expect((await ana.get(`/ads/${ad.id}`)).status).toBe('hidden');

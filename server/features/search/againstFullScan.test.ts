@@ -19,7 +19,8 @@ const position = fc.record({
 });
 
 const hasWords = text => ad => {
-  const words = wordsOf(`${ad.title} ${ad.title.replace(/(?<=[a-z])[A-Z]/g, ' $&')} ${ad.edition ?? ''}`);
+  const names = `${ad.title} ${ad.otherNames}`;
+  const words = wordsOf(`${names} ${names.replace(/(?<=[a-z])[A-Z]/g, ' $&')} ${ad.edition ?? ''}`);
   return text.split(' ').every(word => words.some(other => other.startsWith(word)));
 };
 const MEANT_BY = {
@@ -123,7 +124,7 @@ test('any filters, paged to the end between random edits, give what a full scan 
         .selectFrom('ads')
         .innerJoin('games', 'games.id', 'gameId')
         .selectAll('ads')
-        .select('title')
+        .select(['title', 'otherNames'])
         .execute();
       const { position: viewer, ...filters } = wanted;
       const params = Object.entries({ ...viewer, ...filters })

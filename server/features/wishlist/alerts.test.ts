@@ -55,7 +55,7 @@ test('check 8: a match sends one mail with the ad’s facts, is logged, and an e
   expect([mail.to, mail.subject, others]).toEqual(['ana@example.com', `${ZELDA} is for sale: 25 €`, []]);
   for (const fact of ['25 €', 'Switch · Good', '5 km away', `https://games.example/ad/${ad.id}`])
     expect([mail.text, mail.html]).toEqual([expect.stringContaining(fact), expect.stringContaining(fact)]);
-  expect(mail.html).toContain('src="https://covers.example/z.jpg"');
+  expect(mail.html).toContain('src="https://games.example/games/1/cover?');
   expect(mail.html).toContain('&lt;b&gt;Mine&lt;/b&gt; &amp; &quot;yours&quot;');
   expect((await ana.get('/me/alerts')).items).toMatchObject([
     {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text as NativeText, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useT } from '#src/utils/hooks/useT';
 import { platformName, type PlatformId } from '#src/utils/rules/game/platforms';
 import { caseArt, type Shape } from '#src/utils/theme/caseArt';
@@ -58,16 +58,11 @@ export function GameCase({ title, platformId, width }: Props): ReactNode {
           {title}
         </Lettering>
       ) : (
-        <Lettering style={[styles.lettering, { fontSize: 46 * unit, color: ink }]}>
-          {initial}
-        </Lettering>
+        <Lettering style={[styles.lettering, { fontSize: 46 * unit, color: ink }]}>{initial}</Lettering>
       )}
       <View style={[styles.tab, tab, { backgroundColor: PLATFORM_COLORS[platformId] }]}>
         {width >= MIN_LETTERED_WIDTH && (
-          <NativeText
-            allowFontScaling={false}
-            style={[styles.lettering, { fontSize: 6.5 * unit, letterSpacing: unit / 2 }]}
-          >
+          <Lettering style={[styles.lettering, { fontSize: 6.5 * unit, letterSpacing: unit / 2 }]}>
             {platformName(t, platformId).toUpperCase()}
           </Lettering>
         )}

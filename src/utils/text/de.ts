@@ -1896,10 +1896,6 @@ Du kannst dich auch an eine außergerichtliche Streitbeilegungsstelle oder an ei
       mailgun: '**Mailgun** stellt unsere E-Mails zu und erhält dafür deine Adresse und den Text jeder E-Mail.',
       noMail:
         '**Kein E-Mail-Dienst** ist eingerichtet. E-Mails werden auf dem Server ausgegeben und gespeichert, wo der Betreiber sie lesen kann. Die Kopie bleibt, bis der Betreiber sie entfernt oder du dein Konto löschst.',
-      pictures:
-        '**Spielbilder**, soweit der Katalog welche hat, werden direkt von dem dort genannten Anbieter geladen. Er sieht deine IP-Adresse.',
-      igdbPictures:
-        '**Spielbilder**, soweit der Katalog welche hat, werden direkt von IGDB (Twitch) oder einem anderen dort genannten Anbieter geladen. Er sieht deine IP-Adresse.',
       youTube: '**YouTube** (Google) wird nur kontaktiert, wenn du das Video zu einem Spiel abspielst.',
       adMob:
         '**AdMob** (Google) liefert die Werbebanner in der Handy-App, falls deine App welche zeigt. Wo das Gesetz eine Einwilligung verlangt, fragt es vorher, und du kannst deine Antwort im Konto ändern. Google erhält dann deine IP-Adresse und Angaben zu deinem Gerät. Die Web-App nutzt es nicht.',

@@ -1826,10 +1826,6 @@ You can also turn to an out-of-court dispute settlement body, or to a court.`,
       mailgun: '**Mailgun** delivers our e-mail, and so gets your address and each mail’s text.',
       noMail:
         '**No mail service** is set up. Mail is printed and saved on the server, where the operator can read it. The saved copy stays until the operator removes it or you delete your account.',
-      pictures:
-        '**Game pictures**, where the catalogue has them, load straight from the host that it names. That host sees your network address.',
-      igdbPictures:
-        '**Game pictures**, where the catalogue has them, load straight from IGDB (Twitch) or another host that it names. That host sees your network address.',
       youTube: '**YouTube** (Google) is contacted only if you play a game’s video.',
       adMob:
         '**AdMob** (Google) serves the banners in the phone app, if your app shows any. Where the law requires consent, it asks first, and you can change your answer in Account. Google then gets your network address and facts about your device. The web app does not use it.',

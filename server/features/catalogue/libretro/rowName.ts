@@ -23,7 +23,7 @@ const NOT_A_GAME = new RegExp(
   [
     /^\[bios\]|\b(?:demos?|sampler|kiosk|distribution|taikenban|tentou|tenpo-you|idu|freeloader|gameshark|code ?breaker|xploder)\b/,
     /\b(?:preview|bonus|press|promotion(?:al)?|install(?:ation)?|transfer|movie|download|test|trailer|beta|trial|check|special|setup|experience) (?:dis[ck]|dvd|cd|kit|version|edition|program|cartridge)\b/,
-    /\b(?:magazine?|revista|rivista)\b.*\d|e-catalog|installer|\bdlc$|action replay|game boy advance video|web browser|dream ?(?:key|passport|on\b)|add-on|\bthe trial$|\bupdate$/,
+    /\b(?:magazine?|revista|rivista)\b.*\d|e-catalog|endcap|installer|\bdlc$|action replay|game boy advance video|web browser|dream ?(?:key|passport|on\b)|add-on|\bthe trial$|\bupdate$/,
   ]
     .map(pattern => pattern.source)
     .join('|'),

@@ -36,7 +36,7 @@ function otherServices(t: Translator, { mailgun, fcm, igdb, banner, databaseUrl,
     bonsaiUrl && t('legal.service.search'),
     s3 && t('legal.service.storage'),
     t(mailgun ? 'legal.service.mailgun' : 'legal.service.noMail'),
-    t(igdb ? 'legal.service.igdbPictures' : 'legal.service.pictures'),
+
     t('legal.service.webPush'),
     fcm && t('legal.service.fcm'),
     t('legal.service.youTube'),

@@ -63,7 +63,7 @@ test('without a photo the picture is the cover, and without that our own', async
   const coverUrl = 'https://art.example/a.jpg?b=1&c=2';
   await updateGame(market.context.db, Number(ad.gameId), { coverUrl });
   for (const address of [`/ad/${ad.id}`, `/game/${ad.gameId}`])
-    expect((await open(address)).tags['og:image']).toBe(coverUrl);
+    expect((await open(address)).tags['og:image']).toMatch(/^https:\/\/games.example\/games\/1\/cover\?.*&size=large$/);
 });
 
 test('Product data follows the price and the deal', async () => {
