@@ -11,7 +11,9 @@ const TESTS = ['**/*.test.*', '**/testing/**', 'e2e/**', 'jest/**'];
 const WITHOUT_READERS = [
   'src/utils/text/**',
   'src/utils/rules/game/platform*',
-  'server/features/catalogue/{igdb/**,lists/**,starterGames.ts}',
+  'src/utils/rules/list/{lineTokens,listLine,listColumns}.ts',
+'server/features/catalogue/{igdb/**,libretro/**,lists/**,open/**,lookalikes.ts,pacedFetch.ts}',
+'server/infra/http/download.ts',
   'server/features/places/{download,geonames,otherNames}.ts',
   'server/features/pages/legal/{pageFiles,pages}.ts',
   'server/features/search/**',

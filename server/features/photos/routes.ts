@@ -9,7 +9,7 @@ import { discardInTurns } from '#server/infra/http/discard';
 import { hourly } from '#server/infra/http/rateLimits';
 import { photoView } from '#src/utils/rules/ad/cardViews';
 import { LIMITS } from '#src/utils/rules/core/limits';
-import { Decoders } from './Decoders';
+import type { Decoders } from './Decoders';
 import { readPhoto, savePhoto } from './store';
 import { Uploads } from './Uploads';
 

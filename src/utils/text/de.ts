@@ -1424,6 +1424,7 @@ export const de: Catalogue = {
         'Wenn „{{title}}“ in Wahrheit zwei Spiele sind, wähle die Plattformen des einen. Sie bekommen einen eigenen Eintrag, mit ihren Anzeigen, Angeboten und Wünschen. Ein Wunsch für jede Plattform bleibt bei diesem Eintrag. Niemand wird benachrichtigt.',
       platforms: 'Plattformen des anderen Spiels',
       confirm: 'Teilen',
+      done: 'Das Spiel besteht jetzt aus zwei Einträgen',
     },
   },
 

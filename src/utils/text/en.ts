@@ -1371,6 +1371,7 @@ export const en = {
         'If “{{title}}” is really two games, choose the platforms of one. They get an entry of their own, with their ads, offers and wishes. A wish for any platform stays with this entry. Nobody is told.',
       platforms: 'Platforms of the other game',
       confirm: 'Split',
+      done: 'The game is now two entries',
     },
   },
 

@@ -1,4 +1,5 @@
-import { describeRow, SEARCHED_GAME_FIELDS } from '#server/features/search/gameRows';
+import type { SEARCHED_GAME_FIELDS } from '#server/features/search/gameRows';
+import { describeRow } from '#server/features/search/gameRows';
 import { standingOf } from '#server/features/search/typed/closeness';
 import { hasAnyOf, Likeliest, wantsOf } from '#server/features/search/typed/fitting';
 import type { Reading } from '#server/features/search/typed/reading';

@@ -24,7 +24,7 @@ export function SplitForm({ game, onClose }: { game: GameSummary; onClose: () =>
   async function split(): Promise<FieldErrors | void> {
     const { data: body, error } = gameSplit.safeParse({ platforms, releaseYear: typedYear(releaseYear) });
     if (error) return fieldErrors(t, error);
-    await rule(`games/${game.id}/split`, body, t('answer.gameSplit'));
+    await rule(`games/${game.id}/split`, body, t('moderationPage.split.done'));
     onClose();
   }
 
