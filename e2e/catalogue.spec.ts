@@ -34,11 +34,9 @@ test('a new GameCube ad shows its cover and a screenshot with no typing, from ou
   await field(page, 'Price').fill('40');
   await tap(page, 'Next');
   await goToStep(page, 'Preview');
-  for (const [name, width] of [
-    ['Cover of Pikmin 2', 228],
-    ['Screenshot 1', 640],
-  ] as const)
-    await expect(page.getByRole('img', { name }).first()).toHaveJSProperty('naturalWidth', width);
+  await expect(page.getByRole('img', { name: 'Cover of Pikmin 2' }).first()).toHaveJSProperty('naturalWidth', 228);
+  const screenshot = page.getByRole('img', { name: 'Screenshot 1' }).first();
+  await expect(screenshot.locator('img')).toHaveJSProperty('naturalWidth', 640);
   await expect(page.getByRole('link', { name: 'Find a video on YouTube' })).toBeVisible();
   await page.screenshot({ path: 'test-results/screens/catalogue-preview.png' });
 });
@@ -75,7 +73,7 @@ test('a German reader gets German titles, and is told of an edition that nobody 
   const page = await open('/', undefined, { locale: 'de-DE' });
   await expect(text(page, 'Pokémon Schwert')).toBeVisible();
   await page.screenshot({ path: 'test-results/screens/catalogue-cases.png' });
-  await page.getByRole('searchbox').fill('pokemon sword steelbook');
+  await page.getByRole('textbox').fill('pokemon sword steelbook');
   await expect(text(page, /^Keins in dieser Ausgabe/)).toBeVisible();
   await expect(cards(page)).toHaveCount(1);
 });

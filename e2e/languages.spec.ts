@@ -27,7 +27,7 @@ test('a German lists, haggles and completes with an English buyer', async ({ mar
   await field(seller, 'PLZ oder Ort').fill('10115');
   await tap(seller, 'Weiter');
   await field(seller, 'Im Katalog suchen').fill('hades');
-  await tap(seller, /^Hades/);
+  await tap(seller, /^Hades(?! II)/);
   await choose(seller, 'Switch');
   await tap(seller, 'Weiter');
   await choose(seller, 'Wie neu');

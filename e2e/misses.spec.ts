@@ -17,8 +17,8 @@ test('Browse names a corrected spelling, and says why a search found nothing', a
   await expect(text(page, 'Nobody is selling Metroid Dread right now')).toBeVisible();
   await search(page, 'dreamcast');
   await expect(text(page, 'Nobody is selling Dreamcast games right now')).toBeVisible();
-  await search(page, 'qqzzx');
-  await expect(text(page, 'We know no game called “qqzzx”')).toBeVisible();
+  await search(page, 'wqjvxzk');
+  await expect(text(page, 'We know no game called “wqjvxzk”')).toBeVisible();
   await tap(page, 'Show all ads');
   await expect(cards(page)).toHaveCount(4);
 

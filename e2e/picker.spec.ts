@@ -31,7 +31,7 @@ test('a title can be requested from under a list that has results, once for each
     await expect(reachable).toBeInViewport({ ratio: 1 });
 
   await search(page, 'halo');
-  await expect(button(page, /Halo 3/)).toBeVisible();
+  await expect(button(page, /Halo 3(?!:)/)).toBeVisible();
   for (const platform of ['Xbox 360', 'Xbox One']) {
     await tap(page, 'Request addition');
     await expect(field(page, 'Title')).toHaveValue('halo');

@@ -9,6 +9,7 @@ import {
   cards,
   choose,
   click,
+  countTaps,
   doubleTap,
   field,
   pickGame,
@@ -60,7 +61,7 @@ async function publishLosing(page: Page, nth: number) {
   await Promise.all([page.waitForEvent('requestfailed', isPublish), tap(page, /^Publish/)]);
 }
 
-test('ten games take at most 45 taps, from the Sell tab to My ads', async ({ market, open }) => {
+test('ten games take at most 30 taps, from the Sell tab to My ads', async ({ market, open }) => {
   const shelf = [
     [KART],
     [ODYSSEY],
@@ -74,7 +75,7 @@ test('ten games take at most 45 taps, from the Sell tab to My ads', async ({ mar
     ['Final Fantasy XIII', 'PS3'],
   ];
   const page = await open('/', await signUp(market, 'Ana'));
-  await page.evaluate(`taps = 0; addEventListener('pointerdown', () => taps++, true)`);
+  const tapsSoFar = await countTaps(page);
   await tap(page, 'Sell');
   await tap(page, 'Sell several');
   await expect(text(page, 'Pick your games one after another')).toBeVisible();
@@ -88,9 +89,10 @@ test('ten games take at most 45 taps, from the Sell tab to My ads', async ({ mar
     await tap(row(page, title), 'Condition: Good');
     await click(page.getByRole('dialog').getByRole('radio', { name: /^Worn/ }));
   }
-  for (const [index, [title]] of shelf.entries()) {
-    await click(price(page, title));
+  await click(price(page, KART));
+  for (const index of shelf.keys()) {
     await page.keyboard.insertText(String(10 + index));
+    await page.keyboard.press('Enter');
   }
   await tap(page, 'Next');
   await tap(page, 'Publish 10 games');
@@ -98,10 +100,10 @@ test('ten games take at most 45 taps, from the Sell tab to My ads', async ({ mar
   await expect(page).toHaveURL(/my-ads/);
   await expect(text(page, 'Drafts on this device')).toBeHidden();
 
-  const taps = await page.evaluate<number>('taps');
+  const taps = await tapsSoFar();
   console.log(`Ten games took ${taps} taps`);
   expect(taps).toBeGreaterThan(2 * shelf.length);
-  expect(taps).toBeLessThanOrEqual(45);
+  expect(taps).toBeLessThanOrEqual(30);
   const ads = await market.visitor.search('sort=cheapest');
   expect(ads.map(ad => [ad.title, ad.price])).toEqual(shelf.map(([title], index) => [title, 10 + index]));
   expect(ads.map(ad => ad.platformId).join()).toBe('switch,switch,switch,switch,ps4,ps4,ps4,xboxone,xboxone,ps3');

@@ -197,7 +197,7 @@ test('the picker takes a request for a missing game, and says when search is dow
   await expect(text(page, 'Search unavailable, try again')).toBeVisible();
   await page.unrouteAll();
   await tap(page, 'Try again');
-  await expect(button(page, /Halo 3/)).toBeVisible();
+  await expect(button(page, /Halo 3(?!:)/)).toBeVisible();
 });
 
 test('an ended session asks for sign-in where the member is, and signing in leads back to the draft', async ({

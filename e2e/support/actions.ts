@@ -141,3 +141,16 @@ export async function flickLeft(target: Locator) {
     await devtools.send('Input.dispatchMouseEvent', { type, ...point, button: 'left', timestamp: start + frame / 60 });
   }
 }
+
+/** As from the clipboard, into the field that has the focus. */
+export async function paste(page: Page, content: string) {
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.evaluate(copied => navigator.clipboard.writeText(copied), content);
+  await page.keyboard.press('Control+V');
+}
+
+/** Gives the function that tells how many taps there have been since. */
+export async function countTaps(page: Page) {
+  await page.evaluate(`taps = 0; addEventListener('pointerdown', () => taps++, true)`);
+  return () => page.evaluate<number>('taps');
+}

@@ -1,6 +1,6 @@
-// The app's cache folder, and the system's “Save as”.
+// The app's cache folder, and the system's “Save as” and “Open”.
 
-/** `outcome` is 'saved', 'dismissed' or 'failed'. `cache` maps paths to bytes, and `saved` file names to bytes. */
+/** `outcome` is 'saved', 'dismissed' or 'failed'. `cache` maps paths to bytes, and `saved` file names to bytes. `chosen` is the content of the file that is opened. */
 const files = {};
 
 const fileAccess = {
@@ -21,6 +21,12 @@ const fileAccess = {
 const errors = jest.requireActual('../../node_modules/@react-native-documents/picker/src/errors');
 const picker = {
   ...errors,
+  types: { csv: ['text/csv', 'text/comma-separated-values'], plainText: 'text/plain' },
+  pick: async () => [{ uri: 'content://documents/2', size: files.chosen.length }],
+  async keepLocalCopy({ files: [{ uri, fileName }] }) {
+    files.cache.set(`/app cache/${fileName}`, files.chosen);
+    return [{ status: 'success', sourceUri: uri, localUri: encodeURI(`file:///app cache/${fileName}`) }];
+  },
   async saveDocuments({ sourceUris: [uri], fileName }) {
     if (files.outcome === 'dismissed')
       throw Object.assign(new Error('user canceled'), { code: errors.errorCodes.OPERATION_CANCELED });

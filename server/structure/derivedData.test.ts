@@ -53,5 +53,5 @@ test('a change to what OpenSearch holds of an ad needs a higher `format`', () =>
     { edition: 'Collector’s Steelbook II', price: null, minOffer: 50, exchangeMode: 'off', inPerson: 0, codEnabled: 1 },
     { edition: null, price: null, minOffer: null, exchangeMode: 'specific', inPerson: 1, codEnabled: 1 },
   ].map(terms => ADS_INDEX.toDocument({ ...ad, ...terms }));
-  expect({ [ADS_INDEX.format]: fingerprint([ADS_INDEX.properties, documents]) }).toEqual({ 1: 'd019fabbe4f5' });
+  expect({ [ADS_INDEX.format]: fingerprint([ADS_INDEX.properties, documents]) }).toEqual({ 2: 'af074504dd9d' });
 });

@@ -88,9 +88,13 @@ export const ACCESS = [
   ['GET /unsubscribe/:token', 404, 404, 404, 404, 404, 404],
   ['POST /unsubscribe/:token', 404, 404, 404, 404, 404, 404],
   ['POST /games', 401, 201, 200, 403, 200, 200],
+  ['POST /games/resolve', 401, 200, 200, 403, 200, 200],
+  ['PUT /games/:id', 401, 200, 200, 403, 200, 200],
+  ['POST /me/ads/change', 401, 200, 200, 403, 200, 200],
   ['POST /games/requests', 401, 201, 201, 403, 201, 201],
   ['POST /photos', 401, 201, 201, 403, 201, 201],
   ['POST /ads', 401, 201, 201, 403, 201, 201],
+  ['PUT /ads/:id/price', 401, 403, 403, 403, 403, 200],
   ['PUT /ads/:id', 401, 403, 403, 403, 403, 200],
   ['DELETE /ads/:id', 401, 403, 403, 403, 403, 204],
   ['POST /ads/:id/pause', 401, 403, 403, 403, 403, 200],
@@ -173,6 +177,8 @@ export async function setScene(market: InMemoryMarketplace) {
     at: '2027-01-09T17:00:00Z',
     place: 'The station',
     carrier: 'dhl',
+    ids: [],
+    action: 'pause',
     platforms: ['wiiu'],
   };
   const ids: Record<string, string> = { photos: photo.id, ads: ad.id, offers: offer.id };

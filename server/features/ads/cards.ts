@@ -3,6 +3,7 @@ import { TITLE, titleIn } from '#server/features/catalogue/games';
 import { coverLink } from '#server/features/catalogue/pictures/slots';
 import { photoLinks } from '#server/features/photos/store';
 import { splitList, type Db } from '#server/infra/db/schema';
+import { toAnswer } from '#src/utils/rules/ad/adTerms';
 import type { Card, Listing } from '#src/utils/rules/ad/cardViews';
 import { toEuros } from '#src/utils/rules/core/money';
 import { kmBetween, toPoint, type Position } from '#src/utils/rules/place/distance';
@@ -14,6 +15,7 @@ export function selectCards(db: Db) {
     .selectFrom('ads')
     .innerJoin('games', 'games.id', 'ads.gameId')
     .select(['ads.id', 'ads.gameId', ...TITLE, 'coverUrl', 'covers', 'photoIds', 'platformId', 'edition', 'condition'])
+    .select(['ads.region', 'ageRating'])
     .select(['priceMode', 'price', 'minOffer', 'exchangeMode', 'town', 'createdAt'])
     .select(isReserved.as('reserved'));
 }
@@ -31,6 +33,8 @@ export function toCard(t: Translator, row: CardRow): Omit<Card, 'distanceKm'> {
     platformId: row.platformId,
     edition: row.edition,
     condition: row.condition,
+    region: row.region,
+    ageRating: row.ageRating,
     priceMode: row.priceMode,
     price: toEuros(row.price),
     minOffer: toEuros(row.minOffer),
@@ -48,13 +52,14 @@ export function toCardFrom(t: Translator, from: Position | null, row: CardRow & 
 export function selectListings(db: Db) {
   return selectCards(db)
     .select(['exchangeGameId', 'exchangePlatformId', 'topUpAmount', 'topUpPayer'])
-    .select(['inPerson', 'codEnabled', 'deliveryCost', 'updatedAt']);
+    .select(['inPerson', 'codEnabled', 'deliveryCost', 'hasManual', 'updatedAt']);
 }
 
 export function toListing(t: Translator, row: InferResult<ReturnType<typeof selectListings>>[number]): Listing {
   return {
     ...toCard(t, row),
     distanceKm: null,
+    hasManual: toAnswer(row.hasManual),
     exchangeGameId: row.exchangeGameId?.toString() ?? null,
     exchangePlatformId: row.exchangePlatformId,
     topUpAmount: toEuros(row.topUpAmount),

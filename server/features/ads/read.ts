@@ -4,20 +4,16 @@ import { hasBlocked, holds } from '#server/features/members/blocks';
 import { toStanding } from '#server/features/members/standing';
 import { photoLinks } from '#server/features/photos/store';
 import { placeById, toPlace } from '#server/features/places/lookup';
-import { byId, PAGE_PROBE, splitPage } from '#server/infra/db/paging';
 import { splitList, type Db, type Row } from '#server/infra/db/schema';
 import { notFound } from '#server/infra/errors';
-import type { AdStatus, MyAdTab } from '#src/utils/rules/ad/adStates';
 import type { Ad } from '#src/utils/rules/ad/adViews';
-import type { Expiry, MyAds } from '#src/utils/rules/ad/cardViews';
-import type { Cursor } from '#src/utils/rules/core/paging';
+import type { Expiry } from '#src/utils/rules/ad/cardViews';
 import { forPlatform } from '#src/utils/rules/game/pictureUrls';
 import { statusAt } from '#src/utils/rules/offer/offerStates';
 import { kmBetween, toPoint, type Position } from '#src/utils/rules/place/distance';
-import { selectCards, selectListings, toCard, toCardFrom, toListing } from './cards';
+import { selectListings, toCardFrom, toListing } from './cards';
 import { readDeal } from './deal';
 import { holdsAnyOf, pendingOfferCount } from './offerSql';
-import { countAds, expiredAdsOf } from './store';
 
 interface Viewer {
   id: number;
@@ -67,7 +63,7 @@ async function kmFromHome(db: Db, memberId: number, ad: Position): Promise<numbe
   return home ? kmBetween(toPoint(home), toPoint(ad)) : null;
 }
 
-function toExpiry({ expiresAt, expiredAt }: Pick<Row<'ads'>, keyof Expiry>): Expiry {
+export function toExpiry({ expiresAt, expiredAt }: Pick<Row<'ads'>, keyof Expiry>): Expiry {
   const text = (time: number | null): string | null => (time === null ? null : new Date(time).toISOString());
   return { expiresAt: text(expiresAt), expiredAt: text(expiredAt) };
 }
@@ -154,34 +150,5 @@ export async function readAd(
     offeredToMeStatus: toMe?.status ?? null,
     myOfferId: mine ? String(mine.id) : null,
     offeredToMeId: toMe ? String(toMe.id) : null,
-  };
-}
-
-export async function listMyAds(context: Context, sellerId: number, tab: MyAdTab, cursor?: Cursor): Promise<MyAds> {
-  const { db, now, t } = context;
-  const newestWith = (status: AdStatus) =>
-    selectCards(db)
-      .select(['status', 'expiresAt', 'expiredAt', pendingOfferCount(now()).as('pendingOffers')])
-      .where('sellerId', '=', sellerId)
-      .where('status', '=', status)
-      .where('ads.id', '<', cursor?.id ?? Number.MAX_SAFE_INTEGER)
-      .orderBy('ads.id', 'desc')
-      .limit(PAGE_PROBE)
-      .execute();
-  // A hidden ad shows among the paused ones, so that its owner learns what became of it.
-  const rows = [...(await newestWith(tab)), ...(tab === 'paused' ? await newestWith('hidden') : [])].sort(
-    (a, b) => b.id - a.id,
-  );
-  const { items, nextCursor } = splitPage(rows, byId);
-  return {
-    items: items.map(row => ({
-      ...toCard(t, row),
-      distanceKm: null,
-      status: row.status,
-      pendingOffers: row.pendingOffers,
-      ...toExpiry(row),
-    })),
-    nextCursor,
-    expiredCount: await countAds(expiredAdsOf(context, sellerId)),
   };
 }

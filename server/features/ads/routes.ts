@@ -1,13 +1,14 @@
 import * as z from 'zod';
+import { idParams, type Api } from '#server/infra/http/api';
 import { MY_AD_TABS } from '#src/utils/rules/ad/adStates';
 import { adCountView, adView, publicationView } from '#src/utils/rules/ad/adViews';
 import { myAdsView, offerableAdsView } from '#src/utils/rules/ad/cardViews';
 import { idField, oneOf, platformField, saying } from '#src/utils/rules/core/fields';
 import { cursorField } from '#src/utils/rules/core/paging';
-import { viewerQuery } from '#src/utils/rules/search/searchInput';
-import { idParams, type Api } from '#server/infra/http/api';
+import { queryText, viewerQuery } from '#src/utils/rules/search/searchInput';
+import { listMyAds } from './myAds';
 import { listOfferableAds } from './offerable';
-import { listMyAds, readAd } from './read';
+import { readAd } from './read';
 import { countAdsAt, findPublished } from './store';
 
 export const idempotencyKey = z
@@ -16,6 +17,7 @@ export const idempotencyKey = z
 export const placeIdField = idField('refusal.placeId');
 const myAdsQuery = z.object({
   status: oneOf(MY_AD_TABS).default('active'),
+  q: queryText,
   cursor: cursorField,
 });
 const offerableQuery = z
@@ -31,7 +33,7 @@ export function adRoutes(api: Api): void {
   api.get(
     '/me/ads',
     { schema: { querystring: myAdsQuery, response: { 200: myAdsView } } },
-    ({ context, memberId, query }) => listMyAds(context, memberId, query.status, query.cursor),
+    ({ context, memberId, query }) => listMyAds(context, memberId, query),
   );
 
   api.get(

@@ -3,9 +3,11 @@ import type { Context } from '#server/context';
 import { chosenGame, refuseIfBarred, toGameSummary } from '#server/features/catalogue/games';
 import { townKey } from '#server/features/places/keys';
 import { placeById, resolvePlace } from '#server/features/places/lookup';
-import { joinList, type Row } from '#server/infra/db/schema';
+import { joinList, splitList, type Row } from '#server/infra/db/schema';
 import { invalid } from '#server/infra/errors';
 import { photoErrors, type AdInput } from '#src/utils/rules/ad/adInput';
+import { toAnswer, toFlag } from '#src/utils/rules/ad/adTerms';
+import { decidingRating } from '#src/utils/rules/game/ageRatings';
 
 export type AdTermColumns = Awaited<ReturnType<typeof termColumns>>;
 
@@ -19,7 +21,7 @@ export function placeColumns({
 }
 
 /** Refuses what the catalogue and the places do not agree with. */
-export async function termColumns(context: Context, input: AdInput, usualPlaceId: number) {
+export async function termColumns(context: Context, input: AdInput, usualPlaceId: number, before?: Row<'ads'>) {
   const { db } = context;
   const { photos, inPerson, codEnabled, exchangeGameId, ...terms } = input;
   const game = await chosenGame(db, ['gameId', input.gameId], ['platformId', input.platformId]);
@@ -29,8 +31,13 @@ export async function termColumns(context: Context, input: AdInput, usualPlaceId
   const wanted = exchangeGameId
     ? await chosenGame(db, ['exchangeGameId', exchangeGameId], ['exchangePlatformId', input.exchangePlatformId])
     : null;
+  const kept = before?.gameId === game.id ? before : { region: null, hasManual: null, ageRating: null };
+  const { region = kept.region, hasManual = toAnswer(kept.hasManual), ageRating = kept.ageRating } = input;
   return {
     ...terms,
+    region,
+    hasManual: toFlag(hasManual),
+    ageRating: decidingRating(splitList(game.ageRatings)) ?? ageRating,
     ...placeColumns(await placeOfAd(context, input, usualPlaceId)),
     gameId: game.id,
     exchangeGameId: wanted?.id ?? null,

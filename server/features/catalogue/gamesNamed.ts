@@ -6,13 +6,13 @@ import { splitLines, splitList, type Db, type Row } from '#server/infra/db/schem
 import type { Transaction } from '#server/infra/db/transaction';
 import { allRows } from '#server/infra/jobs/stages';
 import { runSteps } from '#server/infra/jobs/steps';
-import { chunksOf } from '#server/infra/lists';
+import { chunksOf, groupBy } from '#server/infra/lists';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { isOnPlatform } from './games';
 import { bareKey, titleKey } from './record';
 
 const INDEXED_UP_TO = 'namesIndexedUpTo';
-const ROWS_PER_INSERT = 1_000;
+const ROWS_PER_STATEMENT = 1_000;
 
 export function keysOfTitle(title: string): string[] {
   return [titleKey(title), bareKey(title)];
@@ -41,7 +41,7 @@ async function indexNames({ db }: Transaction, games: Named[]): Promise<void> {
       .filter(key => key !== game.titleKey)
       .map(nameKey => ({ nameKey, gameId: game.id })),
   );
-  for (const some of chunksOf(rows, ROWS_PER_INSERT))
+  for (const some of chunksOf(rows, ROWS_PER_STATEMENT))
     await db
       .insertInto('gameNames')
       .values(some)
@@ -87,6 +87,24 @@ export async function gamesNamed(db: Db, title: string, platforms: PlatformId[])
   );
   const titled = games.filter(game => titleKey(game.title) === key);
   return titled.length > 0 ? titled : games;
+}
+
+/** The same for many titles at once and on any platform, by their keys. */
+export async function gamesByKeys(db: Db, keys: string[]): Promise<Map<string, Row<'games'>[]>> {
+  const games = db.selectFrom('games').selectAll().where('isProvisional', '=', 0).where('mergedInto', 'is', null);
+  const found: Row<'games'>[] = [];
+  for (const some of chunksOf([...new Set(keys)], ROWS_PER_STATEMENT)) {
+    found.push(...(await games.where('titleKey', 'in', some).execute()));
+    found.push(
+      ...(await games
+        .where('id', 'in', db.selectFrom('gameNames').select('gameId').where('nameKey', 'in', some))
+        .execute()),
+    );
+  }
+  const named = [...new Map(found.map(game => [game.id, game])).values()].flatMap(game =>
+    keysOf(game).map(key => ({ key, game })),
+  );
+  return new Map([...groupBy(named, each => each.key)].map(([key, same]) => [key, same.map(each => each.game)]));
 }
 
 /** The confirmed games with this text in a name, the shortest titles first. It reads every game, so it is for commands. */

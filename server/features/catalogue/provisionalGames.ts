@@ -1,10 +1,11 @@
+import { distance } from 'fastest-levenshtein';
 import { sql } from 'kysely';
 import type { Context } from '#server/context';
 import type { Db } from '#server/infra/db/schema';
-import { inTransaction } from '#server/infra/db/transaction';
+import { inTransaction, type Transaction } from '#server/infra/db/transaction';
 import { invalid } from '#server/infra/errors';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
-import { insertGame, isOnPlatform, refuseIfBarred } from './games';
+import { insertGame, isOnPlatform, refuseIfBarred, updateGame } from './games';
 import { gamesNamed, indexNewNames } from './gamesNamed';
 import { titleKey } from './record';
 import { fileRequest } from './requests';
@@ -46,8 +47,65 @@ export async function gameToList(
       .execute();
     const earlier = namesakes.find(game => isOnPlatform(game, platformId));
     if (earlier?.isRejected) throw invalid({ title: 'refusal.titleRejected' });
+    // The same title, with other capitals, accents or signs.
+    if (earlier && (await requestersOf(db, earlier.id))[0] === userId)
+      await respell(context, earlier.id, userId, title);
     const id = earlier?.id ?? (await insertGame(db, { title, platforms: platformId, isProvisional: 1 }));
     await fileRequest(context, { userId, title, platformId, gameId: id, wasMissing: Number(known.length === 0) });
     return { id, created: !earlier };
   });
+}
+
+/** Its author first. */
+async function requestersOf(db: Db, gameId: number): Promise<number[]> {
+  const requests = await db
+    .selectFrom('gameRequests')
+    .select('userId')
+    .where('gameId', '=', gameId)
+    .orderBy('id')
+    .limit(2)
+    .execute();
+  return requests.map(request => request.userId);
+}
+
+async function respell({ db }: Transaction, id: number, userId: number, title: string): Promise<void> {
+  const names = { title, titleKey: titleKey(title) };
+  await updateGame(db, id, names);
+  await db.updateTable('gameRequests').set(names).where('gameId', '=', id).where('userId', '=', userId).execute();
+}
+
+const MOST_SLIPS = 3;
+
+/**
+ * Mends a slip in the title of the member's own provisional game, on all of its ads. Returns the game to list under. That is
+ * another if the title is taken or quite different, or if others have a stake in the old one.
+ */
+export async function correctTitle(
+  outer: Context,
+  userId: number,
+  id: number,
+  title: string,
+  platformId: PlatformId,
+): Promise<number> {
+  await indexNewNames(outer);
+  await inTransaction(outer, async context => {
+    const { db } = context;
+    const key = titleKey(title);
+    const game = await selectProvisionalGames(db)
+      .select('titleKey')
+      .where('id', '=', id)
+      .where('isRejected', '=', 0)
+      .executeTakeFirst();
+    if (!game || distance(game.titleKey, key) > MOST_SLIPS || (await requestersOf(db, id)).join() !== String(userId))
+      return;
+    const obstacles = [
+      db.selectFrom('offerItems').select('id').where('gameId', '=', id),
+      db.selectFrom('games').select('id').where('titleKey', '=', key),
+      db.selectFrom('gameNames').select('gameId as id').where('nameKey', '=', key),
+      db.selectFrom('gameRequests').select('id').where('userId', '=', userId).where('titleKey', '=', key),
+    ];
+    for (const rows of obstacles) if (await rows.executeTakeFirst()) return;
+    await respell(context, id, userId, title);
+  });
+  return (await gameToList(outer, userId, title, platformId)).id;
 }

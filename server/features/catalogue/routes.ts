@@ -1,12 +1,12 @@
 import { PUBLIC } from '#server/infra/http/access';
-import { type Api, idParams } from '#server/infra/http/api';
+import { idParams, type Api } from '#server/infra/http/api';
 import { hourly, WRITE_RATE } from '#server/infra/http/rateLimits';
 import { messageView } from '#src/utils/rules/core/siteViews';
 import { newGame } from '#src/utils/rules/game/gameInput';
 import { gameView } from '#src/utils/rules/game/gameViews';
 import { gameRequest } from '#src/utils/rules/search/searchInput';
 import { readGame } from './games';
-import { gameToList } from './provisionalGames';
+import { correctTitle, gameToList } from './provisionalGames';
 import { requestGame } from './requests';
 
 export function catalogueRoutes(api: Api): void {
@@ -25,6 +25,12 @@ export function catalogueRoutes(api: Api): void {
     },
   );
 
+  api.put(
+    '/games/:id',
+    { config: hourly(100), schema: { params: idParams, body: newGame, response: { 200: gameView } } },
+    async ({ context, memberId, params, body }) =>
+      readGame(context, await correctTitle(context, memberId, params.id, body.title, body.platformId)),
+  );
   api.post(
     '/games/requests',
     { config: WRITE_RATE, schema: { body: gameRequest, response: { 201: messageView } } },

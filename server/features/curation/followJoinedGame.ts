@@ -4,6 +4,7 @@ import { currentGameId, findGame } from '#server/features/catalogue/games';
 import { moveRequest } from '#server/features/catalogue/requests';
 import { enforceBar } from '#server/features/moderation/takedowns/games';
 import { BY_MARKETPLACE, changeAd } from '#server/features/selling/changeAd';
+import { rateAds } from '#server/features/selling/followRatings';
 import { alertAcross } from '#server/features/wishlist/matchAd';
 import { moveWishes } from '#server/features/wishlist/wishes';
 import type { Db } from '#server/infra/db/schema';
@@ -65,6 +66,13 @@ export const followJoinedGame = steppedJob<{ fromId: number; correction?: Correc
       alertAcross(from, into),
       alertAcross(into, from),
       ...Object.values(FOLLOWERS).map(follow => follow(fromId)),
+      rateAds(game =>
+        game(
+          'games.id',
+          'in',
+          game.selectFrom('games as gone').select('gone.mergedInto').where('gone.id', '=', fromId),
+        ),
+      ),
       oneStep(context => enforceAnyBar(context, fromId)),
     ];
   },

@@ -4,6 +4,7 @@ import { coverLink } from '#server/features/catalogue/pictures/slots';
 import { insertAll } from '#server/infra/db/bulk';
 import type { Db, Row } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
+import { toAnswer } from '#src/utils/rules/ad/adTerms';
 import { toEuros } from '#src/utils/rules/core/money';
 import type { OfferItem } from '#src/utils/rules/offer/offerViews';
 import type { Translator } from '#src/utils/text/translator';
@@ -24,6 +25,7 @@ function selectItems(db: Db) {
       'isProvisional',
       'ads.status',
       'ads.soldAt',
+      'ads.ageRating',
       'reservations.offerId as heldBy',
     ]);
 }
@@ -36,9 +38,10 @@ export function readItems(db: Db, offerIds: number[]): Promise<ItemRow[]> {
 }
 
 export function toItem(t: Translator, row: ItemRow): OfferItem {
-  const { owner, platformId, condition, edition, status } = row;
+  const { owner, platformId, condition, edition, region, ageRating, status } = row;
   return {
-    ...{ owner, platformId, condition, edition },
+    ...{ owner, platformId, condition, edition, region, ageRating },
+    hasManual: toAnswer(row.hasManual),
     title: titleIn(t, row),
     coverUrl: coverLink(row.gameId, row, platformId),
     adId: row.adId?.toString() ?? null,
@@ -50,9 +53,11 @@ export function toItem(t: Translator, row: ItemRow): OfferItem {
 }
 
 export function addItems({ db }: Transaction, offerId: number, items: NewItem[]): Promise<void> {
-  const rows = items.map(({ owner, adId, gameId, platformId, condition, edition, price, deliveryCost }) => ({
-    ...{ offerId, owner, adId, gameId, platformId, condition, edition, price, deliveryCost },
-  }));
+  const rows = items.map(
+    ({ owner, adId, gameId, platformId, condition, edition, region, hasManual, price, deliveryCost }) => ({
+      ...{ offerId, owner, adId, gameId, platformId, condition, edition, region, hasManual, price, deliveryCost },
+    }),
+  );
   return insertAll(db, 'offerItems', rows);
 }
 

@@ -1,12 +1,11 @@
-import type { Listing } from '#src/utils/rules/ad/cardViews';
 import type { Context } from '#server/context';
 import { selectListings, toListing } from '#server/features/ads/cards';
 import { currentGameId } from '#server/features/catalogue/games';
 import type { Db } from '#server/infra/db/schema';
-import type { Refusal } from '#server/infra/errors';
-import { invalid } from '#server/infra/errors';
+import { invalid, type Refusal } from '#server/infra/errors';
 import { isOpen } from '#src/utils/rules/ad/adStates';
-import { listedPrice, type Party } from '#src/utils/rules/ad/adTerms';
+import { listedPrice, toFlag, type Party } from '#src/utils/rules/ad/adTerms';
+import type { Listing } from '#src/utils/rules/ad/cardViews';
 import { centsOf } from '#src/utils/rules/core/money';
 import type { OfferInput } from '#src/utils/rules/offer/offerInput';
 import type { Phrase } from '#src/utils/text/phrase';
@@ -19,7 +18,15 @@ export async function itemOf(db: Db, owner: Party, ad: Listing): Promise<NewItem
   const [price, deliveryCost] = [listedPrice(ad), ad.deliveryCost].map(euros =>
     euros === null ? null : centsOf(euros),
   );
-  return { ...ad, owner, adId: Number(ad.id), gameId: await currentGameId(db, Number(ad.gameId)), price, deliveryCost };
+  return {
+    ...ad,
+    owner,
+    hasManual: toFlag(ad.hasManual),
+    adId: Number(ad.id),
+    gameId: await currentGameId(db, Number(ad.gameId)),
+    price,
+    deliveryCost,
+  };
 }
 
 /** What the buyer gives: ads of their own, one copy that they describe, or nothing. */
@@ -30,7 +37,18 @@ export async function offeredCopies(context: Context, buyerId: number, sent: Off
     if (!offeredGameId || !platformId || !condition) return [];
     const gameId = await currentGameId(db, offeredGameId);
     return [
-      { owner: 'buyer', adId: null, gameId, platformId, condition, edition: null, price: null, deliveryCost: null },
+      {
+        owner: 'buyer',
+        adId: null,
+        gameId,
+        platformId,
+        condition,
+        edition: null,
+        region: null,
+        hasManual: null,
+        price: null,
+        deliveryCost: null,
+      },
     ];
   }
 

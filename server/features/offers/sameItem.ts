@@ -4,7 +4,7 @@ import type { Row } from '#server/infra/db/schema';
 import { isSameItem } from '#src/utils/rules/ad/adTerms';
 import type { NewItem } from './items';
 
-type Item = Pick<Row<'ads'>, 'gameId' | 'platformId' | 'condition' | 'edition'>;
+type Item = Pick<Row<'ads'>, 'gameId' | 'platformId' | 'condition' | 'edition' | 'region' | 'hasManual'>;
 
 /** Neither a join nor a split changes an item. */
 export async function isStillSameItem({ db }: Context, a: Item, b: Item): Promise<boolean> {
@@ -15,7 +15,7 @@ export async function isStillSameItem({ db }: Context, a: Item, b: Item): Promis
 export async function findChangedItem(context: Context, items: NewItem[]): Promise<NewItem | undefined> {
   const ads = await context.db
     .selectFrom('ads')
-    .select(['id', 'gameId', 'platformId', 'condition', 'edition'])
+    .select(['id', 'gameId', 'platformId', 'condition', 'edition', 'region', 'hasManual'])
     .where(
       'id',
       'in',

@@ -2,7 +2,7 @@ import pLimit, { type Limit } from 'p-limit';
 import { Refusal } from '#server/infra/errors';
 import { withSpool } from '#server/infra/storage/spool';
 import { phrase } from '#src/utils/text/phrase';
-import type { Decoders} from './Decoders';
+import type { Decoders } from './Decoders';
 import { DECODERS } from './Decoders';
 import type { PhotoFiles } from './files';
 

@@ -22,15 +22,14 @@ async function scanner() {
     .selectFrom('offers')
     .innerJoin('offerItems', 'offerId', 'offers.id')
     .selectAll('offers')
-    .select(['gameId', 'platformId'])
+    .select(['gameId', 'platformId', 'condition'])
     .orderBy('completedAt')
     .orderBy('offers.id')
     .execute();
   const wishes = await db.selectFrom('wishes').selectAll().execute();
   const users = await db.selectFrom('users').selectAll().execute();
   const isFree = id => users.some(user => user.id === id && user.suspendedAt === null);
-  return (gameId: number, platformId?: string) => {
-    const fits = row => row.gameId === gameId && (!platformId || !row.platformId || row.platformId === platformId);
+  function figures(fits) {
     const deals = offers.filter(
       offer =>
         fits(offer) &&
@@ -40,10 +39,25 @@ async function scanner() {
         ads.some(ad => ad.id === offer.adId && ad.hiddenAt === null),
     );
     const sides = deals.map(deal => [deal.sellerId, deal.buyerId].sort());
-    const amounts = [...new Map(deals.map((deal, index) => [sides[index].join(), deal.amount!])).values()];
+    const latest = [...new Map(deals.map((deal, index) => [sides[index].join(), deal])).values()];
+    const asked = ads.filter(ad => fits(ad) && ad.status === 'active' && ad.price);
+    const ofEachSeller = (rows, figure) =>
+      users.map(user => rows.filter(row => row.sellerId === user.id)).flatMap(own => (own.length ? figure(own) : []));
+    const paidTo = own => Math.round(100 * rangeOf(own.map(deal => deal.amount))!.median);
     return {
-      asking: rangeOf(ads.filter(ad => fits(ad) && ad.status === 'active' && ad.price).map(ad => ad.price!)),
-      sold: amounts.length >= 3 && new Set(sides.flat()).size >= 4 ? rangeOf(amounts) : null,
+      asking: rangeOf(ofEachSeller(asked, own => Math.min(...own.map(ad => ad.price)))),
+      sold:
+        latest.length >= 3 && new Set(sides.flat()).size >= 4
+          ? { ...rangeOf(latest.map(deal => deal.amount!)), median: rangeOf(ofEachSeller(latest, paidTo))!.median }
+          : null,
+    };
+  }
+  return (gameId: number, platformId?: string) => {
+    const fits = row => row.gameId === gameId && (!platformId || !row.platformId || row.platformId === platformId);
+    const graded = (...conditions) => figures(row => fits(row) && conditions.includes(row.condition));
+    return {
+      ...figures(fits),
+      grades: { loose: graded('disc_only'), boxed: graded('good', 'worn'), sealed: graded('new_sealed') },
       wantedBy: new Set(wishes.filter(wish => fits(wish) && isFree(wish.userId)).map(wish => wish.userId)).size,
     };
   };
@@ -54,10 +68,10 @@ test('after any changes, every guide is what a scan of all rows gives', async ()
   const games = [await mo.game(ZELDA), await mo.game('Hades')];
   const ads: { id: string; seller: (typeof members)[number] }[] = [];
   const reason = { reason: 'A sample reason' };
-  const terms = ({ game, platform, price }) => ({
+  const terms = ({ game, platform, price, pick = 0 }) => ({
     gameId: games[game].id,
     platformId: games[game].platforms[platform],
-    condition: 'good',
+    condition: ['good', 'worn', 'good', 'disc_only', 'new_sealed'][pick % 5],
     priceMode: 'offers',
     price,
     inPerson: true,
@@ -118,5 +132,5 @@ test('after any changes, every guide is what a scan of all rows gives', async ()
     await changes[step.change](step, ads[step.pick % ads.length]);
     await compare();
   }
-  expect([...seen].sort()).toEqual(['asking', 'platformId', 'sold', 'wantedBy']);
+  expect([...seen].sort()).toEqual(['asking', 'grades', 'platformId', 'sold', 'wantedBy']);
 }, 120_000);

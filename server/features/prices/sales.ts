@@ -1,4 +1,5 @@
 import type { Context } from '#server/context';
+import type { Condition } from '#src/utils/rules/ad/adTerms';
 import { SOLD_FIGURE, type Sale } from '#src/utils/rules/ad/priceGuide';
 import { DAY } from '#src/utils/rules/core/time';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
@@ -6,6 +7,7 @@ import type { PlatformId } from '#src/utils/rules/game/platforms';
 export interface DatedSale extends Sale {
   id: number;
   platformId: PlatformId;
+  condition: Condition;
   completedAt: number;
 }
 
@@ -22,7 +24,7 @@ export async function recentSales(
   for (const platformId of platforms) {
     const latest = db
       .selectFrom('offerItems')
-      .select(['offerId as id', 'adId', 'platformId', 'countedAt'])
+      .select(['offerId as id', 'adId', 'platformId', 'condition', 'countedAt'])
       .where('gameId', '=', gameId)
       .where('platformId', '=', platformId)
       .where('countedAt', '>', now() - SOLD_FIGURE.days * DAY)
@@ -35,7 +37,15 @@ export async function recentSales(
       .innerJoin('ads', 'ads.id', 'deal.adId')
       .innerJoin('users as seller', 'seller.id', 'offers.sellerId')
       .innerJoin('users as buyer', 'buyer.id', 'offers.buyerId')
-      .select(['deal.id', 'offers.sellerId', 'offers.buyerId', 'deal.platformId', 'amount as price', 'completedAt'])
+      .select([
+        'deal.id',
+        'offers.sellerId',
+        'offers.buyerId',
+        'deal.platformId',
+        'deal.condition',
+        'amount as price',
+        'completedAt',
+      ])
       .where('ads.hiddenAt', 'is', null)
       .where('seller.suspendedAt', 'is', null)
       .where('buyer.suspendedAt', 'is', null)

@@ -20,7 +20,7 @@ const NOT_ABOUT_MEMBERS = [
   'games',
   'gameNames',
   'pictures',
-  'askingPrices',
+
   'wishCounts',
   'heldPhotos',
   'jobs',

@@ -1,8 +1,9 @@
 // What both engines filter and sort by. Cursors hold these keys, so a cursor of one engine is good for the other.
 import type { Row } from '#server/infra/db/schema';
 import type { AdField } from '#src/utils/rules/ad/adInput';
-import { FARTHEST_KM, haversineOfKm, type Point, toPoint } from '#src/utils/rules/place/distance';
-import { type Method, METHOD_IDS, POSTED_WITHIN } from '#src/utils/rules/search/searchTerms';
+import { AGE_RATINGS, ageOf } from '#src/utils/rules/game/ageRatings';
+import { FARTHEST_KM, haversineOfKm, toPoint, type Point } from '#src/utils/rules/place/distance';
+import { METHOD_IDS, POSTED_WITHIN, type Method } from '#src/utils/rules/search/searchTerms';
 import type { AdSearch } from './AdSearch';
 
 /** The key that each field of the ad form goes into, or null if search has no use for it. */
@@ -10,7 +11,10 @@ export interface KeyOfField {
   gameId: 'gameId';
   platformId: 'platformId';
   edition: 'edition';
-  condition: null;
+  condition: 'condition';
+  region: 'region';
+  hasManual: null;
+  ageRating: 'ageRating';
   priceMode: 'methods';
   price: 'price';
   minOffer: 'price';
@@ -40,6 +44,9 @@ export const INDEXED_AD_FIELDS = [
   'gameId',
   'platformId',
   'edition',
+  'condition',
+  'region',
+  'ageRating',
   'priceMode',
   'price',
   'minOffer',
@@ -76,6 +83,19 @@ export function methodsOf(ad: IndexedAd): Method[] {
     in_person: ad.inPerson,
   };
   return METHOD_IDS.filter(method => offered[method]);
+}
+
+/** The values that an ad may have in each, for the filters that are set. */
+export function copyFilters({
+  regions,
+  conditions,
+  maxAge,
+}: AdSearch): [key: 'region' | 'condition' | 'ageRating', values: readonly string[]][] {
+  const filters: ReturnType<typeof copyFilters> = [];
+  if (regions?.length) filters.push(['region', regions]);
+  if (conditions?.length) filters.push(['condition', conditions]);
+  if (maxAge !== undefined) filters.push(['ageRating', AGE_RATINGS.filter(rating => ageOf(rating) <= maxAge)]);
+  return filters;
 }
 
 export interface KeyRanges {

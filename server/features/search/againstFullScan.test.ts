@@ -5,6 +5,9 @@ import { wordsOf } from '#server/infra/text/words';
 import { signUp } from '#server/testing/client';
 import { marketForEachTest } from '#server/testing/eachTest';
 import { updateAd } from '#server/testing/stored';
+import { CONDITION_IDS } from '#src/utils/rules/ad/adTerms';
+import { REGIONS } from '#src/utils/rules/ad/copyFacts';
+import { AGE_RATINGS } from '#src/utils/rules/game/ageRatings';
 import { PAGE_SIZE } from '#src/utils/rules/core/paging';
 import { haversine, kmBetween, toPoint } from '#src/utils/rules/place/distance';
 import { METHOD_IDS, POSTED_IDS, POSTED_WITHIN, SORTS } from '#src/utils/rules/search/searchTerms';
@@ -13,6 +16,7 @@ const market = marketForEachTest();
 const ADS = 1_200;
 const MOST_BLOCKED = 12;
 const sometimes = value => fc.option(value, { nil: undefined, freq: 2 });
+const rarely = value => fc.oneof({ arbitrary: fc.constant(undefined), weight: 5 }, value);
 const position = fc.record({
   lat: fc.integer({ min: 5100, max: 5350 }).map(n => n / 100),
   lng: fc.integer({ min: 1100, max: 1450 }).map(n => n / 100),
@@ -46,6 +50,9 @@ const query = fc.record({
   posted: sometimes(fc.constantFrom(...POSTED_IDS)),
   platforms: sometimes(fc.subarray(['switch', 'ps4', 'ps5', 'n64', 'xbox'], { minLength: 1 })),
   methods: sometimes(fc.subarray(METHOD_IDS, { minLength: 1, maxLength: 2 })),
+  regions: rarely(fc.subarray([...REGIONS], { minLength: 1 })),
+  conditions: rarely(fc.subarray([...CONDITION_IDS], { minLength: 1 })),
+  maxAge: rarely(fc.constantFrom(0, 6, 7, 12, 18)),
 });
 const edit = fc.tuple(
   fc.integer({ min: 1, max: ADS }),
@@ -54,6 +61,9 @@ const edit = fc.tuple(
     price: fc.option(fc.integer({ min: 50, max: 6000 })),
     gameId: fc.integer({ min: 1, max: 20 }),
     edition: fc.constantFrom(null, 'Deluxe'),
+    condition: fc.constantFrom(...CONDITION_IDS),
+    region: fc.constantFrom(null, ...REGIONS),
+    ageRating: fc.constantFrom(null, ...AGE_RATINGS),
   }),
 );
 
@@ -63,7 +73,21 @@ const blockedQuarters = fc.option(fc.subarray([0, 1, 2, 3]), { freq: 2 });
 /** The spec's rules, applied to every row with no index. */
 function expectedIds(
   ads,
-  { position: viewer, sort, q, gameId, priceMin, priceMax, maxKm, posted, platforms, methods },
+  {
+    position: viewer,
+    sort,
+    q,
+    gameId,
+    priceMin,
+    priceMax,
+    maxKm,
+    posted,
+    platforms,
+    methods,
+    regions,
+    conditions,
+    maxAge,
+  },
 ) {
   const priceOf = ad => ad.price ?? ad.minOffer ?? Infinity;
   const key = {
@@ -83,6 +107,8 @@ function expectedIds(
     .filter(ad => !maxKm || kmBetween(toPoint(viewer), toPoint(ad)) <= maxKm)
     .filter(ad => !posted || ad.createdAt >= market.context.now() - POSTED_WITHIN[posted])
     .filter(ad => !platforms || platforms.includes(ad.platformId))
+    .filter(ad => (!regions || regions.includes(ad.region)) && (!conditions || conditions.includes(ad.condition)))
+    .filter(ad => maxAge === undefined || (ad.ageRating && Number(/\d+/.exec(ad.ageRating)) <= maxAge))
     .filter(
       ad =>
         !methods ||

@@ -5,10 +5,15 @@ import { gamesListedBy } from '#server/features/catalogue/requests';
 import { blockedIdsReader } from '#server/features/members/blocks';
 import type { Api } from '#server/infra/http/api';
 import { translatorOf } from '#server/infra/http/language';
+import { hourly } from '#server/infra/http/rateLimits';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { pastedList } from '#src/utils/rules/list/listInput';
+import { resolvedListView } from '#src/utils/rules/list/listViews';
 import { adQuery, gameQuery } from '#src/utils/rules/search/searchInput';
 import { adPageView, gamePageView } from '#src/utils/rules/search/searchViews';
 import { cardWriter } from './cardWriter';
 import type { SearchEngine } from './engine';
+import { resolveList } from './pasted/resolveList';
 import { searchAds } from './searchAds';
 import { summariesOf } from './summaries';
 
@@ -38,6 +43,15 @@ export async function searchRoutes(api: Api, { db, now, settings }: Context, eng
     },
   );
 
+  api.post(
+    '/games/resolve',
+    {
+      config: hourly(300),
+      bodyLimit: 6 * LIMITS.pastedLength,
+      schema: { body: pastedList, response: { 200: resolvedListView } },
+    },
+    ({ context, body }) => resolveList(context, engine, body.text, body.limit),
+  );
   api.get(
     '/games/search',
     { config: { access: 'optional' }, schema: { querystring: gameQuery, response: { 200: gamePageView } } },

@@ -6,10 +6,14 @@ import { termColumns } from '#server/features/ads/termColumns';
 import { requireProfile } from '#server/features/members/profile';
 import type { Reasons } from '#server/features/offers/endOffers';
 import { endOffersAs } from '#server/features/offers/moveOffers';
+import type { Row } from '#server/infra/db/schema';
 import { inTransaction } from '#server/infra/db/transaction';
-import { conflict, Refusal } from '#server/infra/errors';
-import type { AdInput } from '#src/utils/rules/ad/adInput';
+import { conflict, invalid, Refusal } from '#server/infra/errors';
+import { AD_SECTIONS, type AdInput } from '#src/utils/rules/ad/adInput';
 import { isOpen, type OwnerAction } from '#src/utils/rules/ad/adStates';
+import type { SeveralChanged } from '#src/utils/rules/ad/cardViews';
+import { problemsIn } from '#src/utils/rules/core/fields';
+import { toEuros } from '#src/utils/rules/core/money';
 import { BY_SELLER, changeAd, createAd } from './changeAd';
 import { confirmDeal } from './confirmDeal';
 import { moveAd } from './moveAd';
@@ -42,10 +46,51 @@ export function editAd(
     const ad = await findOwnAd(context, id, sellerId);
     if (seenVersion && Date.parse(seenVersion) !== ad.updatedAt)
       throw new Refusal(409, 'invalid.adChangedSince', { updatedAt: 'invalid.adChangedSince' });
-    if (!isOpen(ad.status)) throw conflict(`invalid.notEditable.${ad.status}`);
+    refuseUnlessEditable(ad);
     // Only a deleted ad has no place.
-    await changeAd(context, ad, await termColumns(context, input, ad.placeId as number), BY_SELLER);
+    await changeAd(context, ad, await termColumns(context, input, ad.placeId as number, ad), BY_SELLER);
   });
+}
+
+function refuseUnlessEditable({ status }: Row<'ads'>): void {
+  if (!isOpen(status)) throw conflict(`invalid.notEditable.${status}`);
+}
+
+/** Leaves the ad's other terms as they are now, so it needs no version. */
+export function changePrice(outer: Context, id: number, sellerId: number, typed: unknown): Promise<void> {
+  return inTransaction(outer, async context => {
+    const ad = await findOwnAd(context, id, sellerId);
+    refuseUnlessEditable(ad);
+    if (ad.priceMode === 'swap') throw conflict('refusal.swapHasNoPrice');
+    const { data, error } = AD_SECTIONS.price.safeParse({
+      priceMode: ad.priceMode,
+      price: typed,
+      minOffer: toEuros(ad.minOffer),
+    });
+    if (!data) throw invalid({ price: Object.values(problemsIn(error))[0] });
+    if (data.price !== ad.price)
+      await changeAd(context, ad, { price: data.price, description: ad.description }, BY_SELLER);
+  });
+}
+
+/** Each by itself, so that one ad that cannot be changed holds back no other. */
+export async function changeOwnAds(
+  context: Context,
+  ids: number[],
+  memberId: number,
+  action: Exclude<OwnerAction, 'sold'>,
+): Promise<SeveralChanged> {
+  const refusals: SeveralChanged['refusals'] = [];
+  for (const id of new Set(ids)) {
+    try {
+      await changeOwnAd(context, id, memberId, action);
+    } catch (error) {
+      if (!(error instanceof Refusal) || error.status >= 500) throw error;
+      refusals.push({ id: String(id), message: context.t(error.problem) });
+    }
+    await context.pause();
+  }
+  return { refusals };
 }
 
 export function changeOwnAd(

@@ -2,13 +2,14 @@ import * as z from 'zod';
 import { readAd } from '#server/features/ads/read';
 import { idempotencyKey, oneAd, placeIdField } from '#server/features/ads/routes';
 import { WHILE_SUSPENDED } from '#server/infra/http/access';
-import { type Api, idParams, NO_CONTENT } from '#server/infra/http/api';
-import { WRITE_RATE } from '#server/infra/http/rateLimits';
-import { adEdit, adInput } from '#src/utils/rules/ad/adInput';
+import { idParams, NO_CONTENT, type Api } from '#server/infra/http/api';
+import { hourly, WRITE_RATE } from '#server/infra/http/rateLimits';
+import { adEdit, adInput, priceChange, severalAds } from '#src/utils/rules/ad/adInput';
 import { adView } from '#src/utils/rules/ad/adViews';
+import { severalChangedView } from '#src/utils/rules/ad/cardViews';
 import { saleInput } from '#src/utils/rules/offer/offerInput';
 import { followSeller } from './followSeller';
-import { changeOwnAd, editAd, publishAd, sellAd } from './ownAds';
+import { changeOwnAd, changeOwnAds, changePrice, editAd, publishAd, sellAd } from './ownAds';
 import { renewExpiredAds } from './renewAds';
 
 const publishHeaders = z.looseObject({ 'idempotency-key': idempotencyKey.optional() });
@@ -50,6 +51,19 @@ export function sellingRoutes(api: Api): void {
     },
   );
 
+  api.put(
+    '/ads/:id/price',
+    { config: WRITE_RATE, schema: { ...oneAd, body: priceChange } },
+    async ({ context, params, memberId, body }) => {
+      await changePrice(context, params.id, memberId, body.price);
+      return readAd(context, params.id, memberId);
+    },
+  );
+  api.post(
+    '/me/ads/change',
+    { config: hourly(200), schema: { body: severalAds, response: { 200: severalChangedView } } },
+    ({ context, memberId, body }) => changeOwnAds(context, body.ids, memberId, body.action),
+  );
   api.delete(
     '/ads/:id',
     { config: { ...WRITE_RATE, ...WHILE_SUSPENDED }, schema: { params: idParams, response: NO_CONTENT } },

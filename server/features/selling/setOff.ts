@@ -61,7 +61,7 @@ async function followWithOffers(context: Transaction, ad: Ad, before: Ad, { by, 
     const deal = ad.soldAt === null && (await findDeal(context.db, ad.id));
     if (deal) await endOffersAs(context, [deal], deal.role, { reason: reasons[deal.role], adId: ad.id });
     await endPendingOffers(context, ad.id, reasons);
-  } else if (!(await isStillSameItem(context, ad, before))) {
+  } else if ((by === 'seller' && ad.ageRating !== before.ageRating) || !(await isStillSameItem(context, ad, before))) {
     // A moderator's correction is about the same copy, so it leaves a deal alone.
     if (by === 'seller' && (await findDeal(context.db, ad.id))) throw conflict('invalid.itemIsReserved');
     await endPendingOffers(context, ad.id, reason ? { seller: reason, buyer: reason } : ITEM_CHANGED);

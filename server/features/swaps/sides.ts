@@ -29,6 +29,7 @@ const ALIKE_IN = [
   'platformId',
   'condition',
   'edition',
+  'region',
   'exchangeMode',
   'exchangeGameId',
   'exchangePlatformId',
@@ -78,7 +79,7 @@ function toSide(row: SwappableRow, wishes: Side['wishes']): Side {
 }
 
 function selectWishes(db: Db) {
-  return db.selectFrom('wishes').select(['userId', 'gameId', 'platformId', 'maxKm']);
+  return db.selectFrom('wishes').select(['userId', 'gameId', 'platformId', 'maxKm', 'region', 'boxedOnly']);
 }
 
 export async function readOwnSides(db: Db, memberId: number, gameIds: number[]): Promise<Side[]> {

@@ -17,7 +17,7 @@ export interface SwapAd extends WishedAd {
 /** An active, unreserved ad, with its seller's wishlist and home. */
 export interface SwapSide {
   ad: SwapAd;
-  wishes: Pick<Wish, 'gameId' | 'platformId' | 'maxKm'>[];
+  wishes: Pick<Wish, 'gameId' | 'platformId' | 'maxKm' | 'region' | 'boxedOnly'>[];
   home: Position | null;
 }
 
@@ -47,9 +47,8 @@ function wants({ ad, wishes, home }: SwapSide, offered: SwapAd): boolean {
   // A highest price is for buying, so it does not count here.
   if (ad.exchangeMode === 'any')
     return wishes.some(
-      ({ gameId, platformId, maxKm }) =>
-        gameId === offered.gameId &&
-        matchesWish(offered, { userId: ad.sellerId, gameId, platformId, maxKm, maxPrice: null }, home),
+      wish =>
+        wish.gameId === offered.gameId && matchesWish(offered, { ...wish, userId: ad.sellerId, maxPrice: null }, home),
     );
   return (
     ad.exchangeMode === 'specific' &&

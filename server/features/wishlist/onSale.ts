@@ -65,6 +65,8 @@ export async function toWishlistItems(context: Context, userId: number, wishes: 
       platformId: wish.platformId,
       maxPrice: toEuros(wish.maxPrice),
       maxKm: wish.maxKm,
+      region: wish.region,
+      boxedOnly: Boolean(wish.boxedOnly),
       alertsOn: Boolean(wish.alertsOn),
       createdAt: new Date(wish.createdAt).toISOString(),
       onSale: { count: ads.length, lowestPrice: lowest === UNPRICED ? null : toEuros(lowest) },

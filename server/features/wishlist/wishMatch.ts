@@ -1,6 +1,7 @@
-import type { PriceMode } from '#src/utils/rules/ad/adTerms';
+import type { Condition, PriceMode } from '#src/utils/rules/ad/adTerms';
+import { gradeOf, type Region } from '#src/utils/rules/ad/copyFacts';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
-import { kmBetween, type Position, toPoint } from '#src/utils/rules/place/distance';
+import { kmBetween, toPoint, type Position } from '#src/utils/rules/place/distance';
 
 /** Prices are in cents. */
 export interface Wish {
@@ -9,12 +10,16 @@ export interface Wish {
   platformId: PlatformId | null;
   maxPrice: number | null;
   maxKm: number | null;
+  region: Region | null;
+  boxedOnly: number | boolean;
 }
 
 export interface WishedAd extends Position {
   sellerId: number;
   gameId: number;
   platformId: PlatformId;
+  condition: Condition;
+  region: Region | null;
   priceMode: PriceMode;
   price: number | null;
   minOffer: number | null;
@@ -25,6 +30,7 @@ export interface WishedAd extends Position {
 export function matchesWish(ad: WishedAd, wish: Wish, home: Position | null): boolean {
   if (ad.sellerId === wish.userId || ad.gameId !== wish.gameId) return false;
   if (wish.platformId !== null && ad.platformId !== wish.platformId) return false;
+  if ((wish.region && ad.region !== wish.region) || (wish.boxedOnly && gradeOf(ad.condition) === 'loose')) return false;
   // Whatever a seller who takes offers asks, the least that they accept is what counts.
   const leastPrice = (ad.priceMode === 'fixed' ? ad.price : ad.minOffer) ?? 0;
   if (wish.maxPrice !== null && (ad.priceMode === 'swap' || leastPrice > wish.maxPrice)) return false;

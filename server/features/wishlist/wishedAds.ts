@@ -10,6 +10,8 @@ export const WISHED_AD_FIELDS = [
   'sellerId',
   'gameId',
   'platformId',
+  'condition',
+  'region',
   'priceMode',
   'price',
   'minOffer',
@@ -19,8 +21,8 @@ export const WISHED_AD_FIELDS = [
 ] as const;
 
 export function wishedAd(ad: WishedAd): WishedAd {
-  const { sellerId, gameId, platformId, priceMode, price, minOffer, codEnabled, lat, lng } = ad;
-  return { sellerId, gameId, platformId, priceMode, price, minOffer, codEnabled, lat, lng };
+  const { sellerId, gameId, platformId, condition, region, priceMode, price, minOffer, codEnabled, lat, lng } = ad;
+  return { sellerId, gameId, platformId, condition, region, priceMode, price, minOffer, codEnabled, lat, lng };
 }
 
 export async function homeOf(db: Db, userId: number): Promise<Position | null> {

@@ -36,6 +36,8 @@ export function addWish(outer: Context, userId: number, { gameId, ...changes }: 
       platformId: null,
       maxPrice: null,
       maxKm: null,
+      region: null,
+      boxedOnly: 0,
       alertsOn: 1,
       createdAt: context.now(),
     };
@@ -65,6 +67,8 @@ async function changed(
     platformId = wish.platformId,
     maxPrice = wish.maxPrice,
     maxKm = wish.maxKm,
+    region = wish.region,
+    boxedOnly = wish.boxedOnly,
     alertsOn = wish.alertsOn,
   } = changes;
   const { placeId } = await readProfile(context, userId);
@@ -74,7 +78,17 @@ async function changed(
   const { id: gameId } = await chosenGame(context.db, ['gameId', wish.gameId], ['platformId', newPlatform]);
   if (others.some(other => other.gameId === gameId && other.platformId === platformId))
     throw conflict('refusal.alreadyWished');
-  return { userId, gameId, platformId, maxPrice, maxKm, alertsOn: Number(alertsOn), createdAt };
+  return {
+    userId,
+    gameId,
+    platformId,
+    maxPrice,
+    maxKm,
+    region,
+    boxedOnly: Number(boxedOnly),
+    alertsOn: Number(alertsOn),
+    createdAt,
+  };
 }
 
 export function removeWish(outer: Context, userId: number, id: number): Promise<void> {

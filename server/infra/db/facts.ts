@@ -17,6 +17,7 @@ type Fact =
   | 'igdbSync'
   | 'openCatalogue'
   | 'catalogueEdition'
+  | 'ratingsFollowedUpTo'
   | 'searchIndexId'
   | 'postcodeCountries'
   | 'placesRanked'

@@ -21,6 +21,7 @@ import * as remedies from './migrations/018-remedies';
 import * as activity from './migrations/019-activity';
 import * as wholeDeals from './migrations/020-whole-deals';
 import * as openCatalogue from './migrations/021-open-catalogue';
+import * as copyFacts from './migrations/022-copy-facts';
 import type { Db } from './schema';
 
 export const MIGRATIONS = {
@@ -45,6 +46,7 @@ export const MIGRATIONS = {
   '019-activity': activity,
   '020-whole-deals': wholeDeals,
   '021-open-catalogue': openCatalogue,
+  '022-copy-facts': copyFacts,
 };
 
 /** Brings a database to the newest schema, or closes it. */

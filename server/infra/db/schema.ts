@@ -2,6 +2,8 @@
 import type { Generated, Kysely, Selectable } from 'kysely';
 import type { AdStatus } from '#src/utils/rules/ad/adStates';
 import type { Condition, ExchangeMode, Handover, Party, PriceMode } from '#src/utils/rules/ad/adTerms';
+import type { Region } from '#src/utils/rules/ad/copyFacts';
+import type { AgeRating } from '#src/utils/rules/game/ageRatings';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
 import type { AddressPurpose } from '#src/utils/rules/member/accountInput';
 import type { Delivery } from '#src/utils/rules/member/accountViews';
@@ -184,6 +186,10 @@ export interface Tables {
     platformId: PlatformId;
     edition: string | null;
     condition: Condition;
+    region: Region | null;
+    hasManual: Flag | null;
+    /** The catalogue's if it has one, and else the seller's. */
+    ageRating: AgeRating | null;
     priceMode: PriceMode;
     price: number | null;
     minOffer: number | null;
@@ -225,8 +231,7 @@ export interface Tables {
     expiredAt: number | null;
     revision: number;
   };
-  /** How many active ads ask each price. Triggers on `ads` keep it, so nothing else writes here. */
-  askingPrices: { gameId: number; platformId: PlatformId; price: number; copies: number };
+
   /** Sellers who are yet to be told of the ads that have expired since `openedAt`. */
   expiryNotices: { sellerId: number; openedAt: number; dueAt: number };
   photos: {
@@ -295,6 +300,8 @@ export interface Tables {
     platformId: PlatformId;
     condition: Condition;
     edition: string | null;
+    region: Region | null;
+    hasManual: Flag | null;
     price: number | null;
     deliveryCost: number | null;
     /** When a sale of this copy alone was completed. The price guide reads those. */
@@ -392,6 +399,8 @@ export interface Tables {
     platformId: PlatformId | null;
     maxPrice: number | null;
     maxKm: number | null;
+    region: Region | null;
+    boxedOnly: Generated<Flag>;
     alertsOn: Flag;
     createdAt: number;
     /** Set by a trigger and never cleared. Of a member's items for one game, all but one at most have it. */

@@ -24,7 +24,7 @@ export interface Release {
 }
 
 /** Fields that follow from a rule that has changed since, and not from what was stored. */
-const RULES_CHANGED = ['canRate', 'pendingOffer'];
+const RULES_CHANGED = ['asking', 'canRate', 'pendingOffer'];
 
 const ISO_TIME = /\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z/g;
 const UNIX_TIME = /\b1[789]\d{11}\b/g;

@@ -9,18 +9,12 @@ import { age } from '#src/utils/format/time';
 import { useT } from '#src/utils/hooks/useT';
 import { useAppNavigation } from '#src/utils/navigation/routes';
 import { copyFacts, priceText } from '#src/utils/rules/ad/adWording';
-import type { Card, MyCard } from '#src/utils/rules/ad/cardViews';
+import type { Card } from '#src/utils/rules/ad/cardViews';
 import { adPath } from '#src/utils/rules/core/pagePaths';
 import { COVER_RATIO, RADIUS, SPACE, TYPE } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
 
-export const AdCard = memo(function AdCard({
-  card,
-  width,
-}: {
-  card: Card & Partial<MyCard>;
-  width: number;
-}): ReactNode {
+export const AdCard = memo(function AdCard({ card, width }: { card: Card; width: number }): ReactNode {
   const t = useT();
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -35,12 +29,7 @@ export const AdCard = memo(function AdCard({
         <Cover game={card} platformId={card.platformId} width={width} />
         <Stack gap="xs" style={styles.badges}>
           {card.exchangeMode !== 'off' && <Badge label={t('method.exchange')} icon="repeat" tone="exchange" />}
-          {card.reserved && card.status !== 'sold' && <Badge label={t('ad.reserved')} tone="text" />}
-          {card.expiredAt ? <Badge label={t('ad.expired')} tone="danger" /> : null}
-          {card.status === 'hidden' && <Badge label={t('ad.takenDown')} tone="danger" />}
-          {card.pendingOffers ? (
-            <Badge label={t('ad.pendingOffers', { count: card.pendingOffers })} tone="accent" />
-          ) : null}
+          {card.reserved && <Badge label={t('ad.reserved')} tone="text" />}
         </Stack>
       </View>
       <View>

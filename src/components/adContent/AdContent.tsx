@@ -6,7 +6,6 @@ import { Heading, Price, Text } from '#src/components/ui/Text';
 import { useT } from '#src/utils/hooks/useT';
 import type { Ad } from '#src/utils/rules/ad/adViews';
 import { priceText } from '#src/utils/rules/ad/adWording';
-import { ratingName } from '#src/utils/rules/game/ageRatings';
 import { screenshotsOn } from '#src/utils/rules/game/pictureUrls';
 import { platformName } from '#src/utils/rules/game/platforms';
 import { dotted } from '#src/utils/text/isolate';
@@ -54,12 +53,7 @@ export function AdContent({ ad, badge, actions, sideBySide, headingLevel }: Prop
               {badge}
               <Heading level={headingLevel}>{game.title}</Heading>
               <Text size="small" tone="muted">
-                {dotted(
-                  platformName(t, platformId, 'name'),
-                  game.releaseYear,
-                  ad.edition,
-                  ...game.ageRatings.map(ratingName),
-                )}
+                {dotted(platformName(t, platformId, 'name'), game.releaseYear, ad.edition)}
               </Text>
               <Price size="title">{priceText(t, ad)}</Price>
             </Stack>

@@ -7,7 +7,9 @@ import { offerRangeText, titleOn } from '#src/utils/format/ad';
 import { longDate } from '#src/utils/format/time';
 import { useT } from '#src/utils/hooks/useT';
 import type { Ad } from '#src/utils/rules/ad/adViews';
-import { conditionOn } from '#src/utils/rules/ad/adWording';
+import { conditionOn, manualText } from '#src/utils/rules/ad/adWording';
+import { REGION_NAMES } from '#src/utils/rules/ad/copyFacts';
+import { isForAdults, ratingName } from '#src/utils/rules/game/ageRatings';
 import { dotted } from '#src/utils/text/isolate';
 import type { Translator } from '#src/utils/text/translator';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
@@ -17,6 +19,9 @@ export type Terms = Pick<
   Ad,
   | 'platformId'
   | 'condition'
+  | 'region'
+  | 'hasManual'
+  | 'ageRating'
   | 'priceMode'
   | 'price'
   | 'minOffer'
@@ -44,7 +49,16 @@ function linesOf(t: Translator, ad: Terms): Line[] {
   const { label, hint } = conditionOn(t, ad.platformId, ad.condition);
   const distance = typeof ad.distanceKm === 'number' && t('ad.kmAway', { km: ad.distanceKm });
   const lines: (Line | false)[] = [
-    { icon: 'disc', title: label, detail: hint },
+    {
+      icon: 'disc',
+      title: dotted(label, ad.region && REGION_NAMES[ad.region], manualText(t, ad.hasManual)),
+      detail: hint,
+    },
+    ad.ageRating !== null && {
+      icon: 'shield',
+      title: ratingName(ad.ageRating),
+      detail: isForAdults(ad) ? t('ad.adultsOnly') : undefined,
+    },
     {
       icon: 'tag',
       title: t(`ad.priceMode.${ad.priceMode}`),

@@ -7,20 +7,20 @@ import { Notice } from '#src/components/ui/Notice';
 import { pickPhotos } from '#src/utils/device/photos';
 import type { PhotoSource } from '#src/utils/device/photoTypes';
 import { toastError } from '#src/utils/device/toast';
+import { isPhotoAdvised, waitingText } from '#src/utils/drafts/adForm';
 import type { DraftPhoto } from '#src/utils/drafts/drafts';
 import { uploadPhoto } from '#src/utils/drafts/uploadPhoto';
 import { useT } from '#src/utils/hooks/useT';
 import { LIMITS } from '#src/utils/rules/core/limits';
-import { useAppDispatch } from '#src/utils/state/store';
+import { useAppDispatch, useAppSelector } from '#src/utils/state/store';
 import type { FormProps } from './formProps';
 import { PhotoTile } from './PhotoTile';
 
-export function ContentFields({
-  draftId,
-  form: { game, photos, description },
-  errors,
-  onChange,
-}: FormProps): ReactNode {
+export function ContentFields({ draftId, form, errors, onChange }: FormProps): ReactNode {
+  const { game, photos, description } = form;
+  const waiting = useAppSelector(({ drafts }) =>
+    photos.find(photo => !photo.uploaded && !photo.refusal && !(photo.key in drafts.uploads)),
+  );
   const t = useT();
   const dispatch = useAppDispatch();
   const room = Math.max(0, LIMITS.photosPerAd - photos.length);
@@ -65,6 +65,8 @@ export function ContentFields({
                 </Notice>
               ),
           )}
+          {waiting && !errors.photos && <Notice icon="upload-cloud">{waitingText(t, waiting)}</Notice>}
+          {isPhotoAdvised(form) && !game?.provisional && <Notice icon="camera">{t('adForm.photoAdvice')}</Notice>}
           <Row wrap>
             <Button
               grow

@@ -67,6 +67,7 @@ interface GroupProps<Value> {
   label: string;
   options: readonly Value[];
   nameOf: (option: Value) => string;
+  hint?: string;
   error?: string;
   /** Follows the last chip. */
   children?: ReactNode;
@@ -76,6 +77,7 @@ function ChipGroup<Value>({
   label,
   options,
   nameOf,
+  hint,
   error,
   children,
   role,
@@ -87,7 +89,7 @@ function ChipGroup<Value>({
   onPress: (option: Value) => void;
 }): ReactNode {
   return (
-    <Field label={label} error={error}>
+    <Field label={label} hint={hint} error={error}>
       <ChipRows role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label}>
         {options.map(option => (
           <Chip
@@ -110,6 +112,22 @@ export function ChooseOne<Value>({
   ...group
 }: GroupProps<Value> & { value: Value | null; onChange: (value: Value) => void }): ReactNode {
   return <ChipGroup {...group} role="radio" isOn={option => option === value} onPress={onChange} />;
+}
+
+/** For an optional fact: a tap on the chosen chip takes it back. */
+export function ChooseAtMostOne<Value>({
+  value,
+  onChange,
+  ...group
+}: GroupProps<Value> & { value: Value | null; onChange: (value: Value | null) => void }): ReactNode {
+  return (
+    <ChipGroup
+      {...group}
+      role="checkbox"
+      isOn={option => option === value}
+      onPress={option => onChange(option === value ? null : option)}
+    />
+  );
 }
 
 export function ChooseMany<Value>({

@@ -41,7 +41,8 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
 }
 
 /** With `hidesLabel`, only a screen reader gets the label: for a list, where each row would repeat it. */
-type TextFieldProps = FieldProps & TextInputProps & { label: string; hidesLabel?: boolean; trailing?: ReactNode };
+type TextFieldProps = FieldProps &
+  TextInputProps & { label: string; hidesLabel?: boolean; trailing?: ReactNode; ref?: Ref<TextInput> };
 
 export function TextField({ label, hidesLabel, hint, error, trailing, style, ...props }: TextFieldProps): ReactNode {
   const styles = useStyles();

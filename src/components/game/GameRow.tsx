@@ -5,7 +5,7 @@ import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { Cover } from './Cover';
 
 interface Props {
-  game: { title: string; coverUrl: string | null };
+  game: { title: string; coverUrl: string | null; thumbnailUrl?: string | null };
   platformId: PlatformId;
   facts: string;
   trailing?: ReactNode;

@@ -4,7 +4,9 @@ import { Row, Stack } from '#src/components/ui/Layout';
 import { Price, Text } from '#src/components/ui/Text';
 import { FIGURES, spreadText, wantedText } from '#src/utils/format/priceGuide';
 import { useT } from '#src/utils/hooks/useT';
+import { GRADES } from '#src/utils/rules/ad/copyFacts';
 import type { PriceGuide } from '#src/utils/rules/ad/marketViews';
+import { usualPrice } from '#src/utils/rules/ad/priceGuide';
 import { formatMoney } from '#src/utils/text/translator';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
@@ -16,13 +18,10 @@ interface Props {
   children?: ReactNode;
 }
 
-/** One platform's price guide: each median with its count and its extremes. */
+/** One platform's price guide: for each grade that has prices, each median with its count and its extremes. */
 export function PriceFigures({ title, guide, children }: Props): ReactNode {
   const t = useT();
-  const figures = FIGURES.flatMap(figure => {
-    const range = guide[figure];
-    return range ? [{ figure, range }] : [];
-  });
+  const grades = GRADES.filter(grade => usualPrice(guide.grades[grade]) !== null);
   return (
     <Stack role="group" aria-label={title} gap="s" style={useStyles().panel}>
       <Row wrap gap="xs" style={styles.head}>
@@ -33,20 +32,28 @@ export function PriceFigures({ title, guide, children }: Props): ReactNode {
           </Text>
         )}
       </Row>
-      {figures.length > 0 && (
-        <Row gap="l" style={styles.figures}>
-          {figures.map(({ figure, range }) => (
-            <Stack key={figure} fill>
-              <Text size="small">
-                {t(`prices.${figure}.label`)} <Price size="heading">{formatMoney(t, range.median)}</Price>
-              </Text>
-              <Text size="small" tone="muted">
-                {spreadText(t, figure, range)}
-              </Text>
-            </Stack>
-          ))}
+      {grades.map(grade => (
+        <Row key={grade} role="group" aria-label={t(`prices.grade.${grade}`)} gap="m" style={styles.figures}>
+          <Text size="small" strong style={styles.grade}>
+            {t(`prices.grade.${grade}`)}
+          </Text>
+          {FIGURES.map(figure => {
+            const range = guide.grades[grade][figure];
+            return (
+              range && (
+                <Stack key={figure} fill>
+                  <Text size="small">
+                    {t(`prices.${figure}.label`)} <Price>{formatMoney(t, range.median)}</Price>
+                  </Text>
+                  <Text size="caption" tone="muted">
+                    {spreadText(t, figure, range)}
+                  </Text>
+                </Stack>
+              )
+            );
+          })}
         </Row>
-      )}
+      ))}
       {children}
     </Stack>
   );
@@ -54,7 +61,8 @@ export function PriceFigures({ title, guide, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   head: { justifyContent: 'space-between' },
-  figures: { alignItems: 'flex-start' },
+  figures: { alignItems: 'baseline' },
+  grade: { minWidth: 64 },
 });
 
 const useStyles = themed(colors => ({

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { launchCamera } from 'react-native-image-picker';
 import { expectText, launch, marketForPhone, meanwhile, press, type } from '#jest/phoneApp';
+import { files } from '#jest/standIns/files';
 import { signUp } from '#server/testing/client';
 import { jpeg, writeInto } from '#server/testing/fixtures';
 import { mustRun } from '#server/testing/process';
@@ -56,4 +57,19 @@ test('after a Switch ad, a misspelt game on other platforms is found, with the p
   await expectText(/^Showing results for/);
   await press(/Elden Ring/);
   await screen.findByRole('radio', { name: 'PS5', checked: true });
+});
+
+test('a list comes from a file, which leaves no copy behind', async () => {
+  await launch('sell-several', await signUp(market, 'Cem'));
+  files.chosen = Buffer.from('Spiel;Preis\nBloodborne;9,50');
+  await press('Paste it');
+  await press('Choose a CSV file');
+  expect(await screen.findByLabelText('Price of Bloodborne')).toHaveDisplayValue('9.50');
+  expect(files.cache.size).toBe(0);
+});
+
+test('lines that are pasted into the search field become rows', async () => {
+  await launch('sell-several', await signUp(market, 'Dana'));
+  await type('Search the catalogue', 'Bloodborne 9 €\nSuper Metroid SNES 40 €');
+  expect(await screen.findByLabelText('Price of Super Metroid')).toHaveDisplayValue('40');
 });

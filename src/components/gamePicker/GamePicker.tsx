@@ -7,14 +7,17 @@ import { shortlistWith } from '#src/components/game/platformGroups';
 import { Button } from '#src/components/ui/Button';
 import { FormScroll, Stack } from '#src/components/ui/Layout';
 import { useGamesInfiniteQuery } from '#src/utils/api/catalogue';
+import { usePastedLines } from '#src/utils/device/pastedLines';
 import { namedGame, type NamedGame } from '#src/utils/format/namedGame';
 import { useDebounced } from '#src/utils/hooks/useDebounced';
 import { useT } from '#src/utils/hooks/useT';
+import { useStepBack } from '#src/utils/navigation/useStepBack';
 import { platformName, type PlatformId } from '#src/utils/rules/game/platforms';
 import { SPACE } from '#src/utils/theme/tokens';
 import { GameResults } from './GameResults';
 import { AnywayForm, RequestForm } from './MissingGameForms';
 import { NotInList } from './NotInList';
+import { PasteForm, type ListTaker } from './PasteForm';
 import type { OnPick, Purpose } from './purposes';
 
 export interface PickerHandle {
@@ -29,15 +32,18 @@ interface Props {
   usualPlatform?: PlatformId | null;
   startText?: string;
   onPick: OnPick;
+  /** With it, the picker also takes a whole list. */
+  list?: ListTaker;
   ref?: Ref<PickerHandle>;
 }
 
-export function GamePicker({ purpose, usualPlatform, startText = '', onPick, ref }: Props): ReactNode {
+export function GamePicker({ purpose, usualPlatform, startText = '', onPick, list, ref }: Props): ReactNode {
   const t = useT();
   const [text, setText] = useState(startText);
   const [chosen, setChosen] = useState<PlatformId | 'all'>();
   const [showsPlatforms, setShowsPlatforms] = useState(false);
   const [form, setForm] = useState<'request' | 'anyway' | null>(null);
+  const [pasted, setPasted] = useState<string | null>(null);
   const [requested, setRequested] = useState<NamedGame | null>(null);
   const q = useDebounced(text.trim());
   const filter = chosen === 'all' ? undefined : chosen;
@@ -59,6 +65,13 @@ export function GamePicker({ purpose, usualPlatform, startText = '', onPick, ref
     },
   }));
 
+  const typing = usePastedLines(field, next => search(next, chosen), list && setPasted);
+  function leaveForm(): void {
+    setForm(null);
+    setPasted(null);
+  }
+  useStepBack(form || pasted !== null ? leaveForm : null);
+
   function search(newText: string, newChoice: typeof chosen): void {
     setText(newText);
     setChosen(newChoice);
@@ -74,24 +87,18 @@ export function GamePicker({ purpose, usualPlatform, startText = '', onPick, ref
     setForm(null);
   }
 
+  if (list && pasted !== null) return <PasteForm {...list} startText={pasted} onBack={leaveForm} />;
   if (form && purpose) {
-    const onBack = (): void => setForm(null);
     return form === 'request' ? (
-      <RequestForm start={typed} onRequested={showThanks} onBack={onBack} />
+      <RequestForm start={typed} onRequested={showThanks} onBack={leaveForm} />
     ) : (
-      <AnywayForm start={typed} purpose={purpose} onPick={onPick} onBack={onBack} />
+      <AnywayForm start={typed} purpose={purpose} onPick={onPick} onBack={leaveForm} />
     );
   }
   return (
     <Stack fill gap="xs">
       <View style={styles.search}>
-        <SearchField
-          ref={field}
-          label={t('picker.search')}
-          autoFocus
-          value={text}
-          onChangeText={next => search(next, chosen)}
-        />
+        <SearchField ref={field} label={t('picker.search')} autoFocus value={text} {...typing} />
       </View>
       {showsPlatforms ? (
         <FormScroll>
@@ -128,6 +135,7 @@ export function GamePicker({ purpose, usualPlatform, startText = '', onPick, ref
               requested={requested}
               onRequested={showThanks}
               onOpen={setForm}
+              onPaste={list && text === '' ? () => setPasted('') : undefined}
             />
           )}
         </>

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Correction } from '#src/components/game/Correction';
 import { GameRow } from '#src/components/game/GameRow';
@@ -8,6 +8,7 @@ import { Spinner } from '#src/components/ui/Spinner';
 import { Touchable } from '#src/components/ui/Touchable';
 import { useGamesInfiniteQuery } from '#src/utils/api/catalogue';
 import { gameFacts } from '#src/utils/format/ad';
+import { useLasting } from '#src/utils/hooks/useLasting';
 import { useT } from '#src/utils/hooks/useT';
 import type { GameSummary } from '#src/utils/rules/game/gameViews';
 import { platformName, type PlatformId } from '#src/utils/rules/game/platforms';
@@ -16,6 +17,7 @@ import { SPACE } from '#src/utils/theme/tokens';
 import type { OnPick } from './purposes';
 
 const NAMED_PLATFORMS = 3;
+const HOLD_OVER_MS = 400;
 
 interface Props {
   q: string;
@@ -35,6 +37,12 @@ export const GameResults = memo(function GameResults(props: Props): ReactNode {
     q,
     platform,
   });
+  const list = useRef<FlatList<GameSummary>>(null);
+  const firstPage = currentData?.pages[0];
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [q, platform]);
+  // The last results stay for a moment, which spares a flash at each letter.
+  const isSlow = useLasting(!firstPage, HOLD_OVER_MS);
+
   if (isError && !currentData && !isFetching) {
     return (
       <EmptyState icon="alert-triangle" message={t('invalid.searchAway')}>
@@ -53,13 +61,14 @@ export const GameResults = memo(function GameResults(props: Props): ReactNode {
   }
   return (
     <FlatList
-      data={data?.pages.flatMap(({ items }) => items)}
+      ref={list}
+      data={isSlow ? undefined : data?.pages.flatMap(({ items }) => items)}
       keyExtractor={game => game.id}
       keyboardShouldPersistTaps="handled"
       windowSize={5}
       style={styles.list}
       onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
-      ListHeaderComponent={<Correction page={page} style={styles.result} />}
+      ListHeaderComponent={<Correction page={firstPage} style={styles.result} />}
       ListEmptyComponent={
         currentData ? <NotFound page={currentData.pages[0]} platform={platform} onWiden={widen} /> : <Spinner />
       }

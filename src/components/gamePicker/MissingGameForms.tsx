@@ -35,8 +35,13 @@ export function RequestForm({ onRequested, ...props }: Common & { onRequested: (
   );
 }
 
-/** Goes on with a game that the catalogue lacks, or lacks on this platform. */
-export function AnywayForm({ purpose, onPick, ...props }: Common & { purpose: Purpose; onPick: OnPick }): ReactNode {
+/** Goes on with a game that the catalogue lacks, or lacks on this platform. With `correctsId`, it mends that game's title. */
+export function AnywayForm({
+  purpose,
+  onPick,
+  correctsId,
+  ...props
+}: Common & { purpose: Purpose; onPick: OnPick; correctsId?: string }): ReactNode {
   const t = useT();
   const [addGame] = useAddGameMutation();
   return (
@@ -45,8 +50,8 @@ export function AnywayForm({ purpose, onPick, ...props }: Common & { purpose: Pu
       schema={newGame}
       platformLabel={t('game.platform')}
       effect={t(`picker.${purpose}.effect`)}
-      action={t(`picker.${purpose}.anyway`)}
-      send={game => addGame(game).unwrap()}
+      action={t(correctsId ? 'ui.save' : `picker.${purpose}.anyway`)}
+      send={game => addGame({ ...game, correctsId }).unwrap()}
       onSent={(game, { platformId }) => onPick(game, platformId ?? null)}
     />
   );

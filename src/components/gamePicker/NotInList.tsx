@@ -19,10 +19,12 @@ interface Props {
   requested: NamedGame | null;
   onRequested: (game: NamedGame) => void;
   onOpen: (form: 'request' | 'anyway') => void;
+  /** Before anything is typed, the bar offers this in place of the two ways on. */
+  onPaste?: () => void;
 }
 
 /** Stays under the list while that scrolls, since a list that pages on has no end to put it at. */
-export function NotInList({ purpose, ready, requested, onRequested, onOpen }: Props): ReactNode {
+export function NotInList({ purpose, ready, requested, onRequested, onOpen, onPaste }: Props): ReactNode {
   const t = useT();
   const styles = useStyles();
   const [requestGame] = useRequestGameMutation();
@@ -48,12 +50,16 @@ export function NotInList({ purpose, ready, requested, onRequested, onOpen }: Pr
       </Stack>
       <Row wrap style={styles.line}>
         <Text size="small" tone="muted" style={styles.question}>
-          {t('picker.notInList')}
+          {t(onPaste ? 'picker.haveAList' : 'picker.notInList')}
         </Text>
-        <Row wrap gap="m">
-          <Action label={t('picker.request')} disabled={busy} onPress={request} />
-          <Action label={t(`picker.${purpose}.anyway`)} onPress={() => onOpen('anyway')} />
-        </Row>
+        {onPaste ? (
+          <Action label={t('picker.pasteIt')} onPress={onPaste} />
+        ) : (
+          <Row wrap gap="m">
+            <Action label={t('picker.request')} disabled={busy} onPress={request} />
+            <Action label={t(`picker.${purpose}.anyway`)} onPress={() => onOpen('anyway')} />
+          </Row>
+        )}
       </Row>
     </Stack>
   );

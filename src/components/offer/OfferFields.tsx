@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ChooseOne } from '#src/components/form/Chips';
-import { MoneyField } from '#src/components/form/Field';
+import { Field, MoneyField } from '#src/components/form/Field';
+import { Option } from '#src/components/form/Option';
 import { GameRow } from '#src/components/game/GameRow';
 import { Button } from '#src/components/ui/Button';
 import { BottomBar, FormScroll, Stack } from '#src/components/ui/Layout';
@@ -17,6 +18,7 @@ import type { Handover, Party } from '#src/utils/rules/ad/adTerms';
 import type { Ad } from '#src/utils/rules/ad/adViews';
 import { copyFacts, priceText } from '#src/utils/rules/ad/adWording';
 import { LIMITS } from '#src/utils/rules/core/limits';
+import { isForAdults } from '#src/utils/rules/game/ageRatings';
 import { goTogether } from '#src/utils/rules/offer/offerInput';
 import { commonHandovers, deliveryCostFor, pricesOf, type OfferKind } from '#src/utils/rules/offer/offerTerms';
 import type { Offer } from '#src/utils/rules/offer/offerViews';
@@ -55,7 +57,7 @@ export function OfferFields({ ad, kind: asked, form, onChange, onSent }: Props):
   const { amount, handover } = shownTerms(t, form, wanted);
   const body = offerBody(t, kind, form, wanted);
   const { busy, errors, summary, submit, clear } = useSubmit(
-    Object.fromEntries([...FIELDS[kind], 'handover', 'message'].map(name => [name, body[name]])),
+    Object.fromEntries([...FIELDS[kind], 'handover', 'isAdult', 'message'].map(name => [name, body[name]])),
   );
   const checked = checkOffer(t, kind, form, wanted);
   // Should this fail, any game can still be offered through the picker.
@@ -161,6 +163,17 @@ export function OfferFields({ ad, kind: asked, form, onChange, onSent }: Props):
           error={errors.handover}
           onChange={way => change({ handover: way })}
         />
+        {ads.some(isForAdults) && (
+          <Field error={errors.isAdult}>
+            <Option
+              role="checkbox"
+              label={t('offer.iAmAdult')}
+              hint={t('offer.showAge')}
+              isOn={form.isAdult}
+              onPress={() => change({ isAdult: !form.isAdult })}
+            />
+          </Field>
+        )}
         <OfferMessageField value={form.message} error={errors.message} onChangeText={message => change({ message })} />
       </FormScroll>
       <BottomBar>

@@ -33,6 +33,7 @@ export interface OfferForm {
   /** Null until the buyer chooses. */
   handover: Handover | null;
   message: string;
+  isAdult: boolean;
 }
 
 export interface TypedTopUp {
@@ -56,6 +57,7 @@ export const NEW_OFFER: OfferForm = {
   topUp: null,
   handover: null,
   message: '',
+  isAdult: false,
 };
 
 export function kindLabel(t: Translator, kind: OfferKind, ad: Ad): string {
@@ -128,6 +130,7 @@ export function offerBody(t: Translator, kind: OfferKind, form: OfferForm, wante
     ...terms,
     handover,
     message: form.message,
+    isAdult: form.isAdult,
     adUpdatedAt: ad.updatedAt,
     extraAdIds: extras.map(({ id }) => id),
     extraUpdatedAt: Object.fromEntries(extras.map(({ id, updatedAt }) => [id, updatedAt])),

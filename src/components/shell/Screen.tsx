@@ -18,12 +18,14 @@ interface Props {
   heading?: ReactNode;
   /** For a screen that lies over the tabs: it gets a Back or a Close button. */
   leave?: 'back' | 'close';
+  /** Is called in place of leaving, with the function that leaves. */
+  onLeave?: (goBack: () => void) => void;
   width?: 'page' | 'form';
   trailing?: ReactNode;
   children: ReactNode;
 }
 
-export function Screen({ title, heading, leave, width = 'page', trailing, children }: Props): ReactNode {
+export function Screen({ title, heading, leave, onLeave, width = 'page', trailing, children }: Props): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
   const { top, bottom } = useSafeAreaInsets();
@@ -48,7 +50,7 @@ export function Screen({ title, heading, leave, width = 'page', trailing, childr
           <IconButton
             label={leave === 'back' ? t('ui.back') : t('ui.close')}
             icon={leave === 'back' ? 'arrow-left' : 'x'}
-            onPress={goBack}
+            onPress={onLeave ? () => onLeave(goBack) : goBack}
           />
         )}
         <Row fill={Boolean(leave)} style={!leave && styles.tabTitle}>

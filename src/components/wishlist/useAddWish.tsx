@@ -14,6 +14,8 @@ import { ConsentSheet } from './ConsentSheet';
 export interface WishAdding {
   add: (wish: NewWish) => void;
   busy: boolean;
+  /** For items that were added in another way. */
+  askConsent: () => void;
   /** For the caller to render: sign-in before a visitor's game is added, and consent after a first one. */
   sheet: ReactNode;
 }
@@ -62,5 +64,5 @@ export function useAddWish(onAdded?: (item: WishlistItem) => void): WishAdding {
           </FormScroll>
         </Sheet>
       );
-  return { add: setWanted, busy: Boolean(wanted && user), sheet };
+  return { add: setWanted, busy: Boolean(wanted && user), askConsent: () => setHasAdded(true), sheet };
 }

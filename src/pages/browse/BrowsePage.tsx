@@ -10,6 +10,7 @@ import { Screen } from '#src/components/shell/Screen';
 import { Button } from '#src/components/ui/Button';
 import { Row, Stack } from '#src/components/ui/Layout';
 import { Notice } from '#src/components/ui/Notice';
+import { Text } from '#src/components/ui/Text';
 import { useSearchInfiniteQuery } from '#src/utils/api/ads';
 import { useMetaQuery } from '#src/utils/api/api';
 import { apiError } from '#src/utils/api/http';
@@ -102,6 +103,11 @@ export function BrowsePage(props: BrowseProps): ReactNode {
               <View style={styles.demo}>
                 <Notice>{t('browse.demo')}</Notice>
               </View>
+            )}
+            {filters.maxAge !== null && (
+              <Text size="small" tone="muted" style={styles.correction}>
+                {t('browse.unratedLeftOut')}
+              </Text>
             )}
             <PlaceNotice onChoose={() => setFiltering(true)} />
             <Correction page={firstPage} style={styles.correction} />

@@ -9,7 +9,11 @@ import { Notice } from '#src/components/ui/Notice';
 import { Sheet } from '#src/components/ui/Sheet';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
 import { useT } from '#src/utils/hooks/useT';
+import { CONDITION_IDS } from '#src/utils/rules/ad/adTerms';
+import { conditionOn } from '#src/utils/rules/ad/adWording';
+import { REGION_NAMES, REGIONS } from '#src/utils/rules/ad/copyFacts';
 import { fieldErrors } from '#src/utils/rules/core/fields';
+import { FILTER_AGES } from '#src/utils/rules/game/ageRatings';
 import { adQuery } from '#src/utils/rules/search/searchInput';
 import { DISTANCES_KM, METHOD_IDS, POSTED_IDS, SORTS } from '#src/utils/rules/search/searchTerms';
 import { filtersChanged, locationChanged, NO_FILTERS, type Filters } from '#src/utils/state/browse';
@@ -106,6 +110,29 @@ export function FiltersSheet({ onClose }: { onClose: () => void }): ReactNode {
           role="checkbox"
           chosen={filters.platforms}
           onPress={id => change({ platforms: toggled(filters.platforms, id) })}
+        />
+        <ChooseMany
+          label={t('condition.label')}
+          options={CONDITION_IDS}
+          nameOf={id => conditionOn(t, null, id).label}
+          values={filters.conditions}
+          onChange={conditions => change({ conditions })}
+        />
+        <ChooseMany
+          label={t('ad.region')}
+          hint={t('browse.regionHint')}
+          options={REGIONS}
+          nameOf={id => REGION_NAMES[id]}
+          values={filters.regions}
+          onChange={regions => change({ regions })}
+        />
+        <ChooseOne
+          label={t('browse.age')}
+          hint={t('browse.unratedLeftOut')}
+          options={[...FILTER_AGES, null]}
+          nameOf={age => (age ? t('browse.upToAge', { age }) : t('browse.anyAge'))}
+          value={filters.maxAge}
+          onChange={maxAge => change({ maxAge })}
         />
       </FormScroll>
       <BottomBar>

@@ -14,7 +14,7 @@ export function needsPlace({ maxKm, sort }: Partial<Filters>): boolean {
 }
 
 /** How many of the sheet's settings differ from their defaults. */
-export function activeCount({ priceMin, priceMax, maxKm, posted, platforms, methods, sort }: Filters): number {
-  return [priceMin || priceMax, maxKm, posted, platforms.length, methods.length, sort !== 'newest'].filter(Boolean)
-    .length;
+export function activeCount(filters: Filters): number {
+  const { priceMin, priceMax, ...others } = addressOf({ text: '', filters });
+  return Object.keys(others).length + Number(Boolean(priceMin ?? priceMax));
 }

@@ -6,8 +6,15 @@ import { Row, Stack } from '#src/components/ui/Layout';
 import { Heading } from '#src/components/ui/Text';
 import { Touchable } from '#src/components/ui/Touchable';
 import { useFindPublished } from '#src/utils/api/saveAd';
-import { draftDiscarded, editDraftId, isLeftover, type Draft, type Progress } from '#src/utils/drafts/drafts';
-import { inShelfOrder, isUnanswered, progressText } from '#src/utils/drafts/shelves';
+import {
+  draftDiscarded,
+  editDraftId,
+  isLeftover,
+  isUnanswered,
+  type Draft,
+  type Progress,
+} from '#src/utils/drafts/drafts';
+import { inShelfOrder, progressText } from '#src/utils/drafts/shelves';
 import { age } from '#src/utils/format/time';
 import { useT } from '#src/utils/hooks/useT';
 import { useAppNavigation } from '#src/utils/navigation/routes';
@@ -42,6 +49,7 @@ function stateOf(t: Translator, draft: Draft, progress?: Progress): string {
 }
 
 function lossOf(t: Translator, { drafts }: Entry): string {
+  if (drafts.some(isUnanswered)) return t('myAdsPage.mayBeLive');
   if (drafts.length > 1) return t('myAdsPage.shelfLost', { count: drafts.length });
   return drafts[0].adId ? t('myAdsPage.changesLost') : t('myAdsPage.draftLost');
 }
@@ -66,10 +74,13 @@ export function DraftList({ ownerId }: { ownerId: string }): ReactNode {
     <Stack gap="s" style={styles.list}>
       <Heading size="small">{t('myAdsPage.drafts')}</Heading>
       {entriesOf(own).map(entry => {
-        const [first, ...others] = entry.drafts;
-        const { game, platformId } = first.form;
+        const first = entry.drafts.find(draft => draft.form.game) ?? entry.drafts[0];
+        const { platformId } = first.form;
+        const game =
+          first.form.game ??
+          (first.shelf?.pasted && { title: first.shelf.pasted.title, coverUrl: null, platforms: ['other' as const] });
         if (!game) return null;
-        const more = others.length;
+        const more = entry.drafts.length - 1;
         return (
           <Row key={entry.id} style={styles.draft}>
             <Touchable onPress={() => open(first)} style={styles.open}>

@@ -9,10 +9,11 @@ import { useT } from '#src/utils/hooks/useT';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { platformName } from '#src/utils/rules/game/platforms';
 import { column } from '#src/utils/theme/useTheme';
+import { ListLeftNotes } from './ListLeftNotes';
 import { UndoLine } from './UndoLine';
 import type { Shelf } from './useShelf';
 
-export function PickStep({ shelf, onNext }: { shelf: Shelf; onNext: () => void }): ReactNode {
+export function PickStep({ shelf, ownerId, onNext }: { shelf: Shelf; ownerId: string; onNext: () => void }): ReactNode {
   const t = useT();
   const { rows } = shelf;
   const picker = useRef<PickerHandle>(null);
@@ -25,13 +26,20 @@ export function PickStep({ shelf, onNext }: { shelf: Shelf; onNext: () => void }
   return (
     <>
       <Stack fill style={column('form')}>
-        {shelf.isFull ? (
+        {shelf.room === 0 ? (
           <EmptyState icon="layers" message={t('sellSeveralPage.full', { max: LIMITS.gamesOnShelf })} />
         ) : (
           <GamePicker
             ref={picker}
             purpose="sell"
             usualPlatform={shelf.usualPlatform}
+            list={{
+              limit: shelf.room,
+              onList(list) {
+                shelf.paste(list);
+                onNext();
+              },
+            }}
             onPick={(...choice) => {
               shelf.add(...choice);
               startOver();
@@ -40,6 +48,7 @@ export function PickStep({ shelf, onNext }: { shelf: Shelf; onNext: () => void }
         )}
       </Stack>
       <BottomBar>
+        {rows.length === 0 && <ListLeftNotes shelf={shelf} ownerId={ownerId} onAdded={onNext} />}
         {last && game && !last.form.platformId && (
           <ChooseOne
             label={t('sellSeveralPage.whichPlatform')}

@@ -5,8 +5,8 @@ import { Spinner } from '#src/components/ui/Spinner';
 import { useFindPublished } from '#src/utils/api/saveAd';
 import { toast, toastError } from '#src/utils/device/toast';
 import { isUploadingFor } from '#src/utils/drafts/adForm';
-import type { Draft } from '#src/utils/drafts/drafts';
-import { isUnanswered, progressText } from '#src/utils/drafts/shelves';
+import { isUnanswered, type Draft } from '#src/utils/drafts/drafts';
+import { progressText } from '#src/utils/drafts/shelves';
 import { useT } from '#src/utils/hooks/useT';
 import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
 import { useStepBack } from '#src/utils/navigation/useStepBack';
@@ -42,16 +42,16 @@ export function ShelfSteps({ shelfId, user }: { shelfId: string; user: User }): 
   const uploads = useAppSelector(state => state.drafts.uploads);
   const hasBegun = rows.some(({ sent, shelf: place }) => sent.length > 0 || place?.refusal);
   // One game without a price has just been handed over by the wizard, and more are to follow.
-  const isPicking = rows.length <= 1 && !rows[0]?.form.price;
+  const isPicking = rows.length <= 1 && !rows[0]?.form.price && !rows[0]?.shelf?.pasted;
   const [step, setStep] = useState<Step>(hasBegun ? 'mend' : isPicking ? 'pick' : 'rows');
   const [failure, setFailure] = useState<string | null>(null);
   const [hasSent, setHasSent] = useState(false);
   if (hasBegun && !hasSent) setHasSent(true);
   // Publishing empties the shelf, and so does learning that its last row did get through.
-  const isDone = hasSent && step !== 'pick' && rows.length === 0 && !shelf.removed && !progress;
+  const isDone = hasSent && step !== 'pick' && rows.length === 0 && !shelf.undoable && !progress;
 
   function goTo(target: Step): void {
-    shelf.forgetRemoved();
+    shelf.forgetUndo();
     setFailure(null);
     setStep(target);
   }
@@ -83,7 +83,7 @@ export function ShelfSteps({ shelfId, user }: { shelfId: string; user: User }): 
       </EmptyState>
     );
   if (isDone) return <Spinner />;
-  if (step === 'pick') return <PickStep shelf={shelf} onNext={() => goTo('rows')} />;
+  if (step === 'pick') return <PickStep shelf={shelf} ownerId={user.id} onNext={() => goTo('rows')} />;
   if (step === 'terms' && rows.length > 0)
     return (
       <TermsStep
@@ -97,6 +97,7 @@ export function ShelfSteps({ shelfId, user }: { shelfId: string; user: User }): 
   return (
     <RowsStep
       key={step}
+      ownerId={user.id}
       shelf={shelf}
       startsAtError={step === 'mend'}
       isInvalid={isInvalid}

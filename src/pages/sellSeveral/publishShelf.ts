@@ -1,8 +1,8 @@
 import { api, TAGS } from '#src/utils/api/api';
 import type { ApiError } from '#src/utils/api/http';
 import { findPublished, saveDraft } from '#src/utils/api/saveAd';
-import { type Draft, draftAmended, publishingProgressed } from '#src/utils/drafts/drafts';
-import { isUnanswered, rowsOf } from '#src/utils/drafts/shelves';
+import { draftAmended, isUnanswered, listLeft, publishingProgressed, type Draft } from '#src/utils/drafts/drafts';
+import { rowsOf } from '#src/utils/drafts/shelves';
 import type { AppDispatch, RootState } from '#src/utils/state/store';
 
 interface Store {
@@ -62,6 +62,7 @@ export function publishShelf(shelfId: string, ownerId: string) {
       tally[outcome]++;
     }
     dispatch(publishingProgressed({ shelfId, progress: null }));
+    dispatch(listLeft({ ownerId, skipped: [], rest: getState().drafts.listsLeft[ownerId]?.rest ?? '' }));
     // Once, since each time reloads every list that is open.
     if (tally.error?.status !== 0) dispatch(api.util.invalidateTags([...TAGS]));
     return tally;

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { ChooseOne } from '#src/components/form/Chips';
+import { Chip, ChooseAtMostOne, ChooseOne } from '#src/components/form/Chips';
 import { MoneyField } from '#src/components/form/Field';
 import { PlaceField } from '#src/components/form/PlaceField';
 import { Button } from '#src/components/ui/Button';
-import { BottomBar, FormScroll, Stack } from '#src/components/ui/Layout';
+import { BottomBar, FormScroll, Row, Stack } from '#src/components/ui/Layout';
 import { Notice } from '#src/components/ui/Notice';
 import { Sheet } from '#src/components/ui/Sheet';
 import { Text } from '#src/components/ui/Text';
@@ -12,6 +12,7 @@ import { useChangeWishMutation, type WishTerms } from '#src/utils/api/wishlist';
 import { usePlaceInput } from '#src/utils/hooks/usePlaceInput';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
 import { useT } from '#src/utils/hooks/useT';
+import { REGION_NAMES, regionMatters, REGIONS } from '#src/utils/rules/ad/copyFacts';
 import { fieldErrors } from '#src/utils/rules/core/fields';
 import { platformName } from '#src/utils/rules/game/platforms';
 import type { User } from '#src/utils/rules/member/accountViews';
@@ -36,6 +37,8 @@ export function TermsSheet({ item, user, onClose }: Props): ReactNode {
   const [saveProfile] = useSaveProfileMutation();
   const [edits, setEdits] = useState<WishTerms & { maxPrice?: string }>({});
   const { platformId = item.platformId, maxPrice = moneyText(t, item.maxPrice), maxKm = item.maxKm } = edits;
+  const { region = item.region, boxedOnly = item.boxedOnly } = edits;
+  const hasRegions = (platformId ? [platformId] : item.game.platforms).some(regionMatters);
   const place = usePlaceInput(null);
   const needsPlace = maxKm !== null && !user.placeId;
   // Only an edit clears a refusal. The item itself is read again after one, and may have changed elsewhere.
@@ -70,6 +73,23 @@ export function TermsSheet({ item, user, onClose }: Props): ReactNode {
           error={errors.platformId}
           onChange={chosen => setEdits({ ...edits, platformId: chosen })}
         />
+        {(hasRegions || region) && (
+          <ChooseAtMostOne
+            label={t('ad.region')}
+            hint={t('wishlistPage.regionHint')}
+            options={REGIONS}
+            nameOf={id => REGION_NAMES[id]}
+            value={region}
+            onChange={chosen => setEdits({ ...edits, region: chosen })}
+          />
+        )}
+        <Row>
+          <Chip
+            label={t('wish.boxedOnly')}
+            isOn={boxedOnly}
+            onPress={() => setEdits({ ...edits, boxedOnly: !boxedOnly })}
+          />
+        </Row>
         <MoneyField
           label={t('wishlistPage.highestPrice')}
           value={maxPrice}

@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { MemberGate } from '#src/components/account/MemberGate';
 import { SwapsLink } from '#src/components/ad/SwapsLink';
 import { GamePicker } from '#src/components/gamePicker/GamePicker';
@@ -14,8 +14,10 @@ import { useNews } from '#src/utils/hooks/useNews';
 import { useT } from '#src/utils/hooks/useT';
 import type { TabParams } from '#src/utils/navigation/routes';
 import { LIMITS } from '#src/utils/rules/core/limits';
+import type { ResolvedList } from '#src/utils/rules/list/listViews';
 import { useUser } from '#src/utils/state/store';
 import { AlertList } from './AlertList';
+import { PastedWishes } from './PastedWishes';
 import { WishedGames } from './WishedGames';
 
 const TABS = ['games', 'alerts'] as const;
@@ -26,12 +28,16 @@ export function WishlistPage({ route, navigation }: BottomTabScreenProps<TabPara
   // An address can hold anything.
   const pickerText = route.params?.add?.toString().slice(0, LIMITS.queryLength);
   const isMember = useUser() !== null;
-  const { add, busy, sheet } = useAddWish();
+  const { add, busy, sheet, askConsent } = useAddWish();
   const { wishHits } = useNews();
   useFreshProfile();
 
   const openPicker = (): void => navigation.setParams({ tab: undefined, add: '' });
-  const closePicker = (): void => navigation.setParams({ add: undefined });
+  const [pasted, setPasted] = useState<ResolvedList | null>(null);
+  function closePicker(): void {
+    navigation.setParams({ add: undefined });
+    setPasted(null);
+  }
   const pick: OnPick = (game, platformId) => {
     closePicker();
     add({ gameId: game.id, platformId });
@@ -69,7 +75,22 @@ export function WishlistPage({ route, navigation }: BottomTabScreenProps<TabPara
             {tab === 'games' ? <WishedGames user={user} onAdd={openPicker} /> : <AlertList onAdd={openPicker} />}
             {pickerText !== undefined && (
               <Sheet tall title={t('wish.add')} onClose={closePicker}>
-                <GamePicker purpose="wish" startText={pickerText} onPick={pick} />
+                {pasted ? (
+                  <PastedWishes
+                    list={pasted}
+                    onDone={() => {
+                      closePicker();
+                      askConsent();
+                    }}
+                  />
+                ) : (
+                  <GamePicker
+                    purpose="wish"
+                    startText={pickerText}
+                    onPick={pick}
+                    list={{ limit: LIMITS.wishlistItems, onList: setPasted }}
+                  />
+                )}
               </Sheet>
             )}
             {sheet}

@@ -11,7 +11,7 @@ import { draftAmended, isLeftover, type Draft } from '#src/utils/drafts/drafts';
 import { useT } from '#src/utils/hooks/useT';
 import type { Ad } from '#src/utils/rules/ad/adViews';
 import { useAppDispatch } from '#src/utils/state/store';
-import { DESCRIBE_PART } from './partWording';
+import { DESCRIBE_PART } from '#src/utils/drafts/partWording';
 
 /** Shows how a draft and its ad have drifted apart, and lets the seller carry the draft over or drop it. */
 export function CatchUp({ draft, ad, onDiscard }: { draft: Draft; ad: Ad; onDiscard: () => void }): ReactNode {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '#src/components/ui/Text';
 import { Touchable } from '#src/components/ui/Touchable';
-import { draftStored, type Draft } from '#src/utils/drafts/drafts';
+import { draftsStored, type Draft } from '#src/utils/drafts/drafts';
 import { asRow } from '#src/utils/drafts/shelves';
 import { useT } from '#src/utils/hooks/useT';
 import { useAppNavigation } from '#src/utils/navigation/routes';
@@ -20,7 +20,7 @@ export function SellSeveralButton({ start }: { start: Draft }): ReactNode {
   function sellSeveral(): void {
     if (!draft.form.game) return navigation.replace('SellSeveral');
     const shelfId = draft.shelf?.id ?? nanoid();
-    if (!draft.shelf) dispatch(draftStored(asRow(draft, shelfId, 0)));
+    if (!draft.shelf) dispatch(draftsStored([asRow(draft, shelfId, 0)]));
     navigation.replace('SellSeveral', { draft: shelfId });
   }
   return (

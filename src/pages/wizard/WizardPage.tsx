@@ -5,11 +5,13 @@ import { MemberGate } from '#src/components/account/MemberGate';
 import { DraftSaved } from '#src/components/adForm/DraftSaved';
 import { Screen } from '#src/components/shell/Screen';
 import { useFindPublished } from '#src/utils/api/saveAd';
+import { editedParts } from '#src/utils/drafts/draftMerge';
 import { editDraftId, type Draft } from '#src/utils/drafts/drafts';
 import { useT } from '#src/utils/hooks/useT';
 import type { StackParams } from '#src/utils/navigation/routes';
 import { useAppSelector, useUser } from '#src/utils/state/store';
 import { EditAd } from './EditAd';
+import { LeaveEditSheet } from './LeaveEditSheet';
 import { NewAd } from './NewAd';
 
 export function WizardPage({ route, navigation }: StackScreenProps<StackParams, 'Wizard'>): ReactNode {
@@ -35,10 +37,16 @@ export function WizardPage({ route, navigation }: StackScreenProps<StackParams, 
     if (isSaved && !adId) navigation.setParams({ draft: draftId });
   }, [isSaved, adId, draftId, navigation]);
 
+  const [leaving, setLeaving] = useState<{ goBack: () => void } | null>(null);
+  // An edit that is being saved has nothing left to decide.
+  const unsaved =
+    isSaved && drafts[draftId].sent.length === 0 && editedParts(drafts[draftId]).length > 0 ? drafts[draftId] : null;
+
   return (
     <Screen
       title={adId ? t('wizardPage.editAd') : t('screen.Wizard')}
       leave="close"
+      onLeave={unsaved ? goBack => setLeaving({ goBack }) : undefined}
       width="form"
       trailing={isSaved && <DraftSaved />}
     >
@@ -51,6 +59,9 @@ export function WizardPage({ route, navigation }: StackScreenProps<StackParams, 
           )
         }
       </MemberGate>
+      {leaving && unsaved && (
+        <LeaveEditSheet draft={unsaved} onLeave={leaving.goBack} onClose={() => setLeaving(null)} />
+      )}
     </Screen>
   );
 }

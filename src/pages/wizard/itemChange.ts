@@ -1,4 +1,4 @@
-// What the seller is told about changing the game, platform, condition or edition of an ad that has offers.
+// What the seller is told about changing what the copy is, in an ad that has offers.
 import type { Question } from '#src/components/ui/ConfirmSheet';
 import type { Section } from '#src/utils/drafts/adForm';
 import type { AdForm } from '#src/utils/drafts/drafts';
@@ -21,7 +21,8 @@ export function reservedErrors(t: Translator, ad: Ad, form: AdForm, section: Sec
   if (section === 'game' && form.game?.id !== ad.gameId) return { gameId: error };
   if (section === 'game' && form.platformId !== ad.platformId) return { platformId: error };
   if (section === 'game' && cleanLine(form.edition) !== (ad.edition ?? '')) return { edition: error };
-  return section === 'condition' && form.condition !== ad.condition ? { condition: error } : {};
+  const changed = (['condition', 'region', 'hasManual', 'ageRating'] as const).find(name => form[name] !== ad[name]);
+  return section === 'condition' && changed ? { [changed]: error } : {};
 }
 
 export function offersQuestion(t: Translator, offers: number): Question {

@@ -59,6 +59,11 @@ export function useWizard(start: Draft, ad?: Ad): Wizard {
     return { ...(ad && reservedErrors(t, ad, form, section)), ...sectionErrors(t, section, form, isUploading) };
   }
 
+  /** The preview can be reached before an upload fails or another device's changes are merged in. */
+  function firstError(): string | null {
+    return STEPS.flatMap((_, index) => Object.values(errorsOf(index)))[0] ?? null;
+  }
+
   /** Stops at the first step on the way that has an error. Returns whether it got there. */
   function goTo(target: number): boolean {
     const blocking = STEPS.findIndex((_, index) => index < target && Object.keys(errorsOf(index)).length > 0);
@@ -75,6 +80,8 @@ export function useWizard(start: Draft, ad?: Ad): Wizard {
     setRefusal(null);
     dispatch(draftChanged({ start, savedAt: Date.now(), step: STEPS.length - 1 }));
     const { data, error } = await saveAd({ draft, declinesOffers });
+    // Of a draft that was discarded meanwhile, `followDrafts` tells.
+    if (dispatch((_dispatch, getState) => draft.id in getState().drafts.dropped)) return;
     if (data?.outcome === 'saved') return toast(draft.adId ? t('wizardPage.saved') : t('adForm.live', { count: 1 }));
     // Being signed out has a screen of its own.
     if (apiError(error).status === 401) return;
@@ -95,7 +102,7 @@ export function useWizard(start: Draft, ad?: Ad): Wizard {
     step,
     errors: { ...refusal?.fields, ...(showsErrors && errorsOf(step)) },
     // Being offline has a notice of its own.
-    failure: isOffline ? null : (refusal?.failure ?? null),
+    failure: (isOffline ? null : refusal?.failure) ?? (step === STEPS.length - 1 ? firstError() : null),
     isPublishing,
     isDone,
     offersAtStake,

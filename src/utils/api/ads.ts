@@ -1,10 +1,10 @@
 import type { MyAdTab, OwnerAction } from '#src/utils/rules/ad/adStates';
 import type { Ad } from '#src/utils/rules/ad/adViews';
-import type { MyAds, OfferableAds } from '#src/utils/rules/ad/cardViews';
+import type { MyAds, OfferableAds, SeveralChanged } from '#src/utils/rules/ad/cardViews';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
 import type { Position } from '#src/utils/rules/place/distance';
 import type { AdPage } from '#src/utils/rules/search/searchViews';
-import { api, BY_CURSOR, type PageParam, PRIVATE, TAGS } from './api';
+import { api, BY_CURSOR, PRIVATE, TAGS, type PageParam } from './api';
 
 export type SearchParams = Record<string, string | number | undefined>;
 
@@ -20,12 +20,12 @@ export const adsApi = api.injectEndpoints({
       // Going back to an earlier search asks again, so that it shows no ad that has been sold since.
       keepUnusedDataFor: 0,
     }),
-    myAds: build.infiniteQuery<MyAds, MyAdTab, PageParam>({
+    myAds: build.infiniteQuery<MyAds, { status: MyAdTab; q: string }, PageParam>({
       ...PRIVATE,
       infiniteQueryOptions: BY_CURSOR,
       query: ({ queryArg, pageParam }) => ({
         path: '/me/ads',
-        query: { status: queryArg, cursor: pageParam || undefined },
+        query: { ...queryArg, cursor: pageParam || undefined },
       }),
       providesTags: ['MyAds'],
     }),
@@ -49,6 +49,14 @@ export const adsApi = api.injectEndpoints({
           : { method: 'POST', path: `/ads/${id}/${action}` },
       invalidatesTags: TAGS,
     }),
+    changeAds: build.mutation<SeveralChanged, { ids: string[]; action: Exclude<OwnerAction, 'sold'> }>({
+      query: body => ({ method: 'POST', path: '/me/ads/change', body }),
+      invalidatesTags: TAGS,
+    }),
+    changePrice: build.mutation<Ad, { id: string; price: string }>({
+      query: ({ id, ...body }) => ({ method: 'PUT', path: `/ads/${id}/price`, body }),
+      invalidatesTags: TAGS,
+    }),
     sellAd: build.mutation<unknown, { id: string; offerId: string | null; seenOfferId: string | null }>({
       query: ({ id, ...body }) => ({ method: 'POST', path: `/ads/${id}/sold`, body }),
       invalidatesTags: TAGS,
@@ -66,6 +74,8 @@ export const {
   useOfferableAdsQuery,
   useAdQuery,
   useChangeAdMutation,
+  useChangeAdsMutation,
+  useChangePriceMutation,
   useSellAdMutation,
   useRenewAdsMutation,
 } = adsApi;

@@ -1,8 +1,9 @@
 import type { Card } from '#src/utils/rules/ad/cardViews';
+import type { Region } from '#src/utils/rules/ad/copyFacts';
 import type { Page } from '#src/utils/rules/core/paging';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
 import type { Alert, WishlistItem } from '#src/utils/rules/wish/wishViews';
-import { api, BY_CURSOR, type PageParam, PRIVATE } from './api';
+import { api, BY_CURSOR, PRIVATE, type PageParam } from './api';
 import { isGone } from './http';
 
 export interface WishTerms {
@@ -10,6 +11,8 @@ export interface WishTerms {
   /** Euros, as a number or as they were typed. */
   maxPrice?: number | string | null;
   maxKm?: number | null;
+  region?: Region | null;
+  boxedOnly?: boolean;
   alertsOn?: boolean;
 }
 

@@ -2,12 +2,16 @@ import { placeOfUser } from '#src/utils/format/place';
 import { AD_SECTIONS, photoErrors, type AdField } from '#src/utils/rules/ad/adInput';
 import { isSameItem } from '#src/utils/rules/ad/adTerms';
 import type { Ad } from '#src/utils/rules/ad/adViews';
-import { fieldErrors, worded, type FieldErrors, type Problems } from '#src/utils/rules/core/fields';
+import { manualMatters, PHOTO_ADVISED_FROM_CENTS, regionMatters } from '#src/utils/rules/ad/copyFacts';
+import { fieldErrors, worded, type FieldErrors } from '#src/utils/rules/core/fields';
+import { parseMoney } from '#src/utils/rules/core/money';
 import { cleanLine } from '#src/utils/rules/core/text';
+import type { GameSummary } from '#src/utils/rules/game/gameViews';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
 import type { User } from '#src/utils/rules/member/accountViews';
 import { appT } from '#src/utils/text/appLanguage';
 import { moneyText, type Translator } from '#src/utils/text/translator';
-import type { AdForm, DraftsState, Habits } from './drafts';
+import type { AdForm, DraftPhoto, DraftsState, Habits } from './drafts';
 
 export type Section = keyof typeof AD_SECTIONS;
 
@@ -17,6 +21,9 @@ export function newForm(user: User, habits?: Habits): AdForm {
     platformId: habits?.platformId ?? null,
     edition: '',
     condition: null,
+    region: null,
+    hasManual: null,
+    ageRating: null,
     priceMode: 'fixed',
     price: '',
     minOffer: '',
@@ -40,6 +47,9 @@ export function formOfAd(ad: Ad): AdForm {
     game: ad.game,
     platformId: ad.platformId,
     condition: ad.condition,
+    region: ad.region,
+    hasManual: ad.hasManual,
+    ageRating: ad.ageRating,
     priceMode: ad.priceMode,
     exchangeMode: ad.exchangeMode,
     exchangeGame: ad.exchangeGame,
@@ -76,15 +86,38 @@ export function adBody({
 }
 
 export function changesItem(form: AdForm, from: AdForm): boolean {
-  const itemOf = ({ game, platformId, condition, edition }: AdForm) => ({
+  const itemOf = ({ game, platformId, condition, edition, region, hasManual }: AdForm) => ({
+    region,
+    hasManual,
     gameId: game?.id ?? '',
     platformId: platformId ?? '',
     condition: condition ?? '',
     edition: cleanLine(edition),
   });
-  return !isSameItem(itemOf(form), itemOf(from));
+  return !isSameItem(itemOf(form), itemOf(from)) || form.ageRating !== from.ageRating;
 }
-const PHOTO_MISSING: Problems = { photos: 'invalid.photoNotUploaded' };
+
+/** The changes that come with choosing a game or a platform: what was said of another one goes. */
+export function choosing(form: AdForm, game: GameSummary | null, platformId: PlatformId | null): Partial<AdForm> {
+  const isOther = form.game !== null && game?.id !== form.game.id;
+  return {
+    game,
+    platformId,
+    ...(isOther && { edition: '', ageRating: null }),
+    ...((isOther || (platformId && !regionMatters(platformId))) && { region: null }),
+    ...((isOther || (platformId && !manualMatters(platformId, null))) && { hasManual: null }),
+  };
+}
+
+export function isPhotoAdvised({ price, photos }: AdForm): boolean {
+  const parsed = parseMoney(price);
+  return photos.length === 0 && 'cents' in parsed && parsed.cents >= PHOTO_ADVISED_FROM_CENTS;
+}
+
+/** Why a photo is not uploaded yet. */
+export function waitingText(t: Translator, { hindrance }: DraftPhoto): string {
+  return hindrance ? t('adForm.photoHindered', { reason: hindrance }) : t('adForm.photoWaits');
+}
 
 export function isUploadingFor({ photos }: AdForm, uploads: DraftsState['uploads']): boolean {
   return photos.some(photo => photo.key in uploads);
@@ -94,6 +127,10 @@ export function sectionErrors(t: Translator, section: Section, form: AdForm, isU
   const errors = fieldErrors(t, AD_SECTIONS[section].safeParse(adBody(form)).error);
   if (section !== 'content') return errors;
   const usable = form.photos.filter(photo => !photo.refusal);
-  const lacksPhoto = !isUploading && usable.some(photo => !photo.uploaded);
-  return { ...worded(t, { ...photoErrors(form.game, usable.length), ...(lacksPhoto && PHOTO_MISSING) }), ...errors };
+  const waiting = isUploading ? undefined : usable.find(photo => !photo.uploaded);
+  return {
+    ...worded(t, photoErrors(form.game, usable.length)),
+    ...(waiting && { photos: waitingText(t, waiting) }),
+    ...errors,
+  };
 }

@@ -11,6 +11,9 @@ const PART_OF = {
   platformId: 'game',
   edition: 'edition',
   condition: 'condition',
+  region: 'condition',
+  hasManual: 'condition',
+  ageRating: 'condition',
   priceMode: 'price',
   price: 'price',
   minOffer: 'price',
@@ -78,6 +81,11 @@ export function differences(draft: Draft, ad: Ad): Differences {
     });
   const [mine, theirs] = [changedIn(draft.form), changedIn(live)];
   return { mine, theirs, contested: mine.filter(part => part !== 'photos' && theirs.includes(part)) };
+}
+
+/** Those that the seller has changed since the edit began. */
+export function editedParts({ base, form }: Draft): Part[] {
+  return base ? PARTS.filter(part => !isSame(part, base.form, form)) : [];
 }
 
 /** The ad's photos, less those that the draft removed, and then those that it added. */

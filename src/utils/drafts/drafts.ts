@@ -3,8 +3,11 @@ import isEqual from 'lodash/isEqual';
 import type { LocalPhoto } from '#src/utils/device/photoTypes';
 import type { Condition, ExchangeMode, Party, PriceMode } from '#src/utils/rules/ad/adTerms';
 import type { Photo } from '#src/utils/rules/ad/cardViews';
+import type { Region } from '#src/utils/rules/ad/copyFacts';
+import type { AgeRating } from '#src/utils/rules/game/ageRatings';
 import type { GameSummary } from '#src/utils/rules/game/gameViews';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
+import type { ListItem, ResolvedList } from '#src/utils/rules/list/listViews';
 import type { PlaceName } from '#src/utils/rules/place/placeViews';
 
 export interface DraftPhoto {
@@ -13,6 +16,8 @@ export interface DraftPhoto {
   uploaded?: Photo;
   /** Why the photo cannot be used, where trying again would not help. */
   refusal?: string;
+  /** What the server said against its last upload, which may go through later. */
+  hindrance?: string;
 }
 
 /** The wizard's fields, with amounts as they were typed. */
@@ -21,6 +26,9 @@ export interface AdForm {
   platformId: PlatformId | null;
   edition: string;
   condition: Condition | null;
+  region: Region | null;
+  hasManual: boolean | null;
+  ageRating: AgeRating | null;
   priceMode: PriceMode;
   price: string;
   minOffer: string;
@@ -61,7 +69,22 @@ export interface ShelfPlace {
   position: number;
   /** Why the server would not publish the row as it stands. */
   refusal: string | null;
+  /** The line that it was read from. The row has no game until a doubtful one is settled. */
+  pasted?: Pick<ListItem, 'line' | 'title' | 'choices'>;
 }
+
+/** A draft that was given up although it may have become an ad. */
+export interface Dropped {
+  ownerId: string;
+  title: string;
+  /** Of the last try at publishing, at the latest. */
+  at: number;
+  /** Null once it is certain that there is none. */
+  adId?: string | null;
+}
+
+/** What a pasted list had beside its rows. */
+export type ListLeft = Pick<ResolvedList, 'skipped' | 'rest'>;
 
 export interface Progress {
   done: number;
@@ -81,6 +104,10 @@ export interface DraftsState {
   uploads: Record<string, number>;
   /** By shelf: how far its publishing is, while that runs. */
   publishing: Record<string, Progress>;
+  /** By the draft's id. */
+  dropped: Record<string, Dropped>;
+  /** By member. */
+  listsLeft: Record<string, ListLeft>;
 }
 
 const GAME_FIELDS = ['game', 'exchangeGame'] as const;
@@ -105,7 +132,7 @@ export function replaceGames(draft: Draft, games: CurrentGames): void {
     }
 }
 
-const initialState: DraftsState = { byId: {}, habits: {}, uploads: {}, publishing: {} };
+const initialState: DraftsState = { byId: {}, habits: {}, uploads: {}, publishing: {}, dropped: {}, listsLeft: {} };
 
 export const drafts = createSlice({
   name: 'drafts',
@@ -128,14 +155,18 @@ export const drafts = createSlice({
       const draft = state.byId[payload.id];
       if (draft) Object.assign(draft, payload);
     },
-    draftStored(state, { payload }: PayloadAction<Draft>) {
-      state.byId[payload.id] = payload;
+    draftsStored(state, { payload }: PayloadAction<Draft[]>) {
+      for (const draft of payload) {
+        state.byId[draft.id] = draft;
+        delete state.dropped[draft.id];
+      }
     },
     /** A row that has gone meanwhile stays gone. */
-    rowsChanged(state, { payload }: PayloadAction<{ ids: string[]; savedAt: number; form: Partial<AdForm> }>) {
-      for (const row of payload.ids.map(id => state.byId[id])) {
+    rowsChanged(state, { payload }: PayloadAction<{ forms: Record<string, Partial<AdForm>>; savedAt: number }>) {
+      for (const [id, form] of Object.entries(payload.forms)) {
+        const row = state.byId[id];
         if (!row?.shelf) continue;
-        Object.assign(row.form, payload.form);
+        Object.assign(row.form, form);
         row.savedAt = payload.savedAt;
         row.shelf.refusal = null;
       }
@@ -147,6 +178,7 @@ export const drafts = createSlice({
     /** From here on the draft is an edit of the ad that it made. A shelf's row with nothing to add to its ad leaves. */
     draftFoundPublished(state, { payload: { id, adId } }: PayloadAction<{ id: string; adId: string }>) {
       const draft = state.byId[id];
+      if (state.dropped[id]) state.dropped[id].adId = adId;
       if (!draft || draft.adId) return;
       if (draft.shelf && draft.sent.length > 0 && draft.sent.every(form => isEqual(form, draft.form))) {
         delete state.byId[id];
@@ -158,8 +190,24 @@ export const drafts = createSlice({
     gamesRefreshed(state, { payload: games }: PayloadAction<CurrentGames>) {
       for (const draft of Object.values(state.byId)) replaceGames(draft, games);
     },
-    draftDiscarded(state, { payload: id }: PayloadAction<string>) {
-      delete state.byId[id];
+    draftDiscarded: {
+      prepare: (id: string) => ({ payload: { id, at: Date.now() } }),
+      reducer(state, { payload: { id, at } }: PayloadAction<{ id: string; at: number }>) {
+        const draft = state.byId[id];
+        if (draft && isUnanswered(draft))
+          state.dropped[id] = { ownerId: draft.ownerId, title: draft.form.game?.title ?? '', at };
+        delete state.byId[id];
+      },
+    },
+    droppedFoundUnpublished(state, { payload: id }: PayloadAction<string>) {
+      if (state.dropped[id]) state.dropped[id].adId ??= null;
+    },
+    droppedForgotten(state, { payload: id }: PayloadAction<string>) {
+      delete state.dropped[id];
+    },
+    listLeft(state, { payload: { ownerId, ...left } }: PayloadAction<ListLeft & { ownerId: string }>) {
+      if (left.rest || left.skipped.length > 0) state.listsLeft[ownerId] = left;
+      else delete state.listsLeft[ownerId];
     },
     draftPublished(state, { payload: { id, ownerId, adId, form } }: PayloadAction<Draft>) {
       const { platformId, inPerson, codEnabled, deliveryCost } = form;
@@ -169,7 +217,10 @@ export const drafts = createSlice({
     },
     memberForgotten(state, { payload: ownerId }: PayloadAction<string>) {
       for (const draft of Object.values(state.byId)) if (draft.ownerId === ownerId) delete state.byId[draft.id];
+      for (const [id, dropped] of Object.entries(state.dropped))
+        if (dropped.ownerId === ownerId) delete state.dropped[id];
       delete state.habits[ownerId];
+      delete state.listsLeft[ownerId];
     },
     uploadProgressed(state, { payload }: PayloadAction<{ key: string; fraction: number }>) {
       state.uploads[payload.key] = payload.fraction;
@@ -185,7 +236,10 @@ export const drafts = createSlice({
 export const {
   draftChanged,
   draftAmended,
-  draftStored,
+  draftsStored,
+  droppedFoundUnpublished,
+  droppedForgotten,
+  listLeft,
   rowsChanged,
   publishingProgressed,
   draftFoundPublished,
@@ -196,6 +250,11 @@ export const {
   uploadProgressed,
   uploadEnded,
 } = drafts.actions;
+
+/** Whether the draft may have become an ad without this device hearing of it. */
+export function isUnanswered({ adId, sent }: Draft): boolean {
+  return !adId && sent.length > 0;
+}
 
 /** Whether this draft made an ad, and its seller has yet to be told. */
 export function isLeftover({ id, adId, base }: Draft): boolean {

@@ -18,7 +18,7 @@ export function uploadPhoto(draftId: string, key: string, local: LocalPhoto) {
   };
 }
 
-/** Gives neither a photo nor a refusal if the server could not be reached. */
+/** Gives neither a photo nor a refusal if trying again later may help. */
 export function upload(local: LocalPhoto, onProgress: (fraction: number) => unknown = () => {}) {
   return async (dispatch: AppDispatch, getState: () => RootState): Promise<Omit<DraftPhoto, 'key'>> => {
     for (let attempt = 0; ; attempt++) {
@@ -29,9 +29,9 @@ export function upload(local: LocalPhoto, onProgress: (fraction: number) => unkn
         { method: 'POST', path: '/photos', upload: { photo: prepared.part, onProgress } },
         { dispatch, getState },
       );
-      if (!error) return { uploaded: data as Photo, local: undefined };
+      if (!error) return { uploaded: data as Photo, local: undefined, hindrance: undefined };
       if (error.status === 413 || error.status === 422) return { refusal: error.message };
-      if (attempt === RETRY_DELAYS_MS.length) return {};
+      if (attempt === RETRY_DELAYS_MS.length) return { hindrance: error.status === 0 ? undefined : error.message };
       onProgress(0);
       await new Promise(resolve => setTimeout(resolve, RETRY_DELAYS_MS[attempt]));
     }

@@ -12,7 +12,7 @@ export function wantedText(t: Translator, count: number): string | null {
   return count === 0 ? null : t('prices.wantedBy', { count });
 }
 
-/** What a median stands on, as in "12 ads, 15–40 €". */
+/** What a median stands on, as in "12 sellers, 15–40 €". */
 export function spreadText(t: Translator, figure: Figure, { count, low, high }: PriceRange): string {
   const basis = t(`prices.${figure}.basis`, { count });
   return low === high ? basis : `${basis}, ${moneyText(t, low)}–${formatMoney(t, high)}`;

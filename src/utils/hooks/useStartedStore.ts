@@ -6,6 +6,7 @@ import { send } from '#src/utils/api/http';
 import { followLive } from '#src/utils/api/live';
 import { retryLists } from '#src/utils/api/retryLists';
 import { toastError } from '#src/utils/device/toast';
+import { followDrafts } from '#src/utils/drafts/followDrafts';
 import { followDevice } from '#src/utils/state/followDevice';
 import { followLanguage, speakLanguageOf } from '#src/utils/state/followLanguage';
 import { followNetwork } from '#src/utils/state/followNetwork';
@@ -54,6 +55,7 @@ function keepInStep(store: Store): () => void {
     followLive(store),
     keepSending(store),
     ...followPush(store),
+    ...followDrafts(store),
     watch(
       store,
       state => state.session.token,

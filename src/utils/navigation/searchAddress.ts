@@ -1,5 +1,8 @@
+import { CONDITION_IDS } from '#src/utils/rules/ad/adTerms';
+import { REGIONS } from '#src/utils/rules/ad/copyFacts';
 import { problemsIn } from '#src/utils/rules/core/fields';
 import { LIMITS } from '#src/utils/rules/core/limits';
+import { FILTER_AGES } from '#src/utils/rules/game/ageRatings';
 import { PLATFORM_IDS } from '#src/utils/rules/game/platforms';
 import { adQuery } from '#src/utils/rules/search/searchInput';
 import { DISTANCES_KM, METHOD_IDS, POSTED_IDS, SORTS } from '#src/utils/rules/search/searchTerms';
@@ -9,7 +12,7 @@ import { NO_FILTERS, type Search } from '#src/utils/state/browse';
 export type SearchAddress = Record<string, string | undefined>;
 
 export function addressOf({ text, filters }: Search): SearchAddress {
-  const { priceMin, priceMax, maxKm, posted, platforms, methods, sort } = filters;
+  const { priceMin, priceMax, maxKm, posted, platforms, methods, regions, conditions, maxAge, sort } = filters;
   const address = {
     q: text,
     priceMin,
@@ -18,6 +21,9 @@ export function addressOf({ text, filters }: Search): SearchAddress {
     posted: posted ?? undefined,
     platforms: platforms.join(),
     methods: methods.join(),
+    regions: regions.join(),
+    conditions: conditions.join(),
+    maxAge: maxAge?.toString(),
     sort: sort === NO_FILTERS.sort ? undefined : sort,
   };
   return Object.fromEntries(Object.entries(address).filter(([, value]) => value));
@@ -36,6 +42,9 @@ export function searchInAddress(address: SearchAddress): Search | null {
       posted: named(POSTED_IDS, address.posted)[0] ?? null,
       platforms: named(PLATFORM_IDS, address.platforms),
       methods: named(METHOD_IDS, address.methods),
+      regions: named(REGIONS, address.regions),
+      conditions: named(CONDITION_IDS, address.conditions),
+      maxAge: named(FILTER_AGES, address.maxAge)[0] ?? null,
       sort: named(SORTS, address.sort)[0] ?? NO_FILTERS.sort,
     },
   };

@@ -1,5 +1,7 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import type { Condition } from '#src/utils/rules/ad/adTerms';
 import type { Card } from '#src/utils/rules/ad/cardViews';
+import type { Region } from '#src/utils/rules/ad/copyFacts';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
 import type { Position } from '#src/utils/rules/place/distance';
 import type { Method, Posted, Sort } from '#src/utils/rules/search/searchTerms';
@@ -12,6 +14,9 @@ export interface Filters {
   posted: Posted | null;
   platforms: PlatformId[];
   methods: Method[];
+  regions: Region[];
+  conditions: Condition[];
+  maxAge: number | null;
   sort: Sort;
 }
 
@@ -42,6 +47,9 @@ export const NO_FILTERS: Filters = {
   posted: null,
   platforms: [],
   methods: [],
+  regions: [],
+  conditions: [],
+  maxAge: null,
   sort: 'newest',
 };
 const NEW_BROWSE: BrowseState = { text: '', filters: NO_FILTERS, location: null, device: 'unused', cachedPage: [] };

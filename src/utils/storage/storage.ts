@@ -9,7 +9,7 @@ import { LANGUAGES } from '#src/utils/text/translator';
 import { keepEachStored, keepStored, readEachStored, readStored, reportUnsaved } from './deviceStorage';
 import { keepBrowseSaved, loadBrowse } from './storedBrowse';
 import { keepConversationsSaved, loadKept } from './storedConversations';
-import { STORED_DRAFT, STORED_HABITS } from './storedDrafts';
+import { STORED_DRAFT, STORED_DROPPED, STORED_HABITS, STORED_LISTS_LEFT } from './storedDrafts';
 import { keepOutboxSaved, loadOutbox } from './storedOutbox';
 
 const DRAFT_PREFIX = 'draft:';
@@ -51,6 +51,8 @@ async function loadDrafts(): Promise<DraftsState> {
   return {
     byId: await readEachStored(DRAFT_PREFIX, STORED_DRAFT),
     habits: (await readStored('habits', STORED_HABITS)) ?? {},
+    dropped: (await readStored('dropped', STORED_DROPPED)) ?? {},
+    listsLeft: (await readStored('listsLeft', STORED_LISTS_LEFT)) ?? {},
     uploads: {},
     publishing: {},
   };
@@ -60,6 +62,8 @@ export function keepStateSaved(store: Store): Unsubscribe[] {
   return [
     keepStored(store, 'user', STORED_USER, state => state.session.user),
     keepStored(store, 'habits', STORED_HABITS, state => state.drafts.habits),
+    keepStored(store, 'dropped', STORED_DROPPED, state => state.drafts.dropped),
+    keepStored(store, 'listsLeft', STORED_LISTS_LEFT, state => state.drafts.listsLeft),
     keepStored(store, 'language', STORED_LANGUAGE, state => state.language),
     ...keepBrowseSaved(store),
     watch(

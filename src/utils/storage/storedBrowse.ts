@@ -2,18 +2,20 @@ import type { Unsubscribe } from '@reduxjs/toolkit';
 import * as z from 'zod';
 import { openedQuery } from '#src/utils/device/browserPage';
 import { searchInAddress } from '#src/utils/navigation/searchAddress';
-import { type Card, cardView } from '#src/utils/rules/ad/cardViews';
+import { CONDITION_IDS } from '#src/utils/rules/ad/adTerms';
+import { cardView, type Card } from '#src/utils/rules/ad/cardViews';
+import { REGIONS } from '#src/utils/rules/ad/copyFacts';
 import { PLATFORM_IDS } from '#src/utils/rules/game/platforms';
 import { METHOD_IDS, POSTED_IDS, SORTS } from '#src/utils/rules/search/searchTerms';
 import {
+  NO_FILTERS,
+  withoutDistances,
   type BrowseState,
   type Filters,
-  NO_FILTERS,
   type ViewerLocation,
-  withoutDistances,
 } from '#src/utils/state/browse';
 import type { Store } from '#src/utils/state/store';
-import { type Format, keepStored, readStored } from './deviceStorage';
+import { keepStored, readStored, type Format } from './deviceStorage';
 
 /** Of the device, only the choice is kept: by the next start it may be anywhere. */
 const LOCATION: Format<ViewerLocation | 'device'> = {
@@ -30,8 +32,12 @@ const FILTERS: Format<Filters> = {
     posted: z.enum(POSTED_IDS).nullable(),
     platforms: z.array(z.enum(PLATFORM_IDS)),
     methods: z.array(z.enum(METHOD_IDS)),
+    regions: z.array(z.enum(REGIONS)),
+    conditions: z.array(z.enum(CONDITION_IDS)),
+    maxAge: z.number().nullable(),
     sort: z.enum(SORTS),
   }),
+  migrations: [(old: object) => ({ ...old, regions: [], conditions: [], maxAge: null })],
 };
 
 const CACHED_PAGE: Format<Card[]> = { schema: z.array(cardView), migrations: [withoutDistances] };

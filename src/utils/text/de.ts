@@ -207,6 +207,21 @@ export const de: Catalogue = {
     want: { anyway: 'Trotzdem nennen', effect: 'Deine Anzeige sucht das Spiel unter diesem Titel.' },
     offer: { anyway: 'Trotzdem anbieten', effect: 'Der Verkäufer sieht dein Spiel unter diesem Titel.' },
     wish: { anyway: 'Trotzdem merken', effect: 'Deine Wunschliste achtet auf Anzeigen mit diesem Titel.' },
+    haveAList: 'Du hast eine Liste?',
+    pasteIt: 'Einfügen',
+    yourList: 'Deine Liste',
+    listHint: 'Ein Spiel pro Zeile, gern mit Plattform, Zustand und Preis. Zellen aus einer Tabelle gehen auch',
+    chooseFile: 'CSV-Datei wählen',
+    readList: 'Liste lesen',
+    noGameInList: 'Keine dieser Zeilen nennt ein Spiel',
+    doubtful: {
+      one: '{{count}} Zeile ist unklar. Tippe auf das gemeinte Spiel',
+      other: '{{count}} Zeilen sind unklar. Tippe jeweils auf das gemeinte Spiel',
+    },
+    skipped: { one: '{{count}} Zeile nennt kein Spiel:', other: '{{count}} Zeilen nennen kein Spiel:' },
+    isItThis: 'Ist es dieses Spiel? Prüfe danach die Angaben',
+    whichIsIt: 'Welches Spiel ist es?',
+    leaveOut: '{{line}} weglassen',
   },
 
   condition: {
@@ -259,6 +274,15 @@ export const de: Catalogue = {
     gone: 'Diese Anzeige gibt es nicht mehr',
     browse: 'Anzeigen ansehen',
     onSale: 'Zu haben',
+    region: 'Region',
+    withManual: 'Mit Anleitung',
+    withoutManual: 'Ohne Anleitung',
+    adultsOnly: 'Nur für Erwachsene. Dein Alter wird geprüft, auch beim Versand',
+    dropped: {
+      unknown: '{{title}} ist vielleicht schon online. Wir prüfen das',
+      live: '{{title}} ist doch online. Lösche die Anzeige, wenn du sie nicht willst',
+      unpublished: '{{title}} wurde nicht veröffentlicht',
+    },
   },
 
   gallery: {
@@ -319,6 +343,22 @@ export const de: Catalogue = {
     needsAnotherLook: 'Sieh dir deinen Entwurf noch einmal an. Er liegt unter „Meine Anzeigen“',
     noAnswer:
       'Der Server hat nicht geantwortet, vielleicht ist nichts angekommen. Du kannst es gefahrlos noch einmal versuchen',
+    youAdd: 'Du zahlst {{amount}} dazu',
+    buyerAdds: 'Der Käufer zahlt {{amount}} dazu',
+    atLeast: 'Mindestens {{amount}}',
+    minOffer: 'Mindestangebot (optional)',
+    minOfferHint: 'Käufer sehen es und können nicht weniger bieten',
+    region: 'Region (optional)',
+    manual: 'Anleitung (optional)',
+    rating: 'Altersfreigabe auf der Hülle (optional)',
+    addRating: 'Altersfreigabe angeben',
+    ratedByCatalogue: 'Laut Katalog hat dieses Spiel {{rating}}',
+    correctTitle: 'Titel korrigieren',
+    photoAdvice: 'Ab 50 € sehen Interessierte gern ein Foto des Exemplars',
+    photoWaits:
+      'Ein Foto wartet auf die Verbindung und wird dann von selbst hochgeladen. Entferne es, um ohne es fortzufahren',
+    photoHindered: 'Ein Foto wurde nicht hochgeladen: {{reason}}. Versuch es erneut oder entferne es',
+    regionName: { pal: 'PAL (Europa)', ntsc_u: 'NTSC-U (Amerika)', ntsc_j: 'NTSC-J (Japan)' },
   },
 
   prices: {
@@ -328,9 +368,10 @@ export const de: Catalogue = {
     },
     asking: {
       label: 'Angeboten für',
-      basis: { one: '{{count, number}} Anzeige', other: '{{count, number}} Anzeigen' },
+      basis: { one: '{{count, number}} Anbieter', other: '{{count, number}} Anbieter' },
     },
     wantedBy: { one: '{{count, number}} Person sucht es', other: '{{count, number}} Personen suchen es' },
+    grade: { loose: 'Lose', boxed: 'In Hülle', sealed: 'In Folie' },
   },
 
   offer: {
@@ -444,6 +485,13 @@ export const de: Catalogue = {
     goOnWith: { one: 'Weiter mit {{count}} Spiel', other: 'Weiter mit {{count}} Spielen' },
     extraGone: 'Ein gewähltes Spiel ist nicht mehr zu haben und fällt weg',
     topUpAsBothState: 'Nach den Angaben in den Anzeigen',
+    ratedAdult: 'Ab 18',
+    iAmAdult: 'Ich bin mindestens 18',
+    showAge: 'Nur für Erwachsene. Halte deinen Ausweis bereit, auch beim Versand',
+    checkAge: {
+      in_person: 'Lass dir vor der Übergabe den Ausweis zeigen',
+      cod: 'Versende es nur mit Altersprüfung bei der Zustellung',
+    },
   },
 
   ending: {
@@ -541,6 +589,7 @@ export const de: Catalogue = {
       'Wir schreiben an {{email}}, wenn ein Spiel von deiner Wunschliste eingestellt wird: höchstens {{max}} E-Mails am Tag, den Rest in einer Zusammenfassung. Abbestellen kannst du sie im Konto oder in jeder dieser E-Mails.',
     noThanks: 'Nein danke',
     mailMe: 'Ja, bitte',
+    boxedOnly: 'Nur mit Hülle',
   },
 
   safety: {
@@ -626,12 +675,11 @@ export const de: Catalogue = {
     tooManyPhotos: 'Eine Anzeige kann höchstens {{max}} Fotos haben',
     photoTwice: 'Dasselbe Foto ist zweimal angegeben',
     photoNeeded: 'Füge ein Foto hinzu, denn dieses Spiel ist noch nicht im Katalog',
-    photoNotUploaded: 'Ein Foto ist nicht hochgeladen. Versuch es nochmal oder entferne es',
     photoTooLarge: 'Ein Foto darf höchstens 10 MB groß sein',
     updatedAt: 'Gib updatedAt der Anzeige an',
     adChangedSince: 'Diese Anzeige wurde geändert, seit du sie bearbeitest',
     itemIsReserved:
-      'Dieses Exemplar ist für einen Deal reserviert. Sag ihn ab, bevor du Spiel, Plattform, Zustand oder Edition änderst',
+      'Dieses Exemplar ist für einen Deal reserviert. Sag ihn ab, bevor du die Angaben zum Exemplar änderst',
     notEditable: {
       sold: 'Diese Anzeige ist verkauft und lässt sich nicht mehr bearbeiten',
       hidden: 'Diese Anzeige ist ausgeblendet und lässt sich nicht bearbeiten',
@@ -698,6 +746,11 @@ export const de: Catalogue = {
     carrier: 'Wähle einen Paketdienst',
     trackingNumber: 'Eine Sendungsnummer hat bis zu 40 Buchstaben und Ziffern',
     splitPlatforms: 'Wähle mindestens eine Plattform und lass mindestens eine übrig',
+    confirmAge: 'Dieses Spiel ist ab 18. Bestätige, dass du mindestens 18 bist',
+    listText: 'Gib die Liste als Text an',
+    listEncoding:
+      'Das ist kein UTF-8-Text. Speichere die Datei als „CSV UTF-8“ oder kopiere ihre Zellen und füge sie ein',
+    listTooLarge: 'Diese Datei ist zu groß für eine Liste von Spielen',
   },
 
   browse: {
@@ -758,6 +811,11 @@ export const de: Catalogue = {
     wishForAGame: 'Ein Spiel wünschen',
     pickWish: 'Spiel für die Wunschliste wählen',
     wishFor: '{{title}} auf die Wunschliste',
+    regionHint: 'Nur Anzeigen, die ihre Region nennen',
+    age: 'Für Spielende im Alter von',
+    upToAge: '{{age}} Jahren',
+    anyAge: 'Jedes Alter',
+    unratedLeftOut: 'Anzeigen ohne Altersfreigabe werden ausgelassen',
   },
 
   accountPage: {
@@ -986,7 +1044,7 @@ export const de: Catalogue = {
     nobodySellsOn: 'Gerade verkauft es niemand für {{platform}}',
     priceGuide: 'Preisspiegel',
     priceGuideNote:
-      'Mittlere Preise, ohne Versand. Für einen Verkaufspreis braucht es drei Deals verschiedener Leute im letzten Jahr.',
+      'Mittlere Preise, ohne Versand. Jeder Anbieter zählt einmal. Für einen Verkaufspreis braucht es drei Deals verschiedener Leute im letzten Jahr.',
   },
 
   legalPage: { version: 'Version {{version}}', cannotOpen: 'Keine App kann {{url}} öffnen' },
@@ -1027,6 +1085,33 @@ export const de: Catalogue = {
     shelfLost: 'Deine Eingaben zu diesen {{count}} Spielen gehen verloren. Eingestellte Anzeigen bleiben.',
     changesLost: 'Die Änderungen im Entwurf gehen verloren. Die Anzeige bleibt, wie sie ist.',
     draftLost: 'Deine Eingaben gehen verloren.',
+    search: 'Meine Anzeigen suchen',
+    select: 'Auswählen',
+    selectAll: 'Alle gezeigten wählen',
+    selected: { one: '{{count}} Anzeige gewählt', other: '{{count}} Anzeigen gewählt' },
+    noneFound: 'Keine dieser Anzeigen passt zu „{{text}}“',
+    wantedBy: { one: 'Auf {{count}} Wunschliste', other: 'Auf {{count}} Wunschlisten' },
+    changePrice: '{{price}}. Preis von {{title}} ändern',
+    priceOf: 'Preis von {{title}}',
+    pause: 'Pausieren',
+    resume: 'Fortsetzen',
+    delete: 'Löschen',
+    deleteQuestion: { one: '{{count}} Anzeige löschen?', other: '{{count}} Anzeigen löschen?' },
+    deleteEffect: 'Das lässt sich nicht rückgängig machen.',
+    deleteEndsOffers:
+      'Ihre offenen Angebote und Deals enden, und die Beteiligten erfahren es. Das lässt sich nicht rückgängig machen.',
+    notAllChanged: {
+      one: '{{count}} Anzeige wurde nicht geändert: {{reason}}',
+      other: '{{count}} Anzeigen wurden nicht geändert: {{reason}}',
+    },
+    mayBeLive: 'Das wurde schon abgeschickt und ist vielleicht online. Du erfährst, ob es so ist.',
+    goOnWithList: 'Mit deiner Liste weitermachen',
+    discardRest: 'Rest der Liste verwerfen',
+    changed: {
+      pause: { one: '{{count}} Anzeige pausiert', other: '{{count}} Anzeigen pausiert' },
+      resume: { one: '{{count}} Anzeige ist wieder online', other: '{{count}} Anzeigen sind wieder online' },
+      delete: { one: '{{count}} Anzeige gelöscht', other: '{{count}} Anzeigen gelöscht' },
+    },
   },
 
   offersPage: {
@@ -1090,6 +1175,9 @@ export const de: Catalogue = {
       consent: 'Keine E-Mail: Benachrichtigungen waren aus',
       digest: 'Kommt in die Zusammenfassung am Morgen',
     },
+    regionHint: 'Es passen nur Anzeigen, die diese Region nennen',
+    listTooLong: 'Eine Wunschliste fasst {{max}} Spiele, daher wurde das Ende deiner Liste nicht gelesen',
+    addSeveral: { one: '{{count}} Spiel hinzufügen', other: '{{count}} Spiele hinzufügen' },
   },
 
   wizardPage: {
@@ -1113,8 +1201,6 @@ export const de: Catalogue = {
       swap: 'Kein Preis. Du möchtest ein anderes Spiel dafür',
     },
     askingPrice: 'Preisvorstellung (optional)',
-    minOffer: 'Mindestangebot (optional)',
-    minOfferHint: 'Käufer sehen es und können nicht weniger bieten',
     pricesOn: 'Für {{platform}}',
     useUsualPrice: 'Üblichen Preis nehmen: {{price, money}}',
     photosLeftOut: 'Unbrauchbare Fotos kommen nicht in die Anzeige.',
@@ -1123,8 +1209,8 @@ export const de: Catalogue = {
     saved: 'Änderungen gespeichert',
     changeBack: 'Mach das rückgängig oder sag zuerst unter „Angebote“ den Deal ab',
     savingDeclines: {
-      one: 'Änderst du Spiel, Plattform, Zustand oder Edition, wird {{count}} offenes Angebot abgelehnt.',
-      other: 'Änderst du Spiel, Plattform, Zustand oder Edition, werden {{count}} offene Angebote abgelehnt.',
+      one: 'Änderst du die Angaben zum Exemplar, wird {{count}} offenes Angebot abgelehnt.',
+      other: 'Änderst du die Angaben zum Exemplar, werden {{count}} offene Angebote abgelehnt.',
     },
     declineQuestion: { one: '{{count}} offenes Angebot ablehnen?', other: '{{count}} offene Angebote ablehnen?' },
     declineEffect:
@@ -1158,9 +1244,11 @@ export const de: Catalogue = {
       description: 'Beschreibung',
       photos: 'Fotos',
     },
-    youAdd: 'Du zahlst {{amount}} dazu',
-    buyerAdds: 'Der Käufer zahlt {{amount}} dazu',
-    atLeast: 'Mindestens {{amount}}',
+    unsavedChanges: 'Noch nicht gespeichert:',
+    discardChanges: 'Diese Änderungen verwerfen',
+    keepQuestion: 'Änderungen behalten?',
+    keepEffect: 'Andere sehen sie erst, wenn du speicherst. Behältst du sie, warten sie unter „Meine Anzeigen“.',
+    keepForLater: 'Für später behalten',
   },
 
   sellSeveralPage: {
@@ -1194,9 +1282,23 @@ export const de: Catalogue = {
     setAside:
       'Ein Spiel war schon eingestellt, und seine Anzeige hat sich seither geändert. Der Entwurf liegt unter „Meine Anzeigen“',
     handoverQuestion: 'Wie übergibst du sie?',
-    exchangeQuestion: 'Würdest du sie tauschen?',
     publish: { one: '{{count}} Spiel einstellen', other: '{{count}} Spiele einstellen' },
     publishing: 'Wird eingestellt',
+    anyExchange: 'Auch gegen beliebige Spiele tauschen',
+    summary: 'Das wird veröffentlicht',
+    platformIs: 'Plattform: {{platform}}',
+    photoAdvised: 'Ein Foto würde helfen',
+    unsettled: 'Wähle das Spiel oder lass die Zeile weg',
+    otherConditions: {
+      one: 'Zustand des {{count}} Spiels ohne Angabe',
+      other: 'Zustand der {{count}} Spiele ohne Angabe',
+    },
+    conditionsSet: { one: 'Zustand für {{count}} Spiel gesetzt', other: 'Zustand für {{count}} Spiele gesetzt' },
+    fillPrices: 'Übliche Preise eintragen',
+    pricesFilled: 'Preise eingetragen: {{filled}} von {{empty}}',
+    noUsualPrices: 'Für keines dieser Spiele gibt es schon einen üblichen Preis',
+    restKept: 'Ein Durchgang fasst {{max}} Spiele. Der Rest deiner Liste bleibt für den nächsten gespeichert',
+    addRest: 'Rest der Liste hinzufügen',
   },
 
   moderationPage: {
@@ -1620,6 +1722,7 @@ export const de: Catalogue = {
     noAddressYet: 'Die andere Seite hat noch keine Anschrift angegeben',
     alreadySent: 'Das Paket ist schon verschickt',
     picturesBusy: 'Gerade werden viele Bilder geladen. Versuch es gleich noch einmal',
+    swapHasNoPrice: 'Diese Anzeige ist nur zum Tausch und hat keinen Preis',
   },
 
   answer: {

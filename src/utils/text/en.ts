@@ -202,6 +202,21 @@ export const en = {
     want: { anyway: 'Name it anyway', effect: 'Your ad asks for the game under this title.' },
     offer: { anyway: 'Offer it anyway', effect: 'The seller sees your game under this title.' },
     wish: { anyway: 'Add it anyway', effect: 'Your wishlist watches for ads under this title.' },
+    haveAList: 'Have a list?',
+    pasteIt: 'Paste it',
+    yourList: 'Your list',
+    listHint: 'One game a line, with its platform, condition and price if you like. Cells from a spreadsheet work too',
+    chooseFile: 'Choose a CSV file',
+    readList: 'Read the list',
+    noGameInList: 'No line of this names a game',
+    doubtful: {
+      one: '{{count}} line needs a look. Tap the game that is meant',
+      other: '{{count}} lines need a look. Tap the game that is meant',
+    },
+    skipped: { one: '{{count}} line names no game:', other: '{{count}} lines name no game:' },
+    isItThis: 'Is it this game? Check the row afterwards',
+    whichIsIt: 'Which game is it?',
+    leaveOut: 'Leave out {{line}}',
   },
 
   condition: {
@@ -243,6 +258,15 @@ export const en = {
     gone: 'This ad is no longer available',
     browse: 'Browse ads',
     onSale: 'On sale',
+    region: 'Region',
+    withManual: 'With manual',
+    withoutManual: 'No manual',
+    adultsOnly: 'Adults only. The seller checks your age, by post as well',
+    dropped: {
+      unknown: '{{title}} may already be live. We are finding out',
+      live: '{{title}} did go live. Delete the ad if you do not want it',
+      unpublished: '{{title}} was not published',
+    },
   },
 
   gallery: {
@@ -301,6 +325,21 @@ export const en = {
     live: { one: 'Your ad is live', other: '{{count}} ads are live' },
     needsAnotherLook: 'Your draft needs another look. It is in My ads',
     noAnswer: 'The server did not answer, so this may not have gone through. It is safe to try again',
+    youAdd: 'You add {{amount}}',
+    buyerAdds: 'The buyer adds {{amount}}',
+    atLeast: 'At least {{amount}}',
+    minOffer: 'Minimum offer (optional)',
+    minOfferHint: 'Buyers see it, and cannot offer less',
+    region: 'Region (optional)',
+    manual: 'Manual (optional)',
+    rating: 'Age rating on the box (optional)',
+    addRating: 'Add the age rating',
+    ratedByCatalogue: 'The catalogue rates this game {{rating}}',
+    correctTitle: 'Correct the title',
+    photoAdvice: 'From 50 €, buyers like to see a photo of the actual copy',
+    photoWaits: 'A photo waits for the connection, and uploads by itself. Remove it to go on without it',
+    photoHindered: 'A photo was not uploaded: {{reason}}. Retry it or remove it',
+    regionName: { pal: 'PAL (Europe)', ntsc_u: 'NTSC-U (America)', ntsc_j: 'NTSC-J (Japan)' },
   },
 
   prices: {
@@ -310,9 +349,10 @@ export const en = {
     },
     asking: {
       label: 'Asking now',
-      basis: { one: '{{count, number}} ad', other: '{{count, number}} ads' },
+      basis: { one: '{{count, number}} seller', other: '{{count, number}} sellers' },
     },
     wantedBy: { one: '{{count, number}} player wants this', other: '{{count, number}} players want this' },
+    grade: { loose: 'Loose', boxed: 'Boxed', sealed: 'Sealed' },
   },
 
   offer: {
@@ -427,6 +467,13 @@ export const en = {
     goOnWith: { one: 'Go on with {{count}} game', other: 'Go on with {{count}} games' },
     extraGone: 'A game that you chose is no longer on sale, and is left out',
     topUpAsBothState: 'From what the ads ask',
+    ratedAdult: 'Rated 18',
+    iAmAdult: 'I am 18 or older',
+    showAge: 'Only for adults. Be ready to show ID, by post as well',
+    checkAge: {
+      in_person: 'Check their ID before you hand it over',
+      cod: 'Send it only with an age check on delivery',
+    },
   },
 
   ending: {
@@ -523,6 +570,7 @@ export const en = {
       'We write to {{email}} when a game on your wishlist is listed: {{max}} alerts a day at most, and the rest in one digest. You can stop them in Account, or from any alert.',
     noThanks: 'No thanks',
     mailMe: 'E-mail me',
+    boxedOnly: 'Boxed only',
   },
 
   safety: {
@@ -603,12 +651,10 @@ export const en = {
     tooManyPhotos: 'An ad can have {{max}} photos at most',
     photoTwice: 'The same photo is listed twice',
     photoNeeded: 'Add a photo, since this game is not in the catalogue yet',
-    photoNotUploaded: 'A photo has not been uploaded. Retry it or remove it',
     photoTooLarge: 'A photo can be 10 MB at most',
     updatedAt: 'Give the ad’s updatedAt',
     adChangedSince: 'This ad has been changed since you began to edit it',
-    itemIsReserved:
-      'This copy is reserved for a deal. Call that deal off before you change its game, platform, condition or edition',
+    itemIsReserved: 'This copy is reserved for a deal. Call that deal off before you change what the copy is',
     notEditable: {
       sold: 'This ad is sold, so it cannot be edited',
       hidden: 'This ad is hidden, so it cannot be edited',
@@ -674,6 +720,10 @@ export const en = {
     carrier: 'Choose a carrier',
     trackingNumber: 'A tracking number has up to 40 letters and digits',
     splitPlatforms: 'Choose at least one platform, and leave at least one',
+    confirmAge: 'This game is rated 18. Confirm that you are 18 or older',
+    listText: 'Give the list as text',
+    listEncoding: 'This is not UTF-8 text. Save the file as “CSV UTF-8”, or copy its cells and paste them',
+    listTooLarge: 'This file is too large for a list of games',
   },
 
   browse: {
@@ -733,6 +783,11 @@ export const en = {
     wishForAGame: 'Wish for a game',
     pickWish: 'Pick a game for your wishlist',
     wishFor: 'Add {{title}} to wishlist',
+    regionHint: 'Only ads that name their region',
+    age: 'For a player aged',
+    upToAge: '{{age}} years',
+    anyAge: 'Any age',
+    unratedLeftOut: 'Ads without an age rating are left out',
   },
 
   accountPage: {
@@ -942,7 +997,7 @@ export const en = {
     nobodySellsOn: 'Nobody is selling it on {{platform}} right now',
     priceGuide: 'Price guide',
     priceGuideNote:
-      'Middle prices, without delivery. A sold price needs three deals between different people in the last year.',
+      'Middle prices, without delivery. Each seller counts once. A sold price needs three deals between different people in the last year.',
   },
 
   legalPage: { version: 'Version {{version}}', cannotOpen: 'No app can open {{url}}' },
@@ -983,6 +1038,32 @@ export const en = {
     shelfLost: 'What you entered for these {{count}} games will be lost. Published ads stay.',
     changesLost: 'Changes made in the draft will be lost. The published ad stays as it is.',
     draftLost: 'What you entered for it will be lost.',
+    search: 'Search my ads',
+    select: 'Select',
+    selectAll: 'Select all shown',
+    selected: { one: '{{count}} ad selected', other: '{{count}} ads selected' },
+    noneFound: 'None of these ads matches “{{text}}”',
+    wantedBy: { one: 'On {{count}} wishlist', other: 'On {{count}} wishlists' },
+    changePrice: '{{price}}. Change the price of {{title}}',
+    priceOf: 'Price of {{title}}',
+    pause: 'Pause',
+    resume: 'Resume',
+    delete: 'Delete',
+    deleteQuestion: { one: 'Delete {{count}} ad?', other: 'Delete {{count}} ads?' },
+    deleteEffect: 'This cannot be undone.',
+    deleteEndsOffers: 'Their open offers and deals end, and those members are told. This cannot be undone.',
+    notAllChanged: {
+      one: '{{count}} ad was not changed: {{reason}}',
+      other: '{{count}} ads were not changed: {{reason}}',
+    },
+    mayBeLive: 'This was already sent, and may be live. You will be told whether it is.',
+    goOnWithList: 'Go on with your pasted list',
+    discardRest: 'Discard the rest of the list',
+    changed: {
+      pause: { one: '{{count}} ad paused', other: '{{count}} ads paused' },
+      resume: { one: '{{count}} ad is live again', other: '{{count}} ads are live again' },
+      delete: { one: '{{count}} ad deleted', other: '{{count}} ads deleted' },
+    },
   },
 
   offersPage: {
@@ -1045,6 +1126,9 @@ export const en = {
       consent: 'Not e-mailed: alerts were off',
       digest: 'Kept for the morning digest',
     },
+    regionHint: 'Only ads that name this region will match',
+    listTooLong: 'A wishlist holds {{max}} games, so the end of your list was not read',
+    addSeveral: { one: 'Add {{count}} game', other: 'Add {{count}} games' },
   },
 
   wizardPage: {
@@ -1068,8 +1152,6 @@ export const en = {
       swap: 'No price. You want another game for it',
     },
     askingPrice: 'Asking price (optional)',
-    minOffer: 'Minimum offer (optional)',
-    minOfferHint: 'Buyers see it, and cannot offer less',
     pricesOn: 'On {{platform}}',
     useUsualPrice: 'Use the usual price, {{price, money}}',
     photosLeftOut: 'Photos that cannot be used are left out of the ad.',
@@ -1078,8 +1160,8 @@ export const en = {
     saved: 'Changes saved',
     changeBack: 'Change this back, or call the deal off in Offers first',
     savingDeclines: {
-      one: 'Saving another game, platform, condition or edition will decline {{count}} pending offer.',
-      other: 'Saving another game, platform, condition or edition will decline {{count}} pending offers.',
+      one: 'Changing what the copy is will decline {{count}} pending offer.',
+      other: 'Changing what the copy is will decline {{count}} pending offers.',
     },
     declineQuestion: { one: 'Decline {{count}} pending offer?', other: 'Decline {{count}} pending offers?' },
     declineEffect:
@@ -1113,9 +1195,11 @@ export const en = {
       description: 'Description',
       photos: 'Photos',
     },
-    youAdd: 'You add {{amount}}',
-    buyerAdds: 'The buyer adds {{amount}}',
-    atLeast: 'At least {{amount}}',
+    unsavedChanges: 'Not saved yet:',
+    discardChanges: 'Discard these changes',
+    keepQuestion: 'Keep your changes?',
+    keepEffect: 'Buyers do not see them until you save. If you keep them, they wait in My ads.',
+    keepForLater: 'Keep for later',
   },
 
   sellSeveralPage: {
@@ -1147,9 +1231,23 @@ export const en = {
     alreadyPublished: 'This game is already published. Publishing again saves your changes to its ad.',
     setAside: 'A game was already published, and its ad has changed since. Its draft is in My ads',
     handoverQuestion: 'How will you hand them over?',
-    exchangeQuestion: 'Would you exchange them?',
     publish: { one: 'Publish {{count}} game', other: 'Publish {{count}} games' },
     publishing: 'Publishing',
+    anyExchange: 'Also exchange them for any game',
+    summary: 'What will be published',
+    platformIs: 'Platform: {{platform}}',
+    photoAdvised: 'A photo would help',
+    unsettled: 'Choose its game, or leave the line out',
+    otherConditions: {
+      one: 'Condition of the {{count}} game that has none',
+      other: 'Condition of the {{count}} games that have none',
+    },
+    conditionsSet: { one: 'Condition set for {{count}} game', other: 'Condition set for {{count}} games' },
+    fillPrices: 'Fill in the usual prices',
+    pricesFilled: 'Prices filled in: {{filled}} of {{empty}}',
+    noUsualPrices: 'None of these games has a usual price yet',
+    restKept: 'One pass takes {{max}} games. The rest of your list is kept for the next',
+    addRest: 'Add the rest of the list',
   },
 
   moderationPage: {
@@ -1558,6 +1656,7 @@ export const en = {
     noAddressYet: 'The other side has not given an address yet',
     alreadySent: 'The parcel has already been sent',
     picturesBusy: 'Many pictures are being fetched. Try again in a moment',
+    swapHasNoPrice: 'This ad is for exchange only, so it has no price',
   },
 
   answer: {

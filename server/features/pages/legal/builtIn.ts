@@ -30,7 +30,7 @@ function operatorDetails(t: Translator, { demo, operator: { name, address, email
   return demo ? `${t('legal.demo')}\n\n${details}` : details;
 }
 
-function otherServices(t: Translator, { mailgun, fcm,  banner, databaseUrl, bonsaiUrl, s3 }: Settings): string {
+function otherServices(t: Translator, { mailgun, fcm, banner, databaseUrl, bonsaiUrl, s3 }: Settings): string {
   const services = [
     databaseUrl && t('legal.service.database'),
     bonsaiUrl && t('legal.service.search'),

@@ -83,6 +83,9 @@ const AD_FORM = {
   platformId: 'platformId',
   edition: 'edition',
   condition: 'condition',
+  region: 'region',
+  hasManual: 'hasManual',
+  ageRating: 'ageRating',
   priceMode: 'priceMode',
   price: 'price',
   minOffer: 'minOffer',
@@ -201,7 +204,7 @@ export const TRADE_SECTIONS = {
     const wishes = db
       .selectFrom('wishes')
       .select(['id', 'gameId', gameTitle('wishes.gameId').as('title'), 'platformId'])
-      .select(['maxPrice', 'maxKm', 'alertsOn', 'createdAt']);
+      .select(['maxPrice', 'maxKm', 'region', 'boxedOnly', 'alertsOn', 'createdAt']);
     return walk(wishes.where('userId', '=', member.id), 'wishes.id');
   },
   alerts({ db }, member) {

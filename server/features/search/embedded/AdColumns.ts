@@ -8,6 +8,9 @@ const COLUMN_OF = {
   price: 'price',
   platformId: 'traits',
   methods: 'traits',
+  condition: 'kind',
+  region: 'kind',
+  ageRating: 'kind',
   gameId: 'game',
   edition: 'edition',
   location: 'spot',
@@ -20,6 +23,7 @@ export class AdColumns {
   price = new Int32Array(0);
   /** The platform's number above the methods' bits; 0 for an ad that is not listed. */
   traits = new Uint16Array(0);
+  kind = new Uint8Array(0);
   game = new Int32Array(0);
   /** 0 for none. */
   edition = new Int32Array(0);

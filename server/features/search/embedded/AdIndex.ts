@@ -1,10 +1,11 @@
-import { ageKey, type IndexedAd, methodsOf, NO_PRICE } from '#server/features/search/adKeys';
+import { ageKey, methodsOf, NO_PRICE, type IndexedAd } from '#server/features/search/adKeys';
 import { copiedInto, roomFor } from '#server/features/search/columns';
 import { listedPrice } from '#src/utils/rules/ad/adTerms';
 import { PLATFORM_IDS, type PlatformId } from '#src/utils/rules/game/platforms';
-import { type Method, METHOD_IDS } from '#src/utils/rules/search/searchTerms';
+import { METHOD_IDS, type Method } from '#src/utils/rules/search/searchTerms';
 import { AdColumns } from './AdColumns';
 import { AdList } from './AdList';
+import { kindOf } from './copyKinds';
 import { Editions } from './Editions';
 import { Grid } from './Grid';
 import type { Source } from './Source';
@@ -43,6 +44,7 @@ export class AdIndex {
     columns.age[id] = ageKey(ad.createdAt);
     columns.price[id] = listedPrice(ad) ?? NO_PRICE;
     columns.traits[id] = (PLATFORM_IDS.indexOf(ad.platformId) << PLATFORM_SHIFT) | methodBits(methodsOf(ad));
+    columns.kind[id] = kindOf(ad);
     columns.seller[id] = ad.sellerId;
     columns.game[id] = ad.gameId;
     columns.edition[id] = ad.edition === null ? 0 : this.editions.idOf(ad.edition);

@@ -4,11 +4,12 @@ import { PAGE_PROBE } from '#server/infra/db/paging';
 import { Shortlist } from '#server/infra/db/Shortlist';
 import type { Cursor } from '#src/utils/rules/core/paging';
 import { PLATFORM_IDS } from '#src/utils/rules/game/platforms';
-import { type AdIndex, methodBits } from './AdIndex';
+import { methodBits, type AdIndex } from './AdIndex';
 import type { TextCriteria } from './adText';
+import { kindsPassing } from './copyKinds';
 import { cheapestSource } from './plan';
-import { type Criteria, scan } from './scan';
-import { type Source, sourceOf, unionOf } from './Source';
+import { scan, type Criteria } from './scan';
+import { sourceOf, unionOf, type Source } from './Source';
 
 /** The ids and sort keys of one page of ads, and of one more if there is one. */
 export function findAds(ads: AdIndex, query: AdSearch, text: TextCriteria | null, now: number): Cursor[] {
@@ -57,6 +58,7 @@ function criteriaOf(query: AdSearch, text: TextCriteria | null, now: number): Cr
     gameId: query.gameId,
     notSellers: query.notSellers.length > 0 ? new Set(query.notSellers) : null,
     platforms: platforms?.length ? PLATFORM_IDS.map(platform => platforms.includes(platform)) : null,
+    kinds: kindsPassing(query),
     methodBits: methods?.length ? methodBits(methods) : -1,
     lowestPrice,
     highestPrice,

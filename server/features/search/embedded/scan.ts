@@ -11,6 +11,7 @@ export interface Criteria extends KeyRanges {
   sortBy: Order | 'distance';
   /** By platform number. */
   platforms: boolean[] | null;
+  kinds: boolean[] | null;
   gameId?: number;
   notSellers: ReadonlySet<number> | null;
   methodBits: number;
@@ -22,10 +23,10 @@ export interface Criteria extends KeyRanges {
 
 /** Offers the shortlist every matching ad of the list that could still get in. */
 export function scan(index: AdIndex, list: AdList, criteria: Criteria, best: Shortlist): void {
-  const { age, price, traits, game, edition, spot, seller } = index.columns;
+  const { age, price, traits, kind, game, edition, spot, seller } = index.columns;
   const { sortBy, gameId, platforms, methodBits, lowestPrice, highestPrice, highestAge, text, closeness, area } =
     criteria;
-  const { notSellers } = criteria;
+  const { notSellers, kinds } = criteria;
   const { spots } = index.grid;
   const ids = list.inOrder();
   const runsInResultOrder = list.order === sortBy;
@@ -50,7 +51,7 @@ export function scan(index: AdIndex, list: AdList, criteria: Criteria, best: Sho
     const platform = traits[id] >> PLATFORM_SHIFT;
     if ((platforms && !platforms[platform]) || (traits[id] & methodBits) === 0) continue;
     if (price[id] < lowestPrice || price[id] > highestPrice || age[id] > highestAge) continue;
-    if (gameId && game[id] !== gameId) continue;
+    if ((gameId && game[id] !== gameId) || (kinds && !kinds[kind[id]])) continue;
     if (text) {
       const left = text.needed[platform] & ~text.titleMasks[game[id]];
       if (left !== 0 && (left & ~text.editionMasks[edition[id]]) !== 0) continue;

@@ -19,7 +19,7 @@ const COORDINATE = { type: 'double', index: false };
 /** The active ads, with nothing of their games but the id, so that a change to a game touches no ad. */
 export const ADS_INDEX: IndexSpec<IndexedAd> = {
   table: 'ads',
-  format: 1,
+  format: 2,
   columns: INDEXED_AD_FIELDS,
   rowsPerStep: 500,
   properties: {
@@ -32,6 +32,9 @@ export const ADS_INDEX: IndexSpec<IndexedAd> = {
     edition: KEYWORD,
     editionTerms: { ...KEYWORD, doc_values: false },
     methods: KEYWORD,
+    condition: KEYWORD,
+    region: KEYWORD,
+    ageRating: KEYWORD,
     location: { type: 'geo_point' },
     // A geo_point is rounded, so exact distances come from the point on the unit sphere.
     x: COORDINATE,
@@ -40,7 +43,7 @@ export const ADS_INDEX: IndexSpec<IndexedAd> = {
   },
   toDocument(ad): (Record<AdKey, unknown> & Record<string, unknown>) | null {
     if (ad.status !== 'active') return null;
-    const { id, sellerId, gameId, platformId, edition } = ad;
+    const { id, sellerId, gameId, platformId, edition, condition, region, ageRating } = ad;
     return {
       id,
       age: ageKey(ad.createdAt),
@@ -51,6 +54,9 @@ export const ADS_INDEX: IndexSpec<IndexedAd> = {
       edition,
       editionTerms: edition === null ? [] : keywordsOf(editionTerms(edition)),
       methods: methodsOf(ad),
+      condition,
+      region,
+      ageRating,
       location: { lat: ad.lat, lon: ad.lng },
       ...toPoint(ad),
     };

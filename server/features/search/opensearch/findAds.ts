@@ -1,10 +1,11 @@
 import {
-  type Area,
   areasToTry,
+  copyFilters,
   DISTANCE_SCALE,
   FAR_FUTURE,
   keyRanges,
   SORT_KEYS,
+  type Area,
 } from '#server/features/search/adKeys';
 import type { AdSearch } from '#server/features/search/AdSearch';
 import type { FoundAd } from '#server/features/search/engine';
@@ -79,6 +80,7 @@ function filtersOf(query: AdSearch, now: number): Clause[] {
   if (platforms?.length) filters.push({ terms: { platformId: platforms } });
   if (methods?.length) filters.push(anyOf([...new Set(methods)].map(method => ({ term: { methods: method } }))));
   if ((priceMin ?? priceMax) !== null) filters.push({ range: { price: { gte: lowestPrice, lte: highestPrice } } });
+  for (const [key, values] of copyFilters(query)) filters.push({ terms: { [key]: values } });
   if (posted) filters.push({ range: { age: { lte: highestAge } } });
   return filters;
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { FormProps } from '#src/components/adForm/formProps';
+import { MinOfferField } from '#src/components/adForm/MinOfferField';
 import { MoneyField } from '#src/components/form/Field';
 import { OptionList } from '#src/components/form/Option';
 import { useT } from '#src/utils/hooks/useT';
@@ -35,15 +36,7 @@ function PriceFields({ form, errors, onChange }: Omit<FormProps, 'draftId'>): Re
         error={errors.price}
         onChangeText={price => onChange({ price })}
       />
-      {!isFixed && (
-        <MoneyField
-          label={t('wizardPage.minOffer')}
-          hint={t('wizardPage.minOfferHint')}
-          value={form.minOffer}
-          error={errors.minOffer}
-          onChangeText={minOffer => onChange({ minOffer })}
-        />
-      )}
+      {!isFixed && <MinOfferField form={form} errors={errors} onChange={onChange} />}
       {/* Last, so that it moves nothing when it arrives. */}
       <PriceAdvice form={form} onChange={onChange} />
     </>

@@ -29,7 +29,7 @@ export const STEPS: Step[] = [
     name: 'condition',
     Fields: ConditionStep,
     section: 'condition',
-    fields: ['condition'],
+    fields: ['condition', 'region', 'hasManual', 'ageRating'],
   },
   {
     name: 'price',

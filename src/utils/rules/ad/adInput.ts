@@ -4,6 +4,7 @@ import {
   idField,
   moneyField,
   NO_TOP_UP,
+  oneOf,
   payerField,
   platformField,
   readMoney,
@@ -15,8 +16,10 @@ import {
 } from '#src/utils/rules/core/fields';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { cleanLine, cleanText } from '#src/utils/rules/core/text';
+import { AGE_RATINGS } from '#src/utils/rules/game/ageRatings';
 import type { GameSummary } from '#src/utils/rules/game/gameViews';
 import { EXCHANGE_MODES, PRICE_MODES } from './adTerms';
+import { REGIONS } from './copyFacts';
 
 const game = z.object({
   gameId: idField('invalid.game'),
@@ -26,7 +29,14 @@ const game = z.object({
     .transform(edition => edition || null),
 });
 
-const condition = z.object({ condition: conditionField });
+/** In an edit of the same game, an optional fact that is left out stays as it is. */
+const condition = z.object({
+  condition: conditionField,
+  region: oneOf(REGIONS).nullish(),
+  hasManual: z.boolean(saying('invalid.boolean')).nullish(),
+  /** It counts only for a game that the catalogue has no rating for. */
+  ageRating: oneOf(AGE_RATINGS).nullish(),
+});
 
 const price = z
   .object({ priceMode: z.enum(PRICE_MODES, saying('invalid.priceMode')), price: moneyField, minOffer: moneyField })
@@ -38,6 +48,8 @@ const price = z
       required: fixed ? 'invalid.priceRequired' : undefined,
     });
     const minOffer = fixed ? null : readMoney(context, 'minOffer', input.minOffer);
+    // No buyer can offer less.
+    if (minOffer) readMoney(context, 'minOffer', input.minOffer, { min: LIMITS.minPriceCents });
     if (asking !== null && minOffer !== null && minOffer > asking) {
       refuse(context, 'minOffer', 'invalid.minimumAbovePrice');
     }
@@ -112,3 +124,13 @@ export type AdField = keyof z.input<typeof adInput>;
 export const adEdit = adInput.and(
   z.object({ updatedAt: z.iso.datetime({ offset: true, error: saying('invalid.updatedAt') }).optional() }),
 );
+
+export const priceChange = z.object({ price: moneyField });
+
+export const SEVERAL_ACTIONS = ['pause', 'resume', 'delete'] as const;
+export const severalAds = z.object({
+  ids: z
+    .array(idField('invalid.adId'), saying('invalid.adId'))
+    .max(LIMITS.gamesOnShelf, saying('invalid.tooManyGames', { max: LIMITS.gamesOnShelf })),
+  action: oneOf(SEVERAL_ACTIONS),
+});

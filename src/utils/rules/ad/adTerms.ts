@@ -26,19 +26,32 @@ export function listedPrice(ad: { price: number | null; minOffer: number | null 
   return ad.price ?? ad.minOffer;
 }
 
+/** The database holds yes and no as 1 and 0. */
+export function toAnswer(flag: boolean | number | null): boolean | null {
+  return flag === null ? null : Boolean(flag);
+}
+
+export function toFlag(answer: boolean | null): number | null {
+  return answer === null ? null : Number(answer);
+}
+
 interface Item {
   gameId: number | string;
   platformId: string;
   condition: string;
   edition: string | null;
+  region: string | null;
+  hasManual: boolean | number | null;
 }
 
-/** An offer is for one item. With another game, platform, condition or edition, an ad is no longer what it was made on. */
+/** An offer is for one item. With another game, platform, condition, edition, region or manual, an ad is no longer what it was made on. */
 export function isSameItem(a: Item, b: Item): boolean {
   return (
     String(a.gameId) === String(b.gameId) &&
     a.platformId === b.platformId &&
     a.condition === b.condition &&
-    a.edition === b.edition
+    a.edition === b.edition &&
+    a.region === b.region &&
+    toAnswer(a.hasManual) === toAnswer(b.hasManual)
   );
 }

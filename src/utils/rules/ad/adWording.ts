@@ -1,9 +1,11 @@
+import { ratingName } from '#src/utils/rules/game/ageRatings';
 import { platformName, PLATFORMS, type PlatformId } from '#src/utils/rules/game/platforms';
 import { dotted } from '#src/utils/text/isolate';
 import { formatMoney, type Translator } from '#src/utils/text/translator';
 import type { AdStatus } from './adStates';
 import type { Condition } from './adTerms';
 import type { Card } from './cardViews';
+import { REGION_NAMES } from './copyFacts';
 
 export function priceText(
   t: Translator,
@@ -26,9 +28,25 @@ export function conditionOn(
 
 export function copyFacts(
   t: Translator,
-  { platformId, condition, edition }: Pick<Card, 'platformId' | 'condition' | 'edition'>,
+  {
+    platformId,
+    condition,
+    edition,
+    region,
+    ageRating,
+  }: Pick<Card, 'platformId' | 'condition' | 'edition'> & Partial<Pick<Card, 'region' | 'ageRating'>>,
 ): string {
-  return dotted(platformName(t, platformId), conditionOn(t, platformId, condition).label, edition);
+  return dotted(
+    platformName(t, platformId),
+    conditionOn(t, platformId, condition).label,
+    region && REGION_NAMES[region],
+    edition,
+    ageRating && ratingName(ageRating),
+  );
+}
+
+export function manualText(t: Translator, hasManual: boolean | null): string | null {
+  return hasManual === null ? null : t(hasManual ? 'ad.withManual' : 'ad.withoutManual');
 }
 
 /** Null for an ad that is simply on sale. */

@@ -1,7 +1,9 @@
 import * as z from 'zod';
+import { AGE_RATINGS } from '#src/utils/rules/game/ageRatings';
 import { PLATFORM_IDS } from '#src/utils/rules/game/platforms';
 import { AD_STATUSES } from './adStates';
 import { CONDITION_IDS, EXCHANGE_MODES, PARTIES, PRICE_MODES } from './adTerms';
+import { REGIONS } from './copyFacts';
 
 export const photoView = z.object({ id: z.string(), url: z.string(), thumbnailUrl: z.string() });
 export type Photo = z.output<typeof photoView>;
@@ -15,6 +17,9 @@ export const cardView = z.object({
   platformId: z.enum(PLATFORM_IDS),
   edition: z.string().nullable(),
   condition: z.enum(CONDITION_IDS),
+  // Devices keep cards from before these two.
+  region: z.enum(REGIONS).nullable().default(null),
+  ageRating: z.enum(AGE_RATINGS).nullable().default(null),
   priceMode: z.enum(PRICE_MODES),
   price: z.number().nullable(),
   minOffer: z.number().nullable(),
@@ -37,6 +42,8 @@ export type Expiry = z.output<typeof expiryView>;
 export const myCardView = cardView.extend({
   status: z.enum(AD_STATUSES),
   pendingOffers: z.number(),
+  /** How many wishlists have its game, on its platform or on any. */
+  wantedBy: z.number(),
   ...expiryView.shape,
 });
 export type MyCard = z.output<typeof myCardView>;
@@ -51,6 +58,7 @@ export type MyAds = z.output<typeof myAdsView>;
 
 /** A card with the terms that an offer must keep. */
 export const listingView = cardView.extend({
+  hasManual: z.boolean().nullable(),
   exchangeGameId: z.string().nullable(),
   /** Null for any platform. */
   exchangePlatformId: z.enum(PLATFORM_IDS).nullable(),
@@ -65,3 +73,7 @@ export type Listing = z.output<typeof listingView>;
 
 export const offerableAdsView = z.object({ items: z.array(listingView) });
 export type OfferableAds = z.output<typeof offerableAdsView>;
+
+/** The ads that a change of several could not be made to. */
+export const severalChangedView = z.object({ refusals: z.array(z.object({ id: z.string(), message: z.string() })) });
+export type SeveralChanged = z.output<typeof severalChangedView>;

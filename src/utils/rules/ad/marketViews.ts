@@ -3,14 +3,19 @@ import { PLATFORM_IDS } from '#src/utils/rules/game/platforms';
 import { OFFER_BOXES } from '#src/utils/rules/offer/offerStates';
 import { HANDOVER_IDS, PARTIES } from './adTerms';
 import { listingView } from './cardViews';
+import { GRADES } from './copyFacts';
 
 /** In euros. */
 const priceRangeView = z.object({ count: z.number(), low: z.number(), median: z.number(), high: z.number() });
 export type PriceRange = z.output<typeof priceRangeView>;
 
-export const priceGuideView = z.object({
-  asking: priceRangeView.nullable(),
-  sold: priceRangeView.nullable(),
+/** `asking` counts sellers, and `sold` deals. */
+const figuresView = z.object({ asking: priceRangeView.nullable(), sold: priceRangeView.nullable() });
+export type Figures = z.output<typeof figuresView>;
+
+/** Its own figures are for all grades together. */
+export const priceGuideView = figuresView.extend({
+  grades: z.record(z.enum(GRADES), figuresView),
   /** How many members have the game on their wishlist. */
   wantedBy: z.number(),
 });

@@ -1,21 +1,16 @@
 import fc from 'fast-check';
-import { priceRange, soldRange, usualPrice } from './priceGuide';
+import { askingRange, soldRange, usualPrice } from './priceGuide';
 
 const SEEDED = { seed: 14 };
 const price = fc.integer({ min: 50, max: 500_000 });
 
-test('counts by price give what the single prices give', () => {
-  const counts = fc.array(fc.record({ price, copies: fc.integer({ min: 1, max: 4 }) }), { minLength: 1 });
+test('further ads of a seller at higher prices move no figure', () => {
+  const ads = fc.array(fc.record({ price, sellerId: fc.nat(5) }), { minLength: 1 });
   fc.assert(
-    fc.property(counts, rows => {
-      const all = rows.flatMap(row => Array(row.copies).fill(row.price)).sort((a, b) => a - b);
-      const [below, above] = [all[(all.length - 1) >> 1], all[all.length >> 1]];
-      expect(priceRange(rows)).toEqual({
-        count: all.length,
-        low: all[0] / 100,
-        median: Math.round((below + above) / 2) / 100,
-        high: all[all.length - 1] / 100,
-      });
+    fc.property(ads, fc.array(price), (all, extras) => {
+      const dearer = extras.map(extra => ({ ...all[0], price: all[0].price + extra }));
+      expect(askingRange([...all, ...dearer])).toEqual(askingRange(all));
+      expect(askingRange(all)?.count).toBe(new Set(all.map(ad => ad.sellerId)).size);
     }),
     SEEDED,
   );

@@ -29,6 +29,7 @@ export const LIMITS = {
   exportsPerHour: 10,
   activeAdsForOneGame: 50,
   gamesOnShelf: 200,
+  pastedLength: 200_000,
   photosPerAd: 8,
   photosPerMember: 12_000,
   photoBytes: 10 * 1024 * 1024,

@@ -19,3 +19,15 @@ export function strictestRatings(ratings: AgeRating[]): AgeRating[] {
     AGE_RATINGS.filter(each => each.startsWith(board) && ratings.includes(each)).slice(-1),
   );
 }
+
+/** The one that an ad shows: that of the stricter board. */
+export function decidingRating(ratings: AgeRating[]): AgeRating | null {
+  return [...ratings].sort((one, other) => ageOf(other) - ageOf(one))[0] ?? null;
+}
+
+export function isForAdults({ ageRating }: { ageRating: AgeRating | null }): boolean {
+  return ageRating !== null && ageOf(ageRating) >= 18;
+}
+
+/** The ages that Browse offers to filter by. */
+export const FILTER_AGES = [3, 7, 12, 16] as const;

@@ -19,6 +19,7 @@ import {
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { centsOf } from '#src/utils/rules/core/money';
 import { cleanText } from '#src/utils/rules/core/text';
+import { isForAdults } from '#src/utils/rules/game/ageRatings';
 import { PLATFORMS } from '#src/utils/rules/game/platforms';
 import { phrase, type Phrase } from '#src/utils/text/phrase';
 import { OFFER_STATUSES } from './offerStates';
@@ -38,6 +39,8 @@ const shared = {
   message: textField(LIMITS.messageLength, cleanText)
     .nullish()
     .transform(text => text ?? ''),
+  /** Needed for a game that is rated 18. */
+  isAdult: z.boolean(saying('invalid.boolean')).optional(),
   /** The version of the ad that the buyer read, so that nobody agrees to terms they never saw. */
   adUpdatedAt: z.string().max(40).optional(),
   /** Further ads of the same seller, and the versions of them that the buyer read, by id. */
@@ -122,6 +125,7 @@ export function offerMismatches(offer: OfferInput, ad: Ad, extras: Listing[], co
   const errors: Problems = {};
   const ads = [ad, ...extras];
   if (!commonHandovers(ads).includes(offer.handover)) errors.handover = 'invalid.handoverNotOffered';
+  if (ads.some(isForAdults) && !offer.isAdult) errors.isAdult = 'invalid.confirmAge';
   const unfit = extras.find(
     extra => obstacleToAdding(extra, offer.type) || (offer.type === 'exchange' && !takesOneOf(extra, copies)),
   );

@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { AD_STATUSES } from '#src/utils/rules/ad/adStates';
 import { CONDITION_IDS, HANDOVER_IDS, PARTIES } from '#src/utils/rules/ad/adTerms';
+import { REGIONS } from '#src/utils/rules/ad/copyFacts';
+import { AGE_RATINGS } from '#src/utils/rules/game/ageRatings';
 import { PLATFORM_IDS } from '#src/utils/rules/game/platforms';
 import { standingView } from '#src/utils/rules/member/memberViews';
 import { ADDRESS_FIELDS, CARRIER_IDS } from './handoverInput';
@@ -24,6 +26,10 @@ const itemView = z.object({
   platformId: z.enum(PLATFORM_IDS),
   condition: z.enum(CONDITION_IDS),
   edition: z.string().nullable(),
+  region: z.enum(REGIONS).nullable().default(null),
+  hasManual: z.boolean().nullable().default(null),
+  /** As its ad has it now. */
+  ageRating: z.enum(AGE_RATINGS).nullable().default(null),
   price: z.number().nullable(),
   deliveryCost: z.number().nullable(),
   /** Its ad's present state. */

@@ -1,6 +1,8 @@
 // Offers read the same on screen and in mail.
 import type { Party } from '#src/utils/rules/ad/adTerms';
-import { conditionOn } from '#src/utils/rules/ad/adWording';
+import { conditionOn, manualText } from '#src/utils/rules/ad/adWording';
+import { REGION_NAMES } from '#src/utils/rules/ad/copyFacts';
+import { isForAdults } from '#src/utils/rules/game/ageRatings';
 import { platformName } from '#src/utils/rules/game/platforms';
 import { dotted } from '#src/utils/text/isolate';
 import { formatMoney, type Translator } from '#src/utils/text/translator';
@@ -33,11 +35,16 @@ export function bundleTitle(t: Translator, title: string, offer: Offer): string 
 }
 
 function copiesText(t: Translator, items: OfferItem[]): string {
-  const copyText = ({ title, platformId, condition, edition }: OfferItem): string =>
+  const copyText = ({ title, platformId, condition, edition, region, hasManual }: OfferItem): string =>
     t('offer.offeredCopy', {
       title,
       platform: platformName(t, platformId),
-      condition: dotted(conditionOn(t, platformId, condition).label, edition),
+      condition: dotted(
+        conditionOn(t, platformId, condition).label,
+        region && REGION_NAMES[region],
+        manualText(t, hasManual),
+        edition,
+      ),
     });
   return items.map(copyText).join(' + ');
 }
@@ -55,6 +62,9 @@ export function describeTerms(t: Translator, offer: Offer): Term[] {
   }
   const delivery = offer.deliveryCost ? `, ${formatMoney(t, offer.deliveryCost)}` : '';
   terms.push({ label: t('offer.handover'), value: t(`method.${offer.handover}`) + delivery });
+  if (itemsOf(offer, offer.role).some(isForAdults))
+    terms.push({ label: t('offer.ratedAdult'), value: t(`offer.checkAge.${offer.handover}`) });
+  else if (offer.items.some(isForAdults)) terms.push({ label: t('offer.ratedAdult'), value: t('offer.showAge') });
   terms.push(totalTerm(t, offer.total, offer.role));
   return terms;
 }

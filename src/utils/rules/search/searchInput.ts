@@ -1,4 +1,6 @@
 import * as z from 'zod';
+import { CONDITION_IDS } from '#src/utils/rules/ad/adTerms';
+import { REGIONS } from '#src/utils/rules/ad/copyFacts';
 import {
   idField,
   moneyField,
@@ -17,7 +19,7 @@ import { countryField } from '#src/utils/rules/member/accountInput';
 import type { Position } from '#src/utils/rules/place/distance';
 import { METHOD_IDS, POSTED_IDS, SORTS } from './searchTerms';
 
-const queryText = z
+export const queryText = z
   .string(saying('invalid.searchText'))
   .max(LIMITS.queryLength, saying('invalid.tooLong', { max: LIMITS.queryLength }))
   .default('');
@@ -60,12 +62,16 @@ export const adQuery = z
     posted: oneOf(POSTED_IDS).optional(),
     platforms: listField(PLATFORM_IDS),
     methods: listField(METHOD_IDS),
+    regions: listField(REGIONS),
+    conditions: listField(CONDITION_IDS),
+    /** It leaves out the ads without a rating. */
+    maxAge: numberField(0, 120),
     /** Without one, the closest titles come first, and then the newest. */
     sort: oneOf(SORTS).optional(),
     cursor: cursorField,
   })
   .transform((input, context) => {
-    const { q, gameId, lat, lng, maxKm, posted, platforms, methods, sort, cursor } = input;
+    const { q, gameId, lat, lng, maxKm, posted, platforms, methods, regions, conditions, maxAge, sort, cursor } = input;
     const priceMin = readMoney(context, 'priceMin', input.priceMin, { max: 100 * LIMITS.maxPriceCents });
     const priceMax = readMoney(context, 'priceMax', input.priceMax, { max: 100 * LIMITS.maxPriceCents });
     if (priceMin !== null && priceMax !== null && priceMin > priceMax) {
@@ -75,7 +81,22 @@ export const adQuery = z
     if (!position && (lat !== undefined || lng !== undefined || maxKm !== undefined || sort === 'nearest')) {
       refuse(context, lat === undefined ? 'lat' : 'lng', 'invalid.position');
     }
-    return { q, gameId, priceMin, priceMax, position, maxKm, posted, platforms, methods, sort, cursor };
+    return {
+      q,
+      gameId,
+      priceMin,
+      priceMax,
+      position,
+      maxKm,
+      posted,
+      platforms,
+      methods,
+      regions,
+      conditions,
+      maxAge,
+      sort,
+      cursor,
+    };
   });
 export type AdQuery = z.output<typeof adQuery>;
 

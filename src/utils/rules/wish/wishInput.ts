@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { idField, moneyField, platformField, readMoney, saying } from '#src/utils/rules/core/fields';
+import { REGIONS } from '#src/utils/rules/ad/copyFacts';
+import { idField, moneyField, oneOf, platformField, readMoney, saying } from '#src/utils/rules/core/fields';
 import { LIMITS } from '#src/utils/rules/core/limits';
 
 const FARTHEST_WISH_KM = 25_000;
@@ -9,6 +10,8 @@ const terms = z.object({
   platformId: platformField.nullish(),
   maxPrice: moneyField,
   maxKm: z.number(BAD_DISTANCE).int(BAD_DISTANCE).min(1, BAD_DISTANCE).max(FARTHEST_WISH_KM, BAD_DISTANCE).nullish(),
+  region: oneOf(REGIONS).nullish(),
+  boxedOnly: z.boolean(saying('invalid.boolean')).optional(),
   alertsOn: z.boolean(saying('invalid.boolean')).optional(),
 });
 

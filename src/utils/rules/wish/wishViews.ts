@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { cardView } from '#src/utils/rules/ad/cardViews';
+import { REGIONS } from '#src/utils/rules/ad/copyFacts';
 import { gameSummaryView } from '#src/utils/rules/game/gameViews';
 import { PLATFORM_IDS } from '#src/utils/rules/game/platforms';
 
@@ -11,6 +12,9 @@ export const wishView = z.object({
   maxPrice: z.number().nullable(),
   /** From the place in the member's profile. */
   maxKm: z.number().nullable(),
+  /** An ad that names no region does not match. */
+  region: z.enum(REGIONS).nullable(),
+  boxedOnly: z.boolean(),
   alertsOn: z.boolean(),
   createdAt: z.string(),
   /** The active ads that match. The price is null if none of them names one. */

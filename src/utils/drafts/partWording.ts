@@ -2,7 +2,9 @@ import type { Part } from '#src/utils/drafts/draftMerge';
 import type { AdForm } from '#src/utils/drafts/drafts';
 import { titleOn } from '#src/utils/format/ad';
 import { placeText } from '#src/utils/format/place';
-import { conditionOn } from '#src/utils/rules/ad/adWording';
+import { conditionOn, manualText } from '#src/utils/rules/ad/adWording';
+import { REGION_NAMES } from '#src/utils/rules/ad/copyFacts';
+import { ratingName } from '#src/utils/rules/game/ageRatings';
 import { platformName } from '#src/utils/rules/game/platforms';
 import { dotted } from '#src/utils/text/isolate';
 import type { Translator } from '#src/utils/text/translator';
@@ -20,16 +22,19 @@ function describeExchange(form: AdForm, t: Translator): string {
       ? t('adForm.exchange.any.label')
       : exchangeGame && titleOn(t, exchangeGame.title, exchangePlatformId);
   const amount = euros(t, form.topUpAmount);
-  return dotted(
-    wanted,
-    amount && t(topUpPayer === 'seller' ? 'wizardPage.youAdd' : 'wizardPage.buyerAdds', { amount }),
-  );
+  return dotted(wanted, amount && t(topUpPayer === 'seller' ? 'adForm.youAdd' : 'adForm.buyerAdds', { amount }));
 }
 
 export const DESCRIBE_PART: Record<Part, (form: AdForm, t: Translator) => string> = {
   game: ({ game, platformId }, t) => dotted(game?.title, platformId && platformName(t, platformId)),
   edition: form => form.edition,
-  condition: ({ condition, platformId }, t) => (condition ? conditionOn(t, platformId, condition).label : ''),
+  condition: ({ condition, platformId, region, hasManual, ageRating }, t) =>
+    dotted(
+      condition && conditionOn(t, platformId, condition).label,
+      region && REGION_NAMES[region],
+      manualText(t, hasManual),
+      ageRating && ratingName(ageRating),
+    ),
   price: ({ priceMode, price, minOffer }, t) =>
     priceMode === 'fixed'
       ? euros(t, price)
@@ -38,7 +43,7 @@ export const DESCRIBE_PART: Record<Part, (form: AdForm, t: Translator) => string
         : dotted(
             t('ad.priceMode.offers'),
             euros(t, price),
-            minOffer && t('wizardPage.atLeast', { amount: euros(t, minOffer) }),
+            minOffer && t('adForm.atLeast', { amount: euros(t, minOffer) }),
           ),
   exchange: describeExchange,
   handover: ({ inPerson, codEnabled, deliveryCost }, t) =>

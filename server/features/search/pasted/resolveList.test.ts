@@ -1,0 +1,113 @@
+import fc from 'fast-check';
+import { starterGames } from '#server/features/catalogue/starter/starterGames';
+import { signUp, ZELDA } from '#server/testing/client';
+import { marketForEachTest } from '#server/testing/eachTest';
+import { LIMITS } from '#src/utils/rules/core/limits';
+
+const market = marketForEachTest();
+let ana;
+beforeEach(async () => {
+  ana = await signUp(market, 'Ana');
+});
+
+const resolve = (text, limit?) => ana.ok('POST', '/games/resolve', { text, limit });
+const brief = item => [item.game?.title, item.platformId, item.condition, item.price, item.sure];
+const rowsOf = async (...lines) => (await resolve(lines.join('\n'))).items.map(brief);
+
+test.each([
+  ['Titel\tPlattform\tZustand\tPreis', 'Super Metroid\tSNES\tlose\t45,00 €'],
+  ['Title,Platform,Condition,Price', 'Super Metroid,snes,cartridge only,45.00'],
+  ['Meine Spiele:\r\n\r\nPREIS;SPIEL;SYSTEM;ZUSTAND\r', '"45,00";"Super Metroid";Super Nintendo;nur Modul\r\n;;;'],
+  ['| Game | System | Condition | Price |\n|---|---|---|---|', '| Super Metroid | SNES | loose | €45 |'],
+  ['', 'Super Metroid\tSNES\tlose\t45'],
+])('a table gives the same row however it was saved: %j', async (header, row) => {
+  expect(await rowsOf(header, row)).toEqual([['Super Metroid', 'snes', 'disc_only', 45, true]]);
+});
+
+test('a note is read with its bullets, numbers, headings and counts', async () => {
+  const { items, skipped, rest } = await resolve(
+    [
+      'Hallo, ich verkaufe folgende Spiele:',
+      '',
+      '- Zelda BotW (Switch) 30€ VB',
+      '3. FIFA 23; PS5; wie neu; 12,-',
+      '2x Wii Sports je 5 Euro',
+      'PS4:',
+      'Bloodborne 15',
+      'Persona 5',
+      'Summe 120 €',
+    ].join('\n'),
+  );
+  expect(items.map(brief)).toEqual([
+    [ZELDA, 'switch', null, 30, true],
+    ['FIFA 23', 'ps5', 'like_new', 12, true],
+    ...Array(2).fill(['Wii Sports', 'wii', null, 5, true]),
+    ['Bloodborne', 'ps4', null, 15, true],
+    [expect.stringMatching(/^Persona 5/), 'ps4', null, null, true],
+  ]);
+  expect(items.map(item => item.priceMode)).toEqual(['offers', ...Array(5).fill('fixed')]);
+  expect([skipped, rest]).toEqual([['Hallo, ich verkaufe folgende Spiele:', 'Summe 120 €'], '']);
+});
+
+test('nothing is guessed silently', async () => {
+  const lines = ['Mario', 'Bloodborne £15', 'Bloodborne 15 € verkauft', 'Bloodborne N64', 'Moon Farmer 9 €'];
+  const { items } = await resolve(lines.join('\n'));
+  expect(items.map(item => [item.line, item.sure])).toEqual(lines.map(line => [line, false]));
+  expect(items[0].choices.length).toBeGreaterThan(1);
+  expect(items[1]).toMatchObject({ price: null, choices: [{ title: 'Bloodborne' }] });
+});
+
+test('lines past the limit come back under their header, and give the remaining rows', async () => {
+  const rows = Array.from({ length: LIMITS.gamesOnShelf + 5 }, (_, index) => `Bloodborne;PS4;${index + 1}`);
+  const first = await resolve(['Title;Platform;Price', ...rows].join('\n'));
+  const second = await resolve(first.rest);
+  expect([first.items.length, second.rest]).toEqual([LIMITS.gamesOnShelf, '']);
+  expect([...first.items, ...second.items].map(item => item.price)).toEqual(rows.map((_, index) => index + 1));
+});
+
+test.each([['Pok\ufffdmon'], ['PK\0\0'], ['a'.repeat(LIMITS.pastedLength + 1)]])(
+  'what is no list is refused with its cause (%#)',
+  async text => {
+    const { status, body } = await ana.call('POST', '/games/resolve', { text });
+    expect([status, Object.keys(body.fields)]).toEqual([422, ['text']]);
+  },
+);
+
+test('in any style, every line is accounted for, and a sure row says what was written', async () => {
+  const copy = fc.record({
+    game: fc.constantFrom(...starterGames().slice(0, 200)),
+    euros: fc.integer({ min: 5, max: 300 }),
+    condition: fc.constantFrom(['wie neu', 'like_new'], ['sealed', 'new_sealed'], ['nur Modul', 'disc_only']),
+    sign: fc.constantFrom('€', ' €', ',-', ' EUR', ',00 €'),
+  });
+  const style = fc.tuple(fc.constantFrom('', '- ', '• ', '12. '), fc.constantFrom(' ', '\t', '; ', ' - ', ', ', ' | '));
+  let [rows, sure] = [0, 0];
+  for (const [copies, [bullet, gap]] of fc.sample(fc.tuple(fc.array(copy, { minLength: 2 }), style), {
+    seed: 24,
+    numRuns: 40,
+  })) {
+    const lines = copies.map(
+      ({ game, euros, condition, sign }) =>
+        bullet + [game.title, game.platforms[0], condition[0], euros + sign].join(gap),
+    );
+    const { items } = await resolve(lines.join('\n'));
+    expect(items.map(item => item.line)).toEqual(lines);
+    for (const [index, { game, euros, condition }] of copies.entries()) {
+      if (items[index].sure)
+        expect(brief(items[index])).toEqual([game.title, game.platforms[0], condition[1], euros, true]);
+      [rows, sure] = [rows + 1, sure + Number(items[index].sure)];
+    }
+  }
+  expect(sure / rows).toBeGreaterThan(0.95);
+});
+
+test('any text is answered, with rows that quote it', async () => {
+  const piece = fc.oneof(
+    fc.string(),
+    fc.constantFrom('\n', '\t', '"', ';', '€', 'PS4', '2x ', 'Titel;Preis\n', 'Hades'),
+  );
+  for (const text of fc.sample(fc.array(piece, { maxLength: 30, size: 'max' }), { seed: 24, numRuns: 60 })) {
+    const { items, skipped } = await resolve(text.join(''));
+    for (const line of [...items.map(item => item.line), ...skipped]) expect(text.join('')).toContain(line);
+  }
+});

@@ -1,0 +1,111 @@
+import type { Context } from '#server/context';
+import { toGameSummary } from '#server/features/catalogue/games';
+import { gamesByKeys, indexNewNames } from '#server/features/catalogue/gamesNamed';
+import { titleKey } from '#server/features/catalogue/record';
+import type { SearchEngine } from '#server/features/search/engine';
+import { LIMITS } from '#src/utils/rules/core/limits';
+import { toEuros } from '#src/utils/rules/core/money';
+import type { ListItem, ResolvedList } from '#src/utils/rules/list/listViews';
+import type { Translator } from '#src/utils/text/translator';
+import { findBySearch, findExactly, type Finding, type SearchGames } from './findTitle';
+import { listRows, type ListRow } from './listRows';
+
+const MOST_CHOICES = 4;
+/** More copies than this in one line are likelier a misreading. */
+const MOST_COPIES = 20;
+/** Lines that name no game take time too. */
+const LINES_FOR_A_ROW = 2;
+
+/** Turns a pasted list into copies. It changes nothing. */
+export async function resolveList(
+  context: Context,
+  engine: SearchEngine,
+  pasted: string,
+  limit: number,
+): Promise<ResolvedList> {
+  const text = pasted.replace(/^\ufeff/, '').replace(/\r\n?|[\u2028\u2029]/g, '\n');
+  const rows: ListRow[] = [];
+  for (const row of listRows(text)) {
+    if (rows.push(row) > LINES_FOR_A_ROW * LIMITS.gamesOnShelf) break;
+    if (rows.length % 50 === 0) await context.pause();
+  }
+  await indexNewNames(context);
+  await engine.freshen('games');
+  const named = await gamesByKeys(
+    context.db,
+    rows.flatMap(row => row.readings.map(reading => titleKey(reading.title))),
+  );
+  const search = searchWith(context, engine);
+
+  const list: ResolvedList = { items: [], skipped: [], rest: '' };
+  let [header, heading]: (ListRow | undefined)[] = [];
+  for (const [index, row] of rows.entries()) {
+    if (row.isHeader) header = row;
+    const readings = row.readings.map(own => ({
+      ...own,
+      platforms: own.platforms ?? heading?.heading?.platforms,
+      condition: own.condition ?? heading?.heading?.condition,
+    }));
+    const exact = findExactly(readings, named);
+    if (row.heading && !exact) heading = row;
+    if (row.isHeader || (row.heading?.platforms && !exact && !row.looksLikeProse)) continue;
+
+    const finding =
+      exact ?? (row.looksLikeProse || readings.length === 0 ? undefined : await findBySearch(readings, search));
+    const items = finding && namesAGame(finding) ? toItems(context.t, row, finding) : [];
+    const hasRoom = list.items.length === 0 || list.items.length + items.length <= limit;
+    if (!hasRoom || index === LINES_FOR_A_ROW * LIMITS.gamesOnShelf)
+      return {
+        ...list,
+        rest: [...[header, heading].flatMap(above => above?.text ?? []), text.slice(row.offset)].join('\n'),
+      };
+    list.items.push(...items);
+    if (items.length === 0 && !row.heading?.platforms) list.skipped.push(row.text);
+  }
+  return list;
+}
+
+function searchWith({ db, pause }: Context, engine: SearchEngine): SearchGames {
+  return async (text, platform) => {
+    await pause();
+    const { items, corrected } = await engine.findGames({ q: text.slice(0, LIMITS.queryLength), platform }, []);
+    const rows = await db
+      .selectFrom('games')
+      .selectAll()
+      .where('id', 'in', [0, ...items])
+      .where('mergedInto', 'is', null)
+      .execute();
+    return { games: rows.sort((one, other) => items.indexOf(one.id) - items.indexOf(other.id)), corrected };
+  };
+}
+
+const MOST_WORDS_OF_UNKNOWN_TITLE = 7;
+
+/** A line that fits no game is still a row, unless it reads like a sentence. */
+function namesAGame({ games, reading }: Finding): boolean {
+  if (games.length > 0 || reading.cents !== null) return true;
+  return reading.title.split(' ').length <= MOST_WORDS_OF_UNKNOWN_TITLE && !/[.!]$|[.!] /.test(reading.title);
+}
+
+function toItems(t: Translator, { text }: ListRow, { reading, games, isSure, edition }: Finding): ListItem[] {
+  const { title, platforms: said, cents, copies = 1 } = reading;
+  const choices = games.slice(0, MOST_CHOICES).map(game => toGameSummary(t, game));
+  const game = isSure ? choices[0] : null;
+  const possible = game ? (said ?? game.platforms).filter(id => game.platforms.includes(id)) : (said ?? []);
+  const isPlain = possible.length === 1 || (game && said && possible[0] === said[0]);
+  const isPrice = cents !== null && cents >= LIMITS.minPriceCents && cents <= LIMITS.maxPriceCents;
+  const isCount = copies >= 1 && copies <= MOST_COPIES;
+  const sure = isSure && !reading.isDoubtful && isCount && (cents === null || isPrice);
+  const item: ListItem = {
+    ...{ line: text, title, game, sure },
+    platformId: isPlain ? possible[0] : null,
+    price: isPrice ? toEuros(cents) : null,
+    priceMode: reading.isNegotiable ? 'offers' : 'fixed',
+    condition: reading.condition ?? null,
+    edition: edition?.slice(0, LIMITS.editionLength) ?? null,
+    region: reading.region ?? null,
+    hasManual: reading.hasManual ?? null,
+    choices: sure ? [] : game ? [game] : choices,
+  };
+  return Array<ListItem>(isCount ? copies : 1).fill(item);
+}

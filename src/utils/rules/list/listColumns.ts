@@ -1,0 +1,80 @@
+import { platformNamed } from '#src/utils/rules/game/platformNames';
+import { tokensIn, type LineFacts } from './lineTokens';
+import { factsOf, readListLine, type ListLine } from './listLine';
+
+// Reads a table by its header row.
+
+const COLUMNS = {
+  title: /^(?:(?:spiel|game)?[ _-]?(?:titel|title|name)|spiele?|games?|artikel|item|bezeichnung|product ?name)$/,
+  platform: /^(?:platt?form|system|[ck]onsole|console ?name|format)/,
+  condition: /^(?:zustand|condition|cond|state|erhaltung)/,
+  price: /^(?:preis|price|asking|vk|verkaufspreis|wunschpreis|eur|€|max)/,
+  copies: /^(?:anzahl|menge|stück|stk|qty|quantity|copies)/,
+  remark: /^(?:region|notiz|bemerkung|anmerkung|kommentar|hinweis|notes?|comments?|remarks?|info|status)/,
+  negotiable: /^(?:vb|verhandelbar|negotiable|ono|offers)/,
+};
+type Column = keyof typeof COLUMNS;
+
+export interface Header {
+  columns: (Column | undefined)[];
+  isInOtherMoney: boolean;
+}
+
+const YES = /^(?:ja|j|yes|y|x|true|wahr|1|vb|ono)$/i;
+const EMPTY = /^[-–?]?$/;
+
+/** Null unless the cells name a title and at least one more column. */
+export function readHeader(cells: string[]): Header | null {
+  const names = cells.map(cell =>
+    cell
+      .replace(/\[[^\]]*\]|[*:]/g, '')
+      .trim()
+      .toLowerCase(),
+  );
+  const columns = names.map(name => (Object.keys(COLUMNS) as Column[]).find(column => COLUMNS[column].test(name)));
+  if (!columns.includes('title') || new Set(columns.filter(Boolean)).size < 2) return null;
+  return { columns, isInOtherMoney: /[£$]|gbp|usd|chf/.test(names[columns.indexOf('price')] ?? '') };
+}
+
+export function readTableRow({ columns, isInOtherMoney }: Header, cells: string[]): ListLine {
+  const cell = (column: Column): string => cells[columns.indexOf(column)]?.trim() ?? '';
+  const filled = cells.filter(each => each.trim());
+  if (!cell('title') || filled.length === 1) return readListLine(filled.join('\t'));
+
+  /** A cell that does not say what its column is for needs a look. */
+  function read(column: Column, facts: LineFacts[], isRead: (token: LineFacts) => unknown): LineFacts[] {
+    return EMPTY.test(cell(column)) || facts.some(isRead) ? facts : [...facts, { isDoubtful: true }];
+  }
+  const withoutNumbers = (text: string): LineFacts[] => tokensIn(text).filter(token => !token.number && !token.price);
+  const platform = platformNamed(cell('platform'));
+  const price = isInOtherMoney
+    ? []
+    : /^[\d.,]+$/.test(cell('price'))
+      ? [{ price: cell('price') }]
+      : tokensIn(cell('price'));
+  const facts = factsOf([
+    ...read(
+      'platform',
+      platform
+        ? [{ platforms: [platform] }, ...withoutNumbers(cell('platform')).filter(token => !token.platforms)]
+        : tokensIn(cell('platform')),
+      token => token.platforms,
+    ),
+    ...read('condition', withoutNumbers(cell('condition')), () => true),
+    ...read('price', price, token => token.price ?? token.number ?? token.isNegotiable),
+    ...(/^\d+$/.test(cell('copies')) ? [{ copies: Number(cell('copies')) }] : []),
+    ...(YES.test(cell('negotiable')) ? [{ isNegotiable: true as const }] : []),
+    ...cells
+      .flatMap((each, index) => (columns[index] === 'remark' ? withoutNumbers(each) : []))
+      .filter(token => !token.platforms && (!token.condition || token.condition === 'disc_only' || !cell('condition'))),
+  ]);
+  const own = Object.fromEntries(
+    Object.entries(facts ?? {}).filter(([, value]) => value !== undefined && value !== null),
+  );
+  const { readings, looksLikeProse } = readListLine(cell('title'));
+  // In a table, a number in the title's cell is no price.
+  return {
+    readings: readings.filter(reading => reading.cents === null).map(reading => ({ ...reading, ...own })),
+    looksLikeProse,
+  };
+}
