@@ -1,6 +1,6 @@
 import { signUp } from '#server/testing/client';
 import { ask, write } from '#server/testing/messages';
-import { button, choose, field, tap, text } from './support/actions';
+import { button, choose, field, tap, text, SHOW_ADS } from './support/actions';
 import { LOOKS } from './support/looks';
 import { expect, test } from './support/test';
 
@@ -65,7 +65,7 @@ test('an ended session leaves a public page in view, and clears the search and t
   const page = await open('/?q=zelda', ana);
   await tap(page, 'Filters');
   await field(page, 'Postcode or town').fill('10115');
-  await tap(page, 'Apply');
+  await tap(page, SHOW_ADS);
   await expect(button(page, /10115/)).toBeVisible();
   await ana.ok('POST', '/auth/signout');
   await page.goto(`/ad/${ad.id}`);

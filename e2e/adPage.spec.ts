@@ -1,7 +1,7 @@
 import { signUp } from '#server/testing/client';
 import { writeInto } from '#server/testing/fixtures';
 import { mustRun } from '#server/testing/process';
-import { button, cards, click, conversationOf, doubleTap, field, tap, text } from './support/actions';
+import { button, cards, click, conversationOf, doubleTap, field, tap, text, SHOW_ADS } from './support/actions';
 import { expect, test } from './support/test';
 
 const PHONE = { width: 390, height: 844 };
@@ -18,7 +18,7 @@ test('an ad shows how far away it is', async ({ market, open }) => {
   const page = await open('/');
   await tap(page, 'Filters');
   await field(page, 'Postcode or town').fill('10115');
-  await tap(page, 'Apply');
+  await tap(page, SHOW_ADS);
   await expect(cards(page)).toHaveText([/5 km/]);
   await click(cards(page));
   await expect(text(page, /^Berlin · 5 km away/)).toBeVisible();

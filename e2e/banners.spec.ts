@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 import { signUp } from '#server/testing/client';
 import { jpeg } from '#server/testing/fixtures';
 import { mustRun, startServer } from '#server/testing/process';
-import { button, cards, click, field, tap, text } from './support/actions';
+import { button, cards, click, field, tap, text, SHOW_ADS } from './support/actions';
 import { LOOKS } from './support/looks';
 import { signedInStorage } from './support/storage';
 import { expect, test as plainTest } from './support/test';
@@ -178,7 +178,7 @@ test('there is none in a sheet, the wizard or My ads', async ({ browser, market 
   await page.goto('/');
   await banners(page).first().waitFor();
   await tap(page, 'Filters');
-  await expect(button(page.getByRole('dialog'), 'Apply')).toBeVisible();
+  await expect(button(page.getByRole('dialog'), SHOW_ADS)).toBeVisible();
   await expect(text(page.getByRole('dialog'), 'Advertisement')).toHaveCount(0);
   await page.goto('/my-ads');
   await expect.poll(() => slotHeight(page)).toBe(0);

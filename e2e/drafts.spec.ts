@@ -81,6 +81,7 @@ test('an abandoned edit carries only its own changes over to the newer ad', asyn
   await tap(page, 'Edit');
   await field(page, 'Edition (optional)').fill('Steelbook');
   await tap(page, 'Close');
+  await tap(page, 'Keep for later');
   const photos = [(await ana.upload(await jpeg())).id];
   await change(ana, ad, { price: 40, photos });
   await tap(page, 'Edit');

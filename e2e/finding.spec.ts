@@ -1,7 +1,19 @@
 import { signUp } from '#server/testing/client';
 import { jpeg, writeInto } from '#server/testing/fixtures';
 import { mustRun } from '#server/testing/process';
-import { button, cards, choose, click, field, flickLeft, pullToRefresh, tap, text, tick } from './support/actions';
+import {
+  button,
+  cards,
+  choose,
+  click,
+  field,
+  flickLeft,
+  pullToRefresh,
+  tap,
+  text,
+  tick,
+  SHOW_ADS,
+} from './support/actions';
 import { expect, expectAccessible, test } from './support/test';
 
 async function publishNearAndFar(market) {
@@ -32,13 +44,13 @@ test('check 6: a 25 km filter keeps the ad at 5 km and drops the one at 40 km', 
   await tap(page, 'Use my location');
   await expect(text(page, 'Your location')).toBeVisible();
   const request = page.waitForRequest(/lat=/);
-  await tap(page, 'Apply');
+  await tap(page, SHOW_ADS);
   expect((await request).url()).toMatch(/lat=52\.53&lng=13\.38$/);
   await expect(cards(page)).toHaveText([/40 km/, /5 km/]);
 
   await tap(page, 'Filters');
   await choose(page, '25 km');
-  await tap(page, 'Apply');
+  await tap(page, SHOW_ADS);
   await expect(cards(page)).toHaveText([/Hades.*5 km/]);
 });
 
@@ -49,10 +61,10 @@ test('check 7: with location denied, the distance filter works from a postcode',
   await expect(field(page, 'Postcode or town')).toBeVisible();
   await choose(page, '10 km');
   await expect(page.getByText('did not share its location')).toBeVisible();
-  await tap(page, 'Apply');
+  await tap(page, SHOW_ADS);
   await expect(page.getByText('Searching by distance needs a place')).toBeVisible();
   await field(page, 'Postcode or town').fill('10115');
-  await tap(page, 'Apply');
+  await tap(page, SHOW_ADS);
   await expect(cards(page)).toHaveText([/Hades.*5 km/]);
 });
 
@@ -90,17 +102,17 @@ test('text, price, method, platform and sort narrow the list', async ({ market, 
   await tap(page, 'Filters · 1');
   await tap(page, 'Reset');
   await field(page, 'Price to').fill('1.250');
-  await tap(page, 'Apply');
+  await tap(page, SHOW_ADS);
   await expect(page.getByText('Do you mean 1250 € or 1.25 €?')).toBeVisible();
   await field(page, 'Price to').fill('9,50');
   await choose(page, 'Cheapest');
   await choose(page, '24 hours');
-  await tap(page, 'Apply');
+  await tap(page, SHOW_ADS);
   await expect(cards(page)).toHaveText([/Bloodborne/]);
 
   await tap(page, 'Filters · 3');
   await tick(page.getByRole('dialog'), 'Exchange');
-  await tap(page, 'Apply');
+  await tap(page, SHOW_ADS);
   await expect(text(page, 'No ads match these filters')).toBeVisible();
   await tap(page, 'Reset filters');
   await expect(cards(page)).toHaveCount(2);

@@ -1,6 +1,6 @@
 import { signUp, signUpMany, ZELDA } from '#server/testing/client';
 import { completeDeal } from '#server/testing/deals';
-import { button, cards, choose, click, field, pickGame, tap, text } from './support/actions';
+import { button, cards, choose, click, field, pickGame, tap, text, SHOW_ADS } from './support/actions';
 import { LOOKS } from './support/looks';
 import { expect, test } from './support/test';
 
@@ -65,7 +65,7 @@ test('an ad leads to every copy, newest first without a place and nearest first 
   await tap(page, 'Filters');
   await tap(page, 'Use my location');
   await expect(text(page, 'Your location')).toBeVisible();
-  await tap(page, 'Apply');
+  await tap(page, SHOW_ADS);
   await expect(page.getByText(/^\d+ km$/).first()).toBeVisible();
   await page.goto(`/game/${near.gameId}`);
   await expect(copiesOn(page)).toHaveText([/20 €.*km/, /30 €.*km/]);

@@ -7,13 +7,13 @@ import { listForSwap, wishFor } from '#server/testing/swaps';
 import {
   answer,
   button,
-  cards,
   choose,
   click,
   conversationOf,
   deals,
   field,
   goToStep,
+  myAds,
   openDeal,
   startAd,
   tap,
@@ -244,5 +244,5 @@ test('an ad can be listed for exchange only', async ({ market, open }) => {
   await expect(field(page, 'Price')).toHaveCount(0);
   await goToStep(page, 'Preview');
   await tap(page, 'Publish');
-  await expect(cards(page)).toHaveText([/Exchange only/]);
+  await expect(myAds(page)).toHaveText([/Exchange only/]);
 });

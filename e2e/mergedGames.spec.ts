@@ -1,7 +1,7 @@
 import { signUp } from '#server/testing/client';
 import { jpeg } from '#server/testing/fixtures';
 import { mustRun } from '#server/testing/process';
-import { button, cards, choose, field, goToStep, networkRests, pickGame, tap, text } from './support/actions';
+import { button, choose, field, goToStep, myAds, networkRests, pickGame, tap, text } from './support/actions';
 import { expect, test } from './support/test';
 
 /** A member's own entry for Bloodborne, and the way to merge it into the catalogue's. */
@@ -25,7 +25,7 @@ test('a draft follows its game into a merge, and needs no photo any more', async
   await expect(button(page, /^Bloodborne/)).toBeVisible();
   await goToStep(page, 'Preview');
   await tap(page, 'Publish');
-  await expect(cards(page)).toHaveText([/9 €Bloodborne/]);
+  await expect(myAds(page)).toHaveText([/Bloodborne.*9 €/]);
 });
 
 for (const reopens of [false, true]) {

@@ -1,5 +1,5 @@
 import { signUp } from '#server/testing/client';
-import { button, cards, choose, field, tap, text, tick } from './support/actions';
+import { button, cards, choose, field, tap, text, tick, SHOW_ADS } from './support/actions';
 import { expect, test } from './support/test';
 
 const search = (page, typed) => field(page, 'Search games').fill(typed);
@@ -37,7 +37,7 @@ test('a miss offers a wider distance, or to drop the filters, and keeps the quer
   await tap(page, 'Filters');
   await field(page, 'Postcode or town').fill('10115');
   await choose(page, '10 km');
-  await tap(page, 'Apply');
+  await tap(page, SHOW_ADS);
   await expect(text(page, 'No ads for “hades” match these filters')).toBeVisible();
   await tap(page, '2 ads within 50 km');
   await expect(cards(page)).toHaveCount(2);
@@ -62,7 +62,7 @@ test('the default order is Best match while there is text, and is sent as no sor
   await expect(page).toHaveURL(/q=hades/);
   await tap(page, 'Filters · 1');
   await choose(page, 'Best match');
-  const [request] = await Promise.all([page.waitForRequest(/ads\/search/), tap(page, 'Apply')]);
+  const [request] = await Promise.all([page.waitForRequest(/ads\/search/), tap(page, SHOW_ADS)]);
   expect(new URL(request.url()).search).toBe('?q=hades');
 });
 
@@ -74,7 +74,7 @@ test('Filters unfolds every platform, and a rare one that is chosen stays in vie
   await tap(page, 'More platforms');
   await expect(platforms.getByRole('checkbox')).toHaveCount(30);
   await tick(platforms, 'Mega Drive');
-  await tap(page, 'Apply');
+  await tap(page, SHOW_ADS);
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByRole('checkbox', { checked: true })).toHaveText(['Mega Drive']);
   await expect(page.getByRole('checkbox', { checked: true })).toBeInViewport();

@@ -84,7 +84,12 @@ for (const { name, options, look } of LOOKS) {
     await tap(page, 'Fill in the usual prices');
     await expect(field(page, 'Price of Bloodborne')).toHaveValue('14');
     await tap(page, 'Next');
-    await expect(page.getByRole('listitem')).toHaveText([/Breath.*30 €.*offer/i, /Metroid.*55 €.*PAL/, /14 €/, /9 €/]);
+    await expect(page.getByRole('listitem')).toHaveText([
+      /Uncharted 4.*9 €/,
+      /Breath.*offers.*30 €/,
+      /Metroid.*55 €.*PAL/,
+      /14 €/,
+    ]);
     await look(page, 'paste-summary');
     await tap(page, 'Publish 4 games');
     await expect(cards(page)).toHaveCount(5);
@@ -142,12 +147,12 @@ for (const { name, options, look } of LOOKS) {
     await buyer.goto('/?regions=pal');
     await click(cards(buyer));
     await expect(text(buyer, /Good · PAL · With manual/)).toBeVisible();
-    await tap(buyer, /^(Make an offer|Buy)/);
-    await tap(buyer.getByRole('dialog'), /^Send/);
+    await tap(buyer, 'Buy for 80 €');
+    await tap(buyer.getByRole('dialog'), 'Ask to buy');
     await expect(text(buyer, /^This game is rated 18/).first()).toBeVisible();
     await look(buyer, 'copy-age');
     await tick(buyer, 'I am 18 or older');
-    await tap(buyer.getByRole('dialog'), /^Send/);
+    await tap(buyer.getByRole('dialog'), 'Ask to buy');
     await expect(buyer).toHaveURL(/conversation/);
     await page.goto(buyer.url());
     await expect(text(page, /Check their ID/)).toBeVisible();

@@ -27,11 +27,10 @@ test('a title can be requested from under a list that has results, once for each
 }) => {
   const page = await open('/sell', await signUp(market, 'Ana'), { viewport: { width: 320, height: 568 } });
   await expect(button(page, /\d{4} · /).first()).toBeVisible();
-  for (const reachable of [text(page, 'Not in the list?'), button(page, 'List it anyway')])
-    await expect(reachable).toBeInViewport({ ratio: 1 });
-
   await search(page, 'halo');
   await expect(button(page, /Halo 3(?!:)/)).toBeVisible();
+  for (const reachable of [text(page, 'Not in the list?'), button(page, 'List it anyway')])
+    await expect(reachable).toBeInViewport({ ratio: 1 });
   for (const platform of ['Xbox 360', 'Xbox One']) {
     await tap(page, 'Request addition');
     await expect(field(page, 'Title')).toHaveValue('halo');

@@ -1,5 +1,5 @@
 import { signUp } from '#server/testing/client';
-import { button, cards, choose, field, goToStep, startAd, tap, text } from './support/actions';
+import { button, cards, choose, field, goToStep, startAd, tap, text, SHOW_ADS } from './support/actions';
 import { expect, expectAccessible, test } from './support/test';
 
 const PLACE = 'Postcode or town';
@@ -40,7 +40,7 @@ test('the distance filter measures from the big city when nothing is picked', as
   await tap(page, 'Filters');
   await choose(page, '25 km');
   await field(page, PLACE).fill('Frankfurt');
-  await tap(page, 'Apply');
+  await tap(page, SHOW_ADS);
   await expect(button(page, 'Frankfurt am Main · 25 km')).toBeVisible();
   await expect(cards(page)).toHaveCount(1);
 });

@@ -17,6 +17,8 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
+    // A test cannot intercept what a service worker answers, so only its own tests allow it.
+    serviceWorkers: 'block',
     timezoneId: TEST_LOCALE.TZ,
     actionTimeout: 15_000,
     launchOptions: { executablePath: findChromium() },

@@ -7,7 +7,7 @@ import { expect, test } from './support/test';
 test.use({ channel: 'chromium', launchOptions: { executablePath: findChromium({ whole: true }) } });
 
 test('the web app has a manifest whose icons are what it says', async ({ open }) => {
-  const page = await open('/');
+  const page = await open('/', undefined, { serviceWorkers: 'allow' });
   const devtools = await page.context().newCDPSession(page);
   const { errors, data } = await devtools.send('Page.getAppManifest');
   const manifest = JSON.parse(data);
@@ -25,7 +25,7 @@ test('the web app has a manifest whose icons are what it says', async ({ open })
 });
 
 test('Chromium shows a push, and a later one about the same conversation takes its place', async ({ market, open }) => {
-  const page = await open('/', undefined, { permissions: ['notifications'] });
+  const page = await open('/', undefined, { permissions: ['notifications'], serviceWorkers: 'allow' });
   const devtools = await page.context().newCDPSession(page);
   const registered = new Promise(resolve =>
     devtools.on(

@@ -16,6 +16,7 @@ import {
   tap,
   text,
   tick,
+  SHOW_ADS,
 } from './support/actions';
 import { LOOKS } from './support/looks';
 import { expect, test } from './support/test';
@@ -41,7 +42,7 @@ for (const { name: size, options, look: inBothSchemes } of LOOKS) {
     await expect(button(page, /^10115 Berlin/)).toBeVisible();
     await look('filters');
     await tap(page, /^10115 Berlin/);
-    await tap(page, 'Apply');
+    await tap(page, SHOW_ADS);
     await field(page, 'Search games').fill('no such game');
     await expect(text(page, 'We know no game called “no such game”')).toBeVisible();
     await look('browse-empty');
@@ -192,8 +193,8 @@ for (const { name: size, options, look: inBothSchemes } of LOOKS) {
     await choose(page, '25 km');
     await look('wishlist-terms');
     await tap(page, 'Save');
-    await tap(page, /^Remove .*Ocarina/);
-    await click(page.getByRole('switch').last());
+    await tap(page, /^Edit .*Ocarina/);
+    await tap(page, 'Remove');
     await look('wishlist-removed');
     // Sample sellers answer a wish within seconds, so the log is not empty for long.
     await page.route('**/me/alerts*', route => route.fulfill({ json: { items: [], nextCursor: null } }));

@@ -228,8 +228,9 @@ test('a full shelf asks for few guides, takes no more games, and scrolls to a fa
 
 for (const { name, options, look } of LOOKS) {
   test(`each step can be read and used: ${name}`, async ({ market, open }) => {
-    const [ana, ben] = [await signUp(market, 'Ana'), await signUp(market, 'Ben')];
-    for (const asked of [20, 24, 31]) await ben.publish({ title: KART, price: asked });
+    const ana = await signUp(market, 'Ana');
+    for (const asked of [20, 24, 31])
+      await (await signUp(market, `Seller${asked}`)).publish({ title: KART, price: asked });
     const page = await open('/sell', ana, options);
     await pickGame(page, 'mario kart 8', KART);
     await look(page, 'several-entry');

@@ -18,6 +18,7 @@ import {
   text,
   tick,
 } from './support/actions';
+import { myAds } from './support/actions';
 import { expect, test } from './support/test';
 
 test('checks 1 and 2: a new member signs in from Sell and publishes', async ({ market, open }) => {
@@ -34,7 +35,7 @@ test('checks 1 and 2: a new member signs in from Sell and publishes', async ({ m
   await doubleTap(button(page, 'Publish'), 150, async () => {});
 
   await expect(page.getByRole('tab', { name: 'Active', selected: true })).toBeVisible();
-  await expect(cards(page)).toHaveText([/25 €.*Breath of the Wild.*Switch · Good.*Berlin/]);
+  await expect(myAds(page)).toHaveText([/Breath of the Wild.*Switch · Good.*25 €/]);
   await tap(page, 'Browse');
   await expect(cards(page)).toHaveText([/25 €.*Breath of the Wild/]);
   expect(await market.visitor.search()).toHaveLength(1);
@@ -99,7 +100,7 @@ test('a draft survives a restart, cannot be published offline, and sets up the n
   await expect(button(page, 'Publish')).toBeDisabled();
   await page.context().setOffline(false);
   await tap(page, 'Publish');
-  await expect(cards(page)).toHaveText([/12\.50 €/]);
+  await expect(myAds(page)).toHaveText([/12\.50 €/]);
   await expect(text(page, 'Drafts on this device')).toBeHidden();
 
   await tap(page, 'Sell');
@@ -122,7 +123,7 @@ test('a publish whose answer was lost makes one ad, with the latest changes', as
   await field(page, 'Price').fill('30');
   await goToStep(page, 'Preview');
   await tap(page, 'Publish');
-  await expect(cards(page)).toHaveText([/30 €/]);
+  await expect(myAds(page)).toHaveText([/30 €/]);
 });
 
 test('a failing upload is retried three times, then offers a button', async ({ market, open }) => {
@@ -136,7 +137,7 @@ test('a failing upload is retried three times, then offers a button', async ({ m
   await expect(button(page, 'Retry photo 1')).toBeVisible();
   expect(tries).toBe(4);
   await tap(page, 'Next');
-  await expect(page.getByText('A photo has not been uploaded')).toBeVisible();
+  await expect(page.getByText('A photo was not uploaded: Try 4 failed')).toBeVisible();
 
   await page.unroute('**/photos');
   await tap(page, 'Retry photo 1');
@@ -216,5 +217,5 @@ test('an ended session asks for sign-in where the member is, and signing in lead
   await expect(page.getByRole('heading', { name: 'Sign in to sell a game' })).toBeVisible();
   await signIn(page, market, 'ana@example.com');
   await tap(page, 'Publish');
-  await expect(cards(page)).toHaveText([/41 €/]);
+  await expect(myAds(page)).toHaveText([/41 €/]);
 });

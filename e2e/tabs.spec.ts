@@ -1,5 +1,5 @@
 import { signUp } from '#server/testing/client';
-import { button, choose, field, tap, text } from './support/actions';
+import { button, choose, field, tap, text, SHOW_ADS } from './support/actions';
 import { expect, test } from './support/test';
 
 const TABS = { Browse: '/', Wishlist: '/wishlist', Offers: '/offers', 'My ads': '/my-ads' };
@@ -32,7 +32,7 @@ test('on a narrow phone, a long place gives way to the title and to Account', as
   await tap(page, 'Filters');
   await field(page, 'Postcode or town').fill('Frankfurt');
   await choose(page, '100 km');
-  await tap(page, 'Apply');
+  await tap(page, SHOW_ADS);
   await expect(button(page, 'Frankfurt am Main · 100 km')).toBeInViewport({ ratio: 1 });
   await expect(button(page, 'Account')).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -1,7 +1,7 @@
 import { signUp } from '#server/testing/client';
 import { writeInto } from '#server/testing/fixtures';
 import { mustRun } from '#server/testing/process';
-import { button, cards, choose, click, field, pullToRefresh, tap, text, tick } from './support/actions';
+import { button, cards, choose, click, field, pullToRefresh, tap, text, tick, SHOW_ADS } from './support/actions';
 import { expect, expectAccessible, test } from './support/test';
 
 const SEARCH = /\/ads\/search/;
@@ -16,7 +16,7 @@ async function publishInTwoCities(market) {
 
 async function setPostcode(page, postcode) {
   await field(page, 'Postcode or town').fill(postcode);
-  await tap(page, 'Apply');
+  await tap(page, SHOW_ADS);
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
@@ -31,7 +31,7 @@ test('a restart measures from where the device is now, or says that it cannot', 
   await tap(page, 'Filters');
   await choose(page, '25 km');
   await expect(text(page, 'Your location')).toBeVisible();
-  await tap(page, 'Apply');
+  await tap(page, SHOW_ADS);
   await expect(cards(page)).toHaveText([/Hades.*5 km/]);
 
   await page.context().setGeolocation({ latitude: 50.98, longitude: 6.99 });
@@ -220,7 +220,7 @@ test('an error in Filters goes when its own field is corrected', async ({ open }
   await choose(page, '10 km');
   await field(page, 'Price from').fill('20');
   await field(page, 'Price to').fill('10');
-  await tap(page, 'Apply');
+  await tap(page, SHOW_ADS);
   const [place, price] = [page.getByText('needs a place'), page.getByText('cannot be below')];
   await expect(place).toBeVisible();
   await field(page, 'Postcode or town').fill('10115');

@@ -23,6 +23,7 @@ test('one game’s terms stay with it in Sell several, where a row can change it
   const page = await open('/sell', ana);
   await startAd(page);
   await choose(page, 'A specific game');
+  await tap(page, /Choose a game/);
   await pickGame(page, 'bloodborne', 'Bloodborne');
   await page.getByRole('textbox', { name: /^Top-up/ }).fill('20');
   await choose(page, 'I pay');
@@ -114,7 +115,7 @@ test('a title can be corrected, Back leaves only its form, and another game clea
   await click(page.getByRole('dialog').getByRole('button').last());
   await expect(text(page, 'Moon Farmer')).toBeVisible();
   await expect(field(page, 'Edition (optional)')).toHaveValue('Steelbook');
-  await tap(page, /^Change/);
+  await tap(page, /Change$/);
   await pickGame(page, 'bloodborne', 'Bloodborne');
   await expect(field(page, 'Edition (optional)')).toHaveValue('');
 });
@@ -147,6 +148,7 @@ test('an eighth photo from each of two devices leaves the preview, with the erro
   await goToStep(page, 'Preview');
   await ana.ok('PUT', `/ads/${ad.id}`, await ana.adBody({ photos }));
   await tap(page, 'Save changes');
-  await expect(text(page, /8 photos/)).toBeVisible();
+  await tap(page, 'Continue');
+  await expect(text(page, /8 photos at most/)).toBeVisible();
   await expect(page.getByRole('heading', { name: ad.title })).toBeVisible();
 });

@@ -15,6 +15,7 @@ import {
   text,
   tick,
 } from './support/actions';
+import { removeWish } from './support/actions';
 import { expect, expectAccessible, test } from './support/test';
 
 const PRICE = 'Highest price (optional)';
@@ -165,7 +166,9 @@ test('an edit is checked, keeps what another device changed, and cannot make a d
   await tap(page, 'Save');
   await expect(rows(page).first()).toContainText('Switch · up to 12.50 € · within 10 km');
 
-  await click(toggle(page, 'Alerts for Hades on Switch'));
+  await tap(page, 'Edit Hades on Switch');
+  await click(toggle(page, 'Alerts'));
+  await tap(page, 'Close');
   await expect.poll(() => itemsOf(ben)).toMatchObject([{ alertsOn: false }, { alertsOn: true }]);
   await tap(page, 'Add');
   await tick(page, 'PS5');
@@ -251,15 +254,17 @@ test('offline, a removal and a switch go back and say why; an item that is gone 
   const page = await open('/wishlist', ben);
   await expect(rows(page)).toHaveCount(1);
   await page.context().setOffline(true);
-  await tap(page, 'Remove Hades');
+  await removeWish(page, 'Hades');
   await expect(text(page, 'You’re offline. Check your connection and try again')).toBeVisible();
-  await click(toggle(page, 'Alerts for Hades'));
-  await expect(toggle(page, 'Alerts for Hades')).toBeChecked();
+  await tap(page, 'Edit Hades');
+  await click(toggle(page, 'Alerts'));
+  await expect(toggle(page, 'Alerts')).toBeChecked();
+  await tap(page, 'Close');
   await Promise.all([page.waitForResponse('/me/wishlist'), page.context().setOffline(false)]);
   await networkRests(page);
 
   await ben.ok('DELETE', `/me/wishlist/${id}`);
-  await Promise.all([page.waitForResponse('/me/wishlist'), tap(page, 'Remove Hades')]);
+  await Promise.all([page.waitForResponse('/me/wishlist'), removeWish(page, 'Hades')]);
   await tap(page, 'Undo');
   await expect.poll(() => itemsOf(ben)).toHaveLength(1);
 });
@@ -282,7 +287,7 @@ test('the next person on the device sees nothing of the last one’s wishlist', 
   await wish(ben, 'Hades');
   await wish(ben, 'Bloodborne');
   const page = await open('/wishlist', ben);
-  await tap(page, 'Remove Hades');
+  await removeWish(page, 'Hades');
   await tap(page, 'Account');
   await tap(page, 'Sign out');
   await tap(page, 'Back');

@@ -12,6 +12,7 @@ import {
   startAd,
   tap,
   text,
+  SHOW_ADS,
 } from './support/actions';
 import { expect, test } from './support/test';
 
@@ -79,7 +80,7 @@ test('a sheet scrolls to its error too', async ({ open }) => {
     for (let box = input.parentElement; box; box = box.parentElement) box.scrollTop = 0;
   });
   await expect(price).not.toBeInViewport();
-  await tap(page.getByRole('dialog'), /^(Show|Apply)/);
+  await tap(page.getByRole('dialog'), SHOW_ADS);
   await expect(price).toBeInViewport();
 });
 

@@ -1,10 +1,10 @@
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, type RouteOptions } from 'fastify';
 import type { Logger } from 'pino';
 import * as z from 'zod';
+import { version } from '#server/infra/version';
 import { pageMeantBy } from '#src/utils/rules/core/pagePaths';
 import { SITE } from '#src/utils/rules/core/site';
 import { metaView } from '#src/utils/rules/core/siteViews';
-import { version } from '#server/infra/version';
 import type { Context } from './context';
 import { adRoutes } from './features/ads/routes';
 import { blockRoutes } from './features/blocks/routes';
@@ -41,6 +41,7 @@ import { searchRoutes } from './features/search/routes';
 import { sellingRoutes } from './features/selling/routes';
 import { swapRoutes } from './features/swaps/routes';
 import { wishlistRoutes } from './features/wishlist/routes';
+import { savedRoutes } from './features/wishlist/savedRoutes';
 import { unsubscribeRoutes } from './features/wishlist/unsubscribe';
 import { isAnswering } from './infra/db/health';
 import { Refusal } from './infra/errors';
@@ -135,6 +136,7 @@ export async function buildApp(
   conversationRoutes(api, new Presence(context, activity, streams));
   notificationRoutes(api, streams);
   wishlistRoutes(api);
+  savedRoutes(api, search);
   await unsubscribeRoutes(api);
   swapRoutes(api);
   ratingRoutes(api);
@@ -153,6 +155,6 @@ export async function buildApp(
   pictureRoutes(api, context, file => decoders.cataloguePicture(file));
   // Loaded only here, since drawing brings the image library into this process.
   if (demo) (await import('#server/demo/routes')).demoRoutes(api, context);
-  if (webRoot) await serveWebApp(app, webRoot);
+  if (webRoot) await serveWebApp(app, webRoot, search);
   return app;
 }

@@ -76,7 +76,7 @@
   & :is(.columns, .details) {
     display: grid;
     align-items: start;
-    gap: var(--space-xl);
+    gap: var(--space-l);
   }
 
   & :is(.stage, .cover, .thumbnails span) {
@@ -110,9 +110,9 @@
     aspect-ratio: 3 / 4;
   }
 
-  & .stage .cover {
-    width: 150px;
-    background: var(--surface);
+  & .plain > .cover {
+    display: none;
+    width: 240px;
   }
 
   & .thumbnails {
@@ -172,6 +172,100 @@
     margin-top: var(--space-l);
   }
 
+  & form {
+    display: flex;
+    align-items: center;
+    gap: var(--space-s);
+  }
+
+  & form h1 {
+    display: none;
+    padding-right: var(--space-s);
+  }
+
+  & input {
+    flex: 1;
+    height: 50px;
+    padding: 0 var(--space-l) 0 44px;
+    border: 1px solid var(--outline);
+    border-radius: var(--radius-full);
+    font: inherit;
+    color: inherit;
+    background: var(--surface);
+  }
+
+  & form span {
+    width: 106px;
+    height: 48px;
+    border-radius: var(--radius-full);
+    background: var(--fill);
+  }
+
+  & a {
+    color: inherit;
+    text-decoration: none;
+  }
+
+  & nav {
+    display: flex;
+    align-items: center;
+    gap: var(--space-s);
+    height: 48px;
+    margin: var(--space-xs) calc(-1 * var(--space-l)) 0 0;
+    overflow: hidden;
+  }
+
+  & :is(nav a, .small) {
+    font-size: var(--size-small);
+    line-height: var(--line-small);
+  }
+
+  & nav a {
+    flex: none;
+    padding: var(--space-s) var(--space-m);
+    border-radius: var(--radius-full);
+    font-weight: 600;
+    background: var(--fill);
+  }
+
+  & .caption {
+    font-size: var(--size-caption);
+    line-height: var(--line-caption);
+    color: var(--muted);
+  }
+
+  & .note {
+    padding-bottom: var(--space-xs);
+  }
+
+  & .cards {
+    display: grid;
+    column-gap: var(--space-xxl);
+  }
+
+  & .cards a {
+    display: flex;
+    align-items: center;
+    gap: var(--space-m);
+    padding: var(--space-s) 0 calc(var(--space-s) - 1px);
+    border-bottom: 1px solid var(--fill);
+  }
+
+  & .cards .cover {
+    width: 72px;
+  }
+
+  & .cards p {
+    display: -webkit-box;
+    -webkit-box-orient: vertical;
+    -webkit-line-clamp: 1;
+    overflow: hidden;
+  }
+
+  & .cards .small {
+    -webkit-line-clamp: 2;
+  }
+
   /* On a phone the first button is in the bottom bar. */
   @media (max-width: 799.9px) {
     & .buttons :first-child {
@@ -195,8 +289,39 @@
       gap: var(--space-xxl);
     }
 
-    & .stage .cover {
-      width: 210px;
+    & .plain {
+      grid-template-columns: auto minmax(0, var(--width-form));
+      justify-content: start;
+    }
+
+    & .plain > .cover,
+    & form h1 {
+      display: block;
+    }
+
+    & .plain .summary .cover {
+      display: none;
+    }
+
+    &.browse header {
+      margin-bottom: var(--space-s);
+    }
+
+    & form {
+      height: 56px;
+      margin-right: 114px;
+    }
+
+    & nav {
+      margin-top: 0;
+    }
+
+    & .cards {
+      grid-template-columns: 1fr 1fr;
+    }
+
+    & .cards .cover {
+      width: 84px;
     }
   }
 }

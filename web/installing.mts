@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
@@ -8,7 +9,7 @@ const read = (name: string): string => fs.readFileSync(path.join(import.meta.dir
 /** Adds the home screen's icons, and the service worker, whose name must not change from build to build. */
 export const installing: Plugin = {
   name: 'installing',
-  async generateBundle() {
+  async generateBundle(_options, bundle) {
     const emit = (fileName: string, source: string | Buffer): string =>
       this.emitFile({ type: 'asset', fileName, source });
     const icon = read('icon.svg');
@@ -22,6 +23,12 @@ export const installing: Plugin = {
         );
     const { code } = await transformWithOxc(read('sw.ts'), 'sw.ts');
     // It imports only a type, and a classic worker cannot have the empty export that marks a module.
-    emit('sw.js', code.replace('export {};', ''));
+    const script = code.replace('export {};', '');
+    const files = Object.keys(bundle)
+      .filter(name => name.startsWith('assets/'))
+      .map(name => `/${name}`);
+    // Any private page will do as the shell, since the server writes no first view into it.
+    const build = { cache: hash('sha1', files.join()), shell: '/account', files };
+    emit('sw.js', `const BUILD = ${JSON.stringify(build)};\n${script}`);
   },
 };

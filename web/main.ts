@@ -7,4 +7,5 @@ AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
 
 // Only a built app has one, and only a secure page can use it.
-if (!__DEV__) navigator.serviceWorker?.register('/sw.js').catch(() => {});
+// It downloads the whole app, which must not hold up the first screen.
+if (!__DEV__) setTimeout(() => navigator.serviceWorker?.register('/sw.js').catch(() => {}), 2_000);

@@ -10,6 +10,12 @@ export const text = (within: Page | Locator, content: string | RegExp) =>
   within.getByText(content, { exact: true }).filter({ visible: true });
 export const cards = (page: Page) => page.getByRole('link').and(page.locator('[href^="/ad/"]'));
 
+/** The button that applies the filters. */
+export const SHOW_ADS = /^Show( \S+)? ads?$/;
+
+/** The rows of My ads, with their prices. */
+export const myAds = (page: Page) => cards(page).locator('..');
+
 /** The rows of Offers. */
 export const deals = (page: Page) => page.locator('a[href^="/conversation/"]').filter({ visible: true });
 export const timeline = (page: Page) => page.getByRole('log').filter({ visible: true });
@@ -153,4 +159,9 @@ export async function paste(page: Page, content: string) {
 export async function countTaps(page: Page) {
   await page.evaluate(`taps = 0; addEventListener('pointerdown', () => taps++, true)`);
   return () => page.evaluate<number>('taps');
+}
+
+export async function removeWish(page: Page, title: string) {
+  await tap(page, new RegExp(`^Edit .*${title}`));
+  await tap(page, 'Remove');
 }

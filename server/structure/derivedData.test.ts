@@ -24,7 +24,7 @@ test('a change to `titleKey` needs an upgrade step that keys stored rows again a
   expect(fingerprint(TITLES.map(titleKey))).toBe('442fb4fb4b1b');
 });
 
-test('a change to what OpenSearch holds of a game needs a higher `format`', () => {
+test('a change to what OpenSearch holds of a game needs a higher `format`, and one to its terms new readings of saved searches', () => {
   const documents = TITLES.map((title, id) =>
     GAMES_INDEX.toDocument({
       ...NO_DETAILS,

@@ -84,6 +84,14 @@ export const ACCESS = [
   ['PATCH /me/wishlist/:id', 401, 404, 404, 403, 404, 200],
   ['DELETE /me/wishlist/:id', 401, 404, 404, 403, 404, 204],
   ['GET /me/wishlist/:id/ads', 401, 404, 404, 404, 404, 200],
+  ['GET /me/searches', 401, 200, 200, 200, 200, 200],
+  ['POST /me/searches', 401, 201, 201, 403, 201, 201],
+  ['POST /me/searches/:id/seen', 401, 404, 404, 403, 404, 204],
+  ['DELETE /me/searches/:id', 401, 404, 404, 403, 404, 204],
+  ['GET /me/watched', 401, 200, 200, 200, 200, 200],
+  ['PUT /me/watched/:id', 401, 204, 204, 403, 204, 409],
+  ['DELETE /me/watched/:id', 401, 204, 204, 403, 204, 204],
+  ['GET /ads/count', 200, 200, 200, 200, 200, 200],
   ['GET /me/alerts', 401, 200, 200, 200, 200, 200],
   ['GET /unsubscribe/:token', 404, 404, 404, 404, 404, 404],
   ['POST /unsubscribe/:token', 404, 404, 404, 404, 404, 404],
@@ -154,6 +162,7 @@ export async function setScene(market: InMemoryMarketplace) {
   const offer = await buyer.offer(ad, { message: 'Private words' });
   await buyer.ok('POST', `/ads/${ad.id}/messages`, { text: 'Private words in a message' });
   await seller.ok('POST', '/me/wishlist', { gameId: '2' });
+  await seller.ok('POST', '/me/searches', { q: 'tetris' });
   await blocked.publish();
   await seller.ok('PUT', `/me/blocks/${blocked.user.id}`);
   await moderator.ok('POST', `/moderation/members/${suspended.user.id}/suspend`, { reason: 'Scams' });

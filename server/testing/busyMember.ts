@@ -38,7 +38,9 @@ export async function busyMember(market: InMemoryMarketplace) {
 
   await zora.ok('POST', '/games/requests', { title: `${MARK} quest` });
   await zora.ok('POST', '/me/wishlist', { gameId: (await zora.adBody()).gameId, maxPrice: 30 });
+  await zora.ok('POST', '/me/searches', { q: `${MARK} saga`, lat: 52.5, lng: 13.4, maxKm: 10 });
   const bens = await ben.publish();
+  await zora.ok('PUT', `/me/watched/${bens.id}`);
   await market.runJobs('chores');
   await market.runJobs('alerts');
   await uploadPhoto(zora);

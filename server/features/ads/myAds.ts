@@ -55,9 +55,14 @@ export async function listMyAds(
     .select(row => row.fn.sum<number | null>('wishes').as('wishes'))
     .where('wishCounts.gameId', '=', sql.ref<number>('ads.gameId'))
     .where('wishCounts.platformId', 'in', [sql.ref<PlatformId>('ads.platformId'), sql.lit('' as const)]);
+  const watches = db
+    .selectFrom('watches')
+    .select(row => row.fn.countAll<number>().as('watchers'))
+    .where('watches.adId', '=', sql.ref<number>('ads.id'));
   const newestWith = (status: AdStatus) =>
     selectCards(db)
       .select(['status', 'expiresAt', 'expiredAt', pendingOfferCount(now()).as('pendingOffers'), wishes.as('wishes')])
+      .select(watches.as('watchers'))
       .where('sellerId', '=', sellerId)
       .where('status', '=', status)
       .where(row => row.and(words.map(word => hasWord(db, word))))
@@ -77,6 +82,7 @@ export async function listMyAds(
       status: row.status,
       pendingOffers: row.pendingOffers,
       wantedBy: Number(row.wishes),
+      watchers: Number(row.watchers),
       ...toExpiry(row),
     })),
     nextCursor,

@@ -32,6 +32,7 @@ export async function readProfile({ db, settings }: Context, userId: number): Pr
       'pushDeals',
       'pushWishes',
     ])
+    .select(['lat', 'lng'])
     .where('users.id', '=', userId)
     .executeTakeFirst();
   // The account can be deleted between the check of a request's token and its work.
@@ -42,6 +43,7 @@ export async function readProfile({ db, settings }: Context, userId: number): Pr
     email: user.email,
     contactEmail: user.contactEmail,
     placeId: user.placeId === null ? null : String(user.placeId),
+    position: user.lat === null || user.lng === null ? null : { lat: user.lat, lng: user.lng },
     emailAlerts: user.emailAlerts === 1,
     pushDeals: user.pushDeals === 1,
     pushWishes: user.pushWishes === 1,

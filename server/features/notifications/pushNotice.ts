@@ -28,9 +28,28 @@ export async function noticeOf(context: Context, news: Row<'activity'>): Promise
   const title = checkedTitle(t, ad);
 
   if (kind === 'alert') {
-    if (ad.status !== 'active' || ad.isBlocked || (await isPastDailyCap(context, news))) return null;
+    const { about } =
+      (await db
+        .selectFrom('alerts')
+        .select('about')
+        .where('adId', '=', ad.id)
+        .where('userId', '=', memberId)
+        .orderBy('id', 'desc')
+        .executeTakeFirst()) ?? {};
+    if (
+      !about ||
+      ad.status !== (about === 'sold' ? 'sold' : 'active') ||
+      ad.isBlocked ||
+      (await isPastDailyCap(context, news))
+    )
+      return null;
     const price = priceText(t, { ...ad, price: toEuros(ad.price), minOffer: toEuros(ad.minOffer) });
-    return { title, body: dotted(t('mail.alert.opening'), price), path: adPath(String(ad.id)), tag: `ad-${ad.id}` };
+    return {
+      title,
+      body: dotted(t(`mail.alert.opening.${about}`), price),
+      path: adPath(String(ad.id)),
+      tag: `ad-${ad.id}`,
+    };
   }
 
   // The push of a later row takes this one's place.

@@ -2,6 +2,7 @@ import path from 'node:path';
 import staticFiles from '@fastify/static';
 import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 import type { Context } from '#server/context';
+import type { SearchEngine } from '#server/features/search/engine';
 import { PUBLIC } from '#server/infra/http/access';
 import { idParams } from '#server/infra/http/api';
 import { reportFailure } from '#server/infra/http/errorHandler';
@@ -16,7 +17,7 @@ const PAGE_HEADERS = {
     "default-src 'self'",
     // react-native-web writes its styles at run time.
     "style-src 'self' 'unsafe-inline'",
-    // Catalogue art lives wherever the imported catalogue says.
+    // The operator's banner can live anywhere.
     "img-src 'self' https: http: data: blob:",
     "connect-src 'self' blob:",
     'frame-src https://www.youtube-nocookie.com',
@@ -44,29 +45,35 @@ export async function sendPage(
   return reply.headers(PAGE_HEADERS).send(page);
 }
 
-export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
+export async function serveWebApp(app: FastifyInstance, root: string, engine: SearchEngine): Promise<void> {
   await app.register(staticFiles, { root, serve: false, preCompressed: true });
 
   for (const screen of Object.keys(PAGE_PATHS) as (keyof typeof PAGE_PATHS)[]) {
-    app.get<{ Params: { id?: string } }>(PAGE_PATHS[screen], { config: PUBLIC }, async (request, reply) => {
-      const meant = pageMeantBy(request.url);
-      if (meant) return reply.redirect(meant, 301);
+    app.get<{ Params: { id?: string }; Querystring: Record<string, unknown> }>(
+      PAGE_PATHS[screen],
+      { config: PUBLIC },
+      async (request, reply) => {
+        const meant = pageMeantBy(request.url);
+        if (meant) return reply.redirect(meant, 301);
 
-      const { context } = request;
-      const { id } = idParams.parse({ id: request.params.id ?? '' });
-      const query = /\?.*/.exec(request.url)?.[0] ?? '';
-      // Whatever the status, the app comes too: a paused ad opens for its seller, and an outage has its own screen.
-      const preview = await previewOf(context, screen, id, query !== '').catch((error: FastifyError): Preview => {
-        if (reportFailure(context, request, error).status === 404) reply.status(404);
-        else reply.status(503).header('retry-after', RETRY_AFTER_SECONDS);
-        // An outage must not take a page out of a search engine.
-        return { ...unlisted(context.t), isIndexed: reply.statusCode === 503 };
-      });
-      // Only a game that was merged into another has another path.
-      if (preview.path && preview.path !== PAGE_PATHS[screen].replace(':id', String(id)))
-        return reply.redirect(preview.path + query, 301);
-      return sendPage(context, root, reply, preview, screen);
-    });
+        const { context } = request;
+        const { id } = idParams.parse({ id: request.params.id ?? '' });
+        const query = /\?.*/.exec(request.url)?.[0] ?? '';
+        // Whatever the status, the app comes too: a paused ad opens for its seller, and an outage has its own screen.
+        const preview = await previewOf(context, engine, screen, id, request.query).catch(
+          (error: FastifyError): Preview => {
+            if (reportFailure(context, request, error).status === 404) reply.status(404);
+            else reply.status(503).header('retry-after', RETRY_AFTER_SECONDS);
+            // An outage must not take a page out of a search engine.
+            return { ...unlisted(context.t), isIndexed: reply.statusCode === 503 };
+          },
+        );
+        // Only a game that was merged into another has another path.
+        if (preview.path && preview.path !== PAGE_PATHS[screen].replace(':id', String(id)))
+          return reply.redirect(preview.path + query, 301);
+        return sendPage(context, root, reply, preview, screen);
+      },
+    );
   }
 
   app.get(DEFAULT_PICTURE, { config: PUBLIC }, (_request, reply) => reply.sendFile(DEFAULT_PICTURE, { maxAge: '1d' }));

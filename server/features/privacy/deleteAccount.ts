@@ -39,6 +39,8 @@ export const eraseMember = steppedJob<{ memberId: number; tag: string }>('erase 
   deletePhotos(photo => photo('ownerId', '=', memberId).and('conversationId', 'is', null)),
   deleteRows('activity', row => row('memberId', '=', memberId)),
   deleteRows('wishes', wish => wish('userId', '=', memberId)),
+  deleteRows('searches', search => search('userId', '=', memberId)),
+  deleteRows('watches', watch => watch('userId', '=', memberId)),
   deleteRows('alerts', alert => alert('userId', '=', memberId)),
   deleteRows('blocks', block => block('blockerId', '=', memberId)),
   forgetReporter(memberId),

@@ -22,6 +22,7 @@ const NOT_ABOUT_MEMBERS = [
   'pictures',
 
   'wishCounts',
+  'searchKeys',
   'heldPhotos',
   'jobs',
 ];
@@ -62,6 +63,8 @@ const TREATMENTS: Record<string, { in?: string; withheld?: string; kept?: string
   'activity.memberId': { in: 'activity' },
   'activity.otherId': { withheld: 'is what the other side has seen', kept: OTHERS_RECORD },
   'wishes.userId': { in: 'wishlist' },
+  'searches.userId': { in: 'savedSearches' },
+  'watches.userId': { in: 'watchedAds' },
   'alerts.userId': { in: 'alerts' },
   'blocks.blockerId': { in: 'blocks' },
   'blocks.blockedId': { withheld: 'would tell who blocked them', kept: 'for as long as the address’s hash' },
@@ -93,6 +96,7 @@ const WITHHELD_COLUMNS = {
     'photos.contentHash',
     'cases.keptUntil',
     'wishes.isRepeat',
+    'searches.reading',
     'activity.keptUntil',
     ...['isSellerDue', 'isBuyerDue', 'dueAt', 'isStalled', 'isMeetingReminded'].map(name => `offers.${name}`),
   ],
@@ -126,6 +130,8 @@ const DECLARED_AS = {
   messageNotices: 'the dates of your conversations',
   activity: 'What has happened',
   wishes: 'Your wishlist, alerts and blocks',
+  searches: 'saved searches',
+  watches: 'watched ads',
   alerts: 'Your wishlist, alerts and blocks',
   blocks: 'Your wishlist, alerts and blocks',
   cases: 'Reports:',

@@ -4,4 +4,5 @@ import type { AdQuery } from '#src/utils/rules/search/searchInput';
 export interface AdSearch extends AdQuery {
   /** Their ads are in no page and no count. */
   notSellers: readonly number[];
+  postedAfter?: number;
 }

@@ -58,6 +58,9 @@ export const INDEXED_AD_FIELDS = [
 ] as const;
 export type IndexedAd = Pick<Row<'ads'>, (typeof INDEXED_AD_FIELDS)[number]>;
 
+/** Counting stops one above this. */
+export const MOST_COUNTED = 10_000;
+
 export const NO_PRICE = 2 ** 30;
 /** Above every age key. In the order of best match, each closeness has a range of keys this long to itself. */
 export const FAR_FUTURE = 1e13;
@@ -104,12 +107,12 @@ export interface KeyRanges {
   highestAge: number;
 }
 
-export function keyRanges({ priceMin, priceMax, posted }: AdSearch, now: number): KeyRanges {
+export function keyRanges({ priceMin, priceMax, posted, postedAfter = -1 }: AdSearch, now: number): KeyRanges {
   return {
     lowestPrice: priceMin ?? 0,
     // An ad without a price is outside every range.
     highestPrice: priceMax ?? (priceMin === null ? NO_PRICE : NO_PRICE - 1),
-    highestAge: ageKey(posted ? now - POSTED_WITHIN[posted] : 0),
+    highestAge: ageKey(Math.max(postedAfter + 1, posted ? now - POSTED_WITHIN[posted] : 0)),
   };
 }
 

@@ -166,6 +166,7 @@ test('any filters, paged to the end between random edits, give what a full scan 
       }
       const shown = ads.filter(ad => !quarters || !blocked.has(ad.sellerId));
       expect(cards.map(card => Number(card.id))).toEqual(expectedIds(shown, wanted));
+      expect(await (quarters ? member : visitor).get(`/ads/count?${params}`)).toEqual({ count: cards.length });
       mostLeftOut = Math.max(mostLeftOut, expectedIds(ads, wanted).length - cards.length);
       const byId = new Map(
         ads.map(ad => [String(ad.id), [ad.title, ad.price && ad.price / 100, kmBetween(toPoint(viewer), toPoint(ad))]]),

@@ -26,6 +26,8 @@ export interface Meaning {
 export interface TextSearch {
   /** One page of ads, and one more if there is one. */
   run: (query: AdSearch) => Promise<FoundAd[]>;
+  /** Up to one more than `MOST_COUNTED`. */
+  count: (query: AdSearch) => Promise<number>;
   meaning: () => Promise<Meaning>;
   /** The game that the text most likely means, if it is about a title. */
   likeliestGame: () => Promise<number | undefined>;

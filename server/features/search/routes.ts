@@ -9,12 +9,13 @@ import { hourly } from '#server/infra/http/rateLimits';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { pastedList } from '#src/utils/rules/list/listInput';
 import { resolvedListView } from '#src/utils/rules/list/listViews';
-import { adQuery, gameQuery } from '#src/utils/rules/search/searchInput';
-import { adPageView, gamePageView } from '#src/utils/rules/search/searchViews';
+import { adQuery, gameQuery, type AdQuery } from '#src/utils/rules/search/searchInput';
+import { adPageView, foundCountView, gamePageView } from '#src/utils/rules/search/searchViews';
+import type { AdSearch } from './AdSearch';
 import { cardWriter } from './cardWriter';
 import type { SearchEngine } from './engine';
 import { resolveList } from './pasted/resolveList';
-import { searchAds } from './searchAds';
+import { countFound, searchAds } from './searchAds';
 import { summariesOf } from './summaries';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
@@ -26,21 +27,27 @@ export async function searchRoutes(api: Api, { db, now, settings }: Context, eng
   await engine.start();
   api.addHook('onClose', () => engine.stop());
 
+  async function searchOf({ query, memberId }: { query: AdQuery; memberId: number }): Promise<AdSearch> {
+    query.gameId &&= await currentGameId(db, query.gameId);
+    const notSellers = memberId ? await blockedBy(memberId) : [];
+    await engine.freshen('ads');
+    // Assigned, since spreading objects is slow enough to show on this path.
+    return Object.assign(query, { notSellers });
+  }
+
   api.get(
     '/ads/search',
     { config: { access: 'optional' }, schema: { querystring: adQuery, response: { 200: adPageView } } },
     async (request, reply) => {
-      const { query, memberId } = request;
-      query.gameId &&= await currentGameId(db, query.gameId);
-      const notSellers = memberId ? await blockedBy(memberId) : [];
-      await engine.freshen('ads');
-      // Assigned, since spreading objects is slow enough to show on this path.
-      const { items, rest } = await searchAds(
-        { engine, writeCards, db, t: translatorOf(request, settings), now: now() },
-        Object.assign(query, { notSellers }),
-      );
+      const means = { engine, writeCards, db, t: translatorOf(request, settings), now: now() };
+      const { items, rest } = await searchAds(means, await searchOf(request));
       sendJsonPage(reply, items, rest);
     },
+  );
+  api.get(
+    '/ads/count',
+    { config: { access: 'optional' }, schema: { querystring: adQuery, response: { 200: foundCountView } } },
+    async request => countFound(engine, await searchOf(request), now()),
   );
 
   api.post(

@@ -1,6 +1,9 @@
 import type { Context } from '#server/context';
+import { shownName } from '#server/features/members/standing';
 import { splitPage } from '#server/infra/db/paging';
-import type { AdPage } from '#src/utils/rules/search/searchViews';
+import { idsOf } from '#server/infra/jobs/stages';
+import type { AdPage, FoundCount } from '#src/utils/rules/search/searchViews';
+import { MOST_COUNTED } from './adKeys';
 import type { AdSearch } from './AdSearch';
 import type { CardWriter } from './cardWriter';
 import type { FoundAd, SearchEngine, TextSearch } from './engine';
@@ -53,14 +56,37 @@ export async function searchAds(means: Means, query: AdSearch): Promise<AdsAsJso
       ads.map(({ id }) => id),
       query.position,
     );
-    if (items.length > 0 || !nextCursor || pages === MOST_PAGES)
-      return { items, rest: { nextCursor, corrected, missingEdition } };
+    if (items.length > 0 || !nextCursor || pages === MOST_PAGES) {
+      const sellerNames = query.gameId ? await sellersOf(means, ads) : undefined;
+      return { items, rest: { nextCursor, corrected, missingEdition, sellerNames } };
+    }
     found = await search.run({ ...query, cursor: ads.at(-1) });
   }
 }
 
+/** Kept cards cannot hold a name, since the index does not hear when it changes. */
+async function sellersOf({ db, t }: Means, ads: FoundAd[]): Promise<Record<string, string>> {
+  const rows = await db
+    .selectFrom('ads')
+    .innerJoin('users', 'users.id', 'ads.sellerId')
+    .select(['ads.id', 'displayName'])
+    .where('ads.id', 'in', [0, ...idsOf(ads)])
+    .where('status', '=', 'active')
+    .execute();
+  return Object.fromEntries(rows.map(({ id, displayName }) => [id, shownName(t, displayName)]));
+}
+
+/** How many ads the same search has on all of its pages. */
+export async function countFound(engine: SearchEngine, query: AdSearch, now: number): Promise<FoundCount> {
+  const count = await engine.inTurn(async () => {
+    const { search } = await runText({ engine, now }, { ...query, cursor: undefined, postedAfter: undefined });
+    return search.count(query);
+  });
+  return count > MOST_COUNTED ? { count: MOST_COUNTED, more: true } : { count };
+}
+
 /** Where no copy of a game is in the edition that was typed, it finds the other copies. */
-async function runText({ engine, now }: Means, query: AdSearch): Promise<Outcome> {
+async function runText({ engine, now }: Pick<Means, 'engine' | 'now'>, query: AdSearch): Promise<Outcome> {
   const search = engine.adsAbout(query.q, now);
   const asTyped = { search, ads: await search.run(query), corrected: (await search.meaning()).corrected };
   const typed = (asTyped.corrected || asTyped.ads.length === 0) && withoutEdition(query.q);

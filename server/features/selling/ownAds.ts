@@ -83,7 +83,13 @@ export async function changeOwnAds(
   const refusals: SeveralChanged['refusals'] = [];
   for (const id of new Set(ids)) {
     try {
-      await changeOwnAd(context, id, memberId, action);
+      await inTransaction(context, async transaction => {
+        const ad = await findOwnAd(transaction, id, memberId);
+        // After a lost answer, the same is asked again.
+        const isDone =
+          (action === 'pause' && ad.status === 'paused') || (action === 'resume' && ad.status === 'active');
+        if (!isDone) await moveAd(transaction, ad, action, BY_SELLER);
+      });
     } catch (error) {
       if (!(error instanceof Refusal) || error.status >= 500) throw error;
       refusals.push({ id: String(id), message: context.t(error.problem) });

@@ -23,7 +23,7 @@ interface OneAd {
 function queuedFor({ db }: Context, { userId, adId }: OneAd) {
   return db
     .selectFrom('alerts')
-    .select(['id', 'adId', 'wishId'])
+    .select(['id', 'adId', 'about', 'itemId'])
     .where('adId', '=', adId)
     .where('userId', '=', userId)
     .where('status', '=', 'queued')
@@ -50,15 +50,17 @@ export const alertMail = mailJob<OneAd>({
   },
 });
 
+/** The alerts that shared a mail have one ad and one time. */
 async function sentToday({ db, now }: Context, userId: number): Promise<number> {
-  const { mails } = await db
+  const mails = await db
     .selectFrom('alerts')
-    .select(alert => alert.fn.count<number>('adId').distinct().as('mails'))
+    .select(['adId', 'at'])
+    .distinct()
     .where('userId', '=', userId)
     .where('status', '=', 'sent')
     .where('at', '>=', localHour(now(), 0))
-    .executeTakeFirstOrThrow();
-  return mails;
+    .execute();
+  return mails.length;
 }
 
 interface Day {
@@ -86,7 +88,7 @@ export const digestMail = mailJob<Day>({
     inTransaction(outer, async context => {
       const alerts = await context.db
         .selectFrom('alerts')
-        .select(['id', 'adId', 'wishId'])
+        .select(['id', 'adId', 'about', 'itemId'])
         .where('userId', '=', userId)
         .where('awaitsDigest', '=', 1)
         .where('at', '<', until)
@@ -94,8 +96,8 @@ export const digestMail = mailJob<Day>({
         .limit(DIGEST_ALERTS_READ)
         .execute();
       const due = await stillDue(context, userId, alerts);
-      const hasMore = alerts.length === DIGEST_ALERTS_READ || (due?.cards.length ?? 0) > DIGEST_ADS;
-      return due && digestMessage(context, { ...due, cards: due.cards.slice(-DIGEST_ADS) }, hasMore);
+      const hasMore = alerts.length === DIGEST_ALERTS_READ || (due?.items.length ?? 0) > DIGEST_ADS;
+      return due && digestMessage(context, { ...due, items: due.items.slice(-DIGEST_ADS) }, hasMore);
     }),
   async onOutcome({ db }, { userId, until }, outcome) {
     if (outcome === 'delayed') return;

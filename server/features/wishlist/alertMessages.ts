@@ -1,40 +1,48 @@
 import escapeHtml from 'escape-html';
+import type { Context } from '#server/context';
+import { findGame } from '#server/features/catalogue/games';
+import type { Message } from '#server/infra/mail/transport';
 import { copyFacts, priceText } from '#src/utils/rules/ad/adWording';
-import type { Card } from '#src/utils/rules/ad/cardViews';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { adPath, PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
 import { dotted } from '#src/utils/text/isolate';
 import type { Translator } from '#src/utils/text/translator';
-import type { Context } from '#server/context';
-import { findGame } from '#server/features/catalogue/games';
-import type { Message } from '#server/infra/mail/transport';
 import type { Due } from './dueAlerts';
 import { unsubscribePath } from './unsubscribe';
 
 export async function alertMessage(context: Context, due: Due): Promise<Message> {
   const {
     t,
-    cards: [card],
+    items: [{ card, news }],
   } = due;
   // A member's own words stay out of the subject.
   const isConfirmed = (await findGame(context.db, Number(card.gameId)))?.isProvisional === 0;
-  const subject = t('mail.alert.subject', {
+  const subject = t(`mail.alert.subject.${news === 'cheaper' || news === 'sold' ? news : 'listed'}`, {
     title: isConfirmed ? card.title : t('mail.alert.aWishedGame'),
     price: priceText(t, card),
   });
-  return messageOf(context, due, subject, t('mail.alert.opening'));
+  return messageOf(context, due, subject, t(`mail.alert.opening.${news === 'aboveLimit' ? 'wish' : news}`));
 }
 
 export function digestMessage(context: Context, due: Due, hasMore: boolean): Message {
-  const { t, cards } = due;
+  const { t, items } = due;
   const digest = hasMore ? 'cutDigest' : 'digest';
-  const subject = t(`mail.alert.${digest}.subject`, { count: cards.length });
+  const subject = t(`mail.alert.${digest}.subject`, { count: items.length });
   return messageOf(context, due, subject, t(`mail.alert.${digest}.opening`, { max: LIMITS.alertsPerDay }));
 }
 
-function factsOf(t: Translator, card: Card): string[] {
+function factsOf(t: Translator, { card, news }: Due['items'][number]): string[] {
+  const note =
+    news === 'sold'
+      ? t('ad.state.sold')
+      : card.reserved
+        ? t('ad.reserved')
+        : news === 'cheaper'
+          ? t('wish.cheaper')
+          : news === 'aboveLimit' && t('wish.aboveLimit');
   return [
     priceText(t, card),
+    ...(note ? [note] : []),
     copyFacts(t, card),
     dotted(card.town, card.distanceKm !== null && t('ad.kmAway', { km: card.distanceKm })),
   ];
@@ -46,16 +54,17 @@ function messageOf({ publicUrl }: Context, due: Due, subject: string, opening: s
   const [wishlist, unsubscribe] = [url(PAGE_PATHS.Wishlist), url(unsubscribePath(due.unsubscribeToken))];
   const text = [
     opening,
-    ...due.cards.map(card => [card.title, ...factsOf(t, card), url(adPath(card.id))].join('\n')),
+    ...due.items.map(item => [item.card.title, ...factsOf(t, item), url(adPath(item.card.id))].join('\n')),
     `${t('mail.alert.wishlist')}: ${wishlist}\n${t('mail.alert.stop')}: ${unsubscribe}`,
   ].join('\n\n');
 
   const link = (href: string, label: string, style: string): string =>
     `<a href="${escapeHtml(href)}" style="${style}">${escapeHtml(label)}</a>`;
-  const rows = due.cards.map(card => {
+  const rows = due.items.map(item => {
+    const { card } = item;
     const picture = card.coverUrl ?? card.thumbnailUrl;
     const cover = picture ? `<img src="${escapeHtml(url(picture))}" alt="" width="96" style="border-radius:8px">` : '';
-    const [price, ...facts] = factsOf(t, card).map(escapeHtml);
+    const [price, ...facts] = factsOf(t, item).map(escapeHtml);
     return `<tr><td valign="top" style="padding:0 ${picture ? 16 : 0}px 24px 0">${cover}</td><td valign="top" style="padding-bottom:24px">
 <b style="font-size:20px">${price}</b><br>${escapeHtml(card.title)}<br>
 <span style="color:#5C5C6B;font-size:14px">${facts.join('<br>')}</span><br>

@@ -1,6 +1,7 @@
 import { updateGame } from '#server/features/catalogue/games';
 import { localHour } from '#server/infra/jobs/localTime';
 import { mailgunTransport } from '#server/infra/mail/mailgun';
+import { agreeDeal } from '#server/testing/deals';
 import { signUp, ZELDA } from '#server/testing/client';
 import { marketForEachTest } from '#server/testing/eachTest';
 import { mailgunForEachTest } from '#server/testing/fakeMailgun';
@@ -140,6 +141,7 @@ test('ten go out in a day, and the rest in one digest the next morning, without 
   expect([...digest.text.matchAll(/\/ad\/(\d+)/g)].map(([, id]) => id)).toEqual(
     [10, 12, 13].map(index => ads[index].id),
   );
+  expect((await ana.get('/me/alerts')).items.filter(alert => alert.awaitsDigest)).toEqual([]);
   market.wait(2 * DAY);
   expect(await delivered()).toEqual([]);
 });
@@ -156,7 +158,7 @@ test('an alert is sent only once the service has taken it, and failed when it re
   const ben = await wisher('Ben');
   mailgun.isDown = true;
   await seller.publish();
-  expect([await delivered(), await logOf(ana)]).toEqual([[], []]);
+  expect([await delivered(), await logOf(ana)]).toEqual([[], ['queued']]);
   Object.assign(mailgun, { isDown: false, refuses: 'ben@example.com' });
   market.wait(MINUTE);
   expect([(await delivered()).length, await logOf(ana), await logOf(ben)]).toEqual([1, ['sent'], ['failed']]);
@@ -187,6 +189,96 @@ test('a provisional title stays out of the subject, and the seller’s photo sta
       html: expect.stringContaining(`https://games.example${photo.thumbnailUrl}`),
     },
   ]);
+});
+
+test('a reserved ad that gets cheaper alerts only once it is free', async () => {
+  const buyer = await signUp(market, 'Buyer');
+  const deal = await agreeDeal(seller, buyer, { price: 40 });
+  await edit({ id: deal.adId }, { price: 20 });
+  expect([await delivered(), await logOf(ana)]).toEqual([[], []]);
+  await buyer.ok('POST', `/offers/${deal.id}/withdraw`, { from: 'accepted' });
+  market.wait(5 * MINUTE);
+  expect(await delivered()).toHaveLength(1);
+});
+
+test('mail says when only an offer could meet the limit', async () => {
+  await seller.publish({ price: 80, priceMode: 'offers' });
+  expect((await delivered())[0].text).toContain('Above your limit, but open to offers');
+});
+
+test('a wish for an unlisted title on any platform hears of every platform', async () => {
+  const list = (member, platformId) => member.ok('POST', '/games', { title: 'Moon Farmer', platformId });
+  const wish = await ana.ok('POST', '/me/wishlist', { gameId: (await list(ana, 'ps2')).id });
+  const photos = [(await seller.upload(await jpeg())).id];
+  await seller.publish({ gameId: (await list(seller, 'gamecube')).id, platformId: 'gamecube', photos });
+  expect(await delivered()).toHaveLength(1);
+  expect((await ana.get(`/me/wishlist/${wish.id}`)).onSale.count).toBe(1);
+});
+
+test('a wish can watch another place than the member’s own', async () => {
+  await ana.ok('PATCH', `/me/wishlist/${ana.item.id}`, { maxKm: 25, near: { lat: 50.94, lng: 6.96, label: 'Köln' } });
+  await seller.publish();
+  const ad = await (await signUp(market, 'Carl', { country: 'DE', postcode: '50667' })).publish();
+  expect((await delivered()).map(mail => mail.text)).toEqual([expect.stringContaining(`/ad/${ad.id}`)]);
+});
+
+test('the log keeps the game that it told of', async () => {
+  const ad = await seller.publish();
+  await delivered();
+  await edit(ad, { title: 'Tetris', price: 99 });
+  expect((await ana.get('/me/alerts')).items).toMatchObject([{ title: ZELDA, isOtherGameNow: true, ad: null }]);
+});
+
+test('an item that is put back has its place, and what it missed', async () => {
+  await seller.publish();
+  await delivered();
+  market.wait(MINUTE);
+  await ana.ok('POST', '/me/wishlist', { gameId: '2' });
+  await ana.ok('DELETE', `/me/wishlist/${ana.item.id}`);
+  const missed = await seller.publish();
+  await delivered();
+  await ana.ok('POST', '/me/wishlist', { gameId: '1', createdAt: ana.item.createdAt });
+  expect((await ana.get('/me/wishlist')).items.map(item => item.gameId)).toEqual(['2', '1']);
+  expect((await delivered()).map(mail => mail.text)).toEqual([expect.stringContaining(`/ad/${missed.id}`)]);
+});
+
+describe('saved searches and watched ads', () => {
+  const subjects = async () => (await delivered()).map(mail => mail.subject);
+
+  test('a search and a wish give one mail for an ad, and share the day’s cap', async () => {
+    await ana.ok('POST', '/me/searches', { platforms: ['switch'] });
+    await seller.publish();
+    expect(await delivered()).toHaveLength(1);
+    for (let count = 0; count < 11; count++) await seller.publish({ title: 'Hades' });
+    expect(await delivered()).toHaveLength(9);
+    waitUntil(8, 1);
+    expect(await subjects()).toEqual([expect.stringMatching(/^2 more ads/)]);
+  });
+
+  test('a watched ad tells of each lowest price, and of its sale', async () => {
+    const ad = await seller.publish({ title: 'Hades', price: 30 });
+    for (let times = 0; times < 2; times++) await ana.ok('PUT', `/me/watched/${ad.id}`);
+    expect((await seller.get('/me/ads')).items).toMatchObject([{ watchers: 1 }]);
+    const told = [];
+    for (const price of [25, 40, 28, 20]) {
+      await edit(ad, { title: 'Hades', price });
+      told.push(...(await subjects()));
+    }
+    await act(ad, 'sold');
+    expect([...told, ...(await subjects())]).toEqual([
+      'Hades is now cheaper: 25 €',
+      'Hades is now cheaper: 20 €',
+      'Hades has been sold',
+    ]);
+    expect((await ana.get('/me/watched')).items).toMatchObject([{ id: ad.id, price: 20, isSold: true }]);
+  });
+
+  test('the buyer of a watched ad is not told that it is gone', async () => {
+    const deal = await agreeDeal(seller, ana, { title: 'Hades' });
+    await ana.ok('PUT', `/me/watched/${deal.adId}`);
+    await seller.ok('POST', `/ads/${deal.adId}/sold`, { offerId: deal.id });
+    expect(await delivered()).toEqual([]);
+  });
 });
 
 describe('unsubscribing', () => {

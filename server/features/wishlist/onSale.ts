@@ -1,19 +1,26 @@
 // What is on sale now for a member's wishlist.
+import { sql } from 'kysely';
 import type { Context } from '#server/context';
+import { isReserved } from '#server/features/ads/offerSql';
 import { readGame } from '#server/features/catalogue/games';
-import { blockedIdsReader } from '#server/features/members/blocks';
+import { blockedEitherWay, blockedIdsReader } from '#server/features/members/blocks';
+import { readProfile } from '#server/features/members/profile';
 import { splitPage } from '#server/infra/db/paging';
 import type { Db } from '#server/infra/db/schema';
 import { Shortlist } from '#server/infra/db/Shortlist';
+import { inTransaction } from '#server/infra/db/transaction';
+import { idsOf } from '#server/infra/jobs/stages';
 import { listedPrice } from '#src/utils/rules/ad/adTerms';
 import type { Card } from '#src/utils/rules/ad/cardViews';
 import { toEuros } from '#src/utils/rules/core/money';
-import type { Cursor, Page } from '#src/utils/rules/core/paging';
+import { PAGE_SIZE, type Cursor, type Page } from '#src/utils/rules/core/paging';
+import { DAY } from '#src/utils/rules/core/time';
 import type { Position } from '#src/utils/rules/place/distance';
 import type { WishlistItem } from '#src/utils/rules/wish/wishViews';
-import { activeCards, homeOf, WISHED_AD_FIELDS } from './wishedAds';
+import { logAlerts } from './logAlerts';
+import { activeCards, homeOf, sameTitles, WISHED_AD_FIELDS } from './wishedAds';
 import type { WishRow } from './wishes';
-import { matchesWish } from './wishMatch';
+import { centreOf, matchesWish, type WishedAd } from './wishMatch';
 
 /** Few enough that other requests hardly wait while they are read. */
 const ADS_PER_READ = 1_000;
@@ -31,23 +38,51 @@ async function readWisher(db: Db, userId: number): Promise<Wisher> {
 /** Each with its price as the key. */
 async function matchingAds({ db, pause }: Context, wish: WishRow, { home, blocked }: Wisher): Promise<Cursor[]> {
   const found: Cursor[] = [];
-  for (let afterId = 0; ;) {
-    const ads = await db
-      .selectFrom('ads')
-      .select(['id', ...WISHED_AD_FIELDS])
-      .where('gameId', '=', wish.gameId)
-      .where('status', '=', 'active')
-      .where('id', '>', afterId)
-      .orderBy('id')
-      .limit(ADS_PER_READ)
-      .execute();
-    for (const ad of ads)
-      if (matchesWish(ad, wish, home) && !blocked.has(ad.sellerId))
-        found.push({ key: listedPrice(ad) ?? UNPRICED, id: ad.id });
-    await pause();
-    if (ads.length < ADS_PER_READ) return found;
-    afterId = ads[ads.length - 1].id;
+  for (const { id: gameId } of await sameTitles(db, wish.gameId).execute()) {
+    const wanted = { ...wish, gameId };
+    for (let afterId: number | undefined = 0; afterId !== undefined; await pause()) {
+      const ads: (WishedAd & { id: number })[] = await db
+        .selectFrom('ads')
+        .select(['id', ...WISHED_AD_FIELDS])
+        .where('gameId', '=', gameId)
+        .where('status', '=', 'active')
+        .where('id', '>', afterId)
+        .orderBy('id')
+        .limit(ADS_PER_READ)
+        .execute();
+      for (const ad of ads)
+        if (matchesWish(ad, wanted, home) && !blocked.has(ad.sellerId))
+          found.push({ key: listedPrice(ad) ?? UNPRICED, id: ad.id });
+      afterId = ads.at(ADS_PER_READ - 1)?.id;
+    }
   }
+  return found;
+}
+
+/** For an item that was put back: alerts of the ads that have come since it was first added, and were not told of. */
+export async function alertMissed(outer: Context, wish: WishRow): Promise<void> {
+  const { userId, id: itemId } = wish;
+  const matching = await matchingAds(outer, wish, await readWisher(outer.db, userId));
+  await inTransaction(outer, async context => {
+    const { db, now } = context;
+    const told = db
+      .selectFrom('alerts')
+      .select('id')
+      .where('userId', '=', userId)
+      .where('adId', '=', sql.ref<number>('ads.id'));
+    const missed = await db
+      .selectFrom('ads')
+      .select(['id', 'gameId'])
+      .where('id', 'in', [0, ...idsOf(matching.slice(-ADS_PER_READ))])
+      .where('updatedAt', '>', Math.max(wish.createdAt, now() - DAY))
+      .where(({ not, exists, or, ref }) =>
+        not(or([isReserved, exists(told), blockedEitherWay(userId, ref('ads.sellerId'))])),
+      )
+      .limit(PAGE_SIZE)
+      .execute();
+    const emailAlerts = Number((await readProfile(context, userId)).emailAlerts);
+    for (const ad of missed) await logAlerts(context, ad, [{ about: 'wish', itemId, userId, emailAlerts }]);
+  });
 }
 
 export async function toWishlistItems(context: Context, userId: number, wishes: WishRow[]): Promise<WishlistItem[]> {
@@ -65,6 +100,10 @@ export async function toWishlistItems(context: Context, userId: number, wishes: 
       platformId: wish.platformId,
       maxPrice: toEuros(wish.maxPrice),
       maxKm: wish.maxKm,
+      near:
+        wish.nearLat === null || wish.nearLng === null
+          ? null
+          : { lat: wish.nearLat, lng: wish.nearLng, label: wish.nearName ?? '' },
       region: wish.region,
       boxedOnly: Boolean(wish.boxedOnly),
       alertsOn: Boolean(wish.alertsOn),
@@ -85,7 +124,7 @@ export async function listWishedAds(context: Context, wish: WishRow, cursor?: Cu
   const cards = await activeCards(
     context,
     items.map(({ id }) => id),
-    wisher.home,
+    centreOf(wish, wisher.home),
   );
   return { items: items.flatMap(({ id }) => cards.get(id) ?? []), nextCursor };
 }

@@ -1,13 +1,13 @@
 import * as z from 'zod';
 import type { Context } from '#server/context';
-import { type Api, idParams, NO_CONTENT } from '#server/infra/http/api';
+import { idParams, NO_CONTENT, type Api } from '#server/infra/http/api';
 import { WRITE_RATE } from '#server/infra/http/rateLimits';
 import { cardView } from '#src/utils/rules/ad/cardViews';
 import { cursorField, pageView } from '#src/utils/rules/core/paging';
 import { wishChanges, wishInput } from '#src/utils/rules/wish/wishInput';
-import { alertView, type WishlistItem, wishView } from '#src/utils/rules/wish/wishViews';
+import { alertView, wishView, type WishlistItem } from '#src/utils/rules/wish/wishViews';
 import { listAlerts } from './alertLog';
-import { listWishedAds, toWishlistItems } from './onSale';
+import { alertMissed, listWishedAds, toWishlistItems } from './onSale';
 import { addWish, changeWish, findWish, removeWish, wishesOf, type WishRow } from './wishes';
 
 const paged = z.object({ cursor: cursorField });
@@ -26,8 +26,11 @@ export function wishlistRoutes(api: Api): void {
   api.post(
     '/me/wishlist',
     { config: WRITE_RATE, schema: { body: wishInput, response: { 201: wishView } } },
-    async ({ context, memberId, body }, reply) =>
-      reply.status(201).send(await itemOf(context, await addWish(context, memberId, body))),
+    async ({ context, memberId, body }, reply) => {
+      const wish = await addWish(context, memberId, body);
+      if (body.createdAt && wish.alertsOn) await alertMissed(context, wish);
+      return reply.status(201).send(await itemOf(context, wish));
+    },
   );
 
   api.get('/me/wishlist/:id', { schema: oneItem }, async ({ context, memberId, params }) =>

@@ -12,6 +12,8 @@ export interface Wish {
   maxKm: number | null;
   region: Region | null;
   boxedOnly: number | boolean;
+  nearLat?: number | null;
+  nearLng?: number | null;
 }
 
 export interface WishedAd extends Position {
@@ -26,6 +28,10 @@ export interface WishedAd extends Position {
   codEnabled: number | boolean;
 }
 
+export function centreOf({ nearLat: lat = null, nearLng: lng = null }: Wish, home: Position | null): Position | null {
+  return lat === null || lng === null ? home : { lat, lng };
+}
+
 /** Whether an ad is what a member who lives at `home` wants. */
 export function matchesWish(ad: WishedAd, wish: Wish, home: Position | null): boolean {
   if (ad.sellerId === wish.userId || ad.gameId !== wish.gameId) return false;
@@ -34,6 +40,7 @@ export function matchesWish(ad: WishedAd, wish: Wish, home: Position | null): bo
   // Whatever a seller who takes offers asks, the least that they accept is what counts.
   const leastPrice = (ad.priceMode === 'fixed' ? ad.price : ad.minOffer) ?? 0;
   if (wish.maxPrice !== null && (ad.priceMode === 'swap' || leastPrice > wish.maxPrice)) return false;
-  if (wish.maxKm === null || ad.codEnabled || !home) return true;
-  return kmBetween(toPoint(home), toPoint(ad)) <= wish.maxKm;
+  const centre = centreOf(wish, home);
+  if (wish.maxKm === null || ad.codEnabled || !centre) return true;
+  return kmBetween(toPoint(centre), toPoint(ad)) <= wish.maxKm;
 }

@@ -1,9 +1,9 @@
+import type { Expression } from 'kysely';
 import type { Context } from '#server/context';
 import { selectCards, toCardFrom } from '#server/features/ads/cards';
 import type { Db } from '#server/infra/db/schema';
 import type { Card } from '#src/utils/rules/ad/cardViews';
 import type { Position } from '#src/utils/rules/place/distance';
-import type { WishedAd } from './wishMatch';
 
 /** What a wish is compared with. The index `adsByGame` holds them all. */
 export const WISHED_AD_FIELDS = [
@@ -20,9 +20,19 @@ export const WISHED_AD_FIELDS = [
   'lng',
 ] as const;
 
-export function wishedAd(ad: WishedAd): WishedAd {
-  const { sellerId, gameId, platformId, condition, region, priceMode, price, minOffer, codEnabled, lat, lng } = ad;
-  return { sellerId, gameId, platformId, condition, region, priceMode, price, minOffer, codEnabled, lat, lng };
+/** The game, and the entries that listing its title on further platforms has made. A wish for one is for all. */
+export function sameTitles(db: Db, gameId: number | Expression<number | null>) {
+  return db
+    .selectFrom('games as own')
+    .innerJoin('games', 'games.titleKey', 'own.titleKey')
+    .select('games.id')
+    .where('own.id', '=', gameId)
+    .where(row =>
+      row.or([
+        row('games.id', '=', row.ref('own.id')),
+        row('own.titleKey', '!=', '').and(row('games.isProvisional', '=', 1).or('own.isProvisional', '=', 1)),
+      ]),
+    );
 }
 
 export async function homeOf(db: Db, userId: number): Promise<Position | null> {

@@ -11,9 +11,17 @@ import { idsOf } from '#server/infra/jobs/stages';
 
 export type WishRow = Omit<Row<'wishes'>, 'isRepeat'>;
 
+const NOWHERE = { nearLat: null, nearLng: null, nearName: null };
+
 /** Newest first. */
 export function wishesOf({ db }: Context, userId: number): Promise<WishRow[]> {
-  return db.selectFrom('wishes').selectAll().where('userId', '=', userId).orderBy('id', 'desc').execute();
+  return db
+    .selectFrom('wishes')
+    .selectAll()
+    .where('userId', '=', userId)
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .execute();
 }
 
 export async function findWish({ db }: Context, userId: number, id: number): Promise<WishRow> {
@@ -27,7 +35,11 @@ export async function findWish({ db }: Context, userId: number, id: number): Pro
   return wish;
 }
 
-export function addWish(outer: Context, userId: number, { gameId, ...changes }: WishInput): Promise<WishRow> {
+export function addWish(
+  outer: Context,
+  userId: number,
+  { gameId, createdAt, ...changes }: WishInput,
+): Promise<WishRow> {
   return inTransaction(outer, async context => {
     const others = await wishesOf(context, userId);
     const blank = {
@@ -39,7 +51,8 @@ export function addWish(outer: Context, userId: number, { gameId, ...changes }: 
       region: null,
       boxedOnly: 0,
       alertsOn: 1,
-      createdAt: context.now(),
+      ...NOWHERE,
+      createdAt: createdAt ? Math.min(Date.parse(createdAt), context.now()) : context.now(),
     };
     const wish = await changed(context, blank, changes, others);
     if (others.length >= LIMITS.wishlistItems)
@@ -72,7 +85,13 @@ async function changed(
     alertsOn = wish.alertsOn,
   } = changes;
   const { placeId } = await readProfile(context, userId);
-  if (maxKm !== null && !placeId) throw invalid({ maxKm: 'refusal.needsPlace' });
+  const { near } = changes;
+  const { nearLat, nearLng, nearName } = near
+    ? { nearLat: near.lat, nearLng: near.lng, nearName: near.label }
+    : near === null
+      ? NOWHERE
+      : wish;
+  if (maxKm !== null && !placeId && nearLat === null) throw invalid({ maxKm: 'refusal.needsPlace' });
   // A platform that the game has lost since does not stand in the way of other changes.
   const newPlatform = platformId === wish.platformId ? null : platformId;
   const { id: gameId } = await chosenGame(context.db, ['gameId', wish.gameId], ['platformId', newPlatform]);
@@ -85,6 +104,7 @@ async function changed(
     maxPrice,
     maxKm,
     region,
+    ...(maxKm === null ? NOWHERE : { nearLat, nearLng, nearName }),
     boxedOnly: Number(boxedOnly),
     alertsOn: Number(alertsOn),
     createdAt,

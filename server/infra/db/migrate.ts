@@ -22,6 +22,7 @@ import * as activity from './migrations/019-activity';
 import * as wholeDeals from './migrations/020-whole-deals';
 import * as openCatalogue from './migrations/021-open-catalogue';
 import * as copyFacts from './migrations/022-copy-facts';
+import * as savedSearches from './migrations/023-saved-searches';
 import type { Db } from './schema';
 
 export const MIGRATIONS = {
@@ -47,6 +48,7 @@ export const MIGRATIONS = {
   '020-whole-deals': wholeDeals,
   '021-open-catalogue': openCatalogue,
   '022-copy-facts': copyFacts,
+  '023-saved-searches': savedSearches,
 };
 
 /** Brings a database to the newest schema, or closes it. */

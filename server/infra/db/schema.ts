@@ -401,6 +401,10 @@ export interface Tables {
     maxKm: number | null;
     region: Region | null;
     boxedOnly: Generated<Flag>;
+    /** Where `maxKm` counts from, if not from the member's place. */
+    nearLat: number | null;
+    nearLng: number | null;
+    nearName: string | null;
     alertsOn: Flag;
     createdAt: number;
     /** Set by a trigger and never cleared. Of a member's items for one game, all but one at most have it. */
@@ -408,13 +412,36 @@ export interface Tables {
   };
   /** Kept by triggers on `wishes`. Items for any platform are under the empty text. */
   wishCounts: { gameId: number; platformId: PlatformId | ''; wishes: number };
+  searches: {
+    id: Generated<number>;
+    userId: number;
+    /** JSON, as the API takes it. */
+    terms: string;
+    /** JSON: what its text was taken to mean when it was saved. */
+    reading: string | null;
+    seenAt: number;
+    createdAt: number;
+  };
+  /** An ad can match only a search that has one of its keys, and whose latitudes it lies between. */
+  searchKeys: { searchId: number; key: string; south: number; north: number };
+  watches: {
+    id: Generated<number>;
+    userId: number;
+    adId: number;
+    /** The lowest that the member knows of. */
+    price: number | null;
+    createdAt: number;
+  };
   alerts: {
     id: Generated<number>;
     userId: number;
     adId: number;
-    /** The row outlasts its item, so that removing and adding it again brings no second mail. */
-    wishId: number;
-    status: Alert['status'] | 'queued';
+    /** The ad's at the time. */
+    gameId: number;
+    about: Alert['about'];
+    /** The wish, search or watch. The row outlasts it, so that removing and adding it again brings no second mail. */
+    itemId: number;
+    status: Alert['status'];
     reason: SkipReason | null;
     /** Set while it waits for the morning's digest. */
     awaitsDigest: Flag;

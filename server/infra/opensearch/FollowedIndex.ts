@@ -30,7 +30,7 @@ export interface Hit<Source> {
 }
 
 export interface SearchAnswer<Source = never, Aggregations = never> {
-  hits: { hits: Hit<Source>[] };
+  hits: { hits: Hit<Source>[]; total?: { value: number } };
   aggregations: Aggregations;
   timed_out: boolean;
 }

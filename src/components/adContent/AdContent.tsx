@@ -19,7 +19,8 @@ export type ShownAd = Terms & Pick<Ad, 'game' | 'edition' | 'description' | 'gal
 interface Props {
   ad: ShownAd;
   badge?: ReactNode;
-  /** Shown beside the price. */
+  priceNote?: ReactNode;
+  /** Shown under the copy's condition, place and seller. */
   actions?: ReactNode;
   sideBySide?: boolean;
   /** 1 where the ad is the whole page. */
@@ -27,7 +28,7 @@ interface Props {
 }
 
 /** An ad as buyers see it, on its own page and in the wizard's preview. */
-export function AdContent({ ad, badge, actions, sideBySide, headingLevel }: Props): ReactNode {
+export function AdContent({ ad, badge, priceNote, actions, sideBySide, headingLevel }: Props): ReactNode {
   const t = useT();
   const { game, platformId } = ad;
   const screenshotUrls = useMemo(
@@ -42,13 +43,17 @@ export function AdContent({ ad, badge, actions, sideBySide, headingLevel }: Prop
   // One tree for both widths, so that turning a phone keeps the picture and a playing video.
   return (
     <Stack gap="xl">
-      <Stack gap={sideBySide ? 'xxl' : 'xl'} style={sideBySide && styles.columns}>
-        <Stack style={sideBySide && styles.wider}>
-          <Gallery photos={ad.gallery} screenshotUrls={screenshotUrls} placeholder={coverAt(sideBySide ? 210 : 150)} />
-        </Stack>
-        <Stack gap="xl" fill={sideBySide}>
+      <Stack gap={sideBySide ? 'xxl' : 'l'} style={sideBySide && styles.columns}>
+        {hasPictures ? (
+          <Stack style={sideBySide && styles.wider}>
+            <Gallery photos={ad.gallery} screenshotUrls={screenshotUrls} />
+          </Stack>
+        ) : (
+          sideBySide && coverAt(240)
+        )}
+        <Stack gap="l" fill={sideBySide} style={sideBySide && styles.texts}>
           <Row gap="l">
-            {hasPictures && coverAt(96)}
+            {(hasPictures || !sideBySide) && coverAt(96)}
             <Stack fill gap="xs" style={styles.summary}>
               {badge}
               <Heading level={headingLevel}>{game.title}</Heading>
@@ -56,10 +61,12 @@ export function AdContent({ ad, badge, actions, sideBySide, headingLevel }: Prop
                 {dotted(platformName(t, platformId, 'name'), game.releaseYear, ad.edition)}
               </Text>
               <Price size="title">{priceText(t, ad)}</Price>
+              {priceNote}
             </Stack>
           </Row>
+          <AdTerms ad={ad} part="copy" />
           {actions}
-          <AdTerms ad={ad} />
+          <AdTerms ad={ad} part="deal" />
         </Stack>
       </Stack>
       <Stack gap="xl" style={styles.texts}>

@@ -45,20 +45,32 @@ interface Line {
   detail?: string;
 }
 
-function linesOf(t: Translator, ad: Terms): Line[] {
+/** What a buyer wants to know first. */
+function copyLines(t: Translator, ad: Terms): (Line | false)[] {
   const { label, hint } = conditionOn(t, ad.platformId, ad.condition);
   const distance = typeof ad.distanceKm === 'number' && t('ad.kmAway', { km: ad.distanceKm });
-  const lines: (Line | false)[] = [
+  return [
     {
       icon: 'disc',
       title: dotted(label, ad.region && REGION_NAMES[ad.region], manualText(t, ad.hasManual)),
       detail: hint,
+    },
+    {
+      icon: 'user',
+      // A preview has no seller's id, and no way out of the wizard.
+      title: <MemberLink id={ad.sellerId ?? null} name={ad.sellerName} standing={ad.sellerStanding} />,
+      detail: dotted(ad.town, distance, t('ad.posted', { date: longDate(t, ad.createdAt) })),
     },
     ad.ageRating !== null && {
       icon: 'shield',
       title: ratingName(ad.ageRating),
       detail: isForAdults(ad) ? t('ad.adultsOnly') : undefined,
     },
+  ];
+}
+
+function dealLines(t: Translator, ad: Terms): (Line | false)[] {
+  return [
     {
       icon: 'tag',
       title: t(`ad.priceMode.${ad.priceMode}`),
@@ -79,33 +91,28 @@ function linesOf(t: Translator, ad: Terms): Line[] {
       title: t('method.cod'),
       detail: ad.deliveryCost ? t('ad.deliveryCosts', { amount: ad.deliveryCost }) : t('ad.freeDelivery'),
     },
-    {
-      icon: 'user',
-      // A preview has no seller's id, and no way out of the wizard.
-      title: <MemberLink id={ad.sellerId ?? null} name={ad.sellerName} standing={ad.sellerStanding} />,
-      detail: dotted(ad.town, distance, t('ad.posted', { date: longDate(t, ad.createdAt) })),
-    },
   ];
-  return lines.filter(line => line !== false);
 }
 
-export function AdTerms({ ad }: { ad: Terms }): ReactNode {
+export function AdTerms({ ad, part }: { ad: Terms; part: 'copy' | 'deal' }): ReactNode {
   const t = useT();
   return (
     <Stack gap="l" style={useStyles().panel}>
-      {linesOf(t, ad).map(({ icon, title, detail }) => (
-        <Row key={icon} gap="l">
-          <Icon name={icon} tone={icon === 'repeat' ? 'exchange' : 'muted'} />
-          <Stack fill>
-            {typeof title === 'string' ? <Text strong>{title}</Text> : title}
-            {detail ? (
-              <Text size="small" tone="muted">
-                {detail}
-              </Text>
-            ) : null}
-          </Stack>
-        </Row>
-      ))}
+      {(part === 'copy' ? copyLines : dealLines)(t, ad)
+        .filter(line => line !== false)
+        .map(({ icon, title, detail }) => (
+          <Row key={icon} gap="l">
+            <Icon name={icon} tone={icon === 'repeat' ? 'exchange' : 'muted'} />
+            <Stack fill>
+              {typeof title === 'string' ? <Text strong>{title}</Text> : title}
+              {detail ? (
+                <Text size="small" tone="muted">
+                  {detail}
+                </Text>
+              ) : null}
+            </Stack>
+          </Row>
+        ))}
     </Stack>
   );
 }

@@ -16,11 +16,10 @@ import { Thumbnails } from './Thumbnails';
 interface Props {
   photos: Photo[];
   screenshotUrls: string[];
-  /** Fills the gallery when there is no picture. */
-  placeholder: ReactNode;
 }
 
-export function Gallery({ photos, screenshotUrls, placeholder }: Props): ReactNode {
+/** For one picture or more. */
+export function Gallery({ photos, screenshotUrls }: Props): ReactNode {
   const t = useT();
   const styles = useStyles();
   const [width, setWidth] = useState(0);
@@ -30,7 +29,7 @@ export function Gallery({ photos, screenshotUrls, placeholder }: Props): ReactNo
   const tapStart = useRef<{ x: number; y: number } | null>(null);
   const slides = useMemo(() => slidesOf(t, photos, screenshotUrls), [t, photos, screenshotUrls]);
   const index = Math.min(shown, slides.length - 1);
-  const aspectRatio = photos.length > 0 || slides.length === 0 ? 4 / 3 : 16 / 9;
+  const aspectRatio = photos.length > 0 ? 4 / 3 : 16 / 9;
 
   function noteStart({ nativeEvent }: GestureResponderEvent): boolean {
     tapStart.current = { x: nativeEvent.pageX, y: nativeEvent.pageY };
@@ -51,31 +50,27 @@ export function Gallery({ photos, screenshotUrls, placeholder }: Props): ReactNo
         onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
         style={[styles.stage, { aspectRatio }]}
       >
-        {slides.length === 0 ? (
-          placeholder
-        ) : (
-          <Pressable
-            role="button"
-            aria-label={t('gallery.open', { picture: slides[index].label })}
-            onStartShouldSetResponderCapture={noteStart}
-            onPress={open}
-            style={styles.opener}
-          >
-            {width > 0 && (
-              <Pager
-                slides={slides}
-                index={index}
-                size={{ width, height: width / aspectRatio }}
-                onTurn={setShown}
-                onDragStart={() => (tapStart.current = null)}
-              />
-            )}
-            <Caption style={styles.caption}>{slides[index].caption}</Caption>
-          </Pressable>
-        )}
+        <Pressable
+          role="button"
+          aria-label={t('gallery.open', { picture: slides[index].label })}
+          onStartShouldSetResponderCapture={noteStart}
+          onPress={open}
+          style={styles.opener}
+        >
+          {width > 0 && (
+            <Pager
+              slides={slides}
+              index={index}
+              size={{ width, height: width / aspectRatio }}
+              onTurn={setShown}
+              onDragStart={() => (tapStart.current = null)}
+            />
+          )}
+          <Caption style={styles.caption}>{slides[index].caption}</Caption>
+        </Pressable>
       </GestureHandlerRootView>
       {slides.length > 1 && <Thumbnails slides={slides} index={index} width={width} onChoose={setShown} />}
-      {isFullScreen && slides.length > 0 && (
+      {isFullScreen && (
         <PhotoViewer slides={slides} index={index} onTurn={setShown} onClose={() => setFullScreen(false)} />
       )}
     </Stack>

@@ -6,9 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ResumableZoom } from 'react-native-zoom-toolkit';
 import { Icon, type IconName } from '#src/components/ui/Icon';
 import { Row } from '#src/components/ui/Layout';
-import { Touchable } from '#src/components/ui/Touchable';
+import { Touchable, type TouchableProps } from '#src/components/ui/Touchable';
 import { useKeys } from '#src/utils/device/keys';
 import { useT } from '#src/utils/hooks/useT';
+import { useStepBack } from '#src/utils/navigation/useStepBack';
 import { DARK, ON_PICTURE, RADIUS, SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
 import { Caption } from './Caption';
 import { Pager, type Size } from './Pager';
@@ -25,6 +26,7 @@ interface Props {
 /** The gallery's pictures on the whole screen, open for as long as it is rendered. */
 export function PhotoViewer(props: Props): ReactNode {
   const t = useT();
+  useStepBack(props.onClose);
   // A screen that opens on top, such as sign-in, would otherwise lie under the picture.
   if (!useIsFocused()) return null;
 
@@ -93,18 +95,22 @@ function Stage({ slides, index, onTurn, onClose }: Props): ReactNode {
           )}
         </Row>
         <Row gap="l" style={styles.bottom}>
-          {slides.length > 1 && <Control label={t('gallery.previous')} icon="chevron-left" onPress={() => turn(-1)} />}
+          {slides.length > 1 && (
+            <Control label={t('gallery.previous')} icon="chevron-left" repeats onPress={() => turn(-1)} />
+          )}
           <Caption>{slides[index].caption}</Caption>
-          {slides.length > 1 && <Control label={t('gallery.next')} icon="chevron-right" onPress={() => turn(1)} />}
+          {slides.length > 1 && (
+            <Control label={t('gallery.next')} icon="chevron-right" repeats onPress={() => turn(1)} />
+          )}
         </Row>
       </View>
     </GestureHandlerRootView>
   );
 }
 
-function Control({ label, icon, onPress }: { label: string; icon: IconName; onPress: () => void }): ReactNode {
+function Control({ label, icon, ...props }: TouchableProps & { label: string; icon: IconName }): ReactNode {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.control}>
+    <Touchable aria-label={label} {...props} style={styles.control}>
       <Icon name={icon} size={22} color={ON_PICTURE.text} />
     </Touchable>
   );

@@ -6,20 +6,29 @@ import { Text } from '#src/components/ui/Text';
 import { useT } from '#src/utils/hooks/useT';
 import { useAppNavigation } from '#src/utils/navigation/routes';
 import { gamePath } from '#src/utils/rules/core/pagePaths';
+import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { RADIUS, SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
 
 /** Leads to a game's page, with its media folded away so that the prices and copies are in view. */
-export function GameLink({ gameId }: { gameId: string }): ReactNode {
+export function GameLink({
+  gameId,
+  platformId,
+  label,
+}: {
+  gameId: string;
+  platformId?: PlatformId | null;
+  label?: string;
+}): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
   return (
     <PageLink
-      path={gamePath(gameId)}
-      onOpen={() => navigation.navigate('Game', { id: gameId, view: 'copies' })}
+      path={gamePath(gameId, platformId)}
+      onOpen={() => navigation.navigate('Game', { id: gameId, platform: platformId ?? undefined, view: 'copies' })}
       style={styles.link}
     >
-      <Text strong tone="accent" style={styles.label}>
-        {t('game.allCopies')}
+      <Text strong tone="accent" numberOfLines={label ? 1 : undefined} style={styles.label}>
+        {label ?? t('game.allCopies')}
       </Text>
       <Icon name="chevron-right" size={18} tone="accent" />
     </PageLink>
@@ -30,6 +39,7 @@ const styles = StyleSheet.create({
   link: {
     minHeight: TOUCH_TARGET,
     alignSelf: 'flex-start',
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.xs,

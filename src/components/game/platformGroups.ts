@@ -1,5 +1,5 @@
 import { platformsCalled } from '#src/utils/rules/game/platformNames';
-import { PLATFORM_IDS, type PlatformId, PLATFORMS_BY_DEMAND } from '#src/utils/rules/game/platforms';
+import { PLATFORM_IDS, type PlatformId, USUAL_PLATFORMS } from '#src/utils/rules/game/platforms';
 
 const FAMILIES = ['Nintendo', 'PlayStation', 'Xbox', 'Sega'].map(name => ({ name, ids: platformsCalled(name) ?? [] }));
 
@@ -9,9 +9,7 @@ export const PLATFORM_GROUPS = [
   { name: '', ids: PLATFORM_IDS.filter(id => !FAMILIES.some(({ ids }) => ids.includes(id))) },
 ];
 
-const USUAL = PLATFORMS_BY_DEMAND.slice(0, 10);
-
 /** The most traded platforms, after any chosen one that is not among them. */
 export function shortlistWith(chosen: PlatformId[]): PlatformId[] {
-  return [...chosen.filter(id => !USUAL.includes(id)), ...USUAL];
+  return [...chosen.filter(id => !USUAL_PLATFORMS.includes(id)), ...USUAL_PLATFORMS];
 }

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
-import { FlatList, type FlatListProps, Platform, StyleSheet, View } from 'react-native';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, Platform, StyleSheet, View, type FlatListProps } from 'react-native';
 import { ErrorState } from '#src/components/ui/EmptyState';
 import { Stack } from '#src/components/ui/Layout';
 import { Spinner } from '#src/components/ui/Spinner';
@@ -10,6 +10,7 @@ import type { Page } from '#src/utils/rules/core/paging';
 import { useIsOffline } from '#src/utils/state/store';
 import { BANNER_ROOM, ListBanner, type StaleReason } from './ListBanner';
 import { PullToRefresh } from './PullToRefresh';
+import { useKeptPlace } from './useKeptPlace';
 
 /** How long the last search's cards stay for the next one's, which spares a flash of skeletons at each letter. */
 const HOLD_OVER_MS = 400;
@@ -25,7 +26,7 @@ export interface PagedQuery<Item> {
   isFetchNextPageError: boolean;
   hasNextPage: boolean;
   fetchNextPage: () => unknown;
-  refetch: () => PromiseLike<unknown>;
+  refetch: (options?: { refetchCachedPages?: boolean }) => PromiseLike<unknown>;
 }
 
 export interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data'> {
@@ -53,12 +54,14 @@ export function PagedList<Item extends { id: string }>({
   const [isRefreshing, setRefreshing] = useState(false);
   const ref = useRef<FlatList<Item>>(null);
   useScrollToTop(ref);
+  const placeKeepers = useKeptPlace(ref, list.numColumns);
   // Another search starts at its first result.
   useEffect(() => ref.current?.scrollToOffset({ offset: 0, animated: false }), [query.originalArgs]);
 
-  function refresh(): void {
+  // Only a reader who is at the top can do without the further pages.
+  function refresh(isAtTop: boolean): void {
     setRefreshing(true);
-    void refetch().then(() => setRefreshing(false));
+    void refetch({ refetchCachedPages: !isAtTop }).then(() => setRefreshing(false));
   }
 
   const isSlow = useLasting(isFetching && !isFetchingNextPage, SLOW_MS);
@@ -80,7 +83,9 @@ export function PagedList<Item extends { id: string }>({
   return (
     <Stack fill>
       <FlatList
+        key={list.numColumns}
         ref={ref}
+        {...placeKeepers}
         data={items}
         keyExtractor={item => item.id}
         keyboardShouldPersistTaps="handled"
@@ -88,13 +93,17 @@ export function PagedList<Item extends { id: string }>({
         windowSize={7}
         onEndReachedThreshold={2}
         onEndReached={() => hasNextPage && !isFetching && !error && fetchNextPage()}
-        refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refresh} />}
-        ListEmptyComponent={found ? empty : hasFailed ? <ErrorState error={error} onRetry={refresh} /> : loading}
+        refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={() => refresh(true)} />}
+        ListEmptyComponent={
+          found ? empty : hasFailed ? <ErrorState error={error} onRetry={() => refresh(true)} /> : loading
+        }
         ListFooterComponent={items?.length ? <View style={styles.footer}>{footer}</View> : null}
         contentContainerStyle={[{ flexGrow: 1 }, contentContainerStyle]}
         {...list}
       />
-      {reason && <ListBanner reason={reason} onRetry={refresh} />}
+      {reason && (
+        <ListBanner reason={reason} onRetry={() => (query.isFetchNextPageError ? fetchNextPage() : refresh(false))} />
+      )}
     </Stack>
   );
 }

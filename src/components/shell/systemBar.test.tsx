@@ -38,7 +38,7 @@ test('a sheet clears the navigation bar, with and without a bar of buttons', asy
   screen.unmount();
   await launch();
   await press('Filters');
-  await expectClearOnce(screen.findByRole('button', { name: 'Apply' }));
+  await expectClearOnce(screen.findByRole('button', { name: /^Show( \d+)? ads?$/ }));
 });
 
 test('a screen without a bar of buttons clears it too', async () => {

@@ -11,6 +11,8 @@ import { isSecondTap } from '#src/utils/hooks/doubleTap';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
+  /** For a control that stays where it is, and is meant to be tapped in quick succession. */
+  repeats?: boolean;
   children?: ReactNode;
 }
 
@@ -18,7 +20,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 export const HasDragged = createContext<RefObject<boolean>>({ current: false });
 
 /** A Pressable that shows when it is pressed, hovered or disabled, and takes a double tap as one. */
-export function Touchable({ style, role = 'button', onPress, ...props }: TouchableProps): ReactNode {
+export function Touchable({ style, role = 'button', repeats, onPress, ...props }: TouchableProps): ReactNode {
   const hasDragged = use(HasDragged);
   // A press by key or screen reader has no position.
   const endsDrag = ({ nativeEvent }: GestureResponderEvent): boolean =>
@@ -28,7 +30,9 @@ export function Touchable({ style, role = 'button', onPress, ...props }: Touchab
       role={role}
       {...props}
       // Stopping the default keeps a browser from following a link.
-      onPress={event => (endsDrag(event) || isSecondTap(event) ? event.preventDefault() : onPress?.(event))}
+      onPress={event =>
+        endsDrag(event) || (!repeats && isSecondTap(event)) ? event.preventDefault() : onPress?.(event)
+      }
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         style,
         hovered && styles.hovered,

@@ -36,7 +36,7 @@ export function WishButton({ wish, label, look, grow }: Props): ReactNode {
       {isWished ? (
         <Button grow={grow} look="secondary" icon="check" label={t('wish.isWished')} onPress={showWishlist} />
       ) : (
-        <Button grow={grow} look={look} icon="heart" label={label} busy={busy} onPress={() => add(wish)} />
+        <Button grow={grow} look={look} icon="plus" label={label} busy={busy} onPress={() => add(wish)} />
       )}
       {sheet}
     </>

@@ -11,6 +11,7 @@ import type { Ad } from '#src/utils/rules/ad/adViews';
 import type { Translator } from '#src/utils/text/translator';
 import { SPACE } from '#src/utils/theme/tokens';
 import { column, useIsWide } from '#src/utils/theme/useTheme';
+import { PriceNote } from './PriceNote';
 
 interface Props {
   ad: Ad;
@@ -49,14 +50,21 @@ export function AdLayout({ ad, note, sheet, aside, children }: Props): ReactNode
       {isWide && actions}
       {aside}
       {wishButton}
-      <GameLink gameId={ad.gameId} />
+      <GameLink gameId={ad.gameId} platformId={ad.platformId} />
     </Stack>
   );
   return (
     <>
       {/* An ad with one picture and little text has nothing else by which a keyboard could scroll it. */}
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        <AdContent ad={ad} badge={stateBadge(t, ad)} actions={byThePrice} sideBySide={isWide} headingLevel={1} />
+        <AdContent
+          ad={ad}
+          badge={stateBadge(t, ad)}
+          priceNote={<PriceNote ad={ad} />}
+          actions={byThePrice}
+          sideBySide={isWide}
+          headingLevel={1}
+        />
       </ScrollView>
       {!isWide && <BottomBar width="page">{actions}</BottomBar>}
       {sheet}

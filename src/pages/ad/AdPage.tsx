@@ -10,16 +10,17 @@ import { useAdQuery } from '#src/utils/api/ads';
 import { isGone } from '#src/utils/api/http';
 import { sharePage } from '#src/utils/device/sharePage';
 import { useT } from '#src/utils/hooks/useT';
+import { useViewerLocation } from '#src/utils/hooks/useViewerLocation';
 import { showTab, type StackParams } from '#src/utils/navigation/routes';
 import { adPath } from '#src/utils/rules/core/pagePaths';
-import { useAppSelector } from '#src/utils/state/store';
 import { BuyerView } from './BuyerView';
 import { OwnerView } from './OwnerView';
+import { WatchButton } from './WatchButton';
 
 export function AdPage({ route, navigation }: StackScreenProps<StackParams, 'Ad'>): ReactNode {
   const t = useT();
   const { id } = route.params;
-  const position = useAppSelector(state => state.browse.location);
+  const position = useViewerLocation();
   const { data, currentData, error, refetch } = useAdQuery({ id, position }, { refetchOnFocus: true });
   // The ad stays while it is read again from a new position, and with it an offer that is being typed.
   const ad = isGone(error) ? undefined : data?.id === id ? data : currentData;
@@ -37,6 +38,7 @@ export function AdPage({ route, navigation }: StackScreenProps<StackParams, 'Ad'
           other={{ id: ad.sellerId, name: ad.sellerName, isBlocked: ad.isSellerBlocked }}
         />
       )}
+      {!ad.own && ad.status === 'active' && <WatchButton adId={ad.id} />}
       <IconButton label={t('ui.share')} icon="share-2" onPress={() => sharePage(ad.title, adPath(ad.id))} />
     </>
   );

@@ -25,7 +25,7 @@ export function MoreWished({ ad, onPress }: { ad: Ad; onPress: (extraAdIds: stri
     ids.length > 0 && (
       <Button
         look="quiet"
-        icon="heart"
+        icon="layers"
         label={t('adPage.moreWished', { count: ids.length })}
         onPress={() => onPress(ids)}
       />

@@ -29,7 +29,7 @@ test.each([
   await press('Filters');
   await press('25 km', 'radio');
   await giveLocation();
-  await press('Apply');
+  await press(/^Show( \d+)? ads?$/);
   await expectText('5 km');
   expect(screen.queryByText('Bloodborne')).toBeNull();
 });
@@ -73,7 +73,7 @@ describe('the device’s location', () => {
     await press('Filters');
     await press('25 km', 'radio');
     await expectText('Your location');
-    await press('Apply');
+    await press(/^Show( \d+)? ads?$/);
     await expectText('5 km');
 
     deviceIsAt(EBERSWALDE);

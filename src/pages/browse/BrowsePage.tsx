@@ -1,60 +1,89 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { lazy, Suspense, useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { CardGrid } from '#src/components/ad/CardGrid';
 import { Chip, ChipStrip, toggled } from '#src/components/form/Chips';
-import { SearchField } from '#src/components/form/Field';
 import { Correction } from '#src/components/game/Correction';
+import { GameLink } from '#src/components/game/GameLink';
 import { shortlistWith } from '#src/components/game/platformGroups';
+import { LocationButton } from '#src/components/place/LocationButton';
 import { Screen } from '#src/components/shell/Screen';
-import { Button } from '#src/components/ui/Button';
 import { Row, Stack } from '#src/components/ui/Layout';
-import { Notice } from '#src/components/ui/Notice';
-import { Text } from '#src/components/ui/Text';
+import { Heading, Text } from '#src/components/ui/Text';
 import { useSearchInfiniteQuery } from '#src/utils/api/ads';
 import { useMetaQuery } from '#src/utils/api/api';
 import { apiError } from '#src/utils/api/http';
+import { searchText } from '#src/utils/format/search';
 import { useDebounced } from '#src/utils/hooks/useDebounced';
 import { useT } from '#src/utils/hooks/useT';
+import { useViewerLocation } from '#src/utils/hooks/useViewerLocation';
+import { downloaded } from '#src/utils/navigation/downloaded';
+import { SITE } from '#src/utils/rules/core/site';
 import { platformName } from '#src/utils/rules/game/platforms';
-import { filtersChanged, pageCached, textChanged } from '#src/utils/state/browse';
+import { filtersChanged, pageArrived } from '#src/utils/state/browse';
 import { useAppDispatch, useAppSelector, useIsOffline } from '#src/utils/state/store';
-import { dotted } from '#src/utils/text/isolate';
-import { SPACE } from '#src/utils/theme/tokens';
-import { column } from '#src/utils/theme/useTheme';
-import { activeCount, needsPlace, searchParams } from './filters';
-import { FiltersSheet } from './FiltersSheet';
-import { LocationButton } from './LocationButton';
-import { NoAds } from './NoAds';
+import { SPACE, TOUCH_TARGET, WIDTH } from '#src/utils/theme/tokens';
+import { column, useIsWide } from '#src/utils/theme/useTheme';
+import { isNarrowed, needsPlace, searchParams } from './filters';
 import { PlaceNotice } from './PlaceNotice';
+import { SearchBar } from './SearchBar';
 import { useSearchInAddress, type BrowseProps } from './useSearchInAddress';
+
+// Not needed for the first cards, so a browser fetches them afterwards.
+const later = () => downloaded(import('./laterParts'));
+const FiltersSheet = lazy(async () => ({ default: (await later()).FiltersSheet }));
+const NoAds = lazy(async () => ({ default: (await later()).NoAds }));
+const SaveSearch = lazy(async () => ({ default: (await later()).SaveSearch }));
+
+/** A phone on its side has no room for the platforms. */
+const LEAST_TALL = 500;
 
 export function BrowsePage(props: BrowseProps): ReactNode {
   const t = useT();
   const dispatch = useAppDispatch();
-  const { text, filters, location, device, cachedPage } = useAppSelector(state => state.browse);
-  const setText = (typed: string): unknown => dispatch(textChanged(typed));
+  const { text, filters, device, cachedPage, cachedSearch, visits } = useAppSelector(state => state.browse);
+  const location = useViewerLocation();
   const [isFiltering, setFiltering] = useState(false);
+  const [isAtTop, setAtTop] = useState(true);
+  const isWide = useIsWide();
+  const { width, height } = useWindowDimensions();
+  const isLow = height < LEAST_TALL && width > WIDTH.form;
+
   const settledText = useDebounced(text.trim());
   // Emptying the field, as signing out does, counts at once.
   const q = text && settledText;
-  useSearchInAddress(props, { text: q, filters });
+  const search = useMemo(() => ({ text: q, filters }), [q, filters]);
+  useSearchInAddress(props, search);
   const awaitsDevice = device === 'locating' && !location && needsPlace(filters);
-  const query = useSearchInfiniteQuery(awaitsDevice ? skipToken : searchParams(q, filters, location));
+  // New ads would push the cards from under a reader who is further down.
+  const query = useSearchInfiniteQuery(awaitsDevice ? skipToken : searchParams(q, filters, location), {
+    refetchOnReconnect: isAtTop,
+    refetchOnFocus: isAtTop,
+  });
   const isDemo = useMetaQuery().data?.demo;
   const isOffline = useIsOffline();
 
   const firstPage = query.currentData?.pages[0];
-  useEffect(() => {
-    if (firstPage?.items.length) dispatch(pageCached(firstPage.items));
-  }, [dispatch, firstPage]);
+  const noteArrival = useEffectEvent(
+    () => firstPage && dispatch(pageArrived({ cards: firstPage.items, search, at: Date.now() })),
+  );
+  useEffect(() => void noteArrival(), [firstPage]);
 
-  const filterCount = activeCount(filters);
   const isUnavailable = isOffline || (query.error && [0, 503].includes(apiError(query.error).status));
+  const standsIn = isUnavailable && !firstPage && cachedPage.length > 0;
+  const bar = <SearchBar text={standsIn && isOffline ? cachedSearch.text : text} onFilter={() => setFiltering(true)} />;
+  const [best] = (q && firstPage?.items) || [];
 
   return (
     <Screen
-      title={t('screen.Browse')}
+      heading={
+        <>
+          <Heading level={1} numberOfLines={1} style={styles.name}>
+            {isWide ? t('screen.Browse') : SITE.name}
+          </Heading>
+          {(isWide || isLow) && bar}
+        </>
+      }
       trailing={
         <LocationButton
           location={location}
@@ -66,25 +95,15 @@ export function BrowsePage(props: BrowseProps): ReactNode {
       }
     >
       <Stack gap="xs" style={column('page')}>
-        <Row style={styles.inset}>
-          <Stack fill>
-            <SearchField label={t('browse.search')} value={text} readOnly={isOffline} onChangeText={setText} />
-          </Stack>
-          <Button
-            look={filterCount ? 'primary' : 'secondary'}
-            icon="sliders"
-            label={dotted(t('browse.filters'), filterCount)}
-            disabled={isOffline}
-            onPress={() => setFiltering(true)}
-          />
-        </Row>
-        {!isOffline && (
+        {!isWide && !isLow && <Row style={styles.inset}>{bar}</Row>}
+        {!isLow && (
           <ChipStrip>
             {shortlistWith(filters.platforms).map(id => (
               <Chip
                 key={id}
                 label={platformName(t, id)}
                 isOn={filters.platforms.includes(id)}
+                disabled={isOffline}
                 onPress={() => dispatch(filtersChanged({ platforms: toggled(filters.platforms, id) }))}
               />
             ))}
@@ -95,32 +114,50 @@ export function BrowsePage(props: BrowseProps): ReactNode {
         withBanners
         // A search that has not begun cannot be refreshed.
         query={awaitsDevice ? { ...query, refetch: async () => {} } : query}
-        standIn={isUnavailable && cachedPage.length > 0 ? cachedPage : undefined}
-        empty={<NoAds search={{ text: q, filters }} miss={firstPage?.miss} />}
+        standIn={standsIn ? cachedPage : undefined}
+        newSince={visits.newSince}
+        onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y < TOUCH_TARGET)}
+        empty={
+          <Suspense>
+            <NoAds search={search} miss={firstPage?.miss} />
+          </Suspense>
+        }
         ListHeaderComponent={
           <>
-            {isDemo && (
-              <View style={styles.demo}>
-                <Notice>{t('browse.demo')}</Notice>
-              </View>
+            {isDemo && <Hint>{t('browse.demo')}</Hint>}
+            {standsIn && isNarrowed(cachedSearch) && (
+              <Hint>{t('browse.lastResults', { search: searchText(t, cachedSearch) })}</Hint>
             )}
-            {filters.maxAge !== null && (
-              <Text size="small" tone="muted" style={styles.correction}>
-                {t('browse.unratedLeftOut')}
-              </Text>
-            )}
+            {filters.maxAge !== null && <Hint>{t('browse.unratedLeftOut')}</Hint>}
             <PlaceNotice onChoose={() => setFiltering(true)} />
-            <Correction page={firstPage} style={styles.correction} />
+            <Correction page={firstPage} style={styles.hint} />
+            {isNarrowed(search) && !standsIn && (
+              <Row style={styles.links}>
+                <Suspense>
+                  <SaveSearch search={search} location={location} />
+                </Suspense>
+                {best && <GameLink gameId={best.gameId} label={best.title} />}
+              </Row>
+            )}
           </>
         }
       />
-      {isFiltering && <FiltersSheet onClose={() => setFiltering(false)} />}
+      <Suspense>{isFiltering && <FiltersSheet onClose={() => setFiltering(false)} />}</Suspense>
     </Screen>
   );
 }
 
+function Hint({ children }: { children: string }): ReactNode {
+  return (
+    <Text size="caption" tone="muted" style={styles.hint}>
+      {children}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
+  name: { flexShrink: 1, paddingRight: SPACE.s },
   inset: { paddingHorizontal: SPACE.l },
-  correction: { paddingBottom: SPACE.m },
-  demo: { paddingBottom: SPACE.l },
+  hint: { paddingBottom: SPACE.xs },
+  links: { minHeight: TOUCH_TARGET, justifyContent: 'space-between' },
 });

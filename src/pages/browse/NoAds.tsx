@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { GameLink } from '#src/components/game/GameLink';
 import { Button } from '#src/components/ui/Button';
 import { EmptyState } from '#src/components/ui/EmptyState';
-import { Stack } from '#src/components/ui/Layout';
+import { Row, Stack } from '#src/components/ui/Layout';
 import { Text } from '#src/components/ui/Text';
 import { useT } from '#src/utils/hooks/useT';
 import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
@@ -25,27 +26,38 @@ export function NoAds({ search, miss }: { search: Search; miss?: Miss }): ReactN
   const reset = (): void => show({ text: '', filters: NO_FILTERS });
   const pickWish = (): void => showTab(navigation, { screen: 'Wishlist', params: { add: '' } });
 
+  const ways = miss?.waysOn.filter(way => search.text || way.kind === 'distance') ?? [];
+  const waysOn = ways.map((way, index) => (
+    <Button
+      key={wayText(t, way)}
+      look={index === 0 ? 'primary' : 'secondary'}
+      label={wayText(t, way)}
+      onPress={() => show(searchOf(way, search.filters))}
+    />
+  ));
+
   if (search.text && miss) {
     return (
       <EmptyState icon="search" message={missText(t, miss, search)}>
         <Stack gap="s">
-          {miss.waysOn.map((way, index) => (
-            <Button
-              key={wayText(t, way)}
-              look={index === 0 ? 'primary' : 'secondary'}
-              label={wayText(t, way)}
-              onPress={() => show(searchOf(way, search.filters))}
-            />
-          ))}
+          {waysOn}
           <WishForMiss search={search} miss={miss} />
           {miss.waysOn.length === 0 && <Button look="secondary" label={t('browse.showAll')} onPress={reset} />}
+          {miss.game && (
+            <Row style={styles.link}>
+              <GameLink gameId={miss.game.id} label={t('browse.aboutGame', { title: miss.game.title })} />
+            </Row>
+          )}
         </Stack>
       </EmptyState>
     );
   }
   return search.text || activeCount(search.filters) > 0 ? (
     <EmptyState icon="search" message={t('browse.noFilteredAds.any')}>
-      <Button label={t('browse.resetFilters')} onPress={reset} />
+      <Stack gap="s">
+        {waysOn}
+        <Button look={ways.length > 0 ? 'secondary' : 'primary'} label={t('browse.resetFilters')} onPress={reset} />
+      </Stack>
     </EmptyState>
   ) : (
     <EmptyState icon="tag" message={t('site.purpose')}>
@@ -60,4 +72,7 @@ export function NoAds({ search, miss }: { search: Search; miss?: Miss }): ReactN
   );
 }
 
-const styles = StyleSheet.create({ invitation: { textAlign: 'center', maxWidth: 320 } });
+const styles = StyleSheet.create({
+  invitation: { textAlign: 'center', maxWidth: 320 },
+  link: { justifyContent: 'center' },
+});

@@ -4,6 +4,7 @@ import { Button } from '#src/components/ui/Button';
 import { Stack } from '#src/components/ui/Layout';
 import { Notice } from '#src/components/ui/Notice';
 import { useT } from '#src/utils/hooks/useT';
+import { useViewerLocation } from '#src/utils/hooks/useViewerLocation';
 import { useAppSelector, useIsOffline } from '#src/utils/state/store';
 import { SPACE } from '#src/utils/theme/tokens';
 import { needsPlace } from './filters';
@@ -11,7 +12,8 @@ import { needsPlace } from './filters';
 /** Asks for a place when the device's is not to be had, or a shared address filters by distance. */
 export function PlaceNotice({ onChoose }: { onChoose: () => void }): ReactNode {
   const t = useT();
-  const { filters, location, device } = useAppSelector(state => state.browse);
+  const { filters, device } = useAppSelector(state => state.browse);
+  const location = useViewerLocation();
   const isOffline = useIsOffline();
   const isNeeded = needsPlace(filters);
   if (location || device === 'locating' || (device === 'unused' && !isNeeded)) return null;

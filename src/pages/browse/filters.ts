@@ -1,9 +1,10 @@
 import type { SearchParams } from '#src/utils/api/ads';
 import { addressOf } from '#src/utils/navigation/searchAddress';
-import { type Filters, NO_FILTERS, type ViewerLocation } from '#src/utils/state/browse';
+import type { Position } from '#src/utils/rules/place/distance';
+import { NO_FILTERS, type Filters, type Search } from '#src/utils/state/browse';
 
 /** Without a place, whatever needs one is left out. */
-export function searchParams(text: string, filters: Filters, location: ViewerLocation | null): SearchParams {
+export function searchParams(text: string, filters: Filters, location: Position | null): SearchParams {
   if (location) return { ...addressOf({ text, filters }), lat: location.lat, lng: location.lng };
   const sort = filters.sort === 'nearest' ? NO_FILTERS.sort : filters.sort;
   return addressOf({ text, filters: { ...filters, maxKm: null, sort } });
@@ -17,4 +18,8 @@ export function needsPlace({ maxKm, sort }: Partial<Filters>): boolean {
 export function activeCount(filters: Filters): number {
   const { priceMin, priceMax, ...others } = addressOf({ text: '', filters });
   return Object.keys(others).length + Number(Boolean(priceMin ?? priceMax));
+}
+
+export function isNarrowed({ text, filters }: Search): boolean {
+  return text !== '' || activeCount({ ...filters, sort: NO_FILTERS.sort }) > 0;
 }

@@ -1,17 +1,21 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CardGrid } from '#src/components/ad/CardGrid';
+import type { PagedQuery } from '#src/components/list/PagedList';
+import { PlaceChooser } from '#src/components/place/PlaceChooser';
 import { Button } from '#src/components/ui/Button';
 import { EmptyState } from '#src/components/ui/EmptyState';
 import { Row, Stack } from '#src/components/ui/Layout';
 import { Heading, Text } from '#src/components/ui/Text';
-import { useSearchInfiniteQuery } from '#src/utils/api/ads';
+import { useAdCountQuery, useSearchInfiniteQuery } from '#src/utils/api/ads';
 import { useT } from '#src/utils/hooks/useT';
+import { useViewerLocation } from '#src/utils/hooks/useViewerLocation';
 import { useOnReturn } from '#src/utils/navigation/useOnReturn';
+import type { Card } from '#src/utils/rules/ad/cardViews';
 import type { Market } from '#src/utils/rules/ad/marketViews';
 import type { Game } from '#src/utils/rules/game/gameViews';
 import { platformName, type PlatformId } from '#src/utils/rules/game/platforms';
-import type { Position } from '#src/utils/rules/place/distance';
+import { dotted } from '#src/utils/text/isolate';
 import { SPACE } from '#src/utils/theme/tokens';
 import { GameHeader } from './GameHeader';
 import { PlatformChoice } from './PlatformChoice';
@@ -20,7 +24,6 @@ import { PriceGuides } from './PriceGuides';
 interface Props {
   game: Game;
   market: Market;
-  position: Position | null;
   refetchMarket: () => PromiseLike<unknown>;
   /** Null for all. */
   platformId: PlatformId | null;
@@ -30,24 +33,20 @@ interface Props {
 }
 
 /** One scroll: what the game is, what it goes for, and who sells it. */
-export function GameContent({
-  game,
-  market,
-  position,
-  refetchMarket,
-  platformId,
-  onPlatform,
-  onUnfold,
-}: Props): ReactNode {
+export function GameContent({ game, market, refetchMarket, platformId, onPlatform, onUnfold }: Props): ReactNode {
   const t = useT();
-  const copies = useSearchInfiniteQuery({
-    gameId: game.id,
-    platforms: platformId ?? undefined,
-    ...(position ? { sort: 'nearest', lat: position.lat, lng: position.lng } : { sort: 'newest' }),
-  });
-  // Reading the copies again would lose the place in them. One that is seen to be gone leaves the list by itself.
-  useOnReturn(refetchMarket);
-  const refetch = (): Promise<unknown> => Promise.all([refetchMarket(), copies.refetch()]);
+  const position = useViewerLocation();
+  const wanted = { gameId: game.id, platforms: platformId ?? undefined };
+  const order = position ? { sort: 'nearest', lat: position.lat, lng: position.lng } : { sort: 'newest' };
+  const copies = useSearchInfiniteQuery({ ...wanted, ...order }, { refetchOnFocus: true });
+  const counted = useAdCountQuery(wanted, { refetchOnFocus: true });
+  const pages = copies.data?.pages;
+  const sellerNames = useMemo(() => Object.assign({}, ...(pages ?? []).map(page => page.sellerNames)), [pages]);
+  // All three together, so that they agree.
+  const refetch: PagedQuery<Card>['refetch'] = options =>
+    Promise.all([refetchMarket(), counted.refetch(), copies.refetch(options)]);
+  useOnReturn(refetch);
+  const count = counted.currentData?.count;
   const platforms = market.platforms.map(each => each.platformId);
   const isNarrowed = platformId !== null && platforms.length > 1;
 
@@ -55,18 +54,25 @@ export function GameContent({
     <CardGrid
       // The list goes to its top when its arguments change, which a tap on a platform must not do.
       query={{ ...copies, refetch, originalArgs: game.id }}
+      sellerNames={sellerNames}
       ListHeaderComponent={
         <Stack gap="xl" style={styles.header}>
           <GameHeader game={game} platformId={platformId} onUnfold={onUnfold} />
           {platforms.length > 1 && <PlatformChoice platforms={platforms} value={platformId} onChange={onPlatform} />}
           <PriceGuides market={market} platformId={platformId} />
           <Row wrap style={styles.onSale}>
-            <Heading>{t('ad.onSale')}</Heading>
-            {copies.data?.pages[0].items.length !== 0 && (
-              <Text size="small" tone="muted">
-                {position ? t('gamePage.nearestFirst') : t('gamePage.newestFirst')}
-              </Text>
-            )}
+            <Stack>
+              <Heading>{t('ad.onSale')}</Heading>
+              {count !== 0 && (
+                <Text size="small" tone="muted">
+                  {dotted(
+                    count && t('gamePage.copies', { count }),
+                    t(position ? 'gamePage.nearestFirst' : 'gamePage.newestFirst'),
+                  )}
+                </Text>
+              )}
+            </Stack>
+            {count !== 0 && <PlaceChooser />}
           </Row>
         </Stack>
       }

@@ -65,7 +65,7 @@ export function GameHeader({ game, platformId: chosen, onUnfold }: Props): React
       </Stack>
       {!onUnfold && hasScreenshots && (
         <Stack fill={isWide}>
-          <Gallery photos={NO_PHOTOS} screenshotUrls={game.screenshotUrls} placeholder={null} />
+          <Gallery photos={NO_PHOTOS} screenshotUrls={game.screenshotUrls} />
         </Stack>
       )}
     </Stack>

@@ -13,14 +13,12 @@ import { useT } from '#src/utils/hooks/useT';
 import { showTab, type StackParams } from '#src/utils/navigation/routes';
 import { gamePath } from '#src/utils/rules/core/pagePaths';
 import { GameContent } from './GameContent';
-import { useViewerPosition } from './useViewerPosition';
 
 export function GamePage({ route, navigation }: StackScreenProps<StackParams, 'Game'>): ReactNode {
   const t = useT();
   const { id, platform, view } = route.params;
   const details = useGameQuery(id);
   const prices = useMarketQuery({ gameId: id }, { refetchOnFocus: true, refetchOnMountOrArgChange: true });
-  const position = useViewerPosition();
   const errors = [details.error, prices.error];
   const market = prices.currentData;
   // The page waits for its prices, which would otherwise push the copies from under a finger.
@@ -30,22 +28,17 @@ export function GamePage({ route, navigation }: StackScreenProps<StackParams, 'G
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   const share = game && (
-    <IconButton
-      label={t('ui.share')}
-      icon="share-2"
-      onPress={() => sharePage(title, gamePath(game.id) + (platformId ? `?platform=${platformId}` : ''))}
-    />
+    <IconButton label={t('ui.share')} icon="share-2" onPress={() => sharePage(title, gamePath(game.id, platformId))} />
   );
   return (
     <>
       <TopNavigation />
       <Screen leave="back" trailing={share}>
-        {game && market && position !== undefined ? (
+        {game && market ? (
           <GameContent
             key={game.id}
             game={game}
             market={market}
-            position={position}
             refetchMarket={prices.refetch}
             platformId={platformId}
             onPlatform={chosen => navigation.setParams({ platform: chosen ?? undefined })}

@@ -8,10 +8,11 @@ import { Row, Stack } from '#src/components/ui/Layout';
 import { Heading } from '#src/components/ui/Text';
 import { useMemberAdsInfiniteQuery, useMemberRatingsInfiniteQuery } from '#src/utils/api/members';
 import { useT } from '#src/utils/hooks/useT';
+import { useViewerLocation } from '#src/utils/hooks/useViewerLocation';
 import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
 import { useOnReturn } from '#src/utils/navigation/useOnReturn';
 import type { Member } from '#src/utils/rules/member/memberViews';
-import { useAppSelector, useUser } from '#src/utils/state/store';
+import { useUser } from '#src/utils/state/store';
 import { SPACE } from '#src/utils/theme/tokens';
 import { AllRatings } from './AllRatings';
 import { LatestRatings } from './LatestRatings';
@@ -29,7 +30,7 @@ export function MemberContent({ member, refetchMember }: Props): ReactNode {
   const { id, displayName } = member;
   const navigation = useAppNavigation();
   const isMine = useUser()?.id === id;
-  const position = useAppSelector(state => state.browse.location);
+  const position = useViewerLocation();
   const ads = useMemberAdsInfiniteQuery({ id, position }, { refetchOnFocus: true });
   const ratings = useMemberRatingsInfiniteQuery(id, { refetchOnFocus: true });
   // Together, so that the counts agree with the ratings under them.

@@ -38,6 +38,7 @@ export const MyAdRow = memo(function MyAdRow({ card, isTicked, onTick }: Props):
         {card.pendingOffers > 0 && <Badge label={t('ad.pendingOffers', { count: card.pendingOffers })} tone="accent" />}
         <Text size="caption" tone="muted">
           {dotted(
+            isOpen(card.status) && card.watchers > 0 && t('myAdsPage.watchers', { count: card.watchers }),
             isOpen(card.status) && card.wantedBy > 0 && t('myAdsPage.wantedBy', { count: card.wantedBy }),
             age(t, card.createdAt),
           )}

@@ -85,7 +85,7 @@ export function RowFields({ game, form, errors, onChange, priceRef, onPriceDone 
         </Stack>
         <Row fill>
           <Chip
-            label={t(priceMode === 'swap' ? 'ad.priceMode.swap' : 'ad.priceMode.offers')}
+            label={t(priceMode === 'swap' ? 'ad.priceMode.swap' : 'sellSeveralPage.openToOffers')}
             isOn={priceMode !== 'fixed'}
             onPress={() => onChange({ priceMode: priceMode === 'fixed' ? 'offers' : 'fixed' })}
           />

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { MemberGate } from '#src/components/account/MemberGate';
@@ -13,10 +14,13 @@ import { useMarkListSeen } from '#src/utils/hooks/useNews';
 import { useT } from '#src/utils/hooks/useT';
 import { showTab, useAppNavigation } from '#src/utils/navigation/routes';
 import { useOnReturn } from '#src/utils/navigation/useOnReturn';
+import type { Listing } from '#src/utils/rules/ad/cardViews';
 import { SPACE } from '#src/utils/theme/tokens';
 import { column } from '#src/utils/theme/useTheme';
 import { SwapCard } from './SwapCard';
 import { byMember, type Trade } from './trades';
+
+const READ_AGAIN_MS = 10_000;
 
 export function SwapsPage(): ReactNode {
   const t = useT();
@@ -33,16 +37,24 @@ export function SwapsPage(): ReactNode {
 function Matches(): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
-  const query = useSwapsInfiniteQuery(undefined, { refetchOnFocus: true });
+  const query = useSwapsInfiniteQuery(undefined, {
+    refetchOnFocus: true,
+    // No event tells of a change to an ad that the member has no conversation about.
+    pollingInterval: useIsFocused() ? READ_AGAIN_MS : 0,
+    skipPollingIfUnfocused: true,
+  });
   useOnReturn(query.refetch);
   const pages = useMemo(() => query.currentData && { pages: byMember(query.currentData.pages) }, [query.currentData]);
   const [trade, setTrade] = useState<Trade | null>(null);
   // Held here, so that what was typed outlives a closed sheet.
   const [edits, setEdits] = useState<Record<string, Partial<OfferForm>>>({});
 
+  const swaps = query.currentData?.pages.flatMap(page => page.items);
+  const asItIsNow = (ad: Listing): Listing => swaps?.find(swap => swap.mine.id === ad.id)?.mine ?? ad;
+
   function sheetFor({ mine, theirs: [first, ...others], swap }: Trade): ReactNode {
     const key = [...mine, first, ...others].map(({ id }) => id).join();
-    const start = { offeredAds: mine, extraAdIds: others.map(({ id }) => id), handover: swap.handover };
+    const start = { offeredAds: mine.map(asItIsNow), extraAdIds: others.map(({ id }) => id), handover: swap.handover };
     return (
       <OfferSheet
         title={t('offer.make.exchange')}

@@ -36,8 +36,9 @@ export function AlertList({ onAdd }: { onAdd: () => void }): ReactNode {
 function onePerAd(alerts: Alert[]): Alert[] {
   const byAd = new Map<string, Alert>();
   for (const alert of alerts) {
-    const kept = byAd.get(alert.adId);
-    if (!kept || kept.reason === 'told') byAd.set(alert.adId, alert);
+    const key = alert.about === 'cheaper' || alert.about === 'sold' ? `news ${alert.id}` : alert.adId;
+    const kept = byAd.get(key);
+    if (!kept || kept.reason === 'told') byAd.set(key, alert);
   }
   return [...byAd.values()];
 }

@@ -11,19 +11,31 @@ import { copyFacts, priceText } from '#src/utils/rules/ad/adWording';
 import type { Alert } from '#src/utils/rules/wish/wishViews';
 import { dotted } from '#src/utils/text/isolate';
 
-export function AlertRow({ alert: { ad, title, status, reason, sentAt } }: { alert: Alert }): ReactNode {
+function fateOf({ status, reason, awaitsDigest }: Alert): Alert['status'] | 'consent' | 'digest' | 'inDigest' {
+  if (status !== 'skipped') return status;
+  if (reason === 'digest') return awaitsDigest ? 'digest' : 'inDigest';
+  return reason === 'consent' ? reason : status;
+}
+
+export function AlertRow({ alert }: { alert: Alert }): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
-  const fate = status === 'skipped' && (reason === 'consent' || reason === 'digest') ? reason : status;
+  const { ad, title, about, sentAt, isOtherGameNow } = alert;
+  const gone = isOtherGameNow ? 'otherGameNow' : about === 'sold' ? 'wasSold' : 'noLongerOnSale';
   const outcome = (
     <Text size="caption" tone="muted">
-      {dotted(age(t, sentAt), t(`wishlistPage.alert.${fate}`))}
+      {dotted(
+        age(t, sentAt),
+        about === 'cheaper' && t('wish.cheaper'),
+        about === 'search' && t('wishlistPage.fromSearch'),
+        t(`wishlistPage.alert.${fateOf(alert)}`),
+      )}
     </Text>
   );
   if (!ad) {
     return (
       <Stack>
-        <Text tone="muted">{t('wishlistPage.noLongerOnSale', { title })}</Text>
+        <Text tone="muted">{t(`wishlistPage.${gone}`, { title })}</Text>
         {outcome}
       </Stack>
     );

@@ -67,7 +67,7 @@ export function PastedWishes({ list, onDone }: { list: ResolvedList; onDone: () 
                 key={key}
                 game={game}
                 platformId={platformId ?? game.platforms[0]}
-                facts={termsText(t, { platformId, region, maxPrice: price, maxKm: null, boxedOnly: false })}
+                facts={termsText(t, { platformId, region, maxPrice: price, maxKm: null, near: null, boxedOnly: false })}
                 trailing={
                   <IconButton label={t('picker.leaveOut', { line: game.title })} icon="x" onPress={() => drop(key)} />
                 }

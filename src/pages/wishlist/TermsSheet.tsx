@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Chip, ChooseAtMostOne, ChooseOne } from '#src/components/form/Chips';
 import { MoneyField } from '#src/components/form/Field';
 import { PlaceField } from '#src/components/form/PlaceField';
+import { Toggle } from '#src/components/form/Toggle';
 import { Button } from '#src/components/ui/Button';
 import { BottomBar, FormScroll, Row, Stack } from '#src/components/ui/Layout';
 import { Notice } from '#src/components/ui/Notice';
@@ -26,21 +27,23 @@ import { moneyText } from '#src/utils/text/translator';
 interface Props {
   item: WishlistItem;
   user: User;
+  onRemove?: () => void;
   onClose: () => void;
 }
 
 /** Sends only what was edited here, so another device's changes survive. */
-export function TermsSheet({ item, user, onClose }: Props): ReactNode {
+export function TermsSheet({ item, user, onRemove, onClose }: Props): ReactNode {
   const t = useT();
   const dispatch = useAppDispatch();
   const [changeWish] = useChangeWishMutation();
   const [saveProfile] = useSaveProfileMutation();
   const [edits, setEdits] = useState<WishTerms & { maxPrice?: string }>({});
   const { platformId = item.platformId, maxPrice = moneyText(t, item.maxPrice), maxKm = item.maxKm } = edits;
-  const { region = item.region, boxedOnly = item.boxedOnly } = edits;
+  const { region = item.region, boxedOnly = item.boxedOnly, near = item.near } = edits;
   const hasRegions = (platformId ? [platformId] : item.game.platforms).some(regionMatters);
   const place = usePlaceInput(null);
-  const needsPlace = maxKm !== null && !user.placeId;
+  const needsPlace = maxKm !== null && !user.placeId && !near;
+  const town = near ? near.label || t('wishlistPage.savedPlace') : user.town;
   // Only an edit clears a refusal. The item itself is read again after one, and may have changed elsewhere.
   const { busy, errors, summary, submit } = useSubmit({
     platformId: edits.platformId,
@@ -65,6 +68,11 @@ export function TermsSheet({ item, user, onClose }: Props): ReactNode {
   return (
     <Sheet title={item.game.title} onClose={onClose}>
       <FormScroll>
+        <Toggle
+          label={t('wishlistPage.alerts')}
+          isOn={item.alertsOn}
+          save={alertsOn => changeWish({ id: item.id, changes: { alertsOn } }).unwrap()}
+        />
         <ChooseOne
           label={t('game.platform')}
           options={[...new Set([...item.game.platforms, item.platformId, null])]}
@@ -99,7 +107,7 @@ export function TermsSheet({ item, user, onClose }: Props): ReactNode {
         />
         <Stack gap="xs">
           <ChooseOne
-            label={user.town ? t('wishlistPage.distanceFrom', { town: user.town }) : t('wish.distance')}
+            label={town ? t('wishlistPage.distanceFrom', { town }) : t('wish.distance')}
             options={[...new Set([...DISTANCES_KM, item.maxKm, null])]}
             nameOf={km => (km ? `${km} km` : t('wishlistPage.anyDistance'))}
             value={maxKm}
@@ -110,11 +118,30 @@ export function TermsSheet({ item, user, onClose }: Props): ReactNode {
             {t('wishlistPage.codInReach')}
           </Text>
         </Stack>
+        {near && user.town && (
+          <Button
+            look="quiet"
+            label={t('wishlistPage.countFromHome', { town: user.town })}
+            onPress={() => setEdits({ ...edits, near: null })}
+          />
+        )}
         {needsPlace && <PlaceField input={place} hint={t('wishlistPage.placeHint')} error={errors.placeId} />}
       </FormScroll>
       <BottomBar>
         <Notice isError>{summary}</Notice>
-        <Button label={t('ui.save')} busy={busy} onPress={save} />
+        <Row>
+          {onRemove && (
+            <Button
+              look="quietDanger"
+              label={t('wishlistPage.removeIt')}
+              onPress={() => {
+                onRemove();
+                onClose();
+              }}
+            />
+          )}
+          <Button grow label={t('ui.save')} busy={busy} onPress={save} />
+        </Row>
       </BottomBar>
     </Sheet>
   );

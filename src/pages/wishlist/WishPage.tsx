@@ -65,7 +65,7 @@ function MatchingAds({ id, user }: { id: string; user: User }): ReactNode {
               facts={termsText(t, item)}
               trailing={<Button look="quiet" label={t('ui.edit')} onPress={edit} />}
             />
-            <GameLink gameId={item.gameId} />
+            <GameLink gameId={item.gameId} platformId={item.platformId} />
           </View>
         }
         empty={

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PushQuestion } from '#src/components/account/PushQuestion';
@@ -6,10 +6,8 @@ import { BANNER_ROOM } from '#src/components/list/ListBanner';
 import { PagedList } from '#src/components/list/PagedList';
 import { Button } from '#src/components/ui/Button';
 import { EmptyState } from '#src/components/ui/EmptyState';
-import { Text } from '#src/components/ui/Text';
-import { useWishlistInfiniteQuery } from '#src/utils/api/wishlist';
+import { Heading, Text } from '#src/components/ui/Text';
 import { useT } from '#src/utils/hooks/useT';
-import { useOnReturn } from '#src/utils/navigation/useOnReturn';
 import type { User } from '#src/utils/rules/member/accountViews';
 import { refreshProfile } from '#src/utils/state/refreshProfile';
 import { useAppDispatch } from '#src/utils/state/store';
@@ -17,31 +15,76 @@ import { SPACE } from '#src/utils/theme/tokens';
 import { column } from '#src/utils/theme/useTheme';
 import { MailOffNotice } from './MailOffNotice';
 import { RemovedRow } from './RemovedRow';
+import { savedSearchText, SearchRow } from './SearchRow';
 import { TermsSheet } from './TermsSheet';
-import { useRemovals } from './useRemovals';
+import { useFollowed } from './useFollowed';
+import type { Removals } from './useRemovals';
+import { WatchedRow } from './WatchedRow';
 import { WishCard } from './WishCard';
+
+interface Line {
+  id: string;
+  content: ReactElement;
+}
 
 export function WishedGames({ user, onAdd }: { user: User; onAdd: () => void }): ReactNode {
   const t = useT();
   const dispatch = useAppDispatch();
-  const query = useWishlistInfiniteQuery(undefined, { refetchOnFocus: true, refetchOnMountOrArgChange: true });
-  useOnReturn(query.refetch);
-  const { rows, isRemoved, remove, undo } = useRemovals(query.currentData?.pages[0].items);
+  const { query, wishes, searches, watched } = useFollowed();
   const [editedId, setEditedId] = useState<string | null>(null);
-  const edited = rows?.find(({ id }) => id === editedId);
+  const edited = wishes.rows.find(({ id }) => id === editedId);
+
+  function section<Item extends { id: string }>(
+    name: 'onSale' | 'searches' | 'watched' | 'waiting',
+    { rows, isRemoved, undo }: Removals<Item>,
+    titleOf: (item: Item) => string,
+    draw: (item: Item) => ReactElement,
+  ): Line[] {
+    const lines = rows.map(item => ({
+      id: `${name} ${item.id}`,
+      content: isRemoved(item) ? <RemovedRow title={titleOf(item)} undo={() => undo(item)} /> : draw(item),
+    }));
+    const heading = (
+      <Heading size="small" tone="muted" style={styles.heading}>
+        {t(`wishlistPage.section.${name}`)}
+      </Heading>
+    );
+    return rows.length > 0 ? [{ id: name, content: heading }, ...lines] : [];
+  }
+  const games = (name: 'onSale' | 'waiting'): Line[] =>
+    section(
+      name,
+      { ...wishes, rows: wishes.rows.filter(item => item.onSale.count > 0 === (name === 'onSale')) },
+      item => item.game.title,
+      item => <WishCard item={item} onEdit={() => setEditedId(item.id)} onRemove={() => wishes.remove(item)} />,
+    );
+  const lines = [
+    ...games('onSale'),
+    ...section(
+      'searches',
+      searches,
+      item => savedSearchText(t, item),
+      item => <SearchRow saved={item} onRemove={() => searches.remove(item)} />,
+    ),
+    ...section(
+      'watched',
+      watched,
+      item => item.title,
+      item => <WatchedRow ad={item} onRemove={() => watched.remove(item)} />,
+    ),
+    ...games('waiting'),
+  ];
 
   return (
     <GestureHandlerRootView style={styles.root}>
       <PagedList
         query={{
           ...query,
-          currentData: rows && { pages: [{ items: rows, nextCursor: null }] },
-          // The list goes to its top when this changes, which is where an added game is.
-          originalArgs: rows?.[0]?.id,
+          currentData: query.currentData && { pages: [{ items: lines, nextCursor: null }] },
           refetch: () => Promise.all([query.refetch(), dispatch(refreshProfile)]),
         }}
         ListHeaderComponent={
-          rows?.length ? (
+          lines.length > 0 ? (
             <>
               <PushQuestion about="wish" />
               {!user.emailAlerts && <MailOffNotice />}
@@ -49,7 +92,7 @@ export function WishedGames({ user, onAdd }: { user: User; onAdd: () => void }):
           ) : null
         }
         ListFooterComponent={
-          rows?.length ? (
+          lines.length > 0 ? (
             <Text size="small" tone="muted" style={styles.note}>
               {t('wishlistPage.whoSeesIt')}
             </Text>
@@ -60,22 +103,25 @@ export function WishedGames({ user, onAdd }: { user: User; onAdd: () => void }):
             <Button label={t('wishlistPage.addGame')} onPress={onAdd} />
           </EmptyState>
         }
-        renderItem={({ item }) =>
-          isRemoved(item) ? (
-            <RemovedRow title={item.game.title} undo={() => undo(item)} />
-          ) : (
-            <WishCard item={item} onEdit={() => setEditedId(item.id)} onRemove={() => remove(item)} />
-          )
-        }
+        initialNumToRender={14}
+        renderItem={({ item }) => item.content}
         contentContainerStyle={styles.list}
       />
-      {edited && <TermsSheet item={edited} user={user} onClose={() => setEditedId(null)} />}
+      {edited && (
+        <TermsSheet
+          item={edited}
+          user={user}
+          onRemove={() => wishes.remove(edited)}
+          onClose={() => setEditedId(null)}
+        />
+      )}
     </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
   root: { flex: 1 },
-  list: { ...column('form'), padding: SPACE.l, gap: SPACE.m },
+  list: { ...column('form'), padding: SPACE.l, gap: SPACE.s },
+  heading: { paddingTop: SPACE.s },
   note: { paddingTop: SPACE.s, paddingBottom: BANNER_ROOM },
 });

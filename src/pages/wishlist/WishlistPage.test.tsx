@@ -33,18 +33,19 @@ test('an item is switched off, removed and brought back as it was', async () => 
   await cleo.ok('POST', '/me/wishlist', { gameId: (await cleo.game('Hades')).id, maxPrice: 15, maxKm: 25 });
   await launch('wishlist', cleo);
   await expectText(/^E-mail alerts are off/);
-  await press('Alerts for Hades', 'switch');
+  await press('Edit Hades');
+  await press('Alerts', 'switch');
   await meanwhile(eventually(async () => !(await itemsOf(cleo))[0].alertsOn));
-  await press('Turn on e-mail alerts');
-  await waitFor(() => expect(screen.queryByText(/^E-mail alerts are off/)).toBeNull());
-  await press('Remove Hades');
+  await press('Remove');
   await meanwhile(eventually(async () => (await itemsOf(cleo)).length === 0));
   await press('Undo');
-  await expectText('Any platform · up to 15 € · within 25 km');
-  expect(screen.getByRole('switch', { name: 'Alerts for Hades' })).not.toBeChecked();
+  await expectText('Any platform · up to 15 € · within 25 km · alerts off');
+  await press('Turn on e-mail alerts');
+  await waitFor(() => expect(screen.queryByText(/^E-mail alerts are off/)).toBeNull());
 
   cutNetwork();
-  await press('Remove Hades');
+  await press('Edit Hades');
+  await press('Remove');
   await expectText('You’re offline. Check your connection and try again');
   await expectText('None on sale now');
 });

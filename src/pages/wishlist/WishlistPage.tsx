@@ -9,6 +9,7 @@ import { IconButton } from '#src/components/ui/Button';
 import { Segments } from '#src/components/ui/Segments';
 import { Sheet } from '#src/components/ui/Sheet';
 import { useAddWish } from '#src/components/wishlist/useAddWish';
+import { toast } from '#src/utils/device/toast';
 import { useFreshProfile } from '#src/utils/hooks/useFreshProfile';
 import { useNews } from '#src/utils/hooks/useNews';
 import { useT } from '#src/utils/hooks/useT';
@@ -28,7 +29,7 @@ export function WishlistPage({ route, navigation }: BottomTabScreenProps<TabPara
   // An address can hold anything.
   const pickerText = route.params?.add?.toString().slice(0, LIMITS.queryLength);
   const isMember = useUser() !== null;
-  const { add, busy, sheet, askConsent } = useAddWish();
+  const { add, busy, sheet, askConsent } = useAddWish(item => toast(t('wish.added', { terms: item.game.title })));
   const { wishHits } = useNews();
   useFreshProfile();
 

@@ -3,7 +3,7 @@ import type { Ad } from '#src/utils/rules/ad/adViews';
 import type { MyAds, OfferableAds, SeveralChanged } from '#src/utils/rules/ad/cardViews';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
 import type { Position } from '#src/utils/rules/place/distance';
-import type { AdPage } from '#src/utils/rules/search/searchViews';
+import type { AdPage, FoundCount } from '#src/utils/rules/search/searchViews';
 import { api, BY_CURSOR, PRIVATE, TAGS, type PageParam } from './api';
 
 export type SearchParams = Record<string, string | number | undefined>;
@@ -11,13 +11,18 @@ export type SearchParams = Record<string, string | number | undefined>;
 export const adsApi = api.injectEndpoints({
   endpoints: build => ({
     search: build.infiniteQuery<AdPage, SearchParams, PageParam>({
-      infiniteQueryOptions: { ...BY_CURSOR, refetchCachedPages: false },
+      infiniteQueryOptions: BY_CURSOR,
       query: ({ queryArg, pageParam }) => ({
         path: '/ads/search',
         query: { ...queryArg, cursor: pageParam || undefined },
       }),
       providesTags: ['Search'],
       // Going back to an earlier search asks again, so that it shows no ad that has been sold since.
+      keepUnusedDataFor: 0,
+    }),
+    adCount: build.query<FoundCount, SearchParams>({
+      query: query => ({ path: '/ads/count', query }),
+      providesTags: ['Search'],
       keepUnusedDataFor: 0,
     }),
     myAds: build.infiniteQuery<MyAds, { status: MyAdTab; q: string }, PageParam>({
@@ -70,6 +75,7 @@ export const adsApi = api.injectEndpoints({
 
 export const {
   useSearchInfiniteQuery,
+  useAdCountQuery,
   useMyAdsInfiniteQuery,
   useOfferableAdsQuery,
   useAdQuery,

@@ -1,7 +1,7 @@
 import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 import type { Page } from '#src/utils/rules/core/paging';
 import type { Block } from '#src/utils/rules/member/memberViews';
-import { pageCached } from '#src/utils/state/browse';
+import { pageForgotten } from '#src/utils/state/browse';
 import { sessionExpired, sessionLoaded, signedIn, signedOut, type SessionState } from '#src/utils/state/session';
 import { api } from './api';
 import { send } from './http';
@@ -13,7 +13,7 @@ export const followBlocks = createListenerMiddleware<{ session: SessionState }>(
 // A card does not name its seller, so the whole kept page goes. The next search brings a new one.
 followBlocks.startListening({
   matcher: safetyApi.endpoints.block.matchFulfilled,
-  effect: (_action, { dispatch }) => void dispatch(pageCached([])),
+  effect: (_action, { dispatch }) => void dispatch(pageForgotten()),
 });
 
 // A new search loses the reader's place, so a member without blocks is spared it.
@@ -23,7 +23,7 @@ followBlocks.startListening({
     if (!store.getState().session.token) return;
     const { data } = await send({ path: '/me/blocks' }, store);
     if ((data as Page<Block> | undefined)?.items.length === 0) return;
-    if (data) store.dispatch(pageCached([]));
+    if (data) store.dispatch(pageForgotten());
     store.dispatch(api.util.invalidateTags(['Search']));
   },
 });

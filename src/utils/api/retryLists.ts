@@ -1,4 +1,4 @@
-import type { Store } from '#src/utils/state/store';
+import { watch, type Store } from '#src/utils/state/store';
 import { adsApi } from './ads';
 import { conversationsApi } from './conversations';
 import { mayPass } from './http';
@@ -31,10 +31,10 @@ export function alsoRetry(...lists: typeof LISTS): void {
  * Asks again for each list, or next page, that the server failed to give. It is not left to a screen's own refresh,
  * which on Offers lets new cards in.
  */
-export function retryLists({ dispatch, getState }: Store): () => void {
-  const timer = setInterval(() => {
+export function retryLists(store: Store): () => void {
+  const { dispatch, getState } = store;
+  function retry(): void {
     const { api, connection } = getState();
-    // Coming back online asks for everything anyway.
     if (connection.offline || !api.config.focused) return;
     for (const query of Object.values(api.queries)) {
       const list = LISTS.find(({ name }) => name === query?.endpointName);
@@ -44,6 +44,11 @@ export function retryLists({ dispatch, getState }: Store): () => void {
       const { initiate } = list as typeof adsApi.endpoints.search;
       void dispatch(initiate(query.originalArgs as never, { subscribe: false, forceRefetch: true, direction }));
     }
-  }, RETRY_MS);
-  return () => clearInterval(timer);
+  }
+  const timer = setInterval(retry, RETRY_MS);
+  const unwatch = watch(store, state => state.connection.offline, retry);
+  return () => {
+    clearInterval(timer);
+    unwatch();
+  };
 }

@@ -4,13 +4,13 @@ import type { Page } from '#src/utils/rules/core/paging';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
 import type { Alert, WishlistItem } from '#src/utils/rules/wish/wishViews';
 import { api, BY_CURSOR, PRIVATE, type PageParam } from './api';
-import { isGone } from './http';
 
 export interface WishTerms {
   platformId?: PlatformId | null;
   /** Euros, as a number or as they were typed. */
   maxPrice?: number | string | null;
   maxKm?: number | null;
+  near?: WishlistItem['near'];
   region?: Region | null;
   boxedOnly?: boolean;
   alertsOn?: boolean;
@@ -18,6 +18,8 @@ export interface WishTerms {
 
 export interface NewWish extends WishTerms {
   gameId: string;
+  /** That of a removed item, to put it back. */
+  createdAt?: string;
 }
 
 const LIST = { ...PRIVATE, infiniteQueryOptions: BY_CURSOR, providesTags: ['Wishlist'] } as const;
@@ -57,11 +59,7 @@ export const wishlistApi = api.injectEndpoints({
       invalidatesTags: ['Wishlist'],
     }),
     removeWish: build.mutation<unknown, string>({
-      // An item that is gone already is as the member wants it.
-      async queryFn(id, _store, _options, send) {
-        const { error } = await send({ method: 'DELETE', path: pathOf(id) });
-        return error && !isGone(error) ? { error } : { data: null };
-      },
+      query: id => ({ method: 'DELETE', path: pathOf(id) }),
       invalidatesTags: ['Wishlist'],
     }),
   }),
@@ -81,6 +79,7 @@ async function showAtOnce(_request: unknown, { dispatch, queryFulfilled }: Savin
       const index = items.findIndex(({ id }) => id === saved.id);
       if (index < 0) items.unshift(saved);
       else items[index] = saved;
+      items.sort((a, b) => b.createdAt.localeCompare(a.createdAt));
     }),
   );
 }

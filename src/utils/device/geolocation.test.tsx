@@ -21,7 +21,7 @@ test('the prompt comes when a distance is chosen, and only a rounded position is
   location.coords = { latitude: 52.532178, longitude: 13.381294 };
   await chooseDistance();
   await expectText('Your location');
-  await press('Apply');
+  await press(/^Show( \d+)? ads?$/);
   await expectText('5 km');
   expect(location).toMatchObject({ prompts: 1, configuration: { authorizationLevel: 'whenInUse' } });
   expect(requested).toContainEqual(expect.stringMatching(/lat=52\.53&lng=13\.38(&|$)/));
@@ -37,7 +37,7 @@ test.each([
   await chooseDistance();
   await expectText(/did not share its location/);
   await type('Postcode or town', '10115');
-  await press('Apply');
+  await press(/^Show( \d+)? ads?$/);
   await expectText('5 km');
   expect(location.prompts).toBe(1);
 });

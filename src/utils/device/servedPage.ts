@@ -11,3 +11,6 @@ export const noteAddress: (address: () => string) => void = () => {};
 
 /** Whether the browser was told to fetch this API path early. True at most once for each. */
 export const takePreload: (path: string) => boolean = () => false;
+
+/** Calls back with the text of the first view's search field when the app takes over, if that field was in use. */
+export const whenSearchIsHandedOver: (take: (text: string) => void) => () => void = () => () => {};

@@ -5,6 +5,7 @@ const FRAME_MS = 16;
 
 const openedPath = location.pathname;
 let holds = 0;
+let takeSearch: ((text: string) => void) | null = null;
 
 function firstView(): HTMLElement | null {
   return document.getElementById('first-view');
@@ -20,8 +21,17 @@ function lacksPicture(view: HTMLElement): boolean {
 function handOver(deadline: number): void {
   const view = firstView();
   if (!view || holds > 0) return;
-  if (lacksPicture(view) && performance.now() < deadline) setTimeout(() => handOver(deadline), FRAME_MS);
-  else view.remove();
+  if (lacksPicture(view) && performance.now() < deadline) return void setTimeout(() => handOver(deadline), FRAME_MS);
+
+  const field = view.querySelector('input');
+  const isInUse = field && (field === document.activeElement || field.value !== field.defaultValue);
+  view.remove();
+  if (isInUse) takeSearch?.(field.value);
+}
+
+export function whenSearchIsHandedOver(take: (text: string) => void): () => void {
+  takeSearch = take;
+  return () => void (takeSearch = null);
 }
 
 export function holdFirstView(): () => void {

@@ -1,9 +1,11 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import type { NoPosition } from '#src/utils/device/locate';
 import type { Condition } from '#src/utils/rules/ad/adTerms';
 import type { Card } from '#src/utils/rules/ad/cardViews';
 import type { Region } from '#src/utils/rules/ad/copyFacts';
+import { MINUTE } from '#src/utils/rules/core/time';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
-import type { Position } from '#src/utils/rules/place/distance';
+import { kmBetween, toPoint, type Position } from '#src/utils/rules/place/distance';
 import type { Method, Posted, Sort } from '#src/utils/rules/search/searchTerms';
 import { sessionExpired, signedOut } from './session';
 
@@ -38,7 +40,22 @@ export interface BrowseState extends Search {
   device: 'unused' | 'locating' | 'located' | 'failed';
   /** The last first page that arrived, for when the server cannot be reached. */
   cachedPage: Card[];
+  /** The search that it came from. */
+  cachedSearch: Search;
+  visits: Visits;
 }
+
+export interface Visits {
+  /** When Browse last got ads. */
+  lastAt: number | null;
+  /** When the visit before this one ended. */
+  newSince: number | null;
+}
+
+/** A longer absence ends a visit. */
+const VISIT_GAP = 30 * MINUTE;
+/** A device's position is rough, and each new one starts the list anew. */
+const LEAST_MOVE_KM = 3;
 
 export const NO_FILTERS: Filters = {
   priceMin: '',
@@ -52,7 +69,24 @@ export const NO_FILTERS: Filters = {
   maxAge: null,
   sort: 'newest',
 };
-const NEW_BROWSE: BrowseState = { text: '', filters: NO_FILTERS, location: null, device: 'unused', cachedPage: [] };
+export const NO_SEARCH: Search = { text: '', filters: NO_FILTERS };
+export const NO_VISITS: Visits = { lastAt: null, newSince: null };
+const NEW_BROWSE: BrowseState = {
+  ...NO_SEARCH,
+  location: null,
+  device: 'unused',
+  cachedPage: [],
+  cachedSearch: NO_SEARCH,
+  visits: NO_VISITS,
+};
+
+/** Puts an ad's new facts on its card in a draft list, or for an id takes the card out. */
+export function followAd(cards: Card[], ad: Card | string): void {
+  const index = cards.findIndex(({ id }) => id === (typeof ad === 'string' ? ad : ad.id));
+  if (index < 0) return;
+  if (typeof ad === 'string') cards.splice(index, 1);
+  else Object.assign(cards[index], ad, { distanceKm: cards[index].distanceKm });
+}
 
 export function deviceLocation(position: Position): ViewerLocation {
   return { ...position, label: '', isDevice: true };
@@ -80,22 +114,49 @@ export const browse = createSlice({
     deviceAsked(state) {
       state.device = 'locating';
     },
-    deviceAnswered(state, { payload }: PayloadAction<Position | null>) {
+    deviceAnswered(state, { payload }: PayloadAction<Position | NoPosition>) {
       // A place that was chosen in the meantime stands.
       if (state.device !== 'locating') return;
-      state.device = payload ? 'located' : 'failed';
-      if (!payload) state.location = null;
-      else state.location = Object.assign(state.location ?? {}, deviceLocation(payload));
+      const last = state.location;
+      if (payload === 'refused') state.location = null;
+      else if (payload !== 'unavailable' && (!last || kmBetween(toPoint(last), toPoint(payload)) >= LEAST_MOVE_KM))
+        state.location = deviceLocation(payload);
+      state.device = state.location ? 'located' : 'failed';
     },
-    pageCached(state, { payload }: PayloadAction<Card[]>) {
-      state.cachedPage = withoutDistances(payload);
+    pageArrived(
+      state,
+      { payload: { cards, search, at } }: PayloadAction<{ cards: Card[]; search: Search; at: number }>,
+    ) {
+      const { visits } = state;
+      if (visits.lastAt !== null && at - visits.lastAt > VISIT_GAP) visits.newSince = visits.lastAt;
+      visits.lastAt = at;
+      if (cards.length > 0) Object.assign(state, { cachedPage: withoutDistances(cards), cachedSearch: search });
+    },
+    savedSearchOpened(state, { payload: { seenAt, ...search } }: PayloadAction<Search & { seenAt: number }>) {
+      Object.assign(state, search, { visits: { lastAt: null, newSince: seenAt } });
+    },
+    adSeen(state, { payload }: PayloadAction<Card>) {
+      followAd(state.cachedPage, payload);
+    },
+    pageForgotten(state) {
+      state.cachedPage = [];
     },
     adLeftMarket(state, { payload }: PayloadAction<string>) {
-      state.cachedPage = state.cachedPage.filter(({ id }) => id !== payload);
+      followAd(state.cachedPage, payload);
     },
   },
   extraReducers: builder => builder.addMatcher(isAnyOf(signedOut, sessionExpired), () => NEW_BROWSE),
 });
 
-export const { textChanged, filtersChanged, locationChanged, deviceAsked, deviceAnswered, pageCached, adLeftMarket } =
-  browse.actions;
+export const {
+  textChanged,
+  filtersChanged,
+  locationChanged,
+  deviceAsked,
+  deviceAnswered,
+  pageArrived,
+  pageForgotten,
+  savedSearchOpened,
+  adSeen,
+  adLeftMarket,
+} = browse.actions;

@@ -1,7 +1,7 @@
 import { combineSlices, configureStore, type Unsubscribe } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
 import { api } from '#src/utils/api/api';
-import { dropGoneAds } from '#src/utils/api/dropGoneAds';
+import { followAds } from '#src/utils/api/followAds';
 import { followBlocks } from '#src/utils/api/followBlocks';
 import { drafts } from '#src/utils/drafts/drafts';
 import type { User } from '#src/utils/rules/member/accountViews';
@@ -26,7 +26,7 @@ export function createStore(preloadedState: Partial<RootState>) {
     preloadedState,
     middleware: defaults =>
       defaults(DEV_CHECKS)
-        .prepend(dropGoneAds.middleware, noticeSuspension.middleware, followBlocks.middleware)
+        .prepend(followAds.middleware, noticeSuspension.middleware, followBlocks.middleware)
         .concat(api.middleware),
   });
 }

@@ -283,6 +283,7 @@ export const de: Catalogue = {
       live: '{{title}} ist doch online. Lösche die Anzeige, wenn du sie nicht willst',
       unpublished: '{{title}} wurde nicht veröffentlicht',
     },
+    justIn: 'Neu dabei',
   },
 
   gallery: {
@@ -590,6 +591,9 @@ export const de: Catalogue = {
     noThanks: 'Nein danke',
     mailMe: 'Ja, bitte',
     boxedOnly: 'Nur mit Hülle',
+    cheaper: 'Jetzt günstiger',
+    aboveLimit: 'Über deinem Limit, aber VB',
+    withinOf: 'bis {{km}} km um {{place}}',
   },
 
   safety: {
@@ -751,6 +755,8 @@ export const de: Catalogue = {
     listEncoding:
       'Das ist kein UTF-8-Text. Speichere die Datei als „CSV UTF-8“ oder kopiere ihre Zellen und füge sie ein',
     listTooLarge: 'Diese Datei ist zu groß für eine Liste von Spielen',
+    createdAt: 'Gib eine Zeit wie 2027-01-31T18:00:00Z an',
+    searchTerm: 'Gib einen Text, eine Zahl oder eine Liste von Texten an',
   },
 
   browse: {
@@ -769,7 +775,6 @@ export const de: Catalogue = {
     anyTime: 'Egal',
     platforms: 'Plattformen',
     reset: 'Zurücksetzen',
-    apply: 'Anwenden',
     needsPlace: 'Für die Suche nach Entfernung fehlt ein Ort. Gib einen ein oder nutze deinen Standort',
     yourLocation: 'Dein Standort',
     locating: 'Ortung …',
@@ -816,6 +821,17 @@ export const de: Catalogue = {
     upToAge: '{{age}} Jahren',
     anyAge: 'Jedes Alter',
     unratedLeftOut: 'Anzeigen ohne Altersfreigabe werden ausgelassen',
+    lastResults: 'Die letzten Ergebnisse für {{search}}',
+    saveSearch: 'Suche speichern',
+    searchIsSaved: 'Suche gespeichert',
+    signInToSave: 'Melde dich an, dann wird die Suche gespeichert',
+    fromPrice: 'ab {{price}} €',
+    upToPrice: 'bis {{price}} €',
+    methodsHint: 'Anzeigen mit der einen oder der anderen Option',
+    show: { one: '{{count, number}} Anzeige zeigen', other: '{{count, number}} Anzeigen zeigen' },
+    showMany: '{{count, number}}+ Anzeigen zeigen',
+    showAds: 'Anzeigen zeigen',
+    aboutGame: 'Über {{title}}',
   },
 
   accountPage: {
@@ -962,6 +978,14 @@ export const de: Catalogue = {
       one: 'Der Verkäufer hat noch {{count}} Spiel von deiner Wunschliste',
       other: 'Der Verkäufer hat noch {{count}} Spiele von deiner Wunschliste',
     },
+    usual: {
+      below: 'Unter den üblichen {{price, money}}',
+      about: 'Etwa die üblichen {{price, money}}',
+      above: 'Über den üblichen {{price, money}}',
+    },
+    watch: 'Anzeige merken',
+    watching: 'Du erfährst, wenn sie günstiger oder verkauft wird',
+    signInToWatch: 'Melde dich an, um von einem niedrigeren Preis zu erfahren',
   },
 
   conversationPage: {
@@ -1045,6 +1069,7 @@ export const de: Catalogue = {
     priceGuide: 'Preisspiegel',
     priceGuideNote:
       'Mittlere Preise, ohne Versand. Jeder Anbieter zählt einmal. Für einen Verkaufspreis braucht es drei Deals verschiedener Leute im letzten Jahr.',
+    copies: { one: '{{count, number}} Exemplar', other: '{{count, number}} Exemplare' },
   },
 
   legalPage: { version: 'Version {{version}}', cannotOpen: 'Keine App kann {{url}} öffnen' },
@@ -1112,6 +1137,7 @@ export const de: Catalogue = {
       resume: { one: '{{count}} Anzeige ist wieder online', other: '{{count}} Anzeigen sind wieder online' },
       delete: { one: '{{count}} Anzeige gelöscht', other: '{{count}} Anzeigen gelöscht' },
     },
+    watchers: '{{count}}-mal gemerkt',
   },
 
   offersPage: {
@@ -1154,7 +1180,6 @@ export const de: Catalogue = {
     mailOff: 'E-Mail-Benachrichtigungen sind aus. Du bekommst keine E-Mail, wenn diese Spiele eingestellt werden.',
     turnMailOn: 'E-Mails einschalten',
     alerts: 'Benachrichtigen',
-    alertsFor: 'Benachrichtigen bei {{name}}',
     edit: '{{name}} bearbeiten',
     remove: '{{name}} entfernen',
     removed: 'Entfernt: {{title}}',
@@ -1174,10 +1199,28 @@ export const de: Catalogue = {
       skipped: 'Keine E-Mail',
       consent: 'Keine E-Mail: Benachrichtigungen waren aus',
       digest: 'Kommt in die Zusammenfassung am Morgen',
+      queued: 'Die E-Mail ist unterwegs',
+      inDigest: 'In der Zusammenfassung gesendet',
     },
     regionHint: 'Es passen nur Anzeigen, die diese Region nennen',
     listTooLong: 'Eine Wunschliste fasst {{max}} Spiele, daher wurde das Ende deiner Liste nicht gelesen',
     addSeveral: { one: '{{count}} Spiel hinzufügen', other: '{{count}} Spiele hinzufügen' },
+    section: {
+      onSale: 'Jetzt zu haben',
+      searches: 'Gespeicherte Suchen',
+      watched: 'Gemerkte Anzeigen',
+      waiting: 'Noch nicht zu haben',
+    },
+    alertsOff: 'ohne Benachrichtigung',
+    allAds: 'Alle Anzeigen',
+    savedPlace: 'Suchort',
+    newAds: { one: '{{count, number}} neue Anzeige', other: '{{count, number}} neue Anzeigen' },
+    noNewAds: 'Keine neuen Anzeigen',
+    countFromHome: 'Stattdessen ab {{town}} rechnen',
+    removeIt: 'Entfernen',
+    fromSearch: 'Gespeicherte Suche',
+    otherGameNow: 'Die Anzeige für {{title}} bietet jetzt ein anderes Spiel an',
+    wasSold: '{{title}} von deiner Merkliste ist verkauft',
   },
 
   wizardPage: {
@@ -1299,6 +1342,7 @@ export const de: Catalogue = {
     noUsualPrices: 'Für keines dieser Spiele gibt es schon einen üblichen Preis',
     restKept: 'Ein Durchgang fasst {{max}} Spiele. Der Rest deiner Liste bleibt für den nächsten gespeichert',
     addRest: 'Rest der Liste hinzufügen',
+    openToOffers: 'VB',
   },
 
   moderationPage: {
@@ -1566,6 +1610,7 @@ export const de: Catalogue = {
       wish: 'Diesen Eintrag der Wunschliste gibt es nicht oder nicht mehr',
       rating: 'Diese Bewertung gibt es nicht oder nicht mehr',
       picture: 'Dieses Bild gibt es nicht',
+      search: 'Diese gespeicherte Suche gibt es nicht oder nicht mehr',
     },
     signIn: 'Melde dich an, um fortzufahren',
     onlyModerators: 'Das kann nur die Moderation',
@@ -1723,6 +1768,9 @@ export const de: Catalogue = {
     alreadySent: 'Das Paket ist schon verschickt',
     picturesBusy: 'Gerade werden viele Bilder geladen. Versuch es gleich noch einmal',
     swapHasNoPrice: 'Diese Anzeige ist nur zum Tausch und hat keinen Preis',
+    searchesFull: 'Du kannst höchstens {{max}} Suchen speichern. Entferne zuerst eine',
+    watchesFull: 'Du kannst dir höchstens {{max}} Anzeigen merken. Entferne zuerst eine',
+    watchOwn: 'Das ist deine eigene Anzeige',
   },
 
   answer: {
@@ -1820,9 +1868,7 @@ Wenn du den Code nicht angefordert hast, ignoriere diese E-Mail.`,
       push: '{{name}} hat dir geschrieben',
     },
     alert: {
-      subject: '{{title}} ist zu haben: {{price}}',
       aWishedGame: 'Ein Spiel, das du suchst,',
-      opening: 'Ein Spiel von deiner Wunschliste ist zu haben.',
       digest: {
         subject: {
           one: '{{count}} weitere Anzeige zu deiner Wunschliste',
@@ -1838,6 +1884,17 @@ Wenn du den Code nicht angefordert hast, ignoriere diese E-Mail.`,
       see: 'Zur Anzeige',
       wishlist: 'Deine Wunschliste',
       stop: 'Diese E-Mails abbestellen',
+      subject: {
+        listed: '{{title}} ist zu haben: {{price}}',
+        cheaper: '{{title}} ist jetzt günstiger: {{price}}',
+        sold: '{{title}} ist verkauft',
+      },
+      opening: {
+        wish: 'Ein Spiel von deiner Wunschliste ist zu haben.',
+        search: 'Zu deiner gespeicherten Suche gibt es eine neue Anzeige.',
+        cheaper: 'Eine gemerkte Anzeige hat einen niedrigeren Preis.',
+        sold: 'Eine gemerkte Anzeige ist verkauft.',
+      },
     },
     unsubscribe: {
       question: {
@@ -2089,7 +2146,7 @@ Im [Konto](/account) kannst du jederzeit deine Daten herunterladen und dein Kont
 - **Angebote und Nachrichten** sind für dich und die andere Seite. Die Moderation kann eine Unterhaltung samt Fotos nur sehen, wenn sie gemeldet wurde.
 - **Eine Postanschrift oder einen Treffpunkt** sieht nur die andere Seite des Deals. Wir löschen beides, wenn der Deal abgesagt wird, und 30 Tage nach seinem Abschluss.
 - **Was passiert ist**, in deinen Unterhaltungen und auf deiner Wunschliste, und ob du es gesehen hast, siehst nur du. Die andere Seite sieht die Schritte eures Deals.
-- **Wunschliste, Benachrichtigungen und Blockierungen** siehst nur du, mit einer Ausnahme: Solange eine deiner Anzeigen jedes Spiel im Tausch nimmt, sieht ein Mitglied, mit dem sie einen Tauschtreffer ergibt, dass du sein Spiel suchst. Mehr von deiner Wunschliste sieht es nicht. Die Moderation sieht die Spieltitel, die du vorschlägst oder anlegst.
+- **Wunschliste, Benachrichtigungen und Blockierungen** samt gespeicherten Suchen und gemerkten Anzeigen siehst nur du, mit einer Ausnahme: Solange eine deiner Anzeigen jedes Spiel im Tausch nimmt, sieht ein Mitglied, mit dem sie einen Tauschtreffer ergibt, dass du sein Spiel suchst. Mehr von deiner Wunschliste sieht es nicht. Wer eine Anzeige einstellt, sieht, wie viele sie sich gemerkt haben.  Die Moderation sieht die Spieltitel, die du vorschlägst oder anlegst.
 - **Meldungen:** wer gemeldet hat (bei Gästen die Adresse), der Grund, die Notiz und eine Kopie des Gemeldeten. Sie sind für die Moderation. Die gemeldete Person erfährt nie, wer es war.
 - **Entscheidungen der Moderation**, jeweils mit Urheber und Grund.
 
@@ -2103,7 +2160,7 @@ beschreiben diese und die übrigen Prüfungen.
 ## Dein Gerät
 
 Wenn du es erlaubst, wird dein Standort auf etwa einen Kilometer gerundet und mit deinen Anfragen gesendet, um Entfernungen
-zu berechnen. Gespeichert wird er nie. Sitzung, Profil, Sprache, Entwürfe, Filter, ungesendete Nachrichten, deine letzten Unterhaltungen und die zuletzt
+zu berechnen. Gespeichert wird er nur, wenn du eine Suche oder einen Wunsch mit Entfernung speicherst. Sitzung, Profil, Sprache, Entwürfe, Filter, ungesendete Nachrichten, deine letzten Unterhaltungen und die zuletzt
 angesehenen Anzeigen bleiben auf deinem Gerät. Wir setzen keine Cookies.
 
 Unsere Protokolle enthalten keine E-Mail- oder IP-Adresse. Um die Zahl der Anfragen zu begrenzen, zählen wir sie unter einem

@@ -267,6 +267,7 @@ export const en = {
       live: '{{title}} did go live. Delete the ad if you do not want it',
       unpublished: '{{title}} was not published',
     },
+    justIn: 'Just in',
   },
 
   gallery: {
@@ -571,6 +572,9 @@ export const en = {
     noThanks: 'No thanks',
     mailMe: 'E-mail me',
     boxedOnly: 'Boxed only',
+    cheaper: 'Now cheaper',
+    aboveLimit: 'Above your limit, but open to offers',
+    withinOf: 'within {{km}} km of {{place}}',
   },
 
   safety: {
@@ -724,6 +728,8 @@ export const en = {
     listText: 'Give the list as text',
     listEncoding: 'This is not UTF-8 text. Save the file as “CSV UTF-8”, or copy its cells and paste them',
     listTooLarge: 'This file is too large for a list of games',
+    createdAt: 'Give a time such as 2027-01-31T18:00:00Z',
+    searchTerm: 'Give a text, a number or a list of texts',
   },
 
   browse: {
@@ -742,7 +748,6 @@ export const en = {
     anyTime: 'Any time',
     platforms: 'Platforms',
     reset: 'Reset',
-    apply: 'Apply',
     needsPlace: 'Searching by distance needs a place. Type one, or use your location',
     yourLocation: 'Your location',
     locating: 'Locating…',
@@ -788,6 +793,17 @@ export const en = {
     upToAge: '{{age}} years',
     anyAge: 'Any age',
     unratedLeftOut: 'Ads without an age rating are left out',
+    lastResults: 'The last results for {{search}}',
+    saveSearch: 'Save search',
+    searchIsSaved: 'Search saved',
+    signInToSave: 'Sign in, and the search is saved',
+    fromPrice: 'from {{price}} €',
+    upToPrice: 'up to {{price}} €',
+    methodsHint: 'Ads with one or another of these',
+    show: { one: 'Show {{count, number}} ad', other: 'Show {{count, number}} ads' },
+    showMany: 'Show {{count, number}}+ ads',
+    showAds: 'Show ads',
+    aboutGame: 'About {{title}}',
   },
 
   accountPage: {
@@ -924,6 +940,14 @@ export const en = {
       one: 'This seller has {{count}} more game from your wishlist',
       other: 'This seller has {{count}} more games from your wishlist',
     },
+    usual: {
+      below: 'Below the usual {{price, money}}',
+      about: 'About the usual {{price, money}}',
+      above: 'Above the usual {{price, money}}',
+    },
+    watch: 'Watch this ad',
+    watching: 'You will hear if it gets cheaper or is sold',
+    signInToWatch: 'Sign in to hear if it gets cheaper',
   },
 
   conversationPage: {
@@ -998,6 +1022,7 @@ export const en = {
     priceGuide: 'Price guide',
     priceGuideNote:
       'Middle prices, without delivery. Each seller counts once. A sold price needs three deals between different people in the last year.',
+    copies: { one: '{{count, number}} copy', other: '{{count, number}} copies' },
   },
 
   legalPage: { version: 'Version {{version}}', cannotOpen: 'No app can open {{url}}' },
@@ -1064,6 +1089,7 @@ export const en = {
       resume: { one: '{{count}} ad is live again', other: '{{count}} ads are live again' },
       delete: { one: '{{count}} ad deleted', other: '{{count}} ads deleted' },
     },
+    watchers: '{{count}} watching',
   },
 
   offersPage: {
@@ -1105,7 +1131,6 @@ export const en = {
     mailOff: 'E-mail alerts are off, so no mail will come when these games are listed.',
     turnMailOn: 'Turn on e-mail alerts',
     alerts: 'Alerts',
-    alertsFor: 'Alerts for {{name}}',
     edit: 'Edit {{name}}',
     remove: 'Remove {{name}}',
     removed: 'Removed {{title}}',
@@ -1125,10 +1150,23 @@ export const en = {
       skipped: 'Not e-mailed',
       consent: 'Not e-mailed: alerts were off',
       digest: 'Kept for the morning digest',
+      queued: 'The e-mail is on its way',
+      inDigest: 'E-mailed in the digest',
     },
     regionHint: 'Only ads that name this region will match',
     listTooLong: 'A wishlist holds {{max}} games, so the end of your list was not read',
     addSeveral: { one: 'Add {{count}} game', other: 'Add {{count}} games' },
+    section: { onSale: 'On sale now', searches: 'Saved searches', watched: 'Watched ads', waiting: 'Not on sale yet' },
+    alertsOff: 'alerts off',
+    allAds: 'All ads',
+    savedPlace: 'Saved location',
+    newAds: { one: '{{count, number}} new ad', other: '{{count, number}} new ads' },
+    noNewAds: 'No new ads',
+    countFromHome: 'Count from {{town}} instead',
+    removeIt: 'Remove',
+    fromSearch: 'Saved search',
+    otherGameNow: 'The ad for {{title}} is now for another game',
+    wasSold: '{{title}}, which you watched, has been sold',
   },
 
   wizardPage: {
@@ -1248,6 +1286,7 @@ export const en = {
     noUsualPrices: 'None of these games has a usual price yet',
     restKept: 'One pass takes {{max}} games. The rest of your list is kept for the next',
     addRest: 'Add the rest of the list',
+    openToOffers: 'Open to offers',
   },
 
   moderationPage: {
@@ -1508,6 +1547,7 @@ export const en = {
       wish: 'This wishlist item does not exist, or is no longer available',
       rating: 'This rating does not exist, or is no longer available',
       picture: 'There is no such picture',
+      search: 'This saved search does not exist, or is no longer available',
     },
     signIn: 'Sign in to continue',
     onlyModerators: 'Only moderators can do this',
@@ -1657,6 +1697,9 @@ export const en = {
     alreadySent: 'The parcel has already been sent',
     picturesBusy: 'Many pictures are being fetched. Try again in a moment',
     swapHasNoPrice: 'This ad is for exchange only, so it has no price',
+    searchesFull: 'You can save {{max}} searches at most. Remove one first',
+    watchesFull: 'You can watch {{max}} ads at most. Remove one first',
+    watchOwn: 'This ad is your own',
   },
 
   answer: {
@@ -1754,9 +1797,7 @@ If you did not ask for it, ignore this message.`,
       push: '{{name}} has written to you',
     },
     alert: {
-      subject: '{{title}} is for sale: {{price}}',
       aWishedGame: 'A game that you want',
-      opening: 'A game on your wishlist is for sale.',
       digest: {
         subject: {
           one: '{{count}} more ad for games on your wishlist',
@@ -1771,6 +1812,17 @@ If you did not ask for it, ignore this message.`,
       see: 'See the ad',
       wishlist: 'Your wishlist',
       stop: 'Stop these e-mails',
+      subject: {
+        listed: '{{title}} is for sale: {{price}}',
+        cheaper: '{{title}} is now cheaper: {{price}}',
+        sold: '{{title}} has been sold',
+      },
+      opening: {
+        wish: 'A game on your wishlist is for sale.',
+        search: 'Your saved search has a new ad.',
+        cheaper: 'An ad that you watch has a lower price.',
+        sold: 'An ad that you watch has been sold.',
+      },
     },
     unsubscribe: {
       question: {
@@ -2015,7 +2067,7 @@ When these terms change, so does the version below. We record the version that y
 - **Offers and messages** are for you and the other side. Moderators can read a conversation, and see its photos, only if it was reported.
 - **A postal address or a meeting place** is for the other side of that deal alone. It is erased when the deal is called off, and 30 days after it is complete.
 - **What has happened** in your conversations and on your wishlist, and whether you have seen it, is for you alone. The other side sees the steps of your deal.
-- **Your wishlist, alerts and blocks** are for you alone, with one exception: while you have an ad that takes any game in exchange, a member with whom it makes an exchange match sees that you want their game. They see no other part of your wishlist. Moderators see the game titles that you ask for or add.
+- **Your wishlist, alerts and blocks**, with your saved searches and watched ads, are for you alone, with one exception: while you have an ad that takes any game in exchange, a member with whom it makes an exchange match sees that you want their game. They see no other part of your wishlist. A seller sees how many watch their ad. Moderators see the game titles that you ask for or add.
 - **Reports:** who made one (a visitor’s address), the reason, the note, and a copy of what was reported. They are for moderators. The person reported is never told who it was.
 - **Moderators’ decisions**, with who made each and why.
 
@@ -2029,7 +2081,7 @@ other checks.
 ## Your device
 
 If you allow it, your position is rounded to about a kilometre and sent with your requests, to work out distances. It is
-never stored. Your session, profile, language, drafts, filters, unsent messages, your latest conversations and the last ads that you browsed are kept on
+stored only with a search or wish that you save with a distance. Your session, profile, language, drafts, filters, unsent messages, your latest conversations and the last ads that you browsed are kept on
 your device. We set no cookies.
 
 Our logs hold no e-mail or network address. To limit how often requests are made, we count them under a keyed hash of

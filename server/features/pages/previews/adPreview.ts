@@ -2,7 +2,6 @@ import type { Context } from '#server/context';
 import { readAd } from '#server/features/ads/read';
 import { markup, type Markup } from '#server/features/pages/markup';
 import { VISITOR } from '#server/infra/http/access';
-import { handoversOf } from '#src/utils/rules/ad/adTerms';
 import type { Ad } from '#src/utils/rules/ad/adViews';
 import { adStateNote, conditionOn, copyFacts, priceText } from '#src/utils/rules/ad/adWording';
 import { adPath } from '#src/utils/rules/core/pagePaths';
@@ -60,23 +59,25 @@ function adView(t: Translator, ad: Ad): Markup {
   const condition = conditionOn(t, platformId, ad.condition);
   const terms = [
     [condition.label, condition.hint],
-    [dotted(...handoversOf(ad).map(handover => t(`method.${handover}`))), ad.town],
+    [ad.sellerName, ad.town],
   ];
-  const stageShape = gallery.length === 0 && slides.length > 0 ? 'screenshot' : 'photo';
-  return markup`<div class="columns">
-<div class="gallery">
-<div class="stage ${stageShape}">${slides.length > 0 ? picture(slides[0]) : cover(ad.coverUrl)}</div>
+  const stageShape = gallery.length === 0 ? 'screenshot' : 'photo';
+  const pictures = markup`<div class="gallery">
+<div class="stage ${stageShape}">${slides.length > 0 && picture(slides[0])}</div>
 ${slides.length > 1 && markup`<div class="thumbnails">${slides.map(() => markup`<span></span>`)}</div>`}
-</div>
+</div>`;
+  return markup`<div class="columns ${slides.length === 0 && 'plain'}">
+${slides.length > 0 ? pictures : cover(ad.coverUrl)}
 <div class="details">
-<div class="summary">${slides.length > 0 && cover(ad.coverUrl)}<div>
+<div class="summary">${cover(ad.coverUrl)}<div>
 ${state && markup`<p class="badge">${state}</p>`}
 <h1>${game.title}</h1>
 <p class="muted">${dotted(platformName(t, platformId, 'name'), game.releaseYear, ad.edition)}</p>
 <p class="price">${priceText(t, ad)}</p>
+${ad.price !== null && markup`<p class="muted">&nbsp;</p>`}
 </div></div>
-<div class="buttons"><span></span><span></span><span></span></div>
 <dl>${terms.map(([term, detail]) => markup`<dt>${term}</dt><dd class="muted">${detail}</dd>`)}</dl>
+<div class="buttons"><span></span><span></span><span></span></div>
 </div>
 </div>`;
 }

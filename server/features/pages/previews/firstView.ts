@@ -2,13 +2,13 @@
 import { type Markup, markup } from '#server/features/pages/markup';
 import { SITE } from '#src/utils/rules/core/site';
 
-export function firstView(content: Markup): Markup {
-  return markup`<div id="first-view"><header><a href="/">${SITE.name}</a></header><main>${content}</main></div>`;
+export function firstView(content: Markup, kind: 'record' | 'browse' = 'record'): Markup {
+  return markup`<div id="first-view" class="${kind}"><header><a href="/">${SITE.name}</a></header><main>${content}</main></div>`;
 }
 
 /** Its box has a size of its own, so the text never waits or moves for it. */
 export function picture(url: string): Markup {
-  return markup`<img src="${url}" alt="" referrerpolicy="no-referrer" fetchpriority="low">`;
+  return markup`<img src="${url}" alt="" referrerpolicy="no-referrer" fetchpriority="low" loading="lazy">`;
 }
 
 export function cover(url: string | null): Markup {

@@ -204,13 +204,24 @@ export const TRADE_SECTIONS = {
     const wishes = db
       .selectFrom('wishes')
       .select(['id', 'gameId', gameTitle('wishes.gameId').as('title'), 'platformId'])
-      .select(['maxPrice', 'maxKm', 'region', 'boxedOnly', 'alertsOn', 'createdAt']);
+      .select(['maxPrice', 'maxKm', 'nearLat', 'nearLng', 'nearName', 'region', 'boxedOnly', 'alertsOn', 'createdAt']);
     return walk(wishes.where('userId', '=', member.id), 'wishes.id');
+  },
+  savedSearches({ db }, member) {
+    const searches = db.selectFrom('searches').select(['id', 'terms', 'seenAt', 'createdAt']);
+    return walk(searches.where('userId', '=', member.id), 'searches.id');
+  },
+  watchedAds({ db }, member) {
+    const watches = db
+      .selectFrom('watches')
+      .select(['id', 'adId', adTitle('watches.adId').as('title'), 'price', 'createdAt']);
+    return walk(watches.where('userId', '=', member.id), 'watches.id');
   },
   alerts({ db }, member) {
     const alerts = db
       .selectFrom('alerts')
-      .select(['id', 'wishId', 'adId', adTitle('alerts.adId').as('title'), 'status', 'reason', 'awaitsDigest', 'at']);
+      .select(['id', 'about', 'itemId', 'adId', 'gameId', gameTitle('alerts.gameId').as('title')])
+      .select(['status', 'reason', 'awaitsDigest', 'at']);
     return walk(alerts.where('userId', '=', member.id), 'alerts.id');
   },
   gameRequests({ db }, member) {

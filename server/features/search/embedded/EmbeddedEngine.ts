@@ -5,7 +5,7 @@ import { PLATFORM_IDS } from '#src/utils/rules/game/platforms';
 import type { GameQuery } from '#src/utils/rules/search/searchInput';
 import { PLATFORM_SHIFT } from './AdIndex';
 import { textCriteria, understandForAds, type TextCriteria } from './adText';
-import { findAds } from './findAds';
+import { countAds, findAds } from './findAds';
 import { findGames } from './findGames';
 import type { FoundGames } from './GameRanks';
 import { Mirror } from './Mirror';
@@ -75,6 +75,10 @@ export class EmbeddedEngine implements SearchEngine {
         const found = meaning.isUnknown ? [] : findAds(ads, query, criteria, now);
         const { traits } = ads.columns;
         return found.map(({ key, id }) => ({ key, id, platformId: PLATFORM_IDS[traits[id] >> PLATFORM_SHIFT] }));
+      },
+      async count(query) {
+        const { meaning, criteria } = matched();
+        return meaning.isUnknown ? 0 : countAds(ads, query, criteria, now);
       },
       meaning: async () => (first ?? matched()).meaning,
       async likeliestGame() {

@@ -10,6 +10,7 @@ import { kindsPassing } from './copyKinds';
 import { cheapestSource } from './plan';
 import { scan, type Criteria } from './scan';
 import { sourceOf, unionOf, type Source } from './Source';
+import { Tally } from './Tally';
 
 /** The ids and sort keys of one page of ads, and of one more if there is one. */
 export function findAds(ads: AdIndex, query: AdSearch, text: TextCriteria | null, now: number): Cursor[] {
@@ -30,23 +31,37 @@ export function findAds(ads: AdIndex, query: AdSearch, text: TextCriteria | null
   return found.slice(0, PAGE_PROBE);
 }
 
-function findAmong(ads: AdIndex, query: AdSearch, criteria: Criteria, byText: Source[]): Cursor[] {
+export function countAds(ads: AdIndex, asked: AdSearch, text: TextCriteria | null, now: number): number {
+  const query = { ...asked, sort: undefined };
+  const [area] = areasToTry(query);
+  const tally = new Tally();
+  const sources = sourcesOf(ads, query, text ? [unionOf(text.sources)] : []);
+  collect(ads, { ...criteriaOf(query, text, now), area }, sources, tally);
+  return tally.ids.size;
+}
+
+function sourcesOf(ads: AdIndex, query: AdSearch, byText: Source[]): Source[] {
   const filtered = [...byText];
   if (query.gameId) filtered.push(ads.ofGames([query.gameId]));
   if (query.platforms?.length)
     filtered.push(sourceOf([...new Set(query.platforms)].map(platform => ads.byPlatform(platform))));
+  return filtered;
+}
 
-  const within = (area: Criteria['area']): Shortlist => {
-    const inArea = { ...criteria, area };
-    const best = new Shortlist(query.cursor);
-    const near = area && (criteria.sortBy === 'distance' ? ads.grid.spotBySpot(area, best) : ads.grid.cellByCell(area));
-    const source = cheapestSource(ads, inArea, near ? [...filtered, near] : filtered);
-    for (const list of source.lists()) scan(ads, list, inArea, best);
-    return best;
-  };
+function collect(ads: AdIndex, criteria: Criteria, filtered: Source[], best: Shortlist): Shortlist {
+  const { area } = criteria;
+  const near = area && (criteria.sortBy === 'distance' ? ads.grid.spotBySpot(area, best) : ads.grid.cellByCell(area));
+  const source = cheapestSource(ads, criteria, near ? [...filtered, near] : filtered);
+  for (const list of source.lists()) scan(ads, list, criteria, best);
+  return best;
+}
 
+function findAmong(ads: AdIndex, query: AdSearch, criteria: Criteria, byText: Source[]): Cursor[] {
+  const filtered = sourcesOf(ads, query, byText);
   let found: Cursor[] = [];
-  for (const area of areasToTry(query)) if (found.length < PAGE_PROBE) found = within(area).entries;
+  for (const area of areasToTry(query))
+    if (found.length < PAGE_PROBE)
+      found = collect(ads, { ...criteria, area }, filtered, new Shortlist(query.cursor)).entries;
   return found;
 }
 

@@ -7,7 +7,7 @@ import { FollowedIndex } from '#server/infra/opensearch/FollowedIndex';
 import { Follower } from '#server/infra/opensearch/Follower';
 import type { GameQuery } from '#src/utils/rules/search/searchInput';
 import { checkAddress, openFeeds, type Feeds } from './feeds';
-import { findAds } from './findAds';
+import { countAds, findAds } from './findAds';
 import type { AdText, Indexes, Titles } from './textSeam';
 import { openTitles } from './titles/openTitles';
 
@@ -73,6 +73,7 @@ export class OpenSearchEngine implements SearchEngine {
     };
     return {
       run: query => withText(meant => findAds(this.indexes.ads, query, meant, now)),
+      count: query => withText(meant => countAds(this.indexes.ads, query, meant, now)),
       meaning: () => withText(meant => meant ?? { isUnknown: false }),
       likeliestGame: () => withText(meant => meant?.likeliestGame()),
     };

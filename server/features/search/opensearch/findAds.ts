@@ -4,6 +4,7 @@ import {
   DISTANCE_SCALE,
   FAR_FUTURE,
   keyRanges,
+  MOST_COUNTED,
   SORT_KEYS,
   type Area,
 } from '#server/features/search/adKeys';
@@ -39,23 +40,15 @@ export async function findAds(
   text: AdText | null,
   now: number,
 ): Promise<FoundAd[]> {
-  if (text && (text.isUnknown || !text.clauses.some(Boolean))) return [];
-  const { cursor, position, notSellers } = query;
+  if (fitsNothing(text)) return [];
+  const { cursor } = query;
   const isByCloseness = text?.reading?.aboutTitle && !query.sort;
-  const filters = filtersOf(query, now);
-  if (text && !isByCloseness) filters.push(anyOf(text.clauses.filter(clause => clause !== null)));
 
   let found: FoundAd[] = [];
   for (const area of areasToTry(query)) {
     const order = isByCloseness ? byCloseness(text.clauses) : byKey(query, area);
     const { hits } = await index.search({
-      query: {
-        bool: {
-          must: order.scoring,
-          filter: area && position ? [...filters, ...within(position, area)] : filters,
-          must_not: notSellers.length > 0 ? { terms: { sellerId: notSellers } } : undefined,
-        },
-      },
+      query: { bool: { must: order.scoring, ...conditionsOf(query, isByCloseness ? null : text, area, now) } },
       sort: [...order.sort, { id: 'desc' }],
       search_after: cursor && [...order.valuesOf(cursor.key), cursor.id],
       size: PAGE_PROBE,
@@ -72,8 +65,40 @@ export async function findAds(
   return found;
 }
 
+export async function countAds(
+  index: FollowedIndex,
+  query: AdSearch,
+  text: AdText | null,
+  now: number,
+): Promise<number> {
+  if (fitsNothing(text)) return 0;
+  const [area] = areasToTry({ ...query, sort: undefined });
+  const { hits } = await index.search({
+    query: { bool: conditionsOf(query, text, area, now) },
+    size: 0,
+    track_total_hits: MOST_COUNTED + 1,
+  });
+  return hits.total?.value ?? 0;
+}
+
+function fitsNothing(text: AdText | null): boolean {
+  return text !== null && (text.isUnknown || !text.clauses.some(Boolean));
+}
+
+function conditionsOf(query: AdSearch, text: AdText | null, area: Area | null, now: number): object {
+  const { position, notSellers } = query;
+  return {
+    filter: [
+      ...filtersOf(query, now),
+      ...(text ? [anyOf(text.clauses.filter(clause => clause !== null))] : []),
+      ...(area && position ? within(position, area) : []),
+    ],
+    must_not: notSellers.length > 0 ? { terms: { sellerId: notSellers } } : undefined,
+  };
+}
+
 function filtersOf(query: AdSearch, now: number): Clause[] {
-  const { gameId, platforms, methods, priceMin, priceMax, posted } = query;
+  const { gameId, platforms, methods, priceMin, priceMax, posted, postedAfter } = query;
   const { lowestPrice, highestPrice, highestAge } = keyRanges(query, now);
   const filters: Clause[] = [];
   if (gameId) filters.push({ term: { gameId } });
@@ -81,7 +106,7 @@ function filtersOf(query: AdSearch, now: number): Clause[] {
   if (methods?.length) filters.push(anyOf([...new Set(methods)].map(method => ({ term: { methods: method } }))));
   if ((priceMin ?? priceMax) !== null) filters.push({ range: { price: { gte: lowestPrice, lte: highestPrice } } });
   for (const [key, values] of copyFilters(query)) filters.push({ terms: { [key]: values } });
-  if (posted) filters.push({ range: { age: { lte: highestAge } } });
+  if (posted || postedAfter) filters.push({ range: { age: { lte: highestAge } } });
   return filters;
 }
 

@@ -15,7 +15,10 @@ export function hasAnyOf(mask: number, wants: number[]): boolean {
 }
 
 /** The words that an ad's game and edition must have between them. */
-export function neededOn(platform: PlatformId, { platforms, aboutTitle, needed }: Reading): number {
+export function neededOn(
+  platform: PlatformId,
+  { platforms, aboutTitle, needed }: Pick<Reading, 'platforms' | 'aboutTitle' | 'needed'>,
+): number {
   return platforms.includes(platform) ? aboutTitle : needed;
 }
 

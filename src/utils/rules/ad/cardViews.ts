@@ -44,6 +44,7 @@ export const myCardView = cardView.extend({
   pendingOffers: z.number(),
   /** How many wishlists have its game, on its platform or on any. */
   wantedBy: z.number(),
+  watchers: z.number(),
   ...expiryView.shape,
 });
 export type MyCard = z.output<typeof myCardView>;

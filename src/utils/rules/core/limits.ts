@@ -23,6 +23,8 @@ export const LIMITS = {
   maxNameLength: 30,
   titleLength: 300,
   queryLength: 300,
+  savedSearches: 20,
+  watchedAds: 200,
   wishlistItems: 100,
   blocks: 1_000,
   alertsPerDay: 10,

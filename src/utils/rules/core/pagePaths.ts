@@ -29,8 +29,8 @@ export function adPath(id: string): string {
   return PAGE_PATHS.Ad.replace(':id', id);
 }
 
-export function gamePath(id: string): string {
-  return PAGE_PATHS.Game.replace(':id', id);
+export function gamePath(id: string, platformId?: string | null): string {
+  return PAGE_PATHS.Game.replace(':id', id) + (platformId ? `?platform=${platformId}` : '');
 }
 
 export function memberPath(id: string): string {

@@ -61,3 +61,6 @@ export const PLATFORMS_BY_DEMAND = [...new Set([...MOST_TRADED, ...PLATFORM_IDS]
 export function platformName(t: Translator, id: PlatformId, length: 'short' | 'name' = 'short'): string {
   return id === 'other' ? t('game.otherConsole') : PLATFORMS[id][length];
 }
+
+/** Those that show before “More platforms”. */
+export const USUAL_PLATFORMS = PLATFORMS_BY_DEMAND.slice(0, 10);

@@ -24,9 +24,9 @@ export const queryText = z
   .max(LIMITS.queryLength, saying('invalid.tooLong', { max: LIMITS.queryLength }))
   .default('');
 
-function numberField(min: number, max: number): z.ZodOptional<z.ZodType<number>> {
+function numberField(min: number, max: number): z.ZodType<number> {
   const message = saying('invalid.numberRange', { min, max });
-  return z.coerce.number(message).min(min, message).max(max, message).optional();
+  return z.coerce.number(message).min(min, message).max(max, message);
 }
 
 function listField<Value extends string>(values: readonly Value[]): z.ZodOptional<z.ZodType<Value[]>> {
@@ -43,7 +43,10 @@ function listField<Value extends string>(values: readonly Value[]): z.ZodOptiona
     .optional();
 }
 
-export const positionFields = { lat: numberField(-90, 90), lng: numberField(-180, 180) };
+export const [latitude, longitude] = [numberField(-90, 90), numberField(-180, 180)];
+export const positionFields = { lat: latitude.optional(), lng: longitude.optional() };
+/** What the member calls a position. Empty for a device's. */
+export const placeLabel = textField(LIMITS.titleLength, cleanLine).default('');
 
 export const viewerQuery = z.object(positionFields).transform(({ lat, lng }) => ({ position: positionOf(lat, lng) }));
 
@@ -58,14 +61,14 @@ export const adQuery = z
     priceMin: moneyField,
     priceMax: moneyField,
     ...positionFields,
-    maxKm: numberField(0, 25_000),
+    maxKm: numberField(0, 25_000).optional(),
     posted: oneOf(POSTED_IDS).optional(),
     platforms: listField(PLATFORM_IDS),
     methods: listField(METHOD_IDS),
     regions: listField(REGIONS),
     conditions: listField(CONDITION_IDS),
     /** It leaves out the ads without a rating. */
-    maxAge: numberField(0, 120),
+    maxAge: numberField(0, 120).optional(),
     /** Without one, the closest titles come first, and then the newest. */
     sort: oneOf(SORTS).optional(),
     cursor: cursorField,

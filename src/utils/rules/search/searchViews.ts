@@ -50,7 +50,13 @@ export const adPageView = searchPage.extend({
   items: z.array(cardView),
   /** The edition that was typed, if no copy has it. The items are then the game's other copies. */
   missingEdition: z.string().optional(),
+  /** With `gameId`: the sellers' names, by the ad's id. */
+  sellerNames: z.record(z.string(), z.string()).optional(),
   /** On a first page with no items. */
   miss: missView.optional(),
 });
 export type AdPage = z.output<typeof adPageView>;
+
+/** `more` says that counting stopped there. */
+export const foundCountView = z.object({ count: z.number(), more: z.literal(true).optional() });
+export type FoundCount = z.output<typeof foundCountView>;

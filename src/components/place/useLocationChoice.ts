@@ -27,8 +27,8 @@ export function useLocationChoice(saved: ViewerLocation | null): LocationChoice 
     async askDevice() {
       setDevice('locating');
       const position = await locate();
-      setDevice(position ? 'unasked' : 'refused');
-      if (position) setKnown(deviceLocation(position));
+      setDevice(typeof position === 'string' ? 'refused' : 'unasked');
+      if (typeof position !== 'string') setKnown(deviceLocation(position));
     },
     forget: () => setKnown(null),
     async resolve() {

@@ -1,0 +1,3 @@
+export { FiltersSheet } from './FiltersSheet';
+export { NoAds } from './NoAds';
+export { SaveSearch } from './SaveSearch';
