@@ -50,10 +50,14 @@ function* rowsOf(text: string, delimiter?: string): Generator<{ text: string; of
 /** `text` has plain line ends. */
 export function* listRows(text: string): Generator<ListRow> {
   let header: Header | null = null;
-  for (const { cells, ...row } of rowsOf(text, delimiterOf(text))) {
+  const delimiter = delimiterOf(text);
+  const isTable = delimiter && text.split('\n', LINES_SEARCHED).some(line => readHeader(cellsOf(line, delimiter)));
+  for (const { cells, ...row } of rowsOf(text, delimiter)) {
     const asHeader = readHeader(cells);
     header = asHeader ?? header;
     if (asHeader) yield { ...row, readings: [], looksLikeProse: false, isHeader: true };
-    else yield { ...row, ...(header ? readTableRow(header, cells) : readListLine(cells.join('\t'))) };
+    else if (header) yield { ...row, ...readTableRow(header, cells) };
+    // What stands above a header is most likely the table's title.
+    else yield { ...row, ...readListLine(cells.join('\t')), ...(isTable && { looksLikeProse: true }) };
   }
 }

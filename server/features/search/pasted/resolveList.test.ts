@@ -24,6 +24,17 @@ test.each([
   expect(await rowsOf(header, row)).toEqual([['Super Metroid', 'snes', 'disc_only', 45, true]]);
 });
 
+test('a price cell is read whole or not at all', async () => {
+  const cells = ['1 250,00', '4.55E+01', '10-15 €', '20 € (NP 60 €)'];
+  const rows = await rowsOf('sep=;', 'Stock list', 'Title;Price', ...cells.map(cell => `Bloodborne;${cell}`));
+  expect(rows.map(row => row.slice(3))).toEqual([
+    [1250, true],
+    [null, false],
+    [null, false],
+    [20, true],
+  ]);
+});
+
 test('a note is read with its bullets, numbers, headings and counts', async () => {
   const { items, skipped, rest } = await resolve(
     [

@@ -167,3 +167,8 @@ export function tokensIn(line: string): Token[] {
   }
   return tokens;
 }
+
+/** The rest of the line. */
+export function withoutTokens(line: string, tokens: Token[]): string {
+  return tokens.reduceRight((rest, { start, end }) => `${rest.slice(0, start)} ${rest.slice(end)}`, line);
+}

@@ -1,5 +1,5 @@
 import { platformNamed } from '#src/utils/rules/game/platformNames';
-import { tokensIn, type LineFacts } from './lineTokens';
+import { tokensIn, withoutTokens, type LineFacts } from './lineTokens';
 import { factsOf, readListLine, type ListLine } from './listLine';
 
 // Reads a table by its header row.
@@ -36,6 +36,16 @@ export function readHeader(cells: string[]): Header | null {
   return { columns, isInOtherMoney: /[£$]|gbp|usd|chf/.test(names[columns.indexOf('price')] ?? '') };
 }
 
+/** Nothing, unless every digit is accounted for. In a cell of its own, a space can part the thousands. */
+function priceIn(cell: string): LineFacts[] {
+  const text = cell.normalize('NFKC').replace(/(?<=^\D*\d) (?=\d{3}(?!\d))/, '');
+  if (/^[\d.,]+$/.test(text)) return [{ price: text }];
+  const tokens = tokensIn(text);
+  return /\d/.test(withoutTokens(text, tokens)) || tokens.filter(token => token.price ?? token.number).length > 1
+    ? []
+    : tokens;
+}
+
 export function readTableRow({ columns, isInOtherMoney }: Header, cells: string[]): ListLine {
   const cell = (column: Column): string => cells[columns.indexOf(column)]?.trim() ?? '';
   const filled = cells.filter(each => each.trim());
@@ -47,11 +57,7 @@ export function readTableRow({ columns, isInOtherMoney }: Header, cells: string[
   }
   const withoutNumbers = (text: string): LineFacts[] => tokensIn(text).filter(token => !token.number && !token.price);
   const platform = platformNamed(cell('platform'));
-  const price = isInOtherMoney
-    ? []
-    : /^[\d.,]+$/.test(cell('price'))
-      ? [{ price: cell('price') }]
-      : tokensIn(cell('price'));
+  const price = isInOtherMoney ? [] : priceIn(cell('price'));
   const facts = factsOf([
     ...read(
       'platform',

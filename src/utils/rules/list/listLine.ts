@@ -1,5 +1,5 @@
 import { parseMoney } from '#src/utils/rules/core/money';
-import { tokensIn, type LineFacts, type Token } from './lineTokens';
+import { tokensIn, withoutTokens, type LineFacts, type Token } from './lineTokens';
 
 // Where a title ends cannot be told without the catalogue: "Bloodborne 15" has a price, and "Yakuza 0" has none. So a line
 // has several readings, and whoever knows the titles chooses.
@@ -85,8 +85,7 @@ export function readListLine(written: string): ListLine {
   const readings = starts.flatMap(start => readingsFrom(line, start, tokens));
   if (copies) for (const reading of readings) reading.copies = Number(copies[1]);
 
-  const others = tokens.reduceRight((rest, { start, end }) => `${rest.slice(0, start)} ${rest.slice(end)}`, line);
-  const isHeading = others.replace(GENERAL_WORDS, '') === '' && !tokens.some(token => token.price);
+  const isHeading = withoutTokens(line, tokens).replace(GENERAL_WORDS, '') === '' && !tokens.some(token => token.price);
   const { platforms, condition } = factsOf(tokens) ?? {};
   const shortest = readings[readings.length - 1]?.title ?? '';
   return {
