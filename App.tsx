@@ -12,11 +12,10 @@ import { TabBar } from './src/components/shell/TabBar';
 import { Toasts } from './src/components/shell/Toasts';
 import { BrowsePage } from './src/pages/browse/BrowsePage';
 import { KeyboardProvider } from './src/utils/device/keyboard';
-import { noteAddress, noteReady } from './src/utils/device/servedPage';
+import { noteAddress, noteReady, servedSiteName } from './src/utils/device/servedPage';
 import { useStartedStore } from './src/utils/hooks/useStartedStore';
 import { lazyPage, type LazyPage } from './src/utils/navigation/lazyPage';
 import { linking, type StackParams, type TabParams } from './src/utils/navigation/routes';
-import { SITE } from './src/utils/rules/core/site';
 import { useIsOffline } from './src/utils/state/store';
 import { DARK } from './src/utils/theme/tokens';
 import { useColors, useIsWide } from './src/utils/theme/useTheme';
@@ -90,7 +89,9 @@ export function App(): ReactNode {
             theme={theme}
             onReady={noteReady}
             onStateChange={state => state && noteAddress(() => getPathFromState(state, linking.config))}
-            documentTitle={{ formatter: options => `${isolate(options?.title ?? t('screen.Browse'))} · ${SITE.name}` }}
+            documentTitle={{
+              formatter: options => `${isolate(options?.title ?? t('screen.Browse'))} · ${servedSiteName}`,
+            }}
           >
             <Stack.Navigator
               // A browser measures a detached screen as 0 px, so a list under an ad would lose its rows and its place.

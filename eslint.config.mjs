@@ -14,11 +14,12 @@ const WITHOUT_READERS = [
   'src/utils/rules/list/{lineTokens,listLine,listColumns}.ts',
   'server/features/catalogue/{igdb/**,libretro/**,lists/**,open/**,lookalikes.ts,pacedFetch.ts}',
   'server/infra/http/download.ts',
+  'server/features/pages/ownIcons.ts',
   'server/features/places/{download,geonames,otherNames}.ts',
   'server/features/pages/legal/{pageFiles,pages}.ts',
   'server/features/search/**',
   'server/features/curation/joinGames.ts',
-  'server/infra/mail/{localMail,mailgun}.ts',
+  'server/infra/mail/{localMail,mailgun,smtp}.ts',
 ];
 
 const banned = (...rules) => ({

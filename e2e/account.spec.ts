@@ -64,6 +64,7 @@ test('an ended session leaves a public page in view, and clears the search and t
   const ad = await (await signUp(market, 'Ben')).publish();
   const page = await open('/?q=zelda', ana);
   await tap(page, 'Filters');
+  await tap(page, 'Change');
   await field(page, 'Postcode or town').fill('10115');
   await tap(page, SHOW_ADS);
   await expect(button(page, /10115/)).toBeVisible();

@@ -93,9 +93,12 @@ for (const viewport of [PHONE, DESKTOP])
     await expect(labels(page).first()).toBeVisible();
     const boxes = await page
       .locator('a[href^="/ad/"], a[target]')
-      .evaluateAll(all => all.slice(0, 18).map(link => link.getBoundingClientRect().toJSON()));
-    const wide = boxes.flatMap((box, index) => (box.width > boxes[0].width ? [index] : []));
-    expect(wide).toEqual([8, 17]);
+      .evaluateAll(all =>
+        all
+          .slice(0, 18)
+          .map(link => ({ ...link.getBoundingClientRect().toJSON(), isBanner: link.hasAttribute('target') })),
+      );
+    expect(boxes.flatMap((box, index) => (box.isBanner ? [index] : []))).toEqual([8, 17]);
     expect(boxes[8].left).toBe(boxes[0].left);
     expect(Math.abs(boxes[8].right - boxes[7].right)).toBeLessThan(4);
     expect(boxes[8].top).toBeGreaterThan(boxes[7].bottom);

@@ -1,4 +1,4 @@
-import { SAMPLE_PLAYER } from '#server/demo/samplePlayer';
+import { SAMPLE_PLAYER } from '#server/demo/demoMembers';
 import { cards, click, signIn, text } from './support/actions';
 import { LOOKS } from './support/looks';
 import { expect, test } from './support/test';
@@ -14,7 +14,7 @@ for (const { name, options, look } of LOOKS.slice(0, 1))
     await look(page, 'demo-wishlist');
     await expect.poll(() => market.output().split(`Mail to ${SAMPLE_PLAYER}`).length).toBeGreaterThan(5);
     await click(page.getByRole('tab', { name: 'Recent alerts' }));
-    await expect(text(page, /E-mailed$/)).toHaveCount(3);
+    await expect(text(page, /E-mailed$/)).toHaveCount(4);
     await look(page, 'demo-alerts');
 
     await click(page.getByRole('link', { name: /^\d+\+? match(es)?$/ }));

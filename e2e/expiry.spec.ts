@@ -26,7 +26,7 @@ test('the mail’s link leads through sign-in to Renew all, which lists the expi
   await signIn(page, market, 'ana@example.com');
   await expect(cards(page)).toHaveText([/Elden Ring.*Expired/, /Hades.*Expired/, /^Hades(?!.*Expired)/]);
   await tap(page, 'Renew all');
-  await expect(cards(page)).toHaveText([/^(?!.*Expired).*Elden Ring/, /1 pending offer.*Hades/]);
+  await expect(cards(page)).toHaveText([/^(?!.*Expired).*Elden Ring/, /Hades.*1 pending offer/]);
   await expect(button(page, 'Renew all')).toBeHidden();
   await expect(cards(await open('/'))).toHaveCount(2);
 });

@@ -1,6 +1,7 @@
 import { signUp } from '#server/testing/client';
 import { ask } from '#server/testing/messages';
 import { answer, cards, choose, click, deals, field, openDeal, tap, text } from './support/actions';
+import { myAds } from './support/actions';
 import { expect, test } from './support/test';
 
 const GERMAN_BROWSER = { locale: 'de-DE' };
@@ -46,7 +47,7 @@ test('a German lists, haggles and completes with an English buyer', async ({ mar
     await expect(text(seller, question)).toBeVisible();
   }
   await tap(seller, 'Einstellen');
-  await expect(cards(seller)).toContainText([/22,50\s€ VB.*Wie neu/]);
+  await expect(myAds(seller)).toContainText([/Wie neu.*22,50\s€ VB/]);
 
   const buyer = await open('/', await signUp(market, 'Ben'));
   await expect(cards(buyer)).toContainText([/22\.50 € or offer.*Like new/]);

@@ -29,7 +29,12 @@ test('the form says when codes are not going out, and when one has', async ({ da
   const mailgun = await startFakeService(() =>
     isRefusing ? { status: 401, body: 'Forbidden' } : { body: { message: 'Queued' } },
   );
-  const env = { MAILGUN_API_KEY: 'key', MAILGUN_DOMAIN: 'mg.example.com', MAILGUN_URL: mailgun.url };
+  const env = {
+    MAILGUN_API_KEY: 'key',
+    MAILGUN_DOMAIN: 'mg.example.com',
+    MAILGUN_URL: mailgun.url,
+    PUBLIC_URL: 'https://games.example',
+  };
   const market = await startServer(dataDir, { env });
   const page = await browser.newPage();
   try {

@@ -16,7 +16,8 @@ for (const width of [320, 800])
       await expect(page).toHaveURL('/account');
       await tap(page, 'Back');
       await expect(page).toHaveURL(path);
-      await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
+      const title = name === 'Browse' && width < 800 ? 'Game Classifieds' : name;
+      await expect(page.getByRole('heading', { name: title, level: 1 })).toBeVisible();
     }
   });
 
@@ -36,7 +37,7 @@ test('on a narrow phone, a long place gives way to the title and to Account', as
   await expect(button(page, 'Frankfurt am Main · 100 km')).toBeInViewport({ ratio: 1 });
   await expect(button(page, 'Account')).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole('dialog')).toBeHidden();
-  const title = page.getByRole('heading', { name: 'Browse' });
+  const title = page.getByRole('heading', { name: 'Game Classifieds' });
   expect(await title.evaluate(element => element.scrollWidth - element.clientWidth)).toBe(0);
   await page.screenshot({ path: 'test-results/screens/browse-320.png' });
 });

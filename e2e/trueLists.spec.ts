@@ -63,6 +63,7 @@ for (const leave of ['Sign out', 'Delete account'])
     const page = await open('/', await signUp(market, 'Cem'));
     await tap(page, 'Filters');
     await choose(page, '25 km');
+    await tap(page, 'Change');
     await setPostcode(page, '10115');
     await field(page, 'Search games').fill('hade');
     await expect(cards(page)).toHaveText([/Hades.*5 km/]);

@@ -228,15 +228,15 @@ test('a swipe removes and a nudge does not, and Undo brings the terms back', asy
   await expect(text(page, 'Removed Hades')).toBeVisible();
   await expect.poll(() => itemsOf(ben)).toMatchObject([{ game: { title: 'Bloodborne' } }]);
   await tap(page, 'Undo');
-  await expect(rows(page)).toHaveText([/Hades/, /Bloodborne/]);
-  expect((await itemsOf(ben))[0]).toMatchObject(terms);
+  await expect(rows(page)).toHaveText([/Bloodborne/, /Hades/]);
+  await expect.poll(async () => (await itemsOf(ben))[1]).toMatchObject(terms);
 
-  const { x, y } = await rows(page).first().boundingBox();
+  const { x, y } = await rows(page).last().boundingBox();
   await page.mouse.move(x + 200, y + 40);
   await page.mouse.down();
   await page.mouse.move(x + 240, y + 40, { steps: 10 });
   await page.mouse.up();
-  await flickLeft(rows(page).first());
+  await flickLeft(rows(page).last());
   await expect(page).toHaveURL('/wishlist');
   await expect(text(page, 'Removed Hades')).toBeVisible();
   await click(page.getByRole('link', { name: /Bloodborne/ }));

@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 import * as z from 'zod';
 import { version } from '#server/infra/version';
 import { pageMeantBy } from '#src/utils/rules/core/pagePaths';
-import { SITE } from '#src/utils/rules/core/site';
+import { iconPath } from '#src/utils/rules/core/site';
 import { metaView } from '#src/utils/rules/core/siteViews';
 import type { Context } from './context';
 import { adRoutes } from './features/ads/routes';
@@ -26,6 +26,7 @@ import { crawlingRoutes } from './features/pages/crawling/routes';
 import { loadLegalPages } from './features/pages/legal/pages';
 import { legalRoutes } from './features/pages/legal/routes';
 import { ownBanner } from './features/pages/ownBanner';
+import { ownIcons } from './features/pages/ownIcons';
 import { sendPage, serveWebApp } from './features/pages/webApp';
 import { Decoders } from './features/photos/Decoders';
 import { photoRoutes } from './features/photos/routes';
@@ -55,6 +56,7 @@ import { RecentActivity } from './infra/http/RecentActivity';
 import { provideContext } from './infra/http/requestContext';
 import type { Metrics } from './infra/metrics/Metrics';
 import { vapidKeys } from './infra/push/webPush';
+import { hasMailService } from './settings';
 
 const BODY_BYTES = 64 * 1024;
 
@@ -72,7 +74,7 @@ export async function buildApp(
   context: Context,
   { webRoot, logger, metrics, onRoute, searchEngine }: AppOptions = {},
 ): Promise<FastifyInstance> {
-  const { demo, fcm, mailgun, trustProxy, defaultLanguage } = context.settings;
+  const { demo, fcm, siteName, siteIcon, publicUrl, trustProxy, defaultLanguage } = context.settings;
   const legalPages = loadLegalPages(context.settings);
   const search = searchEngine ?? (await engineFor(context));
   const onError = errorHandler(context);
@@ -97,7 +99,9 @@ export async function buildApp(
     }
     throw new Refusal(404, 'refusal.noRoute');
   });
+  const isSecure = publicUrl?.toLowerCase().startsWith('https:');
   app.addHook('onRequest', (_request, reply, done) => {
+    if (isSecure) reply.header('strict-transport-security', 'max-age=31536000');
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
     done();
   });
@@ -109,7 +113,7 @@ export async function buildApp(
   const streams = new Streams(context);
   const push = { webKey: (await vapidKeys(context.db)).publicKey, hasFcm: fcm !== null };
   await limitRates(app, context, activity);
-  await serveOpenApi(app, { title: SITE.name, version });
+  await serveOpenApi(app, { title: siteName, version });
 
   api.get('/health', { config: PUBLIC, schema: { response: { 200: z.object({ status: z.string() }) } } }, async () => {
     if (!(await isAnswering(context.db))) throw new Refusal(503, 'refusal.unhealthy');
@@ -119,7 +123,9 @@ export async function buildApp(
     demo,
     defaultLanguage,
     push,
-    mailInTerminal: !mailgun,
+    siteName,
+    iconUrl: siteIcon && iconPath('any', 192),
+    mailInTerminal: !hasMailService(context.settings),
     banner: ownBanner(request.context),
     termsVersion: legalPages.terms[defaultLanguage].version,
   }));
@@ -155,6 +161,6 @@ export async function buildApp(
   pictureRoutes(api, context, file => decoders.cataloguePicture(file));
   // Loaded only here, since drawing brings the image library into this process.
   if (demo) (await import('#server/demo/routes')).demoRoutes(api, context);
-  if (webRoot) await serveWebApp(app, webRoot, search);
+  if (webRoot) await serveWebApp(app, webRoot, search, await ownIcons(siteIcon));
   return app;
 }

@@ -32,6 +32,9 @@ test('a fresh install has towns and the starter catalogue, and its demo stays ap
 });
 
 test.each([
+  [['serve'], { MAILGUN_API_KEY: 'key', MAILGUN_DOMAIN: 'mg.example.com' }, 'Set PUBLIC_URL'],
+  [['serve'], { SMTP_URL: 'smtp://127.0.0.1' }, 'MAIL_FROM must be set'],
+  [['serve'], { SITE_ICON: 'missing.png' }, 'SITE_ICON must name'],
   [['serve'], { MAILGUN_API_KEY: 'key' }, 'MAILGUN_DOMAIN must be set'],
   [['serve'], { MAILGUN_DOMAIN: 'mg.example.com' }, 'MAILGUN_API_KEY must be set'],
   [['serve'], { BANNER_IMAGE_URL: 'https://shop.example/a.png' }, 'BANNER_LINK_URL must be set'],
@@ -90,7 +93,13 @@ test('with Mailgun set, each request is logged as JSON, with no code, token, add
     mailgun.received.length === 1 ? { status: 500, body: { message: 'Oops' } } : { body: { message: 'Queued' } },
   );
   const market = await serve(prepared(), {
-    env: { LOG_LEVEL: '', MAILGUN_API_KEY: 'secret-key', MAILGUN_DOMAIN: 'mg.example.com', MAILGUN_URL: mailgun.url },
+    env: {
+      LOG_LEVEL: '',
+      MAILGUN_API_KEY: 'secret-key',
+      MAILGUN_DOMAIN: 'mg.example.com',
+      MAILGUN_URL: mailgun.url,
+      PUBLIC_URL: 'https://games.example',
+    },
   });
   await market.visitor.ok('POST', '/auth/code', { email: 'ana@example.com' });
   const [, code] = /(\d{6}) is your/.exec((await eventually(() => mailgun.received[1])).body)!;

@@ -47,6 +47,11 @@ program
     (await import('#server/commands/setup')).setup(settings(), country, pictures),
   );
 
+program
+  .command('check')
+  .description('try each configured service, and list what is missing before opening')
+  .action(async () => (await import('#server/commands/check')).check(settings()));
+
 const importing = program.command('import').description('add to the catalogue or the postcodes, or move a marketplace');
 importing
   .command('games')

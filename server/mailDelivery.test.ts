@@ -59,7 +59,7 @@ test('after a day’s stop, a queued offer mail is sent and a queued code is not
   expect(mailgun.taken).toMatchObject([{ to: 'ana@example.com', subject: expect.stringContaining('New offer') }]);
 });
 
-test('without PUBLIC_URL, mail caused by hide links to the running server', async () => {
+test('mail that a command causes has the server’s address, not the command’s', async () => {
   const { folder, members } = await folderWith(openShop);
   const market = await serve(folder, { env: mailgun.env });
   const ad = await on(market, members.seller).publish();
@@ -69,5 +69,5 @@ test('without PUBLIC_URL, mail caused by hide links to the running server', asyn
 
   const [mail] = mailgun.taken.filter(({ to }) => to === 'ben@example.com');
   expect(mail.text).toContain('taken down');
-  expect(mail.text.match(/http\S+/g)).toEqual([`${market.url}/conversation/${conversationId}`]);
+  expect(mail.text.match(/http\S+/g)).toEqual([`https://games.example/conversation/${conversationId}`]);
 });

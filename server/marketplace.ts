@@ -13,7 +13,7 @@ import { emptyTally } from './infra/text/tally';
 import { print, printError } from './infra/text/terminal';
 import { ownTurn } from './infra/turns';
 import { checkPhotoStore, photoStoreFor } from './photoStore';
-import type { Settings } from './settings';
+import { senderOf, type Settings } from './settings';
 
 const TRIES_WHILE_BUSY = 30;
 
@@ -92,8 +92,11 @@ async function setUp(context: Context): Promise<void> {
     await (await import('#server/upgrade/upgradePlaces')).upgradePlaces(context);
 }
 
-async function transportFor({ mailgun, dataDir }: Settings, show: (text: string) => void): Promise<Transport> {
-  return mailgun
-    ? (await import('#server/infra/mail/mailgun')).mailgunTransport(mailgun)
-    : localTransport(savedMailFolder(dataDir), show);
+async function transportFor(
+  { mailgun, smtp, dataDir, siteName }: Settings,
+  show: (text: string) => void,
+): Promise<Transport> {
+  if (mailgun) return (await import('#server/infra/mail/mailgun')).mailgunTransport(mailgun);
+  if (smtp) return (await import('#server/infra/mail/smtp')).smtpTransport(smtp);
+  return localTransport(savedMailFolder(dataDir), senderOf(siteName, 'no-reply@localhost'), show);
 }

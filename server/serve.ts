@@ -6,7 +6,7 @@ import type { Logger } from 'pino';
 import { buildApp } from './app';
 import type { Context } from './context';
 import { SAMPLE_MODERATOR } from './demo/sampleModerator';
-import { SAMPLE_PLAYER } from './demo/samplePlayer';
+import { SAMPLE_PLAYER } from './demo/demoMembers';
 import { legalNotes } from './features/pages/legal/pages';
 import { engineFor } from './features/search/engineFor';
 import { codeOf, UserError } from './infra/errors';
@@ -17,7 +17,7 @@ import { print } from './infra/text/terminal';
 import { jobsFor } from './jobs';
 import { addressOf, openMarketplace } from './marketplace';
 import type { Monitoring } from './monitoring';
-import type { Settings } from './settings';
+import { hasMailService, type Settings } from './settings';
 
 const WEB_ROOT = path.join(__dirname, '..', 'web');
 const SHUTDOWN_GRACE_MS = 20_000;
@@ -43,6 +43,8 @@ export async function serve(settings: Settings): Promise<void> {
 
 /** Starts the API, the web app and the job worker. `show` gets the greeting, and mail that has no service to go to. */
 export async function startServing(settings: Settings, logger: Logger, show: (text: string) => void): Promise<Serving> {
+  if (hasMailService(settings) && !settings.publicUrl)
+    throw new UserError('Set PUBLIC_URL to the address that members open, since the links in their mail lead there');
   let address = addressOf(settings);
   const opened = await openMarketplace(settings, { isServer: true, show });
   if (settings.demo) await (await import('#server/demo/setUp')).setUpDemo(opened);
@@ -92,16 +94,17 @@ async function closeServer(app: FastifyInstance, graceMs: number): Promise<void>
 }
 
 function greeting(settings: Settings, address: string): string {
-  const { demo, mailgun, dataDir, publicUrl } = settings;
+  const { demo, dataDir, siteName } = settings;
   return [
-    `Game Classifieds is running at ${address}`,
+    `${siteName} is running at ${address}`,
     demo && 'This is a demo: its ads and sellers are samples.',
     demo && `Sign in as ${SAMPLE_PLAYER} to get alerts, an offer and swap matches at once.`,
     demo && `To try moderation, report an ad, then sign in as ${SAMPLE_MODERATOR} and open Account, Moderation.`,
     `Data: ${dataDir}`,
     settings.databaseUrl && !settings.s3 && 'Photos are kept there, so a server on another machine needs S3_URL first.',
-    !mailgun && `Sign-in codes and other mail appear in this terminal, and in ${savedMailFolder(dataDir)}`,
-    mailgun && !publicUrl && `PUBLIC_URL is not set, so links in mail lead to ${address}`,
+    !hasMailService(settings) &&
+      `Sign-in codes and other mail appear in this terminal, and in ${savedMailFolder(dataDir)}`,
+
     ...legalNotes(settings),
   ]
     .filter(Boolean)

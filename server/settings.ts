@@ -1,5 +1,6 @@
 import path from 'node:path';
 import * as z from 'zod';
+import { DEFAULT_SITE_NAME } from '#src/utils/rules/core/site';
 import type { Language } from '#src/utils/text/catalogues';
 import { firstSpoken, LANGUAGES } from '#src/utils/text/translator';
 import { UserError } from './infra/errors';
@@ -27,7 +28,13 @@ export interface MetricsSettings {
   port: number;
 }
 
+export interface SmtpSettings {
+  url: string;
+  from: string;
+}
+
 export interface MailgunSettings {
+  from: string;
   key: string;
   domain: string;
   url: string;
@@ -51,6 +58,9 @@ export interface Settings {
   host: string;
   port: number;
   publicUrl: string | null;
+  siteName: string;
+  /** The path of the operator's own picture. */
+  siteIcon: string | null;
   /** For whoever asks for none that we speak. */
   defaultLanguage: Language;
   logLevel: LogLevel;
@@ -60,6 +70,7 @@ export interface Settings {
   bonsaiUrl: string | null;
   s3: S3Settings | null;
   mailgun: MailgunSettings | null;
+  smtp: SmtpSettings | null;
   igdb: IgdbSettings | null;
   geonamesUrl: string;
   openSources: OpenSources;
@@ -102,6 +113,11 @@ const environment = z.object({
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: port.optional(),
   PUBLIC_URL: address.optional(),
+  SITE_NAME: z
+    .string()
+    .regex(/^\P{Cc}{1,40}$/u, 'must be one line of up to 40 characters')
+    .default(DEFAULT_SITE_NAME),
+  SITE_ICON: z.string().optional(),
   TRUST_PROXY: z
     .string()
     .regex(/^(true|false|\d+|[\da-f]*[.:][\da-f.:/, ]+)$/i, 'must be true, a number of proxies, or their addresses')
@@ -127,6 +143,16 @@ const environment = z.object({
   MAILGUN_API_KEY: z.string().optional(),
   MAILGUN_DOMAIN: z.string().optional(),
   MAILGUN_URL: address.optional(),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, error: 'must be an address that starts with smtp:// or smtps://' })
+    .optional(),
+  MAIL_FROM: z
+    .string()
+    .regex(
+      /^([^\s<>@]+@[^\s<>@]+|[^\p{Cc}<>]*<[^\s<>@]+@[^\s<>@]+>)$/u,
+      'must be an e-mail address, or a name with one in <>',
+    )
+    .optional(),
   IGDB_CLIENT_ID: z.string().optional(),
   IGDB_CLIENT_SECRET: z.string().optional(),
   IGDB_URL: address.default('https://api.igdb.com'),
@@ -166,6 +192,8 @@ export function readSettings(variables: NodeJS.ProcessEnv, { demo = false }: { d
     host: env.HOST,
     port: env.PORT,
     publicUrl: env.PUBLIC_URL ?? null,
+    siteName: env.SITE_NAME,
+    siteIcon: env.SITE_ICON ? path.resolve(env.SITE_ICON) : null,
     defaultLanguage: env.DEFAULT_LANGUAGE,
     // The demo's terminal is where its visitors read their codes.
     logLevel: env.LOG_LEVEL ?? (demo ? 'warn' : 'info'),
@@ -176,6 +204,7 @@ export function readSettings(variables: NodeJS.ProcessEnv, { demo = false }: { d
     bonsaiUrl: demo ? null : (env.BONSAI_URL ?? null),
     s3: demo ? null : s3Settings(env),
     mailgun: demo ? null : mailgunSettings(env),
+    smtp: demo ? null : smtpSettings(env),
     igdb: igdbSettings(env),
     geonamesUrl: env.GEONAMES_URL,
     openSources: {
@@ -217,7 +246,25 @@ function metricsSettings({ METRICS_HOST, METRICS_PORT, PORT }: Environment): Met
 function mailgunSettings(env: Environment): MailgunSettings | null {
   if (!env.MAILGUN_API_KEY && !env.MAILGUN_DOMAIN && !env.MAILGUN_URL) return null;
   const [key, domain] = requireAll(env, 'Mailgun', ['MAILGUN_API_KEY', 'MAILGUN_DOMAIN']);
-  return { key, domain, url: env.MAILGUN_URL?.replace(/\/v3$/, '') ?? 'https://api.mailgun.net' };
+  const from = senderOf(env.SITE_NAME, env.MAIL_FROM ?? `no-reply@${domain}`);
+  return { key, domain, from, url: env.MAILGUN_URL?.replace(/\/v3$/, '') ?? 'https://api.mailgun.net' };
+}
+
+function smtpSettings(env: Environment): SmtpSettings | null {
+  if (!env.SMTP_URL) return null;
+  if (env.MAILGUN_API_KEY) throw new UserError('Set either SMTP_URL or MAILGUN_API_KEY, not both');
+  const [url, from] = requireAll(env, 'SMTP', ['SMTP_URL', 'MAIL_FROM']);
+  return { url, from: senderOf(env.SITE_NAME, from) };
+}
+
+/** A From header. A bare address gets the marketplace's name. */
+export function senderOf(siteName: string, from: string): string {
+  const name = /^[\w ]+$/.test(siteName) ? siteName : JSON.stringify(siteName);
+  return from.includes('<') ? from : `${name} <${from}>`;
+}
+
+export function hasMailService({ mailgun, smtp }: Settings): boolean {
+  return mailgun !== null || smtp !== null;
 }
 
 function igdbSettings(env: Environment): IgdbSettings | null {

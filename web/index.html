@@ -8,7 +8,7 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>Game Classifieds</title>
-    <link rel="icon" href="/icon.svg" />
+    <link rel="icon" href="/icons/any-192.png" />
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/icons/maskable-192.png" />
     <style>

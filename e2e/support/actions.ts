@@ -11,7 +11,7 @@ export const text = (within: Page | Locator, content: string | RegExp) =>
 export const cards = (page: Page) => page.getByRole('link').and(page.locator('[href^="/ad/"]'));
 
 /** The button that applies the filters. */
-export const SHOW_ADS = /^Show( \S+)? ads?$/;
+export const SHOW_ADS = /^Show( [\d,+]+)? ads?$/;
 
 /** The rows of My ads, with their prices. */
 export const myAds = (page: Page) => cards(page).locator('..');

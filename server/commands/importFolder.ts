@@ -27,7 +27,7 @@ import {
 } from '#server/photoStore';
 import type { Settings } from '#server/settings';
 
-const EMBEDDED = { databaseUrl: null, bonsaiUrl: null, s3: null, mailgun: null };
+const EMBEDDED = { databaseUrl: null, bonsaiUrl: null, s3: null, mailgun: null, smtp: null };
 
 /** Copies an embedded marketplace into PostgreSQL and the photo store. The rows come last, in one transaction. */
 export async function importFolder(settings: Settings, folder: string): Promise<void> {

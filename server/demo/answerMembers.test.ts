@@ -1,7 +1,8 @@
 import { Member, signUp } from '#server/testing/client';
+import { ADDRESS } from '#server/testing/deals';
 import { marketForEachTest } from '#server/testing/eachTest';
 import { listAnyway } from '#server/testing/entries';
-import { SAMPLE_PLAYER } from './samplePlayer';
+import { SAMPLE_PLAYER } from './demoMembers';
 import { setUpDemo } from './setUp';
 
 const market = marketForEachTest({ demo: true });
@@ -24,15 +25,16 @@ test('within seconds of signing in, the sample player has alerts, prices, matche
   const player = new Member(market.url, token, user);
   await pass(5);
 
-  expect(await itemsOf(player, '/me/alerts')).toMatchObject(Array(3).fill({ status: 'sent' }));
+  expect(await itemsOf(player, '/me/alerts')).toMatchObject(Array(4).fill({ status: 'sent' }));
   expect((await itemsOf(player, '/me/swaps'))[0]).toMatchObject({ otherName: expect.stringMatching(/^Sample seller/) });
   for (const { gameId } of await itemsOf(player, '/me/wishlist')) {
     const { asking, sold } = await player.get(`/games/${gameId}/market`);
     expect(Math.min(asking.count, sold.count)).toBeGreaterThanOrEqual(3);
   }
-  expect(await player.get('/me/inbox')).toMatchObject({ pending: 1, unread: 1 });
+  expect(await player.get('/me/inbox')).toMatchObject({ pending: 1, unread: 2 });
+  expect(await itemsOf(player, '/me/searches')).toMatchObject([{ newCount: 1 }]);
   await pass(20);
-  expect(await itemsOf(player, '/me/alerts')).toHaveLength(3);
+  expect(await itemsOf(player, '/me/alerts')).toHaveLength(4);
 });
 
 test('any member’s wish and swap are answered once, on their terms, past one that cannot be', async () => {
@@ -50,4 +52,26 @@ test('any member’s wish and swap are answered once, on their terms, past one t
   expect(await itemsOf(ana, '/me/alerts')).toMatchObject([{ ad: { title: 'Hades', price: 3 } }]);
   expect(await itemsOf(ana, '/me/swaps')).toMatchObject([{ mine: { id: ad.id }, theirs: { gameId: wanted.id } }]);
   expect(market.logs).toEqual([]);
+});
+
+test.each(['in_person', 'cod'])('a sample seller haggles, and plays a deal to its end: %s', async handover => {
+  const ana = await signUp(market, 'Ana');
+  const cards = await Promise.all(
+    (await ana.search(`methods=${handover}&priceMin=10`)).map(({ id }) => ana.get(`/ads/${id}`)),
+  );
+  const ad = cards.find(
+    each => each.priceMode === 'offers' && each.price && !each.reserved && (each.minOffer ?? 0) < 0.8 * each.price,
+  );
+  await ana.offer(ad, { amount: Math.floor(80 * ad.price) / 100, handover });
+  await pass(5);
+  const [{ id, proposedBy }] = await ana.offers('sent');
+  expect(proposedBy).toBe('seller');
+  await ana.ok('POST', `/offers/${id}/accept`);
+  if (handover === 'cod') await ana.ok('PUT', `/offers/${id}/address`, ADDRESS);
+  await pass(5);
+  const { meeting, parcels, confirmedBy } = await ana.get(`/offers/${id}`);
+  expect([Boolean(meeting ?? parcels[0].shipment), confirmedBy]).toEqual([true, []]);
+  await ana.ok('POST', `/offers/${id}/confirm`);
+  await pass(10);
+  expect(await ana.get(`/members/${ana.user.id}`)).toMatchObject({ deals: 1, ratings: { positive: 1 } });
 });

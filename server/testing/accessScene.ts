@@ -121,6 +121,7 @@ export const ACCESS = [
   ['POST /offers/:id/dispute', 401, 404, 404, 404, 404, 409],
   ['POST /reports', 201, 201, 201, 201, 201, 403],
   ['GET /moderation/summary', 401, 403, 403, 403, 200, 403],
+  ['GET /moderation/weeks', 401, 403, 403, 403, 200, 403],
   ['GET /moderation/log', 401, 403, 403, 403, 200, 403],
   ['GET /moderation/reports', 401, 403, 403, 403, 200, 403],
   ['GET /moderation/reports/:id', 401, 403, 403, 403, 200, 403],

@@ -28,7 +28,12 @@ export function mailgunForEachTest(): FakeMailgun {
       return { body: { message: 'Queued' } };
     });
     close = service.close;
-    const env = { MAILGUN_API_KEY: 'key', MAILGUN_DOMAIN: 'mg.example.com', MAILGUN_URL: service.url };
+    const env = {
+      MAILGUN_API_KEY: 'key',
+      MAILGUN_DOMAIN: 'mg.example.com',
+      MAILGUN_URL: service.url,
+      PUBLIC_URL: 'https://games.example',
+    };
     Object.assign(mailgun, { env, isDown: false, refuses: undefined, answersAfter: undefined, taken: [] });
   });
   afterEach(() => close());

@@ -101,7 +101,10 @@ export async function startInMemory({
     ? [home.dataDir, { env: home.env, clear: async () => {} }]
     : [scratchFolder(), await takeRoom(template)];
   // Read as for a real marketplace, since the demo itself uses no service.
-  const settings = { ...readSettings({ DATA_DIR: dataDir, ...room.env, ...env }), demo };
+  const settings = {
+    ...readSettings({ DATA_DIR: dataDir, PUBLIC_URL: 'https://games.example', ...room.env, ...env }),
+    demo,
+  };
   const db = await openWithStarterData(settings, Boolean(home), Boolean(template));
 
   const sent: Mail[] = [];

@@ -7,6 +7,7 @@ import { insertAll } from '#server/infra/db/bulk';
 import { nextRevision } from '#server/infra/db/revisions';
 import { SINGLE_ROWS_PER_STEP } from '#server/infra/jobs/stages';
 import { mailgunTransport } from '#server/infra/mail/mailgun';
+import { readSettings } from '#server/settings';
 import { Member, signUp } from '#server/testing/client';
 import { marketForEachTest } from '#server/testing/eachTest';
 import { mailgunForEachTest } from '#server/testing/fakeMailgun';
@@ -21,8 +22,7 @@ let ana, ben;
 
 beforeEach(async () => {
   [ana, ben] = [await signUp(market, 'Ana'), await signUp(market, 'Ben')];
-  const { MAILGUN_API_KEY: key, MAILGUN_DOMAIN: domain, MAILGUN_URL: url } = mailgun.env;
-  market.context.sendMail = mailgunTransport({ key, domain, url });
+  market.context.sendMail = mailgunTransport(readSettings(mailgun.env).mailgun);
 });
 
 const fromNow = ms => new Date(market.context.now() + ms).toISOString();

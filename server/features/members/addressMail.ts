@@ -7,7 +7,6 @@ import { mailJob } from '#server/infra/mail/mailJob';
 import { findReader } from '#server/infra/mail/readers';
 import { eraseSavedMail, mailTag, savedMailFolder } from '#server/infra/mail/savedMail';
 import type { Message } from '#server/infra/mail/transport';
-import { SITE } from '#src/utils/rules/core/site';
 import { DAY } from '#src/utils/rules/core/time';
 import type { AddressPurpose } from '#src/utils/rules/member/accountInput';
 import type { Translator } from '#src/utils/text/translator';
@@ -33,7 +32,7 @@ export const addressCodeMail = mailJob<number>({
   lifetime: CODE_LIFETIME,
   compose: (context, id) =>
     aboutChange(context, id, (t, { seed, purpose }) => {
-      const about = { code: codeFrom(seed ?? ''), site: SITE.name };
+      const about = { code: codeFrom(seed ?? ''), site: context.settings.siteName };
       return {
         subject: t('mail.signIn.subject', about),
         text: t(`mail.address.code.${purpose as AddressPurpose}`, about),
@@ -48,7 +47,7 @@ export const formerAddressMail = mailJob<number>({
   compose: (context, id) =>
     aboutChange(context, id, (t, _change, email) => ({
       subject: t('mail.address.changed'),
-      text: t('mail.address.notice', { site: SITE.name, email, contact: operatorAddress(t, context) }),
+      text: t('mail.address.notice', { site: context.settings.siteName, email, contact: operatorAddress(t, context) }),
     })),
   async onOutcome({ db }, id, outcome) {
     if (outcome !== 'delayed') await db.deleteFrom('addressChanges').where('id', '=', id).execute();

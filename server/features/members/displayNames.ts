@@ -1,6 +1,7 @@
 // Checked on the server alone, since only it knows whether a name is new.
-import type { Phrase } from '#src/utils/text/phrase';
 import { hasLink } from '#server/infra/text/contactDetails';
+import { DEFAULT_SITE_NAME } from '#src/utils/rules/core/site';
+import type { Phrase } from '#src/utils/text/phrase';
 
 /** What passes for each letter: Cyrillic, Greek, small capitals, digits and signs. "I" and "l" pass for each other. */
 const LOOK_ALIKES = {
@@ -62,7 +63,7 @@ function posesAsStaff(name: string): boolean {
 }
 
 /** Why a member cannot take this name, or null. */
-export function objectionToName(name: string): Phrase | null {
+export function objectionToName(name: string, siteName: string = DEFAULT_SITE_NAME): Phrase | null {
   if (hasLink(name)) return 'refusal.nameWithLink';
-  return posesAsStaff(name) ? 'refusal.namePoses' : null;
+  return posesAsStaff(name) || skeleton(name) === skeleton(siteName) ? 'refusal.namePoses' : null;
 }

@@ -32,7 +32,6 @@ export async function readProfile({ db, settings }: Context, userId: number): Pr
       'pushDeals',
       'pushWishes',
     ])
-    .select(['lat', 'lng'])
     .where('users.id', '=', userId)
     .executeTakeFirst();
   // The account can be deleted between the check of a request's token and its work.
@@ -43,7 +42,7 @@ export async function readProfile({ db, settings }: Context, userId: number): Pr
     email: user.email,
     contactEmail: user.contactEmail,
     placeId: user.placeId === null ? null : String(user.placeId),
-    position: user.lat === null || user.lng === null ? null : { lat: user.lat, lng: user.lng },
+
     emailAlerts: user.emailAlerts === 1,
     pushDeals: user.pushDeals === 1,
     pushWishes: user.pushWishes === 1,
@@ -105,7 +104,9 @@ export function updateProfile(outer: Context, userId: number, input: ProfileInpu
     const current = await readProfile(context, userId);
     if (current.suspension && Object.keys(input).some(field => !PREFERENCES.includes(field))) throw suspended();
     const objection =
-      input.displayName && input.displayName !== current.displayName && objectionToName(input.displayName);
+      input.displayName &&
+      input.displayName !== current.displayName &&
+      objectionToName(input.displayName, context.settings.siteName);
     if (objection) throw invalid({ displayName: objection });
     if (input.contactEmail && ![current.email, current.contactEmail].includes(input.contactEmail))
       throw invalid({ contactEmail: 'refusal.unconfirmedAddress' });

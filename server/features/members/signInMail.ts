@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 import { sql } from 'kysely';
 import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
-import { SITE } from '#src/utils/rules/core/site';
 import { MINUTE } from '#src/utils/rules/core/time';
 import type { CodeDelivery, Delivery } from '#src/utils/rules/member/accountViews';
 import type { Language } from '#src/utils/text/catalogues';
@@ -64,7 +63,7 @@ export const signInMail = mailJob<{ requestId: string; language?: Language }>({
       link: `${publicUrl()}${PAGE_PATHS.SignIn}?${new URLSearchParams({ email, link })}`,
       terms: publicUrl() + PAGE_PATHS.Terms,
     });
-    return { recipient: email, subject: t('mail.signIn.subject', { code, site: SITE.name }), text };
+    return { recipient: email, subject: t('mail.signIn.subject', { code, site: context.settings.siteName }), text };
   },
   onOutcome: ({ db }, { requestId }, outcome) =>
     db.updateTable('signInRequests').set({ delivery: DELIVERY_AFTER[outcome] }).where('id', '=', requestId).execute(),

@@ -1,19 +1,19 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 import { PUBLIC } from '#server/infra/http/access';
-import { SITE } from '#src/utils/rules/core/site';
+import { iconPath } from '#src/utils/rules/core/site';
+import { ICON_SIZES, type OwnIcons } from './ownIcons';
+import { DEFAULT_PICTURE } from './previews/preview';
 
 // What a browser needs to install the web app, and to show its push.
 
-const ICON_SIZES = [192, 512];
-
-export function installationRoutes(app: FastifyInstance): void {
-  app.get('/manifest.webmanifest', { config: PUBLIC }, ({ context: { t } }, reply) =>
+export function installationRoutes(app: FastifyInstance, icons: OwnIcons): void {
+  app.get('/manifest.webmanifest', { config: PUBLIC }, ({ context: { t, settings } }, reply) =>
     reply
       .type('application/manifest+json')
       .headers({ 'cache-control': 'no-cache', vary: 'accept-language' })
       .send({
         id: '/',
-        name: SITE.name,
+        name: settings.siteName,
         description: t('site.purpose'),
         lang: t.language,
         start_url: '/',
@@ -21,8 +21,8 @@ export function installationRoutes(app: FastifyInstance): void {
         theme_color: '#5B3DE0',
         background_color: '#F7F7FA',
         icons: ICON_SIZES.flatMap(size =>
-          ['any', 'maskable'].map(purpose => ({
-            src: `/icons/${purpose}-${size}.png`,
+          (['any', 'maskable'] as const).map(purpose => ({
+            src: iconPath(purpose, size),
             sizes: `${size}x${size}`,
             type: 'image/png',
             purpose,
@@ -31,9 +31,16 @@ export function installationRoutes(app: FastifyInstance): void {
       }),
   );
 
+  function sendPicture(reply: FastifyReply, path: string): FastifyReply {
+    const own = icons.get(path);
+    return own
+      ? reply.type('image/png').header('cache-control', 'public, max-age=86400').send(own)
+      : reply.sendFile(path, { maxAge: '1d' });
+  }
   app.get<{ Params: { file: string } }>('/icons/:file(^[\\w-]+\\.png$)', { config: PUBLIC }, (request, reply) =>
-    reply.sendFile(`icons/${request.params.file}`, { maxAge: '1d' }),
+    sendPicture(reply, `/icons/${request.params.file}`),
   );
+  app.get(DEFAULT_PICTURE, { config: PUBLIC }, (_request, reply) => sendPicture(reply, DEFAULT_PICTURE));
 
   // At the root, since a service worker reaches no further than its own folder.
   app.get('/sw.js', { config: PUBLIC }, (_request, reply) =>

@@ -1,12 +1,13 @@
 // The built web app's index.html, and what the server writes into it.
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { preloadAddress, SITE } from '#src/utils/rules/core/site';
-import type { Language } from '#src/utils/text/catalogues';
-import { START_PART } from '#src/utils/text/parts';
 import type { Context } from '#server/context';
 import { codeOf } from '#server/infra/errors';
+import { preloadAddress } from '#src/utils/rules/core/site';
+import type { Language } from '#src/utils/text/catalogues';
+import { START_PART } from '#src/utils/text/parts';
 import { markup } from './markup';
+import { framed } from './previews/firstView';
 import { headTags } from './previews/headTags';
 import type { Preview } from './previews/preview';
 
@@ -34,7 +35,7 @@ function scriptsOf(manifest: Manifest, language: Language, screen: string = ''):
 
 /** The files are read each time, so that a page never names the scripts of an earlier build. */
 export async function writePage(
-  { t, publicUrl }: Context,
+  { t, settings }: Context,
   root: string,
   preview: Preview,
   screen?: string,
@@ -48,13 +49,13 @@ export async function writePage(
   const written: Record<string, string> = {
     '<html lang="en">': `<html lang="${t.language}">`,
     '</head>': `${preloads.source}</head>`,
-    '<body>': `<body>${preview.firstView?.source ?? ''}`,
-    '<noscript>': markup`<noscript>${t('preview.needsScripts', { site: SITE.name })}`.source,
+    '<body>': `<body>${preview.firstView ? framed(preview.firstView, settings.siteName, screen).source : ''}`,
+    '<noscript>': markup`<noscript>${t('preview.needsScripts', { site: settings.siteName })}`.source,
   };
 
   // One pass with a function, so that nothing in a member's text is taken for a place or a pattern.
   return shell.replace(
     /<html.*?>|<title>.*?<\/title>|<\/head>|<body>|<noscript>/g,
-    place => written[place] ?? headTags(preview, publicUrl()).source,
+    place => written[place] ?? headTags(preview, settings).source,
   );
 }

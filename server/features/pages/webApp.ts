@@ -8,7 +8,8 @@ import { idParams } from '#server/infra/http/api';
 import { reportFailure } from '#server/infra/http/errorHandler';
 import { PAGE_PATHS, pageMeantBy } from '#src/utils/rules/core/pagePaths';
 import { installationRoutes } from './installing';
-import { DEFAULT_PICTURE, unlisted, type Preview } from './previews/preview';
+import type { OwnIcons } from './ownIcons';
+import { unlisted, type Preview } from './previews/preview';
 import { previewOf } from './previews/screens';
 import { writePage } from './shell';
 
@@ -38,14 +39,19 @@ export async function sendPage(
   context: Context,
   root: string,
   reply: FastifyReply,
-  preview: Preview = unlisted(context.t),
+  preview: Preview = unlisted(context),
   screen?: string,
 ): Promise<FastifyReply> {
   const page = await writePage(context, root, preview, screen);
   return reply.headers(PAGE_HEADERS).send(page);
 }
 
-export async function serveWebApp(app: FastifyInstance, root: string, engine: SearchEngine): Promise<void> {
+export async function serveWebApp(
+  app: FastifyInstance,
+  root: string,
+  engine: SearchEngine,
+  icons: OwnIcons,
+): Promise<void> {
   await app.register(staticFiles, { root, serve: false, preCompressed: true });
 
   for (const screen of Object.keys(PAGE_PATHS) as (keyof typeof PAGE_PATHS)[]) {
@@ -65,7 +71,7 @@ export async function serveWebApp(app: FastifyInstance, root: string, engine: Se
             if (reportFailure(context, request, error).status === 404) reply.status(404);
             else reply.status(503).header('retry-after', RETRY_AFTER_SECONDS);
             // An outage must not take a page out of a search engine.
-            return { ...unlisted(context.t), isIndexed: reply.statusCode === 503 };
+            return { ...unlisted(context), isIndexed: reply.statusCode === 503 };
           },
         );
         // Only a game that was merged into another has another path.
@@ -76,9 +82,7 @@ export async function serveWebApp(app: FastifyInstance, root: string, engine: Se
     );
   }
 
-  app.get(DEFAULT_PICTURE, { config: PUBLIC }, (_request, reply) => reply.sendFile(DEFAULT_PICTURE, { maxAge: '1d' }));
-
-  installationRoutes(app);
+  installationRoutes(app, icons);
 
   // A file's name holds a hash of its content, so it can be cached for good.
   app.get<{ Params: { file: string } }>('/assets/:file(^[\\w-][\\w.-]*$)', { config: PUBLIC }, (request, reply) =>

@@ -8,7 +8,6 @@ import { mailJob, paragraphs } from '#server/infra/mail/mailJob';
 import { translatorForReader } from '#server/infra/mail/readers';
 import type { Message } from '#server/infra/mail/transport';
 import { LIMITS } from '#src/utils/rules/core/limits';
-import { SITE } from '#src/utils/rules/core/site';
 import { DAY } from '#src/utils/rules/core/time';
 import type { Translator } from '#src/utils/text/translator';
 import { readEvidence } from './evidence';
@@ -66,7 +65,8 @@ async function toReporter(
     wording.news,
     facts.filter(Boolean).join('\n'),
     wording.closing,
-    !memberEmail && t('mail.report.forVisitors', { site: SITE.name, max: LIMITS.receiptsToVisitorPerDay }),
+    !memberEmail &&
+      t('mail.report.forVisitors', { site: context.settings.siteName, max: LIMITS.receiptsToVisitorPerDay }),
   );
   return { recipient, subject: wording.subject, text, mentions: evidence && reportedEmail ? [reportedEmail] : [] };
 }

@@ -5,6 +5,7 @@ import type { Message } from '#server/infra/mail/transport';
 import { copyFacts, priceText } from '#src/utils/rules/ad/adWording';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { adPath, PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
+import { iconPath } from '#src/utils/rules/core/site';
 import { dotted } from '#src/utils/text/isolate';
 import type { Translator } from '#src/utils/text/translator';
 import type { Due } from './dueAlerts';
@@ -48,7 +49,7 @@ function factsOf(t: Translator, { card, news }: Due['items'][number]): string[] 
   ];
 }
 
-function messageOf({ publicUrl }: Context, due: Due, subject: string, opening: string): Message {
+function messageOf({ publicUrl, settings }: Context, due: Due, subject: string, opening: string): Message {
   const { t } = due;
   const url = (path: string): string => new URL(path, publicUrl()).href;
   const [wishlist, unsubscribe] = [url(PAGE_PATHS.Wishlist), url(unsubscribePath(due.unsubscribeToken))];
@@ -72,6 +73,7 @@ ${link(url(adPath(card.id)), t('mail.alert.see'), 'color:#5B3DE0;font-weight:600
   });
   const html = `<!doctype html><html lang="${t.language}"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width"></head>
 <body style="font:16px/1.5 system-ui,sans-serif;color:#16161D;background:#FFFFFF;max-width:560px;padding:8px">
+<p><img src="${escapeHtml(url(iconPath('any', 192)))}" alt="" width="28" style="vertical-align:middle"> <b>${escapeHtml(settings.siteName)}</b></p>
 <p>${escapeHtml(opening)}</p><table role="presentation" cellspacing="0">${rows.join('\n')}</table>
 <p style="font-size:14px">${link(wishlist, t('mail.alert.wishlist'), 'color:#5C5C6B')} · ${link(unsubscribe, t('mail.alert.stop'), 'color:#5C5C6B')}</p>
 </body></html>`;

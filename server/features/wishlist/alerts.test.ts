@@ -2,6 +2,7 @@ import { updateGame } from '#server/features/catalogue/games';
 import { localHour } from '#server/infra/jobs/localTime';
 import { mailgunTransport } from '#server/infra/mail/mailgun';
 import { agreeDeal } from '#server/testing/deals';
+import { readSettings } from '#server/settings';
 import { signUp, ZELDA } from '#server/testing/client';
 import { marketForEachTest } from '#server/testing/eachTest';
 import { mailgunForEachTest } from '#server/testing/fakeMailgun';
@@ -16,8 +17,7 @@ const waitUntil = (hour, daysLater) =>
   market.wait(localHour(market.context.now(), hour, daysLater) - market.context.now());
 
 beforeEach(async () => {
-  const { MAILGUN_API_KEY: key, MAILGUN_DOMAIN: domain, MAILGUN_URL: url } = mailgun.env;
-  const [local, hosted] = [market.context.sendMail, mailgunTransport({ key, domain, url })];
+  const [local, hosted] = [market.context.sendMail, mailgunTransport(readSettings(mailgun.env).mailgun)];
   // Codes stay where `signUp` reads them.
   market.context.sendMail = mail => (mail.html ? hosted : local)(mail);
   waitUntil(12, 1);

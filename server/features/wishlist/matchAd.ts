@@ -23,6 +23,8 @@ interface Matching {
   adId: number;
   /** The ad before its change, if it was active. What it matched then is no news. */
   before: IndexedAd | null;
+  /** `before` has no edition, since a member's own words must not outlast their account in a job. */
+  hadSameEdition?: boolean;
   /** Items that were added after the change show the ad on the wishlist instead. */
   lastWishId: number;
   /** A job of 0.2.0 lacks it, and has only those fields in `before` that a wish is compared with. */
@@ -55,10 +57,15 @@ export async function alertWishers(context: Transaction, ad: Ad, former: Ad | nu
       exists(db.selectFrom('watches').select('id').where('adId', '=', ad.id)).as('isWatched'),
     ])
     .executeTakeFirstOrThrow();
-  if (isWished || isWatched || lastSearchId)
-    await queueJobs(context, matchAd, [
-      { payload: { adId: ad.id, before, lastWishId: lastWishId ?? 0, lastSearchId: lastSearchId ?? 0 } },
-    ]);
+  if (!isWished && !isWatched && !lastSearchId) return;
+  const payload = {
+    adId: ad.id,
+    before: before && { ...before, edition: null },
+    hadSameEdition: before?.edition === ad.edition,
+    lastWishId: lastWishId ?? 0,
+    lastSearchId: lastSearchId ?? 0,
+  };
+  await queueJobs(context, matchAd, [{ payload }]);
 }
 
 function activeAd(db: Db, id: number) {
@@ -107,13 +114,16 @@ function matchWishes({ adId, before, lastWishId }: Matching, wishedGame: (db: Db
   });
 }
 
-function matchSearches({ adId, before, lastSearchId = 0 }: Matching): Stage {
+function matchSearches({ adId, before, hadSameEdition, lastSearchId = 0 }: Matching): Stage {
   let lastId = 0;
   return async context => {
     const { db } = context;
     const row = lastSearchId && (await activeAd(db, adId).select(INDEXED_AD_FIELDS).executeTakeFirst());
     if (!row) return false;
-    const [ad, former] = [await oneAd(db, row), before && (await oneAd(db, before))];
+    const [ad, former] = [
+      await oneAd(db, row),
+      before && (await oneAd(db, { ...before, edition: hadSameEdition ? row.edition : null })),
+    ];
     const keyed = db
       .selectFrom('searchKeys')
       .select('searchId')

@@ -2,7 +2,6 @@ import escapeHtml from 'escape-html';
 import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
-import { SITE } from '#src/utils/rules/core/site';
 import type { Translator } from '#src/utils/text/translator';
 import { notFound } from '#server/infra/errors';
 import { PUBLIC } from '#server/infra/http/access';
@@ -32,7 +31,7 @@ function sendPage(t: Translator, reply: FastifyReply, page: 'question' | 'broken
     )
     .header('referrer-policy', 'no-referrer').send(`<!doctype html><html lang="${t.language}"><meta charset="utf-8">
 <meta name="viewport" content="width=device-width"><meta name="color-scheme" content="light dark"><meta name="robots" content="noindex">
-<title>${heading} · ${SITE.name}</title>
+<title>${heading} · ${escapeHtml(reply.request.context.settings.siteName)}</title>
 <style>body{font:16px/1.5 system-ui,sans-serif;max-width:420px;margin:15vh auto;padding:0 16px}h1{font-size:26px}
 button{font:inherit;font-weight:600;min-height:48px;padding:0 24px;border:0;border-radius:24px;background:#5B3DE0;color:#fff;cursor:pointer}</style>
 <main><h1>${heading}</h1><p>${text}</p>${action}</main></html>`);

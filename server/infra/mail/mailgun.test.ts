@@ -1,6 +1,7 @@
 import { LANES } from '#server/infra/jobs/job';
 import { Worker } from '#server/infra/jobs/Worker';
 import { JOBS } from '#server/jobs';
+import { readSettings } from '#server/settings';
 import { signUp } from '#server/testing/client';
 import { marketForEachTest } from '#server/testing/eachTest';
 import { type Reply, startFakeService } from '#server/testing/fakeService';
@@ -13,7 +14,8 @@ const TAKEN = { body: { id: '<1@mg.example.com>', message: 'Queued. Thank you.' 
 let mailgun, faults: Reply[];
 
 function useMailgun(timeout = 4_000) {
-  market.context.sendMail = mailgunTransport({ key: 'key-1', domain: 'mg.example.com', url: mailgun.url }, timeout);
+  const env = { MAILGUN_API_KEY: 'key-1', MAILGUN_DOMAIN: 'mg.example.com', MAILGUN_URL: mailgun.url };
+  market.context.sendMail = mailgunTransport(readSettings(env).mailgun, { timeout });
 }
 const formOf = async ({ body, headers }) =>
   Object.fromEntries(await new Response(body, { headers: { 'content-type': headers['content-type'] } }).formData());

@@ -1,20 +1,25 @@
 import Mailgun from 'mailgun.js';
 import { FinalFailure } from '#server/infra/jobs/job';
 import type { MailgunSettings } from '#server/settings';
-import type { Transport } from './transport';
+import { forTheLog, type Transport } from './transport';
 
-export function mailgunTransport({ key, domain, url }: MailgunSettings, timeout: number = 10_000): Transport {
+/** In test mode Mailgun takes a message, and delivers nothing. */
+export function mailgunTransport(
+  { key, domain, url, from }: MailgunSettings,
+  { timeout = 10_000, isTest = false }: { timeout?: number; isTest?: boolean } = {},
+): Transport {
   const client = new Mailgun(FormData).client({ username: 'api', key, url, timeout });
   return async ({ recipient, subject, text, html, headers = {} }) => {
     try {
       await client.messages.create(domain, {
-        from: `Game Classifieds <no-reply@${domain}>`,
+        from,
         to: recipient,
         subject,
         text,
         ...(html && { html }),
         ...Object.fromEntries(Object.entries(headers).map(([name, value]) => [`h:${name}`, value])),
         'o:tracking': 'no',
+        ...(isTest && { 'o:testmode': 'yes' }),
       });
     } catch (error) {
       throw failureOf(error as MailgunError);
@@ -29,8 +34,7 @@ interface MailgunError {
 }
 
 function failureOf({ status = 0, message, details }: MailgunError): Error {
-  // An answer may quote the request, and no address, code or link may reach the log.
-  const cause = `${message}: ${details}`.replace(/\S*(@|:\/\/)\S*|\d{6}/g, '***').slice(0, 300);
+  const cause = forTheLog(`${message}: ${details}`);
   // The client reports a time-out or a lost connection as a 400 whose message is the system's error code.
   if (/^E[A-Z_]+$/.test(message ?? '')) return new Error(`Mailgun did not answer (${cause})`);
   // Any other refusal is about the key, the domain or a limit, and passes or can be mended.

@@ -12,3 +12,11 @@ export interface Message {
 
 export type Mail = Message & Pick<Row<'jobs'>, 'id' | 'createdAt'>;
 export type Transport = (mail: Mail) => Promise<void>;
+
+/** A mail service's answer may quote the request, and no address, code or link may reach the log. */
+export function forTheLog(answer: string): string {
+  return answer
+    .replace(/\S*(@|:\/\/)\S*|\d{6}/g, '***')
+    .replace(/\s+/g, ' ')
+    .slice(0, 300);
+}

@@ -12,7 +12,7 @@ const SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
 
 const accessTokens = new WeakMap<FcmSettings, { token: string; expiresAt: number }>();
 
-async function accessToken(fcm: FcmSettings, now: number): Promise<string> {
+export async function accessToken(fcm: FcmSettings, now: number): Promise<string> {
   const known = accessTokens.get(fcm);
   if (known && known.expiresAt > now + MINUTE) return known.token;
   const { client_email: iss, private_key: privateKey, token_uri: aud } = fcm.account;

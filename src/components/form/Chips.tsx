@@ -46,13 +46,15 @@ export function ChipRows(props: ViewProps): ReactNode {
 }
 
 /** One line of chips that scrolls sideways. */
-export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
+export function ChipStrip({ children, isDisabled }: { children: ReactNode; isDisabled?: boolean }): ReactNode {
   const styles = useStyles();
   // A mouse cannot scroll sideways, so on a desktop the chips wrap.
   if (useIsWide()) return <ChipRows style={styles.stripContent}>{children}</ChipRows>;
   return (
     <ScrollView
       horizontal
+      // Disabled chips take no focus, so a keyboard could not scroll it otherwise.
+      tabIndex={isDisabled ? 0 : undefined}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}

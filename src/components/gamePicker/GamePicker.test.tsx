@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { launchCamera } from 'react-native-image-picker';
 import { expectText, launch, marketForPhone, meanwhile, press, type } from '#jest/phoneApp';
 import { files } from '#jest/standIns/files';
@@ -70,6 +70,6 @@ test('a list comes from a file, which leaves no copy behind', async () => {
 
 test('lines that are pasted into the search field become rows', async () => {
   await launch('sell-several', await signUp(market, 'Dana'));
-  await type('Search the catalogue', 'Bloodborne 9 €\nSuper Metroid SNES 40 €');
+  fireEvent.changeText(await screen.findByLabelText('Search the catalogue'), 'Bloodborne 9 €\nSuper Metroid SNES 40 €');
   expect(await screen.findByLabelText('Price of Super Metroid')).toHaveDisplayValue('40');
 });

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef, type RefObject } from 'react';
-import { FlatList, type FlatListProps } from 'react-native';
+import type { FlatList } from 'react-native';
+import { type FlatListProps } from 'react-native';
 
 const SEEK_AGAIN_MS = 30;
 const IN_VIEW = { itemVisiblePercentThreshold: 50 };

@@ -18,7 +18,7 @@ export function PlaceChooser(): ReactNode {
   return (
     <>
       <LocationButton
-        location={useViewerLocation()}
+        location={useViewerLocation().location}
         maxKm={null}
         isLocating={isLocating}
         onPress={() => setOpen(true)}

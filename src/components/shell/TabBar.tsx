@@ -7,12 +7,14 @@ import { Button } from '#src/components/ui/Button';
 import { Count } from '#src/components/ui/Count';
 import { Icon, type IconName } from '#src/components/ui/Icon';
 import { Row } from '#src/components/ui/Layout';
+import { Picture } from '#src/components/ui/Picture';
 import { Text } from '#src/components/ui/Text';
 import { Touchable } from '#src/components/ui/Touchable';
+import { useMetaQuery } from '#src/utils/api/api';
 import { useNews } from '#src/utils/hooks/useNews';
+import { useSiteName } from '#src/utils/hooks/useSiteName';
 import { useT } from '#src/utils/hooks/useT';
 import { showTab, useAppNavigation, type TabParams } from '#src/utils/navigation/routes';
-import { SITE } from '#src/utils/rules/core/site';
 import { RADIUS, SPACE, TOUCH_TARGET } from '#src/utils/theme/tokens';
 import { column, themed, useIsWide } from '#src/utils/theme/useTheme';
 import { AccountButton } from './AccountButton';
@@ -75,14 +77,7 @@ function Bar({ current, onOpen }: { current?: string; onOpen: (name: TabName) =>
   return isWide ? (
     <View role="navigation" style={[styles.bar, styles.top, { paddingTop: insets.top }]}>
       <Row style={styles.topContent}>
-        <Row fill>
-          <View style={styles.mark}>
-            <Icon name="tag" size={18} tone="onAccent" />
-          </View>
-          <Text size="heading" strong numberOfLines={1}>
-            {SITE.name}
-          </Text>
-        </Row>
+        <Brand />
         {tabs}
         <Button label={t('tab.sell')} icon="plus" onPress={sell} />
         <AccountButton />
@@ -101,6 +96,27 @@ function Bar({ current, onOpen }: { current?: string; onOpen: (name: TabName) =>
       </Touchable>
       {tabs.slice(2)}
     </View>
+  );
+}
+
+function Brand(): ReactNode {
+  const styles = useStyles();
+  const iconUrl = useMetaQuery().data?.iconUrl;
+  return (
+    <Row fill>
+      {iconUrl ? (
+        <View style={styles.mark}>
+          <Picture url={iconUrl} fit="contain" placeholder={null} />
+        </View>
+      ) : (
+        <View style={[styles.mark, iconUrl === null && styles.builtIn]}>
+          {iconUrl === null && <Icon name="tag" size={18} tone="onAccent" />}
+        </View>
+      )}
+      <Text size="heading" strong numberOfLines={1}>
+        {useSiteName()}
+      </Text>
+    </Row>
   );
 }
 
@@ -142,7 +158,8 @@ const useStyles = themed(colors => ({
   top: { borderBottomWidth: 1 },
   topContent: { ...column('page'), paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
   bottom: { flexDirection: 'row', borderTopWidth: 1 },
-  mark: { padding: SPACE.s, borderRadius: RADIUS.cover, backgroundColor: colors.accent },
+  mark: { width: 34, height: 34, borderRadius: RADIUS.cover, overflow: 'hidden' },
+  builtIn: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.accent },
   tab: { flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center', gap: 2 },
   wideTab: {
     minHeight: TOUCH_TARGET,

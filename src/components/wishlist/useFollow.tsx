@@ -9,7 +9,8 @@ import { refreshProfile } from '#src/utils/state/refreshProfile';
 import { useAppDispatch, useUser } from '#src/utils/state/store';
 import { ConsentSheet } from './ConsentSheet';
 
-type Request = (user: User) => Promise<{ error?: unknown }>;
+type Outcome = { error?: unknown };
+type Request = (user: User) => Promise<Outcome>;
 
 export interface Following {
   follow: (request: Request) => void;
@@ -28,12 +29,13 @@ export function useFollow(title: string, signInTitle: string): Following {
   const [hasAdded, setHasAdded] = useState(false);
   const userId = user?.id;
 
-  const send = useEffectEvent(async (request: Request) => {
-    if (!user) return;
-    const outcome = request(user);
+  const send = useEffectEvent(async (request: Request): Promise<Outcome | null> => {
+    const outcome = user && request(user);
     // The member may have answered on another device, and a no from here would undo that.
-    if (!user.alertsAnswered) await dispatch(refreshProfile);
-    const { error } = await outcome;
+    if (user && !user.alertsAnswered) await dispatch(refreshProfile);
+    return outcome;
+  });
+  const settle = useEffectEvent(({ error }: Outcome): void => {
     const { status, code, message } = apiError(error);
     // The session has ended, so the request waits for the sign-in.
     if (status === 401) return;
@@ -43,7 +45,7 @@ export function useFollow(title: string, signInTitle: string): Following {
     setHasAdded(true);
   });
   useEffect(() => {
-    if (wanted) void send(wanted.request);
+    if (wanted) void send(wanted.request).then(outcome => outcome && settle(outcome));
   }, [wanted, userId]);
 
   const sheet = user

@@ -20,7 +20,7 @@ import { WatchButton } from './WatchButton';
 export function AdPage({ route, navigation }: StackScreenProps<StackParams, 'Ad'>): ReactNode {
   const t = useT();
   const { id } = route.params;
-  const position = useViewerLocation();
+  const { location: position } = useViewerLocation();
   const { data, currentData, error, refetch } = useAdQuery({ id, position }, { refetchOnFocus: true });
   // The ad stays while it is read again from a new position, and with it an offer that is being typed.
   const ad = isGone(error) ? undefined : data?.id === id ? data : currentData;

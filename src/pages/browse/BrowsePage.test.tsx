@@ -30,7 +30,7 @@ test.each([
   await press('25 km', 'radio');
   await giveLocation();
   await press(/^Show( \d+)? ads?$/);
-  await expectText('5 km');
+  await expectText(/· 5 km ·/);
   expect(screen.queryByText('Bloodborne')).toBeNull();
 });
 
@@ -67,25 +67,30 @@ describe('the device’s location', () => {
     );
   beforeEach(() => AppState.addEventListener.mockClear());
 
-  test('is asked for anew at each return, and its loss is said', async () => {
+  test('is asked for anew at each return, holds through a failed fix, and its refusal is said', async () => {
     deviceIsAt(BERLIN);
     await launch();
     await press('Filters');
     await press('25 km', 'radio');
     await expectText('Your location');
     await press(/^Show( \d+)? ads?$/);
-    await expectText('5 km');
+    await expectText(/· 5 km ·/);
 
     deviceIsAt(EBERSWALDE);
     await returnToApp();
-    await expectText('0 km');
+    await expectText(/· 0 km ·/);
+    expect(screen.queryByText('Hades')).toBeNull();
+
+    Geolocation.getCurrentPosition.mockImplementation((_found, failed) => failed({ code: 3 }));
+    await returnToApp();
+    await expectText(/· 0 km ·/);
     expect(screen.queryByText('Hades')).toBeNull();
 
     deviceIsAt(null);
     await returnToApp();
     await expectText('Your location could not be found, so these ads are from everywhere.');
     await expectText('Hades');
-    expect(screen.queryByText(/^\d+ km$/)).toBeNull();
+    expect(screen.queryByText(/· \d+ km ·/)).toBeNull();
 
     // Closing a permission prompt is a return too.
     Geolocation.getCurrentPosition.mockClear();
@@ -94,8 +99,8 @@ describe('the device’s location', () => {
   });
 
   test.each([
-    ['Your location', '0 km'],
-    ['10115 Berlin', '5 km'],
+    ['Your location', /· 0 km ·/],
+    ['10115 Berlin', /· 5 km ·/],
   ])('replaces a position that 0.1.0 stored only if it was the device’s: %s', async (label, distance) => {
     await AsyncStorage.setItem('location', JSON.stringify({ lat: 52.53, lng: 13.38, label }));
     deviceIsAt(EBERSWALDE);

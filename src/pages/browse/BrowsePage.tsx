@@ -15,10 +15,10 @@ import { useMetaQuery } from '#src/utils/api/api';
 import { apiError } from '#src/utils/api/http';
 import { searchText } from '#src/utils/format/search';
 import { useDebounced } from '#src/utils/hooks/useDebounced';
+import { useSiteName } from '#src/utils/hooks/useSiteName';
 import { useT } from '#src/utils/hooks/useT';
 import { useViewerLocation } from '#src/utils/hooks/useViewerLocation';
 import { downloaded } from '#src/utils/navigation/downloaded';
-import { SITE } from '#src/utils/rules/core/site';
 import { platformName } from '#src/utils/rules/game/platforms';
 import { filtersChanged, pageArrived } from '#src/utils/state/browse';
 import { useAppDispatch, useAppSelector, useIsOffline } from '#src/utils/state/store';
@@ -37,12 +37,13 @@ const SaveSearch = lazy(async () => ({ default: (await later()).SaveSearch }));
 
 /** A phone on its side has no room for the platforms. */
 const LEAST_TALL = 500;
+const LEAST_ROOMY = 360;
 
 export function BrowsePage(props: BrowseProps): ReactNode {
   const t = useT();
   const dispatch = useAppDispatch();
   const { text, filters, device, cachedPage, cachedSearch, visits } = useAppSelector(state => state.browse);
-  const location = useViewerLocation();
+  const { location, isPending } = useViewerLocation();
   const [isFiltering, setFiltering] = useState(false);
   const [isAtTop, setAtTop] = useState(true);
   const isWide = useIsWide();
@@ -54,13 +55,14 @@ export function BrowsePage(props: BrowseProps): ReactNode {
   const q = text && settledText;
   const search = useMemo(() => ({ text: q, filters }), [q, filters]);
   useSearchInAddress(props, search);
-  const awaitsDevice = device === 'locating' && !location && needsPlace(filters);
+  const awaitsPlace = isPending || (device === 'locating' && !location && needsPlace(filters));
   // New ads would push the cards from under a reader who is further down.
-  const query = useSearchInfiniteQuery(awaitsDevice ? skipToken : searchParams(q, filters, location), {
+  const query = useSearchInfiniteQuery(awaitsPlace ? skipToken : searchParams(q, filters, location), {
     refetchOnReconnect: isAtTop,
     refetchOnFocus: isAtTop,
   });
   const isDemo = useMetaQuery().data?.demo;
+  const siteName = useSiteName();
   const isOffline = useIsOffline();
 
   const firstPage = query.currentData?.pages[0];
@@ -78,8 +80,13 @@ export function BrowsePage(props: BrowseProps): ReactNode {
     <Screen
       heading={
         <>
-          <Heading level={1} numberOfLines={1} style={styles.name}>
-            {isWide ? t('screen.Browse') : SITE.name}
+          <Heading
+            level={1}
+            size={width < LEAST_ROOMY ? 'body' : 'heading'}
+            numberOfLines={1}
+            style={[styles.name, { maxWidth: width / 2 }]}
+          >
+            {isWide ? t('screen.Browse') : siteName}
           </Heading>
           {(isWide || isLow) && bar}
         </>
@@ -97,7 +104,7 @@ export function BrowsePage(props: BrowseProps): ReactNode {
       <Stack gap="xs" style={column('page')}>
         {!isWide && !isLow && <Row style={styles.inset}>{bar}</Row>}
         {!isLow && (
-          <ChipStrip>
+          <ChipStrip isDisabled={isOffline}>
             {shortlistWith(filters.platforms).map(id => (
               <Chip
                 key={id}
@@ -113,7 +120,7 @@ export function BrowsePage(props: BrowseProps): ReactNode {
       <CardGrid
         withBanners
         // A search that has not begun cannot be refreshed.
-        query={awaitsDevice ? { ...query, refetch: async () => {} } : query}
+        query={awaitsPlace ? { ...query, refetch: async () => {} } : query}
         standIn={standsIn ? cachedPage : undefined}
         newSince={visits.newSince}
         onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y < TOUCH_TARGET)}

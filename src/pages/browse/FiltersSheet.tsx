@@ -33,7 +33,7 @@ export function FiltersSheet({ onClose }: { onClose: () => void }): ReactNode {
   const dispatch = useAppDispatch();
   const saved = useAppSelector(state => state.browse);
   const [filters, setFilters] = useState(saved.filters);
-  const location = useViewerLocation();
+  const { location } = useViewerLocation();
   const where = useLocationChoice(location);
   const counted = useCountOf(saved.text.trim(), filters, where.known ?? where.place.chosen ?? null);
   // An error goes when anything that led to it changes.

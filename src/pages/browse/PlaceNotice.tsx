@@ -13,10 +13,10 @@ import { needsPlace } from './filters';
 export function PlaceNotice({ onChoose }: { onChoose: () => void }): ReactNode {
   const t = useT();
   const { filters, device } = useAppSelector(state => state.browse);
-  const location = useViewerLocation();
+  const { location, isPending } = useViewerLocation();
   const isOffline = useIsOffline();
   const isNeeded = needsPlace(filters);
-  if (location || device === 'locating' || (device === 'unused' && !isNeeded)) return null;
+  if (location || isPending || device === 'locating' || (device === 'unused' && !isNeeded)) return null;
   const cause = device === 'failed' ? 'notLocated' : 'noPlace';
   const effect = isNeeded ? 'unfiltered' : 'noDistances';
   return (

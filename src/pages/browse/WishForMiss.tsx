@@ -13,7 +13,7 @@ import { useAppSelector } from '#src/utils/state/store';
 export function WishForMiss({ search: { text, filters }, miss }: { search: Search; miss: Miss }): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
-  const location = useViewerLocation();
+  const { location } = useViewerLocation();
   const isChosen = useAppSelector(state => state.browse.location !== null);
   const { game } = miss;
   if (!game) {

@@ -35,7 +35,7 @@ interface Props {
 /** One scroll: what the game is, what it goes for, and who sells it. */
 export function GameContent({ game, market, refetchMarket, platformId, onPlatform, onUnfold }: Props): ReactNode {
   const t = useT();
-  const position = useViewerLocation();
+  const { location: position } = useViewerLocation();
   const wanted = { gameId: game.id, platforms: platformId ?? undefined };
   const order = position ? { sort: 'nearest', lat: position.lat, lng: position.lng } : { sort: 'newest' };
   const copies = useSearchInfiniteQuery({ ...wanted, ...order }, { refetchOnFocus: true });

@@ -10,6 +10,7 @@ import { isGone } from '#src/utils/api/http';
 import { useMarketQuery } from '#src/utils/api/market';
 import { sharePage } from '#src/utils/device/sharePage';
 import { useT } from '#src/utils/hooks/useT';
+import { useViewerLocation } from '#src/utils/hooks/useViewerLocation';
 import { showTab, type StackParams } from '#src/utils/navigation/routes';
 import { gamePath } from '#src/utils/rules/core/pagePaths';
 import { GameContent } from './GameContent';
@@ -19,6 +20,7 @@ export function GamePage({ route, navigation }: StackScreenProps<StackParams, 'G
   const { id, platform, view } = route.params;
   const details = useGameQuery(id);
   const prices = useMarketQuery({ gameId: id }, { refetchOnFocus: true, refetchOnMountOrArgChange: true });
+  const { isPending } = useViewerLocation();
   const errors = [details.error, prices.error];
   const market = prices.currentData;
   // The page waits for its prices, which would otherwise push the copies from under a finger.
@@ -34,7 +36,7 @@ export function GamePage({ route, navigation }: StackScreenProps<StackParams, 'G
     <>
       <TopNavigation />
       <Screen leave="back" trailing={share}>
-        {game && market ? (
+        {game && market && !isPending ? (
           <GameContent
             key={game.id}
             game={game}

@@ -30,7 +30,7 @@ export function MemberContent({ member, refetchMember }: Props): ReactNode {
   const { id, displayName } = member;
   const navigation = useAppNavigation();
   const isMine = useUser()?.id === id;
-  const position = useViewerLocation();
+  const { location: position } = useViewerLocation();
   const ads = useMemberAdsInfiniteQuery({ id, position }, { refetchOnFocus: true });
   const ratings = useMemberRatingsInfiniteQuery(id, { refetchOnFocus: true });
   // Together, so that the counts agree with the ratings under them.

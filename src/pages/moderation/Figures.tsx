@@ -4,11 +4,10 @@ import { Row } from '#src/components/ui/Layout';
 import { Price, Text } from '#src/components/ui/Text';
 import { useModerationSummaryQuery } from '#src/utils/api/moderation';
 import { useT } from '#src/utils/hooks/useT';
-import type { Summary } from '#src/utils/rules/moderation/moderationViews';
 import { SPACE } from '#src/utils/theme/tokens';
 import { column, useIsWide } from '#src/utils/theme/useTheme';
 
-const FIGURES: (keyof Summary)[] = ['members', 'activeAds', 'deals', 'openReports', 'failingMail'];
+const FIGURES = ['members', 'activeAds', 'deals', 'openReports', 'failingMail'] as const;
 
 /** The summary keeps its room while it loads. The list below it is what tells of a failure. */
 export function Figures(): ReactNode {

@@ -17,7 +17,7 @@ test('two copies go out on shared terms, from habits, after a slip and a restart
   await launch('sell', ana);
   await pick('bloodb', /Bloodborne/);
   await press('Sell several');
-  await pick('elden', /Elden Ring/);
+  await pick('elden', /Elden Ring(?! Nightreign)/);
   await expectText('Added Elden Ring on PS4');
   await press('Undo');
   await pick('bloodb', /Bloodborne/);
@@ -47,7 +47,7 @@ test('two copies go out on shared terms, from habits, after a slip and a restart
 
   screen.unmount();
   await launch('sell-several');
-  await pick('elden', /Elden Ring/);
+  await pick('elden', /Elden Ring(?! Nightreign)/);
   await press('Next (1)');
   await press('Condition: not chosen');
   await press(/^Worn/, 'radio');
@@ -61,7 +61,7 @@ test('a shelf is its member’s alone, and is discarded as one draft', async () 
   const storedRows = async () => (await AsyncStorage.getAllKeys()).filter(key => key.startsWith('draft:'));
   await launch('sell-several?draft=shelf', ben);
   await pick('bloodb', /Bloodborne/);
-  await pick('elden', /Elden Ring/);
+  await pick('elden', /Elden Ring(?! Nightreign)/);
   await expectText('Next (2)');
 
   screen.unmount();

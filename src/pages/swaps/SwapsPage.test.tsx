@@ -33,7 +33,8 @@ test('the way from Wishlist goes and comes with the wish', async () => {
   await launch('wishlist', dana);
   await expectText(/an exchange match shows the other player the one game/);
   await screen.findByRole('link', { name: '1 match' });
-  await press('Remove Metroid Dread');
+  await press('Edit Metroid Dread');
+  await press('Remove');
   await waitFor(() => expect(screen.queryByRole('link', { name: '1 match' })).toBeNull());
   await press('Undo');
   await screen.findByRole('link', { name: '1 match' });

@@ -28,7 +28,7 @@ export function SearchRow({ saved, onRemove }: { saved: SavedSearch; onRemove: (
   const t = useT();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const location = useViewerLocation();
+  const { location } = useViewerLocation();
   const [markSeen] = useMarkSearchSeenMutation();
   const { id, lat, lng, label, newCount } = saved;
   const name = savedSearchText(t, saved);

@@ -81,6 +81,8 @@ export function WishedGames({ user, onAdd }: { user: User; onAdd: () => void }):
         query={{
           ...query,
           currentData: query.currentData && { pages: [{ items: lines, nextCursor: null }] },
+          // The list goes to its top when this changes, which is near where an added game is.
+          originalArgs: wishes.rows[0]?.createdAt,
           refetch: () => Promise.all([query.refetch(), dispatch(refreshProfile)]),
         }}
         ListHeaderComponent={

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { apiError, isGone } from '#src/utils/api/http';
 import { toastError } from '#src/utils/device/toast';
 import { useOnReturn } from '#src/utils/navigation/useOnReturn';
@@ -26,7 +26,7 @@ export function useRemovals<Item extends { id: string }>({
   ...requests
 }: Kind<Item>): Removals<Item> {
   const [removals, setRemovals] = useState<{ item: Item; index: number; request: Promise<unknown> }[]>([]);
-  useOnReturn(useCallback(() => setRemovals([]), []));
+  useOnReturn(() => setRemovals([]));
   const removalOf = ({ id }: Item) => removals.find(({ item }) => item.id === id);
   const forget = ({ id }: Item): void => setRemovals(all => all.filter(({ item }) => item.id !== id));
 

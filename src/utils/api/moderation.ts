@@ -8,6 +8,7 @@ import type {
   LogEntry,
   Report,
   Summary,
+  Weeks,
 } from '#src/utils/rules/moderation/moderationViews';
 import { api, BY_CURSOR, PRIVATE, TAGS, type PageParam } from './api';
 import type { ApiRequest } from './http';
@@ -31,6 +32,7 @@ function pageOf(path: string, cursor: PageParam, query?: object): ApiRequest {
 const moderationApi = api.enhanceEndpoints({ addTagTypes: ['Moderation'] }).injectEndpoints({
   endpoints: build => ({
     moderationSummary: build.query<Summary, void>({ ...READ, query: () => ({ path: '/moderation/summary' }) }),
+    moderationWeeks: build.query<Weeks, void>({ ...PRIVATE, query: () => ({ path: '/moderation/weeks' }) }),
     cases: build.infiniteQuery<Page<CaseSummary>, CaseStatus, PageParam>({
       ...LIST,
       query: ({ queryArg: status, pageParam }) => pageOf('reports', pageParam, { status }),
@@ -72,6 +74,7 @@ alsoRetry(cases, caseReports, gameLines, moderationLog);
 
 export const {
   useModerationSummaryQuery,
+  useModerationWeeksQuery,
   useCasesInfiniteQuery,
   useCaseQuery,
   useCaseReportsInfiniteQuery,

@@ -22,7 +22,7 @@ test('the prompt comes when a distance is chosen, and only a rounded position is
   await chooseDistance();
   await expectText('Your location');
   await press(/^Show( \d+)? ads?$/);
-  await expectText('5 km');
+  await expectText(/· 5 km ·/);
   expect(location).toMatchObject({ prompts: 1, configuration: { authorizationLevel: 'whenInUse' } });
   expect(requested).toContainEqual(expect.stringMatching(/lat=52\.53&lng=13\.38(&|$)/));
   const stored = await meanwhile(AsyncStorage.getAllKeys().then(keys => AsyncStorage.getMany(keys)));
@@ -38,6 +38,6 @@ test.each([
   await expectText(/did not share its location/);
   await type('Postcode or town', '10115');
   await press(/^Show( \d+)? ads?$/);
-  await expectText('5 km');
+  await expectText(/· 5 km ·/);
   expect(location.prompts).toBe(1);
 });

@@ -1,3 +1,5 @@
+import { DEFAULT_SITE_NAME } from '#src/utils/rules/core/site';
+
 // What the server wrote into the page that a browser opened. A phone has no such page.
 
 /** Keeps the server's first view over the app, until the function that it returns is called. */
@@ -14,3 +16,6 @@ export const takePreload: (path: string) => boolean = () => false;
 
 /** Calls back with the text of the first view's search field when the app takes over, if that field was in use. */
 export const whenSearchIsHandedOver: (take: (text: string) => void) => () => void = () => () => {};
+
+/** The marketplace's name, before `/meta` has given it. */
+export const servedSiteName: string = DEFAULT_SITE_NAME;

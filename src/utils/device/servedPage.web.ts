@@ -1,4 +1,4 @@
-import { preloadAddress } from '#src/utils/rules/core/site';
+import { DEFAULT_SITE_NAME, preloadAddress } from '#src/utils/rules/core/site';
 
 const PICTURE_WAIT_MS = 500;
 const FRAME_MS = 16;
@@ -62,3 +62,6 @@ export function takePreload(path: string): boolean {
   link?.setAttribute('data-taken', '');
   return Boolean(link);
 }
+
+export const servedSiteName: string =
+  document.querySelector<HTMLMetaElement>('meta[name="application-name"]')?.content ?? DEFAULT_SITE_NAME;

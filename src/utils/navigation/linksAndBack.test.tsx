@@ -1,9 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import { BackHandler, Linking } from 'react-native';
-import { expectText, launch, marketForPhone, press } from '#jest/phoneApp';
+import { BackHandler, Linking, Modal } from 'react-native';
+import { cutNetwork, expectText, launch, marketForPhone, press } from '#jest/phoneApp';
 import { openLink, pressSystemBack, testOn } from '#jest/system';
 import { signUp } from '#server/testing/client';
+import { eventually } from '#server/testing/fixtures';
+import { serverUrl } from '#src/utils/device/serverUrl';
 
 const market = marketForPhone();
 let ben, hades, bloodborne;
@@ -66,4 +69,52 @@ testOn('android')('Back closes the sheet, then leaves the ad, and only then the 
   expect(exit).not.toHaveBeenCalled();
   await pressSystemBack();
   expect(exit).toHaveBeenCalledTimes(1);
+});
+
+testOn('android')(
+  'Back closes each sheet, and leaves its screen',
+  async () => {
+    const { id } = await ben.publish({ title: 'Celeste' });
+    await ben.ok('POST', '/me/wishlist', { gameId: hades.gameId });
+    const { conversationId } = await ben.offer(hades);
+    for (const [path, opener] of [
+      ['', 'Filters'],
+      ['wishlist', 'Add'],
+      ['wishlist', 'Edit Hades'],
+      [`game/${hades.gameId}`, /Berlin/],
+      [`ad/${bloodborne.id}`, /^Buy/],
+      [`ad/${bloodborne.id}`, 'Report'],
+      [`ad/${id}`, 'Mark sold'],
+      [`ad/${id}`, 'Delete'],
+      [`sell?ad=${id}`, /Change$/],
+      [`conversation/${conversationId}`, 'Withdraw'],
+      [`conversation/${conversationId}`, 'Block'],
+      ['account', 'Delete account'],
+    ]) {
+      await launch(path, ben);
+      await press(opener);
+      await waitFor(() => expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(1));
+      await pressSystemBack();
+      expect([path, screen.UNSAFE_queryAllByType(Modal)]).toEqual([path, []]);
+      expect(screen.getAllByRole('button', { name: opener }).at(-1)).toBeOnTheScreen();
+      screen.unmount();
+    }
+  },
+  180_000,
+);
+
+test('the link in an offer’s mail opens its conversation, which then opens offline too', async () => {
+  const cleo = await signUp(market, 'Cleo');
+  await ben.offer(await cleo.publish({ priceMode: 'offers' }), { amount: 17 });
+  const [, path] = await eventually(() => /Mail to cleo[^]*(\/conversation\/\d+)/.exec(market.output()));
+  await launch('', cleo);
+  await expectBrowse();
+  await openLink(serverUrl + path);
+  await screen.findByRole('button', { name: 'Accept' });
+  await waitFor(async () => expect(String(await AsyncStorage.getAllKeys())).toMatch(/chat:\d/));
+  screen.unmount();
+
+  cutNetwork();
+  await launch(path.slice(1));
+  await expectText(/17 €/);
 });

@@ -102,7 +102,7 @@ test('with the keychain locked the rest loads, nothing is erased, and the sessio
   keychain.getGenericPassword = () => Promise.reject(new Error('User interaction is not allowed'));
   AppState.addEventListener.mockClear();
   await launch();
-  await expectText('5 km');
+  await expectText(/· 5 km ·/);
   await press('My ads');
   await expectText('Send code');
 

@@ -1355,7 +1355,7 @@ export const de: Catalogue = {
       openReports: 'Offene Meldungen',
       failingMail: 'Mailfehler',
     },
-    tab: { reports: 'Meldungen', games: 'Spiele', log: 'Protokoll' },
+    tab: { reports: 'Meldungen', games: 'Spiele', log: 'Protokoll', site: 'Betrieb' },
     statusLabel: 'Status',
     status: { open: 'Offen', actioned: 'Erledigt', dismissed: 'Verworfen' },
     empty: {
@@ -1571,6 +1571,18 @@ export const de: Catalogue = {
       platforms: 'Plattformen des anderen Spiels',
       confirm: 'Teilen',
       done: 'Das Spiel besteht jetzt aus zwei Einträgen',
+    },
+    beforeOpening: 'Vor der Eröffnung',
+    weekly: { ads: 'Neue Anzeigen pro Woche', deals: 'Deals pro Woche', members: 'Neue Mitglieder pro Woche' },
+    bestWeek: 'Beste Woche: {{count, number}}',
+    lastWeek: 'Letzte 7 Tage: {{count, number}}',
+    need: {
+      address: 'Der Marktplatz hat keine öffentliche Adresse. Setze PUBLIC_URL',
+      mail: 'Es gehen keine E-Mails hinaus. Setze SMTP_URL und MAIL_FROM oder die MAILGUN_-Einstellungen',
+      operator: 'Den Rechtsseiten fehlt der Betreiber. Setze OPERATOR_NAME, OPERATOR_ADDRESS und OPERATOR_EMAIL',
+      moderator: 'Niemand moderiert. Führe „moderator add“ mit einer E-Mail-Adresse aus',
+      postcodes: 'Es gibt keine Postleitzahlen. Führe „setup --country“ mit deinem Ländercode aus',
+      catalogue: 'Der Katalog hat nur die Startauswahl. Führe „setup --country“ oder „import games“ aus',
     },
   },
 
@@ -2064,6 +2076,7 @@ Du kannst dich auch an eine außergerichtliche Streitbeilegungsstelle oder an ei
       webPush:
         '**Der Push-Dienst deines Browsers** (Google, Mozilla, Microsoft oder Apple) überträgt unsere Push-Mitteilungen, wenn du sie erlaubst. Er sieht, wann eine gesendet wird, und kann sie nicht lesen.',
       fcm: '**Firebase Cloud Messaging** (Google), auf einem iPhone auch Apple, überträgt unsere Push-Mitteilungen an die App, wenn du sie erlaubst. Sie bekommen den Text: Spieltitel, Name des Mitglieds und was passiert ist, aber keine Nachricht.',
+      smtp: '**Ein Mailserver** stellt unsere E-Mails zu und erhält dafür deine Adresse und den Text jeder E-Mail.',
     },
     terms: `Auf {{site}} kannst du gebrauchte Konsolenspiele kaufen, verkaufen und tauschen. Mit der Anmeldung akzeptierst du diese Bedingungen.
 

@@ -1299,7 +1299,7 @@ export const en = {
       openReports: 'Open reports',
       failingMail: 'Failing mail',
     },
-    tab: { reports: 'Reports', games: 'Games', log: 'Log' },
+    tab: { reports: 'Reports', games: 'Games', log: 'Log', site: 'Site' },
     statusLabel: 'Status',
     status: { open: 'Open', actioned: 'Acted on', dismissed: 'Dismissed' },
     empty: {
@@ -1509,6 +1509,18 @@ export const en = {
       platforms: 'Platforms of the other game',
       confirm: 'Split',
       done: 'The game is now two entries',
+    },
+    beforeOpening: 'Before you open',
+    weekly: { ads: 'New ads by week', deals: 'Deals by week', members: 'New members by week' },
+    bestWeek: 'Best week: {{count, number}}',
+    lastWeek: 'Last 7 days: {{count, number}}',
+    need: {
+      address: 'The marketplace has no public address. Set PUBLIC_URL',
+      mail: 'No mail is sent. Set SMTP_URL and MAIL_FROM, or the MAILGUN_ settings',
+      operator: 'The legal pages lack the operator. Set OPERATOR_NAME, OPERATOR_ADDRESS and OPERATOR_EMAIL',
+      moderator: 'There is no moderator. Run “moderator add” with an e-mail address',
+      postcodes: 'There are no postcodes. Run “setup --country” with your country’s code',
+      catalogue: 'The catalogue has only the starter games. Run “setup --country” or “import games”',
     },
   },
 
@@ -1985,6 +1997,7 @@ You can also turn to an out-of-court dispute settlement body, or to a court.`,
       webPush:
         '**Your browser’s push service** (Google, Mozilla, Microsoft or Apple) carries our push, if you allow it. It sees when one is sent, and cannot read it.',
       fcm: '**Firebase Cloud Messaging** (Google), and on an iPhone Apple, carries our push to the phone app, if you allow it. They get its text: a game’s title, a member’s name and what happened, but no message.',
+      smtp: '**A mail server** delivers our e-mail, and so gets your address and each mail’s text.',
     },
     terms: `{{site}} lets players buy, sell and exchange used console games. You accept these terms by signing in.
 

@@ -1,4 +1,7 @@
 import * as z from 'zod';
+import { MODERATORS } from '#server/infra/http/access';
+import { idParams, type Api } from '#server/infra/http/api';
+import { WRITE_RATE } from '#server/infra/http/rateLimits';
 import { oneOf } from '#src/utils/rules/core/fields';
 import { cursorField, pageView } from '#src/utils/rules/core/paging';
 import { remarkInput, restrictionInput } from '#src/utils/rules/moderation/moderationInput';
@@ -9,15 +12,14 @@ import {
   logEntryView,
   reportView,
   summaryView,
+  weeksView,
 } from '#src/utils/rules/moderation/moderationViews';
-import { MODERATORS } from '#server/infra/http/access';
-import { idParams, type Api } from '#server/infra/http/api';
-import { WRITE_RATE } from '#server/infra/http/rateLimits';
 import { decideCase } from './decideCase';
 import { listCases } from './listCases';
 import { findCase, listReports, readCase } from './readCase';
 import { listLog } from './readLog';
 import { readSummary } from './summary';
+import { readWeeks } from './weeks';
 
 const pageQuery = z.object({ cursor: cursorField });
 const queueQuery = pageQuery.extend({
@@ -68,5 +70,8 @@ export function queueRoutes(api: Api): void {
     '/moderation/summary',
     { config: MODERATORS, schema: { response: { 200: summaryView } } },
     ({ context, memberId }) => readSummary(context, memberId),
+  );
+  api.get('/moderation/weeks', { config: MODERATORS, schema: { response: { 200: weeksView } } }, ({ context }) =>
+    readWeeks(context),
   );
 }

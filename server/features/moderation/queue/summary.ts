@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Context } from '#server/context';
 import { countOpenCases } from '#server/features/reports/cases';
 import type { Summary } from '#src/utils/rules/moderation/moderationViews';
+import { missingForOpening } from './opening';
 
 /** An index counts this many within a millisecond. */
 const IDS_PER_SLICE = 10_000;
@@ -41,6 +42,7 @@ export async function readSummary(context: Context, moderatorId: number): Promis
     .where('lane', 'not in', ['chores', 'push'])
     .executeTakeFirstOrThrow();
   return {
+    missing: context.settings.demo ? [] : await missingForOpening(context),
     openReports: (await countOpenCases(db)) - ownCases.count,
     failingMail: retried.count,
     members: await countSet(context, 'users', 'email'),

@@ -1,9 +1,11 @@
 import { Readable } from 'node:stream';
 import * as z from 'zod';
-import { saying } from '#src/utils/rules/core/fields';
+import { absolute } from '#server/features/pages/previews/preview';
+import { notFound } from '#server/infra/errors';
 import { PUBLIC } from '#server/infra/http/access';
 import type { Api } from '#server/infra/http/api';
 import { hourly } from '#server/infra/http/rateLimits';
+import { saying } from '#src/utils/rules/core/fields';
 import { SECTIONS, type SectionName } from './sections';
 import { LAST_PART, SITEMAP_PATH, sitemapPart, wholeSitemap, type Part } from './sitemap';
 
@@ -21,12 +23,13 @@ const partField = z
 
 export function crawlingRoutes(api: Api): void {
   // Nothing is barred: a crawler must open a private page to see its `noindex`, and call the API to draw a public one.
-  api.get('/robots.txt', { config: PUBLIC, schema: { response: TEXT } }, async ({ context }, reply) =>
-    reply
+  api.get('/robots.txt', { config: PUBLIC, schema: { response: TEXT } }, async ({ context }, reply) => {
+    const sitemap = absolute(context.settings, SITEMAP_PATH);
+    return reply
       .headers(CACHED)
       .type('text/plain; charset=utf-8')
-      .send(`User-agent: *\nAllow: /\n\nSitemap: ${context.publicUrl()}${SITEMAP_PATH}\n`),
-  );
+      .send(`User-agent: *\nAllow: /\n${sitemap ? `\nSitemap: ${sitemap}\n` : ''}`);
+  });
 
   api.get(
     SITEMAP_PATH,
@@ -35,6 +38,8 @@ export function crawlingRoutes(api: Api): void {
       schema: { querystring: z.object({ part: partField.optional() }), response: XML },
     },
     async ({ context, query: { part } }, reply) => {
+      // A sitemap can hold only whole addresses.
+      if (!context.settings.publicUrl) throw notFound('sitemap');
       const pieces = await (part ? sitemapPart(context, part) : wholeSitemap(context));
       return reply
         .headers(CACHED)

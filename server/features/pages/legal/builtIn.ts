@@ -6,7 +6,6 @@ import { AD_LIFETIME_DAYS } from '#src/utils/rules/ad/adStates';
 import type { LegalPageId } from '#src/utils/rules/core/legalViews';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
-import { SITE } from '#src/utils/rules/core/site';
 import { DAY, MINUTE } from '#src/utils/rules/core/time';
 import { OBJECTION_DAYS, SUSPENSION_KEPT_DAYS, WORDS_KEPT_DAYS } from '#src/utils/rules/moderation/moderationTerms';
 import { OFFER_LIFETIME, RATING_DAYS } from '#src/utils/rules/offer/offerStates';
@@ -30,12 +29,12 @@ function operatorDetails(t: Translator, { demo, operator: { name, address, email
   return demo ? `${t('legal.demo')}\n\n${details}` : details;
 }
 
-function otherServices(t: Translator, { mailgun, fcm, banner, databaseUrl, bonsaiUrl, s3 }: Settings): string {
+function otherServices(t: Translator, { mailgun, smtp, fcm, banner, databaseUrl, bonsaiUrl, s3 }: Settings): string {
   const services = [
     databaseUrl && t('legal.service.database'),
     bonsaiUrl && t('legal.service.search'),
     s3 && t('legal.service.storage'),
-    t(mailgun ? 'legal.service.mailgun' : 'legal.service.noMail'),
+    t(mailgun ? 'legal.service.mailgun' : smtp ? 'legal.service.smtp' : 'legal.service.noMail'),
 
     t('legal.service.webPush'),
     fcm && t('legal.service.fcm'),
@@ -49,7 +48,7 @@ function otherServices(t: Translator, { mailgun, fcm, banner, databaseUrl, bonsa
 export function builtInText(t: Translator, page: LegalPageId, settings: Settings): string {
   const { email } = settings.operator;
   return t(`legal.${page}`, {
-    site: SITE.name,
+    site: escapeMarkdown(settings.siteName),
     operator: operatorDetails(t, settings),
     contact: email === null ? t('legal.noContact') : mailLink(email),
     services: otherServices(t, settings),

@@ -9,7 +9,7 @@ import { inSize, screenshotsOn } from '#src/utils/rules/game/pictureUrls';
 import { platformName } from '#src/utils/rules/game/platforms';
 import { dotted, isolate } from '#src/utils/text/isolate';
 import type { Translator } from '#src/utils/text/translator';
-import { cover, firstView, picture } from './firstView';
+import { cover, picture } from './firstView';
 import { absolute, DEFAULT_PICTURE, type Preview } from './preview';
 
 export async function adPreview(context: Context, id: number): Promise<Preview> {
@@ -32,10 +32,10 @@ export async function adPreview(context: Context, id: number): Promise<Preview> 
             '@type': 'Product',
             name: ad.title,
             description: ad.description || facts,
-            image: absolute(context.publicUrl(), pictureUrl ?? DEFAULT_PICTURE),
-            offers: { ...offerData(ad), url: absolute(context.publicUrl(), adPath(ad.id)) },
+            image: absolute(context.settings, pictureUrl ?? DEFAULT_PICTURE),
+            offers: { ...offerData(ad), url: absolute(context.settings, adPath(ad.id)) },
           },
-    firstView: firstView(adView(t, ad)),
+    firstView: adView(t, ad),
     requests: [`/ads/${ad.id}`],
   };
 }

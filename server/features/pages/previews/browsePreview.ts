@@ -1,5 +1,6 @@
 import type { Context } from '#server/context';
-import { markup, Markup } from '#server/features/pages/markup';
+import type { Markup } from '#server/features/pages/markup';
+import { markup } from '#server/features/pages/markup';
 import type { SearchEngine } from '#server/features/search/engine';
 import { activeCards } from '#server/features/wishlist/wishedAds';
 import { idsOf } from '#server/infra/jobs/stages';
@@ -11,7 +12,7 @@ import { platformName, USUAL_PLATFORMS, type PlatformId } from '#src/utils/rules
 import { adQuery, type AdQuery } from '#src/utils/rules/search/searchInput';
 import { dotted } from '#src/utils/text/isolate';
 import type { Translator } from '#src/utils/text/translator';
-import { cover, firstView } from './firstView';
+import { cover } from './firstView';
 import { unlisted, type Preview } from './preview';
 
 /** A tall screen's worth. */
@@ -20,17 +21,16 @@ const CARDS = 12;
 export type Params = Record<string, unknown>;
 
 export async function browsePreview(context: Context, engine: SearchEngine, params: Params): Promise<Preview> {
-  const { t } = context;
   // An address has no position.
   const sort = params.sort === 'nearest' ? undefined : params.sort;
   const { data: query } = adQuery.safeParse({ ...params, maxKm: undefined, cursor: undefined, sort });
   // The app has its own way of saying that search is away.
   const cards = query && (await firstCards(context, engine, query).catch(() => []));
   return {
-    ...unlisted(t),
+    ...unlisted(context),
     isIndexed: true,
     path: PAGE_PATHS.Browse,
-    firstView: cards?.length ? firstView(browseView(context, query?.q ?? '', cards), 'browse') : undefined,
+    firstView: cards?.length ? browseView(context, query?.q ?? '', cards) : undefined,
     requests: Object.keys(params).length > 0 ? ['/meta'] : ['/meta', '/ads/search'],
   };
 }

@@ -1,9 +1,8 @@
 // The parts of a first view. Their classes are styled in web/firstView.css.
 import { type Markup, markup } from '#server/features/pages/markup';
-import { SITE } from '#src/utils/rules/core/site';
 
-export function firstView(content: Markup, kind: 'record' | 'browse' = 'record'): Markup {
-  return markup`<div id="first-view" class="${kind}"><header><a href="/">${SITE.name}</a></header><main>${content}</main></div>`;
+export function framed(content: Markup, siteName: string, screen?: string): Markup {
+  return markup`<div id="first-view" class="${screen === 'Browse' && 'browse'}"><header><a href="/">${siteName}</a></header><main>${content}</main></div>`;
 }
 
 /** Its box has a size of its own, so the text never waits or moves for it. */

@@ -10,7 +10,7 @@ import { forPlatform, inSize } from '#src/utils/rules/game/pictureUrls';
 import { platformName, type PlatformId } from '#src/utils/rules/game/platforms';
 import { dotted } from '#src/utils/text/isolate';
 import type { Translator } from '#src/utils/text/translator';
-import { cover, firstView } from './firstView';
+import { cover } from './firstView';
 import type { Preview } from './preview';
 
 /** So that a popular game's page costs no more than another's. */
@@ -36,11 +36,11 @@ export async function gamePreview({ db, t }: Context, id: number, params: Record
     isIndexed: !game.provisional,
     path: gamePath(game.id),
     picture: coverUrl && inSize(coverUrl, 'large'),
-    firstView: firstView(markup`<div class="summary">${cover(coverUrl)}<div>
+    firstView: markup`<div class="summary">${cover(coverUrl)}<div>
 <h1>${game.title}</h1>
 <p class="muted">${facts}</p>
 <p class="strong">${onSale}</p>
-</div></div>`),
+</div></div>`,
     requests: [`/games/${game.id}`, `/games/${game.id}/market`],
   };
 }

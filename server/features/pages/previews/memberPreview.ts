@@ -5,7 +5,6 @@ import type { Context } from '#server/context';
 import { markup } from '#server/features/pages/markup';
 import { readMember } from '#server/features/profiles/read';
 import { VISITOR } from '#server/infra/http/access';
-import { firstView } from './firstView';
 import type { Preview } from './preview';
 
 export async function memberPreview(context: Context, id: number): Promise<Preview> {
@@ -18,11 +17,11 @@ export async function memberPreview(context: Context, id: number): Promise<Previ
     description: dotted(standingText(t, member), facts),
     isIndexed: true,
     path: memberPath(member.id),
-    firstView: firstView(markup`<div class="summary"><div class="disc"></div><div>
+    firstView: markup`<div class="summary"><div class="disc"></div><div>
 <h1 class="title">${member.displayName}</h1>
 <p class="strong">${standingText(t, member)}</p>
 <p class="muted">${facts}</p>
-</div></div>`),
+</div></div>`,
     requests: [`/members/${member.id}`],
   };
 }

@@ -1,6 +1,6 @@
-import { SITE } from '#src/utils/rules/core/site';
-import type { Translator } from '#src/utils/text/translator';
+import type { Context } from '#server/context';
 import type { Markup } from '#server/features/pages/markup';
+import type { Settings } from '#server/settings';
 
 /** What a page says before the app runs: to chat apps, to search engines and to a slow phone. */
 export interface Preview {
@@ -9,7 +9,7 @@ export interface Preview {
   isIndexed: boolean;
   /** The page's one true path. */
   path?: string;
-  /** A path of ours or a whole address. */
+  /** A path of ours. */
   picture?: string | null;
   structuredData?: object;
   firstView?: Markup;
@@ -20,10 +20,11 @@ export interface Preview {
 export const DEFAULT_PICTURE = '/share.png';
 
 /** Says nothing of a private page, nor of one that is missing. */
-export function unlisted(t: Translator): Preview {
-  return { title: SITE.name, description: t('site.purpose'), isIndexed: false };
+export function unlisted({ t, settings }: Context): Preview {
+  return { title: settings.siteName, description: t('site.purpose'), isIndexed: false };
 }
 
-export function absolute(publicUrl: string, url: string): string {
-  return url.startsWith('/') ? publicUrl + url : url;
+/** Undefined while the operator has not said what the marketplace's address is. */
+export function absolute({ publicUrl }: Settings, path: string): string | undefined {
+  return publicUrl ? publicUrl + path : undefined;
 }

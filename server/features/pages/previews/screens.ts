@@ -1,7 +1,7 @@
 import type { Context } from '#server/context';
 import type { SearchEngine } from '#server/features/search/engine';
 import { LEGAL_SCREENS } from '#src/utils/rules/core/legalViews';
-import { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
+import type { PAGE_PATHS } from '#src/utils/rules/core/pagePaths';
 import { adPreview } from './adPreview';
 import { browsePreview, type Params } from './browsePreview';
 import { gamePreview } from './gamePreview';
@@ -28,5 +28,5 @@ export async function previewOf(
   if (RECORDS[screen]) return RECORDS[screen](context, id, params);
   if (screen === 'Browse') return browsePreview(context, engine, params);
   const legal = LEGAL_SCREENS.find(each => each === screen);
-  return { ...unlisted(context.t), ...(legal && { title: context.t(`screen.${legal}`), isIndexed: true }) };
+  return { ...unlisted(context), ...(legal && { title: context.t(`screen.${legal}`), isIndexed: true }) };
 }

@@ -1,5 +1,4 @@
 import { Readable } from 'node:stream';
-import { SITE } from '#src/utils/rules/core/site';
 import type { Context } from '#server/context';
 import { readProfile } from '#server/features/members/profile';
 import { readable } from './readable';
@@ -28,7 +27,7 @@ function indented(value: object, depth: number): string {
 
 async function* jsonText(context: Context, member: Parameters<Section>[1]): AsyncIterable<string> {
   const head = indented(
-    { about: context.t('answer.aboutExport', { site: SITE.name }), exportedAt: context.now() },
+    { about: context.t('answer.aboutExport', { site: context.settings.siteName }), exportedAt: context.now() },
     0,
   ).replace(/\n}$/, '');
   yield `${head},\n  "profile": ${indented(await readAccount(context, member.id), 1)}`;

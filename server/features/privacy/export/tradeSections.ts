@@ -28,8 +28,8 @@ export function nameOf(memberId: string) {
   return selectFrom('users').select('displayName').where('users.id', '=', sql.ref<number>(memberId));
 }
 
-function photoUrl({ publicUrl }: Context, id: string): string {
-  return publicUrl() + photoLinks(id).url;
+function photoUrl({ settings }: Context, id: string): string {
+  return (settings.publicUrl ?? '') + photoLinks(id).url;
 }
 
 function conversationsAs({ db }: Context, memberId: number, role: Party) {

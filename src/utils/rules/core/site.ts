@@ -1,4 +1,9 @@
-export const SITE = { name: 'Game Classifieds' };
+/** Unless the operator has set another. */
+export const DEFAULT_SITE_NAME = 'Game Classifieds';
+
+export function iconPath(purpose: 'any' | 'maskable', size: number): string {
+  return `/icons/${purpose}-${size}.png`;
+}
 
 /**
  * Where a page has the browser fetch a visitor's first answer while the scripts load. It is an address of its own, so

@@ -6,6 +6,9 @@ const bannerView = z.object({ imageUrl: z.string(), linkUrl: z.string(), descrip
 export type OwnBanner = z.output<typeof bannerView>;
 
 export const metaView = z.object({
+  siteName: z.string(),
+  /** Null for the built-in icon. */
+  iconUrl: z.string().nullable(),
   demo: z.boolean(),
   mailInTerminal: z.boolean(),
   banner: bannerView.nullable(),

@@ -12,8 +12,7 @@ export const userView = z.object({
   postcode: z.string().nullable(),
   town: z.string().nullable(),
   // The defaults are for a profile that an earlier release stored on a device.
-  /** The centre of their place. */
-  position: z.object({ lat: z.number(), lng: z.number() }).nullable().default(null),
+
   emailAlerts: z.boolean().default(false),
   /** Whether the member has ever said yes or no to alerts. */
   alertsAnswered: z.boolean().default(false),

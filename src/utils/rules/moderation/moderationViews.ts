@@ -118,7 +118,18 @@ export const gameLineView = z.object({
 });
 export type GameLine = z.output<typeof gameLineView>;
 
+/** What a marketplace needs before it opens. */
+export const OPENING_NEEDS = ['address', 'mail', 'operator', 'moderator', 'postcodes', 'catalogue'] as const;
+export type OpeningNeed = (typeof OPENING_NEEDS)[number];
+
+/** Seven days each, the oldest first. The last ends now. */
+export const weeksView = z.object({
+  items: z.array(z.object({ from: text, ads: z.number(), deals: z.number(), members: z.number() })),
+});
+export type Weeks = z.output<typeof weeksView>;
+
 export const summaryView = z.object({
+  missing: z.array(z.enum(OPENING_NEEDS)),
   members: z.number(),
   activeAds: z.number(),
   deals: z.number(),

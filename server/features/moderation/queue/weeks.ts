@@ -1,0 +1,51 @@
+import { sql } from 'kysely';
+import type { Context } from '#server/context';
+import { DAY } from '#src/utils/rules/core/time';
+import type { Weeks } from '#src/utils/rules/moderation/moderationViews';
+
+const WEEKS = 12;
+const WEEK = 7 * DAY;
+/** No index has these times, so each row is read. */
+const IDS_PER_SLICE = 2_000;
+
+/** Counts by how many whole weeks ago a time was, a slice at a time, so that other requests get their turns. */
+async function countByWeek(
+  { db, pause }: Context,
+  table: 'users' | 'ads' | 'offers',
+  column: 'createdAt' | 'completedAt',
+  now: number,
+): Promise<number[]> {
+  const counts = Array<number>(WEEKS).fill(0);
+  const rows = db.selectFrom(table);
+  const last = await rows.select('id').orderBy('id', 'desc').limit(1).executeTakeFirst();
+  for (let after = 0; after < (last?.id ?? 0); after += IDS_PER_SLICE) {
+    const weeks = await rows
+      .select([
+        sql<number>`(${sql.lit(now)} - ${sql.ref(column)}) / ${sql.lit(WEEK)}`.as('ago'),
+        db.fn.countAll<number>().as('count'),
+      ])
+      .where('id', '>', after)
+      .where('id', '<=', after + IDS_PER_SLICE)
+      .where(sql.ref(column), '>', now - WEEKS * WEEK)
+      .where(sql.ref(column), '<=', now)
+      .groupBy('ago')
+      .execute();
+    for (const { ago, count } of weeks) counts[ago] += count;
+    await pause();
+  }
+  return counts;
+}
+
+export async function readWeeks(context: Context): Promise<Weeks> {
+  const now = context.now();
+  const ads = await countByWeek(context, 'ads', 'createdAt', now);
+  const deals = await countByWeek(context, 'offers', 'completedAt', now);
+  const members = await countByWeek(context, 'users', 'createdAt', now);
+  const items = ads.map((_, ago) => ({
+    from: new Date(now - (ago + 1) * WEEK).toISOString(),
+    ads: ads[ago],
+    deals: deals[ago],
+    members: members[ago],
+  }));
+  return { items: items.reverse() };
+}
