@@ -77,8 +77,8 @@ test('covers and thumbnails return after an outage that the app never noticed', 
   await mustRun(dataDir, 'import', 'games', writeInto(dataDir, 'games.csv', csv));
   const { ad } = await publishPhotos(market, 2, { title: 'Moon Farmer' });
   const page = await open('/account');
-  await page.context().route('/cover.jpg', async route => route.fulfill({ body: await jpeg() }));
-  await page.route(/\/cover\.jpg$|\/photos\//, route => route.abort());
+  await page.context().route(/\/games\/\d+\/cover/, async route => route.fulfill({ body: await jpeg() }));
+  await page.route(/\/games\/\d+\/cover|\/photos\//, route => route.abort());
   await page.goto(`/ad/${ad.id}`);
   await expect(text(page, 'This picture has not loaded yet').first()).toBeVisible();
   await expect(page.locator('[data-lettering=PS2]').filter({ visible: true }).first()).toBeVisible();

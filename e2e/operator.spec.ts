@@ -25,7 +25,7 @@ for (const { name, options, look } of LOOKS) {
     const page = await open('/', await signUp(market, 'Mo'), options);
     await expect(text(page, 'Pixelpost')).toBeVisible();
     await expect(page).toHaveTitle('Browse · Pixelpost');
-    await expect(page.locator('img[src^="/icons/"]')).toHaveCount(name === 'phone' ? 0 : 1);
+    await expect(page.locator('img[src*="/icons/"]')).toHaveCount(name === 'phone' ? 0 : 1);
     await page.goto('/moderation?tab=site');
     await expect(text(page, /PUBLIC_URL/)).toBeVisible();
     await expect(page.getByRole('img', { name: /^New ads/ })).toBeVisible();

@@ -26,7 +26,7 @@ import { crawlingRoutes } from './features/pages/crawling/routes';
 import { loadLegalPages } from './features/pages/legal/pages';
 import { legalRoutes } from './features/pages/legal/routes';
 import { ownBanner } from './features/pages/ownBanner';
-import { ownIcons } from './features/pages/ownIcons';
+import type { OwnIcons } from './features/pages/ownIcons';
 import { sendPage, serveWebApp } from './features/pages/webApp';
 import { Decoders } from './features/photos/Decoders';
 import { photoRoutes } from './features/photos/routes';
@@ -63,6 +63,7 @@ const BODY_BYTES = 64 * 1024;
 interface AppOptions {
   /** The folder of the built web app. */
   webRoot?: string;
+  icons?: OwnIcons;
   logger?: Logger;
   metrics?: Metrics;
   onRoute?: (route: RouteOptions) => void;
@@ -72,7 +73,7 @@ interface AppOptions {
 
 export async function buildApp(
   context: Context,
-  { webRoot, logger, metrics, onRoute, searchEngine }: AppOptions = {},
+  { webRoot, icons = new Map(), logger, metrics, onRoute, searchEngine }: AppOptions = {},
 ): Promise<FastifyInstance> {
   const { demo, fcm, siteName, siteIcon, publicUrl, trustProxy, defaultLanguage } = context.settings;
   const legalPages = loadLegalPages(context.settings);
@@ -161,6 +162,6 @@ export async function buildApp(
   pictureRoutes(api, context, file => decoders.cataloguePicture(file));
   // Loaded only here, since drawing brings the image library into this process.
   if (demo) (await import('#server/demo/routes')).demoRoutes(api, context);
-  if (webRoot) await serveWebApp(app, webRoot, search, await ownIcons(siteIcon));
+  if (webRoot) await serveWebApp(app, webRoot, search, icons);
   return app;
 }

@@ -5,9 +5,10 @@ import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 import { buildApp } from './app';
 import type { Context } from './context';
-import { SAMPLE_MODERATOR } from './demo/sampleModerator';
 import { SAMPLE_PLAYER } from './demo/demoMembers';
+import { SAMPLE_MODERATOR } from './demo/sampleModerator';
 import { legalNotes } from './features/pages/legal/pages';
+import { ownIcons } from './features/pages/ownIcons';
 import { engineFor } from './features/search/engineFor';
 import { codeOf, UserError } from './infra/errors';
 import { createLogger } from './infra/http/logs';
@@ -45,6 +46,7 @@ export async function serve(settings: Settings): Promise<void> {
 export async function startServing(settings: Settings, logger: Logger, show: (text: string) => void): Promise<Serving> {
   if (hasMailService(settings) && !settings.publicUrl)
     throw new UserError('Set PUBLIC_URL to the address that members open, since the links in their mail lead there');
+  const icons = await ownIcons(settings.siteIcon);
   let address = addressOf(settings);
   const opened = await openMarketplace(settings, { isServer: true, show });
   if (settings.demo) await (await import('#server/demo/setUp')).setUpDemo(opened);
@@ -66,7 +68,13 @@ export async function startServing(settings: Settings, logger: Logger, show: (te
     const searchEngine = await engineFor(context);
     if (settings.metrics)
       monitoring = await (await import('#server/monitoring')).startMonitoring(context, searchEngine, settings.metrics);
-    const app = await buildApp(context, { webRoot: WEB_ROOT, logger, searchEngine, metrics: monitoring?.metrics });
+    const app = await buildApp(context, {
+      webRoot: WEB_ROOT,
+      icons,
+      logger,
+      searchEngine,
+      metrics: monitoring?.metrics,
+    });
     await app.listen({ host: settings.host, port: settings.port }).catch((error: unknown) => {
       throw codeOf(error) === 'EADDRINUSE'
         ? new UserError(`Port ${settings.port} is in use. Set PORT to another one`)

@@ -92,7 +92,7 @@ class Guard extends Component<{ onCrash: () => void; children: ReactNode }, { ha
 }
 
 const useStyles = themed(colors => ({
-  open: { gap: SPACE.xs, paddingBottom: SPACE.xl },
+  open: { gap: SPACE.xs, paddingVertical: SPACE.m },
   collapsed: { height: 0, overflow: 'hidden' },
   frame: {
     height: HEIGHT,

@@ -11,6 +11,8 @@ import { formatMoney } from '#src/utils/text/translator';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
 
+const NO_BREAK = '\u00a0';
+
 interface Props {
   title: string;
   guide: PriceGuide;
@@ -43,7 +45,7 @@ export function PriceFigures({ title, guide, children }: Props): ReactNode {
               range && (
                 <Stack key={figure} fill>
                   <Text size="small">
-                    {t(`prices.${figure}.label`)} <Price>{formatMoney(t, range.median)}</Price>
+                    {t(`prices.${figure}.label`)} <Price>{formatMoney(t, range.median).replace(' ', NO_BREAK)}</Price>
                   </Text>
                   <Text size="caption" tone="muted">
                     {spreadText(t, figure, range)}

@@ -148,7 +148,7 @@ export function FiltersSheet({ onClose }: { onClose: () => void }): ReactNode {
       </FormScroll>
       <BottomBar>
         <Notice isError>{summary}</Notice>
-        <Row>
+        <Row wrap>
           <Button look="secondary" label={t('browse.reset')} onPress={() => change(NO_FILTERS)} />
           <Button
             grow

@@ -828,10 +828,10 @@ export const de: Catalogue = {
     fromPrice: 'ab {{price}} €',
     upToPrice: 'bis {{price}} €',
     methodsHint: 'Anzeigen mit der einen oder der anderen Option',
-    show: { one: '{{count, number}} Anzeige zeigen', other: '{{count, number}} Anzeigen zeigen' },
-    showMany: '{{count, number}}+ Anzeigen zeigen',
-    showAds: 'Anzeigen zeigen',
     aboutGame: 'Über {{title}}',
+    show: { one: '{{count, number}} Treffer', other: '{{count, number}} Treffer' },
+    showMany: '{{count, number}}+ Treffer',
+    showAds: 'Treffer zeigen',
   },
 
   accountPage: {

@@ -800,10 +800,10 @@ export const en = {
     fromPrice: 'from {{price}} €',
     upToPrice: 'up to {{price}} €',
     methodsHint: 'Ads with one or another of these',
+    aboutGame: 'About {{title}}',
     show: { one: 'Show {{count, number}} ad', other: 'Show {{count, number}} ads' },
     showMany: 'Show {{count, number}}+ ads',
     showAds: 'Show ads',
-    aboutGame: 'About {{title}}',
   },
 
   accountPage: {
