@@ -13,6 +13,7 @@ import { Caller, signUp } from '#server/testing/client';
 import { execute } from '#server/testing/dataFolder';
 import { eventually } from '#server/testing/fixtures';
 import { startFlakyProxy } from '#server/testing/flakyProxy';
+import { asOfToday } from '#server/testing/releases/answers';
 import { signUpModerator } from '#server/testing/moderators';
 import { only, storesForEachTest } from '#server/testing/moving';
 import { launch, runCli } from '#server/testing/process';
@@ -66,6 +67,7 @@ onPostgres('every row of every table arrives, the API answers as before, and no 
     await publishWithPhotos(ben, 2);
     const { db } = market.context;
     await db.insertInto('gameNames').values({ nameKey: 'sample name', gameId: 1 }).execute();
+    await db.insertInto('pictures').values({ key: 'sample', bytes: 0, usedAt: 1, missingUntil: 2 }).execute();
     await writeFact(db, 'searchIndexId', 'ofthefolder');
     // As if the newest ads' rows were gone.
     await sql`update sqlite_sequence set seq = 5000 where name = 'ads'`.execute(db);
@@ -115,10 +117,10 @@ onPostgres('a folder of 0.1.0 arrives whole in a database on which a server has 
   expect(contentsOf(source)).toEqual(untouched);
 
   const market = await serve(dataDir, env);
-  expect(await answers(market.visitor, Object.keys(release.visitor))).toMatchObject(release.visitor);
+  expect(await answers(market.visitor, Object.keys(release.visitor))).toMatchObject(asOfToday(release.visitor));
   for (const { tokens, answers: recorded } of Object.values(release.members))
     for (const token of tokens)
-      expect(await answers(new Caller(market.url, token), Object.keys(recorded))).toMatchObject(recorded);
+      expect(await answers(new Caller(market.url, token), Object.keys(recorded))).toMatchObject(asOfToday(recorded));
   for (const [url, digest] of Object.entries(release.photoHashes))
     expect(hash('sha256', await market.visitor.get(url))).toBe(digest);
   await eventually(() => market.output().includes('Your offer for Moon Farmer was declined'));

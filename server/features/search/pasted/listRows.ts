@@ -47,17 +47,36 @@ function* rowsOf(text: string, delimiter?: string): Generator<{ text: string; of
   }
 }
 
+const SMALL_NUMBER = /^\s*\d{1,3}\s*$/;
+/** A column of numbers that are all below this counts copies. */
+const LEAST_USUAL_PRICE = 5;
+
+/** Without a header, only the whole column tells whether its first cells number the rows, count copies or are prices. */
+function firstCellReader(text: string, delimiter: string = '\t'): (cells: string[]) => string[] {
+  const startsWithNumber = (cells: string[]): boolean => cells.length > 1 && SMALL_NUMBER.test(cells[0]);
+  const numbers = text
+    .split('\n', LINES_SEARCHED)
+    .map(line => cellsOf(line, delimiter))
+    .filter(startsWithNumber)
+    .map(([first]) => Number(first));
+  const steps = numbers.filter((number, index) => index === 0 || number === numbers[index - 1] + 1);
+  if (steps.length >= 0.8 * numbers.length) return cells => cells;
+  const arePrices = numbers.some(number => number >= LEAST_USUAL_PRICE);
+  return cells => (startsWithNumber(cells) ? [...cells.slice(1), cells[0].trim() + (arePrices ? ' €' : 'x')] : cells);
+}
+
 /** `text` has plain line ends. */
 export function* listRows(text: string): Generator<ListRow> {
   let header: Header | null = null;
   const delimiter = delimiterOf(text);
   const isTable = delimiter && text.split('\n', LINES_SEARCHED).some(line => readHeader(cellsOf(line, delimiter)));
+  const withFirstCell = firstCellReader(text, delimiter);
   for (const { cells, ...row } of rowsOf(text, delimiter)) {
     const asHeader = readHeader(cells);
     header = asHeader ?? header;
     if (asHeader) yield { ...row, readings: [], looksLikeProse: false, isHeader: true };
     else if (header) yield { ...row, ...readTableRow(header, cells) };
     // What stands above a header is most likely the table's title.
-    else yield { ...row, ...readListLine(cells.join('\t')), ...(isTable && { looksLikeProse: true }) };
+    else yield { ...row, ...readListLine(withFirstCell(cells).join('\t')), ...(isTable && { looksLikeProse: true }) };
   }
 }

@@ -35,6 +35,24 @@ test('a price cell is read whole or not at all', async () => {
   ]);
 });
 
+test.each([
+  [
+    [7, 8, 9],
+    [null, null, null],
+  ],
+  [
+    [25, 8, 12],
+    [25, 8, 12],
+  ],
+  [
+    [1, 1, 2],
+    [null, null, null, null],
+  ],
+])('a first column of %j numbers the rows, prices them or counts copies', async (numbers, prices) => {
+  const rows = await rowsOf(...numbers.map(number => `${number}\tBloodborne\tPS4`));
+  expect(rows).toEqual(prices.map(price => ['Bloodborne', 'ps4', null, price, true]));
+});
+
 test('a note is read with its bullets, numbers, headings and counts', async () => {
   const { items, skipped, rest } = await resolve(
     [
