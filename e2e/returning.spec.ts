@@ -116,6 +116,14 @@ for (const { name, options, look } of LOOKS) {
   });
 }
 
+test('a phone on its side still shows whole ads', async ({ market, open }) => {
+  const ana = await signUp(market, 'Ana');
+  for (const body of await adBodies(ana, 6)) await ana.ok('POST', '/ads', body);
+  const page = await open('/', undefined, { viewport: { width: 844, height: 390 } });
+  await expect.poll(() => wholeCards(page)).toBeGreaterThanOrEqual(4);
+  await page.screenshot({ path: 'test-results/screens/browse-sideways.png' });
+});
+
 test('Browse marks what has come since the last visit', async ({ market, open }) => {
   const ana = await signUp(market, 'Ana');
   await ana.publish({ title: 'Hades' });

@@ -74,3 +74,15 @@ for (const { name, options, look } of LOOKS)
     await expect(text(page, 'Waiting for Ben to answer')).toBeVisible();
     await look(page, 'swaps');
   });
+
+test('an open match follows its ad', async ({ market, open }) => {
+  const [ana, ben] = [await signUp(market, 'Ana'), await signUp(market, 'Ben')];
+  const { id } = await listForSwap(ana, 'Hades', 'Bloodborne', { price: 30 });
+  await listForSwap(ben, 'Bloodborne', 'Hades', { price: 22 });
+  const page = await open('/swaps', ben);
+  await expect(text(page, '30 €')).toBeVisible();
+  await ana.ok('PUT', `/ads/${id}/price`, { price: 26 });
+  await expect(text(page, '26 €')).toBeVisible();
+  await ana.ok('DELETE', `/ads/${id}`);
+  await expect(page.getByRole('article')).toHaveCount(0);
+});

@@ -153,6 +153,10 @@ test('a game says what is on sale, a merged one redirects, and a member shows th
   const game = await open(`/game/${gameId}`);
   expect([game.canonical, game.tags['og:title']]).toEqual([`${SITE}/game/${gameId}`, ZELDA]);
   expect(game.tags.description).toMatch(/^2 copies on sale, from 19.50 € · 2017/);
+  await ana.publish({ platformId: 'wiiu', price: 40 });
+  expect((await open(`/game/${gameId}?platform=wiiu`)).tags.description).toMatch(
+    /^1 copy on sale, from 40 € · 2017 · Wii U/,
+  );
 
   const twin = await ana.ok('POST', '/games', { title: 'Wild Breath', platformId: 'switch' });
   await updateGame(market.context.db, Number(twin.id), { mergedInto: Number(gameId) });

@@ -74,7 +74,7 @@ export async function findBySearch(readings: CopyReading[], search: SearchGames)
       reading,
       games,
       edition: edition?.edition,
-      isSure: !doubtful && isWhole && standsOut(read, games),
+      isSure: !doubtful && isWhole && isPlainSlip(typed, read) && standsOut(read, games),
     };
     if (finding.isSure) return finding;
     doubtful ??= finding;
@@ -87,6 +87,15 @@ export async function findBySearch(readings: CopyReading[], search: SearchGames)
     if (games.length > 0) return { reading: text === plain[0].title ? plain[0] : reading, games, isSure: false };
   }
   return { reading: plain[0], games: [], isSure: false };
+}
+
+const LEAST_CORRECTED_LETTERS = 4;
+
+/** One word of some length has changed. With more, or with "WW2" for "MW2", another game is as likely. */
+function isPlainSlip(typed: string, read: string): boolean {
+  const said = tokensOf(typed);
+  const changed = tokensOf(read).filter(word => !said.includes(word));
+  return changed.length <= 1 && changed.every(word => word.length >= LEAST_CORRECTED_LETTERS);
 }
 
 const wordsIn = (text: string): string[] =>

@@ -79,7 +79,15 @@ test('a note is read with its bullets, numbers, headings and counts', async () =
 });
 
 test('nothing is guessed silently', async () => {
-  const lines = ['Mario', 'Bloodborne £15', 'Bloodborne 15 € verkauft', 'Bloodborne N64', 'Moon Farmer 9 €'];
+  const lines = [
+    'Mario',
+    'Bloodborne £15',
+    'Bloodborne 15 € verkauft',
+    'Bloodborne N64',
+    'Bloodborne 50p',
+    'Hallow Knigt',
+    'Moon Farmer 9 €',
+  ];
   const { items } = await resolve(lines.join('\n'));
   expect(items.map(item => [item.line, item.sure])).toEqual(lines.map(line => [line, false]));
   expect(items[0].choices.length).toBeGreaterThan(1);

@@ -41,7 +41,7 @@ const RULES: Rule[] = [
     {},
   ],
   [
-    String.raw`[£$] ?(?:${AMOUNT})|(?:${AMOUNT}) ?(?:£|\$|quid|pounds?|gbp|chf|usd)|verkauft|sold|reserviert|reserved|defekt|kaputt|broken|faulty|repro|nur (?:ovp|hülle|anleitung)|(?:box|case|manual) only`,
+    String.raw`[£$] ?(?:${AMOUNT})|(?:${AMOUNT}) ?(?:£|\$|quid|pounds?|p|gbp|chf|usd)|verkauft|sold|reserviert|reserved|defekt|kaputt|broken|faulty|repro|nur (?:ovp|hülle|anleitung)|(?:box|case|manual) only`,
     { isDoubtful: true },
   ],
   [
