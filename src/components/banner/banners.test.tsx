@@ -150,8 +150,7 @@ test('an empty unit id turns AdMob off', async () => {
 test('with no fill the slots collapse, and ask again for another search', async () => {
   adMob.inventory = 'no-fill';
   await browse();
-  await waitFor(() => expect(requests()).toBe(2));
-  expect([...banners(), ...slotsWithRoom()]).toEqual([]);
+  await waitFor(() => expect([requests(), banners().length, slotsWithRoom().length]).toEqual([2, 0, 0]));
   adMob.inventory = 'fill';
   await type('Search games', 'hades');
   await expectBanners(2);

@@ -59,7 +59,7 @@ describe('the device’s location', () => {
   const EBERSWALDE = { latitude: 52.8, longitude: 13.77 };
   const deviceIsAt = coords =>
     Geolocation.getCurrentPosition.mockImplementation((found, failed) =>
-      coords ? found({ coords }) : failed({ code: 2 }),
+      coords ? found({ coords }) : failed({ code: 1 }),
     );
   const returnToApp = () =>
     act(async () =>

@@ -36,7 +36,7 @@ test('two copies go out on shared terms, from habits, after a slip and a restart
   await press(/^Disc only/, 'radio');
   await userEvent.paste(screen.getAllByLabelText('Price of Bloodborne')[1], '7,50');
   await press('Next');
-  await press(/^Any game/, 'radio');
+  await press(/^Also exchange them/, 'checkbox');
   await press('Publish 2 games');
   await expectText('2 ads are live');
   await waitFor(() => expect(screen.getAllByRole('link', { name: /Bloodborne/ })).toHaveLength(2));
@@ -53,7 +53,7 @@ test('two copies go out on shared terms, from habits, after a slip and a restart
   await press(/^Worn/, 'radio');
   await type('Price of Elden Ring', '20');
   await press('Next');
-  await screen.findByRole('radio', { name: /^Any game/, checked: true });
+  await screen.findByRole('checkbox', { name: /^Also exchange them/, checked: true });
 });
 
 test('a shelf is its member’s alone, and is discarded as one draft', async () => {

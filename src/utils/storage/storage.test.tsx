@@ -39,7 +39,7 @@ test('what 0.1.0 stored opens whole', async () => {
       isLanguageChosen: false,
     },
     // They were from wherever the phone was then.
-    STORED.cachedPage.map(card => ({ ...card, distanceKm: null })),
+    STORED.cachedPage.map(card => ({ ...card, distanceKm: null, region: null, ageRating: null })),
     STORED.habits,
   ]);
   expect(browse.location).toMatchObject(STORED.location);
