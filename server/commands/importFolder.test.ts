@@ -14,6 +14,7 @@ import { execute } from '#server/testing/dataFolder';
 import { eventually } from '#server/testing/fixtures';
 import { startFlakyProxy } from '#server/testing/flakyProxy';
 import { asOfToday } from '#server/testing/releases/answers';
+import { CATALOGUE_EDITION } from '#server/features/catalogue/starter/starterGames';
 import { signUpModerator } from '#server/testing/moderators';
 import { only, storesForEachTest } from '#server/testing/moving';
 import { launch, runCli } from '#server/testing/process';
@@ -68,6 +69,8 @@ onPostgres('every row of every table arrives, the API answers as before, and no 
     const { db } = market.context;
     await db.insertInto('gameNames').values({ nameKey: 'sample name', gameId: 1 }).execute();
     await db.insertInto('pictures').values({ key: 'sample', bytes: 0, usedAt: 1, missingUntil: 2 }).execute();
+    // Otherwise the import would add the starter games that a test's folder lacks.
+    await writeFact(db, 'catalogueEdition', CATALOGUE_EDITION);
     await writeFact(db, 'searchIndexId', 'ofthefolder');
     // As if the newest ads' rows were gone.
     await sql`update sqlite_sequence set seq = 5000 where name = 'ads'`.execute(db);
