@@ -156,7 +156,14 @@ test('the summary counts members, active ads, completed deals, open cases and ma
   await market.takeMail();
   await report(ben, { adId: ad.id });
   await report(mo, { adId: ad.id });
-  expect(await summary()).toMatchObject({ members: 6, activeAds: 2, deals: 1, openReports: 1, failingMail: 0 });
+  expect(await summary()).toEqual({
+    members: 6,
+    activeAds: 2,
+    deals: 1,
+    openReports: 1,
+    failingMail: 0,
+    missing: ['mail', 'operator', 'catalogue'],
+  });
 
   const { sendMail } = market.context;
   market.context.sendMail = () => Promise.reject(new Error('down'));
