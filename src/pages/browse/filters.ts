@@ -21,5 +21,10 @@ export function activeCount(filters: Filters): number {
 }
 
 export function isNarrowed({ text, filters }: Search): boolean {
-  return text !== '' || activeCount({ ...filters, sort: NO_FILTERS.sort }) > 0;
+  return text !== '' || isFiltered(filters);
+}
+
+/** The order leaves out no ad, so it does not count. */
+export function isFiltered(filters: Filters): boolean {
+  return activeCount({ ...filters, sort: NO_FILTERS.sort }) > 0;
 }

@@ -3,7 +3,7 @@ import { platformName } from '#src/utils/rules/game/platforms';
 import type { Miss, WayOn } from '#src/utils/rules/search/searchViews';
 import { NO_FILTERS, type Filters, type Search } from '#src/utils/state/browse';
 import type { Translator } from '#src/utils/text/translator';
-import { activeCount } from './filters';
+import { isFiltered } from './filters';
 
 export function missText(t: Translator, { reason, game, platformId, waysOn }: Miss, { text, filters }: Search): string {
   if (reason === 'unknown') return t('browse.unknownGame', { text });
@@ -14,7 +14,7 @@ export function missText(t: Translator, { reason, game, platformId, waysOn }: Mi
 
   // A way to another platform has the text without the words that name this one.
   const title = waysOn.find(way => way.kind === 'platform')?.q;
-  const reach = activeCount({ ...filters, sort: NO_FILTERS.sort }) > 0 ? 'noFilteredAds' : 'noAds';
+  const reach = isFiltered(filters) ? 'noFilteredAds' : 'noAds';
   if (title === undefined || !platformId)
     return title === '' ? t(`browse.${reach}.any`) : t(`browse.${reach}.text`, { text: title ?? text });
   return t(`browse.${reach}.${title ? 'textOn' : 'anyOn'}`, { text: title, platform: platformName(t, platformId) });
