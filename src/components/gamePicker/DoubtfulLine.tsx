@@ -12,6 +12,7 @@ import type { PlatformId } from '#src/utils/rules/game/platforms';
 import type { ListItem } from '#src/utils/rules/list/listViews';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
+import { pastedLineText } from '#src/utils/format/pastedLine';
 import { GamePicker } from './GamePicker';
 import type { OnPick, Purpose } from './purposes';
 
@@ -26,7 +27,7 @@ export function DoubtfulLine({ line, title, choices, platformId: said, purpose, 
   const t = useT();
   const styles = useStyles();
   const [isSearching, setSearching] = useState(false);
-  const shown = line.replace(/\t+/g, ' · ');
+  const shown = pastedLineText(line);
   const platformOf = ({ platforms }: GameSummary): PlatformId | null =>
     platforms.find(id => id === said) ?? (platforms.length === 1 ? platforms[0] : null);
   return (

@@ -23,6 +23,7 @@ import { dotted } from '#src/utils/text/isolate';
 import type { Translator } from '#src/utils/text/translator';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
+import { pastedLineText } from '#src/utils/format/pastedLine';
 import { DetailsSheet } from './DetailsSheet';
 import { RowFields } from './RowFields';
 import { RowGuide } from './RowGuide';
@@ -124,7 +125,7 @@ export const ShelfRow = memo(function ShelfRow({
       {row.adId && <Notice>{t('sellSeveralPage.alreadyPublished')}</Notice>}
       {pasted && (
         <Text size="caption" tone="muted" numberOfLines={2}>
-          {t('format.quoted', { text: pasted.line.replace(/\t+/g, ' · ') })}
+          {t('format.quoted', { text: pastedLineText(pasted.line) })}
         </Text>
       )}
       <RowFields
