@@ -1,17 +1,10 @@
 // Closes the app after each screen test, and fails the test if anything called console.error.
 const { format } = require('node:util');
 const { cleanupAsync, configure } = require('@testing-library/react-native/pure');
-const FlashMessage = require('react-native-flash-message').default;
+
 const { dropRequests } = require('./network');
 
 configure({ asyncUtilTimeout: 20_000 });
-
-// A toast that is still sliding in when the app closes would set its timer afterwards, to go off in another test.
-const { componentWillUnmount } = FlashMessage.prototype;
-FlashMessage.prototype.componentWillUnmount = function () {
-  this.state.visibleValue.stopAnimation();
-  componentWillUnmount.call(this);
-};
 
 const errors = [];
 const printError = console.error;

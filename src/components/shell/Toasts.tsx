@@ -7,8 +7,15 @@ import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
 
 export function Toasts(): ReactNode {
+  // With its animation, the library loses a toast that arrives while the last one slides away.
   return (
-    <FlashMessage position="top" statusBarHeight={useSafeAreaInsets().top} duration={2_500} MessageComponent={Toast} />
+    <FlashMessage
+      animated={false}
+      position="top"
+      statusBarHeight={useSafeAreaInsets().top}
+      duration={2_500}
+      MessageComponent={Toast}
+    />
   );
 }
 
