@@ -1,9 +1,11 @@
 import { updateGame } from '#server/features/catalogue/games';
+import { mergeGames } from '#server/features/catalogue/merge';
+import { joinGames } from '#server/features/curation/joinGames';
 import { localHour } from '#server/infra/jobs/localTime';
 import { mailgunTransport } from '#server/infra/mail/mailgun';
-import { agreeDeal } from '#server/testing/deals';
 import { readSettings } from '#server/settings';
 import { signUp, ZELDA } from '#server/testing/client';
+import { agreeDeal } from '#server/testing/deals';
 import { marketForEachTest } from '#server/testing/eachTest';
 import { mailgunForEachTest } from '#server/testing/fakeMailgun';
 import { jpeg } from '#server/testing/fixtures';
@@ -196,6 +198,17 @@ test('a reserved ad that gets cheaper alerts only once it is free', async () => 
   const deal = await agreeDeal(seller, buyer, { price: 40 });
   await edit({ id: deal.adId }, { price: 20 });
   expect([await delivered(), await logOf(ana)]).toEqual([[], []]);
+  await buyer.ok('POST', `/offers/${deal.id}/withdraw`, { from: 'accepted' });
+  market.wait(5 * MINUTE);
+  expect(await delivered()).toHaveLength(1);
+});
+
+test('so does a reserved ad whose game is joined to the wished one', async () => {
+  await mergeGames(market.context.db, [{ title: 'Zelda BotW', releaseYear: 2017, platforms: ['switch'] }]);
+  const buyer = await signUp(market, 'Buyer');
+  const deal = await agreeDeal(seller, buyer, { title: 'Zelda BotW' });
+  await joinGames(market.context, Number((await ana.game('Zelda BotW')).id), 1);
+  expect(await delivered()).toEqual([]);
   await buyer.ok('POST', `/offers/${deal.id}/withdraw`, { from: 'accepted' });
   market.wait(5 * MINUTE);
   expect(await delivered()).toHaveLength(1);

@@ -78,11 +78,13 @@ export async function stillDue(context: Transaction, userId: number, alerts: Wai
   }
 
   const due: (Waiting & { news: News })[] = [];
+  const gone: Waiting[] = [];
   for (const alert of alerts) {
     const news = await newsOf(alert);
     if (news) due.push({ ...alert, news });
+    else gone.push(alert);
   }
-  await setAlerts(context, idsOf(alerts.filter(({ id }) => !idsOf(due).includes(id))), skipped('gone'));
+  await setAlerts(context, idsOf(gone), skipped('gone'));
   if (due.length === 0) return null;
 
   const unsubscribeToken = user.unsubscribeToken ?? randomBytes(24).toString('base64url');

@@ -8,7 +8,7 @@ import { INDEXED_AD_FIELDS, type IndexedAd } from '#server/features/search/adKey
 import type { Db, Row, Tables } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { queueJobs } from '#server/infra/jobs/queue';
-import { allRows, idsOf, ROWS_PER_STEP, stagesForEach, type Stage } from '#server/infra/jobs/stages';
+import { allRows, idsOf, oneStep, ROWS_PER_STEP, stagesForEach, type Stage } from '#server/infra/jobs/stages';
 import { steppedJob, type SteppedJob } from '#server/infra/jobs/steps';
 import { listedPrice } from '#src/utils/rules/ad/adTerms';
 import { MINUTE } from '#src/utils/rules/core/time';
@@ -202,11 +202,15 @@ export const matchAd: SteppedJob<Matching> = steppedJob<Matching>(
     // Nobody is called to an ad that they cannot have.
     async isWanted(context, work) {
       const reserved = await activeAd(context.db, work.adId).select('id').where(isReserved).executeTakeFirst();
-      if (reserved) await queueJobs(context, matchAd, [{ payload: work, delayMs: UNTIL_FREE_MS }]);
+      if (reserved) await tryAgainWhenFree(context, work);
       return !reserved;
     },
   },
 );
+
+function tryAgainWhenFree(context: Transaction, work: Matching): Promise<unknown> {
+  return queueJobs(context, matchAd, [{ payload: work, delayMs: UNTIL_FREE_MS }]);
+}
 
 /** When two entries become one game, the ads of each are new to those who want the other. */
 export function alertAcross(listedGame: (db: Db) => GameId, wishedGame: (db: Db) => GameId): Stage {
@@ -214,12 +218,14 @@ export function alertAcross(listedGame: (db: Db) => GameId, wishedGame: (db: Db)
     rows: ({ db }) =>
       db
         .selectFrom('ads')
-        .select('id')
+        .select(['id', isReserved.as('isReserved')])
         .where('gameId', '=', listedGame(db))
         .where('status', '=', 'active')
-        .where(({ not }) => not(isReserved))
         .where(({ exists }) => exists(db.selectFrom('wishes').select('id').where('gameId', '=', wishedGame(db)))),
     order: 'ads.id',
-    stages: ({ id }) => [matchWishes({ adId: id, before: null, lastWishId: Number.MAX_SAFE_INTEGER }, wishedGame)],
+    stages: ad => {
+      const work = { adId: ad.id, before: null, lastWishId: Number.MAX_SAFE_INTEGER };
+      return [ad.isReserved ? oneStep(context => tryAgainWhenFree(context, work)) : matchWishes(work, wishedGame)];
+    },
   });
 }

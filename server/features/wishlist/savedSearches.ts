@@ -54,9 +54,9 @@ export async function toSavedSearches(
   const { db, now, pause } = context;
   const notSellers = [userId, ...(await blockedIdsReader(db)(userId))];
   const items: SavedSearch[] = [];
+  await engine.freshen('ads');
   for (const row of rows) {
     const query = { ...(await queryIn(db, row)), notSellers, postedAfter: row.seenAt };
-    await engine.freshen('ads');
     const { count } = await countFound(engine, query, now());
     const [seenAt, createdAt] = [row.seenAt, row.createdAt].map(time => new Date(time).toISOString());
     items.push({ ...termsIn(row), id: String(row.id), newCount: count, seenAt, createdAt });
