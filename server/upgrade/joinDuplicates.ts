@@ -1,6 +1,7 @@
 import type { Context } from '#server/context';
 import { findGame, updateGame } from '#server/features/catalogue/games';
-import { bestMatch, byCertainty, type Identity, joined } from '#server/features/catalogue/identity';
+import { bestMatch, byCertainty, joined, type Identity } from '#server/features/catalogue/identity';
+import type { GameRecord } from '#server/features/catalogue/record';
 import { groupByTitle } from '#server/features/catalogue/releases';
 import { joinGames, RefusedJoin } from '#server/features/curation/joinGames';
 import { inTransaction } from '#server/infra/db/transaction';
@@ -10,7 +11,7 @@ type Entry = Identity & { id: number };
 type Join = [fromId: number, intoId: number];
 
 /** Joins the entries that an import would not have made apart. What fits more than one game is left to `merge`. */
-export async function joinDuplicates(context: Context): Promise<void> {
+export async function joinDuplicates(context: Context, starters: GameRecord[]): Promise<void> {
   const entries = await context.db
     .selectFrom('games')
     .select([
@@ -30,7 +31,9 @@ export async function joinDuplicates(context: Context): Promise<void> {
     .where('elsewhere', '=', '')
     .orderBy('id')
     .execute();
-  const joins = groupByTitle(entries).flatMap(({ items }) => joinsAmong(items));
+  const names = new Set(starters.map(game => `${game.releaseYear} ${game.title}`));
+  const isStarter = (entry: Entry): boolean => names.has(`${entry.releaseYear} ${entry.title}`);
+  const joins = groupByTitle(entries).flatMap(({ items }) => joinsAmong(items, isStarter));
   const progress = progressPrinter('duplicate games joined');
   for (const [done, join] of joins.entries()) {
     await carryOut(context, join);
@@ -38,11 +41,15 @@ export async function joinDuplicates(context: Context): Promise<void> {
   }
 }
 
-function joinsAmong(namesakes: Entry[]): Join[] {
+/** Starter games of two years are known to be two. */
+function joinsAmong(namesakes: Entry[], isStarter: (entry: Entry) => boolean): Join[] {
   const kept: Entry[] = [];
   const joins: Join[] = [];
   for (const entry of namesakes.sort(byCertainty)) {
-    const { games } = bestMatch(kept, entry);
+    const { games } = bestMatch(
+      kept.filter(game => game.releaseYear === entry.releaseYear || !isStarter(game) || !isStarter(entry)),
+      entry,
+    );
     if (games.length === 1) {
       Object.assign(games[0], joined(games[0], entry));
       joins.push([entry.id, games[0].id]);

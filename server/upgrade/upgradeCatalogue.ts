@@ -18,7 +18,7 @@ export async function upgradeCatalogue(context: Context): Promise<void> {
   await settlingRequests(context, async () => {
     // Starter games come first, since a new one may be the original of a stored port.
     await mergeGames(db, starters, undefined, { onlyFillGaps: true });
-    await joinDuplicates(context);
+    await joinDuplicates(context, starters);
   });
   await writeFact(db, 'catalogueUpgraded', true);
   await writeFact(db, 'catalogueEdition', CATALOGUE_EDITION);

@@ -1,9 +1,9 @@
 import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import type { Context } from '#server/context';
-import { indexNewNames } from '#server/features/catalogue/gamesNamed';
+import { hasInAName, indexNewNames } from '#server/features/catalogue/gamesNamed';
 import { titleKey } from '#server/features/catalogue/record';
 import { byId, PAGE_PROBE, splitPage } from '#server/infra/db/paging';
-import type { Db, Tables } from '#server/infra/db/schema';
+import type { Tables } from '#server/infra/db/schema';
 import { wordsOf } from '#server/infra/text/words';
 import type { AdStatus, MyAdTab } from '#src/utils/rules/ad/adStates';
 import type { MyAds } from '#src/utils/rules/ad/cardViews';
@@ -24,18 +24,12 @@ export interface MyAdsQuery {
 }
 
 /** The word is part of one of the game's names, or names the ad's platform. */
-function hasWord(db: Db, word: string): Expression<SqlBool> {
+function hasWord(word: string): Expression<SqlBool> {
   const row = expressionBuilder<Tables, 'ads' | 'games'>();
   // Behind another word, so that a numeral is read as one.
-  const pattern = `%${titleKey(`x ${word}`).slice(1)}%`;
-  const names = db
-    .selectFrom('gameNames')
-    .select('gameId')
-    .where('nameKey', 'like', pattern)
-    .where('nameKey', 'not like', '%:%');
+  const keyPart = titleKey(`x ${word}`).slice(1);
   return row.or([
-    row('games.titleKey', 'like', pattern),
-    row('games.id', 'in', names),
+    hasInAName(keyPart),
     ...(platformsCalled(word) ?? []).map(platformId => row('ads.platformId', '=', platformId)),
   ]);
 }
@@ -65,7 +59,7 @@ export async function listMyAds(
       .select(watches.as('watchers'))
       .where('sellerId', '=', sellerId)
       .where('status', '=', status)
-      .where(row => row.and(words.map(word => hasWord(db, word))))
+      .where(row => row.and(words.map(word => hasWord(word))))
       .where('ads.id', '<', cursor?.id ?? Number.MAX_SAFE_INTEGER)
       .orderBy('ads.id', 'desc')
       .limit(PAGE_PROBE)

@@ -1,8 +1,9 @@
 // Finds games by an exact title or other name. `gameNames` follows the games' revisions, so no writer has to know of it.
+import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 import type { Context } from '#server/context';
 import { numberFact, readFact, writeFact } from '#server/infra/db/facts';
 import { nextRevision } from '#server/infra/db/revisions';
-import { splitLines, splitList, type Db, type Row } from '#server/infra/db/schema';
+import { splitLines, splitList, type Db, type Row, type Tables } from '#server/infra/db/schema';
 import type { Transaction } from '#server/infra/db/transaction';
 import { allRows } from '#server/infra/jobs/stages';
 import { runSteps } from '#server/infra/jobs/steps';
@@ -89,38 +90,45 @@ export async function gamesNamed(db: Db, title: string, platforms: PlatformId[])
   return titled.length > 0 ? titled : games;
 }
 
-/** The same for many titles at once and on any platform, by their keys. */
-export async function gamesByKeys(db: Db, keys: string[]): Promise<Map<string, Row<'games'>[]>> {
-  const games = db.selectFrom('games').selectAll().where('isProvisional', '=', 0).where('mergedInto', 'is', null);
+/** Every confirmed entry that has or once had one of these keys or sources' ids, also one that was merged away. */
+export async function entriesWithKeys(db: Db, keys: string[]): Promise<Row<'games'>[]> {
+  const games = db.selectFrom('games').selectAll().where('isProvisional', '=', 0);
   const found: Row<'games'>[] = [];
   for (const some of chunksOf([...new Set(keys)], ROWS_PER_STATEMENT)) {
+    const named = db.selectFrom('gameNames').select('gameId').where('nameKey', 'in', some);
     found.push(...(await games.where('titleKey', 'in', some).execute()));
-    found.push(
-      ...(await games
-        .where('id', 'in', db.selectFrom('gameNames').select('gameId').where('nameKey', 'in', some))
-        .execute()),
-    );
+    found.push(...(await games.where('id', 'in', named).execute()));
   }
-  const named = [...new Map(found.map(game => [game.id, game])).values()].flatMap(game =>
-    keysOf(game).map(key => ({ key, game })),
-  );
+  return [...new Map(found.map(game => [game.id, game])).values()];
+}
+
+/** The confirmed games of many titles at once and on any platform, by their keys. */
+export async function gamesByKeys(db: Db, keys: string[]): Promise<Map<string, Row<'games'>[]>> {
+  const games = (await entriesWithKeys(db, keys)).filter(game => game.mergedInto === null);
+  const named = games.flatMap(game => keysOf(game).map(key => ({ key, game })));
   return new Map([...groupBy(named, each => each.key)].map(([key, same]) => [key, same.map(each => each.game)]));
+}
+
+/** For a query of `games`: this part of a key is in the title or in another name. */
+export function hasInAName(keyPart: string): Expression<SqlBool> {
+  const { eb, or, selectFrom } = expressionBuilder<Tables, 'games'>();
+  const pattern = `%${keyPart}%`;
+  const byOtherName = selectFrom('gameNames')
+    .select('gameId')
+    .where('nameKey', 'like', pattern)
+    // Sources' ids are no names.
+    .where('nameKey', 'not like', '%:%');
+  return or([eb('games.titleKey', 'like', pattern), eb('games.id', 'in', byOtherName)]);
 }
 
 /** The confirmed games with this text in a name, the shortest titles first. It reads every game, so it is for commands. */
 export async function gamesContaining(context: Context, text: string, limit: number): Promise<Row<'games'>[]> {
   await indexNewNames(context);
-  const pattern = `%${titleKey(text)}%`;
-  const byOtherName = context.db
-    .selectFrom('gameNames')
-    .select('gameId')
-    .where('nameKey', 'like', pattern)
-    // Sources' ids are no names.
-    .where('nameKey', 'not like', '%:%');
+
   return context.db
     .selectFrom('games')
     .selectAll()
-    .where(game => game.or([game('titleKey', 'like', pattern), game('id', 'in', byOtherName)]))
+    .where(hasInAName(titleKey(text)))
     .where('isProvisional', '=', 0)
     .where('mergedInto', 'is', null)
     .orderBy(game => game.fn('length', ['titleKey']))

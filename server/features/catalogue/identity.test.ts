@@ -92,6 +92,16 @@ describe('beside the starter catalogue', () => {
     ]);
   });
 
+  test('a regional title that is an older game’s goes to the game with its other name and year', async () => {
+    await load('Moon Farmer,nes/gba,1986', 'Moon Farmer: Night,gba,2001');
+    await indexNewNames(market.context);
+    await load('Moon Farmer,gba,2001,Moon Farmer: Night,https://example.com/c.jpg');
+    expect(await named('Moon Farmer', 'Moon Farmer: Night')).toMatchObject([
+      { releaseYear: 1986, coverUrl: null },
+      { releaseYear: 2001, coverUrl: 'https://example.com/c.jpg' },
+    ]);
+  });
+
   test('a provisional game is not matched', async () => {
     await load('Moon Farmer,ps4,2019');
     await market.context.db.updateTable('games').set({ isProvisional: 1 }).where('title', '=', 'Moon Farmer').execute();
@@ -159,6 +169,9 @@ test.each([
   [1, 'Moon Farmer,ps4,', 'Moon Farmer,ps4,2019'],
   [1, 'Moon Farmer,other,1982', 'Moon Farmer,other,'],
   [1, 'Doom (2016),switch,2017', 'Doom,ps4,2016'],
+  [1, 'Moon Farmer: Harvest Night,ps3,2011', 'Moon Farmer: Harvest Night,switch,2019'],
+  [1, 'Moon Farmer 17,ps3,', 'Moon Farmer 17,xboxone,2016'],
+  [2, 'Moon Farmer,ps3,2011', 'Moon Farmer,switch,2019'],
   [2, 'Doom (1993),switch,2019', 'Doom (2016),switch,2017'],
   [2, 'Resident Evil 4,gamecube,2005', 'Resident Evil 4,ps5,2023'],
   [2, 'Game of Thrones,ps3,2012', 'Game of Thrones,ps3,2014'],
@@ -181,6 +194,11 @@ test('one list does not name a game twice on a platform, but two lists may date 
   const rows = ['Teenage Mutant Ninja Turtles,3ds,2013', 'Teenage Mutant Ninja Turtles,3ds,2014'];
   expect(await catalogueAfter(rows)).toHaveLength(2);
   expect(await catalogueAfter([rows[0]], [rows[1]])).toHaveLength(1);
+});
+
+test('a late port that could be of a game or of its remake joins neither', async () => {
+  const games = ['Resident Evil 4,gamecube,2005', 'Resident Evil 4,ps5,2023'];
+  expect(await catalogueAfter(games, ['Resident Evil 4,switch,2019'])).toHaveLength(3);
 });
 
 test('a port between two namesakes joins the earlier, and does not chain them', async () => {

@@ -2,7 +2,7 @@
 import { joinList, readMap, splitList, type Row } from '#server/infra/db/schema';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
 import { LAUNCH_YEARS } from './launchYears';
-import { allPlatforms, romanNumerals, type GameRecord } from './record';
+import { allPlatforms, isInstalment, romanNumerals, type GameRecord } from './record';
 
 /** What is known of which game a stored entry or an imported row is. */
 export type Identity = Pick<
@@ -20,6 +20,8 @@ const SPAN = {
   knownPort: 3,
   /** From the launch of a newer console to a known port on it. */
   knownPortToNewConsole: 6,
+  /** From an instalment of a series to a port or a remaster. Remakes come later. */
+  latePort: 10,
   /** Between the launches of consoles that came out together. */
   oneLaunch: 2,
   /** Between the launches of consoles that share their games. */
@@ -29,6 +31,8 @@ const SPAN = {
   /** Before and after its launch, the years of the games that a console gets. */
   beforeLaunch: 3,
   afterLaunch: 9,
+  /** The same for the last yearly editions that an old console gets. */
+  lastInstalments: 14,
 };
 
 /** The reasons to take two for one game, the surest first. */
@@ -42,6 +46,7 @@ const REASONS = [
   'hasThePlatforms',
   'sharesAPlatform',
   'sameEra',
+  'latePort',
 ] as const;
 type Reason = (typeof REASONS)[number];
 
@@ -101,12 +106,13 @@ function areTwoItems(game: Identity, other: Identity): boolean {
   return Boolean(one && another && one !== another);
 }
 
-/** One list does not name one game twice on a platform. */
+/** One list does not name one game twice on a platform, nor give it two first years. */
 export function areListedApart(one: Identity, other: Identity): boolean {
   const platforms = splitList(one.platformYears).map(platformIn);
+  const haveFirstYears = [one, other].every(game => game.releaseYear !== null && game.platformYears === '');
   return (
     one.releaseYear !== other.releaseYear &&
-    splitList(other.platformYears).some(release => platforms.includes(platformIn(release)))
+    (haveFirstYears || splitList(other.platformYears).some(release => platforms.includes(platformIn(release))))
   );
 }
 
@@ -115,6 +121,8 @@ export interface Match<Game> {
   games: Game[];
   /** Whether it is enough to know that the newcomer is one of them. */
   isAmongThem: boolean;
+  /** Whether they have the newcomer's very year. */
+  isExact: boolean;
 }
 
 /** Compares a newcomer with the games that have one of its title's keys, or with those that share another name with it. */
@@ -126,10 +134,13 @@ export function bestMatch<Game extends Identity>(
   const reasons = games.map(game =>
     reasonToJoin(game, byOtherName ? { ...newcomer, titleKey: game.titleKey } : newcomer),
   );
+  if (games.length === 1 && !byOtherName && mayBeLatePort(games[0], newcomer)) reasons[0] ??= 'latePort';
   const best = REASONS.find(reason => reasons.includes(reason));
+  const isExact = best === 'sameRelease' || best === 'sameYear';
   return {
     games: best ? games.filter((_, position) => reasons[position] === best) : [],
-    isAmongThem: best === 'sameRelease' || best === 'sameYear' || best === 'hasThePlatforms',
+    isAmongThem: isExact || best === 'hasThePlatforms',
+    isExact,
   };
 }
 
@@ -156,6 +167,28 @@ function reasonToJoin(game: Identity, newcomer: Identity): Reason | undefined {
   return (
     reasonOnSharedPlatforms(game, newcomer, shared, years) ??
     (idFrom('libretro', newcomer) ? 'hasThePlatforms' : undefined)
+  );
+}
+
+/** Only for a title that one stored game has. With several, a remake is among them, and the port could be of either. */
+function mayBeLatePort(game: Identity, newcomer: Identity): boolean {
+  const [platforms, others] = [platformsOf(game), platformsOf(newcomer)];
+  if (
+    !isInstalment(game.title) ||
+    game.titleKey !== newcomer.titleKey ||
+    romanNumerals(game.title) !== romanNumerals(newcomer.title) ||
+    (game.igdbId ?? newcomer.igdbId) !== null ||
+    areTwoItems(game, newcomer) ||
+    others.some(platform => platforms.includes(platform))
+  )
+    return false;
+  if (game.releaseYear !== null && newcomer.releaseYear !== null)
+    return Math.abs(game.releaseYear - newcomer.releaseYear) <= SPAN.latePort;
+  const [year, undatedOn] =
+    newcomer.releaseYear === null ? [game.releaseYear, others] : [newcomer.releaseYear, platforms];
+  return (
+    year !== null &&
+    launchesOf(undatedOn).every(launch => year >= launch - SPAN.latePort && year <= launch + SPAN.lastInstalments)
   );
 }
 

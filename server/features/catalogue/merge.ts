@@ -68,10 +68,13 @@ async function mergeTitles(
     const taken = [...placed].flatMap(([other, entry]) => (areListedApart(release, other) ? entry : []));
     const isFree = (entry: Game): boolean => !taken.includes(entry);
     const known = stored.withIdOf(release);
+    const byTitle = bestMatch(namesakes.filter(isFree), release);
+    const byName = matchByOtherName(stored.otherwiseNamed(release).filter(isFree), release);
+    // Europe's "Castlevania" of 2001 is America's "Circle of the Moon", and not the game of 1986.
+    const betterNamed = byName.isExact && !byTitle.isExact && findEntry(stored, byName, release);
     const found = known
       ? { entry: known, isSure: true }
-      : (findEntry(stored, bestMatch(namesakes.filter(isFree), release), release, onlyFillGaps) ??
-        findEntry(stored, matchByOtherName(stored.otherwiseNamed(release).filter(isFree), release), release));
+      : betterNamed || (findEntry(stored, byTitle, release, onlyFillGaps) ?? findEntry(stored, byName, release));
     if (!found && release.records.every(record => record.onlyIfKnown)) return undefined;
 
     const entry = found?.entry ?? blankGame(release);

@@ -88,6 +88,16 @@ export function romanNumerals(title: string): string {
     .join('');
 }
 
+/** A reboot takes a series' bare name. A subtitle or a number names one of its games. */
+export function isInstalment(title: string): boolean {
+  return (
+    /\S: \S/.test(title) ||
+    keyWords(title)
+      .slice(1)
+      .some(word => /^\d+$/.test(word) || DIGITS_OF.has(word))
+  );
+}
+
 const BRAND =
   /^(?:james bond(?= 007)|(?:walt )?disney(?:'s)?(?:[\W]+pixar)?|nickelodeon|dreamworks|ea sports|(?:marvel|tom clancy|sid meier|peter jackson|clive barker)'s)\W+(?=\w)/;
 const AFTERWORD =

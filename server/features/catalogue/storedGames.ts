@@ -1,14 +1,12 @@
 import { readMap, splitLines, splitList, type Db, type Row } from '#server/infra/db/schema';
-import { chunksOf, groupBy } from '#server/infra/lists';
+import { groupBy } from '#server/infra/lists';
 import type { PlatformId } from '#src/utils/rules/game/platforms';
 import type { Elsewhere } from './games';
-import { keysOfNames, keysOfTitle } from './gamesNamed';
+import { entriesWithKeys, keysOfNames, keysOfTitle } from './gamesNamed';
 import type { Namesakes, Release } from './releases';
 
 /** Without an id until it is inserted. */
 export type Game = Omit<Row<'games'>, 'id' | 'revision'> & { id?: number };
-
-const KEYS_PER_QUERY = 5_000;
 
 /** The stored games that a batch of an import may be about. */
 export class StoredGames {
@@ -28,12 +26,7 @@ export class StoredGames {
       ]),
     ];
     const games = db.selectFrom('games').selectAll().where('isProvisional', '=', 0);
-    const found: Row<'games'>[] = [];
-    for (const some of chunksOf([...new Set(keys)], KEYS_PER_QUERY)) {
-      const named = db.selectFrom('gameNames').select('gameId').where('nameKey', 'in', some);
-      found.push(...(await games.where('titleKey', 'in', some).execute()));
-      found.push(...(await games.where('id', 'in', named).execute()));
-    }
+    const found = await entriesWithKeys(db, keys);
     const igdbIds = records.flatMap(record => record.igdbId ?? []);
     if (igdbIds.length > 0) found.push(...(await games.where('igdbId', 'in', igdbIds).execute()));
     const linked = found.flatMap(game => game.mergedInto ?? Object.values(readMap<Elsewhere>(game.elsewhere)));
