@@ -6,13 +6,13 @@ import { Sheet } from '#src/components/ui/Sheet';
 import { Text } from '#src/components/ui/Text';
 import { Touchable } from '#src/components/ui/Touchable';
 import { gameFacts } from '#src/utils/format/ad';
+import { pastedLineText } from '#src/utils/format/pastedLine';
 import { useT } from '#src/utils/hooks/useT';
 import type { GameSummary } from '#src/utils/rules/game/gameViews';
-import type { PlatformId } from '#src/utils/rules/game/platforms';
+import { platformMeant, type PlatformId } from '#src/utils/rules/game/platforms';
 import type { ListItem } from '#src/utils/rules/list/listViews';
 import { RADIUS, SPACE } from '#src/utils/theme/tokens';
 import { themed } from '#src/utils/theme/useTheme';
-import { pastedLineText } from '#src/utils/format/pastedLine';
 import { GamePicker } from './GamePicker';
 import type { OnPick, Purpose } from './purposes';
 
@@ -28,8 +28,7 @@ export function DoubtfulLine({ line, title, choices, platformId: said, purpose, 
   const styles = useStyles();
   const [isSearching, setSearching] = useState(false);
   const shown = pastedLineText(line);
-  const platformOf = ({ platforms }: GameSummary): PlatformId | null =>
-    platforms.find(id => id === said) ?? (platforms.length === 1 ? platforms[0] : null);
+  const platformOf = ({ platforms }: GameSummary): PlatformId | null => platformMeant(platforms, said);
   return (
     <Stack role="group" aria-label={shown} gap="xs" style={styles.box}>
       <Row>

@@ -8,16 +8,15 @@ import { Spinner } from '#src/components/ui/Spinner';
 import { Touchable } from '#src/components/ui/Touchable';
 import { useGamesInfiniteQuery } from '#src/utils/api/catalogue';
 import { gameFacts } from '#src/utils/format/ad';
-import { useLasting } from '#src/utils/hooks/useLasting';
+import { HOLD_OVER_MS, useLasting } from '#src/utils/hooks/useLasting';
 import { useT } from '#src/utils/hooks/useT';
 import type { GameSummary } from '#src/utils/rules/game/gameViews';
-import { platformName, type PlatformId } from '#src/utils/rules/game/platforms';
+import { platformMeant, platformName, type PlatformId } from '#src/utils/rules/game/platforms';
 import type { GamePage } from '#src/utils/rules/search/searchViews';
 import { SPACE } from '#src/utils/theme/tokens';
 import type { OnPick } from './purposes';
 
 const NAMED_PLATFORMS = 3;
-const HOLD_OVER_MS = 400;
 
 interface Props {
   q: string;
@@ -53,8 +52,7 @@ export const GameResults = memo(function GameResults(props: Props): ReactNode {
 
   const page = data?.pages[0];
   const platformOf = ({ platforms }: GameSummary): PlatformId | null =>
-    [page?.platformId, platform, likelyPlatform].find(id => id && platforms.includes(id)) ??
-    (platforms.length === 1 ? platforms[0] : null);
+    platformMeant(platforms, page?.platformId, platform, likelyPlatform);
   function widen(text: string): void {
     setText(text);
     setPlatform('all');

@@ -5,7 +5,7 @@ import { ErrorState } from '#src/components/ui/EmptyState';
 import { Stack } from '#src/components/ui/Layout';
 import { Spinner } from '#src/components/ui/Spinner';
 import { apiError } from '#src/utils/api/http';
-import { useLasting } from '#src/utils/hooks/useLasting';
+import { HOLD_OVER_MS, useLasting } from '#src/utils/hooks/useLasting';
 import type { Page } from '#src/utils/rules/core/paging';
 import { useIsOffline } from '#src/utils/state/store';
 import { BANNER_ROOM, ListBanner, type StaleReason } from './ListBanner';
@@ -13,7 +13,7 @@ import { PullToRefresh } from './PullToRefresh';
 import { useKeptPlace } from './useKeptPlace';
 
 /** How long the last search's cards stay for the next one's, which spares a flash of skeletons at each letter. */
-const HOLD_OVER_MS = 400;
+
 const SLOW_MS = 3_000;
 
 /** The part of an infinite query's result that a list needs. */

@@ -1,5 +1,4 @@
-import { titleOn } from '#src/utils/format/ad';
-import { platformName } from '#src/utils/rules/game/platforms';
+import { platformName, titleOn } from '#src/utils/rules/game/platforms';
 import type { Miss, WayOn } from '#src/utils/rules/search/searchViews';
 import { NO_FILTERS, type Filters, type Search } from '#src/utils/state/browse';
 import type { Translator } from '#src/utils/text/translator';

@@ -4,10 +4,9 @@ import { GamePicker, type PickerHandle } from '#src/components/gamePicker/GamePi
 import { Button } from '#src/components/ui/Button';
 import { EmptyState } from '#src/components/ui/EmptyState';
 import { BottomBar, Row, Stack } from '#src/components/ui/Layout';
-import { titleOn } from '#src/utils/format/ad';
 import { useT } from '#src/utils/hooks/useT';
 import { LIMITS } from '#src/utils/rules/core/limits';
-import { platformName } from '#src/utils/rules/game/platforms';
+import { platformName, titleOn } from '#src/utils/rules/game/platforms';
 import { column } from '#src/utils/theme/useTheme';
 import { ListLeftNotes } from './ListLeftNotes';
 import { UndoLine } from './UndoLine';

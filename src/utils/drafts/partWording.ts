@@ -1,11 +1,10 @@
 import type { Part } from '#src/utils/drafts/draftMerge';
 import type { AdForm } from '#src/utils/drafts/drafts';
-import { titleOn } from '#src/utils/format/ad';
 import { placeText } from '#src/utils/format/place';
 import { conditionOn, manualText } from '#src/utils/rules/ad/adWording';
 import { REGION_NAMES } from '#src/utils/rules/ad/copyFacts';
 import { ratingName } from '#src/utils/rules/game/ageRatings';
-import { platformName } from '#src/utils/rules/game/platforms';
+import { platformName, titleOn } from '#src/utils/rules/game/platforms';
 import { dotted } from '#src/utils/text/isolate';
 import type { Translator } from '#src/utils/text/translator';
 

@@ -1,6 +1,6 @@
 import type { Card } from '#src/utils/rules/ad/cardViews';
 import type { GameSummary } from '#src/utils/rules/game/gameViews';
-import { platformName, type PlatformId } from '#src/utils/rules/game/platforms';
+import { platformName } from '#src/utils/rules/game/platforms';
 import { dotted } from '#src/utils/text/isolate';
 import type { Translator } from '#src/utils/text/translator';
 
@@ -11,8 +11,4 @@ export function offerRangeText(t: Translator, { price, minOffer }: Pick<Card, 'p
 
 export function gameFacts(t: Translator, { platforms, releaseYear, provisional }: GameSummary): string {
   return dotted(releaseYear, platforms.map(id => platformName(t, id)).join(', '), provisional && t('game.provisional'));
-}
-
-export function titleOn(t: Translator, title: string, platformId?: PlatformId | null): string {
-  return platformId ? t('game.titleOn', { title, platform: platformName(t, platformId) }) : title;
 }

@@ -1,9 +1,11 @@
 import type { Context } from '#server/context';
+import { starterGames } from '#server/features/catalogue/starter/starterGames';
 import { hasMailService } from '#server/settings';
 import { OPENING_NEEDS, type OpeningNeed } from '#src/utils/rules/moderation/moderationViews';
 
-/** A few more than the starter catalogue has. */
-const STARTER_GAMES = 2_200;
+/** Moderators add a few games to the starter catalogue, and an import adds more. */
+const FEW_GAMES = 100;
+let starterSize: number | undefined;
 
 /** What the operator has yet to set up. */
 export async function missingForOpening({ db, settings }: Context): Promise<OpeningNeed[]> {
@@ -21,7 +23,7 @@ export async function missingForOpening({ db, settings }: Context): Promise<Open
       .executeTakeFirst(),
     postcodes: await db.selectFrom('places').select('id').where('postcode', 'is not', null).limit(1).executeTakeFirst(),
     catalogue:
-      (await games.offset(STARTER_GAMES).executeTakeFirst()) ??
+      (await games.offset((starterSize ??= starterGames().length) + FEW_GAMES).executeTakeFirst()) ??
       (await games.where('coverUrl', 'is not', null).executeTakeFirst()),
   };
   return OPENING_NEEDS.filter(need => !has[need]);

@@ -1,23 +1,22 @@
 import { sql } from 'kysely';
 import type { Context } from '#server/context';
 import { countOpenCases } from '#server/features/reports/cases';
+import { idSlices } from '#server/infra/db/idSlices';
 import type { Summary } from '#src/utils/rules/moderation/moderationViews';
 import { missingForOpening } from './opening';
 
 /** An index counts this many within a millisecond. */
 const IDS_PER_SLICE = 10_000;
 
-/** Counts the rows in which a column is set, a slice at a time, so that other requests get their turns. */
-async function countSet({ db, pause }: Context, table: 'users' | 'ads' | 'offers', column: string): Promise<number> {
-  const rows = db.selectFrom(table);
-  const last = await rows.select('id').orderBy('id', 'desc').limit(1).executeTakeFirst();
+/** Counts the rows in which a column is set. */
+async function countSet(context: Context, table: 'users' | 'ads' | 'offers', column: string): Promise<number> {
+  const { db } = context;
   let total = 0;
-  for (let after = 0; after < (last?.id ?? 0); after += IDS_PER_SLICE) {
-    if (after > 0) await pause();
-    const { count } = await rows
+  for await (const slice of idSlices(context, table, IDS_PER_SLICE)) {
+    const { count } = await db
+      .selectFrom(table)
       .select(db.fn.countAll<number>().as('count'))
-      .where('id', '>', after)
-      .where('id', '<=', after + IDS_PER_SLICE)
+      .where(slice)
       .where(sql.ref(column), 'is not', null)
       .executeTakeFirstOrThrow();
     total += count;

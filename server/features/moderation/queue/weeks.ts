@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '#server/context';
+import { idSlices } from '#server/infra/db/idSlices';
 import { DAY } from '#src/utils/rules/core/time';
 import type { Weeks } from '#src/utils/rules/moderation/moderationViews';
 
@@ -8,30 +9,28 @@ const WEEK = 7 * DAY;
 /** No index has these times, so each row is read. */
 const IDS_PER_SLICE = 2_000;
 
-/** Counts by how many whole weeks ago a time was, a slice at a time, so that other requests get their turns. */
+/** Counts by how many whole weeks ago a time was. */
 async function countByWeek(
-  { db, pause }: Context,
+  context: Context,
   table: 'users' | 'ads' | 'offers',
   column: 'createdAt' | 'completedAt',
   now: number,
 ): Promise<number[]> {
   const counts = Array<number>(WEEKS).fill(0);
-  const rows = db.selectFrom(table);
-  const last = await rows.select('id').orderBy('id', 'desc').limit(1).executeTakeFirst();
-  for (let after = 0; after < (last?.id ?? 0); after += IDS_PER_SLICE) {
-    const weeks = await rows
+  const { db } = context;
+  for await (const slice of idSlices(context, table, IDS_PER_SLICE)) {
+    const weeks = await db
+      .selectFrom(table)
       .select([
         sql<number>`(${sql.lit(now)} - ${sql.ref(column)}) / ${sql.lit(WEEK)}`.as('ago'),
         db.fn.countAll<number>().as('count'),
       ])
-      .where('id', '>', after)
-      .where('id', '<=', after + IDS_PER_SLICE)
+      .where(slice)
       .where(sql.ref(column), '>', now - WEEKS * WEEK)
       .where(sql.ref(column), '<=', now)
       .groupBy('ago')
       .execute();
     for (const { ago, count } of weeks) counts[ago] += count;
-    await pause();
   }
   return counts;
 }

@@ -62,12 +62,12 @@ function adView(t: Translator, ad: Ad): Markup {
     [ad.sellerName, ad.town],
   ];
   const stageShape = gallery.length === 0 ? 'screenshot' : 'photo';
-  const pictures = markup`<div class="gallery">
-<div class="stage ${stageShape}">${slides.length > 0 && picture(slides[0])}</div>
+  const pictures = (): Markup => markup`<div class="gallery">
+<div class="stage ${stageShape}">${picture(slides[0])}</div>
 ${slides.length > 1 && markup`<div class="thumbnails">${slides.map(() => markup`<span></span>`)}</div>`}
 </div>`;
   return markup`<div class="columns ${slides.length === 0 && 'plain'}">
-${slides.length > 0 ? pictures : cover(ad.coverUrl)}
+${slides.length > 0 ? pictures() : cover(ad.coverUrl)}
 <div class="details">
 <div class="summary">${cover(ad.coverUrl)}<div>
 ${state && markup`<p class="badge">${state}</p>`}

@@ -7,7 +7,7 @@ import { listedPrice } from '#src/utils/rules/ad/adTerms';
 import { toEuros } from '#src/utils/rules/core/money';
 import { gamePath } from '#src/utils/rules/core/pagePaths';
 import { forPlatform, inSize } from '#src/utils/rules/game/pictureUrls';
-import { platformName, type PlatformId } from '#src/utils/rules/game/platforms';
+import { platformName, titleOn, type PlatformId } from '#src/utils/rules/game/platforms';
 import { dotted } from '#src/utils/text/isolate';
 import type { Translator } from '#src/utils/text/translator';
 import { cover } from './firstView';
@@ -30,7 +30,7 @@ export async function gamePreview({ db, t }: Context, id: number, params: Record
   const { text, articleUrl } = descriptionIn(t, row);
   const onSale = await onSaleText(t, db, row.id, platformId);
   return {
-    title: platformId ? t('game.titleOn', { title: game.title, platform: platformName(t, platformId) }) : game.title,
+    title: titleOn(t, game.title, platformId),
     description: dotted(onSale, facts, !articleUrl && text),
     // No moderator has seen a provisional title yet.
     isIndexed: !game.provisional,

@@ -9,11 +9,11 @@ import { Notice } from '#src/components/ui/Notice';
 import { Sheet } from '#src/components/ui/Sheet';
 import { Text } from '#src/components/ui/Text';
 import { useRule } from '#src/pages/moderation/useRule';
-import { gameFacts, titleOn } from '#src/utils/format/ad';
+import { gameFacts } from '#src/utils/format/ad';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
 import { useT } from '#src/utils/hooks/useT';
 import type { GameSummary } from '#src/utils/rules/game/gameViews';
-import { platformName, type PlatformId } from '#src/utils/rules/game/platforms';
+import { platformName, titleOn, type PlatformId } from '#src/utils/rules/game/platforms';
 import type { GameLine } from '#src/utils/rules/moderation/moderationViews';
 
 /** Picks and confirms in one sheet, so that going back finds the search as it was. */

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Chip, ChipRows, toggled } from '#src/components/form/Chips';
-import { Field } from '#src/components/form/Field';
+import { ChooseMany } from '#src/components/form/Chips';
 import { Button } from '#src/components/ui/Button';
 import { BottomBar, FormScroll } from '#src/components/ui/Layout';
 import { Notice } from '#src/components/ui/Notice';
@@ -32,18 +31,14 @@ export function SplitForm({ game, onClose }: { game: GameSummary; onClose: () =>
     <>
       <FormScroll>
         <Text>{t('moderationPage.split.effect', { title: game.title })}</Text>
-        <Field label={t('moderationPage.split.platforms')} error={errors.platforms}>
-          <ChipRows role="group" aria-label={t('moderationPage.split.platforms')}>
-            {game.platforms.map(id => (
-              <Chip
-                key={id}
-                label={platformName(t, id)}
-                isOn={platforms.includes(id)}
-                onPress={() => setPlatforms(toggled(platforms, id))}
-              />
-            ))}
-          </ChipRows>
-        </Field>
+        <ChooseMany
+          label={t('moderationPage.split.platforms')}
+          error={errors.platforms}
+          options={game.platforms}
+          nameOf={id => platformName(t, id)}
+          values={platforms}
+          onChange={setPlatforms}
+        />
         <YearField value={releaseYear} error={errors.releaseYear} onChangeText={setYear} />
       </FormScroll>
       <BottomBar>

@@ -62,5 +62,17 @@ export function platformName(t: Translator, id: PlatformId, length: 'short' | 'n
   return id === 'other' ? t('game.otherConsole') : PLATFORMS[id][length];
 }
 
+export function titleOn(t: Translator, title: string, platformId?: PlatformId | null): string {
+  return platformId ? t('game.titleOn', { title, platform: platformName(t, platformId) }) : title;
+}
+
+/** The first of the likely platforms that a game is on, or else its only one. */
+export function platformMeant(
+  platforms: PlatformId[],
+  ...likely: (PlatformId | null | undefined)[]
+): PlatformId | null {
+  return likely.find(id => id && platforms.includes(id)) ?? (platforms.length === 1 ? platforms[0] : null);
+}
+
 /** Those that show before “More platforms”. */
 export const USUAL_PLATFORMS = PLATFORMS_BY_DEMAND.slice(0, 10);
