@@ -47,7 +47,7 @@ function* rowsOf(text: string, delimiter?: string): Generator<{ text: string; of
   }
 }
 
-const SMALL_NUMBER = /^\s*\d{1,3}\s*$/;
+const SMALL_NUMBER = /^\s*\d{1,3}(?:[.,]\d\d?)?\s*$/;
 /** A column of numbers that are all below this counts copies. */
 const LEAST_USUAL_PRICE = 5;
 
@@ -58,7 +58,7 @@ function firstCellReader(text: string, delimiter: string = '\t'): (cells: string
     .split('\n', LINES_SEARCHED)
     .map(line => cellsOf(line, delimiter))
     .filter(startsWithNumber)
-    .map(([first]) => Number(first));
+    .map(([first]) => Number(first.replace(',', '.')));
   const steps = numbers.filter((number, index) => index === 0 || number === numbers[index - 1] + 1);
   if (steps.length >= 0.8 * numbers.length) return cells => cells;
   const arePrices = numbers.some(number => number >= LEAST_USUAL_PRICE);

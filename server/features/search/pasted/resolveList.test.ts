@@ -24,6 +24,12 @@ test.each([
   expect(await rowsOf(header, row)).toEqual([['Super Metroid', 'snes', 'disc_only', 45, true]]);
 });
 
+test('columns with unknown names stand in for missing ones, and such a price needs a look', async () => {
+  expect(await rowsOf('Titel;Anzahl;Gerät;Kostet', 'Elden Ring;1;PS5;20 €')).toEqual([
+    ['Elden Ring', 'ps5', null, 20, false],
+  ]);
+});
+
 test('a price cell is read whole or not at all', async () => {
   const cells = ['1 250,00', '4.55E+01', '10-15 €', '20 € (NP 60 €)'];
   const rows = await rowsOf('sep=;', 'Stock list', 'Title;Price', ...cells.map(cell => `Bloodborne;${cell}`));
@@ -76,6 +82,63 @@ test('a note is read with its bullets, numbers, headings and counts', async () =
   ]);
   expect(items.map(item => item.priceMode)).toEqual(['offers', ...Array(5).fill('fixed')]);
   expect([skipped, rest]).toEqual([['Hallo, ich verkaufe folgende Spiele:', 'Summe 120 €'], '']);
+});
+
+describe('a remark', () => {
+  const termsOf = async (...lines) =>
+    (await resolve(lines.join('\n'))).items.map(item => [item.platformId, item.condition, item.price, item.priceMode]);
+
+  test('above or below the games holds for all of them, unless a line says otherwise', async () => {
+    expect(
+      await termsOf(
+        'PS4 games for sale',
+        'Moving house. All in good condition, €4 each unless marked.',
+        'FIFA 23',
+        'Elden Ring PS5 sealed €12',
+        'Postage is €2 each. All prices negotiable.',
+      ),
+    ).toEqual([
+      ['ps4', 'good', 4, 'offers'],
+      ['ps5', 'new_sealed', 12, 'offers'],
+    ]);
+  });
+
+  test('in a heading holds until the next one', async () => {
+    expect(
+      await termsOf('SNES (alle lose):', 'Super Metroid gut 40', 'F-Zero mit OVP 50', '[b]PS4[/b]', 'FIFA 23 5'),
+    ).toEqual([
+      ['snes', 'disc_only', 40, 'fixed'],
+      ['snes', null, 50, 'fixed'],
+      ['ps4', null, 5, 'fixed'],
+    ]);
+  });
+
+  test.each([
+    'Ich habe jetzt eine PS4. Fast alle sind wie neu.',
+    'Alles zusammen 50 €, alle Preise fest, keine VB',
+    'Hi, all are good to worn condition or sealed',
+  ])('that does not hold for each game says nothing: %s', async remark => {
+    expect(await termsOf(remark, 'FIFA 23')).toEqual([[null, null, null, 'fixed']]);
+  });
+
+  test('is in doubt below a line that may be the next heading', async () => {
+    const rows = await rowsOf('PS4:', 'Bloodborne 15', 'PS5 Zeugs im Wohnzimmerregal 5 €', 'Elden Ring 20');
+    expect(rows.map(row => row.at(-1))).toEqual([true, false, false]);
+  });
+
+  test('still holds in the next pass', async () => {
+    const { rest } = await resolve('Wenn nicht anders angegeben VB\nPS4:\nFIFA 23 5\nBloodborne 15', 1);
+    expect(await termsOf(rest)).toEqual([['ps4', null, 15, 'offers']]);
+  });
+});
+
+test.each([
+  '[09/03, 19:02] Mia: bloodborne ps4, 15',
+  '09.03.26, 19:02 - Mia: Bloodborne 15€',
+  'I also found Bloodborne for the PS4, €15.',
+  'Bloodborne ~~20~~ now 15',
+])('a chat’s stamp, a sentence’s start and an old price are left out: %s', async line => {
+  expect(await rowsOf(line)).toEqual([['Bloodborne', 'ps4', null, 15, true]]);
 });
 
 test('nothing is guessed silently', async () => {

@@ -3,12 +3,14 @@ import { toGameSummary } from '#server/features/catalogue/games';
 import { gamesByKeys, indexNewNames } from '#server/features/catalogue/gamesNamed';
 import { titleKey } from '#server/features/catalogue/record';
 import type { SearchEngine } from '#server/features/search/engine';
+import { gamesInOrder } from '#server/features/search/summaries';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import { toEuros } from '#src/utils/rules/core/money';
 import type { ListItem, ResolvedList } from '#src/utils/rules/list/listViews';
 import type { Translator } from '#src/utils/text/translator';
 import { findBySearch, findExactly, type Finding, type SearchGames } from './findTitle';
 import { listRows, type ListRow } from './listRows';
+import { Remarks } from './Remarks';
 
 const MOST_CHOICES = 4;
 /** More copies than this in one line are likelier a misreading. */
@@ -38,29 +40,31 @@ export async function resolveList(
   const search = searchWith(context, engine);
 
   const list: ResolvedList = { items: [], skipped: [], rest: '' };
-  let [header, heading]: (ListRow | undefined)[] = [];
+  const isText = (row: ListRow): boolean =>
+    (row.looksLikeProse || row.remark?.isHeading || row.remark?.isBare || row.readings.length === 0) &&
+    !findExactly(row.readings, named);
+  const remarks = new Remarks(rows.slice(rows.findLastIndex(row => !isText(row)) + 1));
+  const isPriced = rows.filter(hasPrice).length >= MOST_LINES * rows.filter(row => !isText(row)).length;
+  let header: ListRow | undefined;
   for (const [index, row] of rows.entries()) {
     if (row.isHeader) header = row;
-    const readings = row.readings.map(own => ({
-      ...own,
-      platforms: own.platforms ?? heading?.heading?.platforms,
-      condition: own.condition ?? heading?.heading?.condition,
-    }));
-    const exact = findExactly(readings, named);
-    if (row.heading && !exact) heading = row;
-    if (row.isHeader || (row.heading?.platforms && !exact && !row.looksLikeProse)) continue;
-
-    const finding =
-      exact ?? (row.looksLikeProse || readings.length === 0 ? undefined : await findBySearch(readings, search));
-    const items = finding && namesAGame(finding) ? toItems(context.t, row, finding) : [];
+    const readings = row.readings.map(reading => remarks.withPlatform(reading));
+    const finding = findExactly(readings, named) ?? (isText(row) ? undefined : await findBySearch(readings, search));
+    const items =
+      finding && namesAGame(finding, row, isPriced)
+        ? toItems(context.t, row, { ...finding, reading: remarks.withTerms(finding.reading) })
+        : [];
     const hasRoom = list.items.length === 0 || list.items.length + items.length <= limit;
     if (!hasRoom || index === LINES_FOR_A_ROW * LIMITS.gamesOnShelf)
       return {
         ...list,
-        rest: [...[header, heading].flatMap(above => above?.text ?? []), text.slice(row.offset)].join('\n'),
+        rest: [...[header, ...remarks.rows].flatMap(above => above?.text ?? []), text.slice(row.offset)].join('\n'),
       };
+    if (items.length === 0) remarks.note(row, list.items.length === 0);
+    else if (finding?.games.length === 0) remarks.noteUnknown(row);
     list.items.push(...items);
-    if (items.length === 0 && !row.heading?.platforms) list.skipped.push(row.text);
+    const isPlatformHeading = row.remark?.isBare && row.remark.platforms && !row.text.includes('(');
+    if (items.length === 0 && !row.isHeader && !isPlatformHeading) list.skipped.push(row.text);
   }
   return list;
 }
@@ -69,22 +73,24 @@ function searchWith({ db, pause }: Context, engine: SearchEngine): SearchGames {
   return async (text, platform) => {
     await pause();
     const { items, corrected } = await engine.findGames({ q: text.slice(0, LIMITS.queryLength), platform }, []);
-    const rows = await db
-      .selectFrom('games')
-      .selectAll()
-      .where('id', 'in', [0, ...items])
-      .where('mergedInto', 'is', null)
-      .execute();
-    return { games: rows.sort((one, other) => items.indexOf(one.id) - items.indexOf(other.id)), corrected };
+    return { games: await gamesInOrder(db, items), corrected };
   };
 }
 
 const MOST_WORDS_OF_UNKNOWN_TITLE = 7;
 
-/** A line that fits no game is still a row, unless it reads like a sentence. */
-function namesAGame({ games, reading }: Finding): boolean {
-  if (games.length > 0 || reading.cents !== null) return true;
-  return reading.title.split(' ').length <= MOST_WORDS_OF_UNKNOWN_TITLE && !/[.!]$|[.!] /.test(reading.title);
+const MOST_LINES = 0.7;
+
+const hasPrice = (row: ListRow): boolean => row.readings.some(reading => reading.cents !== null);
+
+/** A line that fits no game for sure is still a row, unless it reads like a sentence, or lacks the price that the others have. */
+function namesAGame({ games, reading, isSure }: Finding, row: ListRow, isPriced: boolean): boolean {
+  if (isSure || reading.cents !== null) return true;
+  if (row.remark) return false;
+  const words = reading.title.split(' ').length;
+  const standsOut = isPriced && row.readings.every(each => !each.platforms && !each.condition);
+  if (games.length > 0) return !standsOut || words <= MOST_WORDS_OF_UNKNOWN_TITLE;
+  return !standsOut && words <= MOST_WORDS_OF_UNKNOWN_TITLE && !/[.!]$|[.!] /.test(reading.title);
 }
 
 function toItems(t: Translator, { text }: ListRow, { reading, games, isSure, edition }: Finding): ListItem[] {

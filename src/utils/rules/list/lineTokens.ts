@@ -16,6 +16,7 @@ export interface LineFacts {
   copies?: number;
   region?: Region;
   hasManual?: boolean;
+  isBoxed?: true;
   /** It says something that the seller must look at, such as "sold" or a price in pounds. */
   isDoubtful?: true;
 }
@@ -26,8 +27,9 @@ export interface Token extends LineFacts {
 }
 
 const AMOUNT = String.raw`\d[\d.,]*\d|\d`;
-const EUROS = String.raw`€ ?(?:${AMOUNT})(?:,[-–])?|(?:${AMOUNT})(?:[.,][-–] ?€?| ?(?:€|euros?|eur|e(?= |$)))|eur ?(?:${AMOUNT})|\d+[.,]\d\d`;
+const EUROS = String.raw`€ ?(?:${AMOUNT})(?:,[-–]{1,2})?|(?:${AMOUNT})(?:[.,][-–]{1,2} ?€?| ?(?:€(?! ?\d)|euros?|eur|e(?= |$)))|eur ?(?:${AMOUNT})|\d+[.,]\d\d`;
 const POSTAGE = 'versand(?:kosten)?|porto|postage|shipping|p&p|p\\+p';
+const SPARE_PART = '(?:batterie|battery|hülle|case)';
 const STATE = String.raw`(?:e[mnrs]?)?(?: (?:erhalten|zustand|condition|cond\.?))?`;
 
 type Rule = [pattern: string, facts: LineFacts | ((text: string) => LineFacts), isAlsoInTitles?: boolean];
@@ -40,41 +42,48 @@ const RULES: Rule[] = [
     String.raw`(?:np|uvp|rrp|neupreis|statt|was|paid|bezahlt):? ?(?:${EUROS}|£?\d+)|\+? ?(?:${EUROS}) (?:${POSTAGE})|(?:${POSTAGE}):? (?:${EUROS})`,
     {},
   ],
+  [String.raw`(?:case|box|hülle) (?:is |ist )?(?:broken|cracked|kaputt|defekt|gebrochen)`, { condition: 'worn' }],
   [
     String.raw`[£$] ?(?:${AMOUNT})|(?:${AMOUNT}) ?(?:£|\$|quid|pounds?|p|gbp|chf|usd)|verkauft|sold|reserviert|reserved|defekt|kaputt|broken|faulty|repro|nur (?:ovp|hülle|anleitung)|(?:box|case|manual) only`,
     { isDoubtful: true },
   ],
   [
-    String.raw`(?:(?:je|für|for|à|at|preis:?|price:?) )?(?:${EUROS})|(?:je|à|preis:?|price:?) \d+|\d+(?= ?(?:vh?b|ono|obo|each)\b)`,
+    String.raw`(?:(?:je|jeweils|für|for|à|at|preis:?|price:?) )?(?:${EUROS})|(?:je|à|preis:?|price:?|now|jetzt|ca\.?|circa|etwa|about|around|maybe|vielleicht) (?:${EUROS}|\d+)|\d+(?:-?ish|(?= ?(?:vh?b|ono|obo|each)\b))`,
     text => ({ price: digitsOf(text) }),
   ],
+  ['(?:(?:haben? (?:wir|ich)|ist) )?(?:zweimal|doppelt vorhanden)|two copies', { copies: 2 }],
+  ['(?:for )?a (?:fiver|tenner)', text => ({ price: /fiver/i.test(text) ? '5' : '10' })],
   [
-    String.raw`\d{1,2} ?[x×]|[x×]\d{1,2}|\d{1,2} (?:stück|stk\.?|copies)`,
+    String.raw`\d{1,2} ?(?:[x×]|mal)(?: vorhanden)?|[x×] ?\d{1,2}|\d{1,2} (?:stück|stk\.?|copies)`,
     text => ({ copies: Number(digitsOf(text)) }),
     true,
   ],
   [
-    String.raw`vh?b|verhandelbar|verhandlungsbasis|o\.?n\.?o\.?|obo|ovno|negotiable|or (?:best |near(?:est)? )?offers?|open to offers|offers`,
+    String.raw`(?:no|keine?|nicht) (?:offers|vh?b|verhandelbar)|(?:not|non)[ -]negotiable|(?:neue|new|fresh) (?:save )?${SPARE_PART}|${SPARE_PART} (?:ist |is )?(?:neu|new)`,
+    {},
+  ],
+  [
+    String.raw`vh?b|verhandelbar|verhandlungsbasis|o\.?n\.?o\.?|obo|ovno|negotiable|(?:or |best )(?:best |near(?:est)? )?offers?|(?:open to|make(?: me)?(?: an)?) offers?|offers|preisvorschl(?:ag|äge)|gegen gebot|ovb`,
     { isNegotiable: true },
   ],
   [
-    String.raw`wie neu|neuwertig${STATE}|like[ _]new|as new|near mint|sehr gut${STATE}|very good${STATE}|excellent${STATE}|top(?: ?zustand| erhalten)|vgc`,
+    String.raw`(?:so gut )?wie neu|as good as new|(?:einwandfrei|tadellos)e[mr] zustand|(?:makellos|pristine|immaculate)${STATE}|(?:perfect|great|mint) (?:condition|cond\.?|shape)|neuwertig${STATE}|like[ _]new|as new|near mint|sehr gut${STATE}|very good${STATE}|excellent${STATE}|top(?: ?zustand| erhalten)|vgc`,
     { condition: 'like_new' },
   ],
   [
-    String.raw`(?:neu|new|brand new)?[ /&,]*(?:(?:factory |still )?sealed|(?:noch )?(?:(?:original)?(?:ein|ver)geschwei(?:ß|ss)t|verschwei(?:ß|ss)t|versiegelt|ungeöffnet|in folie))|unopened|new_sealed|brand new|bnib|nagelneu`,
+    String.raw`(?:(?:neu|new|brand new)(?: und| and)?)?[ /&,]*(?:(?:factory |still )?sealed|(?:noch )?(?:(?:original ?)?(?:eingeschwei|verschwei)(?:ß|ss)t|versiegelt|ungeöffnet|in folie))|unopened|never (?:been )?(?:opened|unwrapped)|nie geöffnet|(?:new |still )?in (?:the )?(?:seal|plastic|shrink ?wrap|wrapper|cellophane)|shrink[ -]?wrapped|new_sealed|brand new|bnib|nagelneu|(?:neu (?:und |& |in )?)originalverpackt|neu ?[&+/]? ?(?:und |in )?ovp`,
     { condition: 'new_sealed' },
   ],
   [
-    String.raw`loses? modul|loose(?: cart(?:ridge)?| dis[ck])?|nur (?:(?:das|die) )?(?:modul|dis[ck]|cd|spiel|cartridge|umd|karte)|(?:cart(?:ridge)?|dis[ck]|game|umd|card)[ _]only|just the (?:cart(?:ridge)?|dis[ck])|ohne (?:hülle|ovp|verpackung)|(?:no|without) (?:case|box)|unboxed`,
+    String.raw`loses? module?|loose(?: cart(?:ridge)?s?| dis[ck]s?)?|nur (?:noch )?(?:(?:das|die) )?(?:module?|dis[ck]s?|cds?|spiel|cartridges?|umds?|karte|kassette)|(?:cart(?:ridge)?|dis[ck]|game|umd|card)s?[ _]only|(?:just|only) the (?:cart(?:ridge)?|dis[ck])|ohne (?:hüllen?|ovp|verpackung|schachtel|karton|box|case)|(?:no|without) (?:cases?|box(?:es)?)|unboxed`,
     { condition: 'disc_only' },
   ],
   [String.raw`(?:ohne|keine) (?:kratzer|gebrauchsspuren)|no scratches`, {}],
   [
-    String.raw`(?:(?:mit|starke|leichte|deutliche)n? )*(?:gebrauchsspuren|kratzern?)|[zv]erkratzt|abgenutzt|akzeptabel|acceptable|worn|scratche[ds]|(?:fair|poor) condition`,
+    String.raw`(?:(?:mit|starke|leichte|deutliche)n? )*(?:gebrauchsspuren|kratzern?)|[zv]erkratzt|abgenutzt|abgegriffen|beschädigt|ramponiert|stark (?:gebraucht|bespielt)|tatty|battered|damaged|scuffed|(?:heavy|some|signs of) wear|well[ -]used|heavily used|akzeptabel|acceptable|worn|scratche[ds]|(?:fair|poor) condition`,
     { condition: 'worn' },
   ],
-  [String.raw`gut(?:e[mr] zustand| erhalten)|good condition`, { condition: 'good' }],
+  [String.raw`gut(?:e[mr] zustand| erhalten)|good (?:condition|nick|shape)`, { condition: 'good' }],
   ['gut|good', { condition: 'good' }, true],
   ['mint|top', { condition: 'like_new' }, true],
   ['neu|new', { condition: 'new_sealed' }, true],
@@ -84,15 +93,17 @@ const RULES: Rule[] = [
     String.raw`(?:ohne|keine|no|without) (?:anleitung|handbuch|manual)|anleitung fehlt|manual missing`,
     { hasManual: false },
   ],
-  [String.raw`(?:mit|inkl\.?|und|with|incl\.?|and|\+) (?:anleitung|handbuch|manual)|cib`, { hasManual: true }],
+  [String.raw`(?:mit|inkl\.?|und|with|incl\.?|and|\+) (?:anleitung|handbuch|manual)`, { hasManual: true }],
+  ['cib', { hasManual: true, isBoxed: true }],
   ['pal', { region: 'pal' }],
   ['ntsc[- ]?j|japan[- ]?import|jap|jpn?', { region: 'ntsc_j' }],
   ['ntsc[- ]?us?|us[- ](?:import|version)', { region: 'ntsc_u' }],
+  [String.raw`(?:(?:mit|in|with) )?(?:ovp|hülle|schachtel|karton)|(?:with|in) (?:box|case)|boxed`, { isBoxed: true }],
   [
-    String.raw`(?:(?:mit|in|with) )?(?:ovp|hülle)|(?:with|in) (?:box|case)|boxed|gebraucht|used|zustand|condition|festpreis|fp|each|pro stück|uncut`,
+    String.raw`(?:all|alle|both|beide) (?:\d )?(?:discs|cds)|(?:mit|with) (?:karte|map|poster)|gebraucht|used|zustand|condition|festpreis|fp|each|pro stück|uncut`,
     {},
   ],
-  ['komplett|complete', {}, true],
+  ['komplett|complete', { isBoxed: true }, true],
   [String.raw`(?:für|for) \d{1,3}`, text => ({ price: digitsOf(text) }), true],
   [String.raw`\d{1,3}(?:[.,]\d)?`, number => ({ number }), true],
 ];
@@ -119,12 +130,17 @@ function platformAt(line: string, start: number): Token | undefined {
     // "Sonic 3 DS" is not for the 3DS, and "Switch 25 €" not for the Switch 2.
     if (
       !text ||
-      /^\d+ /.test(text) ||
-      (/ \d$/.test(text) && matchAt(/[.,]\d|,-| ?(?:€|eur)/iy, line, from + text.length))
+      (/^\d+ /.test(text) && /[\p{L}\p{N}]/u.test(line.slice(0, from))) ||
+      (/ \d$/.test(text) && matchAt(/[.,]\d|,-| ?(?:€|eur)(?! ?\d)/iy, line, from + text.length))
     )
       continue;
-    const platforms = platformsCalled(text);
-    if (platforms && text.toLowerCase() !== 'nintendo') {
+    // A code such as MD could be a title's word, unless it stands alone.
+    const isAlone =
+      /(?:^|[([|\t]) ?$/.test(line.slice(0, from)) &&
+      matchAt(/ ?(?:[)\]|:\t]|$)/y, line, from + text.length) !== undefined;
+    const coded = isAlone ? platformNamed(text) : undefined;
+    const platforms = platformsCalled(text) ?? (coded && [coded]);
+    if (platforms && coded !== 'other' && text.toLowerCase() !== 'nintendo') {
       // "Xbox" means the first Xbox if the game is on it, so that one leads.
       const named = platformNamed(text);
       return {

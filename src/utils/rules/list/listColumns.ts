@@ -1,6 +1,7 @@
 import { platformNamed } from '#src/utils/rules/game/platformNames';
+import { factsOf } from './lineFacts';
 import { tokensIn, withoutTokens, type LineFacts } from './lineTokens';
-import { factsOf, readListLine, type ListLine } from './listLine';
+import { readListLine, STRUCK_PRICE, type ListLine } from './listLine';
 
 // Reads a table by its header row.
 
@@ -8,8 +9,8 @@ const COLUMNS = {
   title: /^(?:(?:spiel|game)?[ _-]?(?:titel|title|name)|spiele?|games?|artikel|item|bezeichnung|product ?name)$/,
   platform: /^(?:platt?form|system|[ck]onsole|console ?name|format)/,
   condition: /^(?:zustand|condition|cond|state|erhaltung)/,
-  price: /^(?:preis|price|asking|vk|verkaufspreis|wunschpreis|eur|€|max)/,
-  copies: /^(?:anzahl|menge|stück|stk|qty|quantity|copies)/,
+  price: /^(?:preis|price|asking|vk|(?:verkaufs|wunsch|stück|einzel)preis|(?:unit|sale|selling|my) price|eur|€|max)/,
+  copies: /^(?:anzahl|menge|stückzahl|stück$|stk|qty|quantity|copies)/,
   remark: /^(?:region|notiz|bemerkung|anmerkung|kommentar|hinweis|notes?|comments?|remarks?|info|status)/,
   negotiable: /^(?:vb|verhandelbar|negotiable|ono|offers)/,
 };
@@ -38,12 +39,27 @@ export function readHeader(cells: string[]): Header | null {
 
 /** Nothing, unless every digit is accounted for. In a cell of its own, a space can part the thousands. */
 function priceIn(cell: string): LineFacts[] {
-  const text = cell.normalize('NFKC').replace(/(?<=^\D*\d) (?=\d{3}(?!\d))/, '');
+  const text = cell
+    .replace(STRUCK_PRICE, '')
+    .trim()
+    .normalize('NFKC')
+    .replace(/(?<=^\D*\d) (?=\d{3}(?!\d))/, '');
   if (/^[\d.,]+$/.test(text)) return [{ price: text }];
   const tokens = tokensIn(text);
   return /\d/.test(withoutTokens(text, tokens)) || tokens.filter(token => token.price ?? token.number).length > 1
     ? []
     : tokens;
+}
+
+/** A column with an unknown name can stand in for one that is missing. An amount there may be what was once paid. */
+function unlabelledFacts(cell: string, columns: Header['columns']): LineFacts[] {
+  const tokens = tokensIn(cell);
+  if (withoutTokens(cell, tokens).trim() !== '') return [];
+  return tokens.flatMap((token): LineFacts[] => {
+    if (token.price) return columns.includes('price') ? [] : [token, { isDoubtful: true }];
+    const column = token.platforms ? 'platform' : token.condition && 'condition';
+    return column && !columns.includes(column) ? [token] : [];
+  });
 }
 
 export function readTableRow({ columns, isInOtherMoney }: Header, cells: string[]): ListLine {
@@ -70,6 +86,7 @@ export function readTableRow({ columns, isInOtherMoney }: Header, cells: string[
     ...read('price', price, token => token.price ?? token.number ?? token.isNegotiable),
     ...(/^\d+$/.test(cell('copies')) ? [{ copies: Number(cell('copies')) }] : []),
     ...(YES.test(cell('negotiable')) ? [{ isNegotiable: true as const }] : []),
+    ...cells.flatMap((each, index) => (columns[index] ? [] : unlabelledFacts(each, columns))),
     ...cells
       .flatMap((each, index) => (columns[index] === 'remark' ? withoutNumbers(each) : []))
       .filter(token => !token.platforms && (!token.condition || token.condition === 'disc_only' || !cell('condition'))),

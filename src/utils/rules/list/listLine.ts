@@ -1,19 +1,19 @@
-import { parseMoney } from '#src/utils/rules/core/money';
-import { tokensIn, withoutTokens, type LineFacts, type Token } from './lineTokens';
+import { factsOf, type SaidFacts } from './lineFacts';
+import { tokensIn, type Token } from './lineTokens';
+import { readRemark, type Remark } from './listRemark';
 
 // Where a title ends cannot be told without the catalogue: "Bloodborne 15" has a price, and "Yakuza 0" has none. So a line
 // has several readings, and whoever knows the titles chooses.
 
-export interface CopyReading extends Omit<LineFacts, 'price' | 'number'> {
+export interface CopyReading extends SaidFacts {
   title: string;
-  cents: number | null;
 }
 
 export interface ListLine {
   /** The longest title first. */
   readings: CopyReading[];
-  /** What a line without any title, such as "PS4:", says of the lines below it. */
-  heading?: Pick<LineFacts, 'platforms' | 'condition'>;
+  /** What it says of other lines, if it turns out to name no game. */
+  remark?: Remark;
   /** Unless it is a game's very title, it is a greeting, a total or the like. */
   looksLikeProse: boolean;
 }
@@ -21,47 +21,25 @@ export interface ListLine {
 const LONGEST_LINE = 400;
 const MARKUP =
   /\[\/?(?:[biu*]|list|t[rdh]|table|size|color|url)(?:=[^\]]*)?\]|\*\*|__|\p{Extended_Pictographic}|\p{Cf}|\ufe0f/giu;
+export const STRUCK_PRICE = /(?:\[s\]|~~)[\d€.,\s-]+(?:\[\/s\]|~~)/gi;
+const DOT_LEADER = / ?[._]{4,} ?/g;
 const BULLET = /^(?:[\s\-–—*•·▪►>+#=~☐✓]|\[[ x]?\])*(?:\(?\d{1,3}(?:\.\)?|\)|:| -)\s+|\d{1,3}\t+(?=.*\p{L}))?/u;
-const COPIES = /^(\d{1,2}) ?[x×] +/i;
-const GENERAL_WORDS =
-  /\b(?:spiele|games|module|titel|meine|my|alle|all|the|und|and|nintendo|sony|microsoft|stuff)\b|[^\p{L}\p{N}]/giu;
+/** As a chat app copies it: "[09/03, 19:02] Mia: " or "09.03.25, 19:02 - Mia: ". */
+const CHAT_STAMP =
+  /^(?:\[[\d\s.,/:apm]*\d:\d\d[\d\s.,/:apm]*\]|[\d./]+,? \d{1,2}:\d\d(?: [ap]m)? -) (?:[^:]{1,30}: )?/i;
+const NUMBER_WORDS = ['two|zwei', 'three|drei', 'four|vier'];
+const COPIES = new RegExp(String.raw`^(?:(\d{1,2}) ?[x×]|(\d|${NUMBER_WORDS.join('|')})(?: ?mal| copies of)) +`, 'i');
+/** How a sentence leads up to a title, as in "I also have". */
+const LEAD_IN =
+  /^(?:(?:i|i['’]ve|we|also|and|plus|oh|ach|then|next|lastly|finally|first(?:ly)?|have|got|found|there(?:['’]s| is)|selling|(?:a |one )?copy of|ich|wir|und|dann|dazu|noch|auch|au(?:ß|ss)erdem|habe?|hätte|gibt es|verkaufe|biete),? )+/i;
+const ABOUT_THE_SALE =
+  /\b(?:for sale|to sell|get rid of|post is|tracked|wts|fs:|(?:zu )?verkaufen|\w*sammlung\w*|preisliste|price list|(?:komplett|gesamt|paket)preis|regards|grüßen?|sent from|gesendet)(?!\w)/i;
 const PROSE =
-  /^(?:hallo|hello|hi|hey|moin|servus|guten|summe|gesamt\w*|insgesamt|zusammen|(?:sub)?total|sum|versand\w*|porto|postage|shipping|abholung|collection|paypal|zahlung|payment|privatverkauf|danke|thanks?|cheers|lg|vg|gru(?:ß|ss)|grüße|viele|preise|prices|alles?|all|bei|ich|i|verkaufe|selling|biete)\b|[:?]$/i;
+  /^(?:ab \d+|edit|update|hallo|hello|hi|hey|moin|servus|guten|summe|gesamt\w*|insgesamt|zusammen|(?:sub)?total|sum|versand\w*|porto|postage|shipping|(?:selbst)?abholung|collection|pick ?up|(?:good )?(?:morning|afternoon|evening)|paypal|zahlung|payment|privatverkauf|danke|thanks?|cheers|lg|vg|gru(?:ß|ss)|grüße|viele|preise|prices|alles?|all|bei|ich|i|verkaufe|selling|biete)\b|[a-zäöüß]\?$|:$/i;
+const GOES_ON_ABOUT_ALL = /[.!] (?:all|alles?|everything|jedes) /i;
 const MOST_TITLE_WORDS = 14;
-/** A number below this may be a sequel that the catalogue lacks. */
-const LEAST_SURE_PRICE = 5;
 
-const trimmed = (title: string): string => title.replace(/^[\s\])\-–—:,;|/"]+|[\s([\-–—:,;|/=>@~"]+$/g, '');
-
-/** The facts of tokens that follow a title. Null if they cannot all be about the copy. */
-export function factsOf(tokens: LineFacts[], isNextToTitle: boolean = false): Omit<CopyReading, 'title'> | null {
-  const all = <Name extends keyof LineFacts>(name: Name): NonNullable<LineFacts[Name]>[] =>
-    tokens.flatMap(token => (token[name] === undefined ? [] : [token[name] as NonNullable<LineFacts[Name]>]));
-  const startsWithNumber = isNextToTitle && tokens[0]?.number !== undefined;
-  const written = [...new Set(all('price').length > 0 ? all('price') : all('number'))];
-  if (startsWithNumber && (written.join() !== tokens[0].number || tokens[0].number === '0')) return null;
-
-  const parsed = written.length === 1 ? parseMoney(written[0]) : null;
-  const cents = parsed && 'cents' in parsed ? parsed.cents : null;
-  const conditions = all('condition');
-  // Loose and in good shape is loose. Any other two contradict each other.
-  const condition = conditions.find(each => each === 'disc_only') ?? conditions[0];
-  const isUnclear =
-    (written.length > 0 && cents === null) ||
-    (startsWithNumber && Number(tokens[0].number) < LEAST_SURE_PRICE) ||
-    (condition !== 'disc_only' && new Set(conditions).size > 1) ||
-    new Set(all('platforms').map(String)).size > 1;
-  return {
-    cents,
-    condition,
-    platforms: all('platforms')[0],
-    isNegotiable: all('isNegotiable')[0],
-    copies: all('copies')[0],
-    region: all('region')[0],
-    hasManual: all('hasManual')[0],
-    isDoubtful: isUnclear || all('isDoubtful')[0] || undefined,
-  };
-}
+const trimmed = (title: string): string => title.replace(/^[\s\])\-–—:,;|/"]+|[\s([\-–—:,;|/=>@~"?]+$/g, '');
 
 /** Cells are parted by tabs. */
 export function readListLine(written: string): ListLine {
@@ -69,10 +47,12 @@ export function readListLine(written: string): ListLine {
     .slice(0, LONGEST_LINE)
     .normalize()
     .replace(/\[\/t[dh]\]/gi, '\t')
+    .replace(STRUCK_PRICE, '')
     .replace(MARKUP, '')
+    .replace(DOT_LEADER, ' - ')
     .replace(/[^\S\t]+/g, ' ')
     .trim();
-  const bare = plain.replace(BULLET, '');
+  const bare = plain.replace(CHAT_STAMP, '').replace(BULLET, '');
   const copies = COPIES.exec(bare);
   const line = bare.slice(copies?.[0].length ?? 0);
   const tokens = tokensIn(line);
@@ -82,17 +62,23 @@ export function readListLine(written: string): ListLine {
   for (const token of tokens)
     if (trimmed(line.slice(starts[starts.length - 1], token.start).replace(/[([]/g, '')) === '' && !token.number)
       starts.push(token.end);
-  const readings = starts.flatMap(start => readingsFrom(line, start, tokens));
-  if (copies) for (const reading of readings) reading.copies = Number(copies[1]);
+  const hasPrice = tokens.some(token => token.price);
+  const leadIn = hasPrice ? (LEAD_IN.exec(line)?.[0].length ?? 0) : 0;
+  const readings = [...starts, ...(leadIn > 0 ? [leadIn] : [])].flatMap(start => readingsFrom(line, start, tokens));
+  if (copies) for (const reading of readings) reading.copies = countIn(copies[1] ?? copies[2]);
 
-  const isHeading = withoutTokens(line, tokens).replace(GENERAL_WORDS, '') === '' && !tokens.some(token => token.price);
-  const { platforms, condition } = factsOf(tokens) ?? {};
   const shortest = readings[readings.length - 1]?.title ?? '';
+  const isWordy = shortest.split(' ').length > MOST_TITLE_WORDS / (/[.!] /.test(shortest) ? 2 : 1);
+  const isAboutTheSale = ABOUT_THE_SALE.test(shortest) || (ABOUT_THE_SALE.test(line) && !hasPrice);
   return {
     readings,
-    heading: (isHeading && platforms) || line.endsWith(':') ? { platforms, condition } : undefined,
-    looksLikeProse: PROSE.test(line) || shortest.split(' ').length > MOST_TITLE_WORDS,
+    remark: readRemark(line),
+    looksLikeProse: PROSE.test(line.slice(leadIn)) || GOES_ON_ABOUT_ALL.test(line) || isWordy || isAboutTheSale,
   };
+}
+
+function countIn(text: string): number {
+  return Number(text) || 2 + NUMBER_WORDS.findIndex(words => words.split('|').includes(text.toLowerCase()));
 }
 
 function readingsFrom(line: string, start: number, tokens: Token[]): CopyReading[] {
