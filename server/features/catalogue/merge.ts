@@ -68,13 +68,15 @@ async function mergeTitles(
     const taken = [...placed].flatMap(([other, entry]) => (areListedApart(release, other) ? entry : []));
     const isFree = (entry: Game): boolean => !taken.includes(entry);
     const known = stored.withIdOf(release);
-    const byTitle = bestMatch(namesakes.filter(isFree), release);
-    const byName = matchByOtherName(stored.otherwiseNamed(release).filter(isFree), release);
-    // Europe's "Castlevania" of 2001 is America's "Circle of the Moon", and not the game of 1986.
-    const betterNamed = byName.isExact && !byTitle.isExact && findEntry(stored, byName, release);
     const found = known
       ? { entry: known, isSure: true }
-      : betterNamed || (findEntry(stored, byTitle, release, onlyFillGaps) ?? findEntry(stored, byName, release));
+      : findByNames(
+          stored,
+          namesakes.filter(isFree),
+          stored.otherwiseNamed(release).filter(isFree),
+          release,
+          onlyFillGaps,
+        );
     if (!found && release.records.every(record => record.onlyIfKnown)) return undefined;
 
     const entry = found?.entry ?? blankGame(release);
@@ -118,6 +120,24 @@ function inMatchingOrder(releases: Release[], stored: Game[]): Release[] {
   const hasStoredYear = ({ releaseYear }: Release): number =>
     Number(releaseYear !== null && stored.some(game => game.releaseYear === releaseYear));
   return [...releases].sort((one, other) => hasStoredYear(other) - hasStoredYear(one));
+}
+
+/** The title counts before other names, unless only those lead to the very year: Europe's "Castlevania" of 2001 is not that of 1986. */
+function findByNames(
+  stored: StoredGames,
+  titled: Game[],
+  named: Game[],
+  release: Release,
+  addsNoDouble?: boolean,
+): Found | undefined {
+  const standing = titled.map(game => stored.standingFor(game, release));
+  const byTitle = bestMatch(titled, release);
+  const byName = matchByOtherName(named, release);
+  const isBetterNamed = byName.isExact && !byTitle.isExact && !byName.games.some(game => standing.includes(game));
+  return (
+    (isBetterNamed ? undefined : findEntry(stored, byTitle, release, addsNoDouble)) ??
+    findEntry(stored, byName, release)
+  );
 }
 
 /** A row without a year can be one of several stored games. It is then not a new game, and is sure of none. */
