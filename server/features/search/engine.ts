@@ -5,6 +5,7 @@ import type { Point } from '#src/utils/rules/place/distance';
 import type { GameQuery } from '#src/utils/rules/search/searchInput';
 import type { Language } from '#src/utils/text/catalogues';
 import type { AdSearch } from './AdSearch';
+import type { Bytes } from './keptJson';
 import type { GamesAsIds } from './pickerPage';
 import type { Reading } from './typed/reading';
 
@@ -33,14 +34,17 @@ export interface TextSearch {
   likeliestGame: () => Promise<number | undefined>;
 }
 
-/** Serialised cards, kept by an engine that hears of every change before it answers. */
+/** Serialised cards of ads and games, kept by an engine that hears of every change before it answers. */
 export interface KeptCards {
   /** Changes whenever the engine takes anything in. */
   version: () => number;
-  cards: (language: Language) => {
-    get: (id: number) => Uint8Array | undefined;
-    set: (id: number, json: Uint8Array) => void;
-  };
+  cards: Record<
+    RevisedTable,
+    {
+      get: (id: number, language: Language) => Bytes | undefined;
+      set: (id: number, language: Language, json: Bytes) => void;
+    }
+  >;
   pointOf: (id: number) => Point;
 }
 

@@ -14,15 +14,16 @@ import { adPageView, foundCountView, gamePageView } from '#src/utils/rules/searc
 import type { AdSearch } from './AdSearch';
 import { cardWriter } from './cardWriter';
 import type { SearchEngine } from './engine';
+import { toBytes, type Bytes } from './keptJson';
 import { resolveList } from './pasted/resolveList';
 import { countFound, searchAds } from './searchAds';
-import { summariesOf } from './summaries';
+import { summaryWriter } from './summaries';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
-const PAGE_START = Buffer.from('{"items":[');
 
 export async function searchRoutes(api: Api, { db, now, settings }: Context, engine: SearchEngine): Promise<void> {
   const writeCards = cardWriter(db, engine.keptCards);
+  const writeSummaries = summaryWriter(db, engine.keptCards);
   const blockedBy = blockedIdsReader(db);
   await engine.start();
   api.addHook('onClose', () => engine.stop());
@@ -62,18 +63,18 @@ export async function searchRoutes(api: Api, { db, now, settings }: Context, eng
   api.get(
     '/games/search',
     { config: { access: 'optional' }, schema: { querystring: gameQuery, response: { 200: gamePageView } } },
-    async ({ context, query, memberId }) => {
+    async (request, reply) => {
+      const { query, memberId } = request;
       const ownIds = memberId ? await gamesListedBy(db, memberId) : [];
       await engine.freshen('games');
       const { items, ...rest } = await engine.findGames(query, ownIds);
-      return { items: await summariesOf(context, items), ...rest };
+      sendJsonPage(reply, await writeSummaries(translatorOf(request, settings), items), rest);
     },
   );
 }
 
 /** Cards are serialised by their schema one at a time and kept, so this only puts a page together. */
-function sendJsonPage(reply: FastifyReply, items: Uint8Array[], rest: { nextCursor: string | null }): void {
-  void reply
-    .type(JSON_TYPE)
-    .send(Buffer.concat([PAGE_START, ...items, Buffer.from(`],${JSON.stringify(rest).slice(1)}`)]));
+function sendJsonPage(reply: FastifyReply, items: Bytes[], rest: { nextCursor: string | null }): void {
+  const page = `{"items":[${items.join()}],${toBytes(JSON.stringify(rest).slice(1))}`;
+  void reply.type(JSON_TYPE).send(Buffer.from(page, 'latin1'));
 }

@@ -8,7 +8,8 @@ import type { AdSearch } from './AdSearch';
 import type { CardWriter } from './cardWriter';
 import type { FoundAd, SearchEngine, TextSearch } from './engine';
 import { explainMiss } from './explainMiss';
-import { summariesOf } from './summaries';
+import type { Bytes } from './keptJson';
+import { summaryOf } from './summaries';
 import { withoutEdition } from './typed/editions';
 
 /** How many pages are tried while an index that is behind gives only ads that have ended. */
@@ -21,7 +22,7 @@ interface Means extends Pick<Context, 'db' | 't'> {
 }
 
 interface AdsAsJson {
-  items: Uint8Array[];
+  items: Bytes[];
   rest: Omit<AdPage, 'items'>;
 }
 
@@ -46,7 +47,7 @@ export async function searchAds(means: Means, query: AdSearch): Promise<AdsAsJso
   });
   if (why) {
     const { gameId, ...miss } = why;
-    const [game] = await summariesOf(means, gameId ? [gameId] : []);
+    const game = gameId ? await summaryOf(means.db, t, gameId) : undefined;
     return { items: [], rest: { nextCursor: null, corrected, miss: { ...miss, game } } };
   }
   for (let pages = 1, found = first; ; pages++) {

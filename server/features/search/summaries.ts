@@ -1,15 +1,32 @@
-import type { Context } from '#server/context';
 import { SUMMARY_FIELDS, toGameSummary } from '#server/features/catalogue/games';
-import type { GameSummary } from '#src/utils/rules/game/gameViews';
+import { prepare } from '#server/infra/db/prepare';
+import type { Db, Row } from '#server/infra/db/schema';
+import { gameSummaryView, type GameSummary } from '#src/utils/rules/game/gameViews';
+import type { Translator } from '#src/utils/text/translator';
+import type { KeptCards } from './engine';
+import { keptJson, NO_IDS, type Bytes } from './keptJson';
+import { serializerFor } from './serializer';
 
-/** In the order of the ids. They come from the database, so an index that is behind never shows a game that was merged. */
-export async function summariesOf({ db, t }: Pick<Context, 'db' | 't'>, ids: number[]): Promise<GameSummary[]> {
-  if (ids.length === 0) return [];
-  const rows = await db
-    .selectFrom('games')
-    .select(SUMMARY_FIELDS)
-    .where('id', 'in', ids)
-    .where('mergedInto', 'is', null)
-    .execute();
-  return rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)).map(row => toGameSummary(t, row));
+// Found games come from the database, so an index that is behind never shows one that was merged.
+
+const serializeSummary = serializerFor(gameSummaryView);
+
+function selectGames(db: Db, ids: number[]) {
+  return db.selectFrom('games').where('id', 'in', ids).where('mergedInto', 'is', null);
+}
+
+export async function gamesInOrder(db: Db, ids: number[]): Promise<Row<'games'>[]> {
+  const rows = ids.length > 0 ? await selectGames(db, ids).selectAll().execute() : [];
+  return rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+}
+
+export async function summaryOf(db: Db, t: Translator, id: number): Promise<GameSummary | undefined> {
+  return (await gamesInOrder(db, [id])).map(row => toGameSummary(t, row)).at(0);
+}
+
+/** Returns a function that gives the JSON of up to a page of games. */
+export function summaryWriter(db: Db, kept?: KeptCards): (t: Translator, ids: number[]) => Promise<Bytes[]> {
+  const read = prepare(db, selectGames(db, NO_IDS).select(SUMMARY_FIELDS));
+  const jsonOf = keptJson(kept, 'games', read, (t, row) => serializeSummary(toGameSummary(t, row)));
+  return async (t, ids) => (await jsonOf(t, ids)).filter(each => each !== undefined).map(each => each.json);
 }

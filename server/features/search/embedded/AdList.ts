@@ -13,6 +13,8 @@ export class AdList {
   constructor(
     private readonly columns: AdColumns,
     readonly order: Order,
+    /** If all of its ads are at one. */
+    readonly spot?: number,
   ) {}
 
   add(id: number): void {

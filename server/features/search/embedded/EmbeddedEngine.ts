@@ -11,6 +11,8 @@ import type { FoundGames } from './GameRanks';
 import { Mirror } from './Mirror';
 
 const FOLLOW_MS = 250;
+/** Everyone types the same first letters, and those fit the most games. */
+const KEPT_UP_TO_LETTERS = 5;
 
 interface Matched {
   meaning: Meaning;
@@ -32,7 +34,7 @@ export class EmbeddedEngine implements SearchEngine {
     const mirror = (this.mirror = new Mirror(context.db));
     this.keptCards = {
       version: () => mirror.version,
-      cards: language => mirror.cards[language],
+      cards: mirror.cards,
       pointOf: id => mirror.ads.grid.spots.at(mirror.ads.columns.spot[id]),
     };
   }
@@ -89,8 +91,15 @@ export class EmbeddedEngine implements SearchEngine {
   }
 
   async findGames(query: GameQuery, ownIds: number[]): Promise<GamesAsIds> {
+    const { games } = this.mirror;
+    const isCommon = query.q.length <= KEPT_UP_TO_LETTERS && !query.cursor && ownIds.length === 0;
+    const key = isCommon && `${query.platform} ${query.q}`;
+    const kept = key && games.firstPages.get(key);
+    if (kept) return kept;
     this.latest = null;
-    return findGames(this.mirror.games, query, ownIds);
+    const page = findGames(games, query, ownIds);
+    if (key) games.firstPages.set(key, page);
+    return page;
   }
 
   /** No answer is ever behind. */

@@ -38,7 +38,7 @@ export class Grid {
       this.reaches[cell.number] = Math.max(this.reaches[cell.number], reach);
       spot = this.spots.add(point);
       cell.spots.push(spot);
-      this.adsAtSpot.push(new AdList(this.columns, 'age'));
+      this.adsAtSpot.push(new AdList(this.columns, 'age', spot));
       this.cellOfSpot.push(cell);
       this.spotsByName.set(name, spot);
     }

@@ -4,8 +4,6 @@ import { SEARCHED_GAME_FIELDS } from '#server/features/search/gameRows';
 import { prepare, type Prepared } from '#server/infra/db/prepare';
 import { selectNewestRevision, type RevisedTable } from '#server/infra/db/revisions';
 import type { Db } from '#server/infra/db/schema';
-import type { Language } from '#src/utils/text/catalogues';
-import { LANGUAGES } from '#src/utils/text/translator';
 import { AdIndex } from './AdIndex';
 import { CardCache } from './CardCache';
 import { GameIndex } from './GameIndex';
@@ -19,10 +17,8 @@ type Revisions = Record<RevisedTable, number | null>;
 export class Mirror {
   readonly ads = new AdIndex();
   readonly games = new GameIndex();
-  readonly cards = Object.fromEntries(LANGUAGES.map(language => [language, new CardCache()])) as Record<
-    Language,
-    CardCache
-  >;
+  /** About 17 MB and 3 MB when full. */
+  readonly cards = { ads: new CardCache(42_000), games: new CardCache(15_000) };
   private readonly seen: Record<RevisedTable, number> = { ads: 0, games: 0 };
   private looking: Promise<Revisions[]> | null = null;
   private taking: Promise<void> | null = null;
@@ -85,9 +81,10 @@ export class Mirror {
       .execute();
     for (const row of rows) {
       this.games.put(row);
+      this.cards.games.forget(row.id);
       this.seen.games = row.revision;
     }
-    for (const language of LANGUAGES) this.cards[language].clear();
+    this.cards.ads.clear();
     return rows.length;
   }
 
@@ -101,7 +98,7 @@ export class Mirror {
       .execute();
     for (const row of rows) {
       this.ads.put(row);
-      for (const language of LANGUAGES) this.cards[language].forget(row.id);
+      this.cards.ads.forget(row.id);
       this.seen.ads = row.revision;
     }
     return rows.length;

@@ -1,7 +1,8 @@
+import { ageKey, NO_PRICE } from '#server/features/search/adKeys';
 import { PAGE_PROBE } from '#server/infra/db/paging';
 import type { AdIndex } from './AdIndex';
 import type { Criteria } from './scan';
-import { type Source, sourceOf } from './Source';
+import { sourceOf, type Source } from './Source';
 
 /** Opening a list costs about as much as checking this many ads. */
 const LIST_COST = 8;
@@ -11,10 +12,11 @@ const LIST_COST = 8;
  * so a poor estimate (it takes the filters as independent) costs only time.
  */
 export function cheapestSource(index: AdIndex, criteria: Criteria, filtered: Source[]): Source {
+  const { highestAge, lowestPrice, highestPrice } = criteria;
   const total = Math.max(1, index.byAge.size);
   const share = {
-    age: index.byAge.countBetween(0, criteria.highestAge) / total,
-    price: index.byPrice.countBetween(criteria.lowestPrice, criteria.highestPrice) / total,
+    age: highestAge === ageKey(0) ? 1 : index.byAge.countBetween(0, highestAge) / total,
+    price: highestPrice === NO_PRICE ? 1 : index.byPrice.countBetween(lowestPrice, highestPrice) / total,
     distance: 1,
   };
   const expectedMatches = filtered.reduce(

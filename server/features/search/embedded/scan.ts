@@ -43,7 +43,7 @@ export function scan(index: AdIndex, list: AdList, criteria: Criteria, best: Sho
     if (runsInResultOrder && !comesBefore(keys[id], id, best.bar)) return;
 
     // Each column read is a likely cache miss, so the check that refuses most ads comes first.
-    const distance = area ? haversine(area.centre, spots.at(spot[id])) : 0;
+    const distance = area ? haversine(area.centre, spots.at(list.spot ?? spot[id])) : 0;
     if (area && distance >= area.limit) continue;
     const key = sortBy === 'distance' ? distanceKey(distance) : sortBy === 'age' ? age[id] : price[id];
     if (!comesBefore(key, id, best.bar)) continue;
