@@ -7,7 +7,7 @@ import type { KeptCards } from './engine';
 /** The parameters of a query for up to a page of rows, which can then be prepared once. */
 export const NO_IDS = Array<number>(PAGE_SIZE).fill(0);
 
-/** UTF-8 with one byte in each character. Such strings are joined and sent by copying, and cost less to hold than buffers. */
+/** UTF-8 with one byte in each character. Such strings are joined and sent by copying, and cost less to make than buffers. */
 export type Bytes = string;
 
 export function toBytes(text: string): Bytes {

@@ -17,8 +17,8 @@ type Revisions = Record<RevisedTable, number | null>;
 export class Mirror {
   readonly ads = new AdIndex();
   readonly games = new GameIndex();
-  /** About 17 MB and 3 MB when full. */
-  readonly cards = { ads: new CardCache(42_000), games: new CardCache(15_000) };
+  /** Room for about 50,000 and 15,000. */
+  readonly cards = { ads: new CardCache(16e6), games: new CardCache(2e6) };
   private readonly seen: Record<RevisedTable, number> = { ads: 0, games: 0 };
   private looking: Promise<Revisions[]> | null = null;
   private taking: Promise<void> | null = null;
