@@ -14,10 +14,11 @@ export async function inBatches<Item>(
   items: readonly Item[],
   write: (db: Db, batch: Item[]) => Promise<void>,
   progress?: Progress,
+  size: number = BATCH_SIZE,
 ): Promise<void> {
-  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+  for (let start = 0; start < items.length; start += size) {
     if (start > 0) await sleep(PAUSE_MS);
-    const batch = items.slice(start, start + BATCH_SIZE);
+    const batch = items.slice(start, start + size);
     await db.transaction().execute(transaction => write(transaction, batch));
     progress?.(start + batch.length, items.length);
   }
