@@ -158,3 +158,16 @@ for (const { name, options, look } of LOOKS) {
     await expect(text(page, /Check their ID/)).toBeVisible();
   });
 }
+
+test('condition, region and age are one chip in Filters until one is used', async ({ market, open }) => {
+  const ana = await signUp(market, 'Ana');
+  for (const condition of ['good', 'worn']) await ana.publish({ condition });
+  const page = await open('/');
+  await tap(page, 'Filters');
+  await expect(page.getByRole('checkbox', { name: 'Worn' })).toBeHidden();
+  await tap(page, 'Condition, region, age');
+  await tick(page, 'Worn');
+  await tap(page, 'Show 1 ad');
+  await tap(page, /^Filters/);
+  await expect(page.getByRole('checkbox', { name: 'Worn' })).toBeChecked();
+});

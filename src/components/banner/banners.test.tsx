@@ -111,7 +111,7 @@ test('where no consent is needed, there are banners, no form and no privacy opti
   await browse();
   await expectBanners(2);
   await openLink('gameclassifieds://account');
-  await expectText('Data credits');
+  await screen.findByRole('button', { name: 'Data credits' });
   expect(screen.queryByText(OPTIONS)).toBeNull();
   expect(adMob.calls).not.toContain('consent form');
 });

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Credit } from '#src/components/ui/Credit';
 import { Stack } from '#src/components/ui/Layout';
 import { Heading } from '#src/components/ui/Text';
 import { useT } from '#src/utils/hooks/useT';
+import { AccountRow } from './AccountRow';
 
 const SOURCES = [
   { credit: 'accountPage.placesCredit', url: 'https://www.geonames.org' },
@@ -13,6 +14,8 @@ const SOURCES = [
 
 export function Credits(): ReactNode {
   const t = useT();
+  const [isUnfolded, setUnfolded] = useState(false);
+  if (!isUnfolded) return <AccountRow icon="info" label={t('accountPage.credits')} onPress={() => setUnfolded(true)} />;
   return (
     <Stack>
       <Heading size="small">{t('accountPage.credits')}</Heading>

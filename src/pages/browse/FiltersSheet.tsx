@@ -15,17 +15,14 @@ import { useDebounced } from '#src/utils/hooks/useDebounced';
 import { useSubmit } from '#src/utils/hooks/useSubmit';
 import { useT } from '#src/utils/hooks/useT';
 import { useViewerLocation } from '#src/utils/hooks/useViewerLocation';
-import { CONDITION_IDS } from '#src/utils/rules/ad/adTerms';
-import { conditionOn } from '#src/utils/rules/ad/adWording';
-import { REGION_NAMES, REGIONS } from '#src/utils/rules/ad/copyFacts';
 import { fieldErrors } from '#src/utils/rules/core/fields';
-import { FILTER_AGES } from '#src/utils/rules/game/ageRatings';
 import type { Position } from '#src/utils/rules/place/distance';
 import { adQuery } from '#src/utils/rules/search/searchInput';
 import { DISTANCES_KM, METHOD_IDS, POSTED_IDS, SORTS } from '#src/utils/rules/search/searchTerms';
 import type { FoundCount } from '#src/utils/rules/search/searchViews';
 import { filtersChanged, locationChanged, NO_FILTERS, type Filters } from '#src/utils/state/browse';
 import { useAppDispatch, useAppSelector } from '#src/utils/state/store';
+import { CopyFilters } from './CopyFilters';
 import { needsPlace, searchParams } from './filters';
 
 export function FiltersSheet({ onClose }: { onClose: () => void }): ReactNode {
@@ -121,30 +118,7 @@ export function FiltersSheet({ onClose }: { onClose: () => void }): ReactNode {
           value={filters.posted}
           onChange={posted => change({ posted })}
         />
-
-        <ChooseMany
-          label={t('condition.label')}
-          options={CONDITION_IDS}
-          nameOf={id => conditionOn(t, null, id).label}
-          values={filters.conditions}
-          onChange={conditions => change({ conditions })}
-        />
-        <ChooseMany
-          label={t('ad.region')}
-          hint={t('browse.regionHint')}
-          options={REGIONS}
-          nameOf={id => REGION_NAMES[id]}
-          values={filters.regions}
-          onChange={regions => change({ regions })}
-        />
-        <ChooseOne
-          label={t('browse.age')}
-          hint={t('browse.unratedLeftOut')}
-          options={[...FILTER_AGES, null]}
-          nameOf={age => (age ? t('browse.upToAge', { age }) : t('browse.anyAge'))}
-          value={filters.maxAge}
-          onChange={maxAge => change({ maxAge })}
-        />
+        <CopyFilters filters={filters} onChange={change} />
       </FormScroll>
       <BottomBar>
         <Notice isError>{summary}</Notice>

@@ -562,7 +562,7 @@ export const de: Catalogue = {
   member: {
     former: 'Ehemaliges Mitglied',
     since: 'Dabei seit {{month}}',
-    noRecord: 'Noch keine Deals oder Bewertungen',
+    noRecord: 'Noch keine Deals',
     noDeals: 'Noch keine Deals',
     noRatings: 'Noch keine Bewertungen',
     deals: { one: '{{count, number}} Deal', other: '{{count, number}} Deals' },
@@ -816,6 +816,7 @@ export const de: Catalogue = {
     wishForAGame: 'Ein Spiel wünschen',
     pickWish: 'Spiel für die Wunschliste wählen',
     wishFor: '{{title}} auf die Wunschliste',
+    copyFilters: 'Zustand, Region, Alter',
     regionHint: 'Nur Anzeigen, die ihre Region nennen',
     age: 'Für Spielende im Alter von',
     upToAge: '{{age}} Jahren',

@@ -788,6 +788,7 @@ export const en = {
     wishForAGame: 'Wish for a game',
     pickWish: 'Pick a game for your wishlist',
     wishFor: 'Add {{title}} to wishlist',
+    copyFilters: 'Condition, region, age',
     regionHint: 'Only ads that name their region',
     age: 'For a player aged',
     upToAge: '{{age}} years',
