@@ -170,3 +170,21 @@ test('the full-screen photo counts quick taps, and Back closes only it', async (
   await expect(viewer).toBeHidden();
   await expect(page).toHaveURL(`/ad/${ad.id}`);
 });
+
+test('Browse has the new ads on a return from another tab, and a platform’s name links to no game', async ({
+  market,
+  open,
+}) => {
+  const page = await open('/');
+  await tap(page, 'Wishlist');
+  await (await signUp(market, 'Ana')).publish({ title: 'Bloodborne' });
+  await tap(page, 'Browse');
+  await expect(cards(page)).toHaveCount(1);
+  const gameLink = page.locator('a[href^="/game/"]');
+  await field(page, 'Search games').fill('bloodborne');
+  await expect(gameLink).toBeVisible();
+  await field(page, 'Search games').fill('ps4 games');
+  await expect(page).toHaveURL(/ps4/);
+  await expect(cards(page)).toHaveCount(1);
+  await expect(gameLink).toBeHidden();
+});

@@ -4,8 +4,8 @@ import type { Db } from '#server/infra/db/schema';
 import { cardView } from '#src/utils/rules/ad/cardViews';
 import { kmBetween, toPoint, type Position } from '#src/utils/rules/place/distance';
 import type { Translator } from '#src/utils/text/translator';
-import type { KeptCards } from './engine';
-import { keptJson, NO_IDS, type Bytes } from './keptJson';
+import type { Bytes, KeptCards } from './engine';
+import { keptJson, NO_IDS } from './keptJson';
 import { serializerFor } from './serializer';
 
 const serializeCard = serializerFor(cardView.omit({ distanceKm: true }));

@@ -5,7 +5,7 @@ import type { Point } from '#src/utils/rules/place/distance';
 import type { GameQuery } from '#src/utils/rules/search/searchInput';
 import type { Language } from '#src/utils/text/catalogues';
 import type { AdSearch } from './AdSearch';
-import type { Bytes } from './keptJson';
+
 import type { GamesAsIds } from './pickerPage';
 import type { Reading } from './typed/reading';
 
@@ -33,6 +33,9 @@ export interface TextSearch {
   /** The game that the text most likely means, if it is about a title. */
   likeliestGame: () => Promise<number | undefined>;
 }
+
+/** UTF-8 with one byte in each character. Such strings are joined and sent by copying, and cost less to make than buffers. */
+export type Bytes = string;
 
 /** Serialised cards of ads and games, kept by an engine that hears of every change before it answers. */
 export interface KeptCards {

@@ -2,13 +2,10 @@ import type { Prepared } from '#server/infra/db/prepare';
 import type { RevisedTable } from '#server/infra/db/revisions';
 import { PAGE_SIZE } from '#src/utils/rules/core/paging';
 import type { Translator } from '#src/utils/text/translator';
-import type { KeptCards } from './engine';
+import type { Bytes, KeptCards } from './engine';
 
 /** The parameters of a query for up to a page of rows, which can then be prepared once. */
 export const NO_IDS = Array<number>(PAGE_SIZE).fill(0);
-
-/** UTF-8 with one byte in each character. Such strings are joined and sent by copying, and cost less to make than buffers. */
-export type Bytes = string;
 
 export function toBytes(text: string): Bytes {
   return Buffer.from(text).toString('latin1');

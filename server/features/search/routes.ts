@@ -13,8 +13,8 @@ import { adQuery, gameQuery, type AdQuery } from '#src/utils/rules/search/search
 import { adPageView, foundCountView, gamePageView } from '#src/utils/rules/search/searchViews';
 import type { AdSearch } from './AdSearch';
 import { cardWriter } from './cardWriter';
-import type { SearchEngine } from './engine';
-import { toBytes, type Bytes } from './keptJson';
+import type { Bytes, SearchEngine } from './engine';
+import { toBytes } from './keptJson';
 import { resolveList } from './pasted/resolveList';
 import { countFound, searchAds } from './searchAds';
 import { summaryWriter } from './summaries';

@@ -6,9 +6,8 @@ import type { AdPage, FoundCount } from '#src/utils/rules/search/searchViews';
 import { MOST_COUNTED } from './adKeys';
 import type { AdSearch } from './AdSearch';
 import type { CardWriter } from './cardWriter';
-import type { FoundAd, SearchEngine, TextSearch } from './engine';
+import type { Bytes, FoundAd, SearchEngine, TextSearch } from './engine';
 import { explainMiss } from './explainMiss';
-import type { Bytes } from './keptJson';
 import { summaryOf } from './summaries';
 import { withoutEdition } from './typed/editions';
 
@@ -38,12 +37,17 @@ export async function searchAds(means: Means, query: AdSearch): Promise<AdsAsJso
     ads: first,
     corrected,
     missingEdition,
+    namesNoTitle,
     why,
   } = await engine.inTurn(async () => {
     const outcome = await runText(means, query);
     const isMiss = outcome.ads.length === 0 && !query.cursor;
     const asked = isMiss && { ...query, q: outcome.corrected ?? query.q };
-    return Object.assign(outcome, { why: asked && (await explainMiss(engine, asked, outcome.search, now)) });
+    const { reading } = await outcome.search.meaning();
+    return Object.assign(outcome, {
+      namesNoTitle: reading?.aboutTitle === 0 || undefined,
+      why: asked && (await explainMiss(engine, asked, outcome.search, now)),
+    });
   });
   if (why) {
     const { gameId, ...miss } = why;
@@ -59,7 +63,7 @@ export async function searchAds(means: Means, query: AdSearch): Promise<AdsAsJso
     );
     if (items.length > 0 || !nextCursor || pages === MOST_PAGES) {
       const sellerNames = query.gameId ? await sellersOf(means, ads) : undefined;
-      return { items, rest: { nextCursor, corrected, missingEdition, sellerNames } };
+      return { items, rest: { nextCursor, corrected, missingEdition, namesNoTitle, sellerNames } };
     }
     found = await search.run({ ...query, cursor: ads.at(-1) });
   }

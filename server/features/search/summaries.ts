@@ -3,8 +3,8 @@ import { prepare } from '#server/infra/db/prepare';
 import type { Db, Row } from '#server/infra/db/schema';
 import { gameSummaryView, type GameSummary } from '#src/utils/rules/game/gameViews';
 import type { Translator } from '#src/utils/text/translator';
-import type { KeptCards } from './engine';
-import { keptJson, NO_IDS, type Bytes } from './keptJson';
+import type { Bytes, KeptCards } from './engine';
+import { keptJson, NO_IDS } from './keptJson';
 import { serializerFor } from './serializer';
 
 // Found games come from the database, so an index that is behind never shows one that was merged.

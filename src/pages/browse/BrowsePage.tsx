@@ -19,6 +19,8 @@ import { useSiteName } from '#src/utils/hooks/useSiteName';
 import { useT } from '#src/utils/hooks/useT';
 import { useViewerLocation } from '#src/utils/hooks/useViewerLocation';
 import { downloaded } from '#src/utils/navigation/downloaded';
+import { useOnReturn } from '#src/utils/navigation/useOnReturn';
+import { MINUTE } from '#src/utils/rules/core/time';
 import { platformName } from '#src/utils/rules/game/platforms';
 import { filtersChanged, pageArrived } from '#src/utils/state/browse';
 import { useAppDispatch, useAppSelector, useIsOffline } from '#src/utils/state/store';
@@ -38,6 +40,8 @@ const SaveSearch = lazy(async () => ({ default: (await later()).SaveSearch }));
 /** A phone on its side has no room for the platforms. */
 const LEAST_TALL = 500;
 const LEAST_ROOMY = 360;
+/** After a short look at an ad, the cards stay where they were. */
+const FRESH_MS = MINUTE;
 
 export function BrowsePage(props: BrowseProps): ReactNode {
   const t = useT();
@@ -61,6 +65,11 @@ export function BrowsePage(props: BrowseProps): ReactNode {
     refetchOnReconnect: isAtTop,
     refetchOnFocus: isAtTop,
   });
+  useOnReturn(() => {
+    const age = Date.now() - (query.fulfilledTimeStamp ?? Infinity);
+    const isOutdated = age > (query.currentData?.pages[0].items.length ? FRESH_MS : 0);
+    if (isAtTop && isOutdated) void query.refetch();
+  });
   const isDemo = useMetaQuery().data?.demo;
   const siteName = useSiteName();
   const isOffline = useIsOffline();
@@ -74,7 +83,7 @@ export function BrowsePage(props: BrowseProps): ReactNode {
   const isUnavailable = isOffline || (query.error && [0, 503].includes(apiError(query.error).status));
   const standsIn = isUnavailable && !firstPage && cachedPage.length > 0;
   const bar = <SearchBar text={standsIn && isOffline ? cachedSearch.text : text} onFilter={() => setFiltering(true)} />;
-  const [best] = (q && firstPage?.items) || [];
+  const [best] = (q && !firstPage?.namesNoTitle && firstPage?.items) || [];
 
   return (
     <Screen

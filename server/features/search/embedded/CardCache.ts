@@ -1,4 +1,4 @@
-import type { Bytes } from '#server/features/search/keptJson';
+import type { Bytes } from '#server/features/search/engine';
 import type { Language } from '#src/utils/text/catalogues';
 import { LANGUAGES } from '#src/utils/text/translator';
 

@@ -13,6 +13,7 @@ import { Mirror } from './Mirror';
 const FOLLOW_MS = 250;
 /** Everyone types the same first letters, and those fit the most games. */
 const KEPT_UP_TO_LETTERS = 5;
+const MOST_KEPT_PAGES = 5_000;
 
 interface Matched {
   meaning: Meaning;
@@ -98,6 +99,7 @@ export class EmbeddedEngine implements SearchEngine {
     if (kept) return kept;
     this.latest = null;
     const page = findGames(games, query, ownIds);
+    if (games.firstPages.size === MOST_KEPT_PAGES) games.firstPages.clear();
     if (key) games.firstPages.set(key, page);
     return page;
   }

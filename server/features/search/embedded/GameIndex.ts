@@ -1,4 +1,3 @@
-import { LRUCache } from 'lru-cache';
 import { describeRow, type SEARCHED_GAME_FIELDS } from '#server/features/search/gameRows';
 import type { GamesAsIds } from '#server/features/search/pickerPage';
 import { standingOf } from '#server/features/search/typed/closeness';
@@ -33,7 +32,7 @@ export class GameIndex {
   readonly ranks = new GameRanks(id => this.game(id).title);
   readonly provisionalIds = new Set<number>();
   /** Of the picker, until any game changes. */
-  readonly firstPages = new LRUCache<string, GamesAsIds>({ max: 3_000 });
+  readonly firstPages = new Map<string, GamesAsIds>();
   /** Most games share their list of platforms with many others. */
   private readonly platformLists = new Map<string, PlatformId[]>();
 

@@ -50,6 +50,8 @@ export const adPageView = searchPage.extend({
   items: z.array(cardView),
   /** The edition that was typed, if no copy has it. The items are then the game's other copies. */
   missingEdition: z.string().optional(),
+  /** The text names only platforms. */
+  namesNoTitle: z.literal(true).optional(),
   /** With `gameId`: the sellers' names, by the ad's id. */
   sellerNames: z.record(z.string(), z.string()).optional(),
   /** On a first page with no items. */
