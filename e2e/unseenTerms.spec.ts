@@ -84,6 +84,35 @@ test('a row that is removed after a lost answer is said to be live', async ({ ma
   await expect(text(page, /^Bloodborne did go live/).first()).toBeVisible({ timeout: 15_000 });
 });
 
+test('so is a draft that is discarded during a slow Publish', async ({ market, open }) => {
+  const page = await open('/sell', await signUp(market, 'Ana'));
+  await startAd(page);
+  await goToStep(page, 'Preview');
+  let answer;
+  const answered = new Promise(resolve => (answer = resolve));
+  await page.route('**/ads', route => answered.then(() => route.continue()));
+  await Promise.all([page.waitForRequest(isPublish), tap(page, 'Publish')]);
+  await tap(page, 'Close');
+  await tap(page, 'My ads');
+  await tap(page, /^Discard draft/);
+  await expect(page.getByRole('dialog')).toContainText('may be live');
+  await tap(page, 'Discard');
+  answer();
+  await expect(cards(page).filter({ hasText: 'Breath of the Wild' })).toBeVisible();
+  await expect(page.getByText(/did go live|is live/).first()).toBeVisible();
+});
+
+test('an ad that is for exchange only is not asked whether it is', async ({ market, open }) => {
+  const page = await open('/sell', await signUp(market, 'Ana'));
+  await pickGame(page, 'bloodborne', 'Bloodborne');
+  await tap(page, 'Next');
+  await choose(page, 'Good');
+  await tap(page, 'Next');
+  await choose(page, 'Exchange only');
+  await tap(page, 'Next');
+  await expect(page.getByRole('radio')).toHaveText([/Any game/, /A specific game/]);
+});
+
 test('the picker starts new results at their top, and shows that it is loading', async ({ market, open }) => {
   const page = await open('/sell', await signUp(market, 'Ana'));
   const results = page.getByRole('button').filter({ hasText: /\d{4} · / });

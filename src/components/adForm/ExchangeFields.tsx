@@ -15,7 +15,7 @@ export function ExchangeFields({ form, errors, onChange }: FormProps): ReactNode
     <>
       <OptionList
         label={t('method.exchange')}
-        options={EXCHANGE_MODES}
+        options={EXCHANGE_MODES.filter(mode => mode !== 'off' || form.priceMode !== 'swap')}
         wordingOf={mode => ({ label: t(`adForm.exchange.${mode}.label`), hint: t(`adForm.exchange.${mode}.hint`) })}
         value={form.exchangeMode}
         onChange={exchangeMode => onChange({ exchangeMode })}
