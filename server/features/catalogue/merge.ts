@@ -15,12 +15,11 @@ import { StoredGames, type Game } from './storedGames';
 
 // Ids and other names are looked up in `gameNames`, so call `indexNewNames` before an import.
 
-/** Members' writes wait for one batch, and their searches until the index has taken it in. */
-const TITLES_PER_BATCH = 80;
-
 interface Options {
   /** Nothing that is stored is replaced, and what may be one of several stored games is not added. */
   onlyFillGaps?: boolean;
+  /** Members' writes wait for one batch, and their searches until the index has taken it in. Smaller ones take longer in all. */
+  titlesPerBatch?: number;
 }
 
 interface Found {
@@ -47,7 +46,7 @@ export async function mergeGames(
     groupByTitle(await withLookalikes(db, records)),
     (transaction, titles) => mergeTitles(transaction, titles, tally, lastId ?? 0, options),
     progress,
-    TITLES_PER_BATCH,
+    options?.titlesPerBatch,
   );
   return tally;
 }

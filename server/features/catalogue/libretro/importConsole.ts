@@ -8,6 +8,9 @@ import type { Console } from './consoles';
 import { parseDat, type DatEntry } from './datFile';
 import { libretroRecords } from './libretroRecords';
 
+/** Small, since the weekly import runs while members trade. */
+const TITLES_PER_BATCH = 50;
+
 /** Gives a file of libretro-database by its path, or null if there is none. */
 export type ReadList = (path: string) => Promise<string | null>;
 
@@ -34,7 +37,10 @@ export async function importConsole(
   const picturesUrl = withPictures ? context.settings.openSources.libretroPictures : undefined;
   const records = libretroRecords(console, entries, (await entriesIn('releaseyear')) ?? [], picturesUrl);
   await indexNewNames(context);
-  const tally = await mergeGames(context.db, records, undefined, { onlyFillGaps: true });
+  const tally = await mergeGames(context.db, records, undefined, {
+    onlyFillGaps: true,
+    titlesPerBatch: TITLES_PER_BATCH,
+  });
   context.log(`${console.name}: ${count(entries.length)} rows, games: ${tallyText(tally)}`);
   addTo(total, tally);
   return true;

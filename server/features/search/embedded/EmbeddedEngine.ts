@@ -11,9 +11,6 @@ import type { FoundGames } from './GameRanks';
 import { Mirror } from './Mirror';
 
 const FOLLOW_MS = 250;
-/** Everyone types the same first letters, and those fit the most games. */
-const KEPT_UP_TO_LETTERS = 5;
-const MOST_KEPT_PAGES = 5_000;
 
 interface Matched {
   meaning: Meaning;
@@ -92,16 +89,8 @@ export class EmbeddedEngine implements SearchEngine {
   }
 
   async findGames(query: GameQuery, ownIds: number[]): Promise<GamesAsIds> {
-    const { games } = this.mirror;
-    const isCommon = query.q.length <= KEPT_UP_TO_LETTERS && !query.cursor && ownIds.length === 0;
-    const key = isCommon && `${query.platform} ${query.q}`;
-    const kept = key && games.firstPages.get(key);
-    if (kept) return kept;
     this.latest = null;
-    const page = findGames(games, query, ownIds);
-    if (games.firstPages.size === MOST_KEPT_PAGES) games.firstPages.clear();
-    if (key) games.firstPages.set(key, page);
-    return page;
+    return findGames(this.mirror.games, query, ownIds);
   }
 
   /** No answer is ever behind. */

@@ -1,5 +1,4 @@
 import { describeRow, type SEARCHED_GAME_FIELDS } from '#server/features/search/gameRows';
-import type { GamesAsIds } from '#server/features/search/pickerPage';
 import { standingOf } from '#server/features/search/typed/closeness';
 import { hasAnyOf, Likeliest, wantsOf } from '#server/features/search/typed/fitting';
 import type { Reading } from '#server/features/search/typed/reading';
@@ -31,15 +30,14 @@ export class GameIndex {
   private readonly names = new WordIndex(this.speller);
   readonly ranks = new GameRanks(id => this.game(id).title);
   readonly provisionalIds = new Set<number>();
-  /** Of the picker, until any game changes. */
-  readonly firstPages = new Map<string, GamesAsIds>();
+
   /** Most games share their list of platforms with many others. */
   private readonly platformLists = new Map<string, PlatformId[]>();
 
   put(row: Pick<Row<'games'>, (typeof SEARCHED_GAME_FIELDS)[number]>): void {
     const { id, title, otherNames, releaseYear } = row;
     const earlier = this.games[id] && describeRow(this.games[id]).terms;
-    if (this.firstPages.size > 0) this.firstPages.clear();
+
     this.provisionalIds.delete(id);
     if (row.mergedInto !== null) {
       this.names.change(id, earlier);
