@@ -30,6 +30,14 @@ test('columns with unknown names stand in for missing ones, and such a price nee
   ]);
 });
 
+test.each([
+  ['2.0', [true, true]],
+  ['2 Stk.', [true, true]],
+  ['several', [false]],
+])('a quantity of %s is counted or marked', async (cell, sure) => {
+  expect((await rowsOf('Title;Quantity', `Bloodborne;${cell}`)).map(row => row.at(-1))).toEqual(sure);
+});
+
 test('a price cell is read whole or not at all', async () => {
   const cells = ['1 250,00', '4.55E+01', '10-15 €', '20 € (NP 60 €)'];
   const rows = await rowsOf('sep=;', 'Stock list', 'Title;Price', ...cells.map(cell => `Bloodborne;${cell}`));

@@ -51,6 +51,11 @@ function priceIn(cell: string): LineFacts[] {
     : tokens;
 }
 
+function countIn(cell: string): LineFacts[] {
+  const whole = /^(\d+)(?:[.,]0+)?$/.exec(cell);
+  return whole ? [{ copies: Number(whole[1]) }] : tokensIn(cell).filter(token => token.copies);
+}
+
 /** A column with an unknown name can stand in for one that is missing. An amount there may be what was once paid. */
 function unlabelledFacts(cell: string, columns: Header['columns']): LineFacts[] {
   const tokens = tokensIn(cell);
@@ -84,7 +89,7 @@ export function readTableRow({ columns, isInOtherMoney }: Header, cells: string[
     ),
     ...read('condition', withoutNumbers(cell('condition')), () => true),
     ...read('price', price, token => token.price ?? token.number ?? token.isNegotiable),
-    ...(/^\d+$/.test(cell('copies')) ? [{ copies: Number(cell('copies')) }] : []),
+    ...read('copies', countIn(cell('copies')), token => token.copies !== undefined),
     ...(YES.test(cell('negotiable')) ? [{ isNegotiable: true as const }] : []),
     ...cells.flatMap((each, index) => (columns[index] ? [] : unlabelledFacts(each, columns))),
     ...cells
