@@ -26,9 +26,28 @@ interface Title {
   from: 'libretro' | 'other' | 'elsewhere';
 }
 
+export function tellingWords(title: string): string[] {
+  return [...new Set(wordsOf(title).flatMap(word => (SMALL_WORDS.has(word) ? [] : (DIGITS_OF.get(word) ?? word))))];
+}
+
+/** Returns a function that gives the other titles which have all the words of one. */
+export function longerTitles<Item extends { words: string[] }>(titles: Item[]): (short: Item) => Item[] {
+  const withWord = groupBy(
+    titles.flatMap(title => title.words.map(word => ({ word, title }))),
+    each => each.word,
+  );
+  return short => {
+    const [rarest = []] = short.words
+      .map(word => withWord.get(word) ?? [])
+      .sort((one, other) => one.length - other.length);
+    return rarest
+      .map(each => each.title)
+      .filter(title => title !== short && short.words.every(word => title.words.includes(word)));
+  };
+}
+
 function describe(title: string, otherNames: string[], from: Title['from']): Title {
-  const words = wordsOf(title).flatMap(word => (SMALL_WORDS.has(word) ? [] : (DIGITS_OF.get(word) ?? word)));
-  return { title, words: [...new Set(words)], keys: keysOfNames(title, otherNames), from };
+  return { title, words: tellingWords(title), keys: keysOfNames(title, otherNames), from };
 }
 
 /** Gives each such record the stored game's title as another name, which then leads it to that game. */
@@ -75,19 +94,11 @@ function pairUp(brought: Title[], stored: Title[]): Map<Title, Title> {
     return new Set(titles.filter(title => !title.keys.some(key => keys.has(key))));
   };
   const [newcomers, lonely] = [unmatched(brought, stored), unmatched(stored, brought)];
-  const withWord = groupBy(
-    [...brought, ...stored].flatMap(title => title.words.map(word => ({ word, title }))),
-    each => each.word,
-  );
+  const longerThan = longerTitles([...brought, ...stored]);
 
   const pairs = new Map<Title, Title>();
   for (const short of [...newcomers, ...lonely]) {
-    const [rarest = []] = short.words
-      .map(word => withWord.get(word) ?? [])
-      .sort((one, other) => one.length - other.length);
-    const longer = rarest
-      .map(each => each.title)
-      .filter(title => title !== short && short.words.every(word => title.words.includes(word)));
+    const longer = longerThan(short);
     // Words that several titles share name a series.
     if (longer.length !== 1 || !isSameGame(short, longer[0])) continue;
     if (newcomers.has(short) && lonely.has(longer[0])) pairs.set(short, longer[0]);

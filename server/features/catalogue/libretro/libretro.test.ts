@@ -168,3 +168,20 @@ test('the command reads whichever consoles a copy has, and names a broken or mis
     output: expect.stringContaining('libretro-database: 1 added, 0 updated, 1 unchanged'),
   });
 });
+
+test.each(
+  [
+    [1, 'Moon Farmer 2 (USA)', 'Moon Farmer 2 - Harvest Night (Europe)'],
+    [2, 'Moon Farmer (Europe)', 'Moon Farmer - Harvest Night (Europe)'],
+    [2, 'Moon Farmer (USA)', 'Moon Farmer 2 (Europe)'],
+    [2, 'Moon Farmer (USA)', 'Moon Farmer & Star Baker (Europe)'],
+    [3, 'Moon Farmer (USA)', 'Moon Farmer - Day (Europe)', 'Moon Farmer - Night (Europe)'],
+  ].map(([count, ...names]) => [count, names]),
+)('%i games from %j: a longer title in other regions is the same game', (count, names) => {
+  expect(
+    recordsOf(
+      'ps3',
+      names.map(name => [name]),
+    ),
+  ).toHaveLength(count);
+});

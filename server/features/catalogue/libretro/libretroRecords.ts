@@ -3,6 +3,7 @@ import { groupBy } from '#server/infra/lists';
 import { LIMITS } from '#src/utils/rules/core/limits';
 import type { Console } from './consoles';
 import type { DatEntry } from './datFile';
+import { joinRegionalTwins } from './regionalTwins';
 import { readRowName, type RowName } from './rowName';
 
 // Turns a console's rows, one for each region, disc and revision, into games.
@@ -43,12 +44,9 @@ export function libretroRecords(
   // A code ties the regions of a game, and a title ties its codes.
   const byCode = groupBy(rows, row => row.code ?? `=${row.key}`);
   const byTitle = groupBy([...byCode.values()], same => same[0].key);
-  return [...byTitle.values()].map(groups =>
-    toRecord(
-      console,
-      groups.flat().sort((one, other) => one.rank - other.rank),
-      picturesUrl,
-    ),
+  const byRank = (game: Row[]): Row[] => game.sort((one, other) => one.rank - other.rank);
+  return joinRegionalTwins([...byTitle.values()].map(groups => byRank(groups.flat()))).map(game =>
+    toRecord(console, byRank(game), picturesUrl),
   );
 }
 

@@ -36,7 +36,7 @@ const MOVED_ARTICLE = /^(.+), (The|An?|Der|Die|Das|Les?|La|L'|El|Los|Las|Il|I|Gl
 
 /** Null for what is no game in a box. A file's name can have remarks that the row's own lacks. */
 export function readRowName(name: string, fileName: string = ''): RowName | null {
-  const start = name.search(/ [([]/);
+  const start = name.search(/\s[([]/);
   const written = cleanLine(start < 0 ? name : name.slice(0, start));
   const tagsIn = (text: string): string[] => [...text.matchAll(TAG)].map(([, round, square]) => round ?? square);
   const tags = tagsIn(start < 0 ? '' : name.slice(start));
