@@ -51,7 +51,7 @@ export class Remarks {
   }
 
   private said(): Partial<Remark> {
-    const ofClosing = this.closing.map(({ remark }) => ({ ...remark, platforms: undefined }));
+    const ofClosing = this.closing.map(({ remark }) => !remark?.isHeading && { ...remark, platforms: undefined });
     return Object.assign({}, ...ofClosing, ...this.rows.map(row => row.remark));
   }
 }

@@ -134,6 +134,10 @@ describe('a remark', () => {
     expect(rows.map(row => row.at(-1))).toEqual([true, false, false]);
   });
 
+  test('in a heading without games says nothing of those above', async () => {
+    expect(await termsOf('Bloodborne 15', 'Sealed:')).toEqual([['ps4', null, 15, 'fixed']]);
+  });
+
   test('still holds in the next pass', async () => {
     const { rest } = await resolve('Wenn nicht anders angegeben VB\nPS4:\nFIFA 23 5\nBloodborne 15', 1);
     expect(await termsOf(rest)).toEqual([['ps4', null, 15, 'offers']]);
