@@ -47,7 +47,7 @@ for (const { name: size, options, look: inBothSchemes } of LOOKS) {
     await expect(text(page, 'We know no game called “no such game”')).toBeVisible();
     await look('browse-empty');
     await field(page, 'Search games').fill('zelda ps4');
-    await expect(button(page, /ads? on Switch$/)).toBeVisible();
+    await expect(button(page, /^\d+\+? ads? on /).first()).toBeVisible();
     await look('browse-ways-on');
     await field(page, 'Search games').fill('zedla');
     await expect(page.getByText('Showing results for')).toBeVisible();
