@@ -36,7 +36,10 @@ export async function click(target: Locator) {
 }
 
 async function centreOf(target: Locator) {
-  const { x, y, width, height } = (await target.boundingBox())!;
+  let box = await target.boundingBox();
+  // A list can replace the element between two looks at it.
+  for (; !box; box = await target.boundingBox()) await target.waitFor();
+  const { x, y, width, height } = box;
   return { x: x + width / 2, y: y + height / 2 };
 }
 
