@@ -32,7 +32,7 @@ const SPAN = {
   beforeLaunch: 3,
   afterLaunch: 9,
   /** The same for the last yearly editions that an old console gets. */
-  lastInstalments: 14,
+  lastInstalments: 12,
 };
 
 /** The reasons to take two for one game, the surest first. */
