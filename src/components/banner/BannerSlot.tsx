@@ -38,16 +38,20 @@ export const BannerSlot = memo(function BannerSlot({
     history.record(slot, null);
     setLoaded(true);
   }
-  const collapse = useCallback(() => {
+  // A timer that fires late must not take away a banner that has loaded meanwhile.
+  const giveUp = useCallback(() => {
     history.record(slot, round);
-    setLoaded(false);
     setFailedIn(round);
   }, [history, slot, round]);
+  function collapse(): void {
+    giveUp();
+    setLoaded(false);
+  }
   useEffect(() => {
     if (!isWaiting) return;
-    const timer = setTimeout(collapse, GIVE_UP_MS);
+    const timer = setTimeout(giveUp, GIVE_UP_MS);
     return () => clearTimeout(timer);
-  }, [isWaiting, collapse]);
+  }, [isWaiting, giveUp]);
 
   if (!hasLoaded && !isWaiting) return null;
   const hasRoom = hasLoaded || (isExpected && failedIn === null);
