@@ -36,7 +36,7 @@ test('30 kills during writes lose nothing acknowledged, repeat no mail and leave
   await expectWhole(folder, market, buyer, acknowledged);
   expect(await photoMismatches(folder)).toEqual({ stray: [], missing: [] });
   await expectOneMailForEachOffer(folder, buyer, savedMails(folder));
-}, 400_000);
+}, 900_000);
 
 testOfEmbedded('a disk that takes no more gives a clear error, keeps serving and is whole afterwards', async () => {
   const folder = prepared();

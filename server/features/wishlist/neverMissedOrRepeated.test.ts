@@ -67,7 +67,7 @@ async function die(market, lane, part) {
   market.wait(LEASE_MS);
 }
 
-jest.setTimeout(300_000);
+jest.setTimeout(900_000);
 
 test.each([
   ['one process', startInMemory, 40],

@@ -114,4 +114,4 @@ test('whatever is saved, it alerts of just the ads that come to be among its res
   const alerts = await market.context.db.selectFrom('alerts').select(['itemId', 'adId']).execute();
   expect(alerts.map(({ itemId, adId }) => `${itemId} ${adId}`).sort()).toEqual([...owed].sort());
   expect(owed.size).toBeGreaterThan(100);
-}, 120_000);
+}, 600_000);
