@@ -40,16 +40,15 @@ export async function resolveList(
   const search = searchWith(context, engine);
 
   const list: ResolvedList = { items: [], skipped: [], rest: '' };
-  const isText = (row: ListRow): boolean =>
-    (row.looksLikeProse || row.remark?.isHeading || row.remark?.isBare || row.readings.length === 0) &&
-    !findExactly(row.readings, named);
-  const remarks = new Remarks(rows.slice(rows.findLastIndex(row => !isText(row)) + 1));
-  const isPriced = rows.filter(hasPrice).length >= MOST_LINES * rows.filter(row => !isText(row)).length;
+  const textRows = new Set(rows.filter(row => readsAsText(row) && !findExactly(row.readings, named)));
+  const remarks = new Remarks(rows.slice(rows.findLastIndex(row => !textRows.has(row)) + 1));
+  const isPriced = rows.filter(hasPrice).length >= MOST_LINES * (rows.length - textRows.size);
   let header: ListRow | undefined;
   for (const [index, row] of rows.entries()) {
     if (row.isHeader) header = row;
     const readings = row.readings.map(reading => remarks.withPlatform(reading));
-    const finding = findExactly(readings, named) ?? (isText(row) ? undefined : await findBySearch(readings, search));
+    const finding =
+      findExactly(readings, named) ?? (textRows.has(row) ? undefined : await findBySearch(readings, search));
     const items =
       finding && namesAGame(finding, row, isPriced)
         ? toItems(context.t, row, { ...finding, reading: remarks.withTerms(finding.reading) })
@@ -79,7 +78,12 @@ function searchWith({ db, pause }: Context, engine: SearchEngine): SearchGames {
 
 const MOST_WORDS_OF_UNKNOWN_TITLE = 7;
 
+/** If this share of the games' lines has a price, a line without one stands out. */
 const MOST_LINES = 0.7;
+
+function readsAsText({ looksLikeProse, remark, readings }: ListRow): boolean {
+  return looksLikeProse || remark?.isHeading || remark?.isBare || readings.length === 0;
+}
 
 const hasPrice = (row: ListRow): boolean => row.readings.some(reading => reading.cents !== null);
 

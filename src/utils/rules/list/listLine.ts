@@ -65,7 +65,7 @@ export function readListLine(written: string): ListLine {
   const hasPrice = tokens.some(token => token.price);
   const leadIn = hasPrice ? (LEAD_IN.exec(line)?.[0].length ?? 0) : 0;
   const readings = [...starts, ...(leadIn > 0 ? [leadIn] : [])].flatMap(start => readingsFrom(line, start, tokens));
-  if (copies) for (const reading of readings) reading.copies = countIn(copies[1] ?? copies[2]);
+  if (copies) for (const reading of readings) reading.copies = numberMeant(copies[1] ?? copies[2]);
 
   const shortest = readings[readings.length - 1]?.title ?? '';
   const isWordy = shortest.split(' ').length > MOST_TITLE_WORDS / (/[.!] /.test(shortest) ? 2 : 1);
@@ -77,7 +77,7 @@ export function readListLine(written: string): ListLine {
   };
 }
 
-function countIn(text: string): number {
+function numberMeant(text: string): number {
   return Number(text) || 2 + NUMBER_WORDS.findIndex(words => words.split('|').includes(text.toLowerCase()));
 }
 

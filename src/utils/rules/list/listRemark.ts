@@ -20,7 +20,6 @@ const GAMES =
   '(?:video)?spielen?|spiel|games?|modulen?|cart(?:ridge)?s|discs|titel|titles|sammlung|collection|lot|bundle|stuff|ones';
 const ALL = 'alle[ns]?|sämtliche|jede[sn]|all|every(?:thing)?|these|preise|prices';
 const EACH = 'each|je|jeweils|jedes|pro (?:spiel|stück|titel)|per (?:game|title)|a ?piece|stück(?:preis)?';
-
 const SMALL_WORDS = 'meine|my|die|den|das|the|und|and|in|für|for|are|sind|nintendo|sony|microsoft';
 
 /** As in "3DS (cellar)". */
