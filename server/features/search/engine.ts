@@ -5,7 +5,6 @@ import type { Point } from '#src/utils/rules/place/distance';
 import type { GameQuery } from '#src/utils/rules/search/searchInput';
 import type { Language } from '#src/utils/text/catalogues';
 import type { AdSearch } from './AdSearch';
-
 import type { GamesAsIds } from './pickerPage';
 import type { Reading } from './typed/reading';
 

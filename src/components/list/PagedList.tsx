@@ -12,8 +12,6 @@ import { BANNER_ROOM, ListBanner, type StaleReason } from './ListBanner';
 import { PullToRefresh } from './PullToRefresh';
 import { useKeptPlace } from './useKeptPlace';
 
-/** How long the last search's cards stay for the next one's, which spares a flash of skeletons at each letter. */
-
 const SLOW_MS = 3_000;
 
 /** The part of an infinite query's result that a list needs. */

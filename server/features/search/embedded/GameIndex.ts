@@ -1,4 +1,5 @@
-import { describeRow, type SEARCHED_GAME_FIELDS } from '#server/features/search/gameRows';
+import type { SEARCHED_GAME_FIELDS } from '#server/features/search/gameRows';
+import { describeRow } from '#server/features/search/gameRows';
 import { standingOf } from '#server/features/search/typed/closeness';
 import { hasAnyOf, Likeliest, wantsOf } from '#server/features/search/typed/fitting';
 import type { Reading } from '#server/features/search/typed/reading';
@@ -30,14 +31,12 @@ export class GameIndex {
   private readonly names = new WordIndex(this.speller);
   readonly ranks = new GameRanks(id => this.game(id).title);
   readonly provisionalIds = new Set<number>();
-
   /** Most games share their list of platforms with many others. */
   private readonly platformLists = new Map<string, PlatformId[]>();
 
   put(row: Pick<Row<'games'>, (typeof SEARCHED_GAME_FIELDS)[number]>): void {
     const { id, title, otherNames, releaseYear } = row;
     const earlier = this.games[id] && describeRow(this.games[id]).terms;
-
     this.provisionalIds.delete(id);
     if (row.mergedInto !== null) {
       this.names.change(id, earlier);
